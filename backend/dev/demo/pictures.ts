@@ -1,0 +1,45 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import * as openPeeps from '@dicebear/open-peeps';
+import { createAvatar } from '@dicebear/core';
+import sharp from 'sharp';
+
+const AVATAR_OPTIONS: Record<string, openPeeps.Options> = {
+  'avatar-mother': { head: ['long'], skinColor: ['ffdbb4'] },
+  'avatar-father': { head: ['short1'], skinColor: ['edb98a'] },
+  'avatar-middle-aged-woman-blonde': { head: ['grayMedium'], skinColor: ['ffdbb4'] },
+  'avatar-senior-man': { head: ['grayShort'], skinColor: ['ffdbb4'] },
+  'avatar-young-woman-red-hair': { head: ['mediumBangs'], skinColor: ['ffdbb4'] },
+  'avatar-middle-aged-man-beard': { head: ['short4'], skinColor: ['edb98a'], facialHairProbability: 100 },
+  'avatar-adult-man-blazer': { head: ['flatTop'], skinColor: ['ae5d29'] },
+  'avatar-girl': { head: ['buns'], skinColor: ['ffdbb4'] },
+  'avatar-boy': { head: ['short5'], skinColor: ['edb98a'] },
+  'avatar-elderly-woman': { head: ['grayBun'], skinColor: ['ffdbb4'] },
+  'avatar-adult-woman-glasses': { head: ['longCurly'], skinColor: ['d08b5b'], accessoriesProbability: 100 },
+};
+
+function drawAvatar(name: string): string {
+  return createAvatar(openPeeps, {
+    seed: name,
+    size: 480,
+    face: ['smile', 'smileBig'],
+    accessories: ['glasses'],
+    accessoriesProbability: 0,
+    facialHairProbability: 0,
+    maskProbability: 0,
+    backgroundColor: ['dcf1f9', 'fce9e1', 'fff4de', 'e1f4e7', 'eeebf8'],
+    ...AVATAR_OPTIONS[name],
+  }).toString();
+}
+
+/** `<name>.jpg` from `photoDirectory` if it has one; otherwise the illustration of that name. */
+export async function loadPicture(name: string, photoDirectory?: string): Promise<Buffer> {
+  const photoPath = photoDirectory && join(photoDirectory, `${name}.jpg`);
+  if (photoPath && existsSync(photoPath)) return readFile(photoPath);
+  const svg =
+    name in AVATAR_OPTIONS
+      ? Buffer.from(drawAvatar(name))
+      : await readFile(new URL(`./scenes/${name}.svg`, import.meta.url));
+  return sharp(svg).jpeg({ quality: 90 }).toBuffer();
+}

@@ -1,0 +1,139 @@
+@font-face {
+  font-family: Nunito;
+  font-weight: 400;
+  font-display: swap;
+  src: url('/assets/fonts/nunito/400Regular/Nunito_400Regular.ttf');
+}
+@font-face {
+  font-family: Nunito;
+  font-weight: 800;
+  font-display: swap;
+  src: url('/assets/fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf');
+}
+@font-face {
+  font-family: Caveat;
+  font-display: swap;
+  src: url('/assets/fonts/caveat/500Medium/Caveat_500Medium.ttf');
+}
+
+:root {
+  --primary: #0a6a8c;
+  --primary-tint: #dcf1f9;
+  --background: #eff6f9;
+  --border: #d8e3e8;
+  --text: #14262e;
+  --text-muted: #526c78;
+  --danger: #b93a2e;
+  --celebration: #f0b24f;
+  --celebration-tint: #fff4de;
+  --on-celebration: #5e3f08;
+  --memorial: #5a4f86;
+  --memorial-tint: #eeebf8;
+}
+* {
+  box-sizing: border-box;
+}
+[hidden] {
+  display: none !important;
+}
+body {
+  margin: 0;
+  background: var(--background);
+  color: var(--text);
+  font:
+    17px/1.5 Nunito,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+header {
+  display: flex;
+  justify-content: center;
+  align-items: center;
+  gap: 8px;
+  padding: 14px;
+  background: #fff;
+  border-bottom: 1px solid var(--border);
+  color: var(--primary);
+  font-weight: 800;
+}
+main {
+  max-width: 480px;
+  margin: 0 auto;
+  padding: 12px;
+}
+h1 {
+  margin: 0 0 8px;
+  font-size: 25px;
+  line-height: 1.25;
+}
+h2 {
+  margin: 20px 0 4px;
+  font-size: 18px;
+}
+a {
+  color: var(--primary);
+}
+:focus-visible {
+  outline: 3px solid var(--primary);
+  outline-offset: 2px;
+}
+.card {
+  margin-bottom: 12px;
+  padding: 20px 16px;
+  background: #fff;
+  border-radius: 18px;
+  box-shadow: 0 1px 4px rgb(0 0 0 / 6%);
+}
+.centered {
+  text-align: center;
+}
+.muted {
+  color: var(--text-muted);
+  font-size: 15px;
+}
+.error {
+  color: var(--danger);
+  font-weight: 800;
+}
+.label {
+  display: block;
+  margin: 12px 0 6px;
+  font-size: 15px;
+  font-weight: 800;
+}
+.input {
+  width: 100%;
+  min-height: 52px;
+  padding: 12px 14px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  color: inherit;
+  font: inherit;
+}
+.button {
+  display: block;
+  width: 100%;
+  min-height: 52px;
+  margin-top: 12px;
+  padding: 13px 20px;
+  background: var(--primary);
+  border: 0;
+  border-radius: 99px;
+  color: #fff;
+  font: inherit;
+  font-weight: 800;
+  text-align: center;
+  text-decoration: none;
+  cursor: pointer;
+}
+.button.secondary {
+  background: var(--primary-tint);
+  color: var(--primary);
+}
+.button.danger {
+  background: var(--danger);
+}
+.button:disabled {
+  opacity: 0.5;
+}

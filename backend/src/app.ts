@@ -1,0 +1,63 @@
+import { fileURLToPath } from 'node:url';
+import autoload from '@fastify/autoload';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Dependencies } from './context.js';
+import { createJobQueue } from './jobs/jobQueue.js';
+import { LIMITS } from './limits.js';
+import { registerAssets } from './plugins/assets.js';
+import { registerAuthentication } from './plugins/authentication.js';
+import { registerErrorHandling } from './plugins/errors.js';
+import { registerIdempotency } from './plugins/idempotency.js';
+import { registerOpenApi } from './plugins/openapi.js';
+import { registerSecurity } from './plugins/security.js';
+import { registerSockets } from './plugins/sockets.js';
+import { createMediaSigner } from './services/media/mediaSigner.js';
+
+/** Every file in these directories default-exports a Fastify plugin. */
+const AUTOLOADED_DIRECTORIES = [
+  { path: './jobs/handlers', prefix: '' },
+  { path: './subscribers', prefix: '' },
+  { path: './sockets', prefix: '' },
+  { path: './routes/api', prefix: '/api' },
+  { path: './routes/web', prefix: '' },
+];
+
+/** Builds the server on a migrated database. The caller awaits `ready()` or `listen()`, then starts the jobs. */
+export async function createApp(dependencies: Dependencies): Promise<FastifyInstance> {
+  const { config, database, clock } = dependencies;
+  const app = Fastify({
+    logger: { level: config.logLevel },
+    // URLs carry tokens, signatures and search queries.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies,
+    bodyLimit: LIMITS.requestBodyBytes,
+    pluginTimeout: 0,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.decorate('context', {
+    ...dependencies,
+    jobs: createJobQueue(database, clock, app.log),
+    mediaSigner: createMediaSigner(config, clock),
+    logger: app.log,
+  });
+  app.addHook('onClose', async () => {
+    await app.context.jobs.stop();
+    await dependencies.workers.close();
+  });
+
+  registerErrorHandling(app);
+  await registerSecurity(app);
+  registerAuthentication(app);
+  registerIdempotency(app);
+  registerSockets(app);
+  await registerOpenApi(app);
+  await registerAssets(app);
+
+  for (const { path, prefix } of AUTOLOADED_DIRECTORIES) {
+    const dir = fileURLToPath(new URL(path, import.meta.url));
+    void app.register(autoload, { dir, dirNameRoutePrefix: false, forceESM: true, options: { prefix } });
+  }
+  return app;
+}

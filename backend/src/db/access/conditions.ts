@@ -1,0 +1,26 @@
+// SQL conditions that visibility rules are made of. Each reads the viewer's user id from `:viewerId`.
+
+export function isFamilyMember(familyIdColumn: string): string {
+  return `EXISTS (SELECT 1 FROM people AS membership
+    WHERE membership.user_id = :viewerId AND membership.family_id = ${familyIdColumn})`;
+}
+
+/** True unless the viewer blocked that user or was blocked by them. A NULL user id is never blocked. */
+export function isNotBlocked(userIdColumn: string): string {
+  return `coalesce(${userIdColumn}, '') NOT IN (
+    SELECT blocked_id FROM blocks WHERE blocker_id = :viewerId
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = :viewerId)`;
+}
+
+/** True if that Person is the viewer's own. */
+export function isOwnPerson(personIdColumn: string): string {
+  return `${personIdColumn} IN (SELECT id FROM people WHERE user_id = :viewerId)`;
+}
+
+export function isGuardianOf(personIdColumn: string): string {
+  return `${personIdColumn} IN (SELECT person_id FROM guardians WHERE user_id = :viewerId)`;
+}
+
+export function canActFor(personIdColumn: string): string {
+  return `(${isOwnPerson(personIdColumn)} OR ${isGuardianOf(personIdColumn)})`;
+}

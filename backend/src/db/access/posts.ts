@@ -1,0 +1,11 @@
+import type { AccessRules } from './accessRule.js';
+import { isFamilyMember, isNotBlocked } from './conditions.js';
+
+export const IS_POST_VISIBLE = `${isFamilyMember('posts.family_id')}
+  AND ${isNotBlocked('posts.author_id')}
+  AND (posts.audience = 'all' OR posts.author_id = :viewerId
+    OR EXISTS (SELECT 1 FROM post_viewers WHERE post_id = posts.id AND user_id = :viewerId))`;
+
+export const postAccessRules = {
+  post: { table: 'posts', condition: IS_POST_VISIBLE, previewText: 'posts.text' },
+} satisfies AccessRules;

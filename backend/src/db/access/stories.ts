@@ -1,0 +1,3 @@
+import type { AccessRules } from './accessRule.js';
+
+export const storyAccessRules = {} satisfies AccessRules;

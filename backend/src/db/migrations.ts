@@ -1,0 +1,33 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { Database } from './database.js';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+export function listAppliedMigrations(database: Database): string[] {
+  database.connection.exec('CREATE TABLE IF NOT EXISTS schema_migrations (name TEXT PRIMARY KEY) STRICT');
+  return database.pluck<string>('SELECT name FROM schema_migrations ORDER BY name');
+}
+
+/** Throws if the database has a migration that this release does not know. */
+export function listPendingMigrations(database: Database, directory = MIGRATIONS_DIRECTORY): string[] {
+  const knownNames = readdirSync(directory)
+    .filter((name) => name.endsWith('.sql'))
+    .sort();
+  const appliedNames = listAppliedMigrations(database);
+  const unknownName = appliedNames.find((name) => !knownNames.includes(name));
+  if (unknownName) {
+    throw new Error(`The database is newer than this server: it has migration "${unknownName}".`);
+  }
+  return knownNames.filter((name) => !appliedNames.includes(name));
+}
+
+export function applyMigrations(database: Database, directory = MIGRATIONS_DIRECTORY): void {
+  for (const name of listPendingMigrations(database, directory)) {
+    database.transaction(() => {
+      database.connection.exec(readFileSync(join(directory, name), 'utf8'));
+      database.run('INSERT INTO schema_migrations (name) VALUES (:name)', { name });
+    });
+  }
+}

@@ -1,0 +1,90 @@
+import type { MediaKind } from '../../schemas/media.js';
+import type { ResourceType } from '../access/accessRule.js';
+import { isResourceVisible, type Resource } from '../access/index.js';
+import type { Database } from '../database.js';
+
+export interface MediaRow {
+  id: string;
+  kind: MediaKind;
+  width: number | null;
+  height: number | null;
+  thumbhash: string | null;
+  durationSec: number | null;
+}
+
+export interface StoredMediaRow extends MediaRow {
+  ownerId: string | null;
+  state: 'uploading' | 'uploaded' | 'attached' | 'detached';
+  mimeType: string | null;
+  bytes: number;
+}
+
+export interface MediaProperties extends Omit<MediaRow, 'id' | 'kind'> {
+  mimeType: string;
+  takenAt: string | null;
+}
+
+const MEDIA_COLUMNS = 'media.id, kind, width, height, thumbhash, duration_sec AS durationSec';
+
+const SELECT_STORED_MEDIA = `SELECT ${MEDIA_COLUMNS}, owner_id AS ownerId, state, mime_type AS mimeType, bytes FROM media`;
+
+// Once attached, media follows its content's rule, even for the uploader.
+const SELECT_VISIBLE_MEDIA = `${SELECT_STORED_MEDIA} WHERE id = :id AND (
+  (state = 'uploaded' AND owner_id = :viewerId)
+  OR EXISTS (SELECT 1 FROM media_attachments AS attachment WHERE attachment.media_id = media.id
+    AND ${isResourceVisible('attachment.resource_type', 'attachment.resource_id')}))`;
+
+export function findMedia(database: Database, id: string): StoredMediaRow | undefined {
+  return database.get(`${SELECT_STORED_MEDIA} WHERE id = :id`, { id });
+}
+
+export function findVisibleMedia(
+  database: Database,
+  parameters: { viewerId: string; id: string },
+): StoredMediaRow | undefined {
+  return database.get(SELECT_VISIBLE_MEDIA, parameters);
+}
+
+export function insertMedia(
+  database: Database,
+  media: { id: string; ownerId: string | null; kind: MediaKind; bytes: number; createdAt: string },
+): void {
+  database.run(
+    `INSERT INTO media (id, owner_id, kind, state, bytes, created_at)
+     VALUES (:id, :ownerId, :kind, 'uploading', :bytes, :createdAt)`,
+    media,
+  );
+}
+
+export function markMediaUploaded(database: Database, media: MediaProperties & { id: string }): void {
+  database.run(
+    `UPDATE media SET state = 'uploaded', mime_type = :mimeType, width = :width, height = :height,
+       thumbhash = :thumbhash, duration_sec = :durationSec, taken_at = :takenAt
+     WHERE id = :id AND state = 'uploading'`,
+    media,
+  );
+}
+
+export function listAttachedMedia(
+  database: Database,
+  type: ResourceType,
+  resourceIds: string[],
+): (MediaRow & { resourceId: string })[] {
+  return database.all(
+    `SELECT resource_id AS resourceId, ${MEDIA_COLUMNS}
+     FROM media_attachments JOIN media ON media.id = media_id
+     WHERE resource_type = :type AND resource_id IN (SELECT value FROM json_each(:resourceIds))
+     ORDER BY resource_id, position`,
+    { type, resourceIds: JSON.stringify(resourceIds) },
+  );
+}
+
+/** Checks nothing; `attachMedia` is the guarded way in. */
+export function replaceAttachments(database: Database, resource: Resource, mediaIds: string[]): void {
+  database.run('DELETE FROM media_attachments WHERE resource_type = :type AND resource_id = :id', resource);
+  database.run(
+    `INSERT INTO media_attachments (resource_type, resource_id, position, media_id)
+     SELECT :type, :id, key, value FROM json_each(:mediaIds)`,
+    { ...resource, mediaIds: JSON.stringify(mediaIds) },
+  );
+}

@@ -1,0 +1,17 @@
+/** Names a kind of job and fixes its payload type. Stored rows carry the name, so it never changes. */
+export interface JobType<Payload> {
+  name: string;
+  /** Exists only at compile time. */
+  payloadType?: Payload;
+}
+
+/** Names a fact that other features can subscribe to. */
+export type EventType<Payload> = JobType<Payload>;
+
+export function defineJob<Payload>(name: string): JobType<Payload> {
+  return { name };
+}
+
+export function defineEvent<Payload>(name: string): EventType<Payload> {
+  return { name };
+}

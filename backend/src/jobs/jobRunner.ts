@@ -1,0 +1,134 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { isAsyncFunction } from 'node:util/types';
+import type { FastifyBaseLogger } from 'fastify';
+import { getTimestamp, HOUR_MS, type Clock } from '../clock.js';
+import type { Database } from '../db/database.js';
+import { deleteJob, listDueJobs, postponeJob, type JobRow } from '../db/repositories/jobs.js';
+
+/** A handler that awaits anything must be declared `async`: that keeps it outside the transaction. */
+export type JobHandler<Payload> = (payload: Payload) => void | Promise<void>;
+
+export interface JobRunner {
+  /** Starts running jobs in the background. */
+  start(): void;
+  /** Tells a started runner that a job was enqueued. */
+  wake(): void;
+  /** Resolves when no job is due or running. */
+  runDueJobs(): Promise<void>;
+  /** Starts no further job and waits for the running ones. */
+  stop(): Promise<void>;
+}
+
+const POLL_INTERVAL_MS = 1000;
+const BATCH_SIZE = 50;
+const CONCURRENCY_PER_TYPE = 2;
+const FIRST_RETRY_DELAY_MS = 5000;
+
+export function createJobRunner(
+  database: Database,
+  clock: Clock,
+  logger: FastifyBaseLogger,
+  handlers: ReadonlyMap<string, JobHandler<never>>,
+): JobRunner {
+  const runningJobs = new Map<JobRow, Promise<void>>();
+  let pollTimer: NodeJS.Timeout | undefined;
+  let isWakeScheduled = false;
+
+  function callHandler(job: JobRow): void | Promise<void> {
+    const handler = handlers.get(job.type);
+    if (!handler) throw new Error(`Job type "${job.type}" has no handler.`);
+    return handler(JSON.parse(job.payload) as never);
+  }
+
+  function scheduleRetry(job: JobRow, error: unknown): void {
+    logger.error({ err: error, jobType: job.type, attemptCount: job.attemptCount + 1 }, 'Job failed.');
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** job.attemptCount, HOUR_MS);
+    postponeJob(database, { seq: job.seq, runAt: getTimestamp(clock, delayMs) });
+  }
+
+  function runSynchronousJob(job: JobRow): void {
+    try {
+      database.transaction(() => {
+        if (deleteJob(database, job.seq)) void callHandler(job);
+      });
+    } catch (error) {
+      scheduleRetry(job, error);
+    }
+  }
+
+  async function runAsynchronousJob(job: JobRow): Promise<void> {
+    try {
+      await callHandler(job);
+      deleteJob(database, job.seq);
+    } catch (error) {
+      scheduleRetry(job, error);
+    }
+  }
+
+  function isAtConcurrencyLimit(type: string): boolean {
+    return [...runningJobs.keys()].filter((job) => job.type === type).length >= CONCURRENCY_PER_TYPE;
+  }
+
+  function startAsynchronousJob(job: JobRow): void {
+    if (isAtConcurrencyLimit(job.type)) return;
+    const completion = runAsynchronousJob(job)
+      .then(wake, logRunnerError)
+      .finally(() => runningJobs.delete(job));
+    runningJobs.set(job, completion);
+  }
+
+  /** Returns the number of due jobs found. The synchronous ones share one commit. */
+  function runBatch(): number {
+    const running = [...runningJobs.keys()];
+    const jobs = listDueJobs(database, {
+      now: getTimestamp(clock),
+      excludedSeqs: running.map((job) => job.seq),
+      excludedTypes: running.map((job) => job.type).filter(isAtConcurrencyLimit),
+      rowLimit: BATCH_SIZE,
+    });
+    const asynchronousJobs = jobs.filter((job) => isAsyncFunction(handlers.get(job.type)));
+    const synchronousJobs = jobs.filter((job) => !asynchronousJobs.includes(job));
+    if (synchronousJobs.length > 0) database.transaction(() => synchronousJobs.forEach(runSynchronousJob));
+    asynchronousJobs.forEach(startAsynchronousJob);
+    return jobs.length;
+  }
+
+  // The jobs stay in the table, so the next poll tries again; a full disk is the usual cause.
+  function logRunnerError(error: unknown): void {
+    logger.error({ err: error }, 'The job runner could not update the jobs table.');
+  }
+
+  function wake(): void {
+    if (isWakeScheduled || !pollTimer) return;
+    isWakeScheduled = true;
+    setImmediate(() => {
+      isWakeScheduled = false;
+      try {
+        if (pollTimer && runBatch() === BATCH_SIZE) wake();
+      } catch (error) {
+        logRunnerError(error);
+      }
+    });
+  }
+
+  return {
+    wake,
+
+    start() {
+      pollTimer = setInterval(wake, POLL_INTERVAL_MS);
+      wake();
+    },
+
+    async runDueJobs() {
+      while (runBatch() > 0 || runningJobs.size > 0) {
+        await (runningJobs.size > 0 ? Promise.race(runningJobs.values()) : yieldToEventLoop());
+      }
+    },
+
+    async stop() {
+      clearInterval(pollTimer);
+      pollTimer = undefined;
+      await Promise.all(runningJobs.values());
+    },
+  };
+}

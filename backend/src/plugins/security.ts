@@ -1,0 +1,37 @@
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance } from 'fastify';
+
+/** Security headers, signed cookies, and the limiter that a route turns on with `config.rateLimit`. */
+export async function registerSecurity(app: FastifyInstance): Promise<void> {
+  const { config } = app.context;
+  await app.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // The guest page encodes voice notes with a WebAssembly module in a worker.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", 'blob:'],
+        imgSrc: ["'self'", 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  if (config.corsOrigins) {
+    await app.register(cors, {
+      origin: config.corsOrigins,
+      methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['Location', 'Upload-Offset', 'Upload-Length'],
+    });
+  }
+  await app.register(cookie, { secret: config.signingSecret });
+  await app.register(rateLimit, { global: false, hook: 'preHandler', allowList: () => !config.areRateLimitsEnabled });
+}

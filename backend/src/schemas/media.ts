@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export const mediaKindSchema = z.enum(['photo', 'video', 'audio', 'document']);
+
+export const mediaSchema = z
+  .object({
+    id: z.string(),
+    kind: mediaKindSchema,
+    url: z.string(),
+    thumbnailUrl: z.string().nullable(),
+    width: z.number().nullable(),
+    height: z.number().nullable(),
+    thumbhash: z.string().nullable(),
+    durationSec: z.number().nullable(),
+  })
+  .meta({ id: 'Media' });
+
+export type MediaKind = z.infer<typeof mediaKindSchema>;
+export type Media = z.infer<typeof mediaSchema>;

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+/** A screen that a notification, a mail link, a search result or the assistant can open. */
+export const targetSchema = z
+  .object({
+    type: z.enum([
+      'post',
+      'card',
+      'trip',
+      'ticket',
+      'event',
+      'conversation',
+      'prompt',
+      'answer',
+      'biography',
+      'journal',
+      'wishList',
+      'giving',
+      'timeCapsule',
+      'order',
+      'archive',
+      'person',
+      'family',
+      'invite',
+      'report',
+    ]),
+    id: z.string(),
+  })
+  .meta({ id: 'Target' });
+
+export type Target = z.infer<typeof targetSchema>;

@@ -1,0 +1,12 @@
+import { defineEvent } from '../../jobs/definitions.js';
+
+interface MembershipChange {
+  familyId: string;
+  userId: string;
+  personId: string;
+}
+
+export const familyCreated = defineEvent<{ familyId: string }>('family.created');
+export const memberJoined = defineEvent<MembershipChange>('member.joined');
+/** The member left, was removed or deleted their account. The Person stays, without a user id. */
+export const memberLeft = defineEvent<MembershipChange>('member.left');

@@ -1,0 +1,72 @@
+import type { Context } from '../../context.js';
+import type { ResourceType } from '../../db/access/accessRule.js';
+import type { Resource } from '../../db/access/index.js';
+import { findVisibleMedia, listAttachedMedia, replaceAttachments, type MediaRow } from '../../db/repositories/media.js';
+import { ApiError } from '../../errors.js';
+import type { Media, MediaKind } from '../../schemas/media.js';
+
+export function presentMedia({ mediaSigner }: Context, row: MediaRow): Media {
+  return {
+    id: row.id,
+    kind: row.kind,
+    url: mediaSigner.createUrl(row.id, 'display'),
+    thumbnailUrl: row.thumbhash === null ? null : mediaSigner.createUrl(row.id, 'thumbnail'),
+    width: row.width,
+    height: row.height,
+    thumbhash: row.thumbhash,
+    durationSec: row.durationSec,
+  };
+}
+
+/** The signed media of each resource, in one query. The caller has already applied the resources' rule. */
+export function loadMediaByResource(context: Context, type: ResourceType, resourceIds: string[]): Map<string, Media[]> {
+  const mediaByResource = new Map<string, Media[]>();
+  for (const row of listAttachedMedia(context.database, type, resourceIds)) {
+    const media = mediaByResource.get(row.resourceId) ?? [];
+    media.push(presentMedia(context, row));
+    mediaByResource.set(row.resourceId, media);
+  }
+  return mediaByResource;
+}
+
+export function loadMedia(context: Context, resource: Resource): Media[] {
+  return listAttachedMedia(context.database, resource.type, [resource.id]).map((row) => presentMedia(context, row));
+}
+
+interface AttachmentRequest {
+  userId: string;
+  resource: Resource;
+  mediaIds: string[];
+  allowedKinds: MediaKind[];
+}
+
+/** Replaces a resource's media. Each id is either attached to it already or was uploaded by `userId`. */
+export function attachMedia(
+  { database }: Context,
+  { userId, resource, mediaIds, allowedKinds }: AttachmentRequest,
+): MediaRow[] {
+  const currentMedia = listAttachedMedia(database, resource.type, [resource.id]);
+  const rows = [...new Set(mediaIds)].map((id) => {
+    const current = currentMedia.find((media) => media.id === id);
+    if (current) return current;
+    const media = findVisibleMedia(database, { viewerId: userId, id });
+    if (media?.ownerId !== userId) {
+      throw new ApiError(400, 'MEDIA_NOT_FOUND', `mediaId "${id}" is not a finished upload of the caller.`);
+    }
+    if (!allowedKinds.includes(media.kind)) {
+      throw new ApiError(
+        400,
+        'WRONG_MEDIA_KIND',
+        `mediaId "${id}" has kind "${media.kind}"; expected ${allowedKinds.join(' or ')}.`,
+      );
+    }
+    return media;
+  });
+  if (rows.length > 0 || currentMedia.length > 0)
+    replaceAttachments(
+      database,
+      resource,
+      rows.map((media) => media.id),
+    );
+  return rows;
+}

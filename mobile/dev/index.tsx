@@ -1,0 +1,41 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { App } from '../src/App';
+import type { RootRoutes } from '../src/navigation/routes';
+import { createRuntime, type Runtime } from '../src/runtime';
+import { createDevBilling } from './billing';
+import { TestLoginPicker } from './TestLoginPicker';
+
+const isPreview = Platform.OS === 'web';
+const navigationRef = createNavigationContainerRef<RootRoutes>();
+
+/** The server runs on the machine that serves the bundle. Browser tests name theirs in localStorage. */
+function getServerUrl(): string {
+  const host = isPreview ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+  const testServerUrl = isPreview ? localStorage.getItem('dev.serverUrl') : null;
+  return testServerUrl ?? `http://${host}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 4000}`;
+}
+
+async function createDevRuntime(): Promise<Runtime> {
+  // Several phone modules throw when a browser imports them.
+  const platformServices = isPreview
+    ? await (await import('./previewServices')).createPreviewServices()
+    : (await import('../src/services/phoneServices')).createPhoneServices();
+  const serverUrl = getServerUrl();
+  const standIns = { billing: createDevBilling(serverUrl), crashReporter: { recordError: console.error } };
+  const runtime = createRuntime({ ...platformServices, ...standIns }, serverUrl);
+  // Browser tests sign in and open screens through this handle.
+  Object.assign(globalThis, { linden: { runtime, navigationRef } });
+  return runtime;
+}
+
+function DevApp(): ReactNode {
+  const [runtime, setRuntime] = useState<Runtime>();
+  useEffect(() => void createDevRuntime().then(setRuntime), []);
+  return runtime && <App runtime={runtime} navigationRef={navigationRef} overlay={<TestLoginPicker />} />;
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import type { ColorName, TextVariant, Tone } from '../../theme';
+import { getFirstName } from '../../utils/text';
+import { Icon, Row, Text, type IconName } from '../ui';
+
+type BadgeSubject = Pick<Schemas['Person'], 'kind' | 'isDeceased' | 'isPremium'>;
+
+export const BADGES = {
+  premium: { icon: 'star-filled', color: 'celebration', tone: 'celebration' },
+  memorial: { icon: 'sunset', color: 'memorial', tone: 'memorial' },
+  managed: { icon: 'shield', color: 'primary', tone: 'primary' },
+  pet: { icon: 'paw', color: 'accent', tone: 'accent' },
+} as const satisfies Record<string, { icon: IconName; color: ColorName; tone: Tone }>;
+
+export type BadgeName = keyof typeof BADGES;
+
+/** The person's badges, the most telling first. */
+export function listBadges({ kind, isDeceased, isPremium }: BadgeSubject): BadgeName[] {
+  const badges: (BadgeName | false)[] = [
+    isDeceased && 'memorial',
+    kind === 'pet' && 'pet',
+    ['child', 'pet', 'memorial'].includes(kind) && 'managed',
+    isPremium && !isDeceased && 'premium',
+  ];
+  return badges.filter((badge) => badge !== false);
+}
+
+interface PersonNameProps {
+  person: (BadgeSubject & { name: string }) | undefined;
+  variant?: TextVariant;
+  color?: ColorName;
+  isFirstNameOnly?: boolean;
+  numberOfLines?: number;
+}
+
+/** A name with its leading badge. */
+export function PersonName({
+  person,
+  variant = 'rowTitle',
+  color,
+  isFirstNameOnly,
+  numberOfLines,
+}: PersonNameProps): ReactNode {
+  const { t } = useTranslation();
+  const name = person?.name ?? t('common.someone');
+  const badge = person && listBadges(person)[0];
+  return (
+    <Row gap="xs" style={{ flexShrink: 1 }}>
+      <Text variant={variant} color={color} numberOfLines={numberOfLines}>
+        {isFirstNameOnly ? getFirstName(name) : name}
+      </Text>
+      {badge && (
+        <View accessible role="img" aria-label={t(`common.badges.${badge}`)}>
+          <Icon name={BADGES[badge].icon} color={BADGES[badge].color} size={variant === 'heading' ? 18 : 14} />
+        </View>
+      )}
+    </Row>
+  );
+}

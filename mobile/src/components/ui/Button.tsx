@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { background: 'primary', foreground: 'onPrimary', border: 'primary' },
+  secondary: { background: 'primaryTint', foreground: 'primary', border: 'primaryTint' },
+  outline: { background: 'surface', foreground: 'primary', border: 'border' },
+  text: { background: 'transparent', foreground: 'primary', border: 'transparent' },
+  danger: { background: 'danger', foreground: 'onPrimary', border: 'danger' },
+  dangerText: { background: 'transparent', foreground: 'danger', border: 'transparent' },
+  celebration: { background: 'celebration', foreground: 'onCelebration', border: 'celebration' },
+} satisfies Record<string, Record<string, ColorName>>;
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof VARIANTS;
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** Shares a row's width with its siblings. */
+  grow?: boolean;
+  /** For a label that is unclear without its surroundings, such as "Claim". */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button(props: ButtonProps): ReactNode {
+  const {
+    label,
+    onPress,
+    variant = 'primary',
+    size = 'regular',
+    icon,
+    isLoading,
+    isDisabled,
+    grow,
+    accessibilityLabel,
+    style,
+  } = props;
+  const { colors } = useTheme();
+  const { background, foreground, border } = VARIANTS[variant];
+  return (
+    <Touchable
+      label={accessibilityLabel ?? label}
+      onPress={() => onPress()}
+      disabled={isDisabled || isLoading}
+      aria-busy={isLoading}
+      style={[
+        styles.button,
+        styles[size],
+        { backgroundColor: colors[background], borderColor: colors[border] },
+        grow && styles.growing,
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={foreground} />
+      )}
+      <Text variant={size === 'small' ? 'label' : 'rowTitle'} color={foreground} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    paddingVertical: spacing.xs,
+  },
+  regular: { minHeight: sizes.control, paddingHorizontal: spacing.xl },
+  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.card },
+  growing: { flex: 1, paddingHorizontal: spacing.sm },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  icon?: IconName;
+  grow?: boolean;
+}
+
+export function Chip({ label, isSelected, onPress, icon, grow }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected, grow && styles.growing]}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface ChipRowProps<Value> {
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** One choice among a few. It scrolls sideways, out to the edges of the page. */
+export function ChipRow<Value extends string>({ options, value, onChange }: ChipRowProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chip: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  growing: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.page },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.page },
+}));

@@ -1,0 +1,112 @@
+import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog, Portal, Snackbar } from 'react-native-paper';
+import { describeError } from '../../i18n';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { Button } from './Button';
+import { Stack } from './Layout';
+import { Text } from './Text';
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface Feedback {
+  /** Resolves to true if the user confirms. */
+  confirm(question: Question): Promise<boolean>;
+  showToast(message: string): void;
+  /** Shows an error in the user's words. */
+  showError(error: unknown): void;
+}
+
+const TOAST_DURATION_MS = 5000;
+
+const FeedbackContext = createContext<Feedback | null>(null);
+
+export function useFeedback(): Feedback {
+  const feedback = use(FeedbackContext);
+  if (!feedback) throw new Error('useFeedback was called outside <FeedbackProvider>.');
+  return feedback;
+}
+
+function QuestionDialog({
+  question,
+  onAnswer,
+}: {
+  question: Question;
+  onAnswer(isConfirmed: boolean): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
+      <Stack role="alertdialog" aria-label={question.title} style={styles.dialogContent}>
+        <Text variant="heading">{question.title}</Text>
+        {question.message ? <Text color="textMuted">{question.message}</Text> : null}
+        <Button
+          label={question.confirmLabel}
+          variant={question.isDestructive ? 'danger' : 'primary'}
+          onPress={() => onAnswer(true)}
+        />
+        <Button label={question.cancelLabel ?? t('common.cancel')} variant="outline" onPress={() => onAnswer(false)} />
+      </Stack>
+    </Dialog>
+  );
+}
+
+/** Goes above `PaperProvider`, so that content in portals can use it too; the outlet goes below it. */
+export function FeedbackProvider({ children }: { children(outlet: ReactNode): ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [prompt, setPrompt] = useState<{ question: Question; resolve(isConfirmed: boolean): void }>();
+  const [toast, setToast] = useState<string>();
+  const feedback = useMemo<Feedback>(
+    () => ({
+      confirm: (question) => new Promise((resolve) => setPrompt({ question, resolve })),
+      showToast: setToast,
+      showError: (error) => setToast(describeError(t, error)),
+    }),
+    [t],
+  );
+
+  function answerPrompt(isConfirmed: boolean): void {
+    setPrompt(undefined);
+    prompt?.resolve(isConfirmed);
+  }
+
+  const outlet = (
+    <>
+      {prompt && (
+        <Portal>
+          <QuestionDialog question={prompt.question} onAnswer={answerPrompt} />
+        </Portal>
+      )}
+      {toast !== undefined && (
+        <Portal>
+          <Snackbar
+            key={toast}
+            visible
+            duration={TOAST_DURATION_MS}
+            onDismiss={() => setToast(undefined)}
+            wrapperStyle={styles.toastPosition}
+            style={styles.toast}
+          >
+            {toast}
+          </Snackbar>
+        </Portal>
+      )}
+    </>
+  );
+  return <FeedbackContext value={feedback}>{children(outlet)}</FeedbackContext>;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  dialog: { borderRadius: 24, backgroundColor: colors.surface },
+  dialogContent: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  toastPosition: { bottom: 72, pointerEvents: 'none' },
+  toast: { borderRadius: radii.tile },
+}));

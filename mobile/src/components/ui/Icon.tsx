@@ -1,0 +1,68 @@
+import Feather from '@expo/vector-icons/Feather';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { radii, TONES, useTheme, type ColorName, type Tone } from '../../theme';
+
+/** The solid shapes that Feather lacks, on its 24-point grid. */
+const DRAWN_PATHS = {
+  paw: 'M12 11c3 0 6.5 4.5 6.5 7.2 0 3.3-4 2-6.5 2s-6.5 1.3-6.5-2C5.5 15.5 9 11 12 11zM8.7 2.5a2.3 3.2 0 100 6.4 2.3 3.2 0 000-6.4zm6.6 0a2.3 3.2 0 100 6.4 2.3 3.2 0 000-6.4zM3.3 8a2.1 2.8 0 100 5.6 2.1 2.8 0 000-5.6zm17.4 0a2.1 2.8 0 100 5.6 2.1 2.8 0 000-5.6z',
+  'heart-filled': 'M12 21.5C7 17.5 1.5 13.5 1.5 8.3A5.6 5.6 0 0112 5.7a5.6 5.6 0 0110.5 2.6c0 5.2-5.5 9.2-10.5 13.2z',
+  'star-filled': 'M12 1.5l3.3 6.7 7.3 1-5.3 5.2 1.3 7.3L12 18.2l-6.6 3.5 1.3-7.3-5.3-5.2 7.3-1z',
+  'play-filled': 'M7 3.5l14 8.5-14 8.5z',
+};
+
+export type IconName = keyof typeof Feather.glyphMap | keyof typeof DRAWN_PATHS;
+
+function isDrawnIcon(name: IconName): name is keyof typeof DRAWN_PATHS {
+  return name in DRAWN_PATHS;
+}
+
+export function Icon({
+  name,
+  size = 20,
+  color = 'text',
+}: {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}): ReactNode {
+  const colorValue = useTheme().colors[color];
+  return (
+    <View aria-hidden>
+      {isDrawnIcon(name) ? (
+        <Svg width={size} height={size} viewBox="0 0 24 24">
+          <Path d={DRAWN_PATHS[name]} fill={colorValue} />
+        </Svg>
+      ) : (
+        <Feather name={name} size={size} color={colorValue} />
+      )}
+    </View>
+  );
+}
+
+export function IconTile({
+  name,
+  tone = 'primary',
+  size = 44,
+}: {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}): ReactNode {
+  const backgroundColor = useTheme().colors[TONES[tone].background];
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: radii.tile,
+        backgroundColor,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Icon name={name} size={Math.round(size * 0.45)} color={TONES[tone].foreground} />
+    </View>
+  );
+}

@@ -1,0 +1,173 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, radii, spacing, type Tone } from '../../theme';
+import { Card } from './Card';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Divider, Row, Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function SectionHeading({ title }: { title: string }): ReactNode {
+  return (
+    <Text role="heading" variant="overline" color="textMuted" style={useStyles().sectionHeading}>
+      {title}
+    </Text>
+  );
+}
+
+/** A card of rows with dividers between them. */
+export function ListGroup({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card isFlush>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={isValidElement(child) ? child.key : index}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+interface RowContentProps {
+  title: string;
+  /** Shown in place of the plain title, which stays the accessibility label. */
+  titleContent?: ReactNode;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Shown in place of the icon tile, such as an avatar. */
+  leading?: ReactNode;
+}
+
+function RowContent({ title, titleContent, subtitle, icon, tone, leading }: RowContentProps): ReactNode {
+  return (
+    <>
+      {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
+      <Stack gap="none" grow>
+        {titleContent ?? (
+          <Text variant="rowTitle" color={tone === 'danger' ? 'danger' : 'text'}>
+            {title}
+          </Text>
+        )}
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+    </>
+  );
+}
+
+function getRowLabel({ title, subtitle }: RowContentProps): string {
+  return subtitle ? `${title}, ${subtitle}` : title;
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress?(): void;
+  /** Part of the row's own touch target. The default is a chevron; pass null for nothing. */
+  trailing?: ReactNode;
+  /** A control beside the row's touch target, such as a button. */
+  action?: ReactNode;
+  /** Makes the row a checkbox or a radio button. */
+  selection?: { role: 'checkbox' | 'radio'; isSelected: boolean };
+}
+
+export function ListRow({ onPress, trailing, action, selection, ...content }: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const chevron = onPress && !action ? <Icon name="chevron-right" color="textMuted" /> : null;
+  const children = (
+    <>
+      <RowContent {...content} />
+      {trailing === undefined && !selection ? chevron : trailing}
+      {selection && <SelectionMark isSelected={selection.isSelected} />}
+    </>
+  );
+  return (
+    <Row gap="none">
+      {onPress ? (
+        <Touchable
+          label={getRowLabel(content)}
+          role={selection?.role}
+          aria-checked={selection?.isSelected}
+          onPress={() => onPress()}
+          style={styles.row}
+        >
+          {children}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{children}</View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </Row>
+  );
+}
+
+export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, isSelected && styles.selectedMark]}>
+      {isSelected && <Icon name="check" size={16} color="onPrimary" />}
+    </View>
+  );
+}
+
+/** The whole row is the switch, which makes a far larger target than the platform's control. */
+export function SwitchRow({
+  value,
+  onChange,
+  ...content
+}: RowContentProps & { value: boolean; onChange(value: boolean): void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap="none">
+      <Touchable
+        role="switch"
+        label={getRowLabel(content)}
+        aria-checked={value}
+        onPress={() => onChange(!value)}
+        style={styles.row}
+      >
+        <RowContent {...content} />
+        <View style={[styles.track, value && styles.enabledTrack]}>
+          <View style={styles.thumb}>{value && <Icon name="check" size={14} color="primary" />}</View>
+        </View>
+      </Touchable>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  sectionHeading: { marginTop: spacing.xs, marginHorizontal: spacing.xs, flexShrink: 0 },
+  row: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.card,
+    paddingVertical: 10,
+  },
+  action: { maxWidth: '45%', marginLeft: -spacing.sm, paddingRight: spacing.md, paddingVertical: spacing.xs },
+  mark: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.connector,
+  },
+  selectedMark: { borderColor: colors.primary, backgroundColor: colors.primary },
+  track: { width: 52, padding: 3, borderRadius: radii.pill, backgroundColor: colors.connector },
+  enabledTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: {
+    width: 25,
+    height: 25,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));

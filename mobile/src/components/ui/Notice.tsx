@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../i18n';
+import { radii, spacing, TONES, useTheme, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** A tinted line of explanation. */
+export function Notice({
+  message,
+  icon = 'info',
+  tone = 'primary',
+}: {
+  message: string;
+  icon?: IconName;
+  tone?: Tone;
+}): ReactNode {
+  const { background, foreground } = TONES[tone];
+  const backgroundColor = useTheme().colors[background];
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : undefined}
+      gap="md"
+      style={{ padding: spacing.md, borderRadius: radii.input, backgroundColor }}
+    >
+      <Icon name={icon} size={18} color={foreground} />
+      <Text variant="label" color={foreground}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** A failed action's reason, in the user's words. Renders nothing without an error. */
+export function ErrorNotice({ error }: { error: unknown }): ReactNode {
+  const { t } = useTranslation();
+  return error ? <Notice tone="danger" icon="alert-circle" message={describeError(t, error)} /> : null;
+}

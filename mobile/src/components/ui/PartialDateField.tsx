@@ -1,0 +1,92 @@
+import { isExists } from 'date-fns';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getMonthName, parsePartialDate } from '../../utils/dates';
+import { Row } from './Layout';
+import { SelectField } from './SelectField';
+import { Text } from './Text';
+import { Field, TextField } from './TextField';
+
+interface PartialDateFieldProps {
+  label: string;
+  /** Read once. "1955-01-15", "1955-01", "1955", "--01-15" or null. */
+  value: string | null;
+  /** Also reports unfinished dates; check with `isValidPartialDate` before saving. */
+  onChange(value: string | null): void;
+  hint?: string;
+  error?: string;
+}
+
+interface TypedParts {
+  year: string;
+  month: number | null;
+  day: string;
+}
+
+const LEAP_YEAR = 2000;
+const MONTHS = Array.from({ length: 12 }, (_item, index) => index + 1);
+
+function joinParts({ year, month, day }: TypedParts): string | null {
+  if (!month && !day) return year || null;
+  const yearAndMonth = `${year || '-'}-${String(month ?? 0).padStart(2, '0')}`;
+  return day ? `${yearAndMonth}-${day.padStart(2, '0')}` : yearAndMonth;
+}
+
+/** True for no date, and for a real date that is not in a future year. */
+export function isValidPartialDate(date: string | null): boolean {
+  if (date === null) return true;
+  if (!/^(\d{4}(-\d\d){0,2}|--\d\d-\d\d)$/.test(date) || date.includes('-00')) return false;
+  const { year = LEAP_YEAR, month = 1, day = 1 } = parsePartialDate(date);
+  return year <= new Date().getFullYear() && isExists(year, month - 1, day);
+}
+
+/** A birth or death date, of which any part may be unknown. */
+export function PartialDateField({ label, value, onChange, hint, error }: PartialDateFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const [parts, setParts] = useState<TypedParts>(() => {
+    const { year, month, day } = parsePartialDate(value ?? '');
+    return { year: year ? String(year).padStart(4, '0') : '', month: month ?? null, day: String(day ?? '') };
+  });
+  const monthOptions = [
+    ...MONTHS.map((month) => ({ value: month, label: getMonthName(month) })),
+    { value: 0, label: t('common.unknown') },
+  ];
+
+  function updateParts(changes: Partial<TypedParts>): void {
+    setParts({ ...parts, ...changes });
+    onChange(joinParts({ ...parts, ...changes }));
+  }
+
+  return (
+    <Field hint={hint} error={error}>
+      <Text variant="rowTitle">{label}</Text>
+      <Row align="flex-start" role="group" aria-label={label}>
+        <View style={{ flex: 2 }}>
+          <TextField
+            label={t('common.day')}
+            inputMode="numeric"
+            value={parts.day}
+            onChangeText={(day) => updateParts({ day: day.replace(/\D/g, '') })}
+          />
+        </View>
+        <View style={{ flex: 5 }}>
+          <SelectField
+            label={t('common.month')}
+            options={monthOptions}
+            value={parts.month ?? undefined}
+            onChange={(month) => updateParts({ month: month || null })}
+          />
+        </View>
+        <View style={{ flex: 3 }}>
+          <TextField
+            label={t('common.year')}
+            inputMode="numeric"
+            value={parts.year}
+            onChangeText={(year) => updateParts({ year: year.replace(/\D/g, '') })}
+          />
+        </View>
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,45 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../api/errors';
+import { describeError } from '../../i18n';
+import { EmptyState } from './EmptyState';
+import { ListSkeleton } from './Skeleton';
+
+interface QueryViewProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch(): unknown };
+  skeleton?: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** Renders a query's data, or else its loading, offline, gone or error state. */
+export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }: QueryViewProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  if (getErrorCode(query.error) === 'NOT_FOUND') {
+    return (
+      <EmptyState icon="eye-off" backIcon="wind" title={t('common.goneTitle')} message={t('common.goneMessage')} />
+    );
+  }
+  if (query.data !== undefined) return children(query.data);
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="wifi-off"
+        backIcon="cloud"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineMessage')}
+      />
+    );
+  }
+  if (!query.error) return skeleton;
+  const retry = { label: t('common.retry'), onPress: query.refetch };
+  return (
+    <EmptyState
+      icon="cloud-off"
+      backIcon="umbrella"
+      title={t('common.errorTitle')}
+      message={describeError(t, query.error)}
+      action={retry}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export const IsInSheetContext = createContext(false);
+
+const TOP_GAP = 48;
+
+function OpenSheet({ title, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + TOP_GAP}
+        onClose={onClose}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+      >
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <Row justify="space-between">
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="x" label={t('common.close')} color="textMuted" onPress={onClose} />
+          </Row>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+// The library's own handle and background announce themselves as sliders; the Close button does their job.
+function SheetHandle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+function SheetBackground(): ReactNode {
+  return <View style={useStyles().background} />;
+}
+
+/** A bottom sheet that fits its content. Its children render in a portal, outside the screen's own contexts. */
+export function Sheet(props: SheetProps): ReactNode {
+  useEffect(() => {
+    if (props.isOpen) Keyboard.dismiss();
+  }, [props.isOpen]);
+
+  if (!props.isOpen) return null;
+  return (
+    <Portal>
+      <OpenSheet {...props} />
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  background: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: 2,
+    backgroundColor: colors.connector,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.page },
+  title: { marginLeft: spacing.xs },
+}));

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme, type ColorName, type TextVariant } from '../../theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+const HEADING_VARIANTS: TextVariant[] = ['display', 'heading', 'bookTitle'];
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {
+  const { colors, typography } = useTheme();
+  const isHeading = HEADING_VARIANTS.includes(variant);
+  return (
+    <NativeText
+      role={isHeading ? 'heading' : undefined}
+      maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+      {...props}
+      style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+    />
+  );
+}

@@ -1,0 +1,144 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing, useTheme, type TextVariant } from '../../theme';
+import { countCodePoints, isWithinLimit } from '../../utils/text';
+import { Row, Stack } from './Layout';
+import { IsInSheetContext } from './Sheet';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
+  label: string;
+  value: string;
+  isLabelHidden?: boolean;
+  /** No box around the text, for a composer inside a card. */
+  isBorderless?: boolean;
+  textVariant?: TextVariant;
+  hint?: string;
+  error?: string;
+  /** In code points. The text is never cut: near the limit a counter shows, and past it an error. */
+  limit?: number;
+  isCounterAlwaysShown?: boolean;
+  /** A control inside the box, after the text. */
+  accessory?: ReactNode;
+}
+
+const COUNTER_THRESHOLD = 0.8;
+
+export function CharacterCounter({ text, limit }: { text: string; limit: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Text variant="caption" color={isWithinLimit(text, limit) ? 'textMuted' : 'danger'} align="right">
+      {t('common.characterCount', { length: countCodePoints(text.trim()), limit })}
+    </Text>
+  );
+}
+
+/** The label above a control, and its error or hint below. */
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: {
+  label?: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}): ReactNode {
+  const message = error ?? hint;
+  return (
+    <Stack gap="xs">
+      {label ? <Text variant="label">{label}</Text> : null}
+      {children}
+      {message ? (
+        <Text role={error ? 'alert' : undefined} variant="caption" color={error ? 'danger' : 'textMuted'}>
+          {message}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+export function TextField(props: TextFieldProps): ReactNode {
+  const {
+    label,
+    isLabelHidden,
+    isBorderless,
+    textVariant = 'body',
+    hint,
+    error,
+    limit,
+    isCounterAlwaysShown,
+    accessory,
+    style,
+    ...inputProps
+  } = props;
+  const { t } = useTranslation();
+  const { colors, typography } = useTheme();
+  const styles = useFieldStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const shownError = limit && !isWithinLimit(props.value, limit) ? t('common.tooLong', { limit }) : error;
+  const isCounterShown =
+    limit !== undefined && (isCounterAlwaysShown || countCodePoints(props.value) > limit * COUNTER_THRESHOLD);
+
+  return (
+    <Field label={isLabelHidden ? undefined : label} hint={hint} error={shownError}>
+      <Row
+        gap="none"
+        style={!isBorderless && [styles.box, isFocused && styles.focused, Boolean(shownError) && styles.invalid]}
+      >
+        <Input
+          aria-label={label}
+          placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={2}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            props.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            props.onBlur?.(event);
+          }}
+          style={[
+            typography[textVariant],
+            styles.input,
+            props.multiline ? styles.multiline : styles.singleLine,
+            isBorderless && styles.borderless,
+            style,
+          ]}
+        />
+        {accessory}
+      </Row>
+      {isCounterShown && <CharacterCounter text={props.value} limit={limit} />}
+    </Field>
+  );
+}
+
+export const useFieldStyles = createThemedStyles(({ colors }) => ({
+  box: {
+    minHeight: sizes.control,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.md,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  // iOS draws a single line off centre when it has a line height.
+  singleLine: { lineHeight: undefined },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  borderless: { paddingHorizontal: 0, paddingVertical: 0 },
+}));

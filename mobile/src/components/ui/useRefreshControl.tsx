@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTheme } from '../../theme';
+
+/** Pull to refresh. Only a pull shows the spinner; a background refetch does not. */
+export function useRefreshControl(
+  refresh: (() => Promise<unknown>) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const { primary } = useTheme().colors;
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!refresh) return undefined;
+
+  const handleRefresh = (): void => {
+    setIsRefreshing(true);
+    void refresh().finally(() => setIsRefreshing(false));
+  };
+  return (
+    <RefreshControl
+      refreshing={isRefreshing && isOnline}
+      onRefresh={handleRefresh}
+      tintColor={primary}
+      colors={[primary]}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import type { Schemas } from '../../api/types';
+import { useApiQuery } from '../useApiQuery';
+import { useAccount, useMembership } from '../useSession';
+
+type Person = Schemas['Person'];
+
+export interface Directory {
+  /** Members, managed profiles and memorials; no placeholders. */
+  people: Person[];
+  /** Living people with an account. */
+  members: Person[];
+  me: Person | undefined;
+  /** The profiles that the user is a guardian of. */
+  managedPeople: Person[];
+  findPerson(personId: string | null | undefined): Person | undefined;
+  findByUserId(userId: string | null | undefined): Person | undefined;
+}
+
+const DIRECTORY_STALE_TIME_MS = 60_000;
+
+/** The current family's people. Content carries person ids, and this turns them into names and faces. */
+export function useDirectory(): Directory {
+  const { familyId, personId } = useMembership();
+  const accountId = useAccount().id;
+  const { data } = useApiQuery(
+    'listPeople',
+    { path: { familyId } },
+    { isAvailableOffline: true, staleTime: DIRECTORY_STALE_TIME_MS },
+  );
+
+  return useMemo(() => {
+    const people = data?.items ?? [];
+    const findPerson: Directory['findPerson'] = (id) => people.find((person) => person.id === id);
+    return {
+      people,
+      members: people.filter((person) => person.kind === 'member' && person.userId !== null),
+      me: findPerson(personId),
+      managedPeople: people.filter((person) => person.guardianIds.includes(accountId)),
+      findPerson,
+      findByUserId: (userId) => (userId ? people.find((person) => person.userId === userId) : undefined),
+    };
+  }, [data, personId, accountId]);
+}

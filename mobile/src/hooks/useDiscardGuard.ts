@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../components/ui';
+
+/** Asks before a form with changes is left. Call the returned function after saving, before navigating away. */
+export function useDiscardGuard(hasChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const { confirm } = useFeedback();
+  const { t } = useTranslation();
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const question = {
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    };
+    if (isLeavingAllowed.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isLeavingAllowed.current = true;
+  };
+}

@@ -1,0 +1,4 @@
+export const accounts = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const archives = {
+  errors: {},
+  notificationTitles: {},
+} as const;

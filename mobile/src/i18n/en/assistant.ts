@@ -1,0 +1,4 @@
+export const assistant = {
+  errors: {},
+  notificationTitles: {},
+} as const;

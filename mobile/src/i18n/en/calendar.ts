@@ -1,0 +1,4 @@
+export const calendar = {
+  errors: {},
+  notificationTitles: {},
+} as const;

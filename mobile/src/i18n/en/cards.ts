@@ -1,0 +1,4 @@
+export const cards = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const events = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const families = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const gedcom = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const giftDraws = {
+  errors: {},
+  notificationTitles: {},
+} as const;

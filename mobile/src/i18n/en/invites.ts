@@ -1,0 +1,4 @@
+export const invites = {
+  errors: {},
+  notificationTitles: {},
+} as const;

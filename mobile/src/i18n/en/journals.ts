@@ -1,0 +1,4 @@
+export const journals = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const keepsakes = {
+  errors: {},
+  notificationTitles: {},
+} as const;

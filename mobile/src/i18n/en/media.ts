@@ -1,0 +1,4 @@
+export const media = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const messages = {
+  errors: {},
+  notificationTitles: {},
+} as const;

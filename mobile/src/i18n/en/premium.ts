@@ -1,0 +1,4 @@
+export const premium = {
+  errors: {},
+  notificationTitles: {},
+} as const;

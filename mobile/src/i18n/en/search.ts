@@ -1,0 +1,4 @@
+export const search = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const stories = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const timeCapsules = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const trips = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const vault = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const wishLists = {
+  errors: {},
+  notificationTitles: {},
+} as const;

@@ -1,0 +1,4 @@
+export const yearbooks = {
+  errors: {},
+  notificationTitles: {},
+} as const;

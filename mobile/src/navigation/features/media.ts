@@ -1,0 +1,10 @@
+import type { Schemas } from '../../api/types';
+import type { FeatureModule } from '../feature';
+
+export type MediaRoutes = {
+  MediaViewer: { media: Schemas['Media'][]; initialIndex?: number };
+};
+
+export const mediaFeature: FeatureModule<MediaRoutes> = {
+  screens: {},
+};

@@ -1,0 +1,10 @@
+import type { FeatureModule } from '../feature';
+
+export type MessageRoutes = {
+  /** With `userId`, opens the direct conversation with that member, starting it if needed. */
+  Conversation: { conversationId: string } | { userId: string; draftText?: string };
+};
+
+export const messageFeature: FeatureModule<MessageRoutes> = {
+  screens: {},
+};

@@ -1,0 +1,12 @@
+import type { FeatureModule } from '../feature';
+
+export type SettingsRoutes = {
+  You: undefined;
+  Archive: undefined;
+  Reports: undefined;
+  Report: { type: 'post' | 'comment' | 'message' | 'cardEntry' | 'person'; id: string };
+};
+
+export const settingsFeature: FeatureModule<SettingsRoutes> = {
+  screens: {},
+};

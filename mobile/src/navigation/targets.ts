@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Schemas } from '../api/types';
+import type { RootRoutes } from './routes';
+
+type Target = Schemas['Target'];
+type Destination = { [Name in keyof RootRoutes]: { name: Name; params: RootRoutes[Name] } }[keyof RootRoutes];
+
+/** The one mapping from a target to its screen, for notifications, links, search and the assistant. */
+export const DESTINATIONS: Record<Target['type'], (id: string) => Destination> = {
+  post: (postId) => ({ name: 'PostDetail', params: { postId } }),
+  card: (cardId) => ({ name: 'BirthdayCard', params: { cardId } }),
+  trip: (tripId) => ({ name: 'Trip', params: { tripId } }),
+  ticket: (tripItemId) => ({ name: 'Ticket', params: { tripItemId } }),
+  event: (eventId) => ({ name: 'Event', params: { eventId } }),
+  conversation: (conversationId) => ({ name: 'Conversation', params: { conversationId } }),
+  prompt: (promptId) => ({ name: 'Prompt', params: { promptId } }),
+  answer: (answerId) => ({ name: 'Answer', params: { answerId } }),
+  biography: (personId) => ({ name: 'Biography', params: { personId } }),
+  journal: (journalId) => ({ name: 'Journal', params: { journalId } }),
+  wishList: (wishListId) => ({ name: 'WishList', params: { wishListId } }),
+  giving: () => ({ name: 'Giving', params: undefined }),
+  timeCapsule: (timeCapsuleId) => ({ name: 'TimeCapsule', params: { timeCapsuleId } }),
+  order: (orderId) => ({ name: 'Order', params: { orderId } }),
+  archive: () => ({ name: 'Archive', params: undefined }),
+  person: (personId) => ({ name: 'PersonProfile', params: { personId } }),
+  family: () => ({ name: 'Tabs', params: { screen: 'Home' } }),
+  invite: (inviteId) => ({ name: 'AcceptInvite', params: { inviteId } }),
+  report: () => ({ name: 'Reports', params: undefined }),
+};
+
+/** Returns a function that opens a target of the current family. */
+export function useOpenTarget(): (target: Target) => void {
+  const navigation = useNavigation();
+  return (target) =>
+    navigation.dispatch({
+      type: 'NAVIGATE',
+      payload: { ...DESTINATIONS[target.type](target.id), pop: target.type === 'family' },
+    });
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabHeader } from '../../components/families/TabHeader';
+import { Screen } from '../../components/ui';
+
+export function CalendarScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('common.tabs.Calendar')} />}>{null}</Screen>;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+export type RichTextEditorProps = Record<string, never>;
+
+export function RichTextEditor(_props: RichTextEditorProps): ReactNode {
+  return null;
+}

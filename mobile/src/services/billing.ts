@@ -1,0 +1,5 @@
+export type BillingService = Record<string, never>;
+
+export function createStoreBilling(): BillingService {
+  return {};
+}

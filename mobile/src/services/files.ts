@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileService } from './types';
+
+export function createFileService(): FileService {
+  const directory = new Directory(Paths.document, 'outgoing');
+  directory.create({ idempotent: true });
+
+  return {
+    async importFile(sourceUri) {
+      const source = new File(sourceUri);
+      // Native players choose a decoder by the extension.
+      const id = `${randomUUID()}${source.extension}`;
+      await source.copy(new File(directory, id));
+      return { id, bytes: new File(directory, id).size };
+    },
+    getUri: (id) => new File(directory, id).uri,
+    async readChunk(id, offset, length) {
+      const handle = new File(directory, id).open();
+      try {
+        handle.offset = offset;
+        return handle.readBytes(length).slice();
+      } finally {
+        handle.close();
+      }
+    },
+    listIds: async () => directory.list().map((file) => file.name),
+    async remove(id) {
+      const file = new File(directory, id);
+      if (file.exists) file.delete();
+    },
+  };
+}

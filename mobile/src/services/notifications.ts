@@ -1,0 +1,67 @@
+import * as Notifications from 'expo-notifications';
+import type { NotificationPermission, NotificationService, SystemNotification } from './types';
+
+const CHANNEL_ID = 'family';
+
+function toPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function scheduleNotification(
+  { id, title, body, link }: SystemNotification,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
+  await Notifications.scheduleNotificationAsync({ identifier: id, content: { title, body, data: { link } }, trigger });
+}
+
+/** Local notifications only: no push token is requested from any vendor. */
+export function createNotificationService(): NotificationService {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+  // Android 13 shows the permission prompt only once a channel exists. iOS ignores the call.
+  void Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Family',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
+  return {
+    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+    present: (notification) => scheduleNotification(notification, { channelId: CHANNEL_ID }),
+    async replaceScheduled(notifications) {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      for (const notification of notifications) {
+        const { date } = notification;
+        await scheduleNotification(notification, {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date,
+          channelId: CHANNEL_ID,
+        });
+      }
+    },
+    setBadgeCount: async (count) => void (await Notifications.setBadgeCountAsync(count)),
+    subscribeToTaps(listener) {
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
+        const link = response?.notification.request.content.data?.link;
+        if (typeof link !== 'string') return;
+        Notifications.clearLastNotificationResponse();
+        listener(link);
+      }
+      handleResponse(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+    async clear() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.setBadgeCountAsync(0);
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import * as MediaLibrary from 'expo-media-library';
+import * as Sharing from 'expo-sharing';
+import { Share } from 'react-native';
+import type { Download, SharingService } from './types';
+
+export function createSharingService(): SharingService {
+  const directory = new Directory(Paths.cache, 'shared');
+  // Android's receiving app reads a file after the sheet closes, so the copies go at the next launch.
+  if (directory.exists) directory.delete();
+
+  function downloadFile({ url, fileName, headers }: Download): Promise<File> {
+    directory.create({ idempotent: true });
+    const safeName = fileName.replace(/[/\\:*?"<>|%#]/g, '_');
+    return File.downloadFileAsync(url, new File(directory, safeName), { headers, idempotent: true });
+  }
+
+  return {
+    shareText: async (message) => void (await Share.share({ message })),
+    shareDownload: async (download) => Sharing.shareAsync((await downloadFile(download)).uri),
+    async saveToLibrary(download) {
+      const { granted } = await MediaLibrary.requestPermissionsAsync(true, []);
+      if (granted) await MediaLibrary.Asset.create((await downloadFile(download)).uri);
+      return granted;
+    },
+  };
+}

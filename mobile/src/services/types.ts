@@ -1,0 +1,102 @@
+import type { ComponentType } from 'react';
+import type { BillingService } from './billing';
+import type { RichTextEditorProps } from './RichTextEditor';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Files in the app's own storage. They are kept by id, because iOS moves that directory on updates. */
+export interface FileService {
+  importFile(sourceUri: string): Promise<{ id: string; bytes: number }>;
+  getUri(id: string): string;
+  /** The returned array owns its whole buffer. */
+  readChunk(id: string, offset: number, length: number): Promise<Uint8Array>;
+  listIds(): Promise<string[]>;
+  remove(id: string): Promise<void>;
+}
+
+export interface NetworkService {
+  /** Calls `listener` with the current state and on every change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface Download {
+  url: string;
+  fileName: string;
+  headers?: Record<string, string>;
+}
+
+export interface SharingService {
+  shareText(text: string): Promise<void>;
+  /** Downloads a file and opens the system's share sheet for it. */
+  shareDownload(download: Download): Promise<void>;
+  /** Resolves to false when access to the photo library is denied. */
+  saveToLibrary(download: Download): Promise<boolean>;
+}
+
+export interface SystemService {
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  lockOrientation(orientation: 'portrait' | 'landscape'): Promise<void>;
+  /** Asks for the device's biometrics. Resolves to false if there are none or they fail. */
+  authenticate(reason: string): Promise<boolean>;
+  deviceName: string;
+  buildNumber: number;
+}
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface SystemNotification {
+  id: string;
+  title: string;
+  body: string;
+  /** The deep link that a tap opens. */
+  link: string;
+}
+
+export interface NotificationService {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  present(notification: SystemNotification): Promise<void>;
+  replaceScheduled(notifications: (SystemNotification & { date: Date })[]): Promise<void>;
+  setBadgeCount(count: number): Promise<void>;
+  /** Reports each tap once, including the one that launched the app. Returns the unsubscribe function. */
+  subscribeToTaps(listener: (link: string) => void): () => void;
+  /** Removes every shown and scheduled notification. */
+  clear(): Promise<void>;
+}
+
+export interface CrashReporter {
+  recordError(error: Error): void;
+}
+
+export interface DateTimePickerProps {
+  label: string;
+  mode: 'date' | 'time';
+  /** "YYYY-MM-DD" or "HH:mm". */
+  value: string;
+  onChange(value: string): void;
+  onClose(): void;
+}
+
+export interface PlatformServices {
+  secureStorage: KeyValueStorage;
+  /** For values too large for AsyncStorage. */
+  cacheStorage: KeyValueStorage;
+  files: FileService;
+  network: NetworkService;
+  sharing: SharingService;
+  system: SystemService;
+  notifications: NotificationService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  RichTextEditor: ComponentType<RichTextEditorProps>;
+}
+
+/** What an entry point hands to the app. */
+export interface DeviceServices extends PlatformServices {
+  billing: BillingService;
+  crashReporter: CrashReporter;
+}

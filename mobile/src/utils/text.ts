@@ -1,0 +1,21 @@
+/** Limits count code points, as the server does. */
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+export function isWithinLimit(text: string, maxLength: number): boolean {
+  return countCodePoints(text.trim()) <= maxLength;
+}
+
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0] ?? name;
+}
+
+/** Lower case without accents, for matching what a user types against names. */
+export function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+}

@@ -1,0 +1,3 @@
+export function FakeRichTextEditor() {
+  return null;
+}

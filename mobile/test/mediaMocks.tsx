@@ -1,0 +1,3 @@
+export const expoAudio = {};
+export const expoVideo = {};
+export const expoCamera = {};

@@ -1,0 +1,6 @@
+const { spawnTestServer } = require('../../scripts/spawnTestServer.cjs');
+
+module.exports = async function startServer() {
+  globalThis.testServer = await spawnTestServer();
+  process.env.TEST_SERVER_URL = globalThis.testServer.url;
+};
