@@ -24,6 +24,7 @@ import { timeCapsules } from './timeCapsules';
 import { trips } from './trips';
 import { vault } from './vault';
 import { wishLists } from './wishLists';
+import { writes } from './writes';
 import { yearbooks } from './yearbooks';
 
 export const features = {
@@ -53,5 +54,6 @@ export const features = {
   trips,
   vault,
   wishLists,
+  writes,
   yearbooks,
 };
