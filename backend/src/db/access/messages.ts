@@ -1,3 +1,18 @@
 import type { AccessRules } from './accessRule.js';
+import { isFamilyMember, isNotBlocked } from './conditions.js';
 
-export const messageAccessRules = {} satisfies AccessRules;
+export const IS_CONVERSATION_VISIBLE = `${isFamilyMember('conversations.family_id')}
+  AND (conversations.kind = 'family'
+    OR (conversations.first_user_id = :viewerId AND ${isNotBlocked('conversations.second_user_id')})
+    OR (conversations.second_user_id = :viewerId AND ${isNotBlocked('conversations.first_user_id')}))`;
+
+/** The part of a message's rule that remains once its conversation is known to be visible. */
+export const IS_MESSAGE_AUTHOR_VISIBLE = isNotBlocked('messages.author_id');
+
+export const IS_MESSAGE_VISIBLE = `${IS_MESSAGE_AUTHOR_VISIBLE} AND EXISTS (
+  SELECT 1 FROM conversations WHERE conversations.id = messages.conversation_id AND ${IS_CONVERSATION_VISIBLE})`;
+
+export const messageAccessRules = {
+  conversation: { table: 'conversations', condition: IS_CONVERSATION_VISIBLE },
+  message: { table: 'messages', condition: IS_MESSAGE_VISIBLE, previewText: 'messages.text' },
+} satisfies AccessRules;

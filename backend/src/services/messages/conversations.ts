@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../context.js';
+import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
+import {
+  advanceReadMarker,
+  countActiveParticipants,
+  findConversationSummary,
+  listConversationSummaries,
+  listReadReceipts,
+  updateMuted,
+  upsertDirectConversation,
+  type ConversationRow,
+  type ConversationSummaryRow,
+} from '../../db/repositories/conversations.js';
+import { findMember } from '../../db/repositories/families.js';
+import { findVisibleMessage, listMessagesByIds } from '../../db/repositories/messages.js';
+import { createInvalidInputError, createNotFoundError } from '../../errors.js';
+import type {
+  Conversation,
+  ConversationDetail,
+  Message,
+  MessageReference,
+  TypingEvent,
+} from '../../schemas/messages.js';
+import { requireMember } from '../families/members.js';
+import { markTargetRead } from '../notifications/notify.js';
+import { presentMessages } from './presentMessage.js';
+import { listConnectedViewerIds, requireConversation } from './readers.js';
+
+function loadLastMessages(context: Context, rows: ConversationSummaryRow[]): Message[] {
+  const messageIds = rows.flatMap((row) => row.lastMessageId ?? []);
+  return presentMessages(context, listMessagesByIds(context.database, messageIds));
+}
+
+function presentConversation(row: ConversationSummaryRow, lastMessages: Message[]): Conversation {
+  return {
+    id: row.id,
+    familyId: row.familyId,
+    kind: row.kind,
+    otherPersonId: row.otherPersonId,
+    lastMessage: lastMessages.find((message) => message.id === row.lastMessageId) ?? null,
+    unreadCount: row.unreadCount,
+    isMuted: Boolean(row.isMuted),
+  };
+}
+
+/** The user's sockets, and those of everyone else who may see both the conversation and the user. */
+function listObserverIds(context: Context, userId: string, conversation: ConversationRow): string[] {
+  const blockedIds = listBlockCounterpartIds(context.database, userId);
+  return listConnectedViewerIds(context, conversation, { type: 'conversation', id: conversation.id }).filter(
+    (viewerId) => !blockedIds.includes(viewerId),
+  );
+}
+
+export function isConversationClosed({ database }: Context, conversation: ConversationRow): boolean {
+  return conversation.kind === 'direct' && countActiveParticipants(database, conversation) < 2;
+}
+
+export function listConversations(context: Context, userId: string, familyId: string): Conversation[] {
+  requireMember(context, userId, familyId);
+  const rows = listConversationSummaries(context.database, { viewerId: userId, familyId });
+  const lastMessages = loadLastMessages(context, rows);
+  return rows.map((row) => presentConversation(row, lastMessages));
+}
+
+export function getConversation(context: Context, userId: string, conversationId: string): ConversationDetail {
+  const row = findConversationSummary(context.database, { viewerId: userId, id: conversationId });
+  if (!row) throw createNotFoundError('conversation', conversationId);
+  return {
+    ...presentConversation(row, loadLastMessages(context, [row])),
+    isClosed: isConversationClosed(context, row),
+    readReceipts: listReadReceipts(context.database, { viewerId: userId, conversationId, familyId: row.familyId }),
+  };
+}
+
+/** Returns the pair's conversation, creating it if needed. It is listed only once it has a message. */
+export function startConversation(
+  context: Context,
+  userId: string,
+  familyId: string,
+  otherUserId: string,
+): ConversationDetail {
+  const { database } = context;
+  const member = requireMember(context, userId, familyId);
+  if (otherUserId === userId) throw createInvalidInputError(`userId "${otherUserId}" is the caller's own.`);
+  const otherMember = findMember(database, { userId: otherUserId, familyId });
+  if (!otherMember || listBlockCounterpartIds(database, userId).includes(otherUserId)) {
+    throw createNotFoundError('member', otherUserId);
+  }
+  const [first, second] = userId < otherUserId ? [member, otherMember] : [otherMember, member];
+  const newId = randomUUID();
+  const [conversationId = newId] = upsertDirectConversation(database, newId, first, second);
+  return getConversation(context, userId, conversationId);
+}
+
+export function setConversationMuted(
+  context: Context,
+  userId: string,
+  conversationId: string,
+  isMuted: boolean,
+): ConversationDetail {
+  requireConversation(context, userId, conversationId);
+  updateMuted(context.database, { conversationId, userId, isMuted: Number(isMuted) });
+  return getConversation(context, userId, conversationId);
+}
+
+export function markConversationRead(context: Context, userId: string, reference: MessageReference): void {
+  const { database } = context;
+  const { conversationId, messageId } = reference;
+  const conversation = requireConversation(context, userId, conversationId);
+  const message = findVisibleMessage(database, { viewerId: userId, id: messageId });
+  if (message?.conversationId !== conversationId) throw createNotFoundError('message', messageId);
+
+  markTargetRead(context, userId, { type: 'conversation', id: conversationId });
+  if (!advanceReadMarker(database, { userId, messageId })) return;
+  const observerIds = listObserverIds(context, userId, conversation);
+  database.afterCommit(() => context.realtime.emitToUsers(observerIds, 'conversation:read', { conversationId }));
+}
+
+/** A new member can scroll back through the family's conversation, but starts with nothing unread. */
+export function markHistoryRead({ database }: Context, userId: string, familyId: string): void {
+  const summaries = listConversationSummaries(database, { viewerId: userId, familyId });
+  const messageId = summaries.find((summary) => summary.kind === 'family')?.lastMessageId;
+  if (messageId) advanceReadMarker(database, { userId, messageId });
+}
+
+export function announceTyping(context: Context, userId: string, conversationId: string): void {
+  const conversation = requireConversation(context, userId, conversationId);
+  const event: TypingEvent = {
+    conversationId,
+    personId: requireMember(context, userId, conversation.familyId).personId,
+  };
+  const recipientIds = listObserverIds(context, userId, conversation).filter((observerId) => observerId !== userId);
+  context.realtime.emitToUsers(recipientIds, 'typing', event);
+}

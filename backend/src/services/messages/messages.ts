@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import { getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
+import { findVisibleConversation, type ConversationRow } from '../../db/repositories/conversations.js';
+import {
+  deleteMessageRow,
+  findLatestSentAt,
+  findMessageByClientId,
+  findVisibleMessage,
+  insertMessage,
+  listMessagesAfterCursor,
+  listMessagesBeforeCursor,
+  type MessageRow,
+} from '../../db/repositories/messages.js';
+import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
+import type { Message, MessageInput, MessageLink, MessageReference } from '../../schemas/messages.js';
+import { requireMember } from '../families/members.js';
+import { attachMedia, loadMedia, presentMedia } from '../media/attachments.js';
+import { withdrawNotifications } from '../notifications/notify.js';
+import { isConversationClosed } from './conversations.js';
+import { assistantAsked, messageSent } from './events.js';
+import { presentMessage, presentMessages } from './presentMessage.js';
+import { listConnectedViewerIds, requireConversation } from './readers.js';
+
+type MessageContent = Omit<MessageRow, 'id' | 'conversationId' | 'sentAt'>;
+
+const ASSISTANT_MENTION = /^@\s?wren(?![\p{L}\p{N}])[\s,:]*/iu;
+
+/** Stores a message and sends it to the open sockets after the commit. */
+function publishMessage(
+  context: Context,
+  conversation: ConversationRow,
+  content: MessageContent,
+  mediaId?: string,
+): Message {
+  const { database } = context;
+  const now = getTimestamp(context.clock);
+  const latestSentAt = findLatestSentAt(database, conversation.id) ?? now;
+  // Clients catch up by time, so a clock that steps back must not place a message before an earlier one.
+  const sentAt = latestSentAt > now ? latestSentAt : now;
+  const row: MessageRow = { ...content, id: randomUUID(), conversationId: conversation.id, sentAt };
+  insertMessage(database, row);
+
+  const resource = { type: 'message', id: row.id } as const;
+  const media = mediaId
+    ? attachMedia(context, {
+        userId: row.authorId,
+        resource,
+        mediaIds: [mediaId],
+        allowedKinds: ['photo', 'video', 'audio'],
+      })
+    : [];
+  const message = presentMessage(
+    row,
+    media.map((mediaRow) => presentMedia(context, mediaRow)),
+  );
+  const viewerIds = listConnectedViewerIds(context, conversation, resource);
+  database.afterCommit(() => context.realtime.emitToUsers(viewerIds, 'message:new', message));
+  return message;
+}
+
+/** "newestFirst" pages back through history; "oldestFirst" returns what came after the cursor. */
+export function listMessages(
+  context: Context,
+  userId: string,
+  conversationId: string,
+  { order, ...request }: PageRequest & { order: 'newestFirst' | 'oldestFirst' },
+): Page<Message> {
+  requireConversation(context, userId, conversationId);
+  const listRows = order === 'newestFirst' ? listMessagesBeforeCursor : listMessagesAfterCursor;
+  const rows = listRows(context.database, { viewerId: userId, conversationId, ...toPageParameters(request, order) });
+  const page = toPage(rows, request, (row) => row.sentAt);
+  return { ...page, items: presentMessages(context, page.items) };
+}
+
+export function sendMessage(context: Context, userId: string, conversationId: string, input: MessageInput): Message {
+  const { database, jobs } = context;
+  const { text, mediaId, clientId = null } = input;
+  return database.transaction(() => {
+    const conversation = requireConversation(context, userId, conversationId);
+    const earlierRow = clientId === null ? undefined : findMessageByClientId(database, { authorId: userId, clientId });
+    if (earlierRow?.conversationId === conversationId) {
+      return presentMessage(earlierRow, loadMedia(context, { type: 'message', id: earlierRow.id }));
+    }
+    if (earlierRow) throw createInvalidInputError(`clientId "${clientId}" was used in another conversation.`);
+    if (text === '' && !mediaId) throw createInvalidInputError('A message needs text or a mediaId.');
+    if (isConversationClosed(context, conversation)) {
+      throw new ApiError(409, 'CONVERSATION_CLOSED', `Conversation "${conversationId}" has no other active member.`);
+    }
+
+    const { familyId, personId } = requireMember(context, userId, conversation.familyId);
+    const content = { authorId: userId, authorPersonId: personId, isAssistant: 0, clientId, text, link: null };
+    const message = publishMessage(context, conversation, content, mediaId);
+    jobs.raise(messageSent, { messageId: message.id, authorId: userId });
+    if (ASSISTANT_MENTION.test(text)) {
+      const question = text.replace(ASSISTANT_MENTION, '');
+      jobs.raise(assistantAsked, { familyId, conversationId, messageId: message.id, askerId: userId, text: question });
+    }
+    return message;
+  });
+}
+
+/** Does nothing if the asker has lost access to the conversation since asking. */
+export function postAssistantReply(
+  context: Context,
+  reply: { conversationId: string; askerId: string; text: string; link?: MessageLink },
+): void {
+  const conversation = findVisibleConversation(context.database, { viewerId: reply.askerId, id: reply.conversationId });
+  if (!conversation) return;
+  publishMessage(context, conversation, {
+    authorId: reply.askerId,
+    authorPersonId: null,
+    isAssistant: 1,
+    clientId: null,
+    text: reply.text,
+    link: reply.link ? JSON.stringify(reply.link) : null,
+  });
+}
+
+/** Deletes a message that `viewerId` can see, without checking who may do so. */
+export function removeMessage(context: Context, viewerId: string, messageId: string): void {
+  const { database } = context;
+  const message = findVisibleMessage(database, { viewerId, id: messageId });
+  if (!message) return;
+  const resource = { type: 'message', id: messageId } as const;
+  const conversation = requireConversation(context, viewerId, message.conversationId);
+  const viewerIds = listConnectedViewerIds(context, conversation, resource);
+  deleteMessageRow(database, messageId);
+  withdrawNotifications(context, resource);
+  const event: MessageReference = { conversationId: conversation.id, messageId };
+  database.afterCommit(() => context.realtime.emitToUsers(viewerIds, 'message:deleted', event));
+}
+
+export function deleteMessage(context: Context, userId: string, messageId: string): void {
+  const message = findVisibleMessage(context.database, { viewerId: userId, id: messageId });
+  if (!message) throw createNotFoundError('message', messageId);
+  const { familyId } = requireConversation(context, userId, message.conversationId);
+  if (message.authorId !== userId && !requireMember(context, userId, familyId).isAdmin) {
+    throw createForbiddenError(`The caller is neither the sender of message "${messageId}" nor an admin.`);
+  }
+  removeMessage(context, userId, messageId);
+}

@@ -1,0 +1,24 @@
+import type { Context } from '../../context.js';
+import { canView, type Resource } from '../../db/access/index.js';
+import { findVisibleConversation, type ConversationRow } from '../../db/repositories/conversations.js';
+import { listMemberIds } from '../../db/repositories/families.js';
+import { createNotFoundError } from '../../errors.js';
+
+export function requireConversation({ database }: Context, viewerId: string, id: string): ConversationRow {
+  const conversation = findVisibleConversation(database, { viewerId, id });
+  if (!conversation) throw createNotFoundError('conversation', id);
+  return conversation;
+}
+
+/** The user ids of everyone in the conversation. No visibility rule is applied. */
+export function listParticipantIds({ database }: Context, conversation: ConversationRow): string[] {
+  if (conversation.kind === 'family') return listMemberIds(database, conversation.familyId);
+  return [conversation.firstUserId, conversation.secondUserId].filter((userId) => userId !== null);
+}
+
+/** The participants who have an open socket and may see `resource` at this moment. */
+export function listConnectedViewerIds(context: Context, conversation: ConversationRow, resource: Resource): string[] {
+  return listParticipantIds(context, conversation).filter(
+    (userId) => context.realtime.isConnected(userId) && canView(context.database, userId, resource),
+  );
+}

@@ -1,0 +1,53 @@
+import type { FastifyError, FastifyPluginAsync } from 'fastify';
+import type { z } from 'zod';
+import { ApiError } from '../errors.js';
+import { toApiError } from '../plugins/errors.js';
+import { conversationParamsSchema, messageSendSchema, type MessageAcknowledgement } from '../schemas/messages.js';
+import { announceTyping } from '../services/messages/conversations.js';
+import { sendMessage } from '../services/messages/messages.js';
+
+function parsePayload<Schema extends z.ZodType>(schema: Schema, payload: unknown): z.output<Schema> {
+  const result = schema.safeParse(payload);
+  if (result.success) return result.data;
+  const { issues } = result.error;
+  const isPastLimit = issues.some((issue) => issue.code === 'custom' && issue.params?.code === 'LIMIT_EXCEEDED');
+  const description = issues.map((issue) => `payload/${issue.path.join('/')}: ${issue.message}`).join('; ');
+  throw new ApiError(400, isPastLimit ? 'LIMIT_EXCEEDED' : 'INVALID_INPUT', description);
+}
+
+const messageSocketHandlers: FastifyPluginAsync = async ({ context }) => {
+  /** Socket.IO does not catch what a listener throws, so every failure ends here. */
+  function reportFailure(error: unknown): MessageAcknowledgement {
+    const { statusCode, code, message } = toApiError(error as FastifyError);
+    if (statusCode >= 500) context.logger.error({ err: error }, 'Socket event failed.');
+    return { error: { code, message }, statusCode };
+  }
+
+  function handleSend(userId: string, payload: unknown): MessageAcknowledgement {
+    try {
+      const { conversationId, ...input } = parsePayload(messageSendSchema, payload);
+      return { message: sendMessage(context, userId, conversationId, input) };
+    } catch (error) {
+      return reportFailure(error);
+    }
+  }
+
+  context.realtime.server.on('connection', (socket) => {
+    const { userId } = socket.data;
+
+    socket.on('message:send', (payload: unknown, acknowledge: unknown) => {
+      const acknowledgement = handleSend(userId, payload);
+      if (typeof acknowledge === 'function') acknowledge(acknowledgement);
+    });
+
+    socket.on('typing', (payload: unknown) => {
+      try {
+        announceTyping(context, userId, parsePayload(conversationParamsSchema, payload).conversationId);
+      } catch (error) {
+        reportFailure(error);
+      }
+    });
+  });
+};
+
+export default messageSocketHandlers;
