@@ -4,12 +4,16 @@ CREATE TABLE media (
   kind TEXT NOT NULL CHECK (kind IN ('photo', 'video', 'audio', 'document')),
   state TEXT NOT NULL CHECK (state IN ('uploading', 'uploaded', 'attached', 'detached')),
   mime_type TEXT,
+  upload_bytes INTEGER NOT NULL DEFAULT 0,
+  -- The size of the stored original, before any encryption.
   bytes INTEGER NOT NULL,
   width INTEGER,
   height INTEGER,
   duration_sec REAL,
   thumbhash TEXT,
   taken_at TEXT,
+  -- For a video: the photo that its thumbnail is copied from when the upload completes.
+  poster_id TEXT,
   created_at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX media_by_owner ON media (owner_id);

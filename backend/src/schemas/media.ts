@@ -15,5 +15,10 @@ export const mediaSchema = z
   })
   .meta({ id: 'Media' });
 
+export const mediaDetailsSchema = mediaSchema
+  .extend({ fullUrl: z.string(), fileName: z.string(), bytes: z.number(), takenAt: z.string().nullable() })
+  .meta({ id: 'MediaDetails' });
+
+export type MediaDetails = z.infer<typeof mediaDetailsSchema>;
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 export type Media = z.infer<typeof mediaSchema>;

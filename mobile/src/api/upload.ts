@@ -1,6 +1,6 @@
 import type { FileService } from '../services/types';
 import type { ApiClient } from './client';
-import { ApiError } from './errors';
+import { ApiError, isRetryable } from './errors';
 import { LIMITS } from './limits.generated';
 import { OPERATIONS } from './operations.generated';
 import type { Schemas } from './types';
@@ -13,6 +13,8 @@ export interface LocalFile {
   width?: number;
   height?: number;
   durationSec?: number;
+  /** A still frame of a video. It is uploaded with the video. */
+  poster?: LocalFile;
 }
 
 export type MediaItem = Schemas['Media'] | LocalFile;
@@ -24,24 +26,41 @@ export function isLocalFile(item: MediaItem): item is LocalFile {
 export interface UploadOptions {
   /** The id of an earlier attempt, which is resumed. */
   mediaId?: string;
-  onCreated(mediaId: string): void;
-  onProgress(sentBytes: number): void;
+  onCreated?(mediaId: string): void;
+  onProgress?(sentBytes: number): void;
 }
 
-const CHUNK_BYTES = 2 * 1024 * 1024;
-const CHUNK_TIMEOUT_MS = 180_000;
+interface UploadPosition {
+  mediaId: string;
+  offset: number;
+}
+
+const CHUNK_BYTES = 1024 * 1024;
+// The last chunk, and a HEAD after it, are answered only when the server has processed the file.
+const REQUEST_TIMEOUT_MS = 180_000;
 const TUS_HEADERS = { 'Tus-Resumable': '1.0.0' };
 const UPLOADS_PATH = OPERATIONS.createUpload.path;
 
-async function createUpload({ http }: ApiClient, file: LocalFile): Promise<string> {
-  const headers = {
-    ...TUS_HEADERS,
-    'Content-Type': false,
-    'Upload-Length': file.bytes,
-    'Upload-Metadata': `kind ${btoa(file.kind)}`,
-  };
-  const response = await http.post(UPLOADS_PATH, undefined, { headers });
-  return String(response.headers.location).slice(UPLOADS_PATH.length + 1);
+/** Turns a refusal into undefined. An error that may pass is rethrown, for the write queue to retry. */
+function ignoreRefusal(error: unknown): undefined {
+  if (isRetryable(error)) throw error;
+  return undefined;
+}
+
+async function createUpload(api: ApiClient, files: FileService, file: LocalFile): Promise<UploadPosition> {
+  const posterId = file.poster && (await uploadFile(api, files, file.poster, {}).catch(ignoreRefusal));
+  const metadata = [`kind ${btoa(file.kind)}`, posterId && `posterId ${btoa(posterId)}`].filter(Boolean).join(',');
+  const headers = { ...TUS_HEADERS, 'Content-Type': false, 'Upload-Length': file.bytes, 'Upload-Metadata': metadata };
+  const response = await api.http.post(UPLOADS_PATH, undefined, { headers });
+  return { mediaId: String(response.headers.location).slice(UPLOADS_PATH.length + 1), offset: 0 };
+}
+
+/** Resolves to undefined when the server no longer has the upload. */
+async function findUploadPosition({ http }: ApiClient, mediaId: string): Promise<UploadPosition | undefined> {
+  const response = await http
+    .head(`${UPLOADS_PATH}/${mediaId}`, { headers: TUS_HEADERS, timeout: REQUEST_TIMEOUT_MS })
+    .catch(ignoreRefusal);
+  return response && { mediaId, offset: Number(response.headers['upload-offset']) };
 }
 
 /** Sends a file in chunks over tus and resolves to its media id. The write queue does the retrying. */
@@ -54,19 +73,23 @@ export async function uploadFile(
   if (file.bytes > LIMITS.uploadBytes) {
     throw new ApiError('FILE_TOO_LARGE', `The file has ${file.bytes} bytes; the limit is ${LIMITS.uploadBytes}.`, 413);
   }
-  const mediaId = options.mediaId ?? (await createUpload(api, file));
-  options.onCreated(mediaId);
-  const url = `${UPLOADS_PATH}/${mediaId}`;
+  const earlierPosition = options.mediaId ? await findUploadPosition(api, options.mediaId) : undefined;
+  const position = earlierPosition ?? (await createUpload(api, files, file));
+  const { mediaId } = position;
+  options.onCreated?.(mediaId);
 
-  let offset = options.mediaId
-    ? Number((await api.http.head(url, { headers: TUS_HEADERS })).headers['upload-offset'])
-    : 0;
+  let { offset } = position;
   while (offset < file.bytes) {
     const chunk = await files.readChunk(file.id, offset, Math.min(CHUNK_BYTES, file.bytes - offset));
+    if (chunk.length === 0) throw new ApiError('UNREADABLE_MEDIA', `File "${file.id}" ends at byte ${offset}.`);
+    options.onProgress?.(offset);
     const headers = { ...TUS_HEADERS, 'Content-Type': 'application/offset+octet-stream', 'Upload-Offset': offset };
-    const response = await api.http.patch(url, chunk, { headers, timeout: CHUNK_TIMEOUT_MS });
+    const response = await api.http.patch(`${UPLOADS_PATH}/${mediaId}`, chunk, {
+      headers,
+      timeout: REQUEST_TIMEOUT_MS,
+    });
     offset = Number(response.headers['upload-offset']);
-    options.onProgress(offset);
   }
+  options.onProgress?.(offset);
   return mediaId;
 }

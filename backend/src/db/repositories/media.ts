@@ -16,17 +16,22 @@ export interface StoredMediaRow extends MediaRow {
   ownerId: string | null;
   state: 'uploading' | 'uploaded' | 'attached' | 'detached';
   mimeType: string | null;
+  uploadBytes: number;
   bytes: number;
+  takenAt: string | null;
+  posterId: string | null;
 }
 
 export interface MediaProperties extends Omit<MediaRow, 'id' | 'kind'> {
   mimeType: string;
+  bytes: number;
   takenAt: string | null;
 }
 
 const MEDIA_COLUMNS = 'media.id, kind, width, height, thumbhash, duration_sec AS durationSec';
 
-const SELECT_STORED_MEDIA = `SELECT ${MEDIA_COLUMNS}, owner_id AS ownerId, state, mime_type AS mimeType, bytes FROM media`;
+const SELECT_STORED_MEDIA = `SELECT ${MEDIA_COLUMNS}, owner_id AS ownerId, state, mime_type AS mimeType,
+  upload_bytes AS uploadBytes, bytes, taken_at AS takenAt, poster_id AS posterId FROM media`;
 
 // Once attached, media follows its content's rule, even for the uploader.
 const SELECT_VISIBLE_MEDIA = `${SELECT_STORED_MEDIA} WHERE id = :id AND (
@@ -47,22 +52,42 @@ export function findVisibleMedia(
 
 export function insertMedia(
   database: Database,
-  media: { id: string; ownerId: string | null; kind: MediaKind; bytes: number; createdAt: string },
+  media: { id: string; ownerId: string | null; kind: MediaKind; bytes: number; posterId?: string; createdAt: string },
 ): void {
   database.run(
-    `INSERT INTO media (id, owner_id, kind, state, bytes, created_at)
-     VALUES (:id, :ownerId, :kind, 'uploading', :bytes, :createdAt)`,
-    media,
+    `INSERT INTO media (id, owner_id, kind, state, upload_bytes, bytes, poster_id, created_at)
+     VALUES (:id, :ownerId, :kind, 'uploading', :bytes, :bytes, :posterId, :createdAt)`,
+    { ...media, posterId: media.posterId ?? null },
   );
 }
 
 export function markMediaUploaded(database: Database, media: MediaProperties & { id: string }): void {
   database.run(
-    `UPDATE media SET state = 'uploaded', mime_type = :mimeType, width = :width, height = :height,
+    `UPDATE media SET state = 'uploaded', mime_type = :mimeType, bytes = :bytes, width = :width, height = :height,
        thumbhash = :thumbhash, duration_sec = :durationSec, taken_at = :takenAt
      WHERE id = :id AND state = 'uploading'`,
     media,
   );
+}
+
+export function detachExpiredMedia(
+  database: Database,
+  parameters: { createdBefore: string; documentCreatedBefore: string },
+): void {
+  database.run(
+    `UPDATE media SET state = 'detached' WHERE state <> 'attached' AND (created_at < :createdBefore
+       OR (kind = 'document' AND state = 'uploading' AND created_at < :documentCreatedBefore))`,
+    parameters,
+  );
+}
+
+export function listDetachedMediaIds(database: Database): string[] {
+  // The first condition selects the partial index.
+  return database.pluck("SELECT id FROM media WHERE state <> 'attached' AND state = 'detached'");
+}
+
+export function deleteMedia(database: Database, id: string): void {
+  database.run('DELETE FROM media WHERE id = :id', { id });
 }
 
 export function listAttachedMedia(

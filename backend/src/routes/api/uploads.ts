@@ -1,51 +1,60 @@
-import { join } from 'node:path';
-import { FileStore } from '@tus/file-store';
 import { Server as TusServer } from '@tus/server';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { findMedia } from '../../db/repositories/media.js';
-import { createInvalidInputError, createNotFoundError } from '../../errors.js';
-import { LIMITS } from '../../limits.js';
+import { createInvalidInputError } from '../../errors.js';
 import { toApiError } from '../../plugins/errors.js';
 import { idSchema } from '../../schemas/common.js';
 import { mediaKindSchema } from '../../schemas/media.js';
 import { requireSession } from '../../services/accounts/sessions.js';
-import { finishUpload, startUpload } from '../../services/media/uploads.js';
+import { startUpload } from '../../services/media/uploads.js';
+import { UploadStore } from '../../services/media/uploadStore.js';
+
+const uploadMetadataSchema = z.object({ kind: mediaKindSchema, posterId: idSchema.optional() });
+
+/** The codes of tus's own refusals. At 409 the client asks for the offset again. */
+const TUS_ERROR_CODES: Record<number, string> = {
+  404: 'NOT_FOUND',
+  409: 'REQUEST_IN_PROGRESS',
+  413: 'FILE_TOO_LARGE',
+  500: 'INTERNAL_ERROR',
+};
 
 /** tus 1.0 resumable uploads. The upload's id is the media id. */
 const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
-  const { uploadDirectory } = context.mediaStorage;
-  const datastore = new FileStore({ directory: uploadDirectory });
+  const datastore = new UploadStore(context);
   const getUserId = (request: Request): string =>
     requireSession(context, request.headers.get('authorization')?.replace(/^Bearer /i, '') ?? '').userId;
+
+  function createUpload(request: Request, metadata: unknown): string {
+    const { data, error } = uploadMetadataSchema.safeParse(metadata);
+    if (error) throw createInvalidInputError(`Upload-Metadata is invalid: ${z.prettifyError(error)}`);
+    const bytes = Number(request.headers.get('upload-length'));
+    return startUpload(context, { ...data, ownerId: getUserId(request), bytes });
+  }
+
+  function describeFailure(error: Error | { status_code: number; body: string }): { status_code: number; body: string } {
+    const { statusCode, code, message } =
+      'status_code' in error
+        ? {
+            statusCode: error.status_code,
+            code: TUS_ERROR_CODES[error.status_code] ?? 'INVALID_INPUT',
+            message: error.body.trim(),
+          }
+        : toApiError(error as FastifyError);
+    if (statusCode >= 500) app.log.error({ err: error }, 'Upload failed.');
+    return { status_code: statusCode, body: JSON.stringify({ code, message }) };
+  }
 
   const tusServer = new TusServer({
     path: '/api/uploads',
     datastore,
     relativeLocation: true,
-    maxSize: LIMITS.uploadBytes,
-    namingFunction(request, metadata) {
-      const kind = mediaKindSchema.safeParse(metadata?.kind);
-      if (!kind.success) throw createInvalidInputError(`Upload-Metadata kind "${metadata?.kind}" is not a media kind.`);
-      const bytes = Number(request.headers.get('upload-length'));
-      return startUpload(context, { ownerId: getUserId(request), kind: kind.data, bytes });
-    },
-    async onIncomingRequest(request, mediaId) {
-      if (findMedia(context.database, mediaId)?.ownerId !== getUserId(request))
-        throw createNotFoundError('upload', mediaId);
-    },
-    async onUploadFinish(_request, upload) {
-      await finishUpload(context, upload.id, join(uploadDirectory, upload.id));
-      await datastore.remove(upload.id);
-      return {};
-    },
-    onResponseError(_request, error) {
-      if ('status_code' in error) return undefined;
-      const { statusCode, code, message } = toApiError(error as FastifyError);
-      return { status_code: statusCode, body: JSON.stringify({ code, message }) };
-    },
+    namingFunction: createUpload,
+    onIncomingRequest: async (request, mediaId) => datastore.requireOwnUpload(getUserId(request), mediaId),
+    onUploadFinish: (_request, upload) => datastore.completeUpload(upload.id).then(() => ({})),
+    onResponseError: (_request, error) => describeFailure(error),
   });
 
   async function handleUpload(request: FastifyRequest, reply: FastifyReply): Promise<void> {

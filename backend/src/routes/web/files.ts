@@ -1,13 +1,10 @@
-import { dirname } from 'node:path';
+import { basename, dirname } from 'node:path';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { findMedia } from '../../db/repositories/media.js';
-import { createNotFoundError } from '../../errors.js';
 import { idSchema } from '../../schemas/common.js';
+import { requireSignedFile } from '../../services/media/downloads.js';
 
 const fileRoutes: FastifyPluginAsyncZod = async (app) => {
-  const { context } = app;
-
   app.get(
     '/files/:mediaId/:variant',
     {
@@ -18,17 +15,12 @@ const fileRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: z.unknown() },
       },
     },
-    ({ params: { mediaId, variant }, query }, reply) => {
-      const media =
-        context.mediaSigner.isValid(mediaId, query.expires, query.signature) && findMedia(context.database, mediaId);
-      if (!media || !media.mimeType || media.state === 'detached') throw createNotFoundError('media', mediaId);
+    ({ params, query }, reply) => {
+      const { path, mimeType } = requireSignedFile(app.context, { ...params, ...query });
       return reply
-        .type(media.mimeType)
+        .type(mimeType)
         .header('cache-control', 'private, max-age=3600')
-        .sendFile(variant, dirname(context.mediaStorage.getPath(mediaId, variant)), {
-          contentType: false,
-          cacheControl: false,
-        });
+        .sendFile(basename(path), dirname(path), { contentType: false, cacheControl: false });
     },
   );
 };

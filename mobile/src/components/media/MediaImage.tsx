@@ -1,16 +1,28 @@
-import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
+import { Image, type ImageContentFit, type ImageSource, type ImageStyle } from 'expo-image';
 import type { ReactNode } from 'react';
 import type { StyleProp } from 'react-native';
 import { isLocalFile, type MediaItem } from '../../api/upload';
 import { useServices } from '../../hooks/useRuntime';
+import type { FileService } from '../../services/types';
+
+type ImageSize = 'thumbnail' | 'display';
 
 interface MediaImageProps {
   media: MediaItem;
-  size?: 'thumbnail' | 'display';
+  size?: ImageSize;
   contentFit?: ImageContentFit;
   /** Leave it out for an image whose meaning is given beside it. */
   label?: string;
   style?: StyleProp<ImageStyle>;
+}
+
+function getImageSource(files: FileService, media: MediaItem, size: ImageSize): ImageSource | null {
+  if (isLocalFile(media)) {
+    const image = media.kind === 'photo' ? media : media.poster;
+    return image ? { uri: files.getUri(image.id) } : null;
+  }
+  if (size === 'display' && media.kind === 'photo') return { uri: media.url, cacheKey: `${media.id}:display` };
+  return media.thumbnailUrl ? { uri: media.thumbnailUrl, cacheKey: `${media.id}:thumbnail` } : null;
 }
 
 /** A photo, or a video's poster. The cache key is the media id, so a new signature downloads nothing. */
@@ -22,12 +34,10 @@ export function MediaImage({
   style,
 }: MediaImageProps): ReactNode {
   const { files } = useServices();
-  const isDisplayPhoto = size === 'display' && media.kind === 'photo';
-  const uri = isLocalFile(media) ? files.getUri(media.id) : isDisplayPhoto ? media.url : media.thumbnailUrl;
   const thumbhash = isLocalFile(media) ? null : media.thumbhash;
   return (
     <Image
-      source={uri ? { uri, cacheKey: `${media.id}:${isDisplayPhoto ? 'display' : 'thumbnail'}` } : null}
+      source={getImageSource(files, media, size)}
       placeholder={thumbhash ? { thumbhash } : null}
       placeholderContentFit={contentFit}
       recyclingKey={media.id}

@@ -1,6 +1,11 @@
 import * as ImagePicker from 'expo-image-picker';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
 import type { LocalFile } from '../../api/upload';
+import { useFeedback } from '../../components/ui';
 import { useServices } from '../useRuntime';
+import { useExplainDeniedAccess } from './useExplainDeniedAccess';
+import { useImportVideo } from './useImportVideo';
 
 export interface PickOptions {
   source: 'library' | 'camera';
@@ -10,23 +15,57 @@ export interface PickOptions {
   isSquare?: boolean;
 }
 
-/** Returns a function that resolves to the picked files, copied to app storage; to none if the user cancels. */
+async function launchPicker(options: PickOptions): Promise<ImagePicker.ImagePickerAsset[]> {
+  const { source, kinds, limit = 1, isSquare = false } = options;
+  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  const { assets } = await launch({
+    mediaTypes: kinds.map((kind) => (kind === 'photo' ? 'images' : 'videos')),
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+    orderedSelection: true,
+    allowsEditing: isSquare,
+    aspect: [1, 1],
+    shouldDownloadFromNetwork: true,
+  });
+  return assets ?? [];
+}
+
+/**
+ * Returns a function that resolves to the picked files, copied to app storage. It resolves to none if
+ * the user cancels, and explains denied access and files past a limit itself.
+ */
 export function usePickMedia(): (options: PickOptions) => Promise<LocalFile[]> {
+  const { t } = useTranslation();
   const { files } = useServices();
-  return async ({ source, kinds, limit = 1 }) => {
-    const launchPicker = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-    const { assets } = await launchPicker({
-      mediaTypes: kinds.map((kind) => (kind === 'photo' ? 'images' : 'videos')),
-      allowsMultipleSelection: limit > 1,
-      selectionLimit: limit,
-    });
-    return Promise.all(
-      (assets ?? []).slice(0, limit).map(async ({ uri, type, width, height }) => ({
-        ...(await files.importFile(uri)),
-        kind: type === 'video' ? 'video' : 'photo',
-        width,
-        height,
-      })),
-    );
+  const { showToast } = useFeedback();
+  const explainDeniedAccess = useExplainDeniedAccess();
+  const importVideo = useImportVideo();
+
+  async function importAsset({ uri, type, width, height, duration }: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
+    if (type === 'video') return importVideo(uri, { width, height, durationSec: (duration ?? 0) / 1000 });
+    return { ...(await files.importFile(uri)), kind: 'photo', width, height };
+  }
+
+  async function importAssets(assets: ImagePicker.ImagePickerAsset[], limit: number): Promise<LocalFile[]> {
+    const acceptedAssets = assets.filter(({ fileSize = 0 }) => fileSize <= LIMITS.uploadBytes);
+    if (acceptedAssets.length < assets.length) showToast(t('media.errors.FILE_TOO_LARGE'));
+    else if (assets.length > limit) showToast(t('media.tooMany', { count: limit }));
+    const importedFiles = [];
+    for (const asset of acceptedAssets.slice(0, limit)) importedFiles.push(await importAsset(asset));
+    return importedFiles;
+  }
+
+  return async (options) => {
+    // The library opens in the system's own picker, which needs no permission.
+    if (options.source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+      await explainDeniedAccess('camera');
+      return [];
+    }
+    try {
+      return await importAssets(await launchPicker(options), options.limit ?? 1);
+    } catch {
+      showToast(t('media.pickFailed'));
+      return [];
+    }
   };
 }

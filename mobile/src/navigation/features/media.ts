@@ -1,4 +1,5 @@
 import type { Schemas } from '../../api/types';
+import { MediaViewerScreen } from '../../screens/media/MediaViewerScreen';
 import type { FeatureModule } from '../feature';
 
 export type MediaRoutes = {
@@ -6,5 +7,5 @@ export type MediaRoutes = {
 };
 
 export const mediaFeature: FeatureModule<MediaRoutes> = {
-  screens: {},
+  screens: { MediaViewer: MediaViewerScreen },
 };

@@ -1,0 +1,33 @@
+import { readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DAY_MS, getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { deleteMedia, detachExpiredMedia, findMedia, listDetachedMediaIds } from '../../db/repositories/media.js';
+
+const UNATTACHED_LIFETIME_MS = 7 * DAY_MS;
+// The bytes of an unfinished vault upload are not encrypted yet.
+const UNFINISHED_DOCUMENT_LIFETIME_MS = DAY_MS;
+
+/** The files go first, so an interruption leaves a row for the next cleanup to find. */
+export async function removeMedia({ database, mediaStorage }: Context, mediaId: string): Promise<void> {
+  await mediaStorage.remove(mediaId);
+  await rm(join(mediaStorage.uploadDirectory, mediaId), { force: true });
+  deleteMedia(database, mediaId);
+}
+
+/** A kill between processing an upload and deleting it leaves the received bytes, location and all. */
+export async function removeProcessedUploads({ database, mediaStorage }: Context): Promise<void> {
+  for (const fileName of await readdir(mediaStorage.uploadDirectory)) {
+    const media = findMedia(database, fileName);
+    if (media && media.state !== 'uploading') await rm(join(mediaStorage.uploadDirectory, fileName), { force: true });
+  }
+}
+
+/** Removes the media of deleted content, and uploads that were never attached. */
+export async function removeUnusedMedia(context: Context): Promise<void> {
+  detachExpiredMedia(context.database, {
+    createdBefore: getTimestamp(context.clock, -UNATTACHED_LIFETIME_MS),
+    documentCreatedBefore: getTimestamp(context.clock, -UNFINISHED_DOCUMENT_LIFETIME_MS),
+  });
+  for (const mediaId of listDetachedMediaIds(context.database)) await removeMedia(context, mediaId);
+}

@@ -1,0 +1,15 @@
+import { ApiError } from '../../errors.js';
+
+export function createUnsupportedMediaError(kind: string, mimeType = 'unknown'): ApiError {
+  return new ApiError(415, 'UNSUPPORTED_MEDIA', `The bytes have the type "${mimeType}", which is not a supported ${kind}.`);
+}
+
+/** Runs a decoder. Its failures are the file's fault; a system error, such as a full disk, is the server's. */
+export async function runDecoder<Result>(decode: () => Promise<Result>): Promise<Result> {
+  try {
+    return await decode();
+  } catch (error) {
+    if (error instanceof ApiError || (error instanceof Error && 'syscall' in error)) throw error;
+    throw new ApiError(422, 'UNREADABLE_MEDIA', `The file could not be decoded: ${String(error)}`);
+  }
+}

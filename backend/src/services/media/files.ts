@@ -1,0 +1,58 @@
+import { open, readdir, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { MediaProperties } from '../../db/repositories/media.js';
+import type { MediaStorage } from '../../gateways/mediaStorage.js';
+import type { MediaKind } from '../../schemas/media.js';
+import type { MediaVariant } from './mediaSigner.js';
+
+export const ANIMATION_MIME_TYPE = 'image/gif';
+
+export interface ProcessingRequest {
+  sourcePath: string;
+  /** Detected from the bytes. Undefined for plain text and unknown formats. */
+  mimeType: string | undefined;
+  outputDirectory: string;
+}
+
+export type ProcessedMedia = Pick<MediaProperties, 'mimeType' | 'bytes'> & Partial<MediaProperties>;
+
+export interface MediaFile {
+  path: string;
+  mimeType: string;
+  /** Without the dot. */
+  extension: string;
+}
+
+const EXTENSIONS: Record<string, string> = {
+  'image/jpeg': 'jpg',
+  [ANIMATION_MIME_TYPE]: 'gif',
+  'video/mp4': 'mp4',
+  'audio/mp4': 'm4a',
+};
+
+/** The file that a variant of a photo, video or voice note is served from. "full" is the original. */
+export function getMediaFile(
+  mediaStorage: MediaStorage,
+  media: { id: string; kind: MediaKind; mimeType: string | null },
+  variant: MediaVariant = 'full',
+): MediaFile {
+  const isStill = variant === 'thumbnail' || media.mimeType === 'image/jpeg';
+  const fileName = isStill ? variant : media.kind === 'photo' ? 'animation' : 'full';
+  const mimeType = isStill ? 'image/jpeg' : (media.mimeType ?? 'application/octet-stream');
+  return { path: mediaStorage.getPath(media.id, fileName), mimeType, extension: EXTENSIONS[mimeType] ?? 'bin' };
+}
+
+export function writeMediaFile(directory: string, fileName: MediaVariant | 'animation', data: Buffer): Promise<void> {
+  return writeFile(join(directory, fileName), data);
+}
+
+async function syncPath(path: string): Promise<void> {
+  const handle = await open(path, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Flushes a media directory's files, and the entries that lead to them, so that they survive a power cut. */
+export async function syncDirectory({ rootDirectory }: MediaStorage, directory: string): Promise<void> {
+  const filePaths = (await readdir(directory)).map((fileName) => join(directory, fileName));
+  await Promise.all([...filePaths, directory, dirname(directory), rootDirectory].map(syncPath));
+}

@@ -1,0 +1,78 @@
+import { readFile } from 'node:fs/promises';
+import readExif from 'exif-reader';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { ApiError } from '../../errors.js';
+import { defineWorkerTask, type WorkerPool } from '../../gateways/workerPool.js';
+import { LIMITS } from '../../limits.js';
+
+export const PHOTO_MIME_TYPES = [
+  'image/jpeg',
+  'image/png',
+  'image/apng',
+  'image/webp',
+  'image/gif',
+  'image/heic',
+  'image/heif',
+  'image/avif',
+  'image/tiff',
+];
+
+// Phones write JPEG files that raise harmless warnings. A truncated file is an error.
+export const DECODER_OPTIONS = { autoOrient: true, failOn: 'error', limitInputPixels: LIMITS.photoPixelCount } as const;
+
+interface Pixels {
+  width: number;
+  height: number;
+  data: Uint8ClampedArray;
+}
+
+/** sharp's build has no HEVC decoder. libheif applies the file's rotation. */
+export async function decodeHeic(path: string): Promise<Pixels> {
+  // Loading the module compiles its WebAssembly, which only the worker thread needs.
+  const { default: decode } = await import('heic-decode');
+  return decode({ buffer: await readFile(path) });
+}
+
+const decodeHeicTask = defineWorkerTask(import.meta.url, decodeHeic);
+
+/** Reads the header only, and refuses a photo past the pixel limit. */
+export async function readPhotoMetadata(path: string): Promise<Metadata> {
+  const metadata = await sharp(path, { limitInputPixels: false }).metadata();
+  const { width, height } = metadata;
+  if (width * height > LIMITS.photoPixelCount) {
+    const message = `The photo has ${width}x${height} pixels; the limit is ${LIMITS.photoPixelCount}.`;
+    throw new ApiError(413, 'TOO_MANY_PIXELS', message);
+  }
+  return metadata;
+}
+
+/** The upright, opaque photo. sharp writes no metadata to its outputs, so none of them has a location. */
+export async function openPhoto(workers: WorkerPool, path: string, metadata: Metadata): Promise<Sharp> {
+  if (metadata.compression !== 'hevc') return sharp(path, DECODER_OPTIONS).flatten({ background: 'white' });
+  const { data, width, height } = await workers.run(decodeHeicTask, path);
+  return sharp(data, { raw: { width, height, channels: 4 } }).flatten({ background: 'white' });
+}
+
+/** Editors leave malformed EXIF blocks in photos that are otherwise whole. */
+function parseExif({ exif }: Metadata): ReturnType<typeof readExif> | undefined {
+  try {
+    return exif && readExif(exif);
+  } catch {
+    return undefined;
+  }
+}
+
+/** EXIF has the camera's local time. Without a recorded offset, that time is taken as UTC. */
+export function readTakenAt(metadata: Metadata): string | null {
+  const { DateTimeOriginal: localTime, OffsetTimeOriginal: offset = '' } = parseExif(metadata)?.Photo ?? {};
+  if (!(localTime instanceof Date) || !(localTime.getUTCFullYear() > 1900)) return null;
+  const zone = /^[+-][01]\d:[0-5]\d$/.test(offset) ? offset : 'Z';
+  return new Date(localTime.toJSON().replace('Z', zone)).toJSON();
+}
+
+/** True unless the photo's metadata is known to hold no coordinates. */
+export function mayHaveLocation(metadata: Metadata): boolean {
+  const exif = parseExif(metadata);
+  const isExifOpaque = metadata.format === 'tiff' || (metadata.exif !== undefined && exif === undefined);
+  return isExifOpaque || exif?.GPSInfo !== undefined || (metadata.xmp?.includes('GPS') ?? false);
+}

@@ -1,0 +1,57 @@
+import { rm, stat } from 'node:fs/promises';
+import { FileStore } from '@tus/file-store';
+import { Upload } from '@tus/server';
+import type { Context } from '../../context.js';
+import { findMedia } from '../../db/repositories/media.js';
+import { createNotFoundError } from '../../errors.js';
+import { finishUpload, getUploadPath } from './uploads.js';
+
+/** The tus store. An upload's state is its media row, so no second record can disagree with it after a crash. */
+export class UploadStore extends FileStore {
+  private readonly completions = new Map<string, Promise<void>>();
+
+  constructor(private readonly context: Context) {
+    super({
+      directory: context.mediaStorage.uploadDirectory,
+      configstore: {
+        get: async (id) => new Upload({ id, offset: 0, size: findMedia(context.database, id)?.uploadBytes }),
+        set: async () => undefined,
+        delete: async () => undefined,
+      },
+    });
+    this.extensions = ['creation', 'creation-with-upload'];
+  }
+
+  requireOwnUpload(userId: string, id: string): void {
+    const media = findMedia(this.context.database, id);
+    if (media?.ownerId !== userId || media.state === 'detached') throw createNotFoundError('upload', id);
+  }
+
+  /** Processes a fully received file. Concurrent calls share one run. */
+  completeUpload(id: string): Promise<void> {
+    const completion = this.completions.get(id) ?? this.processUpload(id).finally(() => this.completions.delete(id));
+    this.completions.set(id, completion);
+    return completion;
+  }
+
+  /** Reports the full length only once the media is ready, so a client that lost the last response can go on. */
+  override async getUpload(id: string): Promise<Upload> {
+    const media = findMedia(this.context.database, id);
+    if (!media) throw createNotFoundError('upload', id);
+    const size = media.uploadBytes;
+    if (media.state === 'uploading' && !this.completions.has(id)) {
+      const { size: offset } = await stat(getUploadPath(this.context, id)).catch(() => {
+        throw createNotFoundError('upload', id);
+      });
+      if (offset < size) return new Upload({ id, size, offset });
+    }
+    await this.completeUpload(id);
+    return new Upload({ id, size, offset: size });
+  }
+
+  private async processUpload(id: string): Promise<void> {
+    const uploadPath = getUploadPath(this.context, id);
+    if (findMedia(this.context.database, id)?.state === 'uploading') await finishUpload(this.context, id, uploadPath);
+    await rm(uploadPath, { force: true });
+  }
+}

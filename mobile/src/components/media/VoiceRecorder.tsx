@@ -1,0 +1,76 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LocalFile, MediaItem } from '../../api/upload';
+import { LEVEL_COUNT, useVoiceRecording } from '../../hooks/media/useVoiceRecording';
+import { formatDuration } from '../../utils/media';
+import { Button, IconButton, Notice, Row, Stack, Text } from '../ui';
+import { DeniedAccess } from './DeniedAccess';
+import { LevelBars } from './LevelBars';
+import { VoicePlayer } from './VoicePlayer';
+
+export interface RecorderProps {
+  value: MediaItem | null;
+  /** Gets the recording, or null when the user chooses to record again. */
+  onChange(file: LocalFile | null): void;
+  maxSeconds: number;
+  /** Offered when access is denied. */
+  onWriteInstead?(): void;
+}
+
+function LevelMeter({ levels }: { levels: number[] }): ReactNode {
+  const silence = Array<number>(LEVEL_COUNT - levels.length).fill(0);
+  return (
+    <Row style={{ width: 220 }}>
+      <LevelBars levels={[...silence, ...levels]} height={48} filledFraction={levels.length > 0 ? 1 : 0} />
+    </Row>
+  );
+}
+
+/** The screen lock would send the app to the background and end the recording. */
+export function KeepAwake(): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** Record with a level meter, listen, and record again. Put it in a `Card` or a `Sheet`. */
+export function VoiceRecorder({ value, onChange, maxSeconds, onWriteInstead }: RecorderProps): ReactNode {
+  const { t } = useTranslation();
+  const { state, elapsedSec, levels, start, stop } = useVoiceRecording(maxSeconds, onChange);
+  const isRecording = state === 'recording';
+
+  if (value) {
+    return (
+      <Stack>
+        <VoicePlayer media={value} />
+        <Button label={t('media.recordAgain')} icon="rotate-ccw" variant="outline" onPress={() => onChange(null)} />
+      </Stack>
+    );
+  }
+  if (state === 'denied') return <DeniedAccess access="microphone" onRetry={start} onWriteInstead={onWriteInstead} />;
+  return (
+    <Stack align="center">
+      {state === 'failed' && <Notice tone="danger" icon="alert-circle" message={t('media.recordingFailed')} />}
+      {isRecording && <KeepAwake />}
+      <LevelMeter levels={isRecording ? levels : []} />
+      <Text variant="title">
+        {t('media.recordingTime', {
+          elapsed: formatDuration(isRecording ? elapsedSec : 0),
+          limit: formatDuration(maxSeconds),
+        })}
+      </Text>
+      <IconButton
+        icon={isRecording ? 'square' : 'mic'}
+        label={t(isRecording ? 'media.stopRecording' : 'media.startRecording')}
+        size={76}
+        color="onPrimary"
+        background={isRecording ? 'danger' : 'primary'}
+        isDisabled={state === 'starting'}
+        onPress={isRecording ? stop : start}
+      />
+      <Text variant="label" color="textMuted" align="center">
+        {t(isRecording ? 'media.stopHint' : 'media.startHint')}
+      </Text>
+    </Stack>
+  );
+}

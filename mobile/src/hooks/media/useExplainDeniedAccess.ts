@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../components/ui';
+import { useServices } from '../useRuntime';
+
+export type DeviceAccess = 'camera' | 'microphone' | 'library';
+
+/** Returns a function that says why access is needed and offers the system settings. */
+export function useExplainDeniedAccess(): (access: DeviceAccess) => Promise<void> {
+  const { t } = useTranslation();
+  const { confirm } = useFeedback();
+  const { system } = useServices();
+  return async (access) => {
+    const isConfirmed = await confirm({
+      title: t(`media.denied.${access}.title`),
+      message: t(`media.denied.${access}.message`),
+      confirmLabel: t('media.openSettings'),
+      cancelLabel: t('media.notNow'),
+    });
+    if (isConfirmed) await system.openSettings();
+  };
+}

@@ -1,0 +1,41 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { createVideoPlayer } from 'expo-video';
+import type { LocalFile } from '../../api/upload';
+import type { FileService } from '../../services/types';
+import { useServices } from '../useRuntime';
+
+const POSTER_EDGE = 1280;
+const POSTER_TIME_SEC = 0.1;
+
+async function createPoster(files: FileService, videoUri: string): Promise<LocalFile | undefined> {
+  const player = createVideoPlayer(null);
+  try {
+    await player.replaceAsync(videoUri);
+    const [frame] = await player.generateThumbnailsAsync([POSTER_TIME_SEC], {
+      maxWidth: POSTER_EDGE,
+      maxHeight: POSTER_EDGE,
+    });
+    if (!frame) return undefined;
+    const image = await ImageManipulator.manipulate(frame).renderAsync();
+    const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+    return { ...(await files.importFile(uri)), kind: 'photo', width, height };
+  } catch {
+    // A device may be unable to decode a video that others can play, so the video goes without a poster.
+    return undefined;
+  } finally {
+    player.release();
+  }
+}
+
+type VideoProperties = Pick<LocalFile, 'width' | 'height' | 'durationSec'>;
+
+/** Returns a function that copies a video to app storage and makes its poster. */
+export function useImportVideo(): (uri: string, properties: VideoProperties) => Promise<LocalFile> {
+  const { files } = useServices();
+  return async (uri, properties) => {
+    const file = await files.importFile(uri);
+    const poster = await createPoster(files, files.getUri(file.id));
+    const size = poster && { width: poster.width, height: poster.height };
+    return { ...file, ...properties, ...size, kind: 'video', poster };
+  };
+}

@@ -1,0 +1,15 @@
+import type { MediaItem } from '../api/upload';
+
+/** "0:42" or "12:05". */
+export function formatDuration(seconds: number): string {
+  const wholeSeconds = Math.round(seconds);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}
+
+const DEFAULT_ASPECT_RATIO = 4 / 3;
+
+/** Width over height, kept between `minimum` and `maximum` so that no frame becomes a sliver. */
+export function getAspectRatio({ width, height }: MediaItem, minimum = 0.8, maximum = 1.8): number {
+  const aspectRatio = width && height ? width / height : DEFAULT_ASPECT_RATIO;
+  return Math.min(maximum, Math.max(minimum, aspectRatio));
+}
