@@ -34,7 +34,10 @@ const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
     return startUpload(context, { ...data, ownerId: getUserId(request), bytes });
   }
 
-  function describeFailure(error: Error | { status_code: number; body: string }): { status_code: number; body: string } {
+  function describeFailure(error: Error | { status_code: number; body: string }): {
+    status_code: number;
+    body: string;
+  } {
     const { statusCode, code, message } =
       'status_code' in error
         ? {

@@ -1,7 +1,11 @@
 import { ApiError } from '../../errors.js';
 
 export function createUnsupportedMediaError(kind: string, mimeType = 'unknown'): ApiError {
-  return new ApiError(415, 'UNSUPPORTED_MEDIA', `The bytes have the type "${mimeType}", which is not a supported ${kind}.`);
+  return new ApiError(
+    415,
+    'UNSUPPORTED_MEDIA',
+    `The bytes have the type "${mimeType}", which is not a supported ${kind}.`,
+  );
 }
 
 /** Runs a decoder. Its failures are the file's fault; a system error, such as a full disk, is the server's. */

@@ -50,7 +50,10 @@ async function requireMainTrack(input: Input, { kind, codecs, mimeType }: RemuxR
 
 /** Copies the picture and the sound, and no tag or timed metadata track: those hold the location. */
 async function copyTracks(input: Input, kind: RemuxRequest['kind'], outputPath: string): Promise<void> {
-  const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target: new FilePathTarget(outputPath) });
+  const output = new Output({
+    format: new Mp4OutputFormat({ fastStart: false }),
+    target: new FilePathTarget(outputPath),
+  });
   const conversion = await Conversion.init({
     input,
     output,

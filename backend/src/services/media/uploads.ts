@@ -32,7 +32,11 @@ interface NewUpload {
 /** Registers an upload and returns its media id. */
 export function startUpload(context: Context, upload: NewUpload): string {
   if (upload.bytes > LIMITS.uploadBytes) {
-    throw new ApiError(413, 'FILE_TOO_LARGE', `The file has ${upload.bytes} bytes; the limit is ${LIMITS.uploadBytes}.`);
+    throw new ApiError(
+      413,
+      'FILE_TOO_LARGE',
+      `The file has ${upload.bytes} bytes; the limit is ${LIMITS.uploadBytes}.`,
+    );
   }
   const id = randomUUID();
   insertMedia(context.database, { ...upload, id, createdAt: getTimestamp(context.clock) });
@@ -47,7 +51,11 @@ async function copyPoster({ database, mediaStorage }: Context, video: StoredMedi
   return poster.thumbhash;
 }
 
-async function processFile(context: Context, media: StoredMediaRow, request: ProcessingRequest): Promise<ProcessedMedia> {
+async function processFile(
+  context: Context,
+  media: StoredMediaRow,
+  request: ProcessingRequest,
+): Promise<ProcessedMedia> {
   const { kind, ownerId } = media;
   if (kind === 'photo') return processPhoto(context.workers, request);
   if (kind === 'document') return processDocument(context, ownerId, request);

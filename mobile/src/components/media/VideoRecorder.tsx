@@ -68,7 +68,9 @@ export function VideoRecorder({ value, onChange, maxSeconds, onWriteInstead }: R
         <Text color="textMuted">{t('media.videoLimit', { count: maxSeconds })}</Text>
       </Stack>
       {state === 'failed' && <Notice tone="danger" icon="alert-circle" message={t('media.recordingFailed')} />}
-      {state === 'tooLong' && <Notice tone="danger" icon="clock" message={t('media.videoTooLong', { count: maxSeconds })} />}
+      {state === 'tooLong' && (
+        <Notice tone="danger" icon="clock" message={t('media.videoTooLong', { count: maxSeconds })} />
+      )}
       <Button
         label={t('media.recordVideo')}
         icon="video"

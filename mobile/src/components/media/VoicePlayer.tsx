@@ -25,7 +25,9 @@ function VoiceControls({ durationSec, positionSec = 0, isPlaying = false, onTogg
   const [barCount, setBarCount] = useState(BAR_PATTERN.length);
   const levels = Array.from({ length: barCount }, (_bar, index) => BAR_PATTERN[index % BAR_PATTERN.length] ?? 0);
   return (
-    <Row onLayout={({ nativeEvent }) => setBarCount(Math.floor((nativeEvent.layout.width - CONTROLS_WIDTH) / BAR_PITCH))}>
+    <Row
+      onLayout={({ nativeEvent }) => setBarCount(Math.floor((nativeEvent.layout.width - CONTROLS_WIDTH) / BAR_PITCH))}
+    >
       <IconButton
         icon={isPlaying ? 'pause' : 'play-filled'}
         label={t(isPlaying ? 'media.pauseVoice' : 'media.playVoice')}
