@@ -1,0 +1,32 @@
+import type { AlbumPage } from '../../schemas/albums.js';
+import type { Media } from '../../schemas/media.js';
+
+/** A stored photo. The caller has checked that the reader may see it. */
+export type PdfPhoto = Pick<Media, 'id' | 'width' | 'height'>;
+
+export interface PdfCover {
+  title: string;
+  subtitle: string;
+  photo: PdfPhoto | null;
+}
+
+export type BookBlock =
+  | { type: 'heading'; text: string }
+  | { type: 'paragraph'; text: string }
+  | { type: 'quote'; text: string; attribution: string }
+  | { type: 'photo'; photo: PdfPhoto; caption?: string };
+
+/** Flowing text, after a cover and a table of contents. */
+export interface BookDocument extends PdfCover {
+  type: 'book';
+  chapters: { title: string; blocks: BookBlock[] }[];
+}
+
+/** Laid-out pages. Notes that do not fit their page continue on further ones. */
+export interface AlbumDocument {
+  type: 'photoBook' | 'card' | 'calendar';
+  title: string;
+  pages: AlbumPage[];
+}
+
+export type PdfDocument = BookDocument | AlbumDocument;

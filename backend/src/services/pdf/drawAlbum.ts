@@ -1,0 +1,57 @@
+import type { NotePage, PhotoPage } from '../../schemas/albums.js';
+import { COLORS, type Canvas } from './canvas.js';
+import type { AlbumDocument } from './documents.js';
+import { drawCover } from './drawCover.js';
+import { drawMonth } from './drawMonth.js';
+import { startFlow } from './flow.js';
+import { listGridFrames } from './geometry.js';
+import type { TextStyle } from './textLayout.js';
+
+const STYLES = {
+  title: { typeface: 'heading', size: 24, lineHeight: 32, color: COLORS.text },
+  heading: { typeface: 'heading', size: 14, lineHeight: 20, color: COLORS.primary },
+  body: { typeface: 'body', size: 11.5, lineHeight: 18, color: COLORS.text },
+  handwriting: { typeface: 'handwriting', size: 19, lineHeight: 23, color: COLORS.text },
+  attribution: { typeface: 'label', size: 9.5, lineHeight: 16, color: COLORS.muted },
+  caption: { typeface: 'label', size: 9.5, lineHeight: 12, color: COLORS.text, align: 'center' },
+} satisfies Record<string, TextStyle>;
+
+const CAPTION_GAP = 4;
+const CAPTION_LINE_COUNT = 2;
+const NOTE_GAP = 20;
+const NOTE_MIN_HEIGHT = 70;
+
+async function drawPhotoPage(canvas: Canvas, page: PhotoPage): Promise<void> {
+  const { width, margin } = canvas.format;
+  canvas.addPage();
+  canvas.drawText(page.title, STYLES.title, { x: margin, y: margin, width: width - 2 * margin }, 1);
+  for (const [index, frame] of listGridFrames(canvas.format, page.items.length).entries()) {
+    const item = page.items[index];
+    if (!item) continue;
+    const box = await canvas.drawPhoto(item.photo, frame);
+    const captionBox = { ...frame, y: box.y + box.height + CAPTION_GAP };
+    canvas.drawText(item.caption.replace(/\s+/g, ' '), STYLES.caption, captionBox, CAPTION_LINE_COUNT);
+  }
+}
+
+async function drawNotePage(canvas: Canvas, page: NotePage): Promise<void> {
+  const flow = startFlow(canvas);
+  flow.writeText(page.title, STYLES.title);
+  for (const { heading, text, attribution, isHandwritten, photo } of page.items) {
+    flow.addSpace(NOTE_GAP);
+    if (photo) await flow.writePhoto(photo);
+    else flow.reserveSpace(NOTE_MIN_HEIGHT);
+    flow.writeText(heading, STYLES.heading);
+    flow.writeText(text, isHandwritten ? STYLES.handwriting : STYLES.body);
+    flow.writeText(attribution, STYLES.attribution);
+  }
+}
+
+export async function drawAlbum(canvas: Canvas, album: AlbumDocument): Promise<void> {
+  for (const page of album.pages) {
+    if (page.layout === 'cover') await drawCover(canvas, page);
+    else if (page.layout === 'photos') await drawPhotoPage(canvas, page);
+    else if (page.layout === 'notes') await drawNotePage(canvas, page);
+    else await drawMonth(canvas, page);
+  }
+}

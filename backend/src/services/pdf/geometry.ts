@@ -1,0 +1,80 @@
+import type { PdfDocument, PdfPhoto } from './documents.js';
+
+// Lengths are in points, from the top left corner of the trimmed page.
+export const POINTS_PER_INCH = 72;
+
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface PageFormat {
+  width: number;
+  height: number;
+  margin: number;
+  /** Binding needs the page count to be a multiple of this. */
+  pageMultiple: number;
+}
+
+export const PAGE_FORMATS: Record<PdfDocument['type'], PageFormat> = {
+  book: { width: 6 * POINTS_PER_INCH, height: 9 * POINTS_PER_INCH, margin: 56, pageMultiple: 2 },
+  photoBook: { width: 8 * POINTS_PER_INCH, height: 8 * POINTS_PER_INCH, margin: 42, pageMultiple: 2 },
+  card: { width: 5 * POINTS_PER_INCH, height: 7 * POINTS_PER_INCH, margin: 36, pageMultiple: 4 },
+  calendar: { width: 11 * POINTS_PER_INCH, height: 17 * POINTS_PER_INCH, margin: 44, pageMultiple: 1 },
+};
+
+/** A photo's place on a page. "cover" crops the photo to fill the box; "contain" shows all of it. */
+export interface PhotoFrame extends Box {
+  fit: 'cover' | 'contain';
+}
+
+const PHOTO_GAP = 16;
+const PHOTO_PAGE_TITLE_HEIGHT = 46;
+const CAPTION_HEIGHT = 32;
+
+export function getCoverFrame({ width, height }: PageFormat): PhotoFrame {
+  return { x: 0, y: 0, width, height: height * 0.7, fit: 'cover' };
+}
+
+export function getMonthFrame({ width, height }: PageFormat): PhotoFrame {
+  return { x: 0, y: 0, width, height: height * 0.46, fit: 'cover' };
+}
+
+/** The largest that a photo gets among flowing text. */
+export function getInlineFrame({ width, height, margin }: PageFormat): PhotoFrame {
+  return { x: margin, y: margin, width: width - 2 * margin, height: height * 0.42, fit: 'contain' };
+}
+
+/** One photo fills the page; more share two rows, and an odd one out takes the whole first row. */
+export function listGridFrames({ width, height, margin }: PageFormat, photoCount: number): PhotoFrame[] {
+  const rows = photoCount === 1 ? [1] : [Math.floor(photoCount / 2), Math.ceil(photoCount / 2)];
+  const top = margin + PHOTO_PAGE_TITLE_HEIGHT;
+  const rowHeight = (height - top - margin) / rows.length;
+  return rows.flatMap((columnCount, rowIndex) => {
+    const cellWidth = (width - 2 * margin - (columnCount - 1) * PHOTO_GAP) / columnCount;
+    return Array.from({ length: columnCount }, (_cell, columnIndex) => ({
+      x: margin + columnIndex * (cellWidth + PHOTO_GAP),
+      y: top + rowIndex * rowHeight,
+      width: cellWidth,
+      height: rowHeight - CAPTION_HEIGHT,
+      fit: 'contain' as const,
+    }));
+  });
+}
+
+/** Points per pixel of the photo in the frame. */
+export function getPhotoScale(photo: PdfPhoto, frame: PhotoFrame): number {
+  const scales = [frame.width / (photo.width ?? 1), frame.height / (photo.height ?? 1)];
+  return frame.fit === 'cover' ? Math.max(...scales) : Math.min(...scales);
+}
+
+/** The part of the frame that the photo occupies. */
+export function getPhotoBox(photo: PdfPhoto, frame: PhotoFrame): Box {
+  if (frame.fit === 'cover') return frame;
+  const scale = getPhotoScale(photo, frame);
+  const width = (photo.width ?? 1) * scale;
+  const height = (photo.height ?? 1) * scale;
+  return { x: frame.x + (frame.width - width) / 2, y: frame.y + (frame.height - height) / 2, width, height };
+}

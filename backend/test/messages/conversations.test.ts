@@ -1,0 +1,131 @@
+import { describe, expect, it } from 'vitest';
+import { createChattingFamily, listConversations, startDirectConversation } from './support.js';
+
+describe('conversations', () => {
+  it('gives a new family its own conversation', async () => {
+    const { ben } = await createChattingFamily();
+
+    expect(await listConversations(ben)).toMatchObject([{ kind: 'family', lastMessage: null, unreadCount: 0 }]);
+  });
+
+  it('gives a pair one conversation, whoever starts it', async () => {
+    const { ann, ben } = await createChattingFamily();
+
+    expect(await startDirectConversation(ann, ben)).toBe(await startDirectConversation(ben, ann));
+  });
+
+  it('does not list a direct conversation that has no message', async () => {
+    const { ann, ben } = await createChattingFamily();
+
+    await startDirectConversation(ann, ben);
+
+    expect(await listConversations(ben)).toHaveLength(1);
+  });
+
+  it('lists direct conversations after the family’s, the latest first', async () => {
+    const { ann, ben, cleo } = await createChattingFamily();
+    await ben.post(`${await startDirectConversation(ben, ann)}/messages`, { text: 'First' });
+    await cleo.post(`${await startDirectConversation(cleo, ann)}/messages`, { text: 'Second' });
+
+    expect(await listConversations(ann)).toMatchObject([
+      { kind: 'family' },
+      { otherPersonId: cleo.personId, lastMessage: { text: 'Second' }, unreadCount: 1 },
+      { otherPersonId: ben.personId, lastMessage: { text: 'First' }, unreadCount: 1 },
+    ]);
+  });
+
+  it('hides a direct conversation from the admin', async () => {
+    const { ann, ben, cleo } = await createChattingFamily();
+    const path = await startDirectConversation(ben, cleo);
+
+    expect((await ann.get(`${path}/messages`)).status).toBe(404);
+  });
+
+  it('refuses to start a conversation with someone from another family', async () => {
+    const { ann, outsider, familyPath } = await createChattingFamily();
+
+    expect((await ann.post(`${familyPath}/conversations`, { userId: outsider.userId })).status).toBe(404);
+  });
+
+  it('hides a direct conversation from both sides of a block', async () => {
+    const { app, ann, ben } = await createChattingFamily();
+    const path = await startDirectConversation(ann, ben);
+
+    app.block(ann, ben);
+
+    expect([(await ann.get(path)).status, (await ben.get(path)).status]).toEqual([404, 404]);
+  });
+
+  it('leaves a blocked member out of the last message and the unread count', async () => {
+    const { app, ann, ben, cleo, messagesPath } = await createChattingFamily();
+    await cleo.post(messagesPath, { text: 'Visible' });
+    await ben.post(messagesPath, { text: 'Hidden' });
+
+    app.block(ann, ben);
+
+    expect(await listConversations(ann)).toMatchObject([{ lastMessage: { text: 'Visible' }, unreadCount: 1 }]);
+  });
+
+  it('counts only the messages after the read marker as unread', async () => {
+    const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
+    const first = await ben.post(messagesPath, { text: 'One' });
+    await ben.post(messagesPath, { text: 'Two' });
+
+    await ann.put(`${conversationPath}/read-marker`, { messageId: first.body.id });
+
+    expect((await ann.get(conversationPath)).body.unreadCount).toBe(1);
+  });
+
+  it('never moves a read marker back', async () => {
+    const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
+    const first = await ben.post(messagesPath, { text: 'One' });
+    const second = await ben.post(messagesPath, { text: 'Two' });
+    await ann.put(`${conversationPath}/read-marker`, { messageId: second.body.id });
+
+    await ann.put(`${conversationPath}/read-marker`, { messageId: first.body.id });
+
+    expect((await ann.get(conversationPath)).body.unreadCount).toBe(0);
+  });
+
+  it('counts a message as unread when it follows a deleted one that was read', async () => {
+    const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
+    const deleted = await ben.post(messagesPath, { text: 'One' });
+    await ann.put(`${conversationPath}/read-marker`, { messageId: deleted.body.id });
+    await ben.delete(`/api/messages/${deleted.body.id}`);
+
+    await ben.post(messagesPath, { text: 'Two' });
+
+    expect((await ann.get(conversationPath)).body.unreadCount).toBe(1);
+  });
+
+  it('tells the sender who has read their latest message', async () => {
+    const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
+    const { body: message } = await ann.post(messagesPath, { text: 'Hello' });
+
+    await ben.put(`${conversationPath}/read-marker`, { messageId: message.id });
+
+    expect((await ann.get(conversationPath)).body.readReceipts).toEqual([
+      { messageId: message.id, personId: ben.personId },
+    ]);
+  });
+
+  it('starts a new member with nothing unread', async () => {
+    const { app, ann, familyId, messagesPath } = await createChattingFamily();
+    await ann.post(messagesPath, { text: 'Before' });
+
+    const eve = await app.addMember('Eve', { familyId });
+
+    expect(await listConversations(eve)).toMatchObject([{ lastMessage: { text: 'Before' }, unreadCount: 0 }]);
+  });
+
+  it('notifies the members who have not muted the conversation', async () => {
+    const { ann, ben, cleo, conversationId, conversationPath, messagesPath } = await createChattingFamily();
+    await cleo.patch(conversationPath, { isMuted: true });
+
+    await ann.post(messagesPath, { text: 'Hello' });
+
+    const notification = expect.objectContaining({ target: { type: 'conversation', id: conversationId } });
+    expect((await ben.get('/api/notifications')).body.items).toContainEqual(notification);
+    expect((await cleo.get('/api/notifications')).body.items).not.toContainEqual(notification);
+  });
+});
