@@ -13,6 +13,7 @@ CREATE TABLE users (
   theme TEXT NOT NULL DEFAULT 'classic' CHECK (theme IN ('classic', 'warm')),
   discoverable_by_email INTEGER NOT NULL DEFAULT 0,
   digest_mode INTEGER NOT NULL DEFAULT 0,
+  is_digest_mail_enabled INTEGER NOT NULL DEFAULT 1,
   premium_until TEXT,
   created_at TEXT NOT NULL
 ) STRICT;
@@ -98,6 +99,7 @@ CREATE TABLE jobs (
   attempt_count INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 CREATE INDEX jobs_by_run_at ON jobs (run_at);
+CREATE INDEX jobs_failing ON jobs (attempt_count) WHERE attempt_count >= 3;
 CREATE UNIQUE INDEX jobs_by_key ON jobs (key) WHERE key IS NOT NULL;
 
 CREATE TABLE idempotency_records (

@@ -2,23 +2,32 @@ import type { Target } from '../schemas/targets.js';
 import type { Realtime } from './realtime.js';
 
 export interface PushPayload {
-  notificationId: string;
   familyId: string | null;
   target: Target;
 }
 
 export interface PushGateway {
-  /** Asks for pushes to one installation. `token` is the id of that installation's session. */
+  /** Asks for pushes to one installation of the app. `token` is that installation's own id. */
   register(token: string): void;
   send(userId: string, payload: PushPayload): void;
 }
 
+export function getInstallationRoom(token: string): string {
+  return `installation:${token}`;
+}
+
 /** Delivers over our own socket. A closed app collects what it missed from the notification list. */
 export function createSocketPushGateway(realtime: Realtime): PushGateway {
+  const getPushRoom = (userId: string): string => `push:${userId}`;
   return {
-    register: () => undefined,
+    register(token) {
+      for (const socketId of realtime.server.sockets.adapter.rooms.get(getInstallationRoom(token)) ?? []) {
+        const socket = realtime.server.sockets.sockets.get(socketId);
+        void socket?.join(getPushRoom(socket.data.userId));
+      }
+    },
     send(userId, payload) {
-      realtime.emitToUsers([userId], 'push:new', payload);
+      if (realtime.isConnected(userId)) realtime.server.to(getPushRoom(userId)).emit('push:new', payload);
     },
   };
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { createTextSchema, emailSchema, idSchema, timeZoneSchema } from './common.js';
 
-export const themeSchema = z.enum(['classic', 'warm']);
+const themeSchema = z.enum(['classic', 'warm']);
 
 export const membershipSchema = z
   .object({ familyId: z.string(), familyName: z.string(), personId: z.string(), isAdmin: z.boolean() })
@@ -20,4 +22,27 @@ export const accountSchema = z
   })
   .meta({ id: 'Account' });
 
+export const accountChangesSchema = z.object({ theme: themeSchema, timeZone: timeZoneSchema, discoverableByEmail: z.boolean() }).partial();
+
+/** A password as typed. NFC makes an accented one match across keyboards. */
+export const passwordSchema = z.string().max(2 * LIMITS.passwordLength).normalize('NFC');
+export const newPasswordSchema = passwordSchema.min(LIMITS.passwordMinLength);
+export const codeSchema = z.string().max(LIMITS.idLength).overwrite((code) => code.replace(/\s/g, ''));
+
+export const deviceSchema = z.object({ deviceName: createTextSchema(LIMITS.nameLength).default('Phone'), timeZone: timeZoneSchema.default('UTC') });
+
+/** Either half of a challenge mail: its code with the address, or its link's token. */
+export const proofSchema = z.union([z.object({ email: emailSchema, code: codeSchema }), z.object({ token: idSchema })]);
+
+export const sessionTokenSchema = z.object({ token: z.string() }).meta({ id: 'SessionToken' });
+
+export const deviceSessionSchema = z
+  .object({ id: z.string(), deviceName: z.string(), createdAt: z.string(), isCurrent: z.boolean() })
+  .meta({ id: 'DeviceSession' });
+
 export type Account = z.infer<typeof accountSchema>;
+export type Membership = z.infer<typeof membershipSchema>;
+export type AccountChanges = z.infer<typeof accountChangesSchema>;
+export type Device = z.infer<typeof deviceSchema>;
+export type Proof = z.infer<typeof proofSchema>;
+export type DeviceSession = z.infer<typeof deviceSessionSchema>;

@@ -1,7 +1,11 @@
 import type { AccessRules } from './accessRule.js';
-import { isFamilyMember } from './conditions.js';
+import { isFamilyMember, isNotBlocked } from './conditions.js';
+
+export const IS_INVITE_ADDRESSED_TO_VIEWER = `invites.email = (SELECT email FROM users WHERE users.id = :viewerId)
+  AND invites.status = 'pending' AND ${isNotBlocked('invites.inviter_id')}`;
 
 export const accountAccessRules = {
   user: { table: 'users', condition: 'users.id = :viewerId' },
   family: { table: 'families', condition: isFamilyMember('families.id') },
+  invite: { table: 'invites', condition: IS_INVITE_ADDRESSED_TO_VIEWER },
 } satisfies AccessRules;

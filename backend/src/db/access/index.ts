@@ -65,3 +65,16 @@ export function canView(database: Database, viewerId: string, resource: Resource
   const sql = VISIBILITY_STATEMENTS.get(resource.type);
   return sql !== undefined && database.get(sql, { viewerId, resourceId: resource.id }) !== undefined;
 }
+
+const VIEWER_FILTER_STATEMENTS = new Map(
+  [...VISIBILITY_STATEMENTS].map(([type, sql]) => [
+    type,
+    `SELECT value FROM json_each(:userIds) AS candidate WHERE EXISTS (${sql.replaceAll(':viewerId', 'candidate.value')})`,
+  ]),
+);
+
+/** The users among `userIds` who may see the resource, in one query. */
+export function filterViewers(database: Database, userIds: string[], resource: Resource): string[] {
+  const sql = VIEWER_FILTER_STATEMENTS.get(resource.type);
+  return sql === undefined ? [] : database.pluck(sql, { userIds: JSON.stringify(userIds), resourceId: resource.id });
+}

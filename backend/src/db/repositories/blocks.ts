@@ -12,3 +12,17 @@ export function listBlockCounterpartIds(database: Database, userId: string): str
 export function insertBlock(database: Database, block: { blockerId: string; blockedId: string }): void {
   database.run('INSERT OR IGNORE INTO blocks (blocker_id, blocked_id) VALUES (:blockerId, :blockedId)', block);
 }
+
+export function deleteBlock(database: Database, block: { blockerId: string; blockedId: string }): void {
+  database.run('DELETE FROM blocks WHERE blocker_id = :blockerId AND blocked_id = :blockedId', block);
+}
+
+/** The blocked user's Person, now or before leaving, in a family that the blocker belongs to. */
+export function findSharedPerson(database: Database, block: { blockerId: string; blockedId: string }): { id: string; name: string } | undefined {
+  return database.get(`SELECT id, name FROM people WHERE (user_id = :blockedId OR former_user_id = :blockedId)
+       AND +family_id IN (SELECT family_id FROM people WHERE user_id = :blockerId)`, block);
+}
+
+export function listBlockedIds(database: Database, blockerId: string): string[] {
+  return database.pluck('SELECT blocked_id FROM blocks WHERE blocker_id = :blockerId', { blockerId });
+}

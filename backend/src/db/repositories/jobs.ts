@@ -49,3 +49,7 @@ export function deleteJobByKey(database: Database, key: string): void {
 export function postponeJob(database: Database, parameters: { seq: number; runAt: string }): void {
   database.run('UPDATE jobs SET run_at = :runAt, attempt_count = attempt_count + 1 WHERE seq = :seq', parameters);
 }
+
+export function hasFailingJobs(database: Database): boolean {
+  return database.get('SELECT 1 FROM jobs WHERE attempt_count >= 3') !== undefined;
+}

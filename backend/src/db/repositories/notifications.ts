@@ -1,43 +1,75 @@
+import type { NotificationGroup } from '../../schemas/notifications.js';
 import type { Target } from '../../schemas/targets.js';
-import { isResourceVisible } from '../access/index.js';
+import { isNotBlocked } from '../access/conditions.js';
+import { selectVisiblePreviewText } from '../access/index.js';
+import { IS_EVENT_VISIBLE } from '../access/notifications.js';
 import type { Database } from '../database.js';
+import { isBeforeCursor, type PageParameters } from '../pagination.js';
 
-export interface NewNotification {
+export interface NotificationRow {
   id: string;
-  userId: string;
   familyId: string | null;
   kind: string;
-  group: string;
+  group: NotificationGroup;
+  parameters: string;
   actorId: string | null;
   personId: string | null;
-  sourceType: string;
-  sourceId: string;
-  targetType: string;
+  previewText: string;
+  previewMediaId: string | null;
+  targetType: Target['type'];
   targetId: string;
-  parameters: string;
-  isMemory: number;
-  mergeKey: string | null;
+  count: number;
   createdAt: string;
+  readAt: string | null;
 }
 
-export function insertNotification(database: Database, notification: NewNotification): void {
-  database.run(
-    `INSERT INTO notifications (id, user_id, family_id, kind, notification_group, actor_id, person_id, source_type,
-       source_id, target_type, target_id, parameters, is_memory, merge_key, created_at)
-     VALUES (:id, :userId, :familyId, :kind, :group, :actorId, :personId, :sourceType,
-       :sourceId, :targetType, :targetId, :parameters, :isMemory, :mergeKey, :createdAt)`,
-    notification,
-  );
+const FROM_NOTIFICATIONS = 'FROM notifications CROSS JOIN notification_events AS event ON event.seq = notifications.event_seq';
+
+// A person's photo is already shown as the sender, so it is no preview.
+function selectPage(filter: string): string {
+  return `SELECT notifications.id, family_id AS familyId, kind, notification_group AS "group", parameters,
+      actor_id AS actorId, person_id AS personId, target_type AS targetType, target_id AS targetId, count,
+      notifications.created_at AS createdAt, read_at AS readAt,
+      ${selectVisiblePreviewText('event.source_type', 'event.source_id')} AS previewText,
+      (SELECT media_id FROM media_attachments WHERE resource_type = event.source_type AND resource_id = event.source_id
+         AND resource_type <> 'person' ORDER BY position LIMIT 1) AS previewMediaId
+    ${FROM_NOTIFICATIONS}
+    WHERE user_id = :viewerId AND ${filter} AND ${isBeforeCursor('notifications')}
+      AND ${isNotBlocked('event.actor_id')} AND previewText IS NOT NULL
+    ORDER BY notifications.created_at DESC, notifications.seq DESC LIMIT :rowLimit`;
 }
 
-export function listVisibleNotifications(
-  database: Database,
-  viewerId: string,
-): { id: string; kind: string; count: number; targetType: Target['type']; targetId: string }[] {
-  return database.all(
-    `SELECT id, kind, count, target_type AS targetType, target_id AS targetId FROM notifications
-     WHERE user_id = :viewerId AND ${isResourceVisible('notifications.source_type', 'notifications.source_id')}
-     ORDER BY created_at DESC, seq DESC`,
-    { viewerId },
+const SELECT_PAGES = { all: selectPage('1'), memories: selectPage('is_memory = 1') };
+
+export function listVisibleNotifications(database: Database, filter: 'all' | 'memories', parameters: PageParameters & { viewerId: string }): NotificationRow[] {
+  return database.all(SELECT_PAGES[filter], parameters);
+}
+
+const COUNT_UNREAD = `SELECT count(*) FROM (SELECT 1 ${FROM_NOTIFICATIONS}
+  WHERE user_id = :viewerId AND read_at IS NULL AND ${IS_EVENT_VISIBLE} LIMIT :rowLimit)`;
+
+export function countUnreadNotifications(database: Database, parameters: { viewerId: string; rowLimit: number }): number {
+  return database.pluck<number>(COUNT_UNREAD, parameters)[0] ?? 0;
+}
+
+export function listNotificationPeople(database: Database, personIds: string[]): { id: string; name: string }[] {
+  return database.all('SELECT id, name FROM people WHERE id IN (SELECT value FROM json_each(:personIds))', { personIds: JSON.stringify(personIds) });
+}
+
+export function markNotificationRead(database: Database, parameters: { userId: string; id: string; readAt: string }): boolean {
+  return database.run('UPDATE notifications SET read_at = coalesce(read_at, :readAt) WHERE id = :id AND user_id = :userId', parameters) > 0;
+}
+
+export function markAllNotificationsRead(database: Database, parameters: { userId: string; readAt: string }): void {
+  database.run('UPDATE notifications SET read_at = :readAt WHERE user_id = :userId AND read_at IS NULL', parameters);
+}
+
+/** Returns whether any was unread. */
+export function markTargetNotificationsRead(database: Database, parameters: Target & { userId: string; readAt: string }): boolean {
+  const changedCount = database.run(
+    `UPDATE notifications SET read_at = :readAt WHERE user_id = :userId AND read_at IS NULL AND EXISTS (
+       SELECT 1 FROM notification_events WHERE seq = notifications.event_seq AND target_type = :type AND target_id = :id)`,
+    parameters,
   );
+  return changedCount > 0;
 }

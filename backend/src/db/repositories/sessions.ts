@@ -24,3 +24,20 @@ export function insertSession(
     session,
   );
 }
+
+export function listSessions(database: Database, userId: string): { id: string; deviceName: string; createdAt: string }[] {
+  return database.all('SELECT id, device_name AS deviceName, created_at AS createdAt FROM sessions WHERE user_id = :userId ORDER BY created_at DESC', { userId });
+}
+
+export function markIdentityConfirmed(database: Database, parameters: { sessionId: string; confirmedAt: string }): void {
+  database.run('UPDATE sessions SET identity_confirmed_at = :confirmedAt WHERE id = :sessionId', parameters);
+}
+
+export function deleteSession(database: Database, parameters: { userId: string; sessionId: string }): boolean {
+  return database.run('DELETE FROM sessions WHERE id = :sessionId AND user_id = :userId', parameters) > 0;
+}
+
+/** Returns the ids of the deleted sessions. */
+export function deleteOtherSessions(database: Database, parameters: { userId: string; keptSessionId: string | null }): string[] {
+  return database.pluck('DELETE FROM sessions WHERE user_id = :userId AND id IS NOT :keptSessionId RETURNING id', parameters);
+}

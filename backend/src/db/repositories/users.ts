@@ -8,11 +8,13 @@ export interface UserRow {
   theme: 'classic' | 'warm';
   discoverableByEmail: number;
   digestMode: number;
+  isDigestMailEnabled: number;
   premiumUntil: string | null;
 }
 
 const SELECT_USERS = `SELECT users.id, email, password_hash AS passwordHash, time_zone AS timeZone, theme,
-    discoverable_by_email AS discoverableByEmail, digest_mode AS digestMode, premium_until AS premiumUntil
+    discoverable_by_email AS discoverableByEmail, digest_mode AS digestMode,
+    is_digest_mail_enabled AS isDigestMailEnabled, premium_until AS premiumUntil
   FROM users JOIN credentials ON credentials.id = users.auth_id`;
 
 export function findUser(database: Database, id: string): UserRow | undefined {
@@ -43,4 +45,20 @@ export function updatePremiumUntil(
   parameters: { userId: string; premiumUntil: string | null },
 ): void {
   database.run('UPDATE users SET premium_until = :premiumUntil WHERE id = :userId', parameters);
+}
+
+export function updatePasswordHash(database: Database, parameters: { userId: string; passwordHash: string }): void {
+  database.run('UPDATE credentials SET password_hash = :passwordHash WHERE id = (SELECT auth_id FROM users WHERE id = :userId)', parameters);
+}
+
+export function updateEmail(database: Database, parameters: { userId: string; email: string }): void {
+  database.run('UPDATE users SET email = :email WHERE id = :userId', parameters);
+}
+
+export function updateUserPreferences(database: Database, parameters: Pick<UserRow, 'theme' | 'timeZone' | 'discoverableByEmail'> & { userId: string }): void {
+  database.run('UPDATE users SET theme = :theme, time_zone = :timeZone, discoverable_by_email = :discoverableByEmail WHERE id = :userId', parameters);
+}
+
+export function listManagedPersonIds(database: Database, userId: string): string[] {
+  return database.pluck('SELECT person_id FROM guardians WHERE user_id = :userId', { userId });
 }

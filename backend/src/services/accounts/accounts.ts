@@ -51,3 +51,8 @@ export function getAccount(context: Context, userId: string): Account {
     })),
   };
 }
+
+/** Tells the users' open apps to fetch their account again. */
+export function announceAccountChange({ database, realtime }: Context, userIds: string[]): void {
+  database.afterCommit(() => realtime.emitToUsers(userIds, 'account:changed', {}));
+}

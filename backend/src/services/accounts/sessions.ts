@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp, MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { findSessionByTokenHash, insertSession, type SessionRow } from '../../db/repositories/sessions.js';
-import { ApiError } from '../../errors.js';
+import { deleteOtherSessions, deleteSession, findSessionByTokenHash, insertSession, listSessions, type SessionRow } from '../../db/repositories/sessions.js';
+import { ApiError, createNotFoundError } from '../../errors.js';
+import type { DeviceSession } from '../../schemas/accounts.js';
 import { createToken, hashToken } from '../../tokens.js';
 
 const IDENTITY_CONFIRMATION_MINUTES = 10;
@@ -35,4 +36,18 @@ export function requireConfirmedIdentity(context: Context, session: SessionRow):
       `Call confirmIdentity at most ${IDENTITY_CONFIRMATION_MINUTES} minutes before this operation.`,
     );
   }
+}
+
+export function listDeviceSessions({ database }: Context, current: SessionRow): DeviceSession[] {
+  return listSessions(database, current.userId).map((session) => ({ ...session, isCurrent: session.id === current.sessionId }));
+}
+
+export function revokeSession({ database, realtime }: Context, userId: string, sessionId: string): void {
+  if (!deleteSession(database, { userId, sessionId })) throw createNotFoundError('session', sessionId);
+  database.afterCommit(() => realtime.disconnectSessions([sessionId]));
+}
+
+export function revokeOtherSessions({ database, realtime }: Context, userId: string, keptSessionId: string | null): void {
+  const sessionIds = deleteOtherSessions(database, { userId, keptSessionId });
+  database.afterCommit(() => realtime.disconnectSessions(sessionIds));
 }

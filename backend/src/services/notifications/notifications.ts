@@ -1,13 +1,67 @@
+import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { listVisibleNotifications } from '../../db/repositories/notifications.js';
-import type { Target } from '../../schemas/targets.js';
+import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
+import { findMedia } from '../../db/repositories/media.js';
+import {
+  countUnreadNotifications,
+  listNotificationPeople,
+  listVisibleNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+  type NotificationRow,
+} from '../../db/repositories/notifications.js';
+import { createNotFoundError } from '../../errors.js';
+import type { Media } from '../../schemas/media.js';
+import type { Notification } from '../../schemas/notifications.js';
+import { loadMediaByResource, presentMedia } from '../media/attachments.js';
+import { announceNotificationChange } from './withdrawal.js';
 
-export function listNotifications(
-  context: Context,
-  userId: string,
-): { id: string; kind: string; count: number; target: Target }[] {
-  return listVisibleNotifications(context.database, userId).map((row) => ({
-    ...row,
+/** The badge shows "99+" from here on. */
+const UNREAD_COUNT_LIMIT = 100;
+
+function loadPeople(context: Context, rows: NotificationRow[]): Map<string | null, Notification['person']> {
+  const personIds = [...new Set(rows.map((row) => row.personId))].filter((id) => id !== null);
+  const photos = loadMediaByResource(context, 'person', personIds);
+  return new Map(listNotificationPeople(context.database, personIds).map(({ id, name }) => [id, { name, photo: photos.get(id)?.[0] ?? null }]));
+}
+
+function loadPreviewMedia(context: Context, mediaId: string | null): Media | null {
+  const media = mediaId === null ? undefined : findMedia(context.database, mediaId);
+  return media ? presentMedia(context, media) : null;
+}
+
+export function listNotifications(context: Context, userId: string, request: PageRequest & { filter: 'all' | 'memories' }): Page<Notification> {
+  const rows = listVisibleNotifications(context.database, request.filter, { viewerId: userId, ...toPageParameters(request) });
+  const page = toPage(rows, request, (row) => row.createdAt);
+  const people = loadPeople(context, page.items);
+  const items = page.items.map((row) => ({
+    id: row.id,
+    familyId: row.familyId,
+    kind: row.kind,
+    group: row.group,
+    parameters: JSON.parse(row.parameters),
+    actorId: row.actorId,
+    person: people.get(row.personId) ?? null,
+    previewText: row.previewText,
+    previewMedia: loadPreviewMedia(context, row.previewMediaId),
     target: { type: row.targetType, id: row.targetId },
+    count: row.count,
+    createdAt: row.createdAt,
+    readAt: row.readAt,
   }));
+  return { items, nextCursor: page.nextCursor };
+}
+
+export function getUnreadCount({ database }: Context, userId: string): number {
+  return countUnreadNotifications(database, { viewerId: userId, rowLimit: UNREAD_COUNT_LIMIT });
+}
+
+export function readNotification(context: Context, userId: string, id: string): void {
+  if (!markNotificationRead(context.database, { userId, id, readAt: getTimestamp(context.clock) })) throw createNotFoundError('notification', id);
+  announceNotificationChange(context, [userId]);
+}
+
+export function readAllNotifications(context: Context, userId: string): void {
+  markAllNotificationsRead(context.database, { userId, readAt: getTimestamp(context.clock) });
+  announceNotificationChange(context, [userId]);
 }

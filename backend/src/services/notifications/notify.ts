@@ -1,15 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { canView, type Resource } from '../../db/access/index.js';
+import { filterViewers, type Resource } from '../../db/access/index.js';
 import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
-import { insertNotification } from '../../db/repositories/notifications.js';
+import type { DigestCategory } from '../../db/repositories/digests.js';
+import { markTargetNotificationsRead } from '../../db/repositories/notifications.js';
+import {
+  insertNotification,
+  insertNotificationEvent,
+  listSubscriberIds,
+  mergeIntoNotifications,
+  refreshMergedFlags,
+} from '../../db/repositories/notificationWrites.js';
+import type { NotificationGroup } from '../../schemas/notifications.js';
 import type { Target } from '../../schemas/targets.js';
+import { addToDigest } from './digests.js';
+import { announceNotificationChange } from './withdrawal.js';
+
+export { withdrawNotifications } from './withdrawal.js';
 
 export interface NotificationRequest {
-  /** Names the title in the app's `notifications` translations, such as "postCreated". */
+  /** Names the title in the app's `notificationTitles` translations, such as "postCreated". */
   kind: string;
-  group: 'family' | 'events' | 'messages' | 'reminders' | 'account';
+  group: NotificationGroup;
   familyId: string | null;
   /** Candidates. The actor, blocked users and anyone who cannot see `source` are left out. */
   recipientIds: string[];
@@ -25,51 +38,72 @@ export interface NotificationRequest {
   /** Lists it under the Memories filter. */
   isMemory?: boolean;
   /**
-   * Raises the count of the recipient's notification with the same key: one from the last `withinMs`,
-   * or without `withinMs` an unread one.
+   * Raises the count of the recipient's notification with the same key: one that began in the last
+   * `withinMs`, or without `withinMs` an unread one.
    */
   merge?: { key: string; withinMs?: number };
   /** Goes into the daily summary for recipients in digest mode. */
-  digestCategory?: 'posts' | 'likes';
+  digestCategory?: DigestCategory;
+}
+
+function selectRecipients({ database }: Context, { actorId, recipientIds, source, group }: NotificationRequest): string[] {
+  const excludedIds = actorId ? [actorId, ...listBlockCounterpartIds(database, actorId)] : [];
+  const candidateIds = [...new Set(recipientIds)].filter((userId) => !excludedIds.includes(userId));
+  return listSubscriberIds(database, { userIds: filterViewers(database, candidateIds, source), group, minimumDigestMode: 0 });
+}
+
+function deliverEvent(context: Context, userIds: string[], eventSeq: number, { merge, isMemory = false }: NotificationRequest): void {
+  const { database, clock } = context;
+  const delivery = { eventSeq, mergeKey: merge?.key ?? null, isMemory: Number(isMemory), createdAt: getTimestamp(clock) };
+  const startedAfter = merge?.withinMs === undefined ? null : getTimestamp(clock, -merge.withinMs);
+  const mergedUserIds = new Set(merge ? mergeIntoNotifications(database, userIds, { ...delivery, startedAfter }) : []);
+  if (mergedUserIds.size > 0) refreshMergedFlags(database, delivery);
+  for (const userId of userIds) {
+    if (!mergedUserIds.has(userId)) insertNotification(database, { ...delivery, id: randomUUID(), userId });
+  }
+}
+
+function pushToUsers(context: Context, userIds: string[], { familyId, target }: NotificationRequest): void {
+  context.realtime.emitToUsers(userIds, 'notification:new', { familyId, target });
+  for (const userId of userIds) {
+    try {
+      context.push.send(userId, { familyId, target });
+    } catch (error) {
+      context.logger.warn({ err: error }, 'Push delivery failed; the notification stays in the list.');
+    }
+  }
 }
 
 export function notifyUsers(context: Context, request: NotificationRequest): void {
   const { database } = context;
-  const { actorId, source, target, familyId } = request;
-  const excludedIds = actorId ? [actorId, ...listBlockCounterpartIds(database, actorId)] : [];
-  for (const userId of new Set(request.recipientIds)) {
-    if (excludedIds.includes(userId) || !canView(database, userId, source)) continue;
-    const notificationId = randomUUID();
-    insertNotification(database, {
-      id: notificationId,
-      userId,
-      familyId,
-      kind: request.kind,
-      group: request.group,
-      actorId: actorId ?? null,
-      personId: request.personId ?? null,
-      sourceType: source.type,
-      sourceId: source.id,
-      targetType: target.type,
-      targetId: target.id,
-      parameters: JSON.stringify(request.parameters ?? {}),
-      isMemory: Number(request.isMemory ?? false),
-      mergeKey: request.merge?.key ?? null,
-      createdAt: getTimestamp(context.clock),
-    });
-    database.afterCommit(() => context.push.send(userId, { notificationId, familyId, target }));
-  }
+  const { group, source, target, digestCategory } = request;
+  const recipientIds = selectRecipients(context, request);
+  if (recipientIds.length === 0) return;
+
+  const eventSeq = insertNotificationEvent(database, {
+    familyId: request.familyId,
+    kind: request.kind,
+    group,
+    actorId: request.actorId ?? null,
+    personId: request.personId ?? null,
+    sourceType: source.type,
+    sourceId: source.id,
+    targetType: target.type,
+    targetId: target.id,
+    parameters: JSON.stringify(request.parameters ?? {}),
+    mergeKey: request.merge?.key ?? null,
+    createdAt: getTimestamp(context.clock),
+  });
+  const digestUserIds = digestCategory ? listSubscriberIds(database, { userIds: recipientIds, group, minimumDigestMode: 1 }) : [];
+  if (digestCategory) digestUserIds.forEach((userId) => addToDigest(context, { userId, eventSeq, category: digestCategory }));
+
+  const immediateUserIds = recipientIds.filter((userId) => !digestUserIds.includes(userId));
+  deliverEvent(context, immediateUserIds, eventSeq, request);
+  database.afterCommit(() => pushToUsers(context, immediateUserIds, request));
 }
 
-/**
- * Call after deleting `source` or narrowing who can see it: takes it out of the merged counts of
- * everyone who can no longer see it. With `actorId`, withdraws that actor's part for everyone (an unlike).
- */
-export function withdrawNotifications(
-  _context: Context,
-  _source: Resource,
-  _part?: { kind: string; actorId: string },
-): void {}
-
 /** Marks the user's notifications about `target` as read. */
-export function markTargetRead(_context: Context, _userId: string, _target: Target): void {}
+export function markTargetRead(context: Context, userId: string, target: Target): void {
+  const hasChanged = markTargetNotificationsRead(context.database, { ...target, userId, readAt: getTimestamp(context.clock) });
+  if (hasChanged) announceNotificationChange(context, [userId]);
+}

@@ -1,0 +1,58 @@
+import type { RelationType } from '../../schemas/invites.js';
+import { IS_INVITE_ADDRESSED_TO_VIEWER } from '../access/accounts.js';
+import type { Database } from '../database.js';
+
+export interface InviteRow {
+  id: string;
+  familyId: string;
+  inviterId: string;
+  email: string | null;
+  relationType: RelationType;
+  relatedPersonId: string;
+  status: 'pending' | 'accepted' | 'revoked';
+  expiresAt: string;
+}
+
+const SELECT_INVITES = `SELECT id, family_id AS familyId, inviter_id AS inviterId, email, relation_type AS relationType,
+  related_person_id AS relatedPersonId, status, expires_at AS expiresAt FROM invites`;
+
+export function findInvite(database: Database, id: string): InviteRow | undefined {
+  return database.get(`${SELECT_INVITES} WHERE id = :id`, { id });
+}
+
+export function findInviteByTokenHash(database: Database, tokenHash: string): InviteRow | undefined {
+  return database.get(`${SELECT_INVITES} WHERE token_hash = :tokenHash`, { tokenHash });
+}
+
+export function listPendingInvitesBy(database: Database, parameters: { userId: string; familyId: string }): InviteRow[] {
+  return database.all(`${SELECT_INVITES} WHERE inviter_id = :userId AND family_id = :familyId AND status = 'pending' ORDER BY seq DESC`, parameters);
+}
+
+export function listInvitesAddressedTo(database: Database, parameters: { viewerId: string; now: string }): InviteRow[] {
+  return database.all(`${SELECT_INVITES} WHERE ${IS_INVITE_ADDRESSED_TO_VIEWER} AND expires_at > :now ORDER BY seq DESC`, parameters);
+}
+
+export function insertInvite(database: Database, invite: InviteRow & { tokenHash: string; createdAt: string }): void {
+  database.run(
+    `INSERT INTO invites (id, family_id, inviter_id, email, token_hash, relation_type, related_person_id, status, expires_at, created_at)
+     VALUES (:id, :familyId, :inviterId, :email, :tokenHash, :relationType, :relatedPersonId, :status, :expiresAt, :createdAt)`,
+    invite,
+  );
+}
+
+export function renewInvite(database: Database, parameters: { id: string; tokenHash: string; expiresAt: string }): void {
+  database.run('UPDATE invites SET token_hash = :tokenHash, expires_at = :expiresAt WHERE id = :id', parameters);
+}
+
+export function updateInviteStatus(database: Database, parameters: Pick<InviteRow, 'id' | 'status'>): void {
+  database.run('UPDATE invites SET status = :status WHERE id = :id', parameters);
+}
+
+export function revokePendingInvitesBy(database: Database, parameters: { userId: string; familyId: string }): void {
+  database.run(`UPDATE invites SET status = 'revoked' WHERE inviter_id = :userId AND family_id = :familyId AND status = 'pending'`, parameters);
+}
+
+/** Closes the family's other invites to someone who has joined. */
+export function revokePendingInvitesTo(database: Database, parameters: { email: string; familyId: string }): void {
+  database.run(`UPDATE invites SET status = 'revoked' WHERE email = :email AND family_id = :familyId AND status = 'pending'`, parameters);
+}

@@ -1,0 +1,136 @@
+import type { NotificationGroup } from '../../schemas/notifications.js';
+import type { Resource } from '../access/index.js';
+import { IS_EVENT_VISIBLE } from '../access/notifications.js';
+import type { Database } from '../database.js';
+
+export interface NewNotificationEvent {
+  familyId: string | null;
+  kind: string;
+  group: NotificationGroup;
+  actorId: string | null;
+  personId: string | null;
+  sourceType: string;
+  sourceId: string;
+  targetType: string;
+  targetId: string;
+  parameters: string;
+  mergeKey: string | null;
+  createdAt: string;
+}
+
+export interface NotificationDelivery {
+  eventSeq: number;
+  mergeKey: string | null;
+  isMemory: number;
+  createdAt: string;
+}
+
+/** A notification and the range of events that it covers. */
+export interface NotificationRange {
+  seq: number;
+  viewerId: string;
+  mergeKey: string | null;
+  firstEventSeq: number;
+  eventSeq: number;
+}
+
+const RANGE_COLUMNS = `DISTINCT notifications.seq, user_id AS viewerId, notifications.merge_key AS mergeKey,
+  first_event_seq AS firstEventSeq, event_seq AS eventSeq`;
+
+export function insertNotificationEvent(database: Database, event: NewNotificationEvent): number {
+  const [seq] = database.pluck<number>(
+    `INSERT INTO notification_events (family_id, kind, notification_group, actor_id, person_id, source_type, source_id,
+       target_type, target_id, parameters, merge_key, created_at)
+     VALUES (:familyId, :kind, :group, :actorId, :personId, :sourceType, :sourceId,
+       :targetType, :targetId, :parameters, :mergeKey, :createdAt)
+     RETURNING seq`,
+    event,
+  );
+  return seq as number;
+}
+
+/** The users among `userIds` who have the group turned on: all of them, or only those in digest mode. */
+export function listSubscriberIds(database: Database, parameters: { userIds: string[]; group: NotificationGroup; minimumDigestMode: 0 | 1 }): string[] {
+  return database.pluck(
+    `SELECT users.id FROM json_each(:userIds) AS candidate JOIN users ON users.id = candidate.value
+     WHERE digest_mode >= :minimumDigestMode AND NOT EXISTS (
+       SELECT 1 FROM disabled_notification_groups WHERE user_id = users.id AND notification_group = :group)`,
+    { ...parameters, userIds: JSON.stringify(parameters.userIds) },
+  );
+}
+
+/**
+ * Adds the event to each user's latest notification with the merge key, if that started after
+ * `startedAfter` or, when `startedAfter` is null, is unread. Returns the ids of those users.
+ */
+export function mergeIntoNotifications(database: Database, userIds: string[], delivery: NotificationDelivery & { startedAfter: string | null }): string[] {
+  return database.pluck(
+    `UPDATE notifications SET count = count + 1, event_seq = :eventSeq, created_at = :createdAt
+     WHERE seq IN (
+         SELECT (SELECT max(seq) FROM notifications WHERE merge_key = :mergeKey AND user_id = recipient.value)
+         FROM json_each(:userIds) AS recipient)
+       AND iif(:startedAfter IS NULL, read_at IS NULL, started_at BETWEEN :startedAfter AND :createdAt)
+     RETURNING user_id`,
+    { ...delivery, userIds: JSON.stringify(userIds) },
+  );
+}
+
+/** Separate from the merge, which then leaves the partial indexes alone in the usual case. */
+export function refreshMergedFlags(database: Database, delivery: NotificationDelivery): void {
+  database.run(
+    `UPDATE notifications SET read_at = NULL, is_memory = max(is_memory, :isMemory)
+     WHERE event_seq = :eventSeq AND (read_at IS NOT NULL OR is_memory < :isMemory)`,
+    delivery,
+  );
+}
+
+export function insertNotification(database: Database, notification: NotificationDelivery & { id: string; userId: string }): void {
+  database.run(
+    `INSERT INTO notifications (id, user_id, event_seq, first_event_seq, merge_key, is_memory, started_at, created_at)
+     VALUES (:id, :userId, :eventSeq, :eventSeq, :mergeKey, :isMemory, :createdAt, :createdAt)`,
+    notification,
+  );
+}
+
+export function listEventSeqsBySource(database: Database, source: Resource, part?: { kind: string; actorId: string }): number[] {
+  return database.pluck(
+    `SELECT seq FROM notification_events WHERE source_id = :id AND source_type = :type
+       AND (:kind IS NULL OR (kind = :kind AND actor_id = :actorId))`,
+    { ...source, kind: part?.kind ?? null, actorId: part?.actorId ?? null },
+  );
+}
+
+export function listEventSeqsByActor(database: Database, actorId: string): number[] {
+  return database.pluck('SELECT seq FROM notification_events WHERE actor_id = :actorId', { actorId });
+}
+
+/** The merged notifications that cover any of the events, for every user or for one. */
+export function listRangesCovering(database: Database, eventSeqs: number[], userId: string | null = null): NotificationRange[] {
+  return database.all(
+    `SELECT ${RANGE_COLUMNS}
+     FROM (SELECT merge_key, min(seq) AS first_seq, max(seq) AS last_seq FROM notification_events
+           WHERE seq IN (SELECT value FROM json_each(:eventSeqs)) GROUP BY merge_key) AS covered
+     CROSS JOIN notifications ON notifications.merge_key = covered.merge_key
+     WHERE first_event_seq <= covered.last_seq AND event_seq >= covered.first_seq AND (:userId IS NULL OR user_id = :userId)`,
+    { eventSeqs: JSON.stringify(eventSeqs), userId },
+  );
+}
+
+const COUNT_VISIBLE_EVENTS = `SELECT count(*) AS count, max(seq) AS eventSeq, created_at AS createdAt
+  FROM notification_events AS event
+  WHERE merge_key = :mergeKey AND seq BETWEEN :firstEventSeq AND :eventSeq AND actor_id IS NOT :viewerId
+    AND seq NOT IN (SELECT value FROM json_each(:excludedSeqs)) AND ${IS_EVENT_VISIBLE}`;
+
+/** Makes a merged notification count only the events that its user may still see, or deletes it. */
+export function recountNotification(database: Database, range: NotificationRange, excludedSeqs: number[]): void {
+  const remainder = database.get<{ count: number }>(COUNT_VISIBLE_EVENTS, { ...range, excludedSeqs: JSON.stringify(excludedSeqs) });
+  if (remainder?.count) {
+    database.run('UPDATE notifications SET count = :count, event_seq = :eventSeq, created_at = :createdAt WHERE seq = :seq', { ...remainder, seq: range.seq });
+  } else {
+    database.run('DELETE FROM notifications WHERE seq = :seq', range);
+  }
+}
+
+export function deleteNotificationEvents(database: Database, eventSeqs: number[]): void {
+  database.run('DELETE FROM notification_events WHERE seq IN (SELECT value FROM json_each(:eventSeqs))', { eventSeqs: JSON.stringify(eventSeqs) });
+}

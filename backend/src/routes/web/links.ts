@@ -1,0 +1,78 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { ApiError } from '../../errors.js';
+import { pageResponseSchema as response, renderPage } from '../../pages/layout.js';
+import { createMessagePage, createOpenAppPage } from '../../pages/links.js';
+import { idSchema } from '../../schemas/common.js';
+import { targetSchema } from '../../schemas/targets.js';
+import { previewInvite } from '../../services/invites/previews.js';
+
+const APP_LINK_PATHS = ['/open/*', '/invite/*', '/confirm-email/*', '/reset-password/*'];
+
+const MAIL_LINK_PAGES = {
+  '/confirm-email': { title: 'Confirm your email', message: 'Open Linden to finish signing up.' },
+  '/reset-password': { title: 'Choose a new password', message: 'Open Linden to choose your new password.' },
+};
+
+const INVITE_REFUSALS: Record<string, [title: string, message: string]> = {
+  INVITE_NOT_FOUND: ['We can’t find this invite', 'Check that the whole link was copied, or ask for a new one.'],
+  INVITE_USED: ['This invite was already used', 'If that was you, open Linden and sign in.'],
+  INVITE_REVOKED: ['This invite was cancelled', 'Ask your relative for a new one.'],
+  INVITE_EXPIRED: ['This invite has expired', 'Ask your relative to send it again.'],
+};
+
+/** Landing pages and the files that let phones open them in the app. None of them changes anything. */
+const linkRoutes: FastifyPluginAsyncZod = async (app) => {
+  const { context } = app;
+  const config = { isPublic: true };
+  const params = z.object({ token: idSchema });
+
+  for (const [path, page] of Object.entries(MAIL_LINK_PAGES)) {
+    app.get(`${path}/:token`, { config, schema: { params, response } }, (request, reply) => {
+      const appPath = `${path}/${encodeURIComponent(request.params.token)}`;
+      const hint = 'Not on your phone? Type the six-digit code from the email into the app instead.';
+      return renderPage(reply, createOpenAppPage(context.config, { ...page, appPath, hint }));
+    });
+  }
+
+  app.get('/invite/:token', { config, schema: { params, response } }, ({ params: { token } }, reply) => {
+    try {
+      const { familyName, inviterName } = previewInvite(context, token);
+      const page = createOpenAppPage(context.config, {
+        title: `Join ${familyName}`,
+        message: `${inviterName} invited you to Linden, a private space for your family.`,
+        appPath: `/invite/${token}`,
+        hint: 'New to Linden? Install it, then tap your invite link again, or copy the link and choose “I have an invite”.',
+      });
+      return renderPage(reply, page);
+    } catch (error) {
+      const refusal = error instanceof ApiError && INVITE_REFUSALS[error.code];
+      if (!refusal) throw error;
+      return renderPage(reply, createMessagePage(...refusal));
+    }
+  });
+
+  app.get(
+    '/open/:type/:id',
+    { config, schema: { params: targetSchema, querystring: z.object({ familyId: idSchema.optional() }), response } },
+    ({ params: target, query: { familyId } }, reply) => {
+      const appPath = `/open/${target.type}/${encodeURIComponent(target.id)}${familyId ? `?familyId=${encodeURIComponent(familyId)}` : ''}`;
+      return renderPage(reply, createOpenAppPage(context.config, { title: 'It’s waiting in Linden', message: 'Only your family can see it.', appPath }));
+    },
+  );
+
+  app.get('/.well-known/apple-app-site-association', { config, schema: { response: { 200: z.unknown() } } }, () => {
+    const { appleAppId } = context.config;
+    const details = appleAppId ? [{ appIDs: [appleAppId], components: APP_LINK_PATHS.map((path) => ({ '/': path })) }] : [];
+    return { applinks: { details } };
+  });
+
+  app.get('/.well-known/assetlinks.json', { config, schema: { response: { 200: z.unknown() } } }, () => {
+    const { androidPackageName, androidCertificateFingerprint } = context.config;
+    if (!androidCertificateFingerprint) return [];
+    const target = { namespace: 'android_app', package_name: androidPackageName, sha256_cert_fingerprints: [androidCertificateFingerprint] };
+    return [{ relation: ['delegate_permission/common.handle_all_urls'], target }];
+  });
+};
+
+export default linkRoutes;

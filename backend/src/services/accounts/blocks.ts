@@ -1,0 +1,28 @@
+import type { Context } from '../../context.js';
+import { deleteBlock, findSharedPerson, insertBlock, listBlockedIds } from '../../db/repositories/blocks.js';
+import { createInvalidInputError, createNotFoundError } from '../../errors.js';
+import type { Media } from '../../schemas/media.js';
+import { loadMedia } from '../media/attachments.js';
+import { recountAfterBlock } from '../notifications/withdrawal.js';
+
+/** Silent: the blocked user gets no event. */
+export function blockUser(context: Context, blockerId: string, blockedId: string): void {
+  if (blockerId === blockedId) throw createInvalidInputError(`userId "${blockedId}" is the caller's own.`);
+  if (!findSharedPerson(context.database, { blockerId, blockedId })) throw createNotFoundError('member', blockedId);
+  insertBlock(context.database, { blockerId, blockedId });
+  recountAfterBlock(context, blockerId, blockedId);
+  recountAfterBlock(context, blockedId, blockerId);
+}
+
+export function unblockUser(context: Context, blockerId: string, blockedId: string): void {
+  deleteBlock(context.database, { blockerId, blockedId });
+}
+
+/** Only those whom the user blocked, never those who blocked the user. */
+export function listBlocks(context: Context, blockerId: string): { userId: string; name: string; photo: Media | null }[] {
+  return listBlockedIds(context.database, blockerId).flatMap((blockedId) => {
+    const person = findSharedPerson(context.database, { blockerId, blockedId });
+    if (!person) return [];
+    return { userId: blockedId, name: person.name, photo: loadMedia(context, { type: 'person', id: person.id })[0] ?? null };
+  });
+}

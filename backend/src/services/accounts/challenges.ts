@@ -1,0 +1,102 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { DAY_MS, getTimestamp, HOUR_MS, MINUTE_MS } from '../../clock.js';
+import type { Context } from '../../context.js';
+import {
+  deleteChallenges,
+  findChallengeByLink,
+  insertChallenge,
+  recordCodeAttempt,
+  type ChallengePurpose,
+  type ChallengeRow,
+} from '../../db/repositories/emailChallenges.js';
+import { ApiError } from '../../errors.js';
+import { t } from '../../i18n.js';
+import { LIMITS } from '../../limits.js';
+import type { Proof } from '../../schemas/accounts.js';
+import { createSignature, createToken, hashToken, verifySignature } from '../../tokens.js';
+import { enqueueMail } from '../mail/sendMail.js';
+
+const LINKS: Partial<Record<ChallengePurpose, { path: string; lifetimeMs: number }>> = {
+  signUp: { path: '/confirm-email', lifetimeMs: DAY_MS },
+  passwordReset: { path: '/reset-password', lifetimeMs: HOUR_MS },
+  accountDeletion: { path: '/delete-account', lifetimeMs: HOUR_MS },
+};
+
+interface ChallengeRequest {
+  purpose: ChallengePurpose;
+  email: string;
+  userId: string | null;
+  /** A paragraph before the code. */
+  introduction?: string;
+}
+
+export function sendChallenge(context: Context, { purpose, email, userId, introduction }: ChallengeRequest): void {
+  const id = randomUUID();
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const linkToken = createToken();
+  const link = LINKS[purpose];
+  const hasCode = purpose !== 'accountDeletion';
+
+  context.database.transaction(() => {
+    insertChallenge(context.database, {
+      id,
+      purpose,
+      email,
+      userId,
+      // Keyed, because a million codes are too few for a plain hash to hide.
+      codeHash: createSignature(context.config.signingSecret, `code:${id}:${code}`),
+      linkTokenHash: hashToken(linkToken),
+      createdAt: getTimestamp(context.clock),
+    });
+    const codeParagraph = hasCode ? t('mail.codeLifetime', { minutes: LIMITS.codeLifetimeMinutes }) : undefined;
+    enqueueMail(context, email, {
+      subject: t(`mail.${purpose}.subject`),
+      heading: t(`mail.${purpose}.heading`),
+      paragraphs: [introduction, codeParagraph].filter((paragraph) => paragraph !== undefined),
+      code: hasCode ? code : undefined,
+      action: link && { label: t(`mail.${purpose}.action`), url: `${context.config.publicUrl}${link.path}/${linkToken}` },
+      footnote: t('mail.ignoreFootnote'),
+    });
+  });
+}
+
+/** Tells the address's owner why no code came. The API's response never says so. */
+export function sendExplanation(context: Context, email: string, reason: 'noAccount' | 'addressInUse'): void {
+  enqueueMail(context, email, {
+    subject: t(`mail.${reason}.subject`),
+    heading: t(`mail.${reason}.heading`),
+    paragraphs: [t(`mail.${reason}.body`)],
+    footnote: t('mail.ignoreFootnote'),
+  });
+}
+
+export function findLiveLink(context: Context, token: string, purposes: ChallengePurpose[]): ChallengeRow | undefined {
+  const challenge = findChallengeByLink(context.database, hashToken(token));
+  if (!challenge || !purposes.includes(challenge.purpose)) return undefined;
+  const lifetimeMs = LINKS[challenge.purpose]?.lifetimeMs ?? 0;
+  return challenge.createdAt > getTimestamp(context.clock, -lifetimeMs) ? challenge : undefined;
+}
+
+function findLiveCode(context: Context, email: string, code: string, purposes: ChallengePurpose[]): ChallengeRow | undefined {
+  const challenges = recordCodeAttempt(context.database, {
+    email,
+    createdAfter: getTimestamp(context.clock, -LIMITS.codeLifetimeMinutes * MINUTE_MS),
+    attemptLimit: LIMITS.codeAttemptCount,
+  });
+  return challenges.find(
+    ({ id, purpose, codeHash }) => purposes.includes(purpose) && verifySignature(context.config.signingSecret, `code:${id}:${code}`, codeHash),
+  );
+}
+
+/** Uses up a code or link. Call it outside a transaction, so that a failed attempt stays counted. */
+export function redeemChallenge(context: Context, proof: Proof, purposes: ChallengePurpose[]): ChallengeRow {
+  if (context.database.connection.inTransaction) throw new Error('redeemChallenge was called inside a transaction.');
+  const challenge = 'token' in proof ? findLiveLink(context, proof.token, purposes) : findLiveCode(context, proof.email, proof.code, purposes);
+  if (!challenge) {
+    throw 'token' in proof
+      ? new ApiError(400, 'LINK_EXPIRED', `The link token (length ${proof.token.length}) is unknown, used or expired.`)
+      : new ApiError(400, 'WRONG_CODE', `The code (length ${proof.code.length}) is wrong, used, expired or out of attempts.`);
+  }
+  deleteChallenges(context.database, challenge);
+  return challenge;
+}

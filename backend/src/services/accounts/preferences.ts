@@ -1,0 +1,27 @@
+import type { Context } from '../../context.js';
+import { listMemberships } from '../../db/repositories/families.js';
+import { listManagedPersonIds, updateUserPreferences } from '../../db/repositories/users.js';
+import type { Account, AccountChanges } from '../../schemas/accounts.js';
+import { rescheduleDigest } from '../notifications/digests.js';
+import { personChanged } from '../people/events.js';
+import { announceAccountChange, getAccount, requireUser } from './accounts.js';
+
+export function updateAccount(context: Context, userId: string, changes: AccountChanges): Account {
+  const { database } = context;
+  const user = requireUser(context, userId);
+  const timeZone = changes.timeZone ?? user.timeZone;
+  updateUserPreferences(database, {
+    userId,
+    timeZone,
+    theme: changes.theme ?? user.theme,
+    discoverableByEmail: Number(changes.discoverableByEmail ?? user.discoverableByEmail),
+  });
+
+  if (timeZone !== user.timeZone) {
+    const ownPersonIds = listMemberships(database, userId).map((member) => member.personId);
+    for (const personId of [...ownPersonIds, ...listManagedPersonIds(database, userId)]) context.jobs.raise(personChanged, { personId });
+    rescheduleDigest(context, userId);
+  }
+  announceAccountChange(context, [userId]);
+  return getAccount(context, userId);
+}

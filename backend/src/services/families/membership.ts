@@ -1,0 +1,75 @@
+import type { Context } from '../../context.js';
+import { deleteFamily, findMember, listMembers, updateFamilyName, type Member } from '../../db/repositories/families.js';
+import { insertGuardian, listGuardianIds } from '../../db/repositories/guardians.js';
+import { revokePendingInvitesBy } from '../../db/repositories/invites.js';
+import { deleteGuardianships, unlinkMember, updateAdminFlag } from '../../db/repositories/memberships.js';
+import { ApiError, createNotFoundError } from '../../errors.js';
+import { announceAccountChange } from '../accounts/accounts.js';
+import { personChanged } from '../people/events.js';
+import { memberLeft } from './events.js';
+import { requireAdmin, requireMember } from './members.js';
+
+function announceToFamily(context: Context, familyId: string): void {
+  announceAccountChange(context, listMembers(context.database, familyId).map((member) => member.userId));
+}
+
+function listOtherMembers({ database }: Context, member: Member): Member[] {
+  return listMembers(database, member.familyId).filter(({ userId }) => userId !== member.userId);
+}
+
+function requireOtherMember({ database }: Context, familyId: string, userId: string): Member {
+  const member = findMember(database, { userId, familyId });
+  if (!member) throw createNotFoundError('member', userId);
+  return member;
+}
+
+function createLastAdminError(familyId: string): ApiError {
+  return new ApiError(409, 'LAST_ADMIN', `Family "${familyId}" would have no admin; promote another member first.`);
+}
+
+/** Unlinks the account and hands its duties to an admin. A family with no member left is deleted. */
+export function endMembership(context: Context, member: Member): void {
+  const { database } = context;
+  const otherMembers = listOtherMembers(context, member);
+  const successor = otherMembers.find(({ isAdmin }) => isAdmin) ?? otherMembers[0];
+  announceToFamily(context, member.familyId);
+  if (!successor) {
+    deleteFamily(database, member.familyId);
+    return;
+  }
+
+  updateAdminFlag(database, { personId: successor.personId, isAdmin: 1 });
+  for (const personId of deleteGuardianships(database, member)) {
+    if (listGuardianIds(database, personId).length === 0) insertGuardian(database, { personId, userId: successor.userId });
+    context.jobs.raise(personChanged, { personId });
+  }
+  revokePendingInvitesBy(database, member);
+  unlinkMember(database, member.personId);
+  context.jobs.raise(personChanged, { personId: member.personId });
+  context.jobs.raise(memberLeft, member);
+}
+
+/** A member removes themselves; an admin removes anyone. */
+export function removeMember(context: Context, callerId: string, familyId: string, userId: string): void {
+  if (callerId === userId) requireMember(context, callerId, familyId);
+  else requireAdmin(context, callerId, familyId);
+  const member = requireOtherMember(context, familyId, userId);
+  const otherMembers = listOtherMembers(context, member);
+  if (otherMembers.length > 0 && !otherMembers.some(({ isAdmin }) => isAdmin)) throw createLastAdminError(familyId);
+  endMembership(context, member);
+}
+
+export function setMemberRole(context: Context, callerId: string, familyId: string, input: { userId: string; isAdmin: boolean }): void {
+  requireAdmin(context, callerId, familyId);
+  const member = requireOtherMember(context, familyId, input.userId);
+  if (!input.isAdmin && !listOtherMembers(context, member).some(({ isAdmin }) => isAdmin)) throw createLastAdminError(familyId);
+  updateAdminFlag(context.database, { personId: member.personId, isAdmin: Number(input.isAdmin) });
+  context.jobs.raise(personChanged, { personId: member.personId });
+  announceToFamily(context, familyId);
+}
+
+export function renameFamily(context: Context, userId: string, familyId: string, name: string): void {
+  requireAdmin(context, userId, familyId);
+  updateFamilyName(context.database, { familyId, name });
+  announceToFamily(context, familyId);
+}

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
+import { findMember, listMemberships, type Member } from '../../db/repositories/families.js';
+import { listGuardianIds } from '../../db/repositories/guardians.js';
+import { findInvite, insertInvite, listPendingInvitesBy, renewInvite, updateInviteStatus, type InviteRow } from '../../db/repositories/invites.js';
+import { findPerson, type PersonRow } from '../../db/repositories/people.js';
+import { findUserByEmail } from '../../db/repositories/users.js';
+import { ApiError, createNotFoundError } from '../../errors.js';
+import { t } from '../../i18n.js';
+import { LIMITS } from '../../limits.js';
+import type { Invite, Invitee, InviteInput } from '../../schemas/invites.js';
+import { createSignature, hashToken } from '../../tokens.js';
+import { requireFamilyPerson, requireMember } from '../families/members.js';
+import { enqueueMail } from '../mail/sendMail.js';
+import { loadMedia } from '../media/attachments.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { presentInvitePreview } from './previews.js';
+
+/** Derived from the id, so the inviter can share the same link again while only its hash is stored. */
+function deriveToken({ config }: Context, inviteId: string): string {
+  return createSignature(config.signingSecret, `invite:${inviteId}`);
+}
+
+function createValidity(context: Context, id: string): { id: string; tokenHash: string; expiresAt: string } {
+  return { id, tokenHash: hashToken(deriveToken(context, id)), expiresAt: getTimestamp(context.clock, LIMITS.inviteLifetimeDays * DAY_MS) };
+}
+
+function presentInvite(context: Context, row: InviteRow): Invite {
+  return {
+    ...row,
+    relatedPersonName: requireFamilyPerson(context, row.familyId, row.relatedPersonId).name,
+    status: row.expiresAt > getTimestamp(context.clock) ? 'pending' : 'expired',
+    url: `${context.config.publicUrl}/invite/${deriveToken(context, row.id)}`,
+  };
+}
+
+export function createAlreadyMemberError(familyId: string): ApiError {
+  return new ApiError(409, 'ALREADY_MEMBER', `The invitee is already a member of family "${familyId}".`);
+}
+
+/** A Person can be handed to an account if they are living, human and unclaimed; a child only by a guardian. */
+export function assertCanHandOver({ database }: Context, inviterId: string, person: PersonRow): void {
+  if (person.userId) throw createAlreadyMemberError(person.familyId);
+  const isGuardianMissing = person.kind === 'child' && !listGuardianIds(database, person.id).includes(inviterId);
+  if (person.isDeceased || person.kind === 'pet' || isGuardianMissing) {
+    throw new ApiError(409, 'PERSON_NOT_INVITABLE', `Person "${person.id}" (kind "${person.kind}") cannot be handed over by this inviter.`);
+  }
+}
+
+function deliverInvite(context: Context, inviter: Member, invite: InviteRow): void {
+  if (!invite.email) return;
+  const invitee = findUserByEmail(context.database, invite.email);
+  if (invitee && listBlockCounterpartIds(context.database, inviter.userId).includes(invitee.id)) return;
+
+  const { inviterName, familyName } = presentInvitePreview(context, invite);
+  const names = { inviterName, familyName };
+  enqueueMail(context, invite.email, {
+    subject: t('mail.invite.subject', names),
+    heading: t('mail.invite.heading', names),
+    paragraphs: [t('mail.invite.body', names)],
+    action: { label: t('mail.invite.action'), url: presentInvite(context, invite).url },
+    footnote: t('mail.invite.footnote', { days: LIMITS.inviteLifetimeDays }),
+  });
+  if (!invitee?.discoverableByEmail) return;
+  const resource = { type: 'invite', id: invite.id } as const;
+  notifyUsers(context, {
+    kind: 'inviteReceived',
+    group: 'account',
+    familyId: null,
+    recipientIds: [invitee.id],
+    actorId: inviter.userId,
+    personId: inviter.personId,
+    source: resource,
+    target: resource,
+    parameters: { familyName },
+    merge: { key: `invite:${invite.id}` },
+  });
+}
+
+export function createInvite(context: Context, userId: string, familyId: string, input: InviteInput): Invite {
+  const { database } = context;
+  const inviter = requireMember(context, userId, familyId);
+  const relatedPerson = requireFamilyPerson(context, familyId, input.relatedPersonId ?? inviter.personId);
+  if (input.relationType === 'self') assertCanHandOver(context, userId, relatedPerson);
+  else if (relatedPerson.kind === 'pet') throw new ApiError(409, 'PERSON_NOT_INVITABLE', `Person "${relatedPerson.id}" is a pet.`);
+  const invitee = input.email && findUserByEmail(database, input.email);
+  if (invitee && findMember(database, { userId: invitee.id, familyId })) throw createAlreadyMemberError(familyId);
+  if (listPendingInvitesBy(database, inviter).length >= LIMITS.pendingInviteCount) {
+    throw new ApiError(400, 'LIMIT_EXCEEDED', `A member can have at most ${LIMITS.pendingInviteCount} pending invites.`);
+  }
+
+  const invite = {
+    ...createValidity(context, randomUUID()),
+    familyId,
+    inviterId: userId,
+    email: input.email ?? null,
+    relationType: input.relationType,
+    relatedPersonId: relatedPerson.id,
+    status: 'pending' as const,
+    createdAt: getTimestamp(context.clock),
+  };
+  insertInvite(database, invite);
+  deliverInvite(context, inviter, invite);
+  return presentInvite(context, invite);
+}
+
+export function listInvites(context: Context, userId: string, familyId: string): Invite[] {
+  return listPendingInvitesBy(context.database, requireMember(context, userId, familyId)).map((row) => presentInvite(context, row));
+}
+
+function requireOwnPendingInvite({ database }: Context, userId: string, inviteId: string): InviteRow {
+  const invite = findInvite(database, inviteId);
+  if (invite?.inviterId !== userId || invite.status !== 'pending') throw createNotFoundError('invite', inviteId);
+  return invite;
+}
+
+/** Restarts the 30 days, and mails the same link again. */
+export function resendInvite(context: Context, userId: string, inviteId: string): Invite {
+  const invite = { ...requireOwnPendingInvite(context, userId, inviteId), ...createValidity(context, inviteId) };
+  renewInvite(context.database, invite);
+  deliverInvite(context, requireMember(context, userId, invite.familyId), invite);
+  return presentInvite(context, invite);
+}
+
+export function revokeInvite(context: Context, userId: string, inviteId: string): void {
+  updateInviteStatus(context.database, { id: requireOwnPendingInvite(context, userId, inviteId).id, status: 'revoked' });
+}
+
+/** Null alike for an unknown address, an account that is not discoverable, and a block. */
+export function findInvitee(context: Context, userId: string, email: string): Invitee | null {
+  const { database } = context;
+  const user = findUserByEmail(database, email);
+  if (!user?.discoverableByEmail || listBlockCounterpartIds(database, userId).includes(user.id)) return null;
+  const [membership] = listMemberships(database, user.id);
+  const person = membership && findPerson(database, membership.personId);
+  return person ? { name: person.name, photo: loadMedia(context, { type: 'person', id: person.id })[0] ?? null } : null;
+}

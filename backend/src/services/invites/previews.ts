@@ -1,0 +1,44 @@
+import { getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { findFamily, findMember } from '../../db/repositories/families.js';
+import { findInviteByTokenHash, listInvitesAddressedTo, type InviteRow } from '../../db/repositories/invites.js';
+import { findPerson } from '../../db/repositories/people.js';
+import { ApiError } from '../../errors.js';
+import type { InvitePreview } from '../../schemas/invites.js';
+import { hashToken } from '../../tokens.js';
+import { loadMedia } from '../media/attachments.js';
+
+export function presentInvitePreview(context: Context, invite: InviteRow): InvitePreview {
+  const { database } = context;
+  const inviterPersonId = findMember(database, { userId: invite.inviterId, familyId: invite.familyId })?.personId ?? '';
+  return {
+    id: invite.id,
+    familyName: findFamily(database, invite.familyId)?.name ?? '',
+    inviterName: findPerson(database, inviterPersonId)?.name ?? '',
+    inviterPhoto: loadMedia(context, { type: 'person', id: inviterPersonId })[0] ?? null,
+    inviteeName: invite.relationType === 'self' ? (findPerson(database, invite.relatedPersonId)?.name ?? null) : null,
+  };
+}
+
+export function requireUsableInvite(context: Context, token: string): InviteRow {
+  const invite = findInviteByTokenHash(context.database, hashToken(token));
+  if (!invite) throw new ApiError(404, 'INVITE_NOT_FOUND', `No invite has this token (length ${token.length}).`);
+  if (invite.status === 'accepted') throw new ApiError(410, 'INVITE_USED', `Invite "${invite.id}" was already accepted.`);
+  if (invite.status === 'revoked') throw new ApiError(410, 'INVITE_REVOKED', `Invite "${invite.id}" was revoked.`);
+  if (invite.expiresAt <= getTimestamp(context.clock)) {
+    throw new ApiError(410, 'INVITE_EXPIRED', `Invite "${invite.id}" expired at ${invite.expiresAt}.`);
+  }
+  return invite;
+}
+
+export function previewInvite(context: Context, token: string): InvitePreview {
+  return presentInvitePreview(context, requireUsableInvite(context, token));
+}
+
+export function listUsableInvitesTo(context: Context, userId: string): InviteRow[] {
+  return listInvitesAddressedTo(context.database, { viewerId: userId, now: getTimestamp(context.clock) });
+}
+
+export function listReceivedInvites(context: Context, userId: string): InvitePreview[] {
+  return listUsableInvitesTo(context, userId).map((invite) => presentInvitePreview(context, invite));
+}

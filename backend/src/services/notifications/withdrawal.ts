@@ -1,0 +1,40 @@
+import type { Context } from '../../context.js';
+import type { Resource } from '../../db/access/index.js';
+import {
+  deleteNotificationEvents,
+  listEventSeqsByActor,
+  listEventSeqsBySource,
+  listRangesCovering,
+  recountNotification,
+} from '../../db/repositories/notificationWrites.js';
+
+/** Tells open apps to fetch their notifications again. */
+export function announceNotificationChange(context: Context, userIds: string[]): void {
+  context.database.afterCommit(() => context.realtime.emitToUsers(userIds, 'notifications:changed', {}));
+}
+
+function deleteEvents({ database }: Context, eventSeqs: number[]): void {
+  listRangesCovering(database, eventSeqs).forEach((range) => recountNotification(database, range, eventSeqs));
+  deleteNotificationEvents(database, eventSeqs);
+}
+
+/**
+ * Call after deleting `source` or narrowing who can see it: takes it out of the merged counts of
+ * everyone who can no longer see it. With `part`, withdraws that actor's part for everyone (an unlike).
+ */
+export function withdrawNotifications(context: Context, source: Resource, part?: { kind: string; actorId: string }): void {
+  const { database } = context;
+  const eventSeqs = listEventSeqsBySource(database, source, part);
+  if (part) deleteEvents(context, eventSeqs);
+  else listRangesCovering(database, eventSeqs).forEach((range) => recountNotification(database, range, []));
+}
+
+/** Call before deleting an account, so that a merged notification keeps the other people's part. */
+export function withdrawActorNotifications(context: Context, actorId: string): void {
+  deleteEvents(context, listEventSeqsByActor(context.database, actorId));
+}
+
+/** Call after a block, to take the actor out of the user's merged counts. */
+export function recountAfterBlock({ database }: Context, userId: string, actorId: string): void {
+  listRangesCovering(database, listEventSeqsByActor(database, actorId), userId).forEach((range) => recountNotification(database, range, []));
+}
