@@ -1,8 +1,14 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { createTextSchema, idListSchema, idSchema, nameSchema, partialDateSchema } from './common.js';
 import { mediaSchema } from './media.js';
 
-export const personKindSchema = z.enum(['member', 'child', 'pet', 'memorial', 'placeholder']);
+export const personParamsSchema = z.object({ personId: idSchema });
+
+const personKindSchema = z.enum(['member', 'child', 'pet', 'memorial', 'placeholder']);
 export const coupleStatusSchema = z.enum(['married', 'partnered', 'former']);
+const relationshipTypeSchema = z.enum(['parent', 'partner']);
+const relationStepSchema = z.enum(['parent', 'child', 'partner', 'formerPartner']);
 
 export const personSchema = z
   .object({
@@ -17,11 +23,85 @@ export const personSchema = z
     isPremium: z.boolean(),
     guardianIds: z.array(z.string()),
     photo: mediaSchema.nullable(),
-    /** The relation key from the viewer's side. */
-    relation: z.string(),
+    relation: z.string().describe('The relation key from the viewer’s side. A composed key joins its parts with ".".'),
   })
   .meta({ id: 'Person' });
+
+export const relationshipSchema = z
+  .object({
+    id: z.string(),
+    type: relationshipTypeSchema,
+    fromPersonId: z.string().describe('For the type "parent", the parent.'),
+    toPersonId: z.string(),
+    coupleStatus: coupleStatusSchema.nullable(),
+  })
+  .meta({ id: 'Relationship' });
+
+export const treeSchema = z
+  .object({ people: z.array(personSchema), relationships: z.array(relationshipSchema) })
+  .meta({ id: 'Tree' });
+
+const deathReportSchema = z
+  .object({
+    reporterId: z.string().nullable(),
+    deathDate: z.string(),
+    objectionDeadline: z.string(),
+    status: z.enum(['awaitingConfirmation', 'waiting', 'final']),
+  })
+  .meta({ id: 'DeathReport' });
+
+export const profileSchema = personSchema
+  .extend({
+    bio: z.string(),
+    isPetCardEnabled: z.boolean(),
+    hasAccount: z.boolean().describe('True for a member, and for a former member whose account still exists.'),
+    canEdit: z.boolean(),
+    deathReport: deathReportSchema.nullable(),
+    relationChain: z
+      .array(z.object({ step: relationStepSchema, person: personSchema }))
+      .describe('From the viewer to this person. `step` is what each person is to the one before.'),
+    relatives: z.array(z.object({ step: relationStepSchema, relationship: relationshipSchema, person: personSchema })),
+  })
+  .meta({ id: 'Profile' });
+
+export const personInputSchema = z.object({
+  name: nameSchema,
+  kind: personKindSchema.exclude(['member']),
+  bio: createTextSchema(LIMITS.bioLength).optional(),
+  birthDate: partialDateSchema.nullish(),
+  deathDate: partialDateSchema.nullish(),
+  isDeceased: z.boolean().optional(),
+  isPetCardEnabled: z.boolean().optional(),
+  photoId: idSchema.nullish(),
+});
+
+export const personChangesSchema = personInputSchema.partial();
+
+export const relationshipInputSchema = z.object({
+  type: relationshipTypeSchema,
+  fromPersonId: idSchema,
+  toPersonId: idSchema,
+  coupleStatus: coupleStatusSchema.nullish(),
+});
+
+export const relativeInputSchema = z.object({
+  relation: z.enum(['parent', 'child', 'partner', 'sibling']),
+  relative: z.union([z.object({ personId: idSchema }), personInputSchema]),
+  coupleStatus: coupleStatusSchema.optional(),
+  parentPersonIds: idListSchema
+    .optional()
+    .describe('For a child, the further parents. For a sibling, the shared parents; the default is all.'),
+  partnerPersonId: idSchema.optional().describe('For a parent, their partner.'),
+});
 
 export type Person = z.infer<typeof personSchema>;
 export type PersonKind = z.infer<typeof personKindSchema>;
 export type CoupleStatus = z.infer<typeof coupleStatusSchema>;
+export type RelationStep = z.infer<typeof relationStepSchema>;
+export type Tree = z.infer<typeof treeSchema>;
+export type Profile = z.infer<typeof profileSchema>;
+export type DeathReport = z.infer<typeof deathReportSchema>;
+export type PersonInput = z.infer<typeof personInputSchema>;
+export type PersonChanges = z.infer<typeof personChangesSchema>;
+export type RelationshipInput = z.infer<typeof relationshipInputSchema>;
+export type RelativeInput = z.infer<typeof relativeInputSchema>;

@@ -1,6 +1,9 @@
 import type { TFunction } from 'i18next';
 
-/** The word for a relation key, such as "aunt/uncle" for `auntOrUncle`. */
+/** The words for a relation key: "aunt/uncle" for `auntOrUncle`, "parent’s former partner" for `parent.formerPartner`. */
 export function formatRelation(t: TFunction, relation: string): string {
-  return t(`people.relations.${relation}`, { defaultValue: t('people.relations.relative') });
+  return relation
+    .split('.')
+    .map((key): string => t(`people.relations.${key}`, { defaultValue: t('people.relations.relative') }))
+    .reduce((owner, word) => t('people.composedRelation', { owner, word }));
 }

@@ -1,44 +1,50 @@
 import type { PersonKind } from '../../schemas/people.js';
 import type { Database } from '../database.js';
 
-export interface PersonRow {
+/** What a card in the tree shows. */
+export interface PersonSummaryRow {
   id: string;
-  familyId: string;
   userId: string | null;
   kind: PersonKind;
   name: string;
   birthDate: string | null;
   deathDate: string | null;
   isDeceased: number;
-  deathReportedAt: string | null;
-  isPetCardEnabled: number;
   isAdmin: number;
   premiumUntil: string | null;
+}
+
+export interface PersonRow extends PersonSummaryRow {
+  familyId: string;
+  formerUserId: string | null;
+  bio: string;
+  deathReportedAt: string | null;
+  isPetCardEnabled: number;
   /** The account's zone, or for a managed profile its first guardian's. */
   timeZone: string;
 }
 
-export interface NewPerson {
-  id: string;
+export interface NewPerson extends Omit<PersonSummaryRow, 'premiumUntil'> {
   familyId: string;
-  userId: string | null;
-  kind: PersonKind;
-  name: string;
-  birthDate: string | null;
-  deathDate: string | null;
-  isDeceased: number;
-  isAdmin: number;
   createdAt: string;
 }
 
-const SELECT_PEOPLE = `SELECT people.id, family_id AS familyId, people.user_id AS userId, kind, name,
-    birth_date AS birthDate, death_date AS deathDate, is_deceased AS isDeceased,
-    death_reported_at AS deathReportedAt, is_pet_card_enabled AS isPetCardEnabled, is_admin AS isAdmin,
-    users.premium_until AS premiumUntil,
+export type PersonDetails = Pick<
+  PersonRow,
+  'id' | 'kind' | 'name' | 'bio' | 'birthDate' | 'deathDate' | 'isDeceased' | 'isPetCardEnabled' | 'deathReportedAt'
+>;
+
+const SUMMARY_COLUMNS = `people.id, people.user_id AS userId, kind, name, birth_date AS birthDate,
+  death_date AS deathDate, is_deceased AS isDeceased, is_admin AS isAdmin, users.premium_until AS premiumUntil`;
+
+const FROM_PEOPLE = 'FROM people LEFT JOIN users ON users.id = people.user_id';
+
+const SELECT_PEOPLE = `SELECT ${SUMMARY_COLUMNS}, family_id AS familyId, former_user_id AS formerUserId, bio,
+    death_reported_at AS deathReportedAt, is_pet_card_enabled AS isPetCardEnabled,
     coalesce(users.time_zone, (
       SELECT guardian.time_zone FROM guardians JOIN users AS guardian ON guardian.id = guardians.user_id
       WHERE guardians.person_id = people.id ORDER BY guardians.seq LIMIT 1), 'UTC') AS timeZone
-  FROM people LEFT JOIN users ON users.id = people.user_id`;
+  ${FROM_PEOPLE}`;
 
 export function findPerson(database: Database, id: string): PersonRow | undefined {
   return database.get(`${SELECT_PEOPLE} WHERE people.id = :id`, { id });
@@ -53,10 +59,54 @@ export function listProfiles(database: Database, familyId: string): PersonRow[] 
   );
 }
 
+export function listTreePeople(database: Database, familyId: string): PersonSummaryRow[] {
+  return database.all(`SELECT ${SUMMARY_COLUMNS} ${FROM_PEOPLE} WHERE family_id = :familyId ORDER BY people.seq`, {
+    familyId,
+  });
+}
+
+export function listPeopleByIds(database: Database, ids: string[]): PersonSummaryRow[] {
+  return database.all(
+    `SELECT ${SUMMARY_COLUMNS} ${FROM_PEOPLE} WHERE people.id IN (SELECT value FROM json_each(:ids))`,
+    {
+      ids: JSON.stringify(ids),
+    },
+  );
+}
+
+export function countPeople(database: Database, familyId: string): number {
+  return database.pluck<number>('SELECT count(*) FROM people WHERE family_id = :familyId', { familyId })[0] ?? 0;
+}
+
+export function listLivingMembers(database: Database, familyId: string): { userId: string; isAdmin: number }[] {
+  return database.all(
+    `SELECT user_id AS userId, is_admin AS isAdmin FROM people
+     WHERE family_id = :familyId AND kind = 'member' AND user_id IS NOT NULL`,
+    { familyId },
+  );
+}
+
 export function insertPerson(database: Database, person: NewPerson): void {
   database.run(
     `INSERT INTO people (id, family_id, user_id, kind, name, birth_date, death_date, is_deceased, is_admin, created_at)
      VALUES (:id, :familyId, :userId, :kind, :name, :birthDate, :deathDate, :isDeceased, :isAdmin, :createdAt)`,
     person,
   );
+}
+
+export function updatePersonDetails(database: Database, details: PersonDetails): void {
+  database.run(
+    `UPDATE people SET kind = :kind, name = :name, bio = :bio, birth_date = :birthDate, death_date = :deathDate,
+       is_deceased = :isDeceased, is_pet_card_enabled = :isPetCardEnabled, death_reported_at = :deathReportedAt
+     WHERE id = :id`,
+    details,
+  );
+}
+
+export function grantAdminRole(database: Database, member: { userId: string; familyId: string }): void {
+  database.run('UPDATE people SET is_admin = 1 WHERE user_id = :userId AND family_id = :familyId', member);
+}
+
+export function deletePersonRow(database: Database, id: string): void {
+  database.run('DELETE FROM people WHERE id = :id', { id });
 }

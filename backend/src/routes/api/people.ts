@@ -1,7 +1,17 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { createPageSchema, familyParamsSchema } from '../../schemas/common.js';
-import { personSchema } from '../../schemas/people.js';
+import { createPageSchema, emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
+import {
+  personChangesSchema,
+  personInputSchema,
+  personParamsSchema,
+  personSchema,
+  profileSchema,
+} from '../../schemas/people.js';
 import { listPeople } from '../../services/people/directory.js';
+import { addGuardian, removeGuardian } from '../../services/people/guardians.js';
+import { createPerson, deletePerson, getProfile, updatePerson } from '../../services/people/profiles.js';
+
+const guardianParamsSchema = personParamsSchema.extend({ userId: idSchema });
 
 const personRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
@@ -16,6 +26,68 @@ const personRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     ({ userId, params }) => ({ items: listPeople(context, userId, params.familyId), nextCursor: null }),
+  );
+
+  app.post(
+    '/families/:familyId/people',
+    {
+      schema: {
+        operationId: 'createPerson',
+        params: familyParamsSchema,
+        body: personInputSchema,
+        response: { 200: profileSchema },
+      },
+    },
+    ({ userId, params, body }) => getProfile(context, userId, createPerson(context, userId, params.familyId, body)),
+  );
+
+  app.get(
+    '/people/:personId',
+    { schema: { operationId: 'getProfile', params: personParamsSchema, response: { 200: profileSchema } } },
+    ({ userId, params }) => getProfile(context, userId, params.personId),
+  );
+
+  app.patch(
+    '/people/:personId',
+    {
+      schema: {
+        operationId: 'updatePerson',
+        params: personParamsSchema,
+        body: personChangesSchema,
+        response: { 200: profileSchema },
+      },
+    },
+    ({ userId, params, body }) => {
+      updatePerson(context, userId, params.personId, body);
+      return getProfile(context, userId, params.personId);
+    },
+  );
+
+  app.delete(
+    '/people/:personId',
+    { schema: { operationId: 'deletePerson', params: personParamsSchema, response: { 200: emptySchema } } },
+    ({ userId, params }) => {
+      deletePerson(context, userId, params.personId);
+      return {};
+    },
+  );
+
+  app.put(
+    '/people/:personId/guardians/:userId',
+    { schema: { operationId: 'addGuardian', params: guardianParamsSchema, response: { 200: emptySchema } } },
+    ({ userId, params }) => {
+      addGuardian(context, userId, params.personId, params.userId);
+      return {};
+    },
+  );
+
+  app.delete(
+    '/people/:personId/guardians/:userId',
+    { schema: { operationId: 'removeGuardian', params: guardianParamsSchema, response: { 200: emptySchema } } },
+    ({ userId, params }) => {
+      removeGuardian(context, userId, params.personId, params.userId);
+      return {};
+    },
   );
 };
 

@@ -1,40 +1,60 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { listGuardianIds } from '../../db/repositories/guardians.js';
-import { listProfiles } from '../../db/repositories/people.js';
-import { listRelationships, type RelationshipRow } from '../../db/repositories/relationships.js';
-import type { Person } from '../../schemas/people.js';
+import type { Member } from '../../db/repositories/families.js';
+import { listGuardiansOfPeople } from '../../db/repositories/guardians.js';
+import { listPeopleByIds, listProfiles, listTreePeople, type PersonSummaryRow } from '../../db/repositories/people.js';
+import { listRelationships } from '../../db/repositories/relationships.js';
+import type { Person, Tree } from '../../schemas/people.js';
 import { requireMember } from '../families/members.js';
 import { loadMediaByResource } from '../media/attachments.js';
+import { loadRelations } from './relations.js';
 
-function inferDirectRelations(viewerPersonId: string, relationships: RelationshipRow[]): Map<string, string> {
-  const relations = new Map([[viewerPersonId, 'self']]);
-  for (const { type, fromPersonId, toPersonId } of relationships) {
-    if (fromPersonId === viewerPersonId) relations.set(toPersonId, type === 'parent' ? 'child' : 'partner');
-    if (toPersonId === viewerPersonId) relations.set(fromPersonId, type);
+function presentPeople(context: Context, viewer: Member, rows: PersonSummaryRow[]): Person[] {
+  const personIds = rows.map((row) => row.id);
+  const photos = loadMediaByResource(context, 'person', personIds);
+  const relations = loadRelations(context.database, viewer.personId);
+  const guardianIds = new Map<string, string[]>();
+  for (const { personId, userId } of listGuardiansOfPeople(context.database, personIds)) {
+    guardianIds.set(personId, [...(guardianIds.get(personId) ?? []), userId]);
   }
-  return relations;
+  const now = getTimestamp(context.clock);
+  return rows.map((row) => ({
+    id: row.id,
+    userId: row.userId,
+    name: row.name,
+    kind: row.kind,
+    birthDate: row.birthDate,
+    deathDate: row.deathDate,
+    isDeceased: Boolean(row.isDeceased),
+    isAdmin: Boolean(row.isAdmin),
+    isPremium: (row.premiumUntil ?? '') > now,
+    guardianIds: guardianIds.get(row.id) ?? [],
+    photo: photos.get(row.id)?.[0] ?? null,
+    relation: relations.get(row.id) ?? (row.kind === 'pet' ? 'pet' : 'relative'),
+  }));
+}
+
+/** Returns a lookup for these people of the viewer's family, placeholders included. */
+export function loadPeople(context: Context, viewer: Member, personIds: string[]): (personId: string) => Person {
+  const people = presentPeople(context, viewer, listPeopleByIds(context.database, personIds));
+  const peopleById = new Map(people.map((person) => [person.id, person]));
+  return (personId) => {
+    const person = peopleById.get(personId);
+    if (!person) throw new Error(`Person "${personId}" was not among the loaded personIds.`);
+    return person;
+  };
 }
 
 /** The family's members, managed profiles and memorials. The app resolves the person ids in content with it. */
 export function listPeople(context: Context, userId: string, familyId: string): Person[] {
-  const { database } = context;
-  const member = requireMember(context, userId, familyId);
-  const rows = listProfiles(database, familyId);
-  const photos = loadMediaByResource(
-    context,
-    'person',
-    rows.map((row) => row.id),
-  );
-  const relations = inferDirectRelations(member.personId, listRelationships(database, familyId));
-  const now = getTimestamp(context.clock);
-  return rows.map((row) => ({
-    ...row,
-    isDeceased: Boolean(row.isDeceased),
-    isAdmin: Boolean(row.isAdmin),
-    isPremium: (row.premiumUntil ?? '') > now,
-    guardianIds: listGuardianIds(database, row.id),
-    photo: photos.get(row.id)?.[0] ?? null,
-    relation: relations.get(row.id) ?? 'relative',
-  }));
+  const viewer = requireMember(context, userId, familyId);
+  return presentPeople(context, viewer, listProfiles(context.database, familyId));
+}
+
+export function getTree(context: Context, userId: string, familyId: string): Tree {
+  const viewer = requireMember(context, userId, familyId);
+  return {
+    people: presentPeople(context, viewer, listTreePeople(context.database, familyId)),
+    relationships: listRelationships(context.database, familyId),
+  };
 }

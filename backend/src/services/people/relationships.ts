@@ -1,25 +1,86 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { insertRelationship, type RelationshipRow } from '../../db/repositories/relationships.js';
+import { findMember } from '../../db/repositories/families.js';
+import {
+  deleteRelationshipRow,
+  findRelationship,
+  hasRelationship,
+  insertRelationship,
+  listDescendantIds,
+  updateCoupleStatus,
+  type RelationshipRow,
+} from '../../db/repositories/relationships.js';
+import { ApiError, createInvalidInputError, createNotFoundError } from '../../errors.js';
+import type { CoupleStatus, RelationshipInput } from '../../schemas/people.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
+import { insertEndorsedEdges } from '../journals/readers.js';
+import { emitPeopleChanged } from './events.js';
 
+function validateRelationship(context: Context, familyId: string, input: RelationshipInput): void {
+  const from = requireFamilyPerson(context, familyId, input.fromPersonId);
+  const to = requireFamilyPerson(context, familyId, input.toPersonId);
+  if (from.id === to.id) {
+    throw new ApiError(400, 'RELATIONSHIP_TO_SELF', `"${from.name}" cannot be their own ${input.type}.`);
+  }
+  if (hasRelationship(context.database, input)) {
+    throw new ApiError(409, 'RELATIONSHIP_EXISTS', `"${from.name}" is already a ${input.type} of "${to.name}".`);
+  }
+  if (input.type === 'parent' && listDescendantIds(context.database, to.id).includes(from.id)) {
+    throw new ApiError(409, 'RELATIONSHIP_CYCLE', `"${to.name}" is an ancestor of "${from.name}", so not their child.`);
+  }
+}
+
+/** `acceptedBy` is a second user who agreed to the relationship, such as the invitee. */
 export function createRelationship(
   context: Context,
   userId: string,
   familyId: string,
-  input: Pick<RelationshipRow, 'type' | 'fromPersonId' | 'toPersonId'> & Partial<Pick<RelationshipRow, 'coupleStatus'>>,
+  input: RelationshipInput & { acceptedBy?: string },
 ): RelationshipRow {
   requireMember(context, userId, familyId);
-  requireFamilyPerson(context, familyId, input.fromPersonId);
-  requireFamilyPerson(context, familyId, input.toPersonId);
-  const coupleStatus = input.type === 'partner' ? (input.coupleStatus ?? 'partnered') : null;
-  const relationship = { ...input, id: randomUUID(), coupleStatus };
-  insertRelationship(context.database, {
-    ...relationship,
-    familyId,
-    createdBy: userId,
-    createdAt: getTimestamp(context.clock),
+  validateRelationship(context, familyId, input);
+  const { type, fromPersonId, toPersonId } = input;
+  const coupleStatus = type === 'partner' ? (input.coupleStatus ?? 'partnered') : null;
+  const relationship = { id: randomUUID(), type, fromPersonId, toPersonId, coupleStatus };
+  const createdAt = getTimestamp(context.clock);
+  insertEndorsedEdges(context, { familyId, endorserIds: [userId, input.acceptedBy ?? userId] }, () => {
+    insertRelationship(context.database, { ...relationship, familyId, createdBy: userId, createdAt });
+    return [relationship];
   });
+  emitPeopleChanged(context, familyId);
   return relationship;
+}
+
+function requireRelationship(
+  { database }: Context,
+  userId: string,
+  id: string,
+): RelationshipRow & { familyId: string } {
+  const relationship = findRelationship(database, id);
+  if (!relationship || !findMember(database, { userId, familyId: relationship.familyId })) {
+    throw createNotFoundError('relationship', id);
+  }
+  return relationship;
+}
+
+export function updateRelationship(
+  context: Context,
+  userId: string,
+  id: string,
+  coupleStatus: CoupleStatus,
+): RelationshipRow {
+  const relationship = requireRelationship(context, userId, id);
+  if (relationship.type !== 'partner') {
+    throw createInvalidInputError(`Relationship "${id}" has type "parent", which has no coupleStatus.`);
+  }
+  updateCoupleStatus(context.database, { id, coupleStatus });
+  emitPeopleChanged(context, relationship.familyId);
+  return { ...relationship, coupleStatus };
+}
+
+export function deleteRelationship(context: Context, userId: string, id: string): void {
+  const { familyId } = requireRelationship(context, userId, id);
+  deleteRelationshipRow(context.database, id);
+  emitPeopleChanged(context, familyId);
 }

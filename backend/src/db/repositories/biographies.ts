@@ -1,0 +1,141 @@
+import type { Theme } from '../../schemas/stories.js';
+import { IS_ANSWER_VISIBLE, IS_BIOGRAPHY_VISIBLE } from '../access/stories.js';
+import type { Database } from '../database.js';
+
+export interface ChapterRow {
+  id: string;
+  personId: string;
+  theme: Theme;
+  title: string;
+  revision: number;
+  isInReview: number;
+  hasSections: number;
+  approvalCount: number;
+  editorApprovalCount: number;
+  flagCount: number;
+}
+
+/** An answer about the subject, with its stored section if it has one. */
+export interface SectionRow {
+  answerId: string;
+  promptId: string;
+  theme: Theme;
+  authorPersonId: string;
+  authorName: string;
+  answerText: string;
+  isIncluded: number | null;
+  text: string | null;
+  sourceText: string | null;
+}
+
+export interface ReviewRow {
+  chapterId: string;
+  authorId: string;
+  authorPersonId: string;
+  isEditor: number;
+  decision: 'approved' | 'flagged';
+  note: string;
+}
+
+export function listChapters(database: Database, personIds: string[]): ChapterRow[] {
+  return database.all(
+    `SELECT id, person_id AS personId, theme, title, revision, is_in_review AS isInReview,
+       EXISTS (SELECT 1 FROM biography_sections WHERE chapter_id = id AND is_included) AS hasSections,
+       count(*) FILTER (WHERE decision = 'approved') AS approvalCount,
+       count(*) FILTER (WHERE decision = 'approved' AND is_editor) AS editorApprovalCount,
+       count(*) FILTER (WHERE decision = 'flagged') AS flagCount
+     FROM biography_chapters LEFT JOIN chapter_reviews ON chapter_id = id
+     WHERE person_id IN (SELECT value FROM json_each(:personIds)) GROUP BY person_id, theme`,
+    { personIds: JSON.stringify(personIds) },
+  );
+}
+
+export function listVisibleSections(
+  database: Database,
+  parameters: { viewerId: string; personId: string },
+): SectionRow[] {
+  return database.all(
+    `SELECT answers.id AS answerId, prompt_id AS promptId, theme, author_person_id AS authorPersonId,
+       author.name AS authorName, answers.text AS answerText, is_included AS isIncluded, section.text,
+       source_text AS sourceText
+     FROM answers JOIN people AS author ON author.id = author_person_id
+       LEFT JOIN biography_sections AS section ON answer_id = answers.id
+     WHERE subject_person_id = :personId AND ${IS_ANSWER_VISIBLE}
+     ORDER BY author_person_id <> subject_person_id, answers.seq`,
+    parameters,
+  );
+}
+
+export function listReviews(database: Database, personId: string): ReviewRow[] {
+  return database.all(
+    `SELECT chapter_id AS chapterId, author_id AS authorId, author_person_id AS authorPersonId, is_editor AS isEditor,
+       decision, note
+     FROM biography_chapters JOIN chapter_reviews ON chapter_id = id WHERE person_id = :personId ORDER BY seq`,
+    { personId },
+  );
+}
+
+export function listVisibleSubjects(
+  database: Database,
+  parameters: { viewerId: string; familyId: string },
+): { personId: string; answerCount: number }[] {
+  return database.all(
+    `SELECT people.id AS personId, answerCount FROM (
+       SELECT subject_person_id, count(*) AS answerCount FROM answers
+       WHERE family_id = :familyId AND ${IS_ANSWER_VISIBLE} GROUP BY subject_person_id)
+     JOIN people ON people.id = subject_person_id WHERE ${IS_BIOGRAPHY_VISIBLE} ORDER BY answerCount DESC, people.seq`,
+    parameters,
+  );
+}
+
+export function insertChapter(
+  database: Database,
+  chapter: Pick<ChapterRow, 'id' | 'personId' | 'theme' | 'title'>,
+): void {
+  database.run(
+    'INSERT INTO biography_chapters (id, person_id, theme, title) VALUES (:id, :personId, :theme, :title)',
+    chapter,
+  );
+}
+
+/** Raising the revision deletes the chapter's reviews. */
+export function reviseChapter(database: Database, chapter: { id: string; title: string }): void {
+  database.run('UPDATE biography_chapters SET title = :title, revision = revision + 1 WHERE id = :id', chapter);
+}
+
+export function reviseChapterOfAnswer(database: Database, answerId: string): void {
+  database.run(
+    `UPDATE biography_chapters SET revision = revision + 1
+     WHERE id = (SELECT chapter_id FROM biography_sections WHERE answer_id = :answerId AND is_included)`,
+    { answerId },
+  );
+}
+
+export function markChaptersInReview(database: Database, personId: string): void {
+  database.run('UPDATE biography_chapters SET is_in_review = 1 WHERE person_id = :personId', { personId });
+}
+
+export function upsertSection(
+  database: Database,
+  section: { answerId: string; chapterId: string; isIncluded: number; text: string; sourceText: string },
+): void {
+  database.run(
+    `INSERT INTO biography_sections (answer_id, chapter_id, is_included, text, source_text)
+     VALUES (:answerId, :chapterId, :isIncluded, :text, :sourceText)
+     ON CONFLICT DO UPDATE SET is_included = :isIncluded, text = :text, source_text = :sourceText`,
+    section,
+  );
+}
+
+export function upsertReview(database: Database, review: ReviewRow): void {
+  database.run(
+    `INSERT INTO chapter_reviews (chapter_id, author_id, author_person_id, is_editor, decision, note)
+     VALUES (:chapterId, :authorId, :authorPersonId, :isEditor, :decision, :note)
+     ON CONFLICT DO UPDATE SET is_editor = :isEditor, decision = :decision, note = :note`,
+    review,
+  );
+}
+
+export function deleteFlags(database: Database, chapterId: string): void {
+  database.run("DELETE FROM chapter_reviews WHERE chapter_id = :chapterId AND decision = 'flagged'", { chapterId });
+}

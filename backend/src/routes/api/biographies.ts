@@ -1,0 +1,89 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { createPageSchema, familyParamsSchema } from '../../schemas/common.js';
+import { personParamsSchema } from '../../schemas/people.js';
+import {
+  biographySchema,
+  biographySummarySchema,
+  chapterChangesSchema,
+  reviewInputSchema,
+  themeSchema,
+} from '../../schemas/stories.js';
+import { getBiography, listBiographies } from '../../services/stories/biographies.js';
+import { updateChapter } from '../../services/stories/chapters.js';
+import { dismissChapterFlags, reviewChapter, startReview } from '../../services/stories/reviews.js';
+
+const chapterParamsSchema = personParamsSchema.extend({ theme: themeSchema });
+
+const biographyRoutes: FastifyPluginAsyncZod = async (app) => {
+  const { context } = app;
+
+  app.get(
+    '/families/:familyId/biographies',
+    {
+      schema: {
+        operationId: 'listBiographies',
+        params: familyParamsSchema,
+        response: { 200: createPageSchema(biographySummarySchema) },
+      },
+    },
+    ({ userId, params }) => ({ items: listBiographies(context, userId, params.familyId), nextCursor: null }),
+  );
+
+  app.get(
+    '/people/:personId/biography',
+    { schema: { operationId: 'getBiography', params: personParamsSchema, response: { 200: biographySchema } } },
+    ({ userId, params }) => getBiography(context, userId, params.personId),
+  );
+
+  app.post(
+    '/people/:personId/biography/review',
+    { schema: { operationId: 'startBiographyReview', params: personParamsSchema, response: { 200: biographySchema } } },
+    ({ userId, params }) => {
+      startReview(context, userId, params.personId);
+      return getBiography(context, userId, params.personId);
+    },
+  );
+
+  app.patch(
+    '/people/:personId/biography/chapters/:theme',
+    {
+      schema: {
+        operationId: 'updateChapter',
+        params: chapterParamsSchema,
+        body: chapterChangesSchema,
+        response: { 200: biographySchema },
+      },
+    },
+    ({ userId, params, body }) => {
+      updateChapter(context, userId, params, body);
+      return getBiography(context, userId, params.personId);
+    },
+  );
+
+  app.put(
+    '/people/:personId/biography/chapters/:theme/review',
+    {
+      schema: {
+        operationId: 'reviewChapter',
+        params: chapterParamsSchema,
+        body: reviewInputSchema,
+        response: { 200: biographySchema },
+      },
+    },
+    ({ userId, params, body }) => {
+      reviewChapter(context, userId, params, body);
+      return getBiography(context, userId, params.personId);
+    },
+  );
+
+  app.delete(
+    '/people/:personId/biography/chapters/:theme/flags',
+    { schema: { operationId: 'dismissChapterFlags', params: chapterParamsSchema, response: { 200: biographySchema } } },
+    ({ userId, params }) => {
+      dismissChapterFlags(context, userId, params);
+      return getBiography(context, userId, params.personId);
+    },
+  );
+};
+
+export default biographyRoutes;

@@ -1,0 +1,78 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
+import {
+  coupleStatusSchema,
+  personParamsSchema,
+  profileSchema,
+  relationshipInputSchema,
+  relationshipSchema,
+  relativeInputSchema,
+  treeSchema,
+} from '../../schemas/people.js';
+import { getTree } from '../../services/people/directory.js';
+import { getProfile } from '../../services/people/profiles.js';
+import { createRelationship, deleteRelationship, updateRelationship } from '../../services/people/relationships.js';
+import { addRelative } from '../../services/people/relatives.js';
+
+const relationshipParamsSchema = z.object({ relationshipId: idSchema });
+
+const relationshipRoutes: FastifyPluginAsyncZod = async (app) => {
+  const { context } = app;
+
+  app.get(
+    '/families/:familyId/tree',
+    { schema: { operationId: 'getTree', params: familyParamsSchema, response: { 200: treeSchema } } },
+    ({ userId, params }) => getTree(context, userId, params.familyId),
+  );
+
+  app.post(
+    '/families/:familyId/relationships',
+    {
+      schema: {
+        operationId: 'createRelationship',
+        params: familyParamsSchema,
+        body: relationshipInputSchema,
+        response: { 200: relationshipSchema },
+      },
+    },
+    ({ userId, params, body }) => createRelationship(context, userId, params.familyId, body),
+  );
+
+  app.patch(
+    '/relationships/:relationshipId',
+    {
+      schema: {
+        operationId: 'updateRelationship',
+        params: relationshipParamsSchema,
+        body: z.object({ coupleStatus: coupleStatusSchema }),
+        response: { 200: relationshipSchema },
+      },
+    },
+    ({ userId, params, body }) => updateRelationship(context, userId, params.relationshipId, body.coupleStatus),
+  );
+
+  app.delete(
+    '/relationships/:relationshipId',
+    { schema: { operationId: 'deleteRelationship', params: relationshipParamsSchema, response: { 200: emptySchema } } },
+    ({ userId, params }) => {
+      deleteRelationship(context, userId, params.relationshipId);
+      return {};
+    },
+  );
+
+  app.post(
+    '/people/:personId/relatives',
+    {
+      schema: {
+        operationId: 'addRelative',
+        params: personParamsSchema,
+        body: relativeInputSchema,
+        response: { 200: profileSchema },
+      },
+    },
+    ({ userId, params, body }) => getProfile(context, userId, addRelative(context, userId, params.personId, body)),
+  );
+};
+
+export default relationshipRoutes;

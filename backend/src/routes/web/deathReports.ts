@@ -1,0 +1,48 @@
+import formBody from '@fastify/formbody';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { html } from '../../pages/html.js';
+import { pageResponseSchema, renderPage, type PageContent } from '../../pages/layout.js';
+import { idSchema } from '../../schemas/common.js';
+import { findReportedPerson, objectToDeathReport } from '../../services/people/deathReports.js';
+
+const NO_REPORT_PAGE: PageContent = {
+  title: 'All is well',
+  body: html`<section class="card">
+    <h1>All is well</h1>
+    <p>The report has been cancelled, and your profile is as it was. There is nothing more to do.</p>
+  </section>`,
+};
+
+function createObjectionPage(name: string): PageContent {
+  return {
+    title: 'Is this a mistake?',
+    body: html`<form class="card" method="post">
+      <h1>Is this a mistake?</h1>
+      <p>A relative has told Linden that ${name} has died.</p>
+      <button class="button" type="submit">I’m here. Cancel the report</button>
+    </form>`,
+  };
+}
+
+const deathReportPages: FastifyPluginAsyncZod = async (app) => {
+  const { context } = app;
+  const options = {
+    config: { isPublic: true },
+    schema: { hide: true, params: z.object({ token: idSchema }), response: pageResponseSchema },
+  };
+  await app.register(formBody);
+
+  // Mail scanners follow links, so only the form's POST objects.
+  app.get('/death-reports/:token', options, ({ params }, reply) => {
+    const person = findReportedPerson(context, params.token);
+    return renderPage(reply, person ? createObjectionPage(person.name) : NO_REPORT_PAGE);
+  });
+
+  app.post('/death-reports/:token', options, ({ params }, reply) => {
+    objectToDeathReport(context, params.token);
+    return renderPage(reply, NO_REPORT_PAGE);
+  });
+};
+
+export default deathReportPages;

@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { createTextSchema, idSchema, titleSchema } from './common.js';
+import { mediaSchema } from './media.js';
+import { personSchema } from './people.js';
+
+export const themeSchema = z.enum(['childhood', 'school', 'work', 'love', 'parenting']);
+
+export const promptSchema = z
+  .object({
+    id: z.string(),
+    theme: themeSchema,
+    text: z.string(),
+    aboutText: z.string().describe('The question about someone else. "{name}" stands for their first name.'),
+    heading: z.string(),
+  })
+  .meta({ id: 'Prompt' });
+
+export const answerSchema = z
+  .object({
+    id: z.string(),
+    promptId: z.string(),
+    subjectPersonId: z.string(),
+    subjectName: z.string(),
+    authorId: z.string(),
+    authorPersonId: z.string(),
+    text: z.string(),
+    media: z.array(mediaSchema),
+    createdAt: z.string(),
+  })
+  .meta({ id: 'Answer' });
+
+export const answerContentSchema = z.object({
+  text: createTextSchema(LIMITS.answerLength),
+  mediaIds: z.array(idSchema).max(2).optional().describe('At most one photo and one recording.'),
+});
+
+export const answerInputSchema = answerContentSchema.extend({ promptId: idSchema, subjectPersonId: idSchema });
+
+export const storyOverviewSchema = z
+  .object({
+    weeklyPromptId: z.string(),
+    weeklyAuthorPersonIds: z.array(z.string()),
+    requests: z.array(z.object({ promptId: z.string(), authorId: z.string() })),
+    answeredPromptIds: z.array(z.string()).describe('The prompts that the caller has answered about the subject.'),
+  })
+  .meta({ id: 'StoryOverview' });
+
+const sectionSchema = z
+  .object({
+    answerId: z.string(),
+    heading: z.string(),
+    text: z.string(),
+    media: z.array(mediaSchema),
+    state: z.enum(['included', 'offered', 'excluded']),
+    attribution: z
+      .object({ name: z.string(), relation: z.string() })
+      .nullable()
+      .describe('The author, and what they are to the subject. Null for the subject’s own words.'),
+    isEdited: z.boolean(),
+    newerText: z.string().nullable().describe('For an editor, the answer’s text if its author has changed it since.'),
+  })
+  .meta({ id: 'BiographySection' });
+
+const decisionSchema = z.enum(['approved', 'flagged']);
+
+const chapterSchema = z
+  .object({
+    theme: themeSchema,
+    title: z.string(),
+    revision: z.number(),
+    status: z.enum(['draft', 'approved', 'flagged']),
+    hasEditorApproval: z.boolean(),
+    sections: z.array(sectionSchema).describe('Only an editor gets the offered and excluded ones.'),
+    reviews: z.array(z.object({ authorPersonId: z.string(), decision: decisionSchema, note: z.string() })),
+  })
+  .meta({ id: 'BiographyChapter' });
+
+const biographyStatusSchema = z.enum(['draft', 'in_review', 'approved']);
+
+export const biographySchema = z
+  .object({
+    person: personSchema,
+    status: biographyStatusSchema,
+    canEdit: z.boolean(),
+    chapters: z.array(chapterSchema),
+  })
+  .meta({ id: 'Biography' });
+
+export const biographySummarySchema = z
+  .object({ id: z.string(), person: personSchema, status: biographyStatusSchema, answerCount: z.number() })
+  .meta({ id: 'BiographySummary' });
+
+const revisionSchema = z.number().int().min(0).describe('The chapter’s revision that the caller read.');
+
+export const chapterChangesSchema = z.object({
+  revision: revisionSchema,
+  title: titleSchema.optional(),
+  sections: z
+    .array(
+      z.object({
+        answerId: idSchema,
+        isIncluded: z.boolean(),
+        text: createTextSchema(LIMITS.answerLength).optional(),
+      }),
+    )
+    .max(LIMITS.selectedPeopleCount)
+    .optional(),
+});
+
+export const reviewInputSchema = z.object({
+  revision: revisionSchema,
+  decision: decisionSchema,
+  note: createTextSchema(LIMITS.noteLength).default(''),
+});
+
+export type Theme = z.infer<typeof themeSchema>;
+export type Prompt = z.infer<typeof promptSchema>;
+export type Answer = z.infer<typeof answerSchema>;
+export type AnswerContent = z.infer<typeof answerContentSchema>;
+export type AnswerInput = z.infer<typeof answerInputSchema>;
+export type StoryOverview = z.infer<typeof storyOverviewSchema>;
+export type Section = z.infer<typeof sectionSchema>;
+export type Chapter = z.infer<typeof chapterSchema>;
+export type Biography = z.infer<typeof biographySchema>;
+export type BiographySummary = z.infer<typeof biographySummarySchema>;
+export type ChapterChanges = z.infer<typeof chapterChangesSchema>;
+export type ReviewInput = z.infer<typeof reviewInputSchema>;

@@ -1,0 +1,58 @@
+import escapeHtml from 'escape-html';
+import sanitizeHtml, { type Attributes } from 'sanitize-html';
+import type { Media } from '../../schemas/media.js';
+
+export interface SanitizedBody {
+  bodyHtml: string;
+  bodyText: string;
+  mediaIds: string[];
+}
+
+const BLOCK_TAGS = ['p', 'h1', 'h2', 'h3', 'ul', 'ol', 'li', 'blockquote', 'br', 'img'];
+const STORED_PHOTO_PATTERN = /<img data-media-id="([\w-]+)" \/>/g;
+const TEXT_ENTITIES: Record<string, string> = { '&lt;': '<', '&gt;': '>', '&amp;': '&' };
+
+function readMediaId({ src = '', 'data-media-id': mediaId }: Attributes): string | undefined {
+  return mediaId?.match(/^[\w-]+$/)?.[0] ?? src.match(/\/files\/([\w-]+)\//)?.[1];
+}
+
+/** In sanitized HTML every "<" starts a tag, and text has only the entities of `TEXT_ENTITIES`. */
+function extractText(sanitizedHtml: string): string {
+  return sanitizedHtml
+    .replace(/<\/?(\w+)[^>]*>/g, (_tag, name: string) => (BLOCK_TAGS.includes(name) ? ' ' : ''))
+    .replace(/&\w+;/g, (entity) => TEXT_ENTITIES[entity] ?? entity)
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Keeps the allow-listed markup, web links, and the photos that `isPhotoAllowed` accepts. */
+export function sanitizeBody(html: string, isPhotoAllowed: (mediaId: string) => boolean): SanitizedBody {
+  const bodyHtml = sanitizeHtml(html, {
+    allowedTags: [...BLOCK_TAGS, 'strong', 'em', 'a'],
+    allowedAttributes: { a: ['href'], img: ['data-media-id'] },
+    nestingLimit: 20,
+    transformTags: {
+      b: 'strong',
+      i: 'em',
+      div: 'p',
+      a: (tagName, { href = '' }) =>
+        /^https?:\/\//i.test(href) ? { tagName, attribs: { href } } : { tagName: 'span', attribs: {} as Attributes },
+      img(tagName, attributes) {
+        const mediaId = readMediaId(attributes);
+        const attribs: Attributes = mediaId && isPhotoAllowed(mediaId) ? { 'data-media-id': mediaId } : {};
+        return { tagName, attribs };
+      },
+    },
+    exclusiveFilter: ({ tag, attribs }) => tag === 'img' && !attribs['data-media-id'],
+  });
+  const mediaIds = new Set(Array.from(bodyHtml.matchAll(STORED_PHOTO_PATTERN), (match) => String(match[1])));
+  return { bodyHtml, bodyText: extractText(bodyHtml), mediaIds: [...mediaIds] };
+}
+
+/** Gives each stored photo its signed URL. */
+export function signBody(storedHtml: string, photos: Media[]): string {
+  return storedHtml.replace(STORED_PHOTO_PATTERN, (_tag, mediaId: string) => {
+    const photo = photos.find(({ id }) => id === mediaId);
+    return photo ? `<img data-media-id="${mediaId}" src="${escapeHtml(photo.url)}" alt="" />` : '';
+  });
+}

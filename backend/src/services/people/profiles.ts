@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { deleteGuardiansOf, insertGuardian, listGuardianIds } from '../../db/repositories/guardians.js';
+import {
+  countPeople,
+  deletePersonRow,
+  insertPerson,
+  updatePersonDetails,
+  type PersonDetails,
+  type PersonRow,
+} from '../../db/repositories/people.js';
+import { hasPersonContent } from '../../db/repositories/personReferences.js';
+import { listAdjacentRelationships } from '../../db/repositories/relationships.js';
+import { ApiError, createForbiddenError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
+import type { PersonChanges, PersonInput, Profile } from '../../schemas/people.js';
+import { requireMember } from '../families/members.js';
+import { attachMedia } from '../media/attachments.js';
+import { getDeathReport } from './deathReports.js';
+import { loadPeople } from './directory.js';
+import { emitPeopleChanged, personChanged } from './events.js';
+import { validateLifeDates } from './lifeDates.js';
+import { canEditPerson, getHolderId, requireEditablePerson, requireVisiblePerson } from './permissions.js';
+import { followEdge, loadRelationChain } from './relations.js';
+
+export function getProfile(context: Context, userId: string, personId: string): Profile {
+  const { person, member } = requireVisiblePerson(context, userId, personId);
+  const chain = loadRelationChain(context.database, member.personId, personId);
+  const relatives = listAdjacentRelationships(context.database, [personId]).map((relationship) => ({
+    ...followEdge(relationship, personId),
+    relationship,
+  }));
+  const getPerson = loadPeople(context, member, [personId, ...[...chain, ...relatives].map((link) => link.personId)]);
+  return {
+    ...getPerson(personId),
+    bio: person.bio,
+    isPetCardEnabled: Boolean(person.isPetCardEnabled),
+    hasAccount: getHolderId(person) !== null,
+    canEdit: canEditPerson(context, userId, person),
+    deathReport: getDeathReport(context, person),
+    relationChain: chain.map((link) => ({ step: link.step, person: getPerson(link.personId) })),
+    relatives: relatives.map(({ personId: id, ...relative }) => ({ ...relative, person: getPerson(id) })),
+  };
+}
+
+export function requireTreeCapacity(context: Context, familyId: string, newPersonCount: number): void {
+  const personCount = countPeople(context.database, familyId) + newPersonCount;
+  if (personCount > LIMITS.treePersonCount) {
+    const message = `A tree of ${personCount} people exceeds the limit of ${LIMITS.treePersonCount}.`;
+    throw new ApiError(400, 'LIMIT_EXCEEDED', message);
+  }
+}
+
+/** A memorial is deceased, a death date implies a death, and a child who has died has a memorial. */
+function applyChanges(person: PersonRow, changes: PersonChanges): PersonDetails {
+  const { kind, isDeceased, isPetCardEnabled, ...details } = { ...person, ...changes };
+  const deathDate = changes.isDeceased === false ? (changes.deathDate ?? null) : details.deathDate;
+  const hasDied = kind === 'memorial' || deathDate !== null || Boolean(isDeceased);
+  return {
+    ...details,
+    kind: hasDied && (kind === 'child' || kind === 'member') ? 'memorial' : kind,
+    deathDate,
+    isDeceased: Number(hasDied),
+    isPetCardEnabled: Number(isPetCardEnabled),
+  };
+}
+
+export function updatePerson(context: Context, userId: string, personId: string, changes: PersonChanges): void {
+  const { database } = context;
+  const { person } = requireEditablePerson(context, userId, personId);
+  const details = applyChanges(person, changes);
+  if (getHolderId(person) !== null && details.kind !== person.kind) {
+    throw createForbiddenError(`Person "${personId}" has an account; only a death report changes its kind.`);
+  }
+  validateLifeDates(context.clock, details.birthDate, details.deathDate);
+
+  updatePersonDetails(database, details);
+  if (details.kind === 'placeholder') deleteGuardiansOf(database, personId);
+  else if (details.kind !== 'member' && listGuardianIds(database, personId).length === 0) {
+    insertGuardian(database, { personId, userId });
+  }
+  if (changes.photoId !== undefined) {
+    const mediaIds = changes.photoId === null ? [] : [changes.photoId];
+    attachMedia(context, { userId, resource: { type: 'person', id: personId }, mediaIds, allowedKinds: ['photo'] });
+  }
+  context.jobs.raise(personChanged, { personId });
+}
+
+/** Returns the new person's id. The caller becomes the guardian of a child, a pet or a memorial. */
+export function createPerson(context: Context, userId: string, familyId: string, input: PersonInput): string {
+  requireMember(context, userId, familyId);
+  requireTreeCapacity(context, familyId, 1);
+  const id = randomUUID();
+  insertPerson(context.database, {
+    id,
+    familyId,
+    userId: null,
+    kind: input.kind,
+    name: input.name,
+    birthDate: null,
+    deathDate: null,
+    isDeceased: 0,
+    isAdmin: 0,
+    createdAt: getTimestamp(context.clock),
+  });
+  updatePerson(context, userId, id, input);
+  return id;
+}
+
+export function deletePerson(context: Context, userId: string, personId: string): void {
+  const { person } = requireEditablePerson(context, userId, personId);
+  if (getHolderId(person) !== null) throw createForbiddenError(`Person "${personId}" has an account.`);
+  if (hasPersonContent(context.database, personId)) {
+    throw new ApiError(409, 'PERSON_HAS_CONTENT', `Person "${personId}" has content that deleting would remove.`);
+  }
+  deletePersonRow(context.database, personId);
+  emitPeopleChanged(context, person.familyId);
+}

@@ -1,0 +1,29 @@
+import type { ChapterRow, SectionRow } from '../../db/repositories/biographies.js';
+import type { Biography, Chapter, Section, Theme } from '../../schemas/stories.js';
+
+export const DEFAULT_CHAPTER_TITLES: Record<Theme, string> = {
+  childhood: 'Early years',
+  school: 'School days',
+  work: 'Working life',
+  love: 'Love and friendship',
+  parenting: 'Raising a family',
+};
+
+type ReviewCounts = Pick<ChapterRow, 'approvalCount' | 'editorApprovalCount' | 'flagCount'>;
+
+/** Approval takes the subject or a guardian and one more member, and no open flag. */
+export function getChapterStatus({ approvalCount, editorApprovalCount, flagCount }: ReviewCounts): Chapter['status'] {
+  if (flagCount > 0) return 'flagged';
+  return editorApprovalCount > 0 && approvalCount > 1 ? 'approved' : 'draft';
+}
+
+export function getBiographyStatus(storedChapters: ChapterRow[]): Biography['status'] {
+  const chapters = storedChapters.filter((chapter) => chapter.isInReview && chapter.hasSections);
+  if (chapters.length === 0) return 'draft';
+  return chapters.every((chapter) => getChapterStatus(chapter) === 'approved') ? 'approved' : 'in_review';
+}
+
+export function getSectionState(section: SectionRow, isChapterStored: boolean): Section['state'] {
+  if (section.isIncluded === null) return isChapterStored ? 'offered' : 'included';
+  return section.isIncluded ? 'included' : 'excluded';
+}

@@ -1,0 +1,5 @@
+import { defineEvent } from '../../jobs/definitions.js';
+
+export const answerCreated = defineEvent<{ answerId: string; authorId: string; requesterIds: string[] }>(
+  'answer.created',
+);

@@ -1,0 +1,143 @@
+import type { PromptDefinition } from './types.js';
+
+export const CHILDHOOD_PROMPTS: PromptDefinition[] = [
+  [
+    'first-memory',
+    'The first memory',
+    'What is the very first thing you can remember?',
+    'What is the earliest story you know about {name}?',
+  ],
+  [
+    'name',
+    'A name',
+    'How did you get your name, and did you have a nickname?',
+    'How did {name} get that name, and was there a nickname?',
+  ],
+  [
+    'home',
+    'The first home',
+    'Walk us through the home you grew up in. What was behind each door?',
+    'What do you know about the home {name} grew up in?',
+  ],
+  [
+    'kitchen',
+    'The kitchen',
+    'What did your childhood kitchen smell like?',
+    'What was cooking in the kitchen where {name} grew up?',
+  ],
+  [
+    'bedroom',
+    'The view from the window',
+    'What could you see and hear from your bed at night?',
+    'Where did {name} sleep as a child, and who shared the room?',
+  ],
+  [
+    'street',
+    'The neighbours',
+    'Who were the characters on your street?',
+    'Which neighbours did {name} grow up around?',
+  ],
+  [
+    'parents',
+    'At the end of the day',
+    'What did your parents do when the day’s work was done?',
+    'What were the people who raised {name} like?',
+  ],
+  [
+    'grandparents',
+    'The grandparents',
+    'What do you remember about your grandparents’ hands, voices or habits?',
+    'What do you know about {name}’s grandparents?',
+  ],
+  [
+    'siblings',
+    'Under one roof',
+    'Who did you squabble with at home, and what about?',
+    'Who did {name} squabble with at home, and what about?',
+  ],
+  [
+    'table',
+    'Around the table',
+    'Who sat where at your dinner table, and what were the rules?',
+    'What was {name} like at the dinner table as a child?',
+  ],
+  ['games', 'Until dark', 'What did you play until you were called in?', 'What did {name} love to play?'],
+  [
+    'treasure',
+    'A treasure',
+    'What did you own as a child that you wouldn’t have traded for anything?',
+    'What did {name} treasure most as a child?',
+  ],
+  [
+    'hideout',
+    'The hiding place',
+    'Where did you go when you didn’t want to be found?',
+    'Where would you have found {name} hiding?',
+  ],
+  [
+    'mischief',
+    'In trouble',
+    'What is the most trouble you ever got into?',
+    'What is the most trouble {name} ever got into?',
+  ],
+  [
+    'animals',
+    'Animals',
+    'Which animal do you remember best from when you were small?',
+    'Which animal did {name} love as a child?',
+  ],
+  [
+    'chores',
+    'Chores',
+    'Which job at home was yours, and how did you try to get out of it?',
+    'Which jobs at home fell to {name}?',
+  ],
+  [
+    'pocket-money',
+    'Pocket money',
+    'What did you buy when you had a coin of your own?',
+    'What did {name} spend pocket money on?',
+  ],
+  [
+    'summer',
+    'Summer',
+    'Describe one perfect summer day from when you were ten.',
+    'How did {name} spend childhood summers?',
+  ],
+  [
+    'holiday',
+    'Feast days',
+    'Which day of the year did you count down to, and how did it begin?',
+    'How did {name}’s family keep the big days of the year?',
+  ],
+  [
+    'journey',
+    'The first journey',
+    'What was the first long journey you took?',
+    'What was the first long journey {name} took?',
+  ],
+  [
+    'fear',
+    'After dark',
+    'What frightened you as a child, and who made it better?',
+    'What frightened {name} as a child?',
+  ],
+  [
+    'sick-day',
+    'A day in bed',
+    'When you were ill, who looked after you, and with what?',
+    'Who looked after {name} through childhood illnesses and scrapes?',
+  ],
+  [
+    'news',
+    'The news',
+    'What is the first big news you remember the grown-ups talking about?',
+    'What was happening in the world while {name} was growing up?',
+  ],
+  [
+    'dream',
+    'When I grow up',
+    'What were you sure you would be when you grew up?',
+    'What did {name} dream of becoming?',
+  ],
+];

@@ -1,0 +1,128 @@
+import type { PromptDefinition } from './types.js';
+
+export const LOVE_PROMPTS: PromptDefinition[] = [
+  [
+    'crush',
+    'The first crush',
+    'Who was your first crush, and did they ever find out?',
+    'Do you know who first caught {name}’s eye?',
+  ],
+  ['meeting', 'How we met', 'How did you meet someone you came to love?', 'How did {name} meet a great love?'],
+  [
+    'impression',
+    'First impressions',
+    'What did you notice first about them?',
+    'What did you think when {name} first brought someone home?',
+  ],
+  [
+    'first-date',
+    'The first date',
+    'Where did you go on your first date, and what went wrong?',
+    'What story is told about {name}’s first date?',
+  ],
+  [
+    'courting',
+    'Saturday nights',
+    'Where did young people go on a Saturday night in your day?',
+    'Where did {name} go out on a Saturday night?',
+  ],
+  ['knowing', 'The moment', 'When did you know that it was love?', 'When could you tell that {name} was in love?'],
+  [
+    'family',
+    'Meeting the family',
+    'What happened when you met each other’s families?',
+    'How did {name} get on with the in-laws?',
+  ],
+  [
+    'letters',
+    'Letters',
+    'Is there a letter or a note that you have kept? What does it say?',
+    'What were {name}’s letters and notes like?',
+  ],
+  ['proposal', 'The question', 'How did you decide to make a life together?', 'How did {name} come to settle down?'],
+  [
+    'wedding',
+    'The big day',
+    'What do the photographs of your big day leave out?',
+    'What do you remember, or what were you told, of {name}’s big day?',
+  ],
+  [
+    'first-home',
+    'A home for two',
+    'What was your first home together like?',
+    'What was the first home that {name} shared with someone like?',
+  ],
+  [
+    'song',
+    'Our song',
+    'Which song belongs to someone you love, and why?',
+    'Which song would always get {name} dancing?',
+  ],
+  [
+    'habits',
+    'Small things',
+    'What small thing does someone do that makes you feel loved?',
+    'How did {name} show love without saying it?',
+  ],
+  [
+    'quarrel',
+    'Making up',
+    'What did you argue about, and how did you make up?',
+    'How did {name} make peace after a quarrel?',
+  ],
+  [
+    'gift',
+    'The gift',
+    'What is the best present you ever gave or were given?',
+    'What is the best present {name} ever gave?',
+  ],
+  [
+    'away',
+    'Away together',
+    'Which trip with someone you love would you take again tomorrow?',
+    'Which trip with a loved one meant the most to {name}?',
+  ],
+  [
+    'laughter',
+    'Helpless laughter',
+    'Who makes you laugh hardest, and what set you off last?',
+    'What made {name} laugh until the tears came?',
+  ],
+  [
+    'apart',
+    'Time apart',
+    'What is the longest you were apart from someone you love?',
+    'When was {name} far from loved ones, and how did they keep in touch?',
+  ],
+  [
+    'hard-times',
+    'For worse',
+    'What hard time brought you closer to someone?',
+    'Who did {name} stand by in a hard time?',
+  ],
+  ['heartbreak', 'Heartbreak', 'What did a broken heart teach you?', 'How did {name} carry on after a loss?'],
+  [
+    'friend',
+    'The oldest friend',
+    'Who is your oldest friend, and what has kept you together?',
+    'Who was {name}’s dearest friend?',
+  ],
+  [
+    'kindness',
+    'A kindness',
+    'Which kindness have you never forgotten?',
+    'Which kindness of {name}’s will you never forget?',
+  ],
+  [
+    'missing',
+    'Someone missed',
+    'Who do you miss, and what would you tell them today?',
+    'Who did {name} miss and speak of most?',
+  ],
+  [
+    'advice',
+    'What lasts',
+    'What do you know about love that you didn’t at twenty?',
+    'What did {name} teach you about love?',
+  ],
+];

@@ -1,0 +1,118 @@
+import type { PromptDefinition } from './types.js';
+
+export const PARENTING_PROMPTS: PromptDefinition[] = [
+  [
+    'news',
+    'The news',
+    'Where were you when you learned that a child was coming into your life?',
+    'How did {name} take the news that a child was on the way?',
+  ],
+  [
+    'arrival',
+    'The arrival',
+    'Tell us about the day you first held your child.',
+    'What is the story of the day {name} became a parent?',
+  ],
+  [
+    'names',
+    'Choosing names',
+    'How did you choose your children’s names, and which lost out?',
+    'How did {name} choose the children’s names?',
+  ],
+  [
+    'first-night',
+    'The first night',
+    'What was the first night at home with a baby like?',
+    'What was {name} like with a new baby?',
+  ],
+  [
+    'help',
+    'Helping hands',
+    'Who helped when you didn’t know what you were doing?',
+    'Who did {name} lean on while raising a family?',
+  ],
+  [
+    'bedtime',
+    'Bedtime',
+    'What did you sing, read or make up at bedtime?',
+    'What did {name} sing, read or make up at bedtime?',
+  ],
+  [
+    'mornings',
+    'Mornings',
+    'What did a weekday morning sound like in your house?',
+    'What were mornings like in {name}’s house?',
+  ],
+  [
+    'supper',
+    'What’s for supper',
+    'Which meal did you make so often that you could do it asleep?',
+    'Which meal tastes of {name}’s home?',
+  ],
+  ['sayings', 'Sayings', 'Which of your parents’ sayings came out of your own mouth?', 'What did {name} always say?'],
+  [
+    'rules',
+    'House rules',
+    'Which rule did you never bend, and which did you give up on?',
+    'What was {name} strict about, and what could you get away with?',
+  ],
+  [
+    'funny',
+    'Out of their mouths',
+    'What is the funniest thing a child ever said to you?',
+    'How did {name} make children laugh?',
+  ],
+  [
+    'holiday',
+    'The family holiday',
+    'Which family holiday went most gloriously wrong?',
+    'What was {name} like on a family holiday?',
+  ],
+  ['tradition', 'A tradition', 'Which family tradition did you start?', 'Which family tradition do we owe to {name}?'],
+  [
+    'birthdays',
+    'Birthdays',
+    'How did you make a birthday feel special?',
+    'How did {name} make a birthday feel special?',
+  ],
+  ['teaching', 'Passing it on', 'What did you most enjoy teaching a child to do?', 'What did {name} teach you to do?'],
+  ['fright', 'The fright', 'When were you most frightened for a child?', 'What was {name} like in an emergency?'],
+  ['teenagers', 'The teenage years', 'How did you get through the teenage years?', 'How did {name} handle teenagers?'],
+  [
+    'sacrifice',
+    'Going without',
+    'What did you go without so that a child could have more?',
+    'What did {name} give up for the family?',
+  ],
+  [
+    'proud',
+    'Bursting with pride',
+    'When did you watch a child and nearly burst with pride?',
+    'When did you see {name} burst with pride?',
+  ],
+  [
+    'again',
+    'Second thoughts',
+    'What would you do differently, and what just the same?',
+    'What do you understand about {name} now that you didn’t then?',
+  ],
+  ['likeness', 'Family likeness', 'Where do you see yourself in the younger ones?', 'Who takes after {name}, and how?'],
+  [
+    'leaving',
+    'The quiet house',
+    'What was the day like when a child left home?',
+    'How did {name} say goodbye when a child left home?',
+  ],
+  [
+    'grandchildren',
+    'The next generation',
+    'What surprised you about having grandchildren, nieces or nephews?',
+    'What was {name} like with the youngest in the family?',
+  ],
+  [
+    'hope',
+    'A hope',
+    'What do you hope for the ones who aren’t born yet?',
+    'What should children who never meet {name} know?',
+  ],
+];

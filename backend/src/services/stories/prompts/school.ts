@@ -1,0 +1,133 @@
+import type { PromptDefinition } from './types.js';
+
+export const SCHOOL_PROMPTS: PromptDefinition[] = [
+  [
+    'first-day',
+    'The first day',
+    'What do you remember of your first day at school?',
+    'What was {name}’s first day at school like?',
+  ],
+  [
+    'walk',
+    'The walk to school',
+    'How did you get to school, and who came with you?',
+    'How did {name} get to school, and who came along?',
+  ],
+  [
+    'classroom',
+    'The classroom',
+    'Where did you sit in class, and what could you see from there?',
+    'What sort of school did {name} go to?',
+  ],
+  [
+    'clothes',
+    'What we wore',
+    'What did you wear to school, and what did you wish you wore?',
+    'What did {name} look like setting off for school?',
+  ],
+  [
+    'lunch',
+    'Lunchtime',
+    'What was in your school lunch, and what did you swap?',
+    'What did {name} take for lunch, or refuse to eat?',
+  ],
+  [
+    'playground',
+    'The playground',
+    'What was the craze in your playground?',
+    'What did {name} get up to in the playground?',
+  ],
+  [
+    'best-friend',
+    'A best friend',
+    'Who was your best friend at school, and how did it start?',
+    'Who was {name}’s best friend at school?',
+  ],
+  ['teacher', 'The teacher', 'Which teacher saw something in you?', 'Which teacher made a difference to {name}?'],
+  [
+    'strict',
+    'Rules',
+    'Who was the strictest teacher, and what happened if you crossed them?',
+    'How did {name} get on with the school rules?',
+  ],
+  [
+    'subject',
+    'The best lesson',
+    'Which lesson made you forget to watch the clock?',
+    'Which subject did {name} shine at?',
+  ],
+  [
+    'struggle',
+    'The hardest lesson',
+    'Which subject defeated you, and how did you get by?',
+    'What did {name} find hard at school?',
+  ],
+  ['book', 'A book', 'Which book did you read until it fell apart?', 'What did {name} love to read?'],
+  ['report', 'The report card', 'What did your school reports always say?', 'What did teachers say about {name}?'],
+  [
+    'stage',
+    'On stage',
+    'Were you ever in a play, a choir or a band? How did it go?',
+    'Did {name} ever perform at school? How did it go?',
+  ],
+  [
+    'sport',
+    'Games day',
+    'What was your finest, or worst, moment in school sport?',
+    'What was {name} like at games and sport?',
+  ],
+  [
+    'prank',
+    'The prank',
+    'What is the best prank you saw, or pulled, at school?',
+    'What did {name} get away with at school?',
+  ],
+  [
+    'outing',
+    'The school trip',
+    'Which school trip do you still think about?',
+    'Which school trip did {name} talk about?',
+  ],
+  [
+    'homework',
+    'After the bell',
+    'What did you do between the last bell and supper?',
+    'What did {name} do after school?',
+  ],
+  [
+    'outsider',
+    'Standing alone',
+    'Was there a time you didn’t fit in? What helped?',
+    'Was there a time {name} stood apart from the crowd?',
+  ],
+  [
+    'dance',
+    'The dance',
+    'Tell us about a school dance: the music, the clothes, the nerves.',
+    'What was {name} like at a school dance?',
+  ],
+  [
+    'music',
+    'The soundtrack',
+    'Which song takes you straight back to being sixteen?',
+    'What did {name} listen to as a teenager?',
+  ],
+  [
+    'proud',
+    'A proud day',
+    'What did you do at school that you were secretly proud of?',
+    'What did {name} do at school that made the family proud?',
+  ],
+  [
+    'last-day',
+    'The last day',
+    'How did your schooldays end, and what did you do the next morning?',
+    'How did {name}’s schooldays end, and what came next?',
+  ],
+  [
+    'outside',
+    'Learned elsewhere',
+    'What is the most useful thing you learned outside a classroom?',
+    'What did {name} learn without any teacher?',
+  ],
+];

@@ -1,0 +1,113 @@
+import type { PromptDefinition } from './types.js';
+
+export const WORK_PROMPTS: PromptDefinition[] = [
+  ['first-job', 'The first job', 'What was the first work anyone paid you for?', 'What was {name}’s first job?'],
+  ['first-pay', 'The first pay', 'What did you do with your first pay?', 'What did {name} save up for?'],
+  [
+    'path',
+    'Finding the way',
+    'How did you end up in your line of work?',
+    'How did {name} end up in that line of work?',
+  ],
+  [
+    'interview',
+    'Getting hired',
+    'Tell us about a time you talked your way into a job.',
+    'How did {name} land an important job?',
+  ],
+  [
+    'leaving-home',
+    'Leaving home',
+    'Where did you first live on your own, and what was the rent?',
+    'Where did {name} first live after leaving home?',
+  ],
+  [
+    'day',
+    'An ordinary day',
+    'Take us through an ordinary working day, from the alarm clock on.',
+    'What did an ordinary working day look like for {name}?',
+  ],
+  [
+    'commute',
+    'Getting there',
+    'How did you get to work, and what did you pass on the way?',
+    'What do you remember of {name} leaving for work or coming home?',
+  ],
+  [
+    'tools',
+    'Tools of the trade',
+    'Which tool or machine did you know best?',
+    'Which tools or clothes do you picture when you think of {name} at work?',
+  ],
+  ['mentor', 'A mentor', 'Who showed you the ropes, and what did they tell you?', 'Who taught {name} the trade?'],
+  ['colleagues', 'The others', 'Who made you laugh at work?', 'What did the people who worked with {name} say?'],
+  [
+    'boss',
+    'The boss',
+    'Who was the best or worst boss you had?',
+    'What was {name} like to work for, or to work beside?',
+  ],
+  ['worst-job', 'The worst job', 'What is the worst job you ever did?', 'What is the hardest job {name} ever did?'],
+  [
+    'mistake',
+    'A mistake',
+    'Which mistake at work can you laugh about now?',
+    'Which mishap at work did {name} tell stories about?',
+  ],
+  [
+    'proud',
+    'Work to be proud of',
+    'Which piece of work would you most like to show us?',
+    'Which piece of work was {name} proudest of?',
+  ],
+  [
+    'risk',
+    'The leap',
+    'What is the biggest chance you ever took for a living?',
+    'What is the biggest chance {name} ever took?',
+  ],
+  ['lean', 'Lean times', 'When money was short, how did you manage?', 'How did {name} manage when money was short?'],
+  [
+    'principle',
+    'Speaking up',
+    'When did you have to stand up for something at work?',
+    'When did {name} stand up for something or someone?',
+  ],
+  [
+    'unpaid',
+    'Unpaid work',
+    'What work have you done that nobody paid you for?',
+    'What did {name} do for others without being paid?',
+  ],
+  [
+    'service',
+    'Serving',
+    'Did you ever serve your country or your town? What was it like?',
+    'Did {name} ever serve the country or the town?',
+  ],
+  ['travel', 'Far from home', 'Where is the furthest that work ever took you?', 'Where did work take {name}?'],
+  [
+    'change',
+    'How it changed',
+    'What about your work would astonish someone starting today?',
+    'How did {name}’s work change over the years?',
+  ],
+  [
+    'skill',
+    'A knack',
+    'What can you do better than almost anyone you know?',
+    'What could {name} always be trusted to fix or make?',
+  ],
+  [
+    'other-life',
+    'The other road',
+    'If you could have tried another trade, what would it be?',
+    'What else might {name} have been wonderful at?',
+  ],
+  [
+    'advice',
+    'For a first day',
+    'What would you tell one of us on our first day of work?',
+    'What did {name} teach you about work?',
+  ],
+];

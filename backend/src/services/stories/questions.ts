@@ -1,0 +1,60 @@
+import type { Context } from '../../context.js';
+import {
+  deletePromptRequests,
+  insertPromptRequest,
+  listAnsweredPromptIds,
+  listPromptAuthorPersonIds,
+  listPromptRequests,
+} from '../../db/repositories/answers.js';
+import type { StoryOverview } from '../../schemas/stories.js';
+import { requireFamilyPerson, requireMember, requireMemberIds } from '../families/members.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { requirePrompt, selectWeeklyPrompt } from './prompts/index.js';
+
+/** `subjectPersonId` defaults to the caller's own Person. */
+export function getStoryOverview(
+  context: Context,
+  userId: string,
+  familyId: string,
+  subjectPersonId?: string,
+): StoryOverview {
+  const { database } = context;
+  const member = requireMember(context, userId, familyId);
+  const subjectId = subjectPersonId ? requireFamilyPerson(context, familyId, subjectPersonId).id : member.personId;
+  const promptId = selectWeeklyPrompt(context.clock.now()).id;
+  return {
+    weeklyPromptId: promptId,
+    weeklyAuthorPersonIds: listPromptAuthorPersonIds(database, { viewerId: userId, familyId, promptId }),
+    requests: listPromptRequests(database, { viewerId: userId, familyId }),
+    answeredPromptIds: listAnsweredPromptIds(database, { authorId: userId, subjectPersonId: subjectId }),
+  };
+}
+
+export function createPromptRequest(
+  context: Context,
+  userId: string,
+  familyId: string,
+  { promptId, recipientId }: { promptId: string; recipientId: string },
+): void {
+  const member = requireMember(context, userId, familyId);
+  requireMemberIds(context, familyId, [recipientId]);
+  const prompt = requirePrompt(promptId);
+  if (!insertPromptRequest(context.database, { familyId, promptId, authorId: userId, recipientId })) return;
+  notifyUsers(context, {
+    kind: 'promptRequested',
+    group: 'family',
+    familyId,
+    recipientIds: [recipientId],
+    actorId: userId,
+    personId: member.personId,
+    source: { type: 'person', id: member.personId },
+    target: { type: 'prompt', id: promptId },
+    parameters: { question: prompt.text },
+    isMemory: true,
+  });
+}
+
+export function dismissPromptRequests(context: Context, userId: string, familyId: string, promptId: string): void {
+  requireMember(context, userId, familyId);
+  deletePromptRequests(context.database, { recipientId: userId, familyId, promptId });
+}
