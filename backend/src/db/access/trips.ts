@@ -1,3 +1,26 @@
 import type { AccessRules } from './accessRule.js';
+import { canActFor, isFamilyMember, isNotBlocked } from './conditions.js';
 
-export const tripAccessRules = {} satisfies AccessRules;
+/** True for a traveller, and for the guardian of one. */
+export const IS_TRAVELLER = `EXISTS (SELECT 1 FROM trip_travellers
+  WHERE trip_id = trips.id AND ${canActFor('trip_travellers.person_id')})`;
+
+const HAS_UNBLOCKED_TRAVELLER = `EXISTS (SELECT 1 FROM trip_travellers
+  JOIN people AS traveller ON traveller.id = trip_travellers.person_id
+  WHERE trip_id = trips.id AND ${isNotBlocked('coalesce(traveller.user_id, traveller.former_user_id, trips.author_id)')})`;
+
+export const IS_TRIP_VISIBLE = `${isFamilyMember('trips.family_id')}
+  AND ((NOT trips.is_travellers_only AND ${HAS_UNBLOCKED_TRAVELLER}) OR ${IS_TRAVELLER})`;
+
+export const IS_TRIP_ITEM_VISIBLE = `${isNotBlocked('trip_items.author_id')}
+  AND EXISTS (SELECT 1 FROM trips WHERE trips.id = trip_items.trip_id AND ${IS_TRIP_VISIBLE})`;
+
+export const tripAccessRules = {
+  trip: { table: 'trips', condition: IS_TRIP_VISIBLE, previewText: 'trips.title' },
+  tripItem: {
+    table: 'trip_items',
+    condition: IS_TRIP_ITEM_VISIBLE,
+    previewText: `iif(trip_items.kind = 'flight',
+      trip_items.departure_airport || ' → ' || trip_items.arrival_airport, trip_items.title)`,
+  },
+} satisfies AccessRules;

@@ -1,3 +1,20 @@
 import type { AccessRules } from './accessRule.js';
+import { canActFor, isFamilyMember, isNotBlocked, isOwnPerson } from './conditions.js';
 
-export const wishListAccessRules = {} satisfies AccessRules;
+export const IS_WISH_LIST_VISIBLE = `${isFamilyMember('wish_lists.family_id')}
+  AND (${isNotBlocked('coalesce(wish_lists.owner_id, wish_lists.created_by)')} OR ${canActFor('wish_lists.person_id')})`;
+
+export const IS_GIFT_IDEA_VISIBLE = `${isFamilyMember('gift_ideas.family_id')}
+  AND ${isNotBlocked('gift_ideas.author_id')}
+  AND NOT ${isOwnPerson('gift_ideas.person_id')}`;
+
+export const wishListAccessRules = {
+  wishList: { table: 'wish_lists', condition: IS_WISH_LIST_VISIBLE, previewText: 'wish_lists.title' },
+  wishItem: {
+    table: 'wish_items',
+    condition: `EXISTS (SELECT 1 FROM wish_lists
+      WHERE wish_lists.id = wish_items.wish_list_id AND ${IS_WISH_LIST_VISIBLE})`,
+    previewText: 'wish_items.title',
+  },
+  giftIdea: { table: 'gift_ideas', condition: IS_GIFT_IDEA_VISIBLE, previewText: 'gift_ideas.title' },
+} satisfies AccessRules;

@@ -1,0 +1,60 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
+import { eventInputSchema, eventParamsSchema, eventSchema, rsvpAnswerSchema } from '../../schemas/events.js';
+import { cancelEvent, createEvent, deleteEvent, updateEvent } from '../../services/events/planning.js';
+import { getEvent } from '../../services/events/presentEvent.js';
+import { setRsvp } from '../../services/events/rsvps.js';
+
+const eventRoutes: FastifyPluginAsyncZod = async (app) => {
+  const { context } = app;
+  const response = { 200: eventSchema };
+
+  app.post(
+    '/families/:familyId/events',
+    { schema: { operationId: 'createEvent', params: familyParamsSchema, body: eventInputSchema, response } },
+    ({ userId, params, body }) => createEvent(context, userId, params.familyId, body),
+  );
+
+  app.get(
+    '/events/:eventId',
+    { schema: { operationId: 'getEvent', params: eventParamsSchema, response } },
+    ({ userId, params }) => getEvent(context, userId, params.eventId),
+  );
+
+  app.put(
+    '/events/:eventId',
+    { schema: { operationId: 'updateEvent', params: eventParamsSchema, body: eventInputSchema, response } },
+    ({ userId, params, body }) => updateEvent(context, userId, params.eventId, body),
+  );
+
+  app.post(
+    '/events/:eventId/cancel',
+    { schema: { operationId: 'cancelEvent', params: eventParamsSchema, response } },
+    ({ userId, params }) => cancelEvent(context, userId, params.eventId),
+  );
+
+  app.delete(
+    '/events/:eventId',
+    { schema: { operationId: 'deleteEvent', params: eventParamsSchema, response: { 200: emptySchema } } },
+    ({ userId, params }) => {
+      deleteEvent(context, userId, params.eventId);
+      return {};
+    },
+  );
+
+  app.put(
+    '/events/:eventId/rsvps/:personId',
+    {
+      schema: {
+        operationId: 'setRsvp',
+        params: eventParamsSchema.extend({ personId: idSchema }),
+        body: z.object({ answer: rsvpAnswerSchema }),
+        response,
+      },
+    },
+    ({ userId, params, body }) => setRsvp(context, userId, params, body.answer),
+  );
+};
+
+export default eventRoutes;

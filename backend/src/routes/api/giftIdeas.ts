@@ -1,0 +1,54 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
+import { giftIdeaSchema, giftInputSchema } from '../../schemas/wishLists.js';
+import { createGiftIdea, deleteGiftIdea, listGiftIdeas, updateGiftIdea } from '../../services/wishLists/giftIdeas.js';
+
+const giftIdeaRoutes: FastifyPluginAsyncZod = async (app) => {
+  const { context } = app;
+  const ideaParams = z.object({ giftIdeaId: idSchema });
+  const response = { 200: giftIdeaSchema };
+
+  app.get(
+    '/families/:familyId/gift-ideas',
+    {
+      schema: {
+        operationId: 'listGiftIdeas',
+        params: familyParamsSchema,
+        querystring: z.object({ personId: idSchema }),
+        response: { 200: z.object({ items: z.array(giftIdeaSchema) }) },
+      },
+    },
+    ({ userId, params, query }) => ({ items: listGiftIdeas(context, userId, params.familyId, query.personId) }),
+  );
+
+  app.post(
+    '/families/:familyId/gift-ideas',
+    {
+      schema: {
+        operationId: 'createGiftIdea',
+        params: familyParamsSchema,
+        body: giftInputSchema.extend({ personId: idSchema }),
+        response,
+      },
+    },
+    ({ userId, params, body }) => createGiftIdea(context, userId, params.familyId, body),
+  );
+
+  app.put(
+    '/gift-ideas/:giftIdeaId',
+    { schema: { operationId: 'updateGiftIdea', params: ideaParams, body: giftInputSchema, response } },
+    ({ userId, params, body }) => updateGiftIdea(context, userId, params.giftIdeaId, body),
+  );
+
+  app.delete(
+    '/gift-ideas/:giftIdeaId',
+    { schema: { operationId: 'deleteGiftIdea', params: ideaParams, response: { 200: emptySchema } } },
+    ({ userId, params }) => {
+      deleteGiftIdea(context, userId, params.giftIdeaId);
+      return {};
+    },
+  );
+};
+
+export default giftIdeaRoutes;

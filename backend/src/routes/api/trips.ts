@@ -1,0 +1,64 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
+import { tripInputSchema, tripItemInputSchema, tripItemSchema, tripSchema } from '../../schemas/trips.js';
+import { createTripItem, deleteTripItem, getTripItem, updateTripItem } from '../../services/trips/tripItems.js';
+import { createTrip, deleteTrip, getTrip, updateTrip } from '../../services/trips/trips.js';
+
+const tripRoutes: FastifyPluginAsyncZod = async (app) => {
+  const { context } = app;
+  const tripRoute = { params: z.object({ tripId: idSchema }), response: { 200: tripSchema } };
+  const itemRoute = { params: z.object({ tripItemId: idSchema }), response: { 200: tripItemSchema } };
+
+  app.post(
+    '/families/:familyId/trips',
+    { schema: { operationId: 'createTrip', ...tripRoute, params: familyParamsSchema, body: tripInputSchema } },
+    ({ userId, params, body }) => createTrip(context, userId, params.familyId, body),
+  );
+
+  app.get('/trips/:tripId', { schema: { operationId: 'getTrip', ...tripRoute } }, ({ userId, params }) =>
+    getTrip(context, userId, params.tripId),
+  );
+
+  app.put(
+    '/trips/:tripId',
+    { schema: { operationId: 'updateTrip', ...tripRoute, body: tripInputSchema } },
+    ({ userId, params, body }) => updateTrip(context, userId, params.tripId, body),
+  );
+
+  app.delete(
+    '/trips/:tripId',
+    { schema: { operationId: 'deleteTrip', ...tripRoute, response: { 200: emptySchema } } },
+    ({ userId, params }) => {
+      deleteTrip(context, userId, params.tripId);
+      return {};
+    },
+  );
+
+  app.post(
+    '/trips/:tripId/items',
+    { schema: { operationId: 'createTripItem', ...itemRoute, params: tripRoute.params, body: tripItemInputSchema } },
+    ({ userId, params, body }) => createTripItem(context, userId, params.tripId, body),
+  );
+
+  app.get('/trip-items/:tripItemId', { schema: { operationId: 'getTripItem', ...itemRoute } }, ({ userId, params }) =>
+    getTripItem(context, userId, params.tripItemId),
+  );
+
+  app.put(
+    '/trip-items/:tripItemId',
+    { schema: { operationId: 'updateTripItem', ...itemRoute, body: tripItemInputSchema } },
+    ({ userId, params, body }) => updateTripItem(context, userId, params.tripItemId, body),
+  );
+
+  app.delete(
+    '/trip-items/:tripItemId',
+    { schema: { operationId: 'deleteTripItem', ...itemRoute, response: { 200: emptySchema } } },
+    ({ userId, params }) => {
+      deleteTripItem(context, userId, params.tripItemId);
+      return {};
+    },
+  );
+};
+
+export default tripRoutes;

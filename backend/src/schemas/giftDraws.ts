@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+const matchStateSchema = z.enum(['unrevealed', 'revealed', 'changed']);
+
+/** What any guest may know of a draw. It has no receiver: only the reveal returns one. */
+export const giftDrawSchema = z
+  .object({
+    participantIds: z.array(z.string()),
+    arePartnersExcluded: z.boolean(),
+    revealedCount: z.number(),
+    canRedraw: z.boolean(),
+    ownGivers: z
+      .array(z.object({ personId: z.string(), state: matchStateSchema }))
+      .describe('The caller and the profiles that they manage, where those take part.'),
+  })
+  .meta({ id: 'GiftDraw' });
+
+export const giftMatchSchema = z.object({ receiverPersonId: z.string() }).meta({ id: 'GiftMatch' });
+
+export type MatchState = z.infer<typeof matchStateSchema>;
+export type GiftDraw = z.infer<typeof giftDrawSchema>;
+export type GiftMatch = z.infer<typeof giftMatchSchema>;

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { calendarDateSchema, calendarInstantSchema } from './calendar.js';
+import { createTextSchema, idListSchema, idSchema, timeZoneSchema, titleSchema } from './common.js';
+import { mediaSchema } from './media.js';
+
+const tripItemKindSchema = z.enum(['flight', 'lodging', 'activity']);
+
+export const tripItemSchema = z
+  .object({
+    id: z.string(),
+    tripId: z.string(),
+    kind: tripItemKindSchema,
+    personIds: z.array(z.string()),
+    title: z.string(),
+    startsAt: z.string(),
+    startTimeZone: z.string(),
+    endsAt: z.string().nullable(),
+    endTimeZone: z.string(),
+    detail: z.string(),
+    flightNumber: z.string(),
+    departureAirport: z.string(),
+    departureCity: z.string(),
+    arrivalAirport: z.string(),
+    arrivalCity: z.string(),
+    address: z.string(),
+    confirmationCode: z.string().describe('Empty unless the caller is a traveller.'),
+    canEdit: z.boolean(),
+  })
+  .meta({ id: 'TripItem' });
+
+export const tripSchema = z
+  .object({
+    id: z.string(),
+    title: z.string(),
+    startDate: z.string(),
+    endDate: z.string(),
+    cover: mediaSchema.nullable(),
+    isTravellersOnly: z.boolean(),
+    travellerPersonIds: z.array(z.string()),
+    items: z.array(tripItemSchema),
+    canEdit: z.boolean(),
+    canDelete: z.boolean(),
+  })
+  .meta({ id: 'Trip' });
+
+export const tripInputSchema = z.object({
+  title: titleSchema,
+  startDate: calendarDateSchema,
+  endDate: calendarDateSchema,
+  coverMediaId: idSchema.nullable().default(null),
+  isTravellersOnly: z.boolean().default(false),
+  travellerPersonIds: idListSchema.default([]).describe('The default is the caller.'),
+});
+
+const optionalNameSchema = createTextSchema(LIMITS.nameLength).default('');
+
+export const tripItemInputSchema = z.object({
+  kind: tripItemKindSchema,
+  personIds: idListSchema.default([]).describe('Whose flight or lodging it is. The default is the caller.'),
+  title: titleSchema.describe('The airline of a flight, or the name of the lodging or activity.'),
+  startsAt: calendarInstantSchema,
+  startTimeZone: timeZoneSchema,
+  endsAt: calendarInstantSchema.nullable().default(null),
+  endTimeZone: timeZoneSchema.optional().describe('The default is startTimeZone.'),
+  detail: createTextSchema(LIMITS.noteLength).default(''),
+  flightNumber: optionalNameSchema,
+  departureAirport: optionalNameSchema,
+  departureCity: optionalNameSchema,
+  arrivalAirport: optionalNameSchema,
+  arrivalCity: optionalNameSchema,
+  address: createTextSchema(LIMITS.shortTextLength).default(''),
+  confirmationCode: optionalNameSchema,
+});
+
+export type TripItemKind = z.infer<typeof tripItemKindSchema>;
+export type TripItem = z.infer<typeof tripItemSchema>;
+export type Trip = z.infer<typeof tripSchema>;
+export type TripInput = z.infer<typeof tripInputSchema>;
+export type TripItemInput = z.infer<typeof tripItemInputSchema>;

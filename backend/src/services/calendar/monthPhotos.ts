@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { Temporal } from 'temporal-polyfill';
+import type { Context } from '../../context.js';
+import {
+  deleteMonthPhoto,
+  findChosenMonthPhoto,
+  findNewestWholeFamilyPhoto,
+  insertMonthPhoto,
+  isWholeFamilyPhoto,
+} from '../../db/repositories/calendar.js';
+import type { MonthPhoto } from '../../schemas/calendar.js';
+import { requireMember } from '../families/members.js';
+import { attachMedia, presentMedia } from '../media/attachments.js';
+import { getAccountTimeZone, toInstantInZone } from './dates.js';
+
+/** The chosen photo of `month` (YYYY-MM), or else the newest one posted to the whole family during it. */
+export function getMonthPhoto(context: Context, userId: string, familyId: string, month: string): MonthPhoto {
+  const { database } = context;
+  requireMember(context, userId, familyId);
+  const chosenPhoto = findChosenMonthPhoto(database, { viewerId: userId, familyId, month });
+  if (chosenPhoto) return { month, photo: presentMedia(context, chosenPhoto), isChosen: true };
+
+  const timeZone = getAccountTimeZone(context, userId);
+  const nextMonth = Temporal.PlainYearMonth.from(month).add({ months: 1 }).toString();
+  const newestPhoto = findNewestWholeFamilyPhoto(database, {
+    viewerId: userId,
+    familyId,
+    startsAt: toInstantInZone(`${month}-01`, timeZone),
+    endsAt: toInstantInZone(`${nextMonth}-01`, timeZone),
+  });
+  return { month, photo: newestPhoto ? presentMedia(context, newestPhoto) : null, isChosen: false };
+}
+
+/** `mediaId` is a photo of a whole-family post, or the caller's new upload. */
+export function setMonthPhoto(
+  context: Context,
+  userId: string,
+  familyId: string,
+  { month, mediaId }: { month: string; mediaId: string },
+): MonthPhoto {
+  const { database } = context;
+  const current = getMonthPhoto(context, userId, familyId, month);
+  if (current.isChosen && current.photo?.id === mediaId) return current;
+
+  const id = randomUUID();
+  if (!isWholeFamilyPhoto(database, { viewerId: userId, familyId, mediaId })) {
+    attachMedia(context, {
+      userId,
+      resource: { type: 'monthPhoto', id },
+      mediaIds: [mediaId],
+      allowedKinds: ['photo'],
+    });
+  }
+  deleteMonthPhoto(database, { familyId, month });
+  insertMonthPhoto(database, { id, familyId, month, authorId: userId, mediaId });
+  return getMonthPhoto(context, userId, familyId, month);
+}
+
+export function clearMonthPhoto(context: Context, userId: string, familyId: string, month: string): MonthPhoto {
+  requireMember(context, userId, familyId);
+  deleteMonthPhoto(context.database, { familyId, month });
+  return getMonthPhoto(context, userId, familyId, month);
+}

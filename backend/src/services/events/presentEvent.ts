@@ -1,0 +1,35 @@
+import type { Context } from '../../context.js';
+import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
+import { listHostIds, type GuestRow } from '../../db/repositories/events.js';
+import type { Event, Guest } from '../../schemas/events.js';
+import { presentDraw } from '../giftDraws/presentDraw.js';
+import { loadMedia } from '../media/attachments.js';
+import { loadGuests, requireVisibleEvent } from './eventAccess.js';
+
+/** A blocked member's own answer reads as "none": leaving the guest out would reveal the block. */
+function presentGuest({ personId, userId, answer, setBy }: GuestRow, blockedIds: string[]): Guest {
+  const isOwnAnswer = setBy === userId;
+  const isSetterBlocked = setBy !== null && blockedIds.includes(setBy);
+  return {
+    personId,
+    answer: isOwnAnswer && isSetterBlocked ? 'none' : answer,
+    setBy: isOwnAnswer || isSetterBlocked ? null : setBy,
+  };
+}
+
+export function getEvent(context: Context, userId: string, eventId: string): Event {
+  const event = requireVisibleEvent(context, userId, eventId);
+  const blockedIds = listBlockCounterpartIds(context.database, userId);
+  const draw = event.isGiftExchange ? presentDraw(context, userId, eventId) : null;
+  return {
+    ...event,
+    isAllDay: Boolean(event.isAllDay),
+    isCancelled: Boolean(event.isCancelled),
+    isGiftExchange: Boolean(event.isGiftExchange),
+    cover: loadMedia(context, { type: 'event', id: eventId })[0] ?? null,
+    hostIds: listHostIds(context.database, eventId),
+    guests: loadGuests(context, event).map((guest) => presentGuest(guest, blockedIds)),
+    drawDone: draw !== null,
+    draw,
+  };
+}

@@ -1,0 +1,106 @@
+import type { Context } from '../../context.js';
+import { canView } from '../../db/access/index.js';
+import type { EventRow } from '../../db/repositories/events.js';
+import {
+  deleteMatch,
+  findDraw,
+  listMatches,
+  replaceDraw,
+  upsertMatch,
+  type MatchRow,
+} from '../../db/repositories/giftDraws.js';
+import { ApiError, createNotFoundError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
+import type { Event } from '../../schemas/events.js';
+import { loadGuests, requireHostedEvent, requireNotCancelled } from '../events/eventAccess.js';
+import { getEvent } from '../events/presentEvent.js';
+import { listRepresentativeIds } from '../families/members.js';
+import { createDerangement } from './derangement.js';
+import { matchesAssigned } from './events.js';
+import { createDrawImpossibleError, loadDrawRules, reassignGiver, saveMatches } from './matches.js';
+
+const MIN_PARTICIPANT_COUNT = 3;
+
+interface Participant {
+  eventId: string;
+  personId: string;
+}
+
+function requireHostedExchange(context: Context, userId: string, eventId: string): EventRow {
+  const event = requireHostedEvent(context, userId, eventId);
+  requireNotCancelled(event);
+  if (!event.isGiftExchange)
+    throw new ApiError(409, 'NOT_A_GIFT_EXCHANGE', `Event "${eventId}" is not a gift exchange.`);
+  return event;
+}
+
+function requireParticipantCount(participantCount: number): void {
+  if (participantCount < MIN_PARTICIPANT_COUNT) {
+    const message = `A draw needs ${MIN_PARTICIPANT_COUNT} participants; it would have ${participantCount}.`;
+    throw new ApiError(409, 'NOT_ENOUGH_PARTICIPANTS', message);
+  }
+  if (participantCount > LIMITS.drawParticipantCount) {
+    const message = `${participantCount} participants exceed the limit of ${LIMITS.drawParticipantCount}.`;
+    throw new ApiError(400, 'LIMIT_EXCEEDED', message);
+  }
+}
+
+function requireMatches({ database }: Context, eventId: string): MatchRow[] {
+  if (!findDraw(database, eventId)) throw createNotFoundError('draw', eventId);
+  return listMatches(database, eventId);
+}
+
+/** The "yes" RSVPs, except a guest for whom nobody could open the event to reveal the match. */
+function listEligibleIds(context: Context, event: EventRow): string[] {
+  const canOpenEvent = (userId: string): boolean => canView(context.database, userId, { type: 'event', id: event.id });
+  return loadGuests(context, event)
+    .filter(({ personId, answer }) => answer === 'yes' && listRepresentativeIds(context, personId).some(canOpenEvent))
+    .map(({ personId }) => personId);
+}
+
+export function runDraw(context: Context, userId: string, eventId: string, arePartnersExcluded: boolean): Event {
+  const event = requireHostedExchange(context, userId, eventId);
+  if (findDraw(context.database, eventId)?.isLocked) {
+    throw new ApiError(409, 'DRAW_ALREADY_REVEALED', `A match of event "${eventId}" was already revealed.`);
+  }
+  const personIds = listEligibleIds(context, event);
+  requireParticipantCount(personIds.length);
+  const matches = createDerangement(personIds, loadDrawRules(context, event, { personIds, arePartnersExcluded }));
+  if (!matches) throw createDrawImpossibleError(eventId);
+
+  replaceDraw(context.database, { eventId, arePartnersExcluded: Number(arePartnersExcluded) });
+  saveMatches(context, eventId, matches);
+  context.jobs.raise(matchesAssigned, { eventId, giverIds: personIds, kind: 'giftDrawDone' });
+  return getEvent(context, userId, eventId);
+}
+
+/** Inserts the person into one existing match. */
+export function addParticipant(context: Context, userId: string, { eventId, personId }: Participant): Event {
+  return context.database.transaction(() => {
+    const event = requireHostedExchange(context, userId, eventId);
+    const matches = requireMatches(context, eventId);
+    if (!matches.some(({ giverId }) => giverId === personId)) {
+      if (!listEligibleIds(context, event).includes(personId)) {
+        throw new ApiError(409, 'GUEST_NOT_GOING', `Person "${personId}" has no "yes" RSVP for event "${eventId}".`);
+      }
+      requireParticipantCount(matches.length + 1);
+      upsertMatch(context.database, { eventId, giverId: personId, receiverId: null });
+      if (!reassignGiver(context, event, personId)) throw createDrawImpossibleError(eventId);
+    }
+    return getEvent(context, userId, eventId);
+  });
+}
+
+/** Gives the person's receiver to their giver, swapping with one other match if a rule requires it. */
+export function removeParticipant(context: Context, userId: string, { eventId, personId }: Participant): Event {
+  return context.database.transaction(() => {
+    const event = requireHostedExchange(context, userId, eventId);
+    const matches = requireMatches(context, eventId);
+    if (!matches.some(({ giverId }) => giverId === personId)) throw createNotFoundError('participant', personId);
+    requireParticipantCount(matches.length - 1);
+    deleteMatch(context.database, { eventId, giverId: personId });
+    const giverId = matches.find(({ receiverId }) => receiverId === personId)?.giverId;
+    if (giverId && !reassignGiver(context, event, giverId)) throw createDrawImpossibleError(eventId);
+    return getEvent(context, userId, eventId);
+  });
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import {
+  countTripItems,
+  deleteTripItemRow,
+  findVisibleTripItem,
+  insertTripItem,
+  replaceTripItemPeople,
+  updateTripItemDetails,
+  type TripItemDetails,
+} from '../../db/repositories/tripItems.js';
+import { listTravellerIds, type TripRow } from '../../db/repositories/trips.js';
+import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
+import type { TripItem, TripItemInput } from '../../schemas/trips.js';
+import { requireValidSpan } from '../calendar/dates.js';
+import { requireMember } from '../families/members.js';
+import { withdrawNotifications } from '../notifications/notify.js';
+import { tripItemSaved } from './events.js';
+import { presentTripItem, requireEditableTrip, requireOwnPersonAmong, requireVisibleTrip } from './tripAccess.js';
+
+function toTripItemDetails(id: string, { personIds, ...input }: TripItemInput): TripItemDetails {
+  if (input.endsAt) requireValidSpan(input.startsAt, input.endsAt, LIMITS.tripDays);
+  return { ...input, id, endTimeZone: input.endTimeZone ?? input.startTimeZone };
+}
+
+/** A booking can be shared with other travellers, as long as the caller or one of their profiles is on it. */
+function resolvePersonIds(
+  context: Context,
+  userId: string,
+  trip: TripRow,
+  input: TripItemInput,
+  currentIds: string[] = [],
+): string[] {
+  if (input.kind === 'activity') return [];
+  const personIds =
+    input.personIds.length > 0 ? input.personIds : [requireMember(context, userId, trip.familyId).personId];
+  const allowedIds = [...listTravellerIds(context.database, trip.id), ...currentIds];
+  const unknownId = personIds.find((personId) => !allowedIds.includes(personId));
+  if (unknownId) throw createInvalidInputError(`Person "${unknownId}" is not a traveller of trip "${trip.id}".`);
+  requireOwnPersonAmong(context, userId, personIds);
+  return personIds;
+}
+
+export function getTripItem(context: Context, userId: string, tripItemId: string): TripItem {
+  const item = findVisibleTripItem(context.database, { viewerId: userId, id: tripItemId });
+  if (!item) throw createNotFoundError('trip item', tripItemId);
+  return presentTripItem(item, requireVisibleTrip(context, userId, item.tripId));
+}
+
+export function createTripItem(context: Context, userId: string, tripId: string, input: TripItemInput): TripItem {
+  const { database } = context;
+  const trip = requireEditableTrip(context, userId, tripId);
+  if (countTripItems(database, tripId) >= LIMITS.tripItemCount) {
+    throw new ApiError(
+      400,
+      'LIMIT_EXCEEDED',
+      `Trip "${tripId}" has reached the limit of ${LIMITS.tripItemCount} items.`,
+    );
+  }
+  const item = toTripItemDetails(randomUUID(), input);
+  const personIds = resolvePersonIds(context, userId, trip, input);
+  insertTripItem(database, { ...item, tripId, authorId: userId, createdAt: getTimestamp(context.clock) });
+  replaceTripItemPeople(database, item.id, personIds);
+  context.jobs.raise(tripItemSaved, { tripItemId: item.id, actorId: userId, isNew: true });
+  return getTripItem(context, userId, item.id);
+}
+
+export function updateTripItem(context: Context, userId: string, tripItemId: string, input: TripItemInput): TripItem {
+  const previous = getTripItem(context, userId, tripItemId);
+  if (!previous.canEdit) throw createForbiddenError(`Trip item "${tripItemId}" belongs to another traveller.`);
+  if (input.kind !== previous.kind) {
+    throw createInvalidInputError(`kind "${input.kind}" differs from the item's kind "${previous.kind}".`);
+  }
+  const trip = requireVisibleTrip(context, userId, previous.tripId);
+  const personIds = resolvePersonIds(context, userId, trip, input, previous.personIds);
+  updateTripItemDetails(context.database, toTripItemDetails(tripItemId, input));
+  replaceTripItemPeople(context.database, tripItemId, personIds);
+  if (input.startsAt !== previous.startsAt || input.endsAt !== previous.endsAt) {
+    context.jobs.raise(tripItemSaved, { tripItemId, actorId: userId, isNew: false });
+  }
+  return getTripItem(context, userId, tripItemId);
+}
+
+export function deleteTripItem(context: Context, userId: string, tripItemId: string): void {
+  const item = getTripItem(context, userId, tripItemId);
+  const trip = requireVisibleTrip(context, userId, item.tripId);
+  const travellerIds = listTravellerIds(context.database, trip.id);
+  const isOrphaned = !item.personIds.some((personId) => travellerIds.includes(personId));
+  const canDelete = item.canEdit || (trip.isTraveller && isOrphaned);
+  if (!canDelete && !requireMember(context, userId, trip.familyId).isAdmin) {
+    throw createForbiddenError(`Trip item "${tripItemId}" belongs to another traveller.`);
+  }
+  deleteTripItemRow(context.database, tripItemId);
+  withdrawNotifications(context, { type: 'tripItem', id: tripItemId });
+}

@@ -1,0 +1,70 @@
+import type { Context } from '../../context.js';
+import { canView } from '../../db/access/index.js';
+import {
+  deleteClaim,
+  insertClaim,
+  listClaimers,
+  listVisibleClaimedGifts,
+  type Gift,
+} from '../../db/repositories/giftClaims.js';
+import { ApiError, createForbiddenError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
+import type { Claim, ClaimedGift } from '../../schemas/wishLists.js';
+import { requireMember } from '../families/members.js';
+import { loadMediaByResource } from '../media/attachments.js';
+import { claimedGiftChanged, type ClaimedGiftChange } from './events.js';
+import { requireVisibleGiftIdea, requireVisibleWishItem } from './wishListAccess.js';
+
+export function describeClaim(claimerId: string | undefined, userId: string): Claim {
+  if (claimerId === undefined) return 'available';
+  return claimerId === userId ? 'mine' : 'taken';
+}
+
+/** Refuses the owner before any claim is read, so that the refusal is the same with and without one. */
+function requireClaimableGift(context: Context, userId: string, gift: Gift): { familyId: string; isReceived: boolean } {
+  if (gift.type === 'giftIdea') return { ...requireVisibleGiftIdea(context, userId, gift.id), isReceived: false };
+  const { item, list } = requireVisibleWishItem(context, userId, gift.id);
+  if (list.role === 'owner') throw createForbiddenError(`The caller is the owner of wish item "${gift.id}".`);
+  return { familyId: list.familyId, isReceived: Boolean(item.isReceived) };
+}
+
+export function claimGift(context: Context, userId: string, gift: Gift): void {
+  const { familyId, isReceived } = requireClaimableGift(context, userId, gift);
+  const claimerId = listClaimers(context.database, [gift.id]).get(gift.id);
+  if (claimerId === userId) return;
+  if (claimerId) throw new ApiError(409, 'ALREADY_TAKEN', `Gift "${gift.id}" is already taken.`);
+  if (isReceived) throw new ApiError(409, 'ALREADY_RECEIVED', `Gift "${gift.id}" is marked as received.`);
+  insertClaim(context.database, { ...gift, familyId, claimerId: userId });
+}
+
+export function releaseClaim(context: Context, userId: string, gift: Gift): void {
+  requireClaimableGift(context, userId, gift);
+  deleteClaim(context.database, { id: gift.id, claimerId: userId });
+}
+
+export function listClaimedGifts(context: Context, userId: string, familyId: string): ClaimedGift[] {
+  requireMember(context, userId, familyId);
+  const rows = listVisibleClaimedGifts(context.database, {
+    viewerId: userId,
+    familyId,
+    rowLimit: LIMITS.wishItemCount,
+  });
+  const photos = loadMediaByResource(
+    context,
+    'wishItem',
+    rows.map((row) => row.id),
+  );
+  return rows.map((row) => ({ ...row, isReceived: Boolean(row.isReceived), photo: photos.get(row.id)?.[0] ?? null }));
+}
+
+/** Tells the gift's claimer, if it has one. Call it before deleting the gift. It returns nothing that could hint at a claim. */
+export function informClaimer(
+  context: Context,
+  actorId: string,
+  kind: ClaimedGiftChange,
+  { type, id, familyId, personId, title }: Gift & { familyId: string; personId: string; title: string },
+): void {
+  const claimerId = listClaimers(context.database, [id]).get(id);
+  if (!claimerId || claimerId === actorId || !canView(context.database, claimerId, { type, id })) return;
+  context.jobs.raise(claimedGiftChanged, { kind, claimerId, familyId, personId, title });
+}

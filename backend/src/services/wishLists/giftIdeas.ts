@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { listClaimers } from '../../db/repositories/giftClaims.js';
+import {
+  deleteGiftIdeaRow,
+  insertGiftIdea,
+  listVisibleGiftIdeas,
+  updateGiftIdeaDetails,
+  type GiftIdeaRow,
+} from '../../db/repositories/giftIdeas.js';
+import { ApiError, createForbiddenError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
+import type { GiftIdea, GiftInput } from '../../schemas/wishLists.js';
+import { requireFamilyPerson, requireMember } from '../families/members.js';
+import { describeClaim, informClaimer } from './claims.js';
+import { requireVisibleGiftIdea } from './wishListAccess.js';
+
+function presentGiftIdeas({ database }: Context, userId: string, ideas: GiftIdeaRow[]): GiftIdea[] {
+  const claimers = listClaimers(
+    database,
+    ideas.map((idea) => idea.id),
+  );
+  return ideas.map((idea) => ({ ...idea, claim: describeClaim(claimers.get(idea.id), userId) }));
+}
+
+/** Always empty for the person whom the ideas are for. */
+export function listGiftIdeas(context: Context, userId: string, familyId: string, personId: string): GiftIdea[] {
+  requireMember(context, userId, familyId);
+  requireFamilyPerson(context, familyId, personId);
+  return presentGiftIdeas(context, userId, listVisibleGiftIdeas(context.database, { viewerId: userId, personId }));
+}
+
+export function createGiftIdea(
+  context: Context,
+  userId: string,
+  familyId: string,
+  input: GiftInput & { personId: string },
+): GiftIdea {
+  const author = requireMember(context, userId, familyId);
+  if (input.personId === author.personId)
+    throw createForbiddenError('personId is the caller; use a wish list instead.');
+  if (listGiftIdeas(context, userId, familyId, input.personId).length >= LIMITS.wishItemCount) {
+    throw new ApiError(
+      400,
+      'LIMIT_EXCEEDED',
+      `Person "${input.personId}" has the limit of ${LIMITS.wishItemCount} gift ideas.`,
+    );
+  }
+  const idea = { ...input, id: randomUUID(), familyId, authorId: userId, authorPersonId: author.personId };
+  insertGiftIdea(context.database, { ...idea, createdAt: getTimestamp(context.clock) });
+  return { ...idea, claim: 'available' };
+}
+
+export function updateGiftIdea(context: Context, userId: string, giftIdeaId: string, input: GiftInput): GiftIdea {
+  const idea = requireVisibleGiftIdea(context, userId, giftIdeaId);
+  if (idea.authorId !== userId)
+    throw createForbiddenError(`The caller is not the author of gift idea "${giftIdeaId}".`);
+  updateGiftIdeaDetails(context.database, { ...input, id: giftIdeaId });
+  informClaimer(context, userId, 'claimedGiftEdited', { ...idea, type: 'giftIdea' });
+  return presentGiftIdeas(context, userId, [{ ...idea, ...input }])[0]!;
+}
+
+export function deleteGiftIdea(context: Context, userId: string, giftIdeaId: string): void {
+  const idea = requireVisibleGiftIdea(context, userId, giftIdeaId);
+  if (idea.authorId !== userId && !requireMember(context, userId, idea.familyId).isAdmin) {
+    throw createForbiddenError(`The caller is neither the author of gift idea "${giftIdeaId}" nor an admin.`);
+  }
+  informClaimer(context, userId, 'claimedGiftRemoved', { ...idea, type: 'giftIdea' });
+  deleteGiftIdeaRow(context.database, giftIdeaId);
+}

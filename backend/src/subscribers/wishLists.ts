@@ -1,0 +1,27 @@
+import type { FastifyPluginAsync } from 'fastify';
+import { deleteClaimsOfMember } from '../db/repositories/giftClaims.js';
+import { memberLeft } from '../services/families/events.js';
+import { notifyUsers } from '../services/notifications/notify.js';
+import { claimedGiftChanged } from '../services/wishLists/events.js';
+
+const wishListSubscribers: FastifyPluginAsync = async ({ context }) => {
+  // No actor is recorded, so that no row ties the owner's account to the claimer.
+  context.jobs.subscribe(claimedGiftChanged, 'notifyClaimer', ({ kind, claimerId, familyId, personId, title }) =>
+    notifyUsers(context, {
+      kind,
+      group: 'family',
+      familyId,
+      recipientIds: [claimerId],
+      personId,
+      source: { type: 'family', id: familyId },
+      target: { type: 'giving', id: familyId },
+      parameters: { title },
+    }),
+  );
+
+  context.jobs.subscribe(memberLeft, 'releaseClaims', ({ userId, familyId }) =>
+    deleteClaimsOfMember(context.database, { userId, familyId }),
+  );
+};
+
+export default wishListSubscribers;
