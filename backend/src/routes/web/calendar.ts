@@ -12,7 +12,8 @@ const calendarFeedRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     ({ params }, reply) => {
       const feed = readCalendarFeed(app.context, params.subscriptionId, params.signature);
-      return reply.type('text/calendar; charset=utf-8').header('cache-control', 'private, no-store').send(feed);
+      reply.type('text/calendar; charset=utf-8').header('cache-control', 'private, no-store');
+      return feed;
     },
   );
 };
