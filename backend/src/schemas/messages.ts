@@ -57,9 +57,10 @@ export const messageAcknowledgementSchema = z
   .union([z.object({ message: messageSchema }), z.object({ error: errorSchema, statusCode: z.number() })])
   .meta({ id: 'MessageAcknowledgement' });
 
-export const typingEventSchema = z
+/** The payload of "typing" and "conversation:read". */
+export const conversationActivitySchema = z
   .object({ conversationId: z.string(), personId: z.string() })
-  .meta({ id: 'TypingEvent' });
+  .meta({ id: 'ConversationActivity' });
 
 export const messageReferenceSchema = z
   .object({ conversationId: z.string(), messageId: z.string() })
@@ -70,6 +71,6 @@ export type MessageLink = z.infer<typeof messageLinkSchema>;
 export type MessageInput = z.infer<typeof messageInputSchema>;
 export type MessageAcknowledgement = z.infer<typeof messageAcknowledgementSchema>;
 export type MessageReference = z.infer<typeof messageReferenceSchema>;
-export type TypingEvent = z.infer<typeof typingEventSchema>;
+export type ConversationActivity = z.infer<typeof conversationActivitySchema>;
 export type Conversation = z.infer<typeof conversationSchema>;
 export type ConversationDetail = z.infer<typeof conversationDetailSchema>;

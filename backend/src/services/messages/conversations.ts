@@ -20,7 +20,7 @@ import type {
   ConversationDetail,
   Message,
   MessageReference,
-  TypingEvent,
+  ConversationActivity,
 } from '../../schemas/messages.js';
 import { requireMember } from '../families/members.js';
 import { markTargetRead } from '../notifications/notify.js';
@@ -50,6 +50,10 @@ function listObserverIds(context: Context, userId: string, conversation: Convers
   return listConnectedViewerIds(context, conversation, { type: 'conversation', id: conversation.id }).filter(
     (viewerId) => !blockedIds.includes(viewerId),
   );
+}
+
+function describeActivity(context: Context, userId: string, conversation: ConversationRow): ConversationActivity {
+  return { conversationId: conversation.id, personId: requireMember(context, userId, conversation.familyId).personId };
 }
 
 export function isConversationClosed({ database }: Context, conversation: ConversationRow): boolean {
@@ -114,7 +118,8 @@ export function markConversationRead(context: Context, userId: string, reference
   markTargetRead(context, userId, { type: 'conversation', id: conversationId });
   if (!advanceReadMarker(database, { userId, messageId })) return;
   const observerIds = listObserverIds(context, userId, conversation);
-  database.afterCommit(() => context.realtime.emitToUsers(observerIds, 'conversation:read', { conversationId }));
+  const event = describeActivity(context, userId, conversation);
+  database.afterCommit(() => context.realtime.emitToUsers(observerIds, 'conversation:read', event));
 }
 
 /** A new member can scroll back through the family's conversation, but starts with nothing unread. */
@@ -126,10 +131,6 @@ export function markHistoryRead({ database }: Context, userId: string, familyId:
 
 export function announceTyping(context: Context, userId: string, conversationId: string): void {
   const conversation = requireConversation(context, userId, conversationId);
-  const event: TypingEvent = {
-    conversationId,
-    personId: requireMember(context, userId, conversation.familyId).personId,
-  };
   const recipientIds = listObserverIds(context, userId, conversation).filter((observerId) => observerId !== userId);
-  context.realtime.emitToUsers(recipientIds, 'typing', event);
+  context.realtime.emitToUsers(recipientIds, 'typing', describeActivity(context, userId, conversation));
 }

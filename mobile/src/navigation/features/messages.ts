@@ -1,3 +1,5 @@
+import { MessageEffects } from '../../components/messages/MessageEffects';
+import { ConversationScreen } from '../../screens/messages/ConversationScreen';
 import type { FeatureModule } from '../feature';
 
 export type MessageRoutes = {
@@ -6,5 +8,6 @@ export type MessageRoutes = {
 };
 
 export const messageFeature: FeatureModule<MessageRoutes> = {
-  screens: {},
+  screens: { Conversation: ConversationScreen },
+  Effects: MessageEffects,
 };

@@ -1,9 +1,59 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabHeader } from '../../components/families/TabHeader';
-import { Screen } from '../../components/ui';
+import { ConversationRow } from '../../components/messages/ConversationRow';
+import { PeoplePicker } from '../../components/people/PeoplePicker';
+import { EmptyState, FloatingButton, PagedList, Screen } from '../../components/ui';
+import { useConversations } from '../../hooks/messages/useConversations';
+import { useDirectory } from '../../hooks/people/useDirectory';
 
 export function ConversationsScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Messages')} />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const conversations = useConversations();
+  const { members, me, findPerson } = useDirectory();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const relatives = members.filter((member) => member.id !== me?.id);
+  const hasRelatives = relatives.length > 0;
+  const newMessage = { label: t('messages.newMessage'), onPress: () => setIsPickerOpen(true) };
+  const invite = { label: t('messages.invite'), onPress: () => navigation.navigate('Invite') };
+
+  function openDirectConversation([personId]: string[]): void {
+    const userId = findPerson(personId)?.userId;
+    if (userId) navigation.navigate('Conversation', { userId });
+  }
+
+  const empty = (
+    <EmptyState
+      icon="message-circle"
+      title={t(hasRelatives ? 'messages.emptyTitle' : 'messages.aloneTitle')}
+      message={t(hasRelatives ? 'messages.emptyMessage' : 'messages.aloneMessage')}
+      action={hasRelatives ? { ...newMessage, label: t('messages.emptyAction') } : invite}
+    />
+  );
+  return (
+    <Screen
+      layout="fixed"
+      header={<TabHeader title={t('common.tabs.Messages')} />}
+      floatingButton={hasRelatives && <FloatingButton icon="edit" {...newMessage} />}
+    >
+      <PagedList
+        query={conversations}
+        items={conversations.data}
+        renderItem={({ item }) => <ConversationRow conversation={item} />}
+        empty={empty}
+        ListFooterComponent={conversations.data?.length === 1 ? empty : null}
+      />
+      <PeoplePicker
+        title={t('messages.pickerTitle')}
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        people={relatives}
+        selectedIds={[]}
+        isSingleChoice
+        onChange={openDirectConversation}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,71 @@
+import { SAMPLE_PHOTO_PATH } from '../support/fixtures';
+import {
+  captureScreen,
+  chooseFiles,
+  findText,
+  interceptRequests,
+  navigateTo,
+  tapButton,
+  test,
+} from '../support/screenshots';
+
+const openMessages = (page) => page.getByRole('tab', { name: /Messages/ }).click();
+
+test('conversations', async ({ openApp }) => {
+  const { page } = await openApp('emma');
+  await openMessages(page);
+  await findText(page, 'Come on Sunday').waitFor();
+  await captureScreen(page, 'messages-list');
+  await tapButton(page, 'New message');
+  await captureScreen(page, 'messages-new');
+  await tapButton(page, 'Close');
+
+  await tapButton(page, /^The Hartleys, /);
+  await findText(page, 'Biscuit has packed nothing.').waitFor();
+  await captureScreen(page, 'messages-family');
+  await tapButton(page, 'Ask Wren');
+  await captureScreen(page, 'messages-ask-wren');
+  await tapButton(page, 'Close');
+  await tapButton(page, /^Claire: Biscuit/);
+  await captureScreen(page, 'messages-message-menu');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'More options');
+  await captureScreen(page, 'messages-conversation-menu');
+});
+
+test('a new direct conversation', async ({ openApp, server }) => {
+  const ann = await server.createMember('Ann Lindqvist');
+  const ben = await server.createMember('Ben Lindqvist', { familyId: ann.familyId });
+  const { page } = await openApp(ann);
+  await openMessages(page);
+  await findText(page, 'Just between two of you').waitFor();
+  await captureScreen(page, 'messages-list-empty');
+  await navigateTo(page, 'Conversation', { userId: ben.userId });
+  await findText(page, 'Say hello').waitFor();
+  await captureScreen(page, 'messages-thread-empty');
+
+  await tapButton(page, 'Record a voice note');
+  await captureScreen(page, 'messages-voice-note');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Add a photo or video');
+  await chooseFiles(page, () => tapButton(page, 'Choose photos or videos'), SAMPLE_PHOTO_PATH);
+  await page.getByRole('button', { name: 'Remove attachment 1' }).waitFor();
+  await captureScreen(page, 'messages-attachment');
+  await tapButton(page, 'Send');
+  await findText(page, /^Sent$/).waitFor();
+
+  await page.context().setOffline(true);
+  await page.getByRole('textbox', { name: 'Message' }).fill('The recipe is at https://example.com/pie.');
+  await tapButton(page, 'Send');
+  await captureScreen(page, 'messages-offline');
+});
+
+for (const state of ['loading', 'error']) {
+  test(`thread ${state}`, async ({ openApp }) => {
+    const { page } = await openApp('emma');
+    await interceptRequests(page, '**/api/conversations/*/messages*', state);
+    await openMessages(page);
+    await tapButton(page, /^The Hartleys, /);
+    await captureScreen(page, `messages-thread-${state}`);
+  });
+}

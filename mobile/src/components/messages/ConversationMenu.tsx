@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useUpdateConversation } from '../../hooks/messages/useConversations';
+import { ActionSheet, IconButton, useFeedback } from '../ui';
+
+export function ConversationMenu({
+  conversation,
+  title,
+}: {
+  conversation: Schemas['Conversation'];
+  title: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast, showError } = useFeedback();
+  const update = useUpdateConversation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { id, isMuted, otherPersonId } = conversation;
+
+  function toggleMuted(): void {
+    update.mutate(
+      { path: { conversationId: id }, body: { isMuted: !isMuted } },
+      { onSuccess: () => showToast(t(isMuted ? 'messages.unmutedToast' : 'messages.mutedToast')), onError: showError },
+    );
+  }
+
+  return (
+    <>
+      <IconButton icon="more-horizontal" label={t('common.more')} color="primary" onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        title={title}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={[
+          otherPersonId !== null && {
+            label: t('messages.viewProfile'),
+            icon: 'user',
+            onPress: () => navigation.navigate('PersonProfile', { personId: otherPersonId }),
+          },
+          {
+            label: t(isMuted ? 'messages.unmute' : 'messages.mute'),
+            description: isMuted ? undefined : t('messages.muteHint'),
+            icon: isMuted ? 'bell' : 'bell-off',
+            onPress: toggleMuted,
+          },
+        ]}
+      />
+    </>
+  );
+}

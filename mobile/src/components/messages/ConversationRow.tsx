@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { differenceInCalendarDays, format } from 'date-fns';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useMembership } from '../../hooks/useSession';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { formatDate, formatTime } from '../../utils/dates';
+import { Avatar } from '../people/Avatar';
+import { PersonName } from '../people/PersonName';
+import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
+import { FamilyAvatar } from './ConversationAvatar';
+import { getSenderName, summarizeMessage } from './describeMessage';
+
+const AVATAR_SIZE = 52;
+const MAX_SHOWN_COUNT = 99;
+
+function formatSentAt(t: TFunction, sentAt: string): string {
+  const date = new Date(sentAt);
+  const dayCount = differenceInCalendarDays(new Date(), date);
+  if (dayCount <= 0) return formatTime(date);
+  if (dayCount === 1) return t('common.yesterday');
+  return dayCount < 7 ? format(date, 'EEEE') : formatDate(date);
+}
+
+export function ConversationRow({ conversation }: { conversation: Schemas['Conversation'] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const directory = useDirectory();
+  const { familyName } = useMembership();
+  const { id, kind, otherPersonId, lastMessage, unreadCount, isMuted } = conversation;
+  const person = directory.findPerson(otherPersonId);
+  const title = kind === 'family' ? familyName : (person?.name ?? t('common.someone'));
+  const hasUnread = unreadCount > 0;
+
+  function getPreview(): string {
+    if (!lastMessage) return t('messages.familyHint');
+    const text = summarizeMessage(t, lastMessage);
+    if (kind === 'direct' && lastMessage.senderPersonId === otherPersonId) return text;
+    return t('messages.preview', { name: getSenderName(t, directory, lastMessage), text });
+  }
+
+  const labelParts = [
+    title,
+    hasUnread && t('messages.unread', { count: unreadCount }),
+    isMuted && t('messages.muted'),
+    getPreview(),
+  ];
+  return (
+    <Card isFlush>
+      <Touchable
+        label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('Conversation', { conversationId: id })}
+        style={styles.row}
+      >
+        {kind === 'family' ? <FamilyAvatar size={AVATAR_SIZE} /> : <Avatar person={person} size={AVATAR_SIZE} />}
+        <Stack gap="none" grow>
+          <Row justify="space-between">
+            {kind === 'family' ? (
+              <Text variant="rowTitle" numberOfLines={1}>
+                {title}
+              </Text>
+            ) : (
+              <PersonName person={person} numberOfLines={1} />
+            )}
+            {lastMessage && (
+              <Text variant="caption" color={hasUnread ? 'primary' : 'textMuted'} style={styles.time}>
+                {formatSentAt(t, lastMessage.sentAt)}
+              </Text>
+            )}
+          </Row>
+          <Row>
+            <Text color={hasUnread ? 'text' : 'textMuted'} numberOfLines={2} style={styles.preview}>
+              {getPreview()}
+            </Text>
+            {isMuted && <Icon name="bell-off" size={16} color="textMuted" />}
+            {hasUnread && (
+              <View style={[styles.badge, isMuted && styles.mutedBadge]}>
+                <Text variant="captionStrong" color="onPrimary">
+                  {unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount}
+                </Text>
+              </View>
+            )}
+          </Row>
+        </Stack>
+      </Touchable>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.card },
+  time: { flexShrink: 0 },
+  preview: { flex: 1 },
+  badge: {
+    minWidth: 24,
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  mutedBadge: { backgroundColor: colors.textMuted },
+}));

@@ -1,0 +1,159 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+import { LIMITS } from '../../api/limits.generated';
+import { usePickMedia, type PickOptions } from '../../hooks/media/usePickMedia';
+import { useMessageDraft, useSendMessage } from '../../hooks/messages/useMessages';
+import { useAnnounceTyping } from '../../hooks/messages/useTyping';
+import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
+import { isWithinLimit } from '../../utils/text';
+import { ActionSheet, IconButton, Notice, Row, Stack } from '../ui';
+import { AskAssistantSheet } from './AskAssistantSheet';
+import { AttachmentStrip } from './AttachmentStrip';
+import { VoiceNoteSheet } from './VoiceNoteSheet';
+
+const PICK_LIMIT = 10;
+
+interface MessageComposerProps {
+  conversationId: string;
+  /** Fills the field unless the user has a draft here. */
+  initialText?: string;
+}
+
+export function MessageComposer({ conversationId, initialText }: MessageComposerProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [suggestedText, setSuggestedText] = useState(initialText);
+  const draft = useMessageDraft(conversationId, suggestedText);
+  const sendMessage = useSendMessage(conversationId);
+  const announceTyping = useAnnounceTyping(conversationId);
+  const pickMedia = usePickMedia();
+  const [openSheet, setOpenSheet] = useState<'attach' | 'voice' | 'assistant' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { text, media } = draft.value;
+  const hasContent = text.trim() !== '' || media.length > 0;
+  const isTooLong = !isWithinLimit(text, LIMITS.messageLength);
+
+  function clearDraft(): void {
+    setSuggestedText(undefined);
+    draft.clear();
+  }
+
+  function changeText(value: string): void {
+    if (value === '' && media.length === 0) return clearDraft();
+    draft.update({ text: value });
+    announceTyping();
+  }
+
+  function sendDraft(): void {
+    sendMessage(draft.value);
+    clearDraft();
+  }
+
+  async function attachMedia(options: PickOptions): Promise<void> {
+    const files = await pickMedia(options);
+    if (files.length > 0) draft.update({ media: [...media, ...files] });
+  }
+
+  return (
+    <Stack gap="sm">
+      {isTooLong && (
+        <Notice tone="danger" icon="alert-circle" message={t('common.tooLong', { limit: LIMITS.messageLength })} />
+      )}
+      <AttachmentStrip
+        media={media}
+        onRemove={(id) => draft.update({ media: media.filter((item) => item.id !== id) })}
+      />
+      <Row gap="xs" align="flex-end">
+        <IconButton
+          icon="plus-circle"
+          label={t('messages.attach')}
+          color="primary"
+          onPress={() => setOpenSheet('attach')}
+        />
+        <TextInput
+          aria-label={t('messages.placeholder')}
+          placeholder={t('messages.placeholder')}
+          placeholderTextColor={colors.textMuted}
+          multiline
+          numberOfLines={text === '' ? 1 : undefined}
+          maxFontSizeMultiplier={2}
+          value={text}
+          onChangeText={changeText}
+          style={styles.input}
+        />
+        {!hasContent && (
+          <IconButton
+            icon="feather"
+            label={t('messages.askAssistant')}
+            color="onPrimary"
+            background="accent"
+            onPress={() => setOpenSheet('assistant')}
+          />
+        )}
+        <IconButton
+          icon={hasContent ? 'send' : 'mic'}
+          label={t(hasContent ? 'messages.send' : 'messages.recordVoiceNote')}
+          color="onPrimary"
+          background="primary"
+          isDisabled={isTooLong}
+          onPress={hasContent ? sendDraft : () => setOpenSheet('voice')}
+        />
+      </Row>
+      <ActionSheet
+        title={t('messages.attach')}
+        isOpen={openSheet === 'attach'}
+        onClose={closeSheet}
+        actions={[
+          {
+            label: t('messages.chooseMedia'),
+            icon: 'image',
+            onPress: () => attachMedia({ source: 'library', kinds: ['photo', 'video'], limit: PICK_LIMIT }),
+          },
+          {
+            label: t('messages.takePhoto'),
+            icon: 'camera',
+            onPress: () => attachMedia({ source: 'camera', kinds: ['photo'] }),
+          },
+          {
+            label: t('messages.recordVideo'),
+            icon: 'video',
+            onPress: () => attachMedia({ source: 'camera', kinds: ['video'] }),
+          },
+        ]}
+      />
+      <VoiceNoteSheet
+        isOpen={openSheet === 'voice'}
+        onClose={closeSheet}
+        onSend={(recording) => sendMessage({ text: '', media: [recording] })}
+      />
+      <AskAssistantSheet
+        conversationId={conversationId}
+        isOpen={openSheet === 'assistant'}
+        onClose={closeSheet}
+        onAsk={(question) => sendMessage({ text: question, media: [] })}
+      />
+    </Stack>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, typography }) => ({
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    maxHeight: 140,
+    marginRight: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    borderRadius: sizes.touchTarget / 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    color: colors.text,
+    backgroundColor: colors.background,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

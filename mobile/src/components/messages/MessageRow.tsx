@@ -1,0 +1,90 @@
+import { isToday, isYesterday } from 'date-fns';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useAccount } from '../../hooks/useSession';
+import { spacing } from '../../theme';
+import { formatDay, formatTime } from '../../utils/dates';
+import { Avatar } from '../people/Avatar';
+import { Icon, Row, Stack, Text, type IconName } from '../ui';
+import { AssistantAvatar } from './ConversationAvatar';
+import { getSenderName, isFromAssistant } from './describeMessage';
+import { MessageBubble } from './MessageBubble';
+import type { MessageRowData } from './threadRows';
+
+const AVATAR_SIZE = 32;
+
+interface MessageRowProps {
+  row: MessageRowData;
+  isFamilyConversation: boolean;
+  /** Shown under the user's latest message. */
+  deliveryStatus?: DeliveryStatusProps;
+  onOpenMenu(): void;
+}
+
+export interface DeliveryStatusProps {
+  icon: IconName;
+  text: string;
+}
+
+export function formatMessageTime(t: TFunction, sentAt: string): string {
+  const date = new Date(sentAt);
+  const day = isToday(date) ? t('common.today') : isYesterday(date) ? t('common.yesterday') : formatDay(date);
+  return t('messages.dayAndTime', { day, time: formatTime(date) });
+}
+
+export function DeliveryStatus({ icon, text }: DeliveryStatusProps): ReactNode {
+  return (
+    <Row gap="xs" justify="flex-end">
+      <Icon name={icon} size={13} color="textMuted" />
+      <Text variant="caption" color="textMuted">
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+export function MessageRow({ row, isFamilyConversation, deliveryStatus, onOpenMenu }: MessageRowProps): ReactNode {
+  const { t } = useTranslation();
+  const directory = useDirectory();
+  const { message, hasTimeSeparator, isFirstInGroup, isLastInGroup } = row;
+  const isOwn = message.senderId === useAccount().id;
+  const isAssistant = isFromAssistant(message);
+  const avatar = isAssistant ? (
+    <AssistantAvatar size={AVATAR_SIZE} />
+  ) : (
+    <Avatar person={directory.findPerson(message.senderPersonId)} size={AVATAR_SIZE} />
+  );
+
+  return (
+    <Stack gap="xs" style={isFirstInGroup ? styles.groupStart : styles.groupContinuation}>
+      {hasTimeSeparator && (
+        <Text variant="caption" color="textMuted" align="center" style={styles.separator}>
+          {formatMessageTime(t, message.sentAt)}
+        </Text>
+      )}
+      <Row align="flex-end" justify={isOwn ? 'flex-end' : 'flex-start'}>
+        {!isOwn && <View style={styles.avatar}>{isLastInGroup && avatar}</View>}
+        <MessageBubble
+          variant={isOwn ? 'own' : isAssistant ? 'assistant' : 'other'}
+          senderName={getSenderName(t, directory, message)}
+          isNameShown={isAssistant || (isFamilyConversation && isFirstInGroup && !isOwn)}
+          text={message.text}
+          media={message.media}
+          link={message.link}
+          onOpenMenu={onOpenMenu}
+        />
+      </Row>
+      {deliveryStatus && <DeliveryStatus {...deliveryStatus} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  groupStart: { paddingTop: spacing.md },
+  groupContinuation: { paddingTop: spacing.xs },
+  separator: { marginBottom: spacing.sm },
+  avatar: { width: AVATAR_SIZE },
+});

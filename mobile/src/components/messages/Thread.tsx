@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getErrorCode } from '../../api/errors';
+import { useConversation } from '../../hooks/messages/useConversations';
+import { useMissedMessages } from '../../hooks/messages/useMessageEvents';
+import { useMessages, useQueuedMessages } from '../../hooks/messages/useMessages';
+import { useReadMarker } from '../../hooks/messages/useReadMarker';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useMembership } from '../../hooks/useSession';
+import { createThemedStyles, spacing } from '../../theme';
+import { EmptyState, Notice, QueryView, Screen } from '../ui';
+import { ConversationMenu } from './ConversationMenu';
+import { MessageComposer } from './MessageComposer';
+import { MessageList } from './MessageList';
+import { buildThreadRows } from './threadRows';
+import { TypingIndicator } from './TypingIndicator';
+
+export function Thread({ conversationId, draftText }: { conversationId: string; draftText?: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { familyName } = useMembership();
+  const { findPerson } = useDirectory();
+  const { data: conversation, error } = useConversation(conversationId);
+  const messages = useMessages(conversationId);
+  const rows = buildThreadRows(messages.data ?? [], useQueuedMessages(conversationId));
+  useMissedMessages(conversationId);
+  useReadMarker(conversationId, messages.data?.[0]?.id);
+
+  const isGone = [error, messages.error].some((failure) => getErrorCode(failure) === 'NOT_FOUND');
+  const isFamily = conversation?.kind === 'family';
+  const title = isFamily ? familyName : (findPerson(conversation?.otherPersonId)?.name ?? t('common.tabs.Messages'));
+
+  return (
+    <Screen
+      title={title}
+      layout="fixed"
+      headerRight={conversation && !isGone && <ConversationMenu conversation={conversation} title={title} />}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
+        {rows.length > 0 && !isGone ? (
+          <MessageList query={messages} rows={rows} conversation={conversation} />
+        ) : (
+          <ScrollView contentContainerStyle={styles.placeholder}>
+            <QueryView query={messages}>
+              {() => (
+                <EmptyState
+                  icon="message-circle"
+                  title={t('messages.emptyThreadTitle')}
+                  message={t(isFamily ? 'messages.emptyFamilyThread' : 'messages.emptyDirectThread')}
+                />
+              )}
+            </QueryView>
+          </ScrollView>
+        )}
+        <TypingIndicator conversationId={conversationId} />
+        {!isGone && (
+          <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
+            {conversation?.isClosed ? (
+              <Notice tone="neutral" icon="lock" message={t('messages.errors.CONVERSATION_CLOSED')} />
+            ) : (
+              <MessageComposer conversationId={conversationId} initialText={draftText} />
+            )}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  placeholder: { padding: spacing.page },
+  footer: { padding: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+}));
