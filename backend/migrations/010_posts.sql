@@ -7,9 +7,13 @@ CREATE TABLE posts (
   text TEXT NOT NULL,
   audience TEXT NOT NULL CHECK (audience IN ('all', 'selected')),
   is_memory INTEGER NOT NULL,
-  created_at TEXT NOT NULL
+  has_media INTEGER NOT NULL DEFAULT 0,
+  created_at TEXT NOT NULL,
+  edited_at TEXT
 ) STRICT;
 CREATE INDEX posts_by_family ON posts (family_id, created_at, seq);
+CREATE INDEX posts_with_media ON posts (family_id, created_at, seq) WHERE has_media;
+CREATE INDEX posts_memories ON posts (family_id, created_at, seq) WHERE is_memory;
 CREATE INDEX posts_by_author ON posts (author_id);
 CREATE INDEX posts_by_author_person ON posts (author_person_id, created_at, seq);
 
@@ -18,6 +22,32 @@ CREATE TABLE post_viewers (
   user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
   PRIMARY KEY (post_id, user_id)
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX post_viewers_by_user ON post_viewers (user_id);
+
+CREATE TABLE likes (
+  post_id TEXT NOT NULL REFERENCES posts (id) ON DELETE CASCADE,
+  author_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
+  author_person_id TEXT NOT NULL REFERENCES people (id) ON DELETE CASCADE,
+  created_at TEXT NOT NULL,
+  PRIMARY KEY (post_id, author_id)
+) STRICT, WITHOUT ROWID;
+CREATE INDEX likes_by_author ON likes (author_id);
+CREATE INDEX likes_by_author_person ON likes (author_person_id);
+
+CREATE TABLE comments (
+  seq INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  post_id TEXT NOT NULL REFERENCES posts (id) ON DELETE CASCADE,
+  author_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
+  author_person_id TEXT NOT NULL REFERENCES people (id) ON DELETE CASCADE,
+  text TEXT NOT NULL,
+  created_at TEXT NOT NULL,
+  edited_at TEXT
+) STRICT;
+-- author_id lets the feed count a viewer's visible comments from the index alone.
+CREATE INDEX comments_by_post ON comments (post_id, created_at, seq, author_id);
+CREATE INDEX comments_by_author ON comments (author_id);
+CREATE INDEX comments_by_author_person ON comments (author_person_id);
 
 CREATE TRIGGER posts_detach_media AFTER DELETE ON posts BEGIN
   DELETE FROM media_attachments WHERE resource_type = 'post' AND resource_id = old.id;

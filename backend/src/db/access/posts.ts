@@ -6,6 +6,10 @@ export const IS_POST_VISIBLE = `${isFamilyMember('posts.family_id')}
   AND (posts.audience = 'all' OR posts.author_id = :viewerId
     OR EXISTS (SELECT 1 FROM post_viewers WHERE post_id = posts.id AND user_id = :viewerId))`;
 
+export const IS_COMMENT_VISIBLE = `${isNotBlocked('comments.author_id')}
+  AND EXISTS (SELECT 1 FROM posts WHERE posts.id = comments.post_id AND ${IS_POST_VISIBLE})`;
+
 export const postAccessRules = {
   post: { table: 'posts', condition: IS_POST_VISIBLE, previewText: 'posts.text' },
+  comment: { table: 'comments', condition: IS_COMMENT_VISIBLE, previewText: 'comments.text' },
 } satisfies AccessRules;

@@ -1,0 +1,96 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import {
+  cardEntrySchema,
+  cardParamsSchema,
+  cardQuerySchema,
+  cardSchema,
+  cardSummarySchema,
+  entryContentSchema,
+  entryInputSchema,
+  thanksInputSchema,
+} from '../../schemas/cards.js';
+import { createPageSchema, emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
+import { getCard, listCards, replaceGuestLink, thankSigners } from '../../services/cards/cards.js';
+import { createCardEntry, deleteCardEntry, updateCardEntry } from '../../services/cards/entries.js';
+
+const entryParamsSchema = z.object({ cardEntryId: idSchema });
+
+const cardRoutes: FastifyPluginAsyncZod = async (app) => {
+  const { context } = app;
+
+  app.get(
+    '/families/:familyId/cards',
+    {
+      schema: {
+        operationId: 'listCards',
+        params: familyParamsSchema,
+        querystring: cardQuerySchema,
+        response: { 200: createPageSchema(cardSummarySchema) },
+      },
+    },
+    ({ userId, params, query }) => listCards(context, userId, params.familyId, query),
+  );
+
+  app.get(
+    '/cards/:cardId',
+    { schema: { operationId: 'getCard', params: cardParamsSchema, response: { 200: cardSchema } } },
+    ({ userId, params }) => getCard(context, userId, params.cardId),
+  );
+
+  app.post(
+    '/cards/:cardId/guest-link',
+    { schema: { operationId: 'replaceGuestLink', params: cardParamsSchema, response: { 200: cardSchema } } },
+    ({ userId, params }) => replaceGuestLink(context, userId, params.cardId),
+  );
+
+  app.post(
+    '/cards/:cardId/thanks',
+    {
+      schema: {
+        operationId: 'thankCardSigners',
+        params: cardParamsSchema,
+        body: thanksInputSchema,
+        response: { 200: cardSchema },
+      },
+    },
+    ({ userId, params, body }) => thankSigners(context, userId, params.cardId, body.text),
+  );
+
+  app.post(
+    '/cards/:cardId/entries',
+    {
+      schema: {
+        operationId: 'createCardEntry',
+        params: cardParamsSchema,
+        body: entryInputSchema,
+        response: { 200: cardEntrySchema },
+      },
+    },
+    ({ userId, params, body }) => createCardEntry(context, userId, params.cardId, body),
+  );
+
+  app.put(
+    '/card-entries/:cardEntryId',
+    {
+      schema: {
+        operationId: 'updateCardEntry',
+        params: entryParamsSchema,
+        body: entryContentSchema,
+        response: { 200: cardEntrySchema },
+      },
+    },
+    ({ userId, params, body }) => updateCardEntry(context, userId, params.cardEntryId, body),
+  );
+
+  app.delete(
+    '/card-entries/:cardEntryId',
+    { schema: { operationId: 'deleteCardEntry', params: entryParamsSchema, response: { 200: emptySchema } } },
+    ({ userId, params }) => {
+      deleteCardEntry(context, userId, params.cardEntryId);
+      return {};
+    },
+  );
+};
+
+export default cardRoutes;

@@ -1,0 +1,84 @@
+import type { Context } from '../../context.js';
+import { listSignerUserIds, listVisibleEntries } from '../../db/repositories/cardEntries.js';
+import type { CardRow } from '../../db/repositories/cards.js';
+import { listMemberIds } from '../../db/repositories/families.js';
+import { findPerson, type PersonRow } from '../../db/repositories/people.js';
+import { findUser } from '../../db/repositories/users.js';
+import { listRepresentativeIds } from '../families/members.js';
+import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
+import { notifyUsers, type NotificationRequest } from '../notifications/notify.js';
+import { formatList, getFirstName } from './wording.js';
+
+const MAILED_SIGNER_COUNT = 12;
+
+type CardNotification = Pick<NotificationRequest, 'kind' | 'group' | 'recipientIds' | 'actorId'>;
+
+/** The card's visibility rule keeps the recipient out until delivery. */
+export function notifyAboutCard(context: Context, card: CardRow, notification: CardNotification): void {
+  const resource = { type: 'card', id: card.id } as const;
+  notifyUsers(context, {
+    ...notification,
+    familyId: card.familyId,
+    personId: card.recipientPersonId,
+    source: resource,
+    target: resource,
+    isMemory: card.kind === 'remembrance',
+  });
+}
+
+export function announceOpening(context: Context, card: CardRow): void {
+  const kind = card.kind === 'birthday' ? 'cardOpened' : 'remembranceOpened';
+  notifyAboutCard(context, card, { kind, group: 'family', recipientIds: listMemberIds(context.database, card.familyId) });
+}
+
+export function remindUnsignedMembers(context: Context, card: CardRow): void {
+  const signerIds = listSignerUserIds(context.database, card.id);
+  const recipientIds = listMemberIds(context.database, card.familyId).filter((id) => !signerIds.includes(id));
+  const kind = card.kind === 'birthday' ? 'cardReminder' : 'remembranceReminder';
+  notifyAboutCard(context, card, { kind, group: 'reminders', recipientIds });
+}
+
+function listSignerNames({ database }: Context, viewerId: string, cardId: string): string[] {
+  const namesBySigner = new Map<string, string>();
+  for (const { authorPersonId, guestName } of listVisibleEntries(database, { viewerId, cardId })) {
+    const author = authorPersonId ? findPerson(database, authorPersonId) : undefined;
+    if (author) namesBySigner.set(author.id, getFirstName(author.name));
+    else if (guestName) namesBySigner.set(guestName, guestName);
+  }
+  return [...namesBySigner.values()];
+}
+
+function describeSigners(names: string[]): string {
+  if (names.length === 0) return 'There is a message inside.';
+  const isShortened = names.length > MAILED_SIGNER_COUNT + 1;
+  const shownNames = isShortened
+    ? [...names.slice(0, MAILED_SIGNER_COUNT), `${names.length - MAILED_SIGNER_COUNT} others`]
+    : names;
+  return `It is signed by ${formatList(shownNames)}.`;
+}
+
+function mailCard(context: Context, card: CardRow, recipient: PersonRow, userId: string): void {
+  const user = findUser(context.database, userId);
+  if (!user) return;
+  const name = getFirstName(recipient.name);
+  const owner = recipient.userId === userId ? 'Your' : `${name}’s`;
+  enqueueMail(context, user.email, {
+    subject: `${owner} birthday card is here`,
+    heading: `Happy birthday, ${name}!`,
+    paragraphs: [`${owner} card has arrived. ${describeSigners(listSignerNames(context, userId, card.id))}`],
+    action: { label: 'Open the card', url: createTargetUrl(context, { type: 'card', id: card.id }, card.familyId) },
+  });
+}
+
+/** A birthday card goes to its recipient or their guardians, and a remembrance card to the family. */
+export function announceDelivery(context: Context, card: CardRow, recipient: PersonRow): void {
+  if (card.kind === 'remembrance') {
+    const recipientIds = listMemberIds(context.database, card.familyId);
+    notifyAboutCard(context, card, { kind: 'remembranceDelivered', group: 'family', recipientIds });
+    return;
+  }
+  const recipientIds = listRepresentativeIds(context, recipient.id);
+  const kind = recipient.userId ? 'cardDelivered' : 'cardDeliveredToGuardian';
+  notifyAboutCard(context, card, { kind, group: 'family', recipientIds });
+  for (const userId of recipientIds) mailCard(context, card, recipient, userId);
+}

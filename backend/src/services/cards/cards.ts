@@ -1,0 +1,103 @@
+import { DAY_MS, getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { toPage, toPageParameters, type Page } from '../../db/pagination.js';
+import { listSignerUserIds, listVisibleEntries, type CardEntryRow } from '../../db/repositories/cardEntries.js';
+import {
+  findVisibleCard,
+  findVisibleThanks,
+  insertThanks,
+  listCurrentCards,
+  listVisibleCards,
+  upsertCard,
+  type CardRow,
+  type VisibleCardRow,
+} from '../../db/repositories/cards.js';
+import type { Member } from '../../db/repositories/families.js';
+import { ApiError, createForbiddenError, createNotFoundError } from '../../errors.js';
+import type { BirthdayCard, CardEntry, CardQuery, CardSummary } from '../../schemas/cards.js';
+import type { Media } from '../../schemas/media.js';
+import { createToken } from '../../tokens.js';
+import { requireMember } from '../families/members.js';
+import { loadMediaByResource } from '../media/attachments.js';
+import { notifyAboutCard } from './announcements.js';
+
+const CURRENT_AFTER_DELIVERY_MS = 7 * DAY_MS;
+
+export function requireCard({ database }: Context, userId: string, cardId: string): VisibleCardRow {
+  const card = findVisibleCard(database, { viewerId: userId, id: cardId });
+  if (!card) throw createNotFoundError('card', cardId);
+  return card;
+}
+
+export function assertCardIsOpen({ status }: CardRow): void {
+  if (status !== 'open') throw new ApiError(409, 'CARD_CLOSED', 'The card is not open.');
+}
+
+function presentSummary(card: VisibleCardRow): CardSummary {
+  const { familyId, isReminded, guestToken, ...summary } = card;
+  return { ...summary, hasSigned: Boolean(card.hasSigned), isForViewer: Boolean(card.isForViewer) };
+}
+
+/** While a card is open its signers look after it. Afterwards only its recipient or an admin removes an entry. */
+export function getEntryPermissions(
+  card: VisibleCardRow,
+  entry: CardEntryRow,
+  viewer: Member,
+): Pick<CardEntry, 'canEdit' | 'canDelete'> {
+  const isOpen = card.status === 'open';
+  const canEdit = isOpen && entry.authorUserId === viewer.userId;
+  const canModerate = isOpen ? entry.guestName !== null : Boolean(card.isForViewer);
+  return { canEdit, canDelete: canEdit || canModerate || Boolean(viewer.isAdmin) };
+}
+
+export function presentEntry(card: VisibleCardRow, entry: CardEntryRow, viewer: Member, media: Media[] = []): CardEntry {
+  return { ...entry, ...getEntryPermissions(card, entry, viewer), media: media[0] ?? null };
+}
+
+/** Latest delivery first. */
+export function listCards(context: Context, userId: string, familyId: string, query: CardQuery): Page<CardSummary> {
+  requireMember(context, userId, familyId);
+  const parameters = { viewerId: userId, familyId, personId: query.personId ?? null, ...toPageParameters(query) };
+  const deliveredAfter = getTimestamp(context.clock, -CURRENT_AFTER_DELIVERY_MS);
+  const rows =
+    query.period === 'current'
+      ? listCurrentCards(context.database, { ...parameters, deliveredAfter })
+      : listVisibleCards(context.database, parameters);
+  return toPage(rows.map(presentSummary), query, (card) => card.deliversAt);
+}
+
+export function getCard(context: Context, userId: string, cardId: string): BirthdayCard {
+  const card = requireCard(context, userId, cardId);
+  const viewer = requireMember(context, userId, card.familyId);
+  const entries = listVisibleEntries(context.database, { viewerId: userId, cardId });
+  const entryIds = entries.map((entry) => entry.id);
+  const mediaByEntry = loadMediaByResource(context, 'cardEntry', entryIds);
+  return {
+    ...presentSummary(card),
+    entries: entries.map((entry) => presentEntry(card, entry, viewer, mediaByEntry.get(entry.id))),
+    guestUrl: card.status === 'open' ? `${context.config.publicUrl}/sign/${card.guestToken}` : null,
+    thanks: findVisibleThanks(context.database, { viewerId: userId, cardId }) ?? null,
+  };
+}
+
+/** The previous link stops working. Its entries stay. */
+export function replaceGuestLink(context: Context, userId: string, cardId: string): BirthdayCard {
+  const card = requireCard(context, userId, cardId);
+  assertCardIsOpen(card);
+  upsertCard(context.database, { ...card, guestToken: createToken() });
+  return getCard(context, userId, cardId);
+}
+
+/** The recipient, or a guardian, thanks every signer, once. */
+export function thankSigners(context: Context, userId: string, cardId: string, text: string): BirthdayCard {
+  const card = requireCard(context, userId, cardId);
+  if (!card.isForViewer || card.status !== 'delivered' || card.kind !== 'birthday') {
+    throw createForbiddenError(`Card "${cardId}" is not a birthday card that was delivered to the caller.`);
+  }
+  if (!insertThanks(context.database, { cardId, authorId: userId, text, createdAt: getTimestamp(context.clock) })) {
+    throw new ApiError(409, 'ALREADY_THANKED', `The signers of card "${cardId}" were already thanked.`);
+  }
+  const recipientIds = listSignerUserIds(context.database, cardId);
+  notifyAboutCard(context, card, { kind: 'cardThanked', group: 'family', recipientIds, actorId: userId });
+  return getCard(context, userId, cardId);
+}

@@ -1,0 +1,48 @@
+import { getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { upsertCard } from '../../db/repositories/cards.js';
+import { findPerson, type PersonRow } from '../../db/repositories/people.js';
+import { defineJob } from '../../jobs/definitions.js';
+import { withdrawNotifications } from '../notifications/notify.js';
+import { announceDelivery, announceOpening, remindUnsignedMembers } from './announcements.js';
+import { addAssistantEntry, refreshAssistantEntry } from './assistantEntry.js';
+import { planPendingCard, type PendingCard } from './pendingCard.js';
+
+export const advanceCardsJob = defineJob<{ personId: string }>('cards.advance');
+
+/** Applies every step that is due, and returns the instant of the person's next one. */
+function advanceCard(context: Context, person: PersonRow, pendingCard: PendingCard): string {
+  const now = getTimestamp(context.clock);
+  const wasOpen = pendingCard.status === 'open';
+  const status = now >= pendingCard.deliversAt ? 'delivered' : now >= pendingCard.opensAt ? 'open' : 'scheduled';
+  const card = { ...pendingCard, status, isReminded: Number(now >= pendingCard.remindsAt) } as const;
+  upsertCard(context.database, card);
+
+  if (status === 'scheduled') {
+    if (wasOpen) withdrawNotifications(context, { type: 'card', id: card.id });
+    return card.opensAt;
+  }
+  if (!wasOpen) addAssistantEntry(context, card, person);
+  else refreshAssistantEntry(context, card, person);
+
+  if (status === 'delivered') {
+    announceDelivery(context, card, person);
+    return now;
+  }
+  if (!wasOpen) announceOpening(context, card);
+  else if (card.isReminded && !pendingCard.isReminded) remindUnsignedMembers(context, card);
+  return card.isReminded ? card.deliversAt : card.remindsAt;
+}
+
+/**
+ * The one place where cards are created, opened, rescheduled and delivered. It works from the stored
+ * state and the clock, so it is safe to call at any time. Each person has at most one waiting job.
+ */
+export function advanceCards(context: Context, personId: string): void {
+  const key = `cards:${personId}`;
+  context.jobs.cancel(key);
+  const person = findPerson(context.database, personId);
+  if (!person || (person.deathReportedAt !== null && !person.isDeceased)) return;
+  const card = planPendingCard(context, person);
+  if (card) context.jobs.enqueue(advanceCardsJob, { personId }, { key, runAt: advanceCard(context, person, card) });
+}

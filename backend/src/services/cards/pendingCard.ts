@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { getTimestamp, HOUR_MS } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { countSignedEntries, deleteAssistantEntry, moveSignedEntries } from '../../db/repositories/cardEntries.js';
+import { deleteCard, listRecipientCards, upsertCard, type CardRow } from '../../db/repositories/cards.js';
+import type { PersonRow } from '../../db/repositories/people.js';
+import { createToken } from '../../tokens.js';
+import { listRepresentativeIds } from '../families/members.js';
+import { withdrawNotifications } from '../notifications/notify.js';
+import {
+  computeCardSchedule,
+  computeFirstRemembranceYear,
+  findNextSchedule,
+  parseBirthday,
+  type Birthday,
+  type CardSchedule,
+} from './schedule.js';
+
+/** A person's next card, with the status that it has now and the dates that it should have. */
+export type PendingCard = CardRow & CardSchedule;
+
+// From the delivery at 08:00 to the end of the birthday.
+const REST_OF_BIRTHDAY_MS = 16 * HOUR_MS;
+// Later years do not sort as ISO text.
+const LAST_SCHEDULED_YEAR = 9998;
+
+function canReceiveCards(context: Context, person: PersonRow): boolean {
+  if (person.kind === 'placeholder' || (person.kind === 'pet' && !person.isPetCardEnabled)) return false;
+  return Boolean(person.isDeceased) || listRepresentativeIds(context, person.id).length > 0;
+}
+
+/** Takes a card out of the schedule. One that nobody signed is deleted, unless `isKept`. */
+function retireCard(context: Context, card: CardRow, status: 'closed' | 'suspended', isKept = false): void {
+  const { database } = context;
+  const resource = { type: 'card', id: card.id } as const;
+  deleteAssistantEntry(database, card.id);
+  // Hiding the card first withdraws the invitations to sign it from everyone.
+  upsertCard(database, { ...card, status: 'suspended' });
+  withdrawNotifications(context, resource);
+  if (isKept || countSignedEntries(database, card.id) > 0) upsertCard(database, { ...card, status });
+  else deleteCard(database, card.id);
+}
+
+function closeBirthdayCards(context: Context, person: PersonRow): void {
+  // With no year of death to count from, the closed card marks the first birthday after it.
+  const isDeathUndated = !/^\d/.test(person.deathDate ?? '');
+  for (const card of listRecipientCards(context.database, person.id)) {
+    const isPending = card.status !== 'delivered' && card.status !== 'closed';
+    if (card.kind === 'birthday' && isPending) retireCard(context, card, 'closed', isDeathUndated);
+  }
+}
+
+/** A merge of two profiles, or a reversed death, leaves several pending cards. The earliest takes all entries. */
+function mergeCards({ database }: Context, [card, ...duplicates]: CardRow[]): CardRow | undefined {
+  if (!card) return undefined;
+  for (const duplicate of duplicates) {
+    moveSignedEntries(database, { fromCardId: duplicate.id, toCardId: card.id });
+    deleteCard(database, duplicate.id);
+  }
+  return card;
+}
+
+function chooseSchedule(
+  context: Context,
+  { person, birthday, card, usedYears }: { person: PersonRow; birthday: Birthday; card?: CardRow; usedYears: number[] },
+): CardSchedule {
+  const firstYear = person.isDeceased ? computeFirstRemembranceYear(birthday, person.deathDate) : null;
+  const isActive = card?.status === 'open' || card?.status === 'scheduled';
+  // An overdue card keeps its date. An open card whose date is corrected to today is still delivered today.
+  const isDateUnchanged = isActive && computeCardSchedule(birthday, card.year, person.timeZone).birthday === card.birthday;
+  const earliestDelivery = getTimestamp(context.clock, card?.status === 'open' ? -REST_OF_BIRTHDAY_MS : 0);
+  const deliveredAfter = isDateUnchanged && card.opensAt < earliestDelivery ? card.opensAt : earliestDelivery;
+  return findNextSchedule(birthday, person.timeZone, { deliveredAfter, firstYear, usedYears });
+}
+
+/** Brings the person's undelivered cards in line with their profile. Undefined when they get no further card. */
+export function planPendingCard(context: Context, person: PersonRow): PendingCard | undefined {
+  if (person.isDeceased) closeBirthdayCards(context, person);
+  const cards = listRecipientCards(context.database, person.id);
+  const isFinished = ({ status }: CardRow): boolean => status === 'delivered' || (status === 'closed' && !!person.isDeceased);
+  const card = mergeCards(context, cards.filter((candidate) => !isFinished(candidate)));
+
+  const birthday = parseBirthday(person.birthDate);
+  const usedYears = cards.filter(isFinished).map(({ year }) => year);
+  const schedule =
+    birthday && canReceiveCards(context, person) && chooseSchedule(context, { person, birthday, card, usedYears });
+  if (!schedule || schedule.year > LAST_SCHEDULED_YEAR) {
+    if (card) retireCard(context, card, 'suspended');
+    return undefined;
+  }
+
+  return {
+    id: card?.id ?? randomUUID(),
+    familyId: person.familyId,
+    recipientPersonId: person.id,
+    kind: person.isDeceased ? 'remembrance' : 'birthday',
+    status: card?.status === 'open' ? 'open' : 'scheduled',
+    isReminded: card?.birthday === schedule.birthday ? card.isReminded : 0,
+    guestToken: card?.guestToken ?? createToken(),
+    ...schedule,
+  };
+}

@@ -1,0 +1,15 @@
+import type { FastifyPluginAsync } from 'fastify';
+import { advanceCards, advanceCardsJob } from '../services/cards/lifecycle.js';
+import { memberJoined, memberLeft } from '../services/families/events.js';
+import { personChanged } from '../services/people/events.js';
+
+const cardSubscribers: FastifyPluginAsync = async ({ context }) => {
+  const advancePersonCards = ({ personId }: { personId: string }): void => advanceCards(context, personId);
+
+  context.jobs.handle(advanceCardsJob, advancePersonCards);
+  context.jobs.subscribe(personChanged, 'advanceCards', advancePersonCards);
+  context.jobs.subscribe(memberJoined, 'advanceCards', advancePersonCards);
+  context.jobs.subscribe(memberLeft, 'advanceCards', advancePersonCards);
+};
+
+export default cardSubscribers;
