@@ -18,7 +18,10 @@ const SELECT_ENTRIES = `SELECT id, card_id AS cardId, kind, author_id AS authorU
   author_person_id AS authorPersonId, guest_name AS guestName, text, created_at AS createdAt FROM card_entries`;
 
 /** In signing order, with the assistant's entry last. The caller has applied the card's rule. */
-export function listVisibleEntries(database: Database, parameters: { viewerId: string; cardId: string }): CardEntryRow[] {
+export function listVisibleEntries(
+  database: Database,
+  parameters: { viewerId: string; cardId: string },
+): CardEntryRow[] {
   return database.all(
     `${SELECT_ENTRIES} WHERE card_id = :cardId AND ${isNotBlocked('author_id')} ORDER BY kind = 'assistant', seq`,
     parameters,
@@ -43,7 +46,10 @@ export function countSignedEntries(database: Database, cardId: string): number {
 }
 
 export function listDeviceEntryIds(database: Database, parameters: { cardId: string; deviceId: string }): string[] {
-  return database.pluck('SELECT id FROM card_entries WHERE card_id = :cardId AND guest_device_id = :deviceId', parameters);
+  return database.pluck(
+    'SELECT id FROM card_entries WHERE card_id = :cardId AND guest_device_id = :deviceId',
+    parameters,
+  );
 }
 
 export function listSignerUserIds(database: Database, cardId: string): string[] {
@@ -70,7 +76,10 @@ export function updateAssistantText(database: Database, parameters: { cardId: st
 }
 
 export function moveSignedEntries(database: Database, parameters: { fromCardId: string; toCardId: string }): void {
-  database.run("UPDATE card_entries SET card_id = :toCardId WHERE card_id = :fromCardId AND kind <> 'assistant'", parameters);
+  database.run(
+    "UPDATE card_entries SET card_id = :toCardId WHERE card_id = :fromCardId AND kind <> 'assistant'",
+    parameters,
+  );
 }
 
 export function deleteEntryRow(database: Database, id: string): void {

@@ -3,7 +3,10 @@ import type { Database } from '../database.js';
 const CHILD_IDS = "SELECT to_person_id FROM relationships WHERE type = 'parent' AND from_person_id = :personId";
 
 /** Counts the people whom the tree shows as the person's children and grandchildren. */
-export function countDescendants(database: Database, personId: string): { childCount: number; grandchildCount: number } {
+export function countDescendants(
+  database: Database,
+  personId: string,
+): { childCount: number; grandchildCount: number } {
   const sql = `SELECT
     (SELECT count(*) FROM people WHERE id IN (${CHILD_IDS}) AND kind <> 'pet') AS childCount,
     (SELECT count(*) FROM people WHERE kind <> 'pet' AND id IN (

@@ -6,7 +6,10 @@ interface GuestUpload {
 }
 
 export function insertGuestUpload(database: Database, upload: GuestUpload): void {
-  database.run('INSERT INTO card_guest_uploads (media_id, guest_token_hash) VALUES (:mediaId, :guestTokenHash)', upload);
+  database.run(
+    'INSERT INTO card_guest_uploads (media_id, guest_token_hash) VALUES (:mediaId, :guestTokenHash)',
+    upload,
+  );
 }
 
 export function hasGuestUpload(database: Database, upload: GuestUpload): boolean {

@@ -17,7 +17,10 @@ export function listVisibleComments(
   );
 }
 
-export function findVisibleComment(database: Database, parameters: { viewerId: string; id: string }): Comment | undefined {
+export function findVisibleComment(
+  database: Database,
+  parameters: { viewerId: string; id: string },
+): Comment | undefined {
   return database.get(`${SELECT_COMMENTS} WHERE id = :id AND ${IS_COMMENT_VISIBLE}`, parameters);
 }
 

@@ -28,7 +28,11 @@ export function notifyAboutCard(context: Context, card: CardRow, notification: C
 
 export function announceOpening(context: Context, card: CardRow): void {
   const kind = card.kind === 'birthday' ? 'cardOpened' : 'remembranceOpened';
-  notifyAboutCard(context, card, { kind, group: 'family', recipientIds: listMemberIds(context.database, card.familyId) });
+  notifyAboutCard(context, card, {
+    kind,
+    group: 'family',
+    recipientIds: listMemberIds(context.database, card.familyId),
+  });
 }
 
 export function remindUnsignedMembers(context: Context, card: CardRow): void {

@@ -65,8 +65,7 @@ function composeForAdult(facts: RecipientFacts, choose: Choose): (string | false
         `${capitalize(milestones)}, and the story is still being written.`,
         `With ${milestones} to your name, you’ve earned the first slice.`,
       ]),
-    events !== '' &&
-      choose('events', [`This year’s family calendar held ${events}.`, `It was the year of ${events}.`]),
+    events !== '' && choose('events', [`This year’s family calendar held ${events}.`, `It was the year of ${events}.`]),
     pets !== '' && choose('pets', [`Save a little of the fuss for ${pets}.`, `Do let ${pets} join in.`]),
     choose(
       'wish',
@@ -91,7 +90,8 @@ function composeForChild({ firstName, age }: RecipientFacts, choose: Choose): (s
   const isSmall = age !== null && age <= OLDEST_SMALL_CHILD_AGE;
   return [
     choose('greeting', [`Happy birthday, ${firstName}!`, `Hooray for ${firstName}!`, `It’s your day, ${firstName}!`]),
-    years && choose('age', [`You are ${years} old!`, `${capitalize(years)} of you!`, `${capitalize(years)} old today!`]),
+    years &&
+      choose('age', [`You are ${years} old!`, `${capitalize(years)} of you!`, `${capitalize(years)} old today!`]),
     choose(
       'wish',
       isSmall

@@ -50,7 +50,12 @@ export function getEntryPermissions(
   return { canEdit, canDelete: canEdit || canModerate || Boolean(viewer.isAdmin) };
 }
 
-export function presentEntry(card: VisibleCardRow, entry: CardEntryRow, viewer: Member, media: Media[] = []): CardEntry {
+export function presentEntry(
+  card: VisibleCardRow,
+  entry: CardEntryRow,
+  viewer: Member,
+  media: Media[] = [],
+): CardEntry {
   return { ...entry, ...getEntryPermissions(card, entry, viewer), media: media[0] ?? null };
 }
 

@@ -16,7 +16,12 @@ import type { Media } from '../../schemas/media.js';
 import { requireActablePerson, requireMember } from '../families/members.js';
 import { attachMedia, presentMedia } from '../media/attachments.js';
 import { assertCardIsOpen, getEntryPermissions, presentEntry, requireCard } from './cards.js';
-import { assertCardHasRoom, assertDurationWithinLimit, assertEntryHasContent, ENTRY_MEDIA_KINDS } from './entryRules.js';
+import {
+  assertCardHasRoom,
+  assertDurationWithinLimit,
+  assertEntryHasContent,
+  ENTRY_MEDIA_KINDS,
+} from './entryRules.js';
 
 function attachEntryMedia(context: Context, userId: string, entryId: string, { kind, mediaId }: EntryContent): Media[] {
   const allowedKinds = ENTRY_MEDIA_KINDS[kind];

@@ -13,13 +13,17 @@ export const ENTRY_MEDIA_KINDS: Record<EntryContent['kind'], MediaKind[]> = {
   video: ['video'],
 };
 
-const MAX_SECONDS: Partial<Record<MediaKind, number>> = { audio: LIMITS.cardVoiceSeconds, video: LIMITS.cardVideoSeconds };
+const MAX_SECONDS: Partial<Record<MediaKind, number>> = {
+  audio: LIMITS.cardVoiceSeconds,
+  video: LIMITS.cardVideoSeconds,
+};
 
 export function assertEntryHasContent({ kind, text, mediaId }: EntryContent): void {
   if (kind === 'text' && (text === '' || mediaId !== undefined)) {
     throw createInvalidInputError('An entry of kind "text" needs text and takes no mediaId.');
   }
-  if (kind !== 'text' && mediaId === undefined) throw createInvalidInputError(`An entry of kind "${kind}" needs a mediaId.`);
+  if (kind !== 'text' && mediaId === undefined)
+    throw createInvalidInputError(`An entry of kind "${kind}" needs a mediaId.`);
 }
 
 /** A recorder that is stopped at the limit runs over by a few frames, so the duration is rounded. */

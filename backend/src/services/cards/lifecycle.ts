@@ -15,7 +15,8 @@ function advanceCard(context: Context, person: PersonRow, pendingCard: PendingCa
   const now = getTimestamp(context.clock);
   const wasOpen = pendingCard.status === 'open';
   const status = now >= pendingCard.deliversAt ? 'delivered' : now >= pendingCard.opensAt ? 'open' : 'scheduled';
-  const card = { ...pendingCard, status, isReminded: Number(now >= pendingCard.remindsAt) } as const;
+  const isReminded = pendingCard.isReminded || Number(now >= pendingCard.remindsAt);
+  const card = { ...pendingCard, status, isReminded } as const;
   upsertCard(context.database, card);
 
   if (status === 'scheduled') {

@@ -67,7 +67,8 @@ function chooseSchedule(
   const firstYear = person.isDeceased ? computeFirstRemembranceYear(birthday, person.deathDate) : null;
   const isActive = card?.status === 'open' || card?.status === 'scheduled';
   // An overdue card keeps its date. An open card whose date is corrected to today is still delivered today.
-  const isDateUnchanged = isActive && computeCardSchedule(birthday, card.year, person.timeZone).birthday === card.birthday;
+  const isDateUnchanged =
+    isActive && computeCardSchedule(birthday, card.year, person.timeZone).birthday === card.birthday;
   const earliestDelivery = getTimestamp(context.clock, card?.status === 'open' ? -REST_OF_BIRTHDAY_MS : 0);
   const deliveredAfter = isDateUnchanged && card.opensAt < earliestDelivery ? card.opensAt : earliestDelivery;
   return findNextSchedule(birthday, person.timeZone, { deliveredAfter, firstYear, usedYears });
@@ -77,8 +78,12 @@ function chooseSchedule(
 export function planPendingCard(context: Context, person: PersonRow): PendingCard | undefined {
   if (person.isDeceased) closeBirthdayCards(context, person);
   const cards = listRecipientCards(context.database, person.id);
-  const isFinished = ({ status }: CardRow): boolean => status === 'delivered' || (status === 'closed' && !!person.isDeceased);
-  const card = mergeCards(context, cards.filter((candidate) => !isFinished(candidate)));
+  const isFinished = ({ status }: CardRow): boolean =>
+    status === 'delivered' || (status === 'closed' && !!person.isDeceased);
+  const card = mergeCards(
+    context,
+    cards.filter((candidate) => !isFinished(candidate)),
+  );
 
   const birthday = parseBirthday(person.birthDate);
   const usedYears = cards.filter(isFinished).map(({ year }) => year);

@@ -65,7 +65,11 @@ export function findNextSchedule(
 ): CardSchedule {
   const { deliveredAfter, firstYear, usedYears } = limits;
   // West of UTC, last year's 31 December can still be ahead.
-  const earliestYear = Math.max(new Date(deliveredAfter).getUTCFullYear() - 1, (birthday.year ?? 0) + 1, firstYear ?? 0);
+  const earliestYear = Math.max(
+    new Date(deliveredAfter).getUTCFullYear() - 1,
+    (birthday.year ?? 0) + 1,
+    firstYear ?? 0,
+  );
   for (let year = earliestYear; ; year++) {
     if (usedYears.includes(year)) continue;
     const schedule = computeCardSchedule(birthday, year, timeZone);

@@ -1,15 +1,44 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { Readable } from 'node:stream';
+import { rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Context } from '../../context.js';
-import { createUnsupportedMediaError, runDecoder } from './errors.js';
+import type { StoredMediaRow } from '../../db/repositories/media.js';
+import { encryptVaultUpload } from '../vault/uploads.js';
+import { runDecoder } from './errors.js';
 import type { ProcessedMedia, ProcessingRequest } from './files.js';
+import { mayHaveLocation, openPhoto, PHOTO_MIME_TYPES, readPhotoMetadata } from './photoDecoding.js';
+import { FULL_JPEG_OPTIONS } from './photos.js';
+import { remuxRecordingTask, VIDEO_CODECS } from './recordings.js';
 
+// The file name that `remuxRecording` writes.
+const CLEAN_COPY_NAME = 'full';
+
+/** Writes a copy without the location for a video or a geotagged photo. Resolves to the path to store. */
+async function removeLocation({ workers }: Context, request: ProcessingRequest): Promise<string> {
+  const { sourcePath, mimeType = '', outputDirectory } = request;
+  const copyPath = join(outputDirectory, CLEAN_COPY_NAME);
+  if (mimeType.startsWith('video/')) {
+    await workers.run(remuxRecordingTask, { ...request, kind: 'video', codecs: VIDEO_CODECS });
+    return copyPath;
+  }
+  if (!PHOTO_MIME_TYPES.includes(mimeType)) return sourcePath;
+  const metadata = await runDecoder(() => readPhotoMetadata(sourcePath));
+  if (!mayHaveLocation(metadata)) return sourcePath;
+  const photo = await runDecoder(() => openPhoto(workers, sourcePath, metadata));
+  await writeFile(copyPath, await runDecoder(() => photo.jpeg(FULL_JPEG_OPTIONS).toBuffer()));
+  return copyPath;
+}
+
+/** A document is a vault file: it is encrypted, and has no thumbnail. */
 export async function processDocument(
-  _context: Context,
-  _ownerId: string | null,
+  context: Context,
+  { id: mediaId, ownerId }: StoredMediaRow,
   request: ProcessingRequest,
 ): Promise<ProcessedMedia> {
-  void [createReadStream, stat, Readable, runDecoder];
-  throw createUnsupportedMediaError('document', request.mimeType);
+  try {
+    const sourcePath = await removeLocation(context, request);
+    const { mimeType } = await encryptVaultUpload(context, { mediaId, ownerId, sourcePath });
+    return { mimeType, bytes: (await stat(sourcePath)).size };
+  } finally {
+    await rm(join(request.outputDirectory, CLEAN_COPY_NAME), { force: true });
+  }
 }

@@ -73,6 +73,7 @@ export function readTakenAt(metadata: Metadata): string | null {
 /** True unless the photo's metadata is known to hold no coordinates. */
 export function mayHaveLocation(metadata: Metadata): boolean {
   const exif = parseExif(metadata);
-  const isExifOpaque = metadata.format === 'tiff' || (metadata.exif !== undefined && exif === undefined);
+  // sharp does not expose a TIFF's tags. Several pages mark a scan, which a JPEG copy would cut short.
+  const isExifOpaque = metadata.format === 'tiff' ? (metadata.pages ?? 1) === 1 : metadata.exif !== undefined && !exif;
   return isExifOpaque || exif?.GPSInfo !== undefined || (metadata.xmp?.includes('GPS') ?? false);
 }

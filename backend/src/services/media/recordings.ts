@@ -27,6 +27,9 @@ interface RemuxRequest extends ProcessingRequest {
   codecs: string[];
 }
 
+/** H.264 and HEVC, which both iOS and Android play. */
+export const VIDEO_CODECS = ['avc', 'hevc'];
+
 // Playlists are left out: they would make the reader open other files.
 const INPUT_FORMATS = [MP4, QTFF, WEBM, MATROSKA, OGG, MP3, ADTS];
 const TRUNCATION_TOLERANCE_SEC = 0.5;

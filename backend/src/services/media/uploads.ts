@@ -8,14 +8,14 @@ import { findMedia, insertMedia, markMediaUploaded, type StoredMediaRow } from '
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { MediaKind } from '../../schemas/media.js';
+import { assertCanUploadToVault } from '../vault/uploads.js';
 import { removeMedia } from './cleanup.js';
 import { processDocument } from './documents.js';
 import { runDecoder } from './errors.js';
 import { syncDirectory, type ProcessedMedia, type ProcessingRequest } from './files.js';
 import { processPhoto } from './photos.js';
-import { remuxRecordingTask } from './recordings.js';
+import { remuxRecordingTask, VIDEO_CODECS } from './recordings.js';
 
-const VIDEO_CODECS = ['avc', 'hevc'];
 const MEMBER_AUDIO_CODECS = ['aac', 'mp3', 'opus'];
 // Browsers record Opus, which iOS players reject, so the guest page encodes AAC.
 const GUEST_AUDIO_CODECS = ['aac'];
@@ -38,6 +38,7 @@ export function startUpload(context: Context, upload: NewUpload): string {
       `The file has ${upload.bytes} bytes; the limit is ${LIMITS.uploadBytes}.`,
     );
   }
+  if (upload.kind === 'document') assertCanUploadToVault(context, upload.ownerId);
   const id = randomUUID();
   insertMedia(context.database, { ...upload, id, createdAt: getTimestamp(context.clock) });
   return id;
@@ -58,7 +59,7 @@ async function processFile(
 ): Promise<ProcessedMedia> {
   const { kind, ownerId } = media;
   if (kind === 'photo') return processPhoto(context.workers, request);
-  if (kind === 'document') return processDocument(context, ownerId, request);
+  if (kind === 'document') return processDocument(context, media, request);
   const audioCodecs = ownerId === null ? GUEST_AUDIO_CODECS : MEMBER_AUDIO_CODECS;
   const codecs = kind === 'video' ? VIDEO_CODECS : audioCodecs;
   const recording = await context.workers.run(remuxRecordingTask, { ...request, kind, codecs });
