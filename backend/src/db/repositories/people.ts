@@ -107,6 +107,6 @@ export function grantAdminRole(database: Database, member: { userId: string; fam
   database.run('UPDATE people SET is_admin = 1 WHERE user_id = :userId AND family_id = :familyId', member);
 }
 
-export function deletePersonRow(database: Database, id: string): void {
-  database.run('DELETE FROM people WHERE id = :id', { id });
+export function deletePeople(database: Database, ids: string[]): void {
+  database.run('DELETE FROM people WHERE id IN (SELECT value FROM json_each(:ids))', { ids: JSON.stringify(ids) });
 }

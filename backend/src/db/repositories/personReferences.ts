@@ -6,8 +6,8 @@ interface PersonReference {
   isCascading: number;
 }
 
-/** Rows that describe a person's position in the family, and hold nothing that anyone wrote. */
-const STRUCTURE_TABLES = ['relationships', 'guardians'];
+/** Tables whose rows say where a person stands in the family, and hold nothing that anyone wrote. */
+const STRUCTURE_TABLES = ['relationships', 'guardians', 'gedcom_records', 'journal_reader_overrides'];
 
 /** Every column with a foreign key to `people`, read from the schema so that a new table is never missed. */
 function listPersonReferences(database: Database): PersonReference[] {
@@ -18,11 +18,18 @@ function listPersonReferences(database: Database): PersonReference[] {
   );
 }
 
-/** True when deleting the person would delete something other than their position in the family. */
-export function hasPersonContent(database: Database, personId: string): boolean {
-  return listPersonReferences(database)
-    .filter(({ tableName, isCascading }) => isCascading && !STRUCTURE_TABLES.includes(tableName))
-    .some(({ tableName, columnName }) =>
-      database.get(`SELECT 1 FROM ${tableName} WHERE ${columnName} = :personId`, { personId }),
-    );
+/** Those of these people whose deletion would take content with it. */
+export function listPeopleWithContent(database: Database, personIds: string[]): Set<string> {
+  const references = listPersonReferences(database).filter(
+    ({ tableName, isCascading }) => isCascading && !STRUCTURE_TABLES.includes(tableName),
+  );
+  const parameters = { personIds: JSON.stringify(personIds) };
+  return new Set(
+    references.flatMap(({ tableName, columnName }) =>
+      database.pluck<string>(
+        `SELECT ${columnName} FROM ${tableName} WHERE ${columnName} IN (SELECT value FROM json_each(:personIds))`,
+        parameters,
+      ),
+    ),
+  );
 }

@@ -1,4 +1,5 @@
 import { getTimestamp } from '../../clock.js';
+import { groupBy } from '../../collections.js';
 import type { Context } from '../../context.js';
 import type { Member } from '../../db/repositories/families.js';
 import { listGuardiansOfPeople } from '../../db/repositories/guardians.js';
@@ -13,10 +14,7 @@ function presentPeople(context: Context, viewer: Member, rows: PersonSummaryRow[
   const personIds = rows.map((row) => row.id);
   const photos = loadMediaByResource(context, 'person', personIds);
   const relations = loadRelations(context.database, viewer.personId);
-  const guardianIds = new Map<string, string[]>();
-  for (const { personId, userId } of listGuardiansOfPeople(context.database, personIds)) {
-    guardianIds.set(personId, [...(guardianIds.get(personId) ?? []), userId]);
-  }
+  const guardians = groupBy(listGuardiansOfPeople(context.database, personIds), (guardian) => guardian.personId);
   const now = getTimestamp(context.clock);
   return rows.map((row) => ({
     id: row.id,
@@ -28,7 +26,7 @@ function presentPeople(context: Context, viewer: Member, rows: PersonSummaryRow[
     isDeceased: Boolean(row.isDeceased),
     isAdmin: Boolean(row.isAdmin),
     isPremium: (row.premiumUntil ?? '') > now,
-    guardianIds: guardianIds.get(row.id) ?? [],
+    guardianIds: guardians.get(row.id)?.map((guardian) => guardian.userId) ?? [],
     photo: photos.get(row.id)?.[0] ?? null,
     relation: relations.get(row.id) ?? (row.kind === 'pet' ? 'pet' : 'relative'),
   }));

@@ -4,13 +4,13 @@ import type { Context } from '../../context.js';
 import { deleteGuardiansOf, insertGuardian, listGuardianIds } from '../../db/repositories/guardians.js';
 import {
   countPeople,
-  deletePersonRow,
+  deletePeople,
   insertPerson,
   updatePersonDetails,
   type PersonDetails,
   type PersonRow,
 } from '../../db/repositories/people.js';
-import { hasPersonContent } from '../../db/repositories/personReferences.js';
+import { listPeopleWithContent } from '../../db/repositories/personReferences.js';
 import { listAdjacentRelationships } from '../../db/repositories/relationships.js';
 import { ApiError, createForbiddenError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
@@ -111,9 +111,9 @@ export function createPerson(context: Context, userId: string, familyId: string,
 export function deletePerson(context: Context, userId: string, personId: string): void {
   const { person } = requireEditablePerson(context, userId, personId);
   if (getHolderId(person) !== null) throw createForbiddenError(`Person "${personId}" has an account.`);
-  if (hasPersonContent(context.database, personId)) {
+  if (listPeopleWithContent(context.database, [personId]).size > 0) {
     throw new ApiError(409, 'PERSON_HAS_CONTENT', `Person "${personId}" has content that deleting would remove.`);
   }
-  deletePersonRow(context.database, personId);
+  deletePeople(context.database, [personId]);
   emitPeopleChanged(context, person.familyId);
 }

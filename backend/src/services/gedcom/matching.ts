@@ -1,0 +1,65 @@
+import { groupBy } from '../../collections.js';
+import type { GedcomPreview } from '../../schemas/gedcom.js';
+import type { GedcomPerson } from './types.js';
+
+type Comparable = Pick<GedcomPerson, 'name' | 'birthDate' | 'deathDate'>;
+type Candidate = Comparable & { id: string };
+
+function splitName(name: string): string[] {
+  const plainName = name.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+  return plainName.match(/[\p{L}\p{N}]+/gu) ?? [name];
+}
+
+/** Each returns a key that two records of one person share, or null. The surest comes first. */
+const KEY_BUILDERS: ((person: Comparable) => string | null)[] = [
+  ({ name, birthDate, deathDate }) => `${splitName(name).join(' ')} ${birthDate} ${deathDate}`,
+  // A surname may have changed with marriage.
+  ({ name, birthDate }) =>
+    birthDate && /^\d{4}-\d\d-\d\d$/.test(birthDate) ? `${splitName(name)[0]} ${birthDate}` : null,
+  // One side may have middle names, or lack the dates.
+  ({ name }) => {
+    const words = splitName(name);
+    return words.length > 1 ? `${words[0]} ${words.at(-1)}` : null;
+  },
+];
+
+function haveDifferentBirthYears(first: Comparable, second: Comparable): boolean {
+  const [firstYear, secondYear] = [first, second].map(({ birthDate }) => Number(birthDate?.slice(0, 4)));
+  return Boolean(firstYear && secondYear && firstYear !== secondYear);
+}
+
+/** Pairs the file's people with people in the tree. `importedPersonIds` maps earlier imports' record keys to ids. */
+export function suggestMatches(
+  filePeople: GedcomPerson[],
+  treePeople: Candidate[],
+  importedPersonIds: Map<string, string>,
+): GedcomPreview['matches'] {
+  const unmatchedRecords = new Map(filePeople.entries());
+  const unmatchedPeople = new Map(treePeople.map((person) => [person.id, person]));
+  const matches: GedcomPreview['matches'] = [];
+
+  function addMatch(index: number, person: Candidate, isPreviouslyImported: boolean): void {
+    unmatchedRecords.delete(index);
+    unmatchedPeople.delete(person.id);
+    matches.push({ index, personId: person.id, personName: person.name, isPreviouslyImported });
+  }
+
+  for (const [index, { key }] of unmatchedRecords) {
+    const person = unmatchedPeople.get(importedPersonIds.get(key) ?? '');
+    if (person) addMatch(index, person, true);
+  }
+  for (const buildKey of KEY_BUILDERS) {
+    const candidatesByKey = groupBy(unmatchedPeople.values(), buildKey);
+    for (const [key, records] of groupBy(unmatchedRecords, ([, record]) => buildKey(record))) {
+      const candidates = candidatesByKey.get(key) ?? [];
+      // Identical namesakes pair up in order, as they do in a file that was exported from this tree.
+      const isUnambiguous = records.length === 1 || buildKey === KEY_BUILDERS[0];
+      if (key === null || candidates.length !== records.length || !isUnambiguous) continue;
+      records.forEach(([index, record], position) => {
+        const person = candidates[position];
+        if (person && !haveDifferentBirthYears(record, person)) addMatch(index, person, false);
+      });
+    }
+  }
+  return matches;
+}
