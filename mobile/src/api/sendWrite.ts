@@ -11,7 +11,7 @@ export interface OutgoingWrite {
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 
-async function emitMessage(socket: Socket, payload: Schemas['MessageSend']): Promise<Schemas['Message']> {
+async function emitMessage(socket: Socket, payload: Schemas['MessageSendInput']): Promise<Schemas['Message']> {
   // Socket.IO would buffer the event in memory, and could send it after the write was discarded.
   if (!socket.connected) throw new ApiError('NETWORK_ERROR', 'The socket is disconnected.');
   const acknowledgement: Schemas['MessageAcknowledgement'] = await socket

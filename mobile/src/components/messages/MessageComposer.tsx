@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { LIMITS } from '../../api/limits.generated';
 import { usePickMedia, type PickOptions } from '../../hooks/media/usePickMedia';
-import { useMessageDraft, useSendMessage } from '../../hooks/messages/useMessages';
+import { mergeDrafts, useMessageDraft, useSendMessage, type MessageDraft } from '../../hooks/messages/useMessages';
 import { useAnnounceTyping } from '../../hooks/messages/useTyping';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
 import { isWithinLimit } from '../../utils/text';
@@ -16,16 +16,15 @@ const PICK_LIMIT = 10;
 
 interface MessageComposerProps {
   conversationId: string;
-  /** Fills the field unless the user has a draft here. */
-  initialText?: string;
+  /** Added to the saved draft when the composer opens. */
+  draftAddition?: MessageDraft;
 }
 
-export function MessageComposer({ conversationId, initialText }: MessageComposerProps): ReactNode {
+export function MessageComposer({ conversationId, draftAddition }: MessageComposerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const [suggestedText, setSuggestedText] = useState(initialText);
-  const draft = useMessageDraft(conversationId, suggestedText);
+  const draft = useMessageDraft(conversationId);
   const sendMessage = useSendMessage(conversationId);
   const announceTyping = useAnnounceTyping(conversationId);
   const pickMedia = usePickMedia();
@@ -35,20 +34,18 @@ export function MessageComposer({ conversationId, initialText }: MessageComposer
   const hasContent = text.trim() !== '' || media.length > 0;
   const isTooLong = !isWithinLimit(text, LIMITS.messageLength);
 
-  function clearDraft(): void {
-    setSuggestedText(undefined);
-    draft.clear();
-  }
+  const applyAddition = useEffectEvent(() => draftAddition && draft.update(mergeDrafts(draft.value, draftAddition)));
+  useEffect(() => applyAddition(), []);
 
   function changeText(value: string): void {
-    if (value === '' && media.length === 0) return clearDraft();
+    if (value === '' && media.length === 0) return draft.clear();
     draft.update({ text: value });
     announceTyping();
   }
 
   function sendDraft(): void {
     sendMessage(draft.value);
-    clearDraft();
+    draft.clear();
   }
 
   async function attachMedia(options: PickOptions): Promise<void> {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorCode } from '../../api/errors';
 import { useConversation } from '../../hooks/messages/useConversations';
 import { useMissedMessages } from '../../hooks/messages/useMessageEvents';
-import { useMessages, useQueuedMessages } from '../../hooks/messages/useMessages';
+import { useMessages, useQueuedMessages, type MessageDraft } from '../../hooks/messages/useMessages';
 import { useReadMarker } from '../../hooks/messages/useReadMarker';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useMembership } from '../../hooks/useSession';
@@ -18,7 +18,13 @@ import { MessageList } from './MessageList';
 import { buildThreadRows } from './threadRows';
 import { TypingIndicator } from './TypingIndicator';
 
-export function Thread({ conversationId, draftText }: { conversationId: string; draftText?: string }): ReactNode {
+export function Thread({
+  conversationId,
+  draftAddition,
+}: {
+  conversationId: string;
+  draftAddition?: MessageDraft;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -67,7 +73,7 @@ export function Thread({ conversationId, draftText }: { conversationId: string; 
             {conversation?.isClosed ? (
               <Notice tone="neutral" icon="lock" message={t('messages.errors.CONVERSATION_CLOSED')} />
             ) : (
-              <MessageComposer conversationId={conversationId} initialText={draftText} />
+              <MessageComposer conversationId={conversationId} draftAddition={draftAddition} />
             )}
           </View>
         )}

@@ -13,6 +13,12 @@ export interface MessageDraft {
   media: MediaItem[];
 }
 
+export function mergeDrafts(first: MessageDraft, second: MessageDraft): MessageDraft {
+  const texts = new Set([first.text, second.text].filter(Boolean));
+  const addedMedia = second.media.filter(({ id }) => !first.media.some((item) => item.id === id));
+  return { text: [...texts].join('\n'), media: [...first.media, ...addedMedia] };
+}
+
 /** Newest first. Socket events keep it current; see `useMessageEvents`. */
 export function useMessages(conversationId: string): PagedQuery<Schemas['Message']> {
   return useApiPages('listMessages', createThreadRequest(conversationId), { isAvailableOffline: true, staleTime: 0 });
@@ -23,8 +29,8 @@ export function useQueuedMessages(conversationId: string): QueuedWrite<'sendMess
   return useQueuedWrites('sendMessage').filter(({ request }) => request.path.conversationId === conversationId);
 }
 
-export function useMessageDraft(conversationId: string, initialText = ''): Draft<MessageDraft> {
-  return useDraft<MessageDraft>(`message:${conversationId}`, { text: initialText, media: [] });
+export function useMessageDraft(conversationId: string): Draft<MessageDraft> {
+  return useDraft<MessageDraft>(`message:${conversationId}`, { text: '', media: [] });
 }
 
 /** Each attachment becomes a message of its own, and the first one carries the text. */
@@ -44,8 +50,7 @@ export function useEditQueuedMessage(conversationId: string): (write: QueuedWrit
   const { writeQueue } = useRuntime();
   const draft = useMessageDraft(conversationId);
   return (write) => {
-    const text = [write.summary, draft.value.text].filter(Boolean).join('\n');
-    draft.update({ text, media: [...write.files, ...draft.value.media] });
+    draft.update(mergeDrafts({ text: write.summary, media: write.files }, draft.value));
     writeQueue.discard(write.id);
   };
 }

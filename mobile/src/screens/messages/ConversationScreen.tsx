@@ -1,14 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LocalFile } from '../../api/upload';
 import { Thread } from '../../components/messages/Thread';
 import { QueryView, Screen } from '../../components/ui';
 import { useDirectConversationId } from '../../hooks/messages/useConversations';
 import type { ScreenProps } from '../../navigation/routes';
 
-function DirectThread({ userId, draftText }: { userId: string; draftText?: string }): ReactNode {
+function DirectThread({
+  userId,
+  draftText,
+  draftMedia,
+}: {
+  userId: string;
+  draftText?: string;
+  draftMedia?: LocalFile;
+}): ReactNode {
   const { t } = useTranslation();
   const conversationId = useDirectConversationId(userId);
-  if (conversationId.data) return <Thread conversationId={conversationId.data} draftText={draftText} />;
+  const addition =
+    draftText || draftMedia ? { text: draftText ?? '', media: draftMedia ? [draftMedia] : [] } : undefined;
+  if (conversationId.data) return <Thread conversationId={conversationId.data} draftAddition={addition} />;
   return (
     <Screen title={t('common.tabs.Messages')}>
       <QueryView query={conversationId}>{() => null}</QueryView>
