@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
 import { createRuntime } from './src/runtime';
+import { registerBackgroundTask } from './src/services/backgroundTask';
 import { createStoreBilling } from './src/services/billing';
 import { createCrashlyticsReporter } from './src/services/crashlytics';
 import { createPhoneServices } from './src/services/phoneServices';
@@ -14,4 +15,5 @@ const services = {
 };
 const runtime = createRuntime(services, readServerUrl());
 
+registerBackgroundTask(runtime);
 registerRootComponent(() => createElement(App, { runtime }));

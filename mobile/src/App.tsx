@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { UpdateGate } from './components/settings/UpdateGate';
 import { FeedbackProvider } from './components/ui';
 import { useConnection } from './hooks/useConnection';
 import { RuntimeContext } from './hooks/useRuntime';
@@ -16,6 +17,7 @@ import { AccountContext, MembershipContext, useSession } from './hooks/useSessio
 import { createI18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { RootRoutes } from './navigation/routes';
+import { useIncomingLinks } from './navigation/useLinkRouting';
 import type { Runtime } from './runtime';
 import { selectMembership } from './stores/sessionStore';
 import { ThemeContext, THEMES } from './theme';
@@ -37,6 +39,7 @@ function SessionRoot({ runtime, navigationRef, overlay }: AppProps): ReactNode {
   const theme = THEMES[account?.theme ?? 'classic'];
   const libraryThemes = useMemo(() => ({ paper: toPaperTheme(theme), navigation: toNavigationTheme(theme) }), [theme]);
   useConnection();
+  useIncomingLinks();
   useEffect(() => void runtime.restore(), [runtime]);
 
   // The splash screen stays until the first view is rendered.
@@ -55,7 +58,9 @@ function SessionRoot({ runtime, navigationRef, overlay }: AppProps): ReactNode {
                       {(feedbackOutlet) => (
                         // A new key drops open sheets together with the screens of the previous account.
                         <PaperProvider key={membership ? account?.id : 'noFamily'} theme={libraryThemes.paper}>
-                          <RootNavigator />
+                          <UpdateGate>
+                            <RootNavigator />
+                          </UpdateGate>
                           {overlay}
                           {feedbackOutlet}
                         </PaperProvider>

@@ -1,28 +1,34 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, type ComponentType, type ReactNode } from 'react';
-import { MembershipContext } from '../hooks/useSession';
-import { WelcomeScreen } from '../screens/accounts/WelcomeScreen';
+import { AccountContext, MembershipContext } from '../hooks/useSession';
 import { FEATURES } from './features';
+import { ONBOARDING_SCREENS, SIGNED_OUT_SCREENS } from './features/accounts';
 import { MainTabs } from './MainTabs';
 import type { RootRoutes } from './routes';
+import { useLinkRouting } from './useLinkRouting';
 
 const RootStack = createNativeStackNavigator<RootRoutes>();
 
+const FAMILY_SCREENS: Record<string, ComponentType<never>> = Object.assign(
+  { Tabs: MainTabs },
+  ...FEATURES.map(({ screens }) => screens),
+);
+
 export function RootNavigator(): ReactNode {
+  const account = use(AccountContext);
   const membership = use(MembershipContext);
+  const screens = membership ? FAMILY_SCREENS : account ? ONBOARDING_SCREENS : SIGNED_OUT_SCREENS;
+  useLinkRouting();
+
+  // A new navigation key resets the stack to its first screen.
   return (
     <>
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
-        {membership ? (
-          <RootStack.Group navigationKey={membership.familyId}>
-            <RootStack.Screen name="Tabs" component={MainTabs} />
-            {FEATURES.flatMap(({ screens }) => Object.entries(screens)).map(([name, component]) => (
-              <RootStack.Screen key={name} name={name as keyof RootRoutes} component={component as ComponentType} />
-            ))}
-          </RootStack.Group>
-        ) : (
-          <RootStack.Screen name="Welcome" component={WelcomeScreen} />
-        )}
+        <RootStack.Group navigationKey={membership?.familyId ?? account?.id ?? 'signedOut'}>
+          {Object.entries(screens).map(([name, component]) => (
+            <RootStack.Screen key={name} name={name as keyof RootRoutes} component={component as ComponentType} />
+          ))}
+        </RootStack.Group>
       </RootStack.Navigator>
       {membership && FEATURES.map(({ Effects }, index) => Effects && <Effects key={index} />)}
     </>

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AccountRoutes } from './features/accounts';
+import type { AccountRoutes, EntryRoutes } from './features/accounts';
 import type { CardRoutes } from './features/cards';
 import type { EventRoutes } from './features/events';
 import type { InviteRoutes } from './features/invites';
@@ -26,7 +26,8 @@ export type TabRoutes = {
   Messages: undefined;
 };
 
-export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
+export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & EntryRoutes &
+  AccountRoutes &
   CardRoutes &
   EventRoutes &
   InviteRoutes &

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import { createStore, type Mutate, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Schemas } from '../api/types';
+import type { AppLink } from '../navigation/links';
 
 export interface SessionState {
   isRestored: boolean;
@@ -12,6 +14,16 @@ export interface SessionState {
   familyId: string | null;
   /** An invite that waits for sign-up or sign-in to finish. */
   pendingInviteToken: string | null;
+  /** A link or notification that waits to be opened. */
+  pendingLink: AppLink | null;
+  /** Makes the password of this phone's sign-up take effect at confirmation. */
+  signUpToken: string | null;
+  /** This installation's own id, which is its push token. */
+  installationId: string;
+  /** The newest notifications that have already had their alert. */
+  handledNotificationKeys: string[];
+  /** The newest build whose update prompt was shown. */
+  offeredBuild: number;
 }
 
 export type SessionStore = Mutate<StoreApi<SessionState>, [['zustand/persist', unknown]]>;
@@ -19,11 +31,22 @@ export type SessionStore = Mutate<StoreApi<SessionState>, [['zustand/persist', u
 export function createSessionStore(): SessionStore {
   return createStore<SessionState>()(
     persist(
-      (): SessionState => ({ isRestored: false, token: null, account: null, familyId: null, pendingInviteToken: null }),
+      (): SessionState => ({
+        isRestored: false,
+        token: null,
+        account: null,
+        familyId: null,
+        pendingInviteToken: null,
+        pendingLink: null,
+        signUpToken: null,
+        installationId: randomUUID(),
+        handledNotificationKeys: [],
+        offeredBuild: 0,
+      }),
       {
         name: 'session',
         storage: createJSONStorage(() => AsyncStorage),
-        partialize: ({ account, familyId, pendingInviteToken }) => ({ account, familyId, pendingInviteToken }),
+        partialize: ({ isRestored, token, pendingLink, ...persisted }) => persisted,
         skipHydration: true,
       },
     ),

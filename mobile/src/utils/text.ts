@@ -19,3 +19,8 @@ export function normalizeForSearch(text: string): string {
     .toLowerCase()
     .trim();
 }
+
+/** Catches typing slips before a request; the server makes the full check. */
+export function isEmailAddress(text: string): boolean {
+  return /^[^\s@]+@[^\s@]+\.[^\s@.]{2,}$/.test(text.trim());
+}

@@ -6,7 +6,7 @@ import { findUserByEmail, updateEmail, updatePasswordHash } from '../../db/repos
 import { ApiError } from '../../errors.js';
 import { t } from '../../i18n.js';
 import { enqueueMail } from '../mail/sendMail.js';
-import { requireUser } from './accounts.js';
+import { announceAccountChange, requireUser } from './accounts.js';
 import { redeemChallenge, sendChallenge, sendExplanation } from './challenges.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { requireConfirmedIdentity, revokeOtherSessions } from './sessions.js';
@@ -15,7 +15,11 @@ export function requestIdentityCode(context: Context, userId: string): void {
   sendChallenge(context, { purpose: 'identity', email: requireUser(context, userId).email, userId });
 }
 
-export async function confirmIdentity(context: Context, session: SessionRow, input: { password: string } | { code: string }): Promise<void> {
+export async function confirmIdentity(
+  context: Context,
+  session: SessionRow,
+  input: { password: string } | { code: string },
+): Promise<void> {
   const user = requireUser(context, session.userId);
   if ('code' in input) {
     redeemChallenge(context, { email: user.email, code: input.code }, ['identity']);
@@ -32,6 +36,7 @@ export async function changePassword(context: Context, session: SessionRow, pass
     updatePasswordHash(context.database, { userId: session.userId, passwordHash });
     deleteUserChallenges(context.database, session.userId);
     revokeOtherSessions(context, session.userId, session.sessionId);
+    announceAccountChange(context, [session.userId]);
   });
 }
 
@@ -45,7 +50,11 @@ export function confirmEmailChange(context: Context, userId: string, proof: { em
   const challenge = redeemChallenge(context, proof, ['emailChange']);
   context.database.transaction(() => {
     if (challenge.userId !== userId || findUserByEmail(context.database, proof.email)) {
-      throw new ApiError(400, 'WRONG_CODE', 'The code belongs to another account, or the address has been taken since.');
+      throw new ApiError(
+        400,
+        'WRONG_CODE',
+        'The code belongs to another account, or the address has been taken since.',
+      );
     }
     enqueueMail(context, requireUser(context, userId).email, {
       subject: t('mail.emailChanged.subject'),
@@ -55,5 +64,6 @@ export function confirmEmailChange(context: Context, userId: string, proof: { em
     updateEmail(context.database, { userId, email: proof.email });
     // Codes and links at the old address must not open the account any more.
     deleteUserChallenges(context.database, userId);
+    announceAccountChange(context, [userId]);
   });
 }

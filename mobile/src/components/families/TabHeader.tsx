@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useUnreadNotificationCount } from '../../hooks/notifications/useNotifications';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useMembership } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { Avatar } from '../people/Avatar';
-import { IconButton, Logo, Row, Text, Touchable } from '../ui';
+import { IconButton, Row, Text, Touchable } from '../ui';
+import { FamilySwitcher } from './FamilySwitcher';
 
 interface TabHeaderProps {
   /** Without a title, the header shows the family switcher. */
@@ -15,21 +16,40 @@ interface TabHeaderProps {
   actions?: ReactNode;
 }
 
+function DefaultActions(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useUnreadNotificationCount();
+  return (
+    <>
+      <IconButton icon="search" label={t('common.search')} onPress={() => navigation.navigate('Search')} />
+      <IconButton
+        icon="bell"
+        label={t('notifications.bellLabel', { count })}
+        badgeCount={count}
+        onPress={() => navigation.navigate('Notifications')}
+      />
+    </>
+  );
+}
+
 /** The header of the five tabs; pass it to `Screen` as `header`. */
 export function TabHeader({ title, actions }: TabHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { me } = useDirectory();
-  const { familyName } = useMembership();
   return (
     <>
       <Row grow style={styles.title}>
-        {!title && <Logo />}
-        <Text variant={title ? 'heading' : 'title'} numberOfLines={1}>
-          {title ?? familyName}
-        </Text>
+        {title ? (
+          <Text variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : (
+          <FamilySwitcher />
+        )}
       </Row>
-      {actions ?? <IconButton icon="search" label={t('common.search')} onPress={() => navigation.navigate('Search')} />}
+      {actions ?? <DefaultActions />}
       <Touchable label={t('common.you')} onPress={() => navigation.navigate('You')} style={styles.avatar}>
         <Avatar person={me} size={36} />
       </Touchable>

@@ -1,10 +1,36 @@
 import type { ReactNode } from 'react';
-import { Logo, Screen } from '../../components/ui';
+import { useTranslation } from 'react-i18next';
+import { FormIntro } from '../../components/accounts/FormIntro';
+import { WelcomeArtwork } from '../../components/accounts/WelcomeArtwork';
+import { Button, Logo, Row, Screen, Stack, Text } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 
-export function WelcomeScreen(): ReactNode {
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
+  const { t } = useTranslation();
   return (
     <Screen header={null}>
-      <Logo />
+      <Stack gap="xl" align="center" justify="center" style={{ flexGrow: 1 }}>
+        <WelcomeArtwork />
+        <Stack gap="none" align="center">
+          <Row gap="md">
+            <Logo size={44} />
+            <Text variant="display" color="primary">
+              {t('common.appName')}
+            </Text>
+          </Row>
+          <FormIntro title={t('accounts.welcome.headline')} message={t('accounts.welcome.message')} />
+        </Stack>
+      </Stack>
+      <Stack style={{ paddingHorizontal: spacing.lg }}>
+        <Button label={t('accounts.welcome.start')} onPress={() => navigation.navigate('SignUp')} />
+        <Button
+          label={t('accounts.welcome.haveInvite')}
+          variant="outline"
+          onPress={() => navigation.navigate('JoinFamily')}
+        />
+        <Button label={t('accounts.signIn.action')} variant="text" onPress={() => navigation.navigate('SignIn')} />
+      </Stack>
     </Screen>
   );
 }

@@ -1,0 +1,82 @@
+import { differenceInCalendarDays } from 'date-fns';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
+import type { Schemas } from '../../api/types';
+import { useInviteLinkActions } from '../../hooks/invites/useInviteLinkActions';
+import { useResendInvite, useRevokeInvite } from '../../hooks/invites/useInvites';
+import { useMembership } from '../../hooks/useSession';
+import { Avatar } from '../people/Avatar';
+import { ActionSheet, Button, ListRow, useFeedback } from '../ui';
+
+export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): ReactNode {
+  const { t } = useTranslation();
+  const { personId } = useMembership();
+  const { confirm, showToast, showError } = useFeedback();
+  const { shareLink, copyLink } = useInviteLinkActions();
+  const resendInvite = useResendInvite();
+  const revokeInvite = useRevokeInvite();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const request = { path: { inviteId: invite.id } };
+  const title = invite.email ?? t('invites.personalLink');
+  const relation = t(
+    `invites.${invite.relatedPersonId === personId ? 'ownRelation' : 'otherRelation'}.${invite.relationType}`,
+    { name: invite.relatedPersonName },
+  );
+  const validity =
+    invite.status === 'expired'
+      ? t('invites.expired')
+      : t('invites.daysLeft', { count: differenceInCalendarDays(invite.expiresAt, new Date()) });
+
+  function passLinkTo(action: (invite: Schemas['Invite']) => void): void {
+    if (invite.status === 'pending') action(invite);
+    else resendInvite.mutate(request, { onSuccess: action, onError: showError });
+  }
+
+  async function confirmRevocation(): Promise<void> {
+    const question = {
+      title: t('invites.revokeTitle'),
+      message: t('invites.revokeMessage'),
+      confirmLabel: t('invites.revoke'),
+      isDestructive: true,
+    };
+    if (await confirm(question)) revokeInvite.mutate(request, { onError: showError });
+  }
+
+  const resendMail = (): void =>
+    resendInvite.mutate(request, {
+      onSuccess: () => showToast(t('invites.resent', { days: LIMITS.inviteLifetimeDays })),
+      onError: showError,
+    });
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={`${relation} · ${validity}`}
+        icon="link"
+        leading={invite.email ? <Avatar person={{ name: invite.email }} /> : undefined}
+        onPress={() => setIsMenuOpen(true)}
+        action={
+          <Button
+            label={t('invites.revoke')}
+            accessibilityLabel={t('invites.revokeLabel', { name: title })}
+            variant="dangerText"
+            size="small"
+            onPress={confirmRevocation}
+          />
+        }
+      />
+      <ActionSheet
+        title={title}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          invite.email !== null && { label: t('invites.resend'), icon: 'mail', onPress: resendMail },
+          { label: t('invites.sendByText'), icon: 'share', onPress: () => passLinkTo(shareLink) },
+          { label: t('invites.copyLink'), icon: 'copy', onPress: () => passLinkTo(copyLink) },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { collectNotifications } from '../../api/collectNotifications';
+import { invalidateOperations } from '../../api/queryClient';
+import type { Schemas } from '../../api/types';
+import { useDeviceReminders } from '../../hooks/notifications/useDeviceReminders';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { NOTIFICATION_QUERIES, useUnreadNotificationCount } from '../../hooks/notifications/useNotifications';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import { useSocketEvent } from '../../hooks/useSocketEvent';
+
+function usePushDelivery(): void {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { socket } = runtime;
+  const navigation = use(NavigationContainerRefContext);
+  const installationId = useSession((session) => session.installationId);
+  const isAllowed = useNotificationPermission().permission === 'granted';
+
+  useEffect(() => {
+    if (!isAllowed) return undefined;
+    const registerInstallation = (): void => void socket.emit('push:register', installationId);
+    if (socket.connected) registerInstallation();
+    socket.on('connect', registerInstallation);
+    return () => void socket.off('connect', registerInstallation);
+  }, [isAllowed, socket, installationId]);
+
+  function isOffScreen({ target }: Schemas['Notification']): boolean {
+    return !Object.values(navigation?.getCurrentRoute()?.params ?? {}).includes(target.id);
+  }
+
+  // After a failed fetch the notification is still in the list, and the next push or background run shows it.
+  useSocketEvent('push:new', () => void collectNotifications(runtime, t, isOffScreen).catch(() => undefined));
+  // What arrived while the app was closed is in the badge now, so it needs no alert.
+  useSocketEvent('connect', () => void collectNotifications(runtime, t, () => false).catch(() => undefined));
+}
+
+export function NotificationEffects(): null {
+  const { queryClient, services } = useRuntime();
+  const unreadCount = useUnreadNotificationCount();
+  const refreshNotifications = (): void => void invalidateOperations(queryClient, NOTIFICATION_QUERIES);
+
+  useSocketEvent('notification:new', refreshNotifications);
+  useSocketEvent('notifications:changed', refreshNotifications);
+  useSocketEvent('connect', refreshNotifications);
+  useEffect(() => void services.notifications.setBadgeCount(unreadCount), [services, unreadCount]);
+  usePushDelivery();
+  useDeviceReminders();
+  return null;
+}

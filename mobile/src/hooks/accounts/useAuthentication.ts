@@ -1,0 +1,70 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { RequestBody } from '../../api/types';
+import { getDeviceTimeZone } from '../../utils/dates';
+import { useRuntime } from '../useRuntime';
+
+type Action<Input> = UseMutationResult<unknown, Error, Input>;
+
+interface DeviceDetails {
+  deviceName: string;
+  timeZone: string;
+  signUpToken?: string;
+}
+
+/** Runs an operation that returns a session token, and signs in with it. */
+function useSessionStart<Input>(
+  startSession: (input: Input, device: DeviceDetails) => Promise<{ token: string }>,
+): Action<Input> {
+  const { services, session, signIn } = useRuntime();
+  return useMutation({
+    async mutationFn(input) {
+      const signUpToken = session.getState().signUpToken ?? undefined;
+      const { token } = await startSession(input, {
+        deviceName: services.system.deviceName,
+        timeZone: getDeviceTimeZone(),
+        signUpToken,
+      });
+      await signIn(token);
+      session.setState({ signUpToken: null });
+    },
+  });
+}
+
+export function useSignUp(): Action<{ email: string; password?: string }> {
+  const { api, session } = useRuntime();
+  return useMutation({
+    mutationFn: async (input) =>
+      session.setState(await api.call('signUp', { body: { ...input, hasAcceptedTerms: true } })),
+  });
+}
+
+export function useSignIn(): Action<{ email: string; password: string }> {
+  const { api } = useRuntime();
+  return useSessionStart((input, device) => api.call('signIn', { body: { ...input, ...device } }));
+}
+
+export function useVerifyCode(): Action<{ email: string; code: string }> {
+  const { api } = useRuntime();
+  return useSessionStart((input, device) => api.call('verifyCode', { body: { ...input, ...device } }));
+}
+
+export function useConfirmEmail(): Action<string> {
+  const { api } = useRuntime();
+  return useSessionStart((token, device) => api.call('confirmEmail', { body: { token, ...device } }));
+}
+
+export function useResetPassword(): Action<Pick<RequestBody<'resetPassword'>, 'proof' | 'password'>> {
+  const { api } = useRuntime();
+  return useSessionStart((input, device) => api.call('resetPassword', { body: { ...input, ...device } }));
+}
+
+/** Asks for a mail with a code. A repeated sign-up mail keeps the password of the first. */
+export function useRequestCode(): Action<{ email: string; purpose: 'signUp' | 'signIn' | 'passwordReset' }> {
+  const { api } = useRuntime();
+  return useMutation({
+    mutationFn: ({ email, purpose }): Promise<unknown> =>
+      purpose === 'signUp'
+        ? api.call('signUp', { body: { email, hasAcceptedTerms: true } })
+        : api.call(purpose === 'signIn' ? 'requestCode' : 'requestPasswordReset', { body: { email } }),
+  });
+}

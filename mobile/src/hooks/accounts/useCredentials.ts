@@ -1,0 +1,55 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../components/ui';
+import { removeDrafts } from '../../stores/draftStore';
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useRuntime } from '../useRuntime';
+import { useAccount } from '../useSession';
+import { useQueuedWrites } from '../useWrite';
+
+export function useRequestIdentityCode(): ApiMutation<'requestIdentityCode'> {
+  return useApiMutation('requestIdentityCode');
+}
+
+export function useConfirmIdentity(): ApiMutation<'confirmIdentity'> {
+  return useApiMutation('confirmIdentity');
+}
+
+export function useChangePassword(): ApiMutation<'changePassword'> {
+  return useApiMutation('changePassword', ['listSessions']);
+}
+
+export function useRequestEmailChange(): ApiMutation<'requestEmailChange'> {
+  return useApiMutation('requestEmailChange');
+}
+
+export function useConfirmEmailChange(): ApiMutation<'confirmEmailChange'> {
+  return useApiMutation('confirmEmailChange');
+}
+
+/** Also erases what this phone holds for the account: drafts and unsent writes. */
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation();
+  const { api, drafts, writeQueue, signOut } = useRuntime();
+  const { showToast } = useFeedback();
+  const accountId = useAccount().id;
+  const unsentWrites = useQueuedWrites();
+  return useMutation({
+    async mutationFn() {
+      await api.call('deleteAccount', {});
+      unsentWrites.forEach(({ id }) => writeQueue.discard(id));
+      removeDrafts(drafts, (key) => key.startsWith(accountId));
+      await signOut();
+      showToast(t('settings.deletion.done'));
+    },
+  });
+}
+
+export function useDeviceSessions(): ApiQuery<'listSessions'> {
+  return useApiQuery('listSessions', {});
+}
+
+export function useRevokeSession(): ApiMutation<'revokeSession'> {
+  return useApiMutation('revokeSession', ['listSessions']);
+}

@@ -1,0 +1,58 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { RequestBody } from '../../api/types';
+import { uploadFile, type LocalFile } from '../../api/upload';
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useRuntime } from '../useRuntime';
+
+export interface FamilyEntry {
+  destination: { familyName: string } | { invite: RequestBody<'acceptInvite'>['invite'] };
+  /** Needed for an account's first family. */
+  profile?: { name: string; birthDate: string | null; photo?: LocalFile };
+}
+
+/** Creates or joins a family, and opens it. */
+export function useEnterFamily(): UseMutationResult<void, Error, FamilyEntry> {
+  const { api, services, session, queryClient, refreshAccount } = useRuntime();
+  return useMutation({
+    async mutationFn({ destination, profile: details }) {
+      const photoId =
+        details?.photo &&
+        (await uploadFile(api, services.files, details.photo, {
+          onCreated: () => undefined,
+          onProgress: () => undefined,
+        }));
+      const profile = details && { name: details.name, birthDate: details.birthDate, photoId };
+      // The new membership can arrive over the socket before this response; a pending token would then be offered again.
+      const { pendingInviteToken } = session.getState();
+      session.setState({ pendingInviteToken: null });
+      try {
+        const { familyId } = await ('invite' in destination
+          ? api.call('acceptInvite', { body: { invite: destination.invite, profile } })
+          : api.call('createFamily', { body: { name: destination.familyName, profile } }));
+        await refreshAccount();
+        session.setState({ familyId });
+        void queryClient.invalidateQueries({ queryKey: ['listReceivedInvites'] });
+      } catch (error) {
+        session.setState({ pendingInviteToken });
+        throw error;
+      }
+    },
+  });
+}
+
+export function useSwitchFamily(): (familyId: string) => void {
+  const { session } = useRuntime();
+  return (familyId) => session.setState({ familyId });
+}
+
+export function useRenameFamily(): ApiMutation<'renameFamily'> {
+  return useApiMutation('renameFamily');
+}
+
+export function useSetMemberRole(): ApiMutation<'setMemberRole'> {
+  return useApiMutation('setMemberRole', ['listPeople']);
+}
+
+export function useRemoveMember(): ApiMutation<'removeMember'> {
+  return useApiMutation('removeMember', ['listPeople', 'getTree']);
+}

@@ -1,0 +1,59 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Schemas } from '../../api/types';
+import { isEmailAddress } from '../../utils/text';
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useRuntime } from '../useRuntime';
+import { useMembership, useSession } from '../useSession';
+
+export function useSentInvites(): ApiQuery<'listInvites'> {
+  return useApiQuery('listInvites', { path: { familyId: useMembership().familyId } }, { staleTime: 0 });
+}
+
+export function useCreateInvite(): ApiMutation<'createInvite'> {
+  return useApiMutation('createInvite', ['listInvites']);
+}
+
+export function useResendInvite(): ApiMutation<'resendInvite'> {
+  return useApiMutation('resendInvite', ['listInvites']);
+}
+
+export function useRevokeInvite(): ApiMutation<'revokeInvite'> {
+  return useApiMutation('revokeInvite', ['listInvites']);
+}
+
+/** The discoverable account with exactly this address, if there is one. */
+export function useInvitee(email: string): Schemas['Invitee'] | null {
+  return (
+    useApiQuery('findInvitee', { body: { email: email.trim() } }, { enabled: isEmailAddress(email) }).data?.invitee ??
+    null
+  );
+}
+
+/** The pending invites to the signed-in account's address. */
+export function useReceivedInvites(): Schemas['InvitePreview'][] {
+  const isSignedIn = useSession((session) => session.account !== null);
+  return useApiQuery('listReceivedInvites', {}, { enabled: isSignedIn, staleTime: 0 }).data?.items ?? [];
+}
+
+export type InviteReference = { token: string } | { inviteId: string };
+
+/** Resolves to null for an id that is not among the account's pending invites. */
+export function useInvitePreview(reference: InviteReference | null): UseQueryResult<Schemas['InvitePreview'] | null> {
+  const { api } = useRuntime();
+  return useQuery({
+    queryKey: ['previewInvite', reference],
+    enabled: reference !== null,
+    staleTime: 0,
+    async queryFn() {
+      if (reference && 'token' in reference) return api.call('previewInvite', { body: reference });
+      return (await api.call('listReceivedInvites', {})).items.find(({ id }) => id === reference?.inviteId) ?? null;
+    },
+  });
+}
+
+/** Returns a function that hands a pasted invite to the same routing as a tapped link. */
+export function useReceiveInvite(): (token: string) => void {
+  const { session } = useRuntime();
+  return (token) => session.setState({ pendingInviteToken: token, pendingLink: { kind: 'invite', token } });
+}

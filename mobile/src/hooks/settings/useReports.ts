@@ -1,0 +1,16 @@
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useMembership } from '../useSession';
+import { useWrite, type Write } from '../useWrite';
+
+export function useCreateReport(): Write<'createReport'> {
+  return useWrite('createReport', ['listReports']);
+}
+
+export function useReports(): ApiQuery<'listReports'> {
+  return useApiQuery('listReports', { path: { familyId: useMembership().familyId } }, { staleTime: 0 });
+}
+
+export function useResolveReport(): ApiMutation<'resolveReport'> {
+  return useApiMutation('resolveReport', ['listReports', 'listPosts', 'listPeople', 'listNotifications']);
+}

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FamilyNameField } from '../../components/families/FamilyNameField';
+import { MemberRow } from '../../components/families/MemberRow';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  SectionHeading,
+  useFeedback,
+} from '../../components/ui';
+import { useRemoveMember, useRenameFamily } from '../../hooks/families/useFamilies';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useAccount, useMembership } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+
+function RenameCard(): ReactNode {
+  const { t } = useTranslation();
+  const { familyId, familyName } = useMembership();
+  const { showToast } = useFeedback();
+  const renameFamily = useRenameFamily();
+  const { control, handleSubmit } = useForm({ defaultValues: { name: familyName } });
+  const hasChanged = useWatch({ control, name: 'name' }).trim() !== familyName;
+  const submitName = handleSubmit((body) =>
+    renameFamily.mutate({ path: { familyId }, body }, { onSuccess: () => showToast(t('families.settings.renamed')) }),
+  );
+  return (
+    <Card>
+      <FamilyNameField control={control} name="name" />
+      <ErrorNotice error={renameFamily.error} />
+      {hasChanged && (
+        <Button label={t('families.settings.rename')} isLoading={renameFamily.isPending} onPress={submitName} />
+      )}
+    </Card>
+  );
+}
+
+export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings'>): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { familyId, familyName, isAdmin } = useMembership();
+  const { members } = useDirectory();
+  const { confirm, showError } = useFeedback();
+  const removeMember = useRemoveMember();
+
+  async function confirmLeaving(): Promise<void> {
+    const message = t(members.length > 1 ? 'families.settings.leaveMessage' : 'families.settings.leaveLastMessage');
+    const question = {
+      title: t('families.settings.leaveTitle', { familyName }),
+      message,
+      confirmLabel: t('families.settings.leave'),
+      isDestructive: true,
+    };
+    if (await confirm(question))
+      removeMember.mutate({ path: { familyId, userId: account.id } }, { onError: showError });
+  }
+
+  return (
+    <Screen title={isAdmin ? t('families.settings.title') : familyName}>
+      {isAdmin && <RenameCard />}
+      <ListGroup>
+        <ListRow
+          title={t('families.switcher.invite')}
+          icon="user-plus"
+          tone="success"
+          onPress={() => navigation.navigate('Invite')}
+        />
+        {isAdmin && (
+          <ListRow
+            title={t('settings.reports.title')}
+            icon="flag"
+            tone="accent"
+            onPress={() => navigation.navigate('Reports')}
+          />
+        )}
+      </ListGroup>
+      <SectionHeading title={t('families.settings.members', { count: members.length })} />
+      <ListGroup>
+        {members.map((member) => (
+          <MemberRow key={member.id} member={member} />
+        ))}
+      </ListGroup>
+      <Notice icon="key" message={t('families.settings.adminHint')} />
+      <Button
+        label={t('families.settings.leave')}
+        variant="dangerText"
+        isLoading={removeMember.isPending}
+        isDisabled={members.length === 0}
+        onPress={confirmLeaving}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,137 @@
+import { useState, type ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
+import type { LocalFile } from '../../api/upload';
+import { FormIntro } from '../../components/accounts/FormIntro';
+import { FamilyNameField } from '../../components/families/FamilyNameField';
+import { Avatar } from '../../components/people/Avatar';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  FormTextField,
+  isValidPartialDate,
+  ListGroup,
+  ListRow,
+  PartialDateField,
+  Row,
+  Screen,
+} from '../../components/ui';
+import { useSignOut } from '../../hooks/accounts/useSignOut';
+import { useEnterFamily } from '../../hooks/families/useFamilies';
+import { useOnboardingInvite } from '../../hooks/invites/useOnboardingInvite';
+import { usePickMedia } from '../../hooks/media/usePickMedia';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
+  const { t } = useTranslation();
+  const enterFamily = useEnterFamily();
+  const signOut = useSignOut();
+  const pickMedia = usePickMedia();
+  const { invite, inviteError, declineInvite } = useOnboardingInvite();
+  const [photo, setPhoto] = useState<LocalFile>();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { name: '', birthDate: null as string | null, familyName: '' },
+    shouldUnregister: true,
+  });
+
+  const submitForm = handleSubmit(({ name, birthDate, familyName }) =>
+    enterFamily.mutate({
+      destination: invite ? { invite: invite.reference } : { familyName },
+      profile: { name, birthDate, photo },
+    }),
+  );
+
+  async function choosePhoto(): Promise<void> {
+    const [file] = await pickMedia({ source: 'library', kinds: ['photo'], isSquare: true });
+    if (file) setPhoto(file);
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={enterFamily.error} />
+      <Button
+        label={invite ? t('families.onboarding.join', invite) : t('families.create')}
+        isLoading={enterFamily.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={null} footer={footer}>
+      <FormIntro title={t('families.onboarding.title')} message={t('families.onboarding.message')} />
+      <ErrorNotice error={inviteError} />
+      <Card>
+        <Row gap="md">
+          <Avatar person={photo && { name: '', photo }} size={72} />
+          <Button
+            label={t(photo ? 'families.onboarding.changePhoto' : 'families.onboarding.addPhoto')}
+            icon="camera"
+            variant="secondary"
+            size="small"
+            grow
+            onPress={choosePhoto}
+          />
+        </Row>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('families.onboarding.name')}
+          autoComplete="name"
+          autoCapitalize="words"
+          isRequired
+          limit={LIMITS.nameLength}
+        />
+        <Controller
+          control={control}
+          name="birthDate"
+          rules={{ validate: (date) => isValidPartialDate(date) || t('common.invalidDate') }}
+          render={({ field, fieldState }) => (
+            <PartialDateField
+              label={t('families.onboarding.birthDate')}
+              hint={t('families.onboarding.birthDateHint')}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      </Card>
+      {invite ? (
+        <>
+          <ListGroup>
+            <ListRow
+              title={invite.familyName}
+              subtitle={t('invites.accept.message', invite)}
+              leading={<Avatar person={{ name: invite.inviterName, photo: invite.inviterPhoto }} />}
+            />
+          </ListGroup>
+          <Button label={t('families.onboarding.startInstead')} variant="text" size="small" onPress={declineInvite} />
+        </>
+      ) : (
+        <>
+          <Card>
+            <FamilyNameField control={control} name="familyName" />
+          </Card>
+          <Button
+            label={t('accounts.welcome.haveInvite')}
+            variant="text"
+            size="small"
+            onPress={() => navigation.navigate('JoinFamily')}
+          />
+        </>
+      )}
+      <Row justify="center" wrap>
+        <Button label={t('accounts.signOut.action')} variant="text" size="small" onPress={signOut} />
+        <Button
+          label={t('settings.deletion.title')}
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Row>
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
+import type { Schemas } from '../../api/types';
+import { EmailField } from '../../components/accounts/CredentialFields';
+import { InvitePlacement, type Placement } from '../../components/invites/InvitePlacement';
+import { PendingInviteRow } from '../../components/invites/PendingInviteRow';
+import { Avatar } from '../../components/people/Avatar';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  ListGroup,
+  ListRow,
+  Row,
+  Screen,
+  SectionHeading,
+  Text,
+  useFeedback,
+} from '../../components/ui';
+import { useInviteLinkActions } from '../../hooks/invites/useInviteLinkActions';
+import { useCreateInvite, useInvitee, useSentInvites } from '../../hooks/invites/useInvites';
+import { useMembership } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
+  const { t } = useTranslation();
+  const { familyId } = useMembership();
+  const { showToast } = useFeedback();
+  const { shareLink, copyLink } = useInviteLinkActions();
+  const sentInvites = useSentInvites();
+  const createInvite = useCreateInvite();
+  const personId = route.params?.personId;
+  const [placement, setPlacement] = useState<Placement>(
+    personId
+      ? { choice: 'other', relationType: 'self', relatedPersonId: personId }
+      : { choice: 'partner', relationType: 'partner' },
+  );
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { control, handleSubmit, reset } = useForm({ defaultValues: { email: '' } });
+  const invitee = useInvitee(useWatch({ control, name: 'email' }));
+  const isPersonMissing = placement.choice === 'other' && !placement.relatedPersonId;
+  const pendingInvites = sentInvites.data?.items ?? [];
+
+  function submitInvite(onSuccess: (invite: Schemas['Invite']) => void, email?: string): void {
+    setHasSubmitted(true);
+    const { relationType, relatedPersonId } = placement;
+    if (!isPersonMissing)
+      createInvite.mutate({ path: { familyId }, body: { email, relationType, relatedPersonId } }, { onSuccess });
+  }
+
+  const sendByEmail = handleSubmit(({ email }) =>
+    submitInvite((invite) => {
+      reset();
+      showToast(t('invites.sent', { email: invite.email }));
+    }, email),
+  );
+
+  return (
+    <Screen title={t('invites.title')} onRefresh={sentInvites.refetch}>
+      <Text variant="heading">{t('invites.question')}</Text>
+      <InvitePlacement
+        placement={placement}
+        onChange={setPlacement}
+        error={hasSubmitted && isPersonMissing ? t('invites.choosePerson') : undefined}
+      />
+      <Card>
+        <EmailField control={control} name="email" label={t('invites.email')} onSubmit={sendByEmail} />
+        {invitee && (
+          <ListRow title={invitee.name} subtitle={t('invites.onLinden')} leading={<Avatar person={invitee} />} />
+        )}
+        <ErrorNotice error={createInvite.error} />
+        <Button label={t('invites.send')} icon="mail" isLoading={createInvite.isPending} onPress={sendByEmail} />
+        <Row align="stretch">
+          <Button
+            label={t('invites.sendByText')}
+            icon="share"
+            variant="secondary"
+            size="small"
+            grow
+            isDisabled={createInvite.isPending}
+            onPress={() => submitInvite(shareLink)}
+          />
+          <Button
+            label={t('invites.copyLink')}
+            icon="copy"
+            variant="secondary"
+            size="small"
+            grow
+            isDisabled={createInvite.isPending}
+            onPress={() => submitInvite(copyLink)}
+          />
+        </Row>
+        <Text variant="caption" color="textMuted" align="center">
+          {t('invites.linkHint', { days: LIMITS.inviteLifetimeDays })}
+        </Text>
+      </Card>
+      <ErrorNotice error={sentInvites.error} />
+      {pendingInvites.length > 0 && (
+        <>
+          <SectionHeading title={t('invites.pending')} />
+          <ListGroup>
+            {pendingInvites.map((invite) => (
+              <PendingInviteRow key={invite.id} invite={invite} />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </Screen>
+  );
+}

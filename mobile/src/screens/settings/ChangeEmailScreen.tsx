@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
+import { CodeField, EmailField } from '../../components/accounts/CredentialFields';
+import { FormIntro } from '../../components/accounts/FormIntro';
+import { Button, Card, ErrorNotice, Screen, useFeedback } from '../../components/ui';
+import { useConfirmEmailChange, useRequestEmailChange } from '../../hooks/accounts/useCredentials';
+import { useAccount } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { showToast } = useFeedback();
+  const requestChange = useRequestEmailChange();
+  const confirmChange = useConfirmEmailChange();
+  const [isConfirmingIdentity, setIsConfirmingIdentity] = useState(false);
+  const { control, handleSubmit, getValues } = useForm({
+    defaultValues: { email: '', code: '' },
+    shouldUnregister: true,
+  });
+  const newEmail = requestChange.isSuccess ? requestChange.variables.body.email : undefined;
+
+  function finishChange(): void {
+    showToast(t('settings.email.done'));
+    navigation.goBack();
+  }
+
+  const submitForm = handleSubmit(({ code }) =>
+    newEmail
+      ? confirmChange.mutate({ body: { email: newEmail, code } }, { onSuccess: finishChange })
+      : setIsConfirmingIdentity(true),
+  );
+
+  return (
+    <Screen
+      title={t('settings.email.title')}
+      footer={
+        <Button
+          label={t(newEmail ? 'settings.email.confirm' : 'settings.email.submit')}
+          isLoading={requestChange.isPending || confirmChange.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormIntro
+        icon="mail"
+        title={t('settings.email.heading')}
+        message={newEmail ? t('accounts.code.message', { email: newEmail }) : t('settings.email.message', account)}
+      />
+      <Card>
+        {newEmail ? (
+          <CodeField control={control} name="code" />
+        ) : (
+          <EmailField control={control} name="email" label={t('settings.email.label')} />
+        )}
+        <ErrorNotice error={requestChange.error ?? confirmChange.error} />
+      </Card>
+      <ConfirmIdentitySheet
+        isOpen={isConfirmingIdentity}
+        onClose={() => setIsConfirmingIdentity(false)}
+        onConfirmed={() => requestChange.mutate({ body: { email: getValues('email').trim() } })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
+import { PasswordField } from '../../components/accounts/CredentialFields';
+import { FormIntro } from '../../components/accounts/FormIntro';
+import { Button, Card, ErrorNotice, Screen, useFeedback } from '../../components/ui';
+import { useChangePassword } from '../../hooks/accounts/useCredentials';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
+  const changePassword = useChangePassword();
+  const [isConfirmingIdentity, setIsConfirmingIdentity] = useState(false);
+  const { control, handleSubmit, getValues } = useForm({ defaultValues: { password: '' } });
+  const submitForm = handleSubmit(() => setIsConfirmingIdentity(true));
+
+  function savePassword(): void {
+    const onSuccess = (): void => {
+      showToast(t('settings.password.done'));
+      navigation.goBack();
+    };
+    changePassword.mutate({ body: getValues() }, { onSuccess });
+  }
+
+  return (
+    <Screen
+      title={t('settings.password.title')}
+      footer={
+        <Button label={t('settings.password.submit')} isLoading={changePassword.isPending} onPress={submitForm} />
+      }
+    >
+      <FormIntro icon="key" title={t('accounts.reset.title')} message={t('settings.password.message')} />
+      <Card>
+        <PasswordField
+          control={control}
+          name="password"
+          label={t('accounts.newPassword')}
+          isNew
+          onSubmit={submitForm}
+        />
+        <ErrorNotice error={changePassword.error} />
+      </Card>
+      <ConfirmIdentitySheet
+        isOpen={isConfirmingIdentity}
+        onClose={() => setIsConfirmingIdentity(false)}
+        onConfirmed={savePassword}
+      />
+    </Screen>
+  );
+}

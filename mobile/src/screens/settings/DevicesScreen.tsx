@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  Notice,
+  QueryView,
+  Screen,
+  Tag,
+  useFeedback,
+} from '../../components/ui';
+import { useDeviceSessions, useRevokeSession } from '../../hooks/accounts/useCredentials';
+import { formatDate } from '../../utils/dates';
+
+function DeviceRow({ session }: { session: Schemas['DeviceSession'] }): ReactNode {
+  const { t } = useTranslation();
+  const { confirm, showError } = useFeedback();
+  const revokeSession = useRevokeSession();
+  const name = session.deviceName;
+  const actionLabel = t('accounts.signOut.action');
+
+  async function confirmSignOut(): Promise<void> {
+    if (
+      await confirm({
+        title: t('settings.devices.signOutTitle', { name }),
+        confirmLabel: actionLabel,
+        isDestructive: true,
+      })
+    ) {
+      revokeSession.mutate({ path: { sessionId: session.id } }, { onError: showError });
+    }
+  }
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={t('settings.devices.since', { date: formatDate(new Date(session.createdAt)) })}
+      icon="smartphone"
+      action={
+        session.isCurrent ? (
+          <Tag label={t('settings.devices.current')} tone="success" />
+        ) : (
+          <Button
+            label={actionLabel}
+            accessibilityLabel={t('settings.devices.signOutLabel', { name })}
+            variant="dangerText"
+            size="small"
+            onPress={confirmSignOut}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function DevicesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const sessions = useDeviceSessions();
+  return (
+    <Screen title={t('settings.devices.title')} onRefresh={sessions.refetch}>
+      <QueryView query={sessions} skeleton={<ListSkeleton rowCount={2} />}>
+        {({ items }) => (
+          <>
+            <ListGroup>
+              {items.map((session) => (
+                <DeviceRow key={session.id} session={session} />
+              ))}
+            </ListGroup>
+            <Notice icon="shield" message={t('settings.devices.hint')} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
