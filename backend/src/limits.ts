@@ -63,8 +63,12 @@ export const LIMITS = {
   searchQueryLength: 200,
 
   vaultItemCount: 1000,
+  capsuleCount: 200,
   capsuleItemCount: 50,
   capsuleLetterLength: 20_000,
   capsuleYears: 100,
   photoBookPhotoCount: 200,
+  hiddenYearbookItemCount: 1000,
+  unpaidOrderCount: 10,
+  storeTokenLength: 20_000,
 } as const;

@@ -35,7 +35,7 @@ export function Chip({ label, isSelected, onPress, icon, grow }: ChipProps): Rea
 interface ChipRowProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** One choice among a few. It scrolls sideways, out to the edges of the page. */
