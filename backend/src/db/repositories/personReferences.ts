@@ -6,8 +6,17 @@ interface PersonReference {
   isCascading: number;
 }
 
-/** Tables whose rows say where a person stands in the family, and hold nothing that anyone wrote. */
-const STRUCTURE_TABLES = ['relationships', 'guardians', 'gedcom_records', 'journal_reader_overrides'];
+/** Tables whose rows only link a person to something, and hold nothing that anyone wrote. */
+const LINK_TABLES = [
+  ...['relationships', 'guardians', 'invites', 'gedcom_records', 'journal_reader_overrides'],
+  ...['event_guests', 'rsvps', 'trip_travellers', 'trip_item_people'],
+];
+
+/** For tables where only some rows are content. */
+const CONTENT_CONDITIONS: Record<string, string> = {
+  cards: "EXISTS (SELECT 1 FROM card_entries WHERE card_id = cards.id AND kind <> 'assistant')",
+  biography_chapters: 'EXISTS (SELECT 1 FROM biography_sections WHERE chapter_id = biography_chapters.id)',
+};
 
 /** Every column with a foreign key to `people`, read from the schema so that a new table is never missed. */
 function listPersonReferences(database: Database): PersonReference[] {
@@ -21,15 +30,23 @@ function listPersonReferences(database: Database): PersonReference[] {
 /** Those of these people whose deletion would take content with it. */
 export function listPeopleWithContent(database: Database, personIds: string[]): Set<string> {
   const references = listPersonReferences(database).filter(
-    ({ tableName, isCascading }) => isCascading && !STRUCTURE_TABLES.includes(tableName),
+    ({ tableName, isCascading }) => isCascading && !LINK_TABLES.includes(tableName),
   );
   const parameters = { personIds: JSON.stringify(personIds) };
   return new Set(
     references.flatMap(({ tableName, columnName }) =>
       database.pluck<string>(
-        `SELECT ${columnName} FROM ${tableName} WHERE ${columnName} IN (SELECT value FROM json_each(:personIds))`,
+        `SELECT ${columnName} FROM ${tableName} WHERE ${columnName} IN (SELECT value FROM json_each(:personIds))
+           AND ${CONTENT_CONDITIONS[tableName] ?? 'TRUE'}`,
         parameters,
       ),
     ),
   );
+}
+
+/** Points every reference at the kept person. A row that would break a unique constraint stays behind. */
+export function movePersonReferences(database: Database, pair: { duplicateId: string; keptId: string }): void {
+  for (const { tableName, columnName } of listPersonReferences(database)) {
+    database.run(`UPDATE OR IGNORE ${tableName} SET ${columnName} = :keptId WHERE ${columnName} = :duplicateId`, pair);
+  }
 }

@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { createPageSchema, familyParamsSchema } from '../../schemas/common.js';
 import { personParamsSchema } from '../../schemas/people.js';
 import {
@@ -8,7 +9,9 @@ import {
   reviewInputSchema,
   themeSchema,
 } from '../../schemas/stories.js';
+import { renderPdf } from '../../services/pdf/renderPdf.js';
 import { getBiography, listBiographies } from '../../services/stories/biographies.js';
+import { buildBiographyBook } from '../../services/stories/biographyBook.js';
 import { updateChapter } from '../../services/stories/chapters.js';
 import { dismissChapterFlags, reviewChapter, startReview } from '../../services/stories/reviews.js';
 
@@ -82,6 +85,23 @@ const biographyRoutes: FastifyPluginAsyncZod = async (app) => {
     ({ userId, params }) => {
       dismissChapterFlags(context, userId, params);
       return getBiography(context, userId, params.personId);
+    },
+  );
+
+  app.get(
+    '/people/:personId/biography/pdf',
+    {
+      schema: {
+        operationId: 'downloadBiography',
+        params: personParamsSchema,
+        response: { 200: z.unknown().describe('A PDF file.') },
+      },
+    },
+    async ({ userId, params }, reply) => {
+      const book = buildBiographyBook(context, userId, params.personId);
+      const pdf = await renderPdf(context, book);
+      reply.type('application/pdf').header('content-disposition', 'attachment; filename="life-story.pdf"');
+      return pdf;
     },
   );
 };

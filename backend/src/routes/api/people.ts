@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { createPageSchema, emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
 import {
   personChangesSchema,
@@ -9,6 +10,7 @@ import {
 } from '../../schemas/people.js';
 import { listPeople } from '../../services/people/directory.js';
 import { addGuardian, removeGuardian } from '../../services/people/guardians.js';
+import { mergePeople } from '../../services/people/merge.js';
 import { createPerson, deletePerson, getProfile, updatePerson } from '../../services/people/profiles.js';
 
 const guardianParamsSchema = personParamsSchema.extend({ userId: idSchema });
@@ -88,6 +90,20 @@ const personRoutes: FastifyPluginAsyncZod = async (app) => {
       removeGuardian(context, userId, params.personId, params.userId);
       return {};
     },
+  );
+
+  app.post(
+    '/people/:personId/merge',
+    {
+      schema: {
+        operationId: 'mergePeople',
+        params: personParamsSchema,
+        body: z.object({ duplicatePersonId: idSchema }),
+        response: { 200: profileSchema },
+      },
+    },
+    ({ userId, params, body }) =>
+      getProfile(context, userId, mergePeople(context, userId, params.personId, body.duplicatePersonId)),
   );
 };
 

@@ -30,18 +30,18 @@ function formatDate(year: string | undefined, month: number, day: string | undef
 
 const UNQUALIFIED_FORMS = [
   /^(?<year>\d{4})-(?<month>\d\d)(-(?<day>\d\d))?$/,
-  /^(?<day>\d\d?)[ -]?(?<month>[A-Z]{3,})([ -]?(?<year>\d{1,4}))?$/,
+  /^(?<day>\d\d?)[ -]?(?<month>[A-Z]{3,})([ -]?(?<year>\d{3,4}))?$/,
   /^(?<month>[A-Z]{3,})[ -](?<day>\d\d?)([ -](?<year>\d{3,4}))?$/,
   /^(?<month>[A-Z]{3,})[ -](?<year>\d{3,4})$/,
 ];
 
-/** "27 JUN 1885", "27th June 1885", "June 27, 1885", "1885-06-27", "JUN 1885", "27 JUN" or "1885". */
+/** "27 JUN 1885", "27th June 1885", "June 27, 1885", "1885-06-27", "JUN 1885", "27 JUN" or "1885". A two-digit year is refused. */
 function parseUnqualifiedDate(text: string): string | null {
   const words = text
     .replace(/(\d)(ST|ND|RD|TH)\b/, '$1')
     .replace(/[ .,]+/g, ' ')
     .trim();
-  if (/^\d{1,4}$/.test(words)) return Number(words) > 0 ? padNumber(words, 4) : null;
+  if (/^\d{3,4}$/.test(words)) return Number(words) > 0 ? padNumber(words, 4) : null;
   const { year, month = '', day } = UNQUALIFIED_FORMS.map((form) => form.exec(words)?.groups).find(Boolean) ?? {};
   if (month === '') return null;
   return formatDate(year, Number(month) || MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 1, day);

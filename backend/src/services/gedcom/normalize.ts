@@ -60,7 +60,9 @@ export function normalizeLines(bytes: Buffer): NormalizedLines {
     if (level === 1 && /^CHAR(ACTER)?$/.test(tag)) declaredCharset ||= value.trim();
     if (level === 0 && tag === 'TRLR') hasTrailer = true;
     if (level === 0 && tag === 'INDI' && ++personCount > LIMITS.gedcomPersonCount) throw createTooLargeError();
-    if (level > ancestors.length) continue;
+    // A note with a raw line break can yield a line such as "0 children".
+    const isStrayText = level === 0 && line.pointer === '' && !/^(INDI|TRLR|_.*)$/.test(tag);
+    if (isStrayText || level > ancestors.length) continue;
 
     ancestors.length = level;
     const parent = ancestors.at(-1);

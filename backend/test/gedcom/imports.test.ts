@@ -1,0 +1,150 @@
+import { describe, expect, it } from 'vitest';
+import { createProfile, createTreeBuilder, fetchRelations, fetchTree } from '../people/support.js';
+import { createTestApp, createTestFamily } from '../support/testApp.js';
+import { importFile, previewFile, SMALL_FAMILY_FILE } from './support.js';
+
+async function createImporter() {
+  return (await createTestApp()).addMember('Ann');
+}
+
+/** The placeholders and edges of a tree, by name. */
+function describeTree({ people, relationships }) {
+  const getName = (id) => people.find((person) => person.id === id).name;
+  return {
+    people: people
+      .filter((person) => person.kind === 'placeholder')
+      .map(({ name, birthDate, deathDate, isDeceased }) => ({ name, birthDate, deathDate, isDeceased })),
+    edges: relationships
+      .map((edge) => [edge.type, getName(edge.fromPersonId), getName(edge.toPersonId), edge.coupleStatus].join())
+      .sort(),
+  };
+}
+
+describe('GEDCOM import', () => {
+  it('previews the counts and changes nothing', async () => {
+    const ann = await createImporter();
+
+    const { body } = await previewFile(ann, SMALL_FAMILY_FILE);
+
+    expect(body).toMatchObject({ personCount: 3, parentEdgeCount: 2, partnerEdgeCount: 1 });
+    expect((await fetchTree(ann)).people).toHaveLength(1);
+  });
+
+  it('refuses an empty file', async () => {
+    const { body } = await previewFile(await createImporter(), '');
+
+    expect(body.code).toBe('NOT_A_GEDCOM_FILE');
+  });
+
+  it('raises no card for an imported birthday', async () => {
+    const ann = await createImporter();
+
+    await importFile(ann, SMALL_FAMILY_FILE);
+
+    expect((await ann.get(`${ann.familyPath}/cards`)).body.items).toEqual([]);
+  });
+
+  it('joins the file to the tree through a match', async () => {
+    const ann = await createImporter();
+
+    await importFile(ann, SMALL_FAMILY_FILE, [{ index: 2, personId: ann.personId }]);
+
+    expect(await fetchRelations(ann)).toEqual({ Ann: 'self', 'Søren Holm': 'parent', 'Ida Holm': 'parent' });
+  });
+
+  it('suggests a person with the same first name and birth date', async () => {
+    const ann = await createImporter();
+    const personId = await createProfile(ann, 'Søren Berg', 'placeholder', { birthDate: '1950-06-04' });
+
+    const { body } = await previewFile(ann, SMALL_FAMILY_FILE);
+
+    expect(body.matches).toMatchObject([{ index: 0, personId }]);
+  });
+
+  it('suggests no namesake with another birth year', async () => {
+    const ann = await createImporter();
+    await createProfile(ann, 'Søren Holm', 'placeholder', { birthDate: '1980' });
+
+    expect((await previewFile(ann, SMALL_FAMILY_FILE)).body.matches).toEqual([]);
+  });
+
+  it('adds nothing when the same file is imported with its suggested matches', async () => {
+    const ann = await createImporter();
+    await importFile(ann, SMALL_FAMILY_FILE, [{ index: 2, personId: ann.personId }]);
+    const expected = await fetchTree(ann);
+    const { body: preview } = await previewFile(ann, SMALL_FAMILY_FILE);
+
+    await ann.post(`/api/gedcom-imports/${preview.id}/commit`, { matches: preview.matches });
+
+    expect(await fetchTree(ann)).toEqual(expected);
+  });
+
+  it('imports nothing when the matches would form a cycle', async () => {
+    const ann = await createImporter();
+    const tree = createTreeBuilder(ann);
+    await tree.addParent('Mother', 'Ann');
+    const matches = [
+      { index: 0, personId: ann.personId },
+      { index: 2, personId: tree.ids.Mother },
+    ];
+
+    const { body } = await importFile(ann, SMALL_FAMILY_FILE, matches);
+
+    expect(body.code).toBe('GEDCOM_MATCH_CYCLE');
+    expect((await fetchTree(ann)).people).toHaveLength(2);
+  });
+
+  it('refuses a second commit', async () => {
+    const ann = await createImporter();
+    const { body } = await importFile(ann, SMALL_FAMILY_FILE);
+
+    expect((await ann.post(`/api/gedcom-imports/${body.id}/commit`)).body.code).toBe('GEDCOM_ALREADY_IMPORTED');
+  });
+
+  it('hides a preview from other members', async () => {
+    const { ann, ben } = await createTestFamily();
+    const { body } = await previewFile(ben, SMALL_FAMILY_FILE);
+
+    expect((await ann.post(`/api/gedcom-imports/${body.id}/commit`)).status).toBe(404);
+  });
+
+  it('restores the tree on undo', async () => {
+    const ann = await createImporter();
+    await createTreeBuilder(ann).addPartner('Ann', 'Sam');
+    const expected = await fetchTree(ann);
+    const { body } = await importFile(ann, SMALL_FAMILY_FILE, [{ index: 2, personId: ann.personId }]);
+
+    await ann.delete(`/api/gedcom-imports/${body.id}`);
+
+    expect(await fetchTree(ann)).toEqual(expected);
+  });
+
+  it('keeps an imported person about whom there is an answer on undo', async () => {
+    const ann = await createImporter();
+    const { body } = await importFile(ann, SMALL_FAMILY_FILE);
+    const subjectPersonId = (await fetchTree(ann)).people[1].id;
+    await ann.post(`${ann.familyPath}/answers`, { promptId: 'work-day', subjectPersonId, text: 'He fished.' });
+
+    await ann.delete(`/api/gedcom-imports/${body.id}`);
+
+    expect(Object.keys(await fetchRelations(ann))).toEqual(['Ann', 'Søren Holm']);
+  });
+});
+
+describe('GEDCOM export', () => {
+  it('gives the same tree when it is imported', async () => {
+    const { ann, outsider } = await createTestFamily();
+    const tree = createTreeBuilder(ann);
+    tree.ids.Kit = await createProfile(ann, 'Kit @@ Ann/Marie Ørn', 'placeholder', { birthDate: '--02-29' });
+    tree.ids.Pat = await createProfile(ann, 'Pat', 'placeholder', { birthDate: '1931-03', isDeceased: true });
+    await tree.addPartner('Pat', 'Sam', { coupleStatus: 'former' });
+    await tree.addPartner('Pat', 'Lee', { coupleStatus: 'married' });
+    await tree.addPartner('Sam', 'Max', { coupleStatus: 'partnered' });
+    for (const parentName of ['Pat', 'Sam', 'Lee', 'Donor']) await tree.addParent(parentName, 'Kit');
+    const { people, edges } = describeTree(await fetchTree(ann));
+
+    await importFile(outsider, (await ann.get(`${ann.familyPath}/gedcom`)).bytes);
+
+    expect(describeTree(await fetchTree(outsider))).toEqual({ people: expect.arrayContaining(people), edges });
+  });
+});

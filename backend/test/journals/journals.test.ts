@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { sanitizeBody } from '../../src/services/journals/bodyHtml.js';
+import { createTestFamily } from '../support/testApp.js';
+import { uploadPhoto } from '../support/uploads.js';
+
+const createJournal = async (member, changes = {}) =>
+  (
+    await member.post(`${member.familyPath}/journals`, {
+      title: 'Bread',
+      bodyHtml: '<p>Flour</p>',
+      visibility: 'shared',
+      ...changes,
+    })
+  ).body;
+const saveJournal = async (member, journal, changes) =>
+  (await member.put(`/api/journals/${journal.id}`, { ...journal, ...changes })).body;
+const sanitize = (html) => sanitizeBody(html, () => false);
+
+describe('sanitizeBody', () => {
+  it.each([
+    ['<h2>A</h2><ul><li><b>B</b></li></ul>', '<h2>A</h2><ul><li><strong>B</strong></li></ul>'],
+    ['<p onclick="run()" style="color:red">A</p><script>run()</script>', '<p>A</p>'],
+    ['<a href="https://example.com" target="_top">A</a>', '<a href="https://example.com">A</a>'],
+    ['<a href="javascript:run()">A</a>', 'A'],
+    ['<a href="//example.com">A</a>', 'A'],
+    ['<img src="https://example.com/pixel.gif" onerror="run()">', ''],
+    ['<iframe src="https://example.com"></iframe>', ''],
+  ])('turns %s into %s', (html, expected) => {
+    expect(sanitize(html).bodyHtml).toBe(expected);
+  });
+
+  it('extracts the text with its blocks apart and its entities decoded', () => {
+    expect(sanitize('<h2>Mac &amp; cheese</h2><p>1 &lt; <em>2</em>!</p>').bodyText).toBe('Mac & cheese 1 < 2!');
+  });
+
+  it('lets no other tag or attribute through', () => {
+    const fragment = fc.constantFrom(
+      '<',
+      '>',
+      '"',
+      '<p',
+      '<a href="',
+      '<img src=',
+      '<script>',
+      '</p>',
+      ' onload=',
+      'http://a',
+      '<!--',
+      '<svg',
+    );
+    const allowedTag = /<\/?(p|a)>|<a href="http[^"<>]*">/g;
+    fc.assert(
+      fc.property(fc.array(fragment, { maxLength: 12 }), (fragments) => {
+        expect(sanitize(fragments.join('')).bodyHtml.replace(allowedTag, '')).not.toContain('<');
+      }),
+    );
+  });
+});
+
+describe('journals', () => {
+  it('lists a shared journal and no private one for an admin', async () => {
+    const { ann, ben, familyPath } = await createTestFamily();
+    await createJournal(ben, { title: 'Shared' });
+    await createJournal(ben, { title: 'Private', visibility: 'private' });
+
+    expect((await ann.get(`${familyPath}/journals`)).body.items).toMatchObject([{ title: 'Shared' }]);
+  });
+
+  it('refuses a save by another member', async () => {
+    const { ann, ben } = await createTestFamily();
+
+    expect((await saveJournal(ann, await createJournal(ben), { title: 'Mine' })).code).toBe('FORBIDDEN');
+  });
+
+  it('keeps both versions after a save from a stale copy', async () => {
+    const { ann } = await createTestFamily();
+    const journal = await createJournal(ann);
+    await saveJournal(ann, journal, { bodyHtml: '<p>From the phone</p>' });
+
+    const copy = await saveJournal(ann, journal, { bodyHtml: '<p>From the tablet</p>' });
+
+    expect(copy).toMatchObject({ bodyHtml: '<p>From the tablet</p>', isConflictCopy: true, visibility: 'private' });
+    expect((await ann.get(`/api/journals/${journal.id}`)).body.bodyHtml).toBe('<p>From the phone</p>');
+  });
+
+  it('makes no copy when a save is repeated', async () => {
+    const { ann } = await createTestFamily();
+    const journal = await createJournal(ann);
+    await saveJournal(ann, journal, { title: 'Rye' });
+
+    expect((await saveJournal(ann, journal, { title: 'Rye' })).id).toBe(journal.id);
+  });
+
+  it('stores a photo by id and signs it on reading', async () => {
+    const { app, ann, ben } = await createTestFamily();
+    const mediaId = await uploadPhoto(app, ann);
+    const { url } = (await ann.get(`/api/media/${mediaId}`)).body;
+    const journal = await createJournal(ann, { bodyHtml: `<img src="${url}">` });
+    await app.setTime('2027-06-05T12:00:00.000Z');
+
+    const { bodyHtml } = (await ben.get(`/api/journals/${journal.id}`)).body;
+
+    const signedUrl = bodyHtml.match(/src="([^"]+)"/)[1].replaceAll('&amp;', '&');
+    expect((await fetch(signedUrl)).status).toBe(200);
+  });
+
+  it('takes no photo from another member’s private journal', async () => {
+    const { app, ann, ben } = await createTestFamily();
+    const bodyHtml = `<img data-media-id="${await uploadPhoto(app, ann)}">`;
+    await createJournal(ann, { bodyHtml, visibility: 'private' });
+
+    expect(await createJournal(ben, { bodyHtml })).toMatchObject({ bodyHtml: '', photos: [] });
+  });
+
+  it('takes a photo back after a save without it', async () => {
+    const { app, ann } = await createTestFamily();
+    const journal = await createJournal(ann, { bodyHtml: `<img data-media-id="${await uploadPhoto(app, ann)}">` });
+    const withoutPhoto = await saveJournal(ann, journal, { bodyHtml: '' });
+
+    const restored = await saveJournal(ann, withoutPhoto, { bodyHtml: journal.bodyHtml });
+
+    expect(restored.photos).toHaveLength(1);
+  });
+});

@@ -1,0 +1,201 @@
+import { describe, expect, it } from 'vitest';
+import { buildBiographyBook } from '../../src/services/stories/biographyBook.js';
+import { createProfile, createTreeBuilder, listNotificationKinds } from '../people/support.js';
+import { createTestFamily } from '../support/testApp.js';
+
+function createBiographyClient(subjectPersonId) {
+  const path = `/api/people/${subjectPersonId}/biography`;
+  const fetchBiography = async (member) => (await member.get(path)).body;
+  const fetchChapter = async (member, theme) =>
+    (await fetchBiography(member)).chapters.find((chapter) => chapter.theme === theme);
+
+  async function review(member, theme, decision = 'approved', note = '') {
+    const { revision } = await fetchChapter(member, theme);
+    return member.put(`${path}/chapters/${theme}/review`, { revision, decision, note });
+  }
+
+  return {
+    path,
+    fetchBiography,
+    fetchChapter,
+    review,
+    startReview: (member) => member.post(`${path}/review`),
+    addAnswer: async (member, promptId, text) =>
+      (await member.post(`${member.familyPath}/answers`, { promptId, subjectPersonId, text })).body.id,
+    edit: async (member, theme, changes) =>
+      member.patch(`${path}/chapters/${theme}`, { revision: (await fetchChapter(member, theme)).revision, ...changes }),
+    async approveAll(members) {
+      for (const member of members) for (const theme of ['childhood', 'school']) await review(member, theme);
+    },
+  };
+}
+
+/** Ann's biography, with a childhood and a school chapter. */
+async function createDraft() {
+  const family = await createTestFamily();
+  const biography = createBiographyClient(family.ann.personId);
+  const answerId = await biography.addAnswer(family.ann, 'childhood-kitchen', 'Bread.');
+  await biography.addAnswer(family.ann, 'school-walk', 'Two miles.');
+  return { ...family, biography, answerId };
+}
+
+async function createApprovedBiography() {
+  const draft = await createDraft();
+  await draft.biography.startReview(draft.ann);
+  await draft.biography.approveAll([draft.ann, draft.ben]);
+  return draft;
+}
+
+describe('compiling a biography', () => {
+  it('orders by question, with the subject’s words first and relatives attributed', async () => {
+    const { ann, ben } = await createTestFamily();
+    await createTreeBuilder(ann, [ben]).addParent('Ann', 'Ben');
+    const biography = createBiographyClient(ann.personId);
+    await biography.addAnswer(ben, 'childhood-kitchen', 'Burnt toast.');
+    await biography.addAnswer(ann, 'childhood-kitchen', 'Bread.');
+    await biography.addAnswer(ann, 'childhood-first-memory', 'Snow.');
+
+    const { sections } = await biography.fetchChapter(ben, 'childhood');
+
+    expect(sections).toMatchObject([
+      { heading: 'The first memory', text: 'Snow.', attribution: null },
+      { heading: 'The kitchen', text: 'Bread.', attribution: null },
+      { heading: 'The kitchen', text: 'Burnt toast.', attribution: { name: 'Ben', relation: 'child' } },
+    ]);
+  });
+
+  it('hides a blocked author’s section', async () => {
+    const { app, ben, cleo, biography } = await createDraft();
+    await biography.addAnswer(ben, 'work-day', 'Up at five.');
+    app.block(cleo, ben);
+
+    expect(await biography.fetchChapter(cleo, 'work')).toBeUndefined();
+  });
+
+  it('refuses an edit by a relative', async () => {
+    const { ben, biography } = await createDraft();
+
+    expect((await biography.edit(ben, 'school', { title: 'Mine' })).status).toBe(403);
+  });
+
+  it('keeps an edit when the answer changes, and offers the new text', async () => {
+    const { ann, biography, answerId } = await createDraft();
+    await biography.edit(ann, 'childhood', { sections: [{ answerId, isIncluded: true, text: 'Rye bread.' }] });
+
+    await ann.patch(`/api/answers/${answerId}`, { text: 'Toast.' });
+
+    const { sections } = await biography.fetchChapter(ann, 'childhood');
+    expect(sections).toMatchObject([{ text: 'Rye bread.', newerText: 'Toast.' }]);
+  });
+
+  it('leaves an excluded answer out of the book', async () => {
+    const { app, ann, biography, answerId } = await createDraft();
+    await biography.edit(ann, 'childhood', { sections: [{ answerId, isIncluded: false }] });
+
+    const book = buildBiographyBook(app.context, ann.userId, ann.personId);
+
+    expect(book.chapters.map((chapter) => chapter.title)).toEqual(['School days']);
+  });
+
+  it('downloads as a PDF', async () => {
+    const { ben, biography } = await createDraft();
+
+    const { bytes } = await ben.get(`${biography.path}/pdf`);
+
+    expect(bytes.toString('latin1', 0, 5)).toBe('%PDF-');
+  });
+});
+
+describe('reviewing a biography', () => {
+  it('is approved once the subject and another member approve every chapter', async () => {
+    const { cleo, biography } = await createApprovedBiography();
+
+    expect((await biography.fetchBiography(cleo)).status).toBe('approved');
+    expect(await listNotificationKinds(cleo)).toContain('biographyApproved');
+  });
+
+  it.each([[['ann']], [['ben', 'cleo']]])('stays in review with only the approvals of %j', async (names) => {
+    const draft = await createDraft();
+    await draft.biography.startReview(draft.ann);
+
+    await draft.biography.approveAll(names.map((name) => draft[name]));
+
+    expect((await draft.biography.fetchBiography(draft.ann)).status).toBe('in_review');
+  });
+
+  it('takes a guardian’s approval for a memorial', async () => {
+    const { ann, ben } = await createTestFamily();
+    const biography = createBiographyClient(await createProfile(ann, 'Gran', 'memorial'));
+    await biography.addAnswer(ben, 'work-day', 'Up at five.');
+    await biography.startReview(ann);
+    await biography.review(ann, 'work');
+
+    expect((await biography.review(ben, 'work')).body.status).toBe('approved');
+  });
+
+  it('refuses to review an empty biography', async () => {
+    const { ann } = await createTestFamily();
+
+    expect((await createBiographyClient(ann.personId).startReview(ann)).body.code).toBe('BIOGRAPHY_EMPTY');
+  });
+
+  it('refuses an approval of a draft', async () => {
+    const { ben, biography } = await createDraft();
+
+    expect((await biography.review(ben, 'school')).body.code).toBe('BIOGRAPHY_NOT_IN_REVIEW');
+  });
+
+  it('withholds approval while a chapter is flagged', async () => {
+    const { cleo, biography } = await createApprovedBiography();
+
+    const { body } = await biography.review(cleo, 'school', 'flagged', 'It was three miles.');
+
+    expect(body).toMatchObject({ status: 'in_review', chapters: [{ status: 'approved' }, { status: 'flagged' }] });
+  });
+
+  it('keeps the approvals when the subject dismisses a flag', async () => {
+    const { ann, cleo, biography } = await createApprovedBiography();
+    await biography.review(cleo, 'school', 'flagged', 'It was three miles.');
+
+    expect((await ann.delete(`${biography.path}/chapters/school/flags`)).body.status).toBe('approved');
+  });
+
+  it('clears the approvals of the changed chapter only', async () => {
+    const { ann, biography } = await createApprovedBiography();
+
+    const { body } = await biography.edit(ann, 'school', { title: 'Lessons' });
+
+    expect(body.chapters.map((chapter) => chapter.reviews.length)).toEqual([2, 0]);
+  });
+
+  it('refuses an approval of text that has changed since it was read', async () => {
+    const { ann, cleo, biography } = await createApprovedBiography();
+    const { revision } = await biography.fetchChapter(cleo, 'school');
+    await biography.edit(ann, 'school', { title: 'Lessons' });
+
+    const { body } = await cleo.put(`${biography.path}/chapters/school/review`, { revision, decision: 'approved' });
+
+    expect(body.code).toBe('CHAPTER_CHANGED');
+  });
+
+  it('offers a new answer to the subject and leaves the approved text as it is', async () => {
+    const { ann, ben, biography } = await createApprovedBiography();
+    const expected = await biography.fetchBiography(ben);
+
+    await biography.addAnswer(ben, 'work-day', 'Up at five.');
+
+    expect(await biography.fetchBiography(ben)).toEqual(expected);
+    expect((await biography.fetchChapter(ann, 'work')).sections).toMatchObject([{ state: 'offered' }]);
+  });
+
+  it('clears a chapter’s approvals when one of its answers is deleted', async () => {
+    const { ann, ben, biography, answerId } = await createDraft();
+    await biography.addAnswer(ben, 'childhood-games', 'Marbles.');
+    await biography.startReview(ann);
+    await biography.approveAll([ann, ben]);
+
+    await ann.delete(`/api/answers/${answerId}`);
+
+    expect((await biography.fetchChapter(ben, 'childhood')).reviews).toEqual([]);
+  });
+});
