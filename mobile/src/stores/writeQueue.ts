@@ -103,12 +103,25 @@ export function createWriteQueue({
     return JSON.parse(requestJson);
   }
 
+  async function uploadAndSend(write: QueuedWrite): Promise<unknown> {
+    const request = write.files.length > 0 ? await uploadFiles(write) : write.request;
+    updateWrite(write.id, { isUnconfirmed: true });
+    try {
+      return await send({ idempotencyKey: write.id, operationId: write.operationId, request });
+    } catch (error) {
+      // The server removes uploads that stay unattached, so those of an earlier attempt may have expired.
+      const hasEarlierUploads = Object.keys(write.uploads).length > 0;
+      if (getErrorCode(error) === 'MEDIA_NOT_FOUND' && hasEarlierUploads)
+        return uploadAndSend({ ...write, uploads: {} });
+      throw error;
+    }
+  }
+
   /** Resolves to false when the write has to be tried again later. */
   async function attemptWrite(write: QueuedWrite): Promise<boolean> {
     setProgress(write.id, 0);
     try {
-      const request = write.files.length > 0 ? await uploadFiles(write) : write.request;
-      const response = await send({ idempotencyKey: write.id, operationId: write.operationId, request });
+      const response = await uploadAndSend(write);
       await onSent(write);
       removeWrite(write.id);
       submissions.get(write.id)?.resolve({ status: 'sent', response });
@@ -116,7 +129,7 @@ export function createWriteQueue({
       if (isRetryable(error)) return false;
       const submission = submissions.get(write.id);
       if (submission) removeWrite(write.id);
-      else updateWrite(write.id, { errorCode: getErrorCode(error) });
+      else updateWrite(write.id, { errorCode: getErrorCode(error), isUnconfirmed: false });
       submission?.reject(error);
     } finally {
       setProgress(write.id, null);

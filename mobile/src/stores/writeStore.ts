@@ -26,6 +26,8 @@ export interface QueuedWrite<Id extends OperationId = OperationId> extends NewWr
   createdAt: string;
   /** By file id, so that an upload resumes after a restart. */
   uploads: Record<string, { mediaId: string; isComplete: boolean }>;
+  /** The request was sent and got no answer, so the server may have it: sending an edited copy could post twice. */
+  isUnconfirmed?: boolean;
   /** Set when the server refused the write. It then waits to be edited or discarded. */
   errorCode: string | null;
 }

@@ -1,35 +1,98 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { radii } from '../../theme';
+import { spacing } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
-import { MediaImage } from '../media/MediaImage';
-import { Avatar } from '../people/Avatar';
-import { PersonName } from '../people/PersonName';
-import { Card, Row, Text } from '../ui';
+import { Card, Divider, Row, Stack, Tag, Text, Touchable } from '../ui';
+import { MediaCollage } from './MediaCollage';
+import { PeopleSheet } from './PeopleSheet';
+import { PostActions } from './PostActions';
+import { PostAuthor } from './PostAuthor';
 
-export function PostCard({ post }: { post: Schemas['Post'] }): ReactNode {
+type Post = Schemas['Post'];
+
+const PREVIEW_LENGTH = 280;
+const PREVIEW_LINE_COUNT = 6;
+
+function TextPreview({ text, onPress }: { text: string; onPress(): void }): ReactNode {
   const { t } = useTranslation();
-  const author = useDirectory().findPerson(post.authorPersonId);
+  const isLong = text.length > PREVIEW_LENGTH || text.split('\n').length > PREVIEW_LINE_COUNT;
   return (
-    <Card>
-      <Row>
-        <Avatar person={author} />
-        <PersonName person={author} />
-      </Row>
-      {post.media.map((media) => (
-        <MediaImage
-          key={media.id}
-          media={media}
-          size="display"
-          style={{ aspectRatio: 4 / 3, borderRadius: radii.thumbnail }}
-        />
-      ))}
-      <Text>{post.text}</Text>
-      <Text variant="caption" color="textMuted">
-        {formatRelativeTime(t, post.createdAt)}
-      </Text>
+    <Touchable label={text} onPress={onPress}>
+      <Text numberOfLines={isLong ? PREVIEW_LINE_COUNT : undefined}>{text}</Text>
+      {isLong && (
+        <Text variant="label" color="primary" style={styles.readMore}>
+          {t('posts.readMore')}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+function AudienceTag({ post }: { post: Post }): ReactNode {
+  const { t } = useTranslation();
+  const { findByUserId } = useDirectory();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (post.audience === 'all') return <Tag icon="users" label={t('posts.wholeFamily')} />;
+
+  const viewerIds = post.viewerIds.filter((userId) => userId !== post.authorId);
+  const label = viewerIds.length > 0 ? t('posts.sharedWith', { count: viewerIds.length }) : t('posts.onlyYou');
+  return (
+    <>
+      <Touchable label={label} hitSlop={10} onPress={() => setIsSheetOpen(true)}>
+        <Tag icon="lock" tone="accent" label={label} />
+      </Touchable>
+      <PeopleSheet
+        title={t('posts.audience')}
+        people={[post.authorId, ...viewerIds].map(findByUserId)}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
+
+/** In a list, the text is shortened and opens the post. With `isDetail` it is whole and can be selected. */
+export function PostCard({ post, isDetail = false }: { post: Post; isDetail?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasMedia = post.media.length > 0;
+  const time = formatRelativeTime(t, post.createdAt);
+  const openPost = (): void => navigation.navigate('PostDetail', { postId: post.id });
+
+  return (
+    <Card isFlush>
+      {hasMedia && (
+        <View>
+          <MediaCollage media={post.media} />
+          <PostAuthor personId={post.authorPersonId} isOverPhoto />
+        </View>
+      )}
+      <Stack gap="sm" style={styles.body}>
+        {!hasMedia && <PostAuthor personId={post.authorPersonId} isOverPhoto={false} />}
+        {post.text !== '' &&
+          (isDetail ? <Text selectable>{post.text}</Text> : <TextPreview text={post.text} onPress={openPost} />)}
+        <Row wrap>
+          <Text variant="caption" color="textMuted">
+            {post.editedAt ? t('posts.editedTime', { time }) : time}
+          </Text>
+          <AudienceTag post={post} />
+          {post.isMemory && <Tag icon="clock" tone="celebration" label={t('posts.memory')} />}
+        </Row>
+        <View style={styles.actions}>
+          <Divider />
+          <PostActions post={post} onOpenComments={isDetail ? undefined : openPost} />
+        </View>
+      </Stack>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: spacing.card, paddingTop: spacing.md },
+  readMore: { marginTop: spacing.xs },
+  actions: { marginTop: spacing.xs },
+});

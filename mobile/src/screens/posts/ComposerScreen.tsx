@@ -1,32 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '../../api/limits.generated';
-import type { MediaItem } from '../../api/upload';
-import { MediaImage } from '../../components/media/MediaImage';
-import { Button, Card, Row, Screen, TextField } from '../../components/ui';
-import { usePickMedia } from '../../hooks/media/usePickMedia';
-import { useCreatePost } from '../../hooks/posts/usePosts';
-import { useDraft } from '../../hooks/useDraft';
-import { useMembership } from '../../hooks/useSession';
+import { isPostComplete, PostFields } from '../../components/posts/PostFields';
+import { Button, HeaderAction, Screen, useFeedback } from '../../components/ui';
+import { useCreatePost, usePostDraft } from '../../hooks/posts/usePosts';
 import type { ScreenProps } from '../../navigation/routes';
-import { radii } from '../../theme';
-import { isWithinLimit } from '../../utils/text';
 
 export function ComposerScreen({ navigation }: ScreenProps<'Composer'>): ReactNode {
   const { t } = useTranslation();
-  const draft = useDraft(`post:${useMembership().familyId}`, { text: '', media: [] as MediaItem[] });
-  const pickMedia = usePickMedia();
+  const { confirm } = useFeedback();
+  const draft = usePostDraft();
   const createPost = useCreatePost();
-  const { text, media } = draft.value;
-  const canPublish = (text.trim() !== '' || media.length > 0) && isWithinLimit(text, LIMITS.postTextLength);
-
-  async function addPhotos(): Promise<void> {
-    const files = await pickMedia({ source: 'library', kinds: ['photo'], limit: LIMITS.postMediaCount - media.length });
-    draft.update({ media: [...media, ...files] });
-  }
+  const form = draft.value;
 
   function publishPost(): void {
-    createPost({ text, audience: 'all' }, media);
+    createPost(form);
+    draft.clear();
+    navigation.goBack();
+  }
+
+  async function discardDraft(): Promise<void> {
+    const question = {
+      title: t('posts.discardTitle'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+    };
+    if (!(await confirm({ ...question, isDestructive: true }))) return;
     draft.clear();
     navigation.goBack();
   }
@@ -34,23 +32,16 @@ export function ComposerScreen({ navigation }: ScreenProps<'Composer'>): ReactNo
   return (
     <Screen
       title={t('posts.newPost')}
-      footer={<Button label={t('posts.publish')} isDisabled={!canPublish} onPress={publishPost} />}
-    >
-      <Card>
-        <TextField
-          label={t('posts.textLabel')}
-          multiline
-          limit={LIMITS.postTextLength}
-          value={text}
-          onChangeText={(value) => draft.update({ text: value })}
+      headerRight={draft.isSaved && <HeaderAction label={t('common.discard')} onPress={discardDraft} />}
+      footer={
+        <Button
+          label={t(form.audience === 'all' ? 'posts.publish' : 'posts.publishToSelected')}
+          isDisabled={!isPostComplete(form)}
+          onPress={publishPost}
         />
-        <Row wrap>
-          {media.map((item) => (
-            <MediaImage key={item.id} media={item} style={{ width: 100, height: 100, borderRadius: radii.thumbnail }} />
-          ))}
-        </Row>
-        <Button label={t('posts.addPhotos')} icon="image" variant="secondary" onPress={addPhotos} />
-      </Card>
+      }
+    >
+      <PostFields form={form} onChange={draft.update} />
     </Screen>
   );
 }

@@ -1,16 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CardBanners } from '../../components/cards/CardBanners';
 import { TabHeader } from '../../components/families/TabHeader';
+import { FirstSteps } from '../../components/posts/FirstSteps';
+import { OnThisDay } from '../../components/posts/OnThisDay';
+import { PhotoGrid } from '../../components/posts/PhotoGrid';
 import { PostCard } from '../../components/posts/PostCard';
-import { CardSkeleton, EmptyState, FloatingButton, PagedList, Screen } from '../../components/ui';
-import { useFeed } from '../../hooks/posts/usePosts';
+import { QueuedPosts } from '../../components/posts/QueuedPosts';
+import { CardSkeleton, ChipRow, EmptyState, FloatingButton, PagedList, Screen } from '../../components/ui';
+import { useFeedUpdates } from '../../hooks/posts/useFeedUpdates';
+import { useFeed, type FeedFilter } from '../../hooks/posts/usePosts';
+
+const FILTERS = ['all', 'photos', 'memories'] as const;
+const EMPTY_ICONS = { all: 'sun', photos: 'image', memories: 'clock' } as const;
+const NEW_FAMILY_POST_COUNT = 3;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const feed = useFeed();
+  const [filter, setFilter] = useState<FeedFilter>('all');
+  const feed = useFeed(filter);
+  const reportScroll = useFeedUpdates();
   const openComposer = (): void => navigation.navigate('Composer');
+  const postCount = feed.data?.length ?? Infinity;
+
+  const header = (
+    <>
+      <ChipRow
+        options={FILTERS.map((value) => ({ value, label: t(`posts.filters.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      {filter === 'all' && <CardBanners />}
+      <QueuedPosts />
+      {filter === 'all' && postCount < NEW_FAMILY_POST_COUNT && <FirstSteps hasPosts={postCount > 0} />}
+      {filter === 'memories' && <OnThisDay />}
+    </>
+  );
+  const empty = (
+    <EmptyState
+      icon={EMPTY_ICONS[filter]}
+      title={t(`posts.empty.${filter}.title`)}
+      message={t(`posts.empty.${filter}.message`)}
+      action={{ label: t(`posts.empty.${filter}.action`), onPress: openComposer }}
+    />
+  );
 
   return (
     <Screen
@@ -18,20 +53,21 @@ export function HomeScreen(): ReactNode {
       header={<TabHeader />}
       floatingButton={<FloatingButton icon="plus" label={t('posts.newPost')} onPress={openComposer} />}
     >
-      <PagedList
-        query={feed}
-        items={feed.data}
-        renderItem={({ item }) => <PostCard post={item} />}
-        skeleton={<CardSkeleton />}
-        empty={
-          <EmptyState
-            icon="sun"
-            title={t('posts.emptyTitle')}
-            message={t('posts.emptyMessage')}
-            action={{ label: t('posts.emptyAction'), onPress: openComposer }}
-          />
-        }
-      />
+      {filter === 'photos' ? (
+        <PhotoGrid feed={feed} header={header} empty={empty} />
+      ) : (
+        <PagedList
+          key={filter}
+          query={feed}
+          items={feed.data}
+          header={header}
+          empty={empty}
+          skeleton={<CardSkeleton />}
+          getItemType={(post) => Math.min(post.media.length, 2)}
+          renderItem={({ item }) => <PostCard post={item} />}
+          onScroll={({ nativeEvent }) => reportScroll(nativeEvent.contentOffset.y)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
+import type { Schemas } from '../../api/types';
+import type { MediaItem } from '../../api/upload';
+import type { EntryContent, EntryKind } from '../../hooks/cards/useCards';
+import { isWithinLimit } from '../../utils/text';
+import { PhotoField } from '../media/PhotoField';
+import { VideoRecorder } from '../media/VideoRecorder';
+import { VoiceRecorder } from '../media/VoiceRecorder';
+import { Card, Chip, Row, TextField, type IconName } from '../ui';
+import { useMessageVariant } from './EntryContent';
+
+export const ENTRY_KINDS: { kind: EntryKind; icon: IconName }[] = [
+  { kind: 'text', icon: 'edit-3' },
+  { kind: 'photo', icon: 'image' },
+  { kind: 'voice', icon: 'mic' },
+  { kind: 'video', icon: 'video' },
+];
+
+/** Each kind keeps its own file, so that switching between them loses no recording. */
+export type EntryForm = { kind: EntryKind; text: string } & Partial<
+  Record<Exclude<EntryKind, 'text'>, MediaItem | null>
+>;
+
+/** Undefined until the form holds a complete entry. */
+export function toEntryContent(form: EntryForm): EntryContent | undefined {
+  const { kind, text } = form;
+  const media = kind === 'text' ? null : (form[kind] ?? null);
+  const hasContent = kind === 'text' ? text.trim() !== '' : media !== null;
+  return hasContent && isWithinLimit(text, LIMITS.cardEntryLength) ? { kind, text, media } : undefined;
+}
+
+interface EntryFieldsProps {
+  cardKind: Schemas['CardSummary']['kind'];
+  name: string;
+  form: EntryForm;
+  onChange(changes: Partial<EntryForm>): void;
+}
+
+export function EntryFields({ cardKind, name, form, onChange }: EntryFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const textVariant = useMessageVariant(form.text, 'handwriting');
+  const isText = form.kind === 'text';
+  const writeInstead = (): void => onChange({ kind: 'text' });
+  return (
+    <>
+      <Row role="radiogroup" wrap>
+        {ENTRY_KINDS.map(({ kind }) => (
+          <Chip
+            key={kind}
+            grow
+            label={t(`cards.kinds.${kind}`)}
+            isSelected={kind === form.kind}
+            onPress={() => onChange({ kind })}
+          />
+        ))}
+      </Row>
+      <Card>
+        {form.kind === 'photo' && (
+          <PhotoField
+            label={t('cards.kinds.photo')}
+            aspectRatio={4 / 3}
+            value={form.photo ?? null}
+            onChange={(photo) => onChange({ photo })}
+          />
+        )}
+        {form.kind === 'voice' && (
+          <VoiceRecorder
+            value={form.voice ?? null}
+            maxSeconds={LIMITS.cardVoiceSeconds}
+            onChange={(voice) => onChange({ voice })}
+            onWriteInstead={writeInstead}
+          />
+        )}
+        {form.kind === 'video' && (
+          <VideoRecorder
+            value={form.video ?? null}
+            maxSeconds={LIMITS.cardVideoSeconds}
+            onChange={(video) => onChange({ video })}
+            onWriteInstead={writeInstead}
+          />
+        )}
+        <TextField
+          label={t(isText ? 'cards.messageLabel' : 'cards.captionLabel')}
+          placeholder={isText ? t(`cards.placeholder.${cardKind}`, { name }) : undefined}
+          multiline
+          textVariant={textVariant}
+          limit={LIMITS.cardEntryLength}
+          value={form.text}
+          onChangeText={(text) => onChange({ text })}
+          style={{ minHeight: isText ? 180 : 76 }}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCard, useQueuedEntries, type QueuedEntry } from '../../hooks/cards/useCards';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useAccount } from '../../hooks/useSession';
+import { getFirstName } from '../../utils/text';
+import { Button, Card, ListGroup, Notice, Text, useFeedback } from '../ui';
+import { QueuedWriteRow } from '../writes/QueuedWriteRow';
+import { EntryMedia } from './EntryContent';
+
+/** An entry that reached the server after its card was delivered. */
+function LateEntry({ entry, onDiscard }: { entry: QueuedEntry; onDiscard(): void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm } = useFeedback();
+  const accountId = useAccount().id;
+  const { findPerson, members } = useDirectory();
+  const recipient = findPerson(useCard(entry.request.path.cardId).data?.recipientPersonId);
+  const addresseeIds = [recipient?.userId, ...(recipient?.guardianIds ?? [])];
+  const addressee = members.find(({ userId }) => userId !== accountId && addresseeIds.includes(userId));
+  const [file] = entry.files;
+
+  function sendAsMessage(userId: string): void {
+    navigation.navigate('Conversation', { userId, draftText: entry.summary, draftMedia: file });
+    onDiscard();
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const question = { title: t('cards.discardLateTitle'), confirmLabel: t('common.discard'), isDestructive: true };
+    if (await confirm(question)) onDiscard();
+  }
+
+  return (
+    <Card>
+      <Notice tone="celebration" icon="clock" message={t('cards.lateEntry')} />
+      {file && <EntryMedia media={file} />}
+      {entry.summary !== '' && <Text selectable>{entry.summary}</Text>}
+      {addressee?.userId && (
+        <Button
+          label={t('cards.sendAsMessage', { name: getFirstName(addressee.name) })}
+          icon="send"
+          onPress={() => addressee.userId && sendAsMessage(addressee.userId)}
+        />
+      )}
+      <Button label={t('common.discard')} variant="dangerText" size="small" onPress={confirmDiscard} />
+    </Card>
+  );
+}
+
+/** The user's unsent entries for one card, or for all cards. */
+export function QueuedEntries({ cardId }: { cardId?: string }): ReactNode {
+  const { entries, discard } = useQueuedEntries(cardId);
+  return entries.map((entry) =>
+    entry.errorCode === 'CARD_CLOSED' ? (
+      <LateEntry key={entry.id} entry={entry} onDiscard={() => discard(entry.id)} />
+    ) : (
+      <ListGroup key={entry.id}>
+        <QueuedWriteRow write={entry} />
+      </ListGroup>
+    ),
+  );
+}

@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { LIMITS } from '../../api/limits.generated';
+import type { Schemas } from '../../api/types';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useDeleteComment, useUpdateComment } from '../../hooks/posts/useComments';
+import { useDraft } from '../../hooks/useDraft';
+import { useAccount, useMembership } from '../../hooks/useSession';
+import { spacing } from '../../theme';
+import { formatRelativeTime } from '../../utils/dates';
+import { isWithinLimit } from '../../utils/text';
+import { Avatar } from '../people/Avatar';
+import { PersonName } from '../people/PersonName';
+import { ActionSheet, Button, ErrorNotice, IconButton, Row, Sheet, Stack, Text, TextField, useFeedback } from '../ui';
+
+type Comment = Schemas['Comment'];
+
+function CommentEditor({ comment, onSaved }: { comment: Comment; onSaved(): void }): ReactNode {
+  const { t } = useTranslation();
+  const update = useUpdateComment();
+  const draft = useDraft(`commentEdit:${comment.id}`, { text: comment.text });
+  const { text } = draft.value;
+
+  function saveComment(): void {
+    update.submit({ path: { commentId: comment.id }, body: { text } }, { summary: text }).then(
+      () => {
+        onSaved();
+        draft.clear();
+      },
+      () => undefined,
+    );
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('posts.yourComment')}
+        isLabelHidden
+        multiline
+        limit={LIMITS.commentLength}
+        value={text}
+        onChangeText={(value) => draft.update({ text: value })}
+      />
+      <ErrorNotice error={update.error} />
+      <Button
+        label={t('common.save')}
+        isLoading={update.isPending}
+        isDisabled={text.trim() === '' || !isWithinLimit(text, LIMITS.commentLength)}
+        onPress={saveComment}
+      />
+    </>
+  );
+}
+
+export function CommentRow({ comment }: { comment: Comment }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm, showError } = useFeedback();
+  const author = useDirectory().findPerson(comment.authorPersonId);
+  const { isAdmin } = useMembership();
+  const isAuthor = useAccount().id === comment.authorId;
+  const deletion = useDeleteComment();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'editor'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const time = formatRelativeTime(t, comment.createdAt);
+
+  async function confirmDeletion(): Promise<void> {
+    const summary = t('posts.deleteComment');
+    if (!(await confirm({ title: t('posts.deleteCommentTitle'), confirmLabel: summary, isDestructive: true }))) return;
+    await deletion.submit({ path: { commentId: comment.id } }, { summary }).catch(showError);
+  }
+
+  return (
+    <Row gap="md" align="flex-start" style={styles.row}>
+      <Avatar person={author} size={36} />
+      <Stack gap="none" grow>
+        <Row wrap style={styles.byline}>
+          <PersonName person={author} variant="label" isFirstNameOnly />
+          <Text variant="caption" color="textMuted">
+            {comment.editedAt ? t('posts.editedTime', { time }) : time}
+          </Text>
+        </Row>
+        <Text selectable>{comment.text}</Text>
+      </Stack>
+      <IconButton
+        icon="more-horizontal"
+        label={t('posts.commentOptions', { name: author?.name ?? t('common.someone') })}
+        color="textMuted"
+        onPress={() => setOpenSheet('menu')}
+        style={styles.menuButton}
+      />
+      <ActionSheet
+        title={t('posts.comment')}
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        actions={[
+          isAuthor && { label: t('posts.editComment'), icon: 'edit-2', onPress: () => setOpenSheet('editor') },
+          !isAuthor && {
+            label: t('posts.report'),
+            icon: 'flag',
+            onPress: () => navigation.navigate('Report', { type: 'comment', id: comment.id }),
+          },
+          (isAuthor || isAdmin) && {
+            label: t('posts.deleteComment'),
+            icon: 'trash-2',
+            tone: 'danger',
+            onPress: confirmDeletion,
+          },
+        ]}
+      />
+      <Sheet title={t('posts.editComment')} isOpen={openSheet === 'editor'} onClose={closeSheet}>
+        <CommentEditor comment={comment} onSaved={closeSheet} />
+      </Sheet>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md, paddingLeft: spacing.card, paddingRight: spacing.xs },
+  byline: { rowGap: 0 },
+  menuButton: { marginTop: -spacing.xs, marginLeft: -spacing.md },
+});

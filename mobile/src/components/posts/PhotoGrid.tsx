@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import type { PagedQuery } from '../../hooks/useApiQuery';
+import { radii, spacing } from '../../theme';
+import { MediaTile } from '../media/MediaTile';
+import { PagedList, Row, SkeletonBlock, Stack, Text, Touchable } from '../ui';
+import { buildPhotoRows, PHOTO_COLUMN_COUNT, type PhotoRow } from './photoRows';
+
+const COLUMNS = Array.from({ length: PHOTO_COLUMN_COUNT }, (_column, index) => index);
+
+function GridRow({ row: { monthTitle, monthMedia, startIndex } }: { row: PhotoRow }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      {monthTitle && (
+        <Text role="heading" variant="title" style={styles.month}>
+          {monthTitle}
+        </Text>
+      )}
+      <Row gap="xs">
+        {COLUMNS.map((column) => {
+          const index = startIndex + column;
+          const item = monthMedia[index];
+          if (!item) return <View key={column} style={styles.cell} />;
+          const position = { position: index + 1, count: monthMedia.length };
+          return (
+            <Touchable
+              key={column}
+              label={t(item.kind === 'video' ? 'media.videoPosition' : 'media.photoPosition', position)}
+              onPress={() => navigation.navigate('MediaViewer', { media: monthMedia, initialIndex: index })}
+              style={styles.cell}
+            >
+              <MediaTile media={item} style={styles.tile} />
+            </Touchable>
+          );
+        })}
+      </Row>
+    </View>
+  );
+}
+
+function GridSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Stack accessible role="progressbar" aria-label={t('common.loading')} gap="xs">
+      {COLUMNS.map((row) => (
+        <Row key={row} gap="xs">
+          {COLUMNS.map((column) => (
+            <View key={column} style={styles.cell}>
+              <SkeletonBlock height={116} radius={radii.thumbnail} />
+            </View>
+          ))}
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+interface PhotoGridProps {
+  feed: PagedQuery<Schemas['Post']>;
+  header: ReactNode;
+  empty: ReactElement;
+}
+
+export function PhotoGrid({ feed, header, empty }: PhotoGridProps): ReactNode {
+  const rows = useMemo(() => feed.data && buildPhotoRows(feed.data), [feed.data]);
+  return (
+    <PagedList
+      query={feed}
+      items={rows}
+      header={header}
+      empty={empty}
+      skeleton={<GridSkeleton />}
+      ItemSeparatorComponent={null}
+      getItemType={(row) => (row.monthTitle ? 'month' : 'row')}
+      renderItem={({ item }) => <GridRow row={item} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.xs },
+  month: { margin: spacing.xs, marginVertical: spacing.sm },
+  cell: { flex: 1 },
+  tile: { aspectRatio: 1, borderRadius: radii.thumbnail },
+});

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import type { MediaItem } from '../../api/upload';
+import type { QueuedWrite } from '../../stores/writeStore';
+import { getFirstName } from '../../utils/text';
+import { useDirectory } from '../people/useDirectory';
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
+import { useRuntime } from '../useRuntime';
+import { useMembership } from '../useSession';
+import { useQueuedWrites, useWrite, type Write } from '../useWrite';
+
+type CardSummary = Schemas['CardSummary'];
+
+export type EntryKind = Exclude<Schemas['CardEntry']['kind'], 'assistant'>;
+
+export interface EntryContent {
+  kind: EntryKind;
+  text: string;
+  media: MediaItem | null;
+}
+
+const CARD_OPERATIONS = ['listCards', 'getCard'] as const;
+const CURRENT_CARD_COUNT = 50;
+
+/** The open cards, soonest first, after the ones that were just delivered to the user. */
+export function useCurrentCards(): CardSummary[] {
+  const { familyId } = useMembership();
+  const request = { path: { familyId }, query: { period: 'current', limit: CURRENT_CARD_COUNT } } as const;
+  const cards = useApiQuery('listCards', request, { isAvailableOffline: true }).data?.items ?? [];
+  return cards.filter((card) => card.status === 'open' || card.isForViewer || card.kind === 'remembrance').reverse();
+}
+
+export function usePersonCards(personId: string): PagedQuery<CardSummary> {
+  const { familyId } = useMembership();
+  return useApiPages('listCards', { path: { familyId }, query: { personId } });
+}
+
+export function useCard(cardId: string): ApiQuery<'getCard'> {
+  return useApiQuery('getCard', { path: { cardId } }, { isAvailableOffline: true, staleTime: 0 });
+}
+
+/** The person whom a card is for, and the name to call them by. */
+export function useRecipient(personId: string): { recipient: Schemas['Person'] | undefined; name: string } {
+  const { t } = useTranslation();
+  const recipient = useDirectory().findPerson(personId);
+  const name = recipient?.name ?? t('common.someone');
+  return { recipient, name: recipient?.kind === 'pet' ? name : getFirstName(name) };
+}
+
+export function useSignCard(cardId: string): (content: EntryContent, personId: string) => void {
+  const write = useWrite('createCardEntry', CARD_OPERATIONS);
+  return ({ kind, text, media }, personId) =>
+    write.enqueue(
+      { path: { cardId }, body: { kind, text, mediaId: media?.id, personId } },
+      { summary: text, media: [media] },
+    );
+}
+
+export function useUpdateCardEntry(): Write<'updateCardEntry'> {
+  return useWrite('updateCardEntry', CARD_OPERATIONS);
+}
+
+export function useDeleteCardEntry(): Write<'deleteCardEntry'> {
+  return useWrite('deleteCardEntry', CARD_OPERATIONS);
+}
+
+export function useThankSigners(): Write<'thankCardSigners'> {
+  return useWrite('thankCardSigners', CARD_OPERATIONS);
+}
+
+export function useReplaceGuestLink(): ApiMutation<'replaceGuestLink'> {
+  return useApiMutation('replaceGuestLink', ['getCard']);
+}
+
+export type QueuedEntry = QueuedWrite<'createCardEntry'>;
+
+/** The unsent entries of one card, or of all cards. */
+export function useQueuedEntries(cardId?: string): { entries: QueuedEntry[]; discard(writeId: string): void } {
+  const entries = useQueuedWrites('createCardEntry').filter(({ request }) => !cardId || request.path.cardId === cardId);
+  return { entries, discard: useRuntime().writeQueue.discard };
+}

@@ -1,0 +1,49 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import type { QueuedWrite } from '../../stores/writeStore';
+import { useIsOnline } from '../useIsOnline';
+import { useRuntime } from '../useRuntime';
+import { useMembership } from '../useSession';
+import { useQueuedWrites, useWrite } from '../useWrite';
+import { POST_OPERATIONS, updateCachedPost } from './postCache';
+
+interface Like {
+  isLiked: boolean;
+  likerPersonIds: string[];
+  toggle(): void;
+}
+
+function isPendingLike({ operationId, request, errorCode }: QueuedWrite, postId: string): boolean {
+  const isLikeWrite = operationId === 'likePost' || operationId === 'unlikePost';
+  return isLikeWrite && !errorCode && (request as QueuedWrite<'likePost'>['request']).path.postId === postId;
+}
+
+/** A like shows at once, and stays shown while it waits in the queue. */
+export function useLike(post: Schemas['Post']): Like {
+  const { t } = useTranslation();
+  const { queryClient } = useRuntime();
+  const { personId } = useMembership();
+  // Reconnecting refetches the feed, possibly before the queued like has been sent.
+  const invalidates = useIsOnline() ? [] : POST_OPERATIONS;
+  const like = useWrite('likePost', invalidates, 'messages');
+  const unlike = useWrite('unlikePost', invalidates, 'messages');
+  const pendingWrite = useQueuedWrites()
+    .filter((write) => isPendingLike(write, post.id))
+    .at(-1);
+
+  const isLiked = pendingWrite ? pendingWrite.operationId === 'likePost' : post.likerPersonIds.includes(personId);
+  const otherIds = post.likerPersonIds.filter((id) => id !== personId);
+  const listLikerIds = (includesUser: boolean): string[] => (includesUser ? [personId, ...otherIds] : otherIds);
+
+  return {
+    isLiked,
+    likerPersonIds: listLikerIds(isLiked),
+    toggle() {
+      if (!isLiked) impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+      updateCachedPost(queryClient, post.id, { likerPersonIds: listLikerIds(!isLiked) });
+      const summary = t(isLiked ? 'posts.unlikeSummary' : 'posts.likeSummary');
+      (isLiked ? unlike : like).enqueue({ path: { postId: post.id } }, { summary });
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { CardLoader } from '../../components/cards/CardLoader';
+import { EntryFields, toEntryContent, type EntryForm } from '../../components/cards/EntryFields';
+import { Avatar } from '../../components/people/Avatar';
+import { PeoplePicker } from '../../components/people/PeoplePicker';
+import { Button, ListGroup, ListRow, Screen } from '../../components/ui';
+import { useRecipient, useSignCard, type EntryKind } from '../../hooks/cards/useCards';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useDraft } from '../../hooks/useDraft';
+import { useMembership } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+
+interface SignerRowProps {
+  recipientId: string;
+  signerId: string;
+  onChange(signerId: string): void;
+}
+
+/** Lets a guardian sign for a child or a pet. Renders nothing for anyone else. */
+function SignerRow({ recipientId, signerId, onChange }: SignerRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { me, managedPeople, findPerson } = useDirectory();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const profiles = managedPeople.filter(({ id, isDeceased }) => id !== recipientId && !isDeceased);
+  const signer = findPerson(signerId);
+  if (!me || profiles.length === 0) return null;
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          title={t('cards.signedBy', { name: signer?.name })}
+          subtitle={t('cards.signForHint')}
+          leading={<Avatar person={signer} />}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </ListGroup>
+      <PeoplePicker
+        title={t('cards.chooseSigner')}
+        isSingleChoice
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        people={[me, ...profiles]}
+        selectedIds={[signerId]}
+        onChange={([id = signerId]) => onChange(id)}
+      />
+    </>
+  );
+}
+
+function SignCardForm({ card, initialKind }: { card: Schemas['BirthdayCard']; initialKind: EntryKind }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name } = useRecipient(card.recipientPersonId);
+  const signCard = useSignCard(card.id);
+  const [kind, setKind] = useState(initialKind);
+  const draft = useDraft<Omit<EntryForm, 'kind'> & { signerId: string }>(`cardEntry:${card.id}`, {
+    text: '',
+    signerId: useMembership().personId,
+  });
+  const form = { ...draft.value, kind };
+  const content = toEntryContent(form);
+
+  function changeForm({ kind: newKind, ...changes }: Partial<EntryForm>): void {
+    if (newKind) setKind(newKind);
+    else draft.update(changes);
+  }
+
+  function addEntry(): void {
+    if (!content) return;
+    signCard(content, form.signerId);
+    draft.clear();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('cards.signTitle', { name })}
+      footer={<Button label={t('cards.addEntry')} isDisabled={!content} onPress={addEntry} />}
+    >
+      <EntryFields cardKind={card.kind} name={name} form={form} onChange={changeForm} />
+      <SignerRow
+        recipientId={card.recipientPersonId}
+        signerId={form.signerId}
+        onChange={(signerId) => draft.update({ signerId })}
+      />
+    </Screen>
+  );
+}
+
+export function SignCardScreen({ route }: ScreenProps<'SignCard'>): ReactNode {
+  const { cardId, kind } = route.params;
+  return <CardLoader cardId={cardId}>{(card) => <SignCardForm card={card} initialKind={kind} />}</CardLoader>;
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { isPostComplete, PostFields } from '../../components/posts/PostFields';
+import { Button, CardSkeleton, ErrorNotice, QueryView, Screen } from '../../components/ui';
+import { usePost, useUpdatePost, type PostForm } from '../../hooks/posts/usePosts';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { ScreenProps } from '../../navigation/routes';
+
+function PostEditor({ post }: { post: Schemas['Post'] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const update = useUpdatePost(post.id);
+  const [changes, setChanges] = useState<Partial<PostForm>>({});
+  const allowLeaving = useDiscardGuard(Object.keys(changes).length > 0);
+  const form = { ...post, ...changes };
+
+  function savePost(): void {
+    update.save(form).then(
+      () => {
+        allowLeaving();
+        navigation.goBack();
+      },
+      () => undefined,
+    );
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={update.error} />
+      <Button
+        label={t('common.save')}
+        isLoading={update.isPending}
+        isDisabled={!isPostComplete(form)}
+        onPress={savePost}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('posts.editPost')} footer={footer}>
+      <PostFields form={form} onChange={(change) => setChanges((earlier) => ({ ...earlier, ...change }))} />
+    </Screen>
+  );
+}
+
+export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
+  const { t } = useTranslation();
+  const query = usePost(route.params.postId);
+  if (query.data) return <PostEditor post={query.data} />;
+  return (
+    <Screen title={t('posts.editPost')}>
+      <QueryView query={query} skeleton={<CardSkeleton cardCount={1} />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
