@@ -25,8 +25,8 @@ function getSubtitle(t: TFunction, card: CardSummary): string {
   const signers = card.signerCount > 0 ? t('cards.signedCount', { count: card.signerCount }) : '';
   if (card.status !== 'open') return signers || t('cards.messageInside');
   const when = describeBirthday(t, card);
-  const isTurning = card.kind === 'birthday' && card.age !== null;
-  const occasion = isTurning ? t('cards.turnsOn', { age: card.age, when }) : t('cards.birthdayOn', { when });
+  const age = card.kind === 'birthday' ? card.age : null;
+  const occasion = age === null ? t('cards.birthdayOn', { when }) : t('cards.turnsOn', { age, when });
   return [occasion, signers].filter(Boolean).join(' · ');
 }
 

@@ -16,7 +16,7 @@ interface Like {
 
 function isPendingLike({ operationId, request, errorCode }: QueuedWrite, postId: string): boolean {
   const isLikeWrite = operationId === 'likePost' || operationId === 'unlikePost';
-  return isLikeWrite && !errorCode && (request as QueuedWrite<'likePost'>['request']).path.postId === postId;
+  return isLikeWrite && !errorCode && (request.path as { postId: string }).postId === postId;
 }
 
 /** A like shows at once, and stays shown while it waits in the queue. */

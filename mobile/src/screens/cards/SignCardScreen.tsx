@@ -31,7 +31,7 @@ function SignerRow({ recipientId, signerId, onChange }: SignerRowProps): ReactNo
     <>
       <ListGroup>
         <ListRow
-          title={t('cards.signedBy', { name: signer?.name })}
+          title={t('cards.signedBy', { name: (signer ?? me).name })}
           subtitle={t('cards.signForHint')}
           leading={<Avatar person={signer} />}
           onPress={() => setIsPickerOpen(true)}
