@@ -6,7 +6,11 @@ const english = {
     codeLifetime: 'Type this code in the app. It works once, for {{minutes}} minutes.',
     signUp: { subject: 'Confirm your email for Linden', heading: 'Welcome to Linden', action: 'Confirm my email' },
     signIn: { subject: 'Your Linden sign-in code', heading: 'Your sign-in code' },
-    passwordReset: { subject: 'Choose a new Linden password', heading: 'Choose a new password', action: 'Choose a new password' },
+    passwordReset: {
+      subject: 'Choose a new Linden password',
+      heading: 'Choose a new password',
+      action: 'Choose a new password',
+    },
     emailChange: { subject: 'Confirm your new email for Linden', heading: 'Confirm your new email' },
     identity: { subject: 'Your Linden confirmation code', heading: 'Confirm that it’s you' },
     accountDeletion: {
@@ -15,7 +19,8 @@ const english = {
       body: 'Someone asked to delete the Linden account for this address. Nothing is deleted until you confirm on the next page.',
       action: 'Continue',
     },
-    alreadyRegistered: 'You already have a Linden account, so this code signs you in to it. Your password hasn’t changed.',
+    alreadyRegistered:
+      'You already have a Linden account, so this code signs you in to it. Your password hasn’t changed.',
     noAccount: {
       subject: 'No Linden account uses this email',
       heading: 'No account yet',
@@ -46,6 +51,10 @@ const english = {
       likes_one: 'Your posts got {{count}} like.',
       likes_other: 'Your posts got {{count}} likes.',
       action: 'See what’s new',
+    },
+    report: {
+      subject: 'A report that no family admin can review',
+      body: 'User {{reporterId}} reported the {{type}} {{id}} in family {{familyId}}, with this reason:',
     },
     archive: {
       subject: 'Your Linden archive is ready',

@@ -18,6 +18,7 @@ export const LIMITS = {
   codeAttemptCount: 5,
   inviteLifetimeDays: 30,
   pendingInviteCount: 200,
+  archiveLifetimeDays: 7,
 
   nameLength: 120,
   titleLength: 200,

@@ -15,6 +15,8 @@ export async function createTestApp({ now = TEST_START_TIME, config = {}, overri
   const dependencies = { ...createDevDependencies({ databasePath: ':memory:', dataDirectory, config }), ...overrides };
   dependencies.clock.freeze(now);
   const server = await createDevApp(dependencies);
+  const routes = [];
+  server.addHook('onRoute', (route) => void routes.push(route));
   await server.ready();
   onTestFinished(async () => {
     await server.close();
@@ -53,6 +55,7 @@ export async function createTestApp({ now = TEST_START_TIME, config = {}, overri
   return {
     ...dependencies,
     server,
+    routes,
     context,
     dataDirectory,
     createClient,

@@ -7,5 +7,6 @@ export const IS_INVITE_ADDRESSED_TO_VIEWER = `invites.email = (SELECT email FROM
 export const accountAccessRules = {
   user: { table: 'users', condition: 'users.id = :viewerId' },
   family: { table: 'families', condition: isFamilyMember('families.id') },
+  archive: { table: 'archives', condition: 'archives.owner_id = :viewerId' },
   invite: { table: 'invites', condition: IS_INVITE_ADDRESSED_TO_VIEWER },
 } satisfies AccessRules;

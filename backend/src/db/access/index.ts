@@ -9,6 +9,7 @@ import { messageAccessRules } from './messages.js';
 import { personAccessRules } from './people.js';
 import { postAccessRules } from './posts.js';
 import { premiumAccessRules } from './premium.js';
+import { reportAccessRules } from './reports.js';
 import { storyAccessRules } from './stories.js';
 import { tripAccessRules } from './trips.js';
 import { wishListAccessRules } from './wishLists.js';
@@ -31,6 +32,7 @@ const ACCESS_RULES: AccessRules = {
   ...journalAccessRules,
   ...premiumAccessRules,
   ...keepsakeAccessRules,
+  ...reportAccessRules,
 };
 
 function selectVisibleRow(rule: AccessRule, column: string, idColumn: string): string {

@@ -1,8 +1,15 @@
 import type { Context } from '../../context.js';
-import { deleteFamily, findMember, listMembers, updateFamilyName, type Member } from '../../db/repositories/families.js';
+import {
+  deleteFamily,
+  findMember,
+  listMembers,
+  updateFamilyName,
+  type Member,
+} from '../../db/repositories/families.js';
 import { insertGuardian, listGuardianIds } from '../../db/repositories/guardians.js';
 import { revokePendingInvitesBy } from '../../db/repositories/invites.js';
 import { deleteGuardianships, unlinkMember, updateAdminFlag } from '../../db/repositories/memberships.js';
+import { listLivingMembers } from '../../db/repositories/people.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { announceAccountChange } from '../accounts/accounts.js';
 import { personChanged } from '../people/events.js';
@@ -10,11 +17,18 @@ import { memberLeft } from './events.js';
 import { requireAdmin, requireMember } from './members.js';
 
 function announceToFamily(context: Context, familyId: string): void {
-  announceAccountChange(context, listMembers(context.database, familyId).map((member) => member.userId));
+  announceAccountChange(
+    context,
+    listMembers(context.database, familyId).map((member) => member.userId),
+  );
 }
 
+/** Leaves out the accounts of memorials, which cannot take over a duty. */
 function listOtherMembers({ database }: Context, member: Member): Member[] {
-  return listMembers(database, member.familyId).filter(({ userId }) => userId !== member.userId);
+  const livingIds = listLivingMembers(database, member.familyId).map(({ userId }) => userId);
+  return listMembers(database, member.familyId).filter(
+    ({ userId }) => userId !== member.userId && livingIds.includes(userId),
+  );
 }
 
 function requireOtherMember({ database }: Context, familyId: string, userId: string): Member {
@@ -33,14 +47,15 @@ export function endMembership(context: Context, member: Member): void {
   const otherMembers = listOtherMembers(context, member);
   const successor = otherMembers.find(({ isAdmin }) => isAdmin) ?? otherMembers[0];
   announceToFamily(context, member.familyId);
-  if (!successor) {
+  if (listMembers(database, member.familyId).length === 1) {
     deleteFamily(database, member.familyId);
     return;
   }
 
-  updateAdminFlag(database, { personId: successor.personId, isAdmin: 1 });
+  if (successor) updateAdminFlag(database, { personId: successor.personId, isAdmin: 1 });
   for (const personId of deleteGuardianships(database, member)) {
-    if (listGuardianIds(database, personId).length === 0) insertGuardian(database, { personId, userId: successor.userId });
+    if (successor && listGuardianIds(database, personId).length === 0)
+      insertGuardian(database, { personId, userId: successor.userId });
     context.jobs.raise(personChanged, { personId });
   }
   revokePendingInvitesBy(database, member);
@@ -59,10 +74,16 @@ export function removeMember(context: Context, callerId: string, familyId: strin
   endMembership(context, member);
 }
 
-export function setMemberRole(context: Context, callerId: string, familyId: string, input: { userId: string; isAdmin: boolean }): void {
+export function setMemberRole(
+  context: Context,
+  callerId: string,
+  familyId: string,
+  input: { userId: string; isAdmin: boolean },
+): void {
   requireAdmin(context, callerId, familyId);
   const member = requireOtherMember(context, familyId, input.userId);
-  if (!input.isAdmin && !listOtherMembers(context, member).some(({ isAdmin }) => isAdmin)) throw createLastAdminError(familyId);
+  if (!input.isAdmin && !listOtherMembers(context, member).some(({ isAdmin }) => isAdmin))
+    throw createLastAdminError(familyId);
   updateAdminFlag(context.database, { personId: member.personId, isAdmin: Number(input.isAdmin) });
   context.jobs.raise(personChanged, { personId: member.personId });
   announceToFamily(context, familyId);

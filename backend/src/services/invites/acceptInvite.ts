@@ -16,7 +16,11 @@ import { inviteAccepted } from './events.js';
 import { assertCanHandOver, createAlreadyMemberError } from './invites.js';
 import { listUsableInvitesTo, requireUsableInvite } from './previews.js';
 
-function requireInvite(context: Context, userId: string, reference: { token: string } | { inviteId: string }): InviteRow {
+function requireInvite(
+  context: Context,
+  userId: string,
+  reference: { token: string } | { inviteId: string },
+): InviteRow {
   if ('token' in reference) return requireUsableInvite(context, reference.token);
   const invite = listUsableInvitesTo(context, userId).find(({ id }) => id === reference.inviteId);
   if (!invite) throw createNotFoundError('invite', reference.inviteId);
@@ -44,8 +48,15 @@ function linkPerson(context: Context, member: Member, profile: ProfileInput): Me
 
 function addPlacedMember(context: Context, userId: string, invite: InviteRow, profile: ProfileInput): Member {
   const { familyId, relationType, relatedPersonId } = invite;
-  const member = addMember(context, { userId, familyId, name: profile.name, birthDate: profile.birthDate, isAdmin: false });
+  const member = addMember(context, {
+    userId,
+    familyId,
+    name: profile.name,
+    birthDate: profile.birthDate,
+    isAdmin: false,
+  });
   createRelationship(context, invite.inviterId, familyId, {
+    acceptedBy: userId,
     type: relationType === 'partner' ? 'partner' : 'parent',
     fromPersonId: relationType === 'parent' ? member.personId : relatedPersonId,
     toPersonId: relationType === 'parent' ? relatedPersonId : member.personId,
@@ -65,7 +76,9 @@ export function acceptInvite(
 
   const profile = resolveProfile(context, userId, input.profile);
   const personId = findPersonToLink(context, userId, invite);
-  const member = personId ? linkPerson(context, { userId, familyId, personId, isAdmin: 0 }, profile) : addPlacedMember(context, userId, invite, profile);
+  const member = personId
+    ? linkPerson(context, { userId, familyId, personId, isAdmin: 0 }, profile)
+    : addPlacedMember(context, userId, invite, profile);
   updateInviteStatus(database, { id: invite.id, status: 'accepted' });
   revokePendingInvitesTo(database, { email: requireUser(context, userId).email, familyId });
 

@@ -15,12 +15,7 @@ export function useEnterFamily(): UseMutationResult<void, Error, FamilyEntry> {
   const { api, services, session, queryClient, refreshAccount } = useRuntime();
   return useMutation({
     async mutationFn({ destination, profile: details }) {
-      const photoId =
-        details?.photo &&
-        (await uploadFile(api, services.files, details.photo, {
-          onCreated: () => undefined,
-          onProgress: () => undefined,
-        }));
+      const photoId = details?.photo && (await uploadFile(api, services.files, details.photo, {}));
       const profile = details && { name: details.name, birthDate: details.birthDate, photoId };
       // The new membership can arrive over the socket before this response; a pending token would then be offered again.
       const { pendingInviteToken } = session.getState();

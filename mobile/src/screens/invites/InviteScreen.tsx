@@ -51,9 +51,9 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
   }
 
   const sendByEmail = handleSubmit(({ email }) =>
-    submitInvite((invite) => {
+    submitInvite(() => {
       reset();
-      showToast(t('invites.sent', { email: invite.email }));
+      showToast(t('invites.sent', { email: email.trim() }));
     }, email),
   );
 

@@ -33,7 +33,7 @@ export function AboutScreen(): ReactNode {
         <ListRow title={t('accounts.privacyPolicy')} icon="lock" tone="success" onPress={() => openPage('privacy')} />
       </ListGroup>
       <Text variant="caption" color="textMuted" align="center">
-        {t('settings.about.version', { version: Constants.expoConfig?.version, build: system.buildNumber })}
+        {t('settings.about.version', { version: Constants.expoConfig?.version ?? '', build: system.buildNumber })}
       </Text>
     </Screen>
   );

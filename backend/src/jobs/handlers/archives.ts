@@ -1,0 +1,12 @@
+import type { FastifyPluginAsync } from 'fastify';
+import { deleteArchive } from '../../db/repositories/archives.js';
+import { buildArchiveJob, expireArchiveJob, removeArchiveFilesJob } from '../../services/archives/archives.js';
+import { buildArchive } from '../../services/archives/buildArchive.js';
+
+const archiveJobs: FastifyPluginAsync = async ({ context }) => {
+  context.jobs.handle(buildArchiveJob, async ({ archiveId }) => buildArchive(context, archiveId));
+  context.jobs.handle(expireArchiveJob, ({ archiveId }) => deleteArchive(context.database, archiveId));
+  context.jobs.handle(removeArchiveFilesJob, async ({ archiveId }) => context.mediaStorage.remove(archiveId));
+};
+
+export default archiveJobs;

@@ -1,0 +1,95 @@
+import type { ArchiveSectionName } from '../db/repositories/archiveSections.js';
+import type { ArchiveEntry, ArchiveFile, SectionContents } from '../services/archives/contents.js';
+import { html, type Html } from './html.js';
+
+const SECTION_TITLES: Record<ArchiveSectionName, string> = {
+  account: 'Your account',
+  profiles: 'Profiles',
+  relationships: 'Family tree',
+  posts: 'Posts',
+  comments: 'Comments',
+  likes: 'Likes',
+  messages: 'Messages',
+  cardEntries: 'Cards you signed',
+  cardThanks: 'Thank-you notes',
+  answers: 'Life stories',
+  biographyEdits: 'Biography edits',
+  chapterReviews: 'Biography reviews',
+  journals: 'Journals',
+  events: 'Events',
+  rsvps: 'RSVPs',
+  trips: 'Trips',
+  tripItems: 'Flights, lodging and activities',
+  monthPhotos: 'Calendar photos',
+  wishLists: 'Wish lists',
+  wishItems: 'Wishes',
+  giftIdeas: 'Gift ideas',
+  giftClaims: 'Gifts you’re giving',
+  timeCapsules: 'Time capsules',
+  timeCapsuleItems: 'Inside your time capsules',
+  vault: 'Vault',
+  invites: 'Invites',
+  reports: 'Reports',
+};
+
+const STYLE = `
+  body { max-width: 720px; margin: 0 auto; padding: 24px 16px; background: #eff6f9; color: #14262e; font: 17px/1.55 Nunito, system-ui, sans-serif; overflow-wrap: anywhere; }
+  h1, a { color: #0a6a8c; } h2 { margin-top: 40px; } h3, p { margin: 6px 0; }
+  nav a { display: inline-block; margin: 4px; padding: 8px 16px; background: #fff; border-radius: 99px; font-weight: 700; text-decoration: none; }
+  article { margin: 12px 0; padding: 14px 18px; background: #fff; border-radius: 18px; }
+  img, video { max-width: 100%; max-height: 420px; margin: 6px 6px 0 0; border-radius: 10px; }
+  .text { white-space: pre-wrap; } .details { color: #526c78; font-size: 14px; }`;
+
+function renderFile({ kind, path }: ArchiveFile): Html {
+  if (kind === 'photo') return html`<a href="${path}"><img src="${path}" alt="Photo" loading="lazy" /></a>`;
+  if (kind === 'video') return html`<video src="${path}" controls preload="none"></video>`;
+  return kind === 'audio'
+    ? html`<audio src="${path}" controls preload="none"></audio>`
+    : html`<a href="${path}">Open the file</a>`;
+}
+
+/** `bodyHtml` was sanitized when it was saved. */
+function renderJournalBody(bodyHtml: string, files: ArchiveFile[]): Html {
+  const findPath = (id: string): string => files.find(({ mediaId }) => mediaId === id)?.path ?? '';
+  return {
+    markup: bodyHtml.replace(
+      /<img data-media-id="([\w-]+)"/g,
+      (_tag, id: string) => `<img alt="Photo" src="${findPath(id)}"`,
+    ),
+  };
+}
+
+function renderEntry({ record, files }: ArchiveEntry, dateFormat: Intl.DateTimeFormat): string {
+  const { id, title, date, text, html: bodyHtml, ...fields } = record;
+  const details = Object.entries(fields)
+    .filter(([name, value]) => value && !name.endsWith('Id'))
+    .map(([name, value]) => `${name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)}: ${value}`);
+  if (date) details.unshift(dateFormat.format(new Date(date)));
+  return html`<article>
+    ${title && html`<h3>${title}</h3>`}
+    <p class="details">${details.join(' · ')}</p>
+    ${text && html`<p class="text">${text}</p>`}
+    ${bodyHtml ? renderJournalBody(String(bodyHtml), files) : files.map(renderFile)}
+  </article>`.markup;
+}
+
+/** The archive's index.html, a piece at a time. It needs no network. */
+export async function* renderArchivePage(
+  sections: SectionContents[],
+  timeZone: string,
+  partCount: number,
+): AsyncIterable<string> {
+  const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeStyle: 'short', timeZone });
+  yield `<!doctype html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>Your Linden archive</title><style>${STYLE}</style><main><h1>Your Linden archive</h1>`;
+  if (partCount > 1)
+    yield html`<p>Unzip all ${partCount} parts into one folder to see every photo and video.</p>`.markup;
+  yield html`<nav>
+    ${sections.map(({ name, entryCount }) => html`<a href="#${name}">${SECTION_TITLES[name]} (${entryCount})</a>`)}
+  </nav>`.markup;
+  for (const section of sections) {
+    yield html`<h2 id="${section.name}">${SECTION_TITLES[section.name]}</h2>`.markup;
+    for await (const entry of section.readEntries()) yield renderEntry(entry, dateFormat);
+  }
+  yield '</main></html>';
+}

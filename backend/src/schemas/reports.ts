@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { createTextSchema, idSchema } from './common.js';
+import { mediaSchema } from './media.js';
+
+const reportedTypeSchema = z.enum(['post', 'comment', 'message', 'cardEntry', 'person']);
+
+export const reportInputSchema = z.object({
+  resource: z.object({ type: reportedTypeSchema, id: idSchema }),
+  reason: createTextSchema(LIMITS.noteLength).min(1),
+});
+
+/** It never names the reporter. */
+export const reportSchema = z
+  .object({
+    id: z.string(),
+    type: reportedTypeSchema,
+    reason: z.string(),
+    authorName: z.string(),
+    text: z.string(),
+    media: z.array(mediaSchema),
+    createdAt: z.string(),
+  })
+  .meta({ id: 'Report' });
+
+export type ReportedType = z.infer<typeof reportedTypeSchema>;
+export type ReportInput = z.infer<typeof reportInputSchema>;
+export type Report = z.infer<typeof reportSchema>;

@@ -1,0 +1,95 @@
+import { createReadStream } from 'node:fs';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import type { Context } from '../../context.js';
+import {
+  ARCHIVE_SECTIONS,
+  listArchiveKeys,
+  listArchiveRecords,
+  type ArchiveRecord,
+  type ArchiveSection,
+  type ArchiveSectionName,
+} from '../../db/repositories/archiveSections.js';
+import { findMedia, listAttachedMedia } from '../../db/repositories/media.js';
+import type { MediaKind } from '../../schemas/media.js';
+import { getMediaFile } from '../media/files.js';
+import { requirePrompt } from '../stories/prompts/index.js';
+import { readVaultFile } from '../vault/uploads.js';
+
+export interface ArchiveFile {
+  mediaId: string;
+  kind: MediaKind;
+  /** Its path inside the archive. */
+  path: string;
+  bytes: number;
+  /** Opens nothing until it is iterated. */
+  read(): AsyncIterable<Buffer>;
+}
+
+export interface ArchiveEntry {
+  record: ArchiveRecord;
+  files: ArchiveFile[];
+}
+
+export interface SectionContents {
+  name: ArchiveSectionName;
+  entryCount: number;
+  /** Reads the rows in small batches, so memory stays flat and requests are served in between. */
+  readEntries(): AsyncIterable<ArchiveEntry>;
+}
+
+const BATCH_SIZE = 50;
+
+/** The files that the user uploaded themselves; a co-host's cover photo is not theirs to export. */
+function listFiles(
+  context: Context,
+  userId: string,
+  { resourceType }: ArchiveSection,
+  record: ArchiveRecord,
+): ArchiveFile[] {
+  if (!resourceType) return [];
+  return listAttachedMedia(context.database, resourceType, [record.id]).flatMap(({ id }) => {
+    const media = findMedia(context.database, id);
+    if (media?.ownerId !== userId) return [];
+    const isVaultFile = media.kind === 'document';
+    const original = getMediaFile(context.mediaStorage, media);
+    return {
+      mediaId: id,
+      kind: media.kind,
+      path: isVaultFile ? `vault/${id}.${record.extension || 'bin'}` : `media/${id}.${original.extension}`,
+      bytes: media.bytes,
+      async *read() {
+        yield* isVaultFile ? await readVaultFile(context, userId, id) : createReadStream(original.path);
+      },
+    };
+  });
+}
+
+function addQuestion(record: ArchiveRecord): ArchiveRecord {
+  return typeof record.promptId === 'string' ? { ...record, title: requirePrompt(record.promptId).heading } : record;
+}
+
+/** The sections in which the user has created anything. */
+export function listSectionContents(context: Context, userId: string): SectionContents[] {
+  const sections = Object.entries(ARCHIVE_SECTIONS) as [ArchiveSectionName, ArchiveSection][];
+  return sections.flatMap(([name, section]) => {
+    const keys = listArchiveKeys(context.database, section, userId);
+    if (keys.length === 0) return [];
+    return {
+      name,
+      entryCount: keys.length,
+      async *readEntries() {
+        for (let offset = 0; offset < keys.length; offset += BATCH_SIZE) {
+          for (const record of listArchiveRecords(
+            context.database,
+            section,
+            userId,
+            keys.slice(offset, offset + BATCH_SIZE),
+          )) {
+            yield { record: addQuestion(record), files: listFiles(context, userId, section, record) };
+          }
+          await yieldToEventLoop();
+        }
+      },
+    };
+  });
+}

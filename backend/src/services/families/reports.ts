@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { canView, filterViewers } from '../../db/access/index.js';
+import { deleteEntryRow } from '../../db/repositories/cardEntries.js';
+import { listMemberIds } from '../../db/repositories/families.js';
+import {
+  deleteReportsAbout,
+  findReportedContent,
+  findVisibleReport,
+  insertReport,
+  listVisibleReports,
+  type ReportRow,
+} from '../../db/repositories/reports.js';
+import { createNotFoundError } from '../../errors.js';
+import { t } from '../../i18n.js';
+import type { Report, ReportedType, ReportInput } from '../../schemas/reports.js';
+import { enqueueMail } from '../mail/sendMail.js';
+import { loadMedia } from '../media/attachments.js';
+import { removeMessage } from '../messages/messages.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { removeComment } from '../posts/comments.js';
+import { removePost } from '../posts/posts.js';
+import { requireAdmin } from './members.js';
+import { removeMember } from './membership.js';
+
+const REMOVERS: Record<ReportedType, (context: Context, report: ReportRow, adminId: string) => void> = {
+  post: (context, { resourceId }) => removePost(context, resourceId),
+  comment: (context, { resourceId }) => removeComment(context, resourceId),
+  message: (context, { reporterId, resourceId }) => removeMessage(context, reporterId, resourceId),
+  cardEntry: (context, { resourceId }) => deleteEntryRow(context.database, resourceId),
+  person: (context, { familyId, reportedUserId }, adminId) =>
+    removeMember(context, adminId, familyId, reportedUserId ?? ''),
+};
+
+/** Goes to the admins, or to the server's support address when no admin may see it. */
+export function createReport(context: Context, reporterId: string, { resource, reason }: ReportInput): void {
+  const { database } = context;
+  const content = canView(database, reporterId, resource) && findReportedContent(database, resource.type, resource.id);
+  if (!content) throw createNotFoundError(resource.type, resource.id);
+
+  const { familyId } = content;
+  const report = { type: 'report', id: randomUUID() } as const;
+  const createdAt = getTimestamp(context.clock);
+  insertReport(database, {
+    id: report.id,
+    familyId,
+    reporterId,
+    reportedUserId: content.authorId,
+    type: resource.type,
+    resourceId: resource.id,
+    reason,
+    createdAt,
+  });
+
+  const adminIds = filterViewers(database, listMemberIds(database, familyId), report);
+  const recipientIds = adminIds.filter((adminId) => adminId !== reporterId);
+  notifyUsers(context, {
+    kind: 'reportReceived',
+    group: 'account',
+    familyId,
+    recipientIds,
+    source: report,
+    target: report,
+  });
+  if (adminIds.length > 0) return;
+  enqueueMail(context, context.config.supportEmail, {
+    subject: t('mail.report.subject'),
+    heading: t('mail.report.subject'),
+    paragraphs: [t('mail.report.body', { ...resource, familyId, reporterId }), reason],
+  });
+}
+
+export function listReports(context: Context, userId: string, familyId: string): Report[] {
+  requireAdmin(context, userId, familyId);
+  return listVisibleReports(context.database, { viewerId: userId, familyId }).flatMap((report) => {
+    const content = findReportedContent(context.database, report.type, report.resourceId);
+    return content
+      ? { ...report, ...content, media: loadMedia(context, { type: report.type, id: report.resourceId }) }
+      : [];
+  });
+}
+
+export function resolveReport(context: Context, userId: string, reportId: string, action: 'dismiss' | 'remove'): void {
+  const report = findVisibleReport(context.database, { viewerId: userId, id: reportId });
+  if (!report) throw createNotFoundError('report', reportId);
+  if (action === 'remove') REMOVERS[report.type](context, report, userId);
+  deleteReportsAbout(context.database, report);
+}

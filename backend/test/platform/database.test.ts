@@ -1,0 +1,56 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, it } from 'vitest';
+import { openDatabase } from '../../src/db/database.js';
+import { applyMigrations } from '../../src/db/migrations.js';
+import { createTemporaryDirectory } from '../support/directories.js';
+import { createTestApp, createTestFamily } from '../support/testApp.js';
+
+describe('the database', () => {
+  it('uses WAL with full synchronization and foreign keys', () => {
+    const { connection } = openDatabase(join(createTemporaryDirectory(), 'test.sqlite'));
+
+    const values = ['journal_mode', 'synchronous', 'foreign_keys'].map((name) =>
+      connection.pragma(name, { simple: true }),
+    );
+
+    expect(values).toEqual(['wal', 2, 1]);
+  });
+
+  it('has only STRICT tables', async () => {
+    const { database } = await createTestApp();
+
+    expect(
+      database.pluck(
+        `SELECT name FROM pragma_table_list WHERE type = 'table' AND NOT strict AND name NOT LIKE 'sqlite_%'`,
+      ),
+    ).toEqual([]);
+  });
+
+  it('rolls a failed migration back whole', () => {
+    const directory = createTemporaryDirectory();
+    writeFileSync(join(directory, '001.sql'), 'CREATE TABLE first (id TEXT); NOT SQL;');
+    const database = openDatabase(':memory:');
+
+    expect(() => applyMigrations(database, directory)).toThrow('syntax error');
+    expect(database.get(`SELECT 1 FROM sqlite_schema WHERE name = 'first'`)).toBeUndefined();
+  });
+
+  it('is refused when it is newer than the server', async () => {
+    const { database } = await createTestApp();
+    database.run(`INSERT INTO schema_migrations (name) VALUES ('999_future.sql')`);
+
+    expect(() => applyMigrations(database)).toThrow('newer than this server');
+  });
+
+  it('answers STORAGE_FULL and saves nothing when it cannot grow', async () => {
+    const { app, ann, familyPath } = await createTestFamily({ config: { logLevel: 'silent' } });
+    const { connection } = app.database;
+    connection.pragma(`max_page_count = ${connection.pragma('page_count', { simple: true })}`);
+
+    const response = await ann.post(`${familyPath}/posts`, { text: '🌳'.repeat(5000), audience: 'all' });
+
+    expect(response.body.code).toBe('STORAGE_FULL');
+    expect((await ann.get(`${familyPath}/posts`)).body.items).toEqual([]);
+  });
+});

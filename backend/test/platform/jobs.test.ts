@@ -1,0 +1,79 @@
+import { describe, expect, it, vi } from 'vitest';
+import { defineEvent, defineJob } from '../../src/jobs/definitions.js';
+import { createTestApp } from '../support/testApp.js';
+
+const testJob = defineJob('test.job');
+
+async function createQueue(handler) {
+  const app = await createTestApp({ config: { logLevel: 'silent' } });
+  app.context.jobs.handle(testJob, handler);
+  return { app, jobs: app.context.jobs };
+}
+
+function failTransaction(database, work) {
+  const runAndFail = () => {
+    work();
+    throw new Error('Rolled back.');
+  };
+  expect(() => database.transaction(runAndFail)).toThrow('Rolled back.');
+}
+
+describe('the job queue', () => {
+  it('drops a job whose transaction rolls back', async () => {
+    const handler = vi.fn();
+    const { app, jobs } = await createQueue(handler);
+
+    failTransaction(app.database, () => jobs.enqueue(testJob, 1));
+    await jobs.runDueJobs();
+
+    expect(handler).not.toHaveBeenCalled();
+  });
+
+  it('drops an after-commit callback whose savepoint rolls back', async () => {
+    const { database } = await createTestApp();
+    const calls = [];
+
+    database.transaction(() => {
+      database.afterCommit(() => calls.push('kept'));
+      failTransaction(database, () => database.afterCommit(() => calls.push('dropped')));
+    });
+
+    expect(calls).toEqual(['kept']);
+  });
+
+  it('retries a failed job after its backoff', async () => {
+    const handler = vi.fn().mockImplementationOnce(() => expect.unreachable('First attempt.'));
+    const { app, jobs } = await createQueue(handler);
+    jobs.enqueue(testJob, 1);
+    await jobs.runDueJobs();
+    expect(handler).toHaveBeenCalledTimes(1);
+
+    await app.setTime('2027-06-01T12:00:05Z');
+
+    expect(handler).toHaveBeenCalledTimes(2);
+  });
+
+  it('replaces a job that has the same key', async () => {
+    const handler = vi.fn();
+    const { jobs } = await createQueue(handler);
+
+    jobs.enqueue(testJob, 'first', { key: 'key' });
+    jobs.enqueue(testJob, 'second', { key: 'key' });
+    await jobs.runDueJobs();
+
+    expect(handler.mock.calls).toEqual([['second']]);
+  });
+
+  it('runs one subscriber although another fails', async () => {
+    const { jobs } = await createQueue(vi.fn());
+    const event = defineEvent('test.event');
+    const handler = vi.fn();
+    jobs.subscribe(event, 'failing', () => expect.unreachable('Always fails.'));
+    jobs.subscribe(event, 'working', handler);
+
+    jobs.raise(event, 1);
+    await jobs.runDueJobs();
+
+    expect(handler).toHaveBeenCalledOnce();
+  });
+});
