@@ -1,0 +1,48 @@
+import { createFakeServices } from '../../../test/fakeServices';
+import { createMember, SERVER_URL } from '../../../test/renderApp';
+import { createI18n } from '../../i18n';
+import { createRuntime } from '../../runtime';
+import { collectNotifications } from '../collectNotifications';
+
+/** Ann's phone, with no screen mounted, after Ben has posted. */
+async function createClosedApp() {
+  const ann = await createMember('Ann');
+  const ben = await createMember('Ben Oak', { familyId: ann.familyId });
+  const services = createFakeServices();
+  const runtime = createRuntime(services, SERVER_URL);
+  await runtime.signIn(ann.token);
+
+  async function postAndCollect(text?) {
+    if (text) await ben.api.post(`${ben.familyPath}/posts`, { text, audience: 'all' });
+    await ben.api.get('/dev/push');
+    await collectNotifications(runtime, createI18n().t);
+  }
+  await postAndCollect('Hello');
+  return { present: services.notifications.present, postAndCollect };
+}
+
+describe('collectNotifications', () => {
+  it('raises a system notification with the sender, the text and a link', async () => {
+    const { present } = await createClosedApp();
+
+    expect(present.mock.calls).toMatchObject([
+      [{ title: 'Ben shared a post', body: 'Hello', link: expect.stringContaining('linden://open/post/') }],
+    ]);
+  });
+
+  it('does not raise the same one twice', async () => {
+    const { present, postAndCollect } = await createClosedApp();
+
+    await postAndCollect();
+
+    expect(present).toHaveBeenCalledTimes(1);
+  });
+
+  it('raises a merged one again with its new count', async () => {
+    const { present, postAndCollect } = await createClosedApp();
+
+    await postAndCollect('Again');
+
+    expect(present).toHaveBeenLastCalledWith(expect.objectContaining({ title: 'Ben shared 2 posts' }));
+  });
+});

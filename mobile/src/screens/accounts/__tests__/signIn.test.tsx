@@ -1,0 +1,86 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import axios from 'axios';
+import { createMember, renderApp, SERVER_URL } from '../../../../test/renderApp';
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+async function readMailCode(email) {
+  const { data } = await axios.get(`${SERVER_URL}/dev/mail`);
+  return data.items.findLast((mail) => mail.to === email).text.match(/^\d{6}$/m)[0];
+}
+
+async function submitCredentials(email, password) {
+  await userEvent.paste(await screen.findByLabelText('Your email'), email);
+  await userEvent.paste(screen.getByLabelText('Password'), password);
+  await pressButton('Sign in');
+}
+
+describe('signing in', () => {
+  it('opens the family after a mailed code', async () => {
+    const { email } = await createMember('Ann', { familyName: 'The Oaks' });
+    await renderApp({ route: 'SignIn' });
+    await userEvent.paste(await screen.findByLabelText('Your email'), email);
+    await pressButton('Email me a code instead');
+
+    await userEvent.paste(await screen.findByLabelText('Six-digit code'), await readMailCode(email));
+    await pressButton('Continue');
+
+    expect(await screen.findByText('The Oaks')).toBeOnTheScreen();
+  });
+
+  it('shows the reason for a refusal', async () => {
+    await renderApp({ route: 'SignIn' });
+
+    await submitCredentials('nobody@example.com', 'wrong password');
+
+    expect(await screen.findByText(/email and password don’t match/)).toBeOnTheScreen();
+  });
+
+  it('asks to retry when the server is unreachable', async () => {
+    const { runtime } = await renderApp({ route: 'SignIn' });
+    runtime.api.http.defaults.adapter = () => Promise.reject(new axios.AxiosError('Network Error'));
+
+    await submitCredentials('ann@example.com', 'any password');
+
+    expect(await screen.findByText(/can’t reach Linden/)).toBeOnTheScreen();
+  });
+});
+
+describe('signing up', () => {
+  it('asks for the terms before sending anything', async () => {
+    await renderApp({ route: 'SignUp' });
+
+    await pressButton('Create account');
+
+    expect(await screen.findByText('Please agree to the terms to continue.')).toBeOnTheScreen();
+  });
+});
+
+describe('signing out', () => {
+  it('warns about an unsent write', async () => {
+    const { services, runtime } = await renderApp({ member: await createMember('Ann'), route: 'Settings' });
+    services.network.setOnline(false);
+    runtime.writeQueue.enqueue({
+      operationId: 'updateAccount',
+      request: { body: {} },
+      files: [],
+      invalidates: [],
+      summary: '',
+      lane: 'default',
+    });
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/1 item hasn’t been sent yet/)).toBeOnTheScreen();
+  });
+
+  it('clears the token and the cached family', async () => {
+    const { services, runtime } = await renderApp({ member: await createMember('Ann'), route: 'You' });
+    await screen.findByText('Ann');
+
+    await runtime.signOut();
+
+    expect(await services.secureStorage.getItem('sessionToken')).toBeNull();
+    expect(await services.cacheStorage.getItem('queryCache')).toBeNull();
+  });
+});

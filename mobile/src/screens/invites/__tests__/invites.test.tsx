@@ -1,0 +1,37 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createMember, renderApp } from '../../../../test/renderApp';
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+describe('inviting', () => {
+  it('says that a member is already a member', async () => {
+    const ann = await createMember('Ann');
+    const ben = await createMember('Ben', { familyId: ann.familyId });
+    await renderApp({ member: ann, route: 'Invite' });
+
+    await userEvent.paste(await screen.findByLabelText('Their email'), ben.email);
+    await pressButton('Send invite');
+
+    expect(await screen.findByText(/already a member/)).toBeOnTheScreen();
+  });
+
+  it('hands a personal link to the share sheet', async () => {
+    const { services } = await renderApp({ member: await createMember('Ann'), route: 'Invite' });
+
+    await pressButton('Send by text');
+
+    await waitFor(() => expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('/invite/')));
+  });
+
+  it('joins a second family from a pasted message', async () => {
+    const ben = await createMember('Ben', { familyName: 'The Elms' });
+    const { data: invite } = await ben.api.post(`${ben.familyPath}/invites`, { relationType: 'partner' });
+    await renderApp({ member: await createMember('Ann'), route: 'JoinFamily' });
+    await userEvent.paste(await screen.findByLabelText('Invite link'), `Join us: ${invite.url}.`);
+    await pressButton('Continue');
+
+    await pressButton('Accept invite');
+
+    expect(await screen.findByRole('button', { name: 'The Elms, switch family' })).toBeOnTheScreen();
+  });
+});
