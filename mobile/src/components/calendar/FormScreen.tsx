@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { Button, ErrorNotice, Notice, Screen } from '../ui';
+
+interface FormScreenProps<Values extends FieldValues, Result> {
+  title: string;
+  submitLabel: string;
+  form: UseFormReturn<Values>;
+  onSubmit(values: Values): Promise<Result>;
+  /** Navigates away. */
+  onSaved(result: Result): void;
+  children: ReactNode;
+}
+
+/** A form with its submit button. It shows a failed save, keeps the values, and asks before they are discarded. */
+export function FormScreen<Values extends FieldValues, Result>(props: FormScreenProps<Values, Result>): ReactNode {
+  const { title, submitLabel, form, onSubmit, onSaved, children } = props;
+  const { t } = useTranslation();
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const allowLeaving = useDiscardGuard(isDirty);
+  const [saveError, setSaveError] = useState<unknown>();
+
+  async function saveValues(values: Values): Promise<void> {
+    try {
+      const result = await onSubmit(values);
+      allowLeaving();
+      onSaved(result);
+    } catch (error) {
+      setSaveError(error);
+    }
+  }
+
+  const footer = (
+    <>
+      {Object.keys(errors).length > 0 ? (
+        <Notice tone="danger" icon="alert-circle" message={t('calendar.checkFields')} />
+      ) : (
+        <ErrorNotice error={saveError} />
+      )}
+      <Button label={submitLabel} isLoading={isSubmitting} onPress={() => form.handleSubmit(saveValues)()} />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      {children}
+    </Screen>
+  );
+}

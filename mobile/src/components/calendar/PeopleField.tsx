@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { PeoplePicker, type PickablePerson } from '../people/PeoplePicker';
+import { FieldButton } from '../ui';
+
+interface PeopleFieldProps {
+  label: string;
+  people: PickablePerson[];
+  /** Person ids. */
+  value: string[];
+  onChange(personIds: string[]): void;
+  hint?: string;
+  error?: string;
+}
+
+export function PeopleField({ label, people, value, onChange, hint, error }: PeopleFieldProps): ReactNode {
+  const formatNames = useFirstNames();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <FieldButton
+        label={label}
+        icon="users"
+        text={value.length > 0 ? formatNames(...value) : undefined}
+        hint={hint}
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
+      <PeoplePicker
+        title={label}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        people={people}
+        selectedIds={value}
+        onChange={onChange}
+      />
+    </>
+  );
+}

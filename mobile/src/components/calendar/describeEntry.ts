@@ -1,0 +1,41 @@
+import { TZDate } from '@date-fns/tz';
+import type { TFunction } from 'i18next';
+import type { Schemas } from '../../api/types';
+import { formatTime, getDeviceTimeZone } from '../../utils/dates';
+import { formatDateRange, getZoneCity } from '../../utils/schedule';
+import { getFirstName } from '../../utils/text';
+
+type Entry = Schemas['CalendarEntry'];
+
+export function isAnniversary(entry: Entry): boolean {
+  return entry.target.type === 'person';
+}
+
+export function getEntryTitle(t: TFunction, { kind, title, yearCount }: Entry): string {
+  const name = getFirstName(title);
+  if (kind === 'birthday') {
+    return yearCount ? t('calendar.turnsAge', { name, age: yearCount }) : t('calendar.birthday', { name });
+  }
+  if (kind === 'memorialBirthday') return t('calendar.memorialBirthday', { name });
+  return kind === 'deathAnniversary' ? t('calendar.deathAnniversary', { name }) : title;
+}
+
+/** "11:30 PM in Los Angeles", or nothing when the clocks there and here agree. */
+export function describeTimeElsewhere(t: TFunction, instant: string, timeZone: string): string | undefined {
+  const timeThere = new TZDate(instant, timeZone);
+  if (timeThere.getTimezoneOffset() === new TZDate(instant, getDeviceTimeZone()).getTimezoneOffset()) return undefined;
+  return t('calendar.timeInCity', { time: formatTime(timeThere), city: getZoneCity(timeZone) });
+}
+
+export function getEntrySubtitle(t: TFunction, entry: Entry): string {
+  const { startsAt, timeZone, travellerCount } = entry;
+  return [
+    formatDateRange(entry),
+    startsAt && formatTime(new TZDate(startsAt, getDeviceTimeZone())),
+    startsAt && timeZone && describeTimeElsewhere(t, startsAt, timeZone),
+    travellerCount && t('calendar.travellerCount', { count: travellerCount }),
+    entry.isCancelled && t('events.cancelled'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

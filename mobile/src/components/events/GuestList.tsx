@@ -1,0 +1,116 @@
+import { Fragment, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import type { RsvpAnswer } from '../../hooks/events/useEvents';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useAccount } from '../../hooks/useSession';
+import type { Tone } from '../../theme';
+import { Avatar } from '../people/Avatar';
+import { PersonName } from '../people/PersonName';
+import { Icon, ListGroup, ListRow, SectionHeading, Sheet, Tag, Text } from '../ui';
+
+type Guest = Schemas['Guest'];
+
+const ANSWERS = ['yes', 'maybe', 'no', 'none'] as const;
+const ANSWER_TONES: Record<RsvpAnswer, Tone> = { yes: 'success', maybe: 'celebration', no: 'danger', none: 'neutral' };
+
+interface GuestListProps {
+  event: Schemas['Event'];
+  guests: Guest[];
+  onAnswer(personId: string, answer: RsvpAnswer): void;
+}
+
+function GuestRow({ guest, hostIds, onPress }: { guest: Guest; hostIds: string[]; onPress?(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { findPerson, findByUserId } = useDirectory();
+  const formatNames = useFirstNames();
+  const person = findPerson(guest.personId);
+  const setter = findByUserId(guest.setBy);
+  const hostIndex = hostIds.indexOf(person?.userId ?? '');
+  const notes = [
+    hostIndex >= 0 && t(hostIndex === 0 ? 'events.host' : 'events.coHost'),
+    setter && t('events.setBy', { name: formatNames(setter.id) }),
+  ];
+  return (
+    <ListRow
+      title={person?.name ?? t('common.someone')}
+      titleContent={<PersonName person={person} />}
+      subtitle={notes.filter(Boolean).join(' · ')}
+      leading={<Avatar person={person} size={40} />}
+      trailing={
+        <>
+          {guest.answer !== 'none' && (
+            <Tag tone={ANSWER_TONES[guest.answer]} label={t(`events.answers.${guest.answer}`)} />
+          )}
+          {onPress && <Icon name="chevron-down" size={18} color="textMuted" />}
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+/** The guests, grouped by answer. A host can change any answer, and a guardian those of their profiles. */
+export function GuestList({ event, guests, onAnswer }: GuestListProps): ReactNode {
+  const { t } = useTranslation();
+  const { managedPeople } = useDirectory();
+  const formatNames = useFirstNames();
+  const isHost = event.hostIds.includes(useAccount().id);
+  const [editedGuest, setEditedGuest] = useState<Guest>();
+  const canAnswerFor = ({ personId }: Guest): boolean =>
+    !event.isCancelled && (isHost || managedPeople.some((person) => person.id === personId));
+  const groups = ANSWERS.map((answer) => ({ answer, members: guests.filter((guest) => guest.answer === answer) }));
+
+  function selectAnswer(personId: string, answer: RsvpAnswer): void {
+    setEditedGuest(undefined);
+    onAnswer(personId, answer);
+  }
+
+  return (
+    <>
+      {groups
+        .filter(({ members }) => members.length > 0)
+        .map(({ answer, members }) => (
+          <Fragment key={answer}>
+            <SectionHeading
+              title={t('events.guestGroup', { answer: t(`events.answers.${answer}`), count: members.length })}
+            />
+            <ListGroup>
+              {members.map((guest) => (
+                <GuestRow
+                  key={guest.personId}
+                  guest={guest}
+                  hostIds={event.hostIds}
+                  onPress={canAnswerFor(guest) ? () => setEditedGuest(guest) : undefined}
+                />
+              ))}
+            </ListGroup>
+          </Fragment>
+        ))}
+      {isHost && !event.isCancelled && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('events.hostHint')}
+        </Text>
+      )}
+      {editedGuest && (
+        <Sheet
+          title={t('events.answerFor', { name: formatNames(editedGuest.personId) })}
+          isOpen
+          onClose={() => setEditedGuest(undefined)}
+        >
+          <ListGroup>
+            {ANSWERS.map((answer) => (
+              <ListRow
+                key={answer}
+                title={t(`events.answers.${answer}`)}
+                selection={{ role: 'radio', isSelected: answer === editedGuest.answer }}
+                onPress={() => selectAnswer(editedGuest.personId, answer)}
+              />
+            ))}
+          </ListGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import type { RequestBody, Schemas } from '../../api/types';
+import type { MediaItem } from '../../api/upload';
+import type { Directory } from '../../hooks/people/useDirectory';
+import { getDeviceTimeZone, toCalendarDate } from '../../utils/dates';
+import { addCalendarDays, toInstant, toZonedTime, type ZonedTime } from '../../utils/schedule';
+
+export interface EventFormValues {
+  title: string;
+  place: string;
+  notes: string;
+  cover: MediaItem | null;
+  isAllDay: boolean;
+  start: ZonedTime;
+  end: ZonedTime;
+  isForWholeFamily: boolean;
+  guestPersonIds: string[];
+  coHostPersonIds: string[];
+  isGiftExchange: boolean;
+  budgetNote: string;
+}
+
+const DEFAULT_START_TIME = '18:00';
+const DEFAULT_END_TIME = '20:00';
+
+/** The default date is tomorrow. */
+export function createEventValues(date = addCalendarDays(toCalendarDate(new Date()), 1)): EventFormValues {
+  const timeZone = getDeviceTimeZone();
+  return {
+    title: '',
+    place: '',
+    notes: '',
+    cover: null,
+    isAllDay: false,
+    start: { date, time: DEFAULT_START_TIME, timeZone },
+    end: { date, time: DEFAULT_END_TIME, timeZone },
+    isForWholeFamily: true,
+    guestPersonIds: [],
+    coHostPersonIds: [],
+    isGiftExchange: false,
+    budgetNote: '',
+  };
+}
+
+export function toEventValues(event: Schemas['Event'], { me, findByUserId }: Directory): EventFormValues {
+  const { title, place, notes, cover, isAllDay, isGiftExchange, budgetNote, timeZone } = event;
+  const isSomeoneElse = (personId: string): boolean => personId !== me?.id;
+  return {
+    ...{ title, place, notes, cover, isAllDay, isGiftExchange, budgetNote },
+    start: isAllDay
+      ? { date: event.startDate, time: DEFAULT_START_TIME, timeZone }
+      : toZonedTime(event.startsAt, timeZone),
+    end: isAllDay ? { date: event.endDate, time: DEFAULT_END_TIME, timeZone } : toZonedTime(event.endsAt, timeZone),
+    isForWholeFamily: event.audience === 'all',
+    guestPersonIds: event.audience === 'all' ? [] : event.guests.map((guest) => guest.personId).filter(isSomeoneElse),
+    coHostPersonIds: event.hostIds.flatMap((userId) => findByUserId(userId)?.id ?? []).filter(isSomeoneElse),
+  };
+}
+
+export function getEventSpan(values: Pick<EventFormValues, 'isAllDay' | 'start' | 'end'>): {
+  startsAt: string;
+  endsAt: string;
+} {
+  const getInstant = (zonedTime: ZonedTime): string =>
+    toInstant(values.isAllDay ? { ...zonedTime, time: '12:00' } : zonedTime);
+  return { startsAt: getInstant(values.start), endsAt: getInstant(values.end) };
+}
+
+export function toEventInput(values: EventFormValues, { findPerson }: Directory): RequestBody<'createEvent'> {
+  const { title, place, notes, isAllDay, guestPersonIds, isGiftExchange, budgetNote } = values;
+  return {
+    ...{ title, place, notes, isAllDay, guestPersonIds, isGiftExchange, budgetNote },
+    ...getEventSpan(values),
+    timeZone: values.start.timeZone,
+    coverMediaId: values.cover?.id ?? null,
+    audience: values.isForWholeFamily ? 'all' : 'selected',
+    coHostIds: values.coHostPersonIds.flatMap((personId) => findPerson(personId)?.userId ?? []),
+  };
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useDrawActions } from '../../hooks/giftDraws/useGiftDraw';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { Avatar } from '../people/Avatar';
+import { Button, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
+
+function ParticipantRow({
+  personId,
+  subtitle,
+  action,
+}: {
+  personId: string;
+  subtitle?: string;
+  action?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const person = useDirectory().findPerson(personId);
+  return (
+    <ListRow
+      title={person?.name ?? t('common.someone')}
+      subtitle={subtitle}
+      leading={<Avatar person={person} size={40} />}
+      action={action}
+    />
+  );
+}
+
+/** Before the draw, the guests who are going. After it, those in the draw and those who could be added. */
+export function DrawParticipants({ event }: { event: Schemas['Event'] }): ReactNode {
+  const { t } = useTranslation();
+  const { confirm, showError } = useFeedback();
+  const formatNames = useFirstNames();
+  const { addition, removal } = useDrawActions();
+  const goingIds = event.guests.filter((guest) => guest.answer === 'yes').map((guest) => guest.personId);
+  const participantIds = event.draw?.participantIds ?? goingIds;
+  const lateIds = goingIds.filter((personId) => !participantIds.includes(personId));
+
+  async function changeParticipant(change: 'add' | 'remove', personId: string): Promise<void> {
+    const question = {
+      title: t(`giftDraws.${change}Title`, { name: formatNames(personId) }),
+      message: t('giftDraws.changeMessage'),
+      confirmLabel: t(`common.${change}`),
+      isDestructive: change === 'remove',
+    };
+    if (!(await confirm(question))) return;
+    await (change === 'add' ? addition : removal)
+      .mutateAsync({ path: { eventId: event.id, personId } })
+      .catch(showError);
+  }
+
+  function renderButton(change: 'add' | 'remove', personId: string): ReactNode {
+    return (
+      <Button
+        label={t(`common.${change}`)}
+        accessibilityLabel={`${t(`common.${change}`)} ${formatNames(personId)}`}
+        variant={change === 'add' ? 'secondary' : 'dangerText'}
+        size="small"
+        isDisabled={addition.isPending || removal.isPending}
+        onPress={() => changeParticipant(change, personId)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {lateIds.length > 0 && (
+        <>
+          <SectionHeading title={t('giftDraws.lateGuests')} />
+          <ListGroup>
+            {lateIds.map((personId) => (
+              <ParticipantRow key={personId} personId={personId} action={renderButton('add', personId)} />
+            ))}
+          </ListGroup>
+        </>
+      )}
+      <SectionHeading title={t('giftDraws.participants', { count: participantIds.length })} />
+      <ListGroup>
+        {participantIds.map((personId) => (
+          <ParticipantRow
+            key={personId}
+            personId={personId}
+            subtitle={goingIds.includes(personId) ? undefined : t('giftDraws.noLongerGoing')}
+            action={event.draw && renderButton('remove', personId)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

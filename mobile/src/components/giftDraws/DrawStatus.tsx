@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useAccount, useMembership } from '../../hooks/useSession';
+import { Button, HeroCard, Icon, ListGroup, ListRow, Row, Stack, Text } from '../ui';
+
+interface DrawBannerProps {
+  title: string;
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+function DrawBanner({ title, message, action }: DrawBannerProps): ReactNode {
+  return (
+    <HeroCard>
+      <Row gap="md" wrap justify="flex-end">
+        <Icon name="gift" size={26} color="onPrimary" />
+        <Stack gap="none" grow style={{ minWidth: 130 }}>
+          <Text variant="title" color="onPrimary">
+            {title}
+          </Text>
+          <Text variant="caption" color="onPrimary">
+            {message}
+          </Text>
+        </Stack>
+        {action && <Button {...action} variant="outline" size="small" />}
+      </Row>
+    </HeroCard>
+  );
+}
+
+/** The state of an event's gift draw, with the viewer's next step. */
+export function DrawStatus({ event }: { event: Schemas['Event'] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatNames = useFirstNames();
+  const ownPersonId = useMembership().personId;
+  const isHost = event.hostIds.includes(useAccount().id);
+  const { draw, id: eventId } = event;
+  const openDraw = (): void => navigation.navigate('GiftDraw', { eventId });
+  const openMatch = (personId: string): void => navigation.navigate('GiftMatch', { eventId, personId });
+
+  if (!draw) {
+    return (
+      <DrawBanner
+        title={t('giftDraws.notDrawn')}
+        message={t('giftDraws.notDrawnMessage')}
+        action={isHost ? { label: t('giftDraws.draw'), onPress: openDraw } : undefined}
+      />
+    );
+  }
+
+  const ownState = draw.ownGivers.find((giver) => giver.personId === ownPersonId)?.state;
+  const managedGivers = draw.ownGivers.filter((giver) => giver.personId !== ownPersonId);
+  return (
+    <>
+      <DrawBanner
+        title={t(ownState === 'changed' ? 'giftDraws.changed' : 'giftDraws.drawn')}
+        message={t(ownState ? 'giftDraws.drawnMessage' : 'giftDraws.notInDraw')}
+        action={ownState && { label: t(`giftDraws.openMatch.${ownState}`), onPress: () => openMatch(ownPersonId) }}
+      />
+      {(isHost || managedGivers.length > 0) && (
+        <ListGroup>
+          {managedGivers.map(({ personId, state }) => (
+            <ListRow
+              key={personId}
+              icon="gift"
+              tone="celebration"
+              title={t('giftDraws.managedMatch', { name: formatNames(personId) })}
+              subtitle={t(`giftDraws.states.${state}`)}
+              onPress={() => openMatch(personId)}
+            />
+          ))}
+          {isHost && (
+            <ListRow
+              icon="shuffle"
+              title={t('giftDraws.manage')}
+              subtitle={t('giftDraws.revealedCount', { count: draw.revealedCount, total: draw.participantIds.length })}
+              onPress={openDraw}
+            />
+          )}
+        </ListGroup>
+      )}
+    </>
+  );
+}

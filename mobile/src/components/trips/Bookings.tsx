@@ -1,0 +1,67 @@
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { spacing } from '../../theme';
+import { Card, IconButton, IconTile, Notice, Row, SectionHeading, Text } from '../ui';
+import { FlightCard } from './FlightCard';
+import { TripItemDetails } from './TripItemDetails';
+
+type TripItem = Schemas['TripItem'];
+
+interface BookingsProps {
+  trip: Schemas['Trip'];
+  kind: 'flight' | 'lodging';
+  onOpenItem(item: TripItem): void;
+}
+
+function LodgingCard({ lodging, onOpen }: { lodging: TripItem; onOpen(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card style={{ gap: spacing.sm }}>
+      <Row gap="md">
+        <IconTile name="home" tone="success" />
+        <Text variant="title" style={{ flex: 1 }}>
+          {lodging.title}
+        </Text>
+        {lodging.canEdit && (
+          <IconButton icon="more-horizontal" label={t('common.more')} color="textMuted" onPress={onOpen} />
+        )}
+      </Row>
+      <TripItemDetails item={{ ...lodging, personIds: [] }} />
+    </Card>
+  );
+}
+
+/** Flights or lodging by person. People who share all of their bookings share a heading. */
+export function Bookings({ trip, kind, onOpenItem }: BookingsProps): ReactNode {
+  const { t } = useTranslation();
+  const formatNames = useFirstNames();
+  const bookings = trip.items.filter((item) => item.kind === kind);
+  const groups = new Map<string, { personIds: string[]; items: TripItem[] }>();
+  for (const personId of new Set([...trip.travellerPersonIds, ...bookings.flatMap((item) => item.personIds)])) {
+    const items = bookings.filter((item) => item.personIds.includes(personId));
+    const key = items.map((item) => item.id).join();
+    groups.set(key, { items, personIds: [...(groups.get(key)?.personIds ?? []), personId] });
+  }
+  const unbookedIds = groups.get('')?.personIds;
+  groups.delete('');
+
+  return (
+    <>
+      {[...groups].map(([key, { personIds, items }]) => (
+        <Fragment key={key}>
+          <SectionHeading title={formatNames(...personIds)} />
+          {items.map((item) =>
+            kind === 'flight' ? (
+              <FlightCard key={item.id} flight={item} showsDate onPress={() => onOpenItem(item)} />
+            ) : (
+              <LodgingCard key={item.id} lodging={item} onOpen={() => onOpenItem(item)} />
+            ),
+          )}
+        </Fragment>
+      ))}
+      {unbookedIds && <Notice message={t('trips.unbooked', { names: formatNames(...unbookedIds) })} />}
+    </>
+  );
+}

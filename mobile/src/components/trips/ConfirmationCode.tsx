@@ -1,0 +1,43 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { Icon, Stack, Text, Touchable, useFeedback } from '../ui';
+
+/** Copies the code on a tap. Renders nothing without one. */
+export function ConfirmationCode({ code }: { code: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { showToast } = useFeedback();
+
+  async function copyCode(): Promise<void> {
+    await setStringAsync(code);
+    showToast(t('common.copied'));
+  }
+
+  if (code === '') return null;
+  return (
+    <Touchable label={t('trips.copyCode', { code })} onPress={copyCode} style={styles.box}>
+      <Stack gap="none" grow>
+        <Text variant="caption" color="primary">
+          {t('trips.codeHint')}
+        </Text>
+        <Text variant="title" color="primary">
+          {code}
+        </Text>
+      </Stack>
+      <Icon name="copy" color="primary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+    backgroundColor: colors.primaryTint,
+  },
+}));

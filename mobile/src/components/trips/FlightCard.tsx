@@ -1,0 +1,119 @@
+import { TZDate } from '@date-fns/tz';
+import { differenceInCalendarDays } from 'date-fns';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { createThemedStyles } from '../../theme';
+import { formatDay, formatTime, parseCalendarDate } from '../../utils/dates';
+import { getDuration } from '../../utils/itinerary';
+import { toZonedTime } from '../../utils/schedule';
+import { AvatarStack } from '../people/Avatar';
+import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
+
+type TripItem = Schemas['TripItem'];
+
+function formatFlightDuration(t: TFunction, { startsAt, endsAt }: TripItem): string | undefined {
+  return endsAt ? t('trips.duration', getDuration(startsAt, endsAt)) : undefined;
+}
+
+/** The local time of landing, marked when its date differs from the date of departure. */
+function formatArrivalTime(t: TFunction, { startsAt, startTimeZone, endsAt, endTimeZone }: TripItem): string {
+  if (!endsAt) return '';
+  const getDay = (instant: string, timeZone: string): Date => parseCalendarDate(toZonedTime(instant, timeZone).date);
+  const dayCount = differenceInCalendarDays(getDay(endsAt, endTimeZone), getDay(startsAt, startTimeZone));
+  const time = formatTime(new TZDate(endsAt, endTimeZone));
+  if (dayCount === 0) return time;
+  return `${time} ${dayCount > 0 ? t('trips.daysLater', { count: dayCount }) : t('trips.dayBefore')}`;
+}
+
+function FlightEnd(props: { airport: string; city: string; time: string; align: 'left' | 'right' }): ReactNode {
+  const { airport, city, time, align } = props;
+  return (
+    <Stack gap="none" grow>
+      <Text role="none" variant="heading" align={align}>
+        {airport}
+      </Text>
+      <Text variant="label" align={align}>
+        {time}
+      </Text>
+      <Text variant="caption" color="textMuted" align={align}>
+        {city}
+      </Text>
+    </Stack>
+  );
+}
+
+export function FlightRoute({ flight }: { flight: TripItem }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const departureTime = formatTime(new TZDate(flight.startsAt, flight.startTimeZone));
+  return (
+    <Row align="flex-start">
+      <FlightEnd airport={flight.departureAirport} city={flight.departureCity} time={departureTime} align="left" />
+      <Stack gap="xs" align="center" grow style={styles.path}>
+        <Row gap="xs">
+          <View style={styles.line} />
+          <Icon name="send" size={16} color="accent" />
+          <View style={styles.line} />
+        </Row>
+        <Text variant="caption" color="textMuted" align="center">
+          {formatFlightDuration(t, flight)}
+        </Text>
+      </Stack>
+      <FlightEnd
+        airport={flight.arrivalAirport}
+        city={flight.arrivalCity}
+        time={formatArrivalTime(t, flight)}
+        align="right"
+      />
+    </Row>
+  );
+}
+
+interface FlightCardProps {
+  flight: TripItem;
+  /** Heads the card with the date, for a list that is already by person. */
+  showsDate?: boolean;
+  onPress(): void;
+}
+
+export function FlightCard({ flight, showsDate, onPress }: FlightCardProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { findPerson } = useDirectory();
+  const names = useFirstNames()(...flight.personIds);
+  const departure = new TZDate(flight.startsAt, flight.startTimeZone);
+  const owners = flight.personIds.length === 1 ? t('trips.flightOf', { name: names }) : names;
+  const title = showsDate ? formatDay(departure) : owners;
+  const route = t('trips.route', {
+    from: flight.departureAirport,
+    to: flight.arrivalAirport,
+    time: formatTime(departure),
+  });
+  return (
+    <Touchable label={`${title}, ${route}`} onPress={onPress}>
+      <Card>
+        <Row>
+          {!showsDate && <AvatarStack people={flight.personIds.map(findPerson)} size={32} limit={3} />}
+          <Text variant="rowTitle" style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {flight.flightNumber}
+          </Text>
+        </Row>
+        <FlightRoute flight={flight} />
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  title: { flex: 1 },
+  path: { marginTop: 7 },
+  line: { width: 26, height: 2, borderRadius: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,41 @@
+import { TZDate } from '@date-fns/tz';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { formatDay, formatTime } from '../../utils/dates';
+import { DetailLine } from '../calendar/DetailLine';
+import { ConfirmationCode } from './ConfirmationCode';
+
+function formatLocalTime(instant: string, timeZone: string): string {
+  const date = new TZDate(instant, timeZone);
+  return `${formatDay(date)}, ${formatTime(date)}`;
+}
+
+/** The facts of a lodging or an activity. */
+export function TripItemDetails({ item }: { item: Schemas['TripItem'] }): ReactNode {
+  const { t } = useTranslation();
+  const formatNames = useFirstNames();
+  const start = formatLocalTime(item.startsAt, item.startTimeZone);
+  return (
+    <>
+      {item.kind === 'lodging' ? (
+        <>
+          <DetailLine icon="log-in" text={t('trips.checkInAt', { time: start })} />
+          {item.endsAt && (
+            <DetailLine
+              icon="log-out"
+              text={t('trips.checkOutAt', { time: formatLocalTime(item.endsAt, item.endTimeZone) })}
+            />
+          )}
+        </>
+      ) : (
+        <DetailLine icon="clock" text={start} />
+      )}
+      <DetailLine icon="map-pin" text={item.address} />
+      <DetailLine icon="users" text={formatNames(...item.personIds)} />
+      <DetailLine icon="align-left" text={item.detail} />
+      <ConfirmationCode code={item.confirmationCode} />
+    </>
+  );
+}

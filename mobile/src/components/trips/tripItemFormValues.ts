@@ -1,0 +1,54 @@
+import type { RequestBody, Schemas } from '../../api/types';
+import { getDeviceTimeZone } from '../../utils/dates';
+import { toInstant, toZonedTime, type ZonedTime } from '../../utils/schedule';
+
+type Trip = Schemas['Trip'];
+type TripItem = Schemas['TripItem'];
+
+const EMPTY_TEXTS = {
+  title: '',
+  detail: '',
+  flightNumber: '',
+  departureAirport: '',
+  departureCity: '',
+  arrivalAirport: '',
+  arrivalCity: '',
+  address: '',
+  confirmationCode: '',
+};
+
+export type TripItemFormValues = typeof EMPTY_TEXTS & { personIds: string[]; start: ZonedTime; end: ZonedTime };
+
+/** Where the trip takes place, as far as its items tell. */
+function guessDestinationZone({ items }: Trip): string {
+  return (items.find((item) => item.kind !== 'flight') ?? items[0])?.endTimeZone ?? getDeviceTimeZone();
+}
+
+export function createTripItemValues(trip: Trip, kind: TripItem['kind'], personIds: string[]): TripItemFormValues {
+  const timeZone = guessDestinationZone(trip);
+  const date = trip.startDate;
+  const spans = {
+    flight: { start: { date, time: '09:00', timeZone: getDeviceTimeZone() }, end: { date, time: '12:00', timeZone } },
+    lodging: { start: { date, time: '15:00', timeZone }, end: { date: trip.endDate, time: '11:00', timeZone } },
+    activity: { start: { date, time: '10:00', timeZone }, end: { date, time: '10:00', timeZone } },
+  };
+  return { ...EMPTY_TEXTS, personIds, ...spans[kind] };
+}
+
+export function toTripItemValues(item: TripItem): TripItemFormValues {
+  const { id, tripId, kind, canEdit, startsAt, startTimeZone, endsAt, endTimeZone, ...values } = item;
+  return { ...values, start: toZonedTime(startsAt, startTimeZone), end: toZonedTime(endsAt ?? startsAt, endTimeZone) };
+}
+
+export function toTripItemInput(
+  kind: TripItem['kind'],
+  { start, end, ...values }: TripItemFormValues,
+): RequestBody<'createTripItem'> {
+  return {
+    ...values,
+    kind,
+    startsAt: toInstant(start),
+    startTimeZone: start.timeZone,
+    ...(kind !== 'activity' && { endsAt: toInstant(end), endTimeZone: end.timeZone }),
+  };
+}

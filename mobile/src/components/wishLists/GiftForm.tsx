@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
+import type { RequestBody, Schemas } from '../../api/types';
+import type { MediaItem } from '../../api/upload';
+import { formatPrice, parseLink, parsePriceCents } from '../../utils/gifts';
+import { FormScreen } from '../calendar/FormScreen';
+import { PhotoField } from '../media/PhotoField';
+import { Card, FormTextField, Notice } from '../ui';
+
+interface GiftFormProps {
+  title: string;
+  submitLabel: string;
+  gift: Schemas['WishItem'] | Schemas['GiftIdea'] | undefined;
+  notice?: string;
+  hasPhoto?: boolean;
+  onSave(gift: RequestBody<'updateGiftIdea'>, photo: MediaItem | null): Promise<unknown>;
+}
+
+/** The form of a wish and of a gift idea. */
+export function GiftForm({ title, submitLabel, gift, notice, hasPhoto, onSave }: GiftFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useForm({
+    defaultValues: {
+      title: gift?.title ?? '',
+      link: gift?.link ?? '',
+      price: typeof gift?.priceCents === 'number' ? formatPrice(gift.priceCents) : '',
+      note: gift?.note ?? '',
+      photo: (gift && 'photo' in gift ? gift.photo : null) as MediaItem | null,
+    },
+  });
+  const { control } = form;
+  const photoField = useController({ control, name: 'photo' }).field;
+
+  return (
+    <FormScreen
+      title={title}
+      submitLabel={submitLabel}
+      form={form}
+      onSubmit={({ link, price, photo, ...texts }) =>
+        onSave({ ...texts, link: parseLink(link) ?? null, priceCents: parsePriceCents(price) ?? null }, photo)
+      }
+      onSaved={() => navigation.goBack()}
+    >
+      {notice ? <Notice icon="eye-off" message={notice} /> : null}
+      <Card>
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('wishLists.form.giftTitle')}
+          isRequired
+          limit={LIMITS.titleLength}
+        />
+        <FormTextField
+          control={control}
+          name="price"
+          label={t('wishLists.form.price')}
+          keyboardType="decimal-pad"
+          validate={(text) =>
+            text.trim() === '' ||
+            (parsePriceCents(text) ?? Infinity) <= LIMITS.priceCents ||
+            t('wishLists.form.invalidPrice')
+          }
+        />
+        <FormTextField
+          control={control}
+          name="link"
+          label={t('wishLists.form.link')}
+          keyboardType="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          limit={LIMITS.linkLength}
+          validate={(text) => text.trim() === '' || parseLink(text) !== undefined || t('wishLists.form.invalidLink')}
+        />
+        <FormTextField
+          control={control}
+          name="note"
+          label={t('wishLists.form.note')}
+          placeholder={t('wishLists.form.notePlaceholder')}
+          multiline
+          limit={LIMITS.noteLength}
+        />
+      </Card>
+      {hasPhoto && (
+        <PhotoField label={t('wishLists.form.photo')} value={photoField.value} onChange={photoField.onChange} />
+      )}
+    </FormScreen>
+  );
+}

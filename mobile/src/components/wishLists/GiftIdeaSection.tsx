@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useMembership } from '../../hooks/useSession';
+import { useDeleteGiftIdea, useGiftIdeas } from '../../hooks/wishLists/useGiftIdeas';
+import { UnsentChanges } from '../calendar/UnsentChanges';
+import { Avatar } from '../people/Avatar';
+import { Button, ListGroup, ListSkeleton, QueryView, SectionHeading } from '../ui';
+import { ClaimButton } from './ClaimButton';
+import { GiftRow } from './GiftRow';
+
+function GiftIdeaRow({ idea }: { idea: Schemas['GiftIdea'] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { me, findPerson } = useDirectory();
+  const formatNames = useFirstNames();
+  const deleteIdea = useDeleteGiftIdea();
+  const runConfirmed = useConfirmedAction();
+  const isAuthor = idea.authorPersonId === me?.id;
+  const question = { title: t('wishLists.removeIdeaTitle'), message: idea.title, confirmLabel: t('common.remove') };
+  return (
+    <GiftRow
+      gift={idea}
+      caption={isAuthor ? t('wishLists.ownIdea') : t('wishLists.ideaOf', { name: formatNames(idea.authorPersonId) })}
+      leading={<Avatar person={findPerson(idea.authorPersonId)} />}
+      action={<ClaimButton type="giftIdea" gift={idea} claim={idea.claim} />}
+      menuActions={[
+        isAuthor && {
+          label: t('common.edit'),
+          icon: 'edit-2',
+          onPress: () => navigation.navigate('GiftIdeaForm', { personId: idea.personId, idea }),
+        },
+        (isAuthor || me?.isAdmin === true) && {
+          label: t('common.remove'),
+          icon: 'trash-2',
+          tone: 'danger',
+          onPress: () => void runConfirmed(question, () => deleteIdea(idea)),
+        },
+      ]}
+    />
+  );
+}
+
+/** What relatives suggest for a person. Renders nothing for that person. */
+export function GiftIdeaSection({ personId }: { personId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const name = useFirstNames()(personId);
+  const query = useGiftIdeas(personId);
+
+  if (personId === membership.personId) return null;
+  return (
+    <>
+      <SectionHeading title={t('wishLists.ideasHeading', { name })} />
+      <UnsentChanges operationIds={['createGiftIdea']} resourceIds={[membership.familyId]} />
+      <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />}>
+        {({ items }) =>
+          items.length > 0 && (
+            <ListGroup>
+              {items.map((idea) => (
+                <GiftIdeaRow key={idea.id} idea={idea} />
+              ))}
+            </ListGroup>
+          )
+        }
+      </QueryView>
+      <Button
+        label={t('wishLists.suggestGift')}
+        icon="plus"
+        variant="outline"
+        onPress={() => navigation.navigate('GiftIdeaForm', { personId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { useServices } from '../../hooks/useRuntime';
+import { radii } from '../../theme';
+import { formatPrice, getLinkHost } from '../../utils/gifts';
+import { DetailLine } from '../calendar/DetailLine';
+import { MediaImage } from '../media/MediaImage';
+import { Card, IconTile, ListGroup, ListRow, Sheet, useFeedback, type SheetAction } from '../ui';
+
+type Gift = Pick<Schemas['WishItem'], 'title' | 'link' | 'priceCents' | 'note'> & { photo?: Schemas['Media'] | null };
+
+interface GiftRowProps {
+  gift: Gift;
+  /** Goes before the gift's own details. */
+  caption?: string;
+  /** Replaces the photo. */
+  leading?: ReactNode;
+  /** A claim button or a status. */
+  action?: ReactNode;
+  menuActions?: (SheetAction | false)[];
+}
+
+const PHOTO_SIZE = 56;
+const NOTE_PREVIEW_LENGTH = 60;
+
+/** A wish or a gift idea. A tap opens its details and actions. */
+export function GiftRow({ gift, caption, leading, action, menuActions = [] }: GiftRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const { showError } = useFeedback();
+  const [isOpen, setIsOpen] = useState(false);
+  const { title, link, note, photo } = gift;
+  const price = gift.priceCents === null ? undefined : formatPrice(gift.priceCents);
+  const summary = [
+    caption,
+    price,
+    link && getLinkHost(link),
+    note.length <= NOTE_PREVIEW_LENGTH ? note : t('wishLists.hasNote'),
+  ];
+  const linkAction: SheetAction | false = link !== null && {
+    label: t('wishLists.openLink'),
+    description: getLinkHost(link),
+    icon: 'external-link',
+    onPress: () => void system.openUrl(link).catch(showError),
+  };
+  const actions = [linkAction, ...menuActions].filter((menuAction) => menuAction !== false);
+  const hasDetails = Boolean(price ?? photo) || note !== '';
+  const picture = photo ? (
+    <MediaImage media={photo} style={styles.thumbnail} />
+  ) : (
+    <IconTile name="gift" tone="celebration" size={PHOTO_SIZE} />
+  );
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={summary.filter(Boolean).join(' · ')}
+        leading={leading ?? picture}
+        action={action}
+        onPress={hasDetails || actions.length > 0 ? () => setIsOpen(true) : undefined}
+      />
+      <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        {hasDetails && (
+          <Card>
+            {photo && <MediaImage media={photo} size="display" label={title} style={styles.photo} />}
+            <DetailLine icon="tag" text={price} />
+            <DetailLine icon="align-left" text={note} />
+          </Card>
+        )}
+        <ListGroup>
+          {actions.map(({ label, description, icon, tone, onPress }) => (
+            <ListRow
+              key={label}
+              {...{ title: label, subtitle: description, icon, tone }}
+              trailing={null}
+              onPress={() => {
+                setIsOpen(false);
+                onPress();
+              }}
+            />
+          ))}
+        </ListGroup>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radii.tile },
+  photo: { aspectRatio: 2, borderRadius: radii.tile },
+});

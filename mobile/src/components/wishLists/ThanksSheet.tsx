@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
+import { isWithinLimit } from '../../utils/text';
+import { Button, ErrorNotice, Sheet, TextField, useFeedback } from '../ui';
+
+interface ThanksSheetProps {
+  isOpen: boolean;
+  onClose(): void;
+  onSend(message: string): Promise<unknown>;
+}
+
+/** Stays mounted while closed, so that the typed message is kept. */
+export function ThanksSheet({ isOpen, onClose, onSend }: ThanksSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
+  const [message, setMessage] = useState('');
+  const [isSending, setIsSending] = useState(false);
+  const [error, setError] = useState<unknown>();
+
+  async function sendMessage(): Promise<void> {
+    setIsSending(true);
+    await onSend(message).then(() => {
+      onClose();
+      showToast(t('wishLists.thanksSent'));
+    }, setError);
+    setIsSending(false);
+  }
+
+  return (
+    <Sheet title={t('wishLists.sendThanks')} isOpen={isOpen} onClose={onClose}>
+      <TextField
+        label={t('wishLists.thanksMessage')}
+        hint={t('wishLists.thanksHint')}
+        multiline
+        limit={LIMITS.noteLength}
+        value={message}
+        onChangeText={setMessage}
+      />
+      <ErrorNotice error={error} />
+      <Button
+        label={t('wishLists.sendThanksNow')}
+        icon="heart"
+        isLoading={isSending}
+        isDisabled={!isWithinLimit(message, LIMITS.noteLength)}
+        onPress={sendMessage}
+      />
+    </Sheet>
+  );
+}

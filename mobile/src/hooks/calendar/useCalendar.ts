@@ -1,0 +1,68 @@
+import { invalidateOperations } from '../../api/queryClient';
+import type { OperationId, Schemas } from '../../api/types';
+import type { MediaItem } from '../../api/upload';
+import { getDeviceTimeZone, toCalendarDate } from '../../utils/dates';
+import { formatMonth } from '../../utils/monthGrid';
+import { addCalendarDays, type DateRange } from '../../utils/schedule';
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
+import { useRuntime } from '../useRuntime';
+import { useMembership } from '../useSession';
+import { useWrite } from '../useWrite';
+
+const UPCOMING_DAY_COUNT = 60;
+
+export function useCalendarEntries({ startDate, endDate }: DateRange): ApiQuery<'listCalendarEntries'> {
+  const { familyId } = useMembership();
+  return useApiQuery(
+    'listCalendarEntries',
+    { path: { familyId }, query: { from: startDate, to: endDate, timeZone: getDeviceTimeZone() } },
+    { isAvailableOffline: true },
+  );
+}
+
+export function useUpcomingEntries(dayCount = UPCOMING_DAY_COUNT): ApiQuery<'listCalendarEntries'> {
+  const today = toCalendarDate(new Date());
+  return useCalendarEntries({ startDate: today, endDate: addCalendarDays(today, dayCount) });
+}
+
+export function useRefreshCalendar(): () => Promise<void> {
+  const { queryClient } = useRuntime();
+  return () => invalidateOperations(queryClient, ['listCalendarEntries', 'getMonthPhoto']);
+}
+
+export function useMonthPhoto(month: string): ApiQuery<'getMonthPhoto'> {
+  const { familyId } = useMembership();
+  return useApiQuery('getMonthPhoto', { path: { familyId, month } }, { isAvailableOffline: true });
+}
+
+/** Resolves once the choice is sent or queued. Null returns the month to its automatic photo. */
+export function useSetMonthPhoto(month: string): (photo: MediaItem | null) => Promise<unknown> {
+  const path = { familyId: useMembership().familyId, month };
+  const setPhoto = useWrite('setMonthPhoto', ['getMonthPhoto']);
+  const clearPhoto = useWrite('clearMonthPhoto', ['getMonthPhoto']);
+  const summary = formatMonth(month);
+  return (photo) =>
+    photo
+      ? setPhoto.submit({ path, body: { mediaId: photo.id } }, { summary, media: [photo] })
+      : clearPhoto.submit({ path }, { summary });
+}
+
+export function usePhotoPosts(): PagedQuery<Schemas['Post']> {
+  const { familyId } = useMembership();
+  return useApiPages('listPosts', { path: { familyId }, query: { filter: 'photos' } });
+}
+
+export function useCalendarSubscription(): {
+  query: ApiQuery<'getCalendarSubscription'>;
+  creation: ApiMutation<'createCalendarSubscription'>;
+  revocation: ApiMutation<'revokeCalendarSubscription'>;
+} {
+  const { familyId } = useMembership();
+  const invalidates: OperationId[] = ['getCalendarSubscription'];
+  return {
+    query: useApiQuery('getCalendarSubscription', { path: { familyId } }),
+    creation: useApiMutation('createCalendarSubscription', invalidates),
+    revocation: useApiMutation('revokeCalendarSubscription', invalidates),
+  };
+}

@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+import { getFirstName } from '../../utils/text';
+import { useDirectory } from '../people/useDirectory';
+
+/** Returns a function that gives the first names of people, separated by commas. */
+export function useFirstNames(): (...personIds: string[]) => string {
+  const { t } = useTranslation();
+  const { findPerson } = useDirectory();
+  return (...personIds) => personIds.map((id) => getFirstName(findPerson(id)?.name ?? t('common.someone'))).join(', ');
+}

@@ -1,0 +1,62 @@
+import type { OperationId, RequestBody, Schemas } from '../../api/types';
+import type { MediaItem } from '../../api/upload';
+import { useFeedback } from '../../components/ui';
+import type { WriteOutcome } from '../../stores/writeQueue';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useMembership } from '../useSession';
+import { useQueuedWrites, useWrite } from '../useWrite';
+
+type Event = Schemas['Event'];
+export type RsvpAnswer = Schemas['Guest']['answer'];
+
+const EVENT_QUERIES: OperationId[] = ['getEvent', 'listCalendarEntries'];
+
+export function useEvent(eventId: string): ApiQuery<'getEvent'> {
+  return useApiQuery('getEvent', { path: { eventId } }, { isAvailableOffline: true, staleTime: 0 });
+}
+
+/** Returns a function that updates the event, or without `eventId` creates one. */
+export function useSaveEvent(
+  eventId: string | undefined,
+): (body: RequestBody<'createEvent'>, cover: MediaItem | null) => Promise<WriteOutcome<Event>> {
+  const { familyId } = useMembership();
+  const creation = useWrite('createEvent', EVENT_QUERIES);
+  const update = useWrite('updateEvent', EVENT_QUERIES);
+  return (body, cover) => {
+    const details = { summary: body.title, media: [cover] };
+    return eventId
+      ? update.submit({ path: { eventId }, body }, details)
+      : creation.submit({ path: { familyId }, body }, details);
+  };
+}
+
+export function useEventRemoval(event: Event): { cancelEvent(): Promise<unknown>; deleteEvent(): Promise<unknown> } {
+  const cancellation = useWrite('cancelEvent', EVENT_QUERIES);
+  const deletion = useWrite('deleteEvent', EVENT_QUERIES);
+  const request = { path: { eventId: event.id } };
+  return {
+    cancelEvent: () => cancellation.submit(request, { summary: event.title }),
+    deleteEvent: () => deletion.submit(request, { summary: event.title }),
+  };
+}
+
+/** The event's guests, with the answers that still wait in the write queue applied. */
+export function useRsvps(event: Event): {
+  guests: Schemas['Guest'][];
+  setAnswer(personId: string, answer: RsvpAnswer): void;
+} {
+  const { showError } = useFeedback();
+  const write = useWrite('setRsvp', ['getEvent']);
+  const queuedAnswers = new Map(
+    useQueuedWrites('setRsvp')
+      .filter(({ request, errorCode }) => request.path.eventId === event.id && !errorCode)
+      .map(({ request }) => [request.path.personId, request.body.answer]),
+  );
+  return {
+    guests: event.guests.map((guest) => ({ ...guest, answer: queuedAnswers.get(guest.personId) ?? guest.answer })),
+    setAnswer: (personId, answer) =>
+      void write
+        .submit({ path: { eventId: event.id, personId }, body: { answer } }, { summary: event.title })
+        .catch(showError),
+  };
+}

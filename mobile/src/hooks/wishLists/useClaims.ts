@@ -1,0 +1,31 @@
+import type { OperationId } from '../../api/types';
+import { useApiMutation } from '../useApiMutation';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useMembership } from '../useSession';
+
+export type GiftType = 'wishItem' | 'giftIdea';
+
+const CLAIM_QUERIES: OperationId[] = ['getWishList', 'listGiftIdeas', 'listClaimedGifts'];
+
+export function useClaimedGifts(): ApiQuery<'listClaimedGifts'> {
+  const { familyId } = useMembership();
+  return useApiQuery('listClaimedGifts', { path: { familyId } }, { isAvailableOffline: true, staleTime: 0 });
+}
+
+/** A claim needs the server's answer, so it is never queued. */
+export function useClaim(
+  type: GiftType,
+  id: string,
+): { setClaimed(isClaimed: boolean): Promise<unknown>; isPending: boolean } {
+  const itemClaim = useApiMutation('claimWishItem', CLAIM_QUERIES);
+  const itemRelease = useApiMutation('unclaimWishItem', CLAIM_QUERIES);
+  const ideaClaim = useApiMutation('claimGiftIdea', CLAIM_QUERIES);
+  const ideaRelease = useApiMutation('unclaimGiftIdea', CLAIM_QUERIES);
+  return {
+    setClaimed: (isClaimed) =>
+      type === 'wishItem'
+        ? (isClaimed ? itemClaim : itemRelease).mutateAsync({ path: { wishItemId: id } })
+        : (isClaimed ? ideaClaim : ideaRelease).mutateAsync({ path: { giftIdeaId: id } }),
+    isPending: [itemClaim, itemRelease, ideaClaim, ideaRelease].some((mutation) => mutation.isPending),
+  };
+}

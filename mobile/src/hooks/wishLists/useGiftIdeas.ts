@@ -1,0 +1,37 @@
+import type { OperationId, RequestBody, Schemas } from '../../api/types';
+import type { WriteOutcome } from '../../stores/writeQueue';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useMembership } from '../useSession';
+import { useWrite } from '../useWrite';
+
+type GiftIdea = Schemas['GiftIdea'];
+
+const GIFT_IDEA_QUERIES: OperationId[] = ['listGiftIdeas', 'listClaimedGifts'];
+
+export function useGiftIdeas(personId: string): ApiQuery<'listGiftIdeas'> {
+  const { familyId } = useMembership();
+  return useApiQuery(
+    'listGiftIdeas',
+    { path: { familyId }, query: { personId } },
+    { isAvailableOffline: true, staleTime: 0 },
+  );
+}
+
+/** Returns a function that updates the idea, or without `giftIdeaId` shares a new one. */
+export function useSaveGiftIdea(
+  personId: string,
+  giftIdeaId: string | undefined,
+): (gift: RequestBody<'updateGiftIdea'>) => Promise<WriteOutcome<GiftIdea>> {
+  const { familyId } = useMembership();
+  const creation = useWrite('createGiftIdea', GIFT_IDEA_QUERIES);
+  const update = useWrite('updateGiftIdea', GIFT_IDEA_QUERIES);
+  return (gift) =>
+    giftIdeaId
+      ? update.submit({ path: { giftIdeaId }, body: gift }, { summary: gift.title })
+      : creation.submit({ path: { familyId }, body: { ...gift, personId } }, { summary: gift.title });
+}
+
+export function useDeleteGiftIdea(): (idea: GiftIdea) => Promise<unknown> {
+  const write = useWrite('deleteGiftIdea', GIFT_IDEA_QUERIES);
+  return (idea) => write.submit({ path: { giftIdeaId: idea.id } }, { summary: idea.title });
+}

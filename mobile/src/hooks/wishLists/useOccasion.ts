@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { formatPartialDate } from '../../utils/dates';
+import { useDirectory } from '../people/useDirectory';
+
+/** Returns a function that words a list's occasion; it gives an empty string for a list without one. */
+export function useOccasion(): (list: Schemas['WishListSummary']) => string {
+  const { t } = useTranslation();
+  const { findPerson } = useDirectory();
+  return (list) => {
+    if (!list.isForBirthday) return list.event?.title ?? list.occasion;
+    const monthDay = /-\d\d-\d\d$/.exec(findPerson(list.personId)?.birthDate ?? '')?.[0];
+    return monthDay
+      ? t('wishLists.birthdayOn', { date: formatPartialDate(`-${monthDay}`) })
+      : t('wishLists.form.birthday');
+  };
+}

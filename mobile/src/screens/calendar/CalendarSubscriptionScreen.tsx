@@ -1,0 +1,107 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  ListGroup,
+  ListRow,
+  Notice,
+  QueryView,
+  Screen,
+  useFeedback,
+} from '../../components/ui';
+import { useCalendarSubscription } from '../../hooks/calendar/useCalendar';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
+import { useServices } from '../../hooks/useRuntime';
+import { useMembership } from '../../hooks/useSession';
+
+function SubscriptionOptions({ url }: { url: string }): ReactNode {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const { showToast, showError } = useFeedback();
+  const webcalUrl = url.replace(/^https?/, 'webcal');
+  const calendarApps = [
+    { title: t('calendar.subscription.apple'), url: webcalUrl },
+    {
+      title: t('calendar.subscription.google'),
+      url: `https://calendar.google.com/calendar/r?cid=${encodeURIComponent(webcalUrl)}`,
+    },
+    {
+      title: t('calendar.subscription.outlook'),
+      url: `https://outlook.live.com/calendar/0/addfromweb?url=${encodeURIComponent(url)}`,
+    },
+  ];
+
+  async function copyUrl(): Promise<void> {
+    await setStringAsync(url);
+    showToast(t('common.copied'));
+  }
+
+  return (
+    <ListGroup>
+      {calendarApps.map((app) => (
+        <ListRow
+          key={app.title}
+          icon="calendar"
+          title={app.title}
+          onPress={() => system.openUrl(app.url).catch(showError)}
+        />
+      ))}
+      <ListRow
+        icon="copy"
+        title={t('calendar.subscription.copy')}
+        subtitle={t('calendar.subscription.copyHint')}
+        trailing={null}
+        onPress={copyUrl}
+      />
+    </ListGroup>
+  );
+}
+
+export function CalendarSubscriptionScreen(): ReactNode {
+  const { t } = useTranslation();
+  const request = { path: { familyId: useMembership().familyId } };
+  const { query, creation, revocation } = useCalendarSubscription();
+  const runConfirmed = useConfirmedAction();
+  const revokeQuestion = {
+    title: t('calendar.subscription.revokeTitle'),
+    message: t('calendar.subscription.revokeMessage'),
+    confirmLabel: t('calendar.subscription.revoke'),
+  };
+
+  return (
+    <Screen title={t('calendar.subscription.title')}>
+      <EmptyState
+        icon="calendar"
+        backIcon="smartphone"
+        title={t('calendar.subscription.heading')}
+        message={t('calendar.subscription.explanation')}
+      />
+      <ErrorNotice error={creation.error} />
+      <QueryView query={query}>
+        {({ url }) =>
+          url ? (
+            <>
+              <SubscriptionOptions url={url} />
+              <Notice icon="lock" message={t('calendar.subscription.privacy')} />
+              <Button
+                label={t('calendar.subscription.revoke')}
+                variant="dangerText"
+                isLoading={revocation.isPending}
+                onPress={() => runConfirmed(revokeQuestion, () => revocation.mutateAsync(request))}
+              />
+            </>
+          ) : (
+            <Button
+              label={t('calendar.subscription.create')}
+              isLoading={creation.isPending}
+              onPress={() => creation.mutate(request)}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
+import { FormScreen } from '../../components/calendar/FormScreen';
+import { EventGiftSection, EventPeopleSection, EventTimeSection } from '../../components/events/EventFormSections';
+import { createEventValues, toEventInput, toEventValues } from '../../components/events/eventFormValues';
+import { PhotoField } from '../../components/media/PhotoField';
+import { Card, FormTextField, SectionHeading } from '../../components/ui';
+import { useSaveEvent } from '../../hooks/events/useEvents';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>): ReactNode {
+  const { t } = useTranslation();
+  const { event, date } = route.params ?? {};
+  const directory = useDirectory();
+  const saveEvent = useSaveEvent(event?.id);
+  const form = useForm({ defaultValues: event ? toEventValues(event, directory) : createEventValues(date) });
+  const { control } = form;
+  const cover = useController({ control, name: 'cover' }).field;
+
+  return (
+    <FormScreen
+      title={t(event ? 'events.editEvent' : 'events.newEvent')}
+      submitLabel={t(event ? 'common.save' : 'events.create')}
+      form={form}
+      onSubmit={(values) => saveEvent(toEventInput(values, directory), values.cover)}
+      onSaved={(outcome) =>
+        !event && outcome.status === 'sent'
+          ? navigation.replace('Event', { eventId: outcome.response.id })
+          : navigation.goBack()
+      }
+    >
+      <Card>
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('events.form.title')}
+          placeholder={t('events.form.titlePlaceholder')}
+          isRequired
+          limit={LIMITS.titleLength}
+        />
+        <FormTextField control={control} name="place" label={t('events.form.place')} limit={LIMITS.shortTextLength} />
+      </Card>
+      <EventTimeSection control={control} />
+      <EventPeopleSection control={control} />
+      <SectionHeading title={t('events.form.extras')} />
+      <EventGiftSection control={control} />
+      <Card>
+        <FormTextField
+          control={control}
+          name="notes"
+          label={t('events.form.notes')}
+          multiline
+          limit={LIMITS.noteLength}
+        />
+        <PhotoField label={t('calendar.coverPhoto')} value={cover.value} onChange={cover.onChange} />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { CoverCard } from '../../components/calendar/CoverCard';
+import { UnsentChanges } from '../../components/calendar/UnsentChanges';
+import { EventActions } from '../../components/events/EventActions';
+import { EventSummary } from '../../components/events/EventSummary';
+import { GuestList } from '../../components/events/GuestList';
+import { RsvpChoices } from '../../components/events/RsvpChoices';
+import { DrawStatus } from '../../components/giftDraws/DrawStatus';
+import { CardSkeleton, HeaderAction, Notice, QueryView, Screen } from '../../components/ui';
+import { useEvent, useRsvps } from '../../hooks/events/useEvents';
+import { useAccount, useMembership } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+
+function EventContent({ event }: { event: Schemas['Event'] }): ReactNode {
+  const { t } = useTranslation();
+  const { personId } = useMembership();
+  const { guests, setAnswer } = useRsvps(event);
+  const ownGuest = guests.find((guest) => guest.personId === personId);
+  return (
+    <>
+      <CoverCard cover={event.cover}>
+        <EventSummary event={event} />
+        {ownGuest && !event.isCancelled && (
+          <RsvpChoices value={ownGuest.answer} onChange={(answer) => setAnswer(personId, answer)} />
+        )}
+      </CoverCard>
+      <UnsentChanges operationIds={['updateEvent', 'cancelEvent']} resourceIds={[event.id]} />
+      {event.audience === 'selected' && <Notice icon="eye-off" message={t('events.selectedGuestsNotice')} />}
+      {event.isGiftExchange && !event.isCancelled && <DrawStatus event={event} />}
+      <GuestList event={event} guests={guests} onAnswer={setAnswer} />
+      <EventActions event={event} />
+    </>
+  );
+}
+
+export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactNode {
+  const { t } = useTranslation();
+  const accountId = useAccount().id;
+  const query = useEvent(route.params.eventId);
+  const event = query.data;
+  const canEdit = event?.hostIds.includes(accountId) && !event.isCancelled;
+  return (
+    <Screen
+      title={t('events.title')}
+      headerRight={
+        canEdit && <HeaderAction label={t('common.edit')} onPress={() => navigation.navigate('EventForm', { event })} />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<CardSkeleton />}>
+        {(loadedEvent) => <EventContent event={loadedEvent} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BoardingPass } from '../../components/trips/BoardingPass';
+import { TripItemActions } from '../../components/trips/TripItemActions';
+import { CardSkeleton, ListGroup, ListRow, QueryView, Screen } from '../../components/ui';
+import { useTrip, useTripItem } from '../../hooks/trips/useTrips';
+import type { ScreenProps } from '../../navigation/routes';
+import { formatDateRange } from '../../utils/schedule';
+
+export function TicketScreen({ navigation, route }: ScreenProps<'Ticket'>): ReactNode {
+  const { t } = useTranslation();
+  const { tripItemId, tripId } = route.params;
+  const query = useTripItem(tripItemId);
+  const trip = useTrip(tripId ?? query.data?.tripId).data;
+  // Offline, only the trip may be cached.
+  const data = trip?.items.find((item) => item.id === tripItemId) ?? query.data;
+
+  return (
+    <Screen title={t('trips.ticket')} onRefresh={query.refetch}>
+      <QueryView query={{ ...query, data }} skeleton={<CardSkeleton cardCount={1} />}>
+        {(flight) => (
+          <>
+            <BoardingPass flight={flight} />
+            {trip && (
+              <>
+                <ListGroup>
+                  <ListRow
+                    icon="map"
+                    tone="accent"
+                    title={trip.title}
+                    subtitle={formatDateRange(trip)}
+                    onPress={() => navigation.navigate('Trip', { tripId: trip.id }, { pop: tripId !== undefined })}
+                  />
+                </ListGroup>
+                <TripItemActions trip={trip} item={flight} onDeleted={() => navigation.goBack()} />
+              </>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

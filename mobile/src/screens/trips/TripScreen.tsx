@@ -1,0 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { UnsentChanges } from '../../components/calendar/UnsentChanges';
+import { Bookings } from '../../components/trips/Bookings';
+import { Itinerary } from '../../components/trips/Itinerary';
+import { TripItemActions } from '../../components/trips/TripItemActions';
+import { TripItemDetails } from '../../components/trips/TripItemDetails';
+import { TripSummary } from '../../components/trips/TripSummary';
+import {
+  ActionSheet,
+  Button,
+  Card,
+  CardSkeleton,
+  ChipRow,
+  EmptyState,
+  FloatingButton,
+  HeaderAction,
+  QueryView,
+  Screen,
+  Sheet,
+} from '../../components/ui';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
+import { useDeleteTrip, useTrip } from '../../hooks/trips/useTrips';
+import type { ScreenProps } from '../../navigation/routes';
+
+type Trip = Schemas['Trip'];
+type TripItem = Schemas['TripItem'];
+
+const TABS = ['itinerary', 'flight', 'lodging'] as const;
+const TAB_ICONS = { itinerary: 'map', flight: 'send', lodging: 'home' } as const;
+const ITEM_KINDS = [
+  { kind: 'flight', icon: 'send', tone: 'accent' },
+  { kind: 'lodging', icon: 'home', tone: 'success' },
+  { kind: 'activity', icon: 'compass', tone: 'celebration' },
+] as const;
+
+function TripPlans({ trip, onAdd }: { trip: Trip; onAdd(): void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('itinerary');
+  const [openItem, setOpenItem] = useState<TripItem>();
+  const closeItem = (): void => setOpenItem(undefined);
+  const hasItems = trip.items.some((item) => tab === 'itinerary' || item.kind === tab);
+
+  function showItem(item: TripItem): void {
+    if (item.kind === 'flight') navigation.navigate('Ticket', { tripItemId: item.id, tripId: trip.id });
+    else setOpenItem(item);
+  }
+
+  return (
+    <>
+      <ChipRow
+        options={TABS.map((value) => ({ value, label: t(`trips.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {!hasItems && (
+        <EmptyState
+          icon={TAB_ICONS[tab]}
+          backIcon="sun"
+          title={t(`trips.emptyTitles.${tab}`)}
+          message={t('trips.emptyMessage')}
+          action={trip.canEdit ? { label: t('trips.addFirst'), onPress: onAdd } : undefined}
+        />
+      )}
+      {hasItems && tab === 'itinerary' && <Itinerary trip={trip} onOpenItem={showItem} />}
+      {hasItems && tab !== 'itinerary' && <Bookings trip={trip} kind={tab} onOpenItem={showItem} />}
+      {openItem && (
+        <Sheet title={openItem.title} isOpen onClose={closeItem}>
+          <Card>
+            <TripItemDetails item={openItem} />
+          </Card>
+          <TripItemActions trip={trip} item={openItem} onEdit={closeItem} onDeleted={closeItem} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function DeleteTripButton({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deleteTrip = useDeleteTrip();
+  const runConfirmed = useConfirmedAction();
+  const question = {
+    title: t('trips.deleteTitle'),
+    message: t('trips.deleteMessage'),
+    confirmLabel: t('common.delete'),
+  };
+  return (
+    <Button
+      label={t('trips.deleteTrip')}
+      variant="dangerText"
+      onPress={() => runConfirmed(question, () => deleteTrip(trip).then(() => navigation.goBack()))}
+    />
+  );
+}
+
+export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useTrip(route.params.tripId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = (): void => setIsMenuOpen(true);
+  const canEdit = query.data?.canEdit;
+
+  return (
+    <Screen
+      title={t('trips.title')}
+      headerRight={
+        canEdit && (
+          <HeaderAction
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('TripForm', { trip: query.data })}
+          />
+        )
+      }
+      floatingButton={canEdit && <FloatingButton icon="plus" label={t('trips.add')} onPress={openMenu} />}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<CardSkeleton />}>
+        {(trip) => (
+          <>
+            <TripSummary trip={trip} />
+            <UnsentChanges
+              operationIds={['updateTrip', 'createTripItem', 'updateTripItem']}
+              resourceIds={[trip.id, ...trip.items.map((item) => item.id)]}
+            />
+            <TripPlans trip={trip} onAdd={openMenu} />
+            {trip.canDelete && <DeleteTripButton trip={trip} />}
+            <ActionSheet
+              title={t('trips.add')}
+              isOpen={isMenuOpen}
+              onClose={() => setIsMenuOpen(false)}
+              actions={ITEM_KINDS.map(({ kind, icon, tone }) => ({
+                icon,
+                tone,
+                label: t(`trips.kinds.${kind}`),
+                onPress: () => navigation.navigate('TripItemForm', { trip, kind }),
+              }))}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

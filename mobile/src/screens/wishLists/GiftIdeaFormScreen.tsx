@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GiftForm } from '../../components/wishLists/GiftForm';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useSaveGiftIdea } from '../../hooks/wishLists/useGiftIdeas';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function GiftIdeaFormScreen({ route }: ScreenProps<'GiftIdeaForm'>): ReactNode {
+  const { t } = useTranslation();
+  const { personId, idea } = route.params;
+  const name = useFirstNames()(personId);
+  const saveIdea = useSaveGiftIdea(personId, idea?.id);
+  return (
+    <GiftForm
+      title={t('wishLists.giftIdea')}
+      submitLabel={t(idea ? 'common.save' : 'wishLists.shareIdea')}
+      notice={t('wishLists.ideaNotice', { name })}
+      gift={idea}
+      onSave={saveIdea}
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { UnsentChanges } from '../../components/calendar/UnsentChanges';
+import { Avatar } from '../../components/people/Avatar';
+import {
+  Button,
+  Card,
+  EmptyState,
+  HeaderAction,
+  ListGroup,
+  Notice,
+  QueryView,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../components/ui';
+import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
+import { WishItemRow } from '../../components/wishLists/WishItemRow';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useOccasion } from '../../hooks/wishLists/useOccasion';
+import { useDeleteWishList, useRefreshWishLists, useWishList } from '../../hooks/wishLists/useWishLists';
+import type { ScreenProps } from '../../navigation/routes';
+
+type WishList = Schemas['WishList'];
+
+function WishListHeader({ list }: { list: WishList }): ReactNode {
+  const { t } = useTranslation();
+  const { findPerson } = useDirectory();
+  const name = useFirstNames()(list.personId);
+  const occasion = useOccasion()(list);
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar person={findPerson(list.personId)} size={56} />
+        <Stack gap="none" grow>
+          <Text variant="heading">{list.title}</Text>
+          <Text color="textMuted">{occasion || t('wishLists.listOf', { name })}</Text>
+        </Stack>
+      </Row>
+      <Notice icon="eye-off" message={t(`wishLists.secrecy.${list.role}`, { name })} />
+    </Card>
+  );
+}
+
+function DeleteListButton({ list }: { list: WishList }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deleteList = useDeleteWishList();
+  const runConfirmed = useConfirmedAction();
+  const question = {
+    title: t('wishLists.deleteListTitle'),
+    message: t('wishLists.deleteListMessage'),
+    confirmLabel: t('common.delete'),
+  };
+  return (
+    <Button
+      label={t('wishLists.deleteList')}
+      variant="dangerText"
+      onPress={() => runConfirmed(question, () => deleteList(list).then(() => navigation.goBack()))}
+    />
+  );
+}
+
+export function WishListScreen({ navigation, route }: ScreenProps<'WishList'>): ReactNode {
+  const { t } = useTranslation();
+  const { wishListId } = route.params;
+  const query = useWishList(wishListId);
+  const isAdmin = useDirectory().me?.isAdmin;
+  const editableList = query.data?.role === 'relative' ? undefined : query.data;
+
+  return (
+    <Screen
+      title={t('wishLists.listTitle')}
+      headerRight={
+        editableList && (
+          <HeaderAction
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('WishListForm', { personId: editableList.personId, list: editableList })}
+          />
+        )
+      }
+      footer={
+        editableList && (
+          <Button
+            label={t('wishLists.addWish')}
+            icon="plus"
+            onPress={() => navigation.navigate('WishItemForm', { wishListId })}
+          />
+        )
+      }
+      onRefresh={useRefreshWishLists()}
+    >
+      <QueryView query={query}>
+        {(list) => (
+          <>
+            <WishListHeader list={list} />
+            <UnsentChanges
+              operationIds={['updateWishList', 'createWishItem', 'updateWishItem', 'sendThanks']}
+              resourceIds={[list.id, ...list.items.map((item) => item.id)]}
+            />
+            {list.items.length === 0 ? (
+              <EmptyState
+                icon="star"
+                backIcon="gift"
+                title={t('wishLists.noWishesTitle')}
+                message={t(editableList ? 'wishLists.noOwnWishesMessage' : 'wishLists.noWishesMessage')}
+              />
+            ) : (
+              <ListGroup>
+                {list.items.map((item) => (
+                  <WishItemRow key={item.id} list={list} item={item} />
+                ))}
+              </ListGroup>
+            )}
+            <GiftIdeaSection personId={list.personId} />
+            {(editableList || isAdmin) && <DeleteListButton list={list} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
