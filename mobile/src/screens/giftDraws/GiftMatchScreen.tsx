@@ -22,7 +22,7 @@ export function GiftMatchScreen({ route }: ScreenProps<'GiftMatch'>): ReactNode 
   const budgetNote = useEvent(eventId).data?.budgetNote;
   const reveal = useRevealMatch();
   const receiverId = reveal.data?.receiverPersonId;
-  const names = { giver: formatNames(personId), name: receiverId && formatNames(receiverId) };
+  const names = { giver: formatNames(personId), name: receiverId ? formatNames(receiverId) : '' };
 
   function revealMatch(): void {
     reveal.mutate(

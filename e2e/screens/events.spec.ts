@@ -1,0 +1,51 @@
+import { createEvent, createMembers, openCalendar, pickValue } from '../support/planning';
+import { captureScreen, findText, navigateTo, tapButton, test } from '../support/screenshots';
+
+test('event', async ({ openApp }) => {
+  const { page } = await openApp('emma');
+  await openCalendar(page);
+  await tapButton(page, /^Family gift exchange/);
+  await findText(page, 'Names are drawn').waitFor();
+  await captureScreen(page, 'events-event');
+  await tapButton(page, /^Tom Whitfield/);
+  await captureScreen(page, 'events-override');
+  await tapButton(page, 'Close');
+  await tapButton(page, /Manage the draw/);
+  await captureScreen(page, 'events-draw-locked');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Surprise dinner/);
+  await captureScreen(page, 'events-surprise');
+});
+
+test('event form', async ({ openApp }) => {
+  const { page } = await openApp('emma');
+  await navigateTo(page, 'EventForm');
+  await captureScreen(page, 'events-form');
+  await pickValue(page, 'End time', '09:00');
+  await page.getByRole('switch', { name: /Invite the whole family/ }).click();
+  await tapButton(page, 'Send invitations');
+  await captureScreen(page, 'events-form-error');
+  await tapButton(page, /^Time zone/);
+  await page.getByLabel('Type a city or country').fill('calg');
+  await captureScreen(page, 'events-time-zone');
+});
+
+test('gift draw', async ({ server, openApp }) => {
+  const members = await createMembers(server, ['Ann', 'Ben', 'Cleo']);
+  const event = await createEvent(members[0], { isGiftExchange: true, budgetNote: 'up to $30' });
+  for (const member of members) {
+    await member.api.put(`/api/events/${event.id}/rsvps/${member.personId}`, { answer: 'yes' });
+    await member.api.post(`${member.familyPath}/wish-lists`, { title: 'Little things' });
+  }
+  const { page } = await openApp(members[0]);
+  await navigateTo(page, 'Event', { eventId: event.id });
+  await tapButton(page, 'Draw names');
+  await captureScreen(page, 'events-draw');
+  await tapButton(page, 'Draw the names now');
+  await tapButton(page, 'Unwrap');
+  await captureScreen(page, 'events-match-wrapped');
+  await tapButton(page, 'Unwrap it');
+  await findText(page, 'Little things').waitFor();
+  await captureScreen(page, 'events-match');
+});

@@ -1,0 +1,55 @@
+import { openCalendar, pickValue } from '../support/planning';
+import { captureScreen, findText, navigateTo, tapButton, test } from '../support/screenshots';
+
+async function openLakeWeek(openApp) {
+  const { page } = await openApp('emma');
+  await openCalendar(page);
+  await tapButton(page, /^Lake week/);
+  await findText(page, 'Tom’s flight').waitFor();
+  return page;
+}
+
+test('trip', async ({ openApp }) => {
+  const page = await openLakeWeek(openApp);
+  await captureScreen(page, 'trips-itinerary');
+  await tapButton(page, /^Tom’s flight/);
+  await captureScreen(page, 'trips-ticket');
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Check in at Pine Cabin/);
+  await captureScreen(page, 'trips-item');
+  await tapButton(page, 'Close');
+  await page.getByRole('radio', { name: 'Flights' }).click();
+  await captureScreen(page, 'trips-flights');
+  await page.getByRole('radio', { name: 'Lodging' }).click();
+  await captureScreen(page, 'trips-lodging');
+});
+
+test('trip forms', async ({ openApp }) => {
+  const page = await openLakeWeek(openApp);
+  for (const [label, name] of [
+    ['Flight', 'flight'],
+    ['Place to stay', 'lodging'],
+    ['Activity', 'activity'],
+  ]) {
+    await tapButton(page, 'Add to the trip');
+    await tapButton(page, label);
+    await captureScreen(page, `trips-form-${name}`);
+    await tapButton(page, 'Back');
+  }
+  await tapButton(page, 'Edit');
+  await pickValue(page, 'Last day', new Date(Date.now() + 10 * 86_400_000).toISOString().slice(0, 10));
+  await captureScreen(page, 'trips-form');
+});
+
+test('empty trip', async ({ server, openApp }) => {
+  const ann = await server.createMember('Ann');
+  const trip = await ann.api.post(`${ann.familyPath}/trips`, {
+    title: 'Lisbon',
+    startDate: '2031-04-28',
+    endDate: '2031-05-04',
+  });
+  const { page } = await openApp(ann);
+  await navigateTo(page, 'Trip', { tripId: trip.id });
+  await findText(page, 'No plans yet').waitFor();
+  await captureScreen(page, 'trips-empty');
+});

@@ -1,0 +1,79 @@
+import { expect, findText, navigateTo, tapButton, test } from '../support/fixtures';
+import { createMembers, fillField, openCalendar, pickPeople, pickValue } from '../support/planning';
+
+async function addFlight(page, { flightNumber, from, to }) {
+  await tapButton(page, 'Add to the trip');
+  await tapButton(page, 'Flight');
+  await fillField(page, 'Airline', 'Linden Air');
+  await fillField(page, 'Flight number', flightNumber);
+  await fillField(page, 'From airport', from.airport);
+  await fillField(page, 'From city', from.city);
+  await pickValue(page, 'Departure time', from.time);
+  await fillField(page, 'To airport', to.airport);
+  await fillField(page, 'To city', to.city);
+  await pickValue(page, 'Arrival time', to.time);
+  await tapButton(page, 'Add to the trip');
+  await findText(page, flightNumber).waitFor();
+}
+
+async function addLodging(page, title, confirmationCode) {
+  await tapButton(page, 'Add to the trip');
+  await tapButton(page, 'Place to stay');
+  await fillField(page, 'Name of the place', title);
+  await fillField(page, 'Confirmation code', confirmationCode);
+  await tapButton(page, 'Add to the trip');
+  await findText(page, `Check in at ${title}`).waitFor();
+}
+
+test('two travellers add their flights and lodging', async ({ server, openApp }) => {
+  const [ann, ben] = await createMembers(server, ['Ann', 'Ben']);
+  const honolulu = { airport: 'HNL', city: 'Honolulu' };
+  const annPage = await openApp(ann);
+  await openCalendar(annPage);
+  await tapButton(annPage, 'Add to the calendar');
+  await tapButton(annPage, /New trip/);
+  await fillField(annPage, 'Name of the trip', 'Island week');
+  await pickPeople(annPage, 'Who’s going', ['Ben']);
+  await tapButton(annPage, 'Create the trip');
+  await findText(annPage, 'No plans yet').waitFor();
+  const tokyo = { airport: 'HND', city: 'Tokyo', time: '21:00' };
+  await addFlight(annPage, { flightNumber: 'LA 1', from: tokyo, to: { ...honolulu, time: '09:15' } });
+  await addLodging(annPage, 'Palm House', 'PALM-7');
+
+  const benPage = await openApp(ben);
+  await openCalendar(benPage);
+  await tapButton(benPage, /^Island week/);
+  const phoenix = { airport: 'PHX', city: 'Phoenix', time: '08:00' };
+  await addFlight(benPage, { flightNumber: 'LA 2', from: phoenix, to: { ...honolulu, time: '11:30' } });
+  await addLodging(benPage, 'Reef Hotel', 'REEF-2');
+
+  await benPage.getByRole('radio', { name: 'Flights' }).click();
+  await expect(findText(benPage, '7 h 15 min')).toBeVisible();
+  await expect(findText(benPage, '6 h 30 min')).toBeVisible();
+  await benPage.getByRole('radio', { name: 'Lodging' }).click();
+  await tapButton(benPage, 'Copy the confirmation code PALM-7');
+  expect(await benPage.evaluate(() => navigator.clipboard.readText())).toBe('PALM-7');
+});
+
+test('an upcoming trip and its ticket open offline without having been opened before', async ({ server, openApp }) => {
+  const [ann] = await createMembers(server, ['Ann']);
+  const date = new Date(Date.now() + 2 * 86_400_000).toISOString().slice(0, 10);
+  const trip = await ann.api.post(`${ann.familyPath}/trips`, { title: 'Lake week', startDate: date, endDate: date });
+  await ann.api.post(`/api/trips/${trip.id}/items`, {
+    kind: 'flight',
+    title: 'Linden Air',
+    startsAt: `${date}T09:00:00Z`,
+    startTimeZone: 'UTC',
+    confirmationCode: 'QX7P2L',
+  });
+  const page = await openApp(ann);
+  await page.waitForFunction(
+    () => globalThis.linden.runtime.queryClient.getQueriesData({ queryKey: ['getTrip'] })[0]?.[1],
+  );
+
+  await page.context().setOffline(true);
+  await navigateTo(page, 'Trip', { tripId: trip.id });
+  await tapButton(page, /Ann’s flight/);
+
+  await expect(findText(page, 'QX7P2L')).toBeVisible();
+});
