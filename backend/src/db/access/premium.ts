@@ -1,3 +1,22 @@
 import type { AccessRules } from './accessRule.js';
+import { canActFor, isFamilyMember, isNotBlocked } from './conditions.js';
 
-export const premiumAccessRules = {} satisfies AccessRules;
+/** The envelope: title, date and people. Recipients, or their guardians, see it once it is sealed. */
+export const IS_TIME_CAPSULE_VISIBLE = `${isFamilyMember('time_capsules.family_id')}
+  AND (time_capsules.owner_id = :viewerId
+    OR (time_capsules.status <> 'draft' AND ${isNotBlocked('time_capsules.owner_id')}
+      AND EXISTS (SELECT 1 FROM time_capsule_recipients AS recipient
+        WHERE recipient.time_capsule_id = time_capsules.id AND ${canActFor('recipient.person_id')})))`;
+
+/** While a capsule is sealed its contents are hidden from everyone, the author included. */
+export const IS_TIME_CAPSULE_ITEM_VISIBLE = `EXISTS (SELECT 1 FROM time_capsules
+  WHERE time_capsules.id = time_capsule_items.time_capsule_id AND time_capsules.status <> 'sealed'
+    AND ${IS_TIME_CAPSULE_VISIBLE})`;
+
+export const IS_VAULT_ITEM_VISIBLE = 'vault_items.owner_id = :viewerId';
+
+export const premiumAccessRules = {
+  vaultItem: { table: 'vault_items', condition: IS_VAULT_ITEM_VISIBLE },
+  timeCapsule: { table: 'time_capsules', condition: IS_TIME_CAPSULE_VISIBLE, previewText: 'time_capsules.title' },
+  timeCapsuleItem: { table: 'time_capsule_items', condition: IS_TIME_CAPSULE_ITEM_VISIBLE },
+} satisfies AccessRules;

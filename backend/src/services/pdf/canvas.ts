@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PdfKitDocument from 'pdfkit';
 import sharp from 'sharp';
-import type { PdfPhoto } from './documents.js';
+import type { Media } from '../../schemas/media.js';
 import { getPhotoBox, POINTS_PER_INCH, type Box, type PageFormat, type PhotoFrame } from './geometry.js';
 import { drawLine, layOutText, type TextStyle } from './textLayout.js';
 
@@ -31,7 +31,7 @@ export interface Canvas {
   /** Returns the height used. */
   drawText(text: string, style: TextStyle, box: Omit<Box, 'height'>, maxLineCount: number): number;
   /** Resolves to the part of the frame that was used. */
-  drawPhoto(photo: PdfPhoto, frame: PhotoFrame): Promise<Box>;
+  drawPhoto(photo: Media, frame: PhotoFrame): Promise<Box>;
   finish(): Promise<Buffer>;
 }
 

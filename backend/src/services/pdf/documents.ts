@@ -1,20 +1,19 @@
 import type { AlbumPage } from '../../schemas/albums.js';
 import type { Media } from '../../schemas/media.js';
 
-/** A stored photo. The caller has checked that the reader may see it. */
-export type PdfPhoto = Pick<Media, 'id' | 'width' | 'height'>;
+// The caller has checked that the reader may see every photo in a document.
 
 export interface PdfCover {
   title: string;
   subtitle: string;
-  photo: PdfPhoto | null;
+  photo: Media | null;
 }
 
 export type BookBlock =
   | { type: 'heading'; text: string }
   | { type: 'paragraph'; text: string }
   | { type: 'quote'; text: string; attribution: string }
-  | { type: 'photo'; photo: PdfPhoto; caption?: string };
+  | { type: 'photo'; photo: Media; caption?: string };
 
 /** Flowing text, after a cover and a table of contents. */
 export interface BookDocument extends PdfCover {

@@ -1,5 +1,5 @@
+import type { Media } from '../../schemas/media.js';
 import { COLORS, type Canvas } from './canvas.js';
-import type { PdfPhoto } from './documents.js';
 import { getInlineFrame, getPhotoBox } from './geometry.js';
 import { drawLine, layOutText, type TextStyle } from './textLayout.js';
 
@@ -10,7 +10,7 @@ export interface Flow {
   reserveSpace(height: number): void;
   /** With `isQuote`, the text is indented beside a rule. */
   writeText(text: string, style: TextStyle, isQuote?: boolean): void;
-  writePhoto(photo: PdfPhoto): Promise<void>;
+  writePhoto(photo: Media): Promise<void>;
 }
 
 const QUOTE_INDENT = 14;

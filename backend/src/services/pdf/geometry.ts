@@ -1,4 +1,5 @@
-import type { PdfDocument, PdfPhoto } from './documents.js';
+import type { Media } from '../../schemas/media.js';
+import type { PdfDocument } from './documents.js';
 
 // Lengths are in points, from the top left corner of the trimmed page.
 export const POINTS_PER_INCH = 72;
@@ -65,13 +66,13 @@ export function listGridFrames({ width, height, margin }: PageFormat, photoCount
 }
 
 /** Points per pixel of the photo in the frame. */
-export function getPhotoScale(photo: PdfPhoto, frame: PhotoFrame): number {
+export function getPhotoScale(photo: Media, frame: PhotoFrame): number {
   const scales = [frame.width / (photo.width ?? 1), frame.height / (photo.height ?? 1)];
   return frame.fit === 'cover' ? Math.max(...scales) : Math.min(...scales);
 }
 
 /** The part of the frame that the photo occupies. */
-export function getPhotoBox(photo: PdfPhoto, frame: PhotoFrame): Box {
+export function getPhotoBox(photo: Media, frame: PhotoFrame): Box {
   if (frame.fit === 'cover') return frame;
   const scale = getPhotoScale(photo, frame);
   const width = (photo.width ?? 1) * scale;

@@ -1,5 +1,6 @@
 import type { AlbumPage } from '../../schemas/albums.js';
-import type { PdfDocument, PdfPhoto } from './documents.js';
+import type { Media } from '../../schemas/media.js';
+import type { PdfDocument } from './documents.js';
 import {
   getCoverFrame,
   getInlineFrame,
@@ -13,13 +14,13 @@ import {
 } from './geometry.js';
 
 interface PhotoPlacement {
-  photo: PdfPhoto;
+  photo: Media;
   frame: PhotoFrame;
 }
 
 const MIN_PRINT_PIXELS_PER_INCH = 150;
 
-function placePhoto(photo: PdfPhoto | null | undefined, frame: PhotoFrame): PhotoPlacement[] {
+function placePhoto(photo: Media | null | undefined, frame: PhotoFrame): PhotoPlacement[] {
   return photo ? [{ photo, frame }] : [];
 }
 

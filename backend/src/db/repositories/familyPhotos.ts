@@ -1,0 +1,74 @@
+import { isNotBlocked } from '../access/conditions.js';
+import { IS_POST_VISIBLE } from '../access/posts.js';
+import type { Database } from '../database.js';
+import { isBeforeCursor, type PageParameters } from '../pagination.js';
+
+export interface PhotoPostRow {
+  id: string;
+  text: string;
+  authorPersonId: string;
+  createdAt: string;
+}
+
+interface FamilyParameters {
+  viewerId: string;
+  familyId: string;
+}
+
+export interface PeriodParameters extends FamilyParameters {
+  startsAt: string;
+  endsAt: string;
+}
+
+const IS_WHOLE_FAMILY_POST = `posts.family_id = :familyId AND posts.audience = 'all' AND ${IS_POST_VISIBLE}`;
+
+const POST_COLUMNS = 'posts.id, posts.text, posts.author_person_id AS authorPersonId, posts.created_at AS createdAt';
+
+const SELECT_PHOTO_POSTS = `SELECT ${POST_COLUMNS} FROM posts WHERE has_media AND ${IS_WHOLE_FAMILY_POST}
+  AND EXISTS (SELECT 1 FROM media_attachments JOIN media ON media.id = media_id
+    WHERE resource_type = 'post' AND resource_id = posts.id AND media.kind = 'photo')`;
+
+const NEWEST_FIRST = `AND ${isBeforeCursor('posts')} ORDER BY created_at DESC, seq DESC LIMIT :rowLimit`;
+
+export function listRecentPhotoPosts(
+  database: Database,
+  parameters: FamilyParameters & PageParameters,
+): PhotoPostRow[] {
+  return database.all(`${SELECT_PHOTO_POSTS} ${NEWEST_FIRST}`, parameters);
+}
+
+export function listMemoryPhotoPosts(
+  database: Database,
+  parameters: FamilyParameters & PageParameters,
+): PhotoPostRow[] {
+  return database.all(`${SELECT_PHOTO_POSTS} AND is_memory ${NEWEST_FIRST}`, parameters);
+}
+
+export function listMostLikedPhotoPosts(
+  database: Database,
+  parameters: PeriodParameters & { rowLimit: number },
+): PhotoPostRow[] {
+  return database.all(
+    `${SELECT_PHOTO_POSTS} AND created_at >= :startsAt AND created_at < :endsAt
+     ORDER BY (SELECT count(*) FROM likes WHERE post_id = posts.id AND ${isNotBlocked('likes.author_id')}) DESC, seq
+     LIMIT :rowLimit`,
+    parameters,
+  );
+}
+
+/** The whole-family posts that have any of this media. */
+export function listPostsOfMedia(database: Database, parameters: FamilyParameters, mediaIds: string[]): PhotoPostRow[] {
+  return database.all(
+    `SELECT DISTINCT ${POST_COLUMNS} FROM media_attachments INDEXED BY media_attachments_by_media
+     CROSS JOIN posts ON posts.id = resource_id
+     WHERE media_id IN (SELECT value FROM json_each(:mediaIds)) AND resource_type = 'post' AND ${IS_WHOLE_FAMILY_POST}`,
+    { ...parameters, mediaIds: JSON.stringify(mediaIds) },
+  );
+}
+
+export function findFirstPostTime(database: Database, parameters: FamilyParameters): string | undefined {
+  return database.pluck<string>(
+    `SELECT created_at FROM posts WHERE ${IS_WHOLE_FAMILY_POST} ORDER BY created_at LIMIT 1`,
+    parameters,
+  )[0];
+}

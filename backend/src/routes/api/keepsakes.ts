@@ -1,0 +1,98 @@
+import { createReadStream } from 'node:fs';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { createPageSchema, familyParamsSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
+import {
+  keepsakeContentSchema,
+  keepsakePreviewSchema,
+  orderInputSchema,
+  orderSchema,
+  shopSchema,
+} from '../../schemas/keepsakes.js';
+import { cancelOrder } from '../../services/keepsakes/cancellation.js';
+import { createOrder, getOrder, listOrders, requireOrder } from '../../services/keepsakes/orders.js';
+import { startCheckout } from '../../services/keepsakes/payments.js';
+import { previewKeepsake } from '../../services/keepsakes/preview.js';
+import { getShop } from '../../services/keepsakes/pricing.js';
+import { requirePrintFilePath } from '../../services/keepsakes/printFiles.js';
+
+const keepsakeRoutes: FastifyPluginAsyncZod = async (app) => {
+  const { context } = app;
+  const params = z.object({ orderId: idSchema });
+
+  app.get('/shop', { schema: { operationId: 'getShop', response: { 200: shopSchema } } }, ({ userId }) =>
+    getShop(context, userId),
+  );
+
+  app.post(
+    '/families/:familyId/keepsake-previews',
+    {
+      config: { isResponseSensitive: true },
+      schema: {
+        operationId: 'previewKeepsake',
+        description: 'Changes nothing. It is a POST because the content can be too long for a URL.',
+        params: familyParamsSchema,
+        body: z.object({ content: keepsakeContentSchema }),
+        response: { 200: keepsakePreviewSchema },
+      },
+    },
+    ({ userId, params, body }) => previewKeepsake(context, userId, params.familyId, body.content),
+  );
+
+  app.post(
+    '/families/:familyId/orders',
+    {
+      schema: {
+        operationId: 'createOrder',
+        params: familyParamsSchema,
+        body: orderInputSchema,
+        response: { 200: orderSchema },
+      },
+    },
+    ({ userId, params, body }) => createOrder(context, userId, params.familyId, body),
+  );
+
+  app.get(
+    '/orders',
+    {
+      schema: {
+        operationId: 'listOrders',
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(orderSchema) },
+      },
+    },
+    ({ userId, query }) => listOrders(context, userId, query),
+  );
+
+  app.get(
+    '/orders/:orderId',
+    { schema: { operationId: 'getOrder', params, response: { 200: orderSchema } } },
+    ({ userId, params }) => getOrder(context, userId, params.orderId),
+  );
+
+  app.post(
+    '/orders/:orderId/checkout',
+    { schema: { operationId: 'startCheckout', params, response: { 200: z.object({ checkoutUrl: z.string() }) } } },
+    async ({ userId, params }) => ({ checkoutUrl: await startCheckout(context, userId, params.orderId) }),
+  );
+
+  app.post(
+    '/orders/:orderId/cancel',
+    { schema: { operationId: 'cancelOrder', params, response: { 200: orderSchema } } },
+    ({ userId, params }) => cancelOrder(context, userId, params.orderId),
+  );
+
+  app.get(
+    '/orders/:orderId/pdf',
+    { schema: { operationId: 'downloadPrintFile', params, response: { 200: z.unknown() } } },
+    ({ userId, params }, reply) => {
+      const path = requirePrintFilePath(context, requireOrder(context, userId, params.orderId));
+      return reply
+        .type('application/pdf')
+        .header('content-disposition', 'attachment; filename="keepsake.pdf"')
+        .send(createReadStream(path));
+    },
+  );
+};
+
+export default keepsakeRoutes;

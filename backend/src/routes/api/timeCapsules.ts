@@ -1,0 +1,119 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { createPageSchema, emptySchema, familyParamsSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
+import {
+  timeCapsuleInputSchema,
+  timeCapsuleItemInputSchema,
+  timeCapsuleSchema,
+  timeCapsuleSummarySchema,
+} from '../../schemas/timeCapsules.js';
+import { addTimeCapsuleItem, deleteTimeCapsuleItem, updateTimeCapsuleItem } from '../../services/timeCapsules/items.js';
+import { sealTimeCapsule } from '../../services/timeCapsules/sealing.js';
+import {
+  createTimeCapsule,
+  deleteTimeCapsule,
+  getTimeCapsule,
+  listTimeCapsules,
+  updateTimeCapsule,
+} from '../../services/timeCapsules/timeCapsules.js';
+
+const timeCapsuleRoutes: FastifyPluginAsyncZod = async (app) => {
+  const { context } = app;
+  const params = z.object({ timeCapsuleId: idSchema });
+  const itemParams = z.object({ timeCapsuleItemId: idSchema });
+  const summaryResponse = { 200: timeCapsuleSummarySchema };
+  const emptyResponse = { 200: emptySchema };
+
+  app.get(
+    '/families/:familyId/time-capsules',
+    {
+      schema: {
+        operationId: 'listTimeCapsules',
+        params: familyParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(timeCapsuleSummarySchema) },
+      },
+    },
+    ({ userId, params, query }) => listTimeCapsules(context, userId, params.familyId, query),
+  );
+
+  app.post(
+    '/families/:familyId/time-capsules',
+    {
+      schema: {
+        operationId: 'createTimeCapsule',
+        params: familyParamsSchema,
+        body: timeCapsuleInputSchema,
+        response: summaryResponse,
+      },
+    },
+    ({ userId, params, body }) => createTimeCapsule(context, userId, params.familyId, body),
+  );
+
+  app.get(
+    '/time-capsules/:timeCapsuleId',
+    { schema: { operationId: 'getTimeCapsule', params, response: { 200: timeCapsuleSchema } } },
+    ({ userId, params }) => getTimeCapsule(context, userId, params.timeCapsuleId),
+  );
+
+  app.put(
+    '/time-capsules/:timeCapsuleId',
+    { schema: { operationId: 'updateTimeCapsule', params, body: timeCapsuleInputSchema, response: summaryResponse } },
+    ({ userId, params, body }) => updateTimeCapsule(context, userId, params.timeCapsuleId, body),
+  );
+
+  app.delete(
+    '/time-capsules/:timeCapsuleId',
+    { schema: { operationId: 'deleteTimeCapsule', params, response: emptyResponse } },
+    ({ userId, params }) => {
+      deleteTimeCapsule(context, userId, params.timeCapsuleId);
+      return {};
+    },
+  );
+
+  app.post(
+    '/time-capsules/:timeCapsuleId/seal',
+    { schema: { operationId: 'sealTimeCapsule', params, response: summaryResponse } },
+    ({ userId, params }) => sealTimeCapsule(context, userId, params.timeCapsuleId),
+  );
+
+  app.post(
+    '/time-capsules/:timeCapsuleId/items',
+    {
+      schema: {
+        operationId: 'addTimeCapsuleItem',
+        params,
+        body: timeCapsuleItemInputSchema,
+        response: { 200: z.object({ id: z.string() }) },
+      },
+    },
+    ({ userId, params, body }) => ({ id: addTimeCapsuleItem(context, userId, params.timeCapsuleId, body) }),
+  );
+
+  app.put(
+    '/time-capsule-items/:timeCapsuleItemId',
+    {
+      schema: {
+        operationId: 'updateTimeCapsuleItem',
+        params: itemParams,
+        body: timeCapsuleItemInputSchema,
+        response: emptyResponse,
+      },
+    },
+    ({ userId, params, body }) => {
+      updateTimeCapsuleItem(context, userId, params.timeCapsuleItemId, body);
+      return {};
+    },
+  );
+
+  app.delete(
+    '/time-capsule-items/:timeCapsuleItemId',
+    { schema: { operationId: 'deleteTimeCapsuleItem', params: itemParams, response: emptyResponse } },
+    ({ userId, params }) => {
+      deleteTimeCapsuleItem(context, userId, params.timeCapsuleItemId);
+      return {};
+    },
+  );
+};
+
+export default timeCapsuleRoutes;

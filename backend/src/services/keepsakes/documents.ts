@@ -1,0 +1,131 @@
+import { Temporal } from 'temporal-polyfill';
+import type { Context } from '../../context.js';
+import { findFamily } from '../../db/repositories/families.js';
+import { findPerson } from '../../db/repositories/people.js';
+import { ApiError, createNotFoundError } from '../../errors.js';
+import type { AlbumPage } from '../../schemas/albums.js';
+import type { CardEntry } from '../../schemas/cards.js';
+import type { KeepsakeContent, Product } from '../../schemas/keepsakes.js';
+import { listCalendarEntries } from '../calendar/entries.js';
+import { getMonthPhoto } from '../calendar/monthPhotos.js';
+import { getCard } from '../cards/cards.js';
+import { requireFamilyPerson, requireMember } from '../families/members.js';
+import { loadMedia } from '../media/attachments.js';
+import type { AlbumDocument, PdfDocument } from '../pdf/documents.js';
+import { getBiography } from '../stories/biographies.js';
+import { buildBiographyBook } from '../stories/biographyBook.js';
+import {
+  createNote,
+  createNotePages,
+  createPhotoPages,
+  formatCalendarDate,
+  type NoteItem,
+} from '../yearbooks/albumPages.js';
+import { findFamilyPhotos, listFamilyPhotos } from '../yearbooks/familyPhotos.js';
+import { buildYearbookDocument } from '../yearbooks/yearbooks.js';
+
+export const PRODUCT_BY_SOURCE: Record<KeepsakeContent['source'], Product> = {
+  photos: 'photoBook',
+  yearbook: 'photoBook',
+  biography: 'bioBook',
+  card: 'card',
+  calendar: 'calendar',
+};
+
+const CALENDAR_MONTH_COUNT = 12;
+const CARD_NOTES_PER_PAGE = 3;
+const RECORDING_NOTES: Partial<Record<CardEntry['kind'], string>> = {
+  voice: 'with a voice note, kept in Linden',
+  video: 'with a video, kept in Linden',
+};
+
+function buildPhotoBook(
+  context: Context,
+  userId: string,
+  familyId: string,
+  title: string,
+  mediaIds: string[],
+): AlbumDocument {
+  const photosById = findFamilyPhotos(context, userId, familyId, mediaIds);
+  const photos = [...new Set(mediaIds)].map((mediaId) => {
+    const photo = photosById.get(mediaId);
+    if (!photo) throw createNotFoundError('whole-family photo', mediaId);
+    return photo;
+  });
+  const cover: AlbumPage = { layout: 'cover', title, subtitle: '', photo: photos[0]?.photo ?? null };
+  return { type: 'photoBook', title, pages: [cover, ...createPhotoPages('', photos, 1)] };
+}
+
+function buildApprovedBiography(context: Context, userId: string, familyId: string, personId: string): PdfDocument {
+  requireFamilyPerson(context, familyId, personId);
+  if (getBiography(context, userId, personId).status !== 'approved') {
+    throw new ApiError(409, 'BIOGRAPHY_NOT_APPROVED', `The biography of person "${personId}" is not approved.`);
+  }
+  return buildBiographyBook(context, userId, personId);
+}
+
+function toCardNote({ database }: Context, { id, kind, text, media, guestName, authorPersonId }: CardEntry): NoteItem {
+  const signerName = kind === 'assistant' ? 'Wren' : (guestName ?? findPerson(database, authorPersonId ?? '')?.name);
+  const attribution = [signerName, RECORDING_NOTES[kind]].filter(Boolean).join(', ');
+  return createNote(id, { text, attribution, isHandwritten: true, photo: kind === 'photo' ? media : null });
+}
+
+function buildCard(context: Context, userId: string, familyId: string, cardId: string): AlbumDocument {
+  const card = getCard(context, userId, cardId);
+  const recipient = requireFamilyPerson(context, familyId, card.recipientPersonId);
+  if (card.status !== 'delivered') throw new ApiError(409, 'CARD_NOT_DELIVERED', `Card "${cardId}" is ${card.status}.`);
+  const notes = card.entries.map((entry) => toCardNote(context, entry));
+  const title = card.kind === 'birthday' ? `Happy birthday, ${recipient.name}` : `Remembering ${recipient.name}`;
+  const photo =
+    notes.find((note) => note.photo)?.photo ?? loadMedia(context, { type: 'person', id: recipient.id })[0] ?? null;
+  const cover: AlbumPage = { layout: 'cover', title, subtitle: `From all of us · ${card.year}`, photo };
+  return { type: 'card', title, pages: [cover, ...createNotePages('', notes, CARD_NOTES_PER_PAGE)] };
+}
+
+/** A month without a photo of its own takes that of a year earlier, or else a recent one. */
+function buildCalendar(context: Context, userId: string, familyId: string, startMonth: string): AlbumDocument {
+  const firstMonth = Temporal.PlainYearMonth.from(startMonth);
+  const lastDay = firstMonth.add({ months: CALENDAR_MONTH_COUNT }).toPlainDate({ day: 1 }).subtract({ days: 1 });
+  const entries = listCalendarEntries(context, userId, familyId, { from: `${startMonth}-01`, to: lastDay.toString() });
+  const recentPhotos = listFamilyPhotos(context, userId, familyId, { limit: CALENDAR_MONTH_COUNT }).items;
+
+  const monthPages = Array.from({ length: CALENDAR_MONTH_COUNT }, (_page, index): AlbumPage => {
+    const month = firstMonth.add({ months: index }).toString();
+    const photo =
+      getMonthPhoto(context, userId, familyId, month).photo ??
+      getMonthPhoto(context, userId, familyId, firstMonth.add({ months: index - 12 }).toString()).photo ??
+      recentPhotos[index % recentPhotos.length]?.photo ??
+      null;
+    const birthdays = entries
+      .filter(({ kind, startDate }) => kind === 'birthday' && startDate.startsWith(month))
+      .map(({ title, startDate }) => ({ day: Number(startDate.slice(-2)), name: title }));
+    return { layout: 'month', title: formatCalendarDate(month, 'monthAndYear'), month, photo, birthdays };
+  });
+
+  const title = findFamily(context.database, familyId)?.name ?? '';
+  const subtitle = [startMonth, lastDay.toString()].map((date) => formatCalendarDate(date, 'monthAndYear')).join(' – ');
+  const cover: AlbumPage = { layout: 'cover', title, subtitle, photo: recentPhotos[0]?.photo ?? null };
+  return { type: 'calendar', title, pages: [cover, ...monthPages] };
+}
+
+/** What would be printed, made only of content that `userId` can see. */
+export function buildKeepsakeDocument(
+  context: Context,
+  userId: string,
+  familyId: string,
+  content: KeepsakeContent,
+): PdfDocument {
+  requireMember(context, userId, familyId);
+  switch (content.source) {
+    case 'photos':
+      return buildPhotoBook(context, userId, familyId, content.title, content.mediaIds);
+    case 'yearbook':
+      return buildYearbookDocument(context, userId, familyId, content.year);
+    case 'biography':
+      return buildApprovedBiography(context, userId, familyId, content.personId);
+    case 'card':
+      return buildCard(context, userId, familyId, content.cardId);
+    case 'calendar':
+      return buildCalendar(context, userId, familyId, content.startMonth);
+  }
+}

@@ -1,0 +1,49 @@
+import type { Context } from '../../context.js';
+import type { AlbumPage } from '../../schemas/albums.js';
+import type { KeepsakeContent, KeepsakePreview } from '../../schemas/keepsakes.js';
+import type { BookBlock, PdfDocument } from '../pdf/documents.js';
+import { listUnprintableCharacters } from '../pdf/fonts.js';
+import { listLowResolutionPhotoIds } from '../pdf/photoPlacements.js';
+import { createNote, type NoteItem } from '../yearbooks/albumPages.js';
+import { buildKeepsakeDocument, PRODUCT_BY_SOURCE } from './documents.js';
+import { PRODUCTS, quotePrice } from './pricing.js';
+
+function toNote(block: BookBlock, index: number): NoteItem {
+  const id = String(index);
+  if (block.type === 'heading') return createNote(id, { heading: block.text });
+  if (block.type === 'photo') return createNote(id, { photo: block.photo, attribution: block.caption ?? '' });
+  return createNote(id, { text: block.text, attribution: block.type === 'quote' ? block.attribution : '' });
+}
+
+/** The first page is the cover. A book's chapter is one long page. */
+export function listPreviewPages(document: PdfDocument): AlbumPage[] {
+  if (document.type !== 'book') return document.pages;
+  const { title, subtitle, photo, chapters } = document;
+  return [
+    { layout: 'cover', title, subtitle, photo },
+    ...chapters.map((chapter): AlbumPage => ({
+      layout: 'notes',
+      title: chapter.title,
+      items: chapter.blocks.map(toNote),
+    })),
+  ];
+}
+
+export function previewKeepsake(
+  context: Context,
+  userId: string,
+  familyId: string,
+  content: KeepsakeContent,
+): KeepsakePreview {
+  const document = buildKeepsakeDocument(context, userId, familyId, content);
+  const product = PRODUCT_BY_SOURCE[content.source];
+  return {
+    ...quotePrice(context, userId, PRODUCTS[product].subtotalCents),
+    product,
+    title: document.title,
+    pages: listPreviewPages(document),
+    lowResolutionPhotoIds: listLowResolutionPhotoIds(document),
+    // The JSON has all of the document's text, and adds only ASCII.
+    unprintableCharacters: listUnprintableCharacters(JSON.stringify(document)),
+  };
+}

@@ -1,0 +1,41 @@
+import type { Context } from '../../context.js';
+import { productSchema, type Price, type Product, type Shop } from '../../schemas/keepsakes.js';
+import { isPremium, requireUser } from '../accounts/accounts.js';
+
+/** Prices include shipping. */
+export const PRODUCTS: Record<Product, { name: string; subtotalCents: number }> = {
+  photoBook: { name: 'Photo book', subtotalCents: 4999 },
+  bioBook: { name: 'Biography book', subtotalCents: 5999 },
+  card: { name: 'Printed card', subtotalCents: 1299 },
+  calendar: { name: 'Wall calendar', subtotalCents: 2999 },
+};
+
+const PREMIUM_DISCOUNT_PERCENT = 10;
+
+export function calculateDiscountCents(subtotalCents: number): number {
+  return Math.floor((subtotalCents * PREMIUM_DISCOUNT_PERCENT) / 100);
+}
+
+export function createPrice(subtotalCents: number, discountCents: number): Price {
+  return { subtotalCents, discountCents, totalCents: subtotalCents - discountCents };
+}
+
+/** What the user would pay now. */
+export function quotePrice(context: Context, userId: string, subtotalCents: number): Price {
+  const hasDiscount = isPremium(context, requireUser(context, userId));
+  return createPrice(subtotalCents, hasDiscount ? calculateDiscountCents(subtotalCents) : 0);
+}
+
+export function formatCents(cents: number): string {
+  return (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
+}
+
+export function getShop(context: Context, userId: string): Shop {
+  return {
+    isOrderingAvailable: context.commerce.payments !== null,
+    products: productSchema.options.map((product) => ({
+      product,
+      ...quotePrice(context, userId, PRODUCTS[product].subtotalCents),
+    })),
+  };
+}

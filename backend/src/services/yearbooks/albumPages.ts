@@ -1,0 +1,43 @@
+import type { AlbumPage, NotePage, PhotoPage } from '../../schemas/albums.js';
+
+export type PhotoItem = PhotoPage['items'][number];
+export type NoteItem = NotePage['items'][number];
+
+function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_chunk, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
+export function createPhotoPages(title: string, items: PhotoItem[], itemsPerPage: number): AlbumPage[] {
+  return splitIntoChunks(items, itemsPerPage).map((chunk) => ({ layout: 'photos', title, items: chunk }));
+}
+
+export function createNotePages(title: string, items: NoteItem[], itemsPerPage: number): AlbumPage[] {
+  return splitIntoChunks(items, itemsPerPage).map((chunk) => ({ layout: 'notes', title, items: chunk }));
+}
+
+export function createNote(id: string, content: Partial<NoteItem>): NoteItem {
+  return { id, heading: '', text: '', attribution: '', isHandwritten: false, photo: null, ...content };
+}
+
+/** Cuts text to at most `maxLength` code points, at the end of a word if it has one. */
+export function createExcerpt(text: string, maxLength: number): string {
+  const characters = [...text];
+  if (characters.length <= maxLength) return text;
+  return `${characters
+    .slice(0, maxLength - 1)
+    .join('')
+    .replace(/\s+\S*$/, '')}…`;
+}
+
+/** Formats YYYY-MM or YYYY-MM-DD, which are in no time zone. */
+export function formatCalendarDate(date: string, style: keyof typeof DATE_FORMATS): string {
+  return DATE_FORMATS[style].format(new Date(date));
+}
+
+const DATE_FORMATS = {
+  month: new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', month: 'long' }),
+  monthAndYear: new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', month: 'long', year: 'numeric' }),
+  dayAndMonth: new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', day: 'numeric', month: 'long' }),
+};

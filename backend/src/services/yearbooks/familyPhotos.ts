@@ -1,0 +1,66 @@
+import type { Context } from '../../context.js';
+import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
+import {
+  listMostLikedPhotoPosts,
+  listPostsOfMedia,
+  listRecentPhotoPosts,
+  type PeriodParameters,
+  type PhotoPostRow,
+} from '../../db/repositories/familyPhotos.js';
+import type { FamilyPhoto } from '../../schemas/yearbooks.js';
+import { requireMember } from '../families/members.js';
+import { loadMediaByResource } from '../media/attachments.js';
+import { createExcerpt } from './albumPages.js';
+
+// Yearbooks, keepsakes and Family TV are seen by more people than their owner, so they take only
+// photos that were posted to the whole family.
+
+const CAPTION_LENGTH = 140;
+
+/** The photos of each post, in the posts' order. */
+export function loadPhotosByPost(context: Context, posts: PhotoPostRow[]): FamilyPhoto[][] {
+  const postIds = posts.map((post) => post.id);
+  const mediaByPost = loadMediaByResource(context, 'post', postIds);
+  return posts.map(({ id, text, authorPersonId, createdAt }) => {
+    const caption = createExcerpt(text, CAPTION_LENGTH);
+    const photos = (mediaByPost.get(id) ?? []).filter((media) => media.kind === 'photo');
+    return photos.map((photo) => ({ id: photo.id, photo, caption, authorPersonId, postedAt: createdAt }));
+  });
+}
+
+/** `request.limit` counts posts, each of which can have several photos. */
+export function listFamilyPhotos(
+  context: Context,
+  userId: string,
+  familyId: string,
+  request: PageRequest,
+): Page<FamilyPhoto> {
+  requireMember(context, userId, familyId);
+  const posts = listRecentPhotoPosts(context.database, { viewerId: userId, familyId, ...toPageParameters(request) });
+  const page = toPage(posts, request, (post) => post.createdAt);
+  return { ...page, items: loadPhotosByPost(context, page.items).flat() };
+}
+
+/** The most liked first. Every post's first photo comes before any post's second, for variety. */
+export function listBestLovedPhotos(context: Context, period: PeriodParameters, photoCount: number): FamilyPhoto[] {
+  const posts = listMostLikedPhotoPosts(context.database, { ...period, rowLimit: photoCount });
+  const rankedPhotos = loadPhotosByPost(context, posts)
+    .flatMap((photos) => photos.map((photo, position) => ({ photo, position })))
+    .sort((first, second) => first.position - second.position);
+  return [...new Map(rankedPhotos.map(({ photo }) => [photo.id, photo])).values()].slice(0, photoCount);
+}
+
+/** By media id. An id that is not a whole-family photo is left out. */
+export function findFamilyPhotos(
+  context: Context,
+  userId: string,
+  familyId: string,
+  mediaIds: string[],
+): Map<string, FamilyPhoto> {
+  const posts = listPostsOfMedia(context.database, { viewerId: userId, familyId }, mediaIds);
+  return new Map(
+    loadPhotosByPost(context, posts)
+      .flat()
+      .map((photo) => [photo.id, photo]),
+  );
+}

@@ -1,0 +1,154 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { createExcerpt } from '../../src/services/yearbooks/albumPages.js';
+import { createPremiumFamily, postPhoto } from '../premium/support.js';
+
+const getPath = (member) => `${member.familyPath}/yearbooks/2027`;
+const getYearbook = async (member) => (await member.get(getPath(member))).body;
+
+async function listItems(member, title) {
+  const { pages } = await getYearbook(member);
+  return pages.filter((page) => page.title === title).flatMap((page) => page.items);
+}
+
+describe('yearbooks', () => {
+  it('needs premium', async () => {
+    const { ben } = await createPremiumFamily();
+
+    expect((await getYearbook(ben)).code).toBe('PREMIUM_REQUIRED');
+  });
+
+  it('takes the best-loved photo as its cover', async () => {
+    const { app, ann, ben, cleo } = await createPremiumFamily();
+    await postPhoto(app, ben);
+    const liked = await postPhoto(app, ben);
+
+    await cleo.put(`/api/posts/${liked.postId}/like`);
+
+    expect((await getYearbook(ann)).cover.id).toBe(liked.mediaId);
+  });
+
+  it('has only the photos that the whole family can see', async () => {
+    const { app, ann, ben } = await createPremiumFamily();
+    await postPhoto(app, ben, { text: 'For everyone' });
+    await postPhoto(app, ben, { text: 'For Ann', audience: 'selected', viewerIds: [ann.userId] });
+
+    expect(await listItems(ann, 'June')).toMatchObject([{ caption: 'For everyone' }]);
+  });
+
+  it('leaves out a blocked member’s photos', async () => {
+    const { app, ann, ben } = await createPremiumFamily();
+    await postPhoto(app, ben);
+
+    app.block(ann, ben);
+
+    expect(await listItems(ann, 'June')).toEqual([]);
+  });
+
+  it('has the events that took place, and none that is still to come', async () => {
+    const { app, ann, familyPath } = await createPremiumFamily();
+    for (const [title, date] of [
+      ['Picnic', '2027-06-05'],
+      ['Reunion', '2027-09-05'],
+    ]) {
+      await ann.post(`${familyPath}/events`, {
+        title,
+        startsAt: `${date}T12:00:00Z`,
+        endsAt: `${date}T14:00:00Z`,
+        place: '',
+        isGiftExchange: false,
+      });
+    }
+
+    await app.setTime('2027-06-10T12:00:00.000Z');
+
+    expect(await listItems(ann, 'Gatherings')).toMatchObject([{ heading: 'Picnic', attribution: '5 June' }]);
+  });
+
+  it('quotes a birthday card only once it is delivered', async () => {
+    const { app, ann, ben, familyId, familyPath } = await createPremiumFamily();
+    await app.addMember('Eve', { familyId, birthDate: '1957-06-05' });
+    const [card] = (await ben.get(`${familyPath}/cards`)).body.items;
+    await ben.post(`/api/cards/${card.id}/entries`, { kind: 'text', text: 'Seventy suits you.' });
+    expect(await listItems(ann, 'Birthdays')).toEqual([]);
+
+    await app.setTime('2027-06-05T08:00:00.000Z');
+
+    expect(await listItems(ann, 'Birthdays')).toMatchObject([
+      { heading: 'Eve turned 70', text: 'Seventy suits you.', attribution: 'Ben' },
+    ]);
+  });
+
+  it('drops a hidden photo from the pages and from the cover', async () => {
+    const { app, ann } = await createPremiumFamily();
+    const hidden = await postPhoto(app, ann);
+    const kept = await postPhoto(app, ann);
+
+    await ann.patch(getPath(ann), { hiddenItemIds: [hidden.mediaId] });
+
+    expect(await listItems(ann, 'June')).toMatchObject([{ id: kept.mediaId }]);
+    expect((await getYearbook(ann)).cover.id).toBe(kept.mediaId);
+  });
+
+  it('keeps a chosen cover through later edits', async () => {
+    const { app, ann } = await createPremiumFamily();
+    await postPhoto(app, ann);
+    const { mediaId } = await postPhoto(app, ann);
+
+    await ann.patch(getPath(ann), { coverMediaId: mediaId });
+    await ann.patch(getPath(ann), { hiddenItemIds: [] });
+
+    expect((await getYearbook(ann)).cover.id).toBe(mediaId);
+  });
+
+  it('refuses a cover that was not shared with the whole family', async () => {
+    const { app, ann, ben } = await createPremiumFamily();
+    const { mediaId } = await postPhoto(app, ann, { audience: 'selected', viewerIds: [ben.userId] });
+
+    expect((await ann.patch(getPath(ann), { coverMediaId: mediaId })).status).toBe(404);
+  });
+
+  it('downloads as a PDF', async () => {
+    const { app, ann } = await createPremiumFamily();
+    await postPhoto(app, ann, { text: 'Łucja 🎂' });
+
+    expect((await ann.get(`${getPath(ann)}/pdf`)).body).toMatch(/^%PDF-/);
+  });
+
+  it('makes excerpts that fit their limit and begin the text', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'binary', size: 'medium' }), fc.integer({ min: 1, max: 40 }), (text, maxLength) => {
+        const excerpt = createExcerpt(text, maxLength);
+
+        expect([...excerpt].length).toBeLessThanOrEqual(maxLength);
+        expect(text.startsWith(excerpt.replace(/…$/, ''))).toBe(true);
+      }),
+    );
+  });
+});
+
+describe('Family TV', () => {
+  it('needs premium', async () => {
+    const { ben, familyPath } = await createPremiumFamily();
+
+    expect((await ben.get(`${familyPath}/slideshow`)).body.code).toBe('PREMIUM_REQUIRED');
+  });
+
+  it.each(['recent', 'bestLoved', 'memories'])('shows only whole-family photos from the source %s', async (source) => {
+    const { app, ann, ben, familyPath } = await createPremiumFamily();
+    await postPhoto(app, ann, { text: 'For everyone', isMemory: true });
+    await postPhoto(app, ann, { text: 'For Ben', isMemory: true, audience: 'selected', viewerIds: [ben.userId] });
+
+    expect((await ann.get(`${familyPath}/slideshow?source=${source}`)).body.slides).toMatchObject([
+      { caption: 'For everyone' },
+    ]);
+  });
+
+  it('lists the birthdays of the next thirty days', async () => {
+    const { app, ann, familyId, familyPath } = await createPremiumFamily();
+    await app.addMember('Eve', { familyId, birthDate: '1957-06-20' });
+    await app.addMember('Finn', { familyId, birthDate: '1957-09-20' });
+
+    expect((await ann.get(`${familyPath}/slideshow`)).body.birthdays).toEqual([{ name: 'Eve', date: '2027-06-20' }]);
+  });
+});
