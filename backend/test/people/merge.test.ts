@@ -81,20 +81,21 @@ describe('merging people', () => {
     expect((await ann.get(`${familyPath}/answers`)).body.items).toEqual([]);
   });
 
-  it('keeps an entry on the duplicate’s open card hidden from the member who now receives it', async () => {
+  it('moves an entry on the duplicate’s open card to the kept one, hidden until delivery', async () => {
     const { app, ann, cleo, familyId, familyPath } = await createTestFamily();
     const kit = await app.addMember('Kit', { familyId, birthDate: '2009-06-04' });
     const childId = await createProfile(ann, 'Kit', 'child', { birthDate: '2009-06-04' });
     const cards = (await cleo.get(`${familyPath}/cards`)).body.items;
-    const cardPath = `/api/cards/${cards.find((card) => card.recipientPersonId === childId).id}`;
-    await cleo.post(`${cardPath}/entries`, { kind: 'text', text: 'Surprise' });
+    const getCardPath = (personId) => `/api/cards/${cards.find((card) => card.recipientPersonId === personId).id}`;
+    await cleo.post(`${getCardPath(childId)}/entries`, { kind: 'text', text: 'Surprise' });
 
     await mergePeople(ann, kit.personId, childId);
-    const beforeDelivery = await kit.get(cardPath);
+    const keptCardPath = getCardPath(kit.personId);
+    const beforeDelivery = await kit.get(keptCardPath);
     await app.setTime('2027-06-04T08:00:00.000Z');
 
     expect(beforeDelivery.status).toBe(404);
-    expect((await kit.get(cardPath)).body.entries.map((entry) => entry.text)).toContain('Surprise');
+    expect((await kit.get(keptCardPath)).body.entries.map((entry) => entry.text)).toContain('Surprise');
   });
 
   it('keeps a biography edit of the duplicate when both have that chapter', async () => {

@@ -30,6 +30,17 @@ export function revokeHandoverInvites(database: Database, personId: string): voi
   );
 }
 
+/** A person has one undelivered card at most. */
+export function moveUndeliveredCardEntries(database: Database, pair: MergePair): void {
+  database.run(
+    `UPDATE card_entries SET card_id = kept.id FROM cards AS duplicate, cards AS kept
+     WHERE card_id = duplicate.id AND card_entries.kind <> 'assistant'
+       AND duplicate.recipient_person_id = :duplicateId AND duplicate.status IN ('scheduled', 'open', 'suspended')
+       AND kept.recipient_person_id = :keptId AND kept.status IN ('scheduled', 'open', 'suspended')`,
+    pair,
+  );
+}
+
 export function deleteUnsignedCards(database: Database, personId: string): void {
   database.run(
     `DELETE FROM cards WHERE recipient_person_id = :personId

@@ -106,9 +106,8 @@ export function finalizeDeathReport(context: Context, personId: string): void {
   if (person?.kind !== 'member' || !report) return;
   if (report.objectionDeadline > getTimestamp(context.clock) || isAwaitingConfirmation(context, person, report)) return;
 
-  const guardianIds = listLivingMembers(database, person.familyId)
-    .map((member) => member.userId)
-    .filter((userId) => userId === report.reporterId || userId === report.confirmerId);
+  const livingIds = listLivingMembers(database, person.familyId).map((member) => member.userId);
+  const guardianIds = [report.reporterId, report.confirmerId].flatMap((id) => (id && livingIds.includes(id) ? id : []));
   const { deathDate } = report;
   updatePersonDetails(database, { ...person, kind: 'memorial', deathDate, isDeceased: 1, deathReportedAt: null });
   transferDuties(context, person, guardianIds);

@@ -6,6 +6,7 @@ import {
   deleteUnsignedCards,
   movePhotoIfMissing,
   moveSectionsToKeptChapters,
+  moveUndeliveredCardEntries,
   returnChaptersToDraft,
   revokeHandoverInvites,
 } from '../../db/repositories/merges.js';
@@ -58,6 +59,7 @@ function fillMissingDetails({ database }: Context, kept: PersonRow, duplicate: P
 function moveContent({ database }: Context, kept: PersonRow, duplicateId: string): void {
   const pair = { keptId: kept.id, duplicateId };
   deleteRedundantPartnerEdges(database, pair);
+  moveUndeliveredCardEntries(database, pair);
   deleteUnsignedCards(database, duplicateId);
   returnChaptersToDraft(database, duplicateId);
   moveSectionsToKeptChapters(database, pair);

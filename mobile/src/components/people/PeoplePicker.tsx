@@ -10,11 +10,13 @@ export interface PickablePerson extends AvatarSubject {
   relation?: string;
 }
 
-interface PeoplePickerProps {
+interface PeoplePickerProps<Person> {
   title: string;
   isOpen: boolean;
   onClose(): void;
-  people: PickablePerson[];
+  people: Person[];
+  /** The default is the relation. */
+  getSubtitle?(person: Person): string;
   selectedIds: string[];
   onChange(selectedIds: string[]): void;
   /** One tap chooses a person and closes the sheet. */
@@ -24,23 +26,24 @@ interface PeoplePickerProps {
 const SEARCH_THRESHOLD = 12;
 const SHOWN_PERSON_COUNT = 80;
 
-export function PeoplePicker({
+export function PeoplePicker<Person extends PickablePerson>({
   people,
+  getSubtitle,
   selectedIds,
   onChange,
   isSingleChoice,
   ...sheetProps
-}: PeoplePickerProps): ReactNode {
+}: PeoplePickerProps<Person>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const needle = normalizeForSearch(searchText);
-  const matches = sheetProps.isOpen
-    ? people.filter(({ name }) => normalizeForSearch(name).includes(needle)).slice(0, SHOWN_PERSON_COUNT)
-    : [];
+  const words = normalizeForSearch(searchText).split(/\s+/);
+  const isMatch = ({ name }: Person): boolean => words.every((word) => normalizeForSearch(name).includes(word));
+  const matches = sheetProps.isOpen ? people.filter(isMatch) : [];
 
   function togglePerson(id: string): void {
     if (isSingleChoice) {
       sheetProps.onClose();
+      setSearchText('');
       onChange([id]);
     } else {
       onChange(selectedIds.includes(id) ? selectedIds.filter((selectedId) => selectedId !== id) : [...selectedIds, id]);
@@ -59,17 +62,22 @@ export function PeoplePicker({
         />
       )}
       <ListGroup>
-        {matches.map((person) => (
+        {matches.slice(0, SHOWN_PERSON_COUNT).map((person) => (
           <ListRow
             key={person.id}
             title={person.name}
-            subtitle={person.relation && formatRelation(t, person.relation)}
+            subtitle={getSubtitle?.(person) ?? (person.relation && formatRelation(t, person.relation))}
             leading={<Avatar person={person} />}
             selection={{ role: isSingleChoice ? 'radio' : 'checkbox', isSelected: selectedIds.includes(person.id) }}
             onPress={() => togglePerson(person.id)}
           />
         ))}
       </ListGroup>
+      {matches.length > SHOWN_PERSON_COUNT && (
+        <Text color="textMuted" align="center">
+          {t('people.moreMatches', { count: matches.length - SHOWN_PERSON_COUNT })}
+        </Text>
+      )}
       {matches.length === 0 && (
         <Text color="textMuted" align="center">
           {t('common.noMatches')}

@@ -1,9 +1,84 @@
-import type { ReactNode } from 'react';
+import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import type { Schemas } from '../../api/types';
 import { TabHeader } from '../../components/families/TabHeader';
-import { Screen } from '../../components/ui';
+import { TreeChart } from '../../components/people/tree/TreeChart';
+import { TreeList } from '../../components/people/tree/TreeList';
+import { AddToTreeSheet, PersonSheet } from '../../components/people/tree/TreeSheets';
+import { TreeSkeleton } from '../../components/people/tree/TreeSkeleton';
+import { TreePersonPicker } from '../../components/people/TreePersonPicker';
+import { FloatingButton, IconButton, QueryView, Screen } from '../../components/ui';
+import { useTree } from '../../hooks/people/useTree';
+import { useMembership } from '../../hooks/useSession';
+import type { TabRoutes } from '../../navigation/routes';
+
+const LARGE_FONT_SCALE = 1.4;
 
 export function TreeScreen(): ReactNode {
+  const route = useRoute<RouteProp<TabRoutes, 'Tree'>>();
+  const navigation = useNavigation<NavigationProp<TabRoutes, 'Tree'>>();
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Tree')} />}>{null}</Screen>;
+  const tree = useTree();
+  const { personId: ownPersonId } = useMembership();
+  const [isListShown, setIsListShown] = useState(useWindowDimensions().fontScale >= LARGE_FONT_SCALE);
+  const [openSheet, setOpenSheet] = useState<'search' | 'add'>();
+  const [selectedPerson, setSelectedPerson] = useState<Schemas['Person']>();
+  const focus = useMemo(() => ({ personId: route.params?.focusPersonId ?? ownPersonId }), [route.params, ownPersonId]);
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  function focusOnPerson(focusPersonId: string): void {
+    setIsListShown(false);
+    navigation.setParams({ focusPersonId });
+  }
+
+  const headerActions = (
+    <>
+      <IconButton icon="search" label={t('people.tree.search')} onPress={() => setOpenSheet('search')} />
+      <IconButton
+        icon={isListShown ? 'git-merge' : 'list'}
+        label={t(isListShown ? 'people.tree.showChart' : 'people.tree.showList')}
+        onPress={() => setIsListShown(!isListShown)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      layout="fixed"
+      background={isListShown ? 'surface' : 'background'}
+      header={<TabHeader title={t('people.tree.title')} actions={headerActions} />}
+      floatingButton={
+        <FloatingButton icon="user-plus" label={t('people.tree.addTitle')} onPress={() => setOpenSheet('add')} />
+      }
+    >
+      <QueryView query={tree} skeleton={<TreeSkeleton />}>
+        {(data) =>
+          isListShown ? (
+            <TreeList people={data.people} onSelect={setSelectedPerson} />
+          ) : (
+            <TreeChart
+              tree={data}
+              ownPersonId={ownPersonId}
+              focus={focus}
+              onFocus={focusOnPerson}
+              onSelect={setSelectedPerson}
+            />
+          )
+        }
+      </QueryView>
+      <TreePersonPicker
+        title={t('people.tree.search')}
+        people={tree.data?.people ?? []}
+        isOpen={openSheet === 'search'}
+        onClose={closeSheet}
+        onPick={(person) => (isListShown ? setSelectedPerson(person) : focusOnPerson(person.id))}
+      />
+      <AddToTreeSheet isOpen={openSheet === 'add'} onClose={closeSheet} />
+      {selectedPerson && (
+        <PersonSheet person={selectedPerson} onFocus={focusOnPerson} onClose={() => setSelectedPerson(undefined)} />
+      )}
+    </Screen>
+  );
 }

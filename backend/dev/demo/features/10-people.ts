@@ -1,0 +1,33 @@
+import type { PersonInput, RelativeInput } from '../../../src/schemas/people.js';
+import { updatePerson } from '../../../src/services/people/profiles.js';
+import { addRelative } from '../../../src/services/people/relatives.js';
+import type { DemoSeed } from '../demo.js';
+
+const seedPeople: DemoSeed = async ({ context, members, profileIds, today }) => {
+  const { emma, helen, walter, claire, tom } = members;
+  const bios = [
+    [emma, emma.personId, 'Nurse, list-maker, and keeper of the family’s photographs.'],
+    [helen, helen.personId, 'Retired librarian. Will lend you a book whether you asked or not.'],
+    [walter, walter.personId, 'Forty years on the railway, and still never late.'],
+    [helen, profileIds.rose, 'Teacher, baker, and the first in her town to swim across the lake.'],
+    [claire, profileIds.biscuit, 'Short legs, strong opinions.'],
+  ] as const;
+  for (const [editor, personId, bio] of bios) updatePerson(context, editor.userId, personId, { bio });
+
+  const getYear = (yearsAgo: number): string => String(today.year - yearsAgo);
+  const addPlaceholder = (
+    personId: string,
+    person: Omit<PersonInput, 'kind'>,
+    links: Omit<RelativeInput, 'relative'>,
+  ): string => addRelative(context, emma.userId, personId, { ...links, relative: { ...person, kind: 'placeholder' } });
+
+  const arthurId = addPlaceholder(
+    helen.personId,
+    { name: 'Arthur Whitfield', birthDate: getYear(99), deathDate: `${getYear(21)}-11` },
+    { relation: 'parent', partnerPersonId: profileIds.rose, coupleStatus: 'married' },
+  );
+  addRelative(context, emma.userId, tom.personId, { relation: 'parent', relative: { personId: arthurId } });
+  addPlaceholder(tom.personId, { name: 'Sophie Whitfield', birthDate: getYear(29) }, { relation: 'child' });
+};
+
+export default seedPeople;

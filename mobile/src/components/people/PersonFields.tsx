@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { Controller, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
+import type { PersonFormValues } from '../../hooks/people/usePersonForm';
+import { PhotoField } from '../media/PhotoField';
+import { Card, FormTextField, isValidPartialDate, ListGroup, PartialDateField, SelectField, SwitchRow } from '../ui';
+
+type FormControl = Control<PersonFormValues>;
+
+interface PersonFieldsProps {
+  control: FormControl;
+  /** The kinds to choose from. With none, the kind is fixed. */
+  kinds?: readonly ('placeholder' | 'child' | 'memorial')[];
+  hasBio?: boolean;
+}
+
+function LifeDateField({ control, name }: { control: FormControl; name: 'birthDate' | 'deathDate' }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Controller
+      control={control}
+      name={name}
+      rules={{ validate: (date) => isValidPartialDate(date) || t('common.invalidDate') }}
+      render={({ field, fieldState }) => (
+        <PartialDateField
+          label={t(`people.form.${name}`)}
+          hint={t('people.form.dateHint')}
+          value={field.value}
+          onChange={field.onChange}
+          error={fieldState.error?.message}
+        />
+      )}
+    />
+  );
+}
+
+function FormSwitch({ control, name }: { control: FormControl; name: 'isDeceased' | 'isPetCardEnabled' }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListGroup>
+      <Controller
+        control={control}
+        name={name}
+        render={({ field }) => (
+          <SwitchRow title={t(`people.form.${name}`)} value={field.value} onChange={field.onChange} />
+        )}
+      />
+    </ListGroup>
+  );
+}
+
+export function PersonFields({ control, kinds, hasBio }: PersonFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const [kind, isDeceased] = useWatch({ control, name: ['kind', 'isDeceased'] });
+  const isDeathOptional = kind === 'placeholder' || kind === 'pet';
+  const kindOptions = kinds?.map((value) => ({
+    value: value as PersonFormValues['kind'],
+    label: t(`people.kinds.${value}`),
+    description: t(`people.kindHints.${value}`),
+  }));
+
+  return (
+    <>
+      <Card>
+        <Controller
+          control={control}
+          name="photo"
+          render={({ field }) => (
+            <PhotoField label={t('people.form.photo')} shape="circle" value={field.value} onChange={field.onChange} />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('people.form.name')}
+          isRequired
+          limit={LIMITS.nameLength}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        {kindOptions && (
+          <Controller
+            control={control}
+            name="kind"
+            render={({ field }) => (
+              <SelectField
+                label={t('people.form.kind')}
+                hint={kindOptions.find((option) => option.value === kind)?.description}
+                options={kindOptions}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        )}
+        <LifeDateField control={control} name="birthDate" />
+        {hasBio && (
+          <FormTextField control={control} name="bio" label={t('people.form.bio')} multiline limit={LIMITS.bioLength} />
+        )}
+      </Card>
+      {kind === 'pet' && <FormSwitch control={control} name="isPetCardEnabled" />}
+      {isDeathOptional && <FormSwitch control={control} name="isDeceased" />}
+      {(kind === 'memorial' || (isDeathOptional && isDeceased)) && (
+        <Card>
+          <LifeDateField control={control} name="deathDate" />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { getErrorCode } from '../../api/errors';
+import { QueryView, Screen } from '../ui';
+
+interface QueryScreenProps<Data> {
+  title?: string;
+  query: UseQueryResult<Data>;
+  skeleton?: ReactNode;
+  /** Returns a whole `Screen`. */
+  children(data: Data): ReactNode;
+}
+
+/** For a screen whose header, footer or form state depends on loaded data. Until then it shows the query's state. */
+export function QueryScreen<Data>({ title, query, skeleton, children }: QueryScreenProps<Data>): ReactNode {
+  if (query.data !== undefined && getErrorCode(query.error) !== 'NOT_FOUND') return children(query.data);
+  return (
+    <Screen title={title}>
+      <QueryView query={query} skeleton={skeleton}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}

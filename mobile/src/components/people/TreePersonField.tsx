@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+import type { Schemas } from '../../api/types';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useTree } from '../../hooks/people/useTree';
+import { FieldButton } from '../ui';
+import { TreePersonPicker } from './TreePersonPicker';
+
+interface TreePersonFieldProps {
+  label: string;
+  value: { id: string; name: string } | undefined;
+  onChange(person: Schemas['Person']): void;
+  isEligible?(person: Schemas['Person']): boolean;
+}
+
+/** Chooses anyone in the tree. The whole tree loads only when the picker opens. */
+export function TreePersonField({ label, value, onChange, isEligible = () => true }: TreePersonFieldProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const { people: profiles } = useDirectory();
+  const people = useTree({ enabled: isOpen }).data?.people ?? profiles;
+  return (
+    <>
+      <FieldButton label={label} text={value?.name} onPress={() => setIsOpen(true)} />
+      <TreePersonPicker
+        title={label}
+        people={isOpen ? people.filter(isEligible) : []}
+        selectedId={value?.id}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        onPick={onChange}
+      />
+    </>
+  );
+}

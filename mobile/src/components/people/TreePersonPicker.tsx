@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { describePerson } from '../../utils/people';
+import { PeoplePicker } from './PeoplePicker';
+
+interface TreePersonPickerProps {
+  title: string;
+  people: Schemas['Person'][];
+  selectedId?: string;
+  isOpen: boolean;
+  onClose(): void;
+  onPick(person: Schemas['Person']): void;
+}
+
+/** Picks one person, showing the years that tell namesakes apart. */
+export function TreePersonPicker({ selectedId, onPick, ...props }: TreePersonPickerProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PeoplePicker
+      {...props}
+      isSingleChoice
+      selectedIds={selectedId ? [selectedId] : []}
+      getSubtitle={(person) => describePerson(t, person)}
+      onChange={([personId]) => props.people.filter((person) => person.id === personId).forEach(onPick)}
+    />
+  );
+}

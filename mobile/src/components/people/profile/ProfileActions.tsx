@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api/types';
+import { useInviteAction } from '../../../hooks/people/usePersonActions';
+import { useBlocking } from '../../../hooks/settings/useBlocking';
+import { getFirstName } from '../../../utils/text';
+import { Button, ListGroup, ListRow, Notice } from '../../ui';
+
+/** The main thing to do with this person: message a member, or invite someone who has no account. */
+export function ProfileActions({ profile }: { profile: Schemas['Profile'] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isBlocked } = useBlocking();
+  const inviteAction = useInviteAction(profile);
+  const { userId, kind, relation } = profile;
+  const name = getFirstName(profile.name);
+
+  if (inviteAction) {
+    const { label, description, icon, onPress } = inviteAction;
+    return (
+      <ListGroup>
+        <ListRow title={label} subtitle={description} icon={icon} onPress={onPress} />
+      </ListGroup>
+    );
+  }
+  if (kind !== 'member' || relation === 'self') return null;
+  if (userId === null) return <Notice message={t('people.profile.hasLeft', { name })} />;
+  if (isBlocked(userId)) return <Notice icon="slash" message={t('people.profile.isBlocked', { name })} />;
+  return (
+    <Button
+      label={t('people.profile.message', { name })}
+      icon="message-circle"
+      onPress={() => navigation.navigate('Conversation', { userId })}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api/types';
+import { usePeopleMutation } from '../../../hooks/people/usePeople';
+import { useOpenProfile, useRelativeActions } from '../../../hooks/people/usePersonActions';
+import { getFirstName } from '../../../utils/text';
+import { ActionSheet, IconButton, ListGroup, ListRow, SectionHeading, useFeedback, type SheetAction } from '../../ui';
+import { PersonRow } from '../PersonRow';
+import { COUPLE_STATUSES } from '../RelativeLinkFields';
+
+type Profile = Schemas['Profile'];
+type Relative = Profile['relatives'][number];
+
+const STEP_ORDER: Relative['step'][] = ['parent', 'partner', 'formerPartner', 'child'];
+
+function useRelationshipActions(profile: Profile): (relative: Relative) => SheetAction[] {
+  const { t } = useTranslation();
+  const { confirm, showError } = useFeedback();
+  const update = usePeopleMutation('updateRelationship');
+  const removal = usePeopleMutation('deleteRelationship');
+
+  return ({ relationship, person }) => {
+    const path = { relationshipId: relationship.id };
+
+    async function removeRelationship(): Promise<void> {
+      const question = {
+        title: t('people.links.removeTitle', { name: profile.name, otherName: person.name }),
+        message: t('people.links.removeMessage'),
+        confirmLabel: t('people.links.remove'),
+        isDestructive: true,
+      };
+      if (await confirm(question)) removal.mutate({ path }, { onError: showError });
+    }
+
+    const otherStatuses = COUPLE_STATUSES.filter(
+      (status) => relationship.coupleStatus && status !== relationship.coupleStatus,
+    );
+    return [
+      ...otherStatuses.map((coupleStatus): SheetAction => ({
+        label: t(`people.links.changeTo.${coupleStatus}`),
+        icon: coupleStatus === 'former' ? 'more-horizontal' : 'heart',
+        onPress: () => update.mutate({ path, body: { coupleStatus } }, { onError: showError }),
+      })),
+      { label: t('people.links.remove'), icon: 'scissors', tone: 'danger', onPress: removeRelationship },
+    ];
+  };
+}
+
+/** The person's parents, partners and children, where their links are added, changed and removed. */
+export function RelativeList({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const openProfile = useOpenProfile();
+  const relativeActions = useRelativeActions(profile.id);
+  const listRelationshipActions = useRelationshipActions(profile);
+  const [sheet, setSheet] = useState<{ title: string; actions: SheetAction[] }>();
+  const relatives = STEP_ORDER.flatMap((step) => profile.relatives.filter((relative) => relative.step === step));
+
+  return (
+    <>
+      <SectionHeading title={t('people.links.heading', { name: getFirstName(profile.name) })} />
+      <ListGroup>
+        {relatives.map((relative) => {
+          const { person, relationship, step } = relative;
+          const title = t('people.links.change', { name: person.name });
+          return (
+            <PersonRow
+              key={relationship.id}
+              person={person}
+              subtitle={[
+                t(`people.relations.${step}`),
+                relationship.coupleStatus === 'married' && t('people.links.married'),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+              onPress={() => openProfile(person.id)}
+              action={
+                <IconButton
+                  icon="more-horizontal"
+                  color="textMuted"
+                  label={title}
+                  onPress={() => setSheet({ title, actions: listRelationshipActions(relative) })}
+                />
+              }
+            />
+          );
+        })}
+        <ListRow
+          title={t('people.links.add')}
+          icon="user-plus"
+          onPress={() => setSheet({ title: t('people.links.add'), actions: relativeActions })}
+        />
+      </ListGroup>
+      {sheet && <ActionSheet {...sheet} isOpen onClose={() => setSheet(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../../api/types';
+import { createThemedStyles, radii, shadows, spacing } from '../../../theme';
+import { formatRelation } from '../../../utils/relations';
+import { getFirstName } from '../../../utils/text';
+import type { CardPlacement } from '../../../utils/treeLayout';
+import { CARD_HEIGHT, CARD_WIDTH } from '../../../utils/treeLayout/geometry';
+import { Icon, Row, Text, Touchable } from '../../ui';
+import { Avatar } from '../Avatar';
+import { BADGES, listBadges } from '../PersonName';
+
+interface TreeCardProps {
+  person: Schemas['Person'];
+  placement: CardPlacement;
+  isFocus: boolean;
+  onPress(): void;
+  onExpand(): void;
+}
+
+// A card has a fixed size. The list view is the one for large text.
+const MAX_FONT_SCALE = 1.1;
+
+export function TreeCard({ person, placement, isFocus, onPress, onExpand }: TreeCardProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { center, hiddenRelativeCount: count } = placement;
+  const relation = formatRelation(t, person.relation);
+  const [badge] = listBadges(person);
+  return (
+    <View style={[styles.frame, { left: center.x - CARD_WIDTH / 2, top: center.y - CARD_HEIGHT / 2 }]}>
+      <Touchable
+        label={[person.name, relation, badge && t(`common.badges.${badge}`)].filter(Boolean).join(', ')}
+        onPress={() => onPress()}
+        style={[
+          styles.card,
+          person.isDeceased && styles.deceased,
+          person.relation === 'self' && styles.own,
+          isFocus && styles.focus,
+        ]}
+      >
+        <Avatar person={person} size={46} ring={person.isDeceased ? 'memorial' : undefined} />
+        <Row gap="xs" style={styles.name}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {getFirstName(person.name)}
+          </Text>
+          {badge && <Icon name={BADGES[badge].icon} color={BADGES[badge].color} size={13} />}
+        </Row>
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1}
+        >
+          {relation}
+        </Text>
+      </Touchable>
+      {count > 0 && (
+        <Touchable
+          label={t('people.tree.showMore', { count, name: person.name })}
+          hitSlop={spacing.sm}
+          onPress={() => onExpand()}
+          style={styles.more}
+        >
+          <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            +{count}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    position: 'absolute',
+    width: CARD_WIDTH,
+    height: CARD_HEIGHT,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  card: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 1,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+  },
+  deceased: { backgroundColor: colors.memorialTint },
+  own: { backgroundColor: colors.primaryTint },
+  focus: { borderColor: colors.primary },
+  name: { maxWidth: '100%', marginTop: 2 },
+  more: {
+    position: 'absolute',
+    top: -spacing.sm,
+    right: -spacing.sm,
+    minWidth: 34,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent, ViewStyle } from 'react-native';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withDecay,
+  withTiming,
+  type AnimatedStyle,
+} from 'react-native-reanimated';
+import type { Point } from '../../utils/treeLayout/geometry';
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+interface PanZoom {
+  gesture: ComposedGesture;
+  /** For the content, whose transform origin is its top left corner. */
+  contentStyle: AnimatedStyle<ViewStyle>;
+  /** Undefined until the first layout. */
+  viewport: Size | undefined;
+  measureViewport(event: LayoutChangeEvent): void;
+  zoomBy(factor: number): void;
+  centerOn(point: Point, isAnimated: boolean): void;
+}
+
+const MIN_SCALE = 0.25;
+const MAX_SCALE = 2;
+/** How much of the content stays in view at the end of a drag. */
+const VISIBLE_MARGIN = 120;
+
+export function usePanZoom(content: Size): PanZoom {
+  const [viewport, setViewport] = useState<Size>();
+  const { width = 0, height = 0 } = viewport ?? {};
+  const { width: contentWidth, height: contentHeight } = content;
+  const x = useSharedValue(0);
+  const y = useSharedValue(0);
+  const scale = useSharedValue(1);
+
+  function getRange(viewportLength: number, contentLength: number): [number, number] {
+    'worklet';
+    const scaledLength = contentLength * scale.get();
+    const margin = Math.min(VISIBLE_MARGIN, scaledLength);
+    return [margin - scaledLength, viewportLength - margin];
+  }
+
+  function computeZoom(factor: number, origin: Point): Point & { scale: number } {
+    'worklet';
+    const newScale = clamp(scale.get() * factor, MIN_SCALE, MAX_SCALE);
+    const ratio = newScale / scale.get();
+    return { scale: newScale, x: origin.x - (origin.x - x.get()) * ratio, y: origin.y - (origin.y - y.get()) * ratio };
+  }
+
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      x.set(clamp(x.get() + changeX, ...getRange(width, contentWidth)));
+      y.set(clamp(y.get() + changeY, ...getRange(height, contentHeight)));
+    })
+    .onEnd(({ velocityX, velocityY }) => {
+      x.set(withDecay({ velocity: velocityX, clamp: getRange(width, contentWidth) }));
+      y.set(withDecay({ velocity: velocityY, clamp: getRange(height, contentHeight) }));
+    });
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    const zoom = computeZoom(scaleChange, { x: focalX, y: focalY });
+    x.set(zoom.x);
+    y.set(zoom.y);
+    scale.set(zoom.scale);
+  });
+
+  function moveTo(target: Point & { scale: number }, isAnimated: boolean): void {
+    const toValue = (value: number): number => (isAnimated ? withTiming(value) : value);
+    x.set(toValue(target.x));
+    y.set(toValue(target.y));
+    scale.set(toValue(target.scale));
+  }
+
+  return {
+    gesture: Gesture.Simultaneous(pan, pinch),
+    contentStyle: useAnimatedStyle(() => ({
+      transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
+    })),
+    viewport,
+    // A screen that is covered by another can measure as empty.
+    measureViewport: ({ nativeEvent: { layout } }) => layout.width > 0 && setViewport(layout),
+    zoomBy: (factor) => moveTo(computeZoom(factor, { x: width / 2, y: height / 2 }), true),
+    centerOn: (point, isAnimated) => moveTo({ x: width / 2 - point.x, y: height / 2 - point.y, scale: 1 }, isAnimated),
+  };
+}

@@ -1,0 +1,34 @@
+import { invalidateOperations } from '../../api/queryClient';
+import type { OperationId } from '../../api/types';
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useRuntime } from '../useRuntime';
+import { useSocketEvent } from '../useSocketEvent';
+import { useWrite, type Write } from '../useWrite';
+
+export const PEOPLE_QUERIES: OperationId[] = [
+  'getTree',
+  'listPeople',
+  'getProfile',
+  'listDescendants',
+  'listGedcomImports',
+];
+
+export function useProfile(personId: string): ApiQuery<'getProfile'> {
+  return useApiQuery('getProfile', { path: { personId } }, { isAvailableOffline: true });
+}
+
+/** A change to the tree that can wait in the offline queue. */
+export function usePeopleWrite<Id extends 'createPerson' | 'updatePerson' | 'addRelative'>(operationId: Id): Write<Id> {
+  return useWrite(operationId, PEOPLE_QUERIES);
+}
+
+/** A change to the tree that needs the server's answer now. */
+export function usePeopleMutation<Id extends OperationId>(operationId: Id): ApiMutation<Id> {
+  return useApiMutation(operationId, PEOPLE_QUERIES);
+}
+
+export function usePeopleSync(): void {
+  const { queryClient } = useRuntime();
+  useSocketEvent('people:changed', () => void invalidateOperations(queryClient, PEOPLE_QUERIES));
+}

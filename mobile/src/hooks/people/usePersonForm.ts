@@ -1,0 +1,45 @@
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { RequestBody, Schemas } from '../../api/types';
+import type { MediaItem } from '../../api/upload';
+
+export interface PersonFormValues {
+  name: string;
+  kind: Schemas['Person']['kind'];
+  bio: string;
+  photo: MediaItem | null;
+  birthDate: string | null;
+  deathDate: string | null;
+  isDeceased: boolean;
+  isPetCardEnabled: boolean;
+}
+
+export function usePersonForm(initialValues: Partial<PersonFormValues>): UseFormReturn<PersonFormValues> {
+  const {
+    name = '',
+    kind = 'placeholder',
+    bio = '',
+    photo = null,
+    birthDate = null,
+    deathDate = null,
+    isDeceased = false,
+    isPetCardEnabled = false,
+  } = initialValues;
+  return useForm({ defaultValues: { name, kind, bio, photo, birthDate, deathDate, isDeceased, isPetCardEnabled } });
+}
+
+/** A request cannot name the kind "member", so a member's is left out. */
+export function toPersonChanges({ photo, kind, ...values }: PersonFormValues): RequestBody<'updatePerson'> {
+  const isDeceased = kind === 'memorial' || (kind !== 'child' && values.isDeceased);
+  return {
+    ...values,
+    kind: kind === 'member' ? undefined : kind,
+    isDeceased,
+    deathDate: isDeceased ? values.deathDate : null,
+    photoId: photo?.id ?? null,
+  };
+}
+
+export function toPersonInput(values: PersonFormValues): RequestBody<'createPerson'> {
+  const changes = toPersonChanges(values);
+  return { ...changes, name: values.name, kind: changes.kind ?? 'placeholder' };
+}

@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { PersonRow } from '../../components/people/PersonRow';
+import { QueryScreen } from '../../components/people/QueryScreen';
+import { TreePersonField } from '../../components/people/TreePersonField';
+import { Button, Card, ErrorNotice, ListGroup, Notice, Screen, Text, useFeedback } from '../../components/ui';
+import { usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeople'>): ReactNode {
+  const { t } = useTranslation();
+  const { confirm } = useFeedback();
+  const { personId } = route.params;
+  const query = useProfile(personId);
+  const merge = usePeopleMutation('mergePeople');
+  const [duplicate, setDuplicate] = useState<Schemas['Person']>();
+
+  async function mergePeople(name: string): Promise<void> {
+    const question = {
+      title: t('people.merge.confirmTitle', { name, otherName: duplicate?.name }),
+      message: t('people.merge.confirmMessage'),
+      confirmLabel: t('people.merge.confirm'),
+      isDestructive: true,
+    };
+    if (!duplicate || !(await confirm(question))) return;
+    merge.mutate(
+      { path: { personId }, body: { duplicatePersonId: duplicate.id } },
+      { onSuccess: (kept) => navigation.popTo('PersonProfile', { personId: kept.id }) },
+    );
+  }
+
+  return (
+    <QueryScreen title={t('people.merge.screenTitle')} query={query}>
+      {(profile) => (
+        <Screen
+          title={t('people.merge.screenTitle')}
+          footer={
+            <>
+              <ErrorNotice error={merge.error} />
+              <Button
+                label={t('people.merge.submit')}
+                isDisabled={!duplicate}
+                isLoading={merge.isPending}
+                onPress={() => mergePeople(profile.name)}
+              />
+            </>
+          }
+        >
+          <Text variant="heading">{t('people.merge.heading')}</Text>
+          <ListGroup>
+            <PersonRow person={profile} />
+            {duplicate && <PersonRow person={duplicate} />}
+          </ListGroup>
+          <Card>
+            <TreePersonField
+              label={t('people.merge.duplicateLabel')}
+              value={duplicate}
+              onChange={setDuplicate}
+              isEligible={(person) => person.id !== personId && !(person.userId && profile.hasAccount)}
+            />
+          </Card>
+          <Notice message={t('people.merge.explanation')} />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

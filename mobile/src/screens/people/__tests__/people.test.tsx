@@ -1,0 +1,59 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createMember, renderApp } from '../../../../test/renderApp';
+
+const pressButton = async (name) => userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+
+async function addRelative(member, personId, relation, name) {
+  const relative = { name, kind: 'placeholder' };
+  return (await member.api.post(`/api/people/${personId}/relatives`, { relation, relative, coupleStatus: 'former' }))
+    .data.id;
+}
+
+describe('the tree', () => {
+  it('shows a composed relation in the list view', async () => {
+    const ann = await createMember('Ann');
+    await addRelative(ann, await addRelative(ann, ann.personId, 'parent', 'Pat'), 'partner', 'June');
+    await renderApp({ member: ann, route: 'Tabs', params: { screen: 'Tree' } });
+
+    await pressButton('Show as a list');
+
+    expect(await screen.findByText('parent’s former partner')).toBeOnTheScreen();
+  });
+
+  it('names both people when a link would form a cycle', async () => {
+    const ann = await createMember('Ann');
+    await addRelative(ann, ann.personId, 'parent', 'Pat');
+    await renderApp({ member: ann, route: 'AddRelative', params: { personId: ann.personId, relation: 'child' } });
+    await userEvent.press(await screen.findByRole('radio', { name: 'Already in the tree' }));
+    await pressButton(/^Person/);
+    await userEvent.press(await screen.findByRole('radio', { name: /^Pat/ }));
+
+    await pressButton('Add to the tree');
+
+    expect(await screen.findByText(/Linking Pat and Ann/)).toBeOnTheScreen();
+  });
+});
+
+describe('a profile', () => {
+  it('shows the saved bio after an edit', async () => {
+    const ann = await createMember('Ann');
+    await renderApp({ member: ann, route: 'PersonProfile', params: { personId: ann.personId } });
+    await pressButton('Edit');
+    await userEvent.paste(await screen.findByLabelText('A few words'), 'Keeps bees');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Keeps bees')).toBeOnTheScreen();
+  });
+
+  it('lets the holder cancel a report of their death with one tap', async () => {
+    const ann = await createMember('Ann');
+    const ben = await createMember('Ben', { familyId: ann.familyId });
+    await ben.api.post(`/api/people/${ann.personId}/death-report`, { deathDate: '2024' });
+    await renderApp({ member: ann, route: 'PersonProfile', params: { personId: ann.personId } });
+
+    await pressButton('I’m here. Cancel the report');
+
+    await waitFor(() => expect(screen.queryByText('Is this a mistake?')).toBeNull());
+  });
+});

@@ -1,0 +1,21 @@
+import type { TFunction } from 'i18next';
+import { parsePartialDate } from './dates';
+import { formatRelation } from './relations';
+
+interface Lifespan {
+  birthDate: string | null;
+  deathDate: string | null;
+}
+
+/** "1931 – 2024", "born 1931" or "died 2024"; empty when neither year is known. */
+export function formatLifespan(t: TFunction, { birthDate, deathDate }: Lifespan): string {
+  const [birthYear, deathYear] = [birthDate, deathDate].map((date) => parsePartialDate(date ?? '').year);
+  if (birthYear && deathYear) return `${birthYear} – ${deathYear}`;
+  if (birthYear) return t('people.born', { date: birthYear });
+  return deathYear ? t('people.died', { date: deathYear }) : '';
+}
+
+/** The relation and the years, which tell namesakes apart. */
+export function describePerson(t: TFunction, person: Lifespan & { relation: string }): string {
+  return [formatRelation(t, person.relation), formatLifespan(t, person)].filter(Boolean).join(' · ');
+}

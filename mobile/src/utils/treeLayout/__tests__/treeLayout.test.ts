@@ -1,0 +1,144 @@
+import fc from 'fast-check';
+import { computeTreeLayout } from '..';
+import { CARD_WIDTH, COLUMN_PITCH } from '../geometry';
+
+const createPerson = (id, changes = {}) => ({
+  id,
+  kind: 'placeholder',
+  userId: null,
+  guardianIds: [],
+  birthDate: null,
+  ...changes,
+});
+const createEdge = (type, from, to, coupleStatus = null) => ({
+  type,
+  fromPersonId: `${from}`,
+  toPersonId: `${to}`,
+  coupleStatus,
+});
+const createTree = (personCount, relationships) => ({
+  people: Array.from({ length: personCount }, (_item, index) => createPerson(`${index}`)),
+  relationships,
+});
+const mapCenters = (layout) => new Map(layout.cards.map((card) => [card.personId, card.center]));
+
+const PERSON_COUNT = 40;
+const pairsArbitrary = (maxLength) =>
+  fc.uniqueArray(
+    fc.uniqueArray(fc.nat(PERSON_COUNT - 1), { minLength: 2, maxLength: 2 }).map((pair) => pair.sort((a, b) => a - b)),
+    { maxLength, size: 'max', selector: String },
+  );
+
+/** Any acyclic tree, couples across generations included: a parent always has the lower index. */
+const tangledTreeArbitrary = fc
+  .tuple(pairsArbitrary(70), pairsArbitrary(25))
+  .map(([parentPairs, couplePairs]) =>
+    createTree(PERSON_COUNT, [
+      ...parentPairs.map(([from, to]) => createEdge('parent', from, to)),
+      ...couplePairs.map(([from, to], index) => createEdge('partner', from, to, index % 3 ? 'married' : 'former')),
+    ]),
+  );
+
+/** Grows a blended family: each step gives someone a new partner, with children, and perhaps the partner's parent. */
+const blendedTreeArbitrary = fc
+  .array(fc.record({ seed: fc.nat(), childCount: fc.nat(3), hasParent: fc.boolean() }), {
+    minLength: 1,
+    maxLength: 20,
+    size: 'max',
+  })
+  .map((steps) => {
+    const relationships = [];
+    const marriedIds = new Set();
+    let personCount = 1;
+    for (const { seed, childCount, hasParent } of steps) {
+      const [person, partner] = [seed % personCount, personCount++];
+      const status = marriedIds.has(person) ? 'former' : 'married';
+      if (status === 'married') marriedIds.add(person).add(partner);
+      relationships.push(createEdge('partner', person, partner, status));
+      if (hasParent) relationships.push(createEdge('parent', personCount++, partner));
+      for (let index = 0; index < childCount; index++, personCount++) {
+        relationships.push(createEdge('parent', person, personCount), createEdge('parent', partner, personCount));
+      }
+    }
+    return createTree(personCount, relationships);
+  });
+
+const treeArbitrary = fc.oneof(tangledTreeArbitrary, blendedTreeArbitrary);
+
+describe('computeTreeLayout', () => {
+  it('gives each person one card, or lists them as unconnected', () => {
+    fc.assert(
+      fc.property(treeArbitrary, (tree) => {
+        const { cards, unconnectedIds } = computeTreeLayout(tree, '0');
+
+        const ids = [...cards.map((card) => card.personId), ...unconnectedIds];
+        expect(ids.sort()).toEqual(tree.people.map((person) => person.id).sort());
+      }),
+    );
+  });
+
+  it('overlaps no cards', () => {
+    fc.assert(
+      fc.property(treeArbitrary, (tree) => {
+        const centers = computeTreeLayout(tree, '0').cards.map((card) => card.center);
+
+        const overlapping = centers.filter((first, index) =>
+          centers.slice(index + 1).some((second) => first.y === second.y && Math.abs(first.x - second.x) <= CARD_WIDTH),
+        );
+        expect(overlapping).toEqual([]);
+      }),
+    );
+  });
+
+  it('puts children below their parents', () => {
+    fc.assert(
+      fc.property(treeArbitrary, (tree) => {
+        const centers = mapCenters(computeTreeLayout(tree, '0'));
+
+        const inverted = tree.relationships.filter(
+          (edge) => edge.type === 'parent' && centers.get(edge.toPersonId)?.y <= centers.get(edge.fromPersonId)?.y,
+        );
+        expect(inverted).toEqual([]);
+      }),
+    );
+  });
+
+  it('puts current partners side by side', () => {
+    fc.assert(
+      fc.property(blendedTreeArbitrary, (tree) => {
+        const centers = mapCenters(computeTreeLayout(tree, '0'));
+
+        const separated = tree.relationships.filter((edge) => {
+          const [first, second] = [centers.get(edge.fromPersonId), centers.get(edge.toPersonId)];
+          return (
+            edge.coupleStatus === 'married' && Math.hypot(first.x - second.x, first.y - second.y) > COLUMN_PITCH + 1
+          );
+        });
+        expect(separated).toEqual([]);
+      }),
+    );
+  });
+
+  it('shows the 150 nearest people and counts the rest of a branch', () => {
+    const tree = createTree(
+      200,
+      Array.from({ length: 199 }, (_item, index) => createEdge('parent', 0, index + 1)),
+    );
+
+    const { cards } = computeTreeLayout(tree, '0');
+
+    expect(cards).toHaveLength(150);
+    expect(cards[0]).toMatchObject({ personId: '0', hiddenRelativeCount: 50 });
+  });
+
+  it('puts a pet below its guardian', () => {
+    const people = [
+      createPerson('ann', { userId: 'user' }),
+      createPerson('rex', { kind: 'pet', guardianIds: ['user'] }),
+    ];
+
+    const centers = mapCenters(computeTreeLayout({ people, relationships: [] }, 'ann'));
+
+    expect(centers.get('rex').x).toBe(centers.get('ann').x);
+  });
+});

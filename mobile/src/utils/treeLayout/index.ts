@@ -1,0 +1,56 @@
+import { assignColumns } from './columns';
+import { buildConnectors, type Connector } from './connectors';
+import { CANVAS_MARGIN, CARD_HEIGHT, CARD_WIDTH, COLUMN_PITCH, ROW_GAP, type Point } from './geometry';
+import { selectNeighborhood, type TreeData } from './graph';
+import { buildRows } from './rows';
+import { listFamilyUnits } from './units';
+
+const SHOWN_PERSON_COUNT = 150;
+
+export interface CardPlacement {
+  personId: string;
+  center: Point;
+  hiddenRelativeCount: number;
+}
+
+export interface TreeLayout {
+  width: number;
+  height: number;
+  /** In reading order. */
+  cards: CardPlacement[];
+  connectors: Connector[];
+  unconnectedIds: string[];
+}
+
+/** Places the people nearest `focusId`. It is a pure function, and linear in the size of the tree. */
+export function computeTreeLayout(tree: TreeData, focusId: string, limit = SHOWN_PERSON_COUNT): TreeLayout {
+  const neighborhood = selectNeighborhood(tree, focusId, limit);
+  const getBirthYear = (birthDate: string | null): number => Number(birthDate?.slice(0, 4)) || Number.MAX_SAFE_INTEGER;
+  const oldestFirstIds = tree.people
+    .filter((person) => neighborhood.generations.has(person.id))
+    .sort((first, second) => getBirthYear(first.birthDate) - getBirthYear(second.birthDate))
+    .map((person) => person.id);
+  const rows = buildRows(neighborhood, oldestFirstIds);
+  const units = listFamilyUnits(neighborhood.edges);
+  const columns = assignColumns(rows, units);
+
+  const firstColumn = Math.min(...columns.values());
+  const cards = rows.flatMap((row, rowIndex) =>
+    row.flat().map((personId) => ({
+      personId,
+      center: {
+        x: CANVAS_MARGIN + CARD_WIDTH / 2 + Math.round(((columns.get(personId) ?? 0) - firstColumn) * COLUMN_PITCH),
+        y: CANVAS_MARGIN + CARD_HEIGHT / 2 + rowIndex * (CARD_HEIGHT + ROW_GAP),
+      },
+      hiddenRelativeCount: neighborhood.hiddenCounts.get(personId) ?? 0,
+    })),
+  );
+  const centers = new Map(cards.map((card) => [card.personId, card.center]));
+  return {
+    width: Math.max(...cards.map((card) => card.center.x)) + CARD_WIDTH / 2 + CANVAS_MARGIN,
+    height: Math.max(...cards.map((card) => card.center.y)) + CARD_HEIGHT / 2 + CANVAS_MARGIN,
+    cards,
+    connectors: buildConnectors(neighborhood.edges, units, (personId) => centers.get(personId) as Point),
+    unconnectedIds: neighborhood.unconnectedIds,
+  };
+}
