@@ -9,7 +9,7 @@ const seedAccounts: DemoSeed = async ({ context, familyId, members, runInPast })
   const toDaniel = { relationType: 'parent', relatedPersonId: daniel.personId } as const;
   await runInPast(18 * 24, () => createInvite(context, emma.userId, familyId, toDaniel));
   await runInPast(3 * 24, () =>
-    createInvite(context, emma.userId, familyId, { ...toDaniel, email: 'margaret.h@example.com' }),
+    createInvite(context, emma.userId, familyId, { ...toDaniel, email: 'peggy@example.com' }),
   );
 
   for (const { userId } of Object.values(members)) {

@@ -6,8 +6,9 @@ import type { Schemas } from '../../api/types';
 import { useInviteLinkActions } from '../../hooks/invites/useInviteLinkActions';
 import { useResendInvite, useRevokeInvite } from '../../hooks/invites/useInvites';
 import { useMembership } from '../../hooks/useSession';
+import { getFirstName } from '../../utils/text';
 import { Avatar } from '../people/Avatar';
-import { ActionSheet, Button, ListRow, useFeedback } from '../ui';
+import { ActionSheet, Button, ListRow, Text, useFeedback } from '../ui';
 
 export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
   const title = invite.email ?? t('invites.personalLink');
   const relation = t(
     `invites.${invite.relatedPersonId === personId ? 'ownRelation' : 'otherRelation'}.${invite.relationType}`,
-    { name: invite.relatedPersonName },
+    { name: getFirstName(invite.relatedPersonName) },
   );
   const validity =
     invite.status === 'expired'
@@ -53,6 +54,11 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
     <>
       <ListRow
         title={title}
+        titleContent={
+          <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
+            {title}
+          </Text>
+        }
         subtitle={`${relation} · ${validity}`}
         icon="link"
         leading={invite.email ? <Avatar person={{ name: invite.email }} /> : undefined}
