@@ -1,11 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createTestFamily } from '../support/testApp.js';
 import { uploadPhoto } from '../support/uploads.js';
-
-async function listFeedTexts(member) {
-  const { body } = await member.get(`${member.familyPath}/posts`);
-  return body.items.map((post) => post.text);
-}
+import { listFeedTexts } from './support.js';
 
 describe('posts', () => {
   it('shows a selected-audience post to its author and viewers only', async () => {

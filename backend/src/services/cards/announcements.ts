@@ -7,7 +7,7 @@ import { findUser } from '../../db/repositories/users.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
 import { notifyUsers, type NotificationRequest } from '../notifications/notify.js';
-import { formatList, getFirstName } from './wording.js';
+import { formatList, getShortName } from './wording.js';
 
 const MAILED_SIGNER_COUNT = 12;
 
@@ -46,7 +46,7 @@ function listSignerNames({ database }: Context, viewerId: string, cardId: string
   const namesBySigner = new Map<string, string>();
   for (const { authorPersonId, guestName } of listVisibleEntries(database, { viewerId, cardId })) {
     const author = authorPersonId ? findPerson(database, authorPersonId) : undefined;
-    if (author) namesBySigner.set(author.id, getFirstName(author.name));
+    if (author) namesBySigner.set(author.id, getShortName(author));
     else if (guestName) namesBySigner.set(guestName, guestName);
   }
   return [...namesBySigner.values()];
@@ -64,7 +64,7 @@ function describeSigners(names: string[]): string {
 function mailCard(context: Context, card: CardRow, recipient: PersonRow, userId: string): void {
   const user = findUser(context.database, userId);
   if (!user) return;
-  const name = getFirstName(recipient.name);
+  const name = getShortName(recipient);
   const owner = recipient.userId === userId ? 'Your' : `${name}’s`;
   enqueueMail(context, user.email, {
     subject: `${owner} birthday card is here`,

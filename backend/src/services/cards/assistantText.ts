@@ -65,7 +65,11 @@ function composeForAdult(facts: RecipientFacts, choose: Choose): (string | false
         `${capitalize(milestones)}, and the story is still being written.`,
         `With ${milestones} to your name, you’ve earned the first slice.`,
       ]),
-    events !== '' && choose('events', [`This year’s family calendar held ${events}.`, `It was the year of ${events}.`]),
+    events !== '' &&
+      choose('events', [
+        `The past year’s family calendar held ${events}.`,
+        `Since your last birthday, the calendar has held ${events}.`,
+      ]),
     pets !== '' && choose('pets', [`Save a little of the fuss for ${pets}.`, `Do let ${pets} join in.`]),
     choose(
       'wish',

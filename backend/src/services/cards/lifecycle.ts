@@ -1,4 +1,4 @@
-import { getTimestamp } from '../../clock.js';
+import { getTimestamp, HOUR_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { upsertCard } from '../../db/repositories/cards.js';
 import { findPerson, type PersonRow } from '../../db/repositories/people.js';
@@ -10,11 +10,21 @@ import { planPendingCard, type PendingCard } from './pendingCard.js';
 
 export const advanceCardsJob = defineJob<{ personId: string }>('cards.advance');
 
+// Time zones are at most 26 hours apart.
+const TIME_ZONE_SPAN_MS = 26 * HOUR_MS;
+
+/** A card that is open stays open when its recipient moves to a zone where it would not have opened yet. */
+function getDueStatus({ status, opensAt, deliversAt }: PendingCard, now: string): 'scheduled' | 'open' | 'delivered' {
+  if (now >= deliversAt) return 'delivered';
+  const toleranceMs = status === 'open' ? TIME_ZONE_SPAN_MS : 0;
+  return Date.parse(now) + toleranceMs >= Date.parse(opensAt) ? 'open' : 'scheduled';
+}
+
 /** Applies every step that is due, and returns the instant of the person's next one. */
 function advanceCard(context: Context, person: PersonRow, pendingCard: PendingCard): string {
   const now = getTimestamp(context.clock);
   const wasOpen = pendingCard.status === 'open';
-  const status = now >= pendingCard.deliversAt ? 'delivered' : now >= pendingCard.opensAt ? 'open' : 'scheduled';
+  const status = getDueStatus(pendingCard, now);
   const isReminded = pendingCard.isReminded || Number(now >= pendingCard.remindsAt);
   const card = { ...pendingCard, status, isReminded } as const;
   upsertCard(context.database, card);

@@ -1,3 +1,5 @@
+import type { PersonRow } from '../../db/repositories/people.js';
+
 const listFormat = new Intl.ListFormat('en-GB');
 
 /** "Ann, Ben and Cleo". */
@@ -5,6 +7,7 @@ export function formatList(items: string[]): string {
   return listFormat.format(items);
 }
 
-export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? name;
+/** A person's first name, or a pet's whole name. */
+export function getShortName({ name, kind }: PersonRow): string {
+  return kind === 'pet' ? name : (name.split(/\s+/)[0] ?? name);
 }

@@ -2,6 +2,7 @@ import { rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Context } from '../../context.js';
 import type { StoredMediaRow } from '../../db/repositories/media.js';
+import { ApiError } from '../../errors.js';
 import { encryptVaultUpload } from '../vault/uploads.js';
 import { runDecoder } from './errors.js';
 import type { ProcessedMedia, ProcessingRequest } from './files.js';
@@ -28,14 +29,17 @@ async function removeLocation({ workers }: Context, request: ProcessingRequest):
   return copyPath;
 }
 
-/** A document is a vault file: it is encrypted, and has no thumbnail. */
+/** A document is a vault file: it is encrypted and has no thumbnail. The vault also takes files that cannot be decoded. */
 export async function processDocument(
   context: Context,
   { id: mediaId, ownerId }: StoredMediaRow,
   request: ProcessingRequest,
 ): Promise<ProcessedMedia> {
   try {
-    const sourcePath = await removeLocation(context, request);
+    const sourcePath = await removeLocation(context, request).catch((error: unknown) => {
+      if (error instanceof ApiError) return request.sourcePath;
+      throw error;
+    });
     const { mimeType } = await encryptVaultUpload(context, { mediaId, ownerId, sourcePath });
     return { mimeType, bytes: (await stat(sourcePath)).size };
   } finally {

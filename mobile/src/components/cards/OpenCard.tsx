@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useRecipient } from '../../hooks/cards/useCards';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { NotificationPermissionCard } from '../notifications/NotificationPermissionCard';
 import { Avatar } from '../people/Avatar';
 import { Button, Card, Icon, IconButton, Row, Screen, Stack, Tag, Text, Touchable } from '../ui';
 import { describeBirthday, getCardPalette, isCelebration } from './cardStyle';
@@ -92,6 +93,7 @@ export function OpenCard({ card, onRefresh }: { card: BirthdayCard; onRefresh():
         )}
       </Row>
       <QueuedEntries cardId={card.id} />
+      {card.hasSigned && <NotificationPermissionCard />}
     </>
   );
 

@@ -100,7 +100,7 @@ export const posts = {
     postCreated_one: '{{name}} shared a post',
     postCreated_other: '{{name}} shared {{count}} posts',
     postLiked_one: '{{name}} liked your post',
-    postLiked_other: '{{count}} people liked your post',
+    postLiked_other: '{{name}} and {{otherCount}} more liked your post',
     postCommented: '{{name}} commented on your post',
     postAlsoCommented: '{{name}} commented after you',
   },

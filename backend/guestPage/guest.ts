@@ -1,0 +1,86 @@
+import { clsx } from 'clsx';
+import { assertVideoWithinLimit, capturePoster, createFileField, watchVideoPreview } from './files.js';
+import { clearError, getElement, GuestError, showError } from './page.js';
+import { sendEntry, uploadFile } from './requests.js';
+import { createVoiceField } from './voice.js';
+
+type MediaEntryKind = 'photo' | 'voice' | 'video';
+
+const form = getElement<HTMLFormElement>('entry');
+const progress = getElement<HTMLProgressElement>('progress');
+const submitButton = getElement<HTMLButtonElement>('submit');
+const voiceField = createVoiceField();
+const fileGetters = { photo: createFileField('photo'), voice: voiceField.getFile, video: createFileField('video') };
+/** A file that has arrived is not sent again when only the entry failed. */
+const mediaIds = new WeakMap<Blob, string>();
+
+function getField(name: string): string {
+  return (form.elements.namedItem(name) as HTMLInputElement | RadioNodeList).value;
+}
+
+function showKind(): void {
+  const kind = getField('kind');
+  const isText = kind === 'text';
+  const textArea = getElement<HTMLTextAreaElement>('text');
+  for (const panelKind of Object.keys(fileGetters)) getElement(`${panelKind}-panel`).hidden = panelKind !== kind;
+  getElement('text-label').textContent = isText ? 'Your message' : 'Caption (optional)';
+  textArea.required = isText;
+  textArea.className = clsx('input handwriting', !isText && 'caption');
+  voiceField.stopRecording();
+}
+
+async function uploadMedia(kind: MediaEntryKind): Promise<string> {
+  const file = await fileGetters[kind]();
+  if (!file) throw new GuestError('MISSING_FILE');
+  const earlierId = mediaIds.get(file);
+  if (earlierId) return earlierId;
+
+  if (kind === 'video') assertVideoWithinLimit();
+  progress.hidden = false;
+  const poster = kind === 'video' ? await capturePoster() : null;
+  const posterId = poster ? await uploadFile(poster, { kind: 'photo' }) : undefined;
+  const query = { kind: kind === 'voice' ? 'audio' : kind, posterId };
+  const mediaId = await uploadFile(file, query, (fraction) => (progress.value = fraction));
+  mediaIds.set(file, mediaId);
+  return mediaId;
+}
+
+function showSending(isSending: boolean): void {
+  submitButton.disabled = isSending;
+  submitButton.textContent = isSending ? 'Sending…' : 'Add to the card';
+  progress.hidden = true;
+  progress.value = 0;
+}
+
+async function submitEntry(): Promise<void> {
+  const kind = getField('kind');
+  clearError();
+  showSending(true);
+  try {
+    const mediaId = kind === 'text' ? undefined : await uploadMedia(kind as MediaEntryKind);
+    await sendEntry({
+      entryId: getField('entryId'),
+      guestName: getField('guestName'),
+      text: getField('text'),
+      kind,
+      mediaId,
+    });
+    // Going back would show the form with its used entry id.
+    location.replace(`${location.pathname}/thanks`);
+  } catch (error) {
+    showSending(false);
+    showError(error);
+  }
+}
+
+form.addEventListener('submit', (event) => {
+  event.preventDefault();
+  void submitEntry();
+});
+getElement('kinds').addEventListener('change', () => {
+  clearError();
+  showKind();
+});
+getElement('kinds').hidden = false;
+watchVideoPreview();
+showKind();

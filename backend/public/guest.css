@@ -1,0 +1,116 @@
+.hero {
+  padding: 24px 16px 20px;
+}
+.hero p {
+  margin: 0;
+  font-size: 15px;
+}
+.hero.festive {
+  background:
+    url('/assets/confetti.svg') left top no-repeat,
+    url('/assets/confetti.svg') right 4px top 6px no-repeat,
+    var(--celebration-tint);
+  color: var(--on-celebration);
+}
+.hero.quiet {
+  background: var(--memorial-tint);
+  color: var(--memorial);
+}
+.emblem {
+  width: 72px;
+  height: 72px;
+  margin-bottom: 6px;
+  padding: 20px;
+  border-radius: 50%;
+  background: #fff;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.festive .emblem {
+  background: var(--celebration);
+}
+form.card {
+  padding-top: 6px;
+}
+.visually-hidden {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  opacity: 0;
+}
+.visually-hidden:focus + span {
+  outline: 3px solid var(--primary);
+  outline-offset: 2px;
+}
+.visually-hidden:focus:not(:focus-visible) + span {
+  outline: 0;
+}
+.kinds {
+  display: flex;
+  min-width: 0;
+  margin: 12px -3px 0;
+  padding: 0;
+  border: 0;
+}
+.kinds label {
+  flex: 1;
+  margin: 0 3px;
+}
+.chip {
+  display: block;
+  padding: 10px 4px;
+  border: 1px solid var(--border);
+  border-radius: 99px;
+  font-size: 15px;
+  font-weight: 800;
+  text-align: center;
+  white-space: nowrap;
+  cursor: pointer;
+}
+:checked + .chip {
+  border-color: var(--primary);
+  background: var(--primary);
+  color: #fff;
+}
+.panel {
+  text-align: center;
+}
+.panel p {
+  margin: 8px 0 0;
+}
+.preview,
+meter,
+progress {
+  display: block;
+  width: 100%;
+  margin-top: 12px;
+  accent-color: var(--primary);
+}
+img.preview,
+video.preview {
+  max-height: 320px;
+  border-radius: 12px;
+  background: var(--background);
+  object-fit: contain;
+}
+.handwriting {
+  display: block;
+  font:
+    25px/1.2 Caveat,
+    Nunito,
+    sans-serif;
+  resize: vertical;
+}
+.handwriting.caption {
+  height: 88px;
+}
+.error {
+  margin: 12px 0 0;
+}
+.error:empty {
+  margin: 0;
+}

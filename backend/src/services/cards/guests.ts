@@ -1,0 +1,155 @@
+import { createWriteStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { hasEntry, insertEntry, listDeviceEntryIds } from '../../db/repositories/cardEntries.js';
+import { hasGuestUpload, insertGuestUpload, sumGuestUploadBytes } from '../../db/repositories/cardGuestUploads.js';
+import { findCardByGuestToken, type CardRow } from '../../db/repositories/cards.js';
+import { findMedia, replaceAttachments, type StoredMediaRow } from '../../db/repositories/media.js';
+import { findPerson } from '../../db/repositories/people.js';
+import { ApiError, createInvalidInputError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
+import type { CardKind, GuestEntry } from '../../schemas/cards.js';
+import type { MediaKind } from '../../schemas/media.js';
+import { hashToken } from '../../tokens.js';
+import { removeMedia } from '../media/cleanup.js';
+import { finishUpload, getUploadPath, startUpload } from '../media/uploads.js';
+import {
+  assertCardHasRoom,
+  assertDurationWithinLimit,
+  assertEntryHasContent,
+  ENTRY_MEDIA_KINDS,
+} from './entryRules.js';
+import { getShortName } from './wording.js';
+
+/** A browser that holds a card's link. */
+export interface Guest {
+  guestToken: string;
+  deviceId: string;
+}
+
+/** All that a guest learns about the card. */
+export interface GuestCard {
+  kind: CardKind;
+  firstName: string;
+  birthday: string;
+  remainingEntryCount: number;
+}
+
+interface GuestVisit {
+  card: CardRow;
+  firstName: string;
+  deviceEntryIds: string[];
+}
+
+function requireOpenCard({ database }: Context, { guestToken, deviceId }: Guest): GuestVisit {
+  const card = findCardByGuestToken(database, guestToken);
+  const recipient = card && findPerson(database, card.recipientPersonId);
+  if (!card || !recipient) throw new ApiError(404, 'NOT_FOUND', 'No card has this guest link.');
+  const isPaused = recipient.deathReportedAt !== null && !recipient.isDeceased;
+  if (card.status !== 'open' || isPaused) throw new ApiError(410, 'CARD_CLOSED', 'The card is not open.');
+  const deviceEntryIds = listDeviceEntryIds(database, { cardId: card.id, deviceId });
+  return { card, firstName: getShortName(recipient), deviceEntryIds };
+}
+
+function assertCanAddEntry(context: Context, { card, deviceEntryIds }: GuestVisit): void {
+  if (deviceEntryIds.length >= LIMITS.guestEntriesPerDevice) {
+    const message = `The device has reached the limit of ${LIMITS.guestEntriesPerDevice} entries.`;
+    throw new ApiError(403, 'DEVICE_LIMIT_REACHED', message);
+  }
+  assertCardHasRoom(context, card.id);
+}
+
+function requireGuestMedia({ database }: Context, guest: Guest, mediaId: string, kinds: MediaKind[]): StoredMediaRow {
+  const isOwn = hasGuestUpload(database, { mediaId, guestTokenHash: hashToken(guest.guestToken) });
+  const media = isOwn ? findMedia(database, mediaId) : undefined;
+  if (media?.state !== 'uploaded' || !kinds.includes(media.kind)) {
+    throw new ApiError(
+      400,
+      'MEDIA_NOT_FOUND',
+      `mediaId "${mediaId}" is not an unused ${kinds.join()} upload of this link.`,
+    );
+  }
+  return media;
+}
+
+export function getGuestCard(context: Context, guest: Guest): GuestCard {
+  const { card, firstName, deviceEntryIds } = requireOpenCard(context, guest);
+  const remainingEntryCount = Math.max(0, LIMITS.guestEntriesPerDevice - deviceEntryIds.length);
+  return { kind: card.kind, firstName, birthday: card.birthday, remainingEntryCount };
+}
+
+interface GuestFile {
+  kind: MediaKind;
+  bytes: number;
+  posterId?: string;
+}
+
+function reserveUpload(context: Context, guest: Guest, file: GuestFile): string {
+  return context.database.transaction(() => {
+    assertCanAddEntry(context, requireOpenCard(context, guest));
+    if (file.posterId) requireGuestMedia(context, guest, file.posterId, ['photo']);
+    const mediaId = startUpload(context, { ...file, ownerId: null });
+    const guestTokenHash = hashToken(guest.guestToken);
+    insertGuestUpload(context.database, { mediaId, guestTokenHash });
+    if (sumGuestUploadBytes(context.database, guestTokenHash) > LIMITS.guestBytesPerLink) {
+      throw new ApiError(
+        413,
+        'LINK_STORAGE_FULL',
+        `The link has reached the limit of ${LIMITS.guestBytesPerLink} bytes.`,
+      );
+    }
+    return mediaId;
+  });
+}
+
+/** Receives and processes a file in one request, and resolves to its media id. */
+export async function storeGuestUpload(
+  context: Context,
+  guest: Guest,
+  file: GuestFile,
+  body: Readable,
+): Promise<string> {
+  const mediaId = reserveUpload(context, guest, file);
+  const uploadPath = getUploadPath(context, mediaId);
+  try {
+    await pipeline(body, createWriteStream(uploadPath));
+    await finishUpload(context, mediaId, uploadPath);
+    await rm(uploadPath);
+    assertDurationWithinLimit(requireGuestMedia(context, guest, mediaId, [file.kind]));
+    return mediaId;
+  } catch (error) {
+    await removeMedia(context, mediaId);
+    throw error;
+  }
+}
+
+/** Repeating a submission adds nothing. */
+export function addGuestEntry(context: Context, guest: Guest, entry: GuestEntry): void {
+  const { database } = context;
+  const { entryId: id, kind, mediaId } = entry;
+  database.transaction(() => {
+    const visit = requireOpenCard(context, guest);
+    if (visit.deviceEntryIds.includes(id)) return;
+    if (hasEntry(database, id)) throw createInvalidInputError(`entryId "${id}" is in use.`);
+    assertCanAddEntry(context, visit);
+    assertEntryHasContent(entry);
+
+    insertEntry(database, {
+      id,
+      cardId: visit.card.id,
+      kind,
+      authorUserId: null,
+      authorPersonId: null,
+      guestName: entry.guestName,
+      guestDeviceId: guest.deviceId,
+      text: entry.text,
+      createdAt: getTimestamp(context.clock),
+    });
+    if (mediaId === undefined) return;
+    requireGuestMedia(context, guest, mediaId, ENTRY_MEDIA_KINDS[kind]);
+    replaceAttachments(database, { type: 'cardEntry', id }, [mediaId]);
+  });
+}
