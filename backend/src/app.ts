@@ -9,6 +9,7 @@ import { registerAssets } from './plugins/assets.js';
 import { registerAuthentication } from './plugins/authentication.js';
 import { registerErrorHandling } from './plugins/errors.js';
 import { registerIdempotency } from './plugins/idempotency.js';
+import { serializeError } from './plugins/logging.js';
 import { registerOpenApi } from './plugins/openapi.js';
 import { registerSecurity } from './plugins/security.js';
 import { registerSockets } from './plugins/sockets.js';
@@ -27,7 +28,7 @@ const AUTOLOADED_DIRECTORIES = [
 export async function createApp(dependencies: Dependencies): Promise<FastifyInstance> {
   const { config, database, clock } = dependencies;
   const app = Fastify({
-    logger: { level: config.logLevel },
+    logger: { level: config.logLevel, stream: dependencies.logStream, serializers: { err: serializeError } },
     // URLs carry tokens, signatures and search queries.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies,

@@ -22,6 +22,8 @@ export interface Dependencies {
   realtime: Realtime;
   workers: WorkerPool;
   commerce: CommerceGateways;
+  /** The default is standard output. */
+  logStream?: { write(line: string): void };
 }
 
 /** The first argument of every service function. */

@@ -3,6 +3,7 @@ import { loadProductionConfig } from '../config.js';
 import { createProductionDependencies } from '../productionDependencies.js';
 import { createBackup, restoreBackup } from '../services/operations/backups.js';
 import type { Command } from './command.js';
+import { commerceCommands } from './commerceCommands.js';
 
 const RESTORE_HELP = {
   name: 'restore',
@@ -17,6 +18,7 @@ const COMMANDS: Command[] = [
     description: 'Backs up the database and media, also while the server runs.',
     run: async ({ database, clock }, _args, config) => console.log(await createBackup(database, config, clock.now())),
   },
+  ...commerceCommands,
 ];
 
 function formatHelp(): string {

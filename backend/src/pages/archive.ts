@@ -28,6 +28,7 @@ const SECTION_TITLES: Record<ArchiveSectionName, string> = {
   timeCapsules: 'Time capsules',
   timeCapsuleItems: 'Inside your time capsules',
   vault: 'Vault',
+  orders: 'Keepsake orders',
   invites: 'Invites',
   reports: 'Reports',
 };

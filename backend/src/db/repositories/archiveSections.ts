@@ -158,6 +158,12 @@ export const ARCHIVE_SECTIONS = {
     columns: 'title, created_at AS date, extension',
     resourceType: 'vaultItem',
   },
+  orders: {
+    table: 'keepsake_orders',
+    condition: BY_OWNER,
+    columns:
+      'title, created_at AS date, product, status, subtotal_cents AS subtotalCents, discount_cents AS discountCents, address, tracking_number AS tracking',
+  },
   invites: {
     table: 'invites',
     condition: 'inviter_id = :userId',

@@ -1,1 +1,24 @@
-export function useDeviceReminders(): void {}
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { planDeviceReminders } from '../../utils/deviceReminders';
+import { useUpcomingEntries } from '../calendar/useCalendar';
+import { useServices } from '../useRuntime';
+import { useMembership } from '../useSession';
+import { useNotificationPermission } from './useNotificationPermission';
+import { useNotificationSettings } from './useNotifications';
+
+/** Keeps the phone's scheduled notifications equal to the open family's upcoming birthdays and events. */
+export function useDeviceReminders(): void {
+  const { t } = useTranslation();
+  const { notifications, crashReporter } = useServices();
+  const { familyId, personId } = useMembership();
+  const entries = useUpcomingEntries().data?.items;
+  const areRemindersEnabled = useNotificationSettings().data?.groups.reminders;
+  const isAllowed = useNotificationPermission().permission === 'granted';
+
+  useEffect(() => {
+    if (!isAllowed || !entries || areRemindersEnabled === undefined) return;
+    const reminders = areRemindersEnabled ? planDeviceReminders(t, entries, { familyId, personId }, new Date()) : [];
+    notifications.replaceScheduled(reminders).catch(crashReporter.recordError);
+  }, [t, notifications, crashReporter, entries, familyId, personId, areRemindersEnabled, isAllowed]);
+}

@@ -25,6 +25,8 @@ export const notifications = {
   },
   reminders: {
     birthday: 'It’s {{name}}’s birthday',
+    ownBirthday: 'Happy birthday!',
+    ownBirthdayBody: 'Open Linden to see what’s new.',
     birthdayBody: 'A good day to say hello.',
     event: 'Starts in an hour',
   },

@@ -1,0 +1,101 @@
+import { existsSync } from 'node:fs';
+import { describe, expect, it } from 'vitest';
+import { createDemoApp, dumpRows, listIds, signInAs } from '../support/demoApp.js';
+import { confirmIdentityByCode, readMailLinkPath } from '../support/mail.js';
+import { listReadRequests, sendRequest } from '../support/operations.js';
+import { createTestFamily } from '../support/testApp.js';
+import { uploadPhoto } from '../support/uploads.js';
+
+async function deleteAccount(app, member) {
+  await confirmIdentityByCode(app, member);
+  expect((await member.delete('/api/account')).status).toBe(200);
+}
+
+describe('deleting an account', { timeout: 180_000 }, () => {
+  it('needs a confirmed identity', async () => {
+    const { ann } = await createTestFamily();
+
+    expect((await ann.delete('/api/account')).body.code).toBe('IDENTITY_CONFIRMATION_REQUIRED');
+  });
+
+  it('leaves no row with its id or address', async () => {
+    const { app, emma } = await createDemoApp();
+
+    await deleteAccount(app, emma);
+
+    expect(dumpRows(app.database).filter((row) => row.includes(emma.userId) || row.includes(emma.email))).toEqual([]);
+  });
+
+  it('leaves the rest of the family readable', async () => {
+    const { app, emma } = await createDemoApp();
+    await deleteAccount(app, emma);
+    const helen = await signInAs(app, 'helen@example.com');
+
+    const failures = [];
+    for (const { operation, request } of listReadRequests((table) => listIds(app.database, table).slice(0, 12))) {
+      if ((await sendRequest(helen, operation, request)).status >= 500) failures.push(operation.id);
+    }
+
+    expect(failures).toEqual([]);
+  });
+
+  it('removes the family with its last account', async () => {
+    const { app } = await createDemoApp();
+
+    for (const email of app.database.pluck('SELECT email FROM users'))
+      await deleteAccount(app, await signInAs(app, email));
+
+    expect(listIds(app.database, 'people')).toEqual([]);
+  });
+
+  it('removes its files', async () => {
+    const { app, ben, familyPath } = await createTestFamily();
+    const mediaId = await uploadPhoto(app, ben);
+    await ben.post(`${familyPath}/posts`, { text: '', audience: 'all', mediaIds: [mediaId] });
+
+    await deleteAccount(app, ben);
+    await app.setTime('2027-06-01T13:00:00Z');
+
+    expect(existsSync(app.mediaStorage.getPath(mediaId, 'full'))).toBe(false);
+  });
+
+  it('leaves a name-only card in the tree', async () => {
+    const { app, ann, familyId, familyPath } = await createTestFamily();
+    const eve = await app.addMember('Eve', { familyId, birthDate: '1990-01-01' });
+
+    await deleteAccount(app, eve);
+
+    const { body: tree } = await ann.get(`${familyPath}/tree`);
+    expect(tree.people.find(({ id }) => id === eve.personId)).toMatchObject({
+      name: 'Eve',
+      kind: 'placeholder',
+      birthDate: null,
+    });
+  });
+
+  it('promotes another member when it was the last admin', async () => {
+    const { app, ann, ben, cleo, dan } = await createTestFamily();
+
+    await deleteAccount(app, ann);
+
+    const accounts = await Promise.all([ben, cleo, dan].map((member) => member.get('/api/account')));
+    expect(accounts.filter(({ body }) => body.memberships[0].isAdmin)).toHaveLength(1);
+  });
+
+  it.each([
+    ['get', 200],
+    ['post', 401],
+  ])(
+    'from the web page, after a %s of the mailed link, answers the session with %i',
+    async (method, expectedStatus) => {
+      const { app, ben } = await createTestFamily();
+      await app.anonymous.request('POST', '/delete-account', `email=${ben.email}`, {
+        'content-type': 'application/x-www-form-urlencoded',
+      });
+
+      await app.anonymous[method](readMailLinkPath(app, ben.email));
+
+      expect((await ben.get('/api/account')).status).toBe(expectedStatus);
+    },
+  );
+});

@@ -1,0 +1,46 @@
+import { describe, expect, it, vi } from 'vitest';
+import { listIds, listTables, seedDemoFamily } from '../support/demoApp.js';
+import { listReadRequests, sendRequest } from '../support/operations.js';
+import { createTestApp } from '../support/testApp.js';
+
+function listScannedTables(connection, sql, tables) {
+  const parameters = Object.fromEntries([...sql.matchAll(/:(\w+)/g)].map(([, name]) => [name, null]));
+  const steps = connection.prepare(`EXPLAIN QUERY PLAN ${sql}`).all(parameters);
+  const aliases = [...sql.matchAll(/(\w+) AS (\w+)/g)]
+    .filter(([, table]) => tables.includes(table))
+    .map(([, , alias]) => alias);
+  return steps
+    .map(({ detail }) => /^SCAN (\w+)$/.exec(detail.replace(/ USING .*/, ''))?.[1])
+    .filter((name) => [...tables, ...aliases].includes(name));
+}
+
+describe('query plans', () => {
+  it('scan no whole table for any read operation', { timeout: 300_000 }, async () => {
+    const app = await createTestApp({ now: null });
+    const emma = await seedDemoFamily(app);
+    const requests = listReadRequests((table) => listIds(app.database, table).slice(0, 3));
+    const tables = listTables(app.database);
+    const spies = ['get', 'all', 'pluck'].map((method) => vi.spyOn(app.database, method));
+
+    for (const { operation, request } of requests) await sendRequest(emma, operation, request);
+
+    const statements = new Set(spies.flatMap((spy) => spy.mock.calls.map(([sql]) => sql)));
+    const scans = [...statements].flatMap((sql) =>
+      listScannedTables(app.database.connection, sql, tables).map((table) => `${table}: ${sql.slice(0, 200)}`),
+    );
+    expect([...statements].filter((sql) => sql.includes(':rowLimit')).length).toBeGreaterThan(5);
+    expect(scans).toEqual([]);
+  });
+
+  it('have an index for every foreign key, so that a deletion scans nothing', async () => {
+    const { database } = await createTestApp();
+
+    const unindexedKeys = database.pluck(
+      `SELECT tables.name || '.' || keys."from" FROM pragma_table_list AS tables, pragma_foreign_key_list(tables.name) AS keys
+       WHERE NOT EXISTS (SELECT 1 FROM pragma_index_list(tables.name) AS indexes, pragma_index_info(indexes.name) AS columns
+                         WHERE columns.seqno = 0 AND columns.name = keys."from")`,
+    );
+
+    expect(unindexedKeys).toEqual([]);
+  });
+});

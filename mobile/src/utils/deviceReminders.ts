@@ -1,0 +1,50 @@
+import { addHours, subHours } from 'date-fns';
+import type { TFunction } from 'i18next';
+import type { Schemas } from '../api/types';
+import { createTargetLink } from '../navigation/links';
+import type { SystemNotification } from '../services/types';
+import { parseCalendarDate } from './dates';
+import { getFirstName } from './text';
+
+type Reminder = SystemNotification & { date: Date };
+
+// iOS keeps at most 64 scheduled notifications.
+const REMINDER_LIMIT = 60;
+const BIRTHDAY_REMINDER_HOUR = 9;
+
+function describeReminder(
+  t: TFunction,
+  entry: Schemas['CalendarEntry'],
+  ownPersonId: string,
+): Omit<Reminder, 'id' | 'link'> | undefined {
+  if (entry.kind === 'event' && entry.startsAt && !entry.isCancelled) {
+    return { title: entry.title, body: t('notifications.reminders.event'), date: subHours(entry.startsAt, 1) };
+  }
+  if (entry.kind !== 'birthday') return undefined;
+  const date = addHours(parseCalendarDate(entry.startDate), BIRTHDAY_REMINDER_HOUR);
+  // The user's own reminder says nothing of a card, whose existence is secret until it is delivered.
+  return entry.target.id === ownPersonId
+    ? { title: t('notifications.reminders.ownBirthday'), body: t('notifications.reminders.ownBirthdayBody'), date }
+    : {
+        title: t('notifications.reminders.birthday', { name: getFirstName(entry.title) }),
+        body: t('notifications.reminders.birthdayBody'),
+        date,
+      };
+}
+
+/** The alerts that the phone can raise on time by itself, while the app is closed. */
+export function planDeviceReminders(
+  t: TFunction,
+  entries: Schemas['CalendarEntry'][],
+  membership: Pick<Schemas['Membership'], 'familyId' | 'personId'>,
+  now: Date,
+): Reminder[] {
+  return entries
+    .flatMap((entry) => {
+      const reminder = describeReminder(t, entry, membership.personId);
+      return reminder && reminder.date > now
+        ? { ...reminder, id: entry.id, link: createTargetLink(entry.target, membership.familyId) }
+        : [];
+    })
+    .slice(0, REMINDER_LIMIT);
+}
