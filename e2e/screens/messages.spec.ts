@@ -66,6 +66,7 @@ for (const state of ['loading', 'error']) {
     await interceptRequests(page, '**/api/conversations/*/messages*', state);
     await openMessages(page);
     await tapButton(page, /^The Hartleys, /);
+    if (state === 'error') await findText(page, 'That didn’t load').waitFor();
     await captureScreen(page, `messages-thread-${state}`);
   });
 }

@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
-import { findVisibleConversation, type ConversationRow } from '../../db/repositories/conversations.js';
+import {
+  findConversationOfMessage,
+  findVisibleConversation,
+  type ConversationRow,
+} from '../../db/repositories/conversations.js';
 import {
   deleteMessageRow,
   findLatestSentAt,
@@ -118,13 +122,12 @@ export function postAssistantReply(
   });
 }
 
-/** Deletes a message that `viewerId` can see, without checking who may do so. */
-export function removeMessage(context: Context, viewerId: string, messageId: string): void {
+/** Deletes a message without checking who may do so. */
+export function removeReportedMessage(context: Context, messageId: string): void {
   const { database } = context;
-  const message = findVisibleMessage(database, { viewerId, id: messageId });
-  if (!message) return;
+  const conversation = findConversationOfMessage(database, messageId);
+  if (!conversation) return;
   const resource = { type: 'message', id: messageId } as const;
-  const conversation = requireConversation(context, viewerId, message.conversationId);
   const viewerIds = listConnectedViewerIds(context, conversation, resource);
   deleteMessageRow(database, messageId);
   withdrawNotifications(context, resource);
@@ -139,5 +142,9 @@ export function deleteMessage(context: Context, userId: string, messageId: strin
   if (message.authorId !== userId && !requireMember(context, userId, familyId).isAdmin) {
     throw createForbiddenError(`The caller is neither the sender of message "${messageId}" nor an admin.`);
   }
-  removeMessage(context, userId, messageId);
+  removeReportedMessage(context, messageId);
+}
+
+export function removeMessage(context: Context, _viewerId: string, messageId: string): void {
+  removeReportedMessage(context, messageId);
 }

@@ -1,5 +1,5 @@
 import type { Context } from '../../context.js';
-import { canView, type Resource } from '../../db/access/index.js';
+import { filterViewers, type Resource } from '../../db/access/index.js';
 import { findVisibleConversation, type ConversationRow } from '../../db/repositories/conversations.js';
 import { listMemberIds } from '../../db/repositories/families.js';
 import { createNotFoundError } from '../../errors.js';
@@ -18,7 +18,6 @@ export function listParticipantIds({ database }: Context, conversation: Conversa
 
 /** The participants who have an open socket and may see `resource` at this moment. */
 export function listConnectedViewerIds(context: Context, conversation: ConversationRow, resource: Resource): string[] {
-  return listParticipantIds(context, conversation).filter(
-    (userId) => context.realtime.isConnected(userId) && canView(context.database, userId, resource),
-  );
+  const connectedIds = listParticipantIds(context, conversation).filter(context.realtime.isConnected);
+  return connectedIds.length === 0 ? [] : filterViewers(context.database, connectedIds, resource);
 }

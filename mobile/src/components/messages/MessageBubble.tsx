@@ -6,6 +6,7 @@ import type { Schemas } from '../../api/types';
 import { isLocalFile, type MediaItem } from '../../api/upload';
 import { useOpenTarget } from '../../navigation/targets';
 import { createThemedStyles, radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
+import { getAspectRatio } from '../../utils/media';
 import { MediaTile } from '../media/MediaTile';
 import { VoicePlayer } from '../media/VoicePlayer';
 import { IconButton, ListGroup, ListRow, Row, Stack, Text, Touchable, type IconName } from '../ui';
@@ -27,8 +28,6 @@ const LINK_ICONS: Partial<Record<Schemas['Target']['type'], IconName>> = {
 };
 
 const MEDIA_WIDTH = 240;
-const MIN_ASPECT_RATIO = 0.75;
-const MAX_ASPECT_RATIO = 1.8;
 
 interface MessageBubbleProps {
   variant: keyof typeof VARIANTS;
@@ -43,15 +42,13 @@ interface MessageBubbleProps {
 function VisualAttachment({ media, onOpenMenu }: { media: MediaItem; onOpenMenu(): void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const naturalRatio = media.width && media.height ? media.width / media.height : 1;
-  const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, naturalRatio));
   return (
     <Touchable
       label={t(`messages.mediaKinds.${media.kind}`)}
       onPress={() => (isLocalFile(media) ? onOpenMenu() : navigation.navigate('MediaViewer', { media: [media] }))}
       onLongPress={onOpenMenu}
     >
-      <MediaTile media={media} style={{ width: '100%', aspectRatio }} />
+      <MediaTile media={media} style={{ width: '100%', aspectRatio: getAspectRatio(media) }} />
     </Touchable>
   );
 }
