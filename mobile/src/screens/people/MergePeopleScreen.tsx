@@ -17,13 +17,14 @@ export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeopl
   const [duplicate, setDuplicate] = useState<Schemas['Person']>();
 
   async function mergePeople(name: string): Promise<void> {
+    if (!duplicate) return;
     const question = {
-      title: t('people.merge.confirmTitle', { name, otherName: duplicate?.name }),
+      title: t('people.merge.confirmTitle', { name, otherName: duplicate.name }),
       message: t('people.merge.confirmMessage'),
       confirmLabel: t('people.merge.confirm'),
       isDestructive: true,
     };
-    if (!duplicate || !(await confirm(question))) return;
+    if (!(await confirm(question))) return;
     merge.mutate(
       { path: { personId }, body: { duplicatePersonId: duplicate.id } },
       { onSuccess: (kept) => navigation.popTo('PersonProfile', { personId: kept.id }) },

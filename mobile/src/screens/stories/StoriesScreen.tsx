@@ -1,9 +1,39 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { TabHeader } from '../../components/families/TabHeader';
-import { Screen } from '../../components/ui';
+import { JournalList } from '../../components/journals/JournalList';
+import { NewJournalButton } from '../../components/journals/NewJournalButton';
+import { BiographiesTab } from '../../components/stories/BiographiesTab';
+import { QuestionsTab } from '../../components/stories/QuestionsTab';
+import { ChipRow, Screen } from '../../components/ui';
+import { spacing } from '../../theme';
+
+const TABS = ['questions', 'biographies', 'journals'] as const;
 
 export function StoriesScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Stories')} />}>{null}</Screen>;
+  const [tab, setTab] = useState<(typeof TABS)[number]>('questions');
+  return (
+    <Screen
+      layout="fixed"
+      header={<TabHeader title={t('common.tabs.Stories')} />}
+      floatingButton={tab === 'journals' && <NewJournalButton />}
+    >
+      <View style={styles.tabs}>
+        <ChipRow
+          options={TABS.map((value) => ({ value, label: t(`stories.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === 'questions' && <QuestionsTab />}
+      {tab === 'biographies' && <BiographiesTab />}
+      {tab === 'journals' && <JournalList />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.page, paddingTop: spacing.page, paddingBottom: spacing.xs },
+});

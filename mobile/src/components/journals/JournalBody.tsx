@@ -1,0 +1,104 @@
+import { ElementType, parseDocument } from 'htmlparser2';
+import { useMemo, type ReactNode } from 'react';
+import { Text as InlineText } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { useServices } from '../../hooks/useRuntime';
+import { createThemedStyles, spacing } from '../../theme';
+import { StoryMedia } from '../stories/StoryMedia';
+import { Row, Stack, Text } from '../ui';
+
+type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
+type HtmlElement = Extract<HtmlNode, { attribs: unknown }>;
+type Photos = Schemas['Media'][];
+
+const INLINE_TAGS = ['strong', 'em', 'a', 'br'];
+
+const isElement = (node: HtmlNode): node is HtmlElement => node.type === ElementType.Tag;
+const isInline = (node: HtmlNode): boolean =>
+  !isElement(node) || (INLINE_TAGS.includes(node.name) && node.children.every(isInline));
+
+/** Each block element, and each run of inline nodes between them. */
+function splitIntoBlocks(nodes: HtmlNode[]): (HtmlElement | HtmlNode[])[] {
+  const blocks: (HtmlElement | HtmlNode[])[] = [];
+  for (const node of nodes) {
+    const last = blocks.at(-1);
+    if (isElement(node) && !isInline(node)) blocks.push(node);
+    else if (Array.isArray(last)) last.push(node);
+    else if (node.type !== ElementType.Text || node.data.trim() !== '') blocks.push([node]);
+  }
+  return blocks;
+}
+
+function InlineNodes({ nodes }: { nodes: HtmlNode[] }): ReactNode {
+  const styles = useStyles();
+  const { system } = useServices();
+  return nodes.map((node, index) => {
+    if (!isElement(node)) return node.type === ElementType.Text ? node.data.replace(/[ \n]+/g, ' ') : null;
+    if (node.name === 'br') return '\n';
+    const { href } = node.attribs;
+    const linkProps = href && { role: 'link' as const, onPress: () => void system.openUrl(href) };
+    return (
+      <InlineText key={index} {...linkProps} style={styles[node.name as 'strong' | 'em' | 'a']}>
+        <InlineNodes nodes={node.children} />
+      </InlineText>
+    );
+  });
+}
+
+function Block({ element, photos }: { element: HtmlElement; photos: Photos }): ReactNode {
+  const styles = useStyles();
+  const { name, children, attribs } = element;
+  if (name === 'img') {
+    const photo = photos.find(({ id }) => id === attribs['data-media-id']);
+    return photo && <StoryMedia media={photo} />;
+  }
+  if (name === 'ul' || name === 'ol') {
+    return (
+      <Stack gap="xs">
+        {children.filter(isElement).map((item, index) => (
+          <Row key={index} align="flex-start">
+            <Text variant="bookBody" color="textMuted" style={styles.marker}>
+              {name === 'ol' ? `${index + 1}.` : '•'}
+            </Text>
+            <Stack gap="xs" grow>
+              <Blocks nodes={[item]} photos={photos} />
+            </Stack>
+          </Row>
+        ))}
+      </Stack>
+    );
+  }
+  const content = <Blocks nodes={children} photos={photos} isHeading={/^h\d$/.test(name)} />;
+  return name === 'blockquote' ? <Stack style={styles.quote}>{content}</Stack> : content;
+}
+
+function Blocks({ nodes, photos, isHeading }: { nodes: HtmlNode[]; photos: Photos; isHeading?: boolean }): ReactNode {
+  return splitIntoBlocks(nodes).map((block, index) =>
+    Array.isArray(block) ? (
+      <Text
+        key={index}
+        selectable
+        role={isHeading ? 'heading' : undefined}
+        variant={isHeading ? 'bookHeading' : 'bookBody'}
+      >
+        <InlineNodes nodes={block} />
+      </Text>
+    ) : (
+      <Block key={index} element={block} photos={photos} />
+    ),
+  );
+}
+
+/** The server's sanitized HTML as native text, which follows the theme and the phone's text size. */
+export function JournalBody({ journal }: { journal: Schemas['Journal'] }): ReactNode {
+  const nodes = useMemo(() => parseDocument(journal.bodyHtml).children, [journal.bodyHtml]);
+  return <Blocks nodes={nodes} photos={journal.photos} />;
+}
+
+const useStyles = createThemedStyles(({ colors, typography }) => ({
+  strong: { fontFamily: typography.bookHeading.fontFamily },
+  em: { fontStyle: 'italic' },
+  a: { color: colors.primary, textDecorationLine: 'underline' },
+  marker: { minWidth: spacing.lg, flexShrink: 0 },
+  quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.celebration },
+}));

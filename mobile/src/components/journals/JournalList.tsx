@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { useJournals } from '../../hooks/journals/useJournals';
+import { useMembership } from '../../hooks/useSession';
+import { useQueuedWrites } from '../../hooks/useWrite';
+import { spacing } from '../../theme';
+import { TEMPLATE_APPEARANCES } from '../../utils/journals';
+import { MediaImage } from '../media/MediaImage';
+import { QueuedWrites } from '../stories/QueuedWrites';
+import { Card, CardSkeleton, EmptyState, IconTile, PagedList, Row, Stack, Text, Touchable } from '../ui';
+import { JournalByline } from './JournalByline';
+
+const WRITE_OPERATIONS = ['createJournal', 'updateJournal'];
+
+function JournalCard({ journal }: { journal: Schemas['JournalSummary'] }): ReactNode {
+  const navigation = useNavigation();
+  const { icon, tone } = TEMPLATE_APPEARANCES[journal.template];
+  return (
+    <Touchable label={journal.title} onPress={() => navigation.navigate('Journal', { journalId: journal.id })}>
+      <Card isFlush>
+        {journal.coverPhoto && <MediaImage media={journal.coverPhoto} size="display" style={styles.cover} />}
+        <Stack gap="sm" style={styles.details}>
+          <Row gap="md">
+            {!journal.coverPhoto && <IconTile name={icon} tone={tone} />}
+            <Text variant="bookHeading">{journal.title}</Text>
+          </Row>
+          {journal.excerpt !== '' && (
+            <Text color="textMuted" numberOfLines={2}>
+              {journal.excerpt}
+            </Text>
+          )}
+          <JournalByline journal={journal} />
+        </Stack>
+      </Card>
+    </Touchable>
+  );
+}
+
+/** The family's journals that the user may read, or one person's. */
+export function JournalList({ ownerPersonId }: { ownerPersonId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const journals = useJournals(ownerPersonId);
+  const { personId } = useMembership();
+  const canWrite = (ownerPersonId ?? personId) === personId;
+  const hasQueuedWrites = useQueuedWrites().some((write) => WRITE_OPERATIONS.includes(write.operationId));
+  return (
+    <PagedList
+      query={journals}
+      items={journals.data}
+      renderItem={({ item }) => <JournalCard journal={item} />}
+      header={canWrite && hasQueuedWrites && <QueuedWrites operationIds={WRITE_OPERATIONS} />}
+      skeleton={<CardSkeleton />}
+      empty={
+        <EmptyState
+          icon="edit-3"
+          backIcon="coffee"
+          title={t(canWrite ? 'journals.emptyTitle' : 'journals.noneSharedTitle')}
+          message={t(canWrite ? 'journals.emptyMessage' : 'journals.noneSharedMessage')}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ cover: { aspectRatio: 2.2 }, details: { padding: spacing.card } });

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useAnswerMutation, usePrompt } from '../../hooks/stories/useQuestions';
+import { formatRelativeTime } from '../../utils/dates';
+import { formatQuestion } from '../../utils/stories';
+import { getFirstName } from '../../utils/text';
+import { Avatar } from '../people/Avatar';
+import { PersonName } from '../people/PersonName';
+import { ActionSheet, Button, Card, IconButton, Row, Stack, Text, useFeedback } from '../ui';
+import { StoryMedia } from './StoryMedia';
+
+type Answer = Schemas['Answer'];
+
+interface AnswerCardProps {
+  answer: Answer;
+  hasQuestion?: boolean;
+  /** Shortens a long answer, and links to the whole of it. */
+  isAbridged?: boolean;
+}
+
+const ABRIDGED_LENGTH = 400;
+const ABRIDGED_LINE_COUNT = 7;
+
+function AnswerMenu({ answer }: { answer: Answer }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm, showError } = useFeedback();
+  const { me } = useDirectory();
+  const deletion = useAnswerMutation('deleteAnswer');
+  const [isOpen, setIsOpen] = useState(false);
+  const isOwn = answer.authorId === me?.userId;
+  const { id: answerId, promptId, subjectPersonId } = answer;
+
+  async function deleteAnswer(): Promise<void> {
+    const question = {
+      title: t('stories.deleteTitle'),
+      message: t('stories.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    };
+    if (await confirm(question)) deletion.mutate({ path: { answerId } }, { onError: showError });
+  }
+
+  return (
+    <>
+      <IconButton icon="more-horizontal" color="textMuted" label={t('common.more')} onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        title={t('stories.answerTitle')}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={[
+          isOwn && {
+            label: t('common.edit'),
+            icon: 'edit-3',
+            onPress: () => navigation.navigate('AnswerEditor', { promptId, subjectPersonId, answer }),
+          },
+          {
+            label: t('stories.readStory', { name: getFirstName(answer.subjectName) }),
+            icon: 'book-open',
+            tone: 'memorial',
+            onPress: () => navigation.navigate('Biography', { personId: subjectPersonId }),
+          },
+          (isOwn || me?.isAdmin === true) && {
+            label: t('common.delete'),
+            icon: 'trash-2',
+            tone: 'danger',
+            onPress: deleteAnswer,
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+export function AnswerCard({ answer, hasQuestion, isAbridged }: AnswerCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const author = useDirectory().findPerson(answer.authorPersonId);
+  const prompt = usePrompt(answer.promptId);
+  const subject = { name: answer.subjectName, isSelf: answer.subjectPersonId === answer.authorPersonId };
+  const details = [
+    !subject.isSelf && t('stories.about', { name: subject.name }),
+    formatRelativeTime(t, answer.createdAt),
+  ];
+  const isCut = isAbridged && answer.text.length > ABRIDGED_LENGTH;
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar person={author} size={40} />
+        <Stack gap="none" grow>
+          <PersonName person={author} />
+          <Text variant="caption" color="textMuted">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+        <AnswerMenu answer={answer} />
+      </Row>
+      {hasQuestion && prompt && <Text variant="bookHeading">{formatQuestion(prompt, subject)}</Text>}
+      {answer.text !== '' && (
+        <Text variant="bookBody" numberOfLines={isCut ? ABRIDGED_LINE_COUNT : undefined}>
+          {answer.text}
+        </Text>
+      )}
+      {isCut && (
+        <Button
+          label={t('stories.readOn')}
+          size="small"
+          variant="secondary"
+          onPress={() => navigation.navigate('Answer', { answerId: answer.id })}
+        />
+      )}
+      {answer.media.map((media) => (
+        <StoryMedia key={media.id} media={media} />
+      ))}
+    </Card>
+  );
+}

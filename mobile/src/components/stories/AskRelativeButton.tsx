@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useAnswerWrite } from '../../hooks/stories/useQuestions';
+import { useMembership } from '../../hooks/useSession';
+import { getFirstName } from '../../utils/text';
+import { TreePersonPicker } from '../people/TreePersonPicker';
+import { Button, useFeedback } from '../ui';
+
+export function AskRelativeButton({ prompt }: { prompt: Schemas['Prompt'] }): ReactNode {
+  const { t } = useTranslation();
+  const { showToast, showError } = useFeedback();
+  const { familyId, personId } = useMembership();
+  const relatives = useDirectory().members.filter((member) => member.id !== personId);
+  const write = useAnswerWrite('createPromptRequest');
+  const [isOpen, setIsOpen] = useState(false);
+
+  function askRelative({ userId, name }: Schemas['Person']): void {
+    if (!userId) return;
+    write
+      .submit({ path: { familyId }, body: { promptId: prompt.id, recipientId: userId } }, { summary: prompt.text })
+      .then(
+        ({ status }) => status === 'sent' && showToast(t('stories.askedToast', { name: getFirstName(name) })),
+        showError,
+      );
+  }
+
+  if (relatives.length === 0) return null;
+  return (
+    <>
+      <Button
+        label={t('stories.askRelative')}
+        icon="send"
+        size="small"
+        variant="outline"
+        isLoading={write.isPending}
+        onPress={() => setIsOpen(true)}
+      />
+      <TreePersonPicker
+        title={t('stories.askRelative')}
+        people={relatives}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        onPick={askRelative}
+      />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useBiographyChange } from '../../hooks/stories/useBiography';
+import { getFirstName } from '../../utils/text';
+import { Avatar, AvatarStack } from '../people/Avatar';
+import { Button, Card, ErrorNotice, Row, Stack, Text } from '../ui';
+
+interface ChapterReviewsProps {
+  biography: Schemas['Biography'];
+  chapter: Schemas['BiographyChapter'];
+}
+
+export function ChapterFlags({ biography, chapter }: ChapterReviewsProps): ReactNode {
+  const { t } = useTranslation();
+  const { findPerson } = useDirectory();
+  const path = { personId: biography.person.id, theme: chapter.theme };
+  const dismissal = useBiographyChange('dismissChapterFlags', path.personId);
+  if (chapter.status !== 'flagged') return null;
+  return (
+    <Card background="dangerTint">
+      <Text variant="title">{t('stories.review.flaggedTitle')}</Text>
+      {chapter.reviews
+        .filter((review) => review.decision === 'flagged')
+        .map(({ authorPersonId, note }) => (
+          <Row key={authorPersonId} gap="md" align="flex-start">
+            <Avatar person={findPerson(authorPersonId)} size={36} />
+            <Stack gap="none" grow>
+              <Text variant="label">{findPerson(authorPersonId)?.name}</Text>
+              <Text>{note}</Text>
+            </Stack>
+          </Row>
+        ))}
+      <ErrorNotice error={dismissal.error} />
+      {biography.canEdit && (
+        <Button
+          label={t('stories.review.dismiss')}
+          size="small"
+          variant="outline"
+          isLoading={dismissal.isPending}
+          onPress={() => dismissal.submit({ path })}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** Who has approved the chapter, and whose approval it still needs. */
+export function ChapterApprovals({ biography: { person }, chapter }: ChapterReviewsProps): ReactNode {
+  const { t } = useTranslation();
+  const { findPerson } = useDirectory();
+  const approvers = chapter.reviews
+    .filter((review) => review.decision === 'approved')
+    .map((review) => findPerson(review.authorPersonId));
+  const names = approvers.map((approver) => getFirstName(approver?.name ?? t('common.someone'))).join(', ');
+  const editor = person.kind === 'member' ? getFirstName(person.name) : t('stories.review.aGuardian');
+  const sentences = [
+    approvers.length > 0 && t('stories.review.approvedBy', { names }),
+    chapter.status === 'draft' &&
+      t(
+        chapter.hasEditorApproval
+          ? 'stories.review.needsRelative'
+          : approvers.length > 0
+            ? 'stories.review.needsEditor'
+            : 'stories.review.needsBoth',
+        { editor },
+      ),
+  ];
+  return (
+    <Row>
+      {approvers.length > 0 && <AvatarStack people={approvers} size={32} limit={3} />}
+      <Text variant="caption" color="textMuted">
+        {sentences.filter(Boolean).join(' ')}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
+import type { Schemas } from '../../api/types';
+import { useBiographyChange } from '../../hooks/stories/useBiography';
+import { useMembership } from '../../hooks/useSession';
+import { isWithinLimit } from '../../utils/text';
+import { Button, ErrorNotice, Row, Sheet, TextField } from '../ui';
+
+interface ReviewActionsProps {
+  personId: string;
+  chapter: Schemas['BiographyChapter'];
+  /** Takes the place of "Approve" once the user has approved. */
+  nextButton: ReactNode;
+}
+
+export function ReviewActions({ personId, chapter, nextButton }: ReviewActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const ownPersonId = useMembership().personId;
+  const review = useBiographyChange('reviewChapter', personId);
+  const [isFlagging, setIsFlagging] = useState(false);
+  const [note, setNote] = useState('');
+  const { theme, revision } = chapter;
+  const hasApproved = chapter.reviews.some(
+    ({ authorPersonId, decision }) => authorPersonId === ownPersonId && decision === 'approved',
+  );
+
+  async function flagChapter(): Promise<void> {
+    if (await review.submit({ path: { personId, theme }, body: { revision, decision: 'flagged', note } }))
+      setIsFlagging(false);
+  }
+
+  return (
+    <>
+      {!isFlagging && <ErrorNotice error={review.error} />}
+      <Row>
+        <Button label={t('stories.review.flag')} icon="flag" variant="outline" onPress={() => setIsFlagging(true)} />
+        {hasApproved ? (
+          nextButton
+        ) : (
+          <Button
+            grow
+            label={t('stories.review.approve')}
+            icon="check"
+            isLoading={review.isPending}
+            onPress={() => review.submit({ path: { personId, theme }, body: { revision, decision: 'approved' } })}
+          />
+        )}
+      </Row>
+      <Sheet title={t('stories.review.flagTitle')} isOpen={isFlagging} onClose={() => setIsFlagging(false)}>
+        <TextField
+          label={t('stories.review.noteLabel')}
+          multiline
+          limit={LIMITS.noteLength}
+          value={note}
+          onChangeText={setNote}
+        />
+        <ErrorNotice error={review.error} />
+        <Button
+          label={t('stories.review.sendNote')}
+          isDisabled={note.trim() === '' || !isWithinLimit(note, LIMITS.noteLength)}
+          isLoading={review.isPending}
+          onPress={flagChapter}
+        />
+      </Sheet>
+    </>
+  );
+}

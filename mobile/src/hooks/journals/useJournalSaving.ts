@@ -1,0 +1,83 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ApiRequest, Schemas } from '../../api/types';
+import type { JournalTemplate, JournalVisibility } from '../../utils/journals';
+import { useApiMutation } from '../useApiMutation';
+import { useRuntime } from '../useRuntime';
+import { useMembership } from '../useSession';
+import { useWrite } from '../useWrite';
+
+export interface JournalContent {
+  title: string;
+  bodyHtml: string;
+  visibility: JournalVisibility;
+}
+
+/** The stored journal and revision that a save replaces. A new journal has no id. */
+interface SaveTarget {
+  id: string | undefined;
+  revision: number;
+}
+
+interface JournalSaving {
+  saveNow(content: JournalContent): Promise<Schemas['Journal']>;
+  /** Waits for a running save, then sends any remaining change through the offline queue. */
+  saveOnLeaving(content: JournalContent): Promise<void>;
+  isPending: boolean;
+  error: Error | null;
+}
+
+export function useJournalSaving(initialTarget: SaveTarget, template: JournalTemplate): JournalSaving {
+  const { t } = useTranslation();
+  const { queryClient } = useRuntime();
+  const { familyId } = useMembership();
+  const creation = useApiMutation('createJournal', ['listJournals']);
+  const update = useApiMutation('updateJournal', ['listJournals']);
+  const queuedCreation = useWrite('createJournal', ['listJournals']);
+  const queuedUpdate = useWrite('updateJournal', ['listJournals', 'getJournal']);
+  const target = useRef(initialTarget);
+  const savedContent = useRef<JournalContent>(undefined);
+  const runningSave = useRef<Promise<unknown>>(undefined);
+
+  function sendContent<Result>(
+    content: JournalContent,
+    create: (request: ApiRequest<'createJournal'>) => Result,
+    replace: (request: ApiRequest<'updateJournal'>) => Result,
+  ): Result {
+    const { id, revision } = target.current;
+    const body = { ...content, title: content.title.trim() || t('journals.untitled') };
+    return id
+      ? replace({ path: { journalId: id }, body: { ...body, revision } })
+      : create({ path: { familyId }, body: { ...body, template } });
+  }
+
+  function saveNow(content: JournalContent): Promise<Schemas['Journal']> {
+    const save = sendContent(content, creation.mutateAsync, update.mutateAsync).then((journal) => {
+      target.current = journal;
+      savedContent.current = content;
+      queryClient.setQueryData(['getJournal', { path: { journalId: journal.id } }], journal);
+      return journal;
+    });
+    runningSave.current = save;
+    return save;
+  }
+
+  async function saveOnLeaving(content: JournalContent): Promise<void> {
+    await runningSave.current?.catch(() => undefined);
+    if (content === savedContent.current) return;
+    const details = { summary: content.title };
+    await sendContent(
+      content,
+      (request) => queuedCreation.submit(request, details),
+      (request) => queuedUpdate.submit(request, details),
+    );
+  }
+
+  const operations = [creation, update, queuedCreation, queuedUpdate];
+  return {
+    saveNow,
+    saveOnLeaving,
+    isPending: operations.some((operation) => operation.isPending),
+    error: update.error ?? creation.error,
+  };
+}

@@ -1,0 +1,41 @@
+import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { ApiError } from '../../api/errors';
+import type { Schemas } from '../../api/types';
+import { uploadFile, type LocalFile } from '../../api/upload';
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
+import { useRuntime } from '../useRuntime';
+import { useMembership } from '../useSession';
+
+export function useJournals(ownerPersonId?: string): PagedQuery<Schemas['JournalSummary']> {
+  const { familyId } = useMembership();
+  return useApiPages('listJournals', { path: { familyId }, query: { ownerPersonId } }, { isAvailableOffline: true });
+}
+
+export function useJournal(journalId: string): ApiQuery<'getJournal'> {
+  return useApiQuery('getJournal', { path: { journalId } }, { isAvailableOffline: true });
+}
+
+export function useDeleteJournal(): ApiMutation<'deleteJournal'> {
+  return useApiMutation('deleteJournal', ['listJournals']);
+}
+
+export function useDescendants(enabled: boolean): ApiQuery<'listDescendants'> {
+  const { familyId } = useMembership();
+  return useApiQuery('listDescendants', { path: { familyId } }, { enabled, staleTime: 0, isAvailableOffline: true });
+}
+
+/** Uploads a photo at once and resolves to its URL: the editor's webview cannot read the app's files. */
+export function usePhotoUpload(): UseMutationResult<string, Error, LocalFile> {
+  const { api, services } = useRuntime();
+  return useMutation({
+    async mutationFn(file) {
+      if (!onlineManager.isOnline()) throw new ApiError('OFFLINE', 'A journal photo needs a connection.');
+      const mediaId = await uploadFile(api, services.files, file, {
+        onCreated: () => undefined,
+        onProgress: () => undefined,
+      });
+      return (await api.call('getMedia', { path: { mediaId } })).url;
+    },
+  });
+}

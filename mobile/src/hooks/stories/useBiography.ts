@@ -1,0 +1,47 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { ApiRequest, Schemas } from '../../api/types';
+import { useApiMutation } from '../useApiMutation';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useRuntime } from '../useRuntime';
+import { useMembership } from '../useSession';
+
+type ChangeOperation = 'startBiographyReview' | 'updateChapter' | 'reviewChapter' | 'dismissChapterFlags';
+
+interface BiographyChange<Id extends ChangeOperation> {
+  /** Resolves to whether the server accepted it. */
+  submit(request: ApiRequest<Id>): Promise<boolean>;
+  isPending: boolean;
+  error: Error | null;
+}
+
+export function useBiographies(): ApiQuery<'listBiographies'> {
+  return useApiQuery('listBiographies', { path: { familyId: useMembership().familyId } }, { isAvailableOffline: true });
+}
+
+export function useBiography(personId: string): ApiQuery<'getBiography'> {
+  return useApiQuery('getBiography', { path: { personId } }, { isAvailableOffline: true });
+}
+
+/** The response replaces the cached biography at once, because the next change needs its new revisions. */
+export function useBiographyChange<Id extends ChangeOperation>(operationId: Id, personId: string): BiographyChange<Id> {
+  const { queryClient } = useRuntime();
+  const { mutateAsync, isPending, error } = useApiMutation(operationId, ['getBiography', 'listBiographies']);
+
+  async function submit(request: ApiRequest<Id>): Promise<boolean> {
+    const biography = await mutateAsync(request).catch(() => undefined);
+    if (biography) queryClient.setQueryData(['getBiography', { path: { personId } }], biography);
+    return biography !== undefined;
+  }
+
+  return { submit, isPending, error };
+}
+
+export function useBiographyDownload(): UseMutationResult<void, Error, Schemas['Person']> {
+  const { api, services } = useRuntime();
+  return useMutation({
+    mutationFn: ({ id }) =>
+      services.sharing.shareDownload(
+        api.createDownload('downloadBiography', { path: { personId: id } }, 'life-story.pdf'),
+      ),
+  });
+}

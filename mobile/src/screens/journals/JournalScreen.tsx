@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { JournalBody } from '../../components/journals/JournalBody';
+import { JournalByline } from '../../components/journals/JournalByline';
+import {
+  Button,
+  Card,
+  CardSkeleton,
+  HeaderAction,
+  Notice,
+  QueryView,
+  Screen,
+  Text,
+  useFeedback,
+} from '../../components/ui';
+import { useDeleteJournal, useJournal } from '../../hooks/journals/useJournals';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { getFirstName } from '../../utils/text';
+
+export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): ReactNode {
+  const { t } = useTranslation();
+  const { confirm, showError } = useFeedback();
+  const { journalId } = route.params;
+  const { me, findPerson } = useDirectory();
+  const query = useJournal(journalId);
+  const deletion = useDeleteJournal();
+  const ownJournal = query.data?.ownerId === me?.userId ? query.data : undefined;
+
+  async function deleteJournal(): Promise<void> {
+    const question = {
+      title: t('journals.deleteTitle'),
+      message: t('journals.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    };
+    if (await confirm(question))
+      await deletion.mutateAsync({ path: { journalId } }).then(() => navigation.goBack(), showError);
+  }
+
+  return (
+    <Screen
+      onRefresh={query.refetch}
+      headerRight={
+        ownJournal && (
+          <HeaderAction
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('JournalEditor', { template: ownJournal.template, journal: ownJournal })}
+          />
+        )
+      }
+    >
+      <QueryView query={query} skeleton={<CardSkeleton cardCount={1} />}>
+        {(journal) => (
+          <>
+            {journal.isConflictCopy && <Notice tone="celebration" icon="copy" message={t('journals.conflictNotice')} />}
+            {journal.visibility === 'descendants' && (
+              <Notice
+                tone="memorial"
+                icon="sunrise"
+                message={
+                  ownJournal
+                    ? t('journals.visibilityHints.descendants')
+                    : t('journals.leftForYou', { name: getFirstName(findPerson(journal.ownerPersonId)?.name ?? '') })
+                }
+              />
+            )}
+            <Card style={styles.page}>
+              <Text variant="bookTitle">{journal.title}</Text>
+              <JournalByline journal={journal} />
+              <JournalBody journal={journal} />
+            </Card>
+            {(ownJournal || me?.isAdmin) && (
+              <Button
+                label={t('journals.delete')}
+                variant="dangerText"
+                isLoading={deletion.isPending}
+                onPress={deleteJournal}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ page: { padding: spacing.xl } });

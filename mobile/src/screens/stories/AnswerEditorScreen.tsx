@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { LIMITS } from '../../api/limits.generated';
+import type { MediaItem } from '../../api/upload';
+import { PhotoField } from '../../components/media/PhotoField';
+import { VoiceRecorder } from '../../components/media/VoiceRecorder';
+import {
+  Button,
+  Card,
+  CharacterCounter,
+  ErrorNotice,
+  Row,
+  Screen,
+  SectionHeading,
+  Text,
+  TextField,
+} from '../../components/ui';
+import { useAnswerWrite, usePrompt } from '../../hooks/stories/useQuestions';
+import { useSubject } from '../../hooks/stories/useSubject';
+import { useDraft } from '../../hooks/useDraft';
+import { useMembership } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+import { formatQuestion } from '../../utils/stories';
+import { isWithinLimit } from '../../utils/text';
+
+export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { promptId, subjectPersonId, answer } = route.params;
+  const { familyId } = useMembership();
+  const prompt = usePrompt(promptId);
+  const subject = useSubject(subjectPersonId);
+  const creation = useAnswerWrite('createAnswer');
+  const update = useAnswerWrite('updateAnswer');
+  const findMedia = (kind: MediaItem['kind']): MediaItem | null =>
+    answer?.media.find((item) => item.kind === kind) ?? null;
+  const draft = useDraft(`answer:${answer?.id ?? `${promptId}:${subjectPersonId}`}`, {
+    text: answer?.text ?? '',
+    photo: findMedia('photo'),
+    recording: findMedia('audio'),
+  });
+
+  const { text, photo, recording } = draft.value;
+  const media = [photo, recording].filter((item) => item !== null);
+  const isTooLong = !isWithinLimit(text, LIMITS.answerLength);
+
+  async function saveAnswer(): Promise<void> {
+    const content = { text, mediaIds: media.map((item) => item.id) };
+    const details = { summary: text || (prompt?.heading ?? ''), media };
+    const submission = answer
+      ? update.submit({ path: { answerId: answer.id }, body: content }, details)
+      : creation.submit({ path: { familyId }, body: { ...content, promptId, subjectPersonId } }, details);
+    if (!(await submission.catch(() => null))) return;
+    draft.clear();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('stories.yourAnswer')}
+      footer={
+        <>
+          <ErrorNotice error={creation.error ?? update.error} />
+          <Row justify="space-between">
+            <Text variant="caption" color={isTooLong ? 'danger' : 'textMuted'} role={isTooLong ? 'alert' : undefined}>
+              {isTooLong
+                ? t('stories.tooLongToSave')
+                : t(draft.isSaved ? 'stories.draftSaved' : 'stories.visibleToFamily')}
+            </Text>
+            <CharacterCounter text={text} limit={LIMITS.answerLength} />
+          </Row>
+          <Button
+            label={t('stories.saveAnswer')}
+            isDisabled={isTooLong || (text.trim() === '' && media.length === 0)}
+            isLoading={creation.isPending || update.isPending}
+            onPress={saveAnswer}
+          />
+        </>
+      }
+    >
+      <Card>
+        {prompt && <Text variant="bookHeading">{formatQuestion(prompt, subject)}</Text>}
+        <TextField
+          label={t('stories.yourAnswer')}
+          placeholder={t('stories.answerPlaceholder')}
+          isLabelHidden
+          isBorderless
+          multiline
+          textVariant="bookBody"
+          style={styles.input}
+          value={text}
+          onChangeText={(value) => draft.update({ text: value })}
+        />
+      </Card>
+      <SectionHeading title={t('stories.recordingHeading')} />
+      <Card>
+        <VoiceRecorder
+          value={recording}
+          onChange={(file) => draft.update({ recording: file })}
+          maxSeconds={LIMITS.voiceNoteSeconds}
+        />
+      </Card>
+      <PhotoField label={t('stories.photoLabel')} value={photo} onChange={(file) => draft.update({ photo: file })} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 200 } });

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { QueryScreen } from '../../components/people/QueryScreen';
+import { ChapterPage } from '../../components/stories/ChapterPage';
+import { ChapterProgress } from '../../components/stories/ChapterProgress';
+import { ChapterApprovals, ChapterFlags } from '../../components/stories/ChapterReviews';
+import { ReviewActions } from '../../components/stories/ReviewActions';
+import { Button, CardSkeleton, EmptyState, HeaderAction, Row, Screen } from '../../components/ui';
+import { useBiography } from '../../hooks/stories/useBiography';
+import type { ScreenProps } from '../../navigation/routes';
+import { countOffers, listIncludedSections } from '../../utils/stories';
+import { getFirstName } from '../../utils/text';
+
+function ChapterView({
+  biography,
+  route,
+  navigation,
+}: ScreenProps<'BiographyChapter'> & { biography: Schemas['Biography'] }): ReactNode {
+  const { t } = useTranslation();
+  const { person, chapters, status, canEdit } = biography;
+  const index = chapters.findIndex(({ theme }) => theme === route.params.theme);
+  const [chapter, nextChapter] = [chapters[index], chapters[index + 1]];
+  const title = t('stories.storyOf', { name: getFirstName(person.name) });
+  if (!chapter) {
+    return (
+      <Screen title={title}>
+        <EmptyState icon="eye-off" title={t('common.goneTitle')} message={t('common.goneMessage')} />
+      </Screen>
+    );
+  }
+
+  const offerCount = countOffers(chapter);
+  const isReviewable = status !== 'draft' && listIncludedSections(chapter).length > 0;
+  const openEditor = (): void =>
+    navigation.navigate('ChapterEditor', { personId: person.id, subjectName: person.name, chapter });
+  const nextButton = (
+    <Button
+      grow
+      label={t(nextChapter ? 'stories.chapter.next' : 'stories.chapter.finish')}
+      variant="secondary"
+      onPress={() => (nextChapter ? navigation.setParams({ theme: nextChapter.theme }) : navigation.goBack())}
+    />
+  );
+
+  return (
+    // The key starts each chapter at its top.
+    <Screen
+      key={chapter.theme}
+      title={title}
+      headerRight={canEdit && <HeaderAction label={t('common.edit')} onPress={openEditor} />}
+      footer={
+        isReviewable && status === 'in_review' ? (
+          <ReviewActions personId={person.id} chapter={chapter} nextButton={nextButton} />
+        ) : (
+          <Row>{nextButton}</Row>
+        )
+      }
+    >
+      <ChapterProgress chapters={chapters} current={chapter} />
+      <ChapterFlags biography={biography} chapter={chapter} />
+      {offerCount > 0 && (
+        <Button
+          label={t('stories.chapter.seeOffers', { count: offerCount })}
+          icon="inbox"
+          variant="celebration"
+          onPress={openEditor}
+        />
+      )}
+      <ChapterPage chapter={chapter} number={index + 1} subjectName={person.name} />
+      {isReviewable && <ChapterApprovals biography={biography} chapter={chapter} />}
+    </Screen>
+  );
+}
+
+export function BiographyChapterScreen(props: ScreenProps<'BiographyChapter'>): ReactNode {
+  return (
+    <QueryScreen query={useBiography(props.route.params.personId)} skeleton={<CardSkeleton />}>
+      {(biography) => <ChapterView {...props} biography={biography} />}
+    </QueryScreen>
+  );
+}

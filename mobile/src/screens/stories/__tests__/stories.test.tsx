@@ -1,0 +1,51 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { createMember, renderApp } from '../../../../test/renderApp';
+
+const promptId = 'childhood-kitchen';
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+async function openEditor() {
+  const ann = await createMember('Ann');
+  const app = await renderApp({ member: ann, route: 'Prompt', params: { promptId } });
+  await screen.findByText('What did your childhood kitchen smell like?');
+  await pressButton('Write your answer');
+  return app;
+}
+
+describe('the answer editor', () => {
+  it('counts 5,000 emoji as within the limit', async () => {
+    await openEditor();
+
+    await userEvent.paste(await screen.findByLabelText('Your answer'), '😀'.repeat(5000));
+
+    expect(screen.getByRole('button', { name: 'Save answer' })).toBeEnabled();
+  });
+
+  it('keeps a draft after leaving', async () => {
+    const { navigationRef } = await openEditor();
+    await userEvent.paste(await screen.findByLabelText('Your answer'), 'Bread');
+
+    act(() => navigationRef.goBack());
+    await pressButton('Write your answer');
+
+    expect(await screen.findByLabelText('Your answer')).toHaveDisplayValue('Bread');
+  });
+});
+
+describe('the chapter editor', () => {
+  it('adds an offered answer to the chapter', async () => {
+    const ann = await createMember('Ann');
+    const addAnswer = (id, text) =>
+      ann.api.post(`${ann.familyPath}/answers`, { promptId: id, subjectPersonId: ann.personId, text });
+    await addAnswer(promptId, 'Bread');
+    await ann.api.post(`/api/people/${ann.personId}/biography/review`, {});
+    await addAnswer('childhood-games', 'Marbles');
+    await renderApp({ member: ann, route: 'BiographyChapter', params: { personId: ann.personId, theme: 'childhood' } });
+    await pressButton('See 1 new or changed answer');
+
+    await userEvent.press(await screen.findByRole('switch', { name: /^Until dark/ }));
+    await pressButton('Save');
+
+    expect(await screen.findByText('Marbles')).toBeOnTheScreen();
+  });
+});

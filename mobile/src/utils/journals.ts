@@ -1,0 +1,46 @@
+import type { Schemas } from '../api/types';
+import type { IconName } from '../components/ui';
+import type { Theme, Tone } from '../theme';
+
+export type JournalTemplate = Schemas['Journal']['template'];
+export type JournalVisibility = Schemas['Journal']['visibility'];
+
+export const TEMPLATE_APPEARANCES: Record<JournalTemplate, { icon: IconName; tone: Tone }> = {
+  blank: { icon: 'edit-3', tone: 'primary' },
+  recipe: { icon: 'coffee', tone: 'accent' },
+  travelLog: { icon: 'map', tone: 'success' },
+  familyHistory: { icon: 'book-open', tone: 'memorial' },
+};
+
+export const VISIBILITY_APPEARANCES: Record<JournalVisibility, { icon: IconName; tone: Tone }> = {
+  private: { icon: 'lock', tone: 'neutral' },
+  shared: { icon: 'users', tone: 'primary' },
+  descendants: { icon: 'sunrise', tone: 'memorial' },
+};
+
+/** A draft can outlive the signed URLs of its photos. */
+export function renewPhotoUrls(html: string, photos: Schemas['Media'][]): string {
+  return html.replace(/src="[^"]*\/files\/([\w-]+)\/[^"]*"/g, (attribute, mediaId: string) => {
+    const photo = photos.find(({ id }) => id === mediaId);
+    return photo ? `src="${photo.url}"` : attribute;
+  });
+}
+
+/** A web address as people type it, or null. An empty one stays empty. */
+export function normalizeLink(text: string): string | null {
+  const address = text.trim();
+  if (address === '') return '';
+  const url = /^[a-z]+:\/\//i.test(address) ? address : `https://${address}`;
+  return /^https?:\/\/[^\s/:@]+\.[^\s]+$/i.test(url) ? url : null;
+}
+
+/** A webview cannot use the app's bundled fonts, so the editor has the system's serif. */
+export function buildEditorCss({ colors, typography }: Theme): string {
+  return `
+    .ProseMirror { padding: 0 20px 32px; color: ${colors.text}; font: ${typography.bookBody.fontSize}px/1.55 Georgia, serif; overflow-wrap: anywhere; }
+    .ProseMirror :is(p, ul, ol, blockquote) { margin: 0.5em 0; }
+    .ProseMirror :is(h1, h2, h3) { margin: 0.9em 0 0.3em; font-size: 1.2em; }
+    .ProseMirror blockquote { padding-left: 12px; border-left: 3px solid ${colors.celebration}; }
+    .ProseMirror a { color: ${colors.primary}; }
+    .ProseMirror img { max-width: 100%; border-radius: 10px; }`;
+}

@@ -1,0 +1,35 @@
+import type { Schemas } from '../api/types';
+import type { IconName } from '../components/ui';
+import type { Tone } from '../theme';
+import { getFirstName } from './text';
+
+export type StoryTheme = Schemas['Prompt']['theme'];
+
+export const STORY_THEMES: { theme: StoryTheme; icon: IconName; tone: Tone }[] = [
+  { theme: 'childhood', icon: 'sun', tone: 'celebration' },
+  { theme: 'school', icon: 'book', tone: 'primary' },
+  { theme: 'work', icon: 'briefcase', tone: 'success' },
+  { theme: 'love', icon: 'heart', tone: 'accent' },
+  { theme: 'parenting', icon: 'smile', tone: 'memorial' },
+];
+
+export const BIOGRAPHY_TONES: Record<Schemas['Biography']['status'], Tone> = {
+  draft: 'neutral',
+  in_review: 'celebration',
+  approved: 'success',
+};
+
+export function formatQuestion(prompt: Schemas['Prompt'], subject: { name: string; isSelf: boolean }): string {
+  return subject.isSelf ? prompt.text : prompt.aboutText.replaceAll('{name}', () => getFirstName(subject.name));
+}
+
+export function listIncludedSections(chapter: Schemas['BiographyChapter']): Schemas['BiographySection'][] {
+  return chapter.sections.filter((section) => section.state === 'included');
+}
+
+/** The answers that are new or changed since the chapter was stored. */
+export function countOffers(chapter: Schemas['BiographyChapter']): number {
+  const isOffer = ({ state, newerText }: Schemas['BiographySection']): boolean =>
+    state === 'offered' || (state === 'included' && newerText !== null);
+  return chapter.sections.filter(isOffer).length;
+}
