@@ -32,6 +32,8 @@ CREATE TABLE messages (
   client_id TEXT,
   text TEXT NOT NULL,
   link TEXT,
+  -- For an assistant's reply: the resources that it was made from, as JSON.
+  sources TEXT,
   sent_at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX messages_by_conversation ON messages (conversation_id, sent_at, seq);

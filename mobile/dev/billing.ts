@@ -1,5 +1,25 @@
-import type { BillingService } from '../src/services/billing';
+import axios from 'axios';
+import type { BillingService, StorePurchase } from '../src/services/billing';
 
-export function createDevBilling(_serverUrl: string): BillingService {
-  return {};
+/** Buys from the dev server's fake store, which sells at once and takes no money. */
+export function createDevBilling(serverUrl: string): BillingService {
+  const purchases: StorePurchase[] = [];
+  return {
+    store: 'apple',
+    fetchPrices: async (productIds) =>
+      Object.fromEntries(productIds.map((productId) => [productId, productId.endsWith('yearly') ? '$39.99' : '$4.99'])),
+    async purchase(productId, accountToken) {
+      const { data } = await axios.post<{ token: string }>(`${serverUrl}/dev/store-purchases`, {
+        productId,
+        accountToken,
+      });
+      const purchase = { token: data.token, finish: async () => undefined };
+      purchases.push(purchase);
+      return purchase;
+    },
+    listPurchases: async () => purchases,
+    restorePurchases: async () => undefined,
+    subscribe: () => () => undefined,
+    openManagement: async () => console.info('A phone would open the store’s subscription settings.'),
+  };
 }

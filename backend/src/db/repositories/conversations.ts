@@ -1,5 +1,5 @@
 import { isNotBlocked } from '../access/conditions.js';
-import { IS_CONVERSATION_VISIBLE, IS_MESSAGE_AUTHOR_VISIBLE } from '../access/messages.js';
+import { IS_CONVERSATION_VISIBLE, IS_MESSAGE_CONTENT_VISIBLE } from '../access/messages.js';
 import type { Database } from '../database.js';
 import type { Member } from './families.js';
 
@@ -30,12 +30,12 @@ const SELECT_SUMMARIES = `SELECT ${CONVERSATION_COLUMNS}, coalesce(state.is_mute
     (SELECT count(*) FROM (SELECT 1 FROM messages
       WHERE messages.conversation_id = conversations.id
         AND (messages.sent_at, messages.seq) > (coalesce(state.read_sent_at, ''), coalesce(state.read_seq, 0))
-        AND (messages.author_id <> :viewerId OR messages.is_assistant) AND ${IS_MESSAGE_AUTHOR_VISIBLE}
+        AND (messages.author_id <> :viewerId OR messages.is_assistant) AND ${IS_MESSAGE_CONTENT_VISIBLE}
       LIMIT ${MAX_UNREAD_COUNT})) AS unreadCount
   FROM conversations
   LEFT JOIN conversation_states AS state ON state.conversation_id = conversations.id AND state.user_id = :viewerId
   LEFT JOIN messages AS last_message ON last_message.seq = (SELECT seq FROM messages
-    WHERE messages.conversation_id = conversations.id AND ${IS_MESSAGE_AUTHOR_VISIBLE}
+    WHERE messages.conversation_id = conversations.id AND ${IS_MESSAGE_CONTENT_VISIBLE}
     ORDER BY sent_at DESC, seq DESC LIMIT 1)`;
 
 const LIST_SUMMARIES = `${SELECT_SUMMARIES}

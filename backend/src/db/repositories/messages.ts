@@ -1,4 +1,4 @@
-import { IS_MESSAGE_AUTHOR_VISIBLE, IS_MESSAGE_VISIBLE } from '../access/messages.js';
+import { IS_MESSAGE_CONTENT_VISIBLE, IS_MESSAGE_VISIBLE } from '../access/messages.js';
 import type { Database } from '../database.js';
 import { isAfterCursor, isBeforeCursor, type PageParameters } from '../pagination.js';
 
@@ -22,7 +22,7 @@ const SELECT_MESSAGES = `SELECT id, conversation_id AS conversationId, author_id
     sent_at AS sentAt
   FROM messages`;
 
-const SELECT_THREAD = `${SELECT_MESSAGES} WHERE conversation_id = :conversationId AND ${IS_MESSAGE_AUTHOR_VISIBLE}`;
+const SELECT_THREAD = `${SELECT_MESSAGES} WHERE conversation_id = :conversationId AND ${IS_MESSAGE_CONTENT_VISIBLE}`;
 const LIST_BEFORE_CURSOR = `${SELECT_THREAD} AND ${isBeforeCursor('messages', 'sent_at')}
   ORDER BY sent_at DESC, seq DESC LIMIT :rowLimit`;
 const LIST_AFTER_CURSOR = `${SELECT_THREAD} AND ${isAfterCursor('messages', 'sent_at')}
@@ -66,11 +66,13 @@ export function findLatestSentAt(database: Database, conversationId: string): st
   )[0];
 }
 
-export function insertMessage(database: Database, message: MessageRow): void {
+export function insertMessage(database: Database, message: MessageRow, sources: string | null = null): void {
   database.run(
-    `INSERT INTO messages (id, conversation_id, author_id, author_person_id, is_assistant, client_id, text, link, sent_at)
-     VALUES (:id, :conversationId, :authorId, :authorPersonId, :isAssistant, :clientId, :text, :link, :sentAt)`,
-    message,
+    `INSERT INTO messages (id, conversation_id, author_id, author_person_id, is_assistant, client_id, text, link,
+       sources, sent_at)
+     VALUES (:id, :conversationId, :authorId, :authorPersonId, :isAssistant, :clientId, :text, :link, :sources,
+       :sentAt)`,
+    { ...message, sources },
   );
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
+import type { ReplySource } from '../../db/access/assistant.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
 import {
   findConversationOfMessage,
@@ -36,7 +37,7 @@ function publishMessage(
   context: Context,
   conversation: ConversationRow,
   content: MessageContent,
-  mediaId?: string,
+  { mediaId, sources }: { mediaId?: string; sources?: ReplySource[] },
 ): Message {
   const { database } = context;
   const now = getTimestamp(context.clock);
@@ -44,7 +45,7 @@ function publishMessage(
   // Clients catch up by time, so a clock that steps back must not place a message before an earlier one.
   const sentAt = latestSentAt > now ? latestSentAt : now;
   const row: MessageRow = { ...content, id: randomUUID(), conversationId: conversation.id, sentAt };
-  insertMessage(database, row);
+  insertMessage(database, row, sources?.length ? JSON.stringify(sources) : null);
 
   const resource = { type: 'message', id: row.id } as const;
   const media = mediaId
@@ -95,7 +96,7 @@ export function sendMessage(context: Context, userId: string, conversationId: st
 
     const { familyId, personId } = requireMember(context, userId, conversation.familyId);
     const content = { authorId: userId, authorPersonId: personId, isAssistant: 0, clientId, text, link: null };
-    const message = publishMessage(context, conversation, content, mediaId);
+    const message = publishMessage(context, conversation, content, { mediaId });
     jobs.raise(messageSent, { messageId: message.id, authorId: userId });
     if (ASSISTANT_MENTION.test(text)) {
       const question = text.replace(ASSISTANT_MENTION, '');
@@ -105,21 +106,22 @@ export function sendMessage(context: Context, userId: string, conversationId: st
   });
 }
 
-/** Does nothing if the asker has lost access to the conversation since asking. */
+/** The reply is shown only to readers who can see all of its `sources`. Does nothing if the asker has lost access to the conversation since asking. */
 export function postAssistantReply(
   context: Context,
-  reply: { conversationId: string; askerId: string; text: string; link?: MessageLink },
+  reply: { conversationId: string; askerId: string; text: string; link?: MessageLink; sources?: ReplySource[] },
 ): void {
   const conversation = findVisibleConversation(context.database, { viewerId: reply.askerId, id: reply.conversationId });
   if (!conversation) return;
-  publishMessage(context, conversation, {
+  const content = {
     authorId: reply.askerId,
     authorPersonId: null,
     isAssistant: 1,
     clientId: null,
     text: reply.text,
     link: reply.link ? JSON.stringify(reply.link) : null,
-  });
+  };
+  publishMessage(context, conversation, content, { sources: reply.sources });
 }
 
 /** Deletes a message without checking who may do so. */

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import type { ColorName, TextVariant } from '../../theme';
+import { formatCents } from '../../utils/money';
+import { Divider, Row, Stack, Text } from '../ui';
+
+function PriceLine({
+  label,
+  amount,
+  ...textProps
+}: {
+  label: string;
+  amount: string;
+  variant?: TextVariant;
+  color?: ColorName;
+}): ReactNode {
+  return (
+    <Row justify="space-between">
+      <Text {...textProps}>{label}</Text>
+      <Text {...textProps} style={{ flexShrink: 0 }}>
+        {amount}
+      </Text>
+    </Row>
+  );
+}
+
+export function PriceLines({ price }: { price: Schemas['KeepsakePrice'] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="sm">
+      <PriceLine label={t('keepsakes.subtotal')} amount={formatCents(price.subtotalCents)} />
+      {price.discountCents > 0 && (
+        <PriceLine label={t('keepsakes.discount')} amount={`−${formatCents(price.discountCents)}`} color="success" />
+      )}
+      <Divider />
+      <PriceLine label={t('keepsakes.total')} amount={formatCents(price.totalCents)} variant="rowTitle" />
+    </Stack>
+  );
+}

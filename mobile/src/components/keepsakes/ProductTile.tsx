@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import { useMembership } from '../../hooks/useSession';
+import { spacing, TONES, useTheme } from '../../theme';
+import { formatCents } from '../../utils/money';
+import { Card, Row, Stack, Text, Touchable } from '../ui';
+import { BookCover } from '../yearbooks/BookCover';
+import { PRODUCT_MARKS } from './products';
+
+interface ProductTileProps {
+  offer: Schemas['Shop']['products'][number];
+  /** One of the family's own, to show on the sample. */
+  photo: Schemas['Media'] | undefined;
+}
+
+const SAMPLE_WIDTH = 96;
+
+export function ProductTile({ offer, photo }: ProductTileProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { familyName } = useMembership();
+  const { product, subtotalCents, discountCents, totalCents } = offer;
+  const { icon, tone } = PRODUCT_MARKS[product];
+  const name = t(`keepsakes.products.${product}.name`);
+
+  return (
+    <Touchable
+      label={`${name}, ${formatCents(totalCents)}`}
+      onPress={() => navigation.navigate('NewOrder', { product })}
+      style={styles.tile}
+    >
+      <Card isFlush style={styles.card}>
+        <View style={[styles.display, { backgroundColor: colors[TONES[tone].background] }]}>
+          <BookCover
+            title={t(`keepsakes.products.${product}.sample`, { familyName })}
+            photo={photo}
+            icon={icon}
+            width={SAMPLE_WIDTH}
+          />
+        </View>
+        <Stack gap="xs" style={styles.text}>
+          <Text variant="rowTitle">{name}</Text>
+          <Text variant="caption" color="textMuted" style={styles.card}>
+            {t(`keepsakes.products.${product}.description`)}
+          </Text>
+          <Row wrap>
+            <Text variant="rowTitle" color="primary">
+              {formatCents(totalCents)}
+            </Text>
+            {discountCents > 0 && (
+              <Text variant="caption" color="textMuted" style={styles.fullPrice}>
+                {formatCents(subtotalCents)}
+              </Text>
+            )}
+          </Row>
+        </Stack>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: 150, flexGrow: 1 },
+  card: { flexGrow: 1 },
+  display: { height: 164, alignItems: 'center', justifyContent: 'center' },
+  text: { flexGrow: 1, padding: spacing.card },
+  fullPrice: { textDecorationLine: 'line-through' },
+});

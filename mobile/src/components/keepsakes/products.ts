@@ -1,0 +1,12 @@
+import type { Schemas } from '../../api/types';
+import type { Tone } from '../../theme';
+import type { IconName } from '../ui';
+
+export type Product = Schemas['KeepsakeOrder']['product'];
+
+export const PRODUCT_MARKS: Record<Product, { icon: IconName; tone: Tone }> = {
+  photoBook: { icon: 'image', tone: 'celebration' },
+  bioBook: { icon: 'book-open', tone: 'memorial' },
+  card: { icon: 'gift', tone: 'accent' },
+  calendar: { icon: 'calendar', tone: 'success' },
+};

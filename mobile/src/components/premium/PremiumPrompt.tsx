@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, HeroCard, IconTile, Stack, Tag, Text } from '../ui';
+import { BENEFIT_ICONS, type Benefit } from './benefits';
+
+/** Explains a premium feature to someone who lacks it, and leads to the paywall. */
+export function PremiumPrompt({ benefit }: { benefit: Benefit }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <HeroCard gradient={['celebrationTint', 'surface']}>
+      <Stack gap="sm" align="center">
+        <IconTile name={BENEFIT_ICONS[benefit]} tone="celebration" size={64} />
+        <Text variant="heading" align="center">
+          {t(`premium.benefits.${benefit}.title`)}
+        </Text>
+        <Text color="textMuted" align="center">
+          {t(`premium.benefits.${benefit}.description`)}
+        </Text>
+        <Tag label={t('premium.partOfPremium')} tone="celebration" icon="star-filled" />
+      </Stack>
+      <Button label={t('premium.seePremium')} variant="celebration" onPress={() => navigation.navigate('Premium')} />
+    </HeroCard>
+  );
+}

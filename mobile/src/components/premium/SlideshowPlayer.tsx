@@ -1,0 +1,138 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import Carousel, { type ICarouselInstance } from 'react-native-reanimated-carousel';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Schemas } from '../../api/types';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { createThemedStyles, spacing, useTheme } from '../../theme';
+import { formatDate, parseCalendarDate } from '../../utils/dates';
+import { getFirstName } from '../../utils/text';
+import { IconButton, Row, Stack, Tag, Text } from '../ui';
+import { Slide } from './Slide';
+
+const FADE_DURATION_MS = 1200;
+/** The slides on either side are mounted, which loads their photos ahead of time. */
+const MOUNTED_SLIDE_COUNT = 5;
+
+/** `offset` is 0 for the current slide and 1 for the next, which fades in on top of it. */
+function getFadeStyle(offset: number): ViewStyle {
+  'worklet';
+  return { zIndex: offset > 0 ? 1 : 0, opacity: offset <= -1 ? 0 : Math.max(0, Math.min(1, 1 - offset)) };
+}
+
+interface SlideshowPlayerProps {
+  slideshow: Schemas['Slideshow'];
+  secondsPerSlide: number;
+  onClose(): void;
+}
+
+export function SlideshowPlayer({
+  slideshow: { slides, birthdays },
+  secondsPerSlide,
+  onClose,
+}: SlideshowPlayerProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { findPerson } = useDirectory();
+  const carousel = useRef<ICarouselInstance>(null);
+  const [index, setIndex] = useState(0);
+  const [isPaused, setIsPaused] = useState(false);
+  const slide = slides[index];
+  const birthday = birthdays[index % birthdays.length];
+  const margins = { paddingLeft: insets.left + spacing.xl, paddingRight: insets.right + spacing.xl };
+  const buttonColors = { color: 'onMedia', background: 'scrim' } as const;
+
+  return (
+    <View style={styles.screen}>
+      <Carousel
+        ref={carousel}
+        width={width}
+        height={height}
+        data={slides}
+        autoPlay={!isPaused}
+        autoPlayInterval={secondsPerSlide * 1000}
+        scrollAnimationDuration={FADE_DURATION_MS}
+        windowSize={MOUNTED_SLIDE_COUNT}
+        customAnimation={getFadeStyle}
+        onSnapToItem={setIndex}
+        renderItem={({ item, index: slideIndex }) => (
+          <Slide photo={item.photo} direction={slideIndex % 2 === 0 ? 1 : -1} />
+        )}
+      />
+      <Row justify="space-between" style={[styles.topBar, margins, { top: insets.top + spacing.lg }]}>
+        <IconButton icon="x" label={t('premium.tv.stop')} {...buttonColors} onPress={onClose} />
+        {birthday && (
+          <View style={styles.birthday}>
+            <Tag
+              icon="gift"
+              tone="celebration"
+              label={t('premium.tv.birthday', {
+                name: getFirstName(birthday.name),
+                date: formatDate(parseCalendarDate(birthday.date)),
+              })}
+            />
+          </View>
+        )}
+      </Row>
+      <LinearGradient
+        colors={[colors.transparent, colors.scrim, colors.mediaBackground]}
+        style={[styles.bottomBar, margins, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        <Stack gap="none" grow>
+          {slide?.caption ? (
+            <Text variant="bookHeading" color="onMedia" numberOfLines={2}>
+              {slide.caption}
+            </Text>
+          ) : null}
+          {slide && (
+            <Text variant="label" color="onMedia">
+              {t('premium.tv.credit', {
+                name: getFirstName(findPerson(slide.authorPersonId)?.name ?? t('common.someone')),
+                date: formatDate(new Date(slide.postedAt)),
+              })}
+            </Text>
+          )}
+        </Stack>
+        <IconButton
+          icon="chevron-left"
+          label={t('premium.tv.previous')}
+          {...buttonColors}
+          onPress={() => carousel.current?.prev()}
+        />
+        <IconButton
+          icon={isPaused ? 'play-filled' : 'pause'}
+          label={t(isPaused ? 'premium.tv.play' : 'premium.tv.pause')}
+          {...buttonColors}
+          onPress={() => setIsPaused(!isPaused)}
+        />
+        <IconButton
+          icon="chevron-right"
+          label={t('premium.tv.next')}
+          {...buttonColors}
+          onPress={() => carousel.current?.next()}
+        />
+      </LinearGradient>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.mediaBackground },
+  topBar: { position: 'absolute', left: 0, right: 0 },
+  birthday: { flexShrink: 1 },
+  bottomBar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingTop: 56,
+  },
+}));

@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
+import type { Schemas } from '../../api/types';
+import {
+  useDeleteCapsuleItem,
+  useQueuedCapsuleItems,
+  useSealTimeCapsule,
+} from '../../hooks/timeCapsules/useTimeCapsules';
+import { formatDate, parseCalendarDate } from '../../utils/dates';
+import {
+  Button,
+  Card,
+  HeaderAction,
+  ListGroup,
+  ListRow,
+  Notice,
+  Row,
+  Screen,
+  SectionHeading,
+  useFeedback,
+} from '../ui';
+import { QueuedWriteRow } from '../writes/QueuedWriteRow';
+import { CapsuleHeader } from './CapsuleHeader';
+import { CapsuleItemContent } from './CapsuleItemContent';
+import { DeleteCapsuleButton } from './DeleteCapsuleButton';
+
+const ITEM_KINDS = [
+  { kind: 'letter', icon: 'edit-3', tone: 'primary' },
+  { kind: 'photo', icon: 'image', tone: 'accent' },
+  { kind: 'audio', icon: 'mic', tone: 'memorial' },
+  { kind: 'video', icon: 'video', tone: 'success' },
+] as const;
+
+export type CapsuleItemKind = (typeof ITEM_KINDS)[number]['kind'];
+
+const PREVIEW_LINE_COUNT = 5;
+
+function DraftItem({ timeCapsuleId, item }: { timeCapsuleId: string; item: Schemas['TimeCapsuleItem'] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm, showError } = useFeedback();
+  const deletion = useDeleteCapsuleItem();
+  const kind = ITEM_KINDS.find((option) => option.kind === item.media?.kind)?.kind ?? 'letter';
+
+  async function removeItem(): Promise<void> {
+    const question = {
+      title: t('timeCapsules.removeItemTitle'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    };
+    if (await confirm(question)) deletion.mutate({ path: { timeCapsuleItemId: item.id } }, { onError: showError });
+  }
+
+  return (
+    <Card>
+      <CapsuleItemContent item={item} numberOfLines={PREVIEW_LINE_COUNT} />
+      <Row wrap justify="flex-end">
+        <Button label={t('common.remove')} variant="dangerText" size="small" onPress={removeItem} />
+        <Button
+          label={t('common.edit')}
+          variant="secondary"
+          size="small"
+          onPress={() => navigation.navigate('TimeCapsuleItem', { timeCapsuleId, kind, item })}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function DraftCapsule({ capsule }: { capsule: Schemas['TimeCapsule'] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm, showError } = useFeedback();
+  const sealing = useSealTimeCapsule();
+  const queuedWrites = useQueuedCapsuleItems(capsule);
+  const { id: timeCapsuleId, items } = capsule;
+
+  async function sealCapsule(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('timeCapsules.sealTitle', { date: formatDate(parseCalendarDate(capsule.unlockDate)) }),
+      message: t('timeCapsules.sealMessage'),
+      confirmLabel: t('timeCapsules.sealConfirm'),
+    });
+    if (isConfirmed) sealing.mutate({ path: { timeCapsuleId } }, { onError: showError });
+  }
+
+  return (
+    <Screen
+      title={t('timeCapsules.singular')}
+      headerRight={
+        <HeaderAction label={t('common.edit')} onPress={() => navigation.navigate('TimeCapsuleForm', { capsule })} />
+      }
+      footer={
+        <Button
+          label={t('timeCapsules.seal')}
+          icon="lock"
+          isDisabled={items.length === 0 || queuedWrites.length > 0}
+          isLoading={sealing.isPending}
+          onPress={sealCapsule}
+        />
+      }
+    >
+      <CapsuleHeader capsule={capsule} />
+      {items.map((item) => (
+        <DraftItem key={item.id} timeCapsuleId={timeCapsuleId} item={item} />
+      ))}
+      {queuedWrites.map((write) => (
+        <ListGroup key={write.id}>
+          <QueuedWriteRow write={write} />
+        </ListGroup>
+      ))}
+      <SectionHeading title={t('timeCapsules.addHeading')} />
+      {items.length < LIMITS.capsuleItemCount ? (
+        <ListGroup>
+          {ITEM_KINDS.map(({ kind, ...mark }) => (
+            <ListRow
+              key={kind}
+              {...mark}
+              title={t(`timeCapsules.kinds.${kind}`)}
+              onPress={() => navigation.navigate('TimeCapsuleItem', { timeCapsuleId, kind })}
+            />
+          ))}
+        </ListGroup>
+      ) : (
+        <Notice message={t('timeCapsules.full', { limit: LIMITS.capsuleItemCount })} />
+      )}
+      <DeleteCapsuleButton capsule={capsule} />
+    </Screen>
+  );
+}

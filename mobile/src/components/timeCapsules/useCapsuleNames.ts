@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { getFirstName } from '../../utils/text';
+
+/** "From Emma, for Lily, Noah", and the recipients themselves. */
+export function useCapsuleNames({ ownerPersonId, recipientIds }: Schemas['TimeCapsuleSummary']): {
+  description: string;
+  recipients: (Schemas['Person'] | undefined)[];
+} {
+  const { t } = useTranslation();
+  const { findPerson, me } = useDirectory();
+  const getName = (personId: string | null): string =>
+    personId === me?.id ? t('timeCapsules.you') : getFirstName(findPerson(personId)?.name ?? t('common.someone'));
+  return {
+    description: t('timeCapsules.fromAndFor', {
+      author: getName(ownerPersonId),
+      recipients: recipientIds.map(getName).join(', '),
+    }),
+    recipients: recipientIds.map(findPerson),
+  };
+}

@@ -1,0 +1,66 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { invalidateOperations } from '../../api/queryClient';
+import type { Schemas } from '../../api/types';
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
+import { useRuntime } from '../useRuntime';
+import { useMembership } from '../useSession';
+import { useSocketEvent } from '../useSocketEvent';
+
+const ORDER_QUERIES = ['listOrders', 'getOrder'] as const;
+
+export function useShop(): ApiQuery<'getShop'> {
+  return useApiQuery('getShop', {});
+}
+
+export function useFamilyPhotos(): PagedQuery<Schemas['FamilyPhoto']> {
+  return useApiPages('listFamilyPhotos', { path: { familyId: useMembership().familyId } });
+}
+
+export function useFamilyCards(): PagedQuery<Schemas['CardSummary']> {
+  return useApiPages('listCards', { path: { familyId: useMembership().familyId } });
+}
+
+export function useFamilyBiographies(): ApiQuery<'listBiographies'> {
+  return useApiQuery('listBiographies', { path: { familyId: useMembership().familyId } });
+}
+
+export function useKeepsakePreview(content: Schemas['KeepsakeContent']): ApiQuery<'previewKeepsake'> {
+  return useApiQuery('previewKeepsake', { path: { familyId: useMembership().familyId }, body: { content } });
+}
+
+export function useOrders(): PagedQuery<Schemas['KeepsakeOrder']> {
+  return useApiPages('listOrders', {}, { isAvailableOffline: true, staleTime: 0 });
+}
+
+/** Payment happens in the browser, so the order is fetched again on return, and whenever the server announces a change. */
+export function useOrder(orderId: string): ApiQuery<'getOrder'> {
+  const query = useApiQuery('getOrder', { path: { orderId } }, { isAvailableOffline: true, staleTime: 0 });
+  const { queryClient } = useRuntime();
+  const refreshOrders = (): void => void invalidateOperations(queryClient, ORDER_QUERIES);
+  useSocketEvent('order:changed', refreshOrders);
+  useSocketEvent('connect', refreshOrders);
+  return query;
+}
+
+export function useCreateOrder(): ApiMutation<'createOrder'> {
+  return useApiMutation('createOrder', ['listOrders']);
+}
+
+export function useStartCheckout(): ApiMutation<'startCheckout'> {
+  return useApiMutation('startCheckout', ORDER_QUERIES);
+}
+
+export function useCancelOrder(): ApiMutation<'cancelOrder'> {
+  return useApiMutation('cancelOrder', ORDER_QUERIES);
+}
+
+export function useSharePrintFile(): UseMutationResult<void, Error, Schemas['KeepsakeOrder']> {
+  const { api, services } = useRuntime();
+  return useMutation({
+    mutationFn: ({ id, title }) =>
+      services.sharing.shareDownload(
+        api.createDownload('downloadPrintFile', { path: { orderId: id } }, `${title}.pdf`),
+      ),
+  });
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../useRuntime';
+
+export interface VaultLock {
+  state: 'locked' | 'checking' | 'askingIdentity' | 'unlocked';
+  /** Tries the phone's biometrics, and otherwise asks for the password or a mailed code. */
+  requestUnlock(): Promise<void>;
+  /** Call once the server has accepted the password or the code. */
+  handleIdentityConfirmed(): void;
+  lock(): void;
+}
+
+const DEVICE_KEY_NAME = 'vaultDeviceKey';
+
+export function useVaultLock(): VaultLock {
+  const { t } = useTranslation();
+  const { api, services } = useRuntime();
+  const [state, setState] = useState<VaultLock['state']>('locked');
+
+  async function unlockWithBiometrics(): Promise<boolean> {
+    const deviceKey = await services.secureStorage.getItem(DEVICE_KEY_NAME);
+    if (!deviceKey || !(await services.system.authenticate(t('vault.biometricsReason')))) return false;
+    await api.call('unlockVault', { body: { deviceKey } });
+    return true;
+  }
+
+  async function storeDeviceKey(): Promise<void> {
+    const { deviceKey } = await api.call('createVaultDeviceKey', {});
+    await services.secureStorage.setItem(DEVICE_KEY_NAME, deviceKey);
+  }
+
+  return {
+    state,
+    lock: () => setState('locked'),
+
+    async requestUnlock() {
+      setState('checking');
+      setState((await unlockWithBiometrics().catch(() => false)) ? 'unlocked' : 'askingIdentity');
+    },
+
+    handleIdentityConfirmed() {
+      setState('unlocked');
+      // Without a device key, the next opening asks for the password again.
+      storeDeviceKey().catch(() => undefined);
+    },
+  };
+}

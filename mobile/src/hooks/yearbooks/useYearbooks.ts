@@ -1,0 +1,29 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { Schemas } from '../../api/types';
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useRuntime } from '../useRuntime';
+import { useMembership } from '../useSession';
+
+export function useYearbooks(): ApiQuery<'listYearbooks'> {
+  return useApiQuery('listYearbooks', { path: { familyId: useMembership().familyId } });
+}
+
+export function useYearbook(year: number): ApiQuery<'getYearbook'> {
+  return useApiQuery('getYearbook', { path: { familyId: useMembership().familyId, year } });
+}
+
+export function useUpdateYearbook(): ApiMutation<'updateYearbook'> {
+  return useApiMutation('updateYearbook', ['getYearbook', 'listYearbooks', 'previewKeepsake']);
+}
+
+export function useShareYearbook(): UseMutationResult<void, Error, Schemas['Yearbook']> {
+  const { api, services } = useRuntime();
+  const { familyId } = useMembership();
+  return useMutation({
+    mutationFn: ({ title, year }) =>
+      services.sharing.shareDownload(
+        api.createDownload('downloadYearbook', { path: { familyId, year } }, `${title} ${year}.pdf`),
+      ),
+  });
+}

@@ -1,0 +1,145 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { OrderStatusTag } from '../../components/keepsakes/OrderStatusTag';
+import { OrderTimeline } from '../../components/keepsakes/OrderTimeline';
+import { PriceLines } from '../../components/keepsakes/PriceLines';
+import { PRODUCT_MARKS } from '../../components/keepsakes/products';
+import {
+  Button,
+  Card,
+  CardSkeleton,
+  ErrorNotice,
+  ListGroup,
+  ListRow,
+  QueryView,
+  Row,
+  Screen,
+  Text,
+  useFeedback,
+} from '../../components/ui';
+import { BookCover } from '../../components/yearbooks/BookCover';
+import { useCancelOrder, useOrder, useSharePrintFile, useStartCheckout } from '../../hooks/keepsakes/useKeepsakes';
+import { useServices } from '../../hooks/useRuntime';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import { formatCents } from '../../utils/money';
+
+interface OrderProps {
+  order: Schemas['KeepsakeOrder'];
+}
+
+const COVER_WIDTH = 150;
+
+function PaymentBar({ order }: OrderProps): ReactNode {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const { showError } = useFeedback();
+  const checkout = useStartCheckout();
+  const openCheckout = (): void =>
+    checkout.mutate(
+      { path: { orderId: order.id } },
+      { onSuccess: ({ checkoutUrl }) => system.openUrl(checkoutUrl).catch(showError) },
+    );
+  return (
+    <>
+      <ErrorNotice error={checkout.error} />
+      <Button
+        label={t('keepsakes.pay', { price: formatCents(order.totalCents) })}
+        icon="credit-card"
+        isLoading={checkout.isPending}
+        onPress={openCheckout}
+      />
+      <Text variant="caption" color="textMuted" align="center">
+        {checkout.isSuccess
+          ? t('keepsakes.awaitingPayment')
+          : t('keepsakes.payBefore', { date: formatDate(new Date(order.payBefore)) })}
+      </Text>
+    </>
+  );
+}
+
+function CancelButton({ order }: OrderProps): ReactNode {
+  const { t } = useTranslation();
+  const { confirm, showError } = useFeedback();
+  const cancellation = useCancelOrder();
+
+  async function cancelOrder(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('keepsakes.cancelTitle'),
+      message: t('keepsakes.cancelMessage'),
+      confirmLabel: t('keepsakes.cancel'),
+      cancelLabel: t('keepsakes.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) cancellation.mutate({ path: { orderId: order.id } }, { onError: showError });
+  }
+
+  return (
+    <Button
+      label={t('keepsakes.cancel')}
+      variant="dangerText"
+      isLoading={cancellation.isPending}
+      onPress={cancelOrder}
+    />
+  );
+}
+
+function OrderDetails({ order }: OrderProps): ReactNode {
+  const { t } = useTranslation();
+  const { showError } = useFeedback();
+  const sharing = useSharePrintFile();
+  const { product, title, cover, status, reference, paidAt, hasPrintFile } = order;
+  const { name, street, unit, city, region, postalCode, country } = order.address;
+  return (
+    <>
+      <Card background="celebrationTint" style={{ alignItems: 'center', paddingVertical: spacing.xxl }}>
+        <BookCover title={title} photo={cover} icon={PRODUCT_MARKS[product].icon} width={COVER_WIDTH} />
+      </Card>
+      <Card>
+        <Row wrap justify="space-between">
+          <Text variant="title">{t(`keepsakes.products.${product}.name`)}</Text>
+          <OrderStatusTag status={status} />
+        </Row>
+        <PriceLines price={order} />
+        <Text variant="caption" color="textMuted">
+          {t(paidAt ? 'keepsakes.receiptReference' : 'keepsakes.reference', { reference })}
+        </Text>
+      </Card>
+      <OrderTimeline order={order} />
+      <ListGroup>
+        <ListRow
+          title={t('keepsakes.shipTo', { name })}
+          subtitle={[street, unit, city, region, postalCode, country].filter(Boolean).join(', ')}
+          icon="map-pin"
+        />
+        {hasPrintFile && (
+          <ListRow
+            title={t('keepsakes.printFile')}
+            subtitle={t(sharing.isPending ? 'keepsakes.downloading' : 'keepsakes.printFileHint')}
+            icon="file-text"
+            onPress={() => sharing.mutate(order, { onError: showError })}
+          />
+        )}
+      </ListGroup>
+      {status === 'unpaid' && <CancelButton order={order} />}
+    </>
+  );
+}
+
+export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useOrder(route.params.orderId);
+  return (
+    <Screen
+      title={t('keepsakes.orderTitle')}
+      onRefresh={query.refetch}
+      footer={query.data?.status === 'unpaid' && <PaymentBar order={query.data} />}
+    >
+      <QueryView query={query} skeleton={<CardSkeleton />}>
+        {(order) => <OrderDetails order={order} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { OrderStatusTag } from '../../components/keepsakes/OrderStatusTag';
+import { PRODUCT_MARKS } from '../../components/keepsakes/products';
+import { MediaImage } from '../../components/media/MediaImage';
+import { EmptyState, ListGroup, ListRow, PagedList, Row, Screen, Stack, Text } from '../../components/ui';
+import { useOrders } from '../../hooks/keepsakes/useKeepsakes';
+import type { ScreenProps } from '../../navigation/routes';
+import { radii } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import { formatCents } from '../../utils/money';
+
+const COVER_STYLE = { width: 60, height: 60, borderRadius: radii.thumbnail };
+
+function OrderRow({ order, onPress }: { order: Schemas['KeepsakeOrder']; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { product, title, status, cover, totalCents, createdAt } = order;
+  const details = [t(`keepsakes.products.${product}.name`), formatCents(totalCents), formatDate(new Date(createdAt))];
+  return (
+    <ListGroup>
+      <ListRow
+        {...PRODUCT_MARKS[product]}
+        title={`${title}, ${t(`keepsakes.statuses.${status}`)}`}
+        titleContent={
+          <Stack gap="xs">
+            <Row>
+              <OrderStatusTag status={status} />
+            </Row>
+            <Text variant="rowTitle">{title}</Text>
+          </Stack>
+        }
+        subtitle={details.join(' · ')}
+        leading={cover && <MediaImage media={cover} style={COVER_STYLE} />}
+        onPress={onPress}
+      />
+    </ListGroup>
+  );
+}
+
+export function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactNode {
+  const { t } = useTranslation();
+  const orders = useOrders();
+  return (
+    <Screen title={t('keepsakes.orders')} layout="fixed">
+      <PagedList
+        query={orders}
+        items={orders.data}
+        renderItem={({ item }) => (
+          <OrderRow order={item} onPress={() => navigation.navigate('Order', { orderId: item.id })} />
+        )}
+        empty={
+          <EmptyState
+            icon="package"
+            backIcon="book"
+            title={t('keepsakes.noOrdersTitle')}
+            message={t('keepsakes.noOrdersMessage')}
+            action={{
+              label: t('keepsakes.openShop'),
+              onPress: () => navigation.navigate('Shop', undefined, { pop: true }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

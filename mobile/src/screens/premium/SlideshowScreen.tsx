@@ -1,0 +1,33 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SlideshowPlayer } from '../../components/premium/SlideshowPlayer';
+import { QueryView, Screen } from '../../components/ui';
+import { useLandscapeOrientation, useSlideshow } from '../../hooks/premium/useSlideshow';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function SlideshowScreen({ navigation, route: { params } }: ScreenProps<'Slideshow'>): ReactNode {
+  const { t } = useTranslation();
+  const slideshow = useSlideshow(params.source);
+  useLandscapeOrientation();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  if (!slideshow.data) {
+    return (
+      <Screen title={t('premium.benefits.familyTv.title')}>
+        <QueryView query={slideshow}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <StatusBar hidden />
+      <SlideshowPlayer
+        slideshow={slideshow.data}
+        secondsPerSlide={params.secondsPerSlide}
+        onClose={() => navigation.goBack()}
+      />
+    </>
+  );
+}

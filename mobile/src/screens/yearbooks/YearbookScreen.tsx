@@ -1,0 +1,134 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RequestBody, Schemas } from '../../api/types';
+import {
+  ActionSheet,
+  Button,
+  CardSkeleton,
+  IconButton,
+  QueryView,
+  Row,
+  Screen,
+  Text,
+  useFeedback,
+} from '../../components/ui';
+import type { AlbumItem } from '../../components/yearbooks/AlbumPageView';
+import { AlbumViewer } from '../../components/yearbooks/AlbumViewer';
+import { CoverPicker } from '../../components/yearbooks/CoverPicker';
+import { useMembership } from '../../hooks/useSession';
+import { useShareYearbook, useUpdateYearbook, useYearbook } from '../../hooks/yearbooks/useYearbooks';
+import type { ScreenProps } from '../../navigation/routes';
+
+function LoadedYearbook({
+  yearbook,
+  navigation,
+}: ScreenProps<'Yearbook'> & { yearbook: Schemas['Yearbook'] }): ReactNode {
+  const { t } = useTranslation();
+  const { familyId } = useMembership();
+  const { showToast, showError } = useFeedback();
+  const update = useUpdateYearbook();
+  const sharing = useShareYearbook();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'cover' | null>(null);
+  const [item, setItem] = useState<AlbumItem | null>(null);
+  const { year, pages, hiddenItemIds } = yearbook;
+  const photo = item?.photo ?? null;
+  // An event's or a trip's picture has that occasion's id, and is no candidate for the cover.
+  const postedPhotos = pages
+    .flatMap((page) => (page.layout === 'photos' ? page.items : []))
+    .filter((entry) => entry.id === entry.photo.id);
+
+  function saveChanges(body: RequestBody<'updateYearbook'>, confirmation: string): void {
+    update.mutate({ path: { familyId, year }, body }, { onSuccess: () => showToast(confirmation), onError: showError });
+  }
+
+  return (
+    <Screen
+      title={t('yearbooks.titleOfYear', { year })}
+      layout="fixed"
+      headerRight={
+        <IconButton
+          icon="more-horizontal"
+          label={t('common.more')}
+          color="primary"
+          onPress={() => setOpenSheet('menu')}
+        />
+      }
+      footer={
+        <>
+          <Text variant="caption" color="textMuted" align="center">
+            {t('yearbooks.editHint')}
+          </Text>
+          <Row>
+            <Button
+              label={t('yearbooks.download')}
+              icon="download"
+              variant="outline"
+              grow
+              isLoading={sharing.isPending}
+              onPress={() => sharing.mutate(yearbook, { onError: showError })}
+            />
+            <Button
+              label={t('yearbooks.order')}
+              icon="printer"
+              grow
+              onPress={() => navigation.navigate('KeepsakePreview', { content: { source: 'yearbook', year } })}
+            />
+          </Row>
+        </>
+      }
+    >
+      <AlbumViewer pages={pages} onPressItem={setItem} />
+      <ActionSheet
+        title={t('yearbooks.itemMenu')}
+        isOpen={item !== null}
+        onClose={() => setItem(null)}
+        actions={[
+          photo !== null && {
+            label: t('yearbooks.enlarge'),
+            icon: 'maximize-2',
+            onPress: () => navigation.navigate('MediaViewer', { media: [photo] }),
+          },
+          item !== null && {
+            label: t('yearbooks.hide'),
+            description: t('yearbooks.hideHint'),
+            icon: 'eye-off',
+            onPress: () => saveChanges({ hiddenItemIds: [...hiddenItemIds, item.id] }, t('yearbooks.hidden')),
+          },
+        ]}
+      />
+      <ActionSheet
+        title={t('yearbooks.titleOfYear', { year })}
+        isOpen={openSheet === 'menu'}
+        onClose={() => setOpenSheet(null)}
+        actions={[
+          { label: t('yearbooks.changeCover'), icon: 'image', onPress: () => setOpenSheet('cover') },
+          hiddenItemIds.length > 0 && {
+            label: t('yearbooks.restore', { count: hiddenItemIds.length }),
+            icon: 'eye',
+            onPress: () => saveChanges({ hiddenItemIds: [] }, t('yearbooks.restored')),
+          },
+        ]}
+      />
+      <CoverPicker
+        photos={postedPhotos}
+        isOpen={openSheet === 'cover'}
+        onClose={() => setOpenSheet(null)}
+        onChoose={(coverMediaId) => saveChanges({ coverMediaId }, t('yearbooks.coverChanged'))}
+      />
+    </Screen>
+  );
+}
+
+export function YearbookScreen(props: ScreenProps<'Yearbook'>): ReactNode {
+  const { t } = useTranslation();
+  const { year } = props.route.params;
+  const query = useYearbook(year);
+  if (query.data) return <LoadedYearbook {...props} yearbook={query.data} />;
+  return (
+    <Screen title={t('yearbooks.titleOfYear', { year })}>
+      <QueryView query={query} skeleton={<CardSkeleton cardCount={1} />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
