@@ -1,7 +1,32 @@
 import type { Context } from '../../context.js';
-import { requireConversation } from '../messages/readers.js';
+import { listProfiles } from '../../db/repositories/people.js';
+import { addDays } from '../calendar/dates.js';
+import { createScope } from './answerQuestion.js';
+import { listBirthdays } from './intents/upcomingBirthdays.js';
+import { listUpcomingPlans } from './plans.js';
 
+const LOOKAHEAD_DAYS = 365;
+
+/** A suggestion is sent to the conversation with one tap, so it names only what everyone there may see. */
 export function listSuggestions(context: Context, userId: string, conversationId: string): string[] {
-  requireConversation(context, userId, conversationId);
-  return ['Whose birthday is next?', 'What’s the next event?', 'Give me a story question to ask', 'What can you do?'];
+  const scope = createScope(context, userId, conversationId);
+  const { asker, today } = scope;
+  const [nextPlan] = listUpcomingPlans(scope);
+  const nextBirthday = listBirthdays(scope, { from: today, to: addDays(today, LOOKAHEAD_DAYS) }).find(
+    ({ target }) => target.id !== asker.personId,
+  );
+  const [eldest] = listProfiles(context.database, asker.familyId)
+    .filter(
+      ({ id, userId: accountId, isDeceased, birthDate }) =>
+        accountId && !isDeceased && id !== asker.personId && /^\d/.test(birthDate ?? ''),
+    )
+    .sort((first, second) => first.birthDate!.localeCompare(second.birthDate!));
+
+  return [
+    'Whose birthday is next?',
+    nextPlan ? `Who’s coming to ${nextPlan.title}?` : 'What’s the next event?',
+    ...(nextBirthday ? [`What’s on ${nextBirthday.title}’s wish list?`] : []),
+    eldest ? `What should I ask ${eldest.name}?` : 'Give me a story question to ask',
+    'What can you do?',
+  ];
 }

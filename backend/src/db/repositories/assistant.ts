@@ -1,0 +1,115 @@
+import { IS_JOURNAL_VISIBLE } from '../access/journals.js';
+import { IS_POST_VISIBLE } from '../access/posts.js';
+import { IS_ANSWER_VISIBLE } from '../access/stories.js';
+import type { Database } from '../database.js';
+import { buildMatchExpression } from './search.js';
+
+export interface NamedPerson {
+  id: string;
+  name: string;
+}
+
+export interface WritingRow {
+  type: 'answer' | 'journal' | 'post';
+  id: string;
+  authorPersonId: string;
+  title: string;
+  excerpt: string;
+}
+
+interface WritingFilter {
+  viewerId: string;
+  familyId: string;
+  /** Null for any author. */
+  authorPersonId: string | null;
+}
+
+const EXCERPT_WORD_COUNT = 45;
+const NAMESAKE_LIMIT = 20;
+
+export function findAssistantState(
+  database: Database,
+  parameters: { conversationId: string; userId: string },
+): string | undefined {
+  const sql = 'SELECT state FROM assistant_states WHERE conversation_id = :conversationId AND user_id = :userId';
+  return database.pluck<string>(sql, parameters)[0];
+}
+
+export function upsertAssistantState(
+  database: Database,
+  parameters: { conversationId: string; userId: string; state: string },
+): void {
+  database.run(
+    `INSERT INTO assistant_states (conversation_id, user_id, state) VALUES (:conversationId, :userId, :state)
+     ON CONFLICT DO UPDATE SET state = :state`,
+    parameters,
+  );
+}
+
+/** Every profile, and the first `rowLimit` placeholders. */
+export function listNamedPeople(database: Database, parameters: { familyId: string; rowLimit: number }): NamedPerson[] {
+  return database.all(
+    `SELECT id, name FROM people WHERE family_id = :familyId AND kind IN ('member', 'child', 'pet', 'memorial')
+     UNION ALL SELECT * FROM (
+       SELECT id, name FROM people WHERE family_id = :familyId AND kind = 'placeholder' LIMIT :rowLimit)`,
+    parameters,
+  );
+}
+
+/** People whose name has all of `words`. */
+export function searchPeopleByName(database: Database, familyId: string, words: string[]): NamedPerson[] {
+  return database.all(
+    `SELECT id, people.name FROM people_search CROSS JOIN people ON people.seq = people_search.rowid
+     WHERE people_search MATCH :match AND people.family_id = :familyId LIMIT ${NAMESAKE_LIMIT}`,
+    { familyId, match: buildMatchExpression('family_id', [familyId], words) },
+  );
+}
+
+/** The best match among answers, shared journals and whole-family posts, in that order. */
+export function findSharedWriting(database: Database, filter: WritingFilter, words: string[]): WritingRow | undefined {
+  const selectNewest = (
+    type: string,
+    table: string,
+    columns: string,
+    authorColumn: string,
+    condition: string,
+  ): string =>
+    `SELECT * FROM (SELECT '${type}' AS type, ${table}.id, ${authorColumn} AS authorPersonId, ${columns}
+      FROM ${table}_search CROSS JOIN ${table} ON ${table}.seq = ${table}_search.rowid
+      WHERE ${table}_search MATCH :match AND ${table}.family_id = :familyId
+        AND ${authorColumn} = coalesce(:authorPersonId, ${authorColumn}) AND ${condition}
+      ORDER BY ${table}_search.rowid DESC LIMIT 1)`;
+  const excerpt = (table: string, columnIndex: number): string =>
+    `snippet(${table}_search, ${columnIndex}, '', '', '…', ${EXCERPT_WORD_COUNT}) AS excerpt`;
+  return database.get(
+    `${selectNewest('answer', 'answers', `'' AS title, ${excerpt('answers', 1)}`, 'author_person_id', IS_ANSWER_VISIBLE)}
+     UNION ALL ${selectNewest('journal', 'journals', `journals.title, ${excerpt('journals', 2)}`, 'owner_person_id', `visibility = 'shared' AND ${IS_JOURNAL_VISIBLE}`)}
+     UNION ALL ${selectNewest('post', 'posts', `'' AS title, ${excerpt('posts', 1)}`, 'author_person_id', `audience = 'all' AND ${IS_POST_VISIBLE}`)}`,
+    { ...filter, match: buildMatchExpression('family_id', [filter.familyId], words) },
+  );
+}
+
+/** The newest answer to one of these prompts. A person’s own words come before a relative’s. */
+export function findAnswerToPrompts(
+  database: Database,
+  filter: WritingFilter & { subjectPersonId: string | null },
+  promptIds: string[],
+): WritingRow | undefined {
+  return database.get(
+    `SELECT 'answer' AS type, id, author_person_id AS authorPersonId, '' AS title, text AS excerpt FROM answers
+     WHERE family_id = :familyId AND prompt_id IN (SELECT value FROM json_each(:promptIds)) AND text <> ''
+       AND author_person_id = coalesce(:authorPersonId, author_person_id)
+       AND subject_person_id = coalesce(:subjectPersonId, subject_person_id) AND ${IS_ANSWER_VISIBLE}
+     ORDER BY author_person_id = subject_person_id DESC, seq DESC LIMIT 1`,
+    { ...filter, promptIds: JSON.stringify(promptIds) },
+  );
+}
+
+export function listOwnAnsweredPromptIds(database: Database, personId: string): string[] {
+  return database.pluck(
+    'SELECT prompt_id FROM answers WHERE subject_person_id = :personId AND author_person_id = :personId',
+    {
+      personId,
+    },
+  );
+}

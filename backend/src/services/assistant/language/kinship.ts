@@ -1,0 +1,102 @@
+export interface KinTerm {
+  /** The relation keys that the term can mean. The tree has no gender, so "mom" means any parent. */
+  keys: string[];
+  /** The same for all synonyms, such as "mother" for "mum". */
+  canonicalWord: string;
+  isPlural: boolean;
+}
+
+const MOTHER = 'mother|mom|mum|mommy|mummy|mama|momma|mam';
+const FATHER = 'father|dad|daddy';
+
+/** The relation keys, then one pattern for each canonical word, which is its first alternative. Longer phrases come first. */
+const KIN_PATTERNS: [string[], string[]][] = [
+  [['parentInLaw'], [`parent in law|(${MOTHER}|${FATHER}|parents) in law|in law|inlaw`]],
+  [['siblingInLaw'], ['sibling in law|(sibling|brother|sister)s? in law']],
+  [['childInLaw'], ['child in law|(son|daughter)s? in law']],
+  [['greatGrandparent'], ['great grandparent|great (grand(ma|pa|mother|father|dad)|granny)']],
+  [['greatGrandchild'], ['great grandchild|great grand(children|kid|son|daughter)']],
+  [['greatAuntOrUncle'], ['great aunt|great uncle']],
+  [['stepParent'], [`stepparent|step ?(${MOTHER}|${FATHER}|parent)`]],
+  [['stepChild'], ['stepchild|step ?(children|child|kid|son|daughter)']],
+  [['stepSibling'], ['stepsibling|step ?(sibling|brother|sister)']],
+  [['formerPartner'], ['ex|(ex|former) (wife|husband|partner|spouse)']],
+  [
+    ['grandparent'],
+    [
+      'grandmother|grandma|granma|gramma|granny|grannie|gran|nana|nanna|nan|grandmom|grammy|oma|abuela|nonna',
+      'grandfather|grandpa|granpa|grampa|gramps|granddad|grandad|grandpop|opa|abuelo|nonno',
+      'grandparent|grand parent',
+    ],
+  ],
+  [['grandchild'], ['grandchild|grand ?(children|kid|son|daughter|babies)']],
+  [['parent'], [`parent|folks|(${MOTHER}) and (${FATHER})`, MOTHER, `${FATHER}|papa|pop`]],
+  [['sibling'], ['sibling|(brother|sister)s? (and|or) (brother|sister)s?|brother|sister|bro|sis']],
+  [['child'], ['child|children|(son|daughter)s? (and|or) (son|daughter)s?|kid|kiddo|son|daughter|offspring']],
+  [['partner'], ['partner|husband|wife|spouse|hubby|boyfriend|girlfriend|fiancee?|other half']],
+  [['auntOrUncle', 'auntOrUncle.partner'], ['aunt|aunts (and|or) uncles|auntie|aunty|uncle']],
+  [['nieceOrNephew', 'partner.nieceOrNephew'], ['niece|nieces (and|or) nephews|nephew']],
+  [['cousin'], ['cousin']],
+];
+
+const KIN_EXPRESSIONS = KIN_PATTERNS.flatMap(([keys, patterns]) =>
+  patterns.map((pattern) => ({
+    keys,
+    canonicalWord: pattern.split('|')[0]!,
+    expression: new RegExp(`^(?:${pattern})s?$`),
+  })),
+);
+
+const MAX_PHRASE_LENGTH = 3;
+
+/** The longest kin term that starts at `words[index]`. */
+export function matchKinTerm(words: string[], index: number): { term: KinTerm; wordCount: number } | undefined {
+  for (let wordCount = Math.min(MAX_PHRASE_LENGTH, words.length - index); wordCount > 0; wordCount--) {
+    const phrase = words.slice(index, index + wordCount).join(' ');
+    const match = KIN_EXPRESSIONS.find(({ expression }) => expression.test(phrase));
+    if (!match) continue;
+    // "moms birthday" is a possessive without its apostrophe.
+    const isPlural =
+      /children|kids|parents|siblings|folks| and | or /.test(phrase) ||
+      (phrase.endsWith('s') &&
+        /^(do|does|have|has|are)?$|birthdays|names/.test(words[index + wordCount] ?? '') &&
+        phrase !== 'gramps' &&
+        phrase !== 'sis');
+    return { term: { keys: match.keys, canonicalWord: match.canonicalWord, isPlural }, wordCount };
+  }
+  return undefined;
+}
+
+/** Singular and plural, in the app's neutral wording. */
+const RELATION_WORDS: Record<string, [string, string]> = {
+  parent: ['parent', 'parents'],
+  child: ['child', 'children'],
+  partner: ['partner', 'partners'],
+  formerPartner: ['former partner', 'former partners'],
+  sibling: ['sibling', 'siblings'],
+  grandparent: ['grandparent', 'grandparents'],
+  grandchild: ['grandchild', 'grandchildren'],
+  auntOrUncle: ['aunt/uncle', 'aunts and uncles'],
+  nieceOrNephew: ['niece/nephew', 'nieces and nephews'],
+  cousin: ['cousin', 'cousins'],
+  greatGrandparent: ['great-grandparent', 'great-grandparents'],
+  greatGrandchild: ['great-grandchild', 'great-grandchildren'],
+  greatAuntOrUncle: ['great-aunt/uncle', 'great-aunts and great-uncles'],
+  greatNieceOrNephew: ['great-niece/nephew', 'great-nieces and great-nephews'],
+  greatGreatGrandparent: ['great-great-grandparent', 'great-great-grandparents'],
+  greatGreatGrandchild: ['great-great-grandchild', 'great-great-grandchildren'],
+  parentInLaw: ['parent-in-law', 'parents-in-law'],
+  childInLaw: ['child-in-law', 'children-in-law'],
+  siblingInLaw: ['sibling-in-law', 'siblings-in-law'],
+  stepParent: ['step-parent', 'step-parents'],
+  stepChild: ['stepchild', 'stepchildren'],
+  stepSibling: ['stepsibling', 'stepsiblings'],
+};
+
+/** "aunt/uncle’s partner" for the key "auntOrUncle.partner". */
+export function formatRelation(key: string, count = 1): string {
+  return key
+    .split('.')
+    .map((part) => RELATION_WORDS[part]?.[count === 1 ? 0 : 1] ?? 'relative')
+    .join('’s ');
+}
