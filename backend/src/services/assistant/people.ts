@@ -81,11 +81,7 @@ function resolveOrigin(question: Question, { origin, title, startIndex }: Mentio
 
 /** Everyone whom a mention means: one person, or several for a plural such as "my children". */
 export function resolvePeople(question: Question, mention: Mention): PersonRow[] {
-  if (
-    question.substitutePersonId &&
-    mention.startIndex === question.mentions[0]?.startIndex &&
-    mention.kinTerms.length === 0
-  ) {
+  if (question.substitutePersonId && mention.startIndex === question.mentions[0]?.startIndex) {
     return loadPeople(question, [question.substitutePersonId]);
   }
   const lastTerm = mention.kinTerms.at(-1);

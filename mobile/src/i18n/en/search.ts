@@ -1,4 +1,22 @@
 export const search = {
+  fieldLabel: 'Search your family',
+  clear: 'Clear the search',
+  filters: {
+    all: 'Everything',
+    person: 'People',
+    event: 'Events',
+    trip: 'Trips',
+    post: 'Posts',
+    answer: 'Stories',
+    journal: 'Journals',
+    message: 'Messages',
+  },
+  showAll: 'More in {{group}}',
+  assistant: 'Wren',
+  startTitle: 'Find anything',
+  startMessage: 'A name, a place or a word you remember. The first few letters are enough.',
+  emptyTitle: 'Nothing found',
+  emptyMessage: 'Check the spelling, or try fewer words.',
   errors: {},
   notificationTitles: {},
 } as const;

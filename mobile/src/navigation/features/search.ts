@@ -1,3 +1,4 @@
+import { SearchScreen } from '../../screens/search/SearchScreen';
 import type { FeatureModule } from '../feature';
 
 export type SearchRoutes = {
@@ -5,5 +6,5 @@ export type SearchRoutes = {
 };
 
 export const searchFeature: FeatureModule<SearchRoutes> = {
-  screens: {},
+  screens: { Search: SearchScreen },
 };

@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { createEvent, createTrip, PICNIC } from '../support/planning.js';
+import { createTestFamily } from '../support/testApp.js';
+
+const requestSearch = (member, query, parameters = '') =>
+  member.get(`${member.familyPath}/search?query=${encodeURIComponent(query)}${parameters}`);
+const listTypes = async (member, query) => (await requestSearch(member, query)).body.items.map((item) => item.type);
+const createPost = (author, text, details = {}) =>
+  author.post(`${author.familyPath}/posts`, { text, audience: 'all', ...details });
+
+async function sendDirectMessage(sender, recipient, text) {
+  const { body } = await sender.post(`${sender.familyPath}/conversations`, { userId: recipient.userId });
+  await sender.post(`/api/conversations/${body.id}/messages`, { text });
+}
+
+describe('search', () => {
+  it('finds every type, grouped', async () => {
+    const { ann, ben, familyPath } = await createTestFamily();
+    const [prompt] = (await ann.get('/api/prompts')).body.items;
+    await sendDirectMessage(ann, ben, 'See you at the lake');
+    await ann.post(`${familyPath}/journals`, { title: 'Log', bodyHtml: '<p>The lake froze</p>', visibility: 'shared' });
+    await ann.post(`${familyPath}/answers`, {
+      promptId: prompt.id,
+      subjectPersonId: ann.personId,
+      text: 'By the lake',
+    });
+    await createPost(ann, 'Lake day');
+    await createTrip(ann);
+    await createEvent(ann, { place: 'Lake shore' });
+    await ann.post(`${familyPath}/people`, { name: 'Veronica Lake', kind: 'placeholder' });
+
+    expect(await listTypes(ben, 'lake')).toEqual(['person', 'event', 'trip', 'post', 'answer', 'journal', 'message']);
+  });
+
+  it('matches by prefix, ignoring case and accents, and marks the match', async () => {
+    const { ann } = await createTestFamily();
+    await createPost(ann, 'We had Crème brûlée');
+
+    expect((await requestSearch(ann, 'BRUL')).body.items[0].excerpt).toEqual([
+      { text: 'We had Crème ', isMatch: false },
+      { text: 'brûlée', isMatch: true },
+    ]);
+  });
+
+  it.each([
+    '"salt',
+    'salt*',
+    '-salt',
+    'salt AND pepper',
+    'pepper’s salt',
+    'NOT salt',
+    'text:salt',
+    'crème'.normalize('NFD'),
+  ])('reads %s as plain words', async (query) => {
+    const { ann } = await createTestFamily();
+    await createPost(ann, 'Salt and pepper, not crème, says the text');
+
+    expect(await listTypes(ann, query)).toEqual(['post']);
+  });
+
+  it('does not read OR as an operator', async () => {
+    const { ann } = await createTestFamily();
+    await createPost(ann, 'Salt');
+
+    expect(await listTypes(ann, 'salt OR pepper')).toEqual([]);
+  });
+
+  it('answers 200 to any query', async () => {
+    const { ann } = await createTestFamily();
+
+    await fc.assert(
+      fc.asyncProperty(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), async (query) => {
+        expect((await requestSearch(ann, query)).status).toBe(200);
+      }),
+    );
+  });
+
+  it('does not match the family id that scopes the index', async () => {
+    const { ann, familyId } = await createTestFamily();
+    await createPost(ann, 'Salt');
+
+    expect(await listTypes(ann, familyId)).toEqual([]);
+  });
+
+  it('returns the same bytes before and after hidden matches exist', async () => {
+    const { app, ann, ben, cleo, dan, outsider, familyPath } = await createTestFamily();
+    for (const text of ['Boat', 'Boat boat oar', 'Old boat']) await createPost(ann, text);
+    const responseBefore = await requestSearch(ann, 'boat', '&type=post&limit=2');
+
+    await createPost(ben, 'Boat', { audience: 'selected', viewerIds: [cleo.userId] });
+    await createPost(outsider, 'Boat');
+    await createPost(dan, 'Boat');
+    app.block(dan, ann);
+    await createEvent(ben, { title: 'Boat', audience: 'selected' });
+    await createTrip(ben, [ben], { title: 'Boat', isTravellersOnly: true });
+    await sendDirectMessage(ben, cleo, 'Boat');
+    await ben.post(`${familyPath}/journals`, { title: 'Boat', bodyHtml: '<p>Boat</p>', visibility: 'private' });
+
+    expect((await requestSearch(ann, 'boat', '&type=post&limit=2')).bytes).toEqual(responseBefore.bytes);
+    expect(await listTypes(ann, 'boat')).toEqual(['post', 'post', 'post']);
+  });
+
+  it('pages through one type, the newest first', async () => {
+    const { ann } = await createTestFamily();
+    for (const text of ['Boat 1', 'Boat 2', 'Boat 3']) await createPost(ann, text);
+
+    const firstPage = (await requestSearch(ann, 'boat', '&type=post&limit=2')).body;
+    const secondPage = (await requestSearch(ann, 'boat', `&type=post&limit=2&cursor=${firstPage.nextCursor}`)).body;
+
+    expect([...firstPage.items, ...secondPage.items].map((item) => item.excerpt[1].text)).toEqual([' 3', ' 2', ' 1']);
+    expect(secondPage.nextCursor).toBeNull();
+  });
+
+  it('follows an edit', async () => {
+    const { ann } = await createTestFamily();
+    const event = await createEvent(ann);
+
+    await ann.put(event.path, { ...PICNIC, title: 'Barbecue' });
+
+    expect([await listTypes(ann, 'picnic'), await listTypes(ann, 'barbecue')]).toEqual([[], ['event']]);
+  });
+
+  it('keeps no word of a deleted family in the index', async () => {
+    const { app, ann, ben, familyId } = await createTestFamily();
+    await createPost(ann, 'Xylophone');
+    await sendDirectMessage(ann, ben, 'Xylophone');
+
+    app.database.run('DELETE FROM families WHERE id = :familyId', { familyId });
+
+    const blocks = app.database.pluck(
+      'SELECT block FROM posts_search_data UNION ALL SELECT block FROM messages_search_data',
+    );
+    expect(Buffer.concat(blocks).toString('latin1')).not.toContain('ylophone');
+  });
+});
