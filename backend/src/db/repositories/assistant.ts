@@ -49,7 +49,9 @@ export function upsertAssistantState(
 /** Every profile, and the first `rowLimit` placeholders. */
 export function listNamedPeople(database: Database, parameters: { familyId: string; rowLimit: number }): NamedPerson[] {
   return database.all(
-    `SELECT id, name FROM people WHERE family_id = :familyId AND kind IN ('member', 'child', 'pet', 'memorial')
+    `SELECT * FROM (
+       SELECT id, name FROM people WHERE family_id = :familyId AND kind IN ('member', 'child', 'pet', 'memorial')
+       ORDER BY seq)
      UNION ALL SELECT * FROM (
        SELECT id, name FROM people WHERE family_id = :familyId AND kind = 'placeholder' LIMIT :rowLimit)`,
     parameters,
