@@ -42,6 +42,8 @@ CREATE TABLE families (
   created_at TEXT NOT NULL
 ) STRICT;
 
+CREATE INDEX families_by_creator ON families (created_by);
+
 -- A row with a user_id is that account's membership of the family.
 CREATE TABLE people (
   seq INTEGER PRIMARY KEY,
@@ -87,6 +89,7 @@ CREATE TABLE relationships (
   UNIQUE (from_person_id, to_person_id, type)
 ) STRICT;
 CREATE INDEX relationships_by_family ON relationships (family_id);
+CREATE INDEX relationships_by_creator ON relationships (created_by);
 CREATE INDEX relationships_by_to_person ON relationships (to_person_id);
 
 CREATE TABLE jobs (

@@ -2,6 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { updatePremiumUntil } from '../../src/db/repositories/users.js';
 import { readArchiveTexts } from '../support/archives.js';
 import { listIds } from '../support/demoApp.js';
+import { confirmIdentityByCode } from '../support/mail.js';
 import { formatUrl, listReadRequests, sendRequest } from '../support/operations.js';
 import { createTestFamily } from '../support/testApp.js';
 import { uploadPhoto } from '../support/uploads.js';
@@ -12,6 +13,7 @@ const PARTY = { title: 'Party', place: 'Home', startsAt: `${year}-06-20T18:00:00
 
 /** Everything that the member can fetch: each successful GET, and their archive. */
 async function fetchEverything(app, member) {
+  await confirmIdentityByCode(app, member);
   const responses = {};
   for (const { operation, request } of listReadRequests((table) => listIds(app.database, table))) {
     const { status, body, headers } = await sendRequest(member, operation, request);

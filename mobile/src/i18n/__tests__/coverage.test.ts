@@ -1,0 +1,32 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createI18n } from '..';
+
+const SERVER_SOURCE_DIRECTORY = join(__dirname, '../../../../backend/src');
+
+/** Codes that the app retries or signs out on, or that only a webhook's sender receives. */
+const NEVER_SHOWN_CODES = ['INTERNAL_ERROR', 'REQUEST_IN_PROGRESS', 'IDEMPOTENCY_KEY_REUSED'];
+
+const serverSource = readdirSync(SERVER_SOURCE_DIRECTORY, { recursive: true })
+  .filter((path) => path.endsWith('.ts'))
+  .map((path) => readFileSync(join(SERVER_SOURCE_DIRECTORY, path), 'utf8'))
+  .join('\n');
+
+const listMatches = (pattern) => [...new Set([...serverSource.matchAll(pattern)].map(([, match]) => match))];
+
+describe('the translations', () => {
+  const i18n = createI18n();
+
+  it('have words for every error code of the server', () => {
+    const codes = listMatches(/new ApiError\(\s*\d+,\s*'([A-Z_]+)'/g);
+
+    expect(codes.filter((code) => !i18n.exists(`errors.${code}`) && !NEVER_SHOWN_CODES.includes(code))).toEqual([]);
+  });
+
+  it('have a title for every notification kind of the server', () => {
+    const kinds = listMatches(/kind: '(\w+)',\s+group: /g);
+
+    expect(kinds.length).toBeGreaterThan(10);
+    expect(kinds.filter((kind) => !i18n.exists(`notificationTitles.${kind}`, { count: 2 }))).toEqual([]);
+  });
+});

@@ -1,0 +1,84 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as Notifications from 'expo-notifications';
+import * as TaskManager from 'expo-task-manager';
+import { createFakeServices } from '../../../test/fakeServices';
+import { createMember, SERVER_URL } from '../../../test/renderApp';
+import { createRuntime } from '../../runtime';
+import { registerBackgroundTask } from '../backgroundTask';
+import { createNotificationService } from '../notifications';
+
+jest.mock('expo-notifications', () => {
+  let lastResponse = null;
+  return {
+    AndroidImportance: {},
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    getPermissionsAsync: jest.fn(),
+    scheduleNotificationAsync: jest.fn(),
+    cancelAllScheduledNotificationsAsync: jest.fn(),
+    addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+    setLastResponse: (response) => (lastResponse = response),
+    getLastNotificationResponse: () => lastResponse,
+    clearLastNotificationResponse: () => (lastResponse = null),
+  };
+});
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(async () => undefined),
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+}));
+
+describe('the notification service', () => {
+  it.each([
+    [{ granted: true }, 'granted'],
+    [{ granted: false, canAskAgain: true }, 'undetermined'],
+    [{ granted: false, canAskAgain: false }, 'denied'],
+  ])('reads the permission %j as %s', async (status, expectedPermission) => {
+    Notifications.getPermissionsAsync.mockResolvedValue(status);
+
+    expect(await createNotificationService().getPermission()).toBe(expectedPermission);
+  });
+
+  it('schedules a reminder for its date, with its link', async () => {
+    const date = new Date(2030, 0, 1);
+
+    await createNotificationService().replaceScheduled([
+      { id: 'id', title: 'Title', body: '', link: 'linden://open/event/e', date },
+    ]);
+
+    expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
+      [{ content: { data: { link: 'linden://open/event/e' } }, trigger: { type: 'date', date } }],
+    ]);
+  });
+
+  it('reports the tap that launched the app once', () => {
+    jest
+      .requireMock('expo-notifications')
+      .setLastResponse({ notification: { request: { content: { data: { link: 'linden://open/card/c' } } } } });
+    const service = createNotificationService();
+    const listener = jest.fn();
+
+    service.subscribeToTaps(listener);
+    service.subscribeToTaps(listener);
+
+    expect(listener.mock.calls).toEqual([['linden://open/card/c']]);
+  });
+});
+
+describe('the background task', () => {
+  it('restores the session and raises what was missed', async () => {
+    const ann = await createMember('Ann');
+    const ben = await createMember('Ben', { familyId: ann.familyId });
+    const services = createFakeServices();
+    await createRuntime(services, SERVER_URL).signIn(ann.token);
+    await ben.api.post(`${ben.familyPath}/posts`, { text: 'Hello', audience: 'all' });
+    await ben.api.get('/dev/push');
+    registerBackgroundTask(createRuntime(services, SERVER_URL));
+
+    const result = await TaskManager.defineTask.mock.calls[0][1]();
+
+    expect(result).toBe(BackgroundTask.BackgroundTaskResult.Success);
+    expect(services.notifications.present).toHaveBeenCalledWith(expect.objectContaining({ body: 'Hello' }));
+  });
+});

@@ -1,0 +1,86 @@
+import * as MediaLibrary from 'expo-media-library';
+import * as SecureStore from 'expo-secure-store';
+import * as Sharing from 'expo-sharing';
+import { fileContents } from '../../../test/fileSystemMock';
+import { createFileService } from '../files';
+import { createSharingService } from '../sharing';
+import { createCacheStorage, createSecureStorage } from '../storage';
+
+jest.mock('expo-file-system', () => jest.requireActual('../../../test/fileSystemMock'));
+jest.mock('expo-secure-store', () => ({
+  setItemAsync: jest.fn(),
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'thisDeviceOnly',
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-media-library', () => ({ requestPermissionsAsync: jest.fn(), Asset: { create: jest.fn() } }));
+
+beforeEach(() => {
+  fileContents.clear();
+  jest.clearAllMocks();
+});
+
+describe('storage', () => {
+  it('keeps the token out of device backups', async () => {
+    await createSecureStorage().setItem('key', 'token');
+
+    expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key', 'token', { keychainAccessible: 'thisDeviceOnly' });
+  });
+
+  it('replaces a cached value', async () => {
+    const storage = createCacheStorage();
+    await storage.setItem('key', 'first');
+
+    await storage.setItem('key', 'second');
+
+    expect(await storage.getItem('key')).toBe('second');
+  });
+
+  it('reads a missing cached value as null', async () => {
+    expect(await createCacheStorage().getItem('key')).toBeNull();
+  });
+});
+
+describe('the file service', () => {
+  async function importClip() {
+    const files = createFileService();
+    fileContents.set('file:///picked/clip.mov', Uint8Array.of(1, 2, 3, 4));
+    return { files, file: await files.importFile('file:///picked/clip.mov') };
+  }
+
+  it('keeps the extension of an imported file', async () => {
+    expect((await importClip()).file).toEqual({ id: expect.stringMatching(/\.mov$/), bytes: 4 });
+  });
+
+  it('reads a chunk into a buffer of its own', async () => {
+    const { files, file } = await importClip();
+
+    const chunk = await files.readChunk(file.id, 1, 2);
+
+    expect([...new Uint8Array(chunk.buffer)]).toEqual([2, 3]);
+  });
+});
+
+describe('the sharing service', () => {
+  const download = { url: 'https://linden.example/file', fileName: '../Tax 2026/will.pdf' };
+
+  it('keeps a user’s title from becoming a path', async () => {
+    await createSharingService().shareDownload(download);
+
+    expect(Sharing.shareAsync).toHaveBeenCalledWith('file:///cache/shared/.._Tax 2026_will.pdf');
+  });
+
+  it('removes the shared copies at the next launch', async () => {
+    await createSharingService().shareDownload(download);
+
+    createSharingService();
+
+    expect(fileContents.size).toBe(0);
+  });
+
+  it.each([true, false])('saves to the library only when write access is granted: %s', async (granted) => {
+    MediaLibrary.requestPermissionsAsync.mockResolvedValue({ granted });
+
+    expect(await createSharingService().saveToLibrary(download)).toBe(granted);
+    expect(MediaLibrary.Asset.create).toHaveBeenCalledTimes(Number(granted));
+  });
+});
