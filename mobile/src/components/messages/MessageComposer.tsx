@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { LIMITS } from '../../api/limits.generated';
 import { usePickMedia, type PickOptions } from '../../hooks/media/usePickMedia';
+import { useAssistantFollowUp } from '../../hooks/messages/useAssistantFollowUp';
 import { mergeDrafts, useMessageDraft, useSendMessage, type MessageDraft } from '../../hooks/messages/useMessages';
 import { useAnnounceTyping } from '../../hooks/messages/useTyping';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
@@ -25,7 +26,8 @@ export function MessageComposer({ conversationId, draftAddition }: MessageCompos
   const styles = useStyles();
   const { colors } = useTheme();
   const draft = useMessageDraft(conversationId);
-  const sendMessage = useSendMessage(conversationId);
+  const enqueueMessage = useSendMessage(conversationId);
+  const noteSentText = useAssistantFollowUp(conversationId, draft);
   const announceTyping = useAnnounceTyping(conversationId);
   const pickMedia = usePickMedia();
   const [openSheet, setOpenSheet] = useState<'attach' | 'voice' | 'assistant' | null>(null);
@@ -36,6 +38,11 @@ export function MessageComposer({ conversationId, draftAddition }: MessageCompos
 
   const applyAddition = useEffectEvent(() => draftAddition && draft.update(mergeDrafts(draft.value, draftAddition)));
   useEffect(() => applyAddition(), []);
+
+  function sendMessage(message: MessageDraft): void {
+    enqueueMessage(message);
+    noteSentText(message.text);
+  }
 
   function changeText(value: string): void {
     if (value === '' && media.length === 0) return draft.clear();

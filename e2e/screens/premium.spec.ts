@@ -1,0 +1,123 @@
+import { buyPremium, unlockVault } from '../support/premium';
+import {
+  captureScreen,
+  chooseFiles,
+  findText,
+  interceptRequests,
+  navigateTo,
+  tapButton,
+  test,
+} from '../support/screenshots';
+
+test('without premium', async ({ openApp }) => {
+  const { page } = await openApp('tom');
+  await navigateTo(page, 'Vault');
+  await captureScreen(page, 'premium-vault-prompt');
+  await tapButton(page, 'See Premium');
+  await findText(page, 'Subscribe for').waitFor();
+  await captureScreen(page, 'premium-paywall');
+  await findText(page, 'Privacy policy').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'premium-paywall-plans');
+});
+
+test('a new subscriber', async ({ openApp, server }) => {
+  const ann = await server.createMember('Ann Lindqvist');
+  await buyPremium(server, ann);
+  const { page } = await openApp(ann);
+  await navigateTo(page, 'Premium');
+  await findText(page, 'You have Premium').waitFor();
+  await captureScreen(page, 'premium-active');
+  await navigateTo(page, 'TimeCapsules');
+  await findText(page, 'Write to the future').waitFor();
+  await captureScreen(page, 'timeCapsules-empty');
+  await tapButton(page, 'New time capsule');
+  await captureScreen(page, 'timeCapsules-form');
+  await navigateTo(page, 'FamilyTv');
+  await findText(page, 'No photos here yet').waitFor();
+  await captureScreen(page, 'premium-tv-empty');
+  await navigateTo(page, 'Vault');
+  await unlockVault(page, server, ann.email);
+  await captureScreen(page, 'vault-empty');
+  await tapButton(page, 'Add a document');
+  const file = { name: 'Birth certificate.txt', mimeType: 'text/plain', buffer: Buffer.from('Born at sea.') };
+  await chooseFiles(page, () => tapButton(page, 'Choose a file'), file);
+  await findText(page, 'Save in the vault').waitFor();
+  await captureScreen(page, 'vault-add');
+});
+
+test('vault', async ({ openApp, server }) => {
+  const { page } = await openApp('emma');
+  await navigateTo(page, 'Vault');
+  await captureScreen(page, 'vault-locked');
+  await unlockVault(page, server, 'emma@example.com');
+  await findText(page, 'Emergency contacts').waitFor();
+  await captureScreen(page, 'vault-list');
+  await tapButton(page, 'Options for Emergency contacts');
+  await captureScreen(page, 'vault-menu');
+  await tapButton(page, 'Close');
+  await tapButton(page, /^The house, for the insurers/);
+  await captureScreen(page, 'vault-photo');
+});
+
+test('time capsules', async ({ openApp }) => {
+  const { page } = await openApp('emma');
+  await navigateTo(page, 'TimeCapsules');
+  await findText(page, 'For a grey day').waitFor();
+  await captureScreen(page, 'timeCapsules-list');
+  await tapButton(page, /^For your 18th birthday/);
+  await findText(page, 'Nobody can look inside').waitFor();
+  await captureScreen(page, 'timeCapsules-sealed');
+  await tapButton(page, 'Back');
+  await tapButton(page, /^For a grey day/);
+  await findText(page, 'Open the capsule').waitFor();
+  await captureScreen(page, 'timeCapsules-ready');
+  await tapButton(page, 'Open the capsule');
+  await captureScreen(page, 'timeCapsules-opened');
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Our twentieth anniversary/);
+  await findText(page, 'the back gate').waitFor();
+  await captureScreen(page, 'timeCapsules-draft');
+  await tapButton(page, 'A letter');
+  await captureScreen(page, 'timeCapsules-letter');
+});
+
+test('yearbook', async ({ openApp }) => {
+  const { page } = await openApp('emma');
+  await navigateTo(page, 'Yearbooks');
+  await page
+    .getByRole('button', { name: /yearbook$/ })
+    .first()
+    .waitFor();
+  await captureScreen(page, 'yearbooks-shelf');
+  await page
+    .getByRole('button', { name: /yearbook$/ })
+    .first()
+    .click();
+  await findText(page, /^1 of/).waitFor();
+  await captureScreen(page, 'yearbooks-cover');
+  await tapButton(page, 'Next page');
+  await captureScreen(page, 'yearbooks-photos');
+  await tapButton(page, 'More options');
+  await tapButton(page, 'Change the cover');
+  await captureScreen(page, 'yearbooks-cover-picker');
+});
+
+test('Family TV', async ({ openApp }) => {
+  const { page } = await openApp('emma');
+  await navigateTo(page, 'FamilyTv');
+  await captureScreen(page, 'premium-tv');
+  await page.getByRole('radio', { name: 'Slow' }).click();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await tapButton(page, 'Start the show');
+  await tapButton(page, 'Pause');
+  await captureScreen(page, 'premium-tv-show');
+});
+
+for (const state of ['loading', 'error']) {
+  test(`paywall ${state}`, async ({ openApp }) => {
+    const { page } = await openApp('tom');
+    await interceptRequests(page, '**/api/premium', state);
+    await navigateTo(page, 'Premium');
+    await captureScreen(page, `premium-${state}`);
+  });
+}
