@@ -6,10 +6,15 @@ import { findPerson, type PersonRow } from '../../db/repositories/people.js';
 import { findUser } from '../../db/repositories/users.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
-import { notifyUsers, type NotificationRequest } from '../notifications/notify.js';
+import { notifyUsers, withdrawNotifications, type NotificationRequest } from '../notifications/notify.js';
 import { formatList, getShortName } from './wording.js';
 
 const MAILED_SIGNER_COUNT = 12;
+
+const INVITATION_KINDS = {
+ birthday: { opening: 'cardOpened', reminder: 'cardReminder' },
+ remembrance: { opening: 'remembranceOpened', reminder: 'remembranceReminder' },
+};
 
 type CardNotification = Pick<NotificationRequest, 'kind' | 'group' | 'recipientIds' | 'actorId'>;
 
@@ -26,8 +31,15 @@ export function notifyAboutCard(context: Context, card: CardRow, notification: C
   });
 }
 
+/** For a card that no longer takes entries on the date that was announced. */
+export function withdrawInvitations(context: Context, card: CardRow): void {
+  for (const kind of Object.values(INVITATION_KINDS[card.kind])) {
+    withdrawNotifications(context, { type: 'card', id: card.id }, { kind });
+  }
+}
+
 export function announceOpening(context: Context, card: CardRow): void {
-  const kind = card.kind === 'birthday' ? 'cardOpened' : 'remembranceOpened';
+  const kind = INVITATION_KINDS[card.kind].opening;
   notifyAboutCard(context, card, {
     kind,
     group: 'family',
@@ -38,7 +50,7 @@ export function announceOpening(context: Context, card: CardRow): void {
 export function remindUnsignedMembers(context: Context, card: CardRow): void {
   const signerIds = listSignerUserIds(context.database, card.id);
   const recipientIds = listMemberIds(context.database, card.familyId).filter((id) => !signerIds.includes(id));
-  const kind = card.kind === 'birthday' ? 'cardReminder' : 'remembranceReminder';
+  const kind = INVITATION_KINDS[card.kind].reminder;
   notifyAboutCard(context, card, { kind, group: 'reminders', recipientIds });
 }
 

@@ -3,8 +3,8 @@ import type { Context } from '../../context.js';
 import { upsertCard } from '../../db/repositories/cards.js';
 import { findPerson, type PersonRow } from '../../db/repositories/people.js';
 import { defineJob } from '../../jobs/definitions.js';
-import { withdrawNotifications } from '../notifications/notify.js';
-import { announceDelivery, announceOpening, remindUnsignedMembers } from './announcements.js';
+
+import { announceDelivery, announceOpening, remindUnsignedMembers, withdrawInvitations } from './announcements.js';
 import { addAssistantEntry, refreshAssistantEntry } from './assistantEntry.js';
 import { planPendingCard, type PendingCard } from './pendingCard.js';
 
@@ -30,7 +30,7 @@ function advanceCard(context: Context, person: PersonRow, pendingCard: PendingCa
   upsertCard(context.database, card);
 
   if (status === 'scheduled') {
-    if (wasOpen) withdrawNotifications(context, { type: 'card', id: card.id });
+    if (wasOpen) withdrawInvitations(context, card);
     return card.opensAt;
   }
   if (!wasOpen) addAssistantEntry(context, card, person);

@@ -6,7 +6,7 @@ import { deleteCard, listRecipientCards, upsertCard, type CardRow } from '../../
 import type { PersonRow } from '../../db/repositories/people.js';
 import { createToken } from '../../tokens.js';
 import { listRepresentativeIds } from '../families/members.js';
-import { withdrawNotifications } from '../notifications/notify.js';
+import { withdrawInvitations } from './announcements.js';
 import {
   computeCardSchedule,
   computeFirstRemembranceYear,
@@ -32,11 +32,9 @@ function canReceiveCards(context: Context, person: PersonRow): boolean {
 /** Takes a card out of the schedule. One that nobody signed is deleted, unless `isKept`. */
 function retireCard(context: Context, card: CardRow, status: 'closed' | 'suspended', isKept = false): void {
   const { database } = context;
-  const resource = { type: 'card', id: card.id } as const;
+  
   deleteAssistantEntry(database, card.id);
-  // Hiding the card first withdraws the invitations to sign it from everyone.
-  upsertCard(database, { ...card, status: 'suspended' });
-  withdrawNotifications(context, resource);
+  withdrawInvitations(context, card);
   if (isKept || countSignedEntries(database, card.id) > 0) upsertCard(database, { ...card, status });
   else deleteCard(database, card.id);
 }

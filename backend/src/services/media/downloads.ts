@@ -2,6 +2,7 @@ import type { Context } from '../../context.js';
 import { findMedia, findVisibleMedia } from '../../db/repositories/media.js';
 import { createNotFoundError } from '../../errors.js';
 import type { MediaDetails } from '../../schemas/media.js';
+import { isMediaSealed } from '../timeCapsules/items.js';
 import { presentMedia } from './attachments.js';
 import { getMediaFile, type MediaFile } from './files.js';
 import type { MediaVariant } from './mediaSigner.js';
@@ -28,7 +29,9 @@ export function requireSignedFile(
 ): MediaFile {
   const { mediaId, variant, expires, signature } = request;
   const media = context.mediaSigner.isValid(mediaId, expires, signature) && findMedia(context.database, mediaId);
-  if (!media || media.kind === 'document' || !['uploaded', 'attached'].includes(media.state)) {
+  const isServed = media && media.kind !== 'document' && ['uploaded', 'attached'].includes(media.state);
+  // A URL may have been signed before its time capsule was sealed.
+  if (!isServed || isMediaSealed(context, mediaId)) {
     throw createNotFoundError('media', mediaId);
   }
   return getMediaFile(context.mediaStorage, media, variant);
