@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import fc from 'fast-check';
@@ -35,5 +36,6 @@ fc.configureGlobal({ seed: 20270110, numRuns: 100 });
 beforeEach(async () => {
   // A real server answers at its own pace, outside any `act` scope; the tests wait with `findBy` queries instead.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

@@ -14,12 +14,12 @@ function redactError(error: Error): Error {
 /** Reports nothing in a build without the Firebase files, which leaves out the native module. */
 export function createCrashlyticsReporter(): CrashReporter {
   if (!Constants.expoConfig?.extra?.hasFirebaseFiles) return { recordError: () => undefined };
-  const crashlytics = import('@react-native-firebase/crashlytics').then(({ getCrashlytics, recordError }) => ({
-    instance: getCrashlytics(),
+  // Importing the package looks up its native module, so it loads only after that check.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const {
+    getCrashlytics,
     recordError,
-  }));
-  return {
-    recordError: (error) =>
-      void crashlytics.then(({ instance, recordError }) => recordError(instance, redactError(error))),
-  };
+  }: typeof import('@react-native-firebase/crashlytics') = require('@react-native-firebase/crashlytics');
+  const crashlytics = getCrashlytics();
+  return { recordError: (error) => recordError(crashlytics, redactError(error)) };
 }

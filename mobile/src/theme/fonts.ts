@@ -1,5 +1,6 @@
 import { Caveat_500Medium } from '@expo-google-fonts/caveat/500Medium';
 import { Fraunces_400Regular } from '@expo-google-fonts/fraunces/400Regular';
+import { Fraunces_400Regular_Italic } from '@expo-google-fonts/fraunces/400Regular_Italic';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
@@ -15,6 +16,7 @@ export const FONTS = {
   Nunito_800ExtraBold,
   Nunito_900Black,
   Fraunces_400Regular,
+  Fraunces_400Regular_Italic,
   Fraunces_600SemiBold,
   Caveat_500Medium,
   ...Feather.font,

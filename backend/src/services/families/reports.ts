@@ -17,7 +17,7 @@ import { t } from '../../i18n.js';
 import type { Report, ReportedType, ReportInput } from '../../schemas/reports.js';
 import { enqueueMail } from '../mail/sendMail.js';
 import { loadMedia } from '../media/attachments.js';
-import { removeMessage } from '../messages/messages.js';
+import { removeReportedMessage } from '../messages/messages.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { removeComment } from '../posts/comments.js';
 import { removePost } from '../posts/posts.js';
@@ -27,7 +27,7 @@ import { removeMember } from './membership.js';
 const REMOVERS: Record<ReportedType, (context: Context, report: ReportRow, adminId: string) => void> = {
   post: (context, { resourceId }) => removePost(context, resourceId),
   comment: (context, { resourceId }) => removeComment(context, resourceId),
-  message: (context, { reporterId, resourceId }) => removeMessage(context, reporterId, resourceId),
+  message: (context, { resourceId }) => removeReportedMessage(context, resourceId),
   cardEntry: (context, { resourceId }) => deleteEntryRow(context.database, resourceId),
   person: (context, { familyId, reportedUserId }, adminId) =>
     removeMember(context, adminId, familyId, reportedUserId ?? ''),
