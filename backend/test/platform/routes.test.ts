@@ -24,7 +24,10 @@ const PUBLIC_PAGE_PREFIXES = [
   '/open/',
   '/privacy',
   '/reset-password/',
+  '/sign/',
   '/terms',
+  '/webhooks/',
+  '/checkout-return/',
   '/unsubscribe/',
 ];
 

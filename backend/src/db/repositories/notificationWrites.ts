@@ -50,7 +50,10 @@ export function insertNotificationEvent(database: Database, event: NewNotificati
 }
 
 /** The users among `userIds` who have the group turned on: all of them, or only those in digest mode. */
-export function listSubscriberIds(database: Database, parameters: { userIds: string[]; group: NotificationGroup; minimumDigestMode: 0 | 1 }): string[] {
+export function listSubscriberIds(
+  database: Database,
+  parameters: { userIds: string[]; group: NotificationGroup; minimumDigestMode: 0 | 1 },
+): string[] {
   return database.pluck(
     `SELECT users.id FROM json_each(:userIds) AS candidate JOIN users ON users.id = candidate.value
      WHERE digest_mode >= :minimumDigestMode AND NOT EXISTS (
@@ -63,7 +66,11 @@ export function listSubscriberIds(database: Database, parameters: { userIds: str
  * Adds the event to each user's latest notification with the merge key, if that started after
  * `startedAfter` or, when `startedAfter` is null, is unread. Returns the ids of those users.
  */
-export function mergeIntoNotifications(database: Database, userIds: string[], delivery: NotificationDelivery & { startedAfter: string | null }): string[] {
+export function mergeIntoNotifications(
+  database: Database,
+  userIds: string[],
+  delivery: NotificationDelivery & { startedAfter: string | null },
+): string[] {
   return database.pluck(
     `UPDATE notifications SET count = count + 1, event_seq = :eventSeq, created_at = :createdAt
      WHERE seq IN (
@@ -84,7 +91,10 @@ export function refreshMergedFlags(database: Database, delivery: NotificationDel
   );
 }
 
-export function insertNotification(database: Database, notification: NotificationDelivery & { id: string; userId: string }): void {
+export function insertNotification(
+  database: Database,
+  notification: NotificationDelivery & { id: string; userId: string },
+): void {
   database.run(
     `INSERT INTO notifications (id, user_id, event_seq, first_event_seq, merge_key, is_memory, started_at, created_at)
      VALUES (:id, :userId, :eventSeq, :eventSeq, :mergeKey, :isMemory, :createdAt, :createdAt)`,
@@ -92,10 +102,14 @@ export function insertNotification(database: Database, notification: Notificatio
   );
 }
 
-export function listEventSeqsBySource(database: Database, source: Resource, part?: { kind: string; actorId: string }): number[] {
+export function listEventSeqsBySource(
+  database: Database,
+  source: Resource,
+  part?: { kind: string; actorId?: string },
+): number[] {
   return database.pluck(
     `SELECT seq FROM notification_events WHERE source_id = :id AND source_type = :type
-       AND (:kind IS NULL OR (kind = :kind AND actor_id = :actorId))`,
+       AND (:kind IS NULL OR (kind = :kind AND actor_id IS :actorId))`,
     { ...source, kind: part?.kind ?? null, actorId: part?.actorId ?? null },
   );
 }
@@ -105,7 +119,11 @@ export function listEventSeqsByActor(database: Database, actorId: string): numbe
 }
 
 /** The merged notifications that cover any of the events, for every user or for one. */
-export function listRangesCovering(database: Database, eventSeqs: number[], userId: string | null = null): NotificationRange[] {
+export function listRangesCovering(
+  database: Database,
+  eventSeqs: number[],
+  userId: string | null = null,
+): NotificationRange[] {
   return database.all(
     `SELECT ${RANGE_COLUMNS}
      FROM (SELECT merge_key, min(seq) AS first_seq, max(seq) AS last_seq FROM notification_events
@@ -123,14 +141,22 @@ const COUNT_VISIBLE_EVENTS = `SELECT count(*) AS count, max(seq) AS eventSeq, cr
 
 /** Makes a merged notification count only the events that its user may still see, or deletes it. */
 export function recountNotification(database: Database, range: NotificationRange, excludedSeqs: number[]): void {
-  const remainder = database.get<{ count: number }>(COUNT_VISIBLE_EVENTS, { ...range, excludedSeqs: JSON.stringify(excludedSeqs) });
+  const remainder = database.get<{ count: number }>(COUNT_VISIBLE_EVENTS, {
+    ...range,
+    excludedSeqs: JSON.stringify(excludedSeqs),
+  });
   if (remainder?.count) {
-    database.run('UPDATE notifications SET count = :count, event_seq = :eventSeq, created_at = :createdAt WHERE seq = :seq', { ...remainder, seq: range.seq });
+    database.run(
+      'UPDATE notifications SET count = :count, event_seq = :eventSeq, created_at = :createdAt WHERE seq = :seq',
+      { ...remainder, seq: range.seq },
+    );
   } else {
     database.run('DELETE FROM notifications WHERE seq = :seq', range);
   }
 }
 
 export function deleteNotificationEvents(database: Database, eventSeqs: number[]): void {
-  database.run('DELETE FROM notification_events WHERE seq IN (SELECT value FROM json_each(:eventSeqs))', { eventSeqs: JSON.stringify(eventSeqs) });
+  database.run('DELETE FROM notification_events WHERE seq IN (SELECT value FROM json_each(:eventSeqs))', {
+    eventSeqs: JSON.stringify(eventSeqs),
+  });
 }

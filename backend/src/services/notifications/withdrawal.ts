@@ -20,9 +20,13 @@ function deleteEvents({ database }: Context, eventSeqs: number[]): void {
 
 /**
  * Call after deleting `source` or narrowing who can see it: takes it out of the merged counts of
- * everyone who can no longer see it. With `part`, withdraws that actor's part for everyone (an unlike).
+ * everyone who can no longer see it. With `part`, withdraws that kind, by that actor or by nobody, for everyone.
  */
-export function withdrawNotifications(context: Context, source: Resource, part?: { kind: string; actorId: string }): void {
+export function withdrawNotifications(
+  context: Context,
+  source: Resource,
+  part?: { kind: string; actorId?: string },
+): void {
   const { database } = context;
   const eventSeqs = listEventSeqsBySource(database, source, part);
   if (part) deleteEvents(context, eventSeqs);
@@ -36,5 +40,7 @@ export function withdrawActorNotifications(context: Context, actorId: string): v
 
 /** Call after a block, to take the actor out of the user's merged counts. */
 export function recountAfterBlock({ database }: Context, userId: string, actorId: string): void {
-  listRangesCovering(database, listEventSeqsByActor(database, actorId), userId).forEach((range) => recountNotification(database, range, []));
+  listRangesCovering(database, listEventSeqsByActor(database, actorId), userId).forEach((range) =>
+    recountNotification(database, range, []),
+  );
 }
