@@ -28,6 +28,8 @@ const PUBLIC_PAGE_PREFIXES = [
   '/terms',
   '/webhooks/',
   '/checkout-return/',
+  '/calendars/',
+  '/death-reports/',
   '/unsubscribe/',
 ];
 

@@ -4,8 +4,16 @@ import { createI18n } from '..';
 
 const SERVER_SOURCE_DIRECTORY = join(__dirname, '../../../../backend/src');
 
-/** Codes that the app retries or signs out on, or that only a webhook's sender receives. */
-const NEVER_SHOWN_CODES = ['INTERNAL_ERROR', 'REQUEST_IN_PROGRESS', 'IDEMPOTENCY_KEY_REUSED'];
+/** Codes that the app retries by itself, and those that only the guest page or the operator receives. */
+const NEVER_SHOWN_CODES = [
+  'INTERNAL_ERROR',
+  'REQUEST_IN_PROGRESS',
+  'IDEMPOTENCY_KEY_REUSED',
+  'COOKIE_REQUIRED',
+  'DEVICE_LIMIT_REACHED',
+  'LINK_STORAGE_FULL',
+  'WRONG_ORDER_STATUS',
+];
 
 const serverSource = readdirSync(SERVER_SOURCE_DIRECTORY, { recursive: true })
   .filter((path) => path.endsWith('.ts'))
