@@ -13,6 +13,7 @@ CREATE TABLE answers (
 CREATE INDEX answers_by_family ON answers (family_id, created_at, seq);
 CREATE INDEX answers_by_prompt ON answers (family_id, prompt_id, created_at, seq);
 CREATE INDEX answers_by_subject ON answers (subject_person_id, prompt_id, author_id);
+CREATE INDEX answers_by_family_subject ON answers (family_id, subject_person_id, author_id);
 CREATE INDEX answers_by_author ON answers (author_id);
 CREATE INDEX answers_by_author_person ON answers (author_person_id);
 

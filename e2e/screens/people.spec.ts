@@ -65,7 +65,7 @@ test('profiles', async ({ openApp }) => {
   await captureScreen(page, 'people-profile-member');
   await tapButton(page, 'More options');
   await captureScreen(page, 'people-profile-menu');
-  await tapButton(page, 'Walter has died');
+  await tapButton(page, 'Report a death');
   await captureScreen(page, 'people-report-death');
   await tapButton(page, 'Back');
   await tapButton(page, 'More options');

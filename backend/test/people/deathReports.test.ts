@@ -104,6 +104,13 @@ describe('death reports', () => {
     expect(await fetchProfile(ben, ann.personId)).toMatchObject(expected);
   });
 
+  it('keeps a guardian from clearing the death date', async () => {
+    const { app, ann, ben, cleo } = await createTestFamily();
+    await finalizeDeath(app, ann, ben, cleo);
+
+    expect((await ben.patch(`/api/people/${ann.personId}`, { deathDate: null })).status).toBe(403);
+  });
+
   it('hands a solely managed profile to the memorial’s guardians', async () => {
     const { app, ann, ben, cleo } = await createTestFamily();
     const petId = await createProfile(ann, 'Rex', 'pet');

@@ -123,6 +123,12 @@ describe('guardians', () => {
     expect((await ann.delete(getPath(ben))).status).toBe(403);
   });
 
+  it('refuses to shed the other guardians by making the profile a placeholder', async () => {
+    const { ben, childId } = await createSharedChild();
+
+    expect((await ben.patch(`/api/people/${childId}`, { kind: 'placeholder' })).body.code).toBe('HAS_OTHER_GUARDIANS');
+  });
+
   it('keeps the last guardian', async () => {
     const { ann, ben, getPath } = await createSharedChild();
     await ann.delete(getPath(ann));

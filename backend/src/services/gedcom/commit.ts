@@ -13,6 +13,11 @@ import { findCycleEdges } from './cycles.js';
 import { requireImport } from './imports.js';
 import type { GedcomContent } from './types.js';
 
+/** Ids in ascending order fill the indexes page by page, which is much faster than at random. */
+function createSortedIds(count: number): string[] {
+  return Array.from({ length: count }, () => randomUUID()).sort();
+}
+
 /** Returns the matched person's id for each record index. */
 function validateMatches(
   { database }: Context,
@@ -62,8 +67,9 @@ export function commitImport(context: Context, userId: string, importId: string,
   requireTreeCapacity(context, familyId, addedPersonCount);
   const createdAt = getTimestamp(context.clock);
 
+  const newPersonIds = createSortedIds(people.length);
   const personIds = people.map(({ key, name, birthDate, deathDate, isDeceased }, index) => {
-    const id = matchedIds.get(index) ?? randomUUID();
+    const id = matchedIds.get(index) ?? (newPersonIds[index] as string);
     const isAdded = !matchedIds.has(index);
     if (isAdded) {
       insertPerson(database, {
@@ -83,8 +89,9 @@ export function commitImport(context: Context, userId: string, importId: string,
     return id;
   });
 
-  const fileEdges = edges.map(({ type, from, to, coupleStatus }) => ({
-    id: randomUUID(),
+  const edgeIds = createSortedIds(edges.length);
+  const fileEdges = edges.map(({ type, from, to, coupleStatus }, index) => ({
+    id: edgeIds[index] as string,
     type,
     fromPersonId: personIds[from] as string,
     toPersonId: personIds[to] as string,

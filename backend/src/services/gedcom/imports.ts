@@ -19,8 +19,7 @@ import { defineJob } from '../../jobs/definitions.js';
 import type { GedcomImport, GedcomPreview } from '../../schemas/gedcom.js';
 import { requireAdmin, requireMember } from '../families/members.js';
 import { emitPeopleChanged } from '../people/events.js';
-import { suggestMatches } from './matching.js';
-import { parseGedcomTask } from './parse.js';
+import { buildPreviewTask } from './previewTask.js';
 
 export const expirePreviewJob = defineJob<{ importId: string }>('gedcom.expirePreview');
 
@@ -40,28 +39,21 @@ export async function createPreview(
 ): Promise<GedcomPreview> {
   const { database, clock } = context;
   requireMember(context, userId, familyId);
-  const content = await context.workers.run(parseGedcomTask, { file, currentYear: clock.now().getUTCFullYear() });
+  const candidates = {
+    treePeople: listTreePeople(database, familyId).filter((person) => person.kind !== 'pet'),
+    importedPersonIds: new Map(listImportRecords(database, familyId).map((row) => [row.recordKey, row.personId])),
+  };
+  const currentYear = clock.now().getUTCFullYear();
+  const { preview, contentJson } = await context.workers.run(buildPreviewTask, { file, currentYear, candidates });
 
   const id = randomUUID();
   database.transaction(() => {
     // The caller may have been removed while the file was parsed.
     requireMember(context, userId, familyId);
-    insertImport(database, { id, familyId, createdBy: userId, content: JSON.stringify(content) });
+    insertImport(database, { id, familyId, createdBy: userId, content: contentJson });
     context.jobs.enqueue(expirePreviewJob, { importId: id }, { runAt: getTimestamp(clock, DAY_MS) });
   });
-
-  const treePeople = listTreePeople(database, familyId).filter((person) => person.kind !== 'pet');
-  const importedPersonIds = new Map(listImportRecords(database, familyId).map((row) => [row.recordKey, row.personId]));
-  const parentEdgeCount = content.edges.filter((edge) => edge.type === 'parent').length;
-  return {
-    id,
-    personCount: content.people.length,
-    parentEdgeCount,
-    partnerEdgeCount: content.edges.length - parentEdgeCount,
-    warnings: content.warnings,
-    people: content.people,
-    matches: suggestMatches(content.people, treePeople, importedPersonIds),
-  };
+  return { id, ...preview };
 }
 
 export function expirePreview({ database }: Context, importId: string): void {

@@ -5,6 +5,12 @@ import type { GedcomPerson } from './types.js';
 type Comparable = Pick<GedcomPerson, 'name' | 'birthDate' | 'deathDate'>;
 type Candidate = Comparable & { id: string };
 
+export interface MatchCandidates {
+  treePeople: Candidate[];
+  /** The person id for each record key of earlier imports. */
+  importedPersonIds: Map<string, string>;
+}
+
 function splitName(name: string): string[] {
   const plainName = name.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
   return plainName.match(/[\p{L}\p{N}]+/gu) ?? [name];
@@ -28,11 +34,10 @@ function haveDifferentBirthYears(first: Comparable, second: Comparable): boolean
   return Boolean(firstYear && secondYear && firstYear !== secondYear);
 }
 
-/** Pairs the file's people with people in the tree. `importedPersonIds` maps earlier imports' record keys to ids. */
+/** Pairs the file's people with people in the tree. */
 export function suggestMatches(
   filePeople: GedcomPerson[],
-  treePeople: Candidate[],
-  importedPersonIds: Map<string, string>,
+  { treePeople, importedPersonIds }: MatchCandidates,
 ): GedcomPreview['matches'] {
   const unmatchedRecords = new Map(filePeople.entries());
   const unmatchedPeople = new Map(treePeople.map((person) => [person.id, person]));

@@ -1,5 +1,4 @@
 import { ApiError } from '../../errors.js';
-import { defineWorkerTask } from '../../gateways/workerPool.js';
 import type { GedcomWarning } from '../../schemas/gedcom.js';
 import { decodeRecords } from './decode.js';
 import { readEdges } from './edges.js';
@@ -28,5 +27,3 @@ export async function parseGedcomFile(input: { file: Uint8Array; currentYear: nu
   const edges = readEdges({ personRecords, familyRecords }, people, reportWarning);
   return { people, edges, warnings: [...warnings.values()] };
 }
-
-export const parseGedcomTask = defineWorkerTask(import.meta.url, parseGedcomFile);

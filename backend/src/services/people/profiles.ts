@@ -66,14 +66,23 @@ function applyChanges(person: PersonRow, changes: PersonChanges): PersonDetails 
   };
 }
 
+function validateChanges({ database, clock }: Context, person: PersonRow, details: PersonDetails): void {
+  const isDeathChanged = details.kind !== person.kind || (person.deathDate !== null && details.deathDate === null);
+  if (getHolderId(person) !== null && isDeathChanged) {
+    throw createForbiddenError(`Person "${person.id}" has an account; only a death report sets or clears its death.`);
+  }
+  // A placeholder has no guardians, and a guardian removes only themselves.
+  if (details.kind === 'placeholder' && listGuardianIds(database, person.id).length > 1) {
+    throw new ApiError(409, 'HAS_OTHER_GUARDIANS', `Person "${person.id}" has guardians other than the caller.`);
+  }
+  validateLifeDates(clock, details.birthDate, details.deathDate);
+}
+
 export function updatePerson(context: Context, userId: string, personId: string, changes: PersonChanges): void {
   const { database } = context;
   const { person } = requireEditablePerson(context, userId, personId);
   const details = applyChanges(person, changes);
-  if (getHolderId(person) !== null && details.kind !== person.kind) {
-    throw createForbiddenError(`Person "${personId}" has an account; only a death report changes its kind.`);
-  }
-  validateLifeDates(context.clock, details.birthDate, details.deathDate);
+  validateChanges(context, person, details);
 
   updatePersonDetails(database, details);
   if (details.kind === 'placeholder') deleteGuardiansOf(database, personId);

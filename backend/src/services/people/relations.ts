@@ -81,7 +81,10 @@ export function loadRelations(database: Database, viewerPersonId: string): Map<s
 /** The shortest chain from one person to another, without the first. Empty when they are the same or unconnected. */
 export function loadRelationChain(database: Database, fromPersonId: string, toPersonId: string): ChainLink[] {
   const listEdges: EdgeSource = (personIds) => listAdjacentRelationships(database, personIds);
+  // The search from the other end runs out first when that person is unconnected, which spares reading the whole tree.
+  const reverseLevels = traverseLevels(toPersonId, listEdges, Infinity);
   for (const level of traverseLevels(fromPersonId, listEdges, Infinity)) {
+    if (reverseLevels.next().done) break;
     const routes = level.get(toPersonId);
     if (!routes) continue;
     const chain: ChainLink[] = [];

@@ -12,7 +12,8 @@ interface PersonFieldsProps {
   control: FormControl;
   /** The kinds to choose from. With none, the kind is fixed. */
   kinds?: readonly ('placeholder' | 'child' | 'memorial')[];
-  hasBio?: boolean;
+  /** Adds the photo and the bio. */
+  isDetailed?: boolean;
 }
 
 function LifeDateField({ control, name }: { control: FormControl; name: 'birthDate' | 'deathDate' }): ReactNode {
@@ -50,7 +51,7 @@ function FormSwitch({ control, name }: { control: FormControl; name: 'isDeceased
   );
 }
 
-export function PersonFields({ control, kinds, hasBio }: PersonFieldsProps): ReactNode {
+export function PersonFields({ control, kinds, isDetailed }: PersonFieldsProps): ReactNode {
   const { t } = useTranslation();
   const [kind, isDeceased] = useWatch({ control, name: ['kind', 'isDeceased'] });
   const isDeathOptional = kind === 'placeholder' || kind === 'pet';
@@ -63,13 +64,15 @@ export function PersonFields({ control, kinds, hasBio }: PersonFieldsProps): Rea
   return (
     <>
       <Card>
-        <Controller
-          control={control}
-          name="photo"
-          render={({ field }) => (
-            <PhotoField label={t('people.form.photo')} shape="circle" value={field.value} onChange={field.onChange} />
-          )}
-        />
+        {isDetailed && (
+          <Controller
+            control={control}
+            name="photo"
+            render={({ field }) => (
+              <PhotoField label={t('people.form.photo')} shape="circle" value={field.value} onChange={field.onChange} />
+            )}
+          />
+        )}
         <FormTextField
           control={control}
           name="name"
@@ -95,7 +98,7 @@ export function PersonFields({ control, kinds, hasBio }: PersonFieldsProps): Rea
           />
         )}
         <LifeDateField control={control} name="birthDate" />
-        {hasBio && (
+        {isDetailed && (
           <FormTextField control={control} name="bio" label={t('people.form.bio')} multiline limit={LIMITS.bioLength} />
         )}
       </Card>

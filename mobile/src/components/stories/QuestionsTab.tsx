@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnswers, usePrompts, useStoryOverview } from '../../hooks/stories/useQuestions';
-import { CardSkeleton, PagedList, QueryView, SectionHeading, Text } from '../ui';
+import { spacing } from '../../theme';
+import { CardSkeleton, PagedList, QueryView, SectionHeading, Stack, Text } from '../ui';
 import { AnswerCard } from './AnswerCard';
 import { PromptRequests } from './PromptRequests';
 import { QueuedWrites } from './QueuedWrites';
@@ -20,7 +21,14 @@ export function QuestionsTab(): ReactNode {
   };
 
   return (
-    <QueryView query={prompts} skeleton={<CardSkeleton />}>
+    <QueryView
+      query={prompts}
+      skeleton={
+        <Stack style={{ padding: spacing.page }}>
+          <CardSkeleton />
+        </Stack>
+      }
+    >
       {() => (
         <PagedList
           query={{ ...answers, refetch }}

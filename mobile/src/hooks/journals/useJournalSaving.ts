@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../api/errors';
 import type { ApiRequest, Schemas } from '../../api/types';
 import type { JournalTemplate, JournalVisibility } from '../../utils/journals';
 import { useApiMutation } from '../useApiMutation';
@@ -58,12 +59,15 @@ export function useJournalSaving(initialTarget: SaveTarget, template: JournalTem
       queryClient.setQueryData(['getJournal', { path: { journalId: journal.id } }], journal);
       return journal;
     });
-    runningSave.current = save;
+    runningSave.current = save.catch((error: unknown) => {
+      // The journal was deleted elsewhere, so the next save creates a new one.
+      if (getErrorCode(error) === 'NOT_FOUND') target.current = { id: undefined, revision: 0 };
+    });
     return save;
   }
 
   async function saveOnLeaving(content: JournalContent): Promise<void> {
-    await runningSave.current?.catch(() => undefined);
+    await runningSave.current;
     if (content === savedContent.current) return;
     const details = { summary: content.title };
     await sendContent(

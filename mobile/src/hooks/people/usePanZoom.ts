@@ -32,6 +32,12 @@ const MAX_SCALE = 2;
 /** How much of the content stays in view at the end of a drag. */
 const VISIBLE_MARGIN = 120;
 
+/** Brings `position` as near to the middle as it gets without cutting off content in favour of empty space. */
+function computeCenteringOffset(position: number, viewportLength: number, contentLength: number): number {
+  const slack = viewportLength - contentLength;
+  return clamp(viewportLength / 2 - position, Math.min(0, slack), Math.max(0, slack));
+}
+
 export function usePanZoom(content: Size): PanZoom {
   const [viewport, setViewport] = useState<Size>();
   const { width = 0, height = 0 } = viewport ?? {};
@@ -88,6 +94,12 @@ export function usePanZoom(content: Size): PanZoom {
     // A screen that is covered by another can measure as empty.
     measureViewport: ({ nativeEvent: { layout } }) => layout.width > 0 && setViewport(layout),
     zoomBy: (factor) => moveTo(computeZoom(factor, { x: width / 2, y: height / 2 }), true),
-    centerOn: (point, isAnimated) => moveTo({ x: width / 2 - point.x, y: height / 2 - point.y, scale: 1 }, isAnimated),
+    centerOn(point, isAnimated) {
+      const offsets = {
+        x: computeCenteringOffset(point.x, width, contentWidth),
+        y: computeCenteringOffset(point.y, height, contentHeight),
+      };
+      moveTo({ ...offsets, scale: 1 }, isAnimated);
+    },
   };
 }

@@ -1,7 +1,7 @@
 export const gedcom = {
   entry: 'Import or export a tree',
   title: 'Genealogy file',
-  heading: 'Bring in a tree you already have',
+  heading: 'Already have a tree?',
   explanation:
     'Ancestry, MyHeritage and other genealogy programs can save a GEDCOM file (.ged or .gdz). You’ll see what’s in it before anything is added.',
   chooseFile: 'Choose a file',

@@ -162,7 +162,7 @@ export const people = {
     confirmMessage: 'This can’t be undone.',
   },
   death: {
-    reportAction: '{{name}} has died',
+    reportAction: 'Report a death',
     heading: 'We’re so sorry',
     dateLabel: 'When did {{name}} die?',
     dateRequired: 'Please give at least the year, and check the date.',
@@ -200,6 +200,7 @@ export const people = {
     DATE_IN_FUTURE: 'That date is in the future.',
     DEATH_BEFORE_BIRTH: 'The date of death is before the date of birth.',
     DEATH_ALREADY_REPORTED: 'Someone has already told the family.',
+    HAS_OTHER_GUARDIANS: 'Others look after this profile too, so it has to stay a profile.',
     LAST_GUARDIAN: 'Add another guardian before you step down.',
     PERSON_HAS_CONTENT:
       'There are stories, cards or lists for this person, so they stay. A duplicate can be merged instead.',

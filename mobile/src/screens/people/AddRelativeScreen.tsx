@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
 import type { RequestBody, Schemas } from '../../api/types';
-import type { MediaItem } from '../../api/upload';
 import { PersonFields } from '../../components/people/PersonFields';
 import { QueryScreen } from '../../components/people/QueryScreen';
 import { RelativeLinkFields } from '../../components/people/RelativeLinkFields';
@@ -30,14 +29,10 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
   const write = usePeopleWrite('addRelative');
   const [refusal, setRefusal] = useState<string>();
 
-  async function addRelative(
-    relative: RequestBody<'addRelative'>['relative'],
-    name: string,
-    photo?: MediaItem | null,
-  ): Promise<void> {
+  async function addRelative(relative: RequestBody<'addRelative'>['relative'], name: string): Promise<void> {
     try {
       const request = { path: { personId: profile.id }, body: { relation, relative, ...links.requestFields } };
-      await write.submit(request, { summary: name, media: [photo] });
+      await write.submit(request, { summary: name });
       allowLeaving();
       navigation.goBack();
     } catch (error) {
@@ -48,7 +43,7 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
 
   const submitRelative =
     source === 'new'
-      ? handleSubmit((values) => addRelative(toPersonInput(values), values.name, values.photo))
+      ? handleSubmit((values) => addRelative(toPersonInput(values), values.name))
       : () => existingPerson && addRelative({ personId: existingPerson.id }, existingPerson.name);
   const heading = { name: getFirstName(profile.name), relation: t(`people.relations.${relation}`) };
 

@@ -43,7 +43,7 @@ function EditPersonForm({ profile }: { profile: Schemas['Profile'] }): ReactNode
         </>
       }
     >
-      <PersonFields control={control} kinds={listKinds(profile)} hasBio />
+      <PersonFields control={control} kinds={listKinds(profile)} isDetailed />
     </Screen>
   );
 }

@@ -36,7 +36,7 @@ export function NewProfileScreen({ route, navigation }: ScreenProps<'NewProfile'
       }
     >
       <Notice icon="shield" message={t('people.guardians.creatorNotice')} />
-      <PersonFields control={control} hasBio />
+      <PersonFields control={control} isDetailed />
     </Screen>
   );
 }

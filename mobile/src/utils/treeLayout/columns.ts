@@ -6,6 +6,7 @@ type Direction = 'towardParents' | 'towardChildren';
 
 const ORDERING_SWEEP_COUNT = 4;
 const POSITIONING_SWEEP_COUNT = 12;
+const NEAR_ANCESTOR_ROW_COUNT = 2;
 
 export function computeMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -27,7 +28,7 @@ function fitNonDecreasing(targets: number[]): number[] {
 }
 
 /** Orders each row in place by barycenter sweeps, and returns each person's column. Neighbours are at least 1 apart. */
-export function assignColumns(rows: Block[][], units: FamilyUnit[]): Map<string, number> {
+export function assignColumns(rows: Block[][], units: FamilyUnit[], focusRowIndex: number): Map<string, number> {
   const columns = new Map(rows.flatMap((row) => row.flat().map((id, index, ids) => [id, index - ids.length / 2])));
   const getMeanColumn = (personIds: string[]): number => computeMean(personIds.map((id) => columns.get(id) ?? 0));
   const unitByChild = new Map(units.flatMap((unit) => unit.childIds.map((id) => [id, unit])));
@@ -72,8 +73,8 @@ export function assignColumns(rows: Block[][], units: FamilyUnit[]): Map<string,
     block.reverse().forEach((id) => columns.set(id, 2 * center - getMeanColumn([id])));
   }
 
-  function sweepRows(direction: Direction, isOrdering: boolean): void {
-    for (const row of direction === 'towardParents' ? rows : [...rows].reverse()) {
+  function sweepRows(direction: Direction, isOrdering: boolean, sweptRows = rows): void {
+    for (const row of direction === 'towardParents' ? sweptRows : [...sweptRows].reverse()) {
       const targetCenters = new Map(row.map((block) => [block, computeTargetCenter(block, direction)]));
       if (isOrdering) row.sort((first, second) => (targetCenters.get(first) ?? 0) - (targetCenters.get(second) ?? 0));
       placeRow(row, targetCenters);
@@ -85,5 +86,7 @@ export function assignColumns(rows: Block[][], units: FamilyUnit[]): Map<string,
     sweepRows('towardChildren', sweep < ORDERING_SWEEP_COUNT);
     sweepRows('towardParents', sweep < ORDERING_SWEEP_COUNT);
   }
+  // Distant ancestors stay spread out, where their lines are distinct. Everyone else is centred above their children.
+  sweepRows('towardChildren', false, rows.slice(Math.max(0, focusRowIndex - NEAR_ANCESTOR_ROW_COUNT)));
   return columns;
 }

@@ -13,7 +13,7 @@ export interface Connector {
 /** Gives the centre of a person's card. */
 type CenterLookup = (personId: string) => Point;
 
-const LANE_OFFSETS = [24, 34, 14, 44];
+const LANE_OFFSETS = [26, 34, 18, 42, 10];
 const BRACKET_HEIGHT = 8;
 
 /** True when no card fits between the two. */

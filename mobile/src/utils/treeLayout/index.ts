@@ -32,7 +32,8 @@ export function computeTreeLayout(tree: TreeData, focusId: string, limit = SHOWN
     .map((person) => person.id);
   const rows = buildRows(neighborhood, oldestFirstIds);
   const units = listFamilyUnits(neighborhood.edges);
-  const columns = assignColumns(rows, units);
+  const focusRowIndex = rows.findIndex((row) => row.flat().includes(focusId));
+  const columns = assignColumns(rows, units, focusRowIndex);
 
   const firstColumn = Math.min(...columns.values());
   const cards = rows.flatMap((row, rowIndex) =>

@@ -51,7 +51,7 @@ export function ProfileMenu({ profile }: { profile: Schemas['Profile'] }): React
           hasAccount &&
             isOtherPerson &&
             !profile.deathReport && {
-              label: t('people.death.reportAction', { name }),
+              label: t('people.death.reportAction'),
               icon: 'sunset',
               tone: 'memorial',
               onPress: () => navigation.navigate('ReportDeath', { personId }),
