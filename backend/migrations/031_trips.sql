@@ -29,10 +29,14 @@ CREATE TABLE trip_items (
   kind TEXT NOT NULL CHECK (kind IN ('flight', 'lodging', 'activity')),
   -- The airline of a flight, or the name of the lodging or activity.
   title TEXT NOT NULL,
-  starts_at TEXT NOT NULL,
+  -- Local times are stored as they were typed, so they read the same under any version of the time zone rules.
+  -- The instants are derived from them, for order and duration.
+  local_start TEXT NOT NULL,
   start_time_zone TEXT NOT NULL,
-  ends_at TEXT,
+  starts_at TEXT NOT NULL,
+  local_end TEXT,
   end_time_zone TEXT NOT NULL,
+  ends_at TEXT,
   detail TEXT NOT NULL,
   flight_number TEXT NOT NULL,
   departure_airport TEXT NOT NULL,

@@ -62,7 +62,7 @@ test('an upcoming trip and its ticket open offline without having been opened be
   await ann.api.post(`/api/trips/${trip.id}/items`, {
     kind: 'flight',
     title: 'Linden Air',
-    startsAt: `${date}T09:00:00Z`,
+    localStart: `${date}T09:00`,
     startTimeZone: 'UTC',
     confirmationCode: 'QX7P2L',
   });

@@ -15,6 +15,11 @@ const YEAR_ERROR = { error: `the year must be from ${FIRST_YEAR} to ${LAST_YEAR}
 
 export const calendarDateSchema = z.iso.date().refine(isSupportedYear, YEAR_ERROR);
 export const calendarInstantSchema = instantSchema.refine(isSupportedYear, YEAR_ERROR);
+export const localTimeSchema = z.iso
+  .datetime({ local: true, precision: -1 })
+  .regex(/\d$/, { error: 'a local time has no "Z"' })
+  .refine(isSupportedYear, YEAR_ERROR)
+  .describe('YYYY-MM-DDTHH:mm, on the clock of the accompanying time zone.');
 export const monthSchema = z
   .string()
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/)

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { calendarDateSchema, calendarInstantSchema } from './calendar.js';
+import { calendarDateSchema, localTimeSchema } from './calendar.js';
 import { createTextSchema, idListSchema, idSchema, timeZoneSchema, titleSchema } from './common.js';
 import { mediaSchema } from './media.js';
 
@@ -13,8 +13,10 @@ export const tripItemSchema = z
     kind: tripItemKindSchema,
     personIds: z.array(z.string()),
     title: z.string(),
+    localStart: z.string(),
     startsAt: z.string(),
     startTimeZone: z.string(),
+    localEnd: z.string().nullable(),
     endsAt: z.string().nullable(),
     endTimeZone: z.string(),
     detail: z.string(),
@@ -59,9 +61,9 @@ export const tripItemInputSchema = z.object({
   kind: tripItemKindSchema,
   personIds: idListSchema.default([]).describe('Whose flight or lodging it is. The default is the caller.'),
   title: titleSchema.describe('The airline of a flight, or the name of the lodging or activity.'),
-  startsAt: calendarInstantSchema,
+  localStart: localTimeSchema,
   startTimeZone: timeZoneSchema,
-  endsAt: calendarInstantSchema.nullable().default(null),
+  localEnd: localTimeSchema.nullable().default(null),
   endTimeZone: timeZoneSchema.optional().describe('The default is startTimeZone.'),
   detail: createTextSchema(LIMITS.noteLength).default(''),
   flightNumber: optionalNameSchema,

@@ -81,9 +81,9 @@ export async function createHartleys() {
   await createTripItem(tom, trip);
   const stay = {
     kind: 'lodging',
-    startsAt: '2027-06-18T15:00:00-06:00',
+    localStart: '2027-06-18T15:00',
     startTimeZone: 'America/Edmonton',
-    endsAt: '2027-06-21T11:00:00-06:00',
+    localEnd: '2027-06-21T11:00',
   };
   await createTripItem(tom, trip, { ...stay, title: 'Larch Lodge' });
   await createTripItem(emma, trip, { ...stay, title: 'Pine Cabin', personIds: [emma.personId, helen.personId] });

@@ -19,9 +19,9 @@ export const FLIGHT = {
   departureCity: 'Toronto',
   arrivalAirport: 'YYC',
   arrivalCity: 'Calgary',
-  startsAt: '2027-06-18T08:10:00-04:00',
+  localStart: '2027-06-18T08:10',
   startTimeZone: 'America/Toronto',
-  endsAt: '2027-06-18T10:35:00-06:00',
+  localEnd: '2027-06-18T10:35',
   endTimeZone: 'America/Edmonton',
   confirmationCode: 'QX7P2L',
 };

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { addManagedProfile, createTrip, createTripItem, FLIGHT, LAKE_WEEK } from '../support/planning.js';
 import { createTestFamily } from '../support/testApp.js';
 
-const ACTIVITY = { kind: 'activity', title: 'Walk', endsAt: null };
+const ACTIVITY = { kind: 'activity', title: 'Walk', localEnd: null };
 
 describe('trips', () => {
   it('shows a confirmation code to travellers only', async () => {
@@ -46,9 +46,9 @@ describe('trips', () => {
     const { ann } = await createTestFamily();
 
     const flight = await createTripItem(ann, await createTrip(ann), {
-      startsAt: '2027-06-18T17:00:00+09:00',
+      localStart: '2027-06-18T17:00',
       startTimeZone: 'Asia/Tokyo',
-      endsAt: '2027-06-18T10:30:00-07:00',
+      localEnd: '2027-06-18T10:30',
       endTimeZone: 'America/Los_Angeles',
     });
 
@@ -59,10 +59,20 @@ describe('trips', () => {
     const { ann } = await createTestFamily();
     const trip = await createTrip(ann);
 
-    const response = await ann.post(`${trip.path}/items`, { ...FLIGHT, endsAt: '2027-06-18T00:00:00Z' });
+    const response = await ann.post(`${trip.path}/items`, { ...FLIGHT, localEnd: '2027-06-18T06:00' });
 
     expect(response.body.code).toBe('END_BEFORE_START');
   });
+
+  it.each(['2027-06-18T08:10Z', '2027-06-18T08:10-04:00', '2027-02-30T08:10', '2027-06-18'])(
+    'rejects the local time %s',
+    async (localStart) => {
+      const { ann } = await createTestFamily();
+      const trip = await createTrip(ann);
+
+      expect((await ann.post(`${trip.path}/items`, { ...FLIGHT, localStart })).body.code).toBe('INVALID_INPUT');
+    },
+  );
 
   it('keeps an item when the dates are shortened past it', async () => {
     const { ann } = await createTestFamily();

@@ -21,8 +21,8 @@ const seedTrips: DemoSeed = async ({ context, familyId, members, profileIds, tod
   const { emma, daniel, helen, tom } = members;
   const firstDay = today.add({ days: DAYS_UNTIL_TRIP });
   const householdIds = [emma.personId, daniel.personId, profileIds.lily, profileIds.noah];
-  const getInstant = (dayIndex: number, plainTime: string, timeZone = LAKE_TIME_ZONE): string =>
-    firstDay.add({ days: dayIndex }).toZonedDateTime({ timeZone, plainTime }).toInstant().toString();
+  const getLocalTime = (dayIndex: number, time: string): string =>
+    `${firstDay.add({ days: dayIndex }).toString()}T${time}`;
 
   const tripInput = tripInputSchema.parse({
     title: 'Lake week',
@@ -51,8 +51,8 @@ const seedTrips: DemoSeed = async ({ context, familyId, members, profileIds, tod
       personIds: [...householdIds, helen.personId],
       title: 'WestJet',
       flightNumber: 'WS 657',
-      startsAt: getInstant(0, '09:30', DEMO_TIME_ZONE),
-      endsAt: getInstant(0, '11:50'),
+      localStart: getLocalTime(0, '09:30'),
+      localEnd: getLocalTime(0, '11:50'),
       confirmationCode: 'HT4K9B',
     });
     addItem(emma, {
@@ -60,8 +60,8 @@ const seedTrips: DemoSeed = async ({ context, familyId, members, profileIds, tod
       personIds: [...householdIds, helen.personId],
       title: 'Pine Cabin',
       address: '14 Lakeshore Trail, Lake Louise',
-      startsAt: getInstant(0, '15:00'),
-      endsAt: getInstant(3, '11:00'),
+      localStart: getLocalTime(0, '15:00'),
+      localEnd: getLocalTime(3, '11:00'),
       confirmationCode: 'PINE-2041',
       detail: 'The key is in the box by the woodpile.',
     });
@@ -69,14 +69,14 @@ const seedTrips: DemoSeed = async ({ context, familyId, members, profileIds, tod
       kind: 'lodging',
       title: 'Larch Lodge',
       address: '2 Village Road, Lake Louise',
-      startsAt: getInstant(0, '16:00'),
-      endsAt: getInstant(3, '10:00'),
+      localStart: getLocalTime(0, '16:00'),
+      localEnd: getLocalTime(3, '10:00'),
     });
-    addItem(emma, { kind: 'activity', title: 'Dinner by the fire', startsAt: getInstant(0, '19:00') });
+    addItem(emma, { kind: 'activity', title: 'Dinner by the fire', localStart: getLocalTime(0, '19:00') });
     addItem(emma, {
       kind: 'activity',
       title: 'Walk around the lake',
-      startsAt: getInstant(1, '10:00'),
+      localStart: getLocalTime(1, '10:00'),
       detail: 'Bring boots and a flask.',
     });
   });
@@ -86,8 +86,8 @@ const seedTrips: DemoSeed = async ({ context, familyId, members, profileIds, tod
       ...OUTBOUND_FLIGHT,
       title: 'Air Canada',
       flightNumber: 'AC 139',
-      startsAt: getInstant(0, '08:10', DEMO_TIME_ZONE),
-      endsAt: getInstant(0, '10:35'),
+      localStart: getLocalTime(0, '08:10'),
+      localEnd: getLocalTime(0, '10:35'),
       confirmationCode: 'QX7P2L',
       detail: 'Seat 14A. I’ll wait by the rental cars.',
     }),

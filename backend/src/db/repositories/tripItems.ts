@@ -7,8 +7,10 @@ export interface TripItemDetails {
   id: string;
   kind: TripItemKind;
   title: string;
+  localStart: string;
   startsAt: string;
   startTimeZone: string;
+  localEnd: string | null;
   endsAt: string | null;
   endTimeZone: string;
   detail: string;
@@ -29,11 +31,13 @@ export interface TripItemRow extends TripItemDetails {
   isOwn: number;
 }
 
-const SELECT_TRIP_ITEMS = `SELECT id, trip_id AS tripId, kind, title, starts_at AS startsAt,
+const SELECT_TRIP_ITEMS = `SELECT id, trip_id AS tripId, kind, title,
+    local_start AS localStart, local_end AS localEnd, starts_at AS startsAt,
     start_time_zone AS startTimeZone, ends_at AS endsAt, end_time_zone AS endTimeZone, detail,
     flight_number AS flightNumber, departure_airport AS departureAirport, departure_city AS departureCity,
     arrival_airport AS arrivalAirport, arrival_city AS arrivalCity, address, confirmation_code AS confirmationCode,
-    (SELECT json_group_array(person_id) FROM trip_item_people WHERE trip_item_id = trip_items.id) AS personIdsJson,
+    (SELECT json_group_array(person_id ORDER BY people.seq) FROM trip_item_people JOIN people ON people.id = person_id
+      WHERE trip_item_id = trip_items.id) AS personIdsJson,
     EXISTS (SELECT 1 FROM trip_item_people
       WHERE trip_item_id = trip_items.id AND ${canActFor('trip_item_people.person_id')}) AS isOwn
   FROM trip_items`;
@@ -67,10 +71,10 @@ export function insertTripItem(
   database.run(
     `INSERT INTO trip_items (id, trip_id, author_id, kind, title, starts_at, start_time_zone, ends_at, end_time_zone,
        detail, flight_number, departure_airport, departure_city, arrival_airport, arrival_city, address,
-       confirmation_code, created_at)
+       confirmation_code, local_start, local_end, created_at)
      VALUES (:id, :tripId, :authorId, :kind, :title, :startsAt, :startTimeZone, :endsAt, :endTimeZone,
        :detail, :flightNumber, :departureAirport, :departureCity, :arrivalAirport, :arrivalCity, :address,
-       :confirmationCode, :createdAt)`,
+       :confirmationCode, :localStart, :localEnd, :createdAt)`,
     item,
   );
 }
@@ -80,7 +84,8 @@ export function updateTripItemDetails(database: Database, item: TripItemDetails)
     `UPDATE trip_items SET title = :title, starts_at = :startsAt, start_time_zone = :startTimeZone, ends_at = :endsAt,
        end_time_zone = :endTimeZone, detail = :detail, flight_number = :flightNumber,
        departure_airport = :departureAirport, departure_city = :departureCity, arrival_airport = :arrivalAirport,
-       arrival_city = :arrivalCity, address = :address, confirmation_code = :confirmationCode
+       arrival_city = :arrivalCity, address = :address, confirmation_code = :confirmationCode,
+       local_start = :localStart, local_end = :localEnd
      WHERE id = :id`,
     item,
   );

@@ -34,6 +34,10 @@ export function formatInstant(scope: Scope, instant: string, timeZone: string): 
   return `${formatDay(scope, toDateInZone(instant, timeZone))} at ${time}`;
 }
 
+export function formatLocalTime(scope: Scope, localTime: string): string {
+  return formatInstant(scope, `${localTime}Z`, 'UTC');
+}
+
 export function formatCountdown({ today }: Scope, date: string): string {
   const dayCount = countDaysBetween(today, date);
   return ['today', 'tomorrow'][dayCount] ?? `in ${dayCount} days`;
@@ -48,7 +52,7 @@ export function createClarificationError({ key, options }: Clarification): Unres
   const labels = shownOptions.map((option) => option.label);
   if (options.length > MAX_OPTION_COUNT) labels.push('someone else');
   return new UnresolvedReferenceError({
-    text: `Which one do you mean: ${disjunction.format(labels)}? Reply with @Wren and the name.`,
+    text: `Which one do you mean: ${disjunction.format(labels)}?`,
     clarification: { key, options: shownOptions },
   });
 }

@@ -20,10 +20,9 @@ export function toDateInZone(instant: string | number | Date, timeZone: string):
   return `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
 }
 
-/** The instant of a wall-clock hour, midnight by default, on `date` in `timeZone`. */
-export function toInstantInZone(date: string, timeZone: string, hour = 0): string {
-  const zonedTime = Temporal.PlainDate.from(date).toZonedDateTime({ timeZone, plainTime: { hour } });
-  return new Date(zonedTime.epochMilliseconds).toISOString();
+/** The instant of a local time (YYYY-MM-DDTHH:mm), or of a date's midnight, in `timeZone`. */
+export function toInstantInZone(localTime: string, timeZone: string): string {
+  return new Date(Temporal.PlainDateTime.from(localTime).toZonedDateTime(timeZone).epochMilliseconds).toISOString();
 }
 
 export function addDays(date: string, dayCount: number): string {

@@ -14,15 +14,18 @@ import { listTravellerIds, type TripRow } from '../../db/repositories/trips.js';
 import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { TripItem, TripItemInput } from '../../schemas/trips.js';
-import { requireValidSpan } from '../calendar/dates.js';
+import { requireValidSpan, toInstantInZone } from '../calendar/dates.js';
 import { requireMember } from '../families/members.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { tripItemSaved } from './events.js';
 import { presentTripItem, requireEditableTrip, requireOwnPersonAmong, requireVisibleTrip } from './tripAccess.js';
 
 function toTripItemDetails(id: string, { personIds, ...input }: TripItemInput): TripItemDetails {
-  if (input.endsAt) requireValidSpan(input.startsAt, input.endsAt, LIMITS.tripDays);
-  return { ...input, id, endTimeZone: input.endTimeZone ?? input.startTimeZone };
+  const { localStart, startTimeZone, localEnd, endTimeZone = startTimeZone } = input;
+  const startsAt = toInstantInZone(localStart, startTimeZone);
+  const endsAt = localEnd && toInstantInZone(localEnd, endTimeZone);
+  if (endsAt) requireValidSpan(startsAt, endsAt, LIMITS.tripDays);
+  return { ...input, id, startsAt, endsAt, endTimeZone };
 }
 
 /** A booking can be shared with other travellers, as long as the caller or one of their profiles is on it. */
@@ -77,7 +80,7 @@ export function updateTripItem(context: Context, userId: string, tripItemId: str
   const personIds = resolvePersonIds(context, userId, trip, input, previous.personIds);
   updateTripItemDetails(context.database, toTripItemDetails(tripItemId, input));
   replaceTripItemPeople(context.database, tripItemId, personIds);
-  if (input.startsAt !== previous.startsAt || input.endsAt !== previous.endsAt) {
+  if (input.localStart !== previous.localStart || input.localEnd !== previous.localEnd) {
     context.jobs.raise(tripItemSaved, { tripItemId, actorId: userId, isNew: false });
   }
   return getTripItem(context, userId, tripItemId);

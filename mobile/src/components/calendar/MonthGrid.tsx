@@ -113,6 +113,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tripBand: { position: 'absolute', left: 0, right: 0, height: MARK_SIZE, backgroundColor: colors.accentTint },
   tripStart: { left: 3, borderTopLeftRadius: radii.pill, borderBottomLeftRadius: radii.pill },
   tripEnd: { right: 3, borderTopRightRadius: radii.pill, borderBottomRightRadius: radii.pill },
-  dots: { flexDirection: 'row', gap: 3, marginTop: 1 },
-  dot: { width: 6, height: 6, borderRadius: radii.pill, backgroundColor: colors.primary },
+  dots: { position: 'absolute', top: MARK_SIZE - 8, flexDirection: 'row', gap: 1 },
+  dot: {
+    width: 9,
+    height: 9,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
 }));

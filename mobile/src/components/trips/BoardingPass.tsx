@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
+import { parseLocalTime } from '../../utils/itinerary';
 import { DetailLine } from '../calendar/DetailLine';
 import { Avatar } from '../people/Avatar';
 import { Card, Icon, Row, Stack, Text } from '../ui';
@@ -45,7 +45,7 @@ export function BoardingPass({ flight }: { flight: Schemas['TripItem'] }): React
       </Row>
       <Stack style={styles.section}>
         <Text variant="overline" color="textMuted">
-          {formatDay(new TZDate(flight.startsAt, flight.startTimeZone))}
+          {formatDay(parseLocalTime(flight.localStart))}
         </Text>
         <FlightRoute flight={flight} />
         <Text variant="caption" color="textMuted" align="center">

@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { differenceInCalendarDays } from 'date-fns';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -8,9 +7,8 @@ import type { Schemas } from '../../api/types';
 import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { createThemedStyles } from '../../theme';
-import { formatDay, formatTime, parseCalendarDate } from '../../utils/dates';
-import { getDuration } from '../../utils/itinerary';
-import { toZonedTime } from '../../utils/schedule';
+import { formatDay, formatTime } from '../../utils/dates';
+import { getDuration, parseLocalTime } from '../../utils/itinerary';
 import { AvatarStack } from '../people/Avatar';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
 
@@ -21,11 +19,10 @@ function formatFlightDuration(t: TFunction, { startsAt, endsAt }: TripItem): str
 }
 
 /** The local time of landing, marked when its date differs from the date of departure. */
-function formatArrivalTime(t: TFunction, { startsAt, startTimeZone, endsAt, endTimeZone }: TripItem): string {
-  if (!endsAt) return '';
-  const getDay = (instant: string, timeZone: string): Date => parseCalendarDate(toZonedTime(instant, timeZone).date);
-  const dayCount = differenceInCalendarDays(getDay(endsAt, endTimeZone), getDay(startsAt, startTimeZone));
-  const time = formatTime(new TZDate(endsAt, endTimeZone));
+function formatArrivalTime(t: TFunction, { localStart, localEnd }: TripItem): string {
+  if (!localEnd) return '';
+  const dayCount = differenceInCalendarDays(parseLocalTime(localEnd), parseLocalTime(localStart));
+  const time = formatTime(parseLocalTime(localEnd));
   if (dayCount === 0) return time;
   return `${time} ${dayCount > 0 ? t('trips.daysLater', { count: dayCount }) : t('trips.dayBefore')}`;
 }
@@ -50,7 +47,7 @@ function FlightEnd(props: { airport: string; city: string; time: string; align: 
 export function FlightRoute({ flight }: { flight: TripItem }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const departureTime = formatTime(new TZDate(flight.startsAt, flight.startTimeZone));
+  const departureTime = formatTime(parseLocalTime(flight.localStart));
   return (
     <Row align="flex-start">
       <FlightEnd airport={flight.departureAirport} city={flight.departureCity} time={departureTime} align="left" />
@@ -86,7 +83,7 @@ export function FlightCard({ flight, showsDate, onPress }: FlightCardProps): Rea
   const styles = useStyles();
   const { findPerson } = useDirectory();
   const names = useFirstNames()(...flight.personIds);
-  const departure = new TZDate(flight.startsAt, flight.startTimeZone);
+  const departure = parseLocalTime(flight.localStart);
   const owners = flight.personIds.length === 1 ? t('trips.flightOf', { name: names }) : names;
   const title = showsDate ? formatDay(departure) : owners;
   const route = t('trips.route', {

@@ -1,11 +1,10 @@
-import { TZDate } from '@date-fns/tz';
 import { differenceInCalendarDays } from 'date-fns';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import { formatDay, formatTime, parseCalendarDate } from '../../utils/dates';
-import { listItinerarySteps, type ItineraryStep } from '../../utils/itinerary';
+import { listItinerarySteps, parseLocalTime, type ItineraryStep } from '../../utils/itinerary';
 import { isWithinRange } from '../../utils/schedule';
 import { ListGroup, ListRow, SectionHeading } from '../ui';
 import { FlightCard } from './FlightCard';
@@ -16,7 +15,7 @@ interface ItineraryProps {
 }
 
 function StepRow({
-  step: { item, instant, isCheckOut },
+  step: { item, localTime, isCheckOut },
   onPress,
 }: {
   step: ItineraryStep;
@@ -25,7 +24,7 @@ function StepRow({
   const { t } = useTranslation();
   const formatNames = useFirstNames();
   const isLodging = item.kind === 'lodging';
-  const time = formatTime(new TZDate(instant, isCheckOut ? item.endTimeZone : item.startTimeZone));
+  const time = formatTime(parseLocalTime(localTime));
   return (
     <ListGroup>
       <ListRow

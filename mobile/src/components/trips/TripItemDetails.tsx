@@ -1,14 +1,14 @@
-import { TZDate } from '@date-fns/tz';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import { formatDay, formatTime } from '../../utils/dates';
+import { parseLocalTime } from '../../utils/itinerary';
 import { DetailLine } from '../calendar/DetailLine';
 import { ConfirmationCode } from './ConfirmationCode';
 
-function formatLocalTime(instant: string, timeZone: string): string {
-  const date = new TZDate(instant, timeZone);
+function formatLocalTime(localTime: string): string {
+  const date = parseLocalTime(localTime);
   return `${formatDay(date)}, ${formatTime(date)}`;
 }
 
@@ -16,17 +16,14 @@ function formatLocalTime(instant: string, timeZone: string): string {
 export function TripItemDetails({ item }: { item: Schemas['TripItem'] }): ReactNode {
   const { t } = useTranslation();
   const formatNames = useFirstNames();
-  const start = formatLocalTime(item.startsAt, item.startTimeZone);
+  const start = formatLocalTime(item.localStart);
   return (
     <>
       {item.kind === 'lodging' ? (
         <>
           <DetailLine icon="log-in" text={t('trips.checkInAt', { time: start })} />
-          {item.endsAt && (
-            <DetailLine
-              icon="log-out"
-              text={t('trips.checkOutAt', { time: formatLocalTime(item.endsAt, item.endTimeZone) })}
-            />
+          {item.localEnd && (
+            <DetailLine icon="log-out" text={t('trips.checkOutAt', { time: formatLocalTime(item.localEnd) })} />
           )}
         </>
       ) : (

@@ -1,6 +1,6 @@
 import type { RequestBody, Schemas } from '../../api/types';
 import { getDeviceTimeZone } from '../../utils/dates';
-import { toInstant, toZonedTime, type ZonedTime } from '../../utils/schedule';
+import type { ZonedTime } from '../../utils/schedule';
 
 type Trip = Schemas['Trip'];
 type TripItem = Schemas['TripItem'];
@@ -36,8 +36,18 @@ export function createTripItemValues(trip: Trip, kind: TripItem['kind'], personI
 }
 
 export function toTripItemValues(item: TripItem): TripItemFormValues {
-  const { id, tripId, kind, canEdit, startsAt, startTimeZone, endsAt, endTimeZone, ...values } = item;
-  return { ...values, start: toZonedTime(startsAt, startTimeZone), end: toZonedTime(endsAt ?? startsAt, endTimeZone) };
+  const { id, tripId, kind, canEdit, startsAt, endsAt, localStart, startTimeZone, localEnd, endTimeZone, ...values } =
+    item;
+  const splitLocalTime = (localTime: string, timeZone: string): ZonedTime => ({
+    date: localTime.slice(0, 10),
+    time: localTime.slice(11),
+    timeZone,
+  });
+  return {
+    ...values,
+    start: splitLocalTime(localStart, startTimeZone),
+    end: splitLocalTime(localEnd ?? localStart, endTimeZone),
+  };
 }
 
 export function toTripItemInput(
@@ -47,8 +57,8 @@ export function toTripItemInput(
   return {
     ...values,
     kind,
-    startsAt: toInstant(start),
+    localStart: `${start.date}T${start.time}`,
     startTimeZone: start.timeZone,
-    ...(kind !== 'activity' && { endsAt: toInstant(end), endTimeZone: end.timeZone }),
+    ...(kind !== 'activity' && { localEnd: `${end.date}T${end.time}`, endTimeZone: end.timeZone }),
   };
 }

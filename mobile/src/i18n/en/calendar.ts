@@ -24,6 +24,8 @@ export const calendar = {
   noZones: 'Try the nearest big city, or the country.',
   coverPhoto: 'Cover photo',
   checkFields: 'Please check the fields marked in red.',
+  deleteTitle: 'Delete “{{title}}”?',
+  report: 'Report to the admins',
   photo: {
     explanation: 'Pick the photo that everyone sees at the top of this month.',
     upload: 'Choose from your phone',

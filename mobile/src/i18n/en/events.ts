@@ -19,7 +19,6 @@ export const events = {
   cancelMessage: 'Every guest will be told. This can’t be undone.',
   keepEvent: 'Keep it',
   deleteEvent: 'Delete this event',
-  deleteTitle: 'Delete this event?',
   deleteMessage: 'It disappears for everyone, with its answers.',
   form: {
     title: 'What’s the occasion?',

@@ -36,7 +36,6 @@ export const trips = {
   copyCode: 'Copy the confirmation code {{code}}',
   removeItemTitle: 'Remove this from the trip?',
   deleteTrip: 'Delete this trip',
-  deleteTitle: 'Delete this trip?',
   deleteMessage: 'Everyone’s flights, lodging and plans are deleted with it.',
   form: {
     title: 'Name of the trip',

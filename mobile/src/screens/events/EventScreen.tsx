@@ -8,9 +8,9 @@ import { EventSummary } from '../../components/events/EventSummary';
 import { GuestList } from '../../components/events/GuestList';
 import { RsvpChoices } from '../../components/events/RsvpChoices';
 import { DrawStatus } from '../../components/giftDraws/DrawStatus';
-import { CardSkeleton, HeaderAction, Notice, QueryView, Screen } from '../../components/ui';
+import { CardSkeleton, Notice, QueryView, Screen } from '../../components/ui';
 import { useEvent, useRsvps } from '../../hooks/events/useEvents';
-import { useAccount, useMembership } from '../../hooks/useSession';
+import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
 function EventContent({ event }: { event: Schemas['Event'] }): ReactNode {
@@ -30,27 +30,21 @@ function EventContent({ event }: { event: Schemas['Event'] }): ReactNode {
       {event.audience === 'selected' && <Notice icon="eye-off" message={t('events.selectedGuestsNotice')} />}
       {event.isGiftExchange && !event.isCancelled && <DrawStatus event={event} />}
       <GuestList event={event} guests={guests} onAnswer={setAnswer} />
-      <EventActions event={event} />
     </>
   );
 }
 
-export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactNode {
+export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
   const { t } = useTranslation();
-  const accountId = useAccount().id;
   const query = useEvent(route.params.eventId);
-  const event = query.data;
-  const canEdit = event?.hostIds.includes(accountId) && !event.isCancelled;
   return (
     <Screen
       title={t('events.title')}
-      headerRight={
-        canEdit && <HeaderAction label={t('common.edit')} onPress={() => navigation.navigate('EventForm', { event })} />
-      }
+      headerRight={query.data && <EventActions event={query.data} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<CardSkeleton />}>
-        {(loadedEvent) => <EventContent event={loadedEvent} />}
+        {(event) => <EventContent event={event} />}
       </QueryView>
     </Screen>
   );

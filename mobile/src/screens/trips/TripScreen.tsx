@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { HeaderMenu } from '../../components/calendar/HeaderMenu';
 import { UnsentChanges } from '../../components/calendar/UnsentChanges';
 import { Bookings } from '../../components/trips/Bookings';
 import { Itinerary } from '../../components/trips/Itinerary';
@@ -10,18 +11,15 @@ import { TripItemDetails } from '../../components/trips/TripItemDetails';
 import { TripSummary } from '../../components/trips/TripSummary';
 import {
   ActionSheet,
-  Button,
   Card,
   CardSkeleton,
   ChipRow,
   EmptyState,
   FloatingButton,
-  HeaderAction,
   QueryView,
   Screen,
   Sheet,
 } from '../../components/ui';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDeleteTrip, useTrip } from '../../hooks/trips/useTrips';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -79,21 +77,22 @@ function TripPlans({ trip, onAdd }: { trip: Trip; onAdd(): void }): ReactNode {
   );
 }
 
-function DeleteTripButton({ trip }: { trip: Trip }): ReactNode {
+function TripHeaderActions({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteTrip = useDeleteTrip();
-  const runConfirmed = useConfirmedAction();
-  const question = {
-    title: t('trips.deleteTitle'),
-    message: t('trips.deleteMessage'),
-    confirmLabel: t('common.delete'),
-  };
   return (
-    <Button
-      label={t('trips.deleteTrip')}
-      variant="dangerText"
-      onPress={() => runConfirmed(question, () => deleteTrip(trip).then(() => navigation.goBack()))}
+    <HeaderMenu
+      title={trip.title}
+      onEdit={trip.canEdit && (() => navigation.navigate('TripForm', { trip }))}
+      deletion={
+        trip.canDelete && {
+          label: t('trips.deleteTrip'),
+          message: t('trips.deleteMessage'),
+          run: () => deleteTrip(trip),
+        }
+      }
+      reportable={!trip.canEdit && { type: 'trip', id: trip.id }}
     />
   );
 }
@@ -108,14 +107,7 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNod
   return (
     <Screen
       title={t('trips.title')}
-      headerRight={
-        canEdit && (
-          <HeaderAction
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('TripForm', { trip: query.data })}
-          />
-        )
-      }
+      headerRight={query.data && <TripHeaderActions trip={query.data} />}
       floatingButton={canEdit && <FloatingButton icon="plus" label={t('trips.add')} onPress={openMenu} />}
       onRefresh={query.refetch}
     >
@@ -128,7 +120,6 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNod
               resourceIds={[trip.id, ...trip.items.map((item) => item.id)]}
             />
             <TripPlans trip={trip} onAdd={openMenu} />
-            {trip.canDelete && <DeleteTripButton trip={trip} />}
             <ActionSheet
               title={t('trips.add')}
               isOpen={isMenuOpen}

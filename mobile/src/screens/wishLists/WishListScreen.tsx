@@ -2,24 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { HeaderMenu } from '../../components/calendar/HeaderMenu';
 import { UnsentChanges } from '../../components/calendar/UnsentChanges';
 import { Avatar } from '../../components/people/Avatar';
-import {
-  Button,
-  Card,
-  EmptyState,
-  HeaderAction,
-  ListGroup,
-  Notice,
-  QueryView,
-  Row,
-  Screen,
-  Stack,
-  Text,
-} from '../../components/ui';
+import { Button, Card, EmptyState, ListGroup, Notice, QueryView, Row, Screen, Stack, Text } from '../../components/ui';
 import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
 import { WishItemRow } from '../../components/wishLists/WishItemRow';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useOccasion } from '../../hooks/wishLists/useOccasion';
@@ -39,7 +27,9 @@ function WishListHeader({ list }: { list: WishList }): ReactNode {
         <Avatar person={findPerson(list.personId)} size={56} />
         <Stack gap="none" grow>
           <Text variant="heading">{list.title}</Text>
-          <Text color="textMuted">{occasion || t('wishLists.listOf', { name })}</Text>
+          <Text color="textMuted">
+            {occasion || t(list.role === 'owner' ? 'wishLists.ownList' : 'wishLists.listOf', { name })}
+          </Text>
         </Stack>
       </Row>
       <Notice icon="eye-off" message={t(`wishLists.secrecy.${list.role}`, { name })} />
@@ -47,21 +37,24 @@ function WishListHeader({ list }: { list: WishList }): ReactNode {
   );
 }
 
-function DeleteListButton({ list }: { list: WishList }): ReactNode {
+function WishListHeaderActions({ list }: { list: WishList }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteList = useDeleteWishList();
-  const runConfirmed = useConfirmedAction();
-  const question = {
-    title: t('wishLists.deleteListTitle'),
-    message: t('wishLists.deleteListMessage'),
-    confirmLabel: t('common.delete'),
-  };
+  const isAdmin = useDirectory().me?.isAdmin === true;
+  const canEdit = list.role !== 'relative';
   return (
-    <Button
-      label={t('wishLists.deleteList')}
-      variant="dangerText"
-      onPress={() => runConfirmed(question, () => deleteList(list).then(() => navigation.goBack()))}
+    <HeaderMenu
+      title={list.title}
+      onEdit={canEdit && (() => navigation.navigate('WishListForm', { personId: list.personId, list }))}
+      deletion={
+        (canEdit || isAdmin) && {
+          label: t('wishLists.deleteList'),
+          message: t('wishLists.deleteListMessage'),
+          run: () => deleteList(list),
+        }
+      }
+      reportable={!canEdit && { type: 'wishList', id: list.id }}
     />
   );
 }
@@ -70,22 +63,14 @@ export function WishListScreen({ navigation, route }: ScreenProps<'WishList'>): 
   const { t } = useTranslation();
   const { wishListId } = route.params;
   const query = useWishList(wishListId);
-  const isAdmin = useDirectory().me?.isAdmin;
-  const editableList = query.data?.role === 'relative' ? undefined : query.data;
+  const canEdit = query.data !== undefined && query.data.role !== 'relative';
 
   return (
     <Screen
       title={t('wishLists.listTitle')}
-      headerRight={
-        editableList && (
-          <HeaderAction
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('WishListForm', { personId: editableList.personId, list: editableList })}
-          />
-        )
-      }
+      headerRight={query.data && <WishListHeaderActions list={query.data} />}
       footer={
-        editableList && (
+        canEdit && (
           <Button
             label={t('wishLists.addWish')}
             icon="plus"
@@ -108,7 +93,7 @@ export function WishListScreen({ navigation, route }: ScreenProps<'WishList'>): 
                 icon="star"
                 backIcon="gift"
                 title={t('wishLists.noWishesTitle')}
-                message={t(editableList ? 'wishLists.noOwnWishesMessage' : 'wishLists.noWishesMessage')}
+                message={t(canEdit ? 'wishLists.noOwnWishesMessage' : 'wishLists.noWishesMessage')}
               />
             ) : (
               <ListGroup>
@@ -118,7 +103,6 @@ export function WishListScreen({ navigation, route }: ScreenProps<'WishList'>): 
               </ListGroup>
             )}
             <GiftIdeaSection personId={list.personId} />
-            {(editableList || isAdmin) && <DeleteListButton list={list} />}
           </>
         )}
       </QueryView>

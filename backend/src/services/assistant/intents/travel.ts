@@ -1,8 +1,7 @@
 import { getTimestamp, HOUR_MS } from '../../../clock.js';
 import { findPerson } from '../../../db/repositories/people.js';
 import { listVisibleTripItems, type TripItemRow } from '../../../db/repositories/tripItems.js';
-import { toDateInZone } from '../../calendar/dates.js';
-import { formatDay, formatInstant, formatList, getFirstName } from '../formatting.js';
+import { formatList, formatLocalTime, getFirstName } from '../formatting.js';
 import { splitWords } from '../language/words.js';
 import { createUnknownPersonError, resolveSubjects } from '../people.js';
 import { createPlanLink, describeAudience, findNamedPlan, listUpcomingPlans, type Plan } from '../plans.js';
@@ -41,16 +40,15 @@ function describeBooking(question: Question, { item, personIds }: Booking, isArr
   const conjugate = (singular: string, plural: string): string =>
     `${names} ${personIds.length === 1 ? singular : plural}`;
   if (item.kind === 'lodging') {
-    const formatDate = (instant: string): string => formatDay(question, toDateInZone(instant, item.startTimeZone));
-    const dates = `from ${formatInstant(question, item.startsAt, item.startTimeZone)}${item.endsAt ? ` to ${formatDate(item.endsAt)}` : ''}`;
+    const dates = `from ${formatLocalTime(question, item.localStart)}${item.localEnd ? ` to ${formatLocalTime(question, item.localEnd)}` : ''}`;
     return `${conjugate('is', 'are')} staying at ${[item.title, item.address].filter(Boolean).join(', ')}, ${dates}.`;
   }
   const destination = item.arrivalCity || item.arrivalAirport;
   const arrival =
-    item.endsAt && `${destination && `in ${destination} `}on ${formatInstant(question, item.endsAt, item.endTimeZone)}`;
+    item.localEnd && `${destination && `in ${destination} `}on ${formatLocalTime(question, item.localEnd)}`;
   if (arrival && isArrivalOnly) return `${conjugate('lands', 'land')} ${arrival}.`;
   const origin = [item.departureCity, item.departureAirport].filter(Boolean).join(' ');
-  const departure = `${origin && `${origin} `}on ${formatInstant(question, item.startsAt, item.startTimeZone)}`;
+  const departure = `${origin && `${origin} `}on ${formatLocalTime(question, item.localStart)}`;
   const landing = arrival
     ? `, landing ${arrival}${item.arrivalCity && item.arrivalAirport && ` (${item.arrivalAirport})`}`
     : '';
