@@ -13,8 +13,8 @@ const seedEvents: DemoSeed = async ({ context, familyId, members, profileIds, to
 
   function addEvent(host: DevUser, daysFromToday: number, hour: number, details: object): string {
     const date = today.add({ days: daysFromToday }).toString();
-    const startsAt = toInstantInZone(`${date}T${hour}:00`, DEMO_TIME_ZONE);
-    const endsAt = toInstantInZone(`${date}T${hour + 3}:00`, DEMO_TIME_ZONE);
+    const startsAt = toInstantInZone(date, DEMO_TIME_ZONE, hour);
+    const endsAt = toInstantInZone(date, DEMO_TIME_ZONE, hour + 3);
     return createEvent(context, host.userId, familyId, eventInputSchema.parse({ startsAt, endsAt, ...details })).id;
   }
 

@@ -20,9 +20,14 @@ export function toDateInZone(instant: string | number | Date, timeZone: string):
   return `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
 }
 
-/** The instant of a local time (YYYY-MM-DDTHH:mm), or of a date's midnight, in `timeZone`. */
-export function toInstantInZone(localTime: string, timeZone: string): string {
+/** The instant of YYYY-MM-DDTHH:mm on the clocks of `timeZone`. */
+export function resolveLocalTime(localTime: string, timeZone: string): string {
   return new Date(Temporal.PlainDateTime.from(localTime).toZonedDateTime(timeZone).epochMilliseconds).toISOString();
+}
+
+/** The instant of a whole hour, midnight by default, on `date` in `timeZone`. */
+export function toInstantInZone(date: string, timeZone: string, hour = 0): string {
+  return resolveLocalTime(`${date}T${String(hour).padStart(2, '0')}:00`, timeZone);
 }
 
 export function addDays(date: string, dayCount: number): string {

@@ -7,7 +7,7 @@ import { notifyUsers } from '../notifications/notify.js';
 import { loadGuests } from './eventAccess.js';
 import { eventReminderJob } from './events.js';
 
-const REMINDER_TIME = '09:00';
+const REMINDER_HOUR = 9;
 
 function getJobKey(eventId: string): string {
   return `eventReminder:${eventId}`;
@@ -19,7 +19,7 @@ export function cancelReminder({ jobs }: Context, eventId: string): void {
 
 /** The reminder is due at 09:00 on the day before, in the event's zone. An event planned after that gets none. */
 export function scheduleReminder(context: Context, event: EventRow): void {
-  const runAt = toInstantInZone(`${addDays(event.startDate, -1)}T${REMINDER_TIME}`, event.timeZone);
+  const runAt = toInstantInZone(addDays(event.startDate, -1), event.timeZone, REMINDER_HOUR);
   if (runAt <= getTimestamp(context.clock)) cancelReminder(context, event.id);
   else context.jobs.enqueue(eventReminderJob, { eventId: event.id }, { runAt, key: getJobKey(event.id) });
 }

@@ -14,7 +14,7 @@ import { listTravellerIds, type TripRow } from '../../db/repositories/trips.js';
 import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { TripItem, TripItemInput } from '../../schemas/trips.js';
-import { requireValidSpan, toInstantInZone } from '../calendar/dates.js';
+import { requireValidSpan, resolveLocalTime } from '../calendar/dates.js';
 import { requireMember } from '../families/members.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { tripItemSaved } from './events.js';
@@ -22,8 +22,8 @@ import { presentTripItem, requireEditableTrip, requireOwnPersonAmong, requireVis
 
 function toTripItemDetails(id: string, { personIds, ...input }: TripItemInput): TripItemDetails {
   const { localStart, startTimeZone, localEnd, endTimeZone = startTimeZone } = input;
-  const startsAt = toInstantInZone(localStart, startTimeZone);
-  const endsAt = localEnd && toInstantInZone(localEnd, endTimeZone);
+  const startsAt = resolveLocalTime(localStart, startTimeZone);
+  const endsAt = localEnd && resolveLocalTime(localEnd, endTimeZone);
   if (endsAt) requireValidSpan(startsAt, endsAt, LIMITS.tripDays);
   return { ...input, id, startsAt, endsAt, endTimeZone };
 }

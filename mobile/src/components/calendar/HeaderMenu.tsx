@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
-import type { RootRoutes } from '../../navigation/routes';
 import { ActionSheet, HeaderAction, IconButton, type SheetAction } from '../ui';
 
 /** Each part is false for a user who may not use it. */
@@ -11,23 +10,17 @@ interface HeaderMenuProps {
   onEdit: (() => void) | false;
   /** The screen closes after it. */
   deletion: { label: string; message: string; run(): Promise<unknown> } | false;
-  reportable: RootRoutes['Report'] | false;
   extraAction?: SheetAction | false;
 }
 
 /** "Edit" in the header, with the rarer actions behind a menu button. */
-export function HeaderMenu({ title, onEdit, deletion, reportable, extraAction = false }: HeaderMenuProps): ReactNode {
+export function HeaderMenu({ title, onEdit, deletion, extraAction = false }: HeaderMenuProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runConfirmed = useConfirmedAction();
   const [isOpen, setIsOpen] = useState(false);
   const actions: (SheetAction | false)[] = [
     extraAction,
-    reportable && {
-      label: t('calendar.report'),
-      icon: 'flag',
-      onPress: () => navigation.navigate('Report', reportable),
-    },
     deletion && {
       label: deletion.label,
       icon: 'trash-2',

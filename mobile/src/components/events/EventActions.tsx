@@ -38,7 +38,6 @@ export function EventActions({ event }: { event: Schemas['Event'] }): ReactNode 
         }
       }
       deletion={canDelete && { label: t('events.deleteEvent'), message: t('events.deleteMessage'), run: deleteEvent }}
-      reportable={!isHost && { type: 'event', id: event.id }}
     />
   );
 }

@@ -25,7 +25,6 @@ export const calendar = {
   coverPhoto: 'Cover photo',
   checkFields: 'Please check the fields marked in red.',
   deleteTitle: 'Delete “{{title}}”?',
-  report: 'Report to the admins',
   photo: {
     explanation: 'Pick the photo that everyone sees at the top of this month.',
     upload: 'Choose from your phone',

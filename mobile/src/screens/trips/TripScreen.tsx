@@ -92,7 +92,6 @@ function TripHeaderActions({ trip }: { trip: Trip }): ReactNode {
           run: () => deleteTrip(trip),
         }
       }
-      reportable={!trip.canEdit && { type: 'trip', id: trip.id }}
     />
   );
 }

@@ -54,7 +54,6 @@ function WishListHeaderActions({ list }: { list: WishList }): ReactNode {
           run: () => deleteList(list),
         }
       }
-      reportable={!canEdit && { type: 'wishList', id: list.id }}
     />
   );
 }

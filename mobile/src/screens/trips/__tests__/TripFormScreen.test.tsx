@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+import { createMember, renderApp } from '../../../../test/renderApp';
+
+async function createTripWithActivity() {
+  const member = await createMember('Ann');
+  const dates = { startDate: '2031-05-01', endDate: '2031-05-05' };
+  const {
+    data: { id },
+  } = await member.api.post(`${member.familyPath}/trips`, { title: 'Lisbon', ...dates });
+  const activity = {
+    kind: 'activity',
+    title: 'Tram ride',
+    localStart: '2031-05-05T10:00',
+    startTimeZone: 'Europe/Lisbon',
+  };
+  await member.api.post(`/api/trips/${id}/items`, activity);
+  return { member, trip: (await member.api.get(`/api/trips/${id}`)).data };
+}
+
+describe('TripFormScreen', () => {
+  it('warns when the dates leave a plan outside the trip', async () => {
+    const { member, trip } = await createTripWithActivity();
+
+    await renderApp({ member, route: 'TripForm', params: { trip: { ...trip, endDate: '2031-05-03' } } });
+
+    expect(await screen.findByText('One plan falls outside these dates. It will be kept.')).toBeOnTheScreen();
+  });
+
+  it('shows an inline error for a last day before the first', async () => {
+    const { member, trip } = await createTripWithActivity();
+
+    await renderApp({ member, route: 'TripForm', params: { trip: { ...trip, endDate: '2031-04-30' } } });
+
+    expect(await screen.findByText('The end can’t be before the start.')).toBeOnTheScreen();
+  });
+});

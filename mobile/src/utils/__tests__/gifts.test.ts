@@ -1,0 +1,29 @@
+import { parseLink, parsePriceCents } from '../gifts';
+
+describe('parsePriceCents', () => {
+  it.each([
+    ['35', 3500],
+    [' $12.5 ', 1250],
+    ['12,50', 1250],
+    ['1,200', 120000],
+    ['1.200,99', 120099],
+    ['.99', 99],
+    ['', undefined],
+    ['-5', undefined],
+    ['about 20', undefined],
+  ])('reads %j as %s', (text, expectedCents) => {
+    expect(parsePriceCents(text)).toBe(expectedCents);
+  });
+});
+
+describe('parseLink', () => {
+  it.each([
+    ['shop.example/skillet', 'https://shop.example/skillet'],
+    ['Look at this! https://shop.example/a?b=1 ', 'https://shop.example/a?b=1'],
+    ['javascript:alert(document.title)', undefined],
+    ['the corner shop', undefined],
+    ['', undefined],
+  ])('reads %j as %s', (text, expectedLink) => {
+    expect(parseLink(text)).toBe(expectedLink);
+  });
+});

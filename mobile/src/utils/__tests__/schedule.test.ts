@@ -1,0 +1,32 @@
+import { listWeeks } from '../monthGrid';
+import { moveEndWithStart, toInstant, toZonedTime } from '../schedule';
+
+describe('listWeeks', () => {
+  it.each([
+    [1, '2027-01-31'],
+    [2, '2027-02-01'],
+    [7, '2027-01-30'],
+  ])('starts February 2027 with first weekday %i on %s', (firstWeekday, expectedDate) => {
+    expect(listWeeks('2027-02', firstWeekday)[0][0]).toBe(expectedDate);
+  });
+});
+
+describe('zoned times', () => {
+  it('reads 23:30 in Los Angeles as the next morning in London', () => {
+    const instant = toInstant({ date: '2027-06-14', time: '23:30', timeZone: 'America/Los_Angeles' });
+
+    expect(toZonedTime(instant, 'Europe/London')).toMatchObject({ date: '2027-06-15', time: '07:30' });
+  });
+
+  it('keeps the hours of a span that moves across a change to summer time', () => {
+    const createTime = (date, time) => ({ date, time, timeZone: 'Europe/Paris' });
+
+    const end = moveEndWithStart(
+      createTime('2027-03-20', '18:00'),
+      createTime('2027-03-27', '18:00'),
+      createTime('2027-03-21', '11:00'),
+    );
+
+    expect(end).toEqual(createTime('2027-03-28', '11:00'));
+  });
+});
