@@ -15,7 +15,7 @@ import { answerBirthday } from './intents/birthday.js';
 import { draftMessage } from './intents/drafts.js';
 import { answerNamedPlan, answerUpcomingPlans } from './intents/events.js';
 import { answerHelp, UNKNOWN_REPLY } from './intents/help.js';
-import { refuseAction, refuseSecret } from './intents/refusals.js';
+import { refuseAction, refuseSecret, refuseUnknownFact } from './intents/refusals.js';
 import { answerRelation } from './intents/relation.js';
 import { answerRelatives } from './intents/relatives.js';
 import { suggestStoryQuestion } from './intents/storyQuestion.js';
@@ -44,6 +44,7 @@ const INTENTS: Intent[] = [
   suggestStoryQuestion,
   refuseAction,
   quoteRelative,
+  refuseUnknownFact,
   answerWishList,
   answerTravel,
   answerUpcomingBirthdays,

@@ -62,22 +62,36 @@ function isSameWord(word: string, titleWord: string): boolean {
   return word.replace(/s$/, '') === titleWord.replace(/s$/, '') || (titleWord.length > 4 && isTypoOf(word, titleWord));
 }
 
-/**
- * Zero unless the question has the whole title, or has part of it and no word that names something else.
- * So "the surprise party" never matches "Garden party".
- */
-function scoreTitle({ words, otherWords, mentions }: Question, title: string): number {
-  const titleWords = splitWords(title).filter((word) => !isFunctionWord(word));
-  const matchedWords = titleWords.filter((titleWord) => words.some((word) => isSameWord(word, titleWord)));
-  if (titleWords.length > 0 && matchedWords.length === titleWords.length) return 2 * matchedWords.length;
+/** The words of the noun phrase around `words[index]`: its neighbours, up to the nearest function word on each side. */
+function getNounPhrase(words: string[], index: number): { before: string[]; after: string[] } {
+  const start = words.slice(0, index).findLastIndex(isFunctionWord) + 1;
+  const length = words.slice(index).findIndex(isFunctionWord);
+  return { before: words.slice(start, index), after: words.slice(index + 1, length < 0 ? undefined : index + length) };
+}
 
+/**
+ * How many words of the title the question has, or zero if the phrase around them names something else.
+ * So "the surprise party" and "Tom’s party" never match "Garden party".
+ */
+function scoreTitle({ words, otherWords, mentions, template }: Question, title: string): number {
+  const titleWords = splitWords(title).filter((word) => !isFunctionWord(word));
+  const isInTitle = (word: string): boolean => titleWords.some((titleWord) => isSameWord(word, titleWord));
+  const isForeign = (word: string): boolean =>
+    (otherWords.includes(word) || word === 'birthday') && !GENERIC_WORDS.test(word) && !isInTitle(word);
   const mentionedWords = mentions.flatMap(({ startIndex, endIndex }) => words.slice(startIndex, endIndex));
-  const isDistinctive = (titleWord: string): boolean =>
-    !NEVER_DISTINCTIVE_WORDS.test(titleWord) && !mentionedWords.some((word) => isSameWord(word, titleWord));
-  const namesSomethingElse = otherWords.some(
-    (word) => !GENERIC_WORDS.test(word) && !titleWords.some((titleWord) => isSameWord(word, titleWord)),
+  const matchCount = titleWords.filter((titleWord) => words.some((word) => isSameWord(word, titleWord))).length;
+  const phrases = words.flatMap((word, index) => (isInTitle(word) ? getNounPhrase(words, index) : []));
+
+  if (phrases.some(({ before }) => before.some(isForeign))) return 0;
+  if (matchCount > 0 && matchCount === titleWords.length) return 2 * matchCount;
+  if (phrases.some(({ after }) => after.some(isForeign))) return 0;
+
+  const keyWords = words.filter(
+    (word) => isInTitle(word) && !NEVER_DISTINCTIVE_WORDS.test(word) && !mentionedWords.includes(word),
   );
-  return matchedWords.some(isDistinctive) && !namesSomethingElse ? matchedWords.length : 0;
+  if (keyWords.some((word) => !GENERIC_WORDS.test(word))) return matchCount;
+  const hasOtherOwner = /(PERSON|KIN) s/.test(template) && !mentionedWords.some(isInTitle);
+  return keyWords.length > 0 && !hasOtherOwner && !words.some(isForeign) ? matchCount : 0;
 }
 
 /** The plan whose title the question names. Future plans come before past ones, and the first of a series before the rest. */

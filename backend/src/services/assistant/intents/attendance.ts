@@ -10,9 +10,9 @@ import { createPlanLink, describeAudience, findNamedPlan, listUpcomingPlans, typ
 import type { Intent, Question, Reply } from '../question.js';
 
 const ATTENDING =
-  'coming|going|attending|attend|attends|come|comes|go|goes|joining|join|invited|make it|making it|(show|showing|turning) up|be (there|at)|(is|are) in for|travell?ing|said (yes|no|maybe)|say (yes|no)|rsvp\\w*|replied|responded|answered|confirmed|declined|accepted|signed up';
+  'coming|going|attending|attend|attends|come|comes|go|goes|joining|join|invited|make it|making it|(show|showing|turning) up|be (there|at)|(is|are) in for|travell?ing|said (yes|no|maybe)|say (yes|no)|rsvp\\w*|replied|responded|answered|confirmed|declined|accepted|signed up|yeses|expect(ed|ing)?';
 const ASKS_WHO_ATTENDS = new RegExp(
-  `\\b(who|how many|anyone|anybody|everyone|everybody|which (people|relatives))\\b.*\\b(${ATTENDING})\\b(?! (up|on$))|\\b(guests?|attendees|attendance|headcount|head count|rsvps)\\b|\\bwho (all )?is on the .*\\btrip\\b`,
+  `\\b(who|how many|anyone|anybody|everyone|everybody|which (people|relatives|of us|family members))\\b.*\\b(${ATTENDING})\\b(?! (up|on$))|\\b(guests?|attendees|attendance|headcount|head count|rsvps)\\b|\\bwho (all )?is on the .*\\btrip\\b`,
 );
 const ASKS_IF_ATTENDING = new RegExp(
   `\\b(is|are|will|has|did|can|am|if|whether) (PERSON|KIN|i)\\b.*\\b(${ATTENDING})\\b|\\b(PERSON|KIN) (is )?(coming|going) to\\b`,

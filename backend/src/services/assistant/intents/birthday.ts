@@ -4,7 +4,8 @@ import { createPersonLink, formatCountdown, formatDay, formatMonthDay, getFirstN
 import { requireSubjects } from '../people.js';
 import type { Intent, Question } from '../question.js';
 
-const ASKS_FOR_AGE = /\bhow (old|young)\b|\b(ages?|older|younger|years old)\b|\b(turn|turns|turning|turned)\b(?! up)/;
+const ASKS_FOR_AGE =
+  /\bhow (old|young)\b|\b(ages?|older|younger|years old)\b|\b(turn|turns|turning|turned)\b(?! up)|\bis (PERSON|KIN) \d+( yet| now)?$/;
 const ASKS_FOR_BIRTHDAY = /\b(birthdays?|born)\b/;
 /** The age at some other moment, a place of birth, or the age of something that a person owns. */
 const ASKS_FOR_SOMETHING_ELSE = /\bwhere\b|\bhow old\b.*\b(when|at the)\b|\b(party|dinner|cake|present|gift|doing)\b/;

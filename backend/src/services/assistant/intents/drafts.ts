@@ -4,7 +4,7 @@ import { createUnknownPersonError, getAsker, resolvePerson } from '../people.js'
 import type { Intent, Question } from '../question.js';
 
 const ASKS_TO_WRITE =
-  /\b(write|draft|compose|word|wording|pen|message|note|greeting|greetings|toast|poem|letter|text|words)\b|\b(what|how|something) (\w+ ){0,3}(say|put|wish|thank)\b|\bhelp (me )?(to )?(say|thank|wish)\b|^(please )?(thank|wish|say)\b|\bbirthday wish(es)? (for|to)\b|\b(a|to|you) thank\b/;
+  /\b(write|draft|compose|word|wording|pen|message|note|greeting|greetings|toast|poem|letter|text|words)\b|\b(what|how|something) (\w+ ){0,3}(say|put|wish|thank)\b|\bhelp (me )?(to )?(say|thank|wish)\b|^(please )?(thank|wish|say)\b|\bbirthday wish(es)? (for|to)\b|\b(a|to|you) thank\b|\b(help|ideas?|something) (\w+ ){0,5}card\b/;
 const ASKS_WHAT_WAS_WRITTEN = /\b(did|has|have|wrote|written|anyone|who)\b/;
 
 const BIRTHDAY_DRAFTS = [

@@ -16,7 +16,7 @@ const MAX_LISTED_PLAN_COUNT = 5;
 const ASKS_WHEN_OR_WHERE =
   /\b(when|where|whereabouts|time|date|dates|day|days|location|address|venue|place|details|info|information|about|long|still on|starts?|ends?|bring|wear|budget)\b/;
 const ASKS_FOR_PLANS =
-  /\b(events?|gatherings?|plans?|planned|happening|calendar|schedule|scheduled|agenda|coming up|upcoming|going on|lined up|trips?|vacation|occasion|horizon)\b|\b(what is|anything|have) (next|on)\b|\bwhat are we doing\b|\b(we|everyone) (all )?(next )?(meet|meeting|getting together|see each other|seeing each other)\b|\bnext (family )?thing\b/;
+  /\b(events?|gatherings?|parties|plans?|planned|happening|calendar|schedule|scheduled|agenda|coming up|upcoming|going on|lined up|trips?|vacation|occasion|horizon)\b|\b(what is|anything|have) (next|on)\b|\bwhat (are we|is the family) (doing|up to)\b|\b(we|everyone) (all )?(next )?(meet|meeting|getting together|see each other|seeing each other)\b|\bnext (family )?thing\b/;
 
 function describePlan(question: Question, plan: Plan): string {
   const verb = isOver(question, plan) ? 'was' : 'is';
@@ -78,7 +78,12 @@ export const answerNamedPlan: Intent = (question) => {
 export const answerUpcomingPlans: Intent = (question) => {
   const { template, mentions, otherWords, today } = question;
   const audience = describeAudience(question);
-  if (otherWords.length > 0 || mentions.length > 0) {
+  const hasUnknownSubject = otherWords.some((word) =>
+    new RegExp(`\\b(the|our|s|next|this|in|for|on|at|is|during) ${word}\\b|\\b${word} (event|trip|plan|s\\b)`).test(
+      template,
+    ),
+  );
+  if (hasUnknownSubject || mentions.length > 0) {
     const asksForNamedPlan =
       /^(\w+ ){0,4}(when|where|what time|what day) (is|are|does) (the|our|(PERSON|KIN) s) /.test(template) ||
       /\b(party|event|trip)\b/.test(template);
@@ -89,7 +94,7 @@ export const answerUpcomingPlans: Intent = (question) => {
   const period = parsePeriod(template, today);
   const type = /\b(trips?|vacation)\b/.test(template)
     ? 'trip'
-    : /\b(events?|gatherings?)\b/.test(template)
+    : /\b(events?|gatherings?|parties)\b/.test(template)
       ? 'event'
       : undefined;
   const plans = listUpcomingPlans(question).filter(

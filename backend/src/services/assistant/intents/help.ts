@@ -15,7 +15,7 @@ const ABILITIES = [
 export const UNKNOWN_REPLY: Reply = { text: `Sorry, I can’t answer that one. I can help with:\n${ABILITIES}` };
 
 const ASKS_FOR_HELP =
-  /^((hi|hello|hey|good (morning|afternoon|evening)|there|wren|please|can|could|you|i|need|some|help|me|us|commands|options|menu) ?)*$|\b(what (else |all )?(can|do) you (do|know|answer|help)|what (\w+ ){0,4}(can|could|should) (i|we) ask( you)?$|what (\w+ ){1,4}(can|do) you (do|know|answer|help|understand)|(who|what) (are you|is wren)|how (do|can) (i use|you (work|help))|how does (this|wren) work|are you (an? )?(ai|bot|robot|human|real|chatgpt)|you (can|able to|capable of) (do|help)|your (features|abilities|capabilities|commands))\b/;
+  /^((hi|hello|hey|good (morning|afternoon|evening)|there|wren|please|can|could|you|i|need|some|help|me|us|commands|options|menu) ?)*$|\b(what (else |all )?(can|do) you (do|know|answer|help)|what (\w+ ){0,4}(can|could|should) (i|we) ask( you)?$|what (\w+ ){1,4}(can|do) you (do|know|answer|help|understand|tell( me| us)?$)|(who|what) (are you|is wren)|how (do|can) (i use|you (work|help))|how does (this|wren) work|are you (an? )?(ai|bot|robot|human|real|chatgpt)|you (can|able to|capable of) (do|help)|your (features|abilities|capabilities|commands))\b/;
 
 export const answerHelp: Intent = ({ template }) => {
   if (

@@ -15,7 +15,7 @@ import type { Intent, Question } from '../question.js';
 const MAX_DESCRIBED_STEP_COUNT = 8;
 
 const ASKS_FOR_RELATION =
-  /\b(relat(ed|e|es|ion|ionship)|connect(ed|ion))\b|\b(what|who) (\w+ )?(is|am|are|was) (PERSON|KIN|i|he|she) to\b|^(\w+ ){0,4}who (exactly )?(is|was) PERSON( again| exactly| anyway)?$|\bwho PERSON (is|was)$|\btell me about PERSON$|\bfit in(to)?\b|\bare (PERSON|i) and (PERSON|i) (KIN|married)\b|\bis PERSON married to\b (PERSON|me)/;
+  /\b(relat(ed|e|es|ion|ionship)|connect(ed|ion))\b|\b(what|who) (\w+ )?(is|am|are|was) (PERSON|KIN|i|he|she) to\b|^(\w+ ){0,4}who (exactly )?(is|was) PERSON( again| exactly| anyway)?$|\bwho PERSON (is|was)$|\bPERSON is (what|who) to\b|\btell me about PERSON$|\bfit in(to)?\b|\bare (PERSON|i) and (PERSON|i) (KIN|married)\b|\bis PERSON married to\b (PERSON|me)/;
 const ASKS_IF_RELATED = /^(\w+ )?(is|was|am) (PERSON|i) (a |the |really )?KIN$/;
 
 function resolvePair(question: Question): [PersonRow, PersonRow] {

@@ -22,8 +22,9 @@ const INVERSE_KEYS: Record<string, string> = {
 
 function parseRequest(question: Question): { person: PersonRow; keys: string[] } | undefined {
   const { template, mentions } = question;
-  const kinMention =
-    mentions.findLast((mention) => mention.isBare) ?? mentions.find(({ kinTerms }) => kinTerms.length > 0);
+  const kinMentions = mentions.filter(({ kinTerms }) => kinTerms.length > 0);
+  // In "does grandma have kids" the relation asked for comes last; in "how many kids does grandma have", first.
+  const kinMention = /(have|has|had|got).*KIN/.test(template) ? kinMentions.at(-1) : kinMentions[0];
   const keys = kinMention?.kinTerms.at(-1)?.keys;
   const resolveOtherPerson = (): PersonRow =>
     requireSubjects({ ...question, mentions: mentions.filter((mention) => mention !== kinMention) })[0];
@@ -34,9 +35,14 @@ function parseRequest(question: Question): { person: PersonRow; keys: string[] }
   if (/\b(PERSON|KIN|i) an only KIN$/.test(template)) return { person: resolveOtherPerson(), keys: ['sibling'] };
   if (!kinMention || !keys) return undefined;
   const inverseKey = INVERSE_KEYS[keys[0]!];
-  if (/^whose KIN (is|was) (PERSON|KIN)$|^who (is|was) PERSON (the|a) KIN of$/.test(template) && inverseKey) {
+  if (
+    /^whose KIN (is|was) (PERSON|KIN)$|^who (is|was) PERSON (the|a) KIN of$|^PERSON (is|was) (the|a) KIN of whom?$|^PERSON is whose KIN$/.test(
+      template,
+    ) &&
+    inverseKey
+  ) {
     return {
-      person: resolvePerson(question, mentions.find((mention) => !mention.isBare) ?? mentions[1]!),
+      person: resolvePerson(question, mentions.find((mention) => mention !== kinMention) ?? kinMention),
       keys: [inverseKey],
     };
   }

@@ -6,7 +6,7 @@ import type { Intent } from '../question.js';
 import { listPromptsAbout } from '../topics.js';
 
 const ASKS_FOR_QUESTION =
-  /\b(questions?|prompts?) (\w+ ){0,4}(ask|for|about|to)\b|\b(story|interview|good|another|a|some|any) (questions?|prompts?)( please)?$|\b(what|something|anything|things?) (\w+ ){0,4}ask\b|\bconversation starters?\b|\binterview(ing)? (PERSON|KIN)\b|\bget (PERSON|KIN) (talking|to talk)\b|\b(story|interview) (questions?|prompts?)\b|\btalk (to|with) (PERSON|KIN) about\b/;
+  /\b(questions?|prompts?) (\w+ ){0,4}(ask|for|about|to)\b|\b(story|interview|good|another|a|some|any) (questions?|prompts?)( please)?$|\b(what|something|anything|things?) (\w+ ){0,4}ask\b|\b(to|could|can|should) ask (PERSON|KIN) (about|something|a)\b|\bstor(y|ies) (out of|to ask)\b|\b(learn|know) more about (PERSON|KIN)\b|^ask (PERSON|KIN) (something|anything|a question)$|\bconversation starters?\b|\binterview(ing)? (PERSON|KIN)\b|\bget (PERSON|KIN) (talking|to talk)\b|\b(story|interview) (questions?|prompts?)\b|\btalk (to|with) (PERSON|KIN) about\b/;
 
 export const suggestStoryQuestion: Intent = (question) => {
   const { template, mentions, context, words } = question;

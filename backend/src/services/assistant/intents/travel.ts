@@ -8,7 +8,7 @@ import { createPlanLink, describeAudience, findNamedPlan, listUpcomingPlans, typ
 import type { Intent, Question } from '../question.js';
 
 const ASKS_FOR_ARRIVAL =
-  /\b(lands?|landing|landed|arriv\w+|eta|touch(es|ing)? down|(get|gets|getting|come|comes|coming|due|fly|flies|flying) (in|into|here|there|back|home)|be (here|there|back|home|in town)|pick (\w+ )?up)\b/;
+  /\b(lands?|landing|landed|arriv\w+|eta|touch(es|ing)? down|(get|gets|getting|come|comes|coming|due|fly|flies|flying) (in|into|here|there|back|home)|(when|time) (\w+ ){0,3}(PERSON|KIN|he|she) (get|gets|getting) to|reach(es)?|be (here|there|back|home|in town)|pick (\w+ )?up)\b/;
 const ASKS_FOR_FLIGHT = /\b(flights?|fly|flies|flying|plane|airline|airport|depart\w*|(takes?|taking) off|takeoff)\b/;
 const ASKS_FOR_DEPARTURE =
   /\b(leaves?|leaving|depart\w*|(takes?|taking) off|takeoff|(fly|flies|flying) out|return\w*)\b/;

@@ -16,6 +16,13 @@ export function listBirthdays({ context, asker }: Scope, range: { from: string; 
     .sort((first, second) => first.startDate.localeCompare(second.startDate));
 }
 
+/** True where an unknown word would be a person, an event or a period: "Zorg’s birthday", "birthdays in spring". */
+function isInNamePosition(template: string, word: string): boolean {
+  const isQuestionAboutAnyone = /\b(who|whose|which|any|anyone|anybody|birthdays|next|upcoming)\b/.test(template);
+  const pattern = `\\b${word} (s |(next )?birthday\\b)|\\b(when is|was|of|for|does|in|during|this|next|on|before|after) ${word}\\b`;
+  return !isQuestionAboutAnyone || new RegExp(pattern).test(template);
+}
+
 function createReply(text: string, [first]: CalendarEntry[]): Reply {
   return { text, link: first && { target: first.target, title: first.title }, personId: first?.target.id };
 }
@@ -38,11 +45,13 @@ function describeNextBirthday(question: Question, birthdays: CalendarEntry[]): R
 
 export const answerUpcomingBirthdays: Intent = (question) => {
   const { template, mentions, otherWords, today } = question;
-  const isAboutBirthdays = /\bbirthdays?\b|\bwho (\w+ ){0,3}born\b|\bwho (is )?(turns|turning) (a year )?older\b/.test(
-    template,
-  );
+  const isAboutBirthdays =
+    /\bbirthdays?\b|\b(who|anyone|anybody|which|people|everyone) (\w+ ){0,3}born\b|\bwho (is )?(turns|turning|gets|getting) (a year )?older\b|\bwho (is )?celebrat(es|ing)\b/.test(
+      template,
+    );
   const isAboutOnePerson = mentions.length > 0 || /\b(my|his|her|their) (next )?birthday\b/.test(template);
-  if (!isAboutBirthdays || isAboutOnePerson || otherWords.length > 0) return undefined;
+  const hasUnknownSubject = otherWords.some((word) => isInNamePosition(template, word));
+  if (!isAboutBirthdays || isAboutOnePerson || hasUnknownSubject) return undefined;
 
   const period = parsePeriod(template, today);
   if (period) {

@@ -8,6 +8,7 @@ import { listPromptsAbout, listTopicStems } from '../topics.js';
 const WRITING_VERBS =
   /^(write|wrote|written|writes|writing|writings|say|said|says|mention|mentioned|mentions|post|posted|posts|share|shared|tell|told|talk|talked|remember|remembers|recall|recalls|story|stories|memory|memories|journal|journals|answer|answered|describe|described|thoughts|think|anything)$/;
 const TOPIC_MARKERS = /^(about|regarding|concerning|on|of|re)$/;
+const SEARCH_VERBS = /^(search|check)$/;
 const TRANSITIVE_VERBS = /^(mention|mentioned|mentions|describe|described)$/;
 const MAX_QUOTE_LENGTH = 320;
 
@@ -24,9 +25,9 @@ function parseRequest({ words, template, mentions }: Question): WritingRequest |
   const ownTopicWords = mention ? words.slice(mention.endIndex).filter((word) => word !== 'like') : [];
   if (
     mention &&
-    /^(\w+ ){0,4}(about|what was|find|show me|what is|where is) (PERSON|KIN) (s )?\w/.test(template) &&
+    /^(\w+ ){0,4}(about|what (was|were)|find|show me|what is|where is) (PERSON|KIN) (s )?\w/.test(template) &&
     /\b(childhood|school|career|job|work|recipe|wedding day|stor(y|ies)|journal)\b/.test(template) &&
-    !/\bs (\w+ )?(about|on|of)\b/.test(template)
+    !/\bs (\w+ )?(about|on|of|for)\b/.test(template)
   ) {
     return {
       topicWords: ownTopicWords.filter((word) => word !== 'journal'),
@@ -44,7 +45,11 @@ function parseRequest({ words, template, mentions }: Question): WritingRequest |
   );
   if (verbIndex < 0) return undefined;
   const markerIndex = words.findIndex(
-    (word, index) => index >= verbIndex && (TOPIC_MARKERS.test(word) || TRANSITIVE_VERBS.test(word)),
+    (word, index) =>
+      index >= verbIndex &&
+      (TOPIC_MARKERS.test(word) ||
+        TRANSITIVE_VERBS.test(word) ||
+        (word === 'for' && words.some((other) => SEARCH_VERBS.test(other)))),
   );
   if (markerIndex < 0) return undefined;
   return { topicWords: words.slice(markerIndex + 1), topicIndex: markerIndex + 1, isAboutPerson: false };
@@ -60,7 +65,7 @@ function findAuthor(question: Question, { topicIndex }: WritingRequest): PersonR
         question.otherWords.includes(word) &&
         !WRITING_VERBS.test(word) &&
         !TOPIC_MARKERS.test(word) &&
-        word !== 'search',
+        !SEARCH_VERBS.test(word),
     )
   )
     throw createUnknownPersonError();

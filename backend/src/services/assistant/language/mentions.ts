@@ -42,7 +42,8 @@ function matchOrigin(
     return { origin: 'previous', isBare: false, endIndex: index + 1 };
   const name = matchName(words, index, people);
   if (name) return { origin: name.candidates, isBare: false, endIndex: index + name.wordCount };
-  return matchKinTerm(words, index) && { origin: 'asker', isBare: true, endIndex: index };
+  const termIndex = KIN_ADJECTIVES.test(word) ? index + 1 : index;
+  return matchKinTerm(words, termIndex) && { origin: 'asker', isBare: true, endIndex: index };
 }
 
 /** "Tom’s mom" and "toms mom" continue a mention; the "my" of "is Tom my uncle" starts another. */

@@ -7,7 +7,7 @@ export interface IndexedPerson extends NamedPerson {
   nameWords: string[];
 }
 
-const WORDS_BEFORE_A_NAME = /^(is|was|does|did|has|and|to|for|ask|thank|about|of|from|with|are|wish)$/;
+const WORDS_BEFORE_A_NAME = /^(is|was|does|did|has|and|to|for|ask|thank|about|of|from|with|are|wish|who)$/;
 const MIN_NICKNAME_LENGTH = 3;
 
 export function indexPeople(people: NamedPerson[]): IndexedPerson[] {

@@ -8,21 +8,22 @@ export const MONTH_NAMES = [
 
 /** Words that only hold a sentence together. */
 const FUNCTION_WORDS = toWordSet(`
-  a about actually after again ago all already also am an and any anybody anyone anything anyway anyways are around as at
+  a about anytime anywhere somewhere sometime actually after again ago all already also am an and any anybody anyone anything anyway anyways are around as at
   be been before being both but by can could currently dear did do does doing else ever everybody everyone exact exactly
   far for from got had has have having he hello her here hey hi him his how i if in into is it its just kindly let like
   lol many may maybe me might mine much must my myself no not now of off oh ok okay on once one ones or our out over
   please quick quickly really right s shall she should so some somebody someone something sorry still than thank thanks
   that the their them then there these they this those thx till til to too um until up us very was we well were what
   whats when whens where whereabouts whether which who whom whose why will with would wren yes yet you your
-  chance check curious find forget forgot give happen idea know list look name need recall remember remind see show tell
+  during among current real full fun kind sort nearly almost roughly approximately precisely honestly quite few couple
+  chance think guess reckon check curious find forget forgot give happen idea know list look name need recall remember remind see show tell
   want wanted wonder wondering`);
 
 /** Words that ask for something. They are never the name of an event, nor a mistyped name. */
 const REQUEST_WORDS = toWordSet(`
   address agenda ahead answer answered approaching arrival arrive arrives arriving attend attendance attendees attending
-  away back begin begins born bring calendar celebrate celebrating closest come comes coming confirmed count date dates day
-  days declined details due end ends event events fall falls finish finishes following function gathering gatherings get
+  away back begin begins born bring calendar celebrate celebrates celebrating expect expected expecting yeses closest come comes coming confirmed count date dates day
+  days declined details due end ends event events parties fall falls finish finishes following function gathering gatherings get
   go goes going gonna guest guests happening happens head headcount held holding home horizon host hosting info information
   invited join joining kick last later leave left line lined located location long make meet meeting month months nearest next
   occasion people place plan planned plans replied responded rsvp rsvpd rsvped rsvps said say schedule scheduled set showing soon
