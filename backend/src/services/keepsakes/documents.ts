@@ -75,7 +75,8 @@ function buildCard(context: Context, userId: string, familyId: string, cardId: s
   const recipient = requireFamilyPerson(context, familyId, card.recipientPersonId);
   if (card.status !== 'delivered') throw new ApiError(409, 'CARD_NOT_DELIVERED', `Card "${cardId}" is ${card.status}.`);
   const notes = card.entries.map((entry) => toCardNote(context, entry));
-  const title = card.kind === 'birthday' ? `Happy birthday, ${recipient.name}` : `Remembering ${recipient.name}`;
+  const title =
+    card.kind === 'birthday' ? `Happy birthday, ${recipient.name.split(/\s/)[0]}` : `Remembering ${recipient.name}`;
   const photo =
     notes.find((note) => note.photo)?.photo ?? loadMedia(context, { type: 'person', id: recipient.id })[0] ?? null;
   const cover: AlbumPage = { layout: 'cover', title, subtitle: `From all of us · ${card.year}`, photo };

@@ -12,6 +12,7 @@ export const COLORS = {
   accent: '#F0B24F',
   rule: '#C9D6DC',
   tint: '#FFF4DE',
+  paper: '#FFFAF0',
 };
 
 const OUTPUT_SETTINGS = {

@@ -1,4 +1,4 @@
-import type { NotePage, PhotoPage } from '../../schemas/albums.js';
+import type { AlbumPage, NotePage, PhotoPage } from '../../schemas/albums.js';
 import { COLORS, type Canvas } from './canvas.js';
 import type { AlbumDocument } from './documents.js';
 import { drawCover } from './drawCover.js';
@@ -9,8 +9,8 @@ import type { TextStyle } from './textLayout.js';
 
 const STYLES = {
   title: { typeface: 'heading', size: 24, lineHeight: 32, color: COLORS.text },
-  heading: { typeface: 'heading', size: 14, lineHeight: 20, color: COLORS.primary },
-  body: { typeface: 'body', size: 11.5, lineHeight: 18, color: COLORS.text },
+  heading: { typeface: 'heading', size: 16, lineHeight: 25, color: COLORS.primary },
+  body: { typeface: 'body', size: 13, lineHeight: 20, color: COLORS.text },
   handwriting: { typeface: 'handwriting', size: 19, lineHeight: 23, color: COLORS.text },
   attribution: { typeface: 'label', size: 9.5, lineHeight: 16, color: COLORS.muted },
   caption: { typeface: 'label', size: 9.5, lineHeight: 12, color: COLORS.text, align: 'center' },
@@ -19,7 +19,8 @@ const STYLES = {
 const CAPTION_GAP = 4;
 const CAPTION_LINE_COUNT = 2;
 const NOTE_GAP = 20;
-const NOTE_MIN_HEIGHT = 70;
+/** Kept free below a note's photo, for its text. */
+const NOTE_HEIGHT = 140;
 
 async function drawPhotoPage(canvas: Canvas, page: PhotoPage): Promise<void> {
   const { width, margin } = canvas.format;
@@ -35,20 +36,35 @@ async function drawPhotoPage(canvas: Canvas, page: PhotoPage): Promise<void> {
 }
 
 async function drawNotePage(canvas: Canvas, page: NotePage): Promise<void> {
-  const flow = startFlow(canvas);
-  flow.writeText(page.title, STYLES.title);
+  const flow = startFlow(canvas, COLORS.paper);
+  flow.writeTexts([[page.title, STYLES.title]]);
   for (const { heading, text, attribution, isHandwritten, photo } of page.items) {
     flow.addSpace(NOTE_GAP);
-    if (photo) await flow.writePhoto(photo);
-    else flow.reserveSpace(NOTE_MIN_HEIGHT);
-    flow.writeText(heading, STYLES.heading);
-    flow.writeText(text, isHandwritten ? STYLES.handwriting : STYLES.body);
-    flow.writeText(attribution, STYLES.attribution);
+    if (photo) await flow.writePhoto(photo, NOTE_HEIGHT);
+    flow.writeTexts([
+      [heading, STYLES.heading],
+      [text, isHandwritten ? STYLES.handwriting : STYLES.body],
+      [attribution, STYLES.attribution],
+    ]);
   }
 }
 
+/** Paper holds more than a phone's page, so the notes of one section flow on together. */
+function joinNotePages(pages: AlbumPage[]): AlbumPage[] {
+  const joinedPages: AlbumPage[] = [];
+  for (const page of pages) {
+    const previous = joinedPages.at(-1);
+    if (page.layout === 'notes' && previous?.layout === 'notes' && previous.title === page.title) {
+      joinedPages.splice(-1, 1, { ...previous, items: [...previous.items, ...page.items] });
+    } else {
+      joinedPages.push(page);
+    }
+  }
+  return joinedPages;
+}
+
 export async function drawAlbum(canvas: Canvas, album: AlbumDocument): Promise<void> {
-  for (const page of album.pages) {
+  for (const page of joinNotePages(album.pages)) {
     if (page.layout === 'cover') await drawCover(canvas, page);
     else if (page.layout === 'photos') await drawPhotoPage(canvas, page);
     else if (page.layout === 'notes') await drawNotePage(canvas, page);

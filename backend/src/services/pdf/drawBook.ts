@@ -14,25 +14,32 @@ const STYLES = {
 } satisfies Record<string, TextStyle>;
 
 const BLOCK_GAP = 10;
+const SPACE_FOR_HEADING_AND_TEXT = 190;
+const SPACE_FOR_HEADING_AND_PHOTO = 340;
 const CONTENTS_TOP = 170;
 const CONTENTS_ROW_HEIGHT = 28;
 const CONTENTS_ROWS_PER_PAGE = 14;
 const PAGE_NUMBER_WIDTH = 36;
 
-async function writeBlock(flow: Flow, block: BookBlock): Promise<void> {
+async function writeBlock(flow: Flow, block: BookBlock, nextBlock: BookBlock | undefined): Promise<void> {
   switch (block.type) {
     case 'heading':
       flow.addSpace(BLOCK_GAP);
-      flow.reserveSpace(4 * STYLES.body.lineHeight);
-      return flow.writeText(block.text, STYLES.heading);
+      flow.reserveSpace(nextBlock?.type === 'photo' ? SPACE_FOR_HEADING_AND_PHOTO : SPACE_FOR_HEADING_AND_TEXT);
+      return flow.writeTexts([[block.text, STYLES.heading]]);
     case 'paragraph':
-      return flow.writeText(block.text, STYLES.body);
+      return flow.writeTexts([[block.text, STYLES.body]]);
     case 'quote':
-      flow.writeText(block.text, STYLES.quote, true);
-      return flow.writeText(block.attribution, STYLES.note, true);
+      return flow.writeTexts(
+        [
+          [block.text, STYLES.quote],
+          [block.attribution, STYLES.note],
+        ],
+        true,
+      );
     case 'photo':
-      await flow.writePhoto(block.photo);
-      return flow.writeText(block.caption ?? '', { ...STYLES.note, align: 'center' });
+      await flow.writePhoto(block.photo, 2 * STYLES.note.lineHeight);
+      return flow.writeTexts([[block.caption ?? '', { ...STYLES.note, align: 'center' }]]);
   }
 }
 
@@ -69,11 +76,13 @@ export async function drawBook(canvas: Canvas, book: BookDocument): Promise<void
     contents.push({ title, pageNumber: canvas.getPageCount() });
     canvas.pdf.outline.addItem(title);
     flow.addSpace(3 * BLOCK_GAP);
-    flow.writeText(`CHAPTER ${index + 1}`, STYLES.overline);
-    flow.writeText(title, STYLES.title);
+    flow.writeTexts([
+      [`CHAPTER ${index + 1}`, STYLES.overline],
+      [title, STYLES.title],
+    ]);
     flow.addSpace(2 * BLOCK_GAP);
-    for (const block of blocks) {
-      await writeBlock(flow, block);
+    for (const [blockIndex, block] of blocks.entries()) {
+      await writeBlock(flow, block, blocks[blockIndex + 1]);
       flow.addSpace(block.type === 'heading' ? BLOCK_GAP / 2 : BLOCK_GAP);
     }
   }

@@ -34,7 +34,7 @@ export async function drawCover(canvas: Canvas, { title, subtitle, photo }: PdfC
     color: COLORS.muted,
   };
 
-  const areaTop = photo ? frame.height : 0;
+  const areaTop = photo ? frame.y + frame.height : 0;
   const textHeight = countLines(titleStyle) * titleStyle.lineHeight + (subtitle ? subtitleStyle.lineHeight : 0);
   const box = { x: margin, y: areaTop + (height - areaTop - textHeight) / 2, width: textWidth };
   const titleHeight = canvas.drawText(title, titleStyle, box, Infinity);

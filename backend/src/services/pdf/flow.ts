@@ -8,30 +8,35 @@ export interface Flow {
   addSpace(height: number): void;
   /** Starts a new page unless `height` still fits, which keeps a heading with its text. */
   reserveSpace(height: number): void;
-  /** With `isQuote`, the text is indented beside a rule. */
-  writeText(text: string, style: TextStyle, isQuote?: boolean): void;
-  writePhoto(photo: Media): Promise<void>;
+  /** Keeps the texts on one page if they are short. With `isQuote`, they are indented beside a rule. */
+  writeTexts(texts: [text: string, style: TextStyle][], isQuote?: boolean): void;
+  /** Starts a new page unless `captionHeight` also fits below the photo. */
+  writePhoto(photo: Media, captionHeight: number): Promise<void>;
 }
 
 const QUOTE_INDENT = 14;
 const QUOTE_RULE_WIDTH = 2;
 const SPACE_BELOW_PHOTO = 8;
-/** Room for the first lines of a photo's caption. */
-const CAPTION_ALLOWANCE = 44;
+/** Of the page's height. */
+const SHORT_TEXT_SHARE = 0.25;
 
 /** Begins on a new page. */
-export function startFlow(canvas: Canvas): Flow {
+export function startFlow(canvas: Canvas, background?: string): Flow {
   const { pdf, format } = canvas;
   const { margin } = format;
   let y = margin;
-  canvas.addPage();
 
-  function reserveSpace(height: number): void {
-    if (y + height <= format.height - margin) return;
+  function startPage(): void {
     canvas.addPage();
+    if (background) canvas.fillBox({ ...format, x: 0, y: 0 }, background);
     y = margin;
   }
 
+  function reserveSpace(height: number): void {
+    if (y + height > format.height - margin) startPage();
+  }
+
+  startPage();
   return {
     reserveSpace,
 
@@ -39,21 +44,27 @@ export function startFlow(canvas: Canvas): Flow {
       y += height;
     },
 
-    writeText(text, style, isQuote = false) {
+    writeTexts(texts, isQuote = false) {
       const x = margin + (isQuote ? QUOTE_INDENT : 0);
       const width = format.width - margin - x;
-      for (const line of layOutText(pdf, text, style, width)) {
-        reserveSpace(style.lineHeight);
+      const lines = texts.flatMap(([text, style]) =>
+        layOutText(pdf, text, style, width).map((line) => ({ line, style })),
+      );
+      const height = lines.reduce((sum, { style }) => sum + style.lineHeight, 0);
+      if (height > 0) reserveSpace(Math.min(height, format.height * SHORT_TEXT_SHARE));
+      lines.forEach(({ line, style }, index) => {
+        // The last line, often a signature, never stands alone on a page.
+        reserveSpace(style.lineHeight * (index === lines.length - 2 ? 2 : 1));
         if (isQuote) canvas.fillBox({ x: margin, y, width: QUOTE_RULE_WIDTH, height: style.lineHeight }, COLORS.accent);
         drawLine(pdf, line, style, { x, y, width });
         y += style.lineHeight;
-      }
+      });
     },
 
-    async writePhoto(photo) {
+    async writePhoto(photo, captionHeight) {
       const frame = getInlineFrame(format);
       const { height } = getPhotoBox(photo, frame);
-      reserveSpace(height + CAPTION_ALLOWANCE);
+      reserveSpace(height + SPACE_BELOW_PHOTO + captionHeight);
       await canvas.drawPhoto(photo, { ...frame, y, height });
       y += height + SPACE_BELOW_PHOTO;
     },

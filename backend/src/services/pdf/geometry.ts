@@ -17,13 +17,32 @@ export interface PageFormat {
   margin: number;
   /** Binding needs the page count to be a multiple of this. */
   pageMultiple: number;
+  coverAspectRatio: number;
 }
 
 export const PAGE_FORMATS: Record<PdfDocument['type'], PageFormat> = {
-  book: { width: 6 * POINTS_PER_INCH, height: 9 * POINTS_PER_INCH, margin: 56, pageMultiple: 2 },
-  photoBook: { width: 8 * POINTS_PER_INCH, height: 8 * POINTS_PER_INCH, margin: 42, pageMultiple: 2 },
-  card: { width: 5 * POINTS_PER_INCH, height: 7 * POINTS_PER_INCH, margin: 36, pageMultiple: 4 },
-  calendar: { width: 11 * POINTS_PER_INCH, height: 17 * POINTS_PER_INCH, margin: 44, pageMultiple: 1 },
+  book: { width: 6 * POINTS_PER_INCH, height: 9 * POINTS_PER_INCH, margin: 56, pageMultiple: 2, coverAspectRatio: 1 },
+  photoBook: {
+    width: 8 * POINTS_PER_INCH,
+    height: 8 * POINTS_PER_INCH,
+    margin: 42,
+    pageMultiple: 2,
+    coverAspectRatio: 10 / 7,
+  },
+  card: {
+    width: 5 * POINTS_PER_INCH,
+    height: 7 * POINTS_PER_INCH,
+    margin: 36,
+    pageMultiple: 4,
+    coverAspectRatio: 10 / 7,
+  },
+  calendar: {
+    width: 11 * POINTS_PER_INCH,
+    height: 17 * POINTS_PER_INCH,
+    margin: 44,
+    pageMultiple: 1,
+    coverAspectRatio: 10 / 7,
+  },
 };
 
 /** A photo's place on a page. "cover" crops the photo to fill the box; "contain" shows all of it. */
@@ -31,12 +50,16 @@ export interface PhotoFrame extends Box {
   fit: 'cover' | 'contain';
 }
 
+const COVER_PHOTO_BOTTOM_SHARE = 0.64;
 const PHOTO_GAP = 16;
 const PHOTO_PAGE_TITLE_HEIGHT = 46;
 const CAPTION_HEIGHT = 32;
 
-export function getCoverFrame({ width, height }: PageFormat): PhotoFrame {
-  return { x: 0, y: 0, width, height: height * 0.7, fit: 'cover' };
+/** The photo ends at the same share of every cover, and keeps a shape that crops few faces. */
+export function getCoverFrame({ width, height, coverAspectRatio }: PageFormat): PhotoFrame {
+  const photoHeight = width / coverAspectRatio;
+  const bottom = Math.max(photoHeight, height * COVER_PHOTO_BOTTOM_SHARE);
+  return { x: 0, y: bottom - photoHeight, width, height: photoHeight, fit: 'cover' };
 }
 
 export function getMonthFrame({ width, height }: PageFormat): PhotoFrame {

@@ -13,7 +13,7 @@ import { PRODUCT_MARKS } from './products';
 interface ProductTileProps {
   offer: Schemas['Shop']['products'][number];
   /** One of the family's own, to show on the sample. */
-  photo: Schemas['Media'] | undefined;
+  photo: Schemas['Media'] | null | undefined;
 }
 
 const SAMPLE_WIDTH = 96;

@@ -36,7 +36,9 @@ export function MessageComposer({ conversationId, draftAddition }: MessageCompos
   const hasContent = text.trim() !== '' || media.length > 0;
   const isTooLong = !isWithinLimit(text, LIMITS.messageLength);
 
-  const applyAddition = useEffectEvent(() => draftAddition && draft.update(mergeDrafts(draft.value, draftAddition)));
+  const applyAddition = useEffectEvent(() => {
+    if (draftAddition) draft.update(mergeDrafts(draft.value, draftAddition));
+  });
   useEffect(() => applyAddition(), []);
 
   function sendMessage(message: MessageDraft): void {

@@ -8,7 +8,7 @@ export const OPENING_DURATION_MS = 1200;
 
 const WIDTH = 200;
 const HEIGHT = 190;
-const LID_LIFT = 52;
+const LID_LIFT = 42;
 
 /** A locked chest, whose lid lifts off over a letter. */
 export function Chest({ isOpen }: { isOpen: boolean }): ReactNode {

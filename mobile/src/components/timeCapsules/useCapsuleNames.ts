@@ -3,7 +3,7 @@ import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { getFirstName } from '../../utils/text';
 
-/** "From Emma, for Lily, Noah", and the recipients themselves. */
+/** "From Emma, for Lily and Noah", and the recipients themselves. */
 export function useCapsuleNames({ ownerPersonId, recipientIds }: Schemas['TimeCapsuleSummary']): {
   description: string;
   recipients: (Schemas['Person'] | undefined)[];
@@ -12,10 +12,12 @@ export function useCapsuleNames({ ownerPersonId, recipientIds }: Schemas['TimeCa
   const { findPerson, me } = useDirectory();
   const getName = (personId: string | null): string =>
     personId === me?.id ? t('timeCapsules.you') : getFirstName(findPerson(personId)?.name ?? t('common.someone'));
+  const names = recipientIds.map(getName);
+  const last = names.pop() ?? t('common.someone');
   return {
     description: t('timeCapsules.fromAndFor', {
       author: getName(ownerPersonId),
-      recipients: recipientIds.map(getName).join(', '),
+      recipients: names.length === 0 ? last : t('timeCapsules.nameList', { others: names.join(', '), last }),
     }),
     recipients: recipientIds.map(findPerson),
   };

@@ -1,10 +1,26 @@
 export const keepsakes = {
   shop: 'Keepsake shop',
   products: {
-    photoBook: { name: 'Photo book', description: 'Your photos or a yearbook, 8 × 8 in', sample: '{{familyName}}' },
-    bioBook: { name: 'Biography book', description: 'An approved life story, 6 × 9 in', sample: 'A life story' },
-    card: { name: 'Printed card', description: 'Every message from a birthday, 5 × 7 in', sample: 'Happy birthday' },
-    calendar: { name: 'Wall calendar', description: 'With everyone’s birthdays, 11 × 17 in', sample: 'Our year' },
+    photoBook: {
+      name: 'Photo book',
+      description: 'Your photos or a yearbook, 8\u00a0×\u00a08\u00a0in',
+      sample: '{{familyName}}',
+    },
+    bioBook: {
+      name: 'Biography book',
+      description: 'An approved life story, 6\u00a0×\u00a09\u00a0in',
+      sample: 'A life story',
+    },
+    card: {
+      name: 'Printed card',
+      description: 'Every message from a birthday, 5\u00a0×\u00a07\u00a0in',
+      sample: 'Happy birthday',
+    },
+    calendar: {
+      name: 'Wall calendar',
+      description: 'With everyone’s birthdays, 11\u00a0×\u00a017\u00a0in',
+      sample: 'Our year',
+    },
   },
   prices: 'Prices are in US dollars and include shipping. Premium members save 10%.',
   pricesWithDiscount: 'Prices are in US dollars and include shipping and your 10% Premium discount.',

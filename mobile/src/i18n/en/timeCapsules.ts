@@ -4,6 +4,7 @@ export const timeCapsules = {
   new: 'New time capsule',
   emptyTitle: 'Write to the future',
   you: 'you',
+  nameList: '{{others}} and {{last}}',
   fromAndFor: 'From {{author}}, for {{recipients}}',
   statuses: { draft: 'Not sealed yet', sealed: 'Opens {{date}}', open: 'Open since {{date}}' },
   sealedOn: 'Sealed on {{date}}',

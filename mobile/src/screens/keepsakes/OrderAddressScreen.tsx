@@ -17,8 +17,8 @@ const FIELDS = [
   { name: 'name', autoComplete: 'name', isRequired: true },
   { name: 'street', autoComplete: 'address-line1', isRequired: true },
   { name: 'unit', autoComplete: 'address-line2', isRequired: false },
-  { name: 'city', autoComplete: 'postal-address-locality', isRequired: true },
-  { name: 'region', autoComplete: 'postal-address-region', isRequired: false },
+  { name: 'city', textContentType: 'addressCity', isRequired: true },
+  { name: 'region', textContentType: 'addressState', isRequired: false },
   { name: 'postalCode', autoComplete: 'postal-code', isRequired: false },
   { name: 'country', autoComplete: 'country', isRequired: true },
 ] as const;

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ProductTile } from '../../components/keepsakes/ProductTile';
 import { CardSkeleton, ListGroup, ListRow, Notice, QueryView, Row, Screen, Text } from '../../components/ui';
 import { useFamilyPhotos, useShop } from '../../hooks/keepsakes/useKeepsakes';
+import { useDirectory } from '../../hooks/people/useDirectory';
 import { useAccount } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactNode {
   const { t } = useTranslation();
   const { isPremium } = useAccount();
+  const { me } = useDirectory();
   const shop = useShop();
   const photos = useFamilyPhotos().data ?? [];
 
@@ -28,7 +30,11 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactNode {
             {!isOrderingAvailable && <Notice message={t('keepsakes.errors.ORDERING_UNAVAILABLE')} />}
             <Row wrap gap="md" align="stretch">
               {products.map((offer, index) => (
-                <ProductTile key={offer.product} offer={offer} photo={photos[index]?.photo} />
+                <ProductTile
+                  key={offer.product}
+                  offer={offer}
+                  photo={offer.product === 'bioBook' ? me?.photo : photos[index]?.photo}
+                />
               ))}
             </Row>
             <Text variant="caption" color="textMuted" align="center">

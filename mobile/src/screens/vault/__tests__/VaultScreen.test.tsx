@@ -1,0 +1,48 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { createMember, renderApp, SERVER_URL } from '../../../../test/renderApp';
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+/** Unlocks with a mailed code, and locks again. */
+async function renderUsedVault() {
+  const member = await createMember('Ann');
+  const app = await renderApp({ member, route: 'Vault' });
+  await pressButton('Unlock the vault');
+  await pressButton('Email me a code');
+  const codeField = await screen.findByLabelText('Six-digit code');
+  const { data } = await axios.get(`${SERVER_URL}/dev/mail`);
+  await userEvent.paste(codeField, data.items.findLast(({ to }) => to === member.email).text.match(/^\d{6}$/m)[0]);
+  await pressButton('Confirm');
+  await screen.findByText('Nothing in here yet');
+  await waitFor(async () => expect(await app.services.secureStorage.getItem('vaultDeviceKey')).not.toBeNull());
+  await pressButton('Lock');
+  return app;
+}
+
+describe('VaultScreen', () => {
+  it('opens with biometrics after the first time', async () => {
+    const { services } = await renderUsedVault();
+    services.system.authenticate.mockResolvedValue(true);
+
+    await pressButton('Unlock the vault');
+
+    expect(await screen.findByText('Nothing in here yet')).toBeOnTheScreen();
+  });
+
+  it('asks for the identity again when biometrics fail', async () => {
+    await renderUsedVault();
+
+    await pressButton('Unlock the vault');
+
+    expect(await screen.findByText('Confirm that it’s you')).toBeOnTheScreen();
+  });
+
+  it('forgets its list when it is locked', async () => {
+    const { runtime } = await renderUsedVault();
+
+    await waitFor(() =>
+      expect(runtime.queryClient.getQueryCache().findAll({ queryKey: ['listVaultItems'] })).toEqual([]),
+    );
+  });
+});
