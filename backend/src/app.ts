@@ -3,6 +3,7 @@ import autoload from '@fastify/autoload';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Dependencies } from './context.js';
+import { createGroupCommit } from './db/groupCommit.js';
 import { createJobQueue } from './jobs/jobQueue.js';
 import { LIMITS } from './limits.js';
 import { registerAssets } from './plugins/assets.js';
@@ -40,6 +41,7 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
   app.decorate('context', {
     ...dependencies,
     jobs: createJobQueue(database, clock, app.log),
+    groupCommit: createGroupCommit(database),
     mediaSigner: createMediaSigner(config, clock),
     logger: app.log,
   });

@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from './clock.js';
 import type { AppConfig } from './config.js';
 import type { Database } from './db/database.js';
+import type { GroupCommit } from './db/groupCommit.js';
 import type { CommerceGateways } from './gateways/commerce.js';
 import type { MailGateway } from './gateways/mail.js';
 import type { MediaStorage } from './gateways/mediaStorage.js';
@@ -29,6 +30,7 @@ export interface Dependencies {
 /** The first argument of every service function. */
 export interface Context extends Dependencies {
   jobs: JobQueue;
+  groupCommit: GroupCommit;
   mediaSigner: MediaSigner;
   logger: FastifyBaseLogger;
 }

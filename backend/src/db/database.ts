@@ -29,7 +29,8 @@ export function openDatabase(path: string): Database {
   function getStatement(sql: string): Sqlite.Statement<[object]> {
     let statement = statements.get(sql);
     if (!statement) {
-      statement = connection.prepare<[object]>(sql);
+      // SQLite plans a statement again on every run if its LIMIT is a bare parameter; a unary plus prevents that.
+      statement = connection.prepare<[object]>(sql.replaceAll('LIMIT :', 'LIMIT +:'));
       statements.set(sql, statement);
     }
     return statement;

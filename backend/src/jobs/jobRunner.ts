@@ -52,6 +52,8 @@ export function createJobRunner(
         if (deleteJob(database, job.seq)) void callHandler(job);
       });
     } catch (error) {
+      // A full disk makes SQLite roll back the whole batch.
+      if (!database.connection.inTransaction) throw error;
       scheduleRetry(job, error);
     }
   }

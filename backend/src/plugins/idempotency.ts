@@ -103,6 +103,6 @@ export function registerIdempotency(app: FastifyInstance): void {
 
     route.handler = isAsyncFunction(handler)
       ? runAsynchronously
-      : (request, reply) => context.database.transaction(() => runSynchronously(request, reply));
+      : (request, reply) => context.groupCommit(() => runSynchronously(request, reply));
   });
 }

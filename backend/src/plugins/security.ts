@@ -1,13 +1,14 @@
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 /** Security headers, signed cookies, and the limiter that a route turns on with `config.rateLimit`. */
 export async function registerSecurity(app: FastifyInstance): Promise<void> {
   const { config } = app.context;
-  await app.register(helmet, {
+  // Built once: @fastify/helmet parses its options again for every request.
+  const setSecurityHeaders = helmet({
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: {
       useDefaults: false,
@@ -25,6 +26,7 @@ export async function registerSecurity(app: FastifyInstance): Promise<void> {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   if (config.corsOrigins) {
     await app.register(cors, {
       origin: config.corsOrigins,

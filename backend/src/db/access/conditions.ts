@@ -7,9 +7,8 @@ export function isFamilyMember(familyIdColumn: string): string {
 
 /** True unless the viewer blocked that user or was blocked by them. A NULL user id is never blocked. */
 export function isNotBlocked(userIdColumn: string): string {
-  return `coalesce(${userIdColumn}, '') NOT IN (
-    SELECT blocked_id FROM blocks WHERE blocker_id = :viewerId
-    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = :viewerId)`;
+  return `(NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = :viewerId AND blocked_id = ${userIdColumn})
+    AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocked_id = :viewerId AND blocker_id = ${userIdColumn}))`;
 }
 
 /** True if that Person is the viewer's own. */

@@ -5,6 +5,7 @@ import { selectVisiblePreviewText } from '../access/index.js';
 import { IS_EVENT_VISIBLE } from '../access/notifications.js';
 import type { Database } from '../database.js';
 import { isBeforeCursor, type PageParameters } from '../pagination.js';
+import type { MediaRow } from './media.js';
 
 export interface NotificationRow {
   id: string;
@@ -23,7 +24,8 @@ export interface NotificationRow {
   readAt: string | null;
 }
 
-const FROM_NOTIFICATIONS = 'FROM notifications CROSS JOIN notification_events AS event ON event.seq = notifications.event_seq';
+const FROM_NOTIFICATIONS =
+  'FROM notifications CROSS JOIN notification_events AS event ON event.seq = notifications.event_seq';
 
 // A person's photo is already shown as the sender, so it is no preview.
 function selectPage(filter: string): string {
@@ -41,23 +43,48 @@ function selectPage(filter: string): string {
 
 const SELECT_PAGES = { all: selectPage('1'), memories: selectPage('is_memory = 1') };
 
-export function listVisibleNotifications(database: Database, filter: 'all' | 'memories', parameters: PageParameters & { viewerId: string }): NotificationRow[] {
+export function listVisibleNotifications(
+  database: Database,
+  filter: 'all' | 'memories',
+  parameters: PageParameters & { viewerId: string },
+): NotificationRow[] {
   return database.all(SELECT_PAGES[filter], parameters);
 }
 
 const COUNT_UNREAD = `SELECT count(*) FROM (SELECT 1 ${FROM_NOTIFICATIONS}
   WHERE user_id = :viewerId AND read_at IS NULL AND ${IS_EVENT_VISIBLE} LIMIT :rowLimit)`;
 
-export function countUnreadNotifications(database: Database, parameters: { viewerId: string; rowLimit: number }): number {
+export function countUnreadNotifications(
+  database: Database,
+  parameters: { viewerId: string; rowLimit: number },
+): number {
   return database.pluck<number>(COUNT_UNREAD, parameters)[0] ?? 0;
 }
 
 export function listNotificationPeople(database: Database, personIds: string[]): { id: string; name: string }[] {
-  return database.all('SELECT id, name FROM people WHERE id IN (SELECT value FROM json_each(:personIds))', { personIds: JSON.stringify(personIds) });
+  return database.all('SELECT id, name FROM people WHERE id IN (SELECT value FROM json_each(:personIds))', {
+    personIds: JSON.stringify(personIds),
+  });
 }
 
-export function markNotificationRead(database: Database, parameters: { userId: string; id: string; readAt: string }): boolean {
-  return database.run('UPDATE notifications SET read_at = coalesce(read_at, :readAt) WHERE id = :id AND user_id = :userId', parameters) > 0;
+export function listPreviewMedia(database: Database, mediaIds: string[]): MediaRow[] {
+  return database.all(
+    `SELECT media.id, kind, width, height, thumbhash, duration_sec AS durationSec
+     FROM json_each(:mediaIds) AS requested CROSS JOIN media ON media.id = requested.value`,
+    { mediaIds: JSON.stringify(mediaIds) },
+  );
+}
+
+export function markNotificationRead(
+  database: Database,
+  parameters: { userId: string; id: string; readAt: string },
+): boolean {
+  return (
+    database.run(
+      'UPDATE notifications SET read_at = coalesce(read_at, :readAt) WHERE id = :id AND user_id = :userId',
+      parameters,
+    ) > 0
+  );
 }
 
 export function markAllNotificationsRead(database: Database, parameters: { userId: string; readAt: string }): void {
@@ -65,7 +92,10 @@ export function markAllNotificationsRead(database: Database, parameters: { userI
 }
 
 /** Returns whether any was unread. */
-export function markTargetNotificationsRead(database: Database, parameters: Target & { userId: string; readAt: string }): boolean {
+export function markTargetNotificationsRead(
+  database: Database,
+  parameters: Target & { userId: string; readAt: string },
+): boolean {
   const changedCount = database.run(
     `UPDATE notifications SET read_at = :readAt WHERE user_id = :userId AND read_at IS NULL AND EXISTS (
        SELECT 1 FROM notification_events WHERE seq = notifications.event_seq AND target_type = :type AND target_id = :id)`,

@@ -1,10 +1,10 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
-import { findMedia } from '../../db/repositories/media.js';
 import {
   countUnreadNotifications,
   listNotificationPeople,
+  listPreviewMedia,
   listVisibleNotifications,
   markAllNotificationsRead,
   markNotificationRead,
@@ -22,18 +22,31 @@ const UNREAD_COUNT_LIMIT = 100;
 function loadPeople(context: Context, rows: NotificationRow[]): Map<string | null, Notification['person']> {
   const personIds = [...new Set(rows.map((row) => row.personId))].filter((id) => id !== null);
   const photos = loadMediaByResource(context, 'person', personIds);
-  return new Map(listNotificationPeople(context.database, personIds).map(({ id, name }) => [id, { name, photo: photos.get(id)?.[0] ?? null }]));
+  return new Map(
+    listNotificationPeople(context.database, personIds).map(({ id, name }) => [
+      id,
+      { name, photo: photos.get(id)?.[0] ?? null },
+    ]),
+  );
 }
 
-function loadPreviewMedia(context: Context, mediaId: string | null): Media | null {
-  const media = mediaId === null ? undefined : findMedia(context.database, mediaId);
-  return media ? presentMedia(context, media) : null;
+function loadPreviewMedia(context: Context, rows: NotificationRow[]): Map<string | null, Media> {
+  const mediaIds = rows.map((row) => row.previewMediaId).filter((id) => id !== null);
+  return new Map(listPreviewMedia(context.database, mediaIds).map((row) => [row.id, presentMedia(context, row)]));
 }
 
-export function listNotifications(context: Context, userId: string, request: PageRequest & { filter: 'all' | 'memories' }): Page<Notification> {
-  const rows = listVisibleNotifications(context.database, request.filter, { viewerId: userId, ...toPageParameters(request) });
+export function listNotifications(
+  context: Context,
+  userId: string,
+  request: PageRequest & { filter: 'all' | 'memories' },
+): Page<Notification> {
+  const rows = listVisibleNotifications(context.database, request.filter, {
+    viewerId: userId,
+    ...toPageParameters(request),
+  });
   const page = toPage(rows, request, (row) => row.createdAt);
   const people = loadPeople(context, page.items);
+  const previewMedia = loadPreviewMedia(context, page.items);
   const items = page.items.map((row) => ({
     id: row.id,
     familyId: row.familyId,
@@ -43,7 +56,7 @@ export function listNotifications(context: Context, userId: string, request: Pag
     actorId: row.actorId,
     person: people.get(row.personId) ?? null,
     previewText: row.previewText,
-    previewMedia: loadPreviewMedia(context, row.previewMediaId),
+    previewMedia: previewMedia.get(row.previewMediaId) ?? null,
     target: { type: row.targetType, id: row.targetId },
     count: row.count,
     createdAt: row.createdAt,
@@ -57,7 +70,8 @@ export function getUnreadCount({ database }: Context, userId: string): number {
 }
 
 export function readNotification(context: Context, userId: string, id: string): void {
-  if (!markNotificationRead(context.database, { userId, id, readAt: getTimestamp(context.clock) })) throw createNotFoundError('notification', id);
+  if (!markNotificationRead(context.database, { userId, id, readAt: getTimestamp(context.clock) }))
+    throw createNotFoundError('notification', id);
   announceNotificationChange(context, [userId]);
 }
 
