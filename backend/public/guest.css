@@ -3,6 +3,7 @@
 }
 .hero p {
   margin: 0;
+  text-wrap: balance;
   font-size: 15px;
 }
 .hero.festive {

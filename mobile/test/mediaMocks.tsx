@@ -24,7 +24,7 @@ function createPlayer() {
     pause: jest.fn(),
     release: jest.fn(),
     replaceAsync: async () => undefined,
-    generateThumbnailsAsync: async () => [],
+    generateThumbnailsAsync: () => Promise.reject(new Error('The test device decodes no video.')),
     addListener: () => ({ remove: () => undefined }),
   };
 }

@@ -137,7 +137,7 @@ function composeRemembrance(facts: RecipientFacts, choose: Choose): (string | fa
       `This day is for ${firstName}.`,
       `In loving memory of ${firstName}.`,
     ]),
-    age !== null && `${firstName} was born ${formatCount(age, 'year', 'years')} ago.`,
+    age !== null && `Born ${formatCount(age, 'year', 'years')} ago, and remembered still.`,
     descendants !== '' && `The family tree grew from there, with ${descendants}.`,
     choose('wish', [
       'May the memories bring comfort, and a smile too.',

@@ -73,6 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   sheet: { borderRadius: radii.card, backgroundColor: colors.surface },
   backSheet: { position: 'absolute', inset: 0, opacity: 0.7, boxShadow: shadows.card },
   frontSheet: { padding: spacing.card, paddingBottom: spacing.sm, boxShadow: shadows.raised },
-  content: { minHeight: 200 },
+  content: { minHeight: 240 },
   message: { padding: spacing.sm },
 }));

@@ -73,7 +73,6 @@ export function KeepsakeCard({ card }: { card: BirthdayCard }): ReactNode {
 
   return (
     <Screen header={null} layout="fixed" background={tint}>
-      {isFestive && <ScatteredConfetti height={360} />}
       <Row align="flex-start" gap="none" style={styles.bar}>
         <IconButton icon="x" label={t('common.close')} onPress={navigation.goBack} />
         <Stack grow gap="xs" align="center" style={view === 'grid' ? styles.smallTitle : styles.title}>
@@ -91,6 +90,7 @@ export function KeepsakeCard({ card }: { card: BirthdayCard }): ReactNode {
         />
       </Row>
       <Stack grow gap="none" style={{ marginBottom: insets.bottom }}>
+        {isFestive && view !== 'grid' && <ScatteredConfetti height={220} />}
         {view === 'envelope' && <Envelope card={card} name={name} onOpened={() => setView('pages')} />}
         {view === 'pages' && <EntryPages card={card} />}
         {view === 'grid' && <EntryGrid card={card} />}

@@ -60,7 +60,7 @@ export function useVoiceRecording(maxSeconds: number, onRecorded: (file: LocalFi
     try {
       const durationSec = Math.max(meter.elapsedSec, recorder.getStatus().durationMillis / 1000);
       await recorder.stop();
-      await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+
       if (!recorder.uri) return setState('failed');
       onRecorded({ ...(await files.importFile(recorder.uri)), kind: 'audio', durationSec });
       setState('idle');
@@ -85,6 +85,8 @@ export function useVoiceRecording(maxSeconds: number, onRecorded: (file: LocalFi
     return () => {
       clearInterval(timer);
       subscription.remove();
+      // While recording is allowed, iOS plays sound through the earpiece.
+      setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }).catch(() => undefined);
     };
   }, [state]);
 

@@ -10,7 +10,7 @@ export const cards = {
   bannerDelivered: '{{name}}’s card is here',
   turnsOn: 'Turns {{age}} {{when}}',
   birthdayOn: 'Birthday {{when}}',
-  signedCount: '{{count}} signed',
+  signedCount: '{{count}}\u00A0signed',
   messageInside: 'There’s a message inside',
   sign: 'Sign',
   signed: 'Signed',

@@ -1,0 +1,152 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AUDIO_BYTES, VIDEO_BYTES } from '../../../../test/mediaFiles';
+import { expoAudio, mediaDevice } from '../../../../test/mediaMocks';
+import { createMember, renderApp } from '../../../../test/renderApp';
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+/** Ann, and the open card of Ben, whose birthday is in three days. */
+async function createOpenCard() {
+  const ann = await createMember('Ann');
+  const birthDate = `-${new Date(Date.now() + 3 * 86_400_000).toISOString().slice(4, 10)}`;
+  const ben = await createMember('Ben', { familyId: ann.familyId, birthDate });
+  const [{ id: cardId }] = (await ann.api.get(`${ann.familyPath}/cards`)).data.items;
+  const listEntries = async () =>
+    (await ann.api.get(`/api/cards/${cardId}`)).data.entries.filter(({ kind }) => kind !== 'assistant');
+  return { ann, ben, cardId, listEntries };
+}
+
+async function openCard() {
+  const card = await createOpenCard();
+  return {
+    ...card,
+    ...(await renderApp({ member: card.ann, route: 'BirthdayCard', params: { cardId: card.cardId } })),
+  };
+}
+
+describe('an open card', () => {
+  it('takes a written message', async () => {
+    await openCard();
+
+    await pressButton('Write');
+    await userEvent.paste(await screen.findByLabelText('Your message'), 'Happy birthday, Ben');
+    await pressButton('Add to the card');
+
+    expect(await screen.findByRole('button', { name: 'From Ann. Options' })).toBeOnTheScreen();
+  });
+
+  it('stops a voice note at two minutes and keeps it', async () => {
+    const { services, listEntries } = await openCard();
+    Object.assign(mediaDevice, { recordedUri: services.files.add(AUDIO_BYTES), recordedMillis: 120_000 });
+
+    await pressButton('Voice');
+    await pressButton('Start recording');
+    await screen.findByRole('button', { name: 'Record again' });
+    await pressButton('Add to the card');
+
+    await waitFor(async () => expect(await listEntries()).toMatchObject([{ kind: 'voice' }]));
+  });
+
+  it('takes a video from the camera', async () => {
+    const { services, listEntries } = await openCard();
+    mediaDevice.recordedUri = services.files.add(VIDEO_BYTES);
+
+    for (const name of ['Video', 'Record a video', 'Start recording', 'Stop recording']) await pressButton(name);
+    await screen.findByRole('button', { name: 'Use another video' });
+    await pressButton('Add to the card');
+
+    await waitFor(async () => expect(await listEntries()).toMatchObject([{ kind: 'video' }]));
+  });
+
+  it('offers writing when microphone access is denied', async () => {
+    await openCard();
+    expoAudio.requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+
+    for (const name of ['Voice', 'Start recording', 'Write a message instead']) await pressButton(name);
+
+    expect(await screen.findByLabelText('Your message')).toBeOnTheScreen();
+  });
+
+  it('lets the author edit an entry', async () => {
+    const { ann, cardId, listEntries } = await createOpenCard();
+    await ann.api.post(`/api/cards/${cardId}/entries`, { kind: 'text', text: 'Hapy birthday' });
+    await renderApp({ member: ann, route: 'BirthdayCard', params: { cardId } });
+
+    await pressButton('From Ann. Options');
+    await pressButton('Edit');
+    fireEvent.changeText(await screen.findByLabelText('Your message'), 'Happy birthday');
+    await pressButton('Save');
+
+    await waitFor(async () => expect(await listEntries()).toMatchObject([{ text: 'Happy birthday' }]));
+  });
+
+  it('shares its guest link', async () => {
+    const { services } = await openCard();
+    services.sharing.shareText.mockResolvedValue(undefined);
+
+    await pressButton('Guest link');
+    await pressButton('Share the link');
+
+    expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringMatching(/card for Ben.*\/sign\//));
+  });
+
+  it('is listed under its recipient', async () => {
+    const { ann, ben } = await createOpenCard();
+
+    await renderApp({ member: ann, route: 'PersonCards', params: { personId: ben.personId } });
+
+    expect(await screen.findByRole('button', { name: /^Birthday card, / })).toBeOnTheScreen();
+  });
+});
+
+describe('an entry that arrived too late', () => {
+  it('becomes the draft of a message to the recipient', async () => {
+    const { runtime, services } = await openCard();
+    await pressButton('Write');
+    await userEvent.paste(await screen.findByLabelText('Your message'), 'Sorry I’m late');
+    act(() => services.network.setOnline(false));
+    await pressButton('Add to the card');
+    const { store } = runtime.writeQueue;
+    act(() => void store.setState({ writes: [{ ...store.getState().writes[0], errorCode: 'CARD_CLOSED' }] }));
+    act(() => services.network.setOnline(true));
+
+    await pressButton('Send it to Ben as a message');
+
+    expect(await screen.findByDisplayValue('Sorry I’m late')).toBeOnTheScreen();
+  });
+});
+
+describe('a delivered card', () => {
+  // These tests share the server's clock, so the card is put in the cache.
+  async function openDeliveredCard(changes = {}) {
+    const { ann, cardId } = await createOpenCard();
+    await ann.api.post(`/api/cards/${cardId}/entries`, { kind: 'text', text: 'All my love' });
+    const card = { ...(await ann.api.get(`/api/cards/${cardId}`)).data, status: 'delivered', ...changes };
+    const app = await renderApp({ member: ann });
+    await screen.findByText('Ben’s card is open');
+    act(() => app.services.network.setOnline(false));
+    app.runtime.queryClient.setQueryData(['getCard', { path: { cardId } }], card);
+    act(() => app.navigationRef.navigate('BirthdayCard', { cardId }));
+    return { ...app, cardId };
+  }
+
+  it('comes out of its envelope', async () => {
+    await openDeliveredCard({ isForViewer: true });
+
+    await pressButton('Open the card');
+    fireEvent(await screen.findByTestId('pager'), 'layout', { nativeEvent: { layout: { width: 390, height: 500 } } });
+
+    expect(await screen.findByText('All my love')).toBeOnTheScreen();
+  });
+
+  it('opens an order for a print', async () => {
+    const { navigationRef, cardId } = await openDeliveredCard();
+
+    await pressButton('Print it');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'NewOrder',
+      params: { product: 'card', sourceId: cardId },
+    });
+  });
+});

@@ -1,0 +1,43 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { PHOTO_BYTES, VIDEO_BYTES } from '../../../../test/mediaFiles';
+import { createMember, renderApp } from '../../../../test/renderApp';
+import { uploadFile } from '../../../api/upload';
+
+async function openViewer(kind, bytes) {
+  const app = await renderApp({ member: await createMember('Ann') });
+  const { api, services } = app.runtime;
+  const file = { ...(await services.files.importFile(services.files.add(bytes))), kind };
+  const media = await api.call('getMedia', { path: { mediaId: await uploadFile(api, services.files, file, {}) } });
+  act(() => app.navigationRef.navigate('MediaViewer', { media: [media] }));
+  fireEvent(await screen.findByTestId('pager'), 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
+  return app;
+}
+
+describe('MediaViewerScreen', () => {
+  it('saves the full-resolution photo to the library', async () => {
+    const { services } = await openViewer('photo', PHOTO_BYTES);
+    await screen.findByLabelText('Photo 1 of 1');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Save to your photos' }));
+
+    const download = { url: expect.stringContaining('/full?'), fileName: expect.stringMatching(/\.jpg$/) };
+    await waitFor(() => expect(services.sharing.saveToLibrary).toHaveBeenCalledWith(download));
+  });
+
+  it('explains denied access to the library', async () => {
+    const { services } = await openViewer('photo', PHOTO_BYTES);
+    services.sharing.saveToLibrary.mockResolvedValueOnce(false);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Save to your photos' }));
+
+    expect(await screen.findByText('Linden can’t save to your photos')).toBeOnTheScreen();
+  });
+
+  it('plays a video on a tap', async () => {
+    await openViewer('video', VIDEO_BYTES);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Play video' }));
+
+    expect(await screen.findByTestId('video')).toBeOnTheScreen();
+  });
+});
