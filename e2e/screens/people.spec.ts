@@ -25,7 +25,7 @@ test('tree', async ({ openApp }) => {
   await tapButton(page, 'Daniel Hartley, partner');
   await captureScreen(page, 'people-tree-card-sheet');
   await tapButton(page, 'Close');
-  for (const _step of [1, 2, 3]) {
+  for (let step = 0; step < 2; step++) {
     await tapButton(page, 'Zoom out');
     await page.waitForTimeout(400);
   }

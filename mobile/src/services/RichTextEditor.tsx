@@ -92,5 +92,6 @@ export function RichTextEditor({
     return { toggleFormat: (format) => commands[format](), setLink: editor.setLink, insertImage: editor.setImage };
   });
 
-  return <RichText editor={editor} aria-label={label} />;
+  // `css` already has the phone's text size, which Android would apply a second time.
+  return <RichText editor={editor} aria-label={label} textZoom={100} />;
 }

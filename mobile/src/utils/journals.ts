@@ -35,9 +35,9 @@ export function normalizeLink(text: string): string | null {
 }
 
 /** A webview cannot use the app's bundled fonts, so the editor has the system's serif. */
-export function buildEditorCss({ colors, typography }: Theme): string {
+export function buildEditorCss({ colors, typography }: Theme, fontScale: number): string {
   return `
-    .ProseMirror { padding: 0 20px 32px; color: ${colors.text}; font: ${typography.bookBody.fontSize}px/1.55 Georgia, serif; overflow-wrap: anywhere; }
+    .ProseMirror { padding: 0 20px 32px; color: ${colors.text}; font: calc(${typography.bookBody.fontSize}px * ${fontScale})/1.55 Georgia, serif; overflow-wrap: anywhere; }
     .ProseMirror :is(p, ul, ol, blockquote) { margin: 0.5em 0; min-height: 1.55em; }
     .ProseMirror :is(h1, h2, h3) { margin: 0.9em 0 0.3em; font-size: 1.2em; }
     .ProseMirror blockquote { padding-left: 12px; border-left: 3px solid ${colors.celebration}; }

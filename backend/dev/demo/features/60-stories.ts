@@ -1,5 +1,6 @@
 import type { Theme } from '../../../src/schemas/stories.js';
 import { createAnswer } from '../../../src/services/stories/answers.js';
+import { selectWeeklyPrompt } from '../../../src/services/stories/prompts/index.js';
 import { createPromptRequest } from '../../../src/services/stories/questions.js';
 import { reviewChapter, startReview } from '../../../src/services/stories/reviews.js';
 import type { DevUser } from '../../users.js';
@@ -95,6 +96,15 @@ const OWN_ANSWERS: DemoAnswer[] = [
   ],
 ];
 
+/** The question of the week depends on the date, so these fit any prompt. */
+function listWeeklyAnswers(promptId: string): DemoAnswer[] {
+  return [
+    ['tom', promptId, 'This one takes a pot of tea to tell properly. Helen has her own version, and hers is wrong.'],
+    ['claire', promptId, 'I went through the old albums looking for the answer, and lost a whole evening.'],
+    ['daniel', promptId, 'I have changed my mind three times already. Ask me again at Sunday lunch.'],
+  ];
+}
+
 const seedStories: DemoSeed = async ({ context, familyId, members, profileIds, uploadPhoto, runInPast }) => {
   const { emma, helen, claire } = members;
 
@@ -121,7 +131,8 @@ const seedStories: DemoSeed = async ({ context, familyId, members, profileIds, u
     }
   });
   await addAnswers(HELEN_ANSWERS, 24, helen.personId);
-  await addAnswers(OWN_ANSWERS, 9);
+  await addAnswers(listWeeklyAnswers(selectWeeklyPrompt(context.clock.now()).id), 6);
+  await addAnswers(OWN_ANSWERS, 6);
   await runInPast(3 * 24, () => {
     startReview(context, helen.userId, helen.personId);
     approveChapters(helen, helen.personId, ['childhood', 'school']);

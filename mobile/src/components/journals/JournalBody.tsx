@@ -97,7 +97,7 @@ export function JournalBody({ journal }: { journal: Schemas['Journal'] }): React
 
 const useStyles = createThemedStyles(({ colors, typography }) => ({
   strong: { fontFamily: typography.bookHeading.fontFamily },
-  em: { fontStyle: 'italic' },
+  em: { fontFamily: typography.bookItalic.fontFamily },
   a: { color: colors.primary, textDecorationLine: 'underline' },
   marker: { minWidth: spacing.lg, flexShrink: 0 },
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.celebration },

@@ -4,8 +4,9 @@ import { formatRelation } from '../../utils/relations';
 import { normalizeForSearch } from '../../utils/text';
 import { Button, ListGroup, ListRow, Sheet, Text, TextField } from '../ui';
 import { Avatar, type AvatarSubject } from './Avatar';
+import { PersonName, type BadgeSubject } from './PersonName';
 
-export interface PickablePerson extends AvatarSubject {
+export interface PickablePerson extends AvatarSubject, BadgeSubject {
   id: string;
   relation?: string;
 }
@@ -66,6 +67,7 @@ export function PeoplePicker<Person extends PickablePerson>({
           <ListRow
             key={person.id}
             title={person.name}
+            titleContent={<PersonName person={person} />}
             subtitle={getSubtitle?.(person) ?? (person.relation && formatRelation(t, person.relation))}
             leading={<Avatar person={person} />}
             selection={{ role: isSingleChoice ? 'radio' : 'checkbox', isSelected: selectedIds.includes(person.id) }}

@@ -6,7 +6,7 @@ import type { ColorName, TextVariant, Tone } from '../../theme';
 import { getFirstName } from '../../utils/text';
 import { Icon, Row, Text, type IconName } from '../ui';
 
-type BadgeSubject = Pick<Schemas['Person'], 'kind' | 'isDeceased' | 'isPremium'>;
+export type BadgeSubject = Partial<Pick<Schemas['Person'], 'kind' | 'isDeceased' | 'isPremium'>>;
 
 export const BADGES = {
   premium: { icon: 'star-filled', color: 'celebration', tone: 'celebration' },
@@ -18,7 +18,7 @@ export const BADGES = {
 export type BadgeName = keyof typeof BADGES;
 
 /** The person's badges, the most telling first. */
-export function listBadges({ kind, isDeceased, isPremium }: BadgeSubject): BadgeName[] {
+export function listBadges({ kind = 'placeholder', isDeceased = false, isPremium = false }: BadgeSubject): BadgeName[] {
   const badges: (BadgeName | false)[] = [
     isDeceased && 'memorial',
     kind === 'pet' && 'pet',

@@ -23,10 +23,13 @@ interface PanZoom {
   /** Undefined until the first layout. */
   viewport: Size | undefined;
   measureViewport(event: LayoutChangeEvent): void;
+  /** Content moves with the finger, so the end of a drag can also count as a press on it. */
+  hasJustDragged(): boolean;
   zoomBy(factor: number): void;
   centerOn(point: Point, isAnimated: boolean): void;
 }
 
+const PRESS_SUPPRESSION_MS = 250;
 const MIN_SCALE = 0.25;
 const MAX_SCALE = 2;
 /** How much of the content stays in view at the end of a drag. */
@@ -45,6 +48,7 @@ export function usePanZoom(content: Size): PanZoom {
   const x = useSharedValue(0);
   const y = useSharedValue(0);
   const scale = useSharedValue(1);
+  const lastDragTime = useSharedValue(0);
 
   function getRange(viewportLength: number, contentLength: number): [number, number] {
     'worklet';
@@ -63,10 +67,12 @@ export function usePanZoom(content: Size): PanZoom {
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      lastDragTime.set(Date.now());
       x.set(clamp(x.get() + changeX, ...getRange(width, contentWidth)));
       y.set(clamp(y.get() + changeY, ...getRange(height, contentHeight)));
     })
     .onEnd(({ velocityX, velocityY }) => {
+      lastDragTime.set(Date.now());
       x.set(withDecay({ velocity: velocityX, clamp: getRange(width, contentWidth) }));
       y.set(withDecay({ velocity: velocityY, clamp: getRange(height, contentHeight) }));
     });
@@ -93,6 +99,7 @@ export function usePanZoom(content: Size): PanZoom {
     viewport,
     // A screen that is covered by another can measure as empty.
     measureViewport: ({ nativeEvent: { layout } }) => layout.width > 0 && setViewport(layout),
+    hasJustDragged: () => Date.now() - lastDragTime.get() < PRESS_SUPPRESSION_MS,
     zoomBy: (factor) => moveTo(computeZoom(factor, { x: width / 2, y: height / 2 }), true),
     centerOn(point, isAnimated) {
       const offsets = {

@@ -103,6 +103,7 @@ export const people = {
     message: 'Message {{name}}',
     hasLeft: '{{name}} is no longer on Linden with this family.',
     isBlocked: 'You have blocked {{name}}.',
+    andMore: '{{title}}, and more',
     howRelated: 'How you’re related',
     chainSteps: { parent: 'child of', child: 'parent of', partner: 'partner of', formerPartner: 'former partner of' },
     links: { biography: 'Life story', journals: 'Journals', wishLists: 'Wish lists', cards: 'Cards', posts: 'Posts' },

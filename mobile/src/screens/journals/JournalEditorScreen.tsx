@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIMITS } from '../../api/limits.generated';
@@ -17,6 +17,7 @@ import { buildEditorCss } from '../../utils/journals';
 export function JournalEditorScreen({ route, navigation }: ScreenProps<'JournalEditor'>): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { RichTextEditor } = useServices();
   const { template, journal } = route.params;
   const { initialHtml, content, update, status, isEditingCopy } = useJournalEditor(template, journal);
@@ -60,7 +61,7 @@ export function JournalEditorScreen({ route, navigation }: ScreenProps<'JournalE
           ref={editorRef}
           label={t('journals.bodyLabel')}
           initialHtml={initialHtml}
-          css={buildEditorCss(theme)}
+          css={buildEditorCss(theme, fontScale)}
           onChange={(bodyHtml) => update({ bodyHtml })}
           onSelectionChange={setSelection}
         />

@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
+import { useJournals } from '../../../hooks/journals/useJournals';
+import { useBiographies } from '../../../hooks/stories/useBiography';
 import { ListGroup, ListRow } from '../../ui';
+
+type LinkName = 'biography' | 'journals' | 'wishLists' | 'cards' | 'posts';
 
 /** The person's content in other features. */
 export function ProfileLinks({ profile }: { profile: Schemas['Profile'] }): ReactNode {
@@ -11,11 +15,18 @@ export function ProfileLinks({ profile }: { profile: Schemas['Profile'] }): Reac
   const params = { personId: profile.id };
   const hasProfile = profile.kind !== 'placeholder';
   const isActive = profile.userId !== null || profile.guardianIds.length > 0;
-  const describeLink = (
-    name: 'biography' | 'journals' | 'wishLists' | 'cards' | 'posts',
-  ): { title: string; subtitle: string } => ({
+  const story = useBiographies().data?.items.find((summary) => summary.id === profile.id);
+  const [latestJournal, ...otherJournals] = useJournals(profile.id).data ?? [];
+  const summaries: Partial<Record<LinkName, string>> = {
+    biography:
+      story && `${t('stories.memoryCount', { count: story.answerCount })} · ${t(`stories.statuses.${story.status}`)}`,
+    journals:
+      latestJournal &&
+      (otherJournals.length > 0 ? t('people.profile.andMore', { title: latestJournal.title }) : latestJournal.title),
+  };
+  const describeLink = (name: LinkName): { title: string; subtitle: string } => ({
     title: t(`people.profile.links.${name}`),
-    subtitle: t(`people.profile.linkHints.${name}`),
+    subtitle: summaries[name] ?? t(`people.profile.linkHints.${name}`),
   });
   return (
     <ListGroup>

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { useDirectory } from '../../../hooks/people/useDirectory';
 import { useOpenProfile } from '../../../hooks/people/usePersonActions';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { getFirstName } from '../../../utils/text';
-import { Card, Icon, Stack, Text, Touchable } from '../../ui';
+import { Card, Icon, Row, Text, Touchable } from '../../ui';
 import { Avatar } from '../Avatar';
 
 function ChainPerson({ person, label }: { person: Schemas['Person']; label: string }): ReactNode {
@@ -34,12 +34,12 @@ export function RelationChain({ chain }: { chain: Schemas['Profile']['relationCh
         <ChainPerson person={me} label={t('common.you')} />
         {chain.map(({ step, person }) => (
           <Fragment key={person.id}>
-            <Stack gap="none" align="center" style={styles.step}>
+            <Row gap="xs" style={styles.step}>
               <Text variant="caption" color="textMuted">
                 {t(`people.profile.chainSteps.${step}`)}
               </Text>
-              <Icon name="arrow-right" size={16} color="textMuted" />
-            </Stack>
+              <Icon name="arrow-right" size={14} color="textMuted" />
+            </Row>
             <ChainPerson person={person} label={getFirstName(person.name)} />
           </Fragment>
         ))}
@@ -49,7 +49,7 @@ export function RelationChain({ chain }: { chain: Schemas['Profile']['relationCh
 }
 
 const styles = StyleSheet.create({
-  chain: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  chain: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
   person: { minWidth: 52, maxWidth: 110, alignItems: 'center', gap: spacing.xs },
-  step: { paddingTop: spacing.xs },
+  step: { height: sizes.touchTarget },
 });

@@ -49,7 +49,7 @@ export function TreeChart({ tree, ownPersonId, focus, onFocus, onSelect }: TreeC
   const getPerson = (personId: string): Person => peopleById.get(personId) as Person;
   const focusId = peopleById.has(focus.personId) ? focus.personId : ownPersonId;
   const layout = useMemo(() => computeTreeLayout(tree, focusId), [tree, focusId]);
-  const { gesture, contentStyle, viewport, measureViewport, zoomBy, centerOn } = usePanZoom(layout);
+  const { gesture, contentStyle, viewport, measureViewport, hasJustDragged, zoomBy, centerOn } = usePanZoom(layout);
   const isCentered = useRef(false);
 
   const { x = 0, y = 0 } = layout.cards.find((card) => card.personId === focusId)?.center ?? {};
@@ -75,8 +75,8 @@ export function TreeChart({ tree, ownPersonId, focus, onFocus, onSelect }: TreeC
                 person={getPerson(placement.personId)}
                 placement={placement}
                 isFocus={placement.personId === focusId}
-                onPress={() => onSelect(getPerson(placement.personId))}
-                onExpand={() => onFocus(placement.personId)}
+                onPress={() => !hasJustDragged() && onSelect(getPerson(placement.personId))}
+                onExpand={() => !hasJustDragged() && onFocus(placement.personId)}
               />
             ))}
             {layout.connectors.map((connector, index) => (
