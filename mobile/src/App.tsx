@@ -40,7 +40,12 @@ function SessionRoot({ runtime, navigationRef, overlay }: AppProps): ReactNode {
   const libraryThemes = useMemo(() => ({ paper: toPaperTheme(theme), navigation: toNavigationTheme(theme) }), [theme]);
   useConnection();
   useIncomingLinks();
-  useEffect(() => void runtime.restore(), [runtime]);
+  useEffect(() => {
+    const { system, crashReporter } = runtime.services;
+    void runtime.restore();
+    // Family TV is the one screen that turns sideways, so the manifest cannot fix the orientation.
+    system.lockOrientation('portrait').catch(crashReporter.recordError);
+  }, [runtime]);
 
   // The splash screen stays until the first view is rendered.
   if (!isRestored || !(areFontsLoaded || fontError)) return null;

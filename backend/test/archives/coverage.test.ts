@@ -25,7 +25,13 @@ const NOT_ARCHIVED = {
     'search_documents',
   ],
   'exported as the files of other sections': ['media', 'media_attachments'],
-  'preferences and read state': ['blocks', 'disabled_notification_groups', 'conversation_states', 'yearbook_edits'],
+  'preferences and read state': [
+    'blocks',
+    'disabled_notification_groups',
+    'conversation_states',
+    'assistant_states',
+    'yearbook_edits',
+  ],
   'made by the server': [
     'notifications',
     'notification_events',

@@ -6,12 +6,10 @@ import { createTestApp } from '../support/testApp.js';
 function listScannedTables(connection, sql, tables) {
   const parameters = Object.fromEntries([...sql.matchAll(/:(\w+)/g)].map(([, name]) => [name, null]));
   const steps = connection.prepare(`EXPLAIN QUERY PLAN ${sql}`).all(parameters);
-  const aliases = [...sql.matchAll(/(\w+) AS (\w+)/g)]
-    .filter(([, table]) => tables.includes(table))
-    .map(([, , alias]) => alias);
-  return steps
-    .map(({ detail }) => /^SCAN (\w+)$/.exec(detail.replace(/ USING .*/, ''))?.[1])
-    .filter((name) => [...tables, ...aliases].includes(name));
+  // The plan names a table by its alias, and a subquery's alias can look like a table.
+  const resolveAlias = (name) => new RegExp(`(?:FROM|JOIN) (\\w+) AS ${name}\\b`).exec(sql)?.[1] ?? name;
+  const scannedNames = steps.flatMap(({ detail }) => /^SCAN (\w+)/.exec(detail)?.[1] ?? []);
+  return scannedNames.map(resolveAlias).filter((name) => tables.includes(name));
 }
 
 describe('query plans', () => {

@@ -78,15 +78,19 @@ describe('invalid input', () => {
     );
 
     const failures = new Set();
+    const statusCounts = {};
     for (const operation of operations) {
       const caller = await signInAs(app, emma.email);
       for (const request of listInvalidRequests(operation, buildRequest(operation, findOwnId))) {
         const { status } = await sendRequest(caller, operation, request);
+        statusCounts[status] = (statusCounts[status] ?? 0) + 1;
         if (status >= 500) failures.add(`${operation.id} ${JSON.stringify(request).slice(0, 300)}`);
       }
     }
 
     expect([...failures]).toEqual([]);
+    // Many variants get past validation, so the services are exercised too.
+    expect(statusCounts[200]).toBeGreaterThan(500);
   });
 
   it('is refused with the limit when the body is too large', async () => {

@@ -36,6 +36,7 @@ const EXAMPLE_VALUES = [
   [/^(to|endDate|unlockDate)$/, `${new Date().getFullYear() + 1}-01-15`],
   [/^(from|startDate|date)$/, `${new Date().getFullYear()}-01-01`],
   [/(birth|death)Date$/, '2020-01-01'],
+  [/^local(Start|End)$/, '2040-01-01T10:00'],
   [/^link$/, 'https://example.com'],
   [/^(country|countryCode)$/, 'US'],
   [/Airport$/, 'YYZ'],
@@ -53,7 +54,8 @@ export function findIdTable(name) {
 export function buildExample(schema, name, findId) {
   if (schema.$ref) return buildExample(document.components.schemas[schema.$ref.split('/').at(-1)], name, findId);
   if (schema.anyOf || schema.oneOf) return buildExample((schema.anyOf ?? schema.oneOf)[0], name, findId);
-  if (schema.allOf) return Object.assign({}, ...schema.allOf.map((part) => buildExample(part, name, findId)));
+  if (schema.allOf && !schema.type)
+    return Object.assign({}, ...schema.allOf.map((part) => buildExample(part, name, findId)));
   if (schema.const !== undefined || schema.enum) return schema.const ?? schema.enum[0];
   const type = [schema.type].flat()[0];
   if (type === 'array') return [buildExample(schema.items, name, findId)];
