@@ -23,10 +23,10 @@ const messageSocketHandlers: FastifyPluginAsync = async ({ context }) => {
     return { error: { code, message }, statusCode };
   }
 
-  function handleSend(userId: string, payload: unknown): MessageAcknowledgement {
+  async function handleSend(userId: string, payload: unknown): Promise<MessageAcknowledgement> {
     try {
       const { conversationId, ...input } = parsePayload(messageSendSchema, payload);
-      return { message: sendMessage(context, userId, conversationId, input) };
+      return { message: await context.groupCommit(() => sendMessage(context, userId, conversationId, input)) };
     } catch (error) {
       return reportFailure(error);
     }
@@ -35,8 +35,8 @@ const messageSocketHandlers: FastifyPluginAsync = async ({ context }) => {
   context.realtime.server.on('connection', (socket) => {
     const { userId } = socket.data;
 
-    socket.on('message:send', (payload: unknown, acknowledge: unknown) => {
-      const acknowledgement = handleSend(userId, payload);
+    socket.on('message:send', async (payload: unknown, acknowledge: unknown) => {
+      const acknowledgement = await handleSend(userId, payload);
       if (typeof acknowledge === 'function') acknowledge(acknowledgement);
     });
 

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../src/clock.js';
 import {
   getConversation,
   listConversations,
@@ -6,16 +7,18 @@ import {
 } from '../../../src/services/messages/conversations.js';
 import { sendMessage } from '../../../src/services/messages/messages.js';
 import type { DevUser } from '../../users.js';
-import type { DemoSeed } from '../demo.js';
+import { DEMO_TIME_ZONE, type DemoSeed } from '../demo.js';
 
-type DemoMessage = [hoursAgo: number, sender: DevUser, text: string, pictureName?: string];
+type DemoMessage = [daysAgo: number, localTime: string, sender: DevUser, text: string, pictureName?: string];
 
-const seedMessages: DemoSeed = async ({ context, familyId, members, uploadPhoto, runInPast }) => {
+const seedMessages: DemoSeed = async ({ context, familyId, members, today, uploadPhoto, runInPast }) => {
   const { emma, daniel, helen, walter, claire, tom } = members;
 
   /** Sends the messages, after which `readers` have read them all. */
   async function sendMessages(conversationId: string, readers: DevUser[], messages: DemoMessage[]): Promise<void> {
-    for (const [hoursAgo, sender, text, pictureName] of messages) {
+    for (const [daysAgo, plainTime, sender, text, pictureName] of messages) {
+      const sentAt = today.subtract({ days: daysAgo }).toZonedDateTime({ timeZone: DEMO_TIME_ZONE, plainTime });
+      const hoursAgo = (Date.now() - sentAt.epochMilliseconds) / HOUR_MS;
       const mediaId = pictureName ? await uploadPhoto(sender, pictureName) : undefined;
       await runInPast(hoursAgo, () => sendMessage(context, sender.userId, conversationId, { text, mediaId }));
     }
@@ -27,18 +30,18 @@ const seedMessages: DemoSeed = async ({ context, familyId, members, uploadPhoto,
 
   const familyConversationId = listConversations(context, emma.userId, familyId)[0]?.id ?? '';
   await sendMessages(familyConversationId, Object.values(members), [
-    [27, helen, 'Has everyone found their warm socks? The cabin is beautiful but it is not warm.'],
-    [26.9, daniel, 'Packed. The children have packed six books and no trousers.'],
-    [26.8, walter, 'I’m bringing the good coffee.'],
-    [26.7, tom, 'Then I’m definitely coming.'],
+    [2, '18:04', helen, 'Has everyone found their warm socks? The cabin is beautiful but it is not warm.'],
+    [2, '18:09', daniel, 'Packed. The children have packed six books and no trousers.'],
+    [2, '18:15', walter, 'I’m bringing the good coffee.'],
+    [2, '18:21', tom, 'Then I’m definitely coming.'],
   ]);
   await sendMessages(
     familyConversationId,
     [helen, walter],
     [
-      [0.6, claire, 'Biscuit has packed nothing.', 'dog-dachshund-on-sofa'],
-      [0.5, emma, '@Wren when does Tom land?'],
-      [0.4, emma, 'I’ll pick him up.'],
+      [1, '19:32', claire, 'Biscuit has packed nothing.', 'dog-dachshund-on-sofa'],
+      [1, '19:40', emma, '@Wren when does Tom land?'],
+      [1, '19:41', emma, 'I’ll pick him up.'],
     ],
   );
 
@@ -47,17 +50,17 @@ const seedMessages: DemoSeed = async ({ context, familyId, members, uploadPhoto,
     startWithEmma(claire),
     [emma, claire],
     [
-      [75, claire, 'Have you signed Dad’s card yet?'],
-      [74.8, emma, 'Tonight! Lily wants to sing.'],
+      [2, '12:30', claire, 'Have you signed Dad’s card yet?'],
+      [2, '12:44', emma, 'Tonight! Lily wants to sing.'],
     ],
   );
-  await sendMessages(startWithEmma(daniel), [emma, daniel], [[22, daniel, 'Home by six. Shall I get bread?']]);
+  await sendMessages(startWithEmma(daniel), [emma, daniel], [[1, '16:50', daniel, 'Home by six. Shall I get bread?']]);
   await sendMessages(
     startWithEmma(helen),
     [helen],
     [
-      [3, helen, 'I found your grandmother’s pie recipe.', 'pumpkin-pie'],
-      [2.9, helen, 'Come on Sunday and we’ll make it together.'],
+      [1, '20:05', helen, 'I found your grandmother’s pie recipe.', 'pumpkin-pie'],
+      [1, '20:07', helen, 'Come on Sunday and we’ll make it together.'],
     ],
   );
 };

@@ -146,7 +146,3 @@ export function deleteMessage(context: Context, userId: string, messageId: strin
   }
   removeReportedMessage(context, messageId);
 }
-
-export function removeMessage(context: Context, _viewerId: string, messageId: string): void {
-  removeReportedMessage(context, messageId);
-}

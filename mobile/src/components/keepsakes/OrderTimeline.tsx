@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useServices } from '../../hooks/useRuntime';
+import type { ColorName } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { Button, Card, Icon, ListGroup, ListRow, Sheet, Text, type IconName } from '../ui';
 import { PriceLines } from './PriceLines';
@@ -11,18 +12,19 @@ type Order = Schemas['KeepsakeOrder'];
 interface StepProps {
   title: string;
   icon: IconName;
+  color?: ColorName;
   /** Null for a step that is still to come. */
   reachedAt: string | null;
   detail?: string | null;
   action?: ReactNode;
 }
 
-function Step({ title, icon, reachedAt, detail, action }: StepProps): ReactNode {
+function Step({ title, icon, color = 'success', reachedAt, detail, action }: StepProps): ReactNode {
   return (
     <ListRow
       title={title}
       subtitle={[reachedAt && formatDate(new Date(reachedAt)), detail].filter(Boolean).join(' · ')}
-      leading={<Icon name={reachedAt ? icon : 'circle'} size={24} color={reachedAt ? 'success' : 'connector'} />}
+      leading={<Icon name={reachedAt ? icon : 'circle'} size={24} color={reachedAt ? color : 'connector'} />}
       action={action}
     />
   );
@@ -93,6 +95,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
           <Step
             title={t('keepsakes.statuses.cancelled')}
             icon="x-circle"
+            color="textMuted"
             reachedAt={cancelledAt}
             detail={paidAt && t('keepsakes.refunded')}
           />

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -16,12 +17,11 @@ const PAN_DURATION_MS = 18_000;
 const PAN_DISTANCE = 16;
 const ZOOM = 0.1;
 
-/** A photo that drifts slowly. An upright one is shown whole. */
+/** A whole photo that drifts slowly, over a blur of its own colours. */
 export function Slide({ photo, direction }: { photo: Schemas['Media']; direction: 1 | -1 }): ReactNode {
   const backgroundColor = useTheme().colors.mediaBackground;
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
-  const isWide = (photo.width ?? 0) > (photo.height ?? 0);
 
   useEffect(() => {
     if (isMotionReduced) return;
@@ -33,11 +33,23 @@ export function Slide({ photo, direction }: { photo: Schemas['Media']; direction
   }));
   return (
     <View style={[styles.frame, { backgroundColor }]}>
+      {photo.thumbhash && (
+        <Image
+          placeholder={{ thumbhash: photo.thumbhash }}
+          placeholderContentFit="cover"
+          accessibilityLabel=""
+          style={styles.backdrop}
+        />
+      )}
       <Animated.View style={[styles.fill, motion]}>
-        <MediaImage media={photo} size="display" contentFit={isWide ? 'cover' : 'contain'} style={styles.fill} />
+        <MediaImage media={photo} size="display" contentFit="contain" style={styles.fill} />
       </Animated.View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  backdrop: { position: 'absolute', inset: 0, opacity: 0.5 },
+});
