@@ -31,6 +31,14 @@ describe.runIf(SAMPLE_DIRECTORY)('files from real phones', () => {
     expect(media).toMatchObject({ width: 4032, height: 3024, takenAt: expect.stringMatching(/^20/) });
   });
 
+  it('refuses a truncated HEIC', async () => {
+    const { upload } = await createUploader();
+
+    const refusal = await upload('photo', readSample('iphone-7-gps.heic').subarray(0, 400_000));
+
+    expect(refusal.code).toBe('UNREADABLE_MEDIA');
+  });
+
   it.each(['iphone-7-gps.heic', 'pixel-6-pro-gps.jpg'])('stores %s without metadata', async (fileName) => {
     const { app, upload } = await createUploader();
 

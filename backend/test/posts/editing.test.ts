@@ -31,6 +31,14 @@ describe('editing a post', () => {
     expect([await listFeedTexts(ben), await listFeedTexts(cleo)]).toEqual([['Secret'], []]);
   });
 
+  it('narrows the audience when only viewers are given', async () => {
+    const { ann, ben, cleo, post } = await createFamilyWithPost();
+
+    await ben.patch(post.path, { viewerIds: [ann.userId] });
+
+    expect([await listFeedTexts(ann), await listFeedTexts(cleo)]).toEqual([['Hello'], []]);
+  });
+
   it('withdraws the notification of a member who is taken out of the audience', async () => {
     const { ann, ben, cleo, post } = await createFamilyWithPost();
 

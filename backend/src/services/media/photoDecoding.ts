@@ -20,17 +20,35 @@ export const PHOTO_MIME_TYPES = [
 // Phones write JPEG files that raise harmless warnings. A truncated file is an error.
 export const DECODER_OPTIONS = { autoOrient: true, failOn: 'error', limitInputPixels: LIMITS.photoPixelCount } as const;
 
+const BOX_HEADER_BYTES = 16;
+
 interface Pixels {
   width: number;
   height: number;
   data: Uint8ClampedArray;
 }
 
+/** libheif leaves the tiles of a truncated file blank without an error, so the picture data's length is checked here. */
+function assertPictureDataIsWhole(file: Buffer): void {
+  // A box starts with a 32-bit size and its type. Size 1 means that a 64-bit size follows; 0, the rest of the file.
+  for (let offset = 0; offset + BOX_HEADER_BYTES <= file.length;) {
+    const shortSize = file.readUInt32BE(offset);
+    const size = shortSize === 1 ? Number(file.readBigUInt64BE(offset + 8)) : shortSize;
+    if (size === 0) return;
+    if (file.toString('latin1', offset + 4, offset + 8) === 'mdat' && offset + size > file.length) {
+      throw new Error(`The picture data ends at byte ${offset + size}; the file has ${file.length} bytes.`);
+    }
+    offset += size;
+  }
+}
+
 /** sharp's build has no HEVC decoder. libheif applies the file's rotation. */
 export async function decodeHeic(path: string): Promise<Pixels> {
+  const buffer = await readFile(path);
+  assertPictureDataIsWhole(buffer);
   // Loading the module compiles its WebAssembly, which only the worker thread needs.
   const { default: decode } = await import('heic-decode');
-  return decode({ buffer: await readFile(path) });
+  return decode({ buffer });
 }
 
 const decodeHeicTask = defineWorkerTask(import.meta.url, decodeHeic);

@@ -78,7 +78,9 @@ export function updatePost(context: Context, userId: string, postId: string, cha
     if (post.authorId !== userId) throw createForbiddenError(`The caller is not the author of post "${postId}".`);
     const resource = { type: 'post', id: postId } as const;
     const previousMediaIds = loadMedia(context, resource).map((media) => media.id);
-    const { text = post.text, mediaIds = previousMediaIds, audience = post.audience } = changes;
+    const { text = post.text, mediaIds = previousMediaIds } = changes;
+    // Naming viewers without an audience must not leave the post visible to everyone.
+    const audience = changes.audience ?? (changes.viewerIds?.length ? 'selected' : post.audience);
     assertHasContent({ text, mediaIds });
 
     const isContentChanged = text !== post.text || mediaIds.join() !== previousMediaIds.join();
@@ -91,7 +93,7 @@ export function updatePost(context: Context, userId: string, postId: string, cha
       editedAt: isContentChanged ? getTimestamp(context.clock) : post.editedAt,
     });
     attachPostMedia(context, userId, postId, mediaIds);
-    const addedUserIds = replaceViewers(context, post, changes);
+    const addedUserIds = replaceViewers(context, post, { ...changes, audience });
 
     if (audience === 'selected') withdrawNotifications(context, resource);
     if (addedUserIds.length > 0) context.jobs.raise(postAudienceWidened, { postId, authorId: userId, addedUserIds });

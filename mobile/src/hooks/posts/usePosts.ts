@@ -1,6 +1,7 @@
 import type { ApiRequest, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
 import type { QueuedWrite } from '../../stores/writeStore';
+import { useDirectory } from '../people/useDirectory';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
 import { useDraft, type Draft } from '../useDraft';
 import { useRuntime } from '../useRuntime';
@@ -40,8 +41,8 @@ export function usePost(postId: string): Pick<ApiQuery<'getPost'>, 'data' | 'err
   return { data: data ?? findCachedPost(queryClient, postId), error, isPaused, refetch };
 }
 
-export function usePostDraft(): Draft<PostForm> {
-  return useDraft(`post:${useMembership().familyId}`, EMPTY_FORM);
+export function usePostDraft(isMemory = false): Draft<PostForm> {
+  return useDraft(`post:${useMembership().familyId}`, { ...EMPTY_FORM, isMemory });
 }
 
 function toRequestBody({ text, media, audience, viewerIds, isMemory }: PostForm): ApiRequest<'createPost'>['body'] {
@@ -51,8 +52,13 @@ function toRequestBody({ text, media, audience, viewerIds, isMemory }: PostForm)
 export function useCreatePost(): (form: PostForm) => void {
   const { familyId } = useMembership();
   const write = useWrite('createPost', POST_OPERATIONS);
-  return (form) =>
-    write.enqueue({ path: { familyId }, body: toRequestBody(form) }, { summary: form.text, media: form.media });
+  const { me, findByUserId } = useDirectory();
+  return (form) => {
+    // A viewer in an old draft may have left the family since.
+    const viewerIds = me ? form.viewerIds.filter(findByUserId) : form.viewerIds;
+    const body = toRequestBody({ ...form, viewerIds });
+    write.enqueue({ path: { familyId }, body }, { summary: form.text, media: form.media });
+  };
 }
 
 export function useUpdatePost(postId: string): Pick<Write<'updatePost'>, 'isPending' | 'error'> & {

@@ -5,7 +5,7 @@ import { PostDetailScreen } from '../../screens/posts/PostDetailScreen';
 import type { FeatureModule } from '../feature';
 
 export type PostRoutes = {
-  Composer: undefined;
+  Composer: { isMemory: boolean } | undefined;
   EditPost: { postId: string };
   PostDetail: { postId: string };
   PersonPosts: { personId: string };

@@ -5,10 +5,10 @@ import { Button, HeaderAction, Screen, useFeedback } from '../../components/ui';
 import { useCreatePost, usePostDraft } from '../../hooks/posts/usePosts';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function ComposerScreen({ navigation }: ScreenProps<'Composer'>): ReactNode {
+export function ComposerScreen({ route, navigation }: ScreenProps<'Composer'>): ReactNode {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
-  const draft = usePostDraft();
+  const draft = usePostDraft(route.params?.isMemory);
   const createPost = useCreatePost();
   const form = draft.value;
 

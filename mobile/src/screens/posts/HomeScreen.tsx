@@ -9,6 +9,7 @@ import { PhotoGrid } from '../../components/posts/PhotoGrid';
 import { PostCard } from '../../components/posts/PostCard';
 import { QueuedPosts } from '../../components/posts/QueuedPosts';
 import { CardSkeleton, ChipRow, EmptyState, FloatingButton, PagedList, Screen } from '../../components/ui';
+import { useFeedScroll } from '../../hooks/posts/useFeedScroll';
 import { useFeedUpdates } from '../../hooks/posts/useFeedUpdates';
 import { useFeed, type FeedFilter } from '../../hooks/posts/usePosts';
 
@@ -22,7 +23,8 @@ export function HomeScreen(): ReactNode {
   const [filter, setFilter] = useState<FeedFilter>('all');
   const feed = useFeed(filter);
   const reportScroll = useFeedUpdates();
-  const openComposer = (): void => navigation.navigate('Composer');
+  const list = useFeedScroll();
+  const openComposer = (): void => navigation.navigate('Composer', { isMemory: filter === 'memories' });
   const postCount = feed.data?.length ?? Infinity;
 
   const header = (
@@ -58,6 +60,7 @@ export function HomeScreen(): ReactNode {
       ) : (
         <PagedList
           key={filter}
+          ref={list}
           query={feed}
           items={feed.data}
           header={header}
