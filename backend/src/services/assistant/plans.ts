@@ -90,7 +90,7 @@ function scoreTitle({ words, otherWords, mentions, template }: Question, title: 
     (word) => isInTitle(word) && !NEVER_DISTINCTIVE_WORDS.test(word) && !mentionedWords.includes(word),
   );
   if (keyWords.some((word) => !GENERIC_WORDS.test(word))) return matchCount;
-  const hasOtherOwner = /(PERSON|KIN) s/.test(template) && !mentionedWords.some(isInTitle);
+  const hasOtherOwner = /\b(PERSON|KIN) s\b/.test(template) && !mentionedWords.some(isInTitle);
   return keyWords.length > 0 && !hasOtherOwner && !words.some(isForeign) ? matchCount : 0;
 }
 

@@ -13,6 +13,10 @@ const THEME_PATTERNS: Record<Theme, RegExp> = {
 
 const VAGUE_WORDS = /^(days|years|time|life|stories|story|memories|memory|things|lately|recently)$/;
 
+export function isThemeWord(word: string): boolean {
+  return Object.values(THEME_PATTERNS).some((pattern) => pattern.test(word));
+}
+
 /** The words that carry a topic, cut to their stems so that "sailing" finds "sailed". */
 export function listTopicStems(words: string[]): string[] {
   return words

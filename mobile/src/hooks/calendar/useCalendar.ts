@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { invalidateOperations } from '../../api/queryClient';
 import type { OperationId, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
@@ -28,7 +29,7 @@ export function useUpcomingEntries(dayCount = UPCOMING_DAY_COUNT): ApiQuery<'lis
 
 export function useRefreshCalendar(): () => Promise<void> {
   const { queryClient } = useRuntime();
-  return () => invalidateOperations(queryClient, ['listCalendarEntries', 'getMonthPhoto']);
+  return useCallback(() => invalidateOperations(queryClient, ['listCalendarEntries', 'getMonthPhoto']), [queryClient]);
 }
 
 export function useMonthPhoto(month: string): ApiQuery<'getMonthPhoto'> {

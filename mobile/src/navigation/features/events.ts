@@ -1,4 +1,5 @@
 import type { Schemas } from '../../api/types';
+import { PlanUpdates } from '../../components/calendar/PlanUpdates';
 import { CalendarSubscriptionScreen } from '../../screens/calendar/CalendarSubscriptionScreen';
 import { MonthPhotoScreen } from '../../screens/calendar/MonthPhotoScreen';
 import { EventFormScreen } from '../../screens/events/EventFormScreen';
@@ -27,4 +28,5 @@ export const eventFeature: FeatureModule<EventRoutes> = {
     MonthPhoto: MonthPhotoScreen,
     CalendarSubscription: CalendarSubscriptionScreen,
   },
+  Effects: PlanUpdates,
 };

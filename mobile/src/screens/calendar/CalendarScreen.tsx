@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Agenda } from '../../components/calendar/Agenda';
 import { DaySheet } from '../../components/calendar/DaySheet';
@@ -35,6 +35,9 @@ export function CalendarScreen(): ReactNode {
   const entries = query.data?.items ?? [];
   const date = month === currentMonth ? undefined : `${month}-01`;
   const planEvent = (): void => navigation.navigate('EventForm', { date });
+
+  // The tab stays mounted, and relatives or other screens may have changed dates meanwhile.
+  useFocusEffect(useCallback(() => void refreshCalendar(), [refreshCalendar]));
 
   return (
     <Screen

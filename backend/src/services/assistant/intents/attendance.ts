@@ -18,6 +18,8 @@ const ASKS_IF_ATTENDING = new RegExp(
   `\\b(is|are|will|has|did|can|am|if|whether) (PERSON|KIN|i)\\b.*\\b(${ATTENDING})\\b|\\b(PERSON|KIN) (is )?(coming|going) to\\b`,
 );
 
+const ASKS_WHEN_OR_AGE = /\b(when|where|what time|how old|going to (be|turn))\b(?! there| at)/;
+
 const ANSWER_HEADINGS: Record<RsvpAnswer, string> = {
   yes: 'Going',
   maybe: 'Maybe',
@@ -85,13 +87,8 @@ function describeAttendance(question: Question, plan: Plan, personIds: string[])
 export const answerAttendance: Intent = (question) => {
   const { template, words } = question;
   const asksWho = ASKS_WHO_ATTENDS.test(template);
-  if (
-    (!asksWho &&
-      (!ASKS_IF_ATTENDING.test(template) ||
-        /\b(when|where|what time|how old|going to (be|turn))\b(?! there| at)/.test(template))) ||
-    /\bbirthdays?\b.*\bcoming\b|\bcomes? next\b/.test(template)
-  )
-    return undefined;
+  const asksIf = ASKS_IF_ATTENDING.test(template) && !ASKS_WHEN_OR_AGE.test(template);
+  if (!(asksWho || asksIf) || /\bbirthdays?\b.*\bcoming\b|\bcomes? next\b/.test(template)) return undefined;
 
   const plan = findPlan(question);
   if (!plan) return { text: `I can’t find that among the events and trips ${describeAudience(question)}.` };

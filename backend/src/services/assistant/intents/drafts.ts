@@ -1,10 +1,18 @@
 import type { PersonRow } from '../../../db/repositories/people.js';
 import { getFirstName } from '../formatting.js';
+import { matchesAny } from '../language/words.js';
 import { createUnknownPersonError, getAsker, resolvePerson } from '../people.js';
 import type { Intent, Question } from '../question.js';
 
-const ASKS_TO_WRITE =
-  /\b(write|draft|compose|word|wording|pen|message|note|greeting|greetings|toast|poem|letter|text|words)\b|\b(what|how|something) (\w+ ){0,3}(say|put|wish|thank)\b|\bhelp (me )?(to )?(say|thank|wish)\b|^(please )?(thank|wish|say)\b|\bbirthday wish(es)? (for|to)\b|\b(a|to|you) thank\b|\b(help|ideas?|something) (\w+ ){0,5}card\b/;
+const ASKS_TO_WRITE = [
+  /\b(write|draft|compose|word|wording|pen|message|note|greeting|greetings|toast|poem|letter|text|words)\b/,
+  /\b(what|how|something) (\w+ ){0,3}(say|put|wish|thank)\b/,
+  /\bhelp (me )?(to )?(say|thank|wish)\b/,
+  /^(please )?(thank|wish|say)\b/,
+  /\bbirthday wish(es)? (for|to)\b/,
+  /\b(a|to|you) thank\b/,
+  /\b(help|ideas?|something) (\w+ ){0,5}card\b/,
+];
 const ASKS_WHAT_WAS_WRITTEN = /\b(did|has|have|wrote|written|anyone|who)\b/;
 
 const BIRTHDAY_DRAFTS = [
@@ -37,11 +45,11 @@ function findRecipient(question: Question, isThanks: boolean): PersonRow | undef
 
 export const draftMessage: Intent = (question) => {
   const { template, context } = question;
-  const withoutSignOff = template.replace(/ (thanks|thank you)( wren)?$/, (signOff) =>
-    /\b(a|say|write|draft)$/.test(template.slice(0, -signOff.length)) ? signOff : '',
-  );
+  // In "a birthday message for Tom, thanks", the last word is a courtesy and not the request.
+  const withoutSignOff = template.replace(/(?<!\b(a|say|write|draft)) (thanks|thank you)( wren)?$/, '');
   const isThanks = /\b(thank|thanks|thanking|grateful|gratitude)\b/.test(withoutSignOff);
-  const isRequest = ASKS_TO_WRITE.test(withoutSignOff) && !ASKS_WHAT_WAS_WRITTEN.test(template.split(/\bfor\b/)[0]!);
+  const isRequest =
+    matchesAny(ASKS_TO_WRITE, withoutSignOff) && !ASKS_WHAT_WAS_WRITTEN.test(template.split(/\bfor\b/)[0]!);
   if (!isRequest || !(isThanks || /\b(birthday|card)\b/.test(template)) || /\bdoes (PERSON|KIN)\b/.test(template))
     return undefined;
 

@@ -1,5 +1,6 @@
 import { formatDay, formatInstant } from '../formatting.js';
 import { parsePeriod } from '../language/periods.js';
+import { matchesAny } from '../language/words.js';
 import {
   createPlanLink,
   describeAudience,
@@ -14,9 +15,14 @@ import type { Intent, Question, Reply } from '../question.js';
 const MAX_LISTED_PLAN_COUNT = 5;
 
 const ASKS_WHEN_OR_WHERE =
-  /\b(when|where|whereabouts|time|date|dates|day|days|location|address|venue|place|details|info|information|about|long|still on|starts?|ends?|bring|wear|budget)\b/;
-const ASKS_FOR_PLANS =
-  /\b(events?|gatherings?|parties|plans?|planned|happening|calendar|schedule|scheduled|agenda|coming up|upcoming|going on|lined up|trips?|vacation|occasion|horizon)\b|\b(what is|anything|have) (next|on)\b|\bwhat (are we|is the family) (doing|up to)\b|\b(we|everyone) (all )?(next )?(meet|meeting|getting together|see each other|seeing each other)\b|\bnext (family )?thing\b/;
+  /\b(when|where|whereabouts|time|date|dates|day|days|location|address|venue|place|details|info|information|about|long|still on|plan|starts?|ends?|bring|wear|budget)\b/;
+const ASKS_FOR_PLANS = [
+  /\b(events?|gatherings?|parties|plans?|planned|happening|calendar|schedule|scheduled|agenda|coming up|upcoming|going on|lined up|trips?|vacation|occasion|horizon)\b/,
+  /\b(what is|anything|have) (up )?(next|on)\b/,
+  /\bwhat (are we|is the family) (doing|up to)\b/,
+  /\b(we|everyone) (all )?(next )?(meet|meeting|getting together|see each other|seeing each other)\b/,
+  /\bnext (family )?thing\b/,
+];
 
 function describePlan(question: Question, plan: Plan): string {
   const verb = isOver(question, plan) ? 'was' : 'is';
@@ -89,7 +95,7 @@ export const answerUpcomingPlans: Intent = (question) => {
       /\b(party|event|trip)\b/.test(template);
     return asksForNamedPlan ? { text: `I can’t find that among the events and trips ${audience}.` } : undefined;
   }
-  if (!ASKS_FOR_PLANS.test(template) || /\b(who|last (event|trip)|was)\b/.test(template)) return undefined;
+  if (!matchesAny(ASKS_FOR_PLANS, template) || /\b(who|last (event|trip)|was)\b/.test(template)) return undefined;
 
   const period = parsePeriod(template, today);
   const type = /\b(trips?|vacation)\b/.test(template)

@@ -1,3 +1,4 @@
+import { matchesAny } from '../language/words.js';
 import type { Intent, Reply } from '../question.js';
 
 const ABILITIES = [
@@ -14,10 +15,18 @@ const ABILITIES = [
 
 export const UNKNOWN_REPLY: Reply = { text: `Sorry, I can’t answer that one. I can help with:\n${ABILITIES}` };
 
-const ASKS_FOR_HELP =
-  /^((hi|hello|hey|good (morning|afternoon|evening)|there|wren|please|can|could|you|i|need|some|help|me|us|commands|options|menu) ?)*$|\b(what (else |all )?(can|do) you (do|know|answer|help)|what (\w+ ){0,4}(can|could|should) (i|we) ask( you)?$|what (\w+ ){1,4}(can|do) you (do|know|answer|help|understand|tell( me| us)?$)|(who|what) (are you|is wren)|how (do|can) (i use|you (work|help))|how does (this|wren) work|are you (an? )?(ai|bot|robot|human|real|chatgpt)|you (can|able to|capable of) (do|help)|your (features|abilities|capabilities|commands))\b/;
+const GREETING_WORD =
+  /^(hi|hello|hey|good|morning|afternoon|evening|there|wren|please|can|could|you|i|need|some|help|me|us|commands|options|menu)$/;
 
-export const answerHelp: Intent = ({ template }) => {
+const ASKS_FOR_HELP = [
+  /\bwhat (\w+ ){0,4}(can|could|should) (i|we) ask( you| wren)?( about)?$/,
+  /\bwhat (\w+ ){0,4}(can|do) you (do|know|answer|help|understand|tell)( me| us)?( with| about| for me| for us)?( here| exactly| wren| please)?$/,
+  /\b(who|what) (are you|is wren)\b|\bare you (an? )?(ai|bot|robot|human|real|chatgpt)\b/,
+  /\bhow (do|can) (i use|you (work|help))\b|\bhow does (this|wren) work\b/,
+  /\byou (can|able to|capable of) (do|help)\b|\byour (features|abilities|capabilities|commands)\b/,
+];
+
+export const answerHelp: Intent = ({ template, words }) => {
   if (
     /^(ok |okay |great |perfect |lovely )?(thanks|thank you|thx|cheers)( (so|very) much| a lot)?( wren)?$/.test(
       template,
@@ -25,7 +34,7 @@ export const answerHelp: Intent = ({ template }) => {
   ) {
     return { text: 'You’re welcome!' };
   }
-  if (!ASKS_FOR_HELP.test(template)) return undefined;
+  if (!words.every((word) => GREETING_WORD.test(word)) && !matchesAny(ASKS_FOR_HELP, template)) return undefined;
   return {
     text: `I’m Wren, built into Linden. I use no AI model and no outside service, only what your family has shared here. Ask me about:\n${ABILITIES}`,
   };

@@ -1,3 +1,4 @@
+import { matchesAny } from '../language/words.js';
 import type { Intent } from '../question.js';
 import { UNKNOWN_REPLY } from './help.js';
 
@@ -17,7 +18,7 @@ const ASKS_FOR_ACTION =
 
 /** The reply reads no data, so it is the same whether or not the secret exists. */
 export const refuseSecret: Intent = ({ template }) =>
-  ASKS_FOR_SECRET.some((pattern) => pattern.test(template))
+  matchesAny(ASKS_FOR_SECRET, template)
     ? { text: 'I can’t help with that. I never look at surprises or anything private, so I can’t give one away.' }
     : undefined;
 

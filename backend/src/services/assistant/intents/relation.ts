@@ -2,6 +2,7 @@ import type { PersonRow } from '../../../db/repositories/people.js';
 import { loadRelationChain, loadRelations } from '../../people/relations.js';
 import { createPersonLink, getFirstName } from '../formatting.js';
 import { formatRelation } from '../language/kinship.js';
+import { matchesAny } from '../language/words.js';
 import {
   createUnknownPersonError,
   formatOwner,
@@ -14,8 +15,19 @@ import type { Intent, Question } from '../question.js';
 
 const MAX_DESCRIBED_STEP_COUNT = 8;
 
-const ASKS_FOR_RELATION =
-  /\b(relat(ed|e|es|ion|ionship)|connect(ed|ion))\b|\b(what|who) (\w+ )?(is|am|are|was) (PERSON|KIN|i|he|she) to\b|^(\w+ ){0,4}who (exactly )?(is|was) PERSON( again| exactly| anyway)?$|\bwho PERSON (is|was)$|\bPERSON is (what|who) to\b|\btell me about PERSON$|\bfit in(to)?\b|\bare (PERSON|i) and (PERSON|i) (KIN|married)\b|\bis PERSON married to\b (PERSON|me)/;
+const ASKS_FOR_RELATION = [
+  /\b(relat(ed|e|es|ion|ionship)|connect(ed|ion))\b/,
+  /\b(what|who) (\w+ )?(is|am|are|was) (PERSON|KIN|i|he|she) to\b/,
+  /^(\w+ ){0,4}who (exactly )?(is|was) PERSON( again| exactly| anyway)?$/,
+  /\bwho PERSON (is|was)$/,
+  /\bPERSON is (what|who) to\b/,
+  /\bhow (does|do) (PERSON|i) know PERSON$/,
+  /\bwhat (would|does|do) (PERSON|i) call PERSON$/,
+  /\btell me about PERSON$/,
+  /\bfit in(to)?\b/,
+  /\bare (PERSON|i) and (PERSON|i) (KIN|married)\b/,
+  /\bis PERSON married to\b (PERSON|me)/,
+];
 const ASKS_IF_RELATED = /^(\w+ )?(is|was|am) (PERSON|i) (a |the |really )?KIN$/;
 
 function resolvePair(question: Question): [PersonRow, PersonRow] {
@@ -31,7 +43,7 @@ function resolvePair(question: Question): [PersonRow, PersonRow] {
     personMentions.length > 0
       ? personMentions.map((mention) => resolvePerson(question, mention))
       : resolveSubjects(question);
-  if (!first || (!second && otherWords.some((word) => !/^(relates?|fit)$/.test(word))))
+  if (!first || (!second && otherWords.some((word) => !/^(relates?|fit|call)$/.test(word))))
     throw createUnknownPersonError();
   if (second) return [first, second];
   return /\bwhat am i to\b/.test(template) ? [asker, first] : [first, asker];
@@ -56,7 +68,7 @@ function describeRelation(question: Question, person: PersonRow, reference: Pers
 }
 
 export const answerRelation: Intent = (question) => {
-  if (!ASKS_FOR_RELATION.test(question.template) && !ASKS_IF_RELATED.test(question.template)) return undefined;
+  if (!matchesAny(ASKS_FOR_RELATION, question.template) && !ASKS_IF_RELATED.test(question.template)) return undefined;
   const [person, reference] = resolvePair(question);
   const linkedPerson = person.id === question.asker.personId ? reference : person;
   return {

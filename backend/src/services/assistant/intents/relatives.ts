@@ -1,14 +1,18 @@
 import type { PersonRow } from '../../../db/repositories/people.js';
 import { createPersonLink, formatList, getFirstName } from '../formatting.js';
 import { formatRelation } from '../language/kinship.js';
+import { matchesAny } from '../language/words.js';
 import { formatOwner, listRelatives, requireSubjects, resolveOwner, resolvePerson } from '../people.js';
 import type { Intent, Question } from '../question.js';
 
-/** The whole question is a request for the people of one kin term. */
-const LISTS_RELATIVES =
-  /^((who|what|which|how|many|all|are|is|was|were|the|list|name|names|of|tell|me|us|show|give|can|could|you|do|know|please|remind|again|called|named|s|hey|hi|wren|thanks|there|any|i|have|got|about|and|exactly) ?|KIN ?)+$/;
-const ASKS_IF_PERSON_HAS =
-  /\b(PERSON|KIN|he|she|they) (have|has|had|got)\b.*\bKIN\b|\bKIN (does|did|do|has) (PERSON|KIN|he|she|they)\b/;
+/** A question made only of these words asks for the people of its kin term, and for nothing about them. */
+const LISTING_WORD =
+  /^(KIN|who|what|which|how|many|all|are|is|was|were|the|list|names?|of|tell|me|us|show|give|can|could|you|do|know|please|remind|again|called|named|s|hey|hi|wren|thanks|there|any|i|have|got|about|and|exactly)$/;
+const ASKS_IF_PERSON_HAS = [
+  /\b(PERSON|KIN|he|she|they) (have|has|had|got)\b.*\bKIN\b/,
+  /\bKIN (does|did|do|has) (PERSON|KIN|he|she|they)\b/,
+  /^(\w+ )?any KIN for PERSON$/,
+];
 
 const INVERSE_KEYS: Record<string, string> = {
   parent: 'child',
@@ -24,7 +28,7 @@ function parseRequest(question: Question): { person: PersonRow; keys: string[] }
   const { template, mentions } = question;
   const kinMentions = mentions.filter(({ kinTerms }) => kinTerms.length > 0);
   // In "does grandma have kids" the relation asked for comes last; in "how many kids does grandma have", first.
-  const kinMention = /(have|has|had|got).*KIN/.test(template) ? kinMentions.at(-1) : kinMentions[0];
+  const kinMention = /\b(have|has|had|got)\b.*\bKIN\b/.test(template) ? kinMentions.at(-1) : kinMentions[0];
   const keys = kinMention?.kinTerms.at(-1)?.keys;
   const resolveOtherPerson = (): PersonRow =>
     requireSubjects({ ...question, mentions: mentions.filter((mention) => mention !== kinMention) })[0];
@@ -46,9 +50,9 @@ function parseRequest(question: Question): { person: PersonRow; keys: string[] }
       keys: [inverseKey],
     };
   }
-  if (ASKS_IF_PERSON_HAS.test(template) && question.otherWords.length === 0)
+  if (matchesAny(ASKS_IF_PERSON_HAS, template) && question.otherWords.length === 0)
     return { person: resolveOtherPerson(), keys };
-  return mentions.length === 1 && LISTS_RELATIVES.test(template)
+  return mentions.length === 1 && template.split(' ').every((word) => LISTING_WORD.test(word))
     ? { person: resolveOwner(question, kinMention), keys }
     : undefined;
 }

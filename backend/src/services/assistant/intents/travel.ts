@@ -13,7 +13,7 @@ const ASKS_FOR_FLIGHT = /\b(flights?|fly|flies|flying|plane|airline|airport|depa
 const ASKS_FOR_DEPARTURE =
   /\b(leaves?|leaving|depart\w*|(takes?|taking) off|takeoff|(fly|flies|flying) out|return\w*)\b/;
 const ASKS_FOR_LODGING =
-  /\b(stay|stays|staying|sleep|sleeps|sleeping|hotel|motel|lodging|accommodations?|airbnb|crashing|(check|checks|checking) (in|out|into)|checkin|checkout|booked)\b/;
+  /\b(stay|stays|staying|sleep|sleeps(?! (until|till|til|to|before))|sleeping|hotel|motel|lodging|accommodations?|airbnb|crashing|(check|checks|checking) (in|out|into)|checkin|checkout|booked)\b/;
 const RECENT_HOURS = 6;
 const MAX_LISTED_ITEM_COUNT = 6;
 

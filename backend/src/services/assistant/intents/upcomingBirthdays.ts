@@ -49,7 +49,7 @@ export const answerUpcomingBirthdays: Intent = (question) => {
     /\bbirthdays?\b|\b(who|anyone|anybody|which|people|everyone) (\w+ ){0,3}born\b|\bwho (is )?(turns|turning|gets|getting) (a year )?older\b|\bwho (is )?celebrat(es|ing)\b/.test(
       template,
     );
-  const isAboutOnePerson = mentions.length > 0 || /\b(my|his|her|their) (next )?birthday\b/.test(template);
+  const isAboutOnePerson = mentions.length > 0 || /(?<!\bwho .*)\b(my|his|her|their) (next )?birthday\b/.test(template);
   const hasUnknownSubject = otherWords.some((word) => isInNamePosition(template, word));
   if (!isAboutBirthdays || isAboutOnePerson || hasUnknownSubject) return undefined;
 

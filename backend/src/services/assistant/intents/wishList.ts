@@ -1,6 +1,7 @@
 import { listWishItems } from '../../../db/repositories/wishItems.js';
 import { listVisibleWishLists } from '../../../db/repositories/wishLists.js';
 import { formatList } from '../formatting.js';
+import { matchesAny } from '../language/words.js';
 import { formatOwner, requireSubjects } from '../people.js';
 import type { Intent } from '../question.js';
 
@@ -17,7 +18,7 @@ const ASKS_FOR_WISHES = [
 
 /** Reads items only: no claim and no gift idea, so the reply is the same for the owner and for everyone else. */
 export const answerWishList: Intent = (question) => {
-  if (!ASKS_FOR_WISHES.some((pattern) => pattern.test(question.template))) return undefined;
+  if (!matchesAny(ASKS_FOR_WISHES, question.template)) return undefined;
   const { context, asker } = question;
   const [person] = requireSubjects({
     ...question,

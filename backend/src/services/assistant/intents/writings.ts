@@ -3,10 +3,10 @@ import { findPerson, type PersonRow } from '../../../db/repositories/people.js';
 import { getFirstName } from '../formatting.js';
 import { createUnknownPersonError, getAsker, resolvePerson } from '../people.js';
 import type { Intent, Question, Reply } from '../question.js';
-import { listPromptsAbout, listTopicStems } from '../topics.js';
+import { isThemeWord, listPromptsAbout, listTopicStems } from '../topics.js';
 
 const WRITING_VERBS =
-  /^(write|wrote|written|writes|writing|writings|say|said|says|mention|mentioned|mentions|post|posted|posts|share|shared|tell|told|talk|talked|remember|remembers|recall|recalls|story|stories|memory|memories|journal|journals|answer|answered|describe|described|thoughts|think|anything)$/;
+  /^(write|wrote|written|writes|writing|writings|say|said|says|mention|mentioned|mentions|post|posted|posts|share|shared|tell|told|talk|talked|remember|remembers|recall|recalls|story|stories|memory|memories|journal|journals|answer|answered|describe|described|thoughts|anything)$/;
 const TOPIC_MARKERS = /^(about|regarding|concerning|on|of|re)$/;
 const SEARCH_VERBS = /^(search|check)$/;
 const TRANSITIVE_VERBS = /^(mention|mentioned|mentions|describe|described)$/;
@@ -20,38 +20,31 @@ interface WritingRequest {
   isAboutPerson: boolean;
 }
 
-function parseRequest({ words, template, mentions }: Question): WritingRequest | undefined {
-  const [mention] = mentions;
-  const ownTopicWords = mention ? words.slice(mention.endIndex).filter((word) => word !== 'like') : [];
-  if (
-    mention &&
-    /^(\w+ ){0,4}(about|what (was|were)|find|show me|what is|where is) (PERSON|KIN) (s )?\w/.test(template) &&
-    /\b(childhood|school|career|job|work|recipe|wedding day|stor(y|ies)|journal)\b/.test(template) &&
-    !/\bs (\w+ )?(about|on|of|for)\b/.test(template)
-  ) {
-    return {
-      topicWords: ownTopicWords.filter((word) => word !== 'journal'),
-      topicIndex: mention.endIndex,
-      isAboutPerson: true,
-    };
-  }
-  // In "tell me about…" and "do you remember…", the verb is the asker’s request and not a relative’s writing.
-  const verbIndex = words.findIndex(
-    (word, index) =>
-      WRITING_VERBS.test(word) &&
-      !/^(me|us)$/.test(words[index + 1] ?? '') &&
-      words[index - 1] !== 'you' &&
-      (word !== 'anything' || /\b(from|by)\b/.test(template)),
-  );
-  if (verbIndex < 0) return undefined;
-  const markerIndex = words.findIndex(
-    (word, index) =>
-      index >= verbIndex &&
-      (TOPIC_MARKERS.test(word) ||
-        TRANSITIVE_VERBS.test(word) ||
-        (word === 'for' && words.some((other) => SEARCH_VERBS.test(other)))),
-  );
-  if (markerIndex < 0) return undefined;
+/** "Tell me about Rose’s childhood", "find Helen’s bread recipe". */
+function parsePossessiveRequest({ words, template, mentions: [mention] }: Question): WritingRequest | undefined {
+  const isPossessiveRequest =
+    /^(\w+ ){0,4}(about|what (was|were|is)|find|show me|where is) (PERSON|KIN) (s )?\w/.test(template) &&
+    /\b(childhood|school|career|job|work|recipe|wedding day|story|stories|journal)\b/.test(template);
+  const hasTopicMarker = /\bs (\w+ )?(about|on|of|for)\b/.test(template);
+  if (!mention || !isPossessiveRequest || hasTopicMarker) return undefined;
+  const topicWords = words.slice(mention.endIndex).filter((word) => word !== 'journal');
+  return { topicWords, topicIndex: mention.endIndex, isAboutPerson: true };
+}
+
+/** In "tell me about…" and "do you remember…", the verb is the asker’s request and not a relative’s writing. */
+function isWritingVerb(word: string, index: number, words: string[]): boolean {
+  if (word === 'anything') return words.includes('from') || words.includes('by');
+  return WRITING_VERBS.test(word) && !/^(me|us)$/.test(words[index + 1] ?? '') && words[index - 1] !== 'you';
+}
+
+/** "What did Helen write about school?" */
+function parseVerbRequest({ words }: Question): WritingRequest | undefined {
+  const verbIndex = words.findIndex(isWritingVerb);
+  const isSearch = words.some((word) => SEARCH_VERBS.test(word));
+  const isMarker = (word: string): boolean =>
+    TOPIC_MARKERS.test(word) || TRANSITIVE_VERBS.test(word) || (isSearch && word === 'for');
+  const markerIndex = words.findIndex((word, index) => index >= verbIndex && isMarker(word));
+  if (verbIndex < 0 || markerIndex < 0) return undefined;
   return { topicWords: words.slice(markerIndex + 1), topicIndex: markerIndex + 1, isAboutPerson: false };
 }
 
@@ -88,7 +81,7 @@ function quoteWriting({ context }: Question, { type, id, authorPersonId, title, 
 }
 
 export const quoteRelative: Intent = (question) => {
-  const request = parseRequest(question);
+  const request = parsePossessiveRequest(question) ?? parseVerbRequest(question);
   if (!request || /\b(wishlist|said (yes|no|maybe))\b/.test(question.template)) return undefined;
   const { context, asker } = question;
   const person = findAuthor(question, request);
@@ -103,9 +96,12 @@ export const quoteRelative: Intent = (question) => {
     ...(request.isAboutPerson && { authorPersonId: null }),
   };
   const promptIds = listPromptsAbout(request.topicWords).map(({ id }) => id);
+  // An answer about school need not have the word "school".
+  const stemsWithoutThemes = stems.filter((stem) => !isThemeWord(stem));
   const writing =
     findSharedWriting(context.database, filter, stems) ??
-    findAnswerToPrompts(context.database, promptFilter, promptIds);
+    findAnswerToPrompts(context.database, promptFilter, promptIds) ??
+    (stemsWithoutThemes.length > 0 ? findSharedWriting(context.database, filter, stemsWithoutThemes) : undefined);
   if (writing) return quoteWriting(question, writing);
   const author = person ? getFirstName(person.name) : 'anyone';
   return {

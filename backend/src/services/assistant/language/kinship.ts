@@ -49,19 +49,24 @@ const KIN_EXPRESSIONS = KIN_PATTERNS.flatMap(([keys, patterns]) =>
 
 const MAX_PHRASE_LENGTH = 3;
 
+export interface KinMatch {
+  term: KinTerm;
+  wordCount: number;
+}
+
+/** A final "s" is a plural in "my cousins", but a possessive without its apostrophe in "my moms birthday". */
+function isPluralPhrase(phrase: string, nextWord = ''): boolean {
+  if (/children|kids|parents|siblings|folks| and | or /.test(phrase)) return true;
+  return /(?<!gramp|si)s$/.test(phrase) && /^(|do|does|have|has|are|birthdays|names)$/.test(nextWord);
+}
+
 /** The longest kin term that starts at `words[index]`. */
-export function matchKinTerm(words: string[], index: number): { term: KinTerm; wordCount: number } | undefined {
+export function matchKinTerm(words: string[], index: number): KinMatch | undefined {
   for (let wordCount = Math.min(MAX_PHRASE_LENGTH, words.length - index); wordCount > 0; wordCount--) {
     const phrase = words.slice(index, index + wordCount).join(' ');
     const match = KIN_EXPRESSIONS.find(({ expression }) => expression.test(phrase));
     if (!match) continue;
-    // "moms birthday" is a possessive without its apostrophe.
-    const isPlural =
-      /children|kids|parents|siblings|folks| and | or /.test(phrase) ||
-      (phrase.endsWith('s') &&
-        /^(do|does|have|has|are)?$|birthdays|names/.test(words[index + wordCount] ?? '') &&
-        phrase !== 'gramps' &&
-        phrase !== 'sis');
+    const isPlural = isPluralPhrase(phrase, words[index + wordCount]);
     return { term: { keys: match.keys, canonicalWord: match.canonicalWord, isPlural }, wordCount };
   }
   return undefined;

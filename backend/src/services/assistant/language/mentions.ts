@@ -1,5 +1,5 @@
 import type { NamedPerson } from '../../../db/repositories/assistant.js';
-import { matchKinTerm, type KinTerm } from './kinship.js';
+import { matchKinTerm, type KinMatch, type KinTerm } from './kinship.js';
 import { matchName, type IndexedPerson } from './names.js';
 import { isKnownWord, parseMonth } from './vocabulary.js';
 
@@ -46,19 +46,12 @@ function matchOrigin(
   return matchKinTerm(words, termIndex) && { origin: 'asker', isBare: true, endIndex: index };
 }
 
-/** "Tom’s mom" and "toms mom" continue a mention; the "my" of "is Tom my uncle" starts another. */
-function matchNextKinTerm(words: string[], mention: Mention): ReturnType<typeof matchKinTerm> {
-  const { origin, kinTerms, endIndex } = mention;
-  const isFirstTerm = typeof origin === 'string' && kinTerms.length === 0;
+/** "Tom’s mom", "toms mom" and "tom mom" continue a mention; the "cousins" of "are Tom and Ann cousins" does not. */
+function matchNextKinTerm(words: string[], { origin, kinTerms, startIndex, endIndex }: Mention): KinMatch | undefined {
   const hasApostrophe = words[endIndex] === 's';
-  if (
-    !isFirstTerm &&
-    !hasApostrophe &&
-    !words[endIndex - 1]?.endsWith('s') &&
-    endIndex + 1 < words.length &&
-    !isKnownWord(words[endIndex + 1]!)
-  )
-    return undefined;
+  const isPossessive =
+    hasApostrophe || words[endIndex - 1]?.endsWith('s') || (typeof origin === 'string' && kinTerms.length === 0);
+  if (!isPossessive && words[startIndex - 1] === 'and') return undefined;
   let index = hasApostrophe ? endIndex + 1 : endIndex;
   if (KIN_ADJECTIVES.test(words[index] ?? '')) index++;
   const match = matchKinTerm(words, index);

@@ -8,6 +8,8 @@ export interface IndexedPerson extends NamedPerson {
 }
 
 const WORDS_BEFORE_A_NAME = /^(is|was|does|did|has|and|to|for|ask|thank|about|of|from|with|are|wish|who)$/;
+const WORDS_THAT_ARE_NAMES = /^(will|chance|day|long|young)$/;
+const CALENDAR_WORD = /^(birthdays|calendar|schedule|planned|events?|month|\d+(st|nd|rd|th)?)$/;
 const MIN_NICKNAME_LENGTH = 3;
 
 export function indexPeople(people: NamedPerson[]): IndexedPerson[] {
@@ -30,20 +32,11 @@ function isShortFor(word: string, nameWord = ''): boolean {
 
 /** "Will", "June" and "May" are names only where a name fits the sentence. */
 function canBeName(words: string[], index: number): boolean {
-  const [previous = '', word = '', next = ''] = [words[index - 1], words[index], words[index + 1]];
-  if (next === 's') return true;
-  if (parseMonth(word))
-    return (
-      !words.includes('birthdays') &&
-      WORDS_BEFORE_A_NAME.test(previous) &&
-      !/^\d/.test(next) &&
-      !/^\d/.test(words[index - 2] ?? '')
-    );
-  return (
-    !isKnownWord(word) ||
-    (/^(will|may|hope|chance|day|grace|long|young)$/.test(word) &&
-      (WORDS_BEFORE_A_NAME.test(previous) || words.length === 1))
-  );
+  const word = words[index]!;
+  if (words[index + 1] === 's') return true;
+  const isInNamePosition = WORDS_BEFORE_A_NAME.test(words[index - 1] ?? '');
+  if (parseMonth(word)) return isInNamePosition && !words.some((other) => CALENDAR_WORD.test(other));
+  return !isKnownWord(word) || (WORDS_THAT_ARE_NAMES.test(word) && isInNamePosition);
 }
 
 function findByFirstWord(words: string[], index: number, people: IndexedPerson[]): IndexedPerson[] {

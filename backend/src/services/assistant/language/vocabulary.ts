@@ -33,7 +33,7 @@ const REQUEST_WORDS = toWordSet(`
   monday tuesday wednesday thursday friday saturday sunday together seeing signed reply respond eta town takeoff
   family relative relatives member members person first
   airline airport book booked depart departs departure flight flights flies fly flying hotel land landing lands
-  leaves leaving lodging number pick plane return returning returns sleep sleeping stay staying stays touch down
+  leaves leaving lodging number pick plane return returning returns sleep sleeps sleeping stay staying stays touch down
   accommodation accommodations gets getting
   buy gift gifts present presents wish wishes wishing wishlist wants asked asking hoping ideas good
   ask question questions prompt story stories suggest draft write wrote written message note card help happy nice short

@@ -44,6 +44,12 @@ const CORRECTABLE_WORDS = [
   'siblings',
   'question',
   'upcoming',
+  'january',
+  'february',
+  'september',
+  'october',
+  'november',
+  'december',
   'related',
 ];
 
@@ -79,4 +85,8 @@ export function isTypoOf(word: string, expectedWord: string): boolean {
 export function correctKeyword(word: string): string {
   if (word.length < 6 || CORRECTABLE_WORDS.includes(word) || word === 'sibling' || word === 'questions') return word;
   return CORRECTABLE_WORDS.find((keyword) => word[0] === keyword[0] && isTypoOf(word, keyword)) ?? word;
+}
+
+export function matchesAny(patterns: RegExp[], template: string): boolean {
+  return patterns.some((pattern) => pattern.test(template));
 }
