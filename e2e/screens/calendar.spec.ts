@@ -38,6 +38,7 @@ for (const state of ['loading', 'error'] as const) {
     const { page } = await openApp('emma');
     await interceptRequests(page, '**/calendar-entries*', state);
     await openCalendar(page);
+    await tapButton(page, 'Next month');
     await captureScreen(page, `calendar-${state}`);
   });
 }

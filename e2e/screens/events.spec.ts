@@ -7,6 +7,9 @@ test('event', async ({ openApp }) => {
   await tapButton(page, /^Family gift exchange/);
   await findText(page, 'Names are drawn').waitFor();
   await captureScreen(page, 'events-event');
+  await tapButton(page, 'More options');
+  await captureScreen(page, 'events-menu');
+  await tapButton(page, 'Close');
   await tapButton(page, /^Tom Whitfield/);
   await captureScreen(page, 'events-override');
   await tapButton(page, 'Close');
@@ -48,4 +51,11 @@ test('gift draw', async ({ server, openApp }) => {
   await tapButton(page, 'Unwrap it');
   await findText(page, 'Little things').waitFor();
   await captureScreen(page, 'events-match');
+});
+
+test('hidden event', async ({ openApp }) => {
+  const { page } = await openApp('walter');
+  await navigateTo(page, 'Event', { eventId: 'unknown' });
+  await findText(page, 'This isn’t here any more').waitFor();
+  await captureScreen(page, 'events-gone');
 });

@@ -109,6 +109,13 @@ describe('Wren and secrets', () => {
     expect(await readThread(tom)).not.toContain('to the island');
   });
 
+  it('answers an asker who has a block with one of the guests', async () => {
+    const { app, emma, walter } = await createHartleys();
+    app.block(emma, walter);
+
+    expect((await askWren(emma, 'who is invited to the picnic')).text).toContain('Going (1): Helen.');
+  });
+
   it('gives no confirmation code, even between travellers', async () => {
     const { emma, tom } = await createHartleys();
 

@@ -47,9 +47,9 @@ function findPlan(question: Question): Plan | undefined {
   return previousPlan ?? plans.find((plan) => plan.type === type);
 }
 
-function listGuests({ context, asker }: Question, plan: Plan): Omit<Guest, 'setBy'>[] {
+function listGuests({ context, asker }: Question, plan: Plan): Guest[] {
   if (plan.type === 'event') return getEvent(context, asker.userId, plan.id).guests;
-  return listTravellerIds(context.database, plan.id).map((personId) => ({ personId, answer: 'yes' }));
+  return listTravellerIds(context.database, plan.id).map((personId) => ({ personId, answer: 'yes', setBy: null }));
 }
 
 function selectAnswers(template: string): RsvpAnswer[] {
@@ -66,8 +66,8 @@ function describeAttendance(question: Question, plan: Plan, personIds: string[])
   const namedGuests = guests.filter(({ personId, answer }) =>
     personIds.length > 0 ? personIds.includes(personId) : answers.includes(answer),
   );
-  const sources =
-    plan.type === 'event' ? namedGuests.map(({ personId }) => ({ type: 'respondent' as const, id: personId })) : [];
+  const respondents = namedGuests.filter(({ answer, setBy }) => plan.type === 'event' && answer !== 'none' && !setBy);
+  const sources = respondents.map(({ personId }) => ({ type: 'respondent' as const, id: personId }));
 
   if (personIds.length > 0) {
     const sentences = personIds.map((personId) => {
