@@ -38,6 +38,9 @@ test('tree', async ({ openApp }) => {
   await tapButton(page, 'Close');
   await tapButton(page, 'Show as a list');
   await captureScreen(page, 'people-tree-list');
+  await tapButton(page, 'Show as a chart');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'people-tree-offline');
 });
 
 for (const state of ['loading', 'error']) {

@@ -119,6 +119,18 @@ describe('GEDCOM import', () => {
     expect(await fetchTree(ann)).toEqual(expected);
   });
 
+  it('keeps an imported person into whom someone was merged on undo', async () => {
+    const ann = await createImporter();
+    const { body } = await importFile(ann, SMALL_FAMILY_FILE);
+    const tree = createTreeBuilder(ann);
+    await tree.addParent('Dad', 'Ann');
+    await ann.post(`/api/people/${(await fetchTree(ann)).people[1].id}/merge`, { duplicatePersonId: tree.ids.Dad });
+
+    await ann.delete(`/api/gedcom-imports/${body.id}`);
+
+    expect(await fetchRelations(ann)).toEqual({ Ann: 'self', 'Søren Holm': 'parent' });
+  });
+
   it('keeps an imported person about whom there is an answer on undo', async () => {
     const ann = await createImporter();
     const { body } = await importFile(ann, SMALL_FAMILY_FILE);

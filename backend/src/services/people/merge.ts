@@ -63,11 +63,11 @@ function moveContent({ database }: Context, kept: PersonRow, duplicateId: string
   deleteUnsignedCards(database, duplicateId);
   returnChaptersToDraft(database, duplicateId);
   moveSectionsToKeptChapters(database, pair);
-  markRecordsMatched(database, duplicateId);
   if (kept.kind !== 'placeholder') revokeHandoverInvites(database, duplicateId);
   if (kept.kind === 'member') deleteGuardiansOf(database, duplicateId);
 
   movePersonReferences(database, pair);
+  markRecordsMatched(database, kept.id);
   if (listPeopleWithContent(database, [duplicateId]).size > 0) {
     throw new ApiError(409, 'MERGE_CONFLICT', `Person "${duplicateId}" has content that "${kept.id}" also has.`);
   }

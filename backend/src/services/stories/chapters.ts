@@ -70,7 +70,8 @@ export function updateChapter(
     const row = rows.find((candidate) => candidate.answerId === answerId);
     if (!row) throw createNotFoundError('answer', answerId);
     const text = newText ?? row.text ?? row.answerText;
-    const sourceText = text === row.answerText ? text : (row.sourceText ?? row.answerText);
+    // Sending a text settles the offer of the author's newer one.
+    const sourceText = newText === undefined ? (row.sourceText ?? row.answerText) : row.answerText;
     upsertSection(context.database, {
       answerId,
       chapterId: chapter.id,

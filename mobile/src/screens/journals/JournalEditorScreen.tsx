@@ -54,7 +54,9 @@ export function JournalEditorScreen({ route, navigation }: ScreenProps<'JournalE
             value={content.title}
             onChangeText={(title) => update({ title })}
           />
-          <VisibilityField value={content.visibility} onChange={(visibility) => update({ visibility })} />
+          {keyboardOverlap === 0 && (
+            <VisibilityField value={content.visibility} onChange={(visibility) => update({ visibility })} />
+          )}
         </Stack>
         <Divider />
         <RichTextEditor

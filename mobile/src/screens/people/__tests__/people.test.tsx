@@ -10,14 +10,24 @@ async function addRelative(member, personId, relation, name) {
 }
 
 describe('the tree', () => {
-  it('shows a composed relation in the list view', async () => {
+  // React Native's Jest preset has a font scale of 2.
+  it('opens as a list, with relation words, when the text is large', async () => {
     const ann = await createMember('Ann');
     await addRelative(ann, await addRelative(ann, ann.personId, 'parent', 'Pat'), 'partner', 'June');
+
     await renderApp({ member: ann, route: 'Tabs', params: { screen: 'Tree' } });
 
-    await pressButton('Show as a list');
-
     expect(await screen.findByText('parent’s former partner')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Show as a chart' })).toBeOnTheScreen();
+  });
+
+  it('offers a card’s actions in the chart', async () => {
+    await renderApp({ member: await createMember('Ann'), route: 'Tabs', params: { screen: 'Tree' } });
+    await pressButton('Show as a chart');
+
+    await pressButton('Ann, you');
+
+    expect(await screen.findByRole('button', { name: 'View profile' })).toBeOnTheScreen();
   });
 
   it('names both people when a link would form a cycle', async () => {
