@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/useApiQuery';
 import { sizes, spacing } from '../../theme';
@@ -12,6 +12,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQuery<unknown>;
   /** The rows: `query.data`, or rows derived from it. */
   items: Item[] | undefined;
+  ref?: Ref<FlashListRef<Item>>;
   header?: ReactNode;
   empty: ReactElement;
   skeleton?: ReactNode;

@@ -67,7 +67,9 @@ export function QueuedWriteRow({ write, onEdit }: { write: QueuedWrite; onEdit?(
             icon: 'refresh-cw',
             onPress: () => (write.errorCode ? writeQueue.retry(write.id) : writeQueue.flush()),
           },
-          !isSending && onEdit !== undefined && { label: t('common.edit'), icon: 'edit-2', onPress: onEdit },
+          !isSending &&
+            !write.isUnconfirmed &&
+            onEdit !== undefined && { label: t('common.edit'), icon: 'edit-2', onPress: onEdit },
           write.summary !== '' && {
             label: t('writes.keepText'),
             icon: 'copy',
