@@ -60,6 +60,27 @@ test('a new direct conversation', async ({ openApp, server }) => {
   await captureScreen(page, 'messages-offline');
 });
 
+test('a voice note and a refused message', async ({ openApp, server }) => {
+  const ann = await server.createMember('Ann Lindqvist');
+  const ben = await server.createMember('Ben Lindqvist', { familyId: ann.familyId });
+  const { page } = await openApp(ann);
+  await navigateTo(page, 'Conversation', { userId: ben.userId });
+  await tapButton(page, 'Record a voice note');
+  await tapButton(page, 'Start recording');
+  await findText(page, '0:02 of').waitFor();
+  await tapButton(page, 'Stop recording');
+  await tapButton(page, 'Send voice note');
+  await findText(page, /^Sent$/).waitFor();
+
+  await page.context().setOffline(true);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Are you still coming?');
+  await tapButton(page, 'Send');
+  await ann.api.delete(`${ann.familyPath}/members/${ben.userId}`);
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: /^Are you still coming/ }).waitFor();
+  await captureScreen(page, 'messages-refused');
+});
+
 for (const state of ['loading', 'error']) {
   test(`thread ${state}`, async ({ openApp }) => {
     const { page } = await openApp('emma');

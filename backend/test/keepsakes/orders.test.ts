@@ -2,6 +2,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { commerceCommands } from '../../src/cli/commerceCommands.js';
+import { createOrder } from '../../src/services/keepsakes/orders.js';
+import { removeMedia } from '../../src/services/media/cleanup.js';
 import { createPremiumFamily, postPhoto } from '../premium/support.js';
 import { ADDRESS, createPaidOrder, createUnpaidOrder } from './support.js';
 
@@ -88,6 +90,19 @@ describe('orders', () => {
     await ann.post(`${orderPath}/cancel`);
 
     expect(existsSync(app.mediaStorage.getPath(order.id, 'print.pdf'))).toBe(false);
+  });
+
+  it('cancels an order whose photo is removed before its print file is rendered', async () => {
+    const { app, ann, familyId, content } = await createUnpaidOrder();
+    const { id } = createOrder(app.context, ann.userId, familyId, {
+      content,
+      address: { ...ADDRESS, unit: '', region: '' },
+    });
+
+    await removeMedia(app.context, content.mediaIds[0]);
+    await app.context.jobs.runDueJobs();
+
+    expect((await ann.get(`/api/orders/${id}`)).body.status).toBe('cancelled');
   });
 
   it('is unavailable without a card processor', async () => {

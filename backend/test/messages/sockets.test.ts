@@ -77,6 +77,24 @@ describe('message sockets', () => {
     expect((await benSocket.send({ conversationId, text: 'Hello' })).error.code).toBe('NOT_FOUND');
   });
 
+  it('closes the socket at sign-out', async () => {
+    const { ben, benSocket } = await createConnectedFamily();
+    const disconnection = new Promise((resolve) => benSocket.socket.once('disconnect', resolve));
+
+    await ben.post('/api/auth/sign-out');
+
+    expect(await disconnection).toBe('io server disconnect');
+  });
+
+  it('keeps the order of messages that are sent without waiting', async () => {
+    const { conversationId, annSocket, benSocket } = await createConnectedFamily();
+    const texts = ['1', '2', '3', '4', '5'];
+
+    await Promise.all(texts.map((text) => annSocket.send({ conversationId, text })));
+
+    expect((await benSocket.listEvents('message:new')).map(({ text }) => text)).toEqual(texts);
+  });
+
   it('announces a deletion', async () => {
     const { ann, conversationId, annSocket, benSocket } = await createConnectedFamily();
     const { message } = await annSocket.send({ conversationId, text: 'Oops' });

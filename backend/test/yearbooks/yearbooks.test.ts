@@ -65,6 +65,25 @@ describe('yearbooks', () => {
     expect(await listItems(ann, 'Gatherings')).toMatchObject([{ heading: 'Picnic', attribution: '5 June' }]);
   });
 
+  it('leaves out an event for selected guests and a trip for its travellers only', async () => {
+    const { app, ann, ben, familyPath } = await createPremiumFamily();
+    const times = { startsAt: '2027-06-05T12:00:00Z', endsAt: '2027-06-05T14:00:00Z' };
+    await ann.post(`${familyPath}/events`, {
+      ...times,
+      title: 'Surprise',
+      audience: 'selected',
+      guestPersonIds: [ben.personId],
+    });
+    const dates = { startDate: '2027-06-05', endDate: '2027-06-06' };
+    await ann.post(`${familyPath}/trips`, { ...dates, title: 'Getaway', isTravellersOnly: true });
+    await ann.post(`${familyPath}/trips`, { ...dates, title: 'Lake week' });
+
+    await app.setTime('2027-06-10T12:00:00.000Z');
+
+    expect(await listItems(ann, 'Gatherings')).toEqual([]);
+    expect(await listItems(ann, 'Trips')).toMatchObject([{ heading: 'Lake week' }]);
+  });
+
   it('quotes a birthday card only once it is delivered', async () => {
     const { app, ann, ben, familyId, familyPath } = await createPremiumFamily();
     await app.addMember('Eve', { familyId, birthDate: '1957-06-05' });

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { createRateLimiter } from '../../plugins/rateLimits.js';
 import { createPageSchema, familyParamsSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
   keepsakeContentSchema,
@@ -42,6 +43,8 @@ const keepsakeRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/orders',
     {
+      // Each order renders a print file.
+      preHandler: createRateLimiter(app, { perAddress: 90, perAccount: 30, timeWindow: '1 hour' }),
       schema: {
         operationId: 'createOrder',
         params: familyParamsSchema,

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { createRateLimiter } from '../../plugins/rateLimits.js';
 import { createPageSchema, emptySchema, familyParamsSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
   familyPhotoSchema,
@@ -59,7 +60,10 @@ const yearbookRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get(
     '/families/:familyId/yearbooks/:year/pdf',
-    { schema: { operationId: 'downloadYearbook', params: yearbookParamsSchema, response: { 200: z.unknown() } } },
+    {
+      preHandler: createRateLimiter(app, { perAddress: 60, perAccount: 20, timeWindow: '10 minutes' }),
+      schema: { operationId: 'downloadYearbook', params: yearbookParamsSchema, response: { 200: z.unknown() } },
+    },
     async ({ userId, params: { familyId, year } }, reply) => {
       const pdf = await renderPdf(context, buildYearbookDocument(context, userId, familyId, year));
       reply.type('application/pdf').header('content-disposition', `attachment; filename="yearbook-${year}.pdf"`);

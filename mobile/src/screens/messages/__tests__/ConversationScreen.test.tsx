@@ -77,6 +77,24 @@ describe('ConversationScreen', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 
+  it('gets Wren’s reply to a suggested question', async () => {
+    await openDirectConversation();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Ask Wren' }));
+    await userEvent.press(await screen.findByRole('button', { name: 'What can you do?' }));
+
+    expect(await screen.findByText('Wren · assistant')).toBeOnTheScreen();
+  });
+
+  it('keeps a refused message, with the reason', async () => {
+    const { ann, ben } = await openDirectConversation();
+    await ann.api.delete(`${ann.familyPath}/members/${ben.userId}`);
+
+    await sendText('Are you there?');
+
+    expect(await screen.findByRole('button', { name: /^Are you there\?.*can’t take new messages/ })).toBeOnTheScreen();
+  });
+
   it('deletes an own message after confirmation', async () => {
     await openDirectConversation();
     await sendText('Oops');
