@@ -80,12 +80,12 @@ export function createVoiceField(): VoiceField {
     getElement('voice-preview').hidden = true;
     showButton('Stop recording');
     // The encoder is large, so it loads only now, while the guest is talking.
-    const encoder = import('./encodeAac.js').catch(() => undefined);
+    const encoder = import('./encodeAac.js').then(({ encodeAac }) => encodeAac, () => undefined);
     const rawRecording = await recording.result;
     recording = undefined;
 
     showButton('Preparing…', true);
-    const voiceNote = await (await encoder)?.encodeAac(rawRecording).catch(() => undefined);
+    const voiceNote = await (await encoder)?.(rawRecording).catch(() => undefined);
     if (!voiceNote) throw new GuestError('RECORDING_FAILED');
     showPreview('voice-preview', voiceNote);
     showButton('Record again');

@@ -1,13 +1,14 @@
 import type { Context } from '../../context.js';
 import { listSignerUserIds, listVisibleEntries } from '../../db/repositories/cardEntries.js';
 import type { CardRow } from '../../db/repositories/cards.js';
-import { listMemberIds } from '../../db/repositories/families.js';
-import { findPerson, type PersonRow } from '../../db/repositories/people.js';
+
+import { findPerson, listLivingMembers, type PersonRow } from '../../db/repositories/people.js';
 import { findUser } from '../../db/repositories/users.js';
+import { formatList } from '../assistant/formatting.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
 import { notifyUsers, withdrawNotifications, type NotificationRequest } from '../notifications/notify.js';
-import { formatList, getShortName } from './wording.js';
+import { getShortName } from './wording.js';
 
 const MAILED_SIGNER_COUNT = 12;
 
@@ -17,6 +18,10 @@ const INVITATION_KINDS = {
 };
 
 type CardNotification = Pick<NotificationRequest, 'kind' | 'group' | 'recipientIds' | 'actorId'>;
+
+function listLivingMemberIds({ database }: Context, { familyId }: CardRow): string[] {
+ return listLivingMembers(database, familyId).map(({ userId }) => userId);
+}
 
 /** The card's visibility rule keeps the recipient out until delivery. */
 export function notifyAboutCard(context: Context, card: CardRow, notification: CardNotification): void {
@@ -43,13 +48,13 @@ export function announceOpening(context: Context, card: CardRow): void {
   notifyAboutCard(context, card, {
     kind,
     group: 'family',
-    recipientIds: listMemberIds(context.database, card.familyId),
+    recipientIds: listLivingMemberIds(context, card),
   });
 }
 
 export function remindUnsignedMembers(context: Context, card: CardRow): void {
   const signerIds = listSignerUserIds(context.database, card.id);
-  const recipientIds = listMemberIds(context.database, card.familyId).filter((id) => !signerIds.includes(id));
+  const recipientIds = listLivingMemberIds(context, card).filter((id) => !signerIds.includes(id));
   const kind = INVITATION_KINDS[card.kind].reminder;
   notifyAboutCard(context, card, { kind, group: 'reminders', recipientIds });
 }
@@ -89,7 +94,7 @@ function mailCard(context: Context, card: CardRow, recipient: PersonRow, userId:
 /** A birthday card goes to its recipient or their guardians, and a remembrance card to the family. */
 export function announceDelivery(context: Context, card: CardRow, recipient: PersonRow): void {
   if (card.kind === 'remembrance') {
-    const recipientIds = listMemberIds(context.database, card.familyId);
+    const recipientIds = listLivingMemberIds(context, card);
     notifyAboutCard(context, card, { kind: 'remembranceDelivered', group: 'family', recipientIds });
     return;
   }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { formatList } from './wording.js';
+import { formatList } from '../assistant/formatting.js';
 
 /** What the whole family can see about a card's recipient. */
 export interface RecipientFacts {
