@@ -1,6 +1,6 @@
 const { spawnTestServer } = require('../../scripts/spawnTestServer.cjs');
 
 module.exports = async function startServer() {
-  globalThis.testServer = await spawnTestServer();
+  globalThis.testServer = await spawnTestServer({ DEMO_SEED_ENABLED: 'true' });
   process.env.TEST_SERVER_URL = globalThis.testServer.url;
 };
