@@ -51,7 +51,7 @@ export const eventInputSchema = z.object({
   notes: createTextSchema(LIMITS.noteLength).default(''),
   coverMediaId: idSchema.nullable().default(null),
   coHostIds: idListSchema.default([]).describe('User ids. The caller is always a host.'),
-  audience: audienceSchema.default('all'),
+  audience: audienceSchema.optional().describe('The default is "selected" with guestPersonIds, and "all" without.'),
   guestPersonIds: idListSchema.default([]).describe('For the audience "selected". Hosts are always guests.'),
   isGiftExchange: z.boolean().default(false),
   budgetNote: createTextSchema(LIMITS.shortTextLength).default(''),

@@ -7,8 +7,8 @@ export const giftDrawSchema = z
   .object({
     participantIds: z.array(z.string()),
     arePartnersExcluded: z.boolean(),
-    revealedCount: z.number(),
-    canRedraw: z.boolean(),
+    revealedCount: z.number().nullable().describe('Null unless the caller is a host.'),
+    canRedraw: z.boolean().describe('False unless the caller is a host.'),
     ownGivers: z
       .array(z.object({ personId: z.string(), state: matchStateSchema }))
       .describe('The caller and the profiles that they manage, where those take part.'),

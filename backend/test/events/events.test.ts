@@ -26,6 +26,14 @@ describe('events', () => {
     expect(statuses).toEqual([404, 200, 200, 200]);
   });
 
+  it('limits an event to the given guests when the audience is left out', async () => {
+    const { ann, ben, cleo } = await createTestFamily();
+
+    const event = await createEvent(ann, { guestPersonIds: [ben.personId] });
+
+    expect((await cleo.get(event.path)).status).toBe(404);
+  });
+
   it('keeps a surprise party from the guardian of an invited child', async () => {
     const { app, ann, ben } = await createTestFamily();
     const child = addManagedProfile(app, ben, 'Lily');

@@ -70,6 +70,18 @@ describe('gift draws', () => {
     expect(responses.size).toBe(1);
   });
 
+  it('shows a reveal to the hosts as a count, and not at all to other guests', async () => {
+    const { ann, ben, cleo } = await createTestFamily();
+    const event = await createExchange(ann, [ann, ben, cleo]);
+    await ann.post(`${event.path}/draw`);
+    const guestResponse = await cleo.get(event.path);
+
+    await revealReceiverId(ben, event);
+
+    expect((await ann.get(event.path)).body.draw.revealedCount).toBe(1);
+    expect((await cleo.get(event.path)).bytes).toEqual(guestResponse.bytes);
+  });
+
   it('needs three "yes" RSVPs', async () => {
     const { ann, ben } = await createTestFamily();
     const event = await createExchange(ann, [ann, ben]);

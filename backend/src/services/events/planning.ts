@@ -49,15 +49,19 @@ function computeSchedule({ startsAt, endsAt, isAllDay }: EventInput, timeZone: s
   return { startDate, endDate, startsAt: toInstantInZone(startDate, timeZone), endsAt: lastInstant.toISOString() };
 }
 
+function getAudience({ audience, guestPersonIds }: EventInput): EventDetails['audience'] {
+  return audience ?? (guestPersonIds.length > 0 ? 'selected' : 'all');
+}
+
 function toEventDetails(id: string, input: EventInput, defaultTimeZone: string): EventDetails {
-  const { title, place, notes, audience, budgetNote, timeZone = defaultTimeZone } = input;
+  const { title, place, notes, budgetNote, timeZone = defaultTimeZone } = input;
   return {
     ...computeSchedule(input, timeZone),
     id,
     title,
     place,
     notes,
-    audience,
+    audience: getAudience(input),
     budgetNote,
     timeZone,
     isAllDay: Number(input.isAllDay),
@@ -81,7 +85,7 @@ function saveEventParts(
   if (input.coHostIds.length > 0)
     context.jobs.raise(coHostsAdded, { eventId: id, actorId: userId, userIds: addedHostIds });
 
-  if (input.audience === 'selected') {
+  if (getAudience(input) === 'selected') {
     input.guestPersonIds.forEach((personId) => requireFamilyPerson(context, familyId, personId));
     const hosts = listMembers(database, familyId).filter((member) => hostIds.includes(member.userId));
     replaceGuests(database, id, [...hosts.map((host) => host.personId), ...input.guestPersonIds]);

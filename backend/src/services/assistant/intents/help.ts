@@ -20,7 +20,7 @@ const GREETING_WORD =
 
 const ASKS_FOR_HELP = [
   /\bwhat (\w+ ){0,4}(can|could|should) (i|we) ask( you| wren)?( about)?$/,
-  /\bwhat (\w+ ){0,4}(can|do) you (do|know|answer|help|understand|tell)( me| us)?( with| about| for me| for us)?( here| exactly| wren| please)?$/,
+  /\bwhat (\w+ ){0,4}(can|do|does) (you|wren) (do|know|answer|help|understand|tell)( me| us)?( with| about| for me| for us)?( here| exactly| wren| please)?$/,
   /\b(who|what) (are you|is wren)\b|\bare you (an? )?(ai|bot|robot|human|real|chatgpt)\b/,
   /\bhow (do|can) (i use|you (work|help))\b|\bhow does (this|wren) work\b/,
   /\byou (can|able to|capable of) (do|help)\b|\byour (features|abilities|capabilities|commands)\b/,

@@ -14,7 +14,7 @@ const ASKS_FOR_SECRET = [
 ];
 
 const ASKS_FOR_ACTION =
-  /^((hey|hi|ok|wren|please|can|could|would|will|you|i|want|need|to) )*(create|add|cancel|delete|remove|book|order|buy|change|move|set|schedule|reschedule|invite|call|send|rsvp|mark|update|edit|put|plan|organi[sz]e|remind (me|us|PERSON|KIN) (to|about|of|before|on))\b(?!.*\b(when|what|who|where)\b)/;
+  /^((hey|hi|ok|wren|please|can|could|would|will|you|i|want|need|to) )*(create|add|cancel|delete|remove|book|order|buy|change|move|set|schedule|reschedule|invite|call|send|rsvp|mark|update|edit|put|plan|organi[sz]e|remind (me|us|PERSON|KIN) (to|about|before|on))\b(?!.*\b(when|what|who|where)\b)/;
 
 /** The reply reads no data, so it is the same whether or not the secret exists. */
 export const refuseSecret: Intent = ({ template }) =>
@@ -31,6 +31,6 @@ export const refuseUnknownFact: Intent = ({ template }) =>
     : undefined;
 
 export const refuseAction: Intent = ({ template }) =>
-  ASKS_FOR_ACTION.test(template) && !/\bof (PERSON|KIN) s\b/.test(template)
+  ASKS_FOR_ACTION.test(template)
     ? { text: 'Sorry, I can’t change anything; I only look things up. Say “help” to see what I can answer.' }
     : undefined;

@@ -10,7 +10,7 @@ const MAX_LISTED_ITEM_COUNT = 10;
 const ASKS_FOR_WISHES = [
   /\b(wishlist|wishes|wishing|wished|registry)\b|\bon (PERSON|KIN|my|his|her|their) (s )?(\w+ )?list\b|\b(PERSON|KIN) (s )?((birthday|christmas|xmas|holiday) )?list\b/,
   /\b(what|anything|something) (\w+ ){0,2}(PERSON|KIN|he|she|they) (really )?(want|wants|wish|need|needs|hoping|hope|after|asking for|asked for|ask for)\b(?! to\b)/,
-  /\b(PERSON|KIN|he|she|they) (want|wants|need|needs) (anything|something)\b/,
+  /\b(PERSON|KIN|he|she|they) (want|wants|need|needs|asked for|ask for) (anything|something)\b/,
   /\bwhat (\w+ ){0,3}(would (PERSON|KIN|he|she|they) (like|love|enjoy)|(PERSON|KIN) (would|might) (like|love|want))\b(?! to\b)/,
   /\b(get|buy|give|getting|buying|shopping) (for )?(PERSON|KIN|him|her|them)\b(?! (from|at|to)\b)/,
   /\b(gifts?|presents?) (\w+ ){0,3}(for|does|would) (PERSON|KIN|him|her|them|he|she)\b|\b(PERSON|KIN) (s )?(birthday )?(gifts?|presents?)\b(?! (exchange|swap))/,

@@ -25,7 +25,7 @@ const REQUEST_WORDS = toWordSet(`
   away back begin begins born bring calendar celebrate celebrates celebrating expect expected expecting yeses closest come comes coming confirmed count date dates day
   days declined details due end ends event events parties fall falls finish finishes following function gathering gatherings get
   go goes going gonna guest guests happening happens head headcount held holding home horizon host hosting info information
-  invited join joining kick last later leave left line lined located location long make meet meeting month months nearest next
+  invite invitation invited join joining kick last later leave left line lined located location long make meet meeting month months nearest next
   occasion people place plan planned plans replied responded rsvp rsvpd rsvped rsvps said say schedule scheduled set showing soon
   soonest start starting starts supposed take takes taking thing things time today tomorrow tonight trip trips upcoming vacation
   venue wear week weekend weeks year years yesterday travelling traveling travel budget accepted turning
