@@ -77,7 +77,10 @@ export function DrawStatus({ event }: { event: Schemas['Event'] }): ReactNode {
             <ListRow
               icon="shuffle"
               title={t('giftDraws.manage')}
-              subtitle={t('giftDraws.revealedCount', { count: draw.revealedCount, total: draw.participantIds.length })}
+              subtitle={t('giftDraws.revealedCount', {
+                count: draw.revealedCount ?? 0,
+                total: draw.participantIds.length,
+              })}
               onPress={openDraw}
             />
           )}

@@ -5,39 +5,71 @@ import type { Schemas } from '../../api/types';
 import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useDeleteTripItem } from '../../hooks/trips/useTrips';
+import { HeaderMenu } from '../calendar/HeaderMenu';
 import { Button, Row } from '../ui';
 
-interface TripItemActionsProps {
+interface TripItemProps {
   trip: Schemas['Trip'];
   item: Schemas['TripItem'];
-  onEdit?(): void;
-  onDeleted(): void;
 }
 
-export function TripItemActions({ trip, item, onEdit, onDeleted }: TripItemActionsProps): ReactNode {
-  const { t } = useTranslation();
+/** Each action is false for a user who may not take it. Any traveller can remove the item of a former one. */
+function useTripItemActions({ trip, item }: TripItemProps): {
+  editItem: (() => void) | false;
+  deleteItem: (() => Promise<unknown>) | false;
+} {
   const navigation = useNavigation();
-  const isAdmin = useDirectory().me?.isAdmin;
-  const deleteItem = useDeleteTripItem();
-  const runConfirmed = useConfirmedAction();
+  const isAdmin = useDirectory().me?.isAdmin === true;
+  const deleteTripItem = useDeleteTripItem();
   const isOrphaned = !item.personIds.some((personId) => trip.travellerPersonIds.includes(personId));
+  return {
+    editItem: item.canEdit && (() => navigation.navigate('TripItemForm', { trip, kind: item.kind, item })),
+    deleteItem: (item.canEdit || isAdmin || (trip.canEdit && isOrphaned)) && (() => deleteTripItem(item)),
+  };
+}
+
+export function TicketHeaderActions({ trip, item }: TripItemProps): ReactNode {
+  const { t } = useTranslation();
+  const { editItem, deleteItem } = useTripItemActions({ trip, item });
+  return (
+    <HeaderMenu
+      title={`${item.title} ${item.flightNumber}`.trim()}
+      onEdit={editItem}
+      deletion={
+        deleteItem && { label: t('trips.deleteFlight'), message: t('trips.deleteFlightMessage'), run: deleteItem }
+      }
+    />
+  );
+}
+
+/** The buttons of an item's sheet. */
+export function TripItemActions({ trip, item, onClose }: TripItemProps & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { editItem, deleteItem } = useTripItemActions({ trip, item });
+  const runConfirmed = useConfirmedAction();
   const question = { title: t('trips.removeItemTitle'), message: item.title, confirmLabel: t('common.remove') };
-
-  function editItem(): void {
-    onEdit?.();
-    navigation.navigate('TripItemForm', { trip, kind: item.kind, item });
-  }
-
-  if (!item.canEdit && !isAdmin && !(trip.canEdit && isOrphaned)) return null;
   return (
     <Row>
-      {item.canEdit && <Button label={t('common.edit')} icon="edit-2" variant="secondary" grow onPress={editItem} />}
-      <Button
-        label={t('common.remove')}
-        variant="dangerText"
-        grow
-        onPress={() => runConfirmed(question, () => deleteItem(item).then(onDeleted))}
-      />
+      {editItem && (
+        <Button
+          label={t('common.edit')}
+          icon="edit-2"
+          variant="secondary"
+          grow
+          onPress={() => {
+            onClose();
+            editItem();
+          }}
+        />
+      )}
+      {deleteItem && (
+        <Button
+          label={t('common.remove')}
+          variant="dangerText"
+          grow
+          onPress={() => runConfirmed(question, () => deleteItem().then(onClose))}
+        />
+      )}
     </Row>
   );
 }

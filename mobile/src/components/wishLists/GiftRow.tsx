@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useServices } from '../../hooks/useRuntime';
-import { radii } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { formatPrice, getLinkHost } from '../../utils/gifts';
 import { DetailLine } from '../calendar/DetailLine';
 import { MediaImage } from '../media/MediaImage';
-import { Card, IconTile, ListGroup, ListRow, Sheet, useFeedback, type SheetAction } from '../ui';
+import { Card, IconTile, ListGroup, ListRow, Row, Sheet, useFeedback, type SheetAction } from '../ui';
 
 type Gift = Pick<Schemas['WishItem'], 'title' | 'link' | 'priceCents' | 'note'> & { photo?: Schemas['Media'] | null };
 
@@ -24,6 +24,8 @@ interface GiftRowProps {
 
 const PHOTO_SIZE = 56;
 const NOTE_PREVIEW_LENGTH = 60;
+/** Below this width, measured at the user's text size, the action goes under the text. */
+const MIN_INLINE_ACTION_WIDTH = 340;
 
 /** A wish or a gift idea. A tap opens its details and actions. */
 export function GiftRow({ gift, caption, leading, action, menuActions = [] }: GiftRowProps): ReactNode {
@@ -31,6 +33,8 @@ export function GiftRow({ gift, caption, leading, action, menuActions = [] }: Gi
   const { system } = useServices();
   const { showError } = useFeedback();
   const [isOpen, setIsOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isActionInline = width / fontScale >= MIN_INLINE_ACTION_WIDTH;
   const { title, link, note, photo } = gift;
   const price = gift.priceCents === null ? undefined : formatPrice(gift.priceCents);
   const summary = [
@@ -59,9 +63,10 @@ export function GiftRow({ gift, caption, leading, action, menuActions = [] }: Gi
         title={title}
         subtitle={summary.filter(Boolean).join(' · ')}
         leading={leading ?? picture}
-        action={action}
+        action={isActionInline && action}
         onPress={hasDetails || actions.length > 0 ? () => setIsOpen(true) : undefined}
       />
+      {!isActionInline && action ? <Row style={styles.stackedAction}>{action}</Row> : null}
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         {hasDetails && (
           <Card>
@@ -90,5 +95,6 @@ export function GiftRow({ gift, caption, leading, action, menuActions = [] }: Gi
 
 const styles = StyleSheet.create({
   thumbnail: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radii.tile },
+  stackedAction: { paddingLeft: spacing.card + PHOTO_SIZE + spacing.md, paddingBottom: spacing.md },
   photo: { aspectRatio: 2, borderRadius: radii.tile },
 });

@@ -35,6 +35,8 @@ export const trips = {
   codeHint: 'Confirmation code · tap to copy',
   copyCode: 'Copy the confirmation code {{code}}',
   removeItemTitle: 'Remove this from the trip?',
+  deleteFlight: 'Delete this flight',
+  deleteFlightMessage: 'It’s removed from the trip. The booking with the airline doesn’t change.',
   deleteTrip: 'Delete this trip',
   deleteMessage: 'Everyone’s flights, lodging and plans are deleted with it.',
   form: {

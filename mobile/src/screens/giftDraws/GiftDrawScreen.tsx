@@ -64,7 +64,7 @@ export function GiftDrawScreen({ navigation, route }: ScreenProps<'GiftDraw'>): 
             <Card>
               <Text variant="heading">
                 {draw
-                  ? t('giftDraws.revealedCount', { count: draw.revealedCount, total: draw.participantIds.length })
+                  ? t('giftDraws.revealedCount', { count: draw.revealedCount ?? 0, total: draw.participantIds.length })
                   : t('giftDraws.ready')}
               </Text>
               <Text color="textMuted">{t(canDraw ? 'giftDraws.explanation' : 'giftDraws.lockedExplanation')}</Text>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoardingPass } from '../../components/trips/BoardingPass';
-import { TripItemActions } from '../../components/trips/TripItemActions';
+import { TicketHeaderActions } from '../../components/trips/TripItemActions';
 import { CardSkeleton, ListGroup, ListRow, QueryView, Screen } from '../../components/ui';
 import { useTrip, useTripItem } from '../../hooks/trips/useTrips';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,24 +16,25 @@ export function TicketScreen({ navigation, route }: ScreenProps<'Ticket'>): Reac
   const data = trip?.items.find((item) => item.id === tripItemId) ?? query.data;
 
   return (
-    <Screen title={t('trips.ticket')} onRefresh={query.refetch}>
+    <Screen
+      title={t('trips.ticket')}
+      headerRight={trip && data && <TicketHeaderActions trip={trip} item={data} />}
+      onRefresh={query.refetch}
+    >
       <QueryView query={{ ...query, data }} skeleton={<CardSkeleton cardCount={1} />}>
         {(flight) => (
           <>
             <BoardingPass flight={flight} />
             {trip && (
-              <>
-                <ListGroup>
-                  <ListRow
-                    icon="map"
-                    tone="accent"
-                    title={trip.title}
-                    subtitle={formatDateRange(trip)}
-                    onPress={() => navigation.navigate('Trip', { tripId: trip.id }, { pop: tripId !== undefined })}
-                  />
-                </ListGroup>
-                <TripItemActions trip={trip} item={flight} onDeleted={() => navigation.goBack()} />
-              </>
+              <ListGroup>
+                <ListRow
+                  icon="map"
+                  tone="accent"
+                  title={trip.title}
+                  subtitle={formatDateRange(trip)}
+                  onPress={() => navigation.navigate('Trip', { tripId: trip.id }, { pop: tripId !== undefined })}
+                />
+              </ListGroup>
             )}
           </>
         )}

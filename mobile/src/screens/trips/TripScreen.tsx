@@ -70,7 +70,7 @@ function TripPlans({ trip, onAdd }: { trip: Trip; onAdd(): void }): ReactNode {
           <Card>
             <TripItemDetails item={openItem} />
           </Card>
-          <TripItemActions trip={trip} item={openItem} onEdit={closeItem} onDeleted={closeItem} />
+          <TripItemActions trip={trip} item={openItem} onClose={closeItem} />
         </Sheet>
       )}
     </>
