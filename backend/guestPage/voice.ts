@@ -80,7 +80,10 @@ export function createVoiceField(): VoiceField {
     getElement('voice-preview').hidden = true;
     showButton('Stop recording');
     // The encoder is large, so it loads only now, while the guest is talking.
-    const encoder = import('./encodeAac.js').then(({ encodeAac }) => encodeAac, () => undefined);
+    const encoder = import('./encodeAac.js').then(
+      ({ encodeAac }) => encodeAac,
+      () => undefined,
+    );
     const rawRecording = await recording.result;
     recording = undefined;
 

@@ -1,4 +1,12 @@
-import { captureScreen, expect, findText, interceptRequests, navigateTo, tapButton, test } from '../support/screenshots';
+import {
+  captureScreen,
+  expect,
+  findText,
+  interceptRequests,
+  navigateTo,
+  tapButton,
+  test,
+} from '../support/screenshots';
 
 function getBirthDate(daysAhead, year = '-') {
   return `${year}${new Date(Date.now() + daysAhead * 86_400_000).toISOString().slice(4, 10)}`;
@@ -14,12 +22,13 @@ test('open card', async ({ openApp }) => {
   await tapButton(page, /^Walter’s card is open/);
   await findText(page, 'Still the captain').waitFor();
   await captureScreen(page, 'cards-open');
+  await tapButton(page, 'From Claire. Options');
+  await captureScreen(page, 'cards-entry-menu');
+  await tapButton(page, 'Close');
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'cards-open-scrolled');
-  await tapButton(page, 'From Pat. Options');
-  await captureScreen(page, 'cards-entry-menu');
-  await tapButton(page, 'Close');
+
   await tapButton(page, 'Invite others to sign');
   await captureScreen(page, 'cards-guest-link');
 });
@@ -48,7 +57,8 @@ test('signing', async ({ openApp }) => {
 test('microphone denied', async ({ openApp }) => {
   const { page } = await openApp('tom', { permissions: [] });
   await page.evaluate(() => {
-    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
   });
   await tapButton(page, /^Walter’s card is open/);
   await tapButton(page, 'Voice');

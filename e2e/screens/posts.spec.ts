@@ -1,5 +1,13 @@
 import { join } from 'node:path';
-import { captureScreen, chooseFiles, findText, interceptRequests, navigateTo, tapButton, test } from '../support/screenshots';
+import {
+  captureScreen,
+  chooseFiles,
+  findText,
+  interceptRequests,
+  navigateTo,
+  tapButton,
+  test,
+} from '../support/screenshots';
 
 const ICON_PATH = join(__dirname, '../../mobile/assets/icon.png');
 
@@ -13,7 +21,11 @@ async function downloadDemoPhotos(member) {
   const { items } = await member.api.get(`${member.familyPath}/posts?filter=photos`);
   const media = items.flatMap((post) => post.media).slice(5, 9);
   return Promise.all(
-    media.map(async ({ id, url }) => ({ name: `${id}.jpg`, mimeType: 'image/jpeg', buffer: Buffer.from(await (await fetch(url)).arrayBuffer()) })),
+    media.map(async ({ id, url }) => ({
+      name: `${id}.jpg`,
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from(await (await fetch(url)).arrayBuffer()),
+    })),
   );
 }
 

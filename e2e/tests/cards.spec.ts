@@ -36,7 +36,10 @@ async function submitGuestEntry(page) {
   await expect(page.getByRole('heading', { name: 'Thank you!' })).toBeVisible();
 }
 
-test('acceptance 3: a card opens at midnight, with the assistant’s entry, hidden from its recipient', async ({ server, openApp }) => {
+test('acceptance 3: a card opens at midnight, with the assistant’s entry, hidden from its recipient', async ({
+  server,
+  openApp,
+}) => {
   const { ann, ben } = await createFamily(server);
   expect((await ann.api.get(`${ann.familyPath}/cards`)).items).toEqual([]);
 
@@ -73,7 +76,10 @@ test('acceptance 4: a guest’s name and photo appear to members', async ({ serv
   await expect(annPage.getByRole('button', { name: 'View photo' }).locator('img[src*="/files/"]')).toBeVisible();
 });
 
-test('acceptance 5: at 08:00 the card is delivered, its recipient notified, and it is read-only', async ({ server, openApp }) => {
+test('acceptance 5: at 08:00 the card is delivered, its recipient notified, and it is read-only', async ({
+  server,
+  openApp,
+}) => {
   const { ann, ben, card } = await createOpenCard(server);
   const annPage = await openApp(ann);
   await tapButton(annPage, /^Ben’s card is open/);
@@ -86,7 +92,9 @@ test('acceptance 5: at 08:00 the card is delivered, its recipient notified, and 
 
   expect((await getCard(ben)).status).toBe('delivered');
   expect((await ben.api.get('/api/notifications')).items[0].target).toEqual({ type: 'card', id: card.id });
-  await expect(ann.api.post(`/api/cards/${card.id}/entries`, { kind: 'text', text: 'Late' })).rejects.toThrow('CARD_CLOSED');
+  await expect(ann.api.post(`/api/cards/${card.id}/entries`, { kind: 'text', text: 'Late' })).rejects.toThrow(
+    'CARD_CLOSED',
+  );
   const benPage = await openApp(ben);
   await tapButton(benPage, /^Your birthday card is here/);
   await tapButton(benPage, 'Open the card');

@@ -13,14 +13,14 @@ import { getShortName } from './wording.js';
 const MAILED_SIGNER_COUNT = 12;
 
 const INVITATION_KINDS = {
- birthday: { opening: 'cardOpened', reminder: 'cardReminder' },
- remembrance: { opening: 'remembranceOpened', reminder: 'remembranceReminder' },
+  birthday: { opening: 'cardOpened', reminder: 'cardReminder' },
+  remembrance: { opening: 'remembranceOpened', reminder: 'remembranceReminder' },
 };
 
 type CardNotification = Pick<NotificationRequest, 'kind' | 'group' | 'recipientIds' | 'actorId'>;
 
 function listLivingMemberIds({ database }: Context, { familyId }: CardRow): string[] {
- return listLivingMembers(database, familyId).map(({ userId }) => userId);
+  return listLivingMembers(database, familyId).map(({ userId }) => userId);
 }
 
 /** The card's visibility rule keeps the recipient out until delivery. */

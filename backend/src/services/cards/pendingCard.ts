@@ -32,7 +32,7 @@ function canReceiveCards(context: Context, person: PersonRow): boolean {
 /** Takes a card out of the schedule. One that nobody signed is deleted, unless `isKept`. */
 function retireCard(context: Context, card: CardRow, status: 'closed' | 'suspended', isKept = false): void {
   const { database } = context;
-  
+
   deleteAssistantEntry(database, card.id);
   withdrawInvitations(context, card);
   if (isKept || countSignedEntries(database, card.id) > 0) upsertCard(database, { ...card, status });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import { useCard } from '../../hooks/cards/useCards';
-import { CardSkeleton, QueryView, Screen } from '../ui';
+import { QueryScreen } from '../people/QueryScreen';
+import { CardSkeleton } from '../ui';
 
 interface CardLoaderProps {
   cardId: string;
@@ -15,12 +15,9 @@ interface CardLoaderProps {
 export function CardLoader({ cardId, children }: CardLoaderProps): ReactNode {
   const { t } = useTranslation();
   const query = useCard(cardId);
-  if (query.data && getErrorCode(query.error) !== 'NOT_FOUND') return children(query.data, query.refetch);
   return (
-    <Screen title={t('cards.card')}>
-      <QueryView query={query} skeleton={<CardSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen title={t('cards.card')} query={query} skeleton={<CardSkeleton />}>
+      {(card) => children(card, query.refetch)}
+    </QueryScreen>
   );
 }

@@ -24,9 +24,8 @@ export function EntryGrid({ card, header, onRefresh }: EntryGridProps): ReactNod
   const columnCount = width / fontScale >= TWO_COLUMN_WIDTH ? 2 : 1;
   return (
     <FlashList
-      key={columnCount}
       data={card.entries}
-      masonry={columnCount > 1}
+      masonry
       numColumns={columnCount}
       keyExtractor={(entry) => entry.id}
       getItemType={(entry) => entry.kind}

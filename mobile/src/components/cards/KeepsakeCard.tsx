@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '../../api/types';
 import { useRecipient } from '../../hooks/cards/useCards';
@@ -17,6 +17,8 @@ import { Envelope } from './Envelope';
 import { ThanksSheet } from './ThanksSheet';
 
 type BirthdayCard = Schemas['BirthdayCard'];
+
+const LARGE_TITLE_HEIGHT = 700;
 
 function KeepsakeActions({ card }: { card: BirthdayCard }): ReactNode {
   const { t } = useTranslation();
@@ -67,6 +69,8 @@ export function KeepsakeCard({ card }: { card: BirthdayCard }): ReactNode {
   const isSealed = card.status === 'delivered' && (card.isForViewer || card.kind === 'remembrance');
   const [view, setView] = useState<'envelope' | 'pages' | 'grid'>(isSealed ? 'envelope' : 'pages');
   const { tint, text } = getCardPalette(card);
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = view === 'grid' || height / fontScale < LARGE_TITLE_HEIGHT;
   const isFestive = isCelebration(card);
   const signers = card.signerCount > 0 ? t('cards.fromPeople', { count: card.signerCount }) : '';
   const subtitle = card.status === 'closed' ? t('cards.closedNote') : [signers, card.year].filter(Boolean).join(' · ');
@@ -75,8 +79,8 @@ export function KeepsakeCard({ card }: { card: BirthdayCard }): ReactNode {
     <Screen header={null} layout="fixed" background={tint}>
       <Row align="flex-start" gap="none" style={styles.bar}>
         <IconButton icon="x" label={t('common.close')} onPress={navigation.goBack} />
-        <Stack grow gap="xs" align="center" style={view === 'grid' ? styles.smallTitle : styles.title}>
-          <Text variant={view === 'grid' ? 'heading' : 'display'} color={text} align="center" numberOfLines={3}>
+        <Stack grow gap="xs" align="center" style={isCompact ? styles.smallTitle : styles.title}>
+          <Text variant={isCompact ? 'heading' : 'display'} color={text} align="center" numberOfLines={3}>
             {t(isFestive ? 'cards.happyBirthday' : 'cards.remembering', { name })}
           </Text>
           <Text variant="caption" color={text} align="center">

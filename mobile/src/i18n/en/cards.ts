@@ -43,7 +43,7 @@ export const cards = {
   replaceMessage: 'The old link stops working for everyone who has it. What they already added stays on the card.',
   linkReplaced: 'There’s a new link. The old one no longer works.',
 
-  signTitle: 'Sign {{name}}’s card',
+  signTitle: 'For {{name}}',
   messageLabel: 'Your message',
   captionLabel: 'Caption (optional)',
   placeholder: { birthday: 'Happy birthday, {{name}}…', remembrance: 'I remember when {{name}}…' },
