@@ -90,3 +90,16 @@ test('a relative steps through a post’s photo and video in the viewer', async 
 
   await expect.poll(() => benPage.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
 });
+
+test('a double tap zooms a photo in the viewer', async ({ server, openApp }) => {
+  const page = await openApp(await server.createMember('Ann'));
+  await composePost(page, 'Our new leaf', SAMPLE_PHOTO_PATH);
+  await tapButton(page, 'Share with family');
+  await findText(page, 'Just now').waitFor();
+  await tapButton(page, 'Photo 1 of 1');
+  const photo = page.getByAltText('Photo 1 of 1').last();
+
+  await photo.dblclick({ delay: 30 });
+
+  await expect.poll(async () => (await photo.boundingBox()).width).toBeCloseTo(390 * 2.5, 0);
+});
