@@ -17,6 +17,7 @@ export function QueuedMessageRow({ write }: { write: QueuedWrite<'sendMessage'> 
   const progress = useWriteProgress(write.id);
   const editMessage = useEditQueuedMessage(write.request.path.conversationId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasComposer = write.errorCode !== 'CONVERSATION_CLOSED';
   const onlineText = progress
     ? t('messages.uploading', { percent: Math.round(progress * 100) })
     : t('messages.sending');
@@ -25,7 +26,7 @@ export function QueuedMessageRow({ write }: { write: QueuedWrite<'sendMessage'> 
     <Stack gap="xs" style={{ paddingTop: spacing.sm }}>
       {write.errorCode ? (
         <ListGroup>
-          <QueuedWriteRow write={write} onEdit={() => editMessage(write)} />
+          <QueuedWriteRow write={write} onEdit={hasComposer ? () => editMessage(write) : undefined} />
         </ListGroup>
       ) : (
         <>
