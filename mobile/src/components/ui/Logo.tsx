@@ -6,7 +6,7 @@ import { useTheme } from '../../theme';
 export function Logo({ size = 36 }: { size?: number }): ReactNode {
   const { primary, onPrimary } = useTheme().colors;
   return (
-    <Svg width={size} height={size} viewBox="0 0 64 64" aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 64 64" aria-hidden style={{ flexShrink: 0 }}>
       <Rect width={64} height={64} rx={17} fill={primary} />
       <Path
         d="M32 10c5 8 18 14 18 26 0 7-5 11-10.5 11-3.2 0-5.8-1.3-7.5-3.4C30.3 45.7 27.7 47 24.5 47 19 47 14 43 14 36c0-12 13-18 18-26z"
