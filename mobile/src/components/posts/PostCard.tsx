@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
@@ -56,7 +56,13 @@ function AudienceTag({ post }: { post: Post }): ReactNode {
 }
 
 /** In a list, the text is shortened and opens the post. With `isDetail` it is whole and can be selected. */
-export function PostCard({ post, isDetail = false }: { post: Post; isDetail?: boolean }): ReactNode {
+export const PostCard = memo(function PostCard({
+  post,
+  isDetail = false,
+}: {
+  post: Post;
+  isDetail?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasMedia = post.media.length > 0;
@@ -89,7 +95,7 @@ export function PostCard({ post, isDetail = false }: { post: Post; isDetail?: bo
       </Stack>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.card, paddingTop: spacing.md },

@@ -1,11 +1,12 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import type { Schemas } from '../../api/types';
 import type { QueuedWrite } from '../../stores/writeStore';
 import { useIsOnline } from '../useIsOnline';
 import { useRuntime } from '../useRuntime';
-import { useMembership } from '../useSession';
-import { useQueuedWrites, useWrite } from '../useWrite';
+import { useAccount, useMembership } from '../useSession';
+import { useWrite } from '../useWrite';
 import { POST_OPERATIONS, updateCachedPost } from './postCache';
 
 interface Like {
@@ -22,15 +23,16 @@ function isPendingLike({ operationId, request, errorCode }: QueuedWrite, postId:
 /** A like shows at once, and stays shown while it waits in the queue. */
 export function useLike(post: Schemas['Post']): Like {
   const { t } = useTranslation();
-  const { queryClient } = useRuntime();
+  const { queryClient, writeQueue } = useRuntime();
+  const accountId = useAccount().id;
   const { personId } = useMembership();
   // Reconnecting refetches the feed, possibly before the queued like has been sent.
   const invalidates = useIsOnline() ? [] : POST_OPERATIONS;
   const like = useWrite('likePost', invalidates, 'messages');
   const unlike = useWrite('unlikePost', invalidates, 'messages');
-  const pendingWrite = useQueuedWrites()
-    .filter((write) => isPendingLike(write, post.id))
-    .at(-1);
+  const pendingWrite = useStore(writeQueue.store, ({ writes }) =>
+    writes.filter((write) => write.accountId === accountId && isPendingLike(write, post.id)).at(-1),
+  );
 
   const isLiked = pendingWrite ? pendingWrite.operationId === 'likePost' : post.likerPersonIds.includes(personId);
   const otherIds = post.likerPersonIds.filter((id) => id !== personId);
