@@ -1,5 +1,6 @@
 import type { GedcomImport } from '../../schemas/gedcom.js';
 import type { Database } from '../database.js';
+import type { RelationshipRow } from './relationships.js';
 
 export interface GedcomImportRow {
   id: string;
@@ -45,19 +46,55 @@ export function deleteImport(database: Database, id: string): void {
   database.run('DELETE FROM gedcom_imports WHERE id = :id', { id });
 }
 
-export function insertImportRecord(
-  database: Database,
-  record: { importId: string; recordKey: string; personId: string; isAdded: number },
-): void {
+/** Who commits an import, and when. */
+interface ImportOrigin {
+  importId: string;
+  familyId: string;
+  createdBy: string;
+  createdAt: string;
+}
+
+interface ImportRecord {
+  personId: string;
+  key: string;
+  /** False for a record that was matched to someone in the tree. */
+  isAdded: boolean;
+  name: string;
+  birthDate: string | null;
+  deathDate: string | null;
+  isDeceased: boolean;
+}
+
+// Rows go in as one JSON array, because a statement for each row takes over twice as long.
+export function insertImportedPeople(database: Database, origin: ImportOrigin, records: ImportRecord[]): void {
+  const parameters = { ...origin, records: JSON.stringify(records) };
+  database.run(
+    `INSERT INTO people (id, family_id, kind, name, birth_date, death_date, is_deceased, created_at)
+     SELECT value ->> 'personId', :familyId, 'placeholder', value ->> 'name', value ->> 'birthDate',
+       value ->> 'deathDate', value ->> 'isDeceased', :createdAt
+     FROM json_each(:records) WHERE value ->> 'isAdded'`,
+    parameters,
+  );
   database.run(
     `INSERT INTO gedcom_records (import_id, record_key, person_id, is_added)
-     VALUES (:importId, :recordKey, :personId, :isAdded)`,
-    record,
+     SELECT :importId, value ->> 'key', value ->> 'personId', value ->> 'isAdded' FROM json_each(:records)`,
+    parameters,
   );
 }
 
-export function insertImportEdge(database: Database, edge: { importId: string; relationshipId: string }): void {
-  database.run('INSERT INTO gedcom_edges (import_id, relationship_id) VALUES (:importId, :relationshipId)', edge);
+export function insertImportedRelationships(database: Database, origin: ImportOrigin, edges: RelationshipRow[]): void {
+  const parameters = { ...origin, edges: JSON.stringify(edges) };
+  database.run(
+    `INSERT INTO relationships (id, family_id, type, from_person_id, to_person_id, couple_status, created_by, created_at)
+     SELECT value ->> 'id', :familyId, value ->> 'type', value ->> 'fromPersonId', value ->> 'toPersonId',
+       value ->> 'coupleStatus', :createdBy, :createdAt
+     FROM json_each(:edges)`,
+    parameters,
+  );
+  database.run(
+    `INSERT INTO gedcom_edges (import_id, relationship_id) SELECT :importId, value ->> 'id' FROM json_each(:edges)`,
+    parameters,
+  );
 }
 
 export function listImportRecords(database: Database, familyId: string): { recordKey: string; personId: string }[] {

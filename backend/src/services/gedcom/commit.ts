@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { insertImportEdge, insertImportRecord, markImportCommitted } from '../../db/repositories/gedcomImports.js';
-import { insertPerson, listTreePeople } from '../../db/repositories/people.js';
-import { insertRelationship, listRelationships, type RelationshipRow } from '../../db/repositories/relationships.js';
+import {
+  insertImportedPeople,
+  insertImportedRelationships,
+  markImportCommitted,
+} from '../../db/repositories/gedcomImports.js';
+import { listTreePeople } from '../../db/repositories/people.js';
+import { listRelationships, type RelationshipRow } from '../../db/repositories/relationships.js';
 import { ApiError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import type { GedcomImport, GedcomMatch } from '../../schemas/gedcom.js';
 import { insertEndorsedEdges } from '../journals/readers.js';
@@ -67,27 +71,14 @@ export function commitImport(context: Context, userId: string, importId: string,
   requireTreeCapacity(context, familyId, addedPersonCount);
   const createdAt = getTimestamp(context.clock);
 
-  const newPersonIds = createSortedIds(people.length);
-  const personIds = people.map(({ key, name, birthDate, deathDate, isDeceased }, index) => {
-    const id = matchedIds.get(index) ?? (newPersonIds[index] as string);
-    const isAdded = !matchedIds.has(index);
-    if (isAdded) {
-      insertPerson(database, {
-        id,
-        familyId,
-        userId: null,
-        kind: 'placeholder',
-        name,
-        birthDate,
-        deathDate,
-        isDeceased: Number(isDeceased),
-        isAdmin: 0,
-        createdAt,
-      });
-    }
-    insertImportRecord(database, { importId, recordKey: key, personId: id, isAdded: Number(isAdded) });
-    return id;
-  });
+  const origin = { importId, familyId, createdBy: userId, createdAt };
+  const personIds = createSortedIds(people.length).map((newId, index) => matchedIds.get(index) ?? newId);
+  const records = people.map((person, index) => ({
+    ...person,
+    personId: personIds[index] as string,
+    isAdded: !matchedIds.has(index),
+  }));
+  insertImportedPeople(database, origin, records);
 
   const edgeIds = createSortedIds(edges.length);
   const fileEdges = edges.map(({ type, from, to, coupleStatus }, index) => ({
@@ -99,10 +90,7 @@ export function commitImport(context: Context, userId: string, importId: string,
   }));
   const newEdges = matchedIds.size > 0 ? selectNewEdges(fileEdges, listRelationships(database, familyId)) : fileEdges;
   insertEndorsedEdges(context, { familyId, endorserIds: [userId] }, () => {
-    for (const edge of newEdges) {
-      insertRelationship(database, { ...edge, familyId, createdBy: userId, createdAt });
-      insertImportEdge(database, { importId, relationshipId: edge.id });
-    }
+    insertImportedRelationships(database, origin, newEdges);
     return newEdges;
   });
 

@@ -8,6 +8,7 @@ import {
   withDecay,
   withTiming,
   type AnimatedStyle,
+  type SharedValue,
 } from 'react-native-reanimated';
 import type { Point } from '../../utils/treeLayout/geometry';
 
@@ -41,6 +42,11 @@ function computeCenteringOffset(position: number, viewportLength: number, conten
   return clamp(viewportLength / 2 - position, Math.min(0, slack), Math.max(0, slack));
 }
 
+function recordTime(time: SharedValue<number>): void {
+  'worklet';
+  time.set(Date.now());
+}
+
 export function usePanZoom(content: Size): PanZoom {
   const [viewport, setViewport] = useState<Size>();
   const { width = 0, height = 0 } = viewport ?? {};
@@ -67,12 +73,12 @@ export function usePanZoom(content: Size): PanZoom {
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
-      lastDragTime.set(Date.now());
+      recordTime(lastDragTime);
       x.set(clamp(x.get() + changeX, ...getRange(width, contentWidth)));
       y.set(clamp(y.get() + changeY, ...getRange(height, contentHeight)));
     })
     .onEnd(({ velocityX, velocityY }) => {
-      lastDragTime.set(Date.now());
+      recordTime(lastDragTime);
       x.set(withDecay({ velocity: velocityX, clamp: getRange(width, contentWidth) }));
       y.set(withDecay({ velocity: velocityY, clamp: getRange(height, contentHeight) }));
     });
