@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useCard } from '../../hooks/cards/useCards';
-import { QueryScreen } from '../people/QueryScreen';
-import { CardSkeleton } from '../ui';
+import { CardSkeleton, QueryScreen } from '../ui';
 
 interface CardLoaderProps {
   cardId: string;

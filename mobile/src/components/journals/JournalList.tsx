@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Schemas } from '../../api/types';
+import type { OperationId, Schemas } from '../../api/types';
 import { useJournals } from '../../hooks/journals/useJournals';
 import { useMembership } from '../../hooks/useSession';
 import { useQueuedWrites } from '../../hooks/useWrite';
 import { spacing } from '../../theme';
 import { TEMPLATE_APPEARANCES } from '../../utils/journals';
 import { MediaImage } from '../media/MediaImage';
-import { QueuedWrites } from '../stories/QueuedWrites';
+import { QueuedWriteList } from '../writes/QueuedWriteList';
 import { Card, CardSkeleton, EmptyState, IconTile, PagedList, Row, Stack, Text, Touchable } from '../ui';
 import { JournalByline } from './JournalByline';
 
-const WRITE_OPERATIONS = ['createJournal', 'updateJournal'];
+const WRITE_OPERATIONS: OperationId[] = ['createJournal', 'updateJournal'];
 
 function JournalCard({ journal }: { journal: Schemas['JournalSummary'] }): ReactNode {
   const navigation = useNavigation();
@@ -51,7 +51,7 @@ export function JournalList({ ownerPersonId }: { ownerPersonId?: string }): Reac
       query={journals}
       items={journals.data}
       renderItem={({ item }) => <JournalCard journal={item} />}
-      header={canWrite && hasQueuedWrites && <QueuedWrites operationIds={WRITE_OPERATIONS} />}
+      header={canWrite && hasQueuedWrites && <QueuedWriteList operationIds={WRITE_OPERATIONS} />}
       skeleton={<CardSkeleton />}
       empty={
         <EmptyState

@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 import { CardSkeleton, PagedList, QueryView, SectionHeading, Stack, Text } from '../ui';
 import { AnswerCard } from './AnswerCard';
 import { PromptRequests } from './PromptRequests';
-import { QueuedWrites } from './QueuedWrites';
+import { QueuedWriteList } from '../writes/QueuedWriteList';
 import { ThemeList } from './ThemeList';
 import { WeeklyQuestion } from './WeeklyQuestion';
 
@@ -40,7 +40,7 @@ export function QuestionsTab(): ReactNode {
               <PromptRequests requests={overview.data?.requests ?? []} />
               <SectionHeading title={t('stories.yourStory')} />
               <ThemeList />
-              <QueuedWrites operationIds={['createAnswer', 'updateAnswer']} />
+              <QueuedWriteList operationIds={['createAnswer', 'updateAnswer']} />
               <SectionHeading title={t('stories.latestAnswers')} />
             </>
           }

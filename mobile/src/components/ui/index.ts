@@ -15,6 +15,7 @@ export { ErrorNotice, Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { isValidPartialDate, PartialDateField } from './PartialDateField';
 export { ProgressBar } from './ProgressBar';
+export { QueryScreen } from './QueryScreen';
 export { QueryView } from './QueryView';
 export { HeaderAction, Screen } from './Screen';
 export { FieldButton, SelectField } from './SelectField';

@@ -7,7 +7,7 @@ import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useMembership } from '../../hooks/useSession';
 import { useDeleteGiftIdea, useGiftIdeas } from '../../hooks/wishLists/useGiftIdeas';
-import { UnsentChanges } from '../calendar/UnsentChanges';
+import { QueuedWriteList } from '../writes/QueuedWriteList';
 import { Avatar } from '../people/Avatar';
 import { Button, ListGroup, ListSkeleton, QueryView, SectionHeading } from '../ui';
 import { ClaimButton } from './ClaimButton';
@@ -57,7 +57,7 @@ export function GiftIdeaSection({ personId }: { personId: string }): ReactNode {
   return (
     <>
       <SectionHeading title={t('wishLists.ideasHeading', { name })} />
-      <UnsentChanges operationIds={['createGiftIdea']} resourceIds={[membership.familyId]} />
+      <QueuedWriteList operationIds={['createGiftIdea']} resourceIds={[membership.familyId]} />
       <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />}>
         {({ items }) =>
           items.length > 0 && (

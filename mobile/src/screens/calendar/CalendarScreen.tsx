@@ -5,7 +5,7 @@ import { Agenda } from '../../components/calendar/Agenda';
 import { DaySheet } from '../../components/calendar/DaySheet';
 import { MonthCard } from '../../components/calendar/MonthCard';
 import { MonthGrid } from '../../components/calendar/MonthGrid';
-import { UnsentChanges } from '../../components/calendar/UnsentChanges';
+import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { TabHeader } from '../../components/families/TabHeader';
 import {
   ActionSheet,
@@ -56,7 +56,7 @@ export function CalendarScreen(): ReactNode {
           onPress={() => setMonth(currentMonth)}
         />
       )}
-      <UnsentChanges operationIds={['createEvent', 'createTrip', 'setMonthPhoto']} resourceIds={[familyId]} />
+      <QueuedWriteList operationIds={['createEvent', 'createTrip', 'setMonthPhoto']} resourceIds={[familyId]} />
       <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {({ items }) => <Agenda month={month} entries={items} onPlan={planEvent} />}
       </QueryView>

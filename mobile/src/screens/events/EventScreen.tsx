@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { CoverCard } from '../../components/calendar/CoverCard';
-import { UnsentChanges } from '../../components/calendar/UnsentChanges';
+import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { EventActions } from '../../components/events/EventActions';
 import { EventSummary } from '../../components/events/EventSummary';
 import { GuestList } from '../../components/events/GuestList';
@@ -26,7 +26,7 @@ function EventContent({ event }: { event: Schemas['Event'] }): ReactNode {
           <RsvpChoices value={ownGuest.answer} onChange={(answer) => setAnswer(personId, answer)} />
         )}
       </CoverCard>
-      <UnsentChanges operationIds={['updateEvent', 'cancelEvent']} resourceIds={[event.id]} />
+      <QueuedWriteList operationIds={['updateEvent', 'cancelEvent']} resourceIds={[event.id]} />
       {event.audience === 'selected' && <Notice icon="eye-off" message={t('events.selectedGuestsNotice')} />}
       {event.isGiftExchange && !event.isCancelled && <DrawStatus event={event} />}
       <GuestList event={event} guests={guests} onAnswer={setAnswer} />

@@ -2,9 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { PersonRow } from '../../components/people/PersonRow';
-import { QueryScreen } from '../../components/people/QueryScreen';
 import { TreePersonField } from '../../components/people/TreePersonField';
-import { Button, Card, ErrorNotice, ListGroup, Notice, Screen, Text, useFeedback } from '../../components/ui';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  ListGroup,
+  Notice,
+  QueryScreen,
+  Screen,
+  Text,
+  useFeedback,
+} from '../../components/ui';
 import { usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
 import type { ScreenProps } from '../../navigation/routes';
 

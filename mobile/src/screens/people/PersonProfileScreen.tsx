@@ -8,8 +8,7 @@ import { ProfileLinks } from '../../components/people/profile/ProfileLinks';
 import { ProfileMenu } from '../../components/people/profile/ProfileMenu';
 import { RelationChain } from '../../components/people/profile/RelationChain';
 import { RelativeList } from '../../components/people/profile/RelativeList';
-import { QueryScreen } from '../../components/people/QueryScreen';
-import { CardSkeleton, HeaderAction, Screen } from '../../components/ui';
+import { CardSkeleton, HeaderAction, QueryScreen, Screen } from '../../components/ui';
 import { useProfile } from '../../hooks/people/usePeople';
 import type { ScreenProps } from '../../navigation/routes';
 

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { QueryScreen } from '../../components/people/QueryScreen';
 import { ChapterPage } from '../../components/stories/ChapterPage';
 import { ChapterProgress } from '../../components/stories/ChapterProgress';
 import { ChapterApprovals, ChapterFlags } from '../../components/stories/ChapterReviews';
 import { ReviewActions } from '../../components/stories/ReviewActions';
-import { Button, CardSkeleton, EmptyState, HeaderAction, Row, Screen } from '../../components/ui';
+import { Button, CardSkeleton, EmptyState, HeaderAction, QueryScreen, Row, Screen } from '../../components/ui';
 import { useBiography } from '../../hooks/stories/useBiography';
 import type { ScreenProps } from '../../navigation/routes';
 import { countOffers, listIncludedSections } from '../../utils/stories';

@@ -2,11 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { QueryScreen } from '../../components/people/QueryScreen';
 import { BiographyContents } from '../../components/stories/BiographyContents';
 import { BiographyCover } from '../../components/stories/BiographyCover';
 import { ThemeList } from '../../components/stories/ThemeList';
-import { Button, CardSkeleton, ErrorNotice, Notice, Screen, SectionHeading, useFeedback } from '../../components/ui';
+import {
+  Button,
+  CardSkeleton,
+  ErrorNotice,
+  Notice,
+  QueryScreen,
+  Screen,
+  SectionHeading,
+  useFeedback,
+} from '../../components/ui';
 import { useBiography, useBiographyChange, useBiographyDownload } from '../../hooks/stories/useBiography';
 import type { ScreenProps } from '../../navigation/routes';
 import { listIncludedSections, type StoryTheme } from '../../utils/stories';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnswerCard } from '../../components/stories/AnswerCard';
 import { AskRelativeButton } from '../../components/stories/AskRelativeButton';
-import { QueuedWrites } from '../../components/stories/QueuedWrites';
+import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { SubjectField } from '../../components/stories/SubjectField';
 import { Button, CardSkeleton, EmptyState, HeroCard, PagedList, Row, Screen, Text } from '../../components/ui';
 import { useAnswers, usePrompt } from '../../hooks/stories/useQuestions';
@@ -63,7 +63,7 @@ export function PromptScreen({ route, navigation }: ScreenProps<'Prompt'>): Reac
                 subject={subject}
                 onChange={(subjectPersonId) => navigation.setParams({ subjectPersonId })}
               />
-              <QueuedWrites operationIds={['createAnswer', 'updateAnswer']} />
+              <QueuedWriteList operationIds={['createAnswer', 'updateAnswer']} />
             </>
           )
         }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { HeaderMenu } from '../../components/calendar/HeaderMenu';
-import { UnsentChanges } from '../../components/calendar/UnsentChanges';
+import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { Bookings } from '../../components/trips/Bookings';
 import { Itinerary } from '../../components/trips/Itinerary';
 import { TripItemActions } from '../../components/trips/TripItemActions';
@@ -114,7 +114,7 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNod
         {(trip) => (
           <>
             <TripSummary trip={trip} />
-            <UnsentChanges
+            <QueuedWriteList
               operationIds={['updateTrip', 'createTripItem', 'updateTripItem']}
               resourceIds={[trip.id, ...trip.items.map((item) => item.id)]}
             />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { HeaderMenu } from '../../components/calendar/HeaderMenu';
-import { UnsentChanges } from '../../components/calendar/UnsentChanges';
+import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { Avatar } from '../../components/people/Avatar';
 import { Button, Card, EmptyState, ListGroup, Notice, QueryView, Row, Screen, Stack, Text } from '../../components/ui';
 import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
@@ -83,7 +83,7 @@ export function WishListScreen({ navigation, route }: ScreenProps<'WishList'>): 
         {(list) => (
           <>
             <WishListHeader list={list} />
-            <UnsentChanges
+            <QueuedWriteList
               operationIds={['updateWishList', 'createWishItem', 'updateWishItem', 'sendThanks']}
               resourceIds={[list.id, ...list.items.map((item) => item.id)]}
             />

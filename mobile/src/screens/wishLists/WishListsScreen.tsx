@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnsentChanges } from '../../components/calendar/UnsentChanges';
+import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { Avatar } from '../../components/people/Avatar';
 import { ListGroup, ListRow, Screen, SectionHeading } from '../../components/ui';
 import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
@@ -23,7 +23,7 @@ export function WishListsScreen({ navigation, route }: ScreenProps<'WishLists'>)
   return (
     <Screen title={t('wishLists.title')} onRefresh={useRefreshWishLists()}>
       <SectionHeading title={isOwn ? t('wishLists.ownLists') : t('wishLists.listsOf', { name })} />
-      <UnsentChanges operationIds={['createWishList']} resourceIds={[membership.familyId]} />
+      <QueuedWriteList operationIds={['createWishList']} resourceIds={[membership.familyId]} />
       <PersonWishLists personId={personId} />
       <GiftIdeaSection personId={personId} />
       {isOwn && (

@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { getErrorCode } from '../../api/errors';
-import { QueryView, Screen } from '../ui';
+import { QueryView } from './QueryView';
+import { Screen } from './Screen';
 
 interface QueryScreenProps<Data> {
   title?: string;
