@@ -3,11 +3,20 @@ import { html } from './html.js';
 import type { PageContent } from './layout.js';
 
 export function createMessagePage(title: string, message: string): PageContent {
-  return { title, body: html`<section class="card centered"><h1>${title}</h1><p>${message}</p></section>` };
+  return {
+    title,
+    body: html`<section class="card centered">
+      <h1>${title}</h1>
+      <p>${message}</p>
+    </section>`,
+  };
 }
 
 /** The page behind a link that the phone did not hand to the app. The button uses the app's own scheme. */
-export function createOpenAppPage(config: AppConfig, page: { title: string; message: string; appPath: string; hint?: string }): PageContent {
+export function createOpenAppPage(
+  config: AppConfig,
+  page: { title: string; message: string; appPath: string; hint?: string },
+): PageContent {
   const stores = [
     { name: 'App Store', url: config.releases.ios.storeUrl },
     { name: 'Google Play', url: config.releases.android.storeUrl },
@@ -28,7 +37,12 @@ export function createOpenAppPage(config: AppConfig, page: { title: string; mess
 }
 
 /** A page whose single button posts back to its own address, because a GET must change nothing. */
-export function createConfirmationPage(page: { title: string; message: string; buttonLabel: string; isDestructive?: boolean }): PageContent {
+export function createConfirmationPage(page: {
+  title: string;
+  message: string;
+  buttonLabel: string;
+  isDestructive?: boolean;
+}): PageContent {
   return {
     title: page.title,
     body: html`<form class="card centered" method="post">

@@ -15,7 +15,10 @@ function getAccountKey(request: FastifyRequest): string {
 }
 
 /** A `preHandler`. Routes that share one also share its counts. */
-export function createRateLimiter(app: FastifyInstance, { perAddress, perAccount, timeWindow }: RateLimit): (request: FastifyRequest) => Promise<void> {
+export function createRateLimiter(
+  app: FastifyInstance,
+  { perAddress, perAccount, timeWindow }: RateLimit,
+): (request: FastifyRequest) => Promise<void> {
   const checks = [
     app.createRateLimit({ max: perAddress, timeWindow }),
     app.createRateLimit({ max: perAccount, timeWindow, keyGenerator: getAccountKey }),
@@ -24,7 +27,11 @@ export function createRateLimiter(app: FastifyInstance, { perAddress, perAccount
     for (const check of checks) {
       const result = await check(request);
       if (!result.isAllowed && result.isExceeded) {
-        throw new ApiError(429, 'RATE_LIMITED', `The limit is ${result.max} requests in ${timeWindow}; retry in ${result.ttlInSeconds} seconds.`);
+        throw new ApiError(
+          429,
+          'RATE_LIMITED',
+          `The limit is ${result.max} requests in ${timeWindow}; retry in ${result.ttlInSeconds} seconds.`,
+        );
       }
     }
   };

@@ -22,14 +22,25 @@ export const accountSchema = z
   })
   .meta({ id: 'Account' });
 
-export const accountChangesSchema = z.object({ theme: themeSchema, timeZone: timeZoneSchema, discoverableByEmail: z.boolean() }).partial();
+export const accountChangesSchema = z
+  .object({ theme: themeSchema, timeZone: timeZoneSchema, discoverableByEmail: z.boolean() })
+  .partial();
 
 /** A password as typed. NFC makes an accented one match across keyboards. */
-export const passwordSchema = z.string().max(2 * LIMITS.passwordLength).normalize('NFC');
+export const passwordSchema = z
+  .string()
+  .max(2 * LIMITS.passwordLength)
+  .normalize('NFC');
 export const newPasswordSchema = passwordSchema.min(LIMITS.passwordMinLength);
-export const codeSchema = z.string().max(LIMITS.idLength).overwrite((code) => code.replace(/\s/g, ''));
+export const codeSchema = z
+  .string()
+  .max(LIMITS.idLength)
+  .overwrite((code) => code.replace(/\s/g, ''));
 
-export const deviceSchema = z.object({ deviceName: createTextSchema(LIMITS.nameLength).default('Phone'), timeZone: timeZoneSchema.default('UTC') });
+export const deviceSchema = z.object({
+  deviceName: createTextSchema(LIMITS.nameLength).default('Phone'),
+  timeZone: timeZoneSchema.default('UTC'),
+});
 
 /** Either half of a challenge mail: its code with the address, or its link's token. */
 export const proofSchema = z.union([z.object({ email: emailSchema, code: codeSchema }), z.object({ token: idSchema })]);

@@ -25,7 +25,13 @@ export const notificationSchema = z
 
 export const notificationSettingsSchema = z
   .object({
-    groups: z.object({ family: z.boolean(), events: z.boolean(), messages: z.boolean(), reminders: z.boolean(), account: z.boolean() }),
+    groups: z.object({
+      family: z.boolean(),
+      events: z.boolean(),
+      messages: z.boolean(),
+      reminders: z.boolean(),
+      account: z.boolean(),
+    }),
     digestMode: z.boolean(),
     isDigestMailEnabled: z.boolean(),
   })

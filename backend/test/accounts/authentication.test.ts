@@ -5,7 +5,8 @@ import { createTestApp } from '../support/testApp.js';
 const email = 'ann@example.com';
 const password = 'correct horse';
 
-const signUp = (app, body = {}) => app.anonymous.post('/api/auth/sign-up', { email, password, hasAcceptedTerms: true, ...body });
+const signUp = (app, body = {}) =>
+  app.anonymous.post('/api/auth/sign-up', { email, password, hasAcceptedTerms: true, ...body });
 const signIn = (app, body = {}) => app.anonymous.post('/api/auth/sign-in', { email, password, ...body });
 const verifyCode = (app, code) => app.anonymous.post('/api/auth/verify-code', { email, code });
 
@@ -99,19 +100,23 @@ describe('sign-in', () => {
     expect(app.database.connection.serialize().includes(token)).toBe(false);
   });
 
-  it.each(['/api/auth/codes', '/api/auth/password-resets', '/api/auth/sign-in'])('answers %s alike for known and unknown addresses', async (path) => {
-    const app = await createTestApp();
-    await createAccount(app, email, password);
+  it.each(['/api/auth/codes', '/api/auth/password-resets', '/api/auth/sign-in'])(
+    'answers %s alike for known and unknown addresses',
+    async (path) => {
+      const app = await createTestApp();
+      await createAccount(app, email, password);
 
-    const known = await app.anonymous.post(path, { email, password: 'wrong' });
-    const unknown = await app.anonymous.post(path, { email: 'nobody@example.com', password: 'wrong' });
+      const known = await app.anonymous.post(path, { email, password: 'wrong' });
+      const unknown = await app.anonymous.post(path, { email: 'nobody@example.com', password: 'wrong' });
 
-    expect([unknown.status, unknown.body]).toEqual([known.status, known.body]);
-  });
+      expect([unknown.status, unknown.body]).toEqual([known.status, known.body]);
+    },
+  );
 
   it('limits password attempts for one account across network addresses', async () => {
     const app = await createTestApp({ config: { areRateLimitsEnabled: true } });
-    const attemptFrom = (index) => app.anonymous.post('/api/auth/sign-in', { email, password }, { 'x-forwarded-for': `203.0.113.${index}` });
+    const attemptFrom = (index) =>
+      app.anonymous.post('/api/auth/sign-in', { email, password }, { 'x-forwarded-for': `203.0.113.${index}` });
     for (let index = 0; index < 10; index++) await attemptFrom(index);
 
     expect((await attemptFrom(10)).body.code).toBe('RATE_LIMITED');
@@ -163,7 +168,10 @@ describe('password reset', () => {
     const app = await createTestApp();
     const account = await createAccount(app, email, password);
     await app.anonymous.post('/api/auth/password-resets', { email });
-    await app.anonymous.post('/api/auth/reset-password', { proof: { token: readMailLinkToken(app, email) }, password: 'new password' });
+    await app.anonymous.post('/api/auth/reset-password', {
+      proof: { token: readMailLinkToken(app, email) },
+      password: 'new password',
+    });
     return { app, account };
   }
 

@@ -14,7 +14,9 @@ describe('account settings', () => {
   it('refuses a password change without a confirmed identity', async () => {
     const { ann } = await createTestFamily();
 
-    expect((await ann.put('/api/account/password', { password: 'new password' })).body.code).toBe('IDENTITY_CONFIRMATION_REQUIRED');
+    expect((await ann.put('/api/account/password', { password: 'new password' })).body.code).toBe(
+      'IDENTITY_CONFIRMATION_REQUIRED',
+    );
   });
 
   it('changes the password after a confirmed identity', async () => {
@@ -23,7 +25,9 @@ describe('account settings', () => {
 
     await ann.put('/api/account/password', { password: 'new password' });
 
-    expect((await app.anonymous.post('/api/auth/sign-in', { email: ann.email, password: 'new password' })).status).toBe(200);
+    expect((await app.anonymous.post('/api/auth/sign-in', { email: ann.email, password: 'new password' })).status).toBe(
+      200,
+    );
   });
 
   it('changes the email with the code sent to the new address', async () => {

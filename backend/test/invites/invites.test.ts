@@ -9,7 +9,8 @@ async function createInvite(inviter, body = {}) {
   return { ...invite, token: invite.url?.split('/').at(-1) };
 }
 
-const acceptInvite = (account, token) => account.post('/api/invite-acceptances', { invite: { token }, profile: { name: 'Eve' } });
+const acceptInvite = (account, token) =>
+  account.post('/api/invite-acceptances', { invite: { token }, profile: { name: 'Eve' } });
 
 async function findRelation(viewer, personId) {
   return (await viewer.get(`${viewer.familyPath}/people`)).body.items.find((person) => person.id === personId).relation;
@@ -43,7 +44,11 @@ describe('accepting an invite', () => {
     await acceptInvite(outsider, token);
 
     const { body } = await ann.get(`${familyPath}/people`);
-    expect(body.items.find(({ id }) => id === child.id)).toMatchObject({ kind: 'member', userId: outsider.userId, guardianIds: [] });
+    expect(body.items.find(({ id }) => id === child.id)).toMatchObject({
+      kind: 'member',
+      userId: outsider.userId,
+      guardianIds: [],
+    });
   });
 
   it('gives a returning member their former Person', async () => {
@@ -123,7 +128,9 @@ describe('creating an invite', () => {
     const { ann, ben, familyPath } = await createTestFamily();
     const { body: child } = await ann.post(`${familyPath}/people`, { name: 'Eve', kind: 'child' });
 
-    expect((await createInvite(ben, { relationType: 'self', relatedPersonId: child.id })).code).toBe('PERSON_NOT_INVITABLE');
+    expect((await createInvite(ben, { relationType: 'self', relatedPersonId: child.id })).code).toBe(
+      'PERSON_NOT_INVITABLE',
+    );
   });
 
   it('escapes the inviter’s name in the mail and on the landing page', async () => {
@@ -157,6 +164,8 @@ describe('finding someone by email', () => {
 
     const invite = await createInvite(ann, { email: outsider.email });
 
-    expect((await outsider.get('/api/notifications')).body.items).toMatchObject([{ target: { type: 'invite', id: invite.id } }]);
+    expect((await outsider.get('/api/notifications')).body.items).toMatchObject([
+      { target: { type: 'invite', id: invite.id } },
+    ]);
   });
 });

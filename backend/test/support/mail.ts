@@ -24,6 +24,10 @@ export async function confirmIdentityByCode(app, member) {
 /** A confirmed account that has no family yet. */
 export async function createAccount(app, email, password?) {
   const { body: signUp } = await app.anonymous.post('/api/auth/sign-up', { email, password, hasAcceptedTerms: true });
-  const { body } = await app.anonymous.post('/api/auth/verify-code', { ...signUp, email, code: readMailCode(app, email) });
+  const { body } = await app.anonymous.post('/api/auth/verify-code', {
+    ...signUp,
+    email,
+    code: readMailCode(app, email),
+  });
   return { ...app.createClient(body.token), email, token: body.token };
 }

@@ -6,12 +6,16 @@ export function clearFormerProfiles(database: Database, userId: string): void {
      WHERE resource_type = 'person' AND resource_id IN (SELECT id FROM people WHERE former_user_id = :userId)`,
     { userId },
   );
-  database.run(`UPDATE people SET kind = 'placeholder', bio = '', birth_date = NULL WHERE former_user_id = :userId`, { userId });
+  database.run(`UPDATE people SET kind = 'placeholder', bio = '', birth_date = NULL WHERE former_user_id = :userId`, {
+    userId,
+  });
 }
 
 /** The media sweep then removes the files. */
 export function detachOwnedMedia(database: Database, userId: string): void {
-  database.run('DELETE FROM media_attachments WHERE media_id IN (SELECT id FROM media WHERE owner_id = :userId)', { userId });
+  database.run('DELETE FROM media_attachments WHERE media_id IN (SELECT id FROM media WHERE owner_id = :userId)', {
+    userId,
+  });
   database.run(`UPDATE media SET state = 'detached' WHERE owner_id = :userId`, { userId });
 }
 

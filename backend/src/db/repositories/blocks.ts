@@ -18,9 +18,15 @@ export function deleteBlock(database: Database, block: { blockerId: string; bloc
 }
 
 /** The blocked user's Person, now or before leaving, in a family that the blocker belongs to. */
-export function findSharedPerson(database: Database, block: { blockerId: string; blockedId: string }): { id: string; name: string } | undefined {
-  return database.get(`SELECT id, name FROM people WHERE (user_id = :blockedId OR former_user_id = :blockedId)
-       AND +family_id IN (SELECT family_id FROM people WHERE user_id = :blockerId)`, block);
+export function findSharedPerson(
+  database: Database,
+  block: { blockerId: string; blockedId: string },
+): { id: string; name: string } | undefined {
+  return database.get(
+    `SELECT id, name FROM people WHERE (user_id = :blockedId OR former_user_id = :blockedId)
+       AND +family_id IN (SELECT family_id FROM people WHERE user_id = :blockerId)`,
+    block,
+  );
 }
 
 export function listBlockedIds(database: Database, blockerId: string): string[] {

@@ -3,7 +3,10 @@ import type { Database } from '../database.js';
 
 export type DigestCategory = 'posts' | 'likes';
 
-export function insertDigestItem(database: Database, item: { userId: string; eventSeq: number; category: DigestCategory }): void {
+export function insertDigestItem(
+  database: Database,
+  item: { userId: string; eventSeq: number; category: DigestCategory },
+): void {
   database.run('INSERT INTO digest_items (user_id, event_seq, category) VALUES (:userId, :eventSeq, :category)', item);
 }
 
@@ -15,7 +18,10 @@ const SELECT_VISIBLE_ITEMS = `SELECT category, family_id AS familyId
   FROM digest_items CROSS JOIN notification_events AS event ON event.seq = digest_items.event_seq
   WHERE user_id = :viewerId AND ${IS_EVENT_VISIBLE} ORDER BY event_seq`;
 
-export function listVisibleDigestItems(database: Database, viewerId: string): { category: DigestCategory; familyId: string }[] {
+export function listVisibleDigestItems(
+  database: Database,
+  viewerId: string,
+): { category: DigestCategory; familyId: string }[] {
   return database.all(SELECT_VISIBLE_ITEMS, { viewerId });
 }
 

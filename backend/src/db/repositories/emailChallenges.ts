@@ -22,11 +22,16 @@ export function insertChallenge(database: Database, challenge: ChallengeRow & { 
 }
 
 export function findChallengeByLink(database: Database, linkTokenHash: string): ChallengeRow | undefined {
-  return database.get(`SELECT ${CHALLENGE_COLUMNS} FROM email_challenges WHERE link_token_hash = :linkTokenHash`, { linkTokenHash });
+  return database.get(`SELECT ${CHALLENGE_COLUMNS} FROM email_challenges WHERE link_token_hash = :linkTokenHash`, {
+    linkTokenHash,
+  });
 }
 
 /** Counts an attempt against every code of the address that is still usable, and returns those. */
-export function recordCodeAttempt(database: Database, parameters: { email: string; createdAfter: string; attemptLimit: number }): ChallengeRow[] {
+export function recordCodeAttempt(
+  database: Database,
+  parameters: { email: string; createdAfter: string; attemptLimit: number },
+): ChallengeRow[] {
   return database.all(
     `UPDATE email_challenges SET attempt_count = attempt_count + 1
      WHERE email = :email AND created_at > :createdAfter AND attempt_count < :attemptLimit
@@ -43,7 +48,10 @@ export function deleteUserChallenges(database: Database, userId: string): void {
   database.run('DELETE FROM email_challenges WHERE user_id = :userId', { userId });
 }
 
-export function insertPendingPassword(database: Database, row: { tokenHash: string; email: string; passwordHash: string; createdAt: string }): void {
+export function insertPendingPassword(
+  database: Database,
+  row: { tokenHash: string; email: string; passwordHash: string; createdAt: string },
+): void {
   database.run(
     `INSERT INTO pending_passwords (token_hash, email, password_hash, created_at)
      VALUES (:tokenHash, :email, :passwordHash, :createdAt)`,
@@ -51,8 +59,14 @@ export function insertPendingPassword(database: Database, row: { tokenHash: stri
   );
 }
 
-export function takePendingPasswordHash(database: Database, parameters: { tokenHash: string; email: string }): string | undefined {
-  return database.pluck<string>('DELETE FROM pending_passwords WHERE token_hash = :tokenHash AND email = :email RETURNING password_hash', parameters)[0];
+export function takePendingPasswordHash(
+  database: Database,
+  parameters: { tokenHash: string; email: string },
+): string | undefined {
+  return database.pluck<string>(
+    'DELETE FROM pending_passwords WHERE token_hash = :tokenHash AND email = :email RETURNING password_hash',
+    parameters,
+  )[0];
 }
 
 export function deleteChallengesBefore(database: Database, createdBefore: string): void {

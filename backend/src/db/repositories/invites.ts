@@ -24,12 +24,21 @@ export function findInviteByTokenHash(database: Database, tokenHash: string): In
   return database.get(`${SELECT_INVITES} WHERE token_hash = :tokenHash`, { tokenHash });
 }
 
-export function listPendingInvitesBy(database: Database, parameters: { userId: string; familyId: string }): InviteRow[] {
-  return database.all(`${SELECT_INVITES} WHERE inviter_id = :userId AND family_id = :familyId AND status = 'pending' ORDER BY seq DESC`, parameters);
+export function listPendingInvitesBy(
+  database: Database,
+  parameters: { userId: string; familyId: string },
+): InviteRow[] {
+  return database.all(
+    `${SELECT_INVITES} WHERE inviter_id = :userId AND family_id = :familyId AND status = 'pending' ORDER BY seq DESC`,
+    parameters,
+  );
 }
 
 export function listInvitesAddressedTo(database: Database, parameters: { viewerId: string; now: string }): InviteRow[] {
-  return database.all(`${SELECT_INVITES} WHERE ${IS_INVITE_ADDRESSED_TO_VIEWER} AND expires_at > :now ORDER BY seq DESC`, parameters);
+  return database.all(
+    `${SELECT_INVITES} WHERE ${IS_INVITE_ADDRESSED_TO_VIEWER} AND expires_at > :now ORDER BY seq DESC`,
+    parameters,
+  );
 }
 
 export function insertInvite(database: Database, invite: InviteRow & { tokenHash: string; createdAt: string }): void {
@@ -40,7 +49,10 @@ export function insertInvite(database: Database, invite: InviteRow & { tokenHash
   );
 }
 
-export function renewInvite(database: Database, parameters: { id: string; tokenHash: string; expiresAt: string }): void {
+export function renewInvite(
+  database: Database,
+  parameters: { id: string; tokenHash: string; expiresAt: string },
+): void {
   database.run('UPDATE invites SET token_hash = :tokenHash, expires_at = :expiresAt WHERE id = :id', parameters);
 }
 
@@ -49,10 +61,16 @@ export function updateInviteStatus(database: Database, parameters: Pick<InviteRo
 }
 
 export function revokePendingInvitesBy(database: Database, parameters: { userId: string; familyId: string }): void {
-  database.run(`UPDATE invites SET status = 'revoked' WHERE inviter_id = :userId AND family_id = :familyId AND status = 'pending'`, parameters);
+  database.run(
+    `UPDATE invites SET status = 'revoked' WHERE inviter_id = :userId AND family_id = :familyId AND status = 'pending'`,
+    parameters,
+  );
 }
 
 /** Closes the family's other invites to someone who has joined. */
 export function revokePendingInvitesTo(database: Database, parameters: { email: string; familyId: string }): void {
-  database.run(`UPDATE invites SET status = 'revoked' WHERE email = :email AND family_id = :familyId AND status = 'pending'`, parameters);
+  database.run(
+    `UPDATE invites SET status = 'revoked' WHERE email = :email AND family_id = :familyId AND status = 'pending'`,
+    parameters,
+  );
 }

@@ -25,11 +25,20 @@ export function insertSession(
   );
 }
 
-export function listSessions(database: Database, userId: string): { id: string; deviceName: string; createdAt: string }[] {
-  return database.all('SELECT id, device_name AS deviceName, created_at AS createdAt FROM sessions WHERE user_id = :userId ORDER BY created_at DESC', { userId });
+export function listSessions(
+  database: Database,
+  userId: string,
+): { id: string; deviceName: string; createdAt: string }[] {
+  return database.all(
+    'SELECT id, device_name AS deviceName, created_at AS createdAt FROM sessions WHERE user_id = :userId ORDER BY created_at DESC',
+    { userId },
+  );
 }
 
-export function markIdentityConfirmed(database: Database, parameters: { sessionId: string; confirmedAt: string }): void {
+export function markIdentityConfirmed(
+  database: Database,
+  parameters: { sessionId: string; confirmedAt: string },
+): void {
   database.run('UPDATE sessions SET identity_confirmed_at = :confirmedAt WHERE id = :sessionId', parameters);
 }
 
@@ -38,6 +47,12 @@ export function deleteSession(database: Database, parameters: { userId: string; 
 }
 
 /** Returns the ids of the deleted sessions. */
-export function deleteOtherSessions(database: Database, parameters: { userId: string; keptSessionId: string | null }): string[] {
-  return database.pluck('DELETE FROM sessions WHERE user_id = :userId AND id IS NOT :keptSessionId RETURNING id', parameters);
+export function deleteOtherSessions(
+  database: Database,
+  parameters: { userId: string; keptSessionId: string | null },
+): string[] {
+  return database.pluck(
+    'DELETE FROM sessions WHERE user_id = :userId AND id IS NOT :keptSessionId RETURNING id',
+    parameters,
+  );
 }

@@ -48,15 +48,24 @@ export function updatePremiumUntil(
 }
 
 export function updatePasswordHash(database: Database, parameters: { userId: string; passwordHash: string }): void {
-  database.run('UPDATE credentials SET password_hash = :passwordHash WHERE id = (SELECT auth_id FROM users WHERE id = :userId)', parameters);
+  database.run(
+    'UPDATE credentials SET password_hash = :passwordHash WHERE id = (SELECT auth_id FROM users WHERE id = :userId)',
+    parameters,
+  );
 }
 
 export function updateEmail(database: Database, parameters: { userId: string; email: string }): void {
   database.run('UPDATE users SET email = :email WHERE id = :userId', parameters);
 }
 
-export function updateUserPreferences(database: Database, parameters: Pick<UserRow, 'theme' | 'timeZone' | 'discoverableByEmail'> & { userId: string }): void {
-  database.run('UPDATE users SET theme = :theme, time_zone = :timeZone, discoverable_by_email = :discoverableByEmail WHERE id = :userId', parameters);
+export function updateUserPreferences(
+  database: Database,
+  parameters: Pick<UserRow, 'theme' | 'timeZone' | 'discoverableByEmail'> & { userId: string },
+): void {
+  database.run(
+    'UPDATE users SET theme = :theme, time_zone = :timeZone, discoverable_by_email = :discoverableByEmail WHERE id = :userId',
+    parameters,
+  );
 }
 
 export function listManagedPersonIds(database: Database, userId: string): string[] {

@@ -10,26 +10,44 @@ import { listDeviceSessions, requireConfirmedIdentity, revokeSession } from '../
 const accountRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
 
-  app.get('/account', { schema: { operationId: 'getAccount', response: { 200: accountSchema } } }, ({ userId }) => getAccount(context, userId));
-
-  app.patch('/account', { schema: { operationId: 'updateAccount', body: accountChangesSchema, response: { 200: accountSchema } } }, ({ userId, body }) =>
-    updateAccount(context, userId, body),
+  app.get('/account', { schema: { operationId: 'getAccount', response: { 200: accountSchema } } }, ({ userId }) =>
+    getAccount(context, userId),
   );
 
-  app.delete('/account', { schema: { operationId: 'deleteAccount', response: { 200: emptySchema } } }, ({ session }) => {
-    requireConfirmedIdentity(context, session);
-    deleteAccount(context, session.userId);
-    return {};
-  });
+  app.patch(
+    '/account',
+    { schema: { operationId: 'updateAccount', body: accountChangesSchema, response: { 200: accountSchema } } },
+    ({ userId, body }) => updateAccount(context, userId, body),
+  );
 
-  app.get('/sessions', { schema: { operationId: 'listSessions', response: { 200: createPageSchema(deviceSessionSchema) } } }, ({ session }) => ({
-    items: listDeviceSessions(context, session),
-    nextCursor: null,
-  }));
+  app.delete(
+    '/account',
+    { schema: { operationId: 'deleteAccount', response: { 200: emptySchema } } },
+    ({ session }) => {
+      requireConfirmedIdentity(context, session);
+      deleteAccount(context, session.userId);
+      return {};
+    },
+  );
+
+  app.get(
+    '/sessions',
+    { schema: { operationId: 'listSessions', response: { 200: createPageSchema(deviceSessionSchema) } } },
+    ({ session }) => ({
+      items: listDeviceSessions(context, session),
+      nextCursor: null,
+    }),
+  );
 
   app.delete(
     '/sessions/:sessionId',
-    { schema: { operationId: 'revokeSession', params: z.object({ sessionId: idSchema }), response: { 200: emptySchema } } },
+    {
+      schema: {
+        operationId: 'revokeSession',
+        params: z.object({ sessionId: idSchema }),
+        response: { 200: emptySchema },
+      },
+    },
     ({ userId, params }) => {
       revokeSession(context, userId, params.sessionId);
       return {};

@@ -1,9 +1,22 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createRateLimiter, GUESS_RATE_LIMIT, MAIL_RATE_LIMIT } from '../../plugins/rateLimits.js';
-import { codeSchema, deviceSchema, newPasswordSchema, passwordSchema, proofSchema, sessionTokenSchema } from '../../schemas/accounts.js';
+import {
+  codeSchema,
+  deviceSchema,
+  newPasswordSchema,
+  passwordSchema,
+  proofSchema,
+  sessionTokenSchema,
+} from '../../schemas/accounts.js';
 import { emailSchema, emptySchema, idSchema } from '../../schemas/common.js';
-import { requestChallenge, resetPassword, signInWithPassword, signInWithProof, signUp } from '../../services/accounts/authentication.js';
+import {
+  requestChallenge,
+  resetPassword,
+  signInWithPassword,
+  signInWithProof,
+  signUp,
+} from '../../services/accounts/authentication.js';
 
 const authenticationRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
@@ -32,7 +45,11 @@ const authenticationRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.post(
     '/auth/confirm-email',
-    { config, preHandler: limitCodeGuesses, schema: { operationId: 'confirmEmail', body: proofDeviceSchema.extend({ token: idSchema }), response } },
+    {
+      config,
+      preHandler: limitCodeGuesses,
+      schema: { operationId: 'confirmEmail', body: proofDeviceSchema.extend({ token: idSchema }), response },
+    },
     ({ body }) => ({ token: signInWithProof(context, { token: body.token }, body) }),
   );
 
@@ -41,29 +58,49 @@ const authenticationRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       config,
       preHandler: limitPasswordGuesses,
-      schema: { operationId: 'signIn', body: deviceSchema.extend({ email: emailSchema, password: passwordSchema }), response },
+      schema: {
+        operationId: 'signIn',
+        body: deviceSchema.extend({ email: emailSchema, password: passwordSchema }),
+        response,
+      },
     },
     async ({ body }) => ({ token: await signInWithPassword(context, body) }),
   );
 
-  app.post('/auth/codes', { config, preHandler: limitMail, schema: { operationId: 'requestCode', body: emailBody, response: { 200: emptySchema } } }, ({ body }) => {
-    requestChallenge(context, body.email, 'signIn');
-    return {};
-  });
+  app.post(
+    '/auth/codes',
+    {
+      config,
+      preHandler: limitMail,
+      schema: { operationId: 'requestCode', body: emailBody, response: { 200: emptySchema } },
+    },
+    ({ body }) => {
+      requestChallenge(context, body.email, 'signIn');
+      return {};
+    },
+  );
 
   app.post(
     '/auth/verify-code',
     {
       config,
       preHandler: limitCodeGuesses,
-      schema: { operationId: 'verifyCode', body: proofDeviceSchema.extend({ email: emailSchema, code: codeSchema }), response },
+      schema: {
+        operationId: 'verifyCode',
+        body: proofDeviceSchema.extend({ email: emailSchema, code: codeSchema }),
+        response,
+      },
     },
     ({ body }) => ({ token: signInWithProof(context, { email: body.email, code: body.code }, body) }),
   );
 
   app.post(
     '/auth/password-resets',
-    { config, preHandler: limitMail, schema: { operationId: 'requestPasswordReset', body: emailBody, response: { 200: emptySchema } } },
+    {
+      config,
+      preHandler: limitMail,
+      schema: { operationId: 'requestPasswordReset', body: emailBody, response: { 200: emptySchema } },
+    },
     ({ body }) => {
       requestChallenge(context, body.email, 'passwordReset');
       return {};
@@ -75,7 +112,11 @@ const authenticationRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       config,
       preHandler: limitCodeGuesses,
-      schema: { operationId: 'resetPassword', body: deviceSchema.extend({ proof: proofSchema, password: newPasswordSchema }), response },
+      schema: {
+        operationId: 'resetPassword',
+        body: deviceSchema.extend({ proof: proofSchema, password: newPasswordSchema }),
+        response,
+      },
     },
     async ({ body }) => ({ token: await resetPassword(context, body) }),
   );

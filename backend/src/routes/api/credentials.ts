@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { createRateLimiter, GUESS_RATE_LIMIT, MAIL_RATE_LIMIT } from '../../plugins/rateLimits.js';
 import { codeSchema, newPasswordSchema, passwordSchema } from '../../schemas/accounts.js';
 import { emailSchema, emptySchema } from '../../schemas/common.js';
-import { changePassword, confirmEmailChange, confirmIdentity, requestEmailChange, requestIdentityCode } from '../../services/accounts/credentials.js';
+import {
+  changePassword,
+  confirmEmailChange,
+  confirmIdentity,
+  requestEmailChange,
+  requestIdentityCode,
+} from '../../services/accounts/credentials.js';
 
 const credentialRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
@@ -11,16 +17,24 @@ const credentialRoutes: FastifyPluginAsyncZod = async (app) => {
   const limitGuesses = createRateLimiter(app, GUESS_RATE_LIMIT);
   const response = { 200: emptySchema };
 
-  app.post('/account/identity-codes', { preHandler: limitMail, schema: { operationId: 'requestIdentityCode', response } }, ({ userId }) => {
-    requestIdentityCode(context, userId);
-    return {};
-  });
+  app.post(
+    '/account/identity-codes',
+    { preHandler: limitMail, schema: { operationId: 'requestIdentityCode', response } },
+    ({ userId }) => {
+      requestIdentityCode(context, userId);
+      return {};
+    },
+  );
 
   app.post(
     '/account/identity-confirmations',
     {
       preHandler: limitGuesses,
-      schema: { operationId: 'confirmIdentity', body: z.union([z.object({ password: passwordSchema }), z.object({ code: codeSchema })]), response },
+      schema: {
+        operationId: 'confirmIdentity',
+        body: z.union([z.object({ password: passwordSchema }), z.object({ code: codeSchema })]),
+        response,
+      },
     },
     async ({ session, body }) => {
       await confirmIdentity(context, session, body);
@@ -28,14 +42,21 @@ const credentialRoutes: FastifyPluginAsyncZod = async (app) => {
     },
   );
 
-  app.put('/account/password', { schema: { operationId: 'changePassword', body: z.object({ password: newPasswordSchema }), response } }, async ({ session, body }) => {
-    await changePassword(context, session, body.password);
-    return {};
-  });
+  app.put(
+    '/account/password',
+    { schema: { operationId: 'changePassword', body: z.object({ password: newPasswordSchema }), response } },
+    async ({ session, body }) => {
+      await changePassword(context, session, body.password);
+      return {};
+    },
+  );
 
   app.post(
     '/account/email-changes',
-    { preHandler: limitMail, schema: { operationId: 'requestEmailChange', body: z.object({ email: emailSchema }), response } },
+    {
+      preHandler: limitMail,
+      schema: { operationId: 'requestEmailChange', body: z.object({ email: emailSchema }), response },
+    },
     ({ session, body }) => {
       requestEmailChange(context, session, body.email);
       return {};
@@ -45,7 +66,10 @@ const credentialRoutes: FastifyPluginAsyncZod = async (app) => {
   // `async` keeps the handler out of a transaction, so a wrong code stays counted.
   app.put(
     '/account/email',
-    { preHandler: limitGuesses, schema: { operationId: 'confirmEmailChange', body: z.object({ email: emailSchema, code: codeSchema }), response } },
+    {
+      preHandler: limitGuesses,
+      schema: { operationId: 'confirmEmailChange', body: z.object({ email: emailSchema, code: codeSchema }), response },
+    },
     async ({ userId, body }) => {
       confirmEmailChange(context, userId, body);
       return {};

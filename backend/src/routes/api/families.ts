@@ -16,14 +16,25 @@ const familyRoutes: FastifyPluginAsyncZod = async (app) => {
     '/families',
     {
       preHandler: createRateLimiter(app, { perAddress: 60, perAccount: 10, timeWindow: '1 day' }),
-      schema: { operationId: 'createFamily', body: z.object({ name: nameSchema, profile: profileInputSchema.optional() }), response: { 200: membershipSchema } },
+      schema: {
+        operationId: 'createFamily',
+        body: z.object({ name: nameSchema, profile: profileInputSchema.optional() }),
+        response: { 200: membershipSchema },
+      },
     },
     ({ userId, body }) => startFamily(context, userId, body),
   );
 
   app.patch(
     '/families/:familyId',
-    { schema: { operationId: 'renameFamily', params: familyParamsSchema, body: z.object({ name: nameSchema }), response } },
+    {
+      schema: {
+        operationId: 'renameFamily',
+        params: familyParamsSchema,
+        body: z.object({ name: nameSchema }),
+        response,
+      },
+    },
     ({ userId, params, body }) => {
       renameFamily(context, userId, params.familyId, body.name);
       return {};
@@ -32,17 +43,28 @@ const familyRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.patch(
     '/families/:familyId/members/:userId',
-    { schema: { operationId: 'setMemberRole', params: memberParams, body: z.object({ isAdmin: z.boolean() }), response } },
+    {
+      schema: {
+        operationId: 'setMemberRole',
+        params: memberParams,
+        body: z.object({ isAdmin: z.boolean() }),
+        response,
+      },
+    },
     ({ userId, params, body }) => {
       setMemberRole(context, userId, params.familyId, { userId: params.userId, isAdmin: body.isAdmin });
       return {};
     },
   );
 
-  app.delete('/families/:familyId/members/:userId', { schema: { operationId: 'removeMember', params: memberParams, response } }, ({ userId, params }) => {
-    removeMember(context, userId, params.familyId, params.userId);
-    return {};
-  });
+  app.delete(
+    '/families/:familyId/members/:userId',
+    { schema: { operationId: 'removeMember', params: memberParams, response } },
+    ({ userId, params }) => {
+      removeMember(context, userId, params.familyId, params.userId);
+      return {};
+    },
+  );
 };
 
 export default familyRoutes;

@@ -18,46 +18,79 @@ const inviteRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get(
     '/families/:familyId/invites',
-    { schema: { operationId: 'listInvites', params: familyParamsSchema, response: { 200: createPageSchema(inviteSchema) } } },
+    {
+      schema: {
+        operationId: 'listInvites',
+        params: familyParamsSchema,
+        response: { 200: createPageSchema(inviteSchema) },
+      },
+    },
     ({ userId, params }) => ({ items: listInvites(context, userId, params.familyId), nextCursor: null }),
   );
 
   app.post(
     '/families/:familyId/invites',
-    { preHandler: limitInvites, schema: { operationId: 'createInvite', params: familyParamsSchema, body: inviteInputSchema, response: { 200: inviteSchema } } },
+    {
+      preHandler: limitInvites,
+      schema: {
+        operationId: 'createInvite',
+        params: familyParamsSchema,
+        body: inviteInputSchema,
+        response: { 200: inviteSchema },
+      },
+    },
     ({ userId, params, body }) => createInvite(context, userId, params.familyId, body),
   );
 
   app.post(
     '/invites/:inviteId/resend',
-    { preHandler: limitInvites, schema: { operationId: 'resendInvite', params: inviteParams, response: { 200: inviteSchema } } },
+    {
+      preHandler: limitInvites,
+      schema: { operationId: 'resendInvite', params: inviteParams, response: { 200: inviteSchema } },
+    },
     ({ userId, params }) => resendInvite(context, userId, params.inviteId),
   );
 
-  app.delete('/invites/:inviteId', { schema: { operationId: 'revokeInvite', params: inviteParams, response: { 200: emptySchema } } }, ({ userId, params }) => {
-    revokeInvite(context, userId, params.inviteId);
-    return {};
-  });
+  app.delete(
+    '/invites/:inviteId',
+    { schema: { operationId: 'revokeInvite', params: inviteParams, response: { 200: emptySchema } } },
+    ({ userId, params }) => {
+      revokeInvite(context, userId, params.inviteId);
+      return {};
+    },
+  );
 
   app.post(
     '/invitee-lookups',
     {
       preHandler: limitLookups,
-      schema: { operationId: 'findInvitee', body: z.object({ email: emailSchema }), response: { 200: z.object({ invitee: inviteeSchema.nullable() }) } },
+      schema: {
+        operationId: 'findInvitee',
+        body: z.object({ email: emailSchema }),
+        response: { 200: z.object({ invitee: inviteeSchema.nullable() }) },
+      },
     },
     ({ userId, body }) => ({ invitee: findInvitee(context, userId, body.email) }),
   );
 
   app.post(
     '/invite-previews',
-    { config: { isPublic: true }, preHandler: limitLookups, schema: { operationId: 'previewInvite', body: tokenSchema, response: { 200: invitePreviewSchema } } },
+    {
+      config: { isPublic: true },
+      preHandler: limitLookups,
+      schema: { operationId: 'previewInvite', body: tokenSchema, response: { 200: invitePreviewSchema } },
+    },
     ({ body }) => previewInvite(context, body.token),
   );
 
-  app.get('/received-invites', { schema: { operationId: 'listReceivedInvites', response: { 200: createPageSchema(invitePreviewSchema) } } }, ({ userId }) => ({
-    items: listReceivedInvites(context, userId),
-    nextCursor: null,
-  }));
+  app.get(
+    '/received-invites',
+    { schema: { operationId: 'listReceivedInvites', response: { 200: createPageSchema(invitePreviewSchema) } } },
+    ({ userId }) => ({
+      items: listReceivedInvites(context, userId),
+      nextCursor: null,
+    }),
+  );
 
   app.post(
     '/invite-acceptances',

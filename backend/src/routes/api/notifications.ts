@@ -2,7 +2,12 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createPageSchema, emptySchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import { notificationSchema, notificationSettingsSchema } from '../../schemas/notifications.js';
-import { getUnreadCount, listNotifications, readAllNotifications, readNotification } from '../../services/notifications/notifications.js';
+import {
+  getUnreadCount,
+  listNotifications,
+  readAllNotifications,
+  readNotification,
+} from '../../services/notifications/notifications.js';
 import { getNotificationSettings, updateNotificationSettings } from '../../services/notifications/settings.js';
 
 const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
@@ -28,25 +33,43 @@ const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/notifications/:notificationId/read',
-    { schema: { operationId: 'readNotification', params: z.object({ notificationId: idSchema }), response: { 200: emptySchema } } },
+    {
+      schema: {
+        operationId: 'readNotification',
+        params: z.object({ notificationId: idSchema }),
+        response: { 200: emptySchema },
+      },
+    },
     ({ userId, params }) => {
       readNotification(context, userId, params.notificationId);
       return {};
     },
   );
 
-  app.post('/notifications/read-all', { schema: { operationId: 'readAllNotifications', response: { 200: emptySchema } } }, ({ userId }) => {
-    readAllNotifications(context, userId);
-    return {};
-  });
+  app.post(
+    '/notifications/read-all',
+    { schema: { operationId: 'readAllNotifications', response: { 200: emptySchema } } },
+    ({ userId }) => {
+      readAllNotifications(context, userId);
+      return {};
+    },
+  );
 
-  app.get('/notification-settings', { schema: { operationId: 'getNotificationSettings', response: { 200: notificationSettingsSchema } } }, ({ userId }) =>
-    getNotificationSettings(context, userId),
+  app.get(
+    '/notification-settings',
+    { schema: { operationId: 'getNotificationSettings', response: { 200: notificationSettingsSchema } } },
+    ({ userId }) => getNotificationSettings(context, userId),
   );
 
   app.put(
     '/notification-settings',
-    { schema: { operationId: 'updateNotificationSettings', body: notificationSettingsSchema, response: { 200: notificationSettingsSchema } } },
+    {
+      schema: {
+        operationId: 'updateNotificationSettings',
+        body: notificationSettingsSchema,
+        response: { 200: notificationSettingsSchema },
+      },
+    },
     ({ userId, body }) => updateNotificationSettings(context, userId, body),
   );
 };

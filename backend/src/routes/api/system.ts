@@ -2,7 +2,9 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { checkHealth } from '../../services/operations/health.js';
 
-const releaseSchema = z.object({ minimumBuild: z.number(), latestBuild: z.number(), storeUrl: z.string().nullable() }).meta({ id: 'AppRelease' });
+const releaseSchema = z
+  .object({ minimumBuild: z.number(), latestBuild: z.number(), storeUrl: z.string().nullable() })
+  .meta({ id: 'AppRelease' });
 
 const systemRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
@@ -10,13 +12,25 @@ const systemRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get(
     '/app-info',
-    { config, schema: { operationId: 'getAppInfo', response: { 200: z.object({ ios: releaseSchema, android: releaseSchema, supportEmail: z.string() }) } } },
+    {
+      config,
+      schema: {
+        operationId: 'getAppInfo',
+        response: { 200: z.object({ ios: releaseSchema, android: releaseSchema, supportEmail: z.string() }) },
+      },
+    },
     () => ({ ...context.config.releases, supportEmail: context.config.supportEmail }),
   );
 
   app.get(
     '/health',
-    { config, schema: { operationId: 'getHealth', response: { 200: z.object({ status: z.literal('ok'), hasFailingJobs: z.boolean() }) } } },
+    {
+      config,
+      schema: {
+        operationId: 'getHealth',
+        response: { 200: z.object({ status: z.literal('ok'), hasFailingJobs: z.boolean() }) },
+      },
+    },
     () => checkHealth(context),
   );
 };

@@ -17,43 +17,85 @@ const accountPageRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
   const config = { isPublic: true };
   const deletionOptions = { config, schema: { params: z.object({ token: idSchema }), response } };
-  const unsubscribeOptions = { config, schema: { params: z.object({ userId: idSchema, signature: idSchema }), response } };
+  const unsubscribeOptions = {
+    config,
+    schema: { params: z.object({ userId: idSchema, signature: idSchema }), response },
+  };
   await app.register(formBody);
 
-  app.get('/terms', { config, schema: { response } }, (_request, reply) => renderPage(reply, createTermsPage(context.config.supportEmail)));
-  app.get('/privacy', { config, schema: { response } }, (_request, reply) => renderPage(reply, createPrivacyPage(context.config.supportEmail)));
+  app.get('/terms', { config, schema: { response } }, (_request, reply) =>
+    renderPage(reply, createTermsPage(context.config.supportEmail)),
+  );
+  app.get('/privacy', { config, schema: { response } }, (_request, reply) =>
+    renderPage(reply, createPrivacyPage(context.config.supportEmail)),
+  );
 
-  app.get('/delete-account', { config, schema: { response } }, (_request, reply) => renderPage(reply, createDeletionRequestPage()));
+  app.get('/delete-account', { config, schema: { response } }, (_request, reply) =>
+    renderPage(reply, createDeletionRequestPage()),
+  );
 
   app.post(
     '/delete-account',
-    { config, attachValidation: true, preHandler: createRateLimiter(app, MAIL_RATE_LIMIT), schema: { body: z.object({ email: emailSchema }), response } },
+    {
+      config,
+      attachValidation: true,
+      preHandler: createRateLimiter(app, MAIL_RATE_LIMIT),
+      schema: { body: z.object({ email: emailSchema }), response },
+    },
     (request, reply) => {
-      if (request.validationError) return renderPage(reply, createDeletionRequestPage('That doesn’t look like an email address.'));
+      if (request.validationError)
+        return renderPage(reply, createDeletionRequestPage('That doesn’t look like an email address.'));
       requestChallenge(context, request.body.email, 'accountDeletion');
-      return renderPage(reply, createMessagePage('Check your email', 'We’ve written to that address with the next step.'));
+      return renderPage(
+        reply,
+        createMessagePage('Check your email', 'We’ve written to that address with the next step.'),
+      );
     },
   );
 
   app.get('/delete-account/:token', deletionOptions, ({ params }, reply) => {
     if (!findLiveLink(context, params.token, ['accountDeletion'])) return renderPage(reply, EXPIRED_LINK_PAGE);
-    const message = 'Your posts, messages, stories, vault and files will be deleted for good. Your name stays in the family tree.';
-    return renderPage(reply, createConfirmationPage({ title: 'Delete your account?', message, buttonLabel: 'Delete my account', isDestructive: true }));
+    const message =
+      'Your posts, messages, stories, vault and files will be deleted for good. Your name stays in the family tree.';
+    return renderPage(
+      reply,
+      createConfirmationPage({
+        title: 'Delete your account?',
+        message,
+        buttonLabel: 'Delete my account',
+        isDestructive: true,
+      }),
+    );
   });
 
   app.post('/delete-account/:token', deletionOptions, ({ params }, reply) => {
     if (!findLiveLink(context, params.token, ['accountDeletion'])) return renderPage(reply, EXPIRED_LINK_PAGE);
     deleteAccountByLink(context, params.token);
-    return renderPage(reply, createMessagePage('Your account is deleted', 'If you had Premium, cancel it in your app store too.'));
+    return renderPage(
+      reply,
+      createMessagePage('Your account is deleted', 'If you had Premium, cancel it in your app store too.'),
+    );
   });
 
   app.get('/unsubscribe/:userId/:signature', unsubscribeOptions, (_request, reply) =>
-    renderPage(reply, createConfirmationPage({ title: 'Stop the daily email?', message: 'Your daily summary will still be in the app.', buttonLabel: 'Unsubscribe' })),
+    renderPage(
+      reply,
+      createConfirmationPage({
+        title: 'Stop the daily email?',
+        message: 'Your daily summary will still be in the app.',
+        buttonLabel: 'Unsubscribe',
+      }),
+    ),
   );
 
   app.post('/unsubscribe/:userId/:signature', unsubscribeOptions, ({ params }, reply) => {
     const isDone = unsubscribeFromDigestMail(context, params.userId, params.signature);
-    return renderPage(reply, isDone ? createMessagePage('You’re unsubscribed', 'You can turn it back on in Settings, under Notifications.') : EXPIRED_LINK_PAGE);
+    return renderPage(
+      reply,
+      isDone
+        ? createMessagePage('You’re unsubscribed', 'You can turn it back on in Settings, under Notifications.')
+        : EXPIRED_LINK_PAGE,
+    );
   });
 };
 

@@ -57,20 +57,33 @@ const linkRoutes: FastifyPluginAsyncZod = async (app) => {
     { config, schema: { params: targetSchema, querystring: z.object({ familyId: idSchema.optional() }), response } },
     ({ params: target, query: { familyId } }, reply) => {
       const appPath = `/open/${target.type}/${encodeURIComponent(target.id)}${familyId ? `?familyId=${encodeURIComponent(familyId)}` : ''}`;
-      return renderPage(reply, createOpenAppPage(context.config, { title: 'It’s waiting in Linden', message: 'Only your family can see it.', appPath }));
+      return renderPage(
+        reply,
+        createOpenAppPage(context.config, {
+          title: 'It’s waiting in Linden',
+          message: 'Only your family can see it.',
+          appPath,
+        }),
+      );
     },
   );
 
   app.get('/.well-known/apple-app-site-association', { config, schema: { response: { 200: z.unknown() } } }, () => {
     const { appleAppId } = context.config;
-    const details = appleAppId ? [{ appIDs: [appleAppId], components: APP_LINK_PATHS.map((path) => ({ '/': path })) }] : [];
+    const details = appleAppId
+      ? [{ appIDs: [appleAppId], components: APP_LINK_PATHS.map((path) => ({ '/': path })) }]
+      : [];
     return { applinks: { details } };
   });
 
   app.get('/.well-known/assetlinks.json', { config, schema: { response: { 200: z.unknown() } } }, () => {
     const { androidPackageName, androidCertificateFingerprint } = context.config;
     if (!androidCertificateFingerprint) return [];
-    const target = { namespace: 'android_app', package_name: androidPackageName, sha256_cert_fingerprints: [androidCertificateFingerprint] };
+    const target = {
+      namespace: 'android_app',
+      package_name: androidPackageName,
+      sha256_cert_fingerprints: [androidCertificateFingerprint],
+    };
     return [{ relation: ['delegate_permission/common.handle_all_urls'], target }];
   });
 };

@@ -1,6 +1,10 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { deleteUserChallenges, insertPendingPassword, takePendingPasswordHash } from '../../db/repositories/emailChallenges.js';
+import {
+  deleteUserChallenges,
+  insertPendingPassword,
+  takePendingPasswordHash,
+} from '../../db/repositories/emailChallenges.js';
 import { findUserByEmail, updatePasswordHash } from '../../db/repositories/users.js';
 import { ApiError } from '../../errors.js';
 import { t } from '../../i18n.js';
@@ -12,7 +16,10 @@ import { hashPassword, verifyPassword } from './passwords.js';
 import { createSession, revokeOtherSessions } from './sessions.js';
 
 /** Creates no account yet. Returns the token that makes `password` take effect at confirmation. */
-export async function signUp(context: Context, { email, password }: { email: string; password?: string }): Promise<string> {
+export async function signUp(
+  context: Context,
+  { email, password }: { email: string; password?: string },
+): Promise<string> {
   const signUpToken = createToken();
   const passwordHash = password === undefined ? undefined : await hashPassword(password);
   context.database.transaction(() => {
@@ -22,7 +29,12 @@ export async function signUp(context: Context, { email, password }: { email: str
       return;
     }
     if (passwordHash) {
-      insertPendingPassword(context.database, { tokenHash: hashToken(signUpToken), email, passwordHash, createdAt: getTimestamp(context.clock) });
+      insertPendingPassword(context.database, {
+        tokenHash: hashToken(signUpToken),
+        email,
+        passwordHash,
+        createdAt: getTimestamp(context.clock),
+      });
     }
     sendChallenge(context, { purpose: 'signUp', email, userId: null });
   });
@@ -30,7 +42,11 @@ export async function signUp(context: Context, { email, password }: { email: str
 }
 
 /** Mails a challenge to the address's account, or an explanation if it has none. */
-export function requestChallenge(context: Context, email: string, purpose: 'signIn' | 'passwordReset' | 'accountDeletion'): void {
+export function requestChallenge(
+  context: Context,
+  email: string,
+  purpose: 'signIn' | 'passwordReset' | 'accountDeletion',
+): void {
   const user = findUserByEmail(context.database, email);
   const introduction = purpose === 'accountDeletion' ? t('mail.accountDeletion.body') : undefined;
   if (user) sendChallenge(context, { purpose, email, userId: user.id, introduction });
@@ -45,23 +61,35 @@ export function signInWithProof(context: Context, proof: Proof, device: Device &
   const { database } = context;
   const { email } = redeemChallenge(context, proof, ['signUp', 'signIn']);
   return database.transaction(() => {
-    const passwordHash = takePendingPasswordHash(database, { tokenHash: hashToken(device.signUpToken ?? ''), email }) ?? null;
-    const userId = findUserByEmail(database, email)?.id ?? createUser(context, { email, passwordHash, timeZone: device.timeZone });
+    const passwordHash =
+      takePendingPasswordHash(database, { tokenHash: hashToken(device.signUpToken ?? ''), email }) ?? null;
+    const userId =
+      findUserByEmail(database, email)?.id ?? createUser(context, { email, passwordHash, timeZone: device.timeZone });
     return createSession(context, userId, device.deviceName);
   });
 }
 
-export async function signInWithPassword(context: Context, input: Device & { email: string; password: string }): Promise<string> {
+export async function signInWithPassword(
+  context: Context,
+  input: Device & { email: string; password: string },
+): Promise<string> {
   const user = findUserByEmail(context.database, input.email);
   const isValid = await verifyPassword(user?.passwordHash, input.password);
   // The password can be reset while the old hash is being verified.
   if (!user || !isValid || findUserByEmail(context.database, input.email)?.passwordHash !== user.passwordHash) {
-    throw new ApiError(400, 'WRONG_CREDENTIALS', `No account matches the email and the password (length ${input.password.length}).`);
+    throw new ApiError(
+      400,
+      'WRONG_CREDENTIALS',
+      `No account matches the email and the password (length ${input.password.length}).`,
+    );
   }
   return createSession(context, user.id, input.deviceName);
 }
 
-export async function resetPassword(context: Context, input: Device & { proof: Proof; password: string }): Promise<string> {
+export async function resetPassword(
+  context: Context,
+  input: Device & { proof: Proof; password: string },
+): Promise<string> {
   const passwordHash = await hashPassword(input.password);
   const challenge = redeemChallenge(context, input.proof, ['passwordReset']);
   return context.database.transaction(() => {

@@ -19,10 +19,17 @@ export function unblockUser(context: Context, blockerId: string, blockedId: stri
 }
 
 /** Only those whom the user blocked, never those who blocked the user. */
-export function listBlocks(context: Context, blockerId: string): { userId: string; name: string; photo: Media | null }[] {
+export function listBlocks(
+  context: Context,
+  blockerId: string,
+): { userId: string; name: string; photo: Media | null }[] {
   return listBlockedIds(context.database, blockerId).flatMap((blockedId) => {
     const person = findSharedPerson(context.database, { blockerId, blockedId });
     if (!person) return [];
-    return { userId: blockedId, name: person.name, photo: loadMedia(context, { type: 'person', id: person.id })[0] ?? null };
+    return {
+      userId: blockedId,
+      name: person.name,
+      photo: loadMedia(context, { type: 'person', id: person.id })[0] ?? null,
+    };
   });
 }

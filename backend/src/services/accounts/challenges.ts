@@ -54,7 +54,10 @@ export function sendChallenge(context: Context, { purpose, email, userId, introd
       heading: t(`mail.${purpose}.heading`),
       paragraphs: [introduction, codeParagraph].filter((paragraph) => paragraph !== undefined),
       code: hasCode ? code : undefined,
-      action: link && { label: t(`mail.${purpose}.action`), url: `${context.config.publicUrl}${link.path}/${linkToken}` },
+      action: link && {
+        label: t(`mail.${purpose}.action`),
+        url: `${context.config.publicUrl}${link.path}/${linkToken}`,
+      },
       footnote: t('mail.ignoreFootnote'),
     });
   });
@@ -77,25 +80,38 @@ export function findLiveLink(context: Context, token: string, purposes: Challeng
   return challenge.createdAt > getTimestamp(context.clock, -lifetimeMs) ? challenge : undefined;
 }
 
-function findLiveCode(context: Context, email: string, code: string, purposes: ChallengePurpose[]): ChallengeRow | undefined {
+function findLiveCode(
+  context: Context,
+  email: string,
+  code: string,
+  purposes: ChallengePurpose[],
+): ChallengeRow | undefined {
   const challenges = recordCodeAttempt(context.database, {
     email,
     createdAfter: getTimestamp(context.clock, -LIMITS.codeLifetimeMinutes * MINUTE_MS),
     attemptLimit: LIMITS.codeAttemptCount,
   });
   return challenges.find(
-    ({ id, purpose, codeHash }) => purposes.includes(purpose) && verifySignature(context.config.signingSecret, `code:${id}:${code}`, codeHash),
+    ({ id, purpose, codeHash }) =>
+      purposes.includes(purpose) && verifySignature(context.config.signingSecret, `code:${id}:${code}`, codeHash),
   );
 }
 
 /** Uses up a code or link. Call it outside a transaction, so that a failed attempt stays counted. */
 export function redeemChallenge(context: Context, proof: Proof, purposes: ChallengePurpose[]): ChallengeRow {
   if (context.database.connection.inTransaction) throw new Error('redeemChallenge was called inside a transaction.');
-  const challenge = 'token' in proof ? findLiveLink(context, proof.token, purposes) : findLiveCode(context, proof.email, proof.code, purposes);
+  const challenge =
+    'token' in proof
+      ? findLiveLink(context, proof.token, purposes)
+      : findLiveCode(context, proof.email, proof.code, purposes);
   if (!challenge) {
     throw 'token' in proof
       ? new ApiError(400, 'LINK_EXPIRED', `The link token (length ${proof.token.length}) is unknown, used or expired.`)
-      : new ApiError(400, 'WRONG_CODE', `The code (length ${proof.code.length}) is wrong, used, expired or out of attempts.`);
+      : new ApiError(
+          400,
+          'WRONG_CODE',
+          `The code (length ${proof.code.length}) is wrong, used, expired or out of attempts.`,
+        );
   }
   deleteChallenges(context.database, challenge);
   return challenge;

@@ -19,7 +19,8 @@ export function updateAccount(context: Context, userId: string, changes: Account
 
   if (timeZone !== user.timeZone) {
     const ownPersonIds = listMemberships(database, userId).map((member) => member.personId);
-    for (const personId of [...ownPersonIds, ...listManagedPersonIds(database, userId)]) context.jobs.raise(personChanged, { personId });
+    for (const personId of [...ownPersonIds, ...listManagedPersonIds(database, userId)])
+      context.jobs.raise(personChanged, { personId });
     rescheduleDigest(context, userId);
   }
   announceAccountChange(context, [userId]);

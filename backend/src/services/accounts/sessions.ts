@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp, MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { deleteOtherSessions, deleteSession, findSessionByTokenHash, insertSession, listSessions, type SessionRow } from '../../db/repositories/sessions.js';
+import {
+  deleteOtherSessions,
+  deleteSession,
+  findSessionByTokenHash,
+  insertSession,
+  listSessions,
+  type SessionRow,
+} from '../../db/repositories/sessions.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import type { DeviceSession } from '../../schemas/accounts.js';
 import { createToken, hashToken } from '../../tokens.js';
@@ -39,7 +46,10 @@ export function requireConfirmedIdentity(context: Context, session: SessionRow):
 }
 
 export function listDeviceSessions({ database }: Context, current: SessionRow): DeviceSession[] {
-  return listSessions(database, current.userId).map((session) => ({ ...session, isCurrent: session.id === current.sessionId }));
+  return listSessions(database, current.userId).map((session) => ({
+    ...session,
+    isCurrent: session.id === current.sessionId,
+  }));
 }
 
 export function revokeSession({ database, realtime }: Context, userId: string, sessionId: string): void {
@@ -47,7 +57,11 @@ export function revokeSession({ database, realtime }: Context, userId: string, s
   database.afterCommit(() => realtime.disconnectSessions([sessionId]));
 }
 
-export function revokeOtherSessions({ database, realtime }: Context, userId: string, keptSessionId: string | null): void {
+export function revokeOtherSessions(
+  { database, realtime }: Context,
+  userId: string,
+  keptSessionId: string | null,
+): void {
   const sessionIds = deleteOtherSessions(database, { userId, keptSessionId });
   database.afterCommit(() => realtime.disconnectSessions(sessionIds));
 }

@@ -15,27 +15,49 @@ export interface ResolvedProfile extends ProfileInput {
 }
 
 /** The given profile, or else a copy of the account's Person in its first family. */
-export function resolveProfile({ database }: Context, userId: string, profile: ProfileInput | undefined): ResolvedProfile {
+export function resolveProfile(
+  { database }: Context,
+  userId: string,
+  profile: ProfileInput | undefined,
+): ResolvedProfile {
   if (profile) return profile;
   const [membership] = listMemberships(database, userId);
   const person = membership && findPerson(database, membership.personId);
   if (!person) throw createInvalidInputError('profile is required for the first family of an account.');
-  return { name: person.name, birthDate: person.birthDate, copiedPhotoId: listAttachedMedia(database, 'person', [person.id])[0]?.id };
+  return {
+    name: person.name,
+    birthDate: person.birthDate,
+    copiedPhotoId: listAttachedMedia(database, 'person', [person.id])[0]?.id,
+  };
 }
 
 /** Gives a new member their photo, and returns the membership. */
-export function completeJoining(context: Context, member: Member, { photoId, copiedPhotoId }: ResolvedProfile): Membership {
+export function completeJoining(
+  context: Context,
+  member: Member,
+  { photoId, copiedPhotoId }: ResolvedProfile,
+): Membership {
   const resource = { type: 'person', id: member.personId } as const;
   if (photoId) attachMedia(context, { userId: member.userId, resource, mediaIds: [photoId], allowedKinds: ['photo'] });
   if (copiedPhotoId) replaceAttachments(context.database, resource, [copiedPhotoId]);
   announceAccountChange(context, [member.userId]);
-  const membership = getAccount(context, member.userId).memberships.find(({ familyId }) => familyId === member.familyId);
+  const membership = getAccount(context, member.userId).memberships.find(
+    ({ familyId }) => familyId === member.familyId,
+  );
   if (!membership) throw new Error(`User "${member.userId}" did not become a member of family "${member.familyId}".`);
   return membership;
 }
 
-export function startFamily(context: Context, userId: string, input: { name: string; profile?: ProfileInput }): Membership {
+export function startFamily(
+  context: Context,
+  userId: string,
+  input: { name: string; profile?: ProfileInput },
+): Membership {
   const profile = resolveProfile(context, userId, input.profile);
-  const member = createFamily(context, userId, { familyName: input.name, name: profile.name, birthDate: profile.birthDate });
+  const member = createFamily(context, userId, {
+    familyName: input.name,
+    name: profile.name,
+    birthDate: profile.birthDate,
+  });
   return completeJoining(context, member, profile);
 }

@@ -4,7 +4,14 @@ import type { Context } from '../../context.js';
 import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
 import { findMember, listMemberships, type Member } from '../../db/repositories/families.js';
 import { listGuardianIds } from '../../db/repositories/guardians.js';
-import { findInvite, insertInvite, listPendingInvitesBy, renewInvite, updateInviteStatus, type InviteRow } from '../../db/repositories/invites.js';
+import {
+  findInvite,
+  insertInvite,
+  listPendingInvitesBy,
+  renewInvite,
+  updateInviteStatus,
+  type InviteRow,
+} from '../../db/repositories/invites.js';
 import { findPerson, type PersonRow } from '../../db/repositories/people.js';
 import { findUserByEmail } from '../../db/repositories/users.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
@@ -24,7 +31,11 @@ function deriveToken({ config }: Context, inviteId: string): string {
 }
 
 function createValidity(context: Context, id: string): { id: string; tokenHash: string; expiresAt: string } {
-  return { id, tokenHash: hashToken(deriveToken(context, id)), expiresAt: getTimestamp(context.clock, LIMITS.inviteLifetimeDays * DAY_MS) };
+  return {
+    id,
+    tokenHash: hashToken(deriveToken(context, id)),
+    expiresAt: getTimestamp(context.clock, LIMITS.inviteLifetimeDays * DAY_MS),
+  };
 }
 
 function presentInvite(context: Context, row: InviteRow): Invite {
@@ -45,7 +56,11 @@ export function assertCanHandOver({ database }: Context, inviterId: string, pers
   if (person.userId) throw createAlreadyMemberError(person.familyId);
   const isGuardianMissing = person.kind === 'child' && !listGuardianIds(database, person.id).includes(inviterId);
   if (person.isDeceased || person.kind === 'pet' || isGuardianMissing) {
-    throw new ApiError(409, 'PERSON_NOT_INVITABLE', `Person "${person.id}" (kind "${person.kind}") cannot be handed over by this inviter.`);
+    throw new ApiError(
+      409,
+      'PERSON_NOT_INVITABLE',
+      `Person "${person.id}" (kind "${person.kind}") cannot be handed over by this inviter.`,
+    );
   }
 }
 
@@ -84,11 +99,16 @@ export function createInvite(context: Context, userId: string, familyId: string,
   const inviter = requireMember(context, userId, familyId);
   const relatedPerson = requireFamilyPerson(context, familyId, input.relatedPersonId ?? inviter.personId);
   if (input.relationType === 'self') assertCanHandOver(context, userId, relatedPerson);
-  else if (relatedPerson.kind === 'pet') throw new ApiError(409, 'PERSON_NOT_INVITABLE', `Person "${relatedPerson.id}" is a pet.`);
+  else if (relatedPerson.kind === 'pet')
+    throw new ApiError(409, 'PERSON_NOT_INVITABLE', `Person "${relatedPerson.id}" is a pet.`);
   const invitee = input.email && findUserByEmail(database, input.email);
   if (invitee && findMember(database, { userId: invitee.id, familyId })) throw createAlreadyMemberError(familyId);
   if (listPendingInvitesBy(database, inviter).length >= LIMITS.pendingInviteCount) {
-    throw new ApiError(400, 'LIMIT_EXCEEDED', `A member can have at most ${LIMITS.pendingInviteCount} pending invites.`);
+    throw new ApiError(
+      400,
+      'LIMIT_EXCEEDED',
+      `A member can have at most ${LIMITS.pendingInviteCount} pending invites.`,
+    );
   }
 
   const invite = {
@@ -107,7 +127,9 @@ export function createInvite(context: Context, userId: string, familyId: string,
 }
 
 export function listInvites(context: Context, userId: string, familyId: string): Invite[] {
-  return listPendingInvitesBy(context.database, requireMember(context, userId, familyId)).map((row) => presentInvite(context, row));
+  return listPendingInvitesBy(context.database, requireMember(context, userId, familyId)).map((row) =>
+    presentInvite(context, row),
+  );
 }
 
 function requireOwnPendingInvite({ database }: Context, userId: string, inviteId: string): InviteRow {
@@ -125,7 +147,10 @@ export function resendInvite(context: Context, userId: string, inviteId: string)
 }
 
 export function revokeInvite(context: Context, userId: string, inviteId: string): void {
-  updateInviteStatus(context.database, { id: requireOwnPendingInvite(context, userId, inviteId).id, status: 'revoked' });
+  updateInviteStatus(context.database, {
+    id: requireOwnPendingInvite(context, userId, inviteId).id,
+    status: 'revoked',
+  });
 }
 
 /** Null alike for an unknown address, an account that is not discoverable, and a block. */

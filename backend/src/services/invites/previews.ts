@@ -23,7 +23,8 @@ export function presentInvitePreview(context: Context, invite: InviteRow): Invit
 export function requireUsableInvite(context: Context, token: string): InviteRow {
   const invite = findInviteByTokenHash(context.database, hashToken(token));
   if (!invite) throw new ApiError(404, 'INVITE_NOT_FOUND', `No invite has this token (length ${token.length}).`);
-  if (invite.status === 'accepted') throw new ApiError(410, 'INVITE_USED', `Invite "${invite.id}" was already accepted.`);
+  if (invite.status === 'accepted')
+    throw new ApiError(410, 'INVITE_USED', `Invite "${invite.id}" was already accepted.`);
   if (invite.status === 'revoked') throw new ApiError(410, 'INVITE_REVOKED', `Invite "${invite.id}" was revoked.`);
   if (invite.expiresAt <= getTimestamp(context.clock)) {
     throw new ApiError(410, 'INVITE_EXPIRED', `Invite "${invite.id}" expired at ${invite.expiresAt}.`);

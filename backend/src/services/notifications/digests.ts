@@ -11,7 +11,8 @@ export const sendDigestJob = defineJob<{ userId: string }>('notifications.sendDi
 /** The first 18:00 in `timeZone` after `now`, as an ISO instant. */
 export function computeNextDigestTime(now: Date, timeZone: string): string {
   const today = Temporal.Instant.fromEpochMilliseconds(now.getTime()).toZonedDateTimeISO(timeZone).toPlainDate();
-  const getDigestMs = (date: Temporal.PlainDate): number => date.toZonedDateTime({ timeZone, plainTime: DIGEST_TIME }).epochMilliseconds;
+  const getDigestMs = (date: Temporal.PlainDate): number =>
+    date.toZonedDateTime({ timeZone, plainTime: DIGEST_TIME }).epochMilliseconds;
   return new Date(getDigestMs(getDigestMs(today) > now.getTime() ? today : today.add({ days: 1 }))).toISOString();
 }
 
@@ -21,7 +22,10 @@ function scheduleDigest(context: Context, userId: string): void {
 }
 
 /** The day's first item schedules the summary, so an empty day costs and sends nothing. */
-export function addToDigest(context: Context, item: { userId: string; eventSeq: number; category: DigestCategory }): void {
+export function addToDigest(
+  context: Context,
+  item: { userId: string; eventSeq: number; category: DigestCategory },
+): void {
   if (!hasDigestItems(context.database, item.userId)) scheduleDigest(context, item.userId);
   insertDigestItem(context.database, item);
 }

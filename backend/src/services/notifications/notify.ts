@@ -46,15 +46,32 @@ export interface NotificationRequest {
   digestCategory?: DigestCategory;
 }
 
-function selectRecipients({ database }: Context, { actorId, recipientIds, source, group }: NotificationRequest): string[] {
+function selectRecipients(
+  { database }: Context,
+  { actorId, recipientIds, source, group }: NotificationRequest,
+): string[] {
   const excludedIds = actorId ? [actorId, ...listBlockCounterpartIds(database, actorId)] : [];
   const candidateIds = [...new Set(recipientIds)].filter((userId) => !excludedIds.includes(userId));
-  return listSubscriberIds(database, { userIds: filterViewers(database, candidateIds, source), group, minimumDigestMode: 0 });
+  return listSubscriberIds(database, {
+    userIds: filterViewers(database, candidateIds, source),
+    group,
+    minimumDigestMode: 0,
+  });
 }
 
-function deliverEvent(context: Context, userIds: string[], eventSeq: number, { merge, isMemory = false }: NotificationRequest): void {
+function deliverEvent(
+  context: Context,
+  userIds: string[],
+  eventSeq: number,
+  { merge, isMemory = false }: NotificationRequest,
+): void {
   const { database, clock } = context;
-  const delivery = { eventSeq, mergeKey: merge?.key ?? null, isMemory: Number(isMemory), createdAt: getTimestamp(clock) };
+  const delivery = {
+    eventSeq,
+    mergeKey: merge?.key ?? null,
+    isMemory: Number(isMemory),
+    createdAt: getTimestamp(clock),
+  };
   const startedAfter = merge?.withinMs === undefined ? null : getTimestamp(clock, -merge.withinMs);
   const mergedUserIds = new Set(merge ? mergeIntoNotifications(database, userIds, { ...delivery, startedAfter }) : []);
   if (mergedUserIds.size > 0) refreshMergedFlags(database, delivery);
@@ -94,8 +111,11 @@ export function notifyUsers(context: Context, request: NotificationRequest): voi
     mergeKey: request.merge?.key ?? null,
     createdAt: getTimestamp(context.clock),
   });
-  const digestUserIds = digestCategory ? listSubscriberIds(database, { userIds: recipientIds, group, minimumDigestMode: 1 }) : [];
-  if (digestCategory) digestUserIds.forEach((userId) => addToDigest(context, { userId, eventSeq, category: digestCategory }));
+  const digestUserIds = digestCategory
+    ? listSubscriberIds(database, { userIds: recipientIds, group, minimumDigestMode: 1 })
+    : [];
+  if (digestCategory)
+    digestUserIds.forEach((userId) => addToDigest(context, { userId, eventSeq, category: digestCategory }));
 
   const immediateUserIds = recipientIds.filter((userId) => !digestUserIds.includes(userId));
   deliverEvent(context, immediateUserIds, eventSeq, request);
@@ -104,6 +124,10 @@ export function notifyUsers(context: Context, request: NotificationRequest): voi
 
 /** Marks the user's notifications about `target` as read. */
 export function markTargetRead(context: Context, userId: string, target: Target): void {
-  const hasChanged = markTargetNotificationsRead(context.database, { ...target, userId, readAt: getTimestamp(context.clock) });
+  const hasChanged = markTargetNotificationsRead(context.database, {
+    ...target,
+    userId,
+    readAt: getTimestamp(context.clock),
+  });
   if (hasChanged) announceNotificationChange(context, [userId]);
 }

@@ -1,5 +1,9 @@
 import type { Context } from '../../context.js';
-import { listDisabledGroups, replaceDisabledGroups, updateDigestSettings } from '../../db/repositories/notificationSettings.js';
+import {
+  listDisabledGroups,
+  replaceDisabledGroups,
+  updateDigestSettings,
+} from '../../db/repositories/notificationSettings.js';
 import { notificationGroupSchema, type NotificationSettings } from '../../schemas/notifications.js';
 import { createSignature, verifySignature } from '../../tokens.js';
 import { requireUser } from '../accounts/accounts.js';
@@ -10,15 +14,29 @@ export function getNotificationSettings(context: Context, userId: string): Notif
   const user = requireUser(context, userId);
   const disabledGroups = listDisabledGroups(context.database, userId);
   return {
-    groups: Object.fromEntries(GROUPS.map((group) => [group, !disabledGroups.includes(group)])) as NotificationSettings['groups'],
+    groups: Object.fromEntries(
+      GROUPS.map((group) => [group, !disabledGroups.includes(group)]),
+    ) as NotificationSettings['groups'],
     digestMode: Boolean(user.digestMode),
     isDigestMailEnabled: Boolean(user.isDigestMailEnabled),
   };
 }
 
-export function updateNotificationSettings(context: Context, userId: string, settings: NotificationSettings): NotificationSettings {
-  replaceDisabledGroups(context.database, userId, GROUPS.filter((group) => !settings.groups[group]));
-  updateDigestSettings(context.database, { userId, digestMode: Number(settings.digestMode), isDigestMailEnabled: Number(settings.isDigestMailEnabled) });
+export function updateNotificationSettings(
+  context: Context,
+  userId: string,
+  settings: NotificationSettings,
+): NotificationSettings {
+  replaceDisabledGroups(
+    context.database,
+    userId,
+    GROUPS.filter((group) => !settings.groups[group]),
+  );
+  updateDigestSettings(context.database, {
+    userId,
+    digestMode: Number(settings.digestMode),
+    isDigestMailEnabled: Number(settings.isDigestMailEnabled),
+  });
   return settings;
 }
 
