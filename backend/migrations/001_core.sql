@@ -38,6 +38,8 @@ CREATE INDEX blocks_by_blocked ON blocks (blocked_id);
 CREATE TABLE families (
   id TEXT PRIMARY KEY,
   name TEXT NOT NULL,
+  -- Maintained by the triggers on people.
+  person_count INTEGER NOT NULL DEFAULT 0,
   created_by TEXT REFERENCES users (id) ON DELETE SET NULL,
   created_at TEXT NOT NULL
 ) STRICT;
@@ -67,6 +69,13 @@ CREATE INDEX people_by_family ON people (family_id, kind);
 CREATE UNIQUE INDEX people_by_user ON people (user_id, family_id) WHERE user_id IS NOT NULL;
 CREATE INDEX people_members ON people (family_id, user_id) WHERE user_id IS NOT NULL;
 CREATE INDEX people_by_former_user ON people (former_user_id, family_id) WHERE former_user_id IS NOT NULL;
+
+CREATE TRIGGER people_count_insert AFTER INSERT ON people BEGIN
+  UPDATE families SET person_count = person_count + 1 WHERE id = new.family_id;
+END;
+CREATE TRIGGER people_count_delete AFTER DELETE ON people BEGIN
+  UPDATE families SET person_count = person_count - 1 WHERE id = old.family_id;
+END;
 
 CREATE TABLE guardians (
   seq INTEGER PRIMARY KEY,

@@ -8,11 +8,14 @@ CREATE TABLE posts (
   audience TEXT NOT NULL CHECK (audience IN ('all', 'selected')),
   is_memory INTEGER NOT NULL,
   has_media INTEGER NOT NULL DEFAULT 0,
+  -- Maintained by the triggers on likes. It ignores blocks, so it ranks posts and is never shown.
+  like_count INTEGER NOT NULL DEFAULT 0,
   created_at TEXT NOT NULL,
   edited_at TEXT
 ) STRICT;
 CREATE INDEX posts_by_family ON posts (family_id, created_at, seq);
 CREATE INDEX posts_with_media ON posts (family_id, created_at, seq) WHERE has_media;
+CREATE INDEX posts_by_like_count ON posts (family_id, like_count DESC, created_at, seq) WHERE has_media;
 CREATE INDEX posts_memories ON posts (family_id, created_at, seq) WHERE is_memory;
 CREATE INDEX posts_by_author ON posts (author_id);
 CREATE INDEX posts_by_author_person ON posts (author_person_id, created_at, seq);
@@ -33,6 +36,13 @@ CREATE TABLE likes (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX likes_by_author ON likes (author_id);
 CREATE INDEX likes_by_author_person ON likes (author_person_id);
+
+CREATE TRIGGER likes_count_insert AFTER INSERT ON likes BEGIN
+  UPDATE posts SET like_count = like_count + 1 WHERE id = new.post_id;
+END;
+CREATE TRIGGER likes_count_delete AFTER DELETE ON likes BEGIN
+  UPDATE posts SET like_count = like_count - 1 WHERE id = old.post_id;
+END;
 
 CREATE TABLE comments (
   seq INTEGER PRIMARY KEY,

@@ -13,12 +13,39 @@ CREATE TABLE answers (
 CREATE INDEX answers_by_family ON answers (family_id, created_at, seq);
 CREATE INDEX answers_by_prompt ON answers (family_id, prompt_id, created_at, seq);
 CREATE INDEX answers_by_subject ON answers (subject_person_id, prompt_id, author_id);
-CREATE INDEX answers_by_family_subject ON answers (family_id, subject_person_id, author_id);
 CREATE INDEX answers_by_author ON answers (author_id);
 CREATE INDEX answers_by_author_person ON answers (author_person_id);
 
 CREATE TRIGGER answers_detach_media AFTER DELETE ON answers BEGIN
   DELETE FROM media_attachments WHERE resource_type = 'answer' AND resource_id = old.id;
+END;
+
+-- Derived from answers by the triggers below, which also follow cascades and merges; hence no foreign keys.
+CREATE TABLE answer_counts (
+  family_id TEXT NOT NULL,
+  subject_person_id TEXT NOT NULL,
+  author_id TEXT NOT NULL,
+  answer_count INTEGER NOT NULL,
+  PRIMARY KEY (family_id, subject_person_id, author_id)
+) STRICT, WITHOUT ROWID;
+
+CREATE TRIGGER answers_count_insert AFTER INSERT ON answers BEGIN
+  INSERT INTO answer_counts VALUES (new.family_id, new.subject_person_id, new.author_id, 1)
+  ON CONFLICT DO UPDATE SET answer_count = answer_count + 1;
+END;
+CREATE TRIGGER answers_count_delete AFTER DELETE ON answers BEGIN
+  UPDATE answer_counts SET answer_count = answer_count - 1
+  WHERE (family_id, subject_person_id, author_id) = (old.family_id, old.subject_person_id, old.author_id);
+END;
+CREATE TRIGGER answers_count_update AFTER UPDATE OF subject_person_id ON answers BEGIN
+  UPDATE answer_counts SET answer_count = answer_count - 1
+  WHERE (family_id, subject_person_id, author_id) = (old.family_id, old.subject_person_id, old.author_id);
+  INSERT INTO answer_counts VALUES (new.family_id, new.subject_person_id, new.author_id, 1)
+  ON CONFLICT DO UPDATE SET answer_count = answer_count + 1;
+END;
+CREATE TRIGGER answer_counts_delete_empty AFTER UPDATE ON answer_counts WHEN new.answer_count = 0 BEGIN
+  DELETE FROM answer_counts
+  WHERE (family_id, subject_person_id, author_id) = (new.family_id, new.subject_person_id, new.author_id);
 END;
 
 -- "Ask a relative". The row goes when the recipient answers.

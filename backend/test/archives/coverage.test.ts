@@ -23,6 +23,7 @@ const NOT_ARCHIVED = {
     'gedcom_records',
     'gedcom_edges',
     'search_documents',
+    'answer_counts',
   ],
   'exported as the files of other sections': ['media', 'media_attachments'],
   'preferences and read state': [

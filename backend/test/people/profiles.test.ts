@@ -1,4 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
+import { LIMITS } from '../../src/limits.js';
+import { requireTreeCapacity } from '../../src/services/people/profiles.js';
 import { createTestFamily } from '../support/testApp.js';
 import { createProfile, fetchProfile, fetchRelations } from './support.js';
 
@@ -11,6 +13,16 @@ describe('profiles', () => {
     const { body } = await ann.get(`${familyPath}/people`);
 
     expect(body.items.map((person) => person.name)).toEqual(['Ann', 'Ben', 'Cleo', 'Dan', 'Rex']);
+  });
+
+  it('counts added and deleted people toward the tree’s limit', async () => {
+    const { app, ann, familyId } = await createTestFamily();
+    await createProfile(ann, 'Kept', 'placeholder');
+    await ann.delete(`/api/people/${await createProfile(ann, 'Deleted', 'placeholder')}`);
+    const remainingCount = LIMITS.treePersonCount - 5;
+
+    expect(() => requireTreeCapacity(app.context, familyId, remainingCount)).not.toThrow();
+    expect(() => requireTreeCapacity(app.context, familyId, remainingCount + 1)).toThrow(/exceeds the limit/);
   });
 
   it('refuses an admin’s edit of another member', async () => {

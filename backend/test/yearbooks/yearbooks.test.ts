@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { grantPremium } from '../../src/services/premium/entitlements.js';
 import { createExcerpt } from '../../src/services/yearbooks/albumPages.js';
 import { createPremiumFamily, postPhoto } from '../premium/support.js';
 
@@ -26,6 +27,42 @@ describe('yearbooks', () => {
     await cleo.put(`/api/posts/${liked.postId}/like`);
 
     expect((await getYearbook(ann)).cover.id).toBe(liked.mediaId);
+  });
+
+  it('does not count a like that was taken back', async () => {
+    const { app, ann, ben, cleo } = await createPremiumFamily();
+    const first = await postPhoto(app, ben);
+    const second = await postPhoto(app, ben);
+    await cleo.put(`/api/posts/${second.postId}/like`);
+
+    await cleo.delete(`/api/posts/${second.postId}/like`);
+
+    expect((await getYearbook(ann)).cover.id).toBe(first.mediaId);
+  });
+
+  it('does not count a blocked member’s like', async () => {
+    const { app, ann, ben, cleo } = await createPremiumFamily();
+    const first = await postPhoto(app, ben);
+    const second = await postPhoto(app, ben);
+    await cleo.put(`/api/posts/${second.postId}/like`);
+
+    app.block(ann, cleo);
+
+    expect((await getYearbook(ann)).cover.id).toBe(first.mediaId);
+  });
+
+  it('lists each year with that year’s best-loved photo', async () => {
+    const { app, ann, ben, cleo, familyPath } = await createPremiumFamily();
+    const earlier = await postPhoto(app, ben);
+    await cleo.put(`/api/posts/${earlier.postId}/like`);
+    await app.setTime('2028-02-01T12:00:00.000Z');
+    grantPremium(app.context, ann.userId, '2029-01-01T00:00:00.000Z');
+    const later = await postPhoto(app, ben);
+
+    expect((await ann.get(`${familyPath}/yearbooks`)).body.items).toMatchObject([
+      { year: 2028, cover: { id: later.mediaId } },
+      { year: 2027, cover: { id: earlier.mediaId } },
+    ]);
   });
 
   it('has only the photos that the whole family can see', async () => {

@@ -80,12 +80,9 @@ export function listVisibleSubjects(
   parameters: { viewerId: string; familyId: string },
 ): { personId: string; answerCount: number }[] {
   return database.all(
-    `WITH counts AS MATERIALIZED (
-       SELECT family_id, subject_person_id, author_id, count(*) AS answer_count FROM answers
-       WHERE family_id = :familyId GROUP BY subject_person_id, author_id)
-     SELECT people.id AS personId, sum(answer_count) AS answerCount
-     FROM counts AS answers JOIN people ON people.id = subject_person_id
-     WHERE ${IS_ANSWER_VISIBLE} AND ${IS_BIOGRAPHY_VISIBLE}
+    `SELECT people.id AS personId, sum(answer_count) AS answerCount
+     FROM answer_counts AS answers CROSS JOIN people ON people.id = subject_person_id
+     WHERE answers.family_id = :familyId AND ${IS_ANSWER_VISIBLE} AND ${IS_BIOGRAPHY_VISIBLE}
      GROUP BY people.id ORDER BY answerCount DESC, people.seq`,
     parameters,
   );

@@ -44,16 +44,25 @@ export function listMemoryPhotoPosts(
   return database.all(`${SELECT_PHOTO_POSTS} AND is_memory ${NEWEST_FIRST}`, parameters);
 }
 
+const SELECT_PERIOD_PHOTO_POSTS = `${SELECT_PHOTO_POSTS} AND created_at >= :startsAt AND created_at < :endsAt`;
+
+// Enumerating the like counts gives one seek in posts_by_like_count for each, in place of a sort of the whole period.
+const RANK_BY_ALL_LIKES = `WITH RECURSIVE like_counts (value) AS (
+    SELECT max(like_count) FROM posts WHERE family_id = :familyId AND has_media
+    UNION ALL SELECT value - 1 FROM like_counts WHERE value > 0)
+  ${SELECT_PERIOD_PHOTO_POSTS} AND like_count IN like_counts
+  ORDER BY like_count DESC, created_at, seq LIMIT :rowLimit`;
+
+const RANK_BY_VISIBLE_LIKES = `${SELECT_PERIOD_PHOTO_POSTS}
+  ORDER BY (SELECT count(*) FROM likes WHERE post_id = posts.id AND ${isNotBlocked('likes.author_id')}) DESC,
+    created_at, seq LIMIT :rowLimit`;
+
+/** `hasBlocks` says whether a block can hide likes from the viewer, which makes the stored counts unusable. */
 export function listMostLikedPhotoPosts(
   database: Database,
-  parameters: PeriodParameters & { rowLimit: number },
+  parameters: PeriodParameters & { rowLimit: number; hasBlocks: boolean },
 ): PhotoPostRow[] {
-  return database.all(
-    `${SELECT_PHOTO_POSTS} AND created_at >= :startsAt AND created_at < :endsAt
-     ORDER BY (SELECT count(*) FROM likes WHERE post_id = posts.id AND ${isNotBlocked('likes.author_id')}) DESC, seq
-     LIMIT :rowLimit`,
-    parameters,
-  );
+  return database.all(parameters.hasBlocks ? RANK_BY_VISIBLE_LIKES : RANK_BY_ALL_LIKES, parameters);
 }
 
 /** The whole-family posts that have any of this media. */

@@ -75,7 +75,7 @@ export function listPeopleByIds(database: Database, ids: string[]): PersonSummar
 }
 
 export function countPeople(database: Database, familyId: string): number {
-  return database.pluck<number>('SELECT count(*) FROM people WHERE family_id = :familyId', { familyId })[0] ?? 0;
+  return database.pluck<number>('SELECT person_count FROM families WHERE id = :familyId', { familyId })[0] ?? 0;
 }
 
 export function listLivingMembers(database: Database, familyId: string): { userId: string; isAdmin: number }[] {

@@ -8,10 +8,10 @@ import {
   listVisiblePostsBetween,
   type PostRow,
 } from '../../db/repositories/posts.js';
-import { findUser } from '../../db/repositories/users.js';
 import { createNotFoundError } from '../../errors.js';
 import type { Media } from '../../schemas/media.js';
 import type { Post, PostQuery } from '../../schemas/posts.js';
+import { addDays, getAccountTimeZone, toDateInZone, toInstantInZone } from '../calendar/dates.js';
 import { requireMember } from '../families/members.js';
 import { loadMedia, loadMediaByResource } from '../media/attachments.js';
 
@@ -72,19 +72,13 @@ export function listPosts(context: Context, userId: string, familyId: string, qu
 export function listPostsOnThisDay(context: Context, userId: string, familyId: string): Post[] {
   const { database, clock } = context;
   requireMember(context, userId, familyId);
-  const timeZone = findUser(database, userId)?.timeZone ?? 'UTC';
-  const toLocalDate = (instant: string): Temporal.PlainDate =>
-    Temporal.Instant.from(instant).toZonedDateTimeISO(timeZone).toPlainDate();
-  const getDayStart = (date: Temporal.PlainDate): string =>
-    new Date(date.toZonedDateTime(timeZone).epochMilliseconds).toISOString();
-
-  const now = clock.now().toISOString();
-  const today = toLocalDate(now);
-  const firstYear = toLocalDate(findFirstPostTime(database, familyId) ?? now).year;
+  const timeZone = getAccountTimeZone(context, userId);
+  const today = Temporal.PlainDate.from(toDateInZone(clock.now(), timeZone));
+  const firstYear = parseInt(toDateInZone(findFirstPostTime(database, familyId) ?? clock.now(), timeZone));
   const rows: PostRow[] = [];
   for (let year = today.year - 1; year >= firstYear; year--) {
-    const date = today.with({ year });
-    const range = { from: getDayStart(date), until: getDayStart(date.add({ days: 1 })) };
+    const date = today.with({ year }).toString();
+    const range = { from: toInstantInZone(date, timeZone), until: toInstantInZone(addDays(date, 1), timeZone) };
     const rowLimit = ON_THIS_DAY_POSTS_PER_YEAR;
     rows.push(...listVisiblePostsBetween(database, { viewerId: userId, familyId, ...range, rowLimit }));
   }
