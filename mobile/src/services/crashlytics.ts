@@ -1,3 +1,4 @@
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
 import type { CrashReporter } from './types';
 
@@ -16,10 +17,7 @@ export function createCrashlyticsReporter(): CrashReporter {
   if (!Constants.expoConfig?.extra?.hasFirebaseFiles) return { recordError: () => undefined };
   // Importing the package looks up its native module, so it loads only after that check.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const {
-    getCrashlytics,
-    recordError,
-  }: typeof import('@react-native-firebase/crashlytics') = require('@react-native-firebase/crashlytics');
+  const { getCrashlytics, recordError }: typeof Crashlytics = require('@react-native-firebase/crashlytics');
   const crashlytics = getCrashlytics();
   return { recordError: (error) => recordError(crashlytics, redactError(error)) };
 }
