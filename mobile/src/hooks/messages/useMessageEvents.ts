@@ -30,7 +30,10 @@ export function useMessageEvents(): void {
   useSocketEvent('connect', () => void invalidateOperations(queryClient, ['listConversations', 'getConversation']));
 }
 
-/** After each reconnection, fetches what the open thread missed. A closed thread loads again when it opens. */
+/**
+ * After each reconnection, fetches the messages that the open thread missed, then reloads its pages, which drops those
+ * that were deleted meanwhile. A closed thread loads again when it opens.
+ */
 export function useMissedMessages(conversationId: string): void {
   const { api, queryClient } = useRuntime();
   const reloadThreads = (): Promise<void> => invalidateOperations(queryClient, ['listMessages']);
@@ -41,10 +44,10 @@ export function useMissedMessages(conversationId: string): void {
       path: { conversationId },
       query: { order: 'oldestFirst', cursor: latest && `${latest.sentAt}_${latest.id}`, limit: LIMITS.pageSize },
     });
-    if (nextCursor !== null) return reloadThreads();
+    if (nextCursor !== null) return;
     const missedMessages = items.reverse();
     updateThread(queryClient, conversationId, (thread) => insertMessages(thread, missedMessages, latest?.id));
   }
 
-  useSocketEvent('connect', () => void fetchMissedMessages().catch(reloadThreads));
+  useSocketEvent('connect', () => void fetchMissedMessages().then(reloadThreads, reloadThreads));
 }

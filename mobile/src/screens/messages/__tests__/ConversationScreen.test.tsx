@@ -59,6 +59,18 @@ describe('ConversationScreen', () => {
     expect(await screen.findByText('Missed')).toBeOnTheScreen();
   });
 
+  it('drops a message that was deleted while the socket was down', async () => {
+    const { runtime, ben, path } = await openDirectConversation();
+    const { data: message } = await ben.api.post(`${path}/messages`, { text: 'Regretted' });
+    await screen.findByText('Regretted');
+    act(() => void runtime.socket.disconnect());
+    await ben.api.delete(`/api/messages/${message.id}`);
+
+    act(() => void runtime.socket.connect());
+
+    await waitFor(() => expect(screen.queryByText('Regretted')).not.toBeOnTheScreen());
+  });
+
   it('keeps the draft after leaving the conversation', async () => {
     const { navigationRef, ben } = await openDirectConversation();
     await userEvent.paste(screen.getByLabelText('Message'), 'Half a thought');
