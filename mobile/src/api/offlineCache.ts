@@ -1,0 +1,91 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+import type { KeyValueStorage } from '../services/types';
+
+const CACHE_FORMAT_VERSION = '1';
+const PERSISTED_QUERY_COUNT = 60;
+const PERSISTED_PAGE_COUNT = 3;
+
+// A tree can be many megabytes. Under its own key it is serialized only when it changes, and newer queries never evict it.
+const STORAGE_KEYS = ['queryCache', 'treeCache'] as const;
+
+type StorageKey = (typeof STORAGE_KEYS)[number];
+type StopCache = () => Promise<void>;
+
+function getStorageKey({ meta, queryKey }: Query): StorageKey | undefined {
+  if (!meta?.isAvailableOffline) return undefined;
+  return queryKey[0] === 'getTree' ? 'treeCache' : 'queryCache';
+}
+
+function limitPages(data: unknown): unknown {
+  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
+  if (!pages || !pageParams) return data;
+  return { pages: pages.slice(0, PERSISTED_PAGE_COUNT), pageParams: pageParams.slice(0, PERSISTED_PAGE_COUNT) };
+}
+
+function serializeBoundedCache(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, PERSISTED_QUERY_COUNT)
+    .map((query) => ({
+      ...query,
+      state: {
+        ...query.state,
+        data: limitPages(query.state.data),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+      },
+    }));
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+async function startPersisting(
+  queryClient: QueryClient,
+  storage: KeyValueStorage,
+  accountId: string,
+  key: StorageKey,
+): Promise<StopCache> {
+  let isStopped = false;
+  const persister = createAsyncStoragePersister({
+    key,
+    serialize: serializeBoundedCache,
+    // Saves are throttled, so one can still be due after sign-out.
+    storage: { ...storage, setItem: async (_key, value) => (isStopped ? undefined : storage.setItem(key, value)) },
+  });
+  const options = { queryClient, persister, buster: `${CACHE_FORMAT_VERSION}:${accountId}` };
+  // The library discards a cache that it cannot read, then rethrows.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
+
+  const shouldDehydrateQuery = (query: Query): boolean =>
+    getStorageKey(query) === key && query.state.data !== undefined;
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    const isDataChanged = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+    if (isDataChanged && getStorageKey(event.query) === key) {
+      void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
+    }
+  });
+
+  return async () => {
+    isStopped = true;
+    unsubscribe();
+    await persister.removeClient();
+  };
+}
+
+/** Restores one account's offline cache and keeps it saved. Resolves to a function that stops and erases it. */
+export async function startOfflineCache(
+  queryClient: QueryClient,
+  storage: KeyValueStorage,
+  accountId: string,
+): Promise<StopCache> {
+  const stopFunctions = await Promise.all(
+    STORAGE_KEYS.map((key) => startPersisting(queryClient, storage, accountId, key)),
+  );
+  return async () => void (await Promise.all(stopFunctions.map((stopCache) => stopCache())));
+}
