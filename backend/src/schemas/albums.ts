@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { mediaSchema } from './media.js';
 
+export const printCheckSchema = z
+  .object({ unprintableCharacters: z.array(z.string()).describe('Those that no embedded font has.') })
+  .meta({ id: 'PrintCheck' });
+
 const coverPageSchema = z.object({
   layout: z.literal('cover'),
   title: z.string(),

@@ -171,6 +171,13 @@ describe('yearbooks', () => {
     expect((await ann.get(`${getPath(ann)}/pdf`)).body).toMatch(/^%PDF-/);
   });
 
+  it('names the characters that its PDF cannot print', async () => {
+    const { app, ann } = await createPremiumFamily();
+    await postPhoto(app, ann, { text: 'Łucja and 朱' });
+
+    expect((await ann.get(`${getPath(ann)}/print-check`)).body).toEqual({ unprintableCharacters: ['朱'] });
+  });
+
   it('makes excerpts that fit their limit and begin the text', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'binary', size: 'medium' }), fc.integer({ min: 1, max: 40 }), (text, maxLength) => {

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { printCheckSchema } from '../../schemas/albums.js';
 import { createPageSchema, familyParamsSchema } from '../../schemas/common.js';
 import { personParamsSchema } from '../../schemas/people.js';
 import {
@@ -9,6 +10,7 @@ import {
   reviewInputSchema,
   themeSchema,
 } from '../../schemas/stories.js';
+import { checkPrintability } from '../../services/pdf/printCheck.js';
 import { renderPdf } from '../../services/pdf/renderPdf.js';
 import { getBiography, listBiographies } from '../../services/stories/biographies.js';
 import { buildBiographyBook } from '../../services/stories/biographyBook.js';
@@ -103,6 +105,12 @@ const biographyRoutes: FastifyPluginAsyncZod = async (app) => {
       reply.type('application/pdf').header('content-disposition', 'attachment; filename="life-story.pdf"');
       return pdf;
     },
+  );
+
+  app.get(
+    '/people/:personId/biography/print-check',
+    { schema: { operationId: 'checkBiographyPrint', params: personParamsSchema, response: { 200: printCheckSchema } } },
+    ({ userId, params }) => checkPrintability(buildBiographyBook(context, userId, params.personId)),
   );
 };
 

@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createRateLimiter } from '../../plugins/rateLimits.js';
+import { printCheckSchema } from '../../schemas/albums.js';
 import { createPageSchema, emptySchema, familyParamsSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
   familyPhotoSchema,
@@ -11,6 +12,7 @@ import {
   yearbookSchema,
   yearbookSummarySchema,
 } from '../../schemas/yearbooks.js';
+import { checkPrintability } from '../../services/pdf/printCheck.js';
 import { renderPdf } from '../../services/pdf/renderPdf.js';
 import { getSlideshow } from '../../services/premium/slideshow.js';
 import { listFamilyPhotos } from '../../services/yearbooks/familyPhotos.js';
@@ -69,6 +71,14 @@ const yearbookRoutes: FastifyPluginAsyncZod = async (app) => {
       reply.type('application/pdf').header('content-disposition', `attachment; filename="yearbook-${year}.pdf"`);
       return pdf;
     },
+  );
+
+  app.get(
+    '/families/:familyId/yearbooks/:year/print-check',
+    {
+      schema: { operationId: 'checkYearbookPrint', params: yearbookParamsSchema, response: { 200: printCheckSchema } },
+    },
+    ({ userId, params }) => checkPrintability(buildYearbookDocument(context, userId, params.familyId, params.year)),
   );
 
   app.get(

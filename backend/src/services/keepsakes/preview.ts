@@ -2,8 +2,8 @@ import type { Context } from '../../context.js';
 import type { AlbumPage } from '../../schemas/albums.js';
 import type { KeepsakeContent, KeepsakePreview } from '../../schemas/keepsakes.js';
 import type { BookBlock, PdfDocument } from '../pdf/documents.js';
-import { listUnprintableCharacters } from '../pdf/fonts.js';
 import { listLowResolutionPhotoIds } from '../pdf/photoPlacements.js';
+import { checkPrintability } from '../pdf/printCheck.js';
 import { createNote, type NoteItem } from '../yearbooks/albumPages.js';
 import { buildKeepsakeDocument, PRODUCT_BY_SOURCE } from './documents.js';
 import { PRODUCTS, quotePrice } from './pricing.js';
@@ -43,7 +43,6 @@ export function previewKeepsake(
     title: document.title,
     pages: listPreviewPages(document),
     lowResolutionPhotoIds: listLowResolutionPhotoIds(document),
-    // The JSON has all of the document's text, and adds only ASCII.
-    unprintableCharacters: listUnprintableCharacters(JSON.stringify(document)),
+    ...checkPrintability(document),
   };
 }

@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ApiRequest, Schemas } from '../../api/types';
+import { useSharePdf } from '../keepsakes/useSharePdf';
 import { useApiMutation } from '../useApiMutation';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
@@ -37,11 +38,13 @@ export function useBiographyChange<Id extends ChangeOperation>(operationId: Id, 
 }
 
 export function useBiographyDownload(): UseMutationResult<void, Error, Schemas['Person']> {
-  const { api, services } = useRuntime();
+  const { api } = useRuntime();
+  const sharePdf = useSharePdf();
   return useMutation({
-    mutationFn: ({ id }) =>
-      services.sharing.shareDownload(
-        api.createDownload('downloadBiography', { path: { personId: id } }, 'life-story.pdf'),
-      ),
+    mutationFn: async ({ id }) => {
+      const request = { path: { personId: id } };
+      const printCheck = await api.call('checkBiographyPrint', request);
+      await sharePdf(api.createDownload('downloadBiography', request, 'life-story.pdf'), printCheck);
+    },
   });
 }

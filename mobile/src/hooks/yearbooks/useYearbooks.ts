@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Schemas } from '../../api/types';
+import { useSharePdf } from '../keepsakes/useSharePdf';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
@@ -18,12 +19,14 @@ export function useUpdateYearbook(): ApiMutation<'updateYearbook'> {
 }
 
 export function useShareYearbook(): UseMutationResult<void, Error, Schemas['Yearbook']> {
-  const { api, services } = useRuntime();
+  const { api } = useRuntime();
   const { familyId } = useMembership();
+  const sharePdf = useSharePdf();
   return useMutation({
-    mutationFn: ({ title, year }) =>
-      services.sharing.shareDownload(
-        api.createDownload('downloadYearbook', { path: { familyId, year } }, `${title} ${year}.pdf`),
-      ),
+    mutationFn: async ({ title, year }) => {
+      const request = { path: { familyId, year } };
+      const printCheck = await api.call('checkYearbookPrint', request);
+      await sharePdf(api.createDownload('downloadYearbook', request, `${title} ${year}.pdf`), printCheck);
+    },
   });
 }
