@@ -12,7 +12,7 @@ const storySubscribers: FastifyPluginAsync = async ({ context }) => {
   context.jobs.subscribe(answerCreated, 'notifyFamily', ({ answerId, authorId, requesterIds }) => {
     const answer = findVisibleAnswer(context.database, { viewerId: authorId, id: answerId });
     if (!answer) return;
-    const notify = (kind: string, recipientIds: string[], merge?: NotificationRequest['merge']): void =>
+    const notifyOfAnswer = (kind: string, recipientIds: string[], merge?: NotificationRequest['merge']): void =>
       notifyUsers(context, {
         kind,
         group: 'family',
@@ -32,9 +32,9 @@ const storySubscribers: FastifyPluginAsync = async ({ context }) => {
       (userId) => !requesterIds.includes(userId) && !representativeIds.includes(userId),
     );
     const mergeKey = `answers:${answer.authorPersonId}`;
-    notify('promptRequestAnswered', requesterIds);
-    notify('answerAboutPerson', representativeIds, { key: `${mergeKey}:${answer.subjectPersonId}` });
-    notify('answerCreated', otherIds, { key: mergeKey, withinMs: ANSWER_MERGE_WINDOW_MS });
+    notifyOfAnswer('promptRequestAnswered', requesterIds);
+    notifyOfAnswer('answerAboutPerson', representativeIds, { key: `${mergeKey}:${answer.subjectPersonId}` });
+    notifyOfAnswer('answerCreated', otherIds, { key: mergeKey, withinMs: ANSWER_MERGE_WINDOW_MS });
   });
 };
 

@@ -146,11 +146,11 @@ describe('rescheduling', () => {
     await signCard(ann, card);
 
     await changePerson(app, walter.personId, { birth_date: '1955-09-10' });
-    const cardsMeanwhile = await listCards(ann);
+    const intermediateCards = await listCards(ann);
     await app.setTime('2027-09-03T00:00:00.000Z');
 
     const reopenedCard = await getLatestCard(ann);
-    expect(cardsMeanwhile).toEqual([]);
+    expect(intermediateCards).toEqual([]);
     expect([reopenedCard.id, listEntryKinds(reopenedCard)]).toEqual([card.id, ['text', 'assistant']]);
     expect(await listCardNotifications(ann)).toEqual(['cardOpened']);
   });

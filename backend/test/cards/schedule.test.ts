@@ -1,29 +1,29 @@
 import fc from 'fast-check';
 import { Temporal } from 'temporal-polyfill';
 import { describe, expect, it } from 'vitest';
+import { parseAnniversaryDate } from '../../src/services/calendar/anniversaries.js';
 import {
   computeCardSchedule,
   computeFirstRemembranceYear,
   findNextSchedule,
-  parseBirthday,
 } from '../../src/services/cards/schedule.js';
 
 const birthdayArbitrary = fc
   .integer({ min: 0, max: 365 })
-  .map((days) => parseBirthday(Temporal.PlainDate.from('1956-01-01').add({ days }).toString()));
+  .map((days) => parseAnniversaryDate(Temporal.PlainDate.from('1956-01-01').add({ days }).toString()));
 const timeZoneArbitrary = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
 const yearArbitrary = fc.integer({ min: 2025, max: 2060 });
 
 describe('computeCardSchedule', () => {
   it('crosses the new year in Auckland', () => {
-    expect(computeCardSchedule(parseBirthday('1990-01-03'), 2027, 'Pacific/Auckland')).toMatchObject({
+    expect(computeCardSchedule(parseAnniversaryDate('1990-01-03'), 2027, 'Pacific/Auckland')).toMatchObject({
       opensAt: '2026-12-26T11:00:00.000Z',
       deliversAt: '2027-01-02T19:00:00.000Z',
     });
   });
 
   it('opens at the first instant of a day whose midnight is skipped', () => {
-    const { opensAt } = computeCardSchedule(parseBirthday('--03-21'), 2027, 'America/Havana');
+    const { opensAt } = computeCardSchedule(parseAnniversaryDate('--03-21'), 2027, 'America/Havana');
 
     expect(Temporal.Instant.from(opensAt).toZonedDateTimeISO('America/Havana').toPlainDateTime().toString()).toBe(
       '2027-03-14T01:00:00',
@@ -34,7 +34,7 @@ describe('computeCardSchedule', () => {
     [2027, '2027-02-28'],
     [2028, '2028-02-29'],
   ])('celebrates 29 February of %i on %s', (year, expectedDate) => {
-    expect(computeCardSchedule(parseBirthday('2000-02-29'), year, 'UTC').birthday).toBe(expectedDate);
+    expect(computeCardSchedule(parseAnniversaryDate('2000-02-29'), year, 'UTC').birthday).toBe(expectedDate);
   });
 
   it('delivers at 08:00 local time, seven calendar days after the opening', () => {
@@ -50,9 +50,9 @@ describe('computeCardSchedule', () => {
   });
 });
 
-describe('parseBirthday', () => {
+describe('parseAnniversaryDate', () => {
   it.each([null, '1955', '1955-01'])('finds no birthday in %s', (birthDate) => {
-    expect(parseBirthday(birthDate)).toBeUndefined();
+    expect(parseAnniversaryDate(birthDate)).toBeUndefined();
   });
 });
 
@@ -74,7 +74,7 @@ describe('findNextSchedule', () => {
   it('gives no card for the day of birth', () => {
     const limits = { deliveredAfter: '2027-06-01T00:00:00.000Z', firstYear: null, usedYears: [] };
 
-    expect(findNextSchedule(parseBirthday('2027-06-01'), 'UTC', limits).age).toBe(1);
+    expect(findNextSchedule(parseAnniversaryDate('2027-06-01'), 'UTC', limits).age).toBe(1);
   });
 });
 
@@ -88,6 +88,6 @@ describe('computeFirstRemembranceYear', () => {
     ['--11-20', null],
     [null, null],
   ])('for a birthday on 15 March and a death on %s is %s', (deathDate, expectedYear) => {
-    expect(computeFirstRemembranceYear(parseBirthday('1940-03-15'), deathDate)).toBe(expectedYear);
+    expect(computeFirstRemembranceYear(parseAnniversaryDate('1940-03-15'), deathDate)).toBe(expectedYear);
   });
 });

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { connectPair, createDerangement } from '../../src/services/giftDraws/derangement.js';
 
 const createIds = (count) => Array.from({ length: count }, (_item, index) => String(index));
-const excludeNothing = () => false;
+const excludeNoPair = () => false;
 
 /** A linear congruential generator, read from its high bits. */
 function createSeededIndexSource(seed) {
@@ -69,7 +69,7 @@ describe('createDerangement', () => {
   });
 
   it('draws each of the 9 derangements of 4 people about equally often', () => {
-    const rules = { isExcluded: excludeNothing, getRandomIndex: createSeededIndexSource(7) };
+    const rules = { isExcluded: excludeNoPair, getRandomIndex: createSeededIndexSource(7) };
     const counts = new Map();
 
     for (let drawIndex = 0; drawIndex < 9000; drawIndex++) {
@@ -86,7 +86,7 @@ describe('connectPair', () => {
   it('changes no other match when the two can be matched directly', () => {
     const matches = new Map(Object.entries({ C: 'D', D: 'A' }));
 
-    const changes = connectPair(matches, { giverId: 'A', receiverId: 'C' }, { isExcluded: excludeNothing });
+    const changes = connectPair(matches, { giverId: 'A', receiverId: 'C' }, { isExcluded: excludeNoPair });
 
     expect(Object.fromEntries(changes)).toEqual({ A: 'C' });
   });

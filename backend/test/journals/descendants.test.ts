@@ -26,9 +26,9 @@ async function createLegacy() {
     return names;
   }
 
-  const merge = (member, keptName, duplicateName) =>
+  const mergePeople = (member, keptName, duplicateName) =>
     member.post(`/api/people/${tree.ids[keptName]}/merge`, { duplicatePersonId: tree.ids[duplicateName] });
-  return { ...family, eve, tree, journal, listReadersAfterDeath, merge };
+  return { ...family, eve, tree, journal, listReadersAfterDeath, mergePeople };
 }
 
 describe('a descendants journal', () => {
@@ -116,27 +116,27 @@ describe('a descendants journal', () => {
   });
 
   it('stays closed to someone who merges themselves with a descendant', async () => {
-    const { eve, merge, listReadersAfterDeath } = await createLegacy();
+    const { eve, mergePeople, listReadersAfterDeath } = await createLegacy();
 
-    await merge(eve, 'Eve', 'Child');
+    await mergePeople(eve, 'Eve', 'Child');
 
     expect(await listReadersAfterDeath()).toEqual(['Ben']);
   });
 
   it('keeps its reader when a merge replaces a counted edge with an uncounted one', async () => {
-    const { eve, tree, merge, listReadersAfterDeath } = await createLegacy();
+    const { eve, tree, mergePeople, listReadersAfterDeath } = await createLegacy();
     await tree.addParent('Ann', 'Copy', { author: eve });
     await tree.addParent('Copy', 'Eve', { author: eve });
 
-    await merge(eve, 'Copy', 'Child');
+    await mergePeople(eve, 'Copy', 'Child');
 
     expect(await listReadersAfterDeath()).toEqual(['Ben']);
   });
 
   it('opens to a member whom the owner merges with a descendant', async () => {
-    const { ann, merge, listReadersAfterDeath } = await createLegacy();
+    const { ann, mergePeople, listReadersAfterDeath } = await createLegacy();
 
-    await merge(ann, 'Eve', 'Child');
+    await mergePeople(ann, 'Eve', 'Child');
 
     expect(await listReadersAfterDeath()).toEqual(['Ben', 'Eve']);
   });

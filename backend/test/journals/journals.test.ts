@@ -15,7 +15,7 @@ const createJournal = async (member, changes = {}) =>
   ).body;
 const saveJournal = async (member, journal, changes) =>
   (await member.put(`/api/journals/${journal.id}`, { ...journal, ...changes })).body;
-const sanitize = (html) => sanitizeBody(html, () => false);
+const sanitizeHtml = (html) => sanitizeBody(html, () => false);
 
 describe('sanitizeBody', () => {
   it.each([
@@ -27,11 +27,11 @@ describe('sanitizeBody', () => {
     ['<img src="https://example.com/pixel.gif" onerror="run()">', ''],
     ['<iframe src="https://example.com"></iframe>', ''],
   ])('turns %s into %s', (html, expected) => {
-    expect(sanitize(html).bodyHtml).toBe(expected);
+    expect(sanitizeHtml(html).bodyHtml).toBe(expected);
   });
 
   it('extracts the text with its blocks apart and its entities decoded', () => {
-    expect(sanitize('<h2>Mac &amp; cheese</h2><p>1 &lt; <em>2</em>!</p>').bodyText).toBe('Mac & cheese 1 < 2!');
+    expect(sanitizeHtml('<h2>Mac &amp; cheese</h2><p>1 &lt; <em>2</em>!</p>').bodyText).toBe('Mac & cheese 1 < 2!');
   });
 
   it('lets no other tag or attribute through', () => {
@@ -52,7 +52,7 @@ describe('sanitizeBody', () => {
     const allowedTag = /<\/?(p|a)>|<a href="http[^"<>]*">/g;
     fc.assert(
       fc.property(fc.array(fragment, { maxLength: 12 }), (fragments) => {
-        expect(sanitize(fragments.join('')).bodyHtml.replace(allowedTag, '')).not.toContain('<');
+        expect(sanitizeHtml(fragments.join('')).bodyHtml.replace(allowedTag, '')).not.toContain('<');
       }),
     );
   });

@@ -7,7 +7,7 @@ import { removeMedia } from '../../src/services/media/cleanup.js';
 import { createPremiumFamily, postPhoto } from '../premium/support.js';
 import { ADDRESS, createPaidOrder, createUnpaidOrder } from './support.js';
 
-const preview = async (member, content) =>
+const fetchPreview = async (member, content) =>
   (await member.post(`${member.familyPath}/keepsake-previews`, { content })).body;
 
 /** Resolves to what the command printed. */
@@ -25,7 +25,11 @@ describe('keepsake content', () => {
     const large = await postPhoto(app, ann, { text: 'Zoë 🎂 朱' }, { width: 2000, height: 1500 });
     const small = await postPhoto(app, ann);
 
-    const result = await preview(ann, { source: 'photos', title: 'Summer', mediaIds: [large.mediaId, small.mediaId] });
+    const result = await fetchPreview(ann, {
+      source: 'photos',
+      title: 'Summer',
+      mediaIds: [large.mediaId, small.mediaId],
+    });
 
     expect(result).toMatchObject({ lowResolutionPhotoIds: [small.mediaId], unprintableCharacters: ['朱'] });
   });
@@ -34,37 +38,41 @@ describe('keepsake content', () => {
     const { app, ann, ben } = await createPremiumFamily();
     const { mediaId } = await postPhoto(app, ben, { audience: 'selected', viewerIds: [ann.userId] });
 
-    expect((await preview(ann, { source: 'photos', title: 'Summer', mediaIds: [mediaId] })).code).toBe('NOT_FOUND');
+    expect((await fetchPreview(ann, { source: 'photos', title: 'Summer', mediaIds: [mediaId] })).code).toBe(
+      'NOT_FOUND',
+    );
   });
 
   it('refuses a yearbook without premium', async () => {
     const { ben } = await createPremiumFamily();
 
-    expect((await preview(ben, { source: 'yearbook', year: 2027 })).code).toBe('PREMIUM_REQUIRED');
+    expect((await fetchPreview(ben, { source: 'yearbook', year: 2027 })).code).toBe('PREMIUM_REQUIRED');
   });
 
   it('refuses a biography that is not approved', async () => {
     const { ann, ben } = await createPremiumFamily();
 
-    expect((await preview(ann, { source: 'biography', personId: ben.personId })).code).toBe('BIOGRAPHY_NOT_APPROVED');
+    expect((await fetchPreview(ann, { source: 'biography', personId: ben.personId })).code).toBe(
+      'BIOGRAPHY_NOT_APPROVED',
+    );
   });
 
   it('refuses a card until it is delivered', async () => {
     const { app, ann, familyId, familyPath } = await createPremiumFamily();
     await app.addMember('Eve', { familyId, birthDate: '1957-06-05' });
     const [card] = (await ann.get(`${familyPath}/cards`)).body.items;
-    expect((await preview(ann, { source: 'card', cardId: card.id })).code).toBe('CARD_NOT_DELIVERED');
+    expect((await fetchPreview(ann, { source: 'card', cardId: card.id })).code).toBe('CARD_NOT_DELIVERED');
 
     await app.setTime('2027-06-05T08:00:00.000Z');
 
-    expect((await preview(ann, { source: 'card', cardId: card.id })).title).toBe('Happy birthday, Eve');
+    expect((await fetchPreview(ann, { source: 'card', cardId: card.id })).title).toBe('Happy birthday, Eve');
   });
 
   it('puts a leap-day birthday on 28 February of a calendar for a common year', async () => {
     const { app, ann, familyId } = await createPremiumFamily();
     await app.addMember('Eve', { familyId, birthDate: '1960-02-29' });
 
-    const { pages } = await preview(ann, { source: 'calendar', startMonth: '2029-01' });
+    const { pages } = await fetchPreview(ann, { source: 'calendar', startMonth: '2029-01' });
 
     expect(pages).toHaveLength(13);
     expect(pages[2]).toMatchObject({ title: 'February 2029', birthdays: [{ day: 28, name: 'Eve' }] });

@@ -131,9 +131,9 @@ describe('the vault', () => {
 });
 
 describe('per-user encryption', () => {
-  const encrypt = async (context, userId, bytes) =>
+  const encryptBytes = async (context, userId, bytes) =>
     buffer(await encryptStream(context, userId, Readable.from([bytes], { objectMode: false })));
-  const decrypt = async (context, userId, bytes) =>
+  const decryptBytes = async (context, userId, bytes) =>
     buffer(await decryptStream(context, userId, Readable.from([bytes], { objectMode: false })));
 
   it('returns the same bytes for sizes around the chunk boundaries', async () => {
@@ -142,7 +142,7 @@ describe('per-user encryption', () => {
     await fc.assert(
       fc.asyncProperty(fc.nat(3), fc.integer({ min: -2, max: 2 }), async (chunkCount, offset) => {
         const bytes = randomBytes(Math.max(0, chunkCount * 65_536 + offset));
-        const result = await decrypt(app.context, ann.userId, await encrypt(app.context, ann.userId, bytes));
+        const result = await decryptBytes(app.context, ann.userId, await encryptBytes(app.context, ann.userId, bytes));
         expect(result.equals(bytes)).toBe(true);
       }),
       { numRuns: 20 },
@@ -151,19 +151,19 @@ describe('per-user encryption', () => {
 
   it('does not decrypt with another user’s key', async () => {
     const { app, ann, ben } = await createPremiumFamily();
-    await encrypt(app.context, ben.userId, Buffer.from('Ben’s'));
+    await encryptBytes(app.context, ben.userId, Buffer.from('Ben’s'));
 
-    const ciphertext = await encrypt(app.context, ann.userId, Buffer.from(SECRET));
+    const ciphertext = await encryptBytes(app.context, ann.userId, Buffer.from(SECRET));
 
-    await expect(decrypt(app.context, ben.userId, ciphertext)).rejects.toThrow('no identity matched');
+    await expect(decryptBytes(app.context, ben.userId, ciphertext)).rejects.toThrow('no identity matched');
   });
 
   it('names the master key when it has changed', async () => {
     const { app, ann } = await createPremiumFamily();
-    const ciphertext = await encrypt(app.context, ann.userId, Buffer.from(SECRET));
+    const ciphertext = await encryptBytes(app.context, ann.userId, Buffer.from(SECRET));
 
     app.config.masterKey = 'another-master-key-of-sufficient-length';
 
-    await expect(decrypt(app.context, ann.userId, ciphertext)).rejects.toThrow('MASTER_KEY');
+    await expect(decryptBytes(app.context, ann.userId, ciphertext)).rejects.toThrow('MASTER_KEY');
   });
 });

@@ -75,7 +75,7 @@ export function listPostsOfMedia(database: Database, parameters: FamilyParameter
   );
 }
 
-export function findFirstPostTime(database: Database, parameters: FamilyParameters): string | undefined {
+export function findFirstWholeFamilyPostTime(database: Database, parameters: FamilyParameters): string | undefined {
   return database.pluck<string>(
     `SELECT created_at FROM posts WHERE ${IS_WHOLE_FAMILY_POST} ORDER BY created_at LIMIT 1`,
     parameters,

@@ -1,18 +1,21 @@
 import type { DatedPersonRow } from '../../db/repositories/calendar.js';
 import type { CalendarEntry } from '../../schemas/calendar.js';
 
-export interface Anniversary {
-  kind: 'birthday' | 'memorialBirthday' | 'deathAnniversary';
-  person: DatedPersonRow;
+export interface AnniversaryDate {
   /** MM-DD. */
   monthDay: string;
   firstYear: number | undefined;
 }
 
+export interface Anniversary extends AnniversaryDate {
+  kind: 'birthday' | 'memorialBirthday' | 'deathAnniversary';
+  person: DatedPersonRow;
+}
+
 export const LEAP_DAY = '02-29';
 
 /** Returns nothing for a partial date that lacks its day. */
-export function parseAnniversaryDate(date: string | null): Pick<Anniversary, 'monthDay' | 'firstYear'> | undefined {
+export function parseAnniversaryDate(date: string | null): AnniversaryDate | undefined {
   const [, year, monthDay] = /^(\d{4}|-)-(\d\d-\d\d)$/.exec(date ?? '') ?? [];
   return monthDay ? { monthDay, firstYear: Number(year) || undefined } : undefined;
 }

@@ -78,7 +78,7 @@ function describeSigners(names: string[]): string {
   return `It is signed by ${formatList(shownNames)}.`;
 }
 
-function mailCard(context: Context, card: CardRow, recipient: PersonRow, userId: string): void {
+function enqueueCardMail(context: Context, card: CardRow, recipient: PersonRow, userId: string): void {
   const user = findUser(context.database, userId);
   if (!user) return;
   const name = getShortName(recipient);
@@ -101,5 +101,5 @@ export function announceDelivery(context: Context, card: CardRow, recipient: Per
   const recipientIds = listRepresentativeIds(context, recipient.id);
   const kind = recipient.userId ? 'cardDelivered' : 'cardDeliveredToGuardian';
   notifyAboutCard(context, card, { kind, group: 'family', recipientIds });
-  for (const userId of recipientIds) mailCard(context, card, recipient, userId);
+  for (const userId of recipientIds) enqueueCardMail(context, card, recipient, userId);
 }

@@ -5,16 +5,10 @@ import { countSignedEntries, deleteAssistantEntry, moveSignedEntries } from '../
 import { deleteCard, listRecipientCards, upsertCard, type CardRow } from '../../db/repositories/cards.js';
 import type { PersonRow } from '../../db/repositories/people.js';
 import { createToken } from '../../tokens.js';
+import { parseAnniversaryDate, type AnniversaryDate } from '../calendar/anniversaries.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { withdrawInvitations } from './announcements.js';
-import {
-  computeCardSchedule,
-  computeFirstRemembranceYear,
-  findNextSchedule,
-  parseBirthday,
-  type Birthday,
-  type CardSchedule,
-} from './schedule.js';
+import { computeCardSchedule, computeFirstRemembranceYear, findNextSchedule, type CardSchedule } from './schedule.js';
 
 /** A person's next card, with the status that it has now and the dates that it should have. */
 export type PendingCard = CardRow & CardSchedule;
@@ -30,7 +24,7 @@ function canReceiveCards(context: Context, person: PersonRow): boolean {
 }
 
 /** Takes a card out of the schedule. One that nobody signed is deleted, unless `isKept`. */
-function retireCard(context: Context, card: CardRow, status: 'closed' | 'suspended', isKept = false): void {
+function unscheduleCard(context: Context, card: CardRow, status: 'closed' | 'suspended', isKept = false): void {
   const { database } = context;
 
   deleteAssistantEntry(database, card.id);
@@ -44,7 +38,7 @@ function closeBirthdayCards(context: Context, person: PersonRow): void {
   const isDeathUndated = !/^\d/.test(person.deathDate ?? '');
   for (const card of listRecipientCards(context.database, person.id)) {
     const isPending = card.status !== 'delivered' && card.status !== 'closed';
-    if (card.kind === 'birthday' && isPending) retireCard(context, card, 'closed', isDeathUndated);
+    if (card.kind === 'birthday' && isPending) unscheduleCard(context, card, 'closed', isDeathUndated);
   }
 }
 
@@ -60,7 +54,12 @@ function mergeCards({ database }: Context, [card, ...duplicates]: CardRow[]): Ca
 
 function chooseSchedule(
   context: Context,
-  { person, birthday, card, usedYears }: { person: PersonRow; birthday: Birthday; card?: CardRow; usedYears: number[] },
+  {
+    person,
+    birthday,
+    card,
+    usedYears,
+  }: { person: PersonRow; birthday: AnniversaryDate; card?: CardRow; usedYears: number[] },
 ): CardSchedule {
   const firstYear = person.isDeceased ? computeFirstRemembranceYear(birthday, person.deathDate) : null;
   const isActive = card?.status === 'open' || card?.status === 'scheduled';
@@ -83,12 +82,12 @@ export function planPendingCard(context: Context, person: PersonRow): PendingCar
     cards.filter((candidate) => !isFinished(candidate)),
   );
 
-  const birthday = parseBirthday(person.birthDate);
+  const birthday = parseAnniversaryDate(person.birthDate);
   const usedYears = cards.filter(isFinished).map(({ year }) => year);
   const schedule =
     birthday && canReceiveCards(context, person) && chooseSchedule(context, { person, birthday, card, usedYears });
   if (!schedule || schedule.year > LAST_SCHEDULED_YEAR) {
-    if (card) retireCard(context, card, 'suspended');
+    if (card) unscheduleCard(context, card, 'suspended');
     return undefined;
   }
 

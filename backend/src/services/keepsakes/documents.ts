@@ -9,6 +9,7 @@ import type { KeepsakeContent, Product } from '../../schemas/keepsakes.js';
 import { listCalendarEntries } from '../calendar/entries.js';
 import { getMonthPhoto } from '../calendar/monthPhotos.js';
 import { getCard } from '../cards/cards.js';
+import { getShortName } from '../cards/wording.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
 import { loadMedia } from '../media/attachments.js';
 import type { AlbumDocument, PdfDocument } from '../pdf/documents.js';
@@ -76,7 +77,7 @@ function buildCard(context: Context, userId: string, familyId: string, cardId: s
   if (card.status !== 'delivered') throw new ApiError(409, 'CARD_NOT_DELIVERED', `Card "${cardId}" is ${card.status}.`);
   const notes = card.entries.map((entry) => toCardNote(context, entry));
   const title =
-    card.kind === 'birthday' ? `Happy birthday, ${recipient.name.split(/\s/)[0]}` : `Remembering ${recipient.name}`;
+    card.kind === 'birthday' ? `Happy birthday, ${getShortName(recipient)}` : `Remembering ${recipient.name}`;
   const photo =
     notes.find((note) => note.photo)?.photo ?? loadMedia(context, { type: 'person', id: recipient.id })[0] ?? null;
   const cover: AlbumPage = { layout: 'cover', title, subtitle: `From all of us · ${card.year}`, photo };

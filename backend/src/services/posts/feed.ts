@@ -1,4 +1,3 @@
-import { Temporal } from 'temporal-polyfill';
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page } from '../../db/pagination.js';
 import {
@@ -11,6 +10,7 @@ import {
 import { createNotFoundError } from '../../errors.js';
 import type { Media } from '../../schemas/media.js';
 import type { Post, PostQuery } from '../../schemas/posts.js';
+import { getAnniversaryDate } from '../calendar/anniversaries.js';
 import { addDays, getAccountTimeZone, toDateInZone, toInstantInZone } from '../calendar/dates.js';
 import { requireMember } from '../families/members.js';
 import { loadMedia, loadMediaByResource } from '../media/attachments.js';
@@ -73,11 +73,11 @@ export function listPostsOnThisDay(context: Context, userId: string, familyId: s
   const { database, clock } = context;
   requireMember(context, userId, familyId);
   const timeZone = getAccountTimeZone(context, userId);
-  const today = Temporal.PlainDate.from(toDateInZone(clock.now(), timeZone));
+  const today = toDateInZone(clock.now(), timeZone);
   const firstYear = parseInt(toDateInZone(findFirstPostTime(database, familyId) ?? clock.now(), timeZone));
   const rows: PostRow[] = [];
-  for (let year = today.year - 1; year >= firstYear; year--) {
-    const date = today.with({ year }).toString();
+  for (let year = parseInt(today) - 1; year >= firstYear; year--) {
+    const date = getAnniversaryDate(today.slice('YYYY-'.length), year);
     const range = { from: toInstantInZone(date, timeZone), until: toInstantInZone(addDays(date, 1), timeZone) };
     const rowLimit = ON_THIS_DAY_POSTS_PER_YEAR;
     rows.push(...listVisiblePostsBetween(database, { viewerId: userId, familyId, ...range, rowLimit }));

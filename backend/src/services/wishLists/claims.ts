@@ -58,7 +58,7 @@ export function listClaimedGifts(context: Context, userId: string, familyId: str
 }
 
 /** Tells the gift's claimer, if it has one. Call it before deleting the gift. It returns nothing that could hint at a claim. */
-export function informClaimer(
+export function notifyClaimer(
   context: Context,
   actorId: string,
   kind: ClaimedGiftChange,

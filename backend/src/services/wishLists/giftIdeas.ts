@@ -13,7 +13,7 @@ import { ApiError, createForbiddenError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { GiftIdea, GiftInput } from '../../schemas/wishLists.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
-import { describeClaim, informClaimer } from './claims.js';
+import { describeClaim, notifyClaimer } from './claims.js';
 import { requireVisibleGiftIdea } from './wishListAccess.js';
 
 function presentGiftIdeas({ database }: Context, userId: string, ideas: GiftIdeaRow[]): GiftIdea[] {
@@ -57,7 +57,7 @@ export function updateGiftIdea(context: Context, userId: string, giftIdeaId: str
   if (idea.authorId !== userId)
     throw createForbiddenError(`The caller is not the author of gift idea "${giftIdeaId}".`);
   updateGiftIdeaDetails(context.database, { ...input, id: giftIdeaId });
-  informClaimer(context, userId, 'claimedGiftEdited', { ...idea, type: 'giftIdea' });
+  notifyClaimer(context, userId, 'claimedGiftEdited', { ...idea, type: 'giftIdea' });
   return presentGiftIdeas(context, userId, [{ ...idea, ...input }])[0]!;
 }
 
@@ -66,6 +66,6 @@ export function deleteGiftIdea(context: Context, userId: string, giftIdeaId: str
   if (idea.authorId !== userId && !requireMember(context, userId, idea.familyId).isAdmin) {
     throw createForbiddenError(`The caller is neither the author of gift idea "${giftIdeaId}" nor an admin.`);
   }
-  informClaimer(context, userId, 'claimedGiftRemoved', { ...idea, type: 'giftIdea' });
+  notifyClaimer(context, userId, 'claimedGiftRemoved', { ...idea, type: 'giftIdea' });
   deleteGiftIdeaRow(context.database, giftIdeaId);
 }

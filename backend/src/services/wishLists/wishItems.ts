@@ -17,7 +17,7 @@ import { LIMITS } from '../../limits.js';
 import type { Media } from '../../schemas/media.js';
 import type { WishItem, WishItemInput } from '../../schemas/wishLists.js';
 import { attachMedia, loadMedia } from '../media/attachments.js';
-import { informClaimer } from './claims.js';
+import { notifyClaimer } from './claims.js';
 import type { ClaimedGiftChange } from './events.js';
 import {
   requireEditor,
@@ -35,14 +35,14 @@ export function presentWishItem(item: WishItemRow, photos: Media[] = []): WishIt
   return { ...item, isReceived: Boolean(item.isReceived), photo: photos[0] ?? null };
 }
 
-export function informItemClaimer(
+export function notifyItemClaimer(
   context: Context,
   userId: string,
   kind: ClaimedGiftChange,
   { item, list }: ListedItem,
 ): void {
   const { familyId, personId } = list;
-  informClaimer(context, userId, kind, { type: 'wishItem', id: item.id, title: item.title, familyId, personId });
+  notifyClaimer(context, userId, kind, { type: 'wishItem', id: item.id, title: item.title, familyId, personId });
 }
 
 function requireEditableItem(context: Context, userId: string, wishItemId: string): ListedItem {
@@ -82,14 +82,14 @@ export function updateWishItem(context: Context, userId: string, wishItemId: str
   const listedItem = requireEditableItem(context, userId, wishItemId);
   updateWishItemDetails(context.database, { ...input, id: wishItemId });
   attachPhoto(context, userId, wishItemId, input.photoMediaId);
-  informItemClaimer(context, userId, 'claimedGiftEdited', listedItem);
+  notifyItemClaimer(context, userId, 'claimedGiftEdited', listedItem);
   return getWishItem(context, userId, wishItemId);
 }
 
 export function deleteWishItem(context: Context, userId: string, wishItemId: string): void {
   const { item, list } = requireVisibleWishItem(context, userId, wishItemId);
   requireEditorOrAdmin(context, userId, list);
-  if (!item.isReceived) informItemClaimer(context, userId, 'claimedGiftRemoved', { item, list });
+  if (!item.isReceived) notifyItemClaimer(context, userId, 'claimedGiftRemoved', { item, list });
   deleteWishItemRow(context.database, wishItemId);
 }
 
@@ -109,7 +109,7 @@ export function setWishItemReceived(
 ): WishItem {
   const listedItem = requireEditableItem(context, userId, wishItemId);
   updateWishItemReceipt(context.database, { id: wishItemId, isReceived: Number(isReceived) });
-  if (isReceived && !listedItem.item.isReceived) informItemClaimer(context, userId, 'claimedGiftReceived', listedItem);
+  if (isReceived && !listedItem.item.isReceived) notifyItemClaimer(context, userId, 'claimedGiftReceived', listedItem);
   return getWishItem(context, userId, wishItemId);
 }
 
@@ -117,6 +117,6 @@ export function setWishItemReceived(
 export function sendThanks(context: Context, userId: string, wishItemId: string, message: string): WishItem {
   const listedItem = requireEditableItem(context, userId, wishItemId);
   updateWishItemThanks(context.database, { id: wishItemId, thankedAt: getTimestamp(context.clock), message });
-  informItemClaimer(context, userId, 'giftThanked', listedItem);
+  notifyItemClaimer(context, userId, 'giftThanked', listedItem);
   return getWishItem(context, userId, wishItemId);
 }

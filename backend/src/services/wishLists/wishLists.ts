@@ -18,7 +18,7 @@ import { requireVisibleEvent } from '../events/eventAccess.js';
 import { requireActablePerson, requireFamilyPerson, requireMember } from '../families/members.js';
 import { loadMediaByResource } from '../media/attachments.js';
 import { describeClaim } from './claims.js';
-import { informItemClaimer, presentWishItem } from './wishItems.js';
+import { notifyItemClaimer, presentWishItem } from './wishItems.js';
 import { requireEditor, requireEditorOrAdmin, requireVisibleWishList } from './wishListAccess.js';
 
 function presentSummary(list: WishListRow): WishListSummary {
@@ -102,7 +102,7 @@ export function deleteWishList(context: Context, userId: string, wishListId: str
   const list = requireVisibleWishList(context, userId, wishListId);
   requireEditorOrAdmin(context, userId, list);
   for (const item of listWishItems(context.database, wishListId)) {
-    if (!item.isReceived) informItemClaimer(context, userId, 'claimedGiftRemoved', { item, list });
+    if (!item.isReceived) notifyItemClaimer(context, userId, 'claimedGiftRemoved', { item, list });
   }
   deleteWishListRow(context.database, wishListId);
 }

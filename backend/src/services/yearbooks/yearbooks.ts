@@ -1,6 +1,6 @@
 import type { Context } from '../../context.js';
 import { findFamily } from '../../db/repositories/families.js';
-import { findFirstPostTime } from '../../db/repositories/familyPhotos.js';
+import { findFirstWholeFamilyPostTime } from '../../db/repositories/familyPhotos.js';
 import { findYearbookEdits, upsertYearbookEdits, type YearbookEdits } from '../../db/repositories/yearbooks.js';
 import { createNotFoundError } from '../../errors.js';
 import type { AlbumPage } from '../../schemas/albums.js';
@@ -48,7 +48,7 @@ function loadSummary(context: Context, scope: YearbookScope): YearbookSummary & 
 export function listYearbooks(context: Context, userId: string, familyId: string): YearbookSummary[] {
   const now = context.clock.now();
   const timeZone = getAccountTimeZone(context, userId);
-  const firstPostTime = findFirstPostTime(context.database, { viewerId: userId, familyId });
+  const firstPostTime = findFirstWholeFamilyPostTime(context.database, { viewerId: userId, familyId });
   const currentYear = parseInt(toDateInZone(now, timeZone));
   const firstYear = Math.min(currentYear, parseInt(toDateInZone(firstPostTime ?? now, timeZone)));
   return Array.from({ length: currentYear - firstYear + 1 }, (_year, index) =>

@@ -38,8 +38,8 @@ const VISIBLE_MARGIN = 120;
 
 /** Brings `position` as near to the middle as it gets without cutting off content in favour of empty space. */
 function computeCenteringOffset(position: number, viewportLength: number, contentLength: number): number {
-  const slack = viewportLength - contentLength;
-  return clamp(viewportLength / 2 - position, Math.min(0, slack), Math.max(0, slack));
+  const freeLength = viewportLength - contentLength;
+  return clamp(viewportLength / 2 - position, Math.min(0, freeLength), Math.max(0, freeLength));
 }
 
 function recordTime(time: SharedValue<number>): void {
