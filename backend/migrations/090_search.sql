@@ -16,7 +16,8 @@ CREATE TRIGGER people_search_delete AFTER DELETE ON people BEGIN
   INSERT INTO people_search (people_search, rowid, family_id, name)
   VALUES ('delete', old.seq, old.family_id, old.name);
 END;
-CREATE TRIGGER people_search_update AFTER UPDATE OF family_id, name ON people BEGIN
+CREATE TRIGGER people_search_update AFTER UPDATE OF family_id, name ON people
+WHEN old.name <> new.name OR old.family_id <> new.family_id BEGIN
   INSERT INTO people_search (people_search, rowid, family_id, name)
   VALUES ('delete', old.seq, old.family_id, old.name);
   INSERT INTO people_search (rowid, family_id, name) VALUES (new.seq, new.family_id, new.name);

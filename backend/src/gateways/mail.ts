@@ -27,3 +27,11 @@ export function createSmtpMailGateway(smtpUrl: string, fromAddress: string): Mai
     },
   };
 }
+
+// SMTP's replies for a mailbox that does not exist. Other failures can be the server's own, and are retried.
+const UNKNOWN_MAILBOX_PATTERN = /^55\d[ -]5\.1\.[1-3]\b/;
+
+export function isRecipientRefused(error: unknown): boolean {
+  const { command, response } = error as { command?: string; response?: string };
+  return command === 'RCPT TO' && UNKNOWN_MAILBOX_PATTERN.test(response ?? '');
+}

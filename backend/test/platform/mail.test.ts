@@ -12,6 +12,12 @@ async function startSmtpServer() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onConnect: (_session, callback) => callback(inbox.isAvailable ? undefined : new Error('Unavailable.')),
+    onRcptTo: ({ address }, _session, callback) =>
+      callback(
+        address.startsWith('nobody')
+          ? Object.assign(new Error('5.1.1 No such user'), { responseCode: 550 })
+          : undefined,
+      ),
     onData: (stream, _session, callback) => simpleParser(stream).then((mail) => callback(void inbox.mails.push(mail))),
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -40,6 +46,15 @@ describe('SMTP mail', () => {
     );
 
     expect(inbox.mails[0].headers.has('x-injected')).toBe(false);
+  });
+
+  it('is not retried when the mailbox does not exist', async () => {
+    const { gateway } = await startSmtpServer();
+    const app = await createTestApp({ overrides: { mail: gateway }, config: { logLevel: 'silent' } });
+
+    await app.anonymous.post('/api/auth/sign-up', { email: 'nobody@example.com', hasAcceptedTerms: true });
+
+    expect(app.database.all(`SELECT 1 FROM jobs WHERE type = 'mail.send'`)).toEqual([]);
   });
 
   it('is delivered once the server is available again', async () => {

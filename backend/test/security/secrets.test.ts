@@ -12,7 +12,7 @@ const year = new Date().getFullYear();
 const PARTY = { title: 'Party', place: 'Home', startsAt: `${year}-06-20T18:00:00Z`, endsAt: `${year}-06-20T22:00:00Z` };
 
 /** Everything that the member can fetch: each successful GET, and their archive. */
-async function fetchEverything(app, member) {
+async function fetchCompleteView(app, member) {
   await confirmIdentityByCode(app, member);
   const responses = {};
   for (const { operation, request } of listReadRequests((table) => listIds(app.database, table))) {
@@ -158,13 +158,13 @@ describe('a secret has no side effects', { timeout: 120_000 }, () => {
     const { app, ann, ben } = family;
     const action = await SECRETS[name](family);
     await Promise.all([ann, ben].map((member) => member.post('/api/notifications/read-all')));
-    const before = { excluded: await fetchEverything(app, ann), control: await fetchEverything(app, ben) };
+    const before = { excluded: await fetchCompleteView(app, ann), control: await fetchCompleteView(app, ben) };
 
     const listDeliveriesTo = await recordDeliveries(app, action);
 
     expect(listDeliveriesTo(ann)).toEqual([]);
-    expect(await fetchEverything(app, ann)).toEqual(before.excluded);
-    expect(await fetchEverything(app, ben)).not.toEqual(before.control);
+    expect(await fetchCompleteView(app, ann)).toEqual(before.excluded);
+    expect(await fetchCompleteView(app, ben)).not.toEqual(before.control);
   });
 
   it('a sealed capsule’s contents reach nobody, apart from the author’s archive', async () => {
@@ -175,8 +175,8 @@ describe('a secret has no side effects', { timeout: 120_000 }, () => {
 
     await ben.post(`/api/time-capsules/${capsule.id}/seal`);
 
-    const { archive, ...authorView } = await fetchEverything(app, ben);
-    expect(JSON.stringify([await fetchEverything(app, ann), authorView])).not.toContain(SECRET);
+    const { archive, ...authorView } = await fetchCompleteView(app, ben);
+    expect(JSON.stringify([await fetchCompleteView(app, ann), authorView])).not.toContain(SECRET);
     expect(archive['index.html']).toContain(SECRET);
   });
 });

@@ -66,8 +66,8 @@ export const answerBirthday: Intent = (question) => {
   const { template, otherWords } = question;
   const asksForAge = ASKS_FOR_AGE.test(template);
   if (!asksForAge && !ASKS_FOR_BIRTHDAY.test(template)) return undefined;
-  const isAboutUnknownThing = otherWords.some((word) => new RegExp(`\\b(s|my|PERSON|KIN) ${word}\\b`).test(template));
-  if (ASKS_FOR_SOMETHING_ELSE.test(template) || isAboutUnknownThing) return undefined;
+  const hasUnknownSubject = otherWords.some((word) => new RegExp(`\\b(s|my|PERSON|KIN) ${word}\\b`).test(template));
+  if (ASKS_FOR_SOMETHING_ELSE.test(template) || hasUnknownSubject) return undefined;
 
   const people = requireSubjects(question);
   return {

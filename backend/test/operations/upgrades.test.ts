@@ -1,0 +1,60 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { describe, expect, it } from 'vitest';
+import { DEMO_PASSWORD } from '../../dev/demo/logins.js';
+import { openDatabase } from '../../src/db/database.js';
+import { applyMigrations } from '../../src/db/migrations.js';
+import { listTables } from '../support/demoApp.js';
+import { createTemporaryDirectory } from '../support/directories.js';
+import { createTestApp } from '../support/testApp.js';
+
+const RELEASES_URL = new URL('./releases/', import.meta.url);
+
+function openRelease(fileName) {
+  const path = join(createTemporaryDirectory(), 'linden.sqlite');
+  writeFileSync(path, gunzipSync(readFileSync(new URL(fileName, RELEASES_URL))));
+  return openDatabase(path);
+}
+
+const countRows = (database, table) => database.pluck(`SELECT count(*) FROM ${table}`)[0];
+
+const describeSchema = (database) =>
+  database.pluck('SELECT sql FROM sqlite_schema WHERE sql IS NOT NULL ORDER BY name');
+
+describe.each(readdirSync(RELEASES_URL))('the database of release %s', (fileName) => {
+  it('keeps its rows through the migrations', () => {
+    const database = openRelease(fileName);
+    const countsBefore = listTables(database).map((table) => [table, countRows(database, table)]);
+
+    applyMigrations(database);
+
+    expect(countsBefore.filter(([table, count]) => countRows(database, table) < count)).toEqual([]);
+    expect(database.connection.pragma('foreign_key_check')).toEqual([]);
+  });
+
+  it('ends with the schema of a new database, so no released migration was edited', () => {
+    const databases = [openRelease(fileName), openDatabase(':memory:')];
+
+    databases.forEach((database) => applyMigrations(database));
+
+    expect(describeSchema(databases[0])).toEqual(describeSchema(databases[1]));
+  });
+
+  it('lets a member sign in and read the feed', async () => {
+    const database = openRelease(fileName);
+    applyMigrations(database);
+    const app = await createTestApp({ overrides: { database } });
+
+    const { body: session } = await app.anonymous.post('/api/auth/sign-in', {
+      email: 'emma@example.com',
+      password: DEMO_PASSWORD,
+    });
+    const client = app.createClient(session.token);
+    const { body: account } = await client.get('/api/account');
+
+    expect(
+      (await client.get(`/api/families/${account.memberships[0].familyId}/posts`)).body.items.length,
+    ).toBeGreaterThan(5);
+  });
+});
