@@ -89,7 +89,31 @@ progress {
   display: block;
   width: 100%;
   margin-top: 12px;
-  accent-color: var(--primary);
+}
+meter,
+progress {
+  height: 10px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 99px;
+  background: var(--primary-tint);
+}
+::-webkit-meter-inner-element {
+  display: block;
+}
+::-webkit-meter-bar,
+::-webkit-progress-bar {
+  height: 10px;
+  border: 0;
+  background: var(--primary-tint);
+}
+::-webkit-meter-optimum-value,
+::-webkit-progress-value {
+  background: var(--primary);
+}
+::-moz-meter-bar,
+::-moz-progress-bar {
+  background: var(--primary);
 }
 img.preview,
 video.preview {

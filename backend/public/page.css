@@ -85,6 +85,12 @@ a {
   border-radius: 18px;
   box-shadow: 0 1px 4px rgb(0 0 0 / 6%);
 }
+.card > p:first-child {
+  margin-top: 0;
+}
+.card > p:last-child {
+  margin-bottom: 0;
+}
 .centered {
   text-align: center;
 }

@@ -31,6 +31,8 @@ async function createFamilyWithLongNames(server) {
 function createLongEvent(host) {
   return createEvent(host, {
     title: 'The forty-seventh annual Featherstonehaugh-Cholmondeley midwinter reunion, supper and talent show',
+    startsAt: `${getDate(3)}T22:00:00.000Z`,
+    endsAt: `${getDate(4)}T02:00:00.000Z`,
     isGiftExchange: true,
   });
 }

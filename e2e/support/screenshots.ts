@@ -24,7 +24,10 @@ function applyTheme(theme) {
   if (session?.getState().account) session.setState({ account: { ...session.getState().account, theme } });
 }
 
-/** The browser has no system text size, so this scales every text node but the icon font's. */
+/**
+ * The browser has no system text size, so this scales every text node but the icon font's. It is harsher than a phone:
+ * `maxFontSizeMultiplier` has no effect, and layouts that read `fontScale` still see 1.
+ */
 function applyFontScale(fontScale) {
   document.querySelectorAll('[data-original-style]').forEach((element) => {
     [element.style.fontSize, element.style.lineHeight] = JSON.parse(element.dataset.originalStyle);

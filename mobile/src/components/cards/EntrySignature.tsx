@@ -56,7 +56,9 @@ export function EntrySignature({ cardId, entry, avatarSize }: EntrySignatureProp
         <Avatar person={author ?? signer} size={avatarSize} />
       )}
       <Stack gap="none" grow>
-        <Text variant="label">{signer.name}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {signer.name}
+        </Text>
         <Text variant="caption" color="textMuted">
           {signer.role}
         </Text>

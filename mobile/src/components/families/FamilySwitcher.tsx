@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSwitchFamily } from '../../hooks/families/useFamilies';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import { sizes, spacing } from '../../theme';
 import { Icon, ListGroup, ListRow, Logo, Sheet, Text, Touchable } from '../ui';
+
+// On a narrower screen the family name takes the logo's space.
+const MIN_WIDTH_WITH_LOGO = 360;
 
 export function FamilySwitcher(): ReactNode {
   const { t } = useTranslation();
@@ -14,6 +17,7 @@ export function FamilySwitcher(): ReactNode {
   const { familyId, familyName } = useMembership();
   const switchFamily = useSwitchFamily();
   const [isOpen, setIsOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
 
   function closeAndRun(action: () => void): () => void {
     return () => {
@@ -29,7 +33,7 @@ export function FamilySwitcher(): ReactNode {
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <Logo />
+        {width / fontScale >= MIN_WIDTH_WITH_LOGO && <Logo />}
         <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {familyName}
         </Text>

@@ -45,6 +45,7 @@ export function InvitePlacement({ placement, onChange, error }: InvitePlacementP
   return (
     <>
       <ChipRow
+        wrap
         options={CHOICES.map((value) => ({ value, label: t(`invites.choices.${value}`) }))}
         value={choice}
         onChange={selectChoice}

@@ -34,6 +34,7 @@ export function RelativeLinkFields({ relation, links }: { relation: Relation; li
         <>
           <SectionHeading title={t('people.relative.coupleHeading')} />
           <ChipRow
+            wrap
             options={COUPLE_STATUSES.map((value) => ({ value, label: t(`people.coupleStatuses.${value}`) }))}
             value={coupleStatus}
             onChange={links.setCoupleStatus}

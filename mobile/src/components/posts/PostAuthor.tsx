@@ -24,7 +24,7 @@ export function PostAuthor({ personId, isOverPhoto }: { personId: string; isOver
     >
       <Avatar person={author} size={isOverPhoto ? 28 : 40} />
       <PersonName person={author} variant={isOverPhoto ? 'label' : 'rowTitle'} isFirstNameOnly numberOfLines={1} />
-      <Text variant="caption" color="textMuted" numberOfLines={1}>
+      <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.relation}>
         {relation}
       </Text>
     </Touchable>
@@ -34,6 +34,7 @@ export function PostAuthor({ personId, isOverPhoto }: { personId: string; isOver
 const useStyles = createThemedStyles(({ colors }) => ({
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   row: { alignSelf: 'flex-start', maxWidth: '100%', minHeight: sizes.touchTarget },
+  relation: { flexShrink: 0, maxWidth: '50%' },
   pill: {
     position: 'absolute',
     top: 10,

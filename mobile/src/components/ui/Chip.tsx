@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,11 +37,28 @@ interface ChipRowProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
+  /** Continues on the next line, so that a form shows every option. */
+  wrap?: boolean;
 }
 
-/** One choice among a few. It scrolls sideways, out to the edges of the page. */
-export function ChipRow<Value extends string>({ options, value, onChange }: ChipRowProps<Value>): ReactNode {
+/** One choice among a few. Without `wrap` it scrolls sideways, out to the edges of the page. */
+export function ChipRow<Value extends string>({ options, value, onChange, wrap }: ChipRowProps<Value>): ReactNode {
   const styles = useStyles();
+  const chips = options.map((option) => (
+    <Chip
+      key={option.value}
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+  if (wrap) {
+    return (
+      <Row wrap role="radiogroup">
+        {chips}
+      </Row>
+    );
+  }
   return (
     <ScrollView
       horizontal
@@ -50,14 +68,7 @@ export function ChipRow<Value extends string>({ options, value, onChange }: Chip
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      {chips}
     </ScrollView>
   );
 }

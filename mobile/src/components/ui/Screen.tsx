@@ -45,7 +45,7 @@ function StackHeader({ title, headerRight }: Pick<ScreenProps, 'title' | 'header
   const styles = useStyles();
   return (
     <>
-      <Row style={styles.headerSide}>
+      <Row style={[styles.headerSide, styles.occupiedSide]}>
         {navigation.canGoBack() && (
           <Touchable label={t('common.back')} onPress={() => navigation.goBack()} style={styles.headerAction}>
             <Icon name="arrow-left" color="primary" />
@@ -56,11 +56,11 @@ function StackHeader({ title, headerRight }: Pick<ScreenProps, 'title' | 'header
         )}
       </Row>
       {title ? (
-        <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant="title" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
       ) : null}
-      <Row gap="none" justify="flex-end" style={styles.headerSide}>
+      <Row gap="none" justify="flex-end" style={[styles.headerSide, Boolean(headerRight) && styles.occupiedSide]}>
         {headerRight}
       </Row>
     </>
@@ -156,7 +156,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   headerBar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.border },
   header: { minHeight: 56, paddingHorizontal: spacing.sm },
-  headerSide: { flexGrow: 1, flexBasis: 0, minWidth: 92 },
+  headerSide: { flexGrow: 1, flexBasis: 0 },
+  occupiedSide: { minWidth: 92 },
   headerAction: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -106,5 +106,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.connector,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.page },
-  title: { marginLeft: spacing.xs },
+  title: { marginLeft: spacing.xs, marginVertical: spacing.sm },
 }));

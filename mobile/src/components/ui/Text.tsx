@@ -18,7 +18,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
       role={isHeading ? 'heading' : undefined}
       maxFontSizeMultiplier={isHeading ? 1.5 : 2}
       {...props}
-      style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
     />
   );
 }

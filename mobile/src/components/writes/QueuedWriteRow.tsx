@@ -7,7 +7,7 @@ import { describeErrorCode } from '../../i18n';
 import type { QueuedWrite } from '../../stores/writeStore';
 import { radii, spacing } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
-import { ActionSheet, ListRow, ProgressBar, Stack, Tag, Text, useFeedback } from '../ui';
+import { ActionSheet, ListRow, ProgressBar, Row, Stack, Tag, Text, useFeedback } from '../ui';
 
 /** An unsent write's state. A tap offers to retry, edit or discard it. */
 export function QueuedWriteRow({ write, onEdit }: { write: QueuedWrite; onEdit?(): void }): ReactNode {
@@ -36,20 +36,20 @@ export function QueuedWriteRow({ write, onEdit }: { write: QueuedWrite; onEdit?(
       <ListRow
         title={title}
         titleContent={
-          <Text variant="rowTitle" numberOfLines={2}>
-            {title}
-          </Text>
+          <Row wrap gap="xs" justify="space-between">
+            <Text variant="rowTitle" numberOfLines={2}>
+              {title}
+            </Text>
+            {write.errorCode ? (
+              <Tag label={t('writes.refused')} tone="danger" icon="alert-circle" />
+            ) : (
+              !isSending && <Tag label={t('writes.queued')} tone="celebration" icon="clock" />
+            )}
+          </Row>
         }
         subtitle={write.errorCode ? describeErrorCode(t, write.errorCode) : waitingText}
         icon="send"
         leading={photo && <MediaImage media={photo} style={{ width: 52, height: 52, borderRadius: radii.thumbnail }} />}
-        trailing={
-          write.errorCode ? (
-            <Tag label={t('writes.refused')} tone="danger" icon="alert-circle" />
-          ) : (
-            !isSending && <Tag label={t('writes.queued')} tone="celebration" icon="clock" />
-          )
-        }
         onPress={() => setIsMenuOpen(true)}
       />
       {isSending && write.files.length > 0 && (

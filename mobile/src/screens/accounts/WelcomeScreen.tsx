@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { FormIntro } from '../../components/accounts/FormIntro';
 import { WelcomeArtwork } from '../../components/accounts/WelcomeArtwork';
 import { Button, Logo, Row, Screen, Stack, Text } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 
+const SHORT_SCREEN_HEIGHT = 640;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <Screen header={null}>
-      <Stack gap="xl" align="center" justify="center" style={{ flexGrow: 1 }}>
+      <Stack gap={isShortScreen ? 'none' : 'xl'} align="center" justify="center" style={{ flexGrow: 1 }}>
         <WelcomeArtwork />
         <Stack gap="none" align="center">
           <Row gap="md">
@@ -22,7 +26,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           <FormIntro title={t('accounts.welcome.headline')} message={t('accounts.welcome.message')} />
         </Stack>
       </Stack>
-      <Stack style={{ paddingHorizontal: spacing.lg }}>
+      <Stack gap={isShortScreen ? 'sm' : 'md'} style={{ paddingHorizontal: spacing.lg }}>
         <Button label={t('accounts.welcome.start')} onPress={() => navigation.navigate('SignUp')} />
         <Button
           label={t('accounts.welcome.haveInvite')}

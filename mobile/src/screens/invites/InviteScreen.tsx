@@ -72,13 +72,13 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
         )}
         <ErrorNotice error={createInvite.error} />
         <Button label={t('invites.send')} icon="mail" isLoading={createInvite.isPending} onPress={sendByEmail} />
-        <Row align="stretch">
+        <Row wrap>
           <Button
             label={t('invites.sendByText')}
             icon="share"
             variant="secondary"
             size="small"
-            grow
+            style={{ flexGrow: 1 }}
             isDisabled={createInvite.isPending}
             onPress={() => submitInvite(shareLink)}
           />
@@ -87,7 +87,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
             icon="copy"
             variant="secondary"
             size="small"
-            grow
+            style={{ flexGrow: 1 }}
             isDisabled={createInvite.isPending}
             onPress={() => submitInvite(copyLink)}
           />

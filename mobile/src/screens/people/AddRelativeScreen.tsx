@@ -65,6 +65,7 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
         {t(profile.relation === 'self' ? 'people.relative.ownHeading' : 'people.relative.heading', heading)}
       </Text>
       <ChipRow
+        wrap
         options={SOURCES.map((value) => ({ value, label: t(`people.relative.sources.${value}`) }))}
         value={source}
         onChange={setSource}

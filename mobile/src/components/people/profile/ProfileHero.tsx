@@ -43,7 +43,7 @@ export function ProfileHero({ profile }: { profile: Schemas['Profile'] }): React
         ) : (
           avatar
         )}
-        <Stack gap="none" align="center">
+        <Stack gap="none" style={{ alignSelf: 'stretch' }}>
           <Text variant="heading" align="center">
             {profile.name}
           </Text>

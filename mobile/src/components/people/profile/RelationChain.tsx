@@ -1,6 +1,6 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { useDirectory } from '../../../hooks/people/useDirectory';
 import { useOpenProfile } from '../../../hooks/people/usePersonActions';
@@ -30,10 +30,10 @@ export function RelationChain({ chain }: { chain: Schemas['Profile']['relationCh
       <Text role="heading" variant="overline" color="textMuted">
         {t('people.profile.howRelated')}
       </Text>
-      <ScrollView horizontal contentContainerStyle={styles.chain}>
+      <Row wrap gap="xs" align="flex-start" justify="center">
         <ChainPerson person={me} label={t('common.you')} />
         {chain.map(({ step, person }) => (
-          <Fragment key={person.id}>
+          <Row key={person.id} gap="xs" align="flex-start">
             <Row gap="xs" style={styles.step}>
               <Text variant="caption" color="textMuted">
                 {t(`people.profile.chainSteps.${step}`)}
@@ -41,15 +41,14 @@ export function RelationChain({ chain }: { chain: Schemas['Profile']['relationCh
               <Icon name="arrow-right" size={14} color="textMuted" />
             </Row>
             <ChainPerson person={person} label={getFirstName(person.name)} />
-          </Fragment>
+          </Row>
         ))}
-      </ScrollView>
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  chain: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
   person: { minWidth: 52, maxWidth: 110, alignItems: 'center', gap: spacing.xs },
   step: { height: sizes.touchTarget },
 });

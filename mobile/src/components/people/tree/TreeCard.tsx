@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   deceased: { backgroundColor: colors.memorialTint },
   own: { backgroundColor: colors.primaryTint },
   focus: { borderColor: colors.primary },
-  name: { maxWidth: '100%', marginTop: 2 },
+  name: { maxWidth: '100%', marginTop: 2, paddingHorizontal: 2 },
   more: {
     position: 'absolute',
     top: -spacing.sm,

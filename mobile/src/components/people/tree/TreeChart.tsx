@@ -108,6 +108,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
-    boxShadow: shadows.card,
+    boxShadow: shadows.raised,
   },
 }));
