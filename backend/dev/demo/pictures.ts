@@ -5,17 +5,19 @@ import * as openPeeps from '@dicebear/open-peeps';
 import { createAvatar } from '@dicebear/core';
 import sharp from 'sharp';
 
+const GREY_HAIR = 'e3e3e3';
+
 const AVATAR_OPTIONS: Record<string, openPeeps.Options> = {
   'avatar-mother': { head: ['long'], skinColor: ['ffdbb4'] },
   'avatar-father': { head: ['short1'], skinColor: ['edb98a'] },
-  'avatar-middle-aged-woman-blonde': { head: ['grayMedium'], skinColor: ['ffdbb4'] },
-  'avatar-senior-man': { head: ['grayShort'], skinColor: ['ffdbb4'] },
+  'avatar-middle-aged-woman-blonde': { head: ['grayMedium'], headContrastColor: [GREY_HAIR], skinColor: ['ffdbb4'] },
+  'avatar-senior-man': { head: ['grayShort'], headContrastColor: [GREY_HAIR], skinColor: ['ffdbb4'] },
   'avatar-young-woman-red-hair': { head: ['mediumBangs'], skinColor: ['ffdbb4'] },
   'avatar-middle-aged-man-beard': { head: ['short4'], skinColor: ['edb98a'], facialHairProbability: 100 },
   'avatar-adult-man-blazer': { head: ['flatTop'], skinColor: ['ae5d29'] },
   'avatar-girl': { head: ['buns'], skinColor: ['ffdbb4'] },
   'avatar-boy': { head: ['short5'], skinColor: ['edb98a'] },
-  'avatar-elderly-woman': { head: ['grayBun'], skinColor: ['ffdbb4'] },
+  'avatar-elderly-woman': { head: ['grayBun'], headContrastColor: [GREY_HAIR], skinColor: ['ffdbb4'] },
   'avatar-adult-woman-glasses': { head: ['longCurly'], skinColor: ['d08b5b'], accessoriesProbability: 100 },
 };
 
@@ -23,7 +25,7 @@ function drawAvatar(name: string): string {
   return createAvatar(openPeeps, {
     seed: name,
     size: 480,
-    face: ['smile', 'smileBig'],
+    face: ['smile'],
     accessories: ['glasses'],
     accessoriesProbability: 0,
     facialHairProbability: 0,

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { formatList } from '../assistant/formatting.js';
+import { capitalize } from '../capitalize.js';
 
 /** What the whole family can see about a card's recipient. */
 export interface RecipientFacts {
@@ -24,10 +25,6 @@ const FIRST_ELDER_YEAR = 80;
 
 function formatCount(count: number, singular: string, plural: string): string {
   return `${NUMBER_WORDS[count] ?? count} ${count === 1 ? singular : plural}`;
-}
-
-function capitalize(sentence: string): string {
-  return sentence.charAt(0).toUpperCase() + sentence.slice(1);
 }
 
 /** Each slot starts at a phrase that depends on the person and moves on by one a year, so no two years in a row match. */

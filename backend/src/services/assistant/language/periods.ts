@@ -1,5 +1,6 @@
 import { Temporal } from 'temporal-polyfill';
 import { MONTH_NAMES, parseMonth } from './vocabulary.js';
+import { capitalize } from '../../capitalize.js';
 
 export interface Period {
   from: string;
@@ -10,10 +11,6 @@ export interface Period {
 
 const WEEKDAY_NAMES = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const OFFSETS: Record<string, number> = { last: -1, this: 0, the: 0, next: 1 };
-
-function capitalize(word: string): string {
-  return word.charAt(0).toUpperCase() + word.slice(1);
-}
 
 function createPeriod(firstDay: Temporal.PlainDate, dayCount: number, label: string): Period {
   return { from: firstDay.toString(), to: firstDay.add({ days: dayCount - 1 }).toString(), label };
