@@ -54,6 +54,17 @@ test('signing', async ({ openApp }) => {
   await captureScreen(page, 'cards-sign-camera');
 });
 
+test('editing an entry', async ({ openApp, server }) => {
+  const ann = await server.createMember('Ann');
+  await server.createMember('Walter', { familyId: ann.familyId, birthDate: getBirthDate(5) });
+  const card = await getLatestCard(ann);
+  const entry = await ann.api.post(`/api/cards/${card.id}/entries`, { kind: 'text', text: 'Many happy returns!' });
+  const { page } = await openApp(ann);
+  await navigateTo(page, 'EditCardEntry', { cardId: card.id, entryId: entry.id });
+  await page.getByLabel('Your message').waitFor();
+  await captureScreen(page, 'cards-edit-entry');
+});
+
 test('microphone denied', async ({ openApp }) => {
   const { page } = await openApp('tom', { permissions: [] });
   await page.evaluate(() => {

@@ -43,6 +43,26 @@ test('biographies', async ({ openApp }) => {
   await captureScreen(page, 'stories-chapter-flag');
 });
 
+test('a single answer', async ({ server, openApp }) => {
+  const edith = await server.createMember('Edith Lane');
+  const answer = await edith.api.post(`${edith.familyPath}/answers`, {
+    promptId: 'work-first-job',
+    subjectPersonId: edith.personId,
+    text: 'I sold ribbon at Pratt’s from 1958, by the yard and by eye.',
+  });
+  const { page } = await openApp(edith);
+  await navigateTo(page, 'Answer', { answerId: answer.id });
+  await findText(page, 'I sold ribbon').waitFor();
+  await captureScreen(page, 'stories-answer');
+});
+
+test('one person’s journals', async ({ openApp }) => {
+  const { page, member } = await openApp('helen');
+  await navigateTo(page, 'PersonJournals', { personId: member.personId });
+  await findText(page, 'Rose’s pumpkin pie').waitFor();
+  await captureScreen(page, 'journals-person');
+});
+
 test('a flagged chapter with a new answer', async ({ server, openApp }) => {
   const edith = await server.createMember('Edith Lane');
   const paul = await server.createMember('Paul Lane', { familyId: edith.familyId });

@@ -33,6 +33,13 @@ test('a relative’s wish list', async ({ openApp }) => {
   await captureScreen(page, 'wishLists-giving');
 });
 
+test('offline with nothing saved', async ({ openApp }) => {
+  const { page } = await openApp('emma');
+  await page.context().setOffline(true);
+  await navigateTo(page, 'Giving');
+  await captureScreen(page, 'wishLists-offline');
+});
+
 test('no wish lists', async ({ server, openApp }) => {
   const { page } = await openApp(await server.createMember('Ann'));
   await navigateTo(page, 'WishLists');

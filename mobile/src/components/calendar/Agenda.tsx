@@ -26,7 +26,7 @@ export function Agenda({ month, entries, onPlan }: { month: string; entries: Ent
     return (
       <EmptyState
         icon="calendar"
-        backIcon="sun"
+        isCompact
         title={t('calendar.emptyTitle')}
         message={t('calendar.emptyMessage')}
         action={{ label: t('calendar.planEvent'), onPress: onPlan }}

@@ -24,7 +24,7 @@ function Step({ title, icon, color = 'success', reachedAt, detail, action }: Ste
     <ListRow
       title={title}
       subtitle={[reachedAt && formatDate(new Date(reachedAt)), detail].filter(Boolean).join(' · ')}
-      leading={<Icon name={reachedAt ? icon : 'circle'} size={24} color={reachedAt ? color : 'connector'} />}
+      leading={<Icon name={reachedAt ? icon : 'clock'} size={24} color={reachedAt ? color : 'connector'} />}
       action={action}
     />
   );

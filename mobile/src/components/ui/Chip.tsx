@@ -37,7 +37,7 @@ interface ChipRowProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
-  /** Continues on the next line, so that a form shows every option. */
+  /** Continues on the next line, so that every option is in view. */
   wrap?: boolean;
 }
 
@@ -49,6 +49,7 @@ export function ChipRow<Value extends string>({ options, value, onChange, wrap }
       key={option.value}
       label={option.label}
       isSelected={option.value === value}
+      grow={wrap}
       onPress={() => onChange(option.value)}
     />
   ));

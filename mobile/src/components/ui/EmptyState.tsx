@@ -13,20 +13,31 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: { label: string; onPress(): void };
+  /** Omits the illustration, for a state that shares the screen with other content. */
+  isCompact?: boolean;
 }
 
-export function EmptyState({ icon, backIcon = 'heart', title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  backIcon = 'heart',
+  title,
+  message,
+  action,
+  isCompact,
+}: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
-    <Stack align="center" style={styles.container}>
-      <Row gap="none" style={styles.illustration}>
-        <View style={[styles.frame, styles.backFrame]}>
-          <IconTile name={backIcon} tone="accent" size={68} />
-        </View>
-        <View style={[styles.frame, styles.frontFrame]}>
-          <IconTile name={icon} tone="celebration" size={68} />
-        </View>
-      </Row>
+    <Stack align="center" style={[styles.container, isCompact && styles.compact]}>
+      {!isCompact && (
+        <Row gap="none" style={styles.illustration}>
+          <View style={[styles.frame, styles.backFrame]}>
+            <IconTile name={backIcon} tone="accent" size={68} />
+          </View>
+          <View style={[styles.frame, styles.frontFrame]}>
+            <IconTile name={icon} tone="celebration" size={68} />
+          </View>
+        </Row>
+      )}
       <Text variant="heading" align="center">
         {title}
       </Text>
@@ -42,6 +53,7 @@ export function EmptyState({ icon, backIcon = 'heart', title, message, action }:
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { paddingVertical: spacing.xxxl, paddingHorizontal: spacing.xl },
+  compact: { paddingVertical: spacing.md },
   illustration: { marginBottom: spacing.md },
   frame: {
     padding: 7,

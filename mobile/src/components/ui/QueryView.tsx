@@ -9,11 +9,18 @@ import { ListSkeleton } from './Skeleton';
 interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch(): unknown };
   skeleton?: ReactNode;
+  /** Passed to the offline and error states. */
+  isCompact?: boolean;
   children(data: Data): ReactNode;
 }
 
 /** Renders a query's data, or else its loading, offline, gone or error state. */
-export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  isCompact,
+  children,
+}: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (getErrorCode(query.error) === 'NOT_FOUND') {
     return (
@@ -28,6 +35,7 @@ export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }
         backIcon="cloud"
         title={t('common.offlineTitle')}
         message={t('common.offlineMessage')}
+        isCompact={isCompact}
       />
     );
   }
@@ -40,6 +48,7 @@ export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }
       title={t('common.errorTitle')}
       message={describeError(t, query.error)}
       action={retry}
+      isCompact={isCompact}
     />
   );
 }

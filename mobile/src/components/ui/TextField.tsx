@@ -29,7 +29,12 @@ const COUNTER_THRESHOLD = 0.8;
 export function CharacterCounter({ text, limit }: { text: string; limit: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Text variant="caption" color={isWithinLimit(text, limit) ? 'textMuted' : 'danger'} align="right">
+    <Text
+      variant="caption"
+      color={isWithinLimit(text, limit) ? 'textMuted' : 'danger'}
+      align="right"
+      style={{ flexShrink: 0 }}
+    >
       {t('common.characterCount', { length: countCodePoints(text.trim()), limit })}
     </Text>
   );

@@ -57,7 +57,7 @@ export function CalendarScreen(): ReactNode {
         />
       )}
       <QueuedWriteList operationIds={['createEvent', 'createTrip', 'setMonthPhoto']} resourceIds={[familyId]} />
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryView isCompact query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {({ items }) => <Agenda month={month} entries={items} onPlan={planEvent} />}
       </QueryView>
       <ListGroup>

@@ -22,6 +22,7 @@ export function StoriesScreen(): ReactNode {
     >
       <View style={styles.tabs}>
         <ChipRow
+          wrap
           options={TABS.map((value) => ({ value, label: t(`stories.tabs.${value}`) }))}
           value={tab}
           onChange={setTab}
