@@ -9,7 +9,7 @@ export default async function servePreview() {
   if (process.env.PREVIEW_URL) return undefined;
 
   const mobileDirectory = join(__dirname, '../../mobile');
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify', 'dev'], {
+  execFileSync('npx', ['expo', 'export', '--no-minify', '--platform', 'web', 'dev'], {
     cwd: mobileDirectory,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
