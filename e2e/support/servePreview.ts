@@ -8,13 +8,13 @@ import sirv from 'sirv';
 export default async function servePreview() {
   if (process.env.PREVIEW_URL) return undefined;
 
-  const mobileDirectory = join(__dirname, '../../mobile');
-  execFileSync('npx', ['expo', 'export', '--no-minify', '--platform', 'web', 'dev'], {
-    cwd: mobileDirectory,
+  const projectDirectory = join(__dirname, '../../mobile/dev');
+  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+    cwd: projectDirectory,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  const server = createServer(sirv(join(mobileDirectory, 'dev/dist'), { single: true, dotfiles: true })).listen(
+  const server = createServer(sirv(join(projectDirectory, 'dist'), { single: true, dotfiles: true })).listen(
     0,
     '127.0.0.1',
   );
