@@ -30,4 +30,6 @@ module.exports = {
   globalSetup: '<rootDir>/test/startServer.js',
   globalTeardown: '<rootDir>/test/stopServer.js',
   testTimeout: 120_000,
+  // A test that ends with a write still queued leaves its retry timer running.
+  forceExit: true,
 };

@@ -64,6 +64,6 @@ describe('a profile', () => {
 
     await pressButton('I’m here. Cancel the report');
 
-    await waitFor(() => expect(screen.queryByText('Is this a mistake?')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Is this a mistake?')).not.toBeOnTheScreen());
   });
 });
