@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Database } from './database.js';
+import { formatSearchTerms } from './searchTerms.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -23,7 +24,9 @@ export function listPendingMigrations(database: Database, directory = MIGRATIONS
   return knownNames.filter((name) => !appliedNames.includes(name));
 }
 
+/** Also defines the SQL function that the schema's triggers call, so a connection runs this before it writes. */
 export function applyMigrations(database: Database, directory = MIGRATIONS_DIRECTORY): void {
+  database.connection.function('format_search_terms', { deterministic: true, varargs: true }, formatSearchTerms);
   for (const name of listPendingMigrations(database, directory)) {
     database.transaction(() => {
       database.connection.exec(readFileSync(join(directory, name), 'utf8'));

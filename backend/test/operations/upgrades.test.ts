@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { DEMO_PASSWORD } from '../../dev/demo/logins.js';
 import { openDatabase } from '../../src/db/database.js';
 import { applyMigrations } from '../../src/db/migrations.js';
+import { buildMatchExpression } from '../../src/db/searchTerms.js';
 import { listTables } from '../support/demoApp.js';
 import { createTemporaryDirectory } from '../support/directories.js';
 import { createTestApp } from '../support/testApp.js';
@@ -39,6 +40,24 @@ describe.each(readdirSync(RELEASES_URL))('the database of release %s', (fileName
     databases.forEach((database) => applyMigrations(database));
 
     expect(describeSchema(databases[0])).toEqual(describeSchema(databases[1]));
+  });
+
+  it('has every post and message in the search index', () => {
+    const database = openRelease(fileName);
+
+    applyMigrations(database);
+
+    const rows = database.all(
+      `SELECT 'posts' AS tableName, seq, family_id AS familyId, text FROM posts WHERE text <> '' UNION ALL
+       SELECT 'messages', seq, family_id, text FROM messages JOIN conversations ON conversations.id = conversation_id
+       WHERE text <> ''`,
+    );
+    const isFound = ({ tableName, seq, familyId, text }) =>
+      database
+        .pluck(`SELECT rowid FROM ${tableName}_search(:match)`, { match: buildMatchExpression(familyId, [text]) })
+        .includes(seq);
+    expect(rows.length).toBeGreaterThan(10);
+    expect(rows.filter((row) => !isFound(row))).toEqual([]);
   });
 
   it('lets a member sign in and read the feed', async () => {

@@ -59,6 +59,31 @@ describe('search', () => {
     expect(await listTypes(ann, query)).toEqual(['post']);
   });
 
+  it.each([
+    ['ΟΔΟΣ', 'Η οδοσήμανση'],
+    ['istanbul', 'İstanbul'],
+    ['दादी', 'मेरी दादीजी'],
+    ['할머', '우리 할머니'],
+    ['z', 'Zebra'],
+    ['ze', 'Zebra'],
+  ])('finds %s in "%s"', async (query, text) => {
+    const { ann } = await createTestFamily();
+    await createPost(ann, text);
+
+    expect(await listTypes(ann, query)).toEqual(['post']);
+  });
+
+  it('lists a profile before an older placeholder, also after its kind changed', async () => {
+    const { ann, familyPath } = await createTestFamily();
+    await ann.post(`${familyPath}/people`, { name: 'Old Holm', kind: 'placeholder' });
+    const { body: person } = await ann.post(`${familyPath}/people`, { name: 'Young Holm', kind: 'placeholder' });
+
+    await ann.patch(`/api/people/${person.id}`, { kind: 'child' });
+
+    const { items } = (await requestSearch(ann, 'holm')).body;
+    expect(items.map((item) => item.title[0].text)).toEqual(['Young ', 'Old ']);
+  });
+
   it('does not read OR as an operator', async () => {
     const { ann } = await createTestFamily();
     await createPost(ann, 'Salt');

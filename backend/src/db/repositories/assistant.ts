@@ -2,7 +2,8 @@ import { IS_JOURNAL_VISIBLE } from '../access/journals.js';
 import { IS_POST_VISIBLE } from '../access/posts.js';
 import { IS_ANSWER_VISIBLE } from '../access/stories.js';
 import type { Database } from '../database.js';
-import { buildMatchExpression } from './search.js';
+import { buildMatchExpression } from '../searchTerms.js';
+import { joinMatches } from './search.js';
 
 export interface NamedPerson {
   id: string;
@@ -14,7 +15,7 @@ export interface WritingRow {
   id: string;
   authorPersonId: string;
   title: string;
-  excerpt: string;
+  text: string;
 }
 
 interface WritingFilter {
@@ -24,7 +25,6 @@ interface WritingFilter {
   authorPersonId: string | null;
 }
 
-const EXCERPT_WORD_COUNT = 45;
 const NAMESAKE_LIMIT = 20;
 
 export function findAssistantState(
@@ -61,9 +61,8 @@ export function listNamedPeople(database: Database, parameters: { familyId: stri
 /** People whose name has all of `words`. */
 export function searchPeopleByName(database: Database, familyId: string, words: string[]): NamedPerson[] {
   return database.all(
-    `SELECT id, people.name FROM people_search CROSS JOIN people ON people.seq = people_search.rowid
-     WHERE people_search MATCH :match AND people.family_id = :familyId LIMIT ${NAMESAKE_LIMIT}`,
-    { familyId, match: buildMatchExpression('family_id', [familyId], words) },
+    `SELECT id, people.name FROM ${joinMatches('people')} WHERE people.family_id = :familyId LIMIT ${NAMESAKE_LIMIT}`,
+    { familyId, match: buildMatchExpression(familyId, words) },
   );
 }
 
@@ -77,17 +76,14 @@ export function findSharedWriting(database: Database, filter: WritingFilter, wor
     condition: string,
   ): string =>
     `SELECT * FROM (SELECT '${type}' AS type, ${table}.id, ${authorColumn} AS authorPersonId, ${columns}
-      FROM ${table}_search CROSS JOIN ${table} ON ${table}.seq = ${table}_search.rowid
-      WHERE ${table}_search MATCH :match AND ${table}.family_id = :familyId
+      FROM ${joinMatches(table)} WHERE ${table}.family_id = :familyId
         AND ${authorColumn} = coalesce(:authorPersonId, ${authorColumn}) AND ${condition}
       ORDER BY ${table}_search.rowid DESC LIMIT 1)`;
-  const excerpt = (table: string, columnIndex: number): string =>
-    `snippet(${table}_search, ${columnIndex}, '', '', '…', ${EXCERPT_WORD_COUNT}) AS excerpt`;
   return database.get(
-    `${selectNewest('answer', 'answers', `'' AS title, ${excerpt('answers', 1)}`, 'author_person_id', IS_ANSWER_VISIBLE)}
-     UNION ALL ${selectNewest('journal', 'journals', `journals.title, ${excerpt('journals', 2)}`, 'owner_person_id', `visibility = 'shared' AND ${IS_JOURNAL_VISIBLE}`)}
-     UNION ALL ${selectNewest('post', 'posts', `'' AS title, ${excerpt('posts', 1)}`, 'author_person_id', `audience = 'all' AND ${IS_POST_VISIBLE}`)}`,
-    { ...filter, match: buildMatchExpression('family_id', [filter.familyId], words) },
+    `${selectNewest('answer', 'answers', `'' AS title, text`, 'author_person_id', IS_ANSWER_VISIBLE)}
+     UNION ALL ${selectNewest('journal', 'journals', 'title, body_text AS text', 'owner_person_id', `visibility = 'shared' AND ${IS_JOURNAL_VISIBLE}`)}
+     UNION ALL ${selectNewest('post', 'posts', `'' AS title, text`, 'author_person_id', `audience = 'all' AND ${IS_POST_VISIBLE}`)}`,
+    { ...filter, match: buildMatchExpression(filter.familyId, words) },
   );
 }
 
@@ -98,7 +94,7 @@ export function findAnswerToPrompts(
   promptIds: string[],
 ): WritingRow | undefined {
   return database.get(
-    `SELECT 'answer' AS type, id, author_person_id AS authorPersonId, '' AS title, text AS excerpt FROM answers
+    `SELECT 'answer' AS type, id, author_person_id AS authorPersonId, '' AS title, text FROM answers
      WHERE family_id = :familyId AND prompt_id IN (SELECT value FROM json_each(:promptIds)) AND text <> ''
        AND author_person_id = coalesce(:authorPersonId, author_person_id)
        AND subject_person_id = coalesce(:subjectPersonId, subject_person_id) AND ${IS_ANSWER_VISIBLE}

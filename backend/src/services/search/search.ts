@@ -1,32 +1,29 @@
 import type { Context } from '../../context.js';
 import type { Page } from '../../db/pagination.js';
-import { MATCH_END, MATCH_START, searchVisibleRows, type SearchRow } from '../../db/repositories/search.js';
-import {
-  searchTypeSchema,
-  type HighlightedText,
-  type SearchQuery,
-  type SearchResult,
-  type SearchType,
-} from '../../schemas/search.js';
+import { searchVisibleRows, type SearchRow } from '../../db/repositories/search.js';
+import { buildMatchExpression, WORD_PATTERN } from '../../db/searchTerms.js';
+import { searchTypeSchema, type SearchQuery, type SearchResult, type SearchType } from '../../schemas/search.js';
 import { requireMember } from '../families/members.js';
+import { createExcerpt } from './excerpts.js';
 
-const MATCH_MARKER = new RegExp(`[${MATCH_START}${MATCH_END}]`);
+const EXCERPT_WORD_COUNT = 18;
 
-/** Punctuation only separates words, so no query reaches FTS5 as syntax. A possessive "’s" is dropped. */
+/** A possessive "’s" is dropped. */
 function splitWords(query: string): string[] {
-  return [...new Set(query.replace(/(?<=\p{L})['’]s\b/giu, '').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu))];
+  return [...new Set(query.replace(/(?<=\p{L})['’]s\b/giu, '').match(WORD_PATTERN))];
 }
 
-function parseHighlights(markedText: string): HighlightedText {
-  return markedText
-    .split(MATCH_MARKER)
-    .map((text, index) => ({ text: text.replace(/\s+/g, ' '), isMatch: index % 2 === 1 }))
-    .filter(({ text }) => text !== '');
-}
-
-function presentResult(type: SearchType, { id, targetId, title, excerpt, personId, date }: SearchRow): SearchResult {
-  const target = { type: type === 'message' ? ('conversation' as const) : type, id: targetId };
-  return { id, type, target, title: parseHighlights(title), excerpt: parseHighlights(excerpt), personId, date };
+function presentResult(type: SearchType, row: SearchRow, words: string[]): SearchResult {
+  const notes = createExcerpt(row.notes ?? '', words, EXCERPT_WORD_COUNT);
+  return {
+    id: row.id,
+    type,
+    target: { type: type === 'message' ? 'conversation' : type, id: row.targetId },
+    title: createExcerpt(row.title, words),
+    excerpt: notes.some((part) => part.isMatch) ? notes : createExcerpt(row.text, words, EXCERPT_WORD_COUNT),
+    personId: row.personId,
+    date: row.date,
+  };
 }
 
 /** Results are grouped by type, the newest first. The cursor counts visible rows only. */
@@ -38,10 +35,10 @@ export function searchFamily(
 ): Page<SearchResult> {
   requireMember(context, userId, familyId);
   const words = splitWords(request.query);
-  if (words.length === 0) return { items: [], nextCursor: null };
+  const search = { viewerId: userId, familyId, match: buildMatchExpression(familyId, words) };
   const findResults = (type: SearchType, rowLimit: number, rowOffset = 0): SearchResult[] =>
-    searchVisibleRows(context.database, type, words, { viewerId: userId, familyId, rowLimit, rowOffset }).map((row) =>
-      presentResult(type, row),
+    searchVisibleRows(context.database, type, { ...search, rowLimit, rowOffset }).map((row) =>
+      presentResult(type, row, words),
     );
 
   const { type, limit } = request;

@@ -1,5 +1,6 @@
 import { findAnswerToPrompts, findSharedWriting, type WritingRow } from '../../../db/repositories/assistant.js';
 import { findPerson, type PersonRow } from '../../../db/repositories/people.js';
+import { createExcerpt } from '../../search/excerpts.js';
 import { getFirstName } from '../formatting.js';
 import { createUnknownPersonError, getAsker, resolvePerson } from '../people.js';
 import type { Intent, Question, Reply } from '../question.js';
@@ -10,6 +11,7 @@ const WRITING_VERBS =
 const TOPIC_MARKERS = /^(about|regarding|concerning|on|of|re)$/;
 const SEARCH_VERBS = /^(search|check)$/;
 const TRANSITIVE_VERBS = /^(mention|mentioned|mentions|describe|described)$/;
+const QUOTE_WORD_COUNT = 45;
 const MAX_QUOTE_LENGTH = 320;
 
 interface WritingRequest {
@@ -68,9 +70,13 @@ function findAuthor(question: Question, { topicIndex }: WritingRequest): PersonR
   return /\b(did|have) i\b/.test(leadingWords.join(' ')) ? getAsker(question) : undefined;
 }
 
-function quoteWriting({ context }: Question, { type, id, authorPersonId, title, excerpt }: WritingRow): Reply {
+function quoteWriting(
+  { context }: Question,
+  { type, id, authorPersonId, title, text }: WritingRow,
+  stems: string[],
+): Reply {
   const name = getFirstName(findPerson(context.database, authorPersonId)?.name ?? 'Someone');
-  const characters = [...excerpt.replace(/\s+/g, ' ').trim()];
+  const characters = createExcerpt(text.trim(), stems, QUOTE_WORD_COUNT).flatMap((part) => [...part.text]);
   const quote = characters.slice(0, MAX_QUOTE_LENGTH).join('') + (characters.length > MAX_QUOTE_LENGTH ? '…' : '');
   return {
     text: `${name} wrote${title ? `, in “${title}”` : ''}: “${quote}”`,
@@ -102,7 +108,7 @@ export const quoteRelative: Intent = (question) => {
     findSharedWriting(context.database, filter, stems) ??
     findAnswerToPrompts(context.database, promptFilter, promptIds) ??
     (stemsWithoutThemes.length > 0 ? findSharedWriting(context.database, filter, stemsWithoutThemes) : undefined);
-  if (writing) return quoteWriting(question, writing);
+  if (writing) return quoteWriting(question, writing, stems);
   const author = person ? getFirstName(person.name) : 'anyone';
   return {
     text: `I couldn’t find anything that ${author} has shared with the whole family about that.`,
