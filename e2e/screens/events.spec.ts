@@ -6,7 +6,6 @@ test('event', async ({ openApp }) => {
   await openCalendar(page);
   await tapButton(page, /^Family gift exchange/);
   await findText(page, 'Names are drawn').waitFor();
-  await captureScreen(page, 'events-event');
   await tapButton(page, 'More options');
   await captureScreen(page, 'events-menu');
   await tapButton(page, 'Close');
@@ -24,7 +23,6 @@ test('event', async ({ openApp }) => {
 test('event form', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await navigateTo(page, 'EventForm');
-  await captureScreen(page, 'events-form');
   await pickValue(page, 'End time', '09:00');
   await page.getByRole('switch', { name: /Invite the whole family/ }).click();
   await tapButton(page, 'Send invitations');

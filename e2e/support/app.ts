@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-/** Opens the app in a phone-sized browser context of its own, signed in as `member` if given. */
-export async function openApp(browser, server, member?, contextOptions = {}) {
+/** Opens the app in a phone-sized browser context of its own, signed in as `member` if given. `onPage` runs before it loads. */
+export async function openApp(browser, server, member?, { onPage, ...contextOptions } = {}) {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
@@ -11,6 +11,7 @@ export async function openApp(browser, server, member?, contextOptions = {}) {
   });
   await context.addInitScript((serverUrl) => localStorage.setItem('dev.serverUrl', serverUrl), server.url);
   const page = await context.newPage();
+  onPage?.(page);
   await page.goto(process.env.PREVIEW_URL, { timeout: 170_000 });
   await page.waitForFunction(() => globalThis.linden?.navigationRef.isReady(), null, { timeout: 120_000 });
   if (member) {

@@ -20,5 +20,6 @@ export default async function servePreview() {
   );
   await once(server, 'listening');
   process.env.PREVIEW_URL = `http://localhost:${server.address().port}`;
+  process.env.IS_PREVIEW_EXPORTED = 'true';
   return () => void server.close();
 }

@@ -7,6 +7,7 @@ import { App } from '../src/App';
 import type { RootRoutes } from '../src/navigation/routes';
 import { createRuntime, type Runtime } from '../src/runtime';
 import { createDevBilling } from './billing';
+import { installPreviewPolyfills, setFontScale } from './previewPolyfills';
 import { TestLoginPicker } from './TestLoginPicker';
 
 const isPreview = Platform.OS === 'web';
@@ -29,7 +30,7 @@ async function createDevRuntime(): Promise<Runtime> {
   const runtime = createRuntime({ ...platformServices, ...standIns }, serverUrl);
   if (!isPreview) (await import('../src/services/backgroundTask')).registerBackgroundTask(runtime);
   // Browser tests sign in and open screens through this handle.
-  Object.assign(globalThis, { linden: { runtime, navigationRef } });
+  Object.assign(globalThis, { linden: { runtime, navigationRef, setFontScale } });
   return runtime;
 }
 
@@ -39,4 +40,5 @@ function DevApp(): ReactNode {
   return runtime && <App runtime={runtime} navigationRef={navigationRef} overlay={<TestLoginPicker />} />;
 }
 
+if (isPreview) installPreviewPolyfills();
 registerRootComponent(DevApp);

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
-import { TextInput } from 'react-native';
 import type { DateTimePickerProps, FileService, KeyValueStorage, PlatformServices } from '../src/services/types';
 import { PreviewRichTextEditor } from './PreviewRichTextEditor';
 
@@ -73,8 +72,6 @@ function PreviewDateTimePicker({ label, mode, value, onChange }: DateTimePickerP
 
 /** Browser stand-ins for the device services that exist only on a phone. */
 export async function createPreviewServices(): Promise<PlatformServices> {
-  // The bottom sheet calls this React Native function, which react-native-web has only under its older name.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
   return {
     secureStorage: createLocalStorage('secure.'),
     cacheStorage: createLocalStorage('cache.'),

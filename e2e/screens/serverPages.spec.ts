@@ -1,0 +1,85 @@
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { captureScreen, expect, tapButton, test } from '../support/screenshots';
+
+const JSZip = createRequire(join(__dirname, '../../backend/package.json'))('jszip');
+
+async function readMailLink(server, email) {
+  return (await server.findLastMail(email)).text.match(/http\S+/)[0];
+}
+
+/** The member's archive, as its ZIP file's entries. */
+async function downloadArchive(server, { api, token }, email) {
+  const { archive } = await api.post('/api/archive');
+  await expect.poll(async () => (await api.get('/api/archive')).archive.status, { timeout: 90_000 }).toBe('ready');
+  await api.post('/api/account/identity-codes');
+  const [code] = (await server.findLastMail(email)).text.match(/^\d{6}$/m);
+  await api.post('/api/account/identity-confirmations', { code });
+  const headers = { authorization: `Bearer ${token}` };
+  const response = await fetch(`${server.url}/api/archives/${archive.id}/parts/1`, { headers });
+  return JSZip.loadAsync(await response.arrayBuffer());
+}
+
+test('link and legal pages', async ({ server, openApp }) => {
+  const { page } = await openApp();
+  const emma = await server.signInByEmail('emma@example.com');
+  const invite = await emma.api.post(`${emma.familyPath}/invites`, { relationType: 'child' });
+  const paths = {
+    invite: new URL(invite.url).pathname,
+    'invite-unknown': '/invite/unknown',
+    'confirm-email': '/confirm-email/token',
+    'reset-password': '/reset-password/token',
+    open: '/open/post/id',
+    'checkout-return': '/checkout-return/id',
+    'link-expired': '/delete-account/token',
+    unsubscribe: '/unsubscribe/user/signature',
+    privacy: '/privacy',
+    terms: '/terms',
+  };
+  for (const [name, path] of Object.entries(paths)) {
+    await page.goto(server.url + path);
+    await captureScreen(page, `web-${name}`);
+  }
+});
+
+test('deleting an account', async ({ server, openApp }) => {
+  const { email } = await server.createMember('Ann Oak');
+  const { page } = await openApp();
+  await page.goto(`${server.url}/delete-account`);
+  await page.getByLabel('Your email').fill('ann@example');
+  await tapButton(page, 'Email me the link');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'web-delete-account');
+  await page.getByLabel('Your email').fill(email);
+  await tapButton(page, 'Email me the link');
+  await page.getByText('Check your email').waitFor();
+  await captureScreen(page, 'web-delete-account-sent');
+  await page.goto(await readMailLink(server, email));
+  await captureScreen(page, 'web-delete-account-confirm');
+});
+
+test('objecting to a report of death', async ({ server, openApp }) => {
+  const holder = await server.createMember('Edith Lane');
+  const reporter = await server.createMember('Paul Lane', { familyId: holder.familyId });
+  await reporter.api.post(`/api/people/${holder.personId}/death-report`, { deathDate: '2024-03-02' });
+  const { page } = await openApp();
+  await page.goto(await readMailLink(server, holder.email));
+  await captureScreen(page, 'web-objection');
+  await tapButton(page, /Cancel the report/);
+  await page.getByText('All is well').waitFor();
+  await captureScreen(page, 'web-objection-done');
+});
+
+test('archive index', async ({ server, openApp }) => {
+  const { page } = await openApp();
+  const email = 'helen@example.com';
+  const files = await downloadArchive(server, await server.signInByEmail(email), email);
+  await page.route(`${server.url}/archive/**`, async (route) => {
+    const path = decodeURIComponent(new URL(route.request().url()).pathname.replace('/archive/', ''));
+    await route.fulfill({ body: await files.file(path)?.async('nodebuffer') });
+  });
+  await page.goto(`${server.url}/archive/index.html`);
+  await captureScreen(page, 'web-archive');
+  await page.getByRole('link', { name: /^Posts/ }).click();
+  await captureScreen(page, 'web-archive-posts');
+});

@@ -1,0 +1,106 @@
+import { join } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { applyFontScale } from './fontScale';
+
+const OUTPUT_DIRECTORY = join(__dirname, '../screenshots');
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const IDLE_MS = 120;
+const ANIMATION_TIMEOUT_MS = 1500;
+
+const VARIANTS = {
+  classic: { theme: 'classic', viewport: PHONE_VIEWPORT, fontScale: 1 },
+  warm: { theme: 'warm', viewport: PHONE_VIEWPORT, fontScale: 1 },
+  narrow: { theme: 'classic', viewport: { width: 320, height: 568 }, fontScale: 1 },
+  'large-text': { theme: 'classic', viewport: PHONE_VIEWPORT, fontScale: 2 },
+};
+const THEME_VARIANTS = ['classic', 'warm'];
+const enabledVariants = process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
+
+/** Waits until the document has stopped changing, or has kept animating until the timeout, and its images are loaded. */
+export async function waitForLayout(page) {
+  await page.evaluate(
+    ([idleMs, timeoutMs]) =>
+      new Promise((resolve) => {
+        let changedAt = performance.now();
+        const timeoutAt = changedAt + timeoutMs;
+        const observer = new MutationObserver(() => (changedAt = performance.now()));
+        observer.observe(document, { subtree: true, childList: true, attributes: true, characterData: true });
+        let idleFrameCount = 0;
+        requestAnimationFrame(function checkFrame() {
+          const now = performance.now();
+          // A busy machine can spend the whole idle time on the frame that precedes a change.
+          idleFrameCount = now - changedAt < idleMs ? 0 : idleFrameCount + 1;
+          if (idleFrameCount < 3 && now < timeoutAt) return void requestAnimationFrame(checkFrame);
+          observer.disconnect();
+          resolve(undefined);
+        });
+      }),
+    [IDLE_MS, ANIMATION_TIMEOUT_MS],
+  );
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => {
+      const { top, bottom, left, right } = image.getBoundingClientRect();
+      return image.complete || !(bottom > 0 && top < innerHeight && right > 0 && left < innerWidth);
+    }),
+  );
+}
+
+export async function waitForQueries(page) {
+  do {
+    await page.waitForFunction(() => !globalThis.linden?.runtime.queryClient.isFetching());
+    await waitForLayout(page);
+  } while (await page.evaluate(() => globalThis.linden?.runtime.queryClient.isFetching()));
+}
+
+function applyTheme(theme) {
+  const session = globalThis.linden?.runtime.session;
+  const account = session?.getState().account;
+  if (account && account.theme !== theme) session.setState({ account: { ...account, theme } });
+}
+
+async function applyVariant(page, { theme, viewport, fontScale }) {
+  await page.setViewportSize(viewport);
+  await page.evaluate(applyTheme, theme);
+  await page.evaluate(applyFontScale, fontScale);
+  await waitForLayout(page);
+}
+
+async function expectAccessible(page, name, variantName) {
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  // A phone scrolls by touch, so a scroll view needs no keyboard focus there.
+  const { violations } = await axe.disableRules(['scrollable-region-focusable']).analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
+  expect.soft(seriousViolations, `Accessibility violations on ${variantName}/${name}`).toEqual([]);
+}
+
+/** The theme is an account's setting, so signed-out screens and the server's pages have no warm variant. */
+async function captureVariants(page, name, variantNames) {
+  const viewport = page.viewportSize();
+  const isLandscape = viewport.width > viewport.height;
+  const isSignedIn = await page.evaluate(() => Boolean(globalThis.linden?.runtime.session.getState().account));
+  let appliedVariant = 'classic';
+  for (const variantName of variantNames) {
+    if (!enabledVariants.includes(variantName) || (variantName === 'warm' && !isSignedIn)) continue;
+    if (variantName !== appliedVariant) {
+      await applyVariant(page, { ...VARIANTS[variantName], ...(isLandscape && { viewport }) });
+      appliedVariant = variantName;
+    }
+    await page.screenshot({ path: join(OUTPUT_DIRECTORY, variantName, `${name}.png`), animations: 'disabled' });
+    if (THEME_VARIANTS.includes(variantName)) await expectAccessible(page, name, variantName);
+  }
+  if (appliedVariant !== 'classic') await applyVariant(page, { ...VARIANTS.classic, viewport });
+}
+
+/** Saves the loaded page as screenshots/<variant>/<name>.png, and fails on a serious accessibility violation. */
+export async function captureScreen(page, name) {
+  await waitForQueries(page);
+  await captureVariants(page, name, Object.keys(VARIANTS));
+}
+
+/** Like `captureScreen`, in the two themes only and without waiting for the server. */
+export function captureThemes(page, name) {
+  return captureVariants(page, name, THEME_VARIANTS);
+}

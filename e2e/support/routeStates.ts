@@ -1,0 +1,88 @@
+import { expect } from '@playwright/test';
+import { captureScreen, captureThemes, waitForLayout, waitForQueries } from './capture';
+
+const API_PATTERN = '**/api/**';
+const FAILURE = {
+  status: 400,
+  headers: { 'access-control-allow-origin': '*' },
+  json: { code: 'UNEXPECTED', message: 'Intercepted.' },
+};
+const FAILED_SCREEN_TEXT = /That didn’t load|This isn’t here any more|\{\{/;
+
+/** Answers the matching requests with an error. Until `delay` resolves, they hang. */
+export function failRequests(page, urlPattern, delay = Promise.resolve()) {
+  return page.route(urlPattern, (request) => delay.then(() => request.fulfill(FAILURE)));
+}
+
+/**
+ * The routes that the mounted navigator has registered. `idleRouteName` is a screen without queries: it is shown
+ * between routes, and lies below each one that has a Back button.
+ */
+export async function listRoutes(page, idleRouteName) {
+  const { routeNames, routes } = await page.evaluate(() => globalThis.linden.navigationRef.getRootState());
+  const tabNames = routes.find(({ name }) => name === 'Tabs')?.state.routeNames ?? [];
+  return [
+    ...tabNames.map((name) => ({ name, idleRouteName, isTab: true })),
+    ...routeNames
+      .filter((name) => name !== 'Tabs')
+      .map((name) => ({ name, idleRouteName, isFirst: name === routeNames[0] })),
+  ];
+}
+
+function resetStack(page, routes) {
+  return page.evaluate((stack) => globalThis.linden.navigationRef.resetRoot({ routes: stack }), routes);
+}
+
+/** Mounts the route anew, with nothing in the query cache. */
+async function mountRoute(page, { name, idleRouteName, isTab, isFirst }, params) {
+  await resetStack(page, [{ name: idleRouteName }]);
+  await page.evaluate(() => void globalThis.linden.runtime.queryClient.resetQueries());
+  if (isTab) return resetStack(page, [{ name: 'Tabs', params: { screen: name } }]);
+  return resetStack(page, [...(isFirst ? [] : [{ name: idleRouteName }]), { name, params }]);
+}
+
+async function openRoute(page, route, params) {
+  await mountRoute(page, route, params);
+  await waitForQueries(page);
+  const currentName = await page.evaluate(() => globalThis.linden.navigationRef.getCurrentRoute().name);
+  const hint = `Route ${route.name} shows no content: give it parameters in mobile/test/demoRoutes.ts`;
+  expect.soft(currentName, hint).toBe(route.name);
+  expect.soft(await page.getByText(FAILED_SCREEN_TEXT).filter({ visible: true }).count(), hint).toBe(0);
+}
+
+function readScreen(page) {
+  return page.locator('body').ariaSnapshot();
+}
+
+/** Skips a state that the route does not have: one in which it shows the same as in `baseline`. */
+async function captureIfDifferent(page, name, baseline) {
+  await waitForLayout(page);
+  if ((await readScreen(page)) !== baseline) await captureThemes(page, name);
+}
+
+/** Captures the route with its content, offline with and without that content, loading, and after an error. */
+export async function captureRouteStates(page, route, params, name) {
+  await openRoute(page, route, params);
+  const loadedScreen = await readScreen(page);
+  await captureScreen(page, name);
+
+  await page.context().setOffline(true);
+  await captureIfDifferent(page, `${name}-offline`, loadedScreen);
+  const offlineScreen = await readScreen(page);
+  await mountRoute(page, route, params);
+  await captureIfDifferent(page, `${name}-offline-unsaved`, offlineScreen);
+
+  let startFailing;
+  await failRequests(page, API_PATTERN, new Promise((resolve) => (startFailing = resolve)));
+  await page.context().setOffline(false);
+  await captureIfDifferent(page, `${name}-loading`, loadedScreen);
+  startFailing();
+  await waitForQueries(page);
+  await captureIfDifferent(page, `${name}-error`, loadedScreen);
+  await page.unrouteAll({ behavior: 'wait' });
+}
+
+export async function captureEmptyRoute(page, route, params, name) {
+  await openRoute(page, route, params);
+  await captureScreen(page, `${name}-empty`);
+}
