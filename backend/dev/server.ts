@@ -33,9 +33,6 @@ const dependencies = createDevDependencies({
   config: { areRateLimitsEnabled: variables.RATE_LIMITS_ENABLED },
 });
 const app = await createDevApp(dependencies);
-await app.ready();
-if (variables.DEMO_SEED_ENABLED) await seedDemo(app.context, dependencies.clock, variables.DEMO_PHOTO_DIRECTORY);
-
 await app.listen({ host: variables.HOST, port: variables.PORT }).catch((error: NodeJS.ErrnoException) => {
   if (error.code !== 'EADDRINUSE') throw error;
   console.error(`Port ${variables.PORT} is in use: stop the program that holds it, or set PORT.`);
@@ -44,6 +41,7 @@ await app.listen({ host: variables.HOST, port: variables.PORT }).catch((error: N
 // With PORT=0 the port is known only after listening.
 const publicUrl = `http://${variables.PUBLIC_HOST}:${(app.server.address() as AddressInfo).port}`;
 dependencies.config.publicUrl = publicUrl;
+if (variables.DEMO_SEED_ENABLED) await seedDemo(app.context, dependencies.clock, variables.DEMO_PHOTO_DIRECTORY);
 app.context.jobs.start();
 
 console.log(`Linden server: ${publicUrl}`);

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Dependencies } from './context.js';
 import { createGroupCommit } from './db/groupCommit.js';
 import { createJobQueue } from './jobs/jobQueue.js';
@@ -13,7 +13,9 @@ import { registerIdempotency } from './plugins/idempotency.js';
 import { serializeError } from './plugins/logging.js';
 import { registerOpenApi } from './plugins/openapi.js';
 import { registerSecurity } from './plugins/security.js';
+import { registerSerialization } from './plugins/serialization.js';
 import { registerSockets } from './plugins/sockets.js';
+import { createMediaCache } from './services/media/mediaCache.js';
 import { createMediaSigner } from './services/media/mediaSigner.js';
 
 /** Every file in these directories default-exports a Fastify plugin. */
@@ -37,12 +39,13 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
     pluginTimeout: 0,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  const mediaSigner = createMediaSigner(config, clock);
   app.decorate('context', {
     ...dependencies,
     jobs: createJobQueue(database, clock, app.log),
     groupCommit: createGroupCommit(database),
-    mediaSigner: createMediaSigner(config, clock),
+    mediaSigner,
+    mediaCache: createMediaCache(database, mediaSigner),
     logger: app.log,
   });
   app.addHook('onClose', async () => {
@@ -50,6 +53,7 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
     await dependencies.workers.close();
   });
 
+  registerSerialization(app);
   registerErrorHandling(app);
   await registerSecurity(app);
   registerAuthentication(app);

@@ -10,6 +10,7 @@ import type { PushGateway } from './gateways/push.js';
 import type { Realtime } from './gateways/realtime.js';
 import type { WorkerPool } from './gateways/workerPool.js';
 import type { JobQueue } from './jobs/jobQueue.js';
+import type { MediaCache } from './services/media/mediaCache.js';
 import type { MediaSigner } from './services/media/mediaSigner.js';
 
 /** What an entry point hands to `createApp`. */
@@ -32,6 +33,7 @@ export interface Context extends Dependencies {
   jobs: JobQueue;
   groupCommit: GroupCommit;
   mediaSigner: MediaSigner;
+  mediaCache: MediaCache;
   logger: FastifyBaseLogger;
 }
 

@@ -15,6 +15,24 @@ export interface Database {
   connection: Sqlite.Database;
 }
 
+interface PreparedStatement {
+  statement: Sqlite.Statement<[object], unknown[]>;
+  columnNames: string[];
+}
+
+function prepareStatement(connection: Sqlite.Database, sql: string): PreparedStatement {
+  // SQLite plans a statement again on every run if its LIMIT is a bare parameter; a unary plus prevents that.
+  const statement = connection.prepare<[object], unknown[]>(sql.replaceAll('LIMIT :', 'LIMIT +:'));
+  return { statement, columnNames: statement.reader ? statement.columns().map(({ name }) => name) : [] };
+}
+
+// Naming the values of a raw row here takes less time than better-sqlite3 needs to build the object.
+function toRow<Row>(columnNames: string[], values: unknown[]): Row {
+  const row: Record<string, unknown> = {};
+  columnNames.forEach((name, index) => (row[name] = values[index]));
+  return row as Row;
+}
+
 export function openDatabase(path: string): Database {
   const connection = new Sqlite(path);
   connection.pragma('journal_mode = WAL');
@@ -22,18 +40,17 @@ export function openDatabase(path: string): Database {
   connection.pragma('foreign_keys = ON');
   connection.pragma('temp_store = MEMORY');
 
-  const statements = new Map<string, Sqlite.Statement<[object]>>();
+  const statements = new Map<string, PreparedStatement>();
   const runAtomically = connection.transaction((work: () => unknown) => work());
   const commitCallbacks: (() => void)[] = [];
 
-  function getStatement(sql: string): Sqlite.Statement<[object]> {
-    let statement = statements.get(sql);
-    if (!statement) {
-      // SQLite plans a statement again on every run if its LIMIT is a bare parameter; a unary plus prevents that.
-      statement = connection.prepare<[object]>(sql.replaceAll('LIMIT :', 'LIMIT +:'));
-      statements.set(sql, statement);
+  function getPrepared(sql: string): PreparedStatement {
+    let prepared = statements.get(sql);
+    if (!prepared) {
+      prepared = prepareStatement(connection, sql);
+      statements.set(sql, prepared);
     }
-    return statement;
+    return prepared;
   }
 
   function runTransaction<Result>(work: () => Result): Result {
@@ -50,10 +67,20 @@ export function openDatabase(path: string): Database {
   }
 
   return {
-    get: <Row>(sql: string, parameters = {}) => getStatement(sql).get(parameters) as Row | undefined,
-    all: <Row>(sql: string, parameters = {}) => getStatement(sql).all(parameters) as Row[],
-    pluck: <Value>(sql: string, parameters = {}) => getStatement(sql).pluck().all(parameters) as Value[],
-    run: (sql, parameters = {}) => getStatement(sql).run(parameters).changes,
+    get<Row>(sql: string, parameters = {}) {
+      const { statement, columnNames } = getPrepared(sql);
+      const values = statement.raw().get(parameters);
+      return values && toRow<Row>(columnNames, values);
+    },
+    all<Row>(sql: string, parameters = {}) {
+      const { statement, columnNames } = getPrepared(sql);
+      return statement
+        .raw()
+        .all(parameters)
+        .map((values) => toRow<Row>(columnNames, values));
+    },
+    pluck: <Value>(sql: string, parameters = {}) => getPrepared(sql).statement.pluck().all(parameters) as Value[],
+    run: (sql, parameters = {}) => getPrepared(sql).statement.run(parameters).changes,
     transaction: runTransaction,
     afterCommit(callback) {
       if (connection.inTransaction) commitCallbacks.push(callback);

@@ -166,6 +166,15 @@ describe('stored media', () => {
     expect((await fetch(url)).status).toBe(404);
   });
 
+  it('lists a working URL again after the earlier one has expired', async () => {
+    const { app, ann, post } = await createPhotoPost();
+    await app.setTime('2027-06-01T14:00:00.000Z');
+
+    const { body } = await ann.get(`/api/posts/${post.id}`);
+
+    expect((await fetch(body.media[0].url)).status).toBe(200);
+  });
+
   it('refuses a URL whose expiry was changed', async () => {
     const { url } = await createPhotoPost();
 

@@ -17,6 +17,15 @@ describe('the database', () => {
     expect(values).toEqual(['wal', 2, 1]);
   });
 
+  it('returns rows and first columns from the same SQL text, in any order', () => {
+    const database = openDatabase(':memory:');
+    const sql = "SELECT 1 AS id, 'Ann' AS name";
+
+    const results = [database.pluck(sql), database.all(sql), database.pluck(sql), database.get(sql)];
+
+    expect(results).toEqual([[1], [{ id: 1, name: 'Ann' }], [1], { id: 1, name: 'Ann' }]);
+  });
+
   it('has only STRICT tables', async () => {
     const { database } = await createTestApp();
 

@@ -5,9 +5,13 @@ export function isFamilyMember(familyIdColumn: string): string {
     WHERE membership.user_id = :viewerId AND membership.family_id = ${familyIdColumn})`;
 }
 
+// It names no row, so SQLite evaluates it once for a whole page.
+const HAS_NO_BLOCKS = `(NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = :viewerId)
+  AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocked_id = :viewerId))`;
+
 /** True unless the viewer blocked that user or was blocked by them. A NULL user id is never blocked. */
 export function isNotBlocked(userIdColumn: string): string {
-  return `(NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = :viewerId AND blocked_id = ${userIdColumn})
+  return `(${HAS_NO_BLOCKS} OR NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = :viewerId AND blocked_id = ${userIdColumn})
     AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocked_id = :viewerId AND blocker_id = ${userIdColumn}))`;
 }
 

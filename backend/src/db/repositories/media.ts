@@ -90,17 +90,24 @@ export function deleteMedia(database: Database, id: string): void {
   database.run('DELETE FROM media WHERE id = :id', { id });
 }
 
-export function listAttachedMedia(
+export function listAttachments(
   database: Database,
   type: ResourceType,
   resourceIds: string[],
-): (MediaRow & { resourceId: string })[] {
+): { resourceId: string; mediaId: string }[] {
   return database.all(
-    `SELECT resource_id AS resourceId, ${MEDIA_COLUMNS}
-     FROM media_attachments JOIN media ON media.id = media_id
+    `SELECT resource_id AS resourceId, media_id AS mediaId FROM media_attachments
      WHERE resource_type = :type AND resource_id IN (SELECT value FROM json_each(:resourceIds))
      ORDER BY resource_id, position`,
     { type, resourceIds: JSON.stringify(resourceIds) },
+  );
+}
+
+export function listAttachedMedia(database: Database, resource: Resource): MediaRow[] {
+  return database.all(
+    `SELECT ${MEDIA_COLUMNS} FROM media_attachments JOIN media ON media.id = media_id
+     WHERE resource_type = :type AND resource_id = :id ORDER BY position`,
+    resource,
   );
 }
 

@@ -5,7 +5,6 @@ import { selectVisiblePreviewText } from '../access/index.js';
 import { IS_EVENT_VISIBLE } from '../access/notifications.js';
 import type { Database } from '../database.js';
 import { isBeforeCursor, type PageParameters } from '../pagination.js';
-import type { MediaRow } from './media.js';
 
 export interface NotificationRow {
   id: string;
@@ -27,18 +26,20 @@ export interface NotificationRow {
 const FROM_NOTIFICATIONS =
   'FROM notifications CROSS JOIN notification_events AS event ON event.seq = notifications.event_seq';
 
-// A person's photo is already shown as the sender, so it is no preview.
+// A person's photo is already shown as the sender, so it is no preview. `LIMIT -1` keeps SQLite from
+// copying the outer condition into the subquery, where it would apply each source's rule twice.
 function selectPage(filter: string): string {
-  return `SELECT notifications.id, family_id AS familyId, kind, notification_group AS "group", parameters,
-      actor_id AS actorId, person_id AS personId, target_type AS targetType, target_id AS targetId, count,
-      notifications.created_at AS createdAt, read_at AS readAt,
-      ${selectVisiblePreviewText('event.source_type', 'event.source_id')} AS previewText,
-      (SELECT media_id FROM media_attachments WHERE resource_type = event.source_type AND resource_id = event.source_id
-         AND resource_type <> 'person' ORDER BY position LIMIT 1) AS previewMediaId
-    ${FROM_NOTIFICATIONS}
-    WHERE user_id = :viewerId AND ${filter} AND ${isBeforeCursor('notifications')}
-      AND ${isNotBlocked('event.actor_id')} AND previewText IS NOT NULL
-    ORDER BY notifications.created_at DESC, notifications.seq DESC LIMIT :rowLimit`;
+  return `SELECT * FROM (
+      SELECT notifications.seq, notifications.id, family_id AS familyId, kind, notification_group AS "group", parameters,
+        actor_id AS actorId, person_id AS personId, target_type AS targetType, target_id AS targetId, count,
+        notifications.created_at AS createdAt, read_at AS readAt,
+        ${selectVisiblePreviewText('event.source_type', 'event.source_id')} AS previewText,
+        (SELECT media_id FROM media_attachments WHERE resource_type = event.source_type AND resource_id = event.source_id
+           AND resource_type <> 'person' ORDER BY position LIMIT 1) AS previewMediaId
+      ${FROM_NOTIFICATIONS}
+      WHERE user_id = :viewerId AND ${filter} AND ${isBeforeCursor('notifications')} AND ${isNotBlocked('event.actor_id')}
+      ORDER BY notifications.created_at DESC, notifications.seq DESC LIMIT -1)
+    WHERE previewText IS NOT NULL ORDER BY createdAt DESC, seq DESC LIMIT :rowLimit`;
 }
 
 const SELECT_PAGES = { all: selectPage('1'), memories: selectPage('is_memory = 1') };
@@ -61,17 +62,15 @@ export function countUnreadNotifications(
   return database.pluck<number>(COUNT_UNREAD, parameters)[0] ?? 0;
 }
 
-export function listNotificationPeople(database: Database, personIds: string[]): { id: string; name: string }[] {
-  return database.all('SELECT id, name FROM people WHERE id IN (SELECT value FROM json_each(:personIds))', {
-    personIds: JSON.stringify(personIds),
-  });
-}
-
-export function listPreviewMedia(database: Database, mediaIds: string[]): MediaRow[] {
+export function listNotificationPeople(
+  database: Database,
+  personIds: string[],
+): { id: string; name: string; photoId: string | null }[] {
   return database.all(
-    `SELECT media.id, kind, width, height, thumbhash, duration_sec AS durationSec
-     FROM json_each(:mediaIds) AS requested CROSS JOIN media ON media.id = requested.value`,
-    { mediaIds: JSON.stringify(mediaIds) },
+    `SELECT people.id, name,
+       (SELECT media_id FROM media_attachments WHERE resource_type = 'person' AND resource_id = people.id) AS photoId
+     FROM json_each(:personIds) AS requested CROSS JOIN people ON people.id = requested.value`,
+    { personIds: JSON.stringify(personIds) },
   );
 }
 

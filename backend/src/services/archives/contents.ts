@@ -47,7 +47,7 @@ function listFiles(
   record: ArchiveRecord,
 ): ArchiveFile[] {
   if (!resourceType) return [];
-  return listAttachedMedia(context.database, resourceType, [record.id]).flatMap(({ id }) => {
+  return listAttachedMedia(context.database, { type: resourceType, id: record.id }).flatMap(({ id }) => {
     const media = findMedia(context.database, id);
     if (media?.ownerId !== userId) return [];
     const isVaultFile = media.kind === 'document';

@@ -27,7 +27,7 @@ export function resolveProfile(
   return {
     name: person.name,
     birthDate: person.birthDate,
-    copiedPhotoId: listAttachedMedia(database, 'person', [person.id])[0]?.id,
+    copiedPhotoId: listAttachedMedia(database, { type: 'person', id: person.id })[0]?.id,
   };
 }
 

@@ -1,36 +1,33 @@
 import type { Context } from '../../context.js';
 import type { ResourceType } from '../../db/access/accessRule.js';
 import type { Resource } from '../../db/access/index.js';
-import { findVisibleMedia, listAttachedMedia, replaceAttachments, type MediaRow } from '../../db/repositories/media.js';
+import {
+  findVisibleMedia,
+  listAttachedMedia,
+  listAttachments,
+  replaceAttachments,
+  type MediaRow,
+} from '../../db/repositories/media.js';
 import { ApiError } from '../../errors.js';
 import type { Media, MediaKind } from '../../schemas/media.js';
 
 export function presentMedia({ mediaSigner }: Context, row: MediaRow): Media {
-  return {
-    id: row.id,
-    kind: row.kind,
-    url: mediaSigner.createUrl(row.id, 'display'),
-    thumbnailUrl: row.thumbhash === null ? null : mediaSigner.createUrl(row.id, 'thumbnail'),
-    width: row.width,
-    height: row.height,
-    thumbhash: row.thumbhash,
-    durationSec: row.durationSec,
-  };
+  return mediaSigner.signMedia(row);
 }
 
-/** The signed media of each resource, in one query. The caller has already applied the resources' rule. */
+/** The signed media of each resource. The caller has already applied the resources' rule. */
 export function loadMediaByResource(context: Context, type: ResourceType, resourceIds: string[]): Map<string, Media[]> {
   const mediaByResource = new Map<string, Media[]>();
-  for (const row of listAttachedMedia(context.database, type, resourceIds)) {
-    const media = mediaByResource.get(row.resourceId) ?? [];
-    media.push(presentMedia(context, row));
-    mediaByResource.set(row.resourceId, media);
+  for (const { resourceId, mediaId } of listAttachments(context.database, type, resourceIds)) {
+    const media = mediaByResource.get(resourceId) ?? [];
+    media.push(context.mediaCache.getMedia(mediaId));
+    mediaByResource.set(resourceId, media);
   }
   return mediaByResource;
 }
 
-export function loadMedia(context: Context, resource: Resource): Media[] {
-  return listAttachedMedia(context.database, resource.type, [resource.id]).map((row) => presentMedia(context, row));
+export function loadMedia(context: Context, { type, id }: Resource): Media[] {
+  return loadMediaByResource(context, type, [id]).get(id) ?? [];
 }
 
 interface AttachmentRequest {
@@ -45,7 +42,7 @@ export function attachMedia(
   { database }: Context,
   { userId, resource, mediaIds, allowedKinds }: AttachmentRequest,
 ): MediaRow[] {
-  const currentMedia = listAttachedMedia(database, resource.type, [resource.id]);
+  const currentMedia = listAttachedMedia(database, resource);
   const rows = [...new Set(mediaIds)].map((id) => {
     const current = currentMedia.find((media) => media.id === id);
     if (current) return current;

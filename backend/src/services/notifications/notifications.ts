@@ -4,16 +4,13 @@ import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/
 import {
   countUnreadNotifications,
   listNotificationPeople,
-  listPreviewMedia,
   listVisibleNotifications,
   markAllNotificationsRead,
   markNotificationRead,
   type NotificationRow,
 } from '../../db/repositories/notifications.js';
 import { createNotFoundError } from '../../errors.js';
-import type { Media } from '../../schemas/media.js';
 import type { Notification } from '../../schemas/notifications.js';
-import { loadMediaByResource, presentMedia } from '../media/attachments.js';
 import { announceNotificationChange } from './withdrawal.js';
 
 /** The badge shows "99+" from here on. */
@@ -21,18 +18,12 @@ const UNREAD_COUNT_LIMIT = 100;
 
 function loadPeople(context: Context, rows: NotificationRow[]): Map<string | null, Notification['person']> {
   const personIds = [...new Set(rows.map((row) => row.personId))].filter((id) => id !== null);
-  const photos = loadMediaByResource(context, 'person', personIds);
   return new Map(
-    listNotificationPeople(context.database, personIds).map(({ id, name }) => [
+    listNotificationPeople(context.database, personIds).map(({ id, name, photoId }) => [
       id,
-      { name, photo: photos.get(id)?.[0] ?? null },
+      { name, photo: photoId === null ? null : context.mediaCache.getMedia(photoId) },
     ]),
   );
-}
-
-function loadPreviewMedia(context: Context, rows: NotificationRow[]): Map<string | null, Media> {
-  const mediaIds = rows.map((row) => row.previewMediaId).filter((id) => id !== null);
-  return new Map(listPreviewMedia(context.database, mediaIds).map((row) => [row.id, presentMedia(context, row)]));
 }
 
 export function listNotifications(
@@ -46,7 +37,6 @@ export function listNotifications(
   });
   const page = toPage(rows, request, (row) => row.createdAt);
   const people = loadPeople(context, page.items);
-  const previewMedia = loadPreviewMedia(context, page.items);
   const items = page.items.map((row) => ({
     id: row.id,
     familyId: row.familyId,
@@ -56,7 +46,7 @@ export function listNotifications(
     actorId: row.actorId,
     person: people.get(row.personId) ?? null,
     previewText: row.previewText,
-    previewMedia: previewMedia.get(row.previewMediaId) ?? null,
+    previewMedia: row.previewMediaId === null ? null : context.mediaCache.getMedia(row.previewMediaId),
     target: { type: row.targetType, id: row.targetId },
     count: row.count,
     createdAt: row.createdAt,
