@@ -3,7 +3,22 @@ import { LIMITS } from '../limits.js';
 import { createTextSchema, idSchema } from './common.js';
 import { mediaSchema } from './media.js';
 
-const reportedTypeSchema = z.enum(['post', 'comment', 'message', 'cardEntry', 'person']);
+const reportedTypeSchema = z.enum([
+  'post',
+  'comment',
+  'message',
+  'cardEntry',
+  'person',
+  'answer',
+  'journal',
+  'event',
+  'trip',
+  'tripItem',
+  'wishList',
+  'wishItem',
+  'giftIdea',
+  'timeCapsuleItem',
+]);
 
 export const reportInputSchema = z.object({
   resource: z.object({ type: reportedTypeSchema, id: idSchema }),
@@ -14,7 +29,9 @@ export const reportInputSchema = z.object({
 export const reportSchema = z
   .object({
     id: z.string(),
-    type: reportedTypeSchema,
+    type: z
+      .enum([...reportedTypeSchema.options, 'profile'])
+      .describe('"profile" is a person without an account. Removing it clears its bio and photo.'),
     reason: z.string(),
     authorName: z.string(),
     text: z.string(),

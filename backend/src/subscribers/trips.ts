@@ -5,7 +5,7 @@ import { findVisibleTripItem } from '../db/repositories/tripItems.js';
 import { findVisibleTrip, listTravellerIds } from '../db/repositories/trips.js';
 import { listRepresentativeIds } from '../services/families/members.js';
 import { notifyUsers, type NotificationRequest } from '../services/notifications/notify.js';
-import { travellersAdded, tripDatesChanged, tripItemSaved } from '../services/trips/events.js';
+import { travellerLeft, travellersAdded, tripDatesChanged, tripItemSaved } from '../services/trips/events.js';
 
 const ADDED_ITEM_KINDS = { flight: 'flightAdded', lodging: 'lodgingAdded', activity: 'activityAdded' };
 
@@ -34,6 +34,18 @@ const tripSubscribers: FastifyPluginAsync = async ({ context }) => {
 
   jobs.subscribe(travellersAdded, 'notifyTravellers', (payload) =>
     notifyTravellers(context, payload, { kind: 'tripTravellerAdded' }),
+  );
+
+  // The actor may no longer see the trip, and the notification names the person who left.
+  jobs.subscribe(travellerLeft, 'notifyTravellers', ({ tripId, ...payload }) =>
+    notifyUsers(context, {
+      ...payload,
+      kind: 'tripTravellerLeft',
+      group: 'events',
+      recipientIds: listTravellerIds(database, tripId).flatMap((personId) => listRepresentativeIds(context, personId)),
+      source: { type: 'trip', id: tripId },
+      target: { type: 'trip', id: tripId },
+    }),
   );
 
   jobs.subscribe(tripDatesChanged, 'notifyTravellers', (payload) =>

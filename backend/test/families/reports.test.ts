@@ -1,15 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { findLastMail } from '../support/mail.js';
 import { createTestFamily } from '../support/testApp.js';
-
-const reportResource = (reporter, type, id) =>
-  reporter.post('/api/reports', { resource: { type, id }, reason: 'Unkind' });
-const listReports = async (admin) => (await admin.get(`${admin.familyPath}/reports`)).body.items;
-
-async function removeReported(admin) {
-  const [report] = await listReports(admin);
-  await admin.post(`/api/reports/${report.id}/resolution`, { action: 'remove' });
-}
+import { listReports, removeReported, reportResource } from '../support/reports.js';
 
 /** Ben's post is for Cleo only, and Cleo has reported it. */
 async function createReportedPost() {

@@ -77,3 +77,16 @@ describe.each(readdirSync(RELEASES_URL))('the database of release %s', (fileName
     ).toBeGreaterThan(5);
   });
 });
+
+describe('a report stored by release 1.0.0', () => {
+  it('is kept by the migrations', () => {
+    const database = openRelease('1.0.0.sqlite.gz');
+    database.run(`INSERT INTO reports (id, family_id, reporter_id, reported_user_id, resource_type, resource_id, reason, created_at)
+      SELECT 'report', family_id, author_id, author_id, 'post', id, 'Unkind', created_at FROM posts LIMIT 1`);
+    const expectedRows = database.all('SELECT * FROM reports');
+
+    applyMigrations(database);
+
+    expect(database.all('SELECT * FROM reports')).toEqual(expectedRows);
+  });
+});

@@ -13,32 +13,6 @@ export interface ReportRow {
   createdAt: string;
 }
 
-export interface ReportedContent {
-  familyId: string;
-  authorId: string | null;
-  authorName: string;
-  text: string;
-}
-
-const AUTHOR_NAME = '(SELECT name FROM people WHERE people.id = author_person_id)';
-
-const SELECT_CONTENT: Record<ReportedType, string> = {
-  post: `SELECT family_id AS familyId, author_id AS authorId, ${AUTHOR_NAME} AS authorName, text FROM posts WHERE id = :id`,
-  comment: `SELECT (SELECT family_id FROM posts WHERE posts.id = post_id) AS familyId, author_id AS authorId,
-    ${AUTHOR_NAME} AS authorName, text FROM comments WHERE id = :id`,
-  message: `SELECT (SELECT family_id FROM conversations WHERE conversations.id = conversation_id) AS familyId,
-    author_id AS authorId, coalesce(${AUTHOR_NAME}, '') AS authorName, text FROM messages WHERE id = :id`,
-  cardEntry: `SELECT (SELECT family_id FROM cards WHERE cards.id = card_id) AS familyId, author_id AS authorId,
-    coalesce(${AUTHOR_NAME}, guest_name, '') AS authorName, text FROM card_entries WHERE id = :id`,
-  person: `SELECT family_id AS familyId, user_id AS authorId, name AS authorName, bio AS text
-    FROM people WHERE id = :id AND user_id IS NOT NULL`,
-};
-
-/** Applies no visibility rule: a report is what lets an admin read the content. */
-export function findReportedContent(database: Database, type: ReportedType, id: string): ReportedContent | undefined {
-  return database.get(SELECT_CONTENT[type], { id });
-}
-
 const SELECT_REPORTS = `SELECT id, family_id AS familyId, reporter_id AS reporterId, reported_user_id AS reportedUserId,
   resource_type AS type, resource_id AS resourceId, reason, created_at AS createdAt FROM reports`;
 

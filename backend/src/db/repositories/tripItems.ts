@@ -103,3 +103,21 @@ export function replaceTripItemPeople(database: Database, tripItemId: string, pe
     { tripItemId, personIds: JSON.stringify(personIds) },
   );
 }
+
+/** Deletes the trip's bookings that are for this person and nobody else, and returns their ids. */
+export function deleteSoleBookings(database: Database, parameters: { tripId: string; personId: string }): string[] {
+  return database.pluck(
+    `DELETE FROM trip_items WHERE trip_id = :tripId
+       AND (SELECT min(person_id = :personId) FROM trip_item_people WHERE trip_item_id = trip_items.id)
+     RETURNING id`,
+    parameters,
+  );
+}
+
+export function deleteTripItemPerson(database: Database, parameters: { tripId: string; personId: string }): void {
+  database.run(
+    `DELETE FROM trip_item_people
+     WHERE person_id = :personId AND trip_item_id IN (SELECT id FROM trip_items WHERE trip_id = :tripId)`,
+    parameters,
+  );
+}

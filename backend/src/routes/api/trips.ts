@@ -2,6 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
 import { tripInputSchema, tripItemInputSchema, tripItemSchema, tripSchema } from '../../schemas/trips.js';
+import { leaveTrip } from '../../services/trips/travellers.js';
 import { createTripItem, deleteTripItem, getTripItem, updateTripItem } from '../../services/trips/tripItems.js';
 import { createTrip, deleteTrip, getTrip, updateTrip } from '../../services/trips/trips.js';
 
@@ -31,6 +32,21 @@ const tripRoutes: FastifyPluginAsyncZod = async (app) => {
     { schema: { operationId: 'deleteTrip', ...tripRoute, response: { 200: emptySchema } } },
     ({ userId, params }) => {
       deleteTrip(context, userId, params.tripId);
+      return {};
+    },
+  );
+
+  app.delete(
+    '/trips/:tripId/travellers/:personId',
+    {
+      schema: {
+        operationId: 'leaveTrip',
+        params: tripRoute.params.extend({ personId: idSchema }),
+        response: { 200: emptySchema },
+      },
+    },
+    ({ userId, params }) => {
+      leaveTrip(context, userId, params.tripId, params.personId);
       return {};
     },
   );

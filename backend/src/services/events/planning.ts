@@ -149,6 +149,10 @@ export function deleteEvent(context: Context, userId: string, eventId: string): 
   if (!isHost(context, userId, eventId) && !requireMember(context, userId, event.familyId).isAdmin) {
     throw createForbiddenError(`The caller is neither a host of event "${eventId}" nor an admin.`);
   }
+  removeEvent(context, eventId);
+}
+
+export function removeEvent(context: Context, eventId: string): void {
   deleteEventRow(context.database, eventId);
   cancelReminder(context, eventId);
   withdrawNotifications(context, { type: 'event', id: eventId });

@@ -2,36 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { canView, filterViewers } from '../../db/access/index.js';
-import { deleteEntryRow } from '../../db/repositories/cardEntries.js';
 import { listMemberIds } from '../../db/repositories/families.js';
+import { findReportedContent } from '../../db/repositories/reportedContent.js';
 import {
   deleteReportsAbout,
-  findReportedContent,
   findVisibleReport,
   insertReport,
   listVisibleReports,
-  type ReportRow,
 } from '../../db/repositories/reports.js';
 import { createNotFoundError } from '../../errors.js';
 import { t } from '../../i18n.js';
-import type { Report, ReportedType, ReportInput } from '../../schemas/reports.js';
+import type { Report, ReportInput } from '../../schemas/reports.js';
 import { enqueueMail } from '../mail/sendMail.js';
 import { loadMedia } from '../media/attachments.js';
-import { removeReportedMessage } from '../messages/messages.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { removeComment } from '../posts/comments.js';
-import { removePost } from '../posts/posts.js';
 import { requireAdmin } from './members.js';
-import { removeMember } from './membership.js';
-
-const REMOVERS: Record<ReportedType, (context: Context, report: ReportRow, adminId: string) => void> = {
-  post: (context, { resourceId }) => removePost(context, resourceId),
-  comment: (context, { resourceId }) => removeComment(context, resourceId),
-  message: (context, { resourceId }) => removeReportedMessage(context, resourceId),
-  cardEntry: (context, { resourceId }) => deleteEntryRow(context.database, resourceId),
-  person: (context, { familyId, reportedUserId }, adminId) =>
-    removeMember(context, adminId, familyId, reportedUserId ?? ''),
-};
+import { removeReportedContent } from './moderation.js';
 
 /** Goes to the admins, or to the server's support address when no admin may see it. */
 export function createReport(context: Context, reporterId: string, { resource, reason }: ReportInput): void {
@@ -76,7 +62,12 @@ export function listReports(context: Context, userId: string, familyId: string):
   return listVisibleReports(context.database, { viewerId: userId, familyId }).flatMap((report) => {
     const content = findReportedContent(context.database, report.type, report.resourceId);
     return content
-      ? { ...report, ...content, media: loadMedia(context, { type: report.type, id: report.resourceId }) }
+      ? {
+          ...report,
+          ...content,
+          id: report.id,
+          media: loadMedia(context, { type: report.type, id: report.resourceId }),
+        }
       : [];
   });
 }
@@ -84,6 +75,7 @@ export function listReports(context: Context, userId: string, familyId: string):
 export function resolveReport(context: Context, userId: string, reportId: string, action: 'dismiss' | 'remove'): void {
   const report = findVisibleReport(context.database, { viewerId: userId, id: reportId });
   if (!report) throw createNotFoundError('report', reportId);
-  if (action === 'remove') REMOVERS[report.type](context, report, userId);
+  const content = findReportedContent(context.database, report.type, report.resourceId);
+  if (content && action === 'remove') removeReportedContent(context, content, userId);
   deleteReportsAbout(context.database, report);
 }

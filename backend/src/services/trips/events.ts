@@ -7,3 +7,6 @@ export const tripDatesChanged = defineEvent<{ tripId: string; actorId: string; p
   'trip.datesChanged',
 );
 export const tripItemSaved = defineEvent<{ tripItemId: string; actorId: string; isNew: boolean }>('trip.itemSaved');
+export const travellerLeft = defineEvent<{ tripId: string; familyId: string; actorId: string; personId: string }>(
+  'trip.travellerLeft',
+);

@@ -25,7 +25,8 @@ import { presentTripItem, requireEditableTrip, requireOwnPersonAmong, requireVis
 /** Deleting a trip deletes other people's bookings, so it is not open to every traveller. */
 function canDeleteTrip(context: Context, userId: string, trip: TripRow): boolean {
   const isOrganizer = Boolean(trip.isTraveller) && (trip.authorId ?? userId) === userId;
-  return isOrganizer || Boolean(requireMember(context, userId, trip.familyId).isAdmin);
+  const isOnlyTraveller = Boolean(trip.isTraveller) && listTravellerIds(context.database, trip.id).length === 1;
+  return isOrganizer || isOnlyTraveller || Boolean(requireMember(context, userId, trip.familyId).isAdmin);
 }
 
 function toTripDetails(id: string, { title, startDate, endDate, isTravellersOnly }: TripInput): TripDetails {
@@ -89,7 +90,7 @@ export function updateTrip(context: Context, userId: string, tripId: string, inp
 
 export function deleteTrip(context: Context, userId: string, tripId: string): void {
   if (!canDeleteTrip(context, userId, requireVisibleTrip(context, userId, tripId))) {
-    throw createForbiddenError(`The caller is neither the creator of trip "${tripId}" nor an admin.`);
+    throw createForbiddenError(`The caller is not the creator of trip "${tripId}", its only traveller or an admin.`);
   }
   deleteTripRow(context.database, tripId);
   withdrawNotifications(context, { type: 'trip', id: tripId });

@@ -1,0 +1,71 @@
+import type { Context } from '../../context.js';
+import type { ResourceType } from '../../db/access/accessRule.js';
+import type { Database } from '../../db/database.js';
+import { deleteAnswerRow } from '../../db/repositories/answers.js';
+import { deleteEntryRow } from '../../db/repositories/cardEntries.js';
+import { deleteGiftIdeaRow } from '../../db/repositories/giftIdeas.js';
+import { deleteJournalRow } from '../../db/repositories/journals.js';
+import { replaceAttachments } from '../../db/repositories/media.js';
+import { clearBio, listUnreceivedGifts, type ReportedContent } from '../../db/repositories/reportedContent.js';
+import { deleteCapsuleItemRow } from '../../db/repositories/timeCapsules.js';
+import { deleteTripItemRow } from '../../db/repositories/tripItems.js';
+import { deleteTripRow } from '../../db/repositories/trips.js';
+import { deleteWishItemRow } from '../../db/repositories/wishItems.js';
+import { deleteWishListRow } from '../../db/repositories/wishLists.js';
+import { removeEvent } from '../events/planning.js';
+import { removeReportedMessage } from '../messages/messages.js';
+import { withdrawNotifications } from '../notifications/notify.js';
+import { personChanged } from '../people/events.js';
+import { removeComment } from '../posts/comments.js';
+import { removePost } from '../posts/posts.js';
+import { notifyClaimer } from '../wishLists/claims.js';
+import { removeMember } from './membership.js';
+
+type Remover = (context: Context, content: ReportedContent, adminId: string) => void;
+type DeleteRow = (database: Database, id: string) => void;
+
+function createRowRemover(type: ResourceType, deleteRow: DeleteRow): Remover {
+  return (context, { id }) => {
+    deleteRow(context.database, id);
+    withdrawNotifications(context, { type, id });
+  };
+}
+
+function createGiftRemover(deleteRow: DeleteRow): Remover {
+  return (context, { id }, adminId) => {
+    for (const gift of listUnreceivedGifts(context.database, id)) {
+      notifyClaimer(context, adminId, 'claimedGiftRemoved', gift);
+    }
+    deleteRow(context.database, id);
+  };
+}
+
+/** The card stays, because the tree and other people's content depend on it. */
+function clearProfile({ database, jobs }: Context, { id }: ReportedContent): void {
+  clearBio(database, id);
+  replaceAttachments(database, { type: 'person', id }, []);
+  jobs.raise(personChanged, { personId: id });
+}
+
+const REMOVERS: Record<ReportedContent['type'], Remover> = {
+  post: (context, { id }) => removePost(context, id),
+  comment: (context, { id }) => removeComment(context, id),
+  message: (context, { id }) => removeReportedMessage(context, id),
+  event: (context, { id }) => removeEvent(context, id),
+  person: (context, { familyId, authorId }, adminId) => removeMember(context, adminId, familyId, authorId ?? ''),
+  profile: clearProfile,
+  cardEntry: createRowRemover('cardEntry', deleteEntryRow),
+  answer: createRowRemover('answer', deleteAnswerRow),
+  journal: createRowRemover('journal', deleteJournalRow),
+  trip: createRowRemover('trip', deleteTripRow),
+  tripItem: createRowRemover('tripItem', deleteTripItemRow),
+  timeCapsuleItem: createRowRemover('timeCapsuleItem', deleteCapsuleItemRow),
+  wishList: createGiftRemover(deleteWishListRow),
+  wishItem: createGiftRemover(deleteWishItemRow),
+  giftIdea: createGiftRemover(deleteGiftIdeaRow),
+};
+
+/** Skips each feature's own permission check: the admin may see the content only through its report. */
+export function removeReportedContent(context: Context, content: ReportedContent, adminId: string): void {
+  REMOVERS[content.type](context, content, adminId);
+}
