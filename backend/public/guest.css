@@ -4,7 +4,7 @@
 .hero p {
   margin: 0;
   text-wrap: balance;
-  font-size: 15px;
+  font-size: 0.9375rem;
 }
 .hero.festive {
   background:
@@ -17,20 +17,11 @@
   background: var(--memorial-tint);
   color: var(--memorial);
 }
-.emblem {
-  width: 72px;
-  height: 72px;
-  margin-bottom: 6px;
-  padding: 20px;
-  border-radius: 50%;
+.hero .emblem {
   background: #fff;
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 2;
-  stroke-linecap: round;
-  stroke-linejoin: round;
+  color: inherit;
 }
-.festive .emblem {
+.hero.festive .emblem {
   background: var(--celebration);
 }
 form.card {
@@ -52,21 +43,22 @@ form.card {
 }
 .kinds {
   display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
   min-width: 0;
-  margin: 12px -3px 0;
+  margin: 12px 0 0;
   padding: 0;
   border: 0;
 }
 .kinds label {
-  flex: 1;
-  margin: 0 3px;
+  flex: 1 0 3.75rem;
 }
 .chip {
   display: block;
   padding: 10px 4px;
   border: 1px solid var(--border);
   border-radius: 99px;
-  font-size: 15px;
+  font-size: 0.9375rem;
   font-weight: 800;
   text-align: center;
   white-space: nowrap;
@@ -125,13 +117,13 @@ video.preview {
 .handwriting {
   display: block;
   font:
-    25px/1.2 Caveat,
+    1.5625rem/1.2 Caveat,
     Nunito,
     sans-serif;
-  resize: vertical;
+  resize: none;
 }
 .handwriting.caption {
-  height: 88px;
+  height: 5.5rem;
 }
 .error {
   margin: 12px 0 0;

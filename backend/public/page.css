@@ -21,6 +21,7 @@
   --primary-tint: #dcf1f9;
   --background: #eff6f9;
   --border: #d8e3e8;
+  --outline: #73909d;
   --text: #14262e;
   --text-muted: #526c78;
   --danger: #b93a2e;
@@ -41,7 +42,7 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    17px/1.5 Nunito,
+    1.0625rem/1.5 Nunito,
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
@@ -64,12 +65,15 @@ main {
 }
 h1 {
   margin: 0 0 8px;
-  font-size: 25px;
+  font-size: min(1.5625rem, 10vw);
   line-height: 1.25;
 }
 h2 {
   margin: 20px 0 4px;
-  font-size: 18px;
+  font-size: 1.125rem;
+}
+h2 + p {
+  margin-top: 0;
 }
 a {
   color: var(--primary);
@@ -93,10 +97,25 @@ a {
 }
 .centered {
   text-align: center;
+  text-wrap: pretty;
+}
+.emblem {
+  width: 72px;
+  height: 72px;
+  margin-bottom: 6px;
+  padding: 20px;
+  border-radius: 50%;
+  background: var(--primary-tint);
+  color: var(--primary);
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
 }
 .muted {
   color: var(--text-muted);
-  font-size: 15px;
+  font-size: 0.9375rem;
 }
 .error {
   color: var(--danger);
@@ -105,14 +124,14 @@ a {
 .label {
   display: block;
   margin: 12px 0 6px;
-  font-size: 15px;
+  font-size: 0.9375rem;
   font-weight: 800;
 }
 .input {
   width: 100%;
   min-height: 52px;
   padding: 12px 14px;
-  border: 1px solid var(--border);
+  border: 1px solid var(--outline);
   border-radius: 12px;
   color: inherit;
   font: inherit;

@@ -11,7 +11,7 @@ export async function openApp(browser, server, member?, { onPage, ...contextOpti
   });
   await context.addInitScript((serverUrl) => localStorage.setItem('dev.serverUrl', serverUrl), server.url);
   const page = await context.newPage();
-  onPage?.(page);
+  await onPage?.(page);
   await page.goto(process.env.PREVIEW_URL, { timeout: 170_000 });
   await page.waitForFunction(() => globalThis.linden?.navigationRef.isReady(), null, { timeout: 120_000 });
   if (member) {

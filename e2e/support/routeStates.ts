@@ -79,7 +79,7 @@ export async function captureRouteStates(page, route, params, name) {
   startFailing();
   await waitForQueries(page);
   await captureIfDifferent(page, `${name}-error`, loadedScreen);
-  await page.unrouteAll({ behavior: 'wait' });
+  await page.unroute(API_PATTERN);
 }
 
 export async function captureEmptyRoute(page, route, params, name) {

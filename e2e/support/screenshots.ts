@@ -22,7 +22,11 @@ export const test = baseTest.extend({
   /** Takes a demo member's first name in lower case, a member from `server.createMember`, or nothing. */
   openApp: async ({ browser, server }, provide) => {
     const problems = [];
-    function watchConsole(page) {
+    async function preparePage(page) {
+      // The test logins are no part of the product.
+      await page.route('**/dev/logins', (route) =>
+        route.fulfill({ json: { items: [] }, headers: { 'access-control-allow-origin': '*' } }),
+      );
       page.on('pageerror', (error) => problems.push(error.message));
       page.on('console', (message) => {
         const isProblem = ['error', 'warning'].includes(message.type());
@@ -35,7 +39,7 @@ export const test = baseTest.extend({
         timezoneId: 'America/Toronto',
         // In a development bundle, Reanimated warns about this setting as it loads.
         reducedMotion: process.env.IS_PREVIEW_EXPORTED ? 'reduce' : 'no-preference',
-        onPage: watchConsole,
+        onPage: preparePage,
         ...contextOptions,
       };
       return { page: await openApp(browser, server, member, options), member };

@@ -60,7 +60,7 @@ test('acceptance 4: a guest’s name and photo appear to members', async ({ serv
   const { ann } = await createOpenCard(server);
   const annPage = await openApp(ann);
   await tapButton(annPage, /^Ben’s card is open/);
-  await tapButton(annPage, 'Guest link');
+  await tapButton(annPage, 'Invite friends');
   await tapButton(annPage, 'Copy the link');
   await findText(annPage, 'Link copied').waitFor();
   const url = await annPage.evaluate(() => navigator.clipboard.readText());

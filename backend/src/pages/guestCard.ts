@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { Temporal } from 'temporal-polyfill';
 import { LIMITS } from '../limits.js';
 import type { GuestCard } from '../services/cards/guests.js';
+import { renderEmblem, type EmblemName } from './emblem.js';
 import { describeGuestError } from './guestErrors.js';
 import { html, type Html } from './html.js';
 import type { PageContent } from './layout.js';
@@ -18,16 +19,9 @@ const STYLESHEET = html`<link rel="stylesheet" href="/assets/guest.css" />`;
 
 const KIND_LABELS = { text: 'Write', photo: 'Photo', voice: 'Voice', video: 'Video' };
 
-const ICON_PATHS = {
-  gift: 'M20 12v10H4V12M2 7h20v5H2zM12 22V7M12 7H7.5a2.5 2.5 0 010-5C11 2 12 7 12 7zM12 7h4.5a2.5 2.5 0 000-5C13 2 12 7 12 7z',
-  heart: 'M12 21C7 17 2 13.5 2 8.5A5.3 5.3 0 0112 6a5.3 5.3 0 0110 2.5c0 5-5 8.5-10 12.5z',
-  check: 'M20 6L9 17l-5-5',
-  mail: 'M3 5h18v14H3zM3 6l9 7 9-7',
-};
-
-function renderHero(hero: { icon: keyof typeof ICON_PATHS; isFestive: boolean; heading: string; note: string }): Html {
+function renderHero(hero: { icon: EmblemName; isFestive: boolean; heading: string; note: string }): Html {
   return html`<section class="${clsx('card hero centered', hero.isFestive ? 'festive' : 'quiet')}">
-    <svg class="emblem" viewBox="0 0 24 24" aria-hidden="true"><path d="${ICON_PATHS[hero.icon]}" /></svg>
+    ${renderEmblem(hero.icon)}
     <h1>${hero.heading}</h1>
     <p>${hero.note}</p>
   </section>`;

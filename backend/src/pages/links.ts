@@ -1,11 +1,13 @@
 import type { AppConfig } from '../config.js';
+import { renderEmblem, type EmblemName } from './emblem.js';
 import { html } from './html.js';
 import type { PageContent } from './layout.js';
 
-export function createMessagePage(title: string, message: string): PageContent {
+export function createMessagePage(title: string, message: string, emblem: EmblemName = 'alert'): PageContent {
   return {
     title,
     body: html`<section class="card centered">
+      ${renderEmblem(emblem)}
       <h1>${title}</h1>
       <p>${message}</p>
     </section>`,
@@ -41,11 +43,13 @@ export function createConfirmationPage(page: {
   title: string;
   message: string;
   buttonLabel: string;
+  emblem: EmblemName;
   isDestructive?: boolean;
 }): PageContent {
   return {
     title: page.title,
     body: html`<form class="card centered" method="post">
+      ${renderEmblem(page.emblem)}
       <h1>${page.title}</h1>
       <p>${page.message}</p>
       <button class="button ${page.isDestructive && 'danger'}">${page.buttonLabel}</button>

@@ -1,15 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/ui';
+import { Icon, Text, type IconName } from '../components/ui';
 import { useUnreadMessageCount } from '../hooks/messages/useUnreadMessageCount';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ConversationsScreen } from '../screens/messages/ConversationsScreen';
 import { TreeScreen } from '../screens/people/TreeScreen';
 import { HomeScreen } from '../screens/posts/HomeScreen';
 import { StoriesScreen } from '../screens/stories/StoriesScreen';
-import { useTheme } from '../theme';
+import { radii, useTheme } from '../theme';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -22,11 +23,35 @@ const TABS: { name: keyof TabRoutes; icon: IconName; component: ComponentType }[
   { name: 'Messages', icon: 'message-circle', component: ConversationsScreen },
 ];
 
-const TAB_BAR_HEIGHT = 60;
+const TAB_BAR_HEIGHT = 62;
+
+/** The pill marks the open tab by shape as well as by colour. */
+function TabIcon({ name, isFocused }: { name: IconName; isFocused: boolean }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.iconPill, isFocused && { backgroundColor: colors.primaryTint }]}>
+      <Icon name={name} size={22} color={isFocused ? 'primary' : 'textMuted'} />
+    </View>
+  );
+}
+
+function TabLabel({ focused, children }: { focused: boolean; children: string }): ReactNode {
+  return (
+    <Text
+      variant="tabLabel"
+      color={focused ? 'primary' : 'textMuted'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+      style={styles.label}
+    >
+      {children}
+    </Text>
+  );
+}
 
 export function MainTabs(): ReactNode {
   const { t } = useTranslation();
-  const { colors, typography } = useTheme();
+  const { typography } = useTheme();
   const insets = useSafeAreaInsets();
   const unreadMessageCount = useUnreadMessageCount();
 
@@ -34,8 +59,10 @@ export function MainTabs(): ReactNode {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: typography.tabLabel,
+        // The bar has a fixed height: only the labels grow, and only as far as five fit.
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabel: TabLabel,
         tabBarBadgeStyle: { fontFamily: typography.tabLabel.fontFamily, fontSize: typography.tabLabel.fontSize },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}
@@ -47,7 +74,7 @@ export function MainTabs(): ReactNode {
           component={component}
           options={{
             title: t(`common.tabs.${name}`),
-            tabBarIcon: ({ focused }) => <Icon name={icon} size={23} color={focused ? 'primary' : 'textMuted'} />,
+            tabBarIcon: ({ focused }) => <TabIcon name={icon} isFocused={focused} />,
             tabBarBadge: name === 'Messages' && unreadMessageCount > 0 ? unreadMessageCount : undefined,
           }}
         />
@@ -55,3 +82,8 @@ export function MainTabs(): ReactNode {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  iconPill: { width: 54, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  label: { flexShrink: 0, marginTop: 3, marginHorizontal: -5 },
+});

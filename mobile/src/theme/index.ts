@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { THEMES, type Theme } from './themes';
 
 export { THEMES, TONES, type ColorName, type TextVariant, type Theme, type ThemeName, type Tone } from './themes';
@@ -13,6 +13,15 @@ export const ThemeContext = createContext(THEMES.classic);
 
 export function useTheme(): Theme {
   return use(ThemeContext);
+}
+
+/** How far body text grows with the phone's text size. */
+export const MAX_FONT_SCALE = 2;
+const LARGE_FONT_SCALE = 1.4;
+
+/** True when the phone's text size is so large that a layout should stack what it would put side by side. */
+export function useIsTextLarge(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }
 
 /** Returns a hook that gives the current theme's styles. */

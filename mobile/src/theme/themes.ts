@@ -22,6 +22,8 @@ const classicColors = {
   danger: '#B93A2E',
   dangerTint: '#FDECEA',
   connector: '#8FAAB6',
+  // The edge of a control, at WCAG's 3:1 against the surface and the page.
+  outline: '#73909D',
   // Over photos and in full-screen viewers, the same in both themes.
   mediaBackground: '#000000',
   onMedia: '#FFFFFF',
@@ -56,6 +58,7 @@ const warmColors: Colors = {
   danger: '#B02F2A',
   dangerTint: '#FBE6E2',
   connector: '#BFA88C',
+  outline: '#9E8568',
 };
 
 // Each weight is its own family: Android ignores `fontWeight` for a font that is loaded at run time.
@@ -70,6 +73,7 @@ const classicTypography = {
   rowTitle: createTextStyle('Nunito_800ExtraBold', 16, 22),
   body: createTextStyle('Nunito_400Regular', 16, 23),
   label: createTextStyle('Nunito_700Bold', 15, 20),
+  note: createTextStyle('Nunito_600SemiBold', 15, 21),
   caption: createTextStyle('Nunito_600SemiBold', 13, 18),
   captionStrong: createTextStyle('Nunito_800ExtraBold', 13, 18),
   tabLabel: createTextStyle('Nunito_800ExtraBold', 11, 15),

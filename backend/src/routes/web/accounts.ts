@@ -48,7 +48,7 @@ const accountPageRoutes: FastifyPluginAsyncZod = async (app) => {
       requestChallenge(context, request.body.email, 'accountDeletion');
       return renderPage(
         reply,
-        createMessagePage('Check your email', 'We’ve written to that address with the next step.'),
+        createMessagePage('Check your email', 'We’ve written to that address with the next step.', 'mail'),
       );
     },
   );
@@ -63,6 +63,7 @@ const accountPageRoutes: FastifyPluginAsyncZod = async (app) => {
         title: 'Delete your account?',
         message,
         buttonLabel: 'Delete my account',
+        emblem: 'alert',
         isDestructive: true,
       }),
     );
@@ -73,7 +74,7 @@ const accountPageRoutes: FastifyPluginAsyncZod = async (app) => {
     deleteAccountByLink(context, params.token);
     return renderPage(
       reply,
-      createMessagePage('Your account is deleted', 'If you had Premium, cancel it in your app store too.'),
+      createMessagePage('Your account is deleted', 'If you had Premium, cancel it in your app store too.', 'check'),
     );
   });
 
@@ -84,6 +85,7 @@ const accountPageRoutes: FastifyPluginAsyncZod = async (app) => {
         title: 'Stop the daily email?',
         message: 'Your daily summary will still be in the app.',
         buttonLabel: 'Unsubscribe',
+        emblem: 'mail',
       }),
     ),
   );
@@ -93,7 +95,7 @@ const accountPageRoutes: FastifyPluginAsyncZod = async (app) => {
     return renderPage(
       reply,
       isDone
-        ? createMessagePage('You’re unsubscribed', 'You can turn it back on in Settings, under Notifications.')
+        ? createMessagePage('You’re unsubscribed', 'You can turn it back on in Settings, under Notifications.', 'check')
         : EXPIRED_LINK_PAGE,
     );
   });

@@ -1,28 +1,24 @@
 import formBody from '@fastify/formbody';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { html } from '../../pages/html.js';
 import { pageResponseSchema, renderPage, type PageContent } from '../../pages/layout.js';
+import { createConfirmationPage, createMessagePage } from '../../pages/links.js';
 import { idSchema } from '../../schemas/common.js';
 import { findReportedPerson, objectToDeathReport } from '../../services/people/deathReports.js';
 
-const NO_REPORT_PAGE: PageContent = {
-  title: 'All is well',
-  body: html`<section class="card">
-    <h1>All is well</h1>
-    <p>The report has been cancelled, and your profile is as it was. There is nothing more to do.</p>
-  </section>`,
-};
+const NO_REPORT_PAGE = createMessagePage(
+  'All is well',
+  'The report has been cancelled, and your profile is as it was. There is nothing more to do.',
+  'check',
+);
 
 function createObjectionPage(name: string): PageContent {
-  return {
+  return createConfirmationPage({
     title: 'Is this a mistake?',
-    body: html`<form class="card" method="post">
-      <h1>Is this a mistake?</h1>
-      <p>A relative has told Linden that ${name} has died.</p>
-      <button class="button" type="submit">I’m here. Cancel the report</button>
-    </form>`,
-  };
+    message: `A relative has told Linden that ${name} has died.`,
+    buttonLabel: 'I’m here. Cancel the report',
+    emblem: 'heart',
+  });
 }
 
 const deathReportPages: FastifyPluginAsyncZod = async (app) => {

@@ -4,18 +4,34 @@ import type { Schemas } from '../../api/types';
 import { spacing } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
 import { Card } from '../ui';
+import { MonthIllustration } from './MonthIllustration';
 
-/** The first card of an event or a trip. It overlaps the cover photo, which reaches the edges of the page. */
-export function CoverCard({ cover, children }: { cover: Schemas['Media'] | null; children: ReactNode }): ReactNode {
+interface CoverCardProps {
+  cover: Schemas['Media'] | null;
+  /** "YYYY-MM-DD". Without a cover, that month's illustration is shown. */
+  startDate: string;
+  children: ReactNode;
+}
+
+/** The first card of an event or a trip. It overlaps the cover, which reaches the edges of the page. */
+export function CoverCard({ cover, startDate, children }: CoverCardProps): ReactNode {
   return (
     <View>
-      {cover && <MediaImage media={cover} size="display" style={styles.cover} />}
+      <View style={[styles.cover, cover ? styles.photo : styles.illustration]}>
+        {cover ? (
+          <MediaImage media={cover} size="display" style={StyleSheet.absoluteFill} />
+        ) : (
+          <MonthIllustration month={startDate.slice(0, 7)} />
+        )}
+      </View>
       <Card style={styles.card}>{children}</Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { height: 176, marginTop: -spacing.page, marginHorizontal: -spacing.page, marginBottom: -spacing.xxxl },
+  cover: { marginTop: -spacing.page, marginHorizontal: -spacing.page, marginBottom: -spacing.xxxl },
+  photo: { height: 176 },
+  illustration: { height: 148 },
   card: { gap: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ZonedTime } from '../../utils/schedule';
-import { DateField } from '../ui';
+import { DateFieldGroup } from '../ui';
 
 interface DateTimeFieldsProps {
   dateLabel: string;
@@ -12,24 +12,18 @@ interface DateTimeFieldsProps {
 }
 
 export function DateTimeFields({ dateLabel, timeLabel, value, onChange, error }: DateTimeFieldsProps): ReactNode {
+  const datePart = {
+    label: dateLabel,
+    mode: 'date',
+    value: value.date,
+    onChange: (date: string) => onChange({ ...value, date }),
+  } as const;
+  const timePart = {
+    mode: 'time',
+    value: value.time,
+    onChange: (time: string) => onChange({ ...value, time }),
+  } as const;
   return (
-    <>
-      <DateField
-        label={dateLabel}
-        mode="date"
-        value={value.date}
-        onChange={(date) => onChange({ ...value, date })}
-        error={timeLabel ? undefined : error}
-      />
-      {timeLabel ? (
-        <DateField
-          label={timeLabel}
-          mode="time"
-          value={value.time}
-          onChange={(time) => onChange({ ...value, time })}
-          error={error}
-        />
-      ) : null}
-    </>
+    <DateFieldGroup parts={timeLabel ? [datePart, { ...timePart, label: timeLabel }] : [datePart]} error={error} />
   );
 }

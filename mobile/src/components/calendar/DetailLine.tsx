@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon, Row, Text, type IconName } from '../ui';
+import { useWindowDimensions, View } from 'react-native';
+import { MAX_FONT_SCALE, useTheme } from '../../theme';
+import { InlineIcon, Row, Text, type IconName } from '../ui';
 
 /** One fact after its icon. Renders nothing without text. */
 export function DetailLine({ icon, text }: { icon: IconName; text: string | undefined }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const { lineHeight = 0 } = useTheme().typography.body;
   if (!text) return null;
   return (
     <Row align="flex-start">
-      <View style={{ marginTop: 3 }}>
-        <Icon name={icon} size={17} color="textMuted" />
+      <View style={{ height: lineHeight * Math.min(fontScale, MAX_FONT_SCALE), justifyContent: 'center' }}>
+        <InlineIcon name={icon} size={17} color="textMuted" />
       </View>
       <Text selectable color="textMuted">
         {text}

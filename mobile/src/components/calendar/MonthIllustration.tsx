@@ -11,6 +11,8 @@ const PALETTES: { sky: ColorName; farHill: ColorName; nearHill: ColorName }[] = 
   { sky: 'accentTint', farHill: 'celebration', nearHill: 'accent' },
 ];
 
+const CLOUDS_PATH = 'M24 46a8 8 0 012-16 12 12 0 0123-2 9 9 0 013 18zM262 40a6 6 0 011-12 9 9 0 0118-2 7 7 0 012 14z';
+
 const TREES = [
   { x: 214, y: 92, scale: 1 },
   { x: 246, y: 94, scale: 0.7 },
@@ -28,11 +30,19 @@ export function MonthIllustration({ month }: { month: string }): ReactNode {
         <Rect width={360} height={160} fill={colors[sky]} />
         <Circle
           cx={112 + monthIndex * 14}
-          cy={50 - 22 * Math.sin((monthIndex / 11) * Math.PI)}
+          cy={44 - 14 * Math.sin((monthIndex / 11) * Math.PI)}
           r={19}
           fill={colors.celebration}
         />
         <Path d="M0 92Q70 52 150 82T360 62V160H0z" fill={colors[farHill]} opacity={0.55} />
+        <Path d={CLOUDS_PATH} fill={colors.surface} opacity={0.9} />
+        <G transform="translate(104 74)">
+          <Rect x={23} y={-12} width={5} height={12} fill={colors.accent} />
+          <Rect width={34} height={32} fill={colors.surface} />
+          <Path d="M-5 2 17-15 39 2z" fill={colors.accent} />
+          <Rect x={6} y={9} width={8} height={8} rx={1} fill={colors.celebration} />
+          <Rect x={20} y={9} width={8} height={22} rx={1} fill={colors[nearHill]} />
+        </G>
         {TREES.map(({ x, y, scale }) => (
           <G key={x} transform={`translate(${x} ${y}) scale(${scale})`} fill={colors[nearHill]}>
             <Rect x={-2} y={-20} width={4} height={48} />

@@ -14,8 +14,8 @@ function EntryPage({ cardId, entry }: { cardId: string; entry: Schemas['CardEntr
   return (
     <ScrollView contentContainerStyle={styles.page} showsVerticalScrollIndicator={false}>
       <View>
-        <View style={[styles.sheet, styles.backSheet, { transform: [{ rotate: '3deg' }] }]} />
-        <View style={[styles.sheet, styles.backSheet, { transform: [{ rotate: '-2.5deg' }] }]} />
+        <View style={[styles.sheet, styles.backSheet, { transform: [{ rotate: '4deg' }] }]} />
+        <View style={[styles.sheet, styles.backSheet, { transform: [{ rotate: '-4deg' }] }]} />
         <Stack style={[styles.sheet, styles.frontSheet]}>
           <Stack justify="center" style={[styles.content, !entry.media && styles.message]}>
             <EntryContent entry={entry} isLarge />
@@ -71,7 +71,7 @@ export function EntryPages({ card }: { card: Schemas['BirthdayCard'] }): ReactNo
 const useStyles = createThemedStyles(({ colors }) => ({
   page: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xxxl, paddingVertical: spacing.xxl },
   sheet: { borderRadius: radii.card, backgroundColor: colors.surface },
-  backSheet: { position: 'absolute', inset: 0, opacity: 0.7, boxShadow: shadows.card },
+  backSheet: { position: 'absolute', inset: 0, borderWidth: 1, borderColor: colors.border, boxShadow: shadows.card },
   frontSheet: { padding: spacing.card, paddingBottom: spacing.sm, boxShadow: shadows.raised },
   content: { minHeight: 240 },
   message: { padding: spacing.sm },

@@ -88,7 +88,7 @@ export function KeepsakeCard({ card }: { card: BirthdayCard }): ReactNode {
           </Text>
         </Stack>
         <IconButton
-          icon={view === 'grid' ? 'square' : 'grid'}
+          icon={view === 'grid' ? 'layers' : 'grid'}
           label={t(view === 'grid' ? 'cards.showPages' : 'cards.showGrid')}
           onPress={() => setView(view === 'grid' ? 'pages' : 'grid')}
         />

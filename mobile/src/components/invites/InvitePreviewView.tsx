@@ -5,8 +5,9 @@ import type { Schemas } from '../../api/types';
 import { useInvitePreview, type InviteReference } from '../../hooks/invites/useInvites';
 import { describeError } from '../../i18n';
 import { spacing } from '../../theme';
+import { ScatteredConfetti } from '../cards/Confetti';
 import { Avatar } from '../people/Avatar';
-import { CardSkeleton, EmptyState, HeroCard, QueryView, Text } from '../ui';
+import { CardSkeleton, EmptyState, HeroCard, ListGroup, ListRow, QueryView, SectionHeading, Text } from '../ui';
 
 export function InviteCard({ invite }: { invite: Schemas['InvitePreview'] }): ReactNode {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export function InviteCard({ invite }: { invite: Schemas['InvitePreview'] }): Re
       gradient={['primaryTint', 'surface']}
       style={{ alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xxl }}
     >
+      <ScatteredConfetti height={120} />
       <Avatar person={{ name: invite.inviterName, photo: invite.inviterPhoto }} size={88} ring="surface" />
       <Text variant="heading" align="center">
         {t('invites.accept.title', invite)}
@@ -23,6 +25,32 @@ export function InviteCard({ invite }: { invite: Schemas['InvitePreview'] }): Re
         {t('invites.accept.message', invite)}
       </Text>
     </HeroCard>
+  );
+}
+
+const HIGHLIGHTS = [
+  { name: 'photos', icon: 'image', tone: 'primary' },
+  { name: 'cards', icon: 'gift', tone: 'celebration' },
+  { name: 'stories', icon: 'book-open', tone: 'memorial' },
+] as const;
+
+function Highlights(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeading title={t('invites.accept.highlightsHeading')} />
+      <ListGroup>
+        {HIGHLIGHTS.map(({ name, icon, tone }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone={tone}
+            title={t(`invites.accept.highlights.${name}.title`)}
+            subtitle={t(`invites.accept.highlights.${name}.text`)}
+          />
+        ))}
+      </ListGroup>
+    </>
   );
 }
 
@@ -46,6 +74,7 @@ export function InvitePreviewView({
         <>
           {invite && <InviteCard invite={invite} />}
           {children}
+          <Highlights />
         </>
       )}
     </QueryView>

@@ -38,7 +38,8 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
     const question = {
       title: t('invites.revokeTitle'),
       message: t('invites.revokeMessage'),
-      confirmLabel: t('invites.revoke'),
+      confirmLabel: t('invites.revokeConfirm'),
+      cancelLabel: t('invites.keep'),
       isDestructive: true,
     };
     if (await confirm(question)) revokeInvite.mutate(request, { onError: showError });

@@ -57,7 +57,7 @@ export function VisibilityField({ value, onChange }: VisibilityFieldProps): Reac
         {choice === 'descendants' && (
           <>
             <SectionHeading title={t('journals.readersHeading')} />
-            <QueryView query={descendants}>
+            <QueryView isCompact query={descendants}>
               {({ items }) => (
                 <ListGroup>
                   {items.map((person) => (

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useMembership } from '../../hooks/useSession';
-import { spacing, TONES, useTheme } from '../../theme';
+import { spacing, TONES, useIsTextLarge, useTheme } from '../../theme';
 import { formatCents } from '../../utils/money';
 import { Card, Row, Stack, Text, Touchable } from '../ui';
-import { BookCover } from '../yearbooks/BookCover';
 import { PRODUCT_MARKS } from './products';
+import { ProductSample } from './ProductSample';
 
 interface ProductTileProps {
   offer: Schemas['Shop']['products'][number];
@@ -22,23 +22,24 @@ export function ProductTile({ offer, photo }: ProductTileProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { familyName } = useMembership();
   const { product, subtotalCents, discountCents, totalCents } = offer;
-  const { icon, tone } = PRODUCT_MARKS[product];
+  const { tone } = PRODUCT_MARKS[product];
   const name = t(`keepsakes.products.${product}.name`);
 
   return (
     <Touchable
       label={`${name}, ${formatCents(totalCents)}`}
       onPress={() => navigation.navigate('NewOrder', { product })}
-      style={styles.tile}
+      style={[styles.tile, isTextLarge && styles.fullWidth]}
     >
       <Card isFlush style={styles.card}>
         <View style={[styles.display, { backgroundColor: colors[TONES[tone].background] }]}>
-          <BookCover
+          <ProductSample
+            product={product}
             title={t(`keepsakes.products.${product}.sample`, { familyName })}
             photo={photo}
-            icon={icon}
             width={SAMPLE_WIDTH}
           />
         </View>
@@ -64,7 +65,8 @@ export function ProductTile({ offer, photo }: ProductTileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: 150, flexGrow: 1 },
+  tile: { flexBasis: 140, flexGrow: 1 },
+  fullWidth: { flexBasis: '100%' },
   card: { flexGrow: 1 },
   display: { height: 164, alignItems: 'center', justifyContent: 'center' },
   text: { flexGrow: 1, padding: spacing.card },

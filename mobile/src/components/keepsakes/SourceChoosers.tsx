@@ -7,7 +7,8 @@ import { useFamilyBiographies, useFamilyCards } from '../../hooks/keepsakes/useK
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { Avatar } from '../people/Avatar';
-import { EmptyState, ListGroup, ListRow, Notice, PagedList, QueryView, Screen, SectionHeading } from '../ui';
+import { EmptyState, ListGroup, ListRow, PagedList, QueryView, Screen, SectionHeading } from '../ui';
+import { ProductIntro } from './ProductIntro';
 
 interface ChooserProps {
   onChoose(content: Schemas['KeepsakeContent']): void;
@@ -37,6 +38,7 @@ export function BiographyChooser({ onChoose }: ChooserProps): ReactNode {
     }
     return (
       <>
+        <ProductIntro product="bioBook" />
         <SectionHeading title={t('keepsakes.chooseBiography')} />
         <ListGroup>
           {approvedBiographies.map(({ person }) => (
@@ -64,11 +66,20 @@ export function CardChooser({ onChoose }: ChooserProps): ReactNode {
   const { t } = useTranslation();
   const { findPerson } = useDirectory();
   const cards = useFamilyCards();
+  const deliveredCards = cards.data?.filter(({ status }) => status === 'delivered');
   return (
     <Screen title={t('keepsakes.products.card.name')} layout="fixed">
       <PagedList
         query={cards}
-        items={cards.data?.filter(({ status }) => status === 'delivered')}
+        items={deliveredCards}
+        header={
+          Boolean(deliveredCards?.length) && (
+            <>
+              <ProductIntro product="card" />
+              <SectionHeading title={t('keepsakes.chooseCard')} />
+            </>
+          )
+        }
         empty={
           <EmptyState
             icon="gift"
@@ -96,7 +107,7 @@ export function CalendarChooser({ onChoose }: ChooserProps): ReactNode {
   const months = Array.from({ length: START_MONTH_COUNT }, (_month, index) => addMonths(new Date(), index));
   return (
     <Screen title={t('keepsakes.products.calendar.name')}>
-      <Notice icon="calendar" message={t('keepsakes.calendarHint')} />
+      <ProductIntro product="calendar" message={t('keepsakes.calendarHint')} />
       <SectionHeading title={t('keepsakes.chooseStartMonth')} />
       <ListGroup>
         {months.map((month) => (

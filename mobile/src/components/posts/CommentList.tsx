@@ -34,7 +34,7 @@ export function CommentList({ postId, query }: { postId: string; query: PagedQue
   return (
     <>
       <SectionHeading title={t('posts.comments')} />
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />}>
+      <QueryView isCompact query={query} skeleton={<ListSkeleton rowCount={2} />}>
         {renderComments}
       </QueryView>
       {query.hasNextPage && (

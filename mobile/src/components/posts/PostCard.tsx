@@ -21,7 +21,7 @@ function TextPreview({ text, onPress }: { text: string; onPress(): void }): Reac
   const { t } = useTranslation();
   const isLong = text.length > PREVIEW_LENGTH || text.split('\n').length > PREVIEW_LINE_COUNT;
   return (
-    <Touchable label={text} onPress={onPress}>
+    <Touchable label={text} hitSlop={{ top: spacing.md, bottom: 10 }} onPress={onPress}>
       <Text numberOfLines={isLong ? PREVIEW_LINE_COUNT : undefined}>{text}</Text>
       {isLong && (
         <Text variant="label" color="primary" style={styles.readMore}>

@@ -23,7 +23,7 @@ export function PlanPicker({ premium }: { premium: Schemas['Premium'] }): ReactN
   }
 
   return (
-    <QueryView query={prices} skeleton={<ListSkeleton rowCount={2} />}>
+    <QueryView isCompact query={prices} skeleton={<ListSkeleton rowCount={2} />}>
       {() =>
         selectedPeriod ? (
           <>

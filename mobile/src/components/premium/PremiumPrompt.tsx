@@ -11,7 +11,7 @@ export function PremiumPrompt({ benefit }: { benefit: Benefit }): ReactNode {
   return (
     <HeroCard gradient={['celebrationTint', 'surface']}>
       <Stack gap="sm" align="center">
-        <IconTile name={BENEFIT_ICONS[benefit]} tone="celebration" size={64} />
+        <IconTile name={BENEFIT_ICONS[benefit]} tone="celebration" background="celebration" size={64} />
         <Text variant="heading" align="center">
           {t(`premium.benefits.${benefit}.title`)}
         </Text>

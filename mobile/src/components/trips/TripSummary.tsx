@@ -25,7 +25,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactNode {
   const { findPerson } = useDirectory();
   const formatNames = useFirstNames();
   return (
-    <CoverCard cover={trip.cover}>
+    <CoverCard cover={trip.cover} startDate={trip.startDate}>
       <Row wrap>
         <Tag tone="accent" label={formatCountdown(t, trip)} />
         {trip.isTravellersOnly && <Tag icon="eye-off" label={t('trips.travellersOnly')} />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,6 +14,9 @@ const VARIANTS = {
   dangerText: { background: 'transparent', foreground: 'danger', border: 'transparent' },
   celebration: { background: 'celebration', foreground: 'onCelebration', border: 'celebration' },
 } satisfies Record<string, Record<string, ColorName>>;
+
+// A faded fill would leave the label unreadable.
+const DISABLED_COLORS = { background: 'border', foreground: 'textMuted', border: 'border' } as const;
 
 interface ButtonProps {
   label: string;
@@ -44,7 +47,8 @@ export function Button(props: ButtonProps): ReactNode {
     style,
   } = props;
   const { colors } = useTheme();
-  const { background, foreground, border } = VARIANTS[variant];
+  const isFilled = VARIANTS[variant].background !== 'transparent';
+  const { background, foreground, border } = isDisabled && isFilled ? DISABLED_COLORS : VARIANTS[variant];
   return (
     <Touchable
       label={accessibilityLabel ?? label}
@@ -56,14 +60,14 @@ export function Button(props: ButtonProps): ReactNode {
         styles[size],
         { backgroundColor: colors[background], borderColor: colors[border] },
         grow && styles.growing,
-        isDisabled && styles.disabled,
+        isDisabled && !isFilled && styles.disabled,
         style,
       ]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={18} color={foreground} />
+        icon && <InlineIcon name={icon} size={18} color={foreground} />
       )}
       <Text variant={size === 'small' ? 'label' : 'rowTitle'} color={foreground} align="center">
         {label}

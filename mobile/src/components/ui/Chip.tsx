@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,7 +25,7 @@ export function Chip({ label, isSelected, onPress, icon, grow }: ChipProps): Rea
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected, grow && styles.growing]}
     >
-      {icon && <Icon name={icon} size={16} color={color} />}
+      {icon && <InlineIcon name={icon} size={16} color={color} />}
       <Text variant="label" color={color}>
         {label}
       </Text>
@@ -82,6 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

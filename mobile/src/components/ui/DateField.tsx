@@ -1,57 +1,81 @@
 import { parse } from 'date-fns';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../hooks/useRuntime';
 import { formatDay, formatTime, parseCalendarDate, toCalendarDate } from '../../utils/dates';
-import { Stack } from './Layout';
+import { Row, Stack } from './Layout';
 import { FieldButton } from './SelectField';
+import { Field } from './TextField';
 
-interface DateFieldProps {
+type Mode = 'date' | 'time';
+
+interface DatePart {
   label: string;
-  mode: 'date' | 'time';
+  mode: Mode;
   /** "YYYY-MM-DD" or "HH:mm", in no time zone. */
   value: string | null;
   onChange(value: string): void;
+}
+
+interface FieldMessages {
   hint?: string;
   error?: string;
 }
 
-function formatValue(mode: DateFieldProps['mode'], value: string): string {
+const MIN_SIDE_BY_SIDE_WIDTH = 375;
+
+function formatValue(mode: Mode, value: string): string {
   return mode === 'date' ? formatDay(parseCalendarDate(value)) : formatTime(parse(value, 'HH:mm', new Date()));
 }
 
-/** Opens the platform's picker. Give it the full width: iOS shows a wheel below the field. */
-export function DateField({ label, mode, value, onChange, hint, error }: DateFieldProps): ReactNode {
-  const { DateTimePicker } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
-  const pickerValue = value ?? (mode === 'date' ? toCalendarDate(new Date()) : '12:00');
+function getPickerValue({ mode, value }: DatePart): string {
+  return value ?? (mode === 'date' ? toCalendarDate(new Date()) : '12:00');
+}
 
-  function togglePicker(): void {
+/** A date, a time or one of each. Give it the full width: iOS shows the platform's wheel below the fields. */
+export function DateFieldGroup({ parts, hint, error }: { parts: DatePart[] } & FieldMessages): ReactNode {
+  const { DateTimePicker } = useServices();
+  const { width, fontScale } = useWindowDimensions();
+  const [openMode, setOpenMode] = useState<Mode>();
+  const openPart = parts.find(({ mode }) => mode === openMode);
+  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+
+  function togglePicker(part: DatePart): void {
     Keyboard.dismiss();
     // A wheel reports no change for the value that it opens on.
-    if (value === null) onChange(pickerValue);
-    setIsOpen(!isOpen);
+    if (part.value === null) part.onChange(getPickerValue(part));
+    setOpenMode(part.mode === openMode ? undefined : part.mode);
   }
 
-  return (
-    <Stack gap="xs">
+  const buttons = parts.map((part) => (
+    <View key={part.mode} style={isSideBySide && styles[part.mode]}>
       <FieldButton
-        label={label}
-        text={value ? formatValue(mode, value) : undefined}
-        icon={mode === 'date' ? 'calendar' : 'clock'}
-        hint={hint}
-        error={error}
-        onPress={togglePicker}
+        label={part.label}
+        text={part.value ? formatValue(part.mode, part.value) : undefined}
+        icon={part.mode === 'date' ? 'calendar' : 'clock'}
+        isInvalid={Boolean(error)}
+        onPress={() => togglePicker(part)}
       />
-      {isOpen && (
+    </View>
+  ));
+
+  return (
+    <Field hint={hint} error={error}>
+      {isSideBySide ? <Row align="flex-start">{buttons}</Row> : <Stack>{buttons}</Stack>}
+      {openPart && (
         <DateTimePicker
-          label={label}
-          mode={mode}
-          value={pickerValue}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
+          key={openPart.mode}
+          {...openPart}
+          value={getPickerValue(openPart)}
+          onClose={() => setOpenMode(undefined)}
         />
       )}
-    </Stack>
+    </Field>
   );
 }
+
+export function DateField({ hint, error, ...part }: DatePart & FieldMessages): ReactNode {
+  return <DateFieldGroup parts={[part]} hint={hint} error={error} />;
+}
+
+const styles = StyleSheet.create({ date: { flex: 5 }, time: { flex: 3 } });

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles, shadows, spacing } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 import { Button } from './Button';
+import { Card } from './Card';
 import { IconTile, type IconName } from './Icon';
-import { Row, Stack } from './Layout';
+import { InstantPhotos } from './InstantPhotos';
+import { Stack } from './Layout';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -13,7 +15,7 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: { label: string; onPress(): void };
-  /** Omits the illustration, for a state that shares the screen with other content. */
+  /** A small card without the illustration, for a state that shares the screen with other content. */
   isCompact?: boolean;
 }
 
@@ -25,43 +27,28 @@ export function EmptyState({
   action,
   isCompact,
 }: EmptyStateProps): ReactNode {
-  const styles = useStyles();
+  const Container = isCompact ? Card : Stack;
   return (
-    <Stack align="center" style={[styles.container, isCompact && styles.compact]}>
-      {!isCompact && (
-        <Row gap="none" style={styles.illustration}>
-          <View style={[styles.frame, styles.backFrame]}>
-            <IconTile name={backIcon} tone="accent" size={68} />
-          </View>
-          <View style={[styles.frame, styles.frontFrame]}>
-            <IconTile name={icon} tone="celebration" size={68} />
-          </View>
-        </Row>
-      )}
-      <Text variant="heading" align="center">
-        {title}
-      </Text>
-      {message ? (
-        <Text color="textMuted" align="center">
-          {message}
+    <Container style={isCompact ? styles.compact : styles.regular}>
+      {isCompact ? <IconTile name={icon} /> : <InstantPhotos frontIcon={icon} backIcon={backIcon} />}
+      <Stack gap={isCompact ? 'xs' : 'sm'} align="center" style={styles.text}>
+        <Text role="heading" variant={isCompact ? 'title' : 'heading'} align="center">
+          {title}
         </Text>
-      ) : null}
-      {action && <Button label={action.label} onPress={action.onPress} />}
-    </Stack>
+        {message ? (
+          <Text color="textMuted" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Stack>
+      {action && <Button {...action} variant={isCompact ? 'secondary' : 'primary'} style={styles.action} />}
+    </Container>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  container: { paddingVertical: spacing.xxxl, paddingHorizontal: spacing.xl },
-  compact: { paddingVertical: spacing.md },
-  illustration: { marginBottom: spacing.md },
-  frame: {
-    padding: 7,
-    paddingBottom: 20,
-    borderRadius: 10,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.raised,
-  },
-  backFrame: { transform: [{ rotate: '-9deg' }] },
-  frontFrame: { marginLeft: -18, transform: [{ rotate: '7deg' }] },
-}));
+const styles = StyleSheet.create({
+  regular: { alignItems: 'center', gap: spacing.lg, padding: spacing.xl },
+  compact: { alignItems: 'center', padding: spacing.lg },
+  text: { alignSelf: 'stretch' },
+  action: { minWidth: 200 },
+});

@@ -1,10 +1,10 @@
 import { createContext, use, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
 import { describeError } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Button } from './Button';
-import { Stack } from './Layout';
 import { Text } from './Text';
 
 interface Question {
@@ -44,7 +44,7 @@ function QuestionDialog({
   const styles = useStyles();
   return (
     <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-      <Stack role="alertdialog" aria-label={question.title} style={styles.dialogContent}>
+      <ScrollView role="alertdialog" aria-label={question.title} contentContainerStyle={styles.dialogContent}>
         <Text variant="heading">{question.title}</Text>
         {question.message ? <Text color="textMuted">{question.message}</Text> : null}
         <Button
@@ -53,7 +53,7 @@ function QuestionDialog({
           onPress={() => onAnswer(true)}
         />
         <Button label={question.cancelLabel ?? t('common.cancel')} variant="outline" onPress={() => onAnswer(false)} />
-      </Stack>
+      </ScrollView>
     </Dialog>
   );
 }
@@ -95,7 +95,9 @@ export function FeedbackProvider({ children }: { children(outlet: ReactNode): Re
             wrapperStyle={styles.toastPosition}
             style={styles.toast}
           >
-            {toast}
+            <Text variant="label" color="surface">
+              {toast}
+            </Text>
           </Snackbar>
         </Portal>
       )}
@@ -105,8 +107,8 @@ export function FeedbackProvider({ children }: { children(outlet: ReactNode): Re
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  dialog: { borderRadius: 24, backgroundColor: colors.surface },
-  dialogContent: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  dialog: { maxHeight: '90%', borderRadius: 24, backgroundColor: colors.surface },
+  dialogContent: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   toastPosition: { bottom: 72, pointerEvents: 'none' },
   toast: { borderRadius: radii.tile },
 }));

@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { radii, TONES, useTheme, type ColorName, type Tone } from '../../theme';
 
@@ -41,16 +41,27 @@ export function Icon({
   );
 }
 
+const MAX_INLINE_SCALE = 1.6;
+
+/** An icon beside text, which grows with the phone's text size. */
+export function InlineIcon({ size, ...props }: { name: IconName; size: number; color?: ColorName }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return <Icon {...props} size={Math.round(size * Math.min(fontScale, MAX_INLINE_SCALE))} />;
+}
+
 export function IconTile({
   name,
   tone = 'primary',
+  background = TONES[tone].background,
   size = 44,
 }: {
   name: IconName;
   tone?: Tone;
+  /** For a tile on its tone's own tint. */
+  background?: ColorName;
   size?: number;
 }): ReactNode {
-  const backgroundColor = useTheme().colors[TONES[tone].background];
+  const backgroundColor = useTheme().colors[background];
   return (
     <View
       style={{

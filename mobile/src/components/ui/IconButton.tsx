@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles, radii, shadows, sizes, spacing, useTheme, type ColorName } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -50,13 +50,6 @@ export function IconButton(props: IconButtonProps): ReactNode {
         </View>
       )}
     </Touchable>
-  );
-}
-
-/** The screen's main action; pass it to `Screen` as `floatingButton`. */
-export function FloatingButton(props: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>): ReactNode {
-  return (
-    <IconButton {...props} size={56} color="onPrimary" background="primary" style={{ boxShadow: shadows.raised }} />
   );
 }
 

@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing, type Tone } from '../../theme';
+import { createThemedStyles, radii, spacing, useIsTextLarge, type Tone } from '../../theme';
 import { Card } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Divider, Row, Stack } from './Layout';
@@ -41,10 +41,13 @@ interface RowContentProps {
 }
 
 function RowContent({ title, titleContent, subtitle, icon, tone, leading }: RowContentProps): ReactNode {
+  const styles = useStyles();
+  // Large text needs the width of the decorative tile.
+  const isTextLarge = useIsTextLarge();
   return (
     <>
-      {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <Stack gap="none" grow>
+      {leading ?? (icon && !isTextLarge && <IconTile name={icon} tone={tone} />)}
+      <Stack gap="none" style={isTextLarge ? styles.wrappingText : styles.text}>
         {titleContent ?? (
           <Text variant="rowTitle" color={tone === 'danger' ? 'danger' : 'text'}>
             {title}
@@ -76,38 +79,46 @@ interface ListRowProps extends RowContentProps {
 
 export function ListRow({ onPress, trailing, action, selection, ...content }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const rowStyle = [styles.row, isTextLarge && styles.wrappingRow];
   const chevron = onPress && !action ? <Icon name="chevron-right" color="textMuted" /> : null;
   const children = (
     <>
       <RowContent {...content} />
       {trailing === undefined && !selection ? chevron : trailing}
-      {selection && <SelectionMark isSelected={selection.isSelected} />}
+      {selection && <SelectionMark {...selection} />}
     </>
   );
   return (
-    <Row gap="none">
+    <Row gap="none" wrap={isTextLarge} justify="flex-end">
       {onPress ? (
         <Touchable
           label={getRowLabel(content)}
           role={selection?.role}
           aria-checked={selection?.isSelected}
           onPress={() => onPress()}
-          style={styles.row}
+          style={rowStyle}
         >
           {children}
         </Touchable>
       ) : (
-        <View style={styles.row}>{children}</View>
+        <View style={rowStyle}>{children}</View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? <View style={[styles.action, !isTextLarge && styles.inlineAction]}>{action}</View> : null}
     </Row>
   );
 }
 
-export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
+export function SelectionMark({
+  role = 'radio',
+  isSelected,
+}: {
+  role?: 'checkbox' | 'radio';
+  isSelected: boolean;
+}): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.mark, isSelected && styles.selectedMark]}>
+    <View style={[styles.mark, role === 'checkbox' && styles.checkbox, isSelected && styles.selectedMark]}>
       {isSelected && <Icon name="check" size={16} color="onPrimary" />}
     </View>
   );
@@ -141,7 +152,9 @@ export function SwitchRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   sectionHeading: { marginTop: spacing.xs, marginHorizontal: spacing.xs, flexShrink: 0 },
   row: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -149,7 +162,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.card,
     paddingVertical: 10,
   },
-  action: { maxWidth: '45%', marginLeft: -spacing.sm, paddingRight: spacing.md, paddingVertical: spacing.xs },
+  // With large text, a wide tag or button moves below the text.
+  wrappingRow: { flexBasis: '75%', flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: spacing.xs },
+  text: { flex: 1 },
+  wrappingText: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  inlineAction: { maxWidth: '45%' },
+  action: { marginLeft: -spacing.sm, paddingRight: spacing.md, paddingVertical: spacing.xs },
   mark: {
     width: 26,
     height: 26,
@@ -157,10 +175,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
     borderWidth: 2,
-    borderColor: colors.connector,
+    borderColor: colors.outline,
   },
+  checkbox: { borderRadius: 7 },
   selectedMark: { borderColor: colors.primary, backgroundColor: colors.primary },
-  track: { width: 52, padding: 3, borderRadius: radii.pill, backgroundColor: colors.connector },
+  track: { width: 52, padding: 3, borderRadius: radii.pill, backgroundColor: colors.outline },
   enabledTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: {
     width: 25,

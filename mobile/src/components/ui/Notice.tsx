@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../i18n';
 import { radii, spacing, TONES, useTheme, type Tone } from '../../theme';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -22,10 +22,11 @@ export function Notice({
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
       gap="md"
+      align="flex-start"
       style={{ padding: spacing.md, borderRadius: radii.input, backgroundColor }}
     >
-      <Icon name={icon} size={18} color={foreground} />
-      <Text variant="label" color={foreground}>
+      <InlineIcon name={icon} size={20} color={foreground} />
+      <Text variant="note" color={foreground}>
         {message}
       </Text>
     </Row>

@@ -1,7 +1,8 @@
 import { isExists } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../theme';
 import { getMonthName, parsePartialDate } from '../../utils/dates';
 import { Row } from './Layout';
 import { SelectField } from './SelectField';
@@ -44,6 +45,7 @@ export function isValidPartialDate(date: string | null): boolean {
 /** A birth or death date, of which any part may be unknown. */
 export function PartialDateField({ label, value, onChange, hint, error }: PartialDateFieldProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const [parts, setParts] = useState<TypedParts>(() => {
     const { year, month, day } = parsePartialDate(value ?? '');
     return { year: year ? String(year).padStart(4, '0') : '', month: month ?? null, day: String(day ?? '') };
@@ -61,8 +63,8 @@ export function PartialDateField({ label, value, onChange, hint, error }: Partia
   return (
     <Field hint={hint} error={error}>
       <Text variant="rowTitle">{label}</Text>
-      <Row align="flex-start" role="group" aria-label={label}>
-        <View style={{ flex: 2 }}>
+      <Row wrap align="flex-start" role="group" aria-label={label}>
+        <View style={isTextLarge ? styles.fullWidth : styles.day}>
           <TextField
             label={t('common.day')}
             inputMode="numeric"
@@ -70,7 +72,7 @@ export function PartialDateField({ label, value, onChange, hint, error }: Partia
             onChangeText={(day) => updateParts({ day: day.replace(/\D/g, '') })}
           />
         </View>
-        <View style={{ flex: 5 }}>
+        <View style={isTextLarge ? styles.fullWidth : styles.month}>
           <SelectField
             label={t('common.month')}
             options={monthOptions}
@@ -78,7 +80,7 @@ export function PartialDateField({ label, value, onChange, hint, error }: Partia
             onChange={(month) => updateParts({ month: month || null })}
           />
         </View>
-        <View style={{ flex: 3 }}>
+        <View style={isTextLarge ? styles.fullWidth : styles.year}>
           <TextField
             label={t('common.year')}
             inputMode="numeric"
@@ -90,3 +92,10 @@ export function PartialDateField({ label, value, onChange, hint, error }: Partia
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { flex: 2 },
+  month: { flex: 5 },
+  year: { flex: 3 },
+  fullWidth: { width: '100%' },
+});

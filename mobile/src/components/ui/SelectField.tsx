@@ -18,6 +18,8 @@ interface FieldButtonProps {
   icon?: IconName;
   hint?: string;
   error?: string;
+  /** Marks the field without a message, for an error that a group of fields shows. */
+  isInvalid?: boolean;
 }
 
 /** Looks like a text field, and opens a picker. */
@@ -29,6 +31,7 @@ export function FieldButton({
   icon = 'chevron-down',
   hint,
   error,
+  isInvalid = Boolean(error),
 }: FieldButtonProps): ReactNode {
   const { t } = useTranslation();
   const fieldStyles = useFieldStyles();
@@ -38,7 +41,7 @@ export function FieldButton({
       <Touchable
         label={`${label}, ${shownText}`}
         onPress={() => onPress()}
-        style={[fieldStyles.box, styles.button, Boolean(error) && fieldStyles.invalid]}
+        style={[fieldStyles.box, styles.button, isInvalid && fieldStyles.invalid]}
       >
         <Text color={text ? 'text' : 'textMuted'}>{shownText}</Text>
         <Icon name={icon} size={18} color="textMuted" />
@@ -47,7 +50,7 @@ export function FieldButton({
   );
 }
 
-interface SelectFieldProps<Value> extends Omit<FieldButtonProps, 'text' | 'onPress'> {
+interface SelectFieldProps<Value> extends Omit<FieldButtonProps, 'text' | 'onPress' | 'isInvalid'> {
   options: { value: Value; label: string; description?: string }[];
   value: Value | undefined;
   onChange(value: Value): void;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, TONES, useTheme, type ColorName, type Tone } from '../../theme';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -21,7 +21,7 @@ export function Tag({
   const backgroundColor = useTheme().colors[background ?? TONES[tone].background];
   return (
     <Row gap="xs" style={[styles.tag, { backgroundColor }]}>
-      {icon && <Icon name={icon} size={13} color={foreground} />}
+      {icon && <InlineIcon name={icon} size={13} color={foreground} />}
       <Text variant="captionStrong" color={foreground}>
         {label}
       </Text>

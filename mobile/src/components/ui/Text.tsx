@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useTheme, type ColorName, type TextVariant } from '../../theme';
+import { MAX_FONT_SCALE, useTheme, type ColorName, type TextVariant } from '../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -16,7 +16,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+      maxFontSizeMultiplier={isHeading ? 1.5 : MAX_FONT_SCALE}
       {...props}
       style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
     />

@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, useTheme, type TextVariant } from '../../theme';
+import { createThemedStyles, MAX_FONT_SCALE, radii, sizes, spacing, useTheme, type TextVariant } from '../../theme';
 import { countCodePoints, isWithinLimit } from '../../utils/text';
 import { Row, Stack } from './Layout';
 import { IsInSheetContext } from './Sheet';
@@ -58,7 +58,11 @@ export function Field({
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {message ? (
-        <Text role={error ? 'alert' : undefined} variant="caption" color={error ? 'danger' : 'textMuted'}>
+        <Text
+          role={error ? 'alert' : undefined}
+          variant={error ? 'label' : 'caption'}
+          color={error ? 'danger' : 'textMuted'}
+        >
           {message}
         </Text>
       ) : null}
@@ -98,7 +102,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         <Input
           aria-label={label}
           placeholderTextColor={colors.textMuted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -128,11 +132,11 @@ export const useFieldStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.control,
     borderRadius: radii.input,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.primary },
-  invalid: { borderColor: colors.danger },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
     flex: 1,
     minWidth: 0,

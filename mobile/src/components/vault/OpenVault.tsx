@@ -25,7 +25,7 @@ export function OpenVault({ onLock }: { onLock(): void }): ReactNode {
       title={t('vault.title')}
       layout="fixed"
       headerRight={<HeaderAction label={t('vault.lock')} onPress={onLock} />}
-      floatingButton={isPremium && <FloatingButton icon="plus" {...addAction} />}
+      floatingButton={isPremium && <FloatingButton icon="plus" shortLabel={t('common.add')} {...addAction} />}
     >
       <PagedList
         query={items}

@@ -58,7 +58,7 @@ export function GiftIdeaSection({ personId }: { personId: string }): ReactNode {
     <>
       <SectionHeading title={t('wishLists.ideasHeading', { name })} />
       <QueuedWriteList operationIds={['createGiftIdea']} resourceIds={[membership.familyId]} />
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />}>
+      <QueryView isCompact query={query} skeleton={<ListSkeleton rowCount={1} />}>
         {({ items }) =>
           items.length > 0 && (
             <ListGroup>

@@ -20,7 +20,7 @@ export function PersonWishLists({ personId }: { personId: string }): ReactNode {
   };
 
   return (
-    <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />}>
+    <QueryView isCompact query={query} skeleton={<ListSkeleton rowCount={2} />}>
       {({ items }) =>
         items.length === 0 ? (
           <EmptyState

@@ -27,7 +27,7 @@ export const cards = {
   wishList: 'Wish list',
   kinds: { text: 'Write', photo: 'Photo', voice: 'Voice', video: 'Video' },
 
-  guestLink: 'Guest link',
+  guestLink: 'Invite friends',
   inviteGuests: 'Invite others to sign',
   guestLinkNote:
     'Anyone with the link can sign, with no account. They see {{name}}’s first name and the date, and nothing else.',
@@ -51,7 +51,7 @@ export const cards = {
   signForHint: 'You can also sign for a child or a pet',
   chooseSigner: 'Who is it from?',
   addEntry: 'Add to the card',
-  editEntry: 'Edit your entry',
+  editEntry: 'Edit your message',
 
   assistantName: 'Wren',
   assistant: 'assistant',
@@ -86,7 +86,8 @@ export const cards = {
 
   personCards: '{{name}}’s cards',
   turning: 'Turning {{age}}',
-  openForSigning: 'Open',
+  openForSigning: 'Open for signing',
+  readCard: 'Read the card',
   emptyTitle: 'No cards yet',
   emptyMessage: 'A card opens by itself a week before each birthday, and is kept here for good.',
 

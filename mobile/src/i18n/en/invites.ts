@@ -35,9 +35,11 @@ export const invites = {
   expired: 'Expired',
   resend: 'Send the email again',
   resent: 'Sent again, with a fresh {{days}} days.',
-  revoke: 'Revoke',
-  revokeLabel: 'Revoke the invite for {{name}}',
-  revokeTitle: 'Revoke this invite?',
+  revoke: 'Cancel',
+  revokeLabel: 'Cancel the invite for {{name}}',
+  revokeTitle: 'Cancel this invite?',
+  revokeConfirm: 'Cancel the invite',
+  keep: 'Keep it',
   revokeMessage: 'Its link will stop working.',
   join: {
     title: 'Join your family',
@@ -54,6 +56,12 @@ export const invites = {
     from: 'From {{inviterName}}',
     submit: 'Accept invite',
     haveAccount: 'I already have an account',
+    highlightsHeading: 'What you’ll find inside',
+    highlights: {
+      photos: { title: 'Photos and news', text: 'Seen by your family, and no one else' },
+      cards: { title: 'Birthday cards', text: 'Signed by everyone, and kept for good' },
+      stories: { title: 'Your tree and its stories', text: 'Who is who, in their own words' },
+    },
     unusable: 'This invite can’t be used',
   },
   errors: {

@@ -40,6 +40,7 @@ export const keepsakes = {
   approved: 'Approved by the family',
   noBiographyTitle: 'No story is ready yet',
   openStories: 'Go to Stories',
+  chooseCard: 'Which card?',
   noCardTitle: 'No cards yet',
   chooseStartMonth: 'Which month comes first?',
   calendarHint: 'Each month shows the family’s birthdays and its photo from the Calendar tab, where you can change it.',
@@ -50,7 +51,9 @@ export const keepsakes = {
   unprintable: 'Some characters can’t be printed: {{characters}}',
   orderFor: 'Order for {{price}}',
 
-  addressTitle: 'Where to?',
+  addressTitle: 'Delivery address',
+  addressQuestion: 'Where shall we send it?',
+  addressHint: 'To your own door, or straight to someone you love.',
   address: {
     name: 'Full name',
     street: 'Street address',

@@ -152,11 +152,12 @@ export const people = {
   },
   merge: {
     title: 'Merge with a duplicate',
-    screenTitle: 'Merge',
+    screenTitle: 'Merge profiles',
+    intro: 'Choose the other profile, and Linden joins the two into one.',
     heading: 'In the tree twice?',
     duplicateLabel: 'The same person as',
     explanation:
-      'Links, stories, cards and wish lists all move to one card. A member’s or a managed profile’s name and dates are kept; otherwise the first card’s are.',
+      'Their relatives, stories, cards and wish lists come together in one profile. The name and dates above are kept, unless only the other one is a member or is looked after by family.',
     submit: 'Merge into one',
     confirm: 'Merge',
     confirmTitle: 'Merge {{name}} and {{otherName}}?',

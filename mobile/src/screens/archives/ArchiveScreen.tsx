@@ -87,7 +87,7 @@ export function ArchiveScreen(): ReactNode {
   return (
     <Screen title={t('archives.title')}>
       <FormIntro icon="archive" tone="success" title={t('archives.heading')} message={t('archives.message')} />
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />}>
+      <QueryView isCompact query={query} skeleton={<ListSkeleton rowCount={1} />}>
         {({ archive }) =>
           archive?.status === 'building' ? (
             <ArchiveProgress fraction={archive.progress} />

@@ -42,7 +42,14 @@ export function CalendarScreen(): ReactNode {
   return (
     <Screen
       header={<TabHeader title={t('common.tabs.Calendar')} />}
-      floatingButton={<FloatingButton icon="plus" label={t('calendar.add')} onPress={() => setIsMenuOpen(true)} />}
+      floatingButton={
+        <FloatingButton
+          icon="plus"
+          label={t('calendar.add')}
+          shortLabel={t('common.add')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      }
       onRefresh={refreshCalendar}
     >
       <MonthCard month={month} onMonthChange={setMonth}>

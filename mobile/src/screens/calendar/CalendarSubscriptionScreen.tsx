@@ -7,6 +7,7 @@ import {
   ErrorNotice,
   ListGroup,
   ListRow,
+  ListSkeleton,
   Notice,
   QueryView,
   Screen,
@@ -23,16 +24,20 @@ function SubscriptionOptions({ url }: { url: string }): ReactNode {
   const { showToast, showError } = useFeedback();
   const webcalUrl = url.replace(/^https?/, 'webcal');
   const calendarApps = [
-    { title: t('calendar.subscription.apple'), url: webcalUrl },
+    { title: t('calendar.subscription.apple'), icon: 'smartphone', tone: 'accent', url: webcalUrl },
     {
       title: t('calendar.subscription.google'),
+      icon: 'calendar',
+      tone: 'success',
       url: `https://calendar.google.com/calendar/r?cid=${encodeURIComponent(webcalUrl)}`,
     },
     {
       title: t('calendar.subscription.outlook'),
+      icon: 'mail',
+      tone: 'primary',
       url: `https://outlook.live.com/calendar/0/addfromweb?url=${encodeURIComponent(url)}`,
     },
-  ];
+  ] as const;
 
   async function copyUrl(): Promise<void> {
     await setStringAsync(url);
@@ -44,13 +49,15 @@ function SubscriptionOptions({ url }: { url: string }): ReactNode {
       {calendarApps.map((app) => (
         <ListRow
           key={app.title}
-          icon="calendar"
+          icon={app.icon}
+          tone={app.tone}
           title={app.title}
           onPress={() => system.openUrl(app.url).catch(showError)}
         />
       ))}
       <ListRow
         icon="copy"
+        tone="memorial"
         title={t('calendar.subscription.copy')}
         subtitle={t('calendar.subscription.copyHint')}
         trailing={null}
@@ -80,7 +87,7 @@ export function CalendarSubscriptionScreen(): ReactNode {
         message={t('calendar.subscription.explanation')}
       />
       <ErrorNotice error={creation.error} />
-      <QueryView query={query}>
+      <QueryView isCompact query={query} skeleton={<ListSkeleton rowCount={1} />}>
         {({ url }) =>
           url ? (
             <>

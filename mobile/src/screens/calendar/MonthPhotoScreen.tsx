@@ -58,7 +58,7 @@ export function MonthPhotoScreen({ navigation, route }: ScreenProps<'MonthPhoto'
         />
       )}
       <SectionHeading title={t('calendar.photo.fromPosts')} />
-      <QueryView query={posts}>
+      <QueryView isCompact query={posts}>
         {() =>
           choices.length === 0 ? (
             <EmptyState

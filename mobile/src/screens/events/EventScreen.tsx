@@ -20,7 +20,7 @@ function EventContent({ event }: { event: Schemas['Event'] }): ReactNode {
   const ownGuest = guests.find((guest) => guest.personId === personId);
   return (
     <>
-      <CoverCard cover={event.cover}>
+      <CoverCard cover={event.cover} startDate={event.startDate}>
         <EventSummary event={event} />
         {ownGuest && !event.isCancelled && (
           <RsvpChoices value={ownGuest.answer} onChange={(answer) => setAnswer(personId, answer)} />

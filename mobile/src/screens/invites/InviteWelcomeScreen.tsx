@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InvitePreviewView } from '../../components/invites/InvitePreviewView';
-import { Button, Notice, Screen } from '../../components/ui';
+import { Button, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 
 /** An invite as seen before signing in. The session keeps its token through sign-up. */
@@ -10,7 +10,6 @@ export function InviteWelcomeScreen({ route, navigation }: ScreenProps<'InviteWe
   return (
     <Screen>
       <InvitePreviewView reference={route.params}>
-        <Notice icon="lock" message={t('accounts.welcome.message')} />
         <Button label={t('accounts.signUp.title')} onPress={() => navigation.navigate('SignUp')} />
         <Button
           label={t('invites.accept.haveAccount')}

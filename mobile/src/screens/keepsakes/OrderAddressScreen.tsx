@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import { PriceLines } from '../../components/keepsakes/PriceLines';
 import { Button, Card, ErrorNotice, FormTextField, Screen, Text } from '../../components/ui';
 import { useCreateOrder, useKeepsakePreview } from '../../hooks/keepsakes/useKeepsakes';
@@ -64,6 +65,7 @@ export function OrderAddressScreen({ navigation, route }: ScreenProps<'OrderAddr
         </>
       }
     >
+      <FormIntro icon="truck" title={t('keepsakes.addressQuestion')} message={t('keepsakes.addressHint')} />
       <Card>
         {FIELDS.map((field) => (
           <FormTextField

@@ -4,7 +4,7 @@ import type { Schemas } from '../../api/types';
 import { OrderStatusTag } from '../../components/keepsakes/OrderStatusTag';
 import { OrderTimeline } from '../../components/keepsakes/OrderTimeline';
 import { PriceLines } from '../../components/keepsakes/PriceLines';
-import { PRODUCT_MARKS } from '../../components/keepsakes/products';
+import { ProductSample } from '../../components/keepsakes/ProductSample';
 import {
   Button,
   Card,
@@ -18,7 +18,6 @@ import {
   Text,
   useFeedback,
 } from '../../components/ui';
-import { BookCover } from '../../components/yearbooks/BookCover';
 import { useCancelOrder, useOrder, useSharePrintFile, useStartCheckout } from '../../hooks/keepsakes/useKeepsakes';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
@@ -95,7 +94,7 @@ function OrderDetails({ order }: OrderProps): ReactNode {
   return (
     <>
       <Card background="celebrationTint" style={{ alignItems: 'center', paddingVertical: spacing.xxl }}>
-        <BookCover title={title} photo={cover} icon={PRODUCT_MARKS[product].icon} width={COVER_WIDTH} />
+        <ProductSample product={product} title={title} photo={cover} width={COVER_WIDTH} />
       </Card>
       <Card>
         <Row wrap justify="space-between">

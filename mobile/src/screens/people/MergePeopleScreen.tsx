@@ -1,19 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import { PersonRow } from '../../components/people/PersonRow';
 import { TreePersonField } from '../../components/people/TreePersonField';
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  ListGroup,
-  Notice,
-  QueryScreen,
-  Screen,
-  Text,
-  useFeedback,
-} from '../../components/ui';
+import { Button, Card, ErrorNotice, ListGroup, Notice, QueryScreen, Screen, useFeedback } from '../../components/ui';
 import { usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -57,7 +48,7 @@ export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeopl
             </>
           }
         >
-          <Text variant="heading">{t('people.merge.heading')}</Text>
+          <FormIntro icon="users" title={t('people.merge.heading')} message={t('people.merge.intro')} />
           <ListGroup>
             <PersonRow person={profile} />
             {duplicate && <PersonRow person={duplicate} />}

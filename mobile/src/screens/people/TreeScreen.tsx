@@ -1,7 +1,6 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { TabHeader } from '../../components/families/TabHeader';
 import { TreeChart } from '../../components/people/tree/TreeChart';
@@ -13,8 +12,7 @@ import { FloatingButton, IconButton, QueryView, Screen } from '../../components/
 import { useTree } from '../../hooks/people/useTree';
 import { useMembership } from '../../hooks/useSession';
 import type { TabRoutes } from '../../navigation/routes';
-
-const LARGE_FONT_SCALE = 1.4;
+import { useIsTextLarge } from '../../theme';
 
 export function TreeScreen(): ReactNode {
   const route = useRoute<RouteProp<TabRoutes, 'Tree'>>();
@@ -22,14 +20,16 @@ export function TreeScreen(): ReactNode {
   const { t } = useTranslation();
   const tree = useTree();
   const { personId: ownPersonId } = useMembership();
-  const [isListShown, setIsListShown] = useState(useWindowDimensions().fontScale >= LARGE_FONT_SCALE);
+  const isTextLarge = useIsTextLarge();
+  const [isListChosen, setIsListChosen] = useState<boolean>();
+  const isListShown = isListChosen ?? isTextLarge;
   const [openSheet, setOpenSheet] = useState<'search' | 'add'>();
   const [selectedPerson, setSelectedPerson] = useState<Schemas['Person']>();
   const focus = useMemo(() => ({ personId: route.params?.focusPersonId ?? ownPersonId }), [route.params, ownPersonId]);
   const closeSheet = (): void => setOpenSheet(undefined);
 
   function focusOnPerson(focusPersonId: string): void {
-    setIsListShown(false);
+    setIsListChosen(false);
     navigation.setParams({ focusPersonId });
   }
 
@@ -39,7 +39,7 @@ export function TreeScreen(): ReactNode {
       <IconButton
         icon={isListShown ? 'git-merge' : 'list'}
         label={t(isListShown ? 'people.tree.showChart' : 'people.tree.showList')}
-        onPress={() => setIsListShown(!isListShown)}
+        onPress={() => setIsListChosen(!isListShown)}
       />
     </>
   );
@@ -50,7 +50,12 @@ export function TreeScreen(): ReactNode {
       background={isListShown ? 'surface' : 'background'}
       header={<TabHeader title={t('people.tree.title')} actions={headerActions} />}
       floatingButton={
-        <FloatingButton icon="user-plus" label={t('people.tree.addTitle')} onPress={() => setOpenSheet('add')} />
+        <FloatingButton
+          icon="user-plus"
+          label={t('people.tree.addTitle')}
+          shortLabel={t('common.add')}
+          onPress={() => setOpenSheet('add')}
+        />
       }
     >
       <QueryView query={tree} skeleton={<TreeSkeleton />}>

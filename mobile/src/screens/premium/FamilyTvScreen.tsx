@@ -47,7 +47,7 @@ function SlideshowSettings({ navigation }: ScreenProps<'FamilyTv'>): ReactNode {
         />
       }
     >
-      <QueryView query={slideshow} skeleton={<SkeletonBlock height={PREVIEW_HEIGHT} />}>
+      <QueryView isCompact query={slideshow} skeleton={<SkeletonBlock height={PREVIEW_HEIGHT} />}>
         {() =>
           firstSlide ? (
             <Card isFlush>

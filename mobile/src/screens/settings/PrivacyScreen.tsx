@@ -42,7 +42,7 @@ export function PrivacyScreen(): ReactNode {
         />
       </ListGroup>
       <SectionHeading title={t('settings.privacy.blocked')} />
-      <QueryView query={blocks} skeleton={<ListSkeleton rowCount={1} />}>
+      <QueryView isCompact query={blocks} skeleton={<ListSkeleton rowCount={1} />}>
         {({ items }) => (
           <ListGroup>
             {items.map((block) => (

@@ -19,6 +19,7 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { useUnsentWrites } from '../../hooks/settings/useUnsentWrites';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
+import { useIsTextLarge } from '../../theme';
 
 const PREMIUM_TILES = [
   { route: 'Vault', icon: 'lock' },
@@ -31,6 +32,7 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
   const { t } = useTranslation();
   const { personId } = useMembership();
   const { me, managedPeople } = useDirectory();
+  const isTextLarge = useIsTextLarge();
   const unsentCount = useUnsentWrites().length;
 
   return (
@@ -87,7 +89,7 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
             key={route}
             label={t(`settings.you.tiles.${route}.title`)}
             onPress={() => navigation.navigate(route)}
-            style={styles.tile}
+            style={[styles.tile, isTextLarge && styles.fullWidth]}
           >
             <Card style={styles.tileCard}>
               <IconTile name={icon} tone="celebration" />
@@ -113,4 +115,8 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexBasis: '40%', flexGrow: 1 }, tileCard: { flexGrow: 1, gap: 6 } });
+const styles = StyleSheet.create({
+  tile: { flexBasis: '40%', flexGrow: 1 },
+  fullWidth: { flexBasis: '100%' },
+  tileCard: { flexGrow: 1, gap: 6 },
+});

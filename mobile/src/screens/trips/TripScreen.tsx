@@ -107,7 +107,9 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNod
     <Screen
       title={t('trips.title')}
       headerRight={query.data && <TripHeaderActions trip={query.data} />}
-      floatingButton={canEdit && <FloatingButton icon="plus" label={t('trips.add')} onPress={openMenu} />}
+      floatingButton={
+        canEdit && <FloatingButton icon="plus" label={t('trips.add')} shortLabel={t('common.add')} onPress={openMenu} />
+      }
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<CardSkeleton />}>

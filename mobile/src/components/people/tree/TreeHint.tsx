@@ -56,8 +56,8 @@ const styles = StyleSheet.create({
   hint: {
     position: 'absolute',
     left: spacing.md,
-    right: sizes.fabClearance,
-    bottom: spacing.lg,
+    right: spacing.md,
+    bottom: sizes.fabClearance,
     pointerEvents: 'box-none',
   },
   card: { alignSelf: 'stretch' },

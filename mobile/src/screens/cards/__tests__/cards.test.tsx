@@ -84,7 +84,7 @@ describe('an open card', () => {
     const { services } = await openCard();
     services.sharing.shareText.mockResolvedValue(undefined);
 
-    await pressButton('Guest link');
+    await pressButton('Invite friends');
     await pressButton('Share the link');
 
     expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringMatching(/card for Ben.*\/sign\//));

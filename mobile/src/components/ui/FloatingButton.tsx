@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { createThemedStyles, radii, shadows, spacing } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface FloatingButtonProps {
+  icon: IconName;
+  label: string;
+  /** Shown in place of a long `label`, which a screen reader still says. */
+  shortLabel?: string;
+  onPress(): void;
+}
+
+/** The screen's main action, in words; pass it to `Screen` as `floatingButton`. */
+export function FloatingButton({ icon, label, shortLabel = label, onPress }: FloatingButtonProps): ReactNode {
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={useStyles().button}>
+      <Icon name={icon} size={22} color="onPrimary" />
+      <Text variant="rowTitle" color="onPrimary" maxFontSizeMultiplier={1.3}>
+        {shortLabel}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    height: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xl,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.raised,
+  },
+}));
