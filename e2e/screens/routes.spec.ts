@@ -58,7 +58,7 @@ async function createEmptyRouteParams(member) {
       ].map((name) => [name, undefined]),
     ),
     ...Object.fromEntries(
-      ['PersonProfile', 'PersonPosts', 'PersonCards', 'PersonJournals', 'Biography', 'MergePeople'].map((name) => [
+      ['PersonProfile', 'PersonPosts', 'PersonCards', 'PersonJournals', 'Biography', 'WishLists'].map((name) => [
         name,
         { personId },
       ]),

@@ -3,9 +3,9 @@ import { captureScreen, captureThemes, waitForLayout, waitForQueries } from './c
 
 const API_PATTERN = '**/api/**';
 const FAILURE = {
-  status: 400,
+  status: 500,
   headers: { 'access-control-allow-origin': '*' },
-  json: { code: 'UNEXPECTED', message: 'Intercepted.' },
+  json: { code: 'INTERNAL_ERROR', message: 'Intercepted.' },
 };
 const FAILED_SCREEN_TEXT = /That didn’t load|This isn’t here any more|\{\{/;
 

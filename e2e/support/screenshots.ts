@@ -42,7 +42,10 @@ export const test = baseTest.extend({
         onPage: preparePage,
         ...contextOptions,
       };
-      return { page: await openApp(browser, server, member, options), member };
+      const page = await openApp(browser, server, member, options);
+      // An error state appears at once.
+      await page.evaluate(() => globalThis.linden.runtime.queryClient.setQueryDefaults([], { retry: false }));
+      return { page, member };
     });
     await Promise.all(browser.contexts().map((context) => context.close()));
     expect(problems).toEqual([]);

@@ -27,5 +27,8 @@ export function installPreviewPolyfills(): void {
   const timeInJavaScript: typeof timing = (value, config) => timing(value, { ...config, useNativeDriver: false });
   Object.assign(Animated, { timing: timeInJavaScript });
 
+  // A multiline input grows with its text on a phone.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
   Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
 }

@@ -34,12 +34,15 @@ const SECTION_TITLES: Record<ArchiveSectionName, string> = {
 };
 
 const STYLE = `
-  body { max-width: 720px; margin: 0 auto; padding: 24px 16px; background: #eff6f9; color: #14262e; font: 17px/1.55 Nunito, system-ui, sans-serif; overflow-wrap: anywhere; }
-  h1, a { color: #0a6a8c; } h2 { margin-top: 40px; } h3, p { margin: 6px 0; }
-  nav a { display: inline-block; margin: 4px; padding: 8px 16px; background: #fff; border-radius: 99px; font-weight: 700; text-decoration: none; }
-  article { margin: 12px 0; padding: 14px 18px; background: #fff; border-radius: 18px; }
-  img, video { max-width: 100%; max-height: 420px; margin: 6px 6px 0 0; border-radius: 10px; }
-  .text { white-space: pre-wrap; } .details { color: #526c78; font-size: 14px; }`;
+  body { max-width: 720px; margin: 0 auto; padding: 12px; background: #eff6f9; color: #14262e; font: 1.0625rem/1.55 Nunito, system-ui, sans-serif; overflow-wrap: anywhere; }
+  header { padding: 24px 20px; background: linear-gradient(#0a6a8c, #074e69); border-radius: 18px; color: #fff; }
+  h1 { margin: 0; font-size: min(1.75rem, 10vw); line-height: 1.25; } h2 { margin: 40px 4px 0; } h3, p { margin: 6px 0; } a { color: #0a6a8c; }
+  nav, article { margin: 12px 0; padding: 14px 18px; background: #fff; border-radius: 18px; }
+  nav { padding-block: 4px; columns: 16rem; column-gap: 32px; }
+  nav a { display: flex; justify-content: space-between; gap: 12px; padding: 10px 0; break-inside: avoid; font-weight: 700; text-decoration: none; }
+  nav span { flex: none; color: #526c78; font-weight: 400; }
+  img, video, audio { max-width: 100%; max-height: 420px; margin-top: 6px; border-radius: 10px; }
+  .text { white-space: pre-wrap; } .details { color: #526c78; font-size: 0.875rem; }`;
 
 function renderFile({ kind, path }: ArchiveFile): Html {
   if (kind === 'photo') return html`<a href="${path}"><img src="${path}" alt="Photo" loading="lazy" /></a>`;
@@ -82,11 +85,12 @@ export async function* renderArchivePage(
 ): AsyncIterable<string> {
   const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeStyle: 'short', timeZone });
   yield `<!doctype html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>Your Linden archive</title><style>${STYLE}</style><main><h1>Your Linden archive</h1>`;
+    <title>Your Linden archive</title><style>${STYLE}</style><main>
+    <header><h1>Your Linden archive</h1><p>Everything you created, to keep. This page works without the internet.</p></header>`;
   if (partCount > 1)
     yield html`<p>Unzip all ${partCount} parts into one folder to see every photo and video.</p>`.markup;
   yield html`<nav>
-    ${sections.map(({ name, entryCount }) => html`<a href="#${name}">${SECTION_TITLES[name]} (${entryCount})</a>`)}
+    ${sections.map(({ name, entryCount }) => html`<a href="#${name}">${SECTION_TITLES[name]} <span>${entryCount}</span></a>`)}
   </nav>`.markup;
   for (const section of sections) {
     yield html`<h2 id="${section.name}">${SECTION_TITLES[section.name]}</h2>`.markup;

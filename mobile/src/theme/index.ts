@@ -7,7 +7,11 @@ export { THEMES, TONES, type ColorName, type TextVariant, type Theme, type Theme
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, page: 12, card: 14 } as const;
 export const radii = { thumbnail: 10, input: 12, tile: 14, card: 18, pill: 999 } as const;
 export const sizes = { control: 52, touchTarget: 44, fabClearance: 88 } as const;
-export const shadows = { card: '0 1px 4px rgba(0, 0, 0, 0.06)', raised: '0 6px 16px rgba(0, 0, 0, 0.18)' } as const;
+export const shadows = {
+  card: '0 1px 4px rgba(0, 0, 0, 0.06)',
+  overPhoto: '0 1px 6px rgba(0, 0, 0, 0.25)',
+  raised: '0 6px 16px rgba(0, 0, 0, 0.18)',
+} as const;
 
 export const ThemeContext = createContext(THEMES.classic);
 

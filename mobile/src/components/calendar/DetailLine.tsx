@@ -11,11 +11,9 @@ export function DetailLine({ icon, text }: { icon: IconName; text: string | unde
   return (
     <Row align="flex-start">
       <View style={{ height: lineHeight * Math.min(fontScale, MAX_FONT_SCALE), justifyContent: 'center' }}>
-        <InlineIcon name={icon} size={17} color="textMuted" />
+        <InlineIcon name={icon} size={17} color="primary" />
       </View>
-      <Text selectable color="textMuted">
-        {text}
-      </Text>
+      <Text selectable>{text}</Text>
     </Row>
   );
 }

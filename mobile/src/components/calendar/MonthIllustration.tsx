@@ -29,14 +29,14 @@ export function MonthIllustration({ month }: { month: string }): ReactNode {
       <Svg width="100%" height="100%" viewBox="0 0 360 160" preserveAspectRatio="xMidYMid slice">
         <Rect width={360} height={160} fill={colors[sky]} />
         <Circle
-          cx={112 + monthIndex * 14}
+          cx={96 + monthIndex * 8}
           cy={44 - 14 * Math.sin((monthIndex / 11) * Math.PI)}
           r={19}
           fill={colors.celebration}
         />
         <Path d="M0 92Q70 52 150 82T360 62V160H0z" fill={colors[farHill]} opacity={0.55} />
         <Path d={CLOUDS_PATH} fill={colors.surface} opacity={0.9} />
-        <G transform="translate(104 74)">
+        <G transform="translate(276 76)">
           <Rect x={23} y={-12} width={5} height={12} fill={colors.accent} />
           <Rect width={34} height={32} fill={colors.surface} />
           <Path d="M-5 2 17-15 39 2z" fill={colors.accent} />

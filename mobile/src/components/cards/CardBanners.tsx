@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useCurrentCards, useRecipient } from '../../hooks/cards/useCards';
-import { radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useIsTextLarge, useTheme } from '../../theme';
 import { Avatar } from '../people/Avatar';
 import { Button, Stack, Tag, Text, Touchable } from '../ui';
 import { describeBirthday, getCardPalette, isCelebration } from './cardStyle';
@@ -38,6 +38,7 @@ function CardBanner({ card }: { card: CardSummary }): ReactNode {
   const { tint, accent, text } = getCardPalette(card);
   const title = getTitle(t, card, name, recipient?.relation === 'self');
   const subtitle = getSubtitle(t, card);
+  const isTextLarge = useIsTextLarge();
   const isOpen = card.status === 'open';
 
   return (
@@ -47,7 +48,7 @@ function CardBanner({ card }: { card: CardSummary }): ReactNode {
       style={[styles.banner, { backgroundColor: colors[tint], borderColor: colors[accent] }]}
     >
       <Avatar person={recipient} size={50} ring="surface" />
-      <Stack gap="none" grow>
+      <Stack gap="none" style={[styles.text, isTextLarge && styles.wideText]}>
         <Text variant="title" color={text}>
           {title}
         </Text>
@@ -59,7 +60,7 @@ function CardBanner({ card }: { card: CardSummary }): ReactNode {
         <Tag icon="check" tone="success" background="surface" label={t('cards.signed')} />
       ) : (
         <View style={[styles.action, { backgroundColor: colors[accent] }]}>
-          <Text variant="label" color={isCelebration(card) ? 'onCelebration' : 'onPrimary'} maxFontSizeMultiplier={1.3}>
+          <Text variant="label" color={isCelebration(card) ? 'onCelebration' : 'onPrimary'}>
             {t(isOpen ? 'cards.sign' : 'cards.open')}
           </Text>
         </View>
@@ -96,11 +97,16 @@ export function CardBanners(): ReactNode {
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: 10,
     padding: spacing.md,
     borderWidth: 1,
     borderRadius: radii.card,
   },
+  text: { flex: 1 },
+  // Moves the action to a line of its own.
+  wideText: { minWidth: '75%' },
   action: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radii.pill },
 });

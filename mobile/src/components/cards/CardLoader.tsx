@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useCard } from '../../hooks/cards/useCards';
-import { CardSkeleton, QueryScreen } from '../ui';
+import { PortraitSkeleton, QueryScreen } from '../ui';
 
 interface CardLoaderProps {
   cardId: string;
@@ -15,7 +15,7 @@ export function CardLoader({ cardId, children }: CardLoaderProps): ReactNode {
   const { t } = useTranslation();
   const query = useCard(cardId);
   return (
-    <QueryScreen title={t('cards.card')} query={query} skeleton={<CardSkeleton />}>
+    <QueryScreen title={t('cards.card')} query={query} skeleton={<PortraitSkeleton />}>
       {(card) => children(card, query.refetch)}
     </QueryScreen>
   );

@@ -5,7 +5,7 @@ import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import { useDrawActions } from '../../hooks/giftDraws/useGiftDraw';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { Avatar } from '../people/Avatar';
-import { Button, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
+import { Button, EmptyState, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
 
 function ParticipantRow({
   personId,
@@ -77,6 +77,14 @@ export function DrawParticipants({ event }: { event: Schemas['Event'] }): ReactN
         </>
       )}
       <SectionHeading title={t('giftDraws.participants', { count: participantIds.length })} />
+      {participantIds.length === 0 && (
+        <EmptyState
+          isCompact
+          icon="users"
+          title={t('giftDraws.nobodyGoing')}
+          message={t('giftDraws.errors.NOT_ENOUGH_PARTICIPANTS')}
+        />
+      )}
       <ListGroup>
         {participantIds.map((personId) => (
           <ParticipantRow

@@ -7,7 +7,7 @@ import { describeError } from '../../i18n';
 import { spacing } from '../../theme';
 import { ScatteredConfetti } from '../cards/Confetti';
 import { Avatar } from '../people/Avatar';
-import { CardSkeleton, EmptyState, HeroCard, ListGroup, ListRow, QueryView, SectionHeading, Text } from '../ui';
+import { EmptyState, HeroCard, ListGroup, ListRow, PortraitSkeleton, QueryView, SectionHeading, Text } from '../ui';
 
 export function InviteCard({ invite }: { invite: Schemas['InvitePreview'] }): ReactNode {
   const { t } = useTranslation();
@@ -69,7 +69,7 @@ export function InvitePreviewView({
     return <EmptyState icon="mail" backIcon="clock" title={t('invites.accept.unusable')} message={message} />;
   }
   return (
-    <QueryView query={preview} skeleton={<CardSkeleton cardCount={1} />}>
+    <QueryView query={preview} skeleton={<PortraitSkeleton />}>
       {(invite) => (
         <>
           {invite && <InviteCard invite={invite} />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useKeepsakePreview, useShop } from '../../hooks/keepsakes/useKeepsakes';
 import { formatCents } from '../../utils/money';
-import { Button, CardSkeleton, Notice, QueryView, Screen } from '../ui';
+import { Button, GridSkeleton, Notice, QueryView, Screen } from '../ui';
 import { AlbumViewer } from '../yearbooks/AlbumViewer';
 
 const SHOWN_CHARACTER_COUNT = 8;
@@ -18,7 +18,7 @@ export function KeepsakePreview({ content }: { content: Schemas['KeepsakeContent
   if (!query.data || query.error) {
     return (
       <Screen title={t('keepsakes.preview')}>
-        <QueryView query={{ ...query, data: undefined }} skeleton={<CardSkeleton cardCount={1} />}>
+        <QueryView query={{ ...query, data: undefined }} skeleton={<GridSkeleton columnCount={1} tileHeight={400} />}>
           {() => null}
         </QueryView>
       </Screen>

@@ -14,6 +14,7 @@ import {
   Button,
   Card,
   EmptyState,
+  GridSkeleton,
   HeaderAction,
   ListGroup,
   ListRow,
@@ -127,6 +128,7 @@ export function PhotoBookChooser({ onChoose }: { onChoose(content: Schemas['Keep
         numColumns={COLUMN_COUNT}
         ItemSeparatorComponent={null}
         header={header}
+        skeleton={<GridSkeleton />}
         renderItem={({ item }) => (
           <PhotoOption photo={item} position={mediaIds.indexOf(item.id) + 1} onToggle={() => togglePhoto(item.id)} />
         )}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useMembership } from '../../hooks/useSession';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useIsTextLarge } from '../../theme';
 import { formatDate, formatTime } from '../../utils/dates';
 import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
@@ -35,6 +35,7 @@ export function ConversationRow({ conversation }: { conversation: Schemas['Conve
   const { id, kind, otherPersonId, lastMessage, unreadCount, isMuted } = conversation;
   const person = directory.findPerson(otherPersonId);
   const title = kind === 'family' ? familyName : (person?.name ?? t('common.someone'));
+  const isTextLarge = useIsTextLarge();
   const hasUnread = unreadCount > 0;
 
   function getPreview(): string {
@@ -59,7 +60,7 @@ export function ConversationRow({ conversation }: { conversation: Schemas['Conve
       >
         {kind === 'family' ? <FamilyAvatar size={AVATAR_SIZE} /> : <Avatar person={person} size={AVATAR_SIZE} />}
         <Stack gap="none" grow>
-          <Row justify="space-between">
+          <Row wrap={isTextLarge} justify="space-between" style={styles.heading}>
             {kind === 'family' ? (
               <Text variant="rowTitle" numberOfLines={1}>
                 {title}
@@ -80,7 +81,7 @@ export function ConversationRow({ conversation }: { conversation: Schemas['Conve
             {isMuted && <Icon name="bell-off" size={16} color="textMuted" />}
             {hasUnread && (
               <View style={[styles.badge, isMuted && styles.mutedBadge]}>
-                <Text variant="captionStrong" color="onPrimary">
+                <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.2}>
                   {unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount}
                 </Text>
               </View>
@@ -94,6 +95,7 @@ export function ConversationRow({ conversation }: { conversation: Schemas['Conve
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.card },
+  heading: { rowGap: 0 },
   time: { flexShrink: 0 },
   preview: { flex: 1 },
   badge: {

@@ -11,7 +11,7 @@ import { useReadMarker } from '../../hooks/messages/useReadMarker';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useMembership } from '../../hooks/useSession';
 import { createThemedStyles, spacing } from '../../theme';
-import { EmptyState, Notice, QueryView, Screen } from '../ui';
+import { EmptyState, Notice, QueryView, Screen, ThreadSkeleton } from '../ui';
 import { ConversationMenu } from './ConversationMenu';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
@@ -56,7 +56,7 @@ export function Thread({
           <MessageList query={messages} rows={rows} conversation={conversation} />
         ) : (
           <ScrollView contentContainerStyle={styles.placeholder}>
-            <QueryView query={messages}>
+            <QueryView query={messages} skeleton={<ThreadSkeleton />}>
               {() => (
                 <EmptyState
                   icon="message-circle"

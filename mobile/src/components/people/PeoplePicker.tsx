@@ -70,7 +70,11 @@ export function PeoplePicker<Person extends PickablePerson>({
             titleContent={<PersonName person={person} />}
             subtitle={getSubtitle?.(person) ?? (person.relation && formatRelation(t, person.relation))}
             leading={<Avatar person={person} />}
-            selection={{ role: isSingleChoice ? 'radio' : 'checkbox', isSelected: selectedIds.includes(person.id) }}
+            selection={{
+              role: isSingleChoice ? 'radio' : 'checkbox',
+              isSelected: selectedIds.includes(person.id),
+              isImmediate: isSingleChoice,
+            }}
             onPress={() => togglePerson(person.id)}
           />
         ))}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import type { ColorName, TextVariant, Tone } from '../../theme';
 import { getFirstName } from '../../utils/text';
-import { Icon, Row, Text, type IconName } from '../ui';
+import { InlineIcon, Row, Text, type IconName } from '../ui';
 
 export type BadgeSubject = Partial<Pick<Schemas['Person'], 'kind' | 'isDeceased' | 'isPremium'>>;
 
@@ -54,7 +54,7 @@ export function PersonName({
       </Text>
       {badge && (
         <View accessible role="img" aria-label={t(`common.badges.${badge}`)}>
-          <Icon name={BADGES[badge].icon} color={BADGES[badge].color} size={variant === 'heading' ? 18 : 14} />
+          <InlineIcon name={BADGES[badge].icon} color={BADGES[badge].color} size={variant === 'heading' ? 18 : 14} />
         </View>
       )}
     </Row>

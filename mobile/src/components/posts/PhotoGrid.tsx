@@ -6,7 +6,7 @@ import type { Schemas } from '../../api/types';
 import type { PagedQuery } from '../../hooks/useApiQuery';
 import { radii, spacing } from '../../theme';
 import { MediaTile } from '../media/MediaTile';
-import { PagedList, Row, SkeletonBlock, Stack, Text, Touchable } from '../ui';
+import { GridSkeleton, PagedList, Row, Text, Touchable } from '../ui';
 import { buildPhotoRows, PHOTO_COLUMN_COUNT, type PhotoRow } from './photoRows';
 
 const COLUMNS = Array.from({ length: PHOTO_COLUMN_COUNT }, (_column, index) => index);
@@ -40,23 +40,6 @@ function GridRow({ row: { monthTitle, monthMedia, startIndex } }: { row: PhotoRo
         })}
       </Row>
     </View>
-  );
-}
-
-function GridSkeleton(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Stack accessible role="progressbar" aria-label={t('common.loading')} gap="xs">
-      {COLUMNS.map((row) => (
-        <Row key={row} gap="xs">
-          {COLUMNS.map((column) => (
-            <View key={column} style={styles.cell}>
-              <SkeletonBlock height={116} radius={radii.thumbnail} />
-            </View>
-          ))}
-        </Row>
-      ))}
-    </Stack>
   );
 }
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useLike } from '../../hooks/posts/useLike';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useIsTextLarge } from '../../theme';
 import { AvatarStack } from '../people/Avatar';
-import { Icon, Row, Text, Touchable } from '../ui';
+import { InlineIcon, Row, Text, Touchable } from '../ui';
 import { PeopleSheet } from './PeopleSheet';
 
 const SHOWN_LIKER_COUNT = 3;
@@ -17,13 +17,14 @@ export function PostActions({ post, onOpenComments }: { post: Schemas['Post']; o
   const { findPerson } = useDirectory();
   const { isLiked, likerPersonIds, toggle } = useLike(post);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const likers = likerPersonIds.map(findPerson);
   const commentLabel =
     post.commentCount > 0 ? t('posts.commentCount', { count: post.commentCount }) : t('posts.comment');
   const comments = (
     <>
-      <Icon name="message-circle" color="textMuted" />
-      <Text variant="label" color="textMuted">
+      <InlineIcon name="message-circle" size={20} color="textMuted" />
+      <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.6}>
         {commentLabel}
       </Text>
     </>
@@ -32,8 +33,8 @@ export function PostActions({ post, onOpenComments }: { post: Schemas['Post']; o
   return (
     <Row gap="md">
       <Touchable label={t(isLiked ? 'posts.unlike' : 'posts.like')} onPress={toggle} style={styles.action}>
-        <Icon name={isLiked ? 'heart-filled' : 'heart'} size={22} color={isLiked ? 'danger' : 'textMuted'} />
-        <Text variant="label" color="textMuted">
+        <InlineIcon name={isLiked ? 'heart-filled' : 'heart'} size={22} color={isLiked ? 'danger' : 'textMuted'} />
+        <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.6}>
           {likers.length > 0 ? likers.length : t('posts.like')}
         </Text>
       </Touchable>
@@ -50,7 +51,7 @@ export function PostActions({ post, onOpenComments }: { post: Schemas['Post']; o
           onPress={() => setIsSheetOpen(true)}
           style={[styles.action, styles.likers]}
         >
-          <AvatarStack people={likers} limit={SHOWN_LIKER_COUNT} />
+          <AvatarStack people={likers} limit={isTextLarge ? 1 : SHOWN_LIKER_COUNT} />
         </Touchable>
       )}
       <PeopleSheet

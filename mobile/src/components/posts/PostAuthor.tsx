@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
 import { formatRelation } from '../../utils/relations';
 import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
@@ -24,7 +24,7 @@ export function PostAuthor({ personId, isOverPhoto }: { personId: string; isOver
     >
       <Avatar person={author} size={isOverPhoto ? 28 : 40} />
       <PersonName person={author} variant={isOverPhoto ? 'label' : 'rowTitle'} isFirstNameOnly numberOfLines={1} />
-      <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.relation}>
+      <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.relation}>
         {relation}
       </Text>
     </Touchable>
@@ -44,5 +44,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
+    boxShadow: shadows.overPhoto,
   },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnswers, usePrompts, useStoryOverview } from '../../hooks/stories/useQuestions';
 import { spacing } from '../../theme';
-import { CardSkeleton, PagedList, QueryView, SectionHeading, Stack, Text } from '../ui';
+import { CoverSkeleton, PagedList, QueryView, SectionHeading, Stack, Text } from '../ui';
 import { AnswerCard } from './AnswerCard';
 import { PromptRequests } from './PromptRequests';
 import { QueuedWriteList } from '../writes/QueuedWriteList';
@@ -25,7 +25,7 @@ export function QuestionsTab(): ReactNode {
       query={prompts}
       skeleton={
         <Stack style={{ padding: spacing.page }}>
-          <CardSkeleton />
+          <CoverSkeleton />
         </Stack>
       }
     >

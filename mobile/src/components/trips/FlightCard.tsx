@@ -34,7 +34,7 @@ function FlightEnd(props: { airport: string; city: string; time: string; align: 
       <Text role="none" variant="heading" align={align}>
         {airport}
       </Text>
-      <Text variant="label" align={align}>
+      <Text variant="label" align={align} maxFontSizeMultiplier={1.4}>
         {time}
       </Text>
       <Text variant="caption" color="textMuted" align={align}>
@@ -57,7 +57,7 @@ export function FlightRoute({ flight }: { flight: TripItem }): ReactNode {
           <Icon name="send" size={16} color="accent" />
           <View style={styles.line} />
         </Row>
-        <Text variant="caption" color="textMuted" align="center">
+        <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
           {formatFlightDuration(t, flight)}
         </Text>
       </Stack>

@@ -9,6 +9,8 @@ export interface SheetAction {
   description?: string;
   icon: IconName;
   tone?: Tone;
+  /** Shown in place of the icon, such as an avatar. */
+  leading?: ReactNode;
   onPress(): void;
 }
 
@@ -38,6 +40,7 @@ export function ActionSheet({ actions, ...props }: ActionSheetProps): ReactNode 
               subtitle={action.description}
               icon={action.icon}
               tone={action.tone}
+              leading={action.leading}
               trailing={null}
               onPress={() => runAction(action)}
             />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
-import { InlineIcon, type IconName } from './Icon';
+import { sizes, spacing, useIsTextLarge, useTheme, type ColorName } from '../../theme';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -47,6 +47,8 @@ export function Button(props: ButtonProps): ReactNode {
     style,
   } = props;
   const { colors } = useTheme();
+  // Large text needs the width of the decorative icon.
+  const isTextLarge = useIsTextLarge();
   const isFilled = VARIANTS[variant].background !== 'transparent';
   const { background, foreground, border } = isDisabled && isFilled ? DISABLED_COLORS : VARIANTS[variant];
   return (
@@ -67,7 +69,7 @@ export function Button(props: ButtonProps): ReactNode {
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <InlineIcon name={icon} size={18} color={foreground} />
+        icon && !isTextLarge && <Icon name={icon} size={18} color={foreground} />
       )}
       <Text variant={size === 'small' ? 'label' : 'rowTitle'} color={foreground} align="center">
         {label}
@@ -82,7 +84,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    borderRadius: radii.pill,
+    // A pill on one line, and a rounded rectangle on several.
+    borderRadius: sizes.control / 2,
     borderWidth: 1,
     paddingVertical: spacing.xs,
   },

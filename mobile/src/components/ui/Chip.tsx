@@ -26,7 +26,7 @@ export function Chip({ label, isSelected, onPress, icon, grow }: ChipProps): Rea
       style={[styles.chip, isSelected && styles.selected, grow && styles.growing]}
     >
       {icon && <InlineIcon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.45}>
         {label}
       </Text>
     </Touchable>

@@ -1,8 +1,8 @@
-import { parse } from 'date-fns';
+import { format, parse } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../hooks/useRuntime';
-import { formatDay, formatTime, parseCalendarDate, toCalendarDate } from '../../utils/dates';
+import { formatDate, formatDay, formatTime, parseCalendarDate, toCalendarDate } from '../../utils/dates';
 import { Row, Stack } from './Layout';
 import { FieldButton } from './SelectField';
 import { Field } from './TextField';
@@ -24,8 +24,10 @@ interface FieldMessages {
 
 const MIN_SIDE_BY_SIDE_WIDTH = 375;
 
-function formatValue(mode: Mode, value: string): string {
-  return mode === 'date' ? formatDay(parseCalendarDate(value)) : formatTime(parse(value, 'HH:mm', new Date()));
+function formatValue(mode: Mode, value: string, isAbbreviated: boolean): string {
+  if (mode === 'time') return formatTime(parse(value, 'HH:mm', new Date()));
+  const date = parseCalendarDate(value);
+  return isAbbreviated ? `${format(date, 'EEE')} ${formatDate(date)}` : formatDay(date);
 }
 
 function getPickerValue({ mode, value }: DatePart): string {
@@ -38,7 +40,7 @@ export function DateFieldGroup({ parts, hint, error }: { parts: DatePart[] } & F
   const { width, fontScale } = useWindowDimensions();
   const [openMode, setOpenMode] = useState<Mode>();
   const openPart = parts.find(({ mode }) => mode === openMode);
-  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const isSideBySide = parts.length > 1 && width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
 
   function togglePicker(part: DatePart): void {
     Keyboard.dismiss();
@@ -51,7 +53,7 @@ export function DateFieldGroup({ parts, hint, error }: { parts: DatePart[] } & F
     <View key={part.mode} style={isSideBySide && styles[part.mode]}>
       <FieldButton
         label={part.label}
-        text={part.value ? formatValue(part.mode, part.value) : undefined}
+        text={part.value ? formatValue(part.mode, part.value, isSideBySide) : undefined}
         icon={part.mode === 'date' ? 'calendar' : 'clock'}
         isInvalid={Boolean(error)}
         onPress={() => togglePicker(part)}

@@ -74,19 +74,25 @@ interface ListRowProps extends RowContentProps {
   /** A control beside the row's touch target, such as a button. */
   action?: ReactNode;
   /** Makes the row a checkbox or a radio button. */
-  selection?: { role: 'checkbox' | 'radio'; isSelected: boolean };
+  selection?: {
+    role: 'checkbox' | 'radio';
+    isSelected: boolean;
+    /** The tap ends the choice, so an unselected row has a chevron and no mark. */
+    isImmediate?: boolean;
+  };
 }
 
 export function ListRow({ onPress, trailing, action, selection, ...content }: ListRowProps): ReactNode {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   const rowStyle = [styles.row, isTextLarge && styles.wrappingRow];
+  const hasMark = selection && (selection.isSelected || !selection.isImmediate);
   const chevron = onPress && !action ? <Icon name="chevron-right" color="textMuted" /> : null;
   const children = (
     <>
       <RowContent {...content} />
-      {trailing === undefined && !selection ? chevron : trailing}
-      {selection && <SelectionMark {...selection} />}
+      {trailing === undefined && !hasMark ? chevron : trailing}
+      {hasMark && <SelectionMark role={selection.role} isSelected={selection.isSelected} />}
     </>
   );
   return (

@@ -74,7 +74,7 @@ function OfflineBanner(): ReactNode {
   return (
     <Row role="status" style={styles.offlineBanner}>
       <Icon name="wifi-off" size={16} color="surface" />
-      <Text variant="captionStrong" color="surface">
+      <Text variant="captionStrong" color="surface" maxFontSizeMultiplier={1.4}>
         {t('common.offlineBanner')}
       </Text>
     </Row>

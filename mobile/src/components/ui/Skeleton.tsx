@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue } from 'react-native';
-import { radii, useTheme } from '../../theme';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { radii, sizes, spacing, useTheme } from '../../theme';
 import { Card } from './Card';
 import { Row, Stack } from './Layout';
 
@@ -31,27 +31,144 @@ function SkeletonRow(): ReactNode {
   );
 }
 
-export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
+/** Announces its children as one loading indicator. */
+function SkeletonGroup({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card accessible role="progressbar" aria-label={t('common.loading')} style={{ gap: 20 }}>
-      {Array.from({ length: rowCount }, (_item, index) => (
-        <SkeletonRow key={index} />
-      ))}
-    </Card>
+    <Stack accessible role="progressbar" aria-label={t('common.loading')}>
+      {children}
+    </Stack>
+  );
+}
+
+function repeatItem(count: number, item: ReactNode): ReactNode {
+  return Array.from({ length: count }, (_item, index) => <Fragment key={index}>{item}</Fragment>);
+}
+
+function RowsCard({ rowCount }: { rowCount: number }): ReactNode {
+  return <Card style={styles.spaciousCard}>{repeatItem(rowCount, <SkeletonRow />)}</Card>;
+}
+
+export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
+  return (
+    <SkeletonGroup>
+      <RowsCard rowCount={rowCount} />
+    </SkeletonGroup>
   );
 }
 
 export function CardSkeleton({ cardCount = 2 }: { cardCount?: number }): ReactNode {
-  const { t } = useTranslation();
   return (
-    <Stack accessible role="progressbar" aria-label={t('common.loading')}>
-      {Array.from({ length: cardCount }, (_item, index) => (
-        <Card key={index}>
+    <SkeletonGroup>
+      {repeatItem(
+        cardCount,
+        <Card>
           <SkeletonRow />
           <SkeletonBlock height={160} />
-        </Card>
-      ))}
-    </Stack>
+        </Card>,
+      )}
+    </SkeletonGroup>
   );
 }
+
+/** A face and a name above rows. */
+export function PortraitSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup>
+      <Card style={styles.portrait}>
+        <SkeletonBlock width={96} height={96} radius={radii.pill} />
+        <SkeletonBlock width="55%" height={20} />
+        <SkeletonBlock width="35%" height={12} />
+      </Card>
+      <RowsCard rowCount={3} />
+    </SkeletonGroup>
+  );
+}
+
+/** A picture and a title above rows. */
+export function CoverSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup>
+      <Card>
+        <SkeletonBlock height={130} />
+        <SkeletonBlock width="65%" height={20} />
+        <SkeletonBlock width="45%" height={12} />
+      </Card>
+      <RowsCard rowCount={3} />
+    </SkeletonGroup>
+  );
+}
+
+/** A title and paragraphs. */
+export function ArticleSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup>
+      <Card style={styles.spaciousCard}>
+        <SkeletonBlock width="60%" height={24} />
+        {repeatItem(
+          3,
+          <Stack>
+            {repeatItem(3, <SkeletonBlock height={12} />)}
+            <SkeletonBlock width="55%" height={12} />
+          </Stack>,
+        )}
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
+export function FormSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup>
+      <Card style={styles.spaciousCard}>
+        {repeatItem(
+          3,
+          <Stack gap="sm">
+            <SkeletonBlock width="30%" height={12} />
+            <SkeletonBlock height={sizes.control} radius={radii.input} />
+          </Stack>,
+        )}
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
+export function GridSkeleton({
+  columnCount = 3,
+  tileHeight = 116,
+}: {
+  columnCount?: number;
+  tileHeight?: number;
+}): ReactNode {
+  const tile = (
+    <Stack grow>
+      <SkeletonBlock height={tileHeight} radius={radii.thumbnail} />
+    </Stack>
+  );
+  return (
+    <SkeletonGroup>
+      <Stack gap="sm">{repeatItem(columnCount, <Row>{repeatItem(columnCount, tile)}</Row>)}</Stack>
+    </SkeletonGroup>
+  );
+}
+
+export function ThreadSkeleton(): ReactNode {
+  return (
+    <SkeletonGroup>
+      {repeatItem(
+        3,
+        <>
+          <SkeletonBlock width="65%" height={60} radius={radii.card} />
+          <Stack align="flex-end">
+            <SkeletonBlock width="50%" height={42} radius={radii.card} />
+          </Stack>
+        </>,
+      )}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  spaciousCard: { gap: spacing.xl },
+  portrait: { alignItems: 'center', paddingVertical: spacing.xl },
+});

@@ -22,7 +22,7 @@ export function Tag({
   return (
     <Row gap="xs" style={[styles.tag, { backgroundColor }]}>
       {icon && <InlineIcon name={icon} size={13} color={foreground} />}
-      <Text variant="captionStrong" color={foreground}>
+      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={1.6}>
         {label}
       </Text>
     </Row>
@@ -30,5 +30,5 @@ export function Tag({
 }
 
 const styles = StyleSheet.create({
-  tag: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 3, borderRadius: radii.pill },
+  tag: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 3, borderRadius: radii.card },
 });

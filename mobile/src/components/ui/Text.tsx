@@ -10,13 +10,18 @@ interface TextProps extends NativeTextProps {
 
 const HEADING_VARIANTS: TextVariant[] = ['display', 'heading', 'bookTitle'];
 
+/** Headings are large to begin with, so they grow less. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return HEADING_VARIANTS.includes(variant) ? 1.5 : MAX_FONT_SCALE;
+}
+
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {
   const { colors, typography } = useTheme();
   const isHeading = HEADING_VARIANTS.includes(variant);
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={isHeading ? 1.5 : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
     />

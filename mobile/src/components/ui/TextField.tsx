@@ -2,11 +2,11 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
-import { createThemedStyles, MAX_FONT_SCALE, radii, sizes, spacing, useTheme, type TextVariant } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme, type TextVariant } from '../../theme';
 import { countCodePoints, isWithinLimit } from '../../utils/text';
 import { Row, Stack } from './Layout';
 import { IsInSheetContext } from './Sheet';
-import { Text } from './Text';
+import { getMaxFontScale, Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
@@ -102,7 +102,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         <Input
           aria-label={label}
           placeholderTextColor={colors.textMuted}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={getMaxFontScale(textVariant)}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -21,7 +21,17 @@ export { QueryView } from './QueryView';
 export { HeaderAction, Screen } from './Screen';
 export { FieldButton, SelectField } from './SelectField';
 export { Sheet } from './Sheet';
-export { CardSkeleton, ListSkeleton, SkeletonBlock } from './Skeleton';
+export {
+  ArticleSkeleton,
+  CardSkeleton,
+  CoverSkeleton,
+  FormSkeleton,
+  GridSkeleton,
+  ListSkeleton,
+  PortraitSkeleton,
+  SkeletonBlock,
+  ThreadSkeleton,
+} from './Skeleton';
 export { Tag } from './Tag';
 export { Text } from './Text';
 export { CharacterCounter, TextField } from './TextField';

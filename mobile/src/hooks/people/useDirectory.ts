@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Schemas } from '../../api/types';
-import { useApiQuery } from '../useApiQuery';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useAccount, useMembership } from '../useSession';
 
 type Person = Schemas['Person'];
@@ -19,15 +19,21 @@ export interface Directory {
 
 const DIRECTORY_STALE_TIME_MS = 60_000;
 
-/** The current family's people. Content carries person ids, and this turns them into names and faces. */
-export function useDirectory(): Directory {
-  const { familyId, personId } = useMembership();
-  const accountId = useAccount().id;
-  const { data } = useApiQuery(
+/** For the loading, offline and error states of a screen whose content is the directory. */
+export function useDirectoryQuery(): ApiQuery<'listPeople'> {
+  const { familyId } = useMembership();
+  return useApiQuery(
     'listPeople',
     { path: { familyId } },
     { isAvailableOffline: true, staleTime: DIRECTORY_STALE_TIME_MS },
   );
+}
+
+/** The current family's people. Content carries person ids, and this turns them into names and faces. */
+export function useDirectory(): Directory {
+  const { personId } = useMembership();
+  const accountId = useAccount().id;
+  const { data } = useDirectoryQuery();
 
   return useMemo(() => {
     const people = data?.items ?? [];

@@ -1,6 +1,6 @@
 export const archives = {
   title: 'Your archive',
-  heading: 'Everything you created, to keep',
+  heading: 'Your own copy, to keep',
   message: 'Your photos, posts, messages, stories, journals and vault, with a page that opens in any browser.',
   request: 'Prepare my archive',
   requestAgain: 'Prepare a new one',

@@ -23,6 +23,7 @@ export const giftDraws = {
   redrawTitle: 'Draw the names again?',
   redrawMessage: 'Nobody has unwrapped yet. Everyone who is going gets a fresh name.',
   participants: 'In the draw · {{count}}',
+  nobodyGoing: 'Nobody is going yet',
   lateGuests: 'Going, but not in the draw',
   noLongerGoing: 'Isn’t marked as going',
   addTitle: 'Add {{name}} to the draw?',

@@ -1,9 +1,10 @@
 export const journals = {
   new: 'New journal',
   untitled: 'Untitled',
+  ownJournals: 'Your journals',
   journalsOf: '{{name}}’s journals',
   emptyTitle: 'Write it down before it’s lost',
-  emptyMessage: 'A recipe, a journey, where the family came from. Tap + to start one.',
+  emptyMessage: 'A recipe, a journey, or where the family came from.',
   noneSharedTitle: 'Nothing to read yet',
   noneSharedMessage: 'Journals that are shared with you will appear here.',
   templates: { blank: 'Blank page', recipe: 'Recipe', travelLog: 'Travel log', familyHistory: 'Family history' },

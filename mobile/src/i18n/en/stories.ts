@@ -1,5 +1,13 @@
 export const stories = {
   tabs: { questions: 'Questions', biographies: 'Biographies', journals: 'Journals' },
+  pickQuestion: 'Pick any question',
+  themeIntros: {
+    childhood: 'Home, games and the people who were there.',
+    school: 'Teachers, friends and lessons that lasted.',
+    work: 'First pay, proud days and hard ones.',
+    love: 'Meetings, partings and old friends.',
+    parenting: 'Raising children, and learning from them.',
+  },
   themes: { childhood: 'Childhood', school: 'School', work: 'Work', love: 'Love', parenting: 'Parenting' },
   weeklyQuestion: 'This week’s question',
   answeredCount_zero: 'Be the first',

@@ -9,6 +9,8 @@ export const timeCapsules = {
   statuses: { draft: 'Not sealed yet', sealed: 'Opens {{date}}', open: 'Open since {{date}}' },
   sealedOn: 'Sealed on {{date}}',
 
+  formHeading: 'For someone, some day',
+  formIntro: 'Choose who and when. You’ll fill the capsule next.',
   titleLabel: 'Title',
   titlePlaceholder: 'For your 18th birthday',
   titleHint: 'They will see the title while they wait.',

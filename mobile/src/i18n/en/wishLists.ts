@@ -74,6 +74,8 @@ export const wishLists = {
   noClaimsMessage: 'Gifts that you claim are listed here, for your eyes only.',
   browse: 'Browse wish lists',
   form: {
+    listHeading: 'Start a wish list',
+    listIntro: 'Give it a name now, and add the wishes next.',
     listTitle: 'Name of the list',
     listTitlePlaceholder: 'Things I’d love',
     occasion: 'Occasion',
@@ -82,6 +84,8 @@ export const wishLists = {
     birthday: 'Birthday',
     otherOccasion: 'Something else',
     giftTitle: 'What is it?',
+    giftTitlePlaceholder: 'A warm scarf',
+    linkPlaceholder: 'The shop’s web address',
     price: 'Price in dollars (optional)',
     link: 'Link (optional)',
     note: 'Note (optional)',

@@ -7,6 +7,7 @@ import {
   Button,
   EmptyState,
   ErrorNotice,
+  GridSkeleton,
   QueryView,
   Screen,
   SectionHeading,
@@ -58,7 +59,7 @@ export function MonthPhotoScreen({ navigation, route }: ScreenProps<'MonthPhoto'
         />
       )}
       <SectionHeading title={t('calendar.photo.fromPosts')} />
-      <QueryView isCompact query={posts}>
+      <QueryView isCompact query={posts} skeleton={<GridSkeleton />}>
         {() =>
           choices.length === 0 ? (
             <EmptyState

@@ -8,7 +8,7 @@ import { EventSummary } from '../../components/events/EventSummary';
 import { GuestList } from '../../components/events/GuestList';
 import { RsvpChoices } from '../../components/events/RsvpChoices';
 import { DrawStatus } from '../../components/giftDraws/DrawStatus';
-import { CardSkeleton, Notice, QueryView, Screen } from '../../components/ui';
+import { CoverSkeleton, Notice, QueryView, Screen } from '../../components/ui';
 import { useEvent, useRsvps } from '../../hooks/events/useEvents';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -43,7 +43,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
       headerRight={query.data && <EventActions event={query.data} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<CardSkeleton />}>
+      <QueryView query={query} skeleton={<CoverSkeleton />}>
         {(event) => <EventContent event={event} />}
       </QueryView>
     </Screen>

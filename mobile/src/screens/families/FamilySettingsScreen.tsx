@@ -10,12 +10,13 @@ import {
   ListGroup,
   ListRow,
   Notice,
+  QueryView,
   Screen,
   SectionHeading,
   useFeedback,
 } from '../../components/ui';
 import { useRemoveMember, useRenameFamily } from '../../hooks/families/useFamilies';
-import { useDirectory } from '../../hooks/people/useDirectory';
+import { useDirectory, useDirectoryQuery } from '../../hooks/people/useDirectory';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -45,6 +46,7 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
   const account = useAccount();
   const { familyId, familyName, isAdmin } = useMembership();
   const { members } = useDirectory();
+  const directoryQuery = useDirectoryQuery();
   const { confirm, showError } = useFeedback();
   const removeMember = useRemoveMember();
 
@@ -79,12 +81,19 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
           />
         )}
       </ListGroup>
-      <SectionHeading title={t('families.settings.members', { count: members.length })} />
-      <ListGroup>
-        {members.map((member) => (
-          <MemberRow key={member.id} member={member} />
-        ))}
-      </ListGroup>
+      <QueryView isCompact query={directoryQuery}>
+        {() => (
+          <>
+            {' '}
+            <SectionHeading title={t('families.settings.members', { count: members.length })} />
+            <ListGroup>
+              {members.map((member) => (
+                <MemberRow key={member.id} member={member} />
+              ))}
+            </ListGroup>
+          </>
+        )}
+      </QueryView>
       <Notice icon="key" message={t('families.settings.adminHint')} />
       <Button
         label={t('families.settings.leave')}

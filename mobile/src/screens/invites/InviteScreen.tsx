@@ -13,6 +13,8 @@ import {
   ErrorNotice,
   ListGroup,
   ListRow,
+  ListSkeleton,
+  QueryView,
   Row,
   Screen,
   SectionHeading,
@@ -41,7 +43,6 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
   const { control, handleSubmit, reset } = useForm({ defaultValues: { email: '' } });
   const invitee = useInvitee(useWatch({ control, name: 'email' }));
   const isPersonMissing = placement.choice === 'other' && !placement.relatedPersonId;
-  const pendingInvites = sentInvites.data?.items ?? [];
 
   function submitInvite(onSuccess: (invite: Schemas['Invite']) => void, email?: string): void {
     setHasSubmitted(true);
@@ -96,17 +97,20 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
           {t('invites.linkHint', { days: LIMITS.inviteLifetimeDays })}
         </Text>
       </Card>
-      <ErrorNotice error={sentInvites.error} />
-      {pendingInvites.length > 0 && (
-        <>
-          <SectionHeading title={t('invites.pending')} />
-          <ListGroup>
-            {pendingInvites.map((invite) => (
-              <PendingInviteRow key={invite.id} invite={invite} />
-            ))}
-          </ListGroup>
-        </>
-      )}
+      <QueryView isCompact query={sentInvites} skeleton={<ListSkeleton rowCount={1} />}>
+        {({ items: pendingInvites }) =>
+          pendingInvites.length > 0 && (
+            <>
+              <SectionHeading title={t('invites.pending')} />
+              <ListGroup>
+                {pendingInvites.map((invite) => (
+                  <PendingInviteRow key={invite.id} invite={invite} />
+                ))}
+              </ListGroup>
+            </>
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

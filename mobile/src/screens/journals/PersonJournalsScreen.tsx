@@ -13,7 +13,7 @@ export function PersonJournalsScreen({ route }: ScreenProps<'PersonJournals'>): 
   return (
     <Screen
       layout="fixed"
-      title={t('journals.journalsOf', { name: getFirstName(owner.name) })}
+      title={owner.isSelf ? t('journals.ownJournals') : t('journals.journalsOf', { name: getFirstName(owner.name) })}
       floatingButton={owner.isSelf && <NewJournalButton />}
     >
       <JournalList ownerPersonId={owner.id} />

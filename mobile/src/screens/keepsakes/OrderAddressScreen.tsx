@@ -6,7 +6,7 @@ import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { FormIntro } from '../../components/accounts/FormIntro';
 import { PriceLines } from '../../components/keepsakes/PriceLines';
-import { Button, Card, ErrorNotice, FormTextField, Screen, Text } from '../../components/ui';
+import { Button, Card, ErrorNotice, FormTextField, ListSkeleton, QueryView, Screen, Text } from '../../components/ui';
 import { useCreateOrder, useKeepsakePreview } from '../../hooks/keepsakes/useKeepsakes';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -31,7 +31,7 @@ export function OrderAddressScreen({ navigation, route }: ScreenProps<'OrderAddr
   const { t } = useTranslation();
   const { content } = route.params;
   const { familyId } = useMembership();
-  const preview = useKeepsakePreview(content).data;
+  const previewQuery = useKeepsakePreview(content);
   const creation = useCreateOrder();
   const lastAddress = useDraft<Schemas['Address']>('shippingAddress', {
     ...EMPTY_ADDRESS,
@@ -61,7 +61,12 @@ export function OrderAddressScreen({ navigation, route }: ScreenProps<'OrderAddr
       footer={
         <>
           <ErrorNotice error={creation.error} />
-          <Button label={t('keepsakes.placeOrder')} isLoading={creation.isPending} onPress={placeOrder} />
+          <Button
+            label={t('keepsakes.placeOrder')}
+            isDisabled={!previewQuery.data}
+            isLoading={creation.isPending}
+            onPress={placeOrder}
+          />
         </>
       }
     >
@@ -78,15 +83,17 @@ export function OrderAddressScreen({ navigation, route }: ScreenProps<'OrderAddr
           />
         ))}
       </Card>
-      {preview && (
-        <Card>
-          <Text variant="title">{t(`keepsakes.products.${preview.product}.name`)}</Text>
-          <PriceLines price={preview} />
-          <Text variant="caption" color="textMuted">
-            {t('keepsakes.payNext')}
-          </Text>
-        </Card>
-      )}
+      <QueryView isCompact query={previewQuery} skeleton={<ListSkeleton rowCount={2} />}>
+        {(preview) => (
+          <Card>
+            <Text variant="title">{t(`keepsakes.products.${preview.product}.name`)}</Text>
+            <PriceLines price={preview} />
+            <Text variant="caption" color="textMuted">
+              {t('keepsakes.payNext')}
+            </Text>
+          </Card>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { ProductSample } from '../../components/keepsakes/ProductSample';
 import {
   Button,
   Card,
-  CardSkeleton,
+  CoverSkeleton,
   ErrorNotice,
   ListGroup,
   ListRow,
@@ -136,7 +136,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
       onRefresh={query.refetch}
       footer={query.data?.status === 'unpaid' && <PaymentBar order={query.data} />}
     >
-      <QueryView query={query} skeleton={<CardSkeleton />}>
+      <QueryView query={query} skeleton={<CoverSkeleton />}>
         {(order) => <OrderDetails order={order} />}
       </QueryView>
     </Screen>

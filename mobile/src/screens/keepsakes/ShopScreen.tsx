@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProductTile } from '../../components/keepsakes/ProductTile';
-import { CardSkeleton, ListGroup, ListRow, Notice, QueryView, Row, Screen, Text } from '../../components/ui';
+import { GridSkeleton, ListGroup, ListRow, Notice, QueryView, Row, Screen, Text } from '../../components/ui';
 import { useFamilyPhotos, useShop } from '../../hooks/keepsakes/useKeepsakes';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useAccount } from '../../hooks/useSession';
@@ -24,7 +24,7 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactNode {
           onPress={() => navigation.navigate('Orders')}
         />
       </ListGroup>
-      <QueryView query={shop} skeleton={<CardSkeleton />}>
+      <QueryView query={shop} skeleton={<GridSkeleton columnCount={2} tileHeight={270} />}>
         {({ isOrderingAvailable, products }) => (
           <>
             {!isOrderingAvailable && <Notice message={t('keepsakes.errors.ORDERING_UNAVAILABLE')} />}

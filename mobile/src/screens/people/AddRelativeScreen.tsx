@@ -6,7 +6,7 @@ import type { RequestBody, Schemas } from '../../api/types';
 import { PersonFields } from '../../components/people/PersonFields';
 import { RelativeLinkFields } from '../../components/people/RelativeLinkFields';
 import { TreePersonField } from '../../components/people/TreePersonField';
-import { Button, Card, ChipRow, Notice, QueryScreen, Screen, Text } from '../../components/ui';
+import { Button, Card, ChipRow, FormSkeleton, Notice, QueryScreen, Screen, Text } from '../../components/ui';
 import { usePeopleWrite, useProfile } from '../../hooks/people/usePeople';
 import { toPersonInput, usePersonForm } from '../../hooks/people/usePersonForm';
 import { useRelativeLinks, type Relation } from '../../hooks/people/useRelativeLinks';
@@ -98,7 +98,7 @@ export function AddRelativeScreen({ route }: ScreenProps<'AddRelative'>): ReactN
   const { t } = useTranslation();
   const { personId, relation } = route.params;
   return (
-    <QueryScreen title={t(`people.add.${relation}`)} query={useProfile(personId)}>
+    <QueryScreen title={t(`people.add.${relation}`)} query={useProfile(personId)} skeleton={<FormSkeleton />}>
       {(profile) => <AddRelativeForm profile={profile} relation={relation} />}
     </QueryScreen>
   );

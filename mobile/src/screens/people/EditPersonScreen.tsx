@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { PersonFields } from '../../components/people/PersonFields';
-import { Button, ErrorNotice, QueryScreen, Screen } from '../../components/ui';
+import { Button, ErrorNotice, FormSkeleton, QueryScreen, Screen } from '../../components/ui';
 import { usePeopleWrite, useProfile } from '../../hooks/people/usePeople';
 import { toPersonChanges, usePersonForm, type PersonFormValues } from '../../hooks/people/usePersonForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -50,7 +50,7 @@ function EditPersonForm({ profile }: { profile: Schemas['Profile'] }): ReactNode
 export function EditPersonScreen({ route }: ScreenProps<'EditPerson'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('people.editTitle')} query={useProfile(route.params.personId)}>
+    <QueryScreen title={t('people.editTitle')} query={useProfile(route.params.personId)} skeleton={<FormSkeleton />}>
       {(profile) => <EditPersonForm profile={profile} />}
     </QueryScreen>
   );

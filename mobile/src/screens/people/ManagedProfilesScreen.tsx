@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonRow } from '../../components/people/PersonRow';
-import { EmptyState, ListGroup, ListRow, Screen, SectionHeading } from '../../components/ui';
-import { useDirectory } from '../../hooks/people/useDirectory';
+import { EmptyState, ListGroup, ListRow, ListSkeleton, QueryView, Screen, SectionHeading } from '../../components/ui';
+import { useDirectory, useDirectoryQuery } from '../../hooks/people/useDirectory';
 import type { ScreenProps } from '../../navigation/routes';
 
 const NEW_PROFILE_ROWS = [
@@ -16,24 +16,28 @@ export function ManagedProfilesScreen({ navigation }: ScreenProps<'ManagedProfil
   const { managedPeople } = useDirectory();
   return (
     <Screen title={t('people.managed.title')}>
-      {managedPeople.length > 0 ? (
-        <ListGroup>
-          {managedPeople.map((person) => (
-            <PersonRow
-              key={person.id}
-              person={person}
-              onPress={() => navigation.navigate('PersonProfile', { personId: person.id })}
+      <QueryView isCompact query={useDirectoryQuery()} skeleton={<ListSkeleton rowCount={2} />}>
+        {() =>
+          managedPeople.length > 0 ? (
+            <ListGroup>
+              {managedPeople.map((person) => (
+                <PersonRow
+                  key={person.id}
+                  person={person}
+                  onPress={() => navigation.navigate('PersonProfile', { personId: person.id })}
+                />
+              ))}
+            </ListGroup>
+          ) : (
+            <EmptyState
+              icon="shield"
+              backIcon="paw"
+              title={t('people.managed.emptyTitle')}
+              message={t('people.managed.emptyMessage')}
             />
-          ))}
-        </ListGroup>
-      ) : (
-        <EmptyState
-          icon="shield"
-          backIcon="paw"
-          title={t('people.managed.emptyTitle')}
-          message={t('people.managed.emptyMessage')}
-        />
-      )}
+          )
+        }
+      </QueryView>
       <SectionHeading title={t('people.managed.addHeading')} />
       <ListGroup>
         {NEW_PROFILE_ROWS.map(({ kind, ...appearance }) => (

@@ -4,7 +4,17 @@ import type { Schemas } from '../../api/types';
 import { FormIntro } from '../../components/accounts/FormIntro';
 import { PersonRow } from '../../components/people/PersonRow';
 import { TreePersonField } from '../../components/people/TreePersonField';
-import { Button, Card, ErrorNotice, ListGroup, Notice, QueryScreen, Screen, useFeedback } from '../../components/ui';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  FormSkeleton,
+  ListGroup,
+  Notice,
+  QueryScreen,
+  Screen,
+  useFeedback,
+} from '../../components/ui';
 import { usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -32,7 +42,7 @@ export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeopl
   }
 
   return (
-    <QueryScreen title={t('people.merge.screenTitle')} query={query}>
+    <QueryScreen title={t('people.merge.screenTitle')} query={query} skeleton={<FormSkeleton />}>
       {(profile) => (
         <Screen
           title={t('people.merge.screenTitle')}

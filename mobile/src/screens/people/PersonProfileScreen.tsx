@@ -8,7 +8,7 @@ import { ProfileLinks } from '../../components/people/profile/ProfileLinks';
 import { ProfileMenu } from '../../components/people/profile/ProfileMenu';
 import { RelationChain } from '../../components/people/profile/RelationChain';
 import { RelativeList } from '../../components/people/profile/RelativeList';
-import { CardSkeleton, HeaderAction, QueryScreen, Screen } from '../../components/ui';
+import { HeaderAction, PortraitSkeleton, QueryScreen, Screen } from '../../components/ui';
 import { useProfile } from '../../hooks/people/usePeople';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -17,7 +17,7 @@ export function PersonProfileScreen({ route, navigation }: ScreenProps<'PersonPr
   const { personId } = route.params;
   const query = useProfile(personId);
   return (
-    <QueryScreen query={query} skeleton={<CardSkeleton />}>
+    <QueryScreen query={query} skeleton={<PortraitSkeleton />}>
       {(profile) => (
         <Screen
           onRefresh={query.refetch}

@@ -1,21 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
 import { Avatar } from '../../components/people/Avatar';
 import {
   Button,
   Card,
   ErrorNotice,
+  FormSkeleton,
   isValidPartialDate,
   ListGroup,
   ListRow,
   PartialDateField,
+  QueryScreen,
   Screen,
   SectionHeading,
   Stack,
   Text,
 } from '../../components/ui';
-import { useDirectory } from '../../hooks/people/useDirectory';
-import { usePeopleMutation } from '../../hooks/people/usePeople';
+import { usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFirstName } from '../../utils/text';
 
@@ -25,11 +28,11 @@ const STEPS = [
   { name: 'memorial', icon: 'sunset' },
 ] as const;
 
-export function ReportDeathScreen({ route, navigation }: ScreenProps<'ReportDeath'>): ReactNode {
+function ReportDeathForm({ person }: { person: Schemas['Person'] }): ReactNode {
   const { t } = useTranslation();
-  const { personId } = route.params;
-  const person = useDirectory().findPerson(personId);
-  const name = getFirstName(person?.name ?? t('common.someone'));
+  const navigation = useNavigation();
+  const personId = person.id;
+  const name = getFirstName(person.name);
   const report = usePeopleMutation('reportDeath');
   const [deathDate, setDeathDate] = useState<string | null>(null);
   const [dateError, setDateError] = useState<string>();
@@ -76,5 +79,13 @@ export function ReportDeathScreen({ route, navigation }: ScreenProps<'ReportDeat
         ))}
       </ListGroup>
     </Screen>
+  );
+}
+
+export function ReportDeathScreen({ route }: ScreenProps<'ReportDeath'>): ReactNode {
+  return (
+    <QueryScreen query={useProfile(route.params.personId)} skeleton={<FormSkeleton />}>
+      {(profile) => <ReportDeathForm person={profile} />}
+    </QueryScreen>
   );
 }

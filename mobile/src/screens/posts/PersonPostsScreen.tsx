@@ -4,16 +4,18 @@ import { PostCard } from '../../components/posts/PostCard';
 import { CardSkeleton, EmptyState, PagedList, Screen } from '../../components/ui';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useFeed } from '../../hooks/posts/usePosts';
+import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFirstName } from '../../utils/text';
 
-export function PersonPostsScreen({ route }: ScreenProps<'PersonPosts'>): ReactNode {
+export function PersonPostsScreen({ route, navigation }: ScreenProps<'PersonPosts'>): ReactNode {
   const { personId } = route.params;
   const { t } = useTranslation();
   const name = getFirstName(useDirectory().findPerson(personId)?.name ?? t('common.someone'));
+  const isOwn = useMembership().personId === personId;
   const feed = useFeed('all', personId);
   return (
-    <Screen title={t('posts.personPosts', { name })} layout="fixed">
+    <Screen title={isOwn ? t('posts.ownPosts') : t('posts.personPosts', { name })} layout="fixed">
       <PagedList
         query={feed}
         items={feed.data}
@@ -23,7 +25,8 @@ export function PersonPostsScreen({ route }: ScreenProps<'PersonPosts'>): ReactN
           <EmptyState
             icon="image"
             title={t('posts.noPersonPosts')}
-            message={t('posts.noPersonPostsMessage', { name })}
+            message={isOwn ? t('posts.noOwnPostsMessage') : t('posts.noPersonPostsMessage', { name })}
+            action={isOwn ? { label: t('posts.newPost'), onPress: () => navigation.navigate('Composer') } : undefined}
           />
         }
       />

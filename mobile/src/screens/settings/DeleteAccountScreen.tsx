@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
-import { Button, ErrorNotice, ListGroup, ListRow, Screen, Text, useFeedback } from '../../components/ui';
+import { Button, ErrorNotice, ListGroup, ListRow, Screen, useFeedback } from '../../components/ui';
 import { useDeleteAccount } from '../../hooks/accounts/useCredentials';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -29,7 +30,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         />
       }
     >
-      <Text variant="heading">{t('settings.deletion.heading')}</Text>
+      <FormIntro
+        icon="alert-triangle"
+        tone="danger"
+        title={t('settings.deletion.heading')}
+        message={t('settings.deletion.intro')}
+      />
       <ListGroup>
         <ListRow
           icon="trash-2"

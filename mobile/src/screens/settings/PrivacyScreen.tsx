@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import { Avatar } from '../../components/people/Avatar';
 import { PeoplePicker } from '../../components/people/PeoplePicker';
 import {
@@ -32,6 +33,12 @@ export function PrivacyScreen(): ReactNode {
 
   return (
     <Screen title={t('settings.privacy.title')}>
+      <FormIntro
+        icon="shield"
+        tone="memorial"
+        title={t('settings.privacy.heading')}
+        message={t('settings.privacy.intro')}
+      />
       <ListGroup>
         <SwitchRow
           icon="at-sign"

@@ -10,13 +10,15 @@ import {
   Card,
   CharacterCounter,
   ErrorNotice,
+  ListSkeleton,
+  QueryView,
   Row,
   Screen,
   SectionHeading,
   Text,
   TextField,
 } from '../../components/ui';
-import { useAnswerWrite, usePrompt } from '../../hooks/stories/useQuestions';
+import { useAnswerWrite, usePrompt, usePrompts } from '../../hooks/stories/useQuestions';
 import { useSubject } from '../../hooks/stories/useSubject';
 import { useDraft } from '../../hooks/useDraft';
 import { useMembership } from '../../hooks/useSession';
@@ -78,6 +80,9 @@ export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEdi
         </>
       }
     >
+      <QueryView isCompact query={usePrompts()} skeleton={<ListSkeleton rowCount={1} />}>
+        {() => null}
+      </QueryView>
       <Card>
         {prompt && <Text variant="bookHeading">{formatQuestion(prompt, subject)}</Text>}
         <TextField

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnswerCard } from '../../components/stories/AnswerCard';
-import { Button, CardSkeleton, QueryView, Screen } from '../../components/ui';
+import { ArticleSkeleton, Button, QueryView, Screen } from '../../components/ui';
 import { useAnswer } from '../../hooks/stories/useQuestions';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -10,7 +10,7 @@ export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>): Reac
   const query = useAnswer(route.params.answerId);
   return (
     <Screen title={t('stories.answerTitle')} onRefresh={query.refetch}>
-      <QueryView query={query} skeleton={<CardSkeleton cardCount={1} />}>
+      <QueryView query={query} skeleton={<ArticleSkeleton />}>
         {(answer) => (
           <>
             <AnswerCard answer={answer} hasQuestion />

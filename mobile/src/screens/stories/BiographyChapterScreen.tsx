@@ -5,7 +5,7 @@ import { ChapterPage } from '../../components/stories/ChapterPage';
 import { ChapterProgress } from '../../components/stories/ChapterProgress';
 import { ChapterApprovals, ChapterFlags } from '../../components/stories/ChapterReviews';
 import { ReviewActions } from '../../components/stories/ReviewActions';
-import { Button, CardSkeleton, EmptyState, HeaderAction, QueryScreen, Row, Screen } from '../../components/ui';
+import { ArticleSkeleton, Button, EmptyState, HeaderAction, QueryScreen, Row, Screen } from '../../components/ui';
 import { useBiography } from '../../hooks/stories/useBiography';
 import type { ScreenProps } from '../../navigation/routes';
 import { countOffers, listIncludedSections } from '../../utils/stories';
@@ -74,7 +74,7 @@ function ChapterView({
 
 export function BiographyChapterScreen(props: ScreenProps<'BiographyChapter'>): ReactNode {
   return (
-    <QueryScreen query={useBiography(props.route.params.personId)} skeleton={<CardSkeleton />}>
+    <QueryScreen query={useBiography(props.route.params.personId)} skeleton={<ArticleSkeleton />}>
       {(biography) => <ChapterView {...props} biography={biography} />}
     </QueryScreen>
   );

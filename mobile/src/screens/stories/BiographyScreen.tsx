@@ -7,9 +7,9 @@ import { BiographyCover } from '../../components/stories/BiographyCover';
 import { ThemeList } from '../../components/stories/ThemeList';
 import {
   Button,
-  CardSkeleton,
   ErrorNotice,
   Notice,
+  PortraitSkeleton,
   QueryScreen,
   Screen,
   SectionHeading,
@@ -101,7 +101,7 @@ function BiographyView({
 export function BiographyScreen({ route }: ScreenProps<'Biography'>): ReactNode {
   const query = useBiography(route.params.personId);
   return (
-    <QueryScreen query={query} skeleton={<CardSkeleton />}>
+    <QueryScreen query={query} skeleton={<PortraitSkeleton />}>
       {(biography) => <BiographyView biography={biography} onRefresh={query.refetch} />}
     </QueryScreen>
   );

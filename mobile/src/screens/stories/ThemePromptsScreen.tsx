@@ -1,21 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import { SubjectField } from '../../components/stories/SubjectField';
 import { Icon, ListGroup, ListRow, QueryView, Screen } from '../../components/ui';
 import { usePrompts, useStoryOverview } from '../../hooks/stories/useQuestions';
 import { useSubject } from '../../hooks/stories/useSubject';
 import type { ScreenProps } from '../../navigation/routes';
-import { formatQuestion } from '../../utils/stories';
+import { formatQuestion, STORY_THEMES } from '../../utils/stories';
 
 export function ThemePromptsScreen({ route, navigation }: ScreenProps<'ThemePrompts'>): ReactNode {
   const { t } = useTranslation();
   const { theme, subjectPersonId } = route.params;
   const subject = useSubject(subjectPersonId);
+  const { icon, tone } = STORY_THEMES.find((entry) => entry.theme === theme) ?? {};
   const prompts = usePrompts();
   const answeredIds = useStoryOverview(subjectPersonId).data?.answeredPromptIds ?? [];
 
   return (
     <Screen title={t(`stories.themes.${theme}`)}>
+      <FormIntro
+        icon={icon}
+        tone={tone}
+        title={t('stories.pickQuestion')}
+        message={t(`stories.themeIntros.${theme}`)}
+      />
       <SubjectField subject={subject} onChange={(personId) => navigation.setParams({ subjectPersonId: personId })} />
       <QueryView query={prompts}>
         {({ items }) => (

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import { PeoplePicker } from '../../components/people/PeoplePicker';
 import {
   Button,
@@ -77,6 +78,14 @@ export function TimeCapsuleFormScreen({ navigation, route }: ScreenProps<'TimeCa
         />
       }
     >
+      {!capsule && (
+        <FormIntro
+          icon="clock"
+          tone="celebration"
+          title={t('timeCapsules.formHeading')}
+          message={t('timeCapsules.formIntro')}
+        />
+      )}
       <Card>
         <FormTextField
           control={control}

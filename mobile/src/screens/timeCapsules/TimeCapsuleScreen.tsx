@@ -4,7 +4,7 @@ import { getErrorCode } from '../../api/errors';
 import { DraftCapsule } from '../../components/timeCapsules/DraftCapsule';
 import { OpenedCapsule } from '../../components/timeCapsules/OpenedCapsule';
 import { SealedCapsule } from '../../components/timeCapsules/SealedCapsule';
-import { CardSkeleton, QueryView, Screen } from '../../components/ui';
+import { PortraitSkeleton, QueryView, Screen } from '../../components/ui';
 import { useTimeCapsule } from '../../hooks/timeCapsules/useTimeCapsules';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -18,7 +18,7 @@ export function TimeCapsuleScreen({ route }: ScreenProps<'TimeCapsule'>): ReactN
   if (capsule?.status === 'open') return <OpenedCapsule key={capsule.id} capsule={capsule} />;
   return (
     <Screen title={t('timeCapsules.singular')}>
-      <QueryView query={query} skeleton={<CardSkeleton cardCount={1} />}>
+      <QueryView query={query} skeleton={<PortraitSkeleton />}>
         {() => null}
       </QueryView>
     </Screen>

@@ -12,8 +12,8 @@ import { TripSummary } from '../../components/trips/TripSummary';
 import {
   ActionSheet,
   Card,
-  CardSkeleton,
   ChipRow,
+  CoverSkeleton,
   EmptyState,
   FloatingButton,
   QueryView,
@@ -112,7 +112,7 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNod
       }
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<CardSkeleton />}>
+      <QueryView query={query} skeleton={<CoverSkeleton />}>
         {(trip) => (
           <>
             <TripSummary trip={trip} />

@@ -3,6 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { RequestBody, Schemas } from '../../api/types';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import { FormScreen } from '../../components/calendar/FormScreen';
 import { Card, FormTextField, SelectField } from '../../components/ui';
 import { useUpcomingEntries } from '../../hooks/calendar/useCalendar';
@@ -61,6 +62,14 @@ export function WishListFormScreen({ navigation, route }: ScreenProps<'WishListF
           : navigation.goBack()
       }
     >
+      {!list && (
+        <FormIntro
+          icon="gift"
+          tone="accent"
+          title={t('wishLists.form.listHeading')}
+          message={t('wishLists.form.listIntro')}
+        />
+      )}
       <Card>
         <FormTextField
           control={control}

@@ -4,7 +4,7 @@ import type { RequestBody, Schemas } from '../../api/types';
 import {
   ActionSheet,
   Button,
-  CardSkeleton,
+  GridSkeleton,
   IconButton,
   QueryView,
   Row,
@@ -126,7 +126,7 @@ export function YearbookScreen(props: ScreenProps<'Yearbook'>): ReactNode {
   if (query.data) return <LoadedYearbook {...props} yearbook={query.data} />;
   return (
     <Screen title={t('yearbooks.titleOfYear', { year })}>
-      <QueryView query={query} skeleton={<CardSkeleton cardCount={1} />}>
+      <QueryView query={query} skeleton={<GridSkeleton columnCount={1} tileHeight={400} />}>
         {() => null}
       </QueryView>
     </Screen>

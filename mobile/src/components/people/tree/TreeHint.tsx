@@ -20,7 +20,7 @@ export function TreeHint({ lonePerson, unconnectedPeople, onFocus }: TreeHintPro
   const navigation = useNavigation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
-    <Stack gap="sm" align="flex-start" style={styles.hint}>
+    <Stack align="flex-start" style={styles.hint}>
       {lonePerson && lonePerson.kind !== 'pet' && (
         <Card style={styles.card}>
           <Text variant="label">{t('people.tree.startHint')}</Text>
@@ -55,9 +55,10 @@ export function TreeHint({ lonePerson, unconnectedPeople, onFocus }: TreeHintPro
 const styles = StyleSheet.create({
   hint: {
     position: 'absolute',
+    top: spacing.md,
     left: spacing.md,
-    right: spacing.md,
-    bottom: sizes.fabClearance,
+    // Clear of the zoom controls.
+    right: sizes.touchTarget + spacing.xxl,
     pointerEvents: 'box-none',
   },
   card: { alignSelf: 'stretch' },

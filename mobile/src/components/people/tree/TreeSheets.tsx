@@ -5,6 +5,7 @@ import type { Schemas } from '../../../api/types';
 import { useInviteAction, useRelativeActions } from '../../../hooks/people/usePersonActions';
 import { useMembership } from '../../../hooks/useSession';
 import { ActionSheet } from '../../ui';
+import { Avatar } from '../Avatar';
 
 interface PersonSheetProps {
   person: Schemas['Person'];
@@ -27,6 +28,7 @@ export function PersonSheet({ person, onFocus, onClose }: PersonSheetProps): Rea
         {
           label: t('people.viewProfile'),
           icon: 'user',
+          leading: <Avatar person={person} />,
           onPress: () => navigation.navigate('PersonProfile', { personId: person.id }),
         },
         ...(person.kind === 'pet' ? [] : relativeActions),
