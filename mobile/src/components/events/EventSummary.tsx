@@ -12,16 +12,17 @@ import { Row, Tag, Text } from '../ui';
 
 type Event = Schemas['Event'];
 
-function formatEventTime(t: TFunction, event: Event): string {
-  if (event.isAllDay) return `${formatDateRange(event)} · ${t('events.allDay')}`;
+function formatEventTime(t: TFunction, event: Event): { day: string; time: string } {
+  if (event.isAllDay) return { day: formatDateRange(event), time: t('events.allDay') };
   const start = new TZDate(event.startsAt, getDeviceTimeZone());
   const end = new TZDate(event.endsAt, getDeviceTimeZone());
   const endText = isSameDay(start, end) ? formatTime(end) : `${formatDay(end)}, ${formatTime(end)}`;
-  return `${formatDay(start)}, ${formatTime(start)} – ${endText}`;
+  return { day: formatDay(start), time: `${formatTime(start)} – ${endText}` };
 }
 
 export function EventSummary({ event }: { event: Event }): ReactNode {
   const { t } = useTranslation();
+  const { day, time } = formatEventTime(t, event);
   const giftLabel = [t('events.form.giftExchange'), event.budgetNote].filter(Boolean).join(' · ');
   return (
     <>
@@ -35,7 +36,8 @@ export function EventSummary({ event }: { event: Event }): ReactNode {
         </Row>
       )}
       <Text variant="heading">{event.title}</Text>
-      <DetailLine icon="clock" text={formatEventTime(t, event)} />
+      <DetailLine icon="calendar" text={day} />
+      <DetailLine icon="clock" text={time} />
       {!event.isAllDay && <DetailLine icon="globe" text={describeTimeElsewhere(t, event.startsAt, event.timeZone)} />}
       <DetailLine icon="map-pin" text={event.place} />
       <DetailLine icon="align-left" text={event.notes} />

@@ -51,6 +51,7 @@ export function GiftForm({ title, submitLabel, gift, notice, hasPhoto, onSave }:
           control={control}
           name="title"
           label={t('wishLists.form.giftTitle')}
+          placeholder={t('wishLists.form.giftTitlePlaceholder')}
           isRequired
           limit={LIMITS.titleLength}
         />
@@ -69,6 +70,7 @@ export function GiftForm({ title, submitLabel, gift, notice, hasPhoto, onSave }:
           control={control}
           name="link"
           label={t('wishLists.form.link')}
+          placeholder={t('wishLists.form.linkPlaceholder')}
           keyboardType="url"
           autoCapitalize="none"
           autoCorrect={false}

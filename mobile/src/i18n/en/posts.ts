@@ -30,6 +30,8 @@ export const posts = {
   yearsAgo_one: 'A year ago',
   yearsAgo_other: '{{count}} years ago',
   personPosts: '{{name}}’s posts',
+  ownPosts: 'Your posts',
+  noOwnPostsMessage: 'The photos and news that you share are kept here.',
   noPersonPosts: 'No posts yet',
   noPersonPostsMessage: 'What {{name}} shares with you will be here.',
 

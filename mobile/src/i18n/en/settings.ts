@@ -53,6 +53,8 @@ export const settings = {
   },
   privacy: {
     title: 'Privacy',
+    heading: 'Your family, and no one else',
+    intro: 'Linden has no public profiles, no ads and no tracking.',
     discoverable: 'Others can find me by email',
     discoverableHint: 'Someone who types your exact address in an invite sees your name and photo',
     blocked: 'Blocked members',
@@ -75,6 +77,7 @@ export const settings = {
   deletion: {
     title: 'Delete account',
     heading: 'This can’t be undone',
+    intro: 'Here is what goes, and what stays.',
     deleted: 'Deleted for good',
     deletedDetail: 'Your posts, comments, messages, card entries, stories, journals, capsules, vault and files',
     kept: 'Your name stays in the tree',

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { JournalBody } from '../../components/journals/JournalBody';
 import { JournalByline } from '../../components/journals/JournalByline';
 import {
+  ArticleSkeleton,
   Button,
   Card,
-  CardSkeleton,
   HeaderAction,
   Notice,
   QueryView,
@@ -52,7 +52,7 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
         )
       }
     >
-      <QueryView query={query} skeleton={<CardSkeleton cardCount={1} />}>
+      <QueryView query={query} skeleton={<ArticleSkeleton />}>
         {(journal) => (
           <>
             {journal.isConflictCopy && <Notice tone="celebration" icon="copy" message={t('journals.conflictNotice')} />}

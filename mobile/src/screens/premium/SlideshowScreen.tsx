@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SlideshowPlayer } from '../../components/premium/SlideshowPlayer';
-import { QueryView, Screen } from '../../components/ui';
+import { EmptyState, QueryView, Screen } from '../../components/ui';
 import { useLandscapeOrientation, useSlideshow } from '../../hooks/premium/useSlideshow';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -13,10 +13,19 @@ export function SlideshowScreen({ navigation, route: { params } }: ScreenProps<'
   useLandscapeOrientation();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  if (!slideshow.data) {
+  if (!slideshow.data?.slides.length) {
     return (
       <Screen title={t('premium.benefits.familyTv.title')}>
-        <QueryView query={slideshow}>{() => null}</QueryView>
+        <QueryView query={slideshow}>
+          {() => (
+            <EmptyState
+              icon="tv"
+              backIcon="image"
+              title={t('premium.tv.emptyTitle')}
+              message={t('premium.tv.emptyMessage')}
+            />
+          )}
+        </QueryView>
       </Screen>
     );
   }
