@@ -9,3 +9,9 @@ export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) =
   }
   return groups;
 }
+
+export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_chunk, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

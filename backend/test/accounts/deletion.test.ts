@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { DEMO_PASSWORD } from '../../dev/demo/logins.js';
 import { createDemoApp, dumpRows, listIds, signInAs } from '../support/demoApp.js';
 import { confirmIdentityByCode, readMailLinkPath } from '../support/mail.js';
 import { listReadRequests, sendRequest } from '../support/operations.js';
@@ -9,6 +10,24 @@ import { uploadPhoto } from '../support/uploads.js';
 async function deleteAccount(app, member) {
   await confirmIdentityByCode(app, member);
   expect((await member.delete('/api/account')).status).toBe(200);
+}
+
+/** Deletes the account, but leaves the job that removes its rows undone. */
+async function deleteAccountWithoutJobs(app, member) {
+  await confirmIdentityByCode(app, member);
+  const pausedJobs = vi.spyOn(app.context.jobs, 'runDueJobs').mockResolvedValue();
+  expect((await member.delete('/api/account')).status).toBe(200);
+  return { resumeJobs: () => pausedJobs.mockRestore() };
+}
+
+async function listReadableIds(member, requests) {
+  const ids = new Set();
+  for (const { operation, request } of requests) {
+    const { status, body } = await sendRequest(member, operation, request);
+    const foundIds = status === 200 ? JSON.stringify(body).match(/[0-9a-f]{8}-[0-9a-f-]{27}/g) : null;
+    foundIds?.forEach((id) => ids.add(`${operation.id} ${id}`));
+  }
+  return ids;
 }
 
 describe('deleting an account', { timeout: 180_000 }, () => {
@@ -24,6 +43,32 @@ describe('deleting an account', { timeout: 180_000 }, () => {
     await deleteAccount(app, emma);
 
     expect(dumpRows(app.database).filter((row) => row.includes(emma.userId) || row.includes(emma.email))).toEqual([]);
+  });
+
+  it('shows the family nothing of it while its rows are still being removed', async () => {
+    const { app, emma } = await createDemoApp();
+    const helen = await signInAs(app, 'helen@example.com');
+    const requests = listReadRequests((table) => listIds(app.database, table).slice(0, 12));
+    const { resumeJobs } = await deleteAccountWithoutJobs(app, emma);
+    const idsBeforeRemoval = await listReadableIds(helen, requests);
+
+    resumeJobs();
+    await app.context.jobs.runDueJobs();
+
+    const idsAfterRemoval = await listReadableIds(helen, requests);
+    expect(idsBeforeRemoval.size).toBeGreaterThan(100);
+    // The bare user id stays in other people's lists of viewers and hosts until then.
+    const isExpected = (id) => idsAfterRemoval.has(id) || id.endsWith(emma.userId);
+    expect([...idsBeforeRemoval].filter((id) => !isExpected(id))).toEqual([]);
+  });
+
+  it('ends its session and its password while its rows are still being removed', async () => {
+    const { app, emma } = await createDemoApp();
+
+    await deleteAccountWithoutJobs(app, emma);
+
+    const signIn = await app.anonymous.post('/api/auth/sign-in', { email: emma.email, password: DEMO_PASSWORD });
+    expect([(await emma.get('/api/account')).status, signIn.body.code]).toEqual([401, 'WRONG_CREDENTIALS']);
   });
 
   it('leaves the rest of the family readable', async () => {

@@ -22,7 +22,7 @@ const NOT_ARCHIVED = {
     'gedcom_imports',
     'gedcom_records',
     'gedcom_edges',
-    'search_documents',
+    'gedcom_changes',
     'answer_counts',
   ],
   'exported as the files of other sections': ['media', 'media_attachments'],

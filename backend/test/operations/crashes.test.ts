@@ -3,14 +3,16 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { spawnTestServer } from '../../../scripts/spawnTestServer.cjs';
+import { createGedcomFile } from '../../bench/gedcomFile.js';
 import { openDatabase } from '../../src/db/database.js';
 import { createDiskMediaStorage } from '../../src/gateways/mediaStorage.js';
 import { createTemporaryDirectory } from '../support/directories.js';
 import { createPhotoBytes, uploadBytes } from '../support/uploads.js';
 
 const KILL_COUNT = Number(process.env.CRASH_TEST_KILL_COUNT ?? 5);
+const IMPORTED_PERSON_COUNT = 3000;
 
 async function callApi(serverUrl, { token, path, body, key = randomUUID() }) {
   const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json', 'idempotency-key': key };
@@ -71,6 +73,73 @@ async function createWriters(serverUrl) {
     }),
   ];
 }
+
+/** A server on a database file, with one member, and a second connection that watches the rows. */
+async function startWatchedServer() {
+  const databasePath = join(createTemporaryDirectory(), 'linden.sqlite');
+  const server = await spawnTestServer({ DATABASE_PATH: databasePath });
+  const ann = await callApi(server.url, { path: '/dev/users', body: { name: 'Ann', email: 'ann@example.com' } });
+  const database = openDatabase(databasePath);
+  const countRows = (table) => database.pluck(`SELECT count(*) FROM ${table}`)[0];
+  const send = (method, path, body?, contentType = 'application/json') =>
+    fetch(server.url + path, {
+      method,
+      body,
+      headers: { authorization: `Bearer ${ann.token}`, ...(body && { 'content-type': contentType }) },
+    }).then((response) => response.json());
+  const preview = await send(
+    'POST',
+    `/api/families/${ann.familyId}/gedcom-imports`,
+    createGedcomFile(IMPORTED_PERSON_COUNT),
+    'application/octet-stream',
+  );
+
+  /** Returns the number of people that were stored at the time of the kill. */
+  async function killAndRestart(isKillDue) {
+    await vi.waitUntil(() => isKillDue(countRows('people')), { interval: 2, timeout: 60_000 });
+    await server.stop('SIGKILL');
+    const personCount = countRows('people');
+    const restartedServer = await spawnTestServer({ DATABASE_PATH: databasePath });
+    await callApi(restartedServer.url, { path: '/dev/push' });
+    await restartedServer.stop();
+    return personCount;
+  }
+  return { ann, database, countRows, send, killAndRestart, importPath: `/api/gedcom-imports/${preview.id}` };
+}
+
+describe('a kill in the middle of work of many transactions', { timeout: 180_000 }, () => {
+  it('rolls a GEDCOM commit back', async () => {
+    const { send, importPath, killAndRestart, countRows } = await startWatchedServer();
+    const commit = send('POST', `${importPath}/commit`, '{}').catch(() => 'lost');
+
+    await killAndRestart((personCount) => personCount > 1);
+
+    expect([await commit, countRows('people'), countRows('relationships')]).toEqual(['lost', 1, 0]);
+  });
+
+  it('finishes a GEDCOM undo', async () => {
+    const { send, importPath, killAndRestart, countRows } = await startWatchedServer();
+    await send('POST', `${importPath}/commit`, '{}');
+    await send('DELETE', importPath);
+
+    const personCountAtKill = await killAndRestart((personCount) => personCount < IMPORTED_PERSON_COUNT);
+
+    expect(personCountAtKill).toBeGreaterThan(1);
+    expect([countRows('people'), countRows('gedcom_imports')]).toEqual([1, 0]);
+  });
+
+  it('finishes deleting an account and its family', async () => {
+    const { database, send, importPath, killAndRestart, countRows } = await startWatchedServer();
+    await send('POST', `${importPath}/commit`, '{}');
+    database.run('UPDATE sessions SET identity_confirmed_at = :now', { now: new Date().toISOString() });
+    await send('DELETE', '/api/account');
+
+    const personCountAtKill = await killAndRestart(() => countRows('relationships') < IMPORTED_PERSON_COUNT);
+
+    expect(personCountAtKill).toBeGreaterThan(0);
+    expect(['users', 'credentials', 'families', 'people'].map(countRows)).toEqual([0, 0, 0, 0]);
+  });
+});
 
 describe('the server process', () => {
   it(

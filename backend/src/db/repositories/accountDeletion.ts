@@ -1,5 +1,30 @@
 import type { Database } from '../database.js';
 
+/** Makes the user block everyone in their former families. Every visibility rule then hides what they wrote. */
+export function hideUserContent(database: Database, userId: string): void {
+  database.run(
+    `INSERT OR IGNORE INTO blocks (blocker_id, blocked_id)
+     SELECT :userId, member.user_id FROM people AS former
+     JOIN people AS member ON member.family_id = former.family_id AND member.user_id IS NOT NULL
+     WHERE former.former_user_id = :userId`,
+    { userId },
+  );
+}
+
+/** A photo on a profile, an event or the like is shown by that row's rule, which a block of its owner does not change. */
+export function detachSharedMedia(database: Database, userId: string): void {
+  database.run(
+    `DELETE FROM media_attachments
+     WHERE media_id IN (SELECT id FROM media WHERE owner_id = :userId) AND +resource_type NOT IN ('post', 'message')`,
+    { userId },
+  );
+}
+
+/** Admins see reports whatever the blocks. */
+export function deleteUserReports(database: Database, userId: string): void {
+  database.run('DELETE FROM reports WHERE reporter_id = :userId OR reported_user_id = :userId', { userId });
+}
+
 export function clearFormerProfiles(database: Database, userId: string): void {
   database.run(
     `DELETE FROM media_attachments
@@ -11,15 +36,19 @@ export function clearFormerProfiles(database: Database, userId: string): void {
   });
 }
 
-/** The media sweep then removes the files. */
-export function detachOwnedMedia(database: Database, userId: string): void {
-  database.run('DELETE FROM media_attachments WHERE media_id IN (SELECT id FROM media WHERE owner_id = :userId)', {
-    userId,
-  });
-  database.run(`UPDATE media SET state = 'detached' WHERE owner_id = :userId`, { userId });
-}
-
-export function deleteUser(database: Database, userId: string): void {
-  const [authId] = database.pluck<string>('DELETE FROM users WHERE id = :userId RETURNING auth_id', { userId });
-  database.run('DELETE FROM credentials WHERE id = :authId', { authId });
+/** Leaves no password, code or link that reaches the account, and frees its address for a new sign-up. */
+export function revokeUserAccess(database: Database, userId: string): void {
+  const parameters = { userId };
+  database.run(
+    `UPDATE users SET email = id || '@deleted.invalid', discoverable_by_email = 0, is_digest_mail_enabled = 0
+     WHERE id = :userId`,
+    parameters,
+  );
+  database.run(
+    'UPDATE credentials SET password_hash = NULL WHERE id = (SELECT auth_id FROM users WHERE id = :userId)',
+    parameters,
+  );
+  database.run('DELETE FROM email_challenges WHERE user_id = :userId', parameters);
+  database.run('DELETE FROM calendar_subscriptions WHERE user_id = :userId', parameters);
+  database.run('DELETE FROM archives WHERE owner_id = :userId', parameters);
 }

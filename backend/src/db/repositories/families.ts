@@ -53,7 +53,3 @@ export function listMemberships(database: Database, userId: string): (Member & {
 export function updateFamilyName(database: Database, parameters: { familyId: string; name: string }): void {
   database.run('UPDATE families SET name = :name WHERE id = :familyId', parameters);
 }
-
-export function deleteFamily(database: Database, familyId: string): void {
-  database.run('DELETE FROM families WHERE id = :familyId', { familyId });
-}

@@ -1,6 +1,5 @@
 import type { GedcomImport } from '../../schemas/gedcom.js';
 import type { Database } from '../database.js';
-import type { RelationshipRow } from './relationships.js';
 
 export interface GedcomImportRow {
   id: string;
@@ -8,25 +7,40 @@ export interface GedcomImportRow {
   createdBy: string | null;
   committedAt: string | null;
   addedPersonCount: number;
-  content: string | null;
+}
+
+export interface ImportChange {
+  importId: string;
+  kind: 'commit' | 'undo';
+}
+
+export interface ImportedPerson {
+  recordKey: string;
+  personId: string;
 }
 
 const COLUMNS = 'id, created_by AS createdBy, committed_at AS committedAt, added_person_count AS addedPersonCount';
 
 export function findImport(database: Database, id: string): GedcomImportRow | undefined {
-  return database.get(`SELECT ${COLUMNS}, family_id AS familyId, content FROM gedcom_imports WHERE id = :id`, { id });
+  return database.get(`SELECT ${COLUMNS}, family_id AS familyId FROM gedcom_imports WHERE id = :id`, { id });
+}
+
+/** The parsed file as JSON. Null once the import is committed. */
+export function findImportContent(database: Database, id: string): string | null {
+  return database.pluck<string | null>('SELECT content FROM gedcom_imports WHERE id = :id', { id })[0] ?? null;
 }
 
 export function listCommittedImports(database: Database, familyId: string): GedcomImport[] {
   return database.all(
-    `SELECT ${COLUMNS} FROM gedcom_imports WHERE family_id = :familyId AND committed_at IS NOT NULL ORDER BY seq DESC`,
+    `SELECT ${COLUMNS} FROM gedcom_imports WHERE family_id = :familyId AND committed_at IS NOT NULL
+       AND NOT EXISTS (SELECT 1 FROM gedcom_changes WHERE import_id = id) ORDER BY seq DESC`,
     { familyId },
   );
 }
 
 export function insertImport(
   database: Database,
-  row: Pick<GedcomImportRow, 'id' | 'familyId' | 'createdBy' | 'content'>,
+  row: Pick<GedcomImportRow, 'id' | 'familyId' | 'createdBy'> & { content: string },
 ): void {
   database.run(
     'INSERT INTO gedcom_imports (id, family_id, created_by, content) VALUES (:id, :familyId, :createdBy, :content)',
@@ -46,15 +60,31 @@ export function deleteImport(database: Database, id: string): void {
   database.run('DELETE FROM gedcom_imports WHERE id = :id', { id });
 }
 
+export function upsertImportChange(database: Database, change: ImportChange): void {
+  database.run('INSERT OR REPLACE INTO gedcom_changes (import_id, kind) VALUES (:importId, :kind)', change);
+}
+
+export function listImportChanges(database: Database, familyId: string): ImportChange[] {
+  return database.all(
+    `SELECT import_id AS importId, kind FROM gedcom_imports CROSS JOIN gedcom_changes ON import_id = id
+     WHERE family_id = :familyId`,
+    { familyId },
+  );
+}
+
+export function deleteImportChange(database: Database, importId: string): void {
+  database.run('DELETE FROM gedcom_changes WHERE import_id = :importId', { importId });
+}
+
 /** Who commits an import, and when. */
-interface ImportOrigin {
+export interface ImportOrigin {
   importId: string;
   familyId: string;
   createdBy: string;
   createdAt: string;
 }
 
-interface ImportRecord {
+export interface ImportRecord {
   personId: string;
   key: string;
   /** False for a record that was matched to someone in the tree. */
@@ -66,8 +96,8 @@ interface ImportRecord {
 }
 
 // Rows go in as one JSON array, because a statement for each row takes over twice as long.
-export function insertImportedPeople(database: Database, origin: ImportOrigin, records: ImportRecord[]): void {
-  const parameters = { ...origin, records: JSON.stringify(records) };
+export function insertImportedPeople(database: Database, origin: ImportOrigin, recordsJson: string): void {
+  const parameters = { ...origin, records: recordsJson };
   database.run(
     `INSERT INTO people (id, family_id, kind, name, birth_date, death_date, is_deceased, created_at)
      SELECT value ->> 'personId', :familyId, 'placeholder', value ->> 'name', value ->> 'birthDate',
@@ -82,8 +112,8 @@ export function insertImportedPeople(database: Database, origin: ImportOrigin, r
   );
 }
 
-export function insertImportedRelationships(database: Database, origin: ImportOrigin, edges: RelationshipRow[]): void {
-  const parameters = { ...origin, edges: JSON.stringify(edges) };
+export function insertImportedRelationships(database: Database, origin: ImportOrigin, edgesJson: string): void {
+  const parameters = { ...origin, edges: edgesJson };
   database.run(
     `INSERT INTO relationships (id, family_id, type, from_person_id, to_person_id, couple_status, created_by, created_at)
      SELECT value ->> 'id', :familyId, value ->> 'type', value ->> 'fromPersonId', value ->> 'toPersonId',
@@ -97,29 +127,52 @@ export function insertImportedRelationships(database: Database, origin: ImportOr
   );
 }
 
-export function listImportRecords(database: Database, familyId: string): { recordKey: string; personId: string }[] {
-  return database.all(
-    `SELECT record_key AS recordKey, person_id AS personId
-     FROM gedcom_imports JOIN gedcom_records ON import_id = id WHERE family_id = :familyId ORDER BY seq`,
+/** The records of the family's imports, the oldest import first. */
+export function listImportRecordSeqs(database: Database, familyId: string): number[] {
+  return database.pluck(
+    `SELECT gedcom_records.rowid FROM gedcom_imports JOIN gedcom_records ON import_id = id
+     WHERE family_id = :familyId ORDER BY seq`,
     { familyId },
   );
 }
 
-/** The people whom the import added and who are still placeholders without a photo or a bio. */
-export function listUnchangedAddedIds(database: Database, importId: string): string[] {
-  return database.pluck(
-    `SELECT person_id FROM gedcom_records JOIN people ON people.id = person_id
-     WHERE import_id = :importId AND is_added AND kind = 'placeholder' AND bio = ''
-       AND NOT EXISTS (SELECT 1 FROM media_attachments WHERE resource_type = 'person' AND resource_id = people.id)
-       AND NOT EXISTS (SELECT 1 FROM gedcom_records AS later WHERE later.person_id = people.id AND NOT later.is_added)`,
-    { importId },
+export function listImportedPeople(database: Database, recordSeqs: number[]): ImportedPerson[] {
+  return database.all(
+    `SELECT record_key AS recordKey, person_id AS personId
+     FROM json_each(:recordSeqs) CROSS JOIN gedcom_records ON gedcom_records.rowid = value`,
+    { recordSeqs: JSON.stringify(recordSeqs) },
   );
 }
 
-export function deleteImportedRelationships(database: Database, importId: string): void {
-  database.run(
-    'DELETE FROM relationships WHERE id IN (SELECT relationship_id FROM gedcom_edges WHERE import_id = :importId)',
-    { importId },
+export function deleteImportRecords(
+  database: Database,
+  parameters: { importId: string; rowLimit: number },
+): { personId: string; isAdded: number }[] {
+  return database.all(
+    `DELETE FROM gedcom_records WHERE import_id = :importId
+     RETURNING person_id AS personId, is_added AS isAdded LIMIT :rowLimit`,
+    parameters,
+  );
+}
+
+/** Those of these people who are placeholders without a photo or a bio, and whom no import matched. */
+export function listUnchangedPlaceholderIds(database: Database, personIds: string[]): string[] {
+  return database.pluck(
+    `SELECT id FROM people WHERE id IN (SELECT value FROM json_each(:personIds)) AND kind = 'placeholder' AND bio = ''
+       AND NOT EXISTS (SELECT 1 FROM media_attachments WHERE resource_type = 'person' AND resource_id = people.id)
+       AND NOT EXISTS (SELECT 1 FROM gedcom_records WHERE person_id = people.id AND NOT is_added)`,
+    { personIds: JSON.stringify(personIds) },
+  );
+}
+
+export function deleteImportedRelationships(
+  database: Database,
+  parameters: { importId: string; rowLimit: number },
+): number {
+  return database.run(
+    `DELETE FROM relationships
+     WHERE id IN (SELECT relationship_id FROM gedcom_edges WHERE import_id = :importId LIMIT :rowLimit)`,
+    parameters,
   );
 }
 

@@ -118,6 +118,30 @@ export function listEventSeqsByActor(database: Database, actorId: string): numbe
   return database.pluck('SELECT seq FROM notification_events WHERE actor_id = :actorId', { actorId });
 }
 
+export function listMergeKeysByActor(database: Database, actorId: string): string[] {
+  return database.pluck(
+    'SELECT DISTINCT merge_key FROM notification_events WHERE actor_id = :actorId AND +merge_key IS NOT NULL',
+    { actorId },
+  );
+}
+
+export function listNotificationSeqsByMergeKey(database: Database, mergeKey: string): number[] {
+  return database.pluck('SELECT seq FROM notifications WHERE merge_key = :mergeKey', { mergeKey });
+}
+
+/** The notification's range, if it covers an event of the actor. */
+export function findRangeWithActor(
+  database: Database,
+  parameters: { seq: number; actorId: string },
+): NotificationRange | undefined {
+  return database.get(
+    `SELECT ${RANGE_COLUMNS} FROM notifications WHERE seq = :seq AND EXISTS (
+       SELECT 1 FROM notification_events AS event WHERE event.merge_key = notifications.merge_key
+         AND event.seq BETWEEN first_event_seq AND event_seq AND +event.actor_id = :actorId)`,
+    parameters,
+  );
+}
+
 /** The merged notifications that cover any of the events, for every user or for one. */
 export function listRangesCovering(
   database: Database,

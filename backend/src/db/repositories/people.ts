@@ -59,10 +59,17 @@ export function listProfiles(database: Database, familyId: string): PersonRow[] 
   );
 }
 
-export function listTreePeople(database: Database, familyId: string): PersonSummaryRow[] {
-  return database.all(`SELECT ${SUMMARY_COLUMNS} ${FROM_PEOPLE} WHERE family_id = :familyId ORDER BY people.seq`, {
-    familyId,
-  });
+export function listPersonSeqs(database: Database, familyId: string): number[] {
+  return database.pluck('SELECT seq FROM people WHERE family_id = :familyId ORDER BY seq', { familyId });
+}
+
+/** A deleted row's `seq` can pass to another family, so the family is checked again. */
+export function listPeopleBySeqs(database: Database, familyId: string, seqs: number[]): PersonSummaryRow[] {
+  return database.all(
+    `SELECT ${SUMMARY_COLUMNS} ${FROM_PEOPLE}
+     WHERE people.seq IN (SELECT value FROM json_each(:seqs)) AND +family_id = :familyId ORDER BY people.seq`,
+    { familyId, seqs: JSON.stringify(seqs) },
+  );
 }
 
 export function listPeopleByIds(database: Database, ids: string[]): PersonSummaryRow[] {

@@ -12,8 +12,16 @@ export interface RelationshipRow {
 
 const COLUMNS = 'id, type, from_person_id AS fromPersonId, to_person_id AS toPersonId, couple_status AS coupleStatus';
 
-export function listRelationships(database: Database, familyId: string): RelationshipRow[] {
-  return database.all(`SELECT ${COLUMNS} FROM relationships WHERE family_id = :familyId ORDER BY seq`, { familyId });
+export function listRelationshipSeqs(database: Database, familyId: string): number[] {
+  return database.pluck('SELECT seq FROM relationships WHERE family_id = :familyId ORDER BY seq', { familyId });
+}
+
+export function listRelationshipsBySeqs(database: Database, familyId: string, seqs: number[]): RelationshipRow[] {
+  return database.all(
+    `SELECT ${COLUMNS} FROM relationships
+     WHERE seq IN (SELECT value FROM json_each(:seqs)) AND +family_id = :familyId ORDER BY seq`,
+    { familyId, seqs: JSON.stringify(seqs) },
+  );
 }
 
 /** The relationships that have one of these people at either end. */

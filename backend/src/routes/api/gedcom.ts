@@ -2,10 +2,16 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { LIMITS } from '../../limits.js';
 import { createPageSchema, emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
-import { gedcomCommitSchema, gedcomImportSchema, gedcomPreviewSchema } from '../../schemas/gedcom.js';
+import {
+  gedcomCommitSchema,
+  gedcomImportSchema,
+  gedcomPreviewSchema,
+  type GedcomPreview,
+} from '../../schemas/gedcom.js';
 import { commitImport } from '../../services/gedcom/commit.js';
-import { exportGedcom } from '../../services/gedcom/export.js';
-import { createPreview, listImports, undoImport } from '../../services/gedcom/imports.js';
+import { createPreview, exportGedcom, listImports, undoImport } from '../../services/gedcom/imports.js';
+import { waitForCallerTrees } from '../../services/people/treeLock.js';
+import { replyWithJson } from '../jsonReply.js';
 
 const importParamsSchema = z.object({ gedcomImportId: idSchema });
 const MATCH_JSON_BYTES = 100;
@@ -29,8 +35,10 @@ const gedcomRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: gedcomPreviewSchema },
       },
     },
-    async ({ userId, params, body }) =>
-      createPreview(context, userId, params.familyId, Buffer.isBuffer(body) ? body : Buffer.alloc(0)),
+    async ({ userId, params, body }, reply) => {
+      const file = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
+      return replyWithJson<GedcomPreview>(reply, await createPreview(context, userId, params.familyId, file));
+    },
   );
 
   app.get(
@@ -56,12 +64,15 @@ const gedcomRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: gedcomImportSchema },
       },
     },
-    ({ userId, params, body }) => commitImport(context, userId, params.gedcomImportId, body.matches),
+    async ({ userId, params, body }) => commitImport(context, userId, params.gedcomImportId, body.matches),
   );
 
   app.delete(
     '/gedcom-imports/:gedcomImportId',
-    { schema: { operationId: 'undoGedcomImport', params: importParamsSchema, response: { 200: emptySchema } } },
+    {
+      preHandler: waitForCallerTrees,
+      schema: { operationId: 'undoGedcomImport', params: importParamsSchema, response: { 200: emptySchema } },
+    },
     ({ userId, params }) => {
       undoImport(context, userId, params.gedcomImportId);
       return {};
@@ -71,8 +82,8 @@ const gedcomRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/families/:familyId/gedcom',
     { schema: { operationId: 'exportGedcom', params: familyParamsSchema, response: { 200: z.string() } } },
-    ({ userId, params }, reply) => {
-      const file = exportGedcom(context, userId, params.familyId);
+    async ({ userId, params }, reply) => {
+      const file = await exportGedcom(context, userId, params.familyId);
       reply.type('text/vnd.familysearch.gedcom; charset=utf-8');
       reply.header('content-disposition', 'attachment; filename="family-tree.ged"');
       return file;

@@ -1,34 +1,17 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { createPageSchema, emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
-import {
-  personChangesSchema,
-  personInputSchema,
-  personParamsSchema,
-  personSchema,
-  profileSchema,
-} from '../../schemas/people.js';
-import { listPeople } from '../../services/people/directory.js';
+import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
+import { personChangesSchema, personInputSchema, personParamsSchema, profileSchema } from '../../schemas/people.js';
 import { addGuardian, removeGuardian } from '../../services/people/guardians.js';
 import { mergePeople } from '../../services/people/merge.js';
 import { createPerson, deletePerson, getProfile, updatePerson } from '../../services/people/profiles.js';
+import { waitForCallerTrees } from '../../services/people/treeLock.js';
 
 const guardianParamsSchema = personParamsSchema.extend({ userId: idSchema });
 
 const personRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
-
-  app.get(
-    '/families/:familyId/people',
-    {
-      schema: {
-        operationId: 'listPeople',
-        params: familyParamsSchema,
-        response: { 200: createPageSchema(personSchema) },
-      },
-    },
-    ({ userId, params }) => ({ items: listPeople(context, userId, params.familyId), nextCursor: null }),
-  );
+  app.addHook('preHandler', waitForCallerTrees);
 
   app.post(
     '/families/:familyId/people',

@@ -9,21 +9,26 @@ import {
   relationshipSchema,
   relativeInputSchema,
   treeSchema,
+  type Tree,
 } from '../../schemas/people.js';
-import { getTree } from '../../services/people/directory.js';
+import { getTreeJson } from '../../services/people/directory.js';
 import { getProfile } from '../../services/people/profiles.js';
 import { createRelationship, deleteRelationship, updateRelationship } from '../../services/people/relationships.js';
 import { addRelative } from '../../services/people/relatives.js';
+import { waitForCallerTrees } from '../../services/people/treeLock.js';
+import { replyWithJson } from '../jsonReply.js';
 
 const relationshipParamsSchema = z.object({ relationshipId: idSchema });
 
 const relationshipRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  app.addHook('preHandler', waitForCallerTrees);
 
   app.get(
     '/families/:familyId/tree',
     { schema: { operationId: 'getTree', params: familyParamsSchema, response: { 200: treeSchema } } },
-    ({ userId, params }) => getTree(context, userId, params.familyId),
+    async ({ userId, params }, reply) =>
+      replyWithJson<Tree>(reply, await getTreeJson(context, userId, params.familyId)),
   );
 
   app.post(

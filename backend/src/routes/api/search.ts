@@ -1,9 +1,12 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { createPageSchema, familyParamsSchema } from '../../schemas/common.js';
 import { searchQuerySchema, searchResultSchema } from '../../schemas/search.js';
+import { waitForCallerTrees } from '../../services/people/treeLock.js';
 import { searchFamily } from '../../services/search/search.js';
 
 const searchRoutes: FastifyPluginAsyncZod = async (app) => {
+  app.addHook('preHandler', waitForCallerTrees);
+
   app.get(
     '/families/:familyId/search',
     {

@@ -1,25 +1,44 @@
 import type { Context } from '../../context.js';
-import { clearFormerProfiles, deleteUser, detachOwnedMedia } from '../../db/repositories/accountDeletion.js';
+import {
+  clearFormerProfiles,
+  deleteUserReports,
+  detachSharedMedia,
+  hideUserContent,
+  revokeUserAccess,
+} from '../../db/repositories/accountDeletion.js';
 import { listMemberships } from '../../db/repositories/families.js';
+import { deleteUserRows } from '../../db/repositories/purges.js';
+import { runInTimeSlices } from '../../db/timeSlices.js';
+import { defineJob } from '../../jobs/definitions.js';
 import { endMembership } from '../families/membership.js';
 import { withdrawActorNotifications } from '../notifications/withdrawal.js';
 import { redeemChallenge } from './challenges.js';
 import { revokeOtherSessions } from './sessions.js';
 
-/** Foreign keys delete what the account authored. Each family keeps a card with the name alone. */
+export const purgeAccountJob = defineJob<{ userId: string }>('accounts.purge');
+
+/** Ends the account's access and hides its content at once; a job deletes the rows. Each family keeps a name-only card. */
 export function deleteAccount(context: Context, userId: string): void {
   const { database } = context;
   database.transaction(() => {
     listMemberships(database, userId).forEach((member) => endMembership(context, member));
     clearFormerProfiles(database, userId);
-    withdrawActorNotifications(context, userId);
+    hideUserContent(database, userId);
+    detachSharedMedia(database, userId);
+    deleteUserReports(database, userId);
     revokeOtherSessions(context, userId, null);
-    detachOwnedMedia(database, userId);
-    deleteUser(database, userId);
+    revokeUserAccess(database, userId);
+    context.jobs.enqueue(purgeAccountJob, { userId });
   });
 }
 
 export function deleteAccountByLink(context: Context, token: string): void {
   const { userId } = redeemChallenge(context, { token }, ['accountDeletion']);
   if (userId) deleteAccount(context, userId);
+}
+
+/** After an interruption it continues with the rows that are left. */
+export async function purgeAccount(context: Context, userId: string): Promise<void> {
+  await runInTimeSlices(context.database, withdrawActorNotifications(context, userId));
+  await runInTimeSlices(context.database, deleteUserRows(context.database, userId));
 }

@@ -1,20 +1,17 @@
 import type { Context } from '../../context.js';
-import {
-  deleteFamily,
-  findMember,
-  listMembers,
-  updateFamilyName,
-  type Member,
-} from '../../db/repositories/families.js';
+import { findMember, listMembers, updateFamilyName, type Member } from '../../db/repositories/families.js';
 import { insertGuardian, listGuardianIds } from '../../db/repositories/guardians.js';
 import { revokePendingInvitesBy } from '../../db/repositories/invites.js';
 import { deleteGuardianships, unlinkMember, updateAdminFlag } from '../../db/repositories/memberships.js';
 import { listLivingMembers } from '../../db/repositories/people.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
+import { defineJob } from '../../jobs/definitions.js';
 import { announceAccountChange } from '../accounts/accounts.js';
 import { personChanged } from '../people/events.js';
 import { memberLeft } from './events.js';
 import { requireAdmin, requireMember } from './members.js';
+
+export const purgeFamilyJob = defineJob<{ familyId: string }>('families.purge');
 
 function announceToFamily(context: Context, familyId: string): void {
   announceAccountChange(
@@ -48,8 +45,7 @@ export function endMembership(context: Context, member: Member): void {
   const successor = otherMembers.find(({ isAdmin }) => isAdmin) ?? otherMembers[0];
   announceToFamily(context, member.familyId);
   if (listMembers(database, member.familyId).length === 1) {
-    deleteFamily(database, member.familyId);
-    return;
+    context.jobs.enqueue(purgeFamilyJob, { familyId: member.familyId });
   }
 
   if (successor) updateAdminFlag(database, { personId: successor.personId, isAdmin: 1 });

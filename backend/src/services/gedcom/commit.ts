@@ -1,101 +1,69 @@
-import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import {
+  deleteImportChange,
+  findImportContent,
   insertImportedPeople,
   insertImportedRelationships,
   markImportCommitted,
+  upsertImportChange,
+  type ImportOrigin,
 } from '../../db/repositories/gedcomImports.js';
-import { listTreePeople } from '../../db/repositories/people.js';
-import { listRelationships, type RelationshipRow } from '../../db/repositories/relationships.js';
-import { ApiError, createInvalidInputError, createNotFoundError } from '../../errors.js';
+import { runInTimeSlices, type Steps } from '../../db/timeSlices.js';
+import { ApiError } from '../../errors.js';
 import type { GedcomImport, GedcomMatch } from '../../schemas/gedcom.js';
-import { insertEndorsedEdges } from '../journals/readers.js';
+import { prepareEndorsement } from '../journals/readers.js';
 import { emitPeopleChanged } from '../people/events.js';
 import { requireTreeCapacity } from '../people/profiles.js';
-import { findCycleEdges } from './cycles.js';
+import { formatTreeJson } from '../people/treeJson.js';
+import { withTreeLock } from '../people/treeLock.js';
+import { planCommitTask, type CommitPlan } from './commitPlan.js';
 import { requireImport } from './imports.js';
-import type { GedcomContent } from './types.js';
+import { settleImportsJob } from './removal.js';
 
-/** Ids in ascending order fill the indexes page by page, which is much faster than at random. */
-function createSortedIds(count: number): string[] {
-  return Array.from({ length: count }, () => randomUUID()).sort();
-}
+/** Until the last step, the change row makes the next holder of the tree lock roll these rows back. */
+function* insertPlannedRows(context: Context, origin: ImportOrigin, plan: CommitPlan): Steps<GedcomImport> {
+  const { database } = context;
+  const { importId, familyId, createdBy, createdAt } = origin;
+  // The caller may have been removed while the plan was made.
+  requireImport(context, createdBy, importId);
+  requireTreeCapacity(context, familyId, plan.addedPersonCount);
+  upsertImportChange(database, { importId, kind: 'commit' });
+  context.jobs.enqueue(settleImportsJob, { familyId });
 
-/** Returns the matched person's id for each record index. */
-function validateMatches(
-  { database }: Context,
-  familyId: string,
-  recordCount: number,
-  matches: GedcomMatch[],
-): Map<number, string> {
-  const treeIds = new Set(listTreePeople(database, familyId).map((person) => person.id));
-  for (const { index, personId } of matches) {
-    if (!treeIds.has(personId)) throw createNotFoundError('person', personId);
-    if (index >= recordCount) throw createInvalidInputError(`index ${index} is past the file's ${recordCount} people.`);
+  for (const recordsJson of plan.recordBatches) {
+    insertImportedPeople(database, origin, recordsJson);
+    yield;
   }
-  const matchedIds = new Map(matches.map(({ index, personId }) => [index, personId]));
-  if (new Set(matchedIds.values()).size < matches.length) {
-    throw createInvalidInputError('matches names an index or a personId twice.');
+  const ignoreUnendorsedEdges = prepareEndorsement(context, { familyId, endorserIds: [createdBy] });
+  for (const edgesJson of plan.edgeBatches) {
+    insertImportedRelationships(database, origin, edgesJson);
+    ignoreUnendorsedEdges(JSON.parse(edgesJson));
+    yield;
   }
-  return matchedIds;
-}
 
-function getEdgeKey({ type, fromPersonId, toPersonId }: RelationshipRow): string {
-  const ends = [fromPersonId, toPersonId];
-  return `${type} ${(type === 'partner' ? ends.sort() : ends).join(' ')}`;
-}
-
-/** Leaves out the edges that the tree has. Each graph is acyclic, but matched people can join them into a cycle. */
-function selectNewEdges(fileEdges: RelationshipRow[], treeEdges: RelationshipRow[]): RelationshipRow[] {
-  const treeKeys = new Set(treeEdges.map(getEdgeKey));
-  const newEdges = fileEdges.filter((edge) => !treeKeys.has(getEdgeKey(edge)));
-  const parentEdges = [...treeEdges, ...newEdges]
-    .filter((edge) => edge.type === 'parent')
-    .map((edge) => ({ from: edge.fromPersonId, to: edge.toPersonId }));
-  if (findCycleEdges(parentEdges).size > 0) {
-    throw new ApiError(409, 'GEDCOM_MATCH_CYCLE', 'With these matches a person would be their own ancestor.');
-  }
-  return newEdges;
+  const gedcomImport = { id: importId, createdBy, committedAt: createdAt, addedPersonCount: plan.addedPersonCount };
+  markImportCommitted(database, gedcomImport);
+  deleteImportChange(database, importId);
+  emitPeopleChanged(context, familyId);
+  return gedcomImport;
 }
 
 /** Adds every unmatched record as a placeholder. Matched people keep their own names and dates. */
-export function commitImport(context: Context, userId: string, importId: string, matches: GedcomMatch[]): GedcomImport {
+export async function commitImport(
+  context: Context,
+  userId: string,
+  importId: string,
+  matches: GedcomMatch[],
+): Promise<GedcomImport> {
   const { database } = context;
-  const row = requireImport(context, userId, importId);
-  if (row.content === null) throw new ApiError(409, 'GEDCOM_ALREADY_IMPORTED', `Import "${importId}" is committed.`);
-  const { familyId } = row;
-  const { people, edges }: GedcomContent = JSON.parse(row.content);
-  const matchedIds = validateMatches(context, familyId, people.length, matches);
-  const addedPersonCount = people.length - matchedIds.size;
-  requireTreeCapacity(context, familyId, addedPersonCount);
-  const createdAt = getTimestamp(context.clock);
-
-  const origin = { importId, familyId, createdBy: userId, createdAt };
-  const personIds = createSortedIds(people.length).map((newId, index) => matchedIds.get(index) ?? newId);
-  const records = people.map((person, index) => ({
-    ...person,
-    personId: personIds[index] as string,
-    isAdded: !matchedIds.has(index),
-  }));
-  insertImportedPeople(database, origin, records);
-
-  const edgeIds = createSortedIds(edges.length);
-  const fileEdges = edges.map(({ type, from, to, coupleStatus }, index) => ({
-    id: edgeIds[index] as string,
-    type,
-    fromPersonId: personIds[from] as string,
-    toPersonId: personIds[to] as string,
-    coupleStatus,
-  }));
-  const newEdges = matchedIds.size > 0 ? selectNewEdges(fileEdges, listRelationships(database, familyId)) : fileEdges;
-  insertEndorsedEdges(context, { familyId, endorserIds: [userId] }, () => {
-    insertImportedRelationships(database, origin, newEdges);
-    return newEdges;
+  const { familyId } = requireImport(context, userId, importId);
+  return withTreeLock(context, familyId, async () => {
+    const contentJson = findImportContent(database, importId);
+    if (!contentJson) throw new ApiError(409, 'GEDCOM_ALREADY_IMPORTED', `Import "${importId}" is committed.`);
+    const treeJson = await runInTimeSlices(database, formatTreeJson(database, familyId));
+    const plan = await context.workers.run(planCommitTask, { contentJson, treeJson, matches });
+    const origin = { importId, familyId, createdBy: userId, createdAt: getTimestamp(context.clock) };
+    return runInTimeSlices(database, insertPlannedRows(context, origin, plan));
   });
-
-  const gedcomImport = { id: importId, createdBy: userId, committedAt: createdAt, addedPersonCount };
-  markImportCommitted(database, gedcomImport);
-  emitPeopleChanged(context, familyId);
-  return gedcomImport;
 }

@@ -1,9 +1,9 @@
 import { groupBy } from '../../collections.js';
-import type { Context } from '../../context.js';
-import { listTreePeople, type PersonSummaryRow } from '../../db/repositories/people.js';
-import { listRelationships, type RelationshipRow } from '../../db/repositories/relationships.js';
+import type { PersonSummaryRow } from '../../db/repositories/people.js';
+import type { RelationshipRow } from '../../db/repositories/relationships.js';
+import { defineWorkerTask } from '../../gateways/workerPool.js';
 import type { CoupleStatus } from '../../schemas/people.js';
-import { requireMember } from '../families/members.js';
+import { parseJsonBytes, type TreeRows } from '../people/treeJson.js';
 import { formatGedcomDate } from './dates.js';
 
 interface FamilyRecord {
@@ -65,13 +65,12 @@ function formatPersonFacts({ name, birthDate, deathDate, isDeceased }: PersonSum
 }
 
 /** The tree without its pets, as GEDCOM 5.5.1. People have no gender, so HUSB and WIFE only number the partners. */
-export function exportGedcom(context: Context, userId: string, familyId: string): string {
-  requireMember(context, userId, familyId);
-  const people = listTreePeople(context.database, familyId).filter((person) => person.kind !== 'pet');
+export function formatGedcom(treeJson: Uint8Array): string {
+  const tree = parseJsonBytes<TreeRows>(treeJson);
+  const people = tree.people.filter((person) => person.kind !== 'pet');
   const pointers = new Map(people.map((person, index) => [person.id, `@I${index + 1}@`]));
-  const edges = listRelationships(context.database, familyId);
   const families = buildFamilyRecords(
-    edges.filter((edge) => pointers.has(edge.fromPersonId) && pointers.has(edge.toPersonId)),
+    tree.relationships.filter((edge) => pointers.has(edge.fromPersonId) && pointers.has(edge.toPersonId)),
   );
   const links = families.flatMap(({ pointer, partnerIds, childIds }) => [
     ...partnerIds.map((personId) => ({ personId, line: `1 FAMS ${pointer}` })),
@@ -92,3 +91,5 @@ export function exportGedcom(context: Context, userId: string, familyId: string)
   ]);
   return [...HEADER_LINES, ...personLines, ...familyLines, '0 TRLR', ''].join('\r\n');
 }
+
+export const formatGedcomTask = defineWorkerTask(import.meta.url, formatGedcom);

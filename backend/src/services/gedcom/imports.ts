@@ -4,22 +4,25 @@ import type { Context } from '../../context.js';
 import { findMember } from '../../db/repositories/families.js';
 import {
   deleteImport,
-  deleteImportedRelationships,
   findImport,
   insertImport,
   listCommittedImports,
-  listImportRecords,
-  listUnchangedAddedIds,
+  listImportedPeople,
+  listImportRecordSeqs,
+  upsertImportChange,
   type GedcomImportRow,
 } from '../../db/repositories/gedcomImports.js';
-import { deletePeople, listTreePeople } from '../../db/repositories/people.js';
-import { listPeopleWithContent } from '../../db/repositories/personReferences.js';
+import { runInTimeSlices } from '../../db/timeSlices.js';
 import { createNotFoundError } from '../../errors.js';
 import { defineJob } from '../../jobs/definitions.js';
-import type { GedcomImport, GedcomPreview } from '../../schemas/gedcom.js';
+import type { GedcomImport } from '../../schemas/gedcom.js';
 import { requireAdmin, requireMember } from '../families/members.js';
 import { emitPeopleChanged } from '../people/events.js';
+import { formatJsonArray, formatTreeJson } from '../people/treeJson.js';
+import { withTreeLock } from '../people/treeLock.js';
+import { formatGedcomTask } from './export.js';
 import { buildPreviewTask } from './previewTask.js';
+import { settleImportsJob } from './removal.js';
 
 export const expirePreviewJob = defineJob<{ importId: string }>('gedcom.expirePreview');
 
@@ -31,33 +34,50 @@ export function requireImport({ database }: Context, userId: string, id: string)
   return row;
 }
 
+/** Returns a `GedcomPreview` as JSON. */
 export async function createPreview(
   context: Context,
   userId: string,
   familyId: string,
   file: Uint8Array,
-): Promise<GedcomPreview> {
+): Promise<string> {
   const { database, clock } = context;
   requireMember(context, userId, familyId);
-  const candidates = {
-    treePeople: listTreePeople(database, familyId).filter((person) => person.kind !== 'pet'),
-    importedPersonIds: new Map(listImportRecords(database, familyId).map((row) => [row.recordKey, row.personId])),
-  };
-  const currentYear = clock.now().getUTCFullYear();
-  const { preview, contentJson } = await context.workers.run(buildPreviewTask, { file, currentYear, candidates });
-
+  const candidates = await withTreeLock(context, familyId, async () => {
+    const records = formatJsonArray(listImportRecordSeqs(database, familyId), (seqs) =>
+      listImportedPeople(database, seqs),
+    );
+    return {
+      importedPeopleJson: Buffer.concat(await runInTimeSlices(database, records)),
+      treeJson: await runInTimeSlices(database, formatTreeJson(database, familyId)),
+    };
+  });
   const id = randomUUID();
+  const currentYear = clock.now().getUTCFullYear();
+  const { previewJson, contentJson } = await context.workers.run(buildPreviewTask, {
+    id,
+    file,
+    currentYear,
+    ...candidates,
+  });
+
   database.transaction(() => {
     // The caller may have been removed while the file was parsed.
     requireMember(context, userId, familyId);
     insertImport(database, { id, familyId, createdBy: userId, content: contentJson });
     context.jobs.enqueue(expirePreviewJob, { importId: id }, { runAt: getTimestamp(clock, DAY_MS) });
   });
-  return { id, ...preview };
+  return previewJson;
 }
 
-export function expirePreview({ database }: Context, importId: string): void {
-  if (findImport(database, importId)?.committedAt === null) deleteImport(database, importId);
+/** The lock keeps a preview from expiring while it is being committed. */
+export async function expirePreview(context: Context, importId: string): Promise<void> {
+  const { database } = context;
+  const familyId = findImport(database, importId)?.familyId;
+  if (!familyId) return;
+  await withTreeLock(context, familyId, () => {
+    if (findImport(database, importId)?.committedAt === null) deleteImport(database, importId);
+  });
 }
 
 export function listImports(context: Context, userId: string, familyId: string): GedcomImport[] {
@@ -65,18 +85,20 @@ export function listImports(context: Context, userId: string, familyId: string):
   return listCommittedImports(context.database, familyId);
 }
 
-/** Removes the import's relationships, and its people except those that the family has since built on. */
+/** A job removes the rows, and the tree lock makes every reader of the tree wait for that. */
 export function undoImport(context: Context, userId: string, importId: string): void {
-  const { database } = context;
   const { familyId, createdBy } = requireImport(context, userId, importId);
   if (createdBy !== userId) requireAdmin(context, userId, familyId);
-  const personIds = listUnchangedAddedIds(database, importId);
-  const keptIds = listPeopleWithContent(database, personIds);
-  deleteImportedRelationships(database, importId);
-  deleteImport(database, importId);
-  deletePeople(
-    database,
-    personIds.filter((id) => !keptIds.has(id)),
-  );
+  upsertImportChange(context.database, { importId, kind: 'undo' });
+  context.jobs.enqueue(settleImportsJob, { familyId });
   emitPeopleChanged(context, familyId);
+}
+
+export async function exportGedcom(context: Context, userId: string, familyId: string): Promise<string> {
+  const { database } = context;
+  requireMember(context, userId, familyId);
+  const treeJson = await withTreeLock(context, familyId, () =>
+    runInTimeSlices(database, formatTreeJson(database, familyId)),
+  );
+  return context.workers.run(formatGedcomTask, treeJson);
 }

@@ -5,7 +5,7 @@ import type { GedcomPerson } from './types.js';
 type Comparable = Pick<GedcomPerson, 'name' | 'birthDate' | 'deathDate'>;
 type Candidate = Comparable & { id: string };
 
-export interface MatchCandidates {
+interface MatchCandidates {
   treePeople: Candidate[];
   /** The person id for each record key of earlier imports. */
   importedPersonIds: Map<string, string>;

@@ -1,32 +1,39 @@
+import type { ImportedPerson } from '../../db/repositories/gedcomImports.js';
 import { defineWorkerTask } from '../../gateways/workerPool.js';
 import type { GedcomPreview } from '../../schemas/gedcom.js';
-import { suggestMatches, type MatchCandidates } from './matching.js';
+import { parseJsonBytes, type TreeRows } from '../people/treeJson.js';
+import { suggestMatches } from './matching.js';
 import { parseGedcomFile } from './parse.js';
 
+/** A `GedcomPreview` and a `GedcomContent`, serialized here to spare the main thread. */
 interface PreviewOutput {
-  preview: Omit<GedcomPreview, 'id'>;
-  /** The `GedcomContent`, serialized here to spare the main thread. */
+  previewJson: string;
   contentJson: string;
 }
 
 export async function buildPreview(input: {
+  id: string;
   file: Uint8Array;
   currentYear: number;
-  candidates: MatchCandidates;
+  treeJson: Uint8Array;
+  importedPeopleJson: Uint8Array;
 }): Promise<PreviewOutput> {
   const content = await parseGedcomFile(input);
+  const importedPeople = parseJsonBytes<ImportedPerson[]>(input.importedPeopleJson);
   const parentEdgeCount = content.edges.filter((edge) => edge.type === 'parent').length;
-  return {
-    contentJson: JSON.stringify(content),
-    preview: {
-      personCount: content.people.length,
-      parentEdgeCount,
-      partnerEdgeCount: content.edges.length - parentEdgeCount,
-      warnings: content.warnings,
-      people: content.people.map(({ name, birthDate, deathDate }) => ({ name, birthDate, deathDate })),
-      matches: suggestMatches(content.people, input.candidates),
-    },
+  const preview: GedcomPreview = {
+    id: input.id,
+    personCount: content.people.length,
+    parentEdgeCount,
+    partnerEdgeCount: content.edges.length - parentEdgeCount,
+    warnings: content.warnings,
+    people: content.people.map(({ name, birthDate, deathDate }) => ({ name, birthDate, deathDate })),
+    matches: suggestMatches(content.people, {
+      treePeople: parseJsonBytes<TreeRows>(input.treeJson).people.filter((person) => person.kind !== 'pet'),
+      importedPersonIds: new Map(importedPeople.map(({ recordKey, personId }) => [recordKey, personId])),
+    }),
   };
+  return { previewJson: JSON.stringify(preview), contentJson: JSON.stringify(content) };
 }
 
 export const buildPreviewTask = defineWorkerTask(import.meta.url, buildPreview);

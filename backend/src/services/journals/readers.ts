@@ -14,22 +14,21 @@ export function listDescendants(context: Context, userId: string, familyId: stri
 }
 
 /**
- * Runs `insertEdges`. Its parent edges count toward a descendants journal only if one of `endorserIds`
- * was the journal's owner or reader beforehand.
+ * Call before inserting edges, and pass them to the returned function afterward. A parent edge then counts toward a
+ * descendants journal only if one of `endorserIds` was the journal's owner or reader beforehand.
  */
-export function insertEndorsedEdges(
+export function prepareEndorsement(
   { database }: Context,
   { familyId, endorserIds }: { familyId: string; endorserIds: string[] },
-  insertEdges: () => RelationshipRow[],
-): void {
+): (edges: RelationshipRow[]) => void {
   const endorserPersonIds = endorserIds.map((userId) => findMember(database, { userId, familyId })?.personId);
   const unendorsedJournals = listJournalLineages(database, familyId).filter(
     ({ personIds }) => !personIds.some((personId) => endorserPersonIds.includes(personId)),
   );
-  const parentEdgeIds = insertEdges()
-    .filter((edge) => edge.type === 'parent')
-    .map((edge) => edge.id);
-  for (const { journalId } of unendorsedJournals) insertIgnoredEdges(database, journalId, parentEdgeIds);
+  return (edges) => {
+    const parentEdgeIds = edges.filter((edge) => edge.type === 'parent').map((edge) => edge.id);
+    for (const { journalId } of unendorsedJournals) insertIgnoredEdges(database, journalId, parentEdgeIds);
+  };
 }
 
 /**

@@ -2,11 +2,15 @@ import type { Context } from '../../context.js';
 import type { Resource } from '../../db/access/index.js';
 import {
   deleteNotificationEvents,
+  findRangeWithActor,
   listEventSeqsByActor,
   listEventSeqsBySource,
+  listMergeKeysByActor,
+  listNotificationSeqsByMergeKey,
   listRangesCovering,
   recountNotification,
 } from '../../db/repositories/notificationWrites.js';
+import type { Steps } from '../../db/timeSlices.js';
 
 /** Tells open apps to fetch their notifications again. */
 export function announceNotificationChange(context: Context, userIds: string[]): void {
@@ -33,9 +37,18 @@ export function withdrawNotifications(
   else listRangesCovering(database, eventSeqs).forEach((range) => recountNotification(database, range, []));
 }
 
-/** Call before deleting an account, so that a merged notification keeps the other people's part. */
-export function withdrawActorNotifications(context: Context, actorId: string): void {
-  deleteEvents(context, listEventSeqsByActor(context.database, actorId));
+/**
+ * Call once the actor is hidden from everyone and before their events are deleted, so that a merged notification
+ * keeps the other people's part.
+ */
+export function* withdrawActorNotifications({ database }: Context, actorId: string): Steps {
+  for (const mergeKey of listMergeKeysByActor(database, actorId)) {
+    for (const seq of listNotificationSeqsByMergeKey(database, mergeKey)) {
+      const range = findRangeWithActor(database, { seq, actorId });
+      if (range) recountNotification(database, range, []);
+      yield;
+    }
+  }
 }
 
 /** Call after a block, to take the actor out of the user's merged counts. */

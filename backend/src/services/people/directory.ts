@@ -3,17 +3,18 @@ import { groupBy } from '../../collections.js';
 import type { Context } from '../../context.js';
 import type { Member } from '../../db/repositories/families.js';
 import { listGuardiansOfPeople } from '../../db/repositories/guardians.js';
-import { listPeopleByIds, listProfiles, listTreePeople, type PersonSummaryRow } from '../../db/repositories/people.js';
-import { listRelationships } from '../../db/repositories/relationships.js';
-import type { Person, Tree } from '../../schemas/people.js';
+import { listPeopleByIds, listProfiles, type PersonSummaryRow } from '../../db/repositories/people.js';
+import { runInTimeSlices } from '../../db/timeSlices.js';
+import type { Person } from '../../schemas/people.js';
 import { requireMember } from '../families/members.js';
 import { loadMediaByResource } from '../media/attachments.js';
 import { loadRelations } from './relations.js';
+import { formatTreeJson } from './treeJson.js';
+import { withTreeLock } from './treeLock.js';
 
-function presentPeople(context: Context, viewer: Member, rows: PersonSummaryRow[]): Person[] {
+function presentPeople(context: Context, relations: Map<string, string>, rows: PersonSummaryRow[]): Person[] {
   const personIds = rows.map((row) => row.id);
   const photos = loadMediaByResource(context, 'person', personIds);
-  const relations = loadRelations(context.database, viewer.personId);
   const guardians = groupBy(listGuardiansOfPeople(context.database, personIds), (guardian) => guardian.personId);
   const now = getTimestamp(context.clock);
   return rows.map((row) => ({
@@ -34,7 +35,8 @@ function presentPeople(context: Context, viewer: Member, rows: PersonSummaryRow[
 
 /** Returns a lookup for these people of the viewer's family, placeholders included. */
 export function loadPeople(context: Context, viewer: Member, personIds: string[]): (personId: string) => Person {
-  const people = presentPeople(context, viewer, listPeopleByIds(context.database, personIds));
+  const relations = loadRelations(context.database, viewer.personId);
+  const people = presentPeople(context, relations, listPeopleByIds(context.database, personIds));
   const peopleById = new Map(people.map((person) => [person.id, person]));
   return (personId) => {
     const person = peopleById.get(personId);
@@ -46,13 +48,19 @@ export function loadPeople(context: Context, viewer: Member, personIds: string[]
 /** The family's members, managed profiles and memorials. The app resolves the person ids in content with it. */
 export function listPeople(context: Context, userId: string, familyId: string): Person[] {
   const viewer = requireMember(context, userId, familyId);
-  return presentPeople(context, viewer, listProfiles(context.database, familyId));
+  const relations = loadRelations(context.database, viewer.personId);
+  return presentPeople(context, relations, listProfiles(context.database, familyId));
 }
 
-export function getTree(context: Context, userId: string, familyId: string): Tree {
+/** Returns a `Tree` as JSON. */
+export async function getTreeJson(context: Context, userId: string, familyId: string): Promise<Buffer> {
+  const { database } = context;
   const viewer = requireMember(context, userId, familyId);
-  return {
-    people: presentPeople(context, viewer, listTreePeople(context.database, familyId)),
-    relationships: listRelationships(context.database, familyId),
-  };
+  return withTreeLock(context, familyId, () => {
+    const relations = loadRelations(database, viewer.personId);
+    return runInTimeSlices(
+      database,
+      formatTreeJson(database, familyId, (rows) => presentPeople(context, relations, rows)),
+    );
+  });
 }

@@ -14,7 +14,7 @@ import {
 import { ApiError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import type { CoupleStatus, RelationshipInput } from '../../schemas/people.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
-import { insertEndorsedEdges } from '../journals/readers.js';
+import { prepareEndorsement } from '../journals/readers.js';
 import { emitPeopleChanged } from './events.js';
 
 function validateRelationship(context: Context, familyId: string, input: RelationshipInput): void {
@@ -44,10 +44,10 @@ export function createRelationship(
   const coupleStatus = type === 'partner' ? (input.coupleStatus ?? 'partnered') : null;
   const relationship = { id: randomUUID(), type, fromPersonId, toPersonId, coupleStatus };
   const createdAt = getTimestamp(context.clock);
-  insertEndorsedEdges(context, { familyId, endorserIds: [userId, input.acceptedBy ?? userId] }, () => {
-    insertRelationship(context.database, { ...relationship, familyId, createdBy: userId, createdAt });
-    return [relationship];
-  });
+  const endorserIds = [userId, input.acceptedBy ?? userId];
+  const ignoreUnendorsedEdges = prepareEndorsement(context, { familyId, endorserIds });
+  insertRelationship(context.database, { ...relationship, familyId, createdBy: userId, createdAt });
+  ignoreUnendorsedEdges([relationship]);
   emitPeopleChanged(context, familyId);
   return relationship;
 }

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { splitIntoChunks } from '../../collections.js';
+import type { ImportRecord } from '../../db/repositories/gedcomImports.js';
+import type { RelationshipRow } from '../../db/repositories/relationships.js';
+import { ApiError, createInvalidInputError, createNotFoundError } from '../../errors.js';
+import { defineWorkerTask } from '../../gateways/workerPool.js';
+import type { GedcomMatch } from '../../schemas/gedcom.js';
+import { parseJsonBytes, type TreeRows } from '../people/treeJson.js';
+import { findCycleEdges } from './cycles.js';
+import type { GedcomContent } from './types.js';
+
+export interface CommitPlan {
+  addedPersonCount: number;
+  /** JSON arrays of `ImportRecord`. */
+  recordBatches: string[];
+  /** JSON arrays of `RelationshipRow`. */
+  edgeBatches: string[];
+}
+
+const BATCH_SIZE = 100;
+
+/** Ids in ascending order fill the indexes page by page, which is much faster than at random. */
+function createSortedIds(count: number): string[] {
+  return Array.from({ length: count }, () => randomUUID()).sort();
+}
+
+/** Returns the matched person's id for each record index. */
+function validateMatches(tree: TreeRows, recordCount: number, matches: GedcomMatch[]): Map<number, string> {
+  const treeIds = new Set(tree.people.map((person) => person.id));
+  for (const { index, personId } of matches) {
+    if (!treeIds.has(personId)) throw createNotFoundError('person', personId);
+    if (index >= recordCount) throw createInvalidInputError(`index ${index} is past the file's ${recordCount} people.`);
+  }
+  const matchedIds = new Map(matches.map(({ index, personId }) => [index, personId]));
+  if (new Set(matchedIds.values()).size < matches.length) {
+    throw createInvalidInputError('matches names an index or a personId twice.');
+  }
+  return matchedIds;
+}
+
+function getEdgeKey({ type, fromPersonId, toPersonId }: RelationshipRow): string {
+  const ends = [fromPersonId, toPersonId];
+  return `${type} ${(type === 'partner' ? ends.sort() : ends).join(' ')}`;
+}
+
+/** Leaves out the edges that the tree has. Each graph is acyclic, but matched people can join them into a cycle. */
+function selectNewEdges(fileEdges: RelationshipRow[], treeEdges: RelationshipRow[]): RelationshipRow[] {
+  const treeKeys = new Set(treeEdges.map(getEdgeKey));
+  const newEdges = fileEdges.filter((edge) => !treeKeys.has(getEdgeKey(edge)));
+  const parentEdges = [...treeEdges, ...newEdges]
+    .filter((edge) => edge.type === 'parent')
+    .map((edge) => ({ from: edge.fromPersonId, to: edge.toPersonId }));
+  if (findCycleEdges(parentEdges).size > 0) {
+    throw new ApiError(409, 'GEDCOM_MATCH_CYCLE', 'With these matches a person would be their own ancestor.');
+  }
+  return newEdges;
+}
+
+function formatBatches(rows: object[]): string[] {
+  return splitIntoChunks(rows, BATCH_SIZE).map((batch) => JSON.stringify(batch));
+}
+
+/** Checks the matches against the tree, and lists the rows that the commit inserts. */
+export function planCommit(input: { contentJson: string; treeJson: Uint8Array; matches: GedcomMatch[] }): CommitPlan {
+  const { people, edges }: GedcomContent = JSON.parse(input.contentJson);
+  const tree = parseJsonBytes<TreeRows>(input.treeJson);
+  const matchedIds = validateMatches(tree, people.length, input.matches);
+
+  const personIds = createSortedIds(people.length).map((newId, index) => matchedIds.get(index) ?? newId);
+  const records = people.map((person, index): ImportRecord => {
+    return { ...person, personId: personIds[index] as string, isAdded: !matchedIds.has(index) };
+  });
+  const edgeIds = createSortedIds(edges.length);
+  const fileEdges = edges.map(({ type, from, to, coupleStatus }, index) => ({
+    id: edgeIds[index] as string,
+    type,
+    fromPersonId: personIds[from] as string,
+    toPersonId: personIds[to] as string,
+    coupleStatus,
+  }));
+  return {
+    addedPersonCount: people.length - matchedIds.size,
+    recordBatches: formatBatches(records),
+    edgeBatches: formatBatches(selectNewEdges(fileEdges, tree.relationships)),
+  };
+}
+
+export const planCommitTask = defineWorkerTask(import.meta.url, planCommit);

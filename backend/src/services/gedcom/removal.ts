@@ -1,0 +1,51 @@
+import type { Context } from '../../context.js';
+import type { Database } from '../../db/database.js';
+import {
+  deleteImport,
+  deleteImportChange,
+  deleteImportedRelationships,
+  deleteImportRecords,
+  listImportChanges,
+  listUnchangedPlaceholderIds,
+  type ImportChange,
+} from '../../db/repositories/gedcomImports.js';
+import { deletePeople } from '../../db/repositories/people.js';
+import { listPeopleWithContent } from '../../db/repositories/personReferences.js';
+import { repeatUntilUnchanged, runInTimeSlices, type Steps } from '../../db/timeSlices.js';
+import { defineJob } from '../../jobs/definitions.js';
+
+/** Finishes an undo, or rolls back a commit that was interrupted. */
+export const settleImportsJob = defineJob<{ familyId: string }>('gedcom.settleImports');
+
+const RELATIONSHIPS_PER_STEP = 100;
+const PEOPLE_PER_STEP = 25;
+
+/** Keeps the people that the family has since built on. Returns the number of records handled. */
+function removeImportedPeople(database: Database, importId: string): number {
+  const records = deleteImportRecords(database, { importId, rowLimit: PEOPLE_PER_STEP });
+  const addedIds = records.filter((record) => record.isAdded).map((record) => record.personId);
+  const personIds = listUnchangedPlaceholderIds(database, addedIds);
+  const keptIds = listPeopleWithContent(database, personIds);
+  deletePeople(
+    database,
+    personIds.filter((id) => !keptIds.has(id)),
+  );
+  return records.length;
+}
+
+/** An import whose commit is rolled back is a preview again. */
+function* removeImportedRows(database: Database, { importId, kind }: ImportChange): Steps {
+  yield* repeatUntilUnchanged(() =>
+    deleteImportedRelationships(database, { importId, rowLimit: RELATIONSHIPS_PER_STEP }),
+  );
+  yield* repeatUntilUnchanged(() => removeImportedPeople(database, importId));
+  if (kind === 'undo') deleteImport(database, importId);
+  else deleteImportChange(database, importId);
+}
+
+/** The caller holds the tree lock, so no commit is running. */
+export async function settleImportChanges({ database }: Context, familyId: string): Promise<void> {
+  for (const change of listImportChanges(database, familyId)) {
+    await runInTimeSlices(database, removeImportedRows(database, change));
+  }
+}
