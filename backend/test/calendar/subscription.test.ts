@@ -31,6 +31,13 @@ describe('the calendar subscription', () => {
     expect((await readFeedEvents(app, ann))[0].summary).toBe(title);
   });
 
+  it('lets no carriage return in a title start a line', async () => {
+    const { app, ann } = await createTestFamily();
+    await createEvent(ann, { title: 'Lunch\rSTATUS:CANCELLED' });
+
+    expect((await app.anonymous.get(await createFeedPath(ann))).body).not.toMatch(/\r(?!\n)/);
+  });
+
   it('gives a timed event its instant', async () => {
     const { app, ann } = await createTestFamily();
     await createEvent(ann, { timeZone: 'America/Toronto' });

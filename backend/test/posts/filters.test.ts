@@ -46,6 +46,19 @@ describe('feed filters', () => {
     expect(await listFeedTexts(ann, '/on-this-day')).toEqual(['2026-06-01T11:00Z', '2025-05-31T12:00Z']);
   });
 
+  it('shares the ten posts of this day among the earlier years', async () => {
+    const { app, ann } = await createTestFamily();
+    for (const [year, postCount] of Object.entries({ 2027: 1, 2028: 8, 2029: 8 })) {
+      await app.setTime(`${year}-06-01T12:00:00.000Z`);
+      for (let count = 0; count < postCount; count++) await publishPost(ann, { text: year });
+    }
+
+    await app.setTime('2030-06-01T12:00:00.000Z');
+
+    const expected = [...Array(4).fill('2029'), ...Array(5).fill('2028'), '2027'];
+    expect(await listFeedTexts(ann, '/on-this-day')).toEqual(expected);
+  });
+
   it('leaves a hidden post out of this day', async () => {
     const { app, ann, ben } = await createTestFamily();
     await publishPost(ann, { audience: 'selected' });

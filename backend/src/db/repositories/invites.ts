@@ -9,12 +9,14 @@ export interface InviteRow {
   email: string | null;
   relationType: RelationType;
   relatedPersonId: string;
+  relatedPersonName: string;
   status: 'pending' | 'accepted' | 'revoked';
   expiresAt: string;
 }
 
 const SELECT_INVITES = `SELECT id, family_id AS familyId, inviter_id AS inviterId, email, relation_type AS relationType,
-  related_person_id AS relatedPersonId, status, expires_at AS expiresAt FROM invites`;
+  related_person_id AS relatedPersonId, (SELECT name FROM people WHERE people.id = related_person_id) AS relatedPersonName,
+  status, expires_at AS expiresAt FROM invites`;
 
 export function findInvite(database: Database, id: string): InviteRow | undefined {
   return database.get(`${SELECT_INVITES} WHERE id = :id`, { id });

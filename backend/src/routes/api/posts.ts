@@ -8,8 +8,9 @@ import {
   postQuerySchema,
   postSchema,
 } from '../../schemas/posts.js';
-import { getPost, listPosts, listPostsOnThisDay } from '../../services/posts/feed.js';
+import { getPost, listPosts } from '../../services/posts/feed.js';
 import { likePost, unlikePost } from '../../services/posts/likes.js';
+import { listPostsOnThisDay } from '../../services/posts/onThisDay.js';
 import { createPost, deletePost, updatePost } from '../../services/posts/posts.js';
 
 const postRoutes: FastifyPluginAsyncZod = async (app) => {

@@ -8,6 +8,7 @@ import { ApiError } from '../../errors.js';
 // A "date" here is the text YYYY-MM-DD, in no time zone.
 
 const CACHED_ZONE_COUNT = 500;
+const CACHED_INSTANT_COUNT = 5000;
 
 // Constructing a formatter costs about a hundred times more than using one.
 const dateFormats = new LRUCache<string, Intl.DateTimeFormat>({
@@ -25,9 +26,15 @@ export function resolveLocalTime(localTime: string, timeZone: string): string {
   return new Date(Temporal.PlainDateTime.from(localTime).toZonedDateTime(timeZone).epochMilliseconds).toISOString();
 }
 
+// Families ask for the same few day and month boundaries, and Temporal is slow to resolve one.
+const instants = new LRUCache<string, string>({
+  max: CACHED_INSTANT_COUNT,
+  memoMethod: (key) => resolveLocalTime(...(key.split(' ') as [localTime: string, timeZone: string])),
+});
+
 /** The instant of a whole hour, midnight by default, on `date` in `timeZone`. */
 export function toInstantInZone(date: string, timeZone: string, hour = 0): string {
-  return resolveLocalTime(`${date}T${String(hour).padStart(2, '0')}:00`, timeZone);
+  return instants.memo(`${date}T${String(hour).padStart(2, '0')}:00 ${timeZone}`);
 }
 
 export function addDays(date: string, dayCount: number): string {

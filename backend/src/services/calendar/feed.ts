@@ -1,4 +1,4 @@
-import ical, { ICalEventRepeatingFreq, ICalEventStatus, type ICalEventData } from 'ical-generator';
+import ICAL from 'ical.js';
 import type { Context } from '../../context.js';
 import { listCalendarPeople } from '../../db/repositories/calendar.js';
 import { listVisibleEvents, type EventRow } from '../../db/repositories/events.js';
@@ -7,8 +7,11 @@ import { listVisibleTrips, type TripRow } from '../../db/repositories/trips.js';
 import { LEAP_DAY, listAnniversaries, type Anniversary } from './anniversaries.js';
 import { addDays, toDateInZone } from './dates.js';
 
+/** A property in jCal (RFC 7265), the form that ical.js writes as iCalendar text. */
+type Property = [name: string, parameters: object, type: string, value: unknown];
+
 const HISTORY_DAYS = 366;
-const REFRESH_INTERVAL_SECONDS = 3600;
+const REFRESH_INTERVAL = 'PT1H';
 const LAST_DATE = '9999-12-31';
 /** Starts a series whose year is unknown, or earlier than calendar apps accept. It is a leap year. */
 const EARLIEST_SERIES_YEAR = 2000;
@@ -19,52 +22,75 @@ const ANNIVERSARY_TITLES: Record<Anniversary['kind'], (name: string) => string> 
   deathAnniversary: (name) => `Remembering ${name}`,
 };
 
-/** The library writes a Date's UTC fields, and DTEND is exclusive. */
-function toAllDaySpan({ startDate, endDate }: { startDate: string; endDate: string }): ICalEventData {
-  return { allDay: true, start: new Date(startDate), end: new Date(addDays(endDate, 1)) };
+/** The library escapes a line feed, but not a carriage return. */
+function toText(name: string, text: string): Property {
+  return [name, {}, 'text', text.replace(/\r\n?/g, '\n')];
 }
 
-function toAnniversaryData({ kind, person, monthDay, firstYear = 0 }: Anniversary): ICalEventData {
+function toDateTime(name: string, instant: string): Property {
+  return [name, {}, 'date-time', instant.replace(/\.\d+/, '')];
+}
+
+/** DTEND is exclusive. */
+function toAllDaySpan({ startDate, endDate }: { startDate: string; endDate: string }): Property[] {
+  return [
+    ['dtstart', {}, 'date', startDate],
+    ['dtend', {}, 'date', addDays(endDate, 1)],
+    ['x-microsoft-cdo-alldayevent', {}, 'unknown', 'TRUE'],
+  ];
+}
+
+function toAnniversaryProperties({ kind, person, monthDay, firstYear = 0 }: Anniversary): Property[] {
   const date = `${Math.max(firstYear, EARLIEST_SERIES_YEAR)}-${monthDay}`;
   // A plain yearly rule skips 29 February in common years; "the last day of February" does not.
-  const leapDayRule = monthDay === LEAP_DAY ? { byMonth: 2, byMonthDay: -1 } : {};
-  return {
+  const leapDayRule = monthDay === LEAP_DAY ? { bymonth: 2, bymonthday: -1 } : {};
+  return [
+    toText('uid', `${kind}-${person.id}`),
+    toText('summary', ANNIVERSARY_TITLES[kind](person.name)),
     ...toAllDaySpan({ startDate: date, endDate: date }),
-    id: `${kind}-${person.id}`,
-    summary: ANNIVERSARY_TITLES[kind](person.name),
-    repeating: { freq: ICalEventRepeatingFreq.YEARLY, ...leapDayRule },
-  };
+    ['rrule', {}, 'recur', { freq: 'YEARLY', ...leapDayRule }],
+  ];
 }
 
-function toEventData(event: EventRow): ICalEventData {
-  return {
-    ...(event.isAllDay ? toAllDaySpan(event) : { start: new Date(event.startsAt), end: new Date(event.endsAt) }),
-    id: event.id,
-    summary: event.title,
-    location: event.place || null,
-    description: event.notes || null,
-    status: event.isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-  };
+function toEventProperties(event: EventRow): Property[] {
+  return [
+    toText('uid', event.id),
+    toText('summary', event.title),
+    ...(event.isAllDay
+      ? toAllDaySpan(event)
+      : [toDateTime('dtstart', event.startsAt), toDateTime('dtend', event.endsAt)]),
+    ...(event.place ? [toText('location', event.place)] : []),
+    ...(event.notes ? [toText('description', event.notes)] : []),
+    toText('status', event.isCancelled ? 'CANCELLED' : 'CONFIRMED'),
+  ];
 }
 
-function toTripData(trip: TripRow): ICalEventData {
-  return { ...toAllDaySpan(trip), id: trip.id, summary: trip.title };
+function toTripProperties(trip: TripRow): Property[] {
+  return [toText('uid', trip.id), toText('summary', trip.title), ...toAllDaySpan(trip)];
+}
+
+function toCalendarProperties(familyName: string): Property[] {
+  // The library does not know these properties, so it writes their values without escaping.
+  const name = familyName.replace(/\s+/g, ' ');
+  return [
+    toText('version', '2.0'),
+    toText('prodid', '-//Linden//Family calendar//EN'),
+    ['name', {}, 'unknown', name],
+    ['x-wr-calname', {}, 'unknown', name],
+    ['refresh-interval', {}, 'duration', REFRESH_INTERVAL],
+    ['x-published-ttl', {}, 'unknown', REFRESH_INTERVAL],
+  ];
 }
 
 /** The member's calendar as iCalendar text: anniversaries, and events and trips from a year ago onwards. */
 export function renderCalendarFeed({ database, clock }: Context, { userId, familyId }: Member): string {
-  const stamp = clock.now();
-  const range = { viewerId: userId, familyId, from: addDays(toDateInZone(stamp, 'UTC'), -HISTORY_DAYS), to: LAST_DATE };
-  const entries = [
-    ...listAnniversaries(listCalendarPeople(database, familyId)).map(toAnniversaryData),
-    ...listVisibleEvents(database, range).map(toEventData),
-    ...listVisibleTrips(database, range).map(toTripData),
-  ];
-  return ical({
-    // The library escapes the text of events, but writes the calendar's name as it is.
-    name: findFamily(database, familyId)?.name.replace(/\s+/g, ' '),
-    prodId: { company: 'Linden', product: 'Family calendar' },
-    ttl: REFRESH_INTERVAL_SECONDS,
-    events: entries.map((entry) => ({ ...entry, stamp })),
-  }).toString();
+  const now = clock.now();
+  const range = { viewerId: userId, familyId, from: addDays(toDateInZone(now, 'UTC'), -HISTORY_DAYS), to: LAST_DATE };
+  const stamp = toDateTime('dtstamp', now.toISOString());
+  const components = [
+    ...listAnniversaries(listCalendarPeople(database, familyId)).map(toAnniversaryProperties),
+    ...listVisibleEvents(database, range).map(toEventProperties),
+    ...listVisibleTrips(database, range).map(toTripProperties),
+  ].map((properties) => ['vevent', [...properties, stamp], []]);
+  return ICAL.stringify(['vcalendar', toCalendarProperties(findFamily(database, familyId)?.name ?? ''), components]);
 }

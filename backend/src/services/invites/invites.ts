@@ -41,7 +41,6 @@ function createValidity(context: Context, id: string): { id: string; tokenHash: 
 function presentInvite(context: Context, row: InviteRow): Invite {
   return {
     ...row,
-    relatedPersonName: requireFamilyPerson(context, row.familyId, row.relatedPersonId).name,
     status: row.expiresAt > getTimestamp(context.clock) ? 'pending' : 'expired',
     url: `${context.config.publicUrl}/invite/${deriveToken(context, row.id)}`,
   };
@@ -118,6 +117,7 @@ export function createInvite(context: Context, userId: string, familyId: string,
     email: input.email ?? null,
     relationType: input.relationType,
     relatedPersonId: relatedPerson.id,
+    relatedPersonName: relatedPerson.name,
     status: 'pending' as const,
     createdAt: getTimestamp(context.clock),
   };

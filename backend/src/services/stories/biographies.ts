@@ -1,3 +1,4 @@
+import { groupBy } from '../../collections.js';
 import type { Context } from '../../context.js';
 import { canView } from '../../db/access/index.js';
 import {
@@ -112,11 +113,11 @@ export function listBiographies(context: Context, userId: string, familyId: stri
   const subjects = listVisibleSubjects(context.database, { viewerId: userId, familyId });
   const personIds = subjects.map((subject) => subject.personId);
   const getPerson = loadPeople(context, member, personIds);
-  const chapters = listChapters(context.database, personIds);
+  const chapters = groupBy(listChapters(context.database, personIds), (chapter) => chapter.personId);
   return subjects.map(({ personId, answerCount }) => ({
     id: personId,
     person: getPerson(personId),
-    status: getBiographyStatus(chapters.filter((chapter) => chapter.personId === personId)),
+    status: getBiographyStatus(chapters.get(personId) ?? []),
     answerCount,
   }));
 }

@@ -1,13 +1,8 @@
+import { splitIntoChunks } from '../../collections.js';
 import type { AlbumPage, NotePage, PhotoPage } from '../../schemas/albums.js';
 
 export type PhotoItem = PhotoPage['items'][number];
 export type NoteItem = NotePage['items'][number];
-
-function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_chunk, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}
 
 export function createPhotoPages(title: string, items: PhotoItem[], itemsPerPage: number): AlbumPage[] {
   return splitIntoChunks(items, itemsPerPage).map((chunk) => ({ layout: 'photos', title, items: chunk }));
@@ -23,6 +18,7 @@ export function createNote(id: string, content: Partial<NoteItem>): NoteItem {
 
 /** Cuts text to at most `maxLength` code points, at the end of a word if it has one. */
 export function createExcerpt(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
   const characters = [...text];
   if (characters.length <= maxLength) return text;
   return `${characters
