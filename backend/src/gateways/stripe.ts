@@ -2,14 +2,15 @@ import Stripe from 'stripe';
 import { createInvalidInputError } from '../errors.js';
 import { CURRENCY, type PaymentGateway } from './payments.js';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+// Both attempts end before the app's own timeout of 30 seconds, so the buyer is told what failed.
+const REQUEST_OPTIONS = { timeout: 10_000, maxNetworkRetries: 1 };
 
 export function createStripeGateway(
   secretKey: string,
   webhookSecret: string,
   clientOptions: Stripe.StripeConfig = {},
 ): PaymentGateway {
-  const stripe = new Stripe(secretKey, { timeout: REQUEST_TIMEOUT_MS, telemetry: false, ...clientOptions });
+  const stripe = new Stripe(secretKey, { ...REQUEST_OPTIONS, telemetry: false, ...clientOptions });
 
   function verifyEvent(body: Buffer, signature: string): Stripe.Event {
     try {

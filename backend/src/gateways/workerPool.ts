@@ -40,6 +40,7 @@ export function createWorkerPool(entryUrl = new URL('./workerEntry.js', import.m
       input: Input,
     ): Promise<Awaited<Output>> {
       const outcome = await pool.run({ moduleUrl, exportName, input });
+      if ('failure' in outcome) throw Object.assign(outcome.failure, { code: outcome.code });
       if ('refusal' in outcome) {
         throw new ApiError(outcome.refusal.statusCode, outcome.refusal.code, outcome.refusal.message);
       }

@@ -8,9 +8,10 @@ const WEBHOOK_SECRET = 'whsec_test';
 const RECEIPT_URL = 'https://pay.stripe.test/receipts/1';
 
 /** An order on a server whose real Stripe adapter talks to a mock. `stripe` is the mock's state. */
-async function createStripeOrder() {
-  const stripe = { session: { id: 'cs_1', url: 'https://checkout.stripe.test/cs_1' }, failure: null };
+async function createStripeOrder(clientOptions = {}) {
+  const stripe = { session: { id: 'cs_1', url: 'https://checkout.stripe.test/cs_1' }, failure: null, isSilent: false };
   const { port, requests } = await startMockServer(({ url, body }) => {
+    if (stripe.isSilent) return new Promise(() => undefined);
     if (stripe.failure)
       return { status: 400, json: { error: { type: 'invalid_request_error', code: stripe.failure } } };
     if (url === '/v1/refunds') return { json: { id: 're_1' } };
@@ -27,7 +28,12 @@ async function createStripeOrder() {
     return { json: stripe.session };
   });
   const shop = await createUnpaidOrder();
-  const gateway = createStripeGateway('sk_test_1', WEBHOOK_SECRET, { host: '127.0.0.1', port, protocol: 'http' });
+  const gateway = createStripeGateway('sk_test_1', WEBHOOK_SECRET, {
+    host: '127.0.0.1',
+    port,
+    protocol: 'http',
+    ...clientOptions,
+  });
   shop.app.context.commerce.payments = gateway;
 
   function sendEvent(type, secret = WEBHOOK_SECRET) {
@@ -123,6 +129,16 @@ describe('the Stripe adapter', () => {
     stripe.failure = 'charge_already_refunded';
 
     await expect(gateway.refundCharge('ch_1')).resolves.toBeUndefined();
+  });
+
+  it('answers PAYMENT_UNAVAILABLE when the processor times out, and leaves the order unpaid', async () => {
+    const { app, ann, orderPath, stripe, getOrder } = await createStripeOrder({ timeout: 50 });
+    app.server.log.level = 'silent';
+    stripe.isSilent = true;
+
+    const { body } = await ann.post(`${orderPath}/checkout`);
+
+    expect([body.code, (await getOrder()).status]).toEqual(['PAYMENT_UNAVAILABLE', 'unpaid']);
   });
 
   it('uses a new idempotency key after a failure', async () => {

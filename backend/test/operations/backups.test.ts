@@ -1,4 +1,4 @@
-import { cpSync, existsSync, readdirSync, statSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { DEMO_PASSWORD } from '../../dev/demo/logins.js';
@@ -62,6 +62,16 @@ describe('backups', () => {
     const [, secondPath] = await createDailyBackups(app, 2);
 
     expect(statSync(createDiskMediaStorage(secondPath).getPath(mediaId, 'full')).nlink).toBe(2);
+  });
+
+  it('remove what a killed backup left two days before', async () => {
+    const app = await createTestApp();
+    const config = createBackupConfig(app.dataDirectory);
+    mkdirSync(join(config.backupDirectory, 'unfinished-2027-01-01T03-00-00-000Z'));
+
+    await createBackup(app.database, config, new Date('2027-01-03T03:00:00Z'));
+
+    expect(readdirSync(config.backupDirectory)).toEqual(['2027-01-03T03-00-00-000Z']);
   });
 
   it('are not restored over existing data', async () => {

@@ -27,7 +27,7 @@ export async function postPhoto(app, member, post = {}, size = {}) {
   return { mediaId, postId: body.id };
 }
 
-/** An HTTP server on loopback that records its requests. `respond` returns `{ status?, json }`. */
+/** An HTTP server on loopback that records its requests. `respond` returns or resolves to `{ status?, json }`. */
 export async function startMockServer(respond) {
   const requests = [];
   const server = createServer(async (request, response) => {
@@ -38,7 +38,7 @@ export async function startMockServer(respond) {
       body: await text(request),
     };
     requests.push(recordedRequest);
-    const { status = 200, json } = respond(recordedRequest);
+    const { status = 200, json } = await respond(recordedRequest);
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(json));
   });
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));

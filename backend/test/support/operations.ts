@@ -50,9 +50,13 @@ export function findIdTable(name) {
   return ID_TABLES.find(([pattern]) => pattern.test(name))?.[1] ?? conventionalTable;
 }
 
+export function resolveSchema(schema) {
+  return schema.$ref ? document.components.schemas[schema.$ref.split('/').at(-1)] : schema;
+}
+
 /** A value that the schema accepts. `findId(table)` supplies ids; of the optional fields, only ids are filled. */
 export function buildExample(schema, name, findId) {
-  if (schema.$ref) return buildExample(document.components.schemas[schema.$ref.split('/').at(-1)], name, findId);
+  if (schema.$ref) return buildExample(resolveSchema(schema), name, findId);
   if (schema.anyOf || schema.oneOf) return buildExample((schema.anyOf ?? schema.oneOf)[0], name, findId);
   if (schema.allOf && !schema.type)
     return Object.assign({}, ...schema.allOf.map((part) => buildExample(part, name, findId)));

@@ -11,6 +11,7 @@ import { LIMITS } from '../../limits.js';
 import { renderArchivePage } from '../../pages/archive.js';
 import { requireUser } from '../accounts/accounts.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
+import { writeDirectory } from '../media/files.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { expireArchiveJob } from './archives.js';
 import { listSectionContents, type ArchiveFile, type SectionContents } from './contents.js';
@@ -71,7 +72,6 @@ async function writeParts(context: Context, { id, ownerId }: ArchiveRow): Promis
     files.reduce((sum, file) => sum + file.bytes, 1),
   );
 
-  await context.mediaStorage.createDirectory(id);
   const partSizes = [];
   for (const [index, partFiles] of parts.entries()) {
     const fileEntries = partFiles.map(({ path, read }) => ({ path, content: read(), isCompressible: false }));
@@ -104,7 +104,9 @@ export async function buildArchive(context: Context, archiveId: string): Promise
   const { database } = context;
   const archive = findArchive(database, archiveId);
   if (archive?.expiresAt === null) {
-    const partSizes = JSON.stringify(await writeParts(context, archive));
+    const partSizes = JSON.stringify(
+      await writeDirectory(context.mediaStorage, archiveId, () => writeParts(context, archive)),
+    );
     const expiresAt = getTimestamp(context.clock, LIMITS.archiveLifetimeDays * DAY_MS);
     database.transaction(() => {
       if (!markArchiveReady(database, { id: archiveId, partSizes, expiresAt })) return;

@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import { findOrder, updateOrder, type OrderRow } from '../../db/repositories/keepsakes.js';
 import { findMedia } from '../../db/repositories/media.js';
 import { ApiError } from '../../errors.js';
-import { syncDirectory } from '../media/files.js';
+import { writeDirectory } from '../media/files.js';
 import type { PdfDocument } from '../pdf/documents.js';
 import { listPhotoIds } from '../pdf/photoPlacements.js';
 import { renderPdf } from '../pdf/renderPdf.js';
@@ -23,9 +23,7 @@ export async function renderPrintFile(context: Context, orderId: string, documen
   if (listPhotoIds(document).some((mediaId) => !findMedia(database, mediaId))) return withdrawOrder(context, order);
 
   const pdf = await renderPdf(context, document, 'print');
-  const directory = await mediaStorage.createDirectory(orderId);
-  await writeFile(mediaStorage.getPath(orderId, PRINT_FILE_NAME), pdf);
-  await syncDirectory(mediaStorage, directory);
+  await writeDirectory(mediaStorage, orderId, () => writeFile(mediaStorage.getPath(orderId, PRINT_FILE_NAME), pdf));
 
   // The order may have been paid, cancelled or deleted during the rendering.
   const latest = findOrder(database, orderId);

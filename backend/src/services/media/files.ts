@@ -46,13 +46,30 @@ export function writeMediaFile(directory: string, fileName: MediaVariant | 'anim
   return writeFile(join(directory, fileName), data);
 }
 
-async function syncPath(path: string): Promise<void> {
+export async function syncPath(path: string): Promise<void> {
   const handle = await open(path, 'r');
   await handle.sync().finally(() => handle.close());
 }
 
 /** Flushes a media directory's files, and the entries that lead to them, so that they survive a power cut. */
-export async function syncDirectory({ rootDirectory }: MediaStorage, directory: string): Promise<void> {
+async function syncDirectory({ rootDirectory }: MediaStorage, directory: string): Promise<void> {
   const filePaths = (await readdir(directory)).map((fileName) => join(directory, fileName));
   await Promise.all([...filePaths, directory, dirname(directory), rootDirectory].map(syncPath));
+}
+
+/** Has `writeFiles` fill the storage directory of `id`, and flushes it. A failure leaves no file behind. */
+export async function writeDirectory<Result>(
+  mediaStorage: MediaStorage,
+  id: string,
+  writeFiles: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  try {
+    const directory = await mediaStorage.createDirectory(id);
+    const result = await writeFiles(directory);
+    await syncDirectory(mediaStorage, directory);
+    return result;
+  } catch (error) {
+    await mediaStorage.remove(id);
+    throw error;
+  }
 }

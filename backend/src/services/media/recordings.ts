@@ -1,10 +1,9 @@
-import { stat } from 'node:fs/promises';
+import { open, stat, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import {
   ADTS,
   Conversion,
   FilePathSource,
-  FilePathTarget,
   Input,
   MATROSKA,
   MP3,
@@ -13,8 +12,10 @@ import {
   OGG,
   Output,
   QTFF,
+  StreamTarget,
   WEBM,
   type InputTrack,
+  type StreamTargetChunk,
 } from 'mediabunny';
 import { ApiError } from '../../errors.js';
 import { defineWorkerTask } from '../../gateways/workerPool.js';
@@ -51,11 +52,21 @@ async function requireMainTrack(input: Input, { kind, codecs, mimeType }: RemuxR
   return track;
 }
 
+/** The library's FilePathTarget ignores a short write, which is how a disk that is filling up first answers. */
+function createFileTarget(file: FileHandle): StreamTarget {
+  async function write({ data, position }: StreamTargetChunk): Promise<void> {
+    for (let offset = 0; offset < data.length;) {
+      offset += (await file.write(data, offset, data.length - offset, position + offset)).bytesWritten;
+    }
+  }
+  return new StreamTarget(new WritableStream({ write }), { chunked: true });
+}
+
 /** Copies the picture and the sound, and no tag or timed metadata track: those hold the location. */
-async function copyTracks(input: Input, kind: RemuxRequest['kind'], outputPath: string): Promise<void> {
+async function copyTracks(input: Input, kind: RemuxRequest['kind'], outputFile: FileHandle): Promise<void> {
   const output = new Output({
     format: new Mp4OutputFormat({ fastStart: false }),
-    target: new FilePathTarget(outputPath),
+    target: createFileTarget(outputFile),
   });
   const conversion = await Conversion.init({
     input,
@@ -82,7 +93,8 @@ async function measureDuration(path: string): Promise<number> {
 async function remuxInput(input: Input, request: RemuxRequest): Promise<ProcessedMedia> {
   const track = await requireMainTrack(input, request);
   const outputPath = join(request.outputDirectory, 'full');
-  await copyTracks(input, request.kind, outputPath);
+  const outputFile = await open(outputPath, 'w');
+  await copyTracks(input, request.kind, outputFile).finally(() => outputFile.close());
 
   const durationSec = await measureDuration(outputPath);
   const declaredEndSec = (await track.getDurationFromMetadata()) ?? 0;

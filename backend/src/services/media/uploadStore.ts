@@ -1,4 +1,7 @@
+import { createWriteStream } from 'node:fs';
 import { rm, stat } from 'node:fs/promises';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { FileStore } from '@tus/file-store';
 import { Upload } from '@tus/server';
 import type { Context } from '../../context.js';
@@ -25,6 +28,13 @@ export class UploadStore extends FileStore {
   requireOwnUpload(userId: string, id: string): void {
     const media = findMedia(this.context.database, id);
     if (media?.ownerId !== userId || media.state === 'detached') throw createNotFoundError('upload', id);
+  }
+
+  /** Returns the new offset. FileStore's own method hides why a write failed, such as a full disk. */
+  override async write(body: Readable, id: string, offset: number): Promise<number> {
+    const file = createWriteStream(getUploadPath(this.context, id), { flags: 'r+', start: offset });
+    await pipeline(body, file);
+    return offset + file.bytesWritten;
   }
 
   /** Processes a fully received file. Concurrent calls share one run. */

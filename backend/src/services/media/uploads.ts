@@ -12,7 +12,7 @@ import { assertCanUploadToVault } from '../vault/uploads.js';
 import { removeMedia } from './cleanup.js';
 import { processDocument } from './documents.js';
 import { runDecoder } from './errors.js';
-import { syncDirectory, type ProcessedMedia, type ProcessingRequest } from './files.js';
+import { writeDirectory, type ProcessedMedia, type ProcessingRequest } from './files.js';
 import { processPhoto } from './photos.js';
 import { remuxRecordingTask, VIDEO_CODECS } from './recordings.js';
 
@@ -73,16 +73,16 @@ export function getUploadPath({ mediaStorage }: Context, mediaId: string): strin
 
 /**
  * Turns the received file into stored variants, after which the media id can be attached. A refused
- * file is removed together with its row; after any other failure the call can be repeated.
+ * file is removed together with its row; any other failure leaves no variant, and the call can be repeated.
  */
 export async function finishUpload(context: Context, mediaId: string, sourcePath: string): Promise<void> {
   const media = findMedia(context.database, mediaId);
   if (media?.state !== 'uploading') throw createNotFoundError('upload', mediaId);
-  const outputDirectory = await context.mediaStorage.createDirectory(mediaId);
   try {
     const mimeType = (await runDecoder(() => fileTypeFromFile(sourcePath)))?.mime;
-    const properties = await processFile(context, media, { sourcePath, mimeType, outputDirectory });
-    await syncDirectory(context.mediaStorage, outputDirectory);
+    const properties = await writeDirectory(context.mediaStorage, mediaId, (outputDirectory) =>
+      processFile(context, media, { sourcePath, mimeType, outputDirectory }),
+    );
     const defaults = { width: null, height: null, thumbhash: null, durationSec: null, takenAt: null };
     markMediaUploaded(context.database, { id: mediaId, ...defaults, ...properties });
   } catch (error) {

@@ -1,8 +1,10 @@
 import { existsSync } from 'node:fs';
-import { copyFile, cp, link, mkdir, opendir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { copyFile, link, mkdir, opendir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
+import { DAY_MS } from '../../clock.js';
 import type { ProductionConfig } from '../../config.js';
 import type { Database } from '../../db/database.js';
+import { syncPath } from '../media/files.js';
 
 export const DATABASE_FILE_NAME = 'linden.sqlite';
 
@@ -22,6 +24,11 @@ function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
   return undefined;
 }
 
+async function copyAndSync(sourcePath: string, targetPath: string): Promise<void> {
+  await copyFile(sourcePath, targetPath);
+  await syncPath(targetPath);
+}
+
 /** Media files never change once written, so an equal size means the same file. */
 async function copyMediaFile(sourcePath: string, targetPath: string, previousPath: string): Promise<void> {
   const [source, target, previous] = await Promise.all(
@@ -32,7 +39,7 @@ async function copyMediaFile(sourcePath: string, targetPath: string, previousPat
   await rm(targetPath, { force: true });
   // A hard link to the previous backup's copy takes no space.
   if (source.size === previous?.size) await link(previousPath, targetPath);
-  else await copyFile(sourcePath, targetPath).catch(ignoreMissingFile);
+  else await copyAndSync(sourcePath, targetPath).catch(ignoreMissingFile);
 }
 
 async function copyMedia(
@@ -49,12 +56,27 @@ async function copyMedia(
   }
 }
 
+function formatBackupName(time: Date): string {
+  return time.toISOString().replace(/[:.]/g, '-');
+}
+
+/** Removes what killed backups left. One from the last day may still be running, in another process. */
+async function removeAbandonedBackups(backupDirectory: string, now: Date): Promise<void> {
+  const oldestKeptName = `${UNFINISHED_NAME}-${formatBackupName(new Date(now.getTime() - DAY_MS))}`;
+  for (const name of await readdir(backupDirectory)) {
+    if (name.startsWith(`${UNFINISHED_NAME}-`) && name < oldestKeptName) {
+      await rm(join(backupDirectory, name), { recursive: true });
+    }
+  }
+}
+
 /** Backs up a running server, deletes the backups past the retention count, and returns the new one's path. */
 export async function createBackup(database: Database, config: BackupConfig, now: Date): Promise<string> {
   const { dataDirectory, backupDirectory } = config;
-  const name = now.toISOString().replace(/[:.]/g, '-');
+  const name = formatBackupName(now);
   const unfinishedDirectory = join(backupDirectory, `${UNFINISHED_NAME}-${name}`);
   await mkdir(unfinishedDirectory, { recursive: true, mode: 0o700 });
+  await removeAbandonedBackups(backupDirectory, now);
   const previousDirectory = join(backupDirectory, (await listBackupNames(backupDirectory)).at(-1) ?? UNFINISHED_NAME);
 
   try {
@@ -73,11 +95,20 @@ export async function createBackup(database: Database, config: BackupConfig, now
   return join(backupDirectory, name);
 }
 
+/** The database gets its name last, so that no server starts on a restore that was cut short. */
 export async function restoreBackup(backupPath: string, dataDirectory: string): Promise<void> {
   if (!existsSync(join(backupPath, DATABASE_FILE_NAME)))
     throw new Error(`"${backupPath}" is not a backup: it has no ${DATABASE_FILE_NAME}.`);
   await mkdir(dataDirectory, { recursive: true, mode: 0o700 });
   if ((await readdir(dataDirectory)).length > 0)
     throw new Error(`DATA_DIRECTORY "${dataDirectory}" is not empty. Stop the server and move it aside first.`);
-  await cp(backupPath, dataDirectory, { recursive: true });
+  const unfinishedPath = join(dataDirectory, UNFINISHED_NAME);
+  try {
+    await copyMedia(backupPath, dataDirectory, dataDirectory);
+    await copyAndSync(join(backupPath, DATABASE_FILE_NAME), unfinishedPath);
+    await rename(unfinishedPath, join(dataDirectory, DATABASE_FILE_NAME));
+  } catch (error) {
+    for (const name of await readdir(dataDirectory)) await rm(join(dataDirectory, name), { recursive: true });
+    throw error;
+  }
 }
