@@ -15,6 +15,8 @@ function injectRequest(app, member, method, url, payload?) {
 const countStoredPeople = (app, { familyId }) =>
   app.database.pluck('SELECT count(*) FROM people WHERE family_id = :familyId', { familyId })[0];
 
+const createQuietApp = () => createTestApp({ config: { logLevel: 'silent' } });
+
 /** Resolves between two transactions of the commit. */
 async function startCommit(app, member) {
   const { body: preview } = await previewFile(member, FILE);
@@ -32,7 +34,7 @@ function failNextWrite(app) {
 
 describe('an import of many transactions', () => {
   it('lets another family be served before it ends', async () => {
-    const app = await createTestApp();
+    const app = await createQuietApp();
     const [ann, outsider] = [await app.addMember('Ann'), await app.addMember('Outsider')];
     const { response } = await startCommit(app, ann);
 
@@ -46,7 +48,7 @@ describe('an import of many transactions', () => {
   });
 
   it('shows its family the whole tree to a request that arrives midway', async () => {
-    const app = await createTestApp();
+    const app = await createQuietApp();
     const ann = await app.addMember('Ann');
     await startCommit(app, ann);
 
@@ -57,7 +59,7 @@ describe('an import of many transactions', () => {
   });
 
   it('leaves the tree as it was if a write fails midway', async () => {
-    const app = await createTestApp();
+    const app = await createQuietApp();
     const ann = await app.addMember('Ann');
     const expected = await fetchTree(ann);
     const { response } = await startCommit(app, ann);
@@ -69,7 +71,7 @@ describe('an import of many transactions', () => {
   });
 
   it('can be committed again after a failure', async () => {
-    const app = await createTestApp();
+    const app = await createQuietApp();
     const ann = await app.addMember('Ann');
     const { response, commitPath } = await startCommit(app, ann);
     failNextWrite(app);
@@ -81,7 +83,7 @@ describe('an import of many transactions', () => {
   });
 
   it('is gone from search as soon as its undo is acknowledged', async () => {
-    const app = await createTestApp();
+    const app = await createQuietApp();
     const ann = await app.addMember('Ann');
     const { body } = await importFile(ann, FILE);
 
