@@ -44,7 +44,10 @@ const config: ExpoConfig = {
       'READ_MEDIA_VISUAL_USER_SELECTED',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
-    ].map((name) => `android.permission.${name}`),
+    ]
+      .map((name) => `android.permission.${name}`)
+      // expo-notifications brings in Firebase's push library, which the app does not use.
+      .concat('com.google.android.c2dm.permission.RECEIVE'),
     intentFilters: linkHost
       ? [
           {

@@ -52,7 +52,7 @@ export function createFakeServices() {
     sharing: { shareText: jest.fn(), shareDownload: jest.fn(), saveToLibrary: jest.fn(async () => true) },
     system: {
       openSettings: jest.fn(),
-      openUrl: jest.fn(),
+      openUrl: jest.fn(async () => undefined),
       lockOrientation: jest.fn(async () => undefined),
       authenticate: jest.fn(async () => false),
       deviceName: 'Test phone',

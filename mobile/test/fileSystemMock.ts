@@ -3,7 +3,7 @@ export const fileContents = new Map();
 
 const joinUri = (parts) => parts.map((part) => part.uri ?? part).join('/');
 
-export const Paths = { document: 'file:///document', cache: 'file:///cache' };
+export const Paths = { document: { uri: 'file:///document' }, cache: { uri: 'file:///cache' } };
 
 export class Directory {
   constructor(...parts) {
@@ -49,6 +49,9 @@ export class File {
   }
   async copy(target) {
     target.write(fileContents.get(this.uri));
+  }
+  async move(target) {
+    this.moveSync(target);
   }
   moveSync(target, options) {
     if (target.exists && !options?.overwrite) throw new Error(`"${target.uri}" exists.`);

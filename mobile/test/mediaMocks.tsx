@@ -4,14 +4,18 @@ import { View } from 'react-native';
 const GRANTED = { granted: true };
 
 /** Set `recordedUri` to `services.files.add(bytes)` before a test records audio or video. */
-export const mediaDevice = { recordedUri: null, recordedMillis: 3000 };
+export const mediaDevice = { recordedUri: null, recordedMillis: 3000, isRecording: true };
 
 function createRecorder() {
   return {
     uri: null,
     prepareToRecordAsync: async () => undefined,
     record: () => undefined,
-    getStatus: () => ({ durationMillis: mediaDevice.recordedMillis, metering: -20 }),
+    getStatus: () => ({
+      durationMillis: mediaDevice.recordedMillis,
+      isRecording: mediaDevice.isRecording,
+      metering: -20,
+    }),
     async stop() {
       this.uri = mediaDevice.recordedUri;
     },

@@ -14,6 +14,8 @@ export function useConnection(): void {
   useEffect(() => services.network.subscribe((value) => onlineManager.setOnline(value)), [services]);
 
   useEffect(() => {
+    // iOS can launch the app in the background, for its background task, and then reports no change.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     return () => subscription.remove();
   }, []);

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import type { Schemas } from '../api/types';
 import type { RootRoutes } from './routes';
 
@@ -32,8 +32,13 @@ export const DESTINATIONS: Record<Target['type'], (id: string) => Destination> =
 export function useOpenTarget(): (target: Target) => void {
   const navigation = useNavigation();
   return (target) =>
-    navigation.dispatch({
-      type: 'NAVIGATE',
-      payload: { ...DESTINATIONS[target.type](target.id), pop: target.type === 'family' },
+    navigation.dispatch(({ routes, index }) => {
+      const { name, params } = DESTINATIONS[target.type](target.id);
+      const currentRoute = routes[index];
+      // Navigating to the current screen's name would swap its content in place, and Back would skip it.
+      const isOtherContent =
+        currentRoute?.name === name && JSON.stringify(currentRoute.params) !== JSON.stringify(params);
+      if (isOtherContent && name !== 'Tabs') return StackActions.push(name, params);
+      return CommonActions.navigate(name, params, { pop: name === 'Tabs' });
     });
 }

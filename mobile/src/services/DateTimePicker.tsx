@@ -1,25 +1,42 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format, parse } from 'date-fns';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { DateTimePickerProps } from './types';
 
 const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
-/** A wheel in the page on iOS, and a dialog that closes after one choice on Android. */
-export function DateTimePicker({ label, mode, value, onChange, onClose }: DateTimePickerProps): ReactNode {
-  const pattern = VALUE_PATTERNS[mode];
+function WheelPicker({ label, mode, value, onChange }: DateTimePickerProps): ReactNode {
   return (
     <NativeDateTimePicker
       accessibilityLabel={label}
       mode={mode}
-      display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-      value={parse(value, pattern, new Date())}
-      onDismiss={onClose}
-      onValueChange={(_event, date) => {
-        if (Platform.OS === 'android') onClose();
-        onChange(format(date, pattern));
-      }}
+      display="spinner"
+      value={parse(value, VALUE_PATTERNS[mode], new Date())}
+      onValueChange={(_event, date) => onChange(format(date, VALUE_PATTERNS[mode]))}
     />
   );
 }
+
+/** Opened once: the library's component resets an open dialog to `value` whenever its callbacks change. */
+function DialogPicker({ mode, value, onChange, onClose }: DateTimePickerProps): ReactNode {
+  const getInitialDate = useEffectEvent(() => parse(value, VALUE_PATTERNS[mode], new Date()));
+  const closeDialog = useEffectEvent((date?: Date) => {
+    onClose();
+    if (date) onChange(format(date, VALUE_PATTERNS[mode]));
+  });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: getInitialDate(),
+      onValueChange: (_event, date) => closeDialog(date),
+      onDismiss: () => closeDialog(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+/** A wheel in the page on iOS, and a dialog that closes after one choice on Android. */
+export const DateTimePicker = Platform.OS === 'ios' ? WheelPicker : DialogPicker;

@@ -11,8 +11,10 @@ export function createFileService(): FileService {
       const source = new File(sourceUri);
       // Native players choose a decoder by the extension.
       const id = `${randomUUID()}${source.extension}`;
-      await source.copy(new File(directory, id));
-      return { id, bytes: new File(directory, id).size };
+      const target = new File(directory, id);
+      // Pickers and recorders leave their own copy in the cache, where a vault document must not stay.
+      await (source.uri.startsWith(Paths.cache.uri) ? source.move(target) : source.copy(target));
+      return { id, bytes: target.size };
     },
     getUri: (id) => new File(directory, id).uri,
     async readChunk(id, offset, length) {

@@ -12,7 +12,11 @@ async function scheduleNotification(
   { id, title, body, link }: SystemNotification,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
-  await Notifications.scheduleNotificationAsync({ identifier: id, content: { title, body, data: { link } }, trigger });
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { link } },
+    trigger,
+  });
 }
 
 /** Local notifications only: no push token is requested from any vendor. */
@@ -21,7 +25,8 @@ export function createNotificationService(): NotificationService {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Without sound, Android shows no banner either.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
   });

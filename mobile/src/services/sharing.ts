@@ -4,6 +4,16 @@ import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Download, SharingService } from './types';
 
+// File systems allow 255 bytes, and a character takes up to four.
+const FILE_STEM_LENGTH = 56;
+
+/** Also replaces the brackets and the caret, which stay unescaped in a file's URI and which Android's parser rejects. */
+function toSafeFileName(fileName: string): string {
+  const [, stem = '', extension = ''] =
+    /^(.*?)(\.\w{1,16})?$/s.exec(fileName.replace(/[/\\:*?"<>|%#[\]^]/g, '_')) ?? [];
+  return [...stem].slice(0, FILE_STEM_LENGTH).join('') + extension;
+}
+
 export function createSharingService(): SharingService {
   const directory = new Directory(Paths.cache, 'shared');
   // Android's receiving app reads a file after the sheet closes, so the copies go at the next launch.
@@ -11,8 +21,7 @@ export function createSharingService(): SharingService {
 
   function downloadFile({ url, fileName, headers }: Download): Promise<File> {
     directory.create({ idempotent: true });
-    const safeName = fileName.replace(/[/\\:*?"<>|%#]/g, '_');
-    return File.downloadFileAsync(url, new File(directory, safeName), { headers, idempotent: true });
+    return File.downloadFileAsync(url, new File(directory, toSafeFileName(fileName)), { headers, idempotent: true });
   }
 
   return {

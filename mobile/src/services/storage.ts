@@ -16,16 +16,17 @@ export function createSecureStorage(): KeyValueStorage {
 /** One file per key: Android's AsyncStorage cannot read back a row over about 2 MB. */
 export function createCacheStorage(): KeyValueStorage {
   const getFile = (key: string): File => new File(Paths.document, `${key}.json`);
+  const listFiles = (key: string): File[] => [getFile(key), getFile(`${key}.partial`)].filter((file) => file.exists);
+
+  // A write fills a temporary file, deletes the previous one and then renames. After a kill at any
+  // step, the first of the two files that exists holds a whole value.
   return {
-    getItem: async (key) => (getFile(key).exists ? getFile(key).text() : null),
+    getItem: async (key) => listFiles(key)[0]?.text() ?? null,
     async setItem(key, value) {
-      // A kill during the write leaves the previous value whole.
       const temporaryFile = getFile(`${key}.partial`);
       temporaryFile.write(value);
       temporaryFile.moveSync(getFile(key), { overwrite: true });
     },
-    async removeItem(key) {
-      if (getFile(key).exists) getFile(key).delete();
-    },
+    removeItem: async (key) => listFiles(key).forEach((file) => file.delete()),
   };
 }

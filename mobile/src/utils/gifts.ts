@@ -11,13 +11,3 @@ export function parsePriceCents(text: string): number | undefined {
 export function formatPrice(cents: number): string {
   return formatCents(cents).replace(/\.00$/, '');
 }
-
-/** The web address in typed or pasted text, with "https://" added if it lacks a scheme. */
-export function parseLink(text: string): string | undefined {
-  const link = /https?:\/\/\S+/i.exec(text)?.[0] ?? `https://${text.trim()}`;
-  return /^https?:\/\/[^\s/:]+\.[^\s/:]+(:\d+)?([/?#]\S*)?$/i.test(link) ? link : undefined;
-}
-
-export function getLinkHost(link: string): string {
-  return link.replace(/^https?:\/\/([^/?#]*@)?(www\.)?/i, '').replace(/[/?#].*$/, '');
-}

@@ -26,14 +26,6 @@ export function renewPhotoUrls(html: string, photos: Schemas['Media'][]): string
   });
 }
 
-/** A web address as people type it, or null. An empty one stays empty. */
-export function normalizeLink(text: string): string | null {
-  const address = text.trim();
-  if (address === '') return '';
-  const url = /^[a-z]+:\/\//i.test(address) ? address : `https://${address}`;
-  return /^https?:\/\/[^\s/:@]+\.[^\s]+$/i.test(url) ? url : null;
-}
-
 /** A webview cannot use the app's bundled fonts, so the editor has the system's serif. */
 export function buildEditorCss({ colors, typography }: Theme, fontScale: number): string {
   return `

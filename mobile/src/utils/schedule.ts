@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, format, isSameMonth } from 'date-fns';
-import { formatDate, formatDay, parseCalendarDate, toCalendarDate } from './dates';
+import { formatDate, formatDay, getDeviceTimeZone, parseCalendarDate, toCalendarDate } from './dates';
+import { resolveTimeZone } from './timeZones';
 
 /** What a clock and a calendar on the wall show in a time zone. */
 export interface ZonedTime {
@@ -17,14 +18,19 @@ export interface DateRange {
   endDate: string;
 }
 
+/** A date whose fields read as the clocks in `timeZone` do. The default is the phone's zone. */
+export function toZonedDate(instant: string | number, timeZone = getDeviceTimeZone()): Date {
+  return new TZDate(new Date(instant), resolveTimeZone(timeZone));
+}
+
 export function toZonedTime(instant: string | number, timeZone: string): ZonedTime {
-  const date = new TZDate(new Date(instant), timeZone);
+  const date = toZonedDate(instant, timeZone);
   return { date: toCalendarDate(date), time: format(date, 'HH:mm'), timeZone };
 }
 
 export function toInstant({ date, time, timeZone }: ZonedTime): string {
   const [year = 0, month = 1, day = 1, hour = 0, minute = 0] = `${date}-${time}`.split(/[-:]/).map(Number);
-  return new Date(new TZDate(year, month - 1, day, hour, minute, timeZone).getTime()).toISOString();
+  return new Date(new TZDate(year, month - 1, day, hour, minute, resolveTimeZone(timeZone)).getTime()).toISOString();
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
@@ -41,11 +47,6 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   const end = parseCalendarDate(endDate);
   if (startDate === endDate) return formatDay(start);
   return `${isSameMonth(start, end) ? format(start, 'd') : formatDate(start)} – ${formatDate(end)}`;
-}
-
-/** "Los Angeles" for "America/Los_Angeles". */
-export function getZoneCity(timeZone: string): string {
-  return timeZone.replace(/^.*\//, '').replaceAll('_', ' ');
 }
 
 /** The end that keeps a span as long as it was after its start has moved. */

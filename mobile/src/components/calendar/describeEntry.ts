@@ -1,9 +1,9 @@
-import { TZDate } from '@date-fns/tz';
 import type { TFunction } from 'i18next';
 import type { Schemas } from '../../api/types';
-import { formatTime, getDeviceTimeZone } from '../../utils/dates';
-import { formatDateRange, getZoneCity } from '../../utils/schedule';
+import { formatTime } from '../../utils/dates';
+import { formatDateRange, toZonedDate } from '../../utils/schedule';
 import { getFirstName } from '../../utils/text';
+import { getZoneCity } from '../../utils/timeZones';
 
 type Entry = Schemas['CalendarEntry'];
 
@@ -22,8 +22,8 @@ export function getEntryTitle(t: TFunction, { kind, title, yearCount }: Entry): 
 
 /** "11:30 PM in Los Angeles", or nothing when the clocks there and here agree. */
 export function describeTimeElsewhere(t: TFunction, instant: string, timeZone: string): string | undefined {
-  const timeThere = new TZDate(instant, timeZone);
-  if (timeThere.getTimezoneOffset() === new TZDate(instant, getDeviceTimeZone()).getTimezoneOffset()) return undefined;
+  const timeThere = toZonedDate(instant, timeZone);
+  if (timeThere.getTimezoneOffset() === toZonedDate(instant).getTimezoneOffset()) return undefined;
   return t('calendar.timeInCity', { time: formatTime(timeThere), city: getZoneCity(timeZone) });
 }
 
@@ -31,7 +31,7 @@ export function getEntrySubtitle(t: TFunction, entry: Entry): string {
   const { startsAt, timeZone, travellerCount } = entry;
   return [
     formatDateRange(entry),
-    startsAt && formatTime(new TZDate(startsAt, getDeviceTimeZone())),
+    startsAt && formatTime(toZonedDate(startsAt)),
     startsAt && timeZone && describeTimeElsewhere(t, startsAt, timeZone),
     travellerCount && t('calendar.travellerCount', { count: travellerCount }),
     entry.isCancelled && t('events.cancelled'),

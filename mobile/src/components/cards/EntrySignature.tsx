@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDeleteCardEntry } from '../../hooks/cards/useCards';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useAccount } from '../../hooks/useSession';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { formatRelation } from '../../utils/relations';
 import { getFirstName } from '../../utils/text';
+import { AssistantAvatar } from '../messages/ConversationAvatar';
 import { Avatar } from '../people/Avatar';
-import { ActionSheet, Icon, Row, Stack, Text, Touchable, useFeedback } from '../ui';
+import { ActionSheet, Icon, Row, Stack, Text, Touchable } from '../ui';
 
 interface EntrySignatureProps {
   cardId: string;
@@ -22,8 +25,9 @@ interface EntrySignatureProps {
 export function EntrySignature({ cardId, entry, avatarSize }: EntrySignatureProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
-  const { confirm, showError } = useFeedback();
+
+  const runConfirmed = useConfirmedAction();
+  const reportAction = useReportAction('cardEntry', entry.id);
   const deletion = useDeleteCardEntry();
   const author = useDirectory().findPerson(entry.authorPersonId);
   const isAssistant = entry.kind === 'assistant';
@@ -39,22 +43,15 @@ export function EntrySignature({ cardId, entry, avatarSize }: EntrySignatureProp
           role: author ? formatRelation(t, author.relation) : '',
         };
 
-  async function confirmRemoval(): Promise<void> {
+  function confirmRemoval(): Promise<void> {
     const summary = t('cards.removeEntry');
     const question = { title: t('cards.removeTitle'), message: t('cards.removeMessage'), confirmLabel: summary };
-    if (!(await confirm({ ...question, isDestructive: true }))) return;
-    await deletion.submit({ path: { cardEntryId: entry.id } }, { summary }).catch(showError);
+    return runConfirmed(question, () => deletion.submit({ path: { cardEntryId: entry.id } }, { summary }));
   }
 
   const signature = (
     <>
-      {isAssistant ? (
-        <View style={[styles.assistantAvatar, { width: avatarSize, height: avatarSize }]}>
-          <Icon name="feather" size={avatarSize / 2} color="onPrimary" />
-        </View>
-      ) : (
-        <Avatar person={author ?? signer} size={avatarSize} />
-      )}
+      {isAssistant ? <AssistantAvatar size={avatarSize} /> : <Avatar person={author ?? signer} size={avatarSize} />}
       <Stack gap="none" grow>
         <Text variant="label" numberOfLines={2}>
           {signer.name}
@@ -87,11 +84,7 @@ export function EntrySignature({ cardId, entry, avatarSize }: EntrySignatureProp
             icon: 'edit-2',
             onPress: () => navigation.navigate('EditCardEntry', { cardId, entryId: entry.id }),
           },
-          canReport && {
-            label: t('posts.report'),
-            icon: 'flag',
-            onPress: () => navigation.navigate('Report', { type: 'cardEntry', id: entry.id }),
-          },
+          canReport && reportAction,
           entry.canDelete && {
             label: t('cards.removeEntry'),
             icon: 'trash-2',
@@ -104,12 +97,6 @@ export function EntrySignature({ cardId, entry, avatarSize }: EntrySignatureProp
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   signature: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  assistantAvatar: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
-}));
+});

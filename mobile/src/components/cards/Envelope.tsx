@@ -1,4 +1,3 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 import type { Schemas } from '../../api/types';
 import { radii, spacing, useTheme } from '../../theme';
+import { playHaptic } from '../../utils/haptics';
 import { Button, Icon, Stack, Text, Touchable } from '../ui';
 import { getCardPalette, isCelebration } from './cardStyle';
 
@@ -43,7 +43,7 @@ export function Envelope({ card, name, onOpened }: EnvelopeProps): ReactNode {
 
   useEffect(() => {
     if (!isOpening) return undefined;
-    notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+    playHaptic('success');
     progress.set(withTiming(1, { duration: OPENING_MS }));
     const timer = setTimeout(() => handleOpened(), isMotionReduced ? 0 : OPENING_MS);
     return () => clearTimeout(timer);

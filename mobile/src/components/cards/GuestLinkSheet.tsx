@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useRecipient, useReplaceGuestLink } from '../../hooks/cards/useCards';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useServices } from '../../hooks/useRuntime';
 import { Button, ErrorNotice, Notice, Sheet, useFeedback } from '../ui';
 
@@ -17,13 +17,13 @@ export function GuestLinkSheet({ card, isOpen, onClose }: GuestLinkSheetProps): 
   const { sharing } = useServices();
   const { confirm, showToast, showError } = useFeedback();
   const { name } = useRecipient(card.recipientPersonId);
+  const copyText = useCopyText();
   const replacement = useReplaceGuestLink();
   const url = card.guestUrl ?? '';
 
   async function copyLink(): Promise<void> {
-    await setStringAsync(url);
     onClose();
-    showToast(t('cards.linkCopied'));
+    await copyText(url, t('cards.linkCopied'));
   }
 
   async function replaceLink(): Promise<void> {

@@ -5,6 +5,7 @@ import type { Schemas } from '../../api/types';
 import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useEventRemoval } from '../../hooks/events/useEvents';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useAccount } from '../../hooks/useSession';
 import { HeaderMenu } from '../calendar/HeaderMenu';
 
@@ -15,6 +16,7 @@ export function EventActions({ event }: { event: Schemas['Event'] }): ReactNode 
   const isHost = event.hostIds.includes(useAccount().id);
   const isAdmin = useDirectory().me?.isAdmin === true;
   const { cancelEvent, deleteEvent } = useEventRemoval(event);
+  const reportAction = useReportAction('event', event.id);
   const runConfirmed = useConfirmedAction();
   const canCancel = isHost && !event.isCancelled && new Date(event.endsAt) > new Date();
   const canDelete = (isHost || isAdmin) && !canCancel;
@@ -29,14 +31,15 @@ export function EventActions({ event }: { event: Schemas['Event'] }): ReactNode 
     <HeaderMenu
       title={event.title}
       onEdit={isHost && !event.isCancelled && (() => navigation.navigate('EventForm', { event }))}
-      extraAction={
+      actions={[
         canCancel && {
           label: t('events.cancelEvent'),
           icon: 'slash',
           tone: 'danger',
           onPress: () => void runConfirmed(cancelQuestion, cancelEvent),
-        }
-      }
+        },
+        !isHost && reportAction,
+      ]}
       deletion={canDelete && { label: t('events.deleteEvent'), message: t('events.deleteMessage'), run: deleteEvent }}
     />
   );

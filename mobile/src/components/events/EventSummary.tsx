@@ -1,11 +1,10 @@
-import { TZDate } from '@date-fns/tz';
 import { isSameDay } from 'date-fns';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { formatDay, formatTime, getDeviceTimeZone } from '../../utils/dates';
-import { formatDateRange } from '../../utils/schedule';
+import { formatDay, formatTime } from '../../utils/dates';
+import { formatDateRange, toZonedDate } from '../../utils/schedule';
 import { describeTimeElsewhere } from '../calendar/describeEntry';
 import { DetailLine } from '../calendar/DetailLine';
 import { Row, Tag, Text } from '../ui';
@@ -14,8 +13,8 @@ type Event = Schemas['Event'];
 
 function formatEventTime(t: TFunction, event: Event): { day: string; time: string } {
   if (event.isAllDay) return { day: formatDateRange(event), time: t('events.allDay') };
-  const start = new TZDate(event.startsAt, getDeviceTimeZone());
-  const end = new TZDate(event.endsAt, getDeviceTimeZone());
+  const start = toZonedDate(event.startsAt);
+  const end = toZonedDate(event.endsAt);
   const endText = isSameDay(start, end) ? formatTime(end) : `${formatDay(end)}, ${formatTime(end)}`;
   return { day: formatDay(start), time: `${formatTime(start)} – ${endText}` };
 }

@@ -5,7 +5,7 @@ import { usePhotoUpload } from '../../hooks/journals/useJournals';
 import { usePickMedia } from '../../hooks/media/usePickMedia';
 import type { EditorSelection, RichTextEditorHandle, TextFormat } from '../../services/RichTextEditor';
 import { createThemedStyles, radii, sizes, useTheme } from '../../theme';
-import { normalizeLink } from '../../utils/journals';
+import { parseWebAddress } from '../../utils/webAddresses';
 import { Button, Icon, IconButton, Sheet, Text, TextField, Touchable, useFeedback, type IconName } from '../ui';
 
 interface EditorToolbarProps {
@@ -30,9 +30,9 @@ function LinkButton({ editorRef, selection }: EditorToolbarProps): ReactNode {
   const [error, setError] = useState<string>();
 
   function applyLink(): void {
-    const url = normalizeLink(address ?? '');
-    setError(url === null ? t('journals.invalidLink') : undefined);
-    if (url === null) return;
+    const url = address?.trim() ? parseWebAddress(address) : '';
+    setError(url === undefined ? t('journals.invalidLink') : undefined);
+    if (url === undefined) return;
     setAddress(undefined);
     editorRef.current?.setLink(url);
   }

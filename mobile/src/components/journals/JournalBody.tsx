@@ -2,9 +2,9 @@ import { ElementType, parseDocument } from 'htmlparser2';
 import { useMemo, type ReactNode } from 'react';
 import { Text as InlineText } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { useServices } from '../../hooks/useRuntime';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createThemedStyles, spacing } from '../../theme';
-import { StoryMedia } from '../stories/StoryMedia';
+import { MediaView } from '../media/MediaView';
 import { Row, Stack, Text } from '../ui';
 
 type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
@@ -31,12 +31,12 @@ function splitIntoBlocks(nodes: HtmlNode[]): (HtmlElement | HtmlNode[])[] {
 
 function InlineNodes({ nodes }: { nodes: HtmlNode[] }): ReactNode {
   const styles = useStyles();
-  const { system } = useServices();
+  const openUrl = useOpenUrl();
   return nodes.map((node, index) => {
     if (!isElement(node)) return node.type === ElementType.Text ? node.data.replace(/[ \n]+/g, ' ') : null;
     if (node.name === 'br') return '\n';
     const { href } = node.attribs;
-    const linkProps = href && { role: 'link' as const, onPress: () => void system.openUrl(href) };
+    const linkProps = href && { role: 'link' as const, onPress: () => openUrl(href) };
     return (
       <InlineText key={index} {...linkProps} style={styles[node.name as 'strong' | 'em' | 'a']}>
         <InlineNodes nodes={node.children} />
@@ -50,7 +50,7 @@ function Block({ element, photos }: { element: HtmlElement; photos: Photos }): R
   const { name, children, attribs } = element;
   if (name === 'img') {
     const photo = photos.find(({ id }) => id === attribs['data-media-id']);
-    return photo && <StoryMedia media={photo} />;
+    return photo && <MediaView media={photo} />;
   }
   if (name === 'ul' || name === 'ol') {
     return (

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useServices } from '../../hooks/useRuntime';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { ColorName } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { Button, Card, Icon, ListGroup, ListRow, Sheet, Text, type IconName } from '../ui';
@@ -32,7 +32,7 @@ function Step({ title, icon, color = 'success', reachedAt, detail, action }: Ste
 
 function Receipt({ order, paidAt }: { order: Order; paidAt: string }): ReactNode {
   const { t } = useTranslation();
-  const { system } = useServices();
+  const openUrl = useOpenUrl();
   const { product, title, reference, receiptUrl } = order;
   return (
     <>
@@ -50,7 +50,7 @@ function Receipt({ order, paidAt }: { order: Order; paidAt: string }): ReactNode
           label={t('keepsakes.cardReceipt')}
           icon="external-link"
           variant="secondary"
-          onPress={() => system.openUrl(receiptUrl)}
+          onPress={() => openUrl(receiptUrl)}
         />
       )}
     </>
@@ -59,7 +59,7 @@ function Receipt({ order, paidAt }: { order: Order; paidAt: string }): ReactNode
 
 export function OrderTimeline({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const { system } = useServices();
+  const openUrl = useOpenUrl();
   const [isReceiptOpen, setIsReceiptOpen] = useState(false);
   const { paidAt, cancelledAt, trackingUrl } = order;
   const linkStyle = { variant: 'text', size: 'small' } as const;
@@ -84,9 +84,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
             reachedAt={order.shippedAt}
             detail={order.trackingNumber}
             action={
-              trackingUrl && (
-                <Button label={t('keepsakes.track')} {...linkStyle} onPress={() => system.openUrl(trackingUrl)} />
-              )
+              trackingUrl && <Button label={t('keepsakes.track')} {...linkStyle} onPress={() => openUrl(trackingUrl)} />
             }
           />
         )}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatDuration } from '../../utils/media';
 import { IconButton, Row, Text } from '../ui';
-import { KeepAwake } from './VoiceRecorder';
+import { KeepAwake } from './KeepAwake';
 
 interface VideoCameraProps {
   maxSeconds: number;

@@ -1,7 +1,8 @@
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MediaItem } from '../../api/upload';
+import { configureAudioSession } from '../../hooks/media/audioSession';
 import { usePlayback } from '../../hooks/media/usePlayback';
 import { formatDuration } from '../../utils/media';
 import { IconButton, Row, Text, useFeedback } from '../ui';
@@ -74,7 +75,7 @@ export function VoicePlayer({ media }: { media: MediaItem }): ReactNode {
   const durationSec = media.durationSec ?? 0;
 
   async function startPlayback(): Promise<void> {
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    await configureAudioSession('playback');
     await playback.start();
   }
 

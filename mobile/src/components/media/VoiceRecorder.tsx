@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile, MediaItem } from '../../api/upload';
@@ -6,6 +5,7 @@ import { LEVEL_COUNT, useVoiceRecording } from '../../hooks/media/useVoiceRecord
 import { formatDuration } from '../../utils/media';
 import { Button, IconButton, Notice, Row, Stack, Text } from '../ui';
 import { DeniedAccess } from './DeniedAccess';
+import { KeepAwake } from './KeepAwake';
 import { LevelBars } from './LevelBars';
 import { VoicePlayer } from './VoicePlayer';
 
@@ -25,12 +25,6 @@ function LevelMeter({ levels }: { levels: number[] }): ReactNode {
       <LevelBars levels={[...silence, ...levels]} height={48} filledFraction={levels.length > 0 ? 1 : 0} />
     </Row>
   );
-}
-
-/** The screen lock would send the app to the background and end the recording. */
-export function KeepAwake(): ReactNode {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }
 
 /** Record with a level meter, listen, and record again. Put it in a `Card` or a `Sheet`. */

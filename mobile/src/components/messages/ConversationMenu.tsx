@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useUpdateConversation } from '../../hooks/messages/useConversations';
-import { ActionSheet, IconButton, useFeedback } from '../ui';
+import { MenuButton } from '../shared/MenuButton';
+import { useFeedback } from '../ui';
 
 export function ConversationMenu({
   conversation,
@@ -16,7 +17,7 @@ export function ConversationMenu({
   const navigation = useNavigation();
   const { showToast, showError } = useFeedback();
   const update = useUpdateConversation();
-  const [isOpen, setIsOpen] = useState(false);
+
   const { id, isMuted, otherPersonId } = conversation;
 
   function toggleMuted(): void {
@@ -27,26 +28,21 @@ export function ConversationMenu({
   }
 
   return (
-    <>
-      <IconButton icon="more-horizontal" label={t('common.more')} color="primary" onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        title={title}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          otherPersonId !== null && {
-            label: t('messages.viewProfile'),
-            icon: 'user',
-            onPress: () => navigation.navigate('PersonProfile', { personId: otherPersonId }),
-          },
-          {
-            label: t(isMuted ? 'messages.unmute' : 'messages.mute'),
-            description: isMuted ? undefined : t('messages.muteHint'),
-            icon: isMuted ? 'bell' : 'bell-off',
-            onPress: toggleMuted,
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      title={title}
+      actions={[
+        otherPersonId !== null && {
+          label: t('messages.viewProfile'),
+          icon: 'user',
+          onPress: () => navigation.navigate('PersonProfile', { personId: otherPersonId }),
+        },
+        {
+          label: t(isMuted ? 'messages.unmute' : 'messages.mute'),
+          description: isMuted ? undefined : t('messages.muteHint'),
+          icon: isMuted ? 'bell' : 'bell-off',
+          onPress: toggleMuted,
+        },
+      ]}
+    />
   );
 }

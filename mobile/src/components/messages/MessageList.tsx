@@ -94,7 +94,7 @@ export function MessageList({ query, rows, conversation }: MessageListProps): Re
           onPress={() => list.current?.scrollToOffset({ offset: 0 })}
         />
       )}
-      <MessageMenu message={menuMessage} onClose={() => setMenuMessage(null)} />
+      {menuMessage && <MessageMenu message={menuMessage} onClose={() => setMenuMessage(null)} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NestedText } from 'react-native';
-import { useServices } from '../../hooks/useRuntime';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useTheme, type ColorName } from '../../theme';
 import { Text } from '../ui';
 
@@ -13,7 +13,7 @@ export function listLinks(text: string): string[] {
 
 /** A message's text, with the assistant's name in bold and web links that open. */
 export function MessageText({ text, color }: { text: string; color: ColorName }): ReactNode {
-  const { system } = useServices();
+  const openUrl = useOpenUrl();
   const { fontFamily } = useTheme().typography.rowTitle;
 
   function renderPart(part: string, index: number): ReactNode {
@@ -23,7 +23,7 @@ export function MessageText({ text, color }: { text: string; color: ColorName })
       <NestedText
         key={index}
         style={isMention ? { fontFamily } : { textDecorationLine: 'underline' }}
-        onPress={isMention ? undefined : () => void system.openUrl(part)}
+        onPress={isMention ? undefined : () => openUrl(part)}
       >
         {part}
       </NestedText>

@@ -1,4 +1,5 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
 import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { collectNotifications } from '../../api/collectNotifications';
@@ -10,6 +11,8 @@ import { NOTIFICATION_QUERIES, useUnreadNotificationCount } from '../../hooks/no
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
+
+const isInBackground = (): boolean => !focusManager.isFocused();
 
 function usePushDelivery(): void {
   const { t } = useTranslation();
@@ -28,13 +31,13 @@ function usePushDelivery(): void {
   }, [isAllowed, socket, installationId]);
 
   function isOffScreen({ target }: Schemas['Notification']): boolean {
-    return !Object.values(navigation?.getCurrentRoute()?.params ?? {}).includes(target.id);
+    return isInBackground() || !Object.values(navigation?.getCurrentRoute()?.params ?? {}).includes(target.id);
   }
 
   // After a failed fetch the notification is still in the list, and the next push or background run shows it.
   useSocketEvent('push:new', () => void collectNotifications(runtime, t, isOffScreen).catch(() => undefined));
-  // What arrived while the app was closed is in the badge now, so it needs no alert.
-  useSocketEvent('connect', () => void collectNotifications(runtime, t, () => false).catch(() => undefined));
+  // A user who has just opened the app sees what they missed in the badge, and needs no alert.
+  useSocketEvent('connect', () => void collectNotifications(runtime, t, isInBackground).catch(() => undefined));
 }
 
 export function NotificationEffects(): null {

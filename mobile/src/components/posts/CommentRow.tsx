@@ -1,11 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useDeleteComment, useUpdateComment } from '../../hooks/posts/useComments';
+import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import { spacing } from '../../theme';
@@ -13,7 +14,7 @@ import { formatRelativeTime } from '../../utils/dates';
 import { isWithinLimit } from '../../utils/text';
 import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
-import { ActionSheet, Button, ErrorNotice, IconButton, Row, Sheet, Stack, Text, TextField, useFeedback } from '../ui';
+import { ActionSheet, Button, ErrorNotice, IconButton, Row, Sheet, Stack, Text, TextField } from '../ui';
 
 type Comment = Schemas['Comment'];
 
@@ -56,8 +57,9 @@ function CommentEditor({ comment, onSaved }: { comment: Comment; onSaved(): void
 
 export function CommentRow({ comment }: { comment: Comment }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { confirm, showError } = useFeedback();
+
+  const runConfirmed = useConfirmedAction();
+  const reportAction = useReportAction('comment', comment.id);
   const author = useDirectory().findPerson(comment.authorPersonId);
   const { isAdmin } = useMembership();
   const isAuthor = useAccount().id === comment.authorId;
@@ -66,10 +68,11 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
   const closeSheet = (): void => setOpenSheet(undefined);
   const time = formatRelativeTime(t, comment.createdAt);
 
-  async function confirmDeletion(): Promise<void> {
+  function confirmDeletion(): Promise<void> {
     const summary = t('posts.deleteComment');
-    if (!(await confirm({ title: t('posts.deleteCommentTitle'), confirmLabel: summary, isDestructive: true }))) return;
-    await deletion.submit({ path: { commentId: comment.id } }, { summary }).catch(showError);
+    return runConfirmed({ title: t('posts.deleteCommentTitle'), confirmLabel: summary }, () =>
+      deletion.submit({ path: { commentId: comment.id } }, { summary }),
+    );
   }
 
   return (
@@ -97,11 +100,7 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
         onClose={closeSheet}
         actions={[
           isAuthor && { label: t('posts.editComment'), icon: 'edit-2', onPress: () => setOpenSheet('editor') },
-          !isAuthor && {
-            label: t('posts.report'),
-            icon: 'flag',
-            onPress: () => navigation.navigate('Report', { type: 'comment', id: comment.id }),
-          },
+          !isAuthor && reportAction,
           (isAuthor || isAdmin) && {
             label: t('posts.deleteComment'),
             icon: 'trash-2',

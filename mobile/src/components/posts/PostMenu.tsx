@@ -1,54 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDeletePost } from '../../hooks/posts/usePosts';
+import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useAccount, useMembership } from '../../hooks/useSession';
-import { ActionSheet, IconButton, useFeedback } from '../ui';
+import { MenuButton } from '../shared/MenuButton';
 
 export function PostMenu({ post }: { post: Schemas['Post'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm, showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
+  const reportAction = useReportAction('post', post.id);
   const { isAdmin } = useMembership();
   const isAuthor = useAccount().id === post.authorId;
   const deletePost = useDeletePost();
-  const [isOpen, setIsOpen] = useState(false);
 
-  async function confirmDeletion(): Promise<void> {
+  function confirmDeletion(): Promise<void> {
     const title = t('posts.deletePost');
     const question = { title: t('posts.deleteTitle'), message: t('posts.deleteMessage'), confirmLabel: title };
-    if (!(await confirm({ ...question, isDestructive: true }))) return;
-    navigation.goBack();
-    await deletePost(post.id, title).catch(showError);
+    return runConfirmed(question, () => {
+      navigation.goBack();
+      return deletePost(post.id, title);
+    });
   }
 
   return (
-    <>
-      <IconButton icon="more-horizontal" label={t('common.more')} color="primary" onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        title={t('posts.post')}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          isAuthor && {
-            label: t('posts.editPost'),
-            icon: 'edit-2',
-            onPress: () => navigation.navigate('EditPost', { postId: post.id }),
-          },
-          !isAuthor && {
-            label: t('posts.report'),
-            icon: 'flag',
-            onPress: () => navigation.navigate('Report', { type: 'post', id: post.id }),
-          },
-          (isAuthor || isAdmin) && {
-            label: t('posts.deletePost'),
-            icon: 'trash-2',
-            tone: 'danger',
-            onPress: confirmDeletion,
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      title={t('posts.post')}
+      actions={[
+        isAuthor && {
+          label: t('posts.editPost'),
+          icon: 'edit-2',
+          onPress: () => navigation.navigate('EditPost', { postId: post.id }),
+        },
+        !isAuthor && reportAction,
+        (isAuthor || isAdmin) && {
+          label: t('posts.deletePost'),
+          icon: 'trash-2',
+          tone: 'danger',
+          onPress: confirmDeletion,
+        },
+      ]}
+    />
   );
 }

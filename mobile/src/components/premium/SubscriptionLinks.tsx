@@ -2,15 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useRestorePurchases } from '../../hooks/premium/usePremium';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useOpenPage } from '../../hooks/settings/useOpenPage';
+import { useServices } from '../../hooks/useRuntime';
 import { Button, ListGroup, ListRow, Row, useFeedback } from '../ui';
 
 export function SubscriptionLinks({ premium }: { premium: Schemas['Premium'] }): ReactNode {
   const { t } = useTranslation();
-  const { serverUrl, services } = useRuntime();
+  const { billing } = useServices();
+  const openPage = useOpenPage();
   const { showToast, showError } = useFeedback();
   const restoration = useRestorePurchases();
-  const { billing, system } = services;
+
   const isOtherStore = premium.subscribedStore !== null && premium.subscribedStore !== billing.store;
 
   function restorePurchases(): void {
@@ -40,18 +42,8 @@ export function SubscriptionLinks({ premium }: { premium: Schemas['Premium'] }):
         </ListGroup>
       )}
       <Row wrap justify="center">
-        <Button
-          label={t('premium.terms')}
-          variant="text"
-          size="small"
-          onPress={() => system.openUrl(`${serverUrl}/terms`)}
-        />
-        <Button
-          label={t('premium.privacy')}
-          variant="text"
-          size="small"
-          onPress={() => system.openUrl(`${serverUrl}/privacy`)}
-        />
+        <Button label={t('premium.terms')} variant="text" size="small" onPress={() => openPage('terms')} />
+        <Button label={t('premium.privacy')} variant="text" size="small" onPress={() => openPage('privacy')} />
       </Row>
     </>
   );

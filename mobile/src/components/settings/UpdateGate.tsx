@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppInfo } from '../../hooks/settings/useAppInfo';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTheme } from '../../theme';
 import { EmptyState, Stack, useFeedback } from '../ui';
@@ -12,7 +13,8 @@ export function UpdateGate({ children }: { children: ReactNode }): ReactNode {
   const { services, session } = useRuntime();
   const { confirm } = useFeedback();
   const { release } = useAppInfo();
-  const { buildNumber, openUrl } = services.system;
+  const { buildNumber } = services.system;
+  const openUrl = useOpenUrl();
   const { minimumBuild = 0, latestBuild = 0, storeUrl } = release ?? {};
   const isUpdateRequired = buildNumber < minimumBuild;
   const openStore = (): void => void (storeUrl && openUrl(storeUrl));

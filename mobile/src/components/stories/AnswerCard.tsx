@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useAnswerMutation, usePrompt } from '../../hooks/stories/useQuestions';
 import { formatRelativeTime } from '../../utils/dates';
 import { formatQuestion } from '../../utils/stories';
 import { getFirstName } from '../../utils/text';
+import { MediaView } from '../media/MediaView';
 import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
-import { ActionSheet, Button, Card, IconButton, Row, Stack, Text, useFeedback } from '../ui';
-import { StoryMedia } from './StoryMedia';
+import { MenuButton } from '../shared/MenuButton';
+import { Button, Card, Row, Stack, Text } from '../ui';
 
 type Answer = Schemas['Answer'];
 
@@ -27,51 +30,45 @@ const ABRIDGED_LINE_COUNT = 7;
 function AnswerMenu({ answer }: { answer: Answer }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm, showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
+  const reportAction = useReportAction('answer', answer.id);
   const { me } = useDirectory();
   const deletion = useAnswerMutation('deleteAnswer');
-  const [isOpen, setIsOpen] = useState(false);
+
   const isOwn = answer.authorId === me?.userId;
   const { id: answerId, promptId, subjectPersonId } = answer;
 
-  async function deleteAnswer(): Promise<void> {
-    const question = {
-      title: t('stories.deleteTitle'),
-      message: t('stories.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    };
-    if (await confirm(question)) deletion.mutate({ path: { answerId } }, { onError: showError });
-  }
+  const deleteAnswer = (): Promise<void> =>
+    runConfirmed(
+      { title: t('stories.deleteTitle'), message: t('stories.deleteMessage'), confirmLabel: t('common.delete') },
+      () => deletion.mutateAsync({ path: { answerId } }),
+    );
 
   return (
-    <>
-      <IconButton icon="more-horizontal" color="textMuted" label={t('common.more')} onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        title={t('stories.answerTitle')}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          isOwn && {
-            label: t('common.edit'),
-            icon: 'edit-3',
-            onPress: () => navigation.navigate('AnswerEditor', { promptId, subjectPersonId, answer }),
-          },
-          {
-            label: t('stories.readStory', { name: getFirstName(answer.subjectName) }),
-            icon: 'book-open',
-            tone: 'memorial',
-            onPress: () => navigation.navigate('Biography', { personId: subjectPersonId }),
-          },
-          (isOwn || me?.isAdmin === true) && {
-            label: t('common.delete'),
-            icon: 'trash-2',
-            tone: 'danger',
-            onPress: deleteAnswer,
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      title={t('stories.answerTitle')}
+      color="textMuted"
+      actions={[
+        isOwn && {
+          label: t('common.edit'),
+          icon: 'edit-3',
+          onPress: () => navigation.navigate('AnswerEditor', { promptId, subjectPersonId, answer }),
+        },
+        {
+          label: t('stories.readStory', { name: getFirstName(answer.subjectName) }),
+          icon: 'book-open',
+          tone: 'memorial',
+          onPress: () => navigation.navigate('Biography', { personId: subjectPersonId }),
+        },
+        !isOwn && reportAction,
+        (isOwn || me?.isAdmin === true) && {
+          label: t('common.delete'),
+          icon: 'trash-2',
+          tone: 'danger',
+          onPress: deleteAnswer,
+        },
+      ]}
+    />
   );
 }
 
@@ -114,7 +111,7 @@ export function AnswerCard({ answer, hasQuestion, isAbridged }: AnswerCardProps)
         />
       )}
       {answer.media.map((media) => (
-        <StoryMedia key={media.id} media={media} />
+        <MediaView key={media.id} media={media} />
       ))}
     </Card>
   );

@@ -6,8 +6,8 @@ import { createThemedStyles, spacing } from '../../theme';
 import { formatRelation } from '../../utils/relations';
 import { listIncludedSections } from '../../utils/stories';
 import { getFirstName } from '../../utils/text';
+import { MediaView } from '../media/MediaView';
 import { Card, Stack, Text } from '../ui';
-import { StoryMedia } from './StoryMedia';
 
 type Section = Schemas['BiographySection'];
 
@@ -49,7 +49,7 @@ export function ChapterPage({ chapter, number, subjectName }: ChapterPageProps):
           <Stack gap="sm" style={section.attribution && styles.quote}>
             {section.text !== '' && <Text variant="bookBody">{section.text}</Text>}
             {section.media.map((media) => (
-              <StoryMedia key={media.id} media={media} />
+              <MediaView key={media.id} media={media} />
             ))}
             {section.attribution && (
               <Text variant="caption" color="textMuted">

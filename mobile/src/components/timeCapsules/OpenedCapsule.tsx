@@ -1,14 +1,39 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Schemas } from '../../api/types';
+import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useAccount } from '../../hooks/useSession';
+import { spacing } from '../../theme';
+import { playHaptic } from '../../utils/haptics';
 import { FallingConfetti } from '../cards/Confetti';
-import { Button, Card, Screen, Stack } from '../ui';
+import { MenuButton } from '../shared/MenuButton';
+import { Button, Card, Row, Screen, Stack } from '../ui';
 import { CapsuleHeader } from './CapsuleHeader';
 import { CapsuleItemContent } from './CapsuleItemContent';
 import { Chest, OPENING_DURATION_MS } from './Chest';
 import { DeleteCapsuleButton } from './DeleteCapsuleButton';
+
+function OpenedItem({
+  capsule,
+  item,
+}: {
+  capsule: Schemas['TimeCapsule'];
+  item: Schemas['TimeCapsuleItem'];
+}): ReactNode {
+  const reportAction = useReportAction('timeCapsuleItem', item.id);
+  const isOwn = useAccount().id === capsule.ownerId;
+  return (
+    <Card>
+      <CapsuleItemContent item={item} />
+      {!isOwn && (
+        <Row justify="flex-end" style={{ marginVertical: -spacing.sm }}>
+          <MenuButton title={capsule.title} color="textMuted" actions={[reportAction]} />
+        </Row>
+      )}
+    </Card>
+  );
+}
 
 export function OpenedCapsule({ capsule }: { capsule: Schemas['TimeCapsule'] }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +42,7 @@ export function OpenedCapsule({ capsule }: { capsule: Schemas['TimeCapsule'] }):
 
   useEffect(() => {
     if (phase !== 'opening') return undefined;
-    notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+    playHaptic('success');
     const timer = setTimeout(() => setPhase('revealed'), isMotionReduced ? 0 : OPENING_DURATION_MS);
     return () => clearTimeout(timer);
   }, [phase, isMotionReduced]);
@@ -36,9 +61,7 @@ export function OpenedCapsule({ capsule }: { capsule: Schemas['TimeCapsule'] }):
         {phase === 'revealed' && (
           <>
             {capsule.items.map((item) => (
-              <Card key={item.id}>
-                <CapsuleItemContent item={item} />
-              </Card>
+              <OpenedItem key={item.id} capsule={capsule} item={item} />
             ))}
             <DeleteCapsuleButton capsule={capsule} />
           </>

@@ -24,9 +24,7 @@ function LodgingCard({ lodging, onOpen }: { lodging: TripItem; onOpen(): void })
         <Text variant="title" style={{ flex: 1 }}>
           {lodging.title}
         </Text>
-        {lodging.canEdit && (
-          <IconButton icon="more-horizontal" label={t('common.more')} color="textMuted" onPress={onOpen} />
-        )}
+        <IconButton icon="more-horizontal" label={t('common.more')} color="textMuted" onPress={onOpen} />
       </Row>
       <TripItemDetails item={{ ...lodging, personIds: [] }} />
     </Card>

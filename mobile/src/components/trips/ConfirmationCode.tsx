@@ -1,23 +1,18 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCopyText } from '../../hooks/useCopyText';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { Icon, Stack, Text, Touchable, useFeedback } from '../ui';
+import { Icon, Stack, Text, Touchable } from '../ui';
 
 /** Copies the code on a tap. Renders nothing without one. */
 export function ConfirmationCode({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { showToast } = useFeedback();
-
-  async function copyCode(): Promise<void> {
-    await setStringAsync(code);
-    showToast(t('common.copied'));
-  }
+  const copyText = useCopyText();
 
   if (code === '') return null;
   return (
-    <Touchable label={t('trips.copyCode', { code })} onPress={copyCode} style={styles.box}>
+    <Touchable label={t('trips.copyCode', { code })} onPress={() => copyText(code)} style={styles.box}>
       <Stack gap="none" grow>
         <Text variant="caption" color="primary">
           {t('trips.codeHint')}

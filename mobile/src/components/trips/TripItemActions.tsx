@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useDeleteTripItem } from '../../hooks/trips/useTrips';
 import { HeaderMenu } from '../calendar/HeaderMenu';
-import { Button, Row } from '../ui';
+import { Button, Row, type SheetAction } from '../ui';
 
 interface TripItemProps {
   trip: Schemas['Trip'];
@@ -17,24 +18,28 @@ interface TripItemProps {
 function useTripItemActions({ trip, item }: TripItemProps): {
   editItem: (() => void) | false;
   deleteItem: (() => Promise<unknown>) | false;
+  reportAction: SheetAction | false;
 } {
   const navigation = useNavigation();
   const isAdmin = useDirectory().me?.isAdmin === true;
   const deleteTripItem = useDeleteTripItem();
+  const reportAction = useReportAction('tripItem', item.id);
   const isOrphaned = !item.personIds.some((personId) => trip.travellerPersonIds.includes(personId));
   return {
     editItem: item.canEdit && (() => navigation.navigate('TripItemForm', { trip, kind: item.kind, item })),
     deleteItem: (item.canEdit || isAdmin || (trip.canEdit && isOrphaned)) && (() => deleteTripItem(item)),
+    reportAction: !item.canEdit && reportAction,
   };
 }
 
 export function TicketHeaderActions({ trip, item }: TripItemProps): ReactNode {
   const { t } = useTranslation();
-  const { editItem, deleteItem } = useTripItemActions({ trip, item });
+  const { editItem, deleteItem, reportAction } = useTripItemActions({ trip, item });
   return (
     <HeaderMenu
       title={`${item.title} ${item.flightNumber}`.trim()}
       onEdit={editItem}
+      actions={[reportAction]}
       deletion={
         deleteItem && { label: t('trips.deleteFlight'), message: t('trips.deleteFlightMessage'), run: deleteItem }
       }
@@ -45,7 +50,7 @@ export function TicketHeaderActions({ trip, item }: TripItemProps): ReactNode {
 /** The buttons of an item's sheet. */
 export function TripItemActions({ trip, item, onClose }: TripItemProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { editItem, deleteItem } = useTripItemActions({ trip, item });
+  const { editItem, deleteItem, reportAction } = useTripItemActions({ trip, item });
   const runConfirmed = useConfirmedAction();
   const question = { title: t('trips.removeItemTitle'), message: item.title, confirmLabel: t('common.remove') };
   return (
@@ -61,6 +66,9 @@ export function TripItemActions({ trip, item, onClose }: TripItemProps & { onClo
             editItem();
           }}
         />
+      )}
+      {reportAction && (
+        <Button label={reportAction.label} icon="flag" variant="outline" grow onPress={reportAction.onPress} />
       )}
       {deleteItem && (
         <Button

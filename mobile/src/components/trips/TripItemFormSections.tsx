@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import { getDuration } from '../../utils/itinerary';
 import { moveEndWithStart, toInstant, type ZonedTime } from '../../utils/schedule';
+import { findTimeZoneOfCity } from '../../utils/timeZones';
 import { DateTimeFields } from '../calendar/DateTimeFields';
-import { findTimeZoneOfCity, TimeZoneField } from '../calendar/TimeZoneField';
+import { TimeZoneField } from '../calendar/TimeZoneField';
 import { Card, FormTextField, Notice, SectionHeading } from '../ui';
 import type { TripItemFormValues } from './tripItemFormValues';
 

@@ -1,6 +1,7 @@
-import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
 import { describeError } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -24,6 +25,7 @@ interface Feedback {
 }
 
 const TOAST_DURATION_MS = 5000;
+const TOAST_BOTTOM_OFFSET = 72;
 
 const FeedbackContext = createContext<Feedback | null>(null);
 
@@ -42,6 +44,9 @@ function QuestionDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The dialog does not avoid the keyboard, which would cover its buttons.
+  useEffect(() => void KeyboardController.dismiss(), []);
+
   return (
     <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
       <ScrollView role="alertdialog" aria-label={question.title} contentContainerStyle={styles.dialogContent}>
@@ -58,10 +63,27 @@ function QuestionDialog({
   );
 }
 
+function Toast({ message, onDismiss }: { message: string; onDismiss(): void }): ReactNode {
+  const styles = useStyles();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  return (
+    <Snackbar
+      visible
+      duration={TOAST_DURATION_MS}
+      onDismiss={onDismiss}
+      wrapperStyle={{ bottom: TOAST_BOTTOM_OFFSET + keyboardHeight, pointerEvents: 'none' }}
+      style={styles.toast}
+    >
+      <Text variant="label" color="surface">
+        {message}
+      </Text>
+    </Snackbar>
+  );
+}
+
 /** Goes above `PaperProvider`, so that content in portals can use it too; the outlet goes below it. */
 export function FeedbackProvider({ children }: { children(outlet: ReactNode): ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [prompt, setPrompt] = useState<{ question: Question; resolve(isConfirmed: boolean): void }>();
   const [toast, setToast] = useState<string>();
   const feedback = useMemo<Feedback>(
@@ -87,18 +109,7 @@ export function FeedbackProvider({ children }: { children(outlet: ReactNode): Re
       )}
       {toast !== undefined && (
         <Portal>
-          <Snackbar
-            key={toast}
-            visible
-            duration={TOAST_DURATION_MS}
-            onDismiss={() => setToast(undefined)}
-            wrapperStyle={styles.toastPosition}
-            style={styles.toast}
-          >
-            <Text variant="label" color="surface">
-              {toast}
-            </Text>
-          </Snackbar>
+          <Toast key={toast} message={toast} onDismiss={() => setToast(undefined)} />
         </Portal>
       )}
     </>
@@ -109,6 +120,5 @@ export function FeedbackProvider({ children }: { children(outlet: ReactNode): Re
 const useStyles = createThemedStyles(({ colors }) => ({
   dialog: { maxHeight: '90%', borderRadius: 24, backgroundColor: colors.surface },
   dialogContent: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
-  toastPosition: { bottom: 72, pointerEvents: 'none' },
   toast: { borderRadius: radii.tile },
 }));

@@ -1,7 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../theme';
@@ -25,13 +27,16 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
+  const closeSheet = useEffectEvent(onClose);
+
+  // The newest listener answers Back first, so subscribing again would overtake a dialog above the sheet.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
@@ -75,9 +80,16 @@ function SheetBackground(): ReactNode {
 
 /** A bottom sheet that fits its content. Its children render in a portal, outside the screen's own contexts. */
 export function Sheet(props: SheetProps): ReactNode {
+  const navigation = use(NavigationContext);
+  const closeSheet = useEffectEvent(props.onClose);
+
   useEffect(() => {
-    if (props.isOpen) Keyboard.dismiss();
-  }, [props.isOpen]);
+    if (!props.isOpen) return undefined;
+    // Unlike React Native's own call, this also dismisses a webview's keyboard.
+    void KeyboardController.dismiss();
+    // The portal is above every screen, including one that a link or a notification opens.
+    return navigation?.addListener('blur', () => closeSheet());
+  }, [props.isOpen, navigation]);
 
   if (!props.isOpen) return null;
   return (

@@ -1,8 +1,8 @@
-import { impactAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useClaim, type GiftType } from '../../hooks/wishLists/useClaims';
+import { playHaptic } from '../../utils/haptics';
 import { Button, Tag, useFeedback } from '../ui';
 
 interface ClaimButtonProps {
@@ -25,7 +25,7 @@ export function ClaimButton({ type, gift: { id, title }, claim }: ClaimButtonPro
       cancelLabel: t('wishLists.keepClaim'),
     };
     if (isMine && !(await confirm(question))) return;
-    await setClaimed(!isMine).then(() => void impactAsync(), showError);
+    await setClaimed(!isMine).then(() => playHaptic('tap'), showError);
   }
 
   if (claim === 'taken') return <Tag tone="success" label={t('wishLists.taken')} />;

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { RequestBody, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
-import { formatPrice, parseLink, parsePriceCents } from '../../utils/gifts';
+import { formatPrice, parsePriceCents } from '../../utils/gifts';
+import { parseWebAddress } from '../../utils/webAddresses';
 import { FormScreen } from '../calendar/FormScreen';
 import { PhotoField } from '../media/PhotoField';
 import { Card, FormTextField, Notice } from '../ui';
@@ -41,7 +42,7 @@ export function GiftForm({ title, submitLabel, gift, notice, hasPhoto, onSave }:
       submitLabel={submitLabel}
       form={form}
       onSubmit={({ link, price, photo, ...texts }) =>
-        onSave({ ...texts, link: parseLink(link) ?? null, priceCents: parsePriceCents(price) ?? null }, photo)
+        onSave({ ...texts, link: parseWebAddress(link) ?? null, priceCents: parsePriceCents(price) ?? null }, photo)
       }
       onSaved={() => navigation.goBack()}
     >
@@ -75,7 +76,9 @@ export function GiftForm({ title, submitLabel, gift, notice, hasPhoto, onSave }:
           autoCapitalize="none"
           autoCorrect={false}
           limit={LIMITS.linkLength}
-          validate={(text) => text.trim() === '' || parseLink(text) !== undefined || t('wishLists.form.invalidLink')}
+          validate={(text) =>
+            text.trim() === '' || parseWebAddress(text) !== undefined || t('wishLists.form.invalidLink')
+          }
         />
         <FormTextField
           control={control}

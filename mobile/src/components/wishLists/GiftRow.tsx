@@ -2,12 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { useServices } from '../../hooks/useRuntime';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { radii, spacing } from '../../theme';
-import { formatPrice, getLinkHost } from '../../utils/gifts';
+import { formatPrice } from '../../utils/gifts';
+import { getLinkHost } from '../../utils/webAddresses';
 import { DetailLine } from '../calendar/DetailLine';
 import { MediaImage } from '../media/MediaImage';
-import { Card, IconTile, ListGroup, ListRow, Row, Sheet, useFeedback, type SheetAction } from '../ui';
+import { Card, IconTile, ListGroup, ListRow, Row, Sheet, type SheetAction } from '../ui';
 
 type Gift = Pick<Schemas['WishItem'], 'title' | 'link' | 'priceCents' | 'note'> & { photo?: Schemas['Media'] | null };
 
@@ -30,8 +31,7 @@ const MIN_INLINE_ACTION_WIDTH = 340;
 /** A wish or a gift idea. A tap opens its details and actions. */
 export function GiftRow({ gift, caption, leading, action, menuActions = [] }: GiftRowProps): ReactNode {
   const { t } = useTranslation();
-  const { system } = useServices();
-  const { showError } = useFeedback();
+  const openUrl = useOpenUrl();
   const [isOpen, setIsOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
   const isActionInline = width / fontScale >= MIN_INLINE_ACTION_WIDTH;
@@ -47,7 +47,7 @@ export function GiftRow({ gift, caption, leading, action, menuActions = [] }: Gi
     label: t('wishLists.openLink'),
     description: getLinkHost(link),
     icon: 'external-link',
-    onPress: () => void system.openUrl(link).catch(showError),
+    onPress: () => openUrl(link),
   };
   const actions = [linkAction, ...menuActions].filter((menuAction) => menuAction !== false);
   const hasDetails = Boolean(price ?? photo) || note !== '';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useWishItemActions } from '../../hooks/wishLists/useWishLists';
 import { Tag, useFeedback, type SheetAction } from '../ui';
 import { ClaimButton } from './ClaimButton';
@@ -25,6 +26,7 @@ export function WishItemRow({ list, item }: WishItemRowProps): ReactNode {
   const navigation = useNavigation();
   const { showError } = useFeedback();
   const runConfirmed = useConfirmedAction();
+  const reportAction = useReportAction('wishItem', item.id);
   const isAdmin = useDirectory().me?.isAdmin === true;
   const { moveItem, setReceived, sendThanks, deleteItem } = useWishItemActions(list, item);
   const [isThanking, setIsThanking] = useState(false);
@@ -76,7 +78,7 @@ export function WishItemRow({ list, item }: WishItemRowProps): ReactNode {
       <GiftRow
         gift={item}
         action={renderStatus({ item }, t(canEdit && item.thankedAt ? 'wishLists.thanked' : 'wishLists.received'))}
-        menuActions={canEdit ? [...editorActions, deleteAction] : [isAdmin && deleteAction]}
+        menuActions={canEdit ? [...editorActions, deleteAction] : [reportAction, isAdmin && deleteAction]}
       />
       <ThanksSheet isOpen={isThanking} onClose={() => setIsThanking(false)} onSend={sendThanks} />
     </>

@@ -1,19 +1,15 @@
-import * as Clipboard from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../components/ui';
+import { useCopyText } from '../useCopyText';
 import { useServices } from '../useRuntime';
 import { useMembership } from '../useSession';
 
 export function useInviteLinkActions(): Record<'shareLink' | 'copyLink', (invite: { url: string }) => Promise<void>> {
   const { t } = useTranslation();
   const { sharing } = useServices();
-  const { showToast } = useFeedback();
+  const copyText = useCopyText();
   const { familyName } = useMembership();
   return {
     shareLink: ({ url }) => sharing.shareText(t('invites.shareText', { familyName, url })),
-    async copyLink({ url }) {
-      await Clipboard.setStringAsync(url);
-      showToast(t('invites.linkCopied'));
-    },
+    copyLink: ({ url }) => copyText(url, t('invites.linkCopied')),
   };
 }

@@ -13,6 +13,10 @@ interface Playback {
   stop(): void;
 }
 
+export function stopOtherPlayers(ownPlayerId?: string): void {
+  DeviceEventEmitter.emit(PLAYBACK_EVENT, ownPlayerId);
+}
+
 /** Lets one voice note or video play at a time, and stops it when its screen is left. */
 export function usePlayback(media: MediaItem): Playback {
   const { api, services } = useRuntime();
@@ -38,7 +42,7 @@ export function usePlayback(media: MediaItem): Playback {
     uri: source?.mediaId === media.id ? source.uri : undefined,
     async start() {
       const uri = await resolveUri();
-      DeviceEventEmitter.emit(PLAYBACK_EVENT, playerId);
+      stopOtherPlayers(playerId);
       setSource({ mediaId: media.id, uri });
     },
     stop: () => setSource(undefined),

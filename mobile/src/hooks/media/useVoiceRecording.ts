@@ -1,7 +1,6 @@
 import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
   useAudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
@@ -9,6 +8,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import type { LocalFile } from '../../api/upload';
 import { useServices } from '../useRuntime';
+import { configureAudioSession } from './audioSession';
+import { stopOtherPlayers } from './usePlayback';
 
 const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
@@ -30,7 +31,7 @@ interface VoiceRecording {
   stop(): Promise<void>;
 }
 
-/** Records AAC. It stops, and keeps what it has, at `maxSeconds` or when the app leaves the foreground. */
+/** Records AAC. It stops, and keeps what it has, at `maxSeconds`, on an interruption or when the app leaves the foreground. */
 export function useVoiceRecording(maxSeconds: number, onRecorded: (file: LocalFile) => void): VoiceRecording {
   const { files } = useServices();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
@@ -43,7 +44,8 @@ export function useVoiceRecording(maxSeconds: number, onRecorded: (file: LocalFi
     setMeter({ elapsedSec: 0, levels: [] });
     try {
       if (!(await requestRecordingPermissionsAsync()).granted) return setState('denied');
-      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+      stopOtherPlayers();
+      await configureAudioSession('recording');
       // Passing the options gives each recording a file of its own.
       await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
       recorder.record();
@@ -71,10 +73,12 @@ export function useVoiceRecording(maxSeconds: number, onRecorded: (file: LocalFi
 
   const sampleMeter = useEffectEvent(() => {
     if (!isRecording.current) return;
-    const { durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
+    const { durationMillis, metering = SILENCE_DECIBELS, isRecording: isCapturing } = recorder.getStatus();
     const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS));
     setMeter(({ levels }) => ({ elapsedSec: durationMillis / 1000, levels: [...levels, level].slice(-LEVEL_COUNT) }));
-    if (durationMillis + SAMPLE_INTERVAL_MS >= maxSeconds * 1000) void stop();
+    // On iOS a call or an alarm pauses the recorder, and it may never resume.
+    const isInterrupted = !isCapturing && durationMillis > 0;
+    if (isInterrupted || durationMillis + SAMPLE_INTERVAL_MS >= maxSeconds * 1000) void stop();
   });
   const handleAppState = useEffectEvent((appState: string) => void (appState === 'background' && stop()));
 
@@ -85,8 +89,7 @@ export function useVoiceRecording(maxSeconds: number, onRecorded: (file: LocalFi
     return () => {
       clearInterval(timer);
       subscription.remove();
-      // While recording is allowed, iOS plays sound through the earpiece.
-      setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }).catch(() => undefined);
+      configureAudioSession('playback').catch(() => undefined);
     };
   }, [state]);
 

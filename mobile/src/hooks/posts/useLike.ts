@@ -1,8 +1,8 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Schemas } from '../../api/types';
 import type { QueuedWrite } from '../../stores/writeStore';
+import { playHaptic } from '../../utils/haptics';
 import { useIsOnline } from '../useIsOnline';
 import { useRuntime } from '../useRuntime';
 import { useAccount, useMembership } from '../useSession';
@@ -42,7 +42,7 @@ export function useLike(post: Schemas['Post']): Like {
     isLiked,
     likerPersonIds: listLikerIds(isLiked),
     toggle() {
-      if (!isLiked) impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+      if (!isLiked) playHaptic('tap');
       updateCachedPost(queryClient, post.id, { likerPersonIds: listLikerIds(!isLiked) });
       const summary = t(isLiked ? 'posts.unlikeSummary' : 'posts.likeSummary');
       (isLiked ? unlike : like).enqueue({ path: { postId: post.id } }, { summary });

@@ -1,3 +1,5 @@
+import { OPERATIONS } from '../../api/operations.generated';
+import type { OperationId } from '../../api/types';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
@@ -11,6 +13,7 @@ export function useReports(): ApiQuery<'listReports'> {
   return useApiQuery('listReports', { path: { familyId: useMembership().familyId } }, { staleTime: 0 });
 }
 
+/** Removed content can be in any list, so every query is outdated. */
 export function useResolveReport(): ApiMutation<'resolveReport'> {
-  return useApiMutation('resolveReport', ['listReports', 'listPosts', 'listPeople', 'listNotifications']);
+  return useApiMutation('resolveReport', Object.keys(OPERATIONS) as OperationId[]);
 }

@@ -8,7 +8,7 @@ import { useWrite } from '../useWrite';
 type Trip = Schemas['Trip'];
 type TripItem = Schemas['TripItem'];
 
-const TRIP_QUERIES: OperationId[] = ['getTrip', 'getTripItem', 'listCalendarEntries'];
+export const TRIP_QUERIES: OperationId[] = ['getTrip', 'getTripItem', 'listCalendarEntries'];
 
 export function useTrip(tripId: string | undefined): ApiQuery<'getTrip'> {
   return useApiQuery(

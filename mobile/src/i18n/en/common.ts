@@ -18,6 +18,7 @@ export const common = {
   you: 'You',
   someone: 'Someone',
   copied: 'Copied',
+  cannotOpenLink: 'No app on this phone can open that link.',
   required: 'Please fill this in.',
   tooLong: 'This is too long. The limit is {{limit, number}} characters.',
   characterCount: '{{length, number}} / {{limit, number}}',

@@ -43,7 +43,7 @@ export const messages = {
   menu: 'Message options',
   copy: 'Copy text',
   openLink: 'Open link',
-  report: 'Report this message',
+
   delete: 'Delete for everyone',
   deleteTitle: 'Delete this message?',
   deleteMessage: 'It will disappear for everyone in the conversation.',

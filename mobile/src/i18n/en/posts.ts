@@ -52,7 +52,6 @@ export const posts = {
   deletePost: 'Delete post',
   deleteTitle: 'Delete this post?',
   deleteMessage: 'Its photos, likes and comments go too, for everyone.',
-  report: 'Report',
 
   comment: 'Comment',
   comments: 'Comments',

@@ -91,6 +91,7 @@ export const settings = {
     done: 'Your account is deleted.',
   },
   report: {
+    action: 'Report to the admins',
     title: 'Report',
     heading: 'Tell your family’s admins',
     message: 'They’ll see what you report and your reason, but not your name.',

@@ -37,7 +37,7 @@ export const trips = {
   removeItemTitle: 'Remove this from the trip?',
   deleteFlight: 'Delete this flight',
   deleteFlightMessage: 'It’s removed from the trip. The booking with the airline doesn’t change.',
-  goingCount: '{{count}} going',
+
   leave: 'Leave this trip',
   notGoing: 'Not going',
   notGoingLabel: '{{name}} is not going',

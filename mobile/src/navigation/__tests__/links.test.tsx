@@ -62,6 +62,22 @@ describe('a tap on a system notification', () => {
     await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(EXPECTED_ROUTES[type]));
   });
 
+  it.each([
+    ['other content of the same kind on a new screen', 'second', 3],
+    ['the content in view only once', 'first', 2],
+  ])('opens %s', async (_name, id, expectedScreenCount) => {
+    const { navigationRef, runtime } = await renderApp({
+      member: await createMember('Ann'),
+      route: 'PostDetail',
+      params: { postId: 'first' },
+    });
+
+    runtime.session.setState({ pendingLink: { kind: 'open', target: { type: 'post', id }, familyId: null } });
+
+    await waitFor(() => expect(runtime.session.getState().pendingLink).toBeNull());
+    expect(navigationRef.getRootState().routes).toHaveLength(expectedScreenCount);
+  });
+
   it('switches to the target’s family first', async () => {
     const ann = await createMember('Ann');
     const { data: secondFamily } = await ann.api.post('/api/families', { name: 'The Elms' });

@@ -1,4 +1,5 @@
 import type { RequestBody } from '../../api/types';
+import { WriteEffects } from '../../components/writes/WriteEffects';
 import { ArchiveScreen } from '../../screens/archives/ArchiveScreen';
 import { AboutScreen } from '../../screens/settings/AboutScreen';
 import { AppearanceScreen } from '../../screens/settings/AppearanceScreen';
@@ -46,4 +47,5 @@ export const settingsFeature: FeatureModule<SettingsRoutes> = {
     Reports: ReportsScreen,
     Report: ReportScreen,
   },
+  Effects: WriteEffects,
 };

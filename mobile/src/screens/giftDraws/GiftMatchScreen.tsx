@@ -1,4 +1,3 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GiftBox } from '../../components/giftDraws/GiftBox';
@@ -12,6 +11,7 @@ import { useRevealMatch } from '../../hooks/giftDraws/useGiftDraw';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
+import { playHaptic } from '../../utils/haptics';
 
 export function GiftMatchScreen({ route }: ScreenProps<'GiftMatch'>): ReactNode {
   const { t } = useTranslation();
@@ -25,10 +25,7 @@ export function GiftMatchScreen({ route }: ScreenProps<'GiftMatch'>): ReactNode 
   const names = { giver: formatNames(personId), name: receiverId ? formatNames(receiverId) : '' };
 
   function revealMatch(): void {
-    reveal.mutate(
-      { path: { eventId }, body: { personId } },
-      { onSuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
-    );
+    reveal.mutate({ path: { eventId }, body: { personId } }, { onSuccess: () => playHaptic('success') });
   }
 
   return (

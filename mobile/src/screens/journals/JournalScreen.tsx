@@ -3,52 +3,43 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { JournalBody } from '../../components/journals/JournalBody';
 import { JournalByline } from '../../components/journals/JournalByline';
-import {
-  ArticleSkeleton,
-  Button,
-  Card,
-  HeaderAction,
-  Notice,
-  QueryView,
-  Screen,
-  Text,
-  useFeedback,
-} from '../../components/ui';
+import { MenuButton } from '../../components/shared/MenuButton';
+import { ArticleSkeleton, Button, Card, HeaderAction, Notice, QueryView, Screen, Text } from '../../components/ui';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDeleteJournal, useJournal } from '../../hooks/journals/useJournals';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useReportAction } from '../../hooks/settings/useReportAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { getFirstName } from '../../utils/text';
 
 export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): ReactNode {
   const { t } = useTranslation();
-  const { confirm, showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
+  const reportAction = useReportAction('journal', route.params.journalId);
   const { journalId } = route.params;
   const { me, findPerson } = useDirectory();
   const query = useJournal(journalId);
   const deletion = useDeleteJournal();
   const ownJournal = query.data?.ownerId === me?.userId ? query.data : undefined;
 
-  async function deleteJournal(): Promise<void> {
-    const question = {
-      title: t('journals.deleteTitle'),
-      message: t('journals.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    };
-    if (await confirm(question))
-      await deletion.mutateAsync({ path: { journalId } }).then(() => navigation.goBack(), showError);
-  }
+  const deleteJournal = (): Promise<void> =>
+    runConfirmed(
+      { title: t('journals.deleteTitle'), message: t('journals.deleteMessage'), confirmLabel: t('common.delete') },
+      () => deletion.mutateAsync({ path: { journalId } }).then(() => navigation.goBack()),
+    );
 
   return (
     <Screen
       onRefresh={query.refetch}
       headerRight={
-        ownJournal && (
+        ownJournal ? (
           <HeaderAction
             label={t('common.edit')}
             onPress={() => navigation.navigate('JournalEditor', { template: ownJournal.template, journal: ownJournal })}
           />
+        ) : (
+          query.data && <MenuButton title={query.data.title} actions={[reportAction]} />
         )
       }
     >

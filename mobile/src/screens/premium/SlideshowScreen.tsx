@@ -1,7 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeepAwake } from '../../components/media/KeepAwake';
 import { SlideshowPlayer } from '../../components/premium/SlideshowPlayer';
 import { EmptyState, QueryView, Screen } from '../../components/ui';
 import { useLandscapeOrientation, useSlideshow } from '../../hooks/premium/useSlideshow';
@@ -11,7 +11,6 @@ export function SlideshowScreen({ navigation, route: { params } }: ScreenProps<'
   const { t } = useTranslation();
   const slideshow = useSlideshow(params.source);
   useLandscapeOrientation();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   if (!slideshow.data?.slides.length) {
     return (
@@ -32,6 +31,7 @@ export function SlideshowScreen({ navigation, route: { params } }: ScreenProps<'
   return (
     <>
       <StatusBar hidden />
+      <KeepAwake />
       <SlideshowPlayer
         slideshow={slideshow.data}
         secondsPerSlide={params.secondsPerSlide}

@@ -5,6 +5,7 @@ import { FormIntro } from '../../components/accounts/FormIntro';
 import { ListGroup, ListRow, Logo, Screen, Stack, Text } from '../../components/ui';
 import { useAppInfo } from '../../hooks/settings/useAppInfo';
 import { useOpenPage } from '../../hooks/settings/useOpenPage';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
 
@@ -12,6 +13,7 @@ export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
   const { system } = useServices();
   const { supportEmail } = useAppInfo();
+  const openUrl = useOpenUrl();
   const openPage = useOpenPage();
   return (
     <Screen title={t('settings.about.title')}>
@@ -26,7 +28,7 @@ export function AboutScreen(): ReactNode {
             subtitle={supportEmail}
             icon="life-buoy"
             tone="accent"
-            onPress={() => system.openUrl(`mailto:${supportEmail}`)}
+            onPress={() => openUrl(`mailto:${supportEmail}`)}
           />
         )}
         <ListRow title={t('accounts.terms')} icon="file-text" onPress={() => openPage('terms')} />

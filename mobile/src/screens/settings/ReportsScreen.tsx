@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { MediaImage } from '../../components/media/MediaImage';
+import { MediaView } from '../../components/media/MediaView';
 import {
   Button,
   Card,
@@ -14,34 +14,37 @@ import {
   Screen,
   Tag,
   Text,
-  Touchable,
   useFeedback,
 } from '../../components/ui';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useReports, useResolveReport } from '../../hooks/settings/useReports';
-import { radii } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
 
-const THUMBNAIL_STYLE = { width: 88, height: 88, borderRadius: radii.thumbnail };
+function describeRemoval(
+  t: TFunction,
+  { type, authorName: name }: Schemas['Report'],
+): { title: string; message: string } {
+  if (type === 'person')
+    return { title: t('families.settings.removeTitle', { name }), message: t('families.settings.removeMessage') };
+  if (type === 'profile')
+    return {
+      title: t('settings.reports.clearProfileTitle', { name }),
+      message: t('settings.reports.clearProfileMessage'),
+    };
+  return { title: t('settings.reports.removeTitle'), message: t('settings.reports.removeMessage') };
+}
 
 function ReportCard({ report }: { report: Schemas['Report'] }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { confirm, showError } = useFeedback();
+  const { showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
   const resolveReport = useResolveReport();
   const { type, authorName, text, media } = report;
-  const resolveWith = (action: 'dismiss' | 'remove'): void =>
-    resolveReport.mutate({ path: { reportId: report.id }, body: { action } }, { onError: showError });
-
-  async function confirmRemoval(): Promise<void> {
-    const question =
-      type === 'person'
-        ? {
-            title: t('families.settings.removeTitle', { name: authorName }),
-            message: t('families.settings.removeMessage'),
-          }
-        : { title: t('settings.reports.removeTitle'), message: t('settings.reports.removeMessage') };
-    if (await confirm({ ...question, confirmLabel: t('common.remove'), isDestructive: true })) resolveWith('remove');
-  }
+  const isAboutPerson = type === 'person' || type === 'profile';
+  const resolveWith = (action: 'dismiss' | 'remove'): Promise<unknown> =>
+    resolveReport.mutateAsync({ path: { reportId: report.id }, body: { action } });
+  const confirmRemoval = (): Promise<void> =>
+    runConfirmed({ ...describeRemoval(t, report), confirmLabel: t('common.remove') }, () => resolveWith('remove'));
 
   return (
     <Card>
@@ -51,21 +54,13 @@ function ReportCard({ report }: { report: Schemas['Report'] }): ReactNode {
           {formatRelativeTime(t, report.createdAt)}
         </Text>
       </Row>
-      <Text variant="rowTitle">{type === 'person' ? authorName : t('settings.reports.by', { name: authorName })}</Text>
-      {text !== '' && <Text>{text}</Text>}
-      {media.length > 0 && (
-        <Row wrap>
-          {media.map((item, initialIndex) => (
-            <Touchable
-              key={item.id}
-              label={t('settings.reports.openMedia')}
-              onPress={() => navigation.navigate('MediaViewer', { media, initialIndex })}
-            >
-              <MediaImage media={item} style={THUMBNAIL_STYLE} />
-            </Touchable>
-          ))}
-        </Row>
+      {authorName !== '' && (
+        <Text variant="rowTitle">{isAboutPerson ? authorName : t('settings.reports.by', { name: authorName })}</Text>
       )}
+      {text !== '' && <Text>{text}</Text>}
+      {media.map((item) => (
+        <MediaView key={item.id} media={item} />
+      ))}
       <Notice tone="neutral" icon="message-square" message={t('settings.reports.reason', report)} />
       <Row>
         <Button
@@ -73,7 +68,7 @@ function ReportCard({ report }: { report: Schemas['Report'] }): ReactNode {
           variant="outline"
           grow
           isDisabled={resolveReport.isPending}
-          onPress={() => resolveWith('dismiss')}
+          onPress={() => resolveWith('dismiss').catch(showError)}
         />
         <Button
           label={t('common.remove')}

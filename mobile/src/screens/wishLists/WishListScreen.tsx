@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { HeaderMenu } from '../../components/calendar/HeaderMenu';
-import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { Avatar } from '../../components/people/Avatar';
 import { Button, Card, EmptyState, ListGroup, Notice, QueryView, Row, Screen, Stack, Text } from '../../components/ui';
 import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
 import { WishItemRow } from '../../components/wishLists/WishItemRow';
+import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useOccasion } from '../../hooks/wishLists/useOccasion';
 import { useDeleteWishList, useRefreshWishLists, useWishList } from '../../hooks/wishLists/useWishLists';
 import type { ScreenProps } from '../../navigation/routes';
@@ -41,12 +42,14 @@ function WishListHeaderActions({ list }: { list: WishList }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteList = useDeleteWishList();
+  const reportAction = useReportAction('wishList', list.id);
   const isAdmin = useDirectory().me?.isAdmin === true;
   const canEdit = list.role !== 'relative';
   return (
     <HeaderMenu
       title={list.title}
       onEdit={canEdit && (() => navigation.navigate('WishListForm', { personId: list.personId, list }))}
+      actions={[!canEdit && reportAction]}
       deletion={
         (canEdit || isAdmin) && {
           label: t('wishLists.deleteList'),

@@ -48,8 +48,16 @@ describe('the notification service', () => {
     ]);
 
     expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
-      [{ content: { data: { link: 'linden://open/event/e' } }, trigger: { type: 'date', date } }],
+      [{ content: { sound: true, data: { link: 'linden://open/event/e' } }, trigger: { type: 'date', date } }],
     ]);
+  });
+
+  it('allows sound in the foreground, without which Android shows no banner', async () => {
+    createNotificationService();
+
+    expect(await Notifications.setNotificationHandler.mock.lastCall[0].handleNotification()).toMatchObject({
+      shouldPlaySound: true,
+    });
   });
 
   it('reports the tap that launched the app once', () => {

@@ -35,6 +35,18 @@ describe('storage', () => {
     expect(await storage.getItem('key')).toBe('second');
   });
 
+  it('reads the new value after a kill between deleting the old file and renaming', async () => {
+    fileContents.set('file:///document/key.partial.json', 'second');
+
+    expect(await createCacheStorage().getItem('key')).toBe('second');
+  });
+
+  it('reads the old value after a kill in the middle of a write', async () => {
+    fileContents.set('file:///document/key.json', 'first').set('file:///document/key.partial.json', 'sec');
+
+    expect(await createCacheStorage().getItem('key')).toBe('first');
+  });
+
   it('reads a missing cached value as null', async () => {
     expect(await createCacheStorage().getItem('key')).toBeNull();
   });
@@ -49,6 +61,17 @@ describe('the file service', () => {
 
   it('keeps the extension of an imported file', async () => {
     expect((await importClip()).file).toEqual({ id: expect.stringMatching(/\.mov$/), bytes: 4 });
+  });
+
+  it.each([
+    ['file:///cache/ImagePicker/will.pdf', false],
+    ['file:///library/will.pdf', true],
+  ])('leaves %s in place: %s', async (uri, isKept) => {
+    fileContents.set(uri, Uint8Array.of(1));
+
+    await createFileService().importFile(uri);
+
+    expect(fileContents.has(uri)).toBe(isKept);
   });
 
   it('reads a chunk into a buffer of its own', async () => {
@@ -67,6 +90,15 @@ describe('the sharing service', () => {
     await createSharingService().shareDownload(download);
 
     expect(Sharing.shareAsync).toHaveBeenCalledWith('file:///cache/shared/.._Tax 2026_will.pdf');
+  });
+
+  it.each([
+    ['Will [signed].pdf', 'Will _signed_.pdf'],
+    [`${'語'.repeat(200)}.pdf`, `${'語'.repeat(56)}.pdf`],
+  ])('gives a file a name that both systems accept (%#)', async (fileName, expectedName) => {
+    await createSharingService().shareDownload({ ...download, fileName });
+
+    expect(Sharing.shareAsync).toHaveBeenCalledWith(`file:///cache/shared/${expectedName}`);
   });
 
   it('removes the shared copies at the next launch', async () => {

@@ -1,8 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import axios from 'axios';
+import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp, SERVER_URL } from '../../../../test/renderApp';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function readMailCode(email) {
   const { data } = await axios.get(`${SERVER_URL}/dev/mail`);

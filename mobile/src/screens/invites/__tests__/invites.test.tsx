@@ -1,7 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('inviting', () => {
   it('says that a member is already a member', async () => {

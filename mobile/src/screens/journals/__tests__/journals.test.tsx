@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const typeBody = async (html) => userEvent.paste(await screen.findByLabelText('Journal text'), html);
 const listExcerpts = async (member) =>
   (await member.api.get(`${member.familyPath}/journals`)).data.items.map((journal) => journal.excerpt).sort();

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
+import { pressButton } from '../../../../test/interactions';
 import { PHOTO_BYTES, VIDEO_BYTES } from '../../../../test/mediaFiles';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
@@ -7,8 +8,6 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function openComposer() {
   const ann = await createMember('Ann');

@@ -1,7 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function openOwnPost() {
   const ann = await createMember('Ann');

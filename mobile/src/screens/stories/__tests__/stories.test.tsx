@@ -1,8 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
 const promptId = 'childhood-kitchen';
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function openEditor() {
   const ann = await createMember('Ann');

@@ -1,8 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
+import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp, SERVER_URL } from '../../../../test/renderApp';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 /** Unlocks with a mailed code, and locks again. */
 async function renderUsedVault() {

@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { radii } from '../../theme';
 import { getAspectRatio } from '../../utils/media';
-import { MediaImage } from '../media/MediaImage';
-import { VoicePlayer } from '../media/VoicePlayer';
 import { Touchable } from '../ui';
+import { MediaImage } from './MediaImage';
+import { VideoPlayer } from './VideoPlayer';
+import { VoicePlayer } from './VoicePlayer';
 
-/** A photo that opens in the viewer, or a recording's player. */
-export function StoryMedia({ media }: { media: Schemas['Media'] }): ReactNode {
+/** One attachment at full width: a photo that opens in the viewer, or a recording's player. */
+export function MediaView({ media }: { media: Schemas['Media'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (media.kind === 'audio') return <VoicePlayer media={media} />;
+  if (media.kind === 'video') return <VideoPlayer media={media} />;
   return (
     <Touchable label={t('stories.viewPhoto')} onPress={() => navigation.navigate('MediaViewer', { media: [media] })}>
       <MediaImage

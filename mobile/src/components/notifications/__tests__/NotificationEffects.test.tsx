@@ -1,0 +1,46 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createMember, renderApp } from '../../../../test/renderApp';
+
+async function createConversation() {
+  const ann = await createMember('Ann');
+  const ben = await createMember('Ben', { familyId: ann.familyId });
+  const { data } = await ben.api.post(`${ben.familyPath}/conversations`, { userId: ann.userId });
+  const sendMessage = () => ben.api.post(`/api/conversations/${data.id}/messages`, { text: 'Are you there?' });
+  return { ann, ben, conversationId: data.id, sendMessage };
+}
+
+const expectAlert = ({ notifications }) =>
+  waitFor(() =>
+    expect(notifications.present).toHaveBeenCalledWith(expect.objectContaining({ body: 'Are you there?' })),
+  );
+
+afterEach(() => {
+  AppState.currentState = 'active';
+});
+
+describe('in the background', () => {
+  it('a message alerts although its conversation is the current screen', async () => {
+    const { ann, conversationId, sendMessage } = await createConversation();
+    const { services, runtime } = await renderApp({ member: ann, route: 'Conversation', params: { conversationId } });
+    await screen.findByText('Say hello');
+    await waitFor(() => expect(runtime.socket.connected).toBe(true));
+    act(() => focusManager.setFocused(false));
+
+    await sendMessage();
+
+    await expectAlert(services);
+  });
+
+  it('a launch alerts for what was missed', async () => {
+    const { ann, ben, sendMessage } = await createConversation();
+    await sendMessage();
+    await ben.api.get('/dev/push');
+    AppState.currentState = 'background';
+
+    const { services } = await renderApp({ member: ann });
+
+    await expectAlert(services);
+  });
+});

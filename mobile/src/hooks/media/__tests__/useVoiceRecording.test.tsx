@@ -1,0 +1,46 @@
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createFakeServices } from '../../../../test/fakeServices';
+import { AUDIO_BYTES } from '../../../../test/mediaFiles';
+import { expoAudio, mediaDevice } from '../../../../test/mediaMocks';
+import { RuntimeContext } from '../../useRuntime';
+import { useVoiceRecording } from '../useVoiceRecording';
+
+async function startRecording() {
+  const services = createFakeServices();
+  const onRecorded = jest.fn();
+  Object.assign(mediaDevice, { recordedUri: services.files.add(AUDIO_BYTES), isRecording: true });
+  const wrapper = ({ children }) => <RuntimeContext value={{ services }}>{children}</RuntimeContext>;
+  const { result } = renderHook(() => useVoiceRecording(120, onRecorded), { wrapper });
+  await act(() => result.current.start());
+  return onRecorded;
+}
+
+const expectKept = (onRecorded) =>
+  waitFor(() => expect(onRecorded).toHaveBeenCalledWith(expect.objectContaining({ kind: 'audio', durationSec: 3 })));
+
+describe('a voice recording', () => {
+  it('pauses the sound of other apps', async () => {
+    await startRecording();
+
+    expect(expoAudio.setAudioModeAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ allowsRecording: true, interruptionMode: 'doNotMix' }),
+    );
+  });
+
+  it('ends and is kept when a call pauses the recorder', async () => {
+    const onRecorded = await startRecording();
+
+    mediaDevice.isRecording = false;
+
+    await expectKept(onRecorded);
+  });
+
+  it('ends and is kept when the app goes to the background', async () => {
+    const onRecorded = await startRecording();
+
+    AppState.addEventListener.mock.lastCall[1]('background');
+
+    await expectKept(onRecorded);
+  });
+});

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
+import { useConfirmedAction } from '../calendar/useConfirmedAction';
+import { useFirstNames } from '../calendar/useFirstNames';
+import { useIncludesOwnPerson } from '../calendar/useLivingPeople';
+import { useMembership } from '../useSession';
+import { useWrite } from '../useWrite';
+import { TRIP_QUERIES } from './useTrips';
+
+interface TripLeaving {
+  /** True for the user and the profiles that they manage, while someone else is going too. */
+  canLeave(personId: string): boolean;
+  /** Asks first. Closes the screen when the user can no longer see the trip. */
+  leaveTrip(personId: string): Promise<void>;
+}
+
+export function useLeaveTrip(trip: Schemas['Trip']): TripLeaving {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ownPersonId = useMembership().personId;
+  const includesOwnPerson = useIncludesOwnPerson();
+  const formatNames = useFirstNames();
+  const runConfirmed = useConfirmedAction();
+  const write = useWrite('leaveTrip', TRIP_QUERIES);
+  const travellerIds = trip.travellerPersonIds;
+
+  function leaveTrip(personId: string): Promise<void> {
+    const name = formatNames(personId);
+    const isSelf = personId === ownPersonId;
+    const question = {
+      title: isSelf ? t('trips.leaveTitle') : t('trips.leaveManagedTitle', { name }),
+      message: t('trips.leaveMessage'),
+      confirmLabel: isSelf ? t('trips.leaveConfirm') : t('trips.leaveManagedConfirm', { name }),
+    };
+    return runConfirmed(question, async () => {
+      await write.submit({ path: { tripId: trip.id, personId } }, { summary: t('trips.notGoingLabel', { name }) });
+      const remainingIds = travellerIds.filter((id) => id !== personId);
+      if (trip.isTravellersOnly && !includesOwnPerson(remainingIds)) navigation.goBack();
+    });
+  }
+
+  return {
+    canLeave: (personId) => travellerIds.length > 1 && travellerIds.includes(personId) && includesOwnPerson([personId]),
+    leaveTrip,
+  };
+}

@@ -1,0 +1,17 @@
+import { readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { FEATURES } from '../features';
+import { ONBOARDING_SCREENS, SIGNED_OUT_SCREENS } from '../features/accounts';
+
+const TAB_SCREENS = ['HomeScreen', 'TreeScreen', 'CalendarScreen', 'StoriesScreen', 'ConversationsScreen'];
+
+it('every screen file is a tab or a registered route, and so is rendered by everyScreen.test', () => {
+  const screenNames = readdirSync(join(__dirname, '../../screens'), { recursive: true })
+    .filter((path) => path.endsWith('Screen.tsx'))
+    .map((path) => basename(path, '.tsx'));
+  const registeredNames = [SIGNED_OUT_SCREENS, ONBOARDING_SCREENS, ...FEATURES.map(({ screens }) => screens)]
+    .flatMap(Object.values)
+    .map(({ name }) => name);
+
+  expect(new Set([...registeredNames, ...TAB_SCREENS])).toEqual(new Set(screenNames));
+});

@@ -1,0 +1,36 @@
+import { toInstant, toZonedTime } from '../schedule';
+import { searchZones } from '../timeZones';
+
+const UNLISTED_NAMES = ['Asia/Kolkata', 'America/Ciudad_Juarez'];
+
+describe('on an engine that lacks some zone names, as Hermes on iOS does', () => {
+  beforeAll(() => {
+    const { DateTimeFormat } = Intl;
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+      if (UNLISTED_NAMES.includes(options?.timeZone)) throw new RangeError('Incorrect timeZone information provided');
+      return new DateTimeFormat(locale, options);
+    });
+  });
+
+  it('an instant is read through the zone’s older name', () => {
+    expect(toZonedTime('2027-06-14T12:00:00Z', 'Asia/Kolkata')).toEqual({
+      date: '2027-06-14',
+      time: '17:30',
+      timeZone: 'Asia/Kolkata',
+    });
+  });
+
+  it('a local time is resolved through the zone’s older name', () => {
+    expect(toInstant({ date: '2027-06-14', time: '17:30', timeZone: 'Asia/Kolkata' })).toBe('2027-06-14T12:00:00.000Z');
+  });
+
+  it('an instant in an unknown zone survives a form', () => {
+    const instant = '2027-06-14T12:00:00.000Z';
+
+    expect(toInstant(toZonedTime(instant, 'America/Ciudad_Juarez'))).toBe(instant);
+  });
+
+  it('an unknown zone is not offered', () => {
+    expect(searchZones('Ciudad Juarez', 'UTC')).toEqual([]);
+  });
+});
