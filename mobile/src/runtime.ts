@@ -2,7 +2,7 @@ import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { io, type Socket } from 'socket.io-client';
 import { createApiClient, type ApiClient } from './api/client';
-import { startOfflineCache } from './api/offlineCache';
+import { persistAccountQueries } from './api/offlineCache';
 import { createQueryClient, invalidateOperations } from './api/queryClient';
 import { sendWrite } from './api/sendWrite';
 import { uploadFile } from './api/upload';
@@ -31,7 +31,7 @@ export interface Runtime {
   refreshAccount(): Promise<void>;
 }
 
-const TOKEN_KEY = 'sessionToken';
+const SESSION_TOKEN_KEY = 'sessionToken';
 
 export function createRuntime(services: DeviceServices, serverUrl: string): Runtime {
   const session = createSessionStore();
@@ -70,10 +70,10 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
   async function restoreStoredState(): Promise<void> {
     await Promise.all([session.persist.rehydrate(), drafts.persist.rehydrate(), writeQueue.store.persist.rehydrate()]);
     await removeUnreferencedFiles();
-    const token = await services.secureStorage.getItem(TOKEN_KEY);
+    const token = await services.secureStorage.getItem(SESSION_TOKEN_KEY);
     // The keychain outlives an uninstall, so a token without a stored account is no session.
     const account = token ? session.getState().account : null;
-    if (account) stopOfflineCache = await startOfflineCache(queryClient, services.cacheStorage, account.id);
+    if (account) stopOfflineCache = await persistAccountQueries(queryClient, services.cacheStorage, account.id);
     session.setState({ isRestored: true, account, token: account ? token : null });
   }
 
@@ -83,7 +83,7 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
     session.setState({ token: null, account: null, familyId: null });
     await stopOfflineCache?.();
     queryClient.clear();
-    await services.secureStorage.removeItem(TOKEN_KEY);
+    await services.secureStorage.removeItem(SESSION_TOKEN_KEY);
     await services.notifications.clear();
     await Image.clearDiskCache();
   }
@@ -102,8 +102,8 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
     async signIn(token) {
       const account = await api.call('getAccount', {}, { headers: { Authorization: `Bearer ${token}` } });
       await endSession();
-      await services.secureStorage.setItem(TOKEN_KEY, token);
-      stopOfflineCache = await startOfflineCache(queryClient, services.cacheStorage, account.id);
+      await services.secureStorage.setItem(SESSION_TOKEN_KEY, token);
+      stopOfflineCache = await persistAccountQueries(queryClient, services.cacheStorage, account.id);
       session.setState({ token, account });
     },
 

@@ -79,7 +79,7 @@ async function startPersisting(
 }
 
 /** Restores one account's offline cache and keeps it saved. Resolves to a function that stops and erases it. */
-export async function startOfflineCache(
+export async function persistAccountQueries(
   queryClient: QueryClient,
   storage: KeyValueStorage,
   accountId: string,

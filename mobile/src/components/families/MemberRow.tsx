@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useRemoveMember, useSetMemberRole } from '../../hooks/families/useFamilies';
 import { useMembership } from '../../hooks/useSession';
 import { formatRelation } from '../../utils/relations';
@@ -14,7 +15,8 @@ export function MemberRow({ member }: { member: Schemas['Person'] }): ReactNode 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { familyId, personId, isAdmin } = useMembership();
-  const { confirm, showError } = useFeedback();
+  const { showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
   const setMemberRole = useSetMemberRole();
   const removeMember = useRemoveMember();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -26,8 +28,7 @@ export function MemberRow({ member }: { member: Schemas['Person'] }): ReactNode 
       title: t('families.settings.removeTitle', { name: member.name }),
       message: t('families.settings.removeMessage'),
     };
-    if (await confirm({ ...question, confirmLabel: t('common.remove'), isDestructive: true }))
-      removeMember.mutate({ path }, { onError: showError });
+    await runConfirmed({ ...question, confirmLabel: t('common.remove') }, () => removeMember.mutateAsync({ path }));
   }
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useGedcomImports } from '../../hooks/gedcom/useGedcom';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { usePeopleMutation } from '../../hooks/people/usePeople';
@@ -8,7 +9,8 @@ import { Button, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
 
 export function ImportHistory(): ReactNode {
   const { t } = useTranslation();
-  const { confirm, showError, showToast } = useFeedback();
+  const { showToast } = useFeedback();
+  const runConfirmed = useConfirmedAction();
   const { me, findByUserId } = useDirectory();
   const imports = useGedcomImports().data?.items ?? [];
   const undo = usePeopleMutation('undoGedcomImport');
@@ -18,10 +20,10 @@ export function ImportHistory(): ReactNode {
       title: t('gedcom.undoTitle'),
       message: t('gedcom.undoMessage'),
       confirmLabel: t('gedcom.undoConfirm'),
-      isDestructive: true,
     };
-    if (await confirm(question))
-      await undo.mutateAsync({ path: { gedcomImportId } }).then(() => showToast(t('gedcom.undone')), showError);
+    await runConfirmed(question, () =>
+      undo.mutateAsync({ path: { gedcomImportId } }).then(() => showToast(t('gedcom.undone'))),
+    );
   }
 
   if (imports.length === 0) return null;

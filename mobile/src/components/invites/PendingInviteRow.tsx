@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useInviteLinkActions } from '../../hooks/invites/useInviteLinkActions';
 import { useResendInvite, useRevokeInvite } from '../../hooks/invites/useInvites';
 import { useMembership } from '../../hooks/useSession';
@@ -13,7 +14,8 @@ import { ActionSheet, Button, ListRow, Text, useFeedback } from '../ui';
 export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): ReactNode {
   const { t } = useTranslation();
   const { personId } = useMembership();
-  const { confirm, showToast, showError } = useFeedback();
+  const { showToast, showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
   const { shareLink, copyLink } = useInviteLinkActions();
   const resendInvite = useResendInvite();
   const revokeInvite = useRevokeInvite();
@@ -40,9 +42,8 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
       message: t('invites.revokeMessage'),
       confirmLabel: t('invites.revokeConfirm'),
       cancelLabel: t('invites.keep'),
-      isDestructive: true,
     };
-    if (await confirm(question)) revokeInvite.mutate(request, { onError: showError });
+    await runConfirmed(question, () => revokeInvite.mutateAsync(request));
   }
 
   const resendMail = (): void =>

@@ -3,8 +3,9 @@ import { addMonths, format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFamilyBiographies, useFamilyCards } from '../../hooks/keepsakes/useKeepsakes';
+import { useFamilyCards } from '../../hooks/keepsakes/useKeepsakes';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useBiographies } from '../../hooks/stories/useBiography';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { Avatar } from '../people/Avatar';
 import { EmptyState, ListGroup, ListRow, PagedList, QueryView, Screen, SectionHeading } from '../ui';
@@ -57,7 +58,7 @@ export function BiographyChooser({ onChoose }: ChooserProps): ReactNode {
 
   return (
     <Screen title={t('keepsakes.products.bioBook.name')}>
-      <QueryView query={useFamilyBiographies()}>{({ items }) => renderBiographies(items)}</QueryView>
+      <QueryView query={useBiographies()}>{({ items }) => renderBiographies(items)}</QueryView>
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { MediaImage } from './MediaImage';
 import type { PageSize } from './Pager';
 
 const MAX_SCALE = 5;
-const DOUBLE_TAP_SCALE = 2.5;
+const TAP_ZOOM_FACTOR = 2.5;
 
 interface ZoomablePhotoProps {
   media: MediaItem;
@@ -61,7 +61,7 @@ export function ZoomablePhoto({ media, label, size, onZoomChange }: ZoomablePhot
     .numberOfTaps(2)
     .maxDistance(20)
     .onEnd(({ x, y }) => {
-      const scale = transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
+      const scale = transform.get().scale > 1 ? 1 : TAP_ZOOM_FACTOR;
       transform.set(withTiming(scaleAround(scale, x, y)));
       scheduleOnRN(reportZoom, scale > 1);
     });

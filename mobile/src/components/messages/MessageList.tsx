@@ -2,11 +2,10 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { useDirectory } from '../../hooks/people/useDirectory';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import type { PagedQuery } from '../../hooks/useApiQuery';
 import { useAccount } from '../../hooks/useSession';
 import { shadows, spacing, useTheme } from '../../theme';
-import { getFirstName } from '../../utils/text';
 import { IconButton } from '../ui';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow, type DeliveryStatusProps } from './MessageRow';
@@ -26,7 +25,7 @@ const NAMED_READER_COUNT = 3;
 export function MessageList({ query, rows, conversation }: MessageListProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { findPerson } = useDirectory();
+  const formatNames = useFirstNames();
   const accountId = useAccount().id;
   const list = useRef<FlatList<ThreadRow>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
@@ -41,7 +40,7 @@ export function MessageList({ query, rows, conversation }: MessageListProps): Re
   function getDeliveryStatus(): DeliveryStatusProps {
     const names = (conversation?.readReceipts ?? [])
       .filter(({ messageId }) => messageId === latestOwnId)
-      .map(({ personId }) => getFirstName(findPerson(personId)?.name ?? t('common.someone')));
+      .map(({ personId }) => formatNames(personId));
     if (names.length === 0) return { icon: 'check', text: t('messages.sent') };
     if (conversation?.kind === 'direct') return { icon: 'eye', text: t('messages.read') };
     const values = { names: names.slice(0, NAMED_READER_COUNT).join(', '), count: names.length - NAMED_READER_COUNT };

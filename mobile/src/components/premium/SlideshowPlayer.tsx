@@ -5,7 +5,7 @@ import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Carousel, { type ICarouselInstance } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '../../api/types';
-import { useDirectory } from '../../hooks/people/useDirectory';
+import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { getFirstName } from '../../utils/text';
@@ -38,7 +38,7 @@ export function SlideshowPlayer({
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const { findPerson } = useDirectory();
+  const formatNames = useFirstNames();
   const carousel = useRef<ICarouselInstance>(null);
   const [index, setIndex] = useState(0);
   const [isPaused, setIsPaused] = useState(false);
@@ -92,7 +92,7 @@ export function SlideshowPlayer({
           {slide && (
             <Text variant="label" color="onMedia">
               {t('premium.tv.credit', {
-                name: getFirstName(findPerson(slide.authorPersonId)?.name ?? t('common.someone')),
+                name: formatNames(slide.authorPersonId),
                 date: formatDate(new Date(slide.postedAt)),
               })}
             </Text>

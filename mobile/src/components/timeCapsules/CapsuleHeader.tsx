@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { useCapsuleNames } from '../../hooks/timeCapsules/useCapsuleNames';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { AvatarStack } from '../people/Avatar';
 import { HeroCard, Stack, Tag, Text } from '../ui';
-import { useCapsuleNames } from './useCapsuleNames';
 
 export function CapsuleHeader({
   capsule,

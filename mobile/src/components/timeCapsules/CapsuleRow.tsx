@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { useCapsuleNames } from '../../hooks/timeCapsules/useCapsuleNames';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { ListGroup, ListRow } from '../ui';
-import { useCapsuleNames } from './useCapsuleNames';
 
 const STATUS_MARKS = {
   draft: { icon: 'edit-2', tone: 'primary' },

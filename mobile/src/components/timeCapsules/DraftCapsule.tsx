@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import {
   useDeleteCapsuleItem,
   useQueuedCapsuleItems,
@@ -40,7 +41,7 @@ const PREVIEW_LINE_COUNT = 5;
 function DraftItem({ timeCapsuleId, item }: { timeCapsuleId: string; item: Schemas['TimeCapsuleItem'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm, showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
   const deletion = useDeleteCapsuleItem();
   const kind = ITEM_KINDS.find((option) => option.kind === item.media?.kind)?.kind ?? 'letter';
 
@@ -48,9 +49,8 @@ function DraftItem({ timeCapsuleId, item }: { timeCapsuleId: string; item: Schem
     const question = {
       title: t('timeCapsules.removeItemTitle'),
       confirmLabel: t('common.remove'),
-      isDestructive: true,
     };
-    if (await confirm(question)) deletion.mutate({ path: { timeCapsuleItemId: item.id } }, { onError: showError });
+    await runConfirmed(question, () => deletion.mutateAsync({ path: { timeCapsuleItemId: item.id } }));
   }
 
   return (

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import type { Schemas } from '../../api/types';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useServices } from '../../hooks/useRuntime';
 import { useDeleteVaultItem, useRenameVaultItem, useVaultDownload } from '../../hooks/vault/useVault';
 import { formatDate } from '../../utils/dates';
@@ -23,7 +24,8 @@ export function VaultItemRow({ item }: { item: Schemas['VaultItem'] }): ReactNod
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { sharing } = useServices();
-  const { confirm, showError } = useFeedback();
+  const { showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
   const download = useVaultDownload()(item);
   const renaming = useRenameVaultItem();
   const deletion = useDeleteVaultItem();
@@ -40,13 +42,14 @@ export function VaultItemRow({ item }: { item: Schemas['VaultItem'] }): ReactNod
   }
 
   async function deleteItem(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('vault.deleteTitle', { title: item.title }),
-      message: t('vault.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate({ path }, { onError: showError });
+    await runConfirmed(
+      {
+        title: t('vault.deleteTitle', { title: item.title }),
+        message: t('vault.deleteMessage'),
+        confirmLabel: t('common.delete'),
+      },
+      () => deletion.mutateAsync({ path }),
+    );
   }
 
   return (

@@ -5,11 +5,12 @@ import type { Schemas } from '../../api/types';
 import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useMembership } from '../../hooks/useSession';
 import { useDeleteGiftIdea, useGiftIdeas } from '../../hooks/wishLists/useGiftIdeas';
-import { QueuedWriteList } from '../writes/QueuedWriteList';
 import { Avatar } from '../people/Avatar';
 import { Button, ListGroup, ListSkeleton, QueryView, SectionHeading } from '../ui';
+import { QueuedWriteList } from '../writes/QueuedWriteList';
 import { ClaimButton } from './ClaimButton';
 import { GiftRow } from './GiftRow';
 
@@ -20,6 +21,7 @@ function GiftIdeaRow({ idea }: { idea: Schemas['GiftIdea'] }): ReactNode {
   const formatNames = useFirstNames();
   const deleteIdea = useDeleteGiftIdea();
   const runConfirmed = useConfirmedAction();
+  const reportAction = useReportAction('giftIdea', idea.id);
   const isAuthor = idea.authorPersonId === me?.id;
   const question = { title: t('wishLists.removeIdeaTitle'), message: idea.title, confirmLabel: t('common.remove') };
   return (
@@ -34,6 +36,7 @@ function GiftIdeaRow({ idea }: { idea: Schemas['GiftIdea'] }): ReactNode {
           icon: 'edit-2',
           onPress: () => navigation.navigate('GiftIdeaForm', { personId: idea.personId, idea }),
         },
+        !isAuthor && reportAction,
         (isAuthor || me?.isAdmin === true) && {
           label: t('common.remove'),
           icon: 'trash-2',

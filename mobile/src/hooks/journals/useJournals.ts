@@ -31,10 +31,7 @@ export function usePhotoUpload(): UseMutationResult<string, Error, LocalFile> {
   return useMutation({
     async mutationFn(file) {
       if (!onlineManager.isOnline()) throw new ApiError('OFFLINE', 'A journal photo needs a connection.');
-      const mediaId = await uploadFile(api, services.files, file, {
-        onCreated: () => undefined,
-        onProgress: () => undefined,
-      });
+      const mediaId = await uploadFile(api, services.files, file, {});
       return (await api.call('getMedia', { path: { mediaId } })).url;
     },
   });

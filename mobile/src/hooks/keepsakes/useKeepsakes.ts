@@ -21,10 +21,6 @@ export function useFamilyCards(): PagedQuery<Schemas['CardSummary']> {
   return useApiPages('listCards', { path: { familyId: useMembership().familyId } });
 }
 
-export function useFamilyBiographies(): ApiQuery<'listBiographies'> {
-  return useApiQuery('listBiographies', { path: { familyId: useMembership().familyId } });
-}
-
 export function useKeepsakePreview(content: Schemas['KeepsakeContent']): ApiQuery<'previewKeepsake'> {
   return useApiQuery('previewKeepsake', { path: { familyId: useMembership().familyId }, body: { content } });
 }

@@ -12,19 +12,20 @@ export const OVERVIEW_RESULT_COUNT = 3;
 
 const TYPING_PAUSE_MS = 250;
 
-function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
+/** `text` as it stood at the last pause in typing. */
+function useSettledText(text: string): string {
+  const [settledText, setSettledText] = useState(text);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timer = setTimeout(setSettledText, TYPING_PAUSE_MS, text);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
-  return debouncedValue;
+  }, [text]);
+  return settledText;
 }
 
 /** Searches one type, or without `type` all of them, once typing pauses. */
 export function useSearch(text: string, type: SearchType | undefined): PagedQuery<Schemas['SearchResult']> {
   const { familyId } = useMembership();
-  const query = useDebouncedValue(text.trim(), TYPING_PAUSE_MS);
+  const query = useSettledText(text.trim());
   return useApiPages(
     'searchFamily',
     { path: { familyId }, query: type ? { query, type } : { query, limit: OVERVIEW_RESULT_COUNT + 1 } },

@@ -127,7 +127,7 @@ export const people = {
   },
   menu: {
     showInTree: 'Show in the tree',
-    report: 'Report to the admins',
+
     block: 'Block {{name}}',
     unblock: 'Unblock {{name}}',
     delete: 'Remove from the tree',

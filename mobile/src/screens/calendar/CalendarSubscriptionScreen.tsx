@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,17 +10,17 @@ import {
   Notice,
   QueryView,
   Screen,
-  useFeedback,
 } from '../../components/ui';
 import { useCalendarSubscription } from '../../hooks/calendar/useCalendar';
 import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
-import { useServices } from '../../hooks/useRuntime';
+import { useCopyText } from '../../hooks/useCopyText';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useMembership } from '../../hooks/useSession';
 
 function SubscriptionOptions({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();
-  const { system } = useServices();
-  const { showToast, showError } = useFeedback();
+  const openUrl = useOpenUrl();
+  const copyText = useCopyText();
   const webcalUrl = url.replace(/^https?/, 'webcal');
   const calendarApps = [
     { title: t('calendar.subscription.apple'), icon: 'smartphone', tone: 'accent', url: webcalUrl },
@@ -39,21 +38,10 @@ function SubscriptionOptions({ url }: { url: string }): ReactNode {
     },
   ] as const;
 
-  async function copyUrl(): Promise<void> {
-    await setStringAsync(url);
-    showToast(t('common.copied'));
-  }
-
   return (
     <ListGroup>
       {calendarApps.map((app) => (
-        <ListRow
-          key={app.title}
-          icon={app.icon}
-          tone={app.tone}
-          title={app.title}
-          onPress={() => system.openUrl(app.url).catch(showError)}
-        />
+        <ListRow key={app.title} icon={app.icon} tone={app.tone} title={app.title} onPress={() => openUrl(app.url)} />
       ))}
       <ListRow
         icon="copy"
@@ -61,7 +49,7 @@ function SubscriptionOptions({ url }: { url: string }): ReactNode {
         title={t('calendar.subscription.copy')}
         subtitle={t('calendar.subscription.copyHint')}
         trailing={null}
-        onPress={copyUrl}
+        onPress={() => copyText(url)}
       />
     </ListGroup>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../api/upload';
 import { Thread } from '../../components/messages/Thread';
-import { QueryView, Screen } from '../../components/ui';
+import { QueryScreen } from '../../components/ui';
 import { useDirectConversationId } from '../../hooks/messages/useConversations';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -19,11 +19,10 @@ function DirectThread({
   const conversationId = useDirectConversationId(userId);
   const addition =
     draftText || draftMedia ? { text: draftText ?? '', media: draftMedia ? [draftMedia] : [] } : undefined;
-  if (conversationId.data) return <Thread conversationId={conversationId.data} draftAddition={addition} />;
   return (
-    <Screen title={t('common.tabs.Messages')}>
-      <QueryView query={conversationId}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title={t('common.tabs.Messages')} query={conversationId}>
+      {(id) => <Thread conversationId={id} draftAddition={addition} />}
+    </QueryScreen>
   );
 }
 

@@ -1,37 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import {
-  Button,
-  ListGroup,
-  ListRow,
-  ListSkeleton,
-  Notice,
-  QueryView,
-  Screen,
-  Tag,
-  useFeedback,
-} from '../../components/ui';
+import { Button, ListGroup, ListRow, ListSkeleton, Notice, QueryView, Screen, Tag } from '../../components/ui';
 import { useDeviceSessions, useRevokeSession } from '../../hooks/accounts/useCredentials';
+import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { formatDate } from '../../utils/dates';
 
 function DeviceRow({ session }: { session: Schemas['DeviceSession'] }): ReactNode {
   const { t } = useTranslation();
-  const { confirm, showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
   const revokeSession = useRevokeSession();
   const name = session.deviceName;
   const actionLabel = t('accounts.signOut.action');
 
   async function confirmSignOut(): Promise<void> {
-    if (
-      await confirm({
-        title: t('settings.devices.signOutTitle', { name }),
-        confirmLabel: actionLabel,
-        isDestructive: true,
-      })
-    ) {
-      revokeSession.mutate({ path: { sessionId: session.id } }, { onError: showError });
-    }
+    await runConfirmed({ title: t('settings.devices.signOutTitle', { name }), confirmLabel: actionLabel }, () =>
+      revokeSession.mutateAsync({ path: { sessionId: session.id } }),
+    );
   }
 
   return (

@@ -3,32 +3,27 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import { FormIntro } from '../../components/accounts/FormIntro';
-import { Button, Card, ErrorNotice, FormTextField, Screen, useFeedback } from '../../components/ui';
+import { FormScreen } from '../../components/calendar/FormScreen';
+import { Card, FormTextField, useFeedback } from '../../components/ui';
 import { useCreateReport } from '../../hooks/settings/useReports';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const createReport = useCreateReport();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { reason: '' } });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
-
-  const submitForm = handleSubmit(async ({ reason }) => {
-    const outcome = await createReport
-      .submit({ body: { resource: route.params, reason } }, { summary: reason })
-      .catch(() => undefined);
-    if (!outcome) return;
-    if (outcome.status === 'sent') showToast(t('settings.report.done'));
-    allowLeaving();
-    navigation.goBack();
-  });
+  const form = useForm({ defaultValues: { reason: '' } });
 
   return (
-    <Screen
+    <FormScreen
       title={t('settings.report.title')}
-      footer={<Button label={t('settings.report.submit')} isLoading={createReport.isPending} onPress={submitForm} />}
+      submitLabel={t('settings.report.submit')}
+      form={form}
+      onSubmit={({ reason }) => createReport.submit({ body: { resource: route.params, reason } }, { summary: reason })}
+      onSaved={({ status }) => {
+        if (status === 'sent') showToast(t('settings.report.done'));
+        navigation.goBack();
+      }}
     >
       <FormIntro
         icon="flag"
@@ -38,15 +33,14 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
       />
       <Card>
         <FormTextField
-          control={control}
+          control={form.control}
           name="reason"
           label={t('settings.report.label')}
           multiline
           isRequired
           limit={LIMITS.noteLength}
         />
-        <ErrorNotice error={createReport.error} />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }

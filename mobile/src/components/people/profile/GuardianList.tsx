@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
+import { useConfirmedAction } from '../../../hooks/calendar/useConfirmedAction';
 import { useDirectory } from '../../../hooks/people/useDirectory';
 import { usePeopleMutation } from '../../../hooks/people/usePeople';
 import { useAccount } from '../../../hooks/useSession';
@@ -12,6 +13,7 @@ import { TreePersonPicker } from '../TreePersonPicker';
 export function GuardianList({ profile }: { profile: Schemas['Profile'] }): ReactNode {
   const { t } = useTranslation();
   const { confirm, showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
   const { members, findByUserId } = useDirectory();
   const accountId = useAccount().id;
   const addition = usePeopleMutation('addGuardian');
@@ -35,9 +37,8 @@ export function GuardianList({ profile }: { profile: Schemas['Profile'] }): Reac
       title: t('people.guardians.leaveTitle', { name }),
       message: t('people.guardians.leaveMessage'),
       confirmLabel: t('people.guardians.leave'),
-      isDestructive: true,
     };
-    if (await confirm(question)) removal.mutate({ path: { personId, userId: accountId } }, { onError: showError });
+    await runConfirmed(question, () => removal.mutateAsync({ path: { personId, userId: accountId } }));
   }
 
   if (guardians.length === 0) return null;

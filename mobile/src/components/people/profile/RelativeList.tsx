@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
+import { useConfirmedAction } from '../../../hooks/calendar/useConfirmedAction';
 import { usePeopleMutation } from '../../../hooks/people/usePeople';
 import { useOpenProfile, useRelativeActions } from '../../../hooks/people/usePersonActions';
 import { getFirstName } from '../../../utils/text';
@@ -15,7 +16,8 @@ const STEP_ORDER: Relative['step'][] = ['parent', 'partner', 'formerPartner', 'c
 
 function useRelationshipActions(profile: Profile): (relative: Relative) => SheetAction[] {
   const { t } = useTranslation();
-  const { confirm, showError } = useFeedback();
+  const { showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
   const update = usePeopleMutation('updateRelationship');
   const removal = usePeopleMutation('deleteRelationship');
 
@@ -27,9 +29,8 @@ function useRelationshipActions(profile: Profile): (relative: Relative) => Sheet
         title: t('people.links.removeTitle', { name: profile.name, otherName: person.name }),
         message: t('people.links.removeMessage'),
         confirmLabel: t('people.links.remove'),
-        isDestructive: true,
       };
-      if (await confirm(question)) removal.mutate({ path }, { onError: showError });
+      await runConfirmed(question, () => removal.mutateAsync({ path }));
     }
 
     const otherStatuses = COUPLE_STATUSES.filter(

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useDirectory } from '../../hooks/people/useDirectory';
 import { getFirstName } from '../../utils/text';
+import { useDirectory } from '../people/useDirectory';
 
 /** "From Emma, for Lily and Noah", and the recipients themselves. */
 export function useCapsuleNames({ ownerPersonId, recipientIds }: Schemas['TimeCapsuleSummary']): {
