@@ -20,6 +20,16 @@ test('trip', async ({ openApp }) => {
   await captureScreen(page, 'trips-lodging');
 });
 
+test('leaving a trip', async ({ openApp }) => {
+  const page = await openLakeWeek(openApp);
+  await tapButton(page, 'More options');
+  await captureScreen(page, 'trips-menu');
+  await tapButton(page, 'Who’s going');
+  await captureScreen(page, 'trips-travellers');
+  await tapButton(page, /^Lily.* is not going/);
+  await captureScreen(page, 'trips-leave');
+});
+
 test('trip forms', async ({ openApp }) => {
   const page = await openLakeWeek(openApp);
   for (const [label, name] of [

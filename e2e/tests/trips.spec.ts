@@ -77,3 +77,26 @@ test('an upcoming trip and its ticket open offline without having been opened be
 
   await expect(findText(page, 'QX7P2L')).toBeVisible();
 });
+
+test('a traveller leaves, and their flight goes with them', async ({ server, openApp }) => {
+  const [ann, ben] = await createMembers(server, ['Ann', 'Ben']);
+  const trip = await ann.api.post(`${ann.familyPath}/trips`, {
+    title: 'Lisbon',
+    startDate: '2031-05-01',
+    endDate: '2031-05-05',
+    travellerPersonIds: [ann.personId, ben.personId],
+  });
+  await ben.api.post(`/api/trips/${trip.id}/items`, {
+    kind: 'flight',
+    title: 'Linden Air',
+    localStart: '2031-05-01T09:00',
+    startTimeZone: 'UTC',
+  });
+  const page = await openApp(ben);
+  await navigateTo(page, 'Trip', { tripId: trip.id });
+  await findText(page, 'Ben’s flight').waitFor();
+
+  for (const name of ['More options', 'Leave this trip', 'Leave the trip']) await tapButton(page, name);
+
+  await expect(findText(page, 'No plans yet')).toBeVisible();
+});

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useEventRemoval } from '../../hooks/events/useEvents';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount } from '../../hooks/useSession';
-import { HeaderMenu } from '../calendar/HeaderMenu';
+import { HeaderMenu } from '../shared/HeaderMenu';
 
 /** A host cancels first, so that guests are told, and can delete afterwards. An admin can delete. */
 export function EventActions({ event }: { event: Schemas['Event'] }): ReactNode {

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
-import { useLivingPeople } from '../../hooks/calendar/useLivingPeople';
+import { useLivingPeople } from '../../hooks/people/useLivingPeople';
 import { useMembership } from '../../hooks/useSession';
 import { moveEndWithStart, type ZonedTime } from '../../utils/schedule';
 import { DateTimeFields } from '../calendar/DateTimeFields';
-import { PeopleField } from '../calendar/PeopleField';
 import { TimeZoneField } from '../calendar/TimeZoneField';
+import { PeopleField } from '../people/PeopleField';
 import { Card, FormTextField, ListGroup, SectionHeading, SwitchRow } from '../ui';
 import { getEventSpan, type EventFormValues } from './eventFormValues';
 

@@ -6,7 +6,7 @@ import type { Schemas } from '../../api/types';
 import { formatDay, formatTime } from '../../utils/dates';
 import { formatDateRange, toZonedDate } from '../../utils/schedule';
 import { describeTimeElsewhere } from '../calendar/describeEntry';
-import { DetailLine } from '../calendar/DetailLine';
+import { DetailLine } from '../shared/DetailLine';
 import { Row, Tag, Text } from '../ui';
 
 type Event = Schemas['Event'];

@@ -1,9 +1,9 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import type { RsvpAnswer } from '../../hooks/events/useEvents';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { useAccount } from '../../hooks/useSession';
 import type { Tone } from '../../theme';
 import { Avatar } from '../people/Avatar';

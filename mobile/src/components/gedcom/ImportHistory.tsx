@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useGedcomImports } from '../../hooks/gedcom/useGedcom';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { usePeopleMutation } from '../../hooks/people/usePeople';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { formatRelativeTime } from '../../utils/dates';
 import { Button, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
 

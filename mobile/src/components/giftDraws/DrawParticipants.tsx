@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import { useDrawActions } from '../../hooks/giftDraws/useGiftDraw';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { Avatar } from '../people/Avatar';
 import { Button, EmptyState, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import { Button, HeroCard, Icon, ListGroup, ListRow, Row, Stack, Text } from '../ui';
 

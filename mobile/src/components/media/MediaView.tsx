@@ -16,7 +16,7 @@ export function MediaView({ media }: { media: Schemas['Media'] }): ReactNode {
   if (media.kind === 'audio') return <VoicePlayer media={media} />;
   if (media.kind === 'video') return <VideoPlayer media={media} />;
   return (
-    <Touchable label={t('stories.viewPhoto')} onPress={() => navigation.navigate('MediaViewer', { media: [media] })}>
+    <Touchable label={t('media.viewPhoto')} onPress={() => navigation.navigate('MediaViewer', { media: [media] })}>
       <MediaImage
         media={media}
         size="display"

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import type { PagedQuery } from '../../hooks/useApiQuery';
 import { useAccount } from '../../hooks/useSession';
 import { shadows, spacing, useTheme } from '../../theme';

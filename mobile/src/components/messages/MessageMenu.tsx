@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDeleteMessage } from '../../hooks/messages/useMessages';
 import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAccount, useMembership } from '../../hooks/useSession';

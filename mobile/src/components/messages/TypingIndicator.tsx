@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
 import { useTypingPersonIds } from '../../hooks/messages/useTyping';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { spacing } from '../../theme';
 import { Text } from '../ui';
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRelation } from '../../utils/relations';
 import { normalizeForSearch } from '../../utils/text';
-import { Button, ListGroup, ListRow, Sheet, Text, TextField } from '../ui';
+import { Button, ListGroup, ListRow, Row, Sheet, Text, TextField } from '../ui';
 import { Avatar, type AvatarSubject } from './Avatar';
 import { PersonName, type BadgeSubject } from './PersonName';
 
@@ -41,6 +41,8 @@ export function PeoplePicker<Person extends PickablePerson>({
   const isMatch = ({ name }: Person): boolean => words.every((word) => normalizeForSearch(name).includes(word));
   const matches = sheetProps.isOpen ? people.filter(isMatch) : [];
 
+  const isEveryoneSelected = people.every(({ id }) => selectedIds.includes(id));
+
   function togglePerson(id: string): void {
     if (isSingleChoice) {
       sheetProps.onClose();
@@ -61,6 +63,23 @@ export function PeoplePicker<Person extends PickablePerson>({
           value={searchText}
           onChangeText={setSearchText}
         />
+      )}
+      {!isSingleChoice && people.length > SEARCH_THRESHOLD && searchText === '' && (
+        <Row>
+          <Button
+            label={t(isEveryoneSelected ? 'common.selectNobody' : 'common.selectEveryone')}
+            variant="outline"
+            size="small"
+            grow
+            onPress={() => onChange(isEveryoneSelected ? [] : people.map(({ id }) => id))}
+          />
+          <Button
+            label={t('common.doneWithCount', { count: selectedIds.length })}
+            size="small"
+            grow
+            onPress={sheetProps.onClose}
+          />
+        </Row>
       )}
       <ListGroup>
         {matches.slice(0, SHOWN_PERSON_COUNT).map((person) => (

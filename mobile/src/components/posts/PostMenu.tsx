@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDeletePost } from '../../hooks/posts/usePosts';
 import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import { MenuButton } from '../shared/MenuButton';
 

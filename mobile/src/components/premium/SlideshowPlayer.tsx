@@ -5,7 +5,7 @@ import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Carousel, { type ICarouselInstance } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { getFirstName } from '../../utils/text';

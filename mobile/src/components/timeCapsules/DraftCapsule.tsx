@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import {
   useDeleteCapsuleItem,
   useQueuedCapsuleItems,
   useSealTimeCapsule,
 } from '../../hooks/timeCapsules/useTimeCapsules';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import {
   Button,

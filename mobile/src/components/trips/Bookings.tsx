@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { spacing } from '../../theme';
 import { Card, IconButton, IconTile, Notice, Row, SectionHeading, Text } from '../ui';
 import { FlightCard } from './FlightCard';

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { formatDay, formatTime, parseCalendarDate } from '../../utils/dates';
 import { listItinerarySteps, parseLocalTime, type ItineraryStep } from '../../utils/itinerary';
 import { isWithinRange } from '../../utils/schedule';

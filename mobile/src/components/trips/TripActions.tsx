@@ -6,7 +6,7 @@ import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useLeaveTrip } from '../../hooks/trips/useLeaveTrip';
 import { useDeleteTrip } from '../../hooks/trips/useTrips';
 import { useMembership } from '../../hooks/useSession';
-import { HeaderMenu } from '../calendar/HeaderMenu';
+import { HeaderMenu } from '../shared/HeaderMenu';
 import { TravellerSheet } from './TravellerSheet';
 
 export function TripActions({ trip }: { trip: Schemas['Trip'] }): ReactNode {

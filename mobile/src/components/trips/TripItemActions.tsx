@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useDeleteTripItem } from '../../hooks/trips/useTrips';
-import { HeaderMenu } from '../calendar/HeaderMenu';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { HeaderMenu } from '../shared/HeaderMenu';
 import { Button, Row, type SheetAction } from '../ui';
 
 interface TripItemProps {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { formatDay, formatTime } from '../../utils/dates';
 import { parseLocalTime } from '../../utils/itinerary';
-import { DetailLine } from '../calendar/DetailLine';
+import { DetailLine } from '../shared/DetailLine';
 import { ConfirmationCode } from './ConfirmationCode';
 
 function formatLocalTime(localTime: string): string {

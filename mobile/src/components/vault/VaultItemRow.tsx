@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useServices } from '../../hooks/useRuntime';
 import { useDeleteVaultItem, useRenameVaultItem, useVaultDownload } from '../../hooks/vault/useVault';
 import { formatDate } from '../../utils/dates';

@@ -7,8 +7,8 @@ import type { RequestBody, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
 import { formatPrice, parsePriceCents } from '../../utils/gifts';
 import { parseWebAddress } from '../../utils/webAddresses';
-import { FormScreen } from '../calendar/FormScreen';
 import { PhotoField } from '../media/PhotoField';
+import { FormScreen } from '../shared/FormScreen';
 import { Card, FormTextField, Notice } from '../ui';
 
 interface GiftFormProps {

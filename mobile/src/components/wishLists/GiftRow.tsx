@@ -6,8 +6,8 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { radii, spacing } from '../../theme';
 import { formatPrice } from '../../utils/gifts';
 import { getLinkHost } from '../../utils/webAddresses';
-import { DetailLine } from '../calendar/DetailLine';
 import { MediaImage } from '../media/MediaImage';
+import { DetailLine } from '../shared/DetailLine';
 import { Card, IconTile, ListGroup, ListRow, Row, Sheet, type SheetAction } from '../ui';
 
 type Gift = Pick<Schemas['WishItem'], 'title' | 'link' | 'priceCents' | 'note'> & { photo?: Schemas['Media'] | null };

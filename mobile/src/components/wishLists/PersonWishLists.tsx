@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
-import { useIncludesOwnPerson } from '../../hooks/calendar/useLivingPeople';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useIncludesOwnPerson } from '../../hooks/people/useLivingPeople';
 import { useOccasion } from '../../hooks/wishLists/useOccasion';
 import { useWishLists } from '../../hooks/wishLists/useWishLists';
 import { EmptyState, ListGroup, ListRow, ListSkeleton, QueryView } from '../ui';

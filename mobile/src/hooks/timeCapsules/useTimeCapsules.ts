@@ -11,8 +11,8 @@ export interface CapsuleItemContent {
   media: MediaItem | null;
 }
 
-interface Saving<Input, Result> {
-  save(input: Input): Promise<Result>;
+interface CapsuleItemSaving {
+  save(content: CapsuleItemContent): Promise<unknown>;
   isPending: boolean;
   error: Error | null;
 }
@@ -29,22 +29,17 @@ export function useTimeCapsule(timeCapsuleId: string): ApiQuery<'getTimeCapsule'
   return useApiQuery('getTimeCapsule', { path: { timeCapsuleId } }, { staleTime: 0 });
 }
 
-/** Creates a capsule, or with `timeCapsuleId` changes that one. */
+/** Returns a function that updates the capsule, or without `timeCapsuleId` creates one. */
 export function useSaveTimeCapsule(
   timeCapsuleId: string | undefined,
-): Saving<RequestBody<'createTimeCapsule'>, Schemas['TimeCapsuleSummary']> {
+): (body: RequestBody<'createTimeCapsule'>) => Promise<Schemas['TimeCapsuleSummary']> {
   const { familyId } = useMembership();
   const creation = useApiMutation('createTimeCapsule', CAPSULE_QUERIES);
   const update = useApiMutation('updateTimeCapsule', CAPSULE_QUERIES);
-  const { isPending, error } = timeCapsuleId ? update : creation;
-  return {
-    isPending,
-    error,
-    save: (body) =>
-      timeCapsuleId
-        ? update.mutateAsync({ path: { timeCapsuleId }, body })
-        : creation.mutateAsync({ path: { familyId }, body }),
-  };
+  return (body) =>
+    timeCapsuleId
+      ? update.mutateAsync({ path: { timeCapsuleId }, body })
+      : creation.mutateAsync({ path: { familyId }, body });
 }
 
 export function useSealTimeCapsule(): ApiMutation<'sealTimeCapsule'> {
@@ -56,10 +51,7 @@ export function useDeleteTimeCapsule(): ApiMutation<'deleteTimeCapsule'> {
 }
 
 /** Adds an item, or with `timeCapsuleItemId` changes that one. */
-export function useSaveCapsuleItem(
-  timeCapsuleId: string,
-  timeCapsuleItemId?: string,
-): Saving<CapsuleItemContent, unknown> {
+export function useSaveCapsuleItem(timeCapsuleId: string, timeCapsuleItemId?: string): CapsuleItemSaving {
   const addition = useWrite('addTimeCapsuleItem', ['getTimeCapsule']);
   const update = useWrite('updateTimeCapsuleItem', ['getTimeCapsule']);
   const { isPending, error } = timeCapsuleItemId ? update : addition;

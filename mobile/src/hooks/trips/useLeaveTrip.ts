@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useConfirmedAction } from '../calendar/useConfirmedAction';
-import { useFirstNames } from '../calendar/useFirstNames';
-import { useIncludesOwnPerson } from '../calendar/useLivingPeople';
+import { useFirstNames } from '../people/useFirstNames';
+import { useIncludesOwnPerson } from '../people/useLivingPeople';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useMembership } from '../useSession';
 import { useWrite } from '../useWrite';
 import { TRIP_QUERIES } from './useTrips';

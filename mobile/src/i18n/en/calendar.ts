@@ -23,7 +23,6 @@ export const calendar = {
   zoneSearch: 'Type a city or country',
   noZones: 'Try the nearest big city, or the country.',
   coverPhoto: 'Cover photo',
-  checkFields: 'Please check the fields marked in red.',
   deleteTitle: 'Delete “{{title}}”?',
   photo: {
     explanation: 'Pick the photo that everyone sees at the top of this month.',

@@ -35,6 +35,9 @@ export const common = {
   discardMessage: 'What you typed won’t be saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  doneWithCount: 'Done ({{count}})',
+  selectEveryone: 'Select everyone',
+  selectNobody: 'Select nobody',
   noMatches: 'Nobody by that name.',
   justNow: 'Just now',
   minutesAgo_one: '{{count}} minute ago',
@@ -50,6 +53,7 @@ export const common = {
   invalidDate: 'Check this date. It needs a month and day, a year, or all three.',
   tabs: { Home: 'Home', Tree: 'Tree', Calendar: 'Calendar', Stories: 'Stories', Messages: 'Messages' },
   badges: { premium: 'Premium', memorial: 'In loving memory', managed: 'Managed by family', pet: 'Pet' },
+  checkFields: 'Please check the fields marked in red.',
   errors: {
     NETWORK_ERROR: 'We can’t reach Linden right now. Check your connection and try again.',
     OFFLINE: 'This needs an internet connection. Try again when you’re back online.',

@@ -50,6 +50,7 @@ export const media = {
       message: 'Allow Linden to add photos in your phone’s settings, then try again.',
     },
   },
+  viewPhoto: 'View the photo',
   errors: {
     FILE_TOO_LARGE: `That file is too big. The limit is ${LIMITS.uploadBytes / 1024 ** 2} MB.`,
     TOO_MANY_PIXELS: `That photo is too big. The limit is ${LIMITS.photoPixelCount / 1e6} megapixels.`,

@@ -37,7 +37,6 @@ export const stories = {
   answerPlaceholder: 'Tell it the way you would at the table…',
   recordingHeading: 'Or say it out loud',
   photoLabel: 'A photo for this answer',
-  viewPhoto: 'View the photo',
   visibleToFamily: 'Your family will see this',
   draftSaved: 'Draft saved on this phone',
   tooLongToSave: 'Too long to save. Please shorten it.',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormIntro } from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/shared/FormIntro';
 import { Button, Card, ErrorNotice, Screen } from '../../components/ui';
 import { useConfirmEmail } from '../../hooks/accounts/useAuthentication';
 import type { ScreenProps } from '../../navigation/routes';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EmailField, PasswordField } from '../../components/accounts/CredentialFields';
-import { FormIntro } from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/shared/FormIntro';
 import { Button, Card, ErrorNotice, Screen } from '../../components/ui';
 import { useRequestCode, useSignIn } from '../../hooks/accounts/useAuthentication';
 import type { ScreenProps } from '../../navigation/routes';

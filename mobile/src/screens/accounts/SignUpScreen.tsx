@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EmailField, PasswordField } from '../../components/accounts/CredentialFields';
-import { FormIntro } from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/shared/FormIntro';
 import { Button, Card, ErrorNotice, ListGroup, ListRow, Notice, Row, Screen, SwitchRow } from '../../components/ui';
 import { useSignUp } from '../../hooks/accounts/useAuthentication';
 import { useOpenPage } from '../../hooks/settings/useOpenPage';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { FormIntro } from '../../components/accounts/FormIntro';
 import { WelcomeArtwork } from '../../components/accounts/WelcomeArtwork';
+import { FormIntro } from '../../components/shared/FormIntro';
 import { Button, Logo, Row, Screen, Stack, Text } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';

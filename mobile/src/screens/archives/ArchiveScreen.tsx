@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
-import { FormIntro } from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/shared/FormIntro';
 import {
   Button,
   Card,

@@ -12,7 +12,7 @@ import {
   Screen,
 } from '../../components/ui';
 import { useCalendarSubscription } from '../../hooks/calendar/useCalendar';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useMembership } from '../../hooks/useSession';

@@ -17,6 +17,7 @@ import {
 } from '../../components/ui';
 import { useRemoveMember, useRenameFamily } from '../../hooks/families/useFamilies';
 import { useDirectory, useDirectoryQuery } from '../../hooks/people/useDirectory';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -47,7 +48,7 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
   const { familyId, familyName, isAdmin } = useMembership();
   const { members } = useDirectory();
   const directoryQuery = useDirectoryQuery();
-  const { confirm, showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
   const removeMember = useRemoveMember();
 
   async function confirmLeaving(): Promise<void> {
@@ -56,10 +57,8 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
       title: t('families.settings.leaveTitle', { familyName }),
       message,
       confirmLabel: t('families.settings.leave'),
-      isDestructive: true,
     };
-    if (await confirm(question))
-      removeMember.mutate({ path: { familyId, userId: account.id } }, { onError: showError });
+    await runConfirmed(question, () => removeMember.mutateAsync({ path: { familyId, userId: account.id } }));
   }
 
   return (

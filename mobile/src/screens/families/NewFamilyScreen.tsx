@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormIntro } from '../../components/accounts/FormIntro';
 import { FamilyNameField } from '../../components/families/FamilyNameField';
+import { FormIntro } from '../../components/shared/FormIntro';
 import { Button, Card, ErrorNotice, Screen } from '../../components/ui';
 import { useEnterFamily } from '../../hooks/families/useFamilies';
 

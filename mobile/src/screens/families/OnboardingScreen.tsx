@@ -3,9 +3,9 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { LocalFile } from '../../api/upload';
-import { FormIntro } from '../../components/accounts/FormIntro';
 import { FamilyNameField } from '../../components/families/FamilyNameField';
 import { Avatar } from '../../components/people/Avatar';
+import { FormIntro } from '../../components/shared/FormIntro';
 import {
   Button,
   Card,

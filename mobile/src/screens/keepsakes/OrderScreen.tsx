@@ -19,7 +19,8 @@ import {
   useFeedback,
 } from '../../components/ui';
 import { useCancelOrder, useOrder, useSharePrintFile, useStartCheckout } from '../../hooks/keepsakes/useKeepsakes';
-import { useServices } from '../../hooks/useRuntime';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
@@ -33,14 +34,10 @@ const COVER_WIDTH = 150;
 
 function PaymentBar({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
-  const { system } = useServices();
-  const { showError } = useFeedback();
+  const openUrl = useOpenUrl();
   const checkout = useStartCheckout();
   const openCheckout = (): void =>
-    checkout.mutate(
-      { path: { orderId: order.id } },
-      { onSuccess: ({ checkoutUrl }) => system.openUrl(checkoutUrl).catch(showError) },
-    );
+    checkout.mutate({ path: { orderId: order.id } }, { onSuccess: ({ checkoutUrl }) => openUrl(checkoutUrl) });
   return (
     <>
       <ErrorNotice error={checkout.error} />
@@ -61,18 +58,17 @@ function PaymentBar({ order }: OrderProps): ReactNode {
 
 function CancelButton({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
-  const { confirm, showError } = useFeedback();
+  const runConfirmed = useConfirmedAction();
   const cancellation = useCancelOrder();
 
   async function cancelOrder(): Promise<void> {
-    const isConfirmed = await confirm({
+    const question = {
       title: t('keepsakes.cancelTitle'),
       message: t('keepsakes.cancelMessage'),
       confirmLabel: t('keepsakes.cancel'),
       cancelLabel: t('keepsakes.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) cancellation.mutate({ path: { orderId: order.id } }, { onError: showError });
+    };
+    await runConfirmed(question, () => cancellation.mutateAsync({ path: { orderId: order.id } }));
   }
 
   return (

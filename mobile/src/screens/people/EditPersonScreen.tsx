@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { PersonFields } from '../../components/people/PersonFields';
-import { Button, ErrorNotice, FormSkeleton, QueryScreen, Screen } from '../../components/ui';
+import { FormScreen } from '../../components/shared/FormScreen';
+import { FormSkeleton, QueryScreen } from '../../components/ui';
 import { usePeopleWrite, useProfile } from '../../hooks/people/usePeople';
-import { toPersonChanges, usePersonForm, type PersonFormValues } from '../../hooks/people/usePersonForm';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { toPersonChanges, usePersonForm } from '../../hooks/people/usePersonForm';
 import type { ScreenProps } from '../../navigation/routes';
 
 function listKinds({
@@ -20,30 +20,24 @@ function listKinds({
 function EditPersonForm({ profile }: { profile: Schemas['Profile'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { control, handleSubmit, formState } = usePersonForm(profile);
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const form = usePersonForm(profile);
   const write = usePeopleWrite('updatePerson');
 
-  async function savePerson(values: PersonFormValues): Promise<void> {
-    const request = { path: { personId: profile.id }, body: toPersonChanges(values) };
-    const outcome = await write.submit(request, { summary: values.name, media: [values.photo] }).catch(() => null);
-    if (!outcome) return;
-    allowLeaving();
-    navigation.goBack();
-  }
-
   return (
-    <Screen
+    <FormScreen
       title={t('people.editTitle')}
-      footer={
-        <>
-          <ErrorNotice error={write.error} />
-          <Button label={t('common.save')} isLoading={write.isPending} onPress={handleSubmit(savePerson)} />
-        </>
+      submitLabel={t('common.save')}
+      form={form}
+      onSubmit={(values) =>
+        write.submit(
+          { path: { personId: profile.id }, body: toPersonChanges(values) },
+          { summary: values.name, media: [values.photo] },
+        )
       }
+      onSaved={() => navigation.goBack()}
     >
-      <PersonFields control={control} kinds={listKinds(profile)} isDetailed />
-    </Screen>
+      <PersonFields control={form.control} kinds={listKinds(profile)} isDetailed />
+    </FormScreen>
   );
 }
 

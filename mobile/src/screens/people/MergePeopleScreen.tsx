@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { FormIntro } from '../../components/accounts/FormIntro';
 import { PersonRow } from '../../components/people/PersonRow';
 import { TreePersonField } from '../../components/people/TreePersonField';
+import { FormIntro } from '../../components/shared/FormIntro';
 import {
   Button,
   Card,

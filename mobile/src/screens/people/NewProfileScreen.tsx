@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormScreen } from '../../components/calendar/FormScreen';
 import { PersonFields } from '../../components/people/PersonFields';
+import { FormScreen } from '../../components/shared/FormScreen';
 import { Notice } from '../../components/ui';
 import { usePeopleWrite } from '../../hooks/people/usePeople';
 import { toPersonInput, usePersonForm } from '../../hooks/people/usePersonForm';

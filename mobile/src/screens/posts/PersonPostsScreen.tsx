@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostCard } from '../../components/posts/PostCard';
 import { CardSkeleton, EmptyState, PagedList, Screen } from '../../components/ui';
-import { useDirectory } from '../../hooks/people/useDirectory';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { useFeed } from '../../hooks/posts/usePosts';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFirstName } from '../../utils/text';
 
 export function PersonPostsScreen({ route, navigation }: ScreenProps<'PersonPosts'>): ReactNode {
   const { personId } = route.params;
   const { t } = useTranslation();
-  const name = getFirstName(useDirectory().findPerson(personId)?.name ?? t('common.someone'));
+  const name = useFirstNames()(personId);
   const isOwn = useMembership().personId === personId;
   const feed = useFeed('all', personId);
   return (

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormIntro } from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/shared/FormIntro';
 import { ListGroup, ListRow, Logo, Screen, Stack, Text } from '../../components/ui';
 import { useAppInfo } from '../../hooks/settings/useAppInfo';
 import { useOpenPage } from '../../hooks/settings/useOpenPage';

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
 import { CodeField, EmailField } from '../../components/accounts/CredentialFields';
-import { FormIntro } from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/shared/FormIntro';
 import { Button, Card, ErrorNotice, Screen, useFeedback } from '../../components/ui';
 import { useConfirmEmailChange, useRequestEmailChange } from '../../hooks/accounts/useCredentials';
 import { useAccount } from '../../hooks/useSession';

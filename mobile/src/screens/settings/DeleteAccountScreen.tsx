@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormIntro } from '../../components/accounts/FormIntro';
 import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
+import { FormIntro } from '../../components/shared/FormIntro';
 import { Button, ErrorNotice, ListGroup, ListRow, Screen, useFeedback } from '../../components/ui';
 import { useDeleteAccount } from '../../hooks/accounts/useCredentials';
 import type { ScreenProps } from '../../navigation/routes';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { Button, ListGroup, ListRow, ListSkeleton, Notice, QueryView, Screen, Tag } from '../../components/ui';
 import { useDeviceSessions, useRevokeSession } from '../../hooks/accounts/useCredentials';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { formatDate } from '../../utils/dates';
 
 function DeviceRow({ session }: { session: Schemas['DeviceSession'] }): ReactNode {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormIntro } from '../../components/accounts/FormIntro';
 import { Avatar } from '../../components/people/Avatar';
 import { PeoplePicker } from '../../components/people/PeoplePicker';
+import { FormIntro } from '../../components/shared/FormIntro';
 import {
   Button,
   ListGroup,

@@ -16,8 +16,8 @@ import {
   Text,
   useFeedback,
 } from '../../components/ui';
-import { useConfirmedAction } from '../../hooks/calendar/useConfirmedAction';
 import { useReports, useResolveReport } from '../../hooks/settings/useReports';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { formatRelativeTime } from '../../utils/dates';
 
 function describeRemoval(

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormIntro } from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/shared/FormIntro';
 import { SubjectField } from '../../components/stories/SubjectField';
 import { Icon, ListGroup, ListRow, QueryView, Screen } from '../../components/ui';
 import { usePrompts, useStoryOverview } from '../../hooks/stories/useQuestions';

@@ -1,27 +1,16 @@
 import { addYears } from 'date-fns';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
-import { FormIntro } from '../../components/accounts/FormIntro';
-import { PeoplePicker } from '../../components/people/PeoplePicker';
-import {
-  Button,
-  Card,
-  Chip,
-  DateField,
-  ErrorNotice,
-  FieldButton,
-  FormTextField,
-  Row,
-  Screen,
-} from '../../components/ui';
+import { PeopleField } from '../../components/people/PeopleField';
+import { FormIntro } from '../../components/shared/FormIntro';
+import { FormScreen } from '../../components/shared/FormScreen';
+import { Card, Chip, DateField, FormTextField, Row } from '../../components/ui';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useSaveTimeCapsule } from '../../hooks/timeCapsules/useTimeCapsules';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { toCalendarDate } from '../../utils/dates';
-import { getFirstName } from '../../utils/text';
 
 const SUGGESTED_YEAR_COUNTS = [1, 5, 10, 20];
 
@@ -29,17 +18,17 @@ const getDateInYears = (yearCount: number): string => toCalendarDate(addYears(ne
 
 export function TimeCapsuleFormScreen({ navigation, route }: ScreenProps<'TimeCapsuleForm'>): ReactNode {
   const { t } = useTranslation();
-  const { people, members, findPerson } = useDirectory();
+  const { people, members } = useDirectory();
   const capsule = route.params?.capsule;
-  const saving = useSaveTimeCapsule(capsule?.id);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
+  const saveCapsule = useSaveTimeCapsule(capsule?.id);
+  const form = useForm({
     defaultValues: {
       title: capsule?.title ?? '',
       recipientIds: capsule?.recipientIds ?? [],
       unlockDate: capsule?.unlockDate ?? getDateInYears(1),
     },
   });
+  const { control } = form;
   const recipients = useController({
     control,
     name: 'recipientIds',
@@ -52,31 +41,19 @@ export function TimeCapsuleFormScreen({ navigation, route }: ScreenProps<'TimeCa
     name: 'unlockDate',
     rules: { validate: (value) => isValidDate(value) || t('timeCapsules.errors.INVALID_UNLOCK_DATE') },
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
-  const recipientNames = recipients.field.value.map((id) => getFirstName(findPerson(id)?.name ?? t('common.someone')));
+
   // A recipient who has since left or died stays listed, so that they can be unticked.
   const candidates = people.filter(
     (person) => person.kind === 'child' || members.includes(person) || capsule?.recipientIds.includes(person.id),
   );
 
-  const submitForm = handleSubmit(async (values) => {
-    const saved = await saving.save(values).catch(() => undefined);
-    if (!saved) return;
-    allowLeaving();
-    if (capsule) navigation.goBack();
-    else navigation.replace('TimeCapsule', { timeCapsuleId: saved.id });
-  });
-
   return (
-    <Screen
+    <FormScreen
       title={t(capsule ? 'timeCapsules.singular' : 'timeCapsules.new')}
-      footer={
-        <Button
-          label={t(capsule ? 'common.save' : 'timeCapsules.continue')}
-          isLoading={saving.isPending}
-          onPress={submitForm}
-        />
-      }
+      submitLabel={t(capsule ? 'common.save' : 'timeCapsules.continue')}
+      form={form}
+      onSubmit={saveCapsule}
+      onSaved={({ id }) => (capsule ? navigation.goBack() : navigation.replace('TimeCapsule', { timeCapsuleId: id }))}
     >
       {!capsule && (
         <FormIntro
@@ -96,12 +73,13 @@ export function TimeCapsuleFormScreen({ navigation, route }: ScreenProps<'TimeCa
           isRequired
           limit={LIMITS.titleLength}
         />
-        <FieldButton
+        <PeopleField
           label={t('timeCapsules.recipientsLabel')}
-          text={recipientNames.join(', ') || undefined}
           hint={t('timeCapsules.recipientsHint')}
+          people={candidates}
+          value={recipients.field.value}
           error={recipients.fieldState.error?.message}
-          onPress={() => setIsPickerOpen(true)}
+          onChange={recipients.field.onChange}
         />
         <DateField
           label={t('timeCapsules.dateLabel')}
@@ -122,15 +100,6 @@ export function TimeCapsuleFormScreen({ navigation, route }: ScreenProps<'TimeCa
           ))}
         </Row>
       </Card>
-      <ErrorNotice error={saving.error} />
-      <PeoplePicker
-        title={t('timeCapsules.recipientsLabel')}
-        isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
-        people={candidates}
-        selectedIds={recipients.field.value}
-        onChange={recipients.field.onChange}
-      />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
-import { FormScreen } from '../../components/calendar/FormScreen';
-import { PeopleField } from '../../components/calendar/PeopleField';
+import { PeopleField } from '../../components/people/PeopleField';
+import { FormScreen } from '../../components/shared/FormScreen';
 import { ActivitySections, FlightSections, LodgingSections } from '../../components/trips/TripItemFormSections';
 import {
   createTripItemValues,
@@ -12,8 +12,8 @@ import {
   type TripItemFormValues,
 } from '../../components/trips/tripItemFormValues';
 import { Card, FormTextField } from '../../components/ui';
-import { useIncludesOwnPerson } from '../../hooks/calendar/useLivingPeople';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useIncludesOwnPerson } from '../../hooks/people/useLivingPeople';
 import { useSaveTripItem } from '../../hooks/trips/useTrips';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { HeaderMenu } from '../../components/calendar/HeaderMenu';
-import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { Bookings } from '../../components/trips/Bookings';
 import { Itinerary } from '../../components/trips/Itinerary';
+import { TripActions } from '../../components/trips/TripActions';
 import { TripItemActions } from '../../components/trips/TripItemActions';
 import { TripItemDetails } from '../../components/trips/TripItemDetails';
 import { TripSummary } from '../../components/trips/TripSummary';
@@ -20,7 +19,8 @@ import {
   Screen,
   Sheet,
 } from '../../components/ui';
-import { useDeleteTrip, useTrip } from '../../hooks/trips/useTrips';
+import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
+import { useTrip } from '../../hooks/trips/useTrips';
 import type { ScreenProps } from '../../navigation/routes';
 
 type Trip = Schemas['Trip'];
@@ -77,25 +77,6 @@ function TripPlans({ trip, onAdd }: { trip: Trip; onAdd(): void }): ReactNode {
   );
 }
 
-function TripHeaderActions({ trip }: { trip: Trip }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const deleteTrip = useDeleteTrip();
-  return (
-    <HeaderMenu
-      title={trip.title}
-      onEdit={trip.canEdit && (() => navigation.navigate('TripForm', { trip }))}
-      deletion={
-        trip.canDelete && {
-          label: t('trips.deleteTrip'),
-          message: t('trips.deleteMessage'),
-          run: () => deleteTrip(trip),
-        }
-      }
-    />
-  );
-}
-
 export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNode {
   const { t } = useTranslation();
   const query = useTrip(route.params.tripId);
@@ -106,7 +87,7 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNod
   return (
     <Screen
       title={t('trips.title')}
-      headerRight={query.data && <TripHeaderActions trip={query.data} />}
+      headerRight={query.data && <TripActions trip={query.data} />}
       floatingButton={
         canEdit && <FloatingButton icon="plus" label={t('trips.add')} shortLabel={t('common.add')} onPress={openMenu} />
       }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
-import { FormIntro } from '../../components/accounts/FormIntro';
 import { PremiumPrompt } from '../../components/premium/PremiumPrompt';
+import { FormIntro } from '../../components/shared/FormIntro';
 import { Button, ListGroup, ListRow, Screen } from '../../components/ui';
 import { OpenVault } from '../../components/vault/OpenVault';
 import { useAccount } from '../../hooks/useSession';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GiftForm } from '../../components/wishLists/GiftForm';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { useSaveGiftIdea } from '../../hooks/wishLists/useGiftIdeas';
 import type { ScreenProps } from '../../navigation/routes';
 

@@ -6,7 +6,7 @@ import type { Schemas } from '../../api/types';
 import { EmptyState, ListGroup, Notice, QueryView, Screen, SectionHeading, Tag } from '../../components/ui';
 import { ClaimButton } from '../../components/wishLists/ClaimButton';
 import { GiftRow } from '../../components/wishLists/GiftRow';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { useClaimedGifts } from '../../hooks/wishLists/useClaims';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { Avatar } from '../../components/people/Avatar';
 import { ListGroup, ListRow, Screen, SectionHeading } from '../../components/ui';
 import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
 import { PersonWishLists } from '../../components/wishLists/PersonWishLists';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
-import { useLivingPeople } from '../../hooks/calendar/useLivingPeople';
+import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useLivingPeople } from '../../hooks/people/useLivingPeople';
 import { useMembership } from '../../hooks/useSession';
 import { useRefreshWishLists } from '../../hooks/wishLists/useWishLists';
 import type { ScreenProps } from '../../navigation/routes';

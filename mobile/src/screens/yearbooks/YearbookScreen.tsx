@@ -6,7 +6,7 @@ import {
   Button,
   GridSkeleton,
   IconButton,
-  QueryView,
+  QueryScreen,
   Row,
   Screen,
   Text,
@@ -123,12 +123,13 @@ export function YearbookScreen(props: ScreenProps<'Yearbook'>): ReactNode {
   const { t } = useTranslation();
   const { year } = props.route.params;
   const query = useYearbook(year);
-  if (query.data) return <LoadedYearbook {...props} yearbook={query.data} />;
   return (
-    <Screen title={t('yearbooks.titleOfYear', { year })}>
-      <QueryView query={query} skeleton={<GridSkeleton columnCount={1} tileHeight={400} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen
+      title={t('yearbooks.titleOfYear', { year })}
+      query={query}
+      skeleton={<GridSkeleton columnCount={1} tileHeight={400} />}
+    >
+      {(yearbook) => <LoadedYearbook {...props} yearbook={yearbook} />}
+    </QueryScreen>
   );
 }

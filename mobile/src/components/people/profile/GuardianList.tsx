@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
-import { useConfirmedAction } from '../../../hooks/calendar/useConfirmedAction';
 import { useDirectory } from '../../../hooks/people/useDirectory';
 import { usePeopleMutation } from '../../../hooks/people/usePeople';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useAccount } from '../../../hooks/useSession';
 import { formatRelation } from '../../../utils/relations';
 import { Button, ListGroup, ListRow, SectionHeading, useFeedback } from '../../ui';

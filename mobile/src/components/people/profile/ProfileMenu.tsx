@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
-import { useConfirmedAction } from '../../../hooks/calendar/useConfirmedAction';
 import { usePeopleMutation } from '../../../hooks/people/usePeople';
 import { useBlocking } from '../../../hooks/settings/useBlocking';
 import { useReportAction } from '../../../hooks/settings/useReportAction';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { getFirstName } from '../../../utils/text';
 import { MenuButton } from '../../shared/MenuButton';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
-import { useConfirmedAction } from '../../../hooks/calendar/useConfirmedAction';
 import { usePeopleMutation } from '../../../hooks/people/usePeople';
 import { useOpenProfile, useRelativeActions } from '../../../hooks/people/usePersonActions';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { getFirstName } from '../../../utils/text';
 import { ActionSheet, IconButton, ListGroup, ListRow, SectionHeading, useFeedback, type SheetAction } from '../../ui';
 import { PersonRow } from '../PersonRow';

@@ -1,9 +1,8 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/interactions';
 import { AUDIO_BYTES, VIDEO_BYTES } from '../../../../test/mediaFiles';
 import { expoAudio, mediaDevice } from '../../../../test/mediaMocks';
 import { createMember, renderApp } from '../../../../test/renderApp';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 /** Ann, and the open card of Ben, whose birthday is in three days. */
 async function createOpenCard() {

@@ -21,6 +21,12 @@ const SCREENS = {
     }),
   ],
   event: ['Event', async ({ createAsBen }) => ({ eventId: await createAsBen('events', EVENT) })],
+  trip: [
+    'Trip',
+    async ({ createAsBen }) => ({
+      tripId: await createAsBen('trips', { title: 'Lisbon', startDate: '2031-05-01', endDate: '2031-05-05' }),
+    }),
+  ],
   wishList: [
     'WishList',
     async ({ createAsBen }) => ({ wishListId: await createAsBen('wish-lists', { title: 'Books' }) }),

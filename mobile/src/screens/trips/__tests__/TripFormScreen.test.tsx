@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
 async function createTripWithActivity() {
@@ -24,6 +25,19 @@ describe('TripFormScreen', () => {
     await renderApp({ member, route: 'TripForm', params: { trip: { ...trip, endDate: '2031-05-03' } } });
 
     expect(await screen.findByText('One plan falls outside these dates. It will be kept.')).toBeOnTheScreen();
+  });
+
+  it('selects a large family in one tap', async () => {
+    const member = await createMember('Ann');
+    await Promise.all(
+      Array.from({ length: 13 }, (_item, index) => createMember(`Cousin ${index}`, { familyId: member.familyId })),
+    );
+    await renderApp({ member, route: 'TripForm' });
+
+    await pressButton('Who’s going, Ann');
+    await pressButton('Select everyone');
+
+    expect(await screen.findByRole('button', { name: 'Done (14)' })).toBeOnTheScreen();
   });
 
   it('shows an inline error for a last day before the first', async () => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getFirstName } from '../../utils/text';
-import { useDirectory } from '../people/useDirectory';
+import { useDirectory } from './useDirectory';
 
 /** Returns a function that gives the first names of people, separated by commas. */
 export function useFirstNames(): (...personIds: string[]) => string {

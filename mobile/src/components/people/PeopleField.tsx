@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useFirstNames } from '../../hooks/calendar/useFirstNames';
-import { PeoplePicker, type PickablePerson } from '../people/PeoplePicker';
+import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { FieldButton } from '../ui';
+import { PeoplePicker, type PickablePerson } from './PeoplePicker';
 
 interface PeopleFieldProps {
   label: string;

@@ -35,7 +35,7 @@ export function FormScreen<Values extends FieldValues, Result>(props: FormScreen
   const footer = (
     <>
       {Object.keys(errors).length > 0 ? (
-        <Notice tone="danger" icon="alert-circle" message={t('calendar.checkFields')} />
+        <Notice tone="danger" icon="alert-circle" message={t('common.checkFields')} />
       ) : (
         <ErrorNotice error={saveError} />
       )}

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../api/types';
-import { useDirectory } from '../people/useDirectory';
+import { useDirectory } from './useDirectory';
 
 /** Those who can be guests, travel and get gifts: current members, children and pets. */
 export function useLivingPeople(): Schemas['Person'][] {

@@ -1,0 +1,58 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/interactions';
+import { createMember, renderApp } from '../../../../test/renderApp';
+
+/** Ann's trip with Ben and his pet, as Ben sees it. */
+async function openTrip(input = {}) {
+  const ann = await createMember('Ann');
+  const ben = await createMember('Ben', { familyId: ann.familyId });
+  const { data: pet } = await ben.api.post(`${ben.familyPath}/people`, { name: 'Rex', kind: 'pet' });
+  const { data: trip } = await ann.api.post(`${ann.familyPath}/trips`, {
+    title: 'Lisbon',
+    startDate: '2031-05-01',
+    endDate: '2031-05-05',
+    travellerPersonIds: [ann.personId, ben.personId, ...(input.isTravellersOnly ? [] : [pet.id])],
+    ...input,
+  });
+  const app = await renderApp({ member: ben, route: 'Trip', params: { tripId: trip.id } });
+  await pressButton('More options');
+  const listTravellerIds = async () => (await ann.api.get(`/api/trips/${trip.id}`)).data.travellerPersonIds;
+  return { ...app, ann, ben, pet, listTravellerIds };
+}
+
+describe('TripScreen', () => {
+  it('lets a traveller leave', async () => {
+    const { ann, pet, listTravellerIds } = await openTrip();
+
+    await pressButton('Leave this trip');
+    await pressButton('Leave the trip');
+
+    await waitFor(async () => expect(await listTravellerIds()).toEqual([ann.personId, pet.id]));
+  });
+
+  it('lets a guardian take their profile off', async () => {
+    const { ann, ben, listTravellerIds } = await openTrip();
+
+    for (const name of ['Who’s going', 'Rex is not going', 'Take Rex off']) await pressButton(name);
+
+    await waitFor(async () => expect(await listTravellerIds()).toEqual([ann.personId, ben.personId]));
+  });
+
+  it('offers no way to take another member off', async () => {
+    await openTrip();
+
+    await pressButton('Who’s going');
+
+    await screen.findByRole('button', { name: 'Ben is not going' });
+    expect(screen.queryByRole('button', { name: 'Ann is not going' })).toBeNull();
+  });
+
+  it('closes a travellers-only trip after leaving it', async () => {
+    const { navigationRef } = await openTrip({ isTravellersOnly: true });
+
+    await pressButton('Leave this trip');
+    await pressButton('Leave the trip');
+
+    await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Home'));
+  });
+});
