@@ -1,12 +1,15 @@
 import type { AccessRules } from './accessRule.js';
 import { isFamilyMember, isNotBlocked } from './conditions.js';
 
-/** The person ids of the owner of the current `journals` row, and of the descendants who count as its readers. */
+/**
+ * The person ids of the owner of the current `journals` row, and of the descendants who count as its readers. Without
+ * the unary plus, SQLite builds a temporary index on `type` from every family's relationships.
+ */
 export const SELECT_JOURNAL_LINEAGE = `WITH RECURSIVE lineage (person_id) AS (
     SELECT journals.owner_person_id
     UNION SELECT person_id FROM journal_reader_overrides WHERE journal_id = journals.id AND is_reader
     UNION SELECT edge.to_person_id FROM lineage
-      JOIN relationships AS edge ON edge.from_person_id = lineage.person_id AND edge.type = 'parent'
+      JOIN relationships AS edge ON edge.from_person_id = lineage.person_id AND +edge.type = 'parent'
       WHERE NOT EXISTS (SELECT 1 FROM journal_ignored_edges WHERE journal_id = journals.id AND relationship_id = edge.id))
   SELECT person_id FROM lineage WHERE person_id NOT IN (
     SELECT person_id FROM journal_reader_overrides WHERE journal_id = journals.id AND NOT is_reader)`;
