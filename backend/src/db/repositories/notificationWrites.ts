@@ -62,8 +62,17 @@ export function listSubscriberIds(
   );
 }
 
+function mergeWhere(condition: string): string {
+  return `UPDATE notifications SET count = count + 1, event_seq = :eventSeq, created_at = :createdAt
+    WHERE merge_key = :mergeKey AND user_id IN (SELECT value FROM json_each(:userIds)) AND ${condition}
+    RETURNING user_id`;
+}
+
+const MERGE_INTO_UNREAD = mergeWhere('read_at IS NULL');
+const MERGE_INTO_RECENT = mergeWhere('started_at BETWEEN :startedAfter AND :createdAt');
+
 /**
- * Adds the event to each user's latest notification with the merge key, if that started after
+ * Adds the event to each user's notification with the merge key, if that started after
  * `startedAfter` or, when `startedAfter` is null, is unread. Returns the ids of those users.
  */
 export function mergeIntoNotifications(
@@ -71,15 +80,8 @@ export function mergeIntoNotifications(
   userIds: string[],
   delivery: NotificationDelivery & { startedAfter: string | null },
 ): string[] {
-  return database.pluck(
-    `UPDATE notifications SET count = count + 1, event_seq = :eventSeq, created_at = :createdAt
-     WHERE seq IN (
-         SELECT (SELECT max(seq) FROM notifications WHERE merge_key = :mergeKey AND user_id = recipient.value)
-         FROM json_each(:userIds) AS recipient)
-       AND iif(:startedAfter IS NULL, read_at IS NULL, started_at BETWEEN :startedAfter AND :createdAt)
-     RETURNING user_id`,
-    { ...delivery, userIds: JSON.stringify(userIds) },
-  );
+  const sql = delivery.startedAfter === null ? MERGE_INTO_UNREAD : MERGE_INTO_RECENT;
+  return database.pluck(sql, { ...delivery, userIds: JSON.stringify(userIds) });
 }
 
 /** Separate from the merge, which then leaves the partial indexes alone in the usual case. */
@@ -91,14 +93,14 @@ export function refreshMergedFlags(database: Database, delivery: NotificationDel
   );
 }
 
-export function insertNotification(
-  database: Database,
-  notification: NotificationDelivery & { id: string; userId: string },
-): void {
+/** An id starts with the creation time, so the rows of one event share a page of the id index. */
+export function insertNotifications(database: Database, userIds: string[], delivery: NotificationDelivery): void {
   database.run(
     `INSERT INTO notifications (id, user_id, event_seq, first_event_seq, merge_key, is_memory, started_at, created_at)
-     VALUES (:id, :userId, :eventSeq, :eventSeq, :mergeKey, :isMemory, :createdAt, :createdAt)`,
-    notification,
+     SELECT unixepoch(:createdAt) || '-' || lower(hex(randomblob(12))), value, :eventSeq, :eventSeq, :mergeKey, :isMemory,
+       :createdAt, :createdAt
+     FROM json_each(:userIds)`,
+    { ...delivery, userIds: JSON.stringify(userIds) },
   );
 }
 
@@ -152,8 +154,9 @@ export function listRangesCovering(
     `SELECT ${RANGE_COLUMNS}
      FROM (SELECT merge_key, min(seq) AS first_seq, max(seq) AS last_seq FROM notification_events
            WHERE seq IN (SELECT value FROM json_each(:eventSeqs)) GROUP BY merge_key) AS covered
-     CROSS JOIN notifications ON notifications.merge_key = covered.merge_key
-     WHERE first_event_seq <= covered.last_seq AND event_seq >= covered.first_seq AND (:userId IS NULL OR user_id = :userId)`,
+     CROSS JOIN notification_events AS shown ON shown.merge_key = covered.merge_key AND shown.seq >= covered.first_seq
+     CROSS JOIN notifications ON notifications.event_seq = shown.seq
+     WHERE first_event_seq <= covered.last_seq AND (:userId IS NULL OR user_id = :userId)`,
     { eventSeqs: JSON.stringify(eventSeqs), userId },
   );
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { filterViewers, type Resource } from '../../db/access/index.js';
@@ -6,8 +5,8 @@ import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
 import type { DigestCategory } from '../../db/repositories/digests.js';
 import { markTargetNotificationsRead } from '../../db/repositories/notifications.js';
 import {
-  insertNotification,
   insertNotificationEvent,
+  insertNotifications,
   listSubscriberIds,
   mergeIntoNotifications,
   refreshMergedFlags,
@@ -75,9 +74,8 @@ function deliverEvent(
   const startedAfter = merge?.withinMs === undefined ? null : getTimestamp(clock, -merge.withinMs);
   const mergedUserIds = new Set(merge ? mergeIntoNotifications(database, userIds, { ...delivery, startedAfter }) : []);
   if (mergedUserIds.size > 0) refreshMergedFlags(database, delivery);
-  for (const userId of userIds) {
-    if (!mergedUserIds.has(userId)) insertNotification(database, { ...delivery, id: randomUUID(), userId });
-  }
+  const otherUserIds = userIds.filter((userId) => !mergedUserIds.has(userId));
+  insertNotifications(database, otherUserIds, delivery);
 }
 
 function pushToUsers(context: Context, userIds: string[], { familyId, target }: NotificationRequest): void {
