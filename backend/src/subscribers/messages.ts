@@ -2,7 +2,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import { findVisibleConversation, listMutedUserIds } from '../db/repositories/conversations.js';
 import { findVisibleMessage } from '../db/repositories/messages.js';
 import { memberJoined } from '../services/families/events.js';
-import { markHistoryRead } from '../services/messages/conversations.js';
+import { getMergeKeyPrefix, markHistoryRead } from '../services/messages/conversations.js';
 import { messageSent } from '../services/messages/events.js';
 import { listParticipantIds } from '../services/messages/readers.js';
 import { notifyUsers } from '../services/notifications/notify.js';
@@ -25,7 +25,7 @@ const messageSubscribers: FastifyPluginAsync = async ({ context }) => {
       personId: message.authorPersonId ?? undefined,
       source: { type: 'message', id: messageId },
       target: { type: 'conversation', id: conversation.id },
-      merge: { key: `messages:${conversation.id}:${authorId}` },
+      merge: { key: getMergeKeyPrefix(conversation.id) + authorId },
     });
   });
 

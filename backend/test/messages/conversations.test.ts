@@ -76,6 +76,19 @@ describe('conversations', () => {
     expect((await ann.get(conversationPath)).body.unreadCount).toBe(1);
   });
 
+  it('marks only the read conversation’s notifications as read', async () => {
+    const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
+    const directPath = await startDirectConversation(ben, ann);
+    await ben.post(`${directPath}/messages`, { text: 'Just for you' });
+    const { body: message } = await ben.post(messagesPath, { text: 'For everyone' });
+
+    await ann.put(`${conversationPath}/read-marker`, { messageId: message.id });
+
+    const { items } = (await ann.get('/api/notifications')).body;
+    const unreadItems = items.filter(({ group, readAt }) => group === 'messages' && readAt === null);
+    expect(unreadItems).toMatchObject([{ previewText: 'Just for you' }]);
+  });
+
   it('never moves a read marker back', async () => {
     const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
     const first = await ben.post(messagesPath, { text: 'One' });

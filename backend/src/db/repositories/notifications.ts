@@ -91,13 +91,14 @@ export function markAllNotificationsRead(database: Database, parameters: { userI
 }
 
 /** Returns whether any was unread. */
-export function markTargetNotificationsRead(
+export function markMergedNotificationsRead(
   database: Database,
-  parameters: Target & { userId: string; readAt: string },
+  parameters: { userId: string; keyPrefix: string; readAt: string },
 ): boolean {
+  // Keys are ASCII, so every key with the prefix sorts before the prefix followed by "~".
   const changedCount = database.run(
-    `UPDATE notifications SET read_at = :readAt WHERE user_id = :userId AND read_at IS NULL AND EXISTS (
-       SELECT 1 FROM notification_events WHERE seq = notifications.event_seq AND target_type = :type AND target_id = :id)`,
+    `UPDATE notifications SET read_at = :readAt
+     WHERE user_id = :userId AND read_at IS NULL AND merge_key BETWEEN :keyPrefix AND :keyPrefix || '~'`,
     parameters,
   );
   return changedCount > 0;

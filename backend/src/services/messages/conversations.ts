@@ -23,7 +23,7 @@ import type {
   ConversationActivity,
 } from '../../schemas/messages.js';
 import { requireMember } from '../families/members.js';
-import { markTargetRead } from '../notifications/notify.js';
+import { markMergedRead } from '../notifications/notify.js';
 import { presentMessages } from './presentMessage.js';
 import { listConnectedViewerIds, requireConversation } from './readers.js';
 
@@ -115,7 +115,7 @@ export function markConversationRead(context: Context, userId: string, reference
   const message = findVisibleMessage(database, { viewerId: userId, id: messageId });
   if (message?.conversationId !== conversationId) throw createNotFoundError('message', messageId);
 
-  markTargetRead(context, userId, { type: 'conversation', id: conversationId });
+  markMergedRead(context, userId, getMergeKeyPrefix(conversationId));
   if (!advanceReadMarker(database, { userId, messageId })) return;
   const observerIds = listObserverIds(context, userId, conversation);
   const event = describeActivity(context, userId, conversation);
@@ -133,4 +133,9 @@ export function announceTyping(context: Context, userId: string, conversationId:
   const conversation = requireConversation(context, userId, conversationId);
   const recipientIds = listObserverIds(context, userId, conversation).filter((observerId) => observerId !== userId);
   context.realtime.emitToUsers(recipientIds, 'typing', describeActivity(context, userId, conversation));
+}
+
+/** A conversation's notifications merge by author, under keys that start with this. */
+export function getMergeKeyPrefix(conversationId: string): string {
+  return `messages:${conversationId}:`;
 }

@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import { filterViewers, type Resource } from '../../db/access/index.js';
 import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
 import type { DigestCategory } from '../../db/repositories/digests.js';
-import { markTargetNotificationsRead } from '../../db/repositories/notifications.js';
+import { markMergedNotificationsRead } from '../../db/repositories/notifications.js';
 import {
   insertNotificationEvent,
   insertNotifications,
@@ -120,12 +120,9 @@ export function notifyUsers(context: Context, request: NotificationRequest): voi
   database.afterCommit(() => pushToUsers(context, immediateUserIds, request));
 }
 
-/** Marks the user's notifications about `target` as read. */
-export function markTargetRead(context: Context, userId: string, target: Target): void {
-  const hasChanged = markTargetNotificationsRead(context.database, {
-    ...target,
-    userId,
-    readAt: getTimestamp(context.clock),
-  });
+/** Marks the user's notifications whose merge key starts with `keyPrefix` as read. */
+export function markMergedRead(context: Context, userId: string, keyPrefix: string): void {
+  const readAt = getTimestamp(context.clock);
+  const hasChanged = markMergedNotificationsRead(context.database, { userId, keyPrefix, readAt });
   if (hasChanged) announceNotificationChange(context, [userId]);
 }
