@@ -1,0 +1,34 @@
+import { onlineManager } from '@tanstack/react-query';
+import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../../../test/fakeServices';
+import { createMember, renderApp } from '../../../../test/renderApp';
+
+async function openOffline(route) {
+  const member = await createMember('Ann Oak');
+  const services = createFakeServices();
+  services.network.setOnline(false);
+  // The first queries start before the app subscribes to the network.
+  onlineManager.setOnline(false);
+  await renderApp({ member, services, route, params: { personId: member.personId } });
+  await screen.findByText('You’re offline');
+}
+
+describe('offline, before the family’s people have loaded', () => {
+  it('does not say that the user manages no profile', async () => {
+    await openOffline('ManagedProfiles');
+
+    expect(screen.queryByText('Everyone belongs here')).toBeNull();
+  });
+
+  it('does not count the members as zero', async () => {
+    await openOffline('FamilySettings');
+
+    expect(screen.queryByText('0 members')).toBeNull();
+  });
+
+  it('does not offer to report the death of an unnamed person', async () => {
+    await openOffline('ReportDeath');
+
+    expect(screen.queryByRole('button', { name: 'Tell the family' })).toBeNull();
+  });
+});
