@@ -18,19 +18,25 @@ function openRelease(fileName) {
   return openDatabase(path);
 }
 
-const countRows = (database, table) => database.pluck(`SELECT count(*) FROM ${table}`)[0];
-
 const describeSchema = (database) =>
   database.pluck('SELECT sql FROM sqlite_schema WHERE sql IS NOT NULL ORDER BY name');
 
 describe.each(readdirSync(RELEASES_URL))('the database of release %s', (fileName) => {
-  it('keeps its rows through the migrations', () => {
+  it('keeps every value of every row through the migrations', () => {
     const database = openRelease(fileName);
-    const countsBefore = listTables(database).map((table) => [table, countRows(database, table)]);
+    const releasedTables = listTables(database).map((table) => {
+      const columns = database.pluck(`SELECT '"' || name || '"' FROM pragma_table_info(:table)`, { table });
+      return { table, sql: `SELECT ${columns.join()} FROM ${table}` };
+    });
+    const listRows = () =>
+      releasedTables.flatMap(({ table, sql }) => database.all(sql).map((row) => table + JSON.stringify(row)));
+    const rowsBefore = listRows();
 
     applyMigrations(database);
 
-    expect(countsBefore.filter(([table, count]) => countRows(database, table) < count)).toEqual([]);
+    const rowsAfter = new Set(listRows());
+    expect(rowsBefore.length).toBeGreaterThan(500);
+    expect(rowsBefore.filter((row) => !rowsAfter.has(row))).toEqual([]);
     expect(database.connection.pragma('foreign_key_check')).toEqual([]);
   });
 
@@ -58,6 +64,20 @@ describe.each(readdirSync(RELEASES_URL))('the database of release %s', (fileName
         .includes(seq);
     expect(rows.length).toBeGreaterThan(10);
     expect(rows.filter((row) => !isFound(row))).toEqual([]);
+  });
+
+  it('has no word left in the search indexes once its family is deleted', () => {
+    const database = openRelease(fileName);
+    applyMigrations(database);
+
+    database.run('DELETE FROM families');
+
+    const indexes = database.pluck(`SELECT name FROM pragma_table_list WHERE type = 'virtual'`);
+    const terms = indexes.flatMap((index) => {
+      database.connection.exec(`CREATE VIRTUAL TABLE ${index}_terms USING fts5vocab (${index}, row)`);
+      return database.pluck(`SELECT term FROM ${index}_terms`);
+    });
+    expect([indexes.length, terms]).toEqual([7, []]);
   });
 
   it('lets a member sign in and read the feed', async () => {
