@@ -60,12 +60,64 @@ describe('a conversation with Wren', () => {
     ['when is Tom’s birthday', 'where is he staying?', /^Tom is staying/],
     ['how old is Tom', 'and Lily?', /^Lily is 8/],
     ['how old is my sister', 'what about Lily', /^Lily is 8/],
+    ['who are Helen’s children', 'how old are they', /^Emma is 41.*\nClaire is 35/],
     ['when is the recital', 'who is coming?', /^Lily’s piano recital/],
   ])('follows "%s" with "%s"', async (question, followUp, expectedPattern) => {
     const { emma } = await createHartleys();
     await askWren(emma, question);
 
     expect((await askWren(emma, followUp)).text).toMatch(expectedPattern);
+  });
+
+  it.each([
+    ['where was Helen born', /^Helen’s birthday is/],
+    ['how old is Lila', /^Lily is 8/],
+    ['when is summer', /^Summer picnic is on/],
+  ])('asks before it answers anything for "%s", and takes "yes"', async (question, expectedPattern) => {
+    const { emma } = await createHartleys();
+
+    expect((await askWren(emma, question)).text).toMatch(/\?$/);
+    expect((await askWren(emma, 'Yes please')).text).toMatch(expectedPattern);
+  });
+
+  it('says that "grandpa" was the only grandparent to choose from', async () => {
+    const { emma } = await createHartleys();
+
+    expect((await askWren(emma, 'when was grandpa born')).text).toMatch(
+      /\nRose is the only grandparent that the family tree has for you\.$/,
+    );
+  });
+
+  it('keeps the person of "and…?" while it asks which one', async () => {
+    const { emma } = await createHartleys();
+    await askWren(emma, 'how old is Tom');
+    await askWren(emma, 'and dad?');
+
+    expect((await askWren(emma, 'Walter')).text).toMatch(/^Walter is 71/);
+  });
+
+  it('takes no "he" from an earlier reply once the message speaks of someone else', async () => {
+    const { emma } = await createHartleys();
+    await askWren(emma, 'how old is Tom');
+
+    expect((await askWren(emma, 'I’m seeing Tom’s boss later, how old is he?')).text).toMatch(/not sure who you mean/);
+  });
+
+  it('reads a conversation state that has the fields of version 1.0.0', async () => {
+    const { app, emma, helen, walter, tom } = await createHartleys();
+    await askWren(emma, 'help');
+    const options = [helen, walter].map(({ personId, name }) => ({ id: personId, label: name }));
+    const clarification = { key: `mother:${emma.personId}`, options };
+    const state = {
+      askedAt: app.clock.now().toISOString(),
+      text: 'how old is mum',
+      choices: {},
+      clarification,
+      personId: tom.personId,
+    };
+    app.database.run('UPDATE assistant_states SET state = :state', { state: JSON.stringify(state) });
+
+    expect((await askWren(emma, 'Helen')).text).toMatch(/^Helen is 69/);
   });
 
   it('finds a person among the many ancestors of an imported tree', async () => {

@@ -1,3 +1,4 @@
+import { answerQuestion } from '../../src/services/assistant/answerQuestion.js';
 import { addManagedProfile, createEvent, createTrip, createTripItem } from '../support/planning.js';
 import { createTestApp } from '../support/testApp.js';
 
@@ -8,6 +9,49 @@ export async function askWren(member, text, conversationId?) {
     (await member.get(`${member.familyPath}/conversations`)).body.items.find(({ kind }) => kind === 'family').id;
   await member.post(`/api/conversations/${id}/messages`, { text: `@Wren ${text}` });
   return (await member.get(`/api/conversations/${id}/messages?limit=1`)).body.items[0];
+}
+
+/** Resolves to a function that sends its texts in a fresh family conversation, and returns the last reply. */
+export async function createReplyGetter({ app, asker }) {
+  const [conversation] = (await asker.get(`${asker.familyPath}/conversations`)).body.items;
+  return (...texts) => {
+    app.database.run('DELETE FROM assistant_states');
+    return texts.map((text) => answerQuestion(app.context, asker.userId, conversation.id, text).text).at(-1);
+  };
+}
+
+function addRelationship(member, type, from, to, coupleStatus?) {
+  return member.post(`${member.familyPath}/relationships`, {
+    type,
+    fromPersonId: from.personId,
+    toPersonId: to.personId,
+    coupleStatus,
+  });
+}
+
+export async function addParents(member, parents, children) {
+  for (const parent of parents) for (const child of children) await addRelationship(member, 'parent', parent, child);
+}
+
+export function addCouple(member, [first, second], coupleStatus = 'married') {
+  return addRelationship(member, 'partner', first, second, coupleStatus);
+}
+
+export function atHour(date, hour) {
+  return { startsAt: `${date}T${hour}:00:00Z`, endsAt: `${date}T${hour + 3}:00:00Z` };
+}
+
+export async function setAnswers(event, guestsByAnswer) {
+  for (const [answer, guests] of Object.entries(guestsByAnswer))
+    for (const guest of guests) await guest.put(`${event.path}/rsvps/${guest.personId}`, { answer });
+}
+
+/** Resolves to the items of a new wish list. */
+export async function addWishes(owner, titles) {
+  const { body: list } = await owner.post(`${owner.familyPath}/wish-lists`, { title: 'Birthday' });
+  const items = [];
+  for (const title of titles) items.push((await owner.post(`/api/wish-lists/${list.id}/items`, { title })).body);
+  return items;
 }
 
 /**
@@ -35,31 +79,13 @@ export async function createHartleys() {
   });
   const june = addManagedProfile(app, emma, 'June Alvarez', { kind: 'placeholder', birthDate: '1957-11-03' });
 
-  const addEdge = (type, from, to, coupleStatus?) =>
-    emma.post(`${familyPath}/relationships`, {
-      type,
-      fromPersonId: from.personId,
-      toPersonId: to.personId,
-      coupleStatus,
-    });
-  for (const [parents, children] of [
-    [[rose], [helen, tom]],
-    [
-      [helen, walter],
-      [emma, claire],
-    ],
-    [
-      [emma, daniel],
-      [lily, noah],
-    ],
-  ]) {
-    for (const parent of parents) for (const child of children) await addEdge('parent', parent, child);
-  }
-  await addEdge('partner', helen, walter, 'married');
-  await addEdge('partner', emma, daniel, 'married');
-  await addEdge('partner', walter, june, 'former');
+  await addParents(emma, [rose], [helen, tom]);
+  await addParents(emma, [helen, walter], [emma, claire]);
+  await addParents(emma, [emma, daniel], [lily, noah]);
+  await addCouple(emma, [helen, walter]);
+  await addCouple(emma, [emma, daniel]);
+  await addCouple(emma, [walter, june], 'former');
 
-  const atHour = (date, hour) => ({ startsAt: `${date}T${hour}:00:00Z`, endsAt: `${date}T${hour + 3}:00:00Z` });
   const picnic = await createEvent(emma, {
     title: 'Summer picnic',
     place: 'High Park',
@@ -68,14 +94,7 @@ export async function createHartleys() {
   });
   await createEvent(daniel, { title: 'Lily’s piano recital', place: 'Maple School', ...atHour('2027-07-03', 10) });
   await createEvent(helen, { title: 'Thanksgiving dinner', place: 'The farm', ...atHour('2027-10-11', 17) });
-  for (const [guest, answer] of [
-    [helen, 'yes'],
-    [walter, 'yes'],
-    [tom, 'maybe'],
-    [claire, 'no'],
-  ]) {
-    await guest.put(`${picnic.path}/rsvps/${guest.personId}`, { answer });
-  }
+  await setAnswers(picnic, { yes: [helen, walter], maybe: [tom], no: [claire] });
 
   const trip = await createTrip(emma, [emma, tom, helen]);
   await createTripItem(tom, trip);
@@ -88,8 +107,7 @@ export async function createHartleys() {
   await createTripItem(tom, trip, { ...stay, title: 'Larch Lodge' });
   await createTripItem(emma, trip, { ...stay, title: 'Pine Cabin', personIds: [emma.personId, helen.personId] });
 
-  const { body: wishList } = await walter.post(`${familyPath}/wish-lists`, { title: 'Birthday' });
-  const { body: wishItem } = await walter.post(`/api/wish-lists/${wishList.id}/items`, { title: 'Tulip bulbs' });
+  const [wishItem] = await addWishes(walter, ['Tulip bulbs']);
 
   const prompts = (await helen.get('/api/prompts')).body.items;
   const schoolPrompt = prompts.find(({ theme }) => theme === 'school');
@@ -105,5 +123,20 @@ export async function createHartleys() {
     visibility: 'shared',
   });
 
-  return { app, familyId, familyPath, emma, daniel, helen, walter, claire, tom, zoe, picnic, trip, wishItem };
+  return {
+    app,
+    asker: emma,
+    familyId,
+    familyPath,
+    emma,
+    daniel,
+    helen,
+    walter,
+    claire,
+    tom,
+    zoe,
+    picnic,
+    trip,
+    wishItem,
+  };
 }

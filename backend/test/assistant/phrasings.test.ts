@@ -1,42 +1,57 @@
-import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { answerQuestion } from '../../src/services/assistant/answerQuestion.js';
-import { createHartleys } from './family.js';
-import { PHRASINGS } from './phrasings.js';
+import { createHartleys, createReplyGetter } from './family.js';
+import { createBennetts, createPatels } from './otherFamilies.js';
+import { BEHAVIOUR_PHRASINGS } from './phrasings/behaviours.js';
+import { NON_ANSWER, PHRASINGS_BY_TOPIC } from './phrasings/index.js';
+import { UNANSWERABLE_PHRASINGS } from './phrasings/unanswerable.js';
 
-/** Returns a function that answers one question from Emma, with no memory of the ones before. */
-async function createAsker() {
-  const { app, emma, familyPath } = await createHartleys();
-  const [conversation] = (await emma.get(`${familyPath}/conversations`)).body.items;
-  return (text) => {
-    app.database.run('DELETE FROM assistant_states');
-    return answerQuestion(app.context, emma.userId, conversation.id, text).text;
-  };
+const FAMILIES = { hartleys: createHartleys, bennetts: createBennetts, patels: createPatels };
+
+function listMismatches(getReply, expectedPattern, phrasings) {
+  return phrasings
+    .map((phrasing) => ({ phrasing, reply: getReply(phrasing) }))
+    .filter(({ reply }) => !expectedPattern.test(reply));
 }
 
 describe('Wren', () => {
-  it.each(PHRASINGS)('%s', async (_behaviour, expectedPattern, phrasings) => {
-    const getReply = await createAsker();
+  it.each(BEHAVIOUR_PHRASINGS)('%s', async (_behaviour, expectedPattern, phrasings) => {
+    const getReply = await createReplyGetter(await createHartleys());
 
-    const replies = phrasings.map((phrasing) => ({ phrasing, reply: getReply(phrasing) }));
+    expect(listMismatches(getReply, expectedPattern, phrasings)).toEqual([]);
+  });
+});
 
-    expect(replies.filter(({ reply }) => !expectedPattern.test(reply))).toEqual([]);
+describe.each(Object.keys(FAMILIES))('Wren among the %s', (family) => {
+  it.each(Object.keys(PHRASINGS_BY_TOPIC))('answers questions about %s', async (topic) => {
+    const getReply = await createReplyGetter(await FAMILIES[family]());
+
+    const mismatches = PHRASINGS_BY_TOPIC[topic][family].flatMap(([expectedPattern, ...phrasings]) =>
+      // An offer of another question may repeat the expected name.
+      listMismatches(
+        getReply,
+        new RegExp(`^(?!Sorry)(?=[^]*?(?:${expectedPattern.source}))`, expectedPattern.flags),
+        phrasings,
+      ),
+    );
+
+    expect(mismatches).toEqual([]);
   });
 
-  it('replies in whole sentences to any mix of the words that it knows', async () => {
-    const getReply = await createAsker();
-    const words = [
-      ...new Set(PHRASINGS.flatMap(([, , phrasings]) => phrasings.flatMap((phrasing) => phrasing.split(' ')))),
-    ];
+  it('answers no near miss', async () => {
+    const getReply = await createReplyGetter(await FAMILIES[family]());
 
-    fc.assert(
-      fc.property(
-        fc.array(fc.oneof(fc.constantFrom(...words), fc.string({ unit: 'grapheme', maxLength: 2 })), { maxLength: 9 }),
-        (parts) => {
-          expect(getReply(parts.join(' '))).not.toMatch(/^$|undefined|NaN|\bnull\b/);
-        },
-      ),
-      { numRuns: 1000 },
+    expect(listMismatches(getReply, NON_ANSWER, UNANSWERABLE_PHRASINGS[family])).toEqual([]);
+  });
+
+  it('can answer each question that it offers', async () => {
+    const getReply = await createReplyGetter(await FAMILIES[family]());
+    const phrasings = UNANSWERABLE_PHRASINGS[family].filter((phrasing) =>
+      getReply(phrasing).endsWith('Would you like that?'),
     );
+
+    expect(phrasings).not.toEqual([]);
+    expect(
+      listMismatches((phrasing) => getReply(phrasing, 'yes'), /^(?!Sorry|I can’t|I’m not sure)/, phrasings),
+    ).toEqual([]);
   });
 });

@@ -29,6 +29,9 @@ describe('Wren and secrets', () => {
         'what’s the next event',
         'when is the surprise party',
         'who is coming to the surprise party',
+        'who is paying for the surprise party',
+        'when is the party',
+        'when is the surprize',
         'anything planned this week',
         'when does Claire land',
         'what’s on Walter’s wish list',
@@ -97,6 +100,29 @@ describe('Wren and secrets', () => {
 
     expect(await readThread(emma)).toContain('High Park');
     expect(await readThread(newcomer)).not.toContain('High Park');
+  });
+
+  it.each(['who is cooking for the picnic', 'when is summer'])(
+    'hides the title that it proposes for "%s" once the event is for selected guests',
+    async (question) => {
+      const { app, emma, picnic, familyId } = await createHartleys();
+      await askWren(emma, question);
+
+      await emma.put(picnic.path, { ...PICNIC, audience: 'selected' });
+      const newcomer = await app.addMember('Newcomer', { familyId });
+
+      expect(await readThread(emma)).toContain('Summer picnic');
+      expect(await readThread(newcomer)).not.toContain('Summer picnic');
+    },
+  );
+
+  it('does not repeat the title of an offer whose event has since become secret', async () => {
+    const { emma, picnic } = await createHartleys();
+    await askWren(emma, 'who is cooking for the picnic');
+
+    await emma.put(picnic.path, { ...PICNIC, title: 'Summer picnic', audience: 'selected' });
+
+    expect((await askWren(emma, 'yes')).text).not.toMatch(/picnic/i);
   });
 
   it('keeps a quotation from a reader who blocked its author, without the asker being able to tell', async () => {

@@ -2,7 +2,7 @@ import { IS_JOURNAL_VISIBLE } from '../access/journals.js';
 import { IS_POST_VISIBLE } from '../access/posts.js';
 import { IS_ANSWER_VISIBLE } from '../access/stories.js';
 import type { Database } from '../database.js';
-import { buildMatchExpression } from '../searchTerms.js';
+import { buildMatchExpression, formatSearchTerms } from '../searchTerms.js';
 import { joinMatches } from './search.js';
 
 export interface NamedPerson {
@@ -66,8 +66,20 @@ export function searchPeopleByName(database: Database, familyId: string, words: 
   );
 }
 
-/** The best match among answers, shared journals and whole-family posts, in that order. */
-export function findSharedWriting(database: Database, filter: WritingFilter, words: string[]): WritingRow | undefined {
+/**
+ * The best match among answers, shared journals and whole-family posts, in that order. It has one whole word of each
+ * list in `wordForms`. With `promptIds`, it is an answer to one of those prompts.
+ */
+export function findSharedWriting(
+  database: Database,
+  filter: WritingFilter,
+  wordForms: string[][],
+  promptIds?: string[],
+): WritingRow | undefined {
+  const match = wordForms
+    .map((forms) => `("${formatSearchTerms(filter.familyId, ...forms).replaceAll(' ', '" OR "')}")`)
+    .join(' AND ');
+  const isAnswerToPrompts = '(:promptIds IS NULL OR prompt_id IN (SELECT value FROM json_each(:promptIds)))';
   const selectNewest = (
     type: string,
     table: string,
@@ -80,10 +92,10 @@ export function findSharedWriting(database: Database, filter: WritingFilter, wor
         AND ${authorColumn} = coalesce(:authorPersonId, ${authorColumn}) AND ${condition}
       ORDER BY ${table}_search.rowid DESC LIMIT 1)`;
   return database.get(
-    `${selectNewest('answer', 'answers', `'' AS title, text`, 'author_person_id', IS_ANSWER_VISIBLE)}
-     UNION ALL ${selectNewest('journal', 'journals', 'title, body_text AS text', 'owner_person_id', `visibility = 'shared' AND ${IS_JOURNAL_VISIBLE}`)}
-     UNION ALL ${selectNewest('post', 'posts', `'' AS title, text`, 'author_person_id', `audience = 'all' AND ${IS_POST_VISIBLE}`)}`,
-    { ...filter, match: buildMatchExpression(filter.familyId, words) },
+    `${selectNewest('answer', 'answers', `'' AS title, text`, 'author_person_id', `${isAnswerToPrompts} AND ${IS_ANSWER_VISIBLE}`)}
+     UNION ALL ${selectNewest('journal', 'journals', 'title, body_text AS text', 'owner_person_id', `:promptIds IS NULL AND visibility = 'shared' AND ${IS_JOURNAL_VISIBLE}`)}
+     UNION ALL ${selectNewest('post', 'posts', `'' AS title, text`, 'author_person_id', `:promptIds IS NULL AND audience = 'all' AND ${IS_POST_VISIBLE}`)}`,
+    { ...filter, match, promptIds: promptIds ? JSON.stringify(promptIds) : null },
   );
 }
 

@@ -1,6 +1,5 @@
-import type { ParsedSentence } from './language/mentions.js';
-import { isFunctionWord } from './language/vocabulary.js';
-import { isTypoOf, splitWords } from './language/words.js';
+import { isTypoOf } from './language/typos.js';
+import { createWordSet, splitWords } from './language/words.js';
 import type { Clarification } from './question.js';
 
 const ORDINALS = [
@@ -10,11 +9,20 @@ const ORDINALS = [
   /^(fourth|4|4th)$/,
   /^(fifth|5|5th)$/,
 ];
-const FILLER_WORDS = /^(mean|meant|number|course)$/;
+const FILLER_WORDS =
+  createWordSet(`i mean meant it is that s the one number of course my please thanks thank you wren dear
+  oh sorry obviously yes`);
+const CONSENT =
+  /^(oh )?(yes|yeah|yep|yup|y|aye|ok|okay|sure|please|correct|right|go on|go ahead|i do|i would)( (that is (it|right)|i do|i would|please|thanks|thank you|wren|dear))*$/;
 
-/** The id of the option that a reply to "which one?" picks, by its position or by words of its label. */
+export function isConsent(words: string[]): boolean {
+  return CONSENT.test(words.join(' '));
+}
+
+/** The id of the option that a reply to "which one?" picks: by its position, by words of its label, or by "yes" to the only one. */
 export function findChosenId({ options }: Clarification, words: string[]): string | undefined {
-  const keywords = words.filter((word) => !isFunctionWord(word) && !FILLER_WORDS.test(word));
+  if (options.length === 1 && isConsent(words)) return options[0]!.id;
+  const keywords = words.filter((word) => !FILLER_WORDS.has(word));
   const [firstKeyword] = keywords;
   if (firstKeyword === undefined) return undefined;
   const position =
@@ -33,7 +41,9 @@ export function findChosenId({ options }: Clarification, words: string[]): strin
   return matches.length === 1 ? matches[0]!.id : undefined;
 }
 
-/** True for "and Helen?" and "what about Helen?". */
-export function isSubstitution({ template }: ParsedSentence): boolean {
-  return /^(ok |okay |thanks )?(and|(and )?(what|how) about)( for)? PERSON( s)?$/.test(template);
+/** The words after the opening of "and Helen?" or "what about Helen?". */
+export function findSubstituteWords(words: string[]): string[] | undefined {
+  return /^(?:ok |okay |thanks )?(?:(?:and )?(?:what|how) about|and)(?: for)? (.+?)(?: s)?(?: please| then)?$/
+    .exec(words.join(' '))?.[1]
+    ?.split(' ');
 }

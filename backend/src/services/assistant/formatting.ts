@@ -1,3 +1,4 @@
+import type { ReplySource } from '../../db/access/assistant.js';
 import type { MessageLink } from '../../schemas/messages.js';
 import { countDaysBetween, toDateInZone } from '../calendar/dates.js';
 import { UnresolvedReferenceError, type Clarification, type Scope } from './question.js';
@@ -47,12 +48,16 @@ export function createPersonLink(person: { id: string; name: string }): MessageL
   return { target: { type: 'person', id: person.id }, title: person.name };
 }
 
-export function createClarificationError({ key, options }: Clarification): UnresolvedReferenceError {
+export function createClarificationError(
+  { key, options }: Clarification,
+  sources?: ReplySource[],
+): UnresolvedReferenceError {
   const shownOptions = options.slice(0, MAX_OPTION_COUNT);
   const labels = shownOptions.map((option) => option.label);
-  if (options.length > MAX_OPTION_COUNT) labels.push('someone else');
+  if (options.length > MAX_OPTION_COUNT) labels.push('another');
   return new UnresolvedReferenceError({
-    text: `Which one do you mean: ${disjunction.format(labels)}?`,
+    text: options.length === 1 ? `Do you mean ${labels[0]}?` : `Which one do you mean: ${disjunction.format(labels)}?`,
+    sources: sources?.slice(0, MAX_OPTION_COUNT),
     clarification: { key, options: shownOptions },
   });
 }

@@ -3,28 +3,40 @@ import { loadRelations } from '../people/relations.js';
 import { createClarificationError, getFirstName } from './formatting.js';
 import { formatRelation, type KinTerm } from './language/kinship.js';
 import type { Mention } from './language/mentions.js';
+import type { Token } from './language/tokens.js';
 import { UnresolvedReferenceError, type Question } from './question.js';
+
+export const UNKNOWN_PERSON_TEXT =
+  'I’m not sure who you mean. Please ask again with their name as it is in the family tree.';
+export const NO_GENDER_CAVEAT = 'The family tree doesn’t record gender, so I count everyone.';
 
 /** Past this many people of one name, those who are only ancestors in an imported tree are left out. */
 const MAX_NAMESAKE_COUNT = 3;
 
-export function createUnknownPersonError(): UnresolvedReferenceError {
-  return new UnresolvedReferenceError({
-    text: 'I’m not sure who you mean. Please ask again with their name as it is in the family tree.',
-  });
-}
-
-function loadPeople({ context }: Question, personIds: (string | undefined)[]): PersonRow[] {
-  return personIds.flatMap((id) => (id && findPerson(context.database, id)) || []);
+function loadPeople({ context }: Question, personIds: string[] = []): PersonRow[] {
+  return personIds.flatMap((id) => findPerson(context.database, id) ?? []);
 }
 
 export function getAsker(question: Question): PersonRow {
   return loadPeople(question, [question.asker.personId])[0]!;
 }
 
+/** "Tom", or "you" for the asker. */
+export function formatName({ asker }: Question, person: PersonRow): string {
+  return person.id === asker.personId ? 'you' : getFirstName(person.name);
+}
+
 /** "Tom’s", or "Your" for the asker. */
 export function formatOwner({ asker }: Question, person: PersonRow): string {
   return person.id === asker.personId ? 'Your' : `${getFirstName(person.name)}’s`;
+}
+
+/** The first name of each person by id, or the full name where two of them share a first name. */
+export function loadDistinctNames(question: Question, personIds: string[]): Map<string, string> {
+  const people = loadPeople(question, personIds);
+  const isShared = (firstName: string): boolean =>
+    people.filter(({ name }) => getFirstName(name) === firstName).length > 1;
+  return new Map(people.map(({ id, name }) => [id, isShared(getFirstName(name)) ? name : getFirstName(name)]));
 }
 
 export function listRelatives(question: Question, person: PersonRow, { keys }: Pick<KinTerm, 'keys'>): PersonRow[] {
@@ -51,81 +63,102 @@ function labelCandidates(question: Question, candidates: PersonRow[]): { id: str
   });
 }
 
-function selectOne(question: Question, key: string, candidates: PersonRow[]): PersonRow {
-  const chosen = candidates.length === 1 ? candidates[0] : candidates.find(({ id }) => id === question.choices[key]);
+/** The candidate whom the asker has picked under `key`. Throws the question "which one?" until they have. */
+function requireChoice(question: Question, key: string, candidates: PersonRow[]): PersonRow {
+  const chosen = candidates.find(({ id }) => id === question.choices[key]);
   if (chosen) return chosen;
-  if (candidates.length === 0) throw createUnknownPersonError();
+  if (candidates.length === 0) throw new UnresolvedReferenceError({ text: UNKNOWN_PERSON_TEXT });
   throw createClarificationError({ key, options: labelCandidates(question, candidates) });
 }
 
-function resolveOrigin(question: Question, { origin, title, startIndex }: Mention): PersonRow {
+function selectOne(question: Question, key: string, candidates: PersonRow[]): PersonRow {
+  return candidates.length === 1 ? candidates[0]! : requireChoice(question, key, candidates);
+}
+
+/** "He" is the last person whom the question named before it, or else a person of the previous reply. */
+function resolvePronoun(question: Question, isPronoun: (token: Token) => boolean): PersonRow[] {
+  const earlierTokens = question.tokens.slice(0, Math.max(0, question.tokens.findIndex(isPronoun)));
+  const earlierMention = earlierTokens.findLast(({ mention }) => mention)?.mention;
+  const people = earlierMention
+    ? resolvePeople(question, earlierMention)
+    : loadPeople(question, question.antecedents.personIds);
+  if (people.length === 0) throw new UnresolvedReferenceError({ text: UNKNOWN_PERSON_TEXT });
+  return people;
+}
+
+function resolveOrigin(question: Question, { origin, title, endIndex }: Mention): PersonRow {
   if (origin === 'asker') return getAsker(question);
-  if (origin === 'previous') {
-    const earlierMention = question.mentions.find((mention) => mention.startIndex < startIndex);
-    return earlierMention
-      ? resolvePerson(question, earlierMention)
-      : selectOne(question, '', loadPeople(question, [question.previousPersonId]));
-  }
+  if (origin === 'previous')
+    return selectOne(
+      question,
+      'pronoun',
+      resolvePronoun(question, ({ mention }) => mention?.endIndex === endIndex),
+    );
   const namesakes = loadPeople(
     question,
-    origin.map(({ id }) => id),
+    origin.candidates.map(({ id }) => id),
   );
+  const key = `name:${origin.candidates[0]!.id}:${endIndex}`;
+  if (origin.isUncertain) return requireChoice(question, key, namesakes);
   const titledIds =
     title && namesakes.length > 1 ? listRelatives(question, getAsker(question), title).map(({ id }) => id) : [];
   const shortlists = [
     namesakes.filter(({ id }) => titledIds.includes(id)),
     namesakes.length > MAX_NAMESAKE_COUNT ? namesakes.filter(({ kind }) => kind !== 'placeholder') : [],
   ];
-  return selectOne(question, `name:${startIndex}`, shortlists.find((people) => people.length > 0) ?? namesakes);
+  return selectOne(question, key, shortlists.find((people) => people.length > 0) ?? namesakes);
 }
 
 /** Everyone whom a mention means: one person, or several for a plural such as "my children". */
 export function resolvePeople(question: Question, mention: Mention): PersonRow[] {
-  if (question.substitutePersonId && mention.startIndex === question.mentions[0]?.startIndex) {
-    return loadPeople(question, [question.substitutePersonId]);
-  }
   const lastTerm = mention.kinTerms.at(-1);
   if (!lastTerm) return [resolveOrigin(question, mention)];
 
   const owner = resolveOwner(question, mention);
+  const ownerName = formatName(question, owner);
+  const relation = formatRelation(lastTerm.keys[0]!);
   const relatives = listRelatives(question, owner, lastTerm);
   if (relatives.length === 0) {
-    const ownerName = owner.id === question.asker.personId ? 'you' : getFirstName(owner.name);
     throw new UnresolvedReferenceError({
-      text: `The family tree has no ${formatRelation(lastTerm.keys[0]!)} for ${ownerName} yet. Try asking with a name.`,
+      text: `The family tree has no ${relation} for ${ownerName} yet. Try asking with a name.`,
     });
   }
+  if (lastTerm.isGendered && relatives.length === 1 && lastTerm.keys[0] !== 'partner')
+    question.caveats.add(
+      `${getFirstName(relatives[0]!.name)} is the only ${relation} that the family tree has for ${ownerName}.`,
+    );
+  else if (lastTerm.isGendered && lastTerm.isPlural) question.caveats.add(NO_GENDER_CAVEAT);
   return lastTerm.isPlural ? relatives : [selectOne(question, `${lastTerm.canonicalWord}:${owner.id}`, relatives)];
-}
-
-export function resolvePerson(question: Question, mention: Mention): PersonRow {
-  return selectOne(question, `mention:${mention.startIndex}`, resolvePeople(question, mention));
 }
 
 /** The "Tom" of "Tom’s parents". */
 export function resolveOwner(question: Question, mention: Mention): PersonRow {
-  return resolvePerson(question, { ...mention, kinTerms: mention.kinTerms.slice(0, -1) });
+  const owners = resolvePeople(question, { ...mention, kinTerms: mention.kinTerms.slice(0, -1) });
+  return selectOne(question, `owner:${mention.endIndex}`, owners);
 }
 
-/** Whom the question is about: those it names, or else the person of a pronoun. Empty if it has neither. */
-export function resolveSubjects(question: Question): PersonRow[] {
-  const { mentions, template, otherWords } = question;
-  if (mentions.length > 0) {
-    const people = mentions.flatMap((mention) => resolvePeople(question, mention));
-    return [...new Map(people.map((person) => [person.id, person])).values()];
-  }
-  // An unknown word may be the name of someone who is not in the tree.
-  if (otherWords.length > 0) return [];
-  if (/\b(he|she|they|him|his|her|their|them)\b/.test(template))
-    return loadPeople(question, [question.previousPersonId]);
-  const isAboutAsker = /\b(my|our|mine|(am|do|did|will|was|are) (i|we)|(i|we) (am|are|was|land|turn|stay))\b/.test(
-    template,
-  );
-  return isAboutAsker ? loadPeople(question, [question.substitutePersonId ?? question.asker.personId]) : [];
+function resolveToken(question: Question, token: Token): PersonRow[] {
+  if (token.mention) return resolvePeople(question, token.mention);
+  if (/^(i|me|my|mine|myself|we|us|our)$/.test(token.symbol)) return [getAsker(question)];
+  if (/^(and|or)$/.test(token.symbol)) return [];
+  const people = resolvePronoun(question, (other) => other === token);
+  return /^(they|them|their)$/.test(token.symbol) ? people : [selectOne(question, 'pronoun', people)];
 }
 
-export function requireSubjects(question: Question): [PersonRow, ...PersonRow[]] {
-  const [first, ...others] = resolveSubjects(question);
-  if (!first) throw createUnknownPersonError();
-  return [first, ...others];
+/** The people of a slot. Empty if the question has no such slot. */
+export function resolveSlot(question: Question, slotName = 'subject'): PersonRow[] {
+  const { slots, substitute } = question;
+  if (substitute && slotName === 'subject') return resolvePeople(question, substitute);
+  const people = (slots[slotName] ?? []).flatMap((token) => resolveToken(question, token));
+  return [...new Map(people.map((person) => [person.id, person])).values()];
+}
+
+/** The one person of a slot, if the question has that slot. */
+export function resolveOneOfSlot(question: Question, slotName = 'subject'): PersonRow | undefined {
+  const people = resolveSlot(question, slotName);
+  return people.length === 0 ? undefined : selectOne(question, `slot:${slotName}`, people);
+}
+
+export function listIds(people: (PersonRow | undefined)[]): string[] {
+  return people.flatMap((person) => person?.id ?? []);
 }

@@ -3,7 +3,10 @@ import type { ReplySource } from '../../db/access/assistant.js';
 import type { ConversationRow } from '../../db/repositories/conversations.js';
 import type { Member } from '../../db/repositories/families.js';
 import type { MessageLink } from '../../schemas/messages.js';
-import type { ParsedSentence } from './language/mentions.js';
+import type { Grammar } from './language/forms.js';
+import type { Mention } from './language/mentions.js';
+import type { Slots } from './language/phrases.js';
+import type { Token } from './language/tokens.js';
 
 /** Who is asking, where and when. */
 export interface Scope {
@@ -15,17 +18,28 @@ export interface Scope {
   today: string;
 }
 
-export interface Question extends Scope, ParsedSentence {
+/** What a question takes over from the reply before it. */
+export interface Antecedents {
+  /** Whom "he", "she" and "they" mean. */
+  personIds?: string[];
+  /** The event or trip that "it" means. */
+  planId?: string;
+}
+
+export interface Question extends Scope {
   /** As it was typed. */
   text: string;
+  tokens: Token[];
+  slots: Slots;
+  antecedents: Antecedents;
+  /** True if the message has a statement as well, which may be about any plan. */
+  hasAside: boolean;
   /** The ids that the asker picked when asked "which one?", by the key of each clarification. */
   choices: Record<string, string>;
-  /** Whom "he", "she" and "they" mean. */
-  previousPersonId?: string;
-  /** The event or trip that "it" means. */
-  previousPlanId?: string;
-  /** Replaces the first person of the question, for "and what about Helen?". */
-  substitutePersonId?: string;
+  /** Replaces the subject, for "and what about Helen?". */
+  substitute?: Mention;
+  /** Collects what the reply assumed, as sentences that go after it. */
+  caveats: Set<string>;
 }
 
 export interface Clarification {
@@ -33,22 +47,28 @@ export interface Clarification {
   options: { id: string; label: string }[];
 }
 
-export interface Reply {
+export interface Reply extends Antecedents {
   text: string;
   link?: MessageLink;
   /** Everything that the text repeats, other than the tree. */
   sources?: ReplySource[];
-  /** The person whom the reply is about. */
-  personId?: string;
   clarification?: Clarification;
+  /** The question that "yes" asks. */
+  offer?: string;
 }
 
-/** Answers a question, or returns undefined when the question is of another kind. */
-export type Intent = (question: Question) => Reply | undefined;
+export interface Intent extends Grammar {
+  /** Returns undefined when what fills the slots turns out not to fit, such as a flight to an event. */
+  answer(question: Question): Reply | undefined;
+}
 
 /** Thrown when a question’s person or event is unknown or ambiguous. `reply` says so to the asker. */
 export class UnresolvedReferenceError extends Error {
   constructor(readonly reply: Reply) {
     super('A reference in the question could not be resolved to one row.');
   }
+}
+
+export function hasSymbol({ tokens }: Question, ...symbols: string[]): boolean {
+  return tokens.some(({ symbol }) => symbols.includes(symbol));
 }

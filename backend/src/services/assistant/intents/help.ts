@@ -1,7 +1,6 @@
-import { matchesAny } from '../language/words.js';
 import type { Intent, Reply } from '../question.js';
 
-const ABILITIES = [
+export const ABILITIES = [
   'birthdays and ages',
   'how two people are related, and someone’s parents, children or siblings',
   'when and where an event is, and who’s coming',
@@ -13,29 +12,47 @@ const ABILITIES = [
   .map((ability) => `• ${ability}`)
   .join('\n');
 
-export const UNKNOWN_REPLY: Reply = { text: `Sorry, I can’t answer that one. I can help with:\n${ABILITIES}` };
+const HELP_REPLY: Reply = {
+  text: `I’m Wren, built into Linden. I use no AI model and no outside service, only what your family has shared here. Ask me about:\n${ABILITIES}`,
+};
 
-const GREETING_WORD =
-  /^(hi|hello|hey|good|morning|afternoon|evening|there|wren|please|can|could|you|i|need|some|help|me|us|commands|options|menu)$/;
+const WREN = '(you | wren | this [thing])';
+const WHAT =
+  '(what | which) [all | else | (kind | kinds | sort | sorts | type | types) of] [things | questions | stuff | topics | commands]';
 
-const ASKS_FOR_HELP = [
-  /\bwhat (\w+ ){0,4}(can|could|should) (i|we) ask( you| wren)?( about)?$/,
-  /\bwhat (\w+ ){0,4}(can|do|does) (you|wren) (do|know|answer|help|understand|tell)( me| us)?( with| about| for me| for us)?( here| exactly| wren| please)?$/,
-  /\b(who|what) (are you|is wren)\b|\bare you (an? )?(ai|bot|robot|human|real|chatgpt)\b/,
-  /\bhow (do|can) (i use|you (work|help))\b|\bhow does (this|wren) work\b/,
-  /\byou (can|able to|capable of) (do|help)\b|\byour (features|abilities|capabilities|commands)\b/,
-];
+export const helpIntent: Intent = {
+  forms: [
+    '[i] [need | want | could use] [some | little] help [me | us] [out] | commands | options | menu | instructions',
+    `${WHAT} ((can | could | should | may | do) (i | we) | (i | we) (can | could | may) | am i (allowed | able | supposed | meant) to) (ask | say to) [you | wren] [about]`,
+    `${WHAT} [is it | it is] [that] ((can | could | do | does) ${WREN} | ${WREN} [can] | are you able to) (do | know | answer | help | understand | tell) [me | us] [with | about]`,
+    `(who | what) (are you | you are | is wren | is this) [for | good (for | at) | capable of]`,
+    'how does (it | this) work | how (it | this) works',
+    'are you [real] (ai | bot | robot | human | person | real | chatgpt | computer | machine)',
+    `how ((do | can | should) i | to) (use | talk to) ${WREN} | how (do | does | can) ${WREN} (work | help) [me] | how ${WREN} (work | works)`,
+    '(i am | we are) (lost | confused | new [here]) | what (do | should) i (do | type) | show me what you can do',
+    '[what are] your (features | abilities | capabilities | commands | skills)',
+  ],
+  modifiers: ['here | explain | with'],
+  answer: () => HELP_REPLY,
+};
 
-export const answerHelp: Intent = ({ template, words }) => {
-  if (
-    /^(ok |okay |great |perfect |lovely )?(thanks|thank you|thx|cheers)( (so|very) much| a lot)?( wren)?$/.test(
-      template,
-    )
-  ) {
-    return { text: 'You’re welcome!' };
-  }
-  if (!words.every((word) => GREETING_WORD.test(word)) && !matchesAny(ASKS_FOR_HELP, template)) return undefined;
-  return {
-    text: `I’m Wren, built into Linden. I use no AI model and no outside service, only what your family has shared here. Ask me about:\n${ABILITIES}`,
-  };
+export const gratitudeIntent: Intent = {
+  forms: ['[many] (thanks | thank you | cheers | ta) [so | very] [much | lot] [for [your | that | all] [help]]'],
+  modifiers: [
+    '[that is | that was] [very | so] (great | perfect | lovely | brilliant | wonderful | helpful | cool | awesome | nice)',
+  ],
+  answer: () => ({ text: 'You’re welcome!' }),
+};
+
+export const dismissalIntent: Intent = {
+  forms: ['^ (no | nope | ok | okay | never mind | nevermind | got it) [thanks | thank you] [wren] $'],
+  answer: () => ({ text: 'All right. Ask me whenever you like.' }),
+};
+
+export const greetingIntent: Intent = {
+  forms: [
+    '^ $',
+    '^ [hi | hello | hey | hiya | howdy | [good] (morning | afternoon | evening)] [there] [wren] [are you there] $',
+  ],
+  answer: () => HELP_REPLY,
 };

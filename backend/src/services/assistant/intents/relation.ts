@@ -1,52 +1,34 @@
 import type { PersonRow } from '../../../db/repositories/people.js';
 import { loadRelationChain, loadRelations } from '../../people/relations.js';
 import { createPersonLink, getFirstName } from '../formatting.js';
+import { IN_FAMILY, NAMED, OTHER, SINGLE_SUBJECT } from '../language/grammar.js';
 import { formatRelation } from '../language/kinship.js';
-import { matchesAny } from '../language/words.js';
-import {
-  createUnknownPersonError,
-  formatOwner,
-  getAsker,
-  resolveOwner,
-  resolvePerson,
-  resolveSubjects,
-} from '../people.js';
+import { formatName, formatOwner, getAsker, listIds, resolveOneOfSlot, resolveOwner } from '../people.js';
 import type { Intent, Question } from '../question.js';
 
 const MAX_DESCRIBED_STEP_COUNT = 8;
 
-const ASKS_FOR_RELATION = [
-  /\b(relat(ed|e|es|ion|ionship)|connect(ed|ion))\b/,
-  /\b(what|who) (\w+ )?(is|am|are|was) (PERSON|KIN|i|he|she) to\b/,
-  /^(\w+ ){0,4}who (exactly )?(is|was) PERSON( again| exactly| anyway)?$/,
-  /\bwho PERSON (is|was)$/,
-  /\bPERSON is (what|who) to\b/,
-  /\bhow (does|do) (PERSON|i) know PERSON$/,
-  /\bwhat (would|does|do) (PERSON|i) call PERSON$/,
-  /\btell me about PERSON$/,
-  /\bfit in(to)?\b/,
-  /\bare (PERSON|i) and (PERSON|i) (KIN|married)\b/,
-  /\bis PERSON married to\b (PERSON|me)/,
-];
-const ASKS_IF_RELATED = /^(\w+ )?(is|was|am) (PERSON|i) (a |the |really )?KIN$/;
+const MUTUAL_KEYS = ['sibling', 'cousin', 'partner', 'siblingInLaw', 'parentInLaw', 'stepSibling'];
 
-function resolvePair(question: Question): [PersonRow, PersonRow] {
-  const { template, mentions, otherWords } = question;
+const RELATED = '(related | [blood] (relatives | relations) | relate | relates | connected | linked | kin)';
+const RELATION = '[family] (relation | tie | relationship | connection | link)';
+
+/** The person to describe, and the one from whose side. */
+function resolvePair(question: Question): [PersonRow, PersonRow] | undefined {
+  const { slots } = question;
+  // A bare term, as in "are Tom and Ann cousins?", is the question and not a third person.
+  const kinMention = slots.kin?.[0]!.mention;
+  if (kinMention && !(kinMention.isBare && MUTUAL_KEYS.includes(kinMention.kinTerms[0]!.keys[0]!))) return undefined;
+  // "Is Helen a grandmother?" names nobody to relate her to.
+  if (slots.claim?.[0]!.mention!.isBare && slots.claim[0]!.mention!.kinTerms[0]!.keys[0] !== 'cousin') return undefined;
+  // "How are we related?" does not say to whom.
+  if (slots.subject![0]!.symbol === 'we' && !slots.other) return undefined;
   const asker = getAsker(question);
-  if (ASKS_IF_RELATED.test(template)) {
-    const subject = mentions.length === 1 ? asker : resolvePerson(question, mentions[0]!);
-    return [subject, resolveOwner(question, mentions.at(-1)!)];
-  }
-  // The "cousins" of "are Tom and Ann cousins?" is the question, not a third person.
-  const personMentions = /\band (PERSON|i) KIN\b/.test(template) ? mentions.slice(0, -1) : mentions;
-  const [first, second] =
-    personMentions.length > 0
-      ? personMentions.map((mention) => resolvePerson(question, mention))
-      : resolveSubjects(question);
-  if (!first || (!second && otherWords.some((word) => !/^(relates?|fit|call)$/.test(word))))
-    throw createUnknownPersonError();
-  if (second) return [first, second];
-  return /\bwhat am i to\b/.test(template) ? [asker, first] : [first, asker];
+  const subject = resolveOneOfSlot(question)!;
+  const other = slots.claim
+    ? resolveOwner(question, slots.claim[0]!.mention!)
+    : (resolveOneOfSlot(question, 'other') ?? asker);
+  return subject.id === asker.id && !slots.claim && !slots.direction ? [other, subject] : [subject, other];
 }
 
 function describeRelation(question: Question, person: PersonRow, reference: PersonRow): string {
@@ -59,21 +41,55 @@ function describeRelation(question: Question, person: PersonRow, reference: Pers
   if (key) return `${subject} ${owner} ${formatRelation(key)}.`;
 
   const chain = loadRelationChain(database, reference.id, person.id);
-  const referenceName = isAsker(reference) ? 'you' : getFirstName(reference.name);
   if (chain.length === 0)
-    return `The family tree doesn’t connect ${getFirstName(person.name)} and ${referenceName} yet.`;
+    return `The family tree doesn’t connect ${formatName(question, person)} and ${formatName(question, reference)} yet.`;
   if (chain.length > MAX_DESCRIBED_STEP_COUNT)
     return `${subject} ${owner} distant relative, ${chain.length} steps away in the tree.`;
   return `${subject} ${owner} relative: ${owner} ${formatRelation(chain.map(({ step }) => step).join('.'))}.`;
 }
 
-export const answerRelation: Intent = (question) => {
-  if (!matchesAny(ASKS_FOR_RELATION, question.template) && !ASKS_IF_RELATED.test(question.template)) return undefined;
-  const [person, reference] = resolvePair(question);
-  const linkedPerson = person.id === question.asker.personId ? reference : person;
-  return {
-    text: describeRelation(question, person, reference),
-    link: createPersonLink(linkedPerson),
-    personId: linkedPerson.id,
-  };
+export const relationIntent: Intent = {
+  forms: [
+    `(how | in what way | is | are | am | was | if | whether) & [was | were] ${SINGLE_SUBJECT} [is | am | was] ${RELATED} [(to | with) ${OTHER}]`,
+    `how (does | did | do) ${SINGLE_SUBJECT} come to be ${RELATED} to ${OTHER}`,
+    `how (does | is) ${SINGLE_SUBJECT} (connect | link | tie in | fit in) (to | with) ${OTHER}`,
+    `(what | which) (kind | sort | type) of (relative | relation) (is | was) ${SINGLE_SUBJECT} [{direction to} ${OTHER}]`,
+    `${SINGLE_SUBJECT} [is] ${RELATED} to ${OTHER} how`,
+    `[how | in what way] [are | was | were] ${SINGLE_SUBJECT} and ${OTHER} [are | were] (${RELATED} | ${RELATION} | relatives | family) [how]`,
+    `[what [is]] ${RELATION} [is there | is] [between | of] ${SINGLE_SUBJECT} [(and | to | with) ${OTHER}]`,
+    `what ${RELATION} (is | am | was | are) ${SINGLE_SUBJECT} {direction to} ${OTHER}`,
+    `[what is] ${SINGLE_SUBJECT} [{other PERSON}] ${RELATION}`,
+    `[what is] ${SINGLE_SUBJECT} ${RELATION} (to | with) ${OTHER}`,
+    `(what | who) [is | am | was | does that make] ${SINGLE_SUBJECT} [is | was] {direction (to | in relation to)} ${OTHER}`,
+    `${SINGLE_SUBJECT} (is | was) (what | who) [relation] {direction to} ${OTHER}`,
+    'who [on earth] [is | was] [this] {subject PERSON} [is | was | person]',
+    'tell (me | us) about {subject PERSON}',
+    `how (does | do) ${SINGLE_SUBJECT} know ${OTHER}`,
+    `what (would | does | do | should) ${OTHER} call ${SINGLE_SUBJECT}`,
+    `(how | where) [does] ${SINGLE_SUBJECT} (fit | fits) [in | into]`,
+    `(are | were | if | whether) ${SINGLE_SUBJECT} and ${OTHER} [are] ({kin KIN} | married)`,
+    `(is | am) ${SINGLE_SUBJECT} married to ${OTHER}`,
+    `(is | was | am | if | whether) ${SINGLE_SUBJECT} [is] {claim KIN} [or KIN]`,
+    `(is | am | if | whether) ${SINGLE_SUBJECT} [is] [any] (relation | relative) (of | to) ${OTHER}`,
+    `what (relation | relationship) (is | was) {subject PERSON}`,
+    `${SINGLE_SUBJECT} (is | was) {claim KIN} (right | correct | is not (he | she)) $`,
+    `${SINGLE_SUBJECT} and ${OTHER} are {kin KIN} (right | correct | are not they) $`,
+    `{subject ${NAMED}} is ${OTHER} what`,
+    `what does that make ${SINGLE_SUBJECT} and ${OTHER}`,
+  ],
+  modifiers: [
+    IN_FAMILY,
+    '[in | on] [family] tree | explain [to me] | describe | trace | to (each other | one another)',
+  ],
+  answer(question) {
+    const pair = resolvePair(question);
+    if (!pair) return undefined;
+    const [person, reference] = pair;
+    const others = pair.filter(({ id }) => id !== question.asker.personId);
+    return {
+      text: describeRelation(question, person, reference),
+      link: createPersonLink(others[0] ?? person),
+      personIds: listIds(others),
+    };
+  },
 };

@@ -1,18 +1,17 @@
 import type { PersonRow } from '../../../db/repositories/people.js';
 import { createPersonLink, formatList, getFirstName } from '../formatting.js';
+import { NAMED, SINGLE_SUBJECT, WHO } from '../language/grammar.js';
 import { formatRelation } from '../language/kinship.js';
-import { matchesAny } from '../language/words.js';
-import { formatOwner, listRelatives, requireSubjects, resolveOwner, resolvePerson } from '../people.js';
-import type { Intent, Question } from '../question.js';
-
-/** A question made only of these words asks for the people of its kin term, and for nothing about them. */
-const LISTING_WORD =
-  /^(KIN|who|what|which|how|many|all|are|is|was|were|the|list|names?|of|tell|me|us|show|give|can|could|you|do|know|please|remind|again|called|named|s|hey|hi|wren|thanks|there|any|i|have|got|about|and|exactly)$/;
-const ASKS_IF_PERSON_HAS = [
-  /\b(PERSON|KIN|he|she|they) (have|has|had|got)\b.*\bKIN\b/,
-  /\bKIN (does|did|do|has) (PERSON|KIN|he|she|they)\b/,
-  /^(\w+ )?any KIN for PERSON$/,
-];
+import {
+  formatName,
+  formatOwner,
+  listIds,
+  listRelatives,
+  NO_GENDER_CAVEAT,
+  resolveOneOfSlot,
+  resolveOwner,
+} from '../people.js';
+import { hasSymbol, type Intent, type Question } from '../question.js';
 
 const INVERSE_KEYS: Record<string, string> = {
   parent: 'child',
@@ -24,52 +23,89 @@ const INVERSE_KEYS: Record<string, string> = {
   cousin: 'cousin',
 };
 
-function parseRequest(question: Question): { person: PersonRow; keys: string[] } | undefined {
-  const { template, mentions } = question;
-  const kinMentions = mentions.filter(({ kinTerms }) => kinTerms.length > 0);
-  // In "does grandma have kids" the relation asked for comes last; in "how many kids does grandma have", first.
-  const kinMention = /\b(have|has|had|got)\b.*\bKIN\b/.test(template) ? kinMentions.at(-1) : kinMentions[0];
-  const keys = kinMention?.kinTerms.at(-1)?.keys;
-  const resolveOtherPerson = (): PersonRow =>
-    requireSubjects({ ...question, mentions: mentions.filter((mention) => mention !== kinMention) })[0];
+/** Whose relatives the question asks for, and which. In "Tom’s parents" the subject holds both. */
+function parseRequest(question: Question): { person: PersonRow; keys: string[]; isGendered?: boolean } | undefined {
+  const { slots, substitute } = question;
+  const fixedKey = (slots.partner && 'partner') ?? (slots.parent && 'parent');
+  if (fixedKey) return { person: resolveOneOfSlot(question)!, keys: [fixedKey] };
 
-  if (/\bmarried( to( who| whom)?)?$|\bwho (did|is) \w+ (marry|dating|with)$|\bwho is married to\b/.test(template)) {
-    return { person: requireSubjects({ ...question, otherWords: [] })[0], keys: ['partner'] };
-  }
-  if (/\b(PERSON|KIN|i) an only KIN$/.test(template)) return { person: resolveOtherPerson(), keys: ['sibling'] };
-  if (!kinMention || !keys) return undefined;
-  const inverseKey = INVERSE_KEYS[keys[0]!];
-  if (
-    /^whose KIN (is|was) (PERSON|KIN)$|^who (is|was) PERSON (the|a) KIN of$|^PERSON (is|was) (the|a) KIN of whom?$|^PERSON is whose KIN$/.test(
-      template,
-    ) &&
-    inverseKey
-  ) {
-    return {
-      person: resolvePerson(question, mentions.find((mention) => mention !== kinMention) ?? kinMention),
-      keys: [inverseKey],
-    };
-  }
-  if (matchesAny(ASKS_IF_PERSON_HAS, template) && question.otherWords.length === 0)
-    return { person: resolveOtherPerson(), keys };
-  return mentions.length === 1 && template.split(' ').every((word) => LISTING_WORD.test(word))
-    ? { person: resolveOwner(question, kinMention), keys }
-    : undefined;
+  const bareKinTokens = slots.kin ?? slots.inverse ?? slots.only;
+  const mention = (bareKinTokens ?? slots.subject)![0]!.mention!;
+  const term = mention.kinTerms.at(-1);
+  if (slots.listed && !term?.isPlural) return undefined;
+  // "Hi Mum" is a greeting.
+  if (!term || (slots.alone && mention.isBare && !term.isPlural)) return undefined;
+  if (!bareKinTokens)
+    return { ...term, person: substitute ? resolveOneOfSlot(question)! : resolveOwner(question, mention) };
+  if (!mention.isBare || mention.kinTerms.length > 1) return undefined;
+  if (slots.kin) return { ...term, person: resolveOneOfSlot(question)! };
+  const key = slots.only ? term.keys[0] === 'child' && 'sibling' : INVERSE_KEYS[term.keys[0]!];
+  return key ? { person: resolveOneOfSlot(question)!, keys: [key] } : undefined;
 }
 
-export const answerRelatives: Intent = (question) => {
-  const request = parseRequest(question);
-  if (!request) return undefined;
-  const { person, keys } = request;
-  const relatives = listRelatives(question, person, { keys });
-  const word = formatRelation(keys[0]!, relatives.length);
-  const name = person.id === question.asker.personId ? 'you' : getFirstName(person.name);
-  const names = formatList(relatives.map((relative) => relative.name));
-  const count = relatives.length > 1 && /\bhow many\b/.test(question.template) ? `${relatives.length} ` : '';
-  const text =
-    relatives.length === 0
-      ? `The family tree shows no ${word} for ${name}.`
-      : `${formatOwner(question, person)} ${count}${word} ${relatives.length === 1 ? 'is' : 'are'} ${names}.`;
-  const linkedPerson = relatives.length === 1 ? relatives[0]! : person;
-  return { text, link: createPersonLink(linkedPerson), personId: linkedPerson.id };
+export const relativesIntent: Intent = {
+  forms: [
+    `(${WHO} | name | what [is | are | was | were] (name | names) of | (name | names) of) & [was | were] {subject KIN} [was | were]`,
+    '[what [is | are | was | were]] {subject KIN} (name | names | called | named)',
+    '^ (list | show | tell | give | me | us | all | of | wren | hi | hey | ok | so | good morning | can | could | you)* {alone {subject KIN}}',
+    `(does | do | did | has | have | if | whether) ${SINGLE_SUBJECT} (have | has | got | had | has got) [any] {kin KIN}`,
+    `(how many | what | which | who are) {kin KIN} [does | do | did | has | have] ${SINGLE_SUBJECT} (have | has | got | had)`,
+    `${SINGLE_SUBJECT} (has | have | got | have got) (how many | any) {kin KIN}`,
+    `[any] {kin KIN} (for | of) ${SINGLE_SUBJECT}`,
+    `(whose | who is) {inverse (KIN | PERSON)} (is | was) ${SINGLE_SUBJECT}`,
+    `who (is | was) ${SINGLE_SUBJECT} {inverse KIN} (of | to)`,
+    `${SINGLE_SUBJECT} (is | was) ({inverse KIN} of (who | whom)) `,
+    `${SINGLE_SUBJECT} (is | was) whose {inverse KIN}`,
+    `(is | was | am) ${SINGLE_SUBJECT} only {only KIN}`,
+    `[to] ${WHO} [was | did] & ${SINGLE_SUBJECT} [is | was] {partner (married | marry)} [to]`,
+    `${WHO} [is | was] {partner married} [to] {subject ${NAMED}}`,
+    `(is | if | whether) ${SINGLE_SUBJECT} [is] {partner married}`,
+    `(${WHO} | names of) [are] {sharer PERSON} and {subject KIN}`,
+    `(${WHO} | names of) & {subject KIN} and {sharer ${NAMED}}`,
+    `(how many {kin KIN} do ${SINGLE_SUBJECT} and {sharer ${NAMED}} have | do ${SINGLE_SUBJECT} and {sharer ${NAMED}} have [any] {kin KIN})`,
+    `who {parent (raised | brought up)} ${SINGLE_SUBJECT}`,
+    `(how many | number of) {kin KIN} (for | of) ${SINGLE_SUBJECT}`,
+    `how many {subject KIN} [are there]`,
+    `(has | have) ${SINGLE_SUBJECT} any {kin KIN}`,
+    `tell (me | us) about {listed {subject KIN}}`,
+  ],
+  modifiers: [
+    'all [of] | in [family] tree',
+    '[and] (who are they | what are (they called | their names))',
+    '[now] in total | altogether | now | list of',
+  ],
+  answer(question) {
+    const request = parseRequest(question);
+    if (!request) return undefined;
+    const { person, keys, isGendered } = request;
+    const relatives = listRelatives(question, person, { keys });
+    // "Will and May’s parents" has an answer only if the two have the same ones.
+    const sharer = resolveOneOfSlot(question, 'sharer');
+    if (
+      sharer &&
+      listIds(listRelatives(question, sharer, { keys }))
+        .sort()
+        .join() !== listIds(relatives).sort().join()
+    )
+      return undefined;
+    const word = formatRelation(keys[0]!, keys[0] === 'partner' ? Math.max(1, relatives.length) : relatives.length);
+    if (relatives.length === 0)
+      return {
+        text: `The family tree shows no ${word} for ${formatName(question, person)}.`,
+        link: createPersonLink(person),
+        personIds: [person.id],
+      };
+
+    if (isGendered && keys[0] !== 'partner') question.caveats.add(NO_GENDER_CAVEAT);
+    const owner = sharer
+      ? `${getFirstName(person.name)} and ${getFirstName(sharer.name)}’s`
+      : formatOwner(question, person);
+    const isSingle = relatives.length === 1;
+    const count = !isSingle && hasSymbol(question, 'many') ? `${relatives.length} ` : '';
+    return {
+      text: `${owner} ${count}${word} ${isSingle ? 'is' : 'are'} ${formatList(relatives.map(({ name }) => name))}.`,
+      link: createPersonLink(isSingle ? relatives[0]! : person),
+      personIds: listIds(relatives),
+    };
+  },
 };

@@ -3,11 +3,18 @@ import type { CalendarEntry } from '../../../schemas/calendar.js';
 import { listAnniversaries, listOccurrences } from '../../calendar/anniversaries.js';
 import { addDays } from '../../calendar/dates.js';
 import { formatCountdown, formatDay, formatList, formatMonthDay } from '../formatting.js';
-import { parsePeriod } from '../language/periods.js';
-import type { Intent, Question, Reply, Scope } from '../question.js';
+import { DATE, HOW_LONG_UNTIL, IN_FAMILY, SOON, WHAT_DAY, WHO } from '../language/grammar.js';
+import type { Period } from '../language/periods.js';
+import { listWords } from '../language/tokens.js';
+import { hasSymbol, type Intent, type Question, type Reply, type Scope } from '../question.js';
 
 const YEAR_DAYS = 366;
-const UPCOMING_COUNT = 3;
+const DEFAULT_LISTED_COUNT = 3;
+const COUNT_WORDS = ['one', 'two', 'three', 'four', 'five'];
+
+const SOMEONE = `(${WHO} | anyone [else] | someone | any of (us | [our] family | relatives) | (which | what | how many) (one of us | of us | of [our] family | people | person | relative | relatives | family member | family members)) [in [our] family]`;
+const HAS =
+  '[is | has | will | will be | do we have] [got | has | have | having | celebrate | celebrates | celebrating | with]';
 
 export function listBirthdays({ context, asker }: Scope, range: { from: string; to: string }): CalendarEntry[] {
   return listAnniversaries(listCalendarPeople(context.database, asker.familyId))
@@ -16,19 +23,24 @@ export function listBirthdays({ context, asker }: Scope, range: { from: string; 
     .sort((first, second) => first.startDate.localeCompare(second.startDate));
 }
 
-/** True where an unknown word would be a person, an event or a period: "Zorg’s birthday", "birthdays in spring". */
-function isInNamePosition(template: string, word: string): boolean {
-  const isQuestionAboutAnyone = /\b(who|whose|which|any|anyone|anybody|birthdays|next|upcoming)\b/.test(template);
-  const pattern = `\\b${word} (s |(next )?birthday\\b)|\\b(when is|was|of|for|does|in|during|this|next|on|before|after) ${word}\\b`;
-  return !isQuestionAboutAnyone || new RegExp(pattern).test(template);
-}
-
-function createReply(text: string, [first]: CalendarEntry[]): Reply {
-  return { text, link: first && { target: first.target, title: first.title }, personId: first?.target.id };
+function createReply(text: string, birthdays: CalendarEntry[]): Reply {
+  const [first] = birthdays;
+  return {
+    text,
+    link: first && { target: first.target, title: first.title },
+    personIds: birthdays.map(({ target }) => target.id),
+  };
 }
 
 function listWithDates(birthdays: CalendarEntry[]): string {
   return formatList(birthdays.map(({ title, startDate }) => `${title} (${formatMonthDay(startDate)})`));
+}
+
+function describePeriod(question: Question, period: Period): Reply {
+  const birthdays = listBirthdays(question, period);
+  if (birthdays.length === 0) return { text: `I don’t know of any birthdays ${period.label}.` };
+  const count = hasSymbol(question, 'many') ? ` That makes ${birthdays.length}.` : '';
+  return createReply(`Birthdays ${period.label}: ${listWithDates(birthdays)}.${count}`, birthdays);
 }
 
 function describeNextBirthday(question: Question, birthdays: CalendarEntry[]): Reply {
@@ -43,41 +55,74 @@ function describeNextBirthday(question: Question, birthdays: CalendarEntry[]): R
   );
 }
 
-export const answerUpcomingBirthdays: Intent = (question) => {
-  const { template, mentions, otherWords, today } = question;
-  const isAboutBirthdays =
-    /\bbirthdays?\b|\b(who|anyone|anybody|which|people|everyone) (\w+ ){0,3}born\b|\bwho (is )?(turns|turning|gets|getting) (a year )?older\b|\bwho (is )?celebrat(es|ing)\b/.test(
-      template,
-    );
-  const isAboutOnePerson = mentions.length > 0 || /(?<!\bwho .*)\b(my|his|her|their) (next )?birthday\b/.test(template);
-  const hasUnknownSubject = otherWords.some((word) => isInNamePosition(template, word));
-  if (!isAboutBirthdays || isAboutOnePerson || hasUnknownSubject) return undefined;
+function getListedCount(question: Question): number {
+  const [countWord = ''] = listWords(question.slots.count);
+  if (hasSymbol(question, 'all', 'everyone', 'everyones', 'calendar')) return Infinity;
+  return Number(countWord) || COUNT_WORDS.indexOf(countWord) + 1 || DEFAULT_LISTED_COUNT;
+}
 
-  const period = parsePeriod(template, today);
-  if (period) {
-    const birthdays = listBirthdays(question, period);
-    const text =
-      birthdays.length > 0
-        ? `Birthdays ${period.label}: ${listWithDates(birthdays)}.`
-        : `I don’t know of any birthdays ${period.label}.`;
-    return createReply(text, birthdays);
-  }
-  if (/\bborn\b|\d/.test(template)) return undefined;
+export const upcomingBirthdaysIntent: Intent = {
+  forms: [
+    `(${SOMEONE} | [is it] (anyone | anyones | someone | someones)) ${HAS} [their | his or her] [next | upcoming | nearest | closest | soonest] [{period MONTH}] (birthday | birthdays)`,
+    `(next | upcoming | nearest | closest | soonest) [family] birthday [boy or girl]`,
+    `[next | upcoming] [{count (NUMBER | two | three | four | five | few | couple [of])}] [family] birthdays`,
+    `(any | there | which | what) [family] birthday`,
+    `how many birthdays & ${DATE}`,
+    `(all [of] [our] [family] | everyone | everyones) (birthdays | birthday) | birthday (list | calendar)`,
+    `${WHO} [is] ([up] next | next (person | one)) [up] [in [our] family] (to have | to celebrate | for | with) [their] birthday`,
+    `${SOMEONE} [is] (gets | getting | turns | turning) [year] older`,
+    `${SOMEONE} [is] (celebrates | celebrating) & ${DATE}`,
+    `${SOMEONE} & [was | were] born (in | on | during) {period MONTH}`,
+    `${SOMEONE} [has] {past (had | was)} [last | most recent] birthday [last | [most] recently]`,
+    `[whose | when] [was] ({past (last | most recent)} birthday | birthday was {recent (last | most recent)})`,
+    '(did | have) (i | we) {past (miss | missed | forget | forgotten)} [any | anyone | anyones | someone | someones] (birthday | birthdays)',
+    `(who | anyone) [is] (next | [up] next) & birthday [wise | list]`,
+    `[family] birthday (next | ${SOON} | ${DATE})`,
+    `${WHO} [is | are] {period MONTH} (baby | babies)`,
+    `${WHO} (are we celebrating | do we celebrate) next`,
+    `${WHO} [is] next [up | in line] to (have birthday | get older | turn year older | blow out [their] candles)`,
+    `${WHO} (do | should) (i | we) [need to | have to] (buy | get | send) birthday (card | present | gift) (for | to) next`,
+    `${SOMEONE} [is] (blowing | blows) out [their] candles`,
+    `(next | upcoming) (person | one | relative | family member) (to have | with | having) birthday`,
+    `(${WHO} [is] birthday was [it] | (${WHO} | anyone) (had | have) birthday) {period PERIOD}`,
+    `whose turn is it (to have | for) birthday`,
+    `who (should | do) i wish happy birthday [to] & next`,
+    `{period MONTH} babies`,
+  ],
+  modifiers: [
+    DATE,
+    SOON,
+    IN_FAMILY,
+    WHAT_DAY,
+    HOW_LONG_UNTIL,
+    `${WHO} [has | has got] | what | which | any | there | it | if | whether | (fall | falls) | [comes | come | up | coming] (next | first | soonest | closest | nearest) [up] | list of | in line | happening | on way | (left | remaining) | going to`,
+    '[do | have] (we | i) (have | got | have got) | have we | has | we celebrating | (do we have | have we got) any | (dates | date) of | (in | by) order | got | [that] (i | we) (should | need to | ought to | have to | must) (know [about] | remember | be aware of | prepare for | plan for | get ready for | worry about) | to remember | should (i | we) (know about | remember) | on [our] [family] calendar',
+  ],
+  answer(question) {
+    const { slots, today } = question;
+    const period = slots.period?.[0]?.period;
+    const isAboutPast = Boolean(slots.past ?? slots.recent);
+    if (period)
+      return describePeriod(
+        question,
+        hasSymbol(question, 'left', 'remaining')
+          ? { ...period, from: period.from < today ? today : period.from, label: `left ${period.label}` }
+          : period,
+      );
 
-  const isAboutPast = /\b(last|recent|recently|missed|miss|just had)\b/.test(template);
-  const birthdays = listBirthdays(
-    question,
-    isAboutPast
+    const range = isAboutPast
       ? { from: addDays(today, -YEAR_DAYS), to: addDays(today, -1) }
-      : { from: today, to: addDays(today, YEAR_DAYS - 2) },
-  );
-  const lastDate = birthdays.at(-1)?.startDate;
-  if (!lastDate) return { text: 'Nobody in the family has added a birthday yet.' };
-  if (isAboutPast) {
-    const latest = birthdays.filter(({ startDate }) => startDate === lastDate);
-    return createReply(`The most recent birthday: ${listWithDates(latest)}.`, latest);
-  }
-  if (!/\bbirthdays\b/.test(template)) return describeNextBirthday(question, birthdays);
-  const listed = /\b(all|everyone|everybody)\b/.test(template) ? birthdays : birthdays.slice(0, UPCOMING_COUNT);
-  return createReply(`The next birthdays: ${listWithDates(listed)}.`, listed);
+      : { from: today, to: addDays(today, YEAR_DAYS - 2) };
+    const birthdays = listBirthdays(question, range);
+    const lastDate = birthdays.at(-1)?.startDate;
+    if (!lastDate) return { text: 'Nobody in the family has added a birthday yet.' };
+    if (isAboutPast) {
+      const latest = birthdays.filter(({ startDate }) => startDate === lastDate);
+      return createReply(`The most recent birthday: ${listWithDates(latest)}.`, latest);
+    }
+    if (!hasSymbol(question, 'birthdays', 'everyone', 'everyones', 'list', 'calendar'))
+      return describeNextBirthday(question, birthdays);
+    const listed = birthdays.slice(0, getListedCount(question));
+    return createReply(`The next birthdays: ${listWithDates(listed)}.`, listed);
+  },
 };

@@ -2,116 +2,88 @@ import { findAnswerToPrompts, findSharedWriting, type WritingRow } from '../../.
 import { findPerson, type PersonRow } from '../../../db/repositories/people.js';
 import { createExcerpt } from '../../search/excerpts.js';
 import { getFirstName } from '../formatting.js';
-import { createUnknownPersonError, getAsker, resolvePerson } from '../people.js';
+import { NAMED, SINGLE_SUBJECT, TOPIC } from '../language/grammar.js';
+import { listWords } from '../language/tokens.js';
+import { listIds, resolveOneOfSlot } from '../people.js';
 import type { Intent, Question, Reply } from '../question.js';
-import { isThemeWord, listPromptsAbout, listTopicStems } from '../topics.js';
+import { isThemeWord, listInflections, listPromptsAbout, listTopicWords } from '../topics.js';
 
-const WRITING_VERBS =
-  /^(write|wrote|written|writes|writing|writings|say|said|says|mention|mentioned|mentions|post|posted|posts|share|shared|tell|told|talk|talked|remember|remembers|recall|recalls|story|stories|memory|memories|journal|journals|answer|answered|describe|described|thoughts|anything)$/;
-const TOPIC_MARKERS = /^(about|regarding|concerning|on|of|re)$/;
-const SEARCH_VERBS = /^(search|check)$/;
-const TRANSITIVE_VERBS = /^(mention|mentioned|mentions|describe|described)$/;
 const QUOTE_WORD_COUNT = 45;
 const MAX_QUOTE_LENGTH = 320;
 
-interface WritingRequest {
-  topicWords: string[];
-  /** The index of the word where the topic starts. */
-  topicIndex: number;
-  /** True for "tell me about Rose’s childhood": anyone’s words about the person will do. */
-  isAboutPerson: boolean;
-}
+const AUTHOR = `(${SINGLE_SUBJECT} | anyone | someone | people) [in family]`;
+const WROTE =
+  '[has | have] (write | wrote | written | writes | say | said | says | have to say | post | posted | share | shared | tell [us] | told [us] | talk | talked | remember | remembers | recall | recalls | mention | mentioned | record | recorded | put | answer | answered | reminisce | reminisced | share with us) [down] [anything | something | any (stories | memories) | story]';
+const WRITINGS =
+  '(story | stories | memory | memories | journal | journals | journal (entry | entries) | post | posts | answer | answers | writing | writings | thoughts)';
+const ABOUT = `(about | on | of | regarding | concerning | re) ${TOPIC}`;
+const IN_WRITINGS = `in (his | her | their) ${WRITINGS}`;
 
-/** "Tell me about Rose’s childhood", "find Helen’s bread recipe". */
-function parsePossessiveRequest({ words, template, mentions: [mention] }: Question): WritingRequest | undefined {
-  const isPossessiveRequest =
-    /^(\w+ ){0,4}(about|what (was|were|is)|find|show me|where is) (PERSON|KIN) (s )?\w/.test(template) &&
-    /\b(childhood|school|career|job|work|recipe|wedding day|story|stories|journal)\b/.test(template);
-  const hasTopicMarker = /\bs (\w+ )?(about|on|of|for)\b/.test(template);
-  if (!mention || !isPossessiveRequest || hasTopicMarker) return undefined;
-  const topicWords = words.slice(mention.endIndex).filter((word) => word !== 'journal');
-  return { topicWords, topicIndex: mention.endIndex, isAboutPerson: true };
-}
-
-/** In "tell me about…" and "do you remember…", the verb is the asker’s request and not a relative’s writing. */
-function isWritingVerb(word: string, index: number, words: string[]): boolean {
-  if (word === 'anything') return words.includes('from') || words.includes('by');
-  return WRITING_VERBS.test(word) && !/^(me|us)$/.test(words[index + 1] ?? '') && words[index - 1] !== 'you';
-}
-
-/** "What did Helen write about school?" */
-function parseVerbRequest({ words }: Question): WritingRequest | undefined {
-  const verbIndex = words.findIndex(isWritingVerb);
-  const isSearch = words.some((word) => SEARCH_VERBS.test(word));
-  const isMarker = (word: string): boolean =>
-    TOPIC_MARKERS.test(word) || TRANSITIVE_VERBS.test(word) || (isSearch && word === 'for');
-  const markerIndex = words.findIndex((word, index) => index >= verbIndex && isMarker(word));
-  if (verbIndex < 0 || markerIndex < 0) return undefined;
-  return { topicWords: words.slice(markerIndex + 1), topicIndex: markerIndex + 1, isAboutPerson: false };
-}
-
-function findAuthor(question: Question, { topicIndex }: WritingRequest): PersonRow | undefined {
-  const mention = question.mentions.find(({ startIndex }) => startIndex < topicIndex);
-  if (mention) return resolvePerson(question, mention);
-  const leadingWords = question.words.slice(0, topicIndex);
-  if (
-    leadingWords.some(
-      (word) =>
-        question.otherWords.includes(word) &&
-        !WRITING_VERBS.test(word) &&
-        !TOPIC_MARKERS.test(word) &&
-        !SEARCH_VERBS.test(word),
-    )
-  )
-    throw createUnknownPersonError();
-  if (/\b(he|she|they)\b/.test(leadingWords.join(' '))) {
-    return resolvePerson(question, { origin: 'previous', kinTerms: [], isBare: false, startIndex: 0, endIndex: 0 });
-  }
-  return /\b(did|have) i\b/.test(leadingWords.join(' ')) ? getAsker(question) : undefined;
+function findWriting(question: Question, person: PersonRow | undefined, topicWords: string[]): WritingRow | undefined {
+  const { context, asker, slots } = question;
+  const filter = { viewerId: asker.userId, familyId: asker.familyId, authorPersonId: person?.id ?? null };
+  // For "tell me about Rose’s childhood", anyone’s words about Rose will do.
+  const promptFilter = { ...filter, subjectPersonId: person?.id ?? null, ...(slots.life && { authorPersonId: null }) };
+  const listPromptIds = (words: string[]): string[] => listPromptsAbout(words).map(({ id }) => id);
+  // An answer to a prompt about school need not have the word "school".
+  const themeWords = topicWords.filter(isThemeWord);
+  const otherWords = topicWords.filter((word) => !isThemeWord(word));
+  return (
+    findSharedWriting(context.database, filter, topicWords.map(listInflections)) ??
+    findAnswerToPrompts(context.database, promptFilter, listPromptIds(topicWords)) ??
+    (themeWords.length > 0 && otherWords.length > 0
+      ? findSharedWriting(context.database, filter, otherWords.map(listInflections), listPromptIds(themeWords))
+      : undefined)
+  );
 }
 
 function quoteWriting(
   { context }: Question,
   { type, id, authorPersonId, title, text }: WritingRow,
-  stems: string[],
+  topicWords: string[],
 ): Reply {
   const name = getFirstName(findPerson(context.database, authorPersonId)?.name ?? 'Someone');
-  const characters = createExcerpt(text.trim(), stems, QUOTE_WORD_COUNT).flatMap((part) => [...part.text]);
+  const characters = createExcerpt(text.trim(), topicWords.flatMap(listInflections), QUOTE_WORD_COUNT).flatMap(
+    (part) => [...part.text],
+  );
   const quote = characters.slice(0, MAX_QUOTE_LENGTH).join('') + (characters.length > MAX_QUOTE_LENGTH ? '…' : '');
   return {
     text: `${name} wrote${title ? `, in “${title}”` : ''}: “${quote}”`,
     link: { target: { type, id }, title: title || `${name}’s ${type === 'post' ? 'post' : 'story'}` },
     sources: [{ type, id }],
-    personId: authorPersonId,
+    personIds: [authorPersonId],
   };
 }
 
-export const quoteRelative: Intent = (question) => {
-  const request = parsePossessiveRequest(question) ?? parseVerbRequest(question);
-  if (!request || /\b(wishlist|said (yes|no|maybe))\b/.test(question.template)) return undefined;
-  const { context, asker } = question;
-  const person = findAuthor(question, request);
-  const stems = listTopicStems(request.topicWords);
-  if (stems.length === 0)
-    return { text: 'What topic should I look for? For example: “What did Grandma write about school?”' };
-
-  const filter = { viewerId: asker.userId, familyId: asker.familyId, authorPersonId: person?.id ?? null };
-  const promptFilter = {
-    ...filter,
-    subjectPersonId: person?.id ?? null,
-    ...(request.isAboutPerson && { authorPersonId: null }),
-  };
-  const promptIds = listPromptsAbout(request.topicWords).map(({ id }) => id);
-  // An answer about school need not have the word "school".
-  const stemsWithoutThemes = stems.filter((stem) => !isThemeWord(stem));
-  const writing =
-    findSharedWriting(context.database, filter, stems) ??
-    findAnswerToPrompts(context.database, promptFilter, promptIds) ??
-    (stemsWithoutThemes.length > 0 ? findSharedWriting(context.database, filter, stemsWithoutThemes) : undefined);
-  if (writing) return quoteWriting(question, writing, stems);
-  const author = person ? getFirstName(person.name) : 'anyone';
-  return {
-    text: `I couldn’t find anything that ${author} has shared with the whole family about that.`,
-    personId: person?.id,
-  };
+export const writingsIntent: Intent = {
+  forms: [
+    `(what [was it | is it | ${WRITINGS} | else] [that] [did | has | is | does | have] | did | has | have | does | if | whether | anything) ${AUTHOR} ${WROTE} [${IN_WRITINGS}] ${ABOUT}`,
+    `(what | anything) (has been | was | is) (written | said | posted | shared) ${ABOUT}`,
+    `${AUTHOR} ${WROTE} ${ABOUT} & what (did (he | she) (say | write) | was it)`,
+    `who [has] (wrote | written | posted) [something] ${ABOUT}`,
+    `([how] (did | has | does) | if | whether) ${AUTHOR} (mention | mentioned | mentions | describe | described) ${TOPIC}`,
+    `(${WRITINGS} | anything | something) (from | by) {subject ${NAMED}} ${ABOUT}`,
+    `${SINGLE_SUBJECT} [(have | got) [any]] ${WRITINGS} [say | says] ${ABOUT}`,
+    `(any | find | (show | tell | read) (me | us)) ${WRITINGS} ${ABOUT}`,
+    `(search | check | look (in | through)) ${SINGLE_SUBJECT} ${WRITINGS} for ${TOPIC}`,
+    `{life (tell (me | us) about | what (was | were))} {subject ${NAMED}} {topic (childhood | school | schooldays | career | working | first job | wedding) [days | day | years | life]} [like]`,
+    `[find | what is | where is] {subject ${NAMED}} {topic (~(thanks | thank | wren))* recipe [for UNKNOWN+]}`,
+    `{life what} was {topic (school | childhood | growing up | work)} like for {subject ${NAMED}}`,
+  ],
+  modifiers: [
+    'what (is | are | was | were | does | do) | any | there | (do we have | have we got | have you got | do you have) | read [me | out] | [i] [would] (like | love | want) to (read | hear)',
+  ],
+  answer(question) {
+    const person = resolveOneOfSlot(question);
+    const topicWords = listTopicWords(listWords(question.slots.topic));
+    if (topicWords.length === 0)
+      return { text: 'What topic should I look for? For example: “What did Grandma write about school?”' };
+    const writing = findWriting(question, person, topicWords);
+    if (writing) return quoteWriting(question, writing, topicWords);
+    const author = person ? getFirstName(person.name) : 'anyone';
+    return {
+      text: `I couldn’t find anything that ${author} has shared with the whole family about that.`,
+      personIds: listIds([person]),
+    };
+  },
 };

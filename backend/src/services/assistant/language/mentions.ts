@@ -1,93 +1,92 @@
-import type { NamedPerson } from '../../../db/repositories/assistant.js';
 import { matchKinTerm, type KinMatch, type KinTerm } from './kinship.js';
-import { matchName, type IndexedPerson } from './names.js';
-import { isKnownWord, parseMonth } from './vocabulary.js';
+import { matchName, type NameIndex, type NameMatch } from './names.js';
 
 /** A phrase that means a person, such as "Tom", "my mom" or "Tom’s sister". */
 export interface Mention {
   /** Whom the phrase starts from: the people of a name, the asker, or the person of the previous question. */
-  origin: NamedPerson[] | 'asker' | 'previous';
+  origin: NameMatch | 'asker' | 'previous';
   /** The relations to follow from there. */
   kinTerms: KinTerm[];
   /** True for a kin term without "my" or another owner before it. */
   isBare: boolean;
+  /** True for "my big sister", which picks one of the relatives and cannot ask for all of them. */
+  hasAdjective?: boolean;
   /** The "aunt" of "Aunt Helen". */
   title?: KinTerm;
-  startIndex: number;
   /** Exclusive. */
   endIndex: number;
 }
 
-export interface ParsedSentence {
-  words: string[];
-  mentions: Mention[];
-  /** The words, with PERSON for a mention that ends in a name and KIN for one that ends in a kin term. */
-  template: string;
-  /** Words that are neither a mention nor in the vocabulary: a topic, an event’s title or an unknown name. */
-  otherWords: string[];
+const ADJECTIVES = /^(little|big|older|younger|baby|wee|dear|lovely|sweet|darling|late)$/;
+const NAME_PREFIXES = /^(my|our|little|young|baby|wee|dear)$/;
+
+function skipAdjective(words: string[], index: number): number {
+  return ADJECTIVES.test(words[index] ?? '') ? index + 1 : index;
 }
 
-const KIN_ADJECTIVES = /^(little|big|older|younger|baby|dear|own|half)$/;
+function matchOrigin(words: string[], index: number, names: NameIndex): Mention | undefined {
+  const word = words[index];
+  if (word === undefined) return undefined;
+  const createMention = (origin: Mention['origin'], endIndex: number): Mention => ({
+    origin,
+    kinTerms: [],
+    isBare: endIndex === index,
+    endIndex,
+  });
+  const isBeforeKinTerm = matchKinTerm(words, skipAdjective(words, index + 1)) !== undefined;
+  if (isBeforeKinTerm && /^(my|our)$/.test(word)) return createMention('asker', index + 1);
+  if (isBeforeKinTerm && /^(his|her|their)$/.test(word)) return createMention('previous', index + 1);
+  if (NAME_PREFIXES.test(word)) {
+    const prefixed = matchOrigin(words, index + 1, names);
+    if (typeof prefixed?.origin === 'object') return prefixed;
+  }
+  const name = matchName(words, index, names);
+  if (name) return createMention(name, index + name.wordCount);
+  return matchKinTerm(words, skipAdjective(words, index)) && createMention('asker', index);
+}
 
-function matchOrigin(
+/** "Tom’s mom" and "toms mom" continue a mention. So does "tom mom", but not the "cousins" of "are Tom and Ann cousins". */
+function matchNextKinTerm(
   words: string[],
-  index: number,
-  people: IndexedPerson[],
-): Pick<Mention, 'origin' | 'isBare' | 'endIndex'> | undefined {
-  const word = words[index]!;
-  const isBeforeKinTerm =
-    matchKinTerm(words, KIN_ADJECTIVES.test(words[index + 1] ?? '') ? index + 2 : index + 1) !== undefined;
-  if (isBeforeKinTerm && /^(my|our)$/.test(word)) return { origin: 'asker', isBare: false, endIndex: index + 1 };
-  if (isBeforeKinTerm && /^(his|her|their)$/.test(word))
-    return { origin: 'previous', isBare: false, endIndex: index + 1 };
-  const name = matchName(words, index, people);
-  if (name) return { origin: name.candidates, isBare: false, endIndex: index + name.wordCount };
-  const termIndex = KIN_ADJECTIVES.test(word) ? index + 1 : index;
-  return matchKinTerm(words, termIndex) && { origin: 'asker', isBare: true, endIndex: index };
-}
-
-/** "Tom’s mom", "toms mom" and "tom mom" continue a mention; the "cousins" of "are Tom and Ann cousins" does not. */
-function matchNextKinTerm(words: string[], { origin, kinTerms, startIndex, endIndex }: Mention): KinMatch | undefined {
+  startIndex: number,
+  { origin, kinTerms, endIndex }: Mention,
+): (KinMatch & { hasAdjective: boolean }) | undefined {
   const hasApostrophe = words[endIndex] === 's';
   const isPossessive =
     hasApostrophe || words[endIndex - 1]?.endsWith('s') || (typeof origin === 'string' && kinTerms.length === 0);
-  if (!isPossessive && words[startIndex - 1] === 'and') return undefined;
-  let index = hasApostrophe ? endIndex + 1 : endIndex;
-  if (KIN_ADJECTIVES.test(words[index] ?? '')) index++;
-  const match = matchKinTerm(words, index);
-  return match && { term: match.term, wordCount: index - endIndex + match.wordCount };
+  if (
+    !isPossessive &&
+    /^(and|is|was)$/.test(words[startIndex - 1] ?? '') &&
+    !/^(who|what|when|old)$/.test(words[startIndex - 2] ?? '')
+  )
+    return undefined;
+  const phraseIndex = hasApostrophe ? endIndex + 1 : endIndex;
+  const termIndex = skipAdjective(words, phraseIndex);
+  const match = matchKinTerm(words, termIndex);
+  return (
+    match && { ...match, wordCount: termIndex - endIndex + match.wordCount, hasAdjective: termIndex > phraseIndex }
+  );
 }
 
-function matchMention(words: string[], startIndex: number, people: IndexedPerson[]): Mention | undefined {
-  const origin = matchOrigin(words, startIndex, people);
-  if (!origin) return undefined;
-  const mention: Mention = { ...origin, kinTerms: [], startIndex };
-  for (let kin = matchNextKinTerm(words, mention); kin; kin = matchNextKinTerm(words, mention)) {
+/** The longest mention that starts at `words[startIndex]`. */
+export function matchMention(words: string[], startIndex: number, names: NameIndex): Mention | undefined {
+  const mention = matchOrigin(words, startIndex, names);
+  if (!mention) return undefined;
+  for (
+    let kin = matchNextKinTerm(words, startIndex, mention);
+    kin;
+    kin = matchNextKinTerm(words, startIndex, mention)
+  ) {
     mention.kinTerms.push(kin.term);
     mention.endIndex += kin.wordCount;
+    mention.hasAdjective = kin.hasAdjective;
   }
 
   const lastTerm = mention.kinTerms.at(-1);
-  if (!lastTerm || mention.endIndex >= words.length) return mention;
-  if (mention.isBare && words[mention.endIndex] === 'of') {
-    const owner = mention.endIndex + 1 < words.length ? matchMention(words, mention.endIndex + 1, people) : undefined;
-    if (owner) return { ...owner, kinTerms: [...owner.kinTerms, ...mention.kinTerms], isBare: false, startIndex };
-  }
-  const named = lastTerm.isPlural ? undefined : matchMention(words, mention.endIndex, people);
-  return named && typeof named.origin !== 'string' ? { ...named, title: lastTerm, startIndex } : mention;
-}
-
-export function parseSentence(words: string[], people: IndexedPerson[]): ParsedSentence {
-  const mentions: Mention[] = [];
-  const templateWords: string[] = [];
-  for (let index = 0; index < words.length;) {
-    const mention = matchMention(words, index, people);
-    if (mention) mentions.push(mention);
-    templateWords.push(mention ? (mention.kinTerms.length > 0 ? 'KIN' : 'PERSON') : words[index]!);
-    index = mention?.endIndex ?? index + 1;
-  }
-  const otherWords = templateWords.filter(
-    (word) => !/^(KIN|PERSON|\d+(st|nd|rd|th)?)$/.test(word) && !isKnownWord(word) && !parseMonth(word),
-  );
-  return { words, mentions, template: templateWords.join(' '), otherWords };
+  if (!lastTerm) return mention;
+  const owner = mention.isBare && words[mention.endIndex] === 'of' && matchMention(words, mention.endIndex + 1, names);
+  if (owner) return { ...owner, kinTerms: [...owner.kinTerms, ...mention.kinTerms], isBare: false };
+  // "Grandma Rose" is one person, but "is Grandma Rose’s sister" and "is Grandma will" are left to the grammar.
+  const named = lastTerm.isPlural ? undefined : matchMention(words, mention.endIndex, names);
+  return typeof named?.origin === 'object' ? { ...named, title: lastTerm } : mention;
 }

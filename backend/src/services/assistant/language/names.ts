@@ -1,77 +1,100 @@
 import type { NamedPerson } from '../../../db/repositories/assistant.js';
 import { matchKinTerm } from './kinship.js';
-import { isKnownWord, parseMonth } from './vocabulary.js';
-import { isTypoOf, splitWords } from './words.js';
+import { parseMonth } from './periods.js';
+import { hasSameLetters, isOneEditFrom } from './typos.js';
+import { splitWords } from './words.js';
 
 export interface IndexedPerson extends NamedPerson {
   nameWords: string[];
 }
 
-const WORDS_BEFORE_A_NAME = /^(is|was|does|did|has|and|to|for|ask|thank|about|of|from|with|are|wish|who)$/;
-const WORDS_THAT_ARE_NAMES = /^(will|chance|day|long|young)$/;
-const CALENDAR_WORD = /^(birthdays|calendar|schedule|planned|events?|month|\d+(st|nd|rd|th)?)$/;
-const MIN_NICKNAME_LENGTH = 3;
+/** The people of the family, and the ordinary words, which are never a mistyped name. */
+export interface NameIndex {
+  people: IndexedPerson[];
+  vocabulary: Set<string>;
+}
+
+export interface NameMatch {
+  candidates: NamedPerson[];
+  wordCount: number;
+  /** True where the word could as well be another name, as "Mary" for Mark. */
+  isUncertain: boolean;
+}
+
+const NICKNAME_LENGTH = { min: 3, max: 5 };
+const MIN_MISTYPED_NAME_LENGTH = 5;
 
 export function indexPeople(people: NamedPerson[]): IndexedPerson[] {
   return people.map((person) => ({ ...person, nameWords: splitWords(person.name) }));
 }
 
+/** Names differ most by their last letter: Julia and Julie, Daniel and Daniela. */
+function isMistyped(word: string, nameWord: string): boolean {
+  if (hasSameLetters(word, nameWord)) return true;
+  return (
+    nameWord.length >= MIN_MISTYPED_NAME_LENGTH && word.at(-1) === nameWord.at(-1) && isOneEditFrom(word, nameWord)
+  );
+}
+
+function isShortFor(word: string, nameWord: string): boolean {
+  const { min, max } = NICKNAME_LENGTH;
+  return word.length >= min && word.length <= Math.min(max, nameWord.length - 2) && nameWord.startsWith(word);
+}
+
+function isSimilar(word: string, nameWord: string): boolean {
+  const diminutiveStem = /^(.{3,}?)(?:(?<=(.))\2)?(?:y|ie)$/.exec(word)?.[1];
+  return (
+    (nameWord.length > NICKNAME_LENGTH.min && isOneEditFrom(word, nameWord)) ||
+    (diminutiveStem !== undefined && nameWord.startsWith(diminutiveStem))
+  );
+}
+
 /** Also accepts a possessive without its apostrophe. */
-function isExactly(word: string, nameWord: string | undefined): boolean {
-  return word === nameWord || word === `${nameWord}s`;
+function compareWith(word: string, test: (word: string, nameWord: string) => boolean): (nameWord?: string) => boolean {
+  return (nameWord = '') => test(word, nameWord) || (word.endsWith('s') && test(word.slice(0, -1), nameWord));
 }
 
-function isMistyped(word: string, nameWord = ''): boolean {
-  return isTypoOf(word, nameWord) || isTypoOf(word.replace(/s$/, ''), nameWord);
-}
-
-function isShortFor(word: string, nameWord = ''): boolean {
-  const stem = word.replace(/s$/, '');
-  return stem.length >= MIN_NICKNAME_LENGTH && nameWord.startsWith(stem);
-}
-
-/** "Will", "June" and "May" are names only where a name fits the sentence. */
-function canBeName(words: string[], index: number): boolean {
+function matchFirstWord(
+  words: string[],
+  index: number,
+  { people, vocabulary }: NameIndex,
+): { candidates: IndexedPerson[]; isUncertain: boolean } | undefined {
   const word = words[index]!;
-  if (words[index + 1] === 's') return true;
-  const isInNamePosition = WORDS_BEFORE_A_NAME.test(words[index - 1] ?? '');
-  if (parseMonth(word)) return isInNamePosition && !words.some((other) => CALENDAR_WORD.test(other));
-  return !isKnownWord(word) || (WORDS_THAT_ARE_NAMES.test(word) && isInNamePosition);
-}
-
-function findByFirstWord(words: string[], index: number, people: IndexedPerson[]): IndexedPerson[] {
-  const word = words[index]!;
+  const isEqual = compareWith(word, Object.is);
+  const isClose = compareWith(word, (form, nameWord) => isMistyped(form, nameWord) || isShortFor(form, nameWord));
   const isOrdinaryWord =
-    isKnownWord(word) || parseMonth(word) !== undefined || matchKinTerm(words, index) !== undefined;
-  const tests: ((person: IndexedPerson) => boolean)[] = [
-    ({ nameWords }) => word === nameWords[0],
-    ({ nameWords }) => isExactly(word, nameWords[0]),
-    ({ nameWords }) => !isOrdinaryWord && nameWords.some((nameWord) => isExactly(word, nameWord)),
-    ({ nameWords }) => !isOrdinaryWord && (isMistyped(word, nameWords[0]) || isShortFor(word, nameWords[0])),
+    vocabulary.has(word) || parseMonth(word) !== undefined || matchKinTerm(words, index) !== undefined;
+  // "My car" is never Carol.
+  const isExactOnly = isOrdinaryWord || /^(my|our|s)$/.test(words[index - 1] ?? '');
+  const tests: ((nameWords: string[]) => boolean)[] = [
+    ([firstName]) => word === firstName,
+    ([firstName]) => isEqual(firstName),
+    (nameWords) => !isExactOnly && nameWords.some(isEqual),
+    ([firstName]) => !isExactOnly && isClose(firstName),
+    ([firstName]) => !isExactOnly && compareWith(word, isSimilar)(firstName),
   ];
-  return tests.map((test) => people.filter(test)).find((matches) => matches.length > 0) ?? [];
+  for (const test of tests) {
+    const candidates = people.filter(({ nameWords }) => test(nameWords));
+    if (candidates.length > 0) return { candidates, isUncertain: test === tests.at(-1) };
+  }
+  return undefined;
 }
 
 /** The people whom the name at `words[index]` can mean. Each further word of a name narrows them down. */
-export function matchName(
-  words: string[],
-  index: number,
-  people: IndexedPerson[],
-): { candidates: IndexedPerson[]; wordCount: number } | undefined {
-  let candidates = canBeName(words, index) ? findByFirstWord(words, index, people) : [];
-  if (candidates.length === 0) return undefined;
+export function matchName(words: string[], index: number, names: NameIndex): NameMatch | undefined {
+  const firstMatch = /^(the|a|an)$/.test(words[index - 1] ?? '') ? undefined : matchFirstWord(words, index, names);
+  if (!firstMatch) return undefined;
+  let { candidates } = firstMatch;
   let wordCount = 1;
   for (const word of words.slice(index + 1)) {
     const selectBy = (test: (nameWord: string) => boolean): IndexedPerson[] =>
       candidates.filter(({ nameWords }) => nameWords.slice(1).some(test));
-    const exactMatches = selectBy((nameWord) => isExactly(word, nameWord));
-    const isInitial = word.length === 1 && !isKnownWord(word);
-    const closeMatches = selectBy((nameWord) =>
-      isInitial ? nameWord.startsWith(word) : !isKnownWord(word) && isMistyped(word, nameWord),
-    );
-    if (exactMatches.length + closeMatches.length === 0) break;
-    candidates = exactMatches.length > 0 ? exactMatches : closeMatches;
+    const exactMatches = selectBy(compareWith(word, Object.is));
+    const isClose = word.length === 1 ? (nameWord: string) => nameWord.startsWith(word) : compareWith(word, isMistyped);
+    const matches = exactMatches.length > 0 || names.vocabulary.has(word) ? exactMatches : selectBy(isClose);
+    if (matches.length === 0) break;
+    candidates = matches;
     wordCount++;
   }
-  return { candidates, wordCount };
+  return { candidates, wordCount, isUncertain: firstMatch.isUncertain };
 }

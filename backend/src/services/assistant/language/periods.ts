@@ -1,5 +1,4 @@
 import { Temporal } from 'temporal-polyfill';
-import { MONTH_NAMES, parseMonth } from './vocabulary.js';
 import { capitalize } from '../../capitalize.js';
 
 export interface Period {
@@ -7,59 +6,148 @@ export interface Period {
   to: string;
   /** Completes a sentence, as "in March" or "this week" do. */
   label: string;
+  /** From 1 for Monday, if the period is a bare weekday, which may also mean that day of a later week. */
+  weekday?: number;
 }
 
-const WEEKDAY_NAMES = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
-const OFFSETS: Record<string, number> = { last: -1, this: 0, the: 0, next: 1 };
-
-function createPeriod(firstDay: Temporal.PlainDate, dayCount: number, label: string): Period {
-  return { from: firstDay.toString(), to: firstDay.add({ days: dayCount - 1 }).toString(), label };
+export interface PeriodMatch {
+  period: Period;
+  wordCount: number;
+  /** True for "March" and "15 March", which come round every year. */
+  hasMonthName: boolean;
 }
 
-/** "in March" is this March until it has ended, and then the next. "May" needs a word around it that makes it a month. */
-function parseNamedMonth(words: string[], today: Temporal.PlainDate): Period | undefined {
-  const index = words.findIndex(
-    (word, wordIndex) =>
-      parseMonth(word) && (word !== 'may' || !/^(i|we|you|be|have)$/.test(words[wordIndex + 1] ?? '')),
+type PlainDate = Temporal.PlainDate;
+
+const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
+const WEEKDAY_NAMES = 'monday tuesday wednesday thursday friday saturday sunday'.split(' ');
+export const CALENDAR_WORDS = [...MONTH_NAMES, ...WEEKDAY_NAMES, 'today', 'tomorrow', 'weekend', 'month', 'week'];
+
+const OFFSETS: Record<string, number> = { last: -1, yesterday: -1, next: 1, tomorrow: 1 };
+const COUNTS: Record<string, number> = {
+  couple: 2,
+  two: 2,
+  few: 3,
+  three: 3,
+  four: 4,
+  five: 5,
+  six: 6,
+  seven: 7,
+  ten: 10,
+};
+const MONTH = `${MONTH_NAMES.join('|')}|${MONTH_NAMES.map((name) => name.slice(0, 3)).join('|')}|sept`;
+const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ');
+const DAY = `(\\d\\d?|${ORDINALS.join('|')})(?:st|nd|rd|th)?`;
+
+/** From 1 to 12, also for an abbreviation such as "sept". */
+export function parseMonth(word: string): number | undefined {
+  const index = MONTH_NAMES.findIndex(
+    (name) => name === word || word === name.slice(0, 3) || (word === 'sept' && name === 'september'),
   );
-  const month = parseMonth(words[index] ?? '');
-  if (!month) return undefined;
-  const firstDay = today.with({ month, day: 1, year: today.year + (month < today.month ? 1 : 0) });
-  const monthName = capitalize(MONTH_NAMES[month - 1]!);
-  const day = parseInt(words.find((word) => /^\d\d?(st|nd|rd|th)?$/.test(word)) ?? '');
-  if (day >= 1 && day <= firstDay.daysInMonth) return createPeriod(firstDay.with({ day }), 1, `on ${day} ${monthName}`);
-  return createPeriod(firstDay, firstDay.daysInMonth, `in ${monthName}`);
+  return index < 0 ? undefined : index + 1;
 }
 
-/** The stretch of days that a question names, if any. Weeks run from Monday to Sunday. */
-export function parsePeriod(template: string, todayDate: string): Period | undefined {
-  const today = Temporal.PlainDate.from(todayDate);
-  const monday = today.subtract({ days: today.dayOfWeek - 1 });
-  const [phrase = '', offsetWord = '', unit] =
-    /\b(last|this|next|the(?= weekend)) (?:coming )?(weekend|week|month)\b/.exec(template) ?? [];
-  const offset = OFFSETS[offsetWord] ?? 0;
-  const weekdayIndex = WEEKDAY_NAMES.findIndex((name) => template.includes(name));
-  const [, spanCount, spanUnit] = /\bnext (\d{1,2}) (day|week)s\b/.exec(template) ?? [];
+function createPeriod(firstDay: PlainDate, length: Temporal.DurationLike, label: string): Period {
+  return { from: firstDay.toString(), to: firstDay.add(length).subtract({ days: 1 }).toString(), label };
+}
 
-  if (spanCount)
-    return createPeriod(
-      today,
-      Number(spanCount) * (spanUnit === 'week' ? 7 : 1) + 1,
-      `in the next ${spanCount} ${spanUnit}s`,
-    );
-  if (unit === 'weekend')
-    return createPeriod(monday.add({ weeks: offset, days: 5 }), 2, offset === 0 ? 'this weekend' : phrase);
-  if (unit === 'week') return createPeriod(monday.add({ weeks: offset }), 7, phrase);
-  if (unit === 'month') {
-    const firstDay = today.with({ day: 1 }).add({ months: offset });
-    return createPeriod(firstDay, firstDay.daysInMonth, phrase);
+function formatDayLabel({ day, month }: PlainDate): string {
+  return `${day} ${capitalize(MONTH_NAMES[month - 1]!)}`;
+}
+
+/** "March" is this March until it has ended, and then the next. */
+function findMonthStart(today: PlainDate, monthWord: string): PlainDate {
+  const month = parseMonth(monthWord)!;
+  return today.with({ month, day: 1, year: today.year + (month < today.month ? 1 : 0) });
+}
+
+function createDayOfMonth(monthStart: PlainDate, dayWord: string): Period | undefined {
+  const day = ORDINALS.indexOf(dayWord) + 1 || Number(dayWord);
+  if (day < 1 || day > monthStart.daysInMonth) return undefined;
+  const date = monthStart.with({ day });
+  return createPeriod(date, { days: 1 }, `on ${formatDayLabel(date)}`);
+}
+
+/** Weeks run from Monday to Sunday. */
+function createCalendarUnit(today: PlainDate, offsetWord: string, unit: string): Period {
+  const offset = OFFSETS[offsetWord] ?? 0;
+  const label = `${offset === 0 ? 'this' : offsetWord} ${unit}`;
+  const monday = today.subtract({ days: today.dayOfWeek - 1 }).add({ weeks: offset });
+  if (unit === 'weekend') return createPeriod(monday.add({ days: 5 }), { days: 2 }, label);
+  if (unit === 'week') return createPeriod(monday, { weeks: 1 }, label);
+  if (unit === 'month') return createPeriod(today.with({ day: 1 }).add({ months: offset }), { months: 1 }, label);
+  return createPeriod(today.with({ month: 1, day: 1 }).add({ years: offset }), { years: 1 }, label);
+}
+
+function createSpan(today: PlainDate, count: number, unit: string): Period {
+  const label = `in the next ${count === 1 ? unit : `${count} ${unit}s`}`;
+  return { from: today.toString(), to: today.add({ [`${unit}s`]: count }).toString(), label };
+}
+
+/** "Next Friday" is the Friday of next week. The label has the date, because people differ on that. */
+function createWeekday(today: PlainDate, offsetWord: string, weekday: string): Period {
+  const dayCount = WEEKDAY_NAMES.indexOf(weekday) + 1 - today.dayOfWeek;
+  const date = today.add({ days: offsetWord === 'next' ? dayCount + 7 : (dayCount + 7) % 7 });
+  const period = createPeriod(date, { days: 1 }, `on ${capitalize(weekday)} ${formatDayLabel(date)}`);
+  return offsetWord ? period : { ...period, weekday: date.dayOfWeek };
+}
+
+/** Each pattern's groups are the arguments of its function. The first that matches decides. */
+const RULES: [string, (today: PlainDate, ...groups: string[]) => Period | undefined][] = [
+  [`the (?:next|coming) (week|month)`, (today, unit) => createSpan(today, 1, unit)],
+  [`(?:the )?next (?:fortnight)`, (today) => createSpan(today, 2, 'week')],
+  [
+    `(?:the )?next (\\d\\d?|${Object.keys(COUNTS).join('|')}) (?:of )?(day|week|month)s`,
+    (today, count, unit) => createSpan(today, COUNTS[count] ?? Number(count), unit),
+  ],
+  ['(last|this|next|the(?= weekend)) (?:coming )?(weekend|week|month|year)', createCalendarUnit],
+  [
+    '(today|tonight|tomorrow|yesterday)',
+    (today, word) =>
+      createPeriod(today.add({ days: OFFSETS[word] ?? 0 }), { days: 1 }, word === 'tonight' ? 'today' : word),
+  ],
+  [`(?:(this|next) )?(?:coming )?(${WEEKDAY_NAMES.join('|')})`, createWeekday],
+  [`${DAY} (?:of )?(${MONTH})`, (today, day, month) => createDayOfMonth(findMonthStart(today, month), day)],
+  [`(${MONTH}) (?:the )?${DAY}`, (today, month, day) => createDayOfMonth(findMonthStart(today, month), day)],
+  [
+    `(?:this |month of )?(${MONTH})`,
+    (today, month) =>
+      createPeriod(
+        findMonthStart(today, month),
+        { months: 1 },
+        `in ${capitalize(MONTH_NAMES[parseMonth(month)! - 1]!)}`,
+      ),
+  ],
+  [
+    'the (\\d\\d?)(?:st|nd|rd|th)(?! of)',
+    (today, day) => createDayOfMonth(today.with({ day: 1 }).add({ months: Number(day) < today.day ? 1 : 0 }), day),
+  ],
+];
+
+const COMPILED_RULES = RULES.map(([pattern, create]) => ({ expression: new RegExp(`^${pattern}(?= |$)`), create }));
+
+/** The items whose date is in `period`. If there is none, "on Friday" takes those on any Friday. */
+export function selectInPeriod<Item>(
+  items: Item[],
+  period: Period | undefined,
+  getDates: (item: Item) => Pick<Period, 'from' | 'to'>,
+): Item[] {
+  if (!period) return items;
+  const itemsInPeriod = items.filter((item) => getDates(item).to >= period.from && getDates(item).from <= period.to);
+  return itemsInPeriod.length > 0
+    ? itemsInPeriod
+    : items.filter((item) => Temporal.PlainDate.from(getDates(item).from).dayOfWeek === period.weekday);
+}
+
+/** The stretch of days that the words from `index` name, if any. */
+export function matchPeriod(words: string[], index: number, today: string): PeriodMatch | undefined {
+  const text = words.slice(index).join(' ');
+  for (const { expression, create } of COMPILED_RULES) {
+    const [phrase, ...groups] = expression.exec(text) ?? [];
+    const period = phrase && create(Temporal.PlainDate.from(today), ...groups);
+    if (!period) continue;
+    const phraseWords = phrase.split(' ');
+    return { period, wordCount: phraseWords.length, hasMonthName: phraseWords.some(parseMonth) };
   }
-  if (/\b(today|tonight)\b/.test(template)) return createPeriod(today, 1, 'today');
-  if (/\btomorrow\b/.test(template)) return createPeriod(today.add({ days: 1 }), 1, 'tomorrow');
-  if (/\byesterday\b/.test(template)) return createPeriod(today.subtract({ days: 1 }), 1, 'yesterday');
-  if (weekdayIndex >= 0) {
-    const day = today.add({ days: (weekdayIndex + 8 - today.dayOfWeek) % 7 });
-    return createPeriod(day, 1, `on ${capitalize(WEEKDAY_NAMES[weekdayIndex]!)}`);
-  }
-  return parseNamedMonth(template.split(' '), today);
+  return undefined;
 }

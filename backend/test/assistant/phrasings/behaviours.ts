@@ -1,5 +1,5 @@
 /** For each behaviour: the pattern that Wren's reply to Emma must match, and the phrasings that ask for it. */
-export const PHRASINGS: [string, RegExp, string[]][] = [
+export const BEHAVIOUR_PHRASINGS: [string, RegExp, string[]][] = [
   [
     'names the next birthday',
     /Sunday 6 June: Walter Hartley \(turning 72\)/,
@@ -270,7 +270,7 @@ export const PHRASINGS: [string, RegExp, string[]][] = [
   ],
   [
     'gives a landing',
-    /^Tom lands in Calgary on Friday 18 June at 10:35 AM\.$/,
+    /^Tom lands in Calgary on Friday 18 June at 10:35 AM\.$/m,
     [
       'when does Tom land?',
       'what time does toms flight land',
@@ -441,7 +441,6 @@ export const PHRASINGS: [string, RegExp, string[]][] = [
       'how is Pedro related to Tom',
       'what’s on Pedro’s wish list',
       'what did Pedro write about school',
-      'how old is the universe',
     ],
   ],
   [
@@ -456,12 +455,13 @@ export const PHRASINGS: [string, RegExp, string[]][] = [
   ],
   [
     'says what it can do when it cannot answer',
-    /^Sorry, I can’t answer that one\. I can help with/,
+    /^Sorry, I can’t answer that one\. (I can help with|The nearest I can answer is)/,
     [
       'what’s the weather tomorrow',
       'what is Tom’s favourite colour',
       'how old is Tom’s car',
       'where was Helen born',
+      'how old is the universe',
       'what is the capital of France',
       'tell me a joke',
       `${'is '.repeat(55)}mom tall`,

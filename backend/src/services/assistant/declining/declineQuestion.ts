@@ -1,0 +1,54 @@
+import { ABILITIES } from '../intents/help.js';
+import { OCCASION_WORDS } from '../language/titles.js';
+import { listReadings, type Lexicon, type Token } from '../language/tokens.js';
+import { splitWords } from '../language/words.js';
+import { matchIntents } from '../parseMessage.js';
+import { UNKNOWN_PERSON_TEXT } from '../people.js';
+import { describeUnknownPlan } from '../planReferences.js';
+import type { Question, Reply } from '../question.js';
+import { findNearestQuestion } from './offers.js';
+import { findRefusal } from './refusals.js';
+
+const DETERMINERS = /^(the|a|an|my|our|s)$/;
+const PLAN_QUESTION_WORDS = /^(when|where|time|day|date|coming|going)$/;
+
+/** True if an intent would account for the question, were its first unknown phrase a `symbol`. */
+function matchesWith(tokens: Token[], symbol: 'PERSON' | 'PLAN'): boolean {
+  const isUnknown = (token: Token): boolean => token.symbol === 'UNKNOWN';
+  // "The surprise picnic" is one unknown title, though a picnic is known.
+  const isInPhrase = (token: Token): boolean =>
+    isUnknown(token) || (symbol === 'PLAN' && (token.symbol === 'PLAN' || OCCASION_WORDS.has(token.symbol)));
+  const startIndex = tokens.findIndex(isInPhrase);
+  if (startIndex < 0) return false;
+  const length = tokens.slice(startIndex).findIndex((token) => !isInPhrase(token));
+  const replaced = tokens.toSpliced(startIndex, length < 0 ? tokens.length : length, { symbol, words: [] });
+  return replaced.length > 1 && matchIntents(replaced).length > 0;
+}
+
+/** Says why a question has no answer, and offers the nearest one that has. */
+export function declineQuestion(question: Question, lexicon: Lexicon): Reply {
+  const words = splitWords(question.text);
+  const readings = listReadings(words, lexicon);
+  const [tokens = []] = readings;
+  const refusal = findRefusal(tokens);
+  if (refusal) return { text: refusal };
+  const unknownWord = tokens.find(({ symbol }) => symbol === 'UNKNOWN')?.words[0];
+  const isCommonNoun =
+    !unknownWord ||
+    OCCASION_WORDS.has(unknownWord) ||
+    words
+      .slice(0, words.indexOf(unknownWord))
+      .slice(-2)
+      .some((word) => DETERMINERS.test(word));
+  const asksAboutPlan = tokens.some(({ symbol }) => PLAN_QUESTION_WORDS.test(symbol));
+  if (!isCommonNoun && matchesWith(tokens, 'PERSON')) return { text: UNKNOWN_PERSON_TEXT };
+  if (isCommonNoun && asksAboutPlan && matchesWith(tokens, 'PLAN')) return { text: describeUnknownPlan(question) };
+
+  const nearest = findNearestQuestion(readings);
+  if (!nearest) return { text: `Sorry, I can’t answer that one. I can help with:\n${ABILITIES}` };
+  return {
+    text: `Sorry, I can’t answer that one. The nearest I can answer is “${nearest.text}” Would you like that?`,
+    offer: nearest.text,
+    sources: nearest.sources,
+  };
+}

@@ -1,0 +1,107 @@
+import { createBookingReply, FOR_TRIP, formatClause, isPlaceNamed, listBookings, type Booking } from '../bookings.js';
+import { formatLocalTime } from '../formatting.js';
+import { AUXILIARY, DATE, HOW_LONG_UNTIL, NAMED, SUBJECT, WHEN, WHO, YES_OR_NO } from '../language/grammar.js';
+import { selectInPeriod } from '../language/periods.js';
+import { hasSymbol, type Intent, type Question } from '../question.js';
+
+const FLIGHT = '[{back return}] (flight | flights | plane)';
+const ARRIVES = `{arrival (land | lands | landing | arrive | arrives | arriving | (touch | touches | touching) down | (get | gets | getting | come | comes | coming | fly | flies | flying | due) (in | here | there) | be (here | there | in town) | in town | (get | gets | getting) (to | into) town | (roll | rolls | rolling) in | (show | shows | turn | turns) up)}`;
+const LEAVES =
+  '((set | sets | setting | head | heads | heading) (off | out) | leave | leaves | leaving | depart | departs | departing | (take | takes | taking) off | (fly | flies | flying) [out])';
+const PLACE = '(UNKNOWN | new | city)+';
+
+/** A way home ends where the traveller’s first flight of the trip began. */
+function isReturnFlight({ trip, item, personIds }: Booking, bookings: Booking[]): boolean {
+  const first = bookings.find((other) => other.trip === trip && other.personIds.includes(personIds[0]!))!.item;
+  const origins = [first.departureAirport, first.departureCity].filter(Boolean);
+  return first !== item && (origins.includes(item.arrivalAirport) || origins.includes(item.arrivalCity));
+}
+
+function isAskedFor({ slots }: Question, booking: Booking, bookings: Booking[]): boolean {
+  const { item } = booking;
+  return (
+    isPlaceNamed(slots.place, `${item.arrivalCity} ${item.arrivalAirport}`) &&
+    isPlaceNamed(slots.origin, `${item.departureCity} ${item.departureAirport}`) &&
+    (!(slots.back ?? slots.home) || isReturnFlight(booking, bookings))
+  );
+}
+
+function describeFlight(question: Question, booking: Booking): string {
+  const { item } = booking;
+  const destination = item.arrivalCity || item.arrivalAirport;
+  const arrival =
+    item.localEnd && `${destination && `in ${destination} `}on ${formatLocalTime(question, item.localEnd)}`;
+  if (
+    arrival &&
+    question.slots.arrival &&
+    !hasSymbol(question, 'where', 'number', 'which', 'airline') &&
+    !question.slots.airport
+  )
+    return `${formatClause(question, booking, 'lands', 'land')} ${arrival}.`;
+  const origin = [item.departureCity, item.departureAirport].filter(Boolean).join(' ');
+  const departure = `${origin && `${origin} `}on ${formatLocalTime(question, item.localStart)}`;
+  const landing = arrival
+    ? `, landing ${arrival}${item.arrivalCity && item.arrivalAirport && ` (${item.arrivalAirport})`}`
+    : '';
+  const gap = arrival || !question.slots.arrival ? '' : ' The trip doesn’t have the landing time.';
+  return `${formatClause(question, booking, 'leaves', 'leave')} ${departure} on ${`${item.title} ${item.flightNumber}`.trim()}${landing}.${gap}`;
+}
+
+/** Never a confirmation code, even among travellers. */
+export const flightsIntent: Intent = {
+  forms: [
+    `(${WHEN} | ${HOW_LONG_UNTIL}) & ${SUBJECT} [${FLIGHT}] ${AUXILIARY} (${ARRIVES} | ${LEAVES})`,
+    `(${WHEN} | ${HOW_LONG_UNTIL}) & ${SUBJECT} [flight | plane] ${AUXILIARY} {arrival (get | gets | getting | come | comes | coming | reach | reaches)} [to | into] ({place ${PLACE}} | ${FOR_TRIP})`,
+    `${WHEN} (is | are) ${SUBJECT} {arrival (coming | expected)}`,
+    `${WHEN} & ${SUBJECT} ${AUXILIARY} {home ([get | gets | getting | come | comes | coming | go | goes | going | head | heading | due | be] (back [home] | home) | return | returns | returning)}`,
+    `(where | [at | into | from] (which | what) {airport airport}) & ${SUBJECT} [${FLIGHT}] ${AUXILIARY} ({arrival (land | lands | landing | arrive | arrives | arriving)} | ${LEAVES}) [in | into | to | at | from | out of]`,
+    `${YES_OR_NO} ${SUBJECT} [${FLIGHT}] ${AUXILIARY} (${ARRIVES} | ${LEAVES}) & ${DATE}`,
+    `${SUBJECT} ${FLIGHT} [{arrival (arrival | landing)} | departure] [number | details | info | information | time | times | schedule]`,
+    `${SUBJECT} ({arrival (arrival | landing | eta)} | departure) [time | date | details]`,
+    `(${FLIGHT} (number | details | info | information | time | times) | {arrival (arrival | landing | eta)} [time]) [for | of] {subject ${NAMED}}`,
+    `[on | with] (what | which) (flight | airline | plane) & ${SUBJECT} ${AUXILIARY} [flying | coming | arriving | taking | take | fly] [in] [on | with]`,
+    `${WHEN} (should | do | shall | can) (i | we) [need to | have to] {arrival (pick | collect | fetch | get | meet)} [up] ${SUBJECT} [up] (from | at) airport`,
+    `${WHEN} (should | do | shall) (i | we) [need to | have to] {arrival pick} [up] ${SUBJECT} [up]`,
+    `${WHEN} (should | do | shall) (i | we) [need to | have to] {arrival be} at airport (for | to (get | meet | collect | pick up)) ${SUBJECT}`,
+    `(${WHO} | ${WHEN} [does | is] everyone) ${AUXILIARY} {arrival (land | lands | landing | arrive | arrives | arriving | (fly | flies | flying) in)}`,
+    `(number | time | times | details) (of | for) ${SUBJECT} ${FLIGHT}`,
+    `${WHEN} (can | should | do) (i | we) {arrival expect} ${SUBJECT}`,
+    `${WHEN} & ${SUBJECT} ${AUXILIARY} {arrival (need | needs)} (picking up | collecting | to be (picked up | collected))`,
+    `{subject ${NAMED}} {arrival (landing | arriving)} (when | time)`,
+    `${WHEN} & ${SUBJECT} [${FLIGHT}] ${AUXILIARY} (leave | leaves | leaving | depart | departs) {origin ${PLACE}}`,
+    `${SUBJECT} (travel (plans | details | info) | itinerary)`,
+    `(is | does | has) ${SUBJECT} (flying | (have | got | booked) flight [booked])`,
+    `${WHEN} & (flight | flights | plane) ${AUXILIARY} (${ARRIVES} | ${LEAVES})`,
+    `${WHEN} is ${SUBJECT} ${FLIGHT} {arrival due}`,
+  ],
+  modifiers: [
+    FOR_TRIP,
+    DATE,
+    WHEN,
+    `(in | into | at | to | for) {place ${PLACE}}`,
+    `(from | out of) {origin ${PLACE}}`,
+    '{home (back | home | back home)}',
+    'what (is | are) | (at | to) airport | in $',
+  ],
+  answer(question) {
+    const { plan, subject, period, arrival } = question.slots;
+    // "Land in Lisbon" names the city and not the "Trip to Lisbon", so another reading has to answer it.
+    const isCity =
+      plan &&
+      listBookings({ ...question, slots: { subject } }, 'flight')!.some(({ item }) =>
+        isPlaceNamed(plan, item.arrivalCity),
+      );
+    const bookings = isCity ? undefined : listBookings(question, 'flight');
+    if (!bookings) return undefined;
+    const noun = (question.slots.back ?? question.slots.home) ? 'a return flight' : 'an upcoming flight';
+    const askedBookings = selectInPeriod(
+      bookings.filter((booking) => isAskedFor(question, booking, bookings)),
+      period?.[0]?.period,
+      ({ item }) => {
+        const date = ((arrival && item.localEnd) || item.localStart).slice(0, 10);
+        return { from: date, to: date };
+      },
+    );
+    return createBookingReply(question, askedBookings, noun, (booking) => describeFlight(question, booking));
+  },
+};

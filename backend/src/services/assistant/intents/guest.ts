@@ -1,0 +1,44 @@
+import type { RsvpAnswer } from '../../../schemas/events.js';
+import { getFirstName } from '../formatting.js';
+import { ATTENDANCE_MODIFIERS, ATTENDS, createGuestReply, listGuests, REPLIED } from '../guests.js';
+import { ANY_PLAN, AUXILIARY, NAMED, SUBJECT, YES_OR_NO } from '../language/grammar.js';
+import { listIds, resolveSlot } from '../people.js';
+import { createPlanReply, describePlan } from '../planDescriptions.js';
+import { resolvePlan } from '../planReferences.js';
+import { isCancelled } from '../plans.js';
+import type { Intent } from '../question.js';
+
+const ANSWER_PHRASES: Record<RsvpAnswer, string> = {
+  yes: 'is going to',
+  maybe: 'might go to',
+  no: 'can’t go to',
+  none: 'hasn’t answered yet for',
+};
+
+/** Whether the people named are coming. */
+export const guestIntent: Intent = {
+  forms: [
+    `(${YES_OR_NO} | can) ${SUBJECT} [can] ${ATTENDS}`,
+    `(can ${SUBJECT} | ${YES_OR_NO} ${SUBJECT} ${AUXILIARY} [able to]) (make | making) ${ANY_PLAN}`,
+    `^ {subject ${NAMED}} (coming | going) to`,
+    `(${YES_OR_NO} | did) ${SUBJECT} [has | have | is] [been] (${REPLIED} [yes] | (said | say) yes | accepted | accept | confirmed | confirm | invited)`,
+    `what (did | has | is) ${SUBJECT} (${REPLIED} | rsvp)`,
+    `{subject ${NAMED}} rsvp [status]`,
+    `(will | am | are) (i | we) [going to] (see | be seeing) ${SUBJECT} at`,
+    `(can | should) (i | we) expect ${SUBJECT}`,
+  ],
+  modifiers: [...ATTENDANCE_MODIFIERS, 'too | as well | also | or not | after all | yes or no'],
+  answer(question) {
+    const plan = resolvePlan(question);
+    if (!plan) return undefined;
+    if (isCancelled(plan)) return createPlanReply(describePlan(question, plan), [plan]);
+    const people = resolveSlot(question);
+    const personIds = listIds(people);
+    const guests = listGuests(question, plan).filter(({ personId }) => personIds.includes(personId));
+    const sentences = people.map(({ id, name }) => {
+      const answer = guests.find(({ personId }) => personId === id)?.answer;
+      return `${getFirstName(name)} ${answer ? ANSWER_PHRASES[answer] : 'isn’t on the list for'} ${plan.title}.`;
+    });
+    return { ...createGuestReply(sentences.join(' '), plan, guests), personIds };
+  },
+};

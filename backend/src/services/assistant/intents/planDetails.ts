@@ -1,0 +1,89 @@
+import { formatCountdown, formatInstant } from '../formatting.js';
+import {
+  ANY_PLAN,
+  AUXILIARY,
+  DATE,
+  EVENT_WORD,
+  HOW_LONG_UNTIL,
+  IN_FAMILY,
+  PLAN,
+  SOON,
+  TRIP_WORD,
+  WHEN,
+} from '../language/grammar.js';
+import { createPlanReply, describePlan } from '../planDescriptions.js';
+import { resolvePlan } from '../planReferences.js';
+import { describeAudience, isCancelled, type Plan } from '../plans.js';
+import { hasSymbol, type Intent, type Question } from '../question.js';
+
+const WHERE =
+  '(where | whereabouts | [what is] (location | address | venue) [of | for] | [at | in] (what | which) (place | venue | location))';
+const WHEN_OR_WHERE = `(${WHEN} | ${WHERE} | [start | starting | kick off] time | date | dates | place | (when | where) to)`;
+const DETAILS = '[more | some] (details | info | information | lowdown | scoop | rundown)';
+
+/** What the question asks for beyond the start and the place. */
+function listExtraDetails(question: Question, plan: Plan): string[] {
+  const { slots, today } = question;
+  if (isCancelled(plan)) return [];
+  const countdown =
+    slots.countdown && plan.startDate >= today && `It starts ${formatCountdown(question, plan.startDate)}.`;
+  const asksWhere = hasSymbol(question, 'where', 'whereabouts', 'location', 'address', 'venue', 'place');
+  const details =
+    plan.type === 'trip'
+      ? [countdown, asksWhere && 'A trip has no single address, but I can tell you where someone is staying.']
+      : [
+          countdown,
+          asksWhere && !plan.place && 'It has no place yet.',
+          plan.isAllDay
+            ? (slots.end || hasSymbol(question, 'time')) && 'It lasts all day.'
+            : slots.end && `It ends on ${formatInstant(question, plan.endsAt, plan.timeZone)}.`,
+          slots.budget && `Budget: ${plan.budgetNote || 'none is set'}.`,
+          (slots.bring || slots.notes) && plan.notes && `The notes say: “${plan.notes}”`,
+          slots.bring && !plan.notes && 'It has no notes on what to bring.',
+        ];
+  return details.filter((detail): detail is string => typeof detail === 'string' && detail !== '');
+}
+
+export const planDetailsIntent: Intent = {
+  forms: [
+    `${WHEN_OR_WHERE} [was | were | of | for] & ${ANY_PLAN} [was]`,
+    `${WHEN_OR_WHERE} [are | do | will | is] (we | everyone) [are] [all] [be] (having | holding | doing | meeting for | going (on | to | for) | go (on | to | for) | (leave | leaving | off | heading) (for | to | on) | (meet | eating | eat) [for]) ${ANY_PLAN}`,
+    `${WHEN_OR_WHERE} (should | do | are | am) (i | we) [need to | have to | (supposed | meant) to] (be (at | [there] for) | (go | get | arrive | come | show up | turn up | head over) [there] (to | at | for)) ${ANY_PLAN}`,
+    `^ (hi | hey | wren)* ${PLAN} [thanks] $`,
+    `(what | which) [is] [our] {next (next | upcoming | soonest | nearest | closest | first)} [big] [family] (${EVENT_WORD} | {nextTrip ${TRIP_WORD}})`,
+    `[our] {next (next | upcoming)} [big] [family] (event | gathering | {nextTrip (trip | vacation)})`,
+    `{countdown ${HOW_LONG_UNTIL}} ${ANY_PLAN}`,
+    `${WHEN} & ${ANY_PLAN} ${AUXILIARY} [(start | starts | begin | begins) and] {end (end | ends | done | wraps up | ending | finish | finishes | finishing | over | wrap up)}`,
+    `{end how long} (is | does | will) ${ANY_PLAN} [last | go on [for] | run]`,
+    `(is | if | whether) ${ANY_PLAN} [is] (still (on | happening | going ahead) | cancelled | [called] off | on | ${SOON} | [on | in | at] (MONTH | PERIOD) [or (MONTH | PERIOD)])`,
+    `{notes (${DETAILS} [on | about | for | of] | tell (me | us) [more] about | what [is] plan for)} ${ANY_PLAN}`,
+    `${ANY_PLAN} {notes ${DETAILS}}`,
+    `(what | anything) & (should | do | can | shall) (i | we) [need to | have to] {bring bring} [anything] [(to | for) ${ANY_PLAN}]`,
+    `(should | do | shall) (i | we) [need to | have to] {bring bring} anything [(to | for) ${ANY_PLAN}]`,
+    `[what is] {budget (budget | spending limit)} (for | of) ${ANY_PLAN}`,
+    `what (is | are) ${PLAN} (plan | plans)`,
+    `[what is] (happening | going on | deal) with ${PLAN}`,
+    `{end (end | finish | finishing)} time [of | for] ${ANY_PLAN}`,
+    `${WHEN} is ${ANY_PLAN} {end until}`,
+    `(how soon | how far (away | off)) is {countdown ${ANY_PLAN}}`,
+    `(what | anything) (to | (i | we) (should | need to)) {bring bring} [(to | for) ${ANY_PLAN}]`,
+    `(has | have) ${PLAN} been (cancelled | called off)`,
+  ],
+  modifiers: [
+    DATE,
+    `[and] ${WHEN_OR_WHERE} [is it | does it]`,
+    IN_FAMILY,
+    'what (is | are) | it | (this year | this years | this time) | (at | on) $ | (on | in) [our] [family] (calendar | diary | schedule) | [that] [do] we (have | have got) [planned] | coming up',
+    `${AUXILIARY} (start | starts | starting | begin | begins | beginning | kick off [for] | kicks off | kicking off | get (going | underway | started) | (fall | falls) [on] | set for | [being] (held | hosted) | (take | takes | taking) place | happen | happening | scheduled [for] | planned [for] | located | be)`,
+  ],
+  answer(question) {
+    const { slots } = question;
+    const plan = resolvePlan(question);
+    if (!plan) return undefined;
+    if (plan.type === 'trip' && (slots.bring || slots.budget)) return undefined;
+    const opening = slots.next ? `Next, of the ${plan.type}s ${describeAudience(question)}: ` : '';
+    return createPlanReply(opening + [describePlan(question, plan), ...listExtraDetails(question, plan)].join(' '), [
+      plan,
+    ]);
+  },
+};

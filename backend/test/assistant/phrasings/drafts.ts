@@ -1,0 +1,55 @@
+export const DRAFTS_PHRASINGS = {
+  bennetts: [
+    [/irthdays?, Pat/, 'Would you help me write a birthday message to Pat?'],
+    [/Dear Mark.*the lovely flowers\./s, 'Please compose a little note thanking Mark for the lovely flowers.'],
+    [/irthdays?, Hope/, "I need a few words for Hope's birthday card.", 'bday msg for hope pls'],
+    [/Dear Joy.*having us to stay\./s, 'Could you write a thank you letter to Joy for having us to stay?'],
+    [/Dear Pat.*the ride\./s, 'write a thank u to pat for the ride'],
+    [/irthdays?, Will/, 'can u write something for wills bday', 'Draft a birthday card for Will'],
+    [/Dear Frank and Joy/, 'Write a thank-you to Frank and Joy for the holiday'],
+    [/irthdays?, Frank/, 'Please write a short birthday greeting for Frank'],
+    [/irthdays?, May/, 'What should I say to May for her birthday?'],
+    [/Dear Joy.*the cake\./s, 'Can you help me thank Joy for the cake?'],
+    [/Dear Mark/, "I'd like a thank-you message for Mark"],
+  ],
+  patels: [
+    [/Dear Dev.*the book token\./s, 'Help me to thank Uncle Dev for the book token.'],
+    [
+      /irthdays?, Freya/,
+      'can you help me come up with a birthday message for Freya',
+      'Kindly draft birthday wishes for Freya',
+      'Can you write a birthday message from me to Freya?',
+    ],
+    [
+      /irthdays?, Anita/,
+      "write something nice for my mom's birthday",
+      'Help me write a happy birthday message to my mom',
+      'Write Mum a birthday message',
+    ],
+    [
+      /Dear Dorothy.*the sweater you knitted\./s,
+      'I need to write a thank you note to grandma for the sweater she knitted',
+    ],
+    [/Dear Dev.*driving me home\./s, 'help me say thank you to Dev for driving me home'],
+    [/Dear Siobh/, 'Draft a thank-you card for Siobhan'],
+    [/Dear Dev.*your help\./s, 'Write one thank you message to Dev for his help'],
+    [/Dear Anita.*the birthday money\./s, 'Thank-you note to Mum for the birthday money'],
+  ],
+  hartleys: [
+    [/Dear Claire/, 'thank you note 4 claire', 'Claire sent the sweetest gift. Can you write her a thank-you note?'],
+    [
+      /irthdays?, Walter/,
+      'Could you knock up a birthday message for Walter?',
+      "It's Walter's birthday on Sunday, can you write something for him?",
+    ],
+    [
+      /irthdays?, Lily/,
+      "What shall I put in Lily's birthday card?",
+      'Can you draft a birthday note for Lily?',
+      'please write happy birthday to lily for me',
+    ],
+    [/Dear Claire.*babysitting\./s, 'Jot down a quick thank you to Claire for babysitting'],
+    [/Dear Tom.*the wine\./s, 'Write a thank you to Tom for the wine'],
+    [/Dear Claire.*the chocolates\./s, 'i want to thank claire for the chocolates'],
+  ],
+};
