@@ -20,10 +20,21 @@ export interface ParsedMessage {
   asideTokens: Token[];
 }
 
+// These three bound the work for one message.
 const MAX_CLAUSE_COUNT = 6;
+const MAX_TOKEN_COUNT = 32;
+const MAX_REPEAT_COUNT = 4;
+
 const COURTESY_GRAMMAR = { forms: ['^'], modifiers: ['and | but | so | also'] };
 
+/** No form has a word this often, and the search for phrases is slowest where words repeat. */
+function isRepetitive(tokens: Token[]): boolean {
+  const symbols = tokens.map(({ symbol }) => symbol).filter((symbol) => !/^(UNKNOWN|PERSON|KIN)$/.test(symbol));
+  return symbols.some((symbol) => symbols.filter((other) => other === symbol).length > MAX_REPEAT_COUNT);
+}
+
 export function matchIntents(tokens: Token[]): IntentMatch[] {
+  if (tokens.length > MAX_TOKEN_COUNT || isRepetitive(tokens)) return [];
   const matchGrammar = createGrammarMatcher(tokens);
   return INTENTS.flatMap((intent) => {
     const slots = matchGrammar(intent);
@@ -61,6 +72,7 @@ export function parseMessage(text: string, lexicon: Lexicon): ParsedMessage | un
   if (wholeMatches.length > 0) return { questions: [wholeMatches], asideTokens: [] };
 
   const isCourtesy = (words: string[]): boolean =>
+    words.length <= MAX_TOKEN_COUNT &&
     listReadings(words, lexicon).some((tokens) => createGrammarMatcher(tokens)(COURTESY_GRAMMAR));
   const clauses = allClauses.filter((words) => !isCourtesy(words));
   if (allClauses.length === 1 || clauses.length > MAX_CLAUSE_COUNT) return undefined;

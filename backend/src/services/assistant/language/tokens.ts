@@ -31,7 +31,7 @@ export const FILLER_WORDS =
   ever definitely hopefully both simply gosh goodness oops ooh ah omg ugh`);
 
 /** Bounds the work for a question that is full of ambiguous words. */
-const MAX_READING_COUNT = 48;
+const MAX_READING_COUNT = 24;
 
 const ADDRESS_WORDS = new Set(listPhraseWords(TERMS_OF_ADDRESS));
 
