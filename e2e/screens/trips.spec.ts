@@ -24,9 +24,10 @@ test('leaving a trip', async ({ openApp }) => {
   const page = await openLakeWeek(openApp);
   await tapButton(page, 'More options');
   await captureScreen(page, 'trips-menu');
-  await tapButton(page, 'Who’s going');
+  await tapButton(page, 'Close');
+  await tapButton(page, '6 going');
   await captureScreen(page, 'trips-travellers');
-  await tapButton(page, /^Lily.* is not going/);
+  await tapButton(page, /^Take Lily/);
   await captureScreen(page, 'trips-leave');
 });
 

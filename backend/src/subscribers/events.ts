@@ -18,7 +18,7 @@ const CHANGE_KINDS = {
 function notifyAboutEvent(
   context: Context,
   { eventId, actorId }: { eventId: string; actorId: string },
-  request: Pick<NotificationRequest, 'kind' | 'recipientIds' | 'personId' | 'parameters'>,
+  request: Pick<NotificationRequest, 'kind' | 'recipientIds' | 'personId' | 'parameters' | 'merge'>,
 ): void {
   const event = findEvent(context.database, eventId);
   if (!event) return;
@@ -61,7 +61,12 @@ const eventSubscribers: FastifyPluginAsync = async ({ context }) => {
       notifyAboutEvent(context, payload, { kind, recipientIds: representativeIds, parameters: { guest: guest.name } });
     } else if (answer !== 'none') {
       const kind = { yes: 'rsvpAccepted', no: 'rsvpDeclined' }[answer] ?? 'rsvpTentative';
-      notifyAboutEvent(context, payload, { kind, recipientIds: listHostIds(database, eventId), personId });
+      notifyAboutEvent(context, payload, {
+        kind,
+        recipientIds: listHostIds(database, eventId),
+        personId,
+        merge: { key: `rsvps:${eventId}` },
+      });
     }
   });
 };

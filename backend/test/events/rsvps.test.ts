@@ -5,6 +5,18 @@ import { createTestFamily } from '../support/testApp.js';
 const findGuest = (event, person) => event.guests.find((guest) => guest.personId === person.personId);
 
 describe('RSVPs', () => {
+  it('reach the host as one unread notification, which names the latest', async () => {
+    const { ann, ben, cleo } = await createTestFamily();
+    const event = await createEvent(ann);
+
+    await ben.put(`${event.path}/rsvps/${ben.personId}`, { answer: 'yes' });
+    await cleo.put(`${event.path}/rsvps/${cleo.personId}`, { answer: 'no' });
+
+    expect((await ann.get('/api/notifications')).body.items).toMatchObject([
+      { kind: 'rsvpDeclined', count: 2, person: { name: 'Cleo' } },
+    ]);
+  });
+
   it('records a guest’s own answer and tells the host', async () => {
     const { ann, ben } = await createTestFamily();
     const event = await createEvent(ann);

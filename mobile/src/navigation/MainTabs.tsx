@@ -11,6 +11,7 @@ import { TreeScreen } from '../screens/people/TreeScreen';
 import { HomeScreen } from '../screens/posts/HomeScreen';
 import { StoriesScreen } from '../screens/stories/StoriesScreen';
 import { radii, useTheme } from '../theme';
+import { formatBadgeCount } from '../utils/text';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -75,7 +76,8 @@ export function MainTabs(): ReactNode {
           options={{
             title: t(`common.tabs.${name}`),
             tabBarIcon: ({ focused }) => <TabIcon name={icon} isFocused={focused} />,
-            tabBarBadge: name === 'Messages' && unreadMessageCount > 0 ? unreadMessageCount : undefined,
+            tabBarBadge:
+              name === 'Messages' && unreadMessageCount > 0 ? formatBadgeCount(unreadMessageCount) : undefined,
           }}
         />
       ))}

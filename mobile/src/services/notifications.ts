@@ -36,21 +36,31 @@ export function createNotificationService(): NotificationService {
     importance: Notifications.AndroidImportance.HIGH,
   });
 
+  let scheduling = Promise.resolve();
+
+  // Each call waits for the previous one, which would otherwise go on adding reminders after they were cancelled.
+  function replaceScheduled(notifications: (SystemNotification & { date: Date })[]): Promise<void> {
+    scheduling = scheduling
+      .catch(() => undefined)
+      .then(async () => {
+        await Notifications.cancelAllScheduledNotificationsAsync();
+        for (const notification of notifications) {
+          const { date } = notification;
+          await scheduleNotification(notification, {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date,
+            channelId: CHANNEL_ID,
+          });
+        }
+      });
+    return scheduling;
+  }
+
   return {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
     present: (notification) => scheduleNotification(notification, { channelId: CHANNEL_ID }),
-    async replaceScheduled(notifications) {
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      for (const notification of notifications) {
-        const { date } = notification;
-        await scheduleNotification(notification, {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date,
-          channelId: CHANNEL_ID,
-        });
-      }
-    },
+    replaceScheduled,
     setBadgeCount: async (count) => void (await Notifications.setBadgeCountAsync(count)),
     subscribeToTaps(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null): void {
@@ -64,7 +74,7 @@ export function createNotificationService(): NotificationService {
       return () => subscription.remove();
     },
     async clear() {
-      await Notifications.cancelAllScheduledNotificationsAsync();
+      await replaceScheduled([]);
       await Notifications.dismissAllNotificationsAsync();
       await Notifications.setBadgeCountAsync(0);
     },

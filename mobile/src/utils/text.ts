@@ -11,6 +11,18 @@ export function getFirstName(name: string): string {
   return name.trim().split(/\s+/)[0] ?? name;
 }
 
+/** The first name, or the whole name when one of `otherNames` has the same first name. */
+export function shortenName(name: string, otherNames: string[]): string {
+  const firstName = getFirstName(name);
+  const hasNamesake = otherNames.some((otherName) => otherName !== name && getFirstName(otherName) === firstName);
+  return hasNamesake ? name : firstName;
+}
+
+/** "99+" past two digits. */
+export function formatBadgeCount(count: number): string {
+  return count > 99 ? '99+' : String(count);
+}
+
 /** Lower case without accents, for matching what a user types against names. */
 export function normalizeForSearch(text: string): string {
   return text

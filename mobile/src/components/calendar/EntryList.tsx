@@ -24,13 +24,14 @@ function EntryPicture({ entry }: { entry: Entry }): ReactNode {
 
 export function EntryList({ entries, onOpen }: { entries: Entry[]; onOpen?(): void }): ReactNode {
   const { t } = useTranslation();
+  const directory = useDirectory();
   const openTarget = useOpenTarget();
   return (
     <ListGroup>
       {entries.map((entry) => (
         <ListRow
           key={entry.id}
-          title={getEntryTitle(t, entry)}
+          title={getEntryTitle(t, entry, directory)}
           subtitle={getEntrySubtitle(t, entry)}
           leading={<EntryPicture entry={entry} />}
           onPress={() => {

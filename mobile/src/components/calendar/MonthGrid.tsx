@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
+import { useDirectory } from '../../hooks/people/useDirectory';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatDay, parseCalendarDate, toCalendarDate } from '../../utils/dates';
 import { listWeeks } from '../../utils/monthGrid';
@@ -21,12 +22,13 @@ const SUNDAY = 1;
 function DayCell({ date, entries, onPress }: { date: string; entries: Entry[]; onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const directory = useDirectory();
   const day = parseCalendarDate(date);
   const isToday = date === toCalendarDate(new Date());
   const anniversary = entries.find(isAnniversary);
   const trips = entries.filter((entry) => entry.kind === 'trip');
   const dottedEntries = entries.filter((entry) => entry !== anniversary && entry.kind !== 'trip' && !entry.isCancelled);
-  const titles = entries.map((entry) => getEntryTitle(t, entry));
+  const titles = entries.map((entry) => getEntryTitle(t, entry, directory));
 
   return (
     <Touchable

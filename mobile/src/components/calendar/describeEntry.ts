@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '../../api/types';
+import type { Directory } from '../../hooks/people/useDirectory';
 import { formatTime } from '../../utils/dates';
 import { formatDateRange, toZonedDate } from '../../utils/schedule';
-import { getFirstName } from '../../utils/text';
 import { getZoneCity } from '../../utils/timeZones';
 
 type Entry = Schemas['CalendarEntry'];
@@ -11,8 +11,8 @@ export function isAnniversary(entry: Entry): boolean {
   return entry.target.type === 'person';
 }
 
-export function getEntryTitle(t: TFunction, { kind, title, yearCount }: Entry): string {
-  const name = getFirstName(title);
+export function getEntryTitle(t: TFunction, { kind, title, yearCount }: Entry, { getShortName }: Directory): string {
+  const name = getShortName(title);
   if (kind === 'birthday') {
     return yearCount ? t('calendar.turnsAge', { name, age: yearCount }) : t('calendar.birthday', { name });
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import type { RsvpAnswer } from '../../hooks/events/useEvents';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { useAccount } from '../../hooks/useSession';
 import type { Tone } from '../../theme';
 import { Avatar } from '../people/Avatar';
@@ -24,7 +24,7 @@ interface GuestListProps {
 function GuestRow({ guest, hostIds, onPress }: { guest: Guest; hostIds: string[]; onPress?(): void }): ReactNode {
   const { t } = useTranslation();
   const { findPerson, findByUserId } = useDirectory();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const person = findPerson(guest.personId);
   const setter = findByUserId(guest.setBy);
   const hostIndex = hostIds.indexOf(person?.userId ?? '');
@@ -55,7 +55,7 @@ function GuestRow({ guest, hostIds, onPress }: { guest: Guest; hostIds: string[]
 export function GuestList({ event, guests, onAnswer }: GuestListProps): ReactNode {
   const { t } = useTranslation();
   const { managedPeople } = useDirectory();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const isHost = event.hostIds.includes(useAccount().id);
   const [editedGuest, setEditedGuest] = useState<Guest>();
   const canAnswerFor = ({ personId }: Guest): boolean =>

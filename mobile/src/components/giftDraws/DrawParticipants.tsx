@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDrawActions } from '../../hooks/giftDraws/useGiftDraw';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { Avatar } from '../people/Avatar';
 import { Button, EmptyState, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
 
@@ -32,7 +32,7 @@ function ParticipantRow({
 export function DrawParticipants({ event }: { event: Schemas['Event'] }): ReactNode {
   const { t } = useTranslation();
   const { confirm, showError } = useFeedback();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const { addition, removal } = useDrawActions();
   const goingIds = event.guests.filter((guest) => guest.answer === 'yes').map((guest) => guest.personId);
   const participantIds = event.draw?.participantIds ?? goingIds;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import { Button, HeroCard, Icon, ListGroup, ListRow, Row, Stack, Text } from '../ui';
 
@@ -35,7 +35,7 @@ function DrawBanner({ title, message, action }: DrawBannerProps): ReactNode {
 export function DrawStatus({ event }: { event: Schemas['Event'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const ownPersonId = useMembership().personId;
   const isHost = event.hostIds.includes(useAccount().id);
   const { draw, id: eventId } = event;

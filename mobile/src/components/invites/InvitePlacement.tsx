@@ -5,7 +5,7 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { useTree } from '../../hooks/people/useTree';
 import { Avatar } from '../people/Avatar';
 import { PeoplePicker } from '../people/PeoplePicker';
-import { Card, ChipRow, FieldButton, ListGroup, ListRow, SectionHeading, SelectField } from '../ui';
+import { Card, ChipRow, FieldButton, ListGroup, ListRow, Notice, SectionHeading, SelectField } from '../ui';
 
 type RelationType = Schemas['Invite']['relationType'];
 
@@ -19,7 +19,8 @@ const CHOICES = ['partner', 'parent', 'child', 'other'] as const;
 const RELATION_TYPES: RelationType[] = ['self', 'child', 'parent', 'partner'];
 
 interface InvitePlacementProps {
-  placement: Placement;
+  /** Undefined until the user has chosen: a default would put a grandchild in the tree as a partner. */
+  placement: Placement | undefined;
   onChange(placement: Placement): void;
   error?: string;
 }
@@ -30,26 +31,38 @@ export function InvitePlacement({ placement, onChange, error }: InvitePlacementP
   const { managedPeople } = useDirectory();
   const people = (useTree().data?.people ?? []).filter((person) => person.kind !== 'pet');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const selectChoice = (value: Placement['choice']): void =>
+    onChange({ choice: value, relationType: value === 'other' ? 'self' : value });
+  const choices = (
+    <ChipRow
+      wrap
+      options={CHOICES.map((value) => ({ value, label: t(`invites.choices.${value}`) }))}
+      value={placement?.choice}
+      onChange={selectChoice}
+    />
+  );
+  if (!placement) {
+    return (
+      <>
+        {choices}
+        {error && <Notice tone="danger" icon="alert-circle" message={error} />}
+      </>
+    );
+  }
+
   const { choice, relationType, relatedPersonId } = placement;
   const invitablePeople = people.filter(
     ({ id, kind, userId, isDeceased }) =>
       !userId && !isDeceased && (kind !== 'child' || managedPeople.some((child) => child.id === id)),
   );
   const existingRelatives = invitablePeople.filter((person) => person.relation === choice);
-
-  const selectChoice = (value: Placement['choice']): void =>
-    onChange({ choice: value, relationType: value === 'other' ? 'self' : value });
   const toggleRelative = (id: string): void =>
     id === relatedPersonId ? selectChoice(choice) : onChange({ choice, relationType: 'self', relatedPersonId: id });
 
   return (
     <>
-      <ChipRow
-        wrap
-        options={CHOICES.map((value) => ({ value, label: t(`invites.choices.${value}`) }))}
-        value={choice}
-        onChange={selectChoice}
-      />
+      {choices}
       {existingRelatives.length > 0 && (
         <>
           <SectionHeading title={t('invites.alreadyInTree')} />

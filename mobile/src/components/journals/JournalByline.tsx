@@ -10,12 +10,13 @@ import { Row, Tag, Text } from '../ui';
 
 export function JournalByline({ journal }: { journal: Schemas['JournalSummary'] }): ReactNode {
   const { t } = useTranslation();
-  const owner = useDirectory().findPerson(journal.ownerPersonId);
+  const { findPerson, getShortName } = useDirectory();
+  const owner = findPerson(journal.ownerPersonId);
   const { visibility } = journal;
   return (
     <Row wrap>
       <Avatar person={owner} size={26} />
-      <PersonName person={owner} variant="captionStrong" isFirstNameOnly />
+      <PersonName person={owner} variant="captionStrong" shortName={owner && getShortName(owner.name)} />
       <Text variant="caption" color="textMuted">
         {formatRelativeTime(t, journal.updatedAt)}
       </Text>

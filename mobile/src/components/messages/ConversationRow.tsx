@@ -9,6 +9,7 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { useMembership } from '../../hooks/useSession';
 import { createThemedStyles, radii, spacing, useIsTextLarge } from '../../theme';
 import { formatDate, formatTime } from '../../utils/dates';
+import { formatBadgeCount } from '../../utils/text';
 import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
@@ -16,7 +17,6 @@ import { FamilyAvatar } from './ConversationAvatar';
 import { getSenderName, summarizeMessage } from './describeMessage';
 
 const AVATAR_SIZE = 52;
-const MAX_SHOWN_COUNT = 99;
 
 function formatSentAt(t: TFunction, sentAt: string): string {
   const date = new Date(sentAt);
@@ -82,7 +82,7 @@ export function ConversationRow({ conversation }: { conversation: Schemas['Conve
             {hasUnread && (
               <View style={[styles.badge, isMuted && styles.mutedBadge]}>
                 <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.2}>
-                  {unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount}
+                  {formatBadgeCount(unreadCount)}
                 </Text>
               </View>
             )}

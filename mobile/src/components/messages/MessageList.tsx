@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import type { PagedQuery } from '../../hooks/useApiQuery';
 import { useAccount } from '../../hooks/useSession';
 import { shadows, spacing, useTheme } from '../../theme';
@@ -25,7 +25,7 @@ const NAMED_READER_COUNT = 3;
 export function MessageList({ query, rows, conversation }: MessageListProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const accountId = useAccount().id;
   const list = useRef<FlatList<ThreadRow>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '../../api/types';
 import type { Directory } from '../../hooks/people/useDirectory';
-import { getFirstName } from '../../utils/text';
 
 export function isFromAssistant(message: Schemas['Message']): boolean {
   return message.senderId === 'assistant';
@@ -10,7 +9,7 @@ export function isFromAssistant(message: Schemas['Message']): boolean {
 export function getSenderName(t: TFunction, directory: Directory, message: Schemas['Message']): string {
   if (isFromAssistant(message)) return t('messages.assistantName');
   if (message.senderPersonId === directory.me?.id) return t('common.you');
-  return getFirstName(directory.findPerson(message.senderPersonId)?.name ?? t('common.someone'));
+  return directory.getShortName(directory.findPerson(message.senderPersonId)?.name ?? t('common.someone'));
 }
 
 /** The text, or else what is attached. */

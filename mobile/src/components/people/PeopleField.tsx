@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { FieldButton } from '../ui';
 import { PeoplePicker, type PickablePerson } from './PeoplePicker';
 
@@ -14,7 +14,7 @@ interface PeopleFieldProps {
 }
 
 export function PeopleField({ label, people, value, onChange, hint, error }: PeopleFieldProps): ReactNode {
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

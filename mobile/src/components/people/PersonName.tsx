@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import type { ColorName, TextVariant, Tone } from '../../theme';
-import { getFirstName } from '../../utils/text';
 import { InlineIcon, Row, Text, type IconName } from '../ui';
 
 export type BadgeSubject = Partial<Pick<Schemas['Person'], 'kind' | 'isDeceased' | 'isPremium'>>;
@@ -32,7 +31,8 @@ interface PersonNameProps {
   person: (BadgeSubject & { name: string }) | undefined;
   variant?: TextVariant;
   color?: ColorName;
-  isFirstNameOnly?: boolean;
+  /** Shown in place of the whole name. */
+  shortName?: string;
   numberOfLines?: number;
 }
 
@@ -41,7 +41,7 @@ export function PersonName({
   person,
   variant = 'rowTitle',
   color,
-  isFirstNameOnly,
+  shortName,
   numberOfLines,
 }: PersonNameProps): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export function PersonName({
   return (
     <Row gap="xs" style={{ flexShrink: 1 }}>
       <Text variant={variant} color={color} numberOfLines={numberOfLines}>
-        {isFirstNameOnly ? getFirstName(name) : name}
+        {shortName ?? name}
       </Text>
       {badge && (
         <View accessible role="img" aria-label={t(`common.badges.${badge}`)}>

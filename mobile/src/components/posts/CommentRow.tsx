@@ -60,7 +60,8 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
 
   const runConfirmed = useConfirmedAction();
   const reportAction = useReportAction('comment', comment.id);
-  const author = useDirectory().findPerson(comment.authorPersonId);
+  const { findPerson, getShortName } = useDirectory();
+  const author = findPerson(comment.authorPersonId);
   const { isAdmin } = useMembership();
   const isAuthor = useAccount().id === comment.authorId;
   const deletion = useDeleteComment();
@@ -80,7 +81,7 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
       <Avatar person={author} size={36} />
       <Stack gap="none" grow>
         <Row wrap style={styles.byline}>
-          <PersonName person={author} variant="label" isFirstNameOnly />
+          <PersonName person={author} variant="label" shortName={author && getShortName(author.name)} />
           <Text variant="caption" color="textMuted">
             {comment.editedAt ? t('posts.editedTime', { time }) : time}
           </Text>

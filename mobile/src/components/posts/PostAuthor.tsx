@@ -13,7 +13,8 @@ export function PostAuthor({ personId, isOverPhoto }: { personId: string; isOver
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const author = useDirectory().findPerson(personId);
+  const { findPerson, getShortName } = useDirectory();
+  const author = findPerson(personId);
   const relation = author ? formatRelation(t, author.relation) : '';
   return (
     <Touchable
@@ -23,7 +24,12 @@ export function PostAuthor({ personId, isOverPhoto }: { personId: string; isOver
       style={[styles.author, isOverPhoto ? styles.pill : styles.row]}
     >
       <Avatar person={author} size={isOverPhoto ? 28 : 40} />
-      <PersonName person={author} variant={isOverPhoto ? 'label' : 'rowTitle'} isFirstNameOnly numberOfLines={1} />
+      <PersonName
+        person={author}
+        variant={isOverPhoto ? 'label' : 'rowTitle'}
+        shortName={author && getShortName(author.name)}
+        numberOfLines={1}
+      />
       <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.relation}>
         {relation}
       </Text>
@@ -33,8 +39,9 @@ export function PostAuthor({ personId, isOverPhoto }: { personId: string; isOver
 
 const useStyles = createThemedStyles(({ colors }) => ({
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  row: { alignSelf: 'flex-start', maxWidth: '100%', minHeight: sizes.touchTarget },
-  relation: { flexShrink: 0, maxWidth: '50%' },
+  row: { minHeight: sizes.touchTarget },
+  // The relation gives way before the name does.
+  relation: { flexShrink: 10 },
   pill: {
     position: 'absolute',
     top: 10,

@@ -2,10 +2,9 @@ import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
-import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import type { PostForm } from '../../hooks/posts/usePosts';
-import { getFirstName, isWithinLimit } from '../../utils/text';
+import { isWithinLimit } from '../../utils/text';
 import { Avatar } from '../people/Avatar';
 import { PeoplePicker } from '../people/PeoplePicker';
 import { PersonName } from '../people/PersonName';
@@ -16,11 +15,11 @@ export function isPostComplete({ text, media }: PostForm): boolean {
   return (text.trim() !== '' || media.length > 0) && isWithinLimit(text, LIMITS.postTextLength);
 }
 
-function describeViewers(t: TFunction, viewers: Schemas['Person'][]): string {
-  const [first, second] = viewers.map(({ name }) => getFirstName(name));
+function describeViewers(t: TFunction, names: string[]): string {
+  const [first, second] = names;
   if (!first) return t('posts.onlyYou');
   if (!second) return t('posts.oneViewer', { first });
-  return t(viewers.length > 2 ? 'posts.manyViewers' : 'posts.twoViewers', { first, second, more: viewers.length - 2 });
+  return t(names.length > 2 ? 'posts.manyViewers' : 'posts.twoViewers', { first, second, more: names.length - 2 });
 }
 
 /** The fields of a new or an edited post. */
@@ -32,7 +31,7 @@ export function PostFields({
   onChange(changes: Partial<PostForm>): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { me, members } = useDirectory();
+  const { me, members, getShortName } = useDirectory();
   const [openSheet, setOpenSheet] = useState<'audience' | 'people'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const candidates = members.flatMap((member) =>
@@ -40,7 +39,12 @@ export function PostFields({
   );
   const viewers = candidates.filter(({ id }) => form.viewerIds.includes(id));
   const isSelected = form.audience === 'selected';
-  const audience = isSelected ? describeViewers(t, viewers) : t('posts.wholeFamily');
+  const audience = isSelected
+    ? describeViewers(
+        t,
+        viewers.map(({ name }) => getShortName(name)),
+      )
+    : t('posts.wholeFamily');
 
   function chooseAudience(value: PostForm['audience']): void {
     onChange({ audience: value });
@@ -53,7 +57,7 @@ export function PostFields({
         <Row gap="md">
           <Avatar person={me} />
           <Stack gap="xs" grow align="flex-start">
-            <PersonName person={me} isFirstNameOnly />
+            <PersonName person={me} shortName={me && getShortName(me.name)} />
             <Touchable
               label={audience}
               hitSlop={10}

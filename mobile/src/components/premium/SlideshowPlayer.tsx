@@ -5,7 +5,7 @@ import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Carousel, { type ICarouselInstance } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { getFirstName } from '../../utils/text';
@@ -38,7 +38,7 @@ export function SlideshowPlayer({
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const carousel = useRef<ICarouselInstance>(null);
   const [index, setIndex] = useState(0);
   const [isPaused, setIsPaused] = useState(false);

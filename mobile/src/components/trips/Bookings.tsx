@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { spacing } from '../../theme';
 import { Card, IconButton, IconTile, Notice, Row, SectionHeading, Text } from '../ui';
 import { FlightCard } from './FlightCard';
@@ -34,7 +34,7 @@ function LodgingCard({ lodging, onOpen }: { lodging: TripItem; onOpen(): void })
 /** Flights or lodging by person. People who share all of their bookings share a heading. */
 export function Bookings({ trip, kind, onOpenItem }: BookingsProps): ReactNode {
   const { t } = useTranslation();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const bookings = trip.items.filter((item) => item.kind === kind);
   const groups = new Map<string, { personIds: string[]; items: TripItem[] }>();
   for (const personId of new Set([...trip.travellerPersonIds, ...bookings.flatMap((item) => item.personIds)])) {

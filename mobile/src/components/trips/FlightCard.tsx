@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { createThemedStyles } from '../../theme';
 import { formatDay, formatTime } from '../../utils/dates';
 import { getDuration, parseLocalTime } from '../../utils/itinerary';
@@ -82,7 +82,7 @@ export function FlightCard({ flight, showsDate, onPress }: FlightCardProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const { findPerson } = useDirectory();
-  const names = useFirstNames()(...flight.personIds);
+  const names = useShortNames()(...flight.personIds);
   const departure = parseLocalTime(flight.localStart);
   const owners = flight.personIds.length === 1 ? t('trips.flightOf', { name: names }) : names;
   const title = showsDate ? formatDay(departure) : owners;

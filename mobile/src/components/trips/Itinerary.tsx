@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { formatDay, formatTime, parseCalendarDate } from '../../utils/dates';
 import { listItinerarySteps, parseLocalTime, type ItineraryStep } from '../../utils/itinerary';
 import { isWithinRange } from '../../utils/schedule';
@@ -22,7 +22,7 @@ function StepRow({
   onPress(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const isLodging = item.kind === 'lodging';
   const time = formatTime(parseLocalTime(localTime));
   return (

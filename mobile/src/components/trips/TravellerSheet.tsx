@@ -16,7 +16,7 @@ interface TravellerSheetProps {
 /** Who is going. The user can take themselves, and the profiles that they manage, off the list. */
 export function TravellerSheet({ trip, ...sheetProps }: TravellerSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { findPerson } = useDirectory();
+  const { findPerson, me } = useDirectory();
   const { canLeave, leaveTrip } = useLeaveTrip(trip);
 
   return (
@@ -32,8 +32,10 @@ export function TravellerSheet({ trip, ...sheetProps }: TravellerSheetProps): Re
               action={
                 canLeave(person.id) && (
                   <Button
-                    label={t('trips.notGoing')}
-                    accessibilityLabel={t('trips.notGoingLabel', { name: person.name })}
+                    label={t(person === me ? 'trips.leaveShort' : 'trips.takeOff')}
+                    accessibilityLabel={
+                      person === me ? t('trips.leave') : t('trips.takeOffLabel', { name: person.name })
+                    }
                     variant="dangerText"
                     size="small"
                     onPress={() => leaveTrip(person.id)}

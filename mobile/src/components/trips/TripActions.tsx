@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useReportAction } from '../../hooks/settings/useReportAction';
@@ -7,7 +7,6 @@ import { useLeaveTrip } from '../../hooks/trips/useLeaveTrip';
 import { useDeleteTrip } from '../../hooks/trips/useTrips';
 import { useMembership } from '../../hooks/useSession';
 import { HeaderMenu } from '../shared/HeaderMenu';
-import { TravellerSheet } from './TravellerSheet';
 
 export function TripActions({ trip }: { trip: Schemas['Trip'] }): ReactNode {
   const { t } = useTranslation();
@@ -16,27 +15,22 @@ export function TripActions({ trip }: { trip: Schemas['Trip'] }): ReactNode {
   const deleteTrip = useDeleteTrip();
   const { canLeave, leaveTrip } = useLeaveTrip(trip);
   const reportAction = useReportAction('trip', trip.id);
-  const [isListOpen, setIsListOpen] = useState(false);
 
   return (
-    <>
-      <HeaderMenu
-        title={trip.title}
-        onEdit={trip.canEdit && (() => navigation.navigate('TripForm', { trip }))}
-        actions={[
-          { label: t('trips.form.travellers'), icon: 'users', onPress: () => setIsListOpen(true) },
-          canLeave(personId) && { label: t('trips.leave'), icon: 'log-out', onPress: () => leaveTrip(personId) },
-          !trip.canDelete && reportAction,
-        ]}
-        deletion={
-          trip.canDelete && {
-            label: t('trips.deleteTrip'),
-            message: t('trips.deleteMessage'),
-            run: () => deleteTrip(trip),
-          }
+    <HeaderMenu
+      title={trip.title}
+      onEdit={trip.canEdit && (() => navigation.navigate('TripForm', { trip }))}
+      actions={[
+        canLeave(personId) && { label: t('trips.leave'), icon: 'log-out', onPress: () => leaveTrip(personId) },
+        !trip.canDelete && reportAction,
+      ]}
+      deletion={
+        trip.canDelete && {
+          label: t('trips.deleteTrip'),
+          message: t('trips.deleteMessage'),
+          run: () => deleteTrip(trip),
         }
-      />
-      <TravellerSheet trip={trip} isOpen={isListOpen} onClose={() => setIsListOpen(false)} />
-    </>
+      }
+    />
   );
 }

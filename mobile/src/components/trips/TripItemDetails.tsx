@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { formatDay, formatTime } from '../../utils/dates';
 import { parseLocalTime } from '../../utils/itinerary';
 import { DetailLine } from '../shared/DetailLine';
@@ -15,7 +15,7 @@ function formatLocalTime(localTime: string): string {
 /** The facts of a lodging or an activity. */
 export function TripItemDetails({ item }: { item: Schemas['TripItem'] }): ReactNode {
   const { t } = useTranslation();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const start = formatLocalTime(item.localStart);
   return (
     <>

@@ -1,16 +1,16 @@
 import { differenceInCalendarDays } from 'date-fns';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { spacing } from '../../theme';
 import { parseCalendarDate, toCalendarDate } from '../../utils/dates';
 import { formatDateRange } from '../../utils/schedule';
 import { CoverCard } from '../calendar/CoverCard';
 import { AvatarStack } from '../people/Avatar';
-import { Row, Tag, Text } from '../ui';
+import { Row, Tag, Text, Touchable } from '../ui';
+import { TravellerSheet } from './TravellerSheet';
 
 type Trip = Schemas['Trip'];
 
@@ -23,7 +23,9 @@ function formatCountdown(t: TFunction, { startDate, endDate }: Trip): string {
 export function TripSummary({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const { findPerson } = useDirectory();
-  const formatNames = useFirstNames();
+  const [isListOpen, setIsListOpen] = useState(false);
+  const goingCount = t('calendar.travellerCount', { count: trip.travellerPersonIds.length });
+
   return (
     <CoverCard cover={trip.cover} startDate={trip.startDate}>
       <Row wrap>
@@ -33,10 +35,16 @@ export function TripSummary({ trip }: { trip: Trip }): ReactNode {
       <Text variant="heading">{trip.title}</Text>
       <Row wrap justify="space-between">
         <Text color="textMuted">{formatDateRange(trip)}</Text>
-        <View accessible role="img" aria-label={formatNames(...trip.travellerPersonIds)}>
-          <AvatarStack people={trip.travellerPersonIds.map(findPerson)} size={32} limit={6} />
-        </View>
+        <Touchable label={goingCount} hitSlop={spacing.sm} onPress={() => setIsListOpen(true)}>
+          <Row>
+            <AvatarStack people={trip.travellerPersonIds.map(findPerson)} size={32} limit={4} />
+            <Text variant="label" color="primary">
+              {goingCount}
+            </Text>
+          </Row>
+        </Touchable>
       </Row>
+      <TravellerSheet trip={trip} isOpen={isListOpen} onClose={() => setIsListOpen(false)} />
     </CoverCard>
   );
 }

@@ -35,7 +35,7 @@ export function Chip({ label, isSelected, onPress, icon, grow }: ChipProps): Rea
 
 interface ChipRowProps<Value> {
   options: { value: Value; label: string }[];
-  value: Value;
+  value: Value | undefined;
   onChange(value: NoInfer<Value>): void;
   /** Continues on the next line, so that every option is in view. */
   wrap?: boolean;

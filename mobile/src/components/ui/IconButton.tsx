@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
+import { formatBadgeCount } from '../../utils/text';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,8 +17,6 @@ interface IconButtonProps {
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
-
-const MAX_BADGE_COUNT = 99;
 
 export function IconButton(props: IconButtonProps): ReactNode {
   const {
@@ -45,7 +44,7 @@ export function IconButton(props: IconButtonProps): ReactNode {
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <Text variant="tabLabel" color="onPrimary" maxFontSizeMultiplier={1.2}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {formatBadgeCount(badgeCount)}
           </Text>
         </View>
       )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useMembership } from '../../hooks/useSession';
@@ -18,7 +18,7 @@ function GiftIdeaRow({ idea }: { idea: Schemas['GiftIdea'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { me, findPerson } = useDirectory();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const deleteIdea = useDeleteGiftIdea();
   const runConfirmed = useConfirmedAction();
   const reportAction = useReportAction('giftIdea', idea.id);
@@ -53,7 +53,7 @@ export function GiftIdeaSection({ personId }: { personId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const membership = useMembership();
-  const name = useFirstNames()(personId);
+  const name = useShortNames()(personId);
   const query = useGiftIdeas(personId);
 
   if (personId === membership.personId) return null;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { useIncludesOwnPerson } from '../../hooks/people/useLivingPeople';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { useOccasion } from '../../hooks/wishLists/useOccasion';
 import { useWishLists } from '../../hooks/wishLists/useWishLists';
 import { EmptyState, ListGroup, ListRow, ListSkeleton, QueryView } from '../ui';
@@ -10,7 +10,7 @@ import { EmptyState, ListGroup, ListRow, ListSkeleton, QueryView } from '../ui';
 export function PersonWishLists({ personId }: { personId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = useFirstNames()(personId);
+  const name = useShortNames()(personId);
   const formatOccasion = useOccasion();
   const canEdit = useIncludesOwnPerson()([personId]);
   const query = useWishLists(personId);

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
 import type { QueuedWrite } from '../../stores/writeStore';
-import { getFirstName } from '../../utils/text';
 import { useDirectory } from '../people/useDirectory';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
@@ -43,9 +42,10 @@ export function useCard(cardId: string): ApiQuery<'getCard'> {
 /** The person whom a card is for, and the name to call them by. */
 export function useRecipient(personId: string): { recipient: Schemas['Person'] | undefined; name: string } {
   const { t } = useTranslation();
-  const recipient = useDirectory().findPerson(personId);
+  const { findPerson, getShortName } = useDirectory();
+  const recipient = findPerson(personId);
   const name = recipient?.name ?? t('common.someone');
-  return { recipient, name: recipient?.kind === 'pet' ? name : getFirstName(name) };
+  return { recipient, name: recipient?.kind === 'pet' ? name : getShortName(name) };
 }
 
 export function useSignCard(cardId: string): (content: EntryContent, personId: string) => void {

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { Schemas } from '../../api/types';
+import { shortenName } from '../../utils/text';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useAccount, useMembership } from '../useSession';
 
@@ -15,6 +16,8 @@ export interface Directory {
   managedPeople: Person[];
   findPerson(personId: string | null | undefined): Person | undefined;
   findByUserId(userId: string | null | undefined): Person | undefined;
+  /** The first name, unless someone else in the family has it too. */
+  getShortName(name: string): string;
 }
 
 const DIRECTORY_STALE_TIME_MS = 60_000;
@@ -45,6 +48,11 @@ export function useDirectory(): Directory {
       managedPeople: people.filter((person) => person.guardianIds.includes(accountId)),
       findPerson,
       findByUserId: (userId) => (userId ? people.find((person) => person.userId === userId) : undefined),
+      getShortName: (name) =>
+        shortenName(
+          name,
+          people.map((person) => person.name),
+        ),
     };
   }, [data, personId, accountId]);
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { getFirstName } from '../../utils/text';
 import { useDirectory } from '../people/useDirectory';
 
 /** "From Emma, for Lily and Noah", and the recipients themselves. */
@@ -9,9 +8,9 @@ export function useCapsuleNames({ ownerPersonId, recipientIds }: Schemas['TimeCa
   recipients: (Schemas['Person'] | undefined)[];
 } {
   const { t } = useTranslation();
-  const { findPerson, me } = useDirectory();
+  const { findPerson, getShortName, me } = useDirectory();
   const getName = (personId: string | null): string =>
-    personId === me?.id ? t('timeCapsules.you') : getFirstName(findPerson(personId)?.name ?? t('common.someone'));
+    personId === me?.id ? t('timeCapsules.you') : getShortName(findPerson(personId)?.name ?? t('common.someone'));
   const names = recipientIds.map(getName);
   const last = names.pop() ?? t('common.someone');
   return {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFirstNames } from '../people/useFirstNames';
 import { useIncludesOwnPerson } from '../people/useLivingPeople';
+import { useShortNames } from '../people/useShortNames';
 import { useConfirmedAction } from '../useConfirmedAction';
 import { useMembership } from '../useSession';
 import { useWrite } from '../useWrite';
@@ -20,7 +20,7 @@ export function useLeaveTrip(trip: Schemas['Trip']): TripLeaving {
   const navigation = useNavigation();
   const ownPersonId = useMembership().personId;
   const includesOwnPerson = useIncludesOwnPerson();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const runConfirmed = useConfirmedAction();
   const write = useWrite('leaveTrip', TRIP_QUERIES);
   const travellerIds = trip.travellerPersonIds;
@@ -34,7 +34,7 @@ export function useLeaveTrip(trip: Schemas['Trip']): TripLeaving {
       confirmLabel: isSelf ? t('trips.leaveConfirm') : t('trips.leaveManagedConfirm', { name }),
     };
     return runConfirmed(question, async () => {
-      await write.submit({ path: { tripId: trip.id, personId } }, { summary: t('trips.notGoingLabel', { name }) });
+      await write.submit({ path: { tripId: trip.id, personId } }, { summary: t('trips.leaveSummary', { name }) });
       const remainingIds = travellerIds.filter((id) => id !== personId);
       if (trip.isTravellersOnly && !includesOwnPerson(remainingIds)) navigation.goBack();
     });

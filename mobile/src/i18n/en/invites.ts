@@ -11,6 +11,7 @@ export const invites = {
     partner: 'Someone’s partner',
   },
   relatedPerson: { self: 'Who?', child: 'Whose child?', parent: 'Whose parent?', partner: 'Whose partner?' },
+  chooseRelation: 'Choose how they’re related to you first.',
   choosePerson: 'Choose a person first.',
   email: 'Their email',
   onLinden: 'Already on Linden',

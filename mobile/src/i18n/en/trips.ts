@@ -39,8 +39,10 @@ export const trips = {
   deleteFlightMessage: 'It’s removed from the trip. The booking with the airline doesn’t change.',
 
   leave: 'Leave this trip',
-  notGoing: 'Not going',
-  notGoingLabel: '{{name}} is not going',
+  leaveShort: 'Leave',
+  takeOff: 'Take off',
+  takeOffLabel: 'Take {{name}} off this trip',
+  leaveSummary: '{{name}} is not going',
   leaveTitle: 'Leave this trip?',
   leaveManagedTitle: 'Take {{name}} off this trip?',
   leaveMessage: 'Flights and lodging that nobody else shares are removed too. The other travellers are told.',

@@ -8,7 +8,7 @@ import { PersonWishLists } from '../../components/wishLists/PersonWishLists';
 import { useEvent } from '../../hooks/events/useEvents';
 import { useRevealMatch } from '../../hooks/giftDraws/useGiftDraw';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { playHaptic } from '../../utils/haptics';
@@ -17,7 +17,7 @@ export function GiftMatchScreen({ route }: ScreenProps<'GiftMatch'>): ReactNode 
   const { t } = useTranslation();
   const { eventId, personId } = route.params;
   const { findPerson } = useDirectory();
-  const formatNames = useFirstNames();
+  const formatNames = useShortNames();
   const isOwnMatch = useMembership().personId === personId;
   const budgetNote = useEvent(eventId).data?.budgetNote;
   const reveal = useRevealMatch();

@@ -34,21 +34,20 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
   const sentInvites = useSentInvites();
   const createInvite = useCreateInvite();
   const personId = route.params?.personId;
-  const [placement, setPlacement] = useState<Placement>(
-    personId
-      ? { choice: 'other', relationType: 'self', relatedPersonId: personId }
-      : { choice: 'partner', relationType: 'partner' },
+  const [placement, setPlacement] = useState<Placement | undefined>(
+    personId ? { choice: 'other', relationType: 'self', relatedPersonId: personId } : undefined,
   );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { control, handleSubmit, reset } = useForm({ defaultValues: { email: '' } });
   const invitee = useInvitee(useWatch({ control, name: 'email' }));
-  const isPersonMissing = placement.choice === 'other' && !placement.relatedPersonId;
+  const isPlaced = placement !== undefined && (placement.choice !== 'other' || placement.relatedPersonId !== undefined);
 
   function submitInvite(onSuccess: (invite: Schemas['Invite']) => void, email?: string): void {
     setHasSubmitted(true);
+    if (!isPlaced) return;
     const { relationType, relatedPersonId } = placement;
-    if (!isPersonMissing)
-      createInvite.mutate({ path: { familyId }, body: { email, relationType, relatedPersonId } }, { onSuccess });
+
+    createInvite.mutate({ path: { familyId }, body: { email, relationType, relatedPersonId } }, { onSuccess });
   }
 
   const sendByEmail = handleSubmit(({ email }) =>
@@ -64,7 +63,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
       <InvitePlacement
         placement={placement}
         onChange={setPlacement}
-        error={hasSubmitted && isPersonMissing ? t('invites.choosePerson') : undefined}
+        error={hasSubmitted && !isPlaced ? t(placement ? 'invites.choosePerson' : 'invites.chooseRelation') : undefined}
       />
       <Card>
         <EmailField control={control} name="email" label={t('invites.email')} onSubmit={sendByEmail} />

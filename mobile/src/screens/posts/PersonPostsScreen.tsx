@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostCard } from '../../components/posts/PostCard';
 import { CardSkeleton, EmptyState, PagedList, Screen } from '../../components/ui';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { useFeed } from '../../hooks/posts/usePosts';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 export function PersonPostsScreen({ route, navigation }: ScreenProps<'PersonPosts'>): ReactNode {
   const { personId } = route.params;
   const { t } = useTranslation();
-  const name = useFirstNames()(personId);
+  const name = useShortNames()(personId);
   const isOwn = useMembership().personId === personId;
   const feed = useFeed('all', personId);
   return (

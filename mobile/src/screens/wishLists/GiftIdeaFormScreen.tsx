@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GiftForm } from '../../components/wishLists/GiftForm';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { useSaveGiftIdea } from '../../hooks/wishLists/useGiftIdeas';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function GiftIdeaFormScreen({ route }: ScreenProps<'GiftIdeaForm'>): ReactNode {
   const { t } = useTranslation();
   const { personId, idea } = route.params;
-  const name = useFirstNames()(personId);
+  const name = useShortNames()(personId);
   const saveIdea = useSaveGiftIdea(personId, idea?.id);
   return (
     <GiftForm

@@ -6,7 +6,7 @@ import type { Schemas } from '../../api/types';
 import { EmptyState, ListGroup, Notice, QueryView, Screen, SectionHeading, Tag } from '../../components/ui';
 import { ClaimButton } from '../../components/wishLists/ClaimButton';
 import { GiftRow } from '../../components/wishLists/GiftRow';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { useClaimedGifts } from '../../hooks/wishLists/useClaims';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
@@ -14,7 +14,7 @@ import { spacing } from '../../theme';
 function ClaimedGiftRow({ gift }: { gift: Schemas['ClaimedGift'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = useFirstNames()(gift.personId);
+  const name = useShortNames()(gift.personId);
   const { wishListId, thanksMessage } = gift;
   return (
     <View>

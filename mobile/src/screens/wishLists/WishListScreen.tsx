@@ -9,7 +9,7 @@ import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
 import { WishItemRow } from '../../components/wishLists/WishItemRow';
 import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useOccasion } from '../../hooks/wishLists/useOccasion';
 import { useDeleteWishList, useRefreshWishLists, useWishList } from '../../hooks/wishLists/useWishLists';
@@ -20,7 +20,7 @@ type WishList = Schemas['WishList'];
 function WishListHeader({ list }: { list: WishList }): ReactNode {
   const { t } = useTranslation();
   const { findPerson } = useDirectory();
-  const name = useFirstNames()(list.personId);
+  const name = useShortNames()(list.personId);
   const occasion = useOccasion()(list);
   return (
     <Card>

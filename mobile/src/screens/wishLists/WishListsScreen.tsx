@@ -5,8 +5,8 @@ import { ListGroup, ListRow, Screen, SectionHeading } from '../../components/ui'
 import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
 import { PersonWishLists } from '../../components/wishLists/PersonWishLists';
 import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
-import { useFirstNames } from '../../hooks/people/useFirstNames';
 import { useLivingPeople } from '../../hooks/people/useLivingPeople';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { useMembership } from '../../hooks/useSession';
 import { useRefreshWishLists } from '../../hooks/wishLists/useWishLists';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,7 +17,7 @@ export function WishListsScreen({ navigation, route }: ScreenProps<'WishLists'>)
   const membership = useMembership();
   const personId = route.params?.personId ?? membership.personId;
   const isOwn = personId === membership.personId;
-  const name = useFirstNames()(personId);
+  const name = useShortNames()(personId);
   const relatives = useLivingPeople().filter((person) => person.id !== personId);
 
   return (

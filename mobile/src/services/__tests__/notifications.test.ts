@@ -52,6 +52,17 @@ describe('the notification service', () => {
     ]);
   });
 
+  it('leaves no reminder of an earlier list when two replacements overlap', async () => {
+    const scheduledIds = new Set();
+    Notifications.scheduleNotificationAsync.mockImplementation(async ({ identifier }) => scheduledIds.add(identifier));
+    Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => scheduledIds.clear());
+    const service = createNotificationService();
+
+    await Promise.all([service.replaceScheduled([{ id: 'earlier' }]), service.replaceScheduled([{ id: 'later' }])]);
+
+    expect([...scheduledIds]).toEqual(['later']);
+  });
+
   it('allows sound in the foreground, without which Android shows no banner', async () => {
     createNotificationService();
 

@@ -2,12 +2,23 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
+const chooseChild = async () => userEvent.press(await screen.findByRole('radio', { name: 'Child' }));
+
 describe('inviting', () => {
+  it('asks for the relation before it makes a link', async () => {
+    await renderApp({ member: await createMember('Ann'), route: 'Invite' });
+
+    await pressButton('Send by text');
+
+    expect(await screen.findByText('Choose how they’re related to you first.')).toBeOnTheScreen();
+  });
+
   it('says that a member is already a member', async () => {
     const ann = await createMember('Ann');
     const ben = await createMember('Ben', { familyId: ann.familyId });
     await renderApp({ member: ann, route: 'Invite' });
 
+    await chooseChild();
     await userEvent.paste(await screen.findByLabelText('Their email'), ben.email);
     await pressButton('Send invite');
 
@@ -16,6 +27,7 @@ describe('inviting', () => {
 
   it('hands a personal link to the share sheet', async () => {
     const { services } = await renderApp({ member: await createMember('Ann'), route: 'Invite' });
+    await chooseChild();
 
     await pressButton('Send by text');
 

@@ -1,0 +1,10 @@
+import { shortenName } from '../text';
+
+describe('shortenName', () => {
+  it.each([
+    ['Ben Oak', ['Ben Oak', 'Benita Oak'], 'Ben'],
+    ['Ben Oak', ['Ben Oak', 'Ben Birch'], 'Ben Oak'],
+  ])('shortens %s among %j to %s', (name, names, expectedName) => {
+    expect(shortenName(name, names)).toBe(expectedName);
+  });
+});
