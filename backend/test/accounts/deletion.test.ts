@@ -62,6 +62,17 @@ describe('deleting an account', { timeout: 180_000 }, () => {
     expect([...idsBeforeRemoval].filter((id) => !isExpected(id))).toEqual([]);
   });
 
+  it('hides its posts from someone who joins while its rows are still being removed', async () => {
+    const { app, ann, ben, outsider, familyPath } = await createTestFamily();
+    await ben.post(`${familyPath}/posts`, { text: 'Hello', audience: 'all' });
+    const { body: invite } = await ann.post(`${familyPath}/invites`, { relationType: 'child' });
+    await deleteAccountWithoutJobs(app, ben);
+
+    await outsider.post('/api/invite-acceptances', { invite: { token: invite.url.split('/').at(-1) } });
+
+    expect((await outsider.get(`${familyPath}/posts`)).body.items).toEqual([]);
+  });
+
   it('ends its session and its password while its rows are still being removed', async () => {
     const { app, emma } = await createDemoApp();
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { formatSearchTerms } from '../../src/db/searchTerms.js';
 import { createEvent, createTrip, PICNIC } from '../support/planning.js';
 import { createTestFamily } from '../support/testApp.js';
 
@@ -144,6 +145,18 @@ describe('search', () => {
     await ann.put(event.path, { ...PICNIC, title: 'Barbecue' });
 
     expect([await listTypes(ann, 'picnic'), await listTypes(ann, 'barbecue')]).toEqual([[], ['event']]);
+  });
+
+  it('lets a post be deleted after its words split differently, as with newer Unicode tables', async () => {
+    const { app, ann } = await createTestFamily();
+    await createPost(ann, 'Salt');
+    const { body: post } = await createPost(ann, 'Salt and pepper');
+    const formatOtherTerms = (familyId, text) => formatSearchTerms(familyId, text.replace(' and ', 'and'));
+    app.database.connection.function('format_search_terms', { varargs: true }, formatOtherTerms);
+
+    expect((await ann.delete(`/api/posts/${post.id}`)).status).toBe(200);
+
+    expect(await listTypes(ann, 'salt')).toEqual(['post']);
   });
 
   it('keeps no word of a deleted family in the index', async () => {

@@ -1,13 +1,13 @@
 import type { Database } from '../database.js';
 
-/** Makes the user block everyone in their former families. Every visibility rule then hides what they wrote. */
-export function hideUserContent(database: Database, userId: string): void {
+/** Makes each deleted account block everyone in its former families. Every visibility rule then hides what it wrote. */
+export function hideDeletedAccounts(database: Database): void {
   database.run(
     `INSERT OR IGNORE INTO blocks (blocker_id, blocked_id)
-     SELECT :userId, member.user_id FROM people AS former
-     JOIN people AS member ON member.family_id = former.family_id AND member.user_id IS NOT NULL
-     WHERE former.former_user_id = :userId`,
-    { userId },
+     SELECT users.id, member.user_id FROM users
+     CROSS JOIN people AS former ON former.former_user_id = users.id
+     CROSS JOIN people AS member ON member.family_id = former.family_id AND member.user_id IS NOT NULL
+     WHERE is_deleted`,
   );
 }
 
@@ -37,10 +37,11 @@ export function clearFormerProfiles(database: Database, userId: string): void {
 }
 
 /** Leaves no password, code or link that reaches the account, and frees its address for a new sign-up. */
-export function revokeUserAccess(database: Database, userId: string): void {
+export function markUserDeleted(database: Database, userId: string): void {
   const parameters = { userId };
   database.run(
-    `UPDATE users SET email = id || '@deleted.invalid', discoverable_by_email = 0, is_digest_mail_enabled = 0
+    `UPDATE users SET is_deleted = 1, email = id || '@deleted.invalid', discoverable_by_email = 0,
+       is_digest_mail_enabled = 0
      WHERE id = :userId`,
     parameters,
   );

@@ -3,8 +3,8 @@ import {
   clearFormerProfiles,
   deleteUserReports,
   detachSharedMedia,
-  hideUserContent,
-  revokeUserAccess,
+  hideDeletedAccounts,
+  markUserDeleted,
 } from '../../db/repositories/accountDeletion.js';
 import { listMemberships } from '../../db/repositories/families.js';
 import { deleteUserRows } from '../../db/repositories/purges.js';
@@ -23,11 +23,11 @@ export function deleteAccount(context: Context, userId: string): void {
   database.transaction(() => {
     listMemberships(database, userId).forEach((member) => endMembership(context, member));
     clearFormerProfiles(database, userId);
-    hideUserContent(database, userId);
     detachSharedMedia(database, userId);
     deleteUserReports(database, userId);
     revokeOtherSessions(context, userId, null);
-    revokeUserAccess(database, userId);
+    markUserDeleted(database, userId);
+    hideDeletedAccounts(database);
     context.jobs.enqueue(purgeAccountJob, { userId });
   });
 }

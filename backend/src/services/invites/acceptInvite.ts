@@ -1,4 +1,5 @@
 import type { Context } from '../../context.js';
+import { hideDeletedAccounts } from '../../db/repositories/accountDeletion.js';
 import { findMember, type Member } from '../../db/repositories/families.js';
 import { revokePendingInvitesTo, updateInviteStatus, type InviteRow } from '../../db/repositories/invites.js';
 import { findFormerPersonId, findFormerUserId, linkMember } from '../../db/repositories/memberships.js';
@@ -79,6 +80,7 @@ export function acceptInvite(
   const member = personId
     ? linkPerson(context, { userId, familyId, personId, isAdmin: 0 }, profile)
     : addPlacedMember(context, userId, invite, profile);
+  hideDeletedAccounts(database);
   updateInviteStatus(database, { id: invite.id, status: 'accepted' });
   revokePendingInvitesTo(database, { email: requireUser(context, userId).email, familyId });
 
