@@ -88,5 +88,7 @@ export function parseMessage(text: string, lexicon: Lexicon): ParsedMessage | un
     if (!aside) return undefined;
     message.asideTokens.push(...aside);
   }
+  const realQuestions = message.questions.filter(([match]) => !match!.intent.isSmallTalk);
+  if (realQuestions.length > 0) return { ...message, questions: realQuestions };
   return message.questions.length > 0 ? message : undefined;
 }

@@ -58,6 +58,8 @@ export interface Reply extends Antecedents {
 }
 
 export interface Intent extends Grammar {
+  /** Its reply is left out when the message has a real question too. */
+  isSmallTalk?: boolean;
   /** Returns undefined when what fills the slots turns out not to fit, such as a flight to an event. */
   answer(question: Question): Reply | undefined;
 }

@@ -21,6 +21,7 @@ const WHAT =
   '(what | which) [all | else | (kind | kinds | sort | sorts | type | types) of] [things | questions | stuff | topics | commands]';
 
 export const helpIntent: Intent = {
+  isSmallTalk: true,
   forms: [
     '[i] [need | want | could use] [some | little] help [me | us] [out] | commands | options | menu | instructions',
     `${WHAT} ((can | could | should | may | do) (i | we) | (i | we) (can | could | may) | am i (allowed | able | supposed | meant) to) (ask | say to) [you | wren] [about]`,
@@ -37,6 +38,7 @@ export const helpIntent: Intent = {
 };
 
 export const gratitudeIntent: Intent = {
+  isSmallTalk: true,
   forms: ['[many] (thanks | thank you | cheers | ta) [so | very] [much | lot] [for [your | that | all] [help]]'],
   modifiers: [
     '[that is | that was] [very | so] (great | perfect | lovely | brilliant | wonderful | helpful | cool | awesome | nice)',
@@ -45,11 +47,13 @@ export const gratitudeIntent: Intent = {
 };
 
 export const dismissalIntent: Intent = {
+  isSmallTalk: true,
   forms: ['^ (no | nope | ok | okay | never mind | nevermind | got it) [thanks | thank you] [wren] $'],
   answer: () => ({ text: 'All right. Ask me whenever you like.' }),
 };
 
 export const greetingIntent: Intent = {
+  isSmallTalk: true,
   forms: [
     '^ $',
     '^ [hi | hello | hey | hiya | howdy | [good] (morning | afternoon | evening)] [there] [wren] [are you there] $',

@@ -57,7 +57,7 @@ function describeNextBirthday(question: Question, birthdays: CalendarEntry[]): R
 
 function getListedCount(question: Question): number {
   const [countWord = ''] = listWords(question.slots.count);
-  if (hasSymbol(question, 'all', 'everyone', 'everyones', 'calendar')) return Infinity;
+  if (question.slots.all || hasSymbol(question, 'all', 'everyone', 'everyones')) return Infinity;
   return Number(countWord) || COUNT_WORDS.indexOf(countWord) + 1 || DEFAULT_LISTED_COUNT;
 }
 
@@ -68,8 +68,8 @@ export const upcomingBirthdaysIntent: Intent = {
     `[next | upcoming] [{count (NUMBER | two | three | four | five | few | couple [of])}] [family] birthdays`,
     `(any | there | which | what) [family] birthday`,
     `how many birthdays & ${DATE}`,
-    `(all [of] [our] [family] | everyone | everyones) (birthdays | birthday) | birthday (list | calendar)`,
-    `${WHO} [is] ([up] next | next (person | one)) [up] [in [our] family] (to have | to celebrate | for | with) [their] birthday`,
+    `(all [of] [our] [family] | everyone | everyones) (birthdays | birthday) | {all birthday (list | calendar)}`,
+    `${WHO} [is | will be] ([up] next | next (person | one)) [up] [in [our] family] (to have | to celebrate | for | with) [their] birthday`,
     `${SOMEONE} [is] (gets | getting | turns | turning) [year] older`,
     `${SOMEONE} [is] (celebrates | celebrating) & ${DATE}`,
     `${SOMEONE} & [was | were] born (in | on | during) {period MONTH}`,
@@ -88,6 +88,7 @@ export const upcomingBirthdaysIntent: Intent = {
     `whose turn is it (to have | for) birthday`,
     `who (should | do) i wish happy birthday [to] & next`,
     `{period MONTH} babies`,
+    `${WHO} is [up] next (on | in) birthday (list | calendar | line)`,
   ],
   modifiers: [
     DATE,
@@ -120,7 +121,7 @@ export const upcomingBirthdaysIntent: Intent = {
       const latest = birthdays.filter(({ startDate }) => startDate === lastDate);
       return createReply(`The most recent birthday: ${listWithDates(latest)}.`, latest);
     }
-    if (!hasSymbol(question, 'birthdays', 'everyone', 'everyones', 'list', 'calendar'))
+    if (!hasSymbol(question, 'birthdays', 'everyone', 'everyones') && !slots.all)
       return describeNextBirthday(question, birthdays);
     const listed = birthdays.slice(0, getListedCount(question));
     return createReply(`The next birthdays: ${listWithDates(listed)}.`, listed);

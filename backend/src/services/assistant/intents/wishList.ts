@@ -68,7 +68,7 @@ export const wishListIntent: Intent = {
     `what would make ${RELATIVE} happy for (his | her) ${OCCASION}`,
   ],
   modifiers: [
-    `[for] [his | her | their] [upcoming | next] ${OCCASION} | for (his | her | their) ORDINAL [birthday] | as ${GIFT} | this year | these days | at moment | [right] now`,
+    `[for] [his | her | their | this] [upcoming | next] ${OCCASION} | for (his | her | their) ORDINAL [birthday] | as ${GIFT} | this year | these days | at moment | [right] now`,
     'what | if | whether | anything | there | any | some | (things | items | stuff | everything) | yet | good | go through | look at | (what is | tell me what is) | open | pull up | (ideas | idea | suggestions | hints) [on | for | about | as to] | suggest | recommend',
   ],
   answer(question) {

@@ -59,12 +59,12 @@ export const OPENERS = [
   '[i am] (stuck | stumped | at loss | clueless | out of ideas | confused | muddled | blanking | not sure) [for | on | about | as to]',
   '(i | we) (need | want | would like) | [i am] looking for | (need | want)',
   '[i am] trying to (remember | work out | figure out)',
-  '[i have | got] [quick | silly | dumb] (question | q) [for you] | one more (thing | question) | quick one',
+  '[i have | got] [quick | silly | dumb] question [for you] | one more (thing | question) | quick one',
 ];
 
 /** They may stand anywhere around a question, and add nothing to it. */
 export const COURTESIES = [
-  '(hi | hello | hey | hiya | howdy | greetings) [there] | good (morning | afternoon | evening | day) | ^ (morning | evening)',
+  '(hi | hello | hey | hiya | howdy | greetings) [there] | good (morning | afternoon | evening | day) | ^ (morning | afternoon | evening)',
   `wren | ${TERMS_OF_ADDRESS}`,
   'how are you [today | doing] | [i] hope you are (well | ok | doing well)',
   `(then | [right] now | here | tho | though | ta | cheers | bye | x | xx | xxx | xo | xoxo | asap | ok | eh | right | help [me] [out]

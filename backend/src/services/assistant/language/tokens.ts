@@ -18,6 +18,12 @@ export interface Token {
   candidates?: TitleCandidate[];
 }
 
+interface Reading {
+  tokens: Token[];
+  unknownWordCount: number;
+  titleWordCount: number;
+}
+
 /** What the words of a question are looked up in. */
 export interface Lexicon extends NameIndex {
   plans: IndexedPlan[];
@@ -88,36 +94,36 @@ function listTokensAt(words: string[], index: number, lexicon: Lexicon): Token[]
   return [...tokens, ...titleTokens, ...(tokens.length === 0 && !isInEventTitle ? [wordToken] : [])];
 }
 
-/** The ways to read `words` as tokens, the likeliest first. */
-export function listReadings(words: string[], lexicon: Lexicon): Token[][] {
-  // The readings of each suffix are built from those of the shorter ones.
-  const readingsFrom: Token[][][] = [];
-  readingsFrom[words.length] = [[]];
-  for (let index = words.length - 1; index >= 0; index--) {
-    readingsFrom[index] = listTokensAt(words, index, lexicon)
-      .flatMap((token) =>
-        readingsFrom[index + token.words.length]!.map((rest) =>
-          FILLER_WORDS.has(token.symbol) ? rest : [token, ...rest],
-        ),
-      )
-      .sort(compareReadings)
-      .slice(0, MAX_READING_COUNT);
-  }
-  return readingsFrom[0]!;
-}
-
-function countWords(tokens: Token[], symbol: string): number {
-  return listWords(tokens.filter((token) => token.symbol === symbol)).length;
+function prependToken(token: Token, rest: Reading): Reading {
+  if (FILLER_WORDS.has(token.symbol)) return rest;
+  return {
+    tokens: [token, ...rest.tokens],
+    unknownWordCount: rest.unknownWordCount + Number(token.symbol === 'UNKNOWN'),
+    titleWordCount: rest.titleWordCount + (token.symbol === 'PLAN' ? token.words.length : 0),
+  };
 }
 
 /** Fewer unknown words come first. Then "Tom’s birthday" is a day before it is a title, and a longer title precedes a shorter. */
-function compareReadings(first: Token[], second: Token[]): number {
-  const [firstCount, secondCount] = [countWords(first, 'PLAN'), countWords(second, 'PLAN')];
+function compareReadings(first: Reading, second: Reading): number {
   return (
-    countWords(first, 'UNKNOWN') - countWords(second, 'UNKNOWN') ||
-    Math.sign(firstCount) - Math.sign(secondCount) ||
-    secondCount - firstCount
+    first.unknownWordCount - second.unknownWordCount ||
+    Math.sign(first.titleWordCount) - Math.sign(second.titleWordCount) ||
+    second.titleWordCount - first.titleWordCount
   );
+}
+
+/** The ways to read `words` as tokens, the likeliest first. */
+export function listReadings(words: string[], lexicon: Lexicon): Token[][] {
+  // The readings of each suffix are built from those of the shorter ones.
+  const readingsFrom: Reading[][] = [];
+  readingsFrom[words.length] = [{ tokens: [], unknownWordCount: 0, titleWordCount: 0 }];
+  for (let index = words.length - 1; index >= 0; index--) {
+    readingsFrom[index] = listTokensAt(words, index, lexicon)
+      .flatMap((token) => readingsFrom[index + token.words.length]!.map((rest) => prependToken(token, rest)))
+      .sort(compareReadings)
+      .slice(0, MAX_READING_COUNT);
+  }
+  return readingsFrom[0]!.map(({ tokens }) => tokens);
 }
 
 export function listWords(tokens: Token[] = []): string[] {

@@ -29,6 +29,8 @@ const SPELLINGS: Record<string, string> = {
   'birthday party': 'birthday do',
   whereabouts: 'where abouts',
   'tell me if': 'am i (right|correct) (in (thinking|saying)( that)?|that)|is it (true|right|correct) that',
+  question: 'q',
+  questions: 'qs',
   plane: 'aeroplane|airplane',
   'right now': 'rn|atm',
   have: 'hv|hav',
