@@ -61,6 +61,8 @@ describe('a conversation with Wren', () => {
     ['how old is Tom', 'and Lily?', /^Lily is 8/],
     ['how old is my sister', 'what about Lily', /^Lily is 8/],
     ['who are Helen’s children', 'how old are they', /^Emma is 41.*\nClaire is 35/],
+    ['how old is Lily', 'how is Tom related to her', /^Tom is Lily’s great-aunt/],
+    ['how old is Lily', 'how is Tom related to his sister', /^Tom is Helen’s sibling/],
     ['when is the recital', 'who is coming?', /^Lily’s piano recital/],
   ])('follows "%s" with "%s"', async (question, followUp, expectedPattern) => {
     const { emma } = await createHartleys();

@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
+import { createBennetts } from './families/bennetts.js';
+import { createMorenos } from './families/morenos.js';
+import { createPatels } from './families/patels.js';
 import { createHartleys, createReplyGetter } from './family.js';
-import { createBennetts, createPatels } from './otherFamilies.js';
 import { BEHAVIOUR_PHRASINGS } from './phrasings/behaviours.js';
-import { NON_ANSWER, PHRASINGS_BY_TOPIC } from './phrasings/index.js';
-import { UNANSWERABLE_PHRASINGS } from './phrasings/unanswerable.js';
+import { NON_ANSWER, PHRASINGS_BY_TOPIC, UNANSWERABLE_PHRASINGS } from './phrasings/index.js';
 
-const FAMILIES = { hartleys: createHartleys, bennetts: createBennetts, patels: createPatels };
+const FAMILIES = { hartleys: createHartleys, bennetts: createBennetts, patels: createPatels, morenos: createMorenos };
 
 function listMismatches(getReply, expectedPattern, phrasings) {
   return phrasings

@@ -53,9 +53,11 @@ export function composeReply(base: Question, lexicon: Lexicon): Reply {
     if (!reply) return declineQuestion(base, lexicon);
     replies.push(reply);
   }
+  const texts = [...new Set(replies.map(({ text }) => text))];
+  const distinctTexts = texts.filter((text) => !texts.some((other) => other !== text && other.startsWith(text)));
   return {
     ...replies.at(-1),
-    text: [...new Set(replies.map(({ text }) => text)), ...base.caveats].join('\n'),
+    text: [...distinctTexts, ...base.caveats].join('\n'),
     link: replies.find(({ link }) => link)?.link,
     sources: replies.some(({ sources }) => sources) ? replies.flatMap(({ sources = [] }) => sources) : undefined,
   };

@@ -8,7 +8,7 @@ export const TONE =
 export const NOTE =
   '(message | note | greeting | greetings | card | text | letter | [few] words | [few] lines | wish | wishes | draft | email | post | line | wording)';
 export const WRITE =
-  '(write | writing | draft | drafting | compose | word | wording | pen | make | do | suggest | come up with | think of | put together | prepare | create | generate | craft | jot | knock | whip | type | think | scribble) [me | up | out | down]';
+  '(write | writing | draft | drafting | compose | word | wording | pen | make | do | suggest | come up with | think of | put together | prepare | create | generate | craft | jot | knock | whip | type | think | scribble) [me | us] [up | out | down]';
 export const WHAT_TO_SAY = `((what | how | something ${TONE}) ((should | can | could | shall | do | might) (i | we) | (i | we) (should | can | could) | to) (say | write | put) | ${WRITE} something ${TONE})`;
 export const DRAFT_MODIFIERS = [
   `${WRITE} | help [me | us] [to | with] | [i] [would | should] (need | want | like | love) [some] [help] [to | with] | [any] (ideas | idea | suggestions) for | some | one | what is | [what] would be | example of`,

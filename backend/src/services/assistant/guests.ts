@@ -6,7 +6,7 @@ import { createPlanReply } from './planDescriptions.js';
 import type { Plan } from './plans.js';
 import type { Question, Reply } from './question.js';
 
-export const ATTENDS = `${AUXILIARY} [still | all] [able to] (coming | come | comes | going | go | goes | attending | attend | attends | joining | join | (make | making) it | (be | being) (present | joining) | tagging along | heading to | (show | showing | turn | turning) up | {vague (travelling | there | at | part of)} | in for | down for) [along | us]`;
+export const ATTENDS = `${AUXILIARY} [still | all] [able to] (coming | come | comes | going | go | goes | attending | attend | attends | joining | join | (make | making) it | (be | being) (present | joining) | tagging along | heading to | off to | (show | showing | turn | turning) up | {vague (travelling | there | at | part of)} | in for | down for) [along | us]`;
 export const REPLIED =
   '(rsvp | rsvped | reply | replied | respond | responded | answer | answered | (got | gotten | get) back)';
 export const ATTENDANCE_MODIFIERS = [

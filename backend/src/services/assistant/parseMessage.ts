@@ -1,5 +1,5 @@
 import { INTENTS } from './intents/index.js';
-import { isAside, splitClauses } from './language/clauses.js';
+import { isAside, isStatement, splitClauses } from './language/clauses.js';
 import { createGrammarMatcher } from './language/forms.js';
 import type { Slots } from './language/phrases.js';
 import { listReadings, type Lexicon, type Token } from './language/tokens.js';
@@ -34,7 +34,7 @@ function isRepetitive(tokens: Token[]): boolean {
 }
 
 export function matchIntents(tokens: Token[]): IntentMatch[] {
-  if (tokens.length > MAX_TOKEN_COUNT || isRepetitive(tokens)) return [];
+  if (tokens.length > MAX_TOKEN_COUNT || isRepetitive(tokens) || isStatement(tokens)) return [];
   const matchGrammar = createGrammarMatcher(tokens);
   return INTENTS.flatMap((intent) => {
     const slots = matchGrammar(intent);

@@ -75,9 +75,8 @@ function selectOne(question: Question, key: string, candidates: PersonRow[]): Pe
   return candidates.length === 1 ? candidates[0]! : requireChoice(question, key, candidates);
 }
 
-/** "He" is the last person whom the question named before it, or else a person of the previous reply. */
-function resolvePronoun(question: Question, isPronoun: (token: Token) => boolean): PersonRow[] {
-  const earlierTokens = question.tokens.slice(0, Math.max(0, question.tokens.findIndex(isPronoun)));
+/** "He" is the last person whom `earlierTokens` name, or else a person of the previous reply. */
+function resolvePronoun(question: Question, earlierTokens: Token[]): PersonRow[] {
   const earlierMention = earlierTokens.findLast(({ mention }) => mention)?.mention;
   const people = earlierMention
     ? resolvePeople(question, earlierMention)
@@ -88,12 +87,10 @@ function resolvePronoun(question: Question, isPronoun: (token: Token) => boolean
 
 function resolveOrigin(question: Question, { origin, title, endIndex }: Mention): PersonRow {
   if (origin === 'asker') return getAsker(question);
-  if (origin === 'previous')
-    return selectOne(
-      question,
-      'pronoun',
-      resolvePronoun(question, ({ mention }) => mention?.endIndex === endIndex),
-    );
+  if (origin === 'previous') {
+    const earlierTokens = question.tokens.filter(({ mention }) => mention && mention.endIndex < endIndex);
+    return selectOne(question, 'pronoun', resolvePronoun(question, earlierTokens));
+  }
   const namesakes = loadPeople(
     question,
     origin.candidates.map(({ id }) => id),
@@ -141,7 +138,12 @@ function resolveToken(question: Question, token: Token): PersonRow[] {
   if (token.mention) return resolvePeople(question, token.mention);
   if (/^(i|me|my|mine|myself|we|us|our)$/.test(token.symbol)) return [getAsker(question)];
   if (/^(and|or)$/.test(token.symbol)) return [];
-  const people = resolvePronoun(question, (other) => other === token);
+  // In "how is Tom related to him", "him" is not Tom.
+  const { tokens, slots } = question;
+  const people = resolvePronoun(
+    question,
+    tokens.slice(0, tokens.indexOf(token)).filter((earlier) => !slots.subject?.includes(earlier)),
+  );
   return /^(they|them|their)$/.test(token.symbol) ? people : [selectOne(question, 'pronoun', people)];
 }
 

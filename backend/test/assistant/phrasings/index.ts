@@ -6,6 +6,10 @@ import { PLANS_PHRASINGS } from './plans.js';
 import { STORIES_PHRASINGS } from './stories.js';
 import { TRAVEL_PHRASINGS } from './travel.js';
 import { TREE_PHRASINGS } from './tree.js';
+import { BENNETTS_UNANSWERABLE } from './unanswerable/bennetts.js';
+import { HARTLEYS_UNANSWERABLE } from './unanswerable/hartleys.js';
+import { MORENOS_UNANSWERABLE } from './unanswerable/morenos.js';
+import { PATELS_UNANSWERABLE } from './unanswerable/patels.js';
 import { WISH_LISTS_PHRASINGS } from './wishLists.js';
 
 /** For each topic and family: rows of the pattern that the reply must match, followed by the phrasings that ask for it. */
@@ -19,6 +23,14 @@ export const PHRASINGS_BY_TOPIC = {
   stories: STORIES_PHRASINGS,
   drafts: DRAFTS_PHRASINGS,
   help: HELP_PHRASINGS,
+};
+
+/** For each family: near misses and other texts that Wren must not answer. */
+export const UNANSWERABLE_PHRASINGS = {
+  bennetts: BENNETTS_UNANSWERABLE,
+  hartleys: HARTLEYS_UNANSWERABLE,
+  morenos: MORENOS_UNANSWERABLE,
+  patels: PATELS_UNANSWERABLE,
 };
 
 /** A reply that gives no answer: it declines, finds nothing, or asks what was meant. */

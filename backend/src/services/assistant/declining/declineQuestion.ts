@@ -22,7 +22,8 @@ function matchesWith(tokens: Token[], symbol: 'PERSON' | 'PLAN'): boolean {
   if (startIndex < 0) return false;
   const length = tokens.slice(startIndex).findIndex((token) => !isInPhrase(token));
   const replaced = tokens.toSpliced(startIndex, length < 0 ? tokens.length : length, { symbol, words: [] });
-  return replaced.length > 1 && matchIntents(replaced).length > 0;
+  const isKnownTitle = length < 2 && tokens[startIndex]!.symbol === 'PLAN' && !tokens.slice(startIndex).some(isUnknown);
+  return !isKnownTitle && replaced.length > 1 && matchIntents(replaced).length > 0;
 }
 
 /** Says why a question has no answer, and offers the nearest one that has. */

@@ -26,8 +26,9 @@ const OFFERS: [RegExp, string][] = [
 /** The full name of the question’s first person if it is certain, or else the words typed for a relative. */
 function findPersonName(tokens: Token[]): string | undefined {
   const { mention, words } = tokens.find((token) => token.mention) ?? {};
-  if (mention?.origin === 'asker' && (!mention.isBare || mention.kinTerms[0]!.isGendered))
-    return words!.join(' ').replaceAll(' s ', '’s ');
+  const lastTerm = mention?.kinTerms.at(-1);
+  if (mention?.origin === 'asker' && !lastTerm!.isPlural && (!mention.isBare || lastTerm!.isGendered))
+    return `${mention.isBare ? 'my ' : ''}${words!.join(' ').replaceAll(' s ', '’s ')}`;
   if (typeof mention?.origin !== 'object' || mention.origin.isUncertain) return undefined;
   const { candidates } = mention.origin;
   return candidates.length === 1 ? candidates[0]!.name : getFirstName(candidates[0]!.name);

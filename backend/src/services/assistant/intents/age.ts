@@ -39,7 +39,7 @@ export const ageIntent: Intent = {
     `[current] (age | ages) [of] {subject ${NAMED} [and ${NAMED}]}`,
     `what (is | will) ${SUBJECT} [be] (turn | turning)`,
     `how many candles [on | for] ${SUBJECT} [cake]`,
-    `(${WHAT_DAY} | (what | which) year) [did] & ${SUBJECT} ${AUXILIARY} (turn | turns | turning | turned | be) {age (NUMBER | ${SMALL_NUMBER})}`,
+    `(${WHAT_DAY} | [in] (what | which) year) [did] & ${SUBJECT} ${AUXILIARY} (turn | turns | turning | turned | be) {age (NUMBER | ${SMALL_NUMBER})}`,
     `${WHAT_DAY} is ${SUBJECT} {age ORDINAL} [birthday]`,
     `${SUBJECT} [is] [turning] NUMBER [years old] [now | this year] (is not (he | she) | right) $`,
     `(is | has | if | whether | will) ${SUBJECT} [is | has | be] [turned | turning | turn | nearly | almost] (NUMBER | ${SMALL_NUMBER}) [or NUMBER] [years old] [yet | already]`,

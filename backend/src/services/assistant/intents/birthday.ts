@@ -28,7 +28,7 @@ export const birthdayIntent: Intent = {
     `birthday (date | day) (of | for) {subject ${NAMED}}`,
     `birthdays (of | for) {subject (KIN | ${NAMED}+ and ${NAMED})}`,
     `${WHAT_DAY} was ${SUBJECT} birthday`,
-    `(when | [in] (what | which) (year | date | day | month)) & [was | were] ${SUBJECT} [was | were] born [in | on]`,
+    `(when | [in | on] (what | which) (year | date | day | month)) & [was | were] ${SUBJECT} [was | were] born [in | on]`,
     `${WHAT_DAY} & ${SUBJECT} (have | has | celebrate | celebrates) [his | her | their] birthday`,
     `((is | if | whether) [it | it is] ${SUBJECT} birthday [is] | was ${SUBJECT} born) (${DATE} | ${SOON})`,
     `is {period PERIOD} ${SUBJECT} birthday`,

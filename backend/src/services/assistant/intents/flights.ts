@@ -51,12 +51,14 @@ function describeFlight(question: Question, booking: Booking): string {
 export const flightsIntent: Intent = {
   forms: [
     `(${WHEN} | ${HOW_LONG_UNTIL}) & ${SUBJECT} [${FLIGHT}] ${AUXILIARY} (${ARRIVES} | ${LEAVES})`,
-    `(${WHEN} | ${HOW_LONG_UNTIL}) & ${SUBJECT} [flight | plane] ${AUXILIARY} {arrival (get | gets | getting | come | comes | coming | reach | reaches)} [to | into] ({place ${PLACE}} | ${FOR_TRIP})`,
+    `${WHEN} & ${FLIGHT} of {subject ${NAMED}} ${AUXILIARY} (${ARRIVES} | ${LEAVES})`,
+    `${WHEN} & ${SUBJECT} ${FLIGHT} (go | goes)`,
+    `(${WHEN} | ${HOW_LONG_UNTIL}) & ${SUBJECT} [flight | plane] ${AUXILIARY} {arrival ((get | gets | getting | come | comes | coming) (to | into | for) | reach | reaches)} ({place ${PLACE}} | ${FOR_TRIP})`,
     `${WHEN} (is | are) ${SUBJECT} {arrival (coming | expected)}`,
     `${WHEN} & ${SUBJECT} ${AUXILIARY} {home ([get | gets | getting | come | comes | coming | go | goes | going | head | heading | due | be] (back [home] | home) | return | returns | returning)}`,
     `(where | [at | into | from] (which | what) {airport airport}) & ${SUBJECT} [${FLIGHT}] ${AUXILIARY} ({arrival (land | lands | landing | arrive | arrives | arriving)} | ${LEAVES}) [in | into | to | at | from | out of]`,
     `${YES_OR_NO} ${SUBJECT} [${FLIGHT}] ${AUXILIARY} (${ARRIVES} | ${LEAVES}) & ${DATE}`,
-    `${SUBJECT} ${FLIGHT} [{arrival (arrival | landing)} | departure] [number | details | info | information | time | times | schedule]`,
+    `${SUBJECT} ${FLIGHT} [{arrival (arrival | landing)} | departure] [number | details | info | information | time | times | timing | schedule]`,
     `${SUBJECT} ({arrival (arrival | landing | eta)} | departure) [time | date | details]`,
     `(${FLIGHT} (number | details | info | information | time | times) | {arrival (arrival | landing | eta)} [time]) [for | of] {subject ${NAMED}}`,
     `[on | with] (what | which) (flight | airline | plane) & ${SUBJECT} ${AUXILIARY} [flying | coming | arriving | taking | take | fly] [in] [on | with]`,

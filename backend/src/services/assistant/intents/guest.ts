@@ -18,9 +18,9 @@ const ANSWER_PHRASES: Record<RsvpAnswer, string> = {
 /** Whether the people named are coming. */
 export const guestIntent: Intent = {
   forms: [
-    `(${YES_OR_NO} | can) ${SUBJECT} [can] ${ATTENDS}`,
-    `(can ${SUBJECT} | ${YES_OR_NO} ${SUBJECT} ${AUXILIARY} [able to]) (make | making) ${ANY_PLAN}`,
-    `^ {subject ${NAMED}} (coming | going) to`,
+    `(${YES_OR_NO} | {ability can}) ${SUBJECT} [{ability can}] ${ATTENDS}`,
+    `({ability can} ${SUBJECT} | ${YES_OR_NO} ${SUBJECT} ${AUXILIARY} [able to]) (make | making) ${ANY_PLAN}`,
+    `^ {subject ${NAMED}} {terse (coming | going)} to`,
     `(${YES_OR_NO} | did) ${SUBJECT} [has | have | is] [been] (${REPLIED} [yes] | (said | say) yes | accepted | accept | confirmed | confirm | invited)`,
     `what (did | has | is) ${SUBJECT} (${REPLIED} | rsvp)`,
     `{subject ${NAMED}} rsvp [status]`,
@@ -29,12 +29,17 @@ export const guestIntent: Intent = {
   ],
   modifiers: [...ATTENDANCE_MODIFIERS, 'too | as well | also | or not | after all | yes or no'],
   answer(question) {
+    const { slots } = question;
+    // Only the question mark tells "Tom coming to the picnic?" from "Tom’s coming to the picnic".
+    if (slots.terse && !question.text.includes('?')) return undefined;
     const plan = resolvePlan(question);
     if (!plan) return undefined;
     if (isCancelled(plan)) return createPlanReply(describePlan(question, plan), [plan]);
     const people = resolveSlot(question);
     const personIds = listIds(people);
     const guests = listGuests(question, plan).filter(({ personId }) => personIds.includes(personId));
+    // Of someone who is not on the list, "can they come?" asks for permission.
+    if (slots.ability && guests.length < people.length) return undefined;
     const sentences = people.map(({ id, name }) => {
       const answer = guests.find(({ personId }) => personId === id)?.answer;
       return `${getFirstName(name)} ${answer ? ANSWER_PHRASES[answer] : 'isn’t on the list for'} ${plan.title}.`;

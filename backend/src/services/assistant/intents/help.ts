@@ -28,6 +28,7 @@ export const helpIntent: Intent = {
     `${WHAT} [is it | it is] [that] ((can | could | do | does) ${WREN} | ${WREN} [can] | are you able to) (do | know | answer | help | understand | tell) [me | us] [with | about]`,
     `(who | what) (are you | you are | is wren | is this) [for | good (for | at) | capable of]`,
     'how does (it | this) work | how (it | this) works',
+    'what help can you (give | offer) [me]',
     'are you [real] (ai | bot | robot | human | person | real | chatgpt | computer | machine)',
     `how ((do | can | should) i | to) (use | talk to) ${WREN} | how (do | does | can) ${WREN} (work | help) [me] | how ${WREN} (work | works)`,
     '(i am | we are) (lost | confused | new [here]) | what (do | should) i (do | type) | show me what you can do',

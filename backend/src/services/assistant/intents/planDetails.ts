@@ -47,7 +47,7 @@ function listExtraDetails(question: Question, plan: Plan): string[] {
 export const planDetailsIntent: Intent = {
   forms: [
     `${WHEN_OR_WHERE} [was | were | of | for] & ${ANY_PLAN} [was]`,
-    `${WHEN_OR_WHERE} [are | do | will | is] (we | everyone) [are] [all] [be] (having | holding | doing | meeting for | going (on | to | for) | go (on | to | for) | (leave | leaving | off | heading) (for | to | on) | (meet | eating | eat) [for]) ${ANY_PLAN}`,
+    `${WHEN_OR_WHERE} [are | do | will | is] (we | everyone) [are] [all] [be] (having | holding | doing | meeting for | going (on | to | for) | go [on | to | for] | (leave | leaving | off | heading) (for | to | on) | (meet | eating | eat) [for]) ${ANY_PLAN}`,
     `${WHEN_OR_WHERE} (should | do | are | am) (i | we) [need to | have to | (supposed | meant) to] (be (at | [there] for) | (go | get | arrive | come | show up | turn up | head over) [there] (to | at | for)) ${ANY_PLAN}`,
     `^ (hi | hey | wren)* ${PLAN} [thanks] $`,
     `(what | which) [is] [our] {next (next | upcoming | soonest | nearest | closest | first)} [big] [family] (${EVENT_WORD} | {nextTrip ${TRIP_WORD}})`,
@@ -74,7 +74,7 @@ export const planDetailsIntent: Intent = {
     `[and] ${WHEN_OR_WHERE} [is it | does it]`,
     IN_FAMILY,
     'what (is | are) | it | (this year | this years | this time) | (at | on) $ | (on | in) [our] [family] (calendar | diary | schedule) | [that] [do] we (have | have got) [planned] | coming up',
-    `${AUXILIARY} (start | starts | starting | begin | begins | beginning | kick off [for] | kicks off | kicking off | get (going | underway | started) | (fall | falls) [on] | set for | [being] (held | hosted) | (take | takes | taking) place | happen | happening | scheduled [for] | planned [for] | located | be)`,
+    `${AUXILIARY} (open | opens | [being] put on | start | starts | starting | begin | begins | beginning | kick off [for] | kicks off | kicking off | get (going | underway | started) | (fall | falls) [on] | set for | [being] (held | hosted) | (take | takes | taking) place | happen | happening | scheduled [for] | planned [for] | located | be)`,
   ],
   answer(question) {
     const { slots } = question;

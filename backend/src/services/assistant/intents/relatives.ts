@@ -62,7 +62,7 @@ export const relativesIntent: Intent = {
     `(is | if | whether) ${SINGLE_SUBJECT} [is] {partner married}`,
     `(${WHO} | names of) [are] {sharer PERSON} and {subject KIN}`,
     `(${WHO} | names of) & {subject KIN} and {sharer ${NAMED}}`,
-    `(how many {kin KIN} do ${SINGLE_SUBJECT} and {sharer ${NAMED}} have | do ${SINGLE_SUBJECT} and {sharer ${NAMED}} have [any] {kin KIN})`,
+    `(how many {kin KIN} do ${SINGLE_SUBJECT} and {sharer (${NAMED} | i)} have | do ${SINGLE_SUBJECT} and {sharer (${NAMED} | i)} have [any] {kin KIN})`,
     `who {parent (raised | brought up)} ${SINGLE_SUBJECT}`,
     `(how many | number of) {kin KIN} (for | of) ${SINGLE_SUBJECT}`,
     `how many {subject KIN} [are there]`,
@@ -73,6 +73,7 @@ export const relativesIntent: Intent = {
     'all [of] | in [family] tree',
     '[and] (who are they | what are (they called | their names))',
     '[now] in total | altogether | now | list of',
+    'of (his | her | their | my) own',
   ],
   answer(question) {
     const request = parseRequest(question);
@@ -98,7 +99,10 @@ export const relativesIntent: Intent = {
 
     if (isGendered && keys[0] !== 'partner') question.caveats.add(NO_GENDER_CAVEAT);
     const owner = sharer
-      ? `${getFirstName(person.name)} and ${getFirstName(sharer.name)}’s`
+      ? `${[person, sharer]
+          .map(({ name }) => getFirstName(name))
+          .sort()
+          .join(' and ')}’s`
       : formatOwner(question, person);
     const isSingle = relatives.length === 1;
     const count = !isSingle && hasSymbol(question, 'many') ? `${relatives.length} ` : '';

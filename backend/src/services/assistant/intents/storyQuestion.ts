@@ -10,7 +10,7 @@ import { listPromptsAbout, listTopicWords } from '../topics.js';
 const QUESTION =
   '(good | nice | fun | great | interesting | new | different | meaningful | thoughtful | random | deep | lovely | simple | easy)* [story | storytelling | interview | memory | family (history | story) | life story] (question | questions | prompt | prompts | conversation (starter | starters) | icebreaker | icebreakers)';
 const I_COULD =
-  '((should | can | could | shall | might | do) (i | we) | [that] (i | we) (should | can | could | might) | to)';
+  '((should | can | could | shall | might | do) (i | we) | [that] (i | we) (should | can | could | might) | [for (me | us)] to)';
 const EARLY_LIFE_PROMPTS = PROMPTS.filter(({ theme }) => theme === 'childhood' || theme === 'school');
 
 export const storyQuestionIntent: Intent = {

@@ -12,6 +12,9 @@ const THANKS_NOTE = `${TONE} (${THANKS} ${NOTE} | ${NOTE} of (thanks | gratitude
 const REASON = `for ${TOPIC}`;
 const HOW_TO = '(how ((should | can | could | do) i | to))';
 
+/** Whatever follows a comma, unless it is the rest of a list. */
+const AFTERTHOUGHT = /[,;:](?!.* and \S).*$| and$/;
+
 /** "the lovely scarf" from "thank Helen for the lovely scarf", as it was typed but addressed to the giver. */
 function extractReason({ text, slots }: Question): string | undefined {
   const lastWord = listWords(slots.topic).at(-1);
@@ -23,7 +26,7 @@ function extractReason({ text, slots }: Question): string | undefined {
   return pieces
     .slice(0, endIndex + 1)
     .join(' ')
-    .replace(/[,;:]?( and)?$/, '')
+    .replace(AFTERTHOUGHT, '')
     .replace(
       /\b(he|she|they) (was|is|has)\b/gi,
       (_, _pronoun, verb: string) => `you ${{ was: 'were', is: 'are' }[verb] ?? 'have'}`,
@@ -34,7 +37,7 @@ function extractReason({ text, slots }: Question): string | undefined {
 
 export const thanksDraftIntent: Intent = {
   forms: [
-    `(${THANKS_NOTE} | ${WRITE} ${TONE} ${THANKS} | ([${HOW_TO}] say | [i] need) ${THANKS}) [from (me | us)] (to | for | to send [to]) ${RECIPIENT} [${REASON}]`,
+    `(${THANKS_NOTE} | ${WRITE} ${TONE} ${THANKS} | ([${HOW_TO}] (say | send my | express my | give my) | [i] need) ${THANKS}) [from (me | us)] (to | for | to send [to]) ${RECIPIENT} [${REASON}]`,
     `${THANKS_NOTE} ${RECIPIENT} [${REASON}]`,
     `(${THANKS_NOTE} | ${WRITE} ${TONE} ${THANKS}) [{unaddressed for} ${TOPIC}]`,
     `${WRITE} ${RECIPIENT} (${THANKS_NOTE} | ${TONE} ${THANKS}) [${REASON}]`,

@@ -69,7 +69,7 @@ export const upcomingBirthdaysIntent: Intent = {
     `(any | there | which | what) [family] birthday`,
     `how many birthdays & ${DATE}`,
     `(all [of] [our] [family] | everyone | everyones) (birthdays | birthday) | {all birthday (list | calendar)}`,
-    `${WHO} [is | will be] ([up] next | next (person | one)) [up] [in [our] family] (to have | to celebrate | for | with) [their] birthday`,
+    `${WHO} [is | will be] ([up] next | next (person | one)) [up] [in [our] family | of us] (to have | to celebrate | for | with) [their] birthday`,
     `${SOMEONE} [is] (gets | getting | turns | turning) [year] older`,
     `${SOMEONE} [is] (celebrates | celebrating) & ${DATE}`,
     `${SOMEONE} & [was | were] born (in | on | during) {period MONTH}`,
@@ -96,7 +96,7 @@ export const upcomingBirthdaysIntent: Intent = {
     IN_FAMILY,
     WHAT_DAY,
     HOW_LONG_UNTIL,
-    `${WHO} [has | has got] | what | which | any | there | it | if | whether | (fall | falls) | [comes | come | up | coming] (next | first | soonest | closest | nearest) [up] | list of | in line | happening | on way | (left | remaining) | going to`,
+    `${WHO} [has | has got] | what | which | any | all | anyone | there | it | if | whether | (fall | falls) | [comes | come | up | coming] (next | first | soonest | closest | nearest) [up] | list of | in line | happening | on way | (left | remaining) | going to`,
     '[do | have] (we | i) (have | got | have got) | have we | has | we celebrating | (do we have | have we got) any | (dates | date) of | (in | by) order | got | [that] (i | we) (should | need to | ought to | have to | must) (know [about] | remember | be aware of | prepare for | plan for | get ready for | worry about) | to remember | should (i | we) (know about | remember) | on [our] [family] calendar',
   ],
   answer(question) {

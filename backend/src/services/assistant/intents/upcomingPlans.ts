@@ -29,7 +29,7 @@ export const upcomingPlansIntent: Intent = {
     DATE,
     PLANNED,
     IN_FAMILY,
-    'what | which | any | there | if | whether | all | next | when are | list of | got | our | for us | [that] we are [all] doing [together] | fun | big',
+    'what | which | any | there | if | whether | all | next | when are | list of | got | our | for us | have we | [that] we are [all] doing [together] | fun | big',
     '[that] [do | have] (we | i) (have | got | have got) [on]',
   ],
   answer(question) {

@@ -78,6 +78,8 @@ export const writingsIntent: Intent = {
     const topicWords = listTopicWords(listWords(question.slots.topic));
     if (topicWords.length === 0)
       return { text: 'What topic should I look for? For example: “What did Grandma write about school?”' };
+    // Cards are secret, and declining says so.
+    if (topicWords.at(-1) === 'card') return undefined;
     const writing = findWriting(question, person, topicWords);
     if (writing) return quoteWriting(question, writing, topicWords);
     const author = person ? getFirstName(person.name) : 'anyone';

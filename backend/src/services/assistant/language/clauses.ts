@@ -19,7 +19,12 @@ const QUALIFYING_WORD = `not | never | no | mean | meant | talking | asking | ex
   | excluding | including | counting | ignoring | assuming | supposing | apart | aside | besides | without | before | after
   | last | return | back | home | who | whose | what | when | where | why | how | which | if | whether | (want | need | like) (it | one)`;
 const HARMLESS_NEGATION =
-  '(do not | not) [want to] (forget | miss | be late | clash | double book) | no (idea | clue) | can not wait | before i (forget | go) | not what it (was | used to be)';
+  '(do not | not) [want to] (forget | miss | be late | clash | double book) | no (idea | clue) | need it for | can not wait | before i (forget | go) | not what it (was | used to be)';
+
+const STATEMENT_OPENING =
+  '^ (hi | hello | hey | wren | ok | so | oh)* (PERSON | KIN | PLAN | my | our) (~(is | are | has))* (is | are | has)';
+const QUESTION_MARKER =
+  'who | whose | whom | what | when | where | how | which | if | whether | right | correct | is not | are not';
 
 export const ASIDE_PHRASES = [LEADING_ASIDE, TRAILING_ASIDE, QUALIFYING_WORD, HARMLESS_NEGATION];
 
@@ -30,6 +35,12 @@ export function splitClauses(text: string): string[][] {
     .flatMap((part) => splitWords(part).join(' ').split(CLAUSE_BOUNDARY))
     .filter(Boolean)
     .map((clause) => clause.split(' '));
+}
+
+/** True for "Tom’s flight is on Friday", which has the words of a question in the order of a statement. */
+export function isStatement(tokens: Token[]): boolean {
+  const findPhrase = createPhraseFinder(tokens);
+  return findPhrase(STATEMENT_OPENING).length > 0 && findPhrase(QUESTION_MARKER).length === 0;
 }
 
 /** True for a statement that only gives the reason for a question, such as "I’m going shopping later". */

@@ -33,7 +33,7 @@ export const SOON =
   '([anytime | sometime | any time] soon | in next (while | little while) | coming [up] | ahead | approaching | on horizon | around corner | in near future | upcoming | due | shortly | before long)';
 export const IN_FAMILY = '([in | for | of | with | as] [our | this | my] [whole] family | in here | round here)';
 /** Free words, up to whatever starts another request or a sign-off. */
-export const TOPIC = `{topic (~(i | (who | what | when | where | why | how | which) (is | are | was | were | does | do | did | will | should | can) | any | x | xx | xxx | why | and (who | what | when | where | how | is | are) | but | because | so | if | thanks | thank | cheers | wren | (make | keep) it | tell | ask | send | say | sign | mention | in (french | spanish | german | italian | english)))+}`;
+export const TOPIC = `{topic (~(i | (who | what | when | where | why | how | which) (is | are | was | were | does | do | did | will | should | can) | (do | would | could | can | will) you | (dear | ta | then | btw | tho | asap) $ | any | x | xx | xxx | why | and (who | what | when | where | how | is | are) | but | because | so | if | thanks | thank | cheers | wren | (make | keep) it | tell | ask | send | say | sign | mention | in (french | spanish | german | italian | english)))+}`;
 
 /** What the asker may call Wren. In "Tom’s buddy" and "about love", they are something else. */
 export const TERMS_OF_ADDRESS =
@@ -58,6 +58,7 @@ export const OPENERS = [
   '[i] [was | am] (wondering | wonder | wondered | curious | checking) [if you (could | can | would | know | knew)]',
   '[i am] (stuck | stumped | at loss | clueless | out of ideas | confused | muddled | blanking | not sure) [for | on | about | as to]',
   '(i | we) (need | want | would like) | [i am] looking for | (need | want)',
+  `${NAMED} (wants to know | want to know | (is | are | was) (asking | wondering))`,
   '[i am] trying to (remember | work out | figure out)',
   '[i have | got] [quick | silly | dumb] question [for you] | one more (thing | question) | quick one',
 ];
@@ -79,5 +80,5 @@ export const COURTESIES = [
   '(do | would | did) you [happen to] (know | remember | recall) | you know | do we know | [does] anyone (know | remember)',
   '[do you have | have you | have you got | got] any (idea | clue) | [i have | i have got] no (idea | clue)',
   '[i] [have | keep | always | totally] (forgot | forget | forgotten | forgetting) | [it has | it is] slipped my mind',
-  '[i] (can | do) (not | never) [seem to] (remember | recall | know | think)',
+  '[i] (can | do) (not | never) [seem to] (remember | recall | know | think | understand)',
 ];

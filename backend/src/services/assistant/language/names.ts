@@ -90,7 +90,10 @@ export function matchName(words: string[], index: number, names: NameIndex): Nam
     const selectBy = (test: (nameWord: string) => boolean): IndexedPerson[] =>
       candidates.filter(({ nameWords }) => nameWords.slice(1).some(test));
     const exactMatches = selectBy(compareWith(word, Object.is));
-    const isClose = word.length === 1 ? (nameWord: string) => nameWord.startsWith(word) : compareWith(word, isMistyped);
+    const isClose =
+      word.length === 1
+        ? (nameWord: string) => nameWord.startsWith(word)
+        : compareWith(word, (form, nameWord) => isMistyped(form, nameWord) || form === `${nameWord}e`);
     const matches = exactMatches.length > 0 || names.vocabulary.has(word) ? exactMatches : selectBy(isClose);
     if (matches.length === 0) break;
     candidates = matches;

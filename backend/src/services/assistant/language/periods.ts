@@ -61,6 +61,10 @@ function findMonthStart(today: PlainDate, monthWord: string): PlainDate {
   return today.with({ month, day: 1, year: today.year + (month < today.month ? 1 : 0) });
 }
 
+function createMonth(monthStart: PlainDate): Period {
+  return createPeriod(monthStart, { months: 1 }, `in ${capitalize(MONTH_NAMES[monthStart.month - 1]!)}`);
+}
+
 function createDayOfMonth(monthStart: PlainDate, dayWord: string): Period | undefined {
   const day = ORDINALS.indexOf(dayWord) + 1 || Number(dayWord);
   if (day < 1 || day > monthStart.daysInMonth) return undefined;
@@ -109,15 +113,8 @@ const RULES: [string, (today: PlainDate, ...groups: string[]) => Period | undefi
   [`(?:(this|next) )?(?:coming )?(${WEEKDAY_NAMES.join('|')})`, createWeekday],
   [`${DAY} (?:of )?(${MONTH})`, (today, day, month) => createDayOfMonth(findMonthStart(today, month), day)],
   [`(${MONTH}) (?:the )?${DAY}`, (today, month, day) => createDayOfMonth(findMonthStart(today, month), day)],
-  [
-    `(?:this |month of )?(${MONTH})`,
-    (today, month) =>
-      createPeriod(
-        findMonthStart(today, month),
-        { months: 1 },
-        `in ${capitalize(MONTH_NAMES[parseMonth(month)! - 1]!)}`,
-      ),
-  ],
+  [`next (${MONTH})`, (today, month) => createMonth(findMonthStart(today.add({ months: 1 }), month))],
+  [`(?:this |month of )?(${MONTH})`, (today, month) => createMonth(findMonthStart(today, month))],
   [
     'the (\\d\\d?)(?:st|nd|rd|th)(?! of)',
     (today, day) => createDayOfMonth(today.with({ day: 1 }).add({ months: Number(day) < today.day ? 1 : 0 }), day),

@@ -45,11 +45,12 @@ export function indexPlans(plans: Plan[]): IndexedPlan[] {
 }
 
 function isSameWord(word: string, titleWord: string, vocabulary: Set<string>): boolean {
+  // A typo of an ordinary word is corrected later, because "Tom’s brithday" is a day before it is a title.
+  const isMistyped = !vocabulary.has(titleWord) && isTypoOf(word, titleWord);
   const isAbbreviation =
     word.length === ABBREVIATION_LENGTH && OCCASION_WORDS.has(titleWord) && titleWord.startsWith(word);
   return (
-    word.replace(/s$/, '') === titleWord.replace(/s$/, '') ||
-    (!vocabulary.has(word) && (isTypoOf(word, titleWord) || isAbbreviation))
+    word.replace(/s$/, '') === titleWord.replace(/s$/, '') || (!vocabulary.has(word) && (isMistyped || isAbbreviation))
   );
 }
 

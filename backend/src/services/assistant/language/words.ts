@@ -26,7 +26,7 @@ const PUNCTUATION_REWRITES: [RegExp, string][] = [
 const SPELLINGS: Record<string, string> = {
   '': 'in particular|on earth|the (heck|hell)|at all|by any chance|by chance|off ?hand|for the life of me|in the world|more or less',
   dear: 'my (dear|love|friend)(?= *$)|^ *my (dear|love|friend)(?= wren)',
-  'birthday party': 'birthday do',
+  'birthday party': 'birthday do(?! (i|we|you|they)\\b)',
   whereabouts: 'where abouts',
   'tell me if': 'am i (right|correct) (in (thinking|saying)( that)?|that)|is it (true|right|correct) that',
   question: 'q',
