@@ -22,7 +22,7 @@ async function runCommand(app, name, ...args) {
 describe('keepsake content', () => {
   it('warns of low-resolution photos and of characters that cannot be printed', async () => {
     const { app, ann } = await createPremiumFamily();
-    const large = await postPhoto(app, ann, { text: 'Zoë 🎂 朱' }, { width: 2000, height: 1500 });
+    const large = await postPhoto(app, ann, { text: 'Zoë 🎂 ก' }, { width: 2000, height: 1500 });
     const small = await postPhoto(app, ann);
 
     const result = await fetchPreview(ann, {
@@ -31,7 +31,7 @@ describe('keepsake content', () => {
       mediaIds: [large.mediaId, small.mediaId],
     });
 
-    expect(result).toMatchObject({ lowResolutionPhotoIds: [small.mediaId], unprintableCharacters: ['朱'] });
+    expect(result).toMatchObject({ lowResolutionPhotoIds: [small.mediaId], unprintableCharacters: ['ก'] });
   });
 
   it('refuses a photo that was not shared with the whole family', async () => {

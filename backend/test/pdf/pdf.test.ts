@@ -26,7 +26,24 @@ const countPages = (bytes) =>
     .match(/\/Type \/Page\n/g).length;
 
 describe('font fallback', () => {
-  const samples = ['Łucja', 'Nguyễn', 'Наташа', 'Ελένη', 'Zoë🎂', '👨‍👩‍👧', '❤️', '👍🏽', '🇨🇦'];
+  const samples = [
+    'Łucja',
+    'Nguyễn',
+    'Наташа',
+    'Ελένη',
+    'Zoë🎂',
+    '👨‍👩‍👧',
+    '❤️',
+    '👍🏽',
+    '🇨🇦',
+    '奶奶',
+    '爺爺',
+    'おばあちゃん',
+    '働',
+    '할머니',
+    'جدتي',
+    'סבתא',
+  ];
 
   it.each(['heading', 'body', 'italic', 'label', 'handwriting'])('finds a glyph for names and emoji in %s', (face) => {
     const runs = samples.flatMap((word) => splitIntoRuns(normalizeText(word), face));
@@ -42,7 +59,7 @@ describe('font fallback', () => {
   });
 
   it('names the characters that no font has', () => {
-    expect(listUnprintableCharacters('Zoë 🎂 朱朱')).toEqual(['朱']);
+    expect(listUnprintableCharacters('Zoë 🎂 朱 שלום กก')).toEqual(['ก']);
   });
 });
 
@@ -62,6 +79,49 @@ describe('line breaking', () => {
 
   it('ends cut text with an ellipsis', () => {
     expect(layOutText(new PdfKitDocument(), 'one\ntwo\nthree', STYLE, 120, 2).map(readLine)).toEqual(['one', 'two…']);
+  });
+});
+
+describe('Chinese and Japanese text', () => {
+  it('breaks between characters, but never before closing punctuation', () => {
+    const text = '奶奶包饺子，全家人一起吃。'.repeat(5);
+
+    fc.assert(
+      fc.property(fc.integer({ min: 30, max: 200 }), (maxWidth) => {
+        const lines = layOutText(new PdfKitDocument(), text, STYLE, maxWidth).map(readLine);
+
+        expect(lines.join('')).toBe(text);
+        expect(lines.filter((line) => /^[，。]/.test(line))).toEqual([]);
+      }),
+      { numRuns: 10 },
+    );
+  });
+});
+
+describe('right-to-left text', () => {
+  const readPieces = (text, maxWidth = 400, maxLineCount?) =>
+    layOutText(new PdfKitDocument(), text, STYLE, maxWidth, maxLineCount).map((line) =>
+      line.runs.map((run) => run.text).filter((piece) => piece !== ' '),
+    );
+
+  it.each([
+    ['words from the right', 'אחת שתיים!', ['!', 'שתיים', 'אחת']],
+    ['numbers and Latin words from the left', 'עם New York 19', ['New', 'York', '1', '9', 'עם']],
+    ['Arabic digits from the left', 'عام ١٢', ['١', '٢', 'عام']],
+    ['brackets mirrored', 'אחת (שתיים)', ['(', 'שתיים', ')', 'אחת']],
+    ['emoji like punctuation', 'אחת 🎂 🎈', ['🎈', '🎂', 'אחת']],
+    ['a Hebrew name inside an English sentence', 'to בן דוד now', ['to', 'דוד', 'בן', 'now']],
+    ['a Persian word with its non-joiner', 'می\u200Cخواهم', ['می\u200Cخواهم']],
+  ])('draws %s', (_description, text, expectedPieces) => {
+    expect(readPieces(text)).toEqual([expectedPieces]);
+  });
+
+  it('puts the first words on the first line', () => {
+    expect(readPieces('אחת שתיים שלוש', 70)).toEqual([['שתיים', 'אחת'], ['שלוש']]);
+  });
+
+  it('puts the ellipsis of cut text on the left', () => {
+    expect(readPieces('אחת\nשתיים', 400, 1)).toEqual([['…', 'אחת']]);
   });
 });
 

@@ -173,9 +173,9 @@ describe('yearbooks', () => {
 
   it('names the characters that its PDF cannot print', async () => {
     const { app, ann } = await createPremiumFamily();
-    await postPhoto(app, ann, { text: 'Łucja and 朱' });
+    await postPhoto(app, ann, { text: 'Łucja and ก' });
 
-    expect((await ann.get(`${getPath(ann)}/print-check`)).body).toEqual({ unprintableCharacters: ['朱'] });
+    expect((await ann.get(`${getPath(ann)}/print-check`)).body).toEqual({ unprintableCharacters: ['ก'] });
   });
 
   it('makes excerpts that fit their limit and begin the text', () => {

@@ -51,7 +51,7 @@ function drawContents(canvas: Canvas, entries: { title: string; pageNumber: numb
     canvas.pdf.switchToPage(1 + Math.floor(index / CONTENTS_ROWS_PER_PAGE));
     if (index === 0) canvas.drawText('Contents', STYLES.title, { ...box, y: 2 * margin }, 1);
     const y = CONTENTS_TOP + (index % CONTENTS_ROWS_PER_PAGE) * CONTENTS_ROW_HEIGHT;
-    canvas.drawText(title, STYLES.body, { ...box, y, width: box.width - PAGE_NUMBER_WIDTH }, 1);
+    canvas.drawText(title, { ...STYLES.body, align: 'left' }, { ...box, y, width: box.width - PAGE_NUMBER_WIDTH }, 1);
     canvas.drawText(String(pageNumber), { ...STYLES.body, align: 'right' }, { ...box, y }, 1);
     canvas.fillBox({ ...box, y: y + CONTENTS_ROW_HEIGHT - 5, height: 0.5 }, COLORS.rule);
   });

@@ -12,13 +12,26 @@ const CAVEAT = resolve('@expo-google-fonts/caveat/500Medium/Caveat_500Medium.ttf
 const NOTO_SANS = resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf');
 const NOTO_EMOJI = resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf');
 
-/** Font files in order of preference. */
+function listScriptFonts(weight: '400Regular' | '600SemiBold'): string[] {
+  return [
+    resolve(`@expo-google-fonts/noto-naskh-arabic/${weight}/NotoNaskhArabic_${weight}.ttf`),
+    resolve(`@expo-google-fonts/noto-sans-hebrew/${weight}/NotoSansHebrew_${weight}.ttf`),
+    // It also has traditional characters, kana and kanji.
+    resolve(`@expo-google-fonts/noto-sans-sc/${weight}/NotoSansSC_${weight}.ttf`),
+    resolve(`@expo-google-fonts/noto-sans-kr/${weight}/NotoSansKR_${weight}.ttf`),
+  ];
+}
+
+const FALLBACK_FONTS = [NOTO_SANS, NOTO_EMOJI, ...listScriptFonts('400Regular')];
+const BOLD_FALLBACK_FONTS = [NOTO_SANS, NOTO_EMOJI, ...listScriptFonts('600SemiBold')];
+
+/** Font files in order of preference. A file is read only once a character is in none of those before it. */
 const FONT_STACKS = {
-  heading: [FRAUNCES, NOTO_SERIF_BOLD, NOTO_SANS, NOTO_EMOJI],
-  body: [NOTO_SERIF, NOTO_SANS, NOTO_EMOJI],
-  italic: [NOTO_SERIF_ITALIC, NOTO_SANS, NOTO_EMOJI],
-  label: [NUNITO, NOTO_SANS, NOTO_EMOJI],
-  handwriting: [CAVEAT, NOTO_SANS, NOTO_EMOJI],
+  heading: [FRAUNCES, NOTO_SERIF_BOLD, ...BOLD_FALLBACK_FONTS],
+  body: [NOTO_SERIF, ...FALLBACK_FONTS],
+  italic: [NOTO_SERIF_ITALIC, ...FALLBACK_FONTS],
+  label: [NUNITO, ...FALLBACK_FONTS],
+  handwriting: [CAVEAT, ...FALLBACK_FONTS],
 };
 
 export type Typeface = keyof typeof FONT_STACKS;
@@ -29,8 +42,10 @@ export interface TextRun {
 }
 
 const REPLACEMENT_RUN: TextRun = { fontPath: NOTO_SANS, text: '\uFFFD' };
-// The zero-width joiner and the tag characters stay, because emoji sequences are made with them.
-const INVISIBLE_CHARACTERS = /(?![\n\u200D\u{E0020}-\u{E007F}])[\p{Cc}\p{Cf}\p{Variation_Selector}]/gu;
+// The zero-width joiner and the tag characters stay, because emoji sequences are made with them. So does the
+// non-joiner after an Arabic letter, where Persian spells with it.
+const INVISIBLE_CHARACTERS =
+  /(?![\n\u200D\u{E0020}-\u{E007F}]|(?<=\p{Script=Arabic})\u200C)[\p{Cc}\p{Cf}\p{Variation_Selector}]/gu;
 
 const graphemeSegmenter = new Intl.Segmenter('en');
 const coverageByFont = new Map<string, Set<number>>();
@@ -80,7 +95,7 @@ export function mergeRuns(runs: TextRun[]): TextRun[] {
   return mergedRuns;
 }
 
-/** The distinct characters of `text` that no embedded font has, such as Chinese or Arabic ones. */
+/** The distinct characters of `text` that no embedded font has, such as Thai or Tamil ones. */
 export function listUnprintableCharacters(text: string): string[] {
   return [...new Set(normalizeText(text))].filter(
     (character) => character > '~' && findFont(character, 'label') === undefined,
