@@ -77,6 +77,16 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
     session.setState({ isRestored: true, account, token: account ? token : null });
   }
 
+  function listUnsentAccountChanges(): unknown[] {
+    return writeQueue.store
+      .getState()
+      .writes.filter(
+        ({ operationId, accountId, errorCode }) =>
+          operationId === 'updateAccount' && accountId === session.getState().account?.id && !errorCode,
+      )
+      .map(({ request }) => request.body);
+  }
+
   /** Keeps the drafts, because a session can also end without the user asking. */
   async function endSession(): Promise<void> {
     if (!getToken()) return;
@@ -116,8 +126,11 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
 
     async refreshAccount() {
       const token = getToken();
+      const earlierChanges = listUnsentAccountChanges();
       const account = await api.call('getAccount', {});
-      if (token === getToken()) session.setState({ account });
+      // The response can predate a preference that the user has just changed.
+      if (token === getToken())
+        session.setState({ account: Object.assign(account, ...earlierChanges, ...listUnsentAccountChanges()) });
     },
   };
 }

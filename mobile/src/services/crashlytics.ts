@@ -19,5 +19,10 @@ export function createCrashlyticsReporter(): CrashReporter {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const { getCrashlytics, recordError }: typeof Crashlytics = require('@react-native-firebase/crashlytics');
   const crashlytics = getCrashlytics();
+  // The library has just installed a handler for uncaught errors, which would send their messages.
+  const reportUncaughtError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error: unknown, isFatal) =>
+    reportUncaughtError(redactError(error instanceof Error ? error : new Error()), isFatal),
+  );
   return { recordError: (error) => recordError(crashlytics, redactError(error)) };
 }

@@ -30,7 +30,7 @@ export function PostAuthor({ personId, isOverPhoto }: { personId: string; isOver
         shortName={author && getShortName(author.name)}
         numberOfLines={1}
       />
-      <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.relation}>
+      <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {relation}
       </Text>
     </Touchable>
@@ -40,8 +40,7 @@ export function PostAuthor({ personId, isOverPhoto }: { personId: string; isOver
 const useStyles = createThemedStyles(({ colors }) => ({
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   row: { minHeight: sizes.touchTarget },
-  // The relation gives way before the name does.
-  relation: { flexShrink: 10 },
+
   pill: {
     position: 'absolute',
     top: 10,

@@ -50,6 +50,17 @@ describe('the server address', () => {
 });
 
 describe('the crash reporter', () => {
+  it('hands an uncaught error to the library without its message', () => {
+    const libraryHandler = jest.fn();
+    ErrorUtils.setGlobalHandler(libraryHandler);
+    Constants.expoConfig.extra = { hasFirebaseFiles: true };
+    createCrashlyticsReporter();
+
+    ErrorUtils.getGlobalHandler()(new RangeError('Dear diary'), true);
+
+    expect(libraryHandler).toHaveBeenCalledWith(expect.objectContaining({ message: 'RangeError' }), true);
+  });
+
   it('sends the stack without the message', () => {
     Constants.expoConfig.extra = { hasFirebaseFiles: true };
 

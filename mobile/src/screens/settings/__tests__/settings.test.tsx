@@ -12,6 +12,16 @@ describe('appearance', () => {
     expect(screen.getByText('Back')).toHaveStyle({ color: THEMES.warm.colors.primary });
   });
 
+  it('keeps a theme that waits to be sent when the account is fetched again', async () => {
+    const { runtime, services } = await renderApp({ member: await createMember('Ann'), route: 'Appearance' });
+    services.network.setOnline(false);
+    await userEvent.press(await screen.findByRole('radio', { name: 'Warm' }));
+
+    await runtime.refreshAccount();
+
+    expect(runtime.session.getState().account.theme).toBe('warm');
+  });
+
   it('saves the theme to the account', async () => {
     const ann = await createMember('Ann');
     await renderApp({ member: ann, route: 'Appearance' });
