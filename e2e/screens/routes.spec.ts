@@ -2,10 +2,43 @@ import { loadDemoRouteParams } from '../../mobile/test/demoRoutes';
 import { createEvent } from '../support/planning';
 import { buyPremium } from '../support/premium';
 import { captureEmptyRoute, captureRouteStates, listRoutes } from '../support/routeStates';
-import { findText, test } from '../support/screenshots';
+import { expect, findText, test } from '../support/screenshots';
 
 const FAMILY_SHARD_COUNT = 16;
 const EMPTY_SHARD_COUNT = 3;
+const ROUTES_WITH_EMPTY_STATE = [
+  'Biography',
+  'Calendar',
+  'Conversation',
+  'Event',
+  'FamilyTv',
+  'GiftDraw',
+  'Giving',
+  'Home',
+  'Invite',
+  'ManagedProfiles',
+  'Messages',
+  'MonthPhoto',
+  'NewOrder',
+  'Notifications',
+  'Orders',
+  'PersonCards',
+  'PersonJournals',
+  'PersonPosts',
+  'PersonProfile',
+  'Prompt',
+  'Reports',
+  'Slideshow',
+  'Stories',
+  'TimeCapsules',
+  'Tree',
+  'Trip',
+  'WishList',
+  'WishLists',
+  'Yearbook',
+  'Yearbooks',
+  'You',
+];
 
 test.describe.configure({ timeout: 600_000 });
 
@@ -14,6 +47,7 @@ function selectShard(routes, shardIndex, shardCount) {
 }
 
 async function captureRoutes(page, server, routes, prefix) {
+  expect(routes).not.toHaveLength(0);
   const getParams = await loadDemoRouteParams(await server.signInByEmail('emma@example.com'));
   for (const route of routes) {
     await test.step(route.name, () =>
@@ -22,7 +56,7 @@ async function captureRoutes(page, server, routes, prefix) {
   }
 }
 
-/** The routes that have an empty state, with parameters that lead to it in `member`'s new family. */
+/** Parameters that lead each route to its empty state in `member`'s new family. */
 async function createEmptyRouteParams(member) {
   const { api, familyPath, personId } = member;
   const trip = await api.post(`${familyPath}/trips`, {
@@ -37,41 +71,19 @@ async function createEmptyRouteParams(member) {
     endsAt: '2031-12-24T21:00:00.000Z',
   });
   const [conversation] = (await api.get(`${familyPath}/conversations`)).items;
+  // A route ignores the parameters that it does not declare.
   return {
-    ...Object.fromEntries(
-      [
-        'Home',
-        'Tree',
-        'Calendar',
-        'Stories',
-        'Messages',
-        'You',
-        'Notifications',
-        'Invite',
-        'ManagedProfiles',
-        'Giving',
-        'Orders',
-        'Reports',
-        'TimeCapsules',
-        'Yearbooks',
-        'FamilyTv',
-      ].map((name) => [name, undefined]),
-    ),
-    ...Object.fromEntries(
-      ['PersonProfile', 'PersonPosts', 'PersonCards', 'PersonJournals', 'Biography', 'WishLists'].map((name) => [
-        name,
-        { personId },
-      ]),
-    ),
-    Conversation: { conversationId: conversation.id },
-    Event: { eventId: event.id },
-    GiftDraw: { eventId: event.id },
-    MonthPhoto: { month: '2031-12' },
-    NewOrder: { product: 'photoBook' },
-    Prompt: { promptId: 'work-first-job' },
-    Slideshow: { source: 'bestLoved', secondsPerSlide: 10 },
-    Trip: { tripId: trip.id },
-    WishList: { wishListId: wishList.id },
+    personId,
+    conversationId: conversation.id,
+    eventId: event.id,
+    tripId: trip.id,
+    wishListId: wishList.id,
+    month: '2031-12',
+    year: new Date().getFullYear(),
+    product: 'photoBook',
+    promptId: 'work-first-job',
+    source: 'bestLoved',
+    secondsPerSlide: 10,
   };
 }
 
@@ -99,11 +111,12 @@ for (let shardIndex = 0; shardIndex < EMPTY_SHARD_COUNT; shardIndex++) {
   test(`empty routes ${shardIndex + 1} of ${EMPTY_SHARD_COUNT}`, async ({ server, openApp }) => {
     const member = await server.createMember('Ann Lindqvist');
     await buyPremium(server, member);
-    const paramsByRoute = await createEmptyRouteParams(member);
+    const params = await createEmptyRouteParams(member);
     const { page } = await openApp(member);
-    const routes = (await listRoutes(page, 'Appearance')).filter(({ name }) => name in paramsByRoute);
+    const routes = (await listRoutes(page, 'Appearance')).filter(({ name }) => ROUTES_WITH_EMPTY_STATE.includes(name));
+    expect(routes).toHaveLength(ROUTES_WITH_EMPTY_STATE.length);
     for (const route of selectShard(routes, shardIndex, EMPTY_SHARD_COUNT)) {
-      await captureEmptyRoute(page, route, paramsByRoute[route.name], `route-${route.name}`);
+      await captureEmptyRoute(page, route, route.name === 'Invite' ? undefined : params, `route-${route.name}`);
     }
   });
 }

@@ -60,11 +60,28 @@ async function captureIfDifferent(page, name, baseline) {
   if ((await readScreen(page)) !== baseline) await captureThemes(page, name);
 }
 
-/** Captures the route with its content, offline with and without that content, loading, and after an error. */
+/** Runs in the page. Returns false if the screen has next to nothing below the fold. */
+function scrollToEnd() {
+  const scrollView = [...document.querySelectorAll('div')].find(
+    (element) =>
+      element.checkVisibility() &&
+      getComputedStyle(element).overflowY === 'auto' &&
+      element.scrollHeight - element.clientHeight - element.scrollTop > 100,
+  );
+  if (scrollView) scrollView.scrollTop = scrollView.scrollHeight;
+  return Boolean(scrollView);
+}
+
+/** Captures the route with its content, scrolled to its end, offline with and without that content, loading, and after an error. */
 export async function captureRouteStates(page, route, params, name) {
   await openRoute(page, route, params);
   const loadedScreen = await readScreen(page);
   await captureScreen(page, name);
+  if (await page.evaluate(scrollToEnd)) {
+    await waitForQueries(page);
+    await captureThemes(page, `${name}-end`);
+    await openRoute(page, route, params);
+  }
 
   await page.context().setOffline(true);
   await captureIfDifferent(page, `${name}-offline`, loadedScreen);

@@ -36,7 +36,7 @@ export function MonthIllustration({ month }: { month: string }): ReactNode {
         />
         <Path d="M0 92Q70 52 150 82T360 62V160H0z" fill={colors[farHill]} opacity={0.55} />
         <Path d={CLOUDS_PATH} fill={colors.surface} opacity={0.9} />
-        <G transform="translate(276 76)">
+        <G transform="translate(272 68)">
           <Rect x={23} y={-12} width={5} height={12} fill={colors.accent} />
           <Rect width={34} height={32} fill={colors.surface} />
           <Path d="M-5 2 17-15 39 2z" fill={colors.accent} />

@@ -57,7 +57,7 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
       <ListRow
         title={title}
         titleContent={
-          <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="rowTitle" numberOfLines={2} ellipsizeMode="middle">
             {title}
           </Text>
         }

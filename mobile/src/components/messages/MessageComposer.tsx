@@ -156,7 +156,7 @@ const useStyles = createThemedStyles(({ colors, typography }) => ({
     paddingVertical: 10,
     borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     color: colors.text,
     backgroundColor: colors.background,
     outlineWidth: 0,

@@ -41,7 +41,13 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
           isRequired
           limit={LIMITS.titleLength}
         />
-        <FormTextField control={control} name="place" label={t('events.form.place')} limit={LIMITS.shortTextLength} />
+        <FormTextField
+          control={control}
+          name="place"
+          label={t('events.form.place')}
+          placeholder={t('events.form.placePlaceholder')}
+          limit={LIMITS.shortTextLength}
+        />
       </Card>
       <EventTimeSection control={control} />
       <EventPeopleSection control={control} />

@@ -66,10 +66,18 @@ export function TripItemFormScreen({ navigation, route }: ScreenProps<'TripItemF
           control={control}
           name="title"
           label={t(`trips.form.itemTitles.${kind}`)}
+          placeholder={t(`trips.form.itemTitlePlaceholders.${kind}`)}
           isRequired
           limit={LIMITS.titleLength}
         />
-        {kind === 'flight' && <FormTextField {...codeProps} name="flightNumber" label={t('trips.form.flightNumber')} />}
+        {kind === 'flight' && (
+          <FormTextField
+            {...codeProps}
+            name="flightNumber"
+            label={t('trips.form.flightNumber')}
+            placeholder={t('trips.form.flightNumberPlaceholder')}
+          />
+        )}
         {kind !== 'activity' && (
           <BookingPeopleField control={control} personIds={[...trip.travellerPersonIds, ...(item?.personIds ?? [])]} />
         )}
