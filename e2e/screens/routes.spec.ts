@@ -34,7 +34,6 @@ const ROUTES_WITH_EMPTY_STATE = [
   'Tree',
   'Trip',
   'WishList',
-  'WishLists',
   'Yearbook',
   'Yearbooks',
   'You',

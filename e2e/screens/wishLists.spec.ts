@@ -22,3 +22,10 @@ test('a relative’s wish list', async ({ openApp }) => {
   await findText(page, 'Already taken').waitFor();
   await captureScreen(page, 'wishLists-relative');
 });
+
+test('no wish lists', async ({ server, openApp }) => {
+  const { page } = await openApp(await server.createMember('Ann'));
+  await navigateTo(page, 'WishLists');
+  await findText(page, 'No wish list yet').waitFor();
+  await captureScreen(page, 'wishLists-empty');
+});

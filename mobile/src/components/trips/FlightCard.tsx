@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useShortNames } from '../../hooks/people/useShortNames';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useIsTextLarge } from '../../theme';
 import { formatDay, formatTime } from '../../utils/dates';
 import { getDuration, parseLocalTime } from '../../utils/itinerary';
 import { AvatarStack } from '../people/Avatar';
@@ -83,6 +83,7 @@ export function FlightCard({ flight, showsDate, onPress }: FlightCardProps): Rea
   const styles = useStyles();
   const { findPerson } = useDirectory();
   const names = useShortNames()(...flight.personIds);
+  const isTextLarge = useIsTextLarge();
   const departure = parseLocalTime(flight.localStart);
   const owners = flight.personIds.length === 1 ? t('trips.flightOf', { name: names }) : names;
   const title = showsDate ? formatDay(departure) : owners;
@@ -95,11 +96,11 @@ export function FlightCard({ flight, showsDate, onPress }: FlightCardProps): Rea
     <Touchable label={`${title}, ${route}`} onPress={onPress}>
       <Card>
         <Row>
-          {!showsDate && <AvatarStack people={flight.personIds.map(findPerson)} size={32} limit={3} />}
+          {!showsDate && !isTextLarge && <AvatarStack people={flight.personIds.map(findPerson)} size={32} limit={3} />}
           <Text variant="rowTitle" style={styles.title}>
             {title}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
             {flight.flightNumber}
           </Text>
         </Row>

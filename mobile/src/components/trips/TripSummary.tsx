@@ -14,8 +14,12 @@ import { TravellerSheet } from './TravellerSheet';
 
 type Trip = Schemas['Trip'];
 
+const MAX_COUNTED_DAYS = 90;
+const DAYS_PER_MONTH = 30.4;
+
 function formatCountdown(t: TFunction, { startDate, endDate }: Trip): string {
   const dayCount = differenceInCalendarDays(parseCalendarDate(startDate), new Date());
+  if (dayCount > MAX_COUNTED_DAYS) return t('trips.startsInMonths', { count: Math.round(dayCount / DAYS_PER_MONTH) });
   if (dayCount > 0) return t('trips.startsIn', { count: dayCount });
   return t(endDate < toCalendarDate(new Date()) ? 'trips.isOver' : 'trips.isUnderWay');
 }

@@ -41,7 +41,9 @@ export function EmptyState({
           </Text>
         ) : null}
       </Stack>
-      {action && <Button {...action} variant={isCompact ? 'secondary' : 'primary'} style={styles.action} />}
+      {action && (
+        <Button {...action} variant={isCompact ? 'secondary' : 'primary'} style={!isCompact && styles.action} />
+      )}
     </Container>
   );
 }

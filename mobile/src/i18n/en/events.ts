@@ -24,6 +24,7 @@ export const events = {
     title: 'What’s the occasion?',
     titlePlaceholder: 'Sunday lunch',
     place: 'Where',
+    placePlaceholder: 'Our house',
     notes: 'Notes for guests',
     when: 'When',
     startDate: 'Start date',

@@ -12,6 +12,7 @@ export const trips = {
   emptyMessage: 'Each traveller adds their own, and everyone sees it here.',
   startsIn_one: 'Tomorrow',
   startsIn_other: 'In {{count}} days',
+  startsInMonths: 'In {{count}} months',
   isUnderWay: 'Happening now',
   isOver: 'Past trip',
   travellersOnly: 'Travellers only',
@@ -61,7 +62,9 @@ export const trips = {
     itemsOutside_one: 'One plan falls outside these dates. It will be kept.',
     itemsOutside_other: '{{count}} plans fall outside these dates. They will be kept.',
     itemTitles: { flight: 'Airline', lodging: 'Name of the place', activity: 'What’s the plan?' },
+    itemTitlePlaceholders: { flight: 'Air Canada', lodging: 'Pine Cabin', activity: 'A walk around the lake' },
     flightNumber: 'Flight number',
+    flightNumberPlaceholder: 'AC 139',
     whose: 'Who is it for',
     airportPlaceholder: 'Its code, such as JFK',
     departure: {

@@ -96,20 +96,20 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
           {t('invites.linkHint', { days: LIMITS.inviteLifetimeDays })}
         </Text>
       </Card>
-      <QueryView isCompact query={sentInvites} skeleton={<ListSkeleton rowCount={1} />}>
-        {({ items: pendingInvites }) =>
-          pendingInvites.length > 0 && (
-            <>
-              <SectionHeading title={t('invites.pending')} />
+      {sentInvites.data?.items.length !== 0 && (
+        <>
+          <SectionHeading title={t('invites.pending')} />
+          <QueryView isCompact query={sentInvites} skeleton={<ListSkeleton rowCount={1} />}>
+            {({ items }) => (
               <ListGroup>
-                {pendingInvites.map((invite) => (
+                {items.map((invite) => (
                   <PendingInviteRow key={invite.id} invite={invite} />
                 ))}
               </ListGroup>
-            </>
-          )
-        }
-      </QueryView>
+            )}
+          </QueryView>
+        </>
+      )}
     </Screen>
   );
 }
