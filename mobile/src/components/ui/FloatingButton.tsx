@@ -33,6 +33,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xl,
     borderRadius: radii.pill,
+    // Sets it apart from a button of the same colour that scrolls beneath it.
+    borderWidth: 2,
+    borderColor: colors.surface,
     backgroundColor: colors.primary,
     boxShadow: shadows.raised,
   },

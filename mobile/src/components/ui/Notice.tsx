@@ -26,7 +26,8 @@ export function Notice({
       style={{ padding: spacing.md, borderRadius: radii.input, backgroundColor }}
     >
       <InlineIcon name={icon} size={20} color={foreground} />
-      <Text variant="note" color={foreground}>
+      {/* In the warm theme, text in the primary colour would read as an error. */}
+      <Text variant="note" color={tone === 'primary' ? 'text' : foreground}>
         {message}
       </Text>
     </Row>
