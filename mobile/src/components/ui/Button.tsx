@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: sizes.control, paddingHorizontal: spacing.xl },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.card },
-  growing: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
+  growing: { flex: 1, paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.45 },
 });

@@ -41,14 +41,14 @@ export const trips = {
 
   leave: 'Leave this trip',
   leaveShort: 'Leave',
-  takeOff: 'Take off',
-  takeOffLabel: 'Take {{name}} off this trip',
+  takeOff: 'Remove',
+  takeOffLabel: 'Remove {{name}} from this trip',
   leaveSummary: '{{name}} is not going',
   leaveTitle: 'Leave this trip?',
-  leaveManagedTitle: 'Take {{name}} off this trip?',
+  leaveManagedTitle: 'Remove {{name}} from this trip?',
   leaveMessage: 'Flights and lodging that nobody else shares are removed too. The other travellers are told.',
   leaveConfirm: 'Leave the trip',
-  leaveManagedConfirm: 'Take {{name}} off',
+  leaveManagedConfirm: 'Remove {{name}}',
   deleteTrip: 'Delete this trip',
   deleteMessage: 'Everyone’s flights, lodging and plans are deleted with it.',
   form: {

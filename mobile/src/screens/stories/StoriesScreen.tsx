@@ -36,5 +36,5 @@ export function StoriesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.page, paddingTop: spacing.page, paddingBottom: spacing.xs },
+  tabs: { paddingHorizontal: spacing.page, paddingTop: spacing.page, paddingBottom: spacing.sm },
 });

@@ -58,7 +58,7 @@ function LoadedYearbook({
           <Text variant="caption" color="textMuted" align="center">
             {t('yearbooks.editHint')}
           </Text>
-          <Row>
+          <Row align="stretch">
             <Button
               label={t('yearbooks.download')}
               icon="download"

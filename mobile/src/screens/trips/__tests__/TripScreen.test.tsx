@@ -32,7 +32,7 @@ describe('TripScreen', () => {
   it('lets a guardian take their profile off', async () => {
     const { ann, ben, listTravellerIds } = await openTrip();
 
-    for (const name of ['3 going', 'Take Rex off this trip', 'Take Rex off']) await pressButton(name);
+    for (const name of ['3 going', 'Remove Rex from this trip', 'Remove Rex']) await pressButton(name);
 
     await waitFor(async () => expect(await listTravellerIds()).toEqual([ann.personId, ben.personId]));
   });
@@ -43,7 +43,7 @@ describe('TripScreen', () => {
     await pressButton('3 going');
 
     await screen.findByRole('button', { name: 'Leave this trip' });
-    expect(screen.queryByRole('button', { name: 'Take Ann off this trip' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Remove Ann from this trip' })).toBeNull();
   });
 
   it('closes a travellers-only trip after leaving it', async () => {
