@@ -27,7 +27,7 @@ test('leaving a trip', async ({ openApp }) => {
   await tapButton(page, 'Close');
   await tapButton(page, '6 going');
   await captureScreen(page, 'trips-travellers');
-  await tapButton(page, /^Take Lily/);
+  await tapButton(page, /^Remove Lily/);
   await captureScreen(page, 'trips-leave');
 });
 
