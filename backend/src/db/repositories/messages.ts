@@ -2,7 +2,7 @@ import { IS_MESSAGE_CONTENT_VISIBLE, IS_MESSAGE_VISIBLE } from '../access/messag
 import type { Database } from '../database.js';
 import { isAfterCursor, isBeforeCursor, type PageParameters } from '../pagination.js';
 
-export interface MessageRow {
+export interface NewMessage {
   id: string;
   conversationId: string;
   authorId: string;
@@ -15,11 +15,16 @@ export interface MessageRow {
   sentAt: string;
 }
 
+export interface MessageRow extends NewMessage {
+  mediaId: string | null;
+}
+
 type MessagePageParameters = PageParameters & { viewerId: string; conversationId: string };
 
 const SELECT_MESSAGES = `SELECT id, conversation_id AS conversationId, author_id AS authorId,
     author_person_id AS authorPersonId, is_assistant AS isAssistant, client_id AS clientId, text, link,
-    sent_at AS sentAt
+    sent_at AS sentAt,
+    (SELECT media_id FROM media_attachments WHERE resource_type = 'message' AND resource_id = messages.id) AS mediaId
   FROM messages`;
 
 const SELECT_THREAD = `${SELECT_MESSAGES} WHERE conversation_id = :conversationId AND ${IS_MESSAGE_CONTENT_VISIBLE}`;
@@ -66,7 +71,7 @@ export function findLatestSentAt(database: Database, conversationId: string): st
   )[0];
 }
 
-export function insertMessage(database: Database, message: MessageRow, sources: string | null = null): void {
+export function insertMessage(database: Database, message: NewMessage, sources: string | null = null): void {
   database.run(
     `INSERT INTO messages (id, conversation_id, author_id, author_person_id, is_assistant, client_id, text, link,
        sources, sent_at)

@@ -24,12 +24,12 @@ import type {
 } from '../../schemas/messages.js';
 import { requireMember } from '../families/members.js';
 import { markMergedRead } from '../notifications/notify.js';
-import { presentMessages } from './presentMessage.js';
+import { presentMessage } from './presentMessage.js';
 import { listConnectedViewerIds, requireConversation } from './readers.js';
 
 function loadLastMessages(context: Context, rows: ConversationSummaryRow[]): Message[] {
   const messageIds = rows.flatMap((row) => row.lastMessageId ?? []);
-  return presentMessages(context, listMessagesByIds(context.database, messageIds));
+  return listMessagesByIds(context.database, messageIds).map((row) => presentMessage(context, row));
 }
 
 function presentConversation(row: ConversationSummaryRow, lastMessages: Message[]): Conversation {

@@ -16,19 +16,19 @@ import {
   insertMessage,
   listMessagesAfterCursor,
   listMessagesBeforeCursor,
-  type MessageRow,
+  type NewMessage,
 } from '../../db/repositories/messages.js';
 import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import type { Message, MessageInput, MessageLink, MessageReference } from '../../schemas/messages.js';
 import { requireMember } from '../families/members.js';
-import { attachMedia, loadMedia, presentMedia } from '../media/attachments.js';
+import { attachMedia } from '../media/attachments.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { isConversationClosed } from './conversations.js';
 import { assistantAsked, messageSent } from './events.js';
-import { presentMessage, presentMessages } from './presentMessage.js';
+import { presentMessage } from './presentMessage.js';
 import { listConnectedViewerIds, requireConversation } from './readers.js';
 
-type MessageContent = Omit<MessageRow, 'id' | 'conversationId' | 'sentAt'>;
+type MessageContent = Omit<NewMessage, 'id' | 'conversationId' | 'sentAt'>;
 
 const ASSISTANT_MENTION = /^@\s?wren(?![\p{L}\p{N}])[\s,:]*/iu;
 
@@ -44,22 +44,18 @@ function publishMessage(
   const latestSentAt = findLatestSentAt(database, conversation.id) ?? now;
   // Clients catch up by time, so a clock that steps back must not place a message before an earlier one.
   const sentAt = latestSentAt > now ? latestSentAt : now;
-  const row: MessageRow = { ...content, id: randomUUID(), conversationId: conversation.id, sentAt };
+  const row: NewMessage = { ...content, id: randomUUID(), conversationId: conversation.id, sentAt };
   insertMessage(database, row, sources?.length ? JSON.stringify(sources) : null);
 
   const resource = { type: 'message', id: row.id } as const;
-  const media = mediaId
-    ? attachMedia(context, {
-        userId: row.authorId,
-        resource,
-        mediaIds: [mediaId],
-        allowedKinds: ['photo', 'video', 'audio'],
-      })
-    : [];
-  const message = presentMessage(
-    row,
-    media.map((mediaRow) => presentMedia(context, mediaRow)),
-  );
+  if (mediaId)
+    attachMedia(context, {
+      userId: row.authorId,
+      resource,
+      mediaIds: [mediaId],
+      allowedKinds: ['photo', 'video', 'audio'],
+    });
+  const message = presentMessage(context, { ...row, mediaId: mediaId ?? null });
   const viewerIds = listConnectedViewerIds(context, conversation, resource);
   database.afterCommit(() => context.realtime.emitToUsers(viewerIds, 'message:new', message));
   return message;
@@ -76,7 +72,7 @@ export function listMessages(
   const listRows = order === 'newestFirst' ? listMessagesBeforeCursor : listMessagesAfterCursor;
   const rows = listRows(context.database, { viewerId: userId, conversationId, ...toPageParameters(request, order) });
   const page = toPage(rows, request, (row) => row.sentAt);
-  return { ...page, items: presentMessages(context, page.items) };
+  return { ...page, items: page.items.map((row) => presentMessage(context, row)) };
 }
 
 export function sendMessage(context: Context, userId: string, conversationId: string, input: MessageInput): Message {
@@ -85,9 +81,7 @@ export function sendMessage(context: Context, userId: string, conversationId: st
   return database.transaction(() => {
     const conversation = requireConversation(context, userId, conversationId);
     const earlierRow = clientId === null ? undefined : findMessageByClientId(database, { authorId: userId, clientId });
-    if (earlierRow?.conversationId === conversationId) {
-      return presentMessage(earlierRow, loadMedia(context, { type: 'message', id: earlierRow.id }));
-    }
+    if (earlierRow?.conversationId === conversationId) return presentMessage(context, earlierRow);
     if (earlierRow) throw createInvalidInputError(`clientId "${clientId}" was used in another conversation.`);
     if (text === '' && !mediaId) throw createInvalidInputError('A message needs text or a mediaId.');
     if (isConversationClosed(context, conversation)) {

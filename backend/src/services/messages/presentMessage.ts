@@ -1,10 +1,8 @@
 import type { Context } from '../../context.js';
 import type { MessageRow } from '../../db/repositories/messages.js';
-import type { Media } from '../../schemas/media.js';
 import type { Message } from '../../schemas/messages.js';
-import { loadMediaByResource } from '../media/attachments.js';
 
-export function presentMessage(row: MessageRow, media: Media[] = []): Message {
+export function presentMessage({ mediaCache }: Context, row: MessageRow): Message {
   return {
     id: row.id,
     conversationId: row.conversationId,
@@ -12,17 +10,8 @@ export function presentMessage(row: MessageRow, media: Media[] = []): Message {
     senderPersonId: row.authorPersonId,
     clientId: row.clientId,
     text: row.text,
-    media: media[0] ?? null,
+    media: row.mediaId === null ? null : mediaCache.getMedia(row.mediaId),
     link: row.link === null ? null : JSON.parse(row.link),
     sentAt: row.sentAt,
   };
-}
-
-export function presentMessages(context: Context, rows: MessageRow[]): Message[] {
-  const mediaByMessage = loadMediaByResource(
-    context,
-    'message',
-    rows.map((row) => row.id),
-  );
-  return rows.map((row) => presentMessage(row, mediaByMessage.get(row.id)));
 }
