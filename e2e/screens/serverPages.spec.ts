@@ -1,14 +1,13 @@
-import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
 import { captureScreen, expect, tapButton, test } from '../support/screenshots';
-
-const JSZip = createRequire(join(__dirname, '../../backend/package.json'))('jszip');
 
 async function readMailLink(server, email) {
   return (await server.findLastMail(email)).text.match(/http\S+/)[0];
 }
 
-/** The member's archive, as its ZIP file's entries. */
+/** The member's archive, as the bytes of its ZIP file. */
 async function downloadArchive(server, { api, token }, email) {
   const { archive } = await api.post('/api/archive');
   await expect.poll(async () => (await api.get('/api/archive')).archive.status, { timeout: 90_000 }).toBe('ready');
@@ -17,7 +16,7 @@ async function downloadArchive(server, { api, token }, email) {
   await api.post('/api/account/identity-confirmations', { code });
   const headers = { authorization: `Bearer ${token}` };
   const response = await fetch(`${server.url}/api/archives/${archive.id}/parts/1`, { headers });
-  return JSZip.loadAsync(await response.arrayBuffer());
+  return Buffer.from(await response.arrayBuffer());
 }
 
 test('link and legal pages', async ({ server, openApp }) => {
@@ -70,15 +69,13 @@ test('objecting to a report of death', async ({ server, openApp }) => {
   await captureScreen(page, 'web-objection-done');
 });
 
-test('archive index', async ({ server, openApp }) => {
+test('archive index', async ({ server, openApp }, testInfo) => {
   const { page } = await openApp();
   const email = 'helen@example.com';
-  const files = await downloadArchive(server, await server.signInByEmail(email), email);
-  await page.route(`${server.url}/archive/**`, async (route) => {
-    const path = decodeURIComponent(new URL(route.request().url()).pathname.replace('/archive/', ''));
-    await route.fulfill({ body: await files.file(path)?.async('nodebuffer') });
-  });
-  await page.goto(`${server.url}/archive/index.html`);
+  const zipPath = testInfo.outputPath('archive.zip');
+  writeFileSync(zipPath, await downloadArchive(server, await server.signInByEmail(email), email));
+  execFileSync('unzip', ['-q', zipPath, '-d', testInfo.outputPath('archive')]);
+  await page.goto(pathToFileURL(testInfo.outputPath('archive', 'index.html')).href);
   await captureScreen(page, 'web-archive');
   await page.getByRole('link', { name: /^Posts/ }).click();
   await captureScreen(page, 'web-archive-posts');

@@ -1,5 +1,6 @@
 import type { ArchiveSectionName } from '../db/repositories/archiveSections.js';
 import type { ArchiveEntry, ArchiveFile, SectionContents } from '../services/archives/contents.js';
+import { createInstantFormat, formatDetails } from './archiveDetails.js';
 import { html, type Html } from './html.js';
 
 const SECTION_TITLES: Record<ArchiveSectionName, string> = {
@@ -64,14 +65,10 @@ function renderJournalBody(bodyHtml: string, files: ArchiveFile[]): Html {
 }
 
 function renderEntry({ record, files }: ArchiveEntry, dateFormat: Intl.DateTimeFormat): string {
-  const { id, title, date, text, html: bodyHtml, ...fields } = record;
-  const details = Object.entries(fields)
-    .filter(([name, value]) => value && !name.endsWith('Id'))
-    .map(([name, value]) => `${name.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)}: ${value}`);
-  if (date) details.unshift(dateFormat.format(new Date(date)));
+  const { title, text, html: bodyHtml } = record;
   return html`<article>
     ${title && html`<h3>${title}</h3>`}
-    <p class="details">${details.join(' · ')}</p>
+    <p class="details">${formatDetails(record, dateFormat)}</p>
     ${text && html`<p class="text">${text}</p>`}
     ${bodyHtml ? renderJournalBody(String(bodyHtml), files) : files.map(renderFile)}
   </article>`.markup;
@@ -83,7 +80,7 @@ export async function* renderArchivePage(
   timeZone: string,
   partCount: number,
 ): AsyncIterable<string> {
-  const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeStyle: 'short', timeZone });
+  const dateFormat = createInstantFormat(timeZone);
   yield `<!doctype html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
     <title>Your Linden archive</title><style>${STYLE}</style><main>
     <header><h1>Your Linden archive</h1><p>Everything you created, to keep. This page works without the internet.</p></header>`;

@@ -30,7 +30,7 @@ export function PostAuthor({ personId, isOverPhoto }: { personId: string; isOver
         shortName={author && getShortName(author.name)}
         numberOfLines={1}
       />
-      <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.relation}>
         {relation}
       </Text>
     </Touchable>
@@ -40,7 +40,8 @@ export function PostAuthor({ personId, isOverPhoto }: { personId: string; isOver
 const useStyles = createThemedStyles(({ colors }) => ({
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   row: { minHeight: sizes.touchTarget },
-
+  // A long name gives way first.
+  relation: { flexShrink: 0, maxWidth: 130 },
   pill: {
     position: 'absolute',
     top: 10,
