@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createMember, renderApp } from '../../../test/renderApp';
 
 const ROW_PATTERN = /^Row \d+$/;
@@ -66,7 +66,10 @@ async function renderLongThread() {
   const ann = await createMember('Ann');
   const conversationId = (await ann.api.get(`${ann.familyPath}/conversations`)).data.items[0].id;
   await ann.api.post(`/api/conversations/${conversationId}/messages`, { text: 'Row 0' });
-  const { runtime } = await renderApp({ member: ann, route: 'Conversation', params: { conversationId } });
+  const { runtime, navigationRef } = await renderApp({ member: ann });
+  // An open thread reloads when the socket connects, which would replace the copies.
+  await waitFor(() => expect(runtime.socket.connected).toBe(true));
+  act(() => navigationRef.navigate('Conversation', { conversationId }));
   await loadCopies(runtime, 'listMessages', 5000);
   return runtime;
 }
