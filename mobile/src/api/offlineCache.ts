@@ -28,9 +28,14 @@ function limitPages(data: unknown): unknown {
   return { pages: pages.slice(0, PERSISTED_PAGE_COUNT), pageParams: pageParams.slice(0, PERSISTED_PAGE_COUNT) };
 }
 
+/** The newest queries are kept, after the people, without whom the others have no names. */
+function getRetentionRank({ queryKey, state }: Pick<Query, 'queryKey' | 'state'>): number {
+  return queryKey[0] === 'listPeople' ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
+}
+
 function serializeBoundedCache(client: PersistedClient): string {
   const queries = [...client.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .sort((first, second) => getRetentionRank(second) - getRetentionRank(first))
     .slice(0, PERSISTED_QUERY_COUNT)
     .map((query) => ({
       ...query,

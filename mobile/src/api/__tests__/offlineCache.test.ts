@@ -44,6 +44,20 @@ describe('the offline cache', () => {
     expect(setItem.mock.calls).toEqual([['queryCache', expect.not.stringContaining('getTree')]]);
   });
 
+  it('keeps the people when newer queries fill it', async () => {
+    const storage = createFakeServices().cacheStorage;
+    const { queryClient, cacheQuery } = await startCache(storage);
+    await cacheQuery(['listPeople'], { items: [] });
+    queryClient.setQueryData(['listPeople'], { items: [] }, { updatedAt: 1 });
+
+    for (let index = 0; index < 70; index++) await cacheQuery(['getPost', index], {});
+    await cacheQuery(['getEvent'], {});
+    queryClient.setQueryData(['getEvent'], {}, { updatedAt: Date.now() + 1000 });
+    await waitFor(async () => expect(await storage.getItem('queryCache')).toContain('getEvent'));
+
+    expect(await storage.getItem('queryCache')).toContain('listPeople');
+  });
+
   it('erases the tree when it stops', async () => {
     const { storage, stopCache } = await storeLargeTree();
 

@@ -1,7 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { createDirectoryQuery } from '../../api/directoryQuery';
 import type { Schemas } from '../../api/types';
 import { shortenName } from '../../utils/text';
-import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import type { ApiQuery } from '../useApiQuery';
+import { useRuntime } from '../useRuntime';
 import { useAccount, useMembership } from '../useSession';
 
 type Person = Schemas['Person'];
@@ -20,16 +23,9 @@ export interface Directory {
   getShortName(name: string): string;
 }
 
-const DIRECTORY_STALE_TIME_MS = 60_000;
-
 /** For the loading, offline and error states of a screen whose content is the directory. */
 export function useDirectoryQuery(): ApiQuery<'listPeople'> {
-  const { familyId } = useMembership();
-  return useApiQuery(
-    'listPeople',
-    { path: { familyId } },
-    { isAvailableOffline: true, staleTime: DIRECTORY_STALE_TIME_MS },
-  );
+  return useQuery(createDirectoryQuery(useRuntime().api, useMembership().familyId));
 }
 
 /** The current family's people. Content carries person ids, and this turns them into names and faces. */

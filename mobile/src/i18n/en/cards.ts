@@ -84,6 +84,7 @@ export const cards = {
   readThanks: 'Thank-you note',
   thanksFrom: '{{name}} says thanks',
 
+  birthdayCards: 'Birthday cards',
   personCards: '{{name}}’s cards',
   turning: 'Turning {{age}}',
   openForSigning: 'Open for signing',

@@ -29,6 +29,7 @@ export const posts = {
   onThisDay: 'On this day',
   yearsAgo_one: 'A year ago',
   yearsAgo_other: '{{count}} years ago',
+  posts: 'Posts',
   personPosts: '{{name}}’s posts',
   ownPosts: 'Your posts',
   noOwnPostsMessage: 'The photos and news that you share are kept here.',

@@ -51,7 +51,7 @@ export function PersonCardsScreen({ route, navigation }: ScreenProps<'PersonCard
   }
 
   return (
-    <Screen title={t('cards.personCards', { name })} layout="fixed">
+    <Screen title={cards.data ? t('cards.personCards', { name }) : t('cards.birthdayCards')} layout="fixed">
       <PagedList
         query={cards}
         items={cards.data}

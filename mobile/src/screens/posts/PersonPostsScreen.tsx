@@ -13,8 +13,9 @@ export function PersonPostsScreen({ route, navigation }: ScreenProps<'PersonPost
   const name = useShortNames()(personId);
   const isOwn = useMembership().personId === personId;
   const feed = useFeed('all', personId);
+  const namedTitle = feed.data ? t('posts.personPosts', { name }) : t('posts.posts');
   return (
-    <Screen title={isOwn ? t('posts.ownPosts') : t('posts.personPosts', { name })} layout="fixed">
+    <Screen title={isOwn ? t('posts.ownPosts') : namedTitle} layout="fixed">
       <PagedList
         query={feed}
         items={feed.data}
