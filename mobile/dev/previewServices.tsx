@@ -35,6 +35,7 @@ async function createPreviewFiles(): Promise<FileService> {
       if (!file) throw new Error(`File "${id}" is not stored.`);
       return new Uint8Array(await file.blob.slice(offset, offset + length).arrayBuffer());
     },
+    findCameraOutput: async () => undefined,
     listIds: async () => [...files.keys()],
     async remove(id) {
       files.delete(id);
@@ -89,7 +90,8 @@ export async function createPreviewServices(): Promise<PlatformServices> {
     sharing: {
       shareText: (text) => navigator.clipboard.writeText(text),
       shareDownload: downloadFile,
-      saveToLibrary: (download) => downloadFile(download).then(() => true),
+      saveToLibrary: (source) =>
+        downloadFile('uri' in source ? { url: source.uri, fileName: 'capture' } : source).then(() => true),
     },
     system: {
       openSettings: async () => console.info('A phone would open the system settings.'),

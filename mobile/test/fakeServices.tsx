@@ -46,6 +46,7 @@ export function createFakeServices() {
       },
       getUri: (id) => `file:///stored/${id}`,
       readChunk: async (id, offset, length) => Uint8Array.from(fileBytes.get(id).subarray(offset, offset + length)),
+      findCameraOutput: jest.fn(async () => undefined),
       listIds: async () => [...fileBytes.keys()].filter((key) => !key.startsWith('file:')),
       remove: async (id) => void fileBytes.delete(id),
     },

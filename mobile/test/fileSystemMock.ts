@@ -1,5 +1,6 @@
 // An in-memory expo-file-system, with the parts that the device services use.
 export const fileContents = new Map();
+export const modificationTimes = new Map();
 
 const joinUri = (parts) => parts.map((part) => part.uri ?? part).join('/');
 
@@ -37,6 +38,9 @@ export class File {
   }
   get size() {
     return fileContents.get(this.uri).length;
+  }
+  get lastModified() {
+    return modificationTimes.get(this.uri) ?? null;
   }
   async text() {
     return fileContents.get(this.uri);

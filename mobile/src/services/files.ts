@@ -2,6 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileService } from './types';
 
+// expo-image-picker has the camera write here. Its `getPendingResultAsync` is no substitute: the launch that it needs
+// is saved only in the activity's `onDestroy`, which a killed process never runs.
+const PICKER_DIRECTORY_NAME = 'ImagePicker';
+
 export function createFileService(): FileService {
   const directory = new Directory(Paths.document, 'outgoing');
   directory.create({ idempotent: true });
@@ -25,6 +29,13 @@ export function createFileService(): FileService {
       } finally {
         handle.close();
       }
+    },
+    async findCameraOutput(launchedAtMs) {
+      const pickerDirectory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
+      const entries = pickerDirectory.exists ? pickerDirectory.list() : [];
+      // The file is created empty before the camera opens, and stays so if the user cancels.
+      const isOutput = (file: File): boolean => file.size > 0 && (file.lastModified ?? 0) >= launchedAtMs;
+      return entries.find((entry) => entry instanceof File && isOutput(entry))?.uri;
     },
     listIds: async () => directory.list().map((file) => file.name),
     async remove(id) {

@@ -27,9 +27,9 @@ export function createSharingService(): SharingService {
   return {
     shareText: async (message) => void (await Share.share({ message })),
     shareDownload: async (download) => Sharing.shareAsync((await downloadFile(download)).uri),
-    async saveToLibrary(download) {
+    async saveToLibrary(source) {
       const { granted } = await MediaLibrary.requestPermissionsAsync(true, []);
-      if (granted) await MediaLibrary.Asset.create((await downloadFile(download)).uri);
+      if (granted) await MediaLibrary.Asset.create(('uri' in source ? source : await downloadFile(source)).uri);
       return granted;
     },
   };

@@ -14,6 +14,8 @@ export interface FileService {
   getUri(id: string): string;
   /** The returned array owns its whole buffer. */
   readChunk(id: string, offset: number, length: number): Promise<Uint8Array>;
+  /** The URI of a file that the system camera has written since `launchedAtMs` and that the picker never returned. */
+  findCameraOutput(launchedAtMs: number): Promise<string | undefined>;
   listIds(): Promise<string[]>;
   remove(id: string): Promise<void>;
 }
@@ -34,7 +36,7 @@ export interface SharingService {
   /** Downloads a file and opens the system's share sheet for it. */
   shareDownload(download: Download): Promise<void>;
   /** Resolves to false when access to the photo library is denied. */
-  saveToLibrary(download: Download): Promise<boolean>;
+  saveToLibrary(source: Download | { uri: string }): Promise<boolean>;
 }
 
 export interface SystemService {

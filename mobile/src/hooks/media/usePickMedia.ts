@@ -4,6 +4,7 @@ import { LIMITS } from '../../api/limits.generated';
 import type { LocalFile } from '../../api/upload';
 import { useFeedback } from '../../components/ui';
 import { useServices } from '../useRuntime';
+import { useCameraLaunch } from './useCaptureRecovery';
 import { useExplainDeniedAccess } from './useExplainDeniedAccess';
 import { useImportVideo } from './useImportVideo';
 
@@ -40,6 +41,7 @@ export function usePickMedia(): (options: PickOptions) => Promise<LocalFile[]> {
   const { showToast } = useFeedback();
   const explainDeniedAccess = useExplainDeniedAccess();
   const importVideo = useImportVideo();
+  const cameraLaunch = useCameraLaunch();
 
   async function importAsset({ uri, type, width, height, duration }: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
     if (type === 'video') return importVideo(uri, { width, height, durationSec: (duration ?? 0) / 1000 });
@@ -57,15 +59,20 @@ export function usePickMedia(): (options: PickOptions) => Promise<LocalFile[]> {
 
   return async (options) => {
     // The library opens in the system's own picker, which needs no permission.
-    if (options.source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-      await explainDeniedAccess('camera');
-      return [];
+    if (options.source === 'camera') {
+      if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+        await explainDeniedAccess('camera');
+        return [];
+      }
+      cameraLaunch.update({ kind: options.kinds.includes('photo') ? 'photo' : 'video', launchedAtMs: Date.now() });
     }
     try {
       return await importAssets(await launchPicker(options), options.limit ?? 1);
     } catch {
       showToast(t('media.pickFailed'));
       return [];
+    } finally {
+      cameraLaunch.clear();
     }
   };
 }

@@ -50,6 +50,18 @@ export const media = {
       message: 'Allow Linden to add photos in your phone’s settings, then try again.',
     },
   },
+  recovered: {
+    photo: {
+      title: 'Your photo is safe',
+      message: 'Your phone closed Linden while the camera was open. Save the photo, then add it from your photos.',
+      delete: 'Delete the photo',
+    },
+    video: {
+      title: 'Your video is safe',
+      message: 'Your phone closed Linden while the camera was open. Save the video, then add it from your photos.',
+      delete: 'Delete the video',
+    },
+  },
   viewPhoto: 'View the photo',
   errors: {
     FILE_TOO_LARGE: `That file is too big. The limit is ${LIMITS.uploadBytes / 1024 ** 2} MB.`,

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../api/types';
+import { RecoveredCaptureSheet } from '../../components/media/RecoveredCaptureSheet';
 import { MediaViewerScreen } from '../../screens/media/MediaViewerScreen';
 import type { FeatureModule } from '../feature';
 
@@ -8,4 +9,5 @@ export type MediaRoutes = {
 
 export const mediaFeature: FeatureModule<MediaRoutes> = {
   screens: { MediaViewer: MediaViewerScreen },
+  Effects: RecoveredCaptureSheet,
 };

@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import * as MediaLibrary from 'expo-media-library';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
-import { fileContents } from '../../../test/fileSystemMock';
+import { fileContents, modificationTimes } from '../../../test/fileSystemMock';
 import { createFileService } from '../files';
 import { createSharingService } from '../sharing';
 import { createCacheStorage, createSecureStorage } from '../storage';
@@ -83,6 +85,39 @@ describe('the file service', () => {
   });
 });
 
+describe('the camera’s output', () => {
+  const LAUNCHED_AT_MS = 5000;
+
+  /** Writes where the installed expo-image-picker has the camera write. */
+  function writeCameraFile(content, modifiedAtMs) {
+    const packageDirectory = dirname(require.resolve('expo-image-picker/package.json'));
+    const constantsPath = join(
+      packageDirectory,
+      'android/src/main/java/expo/modules/imagepicker/ImagePickerConstants.kt',
+    );
+    const [, directoryName] = /CACHE_DIR_NAME = "(\w+)"/.exec(readFileSync(constantsPath, 'utf8'));
+    const uri = `file:///cache/${directoryName}/photo.jpg`;
+    fileContents.set(uri, content);
+    modificationTimes.set(uri, modifiedAtMs);
+    return uri;
+  }
+
+  it('is a file that was written after the launch', async () => {
+    const uri = writeCameraFile('photo', LAUNCHED_AT_MS + 1);
+
+    expect(await createFileService().findCameraOutput(LAUNCHED_AT_MS)).toBe(uri);
+  });
+
+  it.each([
+    ['an empty file', '', LAUNCHED_AT_MS + 1],
+    ['an earlier file', 'photo', LAUNCHED_AT_MS - 1],
+  ])('is not %s', async (_description, content, modifiedAtMs) => {
+    writeCameraFile(content, modifiedAtMs);
+
+    expect(await createFileService().findCameraOutput(LAUNCHED_AT_MS)).toBeUndefined();
+  });
+});
+
 describe('the sharing service', () => {
   const download = { url: 'https://linden.example/file', fileName: '../Tax 2026/will.pdf' };
 
@@ -107,6 +142,14 @@ describe('the sharing service', () => {
     createSharingService();
 
     expect(fileContents.size).toBe(0);
+  });
+
+  it('saves a local file to the library without a download', async () => {
+    MediaLibrary.requestPermissionsAsync.mockResolvedValue({ granted: true });
+
+    await createSharingService().saveToLibrary({ uri: 'file:///document/photo.jpg' });
+
+    expect(MediaLibrary.Asset.create).toHaveBeenCalledWith('file:///document/photo.jpg');
   });
 
   it.each([true, false])('saves to the library only when write access is granted: %s', async (granted) => {

@@ -1,0 +1,64 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../components/ui';
+import { useDraft, type Draft } from '../useDraft';
+import { useServices } from '../useRuntime';
+import { useExplainDeniedAccess } from './useExplainDeniedAccess';
+
+type CaptureKind = 'photo' | 'video';
+
+interface RecoveredCapture {
+  fileId: string;
+  kind: CaptureKind;
+}
+
+interface CaptureRecovery {
+  /** The oldest capture that the user has neither saved nor deleted. */
+  capture: RecoveredCapture | undefined;
+  save(capture: RecoveredCapture): void;
+  isSaving: boolean;
+  remove(capture: RecoveredCapture): Promise<void>;
+}
+
+/** Saved for as long as the system camera is open. If it is still there at startup, the app was killed meanwhile. */
+export function useCameraLaunch(): Draft<{ kind: CaptureKind; launchedAtMs: number }> {
+  return useDraft('cameraLaunch', { kind: 'photo' as CaptureKind, launchedAtMs: 0 });
+}
+
+/** On mounting, recovers what the system camera captured after Android had killed the app. */
+export function useCaptureRecovery(): CaptureRecovery {
+  const { t } = useTranslation();
+  const { files, sharing, crashReporter } = useServices();
+  const { showToast, showError } = useFeedback();
+  const explainDeniedAccess = useExplainDeniedAccess();
+  const cameraLaunch = useCameraLaunch();
+  const recovered = useDraft('recoveredCaptures', { captures: [] as RecoveredCapture[] });
+  const { captures } = recovered.value;
+
+  const recoverCapture = useEffectEvent(async () => {
+    if (!cameraLaunch.isSaved) return;
+    const { kind, launchedAtMs } = cameraLaunch.value;
+    const uri = await files.findCameraOutput(launchedAtMs);
+    if (uri) recovered.update({ captures: [...captures, { fileId: (await files.importFile(uri)).id, kind }] });
+    cameraLaunch.clear();
+  });
+  useEffect(() => void recoverCapture().catch(crashReporter.recordError), [crashReporter]);
+
+  function remove({ fileId }: RecoveredCapture): Promise<void> {
+    recovered.update({ captures: captures.filter((capture) => capture.fileId !== fileId) });
+    return files.remove(fileId);
+  }
+
+  const saving = useMutation({
+    mutationFn: ({ fileId }: RecoveredCapture) => sharing.saveToLibrary({ uri: files.getUri(fileId) }),
+    async onSuccess(isSaved, capture) {
+      if (!isSaved) return void explainDeniedAccess('library');
+      await remove(capture);
+      showToast(t('media.saved'));
+    },
+    onError: showError,
+  });
+
+  return { capture: captures[0], save: saving.mutate, isSaving: saving.isPending, remove };
+}
