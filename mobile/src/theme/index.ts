@@ -28,6 +28,14 @@ export function useIsTextLarge(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }
 
+const TALL_SCREEN_HEIGHT = 700;
+
+/** True on a small phone or with large text, where decoration should give its height to the content. */
+export function useIsScreenShort(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < TALL_SCREEN_HEIGHT;
+}
+
 /** Returns a hook that gives the current theme's styles. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,

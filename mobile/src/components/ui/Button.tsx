@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { sizes, spacing, useIsTextLarge, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,7 +27,7 @@ interface ButtonProps {
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Shares a row's width with its siblings. */
+  /** Shares a `ButtonRow`'s width with its siblings. */
   grow?: boolean;
   /** For a label that is unclear without its surroundings, such as "Claim". */
   accessibilityLabel?: string;
@@ -61,7 +62,7 @@ export function Button(props: ButtonProps): ReactNode {
         styles.button,
         styles[size],
         { backgroundColor: colors[background], borderColor: colors[border] },
-        grow && styles.growing,
+        grow && (isTextLarge ? styles.growingFromLabel : styles.growing),
         isDisabled && !isFilled && styles.disabled,
         style,
       ]}
@@ -78,6 +79,15 @@ export function Button(props: ButtonProps): ReactNode {
   );
 }
 
+/** Buttons with `grow`, side by side. With large text they wrap, so that each label keeps to one line. */
+export function ButtonRow({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }): ReactNode {
+  return (
+    <Row align="stretch" wrap={useIsTextLarge()} style={style}>
+      {children}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
@@ -87,10 +97,11 @@ const styles = StyleSheet.create({
     // A pill on one line, and a rounded rectangle on several.
     borderRadius: sizes.control / 2,
     borderWidth: 1,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   regular: { minHeight: sizes.control, paddingHorizontal: spacing.xl },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.card },
   growing: { flex: 1, paddingHorizontal: spacing.sm },
+  growingFromLabel: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.lg },
   disabled: { opacity: 0.45 },
 });

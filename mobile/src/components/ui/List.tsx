@@ -46,7 +46,11 @@ function RowContent({ title, titleContent, subtitle, icon, tone, leading }: RowC
   const isTextLarge = useIsTextLarge();
   return (
     <>
-      {leading ?? (icon && !isTextLarge && <IconTile name={icon} tone={tone} />)}
+      {leading ? (
+        <View style={isTextLarge && styles.topLeading}>{leading}</View>
+      ) : (
+        icon && !isTextLarge && <IconTile name={icon} tone={tone} />
+      )}
       <Stack gap="none" style={isTextLarge ? styles.wrappingText : styles.text}>
         {titleContent ?? (
           <Text variant="rowTitle" color={tone === 'danger' ? 'danger' : 'text'}>
@@ -148,7 +152,9 @@ export function SwitchRow({
       >
         <RowContent {...content} />
         <View style={[styles.track, value && styles.enabledTrack]}>
-          <View style={styles.thumb}>{value && <Icon name="check" size={14} color="primary" />}</View>
+          <View style={[styles.thumb, value && styles.enabledThumb]}>
+            {value && <Icon name="check" size={14} color="primary" />}
+          </View>
         </View>
       </Touchable>
     </Row>
@@ -170,6 +176,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   // With large text, a wide tag or button moves below the text.
   wrappingRow: { flexBasis: '75%', flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: spacing.xs },
+  topLeading: { alignSelf: 'flex-start' },
   text: { flex: 1 },
   wrappingText: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
   inlineAction: { maxWidth: '45%' },
@@ -185,14 +192,30 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   checkbox: { borderRadius: 7 },
   selectedMark: { borderColor: colors.primary, backgroundColor: colors.primary },
-  track: { width: 52, padding: 3, borderRadius: radii.pill, backgroundColor: colors.outline },
-  enabledTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  // Off is hollow and on is filled, so that the two differ in more than their hue.
+  track: {
+    width: 52,
+    height: 32,
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+  },
+  enabledTrack: {
+    alignItems: 'flex-end',
+    paddingHorizontal: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
   thumb: {
-    width: 25,
-    height: 25,
+    width: 18,
+    height: 18,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.outline,
   },
+  enabledThumb: { width: 24, height: 24, backgroundColor: colors.surface },
 }));

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
 import { describeError } from '../../i18n';
@@ -14,6 +15,21 @@ interface QueryViewProps<Data> {
   children(data: Data): ReactNode;
 }
 
+function GoneState(): ReactNode {
+  const { t } = useTranslation();
+  // A sheet's content has no navigation.
+  const navigation = use(NavigationContext);
+  return (
+    <EmptyState
+      icon="eye-off"
+      backIcon="wind"
+      title={t('common.goneTitle')}
+      message={t('common.goneMessage')}
+      action={navigation?.canGoBack() ? { label: t('common.goBack'), onPress: navigation.goBack } : undefined}
+    />
+  );
+}
+
 /** Renders a query's data, or else its loading, offline, gone or error state. */
 export function QueryView<Data>({
   query,
@@ -22,11 +38,7 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
-  if (getErrorCode(query.error) === 'NOT_FOUND') {
-    return (
-      <EmptyState icon="eye-off" backIcon="wind" title={t('common.goneTitle')} message={t('common.goneMessage')} />
-    );
-  }
+  if (getErrorCode(query.error) === 'NOT_FOUND') return <GoneState />;
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused) {
     return (

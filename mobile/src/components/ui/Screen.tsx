@@ -56,7 +56,14 @@ function StackHeader({ title, headerRight }: Pick<ScreenProps, 'title' | 'header
         )}
       </Row>
       {title ? (
-        <Text role="heading" variant="title" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          role="heading"
+          variant="title"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}
@@ -156,6 +163,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   headerBar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.border },
   header: { minHeight: 56, paddingHorizontal: spacing.sm },
+  title: { marginVertical: spacing.xs },
   headerSide: { flexGrow: 1, flexBasis: 0 },
   occupiedSide: { minWidth: 92 },
   headerAction: {

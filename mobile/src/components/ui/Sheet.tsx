@@ -57,7 +57,7 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactNode {
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <Row justify="space-between">
-            <Text role="heading" variant="title" style={styles.title}>
+            <Text role="heading" variant="title" maxFontSizeMultiplier={1.6} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="x" label={t('common.close')} color="textMuted" onPress={onClose} />

@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../../theme';
 import { Card } from './Card';
 import { Row, Stack } from './Layout';
@@ -32,10 +32,10 @@ function SkeletonRow(): ReactNode {
 }
 
 /** Announces its children as one loading indicator. */
-function SkeletonGroup({ children }: { children: ReactNode }): ReactNode {
+export function SkeletonGroup({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Stack accessible role="progressbar" aria-label={t('common.loading')}>
+    <Stack accessible role="progressbar" aria-label={t('common.loading')} style={style}>
       {children}
     </Stack>
   );
@@ -57,6 +57,11 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode
   );
 }
 
+/** Rows that are each a card of their own. */
+export function CardListSkeleton(): ReactNode {
+  return <SkeletonGroup>{repeatItem(4, <RowsCard rowCount={1} />)}</SkeletonGroup>;
+}
+
 export function CardSkeleton({ cardCount = 2 }: { cardCount?: number }): ReactNode {
   return (
     <SkeletonGroup>
@@ -71,8 +76,8 @@ export function CardSkeleton({ cardCount = 2 }: { cardCount?: number }): ReactNo
   );
 }
 
-/** A face and a name above rows. */
-export function PortraitSkeleton(): ReactNode {
+/** A face and a name above `children`, which are rows by default. */
+export function PortraitSkeleton({ children = <RowsCard rowCount={3} /> }: { children?: ReactNode }): ReactNode {
   return (
     <SkeletonGroup>
       <Card style={styles.portrait}>
@@ -80,7 +85,7 @@ export function PortraitSkeleton(): ReactNode {
         <SkeletonBlock width="55%" height={20} />
         <SkeletonBlock width="35%" height={12} />
       </Card>
-      <RowsCard rowCount={3} />
+      {children}
     </SkeletonGroup>
   );
 }
@@ -154,7 +159,7 @@ export function GridSkeleton({
 
 export function ThreadSkeleton(): ReactNode {
   return (
-    <SkeletonGroup>
+    <SkeletonGroup style={styles.thread}>
       {repeatItem(
         3,
         <>
@@ -170,5 +175,6 @@ export function ThreadSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   spaciousCard: { gap: spacing.xl },
+  thread: { flexGrow: 1, justifyContent: 'flex-end' },
   portrait: { alignItems: 'center', paddingVertical: spacing.xl },
 });

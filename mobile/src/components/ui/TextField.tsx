@@ -1,9 +1,10 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing, useTheme, type TextVariant } from '../../theme';
 import { countCodePoints, isWithinLimit } from '../../utils/text';
+import { InlineIcon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { IsInSheetContext } from './Sheet';
 import { getMaxFontScale, Text } from './Text';
@@ -20,6 +21,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   /** In code points. The text is never cut: near the limit a counter shows, and past it an error. */
   limit?: number;
   isCounterAlwaysShown?: boolean;
+  /** Drawn inside the box, before the text. */
+  icon?: IconName;
   /** A control inside the box, after the text. */
   accessory?: ReactNode;
 }
@@ -80,6 +83,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     error,
     limit,
     isCounterAlwaysShown,
+    icon,
     accessory,
     style,
     ...inputProps
@@ -99,6 +103,11 @@ export function TextField(props: TextFieldProps): ReactNode {
         gap="none"
         style={!isBorderless && [styles.box, isFocused && styles.focused, Boolean(shownError) && styles.invalid]}
       >
+        {icon && (
+          <View style={styles.icon}>
+            <InlineIcon name={icon} size={20} color="textMuted" />
+          </View>
+        )}
         <Input
           aria-label={label}
           placeholderTextColor={colors.textMuted}
@@ -137,6 +146,7 @@ export const useFieldStyles = createThemedStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  icon: { marginLeft: spacing.card, marginRight: -spacing.xs },
   input: {
     flex: 1,
     minWidth: 0,

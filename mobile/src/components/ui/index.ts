@@ -1,5 +1,5 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
-export { Button } from './Button';
+export { Button, ButtonRow } from './Button';
 export { Card, HeroCard } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { DateField, DateFieldGroup } from './DateField';
@@ -23,6 +23,7 @@ export { FieldButton, SelectField } from './SelectField';
 export { Sheet } from './Sheet';
 export {
   ArticleSkeleton,
+  CardListSkeleton,
   CardSkeleton,
   CoverSkeleton,
   FormSkeleton,
@@ -30,6 +31,7 @@ export {
   ListSkeleton,
   PortraitSkeleton,
   SkeletonBlock,
+  SkeletonGroup,
   ThreadSkeleton,
 } from './Skeleton';
 export { Tag } from './Tag';

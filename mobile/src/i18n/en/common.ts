@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Linden',
   back: 'Back',
+  goBack: 'Go back',
   close: 'Close',
   cancel: 'Cancel',
   done: 'Done',
@@ -24,7 +25,7 @@ export const common = {
   characterCount: '{{length, number}} / {{limit, number}}',
   offlineBanner: 'You’re offline. Showing what’s saved.',
   offlineTitle: 'You’re offline',
-  offlineMessage: 'This will load as soon as you’re back online.',
+  offlineMessage: 'This isn’t saved on your phone yet. It will load as soon as you’re back online.',
   errorTitle: 'That didn’t load',
   goneTitle: 'This isn’t here any more',
   goneMessage: 'It was removed, or it isn’t shared with you.',
