@@ -13,16 +13,17 @@
     var(--celebration-tint);
   color: var(--on-celebration);
 }
-.hero.quiet {
+.hero.memorial {
   background: var(--memorial-tint);
   color: var(--memorial);
 }
-.hero .emblem {
+.hero.memorial .emblem {
   background: #fff;
   color: inherit;
 }
 .hero.festive .emblem {
   background: var(--celebration);
+  color: inherit;
 }
 form.card {
   padding-top: 6px;
@@ -74,6 +75,23 @@ form.card {
 }
 .panel p {
   margin: 8px 0 0;
+}
+.panel .emblem {
+  display: block;
+  margin: 16px auto 0;
+}
+.preview:not([hidden]) + .emblem {
+  display: none;
+}
+.button.outline {
+  background: #fff;
+  box-shadow: inset 0 0 0 1px var(--border);
+  color: var(--primary);
+}
+/* The level meter shows only during a recording. */
+meter:not([hidden]) + .button {
+  background: var(--danger);
+  color: #fff;
 }
 .preview,
 meter,
@@ -127,7 +145,12 @@ video.preview {
 }
 .error {
   margin: 12px 0 0;
+  padding: 12px;
+  border-radius: 12px;
+  background: var(--danger-tint);
+  font-size: 0.9375rem;
 }
 .error:empty {
   margin: 0;
+  padding: 0;
 }

@@ -25,6 +25,7 @@
   --text: #14262e;
   --text-muted: #526c78;
   --danger: #b93a2e;
+  --danger-tint: #fdecea;
   --celebration: #f0b24f;
   --celebration-tint: #fff4de;
   --on-celebration: #5e3f08;

@@ -19,12 +19,24 @@ const STYLESHEET = html`<link rel="stylesheet" href="/assets/guest.css" />`;
 
 const KIND_LABELS = { text: 'Write', photo: 'Photo', voice: 'Voice', video: 'Video' };
 
-function renderHero(hero: { icon: EmblemName; isFestive: boolean; heading: string; note: string }): Html {
-  return html`<section class="${clsx('card hero centered', hero.isFestive ? 'festive' : 'quiet')}">
-    ${renderEmblem(hero.icon)}
-    <h1>${hero.heading}</h1>
-    <p>${hero.note}</p>
+interface Hero {
+  icon: EmblemName;
+  tone: 'festive' | 'memorial' | 'neutral';
+  heading: string;
+  /** Each starts a line. */
+  notes: string[];
+}
+
+function renderHero({ icon, tone, heading, notes }: Hero): Html {
+  return html`<section class="${clsx('card hero centered', tone)}">
+    ${renderEmblem(icon)}
+    <h1>${heading}</h1>
+    ${notes.map((note) => html`<p>${note}</p>`)}
   </section>`;
+}
+
+function getTone({ kind }: GuestCard): Hero['tone'] {
+  return kind === 'birthday' ? 'festive' : 'memorial';
 }
 
 /** "Friday 15 January". */
@@ -45,29 +57,32 @@ const MEDIA_FIELDS = html`<fieldset id="kinds" class="kinds" hidden>
   </fieldset>
   <div id="photo-panel" class="panel" hidden>
     <img id="photo-preview" class="preview" alt="Your photo" hidden />
+    ${renderEmblem('image')}
+    <p id="photo-name" class="muted">An old one or a new one</p>
     <label>
       <input id="photo-file" class="visually-hidden" type="file" accept="image/*" />
       <span class="button secondary">Choose a photo</span>
     </label>
-    <p id="photo-name" class="muted"></p>
   </div>
   <div id="voice-panel" class="panel" hidden>
     <audio id="voice-preview" class="preview" controls hidden></audio>
+    ${renderEmblem('microphone')}
+    <p id="voice-time" class="muted">Up to ${LIMITS.cardVoiceSeconds / 60} minutes</p>
     <meter id="voice-level" aria-label="Microphone level" hidden></meter>
     <button id="record" class="button secondary" type="button">Start recording</button>
-    <p id="voice-time" class="muted">Up to ${LIMITS.cardVoiceSeconds / 60} minutes</p>
   </div>
   <div id="video-panel" class="panel" hidden>
     <video id="video-preview" class="preview" controls playsinline hidden></video>
+    ${renderEmblem('video')}
+    <p id="video-name" class="muted">Up to ${LIMITS.cardVideoSeconds} seconds</p>
     <label>
       <input id="video-capture" class="visually-hidden" type="file" accept="video/*" capture="user" />
       <span class="button secondary">Record a video</span>
     </label>
     <label>
       <input id="video-file" class="visually-hidden" type="file" accept="video/*" />
-      <span class="button secondary">Choose a video</span>
+      <span class="button outline">Choose a video</span>
     </label>
-    <p id="video-name" class="muted">Up to ${LIMITS.cardVideoSeconds} seconds</p>
   </div>`;
 
 export function renderSigningPage(
@@ -78,13 +93,13 @@ export function renderSigningPage(
   const isFestive = card.kind === 'birthday';
   const heading = isFestive ? `Sign ${firstName}’s card` : `Remembering ${firstName}`;
   const note = isFestive
-    ? `It’s a surprise until ${formatBirthday(card)}. No account needed.`
-    : `Share a memory for ${formatBirthday(card)}. No account needed.`;
+    ? `It’s a surprise until ${formatBirthday(card)}.`
+    : `Share a memory for ${formatBirthday(card)}.`;
   return {
     title: heading,
     head: html`${STYLESHEET}
       <script type="module" src="/assets/dist/guest.js"></script>`,
-    body: html`${renderHero({ icon: isFestive ? 'gift' : 'heart', isFestive, heading, note })}
+    body: html`${renderHero({ icon: isFestive ? 'gift' : 'heart', tone: getTone(card), heading, notes: [note, 'No account needed.'] })}
       <form id="entry" class="card" method="post">
         <input type="hidden" name="entryId" value="${entryId}" />
         <label class="label" for="guest-name">Your name</label>
@@ -101,13 +116,12 @@ export function renderSigningPage(
 }
 
 export function renderThanksPage(card: GuestCard, signingPath: string): PageContent {
-  const isFestive = card.kind === 'birthday';
-  const reader = isFestive ? card.firstName : 'The family';
-  const note = `It’s on the card. ${reader} will see it on ${formatBirthday(card)}.`;
+  const reader = card.kind === 'birthday' ? card.firstName : 'The family';
+  const notes = ['It’s on the card.', `${reader} will see it on ${formatBirthday(card)}.`];
   return {
     title: 'Thank you',
     head: STYLESHEET,
-    body: html`${renderHero({ icon: 'check', isFestive, heading: 'Thank you!', note })}
+    body: html`${renderHero({ icon: 'check', tone: getTone(card), heading: 'Thank you!', notes })}
     ${card.remainingEntryCount > 0 && html`<a class="button secondary" href="${signingPath}">Add something else</a>`}`,
   };
 }
@@ -120,7 +134,7 @@ const REFUSAL_HEADINGS: Record<string, string> = {
 
 export function renderRefusalPage(code: string): PageContent {
   const heading = REFUSAL_HEADINGS[code] ?? 'That didn’t work';
-  const isFestive = code === 'DEVICE_LIMIT_REACHED';
-  const body = renderHero({ icon: isFestive ? 'check' : 'mail', isFestive, heading, note: describeGuestError(code) });
+  const icon = code === 'DEVICE_LIMIT_REACHED' ? 'check' : 'mail';
+  const body = renderHero({ icon, tone: 'neutral', heading, notes: [describeGuestError(code)] });
   return { title: heading, head: STYLESHEET, body };
 }
