@@ -20,7 +20,7 @@ test('open card', async ({ openApp }) => {
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'cards-open-scrolled');
 
-  await tapButton(page, 'Invite others to sign');
+  await tapButton(page, 'Invite friends to sign');
   await captureScreen(page, 'cards-guest-link');
 });
 
@@ -117,6 +117,8 @@ test('guest page', async ({ openApp, server }) => {
   await page.getByLabel('Your name').fill('Pat');
   await page.getByLabel('Your message').fill('Fifty years of friendship, and you still owe me a fishing rod.');
   await captureScreen(page, 'guest-write');
+  await page.getByText('Photo', { exact: true }).click();
+  await captureScreen(page, 'guest-photo');
   await page.getByText('Video', { exact: true }).click();
   await tapButton(page, 'Add to the card');
   await captureScreen(page, 'guest-video-error');

@@ -29,6 +29,12 @@ test('home', async ({ openApp }) => {
   await scrollFeed(page, -9000);
   await page.getByRole('radio', { name: 'Photos' }).click();
   await captureScreen(page, 'posts-photos');
+  await page
+    .getByRole('button', { name: /^Photo 4 of/ })
+    .first()
+    .click();
+  await captureScreen(page, 'posts-viewer-from-grid');
+  await tapButton(page, 'Close');
   await page.getByRole('radio', { name: 'Memories' }).click();
   await findText(page, 'On this day').waitFor();
   await captureScreen(page, 'posts-memories');

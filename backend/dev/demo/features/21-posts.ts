@@ -52,7 +52,7 @@ function listDemoPosts({ today }: Demo): DemoPost[] {
       author: 'emma',
       hoursAgo: 6 * DAY_HOURS,
       text: 'A weekend at the coast. Lily spotted the sailboat first.',
-      pictures: ['beach-coastline', 'sailboat', 'autumn-forest-path', 'mountain-lake', 'skillet-meal', 'garden-tulips'],
+      pictures: ['beach-coastline', 'sailboat', 'autumn-forest-path', 'mountain-lake', 'skillet-meal', 'fireworks'],
       likers: ['helen', 'walter', 'claire', 'daniel'],
       comments: [['walter', 'That’s a fine-looking sloop. She has my eye.']],
     },

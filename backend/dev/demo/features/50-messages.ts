@@ -37,7 +37,7 @@ const seedMessages: DemoSeed = async ({ context, familyId, members, today, uploa
   ]);
   await sendMessages(
     familyConversationId,
-    [helen, walter],
+    [emma, helen, walter],
     [
       [1, '19:32', claire, 'Biscuit has packed nothing.', 'dog-dachshund-on-sofa'],
       [1, '19:40', emma, '@Wren when does Tom land?'],

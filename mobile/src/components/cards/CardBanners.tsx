@@ -27,7 +27,8 @@ function getSubtitle(t: TFunction, card: CardSummary): string {
   const when = describeBirthday(t, card);
   const age = card.kind === 'birthday' ? card.age : null;
   const occasion = age === null ? t('cards.birthdayOn', { when }) : t('cards.turnsOn', { age, when });
-  return [occasion, signers].filter(Boolean).join(' · ');
+  // Beside the "Signed" tag, a count would repeat the word.
+  return [occasion, !card.hasSigned && signers].filter(Boolean).join(' · ');
 }
 
 function CardBanner({ card }: { card: CardSummary }): ReactNode {
@@ -59,7 +60,7 @@ function CardBanner({ card }: { card: CardSummary }): ReactNode {
       {isOpen && card.hasSigned ? (
         <Tag icon="check" tone="success" background="surface" label={t('cards.signed')} />
       ) : (
-        <View style={[styles.action, { backgroundColor: colors[accent] }]}>
+        <View style={[styles.action, isTextLarge && styles.wideAction, { backgroundColor: colors[accent] }]}>
           <Text variant="label" color={isCelebration(card) ? 'onCelebration' : 'onPrimary'}>
             {t(isOpen ? 'cards.sign' : 'cards.open')}
           </Text>
@@ -108,5 +109,6 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   // Moves the action to a line of its own.
   wideText: { minWidth: '75%' },
+  wideAction: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.sm },
   action: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radii.pill },
 });

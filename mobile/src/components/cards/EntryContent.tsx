@@ -43,11 +43,13 @@ export function EntryMedia({ media, isLarge = true }: { media: MediaItem; isLarg
 export function EntryContent({ entry, isLarge }: { entry: Schemas['CardEntry']; isLarge: boolean }): ReactNode {
   const messageVariant = useMessageVariant(entry.text, isLarge ? 'handwritingLarge' : 'handwriting');
   const assistantVariant = isLarge ? 'bookBody' : 'body';
+  const variant = entry.kind === 'assistant' ? assistantVariant : messageVariant;
+  const isCentered = variant === 'handwritingLarge' && !entry.media;
   return (
     <>
       {entry.media && <EntryMedia media={entry.media} isLarge={isLarge} />}
       {entry.text !== '' && (
-        <Text selectable variant={entry.kind === 'assistant' ? assistantVariant : messageVariant}>
+        <Text selectable variant={variant} align={isCentered ? 'center' : undefined}>
           {entry.text}
         </Text>
       )}

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
-import type { EntryContent, EntryKind } from '../../hooks/cards/useCards';
+import { useRecipient, type EntryContent, type EntryKind } from '../../hooks/cards/useCards';
+import { useIsScreenShort } from '../../theme';
 import { isWithinLimit } from '../../utils/text';
 import { PhotoField } from '../media/PhotoField';
 import { VideoRecorder } from '../media/VideoRecorder';
 import { VoiceRecorder } from '../media/VoiceRecorder';
 import { Card, Chip, Row, TextField, type IconName } from '../ui';
+import { CompactCardHero } from './CardHero';
 import { useMessageVariant } from './EntryContent';
 
 export const ENTRY_KINDS: { kind: EntryKind; icon: IconName }[] = [
@@ -32,19 +34,21 @@ export function toEntryContent(form: EntryForm): EntryContent | undefined {
 }
 
 interface EntryFieldsProps {
-  cardKind: Schemas['CardSummary']['kind'];
-  name: string;
+  card: Schemas['BirthdayCard'];
   form: EntryForm;
   onChange(changes: Partial<EntryForm>): void;
 }
 
-export function EntryFields({ cardKind, name, form, onChange }: EntryFieldsProps): ReactNode {
+export function EntryFields({ card, form, onChange }: EntryFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { name } = useRecipient(card.recipientPersonId);
+  const isScreenShort = useIsScreenShort();
   const textVariant = useMessageVariant(form.text, 'handwriting');
   const isText = form.kind === 'text';
   const writeInstead = (): void => onChange({ kind: 'text' });
   return (
     <>
+      {!isScreenShort && <CompactCardHero card={card} />}
       <Row role="radiogroup" wrap>
         {ENTRY_KINDS.map(({ kind }) => (
           <Chip
@@ -83,7 +87,7 @@ export function EntryFields({ cardKind, name, form, onChange }: EntryFieldsProps
         )}
         <TextField
           label={t(isText ? 'cards.messageLabel' : 'cards.captionLabel')}
-          placeholder={isText ? t(`cards.placeholder.${cardKind}`, { name }) : undefined}
+          placeholder={isText ? t(`cards.placeholder.${card.kind}`, { name }) : undefined}
           multiline
           textVariant={textVariant}
           limit={LIMITS.cardEntryLength}

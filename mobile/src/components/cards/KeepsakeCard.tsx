@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '../../api/types';
 import { useRecipient } from '../../hooks/cards/useCards';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { spacing } from '../../theme';
+import { spacing, useIsScreenShort } from '../../theme';
 import { getFirstName } from '../../utils/text';
-import { Button, IconButton, Row, Screen, Sheet, Stack, Text } from '../ui';
+import { Button, ButtonRow, Divider, IconButton, Row, Screen, Sheet, Stack, Text } from '../ui';
 import { getCardPalette, isCelebration } from './cardStyle';
 import { FallingConfetti, ScatteredConfetti } from './Confetti';
 import { EntryGrid } from './EntryGrid';
@@ -17,8 +17,6 @@ import { Envelope } from './Envelope';
 import { ThanksSheet } from './ThanksSheet';
 
 type BirthdayCard = Schemas['BirthdayCard'];
-
-const LARGE_TITLE_HEIGHT = 700;
 
 function KeepsakeActions({ card }: { card: BirthdayCard }): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +28,7 @@ function KeepsakeActions({ card }: { card: BirthdayCard }): ReactNode {
   const thanksTitle = t('cards.thanksFrom', { name: getFirstName(thanker?.name ?? t('common.someone')) });
 
   return (
-    <Row align="stretch" style={styles.actions}>
+    <ButtonRow style={styles.actions}>
       {canThank && <Button grow label={t('cards.sayThanks')} icon="heart" onPress={() => setOpenSheet('write')} />}
       {card.thanks && (
         <Button
@@ -56,7 +54,7 @@ function KeepsakeActions({ card }: { card: BirthdayCard }): ReactNode {
           {card.thanks?.text || t('cards.thanksSuggestion')}
         </Text>
       </Sheet>
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -69,8 +67,7 @@ export function KeepsakeCard({ card }: { card: BirthdayCard }): ReactNode {
   const isSealed = card.status === 'delivered' && (card.isForViewer || card.kind === 'remembrance');
   const [view, setView] = useState<'envelope' | 'pages' | 'grid'>(isSealed ? 'envelope' : 'pages');
   const { tint, text } = getCardPalette(card);
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = view === 'grid' || height / fontScale < LARGE_TITLE_HEIGHT;
+  const isCompact = useIsScreenShort() || view === 'grid';
   const isFestive = isCelebration(card);
   const signers = card.signerCount > 0 ? t('cards.fromPeople', { count: card.signerCount }) : '';
   const subtitle = card.status === 'closed' ? t('cards.closedNote') : [signers, card.year].filter(Boolean).join(' · ');
@@ -83,7 +80,7 @@ export function KeepsakeCard({ card }: { card: BirthdayCard }): ReactNode {
           <Text variant={isCompact ? 'heading' : 'display'} color={text} align="center" numberOfLines={3}>
             {t(isFestive ? 'cards.happyBirthday' : 'cards.remembering', { name })}
           </Text>
-          <Text variant="caption" color={text} align="center">
+          <Text variant={isCompact ? 'caption' : 'note'} color={text} align="center" maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
         </Stack>
@@ -97,7 +94,12 @@ export function KeepsakeCard({ card }: { card: BirthdayCard }): ReactNode {
         {isFestive && view !== 'grid' && <ScatteredConfetti height={220} />}
         {view === 'envelope' && <Envelope card={card} name={name} onOpened={() => setView('pages')} />}
         {view === 'pages' && <EntryPages card={card} />}
-        {view === 'grid' && <EntryGrid card={card} />}
+        {view === 'grid' && (
+          <>
+            <EntryGrid card={card} />
+            <Divider />
+          </>
+        )}
         {view !== 'envelope' && <KeepsakeActions card={card} />}
       </Stack>
       {isFestive && view !== 'envelope' && <FallingConfetti />}

@@ -3,46 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { useRecipient } from '../../hooks/cards/useCards';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { NotificationPermissionCard } from '../notifications/NotificationPermissionCard';
-import { Avatar } from '../people/Avatar';
-import { Button, Card, Icon, IconButton, Row, Screen, Stack, Tag, Text, Touchable } from '../ui';
-import { describeBirthday, getCardPalette, isCelebration } from './cardStyle';
-import { ScatteredConfetti } from './Confetti';
+import { Button, ButtonRow, Icon, IconButton, Row, Screen, Text, Touchable } from '../ui';
+import { CardHero } from './CardHero';
+import { isCelebration } from './cardStyle';
 import { ENTRY_KINDS } from './EntryFields';
 import { EntryGrid } from './EntryGrid';
 import { GuestLinkSheet } from './GuestLinkSheet';
 import { QueuedEntries } from './QueuedEntries';
 
 type BirthdayCard = Schemas['BirthdayCard'];
-
-function CardHero({ card }: { card: BirthdayCard }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { recipient, name } = useRecipient(card.recipientPersonId);
-  const { tone, tint, text } = getCardPalette(card);
-  const isFestive = isCelebration(card);
-  const birthdayTitle = card.age === null ? t('cards.birthdayOf', { name }) : t('cards.turns', { name, age: card.age });
-  const when = describeBirthday(t, card);
-  return (
-    <Card background={tint} style={styles.hero}>
-      {isFestive && <ScatteredConfetti height={110} />}
-      <Avatar person={recipient} size={92} ring="surface" />
-      <Stack gap="xs" align="center">
-        <Text variant="heading" color={text} align="center">
-          {isFestive ? birthdayTitle : t('cards.remembering', { name })}
-        </Text>
-        <Text variant="caption" color={text} align="center">
-          {t(isFestive ? 'cards.arrives' : 'cards.reachesFamily', { when })}
-        </Text>
-      </Stack>
-      {isFestive && recipient?.userId && (
-        <Tag icon="eye-off" tone={tone} background="surface" label={t('cards.hiddenFrom', { name })} />
-      )}
-    </Card>
-  );
-}
 
 function SignButtons({ cardId }: { cardId: string }): ReactNode {
   const { t } = useTranslation();
@@ -79,7 +50,7 @@ export function OpenCard({ card, onRefresh }: { card: BirthdayCard; onRefresh():
   const header = (
     <>
       <CardHero card={card} />
-      <Row align="stretch">
+      <ButtonRow>
         <Button grow size="small" variant="outline" icon="link" label={t('cards.guestLink')} onPress={openLinkSheet} />
         {isCelebration(card) && (
           <Button
@@ -91,7 +62,7 @@ export function OpenCard({ card, onRefresh }: { card: BirthdayCard; onRefresh():
             onPress={() => navigation.navigate('WishLists', { personId: card.recipientPersonId })}
           />
         )}
-      </Row>
+      </ButtonRow>
       <QueuedEntries cardId={card.id} />
       {card.hasSigned && <NotificationPermissionCard />}
     </>
@@ -111,7 +82,6 @@ export function OpenCard({ card, onRefresh }: { card: BirthdayCard; onRefresh():
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  hero: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
   signButton: { flex: 1, alignItems: 'center', gap: spacing.xs },
   signIcon: {
     width: sizes.control,

@@ -66,7 +66,7 @@ export function VideoCamera({ maxSeconds, onRecorded, onFailure, onClose }: Vide
       <Row justify="space-around" style={styles.controls}>
         <IconButton {...overlayButton} icon="x" label={t('common.close')} onPress={onClose} />
         <IconButton
-          icon={isRecording ? 'square' : 'video'}
+          icon={isRecording ? 'stop-filled' : 'video'}
           label={t(isRecording ? 'media.stopRecording' : 'media.startRecording')}
           size={72}
           color="onPrimary"

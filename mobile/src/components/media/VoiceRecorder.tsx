@@ -54,7 +54,7 @@ export function VoiceRecorder({ value, onChange, maxSeconds, onWriteInstead }: R
         })}
       </Text>
       <IconButton
-        icon={isRecording ? 'square' : 'mic'}
+        icon={isRecording ? 'stop-filled' : 'mic'}
         label={t(isRecording ? 'media.stopRecording' : 'media.startRecording')}
         size={76}
         color="onPrimary"

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import { useAssistantSuggestions } from '../../hooks/messages/useConversations';
+import { useIsTextLarge } from '../../theme';
 import { isWithinLimit } from '../../utils/text';
 import { Button, ListGroup, ListRow, ListSkeleton, Row, Sheet, Text, TextField } from '../ui';
 import { AssistantAvatar } from './ConversationAvatar';
@@ -35,6 +36,7 @@ function Suggestions({
 export function AskAssistantSheet({ conversationId, isOpen, onClose, onAsk }: AskAssistantSheetProps): ReactNode {
   const { t } = useTranslation();
   const [question, setQuestion] = useState('');
+  const isTextLarge = useIsTextLarge();
   const canAsk = question.trim() !== '' && isWithinLimit(question, LIMITS.shortTextLength);
 
   function askQuestion(text: string): void {
@@ -46,10 +48,8 @@ export function AskAssistantSheet({ conversationId, isOpen, onClose, onAsk }: As
   return (
     <Sheet title={t('messages.askAssistant')} isOpen={isOpen} onClose={onClose}>
       <Row gap="md">
-        <AssistantAvatar size={44} />
-        <Text variant="caption" color="textMuted">
-          {t('messages.assistantIntro')}
-        </Text>
+        {!isTextLarge && <AssistantAvatar size={44} />}
+        <Text variant="note">{t('messages.assistantIntro')}</Text>
       </Row>
       <Suggestions conversationId={conversationId} onChoose={askQuestion} />
       <TextField
@@ -61,6 +61,9 @@ export function AskAssistantSheet({ conversationId, isOpen, onClose, onAsk }: As
         onSubmitEditing={() => canAsk && askQuestion(question)}
       />
       <Button label={t('messages.ask')} icon="feather" isDisabled={!canAsk} onPress={() => askQuestion(question)} />
+      <Text variant="caption" color="textMuted" align="center">
+        {t('messages.assistantPrivacy')}
+      </Text>
     </Sheet>
   );
 }

@@ -36,6 +36,7 @@ export function ConversationRow({ conversation }: { conversation: Schemas['Conve
   const person = directory.findPerson(otherPersonId);
   const title = kind === 'family' ? familyName : (person?.name ?? t('common.someone'));
   const isTextLarge = useIsTextLarge();
+  const titleLineCount = isTextLarge ? 2 : 1;
   const hasUnread = unreadCount > 0;
 
   function getPreview(): string {
@@ -56,17 +57,17 @@ export function ConversationRow({ conversation }: { conversation: Schemas['Conve
       <Touchable
         label={labelParts.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('Conversation', { conversationId: id })}
-        style={styles.row}
+        style={[styles.row, isTextLarge && styles.tallRow]}
       >
         {kind === 'family' ? <FamilyAvatar size={AVATAR_SIZE} /> : <Avatar person={person} size={AVATAR_SIZE} />}
         <Stack gap="none" grow>
           <Row wrap={isTextLarge} justify="space-between" style={styles.heading}>
             {kind === 'family' ? (
-              <Text variant="rowTitle" numberOfLines={1}>
+              <Text variant="rowTitle" numberOfLines={titleLineCount}>
                 {title}
               </Text>
             ) : (
-              <PersonName person={person} numberOfLines={1} />
+              <PersonName person={person} numberOfLines={titleLineCount} />
             )}
             {lastMessage && (
               <Text variant="caption" color={hasUnread ? 'primary' : 'textMuted'} style={styles.time}>
@@ -95,14 +96,16 @@ export function ConversationRow({ conversation }: { conversation: Schemas['Conve
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.card },
+  tallRow: { alignItems: 'flex-start' },
   heading: { rowGap: 0 },
   time: { flexShrink: 0 },
   preview: { flex: 1 },
   badge: {
-    minWidth: 24,
+    minWidth: 26,
+    height: 26,
     alignItems: 'center',
+    justifyContent: 'center',
     paddingHorizontal: 6,
-    paddingVertical: 3,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { isLocalFile, type MediaItem } from '../../api/upload';
 import { useOpenTarget } from '../../navigation/targets';
-import { createThemedStyles, radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useIsTextLarge, useTheme, type ColorName } from '../../theme';
 import { getAspectRatio } from '../../utils/media';
 import { MediaTile } from '../media/MediaTile';
 import { VoicePlayer } from '../media/VoicePlayer';
@@ -28,6 +28,7 @@ const LINK_ICONS: Partial<Record<Schemas['Target']['type'], IconName>> = {
 };
 
 const MEDIA_WIDTH = 240;
+const WIDE_MEDIA_WIDTH = 320;
 
 interface MessageBubbleProps {
   variant: keyof typeof VARIANTS;
@@ -76,13 +77,16 @@ export function MessageBubble(props: MessageBubbleProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const isVoice = media?.kind === 'audio';
   const palette = VARIANTS[isVoice ? 'other' : variant];
   const backgroundColor = colors[isVoice && variant === 'own' ? 'primaryTint' : palette.background];
 
   return (
     <Row gap="none" style={[styles.container, variant === 'own' && styles.ownContainer]}>
-      <View style={[styles.bubble, { backgroundColor }, media && styles.mediaBubble]}>
+      <View
+        style={[styles.bubble, { backgroundColor }, media && { width: isTextLarge ? WIDE_MEDIA_WIDTH : MEDIA_WIDTH }]}
+      >
         {media && !isVoice && <VisualAttachment media={media} onOpenMenu={onOpenMenu} />}
         {(text !== '' || isNameShown) && (
           <Touchable
@@ -117,7 +121,6 @@ const useStyles = createThemedStyles(() => ({
   container: { flexShrink: 1, maxWidth: '86%' },
   ownContainer: { flexDirection: 'row-reverse' },
   bubble: { flexShrink: 1, overflow: 'hidden', borderRadius: radii.card },
-  mediaBubble: { width: MEDIA_WIDTH },
   textArea: { justifyContent: 'center', paddingHorizontal: spacing.card, paddingVertical: spacing.sm },
   filledTextArea: { minHeight: sizes.touchTarget },
   voiceName: { paddingBottom: 0 },

@@ -1,14 +1,13 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
 import { LIMITS } from '../../api/limits.generated';
 import { usePickMedia, type PickOptions } from '../../hooks/media/usePickMedia';
 import { useAssistantFollowUp } from '../../hooks/messages/useAssistantFollowUp';
 import { mergeDrafts, useMessageDraft, useSendMessage, type MessageDraft } from '../../hooks/messages/useMessages';
 import { useAnnounceTyping } from '../../hooks/messages/useTyping';
-import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
 import { isWithinLimit } from '../../utils/text';
-import { ActionSheet, IconButton, Notice, Row, Stack } from '../ui';
+import { ComposerRow } from '../shared/ComposerRow';
+import { ActionSheet, IconButton, Stack } from '../ui';
 import { AskAssistantSheet } from './AskAssistantSheet';
 import { AttachmentStrip } from './AttachmentStrip';
 import { VoiceNoteSheet } from './VoiceNoteSheet';
@@ -23,8 +22,6 @@ interface MessageComposerProps {
 
 export function MessageComposer({ conversationId, draftAddition }: MessageComposerProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors } = useTheme();
   const draft = useMessageDraft(conversationId);
   const enqueueMessage = useSendMessage(conversationId);
   const noteSentText = useAssistantFollowUp(conversationId, draft);
@@ -64,31 +61,24 @@ export function MessageComposer({ conversationId, draftAddition }: MessageCompos
 
   return (
     <Stack gap="sm">
-      {isTooLong && (
-        <Notice tone="danger" icon="alert-circle" message={t('common.tooLong', { limit: LIMITS.messageLength })} />
-      )}
       <AttachmentStrip
         media={media}
         onRemove={(id) => draft.update({ media: media.filter((item) => item.id !== id) })}
       />
-      <Row gap="xs" align="flex-end">
-        <IconButton
-          icon="plus-circle"
-          label={t('messages.attach')}
-          color="primary"
-          onPress={() => setOpenSheet('attach')}
-        />
-        <TextInput
-          aria-label={t('messages.placeholder')}
-          placeholder={t('messages.placeholder')}
-          placeholderTextColor={colors.textMuted}
-          multiline
-          numberOfLines={text === '' ? 1 : undefined}
-          maxFontSizeMultiplier={2}
-          value={text}
-          onChangeText={changeText}
-          style={styles.input}
-        />
+      <ComposerRow
+        label={t('messages.placeholder')}
+        value={text}
+        limit={LIMITS.messageLength}
+        onChangeText={changeText}
+        leading={
+          <IconButton
+            icon="plus-circle"
+            label={t('messages.attach')}
+            color="primary"
+            onPress={() => setOpenSheet('attach')}
+          />
+        }
+      >
         {!hasContent && (
           <IconButton
             icon="feather"
@@ -106,7 +96,7 @@ export function MessageComposer({ conversationId, draftAddition }: MessageCompos
           isDisabled={isTooLong}
           onPress={hasContent ? sendDraft : () => setOpenSheet('voice')}
         />
-      </Row>
+      </ComposerRow>
       <ActionSheet
         title={t('messages.attach')}
         isOpen={openSheet === 'attach'}
@@ -143,23 +133,3 @@ export function MessageComposer({ conversationId, draftAddition }: MessageCompos
     </Stack>
   );
 }
-
-const useStyles = createThemedStyles(({ colors, typography }) => ({
-  input: {
-    ...typography.body,
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    maxHeight: 140,
-    marginRight: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-    borderRadius: sizes.touchTarget / 2,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    color: colors.text,
-    backgroundColor: colors.background,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-}));

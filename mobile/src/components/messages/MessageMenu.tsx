@@ -2,18 +2,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDeleteMessage } from '../../hooks/messages/useMessages';
+import { useDirectory } from '../../hooks/people/useDirectory';
 import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import { ActionSheet, type SheetAction } from '../ui';
-import { isFromAssistant } from './describeMessage';
+import { getSenderName, isFromAssistant } from './describeMessage';
 import { formatMessageTime } from './MessageRow';
 import { listLinks } from './MessageText';
 
 export function MessageMenu({ message, onClose }: { message: Schemas['Message']; onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const directory = useDirectory();
   const openUrl = useOpenUrl();
   const copyText = useCopyText();
   const runConfirmed = useConfirmedAction();
@@ -39,7 +41,7 @@ export function MessageMenu({ message, onClose }: { message: Schemas['Message'];
   }));
   return (
     <ActionSheet
-      title={formatMessageTime(t, sentAt)}
+      title={`${getSenderName(t, directory, message)} · ${formatMessageTime(t, sentAt)}`}
       isOpen
       onClose={onClose}
       actions={[

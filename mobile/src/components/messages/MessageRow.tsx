@@ -8,7 +8,7 @@ import { useAccount } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { formatDay, formatTime } from '../../utils/dates';
 import { Avatar } from '../people/Avatar';
-import { Icon, Row, Stack, Text, type IconName } from '../ui';
+import { InlineIcon, Row, Stack, Text, type IconName } from '../ui';
 import { AssistantAvatar } from './ConversationAvatar';
 import { getSenderName, isFromAssistant } from './describeMessage';
 import { MessageBubble } from './MessageBubble';
@@ -38,8 +38,8 @@ export function formatMessageTime(t: TFunction, sentAt: string): string {
 export function DeliveryStatus({ icon, text }: DeliveryStatusProps): ReactNode {
   return (
     <Row gap="xs" justify="flex-end">
-      <Icon name={icon} size={13} color="textMuted" />
-      <Text variant="caption" color="textMuted">
+      <InlineIcon name={icon} size={13} color="textMuted" />
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.6}>
         {text}
       </Text>
     </Row>

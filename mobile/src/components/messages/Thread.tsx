@@ -11,8 +11,9 @@ import { useReadMarker } from '../../hooks/messages/useReadMarker';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useMembership } from '../../hooks/useSession';
 import { createThemedStyles, spacing } from '../../theme';
-import { EmptyState, Notice, QueryView, Screen, ThreadSkeleton } from '../ui';
+import { Notice, QueryView, Screen, ThreadSkeleton } from '../ui';
 import { ConversationMenu } from './ConversationMenu';
+import { EmptyThread } from './EmptyThread';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { buildThreadRows } from './threadRows';
@@ -57,13 +58,7 @@ export function Thread({
         ) : (
           <ScrollView contentContainerStyle={styles.placeholder}>
             <QueryView query={messages} skeleton={<ThreadSkeleton />}>
-              {() => (
-                <EmptyState
-                  icon="message-circle"
-                  title={t('messages.emptyThreadTitle')}
-                  message={t(isFamily ? 'messages.emptyFamilyThread' : 'messages.emptyDirectThread')}
-                />
-              )}
+              {() => <EmptyThread conversation={conversation} />}
             </QueryView>
           </ScrollView>
         )}
@@ -84,6 +79,6 @@ export function Thread({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  placeholder: { padding: spacing.page },
+  placeholder: { flexGrow: 1, padding: spacing.page },
   footer: { padding: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
 }));

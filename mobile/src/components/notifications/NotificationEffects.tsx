@@ -1,6 +1,5 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { use, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { collectNotifications } from '../../api/collectNotifications';
 import { invalidateOperations } from '../../api/queryClient';
@@ -8,6 +7,7 @@ import type { Schemas } from '../../api/types';
 import { useDeviceReminders } from '../../hooks/notifications/useDeviceReminders';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { NOTIFICATION_QUERIES, useUnreadNotificationCount } from '../../hooks/notifications/useNotifications';
+import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
@@ -18,7 +18,7 @@ function usePushDelivery(): void {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { socket } = runtime;
-  const navigation = use(NavigationContainerRefContext);
+  const isOnScreen = useIsOnScreen();
   const installationId = useSession((session) => session.installationId);
   const isAllowed = useNotificationPermission().permission === 'granted';
 
@@ -31,7 +31,7 @@ function usePushDelivery(): void {
   }, [isAllowed, socket, installationId]);
 
   function isOffScreen({ target }: Schemas['Notification']): boolean {
-    return isInBackground() || !Object.values(navigation?.getCurrentRoute()?.params ?? {}).includes(target.id);
+    return isInBackground() || !isOnScreen(target.id);
   }
 
   // After a failed fetch the notification is still in the list, and the next push or background run shows it.

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { useServices } from '../../hooks/useRuntime';
+import { useIsTextLarge } from '../../theme';
 import { Button, Card, IconTile, Row, Stack, Text } from '../ui';
 
 /** Explains why before the system asks. Renders nothing once permission is granted. */
@@ -9,12 +10,13 @@ export function NotificationPermissionCard({ isShownWhenDenied }: { isShownWhenD
   const { t } = useTranslation();
   const { system } = useServices();
   const { permission, requestPermission } = useNotificationPermission();
+  const isTextLarge = useIsTextLarge();
   const isDenied = permission === 'denied';
   if (permission !== 'undetermined' && !(isDenied && isShownWhenDenied)) return null;
   return (
     <Card>
       <Row gap="md">
-        <IconTile name={isDenied ? 'bell-off' : 'bell'} tone="celebration" />
+        {!isTextLarge && <IconTile name={isDenied ? 'bell-off' : 'bell'} tone="celebration" />}
         <Stack gap="none" grow>
           <Text variant="rowTitle">{t('notifications.permission.title')}</Text>
           <Text variant="caption" color="textMuted">

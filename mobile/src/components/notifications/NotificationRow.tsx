@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { createThemedStyles, radii, spacing, type Tone } from '../../theme';
+import { createThemedStyles, radii, spacing, useIsTextLarge, type Tone } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
 import { formatNotificationBody, formatNotificationTitle } from '../../utils/notificationText';
 import { MediaImage } from '../media/MediaImage';
@@ -12,7 +12,7 @@ import { IconTile, Logo, Stack, Text, Touchable, type IconName } from '../ui';
 const TARGET_ICONS: Record<Schemas['Target']['type'], { name: IconName; tone: Tone }> = {
   post: { name: 'image', tone: 'primary' },
   card: { name: 'gift', tone: 'celebration' },
-  trip: { name: 'map', tone: 'accent' },
+  trip: { name: 'send', tone: 'accent' },
   ticket: { name: 'send', tone: 'accent' },
   event: { name: 'calendar', tone: 'primary' },
   conversation: { name: 'message-circle', tone: 'primary' },
@@ -42,6 +42,7 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, isFirst, isLast, onPress }: NotificationRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { person, previewMedia, target, readAt } = notification;
   const title = formatNotificationTitle(t, notification);
   const body = formatNotificationBody(t, notification);
@@ -51,7 +52,7 @@ export function NotificationRow({ notification, isFirst, isLast, onPress }: Noti
     <Touchable
       label={[title, body, time].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+      style={[styles.row, isTextLarge && styles.tallRow, isFirst && styles.first, isLast && styles.last]}
     >
       <View>
         {person ? <Avatar person={person} /> : <Logo size={44} />}
@@ -71,7 +72,7 @@ export function NotificationRow({ notification, isFirst, isLast, onPress }: Noti
       {previewMedia?.thumbnailUrl ? (
         <MediaImage media={previewMedia} style={styles.preview} />
       ) : (
-        <IconTile {...TARGET_ICONS[target.type]} />
+        !isTextLarge && <IconTile {...TARGET_ICONS[target.type]} />
       )}
     </Touchable>
   );
@@ -88,6 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  tallRow: { alignItems: 'flex-start' },
   first: { borderTopWidth: 0, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { marginBottom: spacing.md, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   unreadDot: {

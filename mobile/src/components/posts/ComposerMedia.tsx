@@ -8,20 +8,29 @@ import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { MediaTile } from '../media/MediaTile';
 import { ActionSheet, Icon, IconButton, Row, Stack, Text, Touchable, type IconName } from '../ui';
 
+const COLUMN_COUNT = 3;
+
 interface AddTileProps {
   icon: IconName;
   title: string;
   label: string;
   isBusy: boolean;
+  /** Half of a row, in place of a third. */
+  isWide: boolean;
   onPress(): void;
 }
 
-function AddTile({ icon, title, label, isBusy, onPress }: AddTileProps): ReactNode {
+function AddTile({ icon, title, label, isBusy, isWide, onPress }: AddTileProps): ReactNode {
   const styles = useStyles();
   const { primary } = useTheme().colors;
   return (
-    <View style={styles.cell}>
-      <Touchable label={label} disabled={isBusy} onPress={onPress} style={[styles.tile, styles.addTile]}>
+    <View style={[styles.cell, isWide && styles.wideCell]}>
+      <Touchable
+        label={label}
+        disabled={isBusy}
+        onPress={onPress}
+        style={[styles.tile, styles.addTile, isWide && styles.wideTile]}
+      >
         {isBusy ? <ActivityIndicator aria-hidden color={primary} /> : <Icon name={icon} size={26} color="primary" />}
         <Text variant="label" color="primary" maxFontSizeMultiplier={1.3}>
           {title}
@@ -47,6 +56,7 @@ export function ComposerMedia({
   const [selectedItem, setSelectedItem] = useState<MediaItem>();
   const selectedIndex = media.findIndex(({ id }) => id === selectedItem?.id);
   const freeCount = LIMITS.postMediaCount - media.length;
+  const isRowFree = media.length % COLUMN_COUNT === 0;
   const listOthers = (item?: MediaItem): MediaItem[] => media.filter(({ id }) => id !== item?.id);
   const describeItem = ({ kind }: MediaItem, index: number): string =>
     t(kind === 'video' ? 'media.videoPosition' : 'media.photoPosition', { position: index + 1, count: media.length });
@@ -86,9 +96,10 @@ export function ComposerMedia({
           <>
             <AddTile
               icon="image"
-              title={t('common.add')}
+              title={t(isRowFree ? 'posts.addPhotos' : 'common.add')}
               label={t('posts.addPhotos')}
               isBusy={isPicking}
+              isWide={isRowFree}
               onPress={() => addMedia('library', ['photo', 'video'])}
             />
             <AddTile
@@ -96,6 +107,7 @@ export function ComposerMedia({
               title={t('posts.camera')}
               label={t('posts.camera')}
               isBusy={isPicking}
+              isWide={isRowFree}
               onPress={() => setIsCameraMenuOpen(true)}
             />
           </>
@@ -146,6 +158,8 @@ export function ComposerMedia({
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { margin: -3 },
   cell: { width: '33.33%', padding: 3 },
+  wideCell: { width: '50%' },
+  wideTile: { aspectRatio: 1.6 },
   tile: { aspectRatio: 1, borderRadius: radii.thumbnail },
   addTile: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, backgroundColor: colors.primaryTint },
   removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },

@@ -5,6 +5,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { createThemedStyles } from '../../theme';
 import { getAspectRatio } from '../../utils/media';
+import { buildCaptions } from '../media/MediaCaption';
 import { MediaTile } from '../media/MediaTile';
 import { Text, Touchable } from '../ui';
 import { getCollageFrames, type TileFrame } from './collageLayout';
@@ -26,7 +27,8 @@ function toFrameStyle({ x, y, width, height }: TileFrame): ViewStyle {
 }
 
 /** One to twenty photos and videos. A tap opens the viewer at that item. */
-export function MediaCollage({ media }: { media: Schemas['Media'][] }): ReactNode {
+export function MediaCollage({ post }: { post: Schemas['Post'] }): ReactNode {
+  const { media } = post;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -44,7 +46,9 @@ export function MediaCollage({ media }: { media: Schemas['Media'][] }): ReactNod
           <Touchable
             key={index}
             label={t(item.kind === 'video' ? 'media.videoPosition' : 'media.photoPosition', position)}
-            onPress={() => navigation.navigate('MediaViewer', { media, initialIndex: index })}
+            onPress={() =>
+              navigation.navigate('MediaViewer', { media, initialIndex: index, captions: buildCaptions([post]) })
+            }
             style={toFrameStyle(frame)}
           >
             <MediaTile media={item} size={frame.width >= 0.5 ? 'display' : 'thumbnail'} style={styles.tile} />

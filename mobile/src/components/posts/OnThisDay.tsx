@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { usePostsOnThisDay } from '../../hooks/posts/usePosts';
-import { spacing } from '../../theme';
+import { spacing, useIsTextLarge } from '../../theme';
 import { MediaTile } from '../media/MediaTile';
 import { Card, IconTile, SectionHeading, Stack, Text, Touchable } from '../ui';
 
@@ -13,12 +13,13 @@ const PICTURE_HEIGHT = 136;
 function EarlierPost({ post, isAlone }: { post: Schemas['Post']; isAlone: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const itemStyle = useIsTextLarge() ? styles.wideItem : styles.item;
   const title = t('posts.yearsAgo', { count: new Date().getFullYear() - new Date(post.createdAt).getFullYear() });
   return (
     <Touchable
       label={`${title}, ${post.text}`}
       onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
-      style={!isAlone && styles.item}
+      style={!isAlone && itemStyle}
     >
       <Card isFlush background="celebrationTint" style={styles.card}>
         {post.media[0] ? (
@@ -73,6 +74,7 @@ const styles = StyleSheet.create({
   strip: { marginHorizontal: -spacing.page },
   items: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
   item: { width: 216 },
+  wideItem: { width: 290 },
   card: { flexGrow: 1 },
   picture: { height: PICTURE_HEIGHT },
   caption: { padding: spacing.md },

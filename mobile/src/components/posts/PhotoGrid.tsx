@@ -5,15 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import type { PagedQuery } from '../../hooks/useApiQuery';
 import { radii, spacing } from '../../theme';
+import { buildCaptions } from '../media/MediaCaption';
 import { MediaTile } from '../media/MediaTile';
 import { GridSkeleton, PagedList, Row, Text, Touchable } from '../ui';
 import { buildPhotoRows, PHOTO_COLUMN_COUNT, type PhotoRow } from './photoRows';
 
 const COLUMNS = Array.from({ length: PHOTO_COLUMN_COUNT }, (_column, index) => index);
 
-function GridRow({ row: { monthTitle, monthMedia, startIndex } }: { row: PhotoRow }): ReactNode {
+function GridRow({ row, onOpen }: { row: PhotoRow; onOpen(index: number): void }): ReactNode {
+  const { monthTitle, monthMedia, startIndex } = row;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <View style={styles.row}>
       {monthTitle && (
@@ -31,7 +32,7 @@ function GridRow({ row: { monthTitle, monthMedia, startIndex } }: { row: PhotoRo
             <Touchable
               key={column}
               label={t(item.kind === 'video' ? 'media.videoPosition' : 'media.photoPosition', position)}
-              onPress={() => navigation.navigate('MediaViewer', { media: monthMedia, initialIndex: index })}
+              onPress={() => onOpen(index)}
               style={styles.cell}
             >
               <MediaTile media={item} style={styles.tile} />
@@ -50,7 +51,14 @@ interface PhotoGridProps {
 }
 
 export function PhotoGrid({ feed, header, empty }: PhotoGridProps): ReactNode {
+  const navigation = useNavigation();
   const rows = useMemo(() => feed.data && buildPhotoRows(feed.data), [feed.data]);
+
+  function openViewer({ monthMedia }: PhotoRow, initialIndex: number): void {
+    const captions = buildCaptions(feed.data ?? []);
+    navigation.navigate('MediaViewer', { media: monthMedia, initialIndex, captions, hasPostLink: true });
+  }
+
   return (
     <PagedList
       query={feed}
@@ -60,7 +68,7 @@ export function PhotoGrid({ feed, header, empty }: PhotoGridProps): ReactNode {
       skeleton={<GridSkeleton />}
       ItemSeparatorComponent={null}
       getItemType={(row) => (row.monthTitle ? 'month' : 'row')}
-      renderItem={({ item }) => <GridRow row={item} />}
+      renderItem={({ item }) => <GridRow row={item} onOpen={(index) => openViewer(item, index)} />}
     />
   );
 }

@@ -31,7 +31,7 @@ export function PostActions({ post, onOpenComments }: { post: Schemas['Post']; o
   );
 
   return (
-    <Row gap="md">
+    <Row gap="lg">
       <Touchable label={t(isLiked ? 'posts.unlike' : 'posts.like')} onPress={toggle} style={styles.action}>
         <InlineIcon name={isLiked ? 'heart-filled' : 'heart'} size={22} color={isLiked ? 'danger' : 'textMuted'} />
         <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.6}>

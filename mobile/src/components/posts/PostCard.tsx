@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { spacing } from '../../theme';
+import { spacing, useIsTextLarge } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
 import { Card, Divider, Row, Stack, Tag, Text, Touchable } from '../ui';
 import { MediaCollage } from './MediaCollage';
@@ -66,19 +66,25 @@ export const PostCard = memo(function PostCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasMedia = post.media.length > 0;
+  // With large text, the pill would cover the faces in the photo.
+  const isAuthorOverPhoto = !useIsTextLarge() && hasMedia;
   const time = formatRelativeTime(t, post.createdAt);
   const openPost = (): void => navigation.navigate('PostDetail', { postId: post.id });
 
   return (
     <Card isFlush>
+      {!isAuthorOverPhoto && (
+        <View style={[styles.body, hasMedia && styles.authorAbovePhoto]}>
+          <PostAuthor personId={post.authorPersonId} isOverPhoto={false} />
+        </View>
+      )}
       {hasMedia && (
         <View>
-          <MediaCollage media={post.media} />
-          <PostAuthor personId={post.authorPersonId} isOverPhoto />
+          <MediaCollage post={post} />
+          {isAuthorOverPhoto && <PostAuthor personId={post.authorPersonId} isOverPhoto />}
         </View>
       )}
       <Stack gap="sm" style={styles.body}>
-        {!hasMedia && <PostAuthor personId={post.authorPersonId} isOverPhoto={false} />}
         {post.text !== '' &&
           (isDetail ? <Text selectable>{post.text}</Text> : <TextPreview text={post.text} onPress={openPost} />)}
         <Row wrap>
@@ -99,6 +105,7 @@ export const PostCard = memo(function PostCard({
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.card, paddingTop: spacing.md },
+  authorAbovePhoto: { paddingBottom: spacing.md },
   readMore: { marginTop: spacing.xs },
   actions: { marginTop: spacing.xs },
 });

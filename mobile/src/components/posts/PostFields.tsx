@@ -57,7 +57,7 @@ export function PostFields({
         <Row gap="md">
           <Avatar person={me} />
           <Stack gap="xs" grow align="flex-start">
-            <PersonName person={me} shortName={me && getShortName(me.name)} />
+            <PersonName person={me} shortName={me ? getShortName(me.name) : t('common.you')} />
             <Touchable
               label={audience}
               hitSlop={10}

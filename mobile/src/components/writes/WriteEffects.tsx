@@ -1,7 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useRuntime } from '../../hooks/useRuntime';
+import type { QueuedWrite } from '../../stores/writeStore';
 import { KeepAwake } from '../media/KeepAwake';
 import { useFeedback } from '../ui';
 
@@ -9,14 +11,18 @@ function useRefusalToast(): void {
   const { t } = useTranslation();
   const { store } = useRuntime().writeQueue;
   const { showToast } = useFeedback();
+  const isOnScreen = useIsOnScreen();
 
   useEffect(() => {
+    // An open thread shows its refused message itself, where the toast would cover it.
+    const isInOpenThread = ({ operationId, request }: QueuedWrite): boolean =>
+      operationId === 'sendMessage' && Object.values(request.path ?? {}).some(isOnScreen);
     const countRefusals = ({ writes }: ReturnType<typeof store.getState>): number =>
-      writes.filter((write) => write.errorCode).length;
+      writes.filter((write) => write.errorCode && !isInOpenThread(write)).length;
     return store.subscribe(
       (state, previous) => countRefusals(state) > countRefusals(previous) && showToast(t('writes.refusedToast')),
     );
-  }, [store, showToast, t]);
+  }, [store, showToast, t, isOnScreen]);
 }
 
 export function WriteEffects(): ReactNode {

@@ -1,6 +1,6 @@
 export const cards = {
   card: 'Card',
-  titles: { birthday: 'Birthday card', remembrance: 'Remembrance card' },
+  titles: { birthday: 'Birthday card', remembrance: 'Remembrance' },
   today: 'today',
   tomorrow: 'tomorrow',
   onDay: 'on {{day}}',
@@ -22,13 +22,13 @@ export const cards = {
   birthdayOf: '{{name}}’s birthday',
   remembering: 'Remembering {{name}}',
   arrives: 'Arrives {{when}} at 8 in the morning',
-  reachesFamily: 'Shared with the family {{when}}',
+  reachesFamily: 'Goes to the whole family {{when}}',
   hiddenFrom: '{{name}} can’t see this yet',
   wishList: 'Wish list',
   kinds: { text: 'Write', photo: 'Photo', voice: 'Voice', video: 'Video' },
 
   guestLink: 'Invite friends',
-  inviteGuests: 'Invite others to sign',
+  inviteGuests: 'Invite friends to sign',
   guestLinkNote:
     'Anyone with the link can sign, with no account. They see {{name}}’s first name and the date, and nothing else.',
   guestInvitation: {

@@ -4,7 +4,6 @@ export const posts = {
     all: {
       title: 'It starts with one photo',
       message: 'Only the people you invite will ever see it.',
-      action: 'Share a photo',
     },
     photos: {
       title: 'No photos yet',
@@ -37,6 +36,7 @@ export const posts = {
   noPersonPostsMessage: 'What {{name}} shares with you will be here.',
 
   post: 'Post',
+  openPost: 'See the post',
   readMore: 'Read more',
   memory: 'Memory',
   editedTime: '{{time}} · edited',
@@ -80,7 +80,7 @@ export const posts = {
   moveLater: 'Move later',
   audience: 'Who can see this',
   wholeFamily: 'Whole family',
-  wholeFamilyHint: 'Everyone, also those who join later',
+  wholeFamilyHint: 'Everyone, including those who join later',
   selectedPeople: 'Only people I choose',
   selectedPeopleHint: 'Nobody else will know it’s there',
   choosePeople: 'Choose people',

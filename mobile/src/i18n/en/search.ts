@@ -2,7 +2,7 @@ export const search = {
   fieldLabel: 'Search your family',
   clear: 'Clear the search',
   filters: {
-    all: 'Everything',
+    all: 'All',
     person: 'People',
     event: 'Events',
     trip: 'Trips',
@@ -15,6 +15,7 @@ export const search = {
   assistant: 'Wren',
   startTitle: 'Find anything',
   startMessage: 'A name, a place or a word you remember. The first few letters are enough.',
+  searchAll: 'Search everything',
   emptyTitle: 'Nothing found',
   emptyMessage: 'Check the spelling, or try fewer words.',
   errors: {},

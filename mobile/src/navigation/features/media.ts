@@ -1,10 +1,17 @@
 import type { Schemas } from '../../api/types';
+import type { MediaCaption } from '../../components/media/MediaCaption';
 import { RecoveredCaptureSheet } from '../../components/media/RecoveredCaptureSheet';
 import { MediaViewerScreen } from '../../screens/media/MediaViewerScreen';
 import type { FeatureModule } from '../feature';
 
 export type MediaRoutes = {
-  MediaViewer: { media: Schemas['Media'][]; initialIndex?: number };
+  MediaViewer: {
+    media: Schemas['Media'][];
+    initialIndex?: number;
+    /** By media id. */
+    captions?: Record<string, MediaCaption>;
+    hasPostLink?: boolean;
+  };
 };
 
 export const mediaFeature: FeatureModule<MediaRoutes> = {

@@ -2,11 +2,36 @@ import type { ReactNode } from 'react';
 import { CardLoader } from '../../components/cards/CardLoader';
 import { KeepsakeCard } from '../../components/cards/KeepsakeCard';
 import { OpenCard } from '../../components/cards/OpenCard';
+import { Card, PortraitSkeleton, Row, SkeletonBlock, Stack } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
+
+const SKELETON_COLUMNS = [
+  [90, 160],
+  [160, 90],
+];
+
+function BirthdayCardSkeleton(): ReactNode {
+  return (
+    <PortraitSkeleton>
+      <Row>
+        {SKELETON_COLUMNS.map((heights, column) => (
+          <Stack key={column} grow gap="sm">
+            {heights.map((height) => (
+              <Card key={height}>
+                <SkeletonBlock height={height} />
+                <SkeletonBlock width="55%" height={12} />
+              </Card>
+            ))}
+          </Stack>
+        ))}
+      </Row>
+    </PortraitSkeleton>
+  );
+}
 
 export function BirthdayCardScreen({ route }: ScreenProps<'BirthdayCard'>): ReactNode {
   return (
-    <CardLoader cardId={route.params.cardId}>
+    <CardLoader cardId={route.params.cardId} skeleton={<BirthdayCardSkeleton />}>
       {(card, refresh) =>
         card.status === 'open' ? (
           <OpenCard card={card} onRefresh={refresh} />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { CardLoader } from '../../components/cards/CardLoader';
 import { EntryFields, toEntryContent, type EntryForm } from '../../components/cards/EntryFields';
-import { Button, ErrorNotice, Screen } from '../../components/ui';
-import { useRecipient, useUpdateCardEntry } from '../../hooks/cards/useCards';
+import { Button, CardSkeleton, ErrorNotice, Screen } from '../../components/ui';
+import { useUpdateCardEntry } from '../../hooks/cards/useCards';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -17,7 +17,6 @@ function toForm(entry: Schemas['CardEntry'] | undefined): EntryForm {
 function EntryEditor({ card, entryId }: { card: Schemas['BirthdayCard']; entryId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { name } = useRecipient(card.recipientPersonId);
   const update = useUpdateCardEntry();
   const [initialForm] = useState(() => toForm(card.entries.find(({ id }) => id === entryId)));
   const [form, setForm] = useState(initialForm);
@@ -45,17 +44,16 @@ function EntryEditor({ card, entryId }: { card: Schemas['BirthdayCard']; entryId
   );
   return (
     <Screen title={t('cards.editEntry')} footer={footer}>
-      <EntryFields
-        cardKind={card.kind}
-        name={name}
-        form={form}
-        onChange={(changes) => setForm((current) => ({ ...current, ...changes }))}
-      />
+      <EntryFields card={card} form={form} onChange={(changes) => setForm((current) => ({ ...current, ...changes }))} />
     </Screen>
   );
 }
 
 export function EditCardEntryScreen({ route }: ScreenProps<'EditCardEntry'>): ReactNode {
   const { cardId, entryId } = route.params;
-  return <CardLoader cardId={cardId}>{(card) => <EntryEditor card={card} entryId={entryId} />}</CardLoader>;
+  return (
+    <CardLoader cardId={cardId} skeleton={<CardSkeleton cardCount={1} />}>
+      {(card) => <EntryEditor card={card} entryId={entryId} />}
+    </CardLoader>
+  );
 }

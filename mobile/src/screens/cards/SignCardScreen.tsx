@@ -6,7 +6,7 @@ import { CardLoader } from '../../components/cards/CardLoader';
 import { EntryFields, toEntryContent, type EntryForm } from '../../components/cards/EntryFields';
 import { Avatar } from '../../components/people/Avatar';
 import { PeoplePicker } from '../../components/people/PeoplePicker';
-import { Button, ListGroup, ListRow, Screen } from '../../components/ui';
+import { Button, CardSkeleton, ListGroup, ListRow, Screen } from '../../components/ui';
 import { useRecipient, useSignCard, type EntryKind } from '../../hooks/cards/useCards';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useDraft } from '../../hooks/useDraft';
@@ -80,7 +80,7 @@ function SignCardForm({ card, initialKind }: { card: Schemas['BirthdayCard']; in
       title={t('cards.signTitle', { name })}
       footer={<Button label={t('cards.addEntry')} isDisabled={!content} onPress={addEntry} />}
     >
-      <EntryFields cardKind={card.kind} name={name} form={form} onChange={changeForm} />
+      <EntryFields card={card} form={form} onChange={changeForm} />
       <SignerRow
         recipientId={card.recipientPersonId}
         signerId={form.signerId}
@@ -92,5 +92,9 @@ function SignCardForm({ card, initialKind }: { card: Schemas['BirthdayCard']; in
 
 export function SignCardScreen({ route }: ScreenProps<'SignCard'>): ReactNode {
   const { cardId, kind } = route.params;
-  return <CardLoader cardId={cardId}>{(card) => <SignCardForm card={card} initialKind={kind} />}</CardLoader>;
+  return (
+    <CardLoader cardId={cardId} skeleton={<CardSkeleton cardCount={1} />}>
+      {(card) => <SignCardForm card={card} initialKind={kind} />}
+    </CardLoader>
+  );
 }

@@ -1,28 +1,56 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '../../api/types';
+import { CaptionAuthor, CaptionText } from '../../components/media/MediaCaption';
 import { Pager, type PageSize } from '../../components/media/Pager';
+import { PagerControls } from '../../components/media/PagerControls';
 import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { ZoomablePhoto } from '../../components/media/ZoomablePhoto';
-import { IconButton, Row, Screen, Text } from '../../components/ui';
+import { Icon, IconButton, Row, Screen, Text, Touchable, type IconName } from '../../components/ui';
 import { useMediaExport } from '../../hooks/media/useMediaExport';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { getAspectRatio } from '../../utils/media';
 
-const BUTTON_COLORS = { color: 'onMedia', background: 'highlight' } as const;
+interface ViewerActionProps {
+  icon: IconName;
+  text: string;
+  /** What a screen reader says in place of `text`. */
+  label?: string;
+  isDisabled: boolean;
+  onPress(): void;
+}
+
+function ViewerAction({ icon, text, label = text, isDisabled, onPress }: ViewerActionProps): ReactNode {
+  return (
+    <Touchable
+      label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.action, isDisabled && styles.disabled]}
+    >
+      <Icon name={icon} size={22} color="onMedia" />
+      <Text variant="captionStrong" color="onMedia" maxFontSizeMultiplier={1.4}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactNode {
-  const { media, initialIndex = 0 } = route.params;
+  const { media, initialIndex = 0, captions, hasPostLink = false } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const mediaExport = useMediaExport();
   const [index, setIndex] = useState(initialIndex);
   const [zoomedId, setZoomedId] = useState<string>();
   const mediaId = media[index]?.id ?? '';
+  const caption = captions?.[mediaId];
 
   function renderPage(item: Schemas['Media'], itemIndex: number, size: PageSize): ReactNode {
     if (item.kind === 'photo') {
@@ -31,35 +59,30 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
       return <ZoomablePhoto media={item} label={label} size={size} onZoomChange={handleZoomChange} />;
     }
     const aspectRatio = getAspectRatio(item, size.width / size.height, Infinity);
-    // The key changes when the page is left, which ends its playback.
+    // The key changes when the page or the screen is left, which ends its playback.
     return (
       <View style={styles.videoPage}>
-        <VideoPlayer key={String(itemIndex === index)} media={item} style={{ aspectRatio, borderRadius: 0 }} />
+        <VideoPlayer
+          key={String(isFocused && itemIndex === index)}
+          media={item}
+          style={{ aspectRatio, borderRadius: 0 }}
+        />
       </View>
     );
   }
 
   return (
     <Screen header={null} layout="fixed" background="mediaBackground">
-      <StatusBar style="light" />
-      <Row style={styles.bar}>
-        <IconButton {...BUTTON_COLORS} icon="x" label={t('common.close')} onPress={navigation.goBack} />
-        <Row grow justify="flex-end">
-          <IconButton
-            {...BUTTON_COLORS}
-            icon="download"
-            label={t('media.save')}
-            isDisabled={mediaExport.isSaving}
-            onPress={() => mediaExport.saveToLibrary(mediaId)}
-          />
-          <IconButton
-            {...BUTTON_COLORS}
-            icon="share"
-            label={t('common.share')}
-            isDisabled={mediaExport.isSharing}
-            onPress={() => mediaExport.share(mediaId)}
-          />
-        </Row>
+      {isFocused && <StatusBar style="light" />}
+      <Row justify="flex-end" style={styles.bar}>
+        {caption && <CaptionAuthor caption={caption} />}
+        <IconButton
+          icon="x"
+          label={t('common.close')}
+          color="onMedia"
+          background="highlight"
+          onPress={navigation.goBack}
+        />
       </Row>
       <Pager
         items={media}
@@ -68,28 +91,28 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
         isScrollEnabled={zoomedId !== mediaId}
         renderPage={renderPage}
       />
-      <Row justify="center" gap="xl" style={[styles.bar, { marginBottom: insets.bottom }]}>
-        {media.length > 1 && (
-          <>
-            <IconButton
-              {...BUTTON_COLORS}
-              icon="chevron-left"
-              label={t('media.previous')}
-              isDisabled={index === 0}
-              onPress={() => setIndex(index - 1)}
-            />
-            <Text variant="label" color="onMedia">
-              {t('media.position', { position: index + 1, count: media.length })}
-            </Text>
-            <IconButton
-              {...BUTTON_COLORS}
-              icon="chevron-right"
-              label={t('media.next')}
-              isDisabled={index === media.length - 1}
-              onPress={() => setIndex(index + 1)}
-            />
-          </>
-        )}
+      {caption && <CaptionText caption={caption} hasPostLink={hasPostLink} />}
+      <Row gap="xs" justify="space-between" style={[styles.bar, { marginBottom: insets.bottom }]}>
+        <ViewerAction
+          icon="download"
+          text={t('common.save')}
+          label={t('media.save')}
+          isDisabled={mediaExport.isSaving}
+          onPress={() => mediaExport.saveToLibrary(mediaId)}
+        />
+        <PagerControls
+          index={index}
+          pageCount={media.length}
+          onIndexChange={setIndex}
+          color="onMedia"
+          buttonBackground="highlight"
+        />
+        <ViewerAction
+          icon="share"
+          text={t('common.share')}
+          isDisabled={mediaExport.isSharing}
+          onPress={() => mediaExport.share(mediaId)}
+        />
       </Row>
     </Screen>
   );
@@ -97,5 +120,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
 
 const styles = StyleSheet.create({
   bar: { minHeight: 68, paddingHorizontal: spacing.md },
+  action: { minWidth: sizes.control, minHeight: sizes.control, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  disabled: { opacity: 0.45 },
   videoPage: { flex: 1, justifyContent: 'center' },
 });

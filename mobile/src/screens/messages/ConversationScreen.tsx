@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../api/upload';
 import { Thread } from '../../components/messages/Thread';
-import { QueryScreen } from '../../components/ui';
+import { QueryScreen, ThreadSkeleton } from '../../components/ui';
 import { useDirectConversationId } from '../../hooks/messages/useConversations';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -17,19 +18,24 @@ function DirectThread({
 }): ReactNode {
   const { t } = useTranslation();
   const conversationId = useDirectConversationId(userId);
+  const navigation = useNavigation<ScreenProps<'Conversation'>['navigation']>();
+  // Alerts and toasts about the open conversation are suppressed by its id in the route's parameters.
+  useEffect(() => {
+    if (conversationId.data) navigation.setParams({ conversationId: conversationId.data });
+  }, [navigation, conversationId.data]);
   const addition =
     draftText || draftMedia ? { text: draftText ?? '', media: draftMedia ? [draftMedia] : [] } : undefined;
   return (
-    <QueryScreen title={t('common.tabs.Messages')} query={conversationId}>
+    <QueryScreen title={t('common.tabs.Messages')} query={conversationId} skeleton={<ThreadSkeleton />}>
       {(id) => <Thread conversationId={id} draftAddition={addition} />}
     </QueryScreen>
   );
 }
 
 export function ConversationScreen({ route: { params } }: ScreenProps<'Conversation'>): ReactNode {
-  return 'conversationId' in params ? (
-    <Thread key={params.conversationId} conversationId={params.conversationId} />
-  ) : (
+  return 'userId' in params ? (
     <DirectThread key={params.userId} {...params} />
+  ) : (
+    <Thread key={params.conversationId} conversationId={params.conversationId} />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '../../components/families/TabHeader';
 import { ConversationRow } from '../../components/messages/ConversationRow';
 import { PeoplePicker } from '../../components/people/PeoplePicker';
-import { EmptyState, FloatingButton, PagedList, Screen } from '../../components/ui';
+import { CardListSkeleton, EmptyState, FloatingButton, PagedList, Screen } from '../../components/ui';
 import { useConversations } from '../../hooks/messages/useConversations';
 import { useDirectory } from '../../hooks/people/useDirectory';
 
@@ -43,6 +43,7 @@ export function ConversationsScreen(): ReactNode {
         items={conversations.data}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
         empty={empty}
+        skeleton={<CardListSkeleton />}
         ListFooterComponent={conversations.data?.length === 1 ? empty : null}
       />
       <PeoplePicker

@@ -42,7 +42,7 @@ export function NotificationSettingsScreen(): ReactNode {
             <SectionHeading title={t('notifications.settings.digestHeading')} />
             <ListGroup>
               <SwitchRow
-                icon="sunset"
+                icon="inbox"
                 tone="celebration"
                 title={t('notifications.settings.digest')}
                 subtitle={t('notifications.settings.digestHint')}

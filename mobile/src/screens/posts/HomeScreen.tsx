@@ -3,18 +3,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardBanners } from '../../components/cards/CardBanners';
 import { TabHeader } from '../../components/families/TabHeader';
+import { EmptyFeed } from '../../components/posts/EmptyFeed';
 import { FirstSteps } from '../../components/posts/FirstSteps';
 import { OnThisDay } from '../../components/posts/OnThisDay';
 import { PhotoGrid } from '../../components/posts/PhotoGrid';
 import { PostCard } from '../../components/posts/PostCard';
+import { PostSkeleton } from '../../components/posts/PostSkeleton';
 import { QueuedPosts } from '../../components/posts/QueuedPosts';
-import { CardSkeleton, ChipRow, EmptyState, FloatingButton, PagedList, Screen } from '../../components/ui';
+import { ChipRow, FloatingButton, PagedList, Screen } from '../../components/ui';
 import { useFeedScroll } from '../../hooks/posts/useFeedScroll';
 import { useFeedUpdates } from '../../hooks/posts/useFeedUpdates';
 import { useFeed, type FeedFilter } from '../../hooks/posts/usePosts';
 
 const FILTERS = ['all', 'photos', 'memories'] as const;
-const EMPTY_ICONS = { all: 'sun', photos: 'image', memories: 'clock' } as const;
 const NEW_FAMILY_POST_COUNT = 3;
 
 export function HomeScreen(): ReactNode {
@@ -25,7 +26,7 @@ export function HomeScreen(): ReactNode {
   const reportScroll = useFeedUpdates();
   const list = useFeedScroll();
   const openComposer = (): void => navigation.navigate('Composer', { isMemory: filter === 'memories' });
-  const postCount = feed.data?.length ?? Infinity;
+  const postCount = feed.data?.length ?? 0;
 
   const header = (
     <>
@@ -36,18 +37,11 @@ export function HomeScreen(): ReactNode {
       />
       {filter === 'all' && <CardBanners />}
       <QueuedPosts />
-      {filter === 'all' && postCount < NEW_FAMILY_POST_COUNT && <FirstSteps hasPosts={postCount > 0} />}
+      {filter === 'all' && postCount > 0 && postCount < NEW_FAMILY_POST_COUNT && <FirstSteps hasPosts />}
       {filter === 'memories' && <OnThisDay />}
     </>
   );
-  const empty = (
-    <EmptyState
-      icon={EMPTY_ICONS[filter]}
-      title={t(`posts.empty.${filter}.title`)}
-      message={t(`posts.empty.${filter}.message`)}
-      action={{ label: t(`posts.empty.${filter}.action`), onPress: openComposer }}
-    />
-  );
+  const empty = <EmptyFeed filter={filter} onCompose={openComposer} />;
 
   return (
     <Screen
@@ -65,7 +59,7 @@ export function HomeScreen(): ReactNode {
           items={feed.data}
           header={header}
           empty={empty}
-          skeleton={<CardSkeleton />}
+          skeleton={<PostSkeleton />}
           getItemType={(post) => Math.min(post.media.length, 2)}
           renderItem={({ item }) => <PostCard post={item} />}
           onScroll={({ nativeEvent }) => reportScroll(nativeEvent.contentOffset.y)}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostCard } from '../../components/posts/PostCard';
-import { CardSkeleton, EmptyState, PagedList, Screen } from '../../components/ui';
+import { PostSkeleton } from '../../components/posts/PostSkeleton';
+import { EmptyState, PagedList, Screen } from '../../components/ui';
 import { useShortNames } from '../../hooks/people/useShortNames';
 import { useFeed } from '../../hooks/posts/usePosts';
 import { useMembership } from '../../hooks/useSession';
@@ -20,7 +21,7 @@ export function PersonPostsScreen({ route, navigation }: ScreenProps<'PersonPost
         query={feed}
         items={feed.data}
         renderItem={({ item }) => <PostCard post={item} />}
-        skeleton={<CardSkeleton />}
+        skeleton={<PostSkeleton />}
         empty={
           <EmptyState
             icon="image"

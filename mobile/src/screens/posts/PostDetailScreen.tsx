@@ -6,7 +6,8 @@ import { CommentComposer } from '../../components/posts/CommentComposer';
 import { CommentList } from '../../components/posts/CommentList';
 import { PostCard } from '../../components/posts/PostCard';
 import { PostMenu } from '../../components/posts/PostMenu';
-import { CardSkeleton, QueryView, Screen } from '../../components/ui';
+import { PostSkeleton } from '../../components/posts/PostSkeleton';
+import { QueryView, Screen } from '../../components/ui';
 import { useRefreshControl } from '../../components/ui/useRefreshControl';
 import { useComments } from '../../hooks/posts/useComments';
 import { usePost } from '../../hooks/posts/usePosts';
@@ -39,7 +40,7 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactNod
         onScrollBeginDrag={() => (isFollowingEnd.current = false)}
         onContentSizeChange={() => isFollowingEnd.current && scrollView.current?.scrollToEnd()}
       >
-        <QueryView query={query} skeleton={<CardSkeleton cardCount={1} />}>
+        <QueryView query={query} skeleton={<PostSkeleton postCount={1} />}>
           {(loadedPost) => (
             <>
               <PostCard post={loadedPost} isDetail />

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { SearchResultRow } from '../../components/search/SearchResultRow';
 import {
   Button,
+  CardListSkeleton,
   ChipRow,
   EmptyState,
   IconButton,
@@ -72,6 +74,7 @@ export function SearchScreen(): ReactNode {
         <TextField
           label={t('search.fieldLabel')}
           placeholder={t('search.fieldLabel')}
+          icon="search"
           isLabelHidden
           autoFocus
           autoCorrect={false}
@@ -92,13 +95,20 @@ export function SearchScreen(): ReactNode {
         />
       </Stack>
       {text.trim() === '' ? (
-        <EmptyState icon="search" backIcon="image" title={t('search.startTitle')} message={t('search.startMessage')} />
+        <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={{ padding: spacing.page }}>
+          <EmptyState
+            icon="search"
+            backIcon="image"
+            title={t('search.startTitle')}
+            message={t('search.startMessage')}
+          />
+        </ScrollView>
       ) : (
         <PagedList
           query={query}
           items={query.data && toRows(query.data, filter)}
           keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
+          skeleton={<CardListSkeleton />}
           renderItem={({ item }) => <>{renderRow(item)}</>}
           empty={
             <EmptyState
@@ -106,6 +116,7 @@ export function SearchScreen(): ReactNode {
               backIcon="wind"
               title={t('search.emptyTitle')}
               message={t('search.emptyMessage')}
+              action={filter === 'all' ? undefined : { label: t('search.searchAll'), onPress: () => setFilter('all') }}
             />
           }
         />

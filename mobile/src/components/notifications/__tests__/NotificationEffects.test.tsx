@@ -24,7 +24,7 @@ describe('in the background', () => {
   it('a message alerts although its conversation is the current screen', async () => {
     const { ann, conversationId, sendMessage } = await createConversation();
     const { services, runtime } = await renderApp({ member: ann, route: 'Conversation', params: { conversationId } });
-    await screen.findByText('Say hello');
+    await screen.findByText('Say hello to Ben');
     await waitFor(() => expect(runtime.socket.connected).toBe(true));
     act(() => focusManager.setFocused(false));
 

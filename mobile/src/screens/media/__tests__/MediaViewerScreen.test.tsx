@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/interactions';
 import { PHOTO_BYTES, VIDEO_BYTES } from '../../../../test/mediaFiles';
 import { createMember, renderApp } from '../../../../test/renderApp';
 import { uploadFile } from '../../../api/upload';
@@ -13,7 +14,35 @@ async function openViewer(kind, bytes) {
   return app;
 }
 
+async function renderFeedWithPhoto() {
+  const ben = await createMember('Ben Oakes');
+  const app = await renderApp({ member: ben });
+  const { api, services } = app.runtime;
+  const file = { ...(await services.files.importFile(services.files.add(PHOTO_BYTES))), kind: 'photo' };
+  const mediaIds = [await uploadFile(api, services.files, file, {})];
+  await ben.api.post(`${ben.familyPath}/posts`, { text: 'At the lake', audience: 'all', mediaIds });
+  await userEvent.press(await screen.findByRole('radio', { name: 'Photos' }));
+  return app;
+}
+
 describe('MediaViewerScreen', () => {
+  it.each(['Ben Oakes', 'At the lake'])('shows "%s" from the post of a photo in the grid', async (text) => {
+    await renderFeedWithPhoto();
+
+    await pressButton('Photo 1 of 1');
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
+  it('opens the post of a photo in the grid', async () => {
+    await renderFeedWithPhoto();
+    await pressButton('Photo 1 of 1');
+
+    await pressButton('See the post');
+
+    expect(await screen.findByLabelText('Write a comment')).toBeOnTheScreen();
+  });
+
   it('saves the full-resolution photo to the library', async () => {
     const { services } = await openViewer('photo', PHOTO_BYTES);
     await screen.findByLabelText('Photo 1 of 1');

@@ -6,7 +6,7 @@ async function openDirectConversation(params = {}) {
   const ben = await createMember('Ben', { familyId: ann.familyId });
   const { data } = await ben.api.post(`${ben.familyPath}/conversations`, { userId: ann.userId });
   const app = await renderApp({ member: ann, route: 'Conversation', params: { userId: ben.userId, ...params } });
-  await screen.findByText('Say hello');
+  await screen.findByText('Say hello to Ben');
   return { ...app, ann, ben, path: `/api/conversations/${data.id}` };
 }
 
@@ -107,6 +107,28 @@ describe('ConversationScreen', () => {
     expect(await screen.findByRole('button', { name: /^Are you there\?.*can’t take new messages/ })).toBeOnTheScreen();
   });
 
+  it('raises no toast over a refused message in the open thread', async () => {
+    const { ann, ben } = await openDirectConversation();
+    await ann.api.delete(`${ann.familyPath}/members/${ben.userId}`);
+
+    await sendText('Are you there?');
+    await screen.findByText('Not sent');
+
+    expect(screen.queryByText(/couldn’t be sent/)).not.toBeOnTheScreen();
+  });
+
+  it('raises a toast for a message that is refused after the thread was left', async () => {
+    const { ann, ben, services, navigationRef } = await openDirectConversation();
+    act(() => services.network.setOnline(false));
+    await sendText('Are you there?');
+    await ann.api.delete(`${ann.familyPath}/members/${ben.userId}`);
+
+    act(() => navigationRef.goBack());
+    act(() => services.network.setOnline(true));
+
+    expect(await screen.findByText(/couldn’t be sent/)).toBeOnTheScreen();
+  });
+
   it('deletes an own message after confirmation', async () => {
     await openDirectConversation();
     await sendText('Oops');
@@ -116,6 +138,6 @@ describe('ConversationScreen', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Delete for everyone' }));
     await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
 
-    expect(await screen.findByText('Say hello')).toBeOnTheScreen();
+    expect(await screen.findByText('Say hello to Ben')).toBeOnTheScreen();
   });
 });

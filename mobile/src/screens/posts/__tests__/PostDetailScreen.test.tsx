@@ -53,6 +53,18 @@ describe('PostDetailScreen', () => {
     expect(await screen.findByText('It starts with one photo')).toBeOnTheScreen();
   });
 
+  it('leads back from a post that is gone', async () => {
+    const { navigationRef } = await renderApp({
+      member: await createMember('Ann'),
+      route: 'PostDetail',
+      params: { postId: 'deleted' },
+    });
+
+    await pressButton('Go back');
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Home');
+  });
+
   it('says when the post is gone', async () => {
     await renderApp({ member: await createMember('Ann'), route: 'PostDetail', params: { postId: 'deleted' } });
 

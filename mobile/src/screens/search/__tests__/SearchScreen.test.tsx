@@ -16,4 +16,14 @@ describe('SearchScreen', () => {
 
     expect(await screen.findByText('No plans yet')).toBeOnTheScreen();
   });
+
+  it('offers to search everything when a filter finds nothing', async () => {
+    await renderApp({ member: await createMember('Ann Oakes'), route: 'Search' });
+    await userEvent.press(await screen.findByRole('radio', { name: 'Trips' }));
+    await userEvent.paste(screen.getByLabelText('Search your family'), 'oakes');
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Search everything' }));
+
+    expect(await screen.findByRole('button', { name: /^Ann Oakes/ })).toBeOnTheScreen();
+  });
 });
