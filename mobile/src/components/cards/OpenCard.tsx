@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { NotificationPermissionCard } from '../notifications/NotificationPermissionCard';
-import { Button, ButtonRow, Icon, IconButton, Row, Screen, Text, Touchable } from '../ui';
+import { RoundButtonRow } from '../shared/RoundButtonRow';
+import { Button, ButtonRow, IconButton, Screen } from '../ui';
 import { CardHero } from './CardHero';
 import { isCelebration } from './cardStyle';
 import { ENTRY_KINDS } from './EntryFields';
@@ -18,26 +17,13 @@ type BirthdayCard = Schemas['BirthdayCard'];
 function SignButtons({ cardId }: { cardId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
-  return (
-    <Row gap="none">
-      {ENTRY_KINDS.map(({ kind, icon }) => (
-        <Touchable
-          key={kind}
-          label={t(`cards.kinds.${kind}`)}
-          onPress={() => navigation.navigate('SignCard', { cardId, kind })}
-          style={styles.signButton}
-        >
-          <View style={[styles.signIcon, kind === 'text' && styles.mainSignIcon]}>
-            <Icon name={icon} size={22} color={kind === 'text' ? 'onPrimary' : 'primary'} />
-          </View>
-          <Text variant="captionStrong" maxFontSizeMultiplier={1.5}>
-            {t(`cards.kinds.${kind}`)}
-          </Text>
-        </Touchable>
-      ))}
-    </Row>
-  );
+  const buttons = ENTRY_KINDS.map(({ kind, icon }) => ({
+    icon,
+    label: t(`cards.kinds.${kind}`),
+    isMain: kind === 'text',
+    onPress: () => navigation.navigate('SignCard', { cardId, kind }),
+  }));
+  return <RoundButtonRow buttons={buttons} />;
 }
 
 /** A card that is being signed. */
@@ -80,16 +66,3 @@ export function OpenCard({ card, onRefresh }: { card: BirthdayCard; onRefresh():
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  signButton: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  signIcon: {
-    width: sizes.control,
-    height: sizes.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.primaryTint,
-  },
-  mainSignIcon: { backgroundColor: colors.primary },
-}));

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { Icon, Row, Text, Touchable, type IconName } from '../ui';
+
+interface RoundButton {
+  label: string;
+  icon: IconName;
+  /** Filled, as the screen's main action. */
+  isMain?: boolean;
+  onPress(): void;
+}
+
+/** A few round buttons of equal width, each above its label. */
+export function RoundButtonRow({ buttons }: { buttons: RoundButton[] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap="none">
+      {buttons.map(({ label, icon, isMain, onPress }) => (
+        <Touchable key={label} label={label} onPress={() => onPress()} style={styles.button}>
+          <View style={[styles.circle, isMain && styles.mainCircle]}>
+            <Icon name={icon} size={22} color={isMain ? 'onPrimary' : 'primary'} />
+          </View>
+          <Text variant="captionStrong" maxFontSizeMultiplier={1.5}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  circle: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryTint,
+  },
+  mainCircle: { backgroundColor: colors.primary },
+}));
