@@ -10,7 +10,7 @@ import { EntryList } from './EntryList';
 type Entry = Schemas['CalendarEntry'];
 
 /** Today's month leads with what is coming, also in later months. Any other month lists its own entries. */
-export function Agenda({ month, entries, onPlan }: { month: string; entries: Entry[]; onPlan(): void }): ReactNode {
+export function Agenda({ month, entries }: { month: string; entries: Entry[] }): ReactNode {
   const { t } = useTranslation();
   const today = toCalendarDate(new Date());
   const upcomingEntries = useUpcomingEntries().data?.items ?? entries.filter((entry) => entry.endDate >= today);
@@ -24,13 +24,7 @@ export function Agenda({ month, entries, onPlan }: { month: string; entries: Ent
 
   if (filledSections.length === 0) {
     return (
-      <EmptyState
-        icon="calendar"
-        isCompact
-        title={t('calendar.emptyTitle')}
-        message={t('calendar.emptyMessage')}
-        action={{ label: t('calendar.planEvent'), onPress: onPlan }}
-      />
+      <EmptyState icon="calendar" isCompact title={t('calendar.emptyTitle')} message={t('calendar.emptyMessage')} />
     );
   }
   return filledSections.flatMap((section) => [

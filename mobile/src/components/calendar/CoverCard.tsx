@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { spacing } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
-import { Card } from '../ui';
+import { Card, ListSkeleton, SkeletonBlock } from '../ui';
 import { MonthIllustration } from './MonthIllustration';
+
+const PHOTO_HEIGHT = 176;
 
 interface CoverCardProps {
   cover: Schemas['Media'] | null;
@@ -29,9 +31,28 @@ export function CoverCard({ cover, startDate, children }: CoverCardProps): React
   );
 }
 
+/** A `CoverCard` above rows, while they load. */
+export function CoverCardSkeleton(): ReactNode {
+  return (
+    <>
+      <View>
+        <View style={styles.cover}>
+          <SkeletonBlock height={PHOTO_HEIGHT} radius={0} />
+        </View>
+        <Card>
+          <SkeletonBlock width="30%" height={20} />
+          <SkeletonBlock width="65%" height={24} />
+          <SkeletonBlock width="45%" height={14} />
+        </Card>
+      </View>
+      <ListSkeleton rowCount={4} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   cover: { marginTop: -spacing.page, marginHorizontal: -spacing.page, marginBottom: -spacing.xxxl },
-  photo: { height: 176 },
+  photo: { height: PHOTO_HEIGHT },
   illustration: { height: 148 },
   card: { gap: spacing.sm },
 });

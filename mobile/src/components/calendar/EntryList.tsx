@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { useCurrentCards } from '../../hooks/cards/useCards';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useOpenTarget } from '../../navigation/targets';
+import type { Tone } from '../../theme';
 import { Avatar } from '../people/Avatar';
-import { IconTile, ListGroup, ListRow } from '../ui';
+import { ListGroup, ListRow, type IconName } from '../ui';
 import { getEntrySubtitle, getEntryTitle, isAnniversary } from './describeEntry';
 
 type Entry = Schemas['CalendarEntry'];
@@ -15,31 +18,39 @@ export function EntryAvatar({ entry, size }: { entry: Entry; size?: number }): R
   return <Avatar person={person} size={size} ring={entry.kind === 'birthday' ? 'celebration' : 'memorial'} />;
 }
 
-function EntryPicture({ entry }: { entry: Entry }): ReactNode {
-  if (isAnniversary(entry)) return <EntryAvatar entry={entry} />;
-  if (entry.kind === 'trip') return <IconTile name="send" tone="accent" />;
-  if (entry.isCancelled) return <IconTile name="slash" tone="neutral" />;
-  return <IconTile name={entry.isGiftExchange ? 'gift' : 'calendar'} />;
+function getEntryMark(entry: Entry): { icon: IconName; tone: Tone } {
+  if (entry.kind === 'trip') return { icon: 'send', tone: 'accent' };
+  if (entry.isCancelled) return { icon: 'slash', tone: 'neutral' };
+  return { icon: entry.isGiftExchange ? 'gift' : 'calendar', tone: 'primary' };
 }
 
+/** A birthday whose card is being signed leads to that card. */
 export function EntryList({ entries, onOpen }: { entries: Entry[]; onOpen?(): void }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const directory = useDirectory();
   const openTarget = useOpenTarget();
-  return (
-    <ListGroup>
-      {entries.map((entry) => (
-        <ListRow
-          key={entry.id}
-          title={getEntryTitle(t, entry, directory)}
-          subtitle={getEntrySubtitle(t, entry)}
-          leading={<EntryPicture entry={entry} />}
-          onPress={() => {
-            onOpen?.();
-            openTarget(entry.target);
-          }}
-        />
-      ))}
-    </ListGroup>
-  );
+  const openCards = useCurrentCards().filter(({ status }) => status === 'open');
+
+  function renderEntry(entry: Entry): ReactNode {
+    const card = openCards.find(
+      ({ recipientPersonId, birthday }) => recipientPersonId === entry.target.id && birthday === entry.startDate,
+    );
+    return (
+      <ListRow
+        key={entry.id}
+        {...getEntryMark(entry)}
+        title={getEntryTitle(t, entry, directory)}
+        subtitle={getEntrySubtitle(t, entry, card !== undefined)}
+        leading={isAnniversary(entry) ? <EntryAvatar entry={entry} /> : undefined}
+        onPress={() => {
+          onOpen?.();
+          if (card) navigation.navigate('BirthdayCard', { cardId: card.id });
+          else openTarget(entry.target);
+        }}
+      />
+    );
+  }
+
+  return <ListGroup>{entries.map(renderEntry)}</ListGroup>;
 }

@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useMonthPhoto } from '../../hooks/calendar/useCalendar';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { formatMonth, shiftMonth } from '../../utils/monthGrid';
-import { MediaImage } from '../media/MediaImage';
 import { Card, IconButton, Row, Text } from '../ui';
-import { MonthIllustration } from './MonthIllustration';
+import { MonthPicture } from './MonthPicture';
 
 const SWIPE_START_DISTANCE = 20;
 const SWIPE_DISTANCE = 50;
+const BUTTON_COLORS = { color: 'onMedia', background: 'scrim' } as const;
 
 interface MonthCardProps {
   month: string;
@@ -26,7 +25,6 @@ export function MonthCard({ month, onMonthChange, children }: MonthCardProps): R
   const navigation = useNavigation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const photo = useMonthPhoto(month).data?.photo;
   const showMonth = (offset: number): void => onMonthChange(shiftMonth(month, offset));
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -40,35 +38,29 @@ export function MonthCard({ month, onMonthChange, children }: MonthCardProps): R
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <Card isFlush collapsable={false}>
         <View style={styles.header}>
-          {photo ? (
-            <MediaImage media={photo} size="display" style={StyleSheet.absoluteFill} />
-          ) : (
-            <MonthIllustration month={month} />
-          )}
+          <MonthPicture month={month} />
           <IconButton
             icon="camera"
             label={t('calendar.changeMonthPhoto')}
-            color="onMedia"
-            background="scrim"
-            size={36}
+            {...BUTTON_COLORS}
             style={styles.photoButton}
             onPress={() => navigation.navigate('MonthPhoto', { month })}
           />
           <LinearGradient colors={[colors.transparent, colors.scrim]} style={styles.caption}>
-            <Row gap="none">
+            <Row gap="xs">
               <Text variant="heading" color="onMedia" aria-live="polite" style={styles.title}>
                 {formatMonth(month)}
               </Text>
               <IconButton
                 icon="chevron-left"
                 label={t('calendar.previousMonth')}
-                color="onMedia"
+                {...BUTTON_COLORS}
                 onPress={() => showMonth(-1)}
               />
               <IconButton
                 icon="chevron-right"
                 label={t('calendar.nextMonth')}
-                color="onMedia"
+                {...BUTTON_COLORS}
                 onPress={() => showMonth(1)}
               />
             </Row>
@@ -81,8 +73,8 @@ export function MonthCard({ month, onMonthChange, children }: MonthCardProps): R
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  header: { minHeight: 160, justifyContent: 'space-between', backgroundColor: colors.primaryDark },
-  photoButton: { alignSelf: 'flex-end', margin: spacing.sm },
-  caption: { paddingTop: spacing.xxxl, paddingLeft: spacing.card, paddingRight: spacing.xs, paddingBottom: 2 },
+  header: { minHeight: 168, justifyContent: 'space-between', backgroundColor: colors.primaryDark },
+  photoButton: { alignSelf: 'flex-end', marginTop: spacing.sm, marginRight: spacing.sm },
+  caption: { paddingTop: spacing.xxxl, paddingLeft: spacing.card, paddingRight: spacing.sm, paddingBottom: spacing.sm },
   title: { flex: 1 },
 }));

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '../../api/types';
 import type { Directory } from '../../hooks/people/useDirectory';
-import { formatTime } from '../../utils/dates';
-import { formatDateRange, toZonedDate } from '../../utils/schedule';
+import { formatTime, toCalendarDate } from '../../utils/dates';
+import { addCalendarDays, formatDateRange, toZonedDate } from '../../utils/schedule';
 import { getZoneCity } from '../../utils/timeZones';
 
 type Entry = Schemas['CalendarEntry'];
@@ -27,10 +27,18 @@ export function describeTimeElsewhere(t: TFunction, instant: string, timeZone: s
   return t('calendar.timeInCity', { time: formatTime(timeThere), city: getZoneCity(timeZone) });
 }
 
-export function getEntrySubtitle(t: TFunction, entry: Entry): string {
+function formatEntryDates(t: TFunction, entry: Entry): string {
+  const today = toCalendarDate(new Date());
+  const isOnlyOn = (date: string): boolean => entry.startDate === date && entry.endDate === date;
+  if (isOnlyOn(today)) return t('common.today');
+  return isOnlyOn(addCalendarDays(today, 1)) ? t('calendar.tomorrow') : formatDateRange(entry);
+}
+
+export function getEntrySubtitle(t: TFunction, entry: Entry, hasOpenCard: boolean): string {
   const { startsAt, timeZone, travellerCount } = entry;
   return [
-    formatDateRange(entry),
+    formatEntryDates(t, entry),
+    hasOpenCard && t('calendar.cardIsOpen'),
     startsAt && formatTime(toZonedDate(startsAt)),
     startsAt && timeZone && describeTimeElsewhere(t, startsAt, timeZone),
     travellerCount && t('calendar.travellerCount', { count: travellerCount }),

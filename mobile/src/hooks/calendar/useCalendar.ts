@@ -1,12 +1,13 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { invalidateOperations } from '../../api/queryClient';
-import type { OperationId, Schemas } from '../../api/types';
+import type { OperationId } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
 import { getDeviceTimeZone, toCalendarDate } from '../../utils/dates';
 import { formatMonth } from '../../utils/monthGrid';
 import { addCalendarDays, type DateRange } from '../../utils/schedule';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
-import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
 import { useWrite } from '../useWrite';
@@ -37,21 +38,18 @@ export function useMonthPhoto(month: string): ApiQuery<'getMonthPhoto'> {
   return useApiQuery('getMonthPhoto', { path: { familyId, month } }, { isAvailableOffline: true });
 }
 
-/** Resolves once the choice is sent or queued. Null returns the month to its automatic photo. */
-export function useSetMonthPhoto(month: string): (photo: MediaItem | null) => Promise<unknown> {
+/** Succeeds once the choice is sent or queued. Null returns the month to its automatic photo. */
+export function useSetMonthPhoto(month: string): UseMutationResult<unknown, Error, MediaItem | null> {
   const path = { familyId: useMembership().familyId, month };
   const setPhoto = useWrite('setMonthPhoto', ['getMonthPhoto']);
   const clearPhoto = useWrite('clearMonthPhoto', ['getMonthPhoto']);
   const summary = formatMonth(month);
-  return (photo) =>
-    photo
-      ? setPhoto.submit({ path, body: { mediaId: photo.id } }, { summary, media: [photo] })
-      : clearPhoto.submit({ path }, { summary });
-}
-
-export function usePhotoPosts(): PagedQuery<Schemas['Post']> {
-  const { familyId } = useMembership();
-  return useApiPages('listPosts', { path: { familyId }, query: { filter: 'photos' } });
+  return useMutation({
+    mutationFn: (photo): Promise<unknown> =>
+      photo
+        ? setPhoto.submit({ path, body: { mediaId: photo.id } }, { summary, media: [photo] })
+        : clearPhoto.submit({ path }, { summary }),
+  });
 }
 
 export function useCalendarSubscription(): {

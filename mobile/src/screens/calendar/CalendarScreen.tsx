@@ -34,7 +34,6 @@ export function CalendarScreen(): ReactNode {
   const refreshCalendar = useRefreshCalendar();
   const entries = query.data?.items ?? [];
   const date = month === currentMonth ? undefined : `${month}-01`;
-  const planEvent = (): void => navigation.navigate('EventForm', { date });
 
   // The tab stays mounted, and relatives or other screens may have changed dates meanwhile.
   useFocusEffect(useCallback(() => void refreshCalendar(), [refreshCalendar]));
@@ -65,7 +64,7 @@ export function CalendarScreen(): ReactNode {
       )}
       <QueuedWriteList operationIds={['createEvent', 'createTrip', 'setMonthPhoto']} resourceIds={[familyId]} />
       <QueryView isCompact query={query} skeleton={<ListSkeleton rowCount={3} />}>
-        {({ items }) => <Agenda month={month} entries={items} onPlan={planEvent} />}
+        {({ items }) => <Agenda month={month} entries={items} />}
       </QueryView>
       <ListGroup>
         <ListRow
@@ -81,7 +80,12 @@ export function CalendarScreen(): ReactNode {
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         actions={[
-          { label: t('events.newEvent'), description: t('calendar.eventHint'), icon: 'calendar', onPress: planEvent },
+          {
+            label: t('events.newEvent'),
+            description: t('calendar.eventHint'),
+            icon: 'calendar',
+            onPress: () => navigation.navigate('EventForm', { date }),
+          },
           {
             label: t('trips.newTrip'),
             description: t('calendar.tripHint'),

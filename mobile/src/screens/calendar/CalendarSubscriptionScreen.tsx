@@ -45,7 +45,7 @@ function SubscriptionOptions({ url }: { url: string }): ReactNode {
       ))}
       <ListRow
         icon="copy"
-        tone="memorial"
+        tone="neutral"
         title={t('calendar.subscription.copy')}
         subtitle={t('calendar.subscription.copyHint')}
         trailing={null}

@@ -1,103 +1,96 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MediaItem } from '../../api/upload';
-import { MediaImage } from '../../components/media/MediaImage';
+import { MonthPicture } from '../../components/calendar/MonthPicture';
+import { NoPhotosState } from '../../components/shared/NoPhotosState';
+import { PHOTO_COLUMN_COUNT, PhotoChoice } from '../../components/shared/PhotoChoice';
 import {
   Button,
-  EmptyState,
-  ErrorNotice,
+  Card,
   GridSkeleton,
-  QueryView,
+  PagedList,
   Screen,
   SectionHeading,
+  Stack,
   Text,
-  Touchable,
+  useFeedback,
 } from '../../components/ui';
-import { useMonthPhoto, usePhotoPosts, useSetMonthPhoto } from '../../hooks/calendar/useCalendar';
+import { useMonthPhoto, useSetMonthPhoto } from '../../hooks/calendar/useCalendar';
+import { useFamilyPhotos } from '../../hooks/keepsakes/useKeepsakes';
 import { usePickMedia } from '../../hooks/media/usePickMedia';
 import type { ScreenProps } from '../../navigation/routes';
-import { radii } from '../../theme';
+import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { formatMonth } from '../../utils/monthGrid';
 
 export function MonthPhotoScreen({ navigation, route }: ScreenProps<'MonthPhoto'>): ReactNode {
   const { t } = useTranslation();
+  const { showError } = useFeedback();
   const { month } = route.params;
-  const isChosen = useMonthPhoto(month).data?.isChosen;
-  const posts = usePhotoPosts();
-  const setMonthPhoto = useSetMonthPhoto(month);
+  const monthPhoto = useMonthPhoto(month).data;
+  const familyPhotos = useFamilyPhotos();
   const pickMedia = usePickMedia();
-  const [isSaving, setIsSaving] = useState(false);
-  const [error, setError] = useState<unknown>();
-  const choices = (posts.data ?? [])
-    .filter((post) => post.audience === 'all')
-    .flatMap((post) => post.media.filter(({ kind }) => kind === 'photo').map((photo) => ({ photo, post })));
-
-  async function choosePhoto(photo: MediaItem | null): Promise<void> {
-    setIsSaving(true);
-    await setMonthPhoto(photo).then(() => navigation.goBack(), setError);
-    setIsSaving(false);
-  }
+  const saving = useSetMonthPhoto(month);
+  const choosePhoto = (photo: MediaItem | null): void =>
+    saving.mutate(photo, { onSuccess: () => navigation.goBack(), onError: showError });
 
   async function uploadPhoto(): Promise<void> {
     const [file] = await pickMedia({ source: 'library', kinds: ['photo'] });
-    if (file) await choosePhoto(file);
+    if (file) choosePhoto(file);
   }
 
-  return (
-    <Screen title={formatMonth(month)}>
-      <Text color="textMuted">{t('calendar.photo.explanation')}</Text>
-      <ErrorNotice error={error} />
-      <Button label={t('calendar.photo.upload')} icon="image" isLoading={isSaving} onPress={uploadPhoto} />
-      {isChosen && (
-        <Button
-          label={t('calendar.photo.clear')}
-          variant="outline"
-          isDisabled={isSaving}
-          onPress={() => choosePhoto(null)}
-        />
-      )}
-      <SectionHeading title={t('calendar.photo.fromPosts')} />
-      <QueryView isCompact query={posts} skeleton={<GridSkeleton />}>
-        {() =>
-          choices.length === 0 ? (
-            <EmptyState
-              icon="image"
-              title={t('calendar.photo.emptyTitle')}
-              message={t('calendar.photo.emptyMessage')}
+  const header = (
+    <>
+      <Card isFlush>
+        <View style={styles.picture}>
+          <MonthPicture month={month} />
+        </View>
+        <Stack style={styles.actions}>
+          <Text color="textMuted" align="center">
+            {t('calendar.photo.explanation')}
+          </Text>
+          <Button label={t('calendar.photo.upload')} icon="image" isLoading={saving.isPending} onPress={uploadPhoto} />
+          {monthPhoto?.isChosen && (
+            <Button
+              label={t('calendar.photo.clear')}
+              variant="text"
+              size="small"
+              isDisabled={saving.isPending}
+              onPress={() => choosePhoto(null)}
             />
-          ) : (
-            <View style={styles.grid}>
-              {choices.map(({ photo, post }) => (
-                <Touchable
-                  key={post.id + photo.id}
-                  label={t('calendar.photo.choiceLabel', { date: formatDate(new Date(post.createdAt)) })}
-                  disabled={isSaving}
-                  onPress={() => choosePhoto(photo)}
-                  style={styles.tile}
-                >
-                  <MediaImage media={photo} style={styles.photo} />
-                </Touchable>
-              ))}
-            </View>
-          )
-        }
-      </QueryView>
-      {posts.hasNextPage && (
-        <Button
-          label={t('calendar.photo.showOlder')}
-          variant="outline"
-          isLoading={posts.isFetchingNextPage}
-          onPress={posts.fetchNextPage}
-        />
-      )}
+          )}
+        </Stack>
+      </Card>
+      <SectionHeading title={t('calendar.photo.fromPosts')} />
+    </>
+  );
+  return (
+    <Screen title={formatMonth(month)} layout="fixed">
+      <PagedList
+        query={familyPhotos}
+        items={familyPhotos.data}
+        numColumns={PHOTO_COLUMN_COUNT}
+        ItemSeparatorComponent={null}
+        header={header}
+        skeleton={<GridSkeleton />}
+        renderItem={({ item: { photo, postedAt } }) => (
+          <PhotoChoice
+            role="radio"
+            photo={photo}
+            label={t('calendar.photo.choiceLabel', { date: formatDate(new Date(postedAt)) })}
+            isSelected={photo.id === monthPhoto?.photo?.id}
+            isDisabled={saving.isPending}
+            onPress={() => choosePhoto(photo)}
+          />
+        )}
+        empty={<NoPhotosState message={t('calendar.photo.emptyMessage')} />}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  tile: { width: '33.33%', aspectRatio: 1, padding: 3 },
-  photo: { flex: 1, borderRadius: radii.thumbnail },
+  picture: { height: 168 },
+  actions: { padding: spacing.card },
 });
