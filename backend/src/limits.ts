@@ -55,6 +55,7 @@ export const LIMITS = {
   wishListCount: 50,
   wishItemCount: 200,
   priceCents: 100_000_000,
+  minDrawParticipantCount: 3,
   drawParticipantCount: 500,
 
   answerLength: 5000,

@@ -19,8 +19,6 @@ import { createDerangement } from './derangement.js';
 import { matchesAssigned } from './events.js';
 import { createDrawImpossibleError, loadDrawRules, reassignGiver, saveMatches } from './matches.js';
 
-const MIN_PARTICIPANT_COUNT = 3;
-
 interface Participant {
   eventId: string;
   personId: string;
@@ -35,8 +33,8 @@ function requireHostedExchange(context: Context, userId: string, eventId: string
 }
 
 function requireParticipantCount(participantCount: number): void {
-  if (participantCount < MIN_PARTICIPANT_COUNT) {
-    const message = `A draw needs ${MIN_PARTICIPANT_COUNT} participants; it would have ${participantCount}.`;
+  if (participantCount < LIMITS.minDrawParticipantCount) {
+    const message = `A draw needs ${LIMITS.minDrawParticipantCount} participants; it would have ${participantCount}.`;
     throw new ApiError(409, 'NOT_ENOUGH_PARTICIPANTS', message);
   }
   if (participantCount > LIMITS.drawParticipantCount) {

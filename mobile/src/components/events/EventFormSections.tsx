@@ -41,7 +41,7 @@ export function EventTimeSection({ control }: SectionProps): ReactNode {
     <>
       <SectionHeading title={t('events.form.when')} />
       <ListGroup>
-        <SwitchRow title={t('events.allDay')} value={allDay.value} onChange={allDay.onChange} />
+        <SwitchRow icon="sun" title={t('events.allDay')} value={allDay.value} onChange={allDay.onChange} />
       </ListGroup>
       <Card>
         <DateTimeFields
@@ -84,6 +84,7 @@ export function EventPeopleSection({ control }: SectionProps): ReactNode {
       <SectionHeading title={t('events.form.who')} />
       <ListGroup>
         <SwitchRow
+          icon="users"
           title={t('events.form.wholeFamily')}
           subtitle={t('events.form.wholeFamilyHint')}
           value={wholeFamily.value}

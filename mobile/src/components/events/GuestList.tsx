@@ -5,10 +5,10 @@ import type { RsvpAnswer } from '../../hooks/events/useEvents';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useShortNames } from '../../hooks/people/useShortNames';
 import { useAccount } from '../../hooks/useSession';
-import type { Tone } from '../../theme';
+import { useIsTextLarge, type Tone } from '../../theme';
 import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
-import { Icon, ListGroup, ListRow, SectionHeading, Sheet, Tag, Text } from '../ui';
+import { Icon, ListGroup, ListRow, Notice, SectionHeading, Sheet, Tag } from '../ui';
 
 type Guest = Schemas['Guest'];
 
@@ -27,6 +27,8 @@ function GuestRow({ guest, hostIds, onPress }: { guest: Guest; hostIds: string[]
   const formatNames = useShortNames();
   const person = findPerson(guest.personId);
   const setter = findByUserId(guest.setBy);
+  // The group's heading gives the answer too, and large text needs the tag's width.
+  const hasTag = !useIsTextLarge() && guest.answer !== 'none';
   const hostIndex = hostIds.indexOf(person?.userId ?? '');
   const notes = [
     hostIndex >= 0 && t(hostIndex === 0 ? 'events.host' : 'events.coHost'),
@@ -40,9 +42,7 @@ function GuestRow({ guest, hostIds, onPress }: { guest: Guest; hostIds: string[]
       leading={<Avatar person={person} size={40} />}
       trailing={
         <>
-          {guest.answer !== 'none' && (
-            <Tag tone={ANSWER_TONES[guest.answer]} label={t(`events.answers.${guest.answer}`)} />
-          )}
+          {hasTag && <Tag tone={ANSWER_TONES[guest.answer]} label={t(`events.answers.${guest.answer}`)} />}
           {onPress && <Icon name="chevron-down" size={18} color="textMuted" />}
         </>
       }
@@ -69,6 +69,7 @@ export function GuestList({ event, guests, onAnswer }: GuestListProps): ReactNod
 
   return (
     <>
+      {isHost && !event.isCancelled && guests.length > 1 && <Notice icon="users" message={t('events.hostHint')} />}
       {groups
         .filter(({ members }) => members.length > 0)
         .map(({ answer, members }) => (
@@ -88,11 +89,6 @@ export function GuestList({ event, guests, onAnswer }: GuestListProps): ReactNod
             </ListGroup>
           </Fragment>
         ))}
-      {isHost && !event.isCancelled && (
-        <Text variant="caption" color="textMuted" align="center">
-          {t('events.hostHint')}
-        </Text>
-      )}
       {editedGuest && (
         <Sheet
           title={t('events.answerFor', { name: formatNames(editedGuest.personId) })}

@@ -5,7 +5,7 @@ import { useDrawActions } from '../../hooks/giftDraws/useGiftDraw';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useShortNames } from '../../hooks/people/useShortNames';
 import { Avatar } from '../people/Avatar';
-import { Button, EmptyState, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
+import { Button, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
 
 function ParticipantRow({
   personId,
@@ -64,6 +64,7 @@ export function DrawParticipants({ event }: { event: Schemas['Event'] }): ReactN
     );
   }
 
+  if (participantIds.length === 0) return null;
   return (
     <>
       {lateIds.length > 0 && (
@@ -77,14 +78,6 @@ export function DrawParticipants({ event }: { event: Schemas['Event'] }): ReactN
         </>
       )}
       <SectionHeading title={t('giftDraws.participants', { count: participantIds.length })} />
-      {participantIds.length === 0 && (
-        <EmptyState
-          isCompact
-          icon="users"
-          title={t('giftDraws.nobodyGoing')}
-          message={t('giftDraws.errors.NOT_ENOUGH_PARTICIPANTS')}
-        />
-      )}
       <ListGroup>
         {participantIds.map((personId) => (
           <ParticipantRow

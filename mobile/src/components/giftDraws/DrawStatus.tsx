@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useShortNames } from '../../hooks/people/useShortNames';
+import { useIsRowNarrow } from '../../hooks/useIsRowNarrow';
 import { useAccount, useMembership } from '../../hooks/useSession';
+import { useIsTextLarge } from '../../theme';
 import { Button, HeroCard, Icon, ListGroup, ListRow, Row, Stack, Text } from '../ui';
 
 interface DrawBannerProps {
@@ -13,11 +15,14 @@ interface DrawBannerProps {
 }
 
 function DrawBanner({ title, message, action }: DrawBannerProps): ReactNode {
+  const isActionInline = !useIsRowNarrow();
+  const isTextLarge = useIsTextLarge();
+  const button = action && <Button {...action} variant="outline" size="small" />;
   return (
     <HeroCard>
-      <Row gap="md" wrap justify="flex-end">
-        <Icon name="gift" size={26} color="onPrimary" />
-        <Stack gap="none" grow style={{ minWidth: 130 }}>
+      <Row gap="md">
+        {!isTextLarge && <Icon name="gift" size={26} color="onPrimary" />}
+        <Stack gap="none" grow>
           <Text variant="title" color="onPrimary">
             {title}
           </Text>
@@ -25,8 +30,9 @@ function DrawBanner({ title, message, action }: DrawBannerProps): ReactNode {
             {message}
           </Text>
         </Stack>
-        {action && <Button {...action} variant="outline" size="small" />}
+        {isActionInline && button}
       </Row>
+      {!isActionInline && button}
     </HeroCard>
   );
 }

@@ -1,14 +1,25 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import Svg, { Path, Rect } from 'react-native-svg';
-import { createThemedStyles, useTheme } from '../../theme';
+import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { useTheme } from '../../theme';
 
 const UNWRAP_DURATION_MS = 900;
+const WIDTH = 220;
+const HEIGHT = 228;
+const DOTS = [
+  [18, 26],
+  [44, 44],
+  [20, 66],
+  [44, 86],
+  [132, 26],
+  [106, 44],
+  [130, 66],
+  [106, 86],
+];
 
 /** A wrapped gift. When it opens, the lid flies off and `children` rises out. Reanimated skips this under reduced motion. */
 export function GiftBox({ isOpen, children }: { isOpen: boolean; children: ReactNode }): ReactNode {
-  const styles = useStyles();
   const { colors } = useTheme();
   const progress = useSharedValue(0);
 
@@ -34,10 +45,25 @@ export function GiftBox({ isOpen, children }: { isOpen: boolean; children: React
 
   return (
     <View aria-hidden style={styles.frame}>
-      <Animated.View style={[styles.content, contentStyle]}>{children}</Animated.View>
+      <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
+        <Ellipse cx={WIDTH / 2} cy={HEIGHT - 9} rx={98} ry={9} fill={colors.celebration} opacity={0.3} />
+      </Svg>
+      <Animated.View style={[styles.content, contentStyle]}>
+        <Svg width={190} height={84} style={styles.tissuePaper}>
+          <Path d="M30 84 2 34l30 8L28 4l67 60 67-60-4 38 30-8-28 50z" fill={colors.celebration} opacity={0.55} />
+          <Path d="M32 84 14 52l30 6 51 20 51-20 30-6-18 32z" fill={colors.celebration} />
+        </Svg>
+        {children}
+      </Animated.View>
       <View>
         <Svg width={150} height={104}>
           <Rect width={150} height={104} rx={12} fill={colors.primary} />
+          <Path d="M0 14v-2Q0 0 12 0h126q12 0 12 12v2z" fill={colors.primaryDark} />
+          <G fill={colors.highlight}>
+            {DOTS.map(([x, y], index) => (
+              <Circle key={index} cx={x} cy={y} r={5} />
+            ))}
+          </G>
           <Rect x={62} width={26} height={104} fill={colors.celebration} />
         </Svg>
       </View>
@@ -58,8 +84,9 @@ export function GiftBox({ isOpen, children }: { isOpen: boolean; children: React
   );
 }
 
-const useStyles = createThemedStyles(() => ({
-  frame: { width: 200, height: 216, alignItems: 'center', justifyContent: 'flex-end' },
-  content: { position: 'absolute', top: 0 },
-  lid: { position: 'absolute', bottom: 92 },
-}));
+const styles = StyleSheet.create({
+  frame: { width: WIDTH, height: HEIGHT, paddingBottom: 10, alignItems: 'center', justifyContent: 'flex-end' },
+  content: { position: 'absolute', top: 0, alignItems: 'center' },
+  tissuePaper: { position: 'absolute', top: 42 },
+  lid: { position: 'absolute', bottom: 102 },
+});

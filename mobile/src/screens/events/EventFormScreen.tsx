@@ -58,6 +58,7 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
           control={control}
           name="notes"
           label={t('events.form.notes')}
+          placeholder={t('events.form.notesPlaceholder')}
           multiline
           limit={LIMITS.noteLength}
         />

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { CoverCard } from '../../components/calendar/CoverCard';
+import { CoverCard, CoverCardSkeleton } from '../../components/calendar/CoverCard';
 import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { EventActions } from '../../components/events/EventActions';
 import { EventSummary } from '../../components/events/EventSummary';
 import { GuestList } from '../../components/events/GuestList';
 import { RsvpChoices } from '../../components/events/RsvpChoices';
 import { DrawStatus } from '../../components/giftDraws/DrawStatus';
-import { CoverSkeleton, Notice, QueryView, Screen } from '../../components/ui';
+import { Notice, QueryView, Screen } from '../../components/ui';
 import { useEvent, useRsvps } from '../../hooks/events/useEvents';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -43,7 +43,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
       headerRight={query.data && <EventActions event={query.data} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<CoverSkeleton />}>
+      <QueryView query={query} skeleton={<CoverCardSkeleton />}>
         {(event) => <EventContent event={event} />}
       </QueryView>
     </Screen>

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
 import { DrawParticipants } from '../../components/giftDraws/DrawParticipants';
+import { DrawSummary } from '../../components/giftDraws/DrawSummary';
 import {
   Button,
-  Card,
   ErrorNotice,
   ListGroup,
-  Notice,
+  PortraitSkeleton,
   QueryView,
   Screen,
   SwitchRow,
-  Text,
   useFeedback,
 } from '../../components/ui';
 import { useEvent } from '../../hooks/events/useEvents';
@@ -25,6 +25,8 @@ export function GiftDrawScreen({ navigation, route }: ScreenProps<'GiftDraw'>): 
   const { draw: drawing } = useDrawActions();
   const draw = query.data?.draw;
   const canDraw = query.data !== undefined && (draw?.canRedraw ?? true);
+  const goingCount = query.data?.guests.filter(({ answer }) => answer === 'yes').length ?? 0;
+  const hasEnoughGuests = goingCount >= LIMITS.minDrawParticipantCount;
   const [arePartnersExcluded, setArePartnersExcluded] = useState(draw?.arePartnersExcluded ?? false);
 
   async function drawNames(): Promise<void> {
@@ -51,6 +53,7 @@ export function GiftDrawScreen({ navigation, route }: ScreenProps<'GiftDraw'>): 
       <Button
         label={t(draw ? 'giftDraws.redraw' : 'giftDraws.drawNow')}
         icon="shuffle"
+        isDisabled={!hasEnoughGuests}
         isLoading={drawing.isPending}
         onPress={drawNames}
       />
@@ -58,18 +61,10 @@ export function GiftDrawScreen({ navigation, route }: ScreenProps<'GiftDraw'>): 
   );
   return (
     <Screen title={t('giftDraws.title')} footer={footer} onRefresh={query.refetch}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<PortraitSkeleton />}>
         {(event) => (
           <>
-            <Card>
-              <Text variant="heading">
-                {draw
-                  ? t('giftDraws.revealedCount', { count: draw.revealedCount ?? 0, total: draw.participantIds.length })
-                  : t('giftDraws.ready')}
-              </Text>
-              <Text color="textMuted">{t(canDraw ? 'giftDraws.explanation' : 'giftDraws.lockedExplanation')}</Text>
-              <Notice icon="eye-off" message={t('giftDraws.hostNotice')} />
-            </Card>
+            <DrawSummary draw={event.draw} hasEnoughGuests={hasEnoughGuests} />
             {canDraw && (
               <ListGroup>
                 <SwitchRow

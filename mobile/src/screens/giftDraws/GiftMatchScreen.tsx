@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FallingConfetti, ScatteredConfetti } from '../../components/cards/Confetti';
 import { GiftBox } from '../../components/giftDraws/GiftBox';
 import { Avatar } from '../../components/people/Avatar';
-import { Button, ErrorNotice, HeroCard, Screen, SectionHeading, Tag, Text } from '../../components/ui';
+import { Button, ErrorNotice, HeroCard, Notice, Screen, SectionHeading, Stack, Tag, Text } from '../../components/ui';
 import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
 import { PersonWishLists } from '../../components/wishLists/PersonWishLists';
 import { useEvent } from '../../hooks/events/useEvents';
@@ -12,6 +13,8 @@ import { useShortNames } from '../../hooks/people/useShortNames';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { playHaptic } from '../../utils/haptics';
+
+const CONFETTI_HEIGHT = 180;
 
 export function GiftMatchScreen({ route }: ScreenProps<'GiftMatch'>): ReactNode {
   const { t } = useTranslation();
@@ -28,32 +31,44 @@ export function GiftMatchScreen({ route }: ScreenProps<'GiftMatch'>): ReactNode 
     reveal.mutate({ path: { eventId }, body: { personId } }, { onSuccess: () => playHaptic('success') });
   }
 
-  return (
-    <Screen title={isOwnMatch ? t('giftDraws.ownMatch') : t('giftDraws.managedMatch', { name: names.giver })}>
-      <HeroCard gradient={['celebrationTint', 'surface']} style={{ alignItems: 'center' }}>
-        <GiftBox isOpen={receiverId !== undefined}>
-          <Avatar person={findPerson(receiverId)} size={132} ring="celebration" />
-        </GiftBox>
-        <Text variant="heading" color="onCelebration" align="center" aria-live="polite">
-          {receiverId
-            ? t(isOwnMatch ? 'giftDraws.ownReceiver' : 'giftDraws.managedReceiver', names)
-            : t('giftDraws.wrappedTitle')}
-        </Text>
-        <Text color="textMuted" align="center">
-          {t(receiverId ? 'giftDraws.keepSecret' : 'giftDraws.wrappedMessage')}
-        </Text>
-        {budgetNote ? <Tag tone="celebration" icon="tag" label={t('giftDraws.budget', { budgetNote })} /> : null}
-      </HeroCard>
+  const footer = !receiverId && (
+    <>
       <ErrorNotice error={reveal.error} />
-      {receiverId ? (
-        <>
-          <SectionHeading title={t('wishLists.listsOf', names)} />
-          <PersonWishLists personId={receiverId} />
-          <GiftIdeaSection personId={receiverId} />
-        </>
-      ) : (
-        <Button label={t('giftDraws.unwrapNow')} icon="gift" isLoading={reveal.isPending} onPress={revealMatch} />
-      )}
-    </Screen>
+      <Button label={t('giftDraws.unwrapNow')} icon="gift" isLoading={reveal.isPending} onPress={revealMatch} />
+    </>
+  );
+  return (
+    <Stack grow gap="none">
+      <Screen
+        title={isOwnMatch ? t('giftDraws.ownMatch') : t('giftDraws.managedMatch', { name: names.giver })}
+        footer={footer}
+      >
+        <HeroCard gradient={['celebrationTint', 'surface']} style={{ alignItems: 'center' }}>
+          {receiverId && <ScatteredConfetti height={CONFETTI_HEIGHT} />}
+          <GiftBox isOpen={receiverId !== undefined}>
+            <Avatar person={findPerson(receiverId)} size={132} ring="celebration" />
+          </GiftBox>
+          <Text variant="heading" color="onCelebration" align="center" aria-live="polite">
+            {receiverId
+              ? t(isOwnMatch ? 'giftDraws.ownReceiver' : 'giftDraws.managedReceiver', names)
+              : t('giftDraws.wrappedTitle')}
+          </Text>
+          <Text color="textMuted" align="center">
+            {t(receiverId ? 'giftDraws.keepSecret' : 'giftDraws.wrappedMessage')}
+          </Text>
+          {budgetNote ? <Tag tone="celebration" icon="tag" label={t('giftDraws.budget', { budgetNote })} /> : null}
+        </HeroCard>
+        {receiverId ? (
+          <>
+            <SectionHeading title={t('wishLists.listsOf', names)} />
+            <PersonWishLists personId={receiverId} />
+            <GiftIdeaSection personId={receiverId} />
+          </>
+        ) : (
+          <Notice icon="list" message={t('giftDraws.afterUnwrapping')} />
+        )}
+      </Screen>
+      {receiverId && <FallingConfetti />}
+    </Stack>
   );
 }
