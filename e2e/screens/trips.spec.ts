@@ -34,9 +34,9 @@ test('leaving a trip', async ({ openApp }) => {
 test('trip forms', async ({ openApp }) => {
   const page = await openLakeWeek(openApp);
   for (const [label, name] of [
-    ['Flight', 'flight'],
-    ['Place to stay', 'lodging'],
-    ['Activity', 'activity'],
+    [/^Flight,/, 'flight'],
+    [/^Lodging/, 'lodging'],
+    [/^Activity/, 'activity'],
   ]) {
     await tapButton(page, 'Add to the trip');
     await tapButton(page, label);

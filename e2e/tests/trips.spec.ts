@@ -3,7 +3,7 @@ import { createMembers, fillField, openCalendar, pickPeople, pickValue } from '.
 
 async function addFlight(page, { flightNumber, from, to }) {
   await tapButton(page, 'Add to the trip');
-  await tapButton(page, 'Flight');
+  await tapButton(page, /^Flight,/);
   await fillField(page, 'Airline', 'Linden Air');
   await fillField(page, 'Flight number', flightNumber);
   await fillField(page, 'From airport', from.airport);
@@ -18,7 +18,7 @@ async function addFlight(page, { flightNumber, from, to }) {
 
 async function addLodging(page, title, confirmationCode) {
   await tapButton(page, 'Add to the trip');
-  await tapButton(page, 'Place to stay');
+  await tapButton(page, /^Lodging/);
   await fillField(page, 'Name of the place', title);
   await fillField(page, 'Confirmation code', confirmationCode);
   await tapButton(page, 'Add to the trip');

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { differenceInMinutes } from 'date-fns';
+import type { TFunction } from 'i18next';
 import type { Schemas } from '../api/types';
 
 type TripItem = Schemas['TripItem'];
@@ -12,6 +13,8 @@ export interface ItineraryStep {
   /** The local date where the step happens. */
   date: string;
 }
+
+type ItineraryGroup = [ItineraryStep, ...ItineraryStep[]];
 
 /** A date whose fields are those of "YYYY-MM-DDTHH:mm", for formatting. The phone's own zone plays no part. */
 export function parseLocalTime(localTime: string): Date {
@@ -36,7 +39,23 @@ export function listItinerarySteps(items: TripItem[]): ItineraryStep[] {
     .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
 }
 
-export function getDuration(startsAt: string, endsAt: string): { hours: number; minutes: number } {
+/** Joins the steps that follow each other on one date, apart from flights, which stay alone. */
+export function groupItinerarySteps(steps: ItineraryStep[]): ItineraryGroup[] {
+  const groups: ItineraryGroup[] = [];
+  for (const step of steps) {
+    const lastGroup = groups.at(-1);
+    const isFlight = step.item.kind === 'flight';
+    if (!isFlight && lastGroup?.[0].date === step.date && lastGroup[0].item.kind !== 'flight') lastGroup.push(step);
+    else groups.push([step]);
+  }
+  return groups;
+}
+
+/** "4 h 25 min", "4 h" or "45 min". */
+export function formatDuration(t: TFunction, startsAt: string, endsAt: string): string {
   const minuteCount = differenceInMinutes(endsAt, startsAt);
-  return { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 };
+  const hours = t('trips.hours', { count: Math.floor(minuteCount / 60) });
+  const minutes = t('trips.minutes', { count: minuteCount % 60 });
+  if (minuteCount < 60) return minutes;
+  return minuteCount % 60 === 0 ? hours : `${hours} ${minutes}`;
 }

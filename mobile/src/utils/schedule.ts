@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, format, isSameMonth } from 'date-fns';
+import { addDays, format, isSameMonth, isSameYear } from 'date-fns';
 import { formatDate, formatDay, getDeviceTimeZone, parseCalendarDate, toCalendarDate } from './dates';
 import { resolveTimeZone } from './timeZones';
 
@@ -46,7 +46,10 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   const start = parseCalendarDate(startDate);
   const end = parseCalendarDate(endDate);
   if (startDate === endDate) return formatDay(start);
-  return `${isSameMonth(start, end) ? format(start, 'd') : formatDate(start)} – ${formatDate(end)}`;
+  const startText = isSameYear(start, end)
+    ? format(start, isSameMonth(start, end) ? 'd' : 'd MMMM')
+    : formatDate(start);
+  return `${startText} – ${formatDate(end)}`;
 }
 
 /** The end that keeps a span as long as it was after its start has moved. */

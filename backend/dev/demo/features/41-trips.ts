@@ -17,6 +17,15 @@ const OUTBOUND_FLIGHT = {
   endTimeZone: LAKE_TIME_ZONE,
 };
 
+const RETURN_FLIGHT = {
+  kind: 'flight',
+  departureAirport: 'YYC',
+  departureCity: 'Calgary',
+  arrivalAirport: 'YYZ',
+  arrivalCity: 'Toronto',
+  endTimeZone: DEMO_TIME_ZONE,
+};
+
 const seedTrips: DemoSeed = async ({ context, familyId, members, profileIds, today, uploadPhoto, runInPast }) => {
   const { emma, daniel, helen, tom } = members;
   const firstDay = today.add({ days: DAYS_UNTIL_TRIP });
@@ -56,6 +65,15 @@ const seedTrips: DemoSeed = async ({ context, familyId, members, profileIds, tod
       confirmationCode: 'HT4K9B',
     });
     addItem(emma, {
+      ...RETURN_FLIGHT,
+      personIds: [...householdIds, helen.personId],
+      title: 'WestJet',
+      flightNumber: 'WS 662',
+      localStart: getLocalTime(3, '15:45'),
+      localEnd: getLocalTime(3, '21:35'),
+      confirmationCode: 'HT4K9B',
+    });
+    addItem(emma, {
       kind: 'lodging',
       personIds: [...householdIds, helen.personId],
       title: 'Pine Cabin',
@@ -79,6 +97,7 @@ const seedTrips: DemoSeed = async ({ context, familyId, members, profileIds, tod
       localStart: getLocalTime(1, '10:00'),
       detail: 'Bring boots and a flask.',
     });
+    addItem(emma, { kind: 'activity', title: 'Gondola to the summit', localStart: getLocalTime(2, '11:00') });
   });
 
   await runInPast(5, () =>

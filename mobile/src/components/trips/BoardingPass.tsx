@@ -34,7 +34,7 @@ export function BoardingPass({ flight }: { flight: Schemas['TripItem'] }): React
   const { findPerson } = useDirectory();
   return (
     <Card isFlush>
-      <Row gap="md" style={styles.header}>
+      <Row wrap gap="md" style={styles.header}>
         <Icon name="send" color="onPrimary" />
         <Text variant="title" color="onPrimary" style={styles.airline}>
           {flight.title}
@@ -44,9 +44,7 @@ export function BoardingPass({ flight }: { flight: Schemas['TripItem'] }): React
         </Text>
       </Row>
       <Stack style={styles.section}>
-        <Text variant="overline" color="textMuted">
-          {formatDay(parseLocalTime(flight.localStart))}
-        </Text>
+        <Text variant="rowTitle">{formatDay(parseLocalTime(flight.localStart))}</Text>
         <FlightRoute flight={flight} />
         <Text variant="caption" color="textMuted" align="center">
           {t('trips.localTimes')}
@@ -72,7 +70,7 @@ export function BoardingPass({ flight }: { flight: Schemas['TripItem'] }): React
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { padding: spacing.lg, backgroundColor: colors.accent },
-  airline: { flex: 1 },
+  airline: { flexGrow: 1 },
   section: { padding: spacing.lg },
   perforation: { marginHorizontal: -NOTCH_SIZE / 2, marginVertical: -spacing.sm },
   notch: { width: NOTCH_SIZE, height: NOTCH_SIZE, borderRadius: radii.pill, backgroundColor: colors.background },

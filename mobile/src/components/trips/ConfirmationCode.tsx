@@ -14,10 +14,10 @@ export function ConfirmationCode({ code }: { code: string }): ReactNode {
   return (
     <Touchable label={t('trips.copyCode', { code })} onPress={() => copyText(code)} style={styles.box}>
       <Stack gap="none" grow>
-        <Text variant="caption" color="primary">
+        <Text variant="caption" color="textMuted">
           {t('trips.codeHint')}
         </Text>
-        <Text variant="title" color="primary">
+        <Text variant="title" style={styles.code}>
           {code}
         </Text>
       </Stack>
@@ -27,6 +27,7 @@ export function ConfirmationCode({ code }: { code: string }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  code: { letterSpacing: 1.5 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,15 +8,11 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { useShortNames } from '../../hooks/people/useShortNames';
 import { createThemedStyles, useIsTextLarge } from '../../theme';
 import { formatDay, formatTime } from '../../utils/dates';
-import { getDuration, parseLocalTime } from '../../utils/itinerary';
+import { formatDuration, parseLocalTime } from '../../utils/itinerary';
 import { AvatarStack } from '../people/Avatar';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
 
 type TripItem = Schemas['TripItem'];
-
-function formatFlightDuration(t: TFunction, { startsAt, endsAt }: TripItem): string | undefined {
-  return endsAt ? t('trips.duration', getDuration(startsAt, endsAt)) : undefined;
-}
 
 /** The local time of landing, marked when its date differs from the date of departure. */
 function formatArrivalTime(t: TFunction, { localStart, localEnd }: TripItem): string {
@@ -58,7 +54,7 @@ export function FlightRoute({ flight }: { flight: TripItem }): ReactNode {
           <View style={styles.line} />
         </Row>
         <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
-          {formatFlightDuration(t, flight)}
+          {flight.endsAt && formatDuration(t, flight.startsAt, flight.endsAt)}
         </Text>
       </Stack>
       <FlightEnd

@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useShortNames } from '../../hooks/people/useShortNames';
 import { formatDay, formatTime, parseCalendarDate } from '../../utils/dates';
-import { listItinerarySteps, parseLocalTime, type ItineraryStep } from '../../utils/itinerary';
+import { groupItinerarySteps, listItinerarySteps, parseLocalTime, type ItineraryStep } from '../../utils/itinerary';
 import { isWithinRange } from '../../utils/schedule';
 import { ListGroup, ListRow, SectionHeading } from '../ui';
 import { FlightCard } from './FlightCard';
+import { TRIP_ITEM_MARKS } from './tripItemMarks';
 
 interface ItineraryProps {
   trip: Schemas['Trip'];
   onOpenItem(item: Schemas['TripItem']): void;
 }
+
+const getStepKey = ({ item, isCheckOut }: ItineraryStep): string => `${item.id}:${isCheckOut}`;
 
 function StepRow({
   step: { item, localTime, isCheckOut },
@@ -26,21 +29,18 @@ function StepRow({
   const isLodging = item.kind === 'lodging';
   const time = formatTime(parseLocalTime(localTime));
   return (
-    <ListGroup>
-      <ListRow
-        icon={isLodging ? 'home' : 'compass'}
-        tone={isLodging ? 'success' : 'celebration'}
-        title={isLodging ? t(isCheckOut ? 'trips.checkOutOf' : 'trips.checkInTo', { title: item.title }) : item.title}
-        subtitle={`${time} · ${isLodging ? formatNames(...item.personIds) : t('trips.everyone')}`}
-        onPress={onPress}
-      />
-    </ListGroup>
+    <ListRow
+      {...TRIP_ITEM_MARKS[item.kind]}
+      title={isLodging ? t(isCheckOut ? 'trips.checkOutOf' : 'trips.checkInTo', { title: item.title }) : item.title}
+      subtitle={`${time} · ${isLodging ? formatNames(...item.personIds) : t('trips.everyone')}`}
+      onPress={onPress}
+    />
   );
 }
 
 export function Itinerary({ trip, onOpenItem }: ItineraryProps): ReactNode {
   const { t } = useTranslation();
-  const steps = listItinerarySteps(trip.items);
+  const groups = groupItinerarySteps(listItinerarySteps(trip.items));
 
   function formatHeading(date: string): string {
     const day = parseCalendarDate(date);
@@ -51,14 +51,21 @@ export function Itinerary({ trip, onOpenItem }: ItineraryProps): ReactNode {
     });
   }
 
-  return steps.map((step, index) => (
-    <Fragment key={`${step.item.id}:${step.isCheckOut}`}>
-      {step.date !== steps[index - 1]?.date && <SectionHeading title={formatHeading(step.date)} />}
-      {step.item.kind === 'flight' ? (
-        <FlightCard flight={step.item} onPress={() => onOpenItem(step.item)} />
-      ) : (
-        <StepRow step={step} onPress={() => onOpenItem(step.item)} />
-      )}
-    </Fragment>
-  ));
+  return groups.map((steps, index) => {
+    const [{ date, item: firstItem }] = steps;
+    return (
+      <Fragment key={getStepKey(steps[0])}>
+        {date !== groups[index - 1]?.[0].date && <SectionHeading title={formatHeading(date)} />}
+        {firstItem.kind === 'flight' ? (
+          <FlightCard flight={firstItem} onPress={() => onOpenItem(firstItem)} />
+        ) : (
+          <ListGroup>
+            {steps.map((step) => (
+              <StepRow key={getStepKey(step)} step={step} onPress={() => onOpenItem(step.item)} />
+            ))}
+          </ListGroup>
+        )}
+      </Fragment>
+    );
+  });
 }

@@ -5,29 +5,41 @@ import { useShortNames } from '../../hooks/people/useShortNames';
 import { formatDay, formatTime } from '../../utils/dates';
 import { parseLocalTime } from '../../utils/itinerary';
 import { DetailLine } from '../shared/DetailLine';
+import { Divider, Row, Stack, Text } from '../ui';
 import { ConfirmationCode } from './ConfirmationCode';
 
-function formatLocalTime(localTime: string): string {
+function StayEnd({ label, localTime }: { label: string; localTime: string }): ReactNode {
   const date = parseLocalTime(localTime);
-  return `${formatDay(date)}, ${formatTime(date)}`;
+  return (
+    <Stack accessible gap="none" style={{ flexGrow: 1, maxWidth: '100%' }}>
+      <Text variant="overline" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="title">{formatTime(date)}</Text>
+      <Text variant="caption" color="textMuted">
+        {formatDay(date)}
+      </Text>
+    </Stack>
+  );
 }
 
 /** The facts of a lodging or an activity. */
 export function TripItemDetails({ item }: { item: Schemas['TripItem'] }): ReactNode {
   const { t } = useTranslation();
   const formatNames = useShortNames();
-  const start = formatLocalTime(item.localStart);
+  const start = parseLocalTime(item.localStart);
   return (
     <>
       {item.kind === 'lodging' ? (
         <>
-          <DetailLine icon="log-in" text={t('trips.checkInAt', { time: start })} />
-          {item.localEnd && (
-            <DetailLine icon="log-out" text={t('trips.checkOutAt', { time: formatLocalTime(item.localEnd) })} />
-          )}
+          <Row wrap align="flex-start">
+            <StayEnd label={t('trips.checkIn')} localTime={item.localStart} />
+            {item.localEnd && <StayEnd label={t('trips.checkOut')} localTime={item.localEnd} />}
+          </Row>
+          <Divider />
         </>
       ) : (
-        <DetailLine icon="clock" text={start} />
+        <DetailLine icon="clock" text={`${formatDay(start)}, ${formatTime(start)}`} />
       )}
       <DetailLine icon="map-pin" text={item.address} />
       <DetailLine icon="users" text={formatNames(...item.personIds)} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
-import { getDuration } from '../../utils/itinerary';
+import { formatDuration } from '../../utils/itinerary';
 import { moveEndWithStart, toInstant, type ZonedTime } from '../../utils/schedule';
 import { findTimeZoneOfCity } from '../../utils/timeZones';
 import { DateTimeFields } from '../calendar/DateTimeFields';
@@ -84,7 +84,9 @@ export function FlightSections({ control }: SectionProps): ReactNode {
       {!end.error && (
         <Notice
           icon="clock"
-          message={t('trips.form.flightTime', getDuration(toInstant(start.value), toInstant(end.value)))}
+          message={t('trips.form.flightTime', {
+            duration: formatDuration(t, toInstant(start.value), toInstant(end.value)),
+          })}
         />
       )}
     </>

@@ -2,9 +2,10 @@ import { differenceInCalendarDays } from 'date-fns';
 import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { spacing } from '../../theme';
+import { sizes } from '../../theme';
 import { parseCalendarDate, toCalendarDate } from '../../utils/dates';
 import { formatDateRange } from '../../utils/schedule';
 import { CoverCard } from '../calendar/CoverCard';
@@ -15,11 +16,14 @@ import { TravellerSheet } from './TravellerSheet';
 type Trip = Schemas['Trip'];
 
 const MAX_COUNTED_DAYS = 90;
+const MAX_COUNTED_MONTHS = 23;
 const DAYS_PER_MONTH = 30.4;
 
 function formatCountdown(t: TFunction, { startDate, endDate }: Trip): string {
   const dayCount = differenceInCalendarDays(parseCalendarDate(startDate), new Date());
-  if (dayCount > MAX_COUNTED_DAYS) return t('trips.startsInMonths', { count: Math.round(dayCount / DAYS_PER_MONTH) });
+  const monthCount = Math.round(dayCount / DAYS_PER_MONTH);
+  if (monthCount > MAX_COUNTED_MONTHS) return t('trips.startsInYears', { count: Math.round(monthCount / 12) });
+  if (dayCount > MAX_COUNTED_DAYS) return t('trips.startsInMonths', { count: monthCount });
   if (dayCount > 0) return t('trips.startsIn', { count: dayCount });
   return t(endDate < toCalendarDate(new Date()) ? 'trips.isOver' : 'trips.isUnderWay');
 }
@@ -39,7 +43,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactNode {
       <Text variant="heading">{trip.title}</Text>
       <Row wrap justify="space-between">
         <Text color="textMuted">{formatDateRange(trip)}</Text>
-        <Touchable label={goingCount} hitSlop={spacing.sm} onPress={() => setIsListOpen(true)}>
+        <Touchable label={goingCount} onPress={() => setIsListOpen(true)} style={styles.travellers}>
           <Row>
             <AvatarStack people={trip.travellerPersonIds.map(findPerson)} size={32} limit={4} />
             <Text variant="label" color="primary">
@@ -52,3 +56,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactNode {
     </CoverCard>
   );
 }
+
+const styles = StyleSheet.create({
+  travellers: { minHeight: sizes.touchTarget, marginVertical: -6, justifyContent: 'center' },
+});

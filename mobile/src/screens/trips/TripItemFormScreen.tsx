@@ -11,12 +11,14 @@ import {
   toTripItemValues,
   type TripItemFormValues,
 } from '../../components/trips/tripItemFormValues';
-import { Card, FormTextField } from '../../components/ui';
+import { TRIP_ITEM_MARKS } from '../../components/trips/tripItemMarks';
+import { Card, FormTextField, ListGroup, ListRow } from '../../components/ui';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useIncludesOwnPerson } from '../../hooks/people/useLivingPeople';
 import { useSaveTripItem } from '../../hooks/trips/useTrips';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
+import { formatDateRange } from '../../utils/schedule';
 
 const SECTIONS = { flight: FlightSections, lodging: LodgingSections, activity: ActivitySections };
 
@@ -61,6 +63,9 @@ export function TripItemFormScreen({ navigation, route }: ScreenProps<'TripItemF
       onSubmit={(values) => saveItem(toTripItemInput(kind, values))}
       onSaved={() => navigation.goBack()}
     >
+      <ListGroup>
+        <ListRow {...TRIP_ITEM_MARKS[kind]} title={trip.title} subtitle={formatDateRange(trip)} />
+      </ListGroup>
       <Card>
         <FormTextField
           control={control}

@@ -2,23 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { CoverCardSkeleton } from '../../components/calendar/CoverCard';
 import { Bookings } from '../../components/trips/Bookings';
 import { Itinerary } from '../../components/trips/Itinerary';
 import { TripActions } from '../../components/trips/TripActions';
 import { TripItemActions } from '../../components/trips/TripItemActions';
 import { TripItemDetails } from '../../components/trips/TripItemDetails';
+import { TRIP_ITEM_MARKS } from '../../components/trips/tripItemMarks';
 import { TripSummary } from '../../components/trips/TripSummary';
-import {
-  ActionSheet,
-  Card,
-  ChipRow,
-  CoverSkeleton,
-  EmptyState,
-  FloatingButton,
-  QueryView,
-  Screen,
-  Sheet,
-} from '../../components/ui';
+import { ActionSheet, Card, ChipRow, EmptyState, FloatingButton, QueryView, Screen, Sheet } from '../../components/ui';
 import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { useTrip } from '../../hooks/trips/useTrips';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,11 +20,7 @@ type TripItem = Schemas['TripItem'];
 
 const TABS = ['itinerary', 'flight', 'lodging'] as const;
 const TAB_ICONS = { itinerary: 'map', flight: 'send', lodging: 'home' } as const;
-const ITEM_KINDS = [
-  { kind: 'flight', icon: 'send', tone: 'accent' },
-  { kind: 'lodging', icon: 'home', tone: 'success' },
-  { kind: 'activity', icon: 'compass', tone: 'celebration' },
-] as const;
+const ITEM_KINDS = ['flight', 'lodging', 'activity'] as const;
 
 function TripPlans({ trip, onAdd }: { trip: Trip; onAdd(): void }): ReactNode {
   const { t } = useTranslation();
@@ -57,10 +45,10 @@ function TripPlans({ trip, onAdd }: { trip: Trip; onAdd(): void }): ReactNode {
       {!hasItems && (
         <EmptyState
           icon={TAB_ICONS[tab]}
-          backIcon="sun"
           title={t(`trips.emptyTitles.${tab}`)}
           message={t('trips.emptyMessage')}
-          action={trip.canEdit ? { label: t('trips.addFirst'), onPress: onAdd } : undefined}
+          isCompact
+          action={trip.canEdit && trip.items.length === 0 ? { label: t('trips.add'), onPress: onAdd } : undefined}
         />
       )}
       {hasItems && tab === 'itinerary' && <Itinerary trip={trip} onOpenItem={showItem} />}
@@ -82,18 +70,21 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNod
   const query = useTrip(route.params.tripId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = (): void => setIsMenuOpen(true);
-  const canEdit = query.data?.canEdit;
+  // An empty trip offers the same action in its empty state.
+  const hasAddButton = query.data?.canEdit && query.data.items.length > 0;
 
   return (
     <Screen
       title={t('trips.title')}
       headerRight={query.data && <TripActions trip={query.data} />}
       floatingButton={
-        canEdit && <FloatingButton icon="plus" label={t('trips.add')} shortLabel={t('common.add')} onPress={openMenu} />
+        hasAddButton && (
+          <FloatingButton icon="plus" label={t('trips.add')} shortLabel={t('common.add')} onPress={openMenu} />
+        )
       }
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<CoverSkeleton />}>
+      <QueryView query={query} skeleton={<CoverCardSkeleton />}>
         {(trip) => (
           <>
             <TripSummary trip={trip} />
@@ -106,10 +97,10 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNod
               title={t('trips.add')}
               isOpen={isMenuOpen}
               onClose={() => setIsMenuOpen(false)}
-              actions={ITEM_KINDS.map(({ kind, icon, tone }) => ({
-                icon,
-                tone,
+              actions={ITEM_KINDS.map((kind) => ({
+                ...TRIP_ITEM_MARKS[kind],
                 label: t(`trips.kinds.${kind}`),
+                description: t(`trips.kindHints.${kind}`),
                 onPress: () => navigation.navigate('TripItemForm', { trip, kind }),
               }))}
             />

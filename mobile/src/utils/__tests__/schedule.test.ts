@@ -1,5 +1,5 @@
 import { listWeeks } from '../monthGrid';
-import { moveEndWithStart, toInstant, toZonedTime } from '../schedule';
+import { formatDateRange, moveEndWithStart, toInstant, toZonedTime } from '../schedule';
 
 describe('listWeeks', () => {
   it.each([
@@ -8,6 +8,16 @@ describe('listWeeks', () => {
     [7, '2027-01-30'],
   ])('starts February 2027 with first weekday %i on %s', (firstWeekday, expectedDate) => {
     expect(listWeeks('2027-02', firstWeekday)[0][0]).toBe(expectedDate);
+  });
+});
+
+describe('formatDateRange', () => {
+  it.each([
+    ['2091-04-28', '2091-04-30', '28 – 30 April 2091'],
+    ['2091-04-28', '2091-05-04', '28 April – 4 May 2091'],
+    ['2091-12-30', '2092-01-02', '30 December 2091 – 2 January 2092'],
+  ])('words %s to %s as "%s"', (startDate, endDate, expected) => {
+    expect(formatDateRange({ startDate, endDate })).toBe(expected);
   });
 });
 
