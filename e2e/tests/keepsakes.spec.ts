@@ -27,6 +27,13 @@ test('acceptance 11: a premium user pays 4,999 cents less 499 and sees a receipt
   await expect(page.getByRole('dialog', { name: 'Receipt' })).toContainText(/\$49\.99.*−\$4\.99.*\$45\.00/);
 });
 
+test('an order words the steps that it has not reached as pending', async ({ server, openApp }) => {
+  const { page } = await openUnpaidOrder(server, openApp);
+
+  await expect(findText(page, 'Not delivered yet')).toBeVisible();
+  await expect(page.getByText('Delivered', { exact: true })).toHaveCount(0);
+});
+
 test('a declined card leaves the order unpaid', async ({ server, openApp }) => {
   const { page, getOrder } = await openUnpaidOrder(server, openApp);
   const checkoutPage = await openCheckout(page);

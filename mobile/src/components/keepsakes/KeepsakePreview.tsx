@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useKeepsakePreview, useShop } from '../../hooks/keepsakes/useKeepsakes';
 import { formatCents } from '../../utils/money';
-import { Button, GridSkeleton, Notice, QueryView, Screen } from '../ui';
-import { AlbumViewer } from '../yearbooks/AlbumViewer';
+import { Button, Notice, QueryView, Screen } from '../ui';
+import { AlbumScreen, AlbumSkeleton } from '../yearbooks/AlbumScreen';
 
 const SHOWN_CHARACTER_COUNT = 8;
 
@@ -18,7 +18,7 @@ export function KeepsakePreview({ content }: { content: Schemas['KeepsakeContent
   if (!query.data || query.error) {
     return (
       <Screen title={t('keepsakes.preview')}>
-        <QueryView query={{ ...query, data: undefined }} skeleton={<GridSkeleton columnCount={1} tileHeight={400} />}>
+        <QueryView query={{ ...query, data: undefined }} skeleton={<AlbumSkeleton />}>
           {() => null}
         </QueryView>
       </Screen>
@@ -32,24 +32,21 @@ export function KeepsakePreview({ content }: { content: Schemas['KeepsakeContent
       t('keepsakes.unprintable', { characters: unprintableCharacters.slice(0, SHOWN_CHARACTER_COUNT).join(' ') }),
   ].filter(Boolean);
   return (
-    <Screen
+    <AlbumScreen
       title={t('keepsakes.preview')}
-      layout="fixed"
-      footer={
-        <>
-          {warnings.length > 0 && <Notice tone="celebration" icon="alert-triangle" message={warnings.join(' ')} />}
-          {isOrderingAvailable ? (
-            <Button
-              label={t('keepsakes.orderFor', { price: formatCents(totalCents) })}
-              onPress={() => navigation.navigate('OrderAddress', { content })}
-            />
-          ) : (
-            <Notice message={t('keepsakes.errors.ORDERING_UNAVAILABLE')} />
-          )}
-        </>
+      pages={pages}
+      lowResolutionPhotoIds={lowResolutionPhotoIds}
+      notice={warnings.length > 0 && <Notice tone="celebration" icon="alert-triangle" message={warnings.join(' ')} />}
+      actions={
+        isOrderingAvailable ? (
+          <Button
+            label={t('keepsakes.orderFor', { price: formatCents(totalCents) })}
+            onPress={() => navigation.navigate('OrderAddress', { content })}
+          />
+        ) : (
+          <Notice message={t('keepsakes.errors.ORDERING_UNAVAILABLE')} />
+        )
       }
-    >
-      <AlbumViewer pages={pages} lowResolutionPhotoIds={lowResolutionPhotoIds} />
-    </Screen>
+    />
   );
 }

@@ -2,30 +2,50 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import type { ColorName } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { Button, Card, Icon, ListGroup, ListRow, Sheet, Text, type IconName } from '../ui';
 import { PriceLines } from './PriceLines';
 
 type Order = Schemas['KeepsakeOrder'];
 
-interface StepProps {
-  title: string;
+const PENDING_STEPS: Record<Order['status'], ('payment' | 'shipping' | 'delivery')[]> = {
+  unpaid: ['payment', 'shipping', 'delivery'],
+  paid: ['shipping', 'delivery'],
+  shipped: ['delivery'],
+  delivered: [],
+  cancelled: [],
+};
+
+interface ReachedStepProps {
+  status: Exclude<Order['status'], 'unpaid'>;
   icon: IconName;
-  color?: ColorName;
-  /** Null for a step that is still to come. */
-  reachedAt: string | null;
+  reachedAt: string;
   detail?: string | null;
   action?: ReactNode;
 }
 
-function Step({ title, icon, color = 'success', reachedAt, detail, action }: StepProps): ReactNode {
+function ReachedStep({ status, icon, reachedAt, detail, action }: ReachedStepProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      title={t(`keepsakes.statuses.${status}`)}
+      subtitle={[formatDate(new Date(reachedAt)), detail].filter(Boolean).join(' · ')}
+      leading={<Icon name={icon} size={24} color={status === 'cancelled' ? 'textMuted' : 'success'} />}
+      action={action}
+    />
+  );
+}
+
+function PendingStep({ title }: { title: string }): ReactNode {
   return (
     <ListRow
       title={title}
-      subtitle={[reachedAt && formatDate(new Date(reachedAt)), detail].filter(Boolean).join(' · ')}
-      leading={<Icon name={reachedAt ? icon : 'clock'} size={24} color={reachedAt ? color : 'connector'} />}
-      action={action}
+      titleContent={
+        <Text variant="label" color="textMuted">
+          {title}
+        </Text>
+      }
+      leading={<Icon name="circle" size={24} color="connector" />}
     />
   );
 }
@@ -61,43 +81,43 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const [isReceiptOpen, setIsReceiptOpen] = useState(false);
-  const { paidAt, cancelledAt, trackingUrl } = order;
+  const { paidAt, shippedAt, deliveredAt, cancelledAt, trackingUrl } = order;
   const linkStyle = { variant: 'text', size: 'small' } as const;
 
   return (
     <>
       <ListGroup>
-        {(paidAt || !cancelledAt) && (
-          <Step
-            title={t(paidAt ? 'keepsakes.statuses.paid' : 'keepsakes.payment')}
+        {paidAt && (
+          <ReachedStep
+            status="paid"
             icon="check-circle"
             reachedAt={paidAt}
-            action={
-              paidAt && <Button label={t('keepsakes.receipt')} {...linkStyle} onPress={() => setIsReceiptOpen(true)} />
-            }
+            action={<Button label={t('keepsakes.receipt')} {...linkStyle} onPress={() => setIsReceiptOpen(true)} />}
           />
         )}
-        {!cancelledAt && (
-          <Step
-            title={t('keepsakes.statuses.shipped')}
+        {shippedAt && (
+          <ReachedStep
+            status="shipped"
             icon="truck"
-            reachedAt={order.shippedAt}
+            reachedAt={shippedAt}
             detail={order.trackingNumber}
             action={
               trackingUrl && <Button label={t('keepsakes.track')} {...linkStyle} onPress={() => openUrl(trackingUrl)} />
             }
           />
         )}
-        {!cancelledAt && <Step title={t('keepsakes.statuses.delivered')} icon="home" reachedAt={order.deliveredAt} />}
+        {deliveredAt && <ReachedStep status="delivered" icon="home" reachedAt={deliveredAt} />}
         {cancelledAt && (
-          <Step
-            title={t('keepsakes.statuses.cancelled')}
+          <ReachedStep
+            status="cancelled"
             icon="x-circle"
-            color="textMuted"
             reachedAt={cancelledAt}
             detail={paidAt && t('keepsakes.refunded')}
           />
         )}
+        {PENDING_STEPS[order.status].map((step) => (
+          <PendingStep key={step} title={t(`keepsakes.pendingSteps.${step}`)} />
+        ))}
       </ListGroup>
       <Sheet title={t('keepsakes.receipt')} isOpen={isReceiptOpen} onClose={() => setIsReceiptOpen(false)}>
         {paidAt && <Receipt order={order} paidAt={paidAt} />}

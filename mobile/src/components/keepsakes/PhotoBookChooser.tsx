@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { useFamilyPhotos } from '../../hooks/keepsakes/useKeepsakes';
 import { useDraft } from '../../hooks/useDraft';
 import { useMembership } from '../../hooks/useSession';
-import { radii, spacing, useTheme } from '../../theme';
 import { isWithinLimit } from '../../utils/text';
-import { MediaImage } from '../media/MediaImage';
+import { NoPhotosState } from '../shared/NoPhotosState';
+import { PHOTO_COLUMN_COUNT, PhotoChoice } from '../shared/PhotoChoice';
 import {
   Button,
   Card,
-  EmptyState,
   GridSkeleton,
   HeaderAction,
   ListGroup,
@@ -21,49 +19,9 @@ import {
   PagedList,
   Screen,
   SectionHeading,
-  Text,
   TextField,
-  Touchable,
   useFeedback,
 } from '../ui';
-
-const COLUMN_COUNT = 3;
-
-interface PhotoOptionProps {
-  photo: Schemas['FamilyPhoto'];
-  /** Its place in the book, from 1; 0 if it is not chosen. */
-  position: number;
-  onToggle(): void;
-}
-
-function PhotoOption({ photo, position, onToggle }: PhotoOptionProps): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isSelected = position > 0;
-  return (
-    <Touchable
-      role="checkbox"
-      label={photo.caption || t('yearbooks.photo')}
-      aria-checked={isSelected}
-      onPress={onToggle}
-      style={styles.option}
-    >
-      <MediaImage media={photo.photo} style={styles.photo} />
-      <View
-        style={[
-          styles.mark,
-          { borderColor: colors.onMedia, backgroundColor: colors[isSelected ? 'primary' : 'scrim'] },
-        ]}
-      >
-        {isSelected && (
-          <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.3}>
-            {position}
-          </Text>
-        )}
-      </View>
-    </Touchable>
-  );
-}
 
 export function PhotoBookChooser({ onChoose }: { onChoose(content: Schemas['KeepsakeContent']): void }): ReactNode {
   const { t } = useTranslation();
@@ -125,34 +83,22 @@ export function PhotoBookChooser({ onChoose }: { onChoose(content: Schemas['Keep
         query={photos}
         items={photos.data}
         extraData={mediaIds}
-        numColumns={COLUMN_COUNT}
+        numColumns={PHOTO_COLUMN_COUNT}
         ItemSeparatorComponent={null}
         header={header}
         skeleton={<GridSkeleton />}
         renderItem={({ item }) => (
-          <PhotoOption photo={item} position={mediaIds.indexOf(item.id) + 1} onToggle={() => togglePhoto(item.id)} />
+          <PhotoChoice
+            role="checkbox"
+            photo={item.photo}
+            label={item.caption || t('yearbooks.photo')}
+            isSelected={mediaIds.includes(item.id)}
+            position={mediaIds.indexOf(item.id) + 1}
+            onPress={() => togglePhoto(item.id)}
+          />
         )}
-        empty={
-          <EmptyState icon="image" title={t('keepsakes.noPhotosTitle')} message={t('keepsakes.noPhotosMessage')} />
-        }
+        empty={<NoPhotosState message={t('keepsakes.noPhotosMessage')} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  option: { padding: 3 },
-  photo: { aspectRatio: 1, borderRadius: radii.thumbnail },
-  mark: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    minWidth: 28,
-    minHeight: 28,
-    paddingHorizontal: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderRadius: radii.pill,
-  },
-});

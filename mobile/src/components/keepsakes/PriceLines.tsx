@@ -16,7 +16,7 @@ function PriceLine({
   color?: ColorName;
 }): ReactNode {
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" align="flex-start">
       <Text {...textProps}>{label}</Text>
       <Text {...textProps} style={{ flexShrink: 0 }}>
         {amount}
@@ -29,9 +29,11 @@ export function PriceLines({ price }: { price: Schemas['KeepsakePrice'] }): Reac
   const { t } = useTranslation();
   return (
     <Stack gap="sm">
-      <PriceLine label={t('keepsakes.subtotal')} amount={formatCents(price.subtotalCents)} />
       {price.discountCents > 0 && (
-        <PriceLine label={t('keepsakes.discount')} amount={`−${formatCents(price.discountCents)}`} color="success" />
+        <>
+          <PriceLine label={t('keepsakes.subtotal')} amount={formatCents(price.subtotalCents)} />
+          <PriceLine label={t('keepsakes.discount')} amount={`−${formatCents(price.discountCents)}`} color="success" />
+        </>
       )}
       <Divider />
       <PriceLine label={t('keepsakes.total')} amount={formatCents(price.totalCents)} variant="rowTitle" />

@@ -1,28 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShop } from '../../hooks/keepsakes/useKeepsakes';
+import { useProductSample } from '../../hooks/keepsakes/useProductSample';
 import { spacing, TONES } from '../../theme';
-import { Card, Text } from '../ui';
+import { formatCents } from '../../utils/money';
+import { Card, Stack, Text } from '../ui';
 import { PRODUCT_MARKS, type Product } from './products';
 import { ProductSample } from './ProductSample';
 
-const SAMPLE_WIDTH = 104;
+const SAMPLE_WIDTH = 112;
 
-/** What is being ordered, above the choice of its content. */
-export function ProductIntro({
-  product,
-  message,
-}: {
-  product: Exclude<Product, 'photoBook'>;
-  message?: string;
-}): ReactNode {
+/** What is being ordered and its price, above the choice of its content. */
+export function ProductIntro({ product, message }: { product: Product; message?: string }): ReactNode {
   const { t } = useTranslation();
-  const { background, foreground } = TONES[PRODUCT_MARKS[product].tone];
+  const sample = useProductSample(product);
+  const offer = useShop().data?.products.find((candidate) => candidate.product === product);
+  const { background } = TONES[PRODUCT_MARKS[product].tone];
   return (
     <Card background={background} style={{ alignItems: 'center', gap: spacing.lg, padding: spacing.xl }}>
-      <ProductSample product={product} title={t(`keepsakes.products.${product}.sample`)} width={SAMPLE_WIDTH} />
-      <Text variant="note" color={foreground} align="center">
-        {message ?? t(`keepsakes.products.${product}.description`)}
-      </Text>
+      <ProductSample product={product} {...sample} width={SAMPLE_WIDTH} />
+      <Stack gap="xs">
+        {offer && (
+          <Text variant="title" align="center">
+            {formatCents(offer.totalCents)}
+          </Text>
+        )}
+        <Text variant="note" align="center">
+          {message ?? t(`keepsakes.products.${product}.description`)}
+        </Text>
+      </Stack>
     </Card>
   );
 }

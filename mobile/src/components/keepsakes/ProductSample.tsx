@@ -79,7 +79,15 @@ export function ProductSample(props: ProductSampleProps): ReactNode {
   const { product, title, photo, width } = props;
   if (product === 'card') return <CardSample {...props} />;
   if (product === 'calendar') return <CalendarSample {...props} />;
-  return <BookCover title={title} photo={photo} icon={PRODUCT_MARKS[product].icon} width={width} />;
+  return (
+    <BookCover
+      title={title}
+      photo={photo}
+      icon={PRODUCT_MARKS[product].icon}
+      width={width}
+      isPortrait={product === 'bioBook'}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

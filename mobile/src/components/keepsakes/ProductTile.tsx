@@ -3,28 +3,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { useMembership } from '../../hooks/useSession';
+import { useProductSample } from '../../hooks/keepsakes/useProductSample';
 import { spacing, TONES, useIsTextLarge, useTheme } from '../../theme';
 import { formatCents } from '../../utils/money';
 import { Card, Row, Stack, Text, Touchable } from '../ui';
 import { PRODUCT_MARKS } from './products';
 import { ProductSample } from './ProductSample';
 
-interface ProductTileProps {
-  offer: Schemas['Shop']['products'][number];
-  /** One of the family's own, to show on the sample. */
-  photo: Schemas['Media'] | null | undefined;
-}
-
 const SAMPLE_WIDTH = 96;
+const SQUARE_SAMPLE_WIDTH = 116;
 
-export function ProductTile({ offer, photo }: ProductTileProps): ReactNode {
+export function ProductTile({ offer }: { offer: Schemas['Shop']['products'][number] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
   const isTextLarge = useIsTextLarge();
-  const { familyName } = useMembership();
   const { product, subtotalCents, discountCents, totalCents } = offer;
+  const sample = useProductSample(product);
   const { tone } = PRODUCT_MARKS[product];
   const name = t(`keepsakes.products.${product}.name`);
 
@@ -38,9 +33,8 @@ export function ProductTile({ offer, photo }: ProductTileProps): ReactNode {
         <View style={[styles.display, { backgroundColor: colors[TONES[tone].background] }]}>
           <ProductSample
             product={product}
-            title={t(`keepsakes.products.${product}.sample`, { familyName })}
-            photo={photo}
-            width={SAMPLE_WIDTH}
+            {...sample}
+            width={product === 'photoBook' ? SQUARE_SAMPLE_WIDTH : SAMPLE_WIDTH}
           />
         </View>
         <Stack gap="xs" style={styles.text}>

@@ -115,6 +115,7 @@ export function CalendarChooser({ onChoose }: ChooserProps): ReactNode {
           <ListRow
             key={format(month, 'yyyy-MM')}
             title={format(month, 'MMMM yyyy')}
+            subtitle={t('keepsakes.lastMonth', { month: format(addMonths(month, 11), 'MMMM yyyy') })}
             onPress={() => onChoose({ source: 'calendar', startMonth: format(month, 'yyyy-MM') })}
           />
         ))}

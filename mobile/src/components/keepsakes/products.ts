@@ -1,8 +1,10 @@
 import type { Schemas } from '../../api/types';
-import type { Tone } from '../../theme';
+import { radii, type Tone } from '../../theme';
 import type { IconName } from '../ui';
 
 export type Product = Schemas['KeepsakeOrder']['product'];
+
+export const THUMBNAIL_STYLE = { width: 60, height: 60, borderRadius: radii.thumbnail };
 
 export const PRODUCT_MARKS: Record<Product, { icon: IconName; tone: Tone }> = {
   photoBook: { icon: 'image', tone: 'celebration' },

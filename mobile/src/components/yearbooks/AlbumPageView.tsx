@@ -6,7 +6,8 @@ import { spacing } from '../../theme';
 import { getAspectRatio } from '../../utils/media';
 import { MediaImage } from '../media/MediaImage';
 import { Row, Stack, Tag, Text, Touchable } from '../ui';
-import { MonthGrid } from './MonthGrid';
+import { COVER_PHOTO_ASPECT_RATIO } from './BookCover';
+import { PrintedMonth } from './PrintedMonth';
 
 type AlbumPage = Schemas['AlbumPage'];
 type PageOf<Layout> = Extract<AlbumPage, { layout: Layout }>;
@@ -66,7 +67,7 @@ function ItemFrame({
 function CoverPage({ page, ...options }: PageProps<'cover'>): ReactNode {
   return (
     <>
-      {page.photo && <PagePhoto photo={page.photo} aspectRatio={10 / 7} {...options} />}
+      {page.photo && <PagePhoto photo={page.photo} aspectRatio={COVER_PHOTO_ASPECT_RATIO} {...options} />}
       <Stack grow gap="xs" align="center" justify="center" style={styles.coverText}>
         <Text variant="bookTitle" align="center">
           {page.title}
@@ -92,7 +93,7 @@ function PhotoGrid({ page: { items }, ...options }: PageProps<'photos'>): ReactN
             <Stack key={item.id} grow>
               <ItemFrame item={item} label={item.caption || t('yearbooks.photo')} {...options}>
                 <PagePhoto photo={item.photo} {...options} />
-                <Text variant="caption" align="center" numberOfLines={3}>
+                <Text variant="caption" align="center" numberOfLines={3} maxFontSizeMultiplier={1.4}>
                   {item.caption}
                 </Text>
               </ItemFrame>
@@ -133,7 +134,9 @@ export function AlbumPageView({ page, ...options }: AlbumOptions & { page: Album
   if (page.layout === 'cover') return <CoverPage page={page} {...options} />;
   return (
     <>
-      {page.layout === 'month' && page.photo && <PagePhoto photo={page.photo} aspectRatio={10 / 7} {...options} />}
+      {page.layout === 'month' && page.photo && (
+        <PagePhoto photo={page.photo} aspectRatio={COVER_PHOTO_ASPECT_RATIO} {...options} />
+      )}
       <Stack style={styles.content}>
         {page.title !== '' && (
           <Text role="heading" variant="bookHeading">
@@ -142,7 +145,7 @@ export function AlbumPageView({ page, ...options }: AlbumOptions & { page: Album
         )}
         {page.layout === 'photos' && <PhotoGrid page={page} {...options} />}
         {page.layout === 'notes' && <NoteList page={page} {...options} />}
-        {page.layout === 'month' && <MonthGrid month={page.month} birthdays={page.birthdays} />}
+        {page.layout === 'month' && <PrintedMonth month={page.month} birthdays={page.birthdays} />}
       </Stack>
     </>
   );

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { createThemedStyles, shadows, spacing } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
-import { Icon, Text, type IconName } from '../ui';
+import { Icon, Stack, Text, type IconName } from '../ui';
+
+export const COVER_PHOTO_ASPECT_RATIO = 10 / 7;
 
 interface BookCoverProps {
   title: string;
@@ -11,38 +13,41 @@ interface BookCoverProps {
   width: number;
   /** Shown in place of a missing photo. */
   icon?: IconName;
+  /** The default is a square book, whose cover crops the photo as the printed one does. */
+  isPortrait?: boolean;
 }
 
 /** A small closed book. Decorative: the title belongs in the parent's label too. */
-export function BookCover({ title, photo, width, icon = 'image' }: BookCoverProps): ReactNode {
+export function BookCover({ title, photo, width, icon = 'image', isPortrait }: BookCoverProps): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.book, { width }]}>
-      <View style={styles.picture}>
+    <View aria-hidden style={[styles.book, { width, minHeight: width }]}>
+      <View style={[styles.picture, { aspectRatio: isPortrait ? 1 : COVER_PHOTO_ASPECT_RATIO }]}>
         {photo ? (
           <MediaImage media={photo} style={styles.photo} />
         ) : (
           <Icon name={icon} size={width / 4} color="primary" />
         )}
       </View>
-      <Text
-        variant="bookHeading"
-        align="center"
-        numberOfLines={2}
-        allowFontScaling={false}
-        style={{ fontSize: width / 10, lineHeight: width / 8 }}
-      >
-        {title}
-      </Text>
+      <Stack justify="center" style={styles.title}>
+        <Text
+          variant="bookHeading"
+          align="center"
+          numberOfLines={2}
+          allowFontScaling={false}
+          style={{ fontSize: width / 10, lineHeight: width / 8 }}
+        >
+          {title}
+        </Text>
+      </Stack>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   book: {
-    gap: spacing.sm,
     padding: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingBottom: 0,
     borderRadius: 8,
     borderTopLeftRadius: 3,
     borderBottomLeftRadius: 3,
@@ -51,6 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  picture: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primaryTint },
+  picture: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primaryTint },
+  title: { flexGrow: 1, paddingVertical: spacing.sm },
   photo: { width: '100%', height: '100%' },
 }));

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { radii } from '../../theme';
-import { MediaImage } from '../media/MediaImage';
-import { Row, Sheet, Text, Touchable } from '../ui';
+import { PhotoChoice } from '../shared/PhotoChoice';
+import { Row, Sheet } from '../ui';
 
 interface CoverPickerProps {
   photos: { photo: Schemas['Media']; caption: string }[];
+  coverMediaId: string | undefined;
   isOpen: boolean;
   onClose(): void;
   onChoose(mediaId: string): void;
 }
 
-export function CoverPicker({ photos, onChoose, ...sheetProps }: CoverPickerProps): ReactNode {
+export function CoverPicker({ photos, coverMediaId, onChoose, ...sheetProps }: CoverPickerProps): ReactNode {
   const { t } = useTranslation();
 
   function choosePhoto(mediaId: string): void {
@@ -23,24 +23,19 @@ export function CoverPicker({ photos, onChoose, ...sheetProps }: CoverPickerProp
 
   return (
     <Sheet title={t('yearbooks.changeCover')} {...sheetProps}>
-      {photos.length === 0 && <Text color="textMuted">{t('yearbooks.noPhotos')}</Text>}
-      <Row wrap gap="none">
+      <Row wrap gap="none" role="radiogroup">
         {photos.map(({ photo, caption }, index) => (
-          <Touchable
-            key={index}
-            label={caption || t('yearbooks.photo')}
-            onPress={() => choosePhoto(photo.id)}
-            style={styles.cell}
-          >
-            <MediaImage media={photo} style={styles.photo} />
-          </Touchable>
+          <View key={index} style={{ width: '33.33%' }}>
+            <PhotoChoice
+              role="radio"
+              photo={photo}
+              label={caption || t('yearbooks.photo')}
+              isSelected={photo.id === coverMediaId}
+              onPress={() => choosePhoto(photo.id)}
+            />
+          </View>
         ))}
       </Row>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { width: '33.33%', padding: 3 },
-  photo: { aspectRatio: 1, borderRadius: radii.thumbnail },
-});

@@ -10,7 +10,7 @@ export function YearbookShelf({ onChoose }: { onChoose(year: number): void }): R
   const { t } = useTranslation();
   const coverWidth = (useWindowDimensions().width - 2 * spacing.page - 3 * spacing.sm) / 2;
   return (
-    <QueryView query={useYearbooks()} skeleton={<GridSkeleton columnCount={2} tileHeight={190} />}>
+    <QueryView query={useYearbooks()} skeleton={<GridSkeleton columnCount={2} tileHeight={coverWidth} />}>
       {({ items }) => (
         <Row
           wrap

@@ -5,11 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { PriceLines } from '../../components/keepsakes/PriceLines';
-import { FormIntro } from '../../components/shared/FormIntro';
-import { Button, Card, ErrorNotice, FormTextField, ListSkeleton, QueryView, Screen, Text } from '../../components/ui';
+import { THUMBNAIL_STYLE } from '../../components/keepsakes/products';
+import { MediaImage } from '../../components/media/MediaImage';
+import { FormScreen } from '../../components/shared/FormScreen';
+import {
+  Card,
+  FormSkeleton,
+  FormTextField,
+  Notice,
+  QueryScreen,
+  Row,
+  SectionHeading,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { useCreateOrder, useKeepsakePreview } from '../../hooks/keepsakes/useKeepsakes';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraft } from '../../hooks/useDraft';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -27,23 +38,40 @@ const FIELDS = [
 const EMPTY_ADDRESS = { street: '', unit: '', city: '', region: '', postalCode: '', country: '' };
 const ORDERING_ROUTES = ['NewOrder', 'KeepsakePreview', 'OrderAddress'];
 
-export function OrderAddressScreen({ navigation, route }: ScreenProps<'OrderAddress'>): ReactNode {
+type Props = ScreenProps<'OrderAddress'>;
+
+function OrderSummary({ preview }: { preview: Schemas['KeepsakePreview'] }): ReactNode {
+  const { t } = useTranslation();
+  const { product, pages } = preview;
+  const cover = pages.find((page) => page.layout === 'cover');
+  return (
+    <Card>
+      <Row gap="md">
+        {cover?.photo && <MediaImage media={cover.photo} style={THUMBNAIL_STYLE} />}
+        <Stack gap="none" grow>
+          <Text variant="title">{t(`keepsakes.products.${product}.name`)}</Text>
+          <Text color="textMuted">{cover?.title}</Text>
+        </Stack>
+      </Row>
+      <PriceLines price={preview} />
+    </Card>
+  );
+}
+
+function AddressForm({ navigation, route, preview }: Props & { preview: Schemas['KeepsakePreview'] }): ReactNode {
   const { t } = useTranslation();
   const { content } = route.params;
   const { familyId } = useMembership();
-  const previewQuery = useKeepsakePreview(content);
   const creation = useCreateOrder();
   const lastAddress = useDraft<Schemas['Address']>('shippingAddress', {
     ...EMPTY_ADDRESS,
     name: useDirectory().me?.name ?? '',
   });
-  const { control, handleSubmit, formState } = useForm({ defaultValues: lastAddress.value });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const form = useForm({ defaultValues: lastAddress.value });
 
   /** Back from the order leads to where ordering began. */
   function openOrder({ id, address }: Schemas['KeepsakeOrder']): void {
     lastAddress.update(address);
-    allowLeaving();
     navigation.dispatch((state) => {
       const earlierRoutes = state.routes.filter(({ name }) => !ORDERING_ROUTES.includes(name));
       const orderRoute = { key: `Order-${id}`, name: 'Order', params: { orderId: id } };
@@ -51,49 +79,39 @@ export function OrderAddressScreen({ navigation, route }: ScreenProps<'OrderAddr
     });
   }
 
-  const placeOrder = handleSubmit((address) =>
-    creation.mutate({ path: { familyId }, body: { content, address } }, { onSuccess: openOrder }),
-  );
-
   return (
-    <Screen
+    <FormScreen
       title={t('keepsakes.addressTitle')}
-      footer={
-        <>
-          <ErrorNotice error={creation.error} />
-          <Button
-            label={t('keepsakes.placeOrder')}
-            isDisabled={!previewQuery.data}
-            isLoading={creation.isPending}
-            onPress={placeOrder}
-          />
-        </>
-      }
+      submitLabel={t('keepsakes.placeOrder')}
+      form={form}
+      onSubmit={(address) => creation.mutateAsync({ path: { familyId }, body: { content, address } })}
+      onSaved={openOrder}
     >
-      <FormIntro icon="truck" title={t('keepsakes.addressQuestion')} message={t('keepsakes.addressHint')} />
+      <OrderSummary preview={preview} />
+      <SectionHeading title={t('keepsakes.addressQuestion')} />
       <Card>
         {FIELDS.map((field) => (
           <FormTextField
             key={field.name}
             {...field}
-            control={control}
+            control={form.control}
             label={t(`keepsakes.address.${field.name}`)}
             autoCapitalize={field.name === 'postalCode' ? 'characters' : 'words'}
             limit={LIMITS.nameLength}
           />
         ))}
       </Card>
-      <QueryView isCompact query={previewQuery} skeleton={<ListSkeleton rowCount={2} />}>
-        {(preview) => (
-          <Card>
-            <Text variant="title">{t(`keepsakes.products.${preview.product}.name`)}</Text>
-            <PriceLines price={preview} />
-            <Text variant="caption" color="textMuted">
-              {t('keepsakes.payNext')}
-            </Text>
-          </Card>
-        )}
-      </QueryView>
-    </Screen>
+      <Notice icon="credit-card" message={t('keepsakes.payNext')} />
+    </FormScreen>
+  );
+}
+
+export function OrderAddressScreen(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const query = useKeepsakePreview(props.route.params.content);
+  return (
+    <QueryScreen title={t('keepsakes.addressTitle')} query={query} skeleton={<FormSkeleton />}>
+      {(preview) => <AddressForm {...props} preview={preview} />}
+    </QueryScreen>
   );
 }

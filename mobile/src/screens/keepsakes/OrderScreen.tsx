@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
@@ -8,13 +9,15 @@ import { ProductSample } from '../../components/keepsakes/ProductSample';
 import {
   Button,
   Card,
-  CoverSkeleton,
   ErrorNotice,
   ListGroup,
   ListRow,
+  ListSkeleton,
+  Notice,
   QueryView,
   Row,
   Screen,
+  SkeletonBlock,
   Text,
   useFeedback,
 } from '../../components/ui';
@@ -22,7 +25,7 @@ import { useCancelOrder, useOrder, useSharePrintFile, useStartCheckout } from '.
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { ScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { formatCents } from '../../utils/money';
 
@@ -30,7 +33,8 @@ interface OrderProps {
   order: Schemas['KeepsakeOrder'];
 }
 
-const COVER_WIDTH = 150;
+const COVER_WIDTH = 170;
+const SKELETON_COVER_HEIGHT = 220;
 
 function PaymentBar({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
@@ -41,17 +45,13 @@ function PaymentBar({ order }: OrderProps): ReactNode {
   return (
     <>
       <ErrorNotice error={checkout.error} />
+      {checkout.isSuccess && <Notice icon="external-link" message={t('keepsakes.awaitingPayment')} />}
       <Button
         label={t('keepsakes.pay', { price: formatCents(order.totalCents) })}
         icon="credit-card"
         isLoading={checkout.isPending}
         onPress={openCheckout}
       />
-      <Text variant="caption" color="textMuted" align="center">
-        {checkout.isSuccess
-          ? t('keepsakes.awaitingPayment')
-          : t('keepsakes.payBefore', { date: formatDate(new Date(order.payBefore)) })}
-      </Text>
     </>
   );
 }
@@ -83,6 +83,7 @@ function CancelButton({ order }: OrderProps): ReactNode {
 
 function OrderDetails({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { showError } = useFeedback();
   const sharing = useSharePrintFile();
   const { product, title, cover, status, reference, paidAt, hasPrintFile } = order;
@@ -102,6 +103,9 @@ function OrderDetails({ order }: OrderProps): ReactNode {
           {t(paidAt ? 'keepsakes.receiptReference' : 'keepsakes.reference', { reference })}
         </Text>
       </Card>
+      {status === 'unpaid' && (
+        <Notice icon="clock" message={t('keepsakes.payBefore', { date: formatDate(new Date(order.payBefore)) })} />
+      )}
       <OrderTimeline order={order} />
       <ListGroup>
         <ListRow
@@ -119,6 +123,13 @@ function OrderDetails({ order }: OrderProps): ReactNode {
         )}
       </ListGroup>
       {status === 'unpaid' && <CancelButton order={order} />}
+      {status === 'cancelled' && (
+        <Button
+          label={t('keepsakes.openShop')}
+          variant="secondary"
+          onPress={() => navigation.navigate('Shop', undefined, { pop: true })}
+        />
+      )}
     </>
   );
 }
@@ -132,7 +143,15 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
       onRefresh={query.refetch}
       footer={query.data?.status === 'unpaid' && <PaymentBar order={query.data} />}
     >
-      <QueryView query={query} skeleton={<CoverSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <SkeletonBlock height={SKELETON_COVER_HEIGHT} radius={radii.card} />
+            <ListSkeleton />
+          </>
+        }
+      >
         {(order) => <OrderDetails order={order} />}
       </QueryView>
     </Screen>

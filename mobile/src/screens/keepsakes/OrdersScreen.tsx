@@ -2,16 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { OrderStatusTag } from '../../components/keepsakes/OrderStatusTag';
-import { PRODUCT_MARKS } from '../../components/keepsakes/products';
+import { PRODUCT_MARKS, THUMBNAIL_STYLE } from '../../components/keepsakes/products';
 import { MediaImage } from '../../components/media/MediaImage';
 import { EmptyState, ListGroup, ListRow, PagedList, Row, Screen, Stack, Text } from '../../components/ui';
 import { useOrders } from '../../hooks/keepsakes/useKeepsakes';
 import type { ScreenProps } from '../../navigation/routes';
-import { radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { formatCents } from '../../utils/money';
-
-const COVER_STYLE = { width: 60, height: 60, borderRadius: radii.thumbnail };
 
 function OrderRow({ order, onPress }: { order: Schemas['KeepsakeOrder']; onPress(): void }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +28,7 @@ function OrderRow({ order, onPress }: { order: Schemas['KeepsakeOrder']; onPress
           </Stack>
         }
         subtitle={details.join(' · ')}
-        leading={cover && <MediaImage media={cover} style={COVER_STYLE} />}
+        leading={cover && <MediaImage media={cover} style={THUMBNAIL_STYLE} />}
         onPress={onPress}
       />
     </ListGroup>

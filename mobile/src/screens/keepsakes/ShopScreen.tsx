@@ -2,17 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProductTile } from '../../components/keepsakes/ProductTile';
 import { GridSkeleton, ListGroup, ListRow, Notice, QueryView, Row, Screen, Text } from '../../components/ui';
-import { useFamilyPhotos, useShop } from '../../hooks/keepsakes/useKeepsakes';
-import { useDirectory } from '../../hooks/people/useDirectory';
+import { useShop } from '../../hooks/keepsakes/useKeepsakes';
 import { useAccount } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactNode {
   const { t } = useTranslation();
   const { isPremium } = useAccount();
-  const { me } = useDirectory();
   const shop = useShop();
-  const photos = useFamilyPhotos().data ?? [];
 
   return (
     <Screen title={t('keepsakes.shop')} onRefresh={shop.refetch}>
@@ -29,12 +26,8 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactNode {
           <>
             {!isOrderingAvailable && <Notice message={t('keepsakes.errors.ORDERING_UNAVAILABLE')} />}
             <Row wrap gap="md" align="stretch">
-              {products.map((offer, index) => (
-                <ProductTile
-                  key={offer.product}
-                  offer={offer}
-                  photo={offer.product === 'bioBook' ? me?.photo : photos[index]?.photo}
-                />
+              {products.map((offer) => (
+                <ProductTile key={offer.product} offer={offer} />
               ))}
             </Row>
             <Text variant="caption" color="textMuted" align="center">

@@ -1,19 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RequestBody, Schemas } from '../../api/types';
-import {
-  ActionSheet,
-  Button,
-  GridSkeleton,
-  IconButton,
-  QueryScreen,
-  Row,
-  Screen,
-  Text,
-  useFeedback,
-} from '../../components/ui';
+import { MenuButton } from '../../components/shared/MenuButton';
+import { ActionSheet, Button, Notice, QueryScreen, Row, useFeedback, type SheetAction } from '../../components/ui';
 import type { AlbumItem } from '../../components/yearbooks/AlbumPageView';
-import { AlbumViewer } from '../../components/yearbooks/AlbumViewer';
+import { AlbumScreen, AlbumSkeleton } from '../../components/yearbooks/AlbumScreen';
 import { CoverPicker } from '../../components/yearbooks/CoverPicker';
 import { useMembership } from '../../hooks/useSession';
 import { useShareYearbook, useUpdateYearbook, useYearbook } from '../../hooks/yearbooks/useYearbooks';
@@ -28,7 +19,7 @@ function LoadedYearbook({
   const { showToast, showError } = useFeedback();
   const update = useUpdateYearbook();
   const sharing = useShareYearbook();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'cover' | null>(null);
+  const [isChoosingCover, setIsChoosingCover] = useState(false);
   const [item, setItem] = useState<AlbumItem | null>(null);
   const { year, pages, hiddenItemIds } = yearbook;
   const photo = item?.photo ?? null;
@@ -41,23 +32,28 @@ function LoadedYearbook({
     update.mutate({ path: { familyId, year }, body }, { onSuccess: () => showToast(confirmation), onError: showError });
   }
 
+  const title = t('yearbooks.titleOfYear', { year });
+  const menuActions: (SheetAction | false)[] = [
+    postedPhotos.length > 0 && {
+      label: t('yearbooks.changeCover'),
+      icon: 'image',
+      onPress: () => setIsChoosingCover(true),
+    },
+    hiddenItemIds.length > 0 && {
+      label: t('yearbooks.restore', { count: hiddenItemIds.length }),
+      icon: 'eye',
+      onPress: () => saveChanges({ hiddenItemIds: [] }, t('yearbooks.restored')),
+    },
+  ];
   return (
-    <Screen
-      title={t('yearbooks.titleOfYear', { year })}
-      layout="fixed"
-      headerRight={
-        <IconButton
-          icon="more-horizontal"
-          label={t('common.more')}
-          color="primary"
-          onPress={() => setOpenSheet('menu')}
-        />
-      }
-      footer={
-        <>
-          <Text variant="caption" color="textMuted" align="center">
-            {t('yearbooks.editHint')}
-          </Text>
+    <>
+      <AlbumScreen
+        title={title}
+        headerRight={<MenuButton title={title} actions={menuActions} />}
+        pages={pages}
+        onPressItem={setItem}
+        notice={postedPhotos.length === 0 && <Notice icon="image" message={t('yearbooks.noPhotos')} />}
+        actions={
           <Row align="stretch">
             <Button
               label={t('yearbooks.download')}
@@ -74,10 +70,8 @@ function LoadedYearbook({
               onPress={() => navigation.navigate('KeepsakePreview', { content: { source: 'yearbook', year } })}
             />
           </Row>
-        </>
-      }
-    >
-      <AlbumViewer pages={pages} onPressItem={setItem} />
+        }
+      />
       <ActionSheet
         title={t('yearbooks.itemMenu')}
         isOpen={item !== null}
@@ -96,26 +90,14 @@ function LoadedYearbook({
           },
         ]}
       />
-      <ActionSheet
-        title={t('yearbooks.titleOfYear', { year })}
-        isOpen={openSheet === 'menu'}
-        onClose={() => setOpenSheet(null)}
-        actions={[
-          { label: t('yearbooks.changeCover'), icon: 'image', onPress: () => setOpenSheet('cover') },
-          hiddenItemIds.length > 0 && {
-            label: t('yearbooks.restore', { count: hiddenItemIds.length }),
-            icon: 'eye',
-            onPress: () => saveChanges({ hiddenItemIds: [] }, t('yearbooks.restored')),
-          },
-        ]}
-      />
       <CoverPicker
         photos={postedPhotos}
-        isOpen={openSheet === 'cover'}
-        onClose={() => setOpenSheet(null)}
+        coverMediaId={yearbook.cover?.id}
+        isOpen={isChoosingCover}
+        onClose={() => setIsChoosingCover(false)}
         onChoose={(coverMediaId) => saveChanges({ coverMediaId }, t('yearbooks.coverChanged'))}
       />
-    </Screen>
+    </>
   );
 }
 
@@ -124,11 +106,7 @@ export function YearbookScreen(props: ScreenProps<'Yearbook'>): ReactNode {
   const { year } = props.route.params;
   const query = useYearbook(year);
   return (
-    <QueryScreen
-      title={t('yearbooks.titleOfYear', { year })}
-      query={query}
-      skeleton={<GridSkeleton columnCount={1} tileHeight={400} />}
-    >
+    <QueryScreen title={t('yearbooks.titleOfYear', { year })} query={query} skeleton={<AlbumSkeleton />}>
       {(yearbook) => <LoadedYearbook {...props} yearbook={yearbook} />}
     </QueryScreen>
   );

@@ -9,7 +9,7 @@ import { Row, Text } from '../ui';
 const DAYS_PER_WEEK = 7;
 
 /** A wall calendar's month. Weeks begin on Sunday, as they do in print. */
-export function MonthGrid({
+export function PrintedMonth({
   month,
   birthdays,
 }: {
