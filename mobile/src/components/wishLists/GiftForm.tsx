@@ -60,6 +60,7 @@ export function GiftForm({ title, submitLabel, gift, notice, hasPhoto, onSave }:
           control={control}
           name="price"
           label={t('wishLists.form.price')}
+          placeholder={t('wishLists.form.pricePlaceholder')}
           keyboardType="decimal-pad"
           validate={(text) =>
             text.trim() === '' ||

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
+import { useIsRowNarrow } from '../../hooks/useIsRowNarrow';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { radii, spacing } from '../../theme';
 import { formatPrice } from '../../utils/gifts';
+import { getAspectRatio } from '../../utils/media';
 import { getLinkHost } from '../../utils/webAddresses';
 import { MediaImage } from '../media/MediaImage';
 import { DetailLine } from '../shared/DetailLine';
@@ -24,17 +26,15 @@ interface GiftRowProps {
 }
 
 const PHOTO_SIZE = 56;
+const MIN_PHOTO_ASPECT_RATIO = 1.5;
 const NOTE_PREVIEW_LENGTH = 60;
-/** Below this width, measured at the user's text size, the action goes under the text. */
-const MIN_INLINE_ACTION_WIDTH = 340;
 
 /** A wish or a gift idea. A tap opens its details and actions. */
 export function GiftRow({ gift, caption, leading, action, menuActions = [] }: GiftRowProps): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const [isOpen, setIsOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const isActionInline = width / fontScale >= MIN_INLINE_ACTION_WIDTH;
+  const isActionInline = !useIsRowNarrow();
   const { title, link, note, photo } = gift;
   const price = gift.priceCents === null ? undefined : formatPrice(gift.priceCents);
   const summary = [
@@ -70,7 +70,15 @@ export function GiftRow({ gift, caption, leading, action, menuActions = [] }: Gi
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         {hasDetails && (
           <Card>
-            {photo && <MediaImage media={photo} size="display" label={title} style={styles.photo} />}
+            {photo && (
+              <MediaImage
+                media={photo}
+                size="display"
+                label={title}
+                style={[styles.photo, { aspectRatio: getAspectRatio(photo, MIN_PHOTO_ASPECT_RATIO) }]}
+                contentFit="contain"
+              />
+            )}
             <DetailLine icon="tag" text={price} />
             <DetailLine icon="align-left" text={note} />
           </Card>
@@ -96,5 +104,5 @@ export function GiftRow({ gift, caption, leading, action, menuActions = [] }: Gi
 const styles = StyleSheet.create({
   thumbnail: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radii.tile },
   stackedAction: { paddingLeft: spacing.card + PHOTO_SIZE + spacing.md, paddingBottom: spacing.md },
-  photo: { aspectRatio: 2, borderRadius: radii.tile },
+  photo: { borderRadius: radii.tile },
 });

@@ -5,13 +5,14 @@ import { isWithinLimit } from '../../utils/text';
 import { Button, ErrorNotice, Sheet, TextField, useFeedback } from '../ui';
 
 interface ThanksSheetProps {
+  giftTitle: string;
   isOpen: boolean;
   onClose(): void;
   onSend(message: string): Promise<unknown>;
 }
 
 /** Stays mounted while closed, so that the typed message is kept. */
-export function ThanksSheet({ isOpen, onClose, onSend }: ThanksSheetProps): ReactNode {
+export function ThanksSheet({ giftTitle, isOpen, onClose, onSend }: ThanksSheetProps): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const [message, setMessage] = useState('');
@@ -28,9 +29,10 @@ export function ThanksSheet({ isOpen, onClose, onSend }: ThanksSheetProps): Reac
   }
 
   return (
-    <Sheet title={t('wishLists.sendThanks')} isOpen={isOpen} onClose={onClose}>
+    <Sheet title={t('wishLists.thanksTitle', { title: giftTitle })} isOpen={isOpen} onClose={onClose}>
       <TextField
         label={t('wishLists.thanksMessage')}
+        placeholder={t('wishLists.thanksPlaceholder')}
         hint={t('wishLists.thanksHint')}
         multiline
         limit={LIMITS.noteLength}

@@ -80,7 +80,12 @@ export function WishItemRow({ list, item }: WishItemRowProps): ReactNode {
         action={renderStatus({ item }, t(canEdit && item.thankedAt ? 'wishLists.thanked' : 'wishLists.received'))}
         menuActions={canEdit ? [...editorActions, deleteAction] : [reportAction, isAdmin && deleteAction]}
       />
-      <ThanksSheet isOpen={isThanking} onClose={() => setIsThanking(false)} onSend={sendThanks} />
+      <ThanksSheet
+        giftTitle={item.title}
+        isOpen={isThanking}
+        onClose={() => setIsThanking(false)}
+        onSend={sendThanks}
+      />
     </>
   );
 }

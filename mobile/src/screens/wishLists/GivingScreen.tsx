@@ -39,7 +39,6 @@ function ClaimedGiftRow({ gift }: { gift: Schemas['ClaimedGift'] }): ReactNode {
       {thanksMessage !== null && (
         <View style={{ padding: spacing.card, paddingTop: 0 }}>
           <Notice
-            tone="accent"
             icon="heart"
             message={t(thanksMessage ? 'wishLists.thanksWithMessage' : 'wishLists.thanksFrom', {
               name,

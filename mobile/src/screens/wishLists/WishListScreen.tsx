@@ -4,7 +4,20 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { Avatar } from '../../components/people/Avatar';
 import { HeaderMenu } from '../../components/shared/HeaderMenu';
-import { Button, Card, EmptyState, ListGroup, Notice, QueryView, Row, Screen, Stack, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListGroup,
+  ListSkeleton,
+  Notice,
+  QueryView,
+  Row,
+  Screen,
+  SkeletonBlock,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
 import { WishItemRow } from '../../components/wishLists/WishItemRow';
 import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
@@ -14,6 +27,7 @@ import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useOccasion } from '../../hooks/wishLists/useOccasion';
 import { useDeleteWishList, useRefreshWishLists, useWishList } from '../../hooks/wishLists/useWishLists';
 import type { ScreenProps } from '../../navigation/routes';
+import { radii } from '../../theme';
 
 type WishList = Schemas['WishList'];
 
@@ -35,6 +49,21 @@ function WishListHeader({ list }: { list: WishList }): ReactNode {
       </Row>
       <Notice icon="eye-off" message={t(`wishLists.secrecy.${list.role}`, { name })} />
     </Card>
+  );
+}
+
+function WishListSkeleton(): ReactNode {
+  return (
+    <>
+      <Card>
+        <Row gap="md">
+          <SkeletonBlock width={56} height={56} radius={radii.pill} />
+          <SkeletonBlock width="50%" height={22} />
+        </Row>
+        <SkeletonBlock height={46} />
+      </Card>
+      <ListSkeleton rowCount={3} />
+    </>
   );
 }
 
@@ -82,7 +111,7 @@ export function WishListScreen({ navigation, route }: ScreenProps<'WishList'>): 
       }
       onRefresh={useRefreshWishLists()}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<WishListSkeleton />}>
         {(list) => (
           <>
             <WishListHeader list={list} />
