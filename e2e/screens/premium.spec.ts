@@ -59,7 +59,7 @@ test('time capsules', async ({ openApp }) => {
   await tapButton(page, /^Our twentieth anniversary/);
   await findText(page, 'the back gate').waitFor();
   await captureScreen(page, 'timeCapsules-draft');
-  await tapButton(page, 'A letter');
+  await tapButton(page, 'Write');
   await captureScreen(page, 'timeCapsules-letter');
 });
 
@@ -74,7 +74,7 @@ test('yearbook', async ({ openApp }) => {
     .getByRole('button', { name: /yearbook$/ })
     .first()
     .click();
-  await findText(page, /^1 of/).waitFor();
+  await findText(page, /^Page 1 of/).waitFor();
   await tapButton(page, 'Next page');
   await captureScreen(page, 'yearbooks-photos');
   await tapButton(page, 'More options');

@@ -37,7 +37,7 @@ export async function postPhoto(server, member, text) {
 }
 
 export async function unlockVault(page, server, email) {
-  await tapButton(page, 'Unlock the vault');
+  await tapButton(page, /^(Unlock the vault|Open what you saved earlier)$/);
   await tapButton(page, 'Email me a code');
   const codeField = page.getByLabel('Six-digit code');
   await codeField.waitFor();

@@ -41,7 +41,7 @@ test('a sealed time capsule opens for its recipient on its date', async ({ serve
   await annPage.getByRole('checkbox', { name: /^Ben/ }).click();
   await tapButton(annPage, 'Done');
   await tapButton(annPage, 'Continue');
-  await tapButton(annPage, 'A letter');
+  await tapButton(annPage, 'Write');
   await annPage.getByLabel('Your letter').fill('I knew you could do it.');
   await tapButton(annPage, 'Put it in the capsule');
   await tapButton(annPage, 'Seal the capsule');

@@ -15,6 +15,7 @@ import { Slide } from './Slide';
 const FADE_DURATION_MS = 1200;
 /** The slides on either side are mounted, which loads their photos ahead of time. */
 const MOUNTED_SLIDE_COUNT = 5;
+const CONTROL_COLORS = { color: 'onMedia', background: 'highlight' } as const;
 
 /** `offset` is 0 for the current slide and 1 for the next, which fades in on top of it. */
 function getFadeStyle(offset: number): ViewStyle {
@@ -45,7 +46,6 @@ export function SlideshowPlayer({
   const slide = slides[index];
   const birthday = birthdays[index % birthdays.length];
   const margins = { paddingLeft: insets.left + spacing.xl, paddingRight: insets.right + spacing.xl };
-  const buttonColors = { color: 'onMedia', background: 'scrim' } as const;
 
   return (
     <View style={styles.screen}>
@@ -65,7 +65,7 @@ export function SlideshowPlayer({
         )}
       />
       <Row justify="space-between" style={[styles.topBar, margins, { top: insets.top + spacing.lg }]}>
-        <IconButton icon="x" label={t('premium.tv.stop')} {...buttonColors} onPress={onClose} />
+        <IconButton icon="x" label={t('premium.tv.stop')} color="onMedia" background="scrim" onPress={onClose} />
         {birthday && (
           <View style={styles.birthday}>
             <Tag
@@ -83,14 +83,14 @@ export function SlideshowPlayer({
         colors={[colors.transparent, colors.scrim, colors.mediaBackground]}
         style={[styles.bottomBar, margins, { paddingBottom: insets.bottom + spacing.lg }]}
       >
-        <Stack gap="none" grow>
+        <Stack gap="none" style={styles.caption}>
           {slide?.caption ? (
-            <Text variant="bookHeading" color="onMedia" numberOfLines={2}>
+            <Text variant="bookHeading" color="onMedia" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {slide.caption}
             </Text>
           ) : null}
           {slide && (
-            <Text variant="label" color="onMedia">
+            <Text variant="label" color="onMedia" maxFontSizeMultiplier={1.4}>
               {t('premium.tv.credit', {
                 name: formatNames(slide.authorPersonId),
                 date: formatDate(new Date(slide.postedAt)),
@@ -98,24 +98,26 @@ export function SlideshowPlayer({
             </Text>
           )}
         </Stack>
-        <IconButton
-          icon="chevron-left"
-          label={t('premium.tv.previous')}
-          {...buttonColors}
-          onPress={() => carousel.current?.prev()}
-        />
-        <IconButton
-          icon={isPaused ? 'play-filled' : 'pause'}
-          label={t(isPaused ? 'premium.tv.play' : 'premium.tv.pause')}
-          {...buttonColors}
-          onPress={() => setIsPaused(!isPaused)}
-        />
-        <IconButton
-          icon="chevron-right"
-          label={t('premium.tv.next')}
-          {...buttonColors}
-          onPress={() => carousel.current?.next()}
-        />
+        <Row>
+          <IconButton
+            icon="chevron-left"
+            label={t('premium.tv.previous')}
+            {...CONTROL_COLORS}
+            onPress={() => carousel.current?.prev()}
+          />
+          <IconButton
+            icon={isPaused ? 'play-filled' : 'pause'}
+            label={t(isPaused ? 'premium.tv.play' : 'premium.tv.pause')}
+            {...CONTROL_COLORS}
+            onPress={() => setIsPaused(!isPaused)}
+          />
+          <IconButton
+            icon="chevron-right"
+            label={t('premium.tv.next')}
+            {...CONTROL_COLORS}
+            onPress={() => carousel.current?.next()}
+          />
+        </Row>
       </LinearGradient>
     </View>
   );
@@ -125,14 +127,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.mediaBackground },
   topBar: { position: 'absolute', left: 0, right: 0 },
   birthday: { flexShrink: 1 },
+  // In an upright window the controls move below the caption.
+  caption: { flexGrow: 1, flexBasis: 260 },
   bottomBar: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-end',
-    gap: spacing.sm,
+    justifyContent: 'center',
+    gap: spacing.md,
     paddingTop: 56,
   },
 }));

@@ -12,8 +12,7 @@ export function SubscriptionLinks({ premium }: { premium: Schemas['Premium'] }):
   const openPage = useOpenPage();
   const { showToast, showError } = useFeedback();
   const restoration = useRestorePurchases();
-
-  const isOtherStore = premium.subscribedStore !== null && premium.subscribedStore !== billing.store;
+  const { availableStores, subscribedStore } = premium;
 
   function restorePurchases(): void {
     if (restoration.isPending) return;
@@ -25,20 +24,22 @@ export function SubscriptionLinks({ premium }: { premium: Schemas['Premium'] }):
 
   return (
     <>
-      {premium.availableStores.includes(billing.store) && (
+      {availableStores.includes(billing.store) && (
         <ListGroup>
           <ListRow
             title={t('premium.restore')}
-            subtitle={restoration.isPending ? t('premium.restoring') : undefined}
+            subtitle={t(restoration.isPending ? 'premium.restoring' : 'premium.restoreHint')}
             icon="rotate-ccw"
             onPress={restorePurchases}
           />
-          <ListRow
-            title={t('premium.manage')}
-            subtitle={t(`premium.managedIn.${premium.subscribedStore ?? billing.store}`)}
-            icon="credit-card"
-            onPress={isOtherStore ? undefined : () => billing.openManagement().catch(showError)}
-          />
+          {subscribedStore && (
+            <ListRow
+              title={t('premium.manage')}
+              subtitle={t(`premium.managedIn.${subscribedStore}`)}
+              icon="credit-card"
+              onPress={subscribedStore === billing.store ? () => billing.openManagement().catch(showError) : undefined}
+            />
+          )}
         </ListGroup>
       )}
       <Row wrap justify="center">

@@ -2,29 +2,43 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { useDirectory } from '../../hooks/people/useDirectory';
 import { useCapsuleNames } from '../../hooks/timeCapsules/useCapsuleNames';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
-import { ListGroup, ListRow } from '../ui';
+import { Avatar } from '../people/Avatar';
+import { ListGroup, ListRow, Row, Stack, Tag, Text } from '../ui';
 
+const AVATAR_SIZE = 56;
 const STATUS_MARKS = {
   draft: { icon: 'edit-2', tone: 'primary' },
   sealed: { icon: 'lock', tone: 'celebration' },
   open: { icon: 'gift', tone: 'success' },
 } as const;
 
+/** The face is the recipient's for the author, and the author's for everyone else. */
 export function CapsuleRow({ capsule }: { capsule: Schemas['TimeCapsuleSummary'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { description } = useCapsuleNames(capsule);
+  const { findPerson, me } = useDirectory();
+  const { description, recipients } = useCapsuleNames(capsule);
+  const counterpart = capsule.ownerPersonId === me?.id ? recipients[0] : findPerson(capsule.ownerPersonId);
   const status = t(`timeCapsules.statuses.${capsule.status}`, {
     date: formatDate(parseCalendarDate(capsule.unlockDate)),
   });
   return (
     <ListGroup>
       <ListRow
-        {...STATUS_MARKS[capsule.status]}
-        title={capsule.title}
-        subtitle={`${description}\n${status}`}
+        title={`${capsule.title}, ${status}`}
+        titleContent={
+          <Stack gap="xs">
+            <Row>
+              <Tag {...STATUS_MARKS[capsule.status]} label={status} />
+            </Row>
+            <Text variant="rowTitle">{capsule.title}</Text>
+          </Stack>
+        }
+        subtitle={description}
+        leading={<Avatar person={counterpart} size={AVATAR_SIZE} />}
         onPress={() => navigation.navigate('TimeCapsule', { timeCapsuleId: capsule.id })}
       />
     </ListGroup>

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme';
 
 export const OPENING_DURATION_MS = 1200;
@@ -9,6 +9,8 @@ export const OPENING_DURATION_MS = 1200;
 const WIDTH = 200;
 const HEIGHT = 190;
 const LID_LIFT = 42;
+/** How far the lifted lid's corner rises above the drawing. */
+const LID_OVERHANG = 12;
 
 /** A locked chest, whose lid lifts off over a letter. */
 export function Chest({ isOpen }: { isOpen: boolean }): ReactNode {
@@ -21,7 +23,7 @@ export function Chest({ isOpen }: { isOpen: boolean }): ReactNode {
   const letterStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -LID_LIFT * progress.get() }] }));
 
   return (
-    <View aria-hidden style={{ width: WIDTH, height: HEIGHT }}>
+    <View aria-hidden style={{ width: WIDTH, height: HEIGHT, marginTop: LID_OVERHANG }}>
       <Animated.View style={[StyleSheet.absoluteFill, letterStyle]}>
         <Svg width={WIDTH} height={HEIGHT}>
           <Rect x={58} y={106} width={84} height={70} rx={6} fill={colors.surface} stroke={colors.border} />
@@ -29,6 +31,7 @@ export function Chest({ isOpen }: { isOpen: boolean }): ReactNode {
         </Svg>
       </Animated.View>
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
+        <Ellipse cx={100} cy={182} rx={99} ry={8} fill={colors.celebration} opacity={0.3} />
         <Path d="M20 102h160v66q0 14-14 14H34q-14 0-14-14z" fill={colors.primaryDark} />
         <Path d="M42 102h14v80H42zM144 102h14v80h-14z" fill={colors.celebration} />
       </Svg>

@@ -10,28 +10,18 @@ import {
 } from '../../hooks/timeCapsules/useTimeCapsules';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
-import {
-  Button,
-  Card,
-  HeaderAction,
-  ListGroup,
-  ListRow,
-  Notice,
-  Row,
-  Screen,
-  SectionHeading,
-  useFeedback,
-} from '../ui';
+import { RoundButtonRow } from '../shared/RoundButtonRow';
+import { Button, Card, HeaderAction, ListGroup, Notice, Row, Screen, SectionHeading, Text, useFeedback } from '../ui';
 import { QueuedWriteRow } from '../writes/QueuedWriteRow';
 import { CapsuleHeader } from './CapsuleHeader';
 import { CapsuleItemContent } from './CapsuleItemContent';
 import { DeleteCapsuleButton } from './DeleteCapsuleButton';
 
 const ITEM_KINDS = [
-  { kind: 'letter', icon: 'edit-3', tone: 'primary' },
-  { kind: 'photo', icon: 'image', tone: 'accent' },
-  { kind: 'audio', icon: 'mic', tone: 'memorial' },
-  { kind: 'video', icon: 'video', tone: 'success' },
+  { kind: 'letter', icon: 'edit-3' },
+  { kind: 'photo', icon: 'image' },
+  { kind: 'audio', icon: 'mic' },
+  { kind: 'video', icon: 'video' },
 ] as const;
 
 export type CapsuleItemKind = (typeof ITEM_KINDS)[number]['kind'];
@@ -103,6 +93,24 @@ export function DraftCapsule({ capsule }: { capsule: Schemas['TimeCapsule'] }): 
       }
     >
       <CapsuleHeader capsule={capsule} />
+      {items.length < LIMITS.capsuleItemCount ? (
+        <Card>
+          <Text role="heading" variant="rowTitle" align="center">
+            {t('timeCapsules.addHeading')}
+          </Text>
+          <RoundButtonRow
+            buttons={ITEM_KINDS.map(({ kind, icon }) => ({
+              icon,
+              label: t(`timeCapsules.addKinds.${kind}`),
+              isMain: kind === 'letter' && items.length === 0,
+              onPress: () => navigation.navigate('TimeCapsuleItem', { timeCapsuleId, kind }),
+            }))}
+          />
+        </Card>
+      ) : (
+        <Notice message={t('timeCapsules.full', { limit: LIMITS.capsuleItemCount })} />
+      )}
+      {items.length > 0 && <SectionHeading title={t('timeCapsules.contents', { count: items.length })} />}
       {items.map((item) => (
         <DraftItem key={item.id} timeCapsuleId={timeCapsuleId} item={item} />
       ))}
@@ -111,21 +119,6 @@ export function DraftCapsule({ capsule }: { capsule: Schemas['TimeCapsule'] }): 
           <QueuedWriteRow write={write} />
         </ListGroup>
       ))}
-      <SectionHeading title={t('timeCapsules.addHeading')} />
-      {items.length < LIMITS.capsuleItemCount ? (
-        <ListGroup>
-          {ITEM_KINDS.map(({ kind, ...mark }) => (
-            <ListRow
-              key={kind}
-              {...mark}
-              title={t(`timeCapsules.kinds.${kind}`)}
-              onPress={() => navigation.navigate('TimeCapsuleItem', { timeCapsuleId, kind })}
-            />
-          ))}
-        </ListGroup>
-      ) : (
-        <Notice message={t('timeCapsules.full', { limit: LIMITS.capsuleItemCount })} />
-      )}
       <DeleteCapsuleButton capsule={capsule} />
     </Screen>
   );

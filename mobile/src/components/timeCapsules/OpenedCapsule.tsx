@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import { playHaptic } from '../../utils/haptics';
 import { FallingConfetti } from '../cards/Confetti';
 import { MenuButton } from '../shared/MenuButton';
-import { Button, Card, Row, Screen, Stack } from '../ui';
+import { Button, Card, Notice, Row, Screen, Stack } from '../ui';
 import { CapsuleHeader } from './CapsuleHeader';
 import { CapsuleItemContent } from './CapsuleItemContent';
 import { Chest, OPENING_DURATION_MS } from './Chest';
@@ -58,13 +58,15 @@ export function OpenedCapsule({ capsule }: { capsule: Schemas['TimeCapsule'] }):
         }
       >
         <CapsuleHeader capsule={capsule} artwork={<Chest isOpen={phase !== 'closed'} />} />
-        {phase === 'revealed' && (
+        {phase === 'revealed' ? (
           <>
             {capsule.items.map((item) => (
               <OpenedItem key={item.id} capsule={capsule} item={item} />
             ))}
             <DeleteCapsuleButton capsule={capsule} />
           </>
+        ) : (
+          <Notice icon="gift" message={t('timeCapsules.waiting', { count: capsule.items.length })} />
         )}
       </Screen>
       {phase !== 'closed' && <FallingConfetti />}

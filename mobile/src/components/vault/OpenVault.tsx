@@ -12,6 +12,7 @@ export function OpenVault({ onLock }: { onLock(): void }): ReactNode {
   const { isPremium } = useAccount();
   const items = useVaultItems();
   const [isAdding, setIsAdding] = useState(false);
+  const hasItems = Boolean(items.data?.length);
   const addAction = { label: t('vault.add'), onPress: () => setIsAdding(true) };
 
   const hasUnlockExpired = getErrorCode(items.error) === 'IDENTITY_CONFIRMATION_REQUIRED';
@@ -25,13 +26,21 @@ export function OpenVault({ onLock }: { onLock(): void }): ReactNode {
       title={t('vault.title')}
       layout="fixed"
       headerRight={<HeaderAction label={t('vault.lock')} onPress={onLock} />}
-      floatingButton={isPremium && <FloatingButton icon="plus" shortLabel={t('common.add')} {...addAction} />}
+      floatingButton={
+        isPremium && hasItems && <FloatingButton icon="plus" shortLabel={t('common.add')} {...addAction} />
+      }
     >
       <PagedList
         query={items}
         items={items.data}
         renderItem={({ item }) => <VaultItemRow key={item.id} item={item} />}
-        header={!isPremium && <Notice tone="celebration" icon="star" message={t('vault.readOnly')} />}
+        header={
+          isPremium ? (
+            hasItems && <Notice icon="unlock" message={t('vault.unlockedNotice')} />
+          ) : (
+            <Notice tone="celebration" icon="star" message={t('vault.readOnly')} />
+          )
+        }
         empty={
           <EmptyState
             icon="lock"

@@ -1,28 +1,17 @@
-import { Image } from 'expo-image';
-import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useServices } from '../../hooks/useRuntime';
 import { useDeleteVaultItem, useRenameVaultItem, useVaultDownload } from '../../hooks/vault/useVault';
 import { formatDate } from '../../utils/dates';
 import { ActionSheet, Button, IconButton, ListGroup, ListRow, Sheet, useFeedback } from '../ui';
+import { VaultPhoto } from './VaultPhoto';
 import { VaultTitleForm } from './VaultTitleForm';
-
-const BYTES_PER_KILOBYTE = 1000;
-const VIEWER_HEIGHT_SHARE = 0.62;
-
-function formatSize(t: TFunction, bytes: number): string {
-  const kilobytes = Math.ceil(bytes / BYTES_PER_KILOBYTE);
-  if (kilobytes < BYTES_PER_KILOBYTE) return t('vault.kilobytes', { size: kilobytes });
-  return t('vault.megabytes', { size: (kilobytes / BYTES_PER_KILOBYTE).toFixed(1) });
-}
 
 export function VaultItemRow({ item }: { item: Schemas['VaultItem'] }): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const { sharing } = useServices();
   const { showError } = useFeedback();
   const runConfirmed = useConfirmedAction();
@@ -57,7 +46,7 @@ export function VaultItemRow({ item }: { item: Schemas['VaultItem'] }): ReactNod
       <ListGroup>
         <ListRow
           title={item.title}
-          subtitle={t('vault.details', { size: formatSize(t, item.bytes), date: formatDate(new Date(item.createdAt)) })}
+          subtitle={t('vault.addedOn', { date: formatDate(new Date(item.createdAt)) })}
           icon={isPhoto ? 'image' : 'file-text'}
           tone={isPhoto ? 'accent' : 'primary'}
           trailing={isDownloading ? <ActivityIndicator aria-label={t('common.loading')} /> : null}
@@ -91,14 +80,7 @@ export function VaultItemRow({ item }: { item: Schemas['VaultItem'] }): ReactNod
         />
       </Sheet>
       <Sheet title={item.title} isOpen={openSheet === 'photo'} onClose={closeSheet}>
-        <Image
-          source={{ uri: download.url, headers: download.headers }}
-          cachePolicy="none"
-          contentFit="contain"
-          accessibilityLabel={item.title}
-          style={{ height: height * VIEWER_HEIGHT_SHARE }}
-          onError={showError}
-        />
+        <VaultPhoto download={download} title={item.title} />
         <Button
           label={t('vault.share')}
           icon="share"

@@ -10,9 +10,9 @@ export const timeCapsules = {
   sealedOn: 'Sealed on {{date}}',
 
   formHeading: 'For someone, some day',
-  formIntro: 'Choose who and when. You’ll fill the capsule next.',
+  formIntro: 'Choose who and when, then fill it.',
   titleLabel: 'Title',
-  titlePlaceholder: 'For your 18th birthday',
+  titlePlaceholder: 'For your 18th',
   titleHint: 'They will see the title while they wait.',
   recipientsLabel: 'Who is it for?',
   recipientsHint: 'A child’s capsule opens for their guardians too.',
@@ -23,6 +23,8 @@ export const timeCapsules = {
   continue: 'Continue',
 
   addHeading: 'Put something in',
+  addKinds: { letter: 'Write', photo: 'Photo', audio: 'Voice', video: 'Video' },
+  contents: 'Inside · {{count}}',
   kinds: { letter: 'A letter', photo: 'A photo', audio: 'A voice note', video: 'A video' },
   full: 'This capsule is full. It holds {{limit}} things.',
   letterLabel: 'Your letter',
@@ -36,7 +38,7 @@ export const timeCapsules = {
   sealMessage:
     'Until then nobody can look inside or change it, not even you. It will open even if your Premium has ended.',
   sealConfirm: 'Seal it',
-  sealedNotice: 'Nobody can look inside until then. A notification will arrive when it opens.',
+  sealedNotice: 'Nobody can look inside until then. We’ll tell you when it opens.',
   units: {
     years_one: 'year',
     years_other: 'years',
@@ -49,6 +51,8 @@ export const timeCapsules = {
     minutes_one: 'minute',
     minutes_other: 'minutes',
   },
+  waiting_one: 'The day has come. Something is waiting inside.',
+  waiting_other: 'The day has come. {{count}} things are waiting inside.',
   open: 'Open the capsule',
   delete: 'Delete this capsule',
   deleteTitle: 'Delete this time capsule?',

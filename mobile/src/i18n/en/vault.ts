@@ -4,19 +4,21 @@ export const vault = {
   lockedMessage:
     'Open it with your password or an emailed code. After the first time, your face or fingerprint works too.',
   unlock: 'Unlock the vault',
+  unlockEarlier: 'Open what you saved earlier',
   lock: 'Lock',
   biometricsReason: 'Open your vault',
   facts: {
     private: { title: 'Yours alone', text: 'No relative or family admin can open it, even after your death.' },
     key: {
       title: 'Linden’s server holds the key',
-      text: 'Files are encrypted on the server, with a key kept apart from them, so a forgotten password loses nothing. Whoever runs the server could decrypt them. The names you give them aren’t encrypted.',
+      text: 'Your files are encrypted, but their names aren’t. A forgotten password loses nothing. Whoever runs the server could open them.',
     },
     offline: {
       title: 'Not kept on this phone',
       text: 'You need a connection to open it. It locks itself after ten minutes.',
     },
   },
+  unlockedNotice: 'No relative can see these. The vault locks itself after ten minutes.',
   readOnly: 'You can open everything here. Adding more needs Premium.',
   emptyTitle: 'Nothing in here yet',
   emptyMessage: 'A will, a passport, the deed to the house: keep a copy where you can always find it.',
@@ -30,9 +32,7 @@ export const vault = {
   saveToVault: 'Save in the vault',
   uploading: 'Uploading',
   added: 'Saved in your vault.',
-  details: '{{size}} · {{date}}',
-  kilobytes: '{{size}} KB',
-  megabytes: '{{size}} MB',
+  addedOn: 'Added {{date}}',
   options: 'Options for {{title}}',
   share: 'Open or share',
   shareHint: 'The copy that leaves Linden isn’t encrypted.',

@@ -1,37 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MediaImage } from '../../components/media/MediaImage';
 import { PremiumPrompt } from '../../components/premium/PremiumPrompt';
-import {
-  Button,
-  Card,
-  Chip,
-  EmptyState,
-  ListGroup,
-  ListRow,
-  Notice,
-  QueryView,
-  Row,
-  Screen,
-  SectionHeading,
-  SkeletonBlock,
-} from '../../components/ui';
+import { Television } from '../../components/premium/Television';
+import { NoPhotosState } from '../../components/shared/NoPhotosState';
+import { Button, ChipRow, ListGroup, ListRow, Notice, QueryView, Screen, SectionHeading } from '../../components/ui';
 import { useSlideshow, type SlideshowSource } from '../../hooks/premium/useSlideshow';
 import { useAccount } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
 const SOURCES: SlideshowSource[] = ['recent', 'bestLoved', 'memories'];
-const SPEEDS = [
-  { name: 'slow', seconds: 15 },
-  { name: 'medium', seconds: 8 },
-  { name: 'fast', seconds: 4 },
-] as const;
-const PREVIEW_HEIGHT = 200;
+const SPEEDS = ['slow', 'medium', 'fast'] as const;
+const SECONDS_PER_SLIDE = { slow: 15, medium: 8, fast: 4 };
 
 function SlideshowSettings({ navigation }: ScreenProps<'FamilyTv'>): ReactNode {
   const { t } = useTranslation();
   const [source, setSource] = useState<SlideshowSource>('recent');
-  const [secondsPerSlide, setSecondsPerSlide] = useState<number>(SPEEDS[1].seconds);
+  const [speed, setSpeed] = useState<(typeof SPEEDS)[number]>('medium');
   const slideshow = useSlideshow(source);
   const firstSlide = slideshow.data?.slides[0];
 
@@ -43,23 +27,16 @@ function SlideshowSettings({ navigation }: ScreenProps<'FamilyTv'>): ReactNode {
           label={t('premium.tv.start')}
           icon="play-filled"
           isDisabled={!firstSlide}
-          onPress={() => navigation.navigate('Slideshow', { source, secondsPerSlide })}
+          onPress={() => navigation.navigate('Slideshow', { source, secondsPerSlide: SECONDS_PER_SLIDE[speed] })}
         />
       }
     >
-      <QueryView isCompact query={slideshow} skeleton={<SkeletonBlock height={PREVIEW_HEIGHT} />}>
+      <QueryView isCompact query={slideshow} skeleton={<Television />}>
         {() =>
           firstSlide ? (
-            <Card isFlush>
-              <MediaImage media={firstSlide.photo} size="display" style={{ height: PREVIEW_HEIGHT }} />
-            </Card>
+            <Television photo={firstSlide.photo} />
           ) : (
-            <EmptyState
-              icon="tv"
-              backIcon="image"
-              title={t('premium.tv.emptyTitle')}
-              message={t('premium.tv.emptyMessage')}
-            />
+            <NoPhotosState message={t('premium.tv.emptyMessage')} />
           )
         }
       </QueryView>
@@ -75,17 +52,12 @@ function SlideshowSettings({ navigation }: ScreenProps<'FamilyTv'>): ReactNode {
         ))}
       </ListGroup>
       <SectionHeading title={t('premium.tv.speedHeading')} />
-      <Row wrap role="radiogroup">
-        {SPEEDS.map(({ name, seconds }) => (
-          <Chip
-            key={name}
-            label={t(`premium.tv.speeds.${name}`)}
-            grow
-            isSelected={seconds === secondsPerSlide}
-            onPress={() => setSecondsPerSlide(seconds)}
-          />
-        ))}
-      </Row>
+      <ChipRow
+        wrap
+        options={SPEEDS.map((value) => ({ value, label: t(`premium.tv.speeds.${value}`) }))}
+        value={speed}
+        onChange={setSpeed}
+      />
       <Notice icon="cast" message={t('premium.tv.hint')} />
     </Screen>
   );

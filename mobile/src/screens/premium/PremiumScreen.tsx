@@ -4,10 +4,23 @@ import type { Schemas } from '../../api/types';
 import { BENEFIT_ICONS, type Benefit } from '../../components/premium/benefits';
 import { PlanPicker } from '../../components/premium/PlanPicker';
 import { SubscriptionLinks } from '../../components/premium/SubscriptionLinks';
-import { HeroCard, Icon, ListGroup, ListRow, Notice, QueryView, Screen, Stack, Text } from '../../components/ui';
+import {
+  HeroCard,
+  Icon,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  Notice,
+  QueryView,
+  Screen,
+  SkeletonBlock,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { usePremium } from '../../hooks/premium/usePremium';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
+import { radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
 
 const BENEFIT_ROUTES = {
@@ -18,6 +31,8 @@ const BENEFIT_ROUTES = {
   discount: 'Shop',
   badge: undefined,
 } as const;
+
+const HERO_HEIGHT = 140;
 
 function PremiumHero({ premium: { isPremium, premiumUntil } }: { premium: Schemas['Premium'] }): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +76,15 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>): ReactNode
 
   return (
     <Screen title={t('premium.title')}>
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <SkeletonBlock height={HERO_HEIGHT} radius={radii.card} />
+            <ListSkeleton rowCount={6} />
+          </>
+        }
+      >
         {(premium) => (
           <>
             <PremiumHero premium={premium} />

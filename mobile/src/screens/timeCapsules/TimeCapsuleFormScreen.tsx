@@ -6,7 +6,7 @@ import { LIMITS } from '../../api/limits.generated';
 import { PeopleField } from '../../components/people/PeopleField';
 import { FormIntro } from '../../components/shared/FormIntro';
 import { FormScreen } from '../../components/shared/FormScreen';
-import { Card, Chip, DateField, FormTextField, Row } from '../../components/ui';
+import { Card, ChipRow, DateField, FormTextField } from '../../components/ui';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useSaveTimeCapsule } from '../../hooks/timeCapsules/useTimeCapsules';
 import type { ScreenProps } from '../../navigation/routes';
@@ -88,17 +88,15 @@ export function TimeCapsuleFormScreen({ navigation, route }: ScreenProps<'TimeCa
           error={date.fieldState.error?.message}
           onChange={date.field.onChange}
         />
-        <Row wrap role="radiogroup">
-          {SUGGESTED_YEAR_COUNTS.map((count) => (
-            <Chip
-              key={count}
-              label={t('timeCapsules.inYears', { count })}
-              grow
-              isSelected={date.field.value === getDateInYears(count)}
-              onPress={() => date.field.onChange(getDateInYears(count))}
-            />
-          ))}
-        </Row>
+        <ChipRow
+          wrap
+          options={SUGGESTED_YEAR_COUNTS.map((count) => ({
+            value: getDateInYears(count),
+            label: t('timeCapsules.inYears', { count }),
+          }))}
+          value={date.field.value}
+          onChange={date.field.onChange}
+        />
       </Card>
     </FormScreen>
   );

@@ -5,8 +5,9 @@ import type { LocalFile } from '../../api/upload';
 import { PhotoField } from '../../components/media/PhotoField';
 import { VideoRecorder } from '../../components/media/VideoRecorder';
 import { VoiceRecorder } from '../../components/media/VoiceRecorder';
+import { CapsuleAddressee } from '../../components/timeCapsules/CapsuleAddressee';
 import { Button, Card, ErrorNotice, Screen, TextField } from '../../components/ui';
-import { useSaveCapsuleItem, type CapsuleItemContent } from '../../hooks/timeCapsules/useTimeCapsules';
+import { useSaveCapsuleItem, useTimeCapsule, type CapsuleItemContent } from '../../hooks/timeCapsules/useTimeCapsules';
 import { useDraft } from '../../hooks/useDraft';
 import type { ScreenProps } from '../../navigation/routes';
 import { isWithinLimit } from '../../utils/text';
@@ -22,6 +23,7 @@ export function TimeCapsuleItemScreen({ navigation, route }: ScreenProps<'TimeCa
     `timeCapsule:${timeCapsuleId}:${item?.id ?? kind}`,
     item ?? { text: '', media: null },
   );
+  const capsule = useTimeCapsule(timeCapsuleId).data;
   const saving = useSaveCapsuleItem(timeCapsuleId, item?.id);
   const { text, media } = draft.value;
   const isLetter = kind === 'letter';
@@ -54,6 +56,7 @@ export function TimeCapsuleItemScreen({ navigation, route }: ScreenProps<'TimeCa
         </>
       }
     >
+      {capsule && <CapsuleAddressee capsule={capsule} />}
       <Card>
         {kind === 'photo' && <PhotoField label={t('timeCapsules.kinds.photo')} aspectRatio={4 / 3} {...mediaField} />}
         {kind === 'audio' && (

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
 import { PremiumPrompt } from '../../components/premium/PremiumPrompt';
-import { FormIntro } from '../../components/shared/FormIntro';
-import { Button, ListGroup, ListRow, Screen } from '../../components/ui';
+import { Button, HeroCard, ListGroup, ListRow, Screen, Text } from '../../components/ui';
 import { OpenVault } from '../../components/vault/OpenVault';
+import { Safe } from '../../components/vault/Safe';
 import { useAccount } from '../../hooks/useSession';
 import { useVaultLock } from '../../hooks/vault/useVaultLock';
 
@@ -25,7 +25,7 @@ export function VaultScreen(): ReactNode {
       title={t('vault.title')}
       footer={
         <Button
-          label={t('vault.unlock')}
+          label={t(isPremium ? 'vault.unlock' : 'vault.unlockEarlier')}
           icon="unlock"
           variant={isPremium ? 'primary' : 'outline'}
           isLoading={state === 'checking'}
@@ -34,7 +34,15 @@ export function VaultScreen(): ReactNode {
       }
     >
       {isPremium ? (
-        <FormIntro icon="lock" tone="celebration" title={t('vault.lockedTitle')} message={t('vault.lockedMessage')} />
+        <HeroCard gradient={['celebrationTint', 'surface']} style={{ alignItems: 'center' }}>
+          <Safe />
+          <Text variant="heading" align="center">
+            {t('vault.lockedTitle')}
+          </Text>
+          <Text color="textMuted" align="center">
+            {t('vault.lockedMessage')}
+          </Text>
+        </HeroCard>
       ) : (
         <PremiumPrompt benefit="vault" />
       )}

@@ -27,6 +27,16 @@ describe('PremiumScreen', () => {
     expect(await screen.findByText('You have Premium')).toBeOnTheScreen();
   });
 
+  it('offers to manage a subscription only once there is one', async () => {
+    const manage = { name: /^Manage your subscription/ };
+    await openPaywall();
+    expect(screen.queryByRole('button', manage)).toBeNull();
+
+    await userEvent.press(screen.getByRole('button', SUBSCRIBE));
+
+    expect(await screen.findByRole('button', manage)).toBeOnTheScreen();
+  });
+
   it('does not finish a purchase that the server refuses', async () => {
     const finish = jest.fn();
     await openPaywall({ purchase: async () => ({ token: 'unknown', finish }) });
@@ -49,7 +59,7 @@ describe('PremiumScreen', () => {
     const { member, services } = await openPaywall();
     await buyOutsideTheApp(member, services);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Restore Purchases' }));
+    await userEvent.press(screen.getByRole('button', { name: /^Restore a purchase/ }));
 
     expect(await screen.findByText('You have Premium')).toBeOnTheScreen();
   });

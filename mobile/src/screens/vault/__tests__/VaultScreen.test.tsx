@@ -7,7 +7,7 @@ import { createMember, renderApp, SERVER_URL } from '../../../../test/renderApp'
 async function renderUsedVault() {
   const member = await createMember('Ann');
   const app = await renderApp({ member, route: 'Vault' });
-  await pressButton('Unlock the vault');
+  await pressButton('Open what you saved earlier');
   await pressButton('Email me a code');
   const codeField = await screen.findByLabelText('Six-digit code');
   const { data } = await axios.get(`${SERVER_URL}/dev/mail`);
@@ -24,7 +24,7 @@ describe('VaultScreen', () => {
     const { services } = await renderUsedVault();
     services.system.authenticate.mockResolvedValue(true);
 
-    await pressButton('Unlock the vault');
+    await pressButton('Open what you saved earlier');
 
     expect(await screen.findByText('Nothing in here yet')).toBeOnTheScreen();
   });
@@ -32,7 +32,7 @@ describe('VaultScreen', () => {
   it('asks for the identity again when biometrics fail', async () => {
     await renderUsedVault();
 
-    await pressButton('Unlock the vault');
+    await pressButton('Open what you saved earlier');
 
     expect(await screen.findByText('Confirm that it’s you')).toBeOnTheScreen();
   });
