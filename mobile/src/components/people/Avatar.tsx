@@ -8,11 +8,13 @@ import { Icon, Row, Text } from '../ui';
 export interface AvatarSubject {
   name: string;
   photo?: MediaItem | null;
+  isDeceased?: boolean;
 }
 
-const INITIAL_COLORS: ColorName[] = ['primary', 'accent', 'memorial', 'success', 'primaryDark'];
+const INITIAL_COLORS: ColorName[] = ['primary', 'accent', 'success', 'primaryDark'];
 
-function pickColor(name: string): ColorName {
+function pickColor({ name, isDeceased }: AvatarSubject): ColorName {
+  if (isDeceased) return 'memorial';
   const sum = [...name].reduce((total, character) => total + (character.codePointAt(0) ?? 0), 0);
   return INITIAL_COLORS[sum % INITIAL_COLORS.length] ?? 'primary';
 }
@@ -36,7 +38,7 @@ export function Avatar({
     borderWidth: ring ? Math.max(2, size / 28) : 0,
     borderColor: ring && colors[ring],
   };
-  const backgroundColor = colors[person && !person.photo ? pickColor(person.name) : 'border'];
+  const backgroundColor = colors[person && !person.photo ? pickColor(person) : 'border'];
   return (
     <View
       aria-hidden

@@ -76,7 +76,7 @@ export function PersonFields({ control, kinds, isDetailed }: PersonFieldsProps):
         <FormTextField
           control={control}
           name="name"
-          label={t('people.form.name')}
+          label={t(kind === 'pet' ? 'people.form.petName' : 'people.form.name')}
           isRequired
           limit={LIMITS.nameLength}
           autoCapitalize="words"
@@ -99,7 +99,14 @@ export function PersonFields({ control, kinds, isDetailed }: PersonFieldsProps):
         )}
         <LifeDateField control={control} name="birthDate" />
         {isDetailed && (
-          <FormTextField control={control} name="bio" label={t('people.form.bio')} multiline limit={LIMITS.bioLength} />
+          <FormTextField
+            control={control}
+            name="bio"
+            label={t('people.form.bio')}
+            hint={t('people.form.bioHint')}
+            multiline
+            limit={LIMITS.bioLength}
+          />
         )}
       </Card>
       {kind === 'pet' && <FormSwitch control={control} name="isPetCardEnabled" />}

@@ -48,15 +48,17 @@ export const people = {
   kinds: { placeholder: 'A name in the tree', child: 'A child I look after', memorial: 'A memorial' },
   kindHints: {
     placeholder: 'Anyone can edit it, and invite them later',
-    child: 'With birthday cards, wish lists and a life story',
+    child: 'With cards, wish lists and a life story',
     pet: 'A place in the tree beside you',
     memorial: 'For someone who has died, with remembrance cards',
   },
   form: {
     photo: 'Photo',
     name: 'Full name',
+    petName: 'Name',
     kind: 'Kind of profile',
     bio: 'A few words',
+    bioHint: 'Shown under the name, on the profile.',
     birthDate: 'Born',
     deathDate: 'Died',
     dateHint: 'Fill in only what you know.',
@@ -75,6 +77,7 @@ export const people = {
     showMore_one: 'Show 1 more relative of {{name}}',
     showMore_other: 'Show {{count}} more relatives of {{name}}',
     addTitle: 'Add to your tree',
+    startTitle: 'Your tree starts with you',
     startHint: 'Add parents, children and partners. Linden works out the rest.',
     unconnected: '{{count, number}} not linked here',
     unconnectedTitle: 'Not linked to this tree yet',
@@ -98,6 +101,8 @@ export const people = {
   profile: {
     thisIsYou: 'This is you',
     yourRelation: 'Your {{relation}}',
+    born: 'Born {{date}}',
+    died: 'Died {{date}}',
     familyPet: 'Family pet',
     viewPhoto: 'View the photo',
     message: 'Message {{name}}',
@@ -106,6 +111,8 @@ export const people = {
     andMore: '{{title}}, and more',
     howRelated: 'How you’re related',
     chainSteps: { parent: 'child of', child: 'parent of', partner: 'partner of', formerPartner: 'former partner of' },
+    firstChainSentence: '{{name}} is your {{relation}}',
+    chainSentence: '{{name}} is {{owner}}’s {{relation}}',
     links: { biography: 'Life story', journals: 'Journals', wishLists: 'Wish lists', cards: 'Cards', posts: 'Posts' },
     linkHints: {
       biography: 'Memories, chapter by chapter',
@@ -117,6 +124,7 @@ export const people = {
   },
   links: {
     heading: '{{name}}’s close family',
+    ownHeading: 'Your close family',
     add: 'Add a relative',
     married: 'married',
     change: 'Change the link to {{name}}',
@@ -127,7 +135,6 @@ export const people = {
   },
   menu: {
     showInTree: 'Show in the tree',
-
     block: 'Block {{name}}',
     unblock: 'Unblock {{name}}',
     delete: 'Remove from the tree',
@@ -157,7 +164,7 @@ export const people = {
     heading: 'In the tree twice?',
     duplicateLabel: 'The same person as',
     explanation:
-      'Their relatives, stories, cards and wish lists come together in one profile. The name and dates above are kept, unless only the other one is a member or is looked after by family.',
+      'Relatives, stories, cards and wish lists come together in one profile. A member’s name and dates come first, then a managed profile’s, then those of the first person above.',
     submit: 'Merge into one',
     confirm: 'Merge',
     confirmTitle: 'Merge {{name}} and {{otherName}}?',
@@ -171,7 +178,7 @@ export const people = {
     stepsHeading: 'What happens next',
     steps: {
       confirmation: 'Another relative confirms',
-      objection: 'We write to {{name}}’s address',
+      objection: 'We send {{name}} an email',
       memorial: 'The profile becomes a memorial',
     },
     stepHints: {

@@ -8,9 +8,9 @@ import {
   Button,
   Card,
   ErrorNotice,
-  FormSkeleton,
   ListGroup,
   Notice,
+  PortraitSkeleton,
   QueryScreen,
   Screen,
   useFeedback,
@@ -42,7 +42,7 @@ export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeopl
   }
 
   return (
-    <QueryScreen title={t('people.merge.screenTitle')} query={query} skeleton={<FormSkeleton />}>
+    <QueryScreen title={t('people.merge.screenTitle')} query={query} skeleton={<PortraitSkeleton />}>
       {(profile) => (
         <Screen
           title={t('people.merge.screenTitle')}

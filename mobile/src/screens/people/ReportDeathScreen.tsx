@@ -7,11 +7,11 @@ import {
   Button,
   Card,
   ErrorNotice,
-  FormSkeleton,
   isValidPartialDate,
   ListGroup,
   ListRow,
   PartialDateField,
+  PortraitSkeleton,
   QueryScreen,
   Screen,
   SectionHeading,
@@ -20,6 +20,7 @@ import {
 } from '../../components/ui';
 import { usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 import { getFirstName } from '../../utils/text';
 
 const STEPS = [
@@ -52,7 +53,7 @@ function ReportDeathForm({ person }: { person: Schemas['Person'] }): ReactNode {
         </>
       }
     >
-      <Stack gap="sm" align="center">
+      <Stack gap="sm" align="center" style={{ padding: spacing.md }}>
         <Avatar person={person} size={80} ring="memorial" />
         <Text variant="heading" align="center">
           {t('people.death.heading')}
@@ -84,7 +85,7 @@ function ReportDeathForm({ person }: { person: Schemas['Person'] }): ReactNode {
 
 export function ReportDeathScreen({ route }: ScreenProps<'ReportDeath'>): ReactNode {
   return (
-    <QueryScreen query={useProfile(route.params.personId)} skeleton={<FormSkeleton />}>
+    <QueryScreen query={useProfile(route.params.personId)} skeleton={<PortraitSkeleton />}>
       {(profile) => <ReportDeathForm person={profile} />}
     </QueryScreen>
   );

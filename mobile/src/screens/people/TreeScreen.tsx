@@ -47,7 +47,6 @@ export function TreeScreen(): ReactNode {
   return (
     <Screen
       layout="fixed"
-      background={isListShown ? 'surface' : 'background'}
       header={<TabHeader title={t('people.tree.title')} actions={headerActions} />}
       floatingButton={
         <FloatingButton

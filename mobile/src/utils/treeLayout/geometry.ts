@@ -8,3 +8,7 @@ export interface Point {
   x: number;
   y: number;
 }
+
+export function getCardFrame(center: Point): { left: number; top: number; width: number; height: number } {
+  return { left: center.x - CARD_WIDTH / 2, top: center.y - CARD_HEIGHT / 2, width: CARD_WIDTH, height: CARD_HEIGHT };
+}

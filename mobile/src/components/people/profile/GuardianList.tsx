@@ -50,7 +50,11 @@ export function GuardianList({ profile }: { profile: Schemas['Profile'] }): Reac
           <PersonRow
             key={guardian.id}
             person={guardian}
-            subtitle={formatRelation(t, guardian.relation)}
+            subtitle={
+              guardian.relation === 'self'
+                ? t('common.you')
+                : t('people.profile.yourRelation', { relation: formatRelation(t, guardian.relation) })
+            }
             action={
               guardian.userId === accountId &&
               guardians.length > 1 && (

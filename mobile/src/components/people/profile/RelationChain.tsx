@@ -1,13 +1,17 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { useDirectory } from '../../../hooks/people/useDirectory';
 import { useOpenProfile } from '../../../hooks/people/usePersonActions';
-import { sizes, spacing } from '../../../theme';
+import { sizes, spacing, useIsTextLarge } from '../../../theme';
 import { getFirstName } from '../../../utils/text';
-import { Card, Icon, Row, Text, Touchable } from '../../ui';
+import { Card, Icon, Row, Stack, Text, Touchable } from '../../ui';
 import { Avatar } from '../Avatar';
+
+type Chain = Schemas['Profile']['relationChain'];
+
+const MAX_HORIZONTAL_STEP_COUNT = 2;
 
 function ChainPerson({ person, label }: { person: Schemas['Person']; label: string }): ReactNode {
   const openProfile = useOpenProfile();
@@ -21,34 +25,64 @@ function ChainPerson({ person, label }: { person: Schemas['Person']; label: stri
   );
 }
 
-export function RelationChain({ chain }: { chain: Schemas['Profile']['relationChain'] }): ReactNode {
+function HorizontalChain({ chain }: { chain: Chain }): ReactNode {
   const { t } = useTranslation();
   const { me } = useDirectory();
-  if (!me || chain.length === 0) return null;
+  return (
+    <Row gap="xs" align="flex-start" justify="space-evenly">
+      {me && <ChainPerson person={me} label={t('common.you')} />}
+      {chain.map(({ step, person }) => (
+        <Fragment key={person.id}>
+          <Stack gap="none" align="center" justify="center" style={styles.step}>
+            <Text variant="caption" color="textMuted" align="center">
+              {t(`people.profile.chainSteps.${step}`)}
+            </Text>
+            <Icon name="arrow-right" size={14} color="textMuted" />
+          </Stack>
+          <ChainPerson person={person} label={getFirstName(person.name)} />
+        </Fragment>
+      ))}
+    </Row>
+  );
+}
+
+/** One sentence for each step: "Helen is your parent", then "Rose is Helen’s parent". */
+function VerticalChain({ chain }: { chain: Chain }): ReactNode {
+  const { t } = useTranslation();
+  const openProfile = useOpenProfile();
+  return chain.map(({ step, person }, index) => {
+    const previous = chain[index - 1]?.person;
+    const values = { name: getFirstName(person.name), relation: t(`people.relations.${step}`) };
+    const sentence = previous
+      ? t('people.profile.chainSentence', { ...values, owner: getFirstName(previous.name) })
+      : t('people.profile.firstChainSentence', values);
+    return (
+      <Touchable key={person.id} label={sentence} onPress={() => openProfile(person.id)}>
+        <Row gap="md">
+          <Avatar person={person} />
+          <Text>{sentence}</Text>
+        </Row>
+      </Touchable>
+    );
+  });
+}
+
+export function RelationChain({ chain }: { chain: Chain }): ReactNode {
+  const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
+  if (chain.length === 0) return null;
+  const ChainLayout = isTextLarge || chain.length > MAX_HORIZONTAL_STEP_COUNT ? VerticalChain : HorizontalChain;
   return (
     <Card>
       <Text role="heading" variant="overline" color="textMuted">
         {t('people.profile.howRelated')}
       </Text>
-      <Row wrap gap="xs" align="flex-start" justify="center">
-        <ChainPerson person={me} label={t('common.you')} />
-        {chain.map(({ step, person }) => (
-          <Row key={person.id} gap="xs" align="flex-start">
-            <Row gap="xs" style={styles.step}>
-              <Text variant="caption" color="textMuted">
-                {t(`people.profile.chainSteps.${step}`)}
-              </Text>
-              <Icon name="arrow-right" size={14} color="textMuted" />
-            </Row>
-            <ChainPerson person={person} label={getFirstName(person.name)} />
-          </Row>
-        ))}
-      </Row>
+      <ChainLayout chain={chain} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  person: { minWidth: 52, maxWidth: 110, alignItems: 'center', gap: spacing.xs },
-  step: { height: sizes.touchTarget },
+  person: { flexShrink: 1, minWidth: sizes.touchTarget, alignItems: 'center', gap: spacing.xs },
+  step: { flexShrink: 1, minWidth: 48, minHeight: sizes.touchTarget },
 });

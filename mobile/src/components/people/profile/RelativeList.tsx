@@ -58,7 +58,11 @@ export function RelativeList({ profile }: { profile: Profile }): ReactNode {
 
   return (
     <>
-      <SectionHeading title={t('people.links.heading', { name: getFirstName(profile.name) })} />
+      <SectionHeading
+        title={t(profile.relation === 'self' ? 'people.links.ownHeading' : 'people.links.heading', {
+          name: getFirstName(profile.name),
+        })}
+      />
       <ListGroup>
         {relatives.map((relative) => {
           const { person, relationship, step } = relative;

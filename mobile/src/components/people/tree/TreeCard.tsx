@@ -6,7 +6,7 @@ import { createThemedStyles, radii, shadows, spacing } from '../../../theme';
 import { formatRelation } from '../../../utils/relations';
 import { getFirstName } from '../../../utils/text';
 import type { CardPlacement } from '../../../utils/treeLayout';
-import { CARD_HEIGHT, CARD_WIDTH } from '../../../utils/treeLayout/geometry';
+import { getCardFrame } from '../../../utils/treeLayout/geometry';
 import { Icon, Row, Text, Touchable } from '../../ui';
 import { Avatar } from '../Avatar';
 import { BADGES, listBadges } from '../PersonName';
@@ -20,7 +20,7 @@ interface TreeCardProps {
 }
 
 // A card has a fixed size. The list view is the one for large text.
-const MAX_FONT_SCALE = 1.1;
+export const CARD_FONT_SCALE = 1.1;
 
 export function TreeCard({ person, placement, isFocus, onPress, onExpand }: TreeCardProps): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function TreeCard({ person, placement, isFocus, onPress, onExpand }: Tree
   const relation = formatRelation(t, person.relation);
   const [badge] = listBadges(person);
   return (
-    <View style={[styles.frame, { left: center.x - CARD_WIDTH / 2, top: center.y - CARD_HEIGHT / 2 }]}>
+    <View style={[styles.frame, getCardFrame(center)]}>
       <Touchable
         label={[person.name, relation, badge && t(`common.badges.${badge}`)].filter(Boolean).join(', ')}
         onPress={() => onPress()}
@@ -42,7 +42,7 @@ export function TreeCard({ person, placement, isFocus, onPress, onExpand }: Tree
       >
         <Avatar person={person} size={46} ring={person.isDeceased ? 'memorial' : undefined} />
         <Row gap="xs" style={styles.name}>
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={CARD_FONT_SCALE}>
             {getFirstName(person.name)}
           </Text>
           {badge && <Icon name={BADGES[badge].icon} color={BADGES[badge].color} size={13} />}
@@ -65,7 +65,7 @@ export function TreeCard({ person, placement, isFocus, onPress, onExpand }: Tree
           onPress={() => onExpand()}
           style={styles.more}
         >
-          <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={CARD_FONT_SCALE}>
             +{count}
           </Text>
         </Touchable>
@@ -77,8 +77,6 @@ export function TreeCard({ person, placement, isFocus, onPress, onExpand }: Tree
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     position: 'absolute',
-    width: CARD_WIDTH,
-    height: CARD_HEIGHT,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,

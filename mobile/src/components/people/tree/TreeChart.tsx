@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +8,13 @@ import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 import type { Schemas } from '../../../api/types';
 import { usePanZoom } from '../../../hooks/people/usePanZoom';
 import { createThemedStyles, radii, shadows, spacing, useTheme } from '../../../theme';
-import { computeTreeLayout } from '../../../utils/treeLayout';
+import { computeTreeLayout, type CardPlacement } from '../../../utils/treeLayout';
+import { addSuggestedRelatives, isSuggestedRelation } from '../../../utils/treeLayout/suggestions';
 import { IconButton } from '../../ui';
+import { SuggestionCard } from './SuggestionCard';
 import { TreeCard } from './TreeCard';
 import { CoupleMarker, TreeConnector } from './TreeConnector';
-import { TreeHint } from './TreeHint';
+import { UnconnectedPeopleButton } from './UnconnectedPeopleButton';
 
 type Person = Schemas['Person'];
 
@@ -44,11 +47,12 @@ function DotGrid(): ReactNode {
 
 export function TreeChart({ tree, ownPersonId, focus, onFocus, onSelect }: TreeChartProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const styles = useStyles();
   const peopleById = useMemo(() => new Map(tree.people.map((person) => [person.id, person])), [tree]);
   const getPerson = (personId: string): Person => peopleById.get(personId) as Person;
   const focusId = peopleById.has(focus.personId) ? focus.personId : ownPersonId;
-  const layout = useMemo(() => computeTreeLayout(tree, focusId), [tree, focusId]);
+  const layout = useMemo(() => computeTreeLayout(addSuggestedRelatives(tree, focusId), focusId), [tree, focusId]);
   const { gesture, contentStyle, viewport, measureViewport, hasJustDragged, zoomBy, centerOn } = usePanZoom(layout);
   const isCentered = useRef(false);
 
@@ -60,6 +64,31 @@ export function TreeChart({ tree, ownPersonId, focus, onFocus, onSelect }: TreeC
   });
   useEffect(() => centerOnFocus(), [focus, x, y, viewport?.width]);
 
+  function renderCard(placement: CardPlacement): ReactNode {
+    const { personId, center } = placement;
+    if (isSuggestedRelation(personId)) {
+      const openForm = (): void => navigation.navigate('AddRelative', { personId: focusId, relation: personId });
+      return (
+        <SuggestionCard
+          key={personId}
+          relation={personId}
+          center={center}
+          onPress={() => !hasJustDragged() && openForm()}
+        />
+      );
+    }
+    return (
+      <TreeCard
+        key={personId}
+        person={getPerson(personId)}
+        placement={placement}
+        isFocus={personId === focusId}
+        onPress={() => !hasJustDragged() && onSelect(getPerson(personId))}
+        onExpand={() => !hasJustDragged() && onFocus(personId)}
+      />
+    );
+  }
+
   return (
     <View style={styles.viewport} onLayout={measureViewport}>
       <DotGrid />
@@ -69,16 +98,7 @@ export function TreeChart({ tree, ownPersonId, focus, onFocus, onSelect }: TreeC
             {layout.connectors.map((connector, index) => (
               <TreeConnector key={index} connector={connector} />
             ))}
-            {layout.cards.map((placement) => (
-              <TreeCard
-                key={placement.personId}
-                person={getPerson(placement.personId)}
-                placement={placement}
-                isFocus={placement.personId === focusId}
-                onPress={() => !hasJustDragged() && onSelect(getPerson(placement.personId))}
-                onExpand={() => !hasJustDragged() && onFocus(placement.personId)}
-              />
-            ))}
+            {layout.cards.map(renderCard)}
             {layout.connectors.map((connector, index) => (
               <CoupleMarker key={index} connector={connector} />
             ))}
@@ -90,11 +110,7 @@ export function TreeChart({ tree, ownPersonId, focus, onFocus, onSelect }: TreeC
         <IconButton icon="minus" label={t('people.tree.zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
         <IconButton icon="crosshair" label={t('people.tree.centerOnMe')} onPress={() => onFocus(ownPersonId)} />
       </View>
-      <TreeHint
-        lonePerson={layout.cards.length === 1 ? getPerson(focusId) : undefined}
-        unconnectedPeople={layout.unconnectedIds.map(getPerson)}
-        onFocus={onFocus}
-      />
+      <UnconnectedPeopleButton people={layout.unconnectedIds.map(getPerson)} onPick={onFocus} />
     </View>
   );
 }

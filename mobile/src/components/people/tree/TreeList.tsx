@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
-import { sizes } from '../../../theme';
-import { Divider } from '../../ui';
+import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
+import { Divider, EmptyState } from '../../ui';
 import { PersonRow } from '../PersonRow';
 
 type Person = Schemas['Person'];
@@ -18,6 +19,8 @@ function rankRelation({ relation }: Person): number {
 
 /** Everyone in the tree, closest first. */
 export function TreeList({ people, onSelect }: { people: Person[]; onSelect(person: Person): void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
   const sortedPeople = useMemo(() => {
     const collator = new Intl.Collator();
     return [...people].sort(
@@ -29,11 +32,26 @@ export function TreeList({ people, onSelect }: { people: Person[]; onSelect(pers
     <FlashList
       data={sortedPeople}
       keyExtractor={(person) => person.id}
-      renderItem={({ item }) => <PersonRow person={item} onPress={() => onSelect(item)} />}
+      renderItem={({ item, index }) => (
+        <View style={[styles.row, index === 0 && styles.firstRow, index === people.length - 1 && styles.lastRow]}>
+          <PersonRow person={item} onPress={() => onSelect(item)} />
+        </View>
+      )}
       ItemSeparatorComponent={Divider}
+      ListFooterComponent={
+        people.length === 1 ? (
+          <EmptyState icon="users" title={t('people.tree.startTitle')} message={t('people.tree.startHint')} />
+        ) : null
+      }
       contentContainerStyle={styles.content}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: sizes.fabClearance } });
+// The list is virtualized, so its rows draw the card between them.
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { padding: spacing.page, paddingBottom: sizes.fabClearance },
+  row: { backgroundColor: colors.surface },
+  firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+}));

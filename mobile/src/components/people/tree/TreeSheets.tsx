@@ -59,7 +59,6 @@ export function AddToTreeSheet(props: { isOpen: boolean; onClose(): void }): Rea
         {
           label: t('gedcom.entry'),
           icon: 'file-text',
-          tone: 'memorial',
           onPress: () => navigation.navigate('GedcomImport'),
         },
       ]}

@@ -30,6 +30,26 @@ describe('the tree', () => {
     expect(await screen.findByRole('button', { name: 'View profile' })).toBeOnTheScreen();
   });
 
+  it('suggests the first relatives around someone who has none', async () => {
+    await renderApp({ member: await createMember('Ann'), route: 'Tabs', params: { screen: 'Tree' } });
+    await pressButton('Show as a chart');
+
+    await pressButton('Add a partner');
+
+    expect(await screen.findByText('Who is your partner?')).toBeOnTheScreen();
+  });
+
+  it('suggests no relatives once there is one', async () => {
+    const ann = await createMember('Ann');
+    await addRelative(ann, ann.personId, 'parent', 'Pat');
+    await renderApp({ member: ann, route: 'Tabs', params: { screen: 'Tree' } });
+
+    await pressButton('Show as a chart');
+
+    await screen.findByRole('button', { name: 'Pat, parent' });
+    expect(screen.queryByRole('button', { name: 'Add a partner' })).toBeNull();
+  });
+
   it('names both people when a link would form a cycle', async () => {
     const ann = await createMember('Ann');
     await addRelative(ann, ann.personId, 'parent', 'Pat');
@@ -54,6 +74,16 @@ describe('a profile', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Keeps bees')).toBeOnTheScreen();
+  });
+
+  it('spells out each step of a relation when the text is large', async () => {
+    const ann = await createMember('Ann');
+    const personId = await addRelative(ann, await addRelative(ann, ann.personId, 'parent', 'Pat'), 'parent', 'Rose');
+
+    await renderApp({ member: ann, route: 'PersonProfile', params: { personId } });
+
+    const steps = await screen.findAllByText(/ is .* parent$/);
+    expect(steps.map((step) => step.props.children)).toEqual(['Pat is your parent', 'Rose is Pat’s parent']);
   });
 
   it('lets the holder cancel a report of their death with one tap', async () => {
