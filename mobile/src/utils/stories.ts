@@ -1,6 +1,6 @@
 import type { Schemas } from '../api/types';
 import type { IconName } from '../components/ui';
-import type { Tone } from '../theme';
+import type { ColorName, Tone } from '../theme';
 import { getFirstName } from './text';
 
 export type StoryTheme = Schemas['Prompt']['theme'];
@@ -19,6 +19,10 @@ export const BIOGRAPHY_TONES: Record<Schemas['Biography']['status'], Tone> = {
   approved: 'success',
 };
 
+export function getCoverGradient({ isDeceased }: Schemas['Person']): [ColorName, ColorName] {
+  return isDeceased ? ['memorial', 'text'] : ['primary', 'primaryDark'];
+}
+
 export function formatQuestion(prompt: Schemas['Prompt'], subject: { name: string; isSelf: boolean }): string {
   return subject.isSelf ? prompt.text : prompt.aboutText.replaceAll('{name}', () => getFirstName(subject.name));
 }
@@ -32,4 +36,10 @@ export function countOffers(chapter: Schemas['BiographyChapter']): number {
   const isOffer = ({ state, newerText }: Schemas['BiographySection']): boolean =>
     state === 'offered' || (state === 'included' && newerText !== null);
   return chapter.sections.filter(isOffer).length;
+}
+
+/** True until the chapter is approved, or `personId` has approved it. */
+export function isAwaitingApproval({ status, reviews }: Schemas['BiographyChapter'], personId: string): boolean {
+  const hasApproved = reviews.some((review) => review.authorPersonId === personId && review.decision === 'approved');
+  return status !== 'approved' && !hasApproved;
 }

@@ -75,11 +75,12 @@ function AnswerMenu({ answer }: { answer: Answer }): ReactNode {
 export function AnswerCard({ answer, hasQuestion, isAbridged }: AnswerCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const author = useDirectory().findPerson(answer.authorPersonId);
+  const { findPerson, getShortName } = useDirectory();
+  const author = findPerson(answer.authorPersonId);
   const prompt = usePrompt(answer.promptId);
   const subject = { name: answer.subjectName, isSelf: answer.subjectPersonId === answer.authorPersonId };
   const details = [
-    !subject.isSelf && t('stories.about', { name: subject.name }),
+    !subject.isSelf && t('stories.about', { name: getShortName(subject.name) }),
     formatRelativeTime(t, answer.createdAt),
   ];
   const isCut = isAbridged && answer.text.length > ABRIDGED_LENGTH;

@@ -34,6 +34,7 @@ export function AskRelativeButton({ prompt }: { prompt: Schemas['Prompt'] }): Re
         icon="send"
         size="small"
         variant="outline"
+        style={{ alignSelf: 'flex-start' }}
         isLoading={write.isPending}
         onPress={() => setIsOpen(true)}
       />

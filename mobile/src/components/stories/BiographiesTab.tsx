@@ -5,12 +5,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useTree } from '../../hooks/people/useTree';
 import { useBiographies } from '../../hooks/stories/useBiography';
 import { spacing } from '../../theme';
-import { BIOGRAPHY_TONES } from '../../utils/stories';
-import { Avatar } from '../people/Avatar';
-import { PersonName } from '../people/PersonName';
 import { TreePersonPicker } from '../people/TreePersonPicker';
-import { Button, EmptyState, ListGroup, ListRow, QueryView, Tag } from '../ui';
+import { Button, EmptyState, GridSkeleton, QueryView } from '../ui';
 import { useRefreshControl } from '../ui/useRefreshControl';
+import { BiographyShelf } from './BiographyShelf';
 
 export function BiographiesTab(): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +21,7 @@ export function BiographiesTab(): ReactNode {
 
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-      <QueryView query={biographies}>
+      <QueryView query={biographies} skeleton={<GridSkeleton columnCount={2} tileHeight={200} />}>
         {({ items }) => (
           <>
             {items.length === 0 ? (
@@ -33,19 +31,7 @@ export function BiographiesTab(): ReactNode {
                 message={t('stories.biographies.emptyMessage')}
               />
             ) : (
-              <ListGroup>
-                {items.map(({ person, status, answerCount }) => (
-                  <ListRow
-                    key={person.id}
-                    title={`${person.name}, ${t(`stories.statuses.${status}`)}`}
-                    titleContent={<PersonName person={person} />}
-                    subtitle={t('stories.memoryCount', { count: answerCount })}
-                    leading={<Avatar person={person} size={52} ring={person.isDeceased ? 'memorial' : undefined} />}
-                    trailing={<Tag label={t(`stories.statuses.${status}`)} tone={BIOGRAPHY_TONES[status]} />}
-                    onPress={() => openBiography(person)}
-                  />
-                ))}
-              </ListGroup>
+              <BiographyShelf summaries={items} onOpen={openBiography} />
             )}
             <Button
               label={t('stories.biographies.start')}

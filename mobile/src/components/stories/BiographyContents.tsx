@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { spacing } from '../../theme';
 import { countOffers, listIncludedSections, type StoryTheme } from '../../utils/stories';
 import { Icon, ListGroup, ListRow, Text } from '../ui';
 
@@ -35,7 +36,7 @@ export function BiographyContents({ biography, onOpen }: BiographyContentsProps)
           titleContent={<Text variant="bookHeading">{chapter.title}</Text>}
           subtitle={describeChapter(t, chapter, biography.status !== 'draft')}
           leading={
-            <Text variant="bookHeading" color="textMuted">
+            <Text variant="bookHeading" color="textMuted" align="center" style={{ minWidth: spacing.xxl }}>
               {index + 1}
             </Text>
           }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatLifespan } from '../../utils/people';
-import { BIOGRAPHY_TONES } from '../../utils/stories';
+import { BIOGRAPHY_TONES, getCoverGradient } from '../../utils/stories';
 import { Avatar } from '../people/Avatar';
 import { HeroCard, Stack, Tag, Text } from '../ui';
 
@@ -17,7 +17,7 @@ export function BiographyCover({
   const styles = useStyles();
   const lifespan = formatLifespan(t, person);
   return (
-    <HeroCard gradient={person.isDeceased ? ['memorial', 'text'] : undefined}>
+    <HeroCard gradient={getCoverGradient(person)}>
       <Stack gap="md" align="center" style={styles.frame}>
         <Text variant="overline" color="onPrimary">
           {t('stories.biography.coverLine')}

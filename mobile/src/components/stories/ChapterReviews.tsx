@@ -12,7 +12,7 @@ interface ChapterReviewsProps {
   chapter: Schemas['BiographyChapter'];
 }
 
-export function ChapterFlags({ biography, chapter }: ChapterReviewsProps): ReactNode {
+export function ChapterFlags({ biography, chapter, onEdit }: ChapterReviewsProps & { onEdit(): void }): ReactNode {
   const { t } = useTranslation();
   const { findPerson } = useDirectory();
   const path = { personId: biography.person.id, theme: chapter.theme };
@@ -34,13 +34,23 @@ export function ChapterFlags({ biography, chapter }: ChapterReviewsProps): React
         ))}
       <ErrorNotice error={dismissal.error} />
       {biography.canEdit && (
-        <Button
-          label={t('stories.review.dismiss')}
-          size="small"
-          variant="outline"
-          isLoading={dismissal.isPending}
-          onPress={() => dismissal.submit({ path })}
-        />
+        <Row wrap>
+          <Button
+            label={t('stories.review.edit')}
+            size="small"
+            variant="outline"
+            style={{ flexGrow: 1 }}
+            onPress={onEdit}
+          />
+          <Button
+            label={t('stories.review.dismiss')}
+            size="small"
+            variant="outline"
+            style={{ flexGrow: 1 }}
+            isLoading={dismissal.isPending}
+            onPress={() => dismissal.submit({ path })}
+          />
+        </Row>
       )}
     </Card>
   );
@@ -53,10 +63,16 @@ export function ChapterApprovals({ biography: { person }, chapter }: ChapterRevi
   const approvers = chapter.reviews
     .filter((review) => review.decision === 'approved')
     .map((review) => findPerson(review.authorPersonId));
-  const names = approvers.map((approver) => getFirstName(approver?.name ?? t('common.someone'))).join(', ');
+  const names = approvers.map((approver) => getFirstName(approver?.name ?? t('common.someone')));
+  const lastName = names.at(-1);
   const editor = person.kind === 'member' ? getFirstName(person.name) : t('stories.review.aGuardian');
   const sentences = [
-    approvers.length > 0 && t('stories.review.approvedBy', { names }),
+    lastName &&
+      t('stories.review.approvedBy', {
+        count: names.length,
+        names: names.slice(0, -1).join(', '),
+        lastName,
+      }),
     chapter.status === 'draft' &&
       t(
         chapter.hasEditorApproval

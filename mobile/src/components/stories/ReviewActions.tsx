@@ -3,27 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { useBiographyChange } from '../../hooks/stories/useBiography';
-import { useMembership } from '../../hooks/useSession';
 import { isWithinLimit } from '../../utils/text';
 import { Button, ErrorNotice, Row, Sheet, TextField } from '../ui';
 
 interface ReviewActionsProps {
   personId: string;
   chapter: Schemas['BiographyChapter'];
-  /** Takes the place of "Approve" once the user has approved. */
-  nextButton: ReactNode;
+  /** Takes the place of "Approve". */
+  nextButton?: ReactNode;
 }
 
 export function ReviewActions({ personId, chapter, nextButton }: ReviewActionsProps): ReactNode {
   const { t } = useTranslation();
-  const ownPersonId = useMembership().personId;
   const review = useBiographyChange('reviewChapter', personId);
   const [isFlagging, setIsFlagging] = useState(false);
   const [note, setNote] = useState('');
   const { theme, revision } = chapter;
-  const hasApproved = chapter.reviews.some(
-    ({ authorPersonId, decision }) => authorPersonId === ownPersonId && decision === 'approved',
-  );
 
   async function flagChapter(): Promise<void> {
     if (await review.submit({ path: { personId, theme }, body: { revision, decision: 'flagged', note } }))
@@ -35,9 +30,7 @@ export function ReviewActions({ personId, chapter, nextButton }: ReviewActionsPr
       {!isFlagging && <ErrorNotice error={review.error} />}
       <Row>
         <Button label={t('stories.review.flag')} icon="flag" variant="outline" onPress={() => setIsFlagging(true)} />
-        {hasApproved ? (
-          nextButton
-        ) : (
+        {nextButton ?? (
           <Button
             grow
             label={t('stories.review.approve')}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { usePrompt } from '../../hooks/stories/useQuestions';
@@ -24,8 +25,8 @@ export function WeeklyQuestion({ overview }: { overview: Schemas['StoryOverview'
           {prompt?.text}
         </Text>
       </Stack>
-      <Row justify="space-between" wrap>
-        <Row>
+      <Row wrap>
+        <Row style={styles.authors}>
           {authorIds.length > 0 && <AvatarStack people={authorIds.map(findPerson)} size={32} limit={3} />}
           <Text variant="label" color="onPrimary">
             {t('stories.answeredCount', { count: authorIds.length })}
@@ -36,9 +37,13 @@ export function WeeklyQuestion({ overview }: { overview: Schemas['StoryOverview'
           icon={isAnswered ? 'book-open' : 'edit-3'}
           size="small"
           variant="outline"
+          style={styles.button}
           onPress={() => navigation.navigate('Prompt', { promptId })}
         />
       </Row>
     </HeroCard>
   );
 }
+
+// The button keeps its own width beside the authors, and fills the line when it wraps below them.
+const styles = StyleSheet.create({ authors: { flexGrow: 100 }, button: { flexGrow: 1 } });

@@ -10,11 +10,11 @@ import {
   Card,
   CharacterCounter,
   ErrorNotice,
-  ListSkeleton,
   QueryView,
   Row,
   Screen,
   SectionHeading,
+  SkeletonBlock,
   Text,
   TextField,
 } from '../../components/ui';
@@ -63,7 +63,7 @@ export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEdi
       footer={
         <>
           <ErrorNotice error={creation.error ?? update.error} />
-          <Row justify="space-between">
+          <Row wrap gap="none" justify="space-between">
             <Text variant="caption" color={isTooLong ? 'danger' : 'textMuted'} role={isTooLong ? 'alert' : undefined}>
               {isTooLong
                 ? t('stories.tooLongToSave')
@@ -80,16 +80,14 @@ export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEdi
         </>
       }
     >
-      <QueryView isCompact query={usePrompts()} skeleton={<ListSkeleton rowCount={1} />}>
-        {() => null}
-      </QueryView>
       <Card>
-        {prompt && <Text variant="bookHeading">{formatQuestion(prompt, subject)}</Text>}
+        <QueryView isCompact query={usePrompts()} skeleton={<SkeletonBlock width="80%" height={24} />}>
+          {() => prompt && <Text variant="bookHeading">{formatQuestion(prompt, subject)}</Text>}
+        </QueryView>
         <TextField
           label={t('stories.yourAnswer')}
           placeholder={t('stories.answerPlaceholder')}
           isLabelHidden
-          isBorderless
           multiline
           textVariant="bookBody"
           style={styles.input}
@@ -105,9 +103,14 @@ export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEdi
           maxSeconds={LIMITS.voiceNoteSeconds}
         />
       </Card>
-      <PhotoField label={t('stories.photoLabel')} value={photo} onChange={(file) => draft.update({ photo: file })} />
+      <PhotoField
+        label={t('stories.photoLabel')}
+        aspectRatio={photo ? 1.5 : 3}
+        value={photo}
+        onChange={(file) => draft.update({ photo: file })}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 200 } });
+const styles = StyleSheet.create({ input: { minHeight: 180 } });

@@ -7,8 +7,9 @@ import { ChapterApprovals, ChapterFlags } from '../../components/stories/Chapter
 import { ReviewActions } from '../../components/stories/ReviewActions';
 import { ArticleSkeleton, Button, EmptyState, HeaderAction, QueryScreen, Row, Screen } from '../../components/ui';
 import { useBiography } from '../../hooks/stories/useBiography';
+import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { countOffers, listIncludedSections } from '../../utils/stories';
+import { countOffers, isAwaitingApproval, listIncludedSections } from '../../utils/stories';
 import { getFirstName } from '../../utils/text';
 
 function ChapterView({
@@ -18,6 +19,7 @@ function ChapterView({
 }: ScreenProps<'BiographyChapter'> & { biography: Schemas['Biography'] }): ReactNode {
   const { t } = useTranslation();
   const { person, chapters, status, canEdit } = biography;
+  const ownPersonId = useMembership().personId;
   const index = chapters.findIndex(({ theme }) => theme === route.params.theme);
   const [chapter, nextChapter] = [chapters[index], chapters[index + 1]];
   const title = t('stories.storyOf', { name: getFirstName(person.name) });
@@ -31,6 +33,8 @@ function ChapterView({
 
   const offerCount = countOffers(chapter);
   const isReviewable = status !== 'draft' && listIncludedSections(chapter).length > 0;
+  const isInReview = isReviewable && status === 'in_review';
+  const canApprove = isInReview && isAwaitingApproval(chapter, ownPersonId);
   const openEditor = (): void =>
     navigation.navigate('ChapterEditor', { personId: person.id, subjectName: person.name, chapter });
   const nextButton = (
@@ -49,25 +53,26 @@ function ChapterView({
       title={title}
       headerRight={canEdit && <HeaderAction label={t('common.edit')} onPress={openEditor} />}
       footer={
-        isReviewable && status === 'in_review' ? (
-          <ReviewActions personId={person.id} chapter={chapter} nextButton={nextButton} />
+        isInReview ? (
+          <ReviewActions personId={person.id} chapter={chapter} nextButton={canApprove ? undefined : nextButton} />
         ) : (
           <Row>{nextButton}</Row>
         )
       }
     >
       <ChapterProgress chapters={chapters} current={chapter} />
-      <ChapterFlags biography={biography} chapter={chapter} />
+      <ChapterFlags biography={biography} chapter={chapter} onEdit={openEditor} />
       {offerCount > 0 && (
         <Button
           label={t('stories.chapter.seeOffers', { count: offerCount })}
           icon="inbox"
-          variant="celebration"
+          variant="secondary"
           onPress={openEditor}
         />
       )}
       <ChapterPage chapter={chapter} number={index + 1} subjectName={person.name} />
       {isReviewable && <ChapterApprovals biography={biography} chapter={chapter} />}
+      {canApprove && nextChapter && <Row>{nextButton}</Row>}
     </Screen>
   );
 }

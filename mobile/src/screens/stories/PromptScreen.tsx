@@ -1,21 +1,32 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/types';
 import { AnswerCard } from '../../components/stories/AnswerCard';
 import { AskRelativeButton } from '../../components/stories/AskRelativeButton';
 import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { SubjectField } from '../../components/stories/SubjectField';
-import { Button, CardSkeleton, EmptyState, HeroCard, PagedList, Row, Screen, Text } from '../../components/ui';
-import { useAnswers, usePrompt } from '../../hooks/stories/useQuestions';
+import {
+  ArticleSkeleton,
+  Button,
+  CoverSkeleton,
+  EmptyState,
+  HeroCard,
+  PagedList,
+  QueryScreen,
+  Screen,
+  SectionHeading,
+  Text,
+} from '../../components/ui';
+import { useAnswers, usePrompt, usePrompts } from '../../hooks/stories/useQuestions';
 import { useSubject } from '../../hooks/stories/useSubject';
 import { useAccount } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatQuestion } from '../../utils/stories';
 
-export function PromptScreen({ route, navigation }: ScreenProps<'Prompt'>): ReactNode {
+function PromptView({ prompt, route, navigation }: ScreenProps<'Prompt'> & { prompt: Schemas['Prompt'] }): ReactNode {
   const { t } = useTranslation();
   const { promptId } = route.params;
   const accountId = useAccount().id;
-  const prompt = usePrompt(promptId);
   const subject = useSubject(route.params.subjectPersonId);
   const answers = useAnswers({ promptId, subjectPersonId: subject.isSelf ? undefined : subject.id });
   const ownAnswer = answers.data?.find(
@@ -28,13 +39,12 @@ export function PromptScreen({ route, navigation }: ScreenProps<'Prompt'>): Reac
   return (
     <Screen
       layout="fixed"
-      title={prompt && t(`stories.themes.${prompt.theme}`)}
+      title={t(`stories.themes.${prompt.theme}`)}
       footer={
         <Button
           label={t(ownAnswer ? 'stories.editAnswer' : 'stories.writeAnswer')}
           icon="edit-3"
           variant={ownAnswer ? 'secondary' : 'primary'}
-          isDisabled={!prompt}
           onPress={() =>
             navigation.navigate('AnswerEditor', { promptId, subjectPersonId: subject.id, answer: ownAnswer })
           }
@@ -45,30 +55,41 @@ export function PromptScreen({ route, navigation }: ScreenProps<'Prompt'>): Reac
         query={answers}
         items={items}
         renderItem={({ item }) => <AnswerCard answer={item} />}
-        skeleton={<CardSkeleton cardCount={1} />}
+        skeleton={<ArticleSkeleton />}
         header={
-          prompt && (
-            <>
-              <HeroCard>
-                <Text variant="heading" color="onPrimary">
-                  {formatQuestion(prompt, subject)}
-                </Text>
-                {subject.isSelf && (
-                  <Row>
-                    <AskRelativeButton prompt={prompt} />
-                  </Row>
-                )}
-              </HeroCard>
-              <SubjectField
-                subject={subject}
-                onChange={(subjectPersonId) => navigation.setParams({ subjectPersonId })}
-              />
-              <QueuedWriteList operationIds={['createAnswer', 'updateAnswer']} />
-            </>
-          )
+          <>
+            <HeroCard>
+              <Text variant="heading" color="onPrimary">
+                {formatQuestion(prompt, subject)}
+              </Text>
+              {subject.isSelf && <AskRelativeButton prompt={prompt} />}
+            </HeroCard>
+            <SubjectField subject={subject} onChange={(subjectPersonId) => navigation.setParams({ subjectPersonId })} />
+            <QueuedWriteList operationIds={['createAnswer', 'updateAnswer']} />
+            {Boolean(items?.length) && <SectionHeading title={t('stories.familyAnswers')} />}
+          </>
         }
         empty={<EmptyState icon="feather" title={t('stories.beFirstTitle')} message={t('stories.beFirstMessage')} />}
       />
     </Screen>
+  );
+}
+
+export function PromptScreen(props: ScreenProps<'Prompt'>): ReactNode {
+  const { t } = useTranslation();
+  const prompts = usePrompts();
+  const prompt = usePrompt(props.route.params.promptId);
+  return (
+    <QueryScreen query={prompts} skeleton={<CoverSkeleton />}>
+      {() =>
+        prompt ? (
+          <PromptView {...props} prompt={prompt} />
+        ) : (
+          <Screen>
+            <EmptyState icon="eye-off" title={t('common.goneTitle')} message={t('common.goneMessage')} />
+          </Screen>
+        )
+      }
+    </QueryScreen>
   );
 }

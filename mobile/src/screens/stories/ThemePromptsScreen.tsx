@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormIntro } from '../../components/shared/FormIntro';
 import { SubjectField } from '../../components/stories/SubjectField';
-import { Icon, ListGroup, ListRow, QueryView, Screen } from '../../components/ui';
+import { ArticleSkeleton, Icon, ListGroup, ListRow, QueryView, Screen, Text } from '../../components/ui';
 import { usePrompts, useStoryOverview } from '../../hooks/stories/useQuestions';
 import { useSubject } from '../../hooks/stories/useSubject';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,17 +25,19 @@ export function ThemePromptsScreen({ route, navigation }: ScreenProps<'ThemeProm
         message={t(`stories.themeIntros.${theme}`)}
       />
       <SubjectField subject={subject} onChange={(personId) => navigation.setParams({ subjectPersonId: personId })} />
-      <QueryView query={prompts}>
+      <QueryView isCompact query={prompts} skeleton={<ArticleSkeleton />}>
         {({ items }) => (
           <ListGroup>
             {items
               .filter((prompt) => prompt.theme === theme)
               .map((prompt) => {
+                const question = formatQuestion(prompt, subject);
                 const isAnswered = answeredIds.includes(prompt.id);
                 return (
                   <ListRow
                     key={prompt.id}
-                    title={formatQuestion(prompt, subject)}
+                    title={question}
+                    titleContent={<Text variant="bookBody">{question}</Text>}
                     subtitle={isAnswered ? t('stories.answered') : undefined}
                     trailing={isAnswered ? <Icon name="check-circle" color="success" /> : undefined}
                     onPress={() => navigation.navigate('Prompt', { promptId: prompt.id, subjectPersonId })}

@@ -32,6 +32,49 @@ describe('the answer editor', () => {
   });
 });
 
+describe('a chapter in review', () => {
+  async function startReview() {
+    const ann = await createMember('Ann');
+    const ben = await createMember('Ben', { familyId: ann.familyId });
+    for (const [id, text] of [
+      [promptId, 'Bread'],
+      ['work-first-job', 'Ribbons'],
+    ]) {
+      await ann.api.post(`${ann.familyPath}/answers`, { promptId: id, subjectPersonId: ann.personId, text });
+    }
+    const biographyPath = `/api/people/${ann.personId}/biography`;
+    const { data: biography } = await ann.api.post(`${biographyPath}/review`, {});
+    const approveChapter = (member) =>
+      member.api.put(`${biographyPath}/chapters/childhood/review`, {
+        revision: biography.chapters[0].revision,
+        decision: 'approved',
+      });
+    const openChapter = (member) =>
+      renderApp({ member, route: 'BiographyChapter', params: { personId: ann.personId, theme: 'childhood' } });
+    return { ann, ben, approveChapter, openChapter };
+  }
+
+  it('leads to the next chapter without an approval', async () => {
+    const { ben, openChapter } = await startReview();
+    await openChapter(ben);
+
+    await pressButton('Next chapter');
+
+    expect(await screen.findByText('Ribbons')).toBeOnTheScreen();
+  });
+
+  it('asks for no further approval once it is approved', async () => {
+    const { ann, ben, approveChapter, openChapter } = await startReview();
+    await approveChapter(ann);
+    await approveChapter(ben);
+
+    await openChapter(await createMember('Cora', { familyId: ann.familyId }));
+
+    await screen.findByText(/^Approved by (Ann and Ben|Ben and Ann)\.$/);
+    expect(screen.queryByRole('button', { name: 'Approve chapter' })).toBeNull();
+  });
+});
+
 describe('the chapter editor', () => {
   it('adds an offered answer to the chapter', async () => {
     const ann = await createMember('Ann');
