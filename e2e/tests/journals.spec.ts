@@ -39,7 +39,7 @@ test('after its owner’s death a grandchild reads a descendants journal, and a 
   await tapButton(rosePage, /Who can read this/);
   await rosePage.getByRole('radio', { name: /^Descendants/ }).click();
   await findText(rosePage, 'grandchild').waitFor();
-  await tapButton(rosePage, 'Choose this');
+  await tapButton(rosePage, 'Save this choice');
   await tapButton(rosePage, 'Done');
   await expect.poll(async () => (await fetchOnlyJournal(rose))?.visibility).toBe('descendants');
   const { id: journalId } = await fetchOnlyJournal(rose);

@@ -31,7 +31,13 @@ describe('sanitizeBody', () => {
   });
 
   it('extracts the text with its blocks apart and its entities decoded', () => {
-    expect(sanitizeHtml('<h2>Mac &amp; cheese</h2><p>1 &lt; <em>2</em>!</p>').bodyText).toBe('Mac & cheese 1 < 2!');
+    expect(sanitizeHtml('<h2>Mac &amp; cheese</h2><p>1 &lt; <em>2</em>!</p>').bodyText).toBe('Mac & cheese · 1 < 2!');
+  });
+
+  it('puts no separator after a block that ends with punctuation', () => {
+    expect(sanitizeHtml('<p>It rained\nall day.</p><p></p><p>We stayed in</p>').bodyText).toBe(
+      'It rained all day. We stayed in',
+    );
   });
 
   it('lets no other tag or attribute through', () => {

@@ -27,12 +27,13 @@ export function renewPhotoUrls(html: string, photos: Schemas['Media'][]): string
 }
 
 /** A webview cannot use the app's bundled fonts, so the editor has the system's serif. */
-export function buildEditorCss({ colors, typography }: Theme, fontScale: number): string {
+export function buildEditorCss({ colors, typography }: Theme, fontScale: number, placeholder: string): string {
   return `
-    .ProseMirror { padding: 0 20px 32px; color: ${colors.text}; font: calc(${typography.bookBody.fontSize}px * ${fontScale})/1.55 Georgia, serif; overflow-wrap: anywhere; }
+    .ProseMirror { padding: 8px 20px 32px; color: ${colors.text}; font: calc(${typography.bookBody.fontSize}px * ${fontScale})/1.55 Georgia, serif; overflow-wrap: anywhere; }
     .ProseMirror :is(p, ul, ol, blockquote) { margin: 0.5em 0; min-height: 1.55em; }
     .ProseMirror :is(h1, h2, h3) { margin: 0.9em 0 0.3em; font-size: 1.2em; }
     .ProseMirror blockquote { padding-left: 12px; border-left: 3px solid ${colors.celebration}; }
+    .ProseMirror:empty::before, .ProseMirror > p:only-child:has(> .ProseMirror-trailingBreak:only-child)::before { content: ${JSON.stringify(placeholder)}; float: left; height: 0; color: ${colors.textMuted}; }
     .ProseMirror a { color: ${colors.primary}; }
     .ProseMirror img { max-width: 100%; border-radius: 10px; }`;
 }

@@ -16,13 +16,18 @@ function readMediaId({ src = '', 'data-media-id': mediaId }: Attributes): string
   return mediaId?.match(/^[\w-]+$/)?.[0] ?? src.match(/\/files\/([\w-]+)\//)?.[1];
 }
 
-/** In sanitized HTML every "<" starts a tag, and text has only the entities of `TEXT_ENTITIES`. */
+/**
+ * One line of text, with " · " after a block that ends without punctuation, such as a heading or an ingredient.
+ * In sanitized HTML every "<" starts a tag, and text has only the entities of `TEXT_ENTITIES`.
+ */
 function extractText(sanitizedHtml: string): string {
   return sanitizedHtml
-    .replace(/<\/?(\w+)[^>]*>/g, (_tag, name: string) => (BLOCK_TAGS.includes(name) ? ' ' : ''))
-    .replace(/&\w+;/g, (entity) => TEXT_ENTITIES[entity] ?? entity)
     .replace(/\s+/g, ' ')
-    .trim();
+    .replace(/<\/?(\w+)[^>]*>/g, (_tag, name: string) => (BLOCK_TAGS.includes(name) ? '\n' : ''))
+    .replace(/&\w+;/g, (entity) => TEXT_ENTITIES[entity] ?? entity)
+    .trim()
+    .replace(/(?<=[\p{L}\p{N}]) ?\n\s*/gu, ' · ')
+    .replace(/\s+/g, ' ');
 }
 
 /** Keeps the allow-listed markup, web links, and the photos that `isPhotoAllowed` accepts. */

@@ -80,6 +80,7 @@ function Blocks({ nodes, photos, isHeading }: { nodes: HtmlNode[]; photos: Photo
         selectable
         role={isHeading ? 'heading' : undefined}
         variant={isHeading ? 'bookHeading' : 'bookBody'}
+        style={isHeading && { marginTop: spacing.sm }}
       >
         <InlineNodes nodes={block} />
       </Text>

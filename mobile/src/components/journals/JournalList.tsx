@@ -10,7 +10,7 @@ import { spacing } from '../../theme';
 import { TEMPLATE_APPEARANCES } from '../../utils/journals';
 import { MediaImage } from '../media/MediaImage';
 import { QueuedWriteList } from '../writes/QueuedWriteList';
-import { Card, CardSkeleton, EmptyState, IconTile, PagedList, Row, Stack, Text, Touchable } from '../ui';
+import { Card, CoverSkeleton, EmptyState, IconTile, PagedList, Row, Stack, Text, Touchable } from '../ui';
 import { JournalByline } from './JournalByline';
 
 const WRITE_OPERATIONS: OperationId[] = ['createJournal', 'updateJournal'];
@@ -52,7 +52,7 @@ export function JournalList({ ownerPersonId }: { ownerPersonId?: string }): Reac
       items={journals.data}
       renderItem={({ item }) => <JournalCard journal={item} />}
       header={canWrite && hasQueuedWrites && <QueuedWriteList operationIds={WRITE_OPERATIONS} />}
-      skeleton={<CardSkeleton />}
+      skeleton={<CoverSkeleton />}
       empty={
         <EmptyState
           icon="edit-3"

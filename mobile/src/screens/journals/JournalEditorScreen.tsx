@@ -48,7 +48,7 @@ export function JournalEditorScreen({ route, navigation }: ScreenProps<'JournalE
             placeholder={t(`journals.titlePlaceholders.${template}`)}
             isLabelHidden
             isBorderless
-            textVariant="heading"
+            textVariant="bookHeading"
             style={styles.title}
             limit={LIMITS.titleLength}
             value={content.title}
@@ -63,7 +63,7 @@ export function JournalEditorScreen({ route, navigation }: ScreenProps<'JournalE
           ref={editorRef}
           label={t('journals.bodyLabel')}
           initialHtml={initialHtml}
-          css={buildEditorCss(theme, fontScale)}
+          css={buildEditorCss(theme, fontScale, t('journals.bodyPlaceholder'))}
           onChange={(bodyHtml) => update({ bodyHtml })}
           onSelectionChange={setSelection}
         />

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { JournalBody } from '../../components/journals/JournalBody';
 import { JournalByline } from '../../components/journals/JournalByline';
 import { MenuButton } from '../../components/shared/MenuButton';
-import { ArticleSkeleton, Button, Card, HeaderAction, Notice, QueryView, Screen, Text } from '../../components/ui';
+import { ArticleSkeleton, Card, HeaderAction, Notice, QueryView, Screen, Text } from '../../components/ui';
 import { useDeleteJournal, useJournal } from '../../hooks/journals/useJournals';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useReportAction } from '../../hooks/settings/useReportAction';
@@ -22,6 +22,7 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
   const query = useJournal(journalId);
   const deletion = useDeleteJournal();
   const ownJournal = query.data?.ownerId === me?.userId ? query.data : undefined;
+  const canDelete = ownJournal !== undefined || me?.isAdmin === true;
 
   const deleteJournal = (): Promise<void> =>
     runConfirmed(
@@ -33,13 +34,24 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
     <Screen
       onRefresh={query.refetch}
       headerRight={
-        ownJournal ? (
-          <HeaderAction
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('JournalEditor', { template: ownJournal.template, journal: ownJournal })}
-          />
-        ) : (
-          query.data && <MenuButton title={query.data.title} actions={[reportAction]} />
+        query.data && (
+          <>
+            {ownJournal && (
+              <HeaderAction
+                label={t('common.edit')}
+                onPress={() =>
+                  navigation.navigate('JournalEditor', { template: ownJournal.template, journal: ownJournal })
+                }
+              />
+            )}
+            <MenuButton
+              title={query.data.title}
+              actions={[
+                !ownJournal && reportAction,
+                canDelete && { label: t('journals.delete'), icon: 'trash-2', tone: 'danger', onPress: deleteJournal },
+              ]}
+            />
+          </>
         )
       }
     >
@@ -63,14 +75,6 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
               <JournalByline journal={journal} />
               <JournalBody journal={journal} />
             </Card>
-            {(ownJournal || me?.isAdmin) && (
-              <Button
-                label={t('journals.delete')}
-                variant="dangerText"
-                isLoading={deletion.isPending}
-                onPress={deleteJournal}
-              />
-            )}
           </>
         )}
       </QueryView>

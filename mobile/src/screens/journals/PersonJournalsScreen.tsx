@@ -3,20 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { JournalList } from '../../components/journals/JournalList';
 import { NewJournalButton } from '../../components/journals/NewJournalButton';
 import { Screen } from '../../components/ui';
-import { useSubject } from '../../hooks/stories/useSubject';
+import { useDirectory } from '../../hooks/people/useDirectory';
+import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFirstName } from '../../utils/text';
 
 export function PersonJournalsScreen({ route }: ScreenProps<'PersonJournals'>): ReactNode {
   const { t } = useTranslation();
-  const owner = useSubject(route.params.personId);
+  const { personId } = route.params;
+  const isOwn = personId === useMembership().personId;
+  const owner = useDirectory().findPerson(personId);
+  const ownerTitle = owner ? t('journals.journalsOf', { name: getFirstName(owner.name) }) : t('stories.tabs.journals');
   return (
     <Screen
       layout="fixed"
-      title={owner.isSelf ? t('journals.ownJournals') : t('journals.journalsOf', { name: getFirstName(owner.name) })}
-      floatingButton={owner.isSelf && <NewJournalButton />}
+      title={isOwn ? t('journals.ownJournals') : ownerTitle}
+      floatingButton={isOwn && <NewJournalButton />}
     >
-      <JournalList ownerPersonId={owner.id} />
+      <JournalList ownerPersonId={personId} />
     </Screen>
   );
 }

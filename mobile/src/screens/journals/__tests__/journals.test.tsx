@@ -26,6 +26,16 @@ describe('a journal', () => {
 
     expect(services.system.openUrl).toHaveBeenCalledWith('https://example.com/?a=1&b=2');
   });
+
+  it('is deleted from its menu', async () => {
+    const { ann } = await openJournal('<p>Flour</p>');
+    await pressButton('More options');
+    await pressButton('Delete this journal');
+
+    await pressButton('Delete');
+
+    await waitFor(async () => expect(await listExcerpts(ann)).toEqual([]));
+  });
 });
 
 describe('the journal editor', () => {
