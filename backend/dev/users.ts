@@ -30,6 +30,6 @@ export function createDevUser(context: Context, input: DevUserInput): DevUser {
     const { personId, familyId } = input.familyId
       ? addMember(context, { userId, familyId: input.familyId, name, birthDate, isAdmin: false })
       : createFamily(context, userId, { familyName: input.familyName ?? `${name}’s family`, name, birthDate });
-    return { token: createSession(context, userId, 'Test device'), userId, personId, familyId };
+    return { token: createSession(context, userId, 'iPhone 15'), userId, personId, familyId };
   });
 }

@@ -31,7 +31,7 @@ async function createFamilyWithChild(server, openApp) {
   await tapButton(ann, 'Start your family');
   await signUpAndConfirm(ann, server, 'ann@example.com');
   await fillProfile(ann, { name: 'Ann Oak', day: '2', month: 'March' });
-  await ann.getByLabel('Family name').fill('The Oaks');
+  await ann.getByLabel('Name of your family').fill('The Oaks');
   await tapButton(ann, 'Create family');
 
   await tapButton(ann, 'You');

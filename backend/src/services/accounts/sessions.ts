@@ -45,11 +45,14 @@ export function requireConfirmedIdentity(context: Context, session: SessionRow):
   }
 }
 
+/** The current session first, then the newest. */
 export function listDeviceSessions({ database }: Context, current: SessionRow): DeviceSession[] {
-  return listSessions(database, current.userId).map((session) => ({
-    ...session,
-    isCurrent: session.id === current.sessionId,
-  }));
+  return listSessions(database, current.userId)
+    .map((session) => ({
+      ...session,
+      isCurrent: session.id === current.sessionId,
+    }))
+    .sort((first, second) => Number(second.isCurrent) - Number(first.isCurrent));
 }
 
 export function revokeSession({ database, realtime }: Context, userId: string, sessionId: string): void {

@@ -13,7 +13,7 @@ export function FamilyNameField<Values extends FieldValues>(props: {
     <FormTextField
       {...props}
       label={t('families.name')}
-      placeholder={t('families.namePlaceholder')}
+      hint={t('families.nameHint')}
       autoCapitalize="words"
       isRequired
       limit={LIMITS.nameLength}

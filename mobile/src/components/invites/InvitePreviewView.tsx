@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRetryable } from '../../api/errors';
@@ -63,10 +64,17 @@ export function InvitePreviewView({
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const preview = useInvitePreview(reference);
   if (preview.data === null || (preview.error && !isRetryable(preview.error))) {
     const message = preview.error ? describeError(t, preview.error) : t('common.goneMessage');
-    return <EmptyState icon="mail" backIcon="clock" title={t('invites.accept.unusable')} message={message} />;
+    const action = {
+      label: t('invites.accept.useAnother'),
+      onPress: () => navigation.dispatch(StackActions.replace('JoinFamily')),
+    };
+    return (
+      <EmptyState icon="mail" backIcon="clock" title={t('invites.accept.unusable')} message={message} action={action} />
+    );
   }
   return (
     <QueryView query={preview} skeleton={<PortraitSkeleton />}>

@@ -26,13 +26,13 @@ export const accounts = {
   signIn: {
     action: 'Sign in',
     title: 'Welcome back',
-    message: 'Use your password, or we can email you a code.',
+    message: 'Use your password, or a code by email.',
     useCode: 'Email me a code instead',
     forgot: 'Forgot your password?',
   },
   code: {
     title: 'Check your email',
-    message: 'We wrote to {{email}}. Type the six-digit code here.',
+    message: 'We sent a six-digit code to {{email}}.',
     label: 'Six-digit code',
     invalid: 'The code has six digits.',
     hint: 'It works for {{minutes}} minutes. Look in your spam folder too.',

@@ -1,7 +1,13 @@
 export const archives = {
   title: 'Your archive',
   heading: 'Your own copy, to keep',
-  message: 'Your photos, posts, messages, stories, journals and vault, with a page that opens in any browser.',
+  message: 'Everything you created, with a page that opens in any browser.',
+  contentsHeading: 'What’s inside',
+  contents: {
+    media: { title: 'Photos and videos', text: 'And the voice notes you recorded' },
+    writing: { title: 'What you wrote', text: 'Posts, messages, stories and journals' },
+    vault: { title: 'Your vault', text: 'Every document in it' },
+  },
   request: 'Prepare my archive',
   requestAgain: 'Prepare a new one',
   building: 'Packing your archive',

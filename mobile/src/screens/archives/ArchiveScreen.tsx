@@ -22,6 +22,12 @@ import { formatDate } from '../../utils/dates';
 
 const MEGABYTE = 1_000_000;
 
+const CONTENTS = [
+  { name: 'media', icon: 'image', tone: 'primary' },
+  { name: 'writing', icon: 'edit-3', tone: 'accent' },
+  { name: 'vault', icon: 'lock', tone: 'celebration' },
+] as const;
+
 function ArchiveProgress({ fraction }: { fraction: number }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -105,6 +111,17 @@ export function ArchiveScreen(): ReactNode {
           )
         }
       </QueryView>
+      <SectionHeading title={t('archives.contentsHeading')} />
+      <ListGroup>
+        {CONTENTS.map(({ name, ...appearance }) => (
+          <ListRow
+            key={name}
+            {...appearance}
+            title={t(`archives.contents.${name}.title`)}
+            subtitle={t(`archives.contents.${name}.text`)}
+          />
+        ))}
+      </ListGroup>
     </Screen>
   );
 }

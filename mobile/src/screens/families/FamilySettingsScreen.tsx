@@ -72,18 +72,12 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
           onPress={() => navigation.navigate('Invite')}
         />
         {isAdmin && (
-          <ListRow
-            title={t('settings.reports.title')}
-            icon="flag"
-            tone="accent"
-            onPress={() => navigation.navigate('Reports')}
-          />
+          <ListRow title={t('settings.reports.title')} icon="flag" onPress={() => navigation.navigate('Reports')} />
         )}
       </ListGroup>
       <QueryView isCompact query={directoryQuery}>
         {() => (
           <>
-            {' '}
             <SectionHeading title={t('families.settings.members', { count: members.length })} />
             <ListGroup>
               {members.map((member) => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { LocalFile } from '../../api/upload';
 import { FamilyNameField } from '../../components/families/FamilyNameField';
+import { PhotoField } from '../../components/media/PhotoField';
 import { Avatar } from '../../components/people/Avatar';
 import { FormIntro } from '../../components/shared/FormIntro';
 import {
@@ -21,16 +22,14 @@ import {
 import { useSignOut } from '../../hooks/accounts/useSignOut';
 import { useEnterFamily } from '../../hooks/families/useFamilies';
 import { useOnboardingInvite } from '../../hooks/invites/useOnboardingInvite';
-import { usePickMedia } from '../../hooks/media/usePickMedia';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
   const { t } = useTranslation();
   const enterFamily = useEnterFamily();
   const signOut = useSignOut();
-  const pickMedia = usePickMedia();
   const { invite, inviteError, declineInvite } = useOnboardingInvite();
-  const [photo, setPhoto] = useState<LocalFile>();
+  const [photo, setPhoto] = useState<LocalFile | null>(null);
   const { control, handleSubmit } = useForm({
     defaultValues: { name: '', birthDate: null as string | null, familyName: '' },
     shouldUnregister: true,
@@ -39,14 +38,9 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const submitForm = handleSubmit(({ name, birthDate, familyName }) =>
     enterFamily.mutate({
       destination: invite ? { invite: invite.reference } : { familyName },
-      profile: { name, birthDate, photo },
+      profile: { name, birthDate, photo: photo ?? undefined },
     }),
   );
-
-  async function choosePhoto(): Promise<void> {
-    const [file] = await pickMedia({ source: 'library', kinds: ['photo'], isSquare: true });
-    if (file) setPhoto(file);
-  }
 
   const footer = (
     <>
@@ -64,17 +58,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       <FormIntro title={t('families.onboarding.title')} message={t('families.onboarding.message')} />
       <ErrorNotice error={inviteError} />
       <Card>
-        <Row gap="md">
-          <Avatar person={photo && { name: '', photo }} size={72} />
-          <Button
-            label={t(photo ? 'families.onboarding.changePhoto' : 'families.onboarding.addPhoto')}
-            icon="camera"
-            variant="secondary"
-            size="small"
-            grow
-            onPress={choosePhoto}
-          />
-        </Row>
+        <PhotoField label={t('families.onboarding.photo')} shape="circle" value={photo} onChange={setPhoto} />
         <FormTextField
           control={control}
           name="name"

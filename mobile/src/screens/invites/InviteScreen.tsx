@@ -46,7 +46,6 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
     setHasSubmitted(true);
     if (!isPlaced) return;
     const { relationType, relatedPersonId } = placement;
-
     createInvite.mutate({ path: { familyId }, body: { email, relationType, relatedPersonId } }, { onSuccess });
   }
 

@@ -10,7 +10,6 @@ import {
   Row,
   Screen,
   SelectionMark,
-  SkeletonBlock,
   Stack,
   Text,
   Touchable,
@@ -38,12 +37,13 @@ function ThemePreview({ isSelected }: { isSelected: boolean }): ReactNode {
         </Text>
       </HeroCard>
       <Card>
-        <Row>
-          <IconTile name="gift" tone="celebration" />
+        <Row gap="md">
           <IconTile name="send" tone="accent" />
-          <Stack gap="sm" grow>
-            <SkeletonBlock width="80%" height={10} />
-            <SkeletonBlock width="50%" height={10} />
+          <Stack gap="none" grow>
+            <Text variant="rowTitle">{t('settings.appearance.sampleRowTitle')}</Text>
+            <Text variant="caption" color="textMuted">
+              {t('settings.appearance.sampleRowText')}
+            </Text>
           </Stack>
         </Row>
       </Card>

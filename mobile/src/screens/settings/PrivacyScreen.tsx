@@ -33,12 +33,7 @@ export function PrivacyScreen(): ReactNode {
 
   return (
     <Screen title={t('settings.privacy.title')}>
-      <FormIntro
-        icon="shield"
-        tone="memorial"
-        title={t('settings.privacy.heading')}
-        message={t('settings.privacy.intro')}
-      />
+      <FormIntro icon="shield" title={t('settings.privacy.heading')} message={t('settings.privacy.intro')} />
       <ListGroup>
         <SwitchRow
           icon="at-sign"

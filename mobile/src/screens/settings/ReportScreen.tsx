@@ -27,7 +27,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
     >
       <FormIntro
         icon="flag"
-        tone="accent"
+        tone="danger"
         title={t('settings.report.heading')}
         message={t('settings.report.message')}
       />

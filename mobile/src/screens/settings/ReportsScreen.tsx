@@ -49,7 +49,7 @@ function ReportCard({ report }: { report: Schemas['Report'] }): ReactNode {
   return (
     <Card>
       <Row justify="space-between">
-        <Tag label={t(`settings.reports.types.${type}`)} tone="accent" icon="flag" />
+        <Tag label={t(`settings.reports.types.${type}`)} tone="danger" icon="flag" />
         <Text variant="caption" color="textMuted">
           {formatRelativeTime(t, report.createdAt)}
         </Text>

@@ -28,12 +28,7 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
           tone="accent"
           onPress={() => navigate('Appearance')}
         />
-        <ListRow
-          title={t('settings.privacy.title')}
-          icon="eye-off"
-          tone="memorial"
-          onPress={() => navigate('Privacy')}
-        />
+        <ListRow title={t('settings.privacy.title')} icon="eye-off" onPress={() => navigate('Privacy')} />
         <ListRow
           title={t('families.settings.title')}
           subtitle={familyName}

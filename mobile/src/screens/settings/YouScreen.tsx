@@ -71,14 +71,14 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
         <ListRow
           title={t('settings.you.invite')}
           icon="user-plus"
-          tone="memorial"
+          tone="success"
           onPress={() => navigation.navigate('Invite')}
         />
         <ListRow
           title={t('settings.you.shop')}
           subtitle={t('settings.you.shopHint')}
           icon="shopping-bag"
-          tone="success"
+          tone="celebration"
           onPress={() => navigation.navigate('Shop')}
         />
       </ListGroup>

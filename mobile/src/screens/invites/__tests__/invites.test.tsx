@@ -34,6 +34,14 @@ describe('inviting', () => {
     await waitFor(() => expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('/invite/')));
   });
 
+  it('asks for another link after one that cannot be used', async () => {
+    await renderApp({ member: await createMember('Ann'), route: 'AcceptInvite', params: { token: 'unknown' } });
+
+    await pressButton('Use another link');
+
+    expect(await screen.findByLabelText('Invite link')).toBeOnTheScreen();
+  });
+
   it('joins a second family from a pasted message', async () => {
     const ben = await createMember('Ben', { familyName: 'The Elms' });
     const { data: invite } = await ben.api.post(`${ben.familyPath}/invites`, { relationType: 'partner' });
