@@ -85,12 +85,15 @@ export const cards = {
   thanksFrom: '{{name}} says thanks',
 
   birthdayCards: 'Birthday cards',
+  ownCards: 'Your cards',
   personCards: '{{name}}’s cards',
   turning: 'Turning {{age}}',
   openForSigning: 'Open for signing',
   readCard: 'Read the card',
   emptyTitle: 'No cards yet',
   emptyMessage: 'A card opens by itself a week before each birthday, and is kept here for good.',
+  noBirthdayMessage: 'Once the profile has a birthday, a card opens by itself a week before it, every year.',
+  addBirthday: 'Add the birthday',
 
   errors: {
     CARD_CLOSED: 'This card has closed, so it can’t be changed any more.',

@@ -31,7 +31,7 @@ export const posts = {
   posts: 'Posts',
   personPosts: '{{name}}’s posts',
   ownPosts: 'Your posts',
-  noOwnPostsMessage: 'The photos and news that you share are kept here.',
+  noOwnPostsMessage: 'What you share is kept here.',
   noPersonPosts: 'No posts yet',
   noPersonPostsMessage: 'What {{name}} shares with you will be here.',
 

@@ -149,3 +149,18 @@ describe('a delivered card', () => {
     });
   });
 });
+
+describe('PersonCardsScreen', () => {
+  it('leads to the profile’s form when the birthday is missing', async () => {
+    const ann = await createMember('Ann');
+    const { navigationRef } = await renderApp({
+      member: ann,
+      route: 'PersonCards',
+      params: { personId: ann.personId },
+    });
+
+    await pressButton('Add the birthday');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'EditPerson', params: { personId: ann.personId } });
+  });
+});
