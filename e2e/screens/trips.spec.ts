@@ -33,6 +33,9 @@ test('leaving a trip', async ({ openApp }) => {
 
 test('trip forms', async ({ openApp }) => {
   const page = await openLakeWeek(openApp);
+  await tapButton(page, 'Add to the trip');
+  await captureScreen(page, 'trips-add');
+  await tapButton(page, 'Close');
   for (const [label, name] of [
     [/^Flight,/, 'flight'],
     [/^Lodging/, 'lodging'],

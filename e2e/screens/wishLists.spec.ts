@@ -18,6 +18,8 @@ test('a relative’s wish list', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await navigateTo(page, 'WishLists');
   await tapButton(page, /^Walter Hartley/);
+  await findText(page, 'Frame the old regatta photo').waitFor();
+  await captureScreen(page, 'wishLists-person');
   await tapButton(page, /^Walter’s birthday/);
   await findText(page, 'Already taken').waitFor();
   await captureScreen(page, 'wishLists-relative');

@@ -7,7 +7,7 @@ import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useDeleteTripItem } from '../../hooks/trips/useTrips';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { HeaderMenu } from '../shared/HeaderMenu';
-import { Button, Row, type SheetAction } from '../ui';
+import { Button, ButtonRow, type SheetAction } from '../ui';
 
 interface TripItemProps {
   trip: Schemas['Trip'];
@@ -54,7 +54,7 @@ export function TripItemActions({ trip, item, onClose }: TripItemProps & { onClo
   const runConfirmed = useConfirmedAction();
   const question = { title: t('trips.removeItemTitle'), message: item.title, confirmLabel: t('common.remove') };
   return (
-    <Row>
+    <ButtonRow>
       {editItem && (
         <Button
           label={t('common.edit')}
@@ -78,6 +78,6 @@ export function TripItemActions({ trip, item, onClose }: TripItemProps & { onClo
           onPress={() => runConfirmed(question, () => deleteItem().then(onClose))}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }

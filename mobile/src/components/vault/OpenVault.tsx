@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
 import { useAccount } from '../../hooks/useSession';
 import { useVaultItems } from '../../hooks/vault/useVault';
-import { EmptyState, FloatingButton, HeaderAction, Notice, PagedList, Screen } from '../ui';
+import { CardListSkeleton, EmptyState, FloatingButton, HeaderAction, Notice, PagedList, Screen } from '../ui';
 import { AddToVault } from './AddToVault';
 import { VaultItemRow } from './VaultItemRow';
 
@@ -32,6 +32,7 @@ export function OpenVault({ onLock }: { onLock(): void }): ReactNode {
     >
       <PagedList
         query={items}
+        skeleton={<CardListSkeleton />}
         items={items.data}
         renderItem={({ item }) => <VaultItemRow key={item.id} item={item} />}
         header={

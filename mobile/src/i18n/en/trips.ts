@@ -14,6 +14,7 @@ export const trips = {
   },
   emptyTitles: { itinerary: 'No plans yet', flight: 'No flights yet', lodging: 'No lodging yet' },
   emptyMessage: 'Each traveller adds their own, and everyone sees it here.',
+  emptyVisitorMessage: 'The travellers add their plans here. To go along, ask one of them to add you.',
   startsIn_one: 'Tomorrow',
   startsIn_other: 'In {{count}} days',
   startsInMonths: 'In {{count}} months',

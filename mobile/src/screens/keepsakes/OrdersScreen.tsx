@@ -4,7 +4,17 @@ import type { Schemas } from '../../api/types';
 import { OrderStatusTag } from '../../components/keepsakes/OrderStatusTag';
 import { PRODUCT_MARKS, THUMBNAIL_STYLE } from '../../components/keepsakes/products';
 import { MediaImage } from '../../components/media/MediaImage';
-import { EmptyState, ListGroup, ListRow, PagedList, Row, Screen, Stack, Text } from '../../components/ui';
+import {
+  CardListSkeleton,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  PagedList,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { useOrders } from '../../hooks/keepsakes/useKeepsakes';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatDate } from '../../utils/dates';
@@ -42,6 +52,7 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactNode {
     <Screen title={t('keepsakes.orders')} layout="fixed">
       <PagedList
         query={orders}
+        skeleton={<CardListSkeleton />}
         items={orders.data}
         renderItem={({ item }) => (
           <OrderRow order={item} onPress={() => navigation.navigate('Order', { orderId: item.id })} />

@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { PremiumPrompt } from '../../components/premium/PremiumPrompt';
 import { Television } from '../../components/premium/Television';
 import { NoPhotosState } from '../../components/shared/NoPhotosState';
-import { Button, ChipRow, ListGroup, ListRow, Notice, QueryView, Screen, SectionHeading } from '../../components/ui';
+import {
+  Button,
+  ChipRow,
+  ListGroup,
+  ListRow,
+  Notice,
+  QueryView,
+  Screen,
+  SectionHeading,
+  SkeletonGroup,
+} from '../../components/ui';
 import { useSlideshow, type SlideshowSource } from '../../hooks/premium/useSlideshow';
 import { useAccount } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -31,7 +41,15 @@ function SlideshowSettings({ navigation }: ScreenProps<'FamilyTv'>): ReactNode {
         />
       }
     >
-      <QueryView isCompact query={slideshow} skeleton={<Television />}>
+      <QueryView
+        isCompact
+        query={slideshow}
+        skeleton={
+          <SkeletonGroup>
+            <Television />
+          </SkeletonGroup>
+        }
+      >
         {() =>
           firstSlide ? (
             <Television photo={firstSlide.photo} />

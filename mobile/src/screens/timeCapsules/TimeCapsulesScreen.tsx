@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PremiumPrompt } from '../../components/premium/PremiumPrompt';
 import { CapsuleRow } from '../../components/timeCapsules/CapsuleRow';
-import { EmptyState, FloatingButton, PagedList, Screen } from '../../components/ui';
+import { CardListSkeleton, EmptyState, FloatingButton, PagedList, Screen } from '../../components/ui';
 import { useTimeCapsules } from '../../hooks/timeCapsules/useTimeCapsules';
 import { useAccount } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,6 +25,7 @@ export function TimeCapsulesScreen({ navigation }: ScreenProps<'TimeCapsules'>):
     >
       <PagedList
         query={capsules}
+        skeleton={<CardListSkeleton />}
         items={capsules.data}
         renderItem={({ item }) => <CapsuleRow capsule={item} />}
         empty={

@@ -46,7 +46,7 @@ function TripPlans({ trip, onAdd }: { trip: Trip; onAdd(): void }): ReactNode {
         <EmptyState
           icon={TAB_ICONS[tab]}
           title={t(`trips.emptyTitles.${tab}`)}
-          message={t('trips.emptyMessage')}
+          message={t(trip.canEdit ? 'trips.emptyMessage' : 'trips.emptyVisitorMessage')}
           isCompact
           action={trip.canEdit && trip.items.length === 0 ? { label: t('trips.add'), onPress: onAdd } : undefined}
         />

@@ -27,7 +27,7 @@ import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useOccasion } from '../../hooks/wishLists/useOccasion';
 import { useDeleteWishList, useRefreshWishLists, useWishList } from '../../hooks/wishLists/useWishLists';
 import type { ScreenProps } from '../../navigation/routes';
-import { radii } from '../../theme';
+import { radii, useIsTextLarge } from '../../theme';
 
 type WishList = Schemas['WishList'];
 
@@ -36,17 +36,18 @@ function WishListHeader({ list }: { list: WishList }): ReactNode {
   const { findPerson } = useDirectory();
   const name = useShortNames()(list.personId);
   const occasion = useOccasion()(list);
+  const Heading = useIsTextLarge() ? Stack : Row;
   return (
     <Card>
-      <Row gap="md">
+      <Heading gap="md">
         <Avatar person={findPerson(list.personId)} size={56} />
-        <Stack gap="none" grow>
+        <Stack gap="none" style={{ flexShrink: 1 }}>
           <Text variant="heading">{list.title}</Text>
           <Text color="textMuted">
             {occasion || t(list.role === 'owner' ? 'wishLists.ownList' : 'wishLists.listOf', { name })}
           </Text>
         </Stack>
-      </Row>
+      </Heading>
       <Notice icon="eye-off" message={t(`wishLists.secrecy.${list.role}`, { name })} />
     </Card>
   );

@@ -2,7 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RequestBody, Schemas } from '../../api/types';
 import { MenuButton } from '../../components/shared/MenuButton';
-import { ActionSheet, Button, Notice, QueryScreen, Row, useFeedback, type SheetAction } from '../../components/ui';
+import {
+  ActionSheet,
+  Button,
+  ButtonRow,
+  Notice,
+  QueryScreen,
+  useFeedback,
+  type SheetAction,
+} from '../../components/ui';
 import type { AlbumItem } from '../../components/yearbooks/AlbumPageView';
 import { AlbumScreen, AlbumSkeleton } from '../../components/yearbooks/AlbumScreen';
 import { CoverPicker } from '../../components/yearbooks/CoverPicker';
@@ -54,7 +62,7 @@ function LoadedYearbook({
         onPressItem={setItem}
         notice={postedPhotos.length === 0 && <Notice icon="image" message={t('yearbooks.noPhotos')} />}
         actions={
-          <Row align="stretch">
+          <ButtonRow>
             <Button
               label={t('yearbooks.download')}
               icon="download"
@@ -69,7 +77,7 @@ function LoadedYearbook({
               grow
               onPress={() => navigation.navigate('KeepsakePreview', { content: { source: 'yearbook', year } })}
             />
-          </Row>
+          </ButtonRow>
         }
       />
       <ActionSheet
