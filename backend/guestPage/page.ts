@@ -18,7 +18,9 @@ export function clearError(): void {
 }
 
 export function showError(error: unknown): void {
-  getElement('error').textContent = describeGuestError(error instanceof GuestError ? error.code : 'UNEXPECTED');
+  const message = getElement('error');
+  message.textContent = describeGuestError(error instanceof GuestError ? error.code : 'UNEXPECTED');
+  message.scrollIntoView({ block: 'center' });
 }
 
 /** Shows `file` in an image or a player. A format that this browser cannot show is still sent. */

@@ -113,12 +113,14 @@ progress {
 }
 ::-webkit-meter-bar,
 ::-webkit-progress-bar {
+  top: 0;
   height: 10px;
   border: 0;
   background: var(--primary-tint);
 }
 ::-webkit-meter-optimum-value,
 ::-webkit-progress-value {
+  height: 10px;
   background: var(--primary);
 }
 ::-moz-meter-bar,
@@ -131,6 +133,10 @@ video.preview {
   border-radius: 12px;
   background: var(--background);
   object-fit: contain;
+}
+.input:focus-visible {
+  outline-width: 2px;
+  outline-offset: -1px;
 }
 .handwriting {
   display: block;

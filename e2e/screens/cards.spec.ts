@@ -42,6 +42,7 @@ test('signing', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Video' }).click();
   await captureScreen(page, 'cards-sign-video');
   await tapButton(page, 'Record a video');
+  await page.getByRole('button', { name: 'Switch camera' }).waitFor();
   await captureScreen(page, 'cards-sign-camera');
 });
 

@@ -38,7 +38,14 @@ async function seedOpenCard(demo: Demo): Promise<void> {
     [claire, { kind: 'text', text: 'Happy birthday, Dad. Thank you for every Saturday on the water.' }],
     [tom, { kind: 'photo', text: 'Still the captain!', mediaId: await uploadPhoto(tom, 'sailboat') }],
     [daniel, { kind: 'voice', text: '', personId: profileIds.lily, mediaId: await uploadTune(demo, daniel) }],
-    [helen, { kind: 'photo', text: 'Lemon, as always.', mediaId: await uploadPhoto(helen, 'birthday-cake-sprinkles') }],
+    [
+      helen,
+      {
+        kind: 'photo',
+        text: 'Extra sprinkles, as always.',
+        mediaId: await uploadPhoto(helen, 'birthday-cake-sprinkles'),
+      },
+    ],
     [claire, { kind: 'text', text: 'Woof. (He means it.)', personId: profileIds.biscuit }],
   ];
   for (const [author, entry] of signatures) createCardEntry(context, author.userId, card.id, entry);
