@@ -25,7 +25,6 @@ interface EntrySignatureProps {
 export function EntrySignature({ cardId, entry, avatarSize }: EntrySignatureProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-
   const runConfirmed = useConfirmedAction();
   const reportAction = useReportAction('cardEntry', entry.id);
   const deletion = useDeleteCardEntry();
@@ -35,7 +34,7 @@ export function EntrySignature({ cardId, entry, avatarSize }: EntrySignatureProp
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const signer = isAssistant
-    ? { name: t('cards.assistantName'), role: t('cards.assistant') }
+    ? { name: t('messages.assistantName'), role: t('cards.assistant') }
     : entry.guestName
       ? { name: entry.guestName, role: t('cards.guest') }
       : {

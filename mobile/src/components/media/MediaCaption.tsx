@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -48,23 +47,18 @@ export function CaptionAuthor({ caption }: { caption: MediaCaption }): ReactNode
 }
 
 /** Its height is the same for any text, so that the pages above it keep their size during a swipe. */
-export function CaptionText({ caption, hasPostLink }: { caption: MediaCaption; hasPostLink: boolean }): ReactNode {
+export function CaptionText({ text, onOpenPost }: { text: string; onOpenPost?(): void }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { lineHeight = 0 } = useTheme().typography.body;
   return (
     <Stack gap="none" align="center" style={styles.text}>
       <Stack justify="center" style={{ height: lineHeight * MAX_FONT_SCALE * TEXT_LINE_COUNT }}>
         <Text color="onMedia" align="center" numberOfLines={TEXT_LINE_COUNT} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {caption.text}
+          {text}
         </Text>
       </Stack>
-      {hasPostLink && (
-        <Touchable
-          label={t('posts.openPost')}
-          onPress={() => navigation.navigate('PostDetail', { postId: caption.postId })}
-          style={styles.link}
-        >
+      {onOpenPost && (
+        <Touchable label={t('posts.openPost')} onPress={() => onOpenPost()} style={styles.link}>
           <Text variant="label" color="onMedia" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('posts.openPost')}
           </Text>

@@ -1,63 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useDeleteComment, useUpdateComment } from '../../hooks/posts/useComments';
+import { useDeleteComment } from '../../hooks/posts/useComments';
 import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { useDraft } from '../../hooks/useDraft';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
-import { isWithinLimit } from '../../utils/text';
 import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
-import { ActionSheet, Button, ErrorNotice, IconButton, Row, Sheet, Stack, Text, TextField } from '../ui';
+import { ActionSheet, IconButton, Row, Sheet, Stack, Text } from '../ui';
+import { CommentEditor } from './CommentEditor';
 
-type Comment = Schemas['Comment'];
-
-function CommentEditor({ comment, onSaved }: { comment: Comment; onSaved(): void }): ReactNode {
+export function CommentRow({ comment }: { comment: Schemas['Comment'] }): ReactNode {
   const { t } = useTranslation();
-  const update = useUpdateComment();
-  const draft = useDraft(`commentEdit:${comment.id}`, { text: comment.text });
-  const { text } = draft.value;
-
-  function saveComment(): void {
-    update.submit({ path: { commentId: comment.id }, body: { text } }, { summary: text }).then(
-      () => {
-        onSaved();
-        draft.clear();
-      },
-      () => undefined,
-    );
-  }
-
-  return (
-    <>
-      <TextField
-        label={t('posts.yourComment')}
-        isLabelHidden
-        multiline
-        limit={LIMITS.commentLength}
-        value={text}
-        onChangeText={(value) => draft.update({ text: value })}
-      />
-      <ErrorNotice error={update.error} />
-      <Button
-        label={t('common.save')}
-        isLoading={update.isPending}
-        isDisabled={text.trim() === '' || !isWithinLimit(text, LIMITS.commentLength)}
-        onPress={saveComment}
-      />
-    </>
-  );
-}
-
-export function CommentRow({ comment }: { comment: Comment }): ReactNode {
-  const { t } = useTranslation();
-
   const runConfirmed = useConfirmedAction();
   const reportAction = useReportAction('comment', comment.id);
   const { findPerson, getShortName } = useDirectory();

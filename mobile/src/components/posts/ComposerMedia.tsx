@@ -5,6 +5,7 @@ import { LIMITS } from '../../api/limits.generated';
 import type { MediaItem } from '../../api/upload';
 import { usePickMedia, type PickOptions } from '../../hooks/media/usePickMedia';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import { describeMediaPosition } from '../../utils/media';
 import { MediaTile } from '../media/MediaTile';
 import { ActionSheet, Icon, IconButton, Row, Stack, Text, Touchable, type IconName } from '../ui';
 
@@ -58,8 +59,7 @@ export function ComposerMedia({
   const freeCount = LIMITS.postMediaCount - media.length;
   const isRowFree = media.length % COLUMN_COUNT === 0;
   const listOthers = (item?: MediaItem): MediaItem[] => media.filter(({ id }) => id !== item?.id);
-  const describeItem = ({ kind }: MediaItem, index: number): string =>
-    t(kind === 'video' ? 'media.videoPosition' : 'media.photoPosition', { position: index + 1, count: media.length });
+  const describeItem = (index: number): string => describeMediaPosition(t, media, index);
 
   async function addMedia(source: PickOptions['source'], kinds: PickOptions['kinds']): Promise<void> {
     setIsPicking(true);
@@ -78,13 +78,13 @@ export function ComposerMedia({
       <Row wrap gap="none" style={styles.grid}>
         {media.map((item, index) => (
           <View key={item.id} style={styles.cell}>
-            <Touchable label={describeItem(item, index)} onPress={() => setSelectedItem(item)}>
+            <Touchable label={describeItem(index)} onPress={() => setSelectedItem(item)}>
               <MediaTile media={item} style={styles.tile} />
             </Touchable>
             <IconButton
               icon="x"
               size={30}
-              label={t('posts.removeItem', { item: describeItem(item, index) })}
+              label={t('posts.removeItem', { item: describeItem(index) })}
               color="onMedia"
               background="scrim"
               onPress={() => onChange(listOthers(item))}
@@ -128,7 +128,7 @@ export function ComposerMedia({
         ]}
       />
       <ActionSheet
-        title={selectedItem ? describeItem(selectedItem, selectedIndex) : ''}
+        title={describeItem(selectedIndex)}
         isOpen={selectedItem !== undefined}
         onClose={() => setSelectedItem(undefined)}
         actions={[

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQueuedPosts, type FeedFilter } from '../../hooks/posts/usePosts';
+import { useIsScreenShort } from '../../theme';
 import { EmptyState, Stack } from '../ui';
 import { FirstSteps } from './FirstSteps';
 
@@ -10,12 +11,15 @@ const ICONS = { photos: 'image', memories: 'clock' } as const;
 function NewFamilyFeed(): ReactNode {
   const { t } = useTranslation();
   const hasQueuedPosts = useQueuedPosts().writes.length > 0;
+  const isScreenShort = useIsScreenShort();
+  const welcome = !hasQueuedPosts && (
+    <EmptyState icon="sun" title={t('posts.empty.all.title')} message={t('posts.empty.all.message')} />
+  );
   return (
     <Stack>
-      {!hasQueuedPosts && (
-        <EmptyState icon="sun" title={t('posts.empty.all.title')} message={t('posts.empty.all.message')} />
-      )}
+      {!isScreenShort && welcome}
       <FirstSteps hasPosts={hasQueuedPosts} />
+      {isScreenShort && welcome}
     </Stack>
   );
 }

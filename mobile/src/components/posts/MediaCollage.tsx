@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { createThemedStyles } from '../../theme';
-import { getAspectRatio } from '../../utils/media';
+import { describeMediaPosition, getAspectRatio } from '../../utils/media';
 import { buildCaptions } from '../media/MediaCaption';
 import { MediaTile } from '../media/MediaTile';
 import { Text, Touchable } from '../ui';
@@ -41,11 +41,10 @@ export function MediaCollage({ post }: { post: Schemas['Post'] }): ReactNode {
       {frames.map((frame, index) => {
         const item = media[index];
         if (!item) return null;
-        const position = { position: index + 1, count: media.length };
         return (
           <Touchable
             key={index}
-            label={t(item.kind === 'video' ? 'media.videoPosition' : 'media.photoPosition', position)}
+            label={describeMediaPosition(t, media, index)}
             onPress={() =>
               navigation.navigate('MediaViewer', { media, initialIndex: index, captions: buildCaptions([post]) })
             }

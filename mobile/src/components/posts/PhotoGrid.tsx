@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import type { PagedQuery } from '../../hooks/useApiQuery';
 import { radii, spacing } from '../../theme';
+import { describeMediaPosition } from '../../utils/media';
 import { buildCaptions } from '../media/MediaCaption';
 import { MediaTile } from '../media/MediaTile';
 import { GridSkeleton, PagedList, Row, Text, Touchable } from '../ui';
@@ -27,11 +28,10 @@ function GridRow({ row, onOpen }: { row: PhotoRow; onOpen(index: number): void }
           const index = startIndex + column;
           const item = monthMedia[index];
           if (!item) return <View key={column} style={styles.cell} />;
-          const position = { position: index + 1, count: monthMedia.length };
           return (
             <Touchable
               key={column}
-              label={t(item.kind === 'video' ? 'media.videoPosition' : 'media.photoPosition', position)}
+              label={describeMediaPosition(t, monthMedia, index)}
               onPress={() => onOpen(index)}
               style={styles.cell}
             >

@@ -7,7 +7,7 @@ import { createThemedStyles, type TextVariant } from '../../theme';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { formatRelation } from '../../utils/relations';
 import { Avatar } from '../people/Avatar';
-import { Card, IconTile, ListRow, Text } from '../ui';
+import { Card, ListRow, Text } from '../ui';
 
 type SearchResult = Schemas['SearchResult'];
 type Segments = Schemas['HighlightedText'];
@@ -51,11 +51,11 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactNode
     type === 'person'
       ? person && formatRelation(t, person.relation)
       : isFromWren
-        ? t('search.assistant')
+        ? t('messages.assistantName')
         : person?.name,
     date && formatDate(date.includes('T') ? new Date(date) : parseCalendarDate(date)),
   ];
-  const hasIcon = type === 'event' || type === 'trip' || type === 'journal' || isFromWren;
+  const icon = type === 'event' || type === 'trip' || type === 'journal' || isFromWren ? ICONS[type] : undefined;
 
   return (
     <Card isFlush>
@@ -68,13 +68,9 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactNode
           </>
         }
         subtitle={details.filter(Boolean).join(' · ')}
-        leading={
-          hasIcon ? (
-            <IconTile {...ICONS[type]} />
-          ) : (
-            <Avatar person={person ?? (type === 'person' ? { name: toPlainText(title) } : null)} />
-          )
-        }
+        icon={icon?.name}
+        tone={icon?.tone}
+        leading={!icon && <Avatar person={person ?? (type === 'person' ? { name: toPlainText(title) } : null)} />}
         onPress={() => openTarget(result.target)}
       />
     </Card>

@@ -1,12 +1,11 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { getErrorCode } from '../../api/errors';
-import { QueryView } from './QueryView';
+import { QueryView, type QueryViewProps } from './QueryView';
 import { Screen } from './Screen';
 
 interface QueryScreenProps<Data> {
   title?: string;
-  query: UseQueryResult<Data>;
+  query: QueryViewProps<Data>['query'];
   skeleton?: ReactNode;
   /** Returns a whole `Screen`. */
   children(data: Data): ReactNode;

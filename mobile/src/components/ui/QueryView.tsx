@@ -7,7 +7,7 @@ import { describeError } from '../../i18n';
 import { EmptyState } from './EmptyState';
 import { ListSkeleton } from './Skeleton';
 
-interface QueryViewProps<Data> {
+export interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch(): unknown };
   skeleton?: ReactNode;
   /** Passed to the offline and error states. */

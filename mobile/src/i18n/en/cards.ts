@@ -53,7 +53,6 @@ export const cards = {
   addEntry: 'Add to the card',
   editEntry: 'Edit your message',
 
-  assistantName: 'Wren',
   assistant: 'assistant',
   guest: 'guest',
   viewPhoto: 'View photo',

@@ -59,7 +59,7 @@ export const messages = {
   assistantLabel: 'Wren · assistant',
   askAssistant: 'Ask Wren',
   assistantIntro: 'Wren knows your family’s tree, calendar and stories. Everyone here sees the answer.',
-  assistantPrivacy: 'Wren is built into Linden. It uses no AI model and no outside service.',
+  assistantPrivacy: 'Wren uses no AI model and no outside service.',
   ownQuestion: 'Your own question',
   ask: 'Ask',
   open: 'Open',

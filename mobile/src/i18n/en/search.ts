@@ -12,7 +12,6 @@ export const search = {
     message: 'Messages',
   },
   showAll: 'More in {{group}}',
-  assistant: 'Wren',
   startTitle: 'Find anything',
   startMessage: 'A name, a place or a word you remember. The first few letters are enough.',
   searchAll: 'Search everything',

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +13,7 @@ import { Icon, IconButton, Row, Screen, Text, Touchable, type IconName } from '.
 import { useMediaExport } from '../../hooks/media/useMediaExport';
 import type { ScreenProps } from '../../navigation/routes';
 import { sizes, spacing } from '../../theme';
-import { getAspectRatio } from '../../utils/media';
+import { describeMediaPosition, getAspectRatio } from '../../utils/media';
 
 interface ViewerActionProps {
   icon: IconName;
@@ -45,7 +44,6 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   const { media, initialIndex = 0, captions, hasPostLink = false } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const mediaExport = useMediaExport();
   const [index, setIndex] = useState(initialIndex);
   const [zoomedId, setZoomedId] = useState<string>();
@@ -54,26 +52,22 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
 
   function renderPage(item: Schemas['Media'], itemIndex: number, size: PageSize): ReactNode {
     if (item.kind === 'photo') {
-      const label = t('media.photoPosition', { position: itemIndex + 1, count: media.length });
+      const label = describeMediaPosition(t, media, itemIndex);
       const handleZoomChange = (isZoomed: boolean): void => setZoomedId(isZoomed ? item.id : undefined);
       return <ZoomablePhoto media={item} label={label} size={size} onZoomChange={handleZoomChange} />;
     }
     const aspectRatio = getAspectRatio(item, size.width / size.height, Infinity);
-    // The key changes when the page or the screen is left, which ends its playback.
+    // The key changes when the page is left, which ends its playback.
     return (
       <View style={styles.videoPage}>
-        <VideoPlayer
-          key={String(isFocused && itemIndex === index)}
-          media={item}
-          style={{ aspectRatio, borderRadius: 0 }}
-        />
+        <VideoPlayer key={String(itemIndex === index)} media={item} style={{ aspectRatio, borderRadius: 0 }} />
       </View>
     );
   }
 
   return (
     <Screen header={null} layout="fixed" background="mediaBackground">
-      {isFocused && <StatusBar style="light" />}
+      <StatusBar style="light" />
       <Row justify="flex-end" style={styles.bar}>
         {caption && <CaptionAuthor caption={caption} />}
         <IconButton
@@ -91,7 +85,12 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
         isScrollEnabled={zoomedId !== mediaId}
         renderPage={renderPage}
       />
-      {caption && <CaptionText caption={caption} hasPostLink={hasPostLink} />}
+      {caption && (
+        <CaptionText
+          text={caption.text}
+          onOpenPost={hasPostLink ? () => navigation.replace('PostDetail', { postId: caption.postId }) : undefined}
+        />
+      )}
       <Row gap="xs" justify="space-between" style={[styles.bar, { marginBottom: insets.bottom }]}>
         <ViewerAction
           icon="download"

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { isPostComplete, PostFields } from '../../components/posts/PostFields';
-import { Button, CardSkeleton, ErrorNotice, QueryView, Screen } from '../../components/ui';
+import { Button, CardSkeleton, ErrorNotice, QueryScreen, Screen } from '../../components/ui';
 import { usePost, useUpdatePost, type PostForm } from '../../hooks/posts/usePosts';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
@@ -47,12 +47,9 @@ function PostEditor({ post }: { post: Schemas['Post'] }): ReactNode {
 export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactNode {
   const { t } = useTranslation();
   const query = usePost(route.params.postId);
-  if (query.data) return <PostEditor post={query.data} />;
   return (
-    <Screen title={t('posts.editPost')}>
-      <QueryView query={query} skeleton={<CardSkeleton cardCount={1} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen title={t('posts.editPost')} query={query} skeleton={<CardSkeleton cardCount={1} />}>
+      {(post) => <PostEditor post={post} />}
+    </QueryScreen>
   );
 }
