@@ -6,23 +6,12 @@
   text-wrap: balance;
   font-size: 0.9375rem;
 }
-.hero.festive {
-  background:
-    url('/assets/confetti.svg') left top no-repeat,
-    url('/assets/confetti.svg') right 4px top 6px no-repeat,
-    var(--celebration-tint);
-  color: var(--on-celebration);
-}
 .hero.memorial {
   background: var(--memorial-tint);
   color: var(--memorial);
 }
 .hero.memorial .emblem {
   background: #fff;
-  color: inherit;
-}
-.hero.festive .emblem {
-  background: var(--celebration);
   color: inherit;
 }
 form.card {

@@ -90,7 +90,7 @@ a {
   border-radius: 18px;
   box-shadow: 0 1px 4px rgb(0 0 0 / 6%);
 }
-.card > p:first-child {
+.card > :is(p, h2):first-child {
   margin-top: 0;
 }
 .card > p:last-child {
@@ -113,6 +113,35 @@ a {
   stroke-width: 2;
   stroke-linecap: round;
   stroke-linejoin: round;
+}
+.destructive .emblem {
+  background: var(--danger-tint);
+  color: var(--danger);
+}
+.festive {
+  background:
+    url('/assets/confetti.svg') left top no-repeat,
+    url('/assets/confetti.svg') right 4px top 6px no-repeat,
+    var(--celebration-tint);
+  color: var(--on-celebration);
+}
+.festive .emblem {
+  background: var(--celebration);
+  color: inherit;
+}
+.steps {
+  margin: 8px 0 0;
+  padding-left: 1.4em;
+}
+.steps li + li {
+  margin-top: 8px;
+}
+.steps li::marker {
+  color: var(--primary);
+  font-weight: 800;
+}
+.footnote {
+  padding: 0 16px;
 }
 .muted {
   color: var(--text-muted);
@@ -137,6 +166,14 @@ a {
   color: inherit;
   font: inherit;
 }
+.input[aria-invalid='true'] {
+  border-color: var(--danger);
+  box-shadow: 0 0 0 1px var(--danger);
+}
+.input + .error {
+  margin-top: 6px;
+  font-size: 0.9375rem;
+}
 .button {
   display: block;
   width: 100%;
@@ -145,7 +182,7 @@ a {
   padding: 13px 20px;
   background: var(--primary);
   border: 0;
-  border-radius: 99px;
+  border-radius: 26px;
   color: #fff;
   font: inherit;
   font-weight: 800;

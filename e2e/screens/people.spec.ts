@@ -42,6 +42,8 @@ test('profiles', async ({ openApp }) => {
   await navigateTo(page, 'ManagedProfiles');
   await tapButton(page, /Add a pet/);
   await captureScreen(page, 'people-new-pet');
+  await openProfile(page, member, 'Sophie');
+  await captureScreen(page, 'people-profile-placeholder');
   await openProfile(page, member, 'Walter');
   await captureScreen(page, 'people-profile-member');
   await tapButton(page, 'More options');

@@ -49,7 +49,7 @@ test('a flagged chapter with a new answer', async ({ server, openApp }) => {
   await navigateTo(page, 'BiographyChapter', { personId: edith.personId, theme: 'work' });
   await findText(page, 'Wasn’t it 1959?').waitFor();
   await captureScreen(page, 'stories-chapter-flagged');
-  await tapButton(page, 'Edit');
+  await tapButton(page, 'Edit the chapter');
   await captureScreen(page, 'stories-chapter-editor');
 });
 
@@ -79,6 +79,9 @@ test('a family without stories', async ({ server, openApp }) => {
   await captureScreen(page, 'stories-biographies-empty');
   await selectTab(page, 'Journals');
   await captureScreen(page, 'journals-empty');
+  await navigateTo(page, 'JournalEditor', { template: 'blank' });
+  await captureScreen(page, 'journals-editor-blank');
+  await tapButton(page, 'Back');
   await navigateTo(page, 'JournalEditor', { template: 'recipe' });
   await page.context().setOffline(true);
   await page.getByRole('textbox', { name: 'Title' }).fill('Cardamom buns');

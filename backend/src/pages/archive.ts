@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { ArchiveSectionName } from '../db/repositories/archiveSections.js';
 import type { ArchiveEntry, ArchiveFile, SectionContents } from '../services/archives/contents.js';
 import { createInstantFormat, formatDetails } from './archiveDetails.js';
@@ -34,13 +35,17 @@ const SECTION_TITLES: Record<ArchiveSectionName, string> = {
   reports: 'Reports',
 };
 
+const LOGO_SVG = readFileSync(new URL('../../public/logo.svg', import.meta.url), 'utf8');
+
 const STYLE = `
   body { max-width: 720px; margin: 0 auto; padding: 12px; background: #eff6f9; color: #14262e; font: 1.0625rem/1.55 Nunito, system-ui, sans-serif; overflow-wrap: anywhere; }
   header { padding: 24px 20px; background: linear-gradient(#0a6a8c, #074e69); border-radius: 18px; color: #fff; }
-  h1 { margin: 0; font-size: min(1.75rem, 10vw); line-height: 1.25; } h2 { margin: 40px 4px 0; } h3, p { margin: 6px 0; } a { color: #0a6a8c; }
+  header svg { display: block; width: 48px; margin-bottom: 12px; border: 2px solid #fff; border-radius: 15px; background: #fff; }
+  h1 { margin: 0; font-size: min(1.75rem, 10vw); line-height: 1.25; } h2 { margin: 24px 4px 0; padding-top: 16px; } h3, p { margin: 6px 0; } a { color: #0a6a8c; }
   nav, article { margin: 12px 0; padding: 14px 18px; background: #fff; border-radius: 18px; }
   nav { padding-block: 4px; columns: 16rem; column-gap: 32px; }
   nav a { display: flex; justify-content: space-between; gap: 12px; padding: 10px 0; break-inside: avoid; font-weight: 700; text-decoration: none; }
+  nav a:not(:last-child) { border-bottom: 1px solid #d8e3e8; }
   nav span { flex: none; color: #526c78; font-weight: 400; }
   img, video, audio { max-width: 100%; max-height: 420px; margin-top: 6px; border-radius: 10px; }
   .text { white-space: pre-wrap; } .details { color: #526c78; font-size: 0.875rem; }`;
@@ -83,7 +88,7 @@ export async function* renderArchivePage(
   const dateFormat = createInstantFormat(timeZone);
   yield `<!doctype html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
     <title>Your Linden archive</title><style>${STYLE}</style><main>
-    <header><h1>Your Linden archive</h1><p>Everything you created, to keep. This page works without the internet.</p></header>`;
+    <header>${LOGO_SVG}<h1>Your Linden archive</h1><p>Everything you created, to keep. This page works without the internet.</p></header>`;
   if (partCount > 1)
     yield html`<p>Unzip all ${partCount} parts into one folder to see every photo and video.</p>`.markup;
   yield html`<nav>

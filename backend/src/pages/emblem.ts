@@ -8,6 +8,7 @@ const ICON_PATHS = {
   image: 'M3 4h18v16H3zM3 17l6-6 5 5 3-3 4 4M16 8.5v.1',
   microphone: 'M9 5a3 3 0 016 0v6a3 3 0 01-6 0zM5 11a7 7 0 0014 0M12 18v4',
   video: 'M2 6h13v12H2zM15 10l7-4v12l-7-4',
+  lock: 'M4 11h16v10H4zM8 11V7a4 4 0 018 0v4',
   alert: 'M12 2a10 10 0 100 20 10 10 0 000-20zM12 7v6M12 16.5v.5',
 };
 

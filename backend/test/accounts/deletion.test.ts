@@ -154,4 +154,14 @@ describe('deleting an account', { timeout: 180_000 }, () => {
       expect((await ben.get('/api/account')).status).toBe(expectedStatus);
     },
   );
+
+  it('shows a mistyped address again on the web page, as text', async () => {
+    const { app } = await createTestFamily();
+
+    const { body } = await app.anonymous.request('POST', '/delete-account', 'email=%22%3Eben', {
+      'content-type': 'application/x-www-form-urlencoded',
+    });
+
+    expect(body).toContain('value="&quot;&gt;ben"');
+  });
 });

@@ -49,6 +49,16 @@ describe('account settings', () => {
     expect(findLastMail(app, ben.email).text).not.toMatch(/\d{6}/);
   });
 
+  it('lists the current device before a newer one', async () => {
+    const { app, ann } = await createTestFamily();
+    await app.advanceTo('2040-01-01T00:00:00Z');
+    await app.anonymous.post('/dev/sessions', { email: ann.email });
+
+    const { body: sessions } = await ann.get('/api/sessions');
+
+    expect(sessions.items.map((session) => session.isCurrent)).toEqual([true, false]);
+  });
+
   it('signs another device out', async () => {
     const { app, ann } = await createTestFamily();
     const { body: otherDevice } = await app.anonymous.post('/dev/sessions', { email: ann.email });

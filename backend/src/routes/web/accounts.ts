@@ -11,7 +11,12 @@ import { requestChallenge } from '../../services/accounts/authentication.js';
 import { findLiveLink } from '../../services/accounts/challenges.js';
 import { unsubscribeFromDigestMail } from '../../services/notifications/settings.js';
 
-const EXPIRED_LINK_PAGE = createMessagePage('This link no longer works', 'It has expired or was already used.');
+const EXPIRED_LINK_PAGE = createMessagePage(
+  'This link no longer works',
+  'It has expired or was already used. You can still do this in the app, under Settings.',
+);
+
+const typedEmailSchema = z.object({ email: z.string() }).catch({ email: '' });
 
 const accountPageRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
@@ -44,11 +49,15 @@ const accountPageRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     (request, reply) => {
       if (request.validationError)
-        return renderPage(reply, createDeletionRequestPage('That doesn’t look like an email address.'));
+        return renderPage(reply, createDeletionRequestPage(typedEmailSchema.parse(request.body).email));
       requestChallenge(context, request.body.email, 'accountDeletion');
       return renderPage(
         reply,
-        createMessagePage('Check your email', 'We’ve written to that address with the next step.', 'mail'),
+        createMessagePage(
+          'Check your email',
+          'We’ve sent the next step to that address. Look in your spam folder too.',
+          'mail',
+        ),
       );
     },
   );

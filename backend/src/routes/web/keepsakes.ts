@@ -26,6 +26,7 @@ const keepsakeWebRoutes: FastifyPluginAsyncZod = async (app) => {
     { config, schema: { params: z.object({ orderId: idSchema }), response: pageResponseSchema } },
     ({ params }, reply) => {
       const page = createOpenAppPage(context.config, {
+        emblem: 'gift',
         title: 'Back to Linden',
         message: 'Your order in the app shows whether the payment went through.',
         appPath: `/open/order/${encodeURIComponent(params.orderId)}`,

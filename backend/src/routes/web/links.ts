@@ -2,7 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { ApiError } from '../../errors.js';
 import { pageResponseSchema as response, renderPage } from '../../pages/layout.js';
-import { createMessagePage, createOpenAppPage } from '../../pages/links.js';
+import { createInvitePage, createMessagePage, createOpenAppPage } from '../../pages/links.js';
 import { idSchema } from '../../schemas/common.js';
 import { targetSchema } from '../../schemas/targets.js';
 import { previewInvite } from '../../services/invites/previews.js';
@@ -10,9 +10,9 @@ import { previewInvite } from '../../services/invites/previews.js';
 const APP_LINK_PATHS = ['/open/*', '/invite/*', '/confirm-email/*', '/reset-password/*'];
 
 const MAIL_LINK_PAGES = {
-  '/confirm-email': { title: 'Confirm your email', message: 'Open Linden to finish signing up.' },
-  '/reset-password': { title: 'Choose a new password', message: 'Open Linden to choose your new password.' },
-};
+  '/confirm-email': { title: 'Confirm your email', message: 'Open Linden to finish signing up.', emblem: 'mail' },
+  '/reset-password': { title: 'Choose a new password', message: 'You’ll do this in the app.', emblem: 'lock' },
+} as const;
 
 const INVITE_REFUSALS: Record<string, [title: string, message: string]> = {
   INVITE_NOT_FOUND: ['We can’t find this invite', 'Check that the whole link was copied, or ask for a new one.'],
@@ -37,14 +37,7 @@ const linkRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get('/invite/:token', { config, schema: { params, response } }, ({ params: { token } }, reply) => {
     try {
-      const { familyName, inviterName } = previewInvite(context, token);
-      const page = createOpenAppPage(context.config, {
-        title: `Join ${familyName}`,
-        message: `${inviterName} invited you to Linden, a private space for your family.`,
-        appPath: `/invite/${token}`,
-        hint: 'New to Linden? Install it, then tap your invite link again, or copy the link and choose “I have an invite”.',
-      });
-      return renderPage(reply, page);
+      return renderPage(reply, createInvitePage(context.config, token, previewInvite(context, token)));
     } catch (error) {
       const refusal = error instanceof ApiError && INVITE_REFUSALS[error.code];
       if (!refusal) throw error;
@@ -63,6 +56,7 @@ const linkRoutes: FastifyPluginAsyncZod = async (app) => {
           title: 'It’s waiting in Linden',
           message: 'Only your family can see it.',
           appPath,
+          emblem: 'lock',
         }),
       );
     },

@@ -60,6 +60,7 @@ export function PeoplePicker<Person extends PickablePerson>({
           label={t('common.search')}
           placeholder={t('common.search')}
           isLabelHidden
+          icon="search"
           value={searchText}
           onChangeText={setSearchText}
         />

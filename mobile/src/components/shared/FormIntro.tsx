@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { spacing, type Tone } from '../../theme';
+import { spacing, useIsScreenShort, type Tone } from '../../theme';
 import { IconTile, Stack, Text, type IconName } from '../ui';
 
-/** The picture, heading and sentence above a short form. */
+/** The picture, heading and sentence above a short form. A short screen leaves the picture out. */
 export function FormIntro({
   icon,
   tone,
@@ -14,9 +14,10 @@ export function FormIntro({
   title: string;
   message: string;
 }): ReactNode {
+  const isScreenShort = useIsScreenShort();
   return (
     <Stack gap="sm" align="center" style={{ padding: spacing.md }}>
-      {icon && <IconTile name={icon} tone={tone} size={64} />}
+      {icon && !isScreenShort && <IconTile name={icon} tone={tone} size={64} />}
       <Text variant="heading" align="center">
         {title}
       </Text>

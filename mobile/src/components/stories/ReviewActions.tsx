@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { useBiographyChange } from '../../hooks/stories/useBiography';
+import { useIsTextLarge } from '../../theme';
 import { isWithinLimit } from '../../utils/text';
 import { Button, ErrorNotice, Row, Sheet, TextField } from '../ui';
 
@@ -15,6 +16,7 @@ interface ReviewActionsProps {
 
 export function ReviewActions({ personId, chapter, nextButton }: ReviewActionsProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const review = useBiographyChange('reviewChapter', personId);
   const [isFlagging, setIsFlagging] = useState(false);
   const [note, setNote] = useState('');
@@ -28,12 +30,13 @@ export function ReviewActions({ personId, chapter, nextButton }: ReviewActionsPr
   return (
     <>
       {!isFlagging && <ErrorNotice error={review.error} />}
-      <Row>
+      <Row align="stretch">
         <Button label={t('stories.review.flag')} icon="flag" variant="outline" onPress={() => setIsFlagging(true)} />
         {nextButton ?? (
           <Button
             grow
-            label={t('stories.review.approve')}
+            label={t(isTextLarge ? 'stories.review.approveBriefly' : 'stories.review.approve')}
+            accessibilityLabel={t('stories.review.approve')}
             icon="check"
             isLoading={review.isPending}
             onPress={() => review.submit({ path: { personId, theme }, body: { revision, decision: 'approved' } })}

@@ -6,7 +6,6 @@ import { useIsTextLarge } from '../../theme';
 import { getMonthName, parsePartialDate } from '../../utils/dates';
 import { Row } from './Layout';
 import { SelectField } from './SelectField';
-import { Text } from './Text';
 import { Field, TextField } from './TextField';
 
 interface PartialDateFieldProps {
@@ -61,12 +60,12 @@ export function PartialDateField({ label, value, onChange, hint, error }: Partia
   }
 
   return (
-    <Field hint={hint} error={error}>
-      <Text variant="rowTitle">{label}</Text>
+    <Field label={label} hint={hint} error={error}>
       <Row wrap align="flex-start" role="group" aria-label={label}>
         <View style={isTextLarge ? styles.fullWidth : styles.day}>
           <TextField
             label={t('common.day')}
+            isGrouped
             inputMode="numeric"
             value={parts.day}
             onChangeText={(day) => updateParts({ day: day.replace(/\D/g, '') })}
@@ -75,6 +74,7 @@ export function PartialDateField({ label, value, onChange, hint, error }: Partia
         <View style={isTextLarge ? styles.fullWidth : styles.month}>
           <SelectField
             label={t('common.month')}
+            isGrouped
             options={monthOptions}
             value={parts.month ?? undefined}
             onChange={(month) => updateParts({ month: month || null })}
@@ -83,6 +83,7 @@ export function PartialDateField({ label, value, onChange, hint, error }: Partia
         <View style={isTextLarge ? styles.fullWidth : styles.year}>
           <TextField
             label={t('common.year')}
+            isGrouped
             inputMode="numeric"
             value={parts.year}
             onChangeText={(year) => updateParts({ year: year.replace(/\D/g, '') })}

@@ -14,6 +14,8 @@ interface FieldButtonProps {
   /** The chosen value, in words. */
   text: string | undefined;
   onPress(): void;
+  /** A quieter label, for one of several fields under a common label. */
+  isGrouped?: boolean;
   placeholder?: string;
   icon?: IconName;
   hint?: string;
@@ -27,6 +29,7 @@ export function FieldButton({
   label,
   text,
   onPress,
+  isGrouped,
   placeholder,
   icon = 'chevron-down',
   hint,
@@ -37,7 +40,7 @@ export function FieldButton({
   const fieldStyles = useFieldStyles();
   const shownText = text ?? placeholder ?? t('common.choose');
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} isGrouped={isGrouped} hint={hint} error={error}>
       <Touchable
         label={`${label}, ${shownText}`}
         onPress={() => onPress()}

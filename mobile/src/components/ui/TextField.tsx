@@ -13,6 +13,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
   value: string;
   isLabelHidden?: boolean;
+  /** A quieter label, for one of several fields under a common label. */
+  isGrouped?: boolean;
   /** No box around the text, for a composer inside a card. */
   isBorderless?: boolean;
   textVariant?: TextVariant;
@@ -46,11 +48,13 @@ export function CharacterCounter({ text, limit }: { text: string; limit: number 
 /** The label above a control, and its error or hint below. */
 export function Field({
   label,
+  isGrouped,
   hint,
   error,
   children,
 }: {
   label?: string;
+  isGrouped?: boolean;
   hint?: string;
   error?: string;
   children: ReactNode;
@@ -58,7 +62,11 @@ export function Field({
   const message = error ?? hint;
   return (
     <Stack gap="xs">
-      {label ? <Text variant="label">{label}</Text> : null}
+      {label ? (
+        <Text variant={isGrouped ? 'caption' : 'label'} color={isGrouped ? 'textMuted' : 'text'}>
+          {label}
+        </Text>
+      ) : null}
       {children}
       {message ? (
         <Text
@@ -77,6 +85,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   const {
     label,
     isLabelHidden,
+    isGrouped,
     isBorderless,
     textVariant = 'body',
     hint,
@@ -98,7 +107,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     limit !== undefined && (isCounterAlwaysShown || countCodePoints(props.value) > limit * COUNTER_THRESHOLD);
 
   return (
-    <Field label={isLabelHidden ? undefined : label} hint={hint} error={shownError}>
+    <Field label={isLabelHidden ? undefined : label} isGrouped={isGrouped} hint={hint} error={shownError}>
       <Row
         gap="none"
         style={!isBorderless && [styles.box, isFocused && styles.focused, Boolean(shownError) && styles.invalid]}

@@ -106,6 +106,7 @@ export const people = {
     familyPet: 'Family pet',
     viewPhoto: 'View the photo',
     message: 'Message {{name}}',
+    sendMessage: 'Message',
     hasLeft: '{{name}} is no longer on Linden with this family.',
     isBlocked: 'You have blocked {{name}}.',
     andMore: '{{title}}, and more',

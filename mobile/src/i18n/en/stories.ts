@@ -84,6 +84,7 @@ export const stories = {
   },
   review: {
     approve: 'Approve chapter',
+    approveBriefly: 'Approve',
     flag: 'Flag',
     flagTitle: 'Flag this chapter',
     noteLabel: 'What should change?',

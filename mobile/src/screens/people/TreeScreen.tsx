@@ -37,7 +37,7 @@ export function TreeScreen(): ReactNode {
     <>
       <IconButton icon="search" label={t('people.tree.search')} onPress={() => setOpenSheet('search')} />
       <IconButton
-        icon={isListShown ? 'git-merge' : 'list'}
+        icon={isListShown ? 'tree' : 'list'}
         label={t(isListShown ? 'people.tree.showChart' : 'people.tree.showList')}
         onPress={() => setIsListChosen(!isListShown)}
       />

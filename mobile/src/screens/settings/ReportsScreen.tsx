@@ -5,6 +5,7 @@ import type { Schemas } from '../../api/types';
 import { MediaView } from '../../components/media/MediaView';
 import {
   Button,
+  ButtonRow,
   Card,
   CardSkeleton,
   EmptyState,
@@ -62,7 +63,7 @@ function ReportCard({ report }: { report: Schemas['Report'] }): ReactNode {
         <MediaView key={item.id} media={item} />
       ))}
       <Notice tone="neutral" icon="message-square" message={t('settings.reports.reason', report)} />
-      <Row>
+      <ButtonRow>
         <Button
           label={t('settings.reports.dismiss')}
           variant="outline"
@@ -77,7 +78,7 @@ function ReportCard({ report }: { report: Schemas['Report'] }): ReactNode {
           isDisabled={resolveReport.isPending}
           onPress={confirmRemoval}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

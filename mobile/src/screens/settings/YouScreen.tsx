@@ -19,7 +19,8 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { useUnsentWrites } from '../../hooks/settings/useUnsentWrites';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { useIsTextLarge } from '../../theme';
+import { useIsScreenShort, useIsTextLarge } from '../../theme';
+import { getFirstName } from '../../utils/text';
 
 const PREMIUM_TILES = [
   { route: 'Vault', icon: 'lock' },
@@ -33,6 +34,7 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
   const { personId } = useMembership();
   const { me, managedPeople } = useDirectory();
   const isTextLarge = useIsTextLarge();
+  const isScreenShort = useIsScreenShort();
   const unsentCount = useUnsentWrites().length;
 
   return (
@@ -40,9 +42,17 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
       <ListGroup>
         <ListRow
           title={me?.name ?? t('common.you')}
-          titleContent={me && <PersonName person={me} variant="heading" />}
+          titleContent={
+            me && (
+              <PersonName
+                person={me}
+                variant={isScreenShort ? 'title' : 'heading'}
+                shortName={isTextLarge ? getFirstName(me.name) : undefined}
+              />
+            )
+          }
           subtitle={t('settings.you.viewProfile')}
-          leading={<Avatar person={me} size={60} />}
+          leading={<Avatar person={me} size={isScreenShort ? 44 : 60} />}
           onPress={() => navigation.navigate('PersonProfile', { personId })}
         />
         {unsentCount > 0 && (
@@ -65,7 +75,9 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
         <ListRow
           title={t('settings.you.managedProfiles')}
           icon="shield"
-          trailing={managedPeople.length > 0 ? <AvatarStack people={managedPeople} limit={3} /> : undefined}
+          trailing={
+            managedPeople.length > 0 && !isScreenShort ? <AvatarStack people={managedPeople} limit={3} /> : undefined
+          }
           onPress={() => navigation.navigate('ManagedProfiles')}
         />
         <ListRow
@@ -92,7 +104,7 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
             style={[styles.tile, isTextLarge && styles.fullWidth]}
           >
             <Card style={styles.tileCard}>
-              <IconTile name={icon} tone="celebration" />
+              {!isTextLarge && <IconTile name={icon} tone="celebration" />}
               <Stack gap="none">
                 <Text variant="rowTitle">{t(`settings.you.tiles.${route}.title`)}</Text>
                 <Text variant="caption" color="textMuted">
