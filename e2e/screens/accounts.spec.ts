@@ -22,6 +22,8 @@ test('signing up', async ({ server, openApp }) => {
   await captureScreen(page, 'accounts-code');
   await tapButton(page, 'Continue');
   await findText(page, 'Tell your family who you are').waitFor();
+  await tapButton(page, 'Create family');
+  await captureScreen(page, 'accounts-onboarding-invalid');
   await tapButton(page, /^Month/);
   await captureScreen(page, 'accounts-month-sheet');
   await page.setContent(mail.html.replace('<body', '<title>Mail</title><body'));

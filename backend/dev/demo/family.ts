@@ -54,7 +54,7 @@ export async function seedFamily(tools: DemoTools): Promise<Demo> {
     helen: await addMember('Helen Hartley', getBirthDate(69, 121), 'avatar-middle-aged-woman-blonde', familyId),
     walter: await addMember('Walter Hartley', getBirthDate(72, 5), 'avatar-senior-man', familyId),
     claire: await addMember('Claire Hartley', getBirthDate(36, 183), 'avatar-young-woman-red-hair', familyId),
-    tom: await addMember('Tom Whitfield', getBirthDate(61, 240), 'avatar-middle-aged-man-beard', familyId),
+    tom: await addMember('Tom Whitfield', getBirthDate(67, 240), 'avatar-middle-aged-man-beard', familyId),
     marcus: await addMember('Marcus Bell', getBirthDate(38, 95), 'avatar-adult-man-blazer', familyId),
   };
   const { daniel, helen, walter, claire, tom, marcus } = members;

@@ -15,7 +15,7 @@ const loginDevRoutes: FastifyPluginAsyncZod = async (app) => {
     const user = findUserByEmail(context.database, body.email);
     if (!user) throw createNotFoundError('user', body.email);
     const [membership] = listMemberships(context.database, user.id);
-    return { ...membership, userId: user.id, token: createSession(context, user.id, 'Browser preview') };
+    return { ...membership, userId: user.id, token: createSession(context, user.id, 'Browser') };
   });
 };
 

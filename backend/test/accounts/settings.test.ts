@@ -51,7 +51,7 @@ describe('account settings', () => {
 
   it('lists the current device before a newer one', async () => {
     const { app, ann } = await createTestFamily();
-    await app.advanceTo('2040-01-01T00:00:00Z');
+    await app.setTime('2040-01-01T00:00:00Z');
     await app.anonymous.post('/dev/sessions', { email: ann.email });
 
     const { body: sessions } = await ann.get('/api/sessions');

@@ -10,7 +10,18 @@ import { spacing } from '../../theme';
 import { TEMPLATE_APPEARANCES } from '../../utils/journals';
 import { MediaImage } from '../media/MediaImage';
 import { QueuedWriteList } from '../writes/QueuedWriteList';
-import { Card, CoverSkeleton, EmptyState, IconTile, PagedList, Row, Stack, Text, Touchable } from '../ui';
+import {
+  Card,
+  EmptyState,
+  IconTile,
+  PagedList,
+  Row,
+  SkeletonBlock,
+  SkeletonGroup,
+  Stack,
+  Text,
+  Touchable,
+} from '../ui';
 import { JournalByline } from './JournalByline';
 
 const WRITE_OPERATIONS: OperationId[] = ['createJournal', 'updateJournal'];
@@ -39,6 +50,25 @@ function JournalCard({ journal }: { journal: Schemas['JournalSummary'] }): React
   );
 }
 
+function JournalListSkeleton(): ReactNode {
+  const card = (
+    <Card isFlush>
+      <SkeletonBlock height={200} radius={0} />
+      <Stack style={styles.details}>
+        <SkeletonBlock width="60%" height={18} />
+        <SkeletonBlock height={12} />
+        <SkeletonBlock width="40%" height={12} />
+      </Stack>
+    </Card>
+  );
+  return (
+    <SkeletonGroup>
+      {card}
+      {card}
+    </SkeletonGroup>
+  );
+}
+
 /** The family's journals that the user may read, or one person's. */
 export function JournalList({ ownerPersonId }: { ownerPersonId?: string }): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +82,7 @@ export function JournalList({ ownerPersonId }: { ownerPersonId?: string }): Reac
       items={journals.data}
       renderItem={({ item }) => <JournalCard journal={item} />}
       header={canWrite && hasQueuedWrites && <QueuedWriteList operationIds={WRITE_OPERATIONS} />}
-      skeleton={<CoverSkeleton />}
+      skeleton={<JournalListSkeleton />}
       empty={
         <EmptyState
           icon="edit-3"
@@ -65,4 +95,4 @@ export function JournalList({ ownerPersonId }: { ownerPersonId?: string }): Reac
   );
 }
 
-const styles = StyleSheet.create({ cover: { aspectRatio: 2.2 }, details: { padding: spacing.card } });
+const styles = StyleSheet.create({ cover: { aspectRatio: 16 / 9 }, details: { padding: spacing.card } });

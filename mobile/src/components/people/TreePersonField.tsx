@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { Schemas } from '../../api/types';
-import { useDirectory } from '../../hooks/people/useDirectory';
-import { useTree } from '../../hooks/people/useTree';
+import { useTreePeople } from '../../hooks/people/useTree';
 import { FieldButton } from '../ui';
 import { TreePersonPicker } from './TreePersonPicker';
 
@@ -12,11 +11,10 @@ interface TreePersonFieldProps {
   isEligible?(person: Schemas['Person']): boolean;
 }
 
-/** Chooses anyone in the tree. The whole tree loads only when the picker opens. */
+/** Chooses anyone in the tree. */
 export function TreePersonField({ label, value, onChange, isEligible = () => true }: TreePersonFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const { people: profiles } = useDirectory();
-  const people = useTree({ enabled: isOpen }).data?.people ?? profiles;
+  const people = useTreePeople(isOpen);
   return (
     <>
       <FieldButton label={label} text={value?.name} onPress={() => setIsOpen(true)} />

@@ -1,5 +1,7 @@
+import type { Schemas } from '../../api/types';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
+import { useDirectory } from './useDirectory';
 
 const TREE_STALE_TIME_MS = 60_000;
 
@@ -11,4 +13,10 @@ export function useTree({ enabled = true }: { enabled?: boolean } = {}): ApiQuer
     { path: { familyId } },
     { enabled, isAvailableOffline: true, staleTime: TREE_STALE_TIME_MS },
   );
+}
+
+/** For a picker: the directory's people, then the whole tree once `isPickerOpen` has made it load. */
+export function useTreePeople(isPickerOpen: boolean): Schemas['Person'][] {
+  const { people } = useDirectory();
+  return useTree({ enabled: isPickerOpen }).data?.people ?? people;
 }

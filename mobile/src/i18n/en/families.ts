@@ -10,7 +10,7 @@ export const families = {
     startInstead: 'Start my own family instead',
   },
   name: 'Name of your family',
-  nameHint: 'Such as “The Parkers” or “Nan’s lot”.',
+  nameHint: 'Such as “The Parkers” or “Grandma’s family”.',
   create: 'Create family',
   switcher: {
     label: '{{familyName}}, switch family',

@@ -165,7 +165,7 @@ export const people = {
     heading: 'In the tree twice?',
     duplicateLabel: 'The same person as',
     explanation:
-      'Relatives, stories, cards and wish lists come together in one profile. A member’s name and dates come first, then a managed profile’s, then those of the first person above.',
+      'Relatives, stories, cards and wish lists come together in one profile. It keeps the first one’s name and dates, unless only the second is a member or is looked after by family.',
     submit: 'Merge into one',
     confirm: 'Merge',
     confirmTitle: 'Merge {{name}} and {{otherName}}?',

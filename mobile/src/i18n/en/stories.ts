@@ -55,7 +55,7 @@ export const stories = {
   biographies: {
     emptyTitle: 'Every life is a book',
     emptyMessage: 'Answers about a person become the chapters of their story.',
-    start: 'Start someone’s story',
+    start: 'Start a story',
     whose: 'Whose story?',
   },
   biography: {

@@ -14,7 +14,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <Screen header={null}>
-      <Stack gap={isShortScreen ? 'lg' : 'xxl'} align="center" justify="center" style={{ flexGrow: 1 }}>
+      <Stack gap={isShortScreen ? 'md' : 'xxl'} align="center" justify="center" style={{ flexGrow: 1 }}>
         <WelcomeArtwork />
         <Stack gap="none" align="center">
           <Row gap="md">

@@ -15,6 +15,7 @@ import {
   isValidPartialDate,
   ListGroup,
   ListRow,
+  Notice,
   PartialDateField,
   Row,
   Screen,
@@ -30,7 +31,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const signOut = useSignOut();
   const { invite, inviteError, declineInvite } = useOnboardingInvite();
   const [photo, setPhoto] = useState<LocalFile | null>(null);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: '', birthDate: null as string | null, familyName: '' },
     shouldUnregister: true,
   });
@@ -44,6 +45,9 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
 
   const footer = (
     <>
+      {Object.keys(formState.errors).length > 0 && (
+        <Notice tone="danger" icon="alert-circle" message={t('common.checkFields')} />
+      )}
       <ErrorNotice error={enterFamily.error} />
       <Button
         label={invite ? t('families.onboarding.join', invite) : t('families.create')}

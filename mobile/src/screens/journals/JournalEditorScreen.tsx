@@ -48,7 +48,7 @@ export function JournalEditorScreen({ route, navigation }: ScreenProps<'JournalE
             placeholder={t(`journals.titlePlaceholders.${template}`)}
             isLabelHidden
             isBorderless
-            textVariant="bookHeading"
+            textVariant="heading"
             style={styles.title}
             limit={LIMITS.titleLength}
             value={content.title}

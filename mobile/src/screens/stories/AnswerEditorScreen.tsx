@@ -64,7 +64,12 @@ export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEdi
         <>
           <ErrorNotice error={creation.error ?? update.error} />
           <Row wrap gap="none" justify="space-between">
-            <Text variant="caption" color={isTooLong ? 'danger' : 'textMuted'} role={isTooLong ? 'alert' : undefined}>
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={1.3}
+              color={isTooLong ? 'danger' : 'textMuted'}
+              role={isTooLong ? 'alert' : undefined}
+            >
               {isTooLong
                 ? t('stories.tooLongToSave')
                 : t(draft.isSaved ? 'stories.draftSaved' : 'stories.visibleToFamily')}

@@ -5,11 +5,13 @@ import { TabHeader } from '../../components/families/TabHeader';
 import { JournalList } from '../../components/journals/JournalList';
 import { NewJournalButton } from '../../components/journals/NewJournalButton';
 import { BiographiesTab } from '../../components/stories/BiographiesTab';
+import { NewBiographyButton } from '../../components/stories/NewBiographyButton';
 import { QuestionsTab } from '../../components/stories/QuestionsTab';
 import { ChipRow, Screen } from '../../components/ui';
 import { spacing } from '../../theme';
 
 const TABS = ['questions', 'biographies', 'journals'] as const;
+const FLOATING_BUTTONS = { questions: null, biographies: <NewBiographyButton />, journals: <NewJournalButton /> };
 
 export function StoriesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +20,7 @@ export function StoriesScreen(): ReactNode {
     <Screen
       layout="fixed"
       header={<TabHeader title={t('common.tabs.Stories')} />}
-      floatingButton={tab === 'journals' && <NewJournalButton />}
+      floatingButton={FLOATING_BUTTONS[tab]}
     >
       <View style={styles.tabs}>
         <ChipRow

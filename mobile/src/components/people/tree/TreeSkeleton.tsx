@@ -1,24 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../../theme';
 import { CARD_HEIGHT, CARD_WIDTH } from '../../../utils/treeLayout/geometry';
-import { Card, Row, SkeletonBlock, Stack } from '../../ui';
+import { Card, Row, SkeletonBlock, SkeletonGroup } from '../../ui';
 
 const ROW_LENGTHS = [2, 3, 2];
 
 export function TreeSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <Stack
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      gap="xxxl"
-      align="center"
-      justify="center"
-      grow
-    >
+    <SkeletonGroup style={styles.chart}>
       {ROW_LENGTHS.map((length, rowIndex) => (
         <Row key={rowIndex} gap="md">
           {Array.from({ length }, (_item, index) => (
@@ -30,10 +20,11 @@ export function TreeSkeleton(): ReactNode {
           ))}
         </Row>
       ))}
-    </Stack>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
+  chart: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxxl },
   card: { width: CARD_WIDTH, height: CARD_HEIGHT, alignItems: 'center', gap: spacing.sm },
 });
