@@ -22,12 +22,13 @@ interface AnswerCardProps {
   hasQuestion?: boolean;
   /** Shortens a long answer, and links to the whole of it. */
   isAbridged?: boolean;
+  onDeleted?(): void;
 }
 
 const ABRIDGED_LENGTH = 400;
 const ABRIDGED_LINE_COUNT = 7;
 
-function AnswerMenu({ answer }: { answer: Answer }): ReactNode {
+function AnswerMenu({ answer, onDeleted }: AnswerCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runConfirmed = useConfirmedAction();
@@ -41,7 +42,7 @@ function AnswerMenu({ answer }: { answer: Answer }): ReactNode {
   const deleteAnswer = (): Promise<void> =>
     runConfirmed(
       { title: t('stories.deleteTitle'), message: t('stories.deleteMessage'), confirmLabel: t('common.delete') },
-      () => deletion.mutateAsync({ path: { answerId } }),
+      () => deletion.mutateAsync({ path: { answerId } }, { onSuccess: onDeleted }),
     );
 
   return (
@@ -72,7 +73,7 @@ function AnswerMenu({ answer }: { answer: Answer }): ReactNode {
   );
 }
 
-export function AnswerCard({ answer, hasQuestion, isAbridged }: AnswerCardProps): ReactNode {
+export function AnswerCard({ answer, hasQuestion, isAbridged, onDeleted }: AnswerCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { findPerson, getShortName } = useDirectory();
@@ -95,7 +96,7 @@ export function AnswerCard({ answer, hasQuestion, isAbridged }: AnswerCardProps)
             {details.filter(Boolean).join(' · ')}
           </Text>
         </Stack>
-        <AnswerMenu answer={answer} />
+        <AnswerMenu answer={answer} onDeleted={onDeleted} />
       </Row>
       {hasQuestion && prompt && <Text variant="bookHeading">{formatQuestion(prompt, subject)}</Text>}
       {answer.text !== '' && (

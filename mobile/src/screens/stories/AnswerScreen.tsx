@@ -13,7 +13,7 @@ export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>): Reac
       <QueryView query={query} skeleton={<ArticleSkeleton />}>
         {(answer) => (
           <>
-            <AnswerCard answer={answer} hasQuestion />
+            <AnswerCard answer={answer} hasQuestion onDeleted={() => navigation.goBack()} />
             <Button
               label={t('stories.seeAllAnswers')}
               variant="secondary"
