@@ -11,7 +11,7 @@ import { PersonName } from '../people/PersonName';
 import { ActionSheet, ListRow, Tag, useFeedback } from '../ui';
 
 /** A member in the family's settings. An admin's tap offers the role and removal; anyone else's opens the profile. */
-export function MemberRow({ member }: { member: Schemas['Person'] }): ReactNode {
+export function MemberRow({ member, isOnlyAdmin }: { member: Schemas['Person']; isOnlyAdmin: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { familyId, personId, isAdmin } = useMembership();
@@ -47,7 +47,7 @@ export function MemberRow({ member }: { member: Schemas['Person'] }): ReactNode 
         onClose={() => setIsMenuOpen(false)}
         actions={[
           { label: t('families.settings.viewProfile'), icon: 'user', onPress: openProfile },
-          {
+          !isOnlyAdmin && {
             label: t(member.isAdmin ? 'families.settings.demote' : 'families.settings.promote'),
             icon: 'key',
             onPress: () => setMemberRole.mutate({ path, body: { isAdmin: !member.isAdmin } }, { onError: showError }),

@@ -50,8 +50,11 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
   const directoryQuery = useDirectoryQuery();
   const runConfirmed = useConfirmedAction();
   const removeMember = useRemoveMember();
+  const { showToast } = useFeedback();
+  const hasOneAdmin = members.filter((member) => member.isAdmin).length === 1;
 
   async function confirmLeaving(): Promise<void> {
+    if (isAdmin && hasOneAdmin && members.length > 1) return showToast(t('families.errors.LAST_ADMIN'));
     const message = t(members.length > 1 ? 'families.settings.leaveMessage' : 'families.settings.leaveLastMessage');
     const question = {
       title: t('families.settings.leaveTitle', { familyName }),
@@ -81,7 +84,7 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
             <SectionHeading title={t('families.settings.members', { count: members.length })} />
             <ListGroup>
               {members.map((member) => (
-                <MemberRow key={member.id} member={member} />
+                <MemberRow key={member.id} member={member} isOnlyAdmin={hasOneAdmin && member.isAdmin} />
               ))}
             </ListGroup>
           </>

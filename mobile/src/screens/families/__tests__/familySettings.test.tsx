@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/interactions';
+import { createMember, renderApp } from '../../../../test/renderApp';
+
+async function openAsAdmin({ hasSecondAdmin }) {
+  const ann = await createMember('Ann');
+  const ben = await createMember('Ben', { familyId: ann.familyId });
+  if (hasSecondAdmin) await ann.api.patch(`${ann.familyPath}/members/${ben.userId}`, { isAdmin: true });
+  await renderApp({ member: ann, route: 'FamilySettings' });
+  await screen.findByText('2 members');
+}
+
+describe('the only admin', () => {
+  it('is not offered to give up the role', async () => {
+    await openAsAdmin({ hasSecondAdmin: false });
+
+    await pressButton('Ann, you');
+
+    expect(await screen.findByRole('button', { name: 'View profile' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Remove as admin' })).toBeNull();
+  });
+
+  it('learns before any question that leaving needs a successor', async () => {
+    await openAsAdmin({ hasSecondAdmin: false });
+
+    await pressButton('Leave this family');
+
+    expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
+  });
+});
+
+describe('one of two admins', () => {
+  it('is offered to give up the role', async () => {
+    await openAsAdmin({ hasSecondAdmin: true });
+
+    await pressButton('Ann, you');
+
+    expect(await screen.findByRole('button', { name: 'Remove as admin' })).toBeOnTheScreen();
+  });
+
+  it('is asked to confirm leaving', async () => {
+    await openAsAdmin({ hasSecondAdmin: true });
+
+    await pressButton('Leave this family');
+
+    expect(await screen.findByText(/^You lose access at once/)).toBeOnTheScreen();
+  });
+});
