@@ -27,6 +27,10 @@ test('shop', async ({ openApp }) => {
 
   await tapButton(page, /^Biography book/);
   await captureScreen(page, 'keepsakes-choose-biography');
+  await tapButton(page, /^Rose Whitfield/);
+  await tapButton(page, 'Next page');
+  await captureScreen(page, 'keepsakes-preview-biography');
+  await tapButton(page, 'Back');
   await tapButton(page, 'Back');
 
   await tapButton(page, /^Photo book/);

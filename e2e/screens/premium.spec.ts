@@ -3,6 +3,8 @@ import { captureScreen, chooseFiles, findText, navigateTo, tapButton, test } fro
 
 test('without premium', async ({ openApp }) => {
   const { page } = await openApp('tom');
+  await navigateTo(page, 'Yearbooks');
+  await captureScreen(page, 'premium-yearbook-prompt');
   await navigateTo(page, 'Vault');
   await captureScreen(page, 'premium-vault-prompt');
   await tapButton(page, 'See Premium');
@@ -61,6 +63,11 @@ test('time capsules', async ({ openApp }) => {
   await captureScreen(page, 'timeCapsules-draft');
   await tapButton(page, 'Write');
   await captureScreen(page, 'timeCapsules-letter');
+  for (const kind of ['Photo', 'Voice']) {
+    await tapButton(page, 'Back');
+    await tapButton(page, kind);
+    await captureScreen(page, `timeCapsules-${kind.toLowerCase()}`);
+  }
 });
 
 test('yearbook', async ({ openApp }) => {
@@ -80,6 +87,9 @@ test('yearbook', async ({ openApp }) => {
   await tapButton(page, 'More options');
   await tapButton(page, 'Change the cover');
   await captureScreen(page, 'yearbooks-cover-picker');
+  await tapButton(page, 'Close');
+  while (await page.getByRole('button', { name: 'Next page' }).isEnabled()) await tapButton(page, 'Next page');
+  await captureScreen(page, 'yearbooks-notes');
 });
 
 test('Family TV', async ({ openApp }) => {

@@ -7,6 +7,9 @@ import sharp from 'sharp';
 
 const GREY_HAIR = 'e3e3e3';
 
+/** Makes a scene 1,778 pixels wide, which prints on the wall calendar without a low-resolution warning. */
+const SVG_DENSITY = 80;
+
 const AVATAR_OPTIONS: Record<string, openPeeps.Options> = {
   'avatar-mother': { head: ['long'], skinColor: ['ffdbb4'] },
   'avatar-father': { head: ['short1'], skinColor: ['edb98a'] },
@@ -53,5 +56,5 @@ export async function loadPicture(name: string, photoDirectory?: string): Promis
     name in AVATAR_OPTIONS
       ? Buffer.from(drawAvatar(name))
       : await readFile(new URL(`./scenes/${name}.svg`, import.meta.url));
-  return sharp(svg).jpeg({ quality: 90 }).toBuffer();
+  return sharp(svg, { density: SVG_DENSITY }).jpeg({ quality: 90 }).toBuffer();
 }

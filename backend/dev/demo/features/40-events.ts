@@ -34,7 +34,7 @@ const seedEvents: DemoSeed = async ({ context, familyId, members, profileIds, to
     const surpriseId = addEvent(claire, 6, 17, {
       title: 'Surprise dinner for Dad',
       place: 'The Boathouse',
-      notes: 'Please arrive by a quarter to. Mum is bringing him “for a walk”.',
+      notes: 'Please be there by 4:45. Mum is bringing him “for a walk”.',
       coverMediaId: cakeCoverId,
       audience: 'selected',
       guestPersonIds: [emma, daniel, helen, tom, marcus].map((guest) => guest.personId),

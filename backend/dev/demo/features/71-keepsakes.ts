@@ -1,3 +1,4 @@
+import { listCards } from '../../../src/services/cards/cards.js';
 import { markOrderShipped } from '../../../src/services/keepsakes/fulfilment.js';
 import { createOrder } from '../../../src/services/keepsakes/orders.js';
 import { receivePaymentWebhook, startCheckout } from '../../../src/services/keepsakes/payments.js';
@@ -17,10 +18,15 @@ const ADDRESS = {
 };
 
 const seedKeepsakes: DemoSeed = async ({ context, familyId, members, runInPast }) => {
-  const { userId } = members.emma;
+  const { userId, personId } = members.emma;
   const payments = context.commerce.payments as FakePaymentGateway;
   const mediaIds = listFamilyPhotos(context, userId, familyId, { limit: 1 }).items.map(({ id }) => id);
   const content = { source: 'photos', title: 'The Hartleys at play', mediaIds } as const;
+
+  for (const { id: cardId } of listCards(context, userId, familyId, { personId, limit: 1 }).items) {
+    const unpaidOrder = { content: { source: 'card', cardId }, address: ADDRESS } as const;
+    await runInPast(7 * DAY_HOURS, () => createOrder(context, userId, familyId, unpaidOrder));
+  }
 
   const orderId = await runInPast(6 * DAY_HOURS, async () => {
     const { id } = createOrder(context, userId, familyId, { content, address: ADDRESS });

@@ -4,13 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { createThemedStyles, spacing, useTheme } from '../../theme';
+import { createThemedStyles, spacing, useIsScreenShort, useTheme } from '../../theme';
 import { formatMonth, shiftMonth } from '../../utils/monthGrid';
 import { Card, IconButton, Row, Text } from '../ui';
 import { MonthPicture } from './MonthPicture';
 
 const SWIPE_START_DISTANCE = 20;
 const SWIPE_DISTANCE = 50;
+/** The scrim is full behind the month's name, which keeps white text at 4.5:1 on a white photo. */
+const SCRIM_STOPS = [0, 0.5] as const;
 const BUTTON_COLORS = { color: 'onMedia', background: 'scrim' } as const;
 
 interface MonthCardProps {
@@ -25,6 +27,7 @@ export function MonthCard({ month, onMonthChange, children }: MonthCardProps): R
   const navigation = useNavigation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isScreenShort = useIsScreenShort();
   const showMonth = (offset: number): void => onMonthChange(shiftMonth(month, offset));
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -37,7 +40,7 @@ export function MonthCard({ month, onMonthChange, children }: MonthCardProps): R
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <Card isFlush collapsable={false}>
-        <View style={styles.header}>
+        <View style={[styles.header, isScreenShort && styles.shortHeader]}>
           <MonthPicture month={month} />
           <IconButton
             icon="camera"
@@ -46,7 +49,7 @@ export function MonthCard({ month, onMonthChange, children }: MonthCardProps): R
             style={styles.photoButton}
             onPress={() => navigation.navigate('MonthPhoto', { month })}
           />
-          <LinearGradient colors={[colors.transparent, colors.scrim]} style={styles.caption}>
+          <LinearGradient colors={[colors.transparent, colors.scrim]} locations={SCRIM_STOPS} style={styles.caption}>
             <Row gap="xs">
               <Text variant="heading" color="onMedia" aria-live="polite" style={styles.title}>
                 {formatMonth(month)}
@@ -74,7 +77,8 @@ export function MonthCard({ month, onMonthChange, children }: MonthCardProps): R
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { minHeight: 168, justifyContent: 'space-between', backgroundColor: colors.primaryDark },
+  shortHeader: { minHeight: 124 },
   photoButton: { alignSelf: 'flex-end', marginTop: spacing.sm, marginRight: spacing.sm },
-  caption: { paddingTop: spacing.xxxl, paddingLeft: spacing.card, paddingRight: spacing.sm, paddingBottom: spacing.sm },
+  caption: { paddingTop: spacing.xl, paddingLeft: spacing.card, paddingRight: spacing.sm, paddingBottom: spacing.xs },
   title: { flex: 1 },
 }));

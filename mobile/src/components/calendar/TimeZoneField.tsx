@@ -34,6 +34,7 @@ export function TimeZoneField({ label, value, onChange }: TimeZoneFieldProps): R
       <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <TextField
           label={t('calendar.zoneSearch')}
+          icon="search"
           autoCorrect={false}
           value={searchText}
           onChangeText={setSearchText}

@@ -4,8 +4,9 @@ import type { Schemas } from '../../api/types';
 import type { RsvpAnswer } from '../../hooks/events/useEvents';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useShortNames } from '../../hooks/people/useShortNames';
+import { useIsRowNarrow } from '../../hooks/useIsRowNarrow';
 import { useAccount } from '../../hooks/useSession';
-import { useIsTextLarge, type Tone } from '../../theme';
+import type { Tone } from '../../theme';
 import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
 import { Icon, ListGroup, ListRow, Notice, SectionHeading, Sheet, Tag } from '../ui';
@@ -27,8 +28,8 @@ function GuestRow({ guest, hostIds, onPress }: { guest: Guest; hostIds: string[]
   const formatNames = useShortNames();
   const person = findPerson(guest.personId);
   const setter = findByUserId(guest.setBy);
-  // The group's heading gives the answer too, and large text needs the tag's width.
-  const hasTag = !useIsTextLarge() && guest.answer !== 'none';
+  // The group's heading gives the answer too, and a narrow row needs the tag's width.
+  const hasTag = !useIsRowNarrow() && guest.answer !== 'none';
   const hostIndex = hostIds.indexOf(person?.userId ?? '');
   const notes = [
     hostIndex >= 0 && t(hostIndex === 0 ? 'events.host' : 'events.coHost'),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { formatDate } from '../../utils/dates';
-import { Button, Card, Icon, ListGroup, ListRow, Sheet, Text, type IconName } from '../ui';
+import { Button, Card, InlineIcon, ListGroup, ListRow, Sheet, Text, type IconName } from '../ui';
 import { PriceLines } from './PriceLines';
 
 type Order = Schemas['KeepsakeOrder'];
@@ -30,7 +30,7 @@ function ReachedStep({ status, icon, reachedAt, detail, action }: ReachedStepPro
     <ListRow
       title={t(`keepsakes.statuses.${status}`)}
       subtitle={[formatDate(new Date(reachedAt)), detail].filter(Boolean).join(' · ')}
-      leading={<Icon name={icon} size={24} color={status === 'cancelled' ? 'textMuted' : 'success'} />}
+      leading={<InlineIcon name={icon} size={24} color={status === 'cancelled' ? 'textMuted' : 'success'} />}
       action={action}
     />
   );
@@ -45,7 +45,7 @@ function PendingStep({ title }: { title: string }): ReactNode {
           {title}
         </Text>
       }
-      leading={<Icon name="circle" size={24} color="connector" />}
+      leading={<InlineIcon name="circle" size={24} color="connector" />}
     />
   );
 }

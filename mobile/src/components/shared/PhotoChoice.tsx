@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
 import { Icon, Text, Touchable } from '../ui';
 
@@ -63,7 +63,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderRadius: radii.pill,
     borderColor: colors.onMedia,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.highlight,
+    boxShadow: shadows.overPhoto,
   },
   selectedMark: { backgroundColor: colors.primary },
 }));

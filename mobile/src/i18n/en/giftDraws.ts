@@ -17,7 +17,7 @@ export const giftDraws = {
   notReady: 'Waiting for answers',
   explanation: 'Everyone who is going gets one name in secret. You can draw again until someone unwraps theirs.',
   lockedExplanation: 'Someone has unwrapped their name, so the draw stands. You can still add or remove a person.',
-  hostNotice: 'Hosts never see who drew whom',
+  hostNotice: 'Hosts see no matches',
   excludePartners: 'Don’t match partners',
   excludePartnersHint: 'Former partners too',
   redraw: 'Draw again',

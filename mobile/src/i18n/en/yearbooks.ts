@@ -21,7 +21,7 @@ export const yearbooks = {
   restored: 'Everything is back.',
   changeCover: 'Change the cover',
   coverChanged: 'The cover is changed.',
-  noPhotos: 'No photos yet. Those shared with the whole family during the year are added by themselves.',
+  noPhotos: 'This book has no photos. It takes those that are shared with the whole family during its year.',
   errors: {},
   notificationTitles: {},
 } as const;
