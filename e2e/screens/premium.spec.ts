@@ -3,10 +3,10 @@ import { captureScreen, chooseFiles, findText, navigateTo, tapButton, test } fro
 
 test('without premium', async ({ openApp }) => {
   const { page } = await openApp('tom');
-  await navigateTo(page, 'Yearbooks');
-  await captureScreen(page, 'premium-yearbook-prompt');
-  await navigateTo(page, 'Vault');
-  await captureScreen(page, 'premium-vault-prompt');
+  for (const route of ['Yearbooks', 'FamilyTv', 'TimeCapsules', 'Vault']) {
+    await navigateTo(page, route);
+    await captureScreen(page, `premium-prompt-${route}`);
+  }
   await tapButton(page, 'See Premium');
   await findText(page, 'Subscribe for').waitFor();
   await captureScreen(page, 'premium-paywall');

@@ -17,12 +17,17 @@ export function toCalendarDate(date: Date): string {
 
 /** "6:00 PM" or "18:00", as the phone is set. Pass a `TZDate` for another zone. */
 export function formatTime(date: Date): string {
-  return format(date, getCalendars()[0]?.uses24hourClock ? 'HH:mm' : 'h:mm a');
+  return format(date, getCalendars()[0]?.uses24hourClock ? 'HH:mm' : 'h:mm\u00a0a');
+}
+
+/** "23 January", with a no-break space that keeps the day beside its month. */
+export function formatDayAndMonth(date: Date): string {
+  return format(date, 'd\u00a0MMMM');
 }
 
 /** "23 January", with the year unless it is this one. */
 export function formatDate(date: Date): string {
-  return format(date, isSameYear(date, new Date()) ? 'd MMMM' : 'd MMMM yyyy');
+  return isSameYear(date, new Date()) ? formatDayAndMonth(date) : `${formatDayAndMonth(date)} ${format(date, 'yyyy')}`;
 }
 
 /** "Saturday 23 January", with the year unless it is this one. */
@@ -52,7 +57,7 @@ export function getMonthName(month: number): string {
 /** Shows only the known parts: "15 January 1955", "January 1955", "1955" or "15 January". */
 export function formatPartialDate(date: string): string {
   const { year, month, day } = parsePartialDate(date);
-  return [day, month && getMonthName(month), year].filter(Boolean).join(' ');
+  return [[day, month && getMonthName(month)].filter(Boolean).join('\u00a0'), year].filter(Boolean).join(' ');
 }
 
 /** "Just now", "5 minutes ago", "2 hours ago", "Yesterday", "Monday", then the date. */

@@ -1,6 +1,13 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, format, isSameMonth, isSameYear } from 'date-fns';
-import { formatDate, formatDay, getDeviceTimeZone, parseCalendarDate, toCalendarDate } from './dates';
+import {
+  formatDate,
+  formatDay,
+  formatDayAndMonth,
+  getDeviceTimeZone,
+  parseCalendarDate,
+  toCalendarDate,
+} from './dates';
 import { resolveTimeZone } from './timeZones';
 
 /** What a clock and a calendar on the wall show in a time zone. */
@@ -46,10 +53,8 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   const start = parseCalendarDate(startDate);
   const end = parseCalendarDate(endDate);
   if (startDate === endDate) return formatDay(start);
-  const startText = isSameYear(start, end)
-    ? format(start, isSameMonth(start, end) ? 'd' : 'd MMMM')
-    : formatDate(start);
-  return `${startText} – ${formatDate(end)}`;
+  if (isSameMonth(start, end)) return `${format(start, 'd')} – ${formatDate(end)}`;
+  return `${isSameYear(start, end) ? formatDayAndMonth(start) : formatDate(start)} – ${formatDate(end)}`;
 }
 
 /** The end that keeps a span as long as it was after its start has moved. */

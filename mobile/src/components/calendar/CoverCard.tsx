@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { spacing } from '../../theme';
+import { spacing, useIsScreenShort } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
 import { Card, ListSkeleton, SkeletonBlock } from '../ui';
 import { MonthIllustration } from './MonthIllustration';
 
-const PHOTO_HEIGHT = 176;
+const COVER_HEIGHT = 176;
+const SHORT_COVER_HEIGHT = 140;
+
+function useCoverHeight(): number {
+  return useIsScreenShort() ? SHORT_COVER_HEIGHT : COVER_HEIGHT;
+}
 
 interface CoverCardProps {
   cover: Schemas['Media'] | null;
@@ -17,9 +22,10 @@ interface CoverCardProps {
 
 /** The first card of an event or a trip. It overlaps the cover, which reaches the edges of the page. */
 export function CoverCard({ cover, startDate, children }: CoverCardProps): ReactNode {
+  const height = useCoverHeight();
   return (
     <View>
-      <View style={[styles.cover, cover ? styles.photo : styles.illustration]}>
+      <View style={[styles.cover, { height }]}>
         {cover ? (
           <MediaImage media={cover} size="display" style={StyleSheet.absoluteFill} />
         ) : (
@@ -33,11 +39,12 @@ export function CoverCard({ cover, startDate, children }: CoverCardProps): React
 
 /** A `CoverCard` above rows, while they load. */
 export function CoverCardSkeleton(): ReactNode {
+  const height = useCoverHeight();
   return (
     <>
       <View>
         <View style={styles.cover}>
-          <SkeletonBlock height={PHOTO_HEIGHT} radius={0} />
+          <SkeletonBlock height={height} radius={0} />
         </View>
         <Card>
           <SkeletonBlock width="30%" height={20} />
@@ -52,7 +59,5 @@ export function CoverCardSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   cover: { marginTop: -spacing.page, marginHorizontal: -spacing.page, marginBottom: -spacing.xxxl },
-  photo: { height: PHOTO_HEIGHT },
-  illustration: { height: 148 },
   card: { gap: spacing.sm },
 });

@@ -12,8 +12,7 @@ import { MonthPicture } from './MonthPicture';
 const SWIPE_START_DISTANCE = 20;
 const SWIPE_DISTANCE = 50;
 /** The scrim is full behind the month's name, which keeps white text at 4.5:1 on a white photo. */
-const SCRIM_STOPS = [0, 0.5] as const;
-const BUTTON_COLORS = { color: 'onMedia', background: 'scrim' } as const;
+const SCRIM_STOPS = [0, 0.6] as const;
 
 interface MonthCardProps {
   month: string;
@@ -45,25 +44,27 @@ export function MonthCard({ month, onMonthChange, children }: MonthCardProps): R
           <IconButton
             icon="camera"
             label={t('calendar.changeMonthPhoto')}
-            {...BUTTON_COLORS}
+            color="onMedia"
+            background="scrim"
+            size={36}
             style={styles.photoButton}
             onPress={() => navigation.navigate('MonthPhoto', { month })}
           />
           <LinearGradient colors={[colors.transparent, colors.scrim]} locations={SCRIM_STOPS} style={styles.caption}>
-            <Row gap="xs">
+            <Row gap="none">
               <Text variant="heading" color="onMedia" aria-live="polite" style={styles.title}>
                 {formatMonth(month)}
               </Text>
               <IconButton
                 icon="chevron-left"
                 label={t('calendar.previousMonth')}
-                {...BUTTON_COLORS}
+                color="onMedia"
                 onPress={() => showMonth(-1)}
               />
               <IconButton
                 icon="chevron-right"
                 label={t('calendar.nextMonth')}
-                {...BUTTON_COLORS}
+                color="onMedia"
                 onPress={() => showMonth(1)}
               />
             </Row>
@@ -77,8 +78,8 @@ export function MonthCard({ month, onMonthChange, children }: MonthCardProps): R
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { minHeight: 168, justifyContent: 'space-between', backgroundColor: colors.primaryDark },
-  shortHeader: { minHeight: 124 },
-  photoButton: { alignSelf: 'flex-end', marginTop: spacing.sm, marginRight: spacing.sm },
-  caption: { paddingTop: spacing.xl, paddingLeft: spacing.card, paddingRight: spacing.sm, paddingBottom: spacing.xs },
+  shortHeader: { minHeight: 132 },
+  photoButton: { alignSelf: 'flex-end', margin: spacing.sm },
+  caption: { paddingTop: spacing.lg, paddingLeft: spacing.card, paddingRight: spacing.xs, paddingBottom: 2 },
   title: { flex: 1 },
 }));

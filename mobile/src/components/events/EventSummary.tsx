@@ -15,6 +15,7 @@ function formatEventTime(t: TFunction, event: Event): { day: string; time: strin
   if (event.isAllDay) return { day: formatDateRange(event), time: t('events.allDay') };
   const start = toZonedDate(event.startsAt);
   const end = toZonedDate(event.endsAt);
+  if (event.startsAt === event.endsAt) return { day: formatDay(start), time: formatTime(start) };
   const endText = isSameDay(start, end) ? formatTime(end) : `${formatDay(end)}, ${formatTime(end)}`;
   return { day: formatDay(start), time: `${formatTime(start)} – ${endText}` };
 }

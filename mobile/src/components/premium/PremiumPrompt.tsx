@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, HeroCard, IconTile, Stack, Tag, Text } from '../ui';
-import { BENEFIT_ICONS, type Benefit } from './benefits';
+import { Button, HeroCard, Stack, Tag, Text } from '../ui';
+import { BENEFIT_ARTWORK } from './BenefitArtwork';
 
 /** Explains a premium feature to someone who lacks it, and leads to the paywall. */
-export function PremiumPrompt({ benefit }: { benefit: Benefit }): ReactNode {
+export function PremiumPrompt({ benefit }: { benefit: keyof typeof BENEFIT_ARTWORK }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <HeroCard gradient={['celebrationTint', 'surface']}>
+      <Stack align="center">{BENEFIT_ARTWORK[benefit]}</Stack>
       <Stack gap="sm" align="center">
-        <IconTile name={BENEFIT_ICONS[benefit]} tone="celebration" background="celebration" size={64} />
         <Text variant="heading" align="center">
           {t(`premium.benefits.${benefit}.title`)}
         </Text>

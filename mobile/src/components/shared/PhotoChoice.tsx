@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { createThemedStyles, radii, shadows, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
 import { Icon, Text, Touchable } from '../ui';
 
@@ -62,9 +62,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderWidth: 2,
     borderRadius: radii.pill,
-    borderColor: colors.onMedia,
-    backgroundColor: colors.highlight,
-    boxShadow: shadows.overPhoto,
+    borderColor: colors.outline,
+    backgroundColor: colors.frosted,
   },
-  selectedMark: { backgroundColor: colors.primary },
+  selectedMark: { borderColor: colors.onMedia, backgroundColor: colors.primary },
 }));

@@ -12,7 +12,7 @@ import { Avatar } from '../people/Avatar';
 import { Button, ListGroup, ListSkeleton, QueryView, SectionHeading } from '../ui';
 import { QueuedWriteList } from '../writes/QueuedWriteList';
 import { ClaimButton } from './ClaimButton';
-import { GiftRow } from './GiftRow';
+import { GIFT_PICTURE_SIZE, GiftRow } from './GiftRow';
 
 function GiftIdeaRow({ idea }: { idea: Schemas['GiftIdea'] }): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ function GiftIdeaRow({ idea }: { idea: Schemas['GiftIdea'] }): ReactNode {
     <GiftRow
       gift={idea}
       caption={isAuthor ? t('wishLists.ownIdea') : t('wishLists.ideaOf', { name: formatNames(idea.authorPersonId) })}
-      leading={<Avatar person={findPerson(idea.authorPersonId)} />}
+      leading={<Avatar person={findPerson(idea.authorPersonId)} size={GIFT_PICTURE_SIZE} />}
       action={<ClaimButton type="giftIdea" gift={idea} claim={idea.claim} />}
       menuActions={[
         isAuthor && {

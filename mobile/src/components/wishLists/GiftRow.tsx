@@ -25,8 +25,8 @@ interface GiftRowProps {
   menuActions?: (SheetAction | false)[];
 }
 
-const PHOTO_SIZE = 56;
-const MIN_PHOTO_ASPECT_RATIO = 1.5;
+export const GIFT_PICTURE_SIZE = 56;
+const MIN_PHOTO_ASPECT_RATIO = 4 / 3;
 const NOTE_PREVIEW_LENGTH = 60;
 
 /** A wish or a gift idea. A tap opens its details and actions. */
@@ -54,7 +54,7 @@ export function GiftRow({ gift, caption, leading, action, menuActions = [] }: Gi
   const picture = photo ? (
     <MediaImage media={photo} style={styles.thumbnail} />
   ) : (
-    <IconTile name="gift" tone="celebration" size={PHOTO_SIZE} />
+    <IconTile name="gift" tone="celebration" size={GIFT_PICTURE_SIZE} />
   );
 
   return (
@@ -76,7 +76,6 @@ export function GiftRow({ gift, caption, leading, action, menuActions = [] }: Gi
                 size="display"
                 label={title}
                 style={[styles.photo, { aspectRatio: getAspectRatio(photo, MIN_PHOTO_ASPECT_RATIO) }]}
-                contentFit="contain"
               />
             )}
             <DetailLine icon="tag" text={price} />
@@ -102,7 +101,7 @@ export function GiftRow({ gift, caption, leading, action, menuActions = [] }: Gi
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radii.tile },
-  stackedAction: { paddingLeft: spacing.card + PHOTO_SIZE + spacing.md, paddingBottom: spacing.md },
+  thumbnail: { width: GIFT_PICTURE_SIZE, height: GIFT_PICTURE_SIZE, borderRadius: radii.tile },
+  stackedAction: { paddingLeft: spacing.card + GIFT_PICTURE_SIZE + spacing.md, paddingBottom: spacing.md },
   photo: { borderRadius: radii.tile },
 });

@@ -3,7 +3,7 @@ export const premium = {
   heading: 'Keep more, for longer',
   intro: 'Linden is free for every family. Premium adds a few extras to your own account.',
   activeTitle: 'You have Premium',
-  activeUntil: 'Thank you. It runs until {{date}}.',
+  activeUntil: 'Thank you. This period runs until {{date}}.',
   partOfPremium: 'Part of Premium',
   seePremium: 'See Premium',
   benefits: {
@@ -30,12 +30,10 @@ export const premium = {
     discount: {
       title: '10% off keepsakes',
       summary: 'Printed books, cards and calendars',
-      description: 'Every printed book, card and calendar costs a tenth less.',
     },
     badge: {
       title: 'A star by your name',
       summary: 'Our thanks for keeping Linden ad-free',
-      description: 'A star beside your name.',
     },
   },
   plans: {

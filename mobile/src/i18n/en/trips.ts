@@ -8,7 +8,7 @@ export const trips = {
   tabs: { itinerary: 'Itinerary', flight: 'Flights', lodging: 'Lodging' },
   kinds: { flight: 'Flight', lodging: 'Lodging', activity: 'Activity' },
   kindHints: {
-    flight: 'Times, airports and your booking code',
+    flight: 'Airports, times and who is flying',
     lodging: 'A hotel, a cabin or a spare room',
     activity: 'A dinner or an outing, for everyone',
   },
@@ -65,7 +65,7 @@ export const trips = {
     endDate: 'Last day',
     travellers: 'Who’s going',
     includeYourself: 'Please include yourself, or someone you look after.',
-    travellersOnlyHint: 'Hidden from everyone else',
+    travellersOnlyHint: 'Hide it from everyone else',
     itemsOutside_one: 'One plan falls outside these dates. It will be kept.',
     itemsOutside_other: '{{count}} plans fall outside these dates. They will be kept.',
     itemTitles: { flight: 'Airline', lodging: 'Name of the place', activity: 'What’s the plan?' },

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { BENEFIT_ICONS, type Benefit } from '../../components/premium/benefits';
 import { PlanPicker } from '../../components/premium/PlanPicker';
 import { SubscriptionLinks } from '../../components/premium/SubscriptionLinks';
 import {
@@ -23,14 +22,14 @@ import type { ScreenProps } from '../../navigation/routes';
 import { radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
 
-const BENEFIT_ROUTES = {
-  vault: 'Vault',
-  timeCapsules: 'TimeCapsules',
-  yearbook: 'Yearbooks',
-  familyTv: 'FamilyTv',
-  discount: 'Shop',
-  badge: undefined,
-} as const;
+const BENEFITS = [
+  { name: 'vault', icon: 'lock', route: 'Vault' },
+  { name: 'timeCapsules', icon: 'clock', route: 'TimeCapsules' },
+  { name: 'yearbook', icon: 'book', route: 'Yearbooks' },
+  { name: 'familyTv', icon: 'tv', route: 'FamilyTv' },
+  { name: 'discount', icon: 'shopping-bag', route: 'Shop' },
+  { name: 'badge', icon: 'star', route: undefined },
+] as const;
 
 const HERO_HEIGHT = 140;
 
@@ -58,14 +57,13 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>): ReactNode
   const { billing } = useServices();
   const query = usePremium();
 
-  function renderBenefit(benefit: Benefit): ReactNode {
-    const route = BENEFIT_ROUTES[benefit];
+  function renderBenefit({ name, icon, route }: (typeof BENEFITS)[number]): ReactNode {
     return (
       <ListRow
-        key={benefit}
-        title={t(`premium.benefits.${benefit}.title`)}
-        subtitle={t(`premium.benefits.${benefit}.summary`)}
-        icon={BENEFIT_ICONS[benefit]}
+        key={name}
+        title={t(`premium.benefits.${name}.title`)}
+        subtitle={t(`premium.benefits.${name}.summary`)}
+        icon={icon}
         tone="celebration"
         onPress={
           query.data?.isPremium && route ? () => navigation.navigate(route, undefined, { pop: true }) : undefined
@@ -81,14 +79,14 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>): ReactNode
         skeleton={
           <>
             <SkeletonBlock height={HERO_HEIGHT} radius={radii.card} />
-            <ListSkeleton rowCount={6} />
+            <ListSkeleton rowCount={BENEFITS.length} />
           </>
         }
       >
         {(premium) => (
           <>
             <PremiumHero premium={premium} />
-            <ListGroup>{(Object.keys(BENEFIT_ICONS) as Benefit[]).map(renderBenefit)}</ListGroup>
+            <ListGroup>{BENEFITS.map(renderBenefit)}</ListGroup>
             {!premium.isPremium &&
               (premium.availableStores.includes(billing.store) ? (
                 <PlanPicker premium={premium} />

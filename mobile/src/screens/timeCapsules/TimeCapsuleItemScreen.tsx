@@ -57,14 +57,18 @@ export function TimeCapsuleItemScreen({ navigation, route }: ScreenProps<'TimeCa
       }
     >
       {capsule && <CapsuleAddressee capsule={capsule} />}
+      {!isLetter && (
+        <Card>
+          {kind === 'photo' && <PhotoField label={t('timeCapsules.kinds.photo')} aspectRatio={4 / 3} {...mediaField} />}
+          {kind === 'audio' && (
+            <VoiceRecorder maxSeconds={LIMITS.voiceNoteSeconds} onWriteInstead={writeInstead} {...mediaField} />
+          )}
+          {kind === 'video' && (
+            <VideoRecorder maxSeconds={MAX_VIDEO_SECONDS} onWriteInstead={writeInstead} {...mediaField} />
+          )}
+        </Card>
+      )}
       <Card>
-        {kind === 'photo' && <PhotoField label={t('timeCapsules.kinds.photo')} aspectRatio={4 / 3} {...mediaField} />}
-        {kind === 'audio' && (
-          <VoiceRecorder maxSeconds={LIMITS.voiceNoteSeconds} onWriteInstead={writeInstead} {...mediaField} />
-        )}
-        {kind === 'video' && (
-          <VideoRecorder maxSeconds={MAX_VIDEO_SECONDS} onWriteInstead={writeInstead} {...mediaField} />
-        )}
         <TextField
           label={t(isLetter ? 'timeCapsules.letterLabel' : 'timeCapsules.captionLabel')}
           placeholder={isLetter ? t('timeCapsules.letterPlaceholder') : undefined}

@@ -2,23 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { Avatar } from '../../components/people/Avatar';
 import { HeaderMenu } from '../../components/shared/HeaderMenu';
-import {
-  Button,
-  Card,
-  EmptyState,
-  ListGroup,
-  ListSkeleton,
-  Notice,
-  QueryView,
-  Row,
-  Screen,
-  SkeletonBlock,
-  Stack,
-  Text,
-} from '../../components/ui';
+import { Button, EmptyState, ListGroup, ListSkeleton, QueryView, Screen } from '../../components/ui';
 import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
+import { RecipientCard, RecipientCardSkeleton } from '../../components/wishLists/RecipientCard';
 import { WishItemRow } from '../../components/wishLists/WishItemRow';
 import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { useDirectory } from '../../hooks/people/useDirectory';
@@ -27,44 +14,20 @@ import { useReportAction } from '../../hooks/settings/useReportAction';
 import { useOccasion } from '../../hooks/wishLists/useOccasion';
 import { useDeleteWishList, useRefreshWishLists, useWishList } from '../../hooks/wishLists/useWishLists';
 import type { ScreenProps } from '../../navigation/routes';
-import { radii, useIsTextLarge } from '../../theme';
 
 type WishList = Schemas['WishList'];
 
 function WishListHeader({ list }: { list: WishList }): ReactNode {
   const { t } = useTranslation();
-  const { findPerson } = useDirectory();
   const name = useShortNames()(list.personId);
   const occasion = useOccasion()(list);
-  const Heading = useIsTextLarge() ? Stack : Row;
   return (
-    <Card>
-      <Heading gap="md">
-        <Avatar person={findPerson(list.personId)} size={56} />
-        <Stack gap="none" style={{ flexShrink: 1 }}>
-          <Text variant="heading">{list.title}</Text>
-          <Text color="textMuted">
-            {occasion || t(list.role === 'owner' ? 'wishLists.ownList' : 'wishLists.listOf', { name })}
-          </Text>
-        </Stack>
-      </Heading>
-      <Notice icon="eye-off" message={t(`wishLists.secrecy.${list.role}`, { name })} />
-    </Card>
-  );
-}
-
-function WishListSkeleton(): ReactNode {
-  return (
-    <>
-      <Card>
-        <Row gap="md">
-          <SkeletonBlock width={56} height={56} radius={radii.pill} />
-          <SkeletonBlock width="50%" height={22} />
-        </Row>
-        <SkeletonBlock height={46} />
-      </Card>
-      <ListSkeleton rowCount={3} />
-    </>
+    <RecipientCard
+      personId={list.personId}
+      title={list.title}
+      subtitle={occasion || t(list.role === 'owner' ? 'wishLists.ownList' : 'wishLists.listOf', { name })}
+      notice={t(`wishLists.secrecy.${list.role}`, { name })}
+    />
   );
 }
 
@@ -112,7 +75,15 @@ export function WishListScreen({ navigation, route }: ScreenProps<'WishList'>): 
       }
       onRefresh={useRefreshWishLists()}
     >
-      <QueryView query={query} skeleton={<WishListSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <RecipientCardSkeleton />
+            <ListSkeleton rowCount={3} />
+          </>
+        }
+      >
         {(list) => (
           <>
             <WishListHeader list={list} />

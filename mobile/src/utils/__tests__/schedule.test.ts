@@ -13,9 +13,9 @@ describe('listWeeks', () => {
 
 describe('formatDateRange', () => {
   it.each([
-    ['2091-04-28', '2091-04-30', '28 – 30 April 2091'],
-    ['2091-04-28', '2091-05-04', '28 April – 4 May 2091'],
-    ['2091-12-30', '2092-01-02', '30 December 2091 – 2 January 2092'],
+    ['2091-04-28', '2091-04-30', '28 – 30\u00a0April 2091'],
+    ['2091-04-28', '2091-05-04', '28\u00a0April – 4\u00a0May 2091'],
+    ['2091-12-30', '2092-01-02', '30\u00a0December 2091 – 2\u00a0January 2092'],
   ])('words %s to %s as "%s"', (startDate, endDate, expected) => {
     expect(formatDateRange({ startDate, endDate })).toBe(expected);
   });
