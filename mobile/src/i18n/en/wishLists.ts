@@ -47,7 +47,7 @@ export const wishLists = {
   thanksTitle: 'Thanks for “{{title}}”',
   thanksPlaceholder: 'Just what I wanted!',
   thanksMessage: 'Your message',
-  thanksHint: 'Whoever claimed this gift gets your message.',
+  thanksHint: 'If someone claimed this gift, they get your message.',
   thanksSent: 'If someone claimed this gift, they’ll get your thanks.',
   thanksFrom: '{{name}} says thank you!',
   thanksWithMessage: '{{name}} says: “{{message}}”',
