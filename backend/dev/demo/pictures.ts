@@ -22,9 +22,9 @@ const AVATAR_OPTIONS: Record<string, openPeeps.Options> = {
   },
   'avatar-young-woman-red-hair': { head: ['mediumBangs2'], headContrastColor: ['c2562c'], skinColor: ['ffdbb4'] },
   'avatar-middle-aged-man-beard': {
-    head: ['short4'],
-    headContrastColor: ['a08a76'],
+    head: ['noHair1'],
     skinColor: ['edb98a'],
+    facialHair: ['full'],
     facialHairProbability: 100,
   },
   'avatar-adult-man-blazer': { head: ['flatTop'], skinColor: ['ae5d29'] },
@@ -43,7 +43,7 @@ function drawAvatar(name: string): string {
     accessoriesProbability: 0,
     facialHairProbability: 0,
     maskProbability: 0,
-    backgroundColor: ['dcf1f9', 'fce9e1', 'fff4de', 'e1f4e7', 'eeebf8'],
+    backgroundColor: ['a9d9ec', 'f7c5b0', 'f9dc9f', 'b5e0c3'],
     ...AVATAR_OPTIONS[name],
   }).toString();
 }

@@ -15,7 +15,7 @@ export interface QueryViewProps<Data> {
   children(data: Data): ReactNode;
 }
 
-function GoneState(): ReactNode {
+export function GoneState(): ReactNode {
   const { t } = useTranslation();
   // A sheet's content has no navigation.
   const navigation = use(NavigationContext);

@@ -17,7 +17,7 @@ export { PagedList } from './PagedList';
 export { isValidPartialDate, PartialDateField } from './PartialDateField';
 export { ProgressBar } from './ProgressBar';
 export { QueryScreen } from './QueryScreen';
-export { QueryView } from './QueryView';
+export { GoneState, QueryView } from './QueryView';
 export { HeaderAction, Screen } from './Screen';
 export { FieldButton, SelectField } from './SelectField';
 export { Sheet } from './Sheet';

@@ -5,7 +5,7 @@ import { ChapterPage } from '../../components/stories/ChapterPage';
 import { ChapterProgress } from '../../components/stories/ChapterProgress';
 import { ChapterApprovals, ChapterFlags } from '../../components/stories/ChapterReviews';
 import { ReviewActions } from '../../components/stories/ReviewActions';
-import { ArticleSkeleton, Button, EmptyState, HeaderAction, QueryScreen, Row, Screen } from '../../components/ui';
+import { ArticleSkeleton, Button, GoneState, HeaderAction, QueryScreen, Row, Screen } from '../../components/ui';
 import { useBiography } from '../../hooks/stories/useBiography';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,7 +26,7 @@ function ChapterView({
   if (!chapter) {
     return (
       <Screen title={title}>
-        <EmptyState icon="eye-off" title={t('common.goneTitle')} message={t('common.goneMessage')} />
+        <GoneState />
       </Screen>
     );
   }

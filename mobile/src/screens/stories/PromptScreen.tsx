@@ -10,6 +10,7 @@ import {
   Button,
   CoverSkeleton,
   EmptyState,
+  GoneState,
   HeroCard,
   PagedList,
   QueryScreen,
@@ -76,7 +77,6 @@ function PromptView({ prompt, route, navigation }: ScreenProps<'Prompt'> & { pro
 }
 
 export function PromptScreen(props: ScreenProps<'Prompt'>): ReactNode {
-  const { t } = useTranslation();
   const prompts = usePrompts();
   const prompt = usePrompt(props.route.params.promptId);
   return (
@@ -86,7 +86,7 @@ export function PromptScreen(props: ScreenProps<'Prompt'>): ReactNode {
           <PromptView {...props} prompt={prompt} />
         ) : (
           <Screen>
-            <EmptyState icon="eye-off" title={t('common.goneTitle')} message={t('common.goneMessage')} />
+            <GoneState />
           </Screen>
         )
       }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { useInviteAction } from '../../../hooks/people/usePersonActions';
 import { useBlocking } from '../../../hooks/settings/useBlocking';
-import { useIsTextLarge } from '../../../theme';
+import { useIsScreenShort } from '../../../theme';
 import { getFirstName } from '../../../utils/text';
 import { Button, ListGroup, ListRow, Notice } from '../../ui';
 
@@ -13,7 +13,7 @@ export function ProfileActions({ profile }: { profile: Schemas['Profile'] }): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isBlocked } = useBlocking();
-  const isTextLarge = useIsTextLarge();
+  const isScreenShort = useIsScreenShort();
   const inviteAction = useInviteAction(profile);
   const { userId, kind, relation } = profile;
   const name = getFirstName(profile.name);
@@ -31,7 +31,7 @@ export function ProfileActions({ profile }: { profile: Schemas['Profile'] }): Re
   if (isBlocked(userId)) return <Notice icon="slash" message={t('people.profile.isBlocked', { name })} />;
   return (
     <Button
-      label={isTextLarge ? t('people.profile.sendMessage') : t('people.profile.message', { name })}
+      label={isScreenShort ? t('people.profile.sendMessage') : t('people.profile.message', { name })}
       accessibilityLabel={t('people.profile.message', { name })}
       icon="message-circle"
       onPress={() => navigation.navigate('Conversation', { userId })}

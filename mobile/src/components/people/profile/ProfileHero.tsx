@@ -10,13 +10,8 @@ import { HeroCard, Row, Stack, Tag, Text, Touchable } from '../../ui';
 import { Avatar } from '../Avatar';
 import { BADGES, listBadges } from '../PersonName';
 
-/** With no-break spaces, so that a line ends between two dates and not inside one. */
-function formatUnbrokenDate(date: string): string {
-  return formatPartialDate(date).replaceAll(' ', '\u00a0');
-}
-
 function describeDates(t: TFunction, { birthDate, deathDate }: Schemas['Profile']): string | null {
-  if (birthDate && deathDate) return `${formatUnbrokenDate(birthDate)} – ${formatUnbrokenDate(deathDate)}`;
+  if (birthDate && deathDate) return `${formatPartialDate(birthDate)} – ${formatPartialDate(deathDate)}`;
   if (birthDate) return t('people.profile.born', { date: formatPartialDate(birthDate) });
   return deathDate && t('people.profile.died', { date: formatPartialDate(deathDate) });
 }

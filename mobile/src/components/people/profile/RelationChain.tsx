@@ -83,6 +83,6 @@ export function RelationChain({ chain }: { chain: Chain }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  person: { flexShrink: 1, minWidth: sizes.touchTarget, alignItems: 'center', gap: spacing.xs },
+  person: { flexShrink: 1, minWidth: sizes.touchTarget, maxWidth: 96, alignItems: 'center', gap: spacing.xs },
   step: { flexShrink: 1, minWidth: 48, minHeight: sizes.touchTarget },
 });
