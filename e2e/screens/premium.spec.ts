@@ -1,3 +1,4 @@
+import { captureThemes, waitForLayout } from '../support/capture';
 import { buyPremium, unlockVault } from '../support/premium';
 import { captureScreen, chooseFiles, findText, navigateTo, tapButton, test } from '../support/screenshots';
 
@@ -89,7 +90,9 @@ test('yearbook', async ({ openApp }) => {
   await captureScreen(page, 'yearbooks-cover-picker');
   await tapButton(page, 'Close');
   while (await page.getByRole('button', { name: 'Next page' }).isEnabled()) await tapButton(page, 'Next page');
-  await captureScreen(page, 'yearbooks-notes');
+  // The other variants resize the window, after which Chromium scrolls a late page back to the start.
+  await waitForLayout(page);
+  await captureThemes(page, 'yearbooks-notes');
 });
 
 test('Family TV', async ({ openApp }) => {

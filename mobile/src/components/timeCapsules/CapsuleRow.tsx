@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useCapsuleNames } from '../../hooks/timeCapsules/useCapsuleNames';
-import { useIsTextLarge } from '../../theme';
+import { useIsRowNarrow } from '../../hooks/useIsRowNarrow';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { Avatar } from '../people/Avatar';
 import { ListGroup, ListRow, Row, Stack, Tag, Text } from '../ui';
@@ -20,7 +20,7 @@ const STATUS_MARKS = {
 export function CapsuleRow({ capsule }: { capsule: Schemas['TimeCapsuleSummary'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isTextLarge = useIsTextLarge();
+  const isRowNarrow = useIsRowNarrow();
   const { findPerson, me } = useDirectory();
   const { description, recipients } = useCapsuleNames(capsule);
   const counterpart = capsule.ownerPersonId === me?.id ? recipients[0] : findPerson(capsule.ownerPersonId);
@@ -40,7 +40,7 @@ export function CapsuleRow({ capsule }: { capsule: Schemas['TimeCapsuleSummary']
           </Stack>
         }
         subtitle={description}
-        leading={!isTextLarge && <Avatar person={counterpart} size={AVATAR_SIZE} />}
+        leading={!isRowNarrow && <Avatar person={counterpart} size={AVATAR_SIZE} />}
         onPress={() => navigation.navigate('TimeCapsule', { timeCapsuleId: capsule.id })}
       />
     </ListGroup>

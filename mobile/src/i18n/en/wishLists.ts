@@ -90,7 +90,7 @@ export const wishLists = {
     giftTitlePlaceholder: 'A warm scarf',
     linkPlaceholder: 'Paste a link',
     price: 'Price in dollars (optional)',
-    pricePlaceholder: '25',
+    pricePlaceholder: 'Such as 25',
     link: 'Link (optional)',
     note: 'Note (optional)',
     notePlaceholder: 'Size, colour, where to find it',
