@@ -76,11 +76,20 @@ async function expectAccessible(page, name, variantName) {
   expect.soft(seriousViolations, `Accessibility violations on ${variantName}/${name}`).toEqual([]);
 }
 
+/** Runs in the page. react-native-web gives a `Text` the `dir` attribute, and a `View` none. */
+function listTextOutsideText() {
+  return [...document.querySelectorAll('div[class*="css-"]:not([dir])')]
+    .filter((view) => [...view.childNodes].some((child) => child.nodeType === Node.TEXT_NODE))
+    .map((view) => view.outerHTML.slice(0, 200));
+}
+
 /** The theme is an account's setting, so signed-out screens and the server's pages have no warm variant. */
 async function captureVariants(page, name, variantNames) {
   const viewport = page.viewportSize();
   const isLandscape = viewport.width > viewport.height;
   const isSignedIn = await page.evaluate(() => Boolean(globalThis.linden?.runtime.session.getState().account));
+  // A browser shows such text, but a phone rejects it.
+  expect.soft(await page.evaluate(listTextOutsideText), `Text outside <Text> on ${name}`).toEqual([]);
   let appliedVariant = 'classic';
   for (const variantName of variantNames) {
     if (!enabledVariants.includes(variantName) || (variantName === 'warm' && !isSignedIn)) continue;
