@@ -6,7 +6,7 @@ import { Button, Card, IconTile, Sheet, Stack, Text } from '../ui';
 /** Offers a recovered photo or video. It shows no preview, because the capture may have been meant for the vault. */
 export function RecoveredCaptureSheet(): ReactNode {
   const { t } = useTranslation();
-  const { capture, save, isSaving, remove } = useCaptureRecovery();
+  const { capture, save, isSaving, confirmRemoval } = useCaptureRecovery();
   const [isClosed, setIsClosed] = useState(false);
   if (!capture) return null;
 
@@ -20,7 +20,7 @@ export function RecoveredCaptureSheet(): ReactNode {
         </Stack>
       </Card>
       <Button label={t('media.save')} icon="download" isLoading={isSaving} onPress={() => save(capture)} />
-      <Button label={t(`media.recovered.${kind}.delete`)} variant="outline" onPress={() => remove(capture)} />
+      <Button label={t(`media.recovered.${kind}.delete`)} variant="outline" onPress={() => confirmRemoval(capture)} />
     </Sheet>
   );
 }

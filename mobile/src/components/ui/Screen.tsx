@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { MembershipContext } from '../../hooks/useSession';
 import { createThemedStyles, sizes, spacing, useTheme, type ColorName } from '../../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
@@ -77,12 +78,13 @@ function StackHeader({ title, headerRight }: Pick<ScreenProps, 'title' | 'header
 function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasSavedContent = use(MembershipContext) !== undefined;
   if (useIsOnline()) return null;
   return (
     <Row role="status" style={styles.offlineBanner}>
       <Icon name="wifi-off" size={16} color="surface" />
       <Text variant="captionStrong" color="surface" maxFontSizeMultiplier={1.4}>
-        {t('common.offlineBanner')}
+        {t(hasSavedContent ? 'common.offlineBanner' : 'common.offlineSignInBanner')}
       </Text>
     </Row>
   );

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../components/ui';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useDraft, type Draft } from '../useDraft';
 import { useServices } from '../useRuntime';
 import { useExplainDeniedAccess } from './useExplainDeniedAccess';
@@ -18,7 +19,7 @@ interface CaptureRecovery {
   capture: RecoveredCapture | undefined;
   save(capture: RecoveredCapture): void;
   isSaving: boolean;
-  remove(capture: RecoveredCapture): Promise<void>;
+  confirmRemoval(capture: RecoveredCapture): Promise<void>;
 }
 
 /** Saved for as long as the system camera is open. If it is still there at startup, the app was killed meanwhile. */
@@ -32,6 +33,7 @@ export function useCaptureRecovery(): CaptureRecovery {
   const { files, sharing, crashReporter } = useServices();
   const { showToast, showError } = useFeedback();
   const explainDeniedAccess = useExplainDeniedAccess();
+  const runConfirmed = useConfirmedAction();
   const cameraLaunch = useCameraLaunch();
   const recovered = useDraft('recoveredCaptures', { captures: [] as RecoveredCapture[] });
   const { captures } = recovered.value;
@@ -60,5 +62,14 @@ export function useCaptureRecovery(): CaptureRecovery {
     onError: showError,
   });
 
-  return { capture: captures[0], save: saving.mutate, isSaving: saving.isPending, remove };
+  function confirmRemoval(capture: RecoveredCapture): Promise<void> {
+    const question = {
+      title: t('media.recovered.deleteTitle'),
+      message: t('media.recovered.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    };
+    return runConfirmed(question, () => remove(capture));
+  }
+
+  return { capture: captures[0], save: saving.mutate, isSaving: saving.isPending, confirmRemoval };
 }

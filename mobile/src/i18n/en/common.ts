@@ -24,6 +24,7 @@ export const common = {
   tooLong: 'This is too long. The limit is {{limit, number}} characters.',
   characterCount: '{{length, number}} / {{limit, number}}',
   offlineBanner: 'You’re offline. Showing what’s saved.',
+  offlineSignInBanner: 'You’re offline. Connect to carry on.',
   offlineTitle: 'You’re offline',
   offlineMessage: 'This isn’t saved on your phone yet. It will load as soon as you’re back online.',
   errorTitle: 'That didn’t load',

@@ -51,6 +51,8 @@ export const media = {
     },
   },
   recovered: {
+    deleteTitle: 'Delete it for good?',
+    deleteMessage: 'This is the only copy.',
     photo: {
       title: 'Your photo is safe',
       message: 'Your phone closed Linden while the camera was open. Save the photo, then add it from your photos.',

@@ -69,8 +69,9 @@ describe('a photo that was taken after the app was killed', () => {
     const { services } = await restartWithCameraOutput();
 
     await pressButton('Delete the photo');
+    await pressButton('Delete');
 
-    expect(await services.files.listIds()).toEqual([]);
+    await waitFor(async () => expect(await services.files.listIds()).toEqual([]));
   });
 });
 
