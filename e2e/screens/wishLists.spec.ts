@@ -17,6 +17,9 @@ test('own wish lists', async ({ openApp }) => {
 test('a relative’s wish list', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await navigateTo(page, 'WishLists');
+  await tapButton(page, /^Tom Whitfield/);
+  await captureScreen(page, 'wishLists-person-empty');
+  await tapButton(page, 'Back');
   await tapButton(page, /^Walter Hartley/);
   await findText(page, 'Frame the old regatta photo').waitFor();
   await captureScreen(page, 'wishLists-person');

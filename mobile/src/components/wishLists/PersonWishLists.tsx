@@ -24,6 +24,7 @@ export function PersonWishLists({ personId }: { personId: string }): ReactNode {
       {({ items }) =>
         items.length === 0 ? (
           <EmptyState
+            isCompact={!canEdit}
             icon="gift"
             title={t('wishLists.noListsTitle')}
             message={canEdit ? t('wishLists.noOwnListsMessage') : t('wishLists.noListsMessage', { name })}

@@ -18,7 +18,7 @@ export const wishLists = {
   deleteList: 'Delete this list',
   deleteListMessage: 'All of its wishes are deleted with it.',
   noListsTitle: 'No wish list yet',
-  noListsMessage: '{{name}} hasn’t started one.',
+  noListsMessage: '{{name}} hasn’t started one. You can suggest a gift below.',
   noOwnListsMessage: 'Make giving easy. Relatives pick a gift, and it stays a surprise.',
   noWishesTitle: 'No wishes yet',
   noWishesMessage: 'Check back later, or suggest a gift below.',
