@@ -5,7 +5,7 @@ import { LIMITS } from '../limits.js';
 import { errorSchema } from '../schemas/common.js';
 
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
-  const info = { title: 'Linden API', version: '1.1.0', 'x-limits': LIMITS };
+  const info = { title: 'Linden API', version: '1.2.0', 'x-limits': LIMITS };
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
