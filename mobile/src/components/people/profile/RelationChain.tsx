@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { useDirectory } from '../../../hooks/people/useDirectory';
 import { useOpenProfile } from '../../../hooks/people/usePersonActions';
@@ -13,15 +13,33 @@ type Chain = Schemas['Profile']['relationChain'];
 
 const MAX_HORIZONTAL_STEP_COUNT = 2;
 
-function ChainPerson({ person, label }: { person: Schemas['Person']; label: string }): ReactNode {
+interface ChainPersonProps {
+  person: Schemas['Person'];
+  label: string;
+  /** The chain ends at the person whose profile is open, so that step is no button. */
+  isLast?: boolean;
+}
+
+function ProfileLink({
+  person,
+  label,
+  isLast,
+  ...viewProps
+}: ChainPersonProps & Pick<ViewProps, 'style' | 'children'>): ReactNode {
   const openProfile = useOpenProfile();
+  if (isLast) return <View {...viewProps} />;
+  return <Touchable label={label} onPress={() => openProfile(person.id)} {...viewProps} />;
+}
+
+function ChainPerson(props: ChainPersonProps): ReactNode {
+  const { person, label } = props;
   return (
-    <Touchable label={label} onPress={() => openProfile(person.id)} style={styles.person}>
+    <ProfileLink {...props} style={styles.person}>
       <Avatar person={person} />
       <Text variant="caption" numberOfLines={1}>
         {label}
       </Text>
-    </Touchable>
+    </ProfileLink>
   );
 }
 
@@ -31,7 +49,7 @@ function HorizontalChain({ chain }: { chain: Chain }): ReactNode {
   return (
     <Row gap="xs" align="flex-start" justify="space-evenly">
       {me && <ChainPerson person={me} label={t('common.you')} />}
-      {chain.map(({ step, person }) => (
+      {chain.map(({ step, person }, index) => (
         <Fragment key={person.id}>
           <Stack gap="none" align="center" justify="center" style={styles.step}>
             <Text variant="caption" color="textMuted" align="center">
@@ -39,7 +57,7 @@ function HorizontalChain({ chain }: { chain: Chain }): ReactNode {
             </Text>
             <Icon name="arrow-right" size={14} color="textMuted" />
           </Stack>
-          <ChainPerson person={person} label={getFirstName(person.name)} />
+          <ChainPerson person={person} label={getFirstName(person.name)} isLast={index === chain.length - 1} />
         </Fragment>
       ))}
     </Row>
@@ -49,7 +67,6 @@ function HorizontalChain({ chain }: { chain: Chain }): ReactNode {
 /** One sentence for each step: "Helen is your parent", then "Rose is Helen’s parent". */
 function VerticalChain({ chain }: { chain: Chain }): ReactNode {
   const { t } = useTranslation();
-  const openProfile = useOpenProfile();
   return chain.map(({ step, person }, index) => {
     const previous = chain[index - 1]?.person;
     const values = { name: getFirstName(person.name), relation: t(`people.relations.${step}`) };
@@ -57,12 +74,12 @@ function VerticalChain({ chain }: { chain: Chain }): ReactNode {
       ? t('people.profile.chainSentence', { ...values, owner: getFirstName(previous.name) })
       : t('people.profile.firstChainSentence', values);
     return (
-      <Touchable key={person.id} label={sentence} onPress={() => openProfile(person.id)}>
+      <ProfileLink key={person.id} person={person} label={sentence} isLast={index === chain.length - 1}>
         <Row gap="md">
           <Avatar person={person} />
           <Text>{sentence}</Text>
         </Row>
-      </Touchable>
+      </ProfileLink>
     );
   });
 }

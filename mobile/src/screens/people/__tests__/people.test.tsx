@@ -86,6 +86,16 @@ describe('a profile', () => {
     expect(steps.map((step) => step.props.children)).toEqual(['Pat is your parent', 'Rose is Pat’s parent']);
   });
 
+  it('links the steps of a relation, except the person whose profile it is', async () => {
+    const ann = await createMember('Ann');
+    const personId = await addRelative(ann, await addRelative(ann, ann.personId, 'parent', 'Pat'), 'parent', 'Rose');
+
+    await renderApp({ member: ann, route: 'PersonProfile', params: { personId } });
+
+    expect(await screen.findByRole('button', { name: 'Pat is your parent' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Rose is Pat’s parent' })).toBeNull();
+  });
+
   it('lets the holder cancel a report of their death with one tap', async () => {
     const ann = await createMember('Ann');
     const ben = await createMember('Ben', { familyId: ann.familyId });
