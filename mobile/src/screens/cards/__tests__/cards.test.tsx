@@ -57,6 +57,14 @@ describe('an open card', () => {
     await waitFor(async () => expect(await listEntries()).toMatchObject([{ kind: 'video' }]));
   });
 
+  it('switches to the back camera', async () => {
+    await openCard();
+
+    for (const name of ['Video', 'Record a video', 'Switch camera']) await pressButton(name);
+
+    expect(screen.UNSAFE_getByProps({ mode: 'video' }).props.facing).toBe('back');
+  });
+
   it('offers writing when microphone access is denied', async () => {
     await openCard();
     expoAudio.requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
