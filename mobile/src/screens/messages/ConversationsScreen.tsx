@@ -7,14 +7,16 @@ import { PeoplePicker } from '../../components/people/PeoplePicker';
 import { CardListSkeleton, EmptyState, FloatingButton, PagedList, Screen } from '../../components/ui';
 import { useConversations } from '../../hooks/messages/useConversations';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useBlocking } from '../../hooks/settings/useBlocking';
 
 export function ConversationsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const conversations = useConversations();
   const { members, me, findPerson } = useDirectory();
+  const { isBlocked } = useBlocking();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const relatives = members.filter((member) => member.id !== me?.id);
+  const relatives = members.filter((member) => member.id !== me?.id && !isBlocked(member.userId));
   const hasRelatives = relatives.length > 0;
   const newMessage = { label: t('messages.newMessage'), onPress: () => setIsPickerOpen(true) };
   const invite = { label: t('messages.invite'), onPress: () => navigation.navigate('Invite') };
