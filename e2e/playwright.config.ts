@@ -27,5 +27,7 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: './tests' },
     { name: 'screenshots', testDir: './screens', fullyParallel: true },
+    { name: 'controls', testDir: './controls', testMatch: 'taps.spec.ts', fullyParallel: true, teardown: 'coverage' },
+    { name: 'coverage', testDir: './controls', testMatch: 'coverage.spec.ts' },
   ],
 });

@@ -29,24 +29,31 @@ export async function listRoutes(page, idleRouteName) {
   ];
 }
 
-function resetStack(page, routes) {
+export function resetStack(page, routes) {
   return page.evaluate((stack) => globalThis.linden.navigationRef.resetRoot({ routes: stack }), routes);
 }
 
-/** Mounts the route anew, with nothing in the query cache. */
-async function mountRoute(page, { name, idleRouteName, isTab, isFirst }, params) {
-  await resetStack(page, [{ name: idleRouteName }]);
-  await page.evaluate(() => void globalThis.linden.runtime.queryClient.resetQueries());
+export function getRouteName(page) {
+  return page.evaluate(() => globalThis.linden.navigationRef.getCurrentRoute()?.name);
+}
+
+export function showRoute(page, { name, idleRouteName, isTab, isFirst }, params?) {
   if (isTab) return resetStack(page, [{ name: 'Tabs', params: { screen: name } }]);
   return resetStack(page, [...(isFirst ? [] : [{ name: idleRouteName }]), { name, params }]);
+}
+
+/** Mounts the route anew, with nothing in the query cache. */
+async function mountRoute(page, route, params) {
+  await resetStack(page, [{ name: route.idleRouteName }]);
+  await page.evaluate(() => void globalThis.linden.runtime.queryClient.resetQueries());
+  await showRoute(page, route, params);
 }
 
 async function openRoute(page, route, params) {
   await mountRoute(page, route, params);
   await waitForQueries(page);
-  const currentName = await page.evaluate(() => globalThis.linden.navigationRef.getCurrentRoute().name);
   const hint = `Route ${route.name} shows no content: give it parameters in mobile/test/demoRoutes.ts`;
-  expect.soft(currentName, hint).toBe(route.name);
+  expect.soft(await getRouteName(page), hint).toBe(route.name);
   expect.soft(await page.getByText(FAILED_SCREEN_TEXT).filter({ visible: true }).count(), hint).toBe(0);
 }
 

@@ -1,13 +1,11 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { openApp } from './app';
+import { hideTestLogins, recordConsoleProblems } from './pageSetup';
 import { startServer } from './server';
 
 export { expect } from '@playwright/test';
 export { chooseFiles, findText, navigateTo, tapButton } from './app';
 export { captureScreen } from './capture';
-
-// Chromium's own network log, not the app's: the error, gone and offline states refuse requests on purpose.
-const REFUSED_REQUEST_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
 
 /** The tests of one worker share a server with the demo family. `openApp` fails on console errors and warnings. */
 export const test = baseTest.extend({
@@ -23,15 +21,8 @@ export const test = baseTest.extend({
   openApp: async ({ browser, server }, provide) => {
     const problems = [];
     async function preparePage(page) {
-      // The test logins are no part of the product.
-      await page.route('**/dev/logins', (route) =>
-        route.fulfill({ json: { items: [] }, headers: { 'access-control-allow-origin': '*' } }),
-      );
-      page.on('pageerror', (error) => problems.push(error.message));
-      page.on('console', (message) => {
-        const isProblem = ['error', 'warning'].includes(message.type());
-        if (isProblem && !REFUSED_REQUEST_MESSAGE.test(message.text())) problems.push(message.text());
-      });
+      await hideTestLogins(page);
+      recordConsoleProblems(page, problems, ['error', 'warning']);
     }
     await provide(async (who, contextOptions) => {
       const member = typeof who === 'string' ? await server.signInByEmail(`${who}@example.com`) : who;

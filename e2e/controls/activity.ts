@@ -1,0 +1,54 @@
+import { recordConsoleProblems } from '../support/pageSetup';
+import { answerFileChooser } from './forms';
+
+/** Runs in the page. `openUrl` is only reported, so that no tap leaves this machine. */
+function reportDeviceCalls() {
+  const { sharing, system, notifications, billing } = globalThis.linden.runtime.services;
+  system.openUrl = async () => undefined;
+  const methodNamesByService = new Map([
+    [sharing, ['shareText', 'shareDownload', 'saveToLibrary']],
+    [system, ['openSettings', 'openUrl', 'authenticate']],
+    [notifications, ['requestPermission']],
+    [billing, ['purchase', 'restorePurchases', 'openManagement']],
+    [navigator.clipboard, ['writeText']],
+  ]);
+  for (const [service, methodNames] of methodNamesByService) {
+    for (const methodName of methodNames) {
+      const method = service[methodName].bind(service);
+      service[methodName] = (...parameters) => {
+        void globalThis.reportEffect(methodName);
+        return method(...parameters);
+      };
+    }
+  }
+}
+
+/** Runs in the page. A short recording would end before its Pause button can be tapped. */
+function loopPlayback() {
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    this.loop = true;
+    return play.call(this);
+  };
+}
+
+/** Collects what the page does outside its document in `effects`, and its faults in `problems`. */
+export async function recordActivity(page) {
+  const activity = { effects: [], problems: [] };
+  recordConsoleProblems(page, activity.problems, ['error']);
+  page.on('response', (response) => {
+    const method = response.request().method();
+    const summary = `${method} ${new URL(response.url()).pathname} ${response.status()}`;
+    // A 403 shows a control that its user may not use.
+    if (response.status() >= 500 || response.status() === 403) activity.problems.push(summary);
+    if (!['GET', 'HEAD', 'OPTIONS'].includes(method)) activity.effects.push(summary);
+  });
+  page.on('filechooser', async (chooser) => {
+    await answerFileChooser(chooser);
+    activity.effects.push('file chooser');
+  });
+  await page.exposeFunction('reportEffect', (methodName) => activity.effects.push(methodName));
+  await page.evaluate(reportDeviceCalls);
+  await page.evaluate(loopPlayback);
+  return activity;
+}

@@ -1,0 +1,27 @@
+import { expect, test } from '@playwright/test';
+import { readTapLogs } from './tapLog';
+
+/** The app starts on one of these. */
+const FIRST_ROUTES = ['Home', 'Welcome', 'Onboarding'];
+
+/** The routes that no tap of the crawl can open, and what opens them. */
+const ROUTES_OPENED_OTHERWISE = {
+  ConfirmEmail: 'the link in the confirmation mail',
+  InviteWelcome: 'an invite link',
+  UnsentWrites: 'a row of You that shows only while a write waits',
+};
+
+test.skip(Boolean(process.env.CONTROL_ROUTES), 'CONTROL_ROUTES selects only some routes.');
+
+test('taps lead from a first route to every other route', () => {
+  const taps = readTapLogs(test.info());
+  const routes = new Set(taps.map(({ route }) => route));
+  const reachedRoutes = new Set([...FIRST_ROUTES, ...Object.keys(ROUTES_OPENED_OTHERWISE)]);
+
+  for (const route of reachedRoutes) {
+    taps.filter((tap) => tap.route === route).forEach(({ nextRoute }) => reachedRoutes.add(nextRoute));
+  }
+
+  console.log(`${taps.length} taps on ${routes.size} routes`);
+  expect([...routes].filter((route) => !reachedRoutes.has(route))).toEqual([]);
+});
