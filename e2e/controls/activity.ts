@@ -11,13 +11,14 @@ function reportDeviceCalls() {
     [notifications, ['requestPermission']],
     [billing, ['purchase', 'restorePurchases', 'openManagement']],
     [navigator.clipboard, ['writeText']],
+    [HTMLMediaElement.prototype, ['play', 'pause']],
   ]);
   for (const [service, methodNames] of methodNamesByService) {
     for (const methodName of methodNames) {
-      const method = service[methodName].bind(service);
-      service[methodName] = (...parameters) => {
+      const method = service[methodName];
+      service[methodName] = function (...parameters) {
         void globalThis.reportEffect(methodName);
-        return method(...parameters);
+        return method.apply(this, parameters);
       };
     }
   }
