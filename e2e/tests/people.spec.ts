@@ -52,6 +52,22 @@ test('dragging a card pans the chart and opens nothing', async ({ server, openAp
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('“Centre on me” brings the user’s card back after a drag', async ({ server, openApp }) => {
+  const page = await openApp(await server.createMember('Ann'), { reducedMotion: 'reduce' });
+  await openTree(page);
+  const card = findCard(page, 'Ann, you');
+  await card.hover();
+  const { x, y } = await card.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x - 40, y + 120, { steps: 10 });
+  await page.mouse.up();
+  await expect.poll(async () => (await card.boundingBox()).x).not.toBeCloseTo(x, -1);
+
+  await tapButton(page, 'Centre on me');
+
+  await expect.poll(async () => (await card.boundingBox()).x).toBeCloseTo(x, -1);
+});
+
 test('an imported file joins the tree at the user, and can be undone', async ({ server, openApp }) => {
   const ann = await server.createMember('Ann');
   const page = await openApp(ann);

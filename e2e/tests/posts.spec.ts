@@ -103,3 +103,17 @@ test('a double tap zooms a photo in the viewer', async ({ server, openApp }) => 
 
   await expect.poll(async () => (await photo.boundingBox()).width).toBeCloseTo(390 * 2.5, 0);
 });
+
+test('a post written offline is listed under You, as waiting to send', async ({ server, openApp }) => {
+  const page = await openApp(await server.createMember('Ann'));
+  await findText(page, 'It starts with one photo').waitFor();
+  await page.context().setOffline(true);
+  await composePost(page, 'Written on the train', SAMPLE_PHOTO_PATH);
+  await tapButton(page, 'Share with family');
+
+  await tapButton(page, 'You');
+  await tapButton(page, 'Waiting to send, 1 item');
+
+  await expect(page.getByRole('heading', { name: 'Waiting to send' })).toBeVisible();
+  await expect(findText(page, 'Written on the train')).toBeVisible();
+});
