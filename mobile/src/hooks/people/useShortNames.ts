@@ -1,9 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { useMembership } from '../useSession';
 import { useDirectory } from './useDirectory';
 
 /** Returns a function that gives the short names of people, separated by commas. */
 export function useShortNames(): (...personIds: string[]) => string {
   const { t } = useTranslation();
   const { findPerson, getShortName } = useDirectory();
-  return (...personIds) => personIds.map((id) => getShortName(findPerson(id)?.name ?? t('common.someone'))).join(', ');
+  const ownPersonId = useMembership().personId;
+
+  function formatName(personId: string): string {
+    const person = findPerson(personId);
+    if (person) return getShortName(person.name);
+    return t(personId === ownPersonId ? 'common.you' : 'common.someone');
+  }
+
+  return (...personIds) => personIds.map(formatName).join(', ');
 }

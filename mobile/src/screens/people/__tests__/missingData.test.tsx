@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../test/fakeServices';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
-async function openOffline(route) {
+async function openOffline(route, expectedText = 'You’re offline') {
   const member = await createMember('Ann Oak');
   const services = createFakeServices();
   services.network.setOnline(false);
   // The first queries start before the app subscribes to the network.
   onlineManager.setOnline(false);
   await renderApp({ member, services, route, params: { personId: member.personId } });
-  await screen.findByText('You’re offline');
+  await screen.findByText(expectedText);
 }
 
 describe('offline, before the family’s people have loaded', () => {
@@ -24,6 +24,12 @@ describe('offline, before the family’s people have loaded', () => {
     await openOffline('FamilySettings');
 
     expect(screen.queryByText('0 members')).toBeNull();
+  });
+
+  it('calls the user “You” in a form', async () => {
+    await openOffline('TripForm', 'New trip');
+
+    expect(screen.getByText('You')).toBeOnTheScreen();
   });
 
   it('does not offer to report the death of an unnamed person', async () => {
