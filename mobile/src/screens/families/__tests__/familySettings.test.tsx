@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
@@ -8,6 +8,7 @@ async function openAsAdmin({ hasSecondAdmin }) {
   if (hasSecondAdmin) await ann.api.patch(`${ann.familyPath}/members/${ben.userId}`, { isAdmin: true });
   await renderApp({ member: ann, route: 'FamilySettings' });
   await screen.findByText('2 members');
+  return ann;
 }
 
 describe('the only admin', () => {
@@ -45,4 +46,14 @@ describe('one of two admins', () => {
 
     expect(await screen.findByText(/^You lose access at once/)).toBeOnTheScreen();
   });
+});
+
+it('renames the family', async () => {
+  const ann = await openAsAdmin({ hasSecondAdmin: false });
+
+  await userEvent.paste(screen.getByLabelText('Name of your family'), 'The Oaks');
+  await pressButton('Save name');
+
+  await screen.findByText('The family has its new name.');
+  expect((await ann.api.get('/api/account')).data.memberships[0].familyName).toBe('The Oaks');
 });

@@ -96,6 +96,20 @@ describe('a profile', () => {
     expect(screen.queryByRole('button', { name: 'Rose is Pat’s parent' })).toBeNull();
   });
 
+  it('lets a second relative confirm a report of a death', async () => {
+    const ann = await createMember('Ann');
+    const ben = await createMember('Ben', { familyId: ann.familyId });
+    const cora = await createMember('Cora', { familyId: ann.familyId });
+    await ben.api.post(`/api/people/${ann.personId}/death-report`, { deathDate: '2024' });
+    await renderApp({ member: cora, route: 'PersonProfile', params: { personId: ann.personId } });
+
+    await pressButton('Confirm');
+    await screen.findByText('Has Ann died?');
+    await pressButton('Confirm');
+
+    await waitFor(() => expect(screen.queryByText(/Another relative needs to confirm it/)).not.toBeOnTheScreen());
+  });
+
   it('lets the holder cancel a report of their death with one tap', async () => {
     const ann = await createMember('Ann');
     const ben = await createMember('Ben', { familyId: ann.familyId });

@@ -1,12 +1,27 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
-it('leaves the screen of an answer that was deleted there', async () => {
+async function openOwnAnswer() {
   const ann = await createMember('Ann');
   const input = { promptId: 'childhood-kitchen', subjectPersonId: ann.personId, text: 'Bread' };
   const { data: answer } = await ann.api.post(`${ann.familyPath}/answers`, input);
-  const { navigationRef } = await renderApp({ member: ann, route: 'Answer', params: { answerId: answer.id } });
+  return renderApp({ member: ann, route: 'Answer', params: { answerId: answer.id } });
+}
+
+it('shows an answer as it was edited', async () => {
+  await openOwnAnswer();
+
+  await pressButton('More options');
+  await pressButton('Edit');
+  await userEvent.paste(await screen.findByDisplayValue('Bread'), 'Rye bread');
+  await pressButton('Save answer');
+
+  expect(await screen.findByText('Rye bread')).toBeOnTheScreen();
+});
+
+it('leaves the screen of an answer that was deleted there', async () => {
+  const { navigationRef } = await openOwnAnswer();
 
   await pressButton('More options');
   await pressButton('Delete');

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
@@ -44,14 +44,15 @@ describe('a chapter in review', () => {
     }
     const biographyPath = `/api/people/${ann.personId}/biography`;
     const { data: biography } = await ann.api.post(`${biographyPath}/review`, {});
-    const approveChapter = (member) =>
+    const reviewChapter = (member, review) =>
       member.api.put(`${biographyPath}/chapters/childhood/review`, {
         revision: biography.chapters[0].revision,
-        decision: 'approved',
+        ...review,
       });
+    const approveChapter = (member) => reviewChapter(member, { decision: 'approved' });
     const openChapter = (member) =>
       renderApp({ member, route: 'BiographyChapter', params: { personId: ann.personId, theme: 'childhood' } });
-    return { ann, ben, approveChapter, openChapter };
+    return { ann, ben, reviewChapter, approveChapter, openChapter };
   }
 
   it('leads to the next chapter without an approval', async () => {
@@ -61,6 +62,16 @@ describe('a chapter in review', () => {
     await pressButton('Next chapter');
 
     expect(await screen.findByText('Ribbons')).toBeOnTheScreen();
+  });
+
+  it('loses its flag when the subject keeps it as it is', async () => {
+    const { ann, ben, reviewChapter, openChapter } = await startReview();
+    await reviewChapter(ben, { decision: 'flagged', note: 'It was cake' });
+    await openChapter(ann);
+
+    await pressButton('Keep it as it is');
+
+    await waitFor(() => expect(screen.queryByText('It was cake')).not.toBeOnTheScreen());
   });
 
   it('asks for no further approval once it is approved', async () => {

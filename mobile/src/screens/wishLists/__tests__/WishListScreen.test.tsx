@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
 async function createWishList() {
@@ -35,6 +36,19 @@ describe('WishListScreen', () => {
     expect((await relative.api.get(`${relative.familyPath}/claimed-gifts`)).data.items[0].thanksMessage).toBe(
       'They are planted!',
     );
+  });
+
+  it('lets the author edit a gift idea', async () => {
+    const { owner, relative, params } = await createWishList();
+    await relative.api.post(`${relative.familyPath}/gift-ideas`, { personId: owner.personId, title: 'Framed photo' });
+    await renderApp({ member: relative, route: 'WishList', params });
+
+    await pressButton(/^Framed photo/);
+    await pressButton('Edit');
+    await userEvent.paste(await screen.findByLabelText('What is it?'), 'Framed map');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Framed map')).toBeOnTheScreen();
   });
 
   it('shares a gift idea with a typed price and link', async () => {
