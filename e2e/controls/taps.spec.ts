@@ -10,11 +10,11 @@ const FAMILY_SHARD_COUNT = selectedRouteNames ? 1 : 16;
 test.use({ actionTimeout: 10_000 });
 test.describe.configure({ timeout: 1_800_000 });
 
-/** Crawls each route in each of its scenes, `{ session, variant }`, and fails for every tap that has a problem. */
-async function checkRoutes(demo, logPrefix, routes, listScenes) {
+/** Crawls each route in each of its scenarios, `{ session, variant }`, and fails for every tap that has a problem. */
+async function checkRoutes(demo, logPrefix, routes, listScenarios) {
   for (const route of routes.filter(({ name }) => selectedRouteNames?.includes(name) ?? true)) {
     const taps = [];
-    for (const { session, variant } of listScenes(route.name)) {
+    for (const { session, variant } of listScenarios(route.name)) {
       await crawlRoute(session, route, { ...demo.getParams(route.name), ...variant }, taps);
     }
     writeTapLog(test.info(), `${logPrefix}-${route.name}`, taps);

@@ -25,10 +25,10 @@ interface QueryOptions {
 
 export type ApiQuery<Id extends OperationId> = UseQueryResult<ApiResponse<Id>>;
 
-type Load = <Id extends OperationId>(operationId: Id, request: ApiRequest<Id>) => Promise<ApiResponse<Id>>;
+type LoadResponse = <Id extends OperationId>(operationId: Id, request: ApiRequest<Id>) => Promise<ApiResponse<Id>>;
 
 /** Returns a function that calls an operation, and also loads the family's people unless they are cached, so that content has its names. */
-function useLoad(): Load {
+function useLoadResponse(): LoadResponse {
   const { api, queryClient } = useRuntime();
   const membership = use(MembershipContext);
   return async (operationId, request) => {
@@ -49,11 +49,11 @@ export function useApiQuery<Id extends OperationId>(
   request: ApiRequest<Id>,
   { isAvailableOffline, keepsPreviousData, ...options }: QueryOptions = {},
 ): ApiQuery<Id> {
-  const load = useLoad();
+  const loadResponse = useLoadResponse();
   return useQuery({
     ...options,
     queryKey: [operationId, request],
-    queryFn: () => load(operationId, request),
+    queryFn: () => loadResponse(operationId, request),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     meta: { isAvailableOffline },
   });
@@ -82,12 +82,12 @@ export function useApiPages<Id extends OperationId>(
   request: ApiRequest<Id>,
   { isAvailableOffline, keepsPreviousData, ...options }: QueryOptions = {},
 ): PagedQuery<PageItem<Id>> {
-  const load = useLoad();
+  const loadResponse = useLoadResponse();
   return useInfiniteQuery({
     ...options,
     queryKey: [operationId, request, 'pages'],
     queryFn: async ({ pageParam }) =>
-      (await load(operationId, {
+      (await loadResponse(operationId, {
         ...request,
         query: { ...request.query, cursor: pageParam ?? undefined },
       })) as Page<PageItem<Id>>,

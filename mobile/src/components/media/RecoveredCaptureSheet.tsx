@@ -6,7 +6,7 @@ import { Button, Card, IconTile, Sheet, Stack, Text } from '../ui';
 /** Offers a recovered photo or video. It shows no preview, because the capture may have been meant for the vault. */
 export function RecoveredCaptureSheet(): ReactNode {
   const { t } = useTranslation();
-  const { capture, save, isSaving, confirmRemoval } = useCaptureRecovery();
+  const { capture, saveCapture, isSaving, confirmRemoval } = useCaptureRecovery();
   const [isClosed, setIsClosed] = useState(false);
   if (!capture) return null;
 
@@ -19,7 +19,7 @@ export function RecoveredCaptureSheet(): ReactNode {
           <Text align="center">{t(`media.recovered.${kind}.message`)}</Text>
         </Stack>
       </Card>
-      <Button label={t('media.save')} icon="download" isLoading={isSaving} onPress={() => save(capture)} />
+      <Button label={t('media.save')} icon="download" isLoading={isSaving} onPress={() => saveCapture(capture)} />
       <Button label={t(`media.recovered.${kind}.delete`)} variant="outline" onPress={() => confirmRemoval(capture)} />
     </Sheet>
   );

@@ -17,7 +17,7 @@ interface RecoveredCapture {
 interface CaptureRecovery {
   /** The oldest capture that the user has neither saved nor deleted. */
   capture: RecoveredCapture | undefined;
-  save(capture: RecoveredCapture): void;
+  saveCapture(capture: RecoveredCapture): void;
   isSaving: boolean;
   confirmRemoval(capture: RecoveredCapture): Promise<void>;
 }
@@ -47,7 +47,7 @@ export function useCaptureRecovery(): CaptureRecovery {
   });
   useEffect(() => void recoverCapture().catch(crashReporter.recordError), [crashReporter]);
 
-  function remove({ fileId }: RecoveredCapture): Promise<void> {
+  function removeCapture({ fileId }: RecoveredCapture): Promise<void> {
     recovered.update({ captures: captures.filter((capture) => capture.fileId !== fileId) });
     return files.remove(fileId);
   }
@@ -56,7 +56,7 @@ export function useCaptureRecovery(): CaptureRecovery {
     mutationFn: ({ fileId }: RecoveredCapture) => sharing.saveToLibrary({ uri: files.getUri(fileId) }),
     async onSuccess(isSaved, capture) {
       if (!isSaved) return void explainDeniedAccess('library');
-      await remove(capture);
+      await removeCapture(capture);
       showToast(t('media.saved'));
     },
     onError: showError,
@@ -68,8 +68,8 @@ export function useCaptureRecovery(): CaptureRecovery {
       message: t('media.recovered.deleteMessage'),
       confirmLabel: t('common.delete'),
     };
-    return runConfirmed(question, () => remove(capture));
+    return runConfirmed(question, () => removeCapture(capture));
   }
 
-  return { capture: captures[0], save: saving.mutate, isSaving: saving.isPending, confirmRemoval };
+  return { capture: captures[0], saveCapture: saving.mutate, isSaving: saving.isPending, confirmRemoval };
 }
