@@ -8,7 +8,7 @@ export interface Database {
   pluck<Value>(sql: string, parameters?: object): Value[];
   /** Returns the number of changed rows. */
   run(sql: string, parameters?: object): number;
-  /** Runs `work` atomically. A nested call becomes a savepoint. */
+  /** Runs `work` atomically. A nested call becomes a savepoint. Rolls back and throws if `work` returns a promise. */
   transaction<Result>(work: () => Result): Result;
   /** Runs `callback` once the outermost transaction commits, and never if it rolls back. */
   afterCommit(callback: () => void): void;
@@ -33,6 +33,14 @@ function toRow<Row>(columnNames: string[], values: unknown[]): Row {
   return row as Row;
 }
 
+function runSynchronously(work: () => unknown): unknown {
+  const result = work();
+  if (!(result instanceof Promise)) return result;
+  // The TypeError reports the fault; an unhandled rejection of `result` would also end the process.
+  result.catch(() => undefined);
+  throw new TypeError('The work of a transaction returned a promise; it must be synchronous.');
+}
+
 export function openDatabase(path: string): Database {
   const connection = new Sqlite(path);
   connection.pragma('journal_mode = WAL');
@@ -41,7 +49,7 @@ export function openDatabase(path: string): Database {
   connection.pragma('temp_store = MEMORY');
 
   const statements = new Map<string, PreparedStatement>();
-  const runAtomically = connection.transaction((work: () => unknown) => work());
+  const runAtomically = connection.transaction(runSynchronously);
   const commitCallbacks: (() => void)[] = [];
 
   function getPrepared(sql: string): PreparedStatement {

@@ -24,13 +24,35 @@ export function listPendingMigrations(database: Database, directory = MIGRATIONS
   return knownNames.filter((name) => !appliedNames.includes(name));
 }
 
+function assertForeignKeysHold(database: Database, migrationName: string): void {
+  const violation = database.get<{ table: string; parent: string }>('SELECT * FROM pragma_foreign_key_check');
+  if (violation) {
+    throw new Error(
+      `Migration "${migrationName}" leaves a row of "${violation.table}" without its row in "${violation.parent}".`,
+    );
+  }
+}
+
+/**
+ * Follows the procedure of SQLite's "ALTER TABLE" page, so that a migration can rebuild a parent table: foreign keys
+ * are off, and are checked before the commit. No `ON DELETE` action runs in a migration.
+ */
+function applyMigration(database: Database, directory: string, name: string): void {
+  // The pragma has no effect inside a transaction.
+  database.connection.pragma('foreign_keys = OFF');
+  try {
+    database.transaction(() => {
+      database.connection.exec(readFileSync(join(directory, name), 'utf8'));
+      assertForeignKeysHold(database, name);
+      database.run('INSERT INTO schema_migrations (name) VALUES (:name)', { name });
+    });
+  } finally {
+    database.connection.pragma('foreign_keys = ON');
+  }
+}
+
 /** Also defines the SQL function that the schema's triggers call, so a connection runs this before it writes. */
 export function applyMigrations(database: Database, directory = MIGRATIONS_DIRECTORY): void {
   database.connection.function('format_search_terms', { deterministic: true, varargs: true }, formatSearchTerms);
-  for (const name of listPendingMigrations(database, directory)) {
-    database.transaction(() => {
-      database.connection.exec(readFileSync(join(directory, name), 'utf8'));
-      database.run('INSERT INTO schema_migrations (name) VALUES (:name)', { name });
-    });
-  }
+  for (const name of listPendingMigrations(database, directory)) applyMigration(database, directory, name);
 }

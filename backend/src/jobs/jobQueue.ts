@@ -12,25 +12,31 @@ export interface JobOptions {
   key?: string;
 }
 
-/**
- * Jobs are rows, so they commit with the write that enqueues them. A synchronous handler runs in the
- * transaction that deletes its row: exactly once. An `async` handler runs at least once.
- */
+/** Jobs are rows, so they commit with the write that enqueues them. */
 export interface JobQueue extends Omit<JobRunner, 'wake'> {
   enqueue<Payload>(type: JobType<Payload>, payload: Payload, options?: JobOptions): void;
   cancel(key: string): void;
-  handle<Payload>(type: JobType<Payload>, handler: JobHandler<Payload>): void;
+  /** Runs `handler` exactly once, in the transaction that deletes the job. The job fails if it returns a promise. */
+  handleInTransaction<Payload>(type: JobType<Payload>, handler: (payload: Payload) => void): void;
+  /** Runs `handler` at least once, outside any transaction. The job is deleted after the promise resolves. */
+  handleAsync<Payload>(type: JobType<Payload>, handler: (payload: Payload) => Promise<void>): void;
   /** Enqueues one job for each subscriber of the event. */
   raise<Payload>(type: EventType<Payload>, payload: Payload): void;
-  subscribe<Payload>(type: EventType<Payload>, subscriberName: string, handler: JobHandler<Payload>): void;
-  /** Runs `handler` every `intervalMs`, across restarts. */
+  /** Runs `handler` for each raised event, as `handleInTransaction` does. */
+  subscribe<Payload>(type: EventType<Payload>, subscriberName: string, handler: (payload: Payload) => void): void;
+  /** Runs `handler` every `intervalMs`, across restarts, as `handleAsync` does. */
   repeat(name: string, intervalMs: number, handler: () => void | Promise<void>): void;
 }
 
 export function createJobQueue(database: Database, clock: Clock, logger: FastifyBaseLogger): JobQueue {
-  const handlers = new Map<string, JobHandler<never>>();
+  const handlers = new Map<string, JobHandler>();
   const subscriptions = new Map<string, JobType<unknown>[]>();
   const { wake, ...runner } = createJobRunner(database, clock, logger, handlers);
+
+  function addHandler(typeName: string, handler: JobHandler): void {
+    if (handlers.has(typeName)) throw new Error(`Job type "${typeName}" already has a handler.`);
+    handlers.set(typeName, handler);
+  }
 
   const queue: JobQueue = {
     ...runner,
@@ -42,18 +48,17 @@ export function createJobQueue(database: Database, clock: Clock, logger: Fastify
 
     cancel: (key) => deleteJobByKey(database, key),
 
-    handle(type, handler) {
-      if (handlers.has(type.name)) throw new Error(`Job type "${type.name}" already has a handler.`);
-      handlers.set(type.name, handler);
-    },
+    handleInTransaction: (type, run) => addHandler(type.name, { isAsync: false, run }),
+
+    handleAsync: (type, run) => addHandler(type.name, { isAsync: true, run }),
 
     raise(type, payload) {
       for (const jobType of subscriptions.get(type.name) ?? []) queue.enqueue(jobType, payload);
     },
 
-    subscribe<Payload>(type: EventType<Payload>, subscriberName: string, handler: JobHandler<Payload>) {
+    subscribe<Payload>(type: EventType<Payload>, subscriberName: string, handler: (payload: Payload) => void) {
       const jobType = defineJob<Payload>(`${type.name}:${subscriberName}`);
-      queue.handle(jobType, handler);
+      queue.handleInTransaction(jobType, handler);
       subscriptions.set(type.name, [...(subscriptions.get(type.name) ?? []), jobType]);
     },
 
@@ -61,7 +66,7 @@ export function createJobQueue(database: Database, clock: Clock, logger: Fastify
       const jobType = defineJob<null>(name);
       const scheduleNextRun = (): void =>
         queue.enqueue(jobType, null, { key: name, runAt: getTimestamp(clock, intervalMs) });
-      queue.handle(jobType, async () => {
+      queue.handleAsync(jobType, async () => {
         await handler();
         scheduleNextRun();
       });

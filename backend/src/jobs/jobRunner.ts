@@ -1,12 +1,14 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { isAsyncFunction } from 'node:util/types';
 import type { FastifyBaseLogger } from 'fastify';
 import { getTimestamp, HOUR_MS, type Clock } from '../clock.js';
 import type { Database } from '../db/database.js';
 import { deleteJob, listDueJobs, postponeJob, type JobRow } from '../db/repositories/jobs.js';
 
-/** A handler that awaits anything must be declared `async`: that keeps it outside the transaction. */
-export type JobHandler<Payload> = (payload: Payload) => void | Promise<void>;
+export interface JobHandler {
+  /** False runs `run` in the transaction that deletes the job's row. True deletes the row after `run` resolves. */
+  isAsync: boolean;
+  run(payload: never): unknown;
+}
 
 export interface JobRunner {
   /** Starts running jobs in the background. */
@@ -28,16 +30,16 @@ export function createJobRunner(
   database: Database,
   clock: Clock,
   logger: FastifyBaseLogger,
-  handlers: ReadonlyMap<string, JobHandler<never>>,
+  handlers: ReadonlyMap<string, JobHandler>,
 ): JobRunner {
   const runningJobs = new Map<JobRow, Promise<void>>();
   let pollTimer: NodeJS.Timeout | undefined;
   let isWakeScheduled = false;
 
-  function callHandler(job: JobRow): void | Promise<void> {
+  function callHandler(job: JobRow): unknown {
     const handler = handlers.get(job.type);
     if (!handler) throw new Error(`Job type "${job.type}" has no handler.`);
-    return handler(JSON.parse(job.payload) as never);
+    return handler.run(JSON.parse(job.payload) as never);
   }
 
   function scheduleRetry(job: JobRow, error: unknown): void {
@@ -48,9 +50,7 @@ export function createJobRunner(
 
   function runSynchronousJob(job: JobRow): void {
     try {
-      database.transaction(() => {
-        if (deleteJob(database, job.seq)) void callHandler(job);
-      });
+      database.transaction(() => deleteJob(database, job.seq) && callHandler(job));
     } catch (error) {
       // A full disk makes SQLite roll back the whole batch.
       if (!database.connection.inTransaction) throw error;
@@ -88,7 +88,7 @@ export function createJobRunner(
       excludedTypes: running.map((job) => job.type).filter(isAtConcurrencyLimit),
       rowLimit: BATCH_SIZE,
     });
-    const asynchronousJobs = jobs.filter((job) => isAsyncFunction(handlers.get(job.type)));
+    const asynchronousJobs = jobs.filter((job) => handlers.get(job.type)?.isAsync);
     const synchronousJobs = jobs.filter((job) => !asynchronousJobs.includes(job));
     if (synchronousJobs.length > 0) database.transaction(() => synchronousJobs.forEach(runSynchronousJob));
     asynchronousJobs.forEach(startAsynchronousJob);

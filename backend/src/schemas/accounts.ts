@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { createTextSchema, emailSchema, idSchema, timeZoneSchema } from './common.js';
+import { createTextSchema, emailSchema, idSchema, localeSchema, timeZoneSchema } from './common.js';
 
 const themeSchema = z.enum(['classic', 'warm']);
 
@@ -13,6 +13,7 @@ export const accountSchema = z
     id: z.string(),
     email: z.string(),
     timeZone: z.string(),
+    locale: z.string(),
     theme: themeSchema,
     discoverableByEmail: z.boolean(),
     hasPassword: z.boolean(),
@@ -23,7 +24,7 @@ export const accountSchema = z
   .meta({ id: 'Account' });
 
 export const accountChangesSchema = z
-  .object({ theme: themeSchema, timeZone: timeZoneSchema, discoverableByEmail: z.boolean() })
+  .object({ theme: themeSchema, timeZone: timeZoneSchema, locale: localeSchema, discoverableByEmail: z.boolean() })
   .partial();
 
 /** A password as typed. NFC makes an accented one match across keyboards. */

@@ -53,6 +53,13 @@ export const timeZoneSchema = z
     error: ({ input }) => `"${String(input)}" is not an IANA time zone`,
   });
 
+export const localeSchema = z
+  .string()
+  .max(LIMITS.idLength)
+  .refine((locale) => isAccepted(() => new Intl.Locale(locale)), {
+    error: ({ input }) => `"${String(input)}" is not a BCP 47 language tag`,
+  });
+
 function isPartialDate(text: string): boolean {
   if (/^\d{4}(-(0[1-9]|1[0-2]))?$/.test(text)) return true;
   // 2000 is a leap year, so "--02-29" is accepted.

@@ -6,7 +6,7 @@ import { personChanged } from '../services/people/events.js';
 const cardSubscribers: FastifyPluginAsync = async ({ context }) => {
   const advancePersonCards = ({ personId }: { personId: string }): void => advanceCards(context, personId);
 
-  context.jobs.handle(advanceCardsJob, advancePersonCards);
+  context.jobs.handleInTransaction(advanceCardsJob, advancePersonCards);
   context.jobs.subscribe(personChanged, 'advanceCards', advancePersonCards);
   context.jobs.subscribe(memberJoined, 'advanceCards', advancePersonCards);
   context.jobs.subscribe(memberLeft, 'advanceCards', advancePersonCards);

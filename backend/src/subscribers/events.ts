@@ -37,7 +37,7 @@ function notifyAboutEvent(
 const eventSubscribers: FastifyPluginAsync = async ({ context }) => {
   const { jobs, database } = context;
 
-  jobs.handle(eventReminderJob, ({ eventId }) => sendReminder(context, eventId));
+  jobs.handleInTransaction(eventReminderJob, ({ eventId }) => sendReminder(context, eventId));
 
   jobs.subscribe(guestsInvited, 'notifyGuests', (payload) =>
     notifyAboutEvent(context, payload, { kind: 'eventInvited', recipientIds: payload.userIds }),

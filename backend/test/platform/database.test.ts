@@ -6,6 +6,47 @@ import { applyMigrations } from '../../src/db/migrations.js';
 import { createTemporaryDirectory } from '../support/directories.js';
 import { createTestApp, createTestFamily } from '../support/testApp.js';
 
+const PARENT_AND_CHILD_SQL = `CREATE TABLE parents (id TEXT PRIMARY KEY);
+  CREATE TABLE children (parent_id TEXT REFERENCES parents (id) ON DELETE CASCADE);
+  INSERT INTO parents VALUES ('parent'); INSERT INTO children VALUES ('parent');`;
+
+function createMigrationDirectory(...statements) {
+  const directory = createTemporaryDirectory();
+  statements.forEach((sql, index) => writeFileSync(join(directory, `${index}.sql`), sql));
+  return directory;
+}
+
+describe('applyMigrations', () => {
+  it('keeps the child rows when a migration rebuilds their parent table', () => {
+    const directory = createMigrationDirectory(
+      PARENT_AND_CHILD_SQL,
+      `CREATE TABLE new_parents (id TEXT PRIMARY KEY); INSERT INTO new_parents SELECT id FROM parents;
+       DROP TABLE parents; ALTER TABLE new_parents RENAME TO parents;`,
+    );
+    const database = openDatabase(':memory:');
+
+    applyMigrations(database, directory);
+
+    expect(database.pluck('SELECT parent_id FROM children')).toEqual(['parent']);
+  });
+
+  it('rolls back a migration that fails foreign_key_check', () => {
+    const directory = createMigrationDirectory(PARENT_AND_CHILD_SQL, 'DELETE FROM parents');
+    const database = openDatabase(':memory:');
+
+    expect(() => applyMigrations(database, directory)).toThrow('"children" without its row in "parents"');
+    expect(database.pluck('SELECT id FROM parents')).toEqual(['parent']);
+  });
+
+  it('leaves foreign_keys on', () => {
+    const database = openDatabase(':memory:');
+
+    applyMigrations(database, createMigrationDirectory(PARENT_AND_CHILD_SQL));
+
+    expect(database.connection.pragma('foreign_keys', { simple: true })).toBe(1);
+  });
+});
+
 describe('the database', () => {
   it('uses WAL with full synchronization and foreign keys', () => {
     const { connection } = openDatabase(join(createTemporaryDirectory(), 'test.sqlite'));
@@ -37,8 +78,7 @@ describe('the database', () => {
   });
 
   it('rolls a failed migration back whole', () => {
-    const directory = createTemporaryDirectory();
-    writeFileSync(join(directory, '001.sql'), 'CREATE TABLE first (id TEXT); NOT SQL;');
+    const directory = createMigrationDirectory('CREATE TABLE first (id TEXT); NOT SQL;');
     const database = openDatabase(':memory:');
 
     expect(() => applyMigrations(database, directory)).toThrow('syntax error');

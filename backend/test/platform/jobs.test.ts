@@ -6,7 +6,7 @@ const testJob = defineJob('test.job');
 
 async function createQueue(handler) {
   const app = await createTestApp({ config: { logLevel: 'silent' } });
-  app.context.jobs.handle(testJob, handler);
+  app.context.jobs.handleInTransaction(testJob, handler);
   return { app, jobs: app.context.jobs };
 }
 
@@ -47,6 +47,27 @@ describe('the job queue', () => {
     jobs.enqueue(testJob, 1);
     await jobs.runDueJobs();
     expect(handler).toHaveBeenCalledTimes(1);
+
+    await app.setTime('2027-06-01T12:00:05Z');
+
+    expect(handler).toHaveBeenCalledTimes(2);
+  });
+
+  it('keeps the job of a handleInTransaction handler that returns a promise', async () => {
+    const { app, jobs } = await createQueue(() => Promise.reject(new Error('Asynchronous failure.')));
+    jobs.enqueue(testJob, 1);
+
+    await jobs.runDueJobs();
+
+    expect(app.database.pluck(`SELECT attempt_count FROM jobs WHERE type = 'test.job'`)).toEqual([1]);
+  });
+
+  it('retries a handleAsync handler that returns a rejected promise without the async keyword', async () => {
+    const app = await createTestApp({ config: { logLevel: 'silent' } });
+    const handler = vi.fn(() => Promise.resolve()).mockRejectedValueOnce(new Error('First attempt.'));
+    app.context.jobs.handleAsync(testJob, handler);
+    app.context.jobs.enqueue(testJob, 1);
+    await app.context.jobs.runDueJobs();
 
     await app.setTime('2027-06-01T12:00:05Z');
 

@@ -5,6 +5,7 @@ export interface UserRow {
   email: string;
   passwordHash: string | null;
   timeZone: string;
+  locale: string;
   theme: 'classic' | 'warm';
   discoverableByEmail: number;
   digestMode: number;
@@ -12,7 +13,7 @@ export interface UserRow {
   premiumUntil: string | null;
 }
 
-const SELECT_USERS = `SELECT users.id, email, password_hash AS passwordHash, time_zone AS timeZone, theme,
+const SELECT_USERS = `SELECT users.id, email, password_hash AS passwordHash, time_zone AS timeZone, locale, theme,
     discoverable_by_email AS discoverableByEmail, digest_mode AS digestMode,
     is_digest_mail_enabled AS isDigestMailEnabled, premium_until AS premiumUntil
   FROM users JOIN credentials ON credentials.id = users.auth_id`;
@@ -60,10 +61,12 @@ export function updateEmail(database: Database, parameters: { userId: string; em
 
 export function updateUserPreferences(
   database: Database,
-  parameters: Pick<UserRow, 'theme' | 'timeZone' | 'discoverableByEmail'> & { userId: string },
+  parameters: Pick<UserRow, 'theme' | 'timeZone' | 'locale' | 'discoverableByEmail'> & { userId: string },
 ): void {
   database.run(
-    'UPDATE users SET theme = :theme, time_zone = :timeZone, discoverable_by_email = :discoverableByEmail WHERE id = :userId',
+    `UPDATE users SET theme = :theme, time_zone = :timeZone, locale = :locale,
+       discoverable_by_email = :discoverableByEmail
+     WHERE id = :userId`,
     parameters,
   );
 }

@@ -7,8 +7,8 @@ import { purgeAccount, purgeAccountJob } from '../../services/accounts/accountDe
 import { purgeFamilyJob } from '../../services/families/membership.js';
 
 const accountJobs: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.handle(purgeAccountJob, async ({ userId }) => purgeAccount(context, userId));
-  context.jobs.handle(purgeFamilyJob, async ({ familyId }) =>
+  context.jobs.handleAsync(purgeAccountJob, ({ userId }) => purgeAccount(context, userId));
+  context.jobs.handleAsync(purgeFamilyJob, ({ familyId }) =>
     runInTimeSlices(context.database, deleteFamilyRows(context.database, familyId)),
   );
   context.jobs.repeat('accounts.deleteExpiredChallenges', HOUR_MS, () =>

@@ -4,9 +4,9 @@ import { buildArchiveJob, expireArchiveJob, removeArchiveFilesJob } from '../../
 import { buildArchive } from '../../services/archives/buildArchive.js';
 
 const archiveJobs: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.handle(buildArchiveJob, async ({ archiveId }) => buildArchive(context, archiveId));
-  context.jobs.handle(expireArchiveJob, ({ archiveId }) => deleteArchive(context.database, archiveId));
-  context.jobs.handle(removeArchiveFilesJob, async ({ archiveId }) => context.mediaStorage.remove(archiveId));
+  context.jobs.handleAsync(buildArchiveJob, ({ archiveId }) => buildArchive(context, archiveId));
+  context.jobs.handleInTransaction(expireArchiveJob, ({ archiveId }) => deleteArchive(context.database, archiveId));
+  context.jobs.handleAsync(removeArchiveFilesJob, ({ archiveId }) => context.mediaStorage.remove(archiveId));
 };
 
 export default archiveJobs;

@@ -4,8 +4,8 @@ import { settleImportsJob } from '../../services/gedcom/removal.js';
 import { waitForTree } from '../../services/people/treeLock.js';
 
 const gedcomJobs: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.handle(expirePreviewJob, async ({ importId }) => expirePreview(context, importId));
-  context.jobs.handle(settleImportsJob, async ({ familyId }) => waitForTree(context, familyId));
+  context.jobs.handleAsync(expirePreviewJob, ({ importId }) => expirePreview(context, importId));
+  context.jobs.handleAsync(settleImportsJob, ({ familyId }) => waitForTree(context, familyId));
 };
 
 export default gedcomJobs;

@@ -14,12 +14,14 @@ import { renderPrintFile } from '../../services/keepsakes/printFiles.js';
 
 const keepsakeJobs: FastifyPluginAsync = async ({ context }) => {
   const { jobs } = context;
-  jobs.handle(renderPrintFileJob, async ({ orderId, document }) => renderPrintFile(context, orderId, document));
-  jobs.handle(deletePrintFileJob, async ({ orderId }) => context.mediaStorage.remove(orderId));
-  jobs.handle(expireOrderJob, ({ orderId }) => expireUnpaidOrder(context, orderId));
-  jobs.handle(announceOrderUpdateJob, ({ orderId, update }) => announceOrderUpdate(context, orderId, update));
-  jobs.handle(expireCheckoutJob, async ({ checkoutId }) => requirePaymentGateway(context).expireCheckout(checkoutId));
-  jobs.handle(refundChargeJob, async ({ chargeId }) => requirePaymentGateway(context).refundCharge(chargeId));
+  jobs.handleAsync(renderPrintFileJob, ({ orderId, document }) => renderPrintFile(context, orderId, document));
+  jobs.handleAsync(deletePrintFileJob, ({ orderId }) => context.mediaStorage.remove(orderId));
+  jobs.handleInTransaction(expireOrderJob, ({ orderId }) => expireUnpaidOrder(context, orderId));
+  jobs.handleInTransaction(announceOrderUpdateJob, ({ orderId, update }) =>
+    announceOrderUpdate(context, orderId, update),
+  );
+  jobs.handleAsync(expireCheckoutJob, ({ checkoutId }) => requirePaymentGateway(context).expireCheckout(checkoutId));
+  jobs.handleAsync(refundChargeJob, ({ chargeId }) => requirePaymentGateway(context).refundCharge(chargeId));
 };
 
 export default keepsakeJobs;

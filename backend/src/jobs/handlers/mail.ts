@@ -3,7 +3,7 @@ import { isRecipientRefused } from '../../gateways/mail.js';
 import { sendMailJob } from '../../services/mail/sendMail.js';
 
 const mailJobs: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.handle(sendMailJob, async (mail) => {
+  context.jobs.handleAsync(sendMailJob, async (mail) => {
     try {
       await context.mail.send(mail);
     } catch (error) {

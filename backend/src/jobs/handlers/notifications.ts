@@ -3,7 +3,7 @@ import { sendDigestJob } from '../../services/notifications/digests.js';
 import { sendDigest } from '../../services/notifications/sendDigest.js';
 
 const notificationJobs: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.handle(sendDigestJob, ({ userId }) => sendDigest(context, userId));
+  context.jobs.handleInTransaction(sendDigestJob, ({ userId }) => sendDigest(context, userId));
 };
 
 export default notificationJobs;

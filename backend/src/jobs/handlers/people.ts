@@ -2,7 +2,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import { finalizeDeathReport, finalizeDeathReportJob } from '../../services/people/deathReports.js';
 
 const personJobs: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.handle(finalizeDeathReportJob, ({ personId }) => finalizeDeathReport(context, personId));
+  context.jobs.handleInTransaction(finalizeDeathReportJob, ({ personId }) => finalizeDeathReport(context, personId));
 };
 
 export default personJobs;

@@ -2,7 +2,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import { checkPlayPurchase, checkPlayPurchaseJob } from '../../services/premium/purchases.js';
 
 const premiumJobs: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.handle(checkPlayPurchaseJob, async ({ token }) => checkPlayPurchase(context, token));
+  context.jobs.handleAsync(checkPlayPurchaseJob, ({ token }) => checkPlayPurchase(context, token));
 };
 
 export default premiumJobs;

@@ -40,6 +40,7 @@ export function getAccount(context: Context, userId: string): Account {
     id: user.id,
     email: user.email,
     timeZone: user.timeZone,
+    locale: user.locale,
     theme: user.theme,
     discoverableByEmail: Boolean(user.discoverableByEmail),
     hasPassword: user.passwordHash !== null,

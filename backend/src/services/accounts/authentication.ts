@@ -7,13 +7,15 @@ import {
 } from '../../db/repositories/emailChallenges.js';
 import { findUserByEmail, updatePasswordHash } from '../../db/repositories/users.js';
 import { ApiError } from '../../errors.js';
-import { t } from '../../i18n.js';
+import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
 import type { Device, Proof } from '../../schemas/accounts.js';
 import { createToken, hashToken } from '../../tokens.js';
 import { createUser, requireUser } from './accounts.js';
 import { redeemChallenge, sendChallenge, sendExplanation } from './challenges.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { createSession, revokeOtherSessions } from './sessions.js';
+
+const t = getTranslator(DEFAULT_LOCALE);
 
 /** Creates no account yet. Returns the token that makes `password` take effect at confirmation. */
 export async function signUp(

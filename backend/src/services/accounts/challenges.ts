@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import type { ParseKeys } from 'i18next';
 import { DAY_MS, getTimestamp, HOUR_MS, MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
 import {
@@ -10,16 +11,18 @@ import {
   type ChallengeRow,
 } from '../../db/repositories/emailChallenges.js';
 import { ApiError } from '../../errors.js';
-import { t } from '../../i18n.js';
+import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
 import { LIMITS } from '../../limits.js';
 import type { Proof } from '../../schemas/accounts.js';
 import { createSignature, createToken, hashToken, verifySignature } from '../../tokens.js';
 import { enqueueMail } from '../mail/sendMail.js';
 
-const LINKS: Partial<Record<ChallengePurpose, { path: string; lifetimeMs: number }>> = {
-  signUp: { path: '/confirm-email', lifetimeMs: DAY_MS },
-  passwordReset: { path: '/reset-password', lifetimeMs: HOUR_MS },
-  accountDeletion: { path: '/delete-account', lifetimeMs: HOUR_MS },
+const t = getTranslator(DEFAULT_LOCALE);
+
+const LINKS: Partial<Record<ChallengePurpose, { path: string; labelKey: ParseKeys; lifetimeMs: number }>> = {
+  signUp: { path: '/confirm-email', labelKey: 'mail.signUp.action', lifetimeMs: DAY_MS },
+  passwordReset: { path: '/reset-password', labelKey: 'mail.passwordReset.action', lifetimeMs: HOUR_MS },
+  accountDeletion: { path: '/delete-account', labelKey: 'mail.accountDeletion.action', lifetimeMs: HOUR_MS },
 };
 
 interface ChallengeRequest {
@@ -55,7 +58,7 @@ export function sendChallenge(context: Context, { purpose, email, userId, introd
       paragraphs: [introduction, codeParagraph].filter((paragraph) => paragraph !== undefined),
       code: hasCode ? code : undefined,
       action: link && {
-        label: t(`mail.${purpose}.action`),
+        label: t(link.labelKey),
         url: `${context.config.publicUrl}${link.path}/${linkToken}`,
       },
       footnote: t('mail.ignoreFootnote'),

@@ -4,12 +4,14 @@ import { deleteUserChallenges } from '../../db/repositories/emailChallenges.js';
 import { markIdentityConfirmed, type SessionRow } from '../../db/repositories/sessions.js';
 import { findUserByEmail, updateEmail, updatePasswordHash } from '../../db/repositories/users.js';
 import { ApiError } from '../../errors.js';
-import { t } from '../../i18n.js';
+import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
 import { enqueueMail } from '../mail/sendMail.js';
 import { announceAccountChange, requireUser } from './accounts.js';
 import { redeemChallenge, sendChallenge, sendExplanation } from './challenges.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { requireConfirmedIdentity, revokeOtherSessions } from './sessions.js';
+
+const t = getTranslator(DEFAULT_LOCALE);
 
 export function requestIdentityCode(context: Context, userId: string): void {
   sendChallenge(context, { purpose: 'identity', email: requireUser(context, userId).email, userId });

@@ -13,6 +13,7 @@ export function updateAccount(context: Context, userId: string, changes: Account
   updateUserPreferences(database, {
     userId,
     timeZone,
+    locale: changes.locale ?? user.locale,
     theme: changes.theme ?? user.theme,
     discoverableByEmail: Number(changes.discoverableByEmail ?? user.discoverableByEmail),
   });

@@ -6,7 +6,7 @@ import {
   updateArchiveProgress,
   type ArchiveRow,
 } from '../../db/repositories/archives.js';
-import { t } from '../../i18n.js';
+import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
 import { LIMITS } from '../../limits.js';
 import { renderArchivePage } from '../../pages/archive.js';
 import { requireUser } from '../accounts/accounts.js';
@@ -16,6 +16,8 @@ import { notifyUsers } from '../notifications/notify.js';
 import { expireArchiveJob } from './archives.js';
 import { listSectionContents, type ArchiveFile, type SectionContents } from './contents.js';
 import { getPartPath, splitIntoParts, writePart, type ZipEntry } from './parts.js';
+
+const t = getTranslator(DEFAULT_LOCALE);
 
 const PROGRESS_STEP = 0.02;
 

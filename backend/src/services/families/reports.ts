@@ -11,13 +11,15 @@ import {
   listVisibleReports,
 } from '../../db/repositories/reports.js';
 import { createNotFoundError } from '../../errors.js';
-import { t } from '../../i18n.js';
+import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
 import type { Report, ReportInput } from '../../schemas/reports.js';
 import { enqueueMail } from '../mail/sendMail.js';
 import { loadMedia } from '../media/attachments.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { requireAdmin } from './members.js';
 import { removeReportedContent } from './moderation.js';
+
+const t = getTranslator(DEFAULT_LOCALE);
 
 /** Goes to the admins, or to the server's support address when no admin may see it. */
 export function createReport(context: Context, reporterId: string, { resource, reason }: ReportInput): void {

@@ -15,7 +15,7 @@ import {
 import { findPerson, type PersonRow } from '../../db/repositories/people.js';
 import { findUserByEmail } from '../../db/repositories/users.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
-import { t } from '../../i18n.js';
+import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
 import { LIMITS } from '../../limits.js';
 import type { Invite, Invitee, InviteInput } from '../../schemas/invites.js';
 import { createSignature, hashToken } from '../../tokens.js';
@@ -24,6 +24,8 @@ import { enqueueMail } from '../mail/sendMail.js';
 import { loadMedia } from '../media/attachments.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { presentInvitePreview } from './previews.js';
+
+const t = getTranslator(DEFAULT_LOCALE);
 
 /** Derived from the id, so the inviter can share the same link again while only its hash is stored. */
 function deriveToken({ config }: Context, inviteId: string): string {

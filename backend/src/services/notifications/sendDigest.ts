@@ -1,10 +1,12 @@
 import type { Context } from '../../context.js';
 import { deleteDigestItems, listVisibleDigestItems } from '../../db/repositories/digests.js';
-import { t } from '../../i18n.js';
+import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
 import { requireUser } from '../accounts/accounts.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
 import { notifyUsers } from './notify.js';
 import { createUnsubscribeUrl } from './settings.js';
+
+const t = getTranslator(DEFAULT_LOCALE);
 
 /** Counts what the user can still see, across their families, and opens the one with the latest news. */
 export function sendDigest(context: Context, userId: string): void {

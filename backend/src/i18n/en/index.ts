@@ -1,0 +1,3 @@
+import { mail } from './mail.js';
+
+export const english = { mail };
