@@ -1,15 +1,20 @@
-// Fails if the OpenAPI file or the app's generated files do not match the route schemas.
+// Fails if the OpenAPI file or the app's generated files do not match the server's source.
 import { execSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
-const GENERATED_PATHS = [
-  'backend/openapi.json',
-  ...['schema', 'operations', 'limits'].map((name) => `mobile/src/api/${name}.generated.ts`),
-];
+function readGeneratedFiles() {
+  const appPaths = readdirSync('mobile/src', { recursive: true })
+    .filter((path) => path.endsWith('.generated.ts'))
+    .map((path) => `mobile/src/${path}`);
+  return new Map(['backend/openapi.json', ...appPaths].map((path) => [path, readFileSync(path, 'utf8')]));
+}
 
-const contentsBefore = GENERATED_PATHS.map((path) => readFileSync(path, 'utf8'));
+const filesBefore = readGeneratedFiles();
 execSync('npm run --silent generate:api', { stdio: 'inherit' });
-const changedPaths = GENERATED_PATHS.filter((path, index) => readFileSync(path, 'utf8') !== contentsBefore[index]);
+const filesAfter = readGeneratedFiles();
+const changedPaths = [...new Set([...filesBefore.keys(), ...filesAfter.keys()])].filter(
+  (path) => filesBefore.get(path) !== filesAfter.get(path),
+);
 
 if (changedPaths.length > 0) {
   console.error(`Out of date, and now regenerated: ${changedPaths.join(', ')}`);
