@@ -41,10 +41,10 @@ export default defineConfig(
   { files: ['mobile/**'], rules: { 'import/no-named-as-default-member': 'off', 'import/no-named-as-default': 'off' } },
 
   restrictImports(['backend/src/**/*.ts']),
-  restrictImports(['backend/src/{routes,sockets}/**/*.ts'], {
+  restrictImports(['backend/src/{routes,sockets,subscribers,jobs/handlers}/**/*.ts'], {
     group: ['**/db/repositories/**', '**/db/access/**'],
     allowTypeImports: true,
-    message: 'Routes and socket handlers call services.',
+    message: 'Routes, socket handlers, subscribers and job handlers call services.',
   }),
   restrictImports(['backend/src/services/**/*.ts'], {
     group: ['**/routes/**', '**/sockets/**', '**/subscribers/**'],

@@ -8,6 +8,8 @@ export interface JobType<Payload> {
 /** Names a fact that other features can subscribe to. */
 export type EventType<Payload> = JobType<Payload>;
 
+export type EventPayload<Event> = Event extends EventType<infer Payload> ? Payload : never;
+
 export function defineJob<Payload>(name: string): JobType<Payload> {
   return { name };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { albumPageSchema } from './albums.js';
+import { printedPageSchema } from './printedPages.js';
 import { createTextSchema, idSchema, nameSchema } from './common.js';
 import { mediaSchema } from './media.js';
 import { yearSchema } from './yearbooks.js';
@@ -36,7 +36,7 @@ export const keepsakePreviewSchema = priceSchema
   .extend({
     product: productSchema,
     title: z.string(),
-    pages: z.array(albumPageSchema),
+    pages: z.array(printedPageSchema),
     lowResolutionPhotoIds: z.array(z.string()),
     unprintableCharacters: z.array(z.string()),
   })

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { albumPageSchema } from './albums.js';
+import { printedPageSchema } from './printedPages.js';
 import { familyParamsSchema, idSchema } from './common.js';
 import { mediaSchema } from './media.js';
 
@@ -22,7 +22,7 @@ export const yearbookSummarySchema = z
   .meta({ id: 'YearbookSummary' });
 
 export const yearbookSchema = yearbookSummarySchema
-  .extend({ pages: z.array(albumPageSchema), hiddenItemIds: z.array(z.string()) })
+  .extend({ pages: z.array(printedPageSchema), hiddenItemIds: z.array(z.string()) })
   .meta({ id: 'Yearbook' });
 
 export const yearbookChangesSchema = z.object({

@@ -1,21 +1,9 @@
 import type { FastifyPluginAsync } from 'fastify';
-import { canView } from '../db/access/index.js';
-import { answerQuestion } from '../services/assistant/answerQuestion.js';
+import { replyToQuestion } from '../services/assistant/replies.js';
 import { assistantAsked } from '../services/messages/events.js';
-import { postAssistantReply } from '../services/messages/messages.js';
 
 const assistantSubscribers: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.subscribe(assistantAsked, 'postReply', ({ conversationId, messageId, askerId, text }) => {
-    if (!canView(context.database, askerId, { type: 'message', id: messageId })) return;
-    const reply = answerQuestion(context, askerId, conversationId, text);
-    postAssistantReply(context, {
-      conversationId,
-      askerId,
-      text: reply.text,
-      link: reply.link,
-      sources: reply.sources,
-    });
-  });
+  context.jobs.subscribe(assistantAsked, 'postReply', (payload) => replyToQuestion(context, payload));
 };
 
 export default assistantSubscribers;

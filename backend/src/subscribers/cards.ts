@@ -1,7 +1,6 @@
 import type { FastifyPluginAsync } from 'fastify';
 import { advanceCards, advanceCardsJob } from '../services/cards/lifecycle.js';
-import { memberJoined, memberLeft } from '../services/families/events.js';
-import { personChanged } from '../services/people/events.js';
+import { memberJoined, memberLeft, personChanged } from '../services/families/events.js';
 
 const cardSubscribers: FastifyPluginAsync = async ({ context }) => {
   const advancePersonCards = ({ personId }: { personId: string }): void => advanceCards(context, personId);

@@ -1,74 +1,21 @@
 import type { FastifyPluginAsync } from 'fastify';
-import type { Context } from '../context.js';
-import { findEvent, listHostIds } from '../db/repositories/events.js';
-import { findMember } from '../db/repositories/families.js';
-import { findPerson } from '../db/repositories/people.js';
 import { coHostsAdded, eventChanged, eventReminderJob, guestsInvited, rsvpChanged } from '../services/events/events.js';
+import {
+  notifyInvitedGuests,
+  notifyAddedCoHosts,
+  notifyEventChange,
+  notifyRsvpChange,
+} from '../services/events/notifications.js';
 import { sendReminder } from '../services/events/reminders.js';
-import { listRepresentativeIds } from '../services/families/members.js';
-import { notifyUsers, type NotificationRequest } from '../services/notifications/notify.js';
-
-const CHANGE_KINDS = {
-  time: 'eventTimeChanged',
-  place: 'eventPlaceChanged',
-  timeAndPlace: 'eventTimeAndPlaceChanged',
-  cancellation: 'eventCancelled',
-};
-
-function notifyAboutEvent(
-  context: Context,
-  { eventId, actorId }: { eventId: string; actorId: string },
-  request: Pick<NotificationRequest, 'kind' | 'recipientIds' | 'personId' | 'parameters' | 'merge'>,
-): void {
-  const event = findEvent(context.database, eventId);
-  if (!event) return;
-  const { familyId } = event;
-  notifyUsers(context, {
-    group: 'events',
-    familyId,
-    actorId,
-    personId: findMember(context.database, { userId: actorId, familyId })?.personId,
-    source: { type: 'event', id: eventId },
-    target: { type: 'event', id: eventId },
-    ...request,
-  });
-}
 
 const eventSubscribers: FastifyPluginAsync = async ({ context }) => {
-  const { jobs, database } = context;
+  const { jobs } = context;
 
   jobs.handleInTransaction(eventReminderJob, ({ eventId }) => sendReminder(context, eventId));
-
-  jobs.subscribe(guestsInvited, 'notifyGuests', (payload) =>
-    notifyAboutEvent(context, payload, { kind: 'eventInvited', recipientIds: payload.userIds }),
-  );
-
-  jobs.subscribe(coHostsAdded, 'notifyCoHosts', (payload) =>
-    notifyAboutEvent(context, payload, { kind: 'eventCoHostAdded', recipientIds: payload.userIds }),
-  );
-
-  jobs.subscribe(eventChanged, 'notifyGuests', (payload) =>
-    notifyAboutEvent(context, payload, { kind: CHANGE_KINDS[payload.change], recipientIds: payload.userIds }),
-  );
-
-  jobs.subscribe(rsvpChanged, 'notifyHostsOrGuest', (payload) => {
-    const { eventId, actorId, personId, answer } = payload;
-    const guest = findPerson(database, personId);
-    if (!guest) return;
-    const representativeIds = listRepresentativeIds(context, personId);
-    if (!representativeIds.includes(actorId)) {
-      const kind = guest.userId ? 'rsvpOverridden' : 'managedRsvpOverridden';
-      notifyAboutEvent(context, payload, { kind, recipientIds: representativeIds, parameters: { guest: guest.name } });
-    } else if (answer !== 'none') {
-      const kind = { yes: 'rsvpAccepted', no: 'rsvpDeclined' }[answer] ?? 'rsvpTentative';
-      notifyAboutEvent(context, payload, {
-        kind,
-        recipientIds: listHostIds(database, eventId),
-        personId,
-        merge: { key: `rsvps:${eventId}` },
-      });
-    }
-  });
+  jobs.subscribe(guestsInvited, 'notifyGuests', (payload) => notifyInvitedGuests(context, payload));
+  jobs.subscribe(coHostsAdded, 'notifyCoHosts', (payload) => notifyAddedCoHosts(context, payload));
+  jobs.subscribe(eventChanged, 'notifyGuests', (payload) => notifyEventChange(context, payload));
+  jobs.subscribe(rsvpChanged, 'notifyHostsOrGuest', (payload) => notifyRsvpChange(context, payload));
 };
 
 export default eventSubscribers;

@@ -1,13 +1,9 @@
 import type { FastifyPluginAsync } from 'fastify';
-import { findPerson } from '../db/repositories/people.js';
-import { memberLeft } from '../services/families/events.js';
-import { emitPeopleChanged, personChanged } from '../services/people/events.js';
+import { memberLeft, personChanged } from '../services/families/events.js';
+import { emitPeopleChanged, emitPersonChanged } from '../services/people/events.js';
 
 const personSubscribers: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.subscribe(personChanged, 'refreshApps', ({ personId }) => {
-    const person = findPerson(context.database, personId);
-    if (person) emitPeopleChanged(context, person.familyId);
-  });
+  context.jobs.subscribe(personChanged, 'refreshApps', ({ personId }) => emitPersonChanged(context, personId));
   context.jobs.subscribe(memberLeft, 'refreshApps', ({ familyId }) => emitPeopleChanged(context, familyId));
 };
 

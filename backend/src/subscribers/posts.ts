@@ -1,73 +1,14 @@
 import type { FastifyPluginAsync } from 'fastify';
-import { MINUTE_MS } from '../clock.js';
-import { findVisibleComment, listEarlierCommenterIds } from '../db/repositories/comments.js';
-import { listMemberIds } from '../db/repositories/families.js';
-import { findLike } from '../db/repositories/likes.js';
-import { findVisiblePost } from '../db/repositories/posts.js';
-import { notifyUsers } from '../services/notifications/notify.js';
 import { commentCreated, postAudienceWidened, postCreated, postLiked } from '../services/posts/events.js';
-
-const POST_MERGE_WINDOW_MS = 30 * MINUTE_MS;
+import { notifyAudience, notifyPostLiked, notifyCommentCreated } from '../services/posts/notifications.js';
 
 const postSubscribers: FastifyPluginAsync = async ({ context }) => {
-  const { database, jobs } = context;
+  const { jobs } = context;
 
-  function notifyAudience(event: { postId: string; authorId: string; addedUserIds?: string[] }): void {
-    const { postId, authorId, addedUserIds } = event;
-    const post = findVisiblePost(database, { viewerId: authorId, id: postId });
-    if (!post) return;
-    notifyUsers(context, {
-      kind: 'postCreated',
-      group: 'family',
-      familyId: post.familyId,
-      recipientIds: addedUserIds ?? listMemberIds(database, post.familyId),
-      actorId: authorId,
-      personId: post.authorPersonId,
-      source: { type: 'post', id: postId },
-      target: { type: 'post', id: postId },
-      isMemory: Boolean(post.isMemory),
-      merge: { key: `posts:${post.authorPersonId}`, withinMs: POST_MERGE_WINDOW_MS },
-      digestCategory: 'posts',
-    });
-  }
-
-  jobs.subscribe(postCreated, 'notifyAudience', notifyAudience);
-  jobs.subscribe(postAudienceWidened, 'notifyAudience', notifyAudience);
-
-  jobs.subscribe(postLiked, 'notifyAuthor', ({ postId, authorId }) => {
-    const post = findVisiblePost(database, { viewerId: authorId, id: postId });
-    const like = findLike(database, { postId, authorId });
-    if (!post || !like) return;
-    notifyUsers(context, {
-      kind: 'postLiked',
-      group: 'family',
-      familyId: post.familyId,
-      recipientIds: [post.authorId],
-      actorId: authorId,
-      personId: like.authorPersonId,
-      source: { type: 'post', id: postId },
-      target: { type: 'post', id: postId },
-      merge: { key: `likes:${postId}` },
-      digestCategory: 'likes',
-    });
-  });
-
-  jobs.subscribe(commentCreated, 'notifyParticipants', ({ postId, commentId, authorId }) => {
-    const post = findVisiblePost(database, { viewerId: authorId, id: postId });
-    const comment = findVisibleComment(database, { viewerId: authorId, id: commentId });
-    if (!post || !comment) return;
-    const notification = {
-      group: 'family',
-      familyId: post.familyId,
-      actorId: authorId,
-      personId: comment.authorPersonId,
-      source: { type: 'comment', id: commentId },
-      target: { type: 'post', id: postId },
-    } as const;
-    const commenterIds = listEarlierCommenterIds(database, comment).filter((id) => id !== post.authorId);
-    notifyUsers(context, { ...notification, kind: 'postCommented', recipientIds: [post.authorId] });
-    notifyUsers(context, { ...notification, kind: 'postAlsoCommented', recipientIds: commenterIds });
-  });
+  jobs.subscribe(postCreated, 'notifyAudience', (payload) => notifyAudience(context, payload));
+  jobs.subscribe(postAudienceWidened, 'notifyAudience', (payload) => notifyAudience(context, payload));
+  jobs.subscribe(postLiked, 'notifyAuthor', (payload) => notifyPostLiked(context, payload));
+  jobs.subscribe(commentCreated, 'notifyParticipants', (payload) => notifyCommentCreated(context, payload));
 };
 
 export default postSubscribers;

@@ -1,7 +1,7 @@
 import type { FastifyPluginAsync } from 'fastify';
-import { deleteClaimsOfMember } from '../db/repositories/giftClaims.js';
 import { memberLeft } from '../services/families/events.js';
 import { notifyUsers } from '../services/notifications/notify.js';
+import { releaseMemberClaims } from '../services/wishLists/claims.js';
 import { claimedGiftChanged } from '../services/wishLists/events.js';
 
 const wishListSubscribers: FastifyPluginAsync = async ({ context }) => {
@@ -20,7 +20,7 @@ const wishListSubscribers: FastifyPluginAsync = async ({ context }) => {
   );
 
   context.jobs.subscribe(memberLeft, 'releaseClaims', ({ userId, familyId }) =>
-    deleteClaimsOfMember(context.database, { userId, familyId }),
+    releaseMemberClaims(context, userId, familyId),
   );
 };
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { insertGuardian } from '../../src/db/repositories/guardians.js';
 import { insertPerson } from '../../src/db/repositories/people.js';
-import { personChanged } from '../../src/services/people/events.js';
+import { personChanged } from '../../src/services/families/events.js';
 import { createTestFamily, TEST_START_TIME } from '../support/testApp.js';
 
 // For a birthday on 10 June, in UTC. Tests start on 1 June 2027.

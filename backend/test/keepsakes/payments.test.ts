@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { deleteAccount } from '../../src/services/accounts/accountDeletion.js';
+import { deleteAccount } from '../../src/services/accountDeletion/accountDeletion.js';
 import { markOrderShipped } from '../../src/services/keepsakes/fulfilment.js';
 import { calculateDiscountCents } from '../../src/services/keepsakes/pricing.js';
 import { grantPremium } from '../../src/services/premium/entitlements.js';

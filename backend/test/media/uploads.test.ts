@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { updatePremiumUntil } from '../../src/db/repositories/users.js';
 import { LIMITS } from '../../src/limits.js';
 import { removeProcessedUploads } from '../../src/services/media/cleanup.js';
-import { readVaultFile } from '../../src/services/vault/uploads.js';
+import { readVaultFile } from '../../src/services/media/encryptedFiles.js';
 import { GEOTAGGED_VIDEO } from '../support/recordings.js';
 import { createPhotoBytes, uploadPhoto } from '../support/uploads.js';
 import { createGeotaggedPhoto, createUploader, listStoredPaths } from './support.js';

@@ -6,7 +6,7 @@ import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createSession } from '../../src/services/accounts/sessions.js';
-import { decryptStream, encryptStream } from '../../src/services/vault/encryption.js';
+import { decryptStream, encryptStream } from '../../src/services/media/encryption.js';
 import { AFTER_PREMIUM_END, createPremiumFamily } from '../premium/support.js';
 import { confirmIdentityByCode } from '../support/mail.js';
 import { createPhotoBytes, uploadBytes } from '../support/uploads.js';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { grantPremium } from '../../src/services/premium/entitlements.js';
-import { createExcerpt } from '../../src/services/yearbooks/albumPages.js';
+import { createExcerpt } from '../../src/services/yearbooks/printedPages.js';
 import { createPremiumFamily, postPhoto } from '../premium/support.js';
 
 const getPath = (member) => `${member.familyPath}/yearbooks/2027`;

@@ -1,6 +1,6 @@
 import type { FastifyPluginAsync } from 'fastify';
 import { expirePreview, expirePreviewJob } from '../../services/gedcom/imports.js';
-import { settleImportsJob } from '../../services/gedcom/removal.js';
+import { settleImportsJob } from '../../services/people/importRemoval.js';
 import { waitForTree } from '../../services/people/treeLock.js';
 
 const gedcomJobs: FastifyPluginAsync = async ({ context }) => {

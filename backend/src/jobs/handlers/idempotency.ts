@@ -1,13 +1,9 @@
 import type { FastifyPluginAsync } from 'fastify';
-import { DAY_MS, getTimestamp, HOUR_MS } from '../../clock.js';
-import { deleteIdempotencyRecordsBefore } from '../../db/repositories/idempotency.js';
-
-const RECORD_LIFETIME_MS = 30 * DAY_MS;
+import { HOUR_MS } from '../../clock.js';
+import { deleteExpiredIdempotencyRecords } from '../../services/operations/idempotencyRecords.js';
 
 const idempotencyJobs: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.repeat('idempotency.deleteExpired', HOUR_MS, () =>
-    deleteIdempotencyRecordsBefore(context.database, getTimestamp(context.clock, -RECORD_LIFETIME_MS)),
-  );
+  context.jobs.repeat('idempotency.deleteExpired', HOUR_MS, () => deleteExpiredIdempotencyRecords(context));
 };
 
 export default idempotencyJobs;

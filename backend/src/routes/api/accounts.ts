@@ -2,9 +2,9 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { accountChangesSchema, accountSchema, deviceSessionSchema } from '../../schemas/accounts.js';
 import { createPageSchema, emptySchema, idSchema } from '../../schemas/common.js';
-import { deleteAccount } from '../../services/accounts/accountDeletion.js';
+import { deleteAccount } from '../../services/accountDeletion/accountDeletion.js';
 import { getAccount } from '../../services/accounts/accounts.js';
-import { updateAccount } from '../../services/accounts/preferences.js';
+import { updateAccount } from '../../services/preferences/preferences.js';
 import { listDeviceSessions, requireConfirmedIdentity, revokeSession } from '../../services/accounts/sessions.js';
 
 const accountRoutes: FastifyPluginAsyncZod = async (app) => {

@@ -1,6 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { printCheckSchema } from '../../schemas/albums.js';
+import { printCheckSchema } from '../../schemas/printedPages.js';
 import { createPageSchema, familyParamsSchema } from '../../schemas/common.js';
 import { personParamsSchema } from '../../schemas/people.js';
 import {

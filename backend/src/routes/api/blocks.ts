@@ -2,7 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createPageSchema, emptySchema, idSchema } from '../../schemas/common.js';
 import { mediaSchema } from '../../schemas/media.js';
-import { blockUser, listBlocks, unblockUser } from '../../services/accounts/blocks.js';
+import { blockUser, listBlocks, unblockUser } from '../../services/blocks/blocks.js';
 
 const blockSchema = z
   .object({ userId: z.string(), name: z.string(), photo: mediaSchema.nullable() })

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createRateLimiter } from '../../plugins/rateLimits.js';
 import { createPageSchema, emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
 import { reportInputSchema, reportSchema } from '../../schemas/reports.js';
-import { createReport, listReports, resolveReport } from '../../services/families/reports.js';
+import { createReport, listReports, resolveReport } from '../../services/reports/reports.js';
 
 const reportRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;

@@ -1,7 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createRateLimiter } from '../../plugins/rateLimits.js';
-import { printCheckSchema } from '../../schemas/albums.js';
+import { printCheckSchema } from '../../schemas/printedPages.js';
 import { createPageSchema, emptySchema, familyParamsSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
   familyPhotoSchema,
@@ -14,7 +14,7 @@ import {
 } from '../../schemas/yearbooks.js';
 import { checkPrintability } from '../../services/pdf/printCheck.js';
 import { renderPdf } from '../../services/pdf/renderPdf.js';
-import { getSlideshow } from '../../services/premium/slideshow.js';
+import { getSlideshow } from '../../services/yearbooks/slideshow.js';
 import { listFamilyPhotos } from '../../services/yearbooks/familyPhotos.js';
 import {
   buildYearbookDocument,

@@ -6,7 +6,7 @@ import { createPrivacyPage, createTermsPage } from '../../pages/legal.js';
 import { createConfirmationPage, createDeletionRequestPage, createMessagePage } from '../../pages/links.js';
 import { createRateLimiter, MAIL_RATE_LIMIT } from '../../plugins/rateLimits.js';
 import { emailSchema, idSchema } from '../../schemas/common.js';
-import { deleteAccountByLink } from '../../services/accounts/accountDeletion.js';
+import { deleteAccountByLink } from '../../services/accountDeletion/accountDeletion.js';
 import { requestChallenge } from '../../services/accounts/authentication.js';
 import { findLiveLink } from '../../services/accounts/challenges.js';
 import { unsubscribeFromDigestMail } from '../../services/notifications/settings.js';

@@ -9,6 +9,7 @@ import {
   recordCodeAttempt,
   type ChallengePurpose,
   type ChallengeRow,
+  deleteChallengesBefore,
 } from '../../db/repositories/emailChallenges.js';
 import { ApiError } from '../../errors.js';
 import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
@@ -118,4 +119,8 @@ export function redeemChallenge(context: Context, proof: Proof, purposes: Challe
   }
   deleteChallenges(context.database, challenge);
   return challenge;
+}
+
+export function deleteExpiredChallenges({ database, clock }: Context): void {
+  deleteChallengesBefore(database, getTimestamp(clock, -DAY_MS));
 }

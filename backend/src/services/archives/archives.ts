@@ -8,7 +8,7 @@ import { createNotFoundError } from '../../errors.js';
 import { defineJob } from '../../jobs/definitions.js';
 import type { Archive } from '../../schemas/archives.js';
 import { requireConfirmedIdentity } from '../accounts/sessions.js';
-import { decryptStream } from '../vault/encryption.js';
+import { decryptStream } from '../media/encryption.js';
 import { getPartPath } from './parts.js';
 
 export const buildArchiveJob = defineJob<{ archiveId: string }>('archives.build');
@@ -58,4 +58,8 @@ export async function openArchivePart(
       createReadStream(getPartPath(context, archiveId, partNumber)),
     ),
   };
+}
+
+export function expireArchive({ database }: Context, archiveId: string): void {
+  deleteArchive(database, archiveId);
 }

@@ -13,7 +13,7 @@ import { findMedia, listAttachedMedia } from '../../db/repositories/media.js';
 import type { MediaKind } from '../../schemas/media.js';
 import { getMediaFile } from '../media/files.js';
 import { requirePrompt } from '../stories/prompts/index.js';
-import { readVaultFile } from '../vault/uploads.js';
+import { readVaultFile } from '../media/encryptedFiles.js';
 
 export interface ArchiveFile {
   mediaId: string;

@@ -3,7 +3,7 @@ import { PassThrough, Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import JSZip from 'jszip';
 import type { Context } from '../../context.js';
-import { encryptStream } from '../vault/encryption.js';
+import { encryptStream } from '../media/encryption.js';
 
 // jszip writes no ZIP64, so a part stays well under 2 GB and 65,535 entries, leaving room for the text files.
 const PART_BYTES = 1_500_000_000;

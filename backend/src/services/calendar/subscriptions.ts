@@ -46,3 +46,8 @@ export function readCalendarFeed(context: Context, subscriptionId: string, signa
   if (!member) throw createNotFoundError('calendar subscription', subscriptionId);
   return renderCalendarFeed(context, member);
 }
+
+/** Handles `memberLeft`, so it does not call `requireMember`. */
+export function revokeMemberSubscription({ database }: Context, userId: string, familyId: string): void {
+  deleteSubscription(database, { userId, familyId });
+}

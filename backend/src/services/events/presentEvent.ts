@@ -2,7 +2,7 @@ import type { Context } from '../../context.js';
 import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
 import { listHostIds, type GuestRow } from '../../db/repositories/events.js';
 import type { Event, Guest } from '../../schemas/events.js';
-import { presentDraw } from '../giftDraws/presentDraw.js';
+import { presentDraw } from './presentDraw.js';
 import { loadMedia } from '../media/attachments.js';
 import { loadGuests, requireVisibleEvent } from './eventAccess.js';
 

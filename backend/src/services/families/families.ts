@@ -3,8 +3,7 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { insertFamily, type Member } from '../../db/repositories/families.js';
 import { insertPerson } from '../../db/repositories/people.js';
-import { personChanged } from '../people/events.js';
-import { familyCreated, memberJoined } from './events.js';
+import { familyCreated, memberJoined, personChanged } from './events.js';
 
 interface NewMember {
   userId: string;

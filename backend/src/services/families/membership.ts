@@ -4,11 +4,12 @@ import { insertGuardian, listGuardianIds } from '../../db/repositories/guardians
 import { revokePendingInvitesBy } from '../../db/repositories/invites.js';
 import { deleteGuardianships, unlinkMember, updateAdminFlag } from '../../db/repositories/memberships.js';
 import { listLivingMembers } from '../../db/repositories/people.js';
+import { deleteFamilyRows } from '../../db/repositories/purges.js';
+import { runInTimeSlices } from '../../db/timeSlices.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { defineJob } from '../../jobs/definitions.js';
 import { announceAccountChange } from '../accounts/accounts.js';
-import { personChanged } from '../people/events.js';
-import { memberLeft } from './events.js';
+import { memberLeft, personChanged } from './events.js';
 import { requireAdmin, requireMember } from './members.js';
 
 export const purgeFamilyJob = defineJob<{ familyId: string }>('families.purge');
@@ -89,4 +90,8 @@ export function renameFamily(context: Context, userId: string, familyId: string,
   requireAdmin(context, userId, familyId);
   updateFamilyName(context.database, { familyId, name });
   announceToFamily(context, familyId);
+}
+
+export function purgeFamily({ database }: Context, familyId: string): Promise<void> {
+  return runInTimeSlices(database, deleteFamilyRows(database, familyId));
 }

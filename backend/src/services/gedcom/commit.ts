@@ -12,14 +12,14 @@ import {
 import { runInTimeSlices, type Steps } from '../../db/timeSlices.js';
 import { ApiError } from '../../errors.js';
 import type { GedcomImport, GedcomMatch } from '../../schemas/gedcom.js';
-import { prepareEndorsement } from '../journals/readers.js';
 import { emitPeopleChanged } from '../people/events.js';
+import { prepareEndorsement } from '../people/journalReaders.js';
 import { requireTreeCapacity } from '../people/profiles.js';
 import { formatTreeJson } from '../people/treeJson.js';
 import { withTreeLock } from '../people/treeLock.js';
 import { planCommitTask, type CommitPlan } from './commitPlan.js';
 import { requireImport } from './imports.js';
-import { settleImportsJob } from './removal.js';
+import { settleImportsJob } from '../people/importRemoval.js';
 
 /** Until the last step, the change row makes the next holder of the tree lock roll these rows back. */
 function* insertPlannedRows(context: Context, origin: ImportOrigin, plan: CommitPlan): Steps<GedcomImport> {

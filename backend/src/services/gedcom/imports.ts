@@ -22,7 +22,7 @@ import { formatJsonArray, formatTreeJson } from '../people/treeJson.js';
 import { withTreeLock } from '../people/treeLock.js';
 import { formatGedcomTask } from './export.js';
 import { buildPreviewTask } from './previewTask.js';
-import { settleImportsJob } from './removal.js';
+import { settleImportsJob } from '../people/importRemoval.js';
 
 export const expirePreviewJob = defineJob<{ importId: string }>('gedcom.expirePreview');
 

@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import { findFamily } from '../../db/repositories/families.js';
 import { findPerson } from '../../db/repositories/people.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
-import type { AlbumPage } from '../../schemas/albums.js';
+import type { PrintedPage } from '../../schemas/printedPages.js';
 import type { CardEntry } from '../../schemas/cards.js';
 import type { KeepsakeContent, Product } from '../../schemas/keepsakes.js';
 import { listCalendarEntries } from '../calendar/entries.js';
@@ -12,7 +12,7 @@ import { getCard } from '../cards/cards.js';
 import { getShortName } from '../cards/wording.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
 import { loadMedia } from '../media/attachments.js';
-import type { AlbumDocument, PdfDocument } from '../pdf/documents.js';
+import type { PrintedPagesDocument, PdfDocument } from '../pdf/documents.js';
 import { getBiography } from '../stories/biographies.js';
 import { buildBiographyBook } from '../stories/biographyBook.js';
 import {
@@ -21,7 +21,7 @@ import {
   createPhotoPages,
   formatCalendarDate,
   type NoteItem,
-} from '../yearbooks/albumPages.js';
+} from '../yearbooks/printedPages.js';
 import { findFamilyPhotos, listFamilyPhotos } from '../yearbooks/familyPhotos.js';
 import { buildYearbookDocument } from '../yearbooks/yearbooks.js';
 
@@ -46,14 +46,14 @@ function buildPhotoBook(
   familyId: string,
   title: string,
   mediaIds: string[],
-): AlbumDocument {
+): PrintedPagesDocument {
   const photosById = findFamilyPhotos(context, userId, familyId, mediaIds);
   const photos = [...new Set(mediaIds)].map((mediaId) => {
     const photo = photosById.get(mediaId);
     if (!photo) throw createNotFoundError('whole-family photo', mediaId);
     return photo;
   });
-  const cover: AlbumPage = { layout: 'cover', title, subtitle: '', photo: photos[0]?.photo ?? null };
+  const cover: PrintedPage = { layout: 'cover', title, subtitle: '', photo: photos[0]?.photo ?? null };
   return { type: 'photoBook', title, pages: [cover, ...createPhotoPages('', photos, 1)] };
 }
 
@@ -71,7 +71,7 @@ function toCardNote({ database }: Context, { id, kind, text, media, guestName, a
   return createNote(id, { text, attribution, isHandwritten: true, photo: kind === 'photo' ? media : null });
 }
 
-function buildCard(context: Context, userId: string, familyId: string, cardId: string): AlbumDocument {
+function buildCard(context: Context, userId: string, familyId: string, cardId: string): PrintedPagesDocument {
   const card = getCard(context, userId, cardId);
   const recipient = requireFamilyPerson(context, familyId, card.recipientPersonId);
   if (card.status !== 'delivered') throw new ApiError(409, 'CARD_NOT_DELIVERED', `Card "${cardId}" is ${card.status}.`);
@@ -80,18 +80,18 @@ function buildCard(context: Context, userId: string, familyId: string, cardId: s
     card.kind === 'birthday' ? `Happy birthday, ${getShortName(recipient)}` : `Remembering ${recipient.name}`;
   const photo =
     notes.find((note) => note.photo)?.photo ?? loadMedia(context, { type: 'person', id: recipient.id })[0] ?? null;
-  const cover: AlbumPage = { layout: 'cover', title, subtitle: `From all of us · ${card.year}`, photo };
+  const cover: PrintedPage = { layout: 'cover', title, subtitle: `From all of us · ${card.year}`, photo };
   return { type: 'card', title, pages: [cover, ...createNotePages('', notes, CARD_NOTES_PER_PAGE)] };
 }
 
 /** A month without a photo of its own takes that of a year earlier, or else a recent one. */
-function buildCalendar(context: Context, userId: string, familyId: string, startMonth: string): AlbumDocument {
+function buildCalendar(context: Context, userId: string, familyId: string, startMonth: string): PrintedPagesDocument {
   const firstMonth = Temporal.PlainYearMonth.from(startMonth);
   const lastDay = firstMonth.add({ months: CALENDAR_MONTH_COUNT }).toPlainDate({ day: 1 }).subtract({ days: 1 });
   const entries = listCalendarEntries(context, userId, familyId, { from: `${startMonth}-01`, to: lastDay.toString() });
   const recentPhotos = listFamilyPhotos(context, userId, familyId, { limit: CALENDAR_MONTH_COUNT }).items;
 
-  const monthPages = Array.from({ length: CALENDAR_MONTH_COUNT }, (_page, index): AlbumPage => {
+  const monthPages = Array.from({ length: CALENDAR_MONTH_COUNT }, (_page, index): PrintedPage => {
     const month = firstMonth.add({ months: index }).toString();
     const photo =
       getMonthPhoto(context, userId, familyId, month).photo ??
@@ -106,7 +106,7 @@ function buildCalendar(context: Context, userId: string, familyId: string, start
 
   const title = findFamily(context.database, familyId)?.name ?? '';
   const subtitle = [startMonth, lastDay.toString()].map((date) => formatCalendarDate(date, 'monthAndYear')).join(' – ');
-  const cover: AlbumPage = { layout: 'cover', title, subtitle, photo: recentPhotos[0]?.photo ?? null };
+  const cover: PrintedPage = { layout: 'cover', title, subtitle, photo: recentPhotos[0]?.photo ?? null };
   return { type: 'calendar', title, pages: [cover, ...monthPages] };
 }
 

@@ -1,10 +1,10 @@
 import type { Context } from '../../context.js';
-import type { AlbumPage } from '../../schemas/albums.js';
+import type { PrintedPage } from '../../schemas/printedPages.js';
 import type { KeepsakeContent, KeepsakePreview } from '../../schemas/keepsakes.js';
 import type { BookBlock, PdfDocument } from '../pdf/documents.js';
 import { listLowResolutionPhotoIds } from '../pdf/photoPlacements.js';
 import { checkPrintability } from '../pdf/printCheck.js';
-import { createNote, type NoteItem } from '../yearbooks/albumPages.js';
+import { createNote, type NoteItem } from '../yearbooks/printedPages.js';
 import { buildKeepsakeDocument, PRODUCT_BY_SOURCE } from './documents.js';
 import { PRODUCTS, quotePrice } from './pricing.js';
 
@@ -16,12 +16,12 @@ function toNote(block: BookBlock, index: number): NoteItem {
 }
 
 /** The first page is the cover. A book's chapter is one long page. */
-export function listPreviewPages(document: PdfDocument): AlbumPage[] {
+export function listPreviewPages(document: PdfDocument): PrintedPage[] {
   if (document.type !== 'book') return document.pages;
   const { title, subtitle, photo, chapters } = document;
   return [
     { layout: 'cover', title, subtitle, photo },
-    ...chapters.map((chapter): AlbumPage => ({
+    ...chapters.map((chapter): PrintedPage => ({
       layout: 'notes',
       title: chapter.title,
       items: chapter.blocks.map(toNote),

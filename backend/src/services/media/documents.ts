@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Context } from '../../context.js';
 import type { StoredMediaRow } from '../../db/repositories/media.js';
 import { ApiError } from '../../errors.js';
-import { encryptVaultUpload } from '../vault/uploads.js';
+import { encryptVaultUpload } from './encryptedFiles.js';
 import { runDecoder } from './errors.js';
 import type { ProcessedMedia, ProcessingRequest } from './files.js';
 import { mayHaveLocation, openPhoto, PHOTO_MIME_TYPES, readPhotoMetadata } from './photoDecoding.js';

@@ -1,8 +1,8 @@
 import type { Context } from '../../context.js';
 import { findMedia, findVisibleMedia } from '../../db/repositories/media.js';
+import { isOnlyInSealedCapsules } from '../../db/repositories/timeCapsules.js';
 import { createNotFoundError } from '../../errors.js';
 import type { MediaDetails } from '../../schemas/media.js';
-import { isMediaSealed } from '../timeCapsules/items.js';
 import { presentMedia } from './attachments.js';
 import { getMediaFile, type MediaFile } from './files.js';
 import type { MediaVariant } from './mediaSigner.js';
@@ -31,7 +31,7 @@ export function requireSignedFile(
   const media = context.mediaSigner.isValid(mediaId, expires, signature) && findMedia(context.database, mediaId);
   const isServed = media && media.kind !== 'document' && ['uploaded', 'attached'].includes(media.state);
   // A URL may have been signed before its time capsule was sealed.
-  if (!isServed || isMediaSealed(context, mediaId)) {
+  if (!isServed || isOnlyInSealedCapsules(context.database, mediaId)) {
     throw createNotFoundError('media', mediaId);
   }
   return getMediaFile(context.mediaStorage, media, variant);

@@ -8,7 +8,7 @@ import { findMedia, insertMedia, markMediaUploaded, type StoredMediaRow } from '
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { MediaKind } from '../../schemas/media.js';
-import { assertCanUploadToVault } from '../vault/uploads.js';
+import { assertCanUploadToVault } from './encryptedFiles.js';
 import { removeMedia } from './cleanup.js';
 import { processDocument } from './documents.js';
 import { runDecoder } from './errors.js';

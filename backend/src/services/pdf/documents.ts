@@ -1,4 +1,4 @@
-import type { AlbumPage } from '../../schemas/albums.js';
+import type { PrintedPage } from '../../schemas/printedPages.js';
 import type { Media } from '../../schemas/media.js';
 
 // The caller has checked that the reader may see every photo in a document.
@@ -22,10 +22,10 @@ export interface BookDocument extends PdfCover {
 }
 
 /** Laid-out pages. Notes that do not fit their page continue on further ones. */
-export interface AlbumDocument {
+export interface PrintedPagesDocument {
   type: 'photoBook' | 'card' | 'calendar';
   title: string;
-  pages: AlbumPage[];
+  pages: PrintedPage[];
 }
 
-export type PdfDocument = BookDocument | AlbumDocument;
+export type PdfDocument = BookDocument | PrintedPagesDocument;

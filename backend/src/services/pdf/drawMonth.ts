@@ -1,5 +1,5 @@
 import { Temporal } from 'temporal-polyfill';
-import type { MonthPage } from '../../schemas/albums.js';
+import type { MonthPage } from '../../schemas/printedPages.js';
 import { COLORS, type Canvas } from './canvas.js';
 import { getMonthFrame } from './geometry.js';
 import type { TextStyle } from './textLayout.js';

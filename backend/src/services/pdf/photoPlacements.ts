@@ -1,4 +1,4 @@
-import type { AlbumPage } from '../../schemas/albums.js';
+import type { PrintedPage } from '../../schemas/printedPages.js';
 import type { Media } from '../../schemas/media.js';
 import type { PdfDocument } from './documents.js';
 import {
@@ -24,7 +24,7 @@ function placePhoto(photo: Media | null | undefined, frame: PhotoFrame): PhotoPl
   return photo ? [{ photo, frame }] : [];
 }
 
-function listPagePlacements(page: AlbumPage, format: PageFormat): PhotoPlacement[] {
+function listPagePlacements(page: PrintedPage, format: PageFormat): PhotoPlacement[] {
   switch (page.layout) {
     case 'cover':
       return placePhoto(page.photo, getCoverFrame(format));

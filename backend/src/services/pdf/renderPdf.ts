@@ -12,14 +12,14 @@ export async function drawDocument(input: {
   photoPaths: Record<string, string>;
 }): Promise<Uint8Array> {
   // Only worker threads pay for loading pdfkit.
-  const [{ createCanvas }, { drawAlbum }, { drawBook }] = await Promise.all([
+  const [{ createCanvas }, { drawPrintedPages }, { drawBook }] = await Promise.all([
     import('./canvas.js'),
-    import('./drawAlbum.js'),
+    import('./drawPrintedPages.js'),
     import('./drawBook.js'),
   ]);
   const { document, output, photoPaths } = input;
   const canvas = createCanvas({ title: document.title, format: PAGE_FORMATS[document.type], output, photoPaths });
-  await (document.type === 'book' ? drawBook(canvas, document) : drawAlbum(canvas, document));
+  await (document.type === 'book' ? drawBook(canvas, document) : drawPrintedPages(canvas, document));
   return canvas.finish();
 }
 

@@ -20,8 +20,9 @@ import { ApiError, createForbiddenError, createInvalidInputError, createNotFound
 import { defineJob } from '../../jobs/definitions.js';
 import type { DeathReport } from '../../schemas/people.js';
 import { createToken, hashToken } from '../../tokens.js';
+import { personChanged } from '../families/events.js';
 import { notifyDeathReported, notifyFamily, OBJECTION_PERIOD_DAYS } from './deathNotices.js';
-import { deathFinalized, personChanged } from './events.js';
+import { deathFinalized } from './events.js';
 import { validateLifeDates } from './lifeDates.js';
 import { getHolderId, requireVisiblePerson } from './permissions.js';
 

@@ -1,9 +1,7 @@
 import type { Context } from '../../context.js';
 import { listMemberIds } from '../../db/repositories/families.js';
+import { findPerson } from '../../db/repositories/people.js';
 import { defineEvent } from '../../jobs/definitions.js';
-
-/** A profile was created, or its kind, dates, guardians, time zone, death report or pet-card setting changed. */
-export const personChanged = defineEvent<{ personId: string }>('person.changed');
 
 /** An account holder's profile became a memorial. */
 export const deathFinalized = defineEvent<{ personId: string; familyId: string; holderId: string | null }>(
@@ -13,4 +11,9 @@ export const deathFinalized = defineEvent<{ personId: string; familyId: string; 
 /** Tells the family's open apps to refetch the tree and the directory. */
 export function emitPeopleChanged({ database, realtime }: Context, familyId: string): void {
   database.afterCommit(() => realtime.emitToUsers(listMemberIds(database, familyId), 'people:changed', { familyId }));
+}
+
+export function emitPersonChanged(context: Context, personId: string): void {
+  const person = findPerson(context.database, personId);
+  if (person) emitPeopleChanged(context, person.familyId);
 }

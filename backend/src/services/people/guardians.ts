@@ -1,9 +1,9 @@
 import type { Context } from '../../context.js';
 import { deleteGuardian, insertGuardian, listGuardianIds } from '../../db/repositories/guardians.js';
 import { ApiError, createForbiddenError, createInvalidInputError } from '../../errors.js';
+import { personChanged } from '../families/events.js';
 import { requireMemberIds } from '../families/members.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { personChanged } from './events.js';
 import { requireEditablePerson } from './permissions.js';
 
 export function addGuardian(context: Context, userId: string, personId: string, guardianId: string): void {

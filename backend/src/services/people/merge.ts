@@ -14,9 +14,9 @@ import { deletePeople, updatePersonDetails, type PersonRow } from '../../db/repo
 import { listPeopleWithContent, movePersonReferences } from '../../db/repositories/personReferences.js';
 import { listDescendantIds } from '../../db/repositories/relationships.js';
 import { ApiError, createInvalidInputError } from '../../errors.js';
+import { personChanged } from '../families/events.js';
 import { requireFamilyPerson } from '../families/members.js';
-import { preserveJournalReaders } from '../journals/readers.js';
-import { personChanged } from './events.js';
+import { preserveJournalReaders } from './journalReaders.js';
 import { canEditPerson, getHolderId, requireEditablePerson, requireVisiblePerson } from './permissions.js';
 
 /** The higher one is kept: an account, then a managed profile, then a placeholder. */

@@ -15,11 +15,12 @@ import { listAdjacentRelationships } from '../../db/repositories/relationships.j
 import { ApiError, createForbiddenError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { PersonChanges, PersonInput, Profile } from '../../schemas/people.js';
+import { personChanged } from '../families/events.js';
 import { requireMember } from '../families/members.js';
 import { attachMedia } from '../media/attachments.js';
 import { getDeathReport } from './deathReports.js';
 import { loadPeople } from './directory.js';
-import { emitPeopleChanged, personChanged } from './events.js';
+import { emitPeopleChanged } from './events.js';
 import { validateLifeDates } from './lifeDates.js';
 import { canEditPerson, getHolderId, requireEditablePerson, requireVisiblePerson } from './permissions.js';
 import { followEdge, loadRelationChain } from './relations.js';

@@ -14,8 +14,8 @@ import {
 import { ApiError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import type { CoupleStatus, RelationshipInput } from '../../schemas/people.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
-import { prepareEndorsement } from '../journals/readers.js';
 import { emitPeopleChanged } from './events.js';
+import { prepareEndorsement } from './journalReaders.js';
 
 function validateRelationship(context: Context, familyId: string, input: RelationshipInput): void {
   const from = requireFamilyPerson(context, familyId, input.fromPersonId);

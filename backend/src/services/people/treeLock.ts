@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context.js';
 import { listMemberships } from '../../db/repositories/families.js';
-import { settleImportChanges } from '../gedcom/removal.js';
+import { settleImportChanges } from './importRemoval.js';
 
 /** For each family, the last work that asked for the lock. */
 const lockQueues = new Map<string, Promise<unknown>>();

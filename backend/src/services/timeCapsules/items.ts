@@ -3,7 +3,6 @@ import type { Context } from '../../context.js';
 import {
   deleteCapsuleItemRow,
   findVisibleCapsuleItem,
-  isOnlyInSealedCapsules,
   listVisibleCapsuleItems,
   upsertCapsuleItem,
   type TimeCapsuleItemRow,
@@ -12,7 +11,7 @@ import { ApiError, createInvalidInputError, createNotFoundError } from '../../er
 import { LIMITS } from '../../limits.js';
 import type { TimeCapsuleItemInput } from '../../schemas/timeCapsules.js';
 import { attachMedia } from '../media/attachments.js';
-import { requirePremium } from '../premium/requirePremium.js';
+import { requirePremium } from '../accounts/requirePremium.js';
 import { requireDraft } from './timeCapsules.js';
 
 function saveItem(
@@ -68,9 +67,4 @@ export function updateTimeCapsuleItem(context: Context, userId: string, id: stri
 export function deleteTimeCapsuleItem(context: Context, userId: string, id: string): void {
   requireDraftItem(context, userId, id);
   deleteCapsuleItemRow(context.database, id);
-}
-
-/** Sealing also ends the URLs that were signed before it. */
-export function isMediaSealed({ database }: Context, mediaId: string): boolean {
-  return isOnlyInSealedCapsules(database, mediaId);
 }

@@ -21,7 +21,7 @@ import { getAccountTimeZone, toDateInZone, toInstantInZone } from '../calendar/d
 import { requireFamilyPerson, requireMember } from '../families/members.js';
 import { loadMediaByResource } from '../media/attachments.js';
 import { withdrawNotifications } from '../notifications/notify.js';
-import { requirePremium } from '../premium/requirePremium.js';
+import { requirePremium } from '../accounts/requirePremium.js';
 
 const UNLOCK_HOUR = 8;
 

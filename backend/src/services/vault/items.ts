@@ -17,9 +17,9 @@ import { ApiError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { VaultItem, VaultItemInput } from '../../schemas/vault.js';
 import { attachMedia } from '../media/attachments.js';
-import { requirePremium } from '../premium/requirePremium.js';
+import { requirePremium } from '../accounts/requirePremium.js';
 import { requireUnlockedVault } from './unlocking.js';
-import { readVaultFile } from './uploads.js';
+import { readVaultFile } from '../media/encryptedFiles.js';
 
 function presentItem({ id, title, extension, mimeType, bytes, createdAt }: VaultItemRow): VaultItem {
   const hasExtension = extension === '' || title.toLowerCase().endsWith(`.${extension}`);

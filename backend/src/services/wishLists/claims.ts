@@ -6,6 +6,7 @@ import {
   listClaimers,
   listVisibleClaimedGifts,
   type Gift,
+  deleteClaimsOfMember,
 } from '../../db/repositories/giftClaims.js';
 import { ApiError, createForbiddenError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
@@ -67,4 +68,8 @@ export function notifyClaimer(
   const claimerId = listClaimers(context.database, [id]).get(id);
   if (!claimerId || claimerId === actorId || !canView(context.database, claimerId, { type, id })) return;
   context.jobs.raise(claimedGiftChanged, { kind, claimerId, familyId, personId, title });
+}
+
+export function releaseMemberClaims({ database }: Context, userId: string, familyId: string): void {
+  deleteClaimsOfMember(database, { userId, familyId });
 }

@@ -11,7 +11,7 @@ import {
 import type { FamilyPhoto } from '../../schemas/yearbooks.js';
 import { requireMember } from '../families/members.js';
 import { loadMediaByResource } from '../media/attachments.js';
-import { createExcerpt } from './albumPages.js';
+import { createExcerpt } from './printedPages.js';
 
 // Yearbooks, keepsakes and Family TV are seen by more people than their owner, so they take only
 // photos that were posted to the whole family.

@@ -6,7 +6,7 @@ import { listCardExcerpts, listLongestAnswers, listNewProfiles } from '../../db/
 import { toDateInZone, toInstantInZone } from '../calendar/dates.js';
 import { loadMediaByResource } from '../media/attachments.js';
 import { requirePrompt } from '../stories/prompts/index.js';
-import { createExcerpt, createNote, formatCalendarDate, type NoteItem, type PhotoItem } from './albumPages.js';
+import { createExcerpt, createNote, formatCalendarDate, type NoteItem, type PhotoItem } from './printedPages.js';
 import { listBestLovedPhotos } from './familyPhotos.js';
 
 export interface YearbookScope extends PeriodParameters {

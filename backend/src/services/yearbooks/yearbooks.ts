@@ -3,14 +3,14 @@ import { findFamily } from '../../db/repositories/families.js';
 import { findFirstWholeFamilyPostTime } from '../../db/repositories/familyPhotos.js';
 import { findYearbookEdits, upsertYearbookEdits, type YearbookEdits } from '../../db/repositories/yearbooks.js';
 import { createNotFoundError } from '../../errors.js';
-import type { AlbumPage } from '../../schemas/albums.js';
+import type { PrintedPage } from '../../schemas/printedPages.js';
 import type { Media } from '../../schemas/media.js';
 import type { Yearbook, YearbookChanges, YearbookSummary } from '../../schemas/yearbooks.js';
 import { getAccountTimeZone, toDateInZone, toInstantInZone } from '../calendar/dates.js';
 import { requireMember } from '../families/members.js';
-import type { AlbumDocument } from '../pdf/documents.js';
-import { requirePremium } from '../premium/requirePremium.js';
-import { createNotePages, createPhotoPages } from './albumPages.js';
+import type { PrintedPagesDocument } from '../pdf/documents.js';
+import { requirePremium } from '../accounts/requirePremium.js';
+import { createNotePages, createPhotoPages } from './printedPages.js';
 import { findFamilyPhotos, listBestLovedPhotos } from './familyPhotos.js';
 import { compileSections, type YearbookScope } from './sections.js';
 
@@ -60,7 +60,7 @@ export function getYearbook(context: Context, userId: string, familyId: string, 
   const scope = requireScope(context, userId, familyId, year);
   const { title, cover, hiddenItemIds } = loadSummary(context, scope);
   const isShown = ({ id }: { id: string }): boolean => !hiddenItemIds.includes(id);
-  const coverPage: AlbumPage = { layout: 'cover', title, subtitle: String(year), photo: cover };
+  const coverPage: PrintedPage = { layout: 'cover', title, subtitle: String(year), photo: cover };
   const pages = compileSections(context, scope).flatMap(
     ({ title: heading, photos = [], notes = [], notesPerPage = 1 }) => [
       ...createPhotoPages(heading, photos.filter(isShown), PHOTOS_PER_PAGE),
@@ -87,7 +87,12 @@ export function updateYearbook(
   upsertYearbookEdits(context.database, key, { ...findYearbookEdits(context.database, key), ...changes });
 }
 
-export function buildYearbookDocument(context: Context, userId: string, familyId: string, year: number): AlbumDocument {
+export function buildYearbookDocument(
+  context: Context,
+  userId: string,
+  familyId: string,
+  year: number,
+): PrintedPagesDocument {
   const { title, pages } = getYearbook(context, userId, familyId, year);
   return { type: 'photoBook', title: `${title} ${year}`, pages };
 }

@@ -9,7 +9,7 @@ import { Row, Stack, Tag, Text, Touchable } from '../ui';
 import { COVER_PHOTO_ASPECT_RATIO } from './BookCover';
 import { PrintedMonth } from './PrintedMonth';
 
-type AlbumPage = Schemas['AlbumPage'];
+type AlbumPage = Schemas['PrintedPage'];
 type PageOf<Layout> = Extract<AlbumPage, { layout: Layout }>;
 
 export interface AlbumItem {

@@ -10,7 +10,7 @@ import { AlbumPageView, type AlbumOptions } from './AlbumPageView';
 interface AlbumScreenProps extends AlbumOptions {
   title: string;
   headerRight?: ReactNode;
-  pages: Schemas['AlbumPage'][];
+  pages: Schemas['PrintedPage'][];
   /** Shown above the first page. */
   notice?: ReactNode;
   /** Shown in the footer, below the page controls. */

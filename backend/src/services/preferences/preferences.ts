@@ -2,9 +2,9 @@ import type { Context } from '../../context.js';
 import { listMemberships } from '../../db/repositories/families.js';
 import { listManagedPersonIds, updateUserPreferences } from '../../db/repositories/users.js';
 import type { Account, AccountChanges } from '../../schemas/accounts.js';
+import { personChanged } from '../families/events.js';
 import { rescheduleDigest } from '../notifications/digests.js';
-import { personChanged } from '../people/events.js';
-import { announceAccountChange, getAccount, requireUser } from './accounts.js';
+import { announceAccountChange, getAccount, requireUser } from '../accounts/accounts.js';
 
 export function updateAccount(context: Context, userId: string, changes: AccountChanges): Account {
   const { database } = context;

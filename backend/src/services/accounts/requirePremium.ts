@@ -1,6 +1,6 @@
 import type { Context } from '../../context.js';
 import { ApiError } from '../../errors.js';
-import { isPremium, requireUser } from '../accounts/accounts.js';
+import { isPremium, requireUser } from './accounts.js';
 
 export function requirePremium(context: Context, userId: string): void {
   const user = requireUser(context, userId);

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { fileTypeFromFile } from 'file-type';
 import type { Context } from '../../context.js';
 import { createForbiddenError } from '../../errors.js';
-import { requirePremium } from '../premium/requirePremium.js';
+import { requirePremium } from '../accounts/requirePremium.js';
 import { decryptStream, encryptStream } from './encryption.js';
 
 const ENCRYPTED_FILE_NAME = 'encrypted';

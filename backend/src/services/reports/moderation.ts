@@ -13,13 +13,13 @@ import { deleteTripRow } from '../../db/repositories/trips.js';
 import { deleteWishItemRow } from '../../db/repositories/wishItems.js';
 import { deleteWishListRow } from '../../db/repositories/wishLists.js';
 import { removeEvent } from '../events/planning.js';
+import { personChanged } from '../families/events.js';
 import { removeReportedMessage } from '../messages/messages.js';
 import { withdrawNotifications } from '../notifications/notify.js';
-import { personChanged } from '../people/events.js';
 import { removeComment } from '../posts/comments.js';
 import { removePost } from '../posts/posts.js';
 import { notifyClaimer } from '../wishLists/claims.js';
-import { removeMember } from './membership.js';
+import { removeMember } from '../families/membership.js';
 
 type Remover = (context: Context, content: ReportedContent, adminId: string) => void;
 type DeleteRow = (database: Database, id: string) => void;

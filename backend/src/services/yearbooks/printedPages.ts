@@ -1,14 +1,14 @@
 import { splitIntoChunks } from '../../collections.js';
-import type { AlbumPage, NotePage, PhotoPage } from '../../schemas/albums.js';
+import type { PrintedPage, NotePage, PhotoPage } from '../../schemas/printedPages.js';
 
 export type PhotoItem = PhotoPage['items'][number];
 export type NoteItem = NotePage['items'][number];
 
-export function createPhotoPages(title: string, items: PhotoItem[], itemsPerPage: number): AlbumPage[] {
+export function createPhotoPages(title: string, items: PhotoItem[], itemsPerPage: number): PrintedPage[] {
   return splitIntoChunks(items, itemsPerPage).map((chunk) => ({ layout: 'photos', title, items: chunk }));
 }
 
-export function createNotePages(title: string, items: NoteItem[], itemsPerPage: number): AlbumPage[] {
+export function createNotePages(title: string, items: NoteItem[], itemsPerPage: number): PrintedPage[] {
   return splitIntoChunks(items, itemsPerPage).map((chunk) => ({ layout: 'notes', title, items: chunk }));
 }
 

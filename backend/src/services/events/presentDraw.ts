@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import { findDraw, listParticipants } from '../../db/repositories/giftDraws.js';
 import type { GiftDraw } from '../../schemas/giftDraws.js';
-import { isHost } from '../events/eventAccess.js';
+import { isHost } from './eventAccess.js';
 
 /** The caller has already applied the event's rule. */
 export function presentDraw(context: Context, userId: string, eventId: string): GiftDraw | null {

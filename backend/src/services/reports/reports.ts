@@ -16,7 +16,7 @@ import type { Report, ReportInput } from '../../schemas/reports.js';
 import { enqueueMail } from '../mail/sendMail.js';
 import { loadMedia } from '../media/attachments.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { requireAdmin } from './members.js';
+import { requireAdmin } from '../families/members.js';
 import { removeReportedContent } from './moderation.js';
 
 const t = getTranslator(DEFAULT_LOCALE);

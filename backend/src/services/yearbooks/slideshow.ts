@@ -6,8 +6,8 @@ import type { FamilyPhoto, Slideshow, SlideshowSource } from '../../schemas/year
 import { addDays, getAccountTimeZone, toDateInZone } from '../calendar/dates.js';
 import { listCalendarEntries } from '../calendar/entries.js';
 import { requireMember } from '../families/members.js';
-import { listBestLovedPhotos, loadPhotosByPost } from '../yearbooks/familyPhotos.js';
-import { requirePremium } from './requirePremium.js';
+import { listBestLovedPhotos, loadPhotosByPost } from './familyPhotos.js';
+import { requirePremium } from '../accounts/requirePremium.js';
 
 const SLIDE_COUNT = 100;
 const BEST_LOVED_PERIOD_MS = 365 * DAY_MS;

@@ -1,6 +1,6 @@
-import type { AlbumPage, NotePage, PhotoPage } from '../../schemas/albums.js';
+import type { PrintedPage, NotePage, PhotoPage } from '../../schemas/printedPages.js';
 import { COLORS, type Canvas } from './canvas.js';
-import type { AlbumDocument } from './documents.js';
+import type { PrintedPagesDocument } from './documents.js';
 import { drawCover } from './drawCover.js';
 import { drawMonth } from './drawMonth.js';
 import { startFlow } from './flow.js';
@@ -50,8 +50,8 @@ async function drawNotePage(canvas: Canvas, page: NotePage): Promise<void> {
 }
 
 /** Paper holds more than a phone's page, so the notes of one section flow on together. */
-function joinNotePages(pages: AlbumPage[]): AlbumPage[] {
-  const joinedPages: AlbumPage[] = [];
+function joinNotePages(pages: PrintedPage[]): PrintedPage[] {
+  const joinedPages: PrintedPage[] = [];
   for (const page of pages) {
     const previous = joinedPages.at(-1);
     if (page.layout === 'notes' && previous?.layout === 'notes' && previous.title === page.title) {
@@ -63,8 +63,8 @@ function joinNotePages(pages: AlbumPage[]): AlbumPage[] {
   return joinedPages;
 }
 
-export async function drawAlbum(canvas: Canvas, album: AlbumDocument): Promise<void> {
-  for (const page of joinNotePages(album.pages)) {
+export async function drawPrintedPages(canvas: Canvas, document: PrintedPagesDocument): Promise<void> {
+  for (const page of joinNotePages(document.pages)) {
     if (page.layout === 'cover') await drawCover(canvas, page);
     else if (page.layout === 'photos') await drawPhotoPage(canvas, page);
     else if (page.layout === 'notes') await drawNotePage(canvas, page);

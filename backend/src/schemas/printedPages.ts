@@ -42,11 +42,11 @@ const monthPageSchema = z.object({
 });
 
 /** A page of a yearbook or a keepsake. The app and the PDF renderer draw the same pages. */
-export const albumPageSchema = z
+export const printedPageSchema = z
   .union([coverPageSchema, photoPageSchema, notePageSchema, monthPageSchema])
-  .meta({ id: 'AlbumPage' });
+  .meta({ id: 'PrintedPage' });
 
-export type AlbumPage = z.infer<typeof albumPageSchema>;
+export type PrintedPage = z.infer<typeof printedPageSchema>;
 export type PhotoPage = z.infer<typeof photoPageSchema>;
 export type NotePage = z.infer<typeof notePageSchema>;
 export type MonthPage = z.infer<typeof monthPageSchema>;

@@ -12,8 +12,8 @@ import { runInTimeSlices } from '../../db/timeSlices.js';
 import { defineJob } from '../../jobs/definitions.js';
 import { endMembership } from '../families/membership.js';
 import { withdrawActorNotifications } from '../notifications/withdrawal.js';
-import { redeemChallenge } from './challenges.js';
-import { revokeOtherSessions } from './sessions.js';
+import { redeemChallenge } from '../accounts/challenges.js';
+import { revokeOtherSessions } from '../accounts/sessions.js';
 
 export const purgeAccountJob = defineJob<{ userId: string }>('accounts.purge');
 
