@@ -1,24 +1,10 @@
 import { z } from 'zod';
+import { listResourceTypesWith } from '../db/resources/index.js';
 import { LIMITS } from '../limits.js';
 import { createTextSchema, idSchema } from './common.js';
 import { mediaSchema } from './media.js';
 
-const reportedTypeSchema = z.enum([
-  'post',
-  'comment',
-  'message',
-  'cardEntry',
-  'person',
-  'answer',
-  'journal',
-  'event',
-  'trip',
-  'tripItem',
-  'wishList',
-  'wishItem',
-  'giftIdea',
-  'timeCapsuleItem',
-]);
+const reportedTypeSchema = z.enum(listResourceTypesWith('report'));
 
 export const reportInputSchema = z.object({
   resource: z.object({ type: reportedTypeSchema, id: idSchema }),

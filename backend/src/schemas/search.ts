@@ -1,10 +1,15 @@
 import { z } from 'zod';
+import { listResourceTypesWith, RESOURCES } from '../db/resources/index.js';
 import { LIMITS } from '../limits.js';
 import { createTextSchema, pageQuerySchema } from './common.js';
 import { targetSchema } from './targets.js';
 
 /** In the order of the groups in a response. */
-export const searchTypeSchema = z.enum(['person', 'event', 'trip', 'post', 'answer', 'journal', 'message']);
+export const searchTypeSchema = z.enum(
+  listResourceTypesWith('search').sort(
+    (first, second) => RESOURCES[first].search.groupIndex - RESOURCES[second].search.groupIndex,
+  ),
+);
 
 const highlightedTextSchema = z
   .array(z.object({ text: z.string(), isMatch: z.boolean() }))

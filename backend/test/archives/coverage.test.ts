@@ -60,6 +60,50 @@ const NOT_ARCHIVED = {
   'records of the stores and the card processor': ['billing_accounts', 'store_purchases', 'keepsake_payments'],
 };
 
+/** Row ids and references, which are exported only where a section resolves them. */
+const IDENTIFIER_COLUMN_PATTERN = /^(seq|id|\w+_id|\w+_by)$/;
+
+/** The other columns of archived tables that no section exports: settings, state and derived values. */
+const NOT_ARCHIVED_COLUMNS = {
+  users: ['discoverable_by_email', 'digest_mode', 'is_digest_mail_enabled', 'premium_until', 'is_deleted', 'locale'],
+  people: ['is_admin', 'is_deceased', 'death_reported_at', 'is_pet_card_enabled', 'created_at'],
+  relationships: ['created_at'],
+  posts: ['is_memory', 'has_media', 'like_count', 'edited_at'],
+  comments: ['edited_at'],
+  messages: ['is_assistant', 'link', 'sources'],
+  card_entries: ['kind', 'guest_name'],
+  answers: ['theme'],
+  biography_sections: ['is_included', 'source_text'],
+  chapter_reviews: ['is_editor'],
+  journals: ['template', 'revision', 'is_conflict_copy', 'created_at', 'body_text'],
+  events: [
+    'is_all_day',
+    'start_date',
+    'end_date',
+    'audience',
+    'is_cancelled',
+    'is_gift_exchange',
+    'budget_note',
+    'created_at',
+  ],
+  trips: ['is_travellers_only', 'created_at'],
+  trip_items: ['local_start', 'local_end', 'end_time_zone', 'departure_city', 'arrival_city', 'created_at'],
+  wish_lists: ['is_for_birthday'],
+  wish_items: ['position', 'is_received', 'thanked_at', 'thanks_message'],
+  time_capsules: ['status', 'unlock_date', 'sealed_at', 'created_at'],
+  keepsake_orders: [
+    'has_print_file',
+    'receipt_url',
+    'carrier',
+    'paid_at',
+    'shipped_at',
+    'delivered_at',
+    'cancelled_at',
+  ],
+  invites: ['token_hash', 'relation_type', 'expires_at'],
+  reports: ['resource_type'],
+};
+
 /** Archived tables whose rows no foreign key deletes with the account, and what happens to them. */
 const KEPT_AFTER_DELETION = {
   users: 'deleted directly',
@@ -94,5 +138,25 @@ describe('every table', () => {
     expect(
       archivedTables.filter((table) => !isDeletedWithUser(database, table) && !(table in KEPT_AFTER_DELETION)),
     ).toEqual([]);
+  });
+});
+
+describe('every column of an archived table', () => {
+  it('is in a section or in NOT_ARCHIVED_COLUMNS', async () => {
+    const { database } = await createTestApp();
+    const isExported = (table, column) =>
+      Object.values(ARCHIVE_SECTIONS).some(
+        (section) => section.table === table && section.columns.split(/\W+/).includes(column),
+      );
+
+    const unlistedColumns = archivedTables.flatMap((table) =>
+      database
+        .pluck('SELECT name FROM pragma_table_info(:table)', { table })
+        .filter((column) => !IDENTIFIER_COLUMN_PATTERN.test(column) && !isExported(table, column))
+        .filter((column) => !NOT_ARCHIVED_COLUMNS[table]?.includes(column))
+        .map((column) => `${table}.${column}`),
+    );
+
+    expect(unlistedColumns).toEqual([]);
   });
 });

@@ -1,19 +1,19 @@
 import { isNotBlocked } from './conditions.js';
-import { eventAccessRules } from './events.js';
-import { journalAccessRules } from './journals.js';
-import { postAccessRules } from './posts.js';
-import { storyAccessRules } from './stories.js';
-import { tripAccessRules } from './trips.js';
-import { wishListAccessRules } from './wishLists.js';
+import { IS_EVENT_VISIBLE } from './events.js';
+import { IS_JOURNAL_VISIBLE } from './journals.js';
+import { IS_POST_VISIBLE } from './posts.js';
+import { IS_ANSWER_VISIBLE } from './stories.js';
+import { IS_TRIP_ITEM_VISIBLE, IS_TRIP_VISIBLE } from './trips.js';
+import { IS_WISH_LIST_VISIBLE } from './wishLists.js';
 
 const SOURCE_RULES = {
-  event: eventAccessRules.event,
-  trip: tripAccessRules.trip,
-  tripItem: tripAccessRules.tripItem,
-  wishList: wishListAccessRules.wishList,
-  post: postAccessRules.post,
-  answer: storyAccessRules.answer,
-  journal: journalAccessRules.journal,
+  event: { table: 'events', condition: IS_EVENT_VISIBLE },
+  trip: { table: 'trips', condition: IS_TRIP_VISIBLE },
+  tripItem: { table: 'trip_items', condition: IS_TRIP_ITEM_VISIBLE },
+  wishList: { table: 'wish_lists', condition: IS_WISH_LIST_VISIBLE },
+  post: { table: 'posts', condition: IS_POST_VISIBLE },
+  answer: { table: 'answers', condition: IS_ANSWER_VISIBLE },
+  journal: { table: 'journals', condition: IS_JOURNAL_VISIBLE },
   // The member whose RSVP a reply repeats.
   respondent: { table: 'people', condition: isNotBlocked('people.user_id') },
 };

@@ -1,4 +1,3 @@
-import type { AccessRules } from './accessRule.js';
 import { isFamilyMember, isNotBlocked, isOwnPerson } from './conditions.js';
 
 const RECIPIENT_USER_ID = '(SELECT user_id FROM people AS recipient WHERE recipient.id = cards.recipient_person_id)';
@@ -13,8 +12,3 @@ export const IS_CARD_VISIBLE = `${isFamilyMember('cards.family_id')}
 
 export const IS_CARD_ENTRY_VISIBLE = `${isNotBlocked('card_entries.author_id')}
   AND EXISTS (SELECT 1 FROM cards WHERE cards.id = card_entries.card_id AND ${IS_CARD_VISIBLE})`;
-
-export const cardAccessRules = {
-  card: { table: 'cards', condition: IS_CARD_VISIBLE },
-  cardEntry: { table: 'card_entries', condition: IS_CARD_ENTRY_VISIBLE, previewText: 'card_entries.text' },
-} satisfies AccessRules;

@@ -1,4 +1,3 @@
-import type { AccessRules } from './accessRule.js';
 import { isFamilyMember, isNotBlocked, isOwnPerson } from './conditions.js';
 
 // Being the guardian of a guest is not enough: a child can be invited to a parent's surprise party.
@@ -6,11 +5,3 @@ export const IS_EVENT_VISIBLE = `${isFamilyMember('events.family_id')}
   AND EXISTS (SELECT 1 FROM event_hosts WHERE event_id = events.id AND ${isNotBlocked('event_hosts.user_id')})
   AND (events.audience = 'all'
     OR EXISTS (SELECT 1 FROM event_guests WHERE event_id = events.id AND ${isOwnPerson('event_guests.person_id')}))`;
-
-export const eventAccessRules = {
-  event: { table: 'events', condition: IS_EVENT_VISIBLE, previewText: 'events.title' },
-  monthPhoto: {
-    table: 'month_photos',
-    condition: `${isFamilyMember('month_photos.family_id')} AND ${isNotBlocked('month_photos.author_id')}`,
-  },
-} satisfies AccessRules;

@@ -1,4 +1,3 @@
-import type { AccessRules } from './accessRule.js';
 import { isFamilyMember, isNotBlocked } from './conditions.js';
 
 /**
@@ -14,14 +13,14 @@ export const SELECT_JOURNAL_LINEAGE = `WITH RECURSIVE lineage (person_id) AS (
   SELECT person_id FROM lineage WHERE person_id NOT IN (
     SELECT person_id FROM journal_reader_overrides WHERE journal_id = journals.id AND NOT is_reader)`;
 
+const IS_JOURNAL_UNLOCKED = `journals.visibility = 'descendants'
+  AND EXISTS (SELECT 1 FROM people AS owner WHERE owner.id = journals.owner_person_id AND owner.death_date IS NOT NULL)`;
+
+export const IS_JOURNAL_OPEN_TO_OTHERS = `(journals.visibility = 'shared' OR (${IS_JOURNAL_UNLOCKED}))`;
+
 export const IS_JOURNAL_VISIBLE = `${isFamilyMember('journals.family_id')}
   AND ${isNotBlocked('journals.owner_id')}
   AND (journals.owner_id = :viewerId OR journals.visibility = 'shared' OR (
-    journals.visibility = 'descendants'
-    AND EXISTS (SELECT 1 FROM people AS owner WHERE owner.id = journals.owner_person_id AND owner.death_date IS NOT NULL)
+    ${IS_JOURNAL_UNLOCKED}
     AND (SELECT reader.id FROM people AS reader WHERE reader.user_id = :viewerId AND reader.family_id = journals.family_id)
       IN (${SELECT_JOURNAL_LINEAGE})))`;
-
-export const journalAccessRules = {
-  journal: { table: 'journals', condition: IS_JOURNAL_VISIBLE, previewText: 'journals.title' },
-} satisfies AccessRules;

@@ -1,4 +1,3 @@
-import type { AccessRules } from './accessRule.js';
 import { ARE_REPLY_SOURCES_VISIBLE } from './assistant.js';
 import { isFamilyMember, isNotBlocked } from './conditions.js';
 
@@ -12,8 +11,3 @@ export const IS_MESSAGE_CONTENT_VISIBLE = `${isNotBlocked('messages.author_id')}
 
 export const IS_MESSAGE_VISIBLE = `${IS_MESSAGE_CONTENT_VISIBLE} AND EXISTS (
   SELECT 1 FROM conversations WHERE conversations.id = messages.conversation_id AND ${IS_CONVERSATION_VISIBLE})`;
-
-export const messageAccessRules = {
-  conversation: { table: 'conversations', condition: IS_CONVERSATION_VISIBLE },
-  message: { table: 'messages', condition: IS_MESSAGE_VISIBLE, previewText: 'messages.text' },
-} satisfies AccessRules;

@@ -1,7 +1,4 @@
-import type { AccessRules } from './accessRule.js';
 import { isFamilyMember } from './conditions.js';
 
-export const personAccessRules = {
-  // The tree keeps a blocked member's card.
-  person: { table: 'people', condition: isFamilyMember('people.family_id') },
-} satisfies AccessRules;
+/** It has no `isNotBlocked`, because the tree keeps the card of a blocked member. */
+export const IS_PERSON_VISIBLE = isFamilyMember('people.family_id');

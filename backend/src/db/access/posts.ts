@@ -1,4 +1,3 @@
-import type { AccessRules } from './accessRule.js';
 import { isFamilyMember, isNotBlocked } from './conditions.js';
 
 export const IS_POST_VISIBLE = `${isFamilyMember('posts.family_id')}
@@ -8,8 +7,3 @@ export const IS_POST_VISIBLE = `${isFamilyMember('posts.family_id')}
 
 export const IS_COMMENT_VISIBLE = `${isNotBlocked('comments.author_id')}
   AND EXISTS (SELECT 1 FROM posts WHERE posts.id = comments.post_id AND ${IS_POST_VISIBLE})`;
-
-export const postAccessRules = {
-  post: { table: 'posts', condition: IS_POST_VISIBLE, previewText: 'posts.text' },
-  comment: { table: 'comments', condition: IS_COMMENT_VISIBLE, previewText: 'comments.text' },
-} satisfies AccessRules;

@@ -1,4 +1,3 @@
-import type { AccessRules } from './accessRule.js';
 import { IS_CARD_VISIBLE } from './cards.js';
 import { canActFor, isOwnPerson } from './conditions.js';
 
@@ -15,7 +14,3 @@ const IS_VIEWER_INVOLVED = `CASE reports.resource_type
 export const IS_REPORT_VISIBLE = `reports.reported_user_id IS NOT :viewerId
   AND EXISTS (SELECT 1 FROM people AS admin WHERE admin.user_id = :viewerId AND admin.family_id = reports.family_id AND admin.is_admin)
   AND NOT (${IS_VIEWER_INVOLVED})`;
-
-export const reportAccessRules = {
-  report: { table: 'reports', condition: IS_REPORT_VISIBLE, previewText: 'reports.reason' },
-} satisfies AccessRules;

@@ -1,4 +1,3 @@
-import type { AccessRules } from './accessRule.js';
 import { canActFor, isFamilyMember, isNotBlocked } from './conditions.js';
 
 /** True for a traveller, and for the guardian of one. */
@@ -14,13 +13,3 @@ export const IS_TRIP_VISIBLE = `${isFamilyMember('trips.family_id')}
 
 export const IS_TRIP_ITEM_VISIBLE = `${isNotBlocked('trip_items.author_id')}
   AND EXISTS (SELECT 1 FROM trips WHERE trips.id = trip_items.trip_id AND ${IS_TRIP_VISIBLE})`;
-
-export const tripAccessRules = {
-  trip: { table: 'trips', condition: IS_TRIP_VISIBLE, previewText: 'trips.title' },
-  tripItem: {
-    table: 'trip_items',
-    condition: IS_TRIP_ITEM_VISIBLE,
-    previewText: `iif(trip_items.kind = 'flight',
-      trip_items.departure_airport || ' → ' || trip_items.arrival_airport, trip_items.title)`,
-  },
-} satisfies AccessRules;

@@ -1,4 +1,3 @@
-import type { AccessRules } from './accessRule.js';
 import { canActFor, isFamilyMember, isNotBlocked, isOwnPerson } from './conditions.js';
 
 export const IS_WISH_LIST_VISIBLE = `${isFamilyMember('wish_lists.family_id')}
@@ -8,13 +7,5 @@ export const IS_GIFT_IDEA_VISIBLE = `${isFamilyMember('gift_ideas.family_id')}
   AND ${isNotBlocked('gift_ideas.author_id')}
   AND NOT ${isOwnPerson('gift_ideas.person_id')}`;
 
-export const wishListAccessRules = {
-  wishList: { table: 'wish_lists', condition: IS_WISH_LIST_VISIBLE, previewText: 'wish_lists.title' },
-  wishItem: {
-    table: 'wish_items',
-    condition: `EXISTS (SELECT 1 FROM wish_lists
-      WHERE wish_lists.id = wish_items.wish_list_id AND ${IS_WISH_LIST_VISIBLE})`,
-    previewText: 'wish_items.title',
-  },
-  giftIdea: { table: 'gift_ideas', condition: IS_GIFT_IDEA_VISIBLE, previewText: 'gift_ideas.title' },
-} satisfies AccessRules;
+export const IS_WISH_ITEM_VISIBLE = `EXISTS (SELECT 1 FROM wish_lists
+  WHERE wish_lists.id = wish_items.wish_list_id AND ${IS_WISH_LIST_VISIBLE})`;

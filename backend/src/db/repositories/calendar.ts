@@ -1,5 +1,5 @@
 import type { PersonKind } from '../../schemas/people.js';
-import { eventAccessRules } from '../access/events.js';
+import { IS_MONTH_PHOTO_VISIBLE } from '../access/calendar.js';
 import { IS_POST_VISIBLE } from '../access/posts.js';
 import type { Database } from '../database.js';
 import type { MediaRow } from './media.js';
@@ -46,7 +46,7 @@ export function findChosenMonthPhoto(
 ): MediaRow | undefined {
   return database.get(
     `SELECT ${MEDIA_COLUMNS} FROM month_photos JOIN media ON media.id = month_photos.media_id
-     WHERE family_id = :familyId AND month = :month AND ${eventAccessRules.monthPhoto.condition}
+     WHERE family_id = :familyId AND month = :month AND ${IS_MONTH_PHOTO_VISIBLE}
        AND (EXISTS (SELECT 1 FROM media_attachments WHERE resource_type = 'monthPhoto' AND resource_id = month_photos.id)
          OR ${isInWholeFamilyPost('media.id')})`,
     parameters,

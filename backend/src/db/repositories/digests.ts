@@ -1,4 +1,4 @@
-import { IS_EVENT_VISIBLE } from '../access/notifications.js';
+import { IS_NOTIFICATION_EVENT_VISIBLE } from '../access/notifications.js';
 import type { Database } from '../database.js';
 
 export type DigestCategory = 'posts' | 'likes';
@@ -16,7 +16,7 @@ export function hasDigestItems(database: Database, userId: string): boolean {
 
 const SELECT_VISIBLE_ITEMS = `SELECT category, family_id AS familyId
   FROM digest_items CROSS JOIN notification_events AS event ON event.seq = digest_items.event_seq
-  WHERE user_id = :viewerId AND ${IS_EVENT_VISIBLE} ORDER BY event_seq`;
+  WHERE user_id = :viewerId AND ${IS_NOTIFICATION_EVENT_VISIBLE} ORDER BY event_seq`;
 
 export function listVisibleDigestItems(
   database: Database,

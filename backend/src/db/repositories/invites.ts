@@ -1,5 +1,5 @@
 import type { RelationType } from '../../schemas/invites.js';
-import { IS_INVITE_ADDRESSED_TO_VIEWER } from '../access/accounts.js';
+import { IS_INVITE_ADDRESSED_TO_VIEWER } from '../access/invites.js';
 import type { Database } from '../database.js';
 
 export interface InviteRow {

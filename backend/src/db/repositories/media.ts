@@ -1,6 +1,6 @@
 import type { MediaKind } from '../../schemas/media.js';
-import type { ResourceType } from '../access/accessRule.js';
-import { isResourceVisible, type Resource } from '../access/index.js';
+import type { Resource, ResourceType } from '../../schemas/resources.js';
+import { isResourceVisible } from '../access/index.js';
 import type { Database } from '../database.js';
 
 export interface MediaRow {

@@ -1,6 +1,6 @@
 import type { NotificationGroup } from '../../schemas/notifications.js';
-import type { Resource } from '../access/index.js';
-import { IS_EVENT_VISIBLE } from '../access/notifications.js';
+import type { Resource } from '../../schemas/resources.js';
+import { IS_NOTIFICATION_EVENT_VISIBLE } from '../access/notifications.js';
 import type { Database } from '../database.js';
 
 export interface NewNotificationEvent {
@@ -164,7 +164,7 @@ export function listRangesCovering(
 const COUNT_VISIBLE_EVENTS = `SELECT count(*) AS count, max(seq) AS eventSeq, created_at AS createdAt
   FROM notification_events AS event
   WHERE merge_key = :mergeKey AND seq BETWEEN :firstEventSeq AND :eventSeq AND actor_id IS NOT :viewerId
-    AND seq NOT IN (SELECT value FROM json_each(:excludedSeqs)) AND ${IS_EVENT_VISIBLE}`;
+    AND seq NOT IN (SELECT value FROM json_each(:excludedSeqs)) AND ${IS_NOTIFICATION_EVENT_VISIBLE}`;
 
 /** Makes a merged notification count only the events that its user may still see, or deletes it. */
 export function recountNotification(database: Database, range: NotificationRange, excludedSeqs: number[]): void {

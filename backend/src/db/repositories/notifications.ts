@@ -2,7 +2,7 @@ import type { NotificationGroup } from '../../schemas/notifications.js';
 import type { Target } from '../../schemas/targets.js';
 import { isNotBlocked } from '../access/conditions.js';
 import { selectVisiblePreviewText } from '../access/index.js';
-import { IS_EVENT_VISIBLE } from '../access/notifications.js';
+import { IS_NOTIFICATION_EVENT_VISIBLE } from '../access/notifications.js';
 import type { Database } from '../database.js';
 import { isBeforeCursor, type PageParameters } from '../pagination.js';
 
@@ -53,7 +53,7 @@ export function listVisibleNotifications(
 }
 
 const COUNT_UNREAD = `SELECT count(*) FROM (SELECT 1 ${FROM_NOTIFICATIONS}
-  WHERE user_id = :viewerId AND read_at IS NULL AND ${IS_EVENT_VISIBLE} LIMIT :rowLimit)`;
+  WHERE user_id = :viewerId AND read_at IS NULL AND ${IS_NOTIFICATION_EVENT_VISIBLE} LIMIT :rowLimit)`;
 
 export function countUnreadNotifications(
   database: Database,

@@ -1,5 +1,7 @@
 import type { Report, ReportedType } from '../../schemas/reports.js';
 import type { Database } from '../database.js';
+import type { ReportDefinition } from '../resources/definition.js';
+import { RESOURCES } from '../resources/index.js';
 
 export interface ReportedContent {
   type: Report['type'];
@@ -10,100 +12,20 @@ export interface ReportedContent {
   text: string;
 }
 
-/** SQL expressions over `source`, which has the content's table under the alias `content`. */
-interface ContentColumns {
-  source: string;
-  familyId?: string;
-  authorId?: string;
-  authorName?: string;
-  /** The parts of the text, each on a line of its own. */
-  texts: string[];
-  type?: string;
-  condition?: string;
-}
-
-const selectPersonName = (idColumn: string): string => `(SELECT name FROM people WHERE people.id = ${idColumn})`;
-const AUTHOR_PERSON_NAME = selectPersonName('content.author_person_id');
-
-const CONTENT_COLUMNS: Record<ReportedType, ContentColumns> = {
-  post: { source: 'posts AS content', authorName: AUTHOR_PERSON_NAME, texts: ['text'] },
-  comment: {
-    source: 'comments AS content JOIN posts ON posts.id = post_id',
-    familyId: 'posts.family_id',
-    authorName: AUTHOR_PERSON_NAME,
-    texts: ['content.text'],
-  },
-  message: {
-    source: 'messages AS content JOIN conversations ON conversations.id = conversation_id',
-    familyId: 'conversations.family_id',
-    authorName: AUTHOR_PERSON_NAME,
-    texts: ['content.text'],
-  },
-  cardEntry: {
-    source: 'card_entries AS content JOIN cards ON cards.id = card_id',
-    familyId: 'cards.family_id',
-    authorName: `coalesce(${AUTHOR_PERSON_NAME}, guest_name)`,
-    texts: ['content.text'],
-  },
-  person: {
-    source: 'people AS content',
-    type: `iif(user_id IS NULL, 'profile', 'person')`,
-    authorId: 'coalesce(content.user_id, content.former_user_id)',
-    authorName: 'name',
-    texts: ['bio'],
-  },
-  answer: { source: 'answers AS content', authorName: AUTHOR_PERSON_NAME, texts: ['text'] },
-  journal: {
-    source: 'journals AS content JOIN people AS owner ON owner.id = owner_person_id',
-    authorId: 'owner_id',
-    authorName: 'owner.name',
-    texts: ['title', 'body_text'],
-    // An open report does not follow a journal that its owner makes private.
-    condition: `visibility = 'shared' OR (visibility = 'descendants' AND owner.death_date IS NOT NULL)`,
-  },
-  event: { source: 'events AS content', texts: ['title', 'place', 'notes', 'budget_note'] },
-  trip: { source: 'trips AS content', texts: ['title'] },
-  tripItem: {
-    source: 'trip_items AS content JOIN trips ON trips.id = trip_id',
-    familyId: 'trips.family_id',
-    texts: ['content.title', 'departure_city', 'arrival_city', 'address', 'detail'],
-  },
-  wishList: {
-    source: 'wish_lists AS content',
-    authorId: 'coalesce(owner_id, created_by)',
-    texts: ['title', 'occasion'],
-  },
-  wishItem: {
-    source: 'wish_items AS content JOIN wish_lists ON wish_lists.id = wish_list_id',
-    familyId: 'wish_lists.family_id',
-    authorId: 'coalesce(owner_id, created_by)',
-    texts: ['content.title', 'link', 'note'],
-  },
-  giftIdea: { source: 'gift_ideas AS content', authorName: AUTHOR_PERSON_NAME, texts: ['title', 'link', 'note'] },
-  timeCapsuleItem: {
-    source: 'time_capsule_items AS content JOIN time_capsules ON time_capsules.id = time_capsule_id',
-    familyId: 'time_capsules.family_id',
-    authorId: 'content.owner_id',
-    authorName: selectPersonName('owner_person_id'),
-    texts: ['text'],
-    condition: `status = 'open'`,
-  },
-};
-
 function buildContentQuery(reportedType: ReportedType): string {
+  const { table, scope } = RESOURCES[reportedType];
   const {
-    source,
+    authorId,
     texts,
     type = `'${reportedType}'`,
-    familyId = 'content.family_id',
-    authorId = 'content.author_id',
-    authorName = `(SELECT name FROM people WHERE user_id = ${authorId} AND family_id = ${familyId})`,
+    authorName = `(SELECT name FROM people AS author
+      WHERE author.user_id = ${authorId} AND author.family_id = ${scope.familyId})`,
     condition = 'TRUE',
-  } = CONTENT_COLUMNS[reportedType];
-  return `SELECT ${type} AS type, content.id, ${familyId} AS familyId, ${authorId} AS authorId,
+  }: ReportDefinition = RESOURCES[reportedType].report;
+  return `SELECT ${type} AS type, id, ${scope.familyId} AS familyId, ${authorId} AS authorId,
       coalesce(${authorName}, '') AS authorName,
       concat_ws(char(10), ${texts.map((column) => `nullif(${column}, '')`).join(', ')}) AS text
-    FROM ${source} WHERE content.id = :id AND (${condition})`;
+    FROM ${table} WHERE id = :id AND (${condition})`;
 }
 
 /** Applies no viewer's rule: a report is what lets an admin read the content. */

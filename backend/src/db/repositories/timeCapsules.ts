@@ -1,4 +1,4 @@
-import { IS_TIME_CAPSULE_ITEM_VISIBLE, IS_TIME_CAPSULE_VISIBLE } from '../access/premium.js';
+import { IS_TIME_CAPSULE_ITEM_VISIBLE, IS_TIME_CAPSULE_VISIBLE } from '../access/timeCapsules.js';
 import type { Database } from '../database.js';
 import { isBeforeCursor, type PageParameters } from '../pagination.js';
 

@@ -1,4 +1,4 @@
-import { IS_VAULT_ITEM_VISIBLE } from '../access/premium.js';
+import { IS_VAULT_ITEM_VISIBLE } from '../access/vault.js';
 import type { Database } from '../database.js';
 import { isBeforeCursor, type PageParameters } from '../pagination.js';
 

@@ -1,9 +1,10 @@
 import { getTimestamp } from '../../clock.js';
 import type { ReplySource } from '../../db/access/assistant.js';
-import { filterViewers, type Resource } from '../../db/access/index.js';
+import { filterViewers } from '../../db/access/index.js';
 import { listVisibleEvents, type EventRow } from '../../db/repositories/events.js';
 import { listVisibleTrips, type TripRow } from '../../db/repositories/trips.js';
 import type { MessageLink } from '../../schemas/messages.js';
+import type { Resource } from '../../schemas/resources.js';
 import { addDays } from '../calendar/dates.js';
 import { listParticipantIds } from '../messages/readers.js';
 import type { Period } from './language/periods.js';

@@ -1,6 +1,4 @@
 import type { Context } from '../../context.js';
-import type { ResourceType } from '../../db/access/accessRule.js';
-import type { Resource } from '../../db/access/index.js';
 import {
   findVisibleMedia,
   listAttachedMedia,
@@ -8,8 +6,10 @@ import {
   replaceAttachments,
   type MediaRow,
 } from '../../db/repositories/media.js';
+import type { ResourceTypeWith } from '../../db/resources/index.js';
 import { ApiError } from '../../errors.js';
 import type { Media, MediaKind } from '../../schemas/media.js';
+import type { Resource, ResourceType } from '../../schemas/resources.js';
 
 export function presentMedia({ mediaSigner }: Context, row: MediaRow): Media {
   return mediaSigner.signMedia(row);
@@ -32,7 +32,7 @@ export function loadMedia(context: Context, { type, id }: Resource): Media[] {
 
 interface AttachmentRequest {
   userId: string;
-  resource: Resource;
+  resource: { type: ResourceTypeWith<'mediaTrigger'>; id: string };
   mediaIds: string[];
   allowedKinds: MediaKind[];
 }

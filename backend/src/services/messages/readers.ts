@@ -1,8 +1,9 @@
 import type { Context } from '../../context.js';
-import { filterViewers, type Resource } from '../../db/access/index.js';
+import { filterViewers } from '../../db/access/index.js';
 import { findVisibleConversation, type ConversationRow } from '../../db/repositories/conversations.js';
 import { listMemberIds } from '../../db/repositories/families.js';
 import { createNotFoundError } from '../../errors.js';
+import type { Resource } from '../../schemas/resources.js';
 
 export function requireConversation({ database }: Context, viewerId: string, id: string): ConversationRow {
   const conversation = findVisibleConversation(database, { viewerId, id });

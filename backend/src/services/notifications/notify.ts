@@ -1,6 +1,6 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { filterViewers, type Resource } from '../../db/access/index.js';
+import { filterViewers } from '../../db/access/index.js';
 import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
 import type { DigestCategory } from '../../db/repositories/digests.js';
 import { markMergedNotificationsRead } from '../../db/repositories/notifications.js';
@@ -12,6 +12,7 @@ import {
   refreshMergedFlags,
 } from '../../db/repositories/notificationWrites.js';
 import type { NotificationGroup } from '../../schemas/notifications.js';
+import type { Resource } from '../../schemas/resources.js';
 import type { Target } from '../../schemas/targets.js';
 import { addToDigest } from './digests.js';
 import { announceNotificationChange } from './withdrawal.js';

@@ -1,5 +1,4 @@
 import type { Context } from '../../context.js';
-import type { Resource } from '../../db/access/index.js';
 import {
   deleteNotificationEvents,
   findRangeWithActor,
@@ -11,6 +10,7 @@ import {
   recountNotification,
 } from '../../db/repositories/notificationWrites.js';
 import type { Steps } from '../../db/timeSlices.js';
+import type { Resource } from '../../schemas/resources.js';
 
 /** Tells open apps to fetch their notifications again. */
 export function announceNotificationChange(context: Context, userIds: string[]): void {

@@ -1,5 +1,4 @@
 import type { Context } from '../../context.js';
-import type { ResourceType } from '../../db/access/accessRule.js';
 import type { Database } from '../../db/database.js';
 import { deleteAnswerRow } from '../../db/repositories/answers.js';
 import { deleteEntryRow } from '../../db/repositories/cardEntries.js';
@@ -12,6 +11,7 @@ import { deleteTripItemRow } from '../../db/repositories/tripItems.js';
 import { deleteTripRow } from '../../db/repositories/trips.js';
 import { deleteWishItemRow } from '../../db/repositories/wishItems.js';
 import { deleteWishListRow } from '../../db/repositories/wishLists.js';
+import type { ResourceType } from '../../schemas/resources.js';
 import { removeEvent } from '../events/planning.js';
 import { personChanged } from '../families/events.js';
 import { removeReportedMessage } from '../messages/messages.js';

@@ -1,4 +1,3 @@
-import type { AccessRules } from './accessRule.js';
 import { canActFor, isFamilyMember, isNotBlocked } from './conditions.js';
 
 /** The envelope: title, date and people. Recipients, or their guardians, see it once it is sealed. */
@@ -13,10 +12,5 @@ export const IS_TIME_CAPSULE_ITEM_VISIBLE = `EXISTS (SELECT 1 FROM time_capsules
   WHERE time_capsules.id = time_capsule_items.time_capsule_id AND time_capsules.status <> 'sealed'
     AND ${IS_TIME_CAPSULE_VISIBLE})`;
 
-export const IS_VAULT_ITEM_VISIBLE = 'vault_items.owner_id = :viewerId';
-
-export const premiumAccessRules = {
-  vaultItem: { table: 'vault_items', condition: IS_VAULT_ITEM_VISIBLE },
-  timeCapsule: { table: 'time_capsules', condition: IS_TIME_CAPSULE_VISIBLE, previewText: 'time_capsules.title' },
-  timeCapsuleItem: { table: 'time_capsule_items', condition: IS_TIME_CAPSULE_ITEM_VISIBLE },
-} satisfies AccessRules;
+export const IS_TIME_CAPSULE_ITEM_OPENED = `EXISTS (SELECT 1 FROM time_capsules
+  WHERE time_capsules.id = time_capsule_items.time_capsule_id AND time_capsules.status = 'open')`;

@@ -1,0 +1,1 @@
+export const IS_ARCHIVE_VISIBLE = 'archives.owner_id = :viewerId';

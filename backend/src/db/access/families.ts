@@ -1,0 +1,3 @@
+import { isFamilyMember } from './conditions.js';
+
+export const IS_FAMILY_VISIBLE = isFamilyMember('families.id');

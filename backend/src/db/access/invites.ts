@@ -1,0 +1,4 @@
+import { isNotBlocked } from './conditions.js';
+
+export const IS_INVITE_ADDRESSED_TO_VIEWER = `invites.email = (SELECT email FROM users WHERE users.id = :viewerId)
+  AND invites.status = 'pending' AND ${isNotBlocked('invites.inviter_id')}`;

@@ -1,0 +1,38 @@
+import { IS_PERSON_VISIBLE } from '../access/people.js';
+import type { ResourceDefinitions } from './definition.js';
+import { FAMILY_NAME, selectPersonName } from './fragments.js';
+
+export const PERSON_RESOURCES = {
+  person: {
+    table: 'people',
+    scope: { familyId: 'people.family_id' },
+    parentId: null,
+    visibility: IS_PERSON_VISIBLE,
+    blockedAuthorId: null,
+    previewText: null,
+    search: {
+      groupIndex: 0,
+      columns: `people.id AS targetId, name AS title, '' AS text, people.id AS personId, NULL AS date`,
+      direction: 'ASC',
+    },
+    report: {
+      authorId: 'coalesce(people.user_id, people.former_user_id)',
+      authorName: 'people.name',
+      texts: ['bio'],
+      type: `iif(people.user_id IS NULL, 'profile', 'person')`,
+    },
+    archive: {
+      profiles: {
+        condition: `user_id = :userId OR id IN (SELECT person_id FROM guardians WHERE user_id = :userId)`,
+        columns: `name AS title, bio AS text, kind, birth_date AS born, death_date AS died, ${FAMILY_NAME}`,
+      },
+      relationships: {
+        table: 'relationships',
+        condition: `created_by = :userId AND family_id IN (SELECT family_id FROM people WHERE user_id = :userId)`,
+        columns: `${selectPersonName('from_person_id')} || iif(type = 'parent', ', parent of ', ', partner of ') || ${selectPersonName('to_person_id')} AS title,
+      couple_status AS status`,
+      },
+    },
+    mediaTrigger: 'people_detach_media',
+  },
+} satisfies ResourceDefinitions;
