@@ -14,6 +14,32 @@ function restrictImports(files, ...patterns) {
   };
 }
 
+/** The directories of `mobile/src`, highest layer first. A module imports from its own layer and from later ones. */
+const APP_LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['sync'],
+  ['stores', 'api', 'services'],
+  ['utils', 'theme', 'i18n'],
+];
+
+/** Type-only imports that may point at a higher layer: route parameters, API schemas and device interfaces. */
+const APP_CONTRACTS = 'navigation/routes|api/types|api/upload|services/types';
+
+function restrictAppImports(directory, ...patterns) {
+  const layerIndex = APP_LAYERS.findIndex((layer) => layer.includes(directory.split('/')[0]));
+  const higherDirectories = ['App', ...APP_LAYERS.slice(0, layerIndex).flat()].join('|');
+  const message = `${directory}/ does not import from a higher layer. See APP_LAYERS.`;
+  return restrictImports(
+    [`mobile/src/${directory}/**/*.{ts,tsx}`],
+    { regex: `^(\\.\\./)+(?!${APP_CONTRACTS})(${higherDirectories})(/|$)`, message },
+    { regex: `^(\\.\\./)+(runtime$|(?=${APP_CONTRACTS})(${higherDirectories})/)`, allowTypeImports: true, message },
+    ...patterns,
+  );
+}
+
 export default defineConfig(
   { ignores: ['**/dist/', '**/.expo/', '**/*.generated.ts', 'e2e/test-results/'] },
   { files: ['mobile/**'], extends: [expoConfig] },
@@ -71,12 +97,13 @@ export default defineConfig(
   },
 
   restrictImports(['mobile/src/**/*.{ts,tsx}']),
-  restrictImports(['mobile/src/screens/**/*.{ts,tsx}'], {
+  APP_LAYERS.flat().map((directory) => restrictAppImports(directory)),
+  restrictAppImports('screens', {
     group: ['@tanstack/*', 'axios', '**/api/client', '**/hooks/useApi*', '**/hooks/useWrite'],
     allowTypeImports: true,
     message: 'A screen uses the hooks of its feature.',
   }),
-  restrictImports(['mobile/src/components/ui/**/*.{ts,tsx}'], {
+  restrictAppImports('components/ui', {
     regex: '^\\.\\./(\\w|\\.\\./(screens|hooks/\\w+/))',
     message: 'The design system imports no feature.',
   }),

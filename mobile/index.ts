@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
+import { registerBackgroundTask } from './src/backgroundTask';
 import { createRuntime } from './src/runtime';
-import { registerBackgroundTask } from './src/services/backgroundTask';
 import { createStoreBilling } from './src/services/billing';
 import { createCrashlyticsReporter } from './src/services/crashlytics';
 import { createPhoneServices } from './src/services/phoneServices';

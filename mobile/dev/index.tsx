@@ -28,7 +28,7 @@ async function createDevRuntime(): Promise<Runtime> {
   const serverUrl = getServerUrl();
   const standIns = { billing: createDevBilling(serverUrl), crashReporter: { recordError: console.error } };
   const runtime = createRuntime({ ...platformServices, ...standIns }, serverUrl);
-  if (!isPreview) (await import('../src/services/backgroundTask')).registerBackgroundTask(runtime);
+  if (!isPreview) (await import('../src/backgroundTask')).registerBackgroundTask(runtime);
   // Browser tests sign in and open screens through this handle.
   Object.assign(globalThis, { linden: { runtime, navigationRef, setFontScale } });
   return runtime;

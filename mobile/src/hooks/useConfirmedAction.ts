@@ -1,4 +1,4 @@
-import { useFeedback } from '../components/ui';
+import { useFeedback } from './useFeedback';
 
 type Question = Parameters<ReturnType<typeof useFeedback>['confirm']>[0];
 

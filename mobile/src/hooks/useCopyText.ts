@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../components/ui';
+import { useFeedback } from './useFeedback';
 
 /** Returns a function that copies `text` and confirms it with a toast. */
 export function useCopyText(): (text: string, confirmation?: string) => Promise<void> {

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../components/ui';
+import { useFeedback } from './useFeedback';
 
 /** Asks before a form with changes is left. Call the returned function after saving, before navigating away. */
 export function useDiscardGuard(hasChanges: boolean): () => void {

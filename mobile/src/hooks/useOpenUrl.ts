@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../components/ui';
+import { useFeedback } from './useFeedback';
 import { useServices } from './useRuntime';
 
 /** Returns a function that opens a link in another app, and says so when the phone has none for it. */

@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { ApiRequest, ApiResponse, OperationId } from '../api/types';
 import { isLocalFile, type MediaItem } from '../api/upload';
-import { useFeedback } from '../components/ui';
 import type { WriteOutcome } from '../stores/writeQueue';
 import type { NewWrite, QueuedWrite, WriteLane } from '../stores/writeStore';
+import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
 import { useAccount } from './useSession';
 

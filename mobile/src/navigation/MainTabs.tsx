@@ -3,7 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text, type IconName } from '../components/ui';
+import { Icon, Text } from '../components/ui';
 import { useUnreadMessageCount } from '../hooks/messages/useUnreadMessageCount';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ConversationsScreen } from '../screens/messages/ConversationsScreen';
@@ -11,6 +11,7 @@ import { TreeScreen } from '../screens/people/TreeScreen';
 import { HomeScreen } from '../screens/posts/HomeScreen';
 import { StoriesScreen } from '../screens/stories/StoriesScreen';
 import { radii, useTheme } from '../theme';
+import type { IconName } from '../theme/icons';
 import { formatBadgeCount } from '../utils/text';
 import type { TabRoutes } from './routes';
 

@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, type ComponentType, type ReactNode } from 'react';
 import { AccountContext, MembershipContext } from '../hooks/useSession';
+import { ONBOARDING_SCREENS, SIGNED_OUT_SCREENS } from './entryScreens';
 import { FEATURES } from './features';
-import { ONBOARDING_SCREENS, SIGNED_OUT_SCREENS } from './features/accounts';
 import { MainTabs } from './MainTabs';
 import type { RootRoutes } from './routes';
 import { useLinkRouting } from './useLinkRouting';

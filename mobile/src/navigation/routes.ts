@@ -1,8 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AccountRoutes, EntryRoutes } from './features/accounts';
+import type { EntryRoutes } from './entryScreens';
+import type { AccountRoutes } from './features/accounts';
+import type { ArchiveRoutes } from './features/archives';
+import type { CalendarRoutes } from './features/calendar';
 import type { CardRoutes } from './features/cards';
 import type { EventRoutes } from './features/events';
+import type { FamilyRoutes } from './features/families';
+import type { GedcomRoutes } from './features/gedcom';
+import type { GiftDrawRoutes } from './features/giftDraws';
 import type { InviteRoutes } from './features/invites';
 import type { JournalRoutes } from './features/journals';
 import type { KeepsakeRoutes } from './features/keepsakes';
@@ -12,11 +18,16 @@ import type { NotificationRoutes } from './features/notifications';
 import type { PersonRoutes } from './features/people';
 import type { PostRoutes } from './features/posts';
 import type { PremiumRoutes } from './features/premium';
+import type { ReportRoutes } from './features/reports';
 import type { SearchRoutes } from './features/search';
 import type { SettingsRoutes } from './features/settings';
 import type { StoryRoutes } from './features/stories';
+import type { TimeCapsuleRoutes } from './features/timeCapsules';
 import type { TripRoutes } from './features/trips';
+import type { VaultRoutes } from './features/vault';
 import type { WishListRoutes } from './features/wishLists';
+import type { WriteRoutes } from './features/writes';
+import type { YearbookRoutes } from './features/yearbooks';
 
 export type TabRoutes = {
   Home: undefined;
@@ -28,8 +39,13 @@ export type TabRoutes = {
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & EntryRoutes &
   AccountRoutes &
+  ArchiveRoutes &
+  CalendarRoutes &
   CardRoutes &
   EventRoutes &
+  FamilyRoutes &
+  GedcomRoutes &
+  GiftDrawRoutes &
   InviteRoutes &
   JournalRoutes &
   KeepsakeRoutes &
@@ -39,11 +55,16 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   PersonRoutes &
   PostRoutes &
   PremiumRoutes &
+  ReportRoutes &
   SearchRoutes &
   SettingsRoutes &
   StoryRoutes &
+  TimeCapsuleRoutes &
   TripRoutes &
-  WishListRoutes;
+  VaultRoutes &
+  WishListRoutes &
+  WriteRoutes &
+  YearbookRoutes;
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useFeedback } from '../components/ui';
 import { useReadNotification } from '../hooks/notifications/useNotifications';
+import { useFeedback } from '../hooks/useFeedback';
+import { useOpenTarget } from '../hooks/useOpenTarget';
 import { useRuntime } from '../hooks/useRuntime';
 import { useSession } from '../hooks/useSession';
 import { selectMembership } from '../stores/sessionStore';
-import { parseLink, type AppLink } from './links';
-import { useOpenTarget } from './targets';
+import { parseLink, type AppLink } from '../utils/links';
 
 /** Puts the link that launched the app, later links and notification taps into the session's `pendingLink`. */
 export function useIncomingLinks(): void {

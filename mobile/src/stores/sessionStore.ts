@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type Mutate, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Schemas } from '../api/types';
-import type { AppLink } from '../navigation/links';
+import type { AppLink } from '../utils/links';
 
 export interface SessionState {
   isRestored: boolean;

@@ -1,9 +1,9 @@
 import { addHours, subHours } from 'date-fns';
 import type { TFunction } from 'i18next';
 import type { Schemas } from '../api/types';
-import { createTargetLink } from '../navigation/links';
 import type { SystemNotification } from '../services/types';
 import { parseCalendarDate } from './dates';
+import { createTargetLink } from './links';
 import { getFirstName } from './text';
 
 type Reminder = SystemNotification & { date: Date };

@@ -1,6 +1,6 @@
 import type { Schemas } from '../api/types';
-import type { IconName } from '../components/ui';
 import type { Theme, Tone } from '../theme';
+import type { IconName } from '../theme/icons';
 
 export type JournalTemplate = Schemas['Journal']['template'];
 export type JournalVisibility = Schemas['Journal']['visibility'];

@@ -1,6 +1,6 @@
 import type { Schemas } from '../api/types';
-import type { IconName } from '../components/ui';
 import type { ColorName, Tone } from '../theme';
+import type { IconName } from '../theme/icons';
 import { getFirstName } from './text';
 
 export type StoryTheme = Schemas['Prompt']['theme'];

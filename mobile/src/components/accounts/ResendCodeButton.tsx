@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestCode } from '../../hooks/accounts/useAuthentication';
-import { Button, useFeedback } from '../ui';
+import { useFeedback } from '../../hooks/useFeedback';
+import { Button } from '../ui';
 
 export function ResendCodeButton(request: {
   email: string;

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useCurrentCards } from '../../hooks/cards/useCards';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useOpenTarget } from '../../navigation/targets';
+import { useOpenTarget } from '../../hooks/useOpenTarget';
 import type { Tone } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { Avatar } from '../people/Avatar';
-import { ListGroup, ListRow, type IconName } from '../ui';
+import { ListGroup, ListRow } from '../ui';
 import { getEntrySubtitle, getEntryTitle, isAnniversary } from './describeEntry';
 
 type Entry = Schemas['CalendarEntry'];

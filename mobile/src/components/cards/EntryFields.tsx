@@ -5,11 +5,12 @@ import type { Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
 import { useRecipient, type EntryContent, type EntryKind } from '../../hooks/cards/useCards';
 import { useIsScreenShort } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { isWithinLimit } from '../../utils/text';
 import { PhotoField } from '../media/PhotoField';
 import { VideoRecorder } from '../media/VideoRecorder';
 import { VoiceRecorder } from '../media/VoiceRecorder';
-import { Card, Chip, Row, TextField, type IconName } from '../ui';
+import { Card, Chip, Row, TextField } from '../ui';
 import { CompactCardHero } from './CardHero';
 import { useMessageVariant } from './EntryContent';
 

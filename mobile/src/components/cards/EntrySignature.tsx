@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDeleteCardEntry } from '../../hooks/cards/useCards';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount } from '../../hooks/useSession';
 import { sizes, spacing } from '../../theme';

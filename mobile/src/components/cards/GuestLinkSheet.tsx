@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useRecipient, useReplaceGuestLink } from '../../hooks/cards/useCards';
 import { useCopyText } from '../../hooks/useCopyText';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
-import { Button, ErrorNotice, Notice, Sheet, useFeedback } from '../ui';
+import { Button, ErrorNotice, Notice, Sheet } from '../ui';
 
 interface GuestLinkSheetProps {
   card: Schemas['BirthdayCard'];

@@ -6,7 +6,8 @@ import { useCard, useQueuedEntries, type QueuedEntry } from '../../hooks/cards/u
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useAccount } from '../../hooks/useSession';
 import { getFirstName } from '../../utils/text';
-import { Button, Card, ListGroup, Notice, Text, useFeedback } from '../ui';
+import { Button, Card, ListGroup, Notice, Text } from '../ui';
+import { useFeedback } from '../../hooks/useFeedback';
 import { QueuedWriteRow } from '../writes/QueuedWriteRow';
 import { EntryMedia } from './EntryContent';
 

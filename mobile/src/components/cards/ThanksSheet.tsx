@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import { useThankSigners } from '../../hooks/cards/useCards';
 import { useDraft } from '../../hooks/useDraft';
+import { useFeedback } from '../../hooks/useFeedback';
 import { isWithinLimit } from '../../utils/text';
-import { Button, ErrorNotice, Sheet, TextField, useFeedback } from '../ui';
+import { Button, ErrorNotice, Sheet, TextField } from '../ui';
 
 export function ThanksSheet({
   cardId,

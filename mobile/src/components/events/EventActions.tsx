@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useEventRemoval } from '../../hooks/events/useEvents';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount } from '../../hooks/useSession';
 import { HeaderMenu } from '../shared/HeaderMenu';

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useRemoveMember, useSetMemberRole } from '../../hooks/families/useFamilies';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
 import { formatRelation } from '../../utils/relations';
 import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
-import { ActionSheet, ListRow, Tag, useFeedback } from '../ui';
+import { ActionSheet, ListRow, Tag } from '../ui';
 
 /** A member in the family's settings. An admin's tap offers the role and removal; anyone else's opens the profile. */
 export function MemberRow({ member, isOnlyAdmin }: { member: Schemas['Person']; isOnlyAdmin: boolean }): ReactNode {

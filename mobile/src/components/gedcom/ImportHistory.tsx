@@ -4,8 +4,9 @@ import { useGedcomImports } from '../../hooks/gedcom/useGedcom';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { usePeopleMutation } from '../../hooks/people/usePeople';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useFeedback } from '../../hooks/useFeedback';
 import { formatRelativeTime } from '../../utils/dates';
-import { Button, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
+import { Button, ListGroup, ListRow, SectionHeading } from '../ui';
 
 export function ImportHistory(): ReactNode {
   const { t } = useTranslation();

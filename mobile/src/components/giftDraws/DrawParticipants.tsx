@@ -4,8 +4,9 @@ import type { Schemas } from '../../api/types';
 import { useDrawActions } from '../../hooks/giftDraws/useGiftDraw';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useShortNames } from '../../hooks/people/useShortNames';
+import { useFeedback } from '../../hooks/useFeedback';
 import { Avatar } from '../people/Avatar';
-import { Button, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
+import { Button, ListGroup, ListRow, SectionHeading } from '../ui';
 
 function ParticipantRow({
   personId,

@@ -6,10 +6,11 @@ import type { Schemas } from '../../api/types';
 import { useInviteLinkActions } from '../../hooks/invites/useInviteLinkActions';
 import { useResendInvite, useRevokeInvite } from '../../hooks/invites/useInvites';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
 import { getFirstName } from '../../utils/text';
 import { Avatar } from '../people/Avatar';
-import { ActionSheet, Button, ListRow, Text, useFeedback } from '../ui';
+import { ActionSheet, Button, ListRow, Text } from '../ui';
 
 export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): ReactNode {
   const { t } = useTranslation();

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView } from 'react-native';
 import { usePhotoUpload } from '../../hooks/journals/useJournals';
 import { usePickMedia } from '../../hooks/media/usePickMedia';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { EditorSelection, RichTextEditorHandle, TextFormat } from '../../services/RichTextEditor';
 import { createThemedStyles, radii, sizes, useTheme } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { parseWebAddress } from '../../utils/webAddresses';
-import { Button, Icon, IconButton, Sheet, Text, TextField, Touchable, useFeedback, type IconName } from '../ui';
+import { Button, Icon, IconButton, Sheet, Text, TextField, Touchable } from '../ui';
 
 interface EditorToolbarProps {
   editorRef: RefObject<RichTextEditorHandle | null>;

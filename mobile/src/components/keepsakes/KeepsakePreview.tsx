@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useKeepsakePreview, useShop } from '../../hooks/keepsakes/useKeepsakes';
 import { formatCents } from '../../utils/money';
+import { PrintedPagesScreen, PrintedPagesSkeleton } from '../printedPages/PrintedPagesScreen';
 import { Button, Notice, QueryView, Screen } from '../ui';
-import { AlbumScreen, AlbumSkeleton } from '../yearbooks/AlbumScreen';
 
 const SHOWN_CHARACTER_COUNT = 8;
 
@@ -18,7 +18,7 @@ export function KeepsakePreview({ content }: { content: Schemas['KeepsakeContent
   if (!query.data || query.error) {
     return (
       <Screen title={t('keepsakes.preview')}>
-        <QueryView query={{ ...query, data: undefined }} skeleton={<AlbumSkeleton />}>
+        <QueryView query={{ ...query, data: undefined }} skeleton={<PrintedPagesSkeleton />}>
           {() => null}
         </QueryView>
       </Screen>
@@ -32,7 +32,7 @@ export function KeepsakePreview({ content }: { content: Schemas['KeepsakeContent
       t('keepsakes.unprintable', { characters: unprintableCharacters.slice(0, SHOWN_CHARACTER_COUNT).join(' ') }),
   ].filter(Boolean);
   return (
-    <AlbumScreen
+    <PrintedPagesScreen
       title={t('keepsakes.preview')}
       pages={pages}
       lowResolutionPhotoIds={lowResolutionPhotoIds}

@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import type { IconName } from '../../theme/icons';
 import { formatDate } from '../../utils/dates';
-import { Button, Card, InlineIcon, ListGroup, ListRow, Sheet, Text, type IconName } from '../ui';
+import { Button, Card, InlineIcon, ListGroup, ListRow, Sheet, Text } from '../ui';
 import { PriceLines } from './PriceLines';
 
 type Order = Schemas['KeepsakeOrder'];

@@ -5,6 +5,7 @@ import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { useFamilyPhotos } from '../../hooks/keepsakes/useKeepsakes';
 import { useDraft } from '../../hooks/useDraft';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
 import { isWithinLimit } from '../../utils/text';
 import { NoPhotosState } from '../shared/NoPhotosState';
@@ -20,7 +21,6 @@ import {
   Screen,
   SectionHeading,
   TextField,
-  useFeedback,
 } from '../ui';
 
 export function PhotoBookChooser({ onChoose }: { onChoose(content: Schemas['KeepsakeContent']): void }): ReactNode {

@@ -1,6 +1,6 @@
 import type { Schemas } from '../../api/types';
 import { radii, type Tone } from '../../theme';
-import type { IconName } from '../ui';
+import type { IconName } from '../../theme/icons';
 
 export type Product = Schemas['KeepsakeOrder']['product'];
 

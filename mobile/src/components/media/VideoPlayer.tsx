@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MediaItem } from '../../api/upload';
 import { usePlayback } from '../../hooks/media/usePlayback';
+import { useFeedback } from '../../hooks/useFeedback';
 import { radii, useTheme } from '../../theme';
 import { getAspectRatio } from '../../utils/media';
-import { Touchable, useFeedback } from '../ui';
+import { Touchable } from '../ui';
 import { MediaTile } from './MediaTile';
 
 function ActiveVideo({ uri, onFailure }: { uri: string; onFailure(): void }): ReactNode {

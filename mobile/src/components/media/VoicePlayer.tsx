@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { MediaItem } from '../../api/upload';
 import { configureAudioSession } from '../../hooks/media/audioSession';
 import { usePlayback } from '../../hooks/media/usePlayback';
+import { useFeedback } from '../../hooks/useFeedback';
 import { formatDuration } from '../../utils/media';
-import { IconButton, Row, Text, useFeedback } from '../ui';
+import { IconButton, Row, Text } from '../ui';
 import { LevelBars } from './LevelBars';
 
 const BAR_PATTERN = [0.3, 0.75, 0.5, 1, 0.6, 0.35, 0.8, 0.55, 0.9, 0.4, 0.65];

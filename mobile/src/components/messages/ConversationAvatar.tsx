@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radii, useTheme, type ColorName } from '../../theme';
-import { Icon, type IconName } from '../ui';
+import type { IconName } from '../../theme/icons';
+import { Icon } from '../ui';
 
 function IconAvatar({ icon, color, size }: { icon: IconName; color: ColorName; size: number }): ReactNode {
   const backgroundColor = useTheme().colors[color];

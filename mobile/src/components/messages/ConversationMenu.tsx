@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useUpdateConversation } from '../../hooks/messages/useConversations';
+import { useFeedback } from '../../hooks/useFeedback';
 import { MenuButton } from '../shared/MenuButton';
-import { useFeedback } from '../ui';
 
 export function ConversationMenu({
   conversation,

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { isLocalFile, type MediaItem } from '../../api/upload';
-import { useOpenTarget } from '../../navigation/targets';
+import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { createThemedStyles, radii, sizes, spacing, useIsTextLarge, useTheme, type ColorName } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { getAspectRatio } from '../../utils/media';
 import { MediaTile } from '../media/MediaTile';
 import { VoicePlayer } from '../media/VoicePlayer';
-import { IconButton, ListGroup, ListRow, Row, Stack, Text, Touchable, type IconName } from '../ui';
+import { IconButton, ListGroup, ListRow, Row, Stack, Text, Touchable } from '../ui';
 import { MessageText } from './MessageText';
 
 const VARIANTS = {

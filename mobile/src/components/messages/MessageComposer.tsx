@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
+import { useAssistantFollowUp } from '../../hooks/assistant/useAssistantFollowUp';
 import { usePickMedia, type PickOptions } from '../../hooks/media/usePickMedia';
-import { useAssistantFollowUp } from '../../hooks/messages/useAssistantFollowUp';
 import { mergeDrafts, useMessageDraft, useSendMessage, type MessageDraft } from '../../hooks/messages/useMessages';
 import { useAnnounceTyping } from '../../hooks/messages/useTyping';
 import { isWithinLimit } from '../../utils/text';
+import { AskAssistantSheet } from '../assistant/AskAssistantSheet';
 import { ComposerRow } from '../shared/ComposerRow';
 import { ActionSheet, IconButton, Stack } from '../ui';
-import { AskAssistantSheet } from './AskAssistantSheet';
 import { AttachmentStrip } from './AttachmentStrip';
 import { VoiceNoteSheet } from './VoiceNoteSheet';
 

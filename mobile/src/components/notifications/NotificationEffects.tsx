@@ -1,7 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { collectNotifications } from '../../api/collectNotifications';
 import { invalidateOperations } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
 import { useDeviceReminders } from '../../hooks/notifications/useDeviceReminders';
@@ -11,6 +10,7 @@ import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
+import { collectNotifications } from '../../sync/collectNotifications';
 
 const isInBackground = (): boolean => !focusManager.isFocused();
 

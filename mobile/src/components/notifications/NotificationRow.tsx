@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { createThemedStyles, radii, spacing, useIsTextLarge, type Tone } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { formatRelativeTime } from '../../utils/dates';
 import { formatNotificationBody, formatNotificationTitle } from '../../utils/notificationText';
 import { MediaImage } from '../media/MediaImage';
 import { Avatar } from '../people/Avatar';
-import { IconTile, Logo, Stack, Text, Touchable, type IconName } from '../ui';
+import { IconTile, Logo, Stack, Text, Touchable } from '../ui';
 
 const TARGET_ICONS: Record<Schemas['Target']['type'], { name: IconName; tone: Tone }> = {
   post: { name: 'image', tone: 'primary' },

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import type { ColorName, TextVariant, Tone } from '../../theme';
-import { InlineIcon, Row, Text, type IconName } from '../ui';
+import type { IconName } from '../../theme/icons';
+import { InlineIcon, Row, Text } from '../ui';
 
 export type BadgeSubject = Partial<Pick<Schemas['Person'], 'kind' | 'isDeceased' | 'isPremium'>>;
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useDeleteComment } from '../../hooks/posts/useComments';
-import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import { spacing } from '../../theme';

@@ -5,9 +5,10 @@ import { LIMITS } from '../../api/limits.generated';
 import type { MediaItem } from '../../api/upload';
 import { usePickMedia, type PickOptions } from '../../hooks/media/usePickMedia';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { describeMediaPosition } from '../../utils/media';
 import { MediaTile } from '../media/MediaTile';
-import { ActionSheet, Icon, IconButton, Row, Stack, Text, Touchable, type IconName } from '../ui';
+import { ActionSheet, Icon, IconButton, Row, Stack, Text, Touchable } from '../ui';
 
 const COLUMN_COUNT = 3;
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDeletePost } from '../../hooks/posts/usePosts';
-import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import { MenuButton } from '../shared/MenuButton';

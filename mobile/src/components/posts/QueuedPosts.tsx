@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQueuedPosts } from '../../hooks/posts/usePosts';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { QueuedWrite } from '../../stores/writeStore';
-import { ListGroup, useFeedback } from '../ui';
+import { ListGroup } from '../ui';
 import { QueuedWriteRow } from '../writes/QueuedWriteRow';
 
 export function QueuedPosts(): ReactNode {

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { usePurchasePremium, useStorePrices, type PurchaseResult } from '../../hooks/premium/usePremium';
-import { Button, ErrorNotice, ListGroup, ListRow, ListSkeleton, Notice, QueryView, Text, useFeedback } from '../ui';
+import { useFeedback } from '../../hooks/useFeedback';
+import { Button, ErrorNotice, ListGroup, ListRow, ListSkeleton, Notice, QueryView, Text } from '../ui';
 
 const PERIODS = ['yearly', 'monthly'] as const;
 

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useRestorePurchases } from '../../hooks/premium/usePremium';
 import { useOpenPage } from '../../hooks/settings/useOpenPage';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
-import { Button, ListGroup, ListRow, Row, useFeedback } from '../ui';
+import { Button, ListGroup, ListRow, Row } from '../ui';
 
 export function SubscriptionLinks({ premium }: { premium: Schemas['Premium'] }): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useOpenTarget } from '../../navigation/targets';
+import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { createThemedStyles, type TextVariant } from '../../theme';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { formatRelation } from '../../utils/relations';

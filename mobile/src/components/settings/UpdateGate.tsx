@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppInfo } from '../../hooks/settings/useAppInfo';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTheme } from '../../theme';
-import { EmptyState, Stack, useFeedback } from '../ui';
+import { EmptyState, Stack } from '../ui';
 
 /** Replaces the app below the minimum build, and offers each newer build once. A failed check does neither. */
 export function UpdateGate({ children }: { children: ReactNode }): ReactNode {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { MAX_FONT_SCALE, useTheme } from '../../theme';
-import { InlineIcon, Row, Text, type IconName } from '../ui';
+import type { IconName } from '../../theme/icons';
+import { InlineIcon, Row, Text } from '../ui';
 
 /** One fact after its icon. Renders nothing without text. */
 export function DetailLine({ icon, text }: { icon: IconName; text: string | undefined }): ReactNode {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { spacing, useIsScreenShort, type Tone } from '../../theme';
-import { IconTile, Stack, Text, type IconName } from '../ui';
+import type { IconName } from '../../theme/icons';
+import { IconTile, Stack, Text } from '../ui';
 
 /** The picture, heading and sentence above a short form. A short screen leaves the picture out. */
 export function FormIntro({

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SheetAction } from '../../hooks/sheetAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { HeaderAction, type SheetAction } from '../ui';
+import { HeaderAction } from '../ui';
 import { MenuButton } from './MenuButton';
 
 /** Each part is false for a user who may not use it. */

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SheetAction } from '../../hooks/sheetAction';
 import type { ColorName } from '../../theme/themes';
-import { ActionSheet, IconButton, type SheetAction } from '../ui';
+import { ActionSheet, IconButton } from '../ui';
 
 interface MenuButtonProps {
   title: string;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { Icon, Row, Text, Touchable, type IconName } from '../ui';
+import type { IconName } from '../../theme/icons';
+import { Icon, Row, Text, Touchable } from '../ui';
 
 interface RoundButton {
   label: string;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useAnswerMutation, usePrompt } from '../../hooks/stories/useQuestions';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { formatRelativeTime } from '../../utils/dates';

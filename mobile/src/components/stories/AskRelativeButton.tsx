@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useAnswerWrite } from '../../hooks/stories/useQuestions';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
 import { getFirstName } from '../../utils/text';
 import { TreePersonPicker } from '../people/TreePersonPicker';
-import { Button, useFeedback } from '../ui';
+import { Button } from '../ui';
 
 export function AskRelativeButton({ prompt }: { prompt: Schemas['Prompt'] }): ReactNode {
   const { t } = useTranslation();

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useAnswerMutation, usePrompts } from '../../hooks/stories/useQuestions';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
 import { Avatar } from '../people/Avatar';
-import { IconButton, ListGroup, ListRow, SectionHeading, useFeedback } from '../ui';
+import { IconButton, ListGroup, ListRow, SectionHeading } from '../ui';
 
 /** The questions that relatives have asked the user. */
 export function PromptRequests({ requests }: { requests: Schemas['StoryOverview']['requests'] }): ReactNode {

@@ -9,9 +9,10 @@ import {
   useSealTimeCapsule,
 } from '../../hooks/timeCapsules/useTimeCapsules';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useFeedback } from '../../hooks/useFeedback';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { RoundButtonRow } from '../shared/RoundButtonRow';
-import { Button, Card, HeaderAction, ListGroup, Notice, Row, Screen, SectionHeading, Text, useFeedback } from '../ui';
+import { Button, Card, HeaderAction, ListGroup, Notice, Row, Screen, SectionHeading, Text } from '../ui';
 import { QueuedWriteRow } from '../writes/QueuedWriteRow';
 import { CapsuleHeader } from './CapsuleHeader';
 import { CapsuleItemContent } from './CapsuleItemContent';

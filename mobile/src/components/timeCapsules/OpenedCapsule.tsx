@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Schemas } from '../../api/types';
-import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useAccount } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { playHaptic } from '../../utils/haptics';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useLeaveTrip } from '../../hooks/trips/useLeaveTrip';
 import { useDeleteTrip } from '../../hooks/trips/useTrips';
 import { useMembership } from '../../hooks/useSession';

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useReportAction } from '../../hooks/reports/useReportAction';
+import type { SheetAction } from '../../hooks/sheetAction';
 import { useDeleteTripItem } from '../../hooks/trips/useTrips';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { HeaderMenu } from '../shared/HeaderMenu';
-import { Button, ButtonRow, type SheetAction } from '../ui';
+import { Button, ButtonRow } from '../ui';
 
 interface TripItemProps {
   trip: Schemas['Trip'];

@@ -1,6 +1,6 @@
 import type { Schemas } from '../../api/types';
 import type { Tone } from '../../theme';
-import type { IconName } from '../ui';
+import type { IconName } from '../../theme/icons';
 
 export const TRIP_ITEM_MARKS: Record<Schemas['TripItem']['kind'], { icon: IconName; tone: Tone }> = {
   flight: { icon: 'send', tone: 'accent' },

@@ -1,18 +1,7 @@
 import type { ReactNode } from 'react';
-import type { Tone } from '../../theme';
-import type { IconName } from './Icon';
+import type { SheetAction } from '../../hooks/sheetAction';
 import { ListGroup, ListRow } from './List';
 import { Sheet } from './Sheet';
-
-export interface SheetAction {
-  label: string;
-  description?: string;
-  icon: IconName;
-  tone?: Tone;
-  /** Shown in place of the icon, such as an avatar. */
-  leading?: ReactNode;
-  onPress(): void;
-}
 
 interface ActionSheetProps {
   title: string;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { sizes, spacing, useIsTextLarge, useTheme, type ColorName } from '../../theme';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '../../theme/icons';
+import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

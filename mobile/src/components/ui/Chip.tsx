@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { InlineIcon, type IconName } from './Icon';
+import type { IconName } from '../../theme/icons';
+import { InlineIcon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

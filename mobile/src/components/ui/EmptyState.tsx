@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { Button } from './Button';
 import { Card } from './Card';
-import { IconTile, type IconName } from './Icon';
+import { IconTile } from './Icon';
 import { InstantPhotos } from './InstantPhotos';
 import { Stack } from './Layout';
 import { Text } from './Text';

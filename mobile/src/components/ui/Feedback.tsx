@@ -1,39 +1,16 @@
-import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
+import { FeedbackContext, type Feedback, type Question } from '../../hooks/useFeedback';
 import { describeError } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-interface Question {
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-}
-
-interface Feedback {
-  /** Resolves to true if the user confirms. */
-  confirm(question: Question): Promise<boolean>;
-  showToast(message: string): void;
-  /** Shows an error in the user's words. */
-  showError(error: unknown): void;
-}
-
 const TOAST_DURATION_MS = 5000;
 const TOAST_BOTTOM_OFFSET = 72;
-
-const FeedbackContext = createContext<Feedback | null>(null);
-
-export function useFeedback(): Feedback {
-  const feedback = use(FeedbackContext);
-  if (!feedback) throw new Error('useFeedback was called outside <FeedbackProvider>.');
-  return feedback;
-}
 
 function QuestionDialog({
   question,

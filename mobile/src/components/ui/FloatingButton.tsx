@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '../../theme/icons';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

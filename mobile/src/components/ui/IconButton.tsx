@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { formatBadgeCount } from '../../utils/text';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

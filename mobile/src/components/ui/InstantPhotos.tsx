@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { createThemedStyles, shadows, useTheme } from '../../theme';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '../../theme/icons';
+import { Icon } from './Icon';
 
 const WIDTH = 240;
 const HEIGHT = 150;

@@ -1,8 +1,9 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing, useIsTextLarge, type Tone } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { Card } from './Card';
-import { Icon, IconTile, type IconName } from './Icon';
+import { Icon, IconTile } from './Icon';
 import { Divider, Row, Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../i18n';
 import { radii, spacing, TONES, useTheme, type Tone } from '../../theme';
-import { InlineIcon, type IconName } from './Icon';
+import type { IconName } from '../../theme/icons';
+import { InlineIcon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 

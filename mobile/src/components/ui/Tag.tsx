@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, TONES, useTheme, type ColorName, type Tone } from '../../theme';
-import { InlineIcon, type IconName } from './Icon';
+import type { IconName } from '../../theme/icons';
+import { InlineIcon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 

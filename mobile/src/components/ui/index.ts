@@ -1,13 +1,13 @@
-export { ActionSheet, type SheetAction } from './ActionSheet';
+export { ActionSheet } from './ActionSheet';
 export { Button, ButtonRow } from './Button';
 export { Card, HeroCard } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { DateField, DateFieldGroup } from './DateField';
 export { EmptyState } from './EmptyState';
-export { FeedbackProvider, useFeedback } from './Feedback';
+export { FeedbackProvider } from './Feedback';
 export { FloatingButton } from './FloatingButton';
 export { FormTextField } from './FormTextField';
-export { Icon, IconTile, InlineIcon, type IconName } from './Icon';
+export { Icon, IconTile, InlineIcon } from './Icon';
 export { IconButton } from './IconButton';
 export { Divider, Row, Stack } from './Layout';
 export { ListGroup, ListRow, SectionHeading, SelectionMark, SwitchRow } from './List';

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useAddVaultItem, usePickDocument, type DocumentSource, type PickedDocument } from '../../hooks/vault/useVault';
-import { ActionSheet, ProgressBar, Sheet, useFeedback } from '../ui';
+import { ActionSheet, ProgressBar, Sheet } from '../ui';
 import { VaultTitleForm } from './VaultTitleForm';
 
 function UploadSheet({ document, onDone }: { document: PickedDocument; onDone(): void }): ReactNode {

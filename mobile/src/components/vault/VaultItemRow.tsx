@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useDeleteVaultItem, useRenameVaultItem, useVaultDownload } from '../../hooks/vault/useVault';
 import { formatDate } from '../../utils/dates';
-import { ActionSheet, Button, IconButton, ListGroup, ListRow, Sheet, useFeedback } from '../ui';
+import { ActionSheet, Button, IconButton, ListGroup, ListRow, Sheet } from '../ui';
 import { VaultPhoto } from './VaultPhoto';
 import { VaultTitleForm } from './VaultTitleForm';
 

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { Download } from '../../services/types';
 import { radii, spacing } from '../../theme';
-import { useFeedback } from '../ui';
 
 const MAX_HEIGHT_SHARE = 0.62;
 const INITIAL_ASPECT_RATIO = 4 / 3;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useClaim, type GiftType } from '../../hooks/wishLists/useClaims';
 import { playHaptic } from '../../utils/haptics';
-import { Button, Tag, useFeedback } from '../ui';
+import { Button, Tag } from '../ui';
 
 interface ClaimButtonProps {
   type: GiftType;

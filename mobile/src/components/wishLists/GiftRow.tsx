@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
+import type { SheetAction } from '../../hooks/sheetAction';
 import { useIsRowNarrow } from '../../hooks/useIsRowNarrow';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { radii, spacing } from '../../theme';
@@ -10,7 +11,7 @@ import { getAspectRatio } from '../../utils/media';
 import { getLinkHost } from '../../utils/webAddresses';
 import { MediaImage } from '../media/MediaImage';
 import { DetailLine } from '../shared/DetailLine';
-import { Card, IconTile, ListGroup, ListRow, Row, Sheet, type SheetAction } from '../ui';
+import { Card, IconTile, ListGroup, ListRow, Row, Sheet } from '../ui';
 
 type Gift = Pick<Schemas['WishItem'], 'title' | 'link' | 'priceCents' | 'note'> & { photo?: Schemas['Media'] | null };
 

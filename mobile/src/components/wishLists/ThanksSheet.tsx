@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
+import { useFeedback } from '../../hooks/useFeedback';
 import { isWithinLimit } from '../../utils/text';
-import { Button, ErrorNotice, Sheet, TextField, useFeedback } from '../ui';
+import { Button, ErrorNotice, Sheet, TextField } from '../ui';
 
 interface ThanksSheetProps {
   giftTitle: string;

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useWriteProgress } from '../../hooks/useWrite';
@@ -7,7 +8,7 @@ import { describeErrorCode } from '../../i18n';
 import type { QueuedWrite } from '../../stores/writeStore';
 import { radii, spacing } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
-import { ActionSheet, ListRow, ProgressBar, Row, Stack, Tag, Text, useFeedback } from '../ui';
+import { ActionSheet, ListRow, ProgressBar, Row, Stack, Tag, Text } from '../ui';
 
 /** An unsent write's state. A tap offers to retry, edit or discard it. */
 export function QueuedWriteRow({ write, onEdit }: { write: QueuedWrite; onEdit?(): void }): ReactNode {

@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { QueuedWrite } from '../../stores/writeStore';
 import { KeepAwake } from '../media/KeepAwake';
-import { useFeedback } from '../ui';
 
 function useRefusalToast(): void {
   const { t } = useTranslation();

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { createThemedStyles, shadows, spacing } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { MediaImage } from '../media/MediaImage';
-import { Icon, Stack, Text, type IconName } from '../ui';
+import { Icon, Stack, Text } from '../ui';
 
 export const COVER_PHOTO_ASPECT_RATIO = 10 / 7;
 

@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../components/ui';
 import { removeDrafts } from '../../stores/draftStore';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useFeedback } from '../useFeedback';
 import { useRuntime } from '../useRuntime';
 import { useAccount } from '../useSession';
 import { useQueuedWrites } from '../useWrite';
@@ -41,7 +41,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
       unsentWrites.forEach(({ id }) => writeQueue.discard(id));
       removeDrafts(drafts, (key) => key.startsWith(accountId));
       await signOut();
-      showToast(t('settings.deletion.done'));
+      showToast(t('accounts.deletion.done'));
     },
   });
 }

@@ -1,8 +1,8 @@
 import type { OperationId, RequestBody, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
-import { useFeedback } from '../../components/ui';
 import type { WriteOutcome } from '../../stores/writeQueue';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useFeedback } from '../useFeedback';
 import { useMembership } from '../useSession';
 import { useQueuedWrites, useWrite } from '../useWrite';
 

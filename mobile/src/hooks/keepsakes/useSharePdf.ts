@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useFeedback } from '../../components/ui';
 import type { Download } from '../../services/types';
+import { useFeedback } from '../useFeedback';
 import { useServices } from '../useRuntime';
 
 const SHOWN_CHARACTER_COUNT = 8;

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../components/ui';
 import { useConfirmedAction } from '../useConfirmedAction';
 import { useDraft, type Draft } from '../useDraft';
+import { useFeedback } from '../useFeedback';
 import { useServices } from '../useRuntime';
 import { useExplainDeniedAccess } from './useExplainDeniedAccess';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../components/ui';
+import { useFeedback } from '../useFeedback';
 import { useServices } from '../useRuntime';
 
 export type DeviceAccess = 'camera' | 'microphone' | 'library';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../components/ui';
 import type { Download } from '../../services/types';
+import { useFeedback } from '../useFeedback';
 import { useRuntime } from '../useRuntime';
 import { useExplainDeniedAccess } from './useExplainDeniedAccess';
 

@@ -2,7 +2,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { LocalFile } from '../../api/upload';
-import { useFeedback } from '../../components/ui';
+import { useFeedback } from '../useFeedback';
 import { useServices } from '../useRuntime';
 import { useCameraLaunch } from './useCaptureRecovery';
 import { useExplainDeniedAccess } from './useExplainDeniedAccess';

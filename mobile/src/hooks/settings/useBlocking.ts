@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../components/ui';
 import { useApiMutation } from '../useApiMutation';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
+import { useFeedback } from '../useFeedback';
 import { useRuntime } from '../useRuntime';
 
 interface BlockSubject {

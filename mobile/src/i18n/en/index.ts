@@ -17,6 +17,7 @@ import { notifications } from './notifications';
 import { people } from './people';
 import { posts } from './posts';
 import { premium } from './premium';
+import { reports } from './reports';
 import { search } from './search';
 import { settings } from './settings';
 import { stories } from './stories';
@@ -47,6 +48,7 @@ export const features = {
   people,
   posts,
   premium,
+  reports,
   search,
   settings,
   stories,

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { loadDemoRouteParams } from '../../../test/demoRoutes';
 import { createMember, renderApp, SERVER_URL } from '../../../test/renderApp';
+import { SIGNED_OUT_SCREENS } from '../entryScreens';
 import { FEATURES } from '../features';
-import { SIGNED_OUT_SCREENS } from '../features/accounts';
 
 const TABS = ['Home', 'Tree', 'Calendar', 'Stories', 'Messages'];
 const FAMILY_ROUTES = FEATURES.flatMap(({ screens }) => Object.keys(screens));

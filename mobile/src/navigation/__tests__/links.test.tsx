@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakeServices';
 import { createMember, renderApp } from '../../../test/renderApp';
-import { createTargetLink, parseLink } from '../links';
-import { DESTINATIONS } from '../targets';
+import { DESTINATIONS } from '../../utils/destinations';
+import { createTargetLink, parseLink } from '../../utils/links';
 
 const EXPECTED_ROUTES = {
   post: 'PostDetail',

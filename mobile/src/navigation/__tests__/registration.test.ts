@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { ONBOARDING_SCREENS, SIGNED_OUT_SCREENS } from '../entryScreens';
 import { FEATURES } from '../features';
-import { ONBOARDING_SCREENS, SIGNED_OUT_SCREENS } from '../features/accounts';
 
 const TAB_SCREENS = ['HomeScreen', 'TreeScreen', 'CalendarScreen', 'StoriesScreen', 'ConversationsScreen'];
 

@@ -1,5 +1,4 @@
 import { PeopleEffects } from '../../components/people/PeopleEffects';
-import { GedcomImportScreen } from '../../screens/gedcom/GedcomImportScreen';
 import { AddRelativeScreen } from '../../screens/people/AddRelativeScreen';
 import { EditPersonScreen } from '../../screens/people/EditPersonScreen';
 import { ManagedProfilesScreen } from '../../screens/people/ManagedProfilesScreen';
@@ -17,7 +16,6 @@ export type PersonRoutes = {
   AddRelative: { personId: string; relation: 'parent' | 'child' | 'partner' | 'sibling' };
   MergePeople: { personId: string };
   ReportDeath: { personId: string };
-  GedcomImport: undefined;
 };
 
 export const personFeature: FeatureModule<PersonRoutes> = {
@@ -29,7 +27,6 @@ export const personFeature: FeatureModule<PersonRoutes> = {
     AddRelative: AddRelativeScreen,
     MergePeople: MergePeopleScreen,
     ReportDeath: ReportDeathScreen,
-    GedcomImport: GedcomImportScreen,
   },
   Effects: PeopleEffects,
 };

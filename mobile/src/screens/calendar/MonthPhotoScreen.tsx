@@ -5,20 +5,11 @@ import type { MediaItem } from '../../api/upload';
 import { MonthPicture } from '../../components/calendar/MonthPicture';
 import { NoPhotosState } from '../../components/shared/NoPhotosState';
 import { PHOTO_COLUMN_COUNT, PhotoChoice } from '../../components/shared/PhotoChoice';
-import {
-  Button,
-  Card,
-  GridSkeleton,
-  PagedList,
-  Screen,
-  SectionHeading,
-  Stack,
-  Text,
-  useFeedback,
-} from '../../components/ui';
+import { Button, Card, GridSkeleton, PagedList, Screen, SectionHeading, Stack, Text } from '../../components/ui';
 import { useMonthPhoto, useSetMonthPhoto } from '../../hooks/calendar/useCalendar';
 import { useFamilyPhotos } from '../../hooks/keepsakes/useKeepsakes';
 import { usePickMedia } from '../../hooks/media/usePickMedia';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';

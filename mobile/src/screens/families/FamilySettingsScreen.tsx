@@ -13,11 +13,11 @@ import {
   QueryView,
   Screen,
   SectionHeading,
-  useFeedback,
 } from '../../components/ui';
 import { useRemoveMember, useRenameFamily } from '../../hooks/families/useFamilies';
 import { useDirectory, useDirectoryQuery } from '../../hooks/people/useDirectory';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -74,9 +74,7 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
           tone="success"
           onPress={() => navigation.navigate('Invite')}
         />
-        {isAdmin && (
-          <ListRow title={t('settings.reports.title')} icon="flag" onPress={() => navigation.navigate('Reports')} />
-        )}
+        {isAdmin && <ListRow title={t('reports.title')} icon="flag" onPress={() => navigation.navigate('Reports')} />}
       </ListGroup>
       <QueryView isCompact query={directoryQuery}>
         {() => (

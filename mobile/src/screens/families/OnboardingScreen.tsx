@@ -114,7 +114,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       <Row justify="center" wrap>
         <Button label={t('accounts.signOut.action')} variant="text" size="small" onPress={signOut} />
         <Button
-          label={t('settings.deletion.title')}
+          label={t('accounts.deletion.title')}
           variant="text"
           size="small"
           onPress={() => navigation.navigate('DeleteAccount')}

@@ -5,8 +5,9 @@ import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { ImportHistory } from '../../components/gedcom/ImportHistory';
 import { ImportPreview } from '../../components/gedcom/ImportPreview';
-import { Button, EmptyState, ListGroup, ListRow, Notice, Screen, useFeedback } from '../../components/ui';
+import { Button, EmptyState, ListGroup, ListRow, Notice, Screen } from '../../components/ui';
 import { useGedcomExport, useGedcomPreview } from '../../hooks/gedcom/useGedcom';
+import { useFeedback } from '../../hooks/useFeedback';
 import { describeError } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 

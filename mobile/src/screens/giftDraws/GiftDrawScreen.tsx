@@ -3,18 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import { DrawParticipants } from '../../components/giftDraws/DrawParticipants';
 import { DrawSummary } from '../../components/giftDraws/DrawSummary';
-import {
-  Button,
-  ErrorNotice,
-  ListGroup,
-  PortraitSkeleton,
-  QueryView,
-  Screen,
-  SwitchRow,
-  useFeedback,
-} from '../../components/ui';
+import { Button, ErrorNotice, ListGroup, PortraitSkeleton, QueryView, Screen, SwitchRow } from '../../components/ui';
 import { useEvent } from '../../hooks/events/useEvents';
 import { useDrawActions } from '../../hooks/giftDraws/useGiftDraw';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function GiftDrawScreen({ navigation, route }: ScreenProps<'GiftDraw'>): ReactNode {

@@ -19,10 +19,10 @@ import {
   Screen,
   SectionHeading,
   Text,
-  useFeedback,
 } from '../../components/ui';
 import { useInviteLinkActions } from '../../hooks/invites/useInviteLinkActions';
 import { useCreateInvite, useInvitee, useSentInvites } from '../../hooks/invites/useInvites';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 

@@ -7,9 +7,9 @@ import { FormIntro } from '../../components/shared/FormIntro';
 import { Button, Card, FormTextField, ListGroup, ListRow, Screen, SectionHeading } from '../../components/ui';
 import { useReceivedInvites, useReceiveInvite } from '../../hooks/invites/useInvites';
 import { useSession } from '../../hooks/useSession';
-import { parseLink } from '../../navigation/links';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectMembership } from '../../stores/sessionStore';
+import { parseLink } from '../../utils/links';
 
 function findInviteToken(text: string): string | undefined {
   const link = parseLink(text);

@@ -7,7 +7,7 @@ import { MenuButton } from '../../components/shared/MenuButton';
 import { ArticleSkeleton, Card, HeaderAction, Notice, QueryView, Screen, Text } from '../../components/ui';
 import { useDeleteJournal, useJournal } from '../../hooks/journals/useJournals';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';

@@ -19,10 +19,10 @@ import {
   Screen,
   SkeletonBlock,
   Text,
-  useFeedback,
 } from '../../components/ui';
 import { useCancelOrder, useOrder, useSharePrintFile, useStartCheckout } from '../../hooks/keepsakes/useKeepsakes';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { ScreenProps } from '../../navigation/routes';
 import { radii, spacing } from '../../theme';

@@ -9,10 +9,11 @@ import { Pager, type PageSize } from '../../components/media/Pager';
 import { PagerControls } from '../../components/media/PagerControls';
 import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { ZoomablePhoto } from '../../components/media/ZoomablePhoto';
-import { Icon, IconButton, Row, Screen, Text, Touchable, type IconName } from '../../components/ui';
+import { Icon, IconButton, Row, Screen, Text, Touchable } from '../../components/ui';
 import { useMediaExport } from '../../hooks/media/useMediaExport';
 import type { ScreenProps } from '../../navigation/routes';
 import { sizes, spacing } from '../../theme';
+import type { IconName } from '../../theme/icons';
 import { describeMediaPosition, getAspectRatio } from '../../utils/media';
 
 interface ViewerActionProps {

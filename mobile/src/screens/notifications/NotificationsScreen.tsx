@@ -3,16 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { NotificationPermissionCard } from '../../components/notifications/NotificationPermissionCard';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
-import {
-  ChipRow,
-  EmptyState,
-  HeaderAction,
-  PagedList,
-  Screen,
-  SectionHeading,
-  Stack,
-  useFeedback,
-} from '../../components/ui';
+import { ChipRow, EmptyState, HeaderAction, PagedList, Screen, SectionHeading, Stack } from '../../components/ui';
 import {
   useNotifications,
   useOpenNotification,
@@ -20,6 +11,7 @@ import {
   useUnreadNotificationCount,
   type NotificationFilter,
 } from '../../hooks/notifications/useNotifications';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 
 interface SectionRow {

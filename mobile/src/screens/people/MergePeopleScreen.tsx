@@ -13,9 +13,9 @@ import {
   PortraitSkeleton,
   QueryScreen,
   Screen,
-  useFeedback,
 } from '../../components/ui';
 import { usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeople'>): ReactNode {

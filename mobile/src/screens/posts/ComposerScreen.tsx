@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPostComplete, PostFields } from '../../components/posts/PostFields';
-import { Button, HeaderAction, Screen, useFeedback } from '../../components/ui';
+import { Button, HeaderAction, Screen } from '../../components/ui';
 import { useCreatePost, usePostDraft } from '../../hooks/posts/usePosts';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ComposerScreen({ route, navigation }: ScreenProps<'Composer'>): ReactNode {

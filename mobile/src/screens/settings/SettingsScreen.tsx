@@ -41,18 +41,18 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
       <ListGroup>
         <ListRow title={t('settings.profile')} icon="user" onPress={() => navigate('PersonProfile', { personId })} />
         <ListRow
-          title={t('settings.email.title')}
+          title={t('accounts.changeEmail.title')}
           subtitle={email}
           icon="mail"
           onPress={() => navigate('ChangeEmail')}
         />
         <ListRow
-          title={t('settings.password.title')}
-          subtitle={t(hasPassword ? 'settings.password.isSet' : 'settings.password.isNotSet')}
+          title={t('accounts.changePassword.title')}
+          subtitle={t(hasPassword ? 'accounts.changePassword.isSet' : 'accounts.changePassword.isNotSet')}
           icon="key"
           onPress={() => navigate('ChangePassword')}
         />
-        <ListRow title={t('settings.devices.title')} icon="smartphone" onPress={() => navigate('Devices')} />
+        <ListRow title={t('accounts.devices.title')} icon="smartphone" onPress={() => navigate('Devices')} />
       </ListGroup>
       <SectionHeading title={t('settings.sections.data')} />
       <ListGroup>
@@ -68,7 +68,7 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
         <ListRow title={t('settings.about.title')} icon="info" onPress={() => navigate('About')} />
       </ListGroup>
       <Button label={t('accounts.signOut.action')} icon="log-out" variant="outline" onPress={signOut} />
-      <Button label={t('settings.deletion.title')} variant="dangerText" onPress={() => navigate('DeleteAccount')} />
+      <Button label={t('accounts.deletion.title')} variant="dangerText" onPress={() => navigate('DeleteAccount')} />
     </Screen>
   );
 }

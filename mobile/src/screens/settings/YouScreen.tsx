@@ -16,8 +16,8 @@ import {
   Touchable,
 } from '../../components/ui';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useUnsentWrites } from '../../hooks/settings/useUnsentWrites';
 import { useMembership } from '../../hooks/useSession';
+import { useUnsentWrites } from '../../hooks/writes/useUnsentWrites';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsScreenShort, useIsTextLarge } from '../../theme';
 import { getFirstName } from '../../utils/text';

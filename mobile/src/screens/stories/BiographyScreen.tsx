@@ -13,9 +13,9 @@ import {
   QueryScreen,
   Screen,
   SectionHeading,
-  useFeedback,
 } from '../../components/ui';
 import { useBiography, useBiographyChange, useBiographyDownload } from '../../hooks/stories/useBiography';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 import { listIncludedSections, type StoryTheme } from '../../utils/stories';
 import { getFirstName } from '../../utils/text';

@@ -10,7 +10,7 @@ import { WishItemRow } from '../../components/wishLists/WishItemRow';
 import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useShortNames } from '../../hooks/people/useShortNames';
-import { useReportAction } from '../../hooks/settings/useReportAction';
+import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useOccasion } from '../../hooks/wishLists/useOccasion';
 import { useDeleteWishList, useRefreshWishLists, useWishList } from '../../hooks/wishLists/useWishLists';
 import type { ScreenProps } from '../../navigation/routes';

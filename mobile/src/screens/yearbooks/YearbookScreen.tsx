@@ -1,19 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RequestBody, Schemas } from '../../api/types';
+import { PrintedPagesScreen, PrintedPagesSkeleton } from '../../components/printedPages/PrintedPagesScreen';
+import type { PrintedPageItem } from '../../components/printedPages/PrintedPageView';
 import { MenuButton } from '../../components/shared/MenuButton';
-import {
-  ActionSheet,
-  Button,
-  ButtonRow,
-  Notice,
-  QueryScreen,
-  useFeedback,
-  type SheetAction,
-} from '../../components/ui';
-import type { AlbumItem } from '../../components/yearbooks/AlbumPageView';
-import { AlbumScreen, AlbumSkeleton } from '../../components/yearbooks/AlbumScreen';
+import { ActionSheet, Button, ButtonRow, Notice, QueryScreen } from '../../components/ui';
 import { CoverPicker } from '../../components/yearbooks/CoverPicker';
+import type { SheetAction } from '../../hooks/sheetAction';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
 import { useShareYearbook, useUpdateYearbook, useYearbook } from '../../hooks/yearbooks/useYearbooks';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,7 +22,7 @@ function LoadedYearbook({
   const update = useUpdateYearbook();
   const sharing = useShareYearbook();
   const [isChoosingCover, setIsChoosingCover] = useState(false);
-  const [item, setItem] = useState<AlbumItem | null>(null);
+  const [item, setItem] = useState<PrintedPageItem | null>(null);
   const { year, pages, hiddenItemIds } = yearbook;
   const photo = item?.photo ?? null;
   // An event's or a trip's picture has that occasion's id, and is no candidate for the cover.
@@ -55,7 +49,7 @@ function LoadedYearbook({
   ];
   return (
     <>
-      <AlbumScreen
+      <PrintedPagesScreen
         title={title}
         headerRight={<MenuButton title={title} actions={menuActions} />}
         pages={pages}
@@ -114,7 +108,7 @@ export function YearbookScreen(props: ScreenProps<'Yearbook'>): ReactNode {
   const { year } = props.route.params;
   const query = useYearbook(year);
   return (
-    <QueryScreen title={t('yearbooks.titleOfYear', { year })} query={query} skeleton={<AlbumSkeleton />}>
+    <QueryScreen title={t('yearbooks.titleOfYear', { year })} query={query} skeleton={<PrintedPagesSkeleton />}>
       {(yearbook) => <LoadedYearbook {...props} yearbook={yearbook} />}
     </QueryScreen>
   );

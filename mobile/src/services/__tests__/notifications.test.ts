@@ -3,8 +3,8 @@ import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { createFakeServices } from '../../../test/fakeServices';
 import { createMember, SERVER_URL } from '../../../test/renderApp';
+import { registerBackgroundTask } from '../../backgroundTask';
 import { createRuntime } from '../../runtime';
-import { registerBackgroundTask } from '../backgroundTask';
 import { createNotificationService } from '../notifications';
 
 jest.mock('expo-notifications', () => {

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { useDirectory } from '../../../hooks/people/useDirectory';
 import { usePeopleMutation } from '../../../hooks/people/usePeople';
+import { useFeedback } from '../../../hooks/useFeedback';
 import { useAccount } from '../../../hooks/useSession';
 import { formatDate, formatPartialDate } from '../../../utils/dates';
-import { Button, Card, ErrorNotice, Text, useFeedback } from '../../ui';
+import { Button, Card, ErrorNotice, Text } from '../../ui';
 
 /** A report's state, with what the viewer can do about it: object, confirm or withdraw. */
 export function DeathReportCard({ profile }: { profile: Schemas['Profile'] }): ReactNode {

@@ -4,9 +4,10 @@ import type { Schemas } from '../../../api/types';
 import { useDirectory } from '../../../hooks/people/useDirectory';
 import { usePeopleMutation } from '../../../hooks/people/usePeople';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { useFeedback } from '../../../hooks/useFeedback';
 import { useAccount } from '../../../hooks/useSession';
 import { formatRelation } from '../../../utils/relations';
-import { Button, ListGroup, ListRow, SectionHeading, useFeedback } from '../../ui';
+import { Button, ListGroup, ListRow, SectionHeading } from '../../ui';
 import { PersonRow } from '../PersonRow';
 import { TreePersonPicker } from '../TreePersonPicker';
 

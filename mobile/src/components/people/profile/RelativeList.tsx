@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { usePeopleMutation } from '../../../hooks/people/usePeople';
 import { useOpenProfile, useRelativeActions } from '../../../hooks/people/usePersonActions';
+import type { SheetAction } from '../../../hooks/sheetAction';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { useFeedback } from '../../../hooks/useFeedback';
 import { getFirstName } from '../../../utils/text';
-import { ActionSheet, IconButton, ListGroup, ListRow, SectionHeading, useFeedback, type SheetAction } from '../../ui';
+import { ActionSheet, IconButton, ListGroup, ListRow, SectionHeading } from '../../ui';
 import { PersonRow } from '../PersonRow';
 import { COUPLE_STATUSES } from '../RelativeLinkFields';
 

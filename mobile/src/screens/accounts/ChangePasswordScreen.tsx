@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
 import { PasswordField } from '../../components/accounts/CredentialFields';
 import { FormIntro } from '../../components/shared/FormIntro';
-import { Button, Card, ErrorNotice, Screen, useFeedback } from '../../components/ui';
+import { Button, Card, ErrorNotice, Screen } from '../../components/ui';
 import { useChangePassword } from '../../hooks/accounts/useCredentials';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
@@ -18,7 +19,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
 
   function savePassword(): void {
     const onSuccess = (): void => {
-      showToast(t('settings.password.done'));
+      showToast(t('accounts.changePassword.done'));
       navigation.goBack();
     };
     changePassword.mutate({ body: getValues() }, { onSuccess });
@@ -26,12 +27,12 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
 
   return (
     <Screen
-      title={t('settings.password.title')}
+      title={t('accounts.changePassword.title')}
       footer={
-        <Button label={t('settings.password.submit')} isLoading={changePassword.isPending} onPress={submitForm} />
+        <Button label={t('accounts.changePassword.submit')} isLoading={changePassword.isPending} onPress={submitForm} />
       }
     >
-      <FormIntro icon="key" title={t('accounts.reset.title')} message={t('settings.password.message')} />
+      <FormIntro icon="key" title={t('accounts.reset.title')} message={t('accounts.changePassword.message')} />
       <Card>
         <PasswordField
           control={control}

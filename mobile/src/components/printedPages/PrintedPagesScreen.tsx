@@ -5,9 +5,9 @@ import type { Schemas } from '../../api/types';
 import { createThemedStyles, shadows, spacing } from '../../theme';
 import { Pager } from '../media/Pager';
 import { GridSkeleton, IconButton, Row, Screen, Text } from '../ui';
-import { AlbumPageView, type AlbumOptions } from './AlbumPageView';
+import { PrintedPageView, type PrintedPageOptions } from './PrintedPageView';
 
-interface AlbumScreenProps extends AlbumOptions {
+interface PrintedPagesScreenProps extends PrintedPageOptions {
   title: string;
   headerRight?: ReactNode;
   pages: Schemas['PrintedPage'][];
@@ -51,7 +51,14 @@ function PageControls({ index, pageCount, onChange }: PageControlsProps): ReactN
 }
 
 /** A yearbook's or a keepsake's pages, to swipe or step through. */
-export function AlbumScreen({ title, headerRight, pages, notice, actions, ...options }: AlbumScreenProps): ReactNode {
+export function PrintedPagesScreen({
+  title,
+  headerRight,
+  pages,
+  notice,
+  actions,
+  ...options
+}: PrintedPagesScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [chosenIndex, setIndex] = useState(0);
@@ -79,7 +86,7 @@ export function AlbumScreen({ title, headerRight, pages, notice, actions, ...opt
             <View
               style={[styles.sheet, { minHeight: width - 2 * spacing.xl }, page.layout === 'cover' && styles.cover]}
             >
-              <AlbumPageView page={page} {...options} />
+              <PrintedPageView page={page} {...options} />
             </View>
             {options.onPressItem && 'items' in page && (
               <Text variant="caption" color="textMuted" align="center">
@@ -94,7 +101,7 @@ export function AlbumScreen({ title, headerRight, pages, notice, actions, ...opt
 }
 
 /** A square page, for a scrolling `Screen`. */
-export function AlbumSkeleton(): ReactNode {
+export function PrintedPagesSkeleton(): ReactNode {
   const { width } = useWindowDimensions();
   return (
     <View style={useStyles().skeleton}>

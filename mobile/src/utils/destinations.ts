@@ -1,7 +1,6 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import type { Schemas } from '../api/types';
-import type { RootRoutes } from './routes';
 
+type RootRoutes = ReactNavigation.RootParamList;
 type Target = Schemas['Target'];
 type Destination = { [Name in keyof RootRoutes]: { name: Name; params: RootRoutes[Name] } }[keyof RootRoutes];
 
@@ -27,18 +26,3 @@ export const DESTINATIONS: Record<Target['type'], (id: string) => Destination> =
   invite: (inviteId) => ({ name: 'AcceptInvite', params: { inviteId } }),
   report: () => ({ name: 'Reports', params: undefined }),
 };
-
-/** Returns a function that opens a target of the current family. */
-export function useOpenTarget(): (target: Target) => void {
-  const navigation = useNavigation();
-  return (target) =>
-    navigation.dispatch(({ routes, index }) => {
-      const { name, params } = DESTINATIONS[target.type](target.id);
-      const currentRoute = routes[index];
-      // Navigating to the current screen's name would swap its content in place, and Back would skip it.
-      const isOtherContent =
-        currentRoute?.name === name && JSON.stringify(currentRoute.params) !== JSON.stringify(params);
-      if (isOtherContent && name !== 'Tabs') return StackActions.push(name, params);
-      return CommonActions.navigate(name, params, { pop: name === 'Tabs' });
-    });
-}

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import type { Schemas } from '../../api/types';
+import type { MessageDraft } from '../messages/useMessages';
 import type { Draft } from '../useDraft';
 import { useSocketEvent } from '../useSocketEvent';
-import type { MessageDraft } from './useMessages';
 
 /**
  * When the assistant answers the user with a question of its own, starts the empty draft with the

@@ -15,10 +15,10 @@ import {
   Screen,
   Tag,
   Text,
-  useFeedback,
 } from '../../components/ui';
-import { useReports, useResolveReport } from '../../hooks/settings/useReports';
+import { useReports, useResolveReport } from '../../hooks/reports/useReports';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useFeedback } from '../../hooks/useFeedback';
 import { formatRelativeTime } from '../../utils/dates';
 
 function describeRemoval(
@@ -29,10 +29,10 @@ function describeRemoval(
     return { title: t('families.settings.removeTitle', { name }), message: t('families.settings.removeMessage') };
   if (type === 'profile')
     return {
-      title: t('settings.reports.clearProfileTitle', { name }),
-      message: t('settings.reports.clearProfileMessage'),
+      title: t('reports.clearProfileTitle', { name }),
+      message: t('reports.clearProfileMessage'),
     };
-  return { title: t('settings.reports.removeTitle'), message: t('settings.reports.removeMessage') };
+  return { title: t('reports.removeTitle'), message: t('reports.removeMessage') };
 }
 
 function ReportCard({ report }: { report: Schemas['Report'] }): ReactNode {
@@ -50,22 +50,22 @@ function ReportCard({ report }: { report: Schemas['Report'] }): ReactNode {
   return (
     <Card>
       <Row justify="space-between">
-        <Tag label={t(`settings.reports.types.${type}`)} tone="danger" icon="flag" />
+        <Tag label={t(`reports.types.${type}`)} tone="danger" icon="flag" />
         <Text variant="caption" color="textMuted">
           {formatRelativeTime(t, report.createdAt)}
         </Text>
       </Row>
       {authorName !== '' && (
-        <Text variant="rowTitle">{isAboutPerson ? authorName : t('settings.reports.by', { name: authorName })}</Text>
+        <Text variant="rowTitle">{isAboutPerson ? authorName : t('reports.by', { name: authorName })}</Text>
       )}
       {text !== '' && <Text>{text}</Text>}
       {media.map((item) => (
         <MediaView key={item.id} media={item} />
       ))}
-      <Notice tone="neutral" icon="message-square" message={t('settings.reports.reason', report)} />
+      <Notice tone="neutral" icon="message-square" message={t('reports.reason', report)} />
       <ButtonRow>
         <Button
-          label={t('settings.reports.dismiss')}
+          label={t('reports.dismiss')}
           variant="outline"
           grow
           isDisabled={resolveReport.isPending}
@@ -87,15 +87,15 @@ export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
   const reports = useReports();
   return (
-    <Screen title={t('settings.reports.title')} onRefresh={reports.refetch}>
+    <Screen title={t('reports.title')} onRefresh={reports.refetch}>
       <QueryView query={reports} skeleton={<CardSkeleton cardCount={1} />}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState
               icon="check"
               backIcon="flag"
-              title={t('settings.reports.emptyTitle')}
-              message={t('settings.reports.emptyMessage')}
+              title={t('reports.emptyTitle')}
+              message={t('reports.emptyMessage')}
             />
           ) : (
             items.map((report) => <ReportCard key={report.id} report={report} />)

@@ -4,8 +4,8 @@ import { LIMITS } from '../../api/limits.generated';
 import { useAssistantSuggestions } from '../../hooks/messages/useConversations';
 import { useIsTextLarge } from '../../theme';
 import { isWithinLimit } from '../../utils/text';
+import { AssistantAvatar } from '../messages/ConversationAvatar';
 import { Button, ListGroup, ListRow, ListSkeleton, Row, Sheet, Text, TextField } from '../ui';
-import { AssistantAvatar } from './ConversationAvatar';
 
 interface AskAssistantSheetProps {
   conversationId: string;

@@ -6,24 +6,24 @@ import { spacing } from '../../theme';
 import { getAspectRatio } from '../../utils/media';
 import { MediaImage } from '../media/MediaImage';
 import { Row, Stack, Tag, Text, Touchable } from '../ui';
-import { COVER_PHOTO_ASPECT_RATIO } from './BookCover';
+import { COVER_PHOTO_ASPECT_RATIO } from '../yearbooks/BookCover';
 import { PrintedMonth } from './PrintedMonth';
 
-type AlbumPage = Schemas['PrintedPage'];
-type PageOf<Layout> = Extract<AlbumPage, { layout: Layout }>;
+type PrintedPage = Schemas['PrintedPage'];
+type PageOf<Layout> = Extract<PrintedPage, { layout: Layout }>;
 
-export interface AlbumItem {
+export interface PrintedPageItem {
   id: string;
   photo: Schemas['Media'] | null;
 }
 
-export interface AlbumOptions {
+export interface PrintedPageOptions {
   /** Makes the photos and notes tappable. */
-  onPressItem?(item: AlbumItem): void;
+  onPressItem?(item: PrintedPageItem): void;
   lowResolutionPhotoIds?: string[];
 }
 
-interface PageProps<Layout> extends AlbumOptions {
+interface PageProps<Layout> extends PrintedPageOptions {
   page: PageOf<Layout>;
 }
 
@@ -31,7 +31,7 @@ function PagePhoto({
   photo,
   aspectRatio,
   lowResolutionPhotoIds,
-}: AlbumOptions & { photo: Schemas['Media']; aspectRatio?: number }): ReactNode {
+}: PrintedPageOptions & { photo: Schemas['Media']; aspectRatio?: number }): ReactNode {
   const { t } = useTranslation();
   return (
     <View>
@@ -55,7 +55,7 @@ function ItemFrame({
   label,
   onPressItem,
   children,
-}: AlbumOptions & { item: AlbumItem; label: string; children: ReactNode }): ReactNode {
+}: PrintedPageOptions & { item: PrintedPageItem; label: string; children: ReactNode }): ReactNode {
   if (!onPressItem) return <View style={styles.item}>{children}</View>;
   return (
     <Touchable label={label} onPress={() => onPressItem(item)} style={styles.item}>
@@ -130,7 +130,7 @@ function NoteList({ page, ...options }: PageProps<'notes'>): ReactNode {
 }
 
 /** One page of a yearbook or a keepsake, fitted to a phone. */
-export function AlbumPageView({ page, ...options }: AlbumOptions & { page: AlbumPage }): ReactNode {
+export function PrintedPageView({ page, ...options }: PrintedPageOptions & { page: PrintedPage }): ReactNode {
   if (page.layout === 'cover') return <CoverPage page={page} {...options} />;
   return (
     <>

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import { FormIntro } from '../../components/shared/FormIntro';
 import { FormScreen } from '../../components/shared/FormScreen';
-import { Card, FormTextField, useFeedback } from '../../components/ui';
-import { useCreateReport } from '../../hooks/settings/useReports';
+import { Card, FormTextField } from '../../components/ui';
+import { useCreateReport } from '../../hooks/reports/useReports';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactNode {
@@ -16,26 +17,21 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
 
   return (
     <FormScreen
-      title={t('settings.report.title')}
-      submitLabel={t('settings.report.submit')}
+      title={t('reports.form.title')}
+      submitLabel={t('reports.form.submit')}
       form={form}
       onSubmit={({ reason }) => createReport.submit({ body: { resource: route.params, reason } }, { summary: reason })}
       onSaved={({ status }) => {
-        if (status === 'sent') showToast(t('settings.report.done'));
+        if (status === 'sent') showToast(t('reports.form.done'));
         navigation.goBack();
       }}
     >
-      <FormIntro
-        icon="flag"
-        tone="danger"
-        title={t('settings.report.heading')}
-        message={t('settings.report.message')}
-      />
+      <FormIntro icon="flag" tone="danger" title={t('reports.form.heading')} message={t('reports.form.message')} />
       <Card>
         <FormTextField
           control={form.control}
           name="reason"
-          label={t('settings.report.label')}
+          label={t('reports.form.label')}
           multiline
           isRequired
           limit={LIMITS.noteLength}

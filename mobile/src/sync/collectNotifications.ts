@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
-import { createTargetLink } from '../navigation/links';
+import type { Schemas } from '../api/types';
 import type { Runtime } from '../runtime';
+import { createTargetLink } from '../utils/links';
 import { formatNotificationBody, formatNotificationTitle } from '../utils/notificationText';
-import type { Schemas } from './types';
 
 /**
  * Raises a system notification for each unread one that this phone has not handled yet. Socket pushes

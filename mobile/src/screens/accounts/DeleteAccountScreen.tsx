@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
 import { FormIntro } from '../../components/shared/FormIntro';
-import { Button, ErrorNotice, ListGroup, ListRow, Screen, useFeedback } from '../../components/ui';
+import { Button, ErrorNotice, ListGroup, ListRow, Screen } from '../../components/ui';
 import { useDeleteAccount } from '../../hooks/accounts/useCredentials';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
@@ -13,17 +14,17 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const [isConfirmingIdentity, setIsConfirmingIdentity] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
-    const question = { title: t('settings.deletion.confirmTitle'), message: t('settings.deletion.confirmMessage') };
-    if (await confirm({ ...question, confirmLabel: t('settings.deletion.submit'), isDestructive: true }))
+    const question = { title: t('accounts.deletion.confirmTitle'), message: t('accounts.deletion.confirmMessage') };
+    if (await confirm({ ...question, confirmLabel: t('accounts.deletion.submit'), isDestructive: true }))
       deleteAccount.mutate();
   }
 
   return (
     <Screen
-      title={t('settings.deletion.title')}
+      title={t('accounts.deletion.title')}
       footer={
         <Button
-          label={t('settings.deletion.submit')}
+          label={t('accounts.deletion.submit')}
           variant="danger"
           isLoading={deleteAccount.isPending}
           onPress={() => setIsConfirmingIdentity(true)}
@@ -33,26 +34,26 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       <FormIntro
         icon="alert-triangle"
         tone="danger"
-        title={t('settings.deletion.heading')}
-        message={t('settings.deletion.intro')}
+        title={t('accounts.deletion.heading')}
+        message={t('accounts.deletion.intro')}
       />
       <ListGroup>
         <ListRow
           icon="trash-2"
           tone="danger"
-          title={t('settings.deletion.deleted')}
-          subtitle={t('settings.deletion.deletedDetail')}
+          title={t('accounts.deletion.deleted')}
+          subtitle={t('accounts.deletion.deletedDetail')}
         />
-        <ListRow icon="users" title={t('settings.deletion.kept')} subtitle={t('settings.deletion.keptDetail')} />
+        <ListRow icon="users" title={t('accounts.deletion.kept')} subtitle={t('accounts.deletion.keptDetail')} />
         <ListRow
           icon="star"
           tone="celebration"
-          title={t('settings.deletion.subscription')}
-          subtitle={t('settings.deletion.subscriptionDetail')}
+          title={t('accounts.deletion.subscription')}
+          subtitle={t('accounts.deletion.subscriptionDetail')}
         />
       </ListGroup>
       <Button
-        label={t('settings.deletion.archiveFirst')}
+        label={t('accounts.deletion.archiveFirst')}
         icon="archive"
         variant="outline"
         onPress={() => navigation.navigate('Archive')}

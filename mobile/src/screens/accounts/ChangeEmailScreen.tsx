@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
 import { CodeField, EmailField } from '../../components/accounts/CredentialFields';
 import { FormIntro } from '../../components/shared/FormIntro';
-import { Button, Card, ErrorNotice, Screen, useFeedback } from '../../components/ui';
+import { Button, Card, ErrorNotice, Screen } from '../../components/ui';
 import { useConfirmEmailChange, useRequestEmailChange } from '../../hooks/accounts/useCredentials';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useAccount } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -23,7 +24,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
   const newEmail = requestChange.isSuccess ? requestChange.variables.body.email : undefined;
 
   function finishChange(): void {
-    showToast(t('settings.email.done'));
+    showToast(t('accounts.changeEmail.done'));
     navigation.goBack();
   }
 
@@ -35,10 +36,10 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
 
   return (
     <Screen
-      title={t('settings.email.title')}
+      title={t('accounts.changeEmail.title')}
       footer={
         <Button
-          label={t(newEmail ? 'settings.email.confirm' : 'settings.email.submit')}
+          label={t(newEmail ? 'accounts.changeEmail.confirm' : 'accounts.changeEmail.submit')}
           isLoading={requestChange.isPending || confirmChange.isPending}
           onPress={submitForm}
         />
@@ -46,14 +47,16 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
     >
       <FormIntro
         icon="mail"
-        title={t('settings.email.heading')}
-        message={newEmail ? t('accounts.code.message', { email: newEmail }) : t('settings.email.message', account)}
+        title={t('accounts.changeEmail.heading')}
+        message={
+          newEmail ? t('accounts.code.message', { email: newEmail }) : t('accounts.changeEmail.message', account)
+        }
       />
       <Card>
         {newEmail ? (
           <CodeField control={control} name="code" />
         ) : (
-          <EmailField control={control} name="email" label={t('settings.email.label')} />
+          <EmailField control={control} name="email" label={t('accounts.changeEmail.label')} />
         )}
         <ErrorNotice error={requestChange.error ?? confirmChange.error} />
       </Card>

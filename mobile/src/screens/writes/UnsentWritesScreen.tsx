@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListGroup, Screen } from '../../components/ui';
 import { QueuedWriteRow } from '../../components/writes/QueuedWriteRow';
-import { useUnsentWrites } from '../../hooks/settings/useUnsentWrites';
+import { useUnsentWrites } from '../../hooks/writes/useUnsentWrites';
 
 export function UnsentWritesScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import type { Schemas } from '../api/types';
-import { DESTINATIONS } from './targets';
+import { DESTINATIONS } from './destinations';
 
 export type AppLink =
   | { kind: 'invite' | 'confirm-email' | 'reset-password'; token: string }

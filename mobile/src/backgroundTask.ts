@@ -1,8 +1,8 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
-import { collectNotifications } from '../api/collectNotifications';
-import { createI18n } from '../i18n';
-import type { Runtime } from '../runtime';
+import { createI18n } from './i18n';
+import type { Runtime } from './runtime';
+import { collectNotifications } from './sync/collectNotifications';
 
 const TASK_NAME = 'collectNotifications';
 const MINIMUM_INTERVAL_MINUTES = 15;

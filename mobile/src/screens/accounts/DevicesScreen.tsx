@@ -14,7 +14,7 @@ function DeviceRow({ session }: { session: Schemas['DeviceSession'] }): ReactNod
   const actionLabel = t('accounts.signOut.action');
 
   async function confirmSignOut(): Promise<void> {
-    await runConfirmed({ title: t('settings.devices.signOutTitle', { name }), confirmLabel: actionLabel }, () =>
+    await runConfirmed({ title: t('accounts.devices.signOutTitle', { name }), confirmLabel: actionLabel }, () =>
       revokeSession.mutateAsync({ path: { sessionId: session.id } }),
     );
   }
@@ -22,15 +22,15 @@ function DeviceRow({ session }: { session: Schemas['DeviceSession'] }): ReactNod
   return (
     <ListRow
       title={name}
-      subtitle={t('settings.devices.since', { date: formatDate(new Date(session.createdAt)) })}
+      subtitle={t('accounts.devices.since', { date: formatDate(new Date(session.createdAt)) })}
       icon="smartphone"
       action={
         session.isCurrent ? (
-          <Tag label={t('settings.devices.current')} tone="success" />
+          <Tag label={t('accounts.devices.current')} tone="success" />
         ) : (
           <Button
             label={actionLabel}
-            accessibilityLabel={t('settings.devices.signOutLabel', { name })}
+            accessibilityLabel={t('accounts.devices.signOutLabel', { name })}
             variant="dangerText"
             size="small"
             onPress={confirmSignOut}
@@ -45,7 +45,7 @@ export function DevicesScreen(): ReactNode {
   const { t } = useTranslation();
   const sessions = useDeviceSessions();
   return (
-    <Screen title={t('settings.devices.title')} onRefresh={sessions.refetch}>
+    <Screen title={t('accounts.devices.title')} onRefresh={sessions.refetch}>
       <QueryView query={sessions} skeleton={<ListSkeleton rowCount={2} />}>
         {({ items }) => (
           <>
@@ -54,7 +54,7 @@ export function DevicesScreen(): ReactNode {
                 <DeviceRow key={session.id} session={session} />
               ))}
             </ListGroup>
-            <Notice icon="shield" message={t('settings.devices.hint')} />
+            <Notice icon="shield" message={t('accounts.devices.hint')} />
           </>
         )}
       </QueryView>

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import type { Tone } from '../theme';
+import type { IconName } from '../theme/icons';
+
+/** A row of `ActionSheet`. Hooks such as `useReportAction` return one. */
+export interface SheetAction {
+  label: string;
+  description?: string;
+  icon: IconName;
+  tone?: Tone;
+  /** Shown in place of the icon, such as an avatar. */
+  leading?: ReactNode;
+  onPress(): void;
+}

@@ -1,0 +1,25 @@
+import { createContext, use } from 'react';
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface Feedback {
+  /** Resolves to true if the user confirms. */
+  confirm(question: Question): Promise<boolean>;
+  showToast(message: string): void;
+  /** Shows an error in the user's words. */
+  showError(error: unknown): void;
+}
+
+export const FeedbackContext = createContext<Feedback | null>(null);
+
+export function useFeedback(): Feedback {
+  const feedback = use(FeedbackContext);
+  if (!feedback) throw new Error('useFeedback was called outside <FeedbackProvider>.');
+  return feedback;
+}
