@@ -39,6 +39,7 @@ export function setMonthPhoto(
   { month, mediaId }: { month: string; mediaId: string },
 ): MonthPhoto {
   const { database } = context;
+return database.transaction(() => {
   const current = getMonthPhoto(context, userId, familyId, month);
   if (current.isChosen && current.photo?.id === mediaId) return current;
 
@@ -54,6 +55,7 @@ export function setMonthPhoto(
   deleteMonthPhoto(database, { familyId, month });
   insertMonthPhoto(database, { id, familyId, month, authorId: userId, mediaId });
   return getMonthPhoto(context, userId, familyId, month);
+});
 }
 
 export function clearMonthPhoto(context: Context, userId: string, familyId: string, month: string): MonthPhoto {

@@ -104,6 +104,7 @@ function describeChange(previous: EventDetails, current: EventDetails): 'time' |
 }
 
 export function createEvent(context: Context, userId: string, familyId: string, input: EventInput): Event {
+return context.database.transaction(() => {
   requireMember(context, userId, familyId);
   const details = toEventDetails(randomUUID(), input, getAccountTimeZone(context, userId));
   const event = { ...details, familyId, isCancelled: 0 };
@@ -114,9 +115,11 @@ export function createEvent(context: Context, userId: string, familyId: string, 
   context.jobs.raise(guestsInvited, { eventId: event.id, actorId: userId, userIds });
   scheduleReminder(context, event);
   return getEvent(context, userId, event.id);
+});
 }
 
 export function updateEvent(context: Context, userId: string, eventId: string, input: EventInput): Event {
+return context.database.transaction(() => {
   const previous = requireHostedEvent(context, userId, eventId);
   requireNotCancelled(previous);
   const previousUserIds = listGuestUserIds(loadGuests(context, previous));
@@ -131,9 +134,11 @@ export function updateEvent(context: Context, userId: string, eventId: string, i
   withdrawNotifications(context, { type: 'event', id: eventId });
   scheduleReminder(context, event);
   return getEvent(context, userId, eventId);
+});
 }
 
 export function cancelEvent(context: Context, userId: string, eventId: string): Event {
+return context.database.transaction(() => {
   const event = requireHostedEvent(context, userId, eventId);
   if (!event.isCancelled) {
     markEventCancelled(context.database, eventId);
@@ -142,14 +147,17 @@ export function cancelEvent(context: Context, userId: string, eventId: string): 
     context.jobs.raise(eventChanged, { eventId, actorId: userId, change: 'cancellation', userIds });
   }
   return getEvent(context, userId, eventId);
+});
 }
 
 export function deleteEvent(context: Context, userId: string, eventId: string): void {
+context.database.transaction(() => {
   const event = requireVisibleEvent(context, userId, eventId);
   if (!isHost(context, userId, eventId) && !requireMember(context, userId, event.familyId).isAdmin) {
     throw createForbiddenError(`The caller is neither a host of event "${eventId}" nor an admin.`);
   }
   removeEvent(context, eventId);
+});
 }
 
 export function removeEvent(context: Context, eventId: string): void {

@@ -14,6 +14,7 @@ export function setRsvp(
   { eventId, personId }: { eventId: string; personId: string },
   answer: RsvpAnswer,
 ): Event {
+return context.database.transaction(() => {
   const event = requireVisibleEvent(context, userId, eventId);
   const guest = loadGuests(context, event).find((candidate) => candidate.personId === personId);
   if (!guest) throw createNotFoundError('guest', personId);
@@ -25,4 +26,5 @@ export function setRsvp(
   upsertRsvp(context.database, { eventId, personId, answer, setBy: userId });
   if (answer !== guest.answer) context.jobs.raise(rsvpChanged, { eventId, actorId: userId, personId, answer });
   return getEvent(context, userId, eventId);
+});
 }

@@ -63,12 +63,14 @@ export function endMembership(context: Context, member: Member): void {
 
 /** A member removes themselves; an admin removes anyone. */
 export function removeMember(context: Context, callerId: string, familyId: string, userId: string): void {
+context.database.transaction(() => {
   if (callerId === userId) requireMember(context, callerId, familyId);
   else requireAdmin(context, callerId, familyId);
   const member = requireOtherMember(context, familyId, userId);
   const otherMembers = listOtherMembers(context, member);
   if (otherMembers.length > 0 && !otherMembers.some(({ isAdmin }) => isAdmin)) throw createLastAdminError(familyId);
   endMembership(context, member);
+});
 }
 
 export function setMemberRole(
@@ -77,6 +79,7 @@ export function setMemberRole(
   familyId: string,
   input: { userId: string; isAdmin: boolean },
 ): void {
+context.database.transaction(() => {
   requireAdmin(context, callerId, familyId);
   const member = requireOtherMember(context, familyId, input.userId);
   if (!input.isAdmin && !listOtherMembers(context, member).some(({ isAdmin }) => isAdmin))
@@ -84,6 +87,7 @@ export function setMemberRole(
   updateAdminFlag(context.database, { personId: member.personId, isAdmin: Number(input.isAdmin) });
   context.jobs.raise(personChanged, { personId: member.personId });
   announceToFamily(context, familyId);
+});
 }
 
 export function renameFamily(context: Context, userId: string, familyId: string, name: string): void {

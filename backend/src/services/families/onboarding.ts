@@ -53,6 +53,7 @@ export function startFamily(
   userId: string,
   input: { name: string; profile?: ProfileInput },
 ): Membership {
+return context.database.transaction(() => {
   const profile = resolveProfile(context, userId, input.profile);
   const member = createFamily(context, userId, {
     familyName: input.name,
@@ -60,4 +61,5 @@ export function startFamily(
     birthDate: profile.birthDate,
   });
   return completeJoining(context, member, profile);
+});
 }

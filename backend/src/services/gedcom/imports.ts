@@ -87,11 +87,13 @@ export function listImports(context: Context, userId: string, familyId: string):
 
 /** A job removes the rows, and the tree lock makes every reader of the tree wait for that. */
 export function undoImport(context: Context, userId: string, importId: string): void {
+context.database.transaction(() => {
   const { familyId, createdBy } = requireImport(context, userId, importId);
   if (createdBy !== userId) requireAdmin(context, userId, familyId);
   upsertImportChange(context.database, { importId, kind: 'undo' });
   context.jobs.enqueue(settleImportsJob, { familyId });
   emitPeopleChanged(context, familyId);
+});
 }
 
 export async function exportGedcom(context: Context, userId: string, familyId: string): Promise<string> {

@@ -57,6 +57,7 @@ function listEligibleIds(context: Context, event: EventRow): string[] {
 }
 
 export function runDraw(context: Context, userId: string, eventId: string, arePartnersExcluded: boolean): Event {
+return context.database.transaction(() => {
   const event = requireHostedExchange(context, userId, eventId);
   if (findDraw(context.database, eventId)?.isLocked) {
     throw new ApiError(409, 'DRAW_ALREADY_REVEALED', `A match of event "${eventId}" was already revealed.`);
@@ -70,6 +71,7 @@ export function runDraw(context: Context, userId: string, eventId: string, arePa
   saveMatches(context, eventId, matches);
   context.jobs.raise(matchesAssigned, { eventId, giverIds: personIds, kind: 'giftDrawDone' });
   return getEvent(context, userId, eventId);
+});
 }
 
 /** Inserts the person into one existing match. */

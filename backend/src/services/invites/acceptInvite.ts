@@ -70,6 +70,7 @@ export function acceptInvite(
   input: { invite: { token: string } | { inviteId: string }; profile?: ProfileInput },
 ): Membership {
   const { database } = context;
+return database.transaction(() => {
   const invite = requireInvite(context, userId, input.invite);
   const { familyId } = invite;
   if (findMember(database, { userId, familyId })) throw createAlreadyMemberError(familyId);
@@ -85,4 +86,5 @@ export function acceptInvite(
 
   context.jobs.raise(inviteAccepted, { familyId, userId });
   return completeJoining(context, member, profile);
+});
 }

@@ -97,6 +97,7 @@ function deliverInvite(context: Context, inviter: Member, invite: InviteRow): vo
 
 export function createInvite(context: Context, userId: string, familyId: string, input: InviteInput): Invite {
   const { database } = context;
+return database.transaction(() => {
   const inviter = requireMember(context, userId, familyId);
   const relatedPerson = requireFamilyPerson(context, familyId, input.relatedPersonId ?? inviter.personId);
   if (input.relationType === 'self') assertCanHandOver(context, userId, relatedPerson);
@@ -126,6 +127,7 @@ export function createInvite(context: Context, userId: string, familyId: string,
   insertInvite(database, invite);
   deliverInvite(context, inviter, invite);
   return presentInvite(context, invite);
+});
 }
 
 export function listInvites(context: Context, userId: string, familyId: string): Invite[] {
@@ -142,10 +144,12 @@ function requireOwnPendingInvite({ database }: Context, userId: string, inviteId
 
 /** Restarts the 30 days, and mails the same link again. */
 export function resendInvite(context: Context, userId: string, inviteId: string): Invite {
+return context.database.transaction(() => {
   const invite = { ...requireOwnPendingInvite(context, userId, inviteId), ...createValidity(context, inviteId) };
   renewInvite(context.database, invite);
   deliverInvite(context, requireMember(context, userId, invite.familyId), invite);
   return presentInvite(context, invite);
+});
 }
 
 export function revokeInvite(context: Context, userId: string, inviteId: string): void {

@@ -76,6 +76,7 @@ export function createJournal(
   familyId: string,
   input: JournalInput & { isConflictCopy?: boolean },
 ): Journal {
+return context.database.transaction(() => {
   const owner = requireMember(context, userId, familyId);
   const id = randomUUID();
   const body = prepareBody(context, userId, input.bodyHtml);
@@ -93,11 +94,13 @@ export function createJournal(
   replaceAttachments(context.database, { type: 'journal', id }, body.mediaIds);
   if (input.visibility === 'shared') context.jobs.raise(journalShared, { journalId: id, ownerId: userId });
   return getJournal(context, userId, id);
+});
 }
 
 /** A save from a stale revision leaves the journal as it is, and returns a new private copy with the saved text. */
 export function updateJournal(context: Context, userId: string, id: string, update: JournalUpdate): Journal {
   const { database } = context;
+return database.transaction(() => {
   const journal = requireJournal(context, userId, id);
   if (journal.ownerId !== userId) throw createForbiddenError(`The caller is not the owner of journal "${id}".`);
   const body = prepareBody(context, userId, update.bodyHtml);
@@ -115,6 +118,7 @@ export function updateJournal(context: Context, userId: string, id: string, upda
     if (update.visibility === 'shared') context.jobs.raise(journalShared, { journalId: id, ownerId: userId });
   }
   return getJournal(context, userId, id);
+});
 }
 
 export function deleteJournal(context: Context, userId: string, id: string): void {

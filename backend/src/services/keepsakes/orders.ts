@@ -72,6 +72,7 @@ export function createOrder(
   { content, address }: OrderInput,
 ): Order {
   const { database, jobs, clock } = context;
+return database.transaction(() => {
   const document = buildKeepsakeDocument(context, userId, familyId, content);
   requirePaymentGateway(context);
   if (countUnpaidOrders(database, userId) >= LIMITS.unpaidOrderCount) {
@@ -99,4 +100,5 @@ export function createOrder(
   jobs.enqueue(renderPrintFileJob, { orderId, document });
   jobs.enqueue(expireOrderJob, { orderId }, { runAt: order.payBefore });
   return order;
+});
 }

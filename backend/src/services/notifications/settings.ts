@@ -27,6 +27,7 @@ export function updateNotificationSettings(
   userId: string,
   settings: NotificationSettings,
 ): NotificationSettings {
+return context.database.transaction(() => {
   replaceDisabledGroups(
     context.database,
     userId,
@@ -38,6 +39,7 @@ export function updateNotificationSettings(
     isDigestMailEnabled: Number(settings.isDigestMailEnabled),
   });
   return settings;
+});
 }
 
 export function createUnsubscribeUrl({ config }: Context, userId: string): string {

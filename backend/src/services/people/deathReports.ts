@@ -49,6 +49,7 @@ function requireDeathReport(context: Context, person: PersonRow): DeathReport {
 
 export function reportDeath(context: Context, userId: string, personId: string, deathDate: string): void {
   const { database, clock } = context;
+database.transaction(() => {
   const { person, member } = requireVisiblePerson(context, userId, personId);
   const holderId = getHolderId(person);
   if (holderId === null) throw createInvalidInputError(`Person "${personId}" has no account; edit the profile.`);
@@ -71,9 +72,11 @@ export function reportDeath(context: Context, userId: string, personId: string, 
   context.jobs.enqueue(finalizeDeathReportJob, { personId }, { runAt: objectionDeadline });
   context.jobs.raise(personChanged, { personId });
   notifyDeathReported(context, { person, holderId, reporter: member, token });
+});
 }
 
 export function confirmDeathReport(context: Context, userId: string, personId: string): void {
+context.database.transaction(() => {
   const { person } = requireVisiblePerson(context, userId, personId);
   const report = requireDeathReport(context, person);
   if (userId === report.reporterId || userId === person.userId) {
@@ -83,6 +86,7 @@ export function confirmDeathReport(context: Context, userId: string, personId: s
   updateConfirmer(context.database, { personId, confirmerId: userId });
   context.jobs.raise(personChanged, { personId });
   finalizeDeathReport(context, personId);
+});
 }
 
 /** The new guardians take over the profiles and the admin role that nobody else holds. */
@@ -127,6 +131,7 @@ function revokeDeathReport(context: Context, person: PersonRow): void {
 
 /** The holder objects or reverses at any time. The reporter withdraws until the report is final. */
 export function cancelDeathReport(context: Context, userId: string, personId: string): void {
+context.database.transaction(() => {
   const { person } = requireVisiblePerson(context, userId, personId);
   const report = requireDeathReport(context, person);
   const canWithdraw = report.reporterId === userId && report.status !== 'final';
@@ -134,6 +139,7 @@ export function cancelDeathReport(context: Context, userId: string, personId: st
     throw createForbiddenError(`The caller may not cancel the death report of person "${personId}".`);
   }
   revokeDeathReport(context, person);
+});
 }
 
 export function findReportedPerson({ database }: Context, token: string): PersonRow | undefined {

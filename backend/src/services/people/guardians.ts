@@ -7,6 +7,7 @@ import { notifyUsers } from '../notifications/notify.js';
 import { requireEditablePerson } from './permissions.js';
 
 export function addGuardian(context: Context, userId: string, personId: string, guardianId: string): void {
+context.database.transaction(() => {
   const { person, member } = requireEditablePerson(context, userId, personId);
   if (person.kind === 'member' || person.kind === 'placeholder') {
     throw createInvalidInputError(`Person "${personId}" has kind "${person.kind}", which has no guardians.`);
@@ -27,9 +28,11 @@ export function addGuardian(context: Context, userId: string, personId: string, 
     target: { type: 'person', id: personId },
     parameters: { profileName: person.name },
   });
+});
 }
 
 export function removeGuardian(context: Context, userId: string, personId: string, guardianId: string): void {
+context.database.transaction(() => {
   requireEditablePerson(context, userId, personId);
   if (guardianId !== userId) throw createForbiddenError(`userId "${guardianId}" is not the caller's own.`);
   if (listGuardianIds(context.database, personId).length === 1) {
@@ -37,4 +40,5 @@ export function removeGuardian(context: Context, userId: string, personId: strin
   }
   deleteGuardian(context.database, { personId, userId });
   context.jobs.raise(personChanged, { personId });
+});
 }

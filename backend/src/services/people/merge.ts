@@ -76,6 +76,7 @@ function moveContent({ database }: Context, kept: PersonRow, duplicateId: string
 
 /** Makes one person of two, and returns the id of the one that is kept. */
 export function mergePeople(context: Context, userId: string, personId: string, duplicatePersonId: string): string {
+return context.database.transaction(() => {
   const { person, member } = requireVisiblePerson(context, userId, personId);
   const other = requireFamilyPerson(context, person.familyId, duplicatePersonId);
   const [kept, duplicate] = rankPerson(other) > rankPerson(person) ? [other, person] : [person, other];
@@ -91,4 +92,5 @@ export function mergePeople(context: Context, userId: string, personId: string, 
   preserveJournalReaders(context, merge, () => moveContent(context, kept, duplicate.id));
   context.jobs.raise(personChanged, { personId: kept.id });
   return kept.id;
+});
 }

@@ -81,6 +81,7 @@ function validateChanges({ database, clock }: Context, person: PersonRow, detail
 
 export function updatePerson(context: Context, userId: string, personId: string, changes: PersonChanges): void {
   const { database } = context;
+database.transaction(() => {
   const { person } = requireEditablePerson(context, userId, personId);
   const details = applyChanges(person, changes);
   validateChanges(context, person, details);
@@ -95,10 +96,12 @@ export function updatePerson(context: Context, userId: string, personId: string,
     attachMedia(context, { userId, resource: { type: 'person', id: personId }, mediaIds, allowedKinds: ['photo'] });
   }
   context.jobs.raise(personChanged, { personId });
+});
 }
 
 /** Returns the new person's id. The caller becomes the guardian of a child, a pet or a memorial. */
 export function createPerson(context: Context, userId: string, familyId: string, input: PersonInput): string {
+return context.database.transaction(() => {
   requireMember(context, userId, familyId);
   requireTreeCapacity(context, familyId, 1);
   const id = randomUUID();
@@ -116,6 +119,7 @@ export function createPerson(context: Context, userId: string, familyId: string,
   });
   updatePerson(context, userId, id, input);
   return id;
+});
 }
 
 export function deletePerson(context: Context, userId: string, personId: string): void {

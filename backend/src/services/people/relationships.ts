@@ -38,6 +38,7 @@ export function createRelationship(
   familyId: string,
   input: RelationshipInput & { acceptedBy?: string },
 ): RelationshipRow {
+return context.database.transaction(() => {
   requireMember(context, userId, familyId);
   validateRelationship(context, familyId, input);
   const { type, fromPersonId, toPersonId } = input;
@@ -50,6 +51,7 @@ export function createRelationship(
   ignoreUnendorsedEdges([relationship]);
   emitPeopleChanged(context, familyId);
   return relationship;
+});
 }
 
 function requireRelationship(

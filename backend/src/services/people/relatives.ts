@@ -36,6 +36,7 @@ function resolveSharedParentIds(
 
 /** Adds a new or an existing person as a relative, with the relationships that go with it, and returns their id. */
 export function addRelative(context: Context, userId: string, personId: string, input: RelativeInput): string {
+return context.database.transaction(() => {
   const { person } = requireVisiblePerson(context, userId, personId);
   const { familyId } = person;
   const relativeId =
@@ -72,4 +73,5 @@ export function addRelative(context: Context, userId: string, personId: string, 
       }
   }
   return relativeId;
+});
 }

@@ -8,6 +8,7 @@ import { announceAccountChange, getAccount, requireUser } from '../accounts/acco
 
 export function updateAccount(context: Context, userId: string, changes: AccountChanges): Account {
   const { database } = context;
+return database.transaction(() => {
   const user = requireUser(context, userId);
   const timeZone = changes.timeZone ?? user.timeZone;
   updateUserPreferences(database, {
@@ -26,4 +27,5 @@ export function updateAccount(context: Context, userId: string, changes: Account
   }
   announceAccountChange(context, [userId]);
   return getAccount(context, userId);
+});
 }

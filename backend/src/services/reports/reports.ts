@@ -24,6 +24,7 @@ const t = getTranslator(DEFAULT_LOCALE);
 /** Goes to the admins, or to the server's support address when no admin may see it. */
 export function createReport(context: Context, reporterId: string, { resource, reason }: ReportInput): void {
   const { database } = context;
+database.transaction(() => {
   const content = canView(database, reporterId, resource) && findReportedContent(database, resource.type, resource.id);
   if (!content) throw createNotFoundError(resource.type, resource.id);
 
@@ -57,6 +58,7 @@ export function createReport(context: Context, reporterId: string, { resource, r
     heading: t('mail.report.subject'),
     paragraphs: [t('mail.report.body', { ...resource, familyId, reporterId }), reason],
   });
+});
 }
 
 export function listReports(context: Context, userId: string, familyId: string): Report[] {

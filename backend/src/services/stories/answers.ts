@@ -62,6 +62,7 @@ export function getAnswer(context: Context, userId: string, id: string): Answer 
 }
 
 export function createAnswer(context: Context, userId: string, familyId: string, input: AnswerInput): Answer {
+return context.database.transaction(() => {
   const author = requireMember(context, userId, familyId);
   const subject = requireFamilyPerson(context, familyId, input.subjectPersonId);
   const { id: promptId, theme } = requirePrompt(input.promptId);
@@ -86,9 +87,11 @@ export function createAnswer(context: Context, userId: string, familyId: string,
       : [];
   context.jobs.raise(answerCreated, { answerId: answer.id, authorId: userId, requesterIds });
   return { ...answer, media };
+});
 }
 
 export function updateAnswer(context: Context, userId: string, id: string, content: AnswerContent): Answer {
+return context.database.transaction(() => {
   const answer = { ...requireAnswer(context, userId, id), text: content.text };
   if (answer.authorId !== userId) throw createForbiddenError(`The caller is not the author of answer "${id}".`);
   const previousMediaIds = loadMedia(context, { type: 'answer', id }).map((item) => item.id);
@@ -97,6 +100,7 @@ export function updateAnswer(context: Context, userId: string, id: string, conte
   // A stored chapter has its own copy of the text, but shows the answer's media.
   if (media.map((item) => item.id).join() !== previousMediaIds.join()) reviseChapterOfAnswer(context.database, id);
   return { ...answer, media };
+});
 }
 
 export function deleteAnswer(context: Context, userId: string, id: string): void {

@@ -59,6 +59,7 @@ export function updateChapter(
   { personId, theme }: { personId: string; theme: Theme },
   changes: ChapterChanges,
 ): void {
+context.database.transaction(() => {
   const editor = requireEditor(context, userId, personId);
   const chapter = ensureStoredChapter(context, editor, theme);
   requireCurrentRevision(chapter, changes.revision);
@@ -82,4 +83,5 @@ export function updateChapter(
     hasChanged ||= isIncluded !== Boolean(row.isIncluded) || (isIncluded && text !== row.text);
   }
   if (hasChanged) reviseChapter(context.database, { id: chapter.id, title });
+});
 }

@@ -36,6 +36,7 @@ export function createPromptRequest(
   familyId: string,
   { promptId, recipientId }: { promptId: string; recipientId: string },
 ): void {
+context.database.transaction(() => {
   const member = requireMember(context, userId, familyId);
   requireMemberIds(context, familyId, [recipientId]);
   const prompt = requirePrompt(promptId);
@@ -52,6 +53,7 @@ export function createPromptRequest(
     parameters: { question: prompt.text },
     isMemory: true,
   });
+});
 }
 
 export function dismissPromptRequests(context: Context, userId: string, familyId: string, promptId: string): void {

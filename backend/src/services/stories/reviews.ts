@@ -59,6 +59,7 @@ function applyReviewChange(context: Context, access: BiographyAccess, change: ()
 
 export function startReview(context: Context, userId: string, personId: string): void {
   const { database } = context;
+database.transaction(() => {
   const editor = requireEditor(context, userId, personId);
   themeSchema.options.forEach((theme) => ensureStoredChapter(context, editor, theme));
   if (!listChapters(database, [personId]).some((chapter) => chapter.hasSections)) {
@@ -66,9 +67,11 @@ export function startReview(context: Context, userId: string, personId: string):
   }
   markChaptersInReview(database, personId);
   notifyAboutBiography(context, editor, 'biographyReviewStarted', listMemberIds(database, editor.member.familyId));
+});
 }
 
 export function reviewChapter(context: Context, userId: string, key: ChapterKey, input: ReviewInput): void {
+context.database.transaction(() => {
   const access = requireBiography(context, userId, key.personId);
   const chapter = requireChapterInReview(context, key);
   requireCurrentRevision(chapter, input.revision);
@@ -86,11 +89,14 @@ export function reviewChapter(context: Context, userId: string, key: ChapterKey,
     }),
   );
   if (isFlag) notifyAboutBiography(context, access, 'chapterFlagged', listRepresentativeIds(context, key.personId));
+});
 }
 
 /** An editor keeps the chapter as it is. Its approvals stay. */
 export function dismissChapterFlags(context: Context, userId: string, key: ChapterKey): void {
+context.database.transaction(() => {
   const editor = requireEditor(context, userId, key.personId);
   const chapter = requireChapterInReview(context, key);
   applyReviewChange(context, editor, () => deleteFlags(context.database, chapter.id));
+});
 }

@@ -44,6 +44,7 @@ export function addTimeCapsuleItem(
   timeCapsuleId: string,
   input: TimeCapsuleItemInput,
 ): string {
+return context.database.transaction(() => {
   requireDraft(context, userId, timeCapsuleId);
   requirePremium(context, userId);
   if (
@@ -58,10 +59,13 @@ export function addTimeCapsuleItem(
   const id = randomUUID();
   saveItem(context, userId, { id, timeCapsuleId }, input);
   return id;
+});
 }
 
 export function updateTimeCapsuleItem(context: Context, userId: string, id: string, input: TimeCapsuleItemInput): void {
+context.database.transaction(() => {
   saveItem(context, userId, requireDraftItem(context, userId, id), input);
+});
 }
 
 export function deleteTimeCapsuleItem(context: Context, userId: string, id: string): void {

@@ -36,6 +36,7 @@ function notifyRecipients(context: Context, capsule: TimeCapsuleRow): void {
 
 export function sealTimeCapsule(context: Context, userId: string, timeCapsuleId: string): TimeCapsuleSummary {
   const { database } = context;
+return database.transaction(() => {
   const draft = requireDraft(context, userId, timeCapsuleId);
   if (listVisibleCapsuleItems(database, { viewerId: userId, timeCapsuleId }).length === 0) {
     throw new ApiError(409, 'CAPSULE_EMPTY', `Time capsule "${timeCapsuleId}" has no items.`);
@@ -50,6 +51,7 @@ export function sealTimeCapsule(context: Context, userId: string, timeCapsuleId:
   context.jobs.enqueue(openTimeCapsuleJob, { timeCapsuleId }, { runAt: capsule.unlockAt });
   notifyRecipients(context, capsule);
   return presentCapsule(context, capsule);
+});
 }
 
 /** Depends on nothing about the author, who may have lost premium, left the family or died. */

@@ -103,6 +103,7 @@ export function createTimeCapsule(
   familyId: string,
   input: TimeCapsuleInput,
 ): TimeCapsuleSummary {
+return context.database.transaction(() => {
   const { personId } = requireMember(context, userId, familyId);
   requirePremium(context, userId);
   if (countOwnCapsules(context.database, userId) >= LIMITS.capsuleCount) {
@@ -126,6 +127,7 @@ export function createTimeCapsule(
     },
     input,
   );
+});
 }
 
 export function updateTimeCapsule(
@@ -134,7 +136,9 @@ export function updateTimeCapsule(
   id: string,
   input: TimeCapsuleInput,
 ): TimeCapsuleSummary {
+return context.database.transaction(() => {
   return saveDraft(context, requireDraft(context, userId, id), input);
+});
 }
 
 /** The author can delete it at any time, and an admin once it has opened for them. */

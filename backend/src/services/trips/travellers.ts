@@ -10,6 +10,7 @@ import { requireVisibleTrip } from './tripAccess.js';
 /** Takes the caller, or a profile that they manage, off a trip and its bookings. Bookings of theirs alone are deleted. */
 export function leaveTrip(context: Context, userId: string, tripId: string, personId: string): void {
   const { database } = context;
+database.transaction(() => {
   const { familyId } = requireVisibleTrip(context, userId, tripId);
   requireActablePerson(context, requireMember(context, userId, familyId), personId);
   const travellerIds = listTravellerIds(database, tripId);
@@ -26,4 +27,5 @@ export function leaveTrip(context: Context, userId: string, tripId: string, pers
   deleteTripItemPerson(database, { tripId, personId });
   withdrawNotifications(context, { type: 'trip', id: tripId });
   context.jobs.raise(travellerLeft, { tripId, familyId, actorId: userId, personId });
+});
 }

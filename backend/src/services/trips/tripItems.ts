@@ -54,6 +54,7 @@ export function getTripItem(context: Context, userId: string, tripItemId: string
 
 export function createTripItem(context: Context, userId: string, tripId: string, input: TripItemInput): TripItem {
   const { database } = context;
+return database.transaction(() => {
   const trip = requireEditableTrip(context, userId, tripId);
   if (countTripItems(database, tripId) >= LIMITS.tripItemCount) {
     throw new ApiError(
@@ -68,9 +69,11 @@ export function createTripItem(context: Context, userId: string, tripId: string,
   replaceTripItemPeople(database, item.id, personIds);
   context.jobs.raise(tripItemSaved, { tripItemId: item.id, actorId: userId, isNew: true });
   return getTripItem(context, userId, item.id);
+});
 }
 
 export function updateTripItem(context: Context, userId: string, tripItemId: string, input: TripItemInput): TripItem {
+return context.database.transaction(() => {
   const previous = getTripItem(context, userId, tripItemId);
   if (!previous.canEdit) throw createForbiddenError(`Trip item "${tripItemId}" belongs to another traveller.`);
   if (input.kind !== previous.kind) {
@@ -84,6 +87,7 @@ export function updateTripItem(context: Context, userId: string, tripItemId: str
     context.jobs.raise(tripItemSaved, { tripItemId, actorId: userId, isNew: false });
   }
   return getTripItem(context, userId, tripItemId);
+});
 }
 
 export function deleteTripItem(context: Context, userId: string, tripItemId: string): void {
