@@ -82,6 +82,18 @@ export default defineConfig(
     message: 'The database layer does not depend on its callers.',
   }),
   {
+    files: ['backend/src/db/**/*.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/LIMIT :/], TemplateElement[value.raw=/LIMIT :/]',
+          message: 'Use LIMIT_CLAUSE: with a bare parameter, SQLite prepares the statement again on every run.',
+        },
+      ],
+    },
+  },
+  {
     files: ['backend/src/**/*.ts'],
     ignores: ['backend/src/db/**'],
     rules: {

@@ -1,12 +1,22 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
+import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { createApp } from '../src/app.js';
 import type { DevDependencies } from './dependencies.js';
 
-/** The production app plus the public routes in dev/routes, which get the stand-ins as `options.dependencies`. */
+/** The browser preview has another origin than the API. The phone app needs no CORS headers. */
+async function registerCors(app: FastifyInstance): Promise<void> {
+  await app.register(cors, {
+    origin: true,
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['Location', 'Upload-Offset', 'Upload-Length'],
+  });
+}
+
+/** The production app plus CORS and the public routes in dev/routes, which get the stand-ins as `options.dependencies`. */
 export async function createDevApp(dependencies: DevDependencies): Promise<FastifyInstance> {
-  const app = await createApp(dependencies);
+  const app = await createApp(dependencies, registerCors);
   void app.register(async (scope) => {
     scope.addHook('onRoute', (route) => {
       route.config = { ...route.config, isPublic: true };

@@ -33,7 +33,6 @@ const DEV_CONFIG: AppConfig = {
   signingSecret: 'development-signing-secret-not-for-production',
   masterKey: 'development-master-key-not-for-production',
   supportEmail: 'support@linden.example',
-  corsOrigins: true,
   trustedProxies: 'loopback',
   areRateLimitsEnabled: false,
   logLevel: 'warn',

@@ -27,8 +27,14 @@ const AUTOLOADED_DIRECTORIES = [
   { path: './routes/web', prefix: '' },
 ];
 
-/** Builds the server on a migrated database. The caller awaits `ready()` or `listen()`, then starts the jobs. */
-export async function createApp(dependencies: Dependencies): Promise<FastifyInstance> {
+/**
+ * Builds the server on a migrated database. The caller awaits `ready()` or `listen()`, then starts the jobs.
+ * Hooks that `registerEntryPlugins` adds run before authentication.
+ */
+export async function createApp(
+  dependencies: Dependencies,
+  registerEntryPlugins?: (app: FastifyInstance) => Promise<void>,
+): Promise<FastifyInstance> {
   const { config, database, clock } = dependencies;
   const app = Fastify({
     logger: { level: config.logLevel, stream: dependencies.logStream, serializers: { err: serializeError } },
@@ -56,6 +62,7 @@ export async function createApp(dependencies: Dependencies): Promise<FastifyInst
   registerSerialization(app);
   registerErrorHandling(app);
   await registerSecurity(app);
+  await registerEntryPlugins?.(app);
   registerAuthentication(app);
   registerIdempotency(app);
   registerSockets(app);

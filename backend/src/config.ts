@@ -15,7 +15,6 @@ export interface AppConfig {
   /** Encrypts the per-user keys of the vault and of archives. It is never stored in the database. */
   masterKey: string;
   supportEmail: string;
-  corsOrigins: string[] | boolean;
   trustedProxies: string;
   areRateLimitsEnabled: boolean;
   logLevel: string;
@@ -85,7 +84,6 @@ export function loadProductionConfig(environment: NodeJS.ProcessEnv): Production
     signingSecret: variables.SIGNING_SECRET,
     masterKey: variables.MASTER_KEY,
     supportEmail: variables.SUPPORT_EMAIL ?? variables.MAIL_FROM,
-    corsOrigins: false,
     trustedProxies: variables.TRUSTED_PROXIES,
     areRateLimitsEnabled: true,
     logLevel: variables.LOG_LEVEL,

@@ -21,8 +21,7 @@ interface PreparedStatement {
 }
 
 function prepareStatement(connection: Sqlite.Database, sql: string): PreparedStatement {
-  // SQLite plans a statement again on every run if its LIMIT is a bare parameter; a unary plus prevents that.
-  const statement = connection.prepare<[object], unknown[]>(sql.replaceAll('LIMIT :', 'LIMIT +:'));
+  const statement = connection.prepare<[object], unknown[]>(sql);
   return { statement, columnNames: statement.reader ? statement.columns().map(({ name }) => name) : [] };
 }
 

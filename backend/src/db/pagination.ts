@@ -8,12 +8,15 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-/** The SQL parameters that `isBeforeCursor`, `isAfterCursor` and `LIMIT :rowLimit` read. */
+/** The SQL parameters that `isBeforeCursor`, `isAfterCursor` and `LIMIT_CLAUSE` read. */
 export interface PageParameters {
   cursorTime: string;
   cursorId: string;
   rowLimit: number;
 }
+
+/** With a bare parameter as its LIMIT, SQLite prepares the statement again on every run. The unary plus prevents that. */
+export const LIMIT_CLAUSE = 'LIMIT +:rowLimit';
 
 // A cursor is "<instant>_<id>". It carries no `seq`, whose gaps would reveal hidden rows.
 const SEPARATOR = '_';
@@ -40,7 +43,7 @@ export function isAfterCursor(table: string, timeColumn = 'created_at'): string 
   return `(${table}.${timeColumn}, ${table}.seq) > (:cursorTime, ${cursorSeq})`;
 }
 
-/** Turns rows fetched with `LIMIT :rowLimit` into a page. */
+/** Turns rows fetched with `LIMIT_CLAUSE` into a page. */
 export function toPage<Row extends { id: string }>(
   rows: Row[],
   { limit }: PageRequest,

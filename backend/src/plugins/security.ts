@@ -1,5 +1,4 @@
 import cookie from '@fastify/cookie';
-import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
@@ -27,13 +26,6 @@ export async function registerSecurity(app: FastifyInstance): Promise<void> {
     },
   });
   app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
-  if (config.corsOrigins) {
-    await app.register(cors, {
-      origin: config.corsOrigins,
-      methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-      exposedHeaders: ['Location', 'Upload-Offset', 'Upload-Length'],
-    });
-  }
   await app.register(cookie, { secret: config.signingSecret });
   await app.register(rateLimit, { global: false, hook: 'preHandler', allowList: () => !config.areRateLimitsEnabled });
 }

@@ -13,9 +13,10 @@ async function deleteAccount(app, member) {
 }
 
 /** Deletes the account, but leaves the job that removes its rows undone. */
-async function deleteAccountWithoutJobs(app, member) {
+async function deleteAccountWithoutJobs(app, member, beforeDeletion = () => undefined) {
   await confirmIdentityByCode(app, member);
   const pausedJobs = vi.spyOn(app.context.jobs, 'runDueJobs').mockResolvedValue();
+  await beforeDeletion();
   expect((await member.delete('/api/account')).status).toBe(200);
   return { resumeJobs: () => pausedJobs.mockRestore() };
 }
@@ -71,6 +72,27 @@ describe('deleting an account', { timeout: 180_000 }, () => {
     await outsider.post('/api/invite-acceptances', { invite: { token: invite.url.split('/').at(-1) } });
 
     expect((await outsider.get(`${familyPath}/posts`)).body.items).toEqual([]);
+  });
+
+  it('inserts no row into blocks', async () => {
+    const { app, ben } = await createTestFamily();
+
+    await deleteAccountWithoutJobs(app, ben);
+
+    expect(app.database.all('SELECT * FROM blocks')).toEqual([]);
+  });
+
+  it('sends no push for a postCreated job that runs after the deletion', async () => {
+    const { app, ben, familyPath } = await createTestFamily();
+    const sendPush = vi.spyOn(app.push, 'send');
+    const { resumeJobs } = await deleteAccountWithoutJobs(app, ben, () =>
+      ben.post(`${familyPath}/posts`, { text: 'Hello', audience: 'all' }),
+    );
+
+    resumeJobs();
+    await app.context.jobs.runDueJobs();
+
+    expect(sendPush).not.toHaveBeenCalled();
   });
 
   it('ends its session and its password while its rows are still being removed', async () => {

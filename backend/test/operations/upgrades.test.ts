@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { DEMO_PASSWORD } from '../../dev/demo/logins.js';
+import { canView } from '../../src/db/access/index.js';
 import { openDatabase } from '../../src/db/database.js';
 import { applyMigrations } from '../../src/db/migrations.js';
 import { buildMatchExpression } from '../../src/db/searchTerms.js';
@@ -108,5 +109,22 @@ describe('a report stored by release 1.0.0', () => {
     applyMigrations(database);
 
     expect(database.all('SELECT * FROM reports')).toEqual(expectedRows);
+  });
+});
+
+describe('an account deletion that release 1.2.0 left unfinished', () => {
+  it('keeps the account’s posts hidden after the migrations', () => {
+    const database = openRelease('1.2.0.sqlite.gz');
+    const post = database.get(`SELECT id, author_id AS authorId FROM posts WHERE audience = 'all'`);
+    const viewerId = database.get(
+      `SELECT user_id AS id FROM people WHERE user_id <> :authorId AND family_id = (SELECT family_id FROM posts WHERE id = :id)`,
+      post,
+    ).id;
+    database.run('UPDATE users SET is_deleted = 1 WHERE id = :authorId', post);
+    database.run('INSERT INTO blocks (blocker_id, blocked_id) VALUES (:authorId, :viewerId)', { ...post, viewerId });
+
+    applyMigrations(database);
+
+    expect(canView(database, viewerId, { type: 'post', id: post.id })).toBe(false);
   });
 });

@@ -1,4 +1,4 @@
-import { isNotBlocked } from './conditions.js';
+import { isUserVisible } from './conditions.js';
 import { IS_EVENT_VISIBLE } from './events.js';
 import { IS_JOURNAL_VISIBLE } from './journals.js';
 import { IS_POST_VISIBLE } from './posts.js';
@@ -15,7 +15,7 @@ const SOURCE_RULES = {
   answer: { table: 'answers', condition: IS_ANSWER_VISIBLE },
   journal: { table: 'journals', condition: IS_JOURNAL_VISIBLE },
   // The member whose RSVP a reply repeats.
-  respondent: { table: 'people', condition: isNotBlocked('people.user_id') },
+  respondent: { table: 'people', condition: isUserVisible('people.user_id') },
 };
 
 /** Something that a reply of the assistant repeats. */

@@ -1,3 +1,3 @@
-import { isFamilyMember, isNotBlocked } from './conditions.js';
+import { isFamilyMember, isUserVisible } from './conditions.js';
 
-export const IS_MONTH_PHOTO_VISIBLE = `${isFamilyMember('month_photos.family_id')} AND ${isNotBlocked('month_photos.author_id')}`;
+export const IS_MONTH_PHOTO_VISIBLE = `${isFamilyMember('month_photos.family_id')} AND ${isUserVisible('month_photos.author_id')}`;

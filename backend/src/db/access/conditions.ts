@@ -5,17 +5,22 @@ export function isFamilyMember(familyIdColumn: string): string {
     WHERE membership.user_id = :viewerId AND membership.family_id = ${familyIdColumn})`;
 }
 
-// It names no row, so SQLite evaluates it once for a whole page.
-const HAS_NO_BLOCKS = `(NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = :viewerId)
-  AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocked_id = :viewerId))`;
+// A user has `is_deleted = 1` from `deleteAccount` until `purgeAccount` has removed their rows.
+const DELETED_USER_IDS = 'SELECT id FROM users WHERE is_deleted = 1';
 
-/** True unless the viewer blocked that user or was blocked by them. A NULL user id is never blocked. */
-export function isNotBlocked(userIdColumn: string): string {
-  return `(${HAS_NO_BLOCKS} OR NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = :viewerId AND blocked_id = ${userIdColumn})
-    AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocked_id = :viewerId AND blocker_id = ${userIdColumn}))`;
+// It references no column of the outer query, so SQLite evaluates it once per statement.
+const HAS_NO_HIDDEN_USERS = `(NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = :viewerId)
+  AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocked_id = :viewerId)
+  AND NOT EXISTS (${DELETED_USER_IDS}))`;
+
+/** False if `userIdColumn` is a deleted account, or has a block with `:viewerId` in either direction. True for NULL. */
+export function isUserVisible(userIdColumn: string): string {
+  return `(${HAS_NO_HIDDEN_USERS} OR ${userIdColumn} IS NULL OR (${userIdColumn} NOT IN (${DELETED_USER_IDS})
+    AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = :viewerId AND blocked_id = ${userIdColumn})
+    AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocked_id = :viewerId AND blocker_id = ${userIdColumn})))`;
 }
 
-/** True if that Person is the viewer's own. */
+/** True if `personIdColumn` is a Person whose `user_id` is `:viewerId`. */
 export function isOwnPerson(personIdColumn: string): string {
   return `${personIdColumn} IN (SELECT id FROM people WHERE user_id = :viewerId)`;
 }

@@ -1,4 +1,4 @@
-import { isFamilyMember, isNotBlocked } from './conditions.js';
+import { isFamilyMember, isUserVisible } from './conditions.js';
 
 /**
  * The person ids of the owner of the current `journals` row, and of the descendants who count as its readers. Without
@@ -19,7 +19,7 @@ const IS_JOURNAL_UNLOCKED = `journals.visibility = 'descendants'
 export const IS_JOURNAL_OPEN_TO_OTHERS = `(journals.visibility = 'shared' OR (${IS_JOURNAL_UNLOCKED}))`;
 
 export const IS_JOURNAL_VISIBLE = `${isFamilyMember('journals.family_id')}
-  AND ${isNotBlocked('journals.owner_id')}
+  AND ${isUserVisible('journals.owner_id')}
   AND (journals.owner_id = :viewerId OR journals.visibility = 'shared' OR (
     ${IS_JOURNAL_UNLOCKED}
     AND (SELECT reader.id FROM people AS reader WHERE reader.user_id = :viewerId AND reader.family_id = journals.family_id)

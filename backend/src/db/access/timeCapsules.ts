@@ -1,9 +1,9 @@
-import { canActFor, isFamilyMember, isNotBlocked } from './conditions.js';
+import { canActFor, isFamilyMember, isUserVisible } from './conditions.js';
 
 /** The envelope: title, date and people. Recipients, or their guardians, see it once it is sealed. */
 export const IS_TIME_CAPSULE_VISIBLE = `${isFamilyMember('time_capsules.family_id')}
   AND (time_capsules.owner_id = :viewerId
-    OR (time_capsules.status <> 'draft' AND ${isNotBlocked('time_capsules.owner_id')}
+    OR (time_capsules.status <> 'draft' AND ${isUserVisible('time_capsules.owner_id')}
       AND EXISTS (SELECT 1 FROM time_capsule_recipients AS recipient
         WHERE recipient.time_capsule_id = time_capsules.id AND ${canActFor('recipient.person_id')})))`;
 

@@ -1,4 +1,4 @@
-import { canActFor, isFamilyMember, isNotBlocked } from './conditions.js';
+import { canActFor, isFamilyMember, isUserVisible } from './conditions.js';
 
 /** True for a traveller, and for the guardian of one. */
 export const IS_TRAVELLER = `EXISTS (SELECT 1 FROM trip_travellers
@@ -6,10 +6,10 @@ export const IS_TRAVELLER = `EXISTS (SELECT 1 FROM trip_travellers
 
 const HAS_UNBLOCKED_TRAVELLER = `EXISTS (SELECT 1 FROM trip_travellers
   JOIN people AS traveller ON traveller.id = trip_travellers.person_id
-  WHERE trip_id = trips.id AND ${isNotBlocked('coalesce(traveller.user_id, traveller.former_user_id, trips.author_id)')})`;
+  WHERE trip_id = trips.id AND ${isUserVisible('coalesce(traveller.user_id, traveller.former_user_id, trips.author_id)')})`;
 
 export const IS_TRIP_VISIBLE = `${isFamilyMember('trips.family_id')}
   AND ((NOT trips.is_travellers_only AND ${HAS_UNBLOCKED_TRAVELLER}) OR ${IS_TRAVELLER})`;
 
-export const IS_TRIP_ITEM_VISIBLE = `${isNotBlocked('trip_items.author_id')}
+export const IS_TRIP_ITEM_VISIBLE = `${isUserVisible('trip_items.author_id')}
   AND EXISTS (SELECT 1 FROM trips WHERE trips.id = trip_items.trip_id AND ${IS_TRIP_VISIBLE})`;

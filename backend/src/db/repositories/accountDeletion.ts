@@ -1,17 +1,6 @@
 import type { Database } from '../database.js';
 
-/** Makes each deleted account block everyone in its former families. Every visibility rule then hides what it wrote. */
-export function hideDeletedAccounts(database: Database): void {
-  database.run(
-    `INSERT OR IGNORE INTO blocks (blocker_id, blocked_id)
-     SELECT users.id, member.user_id FROM users
-     CROSS JOIN people AS former ON former.former_user_id = users.id
-     CROSS JOIN people AS member ON member.family_id = former.family_id AND member.user_id IS NOT NULL
-     WHERE is_deleted`,
-  );
-}
-
-/** A photo on a profile, an event or the like is shown by that row's rule, which a block of its owner does not change. */
+/** Media has the visibility of the row that it is attached to, and only a post or a message is hidden with its author. */
 export function detachSharedMedia(database: Database, userId: string): void {
   database.run(
     `DELETE FROM media_attachments
@@ -20,7 +9,7 @@ export function detachSharedMedia(database: Database, userId: string): void {
   );
 }
 
-/** Admins see reports whatever the blocks. */
+/** The visibility rule of reports ignores `users.is_deleted`. */
 export function deleteUserReports(database: Database, userId: string): void {
   database.run('DELETE FROM reports WHERE reporter_id = :userId OR reported_user_id = :userId', { userId });
 }
@@ -36,7 +25,7 @@ export function clearFormerProfiles(database: Database, userId: string): void {
   });
 }
 
-/** Leaves no password, code or link that reaches the account, and frees its address for a new sign-up. */
+/** Sets `is_deleted`, revokes the password, challenges, calendar tokens and archives, and releases `email` for a new sign-up. */
 export function markUserDeleted(database: Database, userId: string): void {
   const parameters = { userId };
   database.run(

@@ -1,8 +1,8 @@
 import type { Theme } from '../../schemas/stories.js';
-import { isNotBlocked } from '../access/conditions.js';
+import { isUserVisible } from '../access/conditions.js';
 import { IS_ANSWER_VISIBLE } from '../access/stories.js';
 import type { Database } from '../database.js';
-import { isBeforeCursor, type PageParameters } from '../pagination.js';
+import { isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination.js';
 
 export interface AnswerRow {
   id: string;
@@ -36,7 +36,7 @@ export function listVisibleAnswers(
     `${SELECT_ANSWERS} WHERE family_id = :familyId ${parameters.promptId ? 'AND prompt_id = :promptId' : ''}
        ${parameters.subjectPersonId ? 'AND subject_person_id = :subjectPersonId' : ''}
        AND ${isBeforeCursor('answers')} AND ${IS_ANSWER_VISIBLE}
-     ORDER BY created_at DESC, seq DESC LIMIT :rowLimit`,
+     ORDER BY created_at DESC, seq DESC ${LIMIT_CLAUSE}`,
     parameters,
   );
 }
@@ -102,7 +102,7 @@ export function listPromptRequests(
 ): Pick<PromptRequest, 'promptId' | 'authorId'>[] {
   return database.all(
     `SELECT prompt_id AS promptId, author_id AS authorId FROM prompt_requests
-     WHERE recipient_id = :viewerId AND family_id = :familyId AND ${isNotBlocked('author_id')} ORDER BY seq DESC`,
+     WHERE recipient_id = :viewerId AND family_id = :familyId AND ${isUserVisible('author_id')} ORDER BY seq DESC`,
     parameters,
   );
 }

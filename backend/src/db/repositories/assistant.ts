@@ -2,6 +2,7 @@ import { IS_JOURNAL_VISIBLE } from '../access/journals.js';
 import { IS_POST_VISIBLE } from '../access/posts.js';
 import { IS_ANSWER_VISIBLE } from '../access/stories.js';
 import type { Database } from '../database.js';
+import { LIMIT_CLAUSE } from '../pagination.js';
 import { buildMatchExpression, formatSearchTerms } from '../searchTerms.js';
 import { joinMatches } from './search.js';
 
@@ -53,7 +54,7 @@ export function listNamedPeople(database: Database, parameters: { familyId: stri
        SELECT id, name FROM people WHERE family_id = :familyId AND kind IN ('member', 'child', 'pet', 'memorial')
        ORDER BY seq)
      UNION ALL SELECT * FROM (
-       SELECT id, name FROM people WHERE family_id = :familyId AND kind = 'placeholder' LIMIT :rowLimit)`,
+       SELECT id, name FROM people WHERE family_id = :familyId AND kind = 'placeholder' ${LIMIT_CLAUSE})`,
     parameters,
   );
 }

@@ -1,10 +1,11 @@
 import type { Database } from '../database.js';
 
-/** The users whom `userId` blocked, and those who blocked `userId`. */
-export function listBlockCounterpartIds(database: Database, userId: string): string[] {
+/** The users whose content is hidden from `userId`: those with a block in either direction, and deleted accounts. */
+export function listHiddenUserIds(database: Database, userId: string): string[] {
   return database.pluck(
     `SELECT blocked_id FROM blocks WHERE blocker_id = :userId
-     UNION SELECT blocker_id FROM blocks WHERE blocked_id = :userId`,
+     UNION SELECT blocker_id FROM blocks WHERE blocked_id = :userId
+     UNION SELECT id FROM users WHERE is_deleted = 1`,
     { userId },
   );
 }

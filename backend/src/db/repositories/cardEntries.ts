@@ -1,6 +1,6 @@
 import type { CardEntry } from '../../schemas/cards.js';
 import { IS_CARD_ENTRY_VISIBLE } from '../access/cards.js';
-import { isNotBlocked } from '../access/conditions.js';
+import { isUserVisible } from '../access/conditions.js';
 import type { Database } from '../database.js';
 
 export interface CardEntryRow {
@@ -23,7 +23,7 @@ export function listVisibleEntries(
   parameters: { viewerId: string; cardId: string },
 ): CardEntryRow[] {
   return database.all(
-    `${SELECT_ENTRIES} WHERE card_id = :cardId AND ${isNotBlocked('author_id')} ORDER BY kind = 'assistant', seq`,
+    `${SELECT_ENTRIES} WHERE card_id = :cardId AND ${isUserVisible('author_id')} ORDER BY kind = 'assistant', seq`,
     parameters,
   );
 }

@@ -1,8 +1,8 @@
 import type { CardKind, CardSummary } from '../../schemas/cards.js';
 import { IS_CARD_VISIBLE } from '../access/cards.js';
-import { canActFor, isNotBlocked } from '../access/conditions.js';
+import { canActFor, isUserVisible } from '../access/conditions.js';
 import type { Database } from '../database.js';
-import { isBeforeCursor, type PageParameters } from '../pagination.js';
+import { isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination.js';
 
 export interface CardRow {
   id: string;
@@ -32,14 +32,14 @@ const CARD_COLUMNS = `id, family_id AS familyId, recipient_person_id AS recipien
 
 const SELECT_VISIBLE_CARDS = `SELECT ${CARD_COLUMNS},
     (SELECT count(DISTINCT coalesce(author_person_id, author_id, guest_name)) FROM card_entries
-      WHERE card_id = cards.id AND ${isNotBlocked('author_id')}) AS signerCount,
+      WHERE card_id = cards.id AND ${isUserVisible('author_id')}) AS signerCount,
     EXISTS (SELECT 1 FROM card_entries WHERE card_id = cards.id AND +author_id = :viewerId) AS hasSigned,
     ${canActFor('recipient_person_id')} AS isForViewer
   FROM cards WHERE ${IS_CARD_VISIBLE}`;
 
 function selectPage(condition: string): string {
   return `${SELECT_VISIBLE_CARDS} AND ${condition} AND ${isBeforeCursor('cards', 'delivers_at')}
-    ORDER BY delivers_at DESC, seq DESC LIMIT :rowLimit`;
+    ORDER BY delivers_at DESC, seq DESC ${LIMIT_CLAUSE}`;
 }
 
 const IS_PAUSED = `(SELECT death_reported_at IS NOT NULL AND NOT is_deceased FROM people
@@ -105,7 +105,7 @@ export function findVisibleThanks(
   parameters: { viewerId: string; cardId: string },
 ): { authorId: string; text: string } | undefined {
   return database.get(
-    `SELECT author_id AS authorId, text FROM card_thanks WHERE card_id = :cardId AND ${isNotBlocked('author_id')}`,
+    `SELECT author_id AS authorId, text FROM card_thanks WHERE card_id = :cardId AND ${isUserVisible('author_id')}`,
     parameters,
   );
 }

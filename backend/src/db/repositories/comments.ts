@@ -1,7 +1,7 @@
 import type { Comment } from '../../schemas/posts.js';
 import { IS_COMMENT_VISIBLE } from '../access/posts.js';
 import type { Database } from '../database.js';
-import { isAfterCursor, type PageParameters } from '../pagination.js';
+import { isAfterCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination.js';
 
 const SELECT_COMMENTS = `SELECT id, post_id AS postId, author_id AS authorId, author_person_id AS authorPersonId, text,
   created_at AS createdAt, edited_at AS editedAt FROM comments`;
@@ -12,7 +12,7 @@ export function listVisibleComments(
 ): Comment[] {
   return database.all(
     `${SELECT_COMMENTS} WHERE post_id = :postId AND ${isAfterCursor('comments')} AND ${IS_COMMENT_VISIBLE}
-     ORDER BY created_at, seq LIMIT :rowLimit`,
+     ORDER BY created_at, seq ${LIMIT_CLAUSE}`,
     parameters,
   );
 }

@@ -1,4 +1,4 @@
-import { isNotBlocked } from '../access/conditions.js';
+import { isUserVisible } from '../access/conditions.js';
 import { IS_CONVERSATION_VISIBLE, IS_MESSAGE_CONTENT_VISIBLE } from '../access/messages.js';
 import type { Database } from '../database.js';
 import type { Member } from './families.js';
@@ -143,7 +143,7 @@ export function listReadReceipts(
      WHERE messages.seq = (SELECT seq FROM messages
          WHERE author_id = :viewerId AND conversation_id = :conversationId AND NOT is_assistant
          ORDER BY seq DESC LIMIT 1)
-       AND state.user_id <> :viewerId AND ${isNotBlocked('state.user_id')}
+       AND state.user_id <> :viewerId AND ${isUserVisible('state.user_id')}
      ORDER BY people.seq`,
     parameters,
   );

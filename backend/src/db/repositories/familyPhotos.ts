@@ -1,7 +1,7 @@
-import { isNotBlocked } from '../access/conditions.js';
+import { isUserVisible } from '../access/conditions.js';
 import { IS_POST_VISIBLE } from '../access/posts.js';
 import type { Database } from '../database.js';
-import { isBeforeCursor, type PageParameters } from '../pagination.js';
+import { isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination.js';
 
 export interface PhotoPostRow {
   id: string;
@@ -28,7 +28,7 @@ const SELECT_PHOTO_POSTS = `SELECT ${POST_COLUMNS} FROM posts WHERE has_media AN
   AND EXISTS (SELECT 1 FROM media_attachments JOIN media ON media.id = media_id
     WHERE resource_type = 'post' AND resource_id = posts.id AND media.kind = 'photo')`;
 
-const NEWEST_FIRST = `AND ${isBeforeCursor('posts')} ORDER BY created_at DESC, seq DESC LIMIT :rowLimit`;
+const NEWEST_FIRST = `AND ${isBeforeCursor('posts')} ORDER BY created_at DESC, seq DESC ${LIMIT_CLAUSE}`;
 
 export function listRecentPhotoPosts(
   database: Database,
@@ -51,18 +51,18 @@ const RANK_BY_ALL_LIKES = `WITH RECURSIVE like_counts (value) AS (
     SELECT max(like_count) FROM posts WHERE family_id = :familyId AND has_media
     UNION ALL SELECT value - 1 FROM like_counts WHERE value > 0)
   ${SELECT_PERIOD_PHOTO_POSTS} AND like_count IN like_counts
-  ORDER BY like_count DESC, created_at, seq LIMIT :rowLimit`;
+  ORDER BY like_count DESC, created_at, seq ${LIMIT_CLAUSE}`;
 
 const RANK_BY_VISIBLE_LIKES = `${SELECT_PERIOD_PHOTO_POSTS}
-  ORDER BY (SELECT count(*) FROM likes WHERE post_id = posts.id AND ${isNotBlocked('likes.author_id')}) DESC,
-    created_at, seq LIMIT :rowLimit`;
+  ORDER BY (SELECT count(*) FROM likes WHERE post_id = posts.id AND ${isUserVisible('likes.author_id')}) DESC,
+    created_at, seq ${LIMIT_CLAUSE}`;
 
-/** `hasBlocks` says whether a block can hide likes from the viewer, which makes the stored counts unusable. */
+/** `hasHiddenUsers` says whether a block can hide likes from the viewer, which makes the stored counts unusable. */
 export function listMostLikedPhotoPosts(
   database: Database,
-  parameters: PeriodParameters & { rowLimit: number; hasBlocks: boolean },
+  parameters: PeriodParameters & { rowLimit: number; hasHiddenUsers: boolean },
 ): PhotoPostRow[] {
-  return database.all(parameters.hasBlocks ? RANK_BY_VISIBLE_LIKES : RANK_BY_ALL_LIKES, parameters);
+  return database.all(parameters.hasHiddenUsers ? RANK_BY_VISIBLE_LIKES : RANK_BY_ALL_LIKES, parameters);
 }
 
 /** The whole-family posts that have any of this media. */

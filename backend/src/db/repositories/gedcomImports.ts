@@ -1,5 +1,6 @@
 import type { GedcomImport } from '../../schemas/gedcom.js';
 import type { Database } from '../database.js';
+import { LIMIT_CLAUSE } from '../pagination.js';
 
 export interface GedcomImportRow {
   id: string;
@@ -150,7 +151,7 @@ export function deleteImportRecords(
 ): { personId: string; isAdded: number }[] {
   return database.all(
     `DELETE FROM gedcom_records WHERE import_id = :importId
-     RETURNING person_id AS personId, is_added AS isAdded LIMIT :rowLimit`,
+     RETURNING person_id AS personId, is_added AS isAdded ${LIMIT_CLAUSE}`,
     parameters,
   );
 }
@@ -171,7 +172,7 @@ export function deleteImportedRelationships(
 ): number {
   return database.run(
     `DELETE FROM relationships
-     WHERE id IN (SELECT relationship_id FROM gedcom_edges WHERE import_id = :importId LIMIT :rowLimit)`,
+     WHERE id IN (SELECT relationship_id FROM gedcom_edges WHERE import_id = :importId ${LIMIT_CLAUSE})`,
     parameters,
   );
 }

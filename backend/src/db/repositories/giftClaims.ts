@@ -2,6 +2,7 @@ import type { GiftInput } from '../../schemas/wishLists.js';
 import { isOwnPerson } from '../access/conditions.js';
 import { IS_GIFT_IDEA_VISIBLE, IS_WISH_LIST_VISIBLE } from '../access/wishLists.js';
 import type { Database } from '../database.js';
+import { LIMIT_CLAUSE } from '../pagination.js';
 
 /** Something that can be claimed. */
 export interface Gift {
@@ -65,7 +66,7 @@ export function listVisibleClaimedGifts(
      WHERE claimer_id = :viewerId AND gift_claims.family_id = :familyId
        AND iif(gift_idea_id IS NULL,
          ${IS_WISH_LIST_VISIBLE} AND NOT ${isOwnPerson('wish_lists.person_id')}, ${IS_GIFT_IDEA_VISIBLE})
-     ORDER BY gift_claims.seq DESC LIMIT :rowLimit`,
+     ORDER BY gift_claims.seq DESC ${LIMIT_CLAUSE}`,
     parameters,
   );
 }

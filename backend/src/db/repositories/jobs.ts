@@ -1,4 +1,5 @@
 import type { Database } from '../database.js';
+import { LIMIT_CLAUSE } from '../pagination.js';
 
 export interface JobRow {
   seq: number;
@@ -24,7 +25,7 @@ export function listDueJobs(
      WHERE run_at <= :now
        AND type NOT IN (SELECT value FROM json_each(:excludedTypes))
        AND seq NOT IN (SELECT value FROM json_each(:excludedSeqs))
-     ORDER BY run_at, seq LIMIT :rowLimit`,
+     ORDER BY run_at, seq ${LIMIT_CLAUSE}`,
     {
       ...parameters,
       excludedTypes: JSON.stringify(parameters.excludedTypes),

@@ -1,7 +1,7 @@
 import type { JournalSummary } from '../../schemas/journals.js';
 import { IS_JOURNAL_VISIBLE } from '../access/journals.js';
 import type { Database } from '../database.js';
-import { isBeforeCursor, type PageParameters } from '../pagination.js';
+import { isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination.js';
 
 export interface JournalSummaryRow extends Omit<JournalSummary, 'coverPhoto' | 'isConflictCopy'> {
   familyId: string;
@@ -27,7 +27,7 @@ export function listVisibleJournals(
     `SELECT ${SUMMARY_COLUMNS} FROM journals
      WHERE ${parameters.ownerPersonId ? 'owner_person_id = :ownerPersonId' : 'family_id = :familyId'}
        AND ${isBeforeCursor('journals', 'updated_at')} AND ${IS_JOURNAL_VISIBLE}
-     ORDER BY updated_at DESC, seq DESC LIMIT :rowLimit`,
+     ORDER BY updated_at DESC, seq DESC ${LIMIT_CLAUSE}`,
     parameters,
   );
 }

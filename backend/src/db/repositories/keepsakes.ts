@@ -1,7 +1,7 @@
 import type { Order, Product } from '../../schemas/keepsakes.js';
 import { IS_ORDER_VISIBLE } from '../access/keepsakes.js';
 import type { Database } from '../database.js';
-import { isBeforeCursor, type PageParameters } from '../pagination.js';
+import { isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination.js';
 
 interface NewOrder {
   id: string;
@@ -64,7 +64,7 @@ export function findVisibleOrder(
 export function listVisibleOrders(database: Database, parameters: PageParameters & { viewerId: string }): OrderRow[] {
   return database.all(
     `${SELECT_ORDERS} WHERE ${IS_ORDER_VISIBLE} AND ${isBeforeCursor('keepsake_orders')}
-     ORDER BY created_at DESC, seq DESC LIMIT :rowLimit`,
+     ORDER BY created_at DESC, seq DESC ${LIMIT_CLAUSE}`,
     parameters,
   );
 }

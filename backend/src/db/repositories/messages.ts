@@ -1,6 +1,6 @@
 import { IS_MESSAGE_CONTENT_VISIBLE, IS_MESSAGE_VISIBLE } from '../access/messages.js';
 import type { Database } from '../database.js';
-import { isAfterCursor, isBeforeCursor, type PageParameters } from '../pagination.js';
+import { isAfterCursor, isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination.js';
 
 export interface NewMessage {
   id: string;
@@ -29,9 +29,9 @@ const SELECT_MESSAGES = `SELECT id, conversation_id AS conversationId, author_id
 
 const SELECT_THREAD = `${SELECT_MESSAGES} WHERE conversation_id = :conversationId AND ${IS_MESSAGE_CONTENT_VISIBLE}`;
 const LIST_BEFORE_CURSOR = `${SELECT_THREAD} AND ${isBeforeCursor('messages', 'sent_at')}
-  ORDER BY sent_at DESC, seq DESC LIMIT :rowLimit`;
+  ORDER BY sent_at DESC, seq DESC ${LIMIT_CLAUSE}`;
 const LIST_AFTER_CURSOR = `${SELECT_THREAD} AND ${isAfterCursor('messages', 'sent_at')}
-  ORDER BY sent_at, seq LIMIT :rowLimit`;
+  ORDER BY sent_at, seq ${LIMIT_CLAUSE}`;
 const FIND_VISIBLE = `${SELECT_MESSAGES} WHERE id = :id AND ${IS_MESSAGE_VISIBLE}`;
 
 /** Newest first. The caller has checked that the conversation is visible. */

@@ -1,10 +1,10 @@
 import type { NotificationGroup } from '../../schemas/notifications.js';
 import type { Target } from '../../schemas/targets.js';
-import { isNotBlocked } from '../access/conditions.js';
+import { isUserVisible } from '../access/conditions.js';
 import { selectVisiblePreviewText } from '../access/index.js';
 import { IS_NOTIFICATION_EVENT_VISIBLE } from '../access/notifications.js';
 import type { Database } from '../database.js';
-import { isBeforeCursor, type PageParameters } from '../pagination.js';
+import { isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination.js';
 
 export interface NotificationRow {
   id: string;
@@ -37,9 +37,9 @@ function selectPage(filter: string): string {
         (SELECT media_id FROM media_attachments WHERE resource_type = event.source_type AND resource_id = event.source_id
            AND resource_type <> 'person' ORDER BY position LIMIT 1) AS previewMediaId
       ${FROM_NOTIFICATIONS}
-      WHERE user_id = :viewerId AND ${filter} AND ${isBeforeCursor('notifications')} AND ${isNotBlocked('event.actor_id')}
+      WHERE user_id = :viewerId AND ${filter} AND ${isBeforeCursor('notifications')} AND ${isUserVisible('event.actor_id')}
       ORDER BY notifications.created_at DESC, notifications.seq DESC LIMIT -1)
-    WHERE previewText IS NOT NULL ORDER BY createdAt DESC, seq DESC LIMIT :rowLimit`;
+    WHERE previewText IS NOT NULL ORDER BY createdAt DESC, seq DESC ${LIMIT_CLAUSE}`;
 }
 
 const SELECT_PAGES = { all: selectPage('1'), memories: selectPage('is_memory = 1') };
@@ -53,7 +53,7 @@ export function listVisibleNotifications(
 }
 
 const COUNT_UNREAD = `SELECT count(*) FROM (SELECT 1 ${FROM_NOTIFICATIONS}
-  WHERE user_id = :viewerId AND read_at IS NULL AND ${IS_NOTIFICATION_EVENT_VISIBLE} LIMIT :rowLimit)`;
+  WHERE user_id = :viewerId AND read_at IS NULL AND ${IS_NOTIFICATION_EVENT_VISIBLE} ${LIMIT_CLAUSE})`;
 
 export function countUnreadNotifications(
   database: Database,

@@ -1,8 +1,8 @@
 import type { PostFilter } from '../../schemas/posts.js';
-import { isNotBlocked } from '../access/conditions.js';
+import { isUserVisible } from '../access/conditions.js';
 import { IS_POST_VISIBLE } from '../access/posts.js';
 import type { Database } from '../database.js';
-import { isBeforeCursor, type PageParameters } from '../pagination.js';
+import { isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination.js';
 
 export interface PostContent {
   id: string;
@@ -32,13 +32,13 @@ const SELECT_POSTS = `SELECT posts.id, family_id AS familyId, author_id AS autho
     text, audience, is_memory AS isMemory, created_at AS createdAt, edited_at AS editedAt,
     iif(audience = 'selected', (SELECT group_concat(user_id) FROM post_viewers WHERE post_id = posts.id), NULL) AS viewerIds,
     (SELECT group_concat(likes.author_person_id) FROM likes
-      WHERE post_id = posts.id AND ${isNotBlocked('likes.author_id')}) AS likerPersonIds,
-    (SELECT count(*) FROM comments WHERE post_id = posts.id AND ${isNotBlocked('comments.author_id')}) AS commentCount
+      WHERE post_id = posts.id AND ${isUserVisible('likes.author_id')}) AS likerPersonIds,
+    (SELECT count(*) FROM comments WHERE post_id = posts.id AND ${isUserVisible('comments.author_id')}) AS commentCount
   FROM posts`;
 
 function selectPage(condition: string): string {
   return `${SELECT_POSTS} WHERE ${condition} AND ${isBeforeCursor('posts')} AND ${IS_POST_VISIBLE}
-    ORDER BY created_at DESC, seq DESC LIMIT :rowLimit`;
+    ORDER BY created_at DESC, seq DESC ${LIMIT_CLAUSE}`;
 }
 
 function selectFilteredPages(condition: string): Record<PostFilter, string> {
@@ -67,7 +67,7 @@ export function listVisiblePostsBetween(
 ): PostRow[] {
   return database.all(
     `${SELECT_POSTS} WHERE family_id = :familyId AND created_at >= :from AND created_at < :until AND ${IS_POST_VISIBLE}
-     ORDER BY created_at DESC, seq DESC LIMIT :rowLimit`,
+     ORDER BY created_at DESC, seq DESC ${LIMIT_CLAUSE}`,
     parameters,
   );
 }

@@ -7,7 +7,12 @@ function* repeatStatement(database: Database, sql: string, id: string): Steps {
 }
 
 /** Does what the cascades from a row of `parentTable` would, except into `skippedTables`. A new table is never missed. */
-function* deleteDependentRows(database: Database, parentTable: string, id: string, skippedTables: string[]): Steps {
+function* deleteDependentRows(
+  database: Database,
+  parentTable: string,
+  id: string,
+  skippedTables: string[] = [],
+): Steps {
   const references = database.all<{ tableName: string; columnName: string }>(
     `SELECT tables.name AS tableName, keys."from" AS columnName
      FROM sqlite_schema AS tables JOIN pragma_foreign_key_list(tables.name) AS keys
@@ -31,8 +36,7 @@ function* detachOwnedMedia(database: Database, userId: string): Steps {
 
 export function* deleteUserRows(database: Database, userId: string): Steps {
   yield* detachOwnedMedia(database, userId);
-  // The blocks hide the remaining content, so they go last, with the user.
-  yield* deleteDependentRows(database, 'users', userId, ['blocks']);
+  yield* deleteDependentRows(database, 'users', userId);
   yield* repeatStatement(database, 'UPDATE relationships SET created_by = NULL WHERE created_by = :id', userId);
   const [authId] = database.pluck<string>('DELETE FROM users WHERE id = :userId RETURNING auth_id', { userId });
   database.run('DELETE FROM credentials WHERE id = :authId', { authId: authId ?? null });

@@ -1,5 +1,6 @@
 import type { SearchType } from '../../schemas/search.js';
 import type { Database } from '../database.js';
+import { LIMIT_CLAUSE } from '../pagination.js';
 import { RESOURCES } from '../resources/index.js';
 
 export interface SearchRow {
@@ -22,7 +23,7 @@ function buildSearchStatement(type: SearchType): string {
   const { table, scope, visibility, search } = RESOURCES[type];
   return `SELECT ${table}.id, ${search.columns} FROM ${joinMatches(table)}
     WHERE ${scope.familyId} = :familyId AND ${visibility}
-    ORDER BY ${table}_search.rowid ${search.direction} LIMIT :rowLimit OFFSET :rowOffset`;
+    ORDER BY ${table}_search.rowid ${search.direction} ${LIMIT_CLAUSE} OFFSET :rowOffset`;
 }
 
 export function searchVisibleRows(

@@ -1,6 +1,6 @@
 import { IS_TIME_CAPSULE_ITEM_VISIBLE, IS_TIME_CAPSULE_VISIBLE } from '../access/timeCapsules.js';
 import type { Database } from '../database.js';
-import { isBeforeCursor, type PageParameters } from '../pagination.js';
+import { isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination.js';
 
 export interface TimeCapsuleRow {
   id: string;
@@ -34,7 +34,7 @@ export function listVisibleCapsules(
 ): TimeCapsuleRow[] {
   return database.all(
     `${SELECT_CAPSULES} WHERE family_id = :familyId AND ${isBeforeCursor('time_capsules')} AND ${IS_TIME_CAPSULE_VISIBLE}
-     ORDER BY created_at DESC, seq DESC LIMIT :rowLimit`,
+     ORDER BY created_at DESC, seq DESC ${LIMIT_CLAUSE}`,
     parameters,
   );
 }

@@ -1,5 +1,5 @@
 import type { TripItemKind } from '../../schemas/trips.js';
-import { canActFor, isNotBlocked } from '../access/conditions.js';
+import { canActFor, isUserVisible } from '../access/conditions.js';
 import { IS_TRIP_ITEM_VISIBLE } from '../access/trips.js';
 import type { Database } from '../database.js';
 
@@ -55,7 +55,7 @@ export function listVisibleTripItems(
   parameters: { viewerId: string; tripId: string },
 ): TripItemRow[] {
   return database.all(
-    `${SELECT_TRIP_ITEMS} WHERE trip_id = :tripId AND ${isNotBlocked('trip_items.author_id')} ORDER BY starts_at, seq`,
+    `${SELECT_TRIP_ITEMS} WHERE trip_id = :tripId AND ${isUserVisible('trip_items.author_id')} ORDER BY starts_at, seq`,
     parameters,
   );
 }

@@ -74,3 +74,7 @@ export function updateUserPreferences(
 export function listManagedPersonIds(database: Database, userId: string): string[] {
   return database.pluck('SELECT person_id FROM guardians WHERE user_id = :userId', { userId });
 }
+
+export function isUserDeleted(database: Database, userId: string): boolean {
+  return database.get('SELECT 1 FROM users WHERE id = :userId AND is_deleted = 1', { userId }) !== undefined;
+}

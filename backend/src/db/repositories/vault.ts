@@ -1,6 +1,6 @@
 import { IS_VAULT_ITEM_VISIBLE } from '../access/vault.js';
 import type { Database } from '../database.js';
-import { isBeforeCursor, type PageParameters } from '../pagination.js';
+import { isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination.js';
 
 export interface VaultItemRow {
   id: string;
@@ -30,7 +30,7 @@ export function listVisibleVaultItems(
 ): VaultItemRow[] {
   return database.all(
     `${SELECT_VISIBLE_ITEMS} AND ${isBeforeCursor('vault_items')}
-     ORDER BY vault_items.created_at DESC, vault_items.seq DESC LIMIT :rowLimit`,
+     ORDER BY vault_items.created_at DESC, vault_items.seq DESC ${LIMIT_CLAUSE}`,
     parameters,
   );
 }

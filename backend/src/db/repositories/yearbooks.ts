@@ -1,7 +1,8 @@
 import { IS_CARD_ENTRY_VISIBLE, IS_CARD_VISIBLE } from '../access/cards.js';
-import { isNotBlocked } from '../access/conditions.js';
+import { isUserVisible } from '../access/conditions.js';
 import { IS_ANSWER_VISIBLE } from '../access/stories.js';
 import type { Database } from '../database.js';
+import { LIMIT_CLAUSE } from '../pagination.js';
 import type { PeriodParameters } from './familyPhotos.js';
 
 interface YearbookKey {
@@ -61,7 +62,7 @@ export function listNewProfiles(
   return database.all(
     `SELECT id, name, created_at AS createdAt FROM people
      WHERE family_id = :familyId AND kind IN ('member', 'child', 'pet') AND (kind <> 'member' OR user_id IS NOT NULL)
-       AND created_at >= :startsAt AND created_at < :endsAt AND ${isNotBlocked('user_id')}
+       AND created_at >= :startsAt AND created_at < :endsAt AND ${isUserVisible('user_id')}
      ORDER BY seq`,
     parameters,
   );
@@ -78,7 +79,7 @@ export function listLongestAnswers(
      CROSS JOIN people AS subject ON subject.id = subject_person_id
      WHERE answers.family_id = :familyId AND answers.created_at >= :startsAt AND answers.created_at < :endsAt
        AND text <> '' AND ${IS_ANSWER_VISIBLE}
-     ORDER BY octet_length(text) DESC, answers.seq LIMIT :rowLimit`,
+     ORDER BY octet_length(text) DESC, answers.seq ${LIMIT_CLAUSE}`,
     parameters,
   );
 }

@@ -3,7 +3,6 @@ import {
   clearFormerProfiles,
   deleteUserReports,
   detachSharedMedia,
-  hideDeletedAccounts,
   markUserDeleted,
 } from '../../db/repositories/accountDeletion.js';
 import { listMemberships } from '../../db/repositories/families.js';
@@ -27,7 +26,6 @@ export function deleteAccount(context: Context, userId: string): void {
     deleteUserReports(database, userId);
     revokeOtherSessions(context, userId, null);
     markUserDeleted(database, userId);
-    hideDeletedAccounts(database);
     context.jobs.enqueue(purgeAccountJob, { userId });
   });
 }

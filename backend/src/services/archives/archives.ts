@@ -31,15 +31,15 @@ export function getArchive({ database }: Context, userId: string): Archive | nul
 
 /** Replaces a finished archive, and leaves one that is being built alone. */
 export function requestArchive(context: Context, userId: string): Archive | null {
-return context.database.transaction(() => {
-  const current = getArchive(context, userId);
-  if (current?.status === 'building') return current;
-  if (current) deleteArchive(context.database, current.id);
-  const archiveId = randomUUID();
-  insertArchive(context.database, { id: archiveId, ownerId: userId });
-  context.jobs.enqueue(buildArchiveJob, { archiveId });
-  return getArchive(context, userId);
-});
+  return context.database.transaction(() => {
+    const current = getArchive(context, userId);
+    if (current?.status === 'building') return current;
+    if (current) deleteArchive(context.database, current.id);
+    const archiveId = randomUUID();
+    insertArchive(context.database, { id: archiveId, ownerId: userId });
+    context.jobs.enqueue(buildArchiveJob, { archiveId });
+    return getArchive(context, userId);
+  });
 }
 
 export async function openArchivePart(

@@ -7,13 +7,13 @@ import { recountAfterBlock } from '../notifications/withdrawal.js';
 
 /** Silent: the blocked user gets no event. */
 export function blockUser(context: Context, blockerId: string, blockedId: string): void {
-context.database.transaction(() => {
-  if (blockerId === blockedId) throw createInvalidInputError(`userId "${blockedId}" is the caller's own.`);
-  if (!findSharedPerson(context.database, { blockerId, blockedId })) throw createNotFoundError('member', blockedId);
-  insertBlock(context.database, { blockerId, blockedId });
-  recountAfterBlock(context, blockerId, blockedId);
-  recountAfterBlock(context, blockedId, blockerId);
-});
+  context.database.transaction(() => {
+    if (blockerId === blockedId) throw createInvalidInputError(`userId "${blockedId}" is the caller's own.`);
+    if (!findSharedPerson(context.database, { blockerId, blockedId })) throw createNotFoundError('member', blockedId);
+    insertBlock(context.database, { blockerId, blockedId });
+    recountAfterBlock(context, blockerId, blockedId);
+    recountAfterBlock(context, blockedId, blockerId);
+  });
 }
 
 export function unblockUser(context: Context, blockerId: string, blockedId: string): void {

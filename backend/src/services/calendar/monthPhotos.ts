@@ -39,23 +39,23 @@ export function setMonthPhoto(
   { month, mediaId }: { month: string; mediaId: string },
 ): MonthPhoto {
   const { database } = context;
-return database.transaction(() => {
-  const current = getMonthPhoto(context, userId, familyId, month);
-  if (current.isChosen && current.photo?.id === mediaId) return current;
+  return database.transaction(() => {
+    const current = getMonthPhoto(context, userId, familyId, month);
+    if (current.isChosen && current.photo?.id === mediaId) return current;
 
-  const id = randomUUID();
-  if (!isWholeFamilyPhoto(database, { viewerId: userId, familyId, mediaId })) {
-    attachMedia(context, {
-      userId,
-      resource: { type: 'monthPhoto', id },
-      mediaIds: [mediaId],
-      allowedKinds: ['photo'],
-    });
-  }
-  deleteMonthPhoto(database, { familyId, month });
-  insertMonthPhoto(database, { id, familyId, month, authorId: userId, mediaId });
-  return getMonthPhoto(context, userId, familyId, month);
-});
+    const id = randomUUID();
+    if (!isWholeFamilyPhoto(database, { viewerId: userId, familyId, mediaId })) {
+      attachMedia(context, {
+        userId,
+        resource: { type: 'monthPhoto', id },
+        mediaIds: [mediaId],
+        allowedKinds: ['photo'],
+      });
+    }
+    deleteMonthPhoto(database, { familyId, month });
+    insertMonthPhoto(database, { id, familyId, month, authorId: userId, mediaId });
+    return getMonthPhoto(context, userId, familyId, month);
+  });
 }
 
 export function clearMonthPhoto(context: Context, userId: string, familyId: string, month: string): MonthPhoto {

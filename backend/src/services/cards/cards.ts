@@ -95,16 +95,16 @@ export function replaceGuestLink(context: Context, userId: string, cardId: strin
 
 /** The recipient, or a guardian, thanks every signer, once. */
 export function thankSigners(context: Context, userId: string, cardId: string, text: string): BirthdayCard {
-return context.database.transaction(() => {
-  const card = requireCard(context, userId, cardId);
-  if (!card.isForViewer || card.status !== 'delivered' || card.kind !== 'birthday') {
-    throw createForbiddenError(`Card "${cardId}" is not a birthday card that was delivered to the caller.`);
-  }
-  if (!insertThanks(context.database, { cardId, authorId: userId, text, createdAt: getTimestamp(context.clock) })) {
-    throw new ApiError(409, 'ALREADY_THANKED', `The signers of card "${cardId}" were already thanked.`);
-  }
-  const recipientIds = listSignerUserIds(context.database, cardId);
-  notifyAboutCard(context, card, { kind: 'cardThanked', group: 'family', recipientIds, actorId: userId });
-  return getCard(context, userId, cardId);
-});
+  return context.database.transaction(() => {
+    const card = requireCard(context, userId, cardId);
+    if (!card.isForViewer || card.status !== 'delivered' || card.kind !== 'birthday') {
+      throw createForbiddenError(`Card "${cardId}" is not a birthday card that was delivered to the caller.`);
+    }
+    if (!insertThanks(context.database, { cardId, authorId: userId, text, createdAt: getTimestamp(context.clock) })) {
+      throw new ApiError(409, 'ALREADY_THANKED', `The signers of card "${cardId}" were already thanked.`);
+    }
+    const recipientIds = listSignerUserIds(context.database, cardId);
+    notifyAboutCard(context, card, { kind: 'cardThanked', group: 'family', recipientIds, actorId: userId });
+    return getCard(context, userId, cardId);
+  });
 }

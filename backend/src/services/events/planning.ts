@@ -104,60 +104,60 @@ function describeChange(previous: EventDetails, current: EventDetails): 'time' |
 }
 
 export function createEvent(context: Context, userId: string, familyId: string, input: EventInput): Event {
-return context.database.transaction(() => {
-  requireMember(context, userId, familyId);
-  const details = toEventDetails(randomUUID(), input, getAccountTimeZone(context, userId));
-  const event = { ...details, familyId, isCancelled: 0 };
-  insertEvent(context.database, { ...event, authorId: userId, createdAt: getTimestamp(context.clock) });
-  saveEventParts(context, userId, event, input);
+  return context.database.transaction(() => {
+    requireMember(context, userId, familyId);
+    const details = toEventDetails(randomUUID(), input, getAccountTimeZone(context, userId));
+    const event = { ...details, familyId, isCancelled: 0 };
+    insertEvent(context.database, { ...event, authorId: userId, createdAt: getTimestamp(context.clock) });
+    saveEventParts(context, userId, event, input);
 
-  const userIds = listGuestUserIds(loadGuests(context, event)).filter((id) => !input.coHostIds.includes(id));
-  context.jobs.raise(guestsInvited, { eventId: event.id, actorId: userId, userIds });
-  scheduleReminder(context, event);
-  return getEvent(context, userId, event.id);
-});
+    const userIds = listGuestUserIds(loadGuests(context, event)).filter((id) => !input.coHostIds.includes(id));
+    context.jobs.raise(guestsInvited, { eventId: event.id, actorId: userId, userIds });
+    scheduleReminder(context, event);
+    return getEvent(context, userId, event.id);
+  });
 }
 
 export function updateEvent(context: Context, userId: string, eventId: string, input: EventInput): Event {
-return context.database.transaction(() => {
-  const previous = requireHostedEvent(context, userId, eventId);
-  requireNotCancelled(previous);
-  const previousUserIds = listGuestUserIds(loadGuests(context, previous));
-  const event = { ...previous, ...toEventDetails(eventId, input, previous.timeZone) };
-  updateEventDetails(context.database, event);
-  saveEventParts(context, userId, event, input);
+  return context.database.transaction(() => {
+    const previous = requireHostedEvent(context, userId, eventId);
+    requireNotCancelled(previous);
+    const previousUserIds = listGuestUserIds(loadGuests(context, previous));
+    const event = { ...previous, ...toEventDetails(eventId, input, previous.timeZone) };
+    updateEventDetails(context.database, event);
+    saveEventParts(context, userId, event, input);
 
-  const addedUserIds = listGuestUserIds(loadGuests(context, event)).filter((id) => !previousUserIds.includes(id));
-  context.jobs.raise(guestsInvited, { eventId, actorId: userId, userIds: addedUserIds });
-  const change = describeChange(previous, event);
-  if (change) context.jobs.raise(eventChanged, { eventId, actorId: userId, change, userIds: previousUserIds });
-  withdrawNotifications(context, { type: 'event', id: eventId });
-  scheduleReminder(context, event);
-  return getEvent(context, userId, eventId);
-});
+    const addedUserIds = listGuestUserIds(loadGuests(context, event)).filter((id) => !previousUserIds.includes(id));
+    context.jobs.raise(guestsInvited, { eventId, actorId: userId, userIds: addedUserIds });
+    const change = describeChange(previous, event);
+    if (change) context.jobs.raise(eventChanged, { eventId, actorId: userId, change, userIds: previousUserIds });
+    withdrawNotifications(context, { type: 'event', id: eventId });
+    scheduleReminder(context, event);
+    return getEvent(context, userId, eventId);
+  });
 }
 
 export function cancelEvent(context: Context, userId: string, eventId: string): Event {
-return context.database.transaction(() => {
-  const event = requireHostedEvent(context, userId, eventId);
-  if (!event.isCancelled) {
-    markEventCancelled(context.database, eventId);
-    cancelReminder(context, eventId);
-    const userIds = listGuestUserIds(loadGuests(context, event));
-    context.jobs.raise(eventChanged, { eventId, actorId: userId, change: 'cancellation', userIds });
-  }
-  return getEvent(context, userId, eventId);
-});
+  return context.database.transaction(() => {
+    const event = requireHostedEvent(context, userId, eventId);
+    if (!event.isCancelled) {
+      markEventCancelled(context.database, eventId);
+      cancelReminder(context, eventId);
+      const userIds = listGuestUserIds(loadGuests(context, event));
+      context.jobs.raise(eventChanged, { eventId, actorId: userId, change: 'cancellation', userIds });
+    }
+    return getEvent(context, userId, eventId);
+  });
 }
 
 export function deleteEvent(context: Context, userId: string, eventId: string): void {
-context.database.transaction(() => {
-  const event = requireVisibleEvent(context, userId, eventId);
-  if (!isHost(context, userId, eventId) && !requireMember(context, userId, event.familyId).isAdmin) {
-    throw createForbiddenError(`The caller is neither a host of event "${eventId}" nor an admin.`);
-  }
-  removeEvent(context, eventId);
-});
+  context.database.transaction(() => {
+    const event = requireVisibleEvent(context, userId, eventId);
+    if (!isHost(context, userId, eventId) && !requireMember(context, userId, event.familyId).isAdmin) {
+      throw createForbiddenError(`The caller is neither a host of event "${eventId}" nor an admin.`);
+    }
+    removeEvent(context, eventId);
+  });
 }
 
 export function removeEvent(context: Context, eventId: string): void {

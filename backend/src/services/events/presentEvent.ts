@@ -1,5 +1,5 @@
 import type { Context } from '../../context.js';
-import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
+import { listHiddenUserIds } from '../../db/repositories/blocks.js';
 import { listHostIds, type GuestRow } from '../../db/repositories/events.js';
 import type { Event, Guest } from '../../schemas/events.js';
 import { presentDraw } from './presentDraw.js';
@@ -7,9 +7,9 @@ import { loadMedia } from '../media/attachments.js';
 import { loadGuests, requireVisibleEvent } from './eventAccess.js';
 
 /** A blocked member's own answer reads as "none": leaving the guest out would reveal the block. */
-function presentGuest({ personId, userId, answer, setBy }: GuestRow, blockedIds: string[]): Guest {
+function presentGuest({ personId, userId, answer, setBy }: GuestRow, hiddenUserIds: string[]): Guest {
   const isOwnAnswer = setBy === userId;
-  const isSetterBlocked = setBy !== null && blockedIds.includes(setBy);
+  const isSetterBlocked = setBy !== null && hiddenUserIds.includes(setBy);
   return {
     personId,
     answer: isOwnAnswer && isSetterBlocked ? 'none' : answer,
@@ -19,7 +19,7 @@ function presentGuest({ personId, userId, answer, setBy }: GuestRow, blockedIds:
 
 export function getEvent(context: Context, userId: string, eventId: string): Event {
   const event = requireVisibleEvent(context, userId, eventId);
-  const blockedIds = listBlockCounterpartIds(context.database, userId);
+  const hiddenUserIds = listHiddenUserIds(context.database, userId);
   const draw = event.isGiftExchange ? presentDraw(context, userId, eventId) : null;
   return {
     ...event,
@@ -28,7 +28,7 @@ export function getEvent(context: Context, userId: string, eventId: string): Eve
     isGiftExchange: Boolean(event.isGiftExchange),
     cover: loadMedia(context, { type: 'event', id: eventId })[0] ?? null,
     hostIds: listHostIds(context.database, eventId),
-    guests: loadGuests(context, event).map((guest) => presentGuest(guest, blockedIds)),
+    guests: loadGuests(context, event).map((guest) => presentGuest(guest, hiddenUserIds)),
     drawDone: draw !== null,
     draw,
   };

@@ -14,17 +14,17 @@ export function setRsvp(
   { eventId, personId }: { eventId: string; personId: string },
   answer: RsvpAnswer,
 ): Event {
-return context.database.transaction(() => {
-  const event = requireVisibleEvent(context, userId, eventId);
-  const guest = loadGuests(context, event).find((candidate) => candidate.personId === personId);
-  if (!guest) throw createNotFoundError('guest', personId);
-  if (!isHost(context, userId, eventId)) {
-    requireActablePerson(context, requireMember(context, userId, event.familyId), personId);
-  }
-  requireNotCancelled(event);
+  return context.database.transaction(() => {
+    const event = requireVisibleEvent(context, userId, eventId);
+    const guest = loadGuests(context, event).find((candidate) => candidate.personId === personId);
+    if (!guest) throw createNotFoundError('guest', personId);
+    if (!isHost(context, userId, eventId)) {
+      requireActablePerson(context, requireMember(context, userId, event.familyId), personId);
+    }
+    requireNotCancelled(event);
 
-  upsertRsvp(context.database, { eventId, personId, answer, setBy: userId });
-  if (answer !== guest.answer) context.jobs.raise(rsvpChanged, { eventId, actorId: userId, personId, answer });
-  return getEvent(context, userId, eventId);
-});
+    upsertRsvp(context.database, { eventId, personId, answer, setBy: userId });
+    if (answer !== guest.answer) context.jobs.raise(rsvpChanged, { eventId, actorId: userId, personId, answer });
+    return getEvent(context, userId, eventId);
+  });
 }

@@ -63,14 +63,14 @@ export function endMembership(context: Context, member: Member): void {
 
 /** A member removes themselves; an admin removes anyone. */
 export function removeMember(context: Context, callerId: string, familyId: string, userId: string): void {
-context.database.transaction(() => {
-  if (callerId === userId) requireMember(context, callerId, familyId);
-  else requireAdmin(context, callerId, familyId);
-  const member = requireOtherMember(context, familyId, userId);
-  const otherMembers = listOtherMembers(context, member);
-  if (otherMembers.length > 0 && !otherMembers.some(({ isAdmin }) => isAdmin)) throw createLastAdminError(familyId);
-  endMembership(context, member);
-});
+  context.database.transaction(() => {
+    if (callerId === userId) requireMember(context, callerId, familyId);
+    else requireAdmin(context, callerId, familyId);
+    const member = requireOtherMember(context, familyId, userId);
+    const otherMembers = listOtherMembers(context, member);
+    if (otherMembers.length > 0 && !otherMembers.some(({ isAdmin }) => isAdmin)) throw createLastAdminError(familyId);
+    endMembership(context, member);
+  });
 }
 
 export function setMemberRole(
@@ -79,15 +79,15 @@ export function setMemberRole(
   familyId: string,
   input: { userId: string; isAdmin: boolean },
 ): void {
-context.database.transaction(() => {
-  requireAdmin(context, callerId, familyId);
-  const member = requireOtherMember(context, familyId, input.userId);
-  if (!input.isAdmin && !listOtherMembers(context, member).some(({ isAdmin }) => isAdmin))
-    throw createLastAdminError(familyId);
-  updateAdminFlag(context.database, { personId: member.personId, isAdmin: Number(input.isAdmin) });
-  context.jobs.raise(personChanged, { personId: member.personId });
-  announceToFamily(context, familyId);
-});
+  context.database.transaction(() => {
+    requireAdmin(context, callerId, familyId);
+    const member = requireOtherMember(context, familyId, input.userId);
+    if (!input.isAdmin && !listOtherMembers(context, member).some(({ isAdmin }) => isAdmin))
+      throw createLastAdminError(familyId);
+    updateAdminFlag(context.database, { personId: member.personId, isAdmin: Number(input.isAdmin) });
+    context.jobs.raise(personChanged, { personId: member.personId });
+    announceToFamily(context, familyId);
+  });
 }
 
 export function renameFamily(context: Context, userId: string, familyId: string, name: string): void {

@@ -53,13 +53,13 @@ export function startFamily(
   userId: string,
   input: { name: string; profile?: ProfileInput },
 ): Membership {
-return context.database.transaction(() => {
-  const profile = resolveProfile(context, userId, input.profile);
-  const member = createFamily(context, userId, {
-    familyName: input.name,
-    name: profile.name,
-    birthDate: profile.birthDate,
+  return context.database.transaction(() => {
+    const profile = resolveProfile(context, userId, input.profile);
+    const member = createFamily(context, userId, {
+      familyName: input.name,
+      name: profile.name,
+      birthDate: profile.birthDate,
+    });
+    return completeJoining(context, member, profile);
   });
-  return completeJoining(context, member, profile);
-});
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { parseJsonBytes } from '../../chunkedJson.js';
 import { splitIntoChunks } from '../../collections.js';
 import type { ImportRecord } from '../../db/repositories/gedcomImports.js';
 import type { RelationshipRow } from '../../db/repositories/relationships.js';
 import { ApiError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import { defineWorkerTask } from '../../gateways/workerPool.js';
 import type { GedcomMatch } from '../../schemas/gedcom.js';
-import { parseJsonBytes, type TreeRows } from '../people/treeJson.js';
+import type { TreeRows } from '../people/treeJson.js';
 import { findCycleEdges } from './cycles.js';
 import type { GedcomContent } from './types.js';
 

@@ -1,9 +1,10 @@
+import { parseJsonBytes } from '../../chunkedJson.js';
 import { groupBy } from '../../collections.js';
 import type { PersonSummaryRow } from '../../db/repositories/people.js';
 import type { RelationshipRow } from '../../db/repositories/relationships.js';
 import { defineWorkerTask } from '../../gateways/workerPool.js';
 import type { CoupleStatus } from '../../schemas/people.js';
-import { parseJsonBytes, type TreeRows } from '../people/treeJson.js';
+import type { TreeRows } from '../people/treeJson.js';
 import { formatGedcomDate } from './dates.js';
 
 interface FamilyRecord {

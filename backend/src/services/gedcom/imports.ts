@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { serializeJsonArray } from '../../chunkedJson.js';
 import { DAY_MS, getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { findMember } from '../../db/repositories/families.js';
@@ -18,7 +19,7 @@ import { defineJob } from '../../jobs/definitions.js';
 import type { GedcomImport } from '../../schemas/gedcom.js';
 import { requireAdmin, requireMember } from '../families/members.js';
 import { emitPeopleChanged } from '../people/events.js';
-import { formatJsonArray, formatTreeJson } from '../people/treeJson.js';
+import { formatTreeJson } from '../people/treeJson.js';
 import { withTreeLock } from '../people/treeLock.js';
 import { formatGedcomTask } from './export.js';
 import { buildPreviewTask } from './previewTask.js';
@@ -44,11 +45,11 @@ export async function createPreview(
   const { database, clock } = context;
   requireMember(context, userId, familyId);
   const candidates = await withTreeLock(context, familyId, async () => {
-    const records = formatJsonArray(listImportRecordSeqs(database, familyId), (seqs) =>
+    const records = serializeJsonArray(listImportRecordSeqs(database, familyId), (seqs) =>
       listImportedPeople(database, seqs),
     );
     return {
-      importedPeopleJson: Buffer.concat(await runInTimeSlices(database, records)),
+      importedPeopleJson: await runInTimeSlices(database, records),
       treeJson: await runInTimeSlices(database, formatTreeJson(database, familyId)),
     };
   });
@@ -87,13 +88,13 @@ export function listImports(context: Context, userId: string, familyId: string):
 
 /** A job removes the rows, and the tree lock makes every reader of the tree wait for that. */
 export function undoImport(context: Context, userId: string, importId: string): void {
-context.database.transaction(() => {
-  const { familyId, createdBy } = requireImport(context, userId, importId);
-  if (createdBy !== userId) requireAdmin(context, userId, familyId);
-  upsertImportChange(context.database, { importId, kind: 'undo' });
-  context.jobs.enqueue(settleImportsJob, { familyId });
-  emitPeopleChanged(context, familyId);
-});
+  context.database.transaction(() => {
+    const { familyId, createdBy } = requireImport(context, userId, importId);
+    if (createdBy !== userId) requireAdmin(context, userId, familyId);
+    upsertImportChange(context.database, { importId, kind: 'undo' });
+    context.jobs.enqueue(settleImportsJob, { familyId });
+    emitPeopleChanged(context, familyId);
+  });
 }
 
 export async function exportGedcom(context: Context, userId: string, familyId: string): Promise<string> {

@@ -1,7 +1,8 @@
+import { parseJsonBytes } from '../../chunkedJson.js';
 import type { ImportedPerson } from '../../db/repositories/gedcomImports.js';
 import { defineWorkerTask } from '../../gateways/workerPool.js';
 import type { GedcomPreview } from '../../schemas/gedcom.js';
-import { parseJsonBytes, type TreeRows } from '../people/treeJson.js';
+import type { TreeRows } from '../people/treeJson.js';
 import { suggestMatches } from './matching.js';
 import { parseGedcomFile } from './parse.js';
 

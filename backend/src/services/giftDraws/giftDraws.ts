@@ -57,21 +57,21 @@ function listEligibleIds(context: Context, event: EventRow): string[] {
 }
 
 export function runDraw(context: Context, userId: string, eventId: string, arePartnersExcluded: boolean): Event {
-return context.database.transaction(() => {
-  const event = requireHostedExchange(context, userId, eventId);
-  if (findDraw(context.database, eventId)?.isLocked) {
-    throw new ApiError(409, 'DRAW_ALREADY_REVEALED', `A match of event "${eventId}" was already revealed.`);
-  }
-  const personIds = listEligibleIds(context, event);
-  requireParticipantCount(personIds.length);
-  const matches = createDerangement(personIds, loadDrawRules(context, event, { personIds, arePartnersExcluded }));
-  if (!matches) throw createDrawImpossibleError(eventId);
+  return context.database.transaction(() => {
+    const event = requireHostedExchange(context, userId, eventId);
+    if (findDraw(context.database, eventId)?.isLocked) {
+      throw new ApiError(409, 'DRAW_ALREADY_REVEALED', `A match of event "${eventId}" was already revealed.`);
+    }
+    const personIds = listEligibleIds(context, event);
+    requireParticipantCount(personIds.length);
+    const matches = createDerangement(personIds, loadDrawRules(context, event, { personIds, arePartnersExcluded }));
+    if (!matches) throw createDrawImpossibleError(eventId);
 
-  replaceDraw(context.database, { eventId, arePartnersExcluded: Number(arePartnersExcluded) });
-  saveMatches(context, eventId, matches);
-  context.jobs.raise(matchesAssigned, { eventId, giverIds: personIds, kind: 'giftDrawDone' });
-  return getEvent(context, userId, eventId);
-});
+    replaceDraw(context.database, { eventId, arePartnersExcluded: Number(arePartnersExcluded) });
+    saveMatches(context, eventId, matches);
+    context.jobs.raise(matchesAssigned, { eventId, giverIds: personIds, kind: 'giftDrawDone' });
+    return getEvent(context, userId, eventId);
+  });
 }
 
 /** Inserts the person into one existing match. */

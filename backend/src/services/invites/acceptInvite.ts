@@ -1,5 +1,4 @@
 import type { Context } from '../../context.js';
-import { hideDeletedAccounts } from '../../db/repositories/accountDeletion.js';
 import { findMember, type Member } from '../../db/repositories/families.js';
 import { revokePendingInvitesTo, updateInviteStatus, type InviteRow } from '../../db/repositories/invites.js';
 import { findFormerPersonId, findFormerUserId, linkMember } from '../../db/repositories/memberships.js';
@@ -70,21 +69,20 @@ export function acceptInvite(
   input: { invite: { token: string } | { inviteId: string }; profile?: ProfileInput },
 ): Membership {
   const { database } = context;
-return database.transaction(() => {
-  const invite = requireInvite(context, userId, input.invite);
-  const { familyId } = invite;
-  if (findMember(database, { userId, familyId })) throw createAlreadyMemberError(familyId);
+  return database.transaction(() => {
+    const invite = requireInvite(context, userId, input.invite);
+    const { familyId } = invite;
+    if (findMember(database, { userId, familyId })) throw createAlreadyMemberError(familyId);
 
-  const profile = resolveProfile(context, userId, input.profile);
-  const personId = findPersonToLink(context, userId, invite);
-  const member = personId
-    ? linkPerson(context, { userId, familyId, personId, isAdmin: 0 }, profile)
-    : addPlacedMember(context, userId, invite, profile);
-  hideDeletedAccounts(database);
-  updateInviteStatus(database, { id: invite.id, status: 'accepted' });
-  revokePendingInvitesTo(database, { email: requireUser(context, userId).email, familyId });
+    const profile = resolveProfile(context, userId, input.profile);
+    const personId = findPersonToLink(context, userId, invite);
+    const member = personId
+      ? linkPerson(context, { userId, familyId, personId, isAdmin: 0 }, profile)
+      : addPlacedMember(context, userId, invite, profile);
+    updateInviteStatus(database, { id: invite.id, status: 'accepted' });
+    revokePendingInvitesTo(database, { email: requireUser(context, userId).email, familyId });
 
-  context.jobs.raise(inviteAccepted, { familyId, userId });
-  return completeJoining(context, member, profile);
-});
+    context.jobs.raise(inviteAccepted, { familyId, userId });
+    return completeJoining(context, member, profile);
+  });
 }

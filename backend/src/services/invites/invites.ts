@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
+import { listHiddenUserIds } from '../../db/repositories/blocks.js';
 import { findMember, listMemberships, type Member } from '../../db/repositories/families.js';
 import { listGuardianIds } from '../../db/repositories/guardians.js';
 import {
@@ -68,7 +68,7 @@ export function assertCanHandOver({ database }: Context, inviterId: string, pers
 function deliverInvite(context: Context, inviter: Member, invite: InviteRow): void {
   if (!invite.email) return;
   const invitee = findUserByEmail(context.database, invite.email);
-  if (invitee && listBlockCounterpartIds(context.database, inviter.userId).includes(invitee.id)) return;
+  if (invitee && listHiddenUserIds(context.database, inviter.userId).includes(invitee.id)) return;
 
   const { inviterName, familyName } = presentInvitePreview(context, invite);
   const names = { inviterName, familyName };
@@ -97,37 +97,37 @@ function deliverInvite(context: Context, inviter: Member, invite: InviteRow): vo
 
 export function createInvite(context: Context, userId: string, familyId: string, input: InviteInput): Invite {
   const { database } = context;
-return database.transaction(() => {
-  const inviter = requireMember(context, userId, familyId);
-  const relatedPerson = requireFamilyPerson(context, familyId, input.relatedPersonId ?? inviter.personId);
-  if (input.relationType === 'self') assertCanHandOver(context, userId, relatedPerson);
-  else if (relatedPerson.kind === 'pet')
-    throw new ApiError(409, 'PERSON_NOT_INVITABLE', `Person "${relatedPerson.id}" is a pet.`);
-  const invitee = input.email && findUserByEmail(database, input.email);
-  if (invitee && findMember(database, { userId: invitee.id, familyId })) throw createAlreadyMemberError(familyId);
-  if (listPendingInvitesBy(database, inviter).length >= LIMITS.pendingInviteCount) {
-    throw new ApiError(
-      400,
-      'LIMIT_EXCEEDED',
-      `A member can have at most ${LIMITS.pendingInviteCount} pending invites.`,
-    );
-  }
+  return database.transaction(() => {
+    const inviter = requireMember(context, userId, familyId);
+    const relatedPerson = requireFamilyPerson(context, familyId, input.relatedPersonId ?? inviter.personId);
+    if (input.relationType === 'self') assertCanHandOver(context, userId, relatedPerson);
+    else if (relatedPerson.kind === 'pet')
+      throw new ApiError(409, 'PERSON_NOT_INVITABLE', `Person "${relatedPerson.id}" is a pet.`);
+    const invitee = input.email && findUserByEmail(database, input.email);
+    if (invitee && findMember(database, { userId: invitee.id, familyId })) throw createAlreadyMemberError(familyId);
+    if (listPendingInvitesBy(database, inviter).length >= LIMITS.pendingInviteCount) {
+      throw new ApiError(
+        400,
+        'LIMIT_EXCEEDED',
+        `A member can have at most ${LIMITS.pendingInviteCount} pending invites.`,
+      );
+    }
 
-  const invite = {
-    ...createValidity(context, randomUUID()),
-    familyId,
-    inviterId: userId,
-    email: input.email ?? null,
-    relationType: input.relationType,
-    relatedPersonId: relatedPerson.id,
-    relatedPersonName: relatedPerson.name,
-    status: 'pending' as const,
-    createdAt: getTimestamp(context.clock),
-  };
-  insertInvite(database, invite);
-  deliverInvite(context, inviter, invite);
-  return presentInvite(context, invite);
-});
+    const invite = {
+      ...createValidity(context, randomUUID()),
+      familyId,
+      inviterId: userId,
+      email: input.email ?? null,
+      relationType: input.relationType,
+      relatedPersonId: relatedPerson.id,
+      relatedPersonName: relatedPerson.name,
+      status: 'pending' as const,
+      createdAt: getTimestamp(context.clock),
+    };
+    insertInvite(database, invite);
+    deliverInvite(context, inviter, invite);
+    return presentInvite(context, invite);
+  });
 }
 
 export function listInvites(context: Context, userId: string, familyId: string): Invite[] {
@@ -144,12 +144,12 @@ function requireOwnPendingInvite({ database }: Context, userId: string, inviteId
 
 /** Restarts the 30 days, and mails the same link again. */
 export function resendInvite(context: Context, userId: string, inviteId: string): Invite {
-return context.database.transaction(() => {
-  const invite = { ...requireOwnPendingInvite(context, userId, inviteId), ...createValidity(context, inviteId) };
-  renewInvite(context.database, invite);
-  deliverInvite(context, requireMember(context, userId, invite.familyId), invite);
-  return presentInvite(context, invite);
-});
+  return context.database.transaction(() => {
+    const invite = { ...requireOwnPendingInvite(context, userId, inviteId), ...createValidity(context, inviteId) };
+    renewInvite(context.database, invite);
+    deliverInvite(context, requireMember(context, userId, invite.familyId), invite);
+    return presentInvite(context, invite);
+  });
 }
 
 export function revokeInvite(context: Context, userId: string, inviteId: string): void {
@@ -163,7 +163,7 @@ export function revokeInvite(context: Context, userId: string, inviteId: string)
 export function findInvitee(context: Context, userId: string, email: string): Invitee | null {
   const { database } = context;
   const user = findUserByEmail(database, email);
-  if (!user?.discoverableByEmail || listBlockCounterpartIds(database, userId).includes(user.id)) return null;
+  if (!user?.discoverableByEmail || listHiddenUserIds(database, userId).includes(user.id)) return null;
   const [membership] = listMemberships(database, user.id);
   const person = membership && findPerson(database, membership.personId);
   return person ? { name: person.name, photo: loadMedia(context, { type: 'person', id: person.id })[0] ?? null } : null;

@@ -76,49 +76,49 @@ export function createJournal(
   familyId: string,
   input: JournalInput & { isConflictCopy?: boolean },
 ): Journal {
-return context.database.transaction(() => {
-  const owner = requireMember(context, userId, familyId);
-  const id = randomUUID();
-  const body = prepareBody(context, userId, input.bodyHtml);
-  insertJournal(context.database, {
-    ...input,
-    ...body,
-    id,
-    familyId,
-    ownerId: userId,
-    ownerPersonId: owner.personId,
-    template: input.template ?? 'blank',
-    isConflictCopy: Number(input.isConflictCopy ?? false),
-    updatedAt: getTimestamp(context.clock),
+  return context.database.transaction(() => {
+    const owner = requireMember(context, userId, familyId);
+    const id = randomUUID();
+    const body = prepareBody(context, userId, input.bodyHtml);
+    insertJournal(context.database, {
+      ...input,
+      ...body,
+      id,
+      familyId,
+      ownerId: userId,
+      ownerPersonId: owner.personId,
+      template: input.template ?? 'blank',
+      isConflictCopy: Number(input.isConflictCopy ?? false),
+      updatedAt: getTimestamp(context.clock),
+    });
+    replaceAttachments(context.database, { type: 'journal', id }, body.mediaIds);
+    if (input.visibility === 'shared') context.jobs.raise(journalShared, { journalId: id, ownerId: userId });
+    return getJournal(context, userId, id);
   });
-  replaceAttachments(context.database, { type: 'journal', id }, body.mediaIds);
-  if (input.visibility === 'shared') context.jobs.raise(journalShared, { journalId: id, ownerId: userId });
-  return getJournal(context, userId, id);
-});
 }
 
 /** A save from a stale revision leaves the journal as it is, and returns a new private copy with the saved text. */
 export function updateJournal(context: Context, userId: string, id: string, update: JournalUpdate): Journal {
   const { database } = context;
-return database.transaction(() => {
-  const journal = requireJournal(context, userId, id);
-  if (journal.ownerId !== userId) throw createForbiddenError(`The caller is not the owner of journal "${id}".`);
-  const body = prepareBody(context, userId, update.bodyHtml);
-  const hasOtherText = update.title !== journal.title || body.bodyHtml !== journal.bodyHtml;
-  if (update.revision !== journal.revision && (hasOtherText || update.visibility !== journal.visibility)) {
-    const copy = { ...update, template: journal.template, visibility: 'private', isConflictCopy: true } as const;
-    return createJournal(context, userId, journal.familyId, copy);
-  }
+  return database.transaction(() => {
+    const journal = requireJournal(context, userId, id);
+    if (journal.ownerId !== userId) throw createForbiddenError(`The caller is not the owner of journal "${id}".`);
+    const body = prepareBody(context, userId, update.bodyHtml);
+    const hasOtherText = update.title !== journal.title || body.bodyHtml !== journal.bodyHtml;
+    if (update.revision !== journal.revision && (hasOtherText || update.visibility !== journal.visibility)) {
+      const copy = { ...update, template: journal.template, visibility: 'private', isConflictCopy: true } as const;
+      return createJournal(context, userId, journal.familyId, copy);
+    }
 
-  updateJournalContent(database, { ...update, ...body, id, updatedAt: getTimestamp(context.clock) });
-  replaceAttachments(database, { type: 'journal', id }, body.mediaIds);
-  deleteReaderExceptions(database, id);
-  if (update.visibility !== journal.visibility) {
-    withdrawNotifications(context, { type: 'journal', id });
-    if (update.visibility === 'shared') context.jobs.raise(journalShared, { journalId: id, ownerId: userId });
-  }
-  return getJournal(context, userId, id);
-});
+    updateJournalContent(database, { ...update, ...body, id, updatedAt: getTimestamp(context.clock) });
+    replaceAttachments(database, { type: 'journal', id }, body.mediaIds);
+    deleteReaderExceptions(database, id);
+    if (update.visibility !== journal.visibility) {
+      withdrawNotifications(context, { type: 'journal', id });
+      if (update.visibility === 'shared') context.jobs.raise(journalShared, { journalId: id, ownerId: userId });
+    }
+    return getJournal(context, userId, id);
+  });
 }
 
 export function deleteJournal(context: Context, userId: string, id: string): void {

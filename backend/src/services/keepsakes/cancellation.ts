@@ -18,14 +18,14 @@ function markCancelled(context: Context, order: OrderRow): void {
 }
 
 export function cancelOrder(context: Context, userId: string, orderId: string): Order {
-return context.database.transaction(() => {
-  const order = requireOrder(context, userId, orderId);
-  if (order.status !== 'cancelled') {
-    assertUnpaid(order);
-    markCancelled(context, order);
-  }
-  return getOrder(context, userId, orderId);
-});
+  return context.database.transaction(() => {
+    const order = requireOrder(context, userId, orderId);
+    if (order.status !== 'cancelled') {
+      assertUnpaid(order);
+      markCancelled(context, order);
+    }
+    return getOrder(context, userId, orderId);
+  });
 }
 
 export function expireUnpaidOrder(context: Context, orderId: string): void {

@@ -72,33 +72,33 @@ export function createOrder(
   { content, address }: OrderInput,
 ): Order {
   const { database, jobs, clock } = context;
-return database.transaction(() => {
-  const document = buildKeepsakeDocument(context, userId, familyId, content);
-  requirePaymentGateway(context);
-  if (countUnpaidOrders(database, userId) >= LIMITS.unpaidOrderCount) {
-    throw new ApiError(
-      409,
-      'TOO_MANY_UNPAID_ORDERS',
-      `The account has the limit of ${LIMITS.unpaidOrderCount} unpaid orders.`,
-    );
-  }
+  return database.transaction(() => {
+    const document = buildKeepsakeDocument(context, userId, familyId, content);
+    requirePaymentGateway(context);
+    if (countUnpaidOrders(database, userId) >= LIMITS.unpaidOrderCount) {
+      throw new ApiError(
+        409,
+        'TOO_MANY_UNPAID_ORDERS',
+        `The account has the limit of ${LIMITS.unpaidOrderCount} unpaid orders.`,
+      );
+    }
 
-  const orderId = randomUUID();
-  const product = PRODUCT_BY_SOURCE[content.source];
-  const [firstPage] = listPreviewPages(document);
-  insertOrder(database, {
-    id: orderId,
-    ownerId: userId,
-    product,
-    title: document.title,
-    coverMediaId: (firstPage?.layout === 'cover' && firstPage.photo?.id) || null,
-    address: JSON.stringify(address),
-    subtotalCents: PRODUCTS[product].subtotalCents,
-    createdAt: getTimestamp(clock),
+    const orderId = randomUUID();
+    const product = PRODUCT_BY_SOURCE[content.source];
+    const [firstPage] = listPreviewPages(document);
+    insertOrder(database, {
+      id: orderId,
+      ownerId: userId,
+      product,
+      title: document.title,
+      coverMediaId: (firstPage?.layout === 'cover' && firstPage.photo?.id) || null,
+      address: JSON.stringify(address),
+      subtotalCents: PRODUCTS[product].subtotalCents,
+      createdAt: getTimestamp(clock),
+    });
+    const order = getOrder(context, userId, orderId);
+    jobs.enqueue(renderPrintFileJob, { orderId, document });
+    jobs.enqueue(expireOrderJob, { orderId }, { runAt: order.payBefore });
+    return order;
   });
-  const order = getOrder(context, userId, orderId);
-  jobs.enqueue(renderPrintFileJob, { orderId, document });
-  jobs.enqueue(expireOrderJob, { orderId }, { runAt: order.payBefore });
-  return order;
-});
 }

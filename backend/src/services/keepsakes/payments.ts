@@ -84,11 +84,11 @@ export async function startCheckout(context: Context, userId: string, orderId: s
       throw new ApiError(502, 'PAYMENT_UNAVAILABLE', 'The card processor did not create a checkout.');
     });
 
-database.transaction(() => {
-  const latest = findPayment(database, payment.id) ?? payment;
-  upsertPayment(database, { ...latest, checkoutId: checkout.id, checkoutUrl: checkout.url });
-  if (latest.state === 'abandoned') context.jobs.enqueue(expireCheckoutJob, { checkoutId: checkout.id });
-});
+  database.transaction(() => {
+    const latest = findPayment(database, payment.id) ?? payment;
+    upsertPayment(database, { ...latest, checkoutId: checkout.id, checkoutUrl: checkout.url });
+    if (latest.state === 'abandoned') context.jobs.enqueue(expireCheckoutJob, { checkoutId: checkout.id });
+  });
   assertUnpaid(requireOrder(context, userId, orderId));
   return checkout.url;
 }

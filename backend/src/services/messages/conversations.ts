@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
-import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
+import { listHiddenUserIds } from '../../db/repositories/blocks.js';
 import {
   advanceReadMarker,
   countActiveParticipants,
@@ -46,9 +46,9 @@ function presentConversation(row: ConversationSummaryRow, lastMessages: Message[
 
 /** The user's sockets, and those of everyone else who may see both the conversation and the user. */
 function listObserverIds(context: Context, userId: string, conversation: ConversationRow): string[] {
-  const blockedIds = listBlockCounterpartIds(context.database, userId);
+  const hiddenUserIds = listHiddenUserIds(context.database, userId);
   return listConnectedViewerIds(context, conversation, { type: 'conversation', id: conversation.id }).filter(
-    (viewerId) => !blockedIds.includes(viewerId),
+    (viewerId) => !hiddenUserIds.includes(viewerId),
   );
 }
 
@@ -88,7 +88,7 @@ export function startConversation(
   const member = requireMember(context, userId, familyId);
   if (otherUserId === userId) throw createInvalidInputError(`userId "${otherUserId}" is the caller's own.`);
   const otherMember = findMember(database, { userId: otherUserId, familyId });
-  if (!otherMember || listBlockCounterpartIds(database, userId).includes(otherUserId)) {
+  if (!otherMember || listHiddenUserIds(database, userId).includes(otherUserId)) {
     throw createNotFoundError('member', otherUserId);
   }
   const [first, second] = userId < otherUserId ? [member, otherMember] : [otherMember, member];

@@ -1,7 +1,7 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { filterViewers } from '../../db/access/index.js';
-import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
+import { listHiddenUserIds } from '../../db/repositories/blocks.js';
 import type { DigestCategory } from '../../db/repositories/digests.js';
 import { markMergedNotificationsRead } from '../../db/repositories/notifications.js';
 import {
@@ -11,6 +11,7 @@ import {
   mergeIntoNotifications,
   refreshMergedFlags,
 } from '../../db/repositories/notificationWrites.js';
+import { isUserDeleted } from '../../db/repositories/users.js';
 import type { NotificationGroup } from '../../schemas/notifications.js';
 import type { Resource } from '../../schemas/resources.js';
 import type { Target } from '../../schemas/targets.js';
@@ -50,7 +51,8 @@ function selectRecipients(
   { database }: Context,
   { actorId, recipientIds, source, group }: NotificationRequest,
 ): string[] {
-  const excludedIds = actorId ? [actorId, ...listBlockCounterpartIds(database, actorId)] : [];
+  if (actorId && isUserDeleted(database, actorId)) return [];
+  const excludedIds = actorId ? [actorId, ...listHiddenUserIds(database, actorId)] : [];
   const candidateIds = [...new Set(recipientIds)].filter((userId) => !excludedIds.includes(userId));
   return listSubscriberIds(database, {
     userIds: filterViewers(database, candidateIds, source),

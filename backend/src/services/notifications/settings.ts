@@ -27,19 +27,19 @@ export function updateNotificationSettings(
   userId: string,
   settings: NotificationSettings,
 ): NotificationSettings {
-return context.database.transaction(() => {
-  replaceDisabledGroups(
-    context.database,
-    userId,
-    GROUPS.filter((group) => !settings.groups[group]),
-  );
-  updateDigestSettings(context.database, {
-    userId,
-    digestMode: Number(settings.digestMode),
-    isDigestMailEnabled: Number(settings.isDigestMailEnabled),
+  return context.database.transaction(() => {
+    replaceDisabledGroups(
+      context.database,
+      userId,
+      GROUPS.filter((group) => !settings.groups[group]),
+    );
+    updateDigestSettings(context.database, {
+      userId,
+      digestMode: Number(settings.digestMode),
+      isDigestMailEnabled: Number(settings.isDigestMailEnabled),
+    });
+    return settings;
   });
-  return settings;
-});
 }
 
 export function createUnsubscribeUrl({ config }: Context, userId: string): string {

@@ -49,44 +49,44 @@ function requireDeathReport(context: Context, person: PersonRow): DeathReport {
 
 export function reportDeath(context: Context, userId: string, personId: string, deathDate: string): void {
   const { database, clock } = context;
-database.transaction(() => {
-  const { person, member } = requireVisiblePerson(context, userId, personId);
-  const holderId = getHolderId(person);
-  if (holderId === null) throw createInvalidInputError(`Person "${personId}" has no account; edit the profile.`);
-  if (holderId === userId) throw createForbiddenError(`Person "${personId}" is the caller's own.`);
-  if (findDeathReport(database, personId)) {
-    throw new ApiError(409, 'DEATH_ALREADY_REPORTED', `Person "${personId}" already has a death report.`);
-  }
-  validateLifeDates(clock, person.birthDate, deathDate);
+  database.transaction(() => {
+    const { person, member } = requireVisiblePerson(context, userId, personId);
+    const holderId = getHolderId(person);
+    if (holderId === null) throw createInvalidInputError(`Person "${personId}" has no account; edit the profile.`);
+    if (holderId === userId) throw createForbiddenError(`Person "${personId}" is the caller's own.`);
+    if (findDeathReport(database, personId)) {
+      throw new ApiError(409, 'DEATH_ALREADY_REPORTED', `Person "${personId}" already has a death report.`);
+    }
+    validateLifeDates(clock, person.birthDate, deathDate);
 
-  const token = createToken();
-  const objectionDeadline = getTimestamp(clock, OBJECTION_PERIOD_DAYS * DAY_MS);
-  insertDeathReport(database, {
-    personId,
-    reporterId: userId,
-    deathDate,
-    objectionDeadline,
-    tokenHash: hashToken(token),
+    const token = createToken();
+    const objectionDeadline = getTimestamp(clock, OBJECTION_PERIOD_DAYS * DAY_MS);
+    insertDeathReport(database, {
+      personId,
+      reporterId: userId,
+      deathDate,
+      objectionDeadline,
+      tokenHash: hashToken(token),
+    });
+    updatePersonDetails(database, { ...person, deathReportedAt: getTimestamp(clock) });
+    context.jobs.enqueue(finalizeDeathReportJob, { personId }, { runAt: objectionDeadline });
+    context.jobs.raise(personChanged, { personId });
+    notifyDeathReported(context, { person, holderId, reporter: member, token });
   });
-  updatePersonDetails(database, { ...person, deathReportedAt: getTimestamp(clock) });
-  context.jobs.enqueue(finalizeDeathReportJob, { personId }, { runAt: objectionDeadline });
-  context.jobs.raise(personChanged, { personId });
-  notifyDeathReported(context, { person, holderId, reporter: member, token });
-});
 }
 
 export function confirmDeathReport(context: Context, userId: string, personId: string): void {
-context.database.transaction(() => {
-  const { person } = requireVisiblePerson(context, userId, personId);
-  const report = requireDeathReport(context, person);
-  if (userId === report.reporterId || userId === person.userId) {
-    throw createForbiddenError(`The death of person "${personId}" needs another member's confirmation.`);
-  }
-  if (report.status !== 'awaitingConfirmation') return;
-  updateConfirmer(context.database, { personId, confirmerId: userId });
-  context.jobs.raise(personChanged, { personId });
-  finalizeDeathReport(context, personId);
-});
+  context.database.transaction(() => {
+    const { person } = requireVisiblePerson(context, userId, personId);
+    const report = requireDeathReport(context, person);
+    if (userId === report.reporterId || userId === person.userId) {
+      throw createForbiddenError(`The death of person "${personId}" needs another member's confirmation.`);
+    }
+    if (report.status !== 'awaitingConfirmation') return;
+    updateConfirmer(context.database, { personId, confirmerId: userId });
+    context.jobs.raise(personChanged, { personId });
+    finalizeDeathReport(context, personId);
+  });
 }
 
 /** The new guardians take over the profiles and the admin role that nobody else holds. */
@@ -131,15 +131,15 @@ function revokeDeathReport(context: Context, person: PersonRow): void {
 
 /** The holder objects or reverses at any time. The reporter withdraws until the report is final. */
 export function cancelDeathReport(context: Context, userId: string, personId: string): void {
-context.database.transaction(() => {
-  const { person } = requireVisiblePerson(context, userId, personId);
-  const report = requireDeathReport(context, person);
-  const canWithdraw = report.reporterId === userId && report.status !== 'final';
-  if (person.userId !== userId && !canWithdraw) {
-    throw createForbiddenError(`The caller may not cancel the death report of person "${personId}".`);
-  }
-  revokeDeathReport(context, person);
-});
+  context.database.transaction(() => {
+    const { person } = requireVisiblePerson(context, userId, personId);
+    const report = requireDeathReport(context, person);
+    const canWithdraw = report.reporterId === userId && report.status !== 'final';
+    if (person.userId !== userId && !canWithdraw) {
+      throw createForbiddenError(`The caller may not cancel the death report of person "${personId}".`);
+    }
+    revokeDeathReport(context, person);
+  });
 }
 
 export function findReportedPerson({ database }: Context, token: string): PersonRow | undefined {

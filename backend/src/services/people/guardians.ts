@@ -7,38 +7,38 @@ import { notifyUsers } from '../notifications/notify.js';
 import { requireEditablePerson } from './permissions.js';
 
 export function addGuardian(context: Context, userId: string, personId: string, guardianId: string): void {
-context.database.transaction(() => {
-  const { person, member } = requireEditablePerson(context, userId, personId);
-  if (person.kind === 'member' || person.kind === 'placeholder') {
-    throw createInvalidInputError(`Person "${personId}" has kind "${person.kind}", which has no guardians.`);
-  }
-  requireMemberIds(context, person.familyId, [guardianId]);
-  if (listGuardianIds(context.database, personId).includes(guardianId)) return;
+  context.database.transaction(() => {
+    const { person, member } = requireEditablePerson(context, userId, personId);
+    if (person.kind === 'member' || person.kind === 'placeholder') {
+      throw createInvalidInputError(`Person "${personId}" has kind "${person.kind}", which has no guardians.`);
+    }
+    requireMemberIds(context, person.familyId, [guardianId]);
+    if (listGuardianIds(context.database, personId).includes(guardianId)) return;
 
-  insertGuardian(context.database, { personId, userId: guardianId });
-  context.jobs.raise(personChanged, { personId });
-  notifyUsers(context, {
-    kind: 'guardianAdded',
-    group: 'family',
-    familyId: person.familyId,
-    recipientIds: [guardianId],
-    actorId: userId,
-    personId: member.personId,
-    source: { type: 'person', id: personId },
-    target: { type: 'person', id: personId },
-    parameters: { profileName: person.name },
+    insertGuardian(context.database, { personId, userId: guardianId });
+    context.jobs.raise(personChanged, { personId });
+    notifyUsers(context, {
+      kind: 'guardianAdded',
+      group: 'family',
+      familyId: person.familyId,
+      recipientIds: [guardianId],
+      actorId: userId,
+      personId: member.personId,
+      source: { type: 'person', id: personId },
+      target: { type: 'person', id: personId },
+      parameters: { profileName: person.name },
+    });
   });
-});
 }
 
 export function removeGuardian(context: Context, userId: string, personId: string, guardianId: string): void {
-context.database.transaction(() => {
-  requireEditablePerson(context, userId, personId);
-  if (guardianId !== userId) throw createForbiddenError(`userId "${guardianId}" is not the caller's own.`);
-  if (listGuardianIds(context.database, personId).length === 1) {
-    throw new ApiError(409, 'LAST_GUARDIAN', `The caller is the only guardian of person "${personId}".`);
-  }
-  deleteGuardian(context.database, { personId, userId });
-  context.jobs.raise(personChanged, { personId });
-});
+  context.database.transaction(() => {
+    requireEditablePerson(context, userId, personId);
+    if (guardianId !== userId) throw createForbiddenError(`userId "${guardianId}" is not the caller's own.`);
+    if (listGuardianIds(context.database, personId).length === 1) {
+      throw new ApiError(409, 'LAST_GUARDIAN', `The caller is the only guardian of person "${personId}".`);
+    }
+    deleteGuardian(context.database, { personId, userId });
+    context.jobs.raise(personChanged, { personId });
+  });
 }

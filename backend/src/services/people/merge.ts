@@ -76,21 +76,21 @@ function moveContent({ database }: Context, kept: PersonRow, duplicateId: string
 
 /** Makes one person of two, and returns the id of the one that is kept. */
 export function mergePeople(context: Context, userId: string, personId: string, duplicatePersonId: string): string {
-return context.database.transaction(() => {
-  const { person, member } = requireVisiblePerson(context, userId, personId);
-  const other = requireFamilyPerson(context, person.familyId, duplicatePersonId);
-  const [kept, duplicate] = rankPerson(other) > rankPerson(person) ? [other, person] : [person, other];
-  validateMerge(context, userId, kept, duplicate);
+  return context.database.transaction(() => {
+    const { person, member } = requireVisiblePerson(context, userId, personId);
+    const other = requireFamilyPerson(context, person.familyId, duplicatePersonId);
+    const [kept, duplicate] = rankPerson(other) > rankPerson(person) ? [other, person] : [person, other];
+    validateMerge(context, userId, kept, duplicate);
 
-  if (canEditPerson(context, userId, kept)) fillMissingDetails(context, kept, duplicate);
-  const merge = {
-    merger: member,
-    duplicateId: duplicate.id,
-    keptId: kept.id,
-    hasKeptAccount: getHolderId(kept) !== null,
-  };
-  preserveJournalReaders(context, merge, () => moveContent(context, kept, duplicate.id));
-  context.jobs.raise(personChanged, { personId: kept.id });
-  return kept.id;
-});
+    if (canEditPerson(context, userId, kept)) fillMissingDetails(context, kept, duplicate);
+    const merge = {
+      merger: member,
+      duplicateId: duplicate.id,
+      keptId: kept.id,
+      hasKeptAccount: getHolderId(kept) !== null,
+    };
+    preserveJournalReaders(context, merge, () => moveContent(context, kept, duplicate.id));
+    context.jobs.raise(personChanged, { personId: kept.id });
+    return kept.id;
+  });
 }

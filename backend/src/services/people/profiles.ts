@@ -81,45 +81,45 @@ function validateChanges({ database, clock }: Context, person: PersonRow, detail
 
 export function updatePerson(context: Context, userId: string, personId: string, changes: PersonChanges): void {
   const { database } = context;
-database.transaction(() => {
-  const { person } = requireEditablePerson(context, userId, personId);
-  const details = applyChanges(person, changes);
-  validateChanges(context, person, details);
+  database.transaction(() => {
+    const { person } = requireEditablePerson(context, userId, personId);
+    const details = applyChanges(person, changes);
+    validateChanges(context, person, details);
 
-  updatePersonDetails(database, details);
-  if (details.kind === 'placeholder') deleteGuardiansOf(database, personId);
-  else if (details.kind !== 'member' && listGuardianIds(database, personId).length === 0) {
-    insertGuardian(database, { personId, userId });
-  }
-  if (changes.photoId !== undefined) {
-    const mediaIds = changes.photoId === null ? [] : [changes.photoId];
-    attachMedia(context, { userId, resource: { type: 'person', id: personId }, mediaIds, allowedKinds: ['photo'] });
-  }
-  context.jobs.raise(personChanged, { personId });
-});
+    updatePersonDetails(database, details);
+    if (details.kind === 'placeholder') deleteGuardiansOf(database, personId);
+    else if (details.kind !== 'member' && listGuardianIds(database, personId).length === 0) {
+      insertGuardian(database, { personId, userId });
+    }
+    if (changes.photoId !== undefined) {
+      const mediaIds = changes.photoId === null ? [] : [changes.photoId];
+      attachMedia(context, { userId, resource: { type: 'person', id: personId }, mediaIds, allowedKinds: ['photo'] });
+    }
+    context.jobs.raise(personChanged, { personId });
+  });
 }
 
 /** Returns the new person's id. The caller becomes the guardian of a child, a pet or a memorial. */
 export function createPerson(context: Context, userId: string, familyId: string, input: PersonInput): string {
-return context.database.transaction(() => {
-  requireMember(context, userId, familyId);
-  requireTreeCapacity(context, familyId, 1);
-  const id = randomUUID();
-  insertPerson(context.database, {
-    id,
-    familyId,
-    userId: null,
-    kind: input.kind,
-    name: input.name,
-    birthDate: null,
-    deathDate: null,
-    isDeceased: 0,
-    isAdmin: 0,
-    createdAt: getTimestamp(context.clock),
+  return context.database.transaction(() => {
+    requireMember(context, userId, familyId);
+    requireTreeCapacity(context, familyId, 1);
+    const id = randomUUID();
+    insertPerson(context.database, {
+      id,
+      familyId,
+      userId: null,
+      kind: input.kind,
+      name: input.name,
+      birthDate: null,
+      deathDate: null,
+      isDeceased: 0,
+      isAdmin: 0,
+      createdAt: getTimestamp(context.clock),
+    });
+    updatePerson(context, userId, id, input);
+    return id;
   });
-  updatePerson(context, userId, id, input);
-  return id;
-});
 }
 
 export function deletePerson(context: Context, userId: string, personId: string): void {

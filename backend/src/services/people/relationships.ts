@@ -38,20 +38,20 @@ export function createRelationship(
   familyId: string,
   input: RelationshipInput & { acceptedBy?: string },
 ): RelationshipRow {
-return context.database.transaction(() => {
-  requireMember(context, userId, familyId);
-  validateRelationship(context, familyId, input);
-  const { type, fromPersonId, toPersonId } = input;
-  const coupleStatus = type === 'partner' ? (input.coupleStatus ?? 'partnered') : null;
-  const relationship = { id: randomUUID(), type, fromPersonId, toPersonId, coupleStatus };
-  const createdAt = getTimestamp(context.clock);
-  const endorserIds = [userId, input.acceptedBy ?? userId];
-  const ignoreUnendorsedEdges = prepareEndorsement(context, { familyId, endorserIds });
-  insertRelationship(context.database, { ...relationship, familyId, createdBy: userId, createdAt });
-  ignoreUnendorsedEdges([relationship]);
-  emitPeopleChanged(context, familyId);
-  return relationship;
-});
+  return context.database.transaction(() => {
+    requireMember(context, userId, familyId);
+    validateRelationship(context, familyId, input);
+    const { type, fromPersonId, toPersonId } = input;
+    const coupleStatus = type === 'partner' ? (input.coupleStatus ?? 'partnered') : null;
+    const relationship = { id: randomUUID(), type, fromPersonId, toPersonId, coupleStatus };
+    const createdAt = getTimestamp(context.clock);
+    const endorserIds = [userId, input.acceptedBy ?? userId];
+    const ignoreUnendorsedEdges = prepareEndorsement(context, { familyId, endorserIds });
+    insertRelationship(context.database, { ...relationship, familyId, createdBy: userId, createdAt });
+    ignoreUnendorsedEdges([relationship]);
+    emitPeopleChanged(context, familyId);
+    return relationship;
+  });
 }
 
 function requireRelationship(

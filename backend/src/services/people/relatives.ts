@@ -36,42 +36,42 @@ function resolveSharedParentIds(
 
 /** Adds a new or an existing person as a relative, with the relationships that go with it, and returns their id. */
 export function addRelative(context: Context, userId: string, personId: string, input: RelativeInput): string {
-return context.database.transaction(() => {
-  const { person } = requireVisiblePerson(context, userId, personId);
-  const { familyId } = person;
-  const relativeId =
-    'personId' in input.relative ? input.relative.personId : createPerson(context, userId, familyId, input.relative);
-  const relative = requireFamilyPerson(context, familyId, relativeId);
+  return context.database.transaction(() => {
+    const { person } = requireVisiblePerson(context, userId, personId);
+    const { familyId } = person;
+    const relativeId =
+      'personId' in input.relative ? input.relative.personId : createPerson(context, userId, familyId, input.relative);
+    const relative = requireFamilyPerson(context, familyId, relativeId);
 
-  const addEdge = (edge: RelationshipInput): void => void createRelationship(context, userId, familyId, edge);
-  const addEdgeIfMissing = (edge: RelationshipInput): void => {
-    if (!hasRelationship(context.database, edge)) addEdge(edge);
-  };
-  const toPartnerEdge = (partnerId: string): RelationshipInput => ({
-    type: 'partner',
-    fromPersonId: partnerId,
-    toPersonId: relativeId,
-    coupleStatus: input.coupleStatus,
+    const addEdge = (edge: RelationshipInput): void => void createRelationship(context, userId, familyId, edge);
+    const addEdgeIfMissing = (edge: RelationshipInput): void => {
+      if (!hasRelationship(context.database, edge)) addEdge(edge);
+    };
+    const toPartnerEdge = (partnerId: string): RelationshipInput => ({
+      type: 'partner',
+      fromPersonId: partnerId,
+      toPersonId: relativeId,
+      coupleStatus: input.coupleStatus,
+    });
+
+    switch (input.relation) {
+      case 'partner':
+        addEdge(toPartnerEdge(personId));
+        break;
+      case 'parent':
+        addEdge(toParentEdge(relativeId, personId));
+        if (input.partnerPersonId) addEdgeIfMissing(toPartnerEdge(input.partnerPersonId));
+        break;
+      case 'child':
+        addEdge(toParentEdge(personId, relativeId));
+        input.parentPersonIds?.forEach((parentId) => addEdgeIfMissing(toParentEdge(parentId, relativeId)));
+        break;
+      case 'sibling':
+        for (const parentId of resolveSharedParentIds(context, userId, [person, relative], input.parentPersonIds)) {
+          addEdgeIfMissing(toParentEdge(parentId, personId));
+          addEdgeIfMissing(toParentEdge(parentId, relativeId));
+        }
+    }
+    return relativeId;
   });
-
-  switch (input.relation) {
-    case 'partner':
-      addEdge(toPartnerEdge(personId));
-      break;
-    case 'parent':
-      addEdge(toParentEdge(relativeId, personId));
-      if (input.partnerPersonId) addEdgeIfMissing(toPartnerEdge(input.partnerPersonId));
-      break;
-    case 'child':
-      addEdge(toParentEdge(personId, relativeId));
-      input.parentPersonIds?.forEach((parentId) => addEdgeIfMissing(toParentEdge(parentId, relativeId)));
-      break;
-    case 'sibling':
-      for (const parentId of resolveSharedParentIds(context, userId, [person, relative], input.parentPersonIds)) {
-        addEdgeIfMissing(toParentEdge(parentId, personId));
-        addEdgeIfMissing(toParentEdge(parentId, relativeId));
-      }
-  }
-  return relativeId;
-});
 }

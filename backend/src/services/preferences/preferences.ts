@@ -8,24 +8,24 @@ import { announceAccountChange, getAccount, requireUser } from '../accounts/acco
 
 export function updateAccount(context: Context, userId: string, changes: AccountChanges): Account {
   const { database } = context;
-return database.transaction(() => {
-  const user = requireUser(context, userId);
-  const timeZone = changes.timeZone ?? user.timeZone;
-  updateUserPreferences(database, {
-    userId,
-    timeZone,
-    locale: changes.locale ?? user.locale,
-    theme: changes.theme ?? user.theme,
-    discoverableByEmail: Number(changes.discoverableByEmail ?? user.discoverableByEmail),
-  });
+  return database.transaction(() => {
+    const user = requireUser(context, userId);
+    const timeZone = changes.timeZone ?? user.timeZone;
+    updateUserPreferences(database, {
+      userId,
+      timeZone,
+      locale: changes.locale ?? user.locale,
+      theme: changes.theme ?? user.theme,
+      discoverableByEmail: Number(changes.discoverableByEmail ?? user.discoverableByEmail),
+    });
 
-  if (timeZone !== user.timeZone) {
-    const ownPersonIds = listMemberships(database, userId).map((member) => member.personId);
-    for (const personId of [...ownPersonIds, ...listManagedPersonIds(database, userId)])
-      context.jobs.raise(personChanged, { personId });
-    rescheduleDigest(context, userId);
-  }
-  announceAccountChange(context, [userId]);
-  return getAccount(context, userId);
-});
+    if (timeZone !== user.timeZone) {
+      const ownPersonIds = listMemberships(database, userId).map((member) => member.personId);
+      for (const personId of [...ownPersonIds, ...listManagedPersonIds(database, userId)])
+        context.jobs.raise(personChanged, { personId });
+      rescheduleDigest(context, userId);
+    }
+    announceAccountChange(context, [userId]);
+    return getAccount(context, userId);
+  });
 }

@@ -24,41 +24,42 @@ const t = getTranslator(DEFAULT_LOCALE);
 /** Goes to the admins, or to the server's support address when no admin may see it. */
 export function createReport(context: Context, reporterId: string, { resource, reason }: ReportInput): void {
   const { database } = context;
-database.transaction(() => {
-  const content = canView(database, reporterId, resource) && findReportedContent(database, resource.type, resource.id);
-  if (!content) throw createNotFoundError(resource.type, resource.id);
+  database.transaction(() => {
+    const content =
+      canView(database, reporterId, resource) && findReportedContent(database, resource.type, resource.id);
+    if (!content) throw createNotFoundError(resource.type, resource.id);
 
-  const { familyId } = content;
-  const report = { type: 'report', id: randomUUID() } as const;
-  const createdAt = getTimestamp(context.clock);
-  insertReport(database, {
-    id: report.id,
-    familyId,
-    reporterId,
-    reportedUserId: content.authorId,
-    type: resource.type,
-    resourceId: resource.id,
-    reason,
-    createdAt,
-  });
+    const { familyId } = content;
+    const report = { type: 'report', id: randomUUID() } as const;
+    const createdAt = getTimestamp(context.clock);
+    insertReport(database, {
+      id: report.id,
+      familyId,
+      reporterId,
+      reportedUserId: content.authorId,
+      type: resource.type,
+      resourceId: resource.id,
+      reason,
+      createdAt,
+    });
 
-  const adminIds = filterViewers(database, listMemberIds(database, familyId), report);
-  const recipientIds = adminIds.filter((adminId) => adminId !== reporterId);
-  notifyUsers(context, {
-    kind: 'reportReceived',
-    group: 'account',
-    familyId,
-    recipientIds,
-    source: report,
-    target: report,
+    const adminIds = filterViewers(database, listMemberIds(database, familyId), report);
+    const recipientIds = adminIds.filter((adminId) => adminId !== reporterId);
+    notifyUsers(context, {
+      kind: 'reportReceived',
+      group: 'account',
+      familyId,
+      recipientIds,
+      source: report,
+      target: report,
+    });
+    if (adminIds.length > 0) return;
+    enqueueMail(context, context.config.supportEmail, {
+      subject: t('mail.report.subject'),
+      heading: t('mail.report.subject'),
+      paragraphs: [t('mail.report.body', { ...resource, familyId, reporterId }), reason],
+    });
   });
-  if (adminIds.length > 0) return;
-  enqueueMail(context, context.config.supportEmail, {
-    subject: t('mail.report.subject'),
-    heading: t('mail.report.subject'),
-    paragraphs: [t('mail.report.body', { ...resource, familyId, reporterId }), reason],
-  });
-});
 }
 
 export function listReports(context: Context, userId: string, familyId: string): Report[] {

@@ -62,45 +62,45 @@ export function getAnswer(context: Context, userId: string, id: string): Answer 
 }
 
 export function createAnswer(context: Context, userId: string, familyId: string, input: AnswerInput): Answer {
-return context.database.transaction(() => {
-  const author = requireMember(context, userId, familyId);
-  const subject = requireFamilyPerson(context, familyId, input.subjectPersonId);
-  const { id: promptId, theme } = requirePrompt(input.promptId);
-  const answer: AnswerRow = {
-    id: randomUUID(),
-    familyId,
-    promptId,
-    theme,
-    subjectPersonId: subject.id,
-    subjectName: subject.name,
-    authorId: userId,
-    authorPersonId: author.personId,
-    text: input.text,
-    createdAt: getTimestamp(context.clock),
-  };
-  insertAnswer(context.database, answer);
-  const media = attachAnswerMedia(context, answer, input.mediaIds ?? []);
+  return context.database.transaction(() => {
+    const author = requireMember(context, userId, familyId);
+    const subject = requireFamilyPerson(context, familyId, input.subjectPersonId);
+    const { id: promptId, theme } = requirePrompt(input.promptId);
+    const answer: AnswerRow = {
+      id: randomUUID(),
+      familyId,
+      promptId,
+      theme,
+      subjectPersonId: subject.id,
+      subjectName: subject.name,
+      authorId: userId,
+      authorPersonId: author.personId,
+      text: input.text,
+      createdAt: getTimestamp(context.clock),
+    };
+    insertAnswer(context.database, answer);
+    const media = attachAnswerMedia(context, answer, input.mediaIds ?? []);
 
-  const requesterIds =
-    subject.userId === userId
-      ? deletePromptRequests(context.database, { recipientId: userId, familyId, promptId })
-      : [];
-  context.jobs.raise(answerCreated, { answerId: answer.id, authorId: userId, requesterIds });
-  return { ...answer, media };
-});
+    const requesterIds =
+      subject.userId === userId
+        ? deletePromptRequests(context.database, { recipientId: userId, familyId, promptId })
+        : [];
+    context.jobs.raise(answerCreated, { answerId: answer.id, authorId: userId, requesterIds });
+    return { ...answer, media };
+  });
 }
 
 export function updateAnswer(context: Context, userId: string, id: string, content: AnswerContent): Answer {
-return context.database.transaction(() => {
-  const answer = { ...requireAnswer(context, userId, id), text: content.text };
-  if (answer.authorId !== userId) throw createForbiddenError(`The caller is not the author of answer "${id}".`);
-  const previousMediaIds = loadMedia(context, { type: 'answer', id }).map((item) => item.id);
-  updateAnswerText(context.database, answer);
-  const media = attachAnswerMedia(context, answer, content.mediaIds ?? previousMediaIds);
-  // A stored chapter has its own copy of the text, but shows the answer's media.
-  if (media.map((item) => item.id).join() !== previousMediaIds.join()) reviseChapterOfAnswer(context.database, id);
-  return { ...answer, media };
-});
+  return context.database.transaction(() => {
+    const answer = { ...requireAnswer(context, userId, id), text: content.text };
+    if (answer.authorId !== userId) throw createForbiddenError(`The caller is not the author of answer "${id}".`);
+    const previousMediaIds = loadMedia(context, { type: 'answer', id }).map((item) => item.id);
+    updateAnswerText(context.database, answer);
+    const media = attachAnswerMedia(context, answer, content.mediaIds ?? previousMediaIds);
+    // A stored chapter has its own copy of the text, but shows the answer's media.
+    if (media.map((item) => item.id).join() !== previousMediaIds.join()) reviseChapterOfAnswer(context.database, id);
+    return { ...answer, media };
+  });
 }
 
 export function deleteAnswer(context: Context, userId: string, id: string): void {

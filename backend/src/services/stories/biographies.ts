@@ -8,7 +8,7 @@ import {
   listVisibleSubjects,
   type SectionRow,
 } from '../../db/repositories/biographies.js';
-import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
+import { listHiddenUserIds } from '../../db/repositories/blocks.js';
 import type { Member } from '../../db/repositories/families.js';
 import { createNotFoundError } from '../../errors.js';
 import {
@@ -83,8 +83,8 @@ export function getBiography(context: Context, userId: string, personId: string)
   const { database } = context;
   const access = requireBiography(context, userId, personId);
   const storedChapters = listChapters(database, [personId]);
-  const blockedIds = listBlockCounterpartIds(database, userId);
-  const reviews = listReviews(database, personId).filter((review) => !blockedIds.includes(review.authorId));
+  const hiddenUserIds = listHiddenUserIds(database, userId);
+  const reviews = listReviews(database, personId).filter((review) => !hiddenUserIds.includes(review.authorId));
   const listSections = compileSections(context, access);
 
   const chapters = themeSchema.options.map((theme): Chapter => {

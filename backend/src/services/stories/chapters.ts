@@ -59,29 +59,29 @@ export function updateChapter(
   { personId, theme }: { personId: string; theme: Theme },
   changes: ChapterChanges,
 ): void {
-context.database.transaction(() => {
-  const editor = requireEditor(context, userId, personId);
-  const chapter = ensureStoredChapter(context, editor, theme);
-  requireCurrentRevision(chapter, changes.revision);
-  const rows = listThemeSections(context, editor, theme);
-  const title = changes.title ?? chapter.title;
-  let hasChanged = title !== chapter.title;
+  context.database.transaction(() => {
+    const editor = requireEditor(context, userId, personId);
+    const chapter = ensureStoredChapter(context, editor, theme);
+    requireCurrentRevision(chapter, changes.revision);
+    const rows = listThemeSections(context, editor, theme);
+    const title = changes.title ?? chapter.title;
+    let hasChanged = title !== chapter.title;
 
-  for (const { answerId, isIncluded, text: newText } of changes.sections ?? []) {
-    const row = rows.find((candidate) => candidate.answerId === answerId);
-    if (!row) throw createNotFoundError('answer', answerId);
-    const text = newText ?? row.text ?? row.answerText;
-    // Sending a text settles the offer of the author's newer one.
-    const sourceText = newText === undefined ? (row.sourceText ?? row.answerText) : row.answerText;
-    upsertSection(context.database, {
-      answerId,
-      chapterId: chapter.id,
-      isIncluded: Number(isIncluded),
-      text,
-      sourceText,
-    });
-    hasChanged ||= isIncluded !== Boolean(row.isIncluded) || (isIncluded && text !== row.text);
-  }
-  if (hasChanged) reviseChapter(context.database, { id: chapter.id, title });
-});
+    for (const { answerId, isIncluded, text: newText } of changes.sections ?? []) {
+      const row = rows.find((candidate) => candidate.answerId === answerId);
+      if (!row) throw createNotFoundError('answer', answerId);
+      const text = newText ?? row.text ?? row.answerText;
+      // Sending a text settles the offer of the author's newer one.
+      const sourceText = newText === undefined ? (row.sourceText ?? row.answerText) : row.answerText;
+      upsertSection(context.database, {
+        answerId,
+        chapterId: chapter.id,
+        isIncluded: Number(isIncluded),
+        text,
+        sourceText,
+      });
+      hasChanged ||= isIncluded !== Boolean(row.isIncluded) || (isIncluded && text !== row.text);
+    }
+    if (hasChanged) reviseChapter(context.database, { id: chapter.id, title });
+  });
 }

@@ -36,24 +36,24 @@ export function createPromptRequest(
   familyId: string,
   { promptId, recipientId }: { promptId: string; recipientId: string },
 ): void {
-context.database.transaction(() => {
-  const member = requireMember(context, userId, familyId);
-  requireMemberIds(context, familyId, [recipientId]);
-  const prompt = requirePrompt(promptId);
-  if (!insertPromptRequest(context.database, { familyId, promptId, authorId: userId, recipientId })) return;
-  notifyUsers(context, {
-    kind: 'promptRequested',
-    group: 'family',
-    familyId,
-    recipientIds: [recipientId],
-    actorId: userId,
-    personId: member.personId,
-    source: { type: 'person', id: member.personId },
-    target: { type: 'prompt', id: promptId },
-    parameters: { question: prompt.text },
-    isMemory: true,
+  context.database.transaction(() => {
+    const member = requireMember(context, userId, familyId);
+    requireMemberIds(context, familyId, [recipientId]);
+    const prompt = requirePrompt(promptId);
+    if (!insertPromptRequest(context.database, { familyId, promptId, authorId: userId, recipientId })) return;
+    notifyUsers(context, {
+      kind: 'promptRequested',
+      group: 'family',
+      familyId,
+      recipientIds: [recipientId],
+      actorId: userId,
+      personId: member.personId,
+      source: { type: 'person', id: member.personId },
+      target: { type: 'prompt', id: promptId },
+      parameters: { question: prompt.text },
+      isMemory: true,
+    });
   });
-});
 }
 
 export function dismissPromptRequests(context: Context, userId: string, familyId: string, promptId: string): void {

@@ -59,44 +59,44 @@ function applyReviewChange(context: Context, access: BiographyAccess, change: ()
 
 export function startReview(context: Context, userId: string, personId: string): void {
   const { database } = context;
-database.transaction(() => {
-  const editor = requireEditor(context, userId, personId);
-  themeSchema.options.forEach((theme) => ensureStoredChapter(context, editor, theme));
-  if (!listChapters(database, [personId]).some((chapter) => chapter.hasSections)) {
-    throw new ApiError(409, 'BIOGRAPHY_EMPTY', `The biography of person "${personId}" has no chapters.`);
-  }
-  markChaptersInReview(database, personId);
-  notifyAboutBiography(context, editor, 'biographyReviewStarted', listMemberIds(database, editor.member.familyId));
-});
+  database.transaction(() => {
+    const editor = requireEditor(context, userId, personId);
+    themeSchema.options.forEach((theme) => ensureStoredChapter(context, editor, theme));
+    if (!listChapters(database, [personId]).some((chapter) => chapter.hasSections)) {
+      throw new ApiError(409, 'BIOGRAPHY_EMPTY', `The biography of person "${personId}" has no chapters.`);
+    }
+    markChaptersInReview(database, personId);
+    notifyAboutBiography(context, editor, 'biographyReviewStarted', listMemberIds(database, editor.member.familyId));
+  });
 }
 
 export function reviewChapter(context: Context, userId: string, key: ChapterKey, input: ReviewInput): void {
-context.database.transaction(() => {
-  const access = requireBiography(context, userId, key.personId);
-  const chapter = requireChapterInReview(context, key);
-  requireCurrentRevision(chapter, input.revision);
-  const isFlag = input.decision === 'flagged';
-  if (isFlag && input.note === '') throw createInvalidInputError('The decision "flagged" needs a note.');
+  context.database.transaction(() => {
+    const access = requireBiography(context, userId, key.personId);
+    const chapter = requireChapterInReview(context, key);
+    requireCurrentRevision(chapter, input.revision);
+    const isFlag = input.decision === 'flagged';
+    if (isFlag && input.note === '') throw createInvalidInputError('The decision "flagged" needs a note.');
 
-  applyReviewChange(context, access, () =>
-    upsertReview(context.database, {
-      chapterId: chapter.id,
-      authorId: userId,
-      authorPersonId: access.member.personId,
-      isEditor: Number(access.isEditor),
-      decision: input.decision,
-      note: input.note,
-    }),
-  );
-  if (isFlag) notifyAboutBiography(context, access, 'chapterFlagged', listRepresentativeIds(context, key.personId));
-});
+    applyReviewChange(context, access, () =>
+      upsertReview(context.database, {
+        chapterId: chapter.id,
+        authorId: userId,
+        authorPersonId: access.member.personId,
+        isEditor: Number(access.isEditor),
+        decision: input.decision,
+        note: input.note,
+      }),
+    );
+    if (isFlag) notifyAboutBiography(context, access, 'chapterFlagged', listRepresentativeIds(context, key.personId));
+  });
 }
 
 /** An editor keeps the chapter as it is. Its approvals stay. */
 export function dismissChapterFlags(context: Context, userId: string, key: ChapterKey): void {
-context.database.transaction(() => {
-  const editor = requireEditor(context, userId, key.personId);
-  const chapter = requireChapterInReview(context, key);
-  applyReviewChange(context, editor, () => deleteFlags(context.database, chapter.id));
-});
+  context.database.transaction(() => {
+    const editor = requireEditor(context, userId, key.personId);
+    const chapter = requireChapterInReview(context, key);
+    applyReviewChange(context, editor, () => deleteFlags(context.database, chapter.id));
+  });
 }

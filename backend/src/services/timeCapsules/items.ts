@@ -44,28 +44,28 @@ export function addTimeCapsuleItem(
   timeCapsuleId: string,
   input: TimeCapsuleItemInput,
 ): string {
-return context.database.transaction(() => {
-  requireDraft(context, userId, timeCapsuleId);
-  requirePremium(context, userId);
-  if (
-    listVisibleCapsuleItems(context.database, { viewerId: userId, timeCapsuleId }).length >= LIMITS.capsuleItemCount
-  ) {
-    throw new ApiError(
-      400,
-      'LIMIT_EXCEEDED',
-      `The time capsule has reached the limit of ${LIMITS.capsuleItemCount} items.`,
-    );
-  }
-  const id = randomUUID();
-  saveItem(context, userId, { id, timeCapsuleId }, input);
-  return id;
-});
+  return context.database.transaction(() => {
+    requireDraft(context, userId, timeCapsuleId);
+    requirePremium(context, userId);
+    if (
+      listVisibleCapsuleItems(context.database, { viewerId: userId, timeCapsuleId }).length >= LIMITS.capsuleItemCount
+    ) {
+      throw new ApiError(
+        400,
+        'LIMIT_EXCEEDED',
+        `The time capsule has reached the limit of ${LIMITS.capsuleItemCount} items.`,
+      );
+    }
+    const id = randomUUID();
+    saveItem(context, userId, { id, timeCapsuleId }, input);
+    return id;
+  });
 }
 
 export function updateTimeCapsuleItem(context: Context, userId: string, id: string, input: TimeCapsuleItemInput): void {
-context.database.transaction(() => {
-  saveItem(context, userId, requireDraftItem(context, userId, id), input);
-});
+  context.database.transaction(() => {
+    saveItem(context, userId, requireDraftItem(context, userId, id), input);
+  });
 }
 
 export function deleteTimeCapsuleItem(context: Context, userId: string, id: string): void {

@@ -36,22 +36,22 @@ function notifyRecipients(context: Context, capsule: TimeCapsuleRow): void {
 
 export function sealTimeCapsule(context: Context, userId: string, timeCapsuleId: string): TimeCapsuleSummary {
   const { database } = context;
-return database.transaction(() => {
-  const draft = requireDraft(context, userId, timeCapsuleId);
-  if (listVisibleCapsuleItems(database, { viewerId: userId, timeCapsuleId }).length === 0) {
-    throw new ApiError(409, 'CAPSULE_EMPTY', `Time capsule "${timeCapsuleId}" has no items.`);
-  }
-  const capsule: TimeCapsuleRow = {
-    ...draft,
-    status: 'sealed',
-    sealedAt: getTimestamp(context.clock),
-    unlockAt: computeUnlockInstant(context, userId, draft.unlockDate),
-  };
-  upsertCapsule(database, capsule);
-  context.jobs.enqueue(openTimeCapsuleJob, { timeCapsuleId }, { runAt: capsule.unlockAt });
-  notifyRecipients(context, capsule);
-  return presentCapsule(context, capsule);
-});
+  return database.transaction(() => {
+    const draft = requireDraft(context, userId, timeCapsuleId);
+    if (listVisibleCapsuleItems(database, { viewerId: userId, timeCapsuleId }).length === 0) {
+      throw new ApiError(409, 'CAPSULE_EMPTY', `Time capsule "${timeCapsuleId}" has no items.`);
+    }
+    const capsule: TimeCapsuleRow = {
+      ...draft,
+      status: 'sealed',
+      sealedAt: getTimestamp(context.clock),
+      unlockAt: computeUnlockInstant(context, userId, draft.unlockDate),
+    };
+    upsertCapsule(database, capsule);
+    context.jobs.enqueue(openTimeCapsuleJob, { timeCapsuleId }, { runAt: capsule.unlockAt });
+    notifyRecipients(context, capsule);
+    return presentCapsule(context, capsule);
+  });
 }
 
 /** Depends on nothing about the author, who may have lost premium, left the family or died. */

@@ -103,31 +103,31 @@ export function createTimeCapsule(
   familyId: string,
   input: TimeCapsuleInput,
 ): TimeCapsuleSummary {
-return context.database.transaction(() => {
-  const { personId } = requireMember(context, userId, familyId);
-  requirePremium(context, userId);
-  if (countOwnCapsules(context.database, userId) >= LIMITS.capsuleCount) {
-    throw new ApiError(
-      400,
-      'LIMIT_EXCEEDED',
-      `The account has reached the limit of ${LIMITS.capsuleCount} time capsules.`,
+  return context.database.transaction(() => {
+    const { personId } = requireMember(context, userId, familyId);
+    requirePremium(context, userId);
+    if (countOwnCapsules(context.database, userId) >= LIMITS.capsuleCount) {
+      throw new ApiError(
+        400,
+        'LIMIT_EXCEEDED',
+        `The account has reached the limit of ${LIMITS.capsuleCount} time capsules.`,
+      );
+    }
+    const createdAt = getTimestamp(context.clock);
+    return saveDraft(
+      context,
+      {
+        id: randomUUID(),
+        familyId,
+        ownerId: userId,
+        ownerPersonId: personId,
+        status: 'draft',
+        sealedAt: null,
+        createdAt,
+      },
+      input,
     );
-  }
-  const createdAt = getTimestamp(context.clock);
-  return saveDraft(
-    context,
-    {
-      id: randomUUID(),
-      familyId,
-      ownerId: userId,
-      ownerPersonId: personId,
-      status: 'draft',
-      sealedAt: null,
-      createdAt,
-    },
-    input,
-  );
-});
+  });
 }
 
 export function updateTimeCapsule(
@@ -136,9 +136,9 @@ export function updateTimeCapsule(
   id: string,
   input: TimeCapsuleInput,
 ): TimeCapsuleSummary {
-return context.database.transaction(() => {
-  return saveDraft(context, requireDraft(context, userId, id), input);
-});
+  return context.database.transaction(() => {
+    return saveDraft(context, requireDraft(context, userId, id), input);
+  });
 }
 
 /** The author can delete it at any time, and an admin once it has opened for them. */

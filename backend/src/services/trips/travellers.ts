@@ -10,22 +10,22 @@ import { requireVisibleTrip } from './tripAccess.js';
 /** Takes the caller, or a profile that they manage, off a trip and its bookings. Bookings of theirs alone are deleted. */
 export function leaveTrip(context: Context, userId: string, tripId: string, personId: string): void {
   const { database } = context;
-database.transaction(() => {
-  const { familyId } = requireVisibleTrip(context, userId, tripId);
-  requireActablePerson(context, requireMember(context, userId, familyId), personId);
-  const travellerIds = listTravellerIds(database, tripId);
-  if (!travellerIds.includes(personId)) return;
-  if (travellerIds.length === 1) {
-    throw new ApiError(409, 'LAST_TRAVELLER', `Person "${personId}" is the only traveller of trip "${tripId}".`);
-  }
+  database.transaction(() => {
+    const { familyId } = requireVisibleTrip(context, userId, tripId);
+    requireActablePerson(context, requireMember(context, userId, familyId), personId);
+    const travellerIds = listTravellerIds(database, tripId);
+    if (!travellerIds.includes(personId)) return;
+    if (travellerIds.length === 1) {
+      throw new ApiError(409, 'LAST_TRAVELLER', `Person "${personId}" is the only traveller of trip "${tripId}".`);
+    }
 
-  const remainingIds = travellerIds.filter((id) => id !== personId);
-  replaceTravellers(database, tripId, remainingIds);
-  for (const id of deleteSoleBookings(database, { tripId, personId })) {
-    withdrawNotifications(context, { type: 'tripItem', id });
-  }
-  deleteTripItemPerson(database, { tripId, personId });
-  withdrawNotifications(context, { type: 'trip', id: tripId });
-  context.jobs.raise(travellerLeft, { tripId, familyId, actorId: userId, personId });
-});
+    const remainingIds = travellerIds.filter((id) => id !== personId);
+    replaceTravellers(database, tripId, remainingIds);
+    for (const id of deleteSoleBookings(database, { tripId, personId })) {
+      withdrawNotifications(context, { type: 'tripItem', id });
+    }
+    deleteTripItemPerson(database, { tripId, personId });
+    withdrawNotifications(context, { type: 'trip', id: tripId });
+    context.jobs.raise(travellerLeft, { tripId, familyId, actorId: userId, personId });
+  });
 }

@@ -54,40 +54,40 @@ export function getTripItem(context: Context, userId: string, tripItemId: string
 
 export function createTripItem(context: Context, userId: string, tripId: string, input: TripItemInput): TripItem {
   const { database } = context;
-return database.transaction(() => {
-  const trip = requireEditableTrip(context, userId, tripId);
-  if (countTripItems(database, tripId) >= LIMITS.tripItemCount) {
-    throw new ApiError(
-      400,
-      'LIMIT_EXCEEDED',
-      `Trip "${tripId}" has reached the limit of ${LIMITS.tripItemCount} items.`,
-    );
-  }
-  const item = toTripItemDetails(randomUUID(), input);
-  const personIds = resolvePersonIds(context, userId, trip, input);
-  insertTripItem(database, { ...item, tripId, authorId: userId, createdAt: getTimestamp(context.clock) });
-  replaceTripItemPeople(database, item.id, personIds);
-  context.jobs.raise(tripItemSaved, { tripItemId: item.id, actorId: userId, isNew: true });
-  return getTripItem(context, userId, item.id);
-});
+  return database.transaction(() => {
+    const trip = requireEditableTrip(context, userId, tripId);
+    if (countTripItems(database, tripId) >= LIMITS.tripItemCount) {
+      throw new ApiError(
+        400,
+        'LIMIT_EXCEEDED',
+        `Trip "${tripId}" has reached the limit of ${LIMITS.tripItemCount} items.`,
+      );
+    }
+    const item = toTripItemDetails(randomUUID(), input);
+    const personIds = resolvePersonIds(context, userId, trip, input);
+    insertTripItem(database, { ...item, tripId, authorId: userId, createdAt: getTimestamp(context.clock) });
+    replaceTripItemPeople(database, item.id, personIds);
+    context.jobs.raise(tripItemSaved, { tripItemId: item.id, actorId: userId, isNew: true });
+    return getTripItem(context, userId, item.id);
+  });
 }
 
 export function updateTripItem(context: Context, userId: string, tripItemId: string, input: TripItemInput): TripItem {
-return context.database.transaction(() => {
-  const previous = getTripItem(context, userId, tripItemId);
-  if (!previous.canEdit) throw createForbiddenError(`Trip item "${tripItemId}" belongs to another traveller.`);
-  if (input.kind !== previous.kind) {
-    throw createInvalidInputError(`kind "${input.kind}" differs from the item's kind "${previous.kind}".`);
-  }
-  const trip = requireVisibleTrip(context, userId, previous.tripId);
-  const personIds = resolvePersonIds(context, userId, trip, input, previous.personIds);
-  updateTripItemDetails(context.database, toTripItemDetails(tripItemId, input));
-  replaceTripItemPeople(context.database, tripItemId, personIds);
-  if (input.localStart !== previous.localStart || input.localEnd !== previous.localEnd) {
-    context.jobs.raise(tripItemSaved, { tripItemId, actorId: userId, isNew: false });
-  }
-  return getTripItem(context, userId, tripItemId);
-});
+  return context.database.transaction(() => {
+    const previous = getTripItem(context, userId, tripItemId);
+    if (!previous.canEdit) throw createForbiddenError(`Trip item "${tripItemId}" belongs to another traveller.`);
+    if (input.kind !== previous.kind) {
+      throw createInvalidInputError(`kind "${input.kind}" differs from the item's kind "${previous.kind}".`);
+    }
+    const trip = requireVisibleTrip(context, userId, previous.tripId);
+    const personIds = resolvePersonIds(context, userId, trip, input, previous.personIds);
+    updateTripItemDetails(context.database, toTripItemDetails(tripItemId, input));
+    replaceTripItemPeople(context.database, tripItemId, personIds);
+    if (input.localStart !== previous.localStart || input.localEnd !== previous.localEnd) {
+      context.jobs.raise(tripItemSaved, { tripItemId, actorId: userId, isNew: false });
+    }
+    return getTripItem(context, userId, tripItemId);
+  });
 }
 
 export function deleteTripItem(context: Context, userId: string, tripItemId: string): void {

@@ -68,28 +68,28 @@ export function getTrip(context: Context, userId: string, tripId: string): Trip 
 }
 
 export function createTrip(context: Context, userId: string, familyId: string, input: TripInput): Trip {
-return context.database.transaction(() => {
-  const member = requireMember(context, userId, familyId);
-  const trip = toTripDetails(randomUUID(), input);
-  insertTrip(context.database, { ...trip, familyId, authorId: userId, createdAt: getTimestamp(context.clock) });
-  saveTripParts(context, member, trip.id, input);
-  return getTrip(context, userId, trip.id);
-});
+  return context.database.transaction(() => {
+    const member = requireMember(context, userId, familyId);
+    const trip = toTripDetails(randomUUID(), input);
+    insertTrip(context.database, { ...trip, familyId, authorId: userId, createdAt: getTimestamp(context.clock) });
+    saveTripParts(context, member, trip.id, input);
+    return getTrip(context, userId, trip.id);
+  });
 }
 
 /** Items outside the new dates are kept, as are those of a removed traveller. */
 export function updateTrip(context: Context, userId: string, tripId: string, input: TripInput): Trip {
-return context.database.transaction(() => {
-  const previous = requireEditableTrip(context, userId, tripId);
-  updateTripDetails(context.database, toTripDetails(tripId, input));
-  if (previous.startDate !== input.startDate || previous.endDate !== input.endDate) {
-    const personIds = listTravellerIds(context.database, tripId);
-    context.jobs.raise(tripDatesChanged, { tripId, actorId: userId, personIds });
-  }
-  saveTripParts(context, requireMember(context, userId, previous.familyId), tripId, input);
-  withdrawNotifications(context, { type: 'trip', id: tripId });
-  return getTrip(context, userId, tripId);
-});
+  return context.database.transaction(() => {
+    const previous = requireEditableTrip(context, userId, tripId);
+    updateTripDetails(context.database, toTripDetails(tripId, input));
+    if (previous.startDate !== input.startDate || previous.endDate !== input.endDate) {
+      const personIds = listTravellerIds(context.database, tripId);
+      context.jobs.raise(tripDatesChanged, { tripId, actorId: userId, personIds });
+    }
+    saveTripParts(context, requireMember(context, userId, previous.familyId), tripId, input);
+    withdrawNotifications(context, { type: 'trip', id: tripId });
+    return getTrip(context, userId, tripId);
+  });
 }
 
 export function deleteTrip(context: Context, userId: string, tripId: string): void {

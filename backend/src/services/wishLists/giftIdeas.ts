@@ -53,23 +53,23 @@ export function createGiftIdea(
 }
 
 export function updateGiftIdea(context: Context, userId: string, giftIdeaId: string, input: GiftInput): GiftIdea {
-return context.database.transaction(() => {
-  const idea = requireVisibleGiftIdea(context, userId, giftIdeaId);
-  if (idea.authorId !== userId)
-    throw createForbiddenError(`The caller is not the author of gift idea "${giftIdeaId}".`);
-  updateGiftIdeaDetails(context.database, { ...input, id: giftIdeaId });
-  notifyClaimer(context, userId, 'claimedGiftEdited', { ...idea, type: 'giftIdea' });
-  return presentGiftIdeas(context, userId, [{ ...idea, ...input }])[0]!;
-});
+  return context.database.transaction(() => {
+    const idea = requireVisibleGiftIdea(context, userId, giftIdeaId);
+    if (idea.authorId !== userId)
+      throw createForbiddenError(`The caller is not the author of gift idea "${giftIdeaId}".`);
+    updateGiftIdeaDetails(context.database, { ...input, id: giftIdeaId });
+    notifyClaimer(context, userId, 'claimedGiftEdited', { ...idea, type: 'giftIdea' });
+    return presentGiftIdeas(context, userId, [{ ...idea, ...input }])[0]!;
+  });
 }
 
 export function deleteGiftIdea(context: Context, userId: string, giftIdeaId: string): void {
-context.database.transaction(() => {
-  const idea = requireVisibleGiftIdea(context, userId, giftIdeaId);
-  if (idea.authorId !== userId && !requireMember(context, userId, idea.familyId).isAdmin) {
-    throw createForbiddenError(`The caller is neither the author of gift idea "${giftIdeaId}" nor an admin.`);
-  }
-  notifyClaimer(context, userId, 'claimedGiftRemoved', { ...idea, type: 'giftIdea' });
-  deleteGiftIdeaRow(context.database, giftIdeaId);
-});
+  context.database.transaction(() => {
+    const idea = requireVisibleGiftIdea(context, userId, giftIdeaId);
+    if (idea.authorId !== userId && !requireMember(context, userId, idea.familyId).isAdmin) {
+      throw createForbiddenError(`The caller is neither the author of gift idea "${giftIdeaId}" nor an admin.`);
+    }
+    notifyClaimer(context, userId, 'claimedGiftRemoved', { ...idea, type: 'giftIdea' });
+    deleteGiftIdeaRow(context.database, giftIdeaId);
+  });
 }

@@ -64,39 +64,39 @@ function attachPhoto(context: Context, userId: string, id: string, mediaId: stri
 }
 
 export function createWishItem(context: Context, userId: string, wishListId: string, input: WishItemInput): WishItem {
-return context.database.transaction(() => {
-  requireEditor(requireVisibleWishList(context, userId, wishListId));
-  if (listWishItems(context.database, wishListId).length >= LIMITS.wishItemCount) {
-    throw new ApiError(
-      400,
-      'LIMIT_EXCEEDED',
-      `Wish list "${wishListId}" has the limit of ${LIMITS.wishItemCount} items.`,
-    );
-  }
-  const id = randomUUID();
-  insertWishItem(context.database, { ...input, id, wishListId, createdAt: getTimestamp(context.clock) });
-  attachPhoto(context, userId, id, input.photoMediaId);
-  return getWishItem(context, userId, id);
-});
+  return context.database.transaction(() => {
+    requireEditor(requireVisibleWishList(context, userId, wishListId));
+    if (listWishItems(context.database, wishListId).length >= LIMITS.wishItemCount) {
+      throw new ApiError(
+        400,
+        'LIMIT_EXCEEDED',
+        `Wish list "${wishListId}" has the limit of ${LIMITS.wishItemCount} items.`,
+      );
+    }
+    const id = randomUUID();
+    insertWishItem(context.database, { ...input, id, wishListId, createdAt: getTimestamp(context.clock) });
+    attachPhoto(context, userId, id, input.photoMediaId);
+    return getWishItem(context, userId, id);
+  });
 }
 
 export function updateWishItem(context: Context, userId: string, wishItemId: string, input: WishItemInput): WishItem {
-return context.database.transaction(() => {
-  const listedItem = requireEditableItem(context, userId, wishItemId);
-  updateWishItemDetails(context.database, { ...input, id: wishItemId });
-  attachPhoto(context, userId, wishItemId, input.photoMediaId);
-  notifyItemClaimer(context, userId, 'claimedGiftEdited', listedItem);
-  return getWishItem(context, userId, wishItemId);
-});
+  return context.database.transaction(() => {
+    const listedItem = requireEditableItem(context, userId, wishItemId);
+    updateWishItemDetails(context.database, { ...input, id: wishItemId });
+    attachPhoto(context, userId, wishItemId, input.photoMediaId);
+    notifyItemClaimer(context, userId, 'claimedGiftEdited', listedItem);
+    return getWishItem(context, userId, wishItemId);
+  });
 }
 
 export function deleteWishItem(context: Context, userId: string, wishItemId: string): void {
-context.database.transaction(() => {
-  const { item, list } = requireVisibleWishItem(context, userId, wishItemId);
-  requireEditorOrAdmin(context, userId, list);
-  if (!item.isReceived) notifyItemClaimer(context, userId, 'claimedGiftRemoved', { item, list });
-  deleteWishItemRow(context.database, wishItemId);
-});
+  context.database.transaction(() => {
+    const { item, list } = requireVisibleWishItem(context, userId, wishItemId);
+    requireEditorOrAdmin(context, userId, list);
+    if (!item.isReceived) notifyItemClaimer(context, userId, 'claimedGiftRemoved', { item, list });
+    deleteWishItemRow(context.database, wishItemId);
+  });
 }
 
 /** Items that `wishItemIds` leaves out keep their order after the others, so a stale order loses nothing. */
@@ -113,20 +113,21 @@ export function setWishItemReceived(
   wishItemId: string,
   isReceived: boolean,
 ): WishItem {
-return context.database.transaction(() => {
-  const listedItem = requireEditableItem(context, userId, wishItemId);
-  updateWishItemReceipt(context.database, { id: wishItemId, isReceived: Number(isReceived) });
-  if (isReceived && !listedItem.item.isReceived) notifyItemClaimer(context, userId, 'claimedGiftReceived', listedItem);
-  return getWishItem(context, userId, wishItemId);
-});
+  return context.database.transaction(() => {
+    const listedItem = requireEditableItem(context, userId, wishItemId);
+    updateWishItemReceipt(context.database, { id: wishItemId, isReceived: Number(isReceived) });
+    if (isReceived && !listedItem.item.isReceived)
+      notifyItemClaimer(context, userId, 'claimedGiftReceived', listedItem);
+    return getWishItem(context, userId, wishItemId);
+  });
 }
 
 /** Also marks the item as received. The result is the same whether or not anyone claimed it. */
 export function sendThanks(context: Context, userId: string, wishItemId: string, message: string): WishItem {
-return context.database.transaction(() => {
-  const listedItem = requireEditableItem(context, userId, wishItemId);
-  updateWishItemThanks(context.database, { id: wishItemId, thankedAt: getTimestamp(context.clock), message });
-  notifyItemClaimer(context, userId, 'giftThanked', listedItem);
-  return getWishItem(context, userId, wishItemId);
-});
+  return context.database.transaction(() => {
+    const listedItem = requireEditableItem(context, userId, wishItemId);
+    updateWishItemThanks(context.database, { id: wishItemId, thankedAt: getTimestamp(context.clock), message });
+    notifyItemClaimer(context, userId, 'giftThanked', listedItem);
+    return getWishItem(context, userId, wishItemId);
+  });
 }

@@ -99,12 +99,12 @@ export function updateWishList(context: Context, userId: string, wishListId: str
 }
 
 export function deleteWishList(context: Context, userId: string, wishListId: string): void {
-context.database.transaction(() => {
-  const list = requireVisibleWishList(context, userId, wishListId);
-  requireEditorOrAdmin(context, userId, list);
-  for (const item of listWishItems(context.database, wishListId)) {
-    if (!item.isReceived) notifyItemClaimer(context, userId, 'claimedGiftRemoved', { item, list });
-  }
-  deleteWishListRow(context.database, wishListId);
-});
+  context.database.transaction(() => {
+    const list = requireVisibleWishList(context, userId, wishListId);
+    requireEditorOrAdmin(context, userId, list);
+    for (const item of listWishItems(context.database, wishListId)) {
+      if (!item.isReceived) notifyItemClaimer(context, userId, 'claimedGiftRemoved', { item, list });
+    }
+    deleteWishListRow(context.database, wishListId);
+  });
 }

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
-import { listBlockCounterpartIds } from '../../db/repositories/blocks.js';
+import { listHiddenUserIds } from '../../db/repositories/blocks.js';
 import {
   listMostLikedPhotoPosts,
   listPostsOfMedia,
@@ -44,8 +44,8 @@ export function listFamilyPhotos(
 
 /** The most liked first. Every post's first photo comes before any post's second, for variety. */
 export function listBestLovedPhotos(context: Context, period: PeriodParameters, photoCount: number): FamilyPhoto[] {
-  const hasBlocks = listBlockCounterpartIds(context.database, period.viewerId).length > 0;
-  const posts = listMostLikedPhotoPosts(context.database, { ...period, rowLimit: photoCount, hasBlocks });
+  const hasHiddenUsers = listHiddenUserIds(context.database, period.viewerId).length > 0;
+  const posts = listMostLikedPhotoPosts(context.database, { ...period, rowLimit: photoCount, hasHiddenUsers });
   const rankedPhotos = loadPhotosByPost(context, posts)
     .flatMap((photos) => photos.map((photo, position) => ({ photo, position })))
     .sort((first, second) => first.position - second.position);
