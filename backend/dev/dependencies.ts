@@ -42,7 +42,7 @@ const DEV_CONFIG: AppConfig = {
   releases: { ios: DEV_RELEASE, android: DEV_RELEASE },
 };
 
-/** The real database, storage and sockets, with stand-ins for the clock and the outside services. */
+/** The real database, storage and sockets, with fakes for the clock and the external services. */
 export function createDevDependencies(options: {
   databasePath: string;
   dataDirectory: string;

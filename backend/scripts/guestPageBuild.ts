@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { BuildOptions } from 'esbuild';
 
-/** The voice encoder is a chunk of its own, which only a guest who records downloads. */
+/** The voice encoder is a separate chunk, which the page imports only when recording starts. */
 export const GUEST_PAGE_BUILD = {
   entryPoints: [fileURLToPath(new URL('../guestPage/guest.ts', import.meta.url))],
   outdir: fileURLToPath(new URL('../public/dist', import.meta.url)),

@@ -13,7 +13,7 @@ import type { JobQueue } from './jobs/jobQueue.js';
 import type { MediaCache } from './services/media/mediaCache.js';
 import type { MediaSigner } from './services/media/mediaSigner.js';
 
-/** What an entry point hands to `createApp`. */
+/** What an entry point passes to `createApp`. */
 export interface Dependencies {
   config: AppConfig;
   clock: Clock;

@@ -1,4 +1,4 @@
-/** A refusal. `code` is stable and the app maps it to the user's words; `message` is for developers. */
+/** An error response. `code` is stable and the app translates it; `message` is for developers. */
 export class ApiError extends Error {
   constructor(
     readonly statusCode: number,

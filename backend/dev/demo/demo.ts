@@ -7,7 +7,7 @@ export type DemoProfileName = 'lily' | 'noah' | 'rose' | 'biscuit' | 'june';
 
 export const DEMO_TIME_ZONE = 'America/Toronto';
 
-/** What each file in dev/demo/features gets. Files run in name order and default-export a `DemoSeed`. */
+/** The argument of a `DemoSeed`. Each file in dev/demo/features default-exports one; they run in name order. */
 export interface Demo {
   context: Context;
   familyId: string;

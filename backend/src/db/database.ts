@@ -25,8 +25,8 @@ function prepareStatement(connection: Sqlite.Database, sql: string): PreparedSta
   return { statement, columnNames: statement.reader ? statement.columns().map(({ name }) => name) : [] };
 }
 
-// Naming the values of a raw row here takes less time than better-sqlite3 needs to build the object.
-function toRow<Row>(columnNames: string[], values: unknown[]): Row {
+// Mapping a raw row's `values` to `columnNames` here is faster than better-sqlite3's own object construction.
+function createRowObject<Row>(columnNames: string[], values: unknown[]): Row {
   const row: Record<string, unknown> = {};
   columnNames.forEach((name, index) => (row[name] = values[index]));
   return row as Row;
@@ -77,14 +77,14 @@ export function openDatabase(path: string): Database {
     get<Row>(sql: string, parameters = {}) {
       const { statement, columnNames } = getPrepared(sql);
       const values = statement.raw().get(parameters);
-      return values && toRow<Row>(columnNames, values);
+      return values && createRowObject<Row>(columnNames, values);
     },
     all<Row>(sql: string, parameters = {}) {
       const { statement, columnNames } = getPrepared(sql);
       return statement
         .raw()
         .all(parameters)
-        .map((values) => toRow<Row>(columnNames, values));
+        .map((values) => createRowObject<Row>(columnNames, values));
     },
     pluck: <Value>(sql: string, parameters = {}) => getPrepared(sql).statement.pluck().all(parameters) as Value[],
     run: (sql, parameters = {}) => getPrepared(sql).statement.run(parameters).changes,

@@ -19,7 +19,7 @@ export function createGroupCommit(database: Database): GroupCommit {
       const result = database.transaction(work);
       return () => resolve(result);
     } catch (error) {
-      // A full disk makes SQLite roll back the whole group.
+      // SQLITE_FULL rolls back the outer transaction, and with it every pending write.
       if (!database.connection.inTransaction) throw error;
       return () => reject(error);
     }

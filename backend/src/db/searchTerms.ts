@@ -3,7 +3,7 @@
 /** Punctuation only separates words, so no text reaches FTS5 as syntax. */
 export const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
-/** The `prefix` option of the indexes counts on this length. */
+/** The FTS5 `prefix` option of the indexes depends on this value. */
 const SCOPE_LENGTH = 8;
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
 
@@ -18,7 +18,7 @@ function listTerms(familyId: string, texts: string[]): string[] {
   return Array.from(new Set(foldText(texts.join(' ')).match(WORD_PATTERN)), (word) => scope + word);
 }
 
-/** What the index stores for a row with these texts. */
+/** The text that the FTS5 index stores for a row with `texts`. */
 export function formatSearchTerms(familyId: string, ...texts: string[]): string {
   return listTerms(familyId, texts).join(' ');
 }

@@ -9,7 +9,7 @@ import { createInvalidPurchaseError, isPremiumProduct, type AppStoreGateway, typ
 
 interface AppStoreOptions {
   rootCertificates: Buffer[];
-  /** Asks Apple whether the signing certificates were revoked. */
+  /** Enables the OCSP revocation check of the signing certificates. */
   areOnlineChecksEnabled: boolean;
   bundleId: string;
   appAppleId: number;
@@ -19,7 +19,7 @@ function toInstant(milliseconds: number | undefined): string | null {
   return milliseconds === undefined ? null : new Date(milliseconds).toISOString();
 }
 
-function toPurchase(transaction: JWSTransactionDecodedPayload, graceUntilMs?: number): StorePurchase | null {
+function createStorePurchase(transaction: JWSTransactionDecodedPayload, graceUntilMs?: number): StorePurchase | null {
   const { transactionId, originalTransactionId, productId, signedDate = 0 } = transaction;
   if (!transactionId || !originalTransactionId || !isPremiumProduct(productId)) return null;
   return {
@@ -35,7 +35,7 @@ function toPurchase(transaction: JWSTransactionDecodedPayload, graceUntilMs?: nu
 
 export function createAppStoreGateway(options: AppStoreOptions): AppStoreGateway {
   const { rootCertificates, areOnlineChecksEnabled, bundleId, appAppleId } = options;
-  // App Review buys in the sandbox. The library's other environments skip the signature check.
+  // App Review makes its purchases in SANDBOX. The library's other environments skip the signature check.
   const verifiers = [Environment.PRODUCTION, Environment.SANDBOX].map(
     (environment) =>
       new SignedDataVerifier(rootCertificates, areOnlineChecksEnabled, environment, bundleId, appAppleId),
@@ -62,7 +62,7 @@ export function createAppStoreGateway(options: AppStoreOptions): AppStoreGateway
       const transaction = await verifyInAnyEnvironment((verifier) =>
         verifier.verifyAndDecodeTransaction(signedTransaction),
       );
-      const purchase = toPurchase(transaction);
+      const purchase = createStorePurchase(transaction);
       if (!purchase) throw createInvalidPurchaseError(`productId is "${transaction.productId}"`);
       return purchase;
     },
@@ -75,7 +75,7 @@ export function createAppStoreGateway(options: AppStoreOptions): AppStoreGateway
         const renewal = data.signedRenewalInfo
           ? await verifier.verifyAndDecodeRenewalInfo(data.signedRenewalInfo)
           : undefined;
-        return toPurchase(transaction, renewal?.gracePeriodExpiresDate);
+        return createStorePurchase(transaction, renewal?.gracePeriodExpiresDate);
       }),
   };
 }

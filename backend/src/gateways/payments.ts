@@ -1,16 +1,16 @@
 export const CURRENCY = 'usd';
 
 export interface CheckoutRequest {
-  /** Our id of the attempt. Repeating a request with the same one returns the same checkout. */
+  /** The id of the payment row. A repeated request with the same `paymentId` returns the same checkout. */
   paymentId: string;
   description: string;
   totalCents: number;
   expiresAt: Date;
-  /** The page that the browser shows afterwards. Reaching it proves nothing. */
+  /** The redirect target after the checkout. A request to it is no proof of payment. */
   returnUrl: string;
 }
 
-/** Money that the processor has collected for one of our checkouts. */
+/** A successful charge for the checkout of `paymentId`. */
 export interface Charge {
   id: string;
   paymentId: string;
@@ -26,6 +26,6 @@ export interface PaymentGateway {
   expireCheckout(checkoutId: string): Promise<void>;
   /** Resolves to null for an event that reports no charge. Rejects with INVALID_INPUT if the signature is wrong. */
   parseWebhook(body: Buffer, signature: string): Promise<Charge | null>;
-  /** Safe to repeat. */
+  /** Idempotent. */
   refundCharge(chargeId: string): Promise<void>;
 }

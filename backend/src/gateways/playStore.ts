@@ -2,7 +2,7 @@ import { androidpublisher, type androidpublisher_v3 } from '@googleapis/androidp
 import { getTimestamp, type Clock } from '../clock.js';
 import { createInvalidPurchaseError, isPremiumProduct, type PlayStoreGateway } from './stores.js';
 
-// A cancelled subscription has only stopped renewing.
+// SUBSCRIPTION_STATE_CANCELED only stops renewal; the entitlement lasts until its expiry.
 const ENTITLED_STATES = [
   'SUBSCRIPTION_STATE_ACTIVE',
   'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',

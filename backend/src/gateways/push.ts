@@ -7,7 +7,7 @@ export interface PushPayload {
 }
 
 export interface PushGateway {
-  /** Asks for pushes to one installation of the app. `token` is that installation's own id. */
+  /** Registers the app installation that `token` identifies. */
   register(token: string): void;
   send(userId: string, payload: PushPayload): void;
 }
@@ -16,7 +16,7 @@ export function getInstallationRoom(token: string): string {
   return `installation:${token}`;
 }
 
-/** Delivers over our own socket. A closed app collects what it missed from the notification list. */
+/** Emits pushes over Socket.IO. A disconnected app reads the missed ones from the notification list. */
 export function createSocketPushGateway(realtime: Realtime): PushGateway {
   const getPushRoom = (userId: string): string => `push:${userId}`;
   return {

@@ -5,17 +5,17 @@ export const PREMIUM_PRODUCT_IDS = { monthly: 'linden.premium.monthly', yearly: 
 
 export type StoreName = 'apple' | 'google';
 
-/** What a store says about one purchase. Instants are ISO 8601 in UTC. */
+/** A purchase as a store reports it. Instants are ISO 8601 in UTC. */
 export interface StorePurchase {
   store: StoreName;
   id: string;
-  /** The same for every renewal. */
+  /** Constant across the renewals of a subscription. */
   subscriptionId: string;
   accountToken: string | null;
   /** Null when the purchase grants nothing: it is refunded, pending, paused or on hold. */
   expiresAt: string | null;
   graceUntil: string | null;
-  /** When the store said so. An older statement never replaces a newer one. */
+  /** The time of the store's report. A report with an earlier `observedAt` never overwrites a later one. */
   observedAt: string;
 }
 
@@ -23,7 +23,7 @@ export interface PlayPurchase extends StorePurchase {
   productId: string;
   replacedId: string | null;
   needsAcknowledgement: boolean;
-  /** The token can never grant anything again. */
+  /** True if the purchase token can never become entitled again. */
   hasEnded: boolean;
 }
 
@@ -35,7 +35,7 @@ export interface AppStoreGateway {
 }
 
 export interface PlayStoreGateway {
-  /** Rejects with PURCHASE_INVALID if Google knows no premium subscription by that token. */
+  /** Rejects with PURCHASE_INVALID if `purchaseToken` identifies no premium subscription. */
   fetchPurchase(purchaseToken: string): Promise<PlayPurchase>;
   acknowledgePurchase(purchase: PlayPurchase): Promise<void>;
 }

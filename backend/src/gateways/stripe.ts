@@ -2,7 +2,7 @@ import Stripe from 'stripe';
 import { createInvalidInputError } from '../errors.js';
 import { CURRENCY, type PaymentGateway } from './payments.js';
 
-// Both attempts end before the app's own timeout of 30 seconds, so the buyer is told what failed.
+// Two attempts of `timeout` end before the app's 30-second request timeout, so the app receives the error code.
 const REQUEST_OPTIONS = { timeout: 10_000, maxNetworkRetries: 1 };
 
 export function createStripeGateway(
@@ -27,7 +27,7 @@ export function createStripeGateway(
         {
           mode: 'payment',
           allowed_payment_method_types: ['card'],
-          // The order's price is in one currency, whatever the Stripe account's default.
+          // Charges in the order's currency, regardless of the Stripe account's default.
           adaptive_pricing: { enabled: false },
           client_reference_id: paymentId,
           line_items: [{ price_data: price, quantity: 1 }],

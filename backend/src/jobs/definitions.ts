@@ -5,7 +5,7 @@ export interface JobType<Payload> {
   payloadType?: Payload;
 }
 
-/** Names a fact that other features can subscribe to. */
+/** Names a domain event that other features can `subscribe` to. */
 export type EventType<Payload> = JobType<Payload>;
 
 export type EventPayload<Event> = Event extends EventType<infer Payload> ? Payload : never;

@@ -52,7 +52,7 @@ export function createJobRunner(
     try {
       database.transaction(() => deleteJob(database, job.seq) && callHandler(job));
     } catch (error) {
-      // A full disk makes SQLite roll back the whole batch.
+      // SQLITE_FULL rolls back the outer transaction, and with it every job of the batch.
       if (!database.connection.inTransaction) throw error;
       scheduleRetry(job, error);
     }

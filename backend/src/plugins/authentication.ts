@@ -4,7 +4,7 @@ import { requireSession } from '../services/accounts/sessions.js';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Lets a caller without a session through. */
+    /** Skips authentication for the route. */
     isPublic?: boolean;
   }
 

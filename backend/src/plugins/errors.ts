@@ -5,7 +5,7 @@ import { LIMITS } from '../limits.js';
 
 const REPORTED_ISSUE_COUNT = 5;
 
-function toValidationError(issues: ZodFastifySchemaValidationError[], part = 'request'): ApiError {
+function createValidationError(issues: ZodFastifySchemaValidationError[], part = 'request'): ApiError {
   const isPastLimit = issues.some(
     ({ keyword, params }) =>
       keyword === 'too_big' || (params.params as { code?: string } | undefined)?.code === 'LIMIT_EXCEEDED',
@@ -16,9 +16,9 @@ function toValidationError(issues: ZodFastifySchemaValidationError[], part = 're
   return new ApiError(400, isPastLimit ? 'LIMIT_EXCEEDED' : 'INVALID_INPUT', descriptions.join('; '));
 }
 
-export function toApiError(error: FastifyError, bodyLimit: number = LIMITS.requestBodyBytes): ApiError {
+export function convertToApiError(error: FastifyError, bodyLimit: number = LIMITS.requestBodyBytes): ApiError {
   if (error instanceof ApiError) return error;
-  if (hasZodFastifySchemaValidationErrors(error)) return toValidationError(error.validation, error.validationContext);
+  if (hasZodFastifySchemaValidationErrors(error)) return createValidationError(error.validation, error.validationContext);
   if (error.statusCode === 413)
     return new ApiError(413, 'LIMIT_EXCEEDED', `The body exceeds the limit of ${bodyLimit} bytes.`);
   if (error.statusCode === 429) return new ApiError(429, 'RATE_LIMITED', error.message);
@@ -31,7 +31,7 @@ export function toApiError(error: FastifyError, bodyLimit: number = LIMITS.reque
 
 export function registerErrorHandling(app: FastifyInstance): void {
   app.setErrorHandler((error: FastifyError, request, reply) => {
-    const { statusCode, code, message } = toApiError(error, request.routeOptions.bodyLimit);
+    const { statusCode, code, message } = convertToApiError(error, request.routeOptions.bodyLimit);
     if (statusCode >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed.');
     return reply.code(statusCode).type('application/json').send(JSON.stringify({ code, message }));
   });

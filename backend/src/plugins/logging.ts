@@ -1,8 +1,8 @@
 import type { FastifyError } from 'fastify';
 
 /**
- * What the log keeps of an error: its type, code and stack frames. Messages and properties are left
- * out, because libraries put URLs, addresses and input into them. SQLite's messages hold only schema names.
+ * Serializes only the type, code and stack frames of `error`. Messages and properties are omitted, because libraries
+ * put URLs, addresses and input into them. SQLite's messages contain only schema names.
  */
 export function serializeError(error: FastifyError): { type: string; code?: string; message: string; stack: string } {
   const frames =

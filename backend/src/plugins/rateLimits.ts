@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from '../errors.js';
 
 interface RateLimit {
-  /** Requests per window from one network address. */
+  /** Requests per `timeWindow` from one IP address. */
   perAddress: number;
   /** Requests per window for one account: the signed-in user, or else the `email` in the body. */
   perAccount: number;

@@ -43,7 +43,7 @@ export const deviceSchema = z.object({
   timeZone: timeZoneSchema.default('UTC'),
 });
 
-/** Either half of a challenge mail: its code with the address, or its link's token. */
+/** The proof of a challenge: `email` with `code`, or the `token` of its link. */
 export const proofSchema = z.union([z.object({ email: emailSchema, code: codeSchema }), z.object({ token: idSchema })]);
 
 export const sessionTokenSchema = z.object({ token: z.string() }).meta({ id: 'SessionToken' });

@@ -47,14 +47,14 @@ export const cardSummarySchema = z
 export const cardSchema = cardSummarySchema
   .extend({
     entries: z.array(cardEntrySchema),
-    /** Set while the card is open. */
+    /** Null unless `status` is "open". */
     guestUrl: z.string().nullable(),
     thanks: z.object({ authorId: z.string(), text: z.string() }).nullable(),
   })
   .meta({ id: 'BirthdayCard' });
 
 export const cardQuerySchema = pageQuerySchema.extend({
-  /** Only this recipient's cards. */
+  /** Filters by the recipient's person id. */
   personId: idSchema.optional(),
   /** "current" is the open cards and those of the last few days. */
   period: z.enum(['all', 'current']).optional(),
@@ -67,12 +67,12 @@ export const entryContentSchema = z.object({
 });
 
 export const entryInputSchema = entryContentSchema.extend({
-  /** A child or a pet that the caller signs for. */
+  /** The id of a managed profile that the caller signs for. */
   personId: idSchema.optional(),
 });
 
 export const guestEntrySchema = entryContentSchema.extend({
-  /** Chosen when the page is rendered, so that a repeated submission adds nothing. */
+  /** Generated when the page is rendered; a repeated submission with the same `entryId` inserts nothing. */
   entryId: z.uuid(),
   guestName: nameSchema,
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, nameSchema, partialDateSchema } from './common.js';
 
-/** Who the user is. It can be left out when the account already has a Person in another family. */
+/** The caller's profile. Optional when the account already has a Person in another family. */
 export const profileInputSchema = z.object({
   name: nameSchema,
   birthDate: partialDateSchema.nullable().default(null),

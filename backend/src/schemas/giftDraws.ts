@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const matchStateSchema = z.enum(['unrevealed', 'revealed', 'changed']);
 
-/** What any guest may know of a draw. It has no receiver: only the reveal returns one. */
+/** The fields of a draw that every guest may read. Only `revealMatch` returns a receiver. */
 export const giftDrawSchema = z
   .object({
     participantIds: z.array(z.string()),

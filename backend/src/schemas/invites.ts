@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emailSchema, idSchema } from './common.js';
 import { mediaSchema } from './media.js';
 
-/** What the invitee is to the related person. "self" hands over that Person. */
+/** The invitee's relation to `relatedPersonId`. "self" links the invitee's account to that Person. */
 const relationTypeSchema = z.enum(['partner', 'parent', 'child', 'self']);
 
 export const inviteInputSchema = z.object({
@@ -31,7 +31,7 @@ export const invitePreviewSchema = z
     familyName: z.string(),
     inviterName: z.string(),
     inviterPhoto: mediaSchema.nullable(),
-    /** The name on the Person that the invite hands over. */
+    /** The name of the Person that a "self" invite links to. */
     inviteeName: z.string().nullable(),
   })
   .meta({ id: 'InvitePreview' });

@@ -42,7 +42,7 @@ export const keepsakePreviewSchema = priceSchema
   })
   .meta({ id: 'KeepsakePreview' });
 
-// Control characters could forge lines of a shipping label, or drive the operator's terminal.
+// Control characters could inject lines into a shipping label, or escape sequences into the operator's terminal.
 const addressLineSchema = createTextSchema(LIMITS.nameLength).refine(
   (line) => !/\p{Cc}/u.test(line),
   'must be one line of text',

@@ -8,7 +8,7 @@ export const notificationSchema = z
   .object({
     id: z.string(),
     familyId: z.string().nullable(),
-    /** Names the title; the app holds the words. */
+    /** Selects the title's translation key in the app. */
     kind: z.string(),
     group: notificationGroupSchema,
     parameters: z.record(z.string(), z.union([z.string(), z.number()])),

@@ -27,7 +27,7 @@ export const postSchema = z
 
 export const postQuerySchema = pageQuerySchema.extend({
   filter: z.enum(['all', 'photos', 'memories']).optional(),
-  /** Only this person's posts. */
+  /** Filters by the author's person id. */
   personId: idSchema.optional(),
 });
 

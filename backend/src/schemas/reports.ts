@@ -11,7 +11,7 @@ export const reportInputSchema = z.object({
   reason: createTextSchema(LIMITS.noteLength).min(1),
 });
 
-/** It never names the reporter. */
+/** Has no field that identifies the reporter. */
 export const reportSchema = z
   .object({
     id: z.string(),

@@ -13,7 +13,7 @@ const giftFields = {
   note: z.string(),
 };
 
-/** What the owner sees of an item. It has no claim field. */
+/** The item as its owner receives it, without any claim field. */
 export const wishItemSchema = z
   .object({ ...giftFields, photo: mediaSchema.nullable(), isReceived: z.boolean(), thankedAt: z.string().nullable() })
   .meta({ id: 'WishItem' });

@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyPluginAsync } from 'fastify';
 import type { z } from 'zod';
 import { ApiError } from '../errors.js';
-import { toApiError } from '../plugins/errors.js';
+import { convertToApiError } from '../plugins/errors.js';
 import { conversationParamsSchema, messageSendSchema, type MessageAcknowledgement } from '../schemas/messages.js';
 import { announceTyping } from '../services/messages/conversations.js';
 import { sendMessage } from '../services/messages/messages.js';
@@ -18,7 +18,7 @@ function parsePayload<Schema extends z.ZodType>(schema: Schema, payload: unknown
 const messageSocketHandlers: FastifyPluginAsync = async ({ context }) => {
   /** Socket.IO does not catch what a listener throws, so every failure ends here. */
   function reportFailure(error: unknown): MessageAcknowledgement {
-    const { statusCode, code, message } = toApiError(error as FastifyError);
+    const { statusCode, code, message } = convertToApiError(error as FastifyError);
     if (statusCode >= 500) context.logger.error({ err: error }, 'Socket event failed.');
     return { error: { code, message }, statusCode };
   }

@@ -5,7 +5,7 @@ import { releaseMemberClaims } from '../services/wishLists/claims.js';
 import { claimedGiftChanged } from '../services/wishLists/events.js';
 
 const wishListSubscribers: FastifyPluginAsync = async ({ context }) => {
-  // No actor is recorded, so that no row ties the owner's account to the claimer.
+  // Passes no `actorId`, so that no row associates the owner's user id with `claimerId`.
   context.jobs.subscribe(claimedGiftChanged, 'notifyClaimer', ({ kind, claimerId, familyId, personId, title }) =>
     notifyUsers(context, {
       kind,

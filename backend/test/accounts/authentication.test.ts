@@ -18,7 +18,7 @@ async function createAppWithCode() {
 }
 
 describe('sign-up', () => {
-  it('lets the password sign in after confirmation by link', async () => {
+  it('accepts the password after confirmation by link', async () => {
     const app = await createTestApp();
     const { body } = await signUp(app);
 
@@ -40,7 +40,7 @@ describe('sign-up', () => {
     expect((await signUp(app, { hasAcceptedTerms: false })).status).toBe(400);
   });
 
-  it('ignores a stranger’s password when the owner follows the stranger’s link', async () => {
+  it('ignores the password of a third party’s sign-up when the owner confirms its link', async () => {
     const app = await createTestApp();
     await signUp(app, { password: 'stranger password' });
 
@@ -49,7 +49,7 @@ describe('sign-up', () => {
     expect((await signIn(app, { password: 'stranger password' })).body.code).toBe('WRONG_CREDENTIALS');
   });
 
-  it('keeps the owner’s code valid after a stranger signs up with the same address', async () => {
+  it('keeps the owner’s code valid after a third party signs up with the same email', async () => {
     const app = await createTestApp();
     await signUp(app);
     const ownerCode = readMailCode(app, email);
@@ -67,7 +67,7 @@ describe('sign-up', () => {
     expect((await signIn(app)).status).toBe(200);
   });
 
-  it('leaves the link usable after a mail scanner fetches it', async () => {
+  it('keeps the link token valid after a GET of the link', async () => {
     const app = await createTestApp();
     await signUp(app);
     await app.anonymous.get(readMailLinkPath(app, email));
@@ -93,7 +93,7 @@ describe('sign-in', () => {
     expect(app.database.pluck('SELECT password_hash FROM credentials')[0]).toMatch(/^\$argon2id\$/);
   });
 
-  it('stores no session token in the clear', async () => {
+  it('stores no plaintext session token', async () => {
     const app = await createTestApp();
     const { token } = await createAccount(app, email);
 
@@ -115,11 +115,11 @@ describe('sign-in', () => {
 
   it('limits password attempts for one account across network addresses', async () => {
     const app = await createTestApp({ config: { areRateLimitsEnabled: true } });
-    const attemptFrom = (index) =>
+    const signInFromAddress = (index) =>
       app.anonymous.post('/api/auth/sign-in', { email, password }, { 'x-forwarded-for': `203.0.113.${index}` });
-    for (let index = 0; index < 10; index++) await attemptFrom(index);
+    for (let index = 0; index < 10; index++) await signInFromAddress(index);
 
-    expect((await attemptFrom(10)).body.code).toBe('RATE_LIMITED');
+    expect((await signInFromAddress(10)).body.code).toBe('RATE_LIMITED');
   });
 
   it('limits code requests from one network address across accounts', async () => {

@@ -59,7 +59,7 @@ describe('account settings', () => {
     expect(sessions.items.map((session) => session.isCurrent)).toEqual([true, false]);
   });
 
-  it('signs another device out', async () => {
+  it('revokes the session of another device', async () => {
     const { app, ann } = await createTestFamily();
     const { body: otherDevice } = await app.anonymous.post('/dev/sessions', { email: ann.email });
     const { body: sessions } = await ann.get('/api/sessions');

@@ -62,10 +62,15 @@ describe('the archive', () => {
     expect((await readArchiveTexts(app, ann))['index.html']).toContain('&lt;script&gt;alert(1)');
   });
 
-  it('is announced by a notification and a mail', async () => {
-    const { app, ann } = await requestArchive();
+  it('creates a notification with the target type "archive"', async () => {
+    const { ann } = await requestArchive();
 
     expect((await ann.get('/api/notifications')).body.items[0].target.type).toBe('archive');
+  });
+
+  it('sends a mail when it is ready', async () => {
+    const { app, ann } = await requestArchive();
+
     expect(findLastMail(app, ann.email).subject).toBe('Your Linden archive is ready');
   });
 

@@ -4,7 +4,7 @@ import { createInstantFormat, formatDetails } from '../../src/pages/archiveDetai
 const formatInToronto = (fields) => formatDetails({ id: 'a', ...fields }, createInstantFormat('America/Toronto'));
 
 describe('the details of an archive entry', () => {
-  it('name a post’s audience and family in words', () => {
+  it('include a post’s audience label and family name', () => {
     expect(formatInToronto({ date: '2027-06-01T12:00:00.000Z', audience: 'all', family: 'The McKays' })).toBe(
       '1 June 2027 at 08:00 · Whole family · The McKays',
     );
@@ -18,11 +18,11 @@ describe('the details of an archive entry', () => {
     );
   });
 
-  it('keep a calendar date on its day', () => {
+  it('do not shift a calendar date by the time zone', () => {
     expect(formatInToronto({ starts: '2027-06-18' })).toBe('Starts: 18 June 2027');
   });
 
-  it('show an order’s amount as money', () => {
+  it('format an order’s amount as currency', () => {
     expect(formatInToronto({ product: 'photoBook', subtotalCents: 4999 })).toBe(
       'Product: photo book · Subtotal: $49.99',
     );

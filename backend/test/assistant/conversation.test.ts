@@ -31,13 +31,18 @@ describe('a conversation with Wren', () => {
     expect((await askWren(emma, 'how old is mum')).text).toMatch(/^Helen is 69/);
   });
 
-  it('asks which of two namesakes is meant, and accepts the surname', async () => {
+  it('asks for clarification when two people have the first name', async () => {
     const { app, emma } = await createHartleys();
     addManagedProfile(app, emma, 'Tom Baker', { birthDate: '2020-01-01' });
 
-    expect((await askWren(emma, 'how old is Tom')).text).toMatch(
-      /^Which one do you mean: Tom Whitfield or Tom Baker\?/,
-    );
+    expect((await askWren(emma, 'how old is Tom')).text).toMatch(/^Which one do you mean: Tom Whitfield or Tom Baker\?/);
+  });
+
+  it('accepts a surname as the answer to a clarification', async () => {
+    const { app, emma } = await createHartleys();
+    addManagedProfile(app, emma, 'Tom Baker', { birthDate: '2020-01-01' });
+    await askWren(emma, 'how old is Tom');
+
     expect((await askWren(emma, 'Baker')).text).toMatch(/^Tom is 7/);
   });
 
@@ -90,7 +95,7 @@ describe('a conversation with Wren', () => {
     );
   });
 
-  it('keeps the person of "and…?" while it asks which one', async () => {
+  it('keeps the person reference of "and…?" across a clarification', async () => {
     const { emma } = await createHartleys();
     await askWren(emma, 'how old is Tom');
     await askWren(emma, 'and dad?');
@@ -98,7 +103,7 @@ describe('a conversation with Wren', () => {
     expect((await askWren(emma, 'Walter')).text).toMatch(/^Walter is 71/);
   });
 
-  it('takes no "he" from an earlier reply once the message speaks of someone else', async () => {
+  it('does not resolve "he" from an earlier reply when the message names another person', async () => {
     const { emma } = await createHartleys();
     await askWren(emma, 'how old is Tom');
 

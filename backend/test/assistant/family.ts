@@ -37,7 +37,7 @@ export function addCouple(member, [first, second], coupleStatus = 'married') {
   return addRelationship(member, 'partner', first, second, coupleStatus);
 }
 
-export function atHour(date, hour) {
+export function getInstantAtHour(date, hour) {
   return { startsAt: `${date}T${hour}:00:00Z`, endsAt: `${date}T${hour + 3}:00:00Z` };
 }
 
@@ -90,10 +90,10 @@ export async function createHartleys() {
     title: 'Summer picnic',
     place: 'High Park',
     notes: 'Bring a blanket.',
-    ...atHour('2027-06-12', 13),
+    ...getInstantAtHour('2027-06-12', 13),
   });
-  await createEvent(daniel, { title: 'Lily’s piano recital', place: 'Maple School', ...atHour('2027-07-03', 10) });
-  await createEvent(helen, { title: 'Thanksgiving dinner', place: 'The farm', ...atHour('2027-10-11', 17) });
+  await createEvent(daniel, { title: 'Lily’s piano recital', place: 'Maple School', ...getInstantAtHour('2027-07-03', 10) });
+  await createEvent(helen, { title: 'Thanksgiving dinner', place: 'The farm', ...getInstantAtHour('2027-10-11', 17) });
   await setAnswers(picnic, { yes: [helen, walter], maybe: [tom], no: [claire] });
 
   const trip = await createTrip(emma, [emma, tom, helen]);

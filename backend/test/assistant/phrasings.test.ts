@@ -27,7 +27,8 @@ describe.each(Object.keys(FAMILIES))('Wren among the %s', (family) => {
     const getReply = await createReplyGetter(await FAMILIES[family]());
 
     const mismatches = PHRASINGS_BY_TOPIC[topic][family].flatMap(([expectedPattern, ...phrasings]) =>
-      // An offer of another question may repeat the expected name.
+      // A declining reply can contain the expected name in a suggested question, so one that starts with "Sorry" never
+      // matches.
       listMismatches(
         getReply,
         new RegExp(`^(?!Sorry)(?=[^]*?(?:${expectedPattern.source}))`, expectedPattern.flags),
@@ -38,7 +39,7 @@ describe.each(Object.keys(FAMILIES))('Wren among the %s', (family) => {
     expect(mismatches).toEqual([]);
   });
 
-  it('answers no near miss', async () => {
+  it('declines every unanswerable phrasing', async () => {
     const getReply = await createReplyGetter(await FAMILIES[family]());
 
     expect(listMismatches(getReply, NON_ANSWER, UNANSWERABLE_PHRASINGS[family])).toEqual([]);

@@ -54,7 +54,7 @@ describe('Wren, for any question that it answers', () => {
     );
   });
 
-  it('gives the same reply whatever the letter case, the emoji and the courtesies', async () => {
+  it('gives the same reply regardless of letter case, emoji and polite phrases', async () => {
     const { getReply, questions } = await createAnswerableQuestions();
     const openings = fc.constantFrom('', 'Hi Wren! ', 'Good morning, ', 'ok so ', '🎂 ');
     const endings = fc.constantFrom('', ' please', ', thanks', ' 🙏', '?? xx');
@@ -70,7 +70,7 @@ describe('Wren, for any question that it answers', () => {
 });
 
 describe('Wren', () => {
-  it('replies in whole sentences to any mix of the words that it knows', async () => {
+  it('replies in complete sentences to any sequence of lexicon words', async () => {
     const getReply = await createReplyGetter(await createHartleys());
     const words = [...new Set(PHRASINGS.flatMap((phrasing) => phrasing.split(' ')))];
 

@@ -63,7 +63,7 @@ describe('Wren and secrets', () => {
     expect(await collectReplies()).toEqual(repliesBefore);
   });
 
-  it('uses a surprise party between two of its guests, and not with the person whom it surprises', async () => {
+  it('includes a selected-audience event in a direct conversation only when both members are guests', async () => {
     const { emma, claire, walter } = await createHartleys();
     await createEvent(emma, { ...SURPRISE, guestPersonIds: [claire.personId] });
 
@@ -125,7 +125,7 @@ describe('Wren and secrets', () => {
     expect((await askWren(emma, 'yes')).text).not.toMatch(/picnic/i);
   });
 
-  it('keeps a quotation from a reader who blocked its author, without the asker being able to tell', async () => {
+  it('hides a quotation from a reader who blocked its author, undetectably for the asker', async () => {
     const { app, emma, tom, walter } = await createHartleys();
     app.block(tom, walter);
 

@@ -11,7 +11,7 @@ async function listEntries(member, from = '2027-06-01', to = '2027-06-30', timeZ
 }
 
 describe('calendar entries', () => {
-  it('puts an event at 23:30 in Los Angeles on the next day in London', async () => {
+  it('dates an event at 23:30 in America/Los_Angeles on the next day in Europe/London', async () => {
     const { ann } = await createTestFamily();
     await createEvent(ann, {
       startsAt: '2027-06-30T23:30:00-07:00',
@@ -40,7 +40,7 @@ describe('calendar entries', () => {
     },
   );
 
-  it('leaves out the next day of an event that ends at midnight', async () => {
+  it('excludes the next day for an event that ends at 00:00', async () => {
     const { ann } = await createTestFamily();
     await createEvent(ann, { endsAt: '2027-06-21T00:00:00Z' });
 
@@ -85,7 +85,7 @@ describe('calendar entries', () => {
     expect((await listEntries(ann)).map((entry) => entry.kind)).toEqual(['memorialBirthday', 'deathAnniversary']);
   });
 
-  it('leaves out a surprise party and a travellers-only trip', async () => {
+  it('omits an event with audience "selected" and a trip with isTravellersOnly', async () => {
     const { ann, ben } = await createTestFamily();
     await createEvent(ben, { audience: 'selected' });
     await createTrip(ben, [ben], { isTravellersOnly: true });

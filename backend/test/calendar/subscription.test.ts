@@ -31,14 +31,14 @@ describe('the calendar subscription', () => {
     expect((await readFeedEvents(app, ann))[0].summary).toBe(title);
   });
 
-  it('lets no carriage return in a title start a line', async () => {
+  it('writes no content line for a carriage return in a title', async () => {
     const { app, ann } = await createTestFamily();
     await createEvent(ann, { title: 'Lunch\rSTATUS:CANCELLED' });
 
     expect((await app.anonymous.get(await createFeedPath(ann))).body).not.toMatch(/\r(?!\n)/);
   });
 
-  it('gives a timed event its instant', async () => {
+  it('writes DTSTART in UTC for a timed event', async () => {
     const { app, ann } = await createTestFamily();
     await createEvent(ann, { timeZone: 'America/Toronto' });
 
@@ -65,7 +65,7 @@ describe('the calendar subscription', () => {
     expect(listOccurrenceDates((await readFeedEvents(app, ann))[0], 2027, 2028)).toEqual(expectedDates);
   });
 
-  it('leaves out a surprise party', async () => {
+  it('omits an event with audience "selected" for a member who is not a guest', async () => {
     const { app, ann, ben } = await createTestFamily();
     await createEvent(ben, { audience: 'selected' });
 

@@ -51,11 +51,11 @@ describe('composeAssistantText', () => {
     expect(new Set(texts).size).toBeGreaterThan(7);
   });
 
-  it('does not celebrate in a remembrance', () => {
+  it('uses no celebratory phrase in a remembrance card', () => {
     assertForAll({ voice: 'remembrance' }, (text) => expect(text).not.toMatch(/happy|!|cake|year ahead/i));
   });
 
-  it('speaks to a toddler as to a toddler', () => {
+  it('uses the toddler phrases for a recipient of toddler age', () => {
     assertForAll({ voice: 'child', age: 1 }, (text) =>
       expect(text).toMatch(/one year\b.*(cuddles|balloons|big enough|giggles)/i),
     );
@@ -76,7 +76,7 @@ describe('the assistant’s entry', () => {
       ...fields,
     });
 
-  it('draws on the tree and the recipient’s pets', async () => {
+  it('mentions the recipient’s descendants and pets', async () => {
     const family = await createBirthdayFamily();
     const { app, ann, ben, familyPath, walter } = family;
     await ann.post(`${familyPath}/relationships`, {

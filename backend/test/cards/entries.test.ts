@@ -19,7 +19,7 @@ async function createDeliveredCard() {
 }
 
 describe('the recipient of an open card', () => {
-  it('finds it in no list', async () => {
+  it('receives no list that contains the card', async () => {
     const { walter } = await createOpenCard();
 
     const lists = ['', '?period=current', `?personId=${walter.personId}`].map((query) => listCards(walter, query));
@@ -57,7 +57,7 @@ describe('the recipient of an open card', () => {
 });
 
 describe('signing', () => {
-  it('counts people, not entries', async () => {
+  it('counts distinct signers in signerCount', async () => {
     const { ann, ben, card } = await createOpenCard();
 
     for (const member of [ann, ann, ben]) await signCard(member, card);
@@ -151,7 +151,7 @@ describe('a delivered card', () => {
     expect((await family[name].delete(family.entry.path)).status).toBe(status);
   });
 
-  it('carries the recipient’s thanks to the signers only', async () => {
+  it('returns the recipient’s thanks to signers only', async () => {
     const { ben, card, cleo, walter } = await createDeliveredCard();
 
     await walter.post(`${card.path}/thanks`, { text: 'Thank you all' });
@@ -161,14 +161,14 @@ describe('a delivered card', () => {
     expect(await listCardNotifications(cleo)).not.toContain('cardThanked');
   });
 
-  it('takes thanks once', async () => {
+  it('rejects a second thanks for the same card', async () => {
     const { card, walter } = await createDeliveredCard();
     await walter.post(`${card.path}/thanks`);
 
     expect((await walter.post(`${card.path}/thanks`)).body.code).toBe('ALREADY_THANKED');
   });
 
-  it('takes no thanks from a signer', async () => {
+  it('rejects thanks from a signer', async () => {
     const { ben, card } = await createDeliveredCard();
 
     expect((await ben.post(`${card.path}/thanks`)).status).toBe(403);

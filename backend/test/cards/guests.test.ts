@@ -5,7 +5,7 @@ import { createRecording, createWebmRecording, openRecording } from '../support/
 import { createPhotoBytes, uploadPhoto } from '../support/uploads.js';
 import { createOpenCard, DELIVERS_AT, getLatestCard, signCard } from './support.js';
 
-/** A browser that has opened the link. */
+/** A guest client with the cookie from a GET of `card.guestUrl`. */
 async function openLink(app, card) {
   const path = new URL(card.guestUrl).pathname;
   const page = await app.anonymous.get(path);
@@ -32,7 +32,7 @@ async function openLink(app, card) {
   };
 }
 
-async function createGuestVisit(profile = {}, options = {}) {
+async function createCardWithGuest(profile = {}, options = {}) {
   const family = await createOpenCard(profile, options);
   return { ...family, guest: await openLink(family.app, family.card) };
 }
@@ -41,7 +41,7 @@ const listGuestEntries = async (member) => (await getLatestCard(member)).entries
 
 describe('the guest page', () => {
   it('shows the first name and the date, and nothing else of the family', async () => {
-    const { ann, card, guest } = await createGuestVisit();
+    const { ann, card, guest } = await createCardWithGuest();
     await signCard(ann, card, { text: 'A private joke' });
 
     const { body } = await guest.reload();
@@ -50,32 +50,37 @@ describe('the guest page', () => {
     expect(body.replace(/value="[^"]*"/g, '')).not.toMatch(/Hartley|Ann|private joke|\b72\b|1955/);
   });
 
-  it('is not indexed, sends no referrer and loads nothing from elsewhere', async () => {
-    const { page } = (await createGuestVisit()).guest;
+  it('has a noindex meta tag', async () => {
+    const { page } = (await createCardWithGuest()).guest;
 
     expect(page.body).toContain('content="noindex"');
+  });
+
+  it('sets the no-referrer and same-origin security headers', async () => {
+    const { page } = (await createCardWithGuest()).guest;
+
     expect(page.headers).toMatchObject({
       'referrer-policy': 'no-referrer',
       'content-security-policy': expect.stringContaining("default-src 'self'"),
     });
   });
 
-  it('has a script that builds', async () => {
-    const { app } = await createGuestVisit();
+  it('builds the guest script', async () => {
+    const { app } = await createCardWithGuest();
 
     expect((await app.anonymous.get('/assets/dist/guest.js')).body).toContain('XMLHttpRequest');
   });
 
-  it('takes a message without its script', async () => {
-    const { ann, guest } = await createGuestVisit();
+  it('accepts a form POST without JavaScript', async () => {
+    const { ann, guest } = await createCardWithGuest();
 
     const response = await guest.submitForm({});
 
     expect([response.headers.location, (await listGuestEntries(ann)).length]).toEqual([`${guest.path}/thanks`, 1]);
   });
 
-  it('returns what was typed, escaped, when the form is refused', async () => {
-    const { guest } = await createGuestVisit();
+  it('renders the submitted values, escaped, when the form is rejected', async () => {
+    const { guest } = await createCardWithGuest();
 
     const { status, body } = await guest.submitForm({ guestName: ' ', text: '</textarea><b>Long letter' });
 
@@ -83,8 +88,8 @@ describe('the guest page', () => {
     expect(body).toContain('&lt;/textarea&gt;&lt;b&gt;Long letter');
   });
 
-  it('has a page for an unknown link', async () => {
-    const { app } = await createGuestVisit();
+  it('renders an error page for an unknown guest token', async () => {
+    const { app } = await createCardWithGuest();
 
     expect(await app.anonymous.get('/sign/unknown')).toMatchObject({
       status: 404,
@@ -92,16 +97,16 @@ describe('the guest page', () => {
     });
   });
 
-  it('has a page for a closed card', async () => {
-    const { app, guest } = await createGuestVisit();
+  it('renders an error page for a closed card', async () => {
+    const { app, guest } = await createCardWithGuest();
 
     await app.setTime(DELIVERS_AT);
 
     expect(await guest.reload()).toMatchObject({ status: 410, body: expect.stringContaining('This card is closed') });
   });
 
-  it('has a page for a device at its limit', async () => {
-    const { guest } = await createGuestVisit();
+  it('renders an error page for a device at its entry limit', async () => {
+    const { guest } = await createCardWithGuest();
 
     for (let count = 0; count < 3; count++) await guest.sign();
 
@@ -111,7 +116,7 @@ describe('the guest page', () => {
 
 describe('guest entries', () => {
   it('shows a guest’s photo to members', async () => {
-    const { ann, guest } = await createGuestVisit();
+    const { ann, guest } = await createCardWithGuest();
     const { mediaId } = (await guest.upload('photo', await createPhotoBytes())).body;
 
     await guest.sign({ kind: 'photo', mediaId });
@@ -120,7 +125,7 @@ describe('guest entries', () => {
   });
 
   it('adds a repeated submission once', async () => {
-    const { ann, guest } = await createGuestVisit();
+    const { ann, guest } = await createCardWithGuest();
     const entryId = randomUUID();
 
     const responses = [await guest.sign({ entryId }), await guest.sign({ entryId })];
@@ -128,8 +133,8 @@ describe('guest entries', () => {
     expect([...responses.map(({ status }) => status), (await listGuestEntries(ann)).length]).toEqual([200, 200, 1]);
   });
 
-  it('refuses a device’s fourth entry and takes another device’s first', async () => {
-    const { app, card, guest } = await createGuestVisit();
+  it('applies the limit of three entries per device, not per link', async () => {
+    const { app, card, guest } = await createCardWithGuest();
     for (let count = 0; count < 3; count++) await guest.sign();
 
     const responses = [await guest.sign(), await (await openLink(app, card)).sign()];
@@ -138,13 +143,13 @@ describe('guest entries', () => {
   });
 
   it('refuses a cookie that the server did not sign', async () => {
-    const { guest } = await createGuestVisit();
+    const { guest } = await createCardWithGuest();
 
     expect((await guest.sign({}, { cookie: 'guestDevice=mine.forged' })).body.code).toBe('COOKIE_REQUIRED');
   });
 
   it('refuses an entry after delivery', async () => {
-    const { app, guest } = await createGuestVisit();
+    const { app, guest } = await createCardWithGuest();
 
     await app.setTime(DELIVERS_AT);
 
@@ -152,7 +157,7 @@ describe('guest entries', () => {
   });
 
   it('refuses a member’s media id', async () => {
-    const { app, ann, guest } = await createGuestVisit();
+    const { app, ann, guest } = await createCardWithGuest();
 
     const response = await guest.sign({ kind: 'photo', mediaId: await uploadPhoto(app, ann) });
 
@@ -163,7 +168,7 @@ describe('guest entries', () => {
     ['voice', 'audio', 'aac'],
     ['video', 'video', 'avc'],
   ])('stores a %s entry as %s in %s', async (kind, mediaKind, codec) => {
-    const { app, ann, guest } = await createGuestVisit();
+    const { app, ann, guest } = await createCardWithGuest();
     const { mediaId } = (await guest.upload(mediaKind, await createRecording(mediaKind, 3))).body;
     await guest.sign({ kind, mediaId });
 
@@ -174,19 +179,19 @@ describe('guest entries', () => {
   });
 
   it.each(['audio', 'video'])('refuses WebM %s', async (kind) => {
-    const { guest } = await createGuestVisit();
+    const { guest } = await createCardWithGuest();
 
     expect((await guest.upload(kind, await createWebmRecording(kind))).body.code).toBe('UNSUPPORTED_CODEC');
   });
 
   it('refuses a video of 61 seconds', async () => {
-    const { guest } = await createGuestVisit();
+    const { guest } = await createCardWithGuest();
 
     expect((await guest.upload('video', await createRecording('video', 61))).body.code).toBe('MEDIA_TOO_LONG');
   });
 
   it('refuses an upload past the link’s storage cap', async () => {
-    const { app, guest } = await createGuestVisit();
+    const { app, guest } = await createCardWithGuest();
     const photo = await createPhotoBytes();
     await guest.upload('photo', photo);
     app.database.run('UPDATE media SET bytes = :bytes', { bytes: LIMITS.guestBytesPerLink });
@@ -195,15 +200,15 @@ describe('guest entries', () => {
   });
 
   it('limits the rate of requests on one link', async () => {
-    const { guest } = await createGuestVisit({}, { config: { areRateLimitsEnabled: true } });
+    const { guest } = await createCardWithGuest({}, { config: { areRateLimitsEnabled: true } });
 
     for (let count = 0; count < 60; count++) await guest.sign();
 
     expect((await guest.sign()).body.code).toBe('RATE_LIMITED');
   });
 
-  it('stops the old link when a member replaces it', async () => {
-    const { app, ben, card, guest } = await createGuestVisit();
+  it('invalidates the previous guest token when a member replaces it', async () => {
+    const { app, ben, card, guest } = await createCardWithGuest();
 
     const { body: updatedCard } = await ben.post(`${card.path}/guest-link`);
 
@@ -211,7 +216,7 @@ describe('guest entries', () => {
   });
 
   it('lets any member remove a guest’s entry', async () => {
-    const { ben, guest } = await createGuestVisit();
+    const { ben, guest } = await createCardWithGuest();
     await guest.sign();
     const [entry] = await listGuestEntries(ben);
 
@@ -220,13 +225,21 @@ describe('guest entries', () => {
     expect(await listGuestEntries(ben)).toEqual([]);
   });
 
-  it('keeps a name with markup as typed, in the API and in mail', async () => {
-    const { app, guest, walter } = await createGuestVisit();
+  it('returns a guestName with markup unchanged in the API', async () => {
+    const { app, guest, walter } = await createCardWithGuest();
     await guest.sign({ guestName: '<script>' });
 
     await app.setTime(DELIVERS_AT);
 
     expect(await listGuestEntries(walter)).toMatchObject([{ guestName: '<script>' }]);
+  });
+
+  it('escapes a guestName with markup in the HTML mail only', async () => {
+    const { app, guest } = await createCardWithGuest();
+    await guest.sign({ guestName: '<script>' });
+
+    await app.setTime(DELIVERS_AT);
+
     expect(app.mail.sent).toMatchObject([
       {
         text: expect.stringContaining('signed by <script>'),

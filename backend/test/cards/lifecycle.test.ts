@@ -17,7 +17,7 @@ import {
 const listEntryKinds = (card) => card.entries.map(({ kind }) => kind);
 
 describe('opening', () => {
-  it('shows no card a moment before it opens', async () => {
+  it('lists no card immediately before opensAt', async () => {
     const { app, ann } = await createBirthdayFamily();
 
     await app.setTime('2027-06-02T23:59:59.999Z');
@@ -37,13 +37,13 @@ describe('opening', () => {
     expect(listEntryKinds(card)).toEqual(['assistant']);
   });
 
-  it('tells the family and not the recipient', async () => {
+  it('notifies every member except the recipient', async () => {
     const { ann, walter } = await createOpenCard();
 
     expect([await listCardNotifications(ann), await listCardNotifications(walter)]).toEqual([['cardOpened'], []]);
   });
 
-  it('opens at once for someone who joins three days before their birthday', async () => {
+  it('opens immediately for a member who joins three days before their birthday', async () => {
     const { ann } = await createBirthdayFamily({ birthDate: '--06-04' });
 
     expect(await listCards(ann)).toMatchObject([{ status: 'open', age: null }]);
@@ -64,13 +64,21 @@ describe('opening', () => {
 });
 
 describe('delivery', () => {
-  it('notifies and mails the recipient at 08:00', async () => {
+  it('sends the recipient cardDelivered at 08:00', async () => {
     const { app, ann, card, walter } = await createOpenCard();
     await signCard(ann, card);
 
     await app.setTime(DELIVERS_AT);
 
     expect(await listCardNotifications(walter)).toEqual(['cardDelivered']);
+  });
+
+  it('mails the recipient at 08:00', async () => {
+    const { app, ann, card, walter } = await createOpenCard();
+    await signCard(ann, card);
+
+    await app.setTime(DELIVERS_AT);
+
     expect(app.mail.sent).toMatchObject([{ to: walter.email, text: expect.stringContaining('signed by Ann') }]);
   });
 
@@ -128,7 +136,7 @@ describe('delivery', () => {
     ]);
   });
 
-  it('gives a pet a card only when its guardian turns that on', async () => {
+  it('creates a card for a pet only when its guardian enables pet cards', async () => {
     const { app, ann } = await createTestFamily();
     const petId = await addProfile(app, ann, { kind: 'pet' });
     await app.setTime(OPENS_AT);
@@ -163,7 +171,7 @@ describe('rescheduling', () => {
     expect((await getLatestCard(ann)).entries[0].text).toContain('70 years');
   });
 
-  it('follows the recipient’s new time zone', async () => {
+  it('reschedules the card when the recipient’s timeZone changes', async () => {
     const { ann, walter } = await createOpenCard();
 
     await walter.patch('/api/account', { timeZone: 'Asia/Tokyo' });
@@ -171,7 +179,7 @@ describe('rescheduling', () => {
     expect((await getLatestCard(ann)).deliversAt).toBe('2027-06-09T23:00:00.000Z');
   });
 
-  it('keeps a card open when the recipient travels west on its first day', async () => {
+  it('keeps a card open when the recipient’s timeZone moves west on its first day', async () => {
     const { ann, walter } = await createOpenCard();
 
     await walter.patch('/api/account', { timeZone: 'America/Vancouver' });
@@ -179,7 +187,7 @@ describe('rescheduling', () => {
     expect(await listCards(ann)).toMatchObject([{ status: 'open', deliversAt: '2027-06-10T15:00:00.000Z' }]);
   });
 
-  it('makes no second card when the recipient travels west after delivery', async () => {
+  it('creates no second card when the recipient’s timeZone moves west after delivery', async () => {
     const { app, walter } = await createOpenCard();
     await app.setTime(DELIVERS_AT);
 
@@ -241,8 +249,8 @@ describe('after a death', () => {
     expect(await listCardNotifications(ben)).toEqual(['remembranceDelivered']);
   });
 
-  it('closes an open card, keeps its entries and delivers nothing', async () => {
-    const { app, ann, ben, card, walter } = await createOpenCard();
+  it('closes an open card with its signed entries', async () => {
+    const { app, ann, card, walter } = await createOpenCard();
     await signCard(ann, card);
 
     await changePerson(app, walter.personId, DEATH);
@@ -250,10 +258,19 @@ describe('after a death', () => {
 
     const closedCard = await getLatestCard(ann);
     expect([closedCard.status, listEntryKinds(closedCard)]).toEqual(['closed', ['text']]);
+  });
+
+  it('sends no notification or mail for a closed card', async () => {
+    const { app, ann, ben, card, walter } = await createOpenCard();
+    await signCard(ann, card);
+
+    await changePerson(app, walter.personId, DEATH);
+    await app.setTime(DELIVERS_AT);
+
     expect([await listCardNotifications(ben), app.mail.sent]).toEqual([[], []]);
   });
 
-  it('pauses the card while a report of the death waits', async () => {
+  it('pauses the card while a death report is pending', async () => {
     const { app, ann, walter } = await createOpenCard();
 
     await changePerson(app, walter.personId, { death_reported_at: OPENS_AT });

@@ -15,7 +15,7 @@ const timeZoneArbitrary = fc.constantFrom(...Intl.supportedValuesOf('timeZone'))
 const yearArbitrary = fc.integer({ min: 2025, max: 2060 });
 
 describe('computeCardSchedule', () => {
-  it('crosses the new year in Auckland', () => {
+  it('schedules across a year boundary in Pacific/Auckland', () => {
     expect(computeCardSchedule(parseAnniversaryDate('1990-01-03'), 2027, 'Pacific/Auckland')).toMatchObject({
       opensAt: '2026-12-26T11:00:00.000Z',
       deliversAt: '2027-01-02T19:00:00.000Z',
@@ -33,7 +33,7 @@ describe('computeCardSchedule', () => {
   it.each([
     [2027, '2027-02-28'],
     [2028, '2028-02-29'],
-  ])('celebrates 29 February of %i on %s', (year, expectedDate) => {
+  ])('schedules 29 February of %i on %s', (year, expectedDate) => {
     expect(computeCardSchedule(parseAnniversaryDate('2000-02-29'), year, 'UTC').birthday).toBe(expectedDate);
   });
 
@@ -41,10 +41,10 @@ describe('computeCardSchedule', () => {
     fc.assert(
       fc.property(birthdayArbitrary, yearArbitrary, timeZoneArbitrary, (birthday, year, timeZone) => {
         const schedule = computeCardSchedule(birthday, year, timeZone);
-        const toLocal = (instant) => Temporal.Instant.from(instant).toZonedDateTimeISO(timeZone);
+        const getZonedDateTime = (instant) => Temporal.Instant.from(instant).toZonedDateTimeISO(timeZone);
 
-        expect(toLocal(schedule.deliversAt).toPlainDateTime().toString()).toBe(`${schedule.birthday}T08:00:00`);
-        expect(toLocal(schedule.opensAt).toPlainDate().add({ days: 7 }).toString()).toBe(schedule.birthday);
+        expect(getZonedDateTime(schedule.deliversAt).toPlainDateTime().toString()).toBe(`${schedule.birthday}T08:00:00`);
+        expect(getZonedDateTime(schedule.opensAt).toPlainDate().add({ days: 7 }).toString()).toBe(schedule.birthday);
       }),
     );
   });
@@ -71,7 +71,7 @@ describe('findNextSchedule', () => {
     );
   });
 
-  it('gives no card for the day of birth', () => {
+  it('schedules no card on the birth date itself', () => {
     const limits = { deliveredAfter: '2027-06-01T00:00:00.000Z', firstYear: null, usedYears: [] };
 
     expect(findNextSchedule(parseAnniversaryDate('2027-06-01'), 'UTC', limits).age).toBe(1);

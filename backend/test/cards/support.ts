@@ -46,7 +46,7 @@ export async function listCardNotifications(member) {
   return body.items.filter(({ target }) => target.type === 'card').map(({ kind }) => kind);
 }
 
-/** Sets columns of a person and raises the event that the people services raise. */
+/** Updates `columns` of `personId` and raises `personChanged`. */
 export async function changePerson({ context }, personId, columns) {
   for (const [column, value] of Object.entries(columns)) {
     context.database.run(`UPDATE people SET ${column} = :value WHERE id = :personId`, { value, personId });

@@ -34,7 +34,7 @@ describe('events', () => {
     expect((await cleo.get(event.path)).status).toBe(404);
   });
 
-  it('keeps a surprise party from the guardian of an invited child', async () => {
+  it('hides a selected-audience event from the guardian of an invited child', async () => {
     const { app, ann, ben } = await createTestFamily();
     const child = addManagedProfile(app, ben, 'Lily');
 
@@ -98,14 +98,24 @@ describe('events', () => {
     expect(await listNotificationKinds(ben)).toEqual(expectedKinds);
   });
 
-  it('tells guests about a cancellation and sends no reminder', async () => {
-    const { app, ann, ben } = await createTestFamily();
+  it('sends guests eventCancelled on a cancellation', async () => {
+    const { ann, ben } = await createTestFamily();
     const event = await createEvent(ann);
 
     await ann.post(`${event.path}/cancel`);
-    await app.setTime('2027-06-19T09:00:00Z');
 
     expect(await listNotificationKinds(ben)).toEqual(['eventCancelled', 'eventInvited']);
+  });
+
+  it('sends no reminder for a cancelled event', async () => {
+    const { app, ann, ben } = await createTestFamily();
+    const event = await createEvent(ann);
+    await ann.post(`${event.path}/cancel`);
+    const expectedKinds = await listNotificationKinds(ben);
+
+    await app.setTime('2027-06-19T09:00:00Z');
+
+    expect(await listNotificationKinds(ben)).toEqual(expectedKinds);
   });
 
   it('reminds guests at 09:00 on the day before, in the event’s zone', async () => {

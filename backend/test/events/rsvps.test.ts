@@ -5,7 +5,7 @@ import { createTestFamily } from '../support/testApp.js';
 const findGuest = (event, person) => event.guests.find((guest) => guest.personId === person.personId);
 
 describe('RSVPs', () => {
-  it('reach the host as one unread notification, which names the latest', async () => {
+  it('merge into one unread notification for the host, which names the latest guest', async () => {
     const { ann, ben, cleo } = await createTestFamily();
     const event = await createEvent(ann);
 
@@ -17,23 +17,39 @@ describe('RSVPs', () => {
     ]);
   });
 
-  it('records a guest’s own answer and tells the host', async () => {
+  it('records a guest’s own answer with setBy null', async () => {
     const { ann, ben } = await createTestFamily();
     const event = await createEvent(ann);
 
     const { body } = await ben.put(`${event.path}/rsvps/${ben.personId}`, { answer: 'yes' });
 
     expect(findGuest(body, ben)).toMatchObject({ answer: 'yes', setBy: null });
+  });
+
+  it('sends the host rsvpAccepted for the answer "yes"', async () => {
+    const { ann, ben } = await createTestFamily();
+    const event = await createEvent(ann);
+
+    await ben.put(`${event.path}/rsvps/${ben.personId}`, { answer: 'yes' });
+
     expect(await listNotificationKinds(ann)).toEqual(['rsvpAccepted']);
   });
 
-  it('shows who overrode an answer and tells the guest', async () => {
+  it('sets setBy to the host who overrode an answer', async () => {
     const { ann, ben, cleo } = await createTestFamily();
     const event = await createEvent(ann, { coHostIds: [cleo.userId] });
 
     const { body } = await cleo.put(`${event.path}/rsvps/${ben.personId}`, { answer: 'maybe' });
 
     expect(findGuest(body, ben)).toMatchObject({ answer: 'maybe', setBy: cleo.userId });
+  });
+
+  it('sends the guest rsvpOverridden after an override', async () => {
+    const { ann, ben, cleo } = await createTestFamily();
+    const event = await createEvent(ann, { coHostIds: [cleo.userId] });
+
+    await cleo.put(`${event.path}/rsvps/${ben.personId}`, { answer: 'maybe' });
+
     expect(await listNotificationKinds(ben)).toContain('rsvpOverridden');
   });
 

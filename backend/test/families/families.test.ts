@@ -30,7 +30,7 @@ describe('families', () => {
     expect((await ann.patch(familyPath, { name: 'Ours' })).status).toBe(200);
   });
 
-  it('ends a removed member’s access at once', async () => {
+  it('revokes a removed member’s access immediately', async () => {
     const { ann, ben, familyPath } = await createTestFamily();
 
     await ann.delete(`${familyPath}/members/${ben.userId}`);
@@ -38,13 +38,21 @@ describe('families', () => {
     expect((await ben.get(`${familyPath}/posts`)).status).toBe(404);
   });
 
-  it('keeps the card and posts of a member who leaves', async () => {
+  it('keeps the Person of a member who leaves, with userId null', async () => {
     const { ann, ben, familyPath } = await createTestFamily();
     await ben.post(`${familyPath}/posts`, { text: 'Goodbye', audience: 'all' });
 
     await ben.delete(`${familyPath}/members/${ben.userId}`);
 
     expect(await findPerson(ann, ben.personId)).toMatchObject({ name: 'Ben', userId: null });
+  });
+
+  it('keeps the posts of a member who leaves', async () => {
+    const { ann, ben, familyPath } = await createTestFamily();
+    await ben.post(`${familyPath}/posts`, { text: 'Goodbye', audience: 'all' });
+
+    await ben.delete(`${familyPath}/members/${ben.userId}`);
+
     expect((await ann.get(`${familyPath}/posts`)).body.items).toHaveLength(1);
   });
 
@@ -61,7 +69,7 @@ describe('families', () => {
     expect((await ann.delete(`${familyPath}/members/${ann.userId}`)).status).toBe(200);
   });
 
-  it('hands a leaving member’s sole guardianship to an admin', async () => {
+  it('transfers a leaving member’s sole guardianship to an admin', async () => {
     const { ann, ben, familyPath } = await createTestFamily();
     const { body: child } = await ben.post(`${familyPath}/people`, { name: 'Lily', kind: 'child' });
 

@@ -38,7 +38,7 @@ describe('parseGedcomDate', () => {
     '@#DHEBREW@ 1 TSH 1700',
     'Deceased',
     '27-Jun-85',
-  ])('invents no date for "%s" and warns', (text) => {
+  ])('returns a null date and a warning for "%s"', (text) => {
     expect(parseGedcomDate(text)).toMatchObject({ date: null, warning: 'unreadableDate' });
   });
 

@@ -21,12 +21,19 @@ function describeTree({ people, relationships }) {
 }
 
 describe('GEDCOM import', () => {
-  it('previews the counts and changes nothing', async () => {
+  it('returns the person and edge counts in a preview', async () => {
     const ann = await createImporter();
 
     const { body } = await previewFile(ann, SMALL_FAMILY_FILE);
 
     expect(body).toMatchObject({ personCount: 3, parentEdgeCount: 2, partnerEdgeCount: 1 });
+  });
+
+  it('inserts no person for a preview', async () => {
+    const ann = await createImporter();
+
+    await previewFile(ann, SMALL_FAMILY_FILE);
+
     expect((await fetchTree(ann)).people).toHaveLength(1);
   });
 
@@ -36,7 +43,7 @@ describe('GEDCOM import', () => {
     expect(body.code).toBe('NOT_A_GEDCOM_FILE');
   });
 
-  it('raises no card for an imported birthday', async () => {
+  it('creates no card for an imported birth date', async () => {
     const ann = await createImporter();
 
     await importFile(ann, SMALL_FAMILY_FILE);

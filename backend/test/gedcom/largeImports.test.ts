@@ -33,7 +33,7 @@ function failNextWrite(app) {
 }
 
 describe('an import of many transactions', () => {
-  it('lets another family be served before it ends', async () => {
+  it('serves another family’s request before it finishes', async () => {
     const app = await createQuietApp();
     const [ann, outsider] = [await app.addMember('Ann'), await app.addMember('Outsider')];
     const { response } = await startCommit(app, ann);
@@ -47,7 +47,7 @@ describe('an import of many transactions', () => {
     await response;
   });
 
-  it('shows its family the whole tree to a request that arrives midway', async () => {
+  it('returns the complete tree to a request that arrives during the commit', async () => {
     const app = await createQuietApp();
     const ann = await app.addMember('Ann');
     await startCommit(app, ann);
@@ -82,7 +82,7 @@ describe('an import of many transactions', () => {
     expect((await fetchTree(ann)).people).toHaveLength(PERSON_COUNT + 1);
   });
 
-  it('is gone from search as soon as its undo is acknowledged', async () => {
+  it('is absent from search results once its undo is acknowledged', async () => {
     const app = await createQuietApp();
     const ann = await app.addMember('Ann');
     const { body } = await importFile(ann, FILE);

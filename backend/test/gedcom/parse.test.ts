@@ -85,13 +85,13 @@ describe('file structure', () => {
 
 describe('people', () => {
   it.each([[['1 DEAT']], [['1 DEAT Y']], [['1 BURI']], [['1 BIRT', '2 DATE BEF 1890']]])(
-    'takes %j as deceased without a date',
+    'parses %j as deceased without a date',
     async (lines) => {
       expect(await parsePerson(...lines)).toMatchObject({ isDeceased: true, deathDate: null });
     },
   );
 
-  it('takes someone born 90 years ago as living', async () => {
+  it('parses a person born 90 years ago as living', async () => {
     expect((await parsePerson('1 BIRT', '2 DATE 1937')).isDeceased).toBe(false);
   });
 

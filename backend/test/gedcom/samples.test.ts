@@ -8,7 +8,7 @@ import { importFile } from './support.js';
 const sampleDirectory = process.env.GEDCOM_SAMPLE_DIRECTORY;
 const expectations = sampleDirectory ? JSON.parse(readFileSync(join(sampleDirectory, 'expected.json'), 'utf8')) : {};
 
-const toExactDate = (date) => (/^\d{4}-\d\d-\d\d$/.test(date) ? date : null);
+const parseExactDate = (date) => (/^\d{4}-\d\d-\d\d$/.test(date) ? date : null);
 
 describe.runIf(sampleDirectory)('exports of genealogy programs', () => {
   it.each(Object.entries(expectations))('imports %s', async (fileName, expected) => {
@@ -23,8 +23,8 @@ describe.runIf(sampleDirectory)('exports of genealogy programs', () => {
       return {
         xref,
         name: person?.name,
-        birthDate: toExactDate(person?.birthDate),
-        deathDate: toExactDate(person?.deathDate),
+        birthDate: parseExactDate(person?.birthDate),
+        deathDate: parseExactDate(person?.deathDate),
       };
     });
     expect(expected).toMatchObject({

@@ -38,7 +38,7 @@ describe('createDerangement', () => {
         fc.integer(),
         (count, size, seed) => {
           const ids = createIds(count);
-          // A draw exists whenever no household holds more than half of the people.
+          // A derangement exists whenever `householdSize` is at most half of `count`.
           const householdSize = Math.min(size, Math.floor(count / 2));
           const isExcluded = (giverId, receiverId) =>
             Math.floor(giverId / householdSize) === Math.floor(receiverId / householdSize);
@@ -91,7 +91,7 @@ describe('connectPair', () => {
     expect(Object.fromEntries(changes)).toEqual({ A: 'C' });
   });
 
-  it('returns nothing when no single swap satisfies the rules', () => {
+  it('returns undefined when no single swap satisfies the rules', () => {
     const matches = new Map(Object.entries({ B: 'C', C: 'B' }));
     const isExcluded = (giverId, receiverId) => [giverId, receiverId].sort().join('') === 'AB';
 

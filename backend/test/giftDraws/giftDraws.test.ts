@@ -123,7 +123,7 @@ describe('gift draws', () => {
     }
   });
 
-  it('reports that no draw is possible for one couple and one other, and keeps the previous draw', async () => {
+  it('keeps the previous matches when a redraw fails with DRAW_IMPOSSIBLE', async () => {
     const { app, ann, ben, cleo } = await createTestFamily();
     await addCouple(ann, ben);
     const event = await createExchange(ann, [ann, ben, cleo]);
@@ -176,7 +176,7 @@ describe('gift draws', () => {
 });
 
 describe('changing the participants of a draw', () => {
-  it('gives the removed participant’s receiver to their giver, and tells only that giver', async () => {
+  it('assigns the removed participant’s receiver to their giver', async () => {
     const { app, ann, ben, cleo, dan } = await createTestFamily();
     const event = await createFixedDraw(app, dan, [
       [ann, ben],
@@ -189,6 +189,20 @@ describe('changing the participants of a draw', () => {
     await dan.delete(`${event.path}/draw/participants/${ben.personId}`);
 
     expect(await revealReceiverIds([ann, cleo, dan], event)).toEqual([cleo.personId, dan.personId, ann.personId]);
+  });
+
+  it('sends giftMatchChanged only to the removed participant’s giver', async () => {
+    const { app, ann, ben, cleo, dan } = await createTestFamily();
+    const event = await createFixedDraw(app, dan, [
+      [ann, ben],
+      [ben, cleo],
+      [cleo, dan],
+      [dan, ann],
+    ]);
+    await revealReceiverId(ann, event);
+
+    await dan.delete(`${event.path}/draw/participants/${ben.personId}`);
+
     expect(await listNotificationKinds(ann)).toContain('giftMatchChanged');
     expect(await listNotificationKinds(cleo)).not.toContain('giftMatchChanged');
   });

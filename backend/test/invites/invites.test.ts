@@ -17,7 +17,7 @@ async function findRelation(viewer, personId) {
 }
 
 describe('accepting an invite', () => {
-  it.each(['child', 'parent', 'partner'])('places the invitee as the inviter’s %s', async (relationType) => {
+  it.each(['child', 'parent', 'partner'])('links the invitee as the inviter’s %s', async (relationType) => {
     const { app, ann } = await createTestFamily();
     await createInvite(ann, { email, relationType });
     const token = readMailLinkToken(app, email);
@@ -27,7 +27,7 @@ describe('accepting an invite', () => {
     expect(await findRelation(ann, body.personId)).toBe(relationType);
   });
 
-  it('places the invitee relative to another person', async () => {
+  it('links the invitee to relatedPersonId', async () => {
     const { ann, ben, outsider } = await createTestFamily();
     const { token } = await createInvite(ann, { relationType: 'partner', relatedPersonId: ben.personId });
 
@@ -36,7 +36,7 @@ describe('accepting an invite', () => {
     expect(await findRelation(ben, body.personId)).toBe('partner');
   });
 
-  it('hands a grown child the same Person, without guardians', async () => {
+  it('links a child’s new account to the existing Person, without guardians', async () => {
     const { ann, outsider, familyPath } = await createTestFamily();
     const { body: child } = await ann.post(`${familyPath}/people`, { name: 'Eve', kind: 'child' });
     const { token } = await createInvite(ann, { relationType: 'self', relatedPersonId: child.id });
@@ -51,7 +51,7 @@ describe('accepting an invite', () => {
     });
   });
 
-  it('gives a returning member their former Person', async () => {
+  it('links a returning member to their former Person', async () => {
     const { ann, ben, familyPath } = await createTestFamily();
     await ben.delete(`${familyPath}/members/${ben.userId}`);
 
@@ -124,7 +124,7 @@ describe('creating an invite', () => {
     expect((await createInvite(ann, { email: ben.email })).code).toBe('ALREADY_MEMBER');
   });
 
-  it('refuses to hand over a child for someone who is not a guardian', async () => {
+  it('rejects a "self" invite for a child from a member who is not a guardian', async () => {
     const { ann, ben, familyPath } = await createTestFamily();
     const { body: child } = await ann.post(`${familyPath}/people`, { name: 'Eve', kind: 'child' });
 
@@ -133,13 +133,21 @@ describe('creating an invite', () => {
     );
   });
 
-  it('escapes the inviter’s name in the mail and on the landing page', async () => {
+  it('escapes the inviter’s name in the mail', async () => {
+    const { app, familyId } = await createTestFamily();
+    const inviter = await app.addMember('<script>Mal', { familyId });
+
+    await createInvite(inviter, { email });
+
+    expect(findLastMail(app, email).html).toContain('&lt;script&gt;Mal');
+  });
+
+  it('escapes the inviter’s name on the landing page', async () => {
     const { app, familyId } = await createTestFamily();
     const inviter = await app.addMember('<script>Mal', { familyId });
 
     const { token } = await createInvite(inviter, { email });
 
-    expect(findLastMail(app, email).html).toContain('&lt;script&gt;Mal');
     expect((await app.anonymous.get(`/invite/${token}`)).body).toContain('&lt;script&gt;Mal');
   });
 });

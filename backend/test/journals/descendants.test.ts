@@ -4,7 +4,7 @@ import { createTreeBuilder, finalizeDeath, listNotificationKinds } from '../peop
 import { createTestFamily } from '../support/testApp.js';
 
 /** Ann's journal. Ben is her grandchild through a placeholder, Cleo her partner and Dan her sibling. */
-async function createLegacy() {
+async function createDescendantsJournal() {
   const family = await createTestFamily();
   const { app, ann, ben, cleo, dan, familyId, familyPath } = family;
   const eve = await app.addMember('Eve', { familyId });
@@ -33,20 +33,20 @@ async function createLegacy() {
 
 describe('a descendants journal', () => {
   it('is invisible to a descendant while the owner lives', async () => {
-    const { ben, journal, familyPath } = await createLegacy();
+    const { ben, journal, familyPath } = await createDescendantsJournal();
 
     expect((await ben.get(`/api/journals/${journal.id}`)).status).toBe(404);
     expect((await ben.get(`${familyPath}/journals`)).body.items).toEqual([]);
   });
 
-  it('opens to the grandchild, and not to the partner or the sibling who are guardians', async () => {
-    const { listReadersAfterDeath } = await createLegacy();
+  it('becomes visible to the grandchild only, not to guardians who are no descendants', async () => {
+    const { listReadersAfterDeath } = await createDescendantsJournal();
 
     expect(await listReadersAfterDeath()).toEqual(['Ben']);
   });
 
   it('notifies only its readers when it opens', async () => {
-    const { ben, cleo, listReadersAfterDeath } = await createLegacy();
+    const { ben, cleo, listReadersAfterDeath } = await createDescendantsJournal();
 
     await listReadersAfterDeath();
 
@@ -54,8 +54,8 @@ describe('a descendants journal', () => {
     expect(await listNotificationKinds(cleo)).not.toContain('journalUnlocked');
   });
 
-  it('closes again when the owner reverses the report', async () => {
-    const { ann, ben, journal, listReadersAfterDeath } = await createLegacy();
+  it('is hidden again when the owner cancels the death report', async () => {
+    const { ann, ben, journal, listReadersAfterDeath } = await createDescendantsJournal();
     await listReadersAfterDeath();
 
     await ann.delete(`/api/people/${ann.personId}/death-report`);
@@ -63,8 +63,8 @@ describe('a descendants journal', () => {
     expect((await ben.get(`/api/journals/${journal.id}`)).status).toBe(404);
   });
 
-  it('leaves the owner’s private journal closed', async () => {
-    const { ann, ben, familyPath, listReadersAfterDeath } = await createLegacy();
+  it('does not make the owner’s private journal visible', async () => {
+    const { ann, ben, familyPath, listReadersAfterDeath } = await createDescendantsJournal();
     await ann.post(`${familyPath}/journals`, { title: 'Diary', bodyHtml: '', visibility: 'private' });
 
     await listReadersAfterDeath();
@@ -72,8 +72,8 @@ describe('a descendants journal', () => {
     expect((await ben.get(`${familyPath}/journals`)).body.items).toMatchObject([{ title: 'For later' }]);
   });
 
-  it('tells the owner who would read it', async () => {
-    const { ann, familyPath } = await createLegacy();
+  it('lists its prospective readers for the owner', async () => {
+    const { ann, familyPath } = await createDescendantsJournal();
 
     const { body } = await ann.get(`${familyPath}/descendants`);
 
@@ -86,7 +86,7 @@ describe('a descendants journal', () => {
     ['eve', ['Ben']],
     ['dan', ['Ben']],
   ])('after %s adds Eve as a grandchild, is read by %j', async (authorName, expected) => {
-    const legacy = await createLegacy();
+    const legacy = await createDescendantsJournal();
 
     await legacy.tree.addParent('Child', 'Eve', { author: legacy[authorName] });
 
@@ -94,7 +94,7 @@ describe('a descendants journal', () => {
   });
 
   it('counts an edge once the owner saves again', async () => {
-    const { ann, eve, tree, journal, listReadersAfterDeath } = await createLegacy();
+    const { ann, eve, tree, journal, listReadersAfterDeath } = await createDescendantsJournal();
     await tree.addParent('Ann', 'Eve', { author: eve });
 
     await ann.put(`/api/journals/${journal.id}`, journal);
@@ -102,8 +102,8 @@ describe('a descendants journal', () => {
     expect(await listReadersAfterDeath()).toEqual(['Ben', 'Eve']);
   });
 
-  it('stays closed to someone who imports themselves as a child', async () => {
-    const { ann, eve, listReadersAfterDeath } = await createLegacy();
+  it('stays hidden from a member who imports themselves as a child', async () => {
+    const { ann, eve, listReadersAfterDeath } = await createDescendantsJournal();
     const file = buildGedcom(['0 @I1@ INDI', '0 @I2@ INDI', '0 @F1@ FAM', '1 WIFE @I1@', '1 CHIL @I2@']);
 
     await importFile(
@@ -115,8 +115,8 @@ describe('a descendants journal', () => {
     expect(await listReadersAfterDeath()).toEqual(['Ben']);
   });
 
-  it('stays closed to someone who merges themselves with a descendant', async () => {
-    const { eve, mergePeople, listReadersAfterDeath } = await createLegacy();
+  it('stays hidden from a member who merges themselves with a descendant', async () => {
+    const { eve, mergePeople, listReadersAfterDeath } = await createDescendantsJournal();
 
     await mergePeople(eve, 'Eve', 'Child');
 
@@ -124,7 +124,7 @@ describe('a descendants journal', () => {
   });
 
   it('keeps its reader when a merge replaces a counted edge with an uncounted one', async () => {
-    const { eve, tree, mergePeople, listReadersAfterDeath } = await createLegacy();
+    const { eve, tree, mergePeople, listReadersAfterDeath } = await createDescendantsJournal();
     await tree.addParent('Ann', 'Copy', { author: eve });
     await tree.addParent('Copy', 'Eve', { author: eve });
 
@@ -133,8 +133,8 @@ describe('a descendants journal', () => {
     expect(await listReadersAfterDeath()).toEqual(['Ben']);
   });
 
-  it('opens to a member whom the owner merges with a descendant', async () => {
-    const { ann, mergePeople, listReadersAfterDeath } = await createLegacy();
+  it('becomes visible to a member whom the owner merges with a descendant', async () => {
+    const { ann, mergePeople, listReadersAfterDeath } = await createDescendantsJournal();
 
     await mergePeople(ann, 'Eve', 'Child');
 

@@ -30,7 +30,7 @@ describe('sanitizeBody', () => {
     expect(sanitizeHtml(html).bodyHtml).toBe(expected);
   });
 
-  it('extracts the text with its blocks apart and its entities decoded', () => {
+  it('extracts the text with block separators and decoded entities', () => {
     expect(sanitizeHtml('<h2>Mac &amp; cheese</h2><p>1 &lt; <em>2</em>!</p>').bodyText).toBe('Mac & cheese · 1 < 2!');
   });
 
@@ -40,7 +40,7 @@ describe('sanitizeBody', () => {
     );
   });
 
-  it('lets no other tag or attribute through', () => {
+  it('removes every tag and attribute that is not on the allow-list', () => {
     const fragment = fc.constantFrom(
       '<',
       '>',
@@ -111,7 +111,7 @@ describe('journals', () => {
     expect((await fetch(signedUrl)).status).toBe(200);
   });
 
-  it('takes no photo from another member’s private journal', async () => {
+  it('does not attach a photo from another member’s private journal', async () => {
     const { app, ann, ben } = await createTestFamily();
     const bodyHtml = `<img data-media-id="${await uploadPhoto(app, ann)}">`;
     await createJournal(ann, { bodyHtml, visibility: 'private' });
@@ -119,7 +119,7 @@ describe('journals', () => {
     expect(await createJournal(ben, { bodyHtml })).toMatchObject({ bodyHtml: '', photos: [] });
   });
 
-  it('takes a photo back after a save without it', async () => {
+  it('reattaches a photo that an earlier save detached', async () => {
     const { app, ann } = await createTestFamily();
     const journal = await createJournal(ann, { bodyHtml: `<img data-media-id="${await uploadPhoto(app, ann)}">` });
     const withoutPhoto = await saveJournal(ann, journal, { bodyHtml: '' });

@@ -131,17 +131,25 @@ describe('operator commands', () => {
     expect(await runCommand(app, 'list-orders')).toContain(`${order.id}\tpaid\tphotoBook`);
   });
 
-  it('exports the PDF and the address', async () => {
+  it('exports the print file as a PDF', async () => {
     const { app, order } = await createPaidOrder();
 
     const output = await runCommand(app, 'export-order', order.id, join(app.dataDirectory, 'export'));
 
-    const [pdf, address] = output.split('\n').map((path) => readFileSync(path, 'utf8'));
+    const [pdf] = output.split('\n').map((path) => readFileSync(path, 'utf8'));
     expect(pdf).toMatch(/^%PDF-/);
+  });
+
+  it('exports the address label', async () => {
+    const { app, order } = await createPaidOrder();
+
+    const output = await runCommand(app, 'export-order', order.id, join(app.dataDirectory, 'export'));
+
+    const [, address] = output.split('\n').map((path) => readFileSync(path, 'utf8'));
     expect(address).toBe('Ann Hartley\n12 Linden Lane\nToronto M5V 2T6\nCanada\n');
   });
 
-  it('gives a shipped order its carrier’s link', async () => {
+  it('returns the carrier’s tracking URL for a shipped order', async () => {
     const { app, order, getOrder } = await createPaidOrder();
 
     await runCommand(app, 'ship-order', order.id, 'UPS', '1Z', '999');

@@ -16,7 +16,7 @@ describe('the premium discount', () => {
     );
   });
 
-  it('takes 499 cents off an order of 4,999', async () => {
+  it('is 499 cents for a subtotal of 4,999', async () => {
     const { getOrder } = await createPaidOrder();
 
     expect(await getOrder()).toMatchObject({
@@ -53,7 +53,7 @@ describe('the premium discount', () => {
 });
 
 describe('paying', () => {
-  it('opens one checkout for a double tap', async () => {
+  it('creates one checkout for two requests', async () => {
     const { startCheckout, payments } = await createUnpaidOrder();
 
     await Promise.all([startCheckout(), startCheckout()]);
@@ -69,7 +69,7 @@ describe('paying', () => {
     expect(app.mail.sent.filter(({ subject }) => subject.includes('receipt'))).toHaveLength(1);
   });
 
-  it('leaves a shipped order as it is after a late webhook', async () => {
+  it('does not change a shipped order on a late webhook', async () => {
     const { app, order, checkoutId, sendWebhook, getOrder, payments } = await createPaidOrder();
     markOrderShipped(app.context, order.id, 'ups', '1Z999');
 

@@ -7,7 +7,7 @@ import { createUnpaidOrder } from './support.js';
 const WEBHOOK_SECRET = 'whsec_test';
 const RECEIPT_URL = 'https://pay.stripe.test/receipts/1';
 
-/** An order on a server whose real Stripe adapter talks to a mock. `stripe` is the mock's state. */
+/** An order on a server whose real Stripe adapter calls a mock. `stripe` is the mock's state. */
 async function createStripeOrder(clientOptions = {}) {
   const stripe = { session: { id: 'cs_1', url: 'https://checkout.stripe.test/cs_1' }, failure: null, isSilent: false };
   const { port, requests } = await startMockServer(({ url, body }) => {
@@ -131,7 +131,7 @@ describe('the Stripe adapter', () => {
     await expect(gateway.refundCharge('ch_1')).resolves.toBeUndefined();
   });
 
-  it('answers PAYMENT_UNAVAILABLE when the processor times out, and leaves the order unpaid', async () => {
+  it('leaves the order unpaid when a Stripe timeout returns PAYMENT_UNAVAILABLE', async () => {
     const { app, ann, orderPath, stripe, getOrder } = await createStripeOrder({ timeout: 50 });
     app.server.log.level = 'silent';
     stripe.isSilent = true;

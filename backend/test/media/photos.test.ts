@@ -9,8 +9,8 @@ import {
   readStoredFiles,
 } from './support.js';
 
-/** 80 by 40, black on the left and white on the right. */
-function createHalves() {
+/** An image of 80 by 40 pixels, black in the left half and white in the right. */
+function createBlackAndWhiteImage() {
   const white = { create: { width: 40, height: 40, channels: 3, background: 'white' } };
   return sharp({ create: { width: 80, height: 40, channels: 3, background: 'black' } }).composite([
     { input: white, left: 40, top: 0 },
@@ -41,10 +41,10 @@ describe('photo uploads', () => {
     { orientation: 3, width: 80, height: 40, topLeft: 255 },
     { orientation: 6, width: 40, height: 80, topLeft: 0 },
     { orientation: 8, width: 40, height: 80, topLeft: 255 },
-  ])('turns EXIF orientation $orientation upright', async ({ orientation, width, height, topLeft }) => {
+  ])('rotates a photo with EXIF orientation $orientation upright', async ({ orientation, width, height, topLeft }) => {
     const { upload } = await createUploader();
 
-    const media = await upload('photo', await createHalves().withMetadata({ orientation }).jpeg().toBuffer());
+    const media = await upload('photo', await createBlackAndWhiteImage().withMetadata({ orientation }).jpeg().toBuffer());
 
     const [firstPixel] = await sharp(await download(media.fullUrl))
       .raw()
@@ -70,7 +70,7 @@ describe('photo uploads', () => {
     expect(media.takenAt).toBe('2019-07-04T22:30:00.000Z');
   });
 
-  it('keeps an animation moving', async () => {
+  it('keeps an animated image animated', async () => {
     const { upload } = await createUploader();
     const frames = await Promise.all([1, 2].map(() => createNoisyImage(20, 20).png().toBuffer()));
 
@@ -84,7 +84,7 @@ describe('photo uploads', () => {
     expect(await sharp(await download(media.url)).metadata()).toMatchObject({ format: 'gif', pages: 2 });
   });
 
-  it('refuses a truncated JPEG and keeps none of it', async () => {
+  it('stores no file of a JPEG that is rejected as truncated', async () => {
     const { app, upload } = await createUploader();
     const photo = await createNoisyImage().jpeg().toBuffer();
 

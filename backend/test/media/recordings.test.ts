@@ -9,7 +9,7 @@ import {
 import { createUploader, download, readStoredFiles } from './support.js';
 
 describe('video and audio uploads', () => {
-  it('measures a video', async () => {
+  it('returns the metadata of a video', async () => {
     const { upload } = await createUploader();
 
     const media = await upload('video', GEOTAGGED_VIDEO);
@@ -17,7 +17,7 @@ describe('video and audio uploads', () => {
     expect(media).toMatchObject({ width: 160, height: 120, durationSec: expect.closeTo(2, 0) });
   });
 
-  it('keeps the picture and the sound', async () => {
+  it('keeps the video and audio tracks', async () => {
     const { upload } = await createUploader();
 
     const media = await upload('video', GEOTAGGED_VIDEO);
@@ -35,7 +35,7 @@ describe('video and audio uploads', () => {
     expect([GEOTAGGED_VIDEO, ...readStoredFiles(app)].map(hasLocation)).toEqual([true, false]);
   });
 
-  it('measures a voice note', async () => {
+  it('returns the duration of a voice note', async () => {
     const { upload } = await createUploader();
 
     const media = await upload('audio', await createRecording('audio', 42));

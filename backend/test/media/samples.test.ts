@@ -8,7 +8,7 @@ import { createUploader, download, readStoredFiles } from './support.js';
 const SAMPLE_DIRECTORY = process.env.MEDIA_SAMPLE_DIRECTORY;
 
 const readSample = (fileName) => readFileSync(join(SAMPLE_DIRECTORY, fileName));
-const toGreyPixels = (photo) => sharp(photo).resize(24, 16).greyscale().raw().toBuffer();
+const readGreyPixels = (photo) => sharp(photo).resize(24, 16).greyscale().raw().toBuffer();
 
 describe.runIf(SAMPLE_DIRECTORY)('files from real phones', () => {
   it.each([3, 6, 8])('shows orientation %i as the upright original', async (orientation) => {
@@ -16,8 +16,8 @@ describe.runIf(SAMPLE_DIRECTORY)('files from real phones', () => {
 
     const media = await upload('photo', readSample(`exif-orientation-${orientation}.jpg`));
 
-    const expectedPixels = await toGreyPixels(readSample('exif-orientation-1.jpg'));
-    const pixels = await toGreyPixels(await download(media.url));
+    const expectedPixels = await readGreyPixels(readSample('exif-orientation-1.jpg'));
+    const pixels = await readGreyPixels(await download(media.url));
     const meanDifference =
       pixels.reduce((sum, value, index) => sum + Math.abs(value - expectedPixels[index]), 0) / pixels.length;
     expect(meanDifference).toBeLessThan(3);

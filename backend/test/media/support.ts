@@ -11,7 +11,7 @@ export async function createUploader() {
   return {
     app,
     ann,
-    /** Resolves to the media's details, or to the refusal. */
+    /** Resolves to the media's details, or to the error body. */
     async upload(kind, bytes) {
       const { mediaId, response } = await uploadBytes(app, ann, kind, bytes);
       return response.ok ? (await ann.get(`/api/media/${mediaId}`)).body : response.json();
@@ -33,7 +33,7 @@ export function readStoredFiles(app) {
   return listStoredPaths(app).map((path) => readFileSync(path));
 }
 
-/** Noise, so that the compressed data is long enough to be cut. */
+/** Uses noise, so that the compressed data is long enough to truncate. */
 export function createNoisyImage(width = 300, height = 200) {
   const noise = { type: 'gaussian', mean: 128, sigma: 40 };
   return sharp({ create: { width, height, channels: 3, background: 'grey', noise } });

@@ -80,7 +80,7 @@ describe('resumable uploads', () => {
     expect((await ann.get(`/api/media/${mediaId}`)).body.width).toBe(64);
   });
 
-  it('removes received bytes that a kill left behind after processing', async () => {
+  it('removes the received file that a crash left after processing', async () => {
     const { app, tus, photo, mediaId } = await startPhotoUpload();
     await tus.append(mediaId, 0, photo);
     const uploadPath = join(app.mediaStorage.uploadDirectory, mediaId);
@@ -127,7 +127,7 @@ describe('resumable uploads', () => {
     expect(response.status).toBe(415);
   });
 
-  it('gives a video the thumbnail of its poster', async () => {
+  it('serves the poster as the thumbnail of a video', async () => {
     const { app, ann, tus } = await startPhotoUpload();
     const metadata = `kind ${btoa('video')},posterId ${btoa(await uploadPhoto(app, ann))}`;
     const videoId = await tus.createId(GEOTAGGED_VIDEO.length, metadata);
@@ -138,7 +138,7 @@ describe('resumable uploads', () => {
     expect((await fetch(thumbnailUrl)).headers.get('content-type')).toBe('image/jpeg');
   });
 
-  it('takes no poster from another member', async () => {
+  it('rejects a posterId of another member', async () => {
     const { app, ann, tus } = await startPhotoUpload();
     const ben = await app.addMember('Ben', { familyId: ann.familyId });
     const metadata = `kind ${btoa('video')},posterId ${btoa(await uploadPhoto(app, ben))}`;
@@ -200,7 +200,7 @@ describe('stored media', () => {
     expect(listStoredPaths(app)).toEqual([]);
   });
 
-  it('removes an upload that was never attached and keeps an attached one', async () => {
+  it('removes only the files of uploads that were never attached', async () => {
     const { app, ann, post } = await createPhotoPost();
     await uploadPhoto(app, ann);
 

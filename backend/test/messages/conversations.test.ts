@@ -1,21 +1,21 @@
 import { describe, expect, it } from 'vitest';
-import { createChattingFamily, listConversations, startDirectConversation } from './support.js';
+import { createFamilyWithConversation, listConversations, startDirectConversation } from './support.js';
 
 describe('conversations', () => {
-  it('gives a new family its own conversation', async () => {
-    const { ben } = await createChattingFamily();
+  it('creates a conversation for a new family', async () => {
+    const { ben } = await createFamilyWithConversation();
 
     expect(await listConversations(ben)).toMatchObject([{ kind: 'family', lastMessage: null, unreadCount: 0 }]);
   });
 
-  it('gives a pair one conversation, whoever starts it', async () => {
-    const { ann, ben } = await createChattingFamily();
+  it('returns the same conversation id to either member of a pair', async () => {
+    const { ann, ben } = await createFamilyWithConversation();
 
     expect(await startDirectConversation(ann, ben)).toBe(await startDirectConversation(ben, ann));
   });
 
   it('does not list a direct conversation that has no message', async () => {
-    const { ann, ben } = await createChattingFamily();
+    const { ann, ben } = await createFamilyWithConversation();
 
     await startDirectConversation(ann, ben);
 
@@ -23,7 +23,7 @@ describe('conversations', () => {
   });
 
   it('lists direct conversations after the family’s, the latest first', async () => {
-    const { ann, ben, cleo } = await createChattingFamily();
+    const { ann, ben, cleo } = await createFamilyWithConversation();
     await ben.post(`${await startDirectConversation(ben, ann)}/messages`, { text: 'First' });
     await cleo.post(`${await startDirectConversation(cleo, ann)}/messages`, { text: 'Second' });
 
@@ -35,20 +35,20 @@ describe('conversations', () => {
   });
 
   it('hides a direct conversation from the admin', async () => {
-    const { ann, ben, cleo } = await createChattingFamily();
+    const { ann, ben, cleo } = await createFamilyWithConversation();
     const path = await startDirectConversation(ben, cleo);
 
     expect((await ann.get(`${path}/messages`)).status).toBe(404);
   });
 
   it('refuses to start a conversation with someone from another family', async () => {
-    const { ann, outsider, familyPath } = await createChattingFamily();
+    const { ann, outsider, familyPath } = await createFamilyWithConversation();
 
     expect((await ann.post(`${familyPath}/conversations`, { userId: outsider.userId })).status).toBe(404);
   });
 
   it('hides a direct conversation from both sides of a block', async () => {
-    const { app, ann, ben } = await createChattingFamily();
+    const { app, ann, ben } = await createFamilyWithConversation();
     const path = await startDirectConversation(ann, ben);
 
     app.block(ann, ben);
@@ -56,8 +56,8 @@ describe('conversations', () => {
     expect([(await ann.get(path)).status, (await ben.get(path)).status]).toEqual([404, 404]);
   });
 
-  it('leaves a blocked member out of the last message and the unread count', async () => {
-    const { app, ann, ben, cleo, messagesPath } = await createChattingFamily();
+  it('excludes a blocked member’s messages from the conversation summary', async () => {
+    const { app, ann, ben, cleo, messagesPath } = await createFamilyWithConversation();
     await cleo.post(messagesPath, { text: 'Visible' });
     await ben.post(messagesPath, { text: 'Hidden' });
 
@@ -67,7 +67,7 @@ describe('conversations', () => {
   });
 
   it('counts only the messages after the read marker as unread', async () => {
-    const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
+    const { ann, ben, conversationPath, messagesPath } = await createFamilyWithConversation();
     const first = await ben.post(messagesPath, { text: 'One' });
     await ben.post(messagesPath, { text: 'Two' });
 
@@ -77,7 +77,7 @@ describe('conversations', () => {
   });
 
   it('marks only the read conversation’s notifications as read', async () => {
-    const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
+    const { ann, ben, conversationPath, messagesPath } = await createFamilyWithConversation();
     const directPath = await startDirectConversation(ben, ann);
     await ben.post(`${directPath}/messages`, { text: 'Just for you' });
     const { body: message } = await ben.post(messagesPath, { text: 'For everyone' });
@@ -90,7 +90,7 @@ describe('conversations', () => {
   });
 
   it('never moves a read marker back', async () => {
-    const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
+    const { ann, ben, conversationPath, messagesPath } = await createFamilyWithConversation();
     const first = await ben.post(messagesPath, { text: 'One' });
     const second = await ben.post(messagesPath, { text: 'Two' });
     await ann.put(`${conversationPath}/read-marker`, { messageId: second.body.id });
@@ -101,7 +101,7 @@ describe('conversations', () => {
   });
 
   it('counts a message as unread when it follows a deleted one that was read', async () => {
-    const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
+    const { ann, ben, conversationPath, messagesPath } = await createFamilyWithConversation();
     const deleted = await ben.post(messagesPath, { text: 'One' });
     await ann.put(`${conversationPath}/read-marker`, { messageId: deleted.body.id });
     await ben.delete(`/api/messages/${deleted.body.id}`);
@@ -111,8 +111,8 @@ describe('conversations', () => {
     expect((await ann.get(conversationPath)).body.unreadCount).toBe(1);
   });
 
-  it('tells the sender who has read their latest message', async () => {
-    const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
+  it('returns read receipts for the sender’s latest message', async () => {
+    const { ann, ben, conversationPath, messagesPath } = await createFamilyWithConversation();
     const { body: message } = await ann.post(messagesPath, { text: 'Hello' });
 
     await ben.put(`${conversationPath}/read-marker`, { messageId: message.id });
@@ -122,8 +122,8 @@ describe('conversations', () => {
     ]);
   });
 
-  it('starts a new member with nothing unread', async () => {
-    const { app, ann, familyId, messagesPath } = await createChattingFamily();
+  it('returns unreadCount 0 for a new member', async () => {
+    const { app, ann, familyId, messagesPath } = await createFamilyWithConversation();
     await ann.post(messagesPath, { text: 'Before' });
 
     const eve = await app.addMember('Eve', { familyId });
@@ -132,7 +132,7 @@ describe('conversations', () => {
   });
 
   it('notifies the members who have not muted the conversation', async () => {
-    const { ann, ben, cleo, conversationId, conversationPath, messagesPath } = await createChattingFamily();
+    const { ann, ben, cleo, conversationId, conversationPath, messagesPath } = await createFamilyWithConversation();
     await cleo.patch(conversationPath, { isMuted: true });
 
     await ann.post(messagesPath, { text: 'Hello' });

@@ -3,11 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { assistantAsked } from '../../src/services/messages/events.js';
 import { postAssistantReply } from '../../src/services/messages/messages.js';
 import { uploadPhoto } from '../support/uploads.js';
-import { createChattingFamily, listTexts, startDirectConversation } from './support.js';
+import { createFamilyWithConversation, listTexts, startDirectConversation } from './support.js';
 
 describe('messages', () => {
   it('returns every message once, newest first, for any page size', async () => {
-    const { ann, messagesPath } = await createChattingFamily();
+    const { ann, messagesPath } = await createFamilyWithConversation();
     const texts = ['1', '2', '3', '4', '5', '6', '7'];
     for (const text of texts) await ann.post(messagesPath, { text });
 
@@ -26,7 +26,7 @@ describe('messages', () => {
   });
 
   it('returns what was missed after a message with the same timestamp', async () => {
-    const { ann, ben, messagesPath } = await createChattingFamily();
+    const { ann, ben, messagesPath } = await createFamilyWithConversation();
     await ann.post(messagesPath, { text: 'Seen earlier' });
     const { body: seen } = await ann.post(messagesPath, { text: 'Seen last' });
     await ann.post(messagesPath, { text: 'Missed 1' });
@@ -37,8 +37,8 @@ describe('messages', () => {
     expect(texts).toEqual(['Missed 1', 'Missed 2']);
   });
 
-  it('keeps the order when the clock steps back', async () => {
-    const { app, ann, messagesPath } = await createChattingFamily();
+  it('keeps the order when the clock moves backward', async () => {
+    const { app, ann, messagesPath } = await createFamilyWithConversation();
     await ann.post(messagesPath, { text: 'First' });
     await app.setTime('2027-06-01T11:59:00.000Z');
 
@@ -48,7 +48,7 @@ describe('messages', () => {
   });
 
   it('hides a blocked member’s messages in the family conversation', async () => {
-    const { app, ann, ben, cleo, messagesPath } = await createChattingFamily();
+    const { app, ann, ben, cleo, messagesPath } = await createFamilyWithConversation();
     await ben.post(messagesPath, { text: 'From Ben' });
 
     app.block(ben, ann);
@@ -58,7 +58,7 @@ describe('messages', () => {
   });
 
   it('serves a direct message’s photo to its two members only', async () => {
-    const { app, ann, ben, cleo } = await createChattingFamily();
+    const { app, ann, ben, cleo } = await createFamilyWithConversation();
     const mediaId = await uploadPhoto(app, ben);
 
     await ben.post(`${await startDirectConversation(ben, cleo)}/messages`, { mediaId });
@@ -71,13 +71,13 @@ describe('messages', () => {
     ['blank text', '  ', 'INVALID_INPUT'],
     ['5,001 characters', 'a'.repeat(5001), 'LIMIT_EXCEEDED'],
   ])('rejects %s', async (_description, text, code) => {
-    const { ann, messagesPath } = await createChattingFamily();
+    const { ann, messagesPath } = await createFamilyWithConversation();
 
     expect((await ann.post(messagesPath, { text })).body.code).toBe(code);
   });
 
   it('rejects a message to someone who has left with CONVERSATION_CLOSED', async () => {
-    const { app, ann, ben } = await createChattingFamily();
+    const { app, ann, ben } = await createFamilyWithConversation();
     const path = await startDirectConversation(ann, ben);
     app.database.run('UPDATE people SET user_id = NULL WHERE id = :personId', ben);
 
@@ -90,7 +90,7 @@ describe('messages', () => {
     ['another member', 'cleo', 403],
     ['an outsider', 'outsider', 404],
   ])('answers a deletion by %s (%s) with %i', async (_description, name, status) => {
-    const family = await createChattingFamily();
+    const family = await createFamilyWithConversation();
     const { body: message } = await family.ben.post(family.messagesPath, { text: 'Oops' });
 
     expect((await family[name].delete(`/api/messages/${message.id}`)).status).toBe(status);
@@ -104,7 +104,7 @@ describe('asking the assistant', () => {
     ['@Wrenna hello', []],
     ['Ask @Wren', []],
   ])('for "%s" raises the questions %j', async (text, expectedQuestions) => {
-    const { app, ann, messagesPath } = await createChattingFamily();
+    const { app, ann, messagesPath } = await createFamilyWithConversation();
     const questions = [];
     app.context.jobs.subscribe(assistantAsked, 'recordQuestion', (event) => void questions.push(event.text));
 
@@ -114,7 +114,7 @@ describe('asking the assistant', () => {
   });
 
   it('lists a reply under the sender "assistant", with its link', async () => {
-    const { app, ann, ben, conversationId, messagesPath } = await createChattingFamily();
+    const { app, ann, ben, conversationId, messagesPath } = await createFamilyWithConversation();
     const link = { target: { type: 'person', id: ben.personId }, title: 'Ben' };
 
     postAssistantReply(app.context, { conversationId, askerId: ann.userId, text: 'Ben is next.', link });
@@ -123,7 +123,7 @@ describe('asking the assistant', () => {
   });
 
   it('hides a reply from someone who blocked the asker', async () => {
-    const { app, ann, ben, conversationId, messagesPath } = await createChattingFamily();
+    const { app, ann, ben, conversationId, messagesPath } = await createFamilyWithConversation();
     app.block(ben, ann);
 
     postAssistantReply(app.context, { conversationId, askerId: ann.userId, text: 'Ben is next.' });

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { connectSocket, createChattingFamily, listTexts } from './support.js';
+import { connectSocket, createFamilyWithConversation, listTexts } from './support.js';
 
 async function createConnectedFamily() {
-  const family = await createChattingFamily();
+  const family = await createFamilyWithConversation();
   const baseUrl = await family.app.listen();
   const [annSocket, benSocket, outsiderSocket] = await Promise.all(
     [family.ann, family.ben, family.outsider].map((member) => connectSocket(baseUrl, member)),
@@ -47,7 +47,7 @@ describe('message sockets', () => {
     expect((await annSocket.send(payload)).error.code).toBe(code);
   });
 
-  it('tells the others who is typing', async () => {
+  it('emits "typing" to the other participants', async () => {
     const { ann, conversationId, annSocket, benSocket } = await createConnectedFamily();
 
     annSocket.socket.emit('typing', { conversationId });
@@ -95,7 +95,7 @@ describe('message sockets', () => {
     expect((await benSocket.listEvents('message:new')).map(({ text }) => text)).toEqual(texts);
   });
 
-  it('announces a deletion', async () => {
+  it('emits an event when a message is deleted', async () => {
     const { ann, conversationId, annSocket, benSocket } = await createConnectedFamily();
     const { message } = await annSocket.send({ conversationId, text: 'Oops' });
 

@@ -3,7 +3,7 @@ import { onTestFinished } from 'vitest';
 import { createTestFamily } from '../support/testApp.js';
 
 /** The test family, with the paths of its own conversation. */
-export async function createChattingFamily() {
+export async function createFamilyWithConversation() {
   const family = await createTestFamily();
   const [conversation] = await listConversations(family.ann);
   const conversationPath = `/api/conversations/${conversation.id}`;
@@ -35,7 +35,7 @@ export async function connectSocket(baseUrl, member) {
     socket,
     send: (payload) => socket.emitWithAck('message:send', payload),
     async listEvents(name) {
-      // Delivery is ordered, so the refusal of an empty payload arrives after every earlier event.
+      // Delivery is ordered, so the error acknowledgement of an empty payload arrives after every earlier event.
       await socket.emitWithAck('message:send', {});
       return events.filter((event) => event.name === name).map((event) => event.payload);
     },

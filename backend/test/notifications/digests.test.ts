@@ -21,7 +21,7 @@ async function createDigestFamily() {
 }
 
 describe('the daily summary', () => {
-  it('holds posts back until 18:00 in the user’s zone', async () => {
+  it('defers post notifications until 18:00 in the user’s time zone', async () => {
     const { app, listItems } = await createDigestFamily();
 
     await app.setTime('2027-06-02T08:59:00Z');

@@ -148,7 +148,7 @@ describe('merging', () => {
     expect(await listNotifications(ben)).toMatchObject([{ count: 1, previewText: 'First' }]);
   });
 
-  it('takes a blocked member out of a merged like', async () => {
+  it('excludes a blocked member from a merged like notification', async () => {
     const { ann, ben, cleo } = await createTestFamily();
     const post = await createPost(ann);
     await ben.put(`/api/posts/${post.id}/like`);

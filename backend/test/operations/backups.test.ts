@@ -64,7 +64,7 @@ describe('backups', () => {
     expect(statSync(createDiskMediaStorage(secondPath).getPath(mediaId, 'full')).nlink).toBe(2);
   });
 
-  it('remove what a killed backup left two days before', async () => {
+  it('remove the directory of a backup that was interrupted two days earlier', async () => {
     const app = await createTestApp();
     const config = createBackupConfig(app.dataDirectory);
     mkdirSync(join(config.backupDirectory, 'unfinished-2027-01-01T03-00-00-000Z'));

@@ -25,7 +25,7 @@ async function callApi(serverUrl, { token, path, body, key = randomUUID() }) {
   return response.json();
 }
 
-/** Sends numbered writes until the server dies. Like the app's queue, it repeats the unacknowledged one first. */
+/** Sends numbered writes until the server exits. Like the app's queue, it first retries the unacknowledged one. */
 function createWriter(createWrite) {
   const acknowledged = [];
   let pendingWrite;
@@ -74,8 +74,8 @@ async function createWriters(serverUrl) {
   ];
 }
 
-/** A server on a database file, with one member, and a second connection that watches the rows. */
-async function startWatchedServer() {
+/** A server on a database file, with one member, and a second connection that reads its rows. */
+async function startServerWithReader() {
   const databasePath = join(createTemporaryDirectory(), 'linden.sqlite');
   const server = await spawnTestServer({ DATABASE_PATH: databasePath });
   const ann = await callApi(server.url, { path: '/dev/users', body: { name: 'Ann', email: 'ann@example.com' } });
@@ -109,7 +109,7 @@ async function startWatchedServer() {
 
 describe('a kill in the middle of work of many transactions', { timeout: 180_000 }, () => {
   it('rolls a GEDCOM commit back', async () => {
-    const { send, importPath, killAndRestart, countRows } = await startWatchedServer();
+    const { send, importPath, killAndRestart, countRows } = await startServerWithReader();
     const commit = send('POST', `${importPath}/commit`, '{}').catch(() => 'lost');
 
     await killAndRestart((personCount) => personCount > 1);
@@ -118,7 +118,7 @@ describe('a kill in the middle of work of many transactions', { timeout: 180_000
   });
 
   it('finishes a GEDCOM undo', async () => {
-    const { send, importPath, killAndRestart, countRows } = await startWatchedServer();
+    const { send, importPath, killAndRestart, countRows } = await startServerWithReader();
     await send('POST', `${importPath}/commit`, '{}');
     await send('DELETE', importPath);
 
@@ -129,7 +129,7 @@ describe('a kill in the middle of work of many transactions', { timeout: 180_000
   });
 
   it('finishes deleting an account and its family', async () => {
-    const { database, send, importPath, killAndRestart, countRows } = await startWatchedServer();
+    const { database, send, importPath, killAndRestart, countRows } = await startServerWithReader();
     await send('POST', `${importPath}/commit`, '{}');
     database.run('UPDATE sessions SET identity_confirmed_at = :now', { now: new Date().toISOString() });
     await send('DELETE', '/api/account');

@@ -141,15 +141,15 @@ describe('on a disk that fills up midway', () => {
     });
   }
 
-  it('a write that takes only some of a recording’s bytes is continued', async () => {
+  it('a short write of a recording is continued', async () => {
     const sourcePath = join(createTemporaryDirectory(), 'video');
     writeFileSync(sourcePath, GEOTAGGED_VIDEO);
-    const remux = async () => {
+    const remuxFixture = async () => {
       const outputDirectory = createTemporaryDirectory();
       await remuxRecording({ sourcePath, outputDirectory, mimeType: 'video/mp4', kind: 'video', codecs: ['avc'] });
       return readFileSync(join(outputDirectory, 'full')).length;
     };
-    const expectedLength = await remux();
+    const expectedLength = await remuxFixture();
     const handle = await open(sourcePath);
     await handle.close();
     const { write } = handle;
@@ -159,11 +159,11 @@ describe('on a disk that fills up midway', () => {
       return write.call(this, data, offset, Math.min(length, 1000), position);
     });
 
-    expect(await remux()).toBe(expectedLength);
+    expect(await remuxFixture()).toBe(expectedLength);
     expect(shortWrite.mock.calls.length).toBeGreaterThan(1);
   });
 
-  it('a backup fails, leaves nothing of itself, and keeps the last one', async () => {
+  it('a failed backup leaves only the previous backup in backupDirectory', async () => {
     const { app, ann, config, backupPath } = await createFirstBackup();
     await postPhoto(app, ann);
     failNextCopy();

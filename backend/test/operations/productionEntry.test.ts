@@ -23,7 +23,7 @@ async function startServer() {
 }
 
 describe('the production entry', { timeout: 180_000 }, () => {
-  it('refuses to start without its settings, and names them', () => {
+  it('exits with status 1 and the names of the missing settings', () => {
     const { status, stderr } = spawnSync(process.execPath, [...RUN_TYPESCRIPT, 'src/server.ts'], {
       env: {},
       encoding: 'utf8',
@@ -43,7 +43,7 @@ describe('the production entry', { timeout: 180_000 }, () => {
     expect(statuses).toEqual([200, 404]);
   });
 
-  it('answers a request that is under way at SIGTERM, then exits', async () => {
+  it('completes an in-flight request before it exits on SIGTERM', async () => {
     const { server, url } = await startServer();
     const exit = once(server, 'exit');
     const slowRequest = request(`${url}/api/invite-previews`, {

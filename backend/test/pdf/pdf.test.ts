@@ -77,7 +77,7 @@ describe('line breaking', () => {
     );
   });
 
-  it('ends cut text with an ellipsis', () => {
+  it('ends truncated text with an ellipsis', () => {
     expect(layOutText(new PdfKitDocument(), 'one\ntwo\nthree', STYLE, 120, 2).map(readLine)).toEqual(['one', 'two…']);
   });
 });
@@ -120,7 +120,7 @@ describe('right-to-left text', () => {
     expect(readPieces('אחת שתיים שלוש', 70)).toEqual([['שתיים', 'אחת'], ['שלוש']]);
   });
 
-  it('puts the ellipsis of cut text on the left', () => {
+  it('puts the ellipsis of truncated text on the left', () => {
     expect(readPieces('אחת\nשתיים', 400, 1)).toEqual([['…', 'אחת']]);
   });
 });
@@ -134,12 +134,19 @@ describe('rendering', () => {
     expect(countPages(bytes)).toBeGreaterThan(3);
   });
 
-  it('gives a print file a trim box inside the bleed, and an even page count', async () => {
+  it('sets the TrimBox of a print file inside the bleed', async () => {
     const { context } = await createTestApp();
 
     const bytes = await renderPdf(context, createBook('Short'), 'print');
 
     expect(bytes.toString('latin1')).toContain('/TrimBox [9 9 441 657]');
+  });
+
+  it('pads a print file to an even page count', async () => {
+    const { context } = await createTestApp();
+
+    const bytes = await renderPdf(context, createBook('Short'), 'print');
+
     expect(countPages(bytes)).toBe(4);
   });
 

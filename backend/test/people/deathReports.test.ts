@@ -35,7 +35,7 @@ describe('death reports', () => {
     expect(await fetchHolder()).toMatchObject({ kind: 'member', deathDate: null });
   });
 
-  it('waits for a second member when the family has one', async () => {
+  it('requires confirmation by a second member when the family has one', async () => {
     const { app, fetchHolder } = await createReportedFamily();
 
     await app.setTime(AFTER_OBJECTION_PERIOD);
@@ -75,7 +75,7 @@ describe('death reports', () => {
     expect(await listNotificationKinds(ann)).toContain('ownDeathReported');
   });
 
-  it('keeps the report when the mailed link is only opened', async () => {
+  it('keeps the report after a GET of the mailed link', async () => {
     const { app, fetchHolder } = await createReportedFamily();
 
     await app.anonymous.get(app.mail.sent.at(-1).text.match(/\/death-reports\/\S+/)[0]);
@@ -104,14 +104,14 @@ describe('death reports', () => {
     expect(await fetchProfile(ben, ann.personId)).toMatchObject(expected);
   });
 
-  it('keeps a guardian from clearing the death date', async () => {
+  it('rejects a guardian’s edit that clears deathDate', async () => {
     const { app, ann, ben, cleo } = await createTestFamily();
     await finalizeDeath(app, ann, ben, cleo);
 
     expect((await ben.patch(`/api/people/${ann.personId}`, { deathDate: null })).status).toBe(403);
   });
 
-  it('hands a solely managed profile to the memorial’s guardians', async () => {
+  it('transfers a solely managed profile to the memorial’s guardians', async () => {
     const { app, ann, ben, cleo } = await createTestFamily();
     const petId = await createProfile(ann, 'Rex', 'pet');
 

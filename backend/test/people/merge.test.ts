@@ -30,7 +30,7 @@ describe('merging people', () => {
     expect(body).toMatchObject({ id: ben.personId, name: 'Ben' });
   });
 
-  it('gives an account holder no death date', async () => {
+  it('copies no deathDate to an account holder', async () => {
     const { ann } = await createTestFamily();
     const placeholderId = await createProfile(ann, 'Anne', 'placeholder', { birthDate: '1950', deathDate: '2020' });
 
@@ -54,7 +54,7 @@ describe('merging people', () => {
     expect((await mergePeople(ann, ann.personId, tree.ids.Gran)).body.code).toBe('RELATIONSHIP_CYCLE');
   });
 
-  it('makes nobody a guardian of a profile that they do not manage', async () => {
+  it('grants no guardianship of a profile that the caller does not manage', async () => {
     const { ben, cleo } = await createTestFamily();
     const childId = await createProfile(ben, 'Kit', 'child');
     const copyId = await createProfile(cleo, 'Kit', 'child');
@@ -64,7 +64,7 @@ describe('merging people', () => {
     expect((await fetchProfile(ben, childId)).guardianIds).toEqual([ben.userId]);
   });
 
-  it('keeps the answer of a blocked author hidden and whole', async () => {
+  it('keeps the answer of a blocked author hidden and unchanged', async () => {
     const { app, ann, ben, familyPath } = await createTestFamily();
     const keptId = await createProfile(ann, 'Gran', 'placeholder');
     const duplicateId = await createProfile(ann, 'Granny', 'placeholder');

@@ -5,7 +5,7 @@ import { createTestFamily } from '../support/testApp.js';
 import { createProfile, fetchProfile, fetchRelations } from './support.js';
 
 describe('profiles', () => {
-  it('leaves placeholders out of the directory', async () => {
+  it('omits placeholders from the directory', async () => {
     const { ann, familyPath } = await createTestFamily();
     await createProfile(ann, 'Ancestor', 'placeholder');
     await createProfile(ann, 'Rex', 'pet');
@@ -51,7 +51,7 @@ describe('profiles', () => {
     expect(body).toMatchObject({ isDeceased: true, deathDate: null, guardianIds: [ben.userId] });
   });
 
-  it('keeps the fields that an edit leaves out', async () => {
+  it('keeps the fields that the request omits', async () => {
     const { ann } = await createTestFamily();
     const personId = await createProfile(ann, 'Gran', 'memorial', { birthDate: '1931', deathDate: '2020-03' });
 
@@ -98,7 +98,7 @@ describe('profiles', () => {
     expect(body.code).toBe('PERSON_HAS_CONTENT');
   });
 
-  it('tells the family’s open apps about a change', async () => {
+  it('emits "people:changed" to the members after an edit', async () => {
     const { app, ann, ben, familyId } = await createTestFamily();
     const emitToUsers = vi.spyOn(app.realtime, 'emitToUsers');
 
@@ -135,7 +135,7 @@ describe('guardians', () => {
     expect((await ann.delete(getPath(ben))).status).toBe(403);
   });
 
-  it('refuses to shed the other guardians by making the profile a placeholder', async () => {
+  it('rejects the kind "placeholder" while the profile has other guardians', async () => {
     const { ben, childId } = await createSharedChild();
 
     expect((await ben.patch(`/api/people/${childId}`, { kind: 'placeholder' })).body.code).toBe('HAS_OTHER_GUARDIANS');

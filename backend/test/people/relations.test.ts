@@ -66,7 +66,7 @@ describe('inferRelations', () => {
     expect(inferTargetRelation('DU', 'UD')).toBe('sibling');
   });
 
-  it('has a word for every path of up to four edges', () => {
+  it('has a relation key for every path of up to four edges', () => {
     fc.assert(
       fc.property(pathArbitrary, (path) => {
         expect(getRelationKey(path)).toMatch(/^(?!relative)\w+(\.\w+)*$/);
@@ -74,7 +74,7 @@ describe('inferRelations', () => {
     );
   });
 
-  it('makes nobody an in-law or a step-relative through a former partner', () => {
+  it('infers no in-law or step relation through a former partner', () => {
     const formerPathArbitrary = pathArbitrary.filter((path) => path.includes('F'));
     fc.assert(
       fc.property(formerPathArbitrary, (path) => {

@@ -121,7 +121,7 @@ describe('addRelative', () => {
     expect(body.relatives.map(({ person }) => person.name)).toEqual(['Father']);
   });
 
-  it('creates nobody when one of the edges is refused', async () => {
+  it('inserts no person when one of the edges is rejected', async () => {
     const { ann, outsider } = await createTestFamily();
 
     await ann.post(`/api/people/${ann.personId}/relatives`, {

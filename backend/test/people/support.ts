@@ -42,7 +42,7 @@ export async function listNotificationKinds(member) {
 
 export const AFTER_OBJECTION_PERIOD = '2027-06-08T12:00:00.000Z';
 
-/** Reports and confirms the death, and lets the objection period pass. */
+/** Reports and confirms the death of `holder`, and advances the clock past the objection period. */
 export async function finalizeDeath(app, holder, reporter, confirmer) {
   const path = `/api/people/${holder.personId}/death-report`;
   await reporter.post(path, { deathDate: '2027-05-30' });

@@ -77,7 +77,7 @@ describe('the database', () => {
     ).toEqual([]);
   });
 
-  it('rolls a failed migration back whole', () => {
+  it('rolls back every statement of a failed migration', () => {
     const directory = createMigrationDirectory('CREATE TABLE first (id TEXT); NOT SQL;');
     const database = openDatabase(':memory:');
 
@@ -92,7 +92,7 @@ describe('the database', () => {
     expect(() => applyMigrations(database)).toThrow('newer than this server');
   });
 
-  it('answers STORAGE_FULL and saves nothing when it cannot grow', async () => {
+  it('stores nothing when a write fails with STORAGE_FULL', async () => {
     const { app, ann, familyPath } = await createTestFamily({ config: { logLevel: 'silent' } });
     const { connection } = app.database;
     connection.pragma(`max_page_count = ${connection.pragma('page_count', { simple: true })}`);

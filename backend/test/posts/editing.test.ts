@@ -39,7 +39,7 @@ describe('editing a post', () => {
     expect([await listFeedTexts(ann), await listFeedTexts(cleo)]).toEqual([['Hello'], []]);
   });
 
-  it('withdraws the notification of a member who is taken out of the audience', async () => {
+  it('withdraws the notification of a member who is removed from the audience', async () => {
     const { ann, ben, cleo, post } = await createFamilyWithPost();
 
     await ben.patch(post.path, { audience: 'selected', viewerIds: [ann.userId] });

@@ -46,7 +46,7 @@ describe('feed filters', () => {
     expect(await listFeedTexts(ann, '/on-this-day')).toEqual(['2026-06-01T11:00Z', '2025-05-31T12:00Z']);
   });
 
-  it('shares the ten posts of this day among the earlier years', async () => {
+  it('distributes the ten posts of this day among the earlier years', async () => {
     const { app, ann } = await createTestFamily();
     for (const [year, postCount] of Object.entries({ 2027: 1, 2028: 8, 2029: 8 })) {
       await app.setTime(`${year}-06-01T12:00:00.000Z`);

@@ -104,7 +104,7 @@ describe('comments', () => {
     expect([await listCommentTexts(ann, post), (await ann.get(post.path)).body.commentCount]).toEqual([[], 0]);
   });
 
-  it('hides the comments from a member who was taken out of the audience', async () => {
+  it('hides the comments from a member who was removed from the audience', async () => {
     const { ben, cleo, post } = await createFamilyWithComment();
 
     await ben.patch(post.path, { audience: 'selected', viewerIds: [] });

@@ -6,7 +6,7 @@ import { createTestFamily } from '../support/testApp.js';
 import { createCertificateChain } from './certificateChain.js';
 
 const chain = createCertificateChain();
-// The certificates are valid from the real present.
+// The certificates' validity starts at the system time, not at the test clock's.
 const START_MS = Date.now();
 const APP = { bundleId: 'family.linden.app', appAppleId: 1234 };
 
@@ -93,7 +93,7 @@ describe('App Store purchases', () => {
     expect((await present(ben, signTransaction())).body.code).toBe('PURCHASE_OF_ANOTHER_ACCOUNT');
   });
 
-  it('ties a purchase without an account token to the first account that presents it', async () => {
+  it('binds a purchase without an account token to the first account that submits it', async () => {
     const { ann, ben, present, signTransaction } = await createStoreFamily();
     const token = signTransaction({ appAccountToken: undefined });
     await present(ann, token);

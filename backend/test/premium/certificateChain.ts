@@ -18,7 +18,7 @@ basicConstraints = critical,CA:true
 1.2.840.113635.100.6.11.1 = ASN1:NULL
 `;
 
-/** A throwaway chain in the shape of the App Store's, made with the `openssl` command. */
+/** A temporary certificate chain with the structure of the App Store's, generated with `openssl`. */
 export function createCertificateChain() {
   const directory = mkdtempSync(join(tmpdir(), 'linden-chain-'));
   const runOpenssl = (command) => execFileSync('openssl', command.split(' '), { cwd: directory, stdio: 'pipe' });

@@ -76,7 +76,7 @@ describe('Google Play purchases', () => {
     ]);
   });
 
-  it('follows a renewal without the app', async () => {
+  it('extends premium on a renewal without a request from the app', async () => {
     const { app, ann, present, setSubscription, getPremiumUntil } = await createStoreFamily();
     setSubscription('token');
     await present(ann, 'token');
@@ -98,7 +98,7 @@ describe('Google Play purchases', () => {
     expect(await getPremiumUntil()).toBeNull();
   });
 
-  it('retires a purchase that another replaced', async () => {
+  it('ends the entitlement of a purchase that another replaced', async () => {
     const { ann, present, setSubscription, getPremiumUntil } = await createStoreFamily();
     setSubscription('old', { expiryTime: '2028-06-01T12:00:00Z' });
     await present(ann, 'old');

@@ -17,7 +17,7 @@ const createJournal = (owner) =>
 const createGiftIdea = (author, recipient) =>
   createRow(author, 'gift-ideas', { personId: recipient.personId, title: 'Rude' });
 
-/** Each is written by Ben and visible to Cleo. */
+/** Each entry creates a row by Ben that is visible to Cleo. */
 const CONTENT = {
   answer: {
     text: 'Rude',
@@ -55,13 +55,13 @@ describe.each(Object.entries(CONTENT))('a reported %s', (type, { text, create })
     return { ...family, id };
   }
 
-  it('reaches the admin with its author and text', async () => {
+  it('is listed for the admin with its author and text', async () => {
     const { ann } = await createReport();
 
     expect(await listReports(ann)).toMatchObject([{ type, text, authorName: 'Ben' }]);
   });
 
-  it('is gone once the admin removes it', async () => {
+  it('is deleted when the admin removes it', async () => {
     const { ann, cleo, id } = await createReport();
 
     await removeReported(ann);
@@ -134,7 +134,7 @@ describe('removing', () => {
     expect((await ben.get(`/api/people/${personId}`)).body).toMatchObject({ name: 'Lily', bio: '' });
   });
 
-  it('a wish list tells those who had claimed a gift', async () => {
+  it('a wish list notifies the claimers of its items', async () => {
     const { ann, ben, cleo, dan } = await createTestFamily();
     const { list, itemPath } = await createWishListWithItem(ben);
     await dan.put(`${itemPath}/claim`);
@@ -147,7 +147,7 @@ describe('removing', () => {
 });
 
 describe('an item of a time capsule', () => {
-  /** Ann writes to Ben, and Cleo is a second admin. */
+  /** A time capsule from Ann to Ben, in a family where Cleo is a second admin. */
   async function createLetter() {
     const family = await createPremiumFamily();
     const { ann, ben, cleo, familyPath } = family;
@@ -163,7 +163,7 @@ describe('an item of a time capsule', () => {
     expect((await reportResource(ann, 'timeCapsuleItem', item.id)).status).toBe(404);
   });
 
-  it('reaches an admin once the capsule is open', async () => {
+  it('is listed for an admin once the capsule is open', async () => {
     const { app, ann, ben, cleo, path, item } = await createLetter();
     await ann.post(`${path}/seal`);
     await app.setTime('2027-12-02T00:00:00.000Z');

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createExcerpt } from '../../src/services/search/excerpts.js';
 
-const format = (parts) => parts.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
+const formatExcerpt = (parts) => parts.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
 
 describe('createExcerpt', () => {
   it.each([
@@ -10,15 +10,15 @@ describe('createExcerpt', () => {
     ['four', '…three [four], five…'],
     ['seven', '…five six [seven]!'],
     ['absent', 'One two three…'],
-  ])('cuts three words around "%s"', (word, expected) => {
-    expect(format(createExcerpt('One two three four, five six seven!', [word], 3))).toBe(expected);
+  ])('returns an excerpt of three words around "%s"', (word, expected) => {
+    expect(formatExcerpt(createExcerpt('One two three four, five six seven!', [word], 3))).toBe(expected);
   });
 
   it('keeps a short text whole, and marks every match', () => {
-    expect(format(createExcerpt('“Boats,\n\nbig boats” 🎉', ['boat'], 18))).toBe('“[Boats], big [boats]” 🎉');
+    expect(formatExcerpt(createExcerpt('“Boats,\n\nbig boats” 🎉', ['boat'], 18))).toBe('“[Boats], big [boats]” 🎉');
   });
 
-  it('changes only the white space of a text that it does not cut', () => {
+  it('changes only the white space of a text that it does not truncate', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), fc.string({ minLength: 1 }), (text, word) => {
         const parts = createExcerpt(text, [word]);

@@ -138,7 +138,7 @@ describe('search', () => {
     expect(secondPage.nextCursor).toBeNull();
   });
 
-  it('follows an edit', async () => {
+  it('matches the new text after an edit', async () => {
     const { ann } = await createTestFamily();
     const event = await createEvent(ann);
 

@@ -5,7 +5,7 @@ import { createDemoApp, listIds, signInAs } from '../support/demoApp.js';
 import { buildRequest, OPERATIONS, sendRequest } from '../support/operations.js';
 import { createTestFamily } from '../support/testApp.js';
 
-const AWKWARD_VALUES = [
+const INVALID_VALUES = [
   null,
   '',
   -1,
@@ -31,7 +31,7 @@ const RANDOM_VALUES = fc.sample(fc.jsonValue({ maxDepth: 2 }), 3);
 function* mutateFields(value, extraFields = []) {
   if (typeof value !== 'object' || value === null) return;
   for (const field of new Set([...Object.keys(value), ...extraFields])) {
-    for (const replacement of [...AWKWARD_VALUES, ...RANDOM_VALUES, ...mutateFields(value[field])]) {
+    for (const replacement of [...INVALID_VALUES, ...RANDOM_VALUES, ...mutateFields(value[field])]) {
       yield Object.assign(Array.isArray(value) ? [...value] : { ...value }, { [field]: replacement });
     }
   }

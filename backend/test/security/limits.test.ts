@@ -22,14 +22,14 @@ const FIELDS = OPERATIONS.flatMap((operation) =>
 const formatField = ({ operation, path }) => `${operation.id} ${path.join('.')}`;
 
 describe('every text and list in a request body', () => {
-  it('has a limit or a fixed form', () => {
+  it('has a maximum length or a fixed format', () => {
     const isBounded = ({ schema }) =>
       ['maxLength', 'maxItems', 'enum', 'const', 'pattern'].some((keyword) => keyword in (schema.allOf?.[0] ?? schema));
 
     expect(FIELDS.filter((field) => !isBounded(field)).map(formatField)).toEqual([]);
   });
 
-  it('is refused with its limit when it is one past it', async () => {
+  it('is rejected with its limit when it exceeds the limit by one', async () => {
     const { ann } = await createTestFamily();
     const fields = FIELDS.filter(
       ({ operation, path, schema }) =>

@@ -17,7 +17,7 @@ async function fetchCompleteView(app, member) {
   const responses = {};
   for (const { operation, request } of listReadRequests((table) => listIds(app.database, table))) {
     const { status, body, headers } = await sendRequest(member, operation, request);
-    // Building the archive is the test's own doing, and a PDF records when it was made.
+    // Skips the operations that building the archive affects, and PDFs, which contain their creation time.
     if (status !== 200 || /Archive|countUnread/.test(operation.id) || headers['content-type'] === 'application/pdf')
       continue;
     responses[formatUrl(operation, request)] = body.items?.filter((item) => item.kind !== 'archiveReady') ?? body;
@@ -167,7 +167,7 @@ describe('a secret has no side effects', { timeout: 120_000 }, () => {
     expect(await fetchCompleteView(app, ben)).not.toEqual(before.control);
   });
 
-  it('a sealed capsule’s contents reach nobody, apart from the author’s archive', async () => {
+  it('returns a sealed capsule’s contents in no response except the author’s archive', async () => {
     const family = await createPremiumFamily();
     const { app, ann, ben } = family;
     const capsule = await createCapsuleForAnn(family);

@@ -32,7 +32,7 @@ describe('prompts', () => {
 });
 
 describe('answers', () => {
-  it('accepts 5,000 emoji whole', async () => {
+  it('accepts 5,000 emoji without truncation', async () => {
     const { ann } = await createTestFamily();
     const text = '😀'.repeat(5000);
 
@@ -110,12 +110,19 @@ describe('asking a relative', () => {
     expect(await listNotificationKinds(ben)).toContain('promptRequested');
   });
 
-  it('closes the request and tells the asker when it is answered', async () => {
-    const { ann, ben, listRequests } = await createAskedFamily();
+  it('deletes the request when it is answered', async () => {
+    const { ben, listRequests } = await createAskedFamily();
 
     await postAnswer(ben, 'Bread.');
 
     expect(await listRequests()).toEqual([]);
+  });
+
+  it('sends the asker promptRequestAnswered', async () => {
+    const { ann, ben } = await createAskedFamily();
+
+    await postAnswer(ben, 'Bread.');
+
     expect(await listNotificationKinds(ann)).toContain('promptRequestAnswered');
   });
 });

@@ -47,7 +47,7 @@ async function createApprovedBiography() {
 }
 
 describe('compiling a biography', () => {
-  it('orders by question, with the subject’s words first and relatives attributed', async () => {
+  it('sorts sections by prompt, with the subject’s answer first and relatives attributed', async () => {
     const { ann, ben } = await createTestFamily();
     await createTreeBuilder(ann, [ben]).addParent('Ann', 'Ben');
     const biography = createBiographyClient(ann.personId);
@@ -88,7 +88,7 @@ describe('compiling a biography', () => {
     expect(sections).toMatchObject([{ text: 'Rye bread.', newerText: 'Toast.' }]);
   });
 
-  it('leaves an excluded answer out of the book', async () => {
+  it('omits an excluded answer from the book', async () => {
     const { app, ann, biography, answerId } = await createDraft();
     await biography.edit(ann, 'childhood', { sections: [{ answerId, isIncluded: false }] });
 
@@ -178,13 +178,20 @@ describe('reviewing a biography', () => {
     expect(body.code).toBe('CHAPTER_CHANGED');
   });
 
-  it('offers a new answer to the subject and leaves the approved text as it is', async () => {
-    const { ann, ben, biography } = await createApprovedBiography();
+  it('leaves the approved text unchanged after a new answer', async () => {
+    const { ben, biography } = await createApprovedBiography();
     const expected = await biography.fetchBiography(ben);
 
     await biography.addAnswer(ben, 'work-day', 'Up at five.');
 
     expect(await biography.fetchBiography(ben)).toEqual(expected);
+  });
+
+  it('returns a new answer to the subject with the state "offered"', async () => {
+    const { ann, ben, biography } = await createApprovedBiography();
+
+    await biography.addAnswer(ben, 'work-day', 'Up at five.');
+
     expect((await biography.fetchChapter(ann, 'work')).sections).toMatchObject([{ state: 'offered' }]);
   });
 

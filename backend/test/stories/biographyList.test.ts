@@ -12,7 +12,7 @@ async function fetchAnswerCounts(member) {
 }
 
 describe('the list of biographies', () => {
-  it('counts the answers of every author, less a blocked one’s', async () => {
+  it('counts the answers of every author except a blocked one', async () => {
     const { app, ann, ben, cleo } = await createTestFamily();
     await addAnswer(ann, ann.personId);
     await addAnswer(ann, ann.personId, 'childhood-kitchen');

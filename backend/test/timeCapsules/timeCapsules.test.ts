@@ -64,7 +64,7 @@ describe('a draft time capsule', () => {
 });
 
 describe('a sealed time capsule', () => {
-  it.each(['ann', 'ben'])('shows %s its date but none of its contents, until the last moment', async (name) => {
+  it.each(['ann', 'ben'])('returns to %s the unlock date but no items until the unlock time', async (name) => {
     const capsule = await createSealedCapsule();
     await capsule.app.setTime('2036-06-01T07:59:59.000Z');
 
@@ -72,7 +72,7 @@ describe('a sealed time capsule', () => {
     expect((await capsule[name].get(`/api/media/${capsule.mediaId}`)).status).toBe(404);
   });
 
-  it('ends a media URL that was signed before sealing', async () => {
+  it('invalidates a media URL that was signed before sealing', async () => {
     const { ann, path, mediaId } = await createDraft();
     const { url } = (await ann.get(`/api/media/${mediaId}`)).body;
 
@@ -95,12 +95,19 @@ describe('a sealed time capsule', () => {
     expect((await ann.put(path, { ...input, unlockDate: '2027-06-02' })).body.code).toBe('CAPSULE_SEALED');
   });
 
-  it('opens on its date, long after premium has lapsed, and notifies the recipient', async () => {
+  it('has the status "open" at its unlock time, after premium has lapsed', async () => {
     const { app, ben, path } = await createSealedCapsule();
 
     await app.setTime(UNLOCK_TIME);
 
     expect((await ben.get(path)).body).toMatchObject({ status: 'open', items: [{ text: LETTER }] });
+  });
+
+  it('sends the recipient timeCapsuleOpened at its unlock time', async () => {
+    const { app, ben } = await createSealedCapsule();
+
+    await app.setTime(UNLOCK_TIME);
+
     expect((await ben.get('/api/notifications')).body.items[0].kind).toBe('timeCapsuleOpened');
   });
 

@@ -10,7 +10,7 @@ async function createSharedTrip(input = {}) {
 }
 
 describe('leaving a trip', () => {
-  it('takes the caller off the list of travellers', async () => {
+  it('removes the caller from the travellers', async () => {
     const { ben, cleo, trip } = await createSharedTrip();
 
     await leaveTrip(cleo, trip);
@@ -18,7 +18,7 @@ describe('leaving a trip', () => {
     expect((await ben.get(trip.path)).body.travellerPersonIds).toEqual([ben.personId]);
   });
 
-  it('lets a guardian take a managed profile off', async () => {
+  it('lets a guardian remove a managed profile', async () => {
     const { app, ann, ben } = await createTestFamily();
     const child = addManagedProfile(app, ben, 'Lily');
     const trip = await createTrip(ann, [ann, child]);
@@ -34,7 +34,7 @@ describe('leaving a trip', () => {
     expect((await leaveTrip(cleo, trip, ben)).status).toBe(403);
   });
 
-  it('deletes the bookings that were the traveller’s alone', async () => {
+  it('deletes the bookings that have no other person', async () => {
     const { ben, cleo, trip } = await createSharedTrip();
     const flight = await createTripItem(ben, trip);
     await createTripItem(cleo, trip);
@@ -79,7 +79,7 @@ describe('leaving a trip', () => {
     expect((await cleo.get(trip.path)).status).toBe(404);
   });
 
-  it('tells the remaining travellers', async () => {
+  it('notifies the remaining travellers', async () => {
     const { ben, cleo, trip } = await createSharedTrip({ isTravellersOnly: true });
 
     await leaveTrip(cleo, trip);

@@ -124,7 +124,7 @@ describe('trips', () => {
     expect((await ann.post(`${trip.path}/items`, FLIGHT)).status).toBe(403);
   });
 
-  it('points a flight’s notification at its ticket', async () => {
+  it('sets the target type "ticket" on a flight’s notification', async () => {
     const { ann, ben } = await createTestFamily();
 
     const flight = await createTripItem(ann, await createTrip(ann, [ann, ben]));

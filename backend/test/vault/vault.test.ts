@@ -29,19 +29,26 @@ function readAllFiles(directory) {
 }
 
 describe('the vault', () => {
-  it('returns a file to its owner, as an attachment that is not cached', async () => {
+  it('returns the decrypted file to its owner', async () => {
     const { ann, itemPath } = await createVault();
 
-    const { body, headers } = await ann.get(`${itemPath}/file`);
+    const { body } = await ann.get(`${itemPath}/file`);
 
     expect(body).toBe(SECRET);
+  });
+
+  it('serves a file as an attachment with Cache-Control no-store', async () => {
+    const { ann, itemPath } = await createVault();
+
+    const { headers } = await ann.get(`${itemPath}/file`);
+
     expect(headers).toMatchObject({
       'cache-control': 'no-store',
       'content-disposition': expect.stringMatching(/^attachment/),
     });
   });
 
-  it('leaves no trace of a file’s text in the data directory or the database', async () => {
+  it('stores no plaintext of a file in the data directory or the database', async () => {
     const { app } = await createVault();
 
     const storedFiles = [...readAllFiles(app.dataDirectory), app.database.connection.serialize()];

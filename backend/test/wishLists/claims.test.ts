@@ -52,7 +52,7 @@ describe('claims', () => {
     expect([countAfterOthersRequest, (await listClaimedGifts(cleo)).length]).toEqual([1, 0]);
   });
 
-  it('lists claimed items and ideas among the gifts that one is giving', async () => {
+  it('lists the caller’s claimed items and ideas', async () => {
     const { ben, cleo, dan } = await createTestFamily();
     await cleo.put(`${(await createWishListWithItem(ben)).itemPath}/claim`);
     await cleo.put(`${await createGiftIdea(dan, ben)}/claim`);
@@ -75,7 +75,7 @@ describe('claims', () => {
     expect(await listNotificationKinds(cleo)).toEqual([expectedKind]);
   });
 
-  it('relays thanks to the claimer alone', async () => {
+  it('sends thanks to the claimer only', async () => {
     const { ben, cleo, dan } = await createTestFamily();
     const { listPath, itemPath } = await createWishListWithItem(ben);
     await cleo.put(`${itemPath}/claim`);

@@ -3,7 +3,7 @@ import { addManagedProfile, createEvent, createWishListWithItem } from '../suppo
 import { createTestFamily } from '../support/testApp.js';
 
 describe('wish lists', () => {
-  it('reorders items, keeping those that the order leaves out', async () => {
+  it('reorders items, keeping those that wishItemIds omits', async () => {
     const { ann } = await createTestFamily();
     const { listPath } = await createWishListWithItem(ann);
     await ann.post(`${listPath}/items`, { title: 'Skillet' });
@@ -50,7 +50,7 @@ describe('wish lists', () => {
     expect((await ben.get(listPath)).status).toBe(404);
   });
 
-  it('lets a guardian keep a profile’s list and claim on it', async () => {
+  it('lets a guardian edit a profile’s list and claim on it', async () => {
     const { app, ann } = await createTestFamily();
     const child = addManagedProfile(app, ann, 'Lily');
     const { listPath, itemPath } = await createWishListWithItem(ann, { personId: child.personId });

@@ -19,7 +19,7 @@ describe('yearbooks', () => {
     expect((await getYearbook(ben)).code).toBe('PREMIUM_REQUIRED');
   });
 
-  it('takes the best-loved photo as its cover', async () => {
+  it('uses the most liked photo as its cover', async () => {
     const { app, ann, ben, cleo } = await createPremiumFamily();
     await postPhoto(app, ben);
     const liked = await postPhoto(app, ben);
@@ -29,7 +29,7 @@ describe('yearbooks', () => {
     expect((await getYearbook(ann)).cover.id).toBe(liked.mediaId);
   });
 
-  it('does not count a like that was taken back', async () => {
+  it('does not count a removed like', async () => {
     const { app, ann, ben, cleo } = await createPremiumFamily();
     const first = await postPhoto(app, ben);
     const second = await postPhoto(app, ben);
@@ -51,7 +51,7 @@ describe('yearbooks', () => {
     expect((await getYearbook(ann)).cover.id).toBe(first.mediaId);
   });
 
-  it('lists each year with that year’s best-loved photo', async () => {
+  it('lists each year with that year’s most liked photo', async () => {
     const { app, ann, ben, cleo, familyPath } = await createPremiumFamily();
     const earlier = await postPhoto(app, ben);
     await cleo.put(`/api/posts/${earlier.postId}/like`);
@@ -82,7 +82,7 @@ describe('yearbooks', () => {
     expect(await listItems(ann, 'June')).toEqual([]);
   });
 
-  it('has the events that took place, and none that is still to come', async () => {
+  it('includes past events only', async () => {
     const { app, ann, familyPath } = await createPremiumFamily();
     for (const [title, date] of [
       ['Picnic', '2027-06-05'],
@@ -102,7 +102,7 @@ describe('yearbooks', () => {
     expect(await listItems(ann, 'Gatherings')).toMatchObject([{ heading: 'Picnic', attribution: '5 June' }]);
   });
 
-  it('leaves out an event for selected guests and a trip for its travellers only', async () => {
+  it('omits events and trips that are not visible to every member', async () => {
     const { app, ann, ben, familyPath } = await createPremiumFamily();
     const times = { startsAt: '2027-06-05T12:00:00Z', endsAt: '2027-06-05T14:00:00Z' };
     await ann.post(`${familyPath}/events`, {

@@ -61,7 +61,7 @@ async function seedOpenCard(demo: Demo): Promise<void> {
   );
 }
 
-/** The service refuses a delivered card, so these entries are inserted with the date of its opening. */
+/** `signCard` rejects a delivered card, so these entries are inserted through the repository, dated at its opening. */
 async function seedDeliveredCard(demo: Demo): Promise<void> {
   const { context, members, profileIds, uploadPhoto } = demo;
   const { claire, daniel, emma, helen, walter } = members;

@@ -16,7 +16,7 @@ interface DemoPost {
 
 const DAY_HOURS = 24;
 
-/** Oldest first. */
+/** Returns the posts in ascending order of creation time. */
 function listDemoPosts({ today }: Demo): DemoPost[] {
   const getHoursSince = (years: number): number => today.since(today.subtract({ years })).days * DAY_HOURS;
   return [

@@ -14,7 +14,7 @@ type DemoMessage = [daysAgo: number, localTime: string, sender: DevUser, text: s
 const seedMessages: DemoSeed = async ({ context, familyId, members, today, uploadPhoto, runInPast }) => {
   const { emma, daniel, helen, walter, claire, tom } = members;
 
-  /** Sends the messages, after which `readers` have read them all. */
+  /** Sends `messages`, then marks the conversation read for each of `readers`. */
   async function sendMessages(conversationId: string, readers: DevUser[], messages: DemoMessage[]): Promise<void> {
     for (const [daysAgo, plainTime, sender, text, pictureName] of messages) {
       const sentAt = today.subtract({ days: daysAgo }).toZonedDateTime({ timeZone: DEMO_TIME_ZONE, plainTime });

@@ -96,7 +96,7 @@ const OWN_ANSWERS: DemoAnswer[] = [
   ],
 ];
 
-/** The question of the week depends on the date, so these fit any prompt. */
+/** `promptId` depends on the current date, so these texts suit any prompt. */
 function listWeeklyAnswers(promptId: string): DemoAnswer[] {
   return [
     ['tom', promptId, 'This one takes a pot of tea to tell properly. Helen has her own version, and hers is wrong.'],

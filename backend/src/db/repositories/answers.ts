@@ -86,7 +86,7 @@ export function deleteAnswerRow(database: Database, id: string): void {
   database.run('DELETE FROM answers WHERE id = :id', { id });
 }
 
-/** Returns false if the same request is already waiting. */
+/** Returns false if an equal `request` is already stored. */
 export function insertPromptRequest(database: Database, request: PromptRequest): boolean {
   const rowCount = database.run(
     `INSERT OR IGNORE INTO prompt_requests (family_id, prompt_id, author_id, recipient_id)
@@ -107,7 +107,7 @@ export function listPromptRequests(
   );
 }
 
-/** Returns the ids of the users who had asked. */
+/** Returns the `authorId` of each deleted request. */
 export function deletePromptRequests(database: Database, parameters: Omit<PromptRequest, 'authorId'>): string[] {
   return database.pluck(
     `DELETE FROM prompt_requests WHERE recipient_id = :recipientId AND family_id = :familyId AND prompt_id = :promptId

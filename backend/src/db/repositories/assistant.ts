@@ -22,7 +22,7 @@ export interface WritingRow {
 interface WritingFilter {
   viewerId: string;
   familyId: string;
-  /** Null for any author. */
+  /** Null matches any author. */
   authorPersonId: string | null;
 }
 
@@ -68,8 +68,8 @@ export function searchPeopleByName(database: Database, familyId: string, words: 
 }
 
 /**
- * The best match among answers, shared journals and whole-family posts, in that order. It has one whole word of each
- * list in `wordForms`. With `promptIds`, it is an answer to one of those prompts.
+ * The best match among answers, shared journals and posts with audience 'all', in that order. A match contains one
+ * whole word from each list in `wordForms`. With `promptIds`, only answers to those prompts match.
  */
 export function findSharedWriting(
   database: Database,
@@ -100,7 +100,7 @@ export function findSharedWriting(
   );
 }
 
-/** The newest answer to one of these prompts. A person’s own words come before a relative’s. */
+/** The newest answer to one of `promptIds`. Answers whose author is the subject sort first. */
 export function findAnswerToPrompts(
   database: Database,
   filter: WritingFilter & { subjectPersonId: string | null },

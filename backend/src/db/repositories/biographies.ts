@@ -98,7 +98,7 @@ export function insertChapter(
   );
 }
 
-/** Raising the revision deletes the chapter's reviews. */
+/** Increments `revision`, which deletes the chapter's reviews. */
 export function reviseChapter(database: Database, chapter: { id: string; title: string }): void {
   database.run('UPDATE biography_chapters SET title = :title, revision = revision + 1 WHERE id = :id', chapter);
 }

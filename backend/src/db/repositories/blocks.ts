@@ -18,7 +18,7 @@ export function deleteBlock(database: Database, block: { blockerId: string; bloc
   database.run('DELETE FROM blocks WHERE blocker_id = :blockerId AND blocked_id = :blockedId', block);
 }
 
-/** The blocked user's Person, now or before leaving, in a family that the blocker belongs to. */
+/** The Person of `blockedId`, by `user_id` or `former_user_id`, in a family of `blockerId`. */
 export function findSharedPerson(
   database: Database,
   block: { blockerId: string; blockedId: string },

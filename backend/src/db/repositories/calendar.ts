@@ -13,7 +13,7 @@ export interface DatedPersonRow {
   isDeceased: number;
 }
 
-/** Current members, managed profiles and memorials, except a member whose death is reported but not yet settled. */
+/** Current members, managed profiles and memorials, except a member with a pending death report. */
 export function listCalendarPeople(database: Database, familyId: string): DatedPersonRow[] {
   return database.all(
     `SELECT id, name, kind, birth_date AS birthDate, death_date AS deathDate, is_deceased AS isDeceased FROM people

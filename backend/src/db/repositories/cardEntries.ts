@@ -17,7 +17,7 @@ export interface CardEntryRow {
 const SELECT_ENTRIES = `SELECT id, card_id AS cardId, kind, author_id AS authorUserId,
   author_person_id AS authorPersonId, guest_name AS guestName, text, created_at AS createdAt FROM card_entries`;
 
-/** In signing order, with the assistant's entry last. The caller has applied the card's rule. */
+/** Ordered by `seq`, with the 'assistant' entry last. The caller has checked that `cardId` is visible. */
 export function listVisibleEntries(
   database: Database,
   parameters: { viewerId: string; cardId: string },
@@ -39,7 +39,7 @@ export function hasEntry(database: Database, id: string): boolean {
   return database.get('SELECT 1 FROM card_entries WHERE id = :id', { id }) !== undefined;
 }
 
-/** Leaves out the assistant's entry. */
+/** Excludes the entry of kind 'assistant'. */
 export function countSignedEntries(database: Database, cardId: string): number {
   const sql = "SELECT count(*) FROM card_entries WHERE card_id = :cardId AND kind <> 'assistant'";
   return database.pluck<number>(sql, { cardId })[0] ?? 0;
@@ -57,7 +57,7 @@ export function listSignerUserIds(database: Database, cardId: string): string[] 
   return database.pluck(sql, { cardId });
 }
 
-/** A second assistant entry is ignored. */
+/** Ignores a second entry of kind 'assistant' for the same card. */
 export function insertEntry(database: Database, entry: CardEntryRow & { guestDeviceId: string | null }): void {
   database.run(
     `INSERT INTO card_entries (id, card_id, kind, author_id, author_person_id, guest_name, guest_device_id, text, created_at)

@@ -2,7 +2,7 @@ import type { Database } from '../database.js';
 
 const CHILD_IDS = "SELECT to_person_id FROM relationships WHERE type = 'parent' AND from_person_id = :personId";
 
-/** Counts the people whom the tree shows as the person's children and grandchildren. */
+/** Counts the children and grandchildren of `personId` along 'parent' relationships. */
 export function countDescendants(
   database: Database,
   personId: string,

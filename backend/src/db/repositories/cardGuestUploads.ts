@@ -17,7 +17,7 @@ export function hasGuestUpload(database: Database, upload: GuestUpload): boolean
   return database.get(sql, upload) !== undefined;
 }
 
-/** Includes the declared length of uploads that are still arriving. */
+/** Includes the declared length of unfinished uploads. */
 export function sumGuestUploadBytes(database: Database, guestTokenHash: string): number {
   const sql = `SELECT total(max(bytes, upload_bytes)) FROM card_guest_uploads JOIN media ON media.id = media_id
     WHERE guest_token_hash = :guestTokenHash`;

@@ -19,7 +19,7 @@ export interface CardRow {
   guestToken: string;
 }
 
-/** A card as one viewer sees it. */
+/** A `CardRow` with the fields that depend on `:viewerId`. */
 export interface VisibleCardRow extends CardRow {
   status: CardSummary['status'];
   signerCount: number;
@@ -77,7 +77,7 @@ export function findCardByGuestToken(database: Database, guestToken: string): Ca
   return database.get(`SELECT ${CARD_COLUMNS} FROM cards WHERE guest_token = :guestToken`, { guestToken });
 }
 
-/** Every card of the person, earliest first. */
+/** Every card whose recipient is `personId`, earliest first. */
 export function listRecipientCards(database: Database, personId: string): CardRow[] {
   return database.all(`SELECT ${CARD_COLUMNS} FROM cards WHERE recipient_person_id = :personId ORDER BY delivers_at`, {
     personId,
@@ -110,7 +110,7 @@ export function findVisibleThanks(
   );
 }
 
-/** Returns false if the card already has its thanks. */
+/** Returns false if `card_thanks` already has a row for `cardId`. */
 export function insertThanks(
   database: Database,
   thanks: { cardId: string; authorId: string; text: string; createdAt: string },

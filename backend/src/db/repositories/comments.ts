@@ -24,7 +24,7 @@ export function findVisibleComment(
   return database.get(`${SELECT_COMMENTS} WHERE id = :id AND ${IS_COMMENT_VISIBLE}`, parameters);
 }
 
-/** The users who commented on the post before that comment. */
+/** The authors of the comments on `postId` that precede comment `id`. */
 export function listEarlierCommenterIds(database: Database, comment: { id: string; postId: string }): string[] {
   return database.pluck(
     `SELECT DISTINCT author_id FROM comments

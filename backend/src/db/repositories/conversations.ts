@@ -18,7 +18,7 @@ export interface ConversationSummaryRow extends ConversationRow {
   isMuted: number;
 }
 
-/** Counting stops here, so that the cost does not grow with an unread history. */
+/** The cap of `unreadCount`, which bounds the rows that counting reads. */
 const MAX_UNREAD_COUNT = 100;
 
 const CONVERSATION_COLUMNS = `conversations.id, conversations.family_id AS familyId, conversations.kind,
@@ -79,7 +79,7 @@ export function findConversationOfMessage(database: Database, messageId: string)
   );
 }
 
-/** Returns the id of the pair's conversation, which is `id` only if they had none. */
+/** Returns the id of the conversation between `first` and `second`, which is `id` only if it was inserted. */
 export function upsertDirectConversation(database: Database, id: string, first: Member, second: Member): string[] {
   return database.pluck(
     `INSERT INTO conversations (id, family_id, kind, first_user_id, first_person_id, second_user_id, second_person_id)
@@ -118,7 +118,7 @@ export function listMutedUserIds(database: Database, conversationId: string): st
   );
 }
 
-/** Moves the read marker forward to a message. Returns false if it was there, or further, already. */
+/** Sets the read marker of `userId` to `messageId`. Returns false if it was already at or after that message. */
 export function advanceReadMarker(database: Database, marker: { userId: string; messageId: string }): boolean {
   const changeCount = database.run(
     `INSERT INTO conversation_states (conversation_id, user_id, read_sent_at, read_seq)

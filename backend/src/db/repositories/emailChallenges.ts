@@ -27,7 +27,10 @@ export function findChallengeByLink(database: Database, linkTokenHash: string): 
   });
 }
 
-/** Counts an attempt against every code of the address that is still usable, and returns those. */
+/**
+ * Increments the attempt count of each challenge of `email` within `createdAfter` and `attemptLimit`, and returns those
+ * rows.
+ */
 export function recordCodeAttempt(
   database: Database,
   parameters: { email: string; createdAfter: string; attemptLimit: number },

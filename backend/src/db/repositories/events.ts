@@ -46,7 +46,7 @@ export function findVisibleEvent(
   return database.get(`${SELECT_EVENTS} WHERE id = :id AND ${IS_EVENT_VISIBLE}`, parameters);
 }
 
-/** Events with a day from `from` to `to` in their own zone. The limit on their length bounds the index scan. */
+/** Events that overlap `from` to `to` in their own time zone. The maximum event duration bounds the index scan. */
 export function listVisibleEvents(
   database: Database,
   parameters: { viewerId: string; familyId: string; from: string; to: string },
@@ -116,7 +116,7 @@ export function replaceGuests(database: Database, eventId: string, personIds: st
   );
 }
 
-/** The invited members, children and pets. Someone who has left or died stays listed only for a past event. */
+/** The invited members, children and pets. A former or deceased member is returned only for a past event. */
 export function listGuests(
   database: Database,
   parameters: Pick<EventRow, 'id' | 'familyId' | 'audience'> & { isPast: number },

@@ -57,7 +57,7 @@ const RANK_BY_VISIBLE_LIKES = `${SELECT_PERIOD_PHOTO_POSTS}
   ORDER BY (SELECT count(*) FROM likes WHERE post_id = posts.id AND ${isUserVisible('likes.author_id')}) DESC,
     created_at, seq ${LIMIT_CLAUSE}`;
 
-/** `hasHiddenUsers` says whether a block can hide likes from the viewer, which makes the stored counts unusable. */
+/** With `hasHiddenUsers`, likes are counted per viewer, because `like_count` includes those of hidden users. */
 export function listMostLikedPhotoPosts(
   database: Database,
   parameters: PeriodParameters & { rowLimit: number; hasHiddenUsers: boolean },
@@ -65,7 +65,7 @@ export function listMostLikedPhotoPosts(
   return database.all(parameters.hasHiddenUsers ? RANK_BY_VISIBLE_LIKES : RANK_BY_ALL_LIKES, parameters);
 }
 
-/** The whole-family posts that have any of this media. */
+/** The posts with audience 'all' that have any of `mediaIds` attached. */
 export function listPostsOfMedia(database: Database, parameters: FamilyParameters, mediaIds: string[]): PhotoPostRow[] {
   return database.all(
     `SELECT DISTINCT ${POST_COLUMNS} FROM media_attachments INDEXED BY media_attachments_by_media

@@ -77,7 +77,7 @@ export function deleteImportChange(database: Database, importId: string): void {
   database.run('DELETE FROM gedcom_changes WHERE import_id = :importId', { importId });
 }
 
-/** Who commits an import, and when. */
+/** The values that every row inserted by one commit shares. */
 export interface ImportOrigin {
   importId: string;
   familyId: string;
@@ -88,7 +88,7 @@ export interface ImportOrigin {
 export interface ImportRecord {
   personId: string;
   key: string;
-  /** False for a record that was matched to someone in the tree. */
+  /** False for a record that was matched to an existing person. */
   isAdded: boolean;
   name: string;
   birthDate: string | null;
@@ -96,7 +96,7 @@ export interface ImportRecord {
   isDeceased: boolean;
 }
 
-// Rows go in as one JSON array, because a statement for each row takes over twice as long.
+// `recordsJson` is bound as one JSON array, because one statement per row takes over twice as long.
 export function insertImportedPeople(database: Database, origin: ImportOrigin, recordsJson: string): void {
   const parameters = { ...origin, records: recordsJson };
   database.run(
@@ -156,7 +156,7 @@ export function deleteImportRecords(
   );
 }
 
-/** Those of these people who are placeholders without a photo or a bio, and whom no import matched. */
+/** The subset of `personIds` that are placeholders without a photo or a bio, and that no import matched. */
 export function listUnchangedPlaceholderIds(database: Database, personIds: string[]): string[] {
   return database.pluck(
     `SELECT id FROM people WHERE id IN (SELECT value FROM json_each(:personIds)) AND kind = 'placeholder' AND bio = ''
@@ -177,7 +177,7 @@ export function deleteImportedRelationships(
   );
 }
 
-/** Undoing an import then keeps this person. */
+/** Clears `is_added`, so that `undoImport` keeps `personId`. */
 export function markRecordsMatched(database: Database, personId: string): void {
   database.run('UPDATE gedcom_records SET is_added = 0 WHERE person_id = :personId', { personId });
 }

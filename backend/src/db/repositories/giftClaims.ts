@@ -4,7 +4,7 @@ import { IS_GIFT_IDEA_VISIBLE, IS_WISH_LIST_VISIBLE } from '../access/wishLists.
 import type { Database } from '../database.js';
 import { LIMIT_CLAUSE } from '../pagination.js';
 
-/** Something that can be claimed. */
+/** A reference to a claimable row. */
 export interface Gift {
   type: 'wishItem' | 'giftIdea';
   id: string;

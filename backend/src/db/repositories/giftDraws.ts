@@ -28,7 +28,7 @@ export function replaceDraw(database: Database, draw: { eventId: string; arePart
   );
 }
 
-/** In tree order, which is independent of the matches. */
+/** Ordered by person, so that the order reveals nothing about the matches. */
 export function listParticipants(
   database: Database,
   parameters: { viewerId: string; eventId: string },
@@ -67,7 +67,7 @@ export function markMatchRevealed(database: Database, match: { eventId: string; 
   database.run('UPDATE gift_draws SET is_locked = 1 WHERE event_id = :eventId', match);
 }
 
-/** Pairs of these people who are or were partners. */
+/** The pairs of `personIds` that have a 'partner' relationship, current or former. */
 export function listPartnerPairs(database: Database, personIds: string[]): { firstId: string; secondId: string }[] {
   return database.all(
     `SELECT from_person_id AS firstId, to_person_id AS secondId FROM relationships
@@ -76,7 +76,7 @@ export function listPartnerPairs(database: Database, personIds: string[]): { fir
   );
 }
 
-/** Pairs of people of which the first blocked the second. */
+/** The pairs of person ids in `familyId` where the user of `firstId` blocked the user of `secondId`. */
 export function listBlockedPairs(database: Database, familyId: string): { firstId: string; secondId: string }[] {
   return database.all(
     `SELECT blocker.id AS firstId, blocked.id AS secondId FROM people AS blocker

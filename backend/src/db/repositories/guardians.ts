@@ -17,7 +17,7 @@ export function listGuardiansOfPeople(database: Database, personIds: string[]): 
   );
 }
 
-/** The family's profiles that have this user as their only guardian. */
+/** The ids of the profiles in `familyId` whose only guardian is `userId`. */
 export function listSolelyManagedIds(database: Database, parameters: { userId: string; familyId: string }): string[] {
   return database.pluck(
     `SELECT person_id FROM guardians JOIN people ON people.id = person_id

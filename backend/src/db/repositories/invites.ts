@@ -69,7 +69,7 @@ export function revokePendingInvitesBy(database: Database, parameters: { userId:
   );
 }
 
-/** Closes the family's other invites to someone who has joined. */
+/** Revokes the pending invites of `familyId` to `email`. */
 export function revokePendingInvitesTo(database: Database, parameters: { email: string; familyId: string }): void {
   database.run(
     `UPDATE invites SET status = 'revoked' WHERE email = :email AND family_id = :familyId AND status = 'pending'`,

@@ -4,11 +4,11 @@ import type { Database } from '../database.js';
 export interface JournalLineage {
   journalId: string;
   ownerPersonId: string;
-  /** The owner and the readers. */
+  /** The person ids of the owner and the readers. */
   personIds: string[];
 }
 
-/** The family's descendants journals, whoever may see them. */
+/** The journals of `familyId` with visibility 'descendants'. Applies no visibility rule. */
 export function listJournalLineages(database: Database, familyId: string): JournalLineage[] {
   const rows = database.all<Omit<JournalLineage, 'personIds'> & { personIds: string }>(
     `SELECT id AS journalId, owner_person_id AS ownerPersonId,
@@ -38,7 +38,10 @@ export function upsertReaderOverride(
   );
 }
 
-/** After this the journal's readers are the owner's descendants in the tree as it stands. */
+/**
+ * Deletes the reader overrides and ignored edges of `journalId`, so that its readers are the owner's current
+ * descendants.
+ */
 export function deleteReaderExceptions(database: Database, journalId: string): void {
   database.run('DELETE FROM journal_ignored_edges WHERE journal_id = :journalId', { journalId });
   database.run('DELETE FROM journal_reader_overrides WHERE journal_id = :journalId', { journalId });

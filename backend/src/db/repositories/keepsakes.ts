@@ -9,7 +9,7 @@ interface NewOrder {
   product: Product;
   title: string;
   coverMediaId: string | null;
-  /** JSON. */
+  /** The address, serialized as JSON. */
   address: string;
   subtotalCents: number;
   createdAt: string;

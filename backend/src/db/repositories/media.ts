@@ -33,7 +33,7 @@ const MEDIA_COLUMNS = 'media.id, kind, width, height, thumbhash, duration_sec AS
 const SELECT_STORED_MEDIA = `SELECT ${MEDIA_COLUMNS}, owner_id AS ownerId, state, mime_type AS mimeType,
   upload_bytes AS uploadBytes, bytes, taken_at AS takenAt, poster_id AS posterId FROM media`;
 
-// Once attached, media follows its content's rule, even for the uploader.
+// Attached media has the visibility rule of its resource, also for its `owner_id`.
 const SELECT_VISIBLE_MEDIA = `${SELECT_STORED_MEDIA} WHERE id = :id AND (
   (state = 'uploaded' AND owner_id = :viewerId)
   OR EXISTS (SELECT 1 FROM media_attachments AS attachment WHERE attachment.media_id = media.id
@@ -111,7 +111,7 @@ export function listAttachedMedia(database: Database, resource: Resource): Media
   );
 }
 
-/** Checks nothing; `attachMedia` is the guarded way in. */
+/** Checks neither ownership nor kind; `attachMedia` does. */
 export function replaceAttachments(database: Database, resource: Resource, mediaIds: string[]): void {
   database.run('DELETE FROM media_attachments WHERE resource_type = :type AND resource_id = :id', resource);
   database.run(

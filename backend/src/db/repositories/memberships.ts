@@ -10,7 +10,7 @@ export function unlinkMember(database: Database, personId: string): void {
   });
 }
 
-/** Makes an existing Person the account's own. */
+/** Sets the `user_id` of the existing Person `personId`. */
 export function linkMember(
   database: Database,
   parameters: { personId: string; userId: string; name: string; birthDate: string | null },

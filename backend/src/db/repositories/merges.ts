@@ -1,13 +1,16 @@
 import type { Database } from '../database.js';
 
-// The rows that a merge cannot simply point at the kept person.
+// The statements in this file handle the rows that `movePersonReferences` cannot reassign to `keptId`.
 
 interface MergePair {
   duplicateId: string;
   keptId: string;
 }
 
-/** The duplicate's partner edges that join the pair, or that repeat one of the kept person's in either direction. */
+/**
+ * Deletes each partner edge of `duplicateId` that ends at `keptId`, or that duplicates one of `keptId` in either
+ * direction.
+ */
 export function deleteRedundantPartnerEdges(database: Database, pair: MergePair): void {
   database.run(
     `WITH partners (id) AS (
@@ -21,7 +24,10 @@ export function deleteRedundantPartnerEdges(database: Database, pair: MergePair)
   );
 }
 
-/** Such an invite would hand over the kept person, which its sender may have no right to. */
+/**
+ * After a merge, a 'self' invite for `personId` would link the kept person, which its inviter may not be authorized
+ * for.
+ */
 export function revokeHandoverInvites(database: Database, personId: string): void {
   database.run(
     `UPDATE invites SET status = 'revoked'
@@ -30,7 +36,7 @@ export function revokeHandoverInvites(database: Database, personId: string): voi
   );
 }
 
-/** A person has one undelivered card at most. */
+/** Moves the entries instead of the card, because a person has at most one undelivered card. */
 export function moveUndeliveredCardEntries(database: Database, pair: MergePair): void {
   database.run(
     `UPDATE card_entries SET card_id = kept.id FROM cards AS duplicate, cards AS kept
@@ -55,7 +61,10 @@ export function returnChaptersToDraft(database: Database, personId: string): voi
   });
 }
 
-/** Where both have a chapter on one theme, the kept one holds the duplicate's sections as left out, with their edits. */
+/**
+ * For a theme on which both have a chapter, moves the sections of `duplicateId`, excluded and with their edits, to the
+ * chapter of `keptId`.
+ */
 export function moveSectionsToKeptChapters(database: Database, pair: MergePair): void {
   database.run(
     `UPDATE biography_sections SET chapter_id = kept.id, is_included = 0

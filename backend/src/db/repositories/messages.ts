@@ -10,7 +10,7 @@ export interface NewMessage {
   isAssistant: number;
   clientId: string | null;
   text: string;
-  /** JSON. */
+  /** A `MessageLink`, serialized as JSON. */
   link: string | null;
   sentAt: string;
 }

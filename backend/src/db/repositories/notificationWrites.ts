@@ -62,14 +62,14 @@ export function listSubscriberIds(
   );
 }
 
-function mergeWhere(condition: string): string {
+function buildMergeStatement(condition: string): string {
   return `UPDATE notifications SET count = count + 1, event_seq = :eventSeq, created_at = :createdAt
     WHERE merge_key = :mergeKey AND user_id IN (SELECT value FROM json_each(:userIds)) AND ${condition}
     RETURNING user_id`;
 }
 
-const MERGE_INTO_UNREAD = mergeWhere('read_at IS NULL');
-const MERGE_INTO_RECENT = mergeWhere('started_at BETWEEN :startedAfter AND :createdAt');
+const MERGE_INTO_UNREAD = buildMergeStatement('read_at IS NULL');
+const MERGE_INTO_RECENT = buildMergeStatement('started_at BETWEEN :startedAfter AND :createdAt');
 
 /**
  * Adds the event to each user's notification with the merge key, if that started after
@@ -84,7 +84,7 @@ export function mergeIntoNotifications(
   return database.pluck(sql, { ...delivery, userIds: JSON.stringify(userIds) });
 }
 
-/** Separate from the merge, which then leaves the partial indexes alone in the usual case. */
+/** A separate statement, so that `mergeIntoNotifications` usually updates no partial index. */
 export function refreshMergedFlags(database: Database, delivery: NotificationDelivery): void {
   database.run(
     `UPDATE notifications SET read_at = NULL, is_memory = max(is_memory, :isMemory)
@@ -131,7 +131,7 @@ export function listNotificationSeqsByMergeKey(database: Database, mergeKey: str
   return database.pluck('SELECT seq FROM notifications WHERE merge_key = :mergeKey', { mergeKey });
 }
 
-/** The notification's range, if it covers an event of the actor. */
+/** The range of notification `seq`, if it includes an event of `actorId`. */
 export function findRangeWithActor(
   database: Database,
   parameters: { seq: number; actorId: string },
@@ -144,7 +144,7 @@ export function findRangeWithActor(
   );
 }
 
-/** The merged notifications that cover any of the events, for every user or for one. */
+/** The merged notifications that include any of `eventSeqs`: those of `userId`, or of every user if it is null. */
 export function listRangesCovering(
   database: Database,
   eventSeqs: number[],
@@ -166,7 +166,10 @@ const COUNT_VISIBLE_EVENTS = `SELECT count(*) AS count, max(seq) AS eventSeq, cr
   WHERE merge_key = :mergeKey AND seq BETWEEN :firstEventSeq AND :eventSeq AND actor_id IS NOT :viewerId
     AND seq NOT IN (SELECT value FROM json_each(:excludedSeqs)) AND ${IS_NOTIFICATION_EVENT_VISIBLE}`;
 
-/** Makes a merged notification count only the events that its user may still see, or deletes it. */
+/**
+ * Recounts `range` from the events that are visible to its `viewerId` and not in `excludedSeqs`. Deletes it if none
+ * remain.
+ */
 export function recountNotification(database: Database, range: NotificationRange, excludedSeqs: number[]): void {
   const remainder = database.get<{ count: number }>(COUNT_VISIBLE_EVENTS, {
     ...range,

@@ -1,7 +1,7 @@
 import type { PersonKind } from '../../schemas/people.js';
 import type { Database } from '../database.js';
 
-/** What a card in the tree shows. */
+/** The columns that a node of the tree displays. */
 export interface PersonSummaryRow {
   id: string;
   userId: string | null;
@@ -63,7 +63,7 @@ export function listPersonSeqs(database: Database, familyId: string): number[] {
   return database.pluck('SELECT seq FROM people WHERE family_id = :familyId ORDER BY seq', { familyId });
 }
 
-/** A deleted row's `seq` can pass to another family, so the family is checked again. */
+/** SQLite can reuse a deleted row's `seq` in another family, so `familyId` is checked again. */
 export function listPeopleBySeqs(database: Database, familyId: string, seqs: number[]): PersonSummaryRow[] {
   return database.all(
     `SELECT ${SUMMARY_COLUMNS} ${FROM_PEOPLE}

@@ -6,7 +6,7 @@ interface PersonReference {
   isCascading: number;
 }
 
-/** Tables whose rows only link a person to something, and hold nothing that anyone wrote. */
+/** Tables whose rows only reference a person and contain no user content. */
 const LINK_TABLES = [
   ...['relationships', 'guardians', 'invites', 'gedcom_records', 'journal_reader_overrides'],
   ...['event_guests', 'rsvps', 'trip_travellers', 'trip_item_people'],
@@ -27,7 +27,7 @@ function listPersonReferences(database: Database): PersonReference[] {
   );
 }
 
-/** Those of these people whose deletion would take content with it. */
+/** The subset of `personIds` whose deletion would cascade to user content. */
 export function listPeopleWithContent(database: Database, personIds: string[]): Set<string> {
   const references = listPersonReferences(database).filter(
     ({ tableName, isCascading }) => isCascading && !LINK_TABLES.includes(tableName),
@@ -44,7 +44,10 @@ export function listPeopleWithContent(database: Database, personIds: string[]): 
   );
 }
 
-/** Points every reference at the kept person. A row that would break a unique constraint stays behind. */
+/**
+ * Updates every foreign key from `duplicateId` to `keptId`. A row that would violate a unique constraint is left
+ * unchanged.
+ */
 export function movePersonReferences(database: Database, pair: { duplicateId: string; keptId: string }): void {
   for (const { tableName, columnName } of listPersonReferences(database)) {
     database.run(`UPDATE OR IGNORE ${tableName} SET ${columnName} = :keptId WHERE ${columnName} = :duplicateId`, pair);

@@ -18,12 +18,12 @@ export interface NewPost extends PostContent {
   createdAt: string;
 }
 
-/** The likes and the comment count are those that the viewer may see. */
+/** `likerPersonIds` and `commentCount` exclude the rows that are hidden from the viewer. */
 export interface PostRow extends NewPost {
   editedAt: string | null;
-  /** Comma-separated. */
+  /** Comma-separated user ids. */
   viewerIds: string | null;
-  /** Comma-separated. */
+  /** Comma-separated person ids. */
   likerPersonIds: string | null;
   commentCount: number;
 }

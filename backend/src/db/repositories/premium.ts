@@ -21,7 +21,7 @@ export function upsertBillingAccount(database: Database, account: BillingAccount
   );
 }
 
-/** The account that the subscription is bound to, or else the one that it was bought for. */
+/** The user id that `subscriptionId` is bound to, or else the one of `accountToken`. */
 export function findPurchaseOwnerId(database: Database, purchase: StorePurchase): string | null {
   const [userId = null] = database.pluck<string | null>(
     `SELECT coalesce(
@@ -32,7 +32,7 @@ export function findPurchaseOwnerId(database: Database, purchase: StorePurchase)
   return userId;
 }
 
-/** A grace period only ever grows, because a transaction alone says nothing about it. */
+/** `graceUntil` never decreases, because a transaction without renewal information does not include it. */
 export function upsertPurchase(database: Database, purchase: StorePurchase): void {
   database.run(
     `INSERT INTO store_purchases (store, id, subscription_id, expires_at, grace_until, observed_at)
@@ -55,7 +55,7 @@ export function bindSubscription(
   );
 }
 
-/** The user's purchase that lasts longest, if any grants something. */
+/** The store and end time of the purchase of `userId` with the latest `endsAt`, among those with an `expires_at`. */
 export function findLongestEntitlement(
   database: Database,
   userId: string,

@@ -1,12 +1,15 @@
 import type { Database } from '../database.js';
 import { repeatUntilUnchanged, type Steps } from '../timeSlices.js';
 
-/** One row a step, because deleting it can delete many others, and their words from a search index. */
+/** Changes one row per step, because its deletion can cascade to many rows and to their search terms. */
 function* repeatStatement(database: Database, sql: string, id: string): Steps {
   yield* repeatUntilUnchanged(() => database.run(`${sql} LIMIT 1`, { id }));
 }
 
-/** Does what the cascades from a row of `parentTable` would, except into `skippedTables`. A new table is never missed. */
+/**
+ * Deletes the rows that reference `id` in `parentTable` with ON DELETE CASCADE, except in `skippedTables`. Reads the
+ * foreign keys from the schema.
+ */
 function* deleteDependentRows(
   database: Database,
   parentTable: string,
@@ -25,7 +28,7 @@ function* deleteDependentRows(
   }
 }
 
-/** The media sweep then removes the files. */
+/** `removeUnusedMedia` deletes the files of the detached rows. */
 function* detachOwnedMedia(database: Database, userId: string): Steps {
   for (const mediaId of database.pluck<string>('SELECT id FROM media WHERE owner_id = :userId', { userId })) {
     database.run('DELETE FROM media_attachments WHERE media_id = :mediaId', { mediaId });
@@ -43,14 +46,14 @@ export function* deleteUserRows(database: Database, userId: string): Steps {
 }
 
 export function* deleteFamilyRows(database: Database, familyId: string): Steps {
-  // A card's guest link works without a member, so the cards go first.
+  // A card's guest token needs no session, so `cards` is deleted first.
   yield* repeatStatement(database, 'DELETE FROM cards WHERE family_id = :id', familyId);
   yield* repeatStatement(
     database,
     'DELETE FROM messages WHERE conversation_id IN (SELECT id FROM conversations WHERE family_id = :id)',
     familyId,
   );
-  // A person or an import can have thousands of dependent rows, so those go before it.
+  // A row of `people` or `gedcom_imports` can have thousands of dependent rows, so those are deleted before it.
   yield* deleteDependentRows(database, 'families', familyId, ['people', 'gedcom_imports']);
   yield* repeatStatement(database, 'DELETE FROM people WHERE family_id = :id', familyId);
   database.run('DELETE FROM families WHERE id = :familyId', { familyId });

@@ -4,7 +4,7 @@ import type { Database } from '../database.js';
 export interface RelationshipRow {
   id: string;
   type: 'parent' | 'partner';
-  /** For `parent`, the parent. */
+  /** With `type` 'parent', the parent's id. */
   fromPersonId: string;
   toPersonId: string;
   coupleStatus: CoupleStatus | null;
@@ -24,7 +24,7 @@ export function listRelationshipsBySeqs(database: Database, familyId: string, se
   );
 }
 
-/** The relationships that have one of these people at either end. */
+/** The relationships with one of `personIds` at either end. */
 export function listAdjacentRelationships(database: Database, personIds: string[]): RelationshipRow[] {
   return database.all(
     `SELECT ${COLUMNS} FROM relationships

@@ -25,7 +25,7 @@ export interface TripItemDetails {
 
 export interface TripItemRow extends TripItemDetails {
   tripId: string;
-  /** A JSON array. */
+  /** The person ids, serialized as a JSON array. */
   personIdsJson: string;
   /** Whether the item is for the viewer or a profile that they manage. */
   isOwn: number;
@@ -49,7 +49,7 @@ export function findVisibleTripItem(
   return database.get(`${SELECT_TRIP_ITEMS} WHERE id = :id AND ${IS_TRIP_ITEM_VISIBLE}`, parameters);
 }
 
-/** The caller has already applied the trip's rule. */
+/** The caller has checked that `tripId` is visible. */
 export function listVisibleTripItems(
   database: Database,
   parameters: { viewerId: string; tripId: string },
@@ -104,7 +104,7 @@ export function replaceTripItemPeople(database: Database, tripItemId: string, pe
   );
 }
 
-/** Deletes the trip's bookings that are for this person and nobody else, and returns their ids. */
+/** Deletes the bookings of `tripId` whose only person is `personId`, and returns their ids. */
 export function deleteSoleBookings(database: Database, parameters: { tripId: string; personId: string }): string[] {
   return database.pluck(
     `DELETE FROM trip_items WHERE trip_id = :tripId

@@ -24,7 +24,7 @@ export function findVisibleTrip(database: Database, parameters: { viewerId: stri
   return database.get(`${SELECT_TRIPS} WHERE id = :id AND ${IS_TRIP_VISIBLE}`, parameters);
 }
 
-/** Trips with a day from `from` to `to`. The limit on their length bounds the index scan. */
+/** Trips that overlap `from` to `to`. The maximum trip duration bounds the index scan. */
 export function listVisibleTrips(
   database: Database,
   parameters: { viewerId: string; familyId: string; from: string; to: string },

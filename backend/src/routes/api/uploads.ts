@@ -3,7 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createInvalidInputError } from '../../errors.js';
-import { toApiError } from '../../plugins/errors.js';
+import { convertToApiError } from '../../plugins/errors.js';
 import { idSchema } from '../../schemas/common.js';
 import { mediaKindSchema } from '../../schemas/media.js';
 import { requireSession } from '../../services/accounts/sessions.js';
@@ -45,7 +45,7 @@ const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
             code: TUS_ERROR_CODES[error.status_code] ?? 'INVALID_INPUT',
             message: error.body.trim(),
           }
-        : toApiError(error as FastifyError);
+        : convertToApiError(error as FastifyError);
     if (statusCode >= 500) app.log.error({ err: error }, 'Upload failed.');
     return { status_code: statusCode, body: JSON.stringify({ code, message }) };
   }

@@ -29,7 +29,7 @@ const deathReportPages: FastifyPluginAsyncZod = async (app) => {
   };
   await app.register(formBody);
 
-  // Mail scanners follow links, so only the form's POST objects.
+  // Mail scanners send GET requests to links, so only the POST calls `objectToDeathReport`.
   app.get('/death-reports/:token', options, ({ params }, reply) => {
     const person = findReportedPerson(context, params.token);
     return renderPage(reply, person ? createObjectionPage(person.name) : NO_REPORT_PAGE);

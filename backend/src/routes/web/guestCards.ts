@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { ApiError } from '../../errors.js';
 import { renderRefusalPage, renderSigningPage, renderThanksPage, type GuestFormState } from '../../pages/guestCard.js';
 import { pageResponseSchema, renderPage } from '../../pages/layout.js';
-import { toApiError } from '../../plugins/errors.js';
+import { convertToApiError } from '../../plugins/errors.js';
 import { guestEntrySchema } from '../../schemas/cards.js';
 import { emptySchema, idSchema } from '../../schemas/common.js';
 import { addGuestEntry, getGuestCard, storeGuestUpload, type Guest } from '../../services/cards/guests.js';
@@ -61,7 +61,7 @@ const guestCardRoutes: FastifyPluginAsyncZod = async (app) => {
   }
 
   function sendRefusalPage(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-    const { statusCode, code } = toApiError(error);
+    const { statusCode, code } = convertToApiError(error);
     if (statusCode >= 500) request.log.error({ err: error }, 'The guest page failed.');
     const isLinkMalformed = error.validationContext === 'params';
     return reply.code(statusCode).send(renderPage(reply, renderRefusalPage(isLinkMalformed ? 'NOT_FOUND' : code)));
@@ -80,7 +80,7 @@ const guestCardRoutes: FastifyPluginAsyncZod = async (app) => {
     return renderPage(reply, renderThanksPage(getGuestCard(context, guest), `/sign/${guest.guestToken}`));
   });
 
-  // The form without its script. A refusal shows the form again with what was typed.
+  // The form submission without JavaScript. An `ApiError` renders the form again with the submitted values.
   app.post(
     '/sign/:guestToken',
     {
@@ -94,7 +94,7 @@ const guestCardRoutes: FastifyPluginAsyncZod = async (app) => {
         if (request.validationError) throw request.validationError;
         addGuestEntry(context, requireGuest(request), request.body);
       } catch (error) {
-        const { statusCode, code } = toApiError(error as FastifyError);
+        const { statusCode, code } = convertToApiError(error as FastifyError);
         if (statusCode >= 500) throw error;
         reply.status(statusCode as 200);
         return renderForm(request, reply, { ...typedFieldsSchema.parse(request.body), errorCode: code });

@@ -9,7 +9,7 @@ const keepsakeWebRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
   const config = { isPublic: true };
 
-  // The signature covers the exact bytes.
+  // The webhook signature is computed over the raw body, so it must not be parsed.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
   app.post(

@@ -21,7 +21,7 @@ const INVITE_REFUSALS: Record<string, [title: string, message: string]> = {
   INVITE_EXPIRED: ['This invite has expired', 'Ask your relative to send it again.'],
 };
 
-/** Landing pages and the files that let phones open them in the app. None of them changes anything. */
+/** Read-only routes: the landing pages, and the association files for universal links and app links. */
 const linkRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
   const config = { isPublic: true };

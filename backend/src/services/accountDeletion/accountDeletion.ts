@@ -16,7 +16,10 @@ import { revokeOtherSessions } from '../accounts/sessions.js';
 
 export const purgeAccountJob = defineJob<{ userId: string }>('accounts.purge');
 
-/** Ends the account's access and hides its content at once; a job deletes the rows. Each family keeps a name-only card. */
+/**
+ * Revokes the access of `userId` and sets `is_deleted`, which hides its content; `purgeAccountJob` deletes the rows.
+ * Each of its people becomes a placeholder with only a name.
+ */
 export function deleteAccount(context: Context, userId: string): void {
   const { database } = context;
   database.transaction(() => {
@@ -35,7 +38,7 @@ export function deleteAccountByLink(context: Context, token: string): void {
   if (userId) deleteAccount(context, userId);
 }
 
-/** After an interruption it continues with the rows that are left. */
+/** Idempotent: a retry deletes the remaining rows. */
 export async function purgeAccount(context: Context, userId: string): Promise<void> {
   await runInTimeSlices(context.database, withdrawActorNotifications(context, userId));
   await runInTimeSlices(context.database, deleteUserRows(context.database, userId));

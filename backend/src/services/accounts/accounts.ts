@@ -53,7 +53,7 @@ export function getAccount(context: Context, userId: string): Account {
   };
 }
 
-/** Tells the users' open apps to fetch their account again. */
+/** Emits 'account:changed' to `userIds` after the commit. */
 export function announceAccountChange({ database, realtime }: Context, userIds: string[]): void {
   database.afterCommit(() => realtime.emitToUsers(userIds, 'account:changed', {}));
 }

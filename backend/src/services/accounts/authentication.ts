@@ -56,8 +56,8 @@ export function requestChallenge(
 }
 
 /**
- * Signs in with a mailed code or link, creating the account if it came from a sign-up. Without the
- * sign-up's own token the account has no password, so a stranger's sign-up cannot plant one.
+ * Redeems `proof` and returns a session token; a 'signUp' challenge also creates the account. The pending password is
+ * applied only with its `signUpToken`, so a third party's sign-up cannot set one.
  */
 export function signInWithProof(context: Context, proof: Proof, device: Device & { signUpToken?: string }): string {
   const { database } = context;

@@ -47,7 +47,7 @@ export function sendChallenge(context: Context, { purpose, email, userId, introd
       purpose,
       email,
       userId,
-      // Keyed, because a million codes are too few for a plain hash to hide.
+      // An HMAC, because a plain hash of a six-digit code can be brute-forced.
       codeHash: createSignature(context.config.signingSecret, `code:${id}:${code}`),
       linkTokenHash: hashToken(linkToken),
       createdAt: getTimestamp(context.clock),
@@ -67,7 +67,7 @@ export function sendChallenge(context: Context, { purpose, email, userId, introd
   });
 }
 
-/** Tells the address's owner why no code came. The API's response never says so. */
+/** Mails `reason` to `email` in place of a code. The API response is the same in both cases. */
 export function sendExplanation(context: Context, email: string, reason: 'noAccount' | 'addressInUse'): void {
   enqueueMail(context, email, {
     subject: t(`mail.${reason}.subject`),
@@ -101,7 +101,10 @@ function findLiveCode(
   );
 }
 
-/** Uses up a code or link. Call it outside a transaction, so that a failed attempt stays counted. */
+/**
+ * Verifies `proof` and deletes its challenge. Call it outside a transaction, so that the attempt count of a failure is
+ * not rolled back.
+ */
 export function redeemChallenge(context: Context, proof: Proof, purposes: ChallengePurpose[]): ChallengeRow {
   if (context.database.connection.inTransaction) throw new Error('redeemChallenge was called inside a transaction.');
   const challenge =

@@ -64,7 +64,7 @@ export function confirmEmailChange(context: Context, userId: string, proof: { em
       paragraphs: [t('mail.emailChanged.body', { email: proof.email, supportEmail: context.config.supportEmail })],
     });
     updateEmail(context.database, { userId, email: proof.email });
-    // Codes and links at the old address must not open the account any more.
+    // Invalidates the challenges that were sent to the previous address.
     deleteUserChallenges(context.database, userId);
     announceAccountChange(context, [userId]);
   });

@@ -15,7 +15,7 @@ import { createToken, hashToken } from '../../tokens.js';
 
 const IDENTITY_CONFIRMATION_MINUTES = 10;
 
-/** Returns the session token, which exists nowhere else in the clear. */
+/** Returns the session token; only its hash is stored. */
 export function createSession(context: Context, userId: string, deviceName: string): string {
   const token = createToken();
   insertSession(context.database, {
@@ -34,7 +34,7 @@ export function requireSession(context: Context, token: string): SessionRow {
   return session;
 }
 
-/** Guards sensitive actions: the session must have entered the password or a mailed code just before. */
+/** Throws IDENTITY_CONFIRMATION_REQUIRED unless `session` recently confirmed the password or a mailed code. */
 export function requireConfirmedIdentity(context: Context, session: SessionRow): void {
   if ((session.identityConfirmedAt ?? '') < getTimestamp(context.clock, -IDENTITY_CONFIRMATION_MINUTES * MINUTE_MS)) {
     throw new ApiError(

@@ -5,7 +5,7 @@ import type { Media } from '../../schemas/media.js';
 import { loadMedia } from '../media/attachments.js';
 import { recountAfterBlock } from '../notifications/withdrawal.js';
 
-/** Silent: the blocked user gets no event. */
+/** Raises no event and sends no notification to `blockedId`. */
 export function blockUser(context: Context, blockerId: string, blockedId: string): void {
   context.database.transaction(() => {
     if (blockerId === blockedId) throw createInvalidInputError(`userId "${blockedId}" is the caller's own.`);
@@ -20,7 +20,7 @@ export function unblockUser(context: Context, blockerId: string, blockedId: stri
   deleteBlock(context.database, { blockerId, blockedId });
 }
 
-/** Only those whom the user blocked, never those who blocked the user. */
+/** The users whom `blockerId` blocked; excludes blocks in the other direction. */
 export function listBlocks(
   context: Context,
   blockerId: string,

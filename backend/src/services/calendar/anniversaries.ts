@@ -14,7 +14,7 @@ export interface Anniversary extends AnniversaryDate {
 
 export const LEAP_DAY = '02-29';
 
-/** Returns nothing for a partial date that lacks its day. */
+/** Returns undefined if `date` is null or has no day. */
 export function parseAnniversaryDate(date: string | null): AnniversaryDate | undefined {
   const [, year, monthDay] = /^(\d{4}|-)-(\d\d-\d\d)$/.exec(date ?? '') ?? [];
   return monthDay ? { monthDay, firstYear: Number(year) || undefined } : undefined;
@@ -37,7 +37,7 @@ export function getAnniversaryDate(monthDay: string, year: number): string {
   return `${year}-${isMissingLeapDay ? '02-28' : monthDay}`;
 }
 
-/** One entry for each time that the anniversary falls from `from` to `to`. */
+/** One entry for each occurrence of `monthDay` between `from` and `to`. */
 export function listOccurrences(
   { kind, person, monthDay, firstYear }: Anniversary,
   { from, to }: { from: string; to: string },

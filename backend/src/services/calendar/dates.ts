@@ -21,12 +21,12 @@ export function toDateInZone(instant: string | number | Date, timeZone: string):
   return `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
 }
 
-/** The instant of YYYY-MM-DDTHH:mm on the clocks of `timeZone`. */
+/** Converts `localTime` (YYYY-MM-DDTHH:mm) in `timeZone` to an instant. */
 export function resolveLocalTime(localTime: string, timeZone: string): string {
   return new Date(Temporal.PlainDateTime.from(localTime).toZonedDateTime(timeZone).epochMilliseconds).toISOString();
 }
 
-// Families ask for the same few day and month boundaries, and Temporal is slow to resolve one.
+// Caches `resolveLocalTime`, which is slow and is called with few distinct day and month boundaries.
 const instants = new LRUCache<string, string>({
   max: CACHED_INSTANT_COUNT,
   memoMethod: (key) => resolveLocalTime(...(key.split(' ') as [localTime: string, timeZone: string])),

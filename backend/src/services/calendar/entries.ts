@@ -11,7 +11,7 @@ import { addDays, getAccountTimeZone, getDateRange, requireValidSpan } from './d
 /** Time zones are up to 26 hours apart. */
 const MAX_ZONE_DIFFERENCE_DAYS = 2;
 
-function toEventEntry(event: EventRow, viewerTimeZone: string): CalendarEntry {
+function createEventEntry(event: EventRow, viewerTimeZone: string): CalendarEntry {
   const { startDate, endDate } = event.isAllDay ? event : getDateRange(event, viewerTimeZone);
   return {
     id: event.id,
@@ -28,7 +28,7 @@ function toEventEntry(event: EventRow, viewerTimeZone: string): CalendarEntry {
   };
 }
 
-function toTripEntry({ database }: Context, { id, title, startDate, endDate }: TripRow): CalendarEntry {
+function createTripEntry({ database }: Context, { id, title, startDate, endDate }: TripRow): CalendarEntry {
   const travellerCount = listTravellerIds(database, id).length;
   return { id, kind: 'trip', title, startDate, endDate, target: { type: 'trip', id }, travellerCount };
 }
@@ -37,7 +37,7 @@ function getSortKey(entry: CalendarEntry): string {
   return entry.startDate + (entry.startsAt ?? '');
 }
 
-/** Everything that the user sees from `from` to `to`, by day, with all-day entries first. */
+/** The entries from `from` to `to` that are visible to `userId`, sorted by date, with all-day entries first. */
 export function listCalendarEntries(
   context: Context,
   userId: string,
@@ -58,9 +58,9 @@ export function listCalendarEntries(
   });
   return [
     ...anniversaries.flatMap((anniversary) => listOccurrences(anniversary, { from, to })),
-    ...trips.map((trip) => toTripEntry(context, trip)),
+    ...trips.map((trip) => createTripEntry(context, trip)),
     ...events
-      .map((event) => toEventEntry(event, timeZone))
+      .map((event) => createEventEntry(event, timeZone))
       .filter((entry) => entry.endDate >= from && entry.startDate <= to),
   ].sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
 }

@@ -23,16 +23,16 @@ const ANNIVERSARY_TITLES: Record<Anniversary['kind'], (name: string) => string> 
 };
 
 /** The library escapes a line feed, but not a carriage return. */
-function toText(name: string, text: string): Property {
+function createTextProperty(name: string, text: string): Property {
   return [name, {}, 'text', text.replace(/\r\n?/g, '\n')];
 }
 
-function toDateTime(name: string, instant: string): Property {
+function createDateTimeProperty(name: string, instant: string): Property {
   return [name, {}, 'date-time', instant.replace(/\.\d+/, '')];
 }
 
 /** DTEND is exclusive. */
-function toAllDaySpan({ startDate, endDate }: { startDate: string; endDate: string }): Property[] {
+function createAllDayProperties({ startDate, endDate }: { startDate: string; endDate: string }): Property[] {
   return [
     ['dtstart', {}, 'date', startDate],
     ['dtend', {}, 'date', addDays(endDate, 1)],
@@ -40,41 +40,41 @@ function toAllDaySpan({ startDate, endDate }: { startDate: string; endDate: stri
   ];
 }
 
-function toAnniversaryProperties({ kind, person, monthDay, firstYear = 0 }: Anniversary): Property[] {
+function createAnniversaryProperties({ kind, person, monthDay, firstYear = 0 }: Anniversary): Property[] {
   const date = `${Math.max(firstYear, EARLIEST_SERIES_YEAR)}-${monthDay}`;
   // A plain yearly rule skips 29 February in common years; "the last day of February" does not.
   const leapDayRule = monthDay === LEAP_DAY ? { bymonth: 2, bymonthday: -1 } : {};
   return [
-    toText('uid', `${kind}-${person.id}`),
-    toText('summary', ANNIVERSARY_TITLES[kind](person.name)),
-    ...toAllDaySpan({ startDate: date, endDate: date }),
+    createTextProperty('uid', `${kind}-${person.id}`),
+    createTextProperty('summary', ANNIVERSARY_TITLES[kind](person.name)),
+    ...createAllDayProperties({ startDate: date, endDate: date }),
     ['rrule', {}, 'recur', { freq: 'YEARLY', ...leapDayRule }],
   ];
 }
 
-function toEventProperties(event: EventRow): Property[] {
+function createEventProperties(event: EventRow): Property[] {
   return [
-    toText('uid', event.id),
-    toText('summary', event.title),
+    createTextProperty('uid', event.id),
+    createTextProperty('summary', event.title),
     ...(event.isAllDay
-      ? toAllDaySpan(event)
-      : [toDateTime('dtstart', event.startsAt), toDateTime('dtend', event.endsAt)]),
-    ...(event.place ? [toText('location', event.place)] : []),
-    ...(event.notes ? [toText('description', event.notes)] : []),
-    toText('status', event.isCancelled ? 'CANCELLED' : 'CONFIRMED'),
+      ? createAllDayProperties(event)
+      : [createDateTimeProperty('dtstart', event.startsAt), createDateTimeProperty('dtend', event.endsAt)]),
+    ...(event.place ? [createTextProperty('location', event.place)] : []),
+    ...(event.notes ? [createTextProperty('description', event.notes)] : []),
+    createTextProperty('status', event.isCancelled ? 'CANCELLED' : 'CONFIRMED'),
   ];
 }
 
-function toTripProperties(trip: TripRow): Property[] {
-  return [toText('uid', trip.id), toText('summary', trip.title), ...toAllDaySpan(trip)];
+function createTripProperties(trip: TripRow): Property[] {
+  return [createTextProperty('uid', trip.id), createTextProperty('summary', trip.title), ...createAllDayProperties(trip)];
 }
 
-function toCalendarProperties(familyName: string): Property[] {
+function createCalendarProperties(familyName: string): Property[] {
   // The library does not know these properties, so it writes their values without escaping.
   const name = familyName.replace(/\s+/g, ' ');
   return [
-    toText('version', '2.0'),
-    toText('prodid', '-//Linden//Family calendar//EN'),
+    createTextProperty('version', '2.0'),
+    createTextProperty('prodid', '-//Linden//Family calendar//EN'),
     ['name', {}, 'unknown', name],
     ['x-wr-calname', {}, 'unknown', name],
     ['refresh-interval', {}, 'duration', REFRESH_INTERVAL],
@@ -86,11 +86,11 @@ function toCalendarProperties(familyName: string): Property[] {
 export function renderCalendarFeed({ database, clock }: Context, { userId, familyId }: Member): string {
   const now = clock.now();
   const range = { viewerId: userId, familyId, from: addDays(toDateInZone(now, 'UTC'), -HISTORY_DAYS), to: LAST_DATE };
-  const stamp = toDateTime('dtstamp', now.toISOString());
+  const stamp = createDateTimeProperty('dtstamp', now.toISOString());
   const components = [
-    ...listAnniversaries(listCalendarPeople(database, familyId)).map(toAnniversaryProperties),
-    ...listVisibleEvents(database, range).map(toEventProperties),
-    ...listVisibleTrips(database, range).map(toTripProperties),
+    ...listAnniversaries(listCalendarPeople(database, familyId)).map(createAnniversaryProperties),
+    ...listVisibleEvents(database, range).map(createEventProperties),
+    ...listVisibleTrips(database, range).map(createTripProperties),
   ].map((properties) => ['vevent', [...properties, stamp], []]);
-  return ICAL.stringify(['vcalendar', toCalendarProperties(findFamily(database, familyId)?.name ?? ''), components]);
+  return ICAL.stringify(['vcalendar', createCalendarProperties(findFamily(database, familyId)?.name ?? ''), components]);
 }

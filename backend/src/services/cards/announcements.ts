@@ -23,7 +23,7 @@ function listLivingMemberIds({ database }: Context, { familyId }: CardRow): stri
   return listLivingMembers(database, familyId).map(({ userId }) => userId);
 }
 
-/** The card's visibility rule keeps the recipient out until delivery. */
+/** `notifyUsers` applies the card's visibility rule, which excludes the recipient until delivery. */
 export function notifyAboutCard(context: Context, card: CardRow, notification: CardNotification): void {
   const resource = { type: 'card', id: card.id } as const;
   notifyUsers(context, {
@@ -36,7 +36,7 @@ export function notifyAboutCard(context: Context, card: CardRow, notification: C
   });
 }
 
-/** For a card that no longer takes entries on the date that was announced. */
+/** Withdraws the notifications that invite to sign `card`, after it is closed or rescheduled. */
 export function withdrawInvitations(context: Context, card: CardRow): void {
   for (const kind of Object.values(INVITATION_KINDS[card.kind])) {
     withdrawNotifications(context, { type: 'card', id: card.id }, { kind });
@@ -91,7 +91,7 @@ function enqueueCardMail(context: Context, card: CardRow, recipient: PersonRow, 
   });
 }
 
-/** A birthday card goes to its recipient or their guardians, and a remembrance card to the family. */
+/** Notifies the representatives of `recipient` of a 'birthday' card, and every member of a 'remembrance' card. */
 export function announceDelivery(context: Context, card: CardRow, recipient: PersonRow): void {
   if (card.kind === 'remembrance') {
     const recipientIds = listLivingMemberIds(context, card);

@@ -47,12 +47,12 @@ function composeText(context: Context, card: CardRow, person: PersonRow): string
   });
 }
 
-/** Keeps the entry true when the profile changes before delivery. An entry that an admin removed stays removed. */
+/** Regenerates the text of the 'assistant' entry after `person` changes. Does not re-insert a deleted entry. */
 export function refreshAssistantEntry(context: Context, card: CardRow, person: PersonRow): void {
   updateAssistantText(context.database, { cardId: card.id, text: composeText(context, card, person) });
 }
 
-/** A card that opens for the second time, after a rescheduling, gets new text in its existing entry. */
+/** If a rescheduled `card` already has an 'assistant' entry, its text is updated. */
 export function addAssistantEntry(context: Context, card: CardRow, person: PersonRow): void {
   insertEntry(context.database, {
     id: randomUUID(),

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { formatList } from '../assistant/formatting.js';
 import { capitalize } from '../capitalize.js';
 
-/** What the whole family can see about a card's recipient. */
+/** Facts about the recipient that are visible to every member. */
 export interface RecipientFacts {
   personId: string;
   year: number;
@@ -27,7 +27,7 @@ function formatCount(count: number, singular: string, plural: string): string {
   return `${NUMBER_WORDS[count] ?? count} ${count === 1 ? singular : plural}`;
 }
 
-/** Each slot starts at a phrase that depends on the person and moves on by one a year, so no two years in a row match. */
+/** The phrase index of each `slot` is an offset derived from `personId` plus `year`, so consecutive years differ. */
 function createChooser({ personId, year }: RecipientFacts): Choose {
   return (slot, phrases) => {
     const start = createHash('sha256').update(`${personId}:${slot}`).digest().readUInt16BE();
@@ -152,7 +152,7 @@ const COMPOSERS = {
   remembrance: composeRemembrance,
 };
 
-/** Wren's entry. Every statement comes from `facts`; the rest is good wishes. */
+/** Returns the text of the 'assistant' entry. Every factual statement comes from `facts`. */
 export function composeAssistantText(facts: RecipientFacts): string {
   const { voice, age } = facts;
   const isPerson = voice === 'adult' || voice === 'child';

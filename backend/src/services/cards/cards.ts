@@ -38,7 +38,10 @@ function presentSummary(card: VisibleCardRow): CardSummary {
   return { ...summary, hasSigned: Boolean(card.hasSigned), isForViewer: Boolean(card.isForViewer) };
 }
 
-/** While a card is open its signers look after it. Afterwards only its recipient or an admin removes an entry. */
+/**
+ * While `card.status` is 'open', its signers moderate the entries. After that, only the recipient or an admin can
+ * delete one.
+ */
 export function getEntryPermissions(
   card: VisibleCardRow,
   entry: CardEntryRow,
@@ -59,7 +62,7 @@ export function presentEntry(
   return { ...entry, ...getEntryPermissions(card, entry, viewer), media: media[0] ?? null };
 }
 
-/** Latest delivery first. */
+/** Sorted by `deliversAt`, descending. */
 export function listCards(context: Context, userId: string, familyId: string, query: CardQuery): Page<CardSummary> {
   requireMember(context, userId, familyId);
   const parameters = { viewerId: userId, familyId, personId: query.personId ?? null, ...toPageParameters(query) };
@@ -85,7 +88,7 @@ export function getCard(context: Context, userId: string, cardId: string): Birth
   };
 }
 
-/** The previous link stops working. Its entries stay. */
+/** Invalidates the previous guest token and keeps the entries made with it. */
 export function replaceGuestLink(context: Context, userId: string, cardId: string): BirthdayCard {
   const card = requireCard(context, userId, cardId);
   assertCardIsOpen(card);
@@ -93,7 +96,7 @@ export function replaceGuestLink(context: Context, userId: string, cardId: strin
   return getCard(context, userId, cardId);
 }
 
-/** The recipient, or a guardian, thanks every signer, once. */
+/** Stores `text` and notifies every signer. Allowed once per card, for the recipient or a guardian. */
 export function thankSigners(context: Context, userId: string, cardId: string, text: string): BirthdayCard {
   return context.database.transaction(() => {
     const card = requireCard(context, userId, cardId);

@@ -17,7 +17,7 @@ import { requireActablePerson, requireMember } from '../families/members.js';
 import { attachMedia, presentMedia } from '../media/attachments.js';
 import { assertCardIsOpen, getEntryPermissions, presentEntry, requireCard } from './cards.js';
 import {
-  assertCardHasRoom,
+  assertEntryCountWithinLimit,
   assertDurationWithinLimit,
   assertEntryHasContent,
   ENTRY_MEDIA_KINDS,
@@ -48,7 +48,7 @@ export function createCardEntry(context: Context, userId: string, cardId: string
     const member = requireMember(context, userId, card.familyId);
     assertCardIsOpen(card);
     assertEntryHasContent(input);
-    assertCardHasRoom(context, cardId);
+    assertEntryCountWithinLimit(context, cardId);
     const signer = requireActablePerson(context, member, input.personId ?? member.personId);
     if (signer.id === card.recipientPersonId || signer.isDeceased) {
       throw createInvalidInputError(`personId "${signer.id}" is the card's recipient or has died.`);

@@ -26,7 +26,7 @@ export function assertEntryHasContent({ kind, text, mediaId }: EntryContent): vo
     throw createInvalidInputError(`An entry of kind "${kind}" needs a mediaId.`);
 }
 
-/** A recorder that is stopped at the limit runs over by a few frames, so the duration is rounded. */
+/** A recording that is stopped at the limit exceeds it by a few frames, so `durationSec` is rounded. */
 export function assertDurationWithinLimit({ kind, durationSec }: MediaRow): void {
   const maxSeconds = MAX_SECONDS[kind] ?? Infinity;
   if (Math.round(durationSec ?? 0) > maxSeconds) {
@@ -34,7 +34,7 @@ export function assertDurationWithinLimit({ kind, durationSec }: MediaRow): void
   }
 }
 
-export function assertCardHasRoom({ database }: Context, cardId: string): void {
+export function assertEntryCountWithinLimit({ database }: Context, cardId: string): void {
   if (countSignedEntries(database, cardId) >= LIMITS.cardEntryCount) {
     throw new ApiError(409, 'CARD_FULL', `The card has reached the limit of ${LIMITS.cardEntryCount} entries.`);
   }

@@ -17,20 +17,20 @@ import { hashToken } from '../../tokens.js';
 import { removeMedia } from '../media/cleanup.js';
 import { finishUpload, getUploadPath, startUpload } from '../media/uploads.js';
 import {
-  assertCardHasRoom,
+  assertEntryCountWithinLimit,
   assertDurationWithinLimit,
   assertEntryHasContent,
   ENTRY_MEDIA_KINDS,
 } from './entryRules.js';
 import { getShortName } from './wording.js';
 
-/** A browser that holds a card's link. */
+/** Identifies a client without an account, by the card's token and a device id. */
 export interface Guest {
   guestToken: string;
   deviceId: string;
 }
 
-/** All that a guest learns about the card. */
+/** The only fields of the card that a guest receives. */
 export interface GuestCard {
   kind: CardKind;
   firstName: string;
@@ -38,13 +38,13 @@ export interface GuestCard {
   remainingEntryCount: number;
 }
 
-interface GuestVisit {
+interface GuestCardState {
   card: CardRow;
   firstName: string;
   deviceEntryIds: string[];
 }
 
-function requireOpenCard({ database }: Context, { guestToken, deviceId }: Guest): GuestVisit {
+function requireOpenCard({ database }: Context, { guestToken, deviceId }: Guest): GuestCardState {
   const card = findCardByGuestToken(database, guestToken);
   const recipient = card && findPerson(database, card.recipientPersonId);
   if (!card || !recipient) throw new ApiError(404, 'NOT_FOUND', 'No card has this guest link.');
@@ -54,12 +54,12 @@ function requireOpenCard({ database }: Context, { guestToken, deviceId }: Guest)
   return { card, firstName: getShortName(recipient), deviceEntryIds };
 }
 
-function assertCanAddEntry(context: Context, { card, deviceEntryIds }: GuestVisit): void {
+function assertCanAddEntry(context: Context, { card, deviceEntryIds }: GuestCardState): void {
   if (deviceEntryIds.length >= LIMITS.guestEntriesPerDevice) {
     const message = `The device has reached the limit of ${LIMITS.guestEntriesPerDevice} entries.`;
     throw new ApiError(403, 'DEVICE_LIMIT_REACHED', message);
   }
-  assertCardHasRoom(context, card.id);
+  assertEntryCountWithinLimit(context, card.id);
 }
 
 function requireGuestMedia({ database }: Context, guest: Guest, mediaId: string, kinds: MediaKind[]): StoredMediaRow {
@@ -126,7 +126,7 @@ export async function storeGuestUpload(
   }
 }
 
-/** Repeating a submission adds nothing. */
+/** Idempotent for the same `entryId`. */
 export function addGuestEntry(context: Context, guest: Guest, entry: GuestEntry): void {
   const { database } = context;
   const { entryId: id, kind, mediaId } = entry;

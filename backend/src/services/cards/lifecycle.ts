@@ -13,14 +13,14 @@ export const advanceCardsJob = defineJob<{ personId: string }>('cards.advance');
 // Time zones are at most 26 hours apart.
 const TIME_ZONE_SPAN_MS = 26 * HOUR_MS;
 
-/** A card that is open stays open when its recipient moves to a zone where it would not have opened yet. */
+/** `status` never reverts from 'open' to 'scheduled', even if a time zone change moves `opensAt` after `now`. */
 function getDueStatus({ status, opensAt, deliversAt }: PendingCard, now: string): 'scheduled' | 'open' | 'delivered' {
   if (now >= deliversAt) return 'delivered';
   const toleranceMs = status === 'open' ? TIME_ZONE_SPAN_MS : 0;
   return Date.parse(now) + toleranceMs >= Date.parse(opensAt) ? 'open' : 'scheduled';
 }
 
-/** Applies every step that is due, and returns the instant of the person's next one. */
+/** Applies every status transition that is due, and returns the instant of the next one. */
 function advanceCard(context: Context, person: PersonRow, pendingCard: PendingCard): string {
   const now = getTimestamp(context.clock);
   const wasOpen = pendingCard.status === 'open';
@@ -46,8 +46,8 @@ function advanceCard(context: Context, person: PersonRow, pendingCard: PendingCa
 }
 
 /**
- * The one place where cards are created, opened, rescheduled and delivered. It works from the stored
- * state and the clock, so it is safe to call at any time. Each person has at most one waiting job.
+ * The only function that creates, opens, reschedules and delivers cards. It is idempotent, since it reads only the
+ * stored state and the clock. Each `personId` has at most one queued job.
  */
 export function advanceCards(context: Context, personId: string): void {
   const key = `cards:${personId}`;

@@ -10,7 +10,7 @@ import { listRepresentativeIds } from '../families/members.js';
 import { withdrawInvitations } from './announcements.js';
 import { computeCardSchedule, computeFirstRemembranceYear, findNextSchedule, type CardSchedule } from './schedule.js';
 
-/** A person's next card, with the status that it has now and the dates that it should have. */
+/** A person's next card, with its stored status and its recomputed schedule. */
 export type PendingCard = CardRow & CardSchedule;
 
 // From the delivery at 08:00 to the end of the birthday.
@@ -23,7 +23,7 @@ function canReceiveCards(context: Context, person: PersonRow): boolean {
   return Boolean(person.isDeceased) || listRepresentativeIds(context, person.id).length > 0;
 }
 
-/** Takes a card out of the schedule. One that nobody signed is deleted, unless `isKept`. */
+/** Sets the `status` of `card`. A card without signed entries is deleted instead, unless `isKept`. */
 function unscheduleCard(context: Context, card: CardRow, status: 'closed' | 'suspended', isKept = false): void {
   const { database } = context;
 
@@ -34,7 +34,7 @@ function unscheduleCard(context: Context, card: CardRow, status: 'closed' | 'sus
 }
 
 function closeBirthdayCards(context: Context, person: PersonRow): void {
-  // With no year of death to count from, the closed card marks the first birthday after it.
+  // Without a year in `deathDate`, the closed card is kept as the record of the first birthday after the death.
   const isDeathUndated = !/^\d/.test(person.deathDate ?? '');
   for (const card of listRecipientCards(context.database, person.id)) {
     const isPending = card.status !== 'delivered' && card.status !== 'closed';
@@ -42,7 +42,7 @@ function closeBirthdayCards(context: Context, person: PersonRow): void {
   }
 }
 
-/** A merge of two profiles, or a reversed death, leaves several pending cards. The earliest takes all entries. */
+/** `mergePeople` or a reverted death report can leave several pending cards. All entries move to the earliest. */
 function mergeCards({ database }: Context, [card, ...duplicates]: CardRow[]): CardRow | undefined {
   if (!card) return undefined;
   for (const duplicate of duplicates) {
@@ -71,7 +71,7 @@ function chooseSchedule(
   return findNextSchedule(birthday, person.timeZone, { deliveredAfter, firstYear, usedYears });
 }
 
-/** Brings the person's undelivered cards in line with their profile. Undefined when they get no further card. */
+/** Reconciles the undelivered cards of `person` with the profile. Returns undefined if no further card is due. */
 export function planPendingCard(context: Context, person: PersonRow): PendingCard | undefined {
   if (person.isDeceased) closeBirthdayCards(context, person);
   const cards = listRecipientCards(context.database, person.id);

@@ -44,7 +44,7 @@ export function findNextSchedule(
   limits: { deliveredAfter: string; firstYear: number | null; usedYears: number[] },
 ): CardSchedule {
   const { deliveredAfter, firstYear, usedYears } = limits;
-  // West of UTC, last year's 31 December can still be ahead.
+  // In a time zone west of UTC, 31 December of the previous UTC year can be after `deliveredAfter`.
   const earliestYear = Math.max(
     new Date(deliveredAfter).getUTCFullYear() - 1,
     (birthday.firstYear ?? 0) + 1,

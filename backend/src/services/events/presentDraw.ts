@@ -3,7 +3,7 @@ import { findDraw, listParticipants } from '../../db/repositories/giftDraws.js';
 import type { GiftDraw } from '../../schemas/giftDraws.js';
 import { isHost } from './eventAccess.js';
 
-/** The caller has already applied the event's rule. */
+/** The caller has checked that `eventId` is visible to `userId`. */
 export function presentDraw(context: Context, userId: string, eventId: string): GiftDraw | null {
   const { database } = context;
   const draw = findDraw(database, eventId);

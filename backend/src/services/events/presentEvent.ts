@@ -6,7 +6,7 @@ import { presentDraw } from './presentDraw.js';
 import { loadMedia } from '../media/attachments.js';
 import { loadGuests, requireVisibleEvent } from './eventAccess.js';
 
-/** A blocked member's own answer reads as "none": leaving the guest out would reveal the block. */
+/** Reports the answer of a guest in `hiddenUserIds` as "none", because omitting the guest would reveal the block. */
 function presentGuest({ personId, userId, answer, setBy }: GuestRow, hiddenUserIds: string[]): Guest {
   const isOwnAnswer = setBy === userId;
   const isSetterBlocked = setBy !== null && hiddenUserIds.includes(setBy);

@@ -17,7 +17,9 @@ export function cancelReminder({ jobs }: Context, eventId: string): void {
   jobs.cancel(getJobKey(eventId));
 }
 
-/** The reminder is due at 09:00 on the day before, in the event's zone. An event planned after that gets none. */
+/**
+ * Enqueues `eventReminderJob` for 09:00 on the previous day in the event's time zone, unless that instant has passed.
+ */
 export function scheduleReminder(context: Context, event: EventRow): void {
   const runAt = toInstantInZone(addDays(event.startDate, -1), event.timeZone, REMINDER_HOUR);
   if (runAt <= getTimestamp(context.clock)) cancelReminder(context, event.id);

@@ -7,7 +7,7 @@ import { isHost, loadGuests, requireNotCancelled, requireVisibleEvent } from './
 import { rsvpChanged } from './events.js';
 import { getEvent } from './presentEvent.js';
 
-/** A guest answers for themselves and the profiles that they manage; a host answers for anyone. */
+/** `personId` must be the caller's Person or managed profile, unless `userId` is a host. */
 export function setRsvp(
   context: Context,
   userId: string,

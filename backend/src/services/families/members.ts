@@ -28,7 +28,7 @@ export function requireFamilyPerson({ database }: Context, familyId: string, per
   return person;
 }
 
-/** The member's own Person, or one that they are a guardian of. */
+/** Returns `personId` if it is the Person of `member` or a profile that `member` is a guardian of; throws otherwise. */
 export function requireActablePerson(context: Context, member: Member, personId: string): PersonRow {
   const person = requireFamilyPerson(context, member.familyId, personId);
   if (person.userId !== member.userId && !listGuardianIds(context.database, personId).includes(member.userId)) {
@@ -37,7 +37,7 @@ export function requireActablePerson(context: Context, member: Member, personId:
   return person;
 }
 
-/** The users who hear about and act for a Person: the account holder, or else the guardians. */
+/** The user ids that are notified and authorized for `personId`: its `userId`, or else its guardians. */
 export function listRepresentativeIds({ database }: Context, personId: string): string[] {
   const person = findPerson(database, personId);
   return person?.kind === 'member' && person.userId ? [person.userId] : listGuardianIds(database, personId);

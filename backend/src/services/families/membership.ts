@@ -21,7 +21,7 @@ function announceToFamily(context: Context, familyId: string): void {
   );
 }
 
-/** Leaves out the accounts of memorials, which cannot take over a duty. */
+/** Excludes deceased members, who cannot become an admin or a guardian. */
 function listOtherMembers({ database }: Context, member: Member): Member[] {
   const livingIds = listLivingMembers(database, member.familyId).map(({ userId }) => userId);
   return listMembers(database, member.familyId).filter(
@@ -39,7 +39,10 @@ function createLastAdminError(familyId: string): ApiError {
   return new ApiError(409, 'LAST_ADMIN', `Family "${familyId}" would have no admin; promote another member first.`);
 }
 
-/** Unlinks the account and hands its duties to an admin. A family with no member left is deleted. */
+/**
+ * Unlinks `member` and transfers its admin role and sole guardianships to a successor. Enqueues `purgeFamilyJob` if no
+ * member remains.
+ */
 export function endMembership(context: Context, member: Member): void {
   const { database } = context;
   const otherMembers = listOtherMembers(context, member);
@@ -61,7 +64,7 @@ export function endMembership(context: Context, member: Member): void {
   context.jobs.raise(memberLeft, member);
 }
 
-/** A member removes themselves; an admin removes anyone. */
+/** Requires `callerId` to be an admin unless it equals `userId`. */
 export function removeMember(context: Context, callerId: string, familyId: string, userId: string): void {
   context.database.transaction(() => {
     if (callerId === userId) requireMember(context, callerId, familyId);

@@ -31,7 +31,7 @@ export function resolveProfile(
   };
 }
 
-/** Gives a new member their photo, and returns the membership. */
+/** Attaches `photoId` or `copiedPhotoId` to the Person of `member`, and returns the membership. */
 export function completeJoining(
   context: Context,
   member: Member,

@@ -19,17 +19,19 @@ import { formatTreeJson } from '../people/treeJson.js';
 import { withTreeLock } from '../people/treeLock.js';
 import { planCommitTask, type CommitPlan } from './commitPlan.js';
 import { requireImport } from './imports.js';
-import { settleImportsJob } from '../people/importRemoval.js';
+import { completeImportRemovalsJob } from '../people/importRemoval.js';
 
-/** Until the last step, the change row makes the next holder of the tree lock roll these rows back. */
+/**
+ * The import's change row exists until the last step, so after an interruption `withTreeLock` rolls these rows back.
+ */
 function* insertPlannedRows(context: Context, origin: ImportOrigin, plan: CommitPlan): Steps<GedcomImport> {
   const { database } = context;
   const { importId, familyId, createdBy, createdAt } = origin;
-  // The caller may have been removed while the plan was made.
+  // The membership of `createdBy` may have ended while `planCommitTask` ran.
   requireImport(context, createdBy, importId);
   requireTreeCapacity(context, familyId, plan.addedPersonCount);
   upsertImportChange(database, { importId, kind: 'commit' });
-  context.jobs.enqueue(settleImportsJob, { familyId });
+  context.jobs.enqueue(completeImportRemovalsJob, { familyId });
 
   for (const recordsJson of plan.recordBatches) {
     insertImportedPeople(database, origin, recordsJson);

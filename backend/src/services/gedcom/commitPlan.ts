@@ -44,7 +44,7 @@ function getEdgeKey({ type, fromPersonId, toPersonId }: RelationshipRow): string
   return `${type} ${(type === 'partner' ? ends.sort() : ends).join(' ')}`;
 }
 
-/** Leaves out the edges that the tree has. Each graph is acyclic, but matched people can join them into a cycle. */
+/** Returns the `fileEdges` that are not in `treeEdges`. Each graph is acyclic, but their union can have a cycle. */
 function selectNewEdges(fileEdges: RelationshipRow[], treeEdges: RelationshipRow[]): RelationshipRow[] {
   const treeKeys = new Set(treeEdges.map(getEdgeKey));
   const newEdges = fileEdges.filter((edge) => !treeKeys.has(getEdgeKey(edge)));

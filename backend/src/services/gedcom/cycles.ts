@@ -5,7 +5,7 @@ export function findCycleEdges<Edge extends { from: unknown; to: unknown }>(edge
   const edgesByOrigin = groupBy(edges, (edge) => edge.from);
   const states = new Map<unknown, 'open' | 'closed'>();
   const cycleEdges = new Set<Edge>();
-  // A line of descent can be deeper than the call stack.
+  // Iterative, because the graph's depth can exceed the call stack limit.
   const stack: { node: unknown; remainingEdges: Iterator<Edge, undefined> }[] = [];
 
   function openNode(node: unknown): void {

@@ -1,5 +1,5 @@
 export interface ParsedDate {
-  /** A partial date that claims no more than the text does. */
+  /** A partial date with no more precision than the source text. */
   date: string | null;
   /** A year near the event, also where `date` is null. */
   approximateYear?: number;
@@ -47,7 +47,7 @@ function parseUnqualifiedDate(text: string): string | null {
   return formatDate(year, Number(month) || MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 1, day);
 }
 
-/** read-gedcom's own date parser accepts only the standard's spelling, which real exports do not keep to. */
+/** read-gedcom's date parser accepts only the standard's syntax, which real exports violate. */
 export function parseGedcomDate(value: string): ParsedDate {
   const text = value
     .toUpperCase()

@@ -20,8 +20,8 @@ function transcodeUtf16(file: Buffer): Buffer {
 }
 
 /**
- * read-gedcom's UTF-8 decoder lets an invalid byte swallow the next ones, and truncates code points
- * above U+FFFF. So it gets valid UTF-8 with those code points percent-encoded; `readText` restores them.
+ * read-gedcom's UTF-8 decoder consumes the bytes after an invalid one, and truncates code points above U+FFFF. Returns
+ * valid UTF-8 with those code points percent-encoded; `readText` decodes them.
  */
 function protectUtf8(bytes: Buffer): Buffer {
   return Buffer.from(bytes.toString().replace(/[\u{10000}-\u{10FFFF}]/gu, encodeURIComponent));

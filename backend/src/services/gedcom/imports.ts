@@ -23,11 +23,11 @@ import { formatTreeJson } from '../people/treeJson.js';
 import { withTreeLock } from '../people/treeLock.js';
 import { formatGedcomTask } from './export.js';
 import { buildPreviewTask } from './previewTask.js';
-import { settleImportsJob } from '../people/importRemoval.js';
+import { completeImportRemovalsJob } from '../people/importRemoval.js';
 
 export const expirePreviewJob = defineJob<{ importId: string }>('gedcom.expirePreview');
 
-/** A preview is its author's alone; a committed import is the family's. */
+/** A preview is visible only to its `createdBy`; a committed import is visible to every member. */
 export function requireImport({ database }: Context, userId: string, id: string): GedcomImportRow {
   const row = findImport(database, id);
   const isMember = row && findMember(database, { userId, familyId: row.familyId });
@@ -63,7 +63,7 @@ export async function createPreview(
   });
 
   database.transaction(() => {
-    // The caller may have been removed while the file was parsed.
+    // The membership of `userId` may have ended while `buildPreviewTask` ran.
     requireMember(context, userId, familyId);
     insertImport(database, { id, familyId, createdBy: userId, content: contentJson });
     context.jobs.enqueue(expirePreviewJob, { importId: id }, { runAt: getTimestamp(clock, DAY_MS) });
@@ -71,7 +71,7 @@ export async function createPreview(
   return previewJson;
 }
 
-/** The lock keeps a preview from expiring while it is being committed. */
+/** `withTreeLock` prevents the deletion of a preview during `commitImport`. */
 export async function expirePreview(context: Context, importId: string): Promise<void> {
   const { database } = context;
   const familyId = findImport(database, importId)?.familyId;
@@ -86,13 +86,13 @@ export function listImports(context: Context, userId: string, familyId: string):
   return listCommittedImports(context.database, familyId);
 }
 
-/** A job removes the rows, and the tree lock makes every reader of the tree wait for that. */
+/** A job deletes the rows; `withTreeLock` makes every reader of the tree wait until they are deleted. */
 export function undoImport(context: Context, userId: string, importId: string): void {
   context.database.transaction(() => {
     const { familyId, createdBy } = requireImport(context, userId, importId);
     if (createdBy !== userId) requireAdmin(context, userId, familyId);
     upsertImportChange(context.database, { importId, kind: 'undo' });
-    context.jobs.enqueue(settleImportsJob, { familyId });
+    context.jobs.enqueue(completeImportRemovalsJob, { familyId });
     emitPeopleChanged(context, familyId);
   });
 }

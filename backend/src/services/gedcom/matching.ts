@@ -16,13 +16,13 @@ function splitName(name: string): string[] {
   return plainName.match(/[\p{L}\p{N}]+/gu) ?? [name];
 }
 
-/** Each returns a key that two records of one person share, or null. The surest comes first. */
+/** Each returns a key that is equal for two records of one person, or null. Ordered by descending confidence. */
 const KEY_BUILDERS: ((person: Comparable) => string | null)[] = [
   ({ name, birthDate, deathDate }) => `${splitName(name).join(' ')} ${birthDate} ${deathDate}`,
-  // A surname may have changed with marriage.
+  // Ignores the surname, which can change with marriage.
   ({ name, birthDate }) =>
     birthDate && /^\d{4}-\d\d-\d\d$/.test(birthDate) ? `${splitName(name)[0]} ${birthDate}` : null,
-  // One side may have middle names, or lack the dates.
+  // Ignores middle names and dates, which one record may lack.
   ({ name }) => {
     const words = splitName(name);
     return words.length > 1 ? `${words[0]} ${words.at(-1)}` : null;
@@ -34,7 +34,7 @@ function haveDifferentBirthYears(first: Comparable, second: Comparable): boolean
   return Boolean(firstYear && secondYear && firstYear !== secondYear);
 }
 
-/** Pairs the file's people with people in the tree. */
+/** Matches `filePeople` to `treePeople`. */
 export function suggestMatches(
   filePeople: GedcomPerson[],
   { treePeople, importedPersonIds }: MatchCandidates,
@@ -57,7 +57,7 @@ export function suggestMatches(
     const candidatesByKey = groupBy(unmatchedPeople.values(), buildKey);
     for (const [key, records] of groupBy(unmatchedRecords, ([, record]) => buildKey(record))) {
       const candidates = candidatesByKey.get(key) ?? [];
-      // Identical namesakes pair up in order, as they do in a file that was exported from this tree.
+      // People with an equal first key are matched in order, which is correct for a file exported from this tree.
       const isUnambiguous = records.length === 1 || buildKey === KEY_BUILDERS[0];
       if (key === null || candidates.length !== records.length || !isUnambiguous) continue;
       records.forEach(([index, record], position) => {

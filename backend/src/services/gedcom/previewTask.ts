@@ -6,7 +6,7 @@ import type { TreeRows } from '../people/treeJson.js';
 import { suggestMatches } from './matching.js';
 import { parseGedcomFile } from './parse.js';
 
-/** A `GedcomPreview` and a `GedcomContent`, serialized here to spare the main thread. */
+/** A `GedcomPreview` and a `GedcomContent`, serialized in the worker so that the main thread is not blocked. */
 interface PreviewOutput {
   previewJson: string;
   contentJson: string;

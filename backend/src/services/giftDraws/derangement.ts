@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-/** Receivers by giver. */
+/** Maps each giver's person id to the receiver's. */
 export type Matches = Map<string, string>;
 
 export interface DrawRules {

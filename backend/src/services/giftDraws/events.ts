@@ -1,6 +1,6 @@
 import { defineEvent } from '../../jobs/definitions.js';
 
-/** These givers have a new receiver. The payload never names one. */
+/** Each of `giverIds` has a new receiver. The payload contains no receiver id. */
 export const matchesAssigned = defineEvent<{
   eventId: string;
   giverIds: string[];

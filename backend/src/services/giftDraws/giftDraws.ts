@@ -48,7 +48,7 @@ function requireMatches({ database }: Context, eventId: string): MatchRow[] {
   return listMatches(database, eventId);
 }
 
-/** The "yes" RSVPs, except a guest for whom nobody could open the event to reveal the match. */
+/** The person ids with RSVP "yes", except those with no representative who can view `event` to call `revealMatch`. */
 function listEligibleIds(context: Context, event: EventRow): string[] {
   const canOpenEvent = (userId: string): boolean => canView(context.database, userId, { type: 'event', id: event.id });
   return loadGuests(context, event)
@@ -74,7 +74,7 @@ export function runDraw(context: Context, userId: string, eventId: string, arePa
   });
 }
 
-/** Inserts the person into one existing match. */
+/** Inserts `personId` between the giver and the receiver of one existing match. */
 export function addParticipant(context: Context, userId: string, { eventId, personId }: Participant): Event {
   return context.database.transaction(() => {
     const event = requireHostedExchange(context, userId, eventId);
@@ -91,7 +91,7 @@ export function addParticipant(context: Context, userId: string, { eventId, pers
   });
 }
 
-/** Gives the person's receiver to their giver, swapping with one other match if a rule requires it. */
+/** Assigns the receiver of `personId` to its giver, swapping with one other match if `isExcluded` requires it. */
 export function removeParticipant(context: Context, userId: string, { eventId, personId }: Participant): Event {
   return context.database.transaction(() => {
     const event = requireHostedExchange(context, userId, eventId);

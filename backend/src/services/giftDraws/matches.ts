@@ -11,7 +11,7 @@ import { ApiError } from '../../errors.js';
 import { connectPair, type DrawRules, type Matches } from './derangement.js';
 import { matchesAssigned } from './events.js';
 
-/** The same error for partners and for blocks, so that it reveals no block. */
+/** DRAW_IMPOSSIBLE is the same for partner and block exclusions, so that it reveals no block. */
 export function createDrawImpossibleError(eventId: string): ApiError {
   return new ApiError(409, 'DRAW_IMPOSSIBLE', `No valid matching exists for the participants of event "${eventId}".`);
 }

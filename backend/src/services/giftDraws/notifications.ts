@@ -5,7 +5,7 @@ import { listRepresentativeIds } from '../families/members.js';
 import { matchesAssigned } from './events.js';
 import { notifyUsers } from '../notifications/notify.js';
 
-/** No actor is recorded: a host who takes part is told like any other giver. */
+/** Passes no `actorId`, so that a host who is in `giverIds` is notified too. */
 export function notifyGivers(
   context: Context,
   { eventId, giverIds, kind }: EventPayload<typeof matchesAssigned>,

@@ -26,7 +26,7 @@ function requireInvite(
   return invite;
 }
 
-/** The Person that the user had before leaving, or else the one that the invite hands over. */
+/** The former Person of `userId` in the family, or else the Person of a "self" `invite`. */
 function findPersonToLink(context: Context, userId: string, invite: InviteRow): string | undefined {
   const formerPersonId = findFormerPersonId(context.database, { userId, familyId: invite.familyId });
   if (formerPersonId || invite.relationType !== 'self') return formerPersonId;

@@ -27,7 +27,7 @@ import { presentInvitePreview } from './previews.js';
 
 const t = getTranslator(DEFAULT_LOCALE);
 
-/** Derived from the id, so the inviter can share the same link again while only its hash is stored. */
+/** Derived from `inviteId`, so that the link can be rebuilt although only the token's hash is stored. */
 function deriveToken({ config }: Context, inviteId: string): string {
   return createSignature(config.signingSecret, `invite:${inviteId}`);
 }
@@ -52,7 +52,7 @@ export function createAlreadyMemberError(familyId: string): ApiError {
   return new ApiError(409, 'ALREADY_MEMBER', `The invitee is already a member of family "${familyId}".`);
 }
 
-/** A Person can be handed to an account if they are living, human and unclaimed; a child only by a guardian. */
+/** Throws unless `person` is living, not a pet and has no account. For a child, `inviterId` must be a guardian. */
 export function assertCanHandOver({ database }: Context, inviterId: string, person: PersonRow): void {
   if (person.userId) throw createAlreadyMemberError(person.familyId);
   const isGuardianMissing = person.kind === 'child' && !listGuardianIds(database, person.id).includes(inviterId);
@@ -142,7 +142,7 @@ function requireOwnPendingInvite({ database }: Context, userId: string, inviteId
   return invite;
 }
 
-/** Restarts the 30 days, and mails the same link again. */
+/** Resets the invite's expiry and mails the same link again. */
 export function resendInvite(context: Context, userId: string, inviteId: string): Invite {
   return context.database.transaction(() => {
     const invite = { ...requireOwnPendingInvite(context, userId, inviteId), ...createValidity(context, inviteId) };
@@ -159,7 +159,9 @@ export function revokeInvite(context: Context, userId: string, inviteId: string)
   });
 }
 
-/** Null alike for an unknown address, an account that is not discoverable, and a block. */
+/**
+ * Returns null for an unknown `email`, for `discoverableByEmail` false and for a block, without distinguishing them.
+ */
 export function findInvitee(context: Context, userId: string, email: string): Invitee | null {
   const { database } = context;
   const user = findUserByEmail(database, email);

@@ -54,7 +54,7 @@ export function sanitizeBody(html: string, isPhotoAllowed: (mediaId: string) => 
   return { bodyHtml, bodyText: extractText(bodyHtml), mediaIds: [...mediaIds] };
 }
 
-/** Gives each stored photo its signed URL. */
+/** Sets the source of each photo in `storedHtml` to its signed URL from `photos`. */
 export function signBody(storedHtml: string, photos: Media[]): string {
   return storedHtml.replace(STORED_PHOTO_PATTERN, (_tag, mediaId: string) => {
     const photo = photos.find(({ id }) => id === mediaId);

@@ -33,7 +33,7 @@ function requireJournal({ database }: Context, userId: string, id: string): Jour
   return journal;
 }
 
-/** A detached photo is allowed, because an autosave can fall between deleting a photo and undoing that. */
+/** Accepts the state 'detached', because an autosave can run between the deletion of a photo and its undo. */
 function isOwnPhoto({ database }: Context, userId: string, id: string): boolean {
   const media = findMedia(database, id);
   if (media?.ownerId !== userId || media.kind !== 'photo') return false;
@@ -97,7 +97,7 @@ export function createJournal(
   });
 }
 
-/** A save from a stale revision leaves the journal as it is, and returns a new private copy with the saved text. */
+/** If `update` has a stale revision, journal `id` is unchanged, and a new private copy with the update is returned. */
 export function updateJournal(context: Context, userId: string, id: string, update: JournalUpdate): Journal {
   const { database } = context;
   return database.transaction(() => {

@@ -65,7 +65,7 @@ function buildApprovedBiography(context: Context, userId: string, familyId: stri
   return buildBiographyBook(context, userId, personId);
 }
 
-function toCardNote({ database }: Context, { id, kind, text, media, guestName, authorPersonId }: CardEntry): NoteItem {
+function createCardNote({ database }: Context, { id, kind, text, media, guestName, authorPersonId }: CardEntry): NoteItem {
   const signerName = kind === 'assistant' ? 'Wren' : (guestName ?? findPerson(database, authorPersonId ?? '')?.name);
   const attribution = [signerName, RECORDING_NOTES[kind]].filter(Boolean).join(', ');
   return createNote(id, { text, attribution, isHandwritten: true, photo: kind === 'photo' ? media : null });
@@ -75,7 +75,7 @@ function buildCard(context: Context, userId: string, familyId: string, cardId: s
   const card = getCard(context, userId, cardId);
   const recipient = requireFamilyPerson(context, familyId, card.recipientPersonId);
   if (card.status !== 'delivered') throw new ApiError(409, 'CARD_NOT_DELIVERED', `Card "${cardId}" is ${card.status}.`);
-  const notes = card.entries.map((entry) => toCardNote(context, entry));
+  const notes = card.entries.map((entry) => createCardNote(context, entry));
   const title =
     card.kind === 'birthday' ? `Happy birthday, ${getShortName(recipient)}` : `Remembering ${recipient.name}`;
   const photo =
@@ -84,7 +84,7 @@ function buildCard(context: Context, userId: string, familyId: string, cardId: s
   return { type: 'card', title, pages: [cover, ...createNotePages('', notes, CARD_NOTES_PER_PAGE)] };
 }
 
-/** A month without a photo of its own takes that of a year earlier, or else a recent one. */
+/** A month without a photo falls back to the same month of the previous year, then to a recent photo. */
 function buildCalendar(context: Context, userId: string, familyId: string, startMonth: string): PrintedPagesDocument {
   const firstMonth = Temporal.PlainYearMonth.from(startMonth);
   const lastDay = firstMonth.add({ months: CALENDAR_MONTH_COUNT }).toPlainDate({ day: 1 }).subtract({ days: 1 });
@@ -110,7 +110,7 @@ function buildCalendar(context: Context, userId: string, familyId: string, start
   return { type: 'calendar', title, pages: [cover, ...monthPages] };
 }
 
-/** What would be printed, made only of content that `userId` can see. */
+/** Builds the `PdfDocument` for `content` from rows that are visible to `userId`. */
 export function buildKeepsakeDocument(
   context: Context,
   userId: string,

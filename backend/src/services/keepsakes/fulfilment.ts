@@ -10,7 +10,7 @@ import { CARRIERS } from './carriers.js';
 import { announceOrderUpdateJob } from './jobs.js';
 import { requirePrintFilePath } from './printFiles.js';
 
-// The operator's side of an order.
+// Loads `orderId` for an operator command, without an ownership check. Throws unless its status is in `statuses`.
 
 function requireOrderWithStatus({ database }: Context, orderId: string, statuses: OrderRow['status'][]): OrderRow {
   const order = findOrder(database, orderId);
@@ -41,7 +41,7 @@ export async function exportOrder(context: Context, orderId: string, outputDirec
   return [pdfPath, addressPath];
 }
 
-/** Repeat it to correct the tracking number. */
+/** A repeated call overwrites `carrier` and `trackingNumber`. */
 export function markOrderShipped(context: Context, orderId: string, carrier: string, trackingNumber: string): void {
   if (!CARRIERS.includes(carrier))
     throw createInvalidInputError(`carrier "${carrier}" is not one of ${CARRIERS.join(', ')}.`);

@@ -36,7 +36,10 @@ export function requireOrder({ database }: Context, viewerId: string, id: string
   return order;
 }
 
-/** Until payment fixes it, the discount follows the buyer's premium state. */
+/**
+ * The discount of an unpaid order is computed from the owner's current `premiumUntil`; a paid order uses the stored
+ * one.
+ */
 export function presentOrder(context: Context, row: OrderRow): Order {
   const { ownerId, coverMediaId, carrier, subtotalCents, discountCents, ...order } = row;
   const cover = coverMediaId ? findVisibleMedia(context.database, { viewerId: ownerId, id: coverMediaId }) : undefined;
@@ -64,7 +67,7 @@ export function listOrders(context: Context, userId: string, request: PageReques
   return { ...page, items: page.items.map((row) => presentOrder(context, row)) };
 }
 
-/** The content is fixed now: later edits to posts, cards or stories do not change what is printed. */
+/** Stores a snapshot of `content`, so later edits to posts, cards or stories do not change the print file. */
 export function createOrder(
   context: Context,
   userId: string,

@@ -17,7 +17,7 @@ import { requireOrder, requirePaymentGateway } from './orders.js';
 import { PRODUCTS, quotePrice } from './pricing.js';
 
 const CHECKOUT_LIFETIME_MS = HOUR_MS;
-/** The processor refuses a checkout that expires within 30 minutes, so an attempt is reused only while it is young. */
+/** Stripe rejects a checkout that expires within 30 minutes, so a payment older than this is not reused. */
 const CHECKOUT_REUSE_MS = 25 * MINUTE_MS;
 
 export function assertUnpaid({ id, status }: OrderRow): void {
@@ -37,7 +37,7 @@ export function refundPayment({ database, jobs }: Context, payment: PaymentRow, 
   if (payment.orderId) jobs.enqueue(announceOrderUpdateJob, { orderId: payment.orderId, update: 'refunded' });
 }
 
-/** A double tap gets the same attempt, and so the same checkout. */
+/** Reuses the open payment of `order`, so that a repeated request gets the same checkout. */
 function openPayment(context: Context, order: OrderRow): PaymentRow {
   const { database, clock } = context;
   const { discountCents, totalCents } = quotePrice(context, order.ownerId, order.subtotalCents);
@@ -78,7 +78,7 @@ export async function startCheckout(context: Context, userId: string, orderId: s
       returnUrl: `${context.config.publicUrl}/checkout-return/${orderId}`,
     })
     .catch((error: unknown) => {
-      // The processor would replay its failure for this attempt's id.
+      // The gateway would replay the failure for the same `payment.id`.
       database.transaction(() => abandonOpenPayment(context, orderId));
       context.logger.error({ err: error }, 'Creating a checkout failed.');
       throw new ApiError(502, 'PAYMENT_UNAVAILABLE', 'The card processor did not create a checkout.');
@@ -93,7 +93,9 @@ export async function startCheckout(context: Context, userId: string, orderId: s
   return checkout.url;
 }
 
-/** The first matching charge pays the order. Any other is refunded, and a repeated one changes nothing. */
+/**
+ * The first `charge` that matches the payment marks the order paid. Any other is refunded; a repeated one is ignored.
+ */
 function recordCharge(context: Context, charge: Charge): void {
   const { database } = context;
   const payment = findPayment(database, charge.paymentId);

@@ -8,7 +8,7 @@ import { createNote, type NoteItem } from '../yearbooks/printedPages.js';
 import { buildKeepsakeDocument, PRODUCT_BY_SOURCE } from './documents.js';
 import { PRODUCTS, quotePrice } from './pricing.js';
 
-function toNote(block: BookBlock, index: number): NoteItem {
+function createBlockNote(block: BookBlock, index: number): NoteItem {
   const id = String(index);
   if (block.type === 'heading') return createNote(id, { heading: block.text });
   if (block.type === 'photo') return createNote(id, { photo: block.photo, attribution: block.caption ?? '' });
@@ -24,7 +24,7 @@ export function listPreviewPages(document: PdfDocument): PrintedPage[] {
     ...chapters.map((chapter): PrintedPage => ({
       layout: 'notes',
       title: chapter.title,
-      items: chapter.blocks.map(toNote),
+      items: chapter.blocks.map(createBlockNote),
     })),
   ];
 }

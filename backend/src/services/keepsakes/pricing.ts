@@ -20,7 +20,7 @@ export function createPrice(subtotalCents: number, discountCents: number): Price
   return { subtotalCents, discountCents, totalCents: subtotalCents - discountCents };
 }
 
-/** What the user would pay now. */
+/** Applies the discount to `subtotalCents` if `userId` has premium now. */
 export function quotePrice(context: Context, userId: string, subtotalCents: number): Price {
   const hasDiscount = isPremium(context, requireUser(context, userId));
   return createPrice(subtotalCents, hasDiscount ? calculateDiscountCents(subtotalCents) : 0);

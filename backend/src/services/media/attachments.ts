@@ -15,7 +15,7 @@ export function presentMedia({ mediaSigner }: Context, row: MediaRow): Media {
   return mediaSigner.signMedia(row);
 }
 
-/** The signed media of each resource. The caller has already applied the resources' rule. */
+/** The signed media of each of `resourceIds`. The caller has checked their visibility. */
 export function loadMediaByResource(context: Context, type: ResourceType, resourceIds: string[]): Map<string, Media[]> {
   const mediaByResource = new Map<string, Media[]>();
   for (const { resourceId, mediaId } of listAttachments(context.database, type, resourceIds)) {

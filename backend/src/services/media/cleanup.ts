@@ -8,14 +8,14 @@ const UNATTACHED_LIFETIME_MS = 7 * DAY_MS;
 // The bytes of an unfinished vault upload are not encrypted yet.
 const UNFINISHED_DOCUMENT_LIFETIME_MS = DAY_MS;
 
-/** The files go first, so an interruption leaves a row for the next cleanup to find. */
+/** Deletes the files before the row, so that `removeUnusedMedia` retries after an interruption. */
 export async function removeMedia({ database, mediaStorage }: Context, mediaId: string): Promise<void> {
   await mediaStorage.remove(mediaId);
   await rm(join(mediaStorage.uploadDirectory, mediaId), { force: true });
   deleteMedia(database, mediaId);
 }
 
-/** A kill between processing an upload and deleting it leaves the received bytes, location and all. */
+/** A crash between processing an upload and deleting it leaves the original file, including its location metadata. */
 export async function removeProcessedUploads({ database, mediaStorage }: Context): Promise<void> {
   for (const fileName of await readdir(mediaStorage.uploadDirectory)) {
     const media = findMedia(database, fileName);

@@ -9,7 +9,7 @@ import type { MediaVariant } from './mediaSigner.js';
 
 const FILE_NAME_ID_LENGTH = 8;
 
-/** Fresh URLs for media that the user may see. */
+/** Returns newly signed URLs for `mediaId` if it is visible to `userId`. */
 export function getMedia(context: Context, userId: string, mediaId: string): MediaDetails {
   const media = findVisibleMedia(context.database, { viewerId: userId, id: mediaId });
   if (!media) throw createNotFoundError('media', mediaId);

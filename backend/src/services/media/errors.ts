@@ -8,7 +8,7 @@ export function createUnsupportedMediaError(kind: string, mimeType = 'unknown'):
   );
 }
 
-/** Runs a decoder. Its failures are the file's fault; a system error, such as a full disk, is the server's. */
+/** Runs `decode`. A decoding failure becomes an `ApiError`; a system error, such as ENOSPC, is rethrown. */
 export async function runDecoder<Result>(decode: () => Promise<Result>): Promise<Result> {
   try {
     return await decode();

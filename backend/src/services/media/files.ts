@@ -51,13 +51,15 @@ export async function syncPath(path: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-/** Flushes a media directory's files, and the entries that lead to them, so that they survive a power cut. */
+/**
+ * Calls fsync on the files of `directory`, on it and on its parent directories, so that they survive a power failure.
+ */
 async function syncDirectory({ rootDirectory }: MediaStorage, directory: string): Promise<void> {
   const filePaths = (await readdir(directory)).map((fileName) => join(directory, fileName));
   await Promise.all([...filePaths, directory, dirname(directory), rootDirectory].map(syncPath));
 }
 
-/** Has `writeFiles` fill the storage directory of `id`, and flushes it. A failure leaves no file behind. */
+/** Calls `writeFiles` with the storage directory of `id`, then syncs it. A failure removes the directory. */
 export async function writeDirectory<Result>(
   mediaStorage: MediaStorage,
   id: string,

@@ -11,7 +11,7 @@ export interface MediaCache {
 
 const CACHED_MEDIA_COUNT = 10_000;
 
-/** A finished upload never changes, so its signed description is valid until the signer's expiry moves on. */
+/** A finished upload is immutable, so its cached `Media` is valid until `signer.getExpiry()` changes. */
 export function createMediaCache(database: Database, signer: MediaSigner): MediaCache {
   const mediaById = new LRUCache<string, Media>({
     max: CACHED_MEDIA_COUNT,

@@ -28,8 +28,11 @@ interface Pixels {
   data: Uint8ClampedArray;
 }
 
-/** libheif leaves the tiles of a truncated file blank without an error, so the picture data's length is checked here. */
-function assertPictureDataIsWhole(file: Buffer): void {
+/**
+ * libheif decodes the missing tiles of a truncated `file` as blank without an error, so this checks the length of the
+ * picture data.
+ */
+function assertNotTruncated(file: Buffer): void {
   // A box starts with a 32-bit size and its type. Size 1 means that a 64-bit size follows; 0, the rest of the file.
   for (let offset = 0; offset + BOX_HEADER_BYTES <= file.length;) {
     const shortSize = file.readUInt32BE(offset);
@@ -45,7 +48,7 @@ function assertPictureDataIsWhole(file: Buffer): void {
 /** sharp's build has no HEVC decoder. libheif applies the file's rotation. */
 export async function decodeHeic(path: string): Promise<Pixels> {
   const buffer = await readFile(path);
-  assertPictureDataIsWhole(buffer);
+  assertNotTruncated(buffer);
   // Loading the module compiles its WebAssembly, which only the worker thread needs.
   const { default: decode } = await import('heic-decode');
   return decode({ buffer });
@@ -71,7 +74,7 @@ export async function openPhoto(workers: WorkerPool, path: string, metadata: Met
   return sharp(data, { raw: { width, height, channels: 4 } }).flatten({ background: 'white' });
 }
 
-/** Editors leave malformed EXIF blocks in photos that are otherwise whole. */
+/** Returns undefined for malformed `exif`, which image editors write into otherwise valid photos. */
 function parseExif({ exif }: Metadata): ReturnType<typeof readExif> | undefined {
   try {
     return exif && readExif(exif);
@@ -91,7 +94,8 @@ export function readTakenAt(metadata: Metadata): string | null {
 /** True unless the photo's metadata is known to hold no coordinates. */
 export function mayHaveLocation(metadata: Metadata): boolean {
   const exif = parseExif(metadata);
-  // sharp does not expose a TIFF's tags. Several pages mark a scan, which a JPEG copy would cut short.
+  // sharp does not expose a TIFF's tags. `pages` > 1 indicates a scan, of which a JPEG copy would keep only the first
+  // page.
   const isExifOpaque = metadata.format === 'tiff' ? (metadata.pages ?? 1) === 1 : metadata.exif !== undefined && !exif;
   return isExifOpaque || exif?.GPSInfo !== undefined || (metadata.xmp?.includes('GPS') ?? false);
 }

@@ -11,12 +11,12 @@ const DISPLAY_EDGE = 1600;
 const THUMBHASH_EDGE = 64;
 export const FULL_JPEG_OPTIONS = { quality: 92, optimiseCoding: false };
 
-function fitInside(image: Sharp, edge: number): Sharp {
+function resizeToFit(image: Sharp, edge: number): Sharp {
   return image.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
 }
 
 async function createThumbhash(thumbnail: Buffer): Promise<string> {
-  const image = fitInside(sharp(thumbnail), THUMBHASH_EDGE).ensureAlpha().raw();
+  const image = resizeToFit(sharp(thumbnail), THUMBHASH_EDGE).ensureAlpha().raw();
   const { data, info } = await image.toBuffer({ resolveWithObject: true });
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
@@ -30,8 +30,8 @@ async function encodeVariants(workers: WorkerPool, sourcePath: string, metadata:
   const photo = await openPhoto(workers, sourcePath, metadata);
   const [full, display, thumbnail, animation] = await Promise.all([
     photo.clone().jpeg(FULL_JPEG_OPTIONS).toBuffer({ resolveWithObject: true }),
-    fitInside(photo.clone(), DISPLAY_EDGE).jpeg({ quality: 82 }).toBuffer(),
-    fitInside(photo.clone(), THUMBNAIL_EDGE).jpeg().toBuffer(),
+    resizeToFit(photo.clone(), DISPLAY_EDGE).jpeg({ quality: 82 }).toBuffer(),
+    resizeToFit(photo.clone(), THUMBNAIL_EDGE).jpeg().toBuffer(),
     isAnimation(metadata)
       ? sharp(sourcePath, { ...DECODER_OPTIONS, animated: true })
           .gif({ effort: 1 })

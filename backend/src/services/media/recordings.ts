@@ -52,7 +52,7 @@ async function requireMainTrack(input: Input, { kind, codecs, mimeType }: RemuxR
   return track;
 }
 
-/** The library's FilePathTarget ignores a short write, which is how a disk that is filling up first answers. */
+/** mediabunny's `FilePathTarget` ignores a short write, which a nearly full disk returns before ENOSPC. */
 function createFileTarget(file: FileHandle): StreamTarget {
   async function write({ data, position }: StreamTargetChunk): Promise<void> {
     for (let offset = 0; offset < data.length;) {
@@ -62,7 +62,9 @@ function createFileTarget(file: FileHandle): StreamTarget {
   return new StreamTarget(new WritableStream({ write }), { chunked: true });
 }
 
-/** Copies the picture and the sound, and no tag or timed metadata track: those hold the location. */
+/**
+ * Copies the video and audio tracks of `input`, but no tag or timed metadata track, since those contain the location.
+ */
 async function copyTracks(input: Input, kind: RemuxRequest['kind'], outputFile: FileHandle): Promise<void> {
   const output = new Output({
     format: new Mp4OutputFormat({ fastStart: false }),

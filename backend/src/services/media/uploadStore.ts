@@ -9,7 +9,7 @@ import { findMedia } from '../../db/repositories/media.js';
 import { createNotFoundError } from '../../errors.js';
 import { finishUpload, getUploadPath } from './uploads.js';
 
-/** The tus store. An upload's state is its media row, so no second record can disagree with it after a crash. */
+/** The tus store. An upload's state is stored only in its `media` row, so it stays consistent after a crash. */
 export class UploadStore extends FileStore {
   private readonly completions = new Map<string, Promise<void>>();
 
@@ -44,7 +44,10 @@ export class UploadStore extends FileStore {
     return completion;
   }
 
-  /** Reports the full length only once the media is ready, so a client that lost the last response can go on. */
+  /**
+   * Reports the full length as the offset only after `completeUpload`, so that a client that lost the last response can
+   * resume.
+   */
   override async getUpload(id: string): Promise<Upload> {
     const media = findMedia(this.context.database, id);
     if (!media) throw createNotFoundError('upload', id);

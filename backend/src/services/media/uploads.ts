@@ -66,7 +66,7 @@ async function processFile(
   return { ...recording, thumbhash: kind === 'video' ? await copyPoster(context, media) : null };
 }
 
-/** Where the bytes of an unfinished upload are. */
+/** The path of the received bytes of the unfinished upload `mediaId`. */
 export function getUploadPath({ mediaStorage }: Context, mediaId: string): string {
   return join(mediaStorage.uploadDirectory, mediaId);
 }

@@ -14,7 +14,7 @@ const MEDIA_DIRECTORY_NAME = 'media';
 const UNFINISHED_NAME = 'unfinished';
 const BACKUP_NAME_PATTERN = /^\d{4}-\d\d-\d\dT[\d-]+Z$/;
 
-/** Oldest first. */
+/** Sorted by creation time, ascending. */
 async function listBackupNames(backupDirectory: string): Promise<string[]> {
   return (await readdir(backupDirectory)).filter((name) => BACKUP_NAME_PATTERN.test(name)).sort();
 }
@@ -60,7 +60,10 @@ function formatBackupName(time: Date): string {
   return time.toISOString().replace(/[:.]/g, '-');
 }
 
-/** Removes what killed backups left. One from the last day may still be running, in another process. */
+/**
+ * Removes the directories of interrupted backups. One less than a day old is kept, since another process may be writing
+ * it.
+ */
 async function removeAbandonedBackups(backupDirectory: string, now: Date): Promise<void> {
   const oldestKeptName = `${UNFINISHED_NAME}-${formatBackupName(new Date(now.getTime() - DAY_MS))}`;
   for (const name of await readdir(backupDirectory)) {
@@ -95,7 +98,7 @@ export async function createBackup(database: Database, config: BackupConfig, now
   return join(backupDirectory, name);
 }
 
-/** The database gets its name last, so that no server starts on a restore that was cut short. */
+/** Renames the database file last, so that no server starts on an interrupted restore. */
 export async function restoreBackup(backupPath: string, dataDirectory: string): Promise<void> {
   if (!existsSync(join(backupPath, DATABASE_FILE_NAME)))
     throw new Error(`"${backupPath}" is not a backup: it has no ${DATABASE_FILE_NAME}.`);

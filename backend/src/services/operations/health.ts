@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import { hasFailingJobs } from '../../db/repositories/jobs.js';
 
-/** Throws if the database cannot be read. Failing jobs usually mean that mail is not getting out. */
+/** Throws if the database cannot be read. `hasFailingJobs` usually indicates failing SMTP delivery. */
 export function checkHealth({ database }: Context): { status: 'ok'; hasFailingJobs: boolean } {
   return { status: 'ok', hasFailingJobs: hasFailingJobs(database) };
 }

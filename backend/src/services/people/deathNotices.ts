@@ -7,7 +7,7 @@ import { notifyUsers, type NotificationRequest } from '../notifications/notify.j
 
 export const OBJECTION_PERIOD_DAYS = 7;
 
-// These notifications name no actor, so that a block cannot keep them from anyone.
+// Sets no `actorId`, so that a block hides these notifications from no recipient.
 function describeSubject(person: PersonRow): Pick<NotificationRequest, 'familyId' | 'personId' | 'source' | 'target'> {
   const resource = { type: 'person', id: person.id } as const;
   return { familyId: person.familyId, personId: person.id, source: resource, target: resource };

@@ -89,8 +89,8 @@ export function confirmDeathReport(context: Context, userId: string, personId: s
   });
 }
 
-/** The new guardians take over the profiles and the admin role that nobody else holds. */
-function transferDuties(context: Context, person: PersonRow, guardianIds: string[]): void {
+/** Transfers the sole guardianships of `person`, and its admin role if no other admin remains, to `guardianIds`. */
+function transferRoles(context: Context, person: PersonRow, guardianIds: string[]): void {
   const { database } = context;
   const { familyId, userId: holderId } = person;
   const managedIds = holderId ? listSolelyManagedIds(database, { userId: holderId, familyId }) : [];
@@ -115,7 +115,7 @@ export function finalizeDeathReport(context: Context, personId: string): void {
   const guardianIds = [report.reporterId, report.confirmerId].flatMap((id) => (id && livingIds.includes(id) ? id : []));
   const { deathDate } = report;
   updatePersonDetails(database, { ...person, kind: 'memorial', deathDate, isDeceased: 1, deathReportedAt: null });
-  transferDuties(context, person, guardianIds);
+  transferRoles(context, person, guardianIds);
   context.jobs.raise(deathFinalized, { personId, familyId: person.familyId, holderId: person.userId });
   notifyFamily(context, person, 'memorialCreated');
 }
@@ -129,7 +129,7 @@ function revokeDeathReport(context: Context, person: PersonRow): void {
   notifyFamily(context, person, 'deathReportCancelled');
 }
 
-/** The holder objects or reverses at any time. The reporter withdraws until the report is final. */
+/** The account holder can cancel at any time, also after finalization. The reporter can cancel only before it. */
 export function cancelDeathReport(context: Context, userId: string, personId: string): void {
   context.database.transaction(() => {
     const { person } = requireVisiblePerson(context, userId, personId);
@@ -147,7 +147,7 @@ export function findReportedPerson({ database }: Context, token: string): Person
   return report && findPerson(database, report.personId);
 }
 
-/** The objection through the mailed link, which also reaches a holder who has left the family. */
+/** Cancels the report by the mailed `token`, which needs no membership of the family. */
 export function objectToDeathReport(context: Context, token: string): void {
   context.database.transaction(() => {
     const person = findReportedPerson(context, token);

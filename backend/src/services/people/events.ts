@@ -8,7 +8,7 @@ export const deathFinalized = defineEvent<{ personId: string; familyId: string; 
   'person.deathFinalized',
 );
 
-/** Tells the family's open apps to refetch the tree and the directory. */
+/** Emits 'people:changed' to the members of `familyId` after the commit. */
 export function emitPeopleChanged({ database, realtime }: Context, familyId: string): void {
   database.afterCommit(() => realtime.emitToUsers(listMemberIds(database, familyId), 'people:changed', { familyId }));
 }

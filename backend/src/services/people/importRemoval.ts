@@ -15,12 +15,12 @@ import { repeatUntilUnchanged, runInTimeSlices, type Steps } from '../../db/time
 import { defineJob } from '../../jobs/definitions.js';
 
 /** Finishes an undo, or rolls back a commit that was interrupted. */
-export const settleImportsJob = defineJob<{ familyId: string }>('gedcom.settleImports');
+export const completeImportRemovalsJob = defineJob<{ familyId: string }>('gedcom.settleImports');
 
 const RELATIONSHIPS_PER_STEP = 100;
 const PEOPLE_PER_STEP = 25;
 
-/** Keeps the people that the family has since built on. Returns the number of records handled. */
+/** Keeps the people that were edited or have content. Returns the number of records processed. */
 function removeImportedPeople(database: Database, importId: string): number {
   const records = deleteImportRecords(database, { importId, rowLimit: PEOPLE_PER_STEP });
   const addedIds = records.filter((record) => record.isAdded).map((record) => record.personId);
@@ -33,7 +33,7 @@ function removeImportedPeople(database: Database, importId: string): number {
   return records.length;
 }
 
-/** An import whose commit is rolled back is a preview again. */
+/** With `kind` 'undo' the import row is deleted; otherwise it reverts to a preview. */
 function* removeImportedRows(database: Database, { importId, kind }: ImportChange): Steps {
   yield* repeatUntilUnchanged(() =>
     deleteImportedRelationships(database, { importId, rowLimit: RELATIONSHIPS_PER_STEP }),
@@ -44,7 +44,7 @@ function* removeImportedRows(database: Database, { importId, kind }: ImportChang
 }
 
 /** The caller holds the tree lock, so no commit is running. */
-export async function settleImportChanges({ database }: Context, familyId: string): Promise<void> {
+export async function completeImportRemovals({ database }: Context, familyId: string): Promise<void> {
   for (const change of listImportChanges(database, familyId)) {
     await runInTimeSlices(database, removeImportedRows(database, change));
   }

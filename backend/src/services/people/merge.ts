@@ -19,7 +19,9 @@ import { requireFamilyPerson } from '../families/members.js';
 import { preserveJournalReaders } from './journalReaders.js';
 import { canEditPerson, getHolderId, requireEditablePerson, requireVisiblePerson } from './permissions.js';
 
-/** The higher one is kept: an account, then a managed profile, then a placeholder. */
+/**
+ * `mergePeople` keeps the person with the higher rank: an account holder, then a managed profile, then a placeholder.
+ */
 function rankPerson(person: PersonRow): number {
   if (getHolderId(person) !== null) return 2;
   return person.kind === 'placeholder' ? 0 : 1;
@@ -43,7 +45,7 @@ function validateMerge(context: Context, userId: string, kept: PersonRow, duplic
   }
 }
 
-/** A merge never makes a living profile a deceased one, and never replaces what the kept person has. */
+/** Copies from `duplicate` only the fields that `kept` lacks, and never marks a living profile as deceased. */
 function fillMissingDetails({ database }: Context, kept: PersonRow, duplicate: PersonRow): void {
   const takesDeath = getHolderId(kept) === null && (kept.kind === 'placeholder' || Boolean(kept.isDeceased));
   updatePersonDetails(database, {
@@ -74,7 +76,7 @@ function moveContent({ database }: Context, kept: PersonRow, duplicateId: string
   deletePeople(database, [duplicateId]);
 }
 
-/** Makes one person of two, and returns the id of the one that is kept. */
+/** Merges `personId` and `duplicatePersonId`, and returns the id of the row that is kept. */
 export function mergePeople(context: Context, userId: string, personId: string, duplicatePersonId: string): string {
   return context.database.transaction(() => {
     const { person, member } = requireVisiblePerson(context, userId, personId);

@@ -10,7 +10,7 @@ interface PersonAccess {
   member: Member;
 }
 
-/** The account that a Person belongs to, also after it left the family. */
+/** Returns `userId`, or `formerUserId` after the account has left the family. */
 export function getHolderId(person: PersonRow): string | null {
   return person.userId ?? person.formerUserId;
 }
@@ -22,7 +22,7 @@ export function requireVisiblePerson({ database }: Context, userId: string, pers
   return { person, member };
 }
 
-/** A person and their guardians edit the profile. One with no account and no guardian is open to every member. */
+/** True if `userId` is the account or a guardian of `person`, or if `person` has neither. */
 export function canEditPerson({ database }: Context, userId: string, person: PersonRow): boolean {
   if (person.userId === userId) return true;
   const guardianIds = listGuardianIds(database, person.id);

@@ -53,7 +53,10 @@ export function requireTreeCapacity(context: Context, familyId: string, newPerso
   }
 }
 
-/** A memorial is deceased, a death date implies a death, and a child who has died has a memorial. */
+/**
+ * Applies `changes` with these invariants: kind 'memorial' and a `deathDate` each imply `isDeceased`, and a deceased
+ * 'child' becomes a 'memorial'.
+ */
 function applyChanges(person: PersonRow, changes: PersonChanges): PersonDetails {
   const { kind, isDeceased, isPetCardEnabled, ...details } = { ...person, ...changes };
   const deathDate = changes.isDeceased === false ? (changes.deathDate ?? null) : details.deathDate;

@@ -10,7 +10,7 @@ type EdgeSource = (personIds: string[]) => Edge[];
 
 export interface ChainLink {
   personId: string;
-  /** What this person is to the one before. */
+  /** The relation of this person to the previous one in the chain. */
   step: RelationStep;
 }
 
@@ -22,7 +22,7 @@ interface Route {
 /** For each person at one distance, one route for each distinct path. */
 type Level = Map<string, Route[]>;
 
-/** The person at the other end of `edge`, and what they are to `personId`. */
+/** Returns the other end of `edge` and its relation to `personId`. */
 export function followEdge(edge: Edge, personId: string): ChainLink {
   const isForward = edge.fromPersonId === personId;
   const otherId = isForward ? edge.toPersonId : edge.fromPersonId;
@@ -40,7 +40,7 @@ function extendRoutes(level: Level, routes: Route[], link: ChainLink): void {
   level.set(link.personId, extended);
 }
 
-/** A breadth-first search that reads edges only as far as its caller goes. */
+/** A lazy breadth-first search from `startId`: `listEdges` is called only for the levels that the caller consumes. */
 function* traverseLevels(startId: string, listEdges: EdgeSource, maxDistance: number): Generator<Level> {
   const visitedIds = new Set<string>();
   let level: Level = new Map([[startId, [{ path: '' }]]]);
@@ -73,7 +73,9 @@ export function inferRelations(viewerPersonId: string, listEdges: EdgeSource): M
   return relations;
 }
 
-/** `inferRelations` over the stored tree. Its cost depends on the person's surroundings, not on the tree's size. */
+/**
+ * `inferRelations` over the stored tree. Its cost depends on the edges near `viewerPersonId`, not on the tree's size.
+ */
 export function loadRelations(database: Database, viewerPersonId: string): Map<string, string> {
   return inferRelations(viewerPersonId, (personIds) => listAdjacentRelationships(database, personIds));
 }
@@ -81,7 +83,7 @@ export function loadRelations(database: Database, viewerPersonId: string): Map<s
 /** The shortest chain from one person to another, without the first. Empty when they are the same or unconnected. */
 export function loadRelationChain(database: Database, fromPersonId: string, toPersonId: string): ChainLink[] {
   const listEdges: EdgeSource = (personIds) => listAdjacentRelationships(database, personIds);
-  // The search from the other end runs out first when that person is unconnected, which spares reading the whole tree.
+  // If `toPersonId` is in a smaller component, this search ends first, which avoids reading the whole tree.
   const reverseLevels = traverseLevels(toPersonId, listEdges, Infinity);
   for (const level of traverseLevels(fromPersonId, listEdges, Infinity)) {
     if (reverseLevels.next().done) break;

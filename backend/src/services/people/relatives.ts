@@ -10,11 +10,11 @@ import { createRelationship } from './relationships.js';
 
 const UNKNOWN_PARENT_NAME = 'Unknown parent';
 
-function toParentEdge(parentId: string, childId: string): RelationshipInput {
+function createParentEdge(parentId: string, childId: string): RelationshipInput {
   return { type: 'parent', fromPersonId: parentId, toPersonId: childId };
 }
 
-/** The chosen parents, else the person's, else the sibling's, else a new placeholder. */
+/** Returns the parent ids from the input, else those of `person`, else those of `sibling`, else a new placeholder's. */
 function resolveSharedParentIds(
   context: Context,
   userId: string,
@@ -47,7 +47,7 @@ export function addRelative(context: Context, userId: string, personId: string, 
     const addEdgeIfMissing = (edge: RelationshipInput): void => {
       if (!hasRelationship(context.database, edge)) addEdge(edge);
     };
-    const toPartnerEdge = (partnerId: string): RelationshipInput => ({
+    const createPartnerEdge = (partnerId: string): RelationshipInput => ({
       type: 'partner',
       fromPersonId: partnerId,
       toPersonId: relativeId,
@@ -56,20 +56,20 @@ export function addRelative(context: Context, userId: string, personId: string, 
 
     switch (input.relation) {
       case 'partner':
-        addEdge(toPartnerEdge(personId));
+        addEdge(createPartnerEdge(personId));
         break;
       case 'parent':
-        addEdge(toParentEdge(relativeId, personId));
-        if (input.partnerPersonId) addEdgeIfMissing(toPartnerEdge(input.partnerPersonId));
+        addEdge(createParentEdge(relativeId, personId));
+        if (input.partnerPersonId) addEdgeIfMissing(createPartnerEdge(input.partnerPersonId));
         break;
       case 'child':
-        addEdge(toParentEdge(personId, relativeId));
-        input.parentPersonIds?.forEach((parentId) => addEdgeIfMissing(toParentEdge(parentId, relativeId)));
+        addEdge(createParentEdge(personId, relativeId));
+        input.parentPersonIds?.forEach((parentId) => addEdgeIfMissing(createParentEdge(parentId, relativeId)));
         break;
       case 'sibling':
         for (const parentId of resolveSharedParentIds(context, userId, [person, relative], input.parentPersonIds)) {
-          addEdgeIfMissing(toParentEdge(parentId, personId));
-          addEdgeIfMissing(toParentEdge(parentId, relativeId));
+          addEdgeIfMissing(createParentEdge(parentId, personId));
+          addEdgeIfMissing(createParentEdge(parentId, relativeId));
         }
     }
     return relativeId;

@@ -1,9 +1,9 @@
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context.js';
 import { listMemberships } from '../../db/repositories/families.js';
-import { settleImportChanges } from './importRemoval.js';
+import { completeImportRemovals } from './importRemoval.js';
 
-/** For each family, the last work that asked for the lock. */
+/** By family id, the promise of the last queued `work`. */
 const lockQueues = new Map<string, Promise<unknown>>();
 
 /**
@@ -16,7 +16,7 @@ export async function withTreeLock<Result>(
   work: () => Promise<Result> | Result,
 ): Promise<Result> {
   const result = Promise.allSettled([lockQueues.get(familyId)])
-    .then(() => settleImportChanges(context, familyId))
+    .then(() => completeImportRemovals(context, familyId))
     .then(work);
   lockQueues.set(familyId, result);
   try {
@@ -30,7 +30,7 @@ export function waitForTree(context: Context, familyId: string): Promise<void> {
   return withTreeLock(context, familyId, () => undefined);
 }
 
-/** A `preHandler` for the routes that show or edit a tree. It holds up no other family. */
+/** A `preHandler` for the routes that read or edit a tree. It waits only for the locks of the families of `userId`. */
 export async function waitForCallerTrees({ server: { context }, userId }: FastifyRequest): Promise<void> {
   for (const { familyId } of listMemberships(context.database, userId)) await waitForTree(context, familyId);
 }

@@ -54,7 +54,7 @@ export function getPremium(context: Context, userId: string): Premium {
   };
 }
 
-/** Stores what a store has confirmed. `claimantId` is the user who presented the purchase, if one did. */
+/** Stores a verified `purchase`. `claimantId` is the user who submitted it, and is absent for a store notification. */
 export function recordPurchase(context: Context, purchase: StorePurchase, claimantId?: string): void {
   const { database } = context;
   database.transaction(() => {

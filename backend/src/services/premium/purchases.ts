@@ -25,7 +25,10 @@ function createEndedPlayPurchase({ clock }: Context, token: string): StorePurcha
   };
 }
 
-/** Google sends this server nothing, so a token is checked daily, at its expiry, and hourly while it is overdue. */
+/**
+ * Google sends no webhook here, so the next check is in one day, at `expiresAt` if earlier, or in one hour once
+ * `expiresAt` has passed.
+ */
 function computeNextCheckTime({ clock }: Context, { expiresAt }: PlayPurchase): string {
   const tomorrow = getTimestamp(clock, DAY_MS);
   if (expiresAt === null || expiresAt > tomorrow) return tomorrow;
@@ -46,7 +49,7 @@ function recordPlayPurchase(context: Context, purchase: PlayPurchase, claimantId
   });
 }
 
-/** Asks the store about a purchase that the app presents. Repeating it changes nothing. */
+/** Verifies `token` with `store` and records the purchase. Idempotent. */
 export async function verifyPurchase(
   context: Context,
   userId: string,
@@ -63,7 +66,10 @@ export async function receiveAppStoreNotification(context: Context, signedPayloa
   if (purchase) recordPurchase(context, purchase);
 }
 
-/** Google refunds a purchase that stays unacknowledged for three days, so that happens here, with retries. */
+/**
+ * Also acknowledges the purchase, with the job's retries, because Google refunds one that is unacknowledged after three
+ * days.
+ */
 export async function checkPlayPurchase(context: Context, token: string): Promise<void> {
   const playStore = requireStore(context.commerce.playStore, 'google');
   const purchase = await playStore.fetchPurchase(token).catch((error: unknown) => {

@@ -40,7 +40,7 @@ function createGiftRemover(deleteRow: DeleteRow): Remover {
   };
 }
 
-/** The card stays, because the tree and other people's content depend on it. */
+/** Keeps the `people` row, because relationships and other users' content reference it. */
 function clearProfile({ database, jobs }: Context, { id }: ReportedContent): void {
   clearBio(database, id);
   replaceAttachments(database, { type: 'person', id }, []);

@@ -21,7 +21,7 @@ import { removeReportedContent } from './moderation.js';
 
 const t = getTranslator(DEFAULT_LOCALE);
 
-/** Goes to the admins, or to the server's support address when no admin may see it. */
+/** Notifies the admins, or mails `config.supportEmail` when no admin may see the report. */
 export function createReport(context: Context, reporterId: string, { resource, reason }: ReportInput): void {
   const { database } = context;
   database.transaction(() => {

@@ -47,7 +47,7 @@ export function requireBiography(context: Context, userId: string, personId: str
   return { member, personId, subjectName: person.name, isEditor };
 }
 
-/** Returns each theme's sections: in the order of the prompts, and under each the subject's own words first. */
+/** Returns each theme's sections in prompt order; within a prompt, the subject's own answers sort first. */
 function compileSections(
   context: Context,
   { member, personId, isEditor }: BiographyAccess,
@@ -107,7 +107,7 @@ export function getBiography(context: Context, userId: string, personId: string)
   };
 }
 
-/** Everyone about whom the caller can see an answer. A summary's id is the person's. */
+/** One summary for each subject of an answer that is visible to `userId`. A summary's `id` is the person id. */
 export function listBiographies(context: Context, userId: string, familyId: string): BiographySummary[] {
   const member = requireMember(context, userId, familyId);
   const subjects = listVisibleSubjects(context.database, { viewerId: userId, familyId });

@@ -11,7 +11,7 @@ function describeLifespan({ birthDate, deathDate, isDeceased }: Person): string 
   return isDeceased ? 'In loving memory' : 'A life story';
 }
 
-function toBlocks(section: Section, previous: Section | undefined): BookBlock[] {
+function createSectionBlocks(section: Section, previous: Section | undefined): BookBlock[] {
   const { heading, text, media, attribution, isEdited } = section;
   const blocks: BookBlock[] = heading === previous?.heading ? [] : [{ type: 'heading', text: heading }];
   const photo = media.find((item) => item.kind === 'photo');
@@ -30,7 +30,7 @@ export function buildBiographyBook(context: Context, viewerId: string, personId:
   const bookChapters = chapters
     .map(({ title, sections }) => {
       const included = sections.filter((section) => section.state === 'included');
-      return { title, blocks: included.flatMap((section, index) => toBlocks(section, included[index - 1])) };
+      return { title, blocks: included.flatMap((section, index) => createSectionBlocks(section, included[index - 1])) };
     })
     .filter((chapter) => chapter.blocks.length > 0);
   if (bookChapters.length === 0) {

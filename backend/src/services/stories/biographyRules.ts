@@ -11,7 +11,7 @@ export const DEFAULT_CHAPTER_TITLES: Record<Theme, string> = {
 
 type ReviewCounts = Pick<ChapterRow, 'approvalCount' | 'editorApprovalCount' | 'flagCount'>;
 
-/** Approval takes the subject or a guardian and one more member, and no open flag. */
+/** The status is 'approved' only with an editor's approval, a second approval, and `flagCount` 0. */
 export function getChapterStatus({ approvalCount, editorApprovalCount, flagCount }: ReviewCounts): Chapter['status'] {
   if (flagCount > 0) return 'flagged';
   return editorApprovalCount > 0 && approvalCount > 1 ? 'approved' : 'draft';

@@ -32,7 +32,7 @@ function listThemeSections({ database }: Context, { member, personId }: Biograph
   return listVisibleSections(database, { viewerId: member.userId, personId }).filter((row) => row.theme === theme);
 }
 
-/** Stores the chapter as the editor now sees it, unless it is stored already. From then on new answers are offered. */
+/** Stores the chapter as compiled for `editor`, unless it is already stored. Later answers get the state 'offered'. */
 export function ensureStoredChapter(context: Context, editor: BiographyAccess, theme: Theme): StoredChapter {
   const { database } = context;
   const stored = listChapters(database, [editor.personId]).find((chapter) => chapter.theme === theme);
@@ -52,7 +52,7 @@ export function ensureStoredChapter(context: Context, editor: BiographyAccess, t
   return chapter;
 }
 
-/** The chapter loses its reviews only if what its readers see changes. */
+/** Deletes the chapter's reviews only if the content that its readers see changes. */
 export function updateChapter(
   context: Context,
   userId: string,
@@ -71,7 +71,7 @@ export function updateChapter(
       const row = rows.find((candidate) => candidate.answerId === answerId);
       if (!row) throw createNotFoundError('answer', answerId);
       const text = newText ?? row.text ?? row.answerText;
-      // Sending a text settles the offer of the author's newer one.
+      // With `newText`, `sourceText` becomes the current `answerText`, so that it is no longer offered as an update.
       const sourceText = newText === undefined ? (row.sourceText ?? row.answerText) : row.answerText;
       upsertSection(context.database, {
         answerId,

@@ -46,7 +46,7 @@ function requireChapterInReview({ database }: Context, { personId, theme }: Chap
   return chapter;
 }
 
-/** Runs `change`, and tells the family if it completes the approval. */
+/** Runs `change`, and notifies the family if the biography's status becomes approved. */
 function applyReviewChange(context: Context, access: BiographyAccess, change: () => void): void {
   const isApproved = (): boolean =>
     getBiographyStatus(listChapters(context.database, [access.personId])) === 'approved';
@@ -92,7 +92,7 @@ export function reviewChapter(context: Context, userId: string, key: ChapterKey,
   });
 }
 
-/** An editor keeps the chapter as it is. Its approvals stay. */
+/** Deletes the flags of chapter `key` and keeps its approvals. Requires an editor. */
 export function dismissChapterFlags(context: Context, userId: string, key: ChapterKey): void {
   context.database.transaction(() => {
     const editor = requireEditor(context, userId, key.personId);

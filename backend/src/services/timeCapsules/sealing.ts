@@ -25,7 +25,7 @@ function notifyRecipients(context: Context, capsule: TimeCapsuleRow): void {
     group: isOpen ? 'reminders' : 'family',
     familyId: capsule.familyId,
     recipientIds: personIds.flatMap((personId) => listRepresentativeIds(context, personId)),
-    // The clock opens a capsule, so an author who is a recipient or a guardian hears of that too.
+    // Opening has no `actorId`, so that an owner who is a recipient or a guardian is notified too.
     actorId: isOpen ? undefined : capsule.ownerId,
     personId: capsule.ownerPersonId ?? undefined,
     source: resource,
@@ -54,7 +54,7 @@ export function sealTimeCapsule(context: Context, userId: string, timeCapsuleId:
   });
 }
 
-/** Depends on nothing about the author, who may have lost premium, left the family or died. */
+/** Checks nothing about `ownerId`, whose premium or membership may have ended. */
 export function openTimeCapsule(context: Context, timeCapsuleId: string): void {
   const sealedCapsule = findCapsule(context.database, timeCapsuleId);
   if (!sealedCapsule) return;

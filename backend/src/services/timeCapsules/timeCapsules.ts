@@ -35,7 +35,7 @@ function requireCapsule({ database }: Context, viewerId: string, id: string): Ti
   return capsule;
 }
 
-/** Only its author can see a draft. */
+/** Returns capsule `id` if its status is 'draft', which is visible only to its owner. */
 export function requireDraft(context: Context, userId: string, id: string): TimeCapsuleRow {
   const capsule = requireCapsule(context, userId, id);
   if (capsule.status !== 'draft')
@@ -43,7 +43,7 @@ export function requireDraft(context: Context, userId: string, id: string): Time
   return capsule;
 }
 
-/** Refuses a date that is not after the user's today, or is past the limit. */
+/** Throws unless `unlockDate` is after today in the time zone of `userId` and within the limit. */
 export function computeUnlockInstant(context: Context, userId: string, unlockDate: string): string {
   const timeZone = getAccountTimeZone(context, userId);
   const today = toDateInZone(context.clock.now(), timeZone);
@@ -141,7 +141,7 @@ export function updateTimeCapsule(
   });
 }
 
-/** The author can delete it at any time, and an admin once it has opened for them. */
+/** Allowed for the owner in any status, and for an admin once the capsule is 'open' and visible to them. */
 export function deleteTimeCapsule(context: Context, userId: string, id: string): void {
   const capsule = requireCapsule(context, userId, id);
   const canModerate = capsule.status === 'open' && requireMember(context, userId, capsule.familyId).isAdmin;

@@ -33,7 +33,10 @@ export function notifyAddedTravellers(context: Context, payload: EventPayload<ty
   notifyTravellers(context, payload, { kind: 'tripTravellerAdded' });
 }
 
-/** The actor may no longer see the trip, and the notification names the person who left. */
+/**
+ * Does not use `notifyTravellers`: the trip may no longer be visible to `actorId`, and `personId` is the traveller who
+ * left.
+ */
 export function notifyTravellerLeft(
   context: Context,
   { tripId, ...payload }: EventPayload<typeof travellerLeft>,

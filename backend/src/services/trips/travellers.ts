@@ -7,7 +7,10 @@ import { withdrawNotifications } from '../notifications/notify.js';
 import { travellerLeft } from './events.js';
 import { requireVisibleTrip } from './tripAccess.js';
 
-/** Takes the caller, or a profile that they manage, off a trip and its bookings. Bookings of theirs alone are deleted. */
+/**
+ * Removes `personId`, the caller's Person or managed profile, from `tripId` and its bookings. Deletes the bookings with
+ * no other person.
+ */
 export function leaveTrip(context: Context, userId: string, tripId: string, personId: string): void {
   const { database } = context;
   database.transaction(() => {

@@ -17,7 +17,7 @@ export function requireEditableTrip(context: Context, userId: string, tripId: st
   return trip;
 }
 
-/** Keeps a caller from saving a trip or an item that they could no longer edit. */
+/** Throws unless `userId` can act for one of `personIds`; otherwise the caller could not edit the saved row. */
 export function requireOwnPersonAmong(context: Context, userId: string, personIds: string[]): void {
   if (!personIds.some((personId) => listRepresentativeIds(context, personId).includes(userId))) {
     throw createForbiddenError('The person ids include neither the caller nor a profile that they manage.');

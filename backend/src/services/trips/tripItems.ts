@@ -28,7 +28,7 @@ function toTripItemDetails(id: string, { personIds, ...input }: TripItemInput): 
   return { ...input, id, startsAt, endsAt, endTimeZone };
 }
 
-/** A booking can be shared with other travellers, as long as the caller or one of their profiles is on it. */
+/** A booking's people can include other travellers, if `userId` can act for at least one of them. */
 function resolvePersonIds(
   context: Context,
   userId: string,

@@ -22,7 +22,7 @@ import { withdrawNotifications } from '../notifications/notify.js';
 import { travellersAdded, tripDatesChanged } from './events.js';
 import { presentTripItem, requireEditableTrip, requireOwnPersonAmong, requireVisibleTrip } from './tripAccess.js';
 
-/** Deleting a trip deletes other people's bookings, so it is not open to every traveller. */
+/** Deletion cascades to other travellers' bookings, so `isTraveller` alone is not sufficient. */
 function canDeleteTrip(context: Context, userId: string, trip: TripRow): boolean {
   const isOrganizer = Boolean(trip.isTraveller) && (trip.authorId ?? userId) === userId;
   const isOnlyTraveller = Boolean(trip.isTraveller) && listTravellerIds(context.database, trip.id).length === 1;

@@ -44,7 +44,7 @@ export function listVaultItems(context: Context, session: SessionRow, request: P
   return toPage(rows.map(presentItem), request, (item) => item.createdAt);
 }
 
-/** Needs no unlocking: it reveals nothing, and a long upload can outlast the unlock. */
+/** Does not call `requireUnlockedVault`: it returns no stored content, and an upload can outlast `unlockedUntil`. */
 export function createVaultItem(context: Context, userId: string, input: VaultItemInput): VaultItem {
   const { database } = context;
   return database.transaction(() => {

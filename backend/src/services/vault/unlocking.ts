@@ -8,7 +8,7 @@ import { requireConfirmedIdentity } from '../accounts/sessions.js';
 
 const UNLOCK_DURATION_MS = 10 * MINUTE_MS;
 
-/** The session has just given the password, a mailed code or its device key. */
+/** Throws unless `session` recently confirmed the password, a mailed code or its device key. */
 export function requireUnlockedVault(context: Context, session: SessionRow): void {
   const unlockedUntil = findVaultSession(context.database, session.sessionId)?.unlockedUntil ?? '';
   if (unlockedUntil <= getTimestamp(context.clock)) requireConfirmedIdentity(context, session);

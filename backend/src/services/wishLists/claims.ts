@@ -21,7 +21,7 @@ export function describeClaim(claimerId: string | undefined, userId: string): Cl
   return claimerId === userId ? 'mine' : 'taken';
 }
 
-/** Refuses the owner before any claim is read, so that the refusal is the same with and without one. */
+/** Rejects the owner of `gift` before any claim is read, so that the error is the same with and without one. */
 function requireClaimableGift(context: Context, userId: string, gift: Gift): { familyId: string; isReceived: boolean } {
   if (gift.type === 'giftIdea') return { ...requireVisibleGiftIdea(context, userId, gift.id), isReceived: false };
   const { item, list } = requireVisibleWishItem(context, userId, gift.id);
@@ -58,7 +58,10 @@ export function listClaimedGifts(context: Context, userId: string, familyId: str
   return rows.map((row) => ({ ...row, isReceived: Boolean(row.isReceived), photo: photos.get(row.id)?.[0] ?? null }));
 }
 
-/** Tells the gift's claimer, if it has one. Call it before deleting the gift. It returns nothing that could hint at a claim. */
+/**
+ * Raises `claimedGiftChanged` if the gift has a claim. Call it before deleting the gift. Returns void, so that no
+ * caller can reveal the claim.
+ */
 export function notifyClaimer(
   context: Context,
   actorId: string,

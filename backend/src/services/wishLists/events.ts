@@ -2,7 +2,7 @@ import { defineEvent } from '../../jobs/definitions.js';
 
 export type ClaimedGiftChange = 'claimedGiftEdited' | 'claimedGiftRemoved' | 'claimedGiftReceived' | 'giftThanked';
 
-/** Something happened to a gift that `claimerId` has claimed. The gift may be gone, so the payload has its title. */
+/** A gift that `claimerId` claimed has changed. Its row may be deleted, so the payload includes `title`. */
 export const claimedGiftChanged = defineEvent<{
   kind: ClaimedGiftChange;
   claimerId: string;

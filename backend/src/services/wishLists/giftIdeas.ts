@@ -24,7 +24,7 @@ function presentGiftIdeas({ database }: Context, userId: string, ideas: GiftIdea
   return ideas.map((idea) => ({ ...idea, claim: describeClaim(claimers.get(idea.id), userId) }));
 }
 
-/** Always empty for the person whom the ideas are for. */
+/** Returns no rows when `personId` is the Person of `userId`. */
 export function listGiftIdeas(context: Context, userId: string, familyId: string, personId: string): GiftIdea[] {
   requireMember(context, userId, familyId);
   requireFamilyPerson(context, familyId, personId);

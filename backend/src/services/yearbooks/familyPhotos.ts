@@ -13,8 +13,8 @@ import { requireMember } from '../families/members.js';
 import { loadMediaByResource } from '../media/attachments.js';
 import { createExcerpt } from './printedPages.js';
 
-// Yearbooks, keepsakes and Family TV are seen by more people than their owner, so they take only
-// photos that were posted to the whole family.
+// Yearbooks, keepsakes and the slideshow are shown to others than their owner, so they use only photos of posts with
+// audience 'all'.
 
 const CAPTION_LENGTH = 140;
 
@@ -42,8 +42,8 @@ export function listFamilyPhotos(
   return { ...page, items: loadPhotosByPost(context, page.items).flat() };
 }
 
-/** The most liked first. Every post's first photo comes before any post's second, for variety. */
-export function listBestLovedPhotos(context: Context, period: PeriodParameters, photoCount: number): FamilyPhoto[] {
+/** Up to `photoCount` photos, by descending like count. Every post's first photo sorts before any post's second. */
+export function listMostLikedPhotos(context: Context, period: PeriodParameters, photoCount: number): FamilyPhoto[] {
   const hasHiddenUsers = listHiddenUserIds(context.database, period.viewerId).length > 0;
   const posts = listMostLikedPhotoPosts(context.database, { ...period, rowLimit: photoCount, hasHiddenUsers });
   const rankedPhotos = loadPhotosByPost(context, posts)
@@ -52,7 +52,7 @@ export function listBestLovedPhotos(context: Context, period: PeriodParameters, 
   return [...new Map(rankedPhotos.map(({ photo }) => [photo.id, photo])).values()].slice(0, photoCount);
 }
 
-/** By media id. An id that is not a whole-family photo is left out. */
+/** Maps each of `mediaIds` to its photo, omitting those that are not in a post with audience 'all'. */
 export function findFamilyPhotos(
   context: Context,
   userId: string,

@@ -7,7 +7,7 @@ import { toDateInZone, toInstantInZone } from '../calendar/dates.js';
 import { loadMediaByResource } from '../media/attachments.js';
 import { requirePrompt } from '../stories/prompts/index.js';
 import { createExcerpt, createNote, formatCalendarDate, type NoteItem, type PhotoItem } from './printedPages.js';
-import { listBestLovedPhotos } from './familyPhotos.js';
+import { listMostLikedPhotos } from './familyPhotos.js';
 
 export interface YearbookScope extends PeriodParameters {
   year: number;
@@ -36,7 +36,7 @@ function compileMonths(context: Context, scope: YearbookScope): YearbookSection[
       startsAt: boundaries[index] ?? scope.startsAt,
       endsAt: boundaries[index + 1] ?? scope.endsAt,
     };
-    const photos = listBestLovedPhotos(context, period, PHOTOS_PER_MONTH)
+    const photos = listMostLikedPhotos(context, period, PHOTOS_PER_MONTH)
       .sort((first, second) => first.postedAt.localeCompare(second.postedAt))
       .map(({ id, photo, caption }, photoIndex, all) => ({
         id,
@@ -59,7 +59,7 @@ function compileBirthdays({ database }: Context, scope: YearbookScope): Yearbook
   return { title: 'Birthdays', notes, notesPerPage: 3 };
 }
 
-/** Those with a cover become photos, and the others a list. */
+/** `occasions` with a cover become photo items, and the others note items. */
 function compileOccasions(
   context: Context,
   title: string,
@@ -114,7 +114,7 @@ function compileStories({ database }: Context, scope: YearbookScope): YearbookSe
   return { title: 'Stories', notes, notesPerPage: 2 };
 }
 
-/** What the whole family can see of the year, less what the viewer's blocks hide. */
+/** The sections of the year, from content that is visible to every member and not hidden from the viewer by a block. */
 export function compileSections(context: Context, scope: YearbookScope): YearbookSection[] {
   return [
     ...compileMonths(context, scope),

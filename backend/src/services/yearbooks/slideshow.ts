@@ -6,7 +6,7 @@ import type { FamilyPhoto, Slideshow, SlideshowSource } from '../../schemas/year
 import { addDays, getAccountTimeZone, toDateInZone } from '../calendar/dates.js';
 import { listCalendarEntries } from '../calendar/entries.js';
 import { requireMember } from '../families/members.js';
-import { listBestLovedPhotos, loadPhotosByPost } from './familyPhotos.js';
+import { listMostLikedPhotos, loadPhotosByPost } from './familyPhotos.js';
 import { requirePremium } from '../accounts/requirePremium.js';
 
 const SLIDE_COUNT = 100;
@@ -19,14 +19,14 @@ function listSlides(context: Context, viewerId: string, familyId: string, source
       startsAt: getTimestamp(context.clock, -BEST_LOVED_PERIOD_MS),
       endsAt: getTimestamp(context.clock, DAY_MS),
     };
-    return listBestLovedPhotos(context, { viewerId, familyId, ...period }, SLIDE_COUNT);
+    return listMostLikedPhotos(context, { viewerId, familyId, ...period }, SLIDE_COUNT);
   }
   const listPosts = source === 'memories' ? listMemoryPhotoPosts : listRecentPhotoPosts;
   const posts = listPosts(context.database, { viewerId, familyId, ...toPageParameters({ limit: SLIDE_COUNT }) });
   return loadPhotosByPost(context, posts).flat().slice(0, SLIDE_COUNT);
 }
 
-/** What Family TV shows. */
+/** Returns the slides of the Family TV screen for `source`. */
 export function getSlideshow(context: Context, userId: string, familyId: string, source: SlideshowSource): Slideshow {
   requireMember(context, userId, familyId);
   requirePremium(context, userId);

@@ -11,7 +11,7 @@ import { requireMember } from '../families/members.js';
 import type { PrintedPagesDocument } from '../pdf/documents.js';
 import { requirePremium } from '../accounts/requirePremium.js';
 import { createNotePages, createPhotoPages } from './printedPages.js';
-import { findFamilyPhotos, listBestLovedPhotos } from './familyPhotos.js';
+import { findFamilyPhotos, listMostLikedPhotos } from './familyPhotos.js';
 import { compileSections, type YearbookScope } from './sections.js';
 
 const PHOTOS_PER_PAGE = 4;
@@ -24,7 +24,7 @@ function requireScope(context: Context, viewerId: string, familyId: string, year
   return { viewerId, familyId, year, timeZone, startsAt, endsAt: toInstantInZone(`${year + 1}-01-01`, timeZone) };
 }
 
-/** The chosen photo while the whole family can still see it, or else the year's best loved. */
+/** Returns `coverMediaId` while it is visible to every member, or else the year's most liked photo. */
 function findCover(
   context: Context,
   scope: YearbookScope,
@@ -33,7 +33,7 @@ function findCover(
   const chosenPhoto =
     coverMediaId && findFamilyPhotos(context, scope.viewerId, scope.familyId, [coverMediaId]).get(coverMediaId);
   if (chosenPhoto && !hiddenItemIds.includes(chosenPhoto.id)) return chosenPhoto.photo;
-  const candidates = listBestLovedPhotos(context, scope, hiddenItemIds.length + 1);
+  const candidates = listMostLikedPhotos(context, scope, hiddenItemIds.length + 1);
   return candidates.find(({ id }) => !hiddenItemIds.includes(id))?.photo ?? null;
 }
 
@@ -70,7 +70,7 @@ export function getYearbook(context: Context, userId: string, familyId: string, 
   return { year, title, cover, hiddenItemIds, pages: [coverPage, ...pages] };
 }
 
-/** Changes the caller's own copy only. */
+/** Stores `changes` for `userId` only; other members' yearbooks are unaffected. */
 export function updateYearbook(
   context: Context,
   userId: string,

@@ -1,6 +1,6 @@
 import { addManagedProfile, createEvent, createTrip, createTripItem } from '../../support/planning.js';
 import { createTestApp } from '../../support/testApp.js';
-import { addCouple, addParents, addWishes, atHour, setAnswers } from '../family.js';
+import { addCouple, addParents, addWishes, getInstantAtHour, setAnswers } from '../family.js';
 
 /**
  * On Tuesday 1 June 2027. Their names are ordinary words, two are called Sam, and their titles overlap. Frank and Joy
@@ -31,7 +31,7 @@ export async function createBennetts() {
   ])
     await addCouple(grace, couple);
 
-  const addEvent = (title, place, date, hour) => createEvent(grace, { title, place, ...atHour(date, hour) });
+  const addEvent = (title, place, date, hour) => createEvent(grace, { title, place, ...getInstantAtHour(date, hour) });
   await addEvent('Reunion planning call', 'Online', '2027-06-09', 19);
   await addEvent('Will’s graduation', 'Lincoln High', '2027-06-25', 10);
   const party = await addEvent('Graduation party', 'Our backyard', '2027-06-26', 16);

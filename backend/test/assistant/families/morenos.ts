@@ -1,6 +1,6 @@
 import { addManagedProfile, createEvent, createTrip, createTripItem } from '../../support/planning.js';
 import { createTestApp } from '../../support/testApp.js';
-import { addCouple, addParents, addWishes, atHour, setAnswers } from '../family.js';
+import { addCouple, addParents, addWishes, getInstantAtHour, setAnswers } from '../family.js';
 
 /**
  * On Tuesday 1 June 2027. "Summer" is a name and a word of a title, and an event repeats. Bill and Dawn are the parents of
@@ -25,7 +25,7 @@ export async function createMorenos() {
   await addCouple(bill, [bill, dawn]);
   await addCouple(bill, [mary, art]);
 
-  const addEvent = (title, place, date, hour) => createEvent(bill, { title, place, ...atHour(date, hour) });
+  const addEvent = (title, place, date, hour) => createEvent(bill, { title, place, ...getInstantAtHour(date, hour) });
   const fair = await addEvent('Summer fair', 'Town Green', '2027-06-19', 11);
   const shower = await addEvent('Summer’s bridal shower', 'Rose Cafe', '2027-07-10', 14);
   const anniversary = await addEvent('Bill & Dawn’s 60th anniversary', 'Elks Lodge', '2027-08-14', 17);

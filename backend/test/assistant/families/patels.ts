@@ -1,6 +1,6 @@
 import { addManagedProfile, createEvent, createTrip, createTripItem } from '../../support/planning.js';
 import { createTestApp } from '../../support/testApp.js';
-import { addCouple, addParents, addWishes, atHour, setAnswers } from '../family.js';
+import { addCouple, addParents, addWishes, getInstantAtHour, setAnswers } from '../family.js';
 
 /**
  * On Tuesday 1 June 2027. Each kin term of Chloe's has one candidate. Dorothy is the parent of Anita and Dev; Anita of
@@ -23,7 +23,7 @@ export async function createPatels() {
   await addParents(chloe, [dev, siobhan], [oliver, freya]);
   await addCouple(chloe, [dev, siobhan]);
 
-  const addEvent = (title, place, date, hour) => createEvent(anita, { title, place, ...atHour(date, hour) });
+  const addEvent = (title, place, date, hour) => createEvent(anita, { title, place, ...getInstantAtHour(date, hour) });
   const party = await addEvent('Freya’s birthday party', 'Jump Zone', '2027-06-05', 14);
   const roast = await addEvent('Sunday roast', 'The Red Lion', '2027-06-13', 13);
   await addEvent('School play', 'St Mary’s Hall', '2027-07-08', 18);
