@@ -18,7 +18,8 @@ function createValidationError(issues: ZodFastifySchemaValidationError[], part =
 
 export function convertToApiError(error: FastifyError, bodyLimit: number = LIMITS.requestBodyBytes): ApiError {
   if (error instanceof ApiError) return error;
-  if (hasZodFastifySchemaValidationErrors(error)) return createValidationError(error.validation, error.validationContext);
+  if (hasZodFastifySchemaValidationErrors(error))
+    return createValidationError(error.validation, error.validationContext);
   if (error.statusCode === 413)
     return new ApiError(413, 'LIMIT_EXCEEDED', `The body exceeds the limit of ${bodyLimit} bytes.`);
   if (error.statusCode === 429) return new ApiError(429, 'RATE_LIMITED', error.message);

@@ -35,7 +35,9 @@ describe('a conversation with Wren', () => {
     const { app, emma } = await createHartleys();
     addManagedProfile(app, emma, 'Tom Baker', { birthDate: '2020-01-01' });
 
-    expect((await askWren(emma, 'how old is Tom')).text).toMatch(/^Which one do you mean: Tom Whitfield or Tom Baker\?/);
+    expect((await askWren(emma, 'how old is Tom')).text).toMatch(
+      /^Which one do you mean: Tom Whitfield or Tom Baker\?/,
+    );
   });
 
   it('accepts a surname as the answer to a clarification', async () => {

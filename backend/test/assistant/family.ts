@@ -92,7 +92,11 @@ export async function createHartleys() {
     notes: 'Bring a blanket.',
     ...getInstantAtHour('2027-06-12', 13),
   });
-  await createEvent(daniel, { title: 'Lily’s piano recital', place: 'Maple School', ...getInstantAtHour('2027-07-03', 10) });
+  await createEvent(daniel, {
+    title: 'Lily’s piano recital',
+    place: 'Maple School',
+    ...getInstantAtHour('2027-07-03', 10),
+  });
   await createEvent(helen, { title: 'Thanksgiving dinner', place: 'The farm', ...getInstantAtHour('2027-10-11', 17) });
   await setAnswers(picnic, { yes: [helen, walter], maybe: [tom], no: [claire] });
 

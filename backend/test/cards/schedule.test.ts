@@ -43,7 +43,9 @@ describe('computeCardSchedule', () => {
         const schedule = computeCardSchedule(birthday, year, timeZone);
         const getZonedDateTime = (instant) => Temporal.Instant.from(instant).toZonedDateTimeISO(timeZone);
 
-        expect(getZonedDateTime(schedule.deliversAt).toPlainDateTime().toString()).toBe(`${schedule.birthday}T08:00:00`);
+        expect(getZonedDateTime(schedule.deliversAt).toPlainDateTime().toString()).toBe(
+          `${schedule.birthday}T08:00:00`,
+        );
         expect(getZonedDateTime(schedule.opensAt).toPlainDate().add({ days: 7 }).toString()).toBe(schedule.birthday);
       }),
     );

@@ -44,7 +44,10 @@ describe('photo uploads', () => {
   ])('rotates a photo with EXIF orientation $orientation upright', async ({ orientation, width, height, topLeft }) => {
     const { upload } = await createUploader();
 
-    const media = await upload('photo', await createBlackAndWhiteImage().withMetadata({ orientation }).jpeg().toBuffer());
+    const media = await upload(
+      'photo',
+      await createBlackAndWhiteImage().withMetadata({ orientation }).jpeg().toBuffer(),
+    );
 
     const [firstPixel] = await sharp(await download(media.fullUrl))
       .raw()

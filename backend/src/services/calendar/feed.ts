@@ -66,7 +66,11 @@ function createEventProperties(event: EventRow): Property[] {
 }
 
 function createTripProperties(trip: TripRow): Property[] {
-  return [createTextProperty('uid', trip.id), createTextProperty('summary', trip.title), ...createAllDayProperties(trip)];
+  return [
+    createTextProperty('uid', trip.id),
+    createTextProperty('summary', trip.title),
+    ...createAllDayProperties(trip),
+  ];
 }
 
 function createCalendarProperties(familyName: string): Property[] {
@@ -92,5 +96,9 @@ export function renderCalendarFeed({ database, clock }: Context, { userId, famil
     ...listVisibleEvents(database, range).map(createEventProperties),
     ...listVisibleTrips(database, range).map(createTripProperties),
   ].map((properties) => ['vevent', [...properties, stamp], []]);
-  return ICAL.stringify(['vcalendar', createCalendarProperties(findFamily(database, familyId)?.name ?? ''), components]);
+  return ICAL.stringify([
+    'vcalendar',
+    createCalendarProperties(findFamily(database, familyId)?.name ?? ''),
+    components,
+  ]);
 }

@@ -65,7 +65,10 @@ function buildApprovedBiography(context: Context, userId: string, familyId: stri
   return buildBiographyBook(context, userId, personId);
 }
 
-function createCardNote({ database }: Context, { id, kind, text, media, guestName, authorPersonId }: CardEntry): NoteItem {
+function createCardNote(
+  { database }: Context,
+  { id, kind, text, media, guestName, authorPersonId }: CardEntry,
+): NoteItem {
   const signerName = kind === 'assistant' ? 'Wren' : (guestName ?? findPerson(database, authorPersonId ?? '')?.name);
   const attribution = [signerName, RECORDING_NOTES[kind]].filter(Boolean).join(', ');
   return createNote(id, { text, attribution, isHandwritten: true, photo: kind === 'photo' ? media : null });
