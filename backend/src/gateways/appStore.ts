@@ -15,7 +15,7 @@ interface AppStoreOptions {
   appAppleId: number;
 }
 
-function toInstant(milliseconds: number | undefined): string | null {
+function formatInstant(milliseconds: number | undefined): string | null {
   return milliseconds === undefined ? null : new Date(milliseconds).toISOString();
 }
 
@@ -27,8 +27,8 @@ function createStorePurchase(transaction: JWSTransactionDecodedPayload, graceUnt
     id: transactionId,
     subscriptionId: originalTransactionId,
     accountToken: transaction.appAccountToken?.toLowerCase() ?? null,
-    expiresAt: transaction.revocationDate === undefined ? toInstant(transaction.expiresDate) : null,
-    graceUntil: toInstant(graceUntilMs),
+    expiresAt: transaction.revocationDate === undefined ? formatInstant(transaction.expiresDate) : null,
+    graceUntil: formatInstant(graceUntilMs),
     observedAt: new Date(signedDate).toISOString(),
   };
 }

@@ -4,7 +4,7 @@ import {
   createGeotaggedPhoto,
   createNoisyImage,
   createUploader,
-  download,
+  downloadBytes,
   listStoredPaths,
   readStoredFiles,
 } from './support.js';
@@ -23,7 +23,7 @@ describe('photo uploads', () => {
 
     const media = await upload('photo', await createNoisyImage(60, 40).toFormat(format).toBuffer());
 
-    expect(await sharp(await download(media.url)).metadata()).toMatchObject({ format: 'jpeg', width: 60, height: 40 });
+    expect(await sharp(await downloadBytes(media.url)).metadata()).toMatchObject({ format: 'jpeg', width: 60, height: 40 });
   });
 
   it('makes a thumbnail, a display size and a full-resolution copy', async () => {
@@ -32,7 +32,7 @@ describe('photo uploads', () => {
     const media = await upload('photo', await createNoisyImage(2000, 100).jpeg().toBuffer());
 
     const sizes = [media.thumbnailUrl, media.url, media.fullUrl].map(
-      async (url) => (await sharp(await download(url)).metadata()).width,
+      async (url) => (await sharp(await downloadBytes(url)).metadata()).width,
     );
     expect(await Promise.all(sizes)).toEqual([640, 1600, 2000]);
   });
@@ -49,7 +49,7 @@ describe('photo uploads', () => {
       await createBlackAndWhiteImage().withMetadata({ orientation }).jpeg().toBuffer(),
     );
 
-    const [firstPixel] = await sharp(await download(media.fullUrl))
+    const [firstPixel] = await sharp(await downloadBytes(media.fullUrl))
       .raw()
       .toBuffer();
     expect(media).toMatchObject({ width, height });
@@ -84,7 +84,7 @@ describe('photo uploads', () => {
         .toBuffer(),
     );
 
-    expect(await sharp(await download(media.url)).metadata()).toMatchObject({ format: 'gif', pages: 2 });
+    expect(await sharp(await downloadBytes(media.url)).metadata()).toMatchObject({ format: 'gif', pages: 2 });
   });
 
   it('stores no file of a JPEG that is rejected as truncated', async () => {

@@ -6,7 +6,7 @@ import {
   openRecording,
   VIDEO_LATITUDE,
 } from '../support/recordings.js';
-import { createUploader, download, readStoredFiles } from './support.js';
+import { createUploader, downloadBytes, readStoredFiles } from './support.js';
 
 describe('video and audio uploads', () => {
   it('returns the metadata of a video', async () => {
@@ -22,7 +22,7 @@ describe('video and audio uploads', () => {
 
     const media = await upload('video', GEOTAGGED_VIDEO);
 
-    const tracks = await openRecording(await download(media.url)).getTracks();
+    const tracks = await openRecording(await downloadBytes(media.url)).getTracks();
     expect(await Promise.all(tracks.map((track) => track.getCodec()))).toEqual(['avc', 'aac']);
   });
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { openRecording } from '../support/recordings.js';
-import { createUploader, download, readStoredFiles } from './support.js';
+import { createUploader, downloadBytes, readStoredFiles } from './support.js';
 
 const SAMPLE_DIRECTORY = process.env.MEDIA_SAMPLE_DIRECTORY;
 
@@ -17,7 +17,7 @@ describe.runIf(SAMPLE_DIRECTORY)('files from real phones', () => {
     const media = await upload('photo', readSample(`exif-orientation-${orientation}.jpg`));
 
     const expectedPixels = await readGreyPixels(readSample('exif-orientation-1.jpg'));
-    const pixels = await readGreyPixels(await download(media.url));
+    const pixels = await readGreyPixels(await downloadBytes(media.url));
     const meanDifference =
       pixels.reduce((sum, value, index) => sum + Math.abs(value - expectedPixels[index]), 0) / pixels.length;
     expect(meanDifference).toBeLessThan(3);
@@ -53,7 +53,7 @@ describe.runIf(SAMPLE_DIRECTORY)('files from real phones', () => {
 
     const media = await upload('video', readSample('iphone-12-pro-hevc-gps.mov'));
 
-    const track = await openRecording(await download(media.url)).getPrimaryVideoTrack();
+    const track = await openRecording(await downloadBytes(media.url)).getPrimaryVideoTrack();
     expect([media.width, media.height, await track.getRotation()]).toEqual([1080, 1920, 90]);
   });
 
@@ -70,6 +70,6 @@ describe.runIf(SAMPLE_DIRECTORY)('files from real phones', () => {
 
     const media = await upload('photo', readSample('animated.gif'));
 
-    expect(await sharp(await download(media.url)).metadata()).toMatchObject({ pages: 16, width: 180, height: 320 });
+    expect(await sharp(await downloadBytes(media.url)).metadata()).toMatchObject({ pages: 16, width: 180, height: 320 });
   });
 });

@@ -19,7 +19,7 @@ export async function createUploader() {
   };
 }
 
-export async function download(url) {
+export async function downloadBytes(url) {
   return Buffer.from(await (await fetch(url)).arrayBuffer());
 }
 

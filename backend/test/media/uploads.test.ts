@@ -13,20 +13,20 @@ import { createGeotaggedPhoto, createUploader, listStoredPaths } from './support
 const NEXT_WEEK = '2027-06-09T12:00:00.000Z';
 
 function createTusClient(app, member) {
-  const send = (method, path, headers, body?) =>
+  const sendTusRequest = (method, path, headers, body?) =>
     fetch(`${app.config.publicUrl}/api/uploads${path}`, {
       method,
       headers: { authorization: `Bearer ${member.token}`, 'tus-resumable': '1.0.0', ...headers },
       body,
     });
-  const create = (length, metadata = `kind ${btoa('photo')}`) =>
-    send('POST', '', { 'upload-length': String(length), 'upload-metadata': metadata });
+  const createUpload = (length, metadata = `kind ${btoa('photo')}`) =>
+    sendTusRequest('POST', '', { 'upload-length': String(length), 'upload-metadata': metadata });
   return {
-    create,
-    createId: async (length, metadata?) => (await create(length, metadata)).headers.get('location').split('/').at(-1),
-    head: (id) => send('HEAD', `/${id}`),
+    createUpload,
+    createId: async (length, metadata?) => (await createUpload(length, metadata)).headers.get('location').split('/').at(-1),
+    head: (id) => sendTusRequest('HEAD', `/${id}`),
     append: (id, offset, bytes) =>
-      send(
+      sendTusRequest(
         'PATCH',
         `/${id}`,
         { 'upload-offset': String(offset), 'content-type': 'application/offset+octet-stream' },
@@ -111,7 +111,7 @@ describe('resumable uploads', () => {
   it('refuses a length past the limit before any bytes are sent', async () => {
     const { tus } = await startPhotoUpload();
 
-    const response = await tus.create(LIMITS.uploadBytes + 1);
+    const response = await tus.createUpload(LIMITS.uploadBytes + 1);
 
     expect(await response.json()).toEqual({
       code: 'FILE_TOO_LARGE',
@@ -122,7 +122,7 @@ describe('resumable uploads', () => {
   it('refuses an empty file', async () => {
     const { tus } = await startPhotoUpload();
 
-    const response = await tus.create(0);
+    const response = await tus.createUpload(0);
 
     expect(response.status).toBe(415);
   });

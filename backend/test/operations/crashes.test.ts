@@ -81,13 +81,13 @@ async function startServerWithReader() {
   const ann = await callApi(server.url, { path: '/dev/users', body: { name: 'Ann', email: 'ann@example.com' } });
   const database = openDatabase(databasePath);
   const countRows = (table) => database.pluck(`SELECT count(*) FROM ${table}`)[0];
-  const send = (method, path, body?, contentType = 'application/json') =>
+  const sendApiRequest = (method, path, body?, contentType = 'application/json') =>
     fetch(server.url + path, {
       method,
       body,
       headers: { authorization: `Bearer ${ann.token}`, ...(body && { 'content-type': contentType }) },
     }).then((response) => response.json());
-  const preview = await send(
+  const preview = await sendApiRequest(
     'POST',
     `/api/families/${ann.familyId}/gedcom-imports`,
     createGedcomFile(IMPORTED_PERSON_COUNT),
@@ -104,13 +104,13 @@ async function startServerWithReader() {
     await restartedServer.stop();
     return personCount;
   }
-  return { ann, database, countRows, send, killAndRestart, importPath: `/api/gedcom-imports/${preview.id}` };
+  return { ann, database, countRows, sendApiRequest, killAndRestart, importPath: `/api/gedcom-imports/${preview.id}` };
 }
 
 describe('a kill in the middle of work of many transactions', { timeout: 180_000 }, () => {
   it('rolls a GEDCOM commit back', async () => {
-    const { send, importPath, killAndRestart, countRows } = await startServerWithReader();
-    const commit = send('POST', `${importPath}/commit`, '{}').catch(() => 'lost');
+    const { sendApiRequest, importPath, killAndRestart, countRows } = await startServerWithReader();
+    const commit = sendApiRequest('POST', `${importPath}/commit`, '{}').catch(() => 'lost');
 
     await killAndRestart((personCount) => personCount > 1);
 
@@ -118,9 +118,9 @@ describe('a kill in the middle of work of many transactions', { timeout: 180_000
   });
 
   it('finishes a GEDCOM undo', async () => {
-    const { send, importPath, killAndRestart, countRows } = await startServerWithReader();
-    await send('POST', `${importPath}/commit`, '{}');
-    await send('DELETE', importPath);
+    const { sendApiRequest, importPath, killAndRestart, countRows } = await startServerWithReader();
+    await sendApiRequest('POST', `${importPath}/commit`, '{}');
+    await sendApiRequest('DELETE', importPath);
 
     const personCountAtKill = await killAndRestart((personCount) => personCount < IMPORTED_PERSON_COUNT);
 
@@ -129,10 +129,10 @@ describe('a kill in the middle of work of many transactions', { timeout: 180_000
   });
 
   it('finishes deleting an account and its family', async () => {
-    const { database, send, importPath, killAndRestart, countRows } = await startServerWithReader();
-    await send('POST', `${importPath}/commit`, '{}');
+    const { database, sendApiRequest, importPath, killAndRestart, countRows } = await startServerWithReader();
+    await sendApiRequest('POST', `${importPath}/commit`, '{}');
     database.run('UPDATE sessions SET identity_confirmed_at = :now', { now: new Date().toISOString() });
-    await send('DELETE', '/api/account');
+    await sendApiRequest('DELETE', '/api/account');
 
     const personCountAtKill = await killAndRestart(() => countRows('relationships') < IMPORTED_PERSON_COUNT);
 

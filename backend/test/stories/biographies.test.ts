@@ -9,7 +9,7 @@ function createBiographyClient(subjectPersonId) {
   const fetchChapter = async (member, theme) =>
     (await fetchBiography(member)).chapters.find((chapter) => chapter.theme === theme);
 
-  async function review(member, theme, decision = 'approved', note = '') {
+  async function submitReview(member, theme, decision = 'approved', note = '') {
     const { revision } = await fetchChapter(member, theme);
     return member.put(`${path}/chapters/${theme}/review`, { revision, decision, note });
   }
@@ -18,14 +18,14 @@ function createBiographyClient(subjectPersonId) {
     path,
     fetchBiography,
     fetchChapter,
-    review,
+    submitReview,
     startReview: (member) => member.post(`${path}/review`),
     addAnswer: async (member, promptId, text) =>
       (await member.post(`${member.familyPath}/answers`, { promptId, subjectPersonId, text })).body.id,
     edit: async (member, theme, changes) =>
       member.patch(`${path}/chapters/${theme}`, { revision: (await fetchChapter(member, theme)).revision, ...changes }),
     async approveAll(members) {
-      for (const member of members) for (const theme of ['childhood', 'school']) await review(member, theme);
+      for (const member of members) for (const theme of ['childhood', 'school']) await submitReview(member, theme);
     },
   };
 }
@@ -128,9 +128,9 @@ describe('reviewing a biography', () => {
     const biography = createBiographyClient(await createProfile(ann, 'Gran', 'memorial'));
     await biography.addAnswer(ben, 'work-day', 'Up at five.');
     await biography.startReview(ann);
-    await biography.review(ann, 'work');
+    await biography.submitReview(ann, 'work');
 
-    expect((await biography.review(ben, 'work')).body.status).toBe('approved');
+    expect((await biography.submitReview(ben, 'work')).body.status).toBe('approved');
   });
 
   it('refuses to review an empty biography', async () => {
@@ -142,20 +142,20 @@ describe('reviewing a biography', () => {
   it('refuses an approval of a draft', async () => {
     const { ben, biography } = await createDraft();
 
-    expect((await biography.review(ben, 'school')).body.code).toBe('BIOGRAPHY_NOT_IN_REVIEW');
+    expect((await biography.submitReview(ben, 'school')).body.code).toBe('BIOGRAPHY_NOT_IN_REVIEW');
   });
 
   it('withholds approval while a chapter is flagged', async () => {
     const { cleo, biography } = await createApprovedBiography();
 
-    const { body } = await biography.review(cleo, 'school', 'flagged', 'It was three miles.');
+    const { body } = await biography.submitReview(cleo, 'school', 'flagged', 'It was three miles.');
 
     expect(body).toMatchObject({ status: 'in_review', chapters: [{ status: 'approved' }, { status: 'flagged' }] });
   });
 
   it('keeps the approvals when the subject dismisses a flag', async () => {
     const { ann, cleo, biography } = await createApprovedBiography();
-    await biography.review(cleo, 'school', 'flagged', 'It was three miles.');
+    await biography.submitReview(cleo, 'school', 'flagged', 'It was three miles.');
 
     expect((await ann.delete(`${biography.path}/chapters/school/flags`)).body.status).toBe('approved');
   });

@@ -39,8 +39,8 @@ function presentSummary(card: VisibleCardRow): CardSummary {
 }
 
 /**
- * While `card.status` is 'open', its signers moderate the entries. After that, only the recipient or an admin can
- * delete one.
+ * While `card.status` is 'open', an author edits their entry and any member deletes a guest's. After that, only a
+ * viewer with `isForViewer` deletes an entry. An admin always can.
  */
 export function getEntryPermissions(
   card: VisibleCardRow,

@@ -53,7 +53,7 @@ function getAudience({ audience, guestPersonIds }: EventInput): EventDetails['au
   return audience ?? (guestPersonIds.length > 0 ? 'selected' : 'all');
 }
 
-function toEventDetails(id: string, input: EventInput, defaultTimeZone: string): EventDetails {
+function buildEventDetails(id: string, input: EventInput, defaultTimeZone: string): EventDetails {
   const { title, place, notes, budgetNote, timeZone = defaultTimeZone } = input;
   return {
     ...computeSchedule(input, timeZone),
@@ -106,7 +106,7 @@ function describeChange(previous: EventDetails, current: EventDetails): 'time' |
 export function createEvent(context: Context, userId: string, familyId: string, input: EventInput): Event {
   return context.database.transaction(() => {
     requireMember(context, userId, familyId);
-    const details = toEventDetails(randomUUID(), input, getAccountTimeZone(context, userId));
+    const details = buildEventDetails(randomUUID(), input, getAccountTimeZone(context, userId));
     const event = { ...details, familyId, isCancelled: 0 };
     insertEvent(context.database, { ...event, authorId: userId, createdAt: getTimestamp(context.clock) });
     saveEventParts(context, userId, event, input);
@@ -123,7 +123,7 @@ export function updateEvent(context: Context, userId: string, eventId: string, i
     const previous = requireHostedEvent(context, userId, eventId);
     requireNotCancelled(previous);
     const previousUserIds = listGuestUserIds(loadGuests(context, previous));
-    const event = { ...previous, ...toEventDetails(eventId, input, previous.timeZone) };
+    const event = { ...previous, ...buildEventDetails(eventId, input, previous.timeZone) };
     updateEventDetails(context.database, event);
     saveEventParts(context, userId, event, input);
 

@@ -22,7 +22,7 @@ export function requireVisiblePerson({ database }: Context, userId: string, pers
   return { person, member };
 }
 
-/** True if `userId` is the account or a guardian of `person`, or if `person` has neither. */
+/** True if `userId` is the account or a guardian of `person`, or if it is a memorial or unlinked profile without guardians. */
 export function canEditPerson({ database }: Context, userId: string, person: PersonRow): boolean {
   if (person.userId === userId) return true;
   const guardianIds = listGuardianIds(database, person.id);

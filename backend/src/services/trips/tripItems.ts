@@ -20,7 +20,7 @@ import { withdrawNotifications } from '../notifications/notify.js';
 import { tripItemSaved } from './events.js';
 import { presentTripItem, requireEditableTrip, requireOwnPersonAmong, requireVisibleTrip } from './tripAccess.js';
 
-function toTripItemDetails(id: string, { personIds, ...input }: TripItemInput): TripItemDetails {
+function buildTripItemDetails(id: string, { personIds, ...input }: TripItemInput): TripItemDetails {
   const { localStart, startTimeZone, localEnd, endTimeZone = startTimeZone } = input;
   const startsAt = resolveLocalTime(localStart, startTimeZone);
   const endsAt = localEnd && resolveLocalTime(localEnd, endTimeZone);
@@ -63,7 +63,7 @@ export function createTripItem(context: Context, userId: string, tripId: string,
         `Trip "${tripId}" has reached the limit of ${LIMITS.tripItemCount} items.`,
       );
     }
-    const item = toTripItemDetails(randomUUID(), input);
+    const item = buildTripItemDetails(randomUUID(), input);
     const personIds = resolvePersonIds(context, userId, trip, input);
     insertTripItem(database, { ...item, tripId, authorId: userId, createdAt: getTimestamp(context.clock) });
     replaceTripItemPeople(database, item.id, personIds);
@@ -81,7 +81,7 @@ export function updateTripItem(context: Context, userId: string, tripItemId: str
     }
     const trip = requireVisibleTrip(context, userId, previous.tripId);
     const personIds = resolvePersonIds(context, userId, trip, input, previous.personIds);
-    updateTripItemDetails(context.database, toTripItemDetails(tripItemId, input));
+    updateTripItemDetails(context.database, buildTripItemDetails(tripItemId, input));
     replaceTripItemPeople(context.database, tripItemId, personIds);
     if (input.localStart !== previous.localStart || input.localEnd !== previous.localEnd) {
       context.jobs.raise(tripItemSaved, { tripItemId, actorId: userId, isNew: false });

@@ -29,7 +29,7 @@ function canDeleteTrip(context: Context, userId: string, trip: TripRow): boolean
   return isOrganizer || isOnlyTraveller || Boolean(requireMember(context, userId, trip.familyId).isAdmin);
 }
 
-function toTripDetails(id: string, { title, startDate, endDate, isTravellersOnly }: TripInput): TripDetails {
+function buildTripDetails(id: string, { title, startDate, endDate, isTravellersOnly }: TripInput): TripDetails {
   requireValidSpan(startDate, endDate, LIMITS.tripDays);
   return { id, title, startDate, endDate, isTravellersOnly: Number(isTravellersOnly) };
 }
@@ -70,7 +70,7 @@ export function getTrip(context: Context, userId: string, tripId: string): Trip 
 export function createTrip(context: Context, userId: string, familyId: string, input: TripInput): Trip {
   return context.database.transaction(() => {
     const member = requireMember(context, userId, familyId);
-    const trip = toTripDetails(randomUUID(), input);
+    const trip = buildTripDetails(randomUUID(), input);
     insertTrip(context.database, { ...trip, familyId, authorId: userId, createdAt: getTimestamp(context.clock) });
     saveTripParts(context, member, trip.id, input);
     return getTrip(context, userId, trip.id);
@@ -81,7 +81,7 @@ export function createTrip(context: Context, userId: string, familyId: string, i
 export function updateTrip(context: Context, userId: string, tripId: string, input: TripInput): Trip {
   return context.database.transaction(() => {
     const previous = requireEditableTrip(context, userId, tripId);
-    updateTripDetails(context.database, toTripDetails(tripId, input));
+    updateTripDetails(context.database, buildTripDetails(tripId, input));
     if (previous.startDate !== input.startDate || previous.endDate !== input.endDate) {
       const personIds = listTravellerIds(context.database, tripId);
       context.jobs.raise(tripDatesChanged, { tripId, actorId: userId, personIds });

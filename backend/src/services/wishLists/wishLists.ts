@@ -27,7 +27,7 @@ function presentSummary(list: WishListRow): WishListSummary {
   return { id, personId, title, occasion, itemCount, event, isForBirthday: Boolean(list.isForBirthday) };
 }
 
-function toWishListDetails(
+function buildWishListDetails(
   context: Context,
   userId: string,
   { id, familyId }: { id: string; familyId: string },
@@ -81,7 +81,7 @@ export function createWishList(context: Context, userId: string, familyId: strin
   }
   const id = randomUUID();
   insertWishList(context.database, {
-    ...toWishListDetails(context, userId, { id, familyId }, input),
+    ...buildWishListDetails(context, userId, { id, familyId }, input),
     familyId,
     personId: person.id,
     ownerId: person.userId,
@@ -94,7 +94,7 @@ export function createWishList(context: Context, userId: string, familyId: strin
 export function updateWishList(context: Context, userId: string, wishListId: string, input: WishListInput): WishList {
   const list = requireVisibleWishList(context, userId, wishListId);
   requireEditor(list);
-  updateWishListDetails(context.database, toWishListDetails(context, userId, list, input));
+  updateWishListDetails(context.database, buildWishListDetails(context, userId, list, input));
   return getWishList(context, userId, wishListId);
 }
 
