@@ -23,7 +23,11 @@ describe('photo uploads', () => {
 
     const media = await upload('photo', await createNoisyImage(60, 40).toFormat(format).toBuffer());
 
-    expect(await sharp(await downloadBytes(media.url)).metadata()).toMatchObject({ format: 'jpeg', width: 60, height: 40 });
+    expect(await sharp(await downloadBytes(media.url)).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 60,
+      height: 40,
+    });
   });
 
   it('makes a thumbnail, a display size and a full-resolution copy', async () => {

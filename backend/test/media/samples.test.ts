@@ -70,6 +70,10 @@ describe.runIf(SAMPLE_DIRECTORY)('files from real phones', () => {
 
     const media = await upload('photo', readSample('animated.gif'));
 
-    expect(await sharp(await downloadBytes(media.url)).metadata()).toMatchObject({ pages: 16, width: 180, height: 320 });
+    expect(await sharp(await downloadBytes(media.url)).metadata()).toMatchObject({
+      pages: 16,
+      width: 180,
+      height: 320,
+    });
   });
 });

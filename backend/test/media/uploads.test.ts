@@ -23,7 +23,8 @@ function createTusClient(app, member) {
     sendTusRequest('POST', '', { 'upload-length': String(length), 'upload-metadata': metadata });
   return {
     createUpload,
-    createId: async (length, metadata?) => (await createUpload(length, metadata)).headers.get('location').split('/').at(-1),
+    createId: async (length, metadata?) =>
+      (await createUpload(length, metadata)).headers.get('location').split('/').at(-1),
     head: (id) => sendTusRequest('HEAD', `/${id}`),
     append: (id, offset, bytes) =>
       sendTusRequest(
