@@ -11,10 +11,10 @@ if (!executablePath) {
 }
 
 export default defineConfig({
-  globalSetup: './support/servePreview.ts',
+  globalSetup: ['../scripts/buildTestServer.cjs', './support/servePreview.ts'],
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  workers: 2,
+  workers: '50%',
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   use: {
@@ -25,7 +25,7 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'acceptance', testDir: './tests' },
+    { name: 'acceptance', testDir: './tests', fullyParallel: true },
     { name: 'screenshots', testDir: './screens', fullyParallel: true },
     { name: 'controls', testDir: './controls', testMatch: 'taps.spec.ts', fullyParallel: true, teardown: 'coverage' },
     { name: 'coverage', testDir: './controls', testMatch: 'coverage.spec.ts' },

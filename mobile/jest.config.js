@@ -8,11 +8,18 @@ const UNTRANSPILED_PACKAGES = [
   '@10play',
 ];
 
-function createProject(platform) {
+/** The tests of code that reads `Platform`, and one render of every screen for the libraries that read it. */
+const PLATFORM_TESTS = [
+  '<rootDir>/src/services/__tests__/*.test.ts?(x)',
+  '<rootDir>/src/**/__tests__/(everyScreen|settings).test.tsx',
+];
+
+function createProject({ platform, testMatch, fontScale }) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/**/__tests__/*.test.ts?(x)'],
+    testMatch,
+    globals: { FONT_SCALE: fontScale },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.tsx'],
@@ -26,7 +33,11 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject({ platform: 'ios', testMatch: ['<rootDir>/src/**/__tests__/*.test.ts?(x)'], fontScale: 1 }),
+    // The second render of every screen also covers the large-text layouts.
+    createProject({ platform: 'android', testMatch: PLATFORM_TESTS, fontScale: 2 }),
+  ],
   globalSetup: '<rootDir>/test/startServer.js',
   globalTeardown: '<rootDir>/test/stopServer.js',
   testTimeout: 120_000,

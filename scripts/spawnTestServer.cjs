@@ -3,10 +3,9 @@ const { once } = require('node:events');
 const { join } = require('node:path');
 const { createInterface } = require('node:readline');
 
-/** Starts the dev server on a free port with an in-memory database. Resolves to `{ url, stop }`. */
+/** Starts the dev server that `buildTestServer` built, on a free port with an in-memory database. Resolves to `{ url, stop }`. */
 async function spawnTestServer(environment = {}) {
-  const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server.ts'], {
-    cwd: join(__dirname, '../backend'),
+  const server = spawn(process.execPath, [join(process.env.TEST_SERVER_DIRECTORY, 'dev/server.js')], {
     env: {
       ...process.env,
       PORT: '0',
@@ -23,7 +22,7 @@ async function spawnTestServer(environment = {}) {
       if (line.startsWith('Linden server: ')) resolve(line.split(' ').at(-1));
       if (line.startsWith('{')) console.error(line);
     });
-    exit.then(([code]) => reject(new Error(`The server exited with code ${code}. Was "npm ci --prefix backend" run?`)));
+    exit.then(([code]) => reject(new Error(`The server exited with code ${code}.`)));
   });
 
   async function stop(signal = 'SIGTERM') {

@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import fc from 'fast-check';
+import { setFontScale } from './fontScale';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -36,6 +37,8 @@ fc.configureGlobal({ seed: 20270110, numRuns: 100 });
 beforeEach(async () => {
   // A real server answers at its own pace, outside any `act` scope; the tests wait with `findBy` queries instead.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  // jest.config.js sets `FONT_SCALE` for each project.
+  setFontScale(globalThis.FONT_SCALE);
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

@@ -1,1 +1,4 @@
-module.exports = () => globalThis.testServer.stop();
+module.exports = async function stopServer() {
+  await globalThis.testServer.stop();
+  globalThis.removeServerBuild();
+};

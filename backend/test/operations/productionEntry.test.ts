@@ -7,16 +7,16 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createTemporaryDirectory } from '../support/directories.js';
 import { PRODUCTION_ENVIRONMENT } from '../support/production.js';
 
-const RUN_TYPESCRIPT = ['--import', 'tsx'];
+const ENTRY_PATH = join(process.env.TEST_SERVER_DIRECTORY, 'src/server.js');
 
 function createEnvironment() {
   const directory = createTemporaryDirectory();
   const directories = { DATA_DIRECTORY: join(directory, 'data'), BACKUP_DIRECTORY: join(directory, 'backups') };
-  return { ...PRODUCTION_ENVIRONMENT, ...directories, PORT: '0', FASTIFY_AUTOLOAD_TYPESCRIPT: '1' };
+  return { ...PRODUCTION_ENVIRONMENT, ...directories, PORT: '0' };
 }
 
 async function startServer() {
-  const server = spawn(process.execPath, [...RUN_TYPESCRIPT, 'src/server.ts'], { env: createEnvironment() });
+  const server = spawn(process.execPath, [ENTRY_PATH], { env: createEnvironment() });
   onTestFinished(() => void server.kill('SIGKILL'));
   const [line] = await once(createInterface(server.stdout), 'line');
   return { server, url: /http:[^"]+/.exec(line)[0] };
@@ -24,7 +24,7 @@ async function startServer() {
 
 describe('the production entry', { timeout: 180_000 }, () => {
   it('exits with status 1 and the names of the missing settings', () => {
-    const { status, stderr } = spawnSync(process.execPath, [...RUN_TYPESCRIPT, 'src/server.ts'], {
+    const { status, stderr } = spawnSync(process.execPath, [ENTRY_PATH], {
       env: {},
       encoding: 'utf8',
     });

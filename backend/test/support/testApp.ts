@@ -5,14 +5,36 @@ import { onTestFinished } from 'vitest';
 import { createDevApp } from '../../dev/createDevApp.js';
 import { createDevDependencies } from '../../dev/dependencies.js';
 import { createDevUser } from '../../dev/users.js';
+import { openDatabase } from '../../src/db/database.js';
+import { applyMigrations } from '../../src/db/migrations.js';
 import { insertBlock } from '../../src/db/repositories/blocks.js';
+import { createWorkerPool } from '../../src/gateways/workerPool.js';
 
 export const TEST_START_TIME = '2027-06-01T12:00:00.000Z';
+
+function serializeMigratedDatabase() {
+  const database = openDatabase(':memory:');
+  applyMigrations(database);
+  return database.connection.serialize();
+}
+
+/** better-sqlite3 opens a buffer as an in-memory copy, so the migrations run once per process. */
+const MIGRATED_DATABASE = serializeMigratedDatabase();
+
+/** A thread takes seconds to load a task's modules, so the apps of one process share a pool and leave it open. */
+const SHARED_WORKER_POOL = {
+  ...createWorkerPool(new URL('../../dev/workerEntry.js', import.meta.url)),
+  close: async () => undefined,
+};
 
 /** The real app on its own in-memory database, with a frozen clock. It closes when the test ends. */
 export async function createTestApp({ now = TEST_START_TIME, config = {}, overrides = {} } = {}) {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'linden-test-'));
-  const dependencies = { ...createDevDependencies({ databasePath: ':memory:', dataDirectory, config }), ...overrides };
+  const dependencies = {
+    ...createDevDependencies({ databasePath: MIGRATED_DATABASE, dataDirectory, config }),
+    workers: SHARED_WORKER_POOL,
+    ...overrides,
+  };
   dependencies.clock.freeze(now);
   const server = await createDevApp(dependencies);
   const routes = [];

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { setFontScale } from '../../../../test/fontScale';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
 const pressButton = async (name) => userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
@@ -10,8 +11,8 @@ async function addRelative(member, personId, relation, name) {
 }
 
 describe('the tree', () => {
-  // React Native's Jest preset has a font scale of 2.
   it('opens as a list, with relation words, when the text is large', async () => {
+    setFontScale(2);
     const ann = await createMember('Ann');
     await addRelative(ann, await addRelative(ann, ann.personId, 'parent', 'Pat'), 'partner', 'June');
 
@@ -23,7 +24,6 @@ describe('the tree', () => {
 
   it('offers a card’s actions in the chart', async () => {
     await renderApp({ member: await createMember('Ann'), route: 'Tabs', params: { screen: 'Tree' } });
-    await pressButton('Show as a chart');
 
     await pressButton('Ann, you');
 
@@ -32,7 +32,6 @@ describe('the tree', () => {
 
   it('suggests the first relatives around someone who has none', async () => {
     await renderApp({ member: await createMember('Ann'), route: 'Tabs', params: { screen: 'Tree' } });
-    await pressButton('Show as a chart');
 
     await pressButton('Add a partner');
 
@@ -43,8 +42,6 @@ describe('the tree', () => {
     const ann = await createMember('Ann');
     await addRelative(ann, ann.personId, 'parent', 'Pat');
     await renderApp({ member: ann, route: 'Tabs', params: { screen: 'Tree' } });
-
-    await pressButton('Show as a chart');
 
     await screen.findByRole('button', { name: 'Pat, parent' });
     expect(screen.queryByRole('button', { name: 'Add a partner' })).toBeNull();
@@ -77,6 +74,7 @@ describe('a profile', () => {
   });
 
   it('spells out each step of a relation when the text is large', async () => {
+    setFontScale(2);
     const ann = await createMember('Ann');
     const personId = await addRelative(ann, await addRelative(ann, ann.personId, 'parent', 'Pat'), 'parent', 'Rose');
 
@@ -87,6 +85,7 @@ describe('a profile', () => {
   });
 
   it('links the steps of a relation, except the person whose profile it is', async () => {
+    setFontScale(2);
     const ann = await createMember('Ann');
     const personId = await addRelative(ann, await addRelative(ann, ann.personId, 'parent', 'Pat'), 'parent', 'Rose');
 
