@@ -8,6 +8,7 @@ import { createTemporaryDirectory } from '../support/directories.js';
 import { PRODUCTION_ENVIRONMENT } from '../support/production.js';
 
 const ENTRY_PATH = join(process.env.TEST_SERVER_DIRECTORY, 'src/server.js');
+const ADMIN_PATH = join(process.env.TEST_SERVER_DIRECTORY, 'src/cli/admin.js');
 
 function createEnvironment() {
   const directory = createTemporaryDirectory();
@@ -63,8 +64,7 @@ describe('the production entry', { timeout: 180_000 }, () => {
 
 describe('the admin command', { timeout: 180_000 }, () => {
   it('restores the backup that it made', () => {
-    const runAdmin = (env, ...args) =>
-      spawnSync(process.execPath, [...RUN_TYPESCRIPT, 'src/cli/admin.ts', ...args], { env, encoding: 'utf8' });
+    const runAdmin = (env, ...args) => spawnSync(process.execPath, [ADMIN_PATH, ...args], { env, encoding: 'utf8' });
     const backupPath = runAdmin(createEnvironment(), 'backup').stdout.trim();
 
     expect(runAdmin(createEnvironment(), 'restore', backupPath)).toMatchObject({
