@@ -42,10 +42,13 @@ export function showRoute(page, { name, idleRouteName, isTab, isFirst }, params?
   return resetStack(page, [...(isFirst ? [] : [{ name: idleRouteName }]), { name, params }]);
 }
 
-/** Mounts the route anew, with nothing in the query cache. */
+/** Remounts `route` with only `listPeople` cached, so that it renders its own states and not `DirectoryGate`'s. */
 async function mountRoute(page, route, params) {
   await resetStack(page, [{ name: route.idleRouteName }]);
-  await page.evaluate(() => void globalThis.linden.runtime.queryClient.resetQueries());
+  await page.evaluate(() => {
+    const predicate = ({ queryKey }) => queryKey[0] !== 'listPeople';
+    void globalThis.linden.runtime.queryClient.resetQueries({ predicate });
+  });
   await showRoute(page, route, params);
 }
 

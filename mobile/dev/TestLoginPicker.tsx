@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import axios from 'axios';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionSheet, Button } from '../src/components/ui';
 import { useRuntime } from '../src/hooks/useRuntime';
@@ -31,6 +32,7 @@ export function TestLoginPicker(): ReactNode {
 
   if (isSignedIn || logins.length === 0) return null;
   return (
+    <View style={styles.overlay}><Portal.Host>
     <View style={[styles.corner, { top: insets.top + 6 }]}>
       <Button label="Demo" icon="zap" variant="celebration" size="small" onPress={() => setIsOpen(true)} />
       <ActionSheet
@@ -39,8 +41,8 @@ export function TestLoginPicker(): ReactNode {
         onClose={() => setIsOpen(false)}
         actions={logins.map(({ name, email }) => ({ label: name, icon: 'user', onPress: () => void signInAs(email) }))}
       />
-    </View>
+    </View></Portal.Host></View>
   );
 }
 
-const styles = StyleSheet.create({ corner: { position: 'absolute', right: 8 } });
+const styles = StyleSheet.create({ overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' }, corner: { position: 'absolute', right: 8 } });

@@ -3,7 +3,9 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { App } from '../src/App';
+import { AppProviders } from '../src/AppProviders';
+import { AppNavigation } from '../src/navigation/AppNavigation';
+import { resolveLinkPath } from '../src/navigation/links';
 import type { RootRoutes } from '../src/navigation/routes';
 import { createRuntime, type Runtime } from '../src/runtime';
 import { createDevBilling } from './billing';
@@ -34,10 +36,22 @@ async function createDevRuntime(): Promise<Runtime> {
   return runtime;
 }
 
+/** Replaces `linking` in the preview, where it would write every route's params to the browser's history. */
+function openPreviewUrl({ session }: Runtime): void {
+  const state = resolveLinkPath(session, location.pathname + location.search, () => console.warn('Already signed in.'));
+  if (state) navigationRef.resetRoot(state);
+}
+
 function DevApp(): ReactNode {
   const [runtime, setRuntime] = useState<Runtime>();
   useEffect(() => void createDevRuntime().then(setRuntime), []);
-  return runtime && <App runtime={runtime} navigationRef={navigationRef} overlay={<TestLoginPicker />} />;
+  if (!runtime) return null;
+  return (
+    <AppProviders runtime={runtime}>
+      <AppNavigation ref={navigationRef} {...(isPreview && { linking: undefined, onReady: () => openPreviewUrl(runtime) })} />
+      <TestLoginPicker />
+    </AppProviders>
+  );
 }
 
 if (isPreview) installPreviewPolyfills();

@@ -107,6 +107,7 @@ export async function createPreviewServices(): Promise<PlatformServices> {
       present: async ({ title }) => console.info(`System notification: ${title}`),
       replaceScheduled: async () => undefined,
       setBadgeCount: async () => undefined,
+      takeLaunchLink: () => null,
       subscribeToTaps: () => () => undefined,
       clear: async () => undefined,
     },

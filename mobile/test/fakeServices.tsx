@@ -65,6 +65,7 @@ export function createFakeServices() {
       present: jest.fn(async () => undefined),
       replaceScheduled: jest.fn(async () => undefined),
       setBadgeCount: jest.fn(async () => undefined),
+      takeLaunchLink: jest.fn(() => null),
       subscribeToTaps: jest.fn(() => () => undefined),
       clear: jest.fn(async () => undefined),
     },

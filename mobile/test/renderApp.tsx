@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, render, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { App } from '../src/App';
+import { AppProviders } from '../src/AppProviders';
+import { AppNavigation } from '../src/navigation/AppNavigation';
 import { createRuntime } from '../src/runtime';
 import { createFakeServices } from './fakeServices';
 
@@ -29,7 +30,7 @@ export async function renderApp({ member, route, params, services = createFakeSe
   if (member) await runtime.signIn(member.token);
 
   const navigationRef = createNavigationContainerRef();
-  const view = render(<App runtime={runtime} navigationRef={navigationRef} />);
+  const view = render(<AppProviders runtime={runtime}><AppNavigation ref={navigationRef} /></AppProviders>);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   if (route) act(() => navigationRef.navigate(route, params));
   return { ...view, services, runtime, navigationRef };

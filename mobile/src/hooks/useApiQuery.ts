@@ -6,11 +6,8 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { use } from 'react';
-import { createDirectoryQuery } from '../api/directoryQuery';
 import type { ApiRequest, ApiResponse, OperationId } from '../api/types';
 import { useRuntime } from './useRuntime';
-import { MembershipContext } from './useSession';
 
 interface QueryOptions {
   /** Saves the result in the offline cache. */
@@ -25,35 +22,17 @@ interface QueryOptions {
 
 export type ApiQuery<Id extends OperationId> = UseQueryResult<ApiResponse<Id>>;
 
-type LoadResponse = <Id extends OperationId>(operationId: Id, request: ApiRequest<Id>) => Promise<ApiResponse<Id>>;
-
-/** Returns a function that calls an operation, and also loads the family's people unless they are cached, so that content has its names. */
-function useLoadResponse(): LoadResponse {
-  const { api, queryClient } = useRuntime();
-  const membership = use(MembershipContext);
-  return async (operationId, request) => {
-    // The version check must get through to a build that the server no longer serves.
-    const needsDirectory = membership && operationId !== 'getAppInfo';
-    const [response] = await Promise.all([
-      api.call(operationId, request),
-      needsDirectory &&
-        queryClient.ensureQueryData({ ...createDirectoryQuery(api, membership.familyId), retry: false }),
-    ]);
-    return response;
-  };
-}
-
 /** The query key is `[operationId, request]`. */
 export function useApiQuery<Id extends OperationId>(
   operationId: Id,
   request: ApiRequest<Id>,
   { isAvailableOffline, keepsPreviousData, ...options }: QueryOptions = {},
 ): ApiQuery<Id> {
-  const loadResponse = useLoadResponse();
+  const { api } = useRuntime();
   return useQuery({
     ...options,
     queryKey: [operationId, request],
-    queryFn: () => loadResponse(operationId, request),
+    queryFn: () => api.call(operationId, request),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     meta: { isAvailableOffline },
   });
@@ -82,12 +61,12 @@ export function useApiPages<Id extends OperationId>(
   request: ApiRequest<Id>,
   { isAvailableOffline, keepsPreviousData, ...options }: QueryOptions = {},
 ): PagedQuery<PageItem<Id>> {
-  const loadResponse = useLoadResponse();
+  const { api } = useRuntime();
   return useInfiniteQuery({
     ...options,
     queryKey: [operationId, request, 'pages'],
     queryFn: async ({ pageParam }) =>
-      (await loadResponse(operationId, {
+      (await api.call(operationId, {
         ...request,
         query: { ...request.query, cursor: pageParam ?? undefined },
       })) as Page<PageItem<Id>>,

@@ -3,6 +3,8 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TabHeader } from '../components/families/TabHeader';
+import { DirectoryGate } from '../components/people/DirectoryGate';
 import { Icon, Text } from '../components/ui';
 import { useUnreadMessageCount } from '../hooks/messages/useUnreadMessageCount';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
@@ -59,6 +61,7 @@ export function MainTabs(): ReactNode {
 
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <DirectoryGate header={<TabHeader />}>{children}</DirectoryGate>}
       screenOptions={{
         headerShown: false,
         // The bar has a fixed height: only the labels grow, and only as far as five fit.

@@ -20,6 +20,14 @@ async function scheduleNotification(
 }
 
 /** Local notifications only: no push token is requested from any vendor. */
+/** Returns the `link` of `response`, and clears the last response so that `takeLaunchLink` does not return it again. */
+function takeLink(response: Notifications.NotificationResponse | null): string | null {
+  const link = response?.notification.request.content.data?.link;
+  if (typeof link !== 'string') return null;
+  Notifications.clearLastNotificationResponse();
+  return link;
+}
+
 export function createNotificationService(): NotificationService {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -62,15 +70,12 @@ export function createNotificationService(): NotificationService {
     present: (notification) => scheduleNotification(notification, { channelId: CHANNEL_ID }),
     replaceScheduled,
     setBadgeCount: async (count) => void (await Notifications.setBadgeCountAsync(count)),
+    takeLaunchLink: () => takeLink(Notifications.getLastNotificationResponse()),
     subscribeToTaps(listener) {
-      function handleResponse(response: Notifications.NotificationResponse | null): void {
-        const link = response?.notification.request.content.data?.link;
-        if (typeof link !== 'string') return;
-        Notifications.clearLastNotificationResponse();
-        listener(link);
-      }
-      handleResponse(Notifications.getLastNotificationResponse());
-      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+        const link = takeLink(response);
+        if (link) listener(link);
+      });
       return () => subscription.remove();
     },
     async clear() {

@@ -65,7 +65,8 @@ export interface NotificationService {
   present(notification: SystemNotification): Promise<void>;
   replaceScheduled(notifications: (SystemNotification & { date: Date })[]): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
-  /** Reports each tap once, including the one that launched the app. Returns the unsubscribe function. */
+  /** Returns the `link` of the notification that launched the app, once; otherwise null. */
+  takeLaunchLink(): string | null;
   subscribeToTaps(listener: (link: string) => void): () => void;
   /** Removes every shown and scheduled notification. */
   clear(): Promise<void>;

@@ -3,7 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type Mutate, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Schemas } from '../api/types';
-import type { AppLink } from '../utils/links';
+
+export interface PendingTarget {
+  target: Schemas['Target'];
+  familyId?: string | null;
+  /** The notification to mark as read when `target` opens. */
+  notificationId?: string;
+}
 
 export interface SessionState {
   isRestored: boolean;
@@ -14,8 +20,8 @@ export interface SessionState {
   familyId: string | null;
   /** An invite that waits for sign-up or sign-in to finish. */
   pendingInviteToken: string | null;
-  /** A link or notification that waits to be opened. */
-  pendingLink: AppLink | null;
+  /** Set by a link or a notification tap, and cleared by `usePendingLinks`. */
+  pendingTarget: PendingTarget | null;
   /** Makes the password of this phone's sign-up take effect at confirmation. */
   signUpToken: string | null;
   /** This installation's own id, which is its push token. */
@@ -37,7 +43,7 @@ export function createSessionStore(): SessionStore {
         account: null,
         familyId: null,
         pendingInviteToken: null,
-        pendingLink: null,
+        pendingTarget: null,
         signUpToken: null,
         installationId: randomUUID(),
         handledNotificationKeys: [],
@@ -46,7 +52,7 @@ export function createSessionStore(): SessionStore {
       {
         name: 'session',
         storage: createJSONStorage(() => AsyncStorage),
-        partialize: ({ isRestored, token, pendingLink, ...persisted }) => persisted,
+        partialize: ({ isRestored, token, pendingTarget, ...persisted }) => persisted,
         skipHydration: true,
       },
     ),

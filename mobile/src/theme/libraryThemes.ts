@@ -2,7 +2,7 @@ import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/n
 import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './themes';
 
-export function toPaperTheme({ colors, typography }: Theme): MD3Theme {
+export function createPaperTheme({ colors, typography }: Theme): MD3Theme {
   return {
     ...MD3LightTheme,
     fonts: configureFonts({ config: { fontFamily: typography.label.fontFamily, fontWeight: 'normal' } }),
@@ -20,7 +20,7 @@ export function toPaperTheme({ colors, typography }: Theme): MD3Theme {
   };
 }
 
-export function toNavigationTheme({ colors }: Theme): NavigationTheme {
+export function createNavigationTheme({ colors }: Theme): NavigationTheme {
   const { primary, background, text, border } = colors;
   return {
     ...DefaultTheme,

@@ -26,3 +26,7 @@ export const DESTINATIONS: Record<Target['type'], (id: string) => Destination> =
   invite: (inviteId) => ({ name: 'AcceptInvite', params: { inviteId } }),
   report: () => ({ name: 'Reports', params: undefined }),
 };
+
+export function isTargetType(type: string): type is Target['type'] {
+  return Object.keys(DESTINATIONS).includes(type);
+}

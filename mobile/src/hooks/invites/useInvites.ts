@@ -52,8 +52,8 @@ export function useInvitePreview(reference: InviteReference | null): UseQueryRes
   });
 }
 
-/** Returns a function that hands a pasted invite to the same routing as a tapped link. */
+/** Returns a function that stores a pasted invite's `token` as `pendingInviteToken`. */
 export function useReceiveInvite(): (token: string) => void {
   const { session } = useRuntime();
-  return (token) => session.setState({ pendingInviteToken: token, pendingLink: { kind: 'invite', token } });
+  return (token) => session.setState({ pendingInviteToken: token });
 }

@@ -29,7 +29,7 @@ export function useReadAllNotifications(): ApiMutation<'readAllNotifications'> {
 export function useOpenNotification(): (notification: Schemas['Notification']) => void {
   const { session } = useRuntime();
   return ({ id, target, familyId }) =>
-    session.setState({ pendingLink: { kind: 'open', target, familyId, notificationId: id } });
+    session.setState({ pendingTarget: { target, familyId, notificationId: id } });
 }
 
 export function useNotificationSettings(): ApiQuery<'getNotificationSettings'> {

@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { createDirectoryQuery } from '../../api/directoryQuery';
 import type { Schemas } from '../../api/types';
 import { shortenName } from '../../utils/text';
-import type { ApiQuery } from '../useApiQuery';
-import { useRuntime } from '../useRuntime';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useAccount, useMembership } from '../useSession';
+
+const DIRECTORY_STALE_TIME_MS = 60_000;
 
 type Person = Schemas['Person'];
 
@@ -23,12 +22,13 @@ export interface Directory {
   getShortName(name: string): string;
 }
 
-/** For the loading, offline and error states of a screen whose content is the directory. */
+/** The `listPeople` query of the current family, for its loading, offline and error states. */
 export function useDirectoryQuery(): ApiQuery<'listPeople'> {
-  return useQuery(createDirectoryQuery(useRuntime().api, useMembership().familyId));
+  const { familyId } = useMembership();
+  return useApiQuery('listPeople', { path: { familyId } }, { staleTime: DIRECTORY_STALE_TIME_MS, isAvailableOffline: true });
 }
 
-/** The current family's people. Content carries person ids, and this turns them into names and faces. */
+/** Resolves the person ids of the current family's content. Inside `DirectoryGate`, `people` has loaded. */
 export function useDirectory(): Directory {
   const { personId } = useMembership();
   const accountId = useAccount().id;

@@ -9,12 +9,7 @@ import { useReceivedInvites, useReceiveInvite } from '../../hooks/invites/useInv
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectMembership } from '../../stores/sessionStore';
-import { parseLink } from '../../utils/links';
-
-function findInviteToken(text: string): string | undefined {
-  const link = parseLink(text);
-  return link?.kind === 'invite' ? link.token : undefined;
-}
+import { findInviteToken } from '../../utils/links';
 
 export function JoinFamilyScreen({ navigation }: ScreenProps<'JoinFamily'>): ReactNode {
   const { t } = useTranslation();
@@ -25,8 +20,10 @@ export function JoinFamilyScreen({ navigation }: ScreenProps<'JoinFamily'>): Rea
   const { control, handleSubmit, setValue } = useForm({ defaultValues: { link: '' } });
 
   const submitLink = handleSubmit(({ link }) => {
-    navigation.goBack();
-    receiveInvite(findInviteToken(link) ?? '');
+    const token = findInviteToken(link) ?? '';
+    receiveInvite(token);
+    if (isSignedIn) navigation.goBack();
+    else navigation.replace('InviteWelcome', { token });
   });
 
   async function pasteLink(): Promise<void> {

@@ -27,7 +27,7 @@ describe('a sheet', () => {
     act(
       () =>
         void runtime.session.setState({
-          pendingLink: { kind: 'open', target: { type: 'giving', id: 'id' }, familyId: null },
+          pendingTarget: { target: { type: 'giving', id: 'id' }, familyId: null },
         }),
     );
 

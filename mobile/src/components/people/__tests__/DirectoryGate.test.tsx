@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../test/interactions';
-import { createMember, renderApp } from '../../../test/renderApp';
-import { ApiError } from '../../api/errors';
+import { pressButton } from '../../../../test/interactions';
+import { createMember, renderApp } from '../../../../test/renderApp';
+import { ApiError } from '../../../api/errors';
 
-/** Opens Ben's post with an empty cache, while the family's people fail to load. */
+/** Opens `PostDetail` with an empty query cache, while `listPeople` rejects. */
 async function openPostWithoutPeople() {
   const ann = await createMember('Ann');
   const ben = await createMember('Ben', { familyId: ann.familyId });
@@ -23,17 +23,17 @@ async function openPostWithoutPeople() {
   await act(() => runtime.queryClient.resetQueries());
   act(() => navigationRef.navigate('PostDetail', { postId: post.id }));
   await screen.findByText('That didn’t load');
-  return { runtime, restorePeople: () => apiCall.mockRestore() };
+  return { runtime, navigationRef, restorePeople: () => apiCall.mockRestore() };
 }
 
-describe('while the family’s people have never loaded', () => {
-  it('shows no content without its names', async () => {
+describe('DirectoryGate, while listPeople fails', () => {
+  it('does not render the post', async () => {
     await openPostWithoutPeople();
 
     expect(screen.queryByText('Hello')).toBeNull();
   });
 
-  it('loads the people when the content is retried', async () => {
+  it('renders the author’s name after a successful retry', async () => {
     const { restorePeople } = await openPostWithoutPeople();
     restorePeople();
 
@@ -42,7 +42,23 @@ describe('while the family’s people have never loaded', () => {
     expect(await screen.findByRole('button', { name: /^Ben/ })).toBeOnTheScreen();
   });
 
-  it('still checks for a newer version of the app', async () => {
+  it('renders the family switcher on a tab', async () => {
+    const { navigationRef } = await openPostWithoutPeople();
+
+    act(() => navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] }));
+
+    expect(await screen.findByRole('button', { name: /switch family/ })).toBeOnTheScreen();
+  });
+
+  it('does not block the Settings route', async () => {
+    const { navigationRef } = await openPostWithoutPeople();
+
+    act(() => navigationRef.navigate('Settings'));
+
+    expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+  });
+
+  it('does not block getAppInfo', async () => {
     const { runtime } = await openPostWithoutPeople();
 
     expect(runtime.queryClient.getQueryData(['getAppInfo', {}])).toBeDefined();

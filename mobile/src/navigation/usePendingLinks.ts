@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useReadNotification } from '../hooks/notifications/useNotifications';
+import { useOpenTarget } from '../hooks/useOpenTarget';
+import { useRuntime } from '../hooks/useRuntime';
+import { useSession } from '../hooks/useSession';
+import { selectMembership, type PendingTarget } from '../stores/sessionStore';
+
+/** Opens and clears the session's `pendingTarget` and `pendingInviteToken` once it has a current family. */
+export function usePendingLinks(): void {
+  const navigation = useNavigation();
+  const openTarget = useOpenTarget();
+  const readNotification = useReadNotification();
+  const { session } = useRuntime();
+  const pendingTarget = useSession((state) => state.pendingTarget);
+  const pendingInviteToken = useSession((state) => state.pendingInviteToken);
+  const currentFamilyId = useSession((state) => selectMembership(state)?.familyId);
+
+  const openPendingTarget = useEffectEvent(({ target, familyId, notificationId }: PendingTarget) => {
+    const isMember = session.getState().account?.memberships.some((membership) => membership.familyId === familyId);
+    if (isMember && familyId !== currentFamilyId) {
+      // The change of `currentFamilyId` runs the effect again.
+      session.setState({ familyId });
+      return;
+    }
+    if (notificationId) readNotification.mutate({ path: { notificationId } });
+    openTarget(target);
+    session.setState({ pendingTarget: null });
+  });
+
+  const openPendingInvite = useEffectEvent((token: string) => {
+    session.setState({ pendingInviteToken: null });
+    navigation.navigate('AcceptInvite', { token });
+  });
+
+  useEffect(() => {
+    if (!currentFamilyId) return undefined;
+    // The navigator registers the family's routes in this commit; `setTimeout` defers navigation until after it.
+    const timer = setTimeout(() => {
+      if (pendingTarget) openPendingTarget(pendingTarget);
+      if (pendingInviteToken) openPendingInvite(pendingInviteToken);
+    });
+    return () => clearTimeout(timer);
+  }, [pendingTarget, pendingInviteToken, currentFamilyId]);
+}
