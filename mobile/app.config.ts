@@ -46,7 +46,7 @@ const config: ExpoConfig = {
       'SYSTEM_ALERT_WINDOW',
     ]
       .map((name) => `android.permission.${name}`)
-      // expo-notifications brings in Firebase's push library, which the app does not use.
+      // expo-notifications adds this permission through Firebase Messaging, which the app does not use.
       .concat('com.google.android.c2dm.permission.RECEIVE'),
     intentFilters: linkHost
       ? [

@@ -1,7 +1,7 @@
 import { recordConsoleProblems } from '../support/pageSetup';
 import { answerFileChooser } from './forms';
 
-/** Runs in the page. `openUrl` is only reported, so that no tap leaves this machine. */
+/** Runs in the page. Logs `openUrl` without calling it, so that no tap requests an external host. */
 function reportDeviceCalls() {
   const { sharing, system, notifications, billing } = globalThis.linden.runtime.services;
   system.openUrl = async () => undefined;
@@ -24,7 +24,7 @@ function reportDeviceCalls() {
   }
 }
 
-/** Runs in the page. A short recording would end before its Pause button can be tapped. */
+/** Runs in the page. Loops media elements, so that a short recording keeps its Pause button. */
 function loopPlayback() {
   const { play } = HTMLMediaElement.prototype;
   HTMLMediaElement.prototype.play = function () {
@@ -33,14 +33,14 @@ function loopPlayback() {
   };
 }
 
-/** Collects what the page does outside its document in `effects`, and its faults in `problems`. */
+/** Collects events outside the page's DOM in `effects`, and errors in `problems`. */
 export async function recordActivity(page) {
   const activity = { effects: [], problems: [] };
   recordConsoleProblems(page, activity.problems, ['error']);
   page.on('response', (response) => {
     const method = response.request().method();
     const summary = `${method} ${new URL(response.url()).pathname} ${response.status()}`;
-    // A 403 shows a control that its user may not use.
+    // Status 403 means that the app rendered a control for which the user has no permission.
     if (response.status() >= 500 || response.status() === 403) activity.problems.push(summary);
     if (!['GET', 'HEAD', 'OPTIONS'].includes(method)) activity.effects.push(summary);
   });

@@ -4,7 +4,7 @@ const ROLES = ['button', 'link', 'tab', 'switch', 'checkbox', 'radio', 'menuitem
 const CONTROL_SELECTOR = ['button', 'a[href]', ...ROLES.map((role) => `[role=${role}]`)].join(', ');
 const FIND_TIMEOUT_MS = 5000;
 
-/** What differs between the rows of one list, such as the text after a comma. Controls whose names differ only in these parts are of one kind. */
+/** Patterns that normalize a control's `name` to its `kind`, so that the rows of one list share a `kind`. */
 const VARIABLE_PARTS: [RegExp, string][] = [
   [/^([^\s,]+ ){5}.*([.?]|, Answered)$/s, '<sentence>'],
   [/.*, Open the question$/, '<question>'],
@@ -25,7 +25,7 @@ function maskName(name) {
   return VARIABLE_PARTS.reduce((maskedName, [pattern, mask]) => maskedName.replace(pattern, mask), name);
 }
 
-/** Runs in the page. An open sheet or dialog covers everything below it. */
+/** Runs in the page. While a sheet or dialog is open, only its descendants among `elements` are tappable. */
 function describeTappableElements(elements) {
   const dialog = [...document.querySelectorAll('[role=dialog], [role=alertdialog]')].at(-1);
   return elements
@@ -58,7 +58,7 @@ export async function listControls(page) {
   }));
 }
 
-/** The first and the last control of each kind. */
+/** Returns the first and the last of `controls` for each `kind`. */
 export function sampleControls(controls) {
   return controls.filter(
     (control) => control.occurrence === 0 || control === controls.findLast(({ kind }) => kind === control.kind),

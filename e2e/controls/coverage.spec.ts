@@ -1,10 +1,10 @@
 import { expect, test } from '@playwright/test';
 import { readTapLogs } from './tapLog';
 
-/** The app starts on one of these. */
+/** The initial route of each session state. */
 const FIRST_ROUTES = ['Home', 'Welcome', 'Onboarding'];
 
-/** The routes that no tap of the crawl can open, and what opens them. */
+/** Maps each route that the crawl cannot reach to its entry point. */
 const ROUTES_OPENED_OTHERWISE = {
   ConfirmEmail: 'the link in the confirmation mail',
   InviteWelcome: 'an invite link',

@@ -3,7 +3,7 @@ import { findControl, listControls, sampleControls } from './controls';
 import { observeTap, waitForIdle } from './effects';
 import { fillEmptyFields, listEmptyFields } from './forms';
 
-/** A step is a control to tap, or this. */
+/** The step that fills a form's empty fields. Every other step is a control to tap. */
 const FILL_STEP = { name: '(fill the fields)' };
 
 async function performStep(page, step) {
@@ -12,13 +12,13 @@ async function performStep(page, step) {
   await waitForIdle(page);
 }
 
-/** What the page offers after `steps`. */
+/** Returns the page's controls after `steps`. */
 async function readState(page, steps) {
   const controls = sampleControls(await listControls(page));
   return { steps, controls, hasEmptyFields: (await listEmptyFields(page)).length > 0 };
 }
 
-/** A kind is tapped once, unless its outcome can differ: a menu by its content, and a form by its input. */
+/** Each `kind` is tapped once, except menus and form controls, whose result depends on `steps`. */
 function needsTap({ kind, name }, steps, taps) {
   const earlierTaps = taps.filter((tap) => tap.kind === kind);
   if (earlierTaps.length === 0) return true;
@@ -29,8 +29,8 @@ function needsTap({ kind, name }, steps, taps) {
 }
 
 /**
- * Taps the controls of `route`, and those that a tap or filled fields reveal on it. Each tap starts from the restored
- * demo and repeats the steps that revealed its control. `taps` holds the route's earlier taps, and gets the new ones.
+ * Taps the controls of `route`, including those revealed by an earlier step. Each tap restores the demo database and
+ * replays its preceding steps. Appends the results to `taps`.
  */
 export async function crawlRoute(session, route, params, taps) {
   const stateQueue = [];

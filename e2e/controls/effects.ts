@@ -5,15 +5,15 @@ const ZOOMABLE_SELECTOR = '[style*="scale("]:has([role=button])';
 const EFFECT_TIMEOUT_MS = 3000;
 const ERROR_SCREEN_TEXT = /^(Something went wrong|That didn’t load)$/;
 
-/** These may have no effect here. Each has a test of its own. */
+/** Controls that may have no observable effect in the crawl. Each has a separate test. */
 const INERT_CONTROL_NAMES = [
-  // The browser has one fake camera.
+  // Chromium provides a single fake camera.
   'Switch camera',
   // The chart opens centred, and the crawl does not drag.
   'Centre on me',
 ];
 
-/** A toast leaves by itself, so it stays out of the accessibility tree and only its arrival counts. */
+/** Sets toasts aside from the accessibility tree, so that a toast's timeout is not recorded as a tap's effect. */
 export function hideToasts(page) {
   return page.addStyleTag({ content: `${TOAST_SELECTOR} { visibility: hidden }` });
 }
@@ -46,9 +46,9 @@ function listChanges(before, after) {
   return Object.keys(after).filter((part) => after[part] !== undefined && after[part] !== before[part]);
 }
 
-/** Taps `element`, and resolves to what the tap did and what went wrong. */
+/** Taps `element`, and resolves to the tap's effects and problems. */
 export async function observeTap({ page, activity }, element) {
-  // Scrolling can load rows, which must not pass for the tap's effect.
+  // `scrollIntoViewIfNeeded` can load rows, so it runs before the baseline is read.
   await element.scrollIntoViewIfNeeded();
   await waitForIdle(page);
   const before = await readScreen(page);

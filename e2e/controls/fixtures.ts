@@ -4,7 +4,7 @@ import { startDemoServer } from './demoServer';
 import { loadContentVariants, loadEditingVariants } from './routeVariants';
 import { createSession } from './session';
 
-/** Adds what the demo lacks: a report, a block and an invite from another family, which it returns. */
+/** Adds a report, a block and an invite from another family to the demo data. Returns the invite. */
 async function extendDemo(server, { organizer, member, getParams }) {
   const { postId } = getParams();
   const blockedUser = await server.signInByEmail('marcus@example.com');
@@ -14,7 +14,7 @@ async function extendDemo(server, { organizer, member, getParams }) {
   return outsider.api.post(`${outsider.familyPath}/invites`, { relationType: 'partner', email: 'emma@example.com' });
 }
 
-/** The organizer is an admin with premium; the member is neither; the newcomer has no family. */
+/** `organizer` is an admin with premium, `member` is neither, and `newcomer` has no membership. */
 async function prepareDemo(server) {
   const organizer = await server.signInByEmail('emma@example.com');
   const member = await server.signInByEmail('claire@example.com');

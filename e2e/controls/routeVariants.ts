@@ -1,4 +1,4 @@
-/** The routes that show an admin or a premium member other controls. */
+/** Routes whose controls depend on the admin role or on premium. */
 const ROLE_DEPENDENT_ROUTES = [
   'Home',
   'You',
@@ -16,7 +16,7 @@ const ROLE_DEPENDENT_ROUTES = [
 const toVariants = (name, values) => values.map((value) => ({ [name]: value }));
 const toIdVariants = (name, items) => items.map(({ id }) => ({ [name]: id }));
 
-/** By route, the parameters of what `user` can open there: each event, trip and so on, and a person of each kind. */
+/** Maps each route to the params that `user` can open: one per resource, and one per person `kind`. */
 export async function loadContentVariants(user) {
   const list = async (path) => (await user.api.get(user.familyPath + path)).items;
 
@@ -69,7 +69,7 @@ export async function loadContentVariants(user) {
   };
 }
 
-/** By route, each kind of thing that a form creates, and the organizer's own content, which she can edit. */
+/** Maps each form route to the params for creating each resource kind and for editing `organizer`'s content. */
 export async function loadEditingVariants(organizer, getParams) {
   const get = (path) => organizer.api.get(`/api${path}`);
   const { eventId, tripId, wishListId, timeCapsuleId, journalId } = getParams();
@@ -106,7 +106,7 @@ export async function loadEditingVariants(organizer, getParams) {
     AddRelative: toVariants('relation', ['sibling', 'parent', 'child', 'partner']),
     EditPerson: [{}, ...['child', 'memorial', 'placeholder'].map(findPerson)],
     Invite: [{}, findPerson('placeholder')],
-    // A slide that changes by itself would pass for a tap's effect.
+    // A long `secondsPerSlide` prevents an automatic slide change from being recorded as a tap's effect.
     Slideshow: [{ secondsPerSlide: 3600 }],
   };
 }

@@ -4,13 +4,13 @@ import { getRouteName, resetStack, showRoute } from '../support/routeStates';
 import { recordActivity } from './activity';
 import { hideToasts, waitForIdle } from './effects';
 
-/** Runs in the page: the state that only a restart of the app resets. */
+/** Runs in the page. Serializes the state that `resetApp` does not reset. */
 function serializeAppState() {
   const { session, writeQueue } = globalThis.linden.runtime;
   return JSON.stringify([session.getState(), writeQueue.store.getState().writes]);
 }
 
-/** Cancels an open question and discards a form's changes. Resolves to false if a screen still refuses to close. */
+/** Dismisses an open dialog and discards form changes. Resolves to false if `idleRouteName` is not reached. */
 async function closeScreens(page, idleRouteName) {
   const answers = page.getByRole('alertdialog').getByRole('button');
   if ((await answers.count()) > 0) await answers.last().click();
@@ -21,7 +21,7 @@ async function closeScreens(page, idleRouteName) {
   return (await getRouteName(page)) === idleRouteName;
 }
 
-/** The app, signed in with `token` if there is one. Nothing that a tap changes survives the next `openRoute`. */
+/** Opens the app, signed in if `token` is set. `openRoute` reverts every change of the previous tap. */
 export function createSession(browser, server, { token, idleRouteName }) {
   let app;
   let initialState;
@@ -43,7 +43,7 @@ export function createSession(browser, server, { token, idleRouteName }) {
     initialState = await page.evaluate(serializeAppState);
   }
 
-  /** Faster than a restart. Resolves to false if it is not enough. */
+  /** Resets the app without reloading it. Resolves to false if `restartApp` is required. */
   async function resetApp() {
     const { page } = app;
     if ((await page.evaluate(serializeAppState)) !== initialState) return false;

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 const getLogDirectory = (testInfo) => join(testInfo.project.outputDir, 'taps');
 
-/** Saves one route's taps, for the coverage test and for people. */
+/** Writes one route's `taps` to a file that `readTapLogs` reads. */
 export function writeTapLog(testInfo, name, taps) {
   mkdirSync(getLogDirectory(testInfo), { recursive: true });
   writeFileSync(join(getLogDirectory(testInfo), `${name}.json`), JSON.stringify(taps, null, 2));

@@ -24,7 +24,7 @@ async function checkRoutes(demo, logPrefix, routes, listScenarios) {
   }
 }
 
-/** The tabs are registered only while one of them is open. */
+/** The tab routes are registered only while `Tabs` is mounted. */
 async function listSessionRoutes(session, idleRouteName, firstRoute = { name: idleRouteName, isFirst: true }) {
   const { page } = await session.openRoute(firstRoute);
   return listRoutes(page, idleRouteName);

@@ -8,7 +8,7 @@ async function scrollFeed(page, distance) {
   await page.mouse.wheel(0, distance);
 }
 
-/** Photos of the demo's feed, as files to pick. */
+/** Downloads the demo feed's photos as file payloads for the file chooser. */
 async function downloadDemoPhotos(member) {
   const { items } = await member.api.get(`${member.familyPath}/posts?filter=photos`);
   const media = items.flatMap((post) => post.media).slice(5, 9);

@@ -90,7 +90,7 @@ test('yearbook', async ({ openApp }) => {
   await captureScreen(page, 'yearbooks-cover-picker');
   await tapButton(page, 'Close');
   while (await page.getByRole('button', { name: 'Next page' }).isEnabled()) await tapButton(page, 'Next page');
-  // The other variants resize the window, after which Chromium scrolls a late page back to the start.
+  // `captureScreen` resizes the viewport, after which Chromium resets the pager's scroll offset.
   await waitForLayout(page);
   await captureThemes(page, 'yearbooks-notes');
 });

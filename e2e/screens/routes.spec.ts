@@ -55,7 +55,7 @@ async function captureRoutes(page, server, routes, prefix) {
   }
 }
 
-/** Parameters that lead each route to its empty state in `member`'s new family. */
+/** Returns the params that render each route's empty state in `member`'s new family. */
 async function createEmptyRouteParams(member) {
   const { api, familyPath, personId } = member;
   const trip = await api.post(`${familyPath}/trips`, {

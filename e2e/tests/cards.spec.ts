@@ -5,7 +5,7 @@ const VIDEO_PATH = join(__dirname, '../../backend/test/fixtures/geotagged-h264.m
 const OPENS_AT = '2031-06-03T00:00:00.000Z';
 const DELIVERS_AT = '2031-06-10T08:00:00.000Z';
 
-/** Ann and Ben, a minute before the card for Ben’s birthday on 10 June opens. */
+/** Creates Ann and Ben, with the clock one minute before `OPENS_AT` of Ben's card. */
 async function createFamily(server) {
   await server.setClock('2031-06-02T23:59:00.000Z');
   const ann = await server.createMember('Ann');

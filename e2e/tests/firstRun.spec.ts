@@ -2,7 +2,7 @@ import { chooseFiles, expect, findText, SAMPLE_PHOTO_PATH, tapButton, test } fro
 
 const findLink = (mail) => mail.text.match(/https?:\S+/)[0];
 
-/** Opens the mail's landing page, then follows its app link in the preview, as the phone would. */
+/** Opens the landing page of `mail`, then loads the path of its `linden://` link in the preview. */
 async function followMailLink(page, mail) {
   await page.goto(findLink(mail));
   const appLink = await page.getByRole('link', { name: 'Open in Linden' }).getAttribute('href');

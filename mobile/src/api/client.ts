@@ -12,7 +12,7 @@ export interface ApiClient {
     request: ApiRequest<Id>,
     config?: AxiosRequestConfig,
   ): Promise<ApiResponse<Id>>;
-  /** The URL and headers of a GET operation that returns a file, for the sharing service. */
+  /** Returns the URL and headers of the GET operation `operationId`, for the sharing service to download. */
   createDownload<Id extends OperationId>(operationId: Id, request: ApiRequest<Id>, fileName: string): Download;
   /** For the tus protocol, whose data is in headers. */
   http: AxiosInstance;
@@ -29,7 +29,7 @@ function buildRequestConfig<Id extends OperationId>(operationId: Id, request: Ap
   const { method, path } = OPERATIONS[operationId];
   const pathValues = (request.path ?? {}) as Record<string, string | number>;
   const url = path.replace(/\{(\w+)\}/g, (_match, name: string) => encodeURIComponent(pathValues[name] ?? ''));
-  // Without a body, axios would declare a form, which the server does not parse.
+  // With `data` undefined, axios sends a form Content-Type, which the server does not parse.
   const data = request.body ?? (['post', 'put', 'patch'].includes(method) ? {} : undefined);
   return { method, url, params: request.query, data };
 }
@@ -42,7 +42,7 @@ export function createApiClient(options: {
   const http = create({ baseURL: options.serverUrl, timeout: REQUEST_TIMEOUT_MS });
   const getAuthorization = (): string => `Bearer ${options.getToken() ?? ''}`;
 
-  // Synchronous, so a request carries the token of the account that made it.
+  // The interceptor is synchronous, so that `getToken` runs before the account can change.
   http.interceptors.request.use(
     (config) => {
       config.headers.set('Authorization', getAuthorization(), false);

@@ -1,4 +1,4 @@
-/** A refusal by the server, or with the code NETWORK_ERROR, no answer at all. */
+/** An error response from the server. `code` is NETWORK_ERROR if no response arrived. */
 export class ApiError extends Error {
   override name = 'ApiError';
 
@@ -15,7 +15,7 @@ export function getErrorCode(error: unknown): string {
   return error instanceof ApiError ? error.code : 'UNEXPECTED';
 }
 
-/** True when the same request may succeed later. */
+/** Returns true if the request that threw `error` may succeed on a retry. */
 export function isRetryable(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;
   return (

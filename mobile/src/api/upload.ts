@@ -24,7 +24,7 @@ export function isLocalFile(item: MediaItem): item is LocalFile {
 }
 
 export interface UploadOptions {
-  /** The id of an earlier attempt, which is resumed. */
+  /** The media id of an earlier upload attempt, which `uploadFile` resumes. */
   mediaId?: string;
   onCreated?(mediaId: string): void;
   onProgress?(sentBytes: number): void;
@@ -36,12 +36,12 @@ interface UploadPosition {
 }
 
 const CHUNK_BYTES = 1024 * 1024;
-// The last chunk, and a HEAD after it, are answered only when the server has processed the file.
+// The server responds to the last PATCH, and to a HEAD after it, only after processing the file.
 const REQUEST_TIMEOUT_MS = 180_000;
 const TUS_HEADERS = { 'Tus-Resumable': '1.0.0' };
 const UPLOADS_PATH = OPERATIONS.createUpload.path;
 
-/** Turns a refusal into undefined. An error that may pass is rethrown, for the write queue to retry. */
+/** Returns undefined for a non-retryable `error`. Rethrows a retryable one, for the write queue to retry. */
 function ignoreRefusal(error: unknown): undefined {
   if (isRetryable(error)) throw error;
   return undefined;
@@ -55,7 +55,7 @@ async function createUpload(api: ApiClient, files: FileService, file: LocalFile)
   return { mediaId: String(response.headers.location).slice(UPLOADS_PATH.length + 1), offset: 0 };
 }
 
-/** Resolves to undefined when the server no longer has the upload. */
+/** Resolves to undefined if the server has no upload for `mediaId`. */
 async function findUploadPosition({ http }: ApiClient, mediaId: string): Promise<UploadPosition | undefined> {
   const response = await http
     .head(`${UPLOADS_PATH}/${mediaId}`, { headers: TUS_HEADERS, timeout: REQUEST_TIMEOUT_MS })
@@ -63,7 +63,7 @@ async function findUploadPosition({ http }: ApiClient, mediaId: string): Promise
   return response && { mediaId, offset: Number(response.headers['upload-offset']) };
 }
 
-/** Sends a file in chunks over tus and resolves to its media id. The write queue does the retrying. */
+/** Uploads `file` in tus chunks and resolves to its media id. The caller retries on failure. */
 export async function uploadFile(
   api: ApiClient,
   files: FileService,

@@ -8,7 +8,7 @@ export interface SheetAction {
   description?: string;
   icon: IconName;
   tone?: Tone;
-  /** Shown in place of the icon, such as an avatar. */
+  /** Replaces `icon`, for example with an avatar. */
   leading?: ReactNode;
   onPress(): void;
 }

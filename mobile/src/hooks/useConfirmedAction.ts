@@ -2,7 +2,7 @@ import { useFeedback } from './useFeedback';
 
 type Question = Parameters<ReturnType<typeof useFeedback>['confirm']>[0];
 
-/** Returns a function that asks a destructive question, runs `action` on a yes, and shows its failure. */
+/** Returns a function that opens a destructive confirmation dialog, runs `action` if confirmed, and shows its error. */
 export function useConfirmedAction(): (question: Question, action: () => Promise<unknown>) => Promise<void> {
   const { confirm, showError } = useFeedback();
   return async (question, action) => {

@@ -3,7 +3,10 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from './useFeedback';
 
-/** Asks before a form with changes is left. Call the returned function after saving, before navigating away. */
+/**
+ * Confirms leaving the screen while `hasChanges` is true. Call the returned function after saving, before navigating
+ * away.
+ */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
   const { confirm } = useFeedback();

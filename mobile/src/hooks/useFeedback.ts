@@ -12,7 +12,7 @@ export interface Feedback {
   /** Resolves to true if the user confirms. */
   confirm(question: Question): Promise<boolean>;
   showToast(message: string): void;
-  /** Shows an error in the user's words. */
+  /** Shows the message that `describeError` gives for `error` in a toast. */
   showError(error: unknown): void;
 }
 

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_INLINE_ACTION_WIDTH = 340;
 
-/** True when the window, measured at the user's text size, cannot fit a picture, text and a button on one row. */
+/** True if the window width, divided by `fontScale`, cannot fit an image, text and a button in one row. */
 export function useIsRowNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_INLINE_ACTION_WIDTH;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from './useFeedback';
 import { useServices } from './useRuntime';
 
-/** Returns a function that opens a link in another app, and says so when the phone has none for it. */
+/** Returns a function that opens `url` in another app, and shows a toast if no app can handle it. */
 export function useOpenUrl(): (url: string) => void {
   const { t } = useTranslation();
   const { system } = useServices();

@@ -4,7 +4,7 @@ import type { Schemas } from '../api/types';
 import type { SessionState } from '../stores/sessionStore';
 import { useRuntime } from './useRuntime';
 
-// Contexts, not the store, so that a screen never renders between sign-out and its own unmounting.
+// Contexts update in the same render as the navigator, so no screen renders with a null account after sign-out.
 export const AccountContext = createContext<Schemas['Account'] | null>(null);
 export const MembershipContext = createContext<Schemas['Membership'] | undefined>(undefined);
 

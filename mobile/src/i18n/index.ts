@@ -3,7 +3,7 @@ import { createInstance, type i18n, type TFunction } from 'i18next';
 import { getErrorCode } from '../api/errors';
 import { features } from './en';
 
-/** Each feature's file declares its own error codes and notification kinds. */
+/** Merges `section` of every feature's translations into one record. */
 function mergeSections(section: 'errors' | 'notificationTitles'): Record<string, string> {
   const resources: Partial<Record<typeof section, object>>[] = Object.values(features);
   return Object.assign({}, ...resources.map((resource) => resource[section]));
@@ -22,7 +22,7 @@ export function createI18n(): i18n {
     errors: mergeSections('errors'),
     notificationTitles: mergeSections('notificationTitles'),
   };
-  // Values are shown as text, never as markup, so they need no escaping.
+  // React Native renders interpolated values as plain text, so `escapeValue` is false.
   void instance.init({
     lng: 'en',
     resources: { en: { translation } },
@@ -36,7 +36,7 @@ export function describeErrorCode(t: TFunction, code: string): string {
   return t(`errors.${code}`, { defaultValue: t('common.errors.UNEXPECTED') });
 }
 
-/** What went wrong, in the user's words. */
+/** Returns the translated message for the code of `error`. */
 export function describeError(t: TFunction, error: unknown): string {
   return describeErrorCode(t, getErrorCode(error));
 }

@@ -29,7 +29,7 @@ const TABS: { name: keyof TabRoutes; icon: IconName; component: ComponentType }[
 
 const TAB_BAR_HEIGHT = 62;
 
-/** The pill marks the open tab by shape as well as by colour. */
+/** `iconPill` marks the focused tab by shape as well as by colour. */
 function TabIcon({ name, isFocused }: { name: IconName; isFocused: boolean }): ReactNode {
   const { colors } = useTheme();
   return (
@@ -64,7 +64,7 @@ export function MainTabs(): ReactNode {
       screenLayout={({ children }) => <DirectoryGate header={<TabHeader />}>{children}</DirectoryGate>}
       screenOptions={{
         headerShown: false,
-        // The bar has a fixed height: only the labels grow, and only as far as five fit.
+        // `TAB_BAR_HEIGHT` is fixed, so only `TabLabel` scales, up to the size at which five labels fit.
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabel: TabLabel,

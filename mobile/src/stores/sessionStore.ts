@@ -18,15 +18,15 @@ export interface SessionState {
   account: Schemas['Account'] | null;
   /** The family that the user last chose. */
   familyId: string | null;
-  /** An invite that waits for sign-up or sign-in to finish. */
+  /** The token of an invite to open after sign-up or sign-in. */
   pendingInviteToken: string | null;
   /** Set by a link or a notification tap, and cleared by `usePendingLinks`. */
   pendingTarget: PendingTarget | null;
-  /** Makes the password of this phone's sign-up take effect at confirmation. */
+  /** Sent with the confirmation, so that the server applies the password of this device's sign-up. */
   signUpToken: string | null;
-  /** This installation's own id, which is its push token. */
+  /** The installation's id, which is also its push token. */
   installationId: string;
-  /** The newest notifications that have already had their alert. */
+  /** "<id>:<count>" of the newest notifications that `collectNotifications` has processed. */
   handledNotificationKeys: string[];
   /** The newest build whose update prompt was shown. */
   offeredBuild: number;

@@ -19,18 +19,18 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** How far body text grows with the phone's text size. */
+/** The maximum `fontScale` of body text. */
 export const MAX_FONT_SCALE = 2;
 const LARGE_FONT_SCALE = 1.4;
 
-/** True when the phone's text size is so large that a layout should stack what it would put side by side. */
+/** True if `fontScale` is large enough that a horizontal layout should become vertical. */
 export function useIsTextLarge(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }
 
 const TALL_SCREEN_HEIGHT = 700;
 
-/** True on a small phone or with large text, where decoration should give its height to the content. */
+/** True on a small screen or with a large `fontScale`, where decorative elements should be omitted. */
 export function useIsScreenShort(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < TALL_SCREEN_HEIGHT;

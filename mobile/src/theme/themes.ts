@@ -22,9 +22,9 @@ const classicColors = {
   danger: '#B93A2E',
   dangerTint: '#FDECEA',
   connector: '#8FAAB6',
-  // The edge of a control, at WCAG's 3:1 against the surface and the page.
+  // The border colour of controls, with WCAG's 3:1 contrast against `surface` and `background`.
   outline: '#73909D',
-  // Over photos and in full-screen viewers, the same in both themes.
+  // The colours of photo overlays and full-screen viewers, identical in both themes.
   mediaBackground: '#000000',
   onMedia: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.55)',

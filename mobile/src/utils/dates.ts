@@ -15,7 +15,7 @@ export function toCalendarDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }
 
-/** "6:00 PM" or "18:00", as the phone is set. Pass a `TZDate` for another zone. */
+/** Returns "6:00 PM" or "18:00", following the device's setting. Pass a `TZDate` for another zone. */
 export function formatTime(date: Date): string {
   return format(date, getCalendars()[0]?.uses24hourClock ? 'HH:mm' : 'h:mm\u00a0a');
 }
@@ -25,12 +25,12 @@ export function formatDayAndMonth(date: Date): string {
   return format(date, 'd\u00a0MMMM');
 }
 
-/** "23 January", with the year unless it is this one. */
+/** Returns "23 January", with the year unless `date` is in the current year. */
 export function formatDate(date: Date): string {
   return isSameYear(date, new Date()) ? formatDayAndMonth(date) : `${formatDayAndMonth(date)} ${format(date, 'yyyy')}`;
 }
 
-/** "Saturday 23 January", with the year unless it is this one. */
+/** Returns "Saturday 23 January", with the year unless `date` is in the current year. */
 export function formatDay(date: Date): string {
   return `${format(date, 'EEEE')} ${formatDate(date)}`;
 }

@@ -4,7 +4,7 @@ type RootRoutes = ReactNavigation.RootParamList;
 type Target = Schemas['Target'];
 type Destination = { [Name in keyof RootRoutes]: { name: Name; params: RootRoutes[Name] } }[keyof RootRoutes];
 
-/** The one mapping from a target to its screen, for notifications, links, search and the assistant. */
+/** Maps each target `type` to its route, for notifications, links, search and the assistant. */
 export const DESTINATIONS: Record<Target['type'], (id: string) => Destination> = {
   post: (postId) => ({ name: 'PostDetail', params: { postId } }),
   card: (cardId) => ({ name: 'BirthdayCard', params: { cardId } }),

@@ -22,7 +22,7 @@ function describeReminder(
   }
   if (entry.kind !== 'birthday') return undefined;
   const date = addHours(parseCalendarDate(entry.startDate), BIRTHDAY_REMINDER_HOUR);
-  // The user's own reminder says nothing of a card, whose existence is secret until it is delivered.
+  // The reminder for `ownPersonId` does not mention the card, which is hidden from its recipient until delivery.
   return entry.target.id === ownPersonId
     ? { title: t('notifications.reminders.ownBirthday'), body: t('notifications.reminders.ownBirthdayBody'), date }
     : {
@@ -32,7 +32,7 @@ function describeReminder(
       };
 }
 
-/** The alerts that the phone can raise on time by itself, while the app is closed. */
+/** Returns the local notifications to schedule for `entries` after `now`, at most `REMINDER_LIMIT`. */
 export function planDeviceReminders(
   t: TFunction,
   entries: Schemas['CalendarEntry'][],

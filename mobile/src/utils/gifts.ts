@@ -1,6 +1,6 @@
 import { formatCents } from './money';
 
-/** Reads a price as people type it: "35", "$12.50", "12,50" or "1,200". Returns undefined for anything else. */
+/** Parses `text` such as "35", "$12.50", "12,50" or "1,200". Returns undefined for any other format. */
 export function parsePriceCents(text: string): number | undefined {
   const match = /^(\d{1,3}(?:[,.]\d{3})+|\d*)(?:[.,](\d{0,2}))?$/.exec(text.replace(/[$\s]/g, ''));
   if (!match || !/\d/.test(text)) return undefined;

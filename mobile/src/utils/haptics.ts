@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-/** A phone without a vibration motor rejects the call, which changes nothing for the user. */
+/** The call rejects on a device without a vibration motor; the error is ignored. */
 export function playHaptic(kind: 'tap' | 'success'): void {
   const feedback =
     kind === 'tap' ? impactAsync(ImpactFeedbackStyle.Light) : notificationAsync(NotificationFeedbackType.Success);

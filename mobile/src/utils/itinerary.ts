@@ -10,18 +10,18 @@ export interface ItineraryStep {
   /** A lodging is two steps: its check-in and its check-out. */
   isCheckOut: boolean;
   localTime: string;
-  /** The local date where the step happens. */
+  /** The step's date in its own time zone. */
   date: string;
 }
 
 type ItineraryGroup = [ItineraryStep, ...ItineraryStep[]];
 
-/** A date whose fields are those of "YYYY-MM-DDTHH:mm", for formatting. The phone's own zone plays no part. */
+/** Returns a date whose fields equal those of `localTime` ("YYYY-MM-DDTHH:mm"), independent of the device's zone. */
 export function parseLocalTime(localTime: string): Date {
   return new TZDate(`${localTime}:00Z`, 'UTC');
 }
 
-/** By local date, and within a day by instant. */
+/** Returns the steps of `items`, sorted by local date and then by instant. */
 export function listItinerarySteps(items: TripItem[]): ItineraryStep[] {
   const getSortKey = ({ item, isCheckOut, date }: ItineraryStep): string =>
     date + (isCheckOut ? item.endsAt : item.startsAt);
@@ -39,7 +39,7 @@ export function listItinerarySteps(items: TripItem[]): ItineraryStep[] {
     .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
 }
 
-/** Joins the steps that follow each other on one date, apart from flights, which stay alone. */
+/** Groups consecutive `steps` with the same `date`. Each flight is a separate group. */
 export function groupItinerarySteps(steps: ItineraryStep[]): ItineraryGroup[] {
   const groups: ItineraryGroup[] = [];
   for (const step of steps) {

@@ -18,7 +18,7 @@ export const VISIBILITY_APPEARANCES: Record<JournalVisibility, { icon: IconName;
   descendants: { icon: 'sunrise', tone: 'memorial' },
 };
 
-/** A draft can outlive the signed URLs of its photos. */
+/** Replaces the signed URLs in `html`, which may have expired in a draft, with the current URLs of `photos`. */
 export function renewPhotoUrls(html: string, photos: Schemas['Media'][]): string {
   return html.replace(/src="[^"]*\/files\/([\w-]+)\/[^"]*"/g, (attribute, mediaId: string) => {
     const photo = photos.find(({ id }) => id === mediaId);
@@ -26,7 +26,7 @@ export function renewPhotoUrls(html: string, photos: Schemas['Media'][]): string
   });
 }
 
-/** A webview cannot use the app's bundled fonts, so the editor has the system's serif. */
+/** A webview cannot load the app's bundled fonts, so the CSS uses the system serif font. */
 export function buildEditorCss({ colors, typography }: Theme, fontScale: number, placeholder: string): string {
   return `
     .ProseMirror { padding: 8px 20px 32px; color: ${colors.text}; font: calc(${typography.bookBody.fontSize}px * ${fontScale})/1.55 Georgia, serif; overflow-wrap: anywhere; }

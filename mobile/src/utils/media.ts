@@ -15,7 +15,7 @@ export function describeMediaPosition(t: TFunction, media: MediaItem[], index: n
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 
-/** Width over height, kept between `minimum` and `maximum` so that no frame becomes a sliver. */
+/** Returns `width` / `height`, clamped between `minimum` and `maximum`. */
 export function getAspectRatio({ width, height }: MediaItem, minimum = 0.8, maximum = 1.8): number {
   const aspectRatio = width && height ? width / height : DEFAULT_ASPECT_RATIO;
   return Math.min(maximum, Math.max(minimum, aspectRatio));

@@ -2,7 +2,7 @@ import { addMonths, eachDayOfInterval, eachWeekOfInterval, addDays, endOfMonth, 
 import { parseCalendarDate, toCalendarDate } from './dates';
 import type { DateRange } from './schedule';
 
-// A "month" here is the text YYYY-MM.
+// `month` has the format "YYYY-MM".
 
 function parseMonth(month: string): Date {
   return parseCalendarDate(`${month}-01`);
@@ -20,7 +20,7 @@ export function getMonthRange(month: string): DateRange {
   return { startDate: `${month}-01`, endDate: toCalendarDate(endOfMonth(parseMonth(month))) };
 }
 
-/** The dates of each week that the month touches. `firstWeekday` is 1 for Sunday, as expo-localization counts. */
+/** Returns the dates of each week that overlaps `month`. `firstWeekday` is 1 for Sunday, as in expo-localization. */
 export function listWeeks(month: string, firstWeekday: number): string[][] {
   const start = parseMonth(month);
   const weekStarts = eachWeekOfInterval({ start, end: endOfMonth(start) }, { weekStartsOn: (firstWeekday - 1) as Day });

@@ -15,7 +15,7 @@ export function formatLifespan(t: TFunction, { birthDate, deathDate }: Lifespan)
   return deathYear ? t('people.died', { date: deathYear }) : '';
 }
 
-/** The relation and the years, which tell namesakes apart. */
+/** Returns the `relation` and lifespan of `person`, which distinguish equal names. */
 export function describePerson(t: TFunction, person: Lifespan & { relation: string }): string {
   return [formatRelation(t, person.relation), formatLifespan(t, person)].filter(Boolean).join(' · ');
 }

@@ -10,7 +10,7 @@ import {
 } from './dates';
 import { resolveTimeZone } from './timeZones';
 
-/** What a clock and a calendar on the wall show in a time zone. */
+/** A local `date` and `time` in `timeZone`. */
 export interface ZonedTime {
   /** "YYYY-MM-DD". */
   date: string;
@@ -25,7 +25,7 @@ export interface DateRange {
   endDate: string;
 }
 
-/** A date whose fields read as the clocks in `timeZone` do. The default is the phone's zone. */
+/** Returns a date whose fields are local to `timeZone`, which defaults to the device's zone. */
 export function toZonedDate(instant: string | number, timeZone = getDeviceTimeZone()): Date {
   return new TZDate(new Date(instant), resolveTimeZone(timeZone));
 }
@@ -57,9 +57,9 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   return `${isSameYear(start, end) ? formatDayAndMonth(start) : formatDate(start)} – ${formatDate(end)}`;
 }
 
-/** The end that keeps a span as long as it was after its start has moved. */
+/** Shifts `end` by the difference between `start` and `previousStart`. */
 export function moveEndWithStart(previousStart: ZonedTime, start: ZonedTime, end: ZonedTime): ZonedTime {
-  // Wall-clock arithmetic, so that a span keeps its hours across a change to or from summer time.
+  // Uses wall-clock time, so that the local duration is preserved across a daylight saving transition.
   const toWallClock = (zonedTime: ZonedTime): number => Date.parse(toInstant({ ...zonedTime, timeZone: 'UTC' }));
   const movedEnd = toWallClock(end) + toWallClock(start) - toWallClock(previousStart);
   return { ...toZonedTime(movedEnd, 'UTC'), timeZone: end.timeZone };

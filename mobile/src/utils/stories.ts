@@ -31,7 +31,7 @@ export function listIncludedSections(chapter: Schemas['BiographyChapter']): Sche
   return chapter.sections.filter((section) => section.state === 'included');
 }
 
-/** The answers that are new or changed since the chapter was stored. */
+/** Counts the answers that are new or changed since `chapter` was stored. */
 export function countOffers(chapter: Schemas['BiographyChapter']): number {
   const isOffer = ({ state, newerText }: Schemas['BiographySection']): boolean =>
     state === 'offered' || (state === 'included' && newerText !== null);

@@ -1,4 +1,4 @@
-/** Limits count code points, as the server does. */
+/** `LIMITS` are in code points, as on the server. */
 export function countCodePoints(text: string): number {
   return [...text].length;
 }
@@ -18,12 +18,12 @@ export function shortenName(name: string, otherNames: string[]): string {
   return hasNamesake ? name : firstName;
 }
 
-/** "99+" past two digits. */
+/** Returns "99+" for a `count` above 99. */
 export function formatBadgeCount(count: number): string {
   return count > 99 ? '99+' : String(count);
 }
 
-/** Lower case without accents, for matching what a user types against names. */
+/** Returns `text` in lower case without diacritics, for matching a query against names. */
 export function normalizeForSearch(text: string): string {
   return text
     .normalize('NFD')
@@ -32,7 +32,7 @@ export function normalizeForSearch(text: string): string {
     .trim();
 }
 
-/** Catches typing slips before a request; the server makes the full check. */
+/** A syntax check of `text` before a request; the server performs the full validation. */
 export function isEmailAddress(text: string): boolean {
   return /^[^\s@]+@[^\s@]+\.[^\s@.]{2,}$/.test(text.trim());
 }

@@ -17,7 +17,7 @@ function findSupportedName(timeZone: string): string | undefined {
   return isSupported(timeZone) ? timeZone : findZone(timeZone)?.group.find(isSupported);
 }
 
-/** The name to give `TZDate`. A zone that is newer than the phone's system reads as the phone's own. */
+/** Returns a name that `TZDate` accepts for `timeZone`, or the device's zone if the system does not know it. */
 export function resolveTimeZone(timeZone: string): string {
   return findSupportedName(timeZone) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
@@ -36,7 +36,7 @@ export function findTimeZoneOfCity(city: string): string | undefined {
   return needle && zones.length === 1 ? zones[0]?.name : undefined;
 }
 
-/** Without `searchText`, the selected zone and the phone's. */
+/** If `searchText` is empty, returns the selected zone and the device's zone. */
 export function searchZones(searchText: string, selectedZone: string): RawTimeZone[] {
   const needle = normalizeForSearch(searchText);
   if (needle === '') return [...new Set([selectedZone, getDeviceTimeZone()].flatMap((zone) => findZone(zone) ?? []))];

@@ -1,4 +1,4 @@
-/** The web address in typed or pasted text, with "https://" added if it lacks a scheme. */
+/** Returns the URL in `text`, prefixed with "https://" if it has no scheme. */
 export function parseWebAddress(text: string): string | undefined {
   const url = /https?:\/\/\S+/i.exec(text)?.[0] ?? `https://${text.trim()}`;
   return /^https?:\/\/[^\s/:@]+\.[^\s/:]+(:\d+)?([/?#]\S*)?$/i.test(url) ? url : undefined;

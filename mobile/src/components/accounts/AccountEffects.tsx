@@ -4,7 +4,7 @@ import { useUpdateAccount } from '../../hooks/accounts/useUpdateAccount';
 import { useAccount } from '../../hooks/useSession';
 import { getDeviceTimeZone } from '../../utils/dates';
 
-/** Runs on opening the app only, so two phones in different zones do not overwrite each other in a loop. */
+/** Saves `timeZone` only on mount and on focus, so that two devices do not overwrite each other in a loop. */
 function useTimeZoneSync(): void {
   const account = useAccount();
   const updateAccount = useUpdateAccount();

@@ -11,7 +11,7 @@ interface AskAssistantSheetProps {
   conversationId: string;
   isOpen: boolean;
   onClose(): void;
-  /** Gets the whole message, mention included. */
+  /** Receives the message `text`, including the mention. */
   onAsk(text: string): void;
 }
 

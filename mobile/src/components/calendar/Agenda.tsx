@@ -9,7 +9,9 @@ import { EntryList } from './EntryList';
 
 type Entry = Schemas['CalendarEntry'];
 
-/** Today's month leads with what is coming, also in later months. Any other month lists its own entries. */
+/**
+ * Lists upcoming `entries`, including later months', if `month` is the current month; otherwise only those in `month`.
+ */
 export function Agenda({ month, entries }: { month: string; entries: Entry[] }): ReactNode {
   const { t } = useTranslation();
   const today = toCalendarDate(new Date());

@@ -20,7 +20,7 @@ interface CoverCardProps {
   children: ReactNode;
 }
 
-/** The first card of an event or a trip. It overlaps the cover, which reaches the edges of the page. */
+/** The header card of an event or a trip. It overlaps `cover`, which extends to the screen edges. */
 export function CoverCard({ cover, startDate, children }: CoverCardProps): ReactNode {
   const height = useCoverHeight();
   return (
@@ -37,7 +37,7 @@ export function CoverCard({ cover, startDate, children }: CoverCardProps): React
   );
 }
 
-/** A `CoverCard` above rows, while they load. */
+/** The loading skeleton of a `CoverCard` and the rows below it. */
 export function CoverCardSkeleton(): ReactNode {
   const height = useCoverHeight();
   return (

@@ -4,7 +4,7 @@ import { DateFieldGroup } from '../ui';
 
 interface DateTimeFieldsProps {
   dateLabel: string;
-  /** Leave it out to ask for the date alone. */
+  /** If undefined, no time field is rendered. */
   timeLabel?: string;
   value: ZonedTime;
   onChange(value: ZonedTime): void;

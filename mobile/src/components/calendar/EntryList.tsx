@@ -13,7 +13,7 @@ import { getEntrySubtitle, getEntryTitle, isAnniversary } from './describeEntry'
 
 type Entry = Schemas['CalendarEntry'];
 
-/** The face of a birthday or remembrance day. */
+/** The avatar of the person whom a birthday or remembrance `entry` refers to. */
 export function EntryAvatar({ entry, size }: { entry: Entry; size?: number }): ReactNode {
   const person = useDirectory().findPerson(entry.target.id) ?? { name: entry.title };
   return <Avatar person={person} size={size} ring={entry.kind === 'birthday' ? 'celebration' : 'memorial'} />;
@@ -25,7 +25,7 @@ function getEntryMark(entry: Entry): { icon: IconName; tone: Tone } {
   return { icon: entry.isGiftExchange ? 'gift' : 'calendar', tone: 'primary' };
 }
 
-/** A birthday whose card is being signed leads to that card. */
+/** Pressing a birthday entry that has an open card navigates to `BirthdayCard`. */
 export function EntryList({ entries, onOpen }: { entries: Entry[]; onOpen?(): void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ import { MonthPicture } from './MonthPicture';
 
 const SWIPE_START_DISTANCE = 20;
 const SWIPE_DISTANCE = 50;
-/** The scrim is full behind the month's name, which keeps white text at 4.5:1 on a white photo. */
+/** The scrim is at full opacity behind the month name, for 4.5:1 contrast of white text on a white photo. */
 const SCRIM_STOPS = [0, 0.6] as const;
 
 interface MonthCardProps {
@@ -20,7 +20,7 @@ interface MonthCardProps {
   children: ReactNode;
 }
 
-/** The month's photo and name above its grid. The arrows and a swipe change the month. */
+/** Renders the picture and name of `month` above `children`. The arrows and a swipe call `onMonthChange`. */
 export function MonthCard({ month, onMonthChange, children }: MonthCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -19,7 +19,7 @@ const TREES = [
   { x: 58, y: 88, scale: 0.55 },
 ];
 
-/** Stands in for a month's photo. The sun crosses the sky as the year goes by. */
+/** The fallback for a month without a photo. The sun's position is derived from `month`. */
 export function MonthIllustration({ month }: { month: string }): ReactNode {
   const { colors } = useTheme();
   const monthIndex = Number(month.slice(5)) - 1;

@@ -5,7 +5,7 @@ import { useTheme } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
 import { MonthIllustration } from './MonthIllustration';
 
-/** The photo of a "YYYY-MM" month, or else its illustration. It fills its parent. */
+/** Renders the photo of `month` ("YYYY-MM"), or `MonthIllustration` if it has none. Fills its parent. */
 export function MonthPicture({ month }: { month: string }): ReactNode {
   const { colors } = useTheme();
   const { data, isLoading } = useMonthPhoto(month);

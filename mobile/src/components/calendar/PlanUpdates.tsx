@@ -11,7 +11,7 @@ const OUTDATED_QUERIES: Partial<Record<Schemas['Target']['type'], OperationId[]>
   giving: ['listClaimedGifts', 'getWishList'],
 };
 
-/** Refetches what a notification outdates, so that open screens and the offline copy of a trip stay current. */
+/** Invalidates `OUTDATED_QUERIES` for the `target.type` of each `notification:new` event. */
 export function PlanUpdates(): ReactNode {
   const { queryClient } = useRuntime();
   useSocketEvent<{ target?: Schemas['Target'] }>('notification:new', ({ target }) => {

@@ -20,7 +20,9 @@ export function getEntryTitle(t: TFunction, { kind, title, yearCount }: Entry, {
   return kind === 'deathAnniversary' ? t('calendar.deathAnniversary', { name }) : title;
 }
 
-/** "11:30 PM in Los Angeles", or nothing when the clocks there and here agree. */
+/**
+ * Returns "11:30 PM in Los Angeles", or undefined if `instant` has the same local time in `timeZone` and on the device.
+ */
 export function describeTimeElsewhere(t: TFunction, instant: string, timeZone: string): string | undefined {
   const timeThere = toZonedDate(instant, timeZone);
   if (timeThere.getTimezoneOffset() === toZonedDate(instant).getTimezoneOffset()) return undefined;

@@ -27,7 +27,7 @@ function getSubtitle(t: TFunction, card: CardSummary): string {
   const when = describeBirthday(t, card);
   const age = card.kind === 'birthday' ? card.age : null;
   const occasion = age === null ? t('cards.birthdayOn', { when }) : t('cards.turnsOn', { age, when });
-  // Beside the "Signed" tag, a count would repeat the word.
+  // With `hasSigned`, `signers` is omitted because the "Signed" tag would repeat its word.
   return [occasion, !card.hasSigned && signers].filter(Boolean).join(' · ');
 }
 
@@ -70,7 +70,7 @@ function CardBanner({ card }: { card: CardSummary }): ReactNode {
   );
 }
 
-/** The cards that wait to be signed or opened, for the top of the feed. */
+/** Renders a banner for each card from `useCurrentCards`, at the top of the feed. */
 export function CardBanners(): ReactNode {
   const { t } = useTranslation();
   const cards = useCurrentCards();
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   text: { flex: 1 },
-  // Moves the action to a line of its own.
+  // `minWidth` wraps the action onto its own line.
   wideText: { minWidth: '75%' },
   wideAction: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.sm },
   action: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radii.pill },

@@ -11,7 +11,7 @@ import { Card, Tag, Text, Touchable } from '../ui';
 import { getCardPalette, isCelebration } from './cardStyle';
 import { ScatteredConfetti } from './Confetti';
 
-/** One year's card in a person's list. A tap opens it. */
+/** A `card` in `PersonCardsScreen`. Pressing it navigates to `BirthdayCard`. */
 export function CardCover({ card }: { card: Schemas['CardSummary'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

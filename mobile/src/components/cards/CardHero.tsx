@@ -21,7 +21,7 @@ function describeDelivery(t: TFunction, card: BirthdayCard): string {
   return t(isCelebration(card) ? 'cards.arrives' : 'cards.reachesFamily', { when: describeBirthday(t, card) });
 }
 
-/** Whom an open card is for, and when it arrives. */
+/** Renders the recipient and the delivery date of an open `card`. */
 export function CardHero({ card }: { card: BirthdayCard }): ReactNode {
   const { t } = useTranslation();
   const { recipient, name } = useRecipient(card.recipientPersonId);

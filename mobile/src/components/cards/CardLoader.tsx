@@ -7,11 +7,11 @@ import { QueryScreen } from '../ui';
 interface CardLoaderProps {
   cardId: string;
   skeleton: ReactNode;
-  /** Renders the whole screen. */
+  /** Returns a complete `Screen`. */
   children(card: Schemas['BirthdayCard'], refresh: () => Promise<unknown>): ReactNode;
 }
 
-/** A screen with the loading, offline, error or gone state, until the card is there. */
+/** Renders the loading, offline, error or not-found state of `cardId` until its query has data. */
 export function CardLoader({ cardId, skeleton, children }: CardLoaderProps): ReactNode {
   const { t } = useTranslation();
   const query = useCard(cardId);

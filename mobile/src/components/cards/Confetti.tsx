@@ -16,7 +16,7 @@ const FALLING_COUNT = 44;
 const FALL_DURATION_MS = 3600;
 const SIDE_WIDTH_PERCENT = 24;
 
-/** A low-discrepancy sequence: evenly spread without looking like a grid, and the same on every render. */
+/** Returns point `index` of a low-discrepancy sequence, which is deterministic and evenly distributed. */
 function getPosition(index: number): { x: number; y: number } {
   return { x: (0.1 + index * 0.7549) % 1, y: (0.3 + index * 0.5698) % 1 };
 }
@@ -33,7 +33,7 @@ function usePieceStyle(): (index: number) => ViewStyle {
   });
 }
 
-/** Still confetti along both sides of the top `height` points of its parent. */
+/** Static confetti along both sides of the top `height` points of its parent. */
 export function ScatteredConfetti({ height }: { height: number }): ReactNode {
   const getPieceStyle = usePieceStyle();
   return (
@@ -67,7 +67,7 @@ function FallingPiece({ index, progress }: { index: number; progress: SharedValu
   return <Animated.View style={[pieceStyle, { left: `${x * 100}%` }, motion]} />;
 }
 
-/** One shower over the whole screen. Renders nothing under reduced motion. */
+/** Animates confetti once over the full screen. Returns null under reduced motion. */
 export function FallingConfetti(): ReactNode {
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, { duration: FALL_DURATION_MS, easing: Easing.linear })), [progress]);

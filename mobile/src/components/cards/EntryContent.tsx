@@ -14,7 +14,7 @@ import { Text, Touchable } from '../ui';
 const HANDWRITING_LENGTH = 180;
 const HANDWRITING_FONT_SCALE = 1.2;
 
-/** Handwriting is for short messages at ordinary text sizes; anything else is easier to read in the body font. */
+/** Returns `handwriting` within `HANDWRITING_LENGTH` and `HANDWRITING_FONT_SCALE`; otherwise a body variant. */
 export function useMessageVariant(text: string, handwriting: TextVariant): TextVariant {
   const { fontScale } = useWindowDimensions();
   return text.length <= HANDWRITING_LENGTH && fontScale <= HANDWRITING_FONT_SCALE ? handwriting : 'body';

@@ -21,12 +21,12 @@ export const ENTRY_KINDS: { kind: EntryKind; icon: IconName }[] = [
   { kind: 'video', icon: 'video' },
 ];
 
-/** Each kind keeps its own file, so that switching between them loses no recording. */
+/** Stores one file per `kind`, so that changing `kind` discards no recording. */
 export type EntryForm = { kind: EntryKind; text: string } & Partial<
   Record<Exclude<EntryKind, 'text'>, MediaItem | null>
 >;
 
-/** Undefined until the form holds a complete entry. */
+/** Returns undefined if `form` lacks the text or file that its `kind` requires. */
 export function toEntryContent(form: EntryForm): EntryContent | undefined {
   const { kind, text } = form;
   const media = kind === 'text' ? null : (form[kind] ?? null);

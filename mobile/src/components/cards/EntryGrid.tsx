@@ -17,7 +17,7 @@ interface EntryGridProps {
   onRefresh?(): Promise<unknown>;
 }
 
-/** All entries as tiles, in two columns where the text has room. */
+/** Renders the entries of `card` in two columns from `TWO_COLUMN_WIDTH`, and otherwise in one. */
 export function EntryGrid({ card, header, onRefresh }: EntryGridProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);

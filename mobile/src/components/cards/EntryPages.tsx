@@ -28,7 +28,7 @@ function EntryPage({ cardId, entry }: { cardId: string; entry: Schemas['CardEntr
   );
 }
 
-/** One entry a page, to swipe through or to step through with the arrows. */
+/** Renders the entries of `card` in a `Pager`, one per page. */
 export function EntryPages({ card }: { card: Schemas['BirthdayCard'] }): ReactNode {
   const [requestedIndex, setIndex] = useState(0);
   const { entries } = card;

@@ -21,7 +21,7 @@ interface EntrySignatureProps {
   avatarSize: number;
 }
 
-/** Who signed. A tap offers what the user may do with the entry. */
+/** Renders the signer of `entry`. Pressing it opens the actions that the user is permitted. */
 export function EntrySignature({ cardId, entry, avatarSize }: EntrySignatureProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

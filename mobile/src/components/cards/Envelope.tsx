@@ -30,7 +30,7 @@ interface EnvelopeProps {
   onOpened(): void;
 }
 
-/** A sealed envelope. A tap lifts the flap and slides the card out. */
+/** Pressing the envelope plays the opening animation, then calls `onOpened`. */
 export function Envelope({ card, name, onOpened }: EnvelopeProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -49,7 +49,7 @@ export function Envelope({ card, name, onOpened }: EnvelopeProps): ReactNode {
     return () => clearTimeout(timer);
   }, [isOpening, isMotionReduced, progress]);
 
-  // Once the flap has turned over, it lies behind the card.
+  // The flap is layered behind the card after it has rotated.
   const flapStyle = useAnimatedStyle(() => ({
     zIndex: progress.get() < 0.3 ? 3 : 0,
     transform: [{ scaleY: interpolate(progress.get(), [0.1, 0.5], [1, -1], 'clamp') }],

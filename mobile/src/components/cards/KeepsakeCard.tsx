@@ -58,7 +58,7 @@ function KeepsakeActions({ card }: { card: BirthdayCard }): ReactNode {
   );
 }
 
-/** A delivered card, read-only. Those whom it was delivered to find it in an envelope. */
+/** A delivered `card`, read-only. Its recipients first see it inside an `Envelope`. */
 export function KeepsakeCard({ card }: { card: BirthdayCard }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -26,7 +26,7 @@ function SignButtons({ cardId }: { cardId: string }): ReactNode {
   return <RoundButtonRow buttons={buttons} />;
 }
 
-/** A card that is being signed. */
+/** A `card` that still accepts entries. */
 export function OpenCard({ card, onRefresh }: { card: BirthdayCard; onRefresh(): Promise<unknown> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

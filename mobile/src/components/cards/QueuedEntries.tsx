@@ -50,7 +50,7 @@ function LateEntry({ entry, onDiscard }: { entry: QueuedEntry; onDiscard(): void
   );
 }
 
-/** The user's unsent entries for one card, or for all cards. */
+/** Renders the queued entries of `cardId`, or of all cards if it is undefined. */
 export function QueuedEntries({ cardId }: { cardId?: string }): ReactNode {
   const { entries, discard } = useQueuedEntries(cardId);
   return entries.map((entry) =>

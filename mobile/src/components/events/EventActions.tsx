@@ -9,7 +9,7 @@ import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount } from '../../hooks/useSession';
 import { HeaderMenu } from '../shared/HeaderMenu';
 
-/** A host cancels first, so that guests are told, and can delete afterwards. An admin can delete. */
+/** A host must cancel `event`, which notifies the guests, before deleting it. An admin can delete it. */
 export function EventActions({ event }: { event: Schemas['Event'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -28,7 +28,7 @@ function GuestRow({ guest, hostIds, onPress }: { guest: Guest; hostIds: string[]
   const formatNames = useShortNames();
   const person = findPerson(guest.personId);
   const setter = findByUserId(guest.setBy);
-  // The group's heading gives the answer too, and a narrow row needs the tag's width.
+  // The section heading repeats `guest.answer`, so a narrow row omits the tag.
   const hasTag = !useIsRowNarrow() && guest.answer !== 'none';
   const hostIndex = hostIds.indexOf(person?.userId ?? '');
   const notes = [
@@ -52,7 +52,7 @@ function GuestRow({ guest, hostIds, onPress }: { guest: Guest; hostIds: string[]
   );
 }
 
-/** The guests, grouped by answer. A host can change any answer, and a guardian those of their profiles. */
+/** Renders `guests` grouped by `answer`. A host can change any answer; a guardian, those of managed profiles. */
 export function GuestList({ event, guests, onAnswer }: GuestListProps): ReactNode {
   const { t } = useTranslation();
   const { managedPeople } = useDirectory();

@@ -7,7 +7,7 @@ import { useAccount, useMembership } from '../../hooks/useSession';
 import { sizes, spacing } from '../../theme';
 import { Icon, ListGroup, ListRow, Logo, Sheet, Text, Touchable } from '../ui';
 
-// On a narrower screen the family name takes the logo's space.
+// Below this width, divided by `fontScale`, `Logo` is omitted.
 const MIN_WIDTH_WITH_LOGO = 360;
 
 export function FamilySwitcher(): ReactNode {

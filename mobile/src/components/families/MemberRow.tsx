@@ -11,7 +11,7 @@ import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
 import { ActionSheet, ListRow, Tag } from '../ui';
 
-/** A member in the family's settings. An admin's tap offers the role and removal; anyone else's opens the profile. */
+/** Pressing the row opens the role and removal actions for an admin, and the profile of `member` for anyone else. */
 export function MemberRow({ member, isOnlyAdmin }: { member: Schemas['Person']; isOnlyAdmin: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -10,9 +10,9 @@ import { IconButton, Row, Text, Touchable } from '../ui';
 import { FamilySwitcher } from './FamilySwitcher';
 
 interface TabHeaderProps {
-  /** Without a title, the header shows the family switcher. */
+  /** If undefined, the header renders `FamilySwitcher`. */
   title?: string;
-  /** Replaces the search and notification buttons. */
+  /** Replaces `DefaultActions`. */
   actions?: ReactNode;
 }
 

@@ -29,7 +29,7 @@ function ParticipantRow({
   );
 }
 
-/** Before the draw, the guests who are going. After it, those in the draw and those who could be added. */
+/** Lists the attending guests of `event` before the draw, and its participants and eligible guests after it. */
 export function DrawParticipants({ event }: { event: Schemas['Event'] }): ReactNode {
   const { t } = useTranslation();
   const { confirm, showError } = useFeedback();

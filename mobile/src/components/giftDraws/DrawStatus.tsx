@@ -37,7 +37,7 @@ function DrawBanner({ title, message, action }: DrawBannerProps): ReactNode {
   );
 }
 
-/** The state of an event's gift draw, with the viewer's next step. */
+/** Renders the status of the gift draw of `event`, with the viewer's next action. */
 export function DrawStatus({ event }: { event: Schemas['Event'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -8,7 +8,7 @@ interface DrawSummaryProps {
   hasEnoughGuests: boolean;
 }
 
-/** For a host: how the draw works, and how many givers have unwrapped. */
+/** For a host: explains `draw`, and counts the givers who have revealed their match. */
 export function DrawSummary({ draw, hasEnoughGuests }: DrawSummaryProps): ReactNode {
   const { t } = useTranslation();
   const progress = draw && { count: draw.revealedCount ?? 0, total: draw.participantIds.length };

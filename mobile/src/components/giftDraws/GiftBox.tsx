@@ -18,7 +18,7 @@ const DOTS = [
   [106, 86],
 ];
 
-/** A wrapped gift. When it opens, the lid flies off and `children` rises out. Reanimated skips this under reduced motion. */
+/** Animates the lid off and `children` upward on opening. Reanimated skips the animation under reduced motion. */
 export function GiftBox({ isOpen, children }: { isOpen: boolean; children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   const progress = useSharedValue(0);

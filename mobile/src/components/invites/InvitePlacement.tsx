@@ -19,13 +19,13 @@ const CHOICES = ['partner', 'parent', 'child', 'other'] as const;
 const RELATION_TYPES: RelationType[] = ['self', 'child', 'parent', 'partner'];
 
 interface InvitePlacementProps {
-  /** Undefined until the user has chosen: a default would put a grandchild in the tree as a partner. */
+  /** Undefined until the user selects one, because a default could create a wrong relationship. */
   placement: Placement | undefined;
   onChange(placement: Placement): void;
   error?: string;
 }
 
-/** Chooses where the invitee will stand in the tree. */
+/** Selects the invitee's `placement` in the tree. */
 export function InvitePlacement({ placement, onChange, error }: InvitePlacementProps): ReactNode {
   const { t } = useTranslation();
   const { managedPeople } = useDirectory();

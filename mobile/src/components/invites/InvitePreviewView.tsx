@@ -55,7 +55,7 @@ function Highlights(): ReactNode {
   );
 }
 
-/** An invite's card above `children`, or the reason why it cannot be used. */
+/** Renders the invite's preview above `children`, or its error if it cannot be accepted. */
 export function InvitePreviewView({
   reference,
   children,

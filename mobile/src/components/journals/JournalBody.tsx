@@ -17,7 +17,7 @@ const isElement = (node: HtmlNode): node is HtmlElement => node.type === Element
 const isInline = (node: HtmlNode): boolean =>
   !isElement(node) || (INLINE_TAGS.includes(node.name) && node.children.every(isInline));
 
-/** Each block element, and each run of inline nodes between them. */
+/** Splits `nodes` into block elements and runs of consecutive inline nodes. */
 function splitIntoBlocks(nodes: HtmlNode[]): (HtmlElement | HtmlNode[])[] {
   const blocks: (HtmlElement | HtmlNode[])[] = [];
   for (const node of nodes) {
@@ -90,7 +90,7 @@ function Blocks({ nodes, photos, isHeading }: { nodes: HtmlNode[]; photos: Photo
   );
 }
 
-/** The server's sanitized HTML as native text, which follows the theme and the phone's text size. */
+/** Renders the sanitized HTML of `journal` as native text, which follows the theme and `fontScale`. */
 export function JournalBody({ journal }: { journal: Schemas['Journal'] }): ReactNode {
   const nodes = useMemo(() => parseDocument(journal.bodyHtml).children, [journal.bodyHtml]);
   return <Blocks nodes={nodes} photos={journal.photos} />;

@@ -69,7 +69,7 @@ function JournalListSkeleton(): ReactNode {
   );
 }
 
-/** The family's journals that the user may read, or one person's. */
+/** Lists the journals visible to the user, filtered by `ownerPersonId` if it is set. */
 export function JournalList({ ownerPersonId }: { ownerPersonId?: string }): ReactNode {
   const { t } = useTranslation();
   const journals = useJournals(ownerPersonId);

@@ -13,7 +13,9 @@ interface VisibilityFieldProps {
 
 const VISIBILITIES = ['private', 'shared', 'descendants'] as const;
 
-/** Who may read the journal. For descendants it names them, since saving accepts the tree as it stands. */
+/**
+ * Selects the journal's visibility. For "descendants" it lists their names, because saving accepts the current tree.
+ */
 export function VisibilityField({ value, onChange }: VisibilityFieldProps): ReactNode {
   const { t } = useTranslation();
   const [choice, setChoice] = useState<JournalVisibility>();

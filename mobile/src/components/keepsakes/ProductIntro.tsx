@@ -10,7 +10,7 @@ import { ProductSample } from './ProductSample';
 
 const SAMPLE_WIDTH = 112;
 
-/** What is being ordered and its price, above the choice of its content. */
+/** Renders the name and price of `product` above its content chooser. */
 export function ProductIntro({ product, message }: { product: Product; message?: string }): ReactNode {
   const { t } = useTranslation();
   const sample = useProductSample(product);

@@ -74,7 +74,7 @@ function CalendarSample(props: ProductSampleProps): ReactNode {
   );
 }
 
-/** A small picture of the printed product. Decorative. */
+/** A decorative thumbnail of the printed `product`. */
 export function ProductSample(props: ProductSampleProps): ReactNode {
   const { product, title, photo, width } = props;
   if (product === 'card') return <CardSample {...props} />;

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme, type ColorName } from '../../theme';
 
 interface LevelBarsProps {
-  /** From 0 to 1. */
+  /** Each level is in the range 0 to 1. */
   levels: number[];
   height: number;
-  /** The share of the bars, from the left, that are drawn in `color`. */
+  /** The fraction of the bars, from the left, that are drawn in `color`. */
   filledFraction?: number;
   color?: ColorName;
 }

@@ -19,7 +19,7 @@ export interface MediaCaption {
 const MAX_FONT_SCALE = 1.4;
 const TEXT_LINE_COUNT = 2;
 
-/** The caption of each of the posts' photos and videos, by media id. */
+/** Maps each media id in `posts` to its `MediaCaption`. */
 export function buildCaptions(posts: Schemas['Post'][]): Record<string, MediaCaption> {
   return Object.fromEntries(
     posts.flatMap(({ id: postId, authorPersonId, createdAt, text, media }) =>
@@ -46,7 +46,7 @@ export function CaptionAuthor({ caption }: { caption: MediaCaption }): ReactNode
   );
 }
 
-/** Its height is the same for any text, so that the pages above it keep their size during a swipe. */
+/** Has a constant height for any `text`, so that the pager does not resize during a swipe. */
 export function CaptionText({ text, onOpenPost }: { text: string; onOpenPost?(): void }): ReactNode {
   const { t } = useTranslation();
   const { lineHeight = 0 } = useTheme().typography.body;

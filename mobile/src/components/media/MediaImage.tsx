@@ -11,7 +11,7 @@ interface MediaImageProps {
   media: MediaItem;
   size?: ImageSize;
   contentFit?: ImageContentFit;
-  /** Leave it out for an image whose meaning is given beside it. */
+  /** The accessibility label. Omit it for a decorative image. */
   label?: string;
   style?: StyleProp<ImageStyle>;
 }
@@ -25,7 +25,7 @@ function getImageSource(files: FileService, media: MediaItem, size: ImageSize): 
   return media.thumbnailUrl ? { uri: media.thumbnailUrl, cacheKey: `${media.id}:thumbnail` } : null;
 }
 
-/** A photo, or a video's poster. The cache key is the media id, so a new signature downloads nothing. */
+/** Renders a photo or a video's poster. `cacheKey` is the media id, so a newly signed URL causes no download. */
 export function MediaImage({
   media,
   size = 'thumbnail',

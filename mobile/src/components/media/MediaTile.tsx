@@ -13,7 +13,10 @@ interface MediaTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A photo, or a video's poster with a play mark and its duration. Decorative: the parent has the label. */
+/**
+ * Renders `media` as a photo, or as a poster with a play icon and duration. The parent supplies the accessibility
+ * label.
+ */
 export function MediaTile({ media, size, style }: MediaTileProps): ReactNode {
   const styles = useStyles();
   const isVideo = media.kind === 'video';

@@ -9,7 +9,7 @@ import { MediaImage } from './MediaImage';
 import { VideoPlayer } from './VideoPlayer';
 import { VoicePlayer } from './VoicePlayer';
 
-/** One attachment at full width: a photo that opens in the viewer, or a recording's player. */
+/** Renders `media` at full width: a photo that opens `MediaViewer`, or a player. */
 export function MediaView({ media }: { media: Schemas['Media'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -51,7 +51,7 @@ function PageList<Item extends { id: string }>(props: PagerProps<Item> & { size:
   );
 }
 
-/** Full-width pages to swipe through. It fills its parent. */
+/** A horizontal pager with full-width pages. Fills its parent. */
 export function Pager<Item extends { id: string }>(props: PagerProps<Item>): ReactNode {
   const [size, setSize] = useState<PageSize>();
   return (

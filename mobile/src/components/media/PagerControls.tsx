@@ -11,7 +11,7 @@ interface PagerControlsProps {
   buttonBackground: ColorName;
 }
 
-/** "2 of 6" between arrows, for those who do not swipe. Renders nothing for a single page. */
+/** Renders "2 of 6" between previous and next buttons. Returns null for a single page. */
 export function PagerControls({
   index,
   pageCount,

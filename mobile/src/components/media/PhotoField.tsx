@@ -8,18 +8,18 @@ import { ActionSheet, Icon, Row, Text, Touchable } from '../ui';
 import { MediaImage } from './MediaImage';
 
 interface PhotoFieldProps {
-  /** What the photo is, such as "Cover photo". */
+  /** The field's label, such as "Cover photo". */
   label: string;
   value: MediaItem | null;
-  /** Gets the picked file, or null when the photo is removed. */
+  /** Receives the picked `file`, or null when the photo is removed. */
   onChange(file: LocalFile | null): void;
   /** "circle" is for a person's photo, which is cropped to a square. */
   shape?: 'wide' | 'circle';
-  /** Of the wide shape. */
+  /** Applies only when `shape` is "wide". */
   aspectRatio?: number;
 }
 
-/** Choose, replace or remove one photo. */
+/** A field that picks, replaces or removes one photo `value`. */
 export function PhotoField({ label, value, onChange, shape = 'wide', aspectRatio = 2 }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

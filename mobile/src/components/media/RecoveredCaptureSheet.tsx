@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCaptureRecovery } from '../../hooks/media/useCaptureRecovery';
 import { Button, Card, IconTile, Sheet, Stack, Text } from '../ui';
 
-/** Offers a recovered photo or video. It shows no preview, because the capture may have been meant for the vault. */
+/** Offers to save the capture from `useCaptureRecovery`. It has no preview, because it may be a vault document. */
 export function RecoveredCaptureSheet(): ReactNode {
   const { t } = useTranslation();
   const { capture, saveCapture, isSaving, confirmRemoval } = useCaptureRecovery();

@@ -32,7 +32,7 @@ function RecordingTime({ maxSeconds }: { maxSeconds: number }): ReactNode {
   );
 }
 
-/** A viewfinder with a record button. The caller has obtained camera and microphone access. */
+/** A camera preview with a record button. Requires camera and microphone permission. */
 export function VideoCamera({ maxSeconds, onRecorded, onFailure, onClose }: VideoCameraProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -18,11 +18,11 @@ function ActiveVideo({ uri, onFailure }: { uri: string; onFailure(): void }): Re
     player.play();
     return () => subscription.remove();
   }, [player]);
-  // A texture view, unlike Android's default surface, is clipped and moved with its parent.
+  // With `surfaceType` "textureView", Android clips and transforms the video with its parent.
   return <VideoView player={player} contentFit="contain" surfaceType="textureView" playsInline style={styles.fill} />;
 }
 
-/** A poster that plays, with the system's controls, when it is tapped. It takes its parent's width. */
+/** Renders the poster of `media`, and plays it with native controls on press. Fills its parent's width. */
 export function VideoPlayer({ media, style }: { media: MediaItem; style?: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useFeedback();

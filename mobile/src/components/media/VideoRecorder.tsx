@@ -11,7 +11,7 @@ import type { RecorderProps } from './VoiceRecorder';
 
 type RecorderState = 'idle' | 'filming' | 'saving' | 'failed' | 'tooLong' | 'cameraDenied' | 'microphoneDenied';
 
-/** Record a video or choose one, watch it, and start again. Put it in a `Card` or a `Sheet`. */
+/** Records or picks a video, and previews it. Render it inside a `Card` or a `Sheet`. */
 export function VideoRecorder({ value, onChange, maxSeconds, onWriteInstead }: RecorderProps): ReactNode {
   const { t } = useTranslation();
   const pickMedia = usePickMedia();

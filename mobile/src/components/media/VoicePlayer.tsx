@@ -11,7 +11,7 @@ import { LevelBars } from './LevelBars';
 
 const BAR_PATTERN = [0.3, 0.75, 0.5, 1, 0.6, 0.35, 0.8, 0.55, 0.9, 0.4, 0.65];
 const BAR_PITCH = 6;
-// The button, the time and the gaps between them.
+// The combined width of the play button, the time label and their gaps.
 const CONTROLS_WIDTH = 92;
 const UPDATE_INTERVAL_MS = 150;
 
@@ -70,7 +70,7 @@ function ActiveVoice({ uri, durationSec, onEnd }: { uri: string; durationSec: nu
   );
 }
 
-/** A voice note: play, pause and the time left. It takes its parent's width, and needs a light background. */
+/** Plays the voice note `media`. Fills its parent's width, and requires a light background. */
 export function VoicePlayer({ media }: { media: MediaItem }): ReactNode {
   const playback = usePlayback(media);
   const durationSec = media.durationSec ?? 0;

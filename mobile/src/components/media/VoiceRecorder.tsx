@@ -11,10 +11,10 @@ import { VoicePlayer } from './VoicePlayer';
 
 export interface RecorderProps {
   value: MediaItem | null;
-  /** Gets the recording, or null when the user chooses to record again. */
+  /** Receives the recorded `file`, or null when the user discards it to record again. */
   onChange(file: LocalFile | null): void;
   maxSeconds: number;
-  /** Offered when access is denied. */
+  /** If set, a button calls it when microphone permission is denied. */
   onWriteInstead?(): void;
 }
 
@@ -27,7 +27,7 @@ function LevelMeter({ levels }: { levels: number[] }): ReactNode {
   );
 }
 
-/** Record with a level meter, listen, and record again. Put it in a `Card` or a `Sheet`. */
+/** Records a voice note with a level meter, and previews it. Render it inside a `Card` or a `Sheet`. */
 export function VoiceRecorder({ value, onChange, maxSeconds, onWriteInstead }: RecorderProps): ReactNode {
   const { t } = useTranslation();
   const { state, elapsedSec, levels, start, stop } = useVoiceRecording(maxSeconds, onChange);

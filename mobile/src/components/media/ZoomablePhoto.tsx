@@ -17,7 +17,7 @@ interface ZoomablePhotoProps {
   onZoomChange(isZoomed: boolean): void;
 }
 
-/** Pinch or double-tap to zoom, and drag while zoomed. */
+/** Zooms `media` on pinch or double tap, and pans it while zoomed. */
 export function ZoomablePhoto({ media, label, size, onZoomChange }: ZoomablePhotoProps): ReactNode {
   const { width, height } = size;
   const [isZoomed, setIsZoomed] = useState(false);
@@ -28,7 +28,7 @@ export function ZoomablePhoto({ media, label, size, onZoomChange }: ZoomablePhot
     onZoomChange(value);
   }
 
-  /** Keeps the scaled frame over the whole page. */
+  /** Clamps `scale`, `x` and `y` so that the scaled frame covers the page. */
   function limitTransform(scale: number, x: number, y: number): { scale: number; x: number; y: number } {
     'worklet';
     const maxX = (width * (scale - 1)) / 2;
@@ -36,7 +36,7 @@ export function ZoomablePhoto({ media, label, size, onZoomChange }: ZoomablePhot
     return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
   }
 
-  /** The point (`focalX`, `focalY`) of the page stays where it is. */
+  /** Scales with (`focalX`, `focalY`) as the fixed point. */
   function scaleAround(scale: number, focalX: number, focalY: number): { scale: number; x: number; y: number } {
     'worklet';
     const current = transform.get();

@@ -34,9 +34,9 @@ function usePushDelivery(): void {
     return isInBackground() || !isOnScreen(target.id);
   }
 
-  // After a failed fetch the notification is still in the list, and the next push or background run shows it.
+  // The error is ignored: the next `push:new` or background task presents the notification.
   useSocketEvent('push:new', () => void collectNotifications(runtime, t, isOffScreen).catch(() => undefined));
-  // A user who has just opened the app sees what they missed in the badge, and needs no alert.
+  // On `connect`, missed notifications are presented only in the background; in the foreground the badge counts them.
   useSocketEvent('connect', () => void collectNotifications(runtime, t, isInBackground).catch(() => undefined));
 }
 

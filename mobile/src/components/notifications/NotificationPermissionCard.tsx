@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { useIsTextLarge } from '../../theme';
 import { Button, Card, IconTile, Row, Stack, Text } from '../ui';
 
-/** Explains why before the system asks. Renders nothing once permission is granted. */
+/** Explains the notification permission before the system prompt. Returns null once it is granted. */
 export function NotificationPermissionCard({ isShownWhenDenied }: { isShownWhenDenied?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { system } = useServices();

@@ -39,7 +39,7 @@ interface NotificationRowProps {
   onPress(): void;
 }
 
-/** One row of a section that is drawn as a single card. */
+/** `isFirst` and `isLast` round the corners, so that a section's rows form one card. */
 export function NotificationRow({ notification, isFirst, isLast, onPress }: NotificationRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

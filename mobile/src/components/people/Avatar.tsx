@@ -19,7 +19,7 @@ function pickColor({ name, isDeceased }: AvatarSubject): ColorName {
   return INITIAL_COLORS[sum % INITIAL_COLORS.length] ?? 'primary';
 }
 
-/** A person's photo, or their initial. Decorative: the name belongs beside it or in the parent's label. */
+/** Renders the photo of `person`, or their initial. It has no accessibility label. */
 export function Avatar({
   person,
   size = 44,

@@ -16,11 +16,11 @@ interface PeoplePickerProps<Person> {
   isOpen: boolean;
   onClose(): void;
   people: Person[];
-  /** The default is the relation. */
+  /** Defaults to the person's `relation`. */
   getSubtitle?(person: Person): string;
   selectedIds: string[];
   onChange(selectedIds: string[]): void;
-  /** One tap chooses a person and closes the sheet. */
+  /** If true, selecting a person closes the sheet. */
   isSingleChoice?: boolean;
 }
 

@@ -10,9 +10,9 @@ type FormControl = Control<PersonFormValues>;
 
 interface PersonFieldsProps {
   control: FormControl;
-  /** The kinds to choose from. With none, the kind is fixed. */
+  /** The selectable values of `kind`. If omitted, `kind` is not editable. */
   kinds?: readonly ('placeholder' | 'child' | 'memorial')[];
-  /** Adds the photo and the bio. */
+  /** If true, the photo and bio fields are rendered. */
   isDetailed?: boolean;
 }
 

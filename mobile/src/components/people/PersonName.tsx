@@ -17,7 +17,7 @@ export const BADGES = {
 
 export type BadgeName = keyof typeof BADGES;
 
-/** The person's badges, the most telling first. */
+/** Returns the person's badges in descending priority. */
 export function listBadges({ kind = 'placeholder', isDeceased = false, isPremium = false }: BadgeSubject): BadgeName[] {
   const badges: (BadgeName | false)[] = [
     isDeceased && 'memorial',
@@ -32,12 +32,12 @@ interface PersonNameProps {
   person: (BadgeSubject & { name: string }) | undefined;
   variant?: TextVariant;
   color?: ColorName;
-  /** Shown in place of the whole name. */
+  /** Replaces the person's full `name`. */
   shortName?: string;
   numberOfLines?: number;
 }
 
-/** A name with its leading badge. */
+/** Renders a name with the first badge of `listBadges`. */
 export function PersonName({
   person,
   variant = 'rowTitle',

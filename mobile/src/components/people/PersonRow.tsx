@@ -8,7 +8,7 @@ import { PersonName } from './PersonName';
 
 interface PersonRowProps {
   person: Schemas['Person'];
-  /** The default is the relation and the years. */
+  /** Defaults to the result of `describePerson`. */
   subtitle?: string;
   onPress?(): void;
   action?: ReactNode;

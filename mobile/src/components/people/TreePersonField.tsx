@@ -11,7 +11,7 @@ interface TreePersonFieldProps {
   isEligible?(person: Schemas['Person']): boolean;
 }
 
-/** Chooses anyone in the tree. */
+/** Selects one person of the tree for whom `isEligible` returns true. */
 export function TreePersonField({ label, value, onChange, isEligible = () => true }: TreePersonFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const people = useTreePeople(isOpen);

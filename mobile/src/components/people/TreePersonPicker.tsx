@@ -13,7 +13,7 @@ interface TreePersonPickerProps {
   onPick(person: Schemas['Person']): void;
 }
 
-/** Picks one person, showing the years that tell namesakes apart. */
+/** Calls `onPick` with one person. Rows include the lifespan, to distinguish equal names. */
 export function TreePersonPicker({ selectedId, onPick, ...props }: TreePersonPickerProps): ReactNode {
   const { t } = useTranslation();
   return (

@@ -21,7 +21,7 @@ function SampleTelevision(): ReactNode {
   );
 }
 
-/** A picture of each premium feature that has a screen, with the family's own photo where it shows one. */
+/** Maps each premium benefit that has a screen to its illustration. */
 export const BENEFIT_ARTWORK = {
   vault: <Safe />,
   timeCapsules: <Chest isOpen />,

@@ -7,7 +7,7 @@ import { Button, ErrorNotice, ListGroup, ListRow, ListSkeleton, Notice, QueryVie
 
 const PERIODS = ['yearly', 'monthly'] as const;
 
-/** The store's prices, the purchase button and the subscription's terms. */
+/** Renders the store's plans and prices, the purchase button and the subscription terms. */
 export function PlanPicker({ premium }: { premium: Schemas['Premium'] }): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useFeedback();

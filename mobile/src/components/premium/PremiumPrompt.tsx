@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, HeroCard, Stack, Tag, Text } from '../ui';
 import { BENEFIT_ARTWORK } from './BenefitArtwork';
 
-/** Explains a premium feature to someone who lacks it, and leads to the paywall. */
+/** Describes `benefit` to a user without premium, and links to the `Premium` route. */
 export function PremiumPrompt({ benefit }: { benefit: keyof typeof BENEFIT_ARTWORK }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -17,7 +17,7 @@ const PAN_DURATION_MS = 18_000;
 const PAN_DISTANCE = 16;
 const ZOOM = 0.1;
 
-/** A whole photo that drifts slowly, over a blur of its own colours. */
+/** Renders `photo` uncropped over a blurred background, with a slow pan in `direction`. */
 export function Slide({ photo, direction }: { photo: Schemas['Media']; direction: 1 | -1 }): ReactNode {
   const backgroundColor = useTheme().colors.mediaBackground;
   const isMotionReduced = useReducedMotion();

@@ -13,7 +13,7 @@ import { IconButton, Row, Stack, Tag, Text } from '../ui';
 import { Slide } from './Slide';
 
 const FADE_DURATION_MS = 1200;
-/** The slides on either side are mounted, which loads their photos ahead of time. */
+/** Includes the slides before and after the current one, to preload their photos. */
 const MOUNTED_SLIDE_COUNT = 5;
 const CONTROL_COLORS = { color: 'onMedia', background: 'highlight' } as const;
 
@@ -127,7 +127,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.mediaBackground },
   topBar: { position: 'absolute', left: 0, right: 0 },
   birthday: { flexShrink: 1 },
-  // In an upright window the controls move below the caption.
+  // In portrait orientation, `flexBasis` wraps the controls below the caption.
   caption: { flexGrow: 1, flexBasis: 260 },
   bottomBar: {
     position: 'absolute',

@@ -4,7 +4,7 @@ import type { Schemas } from '../../api/types';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
 
-/** A drawn television that shows `photo`. Decorative. */
+/** A decorative television illustration that shows `photo`. */
 export function Television({ photo }: { photo?: Schemas['Media'] }): ReactNode {
   const styles = useStyles();
   return (

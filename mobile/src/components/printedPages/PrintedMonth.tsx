@@ -8,7 +8,7 @@ import { Row, Text } from '../ui';
 
 const DAYS_PER_WEEK = 7;
 
-/** A wall calendar's month. Weeks begin on Sunday, as they do in print. */
+/** A month grid of the printed calendar. Weeks begin on Sunday, as in the PDF. */
 export function PrintedMonth({
   month,
   birthdays,

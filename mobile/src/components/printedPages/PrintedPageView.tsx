@@ -18,7 +18,7 @@ export interface PrintedPageItem {
 }
 
 export interface PrintedPageOptions {
-  /** Makes the photos and notes tappable. */
+  /** If set, photos and notes are pressable. */
   onPressItem?(item: PrintedPageItem): void;
   lowResolutionPhotoIds?: string[];
 }
@@ -80,7 +80,7 @@ function CoverPage({ page, ...options }: PageProps<'cover'>): ReactNode {
   );
 }
 
-/** As in print, an odd one out takes the whole first row. */
+/** With an odd number of `items`, the first spans the full row, as in the PDF. */
 function PhotoGrid({ page: { items }, ...options }: PageProps<'photos'>): ReactNode {
   const { t } = useTranslation();
   const firstRowCount = Math.floor(items.length / 2);
@@ -129,7 +129,7 @@ function NoteList({ page, ...options }: PageProps<'notes'>): ReactNode {
   ));
 }
 
-/** One page of a yearbook or a keepsake, fitted to a phone. */
+/** Renders one `page` of a yearbook or a keepsake at the screen's width. */
 export function PrintedPageView({ page, ...options }: PrintedPageOptions & { page: PrintedPage }): ReactNode {
   if (page.layout === 'cover') return <CoverPage page={page} {...options} />;
   return (

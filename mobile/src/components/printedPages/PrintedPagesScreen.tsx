@@ -50,7 +50,7 @@ function PageControls({ index, pageCount, onChange }: PageControlsProps): ReactN
   );
 }
 
-/** A yearbook's or a keepsake's pages, to swipe or step through. */
+/** Renders `pages` in a `Pager` with `PagerControls`. */
 export function PrintedPagesScreen({
   title,
   headerRight,

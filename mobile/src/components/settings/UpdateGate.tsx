@@ -7,7 +7,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useTheme } from '../../theme';
 import { EmptyState, Stack } from '../ui';
 
-/** Replaces the app below the minimum build, and offers each newer build once. A failed check does neither. */
+/** Replaces `children` below `minimumBuild`, and prompts once per `latestBuild`. Does neither if `getAppInfo` fails. */
 export function UpdateGate({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();

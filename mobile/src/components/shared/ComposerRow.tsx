@@ -6,10 +6,10 @@ import { isWithinLimit } from '../../utils/text';
 import { Notice, Row, Stack } from '../ui';
 
 interface ComposerRowProps {
-  /** Also the placeholder. */
+  /** The accessibility label and the placeholder. */
   label: string;
   value: string;
-  /** In code points. Past it, an error shows above the row. */
+  /** The maximum length of `value` in code points. Above it, an error is rendered. */
   limit: number;
   onChangeText(text: string): void;
   leading?: ReactNode;
@@ -17,7 +17,7 @@ interface ComposerRowProps {
   children: ReactNode;
 }
 
-/** The growing field at the bottom of a thread or a post. */
+/** The auto-growing text field at the bottom of a conversation or a post. */
 export function ComposerRow({ label, value, limit, onChangeText, leading, children }: ComposerRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();

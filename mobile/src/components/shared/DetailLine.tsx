@@ -4,7 +4,7 @@ import { MAX_FONT_SCALE, useTheme } from '../../theme';
 import type { IconName } from '../../theme/icons';
 import { InlineIcon, Row, Text } from '../ui';
 
-/** One fact after its icon. Renders nothing without text. */
+/** Renders `icon` and `text` on one line. Returns null if `text` is empty. */
 export function DetailLine({ icon, text }: { icon: IconName; text: string | undefined }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const { lineHeight = 0 } = useTheme().typography.body;

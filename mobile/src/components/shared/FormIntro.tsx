@@ -3,7 +3,7 @@ import { spacing, useIsScreenShort, type Tone } from '../../theme';
 import type { IconName } from '../../theme/icons';
 import { IconTile, Stack, Text } from '../ui';
 
-/** The picture, heading and sentence above a short form. A short screen leaves the picture out. */
+/** The illustration, `title` and `message` above a short form. `useIsScreenShort` hides the illustration. */
 export function FormIntro({
   icon,
   tone,

@@ -9,12 +9,12 @@ interface FormScreenProps<Values extends FieldValues, Result> {
   submitLabel: string;
   form: UseFormReturn<Values>;
   onSubmit(values: Values): Promise<Result>;
-  /** Navigates away. */
+  /** Called with the save's `result`, and expected to navigate away. */
   onSaved(result: Result): void;
   children: ReactNode;
 }
 
-/** A form with its submit button. It shows a failed save, keeps the values, and asks before they are discarded. */
+/** A form with a submit button. Renders a save error, retains the values, and confirms before discarding them. */
 export function FormScreen<Values extends FieldValues, Result>(props: FormScreenProps<Values, Result>): ReactNode {
   const { title, submitLabel, form, onSubmit, onSaved, children } = props;
   const { t } = useTranslation();

@@ -6,17 +6,17 @@ import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { HeaderAction } from '../ui';
 import { MenuButton } from './MenuButton';
 
-/** Each part is false for a user who may not use it. */
+/** An action prop is false if the user lacks permission for it. */
 interface HeaderMenuProps {
   title: string;
   onEdit: (() => void) | false;
-  /** The screen closes after it. */
+  /** The menu calls `navigation.goBack()` after `run` resolves. */
   deletion: { label: string; message: string; run(): Promise<unknown> } | false;
-  /** Listed before the deletion. */
+  /** Listed before `deletion`. */
   actions?: (SheetAction | false)[];
 }
 
-/** "Edit" in the header, with the rarer actions behind a menu button. */
+/** Renders an Edit button for `onEdit`, and a `MenuButton` for `actions` and `deletion`. */
 export function HeaderMenu({ title, onEdit, deletion, actions = [] }: HeaderMenuProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

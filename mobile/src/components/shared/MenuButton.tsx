@@ -7,11 +7,11 @@ import { ActionSheet, IconButton } from '../ui';
 interface MenuButtonProps {
   title: string;
   actions: (SheetAction | false)[];
-  /** The default suits a header. */
+  /** Defaults to "primary", the colour of header actions. */
   color?: ColorName;
 }
 
-/** The "more" button and its sheet. Renders nothing when no action applies. */
+/** An icon button that opens `actions` in an `ActionSheet`. Returns null if no action applies. */
 export function MenuButton({ title, actions, color = 'primary' }: MenuButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../ui';
 
-/** For a part of a screen that is made of the family's photos, while there are none. */
+/** The empty state of a section that requires family photos. */
 export function NoPhotosState({ message }: { message: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

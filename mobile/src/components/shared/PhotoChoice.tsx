@@ -10,16 +10,16 @@ export const PHOTO_COLUMN_COUNT = 3;
 interface PhotoChoiceProps {
   photo: Schemas['Media'];
   label: string;
-  /** A checkbox has a mark while unselected too. */
+  /** With "checkbox", the selection mark is also rendered while unselected. */
   role: 'checkbox' | 'radio';
   isSelected: boolean;
-  /** Shown in the selected mark, in place of a tick. */
+  /** Replaces the check icon in the selection mark. */
   position?: number;
   isDisabled?: boolean;
   onPress(): void;
 }
 
-/** A square photo in a grid of choices. It takes its parent's width, and its padding makes the grid's gaps. */
+/** A selectable square photo for a grid. Fills its parent's width; its padding forms the grid's gaps. */
 export function PhotoChoice(props: PhotoChoiceProps): ReactNode {
   const { photo, label, role, isSelected, position, isDisabled, onPress } = props;
   const styles = useStyles();

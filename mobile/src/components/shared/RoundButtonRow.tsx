@@ -7,12 +7,12 @@ import { Icon, Row, Text, Touchable } from '../ui';
 interface RoundButton {
   label: string;
   icon: IconName;
-  /** Filled, as the screen's main action. */
+  /** If true, the button has the filled style of a primary action. */
   isMain?: boolean;
   onPress(): void;
 }
 
-/** A few round buttons of equal width, each above its label. */
+/** Renders `buttons` as round icons of equal width, each above its label. */
 export function RoundButtonRow({ buttons }: { buttons: RoundButton[] }): ReactNode {
   const styles = useStyles();
   return (

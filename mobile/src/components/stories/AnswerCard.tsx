@@ -20,7 +20,7 @@ type Answer = Schemas['Answer'];
 interface AnswerCardProps {
   answer: Answer;
   hasQuestion?: boolean;
-  /** Shortens a long answer, and links to the whole of it. */
+  /** If true, a long answer is truncated and links to the `Answer` route. */
   isAbridged?: boolean;
   onDeleted?(): void;
 }

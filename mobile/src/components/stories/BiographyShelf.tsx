@@ -35,7 +35,7 @@ function Book({ summary: { person, status, answerCount }, onPress }: { summary: 
   );
 }
 
-/** The biographies as books. A draft has a plain cover. */
+/** Renders each biography as a book cover. Status "draft" has a plain cover. */
 export function BiographyShelf({
   summaries,
   onOpen,

@@ -17,7 +17,7 @@ interface ChapterPageProps {
   subjectName: string;
 }
 
-/** "Tom, Helen’s sibling". */
+/** Returns an attribution such as "Tom, Helen’s sibling". */
 export function describeAuthor(t: TFunction, { attribution }: Section, subjectName: string): string {
   const owner = getFirstName(subjectName);
   if (!attribution) return t('stories.chapter.ownWords', { name: owner });

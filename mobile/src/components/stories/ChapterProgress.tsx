@@ -8,7 +8,7 @@ type Chapter = Schemas['BiographyChapter'];
 
 const STATUS_COLORS: Record<Chapter['status'], ColorName> = { draft: 'border', approved: 'success', flagged: 'danger' };
 
-/** One segment for each chapter. The contents give the same in words. */
+/** Renders one segment per item of `chapters`. `BiographyContents` gives the same status as text. */
 export function ChapterProgress({ chapters, current }: { chapters: Chapter[]; current: Chapter }): ReactNode {
   const { colors } = useTheme();
   return (

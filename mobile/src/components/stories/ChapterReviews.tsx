@@ -56,7 +56,7 @@ export function ChapterFlags({ biography, chapter, onEdit }: ChapterReviewsProps
   );
 }
 
-/** Who has approved the chapter, and whose approval it still needs. */
+/** Lists the completed and the pending approvals of `chapter`. */
 export function ChapterApprovals({ biography: { person }, chapter }: ChapterReviewsProps): ReactNode {
   const { t } = useTranslation();
   const { findPerson } = useDirectory();

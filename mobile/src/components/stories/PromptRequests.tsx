@@ -9,7 +9,7 @@ import { useMembership } from '../../hooks/useSession';
 import { Avatar } from '../people/Avatar';
 import { IconButton, ListGroup, ListRow, SectionHeading } from '../ui';
 
-/** The questions that relatives have asked the user. */
+/** Lists `requests`: the prompts that relatives have sent to the user. */
 export function PromptRequests({ requests }: { requests: Schemas['StoryOverview']['requests'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

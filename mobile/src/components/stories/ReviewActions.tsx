@@ -10,7 +10,7 @@ import { Button, ErrorNotice, Row, Sheet, TextField } from '../ui';
 interface ReviewActionsProps {
   personId: string;
   chapter: Schemas['BiographyChapter'];
-  /** Takes the place of "Approve". */
+  /** Replaces the Approve button. */
   nextButton?: ReactNode;
 }
 

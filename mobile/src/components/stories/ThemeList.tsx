@@ -6,7 +6,7 @@ import { usePrompts, useStoryOverview } from '../../hooks/stories/useQuestions';
 import { STORY_THEMES } from '../../utils/stories';
 import { ListGroup, ListRow, ProgressBar, Row, Stack, Text } from '../ui';
 
-/** The five themes, with how many of their questions the user has answered about the subject. */
+/** Lists `STORY_THEMES`, each with the user's answer count for `subjectPersonId`. */
 export function ThemeList({ subjectPersonId }: { subjectPersonId?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { AvatarStack } from '../people/Avatar';
 import { ListGroup, ListRow } from '../ui';
 
-/** Reminds the author who will read an item, and when. */
+/** Renders the recipients and the unlock date of `capsule`. */
 export function CapsuleAddressee({ capsule }: { capsule: Schemas['TimeCapsuleSummary'] }): ReactNode {
   const { t } = useTranslation();
   const { description, recipients } = useCapsuleNames(capsule);

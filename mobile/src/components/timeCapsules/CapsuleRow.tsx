@@ -16,7 +16,7 @@ const STATUS_MARKS = {
   open: { icon: 'gift', tone: 'success' },
 } as const;
 
-/** The face is the recipient's for the author, and the author's for everyone else. */
+/** The avatar is the recipient's if the user owns `capsule`, and otherwise the owner's. */
 export function CapsuleRow({ capsule }: { capsule: Schemas['TimeCapsuleSummary'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

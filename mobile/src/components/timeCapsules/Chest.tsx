@@ -9,10 +9,10 @@ export const OPENING_DURATION_MS = 1200;
 const WIDTH = 200;
 const HEIGHT = 190;
 const LID_LIFT = 42;
-/** How far the lifted lid's corner rises above the drawing. */
+/** The distance, in points, that the open lid extends above the drawing. */
 const LID_OVERHANG = 12;
 
-/** A locked chest, whose lid lifts off over a letter. */
+/** A chest illustration. With `isOpen`, the lid lifts and reveals a letter. */
 export function Chest({ isOpen }: { isOpen: boolean }): ReactNode {
   const { colors } = useTheme();
   const progress = useSharedValue(0);

@@ -7,7 +7,7 @@ import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount } from '../../hooks/useSession';
 import { Button } from '../ui';
 
-/** Shown to the author only. */
+/** Renders only if the user owns `capsule`. */
 export function DeleteCapsuleButton({ capsule }: { capsule: Schemas['TimeCapsule'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

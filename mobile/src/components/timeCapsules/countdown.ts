@@ -8,7 +8,7 @@ export interface CountdownPart {
   count: number;
 }
 
-/** Three neighbouring units, from the largest that is not zero. */
+/** Returns three consecutive units of the time from `now` to `unlockAt`, starting at the largest non-zero unit. */
 export function computeCountdown(now: Date, unlockAt: Date): CountdownPart[] {
   const duration = unlockAt > now ? intervalToDuration({ start: now, end: unlockAt }) : {};
   const parts = UNITS.map((unit) => ({ unit, count: duration[unit] ?? 0 }));

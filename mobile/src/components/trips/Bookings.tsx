@@ -31,7 +31,7 @@ function LodgingCard({ lodging, onOpen }: { lodging: TripItem; onOpen(): void })
   );
 }
 
-/** Flights or lodging by person. People who share all of their bookings share a heading. */
+/** Lists the items of `kind` by person. People with identical bookings share a heading. */
 export function Bookings({ trip, kind, onOpenItem }: BookingsProps): ReactNode {
   const { t } = useTranslation();
   const formatNames = useShortNames();

@@ -4,7 +4,7 @@ import { useCopyText } from '../../hooks/useCopyText';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Icon, Stack, Text, Touchable } from '../ui';
 
-/** Copies the code on a tap. Renders nothing without one. */
+/** Copies `code` on press. Returns null if `code` is empty. */
 export function ConfirmationCode({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

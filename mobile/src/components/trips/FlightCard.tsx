@@ -14,7 +14,7 @@ import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
 
 type TripItem = Schemas['TripItem'];
 
-/** The local time of landing, marked when its date differs from the date of departure. */
+/** Formats `localEnd`, with a marker if its date differs from that of `localStart`. */
 function formatArrivalTime(t: TFunction, { localStart, localEnd }: TripItem): string {
   if (!localEnd) return '';
   const dayCount = differenceInCalendarDays(parseLocalTime(localEnd), parseLocalTime(localStart));
@@ -69,7 +69,7 @@ export function FlightRoute({ flight }: { flight: TripItem }): ReactNode {
 
 interface FlightCardProps {
   flight: TripItem;
-  /** Heads the card with the date, for a list that is already by person. */
+  /** If true, the card's heading is the date, for a list that is grouped by person. */
   showsDate?: boolean;
   onPress(): void;
 }

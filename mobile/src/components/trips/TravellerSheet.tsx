@@ -13,7 +13,7 @@ interface TravellerSheetProps {
   onClose(): void;
 }
 
-/** Who is going. The user can take themselves, and the profiles that they manage, off the list. */
+/** Lists the travellers of `trip`. The user can remove themselves and their managed profiles. */
 export function TravellerSheet({ trip, ...sheetProps }: TravellerSheetProps): ReactNode {
   const { t } = useTranslation();
   const { findPerson, me } = useDirectory();

@@ -15,7 +15,7 @@ interface TripItemProps {
   item: Schemas['TripItem'];
 }
 
-/** Each action is false for a user who may not take it. Any traveller can remove the item of a former one. */
+/** An action is false if the user lacks permission. Any traveller can remove a former traveller's `item`. */
 function useTripItemActions({ trip, item }: TripItemProps): {
   editItem: (() => void) | false;
   deleteItem: (() => Promise<unknown>) | false;
@@ -48,7 +48,7 @@ export function TicketHeaderActions({ trip, item }: TripItemProps): ReactNode {
   );
 }
 
-/** The buttons of an item's sheet. */
+/** The action buttons in the sheet of `item`. */
 export function TripItemActions({ trip, item, onClose }: TripItemProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { editItem, deleteItem, reportAction } = useTripItemActions({ trip, item });

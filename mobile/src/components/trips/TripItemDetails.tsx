@@ -23,7 +23,7 @@ function StayEnd({ label, localTime }: { label: string; localTime: string }): Re
   );
 }
 
-/** The facts of a lodging or an activity. */
+/** The fields of a lodging or activity `item`. */
 export function TripItemDetails({ item }: { item: Schemas['TripItem'] }): ReactNode {
   const { t } = useTranslation();
   const formatNames = useShortNames();

@@ -7,7 +7,7 @@ function CachedTrip({ tripId }: { tripId: string }): ReactNode {
   return null;
 }
 
-/** Keeps upcoming trips in the offline cache, so that one opens at the airport even if it was never opened before. */
+/** Prefetches upcoming trips into the offline cache, so that a trip opens offline without an earlier visit. */
 export function TripPrefetch(): ReactNode {
   const trips = useUpcomingEntries().data?.items.filter((entry) => entry.kind === 'trip') ?? [];
   return trips.map((trip) => <CachedTrip key={trip.id} tripId={trip.id} />);

@@ -19,7 +19,7 @@ const EMPTY_TEXTS = {
 
 export type TripItemFormValues = typeof EMPTY_TEXTS & { personIds: string[]; start: ZonedTime; end: ZonedTime };
 
-/** Where the trip takes place, as far as its items tell. */
+/** Infers the destination's time zone from the trip's `items`. */
 function guessDestinationZone({ items }: Trip): string {
   return (items.find((item) => item.kind !== 'flight') ?? items[0])?.endTimeZone ?? getDeviceTimeZone();
 }

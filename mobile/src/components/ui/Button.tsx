@@ -17,7 +17,7 @@ const VARIANTS = {
   celebration: { background: 'celebration', foreground: 'onCelebration', border: 'celebration' },
 } satisfies Record<string, Record<string, ColorName>>;
 
-// A faded fill would leave the label unreadable.
+// Replaces reduced opacity, which would give the label insufficient contrast.
 const DISABLED_COLORS = { background: 'border', foreground: 'textMuted', border: 'border' } as const;
 
 interface ButtonProps {
@@ -30,7 +30,7 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shares a `ButtonRow`'s width with its siblings. */
   grow?: boolean;
-  /** For a label that is unclear without its surroundings, such as "Claim". */
+  /** Overrides `label` for screen readers when it is ambiguous without context, such as "Claim". */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -49,7 +49,7 @@ export function Button(props: ButtonProps): ReactNode {
     style,
   } = props;
   const { colors } = useTheme();
-  // Large text needs the width of the decorative icon.
+  // With `isTextLarge`, the decorative icon is omitted to leave its width to the label.
   const isTextLarge = useIsTextLarge();
   const isFilled = VARIANTS[variant].background !== 'transparent';
   const { background, foreground, border } = isDisabled && isFilled ? DISABLED_COLORS : VARIANTS[variant];
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    // A pill on one line, and a rounded rectangle on several.
+    // Half the single-line height: a pill for one line of text, a rounded rectangle for more.
     borderRadius: sizes.control / 2,
     borderWidth: 1,
     paddingVertical: spacing.sm,

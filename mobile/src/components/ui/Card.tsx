@@ -5,7 +5,7 @@ import { radii, shadows, spacing, useTheme, type ColorName } from '../../theme';
 
 interface CardProps extends ViewProps {
   background?: ColorName;
-  /** Removes the padding and the gap, for photos and rows that reach the edges. */
+  /** If true, padding and gap are 0, for edge-to-edge photos and rows. */
   isFlush?: boolean;
 }
 

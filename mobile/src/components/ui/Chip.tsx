@@ -38,11 +38,11 @@ interface ChipRowProps<Value> {
   options: { value: Value; label: string }[];
   value: Value | undefined;
   onChange(value: NoInfer<Value>): void;
-  /** Continues on the next line, so that every option is in view. */
+  /** If true, the chips wrap onto further lines instead of scrolling. */
   wrap?: boolean;
 }
 
-/** One choice among a few. Without `wrap` it scrolls sideways, out to the edges of the page. */
+/** A single-choice row of chips. Without `wrap` it scrolls horizontally, edge to edge. */
 export function ChipRow<Value extends string>({ options, value, onChange, wrap }: ChipRowProps<Value>): ReactNode {
   const styles = useStyles();
   const chips = options.map((option) => (

@@ -34,7 +34,7 @@ function getPickerValue({ mode, value }: DatePart): string {
   return value ?? (mode === 'date' ? toCalendarDate(new Date()) : '12:00');
 }
 
-/** A date, a time or one of each. Give it the full width: iOS shows the platform's wheel below the fields. */
+/** Renders the date and time `parts`. Requires the full width, because iOS renders its picker below the fields. */
 export function DateFieldGroup({ parts, hint, error }: { parts: DatePart[] } & FieldMessages): ReactNode {
   const { DateTimePicker } = useServices();
   const { width, fontScale } = useWindowDimensions();
@@ -44,7 +44,7 @@ export function DateFieldGroup({ parts, hint, error }: { parts: DatePart[] } & F
 
   function togglePicker(part: DatePart): void {
     Keyboard.dismiss();
-    // A wheel reports no change for the value that it opens on.
+    // The picker emits no change for its initial value, so a null `value` is set on opening.
     if (part.value === null) part.onChange(getPickerValue(part));
     setOpenMode(part.mode === openMode ? undefined : part.mode);
   }

@@ -10,13 +10,13 @@ import { Stack } from './Layout';
 import { Text } from './Text';
 
 interface EmptyStateProps {
-  /** Drawn on the front one of two instant photos. */
+  /** The `frontIcon` of `InstantPhotos`. */
   icon: IconName;
   backIcon?: IconName;
   title: string;
   message?: string;
   action?: { label: string; onPress(): void };
-  /** A small card without the illustration, for a state that shares the screen with other content. */
+  /** If true, renders a small card without the illustration, for use beside other content. */
   isCompact?: boolean;
 }
 

@@ -21,7 +21,7 @@ function QuestionDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  // The dialog does not avoid the keyboard, which would cover its buttons.
+  // `Dialog` has no keyboard avoidance, so the keyboard would cover its buttons.
   useEffect(() => void KeyboardController.dismiss(), []);
 
   return (
@@ -58,7 +58,7 @@ function Toast({ message, onDismiss }: { message: string; onDismiss(): void }): 
   );
 }
 
-/** Goes above `PaperProvider`, so that content in portals can use it too; the outlet goes below it. */
+/** Render it above `PaperProvider`, so that portal content can call `useFeedback`, and render `outlet` below it. */
 export function FeedbackProvider({ children }: { children(outlet: ReactNode): ReactNode }): ReactNode {
   const { t } = useTranslation();
   const [prompt, setPrompt] = useState<{ question: Question; resolve(isConfirmed: boolean): void }>();

@@ -8,12 +8,12 @@ import { Touchable } from './Touchable';
 interface FloatingButtonProps {
   icon: IconName;
   label: string;
-  /** Shown in place of a long `label`, which a screen reader still says. */
+  /** Visible text that replaces a long `label`, which remains the accessibility label. */
   shortLabel?: string;
   onPress(): void;
 }
 
-/** The screen's main action, in words; pass it to `Screen` as `floatingButton`. */
+/** The screen's primary action, with a text label. Pass it to `Screen` as `floatingButton`. */
 export function FloatingButton({ icon, label, shortLabel = label, onPress }: FloatingButtonProps): ReactNode {
   return (
     <Touchable label={label} onPress={() => onPress()} style={useStyles().button}>
@@ -34,7 +34,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xl,
     borderRadius: radii.pill,
-    // Sets it apart from a button of the same colour that scrolls beneath it.
+    // The border separates it from a button of the same colour that scrolls beneath it.
     borderWidth: 2,
     borderColor: colors.surface,
     backgroundColor: colors.primary,

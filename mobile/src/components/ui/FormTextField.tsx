@@ -8,7 +8,7 @@ interface FormTextFieldProps<Values extends FieldValues> extends Omit<TextFieldP
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   isRequired?: boolean;
-  /** Returns the error to show, or true. */
+  /** Returns an error message for invalid `text`, and otherwise true. */
   validate?(text: string): string | true;
 }
 

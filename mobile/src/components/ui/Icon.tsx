@@ -34,7 +34,7 @@ export function Icon({
 
 const MAX_INLINE_SCALE = 1.6;
 
-/** An icon beside text, which grows with the phone's text size. */
+/** An icon beside text. `size` is multiplied by `fontScale`. */
 export function InlineIcon({ size, ...props }: { name: IconName; size: number; color?: ColorName }): ReactNode {
   const { fontScale } = useWindowDimensions();
   return <Icon {...props} size={Math.round(size * Math.min(fontScale, MAX_INLINE_SCALE))} />;
@@ -48,7 +48,7 @@ export function IconTile({
 }: {
   name: IconName;
   tone?: Tone;
-  /** For a tile on its tone's own tint. */
+  /** Overrides the tone's background, for a tile on a surface of that same colour. */
   background?: ColorName;
   size?: number;
 }): ReactNode {

@@ -15,7 +15,7 @@ const LEAF_TRANSFORMS = [
   'translate(194 116) rotate(92) scale(0.75)',
 ];
 
-/** Two instant photos of icons, among linden leaves. */
+/** An illustration of two photo frames that contain `frontIcon` and `backIcon`. */
 export function InstantPhotos({ frontIcon, backIcon }: { frontIcon: IconName; backIcon: IconName }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();

@@ -6,7 +6,7 @@ interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
   align?: FlexAlignType;
   justify?: ViewStyle['justifyContent'];
-  /** Takes the free space of its parent. */
+  /** If true, the view fills its parent's remaining space. */
   grow?: boolean;
 }
 

@@ -16,7 +16,7 @@ export function SectionHeading({ title }: { title: string }): ReactNode {
   );
 }
 
-/** A card of rows with dividers between them. */
+/** Renders `children` in a card, separated by dividers. */
 export function ListGroup({ children }: { children: ReactNode }): ReactNode {
   return (
     <Card isFlush>
@@ -32,18 +32,18 @@ export function ListGroup({ children }: { children: ReactNode }): ReactNode {
 
 interface RowContentProps {
   title: string;
-  /** Shown in place of the plain title, which stays the accessibility label. */
+  /** Replaces the rendered `title`, which remains the accessibility label. */
   titleContent?: ReactNode;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Shown in place of the icon tile, such as an avatar. */
+  /** Replaces the icon tile, for example with an avatar. */
   leading?: ReactNode;
 }
 
 function RowContent({ title, titleContent, subtitle, icon, tone, leading }: RowContentProps): ReactNode {
   const styles = useStyles();
-  // Large text needs the width of the decorative tile.
+  // With `isTextLarge`, the decorative tile is omitted to leave its width to the text.
   const isTextLarge = useIsTextLarge();
   return (
     <>
@@ -74,7 +74,7 @@ function getRowLabel({ title, subtitle }: RowContentProps): string {
 
 interface ListRowProps extends RowContentProps {
   onPress?(): void;
-  /** Part of the row's own touch target. The default is a chevron; pass null for nothing. */
+  /** Rendered inside the row's touch target. Defaults to a chevron; null renders nothing. */
   trailing?: ReactNode;
   /** A control beside the row's touch target, such as a button. */
   action?: ReactNode;
@@ -82,7 +82,7 @@ interface ListRowProps extends RowContentProps {
   selection?: {
     role: 'checkbox' | 'radio';
     isSelected: boolean;
-    /** The tap ends the choice, so an unselected row has a chevron and no mark. */
+    /** If true, a press completes the selection, so an unselected row has a chevron instead of `SelectionMark`. */
     isImmediate?: boolean;
   };
 }
@@ -135,7 +135,7 @@ export function SelectionMark({
   );
 }
 
-/** The whole row is the switch, which makes a far larger target than the platform's control. */
+/** The whole row has the switch role, which gives a larger touch target than the native `Switch`. */
 export function SwitchRow({
   value,
   onChange,
@@ -193,7 +193,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   checkbox: { borderRadius: 7 },
   selectedMark: { borderColor: colors.primary, backgroundColor: colors.primary },
-  // Off is hollow and on is filled, so that the two differ in more than their hue.
+  // The track is outlined when off and filled when on, so that the state does not depend on colour alone.
   track: {
     width: 52,
     height: 32,

@@ -7,7 +7,7 @@ import { InlineIcon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-/** A tinted line of explanation. */
+/** Renders `message` on the background of `tone`. */
 export function Notice({
   message,
   icon = 'info',
@@ -27,7 +27,7 @@ export function Notice({
       style={{ padding: spacing.md, borderRadius: radii.input, backgroundColor }}
     >
       <InlineIcon name={icon} size={20} color={foreground} />
-      {/* In the warm theme, text in the primary colour would read as an error. */}
+      {/* In the "warm" theme, `primary` text resembles the error colour, so `text` is used. */}
       <Text variant="note" color={tone === 'primary' ? 'text' : foreground}>
         {message}
       </Text>
@@ -35,7 +35,7 @@ export function Notice({
   );
 }
 
-/** A failed action's reason, in the user's words. Renders nothing without an error. */
+/** Renders the message that `describeError` gives for `error`. Returns null without an `error`. */
 export function ErrorNotice({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
   return error ? <Notice tone="danger" icon="alert-circle" message={describeError(t, error)} /> : null;

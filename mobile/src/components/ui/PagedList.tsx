@@ -22,7 +22,10 @@ function ItemGap(): ReactNode {
   return <View style={styles.gap} />;
 }
 
-/** A virtualized, endless list with pull to refresh and every state. Put it in a `Screen` with `layout="fixed"`. */
+/**
+ * A virtualized list with pagination, pull to refresh and the query's states. Requires a `Screen` with
+ * `layout="fixed"`.
+ */
 export function PagedList<Item extends { id: string }>({
   query,
   items,

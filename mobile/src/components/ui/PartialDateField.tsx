@@ -10,7 +10,7 @@ import { Field, TextField } from './TextField';
 
 interface PartialDateFieldProps {
   label: string;
-  /** Read once. "1955-01-15", "1955-01", "1955", "--01-15" or null. */
+  /** The initial value only: "1955-01-15", "1955-01", "1955", "--01-15" or null. */
   value: string | null;
   /** Also reports unfinished dates; check with `isValidPartialDate` before saving. */
   onChange(value: string | null): void;
@@ -33,7 +33,7 @@ function joinParts({ year, month, day }: TypedParts): string | null {
   return day ? `${yearAndMonth}-${day.padStart(2, '0')}` : yearAndMonth;
 }
 
-/** True for no date, and for a real date that is not in a future year. */
+/** Returns true if `date` is null, or is a valid date that is not in a future year. */
 export function isValidPartialDate(date: string | null): boolean {
   if (date === null) return true;
   if (!/^(\d{4}(-\d\d){0,2}|--\d\d-\d\d)$/.test(date) || date.includes('-00')) return false;

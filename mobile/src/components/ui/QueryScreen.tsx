@@ -11,7 +11,10 @@ interface QueryScreenProps<Data> {
   children(data: Data): ReactNode;
 }
 
-/** For a screen whose header, footer or form state depends on loaded data. Until then it shows the query's state. */
+/**
+ * Renders `children` once `query` has data, and otherwise its state. For a header, footer or form that depends on the
+ * data.
+ */
 export function QueryScreen<Data>({ title, query, skeleton, children }: QueryScreenProps<Data>): ReactNode {
   if (query.data !== undefined && getErrorCode(query.error) !== 'NOT_FOUND') return children(query.data);
   return (

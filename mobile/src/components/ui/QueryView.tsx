@@ -17,7 +17,7 @@ export interface QueryViewProps<Data> {
 
 export function GoneState(): ReactNode {
   const { t } = useTranslation();
-  // A sheet's content has no navigation.
+  // `NavigationContext` is undefined inside a `Sheet`.
   const navigation = use(NavigationContext);
   return (
     <EmptyState
@@ -30,7 +30,7 @@ export function GoneState(): ReactNode {
   );
 }
 
-/** Renders a query's data, or else its loading, offline, gone or error state. */
+/** Renders `children` with `query.data`, or else the loading, offline, not-found or error state. */
 export function QueryView<Data>({
   query,
   skeleton = <ListSkeleton />,

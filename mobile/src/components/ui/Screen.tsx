@@ -20,10 +20,12 @@ interface ScreenProps {
   headerRight?: ReactNode;
   /** Replaces the standard header's content; null removes the bar. */
   header?: ReactNode;
-  /** "scroll" pads and spaces the children and keeps a focused field above the keyboard; "fixed" just fills. */
+  /**
+   * "scroll" pads and spaces `children` and keeps a focused field above the keyboard; "fixed" only fills the screen.
+   */
   layout?: 'scroll' | 'fixed';
   background?: ColorName;
-  /** A bar at the bottom for the main action. It rises with the keyboard. */
+  /** A bottom bar for the primary action. It stays above the keyboard. */
   footer?: ReactNode;
   floatingButton?: ReactNode;
   onRefresh?(): Promise<unknown>;

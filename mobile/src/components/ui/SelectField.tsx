@@ -12,20 +12,20 @@ import { Touchable } from './Touchable';
 
 interface FieldButtonProps {
   label: string;
-  /** The chosen value, in words. */
+  /** The display text of the selected value. */
   text: string | undefined;
   onPress(): void;
-  /** A quieter label, for one of several fields under a common label. */
+  /** If true, `label` has the muted style of a field within a labelled group. */
   isGrouped?: boolean;
   placeholder?: string;
   icon?: IconName;
   hint?: string;
   error?: string;
-  /** Marks the field without a message, for an error that a group of fields shows. */
+  /** If true, the field has the error style without a message, for an error that its group renders. */
   isInvalid?: boolean;
 }
 
-/** Looks like a text field, and opens a picker. */
+/** A button styled as a text field, which opens a picker. */
 export function FieldButton({
   label,
   text,

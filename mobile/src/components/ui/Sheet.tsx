@@ -29,7 +29,7 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactNode {
 
   const closeSheet = useEffectEvent(onClose);
 
-  // The newest listener answers Back first, so subscribing again would overtake a dialog above the sheet.
+  // `BackHandler` calls the newest listener first, so resubscribing would take priority over a dialog above the sheet.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
@@ -69,7 +69,7 @@ function OpenSheet({ title, onClose, children }: SheetProps): ReactNode {
   );
 }
 
-// The library's own handle and background announce themselves as sliders; the Close button does their job.
+// The library's handle and background have the accessibility role of a slider; these replacements have no role.
 function SheetHandle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
@@ -85,9 +85,9 @@ export function Sheet(props: SheetProps): ReactNode {
 
   useEffect(() => {
     if (!props.isOpen) return undefined;
-    // Unlike React Native's own call, this also dismisses a webview's keyboard.
+    // Unlike `Keyboard.dismiss`, this also dismisses a webview's keyboard.
     void KeyboardController.dismiss();
-    // The portal is above every screen, including one that a link or a notification opens.
+    // Closes on `blur`, because the portal would otherwise cover a screen that a link or a notification opens.
     return navigation?.addListener('blur', () => closeSheet());
   }, [props.isOpen, navigation]);
 

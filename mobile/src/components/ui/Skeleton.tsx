@@ -31,7 +31,7 @@ function SkeletonRow(): ReactNode {
   );
 }
 
-/** Announces its children as one loading indicator. */
+/** Exposes `children` to screen readers as one loading indicator. */
 export function SkeletonGroup({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -57,7 +57,7 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode
   );
 }
 
-/** Rows that are each a card of their own. */
+/** The skeleton of a list of separate cards. */
 export function CardListSkeleton(): ReactNode {
   return <SkeletonGroup>{repeatItem(4, <RowsCard rowCount={1} />)}</SkeletonGroup>;
 }
@@ -76,7 +76,7 @@ export function CardSkeleton({ cardCount = 2 }: { cardCount?: number }): ReactNo
   );
 }
 
-/** A face and a name above `children`, which are rows by default. */
+/** The skeleton of an avatar and a name above `children`, which default to list rows. */
 export function PortraitSkeleton({ children = <RowsCard rowCount={3} /> }: { children?: ReactNode }): ReactNode {
   return (
     <SkeletonGroup>
@@ -90,7 +90,7 @@ export function PortraitSkeleton({ children = <RowsCard rowCount={3} /> }: { chi
   );
 }
 
-/** A picture and a title above rows. */
+/** The skeleton of a cover image and a title above list rows. */
 export function CoverSkeleton(): ReactNode {
   return (
     <SkeletonGroup>
@@ -104,7 +104,7 @@ export function CoverSkeleton(): ReactNode {
   );
 }
 
-/** A title and paragraphs. */
+/** The skeleton of a title and paragraphs. */
 export function ArticleSkeleton(): ReactNode {
   return (
     <SkeletonGroup>

@@ -10,7 +10,7 @@ interface TextProps extends NativeTextProps {
 
 const HEADING_VARIANTS: TextVariant[] = ['display', 'heading', 'bookTitle'];
 
-/** Headings are large to begin with, so they grow less. */
+/** Heading variants have a lower maximum font scale than `MAX_FONT_SCALE`. */
 export function getMaxFontScale(variant: TextVariant): number {
   return HEADING_VARIANTS.includes(variant) ? 1.5 : MAX_FONT_SCALE;
 }

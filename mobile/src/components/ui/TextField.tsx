@@ -14,19 +14,22 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
   value: string;
   isLabelHidden?: boolean;
-  /** A quieter label, for one of several fields under a common label. */
+  /** If true, `label` has the muted style of a field within a labelled group. */
   isGrouped?: boolean;
-  /** No box around the text, for a composer inside a card. */
+  /** If true, the input has no border, for a composer inside a card. */
   isBorderless?: boolean;
   textVariant?: TextVariant;
   hint?: string;
   error?: string;
-  /** In code points. The text is never cut: near the limit a counter shows, and past it an error. */
+  /**
+   * The maximum length in code points. The text is not truncated: a counter appears near `limit`, and an error above
+   * it.
+   */
   limit?: number;
   isCounterAlwaysShown?: boolean;
-  /** Drawn inside the box, before the text. */
+  /** Rendered inside the border, before the text. */
   icon?: IconName;
-  /** A control inside the box, after the text. */
+  /** A control inside the border, after the text. */
   accessory?: ReactNode;
 }
 
@@ -46,7 +49,7 @@ export function CharacterCounter({ text, limit }: { text: string; limit: number 
   );
 }
 
-/** The label above a control, and its error or hint below. */
+/** Renders `label` above `children`, and `error` or `hint` below. */
 export function Field({
   label,
   isGrouped,
@@ -166,7 +169,7 @@ export const useFieldStyles = createThemedStyles(({ colors }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  // iOS draws a single line off centre when it has a line height.
+  // iOS misaligns single-line text vertically when `lineHeight` is set.
   singleLine: { lineHeight: undefined },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
   borderless: { paddingHorizontal: 0, paddingVertical: 0 },

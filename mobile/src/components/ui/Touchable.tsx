@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** What a screen reader says. */
+  /** The accessibility label. */
   label: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of everything that can be tapped: it has a role, a label and a pressed state. */
+/** The base of every pressable component: sets `role`, `label` and the pressed style. */
 export function Touchable({ label, style, role = 'button', ...props }: TouchableProps): ReactNode {
   return (
     <Pressable

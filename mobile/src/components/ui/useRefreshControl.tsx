@@ -3,7 +3,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../theme';
 
-/** Pull to refresh. Only a pull shows the spinner; a background refetch does not. */
+/** Returns a `RefreshControl` whose spinner shows during `onRefresh` only, not during a background refetch. */
 export function useRefreshControl(
   refresh: (() => Promise<unknown>) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {

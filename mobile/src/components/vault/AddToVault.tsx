@@ -12,7 +12,7 @@ function UploadSheet({ document, onDone }: { document: PickedDocument; onDone():
   const { showToast, showError } = useFeedback();
   const { addition, fraction } = useAddVaultItem(document);
 
-  // Closing the sheet during an upload lets it finish, so its outcome is reported outside the sheet too.
+  // The upload continues after the sheet closes, so its result is also reported outside the sheet.
   function saveDocument(title: string): void {
     addition.mutateAsync(title).then(() => {
       showToast(t('vault.added'));
@@ -39,7 +39,7 @@ function UploadSheet({ document, onDone }: { document: PickedDocument; onDone():
   );
 }
 
-/** Asks where the file is, then for its name, and uploads it. */
+/** Prompts for a document's source and title, then uploads it. */
 export function AddToVault({ isOpen, onClose }: { isOpen: boolean; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { showError } = useFeedback();

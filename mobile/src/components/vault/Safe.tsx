@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme';
 
-/** A closed safe. Decorative. */
+/** A decorative illustration of a safe. */
 export function Safe(): ReactNode {
   const { colors } = useTheme();
   return (

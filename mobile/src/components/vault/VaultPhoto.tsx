@@ -8,7 +8,7 @@ import { radii, spacing } from '../../theme';
 const MAX_HEIGHT_SHARE = 0.62;
 const INITIAL_ASPECT_RATIO = 4 / 3;
 
-/** A decrypted photo at a sheet's width. It stays out of the image cache. */
+/** Renders the decrypted photo of `download` at the sheet's width, without the image cache. */
 export function VaultPhoto({ download, title }: { download: Download; title: string }): ReactNode {
   const { showError } = useFeedback();
   const window = useWindowDimensions();

@@ -20,7 +20,7 @@ interface GiftFormProps {
   onSave(gift: RequestBody<'updateGiftIdea'>, photo: MediaItem | null): Promise<unknown>;
 }
 
-/** The form of a wish and of a gift idea. */
+/** The shared form of a wish item and a gift idea. */
 export function GiftForm({ title, submitLabel, gift, notice, hasPhoto, onSave }: GiftFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

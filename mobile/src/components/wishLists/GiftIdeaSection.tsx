@@ -48,7 +48,7 @@ function GiftIdeaRow({ idea }: { idea: Schemas['GiftIdea'] }): ReactNode {
   );
 }
 
-/** What relatives suggest for a person. Renders nothing for that person. */
+/** Lists the gift ideas for `personId`. Returns null if that person is the user. */
 export function GiftIdeaSection({ personId }: { personId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -9,7 +9,7 @@ import { formatRelation } from '../../utils/relations';
 import { Avatar } from '../people/Avatar';
 import { ListGroup, ListRow, SectionHeading } from '../ui';
 
-/** The user's claims, and the relatives to find a gift for. Those with a birthday soon come first. */
+/** Lists the user's claims and the possible recipients, upcoming birthdays first. */
 export function GiftRecipients(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -17,7 +17,7 @@ type Gift = Pick<Schemas['WishItem'], 'title' | 'link' | 'priceCents' | 'note'> 
 
 interface GiftRowProps {
   gift: Gift;
-  /** Goes before the gift's own details. */
+  /** Rendered before the details of `gift`. */
   caption?: string;
   /** Replaces the photo. */
   leading?: ReactNode;
@@ -30,7 +30,7 @@ export const GIFT_PICTURE_SIZE = 56;
 const MIN_PHOTO_ASPECT_RATIO = 4 / 3;
 const NOTE_PREVIEW_LENGTH = 60;
 
-/** A wish or a gift idea. A tap opens its details and actions. */
+/** Renders a wish item or a gift idea. Pressing it opens a sheet with its details and `menuActions`. */
 export function GiftRow({ gift, caption, leading, action, menuActions = [] }: GiftRowProps): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();

@@ -8,13 +8,13 @@ interface RecipientCardProps {
   personId: string;
   title: string;
   subtitle: string;
-  /** What stays secret, and from whom. */
+  /** Text that tells the user which information is hidden from whom. */
   notice: string;
 }
 
 const AVATAR_SIZE = 56;
 
-/** The face of whoever gets the gifts, at the top of their list or lists. */
+/** The header card of a wish list, with the avatar of `personId`. */
 export function RecipientCard({ personId, title, subtitle, notice }: RecipientCardProps): ReactNode {
   const person = useDirectory().findPerson(personId);
   const Heading = useIsTextLarge() ? Stack : Row;

@@ -12,7 +12,7 @@ interface ThanksSheetProps {
   onSend(message: string): Promise<unknown>;
 }
 
-/** Stays mounted while closed, so that the typed message is kept. */
+/** Stays mounted while `isOpen` is false, to retain the typed message. */
 export function ThanksSheet({ giftTitle, isOpen, onClose, onSend }: ThanksSheetProps): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useFeedback();

@@ -12,13 +12,13 @@ interface BookCoverProps {
   title: string;
   photo: Schemas['Media'] | null | undefined;
   width: number;
-  /** Shown in place of a missing photo. */
+  /** Rendered when there is no `photo`. */
   icon?: IconName;
-  /** The default is a square book, whose cover crops the photo as the printed one does. */
+  /** If false, the cover is square and crops `photo` as the PDF does. */
   isPortrait?: boolean;
 }
 
-/** A small closed book. Decorative: the title belongs in the parent's label too. */
+/** A decorative book cover. The parent's accessibility label must include `title`. */
 export function BookCover({ title, photo, width, icon = 'image', isPortrait }: BookCoverProps): ReactNode {
   const styles = useStyles();
   return (

@@ -11,7 +11,7 @@ interface DeviceDetails {
   signUpToken?: string;
 }
 
-/** Runs an operation that returns a session token, and signs in with it. */
+/** Runs an operation that returns a session token, and passes the token to `runtime.signIn`. */
 function useSessionStart<Input>(
   startSession: (input: Input, device: DeviceDetails) => Promise<{ token: string }>,
 ): Action<Input> {
@@ -58,7 +58,7 @@ export function useResetPassword(): Action<Pick<RequestBody<'resetPassword'>, 'p
   return useSessionStart((input, device) => api.call('resetPassword', { body: { ...input, ...device } }));
 }
 
-/** Asks for a mail with a code. A repeated sign-up mail keeps the password of the first. */
+/** Requests a code by email. With `purpose` "signUp", the first request's password is retained. */
 export function useRequestCode(): Action<{ email: string; purpose: 'signUp' | 'signIn' | 'passwordReset' }> {
   const { api } = useRuntime();
   return useMutation({

@@ -28,7 +28,7 @@ export function useConfirmEmailChange(): ApiMutation<'confirmEmailChange'> {
   return useApiMutation('confirmEmailChange');
 }
 
-/** Also erases what this phone holds for the account: drafts and unsent writes. */
+/** Also removes the account's drafts and queued writes from the device. */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
   const { api, drafts, writeQueue, signOut } = useRuntime();

@@ -3,7 +3,7 @@ import { useFeedback } from '../useFeedback';
 import { useRuntime } from '../useRuntime';
 import { useQueuedWrites } from '../useWrite';
 
-/** Returns a function that confirms, warning about unsent writes, and then signs out. */
+/** Returns a function that asks for confirmation, with a warning if writes are queued, and then signs out. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const { api, signOut } = useRuntime();
@@ -15,7 +15,8 @@ export function useSignOut(): () => Promise<void> {
       unsentCount > 0 ? t('accounts.signOut.unsent', { count: unsentCount }) : t('accounts.signOut.message');
     if (!(await confirm({ title: t('accounts.signOut.title'), message, confirmLabel: t('accounts.signOut.action') })))
       return;
-    // Signing out works offline too; the session can then be revoked from the device list.
+    // A failed `signOut` request is ignored, so that sign-out works offline; `DevicesScreen` can revoke the session
+    // later.
     api.call('signOut', {}).catch(() => undefined);
     await signOut();
   };

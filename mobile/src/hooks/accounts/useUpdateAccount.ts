@@ -3,7 +3,7 @@ import type { RequestBody } from '../../api/types';
 import { useRuntime } from '../useRuntime';
 import { useWrite } from '../useWrite';
 
-/** Returns a function that applies a preference at once and saves it through the queue. */
+/** Returns a function that applies `changes` to the session immediately and queues `updateAccount`. */
 export function useUpdateAccount(): (changes: RequestBody<'updateAccount'>) => void {
   const { t } = useTranslation();
   const { session } = useRuntime();

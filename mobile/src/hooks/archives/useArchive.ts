@@ -5,7 +5,7 @@ import { useRuntime } from '../useRuntime';
 
 const PROGRESS_INTERVAL_MS = 2000;
 
-/** Polled for its progress for as long as the screen is open. */
+/** Polls `getArchive` for `progress` while the calling screen is mounted. */
 export function useArchive(): ApiQuery<'getArchive'> {
   return useApiQuery('getArchive', {}, { staleTime: 0, refetchInterval: PROGRESS_INTERVAL_MS });
 }

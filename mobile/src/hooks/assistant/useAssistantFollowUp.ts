@@ -5,8 +5,8 @@ import type { Draft } from '../useDraft';
 import { useSocketEvent } from '../useSocketEvent';
 
 /**
- * When the assistant answers the user with a question of its own, starts the empty draft with the
- * mention that the answer needs. Returns a function to call with each text that the user sends.
+ * Sets an empty `draft` to the assistant's mention when the assistant replies to the user with a question. Call the
+ * returned function with each `sentText`.
  */
 export function useAssistantFollowUp(conversationId: string, draft: Draft<MessageDraft>): (sentText: string) => void {
   const isAwaitingReply = useRef(false);

@@ -38,7 +38,7 @@ export function useMonthPhoto(month: string): ApiQuery<'getMonthPhoto'> {
   return useApiQuery('getMonthPhoto', { path: { familyId, month } }, { isAvailableOffline: true });
 }
 
-/** Succeeds once the choice is sent or queued. Null returns the month to its automatic photo. */
+/** Succeeds once the write is sent or queued. A null input restores the automatic photo of `month`. */
 export function useSetMonthPhoto(month: string): UseMutationResult<unknown, Error, MediaItem | null> {
   const path = { familyId: useMembership().familyId, month };
   const setPhoto = useWrite('setMonthPhoto', ['getMonthPhoto']);

@@ -22,7 +22,7 @@ export interface EntryContent {
 const CARD_OPERATIONS = ['listCards', 'getCard'] as const;
 const CURRENT_CARD_COUNT = 50;
 
-/** The open cards, soonest first, after the ones that were just delivered to the user. */
+/** Returns the cards recently delivered to the user, then the open cards by ascending date. */
 export function useCurrentCards(): CardSummary[] {
   const { familyId } = useMembership();
   const request = { path: { familyId }, query: { period: 'current', limit: CURRENT_CARD_COUNT } } as const;
@@ -39,7 +39,7 @@ export function useCard(cardId: string): ApiQuery<'getCard'> {
   return useApiQuery('getCard', { path: { cardId } }, { isAvailableOffline: true, staleTime: 0 });
 }
 
-/** The person whom a card is for, and the name to call them by. */
+/** Returns the person with `personId` and their display `name`. */
 export function useRecipient(personId: string): { recipient: Schemas['Person'] | undefined; name: string } {
   const { t } = useTranslation();
   const { findPerson, getShortName } = useDirectory();
@@ -75,7 +75,7 @@ export function useReplaceGuestLink(): ApiMutation<'replaceGuestLink'> {
 
 export type QueuedEntry = QueuedWrite<'createCardEntry'>;
 
-/** The unsent entries of one card, or of all cards. */
+/** Returns the queued entries of `cardId`, or of all cards if it is undefined. */
 export function useQueuedEntries(cardId?: string): { entries: QueuedEntry[]; discard(writeId: string): void } {
   const entries = useQueuedWrites('createCardEntry').filter(({ request }) => !cardId || request.path.cardId === cardId);
   return { entries, discard: useRuntime().writeQueue.discard };

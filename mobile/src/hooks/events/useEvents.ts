@@ -40,7 +40,7 @@ export function useEventRemoval(event: Event): { cancelEvent(): Promise<unknown>
   };
 }
 
-/** The event's guests, with the answers that still wait in the write queue applied. */
+/** Returns the guests of `event`, with the queued RSVP writes applied. */
 export function useRsvps(event: Event): {
   guests: Schemas['Guest'][];
   setAnswer(personId: string, answer: RsvpAnswer): void;

@@ -6,18 +6,19 @@ import { useRuntime } from '../useRuntime';
 
 export interface FamilyEntry {
   destination: { familyName: string } | { invite: RequestBody<'acceptInvite'>['invite'] };
-  /** Needed for an account's first family. */
+  /** Required when the account has no membership. */
   profile?: { name: string; birthDate: string | null; photo?: LocalFile };
 }
 
-/** Creates or joins a family, and opens it. */
+/** Creates or joins a family, and makes it the session's current family. */
 export function useEnterFamily(): UseMutationResult<void, Error, FamilyEntry> {
   const { api, services, session, queryClient, refreshAccount } = useRuntime();
   return useMutation({
     async mutationFn({ destination, profile: details }) {
       const photoId = details?.photo && (await uploadFile(api, services.files, details.photo, {}));
       const profile = details && { name: details.name, birthDate: details.birthDate, photoId };
-      // The new membership can arrive over the socket before this response; a pending token would then be offered again.
+      // The membership can arrive over the socket before the response, and `usePendingLinks` would reopen
+      // `pendingInviteToken`.
       const { pendingInviteToken } = session.getState();
       session.setState({ pendingInviteToken: null });
       try {

@@ -24,7 +24,7 @@ async function readPickedFile(files: FileService, uri: string): Promise<Uint8Arr
   }
 }
 
-/** Lets the user pick a file and sends it. The result is null when they cancel. */
+/** Picks a GEDCOM file and uploads it for a preview. Resolves to null if the picker is cancelled. */
 export function useGedcomPreview(): UseMutationResult<Schemas['GedcomPreview'] | null, Error, void> {
   const { api, services } = useRuntime();
   const { familyId } = useMembership();

@@ -22,7 +22,7 @@ export function useRevokeInvite(): ApiMutation<'revokeInvite'> {
   return useApiMutation('revokeInvite', ['listInvites']);
 }
 
-/** The discoverable account with exactly this address, if there is one. */
+/** Returns the discoverable account whose address equals `email`, or null. */
 export function useInvitee(email: string): Schemas['Invitee'] | null {
   return (
     useApiQuery('findInvitee', { body: { email: email.trim() } }, { enabled: isEmailAddress(email) }).data?.invitee ??
@@ -38,7 +38,7 @@ export function useReceivedInvites(): Schemas['InvitePreview'][] {
 
 export type InviteReference = { token: string } | { inviteId: string };
 
-/** Resolves to null for an id that is not among the account's pending invites. */
+/** The data is null if `reference.inviteId` is not among the account's pending invites. */
 export function useInvitePreview(reference: InviteReference | null): UseQueryResult<Schemas['InvitePreview'] | null> {
   const { api } = useRuntime();
   return useQuery({

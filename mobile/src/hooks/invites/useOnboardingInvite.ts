@@ -5,15 +5,15 @@ import { useInvitePreview, useReceivedInvites, type InviteReference } from './us
 
 interface OnboardingInvite {
   invite: (Schemas['InvitePreview'] & { reference: InviteReference }) | undefined;
-  /** Why the opened link cannot be used. */
+  /** The error of previewing `pendingInviteToken`. */
   inviteError: Error | null;
   declineInvite(): void;
 }
 
-/** The invite whose link the user opened, or else the newest one sent to their address. */
+/** Returns the invite of `pendingInviteToken`, or else the newest invite to the account's address. */
 export function useOnboardingInvite(): OnboardingInvite {
   const pendingToken = useSession((session) => session.pendingInviteToken);
-  // The session drops its token while the invite is being accepted.
+  // `useEnterFamily` clears `pendingInviteToken` during its request, so `token` keeps a copy.
   const [token, setToken] = useState(pendingToken);
   if (pendingToken && pendingToken !== token) setToken(pendingToken);
   const [declinedIds, setDeclinedIds] = useState<string[]>([]);

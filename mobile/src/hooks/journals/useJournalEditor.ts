@@ -16,14 +16,14 @@ interface JournalEditor {
   content: JournalContent;
   update(changes: Partial<JournalContent>): void;
   status: 'unchanged' | 'saving' | 'saved' | 'savedOnPhone' | 'tooLong';
-  /** True once a save met a newer revision, and the editor moved to the copy that the server made. */
+  /** True after a revision conflict, when the editor has switched to the copy that the server created. */
   isEditingCopy: boolean;
 }
 
 const AUTOSAVE_DELAY_MS = 1500;
 const RETRY_DELAY_MS = 15_000;
 
-/** Keeps every change in a draft on the phone, and saves it to the server after a pause and on leaving. */
+/** Stores each change in a draft, and saves it to the server after `AUTOSAVE_DELAY_MS` and on leaving the screen. */
 export function useJournalEditor(template: JournalTemplate, journal?: Schemas['Journal']): JournalEditor {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -79,7 +79,7 @@ export function useJournalEditor(template: JournalTemplate, journal?: Schemas['J
   usePreventRemove(hasChanges, async ({ data }) => {
     if (isLeaving) return;
     setIsLeaving(true);
-    // A journal that cannot be saved stays as a draft, which the editor opens next time.
+    // With `isTooLong`, the content stays in the draft, which the editor restores on its next mount.
     if (isTooLong) showToast(t('journals.keptAsDraft'));
     else await saveOnLeaving(content).then(draft.clear, showError);
     navigation.dispatch(data.action);

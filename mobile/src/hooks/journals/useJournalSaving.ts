@@ -14,7 +14,7 @@ export interface JournalContent {
   visibility: JournalVisibility;
 }
 
-/** The stored journal and revision that a save replaces. A new journal has no id. */
+/** The `id` and `revision` that a save replaces. `id` is undefined for a new journal. */
 interface SaveTarget {
   id: string | undefined;
   revision: number;
@@ -22,7 +22,7 @@ interface SaveTarget {
 
 interface JournalSaving {
   saveNow(content: JournalContent): Promise<Schemas['Journal']>;
-  /** Waits for a running save, then sends any remaining change through the offline queue. */
+  /** Awaits a save in progress, then queues `content` if it has unsaved changes. */
   saveOnLeaving(content: JournalContent): Promise<void>;
   isPending: boolean;
   error: Error | null;
@@ -60,7 +60,7 @@ export function useJournalSaving(initialTarget: SaveTarget, template: JournalTem
       return journal;
     });
     runningSave.current = save.catch((error: unknown) => {
-      // The journal was deleted elsewhere, so the next save creates a new one.
+      // NOT_FOUND means that the journal was deleted on another device; without an `id`, the next save creates one.
       if (getErrorCode(error) === 'NOT_FOUND') target.current = { id: undefined, revision: 0 };
     });
     return save;

@@ -25,7 +25,7 @@ export function useDescendants(enabled: boolean): ApiQuery<'listDescendants'> {
   return useApiQuery('listDescendants', { path: { familyId } }, { enabled, staleTime: 0, isAvailableOffline: true });
 }
 
-/** Uploads a photo at once and resolves to its URL: the editor's webview cannot read the app's files. */
+/** Uploads a photo immediately and resolves to its URL, because the editor's webview cannot read app storage. */
 export function usePhotoUpload(): UseMutationResult<string, Error, LocalFile> {
   const { api, services } = useRuntime();
   return useMutation({

@@ -29,7 +29,7 @@ export function useOrders(): PagedQuery<Schemas['KeepsakeOrder']> {
   return useApiPages('listOrders', {}, { isAvailableOffline: true, staleTime: 0 });
 }
 
-/** Payment happens in the browser, so the order is fetched again on return, and whenever the server announces a change. */
+/** Payment happens in the browser, so `orderId` is refetched on app focus and on the server's change event. */
 export function useOrder(orderId: string): ApiQuery<'getOrder'> {
   const query = useApiQuery('getOrder', { path: { orderId } }, { isAvailableOffline: true, staleTime: 0 });
   const { queryClient } = useRuntime();

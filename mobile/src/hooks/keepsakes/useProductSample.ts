@@ -6,7 +6,7 @@ import { useFamilyPhotos } from './useKeepsakes';
 
 const PHOTO_INDEXES = { photoBook: 0, card: 2, calendar: 3 };
 
-/** A title and one of the family's own photos, for a picture of `product`. */
+/** Returns a title and a family photo for the thumbnail of `product`. */
 export function useProductSample(product: Schemas['KeepsakeOrder']['product']): {
   title: string;
   photo: Schemas['Media'] | null | undefined;

@@ -6,7 +6,10 @@ import { useServices } from '../useRuntime';
 
 const SHOWN_CHARACTER_COUNT = 8;
 
-/** Shares a PDF, then names the characters that it could not print. The share sheet would cover an earlier toast. */
+/**
+ * Shares `download`, then shows the unprintable characters of `printCheck`. The share sheet would cover an earlier
+ * toast.
+ */
 export function useSharePdf(): (download: Download, printCheck: Schemas['PrintCheck']) => Promise<void> {
   const { t } = useTranslation();
   const { sharing } = useServices();

@@ -1,8 +1,8 @@
 import { setAudioModeAsync } from 'expo-audio';
 
 /**
- * Pauses other apps' sound, and plays with the silent switch on. While recording is allowed, iOS plays
- * through the earpiece.
+ * Interrupts other apps' audio and ignores the silent switch. With `purpose` "recording", iOS routes playback to the
+ * earpiece.
  */
 export function configureAudioSession(purpose: 'playback' | 'recording'): Promise<void> {
   return setAudioModeAsync({

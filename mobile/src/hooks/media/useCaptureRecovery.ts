@@ -22,7 +22,7 @@ interface CaptureRecovery {
   confirmRemoval(capture: RecoveredCapture): Promise<void>;
 }
 
-/** Saved for as long as the system camera is open. If it is still there at startup, the app was killed meanwhile. */
+/** Persisted while the system camera is open. A value at startup means that the process was killed during a capture. */
 export function useCameraLaunch(): Draft<{ kind: CaptureKind; launchedAtMs: number }> {
   return useDraft('cameraLaunch', { kind: 'photo' as CaptureKind, launchedAtMs: 0 });
 }

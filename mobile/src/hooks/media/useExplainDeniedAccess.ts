@@ -4,7 +4,7 @@ import { useServices } from '../useRuntime';
 
 export type DeviceAccess = 'camera' | 'microphone' | 'library';
 
-/** Returns a function that says why access is needed and offers the system settings. */
+/** Returns a function that explains why `access` is required and offers to open the system settings. */
 export function useExplainDeniedAccess(): (access: DeviceAccess) => Promise<void> {
   const { t } = useTranslation();
   const { confirm } = useFeedback();

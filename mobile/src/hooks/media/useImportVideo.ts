@@ -9,7 +9,7 @@ const POSTER_TIME_SEC = 0.1;
 const CAPTURE_ATTEMPT_COUNT = 10;
 const CAPTURE_RETRY_DELAY_MS = 100;
 
-/** On iOS, `replaceAsync` resolves before the player has the video, and until then it gives no frames. */
+/** On iOS, `replaceAsync` resolves before the video has loaded, and frame capture fails until it has. */
 async function captureFrame(player: VideoPlayer): Promise<VideoThumbnail | undefined> {
   for (let attempt = 0; attempt < CAPTURE_ATTEMPT_COUNT; attempt++) {
     const [frame] = await player.generateThumbnailsAsync([POSTER_TIME_SEC], {
@@ -32,7 +32,7 @@ async function createPoster(files: FileService, videoUri: string): Promise<Local
     const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
     return { ...(await files.importFile(uri)), kind: 'photo', width, height };
   } catch {
-    // A device may be unable to decode a video that others can play, so the video goes without a poster.
+    // This device may lack the video's codec, so the video is imported without a `poster`.
     return undefined;
   } finally {
     player.release();
@@ -41,7 +41,7 @@ async function createPoster(files: FileService, videoUri: string): Promise<Local
 
 type VideoProperties = Pick<LocalFile, 'width' | 'height' | 'durationSec'>;
 
-/** Returns a function that copies a video to app storage and makes its poster. */
+/** Returns a function that copies the video at `uri` to app storage and generates its `poster`. */
 export function useImportVideo(): (uri: string, properties: VideoProperties) => Promise<LocalFile> {
   const { files } = useServices();
   return async (uri, properties) => {

@@ -12,7 +12,7 @@ interface MediaExport {
   isSharing: boolean;
 }
 
-/** Hands the full-resolution file to the photo library or the share sheet. */
+/** Saves the full-resolution file to the photo library, or passes it to the share sheet. */
 export function useMediaExport(): MediaExport {
   const { t } = useTranslation();
   const { api, services } = useRuntime();

@@ -32,8 +32,8 @@ async function launchPicker(options: PickOptions): Promise<ImagePicker.ImagePick
 }
 
 /**
- * Returns a function that resolves to the picked files, copied to app storage. It resolves to none if
- * the user cancels, and explains denied access and files past a limit itself.
+ * Returns a function that resolves to the picked files, copied to app storage, or to an empty array on cancel. It shows
+ * the messages for a denied permission and for a file above `FILE_LIMITS`.
  */
 export function usePickMedia(): (options: PickOptions) => Promise<LocalFile[]> {
   const { t } = useTranslation();
@@ -58,7 +58,7 @@ export function usePickMedia(): (options: PickOptions) => Promise<LocalFile[]> {
   }
 
   return async (options) => {
-    // The library opens in the system's own picker, which needs no permission.
+    // Only `source` "camera" requires a permission; the library uses the system picker.
     if (options.source === 'camera') {
       if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
         await explainDeniedAccess('camera');

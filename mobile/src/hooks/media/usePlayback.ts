@@ -17,7 +17,7 @@ export function stopOtherPlayers(ownPlayerId?: string): void {
   DeviceEventEmitter.emit(PLAYBACK_EVENT, ownPlayerId);
 }
 
-/** Lets one voice note or video play at a time, and stops it when its screen is left. */
+/** Plays `media`, stopping any other player, and stops when the screen loses focus. */
 export function usePlayback(media: MediaItem): Playback {
   const { api, services } = useRuntime();
   const navigation = use(NavigationContext);

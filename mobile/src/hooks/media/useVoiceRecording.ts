@@ -31,7 +31,10 @@ interface VoiceRecording {
   stop(): Promise<void>;
 }
 
-/** Records AAC. It stops, and keeps what it has, at `maxSeconds`, on an interruption or when the app leaves the foreground. */
+/**
+ * Records AAC. Stops and retains the recording at `maxSeconds`, on an interruption, or when the app leaves the
+ * foreground.
+ */
 export function useVoiceRecording(maxSeconds: number, onRecorded: (file: LocalFile) => void): VoiceRecording {
   const { files } = useServices();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
@@ -46,7 +49,7 @@ export function useVoiceRecording(maxSeconds: number, onRecorded: (file: LocalFi
       if (!(await requestRecordingPermissionsAsync()).granted) return setState('denied');
       stopOtherPlayers();
       await configureAudioSession('recording');
-      // Passing the options gives each recording a file of its own.
+      // Passing `RECORDING_OPTIONS` creates a new file for each recording.
       await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
       recorder.record();
       isRecording.current = true;

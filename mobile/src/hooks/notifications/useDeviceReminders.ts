@@ -7,7 +7,7 @@ import { useMembership } from '../useSession';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useNotificationSettings } from './useNotifications';
 
-/** Keeps the phone's scheduled notifications equal to the open family's upcoming birthdays and events. */
+/** Synchronizes the device's scheduled notifications with the result of `planDeviceReminders`. */
 export function useDeviceReminders(): void {
   const { t } = useTranslation();
   const { notifications, crashReporter } = useServices();

@@ -4,7 +4,7 @@ import { useRuntime } from '../useRuntime';
 
 const QUERY_KEY = ['notificationPermission'];
 
-/** Checked again whenever the app returns to the front, since the user can change it in the phone's settings. */
+/** Reads the permission again on each app focus, because the user can change it in the system settings. */
 export function useNotificationPermission(): {
   permission: NotificationPermission | undefined;
   requestPermission(): Promise<void>;

@@ -36,7 +36,7 @@ export function useNotificationSettings(): ApiQuery<'getNotificationSettings'> {
   return useApiQuery('getNotificationSettings', {}, { isAvailableOffline: true });
 }
 
-/** Returns a function that shows the new settings at once and saves them through the queue. */
+/** Returns a function that writes `settings` to the query cache immediately and queues the update. */
 export function useSaveNotificationSettings(): (settings: Schemas['NotificationSettings']) => void {
   const { t } = useTranslation();
   const { queryClient } = useRuntime();

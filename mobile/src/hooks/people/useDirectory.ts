@@ -18,7 +18,7 @@ export interface Directory {
   managedPeople: Person[];
   findPerson(personId: string | null | undefined): Person | undefined;
   findByUserId(userId: string | null | undefined): Person | undefined;
-  /** The first name, unless someone else in the family has it too. */
+  /** Returns the first name in `name`, or all of `name` if another of `people` has the same first name. */
   getShortName(name: string): string;
 }
 

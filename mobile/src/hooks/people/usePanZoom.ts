@@ -24,7 +24,7 @@ interface PanZoom {
   /** Undefined until the first layout. */
   viewport: Size | undefined;
   measureViewport(event: LayoutChangeEvent): void;
-  /** Content moves with the finger, so the end of a drag can also count as a press on it. */
+  /** True within `PRESS_SUPPRESSION_MS` of a drag, whose release can also fire a press on the content. */
   hasJustDragged(): boolean;
   zoomBy(factor: number): void;
   centerOn(point: Point, isAnimated: boolean): void;
@@ -33,10 +33,12 @@ interface PanZoom {
 const PRESS_SUPPRESSION_MS = 250;
 const MIN_SCALE = 0.25;
 const MAX_SCALE = 2;
-/** How much of the content stays in view at the end of a drag. */
+/** The minimum extent of the content, in points, that stays inside the viewport after a drag. */
 const VISIBLE_MARGIN = 120;
 
-/** Brings `position` as near to the middle as it gets without cutting off content in favour of empty space. */
+/**
+ * Returns the offset that centres `position`, clamped so that no content is clipped while the viewport has empty space.
+ */
 function computeCenteringOffset(position: number, viewportLength: number, contentLength: number): number {
   const freeLength = viewportLength - contentLength;
   return clamp(viewportLength / 2 - position, Math.min(0, freeLength), Math.max(0, freeLength));
@@ -103,7 +105,7 @@ export function usePanZoom(content: Size): PanZoom {
       transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
     })),
     viewport,
-    // A screen that is covered by another can measure as empty.
+    // A screen below another one in the stack can report a `layout.width` of 0.
     measureViewport: ({ nativeEvent: { layout } }) => layout.width > 0 && setViewport(layout),
     hasJustDragged: () => Date.now() - lastDragTime.get() < PRESS_SUPPRESSION_MS,
     zoomBy: (factor) => moveTo(computeZoom(factor, { x: width / 2, y: height / 2 }), true),

@@ -18,12 +18,12 @@ export function useProfile(personId: string): ApiQuery<'getProfile'> {
   return useApiQuery('getProfile', { path: { personId } }, { isAvailableOffline: true });
 }
 
-/** A change to the tree that can wait in the offline queue. */
+/** A queued write that invalidates `PEOPLE_QUERIES`. */
 export function usePeopleWrite<Id extends 'createPerson' | 'updatePerson' | 'addRelative'>(operationId: Id): Write<Id> {
   return useWrite(operationId, PEOPLE_QUERIES);
 }
 
-/** A change to the tree that needs the server's answer now. */
+/** An online-only mutation that invalidates `PEOPLE_QUERIES`. */
 export function usePeopleMutation<Id extends OperationId>(operationId: Id): ApiMutation<Id> {
   return useApiMutation(operationId, PEOPLE_QUERIES);
 }

@@ -13,7 +13,7 @@ const RELATIVE_ICONS = [
   ['sibling', 'users'],
 ] as const satisfies [string, IconName][];
 
-/** Pushes the profile, so that Back also works from one profile to another. */
+/** Pushes `PersonProfile`, so that Back returns to the previous profile. */
 export function useOpenProfile(): (personId: string) => void {
   const navigation = useNavigation();
   return (personId) => navigation.dispatch(StackActions.push('PersonProfile', { personId }));
@@ -30,7 +30,10 @@ export function useRelativeActions(personId: string): SheetAction[] {
   }));
 }
 
-/** The invite that hands over this Person: open to anyone for a placeholder, and to a guardian for a child. */
+/**
+ * The action that invites someone to claim `person`: available to anyone for a placeholder, and to a guardian for a
+ * child.
+ */
 export function useInviteAction(person: Schemas['Person']): SheetAction | false {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -27,7 +27,7 @@ export function usePersonForm(initialValues: Partial<PersonFormValues>): UseForm
   return useForm({ defaultValues: { name, kind, bio, photo, birthDate, deathDate, isDeceased, isPetCardEnabled } });
 }
 
-/** A request cannot name the kind "member", so a member's is left out. */
+/** The API does not accept `kind` "member", so that value is omitted. */
 export function toPersonChanges({ photo, kind, ...values }: PersonFormValues): RequestBody<'updatePerson'> {
   const isDeceased = kind === 'memorial' || (kind !== 'child' && values.isDeceased);
   return {

@@ -10,7 +10,7 @@ export interface RelativeLinks {
   candidates: Schemas['Person'][];
   selectedIds: string[];
   toggleCandidate(personId: string): void;
-  /** Undefined when no couple is being made. */
+  /** Undefined if the new relationships include no couple. */
   coupleStatus: CoupleStatus | undefined;
   setCoupleStatus(status: CoupleStatus): void;
   requestFields: Links;
@@ -23,7 +23,9 @@ const CANDIDATE_STEPS: Record<Relation, string[]> = {
   partner: [],
 };
 
-/** The choices that go with a new relative: a child's other parent, a sibling's shared parents, a parent's partner. */
+/**
+ * The additional relationships for `relation`: a child's other parent, a sibling's shared parents, a parent's partner.
+ */
 export function useRelativeLinks({ relatives }: Schemas['Profile'], relation: Relation): RelativeLinks {
   const candidates = relatives.filter(({ step }) => CANDIDATE_STEPS[relation].includes(step));
   const [status, setCoupleStatus] = useState<CoupleStatus>('married');

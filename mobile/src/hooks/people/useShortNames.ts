@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembership } from '../useSession';
 import { useDirectory } from './useDirectory';
 
-/** Returns a function that gives the short names of people, separated by commas. */
+/** Returns a function that joins the short names of `personIds` with commas. */
 export function useShortNames(): (...personIds: string[]) => string {
   const { t } = useTranslation();
   const { findPerson, getShortName } = useDirectory();

@@ -15,7 +15,7 @@ export function useTree({ enabled = true }: { enabled?: boolean } = {}): ApiQuer
   );
 }
 
-/** For a picker: the directory's people, then the whole tree once `isPickerOpen` has made it load. */
+/** Returns the directory's people until `isPickerOpen` has triggered `getTree`, and then the whole tree. */
 export function useTreePeople(isPickerOpen: boolean): Schemas['Person'][] {
   const { people } = useDirectory();
   return useTree({ enabled: isPickerOpen }).data?.people ?? people;

@@ -9,17 +9,17 @@ import { useRuntime, useServices } from '../useRuntime';
 
 export type PurchaseResult = 'purchased' | 'cancelled' | 'pending';
 
-/** Gives the store's own errors a code that has words in the app. */
+/** Rethrows the store's `error` as an `ApiError` whose code has a translation. */
 function throwStoreError(error: { message?: string }): never {
   throw new ApiError('STORE_FAILED', error.message ?? 'The store gave no reason.');
 }
 
-/** Returns a function that has the server verify a purchase, and then finishes it with the store. */
+/** Returns a function that verifies `purchase` on the server, then finishes its store transaction. */
 function useRedeemPurchase(): (purchase: StorePurchase) => Promise<Schemas['Premium']> {
   const { api, services, queryClient, refreshAccount } = useRuntime();
   return async ({ token, finish }) => {
     const premium = await api.call('verifyPurchase', { body: { store: services.billing.store, token } });
-    // A purchase that stays unfinished is reported again, and verifying it twice is harmless.
+    // If `finish` fails, the store reports the purchase again, and verification is idempotent.
     await finish().catch(() => undefined);
     await refreshAccount();
     await invalidateOperations(queryClient, ['getPremium', 'getShop', 'getOrder', 'listOrders', 'previewKeepsake']);
@@ -51,7 +51,7 @@ export function usePurchasePremium(accountToken: string): UseMutationResult<Purc
   });
 }
 
-/** Resolves to whether a subscription is now in force. */
+/** Resolves to true if a subscription is active after the restore. */
 export function useRestorePurchases(): UseMutationResult<boolean, Error, void> {
   const { billing } = useServices();
   const redeemPurchase = useRedeemPurchase();
@@ -64,7 +64,7 @@ export function useRestorePurchases(): UseMutationResult<boolean, Error, void> {
   });
 }
 
-/** Passes on purchases that were made or renewed outside the paywall. A failure is retried at the next launch. */
+/** Redeems purchases that were made or renewed outside the paywall. A failure is retried at the next launch. */
 export function usePurchaseRecovery(): void {
   const { billing } = useServices();
   const redeemPurchase = useRedeemPurchase();

@@ -6,7 +6,7 @@ import { useMembership } from '../useSession';
 
 export type SlideshowSource = NonNullable<NonNullable<ApiRequest<'getSlideshow'>['query']>['source']>;
 
-/** Photo URLs last at least an hour, and a show can run all day. */
+/** Signed photo URLs are valid for at least an hour, and a slideshow can run longer. */
 const REFRESH_INTERVAL_MS = 30 * 60_000;
 
 export function useSlideshow(source: SlideshowSource): ApiQuery<'getSlideshow'> {
@@ -21,7 +21,7 @@ export function useSlideshow(source: SlideshowSource): ApiQuery<'getSlideshow'> 
 export function useLandscapeOrientation(): void {
   const { system } = useServices();
   useEffect(() => {
-    // An iPad in split view refuses the lock, and the show then plays as the window is.
+    // `lockOrientation` rejects on an iPad in split view; the slideshow then uses the current orientation.
     system.lockOrientation('landscape').catch(() => undefined);
     return () => void system.lockOrientation('portrait').catch(() => undefined);
   }, [system]);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { RequestBody } from '../../api/types';
 import type { SheetAction } from '../sheetAction';
 
-/** The menu entry that reports a piece of content, or a person, to the family's admins. */
+/** Returns the `SheetAction` that navigates to `Report` for the resource `type` and `id`. */
 export function useReportAction(type: RequestBody<'createReport'>['resource']['type'], id: string): SheetAction {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -13,7 +13,7 @@ export function useReports(): ApiQuery<'listReports'> {
   return useApiQuery('listReports', { path: { familyId: useMembership().familyId } }, { staleTime: 0 });
 }
 
-/** Removed content can be in any list, so every query is outdated. */
+/** Invalidates every operation, because any list can contain the removed content. */
 export function useResolveReport(): ApiMutation<'resolveReport'> {
   return useApiMutation('resolveReport', Object.keys(OPERATIONS) as OperationId[]);
 }

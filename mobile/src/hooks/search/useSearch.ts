@@ -7,12 +7,12 @@ import { useMembership } from '../useSession';
 
 export type SearchType = Schemas['SearchResult']['type'];
 
-/** How many results of each type the overview shows. One more is fetched, to learn whether there are more. */
+/** The number of results per type in the overview. One more is fetched, to detect further results. */
 export const OVERVIEW_RESULT_COUNT = 3;
 
 const TYPING_PAUSE_MS = 250;
 
-/** `text` as it stood at the last pause in typing. */
+/** `text`, debounced. */
 function useSettledText(text: string): string {
   const [settledText, setSettledText] = useState(text);
   useEffect(() => {
@@ -22,7 +22,7 @@ function useSettledText(text: string): string {
   return settledText;
 }
 
-/** Searches one type, or without `type` all of them, once typing pauses. */
+/** Searches `type`, or all types if it is undefined, after a debounce. */
 export function useSearch(text: string, type: SearchType | undefined): PagedQuery<Schemas['SearchResult']> {
   const { familyId } = useMembership();
   const query = useSettledText(text.trim());

@@ -12,7 +12,7 @@ interface BlockSubject {
 interface Blocking {
   blocks: ApiQuery<'listBlocks'>;
   isBlocked(userId: string | null | undefined): boolean;
-  /** Both ask the user first. */
+  /** `blockPerson` and `unblockPerson` ask for confirmation first. */
   blockPerson(person: BlockSubject): Promise<void>;
   unblockPerson(person: BlockSubject): Promise<void>;
 }
@@ -32,7 +32,7 @@ export function useBlocking(): Blocking {
       isDestructive: action === 'block',
     };
     if (!userId || !(await confirm(question))) return;
-    // A block changes what every list holds.
+    // A block filters every list, so all queries are invalidated.
     await mutations[action].mutateAsync({ path: { userId } }).then(() => queryClient.invalidateQueries(), showError);
   }
 

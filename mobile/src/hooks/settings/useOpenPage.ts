@@ -1,7 +1,7 @@
 import { useOpenUrl } from '../useOpenUrl';
 import { useRuntime } from '../useRuntime';
 
-/** Returns a function that opens one of the server's own pages in the browser. */
+/** Returns a function that opens `page` of `serverUrl` in the browser. */
 export function useOpenPage(): (page: 'terms' | 'privacy') => void {
   const { serverUrl } = useRuntime();
   const openUrl = useOpenUrl();

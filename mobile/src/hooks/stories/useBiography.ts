@@ -9,7 +9,7 @@ import { useMembership } from '../useSession';
 type ChangeOperation = 'startBiographyReview' | 'updateChapter' | 'reviewChapter' | 'dismissChapterFlags';
 
 interface BiographyChange<Id extends ChangeOperation> {
-  /** Resolves to whether the server accepted it. */
+  /** Resolves to true if the server accepted `request`. */
   submit(request: ApiRequest<Id>): Promise<boolean>;
   isPending: boolean;
   error: Error | null;
@@ -23,7 +23,7 @@ export function useBiography(personId: string): ApiQuery<'getBiography'> {
   return useApiQuery('getBiography', { path: { personId } }, { isAvailableOffline: true });
 }
 
-/** The response replaces the cached biography at once, because the next change needs its new revisions. */
+/** Writes the response to the biography's query cache, because the next change requires its new revisions. */
 export function useBiographyChange<Id extends ChangeOperation>(operationId: Id, personId: string): BiographyChange<Id> {
   const { queryClient } = useRuntime();
   const { mutateAsync, isPending, error } = useApiMutation(operationId, ['getBiography', 'listBiographies']);

@@ -21,7 +21,7 @@ export function usePrompt(promptId: string | undefined): Schemas['Prompt'] | und
   return usePrompts().data?.items.find((prompt) => prompt.id === promptId);
 }
 
-/** The progress is about `subjectPersonId`, or about the user. */
+/** The progress refers to `subjectPersonId`, which defaults to the user. */
 export function useStoryOverview(subjectPersonId?: string): ApiQuery<'getStoryOverview'> {
   const { familyId } = useMembership();
   return useApiQuery(

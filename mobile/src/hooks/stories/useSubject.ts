@@ -8,7 +8,7 @@ export interface Subject {
   isSelf: boolean;
 }
 
-/** The person whom an answer is about: the user by default. A placeholder's name is not in the directory. */
+/** Resolves `subjectPersonId`, which defaults to the user. A placeholder's name is not in `useDirectory`. */
 export function useSubject(subjectPersonId: string | undefined): Subject {
   const ownPersonId = useMembership().personId;
   const id = subjectPersonId ?? ownPersonId;

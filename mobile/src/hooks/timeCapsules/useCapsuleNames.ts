@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../people/useDirectory';
 
-/** "From Emma, for Lily and Noah", and the recipients themselves. */
+/** Returns the recipients, and a label such as "From Emma, for Lily and Noah". */
 export function useCapsuleNames({ ownerPersonId, recipientIds }: Schemas['TimeCapsuleSummary']): {
   description: string;
   recipients: (Schemas['Person'] | undefined)[];

@@ -24,7 +24,7 @@ export function useTimeCapsules(): PagedQuery<Schemas['TimeCapsuleSummary']> {
   return useApiPages('listTimeCapsules', { path: { familyId } }, { isAvailableOffline: true, staleTime: 0 });
 }
 
-/** Stays out of the offline cache, where a draft's contents would outlast the sealing. */
+/** Omits `isAvailableOffline`, because the persisted cache would retain a draft's items after sealing. */
 export function useTimeCapsule(timeCapsuleId: string): ApiQuery<'getTimeCapsule'> {
   return useApiQuery('getTimeCapsule', { path: { timeCapsuleId } }, { staleTime: 0 });
 }

@@ -9,9 +9,9 @@ import { useWrite } from '../useWrite';
 import { TRIP_QUERIES } from './useTrips';
 
 interface TripLeaving {
-  /** True for the user and the profiles that they manage, while someone else is going too. */
+  /** True if `personId` is the user or a managed profile, and is not the only traveller. */
   canLeave(personId: string): boolean;
-  /** Asks first. Closes the screen when the user can no longer see the trip. */
+  /** Asks for confirmation, removes `personId`, and closes the screen if the user can no longer view the trip. */
   leaveTrip(personId: string): Promise<void>;
 }
 

@@ -22,7 +22,7 @@ export interface PickedDocument {
 
 export type DocumentSource = 'files' | 'library' | 'camera';
 
-/** Polling notices when the server's unlock has run out. */
+/** Polling detects the expiry of the server's unlock. */
 const LOCK_CHECK_INTERVAL_MS = 60_000;
 const FILE_NAME_PATTERN = /^(.*)\.([a-z0-9]{1,16})$/i;
 
@@ -43,7 +43,7 @@ export function useVaultDownload(): (item: Schemas['VaultItem']) => Download {
   return ({ id, fileName }) => api.createDownload('downloadVaultItem', { path: { vaultItemId: id } }, fileName);
 }
 
-/** Returns a function that resolves to the picked file, or to nothing if the user cancels. */
+/** Returns a function that resolves to the document picked from `source`, or to undefined on cancel. */
 export function usePickDocument(): (source: DocumentSource) => Promise<PickedDocument | undefined> {
   const { files } = useServices();
   const pickMedia = usePickMedia();
@@ -63,7 +63,7 @@ export function usePickDocument(): (source: DocumentSource) => Promise<PickedDoc
   };
 }
 
-/** The mutation takes the title. Trying again resumes the upload. */
+/** The mutation's input is the title. A retry resumes the upload. */
 export function useAddVaultItem({ file, extension }: PickedDocument): {
   addition: UseMutationResult<void, Error, string>;
   fraction: number;

@@ -4,7 +4,7 @@ import { useRuntime } from '../useRuntime';
 
 export interface VaultLock {
   state: 'locked' | 'checking' | 'askingIdentity' | 'unlocked';
-  /** Tries the phone's biometrics, and otherwise asks for the password or a mailed code. */
+  /** Unlocks with biometrics, and falls back to the password or an emailed code. */
   requestUnlock(): Promise<void>;
   /** Call once the server has accepted the password or the code. */
   handleIdentityConfirmed(): void;
@@ -41,7 +41,7 @@ export function useVaultLock(): VaultLock {
 
     handleIdentityConfirmed() {
       setState('unlocked');
-      // Without a device key, the next opening asks for the password again.
+      // If `storeDeviceKey` fails, the next unlock requires the password again.
       storeDeviceKey().catch(() => undefined);
     },
   };

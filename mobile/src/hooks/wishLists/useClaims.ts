@@ -12,7 +12,7 @@ export function useClaimedGifts(): ApiQuery<'listClaimedGifts'> {
   return useApiQuery('listClaimedGifts', { path: { familyId } }, { isAvailableOffline: true, staleTime: 0 });
 }
 
-/** A claim needs the server's answer, so it is never queued. */
+/** A mutation instead of a queued write, because the result depends on the server's response. */
 export function useClaim(
   type: GiftType,
   id: string,

@@ -3,7 +3,7 @@ import type { Schemas } from '../../api/types';
 import { formatPartialDate } from '../../utils/dates';
 import { useDirectory } from '../people/useDirectory';
 
-/** Returns a function that words a list's occasion; it gives an empty string for a list without one. */
+/** Returns a function that formats the occasion of `list`, or returns an empty string if it has none. */
 export function useOccasion(): (list: Schemas['WishListSummary']) => string {
   const { t } = useTranslation();
   const { findPerson } = useDirectory();

@@ -4,7 +4,7 @@ import { createI18n } from '..';
 
 const SERVER_SOURCE_DIRECTORY = join(__dirname, '../../../../backend/src');
 
-/** Codes that the app retries by itself, and those that only the guest page or the operator receives. */
+/** Error codes that the app retries automatically, and those that only the guest page or the operator receives. */
 const NEVER_SHOWN_CODES = [
   'INTERNAL_ERROR',
   'REQUEST_IN_PROGRESS',

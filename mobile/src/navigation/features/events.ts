@@ -5,7 +5,7 @@ import type { FeatureModule } from '../feature';
 
 export type EventRoutes = {
   Event: { eventId: string };
-  /** Edits `event`, or plans a new one on `date`. */
+  /** Edits `event`, or creates one on `date`. */
   EventForm: { event?: Schemas['Event']; date?: string } | undefined;
 };
 

@@ -4,7 +4,7 @@ import { JoinFamilyScreen } from '../../screens/invites/JoinFamilyScreen';
 import type { FeatureModule } from '../feature';
 
 export type InviteRoutes = {
-  /** With `personId`, the invite hands over that Person. */
+  /** With `personId`, the invitee claims that Person. */
   Invite: { personId?: string } | undefined;
   JoinFamily: undefined;
   AcceptInvite: { inviteId: string } | { token: string };

@@ -8,7 +8,7 @@ export type MediaRoutes = {
   MediaViewer: {
     media: Schemas['Media'][];
     initialIndex?: number;
-    /** By media id. */
+    /** Keyed by media id. */
     captions?: Record<string, MediaCaption>;
     hasPostLink?: boolean;
   };

@@ -16,7 +16,7 @@ export type StoryRoutes = {
   AnswerEditor: { promptId: string; subjectPersonId: string; answer?: Schemas['Answer'] };
   Biography: { personId: string };
   BiographyChapter: { personId: string; theme: StoryTheme };
-  /** The form edits the chapter as it was read, so that the server can detect a change since then. */
+  /** `chapter` is the version that was read, so that the server can detect a concurrent change. */
   ChapterEditor: { personId: string; subjectName: string; chapter: Schemas['BiographyChapter'] };
 };
 

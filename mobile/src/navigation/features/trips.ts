@@ -10,7 +10,7 @@ export type TripRoutes = {
   Trip: { tripId: string };
   /** With `tripId`, the ticket also opens offline, from the cached trip. */
   Ticket: { tripItemId: string; tripId?: string };
-  /** Edits `trip`, or plans a new one from `date`. */
+  /** Edits `trip`, or creates one that starts on `date`. */
   TripForm: { trip?: Schemas['Trip']; date?: string } | undefined;
   TripItemForm: { trip: Schemas['Trip']; kind: Schemas['TripItem']['kind']; item?: Schemas['TripItem'] };
 };

@@ -5,7 +5,7 @@ const ROW_PATTERN = /^Row \d+$/;
 const MOUNTED_ROW_LIMIT = 60;
 const mockRenderedTexts = [];
 
-// Records the text of every render, which tells the rows apart.
+// Records the text of every `Text` render, to identify the rows that rendered.
 jest.mock('../../components/ui/Text', () => {
   const { Text } = jest.requireActual('../../components/ui/Text');
   return {
@@ -67,7 +67,7 @@ async function renderLongThread() {
   const conversationId = (await ann.api.get(`${ann.familyPath}/conversations`)).data.items[0].id;
   await ann.api.post(`/api/conversations/${conversationId}/messages`, { text: 'Row 0' });
   const { runtime, navigationRef } = await renderApp({ member: ann });
-  // An open thread reloads when the socket connects, which would replace the copies.
+  // The conversation refetches on the socket's `connect`, which would replace the seeded pages.
   await waitFor(() => expect(runtime.socket.connected).toBe(true));
   act(() => navigationRef.navigate('Conversation', { conversationId }));
   await loadCopies(runtime, 'listMessages', 5000);

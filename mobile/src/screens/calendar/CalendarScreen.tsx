@@ -35,7 +35,7 @@ export function CalendarScreen(): ReactNode {
   const entries = query.data?.items ?? [];
   const date = month === currentMonth ? undefined : `${month}-01`;
 
-  // The tab stays mounted, and relatives or other screens may have changed dates meanwhile.
+  // The tab stays mounted, so `refreshCalendar` runs on each focus to load changes made elsewhere.
   useFocusEffect(useCallback(() => void refreshCalendar(), [refreshCalendar]));
 
   return (

@@ -19,7 +19,7 @@ interface SignerRowProps {
   onChange(signerId: string): void;
 }
 
-/** Lets a guardian sign for a child or a pet. Renders nothing for anyone else. */
+/** Lets a guardian set `signerId` to a managed profile. Returns null for a user without one. */
 function SignerRow({ recipientId, signerId, onChange }: SignerRowProps): ReactNode {
   const { t } = useTranslation();
   const { me, managedPeople, findPerson } = useDirectory();

@@ -4,7 +4,7 @@ import { InvitePreviewView } from '../../components/invites/InvitePreviewView';
 import { Button, Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 
-/** An invite as seen before signing in. The session keeps its token through sign-up. */
+/** The invite preview for a signed-out user. `pendingInviteToken` retains the token through sign-up. */
 export function InviteWelcomeScreen({ route, navigation }: ScreenProps<'InviteWelcome'>): ReactNode {
   const { t } = useTranslation();
   return (

@@ -69,7 +69,7 @@ function AddressForm({ navigation, route, preview }: Props & { preview: Schemas[
   });
   const form = useForm({ defaultValues: lastAddress.value });
 
-  /** Back from the order leads to where ordering began. */
+  /** Removes `ORDERING_ROUTES` from the stack, so that Back from `Order` skips them. */
   function openOrder({ id, address }: Schemas['KeepsakeOrder']): void {
     lastAddress.update(address);
     navigation.dispatch((state) => {

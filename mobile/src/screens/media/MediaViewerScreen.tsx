@@ -58,7 +58,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
       return <ZoomablePhoto media={item} label={label} size={size} onZoomChange={handleZoomChange} />;
     }
     const aspectRatio = getAspectRatio(item, size.width / size.height, Infinity);
-    // The key changes when the page is left, which ends its playback.
+    // `key` changes when the page becomes inactive, which unmounts its player.
     return (
       <View style={styles.videoPage}>
         <VideoPlayer key={String(itemIndex === index)} media={item} style={{ aspectRatio, borderRadius: 0 }} />

@@ -23,7 +23,7 @@ interface SectionRow {
 
 const FILTERS: NotificationFilter[] = ['all', 'memories'];
 
-/** The unread ones first, then the rest. */
+/** Returns the unread `notifications` first, then the read ones. */
 function toSectionRows(notifications: Schemas['Notification'][]): SectionRow[] {
   return [notifications.filter(({ readAt }) => !readAt), notifications.filter(({ readAt }) => readAt)].flatMap(
     (section) =>

@@ -18,7 +18,7 @@ import { useUpdateAccount } from '../../hooks/accounts/useUpdateAccount';
 import { useAccount } from '../../hooks/useSession';
 import { spacing, ThemeContext, THEMES, useTheme } from '../../theme';
 
-/** A small screen, drawn in the theme of the surrounding context. */
+/** A miniature screen, drawn in the theme of the enclosing `ThemeContext`. */
 function ThemePreview({ isSelected }: { isSelected: boolean }): ReactNode {
   const { t } = useTranslation();
   const { name, colors } = useTheme();

@@ -47,7 +47,7 @@ function ChapterView({
   );
 
   return (
-    // The key starts each chapter at its top.
+    // `key` resets the scroll offset for each chapter.
     <Screen
       key={chapter.theme}
       title={title}

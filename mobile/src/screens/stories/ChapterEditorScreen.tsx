@@ -22,7 +22,7 @@ export function ChapterEditorScreen({ route, navigation }: ScreenProps<'ChapterE
     },
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  // After a refusal the user has been told of the other change, and may save over it.
+  // After CHAPTER_CHANGED the user has seen the conflict, so the next save overwrites the other change.
   const isOverwriting = getErrorCode(update.error) === 'CHAPTER_CHANGED';
 
   async function saveChapter(values: ChapterFormValues): Promise<void> {

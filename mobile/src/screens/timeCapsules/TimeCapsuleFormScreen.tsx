@@ -42,7 +42,7 @@ export function TimeCapsuleFormScreen({ navigation, route }: ScreenProps<'TimeCa
     rules: { validate: (value) => isValidDate(value) || t('timeCapsules.errors.INVALID_UNLOCK_DATE') },
   });
 
-  // A recipient who has since left or died stays listed, so that they can be unticked.
+  // A selected recipient who has left or died stays in `candidates`, so that they can be deselected.
   const candidates = people.filter(
     (person) => person.kind === 'child' || members.includes(person) || capsule?.recipientIds.includes(person.id),
   );

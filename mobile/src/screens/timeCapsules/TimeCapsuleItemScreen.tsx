@@ -12,7 +12,7 @@ import { useDraft } from '../../hooks/useDraft';
 import type { ScreenProps } from '../../navigation/routes';
 import { isWithinLimit } from '../../utils/text';
 
-/** Keeps a phone's recording under the upload limit. */
+/** Keeps a recording's size under the upload limit. */
 const MAX_VIDEO_SECONDS = 120;
 const LETTER_HEIGHT = 320;
 

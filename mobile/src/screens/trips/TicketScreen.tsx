@@ -12,7 +12,7 @@ export function TicketScreen({ navigation, route }: ScreenProps<'Ticket'>): Reac
   const { tripItemId, tripId } = route.params;
   const query = useTripItem(tripItemId);
   const trip = useTrip(tripId ?? query.data?.tripId).data;
-  // Offline, only the trip may be cached.
+  // Offline, only `getTrip` may be cached, so its items take precedence over `query.data`.
   const data = trip?.items.find((item) => item.id === tripItemId) ?? query.data;
 
   return (

@@ -70,7 +70,7 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNod
   const query = useTrip(route.params.tripId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = (): void => setIsMenuOpen(true);
-  // An empty trip offers the same action in its empty state.
+  // With no `items`, the empty state renders the add action instead.
   const hasAddButton = query.data?.canEdit && query.data.items.length > 0;
 
   return (

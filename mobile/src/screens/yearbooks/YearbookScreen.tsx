@@ -25,7 +25,7 @@ function LoadedYearbook({
   const [item, setItem] = useState<PrintedPageItem | null>(null);
   const { year, pages, hiddenItemIds } = yearbook;
   const photo = item?.photo ?? null;
-  // An event's or a trip's picture has that occasion's id, and is no candidate for the cover.
+  // An event's or a trip's photo has that resource's id, and is not a valid cover.
   const postedPhotos = pages
     .flatMap((page) => (page.layout === 'photos' ? page.items : []))
     .filter((entry) => entry.id === entry.photo.id);

@@ -62,7 +62,7 @@ export function assignColumns(rows: Block[][], units: FamilyUnit[], focusRowInde
     );
   }
 
-  /** Mirrors a block if that brings its people nearer to their own parents. */
+  /** Reverses `block` if that moves its people closer to their parents' columns. */
   function orientBlock(block: Block): void {
     const center = getMeanColumn(block);
     const gain = block.reduce((sum, id) => {
@@ -86,7 +86,7 @@ export function assignColumns(rows: Block[][], units: FamilyUnit[], focusRowInde
     sweepRows('towardChildren', sweep < ORDERING_SWEEP_COUNT);
     sweepRows('towardParents', sweep < ORDERING_SWEEP_COUNT);
   }
-  // Distant ancestors stay spread out, where their lines are distinct. Everyone else is centred above their children.
+  // Rows above `NEAR_ANCESTOR_ROW_COUNT` keep their spacing. Every other row is centred above its children.
   sweepRows('towardChildren', false, rows.slice(Math.max(0, focusRowIndex - NEAR_ANCESTOR_ROW_COUNT)));
   return columns;
 }

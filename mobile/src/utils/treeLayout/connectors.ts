@@ -6,7 +6,7 @@ import type { FamilyUnit } from './units';
 export interface Connector {
   kind: 'descent' | 'pet' | NonNullable<Edge['coupleStatus']>;
   polylines: Point[][];
-  /** Where a couple's status is marked. */
+  /** The position of the couple's status icon. */
   marker?: Point;
 }
 
@@ -16,7 +16,7 @@ type CenterLookup = (personId: string) => Point;
 const LANE_OFFSETS = [26, 34, 18, 42, 10];
 const BRACKET_HEIGHT = 8;
 
-/** True when no card fits between the two. */
+/** True if no card fits between `first` and `second`. */
 function areNeighbors(first: Point, second: Point): boolean {
   return first.y === second.y && Math.abs(first.x - second.x) < COLUMN_PITCH + CARD_WIDTH;
 }
@@ -40,7 +40,7 @@ function buildCoupleConnector(edge: Edge, getCenter: CenterLookup): Connector {
   return { kind, polylines: [points], marker: { x, y } };
 }
 
-/** Lines leave a neighbouring couple from their link, and anyone else from their own card. */
+/** The line starts at the couple's link if `parentIds` are adjacent, and otherwise at each parent's card. */
 function listOrigins({ parentIds }: FamilyUnit, couples: Edge[], getCenter: CenterLookup): Point[] {
   const parents = parentIds.map(getCenter);
   const [first, second, third] = parents;
@@ -59,7 +59,7 @@ export function buildConnectors(edges: Edge[], units: FamilyUnit[], getCenter: C
     const xs = [...origins, ...children].map((point) => point.x);
     const [left, right] = [Math.min(...xs), Math.max(...xs)];
     const rowBottom = Math.max(...origins.map((point) => point.y)) + CARD_HEIGHT / 2;
-    // Families whose horizontal lines would overlap get different lanes.
+    // Horizontal segments in `overlapping` are assigned different `LANE_OFFSETS`.
     const overlapping = (busesByRow.get(rowBottom) ?? []).filter((bus) => bus.left <= right && left <= bus.right);
     const freeOffset = LANE_OFFSETS.find((candidate) => overlapping.every((bus) => bus.offset !== candidate));
     const offset = freeOffset ?? (LANE_OFFSETS[overlapping.length % LANE_OFFSETS.length] as number);

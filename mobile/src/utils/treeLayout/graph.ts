@@ -7,7 +7,7 @@ export interface TreeData {
   relationships: Omit<Schemas['Relationship'], 'id'>[];
 }
 
-/** A pet hangs below its first guardian, as a child does below a parent. */
+/** A pet has an edge from its first guardian, and is laid out like a child. */
 export interface Edge {
   type: 'parent' | 'partner' | 'pet';
   fromPersonId: string;
@@ -19,9 +19,9 @@ export interface Neighborhood {
   /** The shown people, nearest first, each with their generation relative to the focus. */
   generations: Map<string, number>;
   edges: Edge[];
-  /** For a shown person, how many of their parents, children and partners are not shown. */
+  /** Maps each visible person to the number of their parents, children and partners that are not visible. */
   hiddenCounts: Map<string, number>;
-  /** Everyone with no path to the focus. */
+  /** The people with no path to `focusId`. */
   unconnectedIds: string[];
 }
 
@@ -55,7 +55,7 @@ export function selectNeighborhood({ people, relationships }: TreeData, focusId:
     .filter((edge) => !edgesByPerson.has(edge.toPersonId))
     .forEach(addEdge);
 
-  // Iterating a Map visits the entries that are added meanwhile, so it is also the queue.
+  // Map iteration visits entries added during the loop, so `reached` is also the search queue.
   const reached = new Map([[focusId, 0]]);
   for (const [personId, generation] of reached) {
     for (const edge of edgesByPerson.get(personId) ?? []) {

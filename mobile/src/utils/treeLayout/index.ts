@@ -22,7 +22,7 @@ export interface TreeLayout {
   unconnectedIds: string[];
 }
 
-/** Places the people nearest `focusId`. It is a pure function, and linear in the size of the tree. */
+/** Lays out the people nearest `focusId`. A pure function, linear in the size of the tree. */
 export function computeTreeLayout(tree: TreeData, focusId: string, limit = SHOWN_PERSON_COUNT): TreeLayout {
   const neighborhood = selectNeighborhood(tree, focusId, limit);
   const getBirthYear = (birthDate: string | null): number => Number(birthDate?.slice(0, 4)) || Number.MAX_SAFE_INTEGER;

@@ -1,6 +1,6 @@
 import { appendTo, type Edge, type Neighborhood } from './graph';
 
-/** People who stand side by side, each the partner of the next. */
+/** The ids of horizontally adjacent people, each the partner of the next. */
 export type Block = string[];
 
 /** People who share a row because partner edges join them. */
@@ -9,14 +9,14 @@ interface RankGroup {
   generation: number;
 }
 
-/** Current couples come first, so that they win a row and a neighbouring position over former ones. */
+/** Sorts current couples first, so that they take priority over former couples for rank and adjacency. */
 function listCouples(edges: Edge[]): Edge[] {
   const couples = edges.filter((edge) => edge.type === 'partner');
   const isFormer = (edge: Edge): number => Number(edge.coupleStatus === 'former');
   return [...couples.filter((edge) => !isFormer(edge)), ...couples.filter(isFormer)];
 }
 
-/** Gives each person a generation in which children are below their parents and, where that allows, partners are level. */
+/** Assigns ranks so that children are below their parents and, where that permits, partners share a rank. */
 function assignGenerations({ generations, edges }: Neighborhood): (personId: string) => RankGroup {
   const groups = new Map([...generations].map(([id, generation]) => [id, { personIds: [id], generation }]));
   const getGroup = (personId: string): RankGroup => groups.get(personId) as RankGroup;
@@ -39,7 +39,7 @@ function assignGenerations({ generations, edges }: Neighborhood): (personId: str
     second.personIds.forEach((id) => groups.set(id, first));
   }
 
-  // The rank correction: a group that is not below a parent moves down, and its descendants follow.
+  // Moves each of `pendingGroups` below its parents, and requeues its descendants.
   const pendingGroups = new Set(groups.values());
   for (const group of pendingGroups) {
     pendingGroups.delete(group);

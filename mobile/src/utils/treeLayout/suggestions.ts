@@ -1,6 +1,6 @@
 import type { TreeData } from './graph';
 
-/** Each is also the id of its stand-in person. */
+/** Each value is also the id of its placeholder person. */
 const SUGGESTED_RELATIONS = ['parent', 'partner', 'child'] as const;
 
 export type SuggestedRelation = (typeof SUGGESTED_RELATIONS)[number];
@@ -9,7 +9,10 @@ export function isSuggestedRelation(personId: string): personId is SuggestedRela
   return SUGGESTED_RELATIONS.some((relation) => relation === personId);
 }
 
-/** Gives a focus without relationships a stand-in parent, partner and child, so that the layout has room for them. */
+/**
+ * Adds a placeholder parent, partner and child if `focusId` has no relationships, so that the layout reserves their
+ * cards.
+ */
 export function addSuggestedRelatives(tree: TreeData, focusId: string): TreeData {
   const isLinked = tree.relationships.some((link) => link.fromPersonId === focusId || link.toPersonId === focusId);
   if (isLinked || tree.people.find(({ id }) => id === focusId)?.kind === 'pet') return tree;

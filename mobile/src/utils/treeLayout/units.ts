@@ -1,6 +1,6 @@
 import { appendTo, type Edge } from './graph';
 
-/** The children who have exactly these parents, or one guardian's pets. */
+/** The children who have exactly `parentIds` as parents, or the pets of one guardian. */
 export interface FamilyUnit {
   parentIds: string[];
   childIds: string[];

@@ -8,7 +8,7 @@ import { useAccount } from '../../../hooks/useSession';
 import { formatDate, formatPartialDate } from '../../../utils/dates';
 import { Button, Card, ErrorNotice, Text } from '../../ui';
 
-/** A report's state, with what the viewer can do about it: object, confirm or withdraw. */
+/** Renders the death report of `profile`, with the viewer's permitted actions: object, confirm or withdraw. */
 export function DeathReportCard({ profile }: { profile: Schemas['Profile'] }): ReactNode {
   const { t } = useTranslation();
   const { confirm } = useFeedback();

@@ -8,7 +8,7 @@ import { useIsScreenShort } from '../../../theme';
 import { getFirstName } from '../../../utils/text';
 import { Button, ListGroup, ListRow, Notice } from '../../ui';
 
-/** The main thing to do with this person: message a member, or invite someone who has no account. */
+/** The primary action for `profile`: message a member, or invite a person without an account. */
 export function ProfileActions({ profile }: { profile: Schemas['Profile'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

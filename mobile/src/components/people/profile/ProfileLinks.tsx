@@ -8,7 +8,7 @@ import { ListGroup, ListRow } from '../../ui';
 
 type LinkName = 'biography' | 'journals' | 'wishLists' | 'cards' | 'posts';
 
-/** The person's content in other features. */
+/** Links to the content of `profile` in other features. */
 export function ProfileLinks({ profile }: { profile: Schemas['Profile'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -16,7 +16,7 @@ const MAX_HORIZONTAL_STEP_COUNT = 2;
 interface ChainPersonProps {
   person: Schemas['Person'];
   label: string;
-  /** The chain ends at the person whose profile is open, so that step is no button. */
+  /** True for the step of the open profile, which is not pressable. */
   isLast?: boolean;
 }
 
@@ -64,7 +64,7 @@ function HorizontalChain({ chain }: { chain: Chain }): ReactNode {
   );
 }
 
-/** One sentence for each step: "Helen is your parent", then "Rose is Helen’s parent". */
+/** Renders one sentence per step of `chain`: "Helen is your parent", then "Rose is Helen’s parent". */
 function VerticalChain({ chain }: { chain: Chain }): ReactNode {
   const { t } = useTranslation();
   return chain.map(({ step, person }, index) => {

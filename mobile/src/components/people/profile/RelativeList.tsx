@@ -49,7 +49,7 @@ function useRelationshipActions(profile: Profile): (relative: Relative) => Sheet
   };
 }
 
-/** The person's parents, partners and children, where their links are added, changed and removed. */
+/** Lists the parents, partners and children of `profile`, with actions to add, edit and remove relationships. */
 export function RelativeList({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const openProfile = useOpenProfile();

@@ -12,7 +12,7 @@ interface SuggestionCardProps {
   onPress(): void;
 }
 
-/** An empty card where a relative would stand. */
+/** A placeholder card at `center` that suggests adding a relative of type `relation`. */
 export function SuggestionCard({ relation, center, onPress }: SuggestionCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -19,7 +19,7 @@ interface TreeCardProps {
   onExpand(): void;
 }
 
-// A card has a fixed size. The list view is the one for large text.
+// Limits font scaling, because a card has a fixed size. `TreeList` supports large text.
 export const CARD_FONT_SCALE = 1.1;
 
 export function TreeCard({ person, placement, isFocus, onPress, onExpand }: TreeCardProps): ReactNode {

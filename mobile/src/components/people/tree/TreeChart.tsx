@@ -21,7 +21,7 @@ type Person = Schemas['Person'];
 interface TreeChartProps {
   tree: Schemas['Tree'];
   ownPersonId: string;
-  /** A new object centres the chart again, also on the same person. */
+  /** A new object identity recentres the chart, even if `personId` is unchanged. */
   focus: { personId: string };
   onFocus(personId: string): void;
   onSelect(person: Person): void;

@@ -27,7 +27,7 @@ function toRoundedPath(points: Point[]): string {
   return commands.join('');
 }
 
-/** Each connector has an SVG of its own: Android draws one into a bitmap, and the whole chart's would be too large. */
+/** One SVG per `connector`: Android rasterizes each SVG, and a bitmap of the whole chart would be too large. */
 export function TreeConnector({ connector }: { connector: Connector }): ReactNode {
   const { colors } = useTheme();
   const xs = connector.polylines.flat().map((point) => point.x);
@@ -49,7 +49,7 @@ export function TreeConnector({ connector }: { connector: Connector }): ReactNod
   );
 }
 
-/** A solid heart for a married couple, and an outlined one for partners. */
+/** Renders a filled heart if `kind` is a marriage, and an outlined heart for partners. */
 export function CoupleMarker({ connector: { kind, marker } }: { connector: Connector }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -17,7 +17,7 @@ function rankRelation({ relation }: Person): number {
   return CLOSE_RELATIONS.length + (relation === 'relative' ? 1 : 0);
 }
 
-/** Everyone in the tree, closest first. */
+/** Lists `people`, closest relation first. */
 export function TreeList({ people, onSelect }: { people: Person[]; onSelect(person: Person): void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -48,7 +48,7 @@ export function TreeList({ people, onSelect }: { people: Person[]; onSelect(pers
   );
 }
 
-// The list is virtualized, so its rows draw the card between them.
+// The list is virtualized, so each row draws its own part of the card's background.
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { padding: spacing.page, paddingBottom: sizes.fabClearance },
   row: { backgroundColor: colors.surface },

@@ -13,7 +13,7 @@ interface PersonSheetProps {
   onClose(): void;
 }
 
-/** What tapping a card offers. */
+/** The action sheet of the pressed tree card's `person`. */
 export function PersonSheet({ person, onFocus, onClose }: PersonSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ interface UnconnectedPeopleButtonProps {
   onPick(personId: string): void;
 }
 
-/** The way to people whom the chart cannot reach. */
+/** Opens a picker of `people` who have no path to the focus person. */
 export function UnconnectedPeopleButton({ people, onPick }: UnconnectedPeopleButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -4,7 +4,7 @@ import { AUDIO_BYTES, VIDEO_BYTES } from '../../../../test/mediaFiles';
 import { expoAudio, mediaDevice } from '../../../../test/mediaMocks';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
-/** Ann, and the open card of Ben, whose birthday is in three days. */
+/** Creates Ann and Ben, and opens the card for Ben's birthday in three days. */
 async function createOpenCard() {
   const ann = await createMember('Ann');
   const birthDate = `-${new Date(Date.now() + 3 * 86_400_000).toISOString().slice(4, 10)}`;
@@ -124,7 +124,7 @@ describe('an entry that arrived too late', () => {
 });
 
 describe('a delivered card', () => {
-  // These tests share the server's clock, so the card is put in the cache.
+  // The server's clock is shared between tests, so the delivered card is written to the query cache.
   async function openDeliveredCard(changes = {}) {
     const { ann, cardId } = await createOpenCard();
     await ann.api.post(`/api/cards/${cardId}/entries`, { kind: 'text', text: 'All my love' });

@@ -7,7 +7,7 @@ async function openOffline(route, expectedText = 'You’re offline') {
   const member = await createMember('Ann Oak');
   const services = createFakeServices();
   services.network.setOnline(false);
-  // The first queries start before the app subscribes to the network.
+  // The first queries start before `useConnection` subscribes to the network service.
   onlineManager.setOnline(false);
   await renderApp({ member, services, route, params: { personId: member.personId } });
   await screen.findByText(expectedText);

@@ -12,7 +12,9 @@ async function createFamily() {
 const listReports = async (admin) => (await admin.api.get(`${admin.familyPath}/reports`)).data.items;
 const EVENT = { title: 'Picnic', startsAt: '2031-05-01T10:00:00.000Z', endsAt: '2031-05-01T12:00:00.000Z' };
 
-/** By reported type: the route, and a function that creates Ben's content and gives the route's parameters. */
+/**
+ * Maps each resource type to its route, and to a function that creates Ben's content and returns the route's params.
+ */
 const SCREENS = {
   journal: [
     'Journal',

@@ -47,7 +47,7 @@ describe('privacy', () => {
 });
 
 describe('the update prompt', () => {
-  /** Renders build 9 of the app, and returns a function that makes the server announce a release. */
+  /** Renders the app with `buildNumber` 9, and returns a function that sets the release in `getAppInfo`. */
   async function renderBuildNine() {
     const services = createFakeServices();
     services.system.buildNumber = 9;

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
-/** Ann's trip with Ben and his pet, as Ben sees it. */
+/** Creates Ann's trip with Ben and his pet, and renders it signed in as Ben. */
 async function openTrip(input = {}) {
   const ann = await createMember('Ann');
   const ben = await createMember('Ben', { familyId: ann.familyId });

@@ -3,7 +3,7 @@ import axios from 'axios';
 import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp, SERVER_URL } from '../../../../test/renderApp';
 
-/** Unlocks with a mailed code, and locks again. */
+/** Unlocks the vault with an emailed code, then locks it. */
 async function renderUsedVault() {
   const member = await createMember('Ann');
   const app = await renderApp({ member, route: 'Vault' });

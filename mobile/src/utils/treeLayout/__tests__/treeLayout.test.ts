@@ -39,7 +39,7 @@ const tangledTreeArbitrary = fc
     ]),
   );
 
-/** Grows a blended family: each step gives someone a new partner, with children, and perhaps the partner's parent. */
+/** Generates a blended family: each step adds a partner, their shared children and optionally the partner's parent. */
 const blendedTreeArbitrary = fc
   .array(fc.record({ seed: fc.nat(), childCount: fc.nat(3), hasParent: fc.boolean() }), {
     minLength: 1,
