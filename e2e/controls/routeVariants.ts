@@ -13,8 +13,8 @@ const ROLE_DEPENDENT_ROUTES = [
   'Shop',
 ];
 
-const toVariants = (name, values) => values.map((value) => ({ [name]: value }));
-const toIdVariants = (name, items) => items.map(({ id }) => ({ [name]: id }));
+const createVariants = (name, values) => values.map((value) => ({ [name]: value }));
+const createIdVariants = (name, items) => items.map(({ id }) => ({ [name]: id }));
 
 /** Maps each route to the params that `user` can open: one per resource, and one per person `kind`. */
 export async function loadContentVariants(user) {
@@ -26,7 +26,7 @@ export async function loadContentVariants(user) {
   const listTargets = (isListed) => entries.filter(isListed).map(({ target }) => target);
   const { people } = await user.api.get(`${user.familyPath}/tree`);
   const findPeople = (names) =>
-    toIdVariants(
+    createIdVariants(
       'personId',
       people.filter(({ name }) => names.includes(name.split(' ')[0])),
     );
@@ -42,44 +42,46 @@ export async function loadContentVariants(user) {
     PersonProfile: findPeople(['Emma', 'Claire', 'Marcus', 'Lily', 'Rose', 'Biscuit', 'June']),
     WishLists: wishListOwners,
     Biography: findPeople(['Emma', 'Helen', 'Rose']),
-    Event: toIdVariants(
+    Event: createIdVariants(
       'eventId',
       listTargets(({ kind }) => kind === 'event'),
     ),
-    GiftDraw: toIdVariants(
+    GiftDraw: createIdVariants(
       'eventId',
       listTargets(({ isGiftExchange }) => isGiftExchange),
     ),
-    Trip: toIdVariants(
+    Trip: createIdVariants(
       'tripId',
       listTargets(({ kind }) => kind === 'trip'),
     ),
-    WishList: toIdVariants('wishListId', wishLists.flat()),
-    BirthdayCard: toIdVariants('cardId', cards),
-    PostDetail: toIdVariants('postId', [posts[0], ownPost]),
-    EditPost: toIdVariants('postId', [ownPost]),
+    WishList: createIdVariants('wishListId', wishLists.flat()),
+    BirthdayCard: createIdVariants('cardId', cards),
+    PostDetail: createIdVariants('postId', [posts[0], ownPost]),
+    EditPost: createIdVariants('postId', [ownPost]),
     EditCardEntry: openCard.entries
       .filter(({ canEdit }) => canEdit)
       .slice(0, 1)
       .map(({ id }) => ({ entryId: id })),
-    Conversation: toIdVariants('conversationId', await list('/conversations')),
-    Journal: toIdVariants('journalId', await list('/journals')),
-    TimeCapsule: toIdVariants('timeCapsuleId', await list('/time-capsules')),
-    Order: toIdVariants('orderId', (await user.api.get('/api/orders')).items),
+    Conversation: createIdVariants('conversationId', await list('/conversations')),
+    Journal: createIdVariants('journalId', await list('/journals')),
+    TimeCapsule: createIdVariants('timeCapsuleId', await list('/time-capsules')),
+    Order: createIdVariants('orderId', (await user.api.get('/api/orders')).items),
   };
 }
 
 /** Maps each form route to the params for creating each resource kind and for editing `organizer`'s content. */
 export async function loadEditingVariants(organizer, getParams) {
-  const get = (path) => organizer.api.get(`/api${path}`);
+  const fetchResource = (path) => organizer.api.get(`/api${path}`);
   const { eventId, tripId, wishListId, timeCapsuleId, journalId } = getParams();
-  const trip = await get(`/trips/${tripId}`);
+  const trip = await fetchResource(`/trips/${tripId}`);
   const ownTripItem = trip.items.find(({ personIds }) => personIds.includes(organizer.personId));
-  const list = await get(`/wish-lists/${wishListId}`);
-  const capsule = await get(`/time-capsules/${timeCapsuleId}`);
+  const list = await fetchResource(`/wish-lists/${wishListId}`);
+  const capsule = await fetchResource(`/time-capsules/${timeCapsuleId}`);
   const { people } = await organizer.api.get(`${organizer.familyPath}/tree`);
-  const { chapters } = await get(`/people/${organizer.personId}/biography`);
-  const { items: answers } = await get(`/families/${organizer.familyId}/answers?subjectPersonId=${organizer.personId}`);
+  const { chapters } = await fetchResource(`/people/${organizer.personId}/biography`);
+  const { items: answers } = await fetchResource(
+    `/families/${organizer.familyId}/answers?subjectPersonId=${organizer.personId}`,
+  );
   const answer = answers.find(({ authorId }) => authorId === organizer.userId);
   const findPerson = (kind) => ({ personId: people.find((person) => person.kind === kind).id });
 
@@ -88,22 +90,22 @@ export async function loadEditingVariants(organizer, getParams) {
     AnswerEditor: [{}, { promptId: answer.promptId, answer }],
     PersonJournals: [{}, { personId: organizer.personId }],
     Ticket: [{}, { tripItemId: ownTripItem.id }],
-    NewProfile: toVariants('kind', ['child', 'pet', 'memorial']),
+    NewProfile: createVariants('kind', ['child', 'pet', 'memorial']),
     BiographyChapter: [{}, { personId: organizer.personId, theme: chapters[0].theme }],
     ChapterEditor: [{ personId: organizer.personId, subjectName: 'Emma', chapter: chapters[0] }],
-    EventForm: [{}, { event: await get(`/events/${eventId}`) }],
+    EventForm: [{}, { event: await fetchResource(`/events/${eventId}`) }],
     TripForm: [{}, { trip }],
     TripItemForm: [
-      ...toVariants('kind', ['flight', 'lodging', 'activity']),
+      ...createVariants('kind', ['flight', 'lodging', 'activity']),
       { kind: ownTripItem.kind, item: ownTripItem },
     ],
     WishListForm: [{}, { list }],
     WishItemForm: [{}, { item: list.items[0] }],
-    JournalEditor: [{}, { journal: await get(`/journals/${journalId}`) }],
+    JournalEditor: [{}, { journal: await fetchResource(`/journals/${journalId}`) }],
     TimeCapsuleForm: [{}, { capsule }],
-    TimeCapsuleItem: [...toVariants('kind', ['letter', 'photo', 'audio', 'video']), { item: capsule.items[0] }],
-    NewOrder: toVariants('product', ['photoBook', 'bioBook', 'card', 'calendar']),
-    AddRelative: toVariants('relation', ['sibling', 'parent', 'child', 'partner']),
+    TimeCapsuleItem: [...createVariants('kind', ['letter', 'photo', 'audio', 'video']), { item: capsule.items[0] }],
+    NewOrder: createVariants('product', ['photoBook', 'bioBook', 'card', 'calendar']),
+    AddRelative: createVariants('relation', ['sibling', 'parent', 'child', 'partner']),
     EditPerson: [{}, ...['child', 'memorial', 'placeholder'].map(findPerson)],
     Invite: [{}, findPerson('placeholder')],
     // A long `secondsPerSlide` prevents an automatic slide change from being recorded as a tap's effect.

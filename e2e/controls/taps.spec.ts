@@ -31,7 +31,10 @@ async function listSessionRoutes(session, idleRouteName, firstRoute = { name: id
 }
 
 for (let shardIndex = 0; shardIndex < FAMILY_SHARD_COUNT; shardIndex++) {
-  test(`family routes ${shardIndex + 1} of ${FAMILY_SHARD_COUNT}`, async ({ demo, openSession }) => {
+  test(`taps every control of the family routes, shard ${shardIndex + 1} of ${FAMILY_SHARD_COUNT}`, async ({
+    demo,
+    openSession,
+  }) => {
     const organizer = openSession(demo.organizer, 'Appearance');
     const member = openSession(demo.member, 'Appearance');
     const routes = await listSessionRoutes(organizer, 'Appearance', { name: 'Home', isTab: true });
@@ -48,13 +51,13 @@ for (let shardIndex = 0; shardIndex < FAMILY_SHARD_COUNT; shardIndex++) {
   });
 }
 
-test('signed-out routes', async ({ demo, openSession }) => {
+test('taps every control of the signed-out routes', async ({ demo, openSession }) => {
   const session = openSession(undefined, 'Welcome');
   const routes = await listSessionRoutes(session, 'Welcome');
   await checkRoutes(demo, 'signedOut', routes, () => [{ session }]);
 });
 
-test('routes without a family', async ({ demo, openSession }) => {
+test('taps every control of the onboarding routes', async ({ demo, openSession }) => {
   const session = openSession(demo.newcomer, 'Onboarding');
   const routes = await listSessionRoutes(session, 'Onboarding');
   await checkRoutes(demo, 'noFamily', routes, () => [{ session }]);

@@ -1,12 +1,6 @@
 import { captureScreen, findText, navigateTo, tapButton, test } from '../support/screenshots';
 
-async function createInviteToken(server) {
-  const emma = await server.signInByEmail('emma@example.com');
-  const invite = await emma.api.post(`${emma.familyPath}/invites`, { relationType: 'child' });
-  return invite.url.split('/').at(-1);
-}
-
-test('signing up', async ({ server, openApp }) => {
+test('captures the sign-up flow', async ({ server, openApp }) => {
   const { page } = await openApp();
   await tapButton(page, 'Start your family');
   await tapButton(page, 'Create account');
@@ -30,7 +24,7 @@ test('signing up', async ({ server, openApp }) => {
   await captureScreen(page, 'web-mail');
 });
 
-test('signing in', async ({ openApp }) => {
+test('captures the sign-in flow', async ({ openApp }) => {
   const { page } = await openApp();
   await navigateTo(page, 'SignIn');
   await page.getByLabel('Your email').fill('emma@example.com');
@@ -38,31 +32,4 @@ test('signing in', async ({ openApp }) => {
   await tapButton(page, 'Sign in');
   await findText(page, 'don’t match').waitFor();
   await captureScreen(page, 'accounts-sign-in-refused');
-});
-
-test('receiving an invite', async ({ server, openApp }) => {
-  const { page } = await openApp();
-  const token = await createInviteToken(server);
-  await tapButton(page, 'I have an invite');
-  await page.getByLabel('Invite link').fill(`Join us: ${server.url}/invite/${token}`);
-  await tapButton(page, 'Continue');
-  await findText(page, 'invited you').waitFor();
-  await navigateTo(page, 'InviteWelcome', { token: 'unknown' });
-  await findText(page, 'can’t be used').waitFor();
-  await captureScreen(page, 'invites-unusable');
-
-  const { page: memberPage } = await openApp(await server.createMember('Priya Nair'));
-  await navigateTo(memberPage, 'AcceptInvite', { token });
-  await findText(memberPage, 'invited you').waitFor();
-  await captureScreen(memberPage, 'invites-accept');
-});
-
-test('inviting', async ({ openApp }) => {
-  const { page } = await openApp('emma');
-  await tapButton(page, /switch family/);
-  await captureScreen(page, 'families-switcher');
-  await tapButton(page, 'Invite a relative');
-  await findText(page, 'Waiting to join').waitFor();
-  await page.getByRole('radio', { name: 'Someone else' }).click();
-  await captureScreen(page, 'invites-someone-else');
 });

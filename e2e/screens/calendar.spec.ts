@@ -1,7 +1,7 @@
 import { openCalendar } from '../support/planning';
 import { captureScreen, findText, tapButton, test } from '../support/screenshots';
 
-test('calendar', async ({ openApp }) => {
+test('captures the Calendar tab', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await openCalendar(page);
   await findText(page, 'Lake week').waitFor();
@@ -15,7 +15,7 @@ test('calendar', async ({ openApp }) => {
   await captureScreen(page, 'calendar-next-month');
 });
 
-test('empty calendar and subscription', async ({ server, openApp }) => {
+test('captures the calendar states of a new family', async ({ server, openApp }) => {
   const { page } = await openApp(await server.createMember('Ann'));
   await openCalendar(page);
   await findText(page, 'Nothing planned yet').waitFor();

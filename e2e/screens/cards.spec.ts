@@ -9,7 +9,7 @@ async function getLatestCard(member, query = '') {
   return member.api.get(`/api/cards/${items[0].id}`);
 }
 
-test('open card', async ({ openApp }) => {
+test('captures an open BirthdayCard', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await tapButton(page, /^Walter’s card is open/);
   await findText(page, 'Still the captain').waitFor();
@@ -24,7 +24,7 @@ test('open card', async ({ openApp }) => {
   await captureScreen(page, 'cards-guest-link');
 });
 
-test('signing', async ({ openApp }) => {
+test('captures SignCard', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await tapButton(page, /^Walter’s card is open/);
   await tapButton(page, 'Write');
@@ -46,7 +46,7 @@ test('signing', async ({ openApp }) => {
   await captureScreen(page, 'cards-sign-camera');
 });
 
-test('editing an entry', async ({ openApp, server }) => {
+test('captures EditCardEntry', async ({ openApp, server }) => {
   const ann = await server.createMember('Ann');
   await server.createMember('Walter', { familyId: ann.familyId, birthDate: getBirthDate(5) });
   const card = await getLatestCard(ann);
@@ -57,7 +57,7 @@ test('editing an entry', async ({ openApp, server }) => {
   await captureScreen(page, 'cards-edit-entry');
 });
 
-test('microphone denied', async ({ openApp }) => {
+test('captures SignCard with microphone permission denied', async ({ openApp }) => {
   const { page } = await openApp('tom', { permissions: [] });
   await page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () =>
@@ -70,7 +70,7 @@ test('microphone denied', async ({ openApp }) => {
   await captureScreen(page, 'cards-sign-denied');
 });
 
-test('delivered card', async ({ openApp }) => {
+test('captures a delivered BirthdayCard', async ({ openApp }) => {
   const { page, member } = await openApp('emma');
   await navigateTo(page, 'PersonCards', { personId: member.personId });
   await tapButton(page, /^Turning/);
@@ -86,7 +86,7 @@ test('delivered card', async ({ openApp }) => {
   await captureScreen(page, 'cards-thanks');
 });
 
-test('remembrance card', async ({ openApp, server }) => {
+test('captures a remembrance card', async ({ openApp, server }) => {
   const ann = await server.createMember('Ann Whitfield');
   const profile = { name: 'Rose Whitfield', kind: 'memorial', birthDate: getBirthDate(3, '1931'), deathDate: '2019' };
   await ann.api.post(`${ann.familyPath}/people`, profile);
@@ -109,7 +109,7 @@ test('remembrance card', async ({ openApp, server }) => {
   await captureScreen(page, 'cards-remembrance-delivered');
 });
 
-test('guest page', async ({ openApp, server }) => {
+test('captures the guest signing page', async ({ openApp, server }) => {
   const ann = await server.createMember('Ann');
   await server.createMember('Walter', { familyId: ann.familyId, birthDate: getBirthDate(5) });
   const { guestUrl } = await getLatestCard(ann);

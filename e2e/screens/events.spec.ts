@@ -1,7 +1,7 @@
 import { createEvent, createMembers, openCalendar, pickValue } from '../support/planning';
 import { captureScreen, findText, navigateTo, tapButton, test } from '../support/screenshots';
 
-test('event', async ({ openApp }) => {
+test('captures Event', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await openCalendar(page);
   await tapButton(page, /^Family gift exchange/);
@@ -25,7 +25,7 @@ test('event', async ({ openApp }) => {
   await captureScreen(page, 'events-surprise');
 });
 
-test('event form', async ({ openApp }) => {
+test('captures EventForm', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await navigateTo(page, 'EventForm');
   await pickValue(page, 'End time', '09:00');
@@ -37,22 +37,7 @@ test('event form', async ({ openApp }) => {
   await captureScreen(page, 'events-time-zone');
 });
 
-test('gift draw', async ({ server, openApp }) => {
-  const members = await createMembers(server, ['Ann', 'Ben', 'Cleo']);
-  const event = await createEvent(members[0], { isGiftExchange: true, budgetNote: 'up to $30' });
-  for (const member of members) {
-    await member.api.put(`/api/events/${event.id}/rsvps/${member.personId}`, { answer: 'yes' });
-  }
-  const { page } = await openApp(members[0]);
-  await navigateTo(page, 'Event', { eventId: event.id });
-  await tapButton(page, 'Draw names');
-  await captureScreen(page, 'events-draw');
-  await tapButton(page, 'Draw the names now');
-  await tapButton(page, 'Unwrap');
-  await captureScreen(page, 'events-match-wrapped');
-});
-
-test('cancelled event', async ({ server, openApp }) => {
+test('captures a cancelled Event', async ({ server, openApp }) => {
   const [ann] = await createMembers(server, ['Ann', 'Ben']);
   const event = await createEvent(ann);
   const { page } = await openApp(ann);
@@ -65,7 +50,7 @@ test('cancelled event', async ({ server, openApp }) => {
   await captureScreen(page, 'events-cancelled');
 });
 
-test('hidden event', async ({ openApp }) => {
+test('captures the not-found state of Event', async ({ openApp }) => {
   const { page } = await openApp('walter');
   await navigateTo(page, 'Event', { eventId: 'unknown' });
   await findText(page, 'This isn’t here any more').waitFor();

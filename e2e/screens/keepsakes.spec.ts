@@ -1,7 +1,7 @@
 import { ADDRESS, postPhoto } from '../support/premium';
 import { captureScreen, findText, navigateTo, tapButton, test } from '../support/screenshots';
 
-test('shop', async ({ openApp }) => {
+test('captures Shop', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await navigateTo(page, 'Shop');
   await findText(page, 'Wall calendar').waitFor();
@@ -38,7 +38,7 @@ test('shop', async ({ openApp }) => {
   await captureScreen(page, 'keepsakes-choose-photos');
 });
 
-test('a shipped order', async ({ openApp }) => {
+test('captures an Order with status shipped', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await navigateTo(page, 'Orders');
   await findText(page, 'The Hartleys at play').waitFor();
@@ -48,7 +48,7 @@ test('a shipped order', async ({ openApp }) => {
   await captureScreen(page, 'keepsakes-receipt');
 });
 
-test('a first order', async ({ openApp, server }) => {
+test('captures the ordering flow', async ({ openApp, server }) => {
   const ann = await server.createMember('Ann Lindqvist');
   const { page } = await openApp(ann);
   const content = { source: 'photos', title: 'Our summer', mediaIds: [await postPhoto(server, ann, 'Our leaf')] };

@@ -37,7 +37,7 @@ function createLongEvent(host) {
   });
 }
 
-test('tabs with long names', async ({ server, openApp }) => {
+test('captures the tabs with long names', async ({ server, openApp }) => {
   const { viewer, parent, partner } = await createFamilyWithLongNames(server);
   const post = await partner.api.post(`${partner.familyPath}/posts`, {
     text: `Spelling ${LONG_WORD}${LONG_WORD} for the passport office again.`,
@@ -62,7 +62,7 @@ test('tabs with long names', async ({ server, openApp }) => {
   await captureScreen(page, 'longNames-notifications');
 });
 
-test('people with long names', async ({ server, openApp }) => {
+test('captures the people routes with long names', async ({ server, openApp }) => {
   const { viewer, partner } = await createFamilyWithLongNames(server);
   const [card] = (await partner.api.get(`${partner.familyPath}/cards`)).items;
   await partner.api.post(`/api/cards/${card.id}/entries`, { kind: 'text', text: 'Many happy returns!' });
@@ -80,7 +80,7 @@ test('people with long names', async ({ server, openApp }) => {
   await captureScreen(page, 'longNames-family');
 });
 
-test('plans with long titles', async ({ server, openApp }) => {
+test('captures the planning routes with long titles', async ({ server, openApp }) => {
   const { viewer, partner } = await createFamilyWithLongNames(server);
   const event = await createLongEvent(partner);
   const wishList = await partner.api.post(`${partner.familyPath}/wish-lists`, {

@@ -1,6 +1,6 @@
 import { captureScreen, findText, test } from '../support/screenshots';
 
-test('a recovered photo', async ({ openApp }) => {
+test('captures RecoveredCaptureSheet', async ({ openApp }) => {
   const { page, member } = await openApp('emma');
   await page.evaluate((drafts) => globalThis.linden.runtime.drafts.setState({ drafts }), {
     [`${member.userId}:recoveredCaptures`]: { captures: [{ fileId: 'photo', kind: 'photo' }] },

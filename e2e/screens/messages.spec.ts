@@ -3,7 +3,7 @@ import { captureScreen, chooseFiles, findText, navigateTo, tapButton, test } fro
 
 const openMessages = (page) => page.getByRole('tab', { name: /Messages/ }).click();
 
-test('conversations', async ({ openApp }) => {
+test('captures the conversation routes', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await openMessages(page);
   await findText(page, 'Come on Sunday').waitFor();
@@ -24,7 +24,7 @@ test('conversations', async ({ openApp }) => {
   await captureScreen(page, 'messages-conversation-menu');
 });
 
-test('a new direct conversation', async ({ openApp, server }) => {
+test('captures a new direct Conversation', async ({ openApp, server }) => {
   const ann = await server.createMember('Ann Lindqvist');
   const ben = await server.createMember('Ben Lindqvist', { familyId: ann.familyId });
   const { page } = await openApp(ann);
@@ -48,7 +48,7 @@ test('a new direct conversation', async ({ openApp, server }) => {
   await captureScreen(page, 'messages-offline');
 });
 
-test('a voice note and a refused message', async ({ openApp, server }) => {
+test('captures the attachment and failure states of Conversation', async ({ openApp, server }) => {
   const ann = await server.createMember('Ann Lindqvist');
   const ben = await server.createMember('Ben Lindqvist', { familyId: ann.familyId });
   const { page } = await openApp(ann);

@@ -1,5 +1,6 @@
-import { createGedcomFile } from '../support/gedcom';
-import { captureScreen, chooseFiles, findText, navigateTo, tapButton, test } from '../support/screenshots';
+import { captureThemes } from '../support/capture';
+import { failRequests } from '../support/routeStates';
+import { captureScreen, findText, navigateTo, tapButton, test } from '../support/screenshots';
 
 const openTree = (page) => navigateTo(page, 'Tabs', { screen: 'Tree' });
 
@@ -9,7 +10,7 @@ async function openProfile(page, member, name) {
   await findText(page, 'Life story').waitFor();
 }
 
-test('tree', async ({ openApp }) => {
+test('captures the Tree tab', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await openTree(page);
   await findText(page, 'Daniel').waitFor();
@@ -31,7 +32,7 @@ test('tree', async ({ openApp }) => {
   await captureScreen(page, 'people-tree-list');
 });
 
-test('profiles', async ({ openApp }) => {
+test('captures PersonProfile', async ({ openApp }) => {
   const { page, member } = await openApp('emma');
   await openProfile(page, member, 'Rose');
   await captureScreen(page, 'people-profile-memorial');
@@ -50,7 +51,7 @@ test('profiles', async ({ openApp }) => {
   await captureScreen(page, 'people-profile-menu');
 });
 
-test('a report of death', async ({ server, openApp }) => {
+test('captures a death report', async ({ server, openApp }) => {
   const holder = await server.createMember('Edith Lane');
   const reporter = await server.createMember('Paul Lane', { familyId: holder.familyId });
   await reporter.api.post(`/api/people/${holder.personId}/death-report`, { deathDate: '2024-03-02' });
@@ -59,19 +60,17 @@ test('a report of death', async ({ server, openApp }) => {
   await captureScreen(page, 'people-death-objection');
 });
 
-test('a new tree and an import', async ({ server, openApp }) => {
-  const { page } = await openApp(await server.createMember('Nora Holm'));
-  await navigateTo(page, 'GedcomImport');
-  await chooseFiles(page, () => tapButton(page, 'Choose a file'), createGedcomFile(9));
-  await findText(page, 'In this file').waitFor();
-  await captureScreen(page, 'gedcom-preview');
-  await tapButton(page, 'Add 510 people');
-  await findText(page, 'Your tree has grown').waitFor();
-  await captureScreen(page, 'gedcom-done');
-  await tapButton(page, 'See the tree');
-  await page
-    .getByRole('button', { name: /more relatives/ })
-    .first()
-    .waitFor();
-  await captureScreen(page, 'gedcom-tree');
+test('captures each DirectoryGate state', async ({ openApp }) => {
+  const { page } = await openApp('emma');
+  let startFailing;
+  await failRequests(page, '**/people', new Promise((resolve) => (startFailing = resolve)));
+  await page.evaluate(() => void globalThis.linden.runtime.queryClient.resetQueries({ queryKey: ['listPeople'] }));
+  await captureThemes(page, 'people-directory-loading');
+  startFailing();
+  await findText(page, 'That didn’t load').waitFor();
+  await captureThemes(page, 'people-directory-error');
+  await page.context().setOffline(true);
+  await tapButton(page, 'Try again');
+  await findText(page, 'You’re offline').waitFor();
+  await captureThemes(page, 'people-directory-offline');
 });

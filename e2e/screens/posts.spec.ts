@@ -21,7 +21,7 @@ async function downloadDemoPhotos(member) {
   );
 }
 
-test('home', async ({ openApp }) => {
+test('captures the Home tab', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await findText(page, 'First picnic of the year').waitFor();
   await scrollFeed(page, 1580);
@@ -40,7 +40,7 @@ test('home', async ({ openApp }) => {
   await captureScreen(page, 'posts-memories');
 });
 
-test('post', async ({ openApp }) => {
+test('captures PostDetail', async ({ openApp }) => {
   const { page, member } = await openApp('claire');
   await tapButton(page, /^First picnic of the year/);
   await findText(page, 'Look how tall').waitFor();
@@ -66,7 +66,7 @@ test('post', async ({ openApp }) => {
   await captureScreen(page, 'posts-gone');
 });
 
-test('composer', async ({ openApp }) => {
+test('captures Composer', async ({ openApp }) => {
   const { page, member } = await openApp('emma');
   const photos = await downloadDemoPhotos(member);
   await tapButton(page, 'New post');
@@ -83,7 +83,7 @@ test('composer', async ({ openApp }) => {
   await captureScreen(page, 'posts-composer');
 });
 
-test('a new family, offline', async ({ openApp, server }) => {
+test('captures the offline states of a new family', async ({ openApp, server }) => {
   const { page } = await openApp(await server.createMember('Maximiliana Featherstonehaugh'));
   await findText(page, 'First steps').waitFor();
   await captureScreen(page, 'posts-first-steps');

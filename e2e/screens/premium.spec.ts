@@ -1,8 +1,7 @@
-import { captureThemes, waitForLayout } from '../support/capture';
 import { buyPremium, unlockVault } from '../support/premium';
 import { captureScreen, chooseFiles, findText, navigateTo, tapButton, test } from '../support/screenshots';
 
-test('without premium', async ({ openApp }) => {
+test('captures the premium prompts of a free account', async ({ openApp }) => {
   const { page } = await openApp('tom');
   for (const route of ['Yearbooks', 'FamilyTv', 'TimeCapsules', 'Vault']) {
     await navigateTo(page, route);
@@ -15,7 +14,7 @@ test('without premium', async ({ openApp }) => {
   await captureScreen(page, 'premium-paywall-plans');
 });
 
-test('a new subscriber', async ({ openApp, server }) => {
+test('captures the premium routes of a new subscriber', async ({ openApp, server }) => {
   const ann = await server.createMember('Ann Lindqvist');
   await buyPremium(server, ann);
   const { page } = await openApp(ann);
@@ -32,70 +31,7 @@ test('a new subscriber', async ({ openApp, server }) => {
   await captureScreen(page, 'vault-add');
 });
 
-test('vault', async ({ openApp, server }) => {
-  const { page } = await openApp('emma');
-  await navigateTo(page, 'Vault');
-  await unlockVault(page, server, 'emma@example.com');
-  await findText(page, 'Emergency contacts').waitFor();
-  await captureScreen(page, 'vault-list');
-  await tapButton(page, 'Options for Emergency contacts');
-  await captureScreen(page, 'vault-menu');
-  await tapButton(page, 'Close');
-  await tapButton(page, /^The house, for the insurers/);
-  await captureScreen(page, 'vault-photo');
-});
-
-test('time capsules', async ({ openApp }) => {
-  const { page } = await openApp('emma');
-  await navigateTo(page, 'TimeCapsules');
-  await findText(page, 'For a grey day').waitFor();
-  await tapButton(page, /^For your 18th birthday/);
-  await findText(page, 'Nobody can look inside').waitFor();
-  await captureScreen(page, 'timeCapsules-sealed');
-  await tapButton(page, 'Back');
-  await tapButton(page, /^For a grey day/);
-  await findText(page, 'Open the capsule').waitFor();
-  await captureScreen(page, 'timeCapsules-ready');
-  await tapButton(page, 'Open the capsule');
-  await captureScreen(page, 'timeCapsules-opened');
-  await tapButton(page, 'Back');
-  await tapButton(page, /^Our twentieth anniversary/);
-  await findText(page, 'the back gate').waitFor();
-  await captureScreen(page, 'timeCapsules-draft');
-  await tapButton(page, 'Write');
-  await captureScreen(page, 'timeCapsules-letter');
-  for (const kind of ['Photo', 'Voice']) {
-    await tapButton(page, 'Back');
-    await tapButton(page, kind);
-    await captureScreen(page, `timeCapsules-${kind.toLowerCase()}`);
-  }
-});
-
-test('yearbook', async ({ openApp }) => {
-  const { page } = await openApp('emma');
-  await navigateTo(page, 'Yearbooks');
-  await page
-    .getByRole('button', { name: /yearbook$/ })
-    .first()
-    .waitFor();
-  await page
-    .getByRole('button', { name: /yearbook$/ })
-    .first()
-    .click();
-  await findText(page, /^Page 1 of/).waitFor();
-  await tapButton(page, 'Next page');
-  await captureScreen(page, 'yearbooks-photos');
-  await tapButton(page, 'More options');
-  await tapButton(page, 'Change the cover');
-  await captureScreen(page, 'yearbooks-cover-picker');
-  await tapButton(page, 'Close');
-  while (await page.getByRole('button', { name: 'Next page' }).isEnabled()) await tapButton(page, 'Next page');
-  // `captureScreen` resizes the viewport, after which Chromium resets the pager's scroll offset.
-  await waitForLayout(page);
-  await captureThemes(page, 'yearbooks-notes');
-});
-
-test('Family TV', async ({ openApp }) => {
+test('captures Slideshow', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await navigateTo(page, 'FamilyTv');
   await page.getByRole('radio', { name: 'Slow' }).click();

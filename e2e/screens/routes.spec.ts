@@ -87,19 +87,19 @@ async function createEmptyRouteParams(member) {
 }
 
 for (let shardIndex = 0; shardIndex < FAMILY_SHARD_COUNT; shardIndex++) {
-  test(`family routes ${shardIndex + 1} of ${FAMILY_SHARD_COUNT}`, async ({ server, openApp }) => {
+  test(`captures the family routes, shard ${shardIndex + 1} of ${FAMILY_SHARD_COUNT}`, async ({ server, openApp }) => {
     const { page } = await openApp('emma');
     const routes = await listRoutes(page, 'Appearance');
     await captureRoutes(page, server, selectShard(routes, shardIndex, FAMILY_SHARD_COUNT), 'route');
   });
 }
 
-test('signed-out routes', async ({ server, openApp }) => {
+test('captures the signed-out routes', async ({ server, openApp }) => {
   const { page } = await openApp();
   await captureRoutes(page, server, await listRoutes(page, 'Welcome'), 'route-signedOut');
 });
 
-test('routes without a family', async ({ server, openApp }) => {
+test('captures the onboarding routes', async ({ server, openApp }) => {
   const { page, member } = await openApp(await server.createMember('Ann Oak'));
   await member.api.delete(`${member.familyPath}/members/${member.userId}`);
   await findText(page, 'Tell your family who you are').waitFor();
@@ -107,7 +107,7 @@ test('routes without a family', async ({ server, openApp }) => {
 });
 
 for (let shardIndex = 0; shardIndex < EMPTY_SHARD_COUNT; shardIndex++) {
-  test(`empty routes ${shardIndex + 1} of ${EMPTY_SHARD_COUNT}`, async ({ server, openApp }) => {
+  test(`captures the empty states, shard ${shardIndex + 1} of ${EMPTY_SHARD_COUNT}`, async ({ server, openApp }) => {
     const member = await server.createMember('Ann Lindqvist');
     await buyPremium(server, member);
     const params = await createEmptyRouteParams(member);

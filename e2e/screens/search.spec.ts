@@ -1,7 +1,7 @@
 import { failRequests } from '../support/routeStates';
 import { captureScreen, findText, tapButton, test } from '../support/screenshots';
 
-test('search', async ({ openApp }) => {
+test('captures Search', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await tapButton(page, 'Search');
   await page.getByLabel('Search your family').fill('lake');

@@ -19,7 +19,7 @@ async function downloadArchive(server, { api, token }, email) {
   return Buffer.from(await response.arrayBuffer());
 }
 
-test('link and legal pages', async ({ server, openApp }) => {
+test('captures the static server pages', async ({ server, openApp }) => {
   const { page } = await openApp();
   const emma = await server.signInByEmail('emma@example.com');
   const invite = await emma.api.post(`${emma.familyPath}/invites`, { relationType: 'child' });
@@ -41,7 +41,7 @@ test('link and legal pages', async ({ server, openApp }) => {
   }
 });
 
-test('deleting an account', async ({ server, openApp }) => {
+test('captures the account deletion pages', async ({ server, openApp }) => {
   const { email } = await server.createMember('Ann Oak');
   const { page } = await openApp();
   await page.goto(`${server.url}/delete-account`);
@@ -57,7 +57,7 @@ test('deleting an account', async ({ server, openApp }) => {
   await captureScreen(page, 'web-delete-account-confirm');
 });
 
-test('objecting to a report of death', async ({ server, openApp }) => {
+test('captures the death report objection page', async ({ server, openApp }) => {
   const holder = await server.createMember('Edith Lane');
   const reporter = await server.createMember('Paul Lane', { familyId: holder.familyId });
   await reporter.api.post(`/api/people/${holder.personId}/death-report`, { deathDate: '2024-03-02' });
@@ -69,7 +69,7 @@ test('objecting to a report of death', async ({ server, openApp }) => {
   await captureScreen(page, 'web-objection-done');
 });
 
-test('archive index', async ({ server, openApp }, testInfo) => {
+test('captures the archive’s index.html', async ({ server, openApp }, testInfo) => {
   const { page } = await openApp();
   const email = 'helen@example.com';
   const zipPath = testInfo.outputPath('archive.zip');

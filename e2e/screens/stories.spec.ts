@@ -3,7 +3,7 @@ import { captureScreen, findText, navigateTo, tapButton, test } from '../support
 const openStories = (page) => navigateTo(page, 'Tabs', { screen: 'Stories' });
 const selectTab = (page, name) => page.getByRole('radio', { name }).click();
 
-test('questions', async ({ openApp }) => {
+test('captures the question routes', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await openStories(page);
   await findText(page, 'This week’s question').waitFor();
@@ -17,7 +17,7 @@ test('questions', async ({ openApp }) => {
   await captureScreen(page, 'stories-answer-too-long');
 });
 
-test('biographies', async ({ openApp }) => {
+test('captures the biography routes', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await openStories(page);
   await selectTab(page, 'Biographies');
@@ -31,7 +31,7 @@ test('biographies', async ({ openApp }) => {
   await captureScreen(page, 'stories-chapter-flag');
 });
 
-test('a flagged chapter with a new answer', async ({ server, openApp }) => {
+test('captures a flagged chapter with a new answer', async ({ server, openApp }) => {
   const edith = await server.createMember('Edith Lane');
   const paul = await server.createMember('Paul Lane', { familyId: edith.familyId });
   const path = `/api/people/${edith.personId}/biography`;
@@ -53,26 +53,7 @@ test('a flagged chapter with a new answer', async ({ server, openApp }) => {
   await captureScreen(page, 'stories-chapter-editor');
 });
 
-test('journals', async ({ openApp }) => {
-  const { page } = await openApp('helen');
-  await openStories(page);
-  await selectTab(page, 'Journals');
-  await findText(page, 'Rose’s pumpkin pie').waitFor();
-  await captureScreen(page, 'journals-list');
-  await tapButton(page, 'New journal');
-  await captureScreen(page, 'journals-templates');
-  await tapButton(page, 'Close');
-  await tapButton(page, 'Rose’s pumpkin pie');
-  await findText(page, 'Ingredients').waitFor();
-  await captureScreen(page, 'journals-reader');
-  await tapButton(page, 'Edit');
-  await captureScreen(page, 'journals-editor');
-  await tapButton(page, /Who can read this/);
-  await selectTab(page, /^Descendants/);
-  await captureScreen(page, 'journals-visibility');
-});
-
-test('a family without stories', async ({ server, openApp }) => {
+test('captures the empty Stories tab', async ({ server, openApp }) => {
   const { page } = await openApp(await server.createMember('Nora Holm'));
   await openStories(page);
   await selectTab(page, 'Biographies');

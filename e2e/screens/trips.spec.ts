@@ -9,7 +9,7 @@ async function openLakeWeek(openApp) {
   return page;
 }
 
-test('trip', async ({ openApp }) => {
+test('captures Trip', async ({ openApp }) => {
   const page = await openLakeWeek(openApp);
   await tapButton(page, /^Check in at Pine Cabin/);
   await captureScreen(page, 'trips-item');
@@ -20,7 +20,7 @@ test('trip', async ({ openApp }) => {
   await captureScreen(page, 'trips-lodging');
 });
 
-test('leaving a trip', async ({ openApp }) => {
+test('captures the flow of leaving a trip', async ({ openApp }) => {
   const page = await openLakeWeek(openApp);
   await tapButton(page, 'More options');
   await captureScreen(page, 'trips-menu');
@@ -31,7 +31,7 @@ test('leaving a trip', async ({ openApp }) => {
   await captureScreen(page, 'trips-leave');
 });
 
-test('trip forms', async ({ openApp }) => {
+test('captures the trip forms', async ({ openApp }) => {
   const page = await openLakeWeek(openApp);
   await tapButton(page, 'Add to the trip');
   await captureScreen(page, 'trips-add');

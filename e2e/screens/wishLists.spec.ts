@@ -1,6 +1,6 @@
 import { captureScreen, findText, navigateTo, tapButton, test } from '../support/screenshots';
 
-test('own wish lists', async ({ openApp }) => {
+test('captures the user’s own wish lists', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await navigateTo(page, 'WishLists');
   await findText(page, 'Little things').waitFor();
@@ -14,7 +14,7 @@ test('own wish lists', async ({ openApp }) => {
   await captureScreen(page, 'wishLists-list-form');
 });
 
-test('a relative’s wish list', async ({ openApp }) => {
+test('captures a relative’s wish list', async ({ openApp }) => {
   const { page } = await openApp('emma');
   await navigateTo(page, 'WishLists');
   await tapButton(page, /^Tom Whitfield/);
@@ -28,7 +28,7 @@ test('a relative’s wish list', async ({ openApp }) => {
   await captureScreen(page, 'wishLists-relative');
 });
 
-test('no wish lists', async ({ server, openApp }) => {
+test('captures the empty state of WishLists', async ({ server, openApp }) => {
   const { page } = await openApp(await server.createMember('Ann'));
   await navigateTo(page, 'WishLists');
   await findText(page, 'No wish list yet').waitFor();

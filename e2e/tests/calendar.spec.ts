@@ -2,7 +2,7 @@ import { expect, tapButton, test } from '../support/fixtures';
 import { openCalendar } from '../support/planning';
 import { postPhoto } from '../support/premium';
 
-test('a family photo becomes the photo of a month', async ({ server, openApp }) => {
+test('a selected photo is shown as the month photo', async ({ server, openApp }) => {
   const ann = await server.createMember('Ann');
   await postPhoto(server, ann, 'At the lake');
   const page = await openApp(ann);

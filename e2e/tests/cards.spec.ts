@@ -36,7 +36,7 @@ async function submitGuestEntry(page) {
   await expect(page.getByRole('heading', { name: 'Thank you!' })).toBeVisible();
 }
 
-test('acceptance 3: a card opens at midnight, with the assistant’s entry, hidden from its recipient', async ({
+test('acceptance 3: a card opened at midnight is visible to everyone except its recipient', async ({
   server,
   openApp,
 }) => {
@@ -76,10 +76,7 @@ test('acceptance 4: a guest’s name and photo appear to members', async ({ serv
   await expect(annPage.getByRole('button', { name: 'View photo' }).locator('img[src*="/files/"]')).toBeVisible();
 });
 
-test('acceptance 5: at 08:00 the card is delivered, its recipient notified, and it is read-only', async ({
-  server,
-  openApp,
-}) => {
+test('acceptance 5: a card is delivered to its recipient at 08:00', async ({ server, openApp }) => {
   const { ann, ben, card } = await createOpenCard(server);
   const annPage = await openApp(ann);
   await tapButton(annPage, /^Ben’s card is open/);
@@ -102,7 +99,7 @@ test('acceptance 5: at 08:00 the card is delivered, its recipient notified, and 
   await expect(benPage.getByRole('button', { name: 'Write', exact: true })).toHaveCount(0);
 });
 
-test('a guest’s voice note is stored as AAC and plays in the app', async ({ server, browser, openApp }) => {
+test('a guest’s voice note is playable in the app', async ({ server, browser, openApp }) => {
   const { ann, card } = await createOpenCard(server);
   const guestPage = await openGuestPage(browser, card.guestUrl, 'Voice');
 

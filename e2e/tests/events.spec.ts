@@ -1,7 +1,7 @@
 import { expect, findText, navigateTo, tapButton, test } from '../support/fixtures';
 import { createEvent, createMembers, fillField, openCalendar, pickPeople, pickValue } from '../support/planning';
 
-test('a host creates an event and a guest answers it', async ({ server, openApp }) => {
+test('a guest’s RSVP reaches the host of a new event', async ({ server, openApp }) => {
   const [ann, ben] = await createMembers(server, ['Ann', 'Ben']);
   const annPage = await openApp(ann);
 
@@ -24,7 +24,7 @@ test('a host creates an event and a guest answers it', async ({ server, openApp 
   await expect(findText(benPage, 'Co-host')).toBeVisible();
 });
 
-test('a co-host overrides an RSVP and the guest sees who set it', async ({ server, openApp }) => {
+test('an RSVP overridden by a co-host shows the co-host’s name to the guest', async ({ server, openApp }) => {
   const [ann, ben, cleo] = await createMembers(server, ['Ann', 'Ben', 'Cleo']);
   const event = await createEvent(ann, { coHostIds: [ben.userId] });
   const benPage = await openApp(ben);

@@ -61,7 +61,7 @@ test('acceptance 1: a child invited by email appears in the inviter’s tree', a
   await expect(ann.getByRole('button', { name: /^Ben.*child/ })).toBeVisible();
 });
 
-test('a new family shares a photo and signs a birthday card', async ({ server, openApp }) => {
+test('a new family completes the first-run journey', async ({ server, openApp }) => {
   await server.setClock('2031-06-01T12:00:00Z');
   const { ann, ben } = await createFamilyWithChild(server, openApp);
 

@@ -16,10 +16,7 @@ async function fetchOnlyJournal(member) {
   return items.length === 1 ? member.api.get(`/api/journals/${items[0].id}`) : undefined;
 }
 
-test('after its owner’s death a grandchild reads a descendants journal, and a partner and a sibling cannot', async ({
-  server,
-  openApp,
-}) => {
+test('a descendants journal is readable by descendants only after its owner’s death', async ({ server, openApp }) => {
   const rose = await server.createMember('Rose');
   const addMember = async (name, personId, relation) => {
     const member = await server.createMember(name, { familyId: rose.familyId });

@@ -16,7 +16,7 @@ async function openCheckout(page) {
   return checkoutPage;
 }
 
-test('acceptance 11: a premium user pays 4,999 cents less 499 and sees a receipt', async ({ server, openApp }) => {
+test('acceptance 11: a premium user’s receipt shows 4,999 cents less a 499 discount', async ({ server, openApp }) => {
   const { page, getOrder } = await openUnpaidOrder(server, openApp);
 
   await tapButton(await openCheckout(page), 'Pay with a good card');
@@ -27,7 +27,7 @@ test('acceptance 11: a premium user pays 4,999 cents less 499 and sees a receipt
   await expect(page.getByRole('dialog', { name: 'Receipt' })).toContainText(/\$49\.99.*−\$4\.99.*\$45\.00/);
 });
 
-test('an order words the steps that it has not reached as pending', async ({ server, openApp }) => {
+test('an order labels its unreached steps as pending', async ({ server, openApp }) => {
   const { page } = await openUnpaidOrder(server, openApp);
 
   await expect(findText(page, 'Not delivered yet')).toBeVisible();

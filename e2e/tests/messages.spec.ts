@@ -42,7 +42,7 @@ test('each side sees every message once and in order after a dropped connection'
   await expectThread(benPage, ['Note 1', 'Note 2', 'Note 3', 'Note 4']);
 });
 
-test('a killed server loses no acknowledged message', async ({ browser }) => {
+test('no acknowledged message is lost when the server is killed', async ({ browser }) => {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'linden-restart-'));
   const environment = { DATABASE_PATH: join(dataDirectory, 'linden.sqlite') };
   let server = await startServer(environment);

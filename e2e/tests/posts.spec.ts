@@ -36,7 +36,7 @@ test('acceptance 6: a post for selected viewers is absent from another member’
   await expect(cleoPage.getByText('Just for Ben')).toHaveCount(0);
 });
 
-test('acceptance 10: a post written offline is queued, then published on reconnection', async ({ server, openApp }) => {
+test('acceptance 10: a post queued offline is published on reconnection', async ({ server, openApp }) => {
   const ann = await server.createMember('Ann');
   const page = await openApp(ann);
   await findText(page, 'It starts with one photo').waitFor();
@@ -64,7 +64,7 @@ test('the feed opens from the cache after a restart with no server', async ({ se
   await expect(findText(page, 'Saved for later')).toBeVisible();
 });
 
-test('a draft and its photo survive a restart', async ({ server, openApp }) => {
+test('a draft with a photo is restored after a restart', async ({ server, openApp }) => {
   const page = await openApp(await server.createMember('Ann'));
   await composePost(page, 'Half a thought', SAMPLE_PHOTO_PATH);
 

@@ -8,10 +8,7 @@ async function openAnswerField(page) {
   return page.getByRole('textbox', { name: 'Your answer' });
 }
 
-test('acceptance 9: an answer of 5,001 characters cannot be saved, and a counter shows the limit', async ({
-  server,
-  openApp,
-}) => {
+test('acceptance 9: an answer of 5,001 characters is rejected as over the limit', async ({ server, openApp }) => {
   const page = await openApp(await server.createMember('Ann'));
   const field = await openAnswerField(page);
 

@@ -55,7 +55,7 @@ test('two travellers add their flights and lodging', async ({ server, openApp })
   expect(await benPage.evaluate(() => navigator.clipboard.readText())).toBe('PALM-7');
 });
 
-test('an upcoming trip and its ticket open offline without having been opened before', async ({ server, openApp }) => {
+test('a prefetched trip’s ticket opens offline', async ({ server, openApp }) => {
   const [ann] = await createMembers(server, ['Ann']);
   const date = new Date(Date.now() + 2 * 86_400_000).toISOString().slice(0, 10);
   const trip = await ann.api.post(`${ann.familyPath}/trips`, { title: 'Lake week', startDate: date, endDate: date });
@@ -78,7 +78,7 @@ test('an upcoming trip and its ticket open offline without having been opened be
   await expect(findText(page, 'QX7P2L')).toBeVisible();
 });
 
-test('a traveller leaves, and their flight goes with them', async ({ server, openApp }) => {
+test('removing a traveller removes their flight', async ({ server, openApp }) => {
   const [ann, ben] = await createMembers(server, ['Ann', 'Ben']);
   const trip = await ann.api.post(`${ann.familyPath}/trips`, {
     title: 'Lisbon',

@@ -32,17 +32,27 @@ export function TestLoginPicker(): ReactNode {
 
   if (isSignedIn || logins.length === 0) return null;
   return (
-    <View style={styles.overlay}><Portal.Host>
-    <View style={[styles.corner, { top: insets.top + 6 }]}>
-      <Button label="Demo" icon="zap" variant="celebration" size="small" onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        title="Sign in to the demo family as"
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        actions={logins.map(({ name, email }) => ({ label: name, icon: 'user', onPress: () => void signInAs(email) }))}
-      />
-    </View></Portal.Host></View>
+    <View style={styles.overlay}>
+      <Portal.Host>
+        <View style={[styles.corner, { top: insets.top + 6 }]}>
+          <Button label="Demo" icon="zap" variant="celebration" size="small" onPress={() => setIsOpen(true)} />
+          <ActionSheet
+            title="Sign in to the demo family as"
+            isOpen={isOpen}
+            onClose={() => setIsOpen(false)}
+            actions={logins.map(({ name, email }) => ({
+              label: name,
+              icon: 'user',
+              onPress: () => void signInAs(email),
+            }))}
+          />
+        </View>
+      </Portal.Host>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' }, corner: { position: 'absolute', right: 8 } });
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  corner: { position: 'absolute', right: 8 },
+});

@@ -48,7 +48,10 @@ function DevApp(): ReactNode {
   if (!runtime) return null;
   return (
     <AppProviders runtime={runtime}>
-      <AppNavigation ref={navigationRef} {...(isPreview && { linking: undefined, onReady: () => openPreviewUrl(runtime) })} />
+      <AppNavigation
+        ref={navigationRef}
+        {...(isPreview && { linking: undefined, onReady: () => openPreviewUrl(runtime) })}
+      />
       <TestLoginPicker />
     </AppProviders>
   );

@@ -30,7 +30,11 @@ export async function renderApp({ member, route, params, services = createFakeSe
   if (member) await runtime.signIn(member.token);
 
   const navigationRef = createNavigationContainerRef();
-  const view = render(<AppProviders runtime={runtime}><AppNavigation ref={navigationRef} /></AppProviders>);
+  const view = render(
+    <AppProviders runtime={runtime}>
+      <AppNavigation ref={navigationRef} />
+    </AppProviders>,
+  );
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   if (route) act(() => navigationRef.navigate(route, params));
   return { ...view, services, runtime, navigationRef };

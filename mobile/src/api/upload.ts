@@ -42,13 +42,13 @@ const TUS_HEADERS = { 'Tus-Resumable': '1.0.0' };
 const UPLOADS_PATH = OPERATIONS.createUpload.path;
 
 /** Returns undefined for a non-retryable `error`. Rethrows a retryable one, for the write queue to retry. */
-function ignoreRefusal(error: unknown): undefined {
+function ignoreNonRetryableError(error: unknown): undefined {
   if (isRetryable(error)) throw error;
   return undefined;
 }
 
 async function createUpload(api: ApiClient, files: FileService, file: LocalFile): Promise<UploadPosition> {
-  const posterId = file.poster && (await uploadFile(api, files, file.poster, {}).catch(ignoreRefusal));
+  const posterId = file.poster && (await uploadFile(api, files, file.poster, {}).catch(ignoreNonRetryableError));
   const metadata = [`kind ${btoa(file.kind)}`, posterId && `posterId ${btoa(posterId)}`].filter(Boolean).join(',');
   const headers = { ...TUS_HEADERS, 'Content-Type': false, 'Upload-Length': file.bytes, 'Upload-Metadata': metadata };
   const response = await api.http.post(UPLOADS_PATH, undefined, { headers });
@@ -59,7 +59,7 @@ async function createUpload(api: ApiClient, files: FileService, file: LocalFile)
 async function findUploadPosition({ http }: ApiClient, mediaId: string): Promise<UploadPosition | undefined> {
   const response = await http
     .head(`${UPLOADS_PATH}/${mediaId}`, { headers: TUS_HEADERS, timeout: REQUEST_TIMEOUT_MS })
-    .catch(ignoreRefusal);
+    .catch(ignoreNonRetryableError);
   return response && { mediaId, offset: Number(response.headers['upload-offset']) };
 }
 

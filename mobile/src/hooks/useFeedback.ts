@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-export interface Question {
+export interface Confirmation {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -10,7 +10,7 @@ export interface Question {
 
 export interface Feedback {
   /** Resolves to true if the user confirms. */
-  confirm(question: Question): Promise<boolean>;
+  confirm(confirmation: Confirmation): Promise<boolean>;
   showToast(message: string): void;
   /** Shows the message that `describeError` gives for `error` in a toast. */
   showError(error: unknown): void;

@@ -16,7 +16,26 @@ const FAMILY_SCREENS: Record<string, ComponentType<never>> = Object.assign(
 );
 
 /** Routes that stay usable while `listPeople` has no data. `Tabs` has a `DirectoryGate` around each tab. */
-const UNGATED_ROUTES: (keyof RootRoutes)[] = ['Tabs','About','AcceptInvite','Appearance','Archive','ChangeEmail','ChangePassword','Composer','DeleteAccount','Devices','EventForm','FamilySettings','JoinFamily','NewFamily','Settings','TripForm','UnsentWrites','You'];
+const UNGATED_ROUTES: (keyof RootRoutes)[] = [
+  'Tabs',
+  'About',
+  'AcceptInvite',
+  'Appearance',
+  'Archive',
+  'ChangeEmail',
+  'ChangePassword',
+  'Composer',
+  'DeleteAccount',
+  'Devices',
+  'EventForm',
+  'FamilySettings',
+  'JoinFamily',
+  'NewFamily',
+  'Settings',
+  'TripForm',
+  'UnsentWrites',
+  'You',
+];
 
 export function RootNavigator(): ReactNode {
   const account = use(AccountContext);
@@ -27,7 +46,12 @@ export function RootNavigator(): ReactNode {
   // A change of `navigationKey` resets the stack to its first route.
   return (
     <>
-      <RootStack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ route, children }) => membership && !UNGATED_ROUTES.includes(route.name) ? <DirectoryGate>{children}</DirectoryGate> : children}>
+      <RootStack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          membership && !UNGATED_ROUTES.includes(route.name) ? <DirectoryGate>{children}</DirectoryGate> : children
+        }
+      >
         <RootStack.Group navigationKey={membership?.familyId ?? account?.id ?? 'signedOut'}>
           {Object.entries(screens).map(([name, component]) => (
             <RootStack.Screen key={name} name={name as keyof RootRoutes} component={component as ComponentType} />

@@ -17,7 +17,11 @@ export const LINK_CONFIG = {
  * Returns the navigation state for `path` if it names a signed-out route and the session has no account. A target or
  * an invite may need a sign-in or another family first, so it is stored in `session` for `usePendingLinks`.
  */
-export function resolveLinkPath(session: SessionStore, path: string, onAlreadySignedIn: () => void): ReturnType<typeof getStateFromPath> {
+export function resolveLinkPath(
+  session: SessionStore,
+  path: string,
+  onAlreadySignedIn: () => void,
+): ReturnType<typeof getStateFromPath> {
   const state = getStateFromPath(path, LINK_CONFIG);
   const route = state?.routes.at(-1);
   if (!route?.params) return undefined;

@@ -30,7 +30,8 @@ export function useLinking(): LinkingOptions<RootRoutes> {
         };
       },
 
-      getStateFromPath: (path) => resolveLinkPath(session, path, () => showToast(t('accounts.confirmEmail.alreadySignedIn'))),
+      getStateFromPath: (path) =>
+        resolveLinkPath(session, path, () => showToast(t('accounts.confirmEmail.alreadySignedIn'))),
     }),
     [serverUrl, services, session, showToast, t],
   );

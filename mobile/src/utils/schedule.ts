@@ -60,7 +60,7 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
 /** Shifts `end` by the difference between `start` and `previousStart`. */
 export function moveEndWithStart(previousStart: ZonedTime, start: ZonedTime, end: ZonedTime): ZonedTime {
   // Uses wall-clock time, so that the local duration is preserved across a daylight saving transition.
-  const toWallClock = (zonedTime: ZonedTime): number => Date.parse(toInstant({ ...zonedTime, timeZone: 'UTC' }));
-  const movedEnd = toWallClock(end) + toWallClock(start) - toWallClock(previousStart);
+  const getWallClockMs = (zonedTime: ZonedTime): number => Date.parse(toInstant({ ...zonedTime, timeZone: 'UTC' }));
+  const movedEnd = getWallClockMs(end) + getWallClockMs(start) - getWallClockMs(previousStart);
   return { ...toZonedTime(movedEnd, 'UTC'), timeZone: end.timeZone };
 }

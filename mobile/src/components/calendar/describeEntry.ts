@@ -23,7 +23,7 @@ export function getEntryTitle(t: TFunction, { kind, title, yearCount }: Entry, {
 /**
  * Returns "11:30 PM in Los Angeles", or undefined if `instant` has the same local time in `timeZone` and on the device.
  */
-export function describeTimeElsewhere(t: TFunction, instant: string, timeZone: string): string | undefined {
+export function describeZonedTime(t: TFunction, instant: string, timeZone: string): string | undefined {
   const timeThere = toZonedDate(instant, timeZone);
   if (timeThere.getTimezoneOffset() === toZonedDate(instant).getTimezoneOffset()) return undefined;
   return t('calendar.timeInCity', { time: formatTime(timeThere), city: getZoneCity(timeZone) });
@@ -42,7 +42,7 @@ export function getEntrySubtitle(t: TFunction, entry: Entry, hasOpenCard: boolea
     formatEntryDates(t, entry),
     hasOpenCard && t('calendar.cardIsOpen'),
     startsAt && formatTime(toZonedDate(startsAt)),
-    startsAt && timeZone && describeTimeElsewhere(t, startsAt, timeZone),
+    startsAt && timeZone && describeZonedTime(t, startsAt, timeZone),
     travellerCount && t('calendar.travellerCount', { count: travellerCount }),
     entry.isCancelled && t('events.cancelled'),
   ]

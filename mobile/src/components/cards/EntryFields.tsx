@@ -27,7 +27,7 @@ export type EntryForm = { kind: EntryKind; text: string } & Partial<
 >;
 
 /** Returns undefined if `form` lacks the text or file that its `kind` requires. */
-export function toEntryContent(form: EntryForm): EntryContent | undefined {
+export function buildEntryContent(form: EntryForm): EntryContent | undefined {
   const { kind, text } = form;
   const media = kind === 'text' ? null : (form[kind] ?? null);
   const hasContent = kind === 'text' ? text.trim() !== '' : media !== null;
@@ -46,7 +46,7 @@ export function EntryFields({ card, form, onChange }: EntryFieldsProps): ReactNo
   const isScreenShort = useIsScreenShort();
   const textVariant = useMessageVariant(form.text, 'handwriting');
   const isText = form.kind === 'text';
-  const writeInstead = (): void => onChange({ kind: 'text' });
+  const selectTextKind = (): void => onChange({ kind: 'text' });
   return (
     <>
       {!isScreenShort && <CompactCardHero card={card} />}
@@ -75,7 +75,7 @@ export function EntryFields({ card, form, onChange }: EntryFieldsProps): ReactNo
             value={form.voice ?? null}
             maxSeconds={LIMITS.cardVoiceSeconds}
             onChange={(voice) => onChange({ voice })}
-            onWriteInstead={writeInstead}
+            onWriteInstead={selectTextKind}
           />
         )}
         {form.kind === 'video' && (
@@ -83,7 +83,7 @@ export function EntryFields({ card, form, onChange }: EntryFieldsProps): ReactNo
             value={form.video ?? null}
             maxSeconds={LIMITS.cardVideoSeconds}
             onChange={(video) => onChange({ video })}
-            onWriteInstead={writeInstead}
+            onWriteInstead={selectTextKind}
           />
         )}
         <TextField

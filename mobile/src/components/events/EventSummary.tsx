@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { formatDay, formatTime } from '../../utils/dates';
 import { formatDateRange, toZonedDate } from '../../utils/schedule';
-import { describeTimeElsewhere } from '../calendar/describeEntry';
+import { describeZonedTime } from '../calendar/describeEntry';
 import { DetailLine } from '../shared/DetailLine';
 import { Row, Tag, Text } from '../ui';
 
@@ -38,7 +38,7 @@ export function EventSummary({ event }: { event: Event }): ReactNode {
       <Text variant="heading">{event.title}</Text>
       <DetailLine icon="calendar" text={day} />
       <DetailLine icon="clock" text={time} />
-      {!event.isAllDay && <DetailLine icon="globe" text={describeTimeElsewhere(t, event.startsAt, event.timeZone)} />}
+      {!event.isAllDay && <DetailLine icon="globe" text={describeZonedTime(t, event.startsAt, event.timeZone)} />}
       <DetailLine icon="map-pin" text={event.place} />
       <DetailLine icon="align-left" text={event.notes} />
     </>

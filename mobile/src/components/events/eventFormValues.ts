@@ -41,7 +41,7 @@ export function createEventValues(date = addCalendarDays(toCalendarDate(new Date
   };
 }
 
-export function toEventValues(event: Schemas['Event'], { me, findByUserId }: Directory): EventFormValues {
+export function buildEventValues(event: Schemas['Event'], { me, findByUserId }: Directory): EventFormValues {
   const { title, place, notes, cover, isAllDay, isGiftExchange, budgetNote, timeZone } = event;
   const isSomeoneElse = (personId: string): boolean => personId !== me?.id;
   return {
@@ -65,7 +65,7 @@ export function getEventSpan(values: Pick<EventFormValues, 'isAllDay' | 'start' 
   return { startsAt: getInstant(values.start), endsAt: getInstant(values.end) };
 }
 
-export function toEventInput(values: EventFormValues, { findPerson }: Directory): RequestBody<'createEvent'> {
+export function buildEventInput(values: EventFormValues, { findPerson }: Directory): RequestBody<'createEvent'> {
   const { title, place, notes, isAllDay, guestPersonIds, isGiftExchange, budgetNote } = values;
   return {
     ...{ title, place, notes, isAllDay, guestPersonIds, isGiftExchange, budgetNote },

@@ -19,7 +19,7 @@ export function FamilySwitcher(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
 
-  function closeAndRun(action: () => void): () => void {
+  function createClosingHandler(action: () => void): () => void {
     return () => {
       setIsOpen(false);
       action();
@@ -47,7 +47,7 @@ export function FamilySwitcher(): ReactNode {
               title={membership.familyName}
               leading={<Logo size={44} />}
               selection={{ role: 'radio', isSelected: membership.familyId === familyId }}
-              onPress={closeAndRun(() => switchFamily(membership.familyId))}
+              onPress={createClosingHandler(() => switchFamily(membership.familyId))}
             />
           ))}
         </ListGroup>
@@ -56,17 +56,17 @@ export function FamilySwitcher(): ReactNode {
             title={t('families.switcher.invite')}
             icon="user-plus"
             tone="success"
-            onPress={closeAndRun(() => navigation.navigate('Invite'))}
+            onPress={createClosingHandler(() => navigation.navigate('Invite'))}
           />
           <ListRow
             title={t('families.switcher.join')}
             icon="link"
-            onPress={closeAndRun(() => navigation.navigate('JoinFamily'))}
+            onPress={createClosingHandler(() => navigation.navigate('JoinFamily'))}
           />
           <ListRow
             title={t('families.switcher.start')}
             icon="plus"
-            onPress={closeAndRun(() => navigation.navigate('NewFamily'))}
+            onPress={createClosingHandler(() => navigation.navigate('NewFamily'))}
           />
         </ListGroup>
       </Sheet>

@@ -32,7 +32,7 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
       ? t('invites.expired')
       : t('invites.daysLeft', { count: differenceInCalendarDays(invite.expiresAt, new Date()) });
 
-  function passLinkTo(action: (invite: Schemas['Invite']) => void): void {
+  function runLinkAction(action: (invite: Schemas['Invite']) => void): void {
     if (invite.status === 'pending') action(invite);
     else resendInvite.mutate(request, { onSuccess: action, onError: showError });
   }
@@ -82,8 +82,8 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
         onClose={() => setIsMenuOpen(false)}
         actions={[
           invite.email !== null && { label: t('invites.resend'), icon: 'mail', onPress: resendMail },
-          { label: t('invites.sendByText'), icon: 'share', onPress: () => passLinkTo(shareLink) },
-          { label: t('invites.copyLink'), icon: 'copy', onPress: () => passLinkTo(copyLink) },
+          { label: t('invites.sendByText'), icon: 'share', onPress: () => runLinkAction(shareLink) },
+          { label: t('invites.copyLink'), icon: 'copy', onPress: () => runLinkAction(copyLink) },
         ]}
       />
     </>

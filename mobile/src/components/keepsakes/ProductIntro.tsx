@@ -5,7 +5,7 @@ import { useProductSample } from '../../hooks/keepsakes/useProductSample';
 import { spacing, TONES } from '../../theme';
 import { formatCents } from '../../utils/money';
 import { Card, Stack, Text } from '../ui';
-import { PRODUCT_MARKS, type Product } from './products';
+import { PRODUCT_APPEARANCES, type Product } from './products';
 import { ProductSample } from './ProductSample';
 
 const SAMPLE_WIDTH = 112;
@@ -15,7 +15,7 @@ export function ProductIntro({ product, message }: { product: Product; message?:
   const { t } = useTranslation();
   const sample = useProductSample(product);
   const offer = useShop().data?.products.find((candidate) => candidate.product === product);
-  const { background } = TONES[PRODUCT_MARKS[product].tone];
+  const { background } = TONES[PRODUCT_APPEARANCES[product].tone];
   return (
     <Card background={background} style={{ alignItems: 'center', gap: spacing.lg, padding: spacing.xl }}>
       <ProductSample product={product} {...sample} width={SAMPLE_WIDTH} />

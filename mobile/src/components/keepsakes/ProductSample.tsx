@@ -6,7 +6,7 @@ import { createThemedStyles, shadows, useTheme } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
 import { Icon, Text } from '../ui';
 import { BookCover } from '../yearbooks/BookCover';
-import { PRODUCT_MARKS, type Product } from './products';
+import { PRODUCT_APPEARANCES, type Product } from './products';
 
 interface ProductSampleProps {
   product: Product;
@@ -24,7 +24,7 @@ function SamplePicture({ product, photo, width }: ProductSampleProps): ReactNode
       {photo ? (
         <MediaImage media={photo} style={StyleSheet.absoluteFill} />
       ) : (
-        <Icon name={PRODUCT_MARKS[product].icon} size={width / 4} color="primary" />
+        <Icon name={PRODUCT_APPEARANCES[product].icon} size={width / 4} color="primary" />
       )}
     </View>
   );
@@ -83,7 +83,7 @@ export function ProductSample(props: ProductSampleProps): ReactNode {
     <BookCover
       title={title}
       photo={photo}
-      icon={PRODUCT_MARKS[product].icon}
+      icon={PRODUCT_APPEARANCES[product].icon}
       width={width}
       isPortrait={product === 'bioBook'}
     />

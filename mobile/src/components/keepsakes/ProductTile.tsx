@@ -7,7 +7,7 @@ import { useProductSample } from '../../hooks/keepsakes/useProductSample';
 import { spacing, TONES, useIsTextLarge, useTheme } from '../../theme';
 import { formatCents } from '../../utils/money';
 import { Card, Row, Stack, Text, Touchable } from '../ui';
-import { PRODUCT_MARKS } from './products';
+import { PRODUCT_APPEARANCES } from './products';
 import { ProductSample } from './ProductSample';
 
 const SAMPLE_WIDTH = 96;
@@ -20,7 +20,7 @@ export function ProductTile({ offer }: { offer: Schemas['Shop']['products'][numb
   const isTextLarge = useIsTextLarge();
   const { product, subtotalCents, discountCents, totalCents } = offer;
   const sample = useProductSample(product);
-  const { tone } = PRODUCT_MARKS[product];
+  const { tone } = PRODUCT_APPEARANCES[product];
   const name = t(`keepsakes.products.${product}.name`);
 
   return (

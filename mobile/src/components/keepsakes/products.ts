@@ -6,7 +6,7 @@ export type Product = Schemas['KeepsakeOrder']['product'];
 
 export const THUMBNAIL_STYLE = { width: 60, height: 60, borderRadius: radii.thumbnail };
 
-export const PRODUCT_MARKS: Record<Product, { icon: IconName; tone: Tone }> = {
+export const PRODUCT_APPEARANCES: Record<Product, { icon: IconName; tone: Tone }> = {
   photoBook: { icon: 'image', tone: 'celebration' },
   bioBook: { icon: 'book-open', tone: 'memorial' },
   card: { icon: 'gift', tone: 'accent' },

@@ -25,7 +25,7 @@ export function DeniedAccess({ access, onRetry, onWriteInstead }: DeniedAccessPr
       </Stack>
       <Button label={t('media.openSettings')} icon="settings" variant="secondary" onPress={system.openSettings} />
       {onWriteInstead && (
-        <Button label={t('media.writeInstead')} icon="edit-3" variant="outline" onPress={onWriteInstead} />
+        <Button label={t('media.selectTextKind')} icon="edit-3" variant="outline" onPress={onWriteInstead} />
       )}
       <Button label={t('common.retry')} variant="text" onPress={onRetry} />
     </Stack>

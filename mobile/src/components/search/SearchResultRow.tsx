@@ -19,7 +19,7 @@ const ICONS = {
   message: { name: 'feather', tone: 'accent' },
 } as const;
 
-function toPlainText(segments: Segments): string {
+function joinSegments(segments: Segments): string {
   return segments.map(({ text }) => text).join('');
 }
 
@@ -60,7 +60,7 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactNode
   return (
     <Card isFlush>
       <ListRow
-        title={[toPlainText(title), toPlainText(excerpt)].filter(Boolean).join(', ')}
+        title={[joinSegments(title), joinSegments(excerpt)].filter(Boolean).join(', ')}
         titleContent={
           <>
             <HighlightedText segments={title} variant="rowTitle" />
@@ -70,7 +70,7 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactNode
         subtitle={details.filter(Boolean).join(' · ')}
         icon={icon?.name}
         tone={icon?.tone}
-        leading={!icon && <Avatar person={person ?? (type === 'person' ? { name: toPlainText(title) } : null)} />}
+        leading={!icon && <Avatar person={person ?? (type === 'person' ? { name: joinSegments(title) } : null)} />}
         onPress={() => openTarget(result.target)}
       />
     </Card>

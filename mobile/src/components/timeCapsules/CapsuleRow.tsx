@@ -10,7 +10,7 @@ import { Avatar } from '../people/Avatar';
 import { ListGroup, ListRow, Row, Stack, Tag, Text } from '../ui';
 
 const AVATAR_SIZE = 56;
-const STATUS_MARKS = {
+const STATUS_APPEARANCES = {
   draft: { icon: 'edit-2', tone: 'primary' },
   sealed: { icon: 'lock', tone: 'celebration' },
   open: { icon: 'gift', tone: 'success' },
@@ -34,7 +34,7 @@ export function CapsuleRow({ capsule }: { capsule: Schemas['TimeCapsuleSummary']
         titleContent={
           <Stack gap="xs">
             <Row>
-              <Tag {...STATUS_MARKS[capsule.status]} label={status} />
+              <Tag {...STATUS_APPEARANCES[capsule.status]} label={status} />
             </Row>
             <Text variant="rowTitle">{capsule.title}</Text>
           </Stack>

@@ -8,7 +8,7 @@ import { groupItinerarySteps, listItinerarySteps, parseLocalTime, type Itinerary
 import { isWithinRange } from '../../utils/schedule';
 import { ListGroup, ListRow, SectionHeading } from '../ui';
 import { FlightCard } from './FlightCard';
-import { TRIP_ITEM_MARKS } from './tripItemMarks';
+import { TRIP_ITEM_APPEARANCES } from './tripItemAppearances';
 
 interface ItineraryProps {
   trip: Schemas['Trip'];
@@ -30,7 +30,7 @@ function StepRow({
   const time = formatTime(parseLocalTime(localTime));
   return (
     <ListRow
-      {...TRIP_ITEM_MARKS[item.kind]}
+      {...TRIP_ITEM_APPEARANCES[item.kind]}
       title={isLodging ? t(isCheckOut ? 'trips.checkOutOf' : 'trips.checkInTo', { title: item.title }) : item.title}
       subtitle={`${time} · ${isLodging ? formatNames(...item.personIds) : t('trips.everyone')}`}
       onPress={onPress}

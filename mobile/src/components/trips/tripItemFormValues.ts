@@ -20,12 +20,12 @@ const EMPTY_TEXTS = {
 export type TripItemFormValues = typeof EMPTY_TEXTS & { personIds: string[]; start: ZonedTime; end: ZonedTime };
 
 /** Infers the destination's time zone from the trip's `items`. */
-function guessDestinationZone({ items }: Trip): string {
+function inferDestinationZone({ items }: Trip): string {
   return (items.find((item) => item.kind !== 'flight') ?? items[0])?.endTimeZone ?? getDeviceTimeZone();
 }
 
 export function createTripItemValues(trip: Trip, kind: TripItem['kind'], personIds: string[]): TripItemFormValues {
-  const timeZone = guessDestinationZone(trip);
+  const timeZone = inferDestinationZone(trip);
   const date = trip.startDate;
   const spans = {
     flight: { start: { date, time: '09:00', timeZone: getDeviceTimeZone() }, end: { date, time: '12:00', timeZone } },
@@ -35,7 +35,7 @@ export function createTripItemValues(trip: Trip, kind: TripItem['kind'], personI
   return { ...EMPTY_TEXTS, personIds, ...spans[kind] };
 }
 
-export function toTripItemValues(item: TripItem): TripItemFormValues {
+export function buildTripItemValues(item: TripItem): TripItemFormValues {
   const { id, tripId, kind, canEdit, startsAt, endsAt, localStart, startTimeZone, localEnd, endTimeZone, ...values } =
     item;
   const splitLocalTime = (localTime: string, timeZone: string): ZonedTime => ({
@@ -50,7 +50,7 @@ export function toTripItemValues(item: TripItem): TripItemFormValues {
   };
 }
 
-export function toTripItemInput(
+export function buildTripItemInput(
   kind: TripItem['kind'],
   { start, end, ...values }: TripItemFormValues,
 ): RequestBody<'createTripItem'> {

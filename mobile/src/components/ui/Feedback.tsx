@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
-import { FeedbackContext, type Feedback, type Question } from '../../hooks/useFeedback';
+import { FeedbackContext, type Feedback, type Confirmation } from '../../hooks/useFeedback';
 import { describeError } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Button } from './Button';
@@ -12,11 +12,11 @@ import { Text } from './Text';
 const TOAST_DURATION_MS = 5000;
 const TOAST_BOTTOM_OFFSET = 72;
 
-function QuestionDialog({
-  question,
+function ConfirmationDialog({
+  confirmation,
   onAnswer,
 }: {
-  question: Question;
+  confirmation: Confirmation;
   onAnswer(isConfirmed: boolean): void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -26,15 +26,19 @@ function QuestionDialog({
 
   return (
     <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-      <ScrollView role="alertdialog" aria-label={question.title} contentContainerStyle={styles.dialogContent}>
-        <Text variant="heading">{question.title}</Text>
-        {question.message ? <Text color="textMuted">{question.message}</Text> : null}
+      <ScrollView role="alertdialog" aria-label={confirmation.title} contentContainerStyle={styles.dialogContent}>
+        <Text variant="heading">{confirmation.title}</Text>
+        {confirmation.message ? <Text color="textMuted">{confirmation.message}</Text> : null}
         <Button
-          label={question.confirmLabel}
-          variant={question.isDestructive ? 'danger' : 'primary'}
+          label={confirmation.confirmLabel}
+          variant={confirmation.isDestructive ? 'danger' : 'primary'}
           onPress={() => onAnswer(true)}
         />
-        <Button label={question.cancelLabel ?? t('common.cancel')} variant="outline" onPress={() => onAnswer(false)} />
+        <Button
+          label={confirmation.cancelLabel ?? t('common.cancel')}
+          variant="outline"
+          onPress={() => onAnswer(false)}
+        />
       </ScrollView>
     </Dialog>
   );
@@ -61,11 +65,11 @@ function Toast({ message, onDismiss }: { message: string; onDismiss(): void }): 
 /** Render it above `PaperProvider`, so that portal content can call `useFeedback`, and render `outlet` below it. */
 export function FeedbackProvider({ children }: { children(outlet: ReactNode): ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const [prompt, setPrompt] = useState<{ question: Question; resolve(isConfirmed: boolean): void }>();
+  const [prompt, setPrompt] = useState<{ confirmation: Confirmation; resolve(isConfirmed: boolean): void }>();
   const [toast, setToast] = useState<string>();
   const feedback = useMemo<Feedback>(
     () => ({
-      confirm: (question) => new Promise((resolve) => setPrompt({ question, resolve })),
+      confirm: (confirmation) => new Promise((resolve) => setPrompt({ confirmation, resolve })),
       showToast: setToast,
       showError: (error) => setToast(describeError(t, error)),
     }),
@@ -81,7 +85,7 @@ export function FeedbackProvider({ children }: { children(outlet: ReactNode): Re
     <>
       {prompt && (
         <Portal>
-          <QuestionDialog question={prompt.question} onAnswer={answerPrompt} />
+          <ConfirmationDialog confirmation={prompt.confirmation} onAnswer={answerPrompt} />
         </Portal>
       )}
       {toast !== undefined && (

@@ -28,8 +28,7 @@ export function useReadAllNotifications(): ApiMutation<'readAllNotifications'> {
 /** Returns a function that marks a notification read and opens its target, switching family if needed. */
 export function useOpenNotification(): (notification: Schemas['Notification']) => void {
   const { session } = useRuntime();
-  return ({ id, target, familyId }) =>
-    session.setState({ pendingTarget: { target, familyId, notificationId: id } });
+  return ({ id, target, familyId }) => session.setState({ pendingTarget: { target, familyId, notificationId: id } });
 }
 
 export function useNotificationSettings(): ApiQuery<'getNotificationSettings'> {

@@ -25,7 +25,11 @@ export interface Directory {
 /** The `listPeople` query of the current family, for its loading, offline and error states. */
 export function useDirectoryQuery(): ApiQuery<'listPeople'> {
   const { familyId } = useMembership();
-  return useApiQuery('listPeople', { path: { familyId } }, { staleTime: DIRECTORY_STALE_TIME_MS, isAvailableOffline: true });
+  return useApiQuery(
+    'listPeople',
+    { path: { familyId } },
+    { staleTime: DIRECTORY_STALE_TIME_MS, isAvailableOffline: true },
+  );
 }
 
 /** Resolves the person ids of the current family's content. Inside `DirectoryGate`, `people` has loaded. */

@@ -93,10 +93,10 @@ export function usePanZoom(content: Size): PanZoom {
   });
 
   function moveTo(target: Point & { scale: number }, isAnimated: boolean): void {
-    const toValue = (value: number): number => (isAnimated ? withTiming(value) : value);
-    x.set(toValue(target.x));
-    y.set(toValue(target.y));
-    scale.set(toValue(target.scale));
+    const animateValue = (value: number): number => (isAnimated ? withTiming(value) : value);
+    x.set(animateValue(target.x));
+    y.set(animateValue(target.y));
+    scale.set(animateValue(target.scale));
   }
 
   return {

@@ -28,7 +28,7 @@ export function usePersonForm(initialValues: Partial<PersonFormValues>): UseForm
 }
 
 /** The API does not accept `kind` "member", so that value is omitted. */
-export function toPersonChanges({ photo, kind, ...values }: PersonFormValues): RequestBody<'updatePerson'> {
+export function buildPersonChanges({ photo, kind, ...values }: PersonFormValues): RequestBody<'updatePerson'> {
   const isDeceased = kind === 'memorial' || (kind !== 'child' && values.isDeceased);
   return {
     ...values,
@@ -39,7 +39,7 @@ export function toPersonChanges({ photo, kind, ...values }: PersonFormValues): R
   };
 }
 
-export function toPersonInput(values: PersonFormValues): RequestBody<'createPerson'> {
-  const changes = toPersonChanges(values);
+export function buildPersonInput(values: PersonFormValues): RequestBody<'createPerson'> {
+  const changes = buildPersonChanges(values);
   return { ...changes, name: values.name, kind: changes.kind ?? 'placeholder' };
 }

@@ -25,7 +25,7 @@ const listMatches = (pattern) => [...new Set([...serverSource.matchAll(pattern)]
 describe('the translations', () => {
   const i18n = createI18n();
 
-  it('have words for every error code of the server', () => {
+  it('have a message for every error code of the server', () => {
     const codes = listMatches(/new ApiError\(\s*\d+,\s*'([A-Z_]+)'/g);
 
     expect(codes.filter((code) => !i18n.exists(`errors.${code}`) && !NEVER_SHOWN_CODES.includes(code))).toEqual([]);

@@ -35,7 +35,7 @@ export const media = {
   saved: 'Saved to your photos',
   openSettings: 'Open settings',
   notNow: 'Not now',
-  writeInstead: 'Write a message instead',
+  selectTextKind: 'Write a message instead',
   denied: {
     camera: {
       title: 'Linden can’t use the camera',

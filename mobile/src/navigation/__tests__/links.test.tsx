@@ -68,7 +68,11 @@ describe('a notification tap', () => {
     ['pushes no route for the current postId', 'first', 2],
   ])('%s', async (_title, id, expectedRouteCount) => {
     const member = await createMember('Ann');
-    const { navigationRef, runtime, services } = await renderApp({ member, route: 'PostDetail', params: { postId: 'first' } });
+    const { navigationRef, runtime, services } = await renderApp({
+      member,
+      route: 'PostDetail',
+      params: { postId: 'first' },
+    });
     const [listener] = services.notifications.subscribeToTaps.mock.lastCall;
 
     act(() => listener(createTargetLink({ type: 'post', id }, null)));
@@ -109,7 +113,10 @@ describe('a URL, while signed out', () => {
   it.each(SIGNED_OUT_LINKS)('opens /%s/:token as %s on a cold start', async (path, name) => {
     const { navigationRef } = await launchFromUrl(`${SERVER_URL}/${path}/abc-_1`);
 
-    expect(navigationRef.getRootState().routes).toMatchObject([{ name: 'Welcome' }, { name, params: { token: 'abc-_1' } }]);
+    expect(navigationRef.getRootState().routes).toMatchObject([
+      { name: 'Welcome' },
+      { name, params: { token: 'abc-_1' } },
+    ]);
   });
 
   it.each(SIGNED_OUT_LINKS)('opens /%s/:token as %s in the running app', async (path, name) => {
@@ -117,7 +124,10 @@ describe('a URL, while signed out', () => {
 
     emitUrl(`linden://${path}/abc`);
 
-    expect(navigationRef.getRootState().routes).toMatchObject([{ name: 'Welcome' }, { name, params: { token: 'abc' } }]);
+    expect(navigationRef.getRootState().routes).toMatchObject([
+      { name: 'Welcome' },
+      { name, params: { token: 'abc' } },
+    ]);
   });
 
   it.each([

@@ -5,7 +5,7 @@ import { FEATURES } from '../features';
 
 const TAB_SCREENS = ['HomeScreen', 'TreeScreen', 'CalendarScreen', 'StoriesScreen', 'ConversationsScreen'];
 
-it('every screen file is a tab or a registered route, and so is rendered by everyScreen.test', () => {
+it('registers every screen file as a tab or a route', () => {
   const screenNames = readdirSync(join(__dirname, '../../screens'), { recursive: true })
     .filter((path) => path.endsWith('Screen.tsx'))
     .map((path) => basename(path, '.tsx'));

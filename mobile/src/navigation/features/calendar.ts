@@ -1,4 +1,4 @@
-import { PlanUpdates } from '../../components/calendar/PlanUpdates';
+import { CalendarEffects } from '../../components/calendar/CalendarEffects';
 import { CalendarSubscriptionScreen } from '../../screens/calendar/CalendarSubscriptionScreen';
 import { MonthPhotoScreen } from '../../screens/calendar/MonthPhotoScreen';
 import type { FeatureModule } from '../feature';
@@ -10,5 +10,5 @@ export type CalendarRoutes = {
 
 export const calendarFeature: FeatureModule<CalendarRoutes> = {
   screens: { MonthPhoto: MonthPhotoScreen, CalendarSubscription: CalendarSubscriptionScreen },
-  Effects: PlanUpdates,
+  Effects: CalendarEffects,
 };

@@ -75,13 +75,13 @@ async function renderLongThread() {
 }
 
 describe('with 2,000 posts loaded', () => {
-  it('mounts only the rows near the screen', async () => {
+  it('mounts only the rows near the viewport', async () => {
     await renderLongFeed();
 
     expect(screen.getAllByText(ROW_PATTERN).length).toBeLessThan(MOUNTED_ROW_LIMIT);
   });
 
-  it('renders no other row for a like', async () => {
+  it('does not re-render other rows after a like', async () => {
     const runtime = await renderLongFeed();
 
     const rows = await listRowsRenderedBy(runtime, async () => {
@@ -94,13 +94,13 @@ describe('with 2,000 posts loaded', () => {
 });
 
 describe('with 5,000 messages loaded', () => {
-  it('mounts only the rows near the screen', async () => {
+  it('mounts only the rows near the viewport', async () => {
     await renderLongThread();
 
     expect(screen.getAllByText(ROW_PATTERN).length).toBeLessThan(MOUNTED_ROW_LIMIT);
   });
 
-  it('renders no row for a keystroke', async () => {
+  it('does not re-render a row after a keystroke', async () => {
     const runtime = await renderLongThread();
 
     expect(await listRowsRenderedBy(runtime, () => userEvent.type(screen.getByLabelText('Message'), 'Hi'))).toEqual([]);

@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { CardLoader } from '../../components/cards/CardLoader';
-import { EntryFields, toEntryContent, type EntryForm } from '../../components/cards/EntryFields';
+import { EntryFields, buildEntryContent, type EntryForm } from '../../components/cards/EntryFields';
 import { Button, CardSkeleton, ErrorNotice, Screen } from '../../components/ui';
 import { useUpdateCardEntry } from '../../hooks/cards/useCards';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 
-function toForm(entry: Schemas['CardEntry'] | undefined): EntryForm {
+function buildEntryForm(entry: Schemas['CardEntry'] | undefined): EntryForm {
   if (!entry?.media || entry.kind === 'assistant') return { kind: 'text', text: entry?.text ?? '' };
   return { kind: entry.kind, text: entry.text, [entry.kind]: entry.media };
 }
@@ -18,10 +18,10 @@ function EntryEditor({ card, entryId }: { card: Schemas['BirthdayCard']; entryId
   const { t } = useTranslation();
   const navigation = useNavigation();
   const update = useUpdateCardEntry();
-  const [initialForm] = useState(() => toForm(card.entries.find(({ id }) => id === entryId)));
+  const [initialForm] = useState(() => buildEntryForm(card.entries.find(({ id }) => id === entryId)));
   const [form, setForm] = useState(initialForm);
   const allowLeaving = useDiscardGuard(form !== initialForm);
-  const content = toEntryContent(form);
+  const content = buildEntryContent(form);
 
   function saveEntry(): void {
     if (!content) return;

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { CardLoader } from '../../components/cards/CardLoader';
-import { EntryFields, toEntryContent, type EntryForm } from '../../components/cards/EntryFields';
+import { EntryFields, buildEntryContent, type EntryForm } from '../../components/cards/EntryFields';
 import { Avatar } from '../../components/people/Avatar';
 import { PeoplePicker } from '../../components/people/PeoplePicker';
 import { Button, CardSkeleton, ListGroup, ListRow, Screen } from '../../components/ui';
@@ -61,7 +61,7 @@ function SignCardForm({ card, initialKind }: { card: Schemas['BirthdayCard']; in
     signerId: useMembership().personId,
   });
   const form = { ...draft.value, kind };
-  const content = toEntryContent(form);
+  const content = buildEntryContent(form);
 
   function changeForm({ kind: newKind, ...changes }: Partial<EntryForm>): void {
     if (newKind) setKind(newKind);

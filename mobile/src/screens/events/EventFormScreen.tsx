@@ -3,7 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import { EventGiftSection, EventPeopleSection, EventTimeSection } from '../../components/events/EventFormSections';
-import { createEventValues, toEventInput, toEventValues } from '../../components/events/eventFormValues';
+import { createEventValues, buildEventInput, buildEventValues } from '../../components/events/eventFormValues';
 import { PhotoField } from '../../components/media/PhotoField';
 import { FormScreen } from '../../components/shared/FormScreen';
 import { Card, FormTextField, SectionHeading } from '../../components/ui';
@@ -16,7 +16,7 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
   const { event, date } = route.params ?? {};
   const directory = useDirectory();
   const saveEvent = useSaveEvent(event?.id);
-  const form = useForm({ defaultValues: event ? toEventValues(event, directory) : createEventValues(date) });
+  const form = useForm({ defaultValues: event ? buildEventValues(event, directory) : createEventValues(date) });
   const { control } = form;
   const cover = useController({ control, name: 'cover' }).field;
 
@@ -25,7 +25,7 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
       title={t(event ? 'events.editEvent' : 'events.newEvent')}
       submitLabel={t(event ? 'common.save' : 'events.create')}
       form={form}
-      onSubmit={(values) => saveEvent(toEventInput(values, directory), values.cover)}
+      onSubmit={(values) => saveEvent(buildEventInput(values, directory), values.cover)}
       onSaved={(outcome) =>
         !event && outcome.status === 'sent'
           ? navigation.replace('Event', { eventId: outcome.response.id })

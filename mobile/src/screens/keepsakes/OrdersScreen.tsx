@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { OrderStatusTag } from '../../components/keepsakes/OrderStatusTag';
-import { PRODUCT_MARKS, THUMBNAIL_STYLE } from '../../components/keepsakes/products';
+import { PRODUCT_APPEARANCES, THUMBNAIL_STYLE } from '../../components/keepsakes/products';
 import { MediaImage } from '../../components/media/MediaImage';
 import {
   CardListSkeleton,
@@ -27,7 +27,7 @@ function OrderRow({ order, onPress }: { order: Schemas['KeepsakeOrder']; onPress
   return (
     <ListGroup>
       <ListRow
-        {...PRODUCT_MARKS[product]}
+        {...PRODUCT_APPEARANCES[product]}
         title={`${title}, ${t(`keepsakes.statuses.${status}`)}`}
         titleContent={
           <Stack gap="xs">

@@ -24,7 +24,7 @@ interface SectionRow {
 const FILTERS: NotificationFilter[] = ['all', 'memories'];
 
 /** Returns the unread `notifications` first, then the read ones. */
-function toSectionRows(notifications: Schemas['Notification'][]): SectionRow[] {
+function createSectionRows(notifications: Schemas['Notification'][]): SectionRow[] {
   return [notifications.filter(({ readAt }) => !readAt), notifications.filter(({ readAt }) => readAt)].flatMap(
     (section) =>
       section.map((notification, index) => ({
@@ -66,7 +66,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     >
       <PagedList
         query={notifications}
-        items={notifications.data && toSectionRows(notifications.data)}
+        items={notifications.data && createSectionRows(notifications.data)}
         renderItem={renderRow}
         ItemSeparatorComponent={null}
         header={

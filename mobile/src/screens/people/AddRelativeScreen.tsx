@@ -8,7 +8,7 @@ import { RelativeLinkFields } from '../../components/people/RelativeLinkFields';
 import { TreePersonField } from '../../components/people/TreePersonField';
 import { Button, Card, ChipRow, FormSkeleton, Notice, QueryScreen, Screen, Text } from '../../components/ui';
 import { usePeopleWrite, useProfile } from '../../hooks/people/usePeople';
-import { toPersonInput, usePersonForm } from '../../hooks/people/usePersonForm';
+import { buildPersonInput, usePersonForm } from '../../hooks/people/usePersonForm';
 import { useRelativeLinks, type Relation } from '../../hooks/people/useRelativeLinks';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { describeError } from '../../i18n';
@@ -42,7 +42,7 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
 
   const submitRelative =
     source === 'new'
-      ? handleSubmit((values) => addRelative(toPersonInput(values), values.name))
+      ? handleSubmit((values) => addRelative(buildPersonInput(values), values.name))
       : () => existingPerson && addRelative({ personId: existingPerson.id }, existingPerson.name);
   const heading = { name: getFirstName(profile.name), relation: t(`people.relations.${relation}`) };
 

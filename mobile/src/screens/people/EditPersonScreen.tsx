@@ -6,7 +6,7 @@ import { PersonFields } from '../../components/people/PersonFields';
 import { FormScreen } from '../../components/shared/FormScreen';
 import { FormSkeleton, QueryScreen } from '../../components/ui';
 import { usePeopleWrite, useProfile } from '../../hooks/people/usePeople';
-import { toPersonChanges, usePersonForm } from '../../hooks/people/usePersonForm';
+import { buildPersonChanges, usePersonForm } from '../../hooks/people/usePersonForm';
 import type { ScreenProps } from '../../navigation/routes';
 
 function listKinds({
@@ -30,7 +30,7 @@ function EditPersonForm({ profile }: { profile: Schemas['Profile'] }): ReactNode
       form={form}
       onSubmit={(values) =>
         write.submit(
-          { path: { personId: profile.id }, body: toPersonChanges(values) },
+          { path: { personId: profile.id }, body: buildPersonChanges(values) },
           { summary: values.name, media: [values.photo] },
         )
       }

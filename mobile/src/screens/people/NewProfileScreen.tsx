@@ -4,7 +4,7 @@ import { PersonFields } from '../../components/people/PersonFields';
 import { FormScreen } from '../../components/shared/FormScreen';
 import { Notice } from '../../components/ui';
 import { usePeopleWrite } from '../../hooks/people/usePeople';
-import { toPersonInput, usePersonForm } from '../../hooks/people/usePersonForm';
+import { buildPersonInput, usePersonForm } from '../../hooks/people/usePersonForm';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -22,7 +22,7 @@ export function NewProfileScreen({ route, navigation }: ScreenProps<'NewProfile'
       form={form}
       onSubmit={(values) =>
         write.submit(
-          { path: { familyId }, body: toPersonInput(values) },
+          { path: { familyId }, body: buildPersonInput(values) },
           { summary: values.name, media: [values.photo] },
         )
       }

@@ -31,7 +31,7 @@ interface ResultRow {
 const TYPES: SearchType[] = ['person', 'event', 'trip', 'post', 'answer', 'journal', 'message'];
 const FILTERS: Filter[] = ['all', ...TYPES];
 
-function toRows(results: Schemas['SearchResult'][], filter: Filter): ResultRow[] {
+function createResultRows(results: Schemas['SearchResult'][], filter: Filter): ResultRow[] {
   const rowLimit = filter === 'all' ? OVERVIEW_RESULT_COUNT : Infinity;
   return (filter === 'all' ? TYPES : [filter]).flatMap((type) => {
     const group = results.filter((result) => result.type === type);
@@ -106,7 +106,7 @@ export function SearchScreen(): ReactNode {
       ) : (
         <PagedList
           query={query}
-          items={query.data && toRows(query.data, filter)}
+          items={query.data && createResultRows(query.data, filter)}
           keyboardDismissMode="on-drag"
           skeleton={<CardListSkeleton />}
           renderItem={({ item }) => <>{renderRow(item)}</>}

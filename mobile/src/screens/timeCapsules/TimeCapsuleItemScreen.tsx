@@ -29,7 +29,7 @@ export function TimeCapsuleItemScreen({ navigation, route }: ScreenProps<'TimeCa
   const isLetter = kind === 'letter';
   const canSave = (isLetter ? text.trim() !== '' : media !== null) && isWithinLimit(text, LIMITS.capsuleLetterLength);
   const mediaField = { value: media, onChange: (file: LocalFile | null) => draft.update({ media: file }) };
-  const writeInstead = (): void => navigation.setParams({ kind: 'letter' });
+  const selectTextKind = (): void => navigation.setParams({ kind: 'letter' });
 
   function saveItem(): void {
     saving.save(draft.value).then(
@@ -61,10 +61,10 @@ export function TimeCapsuleItemScreen({ navigation, route }: ScreenProps<'TimeCa
         <Card>
           {kind === 'photo' && <PhotoField label={t('timeCapsules.kinds.photo')} aspectRatio={4 / 3} {...mediaField} />}
           {kind === 'audio' && (
-            <VoiceRecorder maxSeconds={LIMITS.voiceNoteSeconds} onWriteInstead={writeInstead} {...mediaField} />
+            <VoiceRecorder maxSeconds={LIMITS.voiceNoteSeconds} onWriteInstead={selectTextKind} {...mediaField} />
           )}
           {kind === 'video' && (
-            <VideoRecorder maxSeconds={MAX_VIDEO_SECONDS} onWriteInstead={writeInstead} {...mediaField} />
+            <VideoRecorder maxSeconds={MAX_VIDEO_SECONDS} onWriteInstead={selectTextKind} {...mediaField} />
           )}
         </Card>
       )}

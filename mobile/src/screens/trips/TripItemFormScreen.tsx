@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import { PeopleField } from '../../components/people/PeopleField';
 import { FormScreen } from '../../components/shared/FormScreen';
+import { TRIP_ITEM_APPEARANCES } from '../../components/trips/tripItemAppearances';
 import { ActivitySections, FlightSections, LodgingSections } from '../../components/trips/TripItemFormSections';
 import {
   createTripItemValues,
-  toTripItemInput,
-  toTripItemValues,
+  buildTripItemInput,
+  buildTripItemValues,
   type TripItemFormValues,
 } from '../../components/trips/tripItemFormValues';
-import { TRIP_ITEM_MARKS } from '../../components/trips/tripItemMarks';
 import { Card, FormTextField, ListGroup, ListRow } from '../../components/ui';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useIncludesOwnPerson } from '../../hooks/people/useLivingPeople';
@@ -50,7 +50,7 @@ export function TripItemFormScreen({ navigation, route }: ScreenProps<'TripItemF
   const { personId } = useMembership();
   const saveItem = useSaveTripItem(trip.id, item?.id);
   const ownIds = trip.travellerPersonIds.filter((id) => id === personId);
-  const form = useForm({ defaultValues: item ? toTripItemValues(item) : createTripItemValues(trip, kind, ownIds) });
+  const form = useForm({ defaultValues: item ? buildTripItemValues(item) : createTripItemValues(trip, kind, ownIds) });
   const { control } = form;
   const KindSections = SECTIONS[kind];
   const codeProps = { control, autoCapitalize: 'characters', autoCorrect: false, limit: LIMITS.nameLength } as const;
@@ -60,11 +60,11 @@ export function TripItemFormScreen({ navigation, route }: ScreenProps<'TripItemF
       title={t(`trips.kinds.${kind}`)}
       submitLabel={t(item ? 'common.save' : 'trips.add')}
       form={form}
-      onSubmit={(values) => saveItem(toTripItemInput(kind, values))}
+      onSubmit={(values) => saveItem(buildTripItemInput(kind, values))}
       onSaved={() => navigation.goBack()}
     >
       <ListGroup>
-        <ListRow {...TRIP_ITEM_MARKS[kind]} title={trip.title} subtitle={formatDateRange(trip)} />
+        <ListRow {...TRIP_ITEM_APPEARANCES[kind]} title={trip.title} subtitle={formatDateRange(trip)} />
       </ListGroup>
       <Card>
         <FormTextField

@@ -7,8 +7,8 @@ import { Bookings } from '../../components/trips/Bookings';
 import { Itinerary } from '../../components/trips/Itinerary';
 import { TripActions } from '../../components/trips/TripActions';
 import { TripItemActions } from '../../components/trips/TripItemActions';
+import { TRIP_ITEM_APPEARANCES } from '../../components/trips/tripItemAppearances';
 import { TripItemDetails } from '../../components/trips/TripItemDetails';
-import { TRIP_ITEM_MARKS } from '../../components/trips/tripItemMarks';
 import { TripSummary } from '../../components/trips/TripSummary';
 import { ActionSheet, Card, ChipRow, EmptyState, FloatingButton, QueryView, Screen, Sheet } from '../../components/ui';
 import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
@@ -98,7 +98,7 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNod
               isOpen={isMenuOpen}
               onClose={() => setIsMenuOpen(false)}
               actions={ITEM_KINDS.map((kind) => ({
-                ...TRIP_ITEM_MARKS[kind],
+                ...TRIP_ITEM_APPEARANCES[kind],
                 label: t(`trips.kinds.${kind}`),
                 description: t(`trips.kindHints.${kind}`),
                 onPress: () => navigation.navigate('TripItemForm', { trip, kind }),

@@ -8,7 +8,7 @@ import { Safe } from '../../components/vault/Safe';
 import { useAccount } from '../../hooks/useSession';
 import { useVaultLock } from '../../hooks/vault/useVaultLock';
 
-const FACTS = [
+const SECURITY_NOTES = [
   { name: 'private', icon: 'eye-off' },
   { name: 'key', icon: 'key' },
   { name: 'offline', icon: 'smartphone' },
@@ -47,7 +47,7 @@ export function VaultScreen(): ReactNode {
         <PremiumPrompt benefit="vault" />
       )}
       <ListGroup>
-        {FACTS.map(({ name, icon }) => (
+        {SECURITY_NOTES.map(({ name, icon }) => (
           <ListRow
             key={name}
             icon={icon}

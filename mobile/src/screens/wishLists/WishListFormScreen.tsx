@@ -24,7 +24,7 @@ function getChoice(list: Schemas['WishList'] | undefined): string {
   return list?.event?.id ?? (list?.occasion ? 'other' : 'none');
 }
 
-function toWishListInput({ title, choice, occasion }: WishListFormValues): RequestBody<'updateWishList'> {
+function buildWishListInput({ title, choice, occasion }: WishListFormValues): RequestBody<'updateWishList'> {
   if (choice === 'none') return { title };
   if (choice === 'birthday') return { title, isForBirthday: true };
   return choice === 'other' ? { title, occasion } : { title, eventId: choice };
@@ -55,7 +55,7 @@ export function WishListFormScreen({ navigation, route }: ScreenProps<'WishListF
       title={t(list ? 'wishLists.editList' : 'wishLists.newList')}
       submitLabel={t(list ? 'common.save' : 'wishLists.createList')}
       form={form}
-      onSubmit={(values) => saveList({ ...toWishListInput(values), personId })}
+      onSubmit={(values) => saveList({ ...buildWishListInput(values), personId })}
       onSaved={(outcome) =>
         !list && outcome.status === 'sent'
           ? navigation.replace('WishList', { wishListId: outcome.response.id })

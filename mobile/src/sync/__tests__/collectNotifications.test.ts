@@ -12,17 +12,17 @@ async function createClosedApp() {
   const runtime = createRuntime(services, SERVER_URL);
   await runtime.signIn(ann.token);
 
-  async function postAndCollect(text?) {
+  async function collectPostNotification(text?) {
     if (text) await ben.api.post(`${ben.familyPath}/posts`, { text, audience: 'all' });
     await ben.api.get('/dev/push');
     await collectNotifications(runtime, createI18n().t);
   }
-  await postAndCollect('Hello');
-  return { present: services.notifications.present, postAndCollect };
+  await collectPostNotification('Hello');
+  return { present: services.notifications.present, collectPostNotification };
 }
 
 describe('collectNotifications', () => {
-  it('raises a system notification with the sender, the text and a link', async () => {
+  it('presents a system notification with title, body and link', async () => {
     const { present } = await createClosedApp();
 
     expect(present.mock.calls).toMatchObject([
@@ -30,18 +30,18 @@ describe('collectNotifications', () => {
     ]);
   });
 
-  it('does not raise the same one twice', async () => {
-    const { present, postAndCollect } = await createClosedApp();
+  it('does not present the same notification twice', async () => {
+    const { present, collectPostNotification } = await createClosedApp();
 
-    await postAndCollect();
+    await collectPostNotification();
 
     expect(present).toHaveBeenCalledTimes(1);
   });
 
-  it('raises a merged one again with its new count', async () => {
-    const { present, postAndCollect } = await createClosedApp();
+  it('presents a merged notification again when its count increases', async () => {
+    const { present, collectPostNotification } = await createClosedApp();
 
-    await postAndCollect('Again');
+    await collectPostNotification('Again');
 
     expect(present).toHaveBeenLastCalledWith(expect.objectContaining({ title: 'Ben shared 2 posts' }));
   });

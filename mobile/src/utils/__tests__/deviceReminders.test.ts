@@ -20,19 +20,19 @@ const planReminders = (entries, now = new Date(2027, 5, 1)) =>
   planDeviceReminders(createI18n().t, entries, { familyId: 'f', personId: 'ann' }, now);
 
 describe('planDeviceReminders', () => {
-  it('reminds of a birthday at nine that morning', () => {
+  it('schedules a birthday reminder at 09:00 on its date', () => {
     expect(planReminders([birthday])).toMatchObject([{ title: 'It’s Ben’s birthday', date: new Date(2027, 5, 10, 9) }]);
   });
 
-  it('reminds of an event an hour before it', () => {
+  it('schedules an event reminder one hour before startsAt', () => {
     expect(planReminders([event])).toMatchObject([{ title: 'Picnic', date: new Date('2027-06-12T14:00:00Z') }]);
   });
 
-  it('skips a cancelled event', () => {
+  it('skips an event with isCancelled true', () => {
     expect(planReminders([{ ...event, isCancelled: true }])).toEqual([]);
   });
 
-  it('skips a time that has passed', () => {
+  it('skips a reminder whose date is before now', () => {
     expect(planReminders([birthday], new Date(2027, 5, 10, 10))).toEqual([]);
   });
 });

@@ -11,7 +11,7 @@ describe('parsePriceCents', () => {
     ['', undefined],
     ['-5', undefined],
     ['about 20', undefined],
-  ])('reads %j as %s', (text, expectedCents) => {
+  ])('parses %j as %s', (text, expectedCents) => {
     expect(parsePriceCents(text)).toBe(expectedCents);
   });
 });

@@ -5,7 +5,7 @@ const createStep = (kind, date) => ({ item: { kind }, date });
 const listGroupSizes = (steps) => groupItinerarySteps(steps).map((group) => group.length);
 
 describe('groupItinerarySteps', () => {
-  it('joins the steps of one date', () => {
+  it('groups consecutive steps with the same date', () => {
     const steps = [
       createStep('lodging', '2031-05-01'),
       createStep('activity', '2031-05-01'),
@@ -15,7 +15,7 @@ describe('groupItinerarySteps', () => {
     expect(listGroupSizes(steps)).toEqual([2, 1]);
   });
 
-  it('keeps each flight alone', () => {
+  it('puts each flight in a separate group', () => {
     const steps = ['activity', 'flight', 'flight', 'lodging'].map((kind) => createStep(kind, '2031-05-01'));
 
     expect(listGroupSizes(steps)).toEqual([1, 1, 1, 1]);
@@ -27,7 +27,7 @@ describe('formatDuration', () => {
     ['08:45', '45 min'],
     ['12:00', '4 h'],
     ['12:25', '4 h 25 min'],
-  ])('words a flight from 08:00 to %s as "%s"', (endTime, expected) => {
+  ])('formats a flight from 08:00 to %s as "%s"', (endTime, expected) => {
     expect(formatDuration(createI18n().t, '2031-05-01T08:00:00Z', `2031-05-01T${endTime}:00Z`)).toBe(expected);
   });
 });

@@ -16,19 +16,19 @@ describe('formatDateRange', () => {
     ['2091-04-28', '2091-04-30', '28 – 30\u00a0April 2091'],
     ['2091-04-28', '2091-05-04', '28\u00a0April – 4\u00a0May 2091'],
     ['2091-12-30', '2092-01-02', '30\u00a0December 2091 – 2\u00a0January 2092'],
-  ])('words %s to %s as "%s"', (startDate, endDate, expected) => {
+  ])('formats %s to %s as "%s"', (startDate, endDate, expected) => {
     expect(formatDateRange({ startDate, endDate })).toBe(expected);
   });
 });
 
 describe('zoned times', () => {
-  it('reads 23:30 in Los Angeles as the next morning in London', () => {
+  it('converts 23:30 in Los Angeles to the next morning in London', () => {
     const instant = toInstant({ date: '2027-06-14', time: '23:30', timeZone: 'America/Los_Angeles' });
 
     expect(toZonedTime(instant, 'Europe/London')).toMatchObject({ date: '2027-06-15', time: '07:30' });
   });
 
-  it('keeps the hours of a span that moves across a change to summer time', () => {
+  it('preserves the local duration of a range moved across a daylight saving transition', () => {
     const createTime = (date, time) => ({ date, time, timeZone: 'Europe/Paris' });
 
     const end = moveEndWithStart(

@@ -12,7 +12,7 @@ describe('on an engine that lacks some zone names, as Hermes on iOS does', () =>
     });
   });
 
-  it('an instant is read through the zone’s older name', () => {
+  it('converts an instant using the zone’s legacy name', () => {
     expect(toZonedTime('2027-06-14T12:00:00Z', 'Asia/Kolkata')).toEqual({
       date: '2027-06-14',
       time: '17:30',
@@ -20,17 +20,17 @@ describe('on an engine that lacks some zone names, as Hermes on iOS does', () =>
     });
   });
 
-  it('a local time is resolved through the zone’s older name', () => {
+  it('resolves a local time using the zone’s legacy name', () => {
     expect(toInstant({ date: '2027-06-14', time: '17:30', timeZone: 'Asia/Kolkata' })).toBe('2027-06-14T12:00:00.000Z');
   });
 
-  it('an instant in an unknown zone survives a form', () => {
+  it('round-trips an instant in an unknown zone', () => {
     const instant = '2027-06-14T12:00:00.000Z';
 
     expect(toInstant(toZonedTime(instant, 'America/Ciudad_Juarez'))).toBe(instant);
   });
 
-  it('an unknown zone is not offered', () => {
+  it('omits an unknown zone from the search results', () => {
     expect(searchZones('Ciudad Juarez', 'UTC')).toEqual([]);
   });
 });

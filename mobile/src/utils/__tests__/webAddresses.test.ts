@@ -9,7 +9,7 @@ describe('parseWebAddress', () => {
     ['ann@shop.example', undefined],
     ['the corner shop', undefined],
     ['', undefined],
-  ])('reads %j as %s', (text, expectedUrl) => {
+  ])('parses %j as %s', (text, expectedUrl) => {
     expect(parseWebAddress(text)).toBe(expectedUrl);
   });
 });

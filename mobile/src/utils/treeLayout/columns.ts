@@ -50,7 +50,7 @@ export function assignColumns(rows: Block[][], units: FamilyUnit[], focusRowInde
     return getMeanColumn(block) + (shifts.length > 0 ? computeMean(shifts) : 0);
   }
 
-  function placeRow(row: Block[], targetCenters: Map<Block, number>): void {
+  function positionRow(row: Block[], targetCenters: Map<Block, number>): void {
     let nextOffset = 0;
     const offsets = row.map((block) => (nextOffset += block.length) - block.length);
     const targets = row.map(
@@ -77,7 +77,7 @@ export function assignColumns(rows: Block[][], units: FamilyUnit[], focusRowInde
     for (const row of direction === 'towardParents' ? sweptRows : [...sweptRows].reverse()) {
       const targetCenters = new Map(row.map((block) => [block, computeTargetCenter(block, direction)]));
       if (isOrdering) row.sort((first, second) => (targetCenters.get(first) ?? 0) - (targetCenters.get(second) ?? 0));
-      placeRow(row, targetCenters);
+      positionRow(row, targetCenters);
       if (isOrdering && direction === 'towardParents') row.forEach(orientBlock);
     }
   }

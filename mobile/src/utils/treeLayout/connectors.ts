@@ -13,7 +13,7 @@ export interface Connector {
 /** Gives the centre of a person's card. */
 type CenterLookup = (personId: string) => Point;
 
-const LANE_OFFSETS = [26, 34, 18, 42, 10];
+const BUS_OFFSETS = [26, 34, 18, 42, 10];
 const BRACKET_HEIGHT = 8;
 
 /** True if no card fits between `first` and `second`. */
@@ -59,10 +59,10 @@ export function buildConnectors(edges: Edge[], units: FamilyUnit[], getCenter: C
     const xs = [...origins, ...children].map((point) => point.x);
     const [left, right] = [Math.min(...xs), Math.max(...xs)];
     const rowBottom = Math.max(...origins.map((point) => point.y)) + CARD_HEIGHT / 2;
-    // Horizontal segments in `overlapping` are assigned different `LANE_OFFSETS`.
+    // Horizontal segments in `overlapping` are assigned different `BUS_OFFSETS`.
     const overlapping = (busesByRow.get(rowBottom) ?? []).filter((bus) => bus.left <= right && left <= bus.right);
-    const freeOffset = LANE_OFFSETS.find((candidate) => overlapping.every((bus) => bus.offset !== candidate));
-    const offset = freeOffset ?? (LANE_OFFSETS[overlapping.length % LANE_OFFSETS.length] as number);
+    const freeOffset = BUS_OFFSETS.find((candidate) => overlapping.every((bus) => bus.offset !== candidate));
+    const offset = freeOffset ?? (BUS_OFFSETS[overlapping.length % BUS_OFFSETS.length] as number);
     appendTo(busesByRow, rowBottom, { left, right, offset });
 
     const y = rowBottom + offset;

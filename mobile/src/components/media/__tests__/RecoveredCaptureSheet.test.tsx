@@ -34,8 +34,8 @@ async function restartWithCameraOutput() {
   return restartedApp;
 }
 
-describe('a photo that was taken after the app was killed', () => {
-  it('can be saved to the library', async () => {
+describe('RecoveredCaptureSheet, after the process was killed during a capture', () => {
+  it('saves the photo to the library', async () => {
     const { services } = await restartWithCameraOutput();
     const [fileId] = await services.files.listIds();
 
@@ -45,7 +45,7 @@ describe('a photo that was taken after the app was killed', () => {
     expect(services.sharing.saveToLibrary).toHaveBeenCalledWith({ uri: services.files.getUri(fileId) });
   });
 
-  it('is kept when library access is denied', async () => {
+  it('retains the photo when library permission is denied', async () => {
     const { services } = await restartWithCameraOutput();
     services.sharing.saveToLibrary.mockResolvedValueOnce(false);
 
@@ -55,7 +55,7 @@ describe('a photo that was taken after the app was killed', () => {
     expect(await services.files.listIds()).toHaveLength(1);
   });
 
-  it('is offered again at the next start when the sheet is closed', async () => {
+  it('offers the photo again at the next launch after being closed', async () => {
     const app = await restartWithCameraOutput();
 
     await pressButton('Close');
@@ -65,7 +65,7 @@ describe('a photo that was taken after the app was killed', () => {
     expect(await app.services.files.listIds()).toHaveLength(1);
   });
 
-  it('can be deleted', async () => {
+  it('deletes the photo', async () => {
     const { services } = await restartWithCameraOutput();
 
     await pressButton('Delete the photo');
@@ -75,7 +75,7 @@ describe('a photo that was taken after the app was killed', () => {
   });
 });
 
-it('searches for no camera output after the camera has returned', async () => {
+it('does not scan for camera output after the camera has returned a result', async () => {
   const app = await takePhoto(Promise.resolve({ canceled: true, assets: null }));
   await waitFor(() => expect(screen.getByRole('button', { name: 'Camera' })).toBeEnabled());
 

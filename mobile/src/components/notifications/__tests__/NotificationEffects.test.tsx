@@ -20,8 +20,8 @@ afterEach(() => {
   AppState.currentState = 'active';
 });
 
-describe('in the background', () => {
-  it('a message alerts although its conversation is the current screen', async () => {
+describe('NotificationEffects, in the background', () => {
+  it('presents a message notification although its Conversation is the current route', async () => {
     const { ann, conversationId, sendMessage } = await createConversation();
     const { services, runtime } = await renderApp({ member: ann, route: 'Conversation', params: { conversationId } });
     await screen.findByText('Say hello to Ben');
@@ -33,7 +33,7 @@ describe('in the background', () => {
     await expectAlert(services);
   });
 
-  it('a launch alerts for what was missed', async () => {
+  it('presents the unread notifications on launch', async () => {
     const { ann, ben, sendMessage } = await createConversation();
     await sendMessage();
     await ben.api.get('/dev/push');

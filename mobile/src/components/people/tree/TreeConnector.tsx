@@ -18,7 +18,7 @@ function moveToward(origin: Point, target: Point): string {
   return `${origin.x + (target.x - origin.x) * fraction} ${origin.y + (target.y - origin.y) * fraction}`;
 }
 
-function toRoundedPath(points: Point[]): string {
+function createRoundedPath(points: Point[]): string {
   const commands = points.map((point, index) => {
     const [previous, next] = [points[index - 1], points[index + 1]];
     if (!previous || !next) return `${previous ? 'L' : 'M'}${point.x} ${point.y}`;
@@ -38,7 +38,7 @@ export function TreeConnector({ connector }: { connector: Connector }): ReactNod
     <View aria-hidden style={{ position: 'absolute', left, top, pointerEvents: 'none' }}>
       <Svg width={width} height={height} viewBox={`${left} ${top} ${width} ${height}`}>
         <Path
-          d={connector.polylines.map(toRoundedPath).join('')}
+          d={connector.polylines.map(createRoundedPath).join('')}
           fill="none"
           stroke={colors.connector}
           strokeWidth={STROKE_WIDTH}

@@ -8,7 +8,7 @@ describe('computeCountdown', () => {
     [new Date(2027, 2, 11, 12, 0), '2 months, 1 days, 3 hours'],
     [new Date(2027, 0, 10, 9, 5), '0 days, 0 hours, 5 minutes'],
     [new Date(2027, 0, 9), '0 days, 0 hours, 0 minutes'],
-  ])('counts down to %s as %s', (unlockAt, expected) => {
+  ])('returns, for unlockAt %s, the parts %s', (unlockAt, expected) => {
     const parts = computeCountdown(NOW, unlockAt).map(({ count, unit }) => `${count} ${unit}`);
 
     expect(parts.join(', ')).toBe(expected);

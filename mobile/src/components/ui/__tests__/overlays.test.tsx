@@ -6,7 +6,7 @@ import { createFakeServices } from '../../../../test/fakeServices';
 import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
-describe('a sheet', () => {
+describe('Sheet', () => {
   async function openCalendarMenu() {
     const app = await renderApp({ member: await createMember('Ann'), route: 'Tabs', params: { screen: 'Calendar' } });
     KeyboardController.dismiss.mockClear();
@@ -15,13 +15,13 @@ describe('a sheet', () => {
     return app;
   }
 
-  it('dismisses the keyboard, a webview’s included', async () => {
+  it('calls KeyboardController.dismiss on opening', async () => {
     await openCalendarMenu();
 
     expect(KeyboardController.dismiss).toHaveBeenCalled();
   });
 
-  it('closes when a link opens another screen', async () => {
+  it('closes when pendingTarget opens another route', async () => {
     const { runtime } = await openCalendarMenu();
 
     act(
@@ -35,8 +35,8 @@ describe('a sheet', () => {
   });
 });
 
-describe('a question', () => {
-  it('dismisses the keyboard, which would cover its buttons', async () => {
+describe('the confirmation dialog', () => {
+  it('calls KeyboardController.dismiss on opening', async () => {
     await renderApp({ member: await createMember('Ann'), route: 'TripForm' });
     await userEvent.paste(await screen.findByLabelText('Name of the trip'), 'Lisbon');
     KeyboardController.dismiss.mockClear();
@@ -48,7 +48,7 @@ describe('a question', () => {
   });
 });
 
-describe('a link that no app can open', () => {
+describe('useOpenUrl, when openUrl rejects', () => {
   async function pressBrokenLink() {
     const services = createFakeServices();
     services.system.openUrl.mockRejectedValue(new Error('No activity found.'));
@@ -57,11 +57,11 @@ describe('a link that no app can open', () => {
     return screen.findByText('No app on this phone can open that link.');
   }
 
-  it('is explained in a toast', async () => {
+  it('shows an error toast', async () => {
     expect(await pressBrokenLink()).toBeOnTheScreen();
   });
 
-  it('has its toast above an open keyboard', async () => {
+  it('positions the toast above an open keyboard', async () => {
     useKeyboardState.mockImplementation((select) => select({ isVisible: true, height: 300 }));
 
     await pressBrokenLink();

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
-describe('sharing a PDF', () => {
-  it('names the characters that it could not print', async () => {
+describe('useSharePdf', () => {
+  it('shows the unprintable characters of printCheck', async () => {
     const ann = await createMember('Ann');
     const answer = { promptId: 'school-walk', subjectPersonId: ann.personId, text: 'With ก and Zoë' };
     await ann.api.post(`${ann.familyPath}/answers`, answer);

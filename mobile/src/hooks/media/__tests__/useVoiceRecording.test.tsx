@@ -16,11 +16,11 @@ async function startRecording() {
   return onRecorded;
 }
 
-const expectKept = (onRecorded) =>
+const expectRecordingSaved = (onRecorded) =>
   waitFor(() => expect(onRecorded).toHaveBeenCalledWith(expect.objectContaining({ kind: 'audio', durationSec: 3 })));
 
-describe('a voice recording', () => {
-  it('pauses the sound of other apps', async () => {
+describe('useVoiceRecording', () => {
+  it('interrupts the audio of other apps', async () => {
     await startRecording();
 
     expect(expoAudio.setAudioModeAsync).toHaveBeenLastCalledWith(
@@ -28,19 +28,19 @@ describe('a voice recording', () => {
     );
   });
 
-  it('ends and is kept when a call pauses the recorder', async () => {
+  it('calls onRecorded when a phone call pauses the recorder', async () => {
     const onRecorded = await startRecording();
 
     mediaDevice.isRecording = false;
 
-    await expectKept(onRecorded);
+    await expectRecordingSaved(onRecorded);
   });
 
-  it('ends and is kept when the app goes to the background', async () => {
+  it('calls onRecorded when the app enters the background', async () => {
     const onRecorded = await startRecording();
 
     AppState.addEventListener.mock.lastCall[1]('background');
 
-    await expectKept(onRecorded);
+    await expectRecordingSaved(onRecorded);
   });
 });

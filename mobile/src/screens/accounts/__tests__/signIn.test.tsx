@@ -15,7 +15,7 @@ async function submitCredentials(email, password) {
 }
 
 describe('signing in', () => {
-  it('opens the family after a mailed code', async () => {
+  it('opens the family after a valid email code', async () => {
     const { email } = await createMember('Ann', { familyName: 'The Oaks' });
     await renderApp({ route: 'SignIn' });
     await userEvent.paste(await screen.findByLabelText('Your email'), email);
@@ -27,7 +27,7 @@ describe('signing in', () => {
     expect(await screen.findByText('The Oaks')).toBeOnTheScreen();
   });
 
-  it('shows the reason for a refusal', async () => {
+  it('shows the error message of a rejected sign-in', async () => {
     await renderApp({ route: 'SignIn' });
 
     await submitCredentials('nobody@example.com', 'wrong password');
@@ -35,7 +35,7 @@ describe('signing in', () => {
     expect(await screen.findByText(/email and password don’t match/)).toBeOnTheScreen();
   });
 
-  it('asks to retry when the server is unreachable', async () => {
+  it('shows a retry message when the server is unreachable', async () => {
     const { runtime } = await renderApp({ route: 'SignIn' });
     runtime.api.http.defaults.adapter = () => Promise.reject(new axios.AxiosError('Network Error'));
 
@@ -46,7 +46,7 @@ describe('signing in', () => {
 });
 
 describe('signing up', () => {
-  it('asks for the terms before sending anything', async () => {
+  it('sends no request until the terms are accepted', async () => {
     await renderApp({ route: 'SignUp' });
 
     await pressButton('Create account');
@@ -56,7 +56,7 @@ describe('signing up', () => {
 });
 
 describe('signing out', () => {
-  it('warns about an unsent write', async () => {
+  it('warns about a queued write', async () => {
     const { services, runtime } = await renderApp({ member: await createMember('Ann'), route: 'Settings' });
     services.network.setOnline(false);
     runtime.writeQueue.enqueue({
@@ -73,13 +73,21 @@ describe('signing out', () => {
     expect(await screen.findByText(/1 item hasn’t been sent yet/)).toBeOnTheScreen();
   });
 
-  it('clears the token and the cached family', async () => {
+  it('removes sessionToken from secureStorage', async () => {
     const { services, runtime } = await renderApp({ member: await createMember('Ann'), route: 'You' });
     await screen.findByText('Ann');
 
     await runtime.signOut();
 
     expect(await services.secureStorage.getItem('sessionToken')).toBeNull();
+  });
+
+  it('removes queryCache from cacheStorage', async () => {
+    const { services, runtime } = await renderApp({ member: await createMember('Ann'), route: 'You' });
+    await screen.findByText('Ann');
+
+    await runtime.signOut();
+
     expect(await services.cacheStorage.getItem('queryCache')).toBeNull();
   });
 });

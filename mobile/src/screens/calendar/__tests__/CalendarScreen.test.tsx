@@ -14,7 +14,7 @@ async function createUpcomingBirthday() {
 }
 
 describe('CalendarScreen', () => {
-  it('leads from a birthday to its open card', async () => {
+  it('navigates from a birthday entry to its open BirthdayCard', async () => {
     const { ann } = await createUpcomingBirthday();
     const { navigationRef } = await renderCalendar(ann);
 
@@ -33,7 +33,7 @@ describe('CalendarScreen', () => {
     expect(screen.queryByText(/card is open/)).toBeNull();
   });
 
-  it('says "Tomorrow" in place of the next day’s date', async () => {
+  it('renders "Tomorrow" instead of the next day’s date', async () => {
     const ann = await createMember('Ann');
     const date = getDateInDays(1);
     await ann.api.post(`${ann.familyPath}/trips`, { title: 'The zoo', startDate: date, endDate: date });

@@ -24,7 +24,7 @@ async function openCard() {
 }
 
 describe('an open card', () => {
-  it('takes a written message', async () => {
+  it('saves a text entry', async () => {
     await openCard();
 
     await pressButton('Write');
@@ -34,7 +34,7 @@ describe('an open card', () => {
     expect(await screen.findByRole('button', { name: 'From Ann. Options' })).toBeOnTheScreen();
   });
 
-  it('stops a voice note at two minutes and keeps it', async () => {
+  it('saves a voice entry that stopped at the 120-second limit', async () => {
     const { services, listEntries } = await openCard();
     Object.assign(mediaDevice, { recordedUri: services.files.add(AUDIO_BYTES), recordedMillis: 120_000 });
 
@@ -46,7 +46,7 @@ describe('an open card', () => {
     await waitFor(async () => expect(await listEntries()).toMatchObject([{ kind: 'voice' }]));
   });
 
-  it('takes a video from the camera', async () => {
+  it('saves a video entry from the camera', async () => {
     const { services, listEntries } = await openCard();
     mediaDevice.recordedUri = services.files.add(VIDEO_BYTES);
 
@@ -65,7 +65,7 @@ describe('an open card', () => {
     expect(screen.UNSAFE_getByProps({ mode: 'video' }).props.facing).toBe('back');
   });
 
-  it('offers writing when microphone access is denied', async () => {
+  it('offers a text entry when microphone permission is denied', async () => {
     await openCard();
     expoAudio.requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
 
@@ -106,7 +106,7 @@ describe('an open card', () => {
   });
 });
 
-describe('an entry that arrived too late', () => {
+describe('a queued entry that is rejected after delivery', () => {
   it('becomes the draft of a message to the recipient', async () => {
     const { runtime, services } = await openCard();
     await pressButton('Write');
@@ -137,7 +137,7 @@ describe('a delivered card', () => {
     return { ...app, cardId };
   }
 
-  it('comes out of its envelope', async () => {
+  it('shows its entries after the envelope is pressed', async () => {
     await openDeliveredCard({ isForViewer: true });
 
     await pressButton('Open the card');
@@ -146,7 +146,7 @@ describe('a delivered card', () => {
     expect(await screen.findByText('All my love')).toBeOnTheScreen();
   });
 
-  it('opens an order for a print', async () => {
+  it('starts a keepsake order for the card', async () => {
     const { navigationRef, cardId } = await openDeliveredCard();
 
     await pressButton('Print it');
@@ -159,7 +159,7 @@ describe('a delivered card', () => {
 });
 
 describe('PersonCardsScreen', () => {
-  it('leads to the profile’s form when the birthday is missing', async () => {
+  it('navigates to EditPerson when birthDate is missing', async () => {
     const ann = await createMember('Ann');
     const { navigationRef } = await renderApp({
       member: ann,

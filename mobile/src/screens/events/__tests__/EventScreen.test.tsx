@@ -10,14 +10,24 @@ async function createPicnic() {
 }
 
 describe('EventScreen', () => {
-  it('shows an answer given offline at once, and sends it after reconnection', async () => {
-    const { host, guest, params } = await createPicnic();
+  it('shows an RSVP immediately while offline', async () => {
+    const { guest, params } = await createPicnic();
     const { services } = await renderApp({ member: guest, route: 'Event', params });
     const goingChoice = await screen.findByRole('radio', { name: 'Going' });
     act(() => services.network.setOnline(false));
 
     await userEvent.press(goingChoice);
     expect(await screen.findByText('Going · 1')).toBeOnTheScreen();
+  });
+
+  it('sends a queued RSVP after reconnection', async () => {
+    const { host, guest, params } = await createPicnic();
+    const { services } = await renderApp({ member: guest, route: 'Event', params });
+    const goingChoice = await screen.findByRole('radio', { name: 'Going' });
+    act(() => services.network.setOnline(false));
+
+    await userEvent.press(goingChoice);
+    await screen.findByText('Going · 1');
     act(() => services.network.setOnline(true));
 
     await waitFor(async () =>
@@ -25,7 +35,7 @@ describe('EventScreen', () => {
     );
   });
 
-  it('offers a guest no way to change another guest’s answer', async () => {
+  it('renders no control for a guest to change another guest’s RSVP', async () => {
     const { guest, params } = await createPicnic();
 
     await renderApp({ member: guest, route: 'Event', params });
@@ -46,7 +56,7 @@ describe('EventScreen', () => {
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   });
 
-  it('saves a host’s edit and keeps the time', async () => {
+  it('shows the edited place after saving', async () => {
     const { host, params } = await createPicnic();
     await renderApp({ member: host, route: 'Event', params });
 
@@ -55,6 +65,17 @@ describe('EventScreen', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
     expect(await screen.findByText('High Park')).toBeOnTheScreen();
+  });
+
+  it('preserves startsAt when only the place is edited', async () => {
+    const { host, params } = await createPicnic();
+    await renderApp({ member: host, route: 'Event', params });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+    await userEvent.paste(await screen.findByLabelText('Where'), 'High Park');
+    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    await screen.findByText('High Park');
     expect((await host.api.get(`/api/events/${params.eventId}`)).data.startsAt).toBe('2031-06-20T16:00:00.000Z');
   });
 });

@@ -12,7 +12,7 @@ async function openAsAdmin({ hasSecondAdmin }) {
 }
 
 describe('the only admin', () => {
-  it('is not offered to give up the role', async () => {
+  it('has no action to remove their own admin role', async () => {
     await openAsAdmin({ hasSecondAdmin: false });
 
     await pressButton('Ann, you');
@@ -21,7 +21,7 @@ describe('the only admin', () => {
     expect(screen.queryByRole('button', { name: 'Remove as admin' })).toBeNull();
   });
 
-  it('learns before any question that leaving needs a successor', async () => {
+  it('is told to appoint another admin before any confirmation of leaving', async () => {
     await openAsAdmin({ hasSecondAdmin: false });
 
     await pressButton('Leave this family');
@@ -31,7 +31,7 @@ describe('the only admin', () => {
 });
 
 describe('one of two admins', () => {
-  it('is offered to give up the role', async () => {
+  it('has an action to remove their own admin role', async () => {
     await openAsAdmin({ hasSecondAdmin: true });
 
     await pressButton('Ann, you');

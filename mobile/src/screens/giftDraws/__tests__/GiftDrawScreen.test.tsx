@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
 describe('GiftDrawScreen', () => {
-  it('waits for three guests before it offers the draw', async () => {
+  it('disables the draw with fewer than three attending guests', async () => {
     const host = await createMember('Ann');
     const { data: event } = await host.api.post(`${host.familyPath}/events`, {
       title: 'Gift night',

@@ -5,7 +5,7 @@ import { createMember, renderApp } from '../../../../test/renderApp';
 const chooseChild = async () => userEvent.press(await screen.findByRole('radio', { name: 'Child' }));
 
 describe('inviting', () => {
-  it('asks for the relation before it makes a link', async () => {
+  it('requires a relation before creating a link', async () => {
     await renderApp({ member: await createMember('Ann'), route: 'Invite' });
 
     await pressButton('Send by text');
@@ -13,7 +13,7 @@ describe('inviting', () => {
     expect(await screen.findByText('Choose how they’re related to you first.')).toBeOnTheScreen();
   });
 
-  it('says that a member is already a member', async () => {
+  it('shows an error when the invitee is already a member', async () => {
     const ann = await createMember('Ann');
     const ben = await createMember('Ben', { familyId: ann.familyId });
     await renderApp({ member: ann, route: 'Invite' });
@@ -25,7 +25,7 @@ describe('inviting', () => {
     expect(await screen.findByText(/already a member/)).toBeOnTheScreen();
   });
 
-  it('hands a personal link to the share sheet', async () => {
+  it('passes the invite URL to shareText', async () => {
     const { services } = await renderApp({ member: await createMember('Ann'), route: 'Invite' });
     await chooseChild();
 
@@ -34,7 +34,7 @@ describe('inviting', () => {
     await waitFor(() => expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('/invite/')));
   });
 
-  it('asks for another link after one that cannot be used', async () => {
+  it('prompts for another link after an invalid one', async () => {
     await renderApp({ member: await createMember('Ann'), route: 'AcceptInvite', params: { token: 'unknown' } });
 
     await pressButton('Use another link');

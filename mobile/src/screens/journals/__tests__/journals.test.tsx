@@ -61,7 +61,7 @@ describe('the journal editor', () => {
     expect(await listExcerpts(ann)).toEqual(['From the phone', 'From the tablet']);
   });
 
-  it('sends what was written offline after reconnection', async () => {
+  it('sends offline edits after reconnection', async () => {
     const { ann, services } = await openJournal('<p>Flour</p>');
     await pressButton('Edit');
     act(() => services.network.setOnline(false));

@@ -53,7 +53,7 @@ describe('MediaViewerScreen', () => {
     await waitFor(() => expect(services.sharing.saveToLibrary).toHaveBeenCalledWith(download));
   });
 
-  it('explains denied access to the library', async () => {
+  it('shows a message when library permission is denied', async () => {
     const { services } = await openViewer('photo', PHOTO_BYTES);
     services.sharing.saveToLibrary.mockResolvedValueOnce(false);
 

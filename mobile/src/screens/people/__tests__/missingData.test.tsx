@@ -13,26 +13,26 @@ async function openOffline(route, expectedText = 'You’re offline') {
   await screen.findByText(expectedText);
 }
 
-describe('offline, before the family’s people have loaded', () => {
-  it('does not say that the user manages no profile', async () => {
+describe('offline, with no cached listPeople', () => {
+  it('does not render the empty state of ManagedProfiles', async () => {
     await openOffline('ManagedProfiles');
 
     expect(screen.queryByText('Everyone belongs here')).toBeNull();
   });
 
-  it('does not count the members as zero', async () => {
+  it('does not render “0 members” in FamilySettings', async () => {
     await openOffline('FamilySettings');
 
     expect(screen.queryByText('0 members')).toBeNull();
   });
 
-  it('calls the user “You” in a form', async () => {
+  it('labels the user “You” in TripForm', async () => {
     await openOffline('TripForm', 'New trip');
 
     expect(screen.getByText('You')).toBeOnTheScreen();
   });
 
-  it('does not offer to report the death of an unnamed person', async () => {
+  it('does not render the submit button of ReportDeath', async () => {
     await openOffline('ReportDeath');
 
     expect(screen.queryByRole('button', { name: 'Tell the family' })).toBeNull();

@@ -11,7 +11,7 @@ async function addRelative(member, personId, relation, name) {
 }
 
 describe('the tree', () => {
-  it('opens as a list, with relation words, when the text is large', async () => {
+  it('labels each row of the list with its relation', async () => {
     setFontScale(2);
     const ann = await createMember('Ann');
     await addRelative(ann, await addRelative(ann, ann.personId, 'parent', 'Pat'), 'partner', 'June');
@@ -19,10 +19,18 @@ describe('the tree', () => {
     await renderApp({ member: ann, route: 'Tabs', params: { screen: 'Tree' } });
 
     expect(await screen.findByText('parent’s former partner')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Show as a chart' })).toBeOnTheScreen();
   });
 
-  it('offers a card’s actions in the chart', async () => {
+  it('opens as a list when the text is large', async () => {
+    setFontScale(2);
+    const ann = await createMember('Ann');
+
+    await renderApp({ member: ann, route: 'Tabs', params: { screen: 'Tree' } });
+
+    expect(await screen.findByRole('button', { name: 'Show as a chart' })).toBeOnTheScreen();
+  });
+
+  it('opens the action sheet of a pressed card', async () => {
     await renderApp({ member: await createMember('Ann'), route: 'Tabs', params: { screen: 'Tree' } });
 
     await pressButton('Ann, you');
@@ -30,7 +38,7 @@ describe('the tree', () => {
     expect(await screen.findByRole('button', { name: 'View profile' })).toBeOnTheScreen();
   });
 
-  it('suggests the first relatives around someone who has none', async () => {
+  it('renders suggestion cards for a person without relationships', async () => {
     await renderApp({ member: await createMember('Ann'), route: 'Tabs', params: { screen: 'Tree' } });
 
     await pressButton('Add a partner');
@@ -38,7 +46,7 @@ describe('the tree', () => {
     expect(await screen.findByText('Who is your partner?')).toBeOnTheScreen();
   });
 
-  it('suggests no relatives once there is one', async () => {
+  it('renders no suggestion cards for a person with a relationship', async () => {
     const ann = await createMember('Ann');
     await addRelative(ann, ann.personId, 'parent', 'Pat');
     await renderApp({ member: ann, route: 'Tabs', params: { screen: 'Tree' } });
@@ -47,7 +55,7 @@ describe('the tree', () => {
     expect(screen.queryByRole('button', { name: 'Add a partner' })).toBeNull();
   });
 
-  it('names both people when a link would form a cycle', async () => {
+  it('names both people in the error for a relationship that would form a cycle', async () => {
     const ann = await createMember('Ann');
     await addRelative(ann, ann.personId, 'parent', 'Pat');
     await renderApp({ member: ann, route: 'AddRelative', params: { personId: ann.personId, relation: 'child' } });
@@ -73,7 +81,7 @@ describe('a profile', () => {
     expect(await screen.findByText('Keeps bees')).toBeOnTheScreen();
   });
 
-  it('spells out each step of a relation when the text is large', async () => {
+  it('renders one sentence per relation step when the text is large', async () => {
     setFontScale(2);
     const ann = await createMember('Ann');
     const personId = await addRelative(ann, await addRelative(ann, ann.personId, 'parent', 'Pat'), 'parent', 'Rose');
@@ -84,7 +92,7 @@ describe('a profile', () => {
     expect(steps.map((step) => step.props.children)).toEqual(['Pat is your parent', 'Rose is Pat’s parent']);
   });
 
-  it('links the steps of a relation, except the person whose profile it is', async () => {
+  it('makes every relation step pressable except the open profile’s', async () => {
     setFontScale(2);
     const ann = await createMember('Ann');
     const personId = await addRelative(ann, await addRelative(ann, ann.personId, 'parent', 'Pat'), 'parent', 'Rose');

@@ -47,7 +47,7 @@ const SCREENS = {
 };
 
 describe('reporting', () => {
-  it.each(Object.entries(SCREENS))('a %s reaches the admin', async (type, [route, createParams]) => {
+  it.each(Object.entries(SCREENS))('lists a reported %s for the admin', async (type, [route, createParams]) => {
     const family = await createFamily();
     await renderApp({ member: family.cleo, route, params: await createParams(family) });
 
@@ -59,7 +59,7 @@ describe('reporting', () => {
     await waitFor(async () => expect(await listReports(family.ann)).toMatchObject([{ type, reason: 'Unkind' }]));
   });
 
-  it('tells an admin that removing a profile keeps its name', async () => {
+  it('warns an admin that removing a profile retains its name', async () => {
     const { ann, cleo, createAsBen } = await createFamily();
     const id = await createAsBen('people', { name: 'Rex', kind: 'pet' });
     await cleo.api.post('/api/reports', { resource: { type: 'person', id }, reason: 'Unkind' });

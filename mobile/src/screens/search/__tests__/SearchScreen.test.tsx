@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
 describe('SearchScreen', () => {
-  it('opens the result of a prefix', async () => {
+  it('opens the result of a prefix query', async () => {
     const ann = await createMember('Ann');
     await ann.api.post(`${ann.familyPath}/trips`, {
       title: 'Île d’Orléans',
@@ -17,7 +17,7 @@ describe('SearchScreen', () => {
     expect(await screen.findByText('No plans yet')).toBeOnTheScreen();
   });
 
-  it('offers to search everything when a filter finds nothing', async () => {
+  it('offers to search all types when a filter has no results', async () => {
     await renderApp({ member: await createMember('Ann Oakes'), route: 'Search' });
     await userEvent.press(await screen.findByRole('radio', { name: 'Trips' }));
     await userEvent.paste(screen.getByLabelText('Search your family'), 'oakes');

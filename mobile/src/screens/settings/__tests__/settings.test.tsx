@@ -4,7 +4,7 @@ import { createMember, renderApp } from '../../../../test/renderApp';
 import { THEMES } from '../../../theme';
 
 describe('appearance', () => {
-  it('applies a theme at once', async () => {
+  it('applies a selected theme immediately', async () => {
     await renderApp({ member: await createMember('Ann'), route: 'Appearance' });
 
     await userEvent.press(await screen.findByRole('radio', { name: 'Warm' }));
@@ -12,7 +12,7 @@ describe('appearance', () => {
     expect(screen.getByText('Back')).toHaveStyle({ color: THEMES.warm.colors.primary });
   });
 
-  it('keeps a theme that waits to be sent when the account is fetched again', async () => {
+  it('retains a queued theme change after refreshAccount', async () => {
     const { runtime, services } = await renderApp({ member: await createMember('Ann'), route: 'Appearance' });
     services.network.setOnline(false);
     await userEvent.press(await screen.findByRole('radio', { name: 'Warm' }));

@@ -9,7 +9,7 @@ async function openOwnAnswer() {
   return renderApp({ member: ann, route: 'Answer', params: { answerId: answer.id } });
 }
 
-it('shows an answer as it was edited', async () => {
+it('shows the new text of an edited answer', async () => {
   await openOwnAnswer();
 
   await pressButton('More options');
@@ -20,7 +20,7 @@ it('shows an answer as it was edited', async () => {
   expect(await screen.findByText('Rye bread')).toBeOnTheScreen();
 });
 
-it('leaves the screen of an answer that was deleted there', async () => {
+it('closes the Answer route after deleting its answer', async () => {
   const { navigationRef } = await openOwnAnswer();
 
   await pressButton('More options');

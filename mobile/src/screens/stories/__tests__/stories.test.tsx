@@ -21,7 +21,7 @@ describe('the answer editor', () => {
     expect(screen.getByRole('button', { name: 'Save answer' })).toBeEnabled();
   });
 
-  it('keeps a draft after leaving', async () => {
+  it('restores the draft after leaving the screen', async () => {
     const { navigationRef } = await openEditor();
     await userEvent.paste(await screen.findByLabelText('Your answer'), 'Bread');
 
@@ -55,7 +55,7 @@ describe('a chapter in review', () => {
     return { ann, ben, reviewChapter, approveChapter, openChapter };
   }
 
-  it('leads to the next chapter without an approval', async () => {
+  it('navigates to the next chapter without an approval', async () => {
     const { ben, openChapter } = await startReview();
     await openChapter(ben);
 
@@ -64,7 +64,7 @@ describe('a chapter in review', () => {
     expect(await screen.findByText('Ribbons')).toBeOnTheScreen();
   });
 
-  it('loses its flag when the subject keeps it as it is', async () => {
+  it('clears its flag when the subject accepts it unchanged', async () => {
     const { ann, ben, reviewChapter, openChapter } = await startReview();
     await reviewChapter(ben, { decision: 'flagged', note: 'It was cake' });
     await openChapter(ann);
@@ -74,7 +74,7 @@ describe('a chapter in review', () => {
     await waitFor(() => expect(screen.queryByText('It was cake')).not.toBeOnTheScreen());
   });
 
-  it('asks for no further approval once it is approved', async () => {
+  it('renders no Approve button once it is approved', async () => {
     const { ann, ben, approveChapter, openChapter } = await startReview();
     await approveChapter(ann);
     await approveChapter(ben);

@@ -19,7 +19,7 @@ async function createTripWithActivity() {
 }
 
 describe('TripFormScreen', () => {
-  it('warns when the dates leave a plan outside the trip', async () => {
+  it('warns when the new dates exclude a trip item', async () => {
     const { member, trip } = await createTripWithActivity();
 
     await renderApp({ member, route: 'TripForm', params: { trip: { ...trip, endDate: '2031-05-03' } } });
@@ -27,7 +27,7 @@ describe('TripFormScreen', () => {
     expect(await screen.findByText('One plan falls outside these dates. It will be kept.')).toBeOnTheScreen();
   });
 
-  it('selects a large family in one tap', async () => {
+  it('selects every person of a large family with one press', async () => {
     const member = await createMember('Ann');
     await Promise.all(
       Array.from({ length: 13 }, (_item, index) => createMember(`Cousin ${index}`, { familyId: member.familyId })),

@@ -29,7 +29,7 @@ describe('TripScreen', () => {
     await waitFor(async () => expect(await listTravellerIds()).toEqual([ann.personId, pet.id]));
   });
 
-  it('lets a guardian take their profile off', async () => {
+  it('lets a guardian remove their managed profile', async () => {
     const { ann, ben, listTravellerIds } = await openTrip();
 
     for (const name of ['3 going', 'Remove Rex from this trip', 'Remove Rex']) await pressButton(name);
@@ -37,7 +37,7 @@ describe('TripScreen', () => {
     await waitFor(async () => expect(await listTravellerIds()).toEqual([ann.personId, ben.personId]));
   });
 
-  it('offers no way to take another member off', async () => {
+  it('renders no control to remove another member', async () => {
     await openTrip();
 
     await pressButton('3 going');

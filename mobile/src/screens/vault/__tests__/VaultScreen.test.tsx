@@ -20,7 +20,7 @@ async function renderUsedVault() {
 }
 
 describe('VaultScreen', () => {
-  it('opens with biometrics after the first time', async () => {
+  it('unlocks with biometrics after the first unlock', async () => {
     const { services } = await renderUsedVault();
     services.system.authenticate.mockResolvedValue(true);
 
@@ -29,7 +29,7 @@ describe('VaultScreen', () => {
     expect(await screen.findByText('Nothing in here yet')).toBeOnTheScreen();
   });
 
-  it('asks for the identity again when biometrics fail', async () => {
+  it('requires identity confirmation when biometrics fail', async () => {
     await renderUsedVault();
 
     await pressButton('Open what you saved earlier');
@@ -37,7 +37,7 @@ describe('VaultScreen', () => {
     expect(await screen.findByText('Confirm that it’s you')).toBeOnTheScreen();
   });
 
-  it('forgets its list when it is locked', async () => {
+  it('clears its cached items when locked', async () => {
     const { runtime } = await renderUsedVault();
 
     await waitFor(() =>

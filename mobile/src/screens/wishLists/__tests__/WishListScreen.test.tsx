@@ -11,7 +11,7 @@ async function createWishList() {
 }
 
 describe('WishListScreen', () => {
-  it('says that a claim needs a connection', async () => {
+  it('shows an offline message for a claim without a connection', async () => {
     const { relative, params } = await createWishList();
     const { services } = await renderApp({ member: relative, route: 'WishList', params });
     const claimButton = await screen.findByRole('button', { name: 'Claim Tulip bulbs' });

@@ -30,7 +30,7 @@ const pairsArbitrary = (maxLength) =>
   );
 
 /** Any acyclic tree, couples across generations included: a parent always has the lower index. */
-const tangledTreeArbitrary = fc
+const acyclicTreeArbitrary = fc
   .tuple(pairsArbitrary(70), pairsArbitrary(25))
   .map(([parentPairs, couplePairs]) =>
     createTree(PERSON_COUNT, [
@@ -63,10 +63,10 @@ const blendedTreeArbitrary = fc
     return createTree(personCount, relationships);
   });
 
-const treeArbitrary = fc.oneof(tangledTreeArbitrary, blendedTreeArbitrary);
+const treeArbitrary = fc.oneof(acyclicTreeArbitrary, blendedTreeArbitrary);
 
 describe('computeTreeLayout', () => {
-  it('gives each person one card, or lists them as unconnected', () => {
+  it('returns each person exactly once, in cards or unconnectedIds', () => {
     fc.assert(
       fc.property(treeArbitrary, (tree) => {
         const { cards, unconnectedIds } = computeTreeLayout(tree, '0');
@@ -77,7 +77,7 @@ describe('computeTreeLayout', () => {
     );
   });
 
-  it('overlaps no cards', () => {
+  it('returns no overlapping cards', () => {
     fc.assert(
       fc.property(treeArbitrary, (tree) => {
         const centers = computeTreeLayout(tree, '0').cards.map((card) => card.center);
@@ -90,7 +90,7 @@ describe('computeTreeLayout', () => {
     );
   });
 
-  it('puts children below their parents', () => {
+  it('positions children below their parents', () => {
     fc.assert(
       fc.property(treeArbitrary, (tree) => {
         const centers = mapCenters(computeTreeLayout(tree, '0'));
@@ -103,7 +103,7 @@ describe('computeTreeLayout', () => {
     );
   });
 
-  it('puts current partners side by side', () => {
+  it('positions current partners adjacent in one row', () => {
     fc.assert(
       fc.property(blendedTreeArbitrary, (tree) => {
         const centers = mapCenters(computeTreeLayout(tree, '0'));
@@ -119,7 +119,7 @@ describe('computeTreeLayout', () => {
     );
   });
 
-  it('shows the 150 nearest people and counts the rest of a branch', () => {
+  it('returns at most 150 cards', () => {
     const tree = createTree(
       200,
       Array.from({ length: 199 }, (_item, index) => createEdge('parent', 0, index + 1)),
@@ -128,10 +128,20 @@ describe('computeTreeLayout', () => {
     const { cards } = computeTreeLayout(tree, '0');
 
     expect(cards).toHaveLength(150);
+  });
+
+  it('counts the omitted relatives in hiddenRelativeCount', () => {
+    const tree = createTree(
+      200,
+      Array.from({ length: 199 }, (_item, index) => createEdge('parent', 0, index + 1)),
+    );
+
+    const { cards } = computeTreeLayout(tree, '0');
+
     expect(cards[0]).toMatchObject({ personId: '0', hiddenRelativeCount: 50 });
   });
 
-  it('puts a pet below its guardian', () => {
+  it('positions a pet below its guardian', () => {
     const people = [
       createPerson('ann', { userId: 'user' }),
       createPerson('rex', { kind: 'pet', guardianIds: ['user'] }),

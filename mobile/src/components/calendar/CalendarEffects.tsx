@@ -12,7 +12,7 @@ const OUTDATED_QUERIES: Partial<Record<Schemas['Target']['type'], OperationId[]>
 };
 
 /** Invalidates `OUTDATED_QUERIES` for the `target.type` of each `notification:new` event. */
-export function PlanUpdates(): ReactNode {
+export function CalendarEffects(): ReactNode {
   const { queryClient } = useRuntime();
   useSocketEvent<{ target?: Schemas['Target'] }>('notification:new', ({ target }) => {
     if (target) void invalidateOperations(queryClient, OUTDATED_QUERIES[target.type] ?? []);

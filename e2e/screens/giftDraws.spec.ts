@@ -1,0 +1,17 @@
+import { createEvent, createMembers } from '../support/planning';
+import { captureScreen, navigateTo, tapButton, test } from '../support/screenshots';
+
+test('captures the gift draw flow', async ({ server, openApp }) => {
+  const members = await createMembers(server, ['Ann', 'Ben', 'Cleo']);
+  const event = await createEvent(members[0], { isGiftExchange: true, budgetNote: 'up to $30' });
+  for (const member of members) {
+    await member.api.put(`/api/events/${event.id}/rsvps/${member.personId}`, { answer: 'yes' });
+  }
+  const { page } = await openApp(members[0]);
+  await navigateTo(page, 'Event', { eventId: event.id });
+  await tapButton(page, 'Draw names');
+  await captureScreen(page, 'events-draw');
+  await tapButton(page, 'Draw the names now');
+  await tapButton(page, 'Unwrap');
+  await captureScreen(page, 'events-match-wrapped');
+});
