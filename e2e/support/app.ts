@@ -36,7 +36,7 @@ export function tapButton(page, name) {
     .click();
 }
 
-/** Visible text only: screens further down the stack stay in the document. */
+/** Matches visible `text` only, because screens lower in the stack remain in the DOM. */
 export function findText(page, text) {
   return page.getByText(text).filter({ visible: true }).first();
 }

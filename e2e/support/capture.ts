@@ -17,7 +17,7 @@ const VARIANTS = {
 const THEME_VARIANTS = ['classic', 'warm'];
 const enabledVariants = process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
 
-/** Waits until the document has stopped changing, or has kept animating until the timeout, and its images are loaded. */
+/** Waits until the DOM has no mutations, or `ANIMATION_TIMEOUT_MS` has passed, and its images have loaded. */
 export async function waitForLayout(page) {
   await page.evaluate(
     ([idleMs, timeoutMs]) =>
@@ -29,7 +29,7 @@ export async function waitForLayout(page) {
         let idleFrameCount = 0;
         requestAnimationFrame(function checkFrame() {
           const now = performance.now();
-          // A busy machine can spend the whole idle time on the frame that precedes a change.
+          // Counts frames as well as `idleMs`, because under CPU load one frame can take longer than `idleMs`.
           idleFrameCount = now - changedAt < idleMs ? 0 : idleFrameCount + 1;
           if (idleFrameCount < 3 && now < timeoutAt) return void requestAnimationFrame(checkFrame);
           observer.disconnect();
@@ -68,7 +68,7 @@ async function applyVariant(page, { theme, viewport, fontScale }) {
 
 async function expectAccessible(page, name, variantName) {
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  // A phone scrolls by touch, so a scroll view needs no keyboard focus there.
+  // `scrollable-region-focusable` does not apply to a phone, which scrolls by touch.
   const { violations } = await axe.disableRules(['scrollable-region-focusable']).analyze();
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -83,12 +83,12 @@ function listTextOutsideText() {
     .map((view) => view.outerHTML.slice(0, 200));
 }
 
-/** The theme is an account's setting, so signed-out screens and the server's pages have no warm variant. */
+/** `theme` is an account setting, so signed-out screens and server pages have no "warm" variant. */
 async function captureVariants(page, name, variantNames) {
   const viewport = page.viewportSize();
   const isLandscape = viewport.width > viewport.height;
   const isSignedIn = await page.evaluate(() => Boolean(globalThis.linden?.runtime.session.getState().account));
-  // A browser shows such text, but a phone rejects it.
+  // React Native throws for a string outside `Text`, which react-native-web renders.
   expect.soft(await page.evaluate(listTextOutsideText), `Text outside <Text> on ${name}`).toEqual([]);
   let appliedVariant = 'classic';
   for (const variantName of variantNames) {

@@ -8,7 +8,7 @@ export { chooseFiles, findText, navigateTo, tapButton } from './app';
 
 export const SAMPLE_PHOTO_PATH = join(__dirname, '../../mobile/assets/icon.png');
 
-/** Every test has its own empty server, so it can move the clock. */
+/** Each test has its own empty server, so it can call `server.setClock`. */
 export const test = baseTest.extend({
   server: async ({}, provide) => {
     const server = await startServer();

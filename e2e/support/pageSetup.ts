@@ -1,7 +1,7 @@
-// Chromium's own network log, not the app's: tests have requests refused on purpose.
+// Matches Chromium's own log of failed requests, which tests cause deliberately.
 const REFUSED_REQUEST_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
 
-/** The test logins are no part of the product. */
+/** Hides `TestLoginPicker`, which exists only in the dev entry. */
 export function hideTestLogins(page) {
   return page.route('**/dev/logins', (route) =>
     route.fulfill({ json: { items: [] }, headers: { 'access-control-allow-origin': '*' } }),

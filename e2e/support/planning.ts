@@ -17,7 +17,7 @@ export function fillField(page, label, text) {
   return page.getByRole('textbox', { name: label }).last().fill(text);
 }
 
-/** Creates a family with these members, the first as its admin. */
+/** Creates a family with one member for each of `names`. The first is the admin. */
 export async function createMembers(server, names) {
   const members = [await server.createMember(names[0])];
   for (const name of names.slice(1)) members.push(await server.createMember(name, { familyId: members[0].familyId }));

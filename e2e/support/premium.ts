@@ -10,14 +10,14 @@ export const ADDRESS = {
   country: 'Canada',
 };
 
-/** Buys a month from the fake store. */
+/** Buys the monthly plan for `member` from the fake store. */
 export async function buyPremium(server, member) {
   const { accountToken, productIds } = await member.api.get('/api/premium');
   const { token } = await server.api.post('/dev/store-purchases', { productId: productIds.monthly, accountToken });
   await member.api.post('/api/premium/purchases', { store: 'apple', token });
 }
 
-/** Posts a photo to the whole family, and resolves to its media id. */
+/** Creates a photo post with `audience` "all", and resolves to its media id. */
 export async function postPhoto(server, member, text) {
   const photo = readFileSync(SAMPLE_PHOTO_PATH);
   const headers = { authorization: `Bearer ${member.token}`, 'tus-resumable': '1.0.0' };
@@ -44,4 +44,8 @@ export async function unlockVault(page, server, email) {
   await codeField.fill((await server.findLastMail(email)).text.match(/^\d{6}$/m)[0]);
   await tapButton(page, 'Confirm');
   await page.getByRole('button', { name: 'Lock', exact: true }).waitFor();
+}
+
+export function getInstantInDays(dayCount) {
+  return new Date(Date.now() + dayCount * 86_400_000).toISOString();
 }

@@ -9,7 +9,7 @@ const FAILURE = {
 };
 const FAILED_SCREEN_TEXT = /That didn’t load|This isn’t here any more|\{\{/;
 
-/** Answers the matching requests with an error. Until `delay` resolves, they hang. */
+/** Holds the requests that match `urlPattern` until `delay` resolves, then responds with `FAILURE`. */
 export function failRequests(page, urlPattern, delay = Promise.resolve()) {
   return page.route(urlPattern, (request) => delay.then(() => request.fulfill(FAILURE)));
 }
@@ -64,13 +64,13 @@ function readScreen(page) {
   return page.locator('body').ariaSnapshot();
 }
 
-/** Skips a state that the route does not have: one in which it shows the same as in `baseline`. */
+/** Captures `name` only if the screen's accessibility tree differs from `baseline`. */
 async function captureIfDifferent(page, name, baseline) {
   await waitForLayout(page);
   if ((await readScreen(page)) !== baseline) await captureThemes(page, name);
 }
 
-/** Runs in the page. Returns false if the screen has next to nothing below the fold. */
+/** Runs in the page. Returns false if no scroll view has more than 100 pixels left to scroll. */
 function scrollToEnd() {
   const scrollView = [...document.querySelectorAll('div')].find(
     (element) =>

@@ -34,7 +34,7 @@ export const test = baseTest.extend({
         ...contextOptions,
       };
       const page = await openApp(browser, server, member, options);
-      // An error state appears at once.
+      // With `retry` false, a failed query renders its error state immediately.
       await page.evaluate(() => globalThis.linden.runtime.queryClient.setQueryDefaults([], { retry: false }));
       return { page, member };
     });

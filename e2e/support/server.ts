@@ -4,7 +4,7 @@ import { spawnTestServer } from '../../scripts/spawnTestServer.cjs';
 export async function startServer(environment = {}) {
   const { url, stop } = await spawnTestServer(environment);
 
-  /** Each call resolves to the JSON body, and throws if the server refuses. */
+  /** Each call resolves to the JSON body, and throws for an error status. */
   function createApi(token?: string) {
     async function sendRequest(method, path, body?) {
       const response = await fetch(url + path, {

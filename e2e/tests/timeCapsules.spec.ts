@@ -1,8 +1,5 @@
 import { expect, findText, navigateTo, tapButton, test } from '../support/fixtures';
-import { buyPremium } from '../support/premium';
-
-const DAY_MS = 86_400_000;
-const getInstantInDays = (dayCount) => new Date(Date.now() + dayCount * DAY_MS).toISOString();
+import { buyPremium, getInstantInDays } from '../support/premium';
 
 test('a sealed time capsule opens for its recipient on its date', async ({ server, openApp }) => {
   const ann = await server.createMember('Ann');

@@ -1,9 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { chooseFiles, expect, findText, navigateTo, tapButton, test } from '../support/fixtures';
-import { unlockVault } from '../support/premium';
-
-const DAY_MS = 86_400_000;
-const getInstantInDays = (dayCount) => new Date(Date.now() + dayCount * DAY_MS).toISOString();
+import { getInstantInDays, unlockVault } from '../support/premium';
 
 test('a vault file stays readable after premium lapses', async ({ server, openApp }) => {
   const ann = await server.createMember('Ann');

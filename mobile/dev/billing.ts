@@ -1,7 +1,7 @@
 import axios from 'axios';
 import type { BillingService, StorePurchase } from '../src/services/billing';
 
-/** Buys from the dev server's fake store, which sells at once and takes no money. */
+/** A `BillingService` for the dev server's fake store, which completes each purchase immediately. */
 export function createDevBilling(serverUrl: string): BillingService {
   const purchases: StorePurchase[] = [];
   return {

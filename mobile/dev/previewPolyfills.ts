@@ -22,12 +22,12 @@ export function installPreviewPolyfills(): void {
     });
   }
 
-  // Paper's dialog and snackbar always ask for the native driver.
+  // Paper's `Dialog` and `Snackbar` always set `useNativeDriver`, which react-native-web lacks.
   const { timing } = Animated;
   const timeInJavaScript: typeof timing = (value, config) => timing(value, { ...config, useNativeDriver: false });
   Object.assign(Animated, { timing: timeInJavaScript });
 
-  // A multiline input grows with its text on a phone.
+  // `field-sizing` makes a multiline input grow with its text, as it does on a phone.
   document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
 
   Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));

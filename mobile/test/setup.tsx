@@ -35,7 +35,7 @@ axios.defaults.adapter = 'http';
 configure({ asyncUtilTimeout: 20_000 });
 fc.configureGlobal({ seed: 20270110, numRuns: 100 });
 beforeEach(async () => {
-  // A real server answers at its own pace, outside any `act` scope; the tests wait with `findBy` queries instead.
+  // Server responses arrive outside any `act` scope, so tests wait with `findBy` queries instead.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // jest.config.js sets `FONT_SCALE` for each project.
   setFontScale(globalThis.FONT_SCALE);

@@ -38,5 +38,5 @@ function DialogPicker({ mode, value, onChange, onClose }: DateTimePickerProps): 
   return null;
 }
 
-/** A wheel in the page on iOS, and a dialog that closes after one choice on Android. */
+/** An inline picker on iOS, and on Android a dialog that closes after one selection. */
 export const DateTimePicker = Platform.OS === 'ios' ? WheelPicker : DialogPicker;

@@ -2,7 +2,7 @@ import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
 import type { CrashReporter } from './types';
 
-/** A copy with the stack frames only, because a message can hold a URL or a user's text. */
+/** Returns a copy of `error` with its stack frames only, because `message` can contain a URL or user text. */
 function redactError(error: Error): Error {
   const frames =
     error.stack

@@ -16,7 +16,7 @@ export function createFileService(): FileService {
       // Native players choose a decoder by the extension.
       const id = `${randomUUID()}${source.extension}`;
       const target = new File(directory, id);
-      // Pickers and recorders leave their own copy in the cache, where a vault document must not stay.
+      // Moves a `source` in the cache directory, so that no copy of a vault document remains there.
       await (source.uri.startsWith(Paths.cache.uri) ? source.move(target) : source.copy(target));
       return { id, bytes: target.size };
     },
@@ -33,7 +33,7 @@ export function createFileService(): FileService {
     async findCameraOutput(launchedAtMs) {
       const pickerDirectory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
       const entries = pickerDirectory.exists ? pickerDirectory.list() : [];
-      // The file is created empty before the camera opens, and stays so if the user cancels.
+      // The picker creates an empty file before the camera opens, so a `size` of 0 means a cancelled capture.
       const isOutput = (file: File): boolean => file.size > 0 && (file.lastModified ?? 0) >= launchedAtMs;
       return entries.find((entry) => entry instanceof File && isOutput(entry))?.uri;
     },

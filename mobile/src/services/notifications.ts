@@ -19,7 +19,6 @@ async function scheduleNotification(
   });
 }
 
-/** Local notifications only: no push token is requested from any vendor. */
 /** Returns the `link` of `response`, and clears the last response so that `takeLaunchLink` does not return it again. */
 function takeLink(response: Notifications.NotificationResponse | null): string | null {
   const link = response?.notification.request.content.data?.link;
@@ -28,12 +27,13 @@ function takeLink(response: Notifications.NotificationResponse | null): string |
   return link;
 }
 
+/** Local notifications only: no push token is requested from any vendor. */
 export function createNotificationService(): NotificationService {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      // Without sound, Android shows no banner either.
+      // With `shouldPlaySound` false, Android also suppresses the banner.
       shouldPlaySound: true,
       shouldSetBadge: false,
     }),
@@ -46,7 +46,8 @@ export function createNotificationService(): NotificationService {
 
   let scheduling = Promise.resolve();
 
-  // Each call waits for the previous one, which would otherwise go on adding reminders after they were cancelled.
+  // Calls are serialized, because an earlier call could otherwise schedule reminders after a later one has cancelled
+  // them.
   function replaceScheduled(notifications: (SystemNotification & { date: Date })[]): Promise<void> {
     scheduling = scheduling
       .catch(() => undefined)

@@ -35,7 +35,7 @@ export interface SharingService {
   shareText(text: string): Promise<void>;
   /** Downloads a file and opens the system's share sheet for it. */
   shareDownload(download: Download): Promise<void>;
-  /** Resolves to false when access to the photo library is denied. */
+  /** Resolves to false if the photo library permission is denied. */
   saveToLibrary(source: Download | { uri: string }): Promise<boolean>;
 }
 
@@ -98,7 +98,7 @@ export interface PlatformServices {
   RichTextEditor: ComponentType<RichTextEditorProps>;
 }
 
-/** What an entry point hands to the app. */
+/** The services that an entry point passes to `createRuntime`. */
 export interface DeviceServices extends PlatformServices {
   billing: BillingService;
   crashReporter: CrashReporter;

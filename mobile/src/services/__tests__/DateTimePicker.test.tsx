@@ -25,7 +25,7 @@ function pickLateEvening() {
 beforeEach(() => jest.clearAllMocks());
 
 describe('the date picker', () => {
-  it('reports the local calendar date', () => {
+  it('calls onChange with the local calendar date', () => {
     expect(pickLateEvening().onChange).toHaveBeenCalledWith('2027-03-05');
   });
 

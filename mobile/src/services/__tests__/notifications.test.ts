@@ -34,7 +34,7 @@ describe('the notification service', () => {
     [{ granted: true }, 'granted'],
     [{ granted: false, canAskAgain: true }, 'undetermined'],
     [{ granted: false, canAskAgain: false }, 'denied'],
-  ])('reads the permission %j as %s', async (status, expectedPermission) => {
+  ])('maps the permission %j to %s', async (status, expectedPermission) => {
     Notifications.getPermissionsAsync.mockResolvedValue(status);
 
     expect(await createNotificationService().getPermission()).toBe(expectedPermission);
@@ -82,7 +82,7 @@ describe('the notification service', () => {
 });
 
 describe('the background task', () => {
-  it('restores the session and raises what was missed', async () => {
+  it('presents the unread notifications of the stored session', async () => {
     const ann = await createMember('Ann');
     const ben = await createMember('Ben', { familyId: ann.familyId });
     const services = createFakeServices();

@@ -19,7 +19,7 @@ jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addE
 jest.mock('@react-native-firebase/crashlytics', () => ({ getCrashlytics: jest.fn(), recordError: jest.fn() }));
 
 describe('the system service', () => {
-  it('reads the build as a number', () => {
+  it('returns buildNumber as a number', () => {
     expect(createSystemService().buildNumber).toBe(10);
   });
 
@@ -42,7 +42,7 @@ describe('the network service', () => {
 });
 
 describe('the server address', () => {
-  it.each([undefined, 'http://linden.example'])('is refused when it is %s', (serverUrl) => {
+  it.each([undefined, 'http://linden.example'])('throws when it is %s', (serverUrl) => {
     Constants.expoConfig.extra = { serverUrl };
 
     expect(readServerUrl).toThrow('https://');
@@ -50,7 +50,7 @@ describe('the server address', () => {
 });
 
 describe('the crash reporter', () => {
-  it('hands an uncaught error to the library without its message', () => {
+  it('passes an uncaught error to Crashlytics without its message', () => {
     const libraryHandler = jest.fn();
     ErrorUtils.setGlobalHandler(libraryHandler);
     Constants.expoConfig.extra = { hasFirebaseFiles: true };
