@@ -151,12 +151,12 @@ describe('events', () => {
 
   it('deletes only the events without another host when an account is deleted', async () => {
     const { app, ann, ben } = await createTestFamily();
-    const soloEvent = await createEvent(ben);
+    const singleHostEvent = await createEvent(ben);
     const sharedEvent = await createEvent(ben, { coHostIds: [ann.userId] });
 
     app.database.run('DELETE FROM users WHERE id = :id', { id: ben.userId });
 
     expect(app.database.pluck('SELECT id FROM events')).toEqual([sharedEvent.id]);
-    expect((await ann.get(soloEvent.path)).status).toBe(404);
+    expect((await ann.get(singleHostEvent.path)).status).toBe(404);
   });
 });

@@ -15,7 +15,7 @@ function injectRequest(app, member, method, url, payload?) {
 const countStoredPeople = (app, { familyId }) =>
   app.database.pluck('SELECT count(*) FROM people WHERE family_id = :familyId', { familyId })[0];
 
-const createQuietApp = () => createTestApp({ config: { logLevel: 'silent' } });
+const createAppWithoutLogging = () => createTestApp({ config: { logLevel: 'silent' } });
 
 /** Resolves between two transactions of the commit. */
 async function startCommit(app, member) {
@@ -34,7 +34,7 @@ function failNextWrite(app) {
 
 describe('an import of many transactions', () => {
   it('serves another family’s request before it finishes', async () => {
-    const app = await createQuietApp();
+    const app = await createAppWithoutLogging();
     const [ann, outsider] = [await app.addMember('Ann'), await app.addMember('Outsider')];
     const { response } = await startCommit(app, ann);
 
@@ -48,7 +48,7 @@ describe('an import of many transactions', () => {
   });
 
   it('returns the complete tree to a request that arrives during the commit', async () => {
-    const app = await createQuietApp();
+    const app = await createAppWithoutLogging();
     const ann = await app.addMember('Ann');
     await startCommit(app, ann);
 
@@ -59,7 +59,7 @@ describe('an import of many transactions', () => {
   });
 
   it('leaves the tree as it was if a write fails midway', async () => {
-    const app = await createQuietApp();
+    const app = await createAppWithoutLogging();
     const ann = await app.addMember('Ann');
     const expected = await fetchTree(ann);
     const { response } = await startCommit(app, ann);
@@ -71,7 +71,7 @@ describe('an import of many transactions', () => {
   });
 
   it('can be committed again after a failure', async () => {
-    const app = await createQuietApp();
+    const app = await createAppWithoutLogging();
     const ann = await app.addMember('Ann');
     const { response, commitPath } = await startCommit(app, ann);
     failNextWrite(app);
@@ -83,7 +83,7 @@ describe('an import of many transactions', () => {
   });
 
   it('is absent from search results once its undo is acknowledged', async () => {
-    const app = await createQuietApp();
+    const app = await createAppWithoutLogging();
     const ann = await app.addMember('Ann');
     const { body } = await importFile(ann, FILE);
 

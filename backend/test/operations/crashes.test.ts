@@ -107,7 +107,7 @@ async function startServerWithReader() {
   return { ann, database, countRows, sendApiRequest, killAndRestart, importPath: `/api/gedcom-imports/${preview.id}` };
 }
 
-describe('a kill in the middle of work of many transactions', { timeout: 180_000 }, () => {
+describe('a restart after SIGKILL during runInTimeSlices', { timeout: 180_000 }, () => {
   it('rolls a GEDCOM commit back', async () => {
     const { sendApiRequest, importPath, killAndRestart, countRows } = await startServerWithReader();
     const commit = sendApiRequest('POST', `${importPath}/commit`, '{}').catch(() => 'lost');

@@ -37,10 +37,10 @@ function failFirstDirectory({ mediaStorage }, getPath) {
   });
 }
 
-const createQuietFamily = () => createPremiumFamily({ config: { logLevel: 'silent' } });
+const createFamilyWithoutLogging = () => createPremiumFamily({ config: { logLevel: 'silent' } });
 
 async function prepareUpload(kind, bytes) {
-  const { app, ann } = await createQuietFamily();
+  const { app, ann } = await createFamilyWithoutLogging();
   const mediaId = startUpload(app.context, { ownerId: ann.userId, kind, bytes: bytes.length });
   const uploadPath = getUploadPath(app.context, mediaId);
   const url = `${await app.listen()}/api/uploads/${mediaId}`;
@@ -99,7 +99,7 @@ describe.skipIf(!existsSync(FULL_DEVICE))('on a full disk', () => {
   });
 
   it('an archive leaves no partial file, and is built by a retry', async () => {
-    const { app, ann } = await createQuietFamily();
+    const { app, ann } = await createFamilyWithoutLogging();
     await postPhoto(app, ann);
     failFirstDirectory(app, (id) => getPartPath(app.context, id, 1));
     const { archive } = (await ann.post('/api/archive')).body;
@@ -114,7 +114,7 @@ describe.skipIf(!existsSync(FULL_DEVICE))('on a full disk', () => {
   });
 
   it('a print file is not offered, and is written by a retry', async () => {
-    const { app, ann, familyPath } = await createQuietFamily();
+    const { app, ann, familyPath } = await createFamilyWithoutLogging();
     const content = { source: 'photos', title: 'Our summer', mediaIds: [(await postPhoto(app, ann)).mediaId] };
     failFirstDirectory(app, (id) => app.mediaStorage.getPath(id, 'print.pdf'));
     const { body: order } = await ann.post(`${familyPath}/orders`, { content, address: ADDRESS });
@@ -128,7 +128,7 @@ describe.skipIf(!existsSync(FULL_DEVICE))('on a full disk', () => {
 
 describe('on a disk that fills up midway', () => {
   async function createFirstBackup() {
-    const { app, ann } = await createQuietFamily();
+    const { app, ann } = await createFamilyWithoutLogging();
     await postPhoto(app, ann);
     const config = { ...app, backupDirectory: createTemporaryDirectory(), backupRetentionCount: 1 };
     return { app, ann, config, backupPath: await createBackup(app.database, config, new Date(2027, 0, 1)) };

@@ -13,7 +13,7 @@ import { getShortName } from './wording.js';
 
 const MENTIONED_PET_COUNT = 3;
 const MENTIONED_EVENT_COUNT = 2;
-const SOMBRE_TITLE_PATTERN = /funeral|memorial|burial|\bwake\b|shiva|ashes|hospital|hospice|surgery|court|divorce/i;
+const EXCLUDED_TITLE_PATTERN = /funeral|memorial|burial|\bwake\b|shiva|ashes|hospital|hospice|surgery|court|divorce/i;
 
 /** The latest events of the year before the card opened that every member can see. */
 function listSharedEventTitles({ database }: Context, { familyId, opensAt, birthday, year }: CardRow): string[] {
@@ -21,7 +21,7 @@ function listSharedEventTitles({ database }: Context, { familyId, opensAt, birth
   const range = { from: `${year - 1}${birthday.slice(4)}`, to: birthday };
   return listVisibleEvents(database, { viewerId: memberIds[0] ?? '', familyId, ...range })
     .filter((event) => event.audience === 'all' && !event.isCancelled && event.endsAt < opensAt)
-    .filter(({ title }) => !SOMBRE_TITLE_PATTERN.test(title))
+    .filter(({ title }) => !EXCLUDED_TITLE_PATTERN.test(title))
     .slice(-MENTIONED_EVENT_COUNT)
     .filter(({ id }) => filterViewers(database, memberIds, { type: 'event', id }).length === memberIds.length)
     .map(({ title }) => title);

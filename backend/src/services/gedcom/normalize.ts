@@ -61,8 +61,8 @@ export function normalizeLines(bytes: Buffer): NormalizedLines {
     if (level === 0 && tag === 'TRLR') hasTrailer = true;
     if (level === 0 && tag === 'INDI' && ++personCount > LIMITS.gedcomPersonCount) throw createTooLargeError();
     // A note with a raw line break can yield a line such as "0 children".
-    const isStrayText = level === 0 && line.pointer === '' && !/^(INDI|FAM|HEAD|TRLR|_.*)$/.test(tag);
-    if (isStrayText || level > ancestors.length) continue;
+    const isInvalidRecordLine = level === 0 && line.pointer === '' && !/^(INDI|FAM|HEAD|TRLR|_.*)$/.test(tag);
+    if (isInvalidRecordLine || level > ancestors.length) continue;
 
     ancestors.length = level;
     const parent = ancestors.at(-1);

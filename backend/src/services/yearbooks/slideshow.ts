@@ -10,13 +10,13 @@ import { listMostLikedPhotos, loadPhotosByPost } from './familyPhotos.js';
 import { requirePremium } from '../accounts/requirePremium.js';
 
 const SLIDE_COUNT = 100;
-const BEST_LOVED_PERIOD_MS = 365 * DAY_MS;
+const MOST_LIKED_PERIOD_MS = 365 * DAY_MS;
 const BIRTHDAY_LOOKAHEAD_DAYS = 30;
 
 function listSlides(context: Context, viewerId: string, familyId: string, source: SlideshowSource): FamilyPhoto[] {
   if (source === 'bestLoved') {
     const period = {
-      startsAt: getTimestamp(context.clock, -BEST_LOVED_PERIOD_MS),
+      startsAt: getTimestamp(context.clock, -MOST_LIKED_PERIOD_MS),
       endsAt: getTimestamp(context.clock, DAY_MS),
     };
     return listMostLikedPhotos(context, { viewerId, familyId, ...period }, SLIDE_COUNT);
