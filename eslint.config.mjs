@@ -21,8 +21,8 @@ const APP_LAYERS = [
   ['components'],
   ['hooks'],
   ['sync'],
-  ['stores', 'api', 'services'],
-  ['utils', 'theme', 'i18n'],
+  ['stores', 'api', 'services', 'i18n'],
+  ['utils', 'theme'],
 ];
 
 /** Type-only imports that may point at a higher layer: route parameters, API schemas and device interfaces. */
