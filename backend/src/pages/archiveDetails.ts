@@ -1,6 +1,6 @@
 import type { ArchiveRecord } from '../db/repositories/archiveSections.js';
 import { capitalize } from '../services/capitalize.js';
-import { formatCents } from '../services/keepsakes/pricing.js';
+import { formatCents } from '../shared/money.js';
 
 const CONTENT_FIELDS = ['id', 'title', 'date', 'text', 'html'];
 const TIME_FIELDS = ['starts', 'ends', 'opens'];

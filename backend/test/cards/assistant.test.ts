@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { getTranslator } from '../../src/i18n/index.js';
 import { composeAssistantText } from '../../src/services/cards/assistantText.js';
 import { addProfile, createBirthdayFamily, getLatestCard, OPENS_AT } from './support.js';
 
@@ -19,7 +20,7 @@ function assertForAll(changes, check) {
   fc.assert(
     fc.property(
       factsArbitrary,
-      (facts) => void check(composeAssistantText({ ...facts, ...changes }), { ...facts, ...changes }),
+      (facts) => void check(composeAssistantText(getTranslator('en'), { ...facts, ...changes }), { ...facts, ...changes }),
     ),
   );
 }
@@ -38,7 +39,7 @@ describe('composeAssistantText', () => {
   });
 
   it('differs from the year before', () => {
-    assertForAll({}, (text, facts) => expect(text).not.toBe(composeAssistantText({ ...facts, year: facts.year - 1 })));
+    assertForAll({}, (text, facts) => expect(text).not.toBe(composeAssistantText(getTranslator('en'), { ...facts, year: facts.year - 1 })));
   });
 
   it('differs between people with the same facts', () => {
@@ -46,7 +47,7 @@ describe('composeAssistantText', () => {
 
     const texts = fc
       .sample(fc.uuid(), 10)
-      .map((personId) => composeAssistantText({ ...facts, voice: 'adult', age: 40, personId }));
+      .map((personId) => composeAssistantText(getTranslator('en'), { ...facts, voice: 'adult', age: 40, personId }));
 
     expect(new Set(texts).size).toBeGreaterThan(7);
   });

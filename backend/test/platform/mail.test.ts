@@ -3,6 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createSmtpMailGateway } from '../../src/gateways/mail.js';
+import { getTranslator } from '../../src/i18n/index.js';
 import { renderMail } from '../../src/services/mail/renderMail.js';
 import { createTestApp } from '../support/testApp.js';
 
@@ -32,7 +33,7 @@ describe('SMTP mail', () => {
   it('arrives with an HTML and a text part', async () => {
     const { inbox, gateway } = await startSmtpServer();
 
-    await gateway.send(renderMail('ann@example.com', { subject: 'Hello', heading: 'Søren <3', paragraphs: [] }));
+    await gateway.send(renderMail(getTranslator('en'), 'ann@example.com', { subject: 'Hello', heading: 'Søren <3', paragraphs: [] }));
 
     expect(inbox.mails[0].text).toContain('Søren <3');
     expect(inbox.mails[0].html).toContain('Søren &lt;3');
@@ -42,7 +43,7 @@ describe('SMTP mail', () => {
     const { inbox, gateway } = await startSmtpServer();
 
     await gateway.send(
-      renderMail('ann@example.com', { subject: 'Hi\r\nX-Injected: 1', heading: 'Hi', paragraphs: [] }),
+      renderMail(getTranslator('en'), 'ann@example.com', { subject: 'Hi\r\nX-Injected: 1', heading: 'Hi', paragraphs: [] }),
     );
 
     expect(inbox.mails[0].headers.has('x-injected')).toBe(false);

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { getUserTranslator } from '../../i18n/recipients.js';
 import { createPageSchema, emptySchema, familyParamsSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
   answerContentSchema,
@@ -9,7 +10,7 @@ import {
   storyOverviewSchema,
 } from '../../schemas/stories.js';
 import { createAnswer, deleteAnswer, getAnswer, listAnswers, updateAnswer } from '../../services/stories/answers.js';
-import { PROMPTS } from '../../services/stories/prompts/index.js';
+import { listPrompts } from '../../services/stories/prompts/index.js';
 import { createPromptRequest, dismissPromptRequests, getStoryOverview } from '../../services/stories/questions.js';
 
 const answerParamsSchema = z.object({ answerId: idSchema });
@@ -20,7 +21,7 @@ const storyRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/prompts',
     { schema: { operationId: 'listPrompts', response: { 200: createPageSchema(promptSchema) } } },
-    () => ({ items: PROMPTS, nextCursor: null }),
+    ({ userId }) => ({ items: listPrompts(getUserTranslator(context.database, userId)), nextCursor: null }),
   );
 
   app.get(

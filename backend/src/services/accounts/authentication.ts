@@ -7,15 +7,12 @@ import {
 } from '../../db/repositories/emailChallenges.js';
 import { findUserByEmail, updatePasswordHash } from '../../db/repositories/users.js';
 import { ApiError } from '../../errors.js';
-import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
 import type { Device, Proof } from '../../schemas/accounts.js';
 import { createToken, hashToken } from '../../tokens.js';
 import { createUser, requireUser } from './accounts.js';
 import { redeemChallenge, sendChallenge, sendExplanation } from './challenges.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { createSession, revokeOtherSessions } from './sessions.js';
-
-const t = getTranslator(DEFAULT_LOCALE);
 
 /** Creates no account yet. Returns the token that makes `password` take effect at confirmation. */
 export async function signUp(
@@ -27,7 +24,7 @@ export async function signUp(
   context.database.transaction(() => {
     const user = findUserByEmail(context.database, email);
     if (user) {
-      sendChallenge(context, { purpose: 'signIn', email, userId: user.id, introduction: t('mail.alreadyRegistered') });
+      sendChallenge(context, { purpose: 'signIn', email, userId: user.id, introductionKey: 'mail.alreadyRegistered' });
       return;
     }
     if (passwordHash) {
@@ -50,8 +47,8 @@ export function requestChallenge(
   purpose: 'signIn' | 'passwordReset' | 'accountDeletion',
 ): void {
   const user = findUserByEmail(context.database, email);
-  const introduction = purpose === 'accountDeletion' ? t('mail.accountDeletion.body') : undefined;
-  if (user) sendChallenge(context, { purpose, email, userId: user.id, introduction });
+  const introductionKey = purpose === 'accountDeletion' ? 'mail.accountDeletion.body' : undefined;
+  if (user) sendChallenge(context, { purpose, email, userId: user.id, introductionKey });
   else sendExplanation(context, email, 'noAccount');
 }
 

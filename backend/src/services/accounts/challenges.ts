@@ -11,14 +11,14 @@ import {
   type ChallengeRow,
   deleteChallengesBefore,
 } from '../../db/repositories/emailChallenges.js';
+import { findUserByEmail } from '../../db/repositories/users.js';
 import { ApiError } from '../../errors.js';
-import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
+import { DEFAULT_LOCALE } from '../../i18n/index.js';
+import { getUserLocale } from '../../i18n/recipients.js';
 import { LIMITS } from '../../limits.js';
 import type { Proof } from '../../schemas/accounts.js';
 import { createSignature, createToken, hashToken, verifySignature } from '../../tokens.js';
 import { enqueueMail } from '../mail/sendMail.js';
-
-const t = getTranslator(DEFAULT_LOCALE);
 
 const LINKS: Partial<Record<ChallengePurpose, { path: string; labelKey: ParseKeys; lifetimeMs: number }>> = {
   signUp: { path: '/confirm-email', labelKey: 'mail.signUp.action', lifetimeMs: DAY_MS },
@@ -31,10 +31,10 @@ interface ChallengeRequest {
   email: string;
   userId: string | null;
   /** A paragraph before the code. */
-  introduction?: string;
+  introductionKey?: 'mail.alreadyRegistered' | 'mail.accountDeletion.body';
 }
 
-export function sendChallenge(context: Context, { purpose, email, userId, introduction }: ChallengeRequest): void {
+export function sendChallenge(context: Context, { purpose, email, userId, introductionKey }: ChallengeRequest): void {
   const id = randomUUID();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const linkToken = createToken();
@@ -52,29 +52,32 @@ export function sendChallenge(context: Context, { purpose, email, userId, introd
       linkTokenHash: hashToken(linkToken),
       createdAt: getTimestamp(context.clock),
     });
-    const codeParagraph = hasCode ? t('mail.codeLifetime', { minutes: LIMITS.codeLifetimeMinutes }) : undefined;
-    enqueueMail(context, email, {
+    enqueueMail(context, { email, locale: getUserLocale(context.database, userId) }, (t) => ({
       subject: t(`mail.${purpose}.subject`),
       heading: t(`mail.${purpose}.heading`),
-      paragraphs: [introduction, codeParagraph].filter((paragraph) => paragraph !== undefined),
+      paragraphs: [
+...(introductionKey ? [t(introductionKey)] : []),
+...(hasCode ? [t('mail.codeLifetime', { minutes: LIMITS.codeLifetimeMinutes })] : []),
+],
       code: hasCode ? code : undefined,
       action: link && {
         label: t(link.labelKey),
         url: `${context.config.publicUrl}${link.path}/${linkToken}`,
       },
       footnote: t('mail.ignoreFootnote'),
-    });
+    }));
   });
 }
 
 /** Mails `reason` to `email` in place of a code. The API response is the same in both cases. */
 export function sendExplanation(context: Context, email: string, reason: 'noAccount' | 'addressInUse'): void {
-  enqueueMail(context, email, {
+  const locale = findUserByEmail(context.database, email)?.locale ?? DEFAULT_LOCALE;
+  enqueueMail(context, { email, locale }, (t) => ({
     subject: t(`mail.${reason}.subject`),
     heading: t(`mail.${reason}.heading`),
     paragraphs: [t(`mail.${reason}.body`)],
     footnote: t('mail.ignoreFootnote'),
-  });
+  }));
 }
 
 export function findLiveLink(context: Context, token: string, purposes: ChallengePurpose[]): ChallengeRow | undefined {

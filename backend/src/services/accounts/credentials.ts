@@ -4,14 +4,11 @@ import { deleteUserChallenges } from '../../db/repositories/emailChallenges.js';
 import { markIdentityConfirmed, type SessionRow } from '../../db/repositories/sessions.js';
 import { findUserByEmail, updateEmail, updatePasswordHash } from '../../db/repositories/users.js';
 import { ApiError } from '../../errors.js';
-import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
 import { enqueueMail } from '../mail/sendMail.js';
 import { announceAccountChange, requireUser } from './accounts.js';
 import { redeemChallenge, sendChallenge, sendExplanation } from './challenges.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { requireConfirmedIdentity, revokeOtherSessions } from './sessions.js';
-
-const t = getTranslator(DEFAULT_LOCALE);
 
 export function requestIdentityCode(context: Context, userId: string): void {
   sendChallenge(context, { purpose: 'identity', email: requireUser(context, userId).email, userId });
@@ -58,11 +55,11 @@ export function confirmEmailChange(context: Context, userId: string, proof: { em
         'The code belongs to another account, or the address has been taken since.',
       );
     }
-    enqueueMail(context, requireUser(context, userId).email, {
+    enqueueMail(context, requireUser(context, userId), (t) => ({
       subject: t('mail.emailChanged.subject'),
       heading: t('mail.emailChanged.heading'),
       paragraphs: [t('mail.emailChanged.body', { email: proof.email, supportEmail: context.config.supportEmail })],
-    });
+    }));
     updateEmail(context.database, { userId, email: proof.email });
     // Invalidates the challenges that were sent to the previous address.
     deleteUserChallenges(context.database, userId);

@@ -6,7 +6,7 @@ import {
   updateArchiveProgress,
   type ArchiveRow,
 } from '../../db/repositories/archives.js';
-import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
+import { getTranslator } from '../../i18n/index.js';
 import { LIMITS } from '../../limits.js';
 import { renderArchivePage } from '../../pages/archive.js';
 import { requireUser } from '../accounts/accounts.js';
@@ -16,8 +16,6 @@ import { notifyUsers } from '../notifications/notify.js';
 import { expireArchiveJob } from './archives.js';
 import { listSectionContents, type ArchiveFile, type SectionContents } from './contents.js';
 import { getPartPath, splitIntoParts, writePart, type ZipEntry } from './parts.js';
-
-const t = getTranslator(DEFAULT_LOCALE);
 
 const PROGRESS_STEP = 0.02;
 
@@ -53,13 +51,15 @@ function createProgressReporter(context: Context, id: string, totalBytes: number
 
 /** Returns the size of each part. The first one holds the page and the JSON files. */
 async function writeParts(context: Context, { id, ownerId }: ArchiveRow): Promise<number[]> {
-  const sections = listSectionContents(context, ownerId);
+  const { locale, timeZone } = requireUser(context, ownerId);
+  const t = getTranslator(locale);
+  const sections = listSectionContents(context, t, ownerId);
   const files = await collectFiles(sections);
   const parts = splitIntoParts(files);
   const textEntries: ZipEntry[] = [
     {
       path: 'index.html',
-      content: renderArchivePage(sections, requireUser(context, ownerId).timeZone, parts.length),
+      content: renderArchivePage(sections, timeZone, parts.length),
       isCompressible: true,
     },
     ...sections.map((section) => ({
@@ -93,12 +93,12 @@ function announceArchive(context: Context, { id, ownerId }: ArchiveRow): void {
     source: archive,
     target: archive,
   });
-  enqueueMail(context, requireUser(context, ownerId).email, {
+  enqueueMail(context, requireUser(context, ownerId), (t) => ({
     subject: t('mail.archive.subject'),
     heading: t('mail.archive.heading'),
     paragraphs: [t('mail.archive.body', { days: LIMITS.archiveLifetimeDays })],
     action: { label: t('mail.archive.action'), url: createTargetUrl(context, archive) },
-  });
+  }));
 }
 
 /** A repeat after a crash starts over, and one after success does nothing. */

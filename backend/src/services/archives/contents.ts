@@ -10,10 +10,11 @@ import {
   type ArchiveSectionName,
 } from '../../db/repositories/archiveSections.js';
 import { findMedia, listAttachedMedia } from '../../db/repositories/media.js';
+import type { Translator } from '../../i18n/index.js';
 import type { MediaKind } from '../../schemas/media.js';
 import { getMediaFile } from '../media/files.js';
-import { requirePrompt } from '../stories/prompts/index.js';
 import { readVaultFile } from '../media/encryptedFiles.js';
+import { getPromptText } from '../stories/prompts/index.js';
 
 export interface ArchiveFile {
   mediaId: string;
@@ -64,12 +65,12 @@ function listFiles(
   });
 }
 
-function addQuestion(record: ArchiveRecord): ArchiveRecord {
-  return typeof record.promptId === 'string' ? { ...record, title: requirePrompt(record.promptId).heading } : record;
+function addTitle(t: Translator, record: ArchiveRecord): ArchiveRecord {
+  return typeof record.promptId === 'string' ? { ...record, title: getPromptText(t, record.promptId, 'heading') } : record;
 }
 
 /** The sections in which the user has created anything. */
-export function listSectionContents(context: Context, userId: string): SectionContents[] {
+export function listSectionContents(context: Context, t: Translator, userId: string): SectionContents[] {
   const sections = Object.entries(ARCHIVE_SECTIONS) as [ArchiveSectionName, ArchiveSection][];
   return sections.flatMap(([name, section]) => {
     const keys = listArchiveKeys(context.database, section, userId);
@@ -85,7 +86,7 @@ export function listSectionContents(context: Context, userId: string): SectionCo
             userId,
             keys.slice(offset, offset + BATCH_SIZE),
           )) {
-            yield { record: addQuestion(record), files: listFiles(context, userId, section, record) };
+            yield { record: addTitle(t, record), files: listFiles(context, userId, section, record) };
           }
           await yieldToEventLoop();
         }

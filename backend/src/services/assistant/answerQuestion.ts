@@ -1,6 +1,7 @@
 import { getTimestamp, MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { findAssistantState, upsertAssistantState } from '../../db/repositories/assistant.js';
+import { getUserTranslator } from '../../i18n/recipients.js';
 import { getAccountTimeZone, toDateInZone } from '../calendar/dates.js';
 import { requireMember } from '../families/members.js';
 import { requireConversation } from '../messages/readers.js';
@@ -30,7 +31,8 @@ export function createScope(context: Context, askerId: string, conversationId: s
   const conversation = requireConversation(context, askerId, conversationId);
   const timeZone = getAccountTimeZone(context, askerId);
   const asker = requireMember(context, askerId, conversation.familyId);
-  return { context, conversation, asker, timeZone, today: toDateInZone(context.clock.now(), timeZone) };
+  const t = getUserTranslator(context.database, askerId);
+  return { context, conversation, asker, t, timeZone, today: toDateInZone(context.clock.now(), timeZone) };
 }
 
 function selectLastingChoices(state: AssistantState | undefined): Question['choices'] {
@@ -77,12 +79,9 @@ function answerRequest(
 }
 
 export function answerQuestion(context: Context, askerId: string, conversationId: string, text: string): Reply {
-  if (text.split(/[^\p{L}\p{N}]+/u).length > MAX_QUESTION_WORD_COUNT) {
-    return {
-      text: `That’s more than I can follow. Please ask me one thing, in under ${MAX_QUESTION_WORD_COUNT} words.`,
-    };
-  }
   const scope = createScope(context, askerId, conversationId);
+  if (text.split(/[^\p{L}\p{N}]+/u).length > MAX_QUESTION_WORD_COUNT)
+    return { text: scope.t('wren.conversation.tooLong', { wordCount: MAX_QUESTION_WORD_COUNT }) };
   const stateKey = { conversationId, userId: askerId };
   const state: AssistantState | undefined =
     JSON.parse(findAssistantState(context.database, stateKey) ?? 'null') ?? undefined;

@@ -1,6 +1,9 @@
 import type { PersonRow } from '../../db/repositories/people.js';
+import { formatCalendarDate } from '../../i18n/formats.js';
+import type { Translator } from '../../i18n/index.js';
+import { getFirstName } from '../../shared/names.js';
 import { getAnniversaryDate, parseAnniversaryDate } from '../calendar/anniversaries.js';
-import { createPersonLink, formatMonthDay, getFirstName } from './formatting.js';
+import { createPersonLink } from './formatting.js';
 import { listIds, resolveSlot } from './people.js';
 import type { Question, Reply } from './question.js';
 
@@ -16,32 +19,34 @@ export interface Birth {
   nextAge?: number;
 }
 
-const monthYearFormat = new Intl.DateTimeFormat('en-GB', { month: 'long', year: 'numeric', timeZone: 'UTC' });
-
-/** "on 15 January 1955", "on 15 January", "in January 1955" or "in 1955". */
-export function formatPartialDate(date: string): string {
+/** Returns "on 15 January 1955", "on 15 January", "in January 1955" or "in 1955" in English. */
+export function formatPartialDate(t: Translator, date: string): string {
   const anniversary = parseAnniversaryDate(date);
+  if (anniversary?.firstYear) return t('wren.dates.onDate', { date: formatCalendarDate(t, date, 'date') });
   if (anniversary)
-    return `on ${[formatMonthDay(`2000-${anniversary.monthDay}`), anniversary.firstYear].filter(Boolean).join(' ')}`;
-  return `in ${date.length === 4 ? date : monthYearFormat.format(new Date(date))}`;
+    return t('wren.dates.onDate', { date: formatCalendarDate(t, `2000-${anniversary.monthDay}`, 'dayAndMonth') });
+  if (date.length === 4) return t('wren.dates.inYear', { year: date });
+  return t('wren.dates.inMonth', { month: formatCalendarDate(t, date, 'monthAndYear') });
 }
 
-function describeMemorial({ name, birthDate, deathDate }: PersonRow): string {
+function describeMemorial(t: Translator, { name, birthDate, deathDate }: PersonRow): string {
   const birth = parseAnniversaryDate(birthDate);
   const death = parseAnniversaryDate(deathDate);
   const age =
     birth?.firstYear && death?.firstYear && death.firstYear - birth.firstYear - Number(death.monthDay < birth.monthDay);
-  const ending = deathDate ? `died ${formatPartialDate(deathDate)}${age ? `, aged ${age}` : ''}` : 'has since died';
-  return `${getFirstName(name)} was born ${formatPartialDate(birthDate!)} and ${ending}.`;
+  const values = { name: getFirstName(name), when: formatPartialDate(t, birthDate!) };
+  if (!deathDate) return t('wren.birthdays.memorial', values);
+  const whenDied = formatPartialDate(t, deathDate);
+  return t(age ? 'wren.birthdays.memorialWithAge' : 'wren.birthdays.memorialWithDate', { ...values, whenDied, age });
 }
 
-function describePerson({ today }: Question, person: PersonRow, describeBirth: (birth: Birth) => string): string {
+function describePerson({ t, today }: Question, person: PersonRow, describeBirth: (birth: Birth) => string): string {
   const { birthDate } = person;
   const name = getFirstName(person.name);
-  if (!birthDate) return `${name}’s birthday isn’t in the family tree yet.`;
-  if (person.isDeceased) return describeMemorial(person);
+  if (!birthDate) return t('wren.birthdays.unknown', { name });
+  if (person.isDeceased) return describeMemorial(t, person);
   const anniversary = parseAnniversaryDate(birthDate);
-  if (!anniversary) return `${name} was born ${formatPartialDate(birthDate)}. The tree doesn’t have the exact day.`;
+  if (!anniversary) return t('wren.birthdays.inexact', { name, when: formatPartialDate(t, birthDate) });
 
   const { monthDay, firstYear: birthYear } = anniversary;
   const year = parseInt(today);

@@ -1,6 +1,7 @@
 import { getTimestamp, HOUR_MS } from '../../clock.js';
 import { listVisibleTripItems, type TripItemRow } from '../../db/repositories/tripItems.js';
-import { formatList, getFirstName } from './formatting.js';
+import { formatList } from '../../i18n/formats.js';
+import { getFirstName } from '../../shared/names.js';
 import { PLAN, TRIP_WORD } from './language/grammar.js';
 import { listWords, type Token } from './language/tokens.js';
 import { isTypoOf } from './language/typos.js';
@@ -50,24 +51,19 @@ export function isPlaceNamed(tokens: Token[] | undefined, place: string): boolea
   );
 }
 
-/** "Tom lands" or "Tom and Ann land". */
-export function formatClause(
-  question: Question,
-  { personIds }: Booking,
-  singularVerb: string,
-  pluralVerb: string,
-): string {
-  return `${formatList([...loadDistinctNames(question, personIds).values()])} ${personIds.length === 1 ? singularVerb : pluralVerb}`;
+/** The interpolation values that name the people of `booking` and select the plural form. */
+export function getTravellerValues(question: Question, { personIds }: Booking): { names: string; count: number } {
+  return { names: formatList(question.t, [...loadDistinctNames(question, personIds).values()]), count: personIds.length };
 }
 
-/** Lists the bookings that are still ahead in the nearest trip. `noun` names what is missing when there is none. */
+/** Lists the bookings that are still ahead in the nearest trip. `kind` selects the sentence for a missing booking. */
 export function createBookingReply(
   question: Question,
   bookings: Booking[],
-  noun: string,
+  kind: 'flight' | 'returnFlight' | 'lodging',
   describe: (booking: Booking) => string,
 ): Reply {
-  const { context, slots } = question;
+  const { context, t, slots } = question;
   const cutoff = getTimestamp(context.clock, -RECENT_HOURS * HOUR_MS);
   const upcoming = bookings.filter(({ item }) => (item.endsAt ?? item.startsAt) >= cutoff);
   const trip = upcoming[0]?.trip;
@@ -78,12 +74,12 @@ export function createBookingReply(
 
   const lines = listed.map(describe);
   if (upcoming.length > listed.length)
-    lines.push(tripBookings.length > listed.length ? 'The trip has the rest.' : 'A later trip has more.');
+    lines.push(t(tripBookings.length > listed.length ? 'wren.bookings.moreInTrip' : 'wren.bookings.moreInLaterTrip'));
   if (!trip || missingPeople.length > 0) {
-    const owner =
-      missingPeople.length > 0 ? ` for ${formatList(missingPeople.map(({ name }) => getFirstName(name)))}` : '';
-    const condition = (slots.period ?? slots.place ?? slots.origin ?? slots.plan) ? ' like that' : '';
-    lines.push(`I don’t see ${noun}${condition}${owner} in the trips ${describeAudience(question)}.`);
+    const filter = (slots.period ?? slots.place ?? slots.origin ?? slots.plan) ? 'matching' : 'any';
+    const key = missingPeople.length > 0 ? (`${filter}ForPeople` as const) : filter;
+    const names = formatList(t, missingPeople.map(({ name }) => getFirstName(name)));
+    lines.push(t(`wren.bookings.missing.${kind}.${key}`, { names, audience: describeAudience(question) }));
   }
   return {
     text: lines.join('\n'),

@@ -1,5 +1,5 @@
 import type { PersonRow } from '../../db/repositories/people.js';
-import { getFirstName } from './formatting.js';
+import { getFirstName } from '../../shared/names.js';
 import { getAsker, listIds } from './people.js';
 import type { Question, Reply } from './question.js';
 
@@ -16,6 +16,6 @@ export const DRAFT_MODIFIERS = [
 ];
 
 export function createDraftReply(question: Question, draft: string, recipient: PersonRow | undefined): Reply {
-  const signature = `With love, ${getFirstName(getAsker(question).name)}`;
-  return { text: `Here’s a draft to make your own:\n\n“${draft} ${signature}”`, personIds: listIds([recipient]) };
+  const text = question.t('wren.drafts.reply', { draft, name: getFirstName(getAsker(question).name) });
+  return { text, personIds: listIds([recipient]) };
 }

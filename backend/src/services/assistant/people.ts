@@ -1,14 +1,12 @@
 import { findPerson, type PersonRow } from '../../db/repositories/people.js';
+import { formatRelation } from '../../i18n/formats.js';
+import { getFirstName } from '../../shared/names.js';
 import { loadRelations } from '../people/relations.js';
-import { createClarificationError, getFirstName } from './formatting.js';
-import { formatRelation, type KinTerm } from './language/kinship.js';
+import { createClarificationError } from './formatting.js';
+import { type KinTerm } from './language/kinship.js';
 import type { Mention } from './language/mentions.js';
 import type { Token } from './language/tokens.js';
 import { UnresolvedReferenceError, type Question } from './question.js';
-
-export const UNKNOWN_PERSON_TEXT =
-  'I’m not sure who you mean. Please ask again with their name as it is in the family tree.';
-export const NO_GENDER_CAVEAT = 'The family tree doesn’t record gender, so I count everyone.';
 
 /** Past this many people of one name, those who are only ancestors in an imported tree are left out. */
 const MAX_NAMESAKE_COUNT = 3;
@@ -21,15 +19,11 @@ export function getAsker(question: Question): PersonRow {
   return loadPeople(question, [question.asker.personId])[0]!;
 }
 
-/** "Tom", or "you" for the asker. */
-export function formatName({ asker }: Question, person: PersonRow): string {
-  return person.id === asker.personId ? 'you' : getFirstName(person.name);
+/** The catalogue key that selects between a sentence about "you" and one about a named person. */
+export function getRole({ asker }: Question, person: PersonRow): 'asker' | 'other' {
+  return person.id === asker.personId ? 'asker' : 'other';
 }
 
-/** "Tom’s", or "Your" for the asker. */
-export function formatOwner({ asker }: Question, person: PersonRow): string {
-  return person.id === asker.personId ? 'Your' : `${getFirstName(person.name)}’s`;
-}
 
 /** The first name of each person by id, or the full name where two of them share a first name. */
 export function loadDistinctNames(question: Question, personIds: string[]): Map<string, string> {
@@ -49,14 +43,15 @@ export function listRelatives(question: Question, person: PersonRow, { keys }: P
 
 /** Adds the relation to the asker, or the year of birth, where two candidates have the same name. */
 function labelCandidates(question: Question, candidates: PersonRow[]): { id: string; label: string }[] {
+  const { t } = question;
   const relations = loadRelations(question.context.database, question.asker.personId);
   return candidates.map(({ id, name, birthDate }) => {
     if (!candidates.some((other) => other.id !== id && other.name === name)) return { id, label: name };
     const relation = relations.get(id);
     const birthYear = /^\d{4}/.exec(birthDate ?? '')?.[0];
     const hints = [
-      relation && (relation === 'self' ? 'you' : `your ${formatRelation(relation)}`),
-      birthYear && `born ${birthYear}`,
+      relation && (relation === 'self' ? t('wren.people.hints.asker') : t('wren.people.hints.relation', { relation: formatRelation(t, relation) })),
+      birthYear && t('wren.people.hints.birthYear', { year: birthYear }),
     ];
     const hint = hints.filter(Boolean).join(', ');
     return { id, label: hint ? `${name} (${hint})` : name };
@@ -67,8 +62,8 @@ function labelCandidates(question: Question, candidates: PersonRow[]): { id: str
 function requireChoice(question: Question, key: string, candidates: PersonRow[]): PersonRow {
   const chosen = candidates.find(({ id }) => id === question.choices[key]);
   if (chosen) return chosen;
-  if (candidates.length === 0) throw new UnresolvedReferenceError({ text: UNKNOWN_PERSON_TEXT });
-  throw createClarificationError({ key, options: labelCandidates(question, candidates) });
+  if (candidates.length === 0) throw new UnresolvedReferenceError({ text: question.t('wren.people.unknown') });
+  throw createClarificationError(question.t, { key, options: labelCandidates(question, candidates) });
 }
 
 function selectOne(question: Question, key: string, candidates: PersonRow[]): PersonRow {
@@ -81,7 +76,7 @@ function resolvePronoun(question: Question, earlierTokens: Token[]): PersonRow[]
   const people = earlierMention
     ? resolvePeople(question, earlierMention)
     : loadPeople(question, question.antecedents.personIds);
-  if (people.length === 0) throw new UnresolvedReferenceError({ text: UNKNOWN_PERSON_TEXT });
+  if (people.length === 0) throw new UnresolvedReferenceError({ text: question.t('wren.people.unknown') });
   return people;
 }
 
@@ -112,19 +107,18 @@ export function resolvePeople(question: Question, mention: Mention): PersonRow[]
   if (!lastTerm) return [resolveOrigin(question, mention)];
 
   const owner = resolveOwner(question, mention);
-  const ownerName = formatName(question, owner);
-  const relation = formatRelation(lastTerm.keys[0]!);
+  const { t } = question;
+  const role = getRole(question, owner);
+  const values = { name: getFirstName(owner.name), relation: formatRelation(t, lastTerm.keys[0]!) };
   const relatives = listRelatives(question, owner, lastTerm);
   if (relatives.length === 0) {
-    throw new UnresolvedReferenceError({
-      text: `The family tree has no ${relation} for ${ownerName} yet. Try asking with a name.`,
-    });
+    throw new UnresolvedReferenceError({ text: t(`wren.people.missingRelative.${role}`, values) });
   }
   if (lastTerm.isGendered && relatives.length === 1 && lastTerm.keys[0] !== 'partner')
     question.caveats.add(
-      `${getFirstName(relatives[0]!.name)} is the only ${relation} that the family tree has for ${ownerName}.`,
+      t(`wren.people.onlyRelative.${role}`, { ...values, relative: getFirstName(relatives[0]!.name) }),
     );
-  else if (lastTerm.isGendered && lastTerm.isPlural) question.caveats.add(NO_GENDER_CAVEAT);
+  else if (lastTerm.isGendered && lastTerm.isPlural) question.caveats.add(t('wren.people.noGender'));
   return lastTerm.isPlural ? relatives : [selectOne(question, `${lastTerm.canonicalWord}:${owner.id}`, relatives)];
 }
 

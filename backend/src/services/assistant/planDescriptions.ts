@@ -1,20 +1,26 @@
 import { formatDay, formatInstant } from './formatting.js';
-import { createPlanLink, createPlanSource, isOver, type Plan } from './plans.js';
+import { createPlanLink, createPlanSource, isCancelled, isOver, type Plan } from './plans.js';
 import type { Question, Reply } from './question.js';
 
-/** One sentence with the plan’s start and place. */
+function formatWhen(question: Question, plan: Plan): string {
+  const { t } = question;
+  if (plan.type === 'trip' || plan.isAllDay) {
+    const [start, end] = [plan.startDate, plan.endDate].map((date) => formatDay(question, date));
+    return start === end ? t('wren.dates.onDate', { date: start }) : t('wren.plans.when.days', { start, end });
+  }
+  const date = formatInstant(question, plan.startsAt, plan.timeZone);
+  if (plan.timeZone === question.timeZone) return t('wren.dates.onDate', { date });
+  return t('wren.plans.when.otherTimeZone', { date, city: plan.timeZone.replace(/^.*\//, '').replaceAll('_', ' ') });
+}
+
+/** Returns one sentence with the start and the `place` of `plan`. */
 export function describePlan(question: Question, plan: Plan): string {
-  const verb = isOver(question, plan) ? 'was' : 'is';
-  const days =
-    plan.startDate === plan.endDate
-      ? `on ${formatDay(question, plan.startDate)}`
-      : `from ${formatDay(question, plan.startDate)} to ${formatDay(question, plan.endDate)}`;
-  if (plan.type === 'trip') return `${plan.title} ${verb} ${days}.`;
-  if (plan.isCancelled) return `${plan.title} was cancelled.`;
-  const zone =
-    plan.timeZone === question.timeZone ? '' : ` (${plan.timeZone.replace(/^.*\//, '').replaceAll('_', ' ')} time)`;
-  const when = plan.isAllDay ? days : `on ${formatInstant(question, plan.startsAt, plan.timeZone)}${zone}`;
-  return `${plan.title} ${verb} ${when}${plan.place && `, at ${plan.place}`}.`;
+  const { t } = question;
+  const { title } = plan;
+  if (isCancelled(plan)) return t('wren.plans.cancelled', { title });
+  const tense = isOver(question, plan) ? 'past' : 'upcoming';
+  const place = plan.type === 'event' ? plan.place : '';
+  return t(`wren.plans.${tense}.${place ? 'timeAndPlace' : 'time'}`, { title, place, when: formatWhen(question, plan) });
 }
 
 /** A reply that repeats `plans`, and links to the first. */

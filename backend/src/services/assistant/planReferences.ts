@@ -1,4 +1,5 @@
-import { createClarificationError, getFirstName } from './formatting.js';
+import { getFirstName } from '../../shared/names.js';
+import { createClarificationError } from './formatting.js';
 import { selectInPeriod } from './language/periods.js';
 import type { TitleCandidate } from './language/titles.js';
 import { splitWords } from './language/words.js';
@@ -17,11 +18,11 @@ import { hasSymbol, UnresolvedReferenceError, type Question, type Scope } from '
 
 /** The same words whether or not a hidden plan exists. */
 export function describeUnknownPlan(scope: Scope): string {
-  return `I can’t find that among the events and trips ${describeAudience(scope)}.`;
+  return scope.t('wren.plans.unknown', { audience: describeAudience(scope) });
 }
 
 /** Applies each test in turn, skipping any that would leave nothing. */
-function narrowDown<Item>(items: Item[], tests: ((item: Item) => boolean)[]): Item[] {
+function applyOptionalFilters<Item>(items: Item[], tests: ((item: Item) => boolean)[]): Item[] {
   return tests.reduce((remaining, test) => (remaining.some(test) ? remaining.filter(test) : remaining), items);
 }
 
@@ -31,7 +32,7 @@ function requireChoice(question: Question, plans: Plan[]): Plan {
   if (chosen) return chosen;
   if (plans.length === 0) throw new UnresolvedReferenceError({ text: describeUnknownPlan(question) });
   const options = plans.map(({ id, title }) => ({ id, label: title }));
-  throw createClarificationError({ key: 'plan', options }, plans.map(createPlanSource));
+  throw createClarificationError(question.t, { key: 'plan', options }, plans.map(createPlanSource));
 }
 
 function selectOne(question: Question, plans: Plan[]): Plan {
@@ -44,7 +45,7 @@ export function resolveTitle(question: Question, allCandidates: TitleCandidate[]
   const [ownerName] = splitWords(getFirstName(owner?.name ?? ''));
   const ownedCandidates = allCandidates.filter(({ plan }) => !ownerName || splitWords(plan.title).includes(ownerName));
   const isAboutPast = hasSymbol(question, 'was', 'were', 'did');
-  const candidates = narrowDown(
+  const candidates = applyOptionalFilters(
     selectInPeriod(ownedCandidates, question.slots.period?.[0]?.period, ({ plan }) => ({
       from: plan.startDate,
       to: plan.endDate,

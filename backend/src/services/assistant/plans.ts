@@ -71,6 +71,6 @@ export function createPlanSource({ type, id }: Plan): ReplySource {
 }
 
 /** The same words whether or not a hidden plan exists. */
-export function describeAudience({ conversation }: Scope): string {
-  return conversation.kind === 'family' ? 'shared with the whole family' : 'shared with both of you';
+export function describeAudience({ conversation, t }: Scope): string {
+  return t(conversation.kind === 'family' ? 'wren.plans.audience.family' : 'wren.plans.audience.direct');
 }

@@ -2,6 +2,7 @@ import type { Context } from '../../context.js';
 import type { ReplySource } from '../../db/access/assistant.js';
 import type { ConversationRow } from '../../db/repositories/conversations.js';
 import type { Member } from '../../db/repositories/families.js';
+import type { Translator } from '../../i18n/index.js';
 import type { MessageLink } from '../../schemas/messages.js';
 import type { Grammar } from './language/forms.js';
 import type { Mention } from './language/mentions.js';
@@ -13,6 +14,8 @@ export interface Scope {
   context: Context;
   conversation: ConversationRow;
   asker: Member;
+  /** Fixed to the asker's locale. */
+  t: Translator;
   timeZone: string;
   /** The date in `timeZone`. */
   today: string;

@@ -10,7 +10,7 @@ const LOOKAHEAD_DAYS = 365;
 /** A suggestion is sent to the conversation with one tap, so it names only what everyone there may see. */
 export function listSuggestions(context: Context, userId: string, conversationId: string): string[] {
   const scope = createScope(context, userId, conversationId);
-  const { asker, today } = scope;
+  const { t, asker, today } = scope;
   const [nextPlan] = listUpcomingPlans(scope);
   const nextBirthday = listBirthdays(scope, { from: today, to: addDays(today, LOOKAHEAD_DAYS) }).find(
     ({ target }) => target.id !== asker.personId,
@@ -23,10 +23,10 @@ export function listSuggestions(context: Context, userId: string, conversationId
     .sort((first, second) => first.birthDate!.localeCompare(second.birthDate!));
 
   return [
-    'Whose birthday is next?',
-    nextPlan ? `Who’s coming to ${nextPlan.title}?` : 'What’s the next event?',
-    ...(nextBirthday ? [`What’s on ${nextBirthday.title}’s wish list?`] : []),
-    eldest ? `What should I ask ${eldest.name}?` : 'Give me a story question to ask',
-    'What can you do?',
+    t('wren.questions.nextBirthday'),
+    nextPlan ? t('wren.questions.attendance', { title: nextPlan.title }) : t('wren.questions.nextEvent'),
+    ...(nextBirthday ? [t('wren.questions.wishList', { name: nextBirthday.title })] : []),
+    eldest ? t('wren.questions.storyQuestion', { name: eldest.name }) : t('wren.questions.anyStoryQuestion'),
+    t('wren.questions.help'),
   ];
 }

@@ -4,7 +4,8 @@ import type { CardRow } from '../../db/repositories/cards.js';
 
 import { findPerson, listLivingMembers, type PersonRow } from '../../db/repositories/people.js';
 import { findUser } from '../../db/repositories/users.js';
-import { formatList } from '../assistant/formatting.js';
+import { formatList } from '../../i18n/formats.js';
+import type { Translator } from '../../i18n/index.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
 import { notifyUsers, withdrawNotifications, type NotificationRequest } from '../notifications/notify.js';
@@ -69,26 +70,27 @@ function listSignerNames({ database }: Context, viewerId: string, cardId: string
   return [...namesBySigner.values()];
 }
 
-function describeSigners(names: string[]): string {
-  if (names.length === 0) return 'There is a message inside.';
+function describeSigners(t: Translator, names: string[]): string {
+  if (names.length === 0) return t('mail.card.unsigned');
   const isShortened = names.length > MAILED_SIGNER_COUNT + 1;
   const shownNames = isShortened
-    ? [...names.slice(0, MAILED_SIGNER_COUNT), `${names.length - MAILED_SIGNER_COUNT} others`]
+    ? [...names.slice(0, MAILED_SIGNER_COUNT), t('mail.card.otherSigners', { count: names.length - MAILED_SIGNER_COUNT })]
     : names;
-  return `It is signed by ${formatList(shownNames)}.`;
+  return t('mail.card.signers', { names: formatList(t, shownNames) });
 }
 
 function enqueueCardMail(context: Context, card: CardRow, recipient: PersonRow, userId: string): void {
   const user = findUser(context.database, userId);
   if (!user) return;
   const name = getShortName(recipient);
-  const owner = recipient.userId === userId ? 'Your' : `${name}’s`;
-  enqueueMail(context, user.email, {
-    subject: `${owner} birthday card is here`,
-    heading: `Happy birthday, ${name}!`,
-    paragraphs: [`${owner} card has arrived. ${describeSigners(listSignerNames(context, userId, card.id))}`],
-    action: { label: 'Open the card', url: createTargetUrl(context, { type: 'card', id: card.id }, card.familyId) },
-  });
+  const key = recipient.userId === userId ? 'mail.card.recipient' : 'mail.card.guardian';
+  const signerNames = listSignerNames(context, userId, card.id);
+  enqueueMail(context, user, (t) => ({
+    subject: t(`${key}.subject`, { name }),
+    heading: t('mail.card.heading', { name }),
+    paragraphs: [`${t(`${key}.body`, { name })} ${describeSigners(t, signerNames)}`],
+    action: { label: t('mail.card.action'), url: createTargetUrl(context, { type: 'card', id: card.id }, card.familyId) },
+  }));
 }
 
 /** Notifies the representatives of `recipient` of a 'birthday' card, and every member of a 'remembrance' card. */

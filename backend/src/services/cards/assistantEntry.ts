@@ -8,6 +8,8 @@ import type { CardRow } from '../../db/repositories/cards.js';
 import { listVisibleEvents } from '../../db/repositories/events.js';
 import { listMemberIds } from '../../db/repositories/families.js';
 import type { PersonRow } from '../../db/repositories/people.js';
+import { getUserTranslator } from '../../i18n/recipients.js';
+import { listRepresentativeIds } from '../families/members.js';
 import { composeAssistantText, type RecipientFacts } from './assistantText.js';
 import { getShortName } from './wording.js';
 
@@ -35,7 +37,8 @@ function chooseVoice(card: CardRow, { kind }: PersonRow): RecipientFacts['voice'
 function composeText(context: Context, card: CardRow, person: PersonRow): string {
   const { database } = context;
   const { userId, familyId } = person;
-  return composeAssistantText({
+  const [readerId] = listRepresentativeIds(context, person.id);
+  return composeAssistantText(getUserTranslator(database, readerId), {
     personId: person.id,
     year: card.year,
     firstName: getShortName(person),

@@ -15,7 +15,7 @@ import {
 import { findPerson, type PersonRow } from '../../db/repositories/people.js';
 import { findUserByEmail } from '../../db/repositories/users.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
-import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
+import { getUserLocale } from '../../i18n/recipients.js';
 import { LIMITS } from '../../limits.js';
 import type { Invite, Invitee, InviteInput } from '../../schemas/invites.js';
 import { createSignature, hashToken } from '../../tokens.js';
@@ -24,8 +24,6 @@ import { enqueueMail } from '../mail/sendMail.js';
 import { loadMedia } from '../media/attachments.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { presentInvitePreview } from './previews.js';
-
-const t = getTranslator(DEFAULT_LOCALE);
 
 /** Derived from `inviteId`, so that the link can be rebuilt although only the token's hash is stored. */
 function deriveToken({ config }: Context, inviteId: string): string {
@@ -72,13 +70,14 @@ function deliverInvite(context: Context, inviter: Member, invite: InviteRow): vo
 
   const { inviterName, familyName } = presentInvitePreview(context, invite);
   const names = { inviterName, familyName };
-  enqueueMail(context, invite.email, {
+  const locale = getUserLocale(context.database, invitee?.id ?? inviter.userId);
+  enqueueMail(context, { email: invite.email, locale }, (t) => ({
     subject: t('mail.invite.subject', names),
     heading: t('mail.invite.heading', names),
     paragraphs: [t('mail.invite.body', names)],
     action: { label: t('mail.invite.action'), url: presentInvite(context, invite).url },
     footnote: t('mail.invite.footnote', { days: LIMITS.inviteLifetimeDays }),
-  });
+  }));
   if (!invitee?.discoverableByEmail) return;
   const resource = { type: 'invite', id: invite.id } as const;
   notifyUsers(context, {

@@ -26,9 +26,6 @@ export function quotePrice(context: Context, userId: string, subtotalCents: numb
   return createPrice(subtotalCents, hasDiscount ? calculateDiscountCents(subtotalCents) : 0);
 }
 
-export function formatCents(cents: number): string {
-  return (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
-}
 
 export function getShop(context: Context, userId: string): Shop {
   return {

@@ -1,7 +1,8 @@
 import type { Mail } from '../../gateways/mail.js';
+import type { Translator } from '../../i18n/index.js';
 import { html } from '../../pages/html.js';
 
-/** All strings are plain text; rendering escapes them. */
+/** All strings are plain text, which `renderMail` escapes. */
 export interface MailContent {
   subject: string;
   heading: string;
@@ -12,7 +13,7 @@ export interface MailContent {
   unsubscribeUrl?: string;
 }
 
-export function renderMail(to: string, content: MailContent): Mail {
+export function renderMail(t: Translator, to: string, content: MailContent): Mail {
   const { subject, heading, paragraphs, code, action, footnote, unsubscribeUrl } = content;
   const textParts = [
     heading,
@@ -20,10 +21,10 @@ export function renderMail(to: string, content: MailContent): Mail {
     code,
     action && `${action.label}: ${action.url}`,
     footnote,
-    unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`,
+    unsubscribeUrl && `${t('mail.unsubscribe')}: ${unsubscribeUrl}`,
   ];
   const body = html`<!doctype html>
-    <html lang="en">
+    <html lang="${t('formats.language')}">
       <body
         style="margin:0;padding:24px 12px;background:#EFF6F9;color:#14262E;font:17px/1.5 Nunito,Helvetica,Arial,sans-serif"
       >
@@ -36,7 +37,7 @@ export function renderMail(to: string, content: MailContent): Mail {
             ${action && html`<a href="${action.url}" style="display:block;padding:14px;background:#0A6A8C;border-radius:99px;text-align:center;font-weight:800;color:#FFFFFF;text-decoration:none">${action.label}</a>`}
           </div>
           <p style="text-align:center;font-size:14px;color:#526C78">
-            ${footnote} ${unsubscribeUrl && html`<a href="${unsubscribeUrl}" style="color:#526C78">Unsubscribe</a>`}
+            ${footnote} ${unsubscribeUrl && html`<a href="${unsubscribeUrl}" style="color:#526C78">${t('mail.unsubscribe')}</a>`}
           </p>
         </div>
       </body>

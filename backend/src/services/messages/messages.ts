@@ -20,6 +20,7 @@ import {
 } from '../../db/repositories/messages.js';
 import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import type { Message, MessageInput, MessageLink, MessageReference } from '../../schemas/messages.js';
+import { extractAssistantQuestion } from '../../shared/assistantMention.js';
 import { requireMember } from '../families/members.js';
 import { attachMedia } from '../media/attachments.js';
 import { withdrawNotifications } from '../notifications/notify.js';
@@ -29,8 +30,6 @@ import { presentMessage } from './presentMessage.js';
 import { listConnectedViewerIds, requireConversation } from './readers.js';
 
 type MessageContent = Omit<NewMessage, 'id' | 'conversationId' | 'sentAt'>;
-
-const ASSISTANT_MENTION = /^@\s?wren(?![\p{L}\p{N}])[\s,:]*/iu;
 
 /** Stores a message and sends it to the open sockets after the commit. */
 function publishMessage(
@@ -92,8 +91,8 @@ export function sendMessage(context: Context, userId: string, conversationId: st
     const content = { authorId: userId, authorPersonId: personId, isAssistant: 0, clientId, text, link: null };
     const message = publishMessage(context, conversation, content, { mediaId });
     jobs.raise(messageSent, { messageId: message.id, authorId: userId });
-    if (ASSISTANT_MENTION.test(text)) {
-      const question = text.replace(ASSISTANT_MENTION, '');
+    const question = extractAssistantQuestion(text);
+    if (question !== undefined) {
       jobs.raise(assistantAsked, { familyId, conversationId, messageId: message.id, askerId: userId, text: question });
     }
     return message;

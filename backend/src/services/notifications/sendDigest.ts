@@ -1,12 +1,9 @@
 import type { Context } from '../../context.js';
 import { deleteDigestItems, listVisibleDigestItems } from '../../db/repositories/digests.js';
-import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
 import { requireUser } from '../accounts/accounts.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
 import { notifyUsers } from './notify.js';
 import { createUnsubscribeUrl } from './settings.js';
-
-const t = getTranslator(DEFAULT_LOCALE);
 
 /** Counts what the user can still see, across their families, and opens the one with the latest news. */
 export function sendDigest(context: Context, userId: string): void {
@@ -30,7 +27,7 @@ export function sendDigest(context: Context, userId: string): void {
 
   const user = requireUser(context, userId);
   if (!user.isDigestMailEnabled) return;
-  enqueueMail(context, user.email, {
+  enqueueMail(context, user, (t) => ({
     subject: t('mail.digest.subject'),
     heading: t('mail.digest.heading'),
     paragraphs: [
@@ -39,5 +36,5 @@ export function sendDigest(context: Context, userId: string): void {
     ],
     action: { label: t('mail.digest.action'), url: createTargetUrl(context, family, familyId) },
     unsubscribeUrl: createUnsubscribeUrl(context, userId),
-  });
+  }));
 }

@@ -36,14 +36,14 @@ export function notifyDeathReported(
   const holder = findUser(database, holderId);
   if (!holder) return;
   const reporterName = findPerson(database, reporter.personId)?.name;
-  enqueueMail(context, holder.email, {
-    subject: 'Please check your Linden profile',
-    heading: 'Is this a mistake?',
+  enqueueMail(context, holder, (t) => ({
+    subject: t('mail.deathReport.subject'),
+    heading: t('mail.deathReport.heading'),
     paragraphs: [
-      `${reporterName} has told Linden that ${person.name} has died.`,
-      `If this is a mistake, tell us with the button below. Otherwise the profile in ${findFamily(database, person.familyId)?.name} can become a memorial after ${OBJECTION_PERIOD_DAYS} days.`,
+      t('mail.deathReport.report', { reporterName, name: person.name }),
+      t('mail.deathReport.objection', { familyName: findFamily(database, person.familyId)?.name, days: OBJECTION_PERIOD_DAYS }),
     ],
-    action: { label: 'This is a mistake', url: `${config.publicUrl}/death-reports/${token}` },
-    footnote: 'If you are reading this for someone who has died, we are sorry for your loss. You need do nothing.',
-  });
+    action: { label: t('mail.deathReport.action'), url: `${config.publicUrl}/death-reports/${token}` },
+    footnote: t('mail.deathReport.footnote'),
+  }));
 }

@@ -11,15 +11,13 @@ import {
   listVisibleReports,
 } from '../../db/repositories/reports.js';
 import { createNotFoundError } from '../../errors.js';
-import { DEFAULT_LOCALE, getTranslator } from '../../i18n/index.js';
+import { DEFAULT_LOCALE } from '../../i18n/index.js';
 import type { Report, ReportInput } from '../../schemas/reports.js';
 import { enqueueMail } from '../mail/sendMail.js';
 import { loadMedia } from '../media/attachments.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { requireAdmin } from '../families/members.js';
 import { removeReportedContent } from './moderation.js';
-
-const t = getTranslator(DEFAULT_LOCALE);
 
 /** Notifies the admins, or mails `config.supportEmail` when no admin may see the report. */
 export function createReport(context: Context, reporterId: string, { resource, reason }: ReportInput): void {
@@ -54,11 +52,11 @@ export function createReport(context: Context, reporterId: string, { resource, r
       target: report,
     });
     if (adminIds.length > 0) return;
-    enqueueMail(context, context.config.supportEmail, {
+    enqueueMail(context, { email: context.config.supportEmail, locale: DEFAULT_LOCALE }, (t) => ({
       subject: t('mail.report.subject'),
       heading: t('mail.report.subject'),
       paragraphs: [t('mail.report.body', { ...resource, familyId, reporterId }), reason],
-    });
+    }));
   });
 }
 

@@ -11,6 +11,8 @@ import {
 import { listHiddenUserIds } from '../../db/repositories/blocks.js';
 import type { Member } from '../../db/repositories/families.js';
 import { createNotFoundError } from '../../errors.js';
+import type { Translator } from '../../i18n/index.js';
+import { getUserTranslator } from '../../i18n/recipients.js';
 import {
   themeSchema,
   type Biography,
@@ -24,8 +26,8 @@ import { loadMediaByResource } from '../media/attachments.js';
 import { loadPeople } from '../people/directory.js';
 import { requireVisiblePerson } from '../people/permissions.js';
 import { loadRelations } from '../people/relations.js';
-import { DEFAULT_CHAPTER_TITLES, getBiographyStatus, getChapterStatus, getSectionState } from './biographyRules.js';
-import { PROMPTS, requirePrompt } from './prompts/index.js';
+import { getBiographyStatus, getChapterStatus, getSectionState } from './biographyRules.js';
+import { getPromptText, PROMPTS } from './prompts/index.js';
 
 const PROMPT_INDEXES = new Map(PROMPTS.map((prompt, index) => [prompt.id, index]));
 const NO_REVIEWS = { approvalCount: 0, editorApprovalCount: 0, flagCount: 0 };
@@ -50,6 +52,7 @@ export function requireBiography(context: Context, userId: string, personId: str
 /** Returns each theme's sections in prompt order; within a prompt, the subject's own answers sort first. */
 function compileSections(
   context: Context,
+  t: Translator,
   { member, personId, isEditor }: BiographyAccess,
 ): (theme: Theme, isChapterStored: boolean) => Section[] {
   const getIndex = (row: SectionRow): number => PROMPT_INDEXES.get(row.promptId) ?? 0;
@@ -65,7 +68,7 @@ function compileSections(
       .filter((row) => row.theme === theme)
       .map((row) => ({
         answerId: row.answerId,
-        heading: requirePrompt(row.promptId).heading,
+        heading: getPromptText(t, row.promptId, 'heading'),
         text: row.text ?? row.answerText,
         media: mediaByAnswer.get(row.answerId) ?? [],
         state: getSectionState(row, isChapterStored),
@@ -85,13 +88,14 @@ export function getBiography(context: Context, userId: string, personId: string)
   const storedChapters = listChapters(database, [personId]);
   const hiddenUserIds = listHiddenUserIds(database, userId);
   const reviews = listReviews(database, personId).filter((review) => !hiddenUserIds.includes(review.authorId));
-  const listSections = compileSections(context, access);
+  const t = getUserTranslator(database, userId);
+  const listSections = compileSections(context, t, access);
 
   const chapters = themeSchema.options.map((theme): Chapter => {
     const stored = storedChapters.find((chapter) => chapter.theme === theme);
     return {
       theme,
-      title: stored?.title ?? DEFAULT_CHAPTER_TITLES[theme],
+      title: stored?.title ?? t(`stories.chapterTitles.${theme}`),
       revision: stored?.revision ?? 1,
       status: getChapterStatus(stored ?? NO_REVIEWS),
       hasEditorApproval: Boolean(stored?.editorApprovalCount),

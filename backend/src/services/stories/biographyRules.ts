@@ -1,13 +1,5 @@
 import type { ChapterRow, SectionRow } from '../../db/repositories/biographies.js';
-import type { Biography, Chapter, Section, Theme } from '../../schemas/stories.js';
-
-export const DEFAULT_CHAPTER_TITLES: Record<Theme, string> = {
-  childhood: 'Early years',
-  school: 'School days',
-  work: 'Working life',
-  love: 'Love and friendship',
-  parenting: 'Raising a family',
-};
+import type { Biography, Chapter, Section } from '../../schemas/stories.js';
 
 type ReviewCounts = Pick<ChapterRow, 'approvalCount' | 'editorApprovalCount' | 'flagCount'>;
 

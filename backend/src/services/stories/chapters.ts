@@ -10,9 +10,9 @@ import {
   type SectionRow,
 } from '../../db/repositories/biographies.js';
 import { ApiError, createForbiddenError, createNotFoundError } from '../../errors.js';
+import { getUserTranslator } from '../../i18n/recipients.js';
 import type { ChapterChanges, Theme } from '../../schemas/stories.js';
 import { requireBiography, type BiographyAccess } from './biographies.js';
-import { DEFAULT_CHAPTER_TITLES } from './biographyRules.js';
 
 type StoredChapter = Pick<ChapterRow, 'id' | 'title' | 'revision'>;
 
@@ -38,7 +38,7 @@ export function ensureStoredChapter(context: Context, editor: BiographyAccess, t
   const stored = listChapters(database, [editor.personId]).find((chapter) => chapter.theme === theme);
   if (stored) return stored;
 
-  const chapter = { id: randomUUID(), title: DEFAULT_CHAPTER_TITLES[theme], revision: 1 };
+  const chapter = { id: randomUUID(), title: getUserTranslator(context.database, editor.member.userId)(`stories.chapterTitles.${theme}`), revision: 1 };
   insertChapter(database, { ...chapter, personId: editor.personId, theme });
   for (const { answerId, answerText } of listThemeSections(context, editor, theme)) {
     upsertSection(database, {

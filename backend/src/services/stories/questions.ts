@@ -6,10 +6,11 @@ import {
   listPromptAuthorPersonIds,
   listPromptRequests,
 } from '../../db/repositories/answers.js';
+import { getUserTranslator } from '../../i18n/recipients.js';
 import type { StoryOverview } from '../../schemas/stories.js';
 import { requireFamilyPerson, requireMember, requireMemberIds } from '../families/members.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { requirePrompt, selectWeeklyPrompt } from './prompts/index.js';
+import { getPromptText, selectWeeklyPrompt } from './prompts/index.js';
 
 /** `subjectPersonId` defaults to the caller's own Person. */
 export function getStoryOverview(
@@ -39,7 +40,7 @@ export function createPromptRequest(
   context.database.transaction(() => {
     const member = requireMember(context, userId, familyId);
     requireMemberIds(context, familyId, [recipientId]);
-    const prompt = requirePrompt(promptId);
+    const question = getPromptText(getUserTranslator(context.database, recipientId), promptId, 'text');
     if (!insertPromptRequest(context.database, { familyId, promptId, authorId: userId, recipientId })) return;
     notifyUsers(context, {
       kind: 'promptRequested',
@@ -50,7 +51,7 @@ export function createPromptRequest(
       personId: member.personId,
       source: { type: 'person', id: member.personId },
       target: { type: 'prompt', id: promptId },
-      parameters: { question: prompt.text },
+      parameters: { question },
       isMemory: true,
     });
   });

@@ -3,9 +3,10 @@ import { listVisibleEvents } from '../../db/repositories/events.js';
 import type { PeriodParameters } from '../../db/repositories/familyPhotos.js';
 import { listVisibleTrips } from '../../db/repositories/trips.js';
 import { listCardExcerpts, listLongestAnswers, listNewProfiles } from '../../db/repositories/yearbooks.js';
+import { getUserTranslator } from '../../i18n/recipients.js';
 import { toDateInZone, toInstantInZone } from '../calendar/dates.js';
 import { loadMediaByResource } from '../media/attachments.js';
-import { requirePrompt } from '../stories/prompts/index.js';
+import { getPromptText } from '../stories/prompts/index.js';
 import { createExcerpt, createNote, formatCalendarDate, type NoteItem, type PhotoItem } from './printedPages.js';
 import { listMostLikedPhotos } from './familyPhotos.js';
 
@@ -106,7 +107,7 @@ function compileStories({ database }: Context, scope: YearbookScope): YearbookSe
   const answers = listLongestAnswers(database, { ...scope, rowLimit: STORY_COUNT });
   const notes = answers.map(({ id, promptId, text, authorName, subjectName }) =>
     createNote(id, {
-      heading: requirePrompt(promptId).heading,
+      heading: getPromptText(getUserTranslator(database, scope.viewerId), promptId, 'heading'),
       text: createExcerpt(text, STORY_EXCERPT_LENGTH),
       attribution: authorName === subjectName ? authorName : `${authorName}, about ${subjectName}`,
     }),

@@ -1,9 +1,9 @@
-import { ABILITIES } from '../intents/help.js';
+import { getTranslator } from '../../../i18n/index.js';
+import { formatAbilities } from '../intents/help.js';
 import { OCCASION_WORDS } from '../language/titles.js';
 import { listReadings, type Lexicon, type Token } from '../language/tokens.js';
 import { splitWords } from '../language/words.js';
 import { matchIntents } from '../parseMessage.js';
-import { UNKNOWN_PERSON_TEXT } from '../people.js';
 import { describeUnknownPlan } from '../planReferences.js';
 import type { Question, Reply } from '../question.js';
 import { findNearestQuestion } from './offers.js';
@@ -28,10 +28,11 @@ function matchesWith(tokens: Token[], symbol: 'PERSON' | 'PLAN'): boolean {
 
 /** Says why a question has no answer, and offers the nearest one that has. */
 export function declineQuestion(question: Question, lexicon: Lexicon): Reply {
+  const { t } = question;
   const words = splitWords(question.text);
   const readings = listReadings(words, lexicon);
   const [tokens = []] = readings;
-  const refusal = findRefusal(tokens);
+  const refusal = findRefusal(t, tokens);
   if (refusal) return { text: refusal };
   const unknownWord = tokens.find(({ symbol }) => symbol === 'UNKNOWN')?.words[0];
   const isCommonNoun =
@@ -42,14 +43,15 @@ export function declineQuestion(question: Question, lexicon: Lexicon): Reply {
       .slice(-2)
       .some((word) => DETERMINERS.test(word));
   const asksAboutPlan = tokens.some(({ symbol }) => PLAN_QUESTION_WORDS.test(symbol));
-  if (!isCommonNoun && matchesWith(tokens, 'PERSON')) return { text: UNKNOWN_PERSON_TEXT };
+  if (!isCommonNoun && matchesWith(tokens, 'PERSON')) return { text: t('wren.people.unknown') };
   if (isCommonNoun && asksAboutPlan && matchesWith(tokens, 'PLAN')) return { text: describeUnknownPlan(question) };
 
   const nearest = findNearestQuestion(readings);
-  if (!nearest) return { text: `Sorry, I can’t answer that one. I can help with:\n${ABILITIES}` };
+  if (!nearest) return { text: t('wren.conversation.declined', { abilities: formatAbilities(t) }) };
   return {
-    text: `Sorry, I can’t answer that one. The nearest I can answer is “${nearest.text}” Would you like that?`,
-    offer: nearest.text,
+    text: t('wren.conversation.declinedWithOffer', { offer: nearest.formatText(t) }),
+    // `offer` is parsed on "yes", and the grammar is English.
+    offer: nearest.formatText(getTranslator('en')),
     sources: nearest.sources,
   };
 }

@@ -1,26 +1,32 @@
-import { getFirstName } from '../formatting.js';
+import type { questions } from '../../../i18n/en/wren/questions.js';
+import type { Translator } from '../../../i18n/index.js';
+import { getFirstName } from '../../../shared/names.js';
 import type { Token } from '../language/tokens.js';
 import { createPlanSource, type Plan } from '../plans.js';
 import type { Reply } from '../question.js';
 
-/** A word of a declined question, and the question that it suggests. {person} and {plan} need a name in the question. */
-const OFFERS: [RegExp, string][] = [
-  [/\b(wish\w*|gifts?|presents?|wants?|buy|shopping)\b/, 'What’s on {person}’s wish list?'],
-  [/\b(land\w*|arriv\w+|flights?|fly|flying|plane|airport)\b/, 'When does {person} land?'],
-  [/\b(stay\w*|hotel)\b/, 'Where is {person} staying?'],
-  [/\b(thank you|thank)\b.*\b(note|message|card|letter)\b/, 'Write a thank-you message for {person}.'],
+interface Offer extends Pick<Reply, 'sources'> {
+  formatText(t: Translator): string;
+}
+
+/** A pattern over the declined question's symbols, the key in `wren.questions`, and the value that the key needs. */
+const OFFERS: [cue: RegExp, key: keyof typeof questions, requiredValue?: 'name' | 'title'][] = [
+  [/\b(wish\w*|gifts?|presents?|wants?|buy|shopping)\b/, 'wishList', 'name'],
+  [/\b(land\w*|arriv\w+|flights?|fly|flying|plane|airport)\b/, 'landing', 'name'],
+  [/\b(stay\w*|hotel)\b/, 'lodging', 'name'],
+  [/\b(thank you|thank)\b.*\b(note|message|card|letter)\b/, 'thanksDraft', 'name'],
   [
     /\b(write|draft|poem|message|card)\b.*\bbirthday\b|\bbirthday (poem|message|card)\b/,
-    'Write a birthday message for {person}.',
+    'birthdayDraft', 'name',
   ],
-  [/\b(old|older|oldest|younger|youngest|age)\b/, 'How old is {person}?'],
-  [/\b(birthdays?|born)\b/, 'When is {person}’s birthday?'],
-  [/\bbirthdays?\b/, 'Whose birthday is next?'],
-  [/\b(who|coming|going|rsvp\w*|replied|guests?)\b/, 'Who’s coming to {plan}?'],
-  [/^/, 'When and where is {plan}?'],
-  [/\b(ask|questions?|stor(y|ies))\b/, 'What should I ask {person}?'],
-  [/\b(relat\w+|married|tree)\b/, 'How is {person} related to me?'],
-  [/\b(events?|plans?|planned|calendar|party|trip)\b/, 'What’s coming up?'],
+  [/\b(old|older|oldest|younger|youngest|age)\b/, 'age', 'name'],
+  [/\b(birthdays?|born)\b/, 'birthday', 'name'],
+  [/\bbirthdays?\b/, 'nextBirthday'],
+  [/\b(who|coming|going|rsvp\w*|replied|guests?)\b/, 'attendance', 'title'],
+  [/^/, 'planDetails', 'title'],
+  [/\b(ask|questions?|stor(y|ies))\b/, 'storyQuestion', 'name'],
+  [/\b(relat\w+|married|tree)\b/, 'relation', 'name'],
+  [/\b(events?|plans?|planned|calendar|party|trip)\b/, 'upcomingPlans'],
 ];
 
 /** The full name of the question’s first person if it is certain, or else the words typed for a relative. */
@@ -44,17 +50,16 @@ function findNamedPlan(readings: Token[][]): Plan | undefined {
 }
 
 /** An answerable question on the same subject as the readings, if there is one. */
-export function findNearestQuestion(readings: Token[][]): Pick<Reply, 'text' | 'sources'> | undefined {
+export function findNearestQuestion(readings: Token[][]): Offer | undefined {
   const [tokens = []] = readings;
   const template = tokens.map(({ symbol }) => symbol).join(' ');
-  const personName = findPersonName(tokens);
   const plan = findNamedPlan(readings);
-  for (const [cue, text] of OFFERS) {
-    if (!cue.test(template)) continue;
-    if (!text.includes('{')) return { text };
-    if (personName && text.includes('{person}')) return { text: text.replace('{person}', () => personName) };
-    if (plan && text.includes('{plan}'))
-      return { text: text.replace('{plan}', () => plan.title), sources: [createPlanSource(plan)] };
-  }
-  return undefined;
+  const values = { name: findPersonName(tokens), title: plan?.title };
+  const offer = OFFERS.find(([cue, , requiredValue]) => cue.test(template) && (!requiredValue || values[requiredValue]));
+  if (!offer) return undefined;
+  const [, key, requiredValue] = offer;
+  return {
+    formatText: (t) => t(`wren.questions.${key}`, values),
+    sources: plan && requiredValue === 'title' ? [createPlanSource(plan)] : undefined,
+  };
 }

@@ -1,3 +1,4 @@
+import type { Translator } from '../../../i18n/index.js';
 import type { Token } from '../language/tokens.js';
 
 const ASKS_FOR_SECRET = [
@@ -15,11 +16,11 @@ const ASKS_FOR_ACTION =
   /^((hey|hi|ok|wren|can|could|would|will|you|i|want|need|to) )*(create|add|cancel|delete|remove|book|order|buy|change|move|set|schedule|reschedule|invite|call|send|rsvp|mark|update|edit|put|plan|organi[sz]e|remind (me|us|PERSON|KIN) (to|about|before|on))\b(?!.*\b(when|what|who|where)\b)/;
 
 /** Why Wren will not do what `tokens` ask. It reads no data, so it is the same whether or not the secret exists. */
-export function findRefusal(tokens: Token[]): string | undefined {
+export function findRefusal(t: Translator, tokens: Token[]): string | undefined {
   const template = tokens.map(({ symbol, words, mention }) => (mention ? symbol : words.join(' '))).join(' ');
   if (ASKS_FOR_SECRET.some((pattern) => pattern.test(template)))
-    return 'I can’t help with that. I never look at surprises or anything private, so I can’t give one away.';
+    return t('wren.conversation.secretRefused');
   if (ASKS_FOR_ACTION.test(template))
-    return 'Sorry, I can’t change anything; I only look things up. Say “help” to see what I can answer.';
+    return t('wren.conversation.actionRefused');
   return undefined;
 }

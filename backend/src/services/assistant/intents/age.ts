@@ -1,6 +1,7 @@
+import { formatCalendarDate } from '../../../i18n/formats.js';
 import { getAnniversaryDate } from '../../calendar/anniversaries.js';
 import { describeBirths, type Birth } from '../births.js';
-import { formatDay, formatMonthDay } from '../formatting.js';
+import { formatDay } from '../formatting.js';
 import { AUXILIARY, NAMED, SUBJECT, WHAT_DAY } from '../language/grammar.js';
 import { listWords } from '../language/tokens.js';
 import type { Intent, Question } from '../question.js';
@@ -11,22 +12,23 @@ const SMALL_NUMBER = SMALL_NUMBERS.join(' | ');
 const MAX_AGE = 130;
 
 function describeAge(question: Question, { name, monthDay, birthYear, nextDate, nextAge }: Birth): string {
-  const { slots, today } = question;
+  const { t, slots, today } = question;
+  const day = formatDay(question, nextDate);
   if (birthYear === undefined || nextAge === undefined)
-    return `${name}’s birthday is on ${formatDay(question, nextDate)}. The tree doesn’t have the year, so I can’t tell the age.`;
+    return t('wren.birthdays.age.unknown', { name, day });
 
   const [number = slots.nextYear && parseInt(today) + 1] = listWords(slots.age ?? slots.year).map(
     (word) => SMALL_NUMBERS.indexOf(word) + 1 || parseInt(word),
   );
   if (number === undefined) {
     return nextDate === today
-      ? `${name} turns ${nextAge} today!`
-      : `${name} is ${nextAge - 1}, and turns ${nextAge} on ${formatDay(question, nextDate)}.`;
+      ? t('wren.birthdays.age.today', { name, age: nextAge })
+      : t('wren.birthdays.age.current', { name, age: nextAge - 1, nextAge, day });
   }
   const year = slots.age ? birthYear + number : number;
-  if (year <= birthYear || year > birthYear + MAX_AGE) return `${name} was born in ${birthYear}.`;
+  if (year <= birthYear || year > birthYear + MAX_AGE) return t('wren.birthdays.age.birthYear', { name, year: birthYear });
   const date = getAnniversaryDate(monthDay, year);
-  return `${name} ${date < today ? 'turned' : 'turns'} ${year - birthYear} on ${formatMonthDay(date)} ${year}.`;
+  return t(`wren.birthdays.age.${date < today ? 'past' : 'future'}`, { name, age: year - birthYear, date: formatCalendarDate(t, date, 'date') });
 }
 
 export const ageIntent: Intent = {
@@ -54,7 +56,7 @@ export const ageIntent: Intent = {
   ],
   answer(question) {
     // Another reading has "next year" as words of its own.
-    if (question.slots.period?.[0]?.period?.label === 'next year') return undefined;
+    if (/^next (coming )?year$/.test(listWords(question.slots.period).join(' '))) return undefined;
     return describeBirths(question, (birth) => describeAge(question, birth));
   },
 };

@@ -1,5 +1,5 @@
+import { formatList } from '../../../i18n/formats.js';
 import type { RsvpAnswer } from '../../../schemas/events.js';
-import { formatList } from '../formatting.js';
 import { ATTENDANCE_MODIFIERS, ATTENDS, createGuestReply, listGuests, REPLIED } from '../guests.js';
 import { ANY_PLAN, WHO } from '../language/grammar.js';
 import { loadDistinctNames } from '../people.js';
@@ -7,8 +7,6 @@ import { createPlanReply, describePlan } from '../planDescriptions.js';
 import { resolvePlan } from '../planReferences.js';
 import { isCancelled } from '../plans.js';
 import type { Intent, Question } from '../question.js';
-
-const HEADINGS: Record<RsvpAnswer, string> = { yes: 'Going', maybe: 'Maybe', no: 'Can’t go', none: 'No answer yet' };
 
 /** The answers that each slot asks for. */
 const ANSWERS_BY_SLOT: Record<string, RsvpAnswer[]> = {
@@ -56,6 +54,7 @@ export const attendanceIntent: Intent = {
   ],
   modifiers: ATTENDANCE_MODIFIERS,
   answer(question) {
+    const { t } = question;
     const plan = resolvePlan(question);
     if (!plan) return undefined;
     if (isCancelled(plan)) return createPlanReply(describePlan(question, plan), [plan]);
@@ -70,8 +69,8 @@ export const attendanceIntent: Intent = {
     const guests = allGuests.filter(({ answer }) => answers.includes(answer));
     const lines = answers.flatMap((answer, index) => {
       const guestNames = guests.filter((guest) => guest.answer === answer).map(({ personId }) => names.get(personId)!);
-      if (guestNames.length === 0) return index === 0 ? [`${HEADINGS[answer]}: nobody.`] : [];
-      return [`${HEADINGS[answer]} (${guestNames.length}): ${formatList(guestNames)}.`];
+      if (guestNames.length === 0) return index === 0 ? [t(`wren.plans.attendance.${answer}.nobody`)] : [];
+      return [t(`wren.plans.attendance.${answer}.list`, { total: guestNames.length, names: formatList(t, guestNames) })];
     });
     return createGuestReply([plan.title, ...lines].join('\n'), plan, guests);
   },

@@ -7,16 +7,16 @@ import { hasSymbol, type Intent, type Question } from '../question.js';
 const BIRTHDAY = '[next | upcoming] (birthday | date of birth | birth year | birth month)';
 
 function describeBirthday(question: Question, { name, birthDate, monthDay, nextDate, nextAge }: Birth): string {
-  const next = `${formatDay(question, nextDate)}, ${formatCountdown(question, nextDate)}`;
+  const { t } = question;
+  const values = { name, age: nextAge, day: formatDay(question, nextDate), countdown: formatCountdown(question, nextDate) };
   const thisYearDate = getAnniversaryDate(monthDay, parseInt(question.today));
   if (question.slots.thisYear && thisYearDate !== nextDate)
-    return `${name}’s birthday was on ${formatDay(question, thisYearDate)}. The next is on ${next}.`;
+    return t('wren.birthdays.passed', { ...values, pastDay: formatDay(question, thisYearDate) });
   const asksForBirth = hasSymbol(question, 'born', 'birth', 'was');
-  if (nextAge === undefined)
-    return `${name}’s birthday is on ${next}.${asksForBirth ? ' The tree doesn’t have the year.' : ''}`;
+  if (nextAge === undefined) return t(asksForBirth ? 'wren.birthdays.nextWithoutYear' : 'wren.birthdays.next', values);
   if (asksForBirth || monthDay === LEAP_DAY)
-    return `${name} was born ${formatPartialDate(birthDate)}, and turns ${nextAge} on ${next}.`;
-  return `${name}’s birthday is on ${next}. ${name} turns ${nextAge}.`;
+    return t('wren.birthdays.nextWithBirth', { ...values, when: formatPartialDate(t, birthDate) });
+  return t('wren.birthdays.nextWithAge', values);
 }
 
 export const birthdayIntent: Intent = {

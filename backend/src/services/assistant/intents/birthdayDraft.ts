@@ -1,21 +1,20 @@
+import type { PersonRow } from '../../../db/repositories/people.js';
+import { getFirstName } from '../../../shared/names.js';
 import { createDraftReply, DRAFT_MODIFIERS, NOTE, TONE, WHAT_TO_SAY, WRITE } from '../drafts.js';
-import { getFirstName } from '../formatting.js';
 import { DATE, NAMED, RELATIVE } from '../language/grammar.js';
 import { resolveOneOfSlot } from '../people.js';
-import type { Intent } from '../question.js';
-
-const DRAFTS = [
-  (name: string) =>
-    `Happy birthday${name}! I hope your day is full of the people and things you love best. We’re so lucky to have you.`,
-  (name: string) =>
-    `Happy birthday${name}! Thank you for all the ways you make this family better. Here’s to a wonderful year ahead.`,
-  (name: string) =>
-    `Wishing you the happiest of birthdays${name}. I’m thinking of you today, and I can’t wait to celebrate together.`,
-];
+import type { Intent, Question } from '../question.js';
 
 const BIRTHDAY = '[happy] [ORDINAL] birthday';
 const BIRTHDAY_NOTE = `${TONE} ${BIRTHDAY} ${NOTE} [message]`;
 const FOR_BIRTHDAY = `(for | on) (his | her | their) ${BIRTHDAY}`;
+
+function composeDraft({ context, t }: Question, recipient: PersonRow | undefined): string {
+  const name = recipient && getFirstName(recipient.name);
+  if (recipient?.isDeceased) return t('wren.drafts.memorialBirthday', { name });
+  const drafts = t(name ? 'wren.drafts.birthday' : 'wren.drafts.birthdayWithoutName', { name, returnObjects: true });
+  return drafts[context.clock.now().getUTCMinutes() % drafts.length]!;
+}
 
 export const birthdayDraftIntent: Intent = {
   forms: [
@@ -32,10 +31,6 @@ export const birthdayDraftIntent: Intent = {
   modifiers: DRAFT_MODIFIERS,
   answer(question) {
     const recipient = resolveOneOfSlot(question);
-    const name = recipient && getFirstName(recipient.name);
-    const draft = recipient?.isDeceased
-      ? `Thinking of ${name} on this birthday, and of all the good days we shared. Loved and missed, always.`
-      : DRAFTS[question.context.clock.now().getUTCMinutes() % DRAFTS.length]!(name ? `, ${name}` : '');
-    return createDraftReply(question, draft, recipient);
+    return createDraftReply(question, composeDraft(question, recipient), recipient);
   },
 };

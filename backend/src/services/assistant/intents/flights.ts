@@ -1,4 +1,4 @@
-import { createBookingReply, FOR_TRIP, formatClause, isPlaceNamed, listBookings, type Booking } from '../bookings.js';
+import { createBookingReply, FOR_TRIP, getTravellerValues, isPlaceNamed, listBookings, type Booking } from '../bookings.js';
 import { formatLocalTime } from '../formatting.js';
 import { AUXILIARY, DATE, HOW_LONG_UNTIL, NAMED, SUBJECT, WHEN, WHO, YES_OR_NO } from '../language/grammar.js';
 import { selectInPeriod } from '../language/periods.js';
@@ -26,25 +26,39 @@ function isAskedFor({ slots }: Question, booking: Booking, bookings: Booking[]):
   );
 }
 
-function describeFlight(question: Question, booking: Booking): string {
+function describeLanding(question: Question, { item }: Booking, localEnd: string): string {
+  const { t } = question;
+  const { arrivalCity, arrivalAirport: airport } = item;
+  const values = { destination: arrivalCity || airport, airport, date: formatLocalTime(question, localEnd) };
+  if (arrivalCity && airport) return t('wren.bookings.landing.cityAndAirport', values);
+  return t(values.destination ? 'wren.bookings.landing.destination' : 'wren.bookings.landing.time', values);
+}
+
+function describeDeparture(question: Question, booking: Booking): string {
+  const { t, slots } = question;
   const { item } = booking;
+  const values = {
+    ...getTravellerValues(question, booking),
+    origin: [item.departureCity, item.departureAirport].filter(Boolean).join(' '),
+    date: formatLocalTime(question, item.localStart),
+    flight: `${item.title} ${item.flightNumber}`.trim(),
+  };
+  const key = values.origin ? 'wren.bookings.leavesFrom' : 'wren.bookings.leaves';
+  if (item.localEnd) return t(`${key}AndLands`, { ...values, landing: describeLanding(question, booking, item.localEnd) });
+  return slots.arrival ? `${t(key, values)} ${t('wren.bookings.noLandingTime')}` : t(key, values);
+}
+
+function describeFlight(question: Question, booking: Booking): string {
+  const { t, slots } = question;
+  const { item } = booking;
+  const asksOnlyForArrival = slots.arrival && !slots.airport && !hasSymbol(question, 'where', 'number', 'which', 'airline');
+  if (!asksOnlyForArrival || !item.localEnd) return describeDeparture(question, booking);
   const destination = item.arrivalCity || item.arrivalAirport;
-  const arrival =
-    item.localEnd && `${destination && `in ${destination} `}on ${formatLocalTime(question, item.localEnd)}`;
-  if (
-    arrival &&
-    question.slots.arrival &&
-    !hasSymbol(question, 'where', 'number', 'which', 'airline') &&
-    !question.slots.airport
-  )
-    return `${formatClause(question, booking, 'lands', 'land')} ${arrival}.`;
-  const origin = [item.departureCity, item.departureAirport].filter(Boolean).join(' ');
-  const departure = `${origin && `${origin} `}on ${formatLocalTime(question, item.localStart)}`;
-  const landing = arrival
-    ? `, landing ${arrival}${item.arrivalCity && item.arrivalAirport && ` (${item.arrivalAirport})`}`
-    : '';
-  const gap = arrival || !question.slots.arrival ? '' : ' The trip doesn’t have the landing time.';
-  return `${formatClause(question, booking, 'leaves', 'leave')} ${departure} on ${`${item.title} ${item.flightNumber}`.trim()}${landing}.${gap}`;
+  return t(destination ? 'wren.bookings.landsIn' : 'wren.bookings.lands', {
+    ...getTravellerValues(question, booking),
+    destination,
+    date: formatLocalTime(question, item.localEnd),
+  });
 }
 
 /** Never a confirmation code, even among travellers. */
@@ -95,7 +109,7 @@ export const flightsIntent: Intent = {
       );
     const bookings = isCity ? undefined : listBookings(question, 'flight');
     if (!bookings) return undefined;
-    const noun = (question.slots.back ?? question.slots.home) ? 'a return flight' : 'an upcoming flight';
+    const kind = (question.slots.back ?? question.slots.home) ? 'returnFlight' : 'flight';
     const askedBookings = selectInPeriod(
       bookings.filter((booking) => isAskedFor(question, booking, bookings)),
       period?.[0]?.period,
@@ -104,6 +118,6 @@ export const flightsIntent: Intent = {
         return { from: date, to: date };
       },
     );
-    return createBookingReply(question, askedBookings, noun, (booking) => describeFlight(question, booking));
+    return createBookingReply(question, askedBookings, kind, (booking) => describeFlight(question, booking));
   },
 };

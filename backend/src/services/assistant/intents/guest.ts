@@ -1,5 +1,4 @@
-import type { RsvpAnswer } from '../../../schemas/events.js';
-import { getFirstName } from '../formatting.js';
+import { getFirstName } from '../../../shared/names.js';
 import { ATTENDANCE_MODIFIERS, ATTENDS, createGuestReply, listGuests, REPLIED } from '../guests.js';
 import { ANY_PLAN, AUXILIARY, NAMED, SUBJECT, YES_OR_NO } from '../language/grammar.js';
 import { listIds, resolveSlot } from '../people.js';
@@ -7,13 +6,6 @@ import { createPlanReply, describePlan } from '../planDescriptions.js';
 import { resolvePlan } from '../planReferences.js';
 import { isCancelled } from '../plans.js';
 import type { Intent } from '../question.js';
-
-const ANSWER_PHRASES: Record<RsvpAnswer, string> = {
-  yes: 'is going to',
-  maybe: 'might go to',
-  no: 'can’t go to',
-  none: 'hasn’t answered yet for',
-};
 
 /** Whether the people named are coming. */
 export const guestIntent: Intent = {
@@ -29,7 +21,7 @@ export const guestIntent: Intent = {
   ],
   modifiers: [...ATTENDANCE_MODIFIERS, 'too | as well | also | or not | after all | yes or no'],
   answer(question) {
-    const { slots } = question;
+    const { t, slots } = question;
     // Only the question mark tells "Tom coming to the picnic?" from "Tom’s coming to the picnic".
     if (slots.terse && !question.text.includes('?')) return undefined;
     const plan = resolvePlan(question);
@@ -42,7 +34,7 @@ export const guestIntent: Intent = {
     if (slots.ability && guests.length < people.length) return undefined;
     const sentences = people.map(({ id, name }) => {
       const answer = guests.find(({ personId }) => personId === id)?.answer;
-      return `${getFirstName(name)} ${answer ? ANSWER_PHRASES[answer] : 'isn’t on the list for'} ${plan.title}.`;
+      return t(`wren.plans.guest.${answer ?? 'uninvited'}`, { name: getFirstName(name), title: plan.title });
     });
     return { ...createGuestReply(sentences.join(' '), plan, guests), personIds };
   },

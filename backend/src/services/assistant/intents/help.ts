@@ -1,20 +1,15 @@
-import type { Intent, Reply } from '../question.js';
+import type { Translator } from '../../../i18n/index.js';
+import type { Intent, Question, Reply } from '../question.js';
 
-export const ABILITIES = [
-  'birthdays and ages',
-  'how two people are related, and someone’s parents, children or siblings',
-  'when and where an event is, and who’s coming',
-  'flights, and where someone is staying',
-  'what’s on a wish list',
-  'a story question to ask, or what a relative wrote about something',
-  'a draft birthday or thank-you message',
-]
-  .map((ability) => `• ${ability}`)
-  .join('\n');
+export function formatAbilities(t: Translator): string {
+  return t('wren.conversation.abilities', { returnObjects: true })
+    .map((ability) => `• ${ability}`)
+    .join('\n');
+}
 
-const HELP_REPLY: Reply = {
-  text: `I’m Wren, built into Linden. I use no AI model and no outside service, only what your family has shared here. Ask me about:\n${ABILITIES}`,
-};
+function createHelpReply({ t }: Question): Reply {
+  return { text: t('wren.conversation.help', { abilities: formatAbilities(t) }) };
+}
 
 const WREN = '(you | wren | this [thing])';
 const WHAT =
@@ -35,7 +30,7 @@ export const helpIntent: Intent = {
     '[what are] your (features | abilities | capabilities | commands | skills)',
   ],
   modifiers: ['here | explain | with'],
-  answer: () => HELP_REPLY,
+  answer: createHelpReply,
 };
 
 export const gratitudeIntent: Intent = {
@@ -44,13 +39,13 @@ export const gratitudeIntent: Intent = {
   modifiers: [
     '[that is | that was] [very | so] (great | perfect | lovely | brilliant | wonderful | helpful | cool | awesome | nice)',
   ],
-  answer: () => ({ text: 'You’re welcome!' }),
+  answer: ({ t }) => ({ text: t('wren.conversation.thanked') }),
 };
 
 export const dismissalIntent: Intent = {
   isSmallTalk: true,
   forms: ['^ (no | nope | ok | okay | never mind | nevermind | got it) [thanks | thank you] [wren] $'],
-  answer: () => ({ text: 'All right. Ask me whenever you like.' }),
+  answer: ({ t }) => ({ text: t('wren.conversation.dismissed') }),
 };
 
 export const greetingIntent: Intent = {
@@ -59,5 +54,5 @@ export const greetingIntent: Intent = {
     '^ $',
     '^ [hi | hello | hey | hiya | howdy | [good] (morning | afternoon | evening)] [there] [wren] [are you there] $',
   ],
-  answer: () => HELP_REPLY,
+  answer: createHelpReply,
 };

@@ -1,4 +1,4 @@
-import { createBookingReply, FOR_TRIP, formatClause, isPlaceNamed, listBookings, type Booking } from '../bookings.js';
+import { createBookingReply, FOR_TRIP, getTravellerValues, isPlaceNamed, listBookings, type Booking } from '../bookings.js';
 import { formatLocalTime } from '../formatting.js';
 import { AUXILIARY, DATE, NAMED, SUBJECT, WHEN, WHO } from '../language/grammar.js';
 import { isInPeriod } from '../plans.js';
@@ -22,8 +22,12 @@ function isAskedFor({ slots }: Question, { item, trip }: Booking, flights: Booki
 
 function describeStay(question: Question, booking: Booking): string {
   const { title, address, localStart, localEnd } = booking.item;
-  const dates = `from ${formatLocalTime(question, localStart)}${localEnd ? ` to ${formatLocalTime(question, localEnd)}` : ''}`;
-  return `${formatClause(question, booking, 'is', 'are')} staying at ${[title, address].filter(Boolean).join(', ')}, ${dates}.`;
+  return question.t(localEnd ? 'wren.bookings.staysUntil' : 'wren.bookings.stays', {
+    ...getTravellerValues(question, booking),
+    place: [title, address].filter(Boolean).join(', '),
+    start: formatLocalTime(question, localStart),
+    end: localEnd && formatLocalTime(question, localEnd),
+  });
 }
 
 /** Never a confirmation code, even among travellers. */
@@ -54,6 +58,6 @@ export const lodgingIntent: Intent = {
     if (!bookings) return undefined;
     const flights = listBookings(question, 'flight') ?? [];
     const askedBookings = bookings.filter((booking) => isAskedFor(question, booking, flights));
-    return createBookingReply(question, askedBookings, 'a place to stay', (booking) => describeStay(question, booking));
+    return createBookingReply(question, askedBookings, 'lodging', (booking) => describeStay(question, booking));
   },
 };

@@ -23,23 +23,23 @@ const DETAILS = '[more | some] (details | info | information | lowdown | scoop |
 
 /** What the question asks for beyond the start and the place. */
 function listExtraDetails(question: Question, plan: Plan): string[] {
-  const { slots, today } = question;
+  const { t, slots, today } = question;
   if (isCancelled(plan)) return [];
   const countdown =
-    slots.countdown && plan.startDate >= today && `It starts ${formatCountdown(question, plan.startDate)}.`;
+    slots.countdown && plan.startDate >= today && t('wren.plans.details.countdown', { countdown: formatCountdown(question, plan.startDate) });
   const asksWhere = hasSymbol(question, 'where', 'whereabouts', 'location', 'address', 'venue', 'place');
-  const details =
+  const details: unknown[] =
     plan.type === 'trip'
-      ? [countdown, asksWhere && 'A trip has no single address, but I can tell you where someone is staying.']
+      ? [countdown, asksWhere && t('wren.plans.details.tripAddress')]
       : [
           countdown,
-          asksWhere && !plan.place && 'It has no place yet.',
+          asksWhere && !plan.place && t('wren.plans.details.noPlace'),
           plan.isAllDay
-            ? (slots.end || hasSymbol(question, 'time')) && 'It lasts all day.'
-            : slots.end && `It ends on ${formatInstant(question, plan.endsAt, plan.timeZone)}.`,
-          slots.budget && `Budget: ${plan.budgetNote || 'none is set'}.`,
-          (slots.bring || slots.notes) && plan.notes && `The notes say: “${plan.notes}”`,
-          slots.bring && !plan.notes && 'It has no notes on what to bring.',
+            ? (slots.end || hasSymbol(question, 'time')) && t('wren.plans.details.allDay')
+            : slots.end && t('wren.plans.details.end', { date: formatInstant(question, plan.endsAt, plan.timeZone) }),
+          slots.budget && t(plan.budgetNote ? 'wren.plans.details.budget' : 'wren.plans.details.noBudget', { budget: plan.budgetNote }),
+          (slots.bring || slots.notes) && plan.notes && t('wren.plans.details.notes', { notes: plan.notes }),
+          slots.bring && !plan.notes && t('wren.plans.details.noNotes'),
         ];
   return details.filter((detail): detail is string => typeof detail === 'string' && detail !== '');
 }
@@ -77,13 +77,12 @@ export const planDetailsIntent: Intent = {
     `${AUXILIARY} (open | opens | [being] put on | start | starts | starting | begin | begins | beginning | kick off [for] | kicks off | kicking off | get (going | underway | started) | (fall | falls) [on] | set for | [being] (held | hosted) | (take | takes | taking) place | happen | happening | scheduled [for] | planned [for] | located | be)`,
   ],
   answer(question) {
-    const { slots } = question;
+    const { t, slots } = question;
     const plan = resolvePlan(question);
     if (!plan) return undefined;
     if (plan.type === 'trip' && (slots.bring || slots.budget)) return undefined;
-    const opening = slots.next ? `Next, of the ${plan.type}s ${describeAudience(question)}: ` : '';
-    return createPlanReply(opening + [describePlan(question, plan), ...listExtraDetails(question, plan)].join(' '), [
-      plan,
-    ]);
+    const description = [describePlan(question, plan), ...listExtraDetails(question, plan)].join(' ');
+    const audience = describeAudience(question);
+    return createPlanReply(slots.next ? t(`wren.plans.types.${plan.type}.next`, { audience, description }) : description, [plan]);
   },
 };

@@ -1,9 +1,10 @@
 import type { PersonRow } from '../../../db/repositories/people.js';
+import { formatRelation } from '../../../i18n/formats.js';
+import { getFirstName } from '../../../shared/names.js';
 import { loadRelationChain, loadRelations } from '../../people/relations.js';
-import { createPersonLink, getFirstName } from '../formatting.js';
+import { createPersonLink } from '../formatting.js';
 import { IN_FAMILY, NAMED, OTHER, SINGLE_SUBJECT } from '../language/grammar.js';
-import { formatRelation } from '../language/kinship.js';
-import { formatName, formatOwner, getAsker, listIds, resolveOneOfSlot, resolveOwner } from '../people.js';
+import { getAsker, getRole, listIds, resolveOneOfSlot, resolveOwner } from '../people.js';
 import type { Intent, Question } from '../question.js';
 
 const MAX_DESCRIBED_STEP_COUNT = 8;
@@ -32,20 +33,22 @@ function resolvePair(question: Question): [PersonRow, PersonRow] | undefined {
 }
 
 function describeRelation(question: Question, person: PersonRow, reference: PersonRow): string {
-  const { database } = question.context;
-  const isAsker = ({ id }: PersonRow): boolean => id === question.asker.personId;
-  if (person.id === reference.id) return isAsker(person) ? 'That’s you!' : 'That’s the same person.';
-  const subject = isAsker(person) ? 'You are' : `${getFirstName(person.name)} ${person.isDeceased ? 'was' : 'is'}`;
-  const owner = isAsker(reference) ? 'your' : formatOwner(question, reference);
-  const key = loadRelations(database, reference.id).get(person.id);
-  if (key) return `${subject} ${owner} ${formatRelation(key)}.`;
+  const { context, t } = question;
+  if (person.id === reference.id) return t(`wren.people.samePerson.${getRole(question, person)}`);
+  const isFromAsker = getRole(question, person) === 'asker';
+  const isToAsker = getRole(question, reference) === 'asker';
+  const state = person.isDeceased ? 'deceased' : 'living';
+  const pair = isFromAsker ? 'askerToOther' : (`${state}To${isToAsker ? 'Asker' : 'Other'}` as const);
+  const names = { name: getFirstName(person.name), owner: getFirstName(reference.name) };
+  const key = loadRelations(context.database, reference.id).get(person.id);
+  if (key) return t(`wren.people.relation.${pair}.direct`, { ...names, relation: formatRelation(t, key) });
 
-  const chain = loadRelationChain(database, reference.id, person.id);
-  if (chain.length === 0)
-    return `The family tree doesn’t connect ${formatName(question, person)} and ${formatName(question, reference)} yet.`;
-  if (chain.length > MAX_DESCRIBED_STEP_COUNT)
-    return `${subject} ${owner} distant relative, ${chain.length} steps away in the tree.`;
-  return `${subject} ${owner} relative: ${owner} ${formatRelation(chain.map(({ step }) => step).join('.'))}.`;
+  const steps = loadRelationChain(context.database, reference.id, person.id).map(({ step }) => step);
+  if (steps.length === 0 && isFromAsker) return t('wren.people.unconnected.fromAsker', names);
+  if (steps.length === 0) return t(`wren.people.unconnected.${isToAsker ? 'toAsker' : 'others'}`, names);
+  if (steps.length > MAX_DESCRIBED_STEP_COUNT)
+    return t(`wren.people.relation.${pair}.distant`, { ...names, stepCount: steps.length });
+  return t(`wren.people.relation.${pair}.chain`, { ...names, relation: formatRelation(t, steps.join('.')) });
 }
 
 export const relationIntent: Intent = {

@@ -1,16 +1,9 @@
 import type { PersonRow } from '../../../db/repositories/people.js';
-import { createPersonLink, formatList, getFirstName } from '../formatting.js';
+import { formatList, formatRelation } from '../../../i18n/formats.js';
+import { getFirstName } from '../../../shared/names.js';
+import { createPersonLink } from '../formatting.js';
 import { NAMED, SINGLE_SUBJECT, WHO } from '../language/grammar.js';
-import { formatRelation } from '../language/kinship.js';
-import {
-  formatName,
-  formatOwner,
-  listIds,
-  listRelatives,
-  NO_GENDER_CAVEAT,
-  resolveOneOfSlot,
-  resolveOwner,
-} from '../people.js';
+import { getRole, listIds, listRelatives, resolveOneOfSlot, resolveOwner } from '../people.js';
 import { hasSymbol, type Intent, type Question } from '../question.js';
 
 const INVERSE_KEYS: Record<string, string> = {
@@ -76,6 +69,7 @@ export const relativesIntent: Intent = {
     'of (his | her | their | my) own',
   ],
   answer(question) {
+    const { t } = question;
     const request = parseRequest(question);
     if (!request) return undefined;
     const { person, keys, isGendered } = request;
@@ -89,25 +83,27 @@ export const relativesIntent: Intent = {
         .join() !== listIds(relatives).sort().join()
     )
       return undefined;
-    const word = formatRelation(keys[0]!, keys[0] === 'partner' ? Math.max(1, relatives.length) : relatives.length);
+    const name = getFirstName(person.name);
+    const relation = formatRelation(t, keys[0]!, keys[0] === 'partner' ? Math.max(1, relatives.length) : relatives.length);
     if (relatives.length === 0)
       return {
-        text: `The family tree shows no ${word} for ${formatName(question, person)}.`,
+        text: t(`wren.people.noRelatives.${getRole(question, person)}`, { relation, name }),
         link: createPersonLink(person),
         personIds: [person.id],
       };
 
-    if (isGendered && keys[0] !== 'partner') question.caveats.add(NO_GENDER_CAVEAT);
-    const owner = sharer
-      ? `${[person, sharer]
-          .map(({ name }) => getFirstName(name))
-          .sort()
-          .join(' and ')}’s`
-      : formatOwner(question, person);
+    if (isGendered && keys[0] !== 'partner') question.caveats.add(t('wren.people.noGender'));
+    const owner = sharer ? 'pair' : getRole(question, person);
     const isSingle = relatives.length === 1;
-    const count = !isSingle && hasSymbol(question, 'many') ? `${relatives.length} ` : '';
+    const form = !isSingle && hasSymbol(question, 'many') ? 'counted' : 'list';
     return {
-      text: `${owner} ${count}${word} ${isSingle ? 'is' : 'are'} ${formatList(relatives.map(({ name }) => name))}.`,
+      text: t(`wren.people.relatives.${owner}.${form}`, {
+        name,
+        names: sharer && formatList(t, [name, getFirstName(sharer.name)].sort()),
+        count: relatives.length,
+        relation,
+        relatives: formatList(t, relatives.map((relative) => relative.name)),
+      }),
       link: createPersonLink(isSingle ? relatives[0]! : person),
       personIds: listIds(relatives),
     };

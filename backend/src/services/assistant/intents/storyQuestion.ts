@@ -1,6 +1,8 @@
 import { listOwnAnsweredPromptIds } from '../../../db/repositories/assistant.js';
-import { PROMPTS } from '../../stories/prompts/index.js';
-import { getFirstName } from '../formatting.js';
+import type { PersonRow } from '../../../db/repositories/people.js';
+import type { Translator } from '../../../i18n/index.js';
+import { getFirstName } from '../../../shared/names.js';
+import { getPromptText, PROMPTS } from '../../stories/prompts/index.js';
 import { NAMED, RELATIVE, TOPIC } from '../language/grammar.js';
 import { listWords } from '../language/tokens.js';
 import { listIds, resolveOneOfSlot } from '../people.js';
@@ -12,6 +14,14 @@ const QUESTION =
 const I_COULD =
   '((should | can | could | shall | might | do) (i | we) | [that] (i | we) (should | can | could | might) | [for (me | us)] to)';
 const EARLY_LIFE_PROMPTS = PROMPTS.filter(({ theme }) => theme === 'childhood' || theme === 'school');
+
+function formatSuggestion(t: Translator, promptId: string, person: PersonRow | undefined): string {
+  const name = person && getFirstName(person.name);
+  if (person?.isDeceased || person?.kind === 'pet')
+    return t('wren.stories.askFamily', { prompt: getPromptText(t, promptId, 'aboutText', name) });
+  const prompt = getPromptText(t, promptId, 'text');
+  return name ? t('wren.stories.askPerson', { name, prompt }) : t('wren.stories.askAnyone', { prompt });
+}
 
 export const storyQuestionIntent: Intent = {
   forms: [
@@ -38,7 +48,7 @@ export const storyQuestionIntent: Intent = {
     'next | [on] PERIOD | (at | over) (dinner | lunch | tea) | on phone | to get (him | her | them) (talking | reminiscing) | (when | next time) (i | we) (see | visit | call | ring | phone | talk to | talk | speak) [him | her | them] | for (his | her | their) [life] (story | stories | biography | book)',
   ],
   answer(question) {
-    const { slots, context } = question;
+    const { t, slots, context } = question;
     const person = resolveOneOfSlot(question);
     if (person?.id === question.asker.personId) return undefined;
     const topicWords = listTopicWords(listWords(slots.topic));
@@ -49,15 +59,10 @@ export const storyQuestionIntent: Intent = {
     const choices = openPrompts.length > 0 ? openPrompts : prompts;
     const prompt = choices[Math.floor(context.clock.now().getTime() / 1000) % choices.length]!;
 
-    const name = person && getFirstName(person.name);
-    const opening = topicPrompts.length > 0 ? '' : 'I have no question about that, but here is another. ';
-    const suggestion =
-      person?.isDeceased || person?.kind === 'pet'
-        ? `Ask the family: “${prompt.aboutText.replaceAll('{name}', () => name!)}”`
-        : `Try asking${name ? ` ${name}` : ''}: “${prompt.text}”`;
+    const suggestion = formatSuggestion(t, prompt.id, person);
     return {
-      text: opening + suggestion,
-      link: { target: { type: 'prompt', id: prompt.id }, title: prompt.heading },
+      text: topicPrompts.length > 0 ? suggestion : `${t('wren.stories.noPromptOnTopic')} ${suggestion}`,
+      link: { target: { type: 'prompt', id: prompt.id }, title: getPromptText(t, prompt.id, 'heading') },
       personIds: listIds([person]),
     };
   },

@@ -1,5 +1,6 @@
+import { formatList } from '../../../i18n/formats.js';
+import { getFirstName } from '../../../shared/names.js';
 import { createDraftReply, DRAFT_MODIFIERS, NOTE, TONE, WHAT_TO_SAY, WRITE } from '../drafts.js';
-import { formatList, getFirstName } from '../formatting.js';
 import { NAMED, TOPIC } from '../language/grammar.js';
 import { listWords } from '../language/tokens.js';
 import { splitWords } from '../language/words.js';
@@ -13,7 +14,7 @@ const REASON = `for ${TOPIC}`;
 const HOW_TO = '(how ((should | can | could | do) i | to))';
 
 /** Whatever follows a comma, unless it is the rest of a list. */
-const AFTERTHOUGHT = /[,;:](?!.* and \S).*$| and$/;
+const TRAILING_CLAUSE = /[,;:](?!.* and \S).*$| and$/;
 
 /** "the lovely scarf" from "thank Helen for the lovely scarf", as it was typed but addressed to the giver. */
 function extractReason({ text, slots }: Question): string | undefined {
@@ -26,7 +27,7 @@ function extractReason({ text, slots }: Question): string | undefined {
   return pieces
     .slice(0, endIndex + 1)
     .join(' ')
-    .replace(AFTERTHOUGHT, '')
+    .replace(TRAILING_CLAUSE, '')
     .replace(
       /\b(he|she|they) (was|is|has)\b/gi,
       (_, _pronoun, verb: string) => `you ${{ was: 'were', is: 'are' }[verb] ?? 'have'}`,
@@ -47,8 +48,8 @@ export const thanksDraftIntent: Intent = {
   ],
   modifiers: DRAFT_MODIFIERS,
   answer(question) {
-    const { slots } = question;
-    const reason = slots.topic ? extractReason(question) : 'your kindness';
+    const { t, slots } = question;
+    const reason = slots.topic ? extractReason(question) : t('wren.drafts.defaultReason');
     // In "a thank-you note for Pedro", what follows "for" is an unknown recipient and not a gift.
     const isRecipientUnknown = slots.unaddressed && !/^(the|a|an|my|our|your|all|\w+ing)\b/i.test(reason ?? '');
     // "Thank Dev for me" asks Wren to pass the thanks on.
@@ -56,12 +57,8 @@ export const thanksDraftIntent: Intent = {
     if (!reason || isRecipientUnknown || (slots.unaddressed && slots.topic!.some(({ mention }) => mention)))
       return undefined;
     const recipients = resolveSlot(question);
-    const opening =
-      recipients.length > 0 ? `Dear ${formatList(recipients.map(({ name }) => getFirstName(name)))}, thank` : 'Thank';
-    return createDraftReply(
-      question,
-      `${opening} you so much for ${reason}. It was so thoughtful of you, and it meant a great deal to me.`,
-      recipients[0],
-    );
+    const names = formatList(t, recipients.map(({ name }) => getFirstName(name)));
+    const draft = t(names ? 'wren.drafts.thanks' : 'wren.drafts.thanksWithoutName', { names, reason });
+    return createDraftReply(question, draft, recipients[0]);
   },
 };

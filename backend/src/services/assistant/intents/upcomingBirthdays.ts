@@ -1,8 +1,10 @@
 import { listCalendarPeople } from '../../../db/repositories/calendar.js';
+import { formatCalendarDate, formatList } from '../../../i18n/formats.js';
+import type { Translator } from '../../../i18n/index.js';
 import type { CalendarEntry } from '../../../schemas/calendar.js';
 import { listAnniversaries, listOccurrences } from '../../calendar/anniversaries.js';
 import { addDays } from '../../calendar/dates.js';
-import { formatCountdown, formatDay, formatList, formatMonthDay } from '../formatting.js';
+import { formatCountdown, formatDay } from '../formatting.js';
 import { DATE, HOW_LONG_UNTIL, IN_FAMILY, SOON, WHAT_DAY, WHO } from '../language/grammar.js';
 import type { Period } from '../language/periods.js';
 import { listWords } from '../language/tokens.js';
@@ -32,25 +34,33 @@ function createReply(text: string, birthdays: CalendarEntry[]): Reply {
   };
 }
 
-function listWithDates(birthdays: CalendarEntry[]): string {
-  return formatList(birthdays.map(({ title, startDate }) => `${title} (${formatMonthDay(startDate)})`));
+function formatNamesWithDates(t: Translator, birthdays: CalendarEntry[]): string {
+  const names = birthdays.map(({ title, startDate }) =>
+    t('wren.birthdays.nameWithDate', { name: title, date: formatCalendarDate(t, startDate, 'dayAndMonth') }),
+  );
+  return formatList(t, names);
 }
 
-function describePeriod(question: Question, period: Period): Reply {
-  const birthdays = listBirthdays(question, period);
-  if (birthdays.length === 0) return { text: `I don’t know of any birthdays ${period.label}.` };
-  const count = hasSymbol(question, 'many') ? ` That makes ${birthdays.length}.` : '';
-  return createReply(`Birthdays ${period.label}: ${listWithDates(birthdays)}.${count}`, birthdays);
+function describePeriod(question: Question, { from, to, formatLabel }: Period): Reply {
+  const { t, today } = question;
+  const isFromToday = hasSymbol(question, 'left', 'remaining');
+  const birthdays = listBirthdays(question, { from: isFromToday && from < today ? today : from, to });
+  const key = isFromToday ? 'wren.birthdays.leftInPeriod' : 'wren.birthdays.inPeriod';
+  const period = formatLabel(t);
+  if (birthdays.length === 0) return { text: t(`${key}.none`, { period }) };
+  const sentences: string[] = [t(`${key}.list`, { period, names: formatNamesWithDates(t, birthdays) })];
+  if (hasSymbol(question, 'many')) sentences.push(t('wren.birthdays.total', { total: birthdays.length }));
+  return createReply(sentences.join(' '), birthdays);
 }
 
 function describeNextBirthday(question: Question, birthdays: CalendarEntry[]): Reply {
+  const { t } = question;
   const date = birthdays[0]!.startDate;
   const sameDay = birthdays.filter(({ startDate }) => startDate === date);
-  const names = formatList(
-    sameDay.map(({ title, yearCount }) => (yearCount ? `${title} (turning ${yearCount})` : title)),
+  const names = formatList(t, sameDay.map(({ title, yearCount }) => (yearCount ? t('wren.birthdays.nameWithAge', { name: title, age: yearCount }) : title)),
   );
   return createReply(
-    `The next birthday is ${formatCountdown(question, date)}, on ${formatDay(question, date)}: ${names}.`,
+    t('wren.birthdays.nextInFamily', { countdown: formatCountdown(question, date), day: formatDay(question, date), names }),
     sameDay,
   );
 }
@@ -100,30 +110,24 @@ export const upcomingBirthdaysIntent: Intent = {
     '[do | have] (we | i) (have | got | have got) | have we | has | we celebrating | (do we have | have we got) any | (dates | date) of | (in | by) order | got | [that] (i | we) (should | need to | ought to | have to | must) (know [about] | remember | be aware of | prepare for | plan for | get ready for | worry about) | to remember | should (i | we) (know about | remember) | on [our] [family] calendar',
   ],
   answer(question) {
-    const { slots, today } = question;
+    const { t, slots, today } = question;
     const period = slots.period?.[0]?.period;
     const isAboutPast = Boolean(slots.past ?? slots.recent);
-    if (period)
-      return describePeriod(
-        question,
-        hasSymbol(question, 'left', 'remaining')
-          ? { ...period, from: period.from < today ? today : period.from, label: `left ${period.label}` }
-          : period,
-      );
+    if (period) return describePeriod(question, period);
 
     const range = isAboutPast
       ? { from: addDays(today, -YEAR_DAYS), to: addDays(today, -1) }
       : { from: today, to: addDays(today, YEAR_DAYS - 2) };
     const birthdays = listBirthdays(question, range);
     const lastDate = birthdays.at(-1)?.startDate;
-    if (!lastDate) return { text: 'Nobody in the family has added a birthday yet.' };
+    if (!lastDate) return { text: t('wren.birthdays.none') };
     if (isAboutPast) {
       const latest = birthdays.filter(({ startDate }) => startDate === lastDate);
-      return createReply(`The most recent birthday: ${listWithDates(latest)}.`, latest);
+      return createReply(t('wren.birthdays.latest', { names: formatNamesWithDates(t, latest) }), latest);
     }
     if (!hasSymbol(question, 'birthdays', 'everyone', 'everyones') && !slots.all)
       return describeNextBirthday(question, birthdays);
     const listed = birthdays.slice(0, getListedCount(question));
-    return createReply(`The next birthdays: ${listWithDates(listed)}.`, listed);
+    return createReply(t('wren.birthdays.upcoming', { names: formatNamesWithDates(t, listed) }), listed);
   },
 };

@@ -33,25 +33,25 @@ export const upcomingPlansIntent: Intent = {
     '[that] [do | have] (we | i) (have | got | have got) [on]',
   ],
   answer(question) {
-    const { slots, today } = question;
+    const { t, slots, today } = question;
     const period = slots.period?.[0]?.period;
     if (period && period.to < today) return undefined;
     const type = (slots.trips && 'trip') ?? (slots.events && 'event');
     const plans = listUpcomingPlans(question).filter(
       (plan) => (!type || plan.type === type) && isInPeriod(plan, period),
     );
-    const audience = describeAudience(question);
+    const values = { audience: describeAudience(question), period: period?.formatLabel(t) };
     const [nextPlan] = plans;
     if (!nextPlan)
-      return { text: `I don’t see any ${type ?? 'plan'}s ${period?.label ?? 'coming up'} that are ${audience}.` };
+      return { text: t(`wren.plans.types.${type ?? 'plan'}.${period ? 'noneInPeriod' : 'none'}`, values) };
 
     const asksForOne =
       (slots.meeting || hasSymbol(question, 'next')) && !hasSymbol(question, 'events', 'trips', 'plans', 'few');
     if (asksForOne && !period)
-      return createPlanReply(`Next, of the plans ${audience}: ${describePlan(question, nextPlan)}`, [nextPlan]);
+      return createPlanReply(t('wren.plans.types.plan.next', { ...values, description: describePlan(question, nextPlan) }), [nextPlan]);
     const listedPlans = plans.slice(0, MAX_LISTED_PLAN_COUNT);
     const lines = listedPlans.map((plan) => `• ${describePlan(question, plan)}`);
-    if (plans.length > listedPlans.length) lines.push('The calendar has the rest.');
-    return createPlanReply([`Plans ${audience}${period ? ` ${period.label}` : ''}:`, ...lines].join('\n'), listedPlans);
+    if (plans.length > listedPlans.length) lines.push(t('wren.plans.listTruncated'));
+    return createPlanReply([t(period ? 'wren.plans.listInPeriod' : 'wren.plans.list', values), ...lines].join('\n'), listedPlans);
   },
 };

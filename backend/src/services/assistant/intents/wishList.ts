@@ -1,9 +1,10 @@
 import type { PersonRow } from '../../../db/repositories/people.js';
 import { listWishItems } from '../../../db/repositories/wishItems.js';
 import { listVisibleWishLists } from '../../../db/repositories/wishLists.js';
-import { formatList } from '../formatting.js';
+import { formatList } from '../../../i18n/formats.js';
+import { getFirstName } from '../../../shared/names.js';
 import { NAMED, RELATIVE, SUBJECT } from '../language/grammar.js';
-import { formatOwner, listIds, resolveSlot } from '../people.js';
+import { getRole, listIds, resolveSlot } from '../people.js';
 import type { Intent, Question, Reply } from '../question.js';
 
 const MAX_LISTED_ITEM_COUNT = 10;
@@ -16,13 +17,14 @@ const BUY = '(get | buy | give | gift | pick up | be (getting | buying))';
 
 /** Reads items only: no claim and no gift idea, so the reply is the same for the owner and for everyone else. */
 function describeWishes(question: Question, person: PersonRow): Reply {
-  const { context, asker } = question;
-  const owner = formatOwner(question, person);
+  const { context, t, asker } = question;
+  const role = getRole(question, person);
+  const name = getFirstName(person.name);
   const lists = listVisibleWishLists(context.database, { viewerId: asker.userId, personId: person.id }).filter(
     (list) => list.itemCount > 0,
   );
   const [firstList] = lists;
-  if (!firstList) return { text: `I don’t see anything on ${owner.replace(/^Your$/, 'your')} wish list yet.` };
+  if (!firstList) return { text: t(`wren.wishLists.${role}.empty`, { name }) };
 
   const titles = lists.flatMap((list) =>
     listWishItems(context.database, list.id)
@@ -31,11 +33,11 @@ function describeWishes(question: Question, person: PersonRow): Reply {
   );
   const remainingCount = titles.length - MAX_LISTED_ITEM_COUNT;
   const listedTitles = [
-    ...titles.slice(0, MAX_LISTED_ITEM_COUNT).map((title) => `“${title}”`),
-    ...(remainingCount > 0 ? [`${remainingCount} more`] : []),
+    ...titles.slice(0, MAX_LISTED_ITEM_COUNT).map((text) => t('formats.quotation', { text })),
+    ...(remainingCount > 0 ? [t('wren.wishLists.moreItems', { count: remainingCount })] : []),
   ];
   return {
-    text: `${owner} wish ${lists.length === 1 ? 'list has' : 'lists have'} ${formatList(listedTitles)}.`,
+    text: t(`wren.wishLists.${role}.items`, { name, count: lists.length, items: formatList(t, listedTitles) }),
     link: { target: { type: 'wishList', id: firstList.id }, title: firstList.title },
     sources: lists.map(({ id }) => ({ type: 'wishList', id })),
   };

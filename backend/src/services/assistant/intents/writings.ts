@@ -1,7 +1,7 @@
 import { findAnswerToPrompts, findSharedWriting, type WritingRow } from '../../../db/repositories/assistant.js';
 import { findPerson, type PersonRow } from '../../../db/repositories/people.js';
+import { getFirstName } from '../../../shared/names.js';
 import { createExcerpt } from '../../search/excerpts.js';
-import { getFirstName } from '../formatting.js';
 import { NAMED, SINGLE_SUBJECT, TOPIC } from '../language/grammar.js';
 import { listWords } from '../language/tokens.js';
 import { listIds, resolveOneOfSlot } from '../people.js';
@@ -38,18 +38,18 @@ function findWriting(question: Question, person: PersonRow | undefined, topicWor
 }
 
 function quoteWriting(
-  { context }: Question,
+  { context, t }: Question,
   { type, id, authorPersonId, title, text }: WritingRow,
   topicWords: string[],
 ): Reply {
-  const name = getFirstName(findPerson(context.database, authorPersonId)?.name ?? 'Someone');
+  const name = getFirstName(findPerson(context.database, authorPersonId)?.name ?? t('wren.stories.unknownAuthor'));
   const characters = createExcerpt(text.trim(), topicWords.flatMap(listInflections), QUOTE_WORD_COUNT).flatMap(
     (part) => [...part.text],
   );
   const quote = characters.slice(0, MAX_QUOTE_LENGTH).join('') + (characters.length > MAX_QUOTE_LENGTH ? '…' : '');
   return {
-    text: `${name} wrote${title ? `, in “${title}”` : ''}: “${quote}”`,
-    link: { target: { type, id }, title: title || `${name}’s ${type === 'post' ? 'post' : 'story'}` },
+    text: t(title ? 'wren.stories.quoteWithTitle' : 'wren.stories.quote', { name, title, quote }),
+    link: { target: { type, id }, title: title || t(type === 'post' ? 'wren.stories.postLink' : 'wren.stories.storyLink', { name }) },
     sources: [{ type, id }],
     personIds: [authorPersonId],
   };
@@ -74,17 +74,17 @@ export const writingsIntent: Intent = {
     'what (is | are | was | were | does | do) | any | there | (do we have | have we got | have you got | do you have) | read [me | out] | [i] [would] (like | love | want) to (read | hear)',
   ],
   answer(question) {
+    const { t } = question;
     const person = resolveOneOfSlot(question);
     const topicWords = listTopicWords(listWords(question.slots.topic));
     if (topicWords.length === 0)
-      return { text: 'What topic should I look for? For example: “What did Grandma write about school?”' };
+      return { text: t('wren.stories.missingTopic') };
     // Cards are secret, and declining says so.
     if (topicWords.at(-1) === 'card') return undefined;
     const writing = findWriting(question, person, topicWords);
     if (writing) return quoteWriting(question, writing, topicWords);
-    const author = person ? getFirstName(person.name) : 'anyone';
     return {
-      text: `I couldn’t find anything that ${author} has shared with the whole family about that.`,
+      text: person ? t('wren.stories.nothingByPerson', { name: getFirstName(person.name) }) : t('wren.stories.nothingByAnyone'),
       personIds: listIds([person]),
     };
   },

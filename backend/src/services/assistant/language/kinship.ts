@@ -91,37 +91,3 @@ export function matchKinTerm(words: string[], index: number): KinMatch | undefin
   }
   return undefined;
 }
-
-/** Singular and plural, in the app's neutral wording. */
-const RELATION_WORDS: Record<string, [string, string]> = {
-  parent: ['parent', 'parents'],
-  child: ['child', 'children'],
-  partner: ['partner', 'partners'],
-  formerPartner: ['former partner', 'former partners'],
-  sibling: ['sibling', 'siblings'],
-  grandparent: ['grandparent', 'grandparents'],
-  grandchild: ['grandchild', 'grandchildren'],
-  auntOrUncle: ['aunt/uncle', 'aunts and uncles'],
-  nieceOrNephew: ['niece/nephew', 'nieces and nephews'],
-  cousin: ['cousin', 'cousins'],
-  greatGrandparent: ['great-grandparent', 'great-grandparents'],
-  greatGrandchild: ['great-grandchild', 'great-grandchildren'],
-  greatAuntOrUncle: ['great-aunt/uncle', 'great-aunts and great-uncles'],
-  greatNieceOrNephew: ['great-niece/nephew', 'great-nieces and great-nephews'],
-  greatGreatGrandparent: ['great-great-grandparent', 'great-great-grandparents'],
-  greatGreatGrandchild: ['great-great-grandchild', 'great-great-grandchildren'],
-  parentInLaw: ['parent-in-law', 'parents-in-law'],
-  childInLaw: ['child-in-law', 'children-in-law'],
-  siblingInLaw: ['sibling-in-law', 'siblings-in-law'],
-  stepParent: ['step-parent', 'step-parents'],
-  stepChild: ['stepchild', 'stepchildren'],
-  stepSibling: ['stepsibling', 'stepsiblings'],
-};
-
-/** "aunt/uncle’s partner" for the key "auntOrUncle.partner". */
-export function formatRelation(key: string, count = 1): string {
-  return key
-    .split('.')
-    .map((part) => RELATION_WORDS[part]?.[count === 1 ? 0 : 1] ?? 'relative')
-    .join('’s ');
-}

@@ -1,11 +1,12 @@
 import { Temporal } from 'temporal-polyfill';
-import { capitalize } from '../../capitalize.js';
+import { formatCalendarDate } from '../../../i18n/formats.js';
+import type { Translator } from '../../../i18n/index.js';
 
 export interface Period {
   from: string;
   to: string;
-  /** Completes a sentence, as "in March" or "this week" do. */
-  label: string;
+  /** Returns an adverbial, such as "in March" or "this week". */
+  formatLabel(t: Translator): string;
   /** From 1 for Monday, if the period is a bare weekday, which may also mean that day of a later week. */
   weekday?: number;
 }
@@ -18,6 +19,8 @@ export interface PeriodMatch {
 }
 
 type PlainDate = Temporal.PlainDate;
+type CalendarUnit = 'weekend' | 'week' | 'month' | 'year';
+type SpanUnit = 'day' | 'week' | 'month';
 
 const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
 const WEEKDAY_NAMES = 'monday tuesday wednesday thursday friday saturday sunday'.split(' ');
@@ -47,12 +50,17 @@ export function parseMonth(word: string): number | undefined {
   return index < 0 ? undefined : index + 1;
 }
 
-function createPeriod(firstDay: PlainDate, length: Temporal.DurationLike, label: string): Period {
-  return { from: firstDay.toString(), to: firstDay.add(length).subtract({ days: 1 }).toString(), label };
+function createPeriod(firstDay: PlainDate, length: Temporal.DurationLike, formatLabel: Period['formatLabel']): Period {
+  return { from: firstDay.toString(), to: firstDay.add(length).subtract({ days: 1 }).toString(), formatLabel };
 }
 
-function formatDayLabel({ day, month }: PlainDate): string {
-  return `${day} ${capitalize(MONTH_NAMES[month - 1]!)}`;
+function createDay(date: PlainDate, style: 'dayAndMonth' | 'weekdayDayAndMonth'): Period {
+  return createPeriod(date, { days: 1 }, (t) => t('wren.dates.onDate', { date: formatCalendarDate(t, date.toString(), style) }));
+}
+
+function createRelativeDay(today: PlainDate, word: string): Period {
+  const key = word === 'tomorrow' || word === 'yesterday' ? word : 'today';
+  return createPeriod(today.add({ days: OFFSETS[word] ?? 0 }), { days: 1 }, (t) => t(`wren.dates.${key}`));
 }
 
 /** "March" is this March until it has ended, and then the next. */
@@ -62,37 +70,37 @@ function findMonthStart(today: PlainDate, monthWord: string): PlainDate {
 }
 
 function createMonth(monthStart: PlainDate): Period {
-  return createPeriod(monthStart, { months: 1 }, `in ${capitalize(MONTH_NAMES[monthStart.month - 1]!)}`);
+  return createPeriod(monthStart, { months: 1 }, (t) => t('wren.dates.inMonth', { month: formatCalendarDate(t, monthStart.toString(), 'month') }));
 }
 
 function createDayOfMonth(monthStart: PlainDate, dayWord: string): Period | undefined {
   const day = ORDINALS.indexOf(dayWord) + 1 || Number(dayWord);
   if (day < 1 || day > monthStart.daysInMonth) return undefined;
-  const date = monthStart.with({ day });
-  return createPeriod(date, { days: 1 }, `on ${formatDayLabel(date)}`);
+  return createDay(monthStart.with({ day }), 'dayAndMonth');
 }
 
 /** Weeks run from Monday to Sunday. */
 function createCalendarUnit(today: PlainDate, offsetWord: string, unit: string): Period {
   const offset = OFFSETS[offsetWord] ?? 0;
-  const label = `${offset === 0 ? 'this' : offsetWord} ${unit}`;
+  const offsetKey = offsetWord === 'last' || offsetWord === 'next' ? offsetWord : 'this';
+  const formatLabel = (t: Translator): string => t(`wren.dates.${offsetKey}.${unit as CalendarUnit}`);
   const monday = today.subtract({ days: today.dayOfWeek - 1 }).add({ weeks: offset });
-  if (unit === 'weekend') return createPeriod(monday.add({ days: 5 }), { days: 2 }, label);
-  if (unit === 'week') return createPeriod(monday, { weeks: 1 }, label);
-  if (unit === 'month') return createPeriod(today.with({ day: 1 }).add({ months: offset }), { months: 1 }, label);
-  return createPeriod(today.with({ month: 1, day: 1 }).add({ years: offset }), { years: 1 }, label);
+  if (unit === 'weekend') return createPeriod(monday.add({ days: 5 }), { days: 2 }, formatLabel);
+  if (unit === 'week') return createPeriod(monday, { weeks: 1 }, formatLabel);
+  if (unit === 'month') return createPeriod(today.with({ day: 1 }).add({ months: offset }), { months: 1 }, formatLabel);
+  return createPeriod(today.with({ month: 1, day: 1 }).add({ years: offset }), { years: 1 }, formatLabel);
 }
 
 function createSpan(today: PlainDate, count: number, unit: string): Period {
-  const label = `in the next ${count === 1 ? unit : `${count} ${unit}s`}`;
-  return { from: today.toString(), to: today.add({ [`${unit}s`]: count }).toString(), label };
+  const formatLabel = (t: Translator): string => t(`wren.dates.within.${unit as SpanUnit}`, { count });
+  return { from: today.toString(), to: today.add({ [`${unit}s`]: count }).toString(), formatLabel };
 }
 
 /** "Next Friday" is the Friday of next week. The label has the date, because people differ on that. */
 function createWeekday(today: PlainDate, offsetWord: string, weekday: string): Period {
   const dayCount = WEEKDAY_NAMES.indexOf(weekday) + 1 - today.dayOfWeek;
   const date = today.add({ days: offsetWord === 'next' ? dayCount + 7 : (dayCount + 7) % 7 });
-  const period = createPeriod(date, { days: 1 }, `on ${capitalize(weekday)} ${formatDayLabel(date)}`);
+  const period = createDay(date, 'weekdayDayAndMonth');
   return offsetWord ? period : { ...period, weekday: date.dayOfWeek };
 }
 
@@ -105,11 +113,7 @@ const RULES: [string, (today: PlainDate, ...groups: string[]) => Period | undefi
     (today, count, unit) => createSpan(today, COUNTS[count] ?? Number(count), unit),
   ],
   ['(last|this|next|the(?= weekend)) (?:coming )?(weekend|week|month|year)', createCalendarUnit],
-  [
-    '(today|tonight|tomorrow|yesterday)',
-    (today, word) =>
-      createPeriod(today.add({ days: OFFSETS[word] ?? 0 }), { days: 1 }, word === 'tonight' ? 'today' : word),
-  ],
+  ['(today|tonight|tomorrow|yesterday)', createRelativeDay],
   [`(?:(this|next) )?(?:coming )?(${WEEKDAY_NAMES.join('|')})`, createWeekday],
   [`${DAY} (?:of )?(${MONTH})`, (today, day, month) => createDayOfMonth(findMonthStart(today, month), day)],
   [`(${MONTH}) (?:the )?${DAY}`, (today, month, day) => createDayOfMonth(findMonthStart(today, month), day)],

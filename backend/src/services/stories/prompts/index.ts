@@ -1,45 +1,54 @@
 import { DAY_MS } from '../../../clock.js';
 import { createNotFoundError } from '../../../errors.js';
-import { themeSchema, type Prompt, type Theme } from '../../../schemas/stories.js';
-import { CHILDHOOD_PROMPTS } from './childhood.js';
-import { LOVE_PROMPTS } from './love.js';
-import { PARENTING_PROMPTS } from './parenting.js';
-import { SCHOOL_PROMPTS } from './school.js';
-import type { PromptDefinition } from './types.js';
-import { WORK_PROMPTS } from './work.js';
+import { prompts } from '../../../i18n/en/prompts/index.js';
+import { getTranslator, type Translator } from '../../../i18n/index.js';
+import type { Prompt, Theme } from '../../../schemas/stories.js';
 
-const DEFINITIONS: Record<Theme, PromptDefinition[]> = {
-  childhood: CHILDHOOD_PROMPTS,
-  school: SCHOOL_PROMPTS,
-  work: WORK_PROMPTS,
-  love: LOVE_PROMPTS,
-  parenting: PARENTING_PROMPTS,
-};
+type PromptId = keyof typeof prompts;
 
-/** In the order of a biography. */
-export const PROMPTS: Prompt[] = themeSchema.options.flatMap((theme) =>
-  DEFINITIONS[theme].map(([id, heading, text, aboutText]) => ({
-    id: `${theme}-${id}`,
-    theme,
-    heading,
-    text,
-    aboutText,
-  })),
-);
+const PROMPT_IDS = Object.keys(prompts) as PromptId[];
 
-const PROMPTS_BY_ID = new Map(PROMPTS.map((prompt) => [prompt.id, prompt]));
-
-export function requirePrompt(id: string): Prompt {
-  const prompt = PROMPTS_BY_ID.get(id);
-  if (!prompt) throw createNotFoundError('prompt', id);
-  return prompt;
+/** Throws a 404 for an unknown `id`. */
+export function requirePrompt(id: string): { id: PromptId; theme: Theme } {
+  if (!Object.hasOwn(prompts, id)) throw createNotFoundError('prompt', id);
+  return { id: id as PromptId, theme: id.split('-')[0] as Theme };
 }
 
+/** The default `name` is the placeholder that the app replaces with the subject's first name. */
+export function getPromptText(
+  t: Translator,
+  id: string,
+  field: 'heading' | 'text' | 'aboutText',
+  name = '{name}',
+): string {
+  return t(`prompts.${requirePrompt(id).id}.${field}`, { name });
+}
+
+const promptsByLanguage = new Map<string, Prompt[]>();
+
+/** Returns every prompt, in the order of a biography. */
+export function listPrompts(t: Translator): Prompt[] {
+  const language = t('formats.language');
+  const translatedPrompts =
+    promptsByLanguage.get(language) ??
+    PROMPT_IDS.map((id) => ({
+      ...requirePrompt(id),
+      heading: getPromptText(t, id, 'heading'),
+      text: getPromptText(t, id, 'text'),
+      aboutText: getPromptText(t, id, 'aboutText'),
+    }));
+  promptsByLanguage.set(language, translatedPrompts);
+  return translatedPrompts;
+}
+
+/** In English, which Wren matches topics against. Text for a user comes from `listPrompts` or `getPromptText`. */
+export const PROMPTS = listPrompts(getTranslator('en'));
+
 const FIRST_MONDAY_MS = Date.UTC(1970, 0, 5);
-// Coprime to the number of prompts and just over one theme's, so every prompt comes up and the theme keeps changing.
+// Coprime to `PROMPTS.length`, so every prompt is selected, and above a theme's 24, so consecutive themes differ.
 const WEEKLY_STRIDE = 29;
 
-/** The same for every family. It changes on Mondays at 00:00 UTC. */
+/** The result depends only on `now`, and changes on Mondays at 00:00 UTC. */
 export function selectWeeklyPrompt(now: Date): Prompt {
   const weekIndex = Math.floor((now.getTime() - FIRST_MONDAY_MS) / (7 * DAY_MS));
   return PROMPTS.at((weekIndex * WEEKLY_STRIDE) % PROMPTS.length) as Prompt;

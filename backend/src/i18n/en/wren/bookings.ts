@@ -1,0 +1,42 @@
+export const bookings = {
+lands_one: '{{names}} lands on {{date}}.',
+lands_other: '{{names}} land on {{date}}.',
+landsIn_one: '{{names}} lands in {{destination}} on {{date}}.',
+landsIn_other: '{{names}} land in {{destination}} on {{date}}.',
+leaves_one: '{{names}} leaves on {{date}} on {{flight}}.',
+leaves_other: '{{names}} leave on {{date}} on {{flight}}.',
+leavesFrom_one: '{{names}} leaves {{origin}} on {{date}} on {{flight}}.',
+leavesFrom_other: '{{names}} leave {{origin}} on {{date}} on {{flight}}.',
+leavesAndLands_one: '{{names}} leaves on {{date}} on {{flight}}, {{landing}}.',
+leavesAndLands_other: '{{names}} leave on {{date}} on {{flight}}, {{landing}}.',
+leavesFromAndLands_one: '{{names}} leaves {{origin}} on {{date}} on {{flight}}, {{landing}}.',
+leavesFromAndLands_other: '{{names}} leave {{origin}} on {{date}} on {{flight}}, {{landing}}.',
+landing: {
+time: 'landing on {{date}}', destination: 'landing in {{destination}} on {{date}}', cityAndAirport: 'landing in {{destination}} on {{date}} ({{airport}})' },
+noLandingTime: 'The trip doesn’t have the landing time.',
+stays_one: '{{names}} is staying at {{place}}, from {{start}}.',
+stays_other: '{{names}} are staying at {{place}}, from {{start}}.',
+staysUntil_one: '{{names}} is staying at {{place}}, from {{start}} to {{end}}.',
+staysUntil_other: '{{names}} are staying at {{place}}, from {{start}} to {{end}}.',
+moreInTrip: 'The trip has the rest.', moreInLaterTrip: 'A later trip has more.',
+missing: {
+flight: {
+any: 'I don’t see an upcoming flight in the trips {{audience}}.',
+anyForPeople: 'I don’t see an upcoming flight for {{names}} in the trips {{audience}}.',
+matching: 'I don’t see an upcoming flight like that in the trips {{audience}}.',
+matchingForPeople: 'I don’t see an upcoming flight like that for {{names}} in the trips {{audience}}.',
+},
+returnFlight: {
+any: 'I don’t see a return flight in the trips {{audience}}.',
+anyForPeople: 'I don’t see a return flight for {{names}} in the trips {{audience}}.',
+matching: 'I don’t see a return flight like that in the trips {{audience}}.',
+matchingForPeople: 'I don’t see a return flight like that for {{names}} in the trips {{audience}}.',
+},
+lodging: {
+any: 'I don’t see a place to stay in the trips {{audience}}.',
+anyForPeople: 'I don’t see a place to stay for {{names}} in the trips {{audience}}.',
+matching: 'I don’t see a place to stay like that in the trips {{audience}}.',
+matchingForPeople: 'I don’t see a place to stay like that for {{names}} in the trips {{audience}}.',
+},
+},
+} as const;
