@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { assertVideoWithinLimit, capturePoster, createFileField, watchVideoPreview } from './files.js';
-import { clearError, getElement, GuestError, showError } from './page.js';
+import { clearError, getElement, GuestError, labels, showError } from './page.js';
 import { sendEntry, uploadFile } from './requests.js';
 import { createVoiceField } from './voice.js';
 
@@ -11,7 +11,7 @@ const progress = getElement<HTMLProgressElement>('progress');
 const submitButton = getElement<HTMLButtonElement>('submit');
 const voiceField = createVoiceField();
 const fileGetters = { photo: createFileField('photo'), voice: voiceField.getFile, video: createFileField('video') };
-/** A file that has arrived is not sent again when only the entry failed. */
+/** Caches the `mediaId` of each uploaded file, so a retry of `sendEntry` skips the upload. */
 const mediaIds = new WeakMap<Blob, string>();
 
 function getField(name: string): string {
@@ -23,7 +23,7 @@ function showKind(): void {
   const isText = kind === 'text';
   const textArea = getElement<HTMLTextAreaElement>('text');
   for (const panelKind of Object.keys(fileGetters)) getElement(`${panelKind}-panel`).hidden = panelKind !== kind;
-  getElement('text-label').textContent = isText ? 'Your message' : 'Caption (optional)';
+  getElement('text-label').textContent = isText ? labels.messageLabel : labels.captionLabel;
   textArea.required = isText;
   textArea.className = clsx('input handwriting', !isText && 'caption');
   voiceField.stopRecording();
@@ -47,7 +47,7 @@ async function uploadMedia(kind: MediaEntryKind): Promise<string> {
 
 function showSending(isSending: boolean): void {
   submitButton.disabled = isSending;
-  submitButton.textContent = isSending ? 'Sending…' : 'Add to the card';
+  submitButton.textContent = isSending ? labels.sending : labels.submit;
   progress.hidden = true;
   progress.value = 0;
 }
@@ -65,7 +65,7 @@ async function submitEntry(): Promise<void> {
       kind,
       mediaId,
     });
-    // Going back would show the form with its used entry id.
+    // `replace` removes the form, whose `entryId` is used, from the history.
     location.replace(`${location.pathname}/thanks`);
   } catch (error) {
     showSending(false);

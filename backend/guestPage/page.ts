@@ -1,6 +1,11 @@
-import { describeGuestError } from '../src/pages/guestErrors.js';
+import type { guestCard } from '../src/i18n/en/guestCard.js';
 
-/** A refusal by the server or by the page itself. */
+interface PageTexts {
+  labels: Record<keyof typeof guestCard.script, string>;
+  errors: Record<string, string> & { UNEXPECTED: string };
+}
+
+/** `code` is an API error code or one that the script raises; both are keys of `guestCard.errors`. */
 export class GuestError extends Error {
   constructor(readonly code: string) {
     super(`The entry was refused with the code "${code}".`);
@@ -13,17 +18,22 @@ export function getElement<Element extends HTMLElement = HTMLElement>(id: string
   return element as Element;
 }
 
+/** The output of the server's `serializeScriptTexts`, in the language of the page. */
+const { labels, errors } = JSON.parse(getElement('entry').dataset.texts!) as PageTexts;
+
+export { labels };
+
 export function clearError(): void {
   getElement('error').textContent = '';
 }
 
 export function showError(error: unknown): void {
   const message = getElement('error');
-  message.textContent = describeGuestError(error instanceof GuestError ? error.code : 'UNEXPECTED');
+  message.textContent = (error instanceof GuestError && errors[error.code]) || errors.UNEXPECTED;
   message.scrollIntoView({ block: 'center' });
 }
 
-/** Shows `file` in an image or a player. A format that this browser cannot show is still sent. */
+/** Sets `file` as the `src` of the element `id`, which is hidden if the browser cannot decode it. */
 export function showPreview(id: string, file: Blob): void {
   const preview = getElement<HTMLImageElement | HTMLMediaElement>(id);
   URL.revokeObjectURL(preview.src);

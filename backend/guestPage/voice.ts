@@ -1,5 +1,5 @@
 import { LIMITS } from '../src/limits.js';
-import { clearError, getElement, GuestError, showError, showPreview } from './page.js';
+import { clearError, getElement, GuestError, labels, showError, showPreview } from './page.js';
 
 const METER_INTERVAL_MS = 100;
 const SAMPLE_MIDPOINT = 128;
@@ -13,7 +13,7 @@ function formatTime(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 }
 
-/** Shows the level and the time, and calls `onLimit` at the longest duration. Returns the function that ends it. */
+/** Updates `#voice-level` and `#voice-time`, and calls `onLimit` at `cardVoiceSeconds`. Returns a stop function. */
 function startMeter(stream: MediaStream, onLimit: () => void): () => void {
   const meter = getElement<HTMLMeterElement>('voice-level');
   const audioContext = new AudioContext();
@@ -26,7 +26,9 @@ function startMeter(stream: MediaStream, onLimit: () => void): () => void {
     const elapsedSec = (Date.now() - startTime) / 1000;
     analyser.getByteTimeDomainData(samples);
     meter.value = Math.sqrt(Math.max(0, Math.max(...samples) / SAMPLE_MIDPOINT - 1));
-    getElement('voice-time').textContent = `${formatTime(elapsedSec)} of ${formatTime(LIMITS.cardVoiceSeconds)}`;
+    getElement('voice-time').textContent = labels.recordingTime
+      .replace('{elapsed}', formatTime(elapsedSec))
+      .replace('{limit}', formatTime(LIMITS.cardVoiceSeconds));
     if (elapsedSec + METER_INTERVAL_MS / 1000 >= LIMITS.cardVoiceSeconds) onLimit();
   }, METER_INTERVAL_MS);
   meter.hidden = false;
@@ -73,13 +75,13 @@ export function createVoiceField(): VoiceField {
   }
 
   async function recordVoiceNote(): Promise<Blob> {
-    showButton('Waiting for the microphone…', true);
+    showButton(labels.waitingForMicrophone, true);
     getElement<HTMLAudioElement>('voice-preview').pause();
     recording = await startRecording().catch(() => undefined);
     if (!recording) throw new GuestError('MICROPHONE_UNAVAILABLE');
     getElement('voice-preview').hidden = true;
-    showButton('Stop recording');
-    // The encoder is large, so it loads only now, while the guest is talking.
+    showButton(labels.stopRecording);
+    // `encodeAac.js` is large, so it is imported only once a recording has started.
     const encoder = import('./encodeAac.js').then(
       ({ encodeAac }) => encodeAac,
       () => undefined,
@@ -87,11 +89,11 @@ export function createVoiceField(): VoiceField {
     const rawRecording = await recording.result;
     recording = undefined;
 
-    showButton('Preparing…', true);
+    showButton(labels.preparing, true);
     const voiceNote = await (await encoder)?.(rawRecording).catch(() => undefined);
     if (!voiceNote) throw new GuestError('RECORDING_FAILED');
     showPreview('voice-preview', voiceNote);
-    showButton('Record again');
+    showButton(labels.recordAgain);
     return voiceNote;
   }
 
@@ -99,7 +101,7 @@ export function createVoiceField(): VoiceField {
     if (recording) return recording.stop();
     clearError();
     file = recordVoiceNote().catch((error: unknown) => {
-      showButton('Start recording');
+      showButton(labels.startRecording);
       getElement('voice-preview').hidden = true;
       showError(error);
       return undefined;

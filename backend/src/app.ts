@@ -10,6 +10,7 @@ import { registerAssets } from './plugins/assets.js';
 import { registerAuthentication } from './plugins/authentication.js';
 import { registerErrorHandling } from './plugins/errors.js';
 import { registerIdempotency } from './plugins/idempotency.js';
+import { registerLanguage } from './plugins/language.js';
 import { serializeError } from './plugins/logging.js';
 import { registerOpenApi } from './plugins/openapi.js';
 import { registerSecurity } from './plugins/security.js';
@@ -61,6 +62,7 @@ export async function createApp(
 
   registerSerialization(app);
   registerErrorHandling(app);
+  await registerLanguage(app);
   await registerSecurity(app);
   await registerEntryPlugins?.(app);
   registerAuthentication(app);

@@ -3,11 +3,16 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { html } from '../../src/pages/html.js';
 import { renderPage, type PageContent } from '../../src/pages/layout.js';
-import { createMessagePage } from '../../src/pages/links.js';
-import { formatCents } from '../../src/services/keepsakes/pricing.js';
+import { formatCents } from '../../src/shared/money.js';
 import type { DevDependencies } from '../dependencies.js';
 
-const EXPIRED_PAGE = createMessagePage('This checkout has expired', 'Go back to Linden and tap Pay again.');
+const EXPIRED_PAGE: PageContent = {
+  title: 'This checkout has expired',
+  body: html`<section class="card centered">
+    <h1>This checkout has expired</h1>
+    <p>Go back to Linden and tap Pay again.</p>
+  </section>`,
+};
 
 function createCheckoutPage(checkout: { description: string; totalCents: number }, isDeclined: boolean): PageContent {
   return {

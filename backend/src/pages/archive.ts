@@ -1,39 +1,9 @@
 import { readFileSync } from 'node:fs';
-import type { ArchiveSectionName } from '../db/repositories/archiveSections.js';
+import escapeHtml from 'escape-html';
+import type { Translator } from '../i18n/index.js';
 import type { ArchiveEntry, ArchiveFile, SectionContents } from '../services/archives/contents.js';
-import { createInstantFormat, formatDetails } from './archiveDetails.js';
+import { formatDetails } from './archiveDetails.js';
 import { html, type Html } from './html.js';
-
-const SECTION_TITLES: Record<ArchiveSectionName, string> = {
-  account: 'Your account',
-  profiles: 'Profiles',
-  relationships: 'Family tree',
-  posts: 'Posts',
-  comments: 'Comments',
-  likes: 'Likes',
-  messages: 'Messages',
-  cardEntries: 'Cards you signed',
-  cardThanks: 'Thank-you notes',
-  answers: 'Life stories',
-  biographyEdits: 'Biography edits',
-  chapterReviews: 'Biography reviews',
-  journals: 'Journals',
-  events: 'Events',
-  rsvps: 'RSVPs',
-  trips: 'Trips',
-  tripItems: 'Flights, lodging and activities',
-  monthPhotos: 'Calendar photos',
-  wishLists: 'Wish lists',
-  wishItems: 'Wishes',
-  giftIdeas: 'Gift ideas',
-  giftClaims: 'Gifts you’re giving',
-  timeCapsules: 'Time capsules',
-  timeCapsuleItems: 'Inside your time capsules',
-  vault: 'Vault',
-  orders: 'Keepsake orders',
-  invites: 'Invites',
-  reports: 'Reports',
-};
 
 const LOGO_SVG = readFileSync(new URL('../../public/logo.svg', import.meta.url), 'utf8');
 
@@ -50,53 +20,54 @@ const STYLE = `
   img, video, audio { max-width: 100%; max-height: 420px; margin-top: 6px; border-radius: 10px; }
   .text { white-space: pre-wrap; } .details { color: #526c78; font-size: 0.875rem; }`;
 
-function renderFile({ kind, path }: ArchiveFile): Html {
-  if (kind === 'photo') return html`<a href="${path}"><img src="${path}" alt="Photo" loading="lazy" /></a>`;
+function renderFile(t: Translator, { kind, path }: ArchiveFile): Html {
+  if (kind === 'photo')
+    return html`<a href="${path}"><img src="${path}" alt="${t('archive.photo')}" loading="lazy" /></a>`;
   if (kind === 'video') return html`<video src="${path}" controls preload="none"></video>`;
   return kind === 'audio'
     ? html`<audio src="${path}" controls preload="none"></audio>`
-    : html`<a href="${path}">Open the file</a>`;
+    : html`<a href="${path}">${t('archive.openFile')}</a>`;
 }
 
 /** `bodyHtml` was sanitized when it was saved. */
-function renderJournalBody(bodyHtml: string, files: ArchiveFile[]): Html {
+function renderJournalBody(t: Translator, bodyHtml: string, files: ArchiveFile[]): Html {
   const findPath = (id: string): string => files.find(({ mediaId }) => mediaId === id)?.path ?? '';
   return {
     markup: bodyHtml.replace(
       /<img data-media-id="([\w-]+)"/g,
-      (_tag, id: string) => `<img alt="Photo" src="${findPath(id)}"`,
+      (_tag, id: string) => `<img alt="${escapeHtml(t('archive.photo'))}" src="${findPath(id)}"`,
     ),
   };
 }
 
-function renderEntry({ record, files }: ArchiveEntry, dateFormat: Intl.DateTimeFormat): string {
+function renderEntry(t: Translator, { record, files }: ArchiveEntry, timeZone: string): string {
   const { title, text, html: bodyHtml } = record;
   return html`<article>
     ${title && html`<h3>${title}</h3>`}
-    <p class="details">${formatDetails(record, dateFormat)}</p>
+    <p class="details">${formatDetails(t, record, timeZone)}</p>
     ${text && html`<p class="text">${text}</p>`}
-    ${bodyHtml ? renderJournalBody(String(bodyHtml), files) : files.map(renderFile)}
+    ${bodyHtml ? renderJournalBody(t, String(bodyHtml), files) : files.map((file) => renderFile(t, file))}
   </article>`.markup;
 }
 
-/** The archive's index.html, a piece at a time. It needs no network. */
+/** Yields the archive's index.html in chunks. The page references no remote resource. */
 export async function* renderArchivePage(
+  t: Translator,
   sections: SectionContents[],
   timeZone: string,
   partCount: number,
 ): AsyncIterable<string> {
-  const dateFormat = createInstantFormat(timeZone);
-  yield `<!doctype html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>Your Linden archive</title><style>${STYLE}</style><main>
-    <header>${LOGO_SVG}<h1>Your Linden archive</h1><p>Everything you created, to keep. This page works without the internet.</p></header>`;
-  if (partCount > 1)
-    yield html`<p>Unzip all ${partCount} parts into one folder to see every photo and video.</p>`.markup;
+  const title = escapeHtml(t('archive.title'));
+  yield `<!doctype html><html lang="${t('formats.language')}"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>${title}</title><style>${STYLE}</style><main>
+    <header>${LOGO_SVG}<h1>${title}</h1><p>${escapeHtml(t('archive.introduction'))}</p></header>`;
+  if (partCount > 1) yield html`<p>${t('archive.partsHint', { partCount })}</p>`.markup;
   yield html`<nav>
-    ${sections.map(({ name, entryCount }) => html`<a href="#${name}">${SECTION_TITLES[name]} <span>${entryCount}</span></a>`)}
+    ${sections.map(({ name, entryCount }) => html`<a href="#${name}">${t(`archive.sections.${name}`)} <span>${entryCount}</span></a>`)}
   </nav>`.markup;
   for (const section of sections) {
-    yield html`<h2 id="${section.name}">${SECTION_TITLES[section.name]}</h2>`.markup;
-    for await (const entry of section.readEntries()) yield renderEntry(entry, dateFormat);
+    yield html`<h2 id="${section.name}">${t(`archive.sections.${section.name}`)}</h2>`.markup;
+    for await (const entry of section.readEntries()) yield renderEntry(t, entry, timeZone);
   }
   yield '</main></html>';
 }

@@ -1,43 +1,37 @@
+import type { ParseKeys } from 'i18next';
 import type { ArchiveRecord } from '../db/repositories/archiveSections.js';
-import { capitalize } from '../services/capitalize.js';
-import { formatCents } from '../shared/money.js';
+import { formatCalendarDate, formatDateTime, formatMoney } from '../i18n/formats.js';
+import type { Translator } from '../i18n/index.js';
 
 const CONTENT_FIELDS = ['id', 'title', 'date', 'text', 'html'];
 const TIME_FIELDS = ['starts', 'ends', 'opens'];
-/** Fields whose value is one of the server's identifiers, such as "photoBook". */
-const ENUM_FIELDS = ['kind', 'product', 'status'];
+/** Fields whose value is a key of `archive.values`, such as "photoBook". */
+const ENUM_FIELDS = ['kind', 'product', 'status', 'theme', 'decision', 'visibility', 'answer'];
 
-function splitCamelCase(identifier: string): string {
-  return identifier.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+/** `time` is an instant, or a calendar date, to which `timeZone` does not apply. */
+function formatTime(t: Translator, time: string, timeZone: string): string {
+  return time.includes('T') ? formatDateTime(t, time, timeZone) : formatCalendarDate(t, time, 'date');
 }
 
-/** `time` is an instant, or a calendar date, which no time zone shifts. */
-function formatTime(time: string, instantFormat: Intl.DateTimeFormat): string {
-  const date = new Date(time);
-  return time.includes('T')
-    ? instantFormat.format(date)
-    : date.toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+function formatValue(t: Translator, name: string, value: string, timeZone: string): string {
+  if (name.endsWith('Cents')) return formatMoney(t, Number(value));
+  if (TIME_FIELDS.includes(name)) return formatTime(t, value, timeZone);
+  return ENUM_FIELDS.includes(name) ? t(`archive.values.${value}` as ParseKeys, { defaultValue: value }) : value;
 }
 
-function formatField(name: string, value: string, instantFormat: Intl.DateTimeFormat): string {
+function formatField(t: Translator, name: string, value: string, timeZone: string): string {
   if (name === 'family') return value;
-  if (name === 'audience') return value === 'all' ? 'Whole family' : 'Selected people';
-  const label = capitalize(splitCamelCase(name.replace(/Cents$/, '')));
-  if (name.endsWith('Cents')) return `${label}: ${formatCents(Number(value))}`;
-  if (TIME_FIELDS.includes(name)) return `${label}: ${formatTime(value, instantFormat)}`;
-  return `${label}: ${ENUM_FIELDS.includes(name) ? splitCamelCase(value) : value}`;
+  if (name === 'audience') return t(value === 'all' ? 'archive.wholeFamily' : 'archive.selectedPeople');
+  const label = t(`archive.fields.${name}` as ParseKeys, { defaultValue: name });
+  return t('archive.detail', { label, value: formatValue(t, name, value, timeZone) });
 }
 
-export function createInstantFormat(timeZone: string): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeStyle: 'short', timeZone });
-}
-
-/** The line under an entry's title. A record with a time zone of its own shows its times in that zone. */
-export function formatDetails(record: ArchiveRecord, accountFormat: Intl.DateTimeFormat): string {
-  const instantFormat = record.timeZone ? createInstantFormat(String(record.timeZone)) : accountFormat;
+/** Returns the line under an entry's title. `record.timeZone` takes precedence over `accountTimeZone`. */
+export function formatDetails(t: Translator, record: ArchiveRecord, accountTimeZone: string): string {
+  const timeZone = String(record.timeZone || accountTimeZone);
   const details = Object.entries(record)
     .filter(([name, value]) => value && !CONTENT_FIELDS.includes(name) && !name.endsWith('Id'))
-    .map(([name, value]) => formatField(name, String(value), instantFormat));
-  if (record.date) details.unshift(formatTime(String(record.date), instantFormat));
+    .map(([name, value]) => formatField(t, name, String(value), timeZone));
+  if (record.date) details.unshift(formatTime(t, String(record.date), timeZone));
   return details.join(' · ');
 }

@@ -14,7 +14,7 @@ const ICON_PATHS = {
 
 export type EmblemName = keyof typeof ICON_PATHS;
 
-/** A round icon above a page's heading. */
+/** Renders the icon `name` as inline SVG. */
 export function renderEmblem(name: EmblemName): Html {
   return html`<svg class="emblem" viewBox="0 0 24 24" aria-hidden="true"><path d="${ICON_PATHS[name]}" /></svg>`;
 }

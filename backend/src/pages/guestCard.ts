@@ -1,13 +1,14 @@
 import { clsx } from 'clsx';
-import { Temporal } from 'temporal-polyfill';
+import { formatCalendarDate } from '../i18n/formats.js';
+import type { Translator } from '../i18n/index.js';
 import { LIMITS } from '../limits.js';
 import type { GuestCard } from '../services/cards/guests.js';
 import { renderEmblem, type EmblemName } from './emblem.js';
-import { describeGuestError } from './guestErrors.js';
+import { describeGuestError, serializeScriptTexts } from './guestTexts.js';
 import { html, type Html } from './html.js';
 import type { PageContent } from './layout.js';
 
-/** What a submission without the script returns to the form. */
+/** The field values and error of a refused form POST, for rendering the form again. */
 export interface GuestFormState {
   entryId: string;
   guestName?: string;
@@ -17,13 +18,11 @@ export interface GuestFormState {
 
 const STYLESHEET = html`<link rel="stylesheet" href="/assets/guest.css" />`;
 
-const KIND_LABELS = { text: 'Write', photo: 'Photo', voice: 'Voice', video: 'Video' };
-
 interface Hero {
   icon: EmblemName;
   tone: 'festive' | 'memorial' | 'neutral';
   heading: string;
-  /** Each starts a line. */
+  /** Each is rendered as a `<p>`. */
   notes: string[];
 }
 
@@ -39,102 +38,96 @@ function getTone({ kind }: GuestCard): Hero['tone'] {
   return kind === 'birthday' ? 'festive' : 'memorial';
 }
 
-/** "Friday 15 January". */
-function formatBirthday({ birthday }: GuestCard): string {
-  return Temporal.PlainDate.from(birthday).toLocaleString('en-GB', { weekday: 'long', day: 'numeric', month: 'long' });
+function getCardValues(t: Translator, { firstName, birthday }: GuestCard): { name: string; date: string } {
+  return { name: firstName, date: formatCalendarDate(t, birthday, 'weekdayDayAndMonth') };
 }
 
-// The script shows these; without it the form takes a written message.
-const MEDIA_FIELDS = html`<fieldset id="kinds" class="kinds" hidden>
-    <legend class="visually-hidden">What would you like to add?</legend>
-    ${Object.entries(KIND_LABELS).map(
-      ([kind, label]) =>
-        html`<label>
-          <input class="visually-hidden" type="radio" name="kind" value="${kind}" ${kind === 'text' && 'checked'} />
-          <span class="chip">${label}</span>
-        </label>`,
-    )}
-  </fieldset>
-  <div id="photo-panel" class="panel" hidden>
-    <img id="photo-preview" class="preview" alt="Your photo" hidden />
-    ${renderEmblem('image')}
-    <p id="photo-name" class="muted">An old one or a new one</p>
-    <label>
-      <input id="photo-file" class="visually-hidden" type="file" accept="image/*" />
-      <span class="button secondary">Choose a photo</span>
-    </label>
-  </div>
-  <div id="voice-panel" class="panel" hidden>
-    <audio id="voice-preview" class="preview" controls hidden></audio>
-    ${renderEmblem('microphone')}
-    <p id="voice-time" class="muted">Up to ${LIMITS.cardVoiceSeconds / 60} minutes</p>
-    <meter id="voice-level" aria-label="Microphone level" hidden></meter>
-    <button id="record" class="button secondary" type="button">Start recording</button>
-  </div>
-  <div id="video-panel" class="panel" hidden>
-    <video id="video-preview" class="preview" controls playsinline hidden></video>
-    ${renderEmblem('video')}
-    <p id="video-name" class="muted">Up to ${LIMITS.cardVideoSeconds} seconds</p>
-    <label>
-      <input id="video-capture" class="visually-hidden" type="file" accept="video/*" capture="user" />
-      <span class="button secondary">Record a video</span>
-    </label>
-    <label>
-      <input id="video-file" class="visually-hidden" type="file" accept="video/*" />
-      <span class="button outline">Choose a video</span>
-    </label>
-  </div>`;
+/** The fields are `hidden` until the script runs, so without it the form submits a text entry. */
+function renderMediaFields(t: Translator): Html {
+  return html`<fieldset id="kinds" class="kinds" hidden>
+      <legend class="visually-hidden">${t('guestCard.kindsLabel')}</legend>
+      ${Object.entries(t('guestCard.kinds', { returnObjects: true })).map(
+        ([kind, label]) =>
+          html`<label>
+            <input class="visually-hidden" type="radio" name="kind" value="${kind}" ${kind === 'text' && 'checked'} />
+            <span class="chip">${label}</span>
+          </label>`,
+      )}
+    </fieldset>
+    <div id="photo-panel" class="panel" hidden>
+      <img id="photo-preview" class="preview" alt="${t('guestCard.photo.preview')}" hidden />
+      ${renderEmblem('image')}
+      <p id="photo-name" class="muted">${t('guestCard.photo.hint')}</p>
+      <label>
+        <input id="photo-file" class="visually-hidden" type="file" accept="image/*" />
+        <span class="button secondary">${t('guestCard.photo.choose')}</span>
+      </label>
+    </div>
+    <div id="voice-panel" class="panel" hidden>
+      <audio id="voice-preview" class="preview" controls hidden></audio>
+      ${renderEmblem('microphone')}
+      <p id="voice-time" class="muted">${t('guestCard.voice.hint', { minutes: LIMITS.cardVoiceSeconds / 60 })}</p>
+      <meter id="voice-level" aria-label="${t('guestCard.voice.level')}" hidden></meter>
+      <button id="record" class="button secondary" type="button">${t('guestCard.script.startRecording')}</button>
+    </div>
+    <div id="video-panel" class="panel" hidden>
+      <video id="video-preview" class="preview" controls playsinline hidden></video>
+      ${renderEmblem('video')}
+      <p id="video-name" class="muted">${t('guestCard.video.hint', { seconds: LIMITS.cardVideoSeconds })}</p>
+      <label>
+        <input id="video-capture" class="visually-hidden" type="file" accept="video/*" capture="user" />
+        <span class="button secondary">${t('guestCard.video.record')}</span>
+      </label>
+      <label>
+        <input id="video-file" class="visually-hidden" type="file" accept="video/*" />
+        <span class="button outline">${t('guestCard.video.choose')}</span>
+      </label>
+    </div>`;
+}
 
 export function renderSigningPage(
+  t: Translator,
   card: GuestCard,
   { entryId, guestName, text, errorCode }: GuestFormState,
 ): PageContent {
-  const { firstName } = card;
-  const isFestive = card.kind === 'birthday';
-  const heading = isFestive ? `Sign ${firstName}’s card` : `Remembering ${firstName}`;
-  const note = isFestive
-    ? `It’s a surprise until ${formatBirthday(card)}.`
-    : `Share a memory for ${formatBirthday(card)}.`;
+  const values = getCardValues(t, card);
+  const icon = card.kind === 'birthday' ? 'gift' : 'heart';
+  const heading = t(`guestCard.${card.kind}.heading`, values);
+  const notes = [t(`guestCard.${card.kind}.note`, values), t('guestCard.noAccount')];
   return {
     title: heading,
     head: html`${STYLESHEET}
       <script type="module" src="/assets/dist/guest.js"></script>`,
-    body: html`${renderHero({ icon: isFestive ? 'gift' : 'heart', tone: getTone(card), heading, notes: [note, 'No account needed.'] })}
-      <form id="entry" class="card" method="post">
+    body: html`${renderHero({ icon, tone: getTone(card), heading, notes })}
+      <form id="entry" class="card" method="post" data-texts="${serializeScriptTexts(t)}">
         <input type="hidden" name="entryId" value="${entryId}" />
-        <label class="label" for="guest-name">Your name</label>
+        <label class="label" for="guest-name">${t('guestCard.nameLabel')}</label>
         <input id="guest-name" class="input" name="guestName" autocomplete="name" required value="${guestName}" />
-        ${MEDIA_FIELDS}
-        <label id="text-label" class="label" for="text">Your message</label>
+        ${renderMediaFields(t)}
+        <label id="text-label" class="label" for="text">${t('guestCard.script.messageLabel')}</label>
         <textarea id="text" class="input handwriting" name="text" rows="5" required>${text}</textarea>
-        <p id="error" class="error" role="alert">${errorCode && describeGuestError(errorCode)}</p>
-        <progress id="progress" aria-label="Sending" hidden></progress>
-        <button id="submit" class="button">Add to the card</button>
+        <p id="error" class="error" role="alert">${errorCode && describeGuestError(t, errorCode)}</p>
+        <progress id="progress" aria-label="${t('guestCard.progress')}" hidden></progress>
+        <button id="submit" class="button">${t('guestCard.script.submit')}</button>
       </form>
-      <p class="muted centered">Only ${firstName}’s family will see what you add.</p>`,
+      <p class="muted centered">${t('guestCard.audience', values)}</p>`,
   };
 }
 
-export function renderThanksPage(card: GuestCard, signingPath: string): PageContent {
-  const reader = card.kind === 'birthday' ? card.firstName : 'The family';
-  const notes = ['It’s on the card.', `${reader} will see it on ${formatBirthday(card)}.`];
+export function renderThanksPage(t: Translator, card: GuestCard, signingPath: string): PageContent {
+  const notes = [t('guestCard.thanks.note'), t(`guestCard.${card.kind}.delivery`, getCardValues(t, card))];
   return {
-    title: 'Thank you',
+    title: t('guestCard.thanks.title'),
     head: STYLESHEET,
-    body: html`${renderHero({ icon: 'check', tone: getTone(card), heading: 'Thank you!', notes })}
-    ${card.remainingEntryCount > 0 && html`<a class="button secondary" href="${signingPath}">Add something else</a>`}`,
+    body: html`${renderHero({ icon: 'check', tone: getTone(card), heading: t('guestCard.thanks.heading'), notes })}
+    ${card.remainingEntryCount > 0 && html`<a class="button secondary" href="${signingPath}">${t('guestCard.thanks.addMore')}</a>`}`,
   };
 }
 
-const REFUSAL_HEADINGS: Record<string, string> = {
-  NOT_FOUND: 'We can’t find this card',
-  CARD_CLOSED: 'This card is closed',
-  DEVICE_LIMIT_REACHED: 'You’ve signed this card',
-};
-
-export function renderRefusalPage(code: string): PageContent {
-  const heading = REFUSAL_HEADINGS[code] ?? 'That didn’t work';
+export function renderRefusalPage(t: Translator, code: string): PageContent {
+  const headings: Record<string, string> = t('guestCard.refusalHeadings', { returnObjects: true });
+  const heading = headings[code] ?? t('guestCard.refusalHeadings.UNEXPECTED');
   const icon = code === 'DEVICE_LIMIT_REACHED' ? 'check' : 'mail';
-  const body = renderHero({ icon, tone: 'neutral', heading, notes: [describeGuestError(code)] });
+  const body = renderHero({ icon, tone: 'neutral', heading, notes: [describeGuestError(t, code)] });
   return { title: heading, head: STYLESHEET, body };
 }

@@ -15,7 +15,7 @@ export interface PageContent {
 export function renderPage(reply: FastifyReply, { title, body, head }: PageContent): string {
   reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
   return html`<!doctype html>
-    <html lang="en">
+    <html lang="${reply.request.t('formats.language')}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

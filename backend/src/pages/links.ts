@@ -1,10 +1,15 @@
 import type { AppConfig } from '../config.js';
+import type { pages } from '../i18n/en/pages.js';
+import type { Translator } from '../i18n/index.js';
 import type { InvitePreview } from '../schemas/invites.js';
 import { renderEmblem, type EmblemName } from './emblem.js';
 import { html, type Html } from './html.js';
 import type { PageContent } from './layout.js';
 
-export function createMessagePage(title: string, message: string, emblem: EmblemName = 'alert'): PageContent {
+export type MessageKey = keyof typeof pages.messages;
+
+export function createMessagePage(t: Translator, key: MessageKey, emblem: EmblemName = 'alert'): PageContent {
+  const { title, message } = t(`pages.messages.${key}`, { returnObjects: true });
   return {
     title,
     body: html`<section class="card centered">
@@ -15,91 +20,96 @@ export function createMessagePage(title: string, message: string, emblem: Emblem
   };
 }
 
-function renderOpenButton(appPath: string): Html {
-  return html`<a class="button" href="linden:/${appPath}">Open in Linden</a>`;
+function renderOpenButton(t: Translator, appPath: string): Html {
+  return html`<a class="button" href="linden:/${appPath}">${t('pages.openApp')}</a>`;
 }
 
-function renderStoreButtons({ releases }: AppConfig): Html {
-  const stores = [
-    { name: 'the App Store', url: releases.ios.storeUrl },
-    { name: 'Google Play', url: releases.android.storeUrl },
-  ];
-  return html`${stores.map(({ name, url }) => url && html`<a class="button secondary" href="${url}">Get Linden on ${name}</a>`)}`;
+function renderStoreButtons(t: Translator, { releases }: AppConfig): Html {
+  return html`${(['ios', 'android'] as const).map((platform) => {
+    const url = releases[platform].storeUrl;
+    return url && html`<a class="button secondary" href="${url}">${t(`pages.stores.${platform}`)}</a>`;
+  })}`;
 }
 
-/** The page behind a link that the phone did not hand to the app. The button uses the app's own scheme. */
+/** The fallback for an app link that opened in a browser. The button's URL is `appPath` under the `linden:` scheme. */
 export function createOpenAppPage(
+  t: Translator,
   config: AppConfig,
-  page: { title: string; message: string; appPath: string; emblem: EmblemName; hint?: string },
+  page: { key: keyof typeof pages.appLinks; appPath: string; emblem: EmblemName; hintKey?: 'codeHint' | 'closeHint' },
 ): PageContent {
+  const { title, message } = t(`pages.appLinks.${page.key}`, { returnObjects: true });
   return {
-    title: page.title,
+    title,
     body: html`<section class="card centered">
         ${renderEmblem(page.emblem)}
-        <h1>${page.title}</h1>
-        <p>${page.message}</p>
-        ${renderOpenButton(page.appPath)}
+        <h1>${title}</h1>
+        <p>${message}</p>
+        ${renderOpenButton(t, page.appPath)}
       </section>
       <section class="footnote centered">
-        <p class="muted">${page.hint ?? 'Open this page on a phone that has Linden.'}</p>
-        ${renderStoreButtons(config)}
+        <p class="muted">${t(`pages.${page.hintKey ?? 'openAppHint'}`)}</p>
+        ${renderStoreButtons(t, config)}
       </section>`,
   };
 }
 
-/** It leaves out the inviter's photo, which messaging apps would copy into their link previews. */
+/** Omits the inviter's photo, which messaging apps would copy into link previews. */
 export function createInvitePage(
+  t: Translator,
   config: AppConfig,
   token: string,
   { familyName, inviterName }: InvitePreview,
 ): PageContent {
-  const title = `Join ${familyName}`;
+  const title = t('pages.invite.title', { familyName });
   return {
     title,
     body: html`<section class="card centered festive">
         ${renderEmblem('heart')}
         <h1>${title}</h1>
-        <p>${inviterName} invited you to Linden: photos, birthday cards and life stories, for your family alone.</p>
-        ${renderOpenButton(`/invite/${token}`)}
+        <p>${t('pages.invite.message', { inviterName })}</p>
+        ${renderOpenButton(t, `/invite/${token}`)}
       </section>
       <section class="card">
-        <h2>New to Linden?</h2>
+        <h2>${t('pages.invite.stepsHeading')}</h2>
         <ol class="steps">
-          <li>Install Linden on your phone. It’s free.</li>
-          <li>Tap your invite link again. Or copy it, open Linden and choose “I have an invite”.</li>
+          <li>${t('pages.invite.installStep')}</li>
+          <li>${t('pages.invite.openStep')}</li>
         </ol>
-        ${renderStoreButtons(config)}
+        ${renderStoreButtons(t, config)}
       </section>`,
   };
 }
 
-/** A page whose single button posts back to its own address, because a GET must change nothing. */
-export function createConfirmationPage(page: {
-  title: string;
-  message: string;
-  buttonLabel: string;
-  emblem: EmblemName;
-  isDestructive?: boolean;
-}): PageContent {
+/** The form POSTs to the page's own URL, because a GET must have no side effects. */
+export function createConfirmationPage(
+  t: Translator,
+  page: {
+    key: keyof typeof pages.confirmations;
+    values?: Record<string, string>;
+    emblem: EmblemName;
+    isDestructive?: boolean;
+  },
+): PageContent {
+  const { title, message, buttonLabel } = t(`pages.confirmations.${page.key}`, { ...page.values, returnObjects: true });
   return {
-    title: page.title,
+    title,
     body: html`<form class="card centered ${page.isDestructive && 'destructive'}" method="post">
       ${renderEmblem(page.emblem)}
-      <h1>${page.title}</h1>
-      <p>${page.message}</p>
-      <button class="button ${page.isDestructive && 'danger'}">${page.buttonLabel}</button>
+      <h1>${title}</h1>
+      <p>${message}</p>
+      <button class="button ${page.isDestructive && 'danger'}">${buttonLabel}</button>
     </form>`,
   };
 }
 
-export function createDeletionRequestPage(refusedEmail?: string): PageContent {
+export function createDeletionRequestPage(t: Translator, refusedEmail?: string): PageContent {
   const isRefused = refusedEmail !== undefined;
   return {
-    title: 'Delete your account',
+    title: t('pages.deletionRequest.title'),
     body: html`<form class="card" method="post">
-      <h1>Delete your account</h1>
-      <p>We’ll email you a link to confirm. You can also do this in the app, under Settings.</p>
-      <label class="label" for="email">Your email</label>
+      <h1>${t('pages.deletionRequest.title')}</h1>
+      <p>${t('pages.deletionRequest.message')}</p>
+      <label class="label" for="email">${t('pages.deletionRequest.emailLabel')}</label>
       <input
         class="input"
         id="email"
@@ -110,8 +120,8 @@ export function createDeletionRequestPage(refusedEmail?: string): PageContent {
         value="${refusedEmail}"
         aria-invalid="${String(isRefused)}"
       />
-      ${isRefused && html`<p class="error" role="alert">That doesn’t look like an email address.</p>`}
-      <button class="button">Email me the link</button>
+      ${isRefused && html`<p class="error" role="alert">${t('pages.deletionRequest.invalidEmail')}</p>`}
+      <button class="button">${t('pages.deletionRequest.buttonLabel')}</button>
     </form>`,
   };
 }

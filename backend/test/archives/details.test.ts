@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createInstantFormat, formatDetails } from '../../src/pages/archiveDetails.js';
+import { getTranslator } from '../../src/i18n/index.js';
+import { formatDetails } from '../../src/pages/archiveDetails.js';
 
-const formatInToronto = (fields) => formatDetails({ id: 'a', ...fields }, createInstantFormat('America/Toronto'));
+const formatInToronto = (fields) => formatDetails(getTranslator('en'), { id: 'a', ...fields }, 'America/Toronto');
 
 describe('the details of an archive entry', () => {
   it('include a post’s audience label and family name', () => {

@@ -20,7 +20,8 @@ function assertForAll(changes, check) {
   fc.assert(
     fc.property(
       factsArbitrary,
-      (facts) => void check(composeAssistantText(getTranslator('en'), { ...facts, ...changes }), { ...facts, ...changes }),
+      (facts) =>
+        void check(composeAssistantText(getTranslator('en'), { ...facts, ...changes }), { ...facts, ...changes }),
     ),
   );
 }
@@ -39,7 +40,9 @@ describe('composeAssistantText', () => {
   });
 
   it('differs from the year before', () => {
-    assertForAll({}, (text, facts) => expect(text).not.toBe(composeAssistantText(getTranslator('en'), { ...facts, year: facts.year - 1 })));
+    assertForAll({}, (text, facts) =>
+      expect(text).not.toBe(composeAssistantText(getTranslator('en'), { ...facts, year: facts.year - 1 })),
+    );
   });
 
   it('differs between people with the same facts', () => {

@@ -46,7 +46,9 @@ describe('a damaged GEDCOM file', () => {
   ])('with %s gives a valid tree or a refusal', async (_title, files) => {
     await fc.assert(
       fc.asyncProperty(files, async (file) => {
-        const result = await parseGedcomFile({ file, currentYear: 2027 }).catch((error) => error);
+        const result = await parseGedcomFile({ file, currentYear: 2027, unknownName: 'Unknown' }).catch(
+          (error) => error,
+        );
 
         expect(result).toSatisfy(() => (result instanceof Error ? result instanceof ApiError : isValidTree(result)));
       }),

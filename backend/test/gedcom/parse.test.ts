@@ -4,7 +4,7 @@ import { LIMITS } from '../../src/limits.js';
 import { parseGedcomFile } from '../../src/services/gedcom/parse.js';
 import { buildGedcom, SMALL_FAMILY_FILE } from './support.js';
 
-const parseFile = (file) => parseGedcomFile({ file: Buffer.from(file), currentYear: 2027 });
+const parseFile = (file) => parseGedcomFile({ file: Buffer.from(file), currentYear: 2027, unknownName: 'Unknown' });
 const parsePerson = async (...lines) => (await parseFile(buildGedcom(['0 @I1@ INDI', ...lines]))).people[0];
 const buildNameFile = (name, charset?) => buildGedcom(['0 @I1@ INDI', `1 NAME ${name}`], { charset });
 const listWarningCodes = (content) => content.warnings.map((warning) => warning.code);

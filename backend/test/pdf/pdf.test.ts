@@ -19,6 +19,7 @@ function createBook(text) {
   return { type: 'book', title: 'A life', subtitle: '', photo: null, chapters: [{ title: 'Childhood', blocks }] };
 }
 
+const LABELS = { contents: 'Contents', chapters: ['CHAPTER 1'], weekdays: [] };
 const readLine = (line) => line.runs.map((run) => run.text).join('');
 const countPages = (bytes) =>
   Buffer.from(bytes)
@@ -129,7 +130,12 @@ describe('rendering', () => {
   it('renders any text', async () => {
     const texts = fc.sample(fc.oneof(fc.string({ unit: 'grapheme' }), fc.string({ unit: 'binary' })), 300);
 
-    const bytes = await drawDocument({ document: createBook(texts.join(' ')), output: 'screen', photoPaths: {} });
+    const bytes = await drawDocument({
+      document: createBook(texts.join(' ')),
+      labels: LABELS,
+      output: 'screen',
+      photoPaths: {},
+    });
 
     expect(countPages(bytes)).toBeGreaterThan(3);
   });
@@ -137,7 +143,7 @@ describe('rendering', () => {
   it('sets the TrimBox of a print file inside the bleed', async () => {
     const { context } = await createTestApp();
 
-    const bytes = await renderPdf(context, createBook('Short'), 'print');
+    const bytes = await renderPdf(context, 'reader', createBook('Short'), 'print');
 
     expect(bytes.toString('latin1')).toContain('/TrimBox [9 9 441 657]');
   });
@@ -151,7 +157,12 @@ describe('rendering', () => {
   });
 
   it('embeds every font that it uses', async () => {
-    const bytes = await drawDocument({ document: createBook('Zoë 🎂'), output: 'print', photoPaths: {} });
+    const bytes = await drawDocument({
+      document: createBook('Zoë 🎂'),
+      labels: LABELS,
+      output: 'print',
+      photoPaths: {},
+    });
 
     const source = Buffer.from(bytes).toString('latin1');
 

@@ -33,7 +33,9 @@ describe('SMTP mail', () => {
   it('arrives with an HTML and a text part', async () => {
     const { inbox, gateway } = await startSmtpServer();
 
-    await gateway.send(renderMail(getTranslator('en'), 'ann@example.com', { subject: 'Hello', heading: 'Søren <3', paragraphs: [] }));
+    await gateway.send(
+      renderMail(getTranslator('en'), 'ann@example.com', { subject: 'Hello', heading: 'Søren <3', paragraphs: [] }),
+    );
 
     expect(inbox.mails[0].text).toContain('Søren <3');
     expect(inbox.mails[0].html).toContain('Søren &lt;3');
@@ -43,7 +45,11 @@ describe('SMTP mail', () => {
     const { inbox, gateway } = await startSmtpServer();
 
     await gateway.send(
-      renderMail(getTranslator('en'), 'ann@example.com', { subject: 'Hi\r\nX-Injected: 1', heading: 'Hi', paragraphs: [] }),
+      renderMail(getTranslator('en'), 'ann@example.com', {
+        subject: 'Hi\r\nX-Injected: 1',
+        heading: 'Hi',
+        paragraphs: [],
+      }),
     );
 
     expect(inbox.mails[0].headers.has('x-injected')).toBe(false);

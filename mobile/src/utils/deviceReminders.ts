@@ -2,9 +2,9 @@ import { addHours, subHours } from 'date-fns';
 import type { TFunction } from 'i18next';
 import type { Schemas } from '../api/types';
 import type { SystemNotification } from '../services/types';
+import { getFirstName } from '../shared/names.generated';
 import { parseCalendarDate } from './dates';
 import { createTargetLink } from './links';
-import { getFirstName } from './text';
 
 type Reminder = SystemNotification & { date: Date };
 

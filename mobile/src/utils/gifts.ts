@@ -1,4 +1,4 @@
-import { formatCents } from './money';
+import { formatCents } from '../shared/money.generated';
 
 /** Parses `text` such as "35", "$12.50", "12,50" or "1,200". Returns undefined for any other format. */
 export function parsePriceCents(text: string): number | undefined {

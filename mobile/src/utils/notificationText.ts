@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '../api/types';
-import { getFirstName } from './text';
+import { getFirstName } from '../shared/names.generated';
 
 export function formatNotificationTitle(
   t: TFunction,

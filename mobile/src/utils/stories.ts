@@ -1,7 +1,7 @@
 import type { Schemas } from '../api/types';
+import { getFirstName } from '../shared/names.generated';
 import type { ColorName, Tone } from '../theme';
 import type { IconName } from '../theme/icons';
-import { getFirstName } from './text';
 
 export type StoryTheme = Schemas['Prompt']['theme'];
 

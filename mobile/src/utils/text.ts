@@ -1,3 +1,5 @@
+import { getFirstName } from '../shared/names.generated';
+
 /** `LIMITS` are in code points, as on the server. */
 export function countCodePoints(text: string): number {
   return [...text].length;
@@ -5,10 +7,6 @@ export function countCodePoints(text: string): number {
 
 export function isWithinLimit(text: string, maxLength: number): boolean {
   return countCodePoints(text.trim()) <= maxLength;
-}
-
-export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? name;
 }
 
 /** The first name, or the whole name when one of `otherNames` has the same first name. */

@@ -29,7 +29,7 @@ export const PERSON_RESOURCES = {
       relationships: {
         table: 'relationships',
         condition: `created_by = :userId AND family_id IN (SELECT family_id FROM people WHERE user_id = :userId)`,
-        columns: `${selectPersonName('from_person_id')} || iif(type = 'parent', ', parent of ', ', partner of ') || ${selectPersonName('to_person_id')} AS title,
+        columns: `type AS relationshipType, ${selectPersonName('from_person_id')} AS fromName, ${selectPersonName('to_person_id')} AS toName,
       couple_status AS status`,
       },
     },

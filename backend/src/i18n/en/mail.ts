@@ -60,19 +60,45 @@ export const mail = {
     action: 'Open my archive',
   },
   unsubscribe: 'Unsubscribe',
-card: {
-recipient: { subject: 'Your birthday card is here', body: 'Your card has arrived.' }, guardian: { subject: '{{name}}’s birthday card is here', body: '{{name}}’s card has arrived.' },
-heading: 'Happy birthday, {{name}}!', unsigned: 'There is a message inside.', signers: 'It is signed by {{names}}.', otherSigners_one: '{{count}} other', otherSigners_other: '{{count}} others', action: 'Open the card' },
-deathReport: {
-subject: 'Please check your Linden profile', heading: 'Is this a mistake?', report: '{{reporterName}} has told Linden that {{name}} has died.',
-objection: 'If this is a mistake, tell us with the button below. Otherwise the profile in {{familyName}} can become a memorial after {{days}} days.', action: 'This is a mistake',
-footnote: 'If you are reading this for someone who has died, we are sorry for your loss. You need do nothing.' },
-order: {
-summary: 'Order {{reference}}: {{product}}, “{{title}}”.', action: 'See your order',
-paid: { subject: 'Your receipt from Linden', body: 'Subtotal {{subtotal}}, discount {{discount}}, paid {{total}}.' },
-shipped: { subject: 'Your keepsake is on its way', body: 'The tracking number is {{trackingNumber}}.' },
-delivered: { subject: 'Your keepsake was delivered', body: 'We hope you love it.' },
-expired: { subject: 'Your unpaid order was cancelled', body: 'It wasn’t paid within 14 days. You were not charged, and you can order it again.' },
-withdrawn: { subject: 'We had to cancel your order', body: 'We’re sorry: we couldn’t print it. Anything you paid will be refunded.' },
-refunded: { subject: 'We’re refunding a payment', body: 'A payment that this order didn’t need is going back to your card.' } },
+  card: {
+    recipient: { subject: 'Your birthday card is here', body: 'Your card has arrived.' },
+    guardian: { subject: '{{name}}’s birthday card is here', body: '{{name}}’s card has arrived.' },
+    heading: 'Happy birthday, {{name}}!',
+    unsigned: 'There is a message inside.',
+    signers: 'It is signed by {{names}}.',
+    otherSigners_one: '{{count}} other',
+    otherSigners_other: '{{count}} others',
+    action: 'Open the card',
+  },
+  deathReport: {
+    subject: 'Please check your Linden profile',
+    heading: 'Is this a mistake?',
+    report: '{{reporterName}} has told Linden that {{name}} has died.',
+    objection:
+      'If this is a mistake, tell us with the button below. Otherwise the profile in {{familyName}} can become a memorial after {{days}} days.',
+    action: 'This is a mistake',
+    footnote: 'If you are reading this for someone who has died, we are sorry for your loss. You need do nothing.',
+  },
+  order: {
+    summary: 'Order {{reference}}: {{product}}, “{{title}}”.',
+    action: 'See your order',
+    paid: {
+      subject: 'Your receipt from Linden',
+      body: 'Subtotal {{subtotal}}, discount {{discount}}, paid {{total}}.',
+    },
+    shipped: { subject: 'Your keepsake is on its way', body: 'The tracking number is {{trackingNumber}}.' },
+    delivered: { subject: 'Your keepsake was delivered', body: 'We hope you love it.' },
+    expired: {
+      subject: 'Your unpaid order was cancelled',
+      body: 'It wasn’t paid within 14 days. You were not charged, and you can order it again.',
+    },
+    withdrawn: {
+      subject: 'We had to cancel your order',
+      body: 'We’re sorry: we couldn’t print it. Anything you paid will be refunded.',
+    },
+    refunded: {
+      subject: 'We’re refunding a payment',
+      body: 'A payment that this order didn’t need is going back to your card.',
+    },
+  },
 } as const;

@@ -101,7 +101,7 @@ const biographyRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     async ({ userId, params }, reply) => {
       const book = buildBiographyBook(context, userId, params.personId);
-      const pdf = await renderPdf(context, book);
+      const pdf = await renderPdf(context, userId, book);
       reply.type('application/pdf').header('content-disposition', 'attachment; filename="life-story.pdf"');
       return pdf;
     },

@@ -1,25 +1,10 @@
 import formBody from '@fastify/formbody';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { pageResponseSchema, renderPage, type PageContent } from '../../pages/layout.js';
+import { pageResponseSchema, renderPage } from '../../pages/layout.js';
 import { createConfirmationPage, createMessagePage } from '../../pages/links.js';
 import { idSchema } from '../../schemas/common.js';
 import { findReportedPerson, objectToDeathReport } from '../../services/people/deathReports.js';
-
-const NO_REPORT_PAGE = createMessagePage(
-  'All is well',
-  'The report has been cancelled, and your profile is as it was. There is nothing more to do.',
-  'check',
-);
-
-function createObjectionPage(name: string): PageContent {
-  return createConfirmationPage({
-    title: 'Is this a mistake?',
-    message: `A relative has told Linden that ${name} has died.`,
-    buttonLabel: 'I’m here. Cancel the report',
-    emblem: 'heart',
-  });
-}
 
 const deathReportPages: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
@@ -30,14 +15,19 @@ const deathReportPages: FastifyPluginAsyncZod = async (app) => {
   await app.register(formBody);
 
   // Mail scanners send GET requests to links, so only the POST calls `objectToDeathReport`.
-  app.get('/death-reports/:token', options, ({ params }, reply) => {
+  app.get('/death-reports/:token', options, ({ params, t }, reply) => {
     const person = findReportedPerson(context, params.token);
-    return renderPage(reply, person ? createObjectionPage(person.name) : NO_REPORT_PAGE);
+    return renderPage(
+      reply,
+      person
+        ? createConfirmationPage(t, { key: 'deathReport', values: { name: person.name }, emblem: 'heart' })
+        : createMessagePage(t, 'deathReportCancelled', 'check'),
+    );
   });
 
-  app.post('/death-reports/:token', options, ({ params }, reply) => {
+  app.post('/death-reports/:token', options, ({ params, t }, reply) => {
     objectToDeathReport(context, params.token);
-    return renderPage(reply, NO_REPORT_PAGE);
+    return renderPage(reply, createMessagePage(t, 'deathReportCancelled', 'check'));
   });
 };
 

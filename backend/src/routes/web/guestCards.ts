@@ -56,15 +56,17 @@ const guestCardRoutes: FastifyPluginAsyncZod = async (app) => {
 
   function renderForm(request: FastifyRequest, reply: FastifyReply, state: Partial<GuestFormState> = {}): string {
     const card = getGuestCard(context, identifyGuest(request, reply));
-    if (card.remainingEntryCount === 0) return renderPage(reply, renderRefusalPage('DEVICE_LIMIT_REACHED'));
-    return renderPage(reply, renderSigningPage(card, { ...state, entryId: randomUUID() }));
+    if (card.remainingEntryCount === 0) return renderPage(reply, renderRefusalPage(request.t, 'DEVICE_LIMIT_REACHED'));
+    return renderPage(reply, renderSigningPage(request.t, card, { ...state, entryId: randomUUID() }));
   }
 
   function sendRefusalPage(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
     const { statusCode, code } = convertToApiError(error);
     if (statusCode >= 500) request.log.error({ err: error }, 'The guest page failed.');
     const isLinkMalformed = error.validationContext === 'params';
-    return reply.code(statusCode).send(renderPage(reply, renderRefusalPage(isLinkMalformed ? 'NOT_FOUND' : code)));
+    return reply
+      .code(statusCode)
+      .send(renderPage(reply, renderRefusalPage(request.t, isLinkMalformed ? 'NOT_FOUND' : code)));
   }
 
   const pageOptions = {
@@ -77,7 +79,7 @@ const guestCardRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get('/sign/:guestToken/thanks', pageOptions, (request, reply) => {
     const guest = identifyGuest(request, reply);
-    return renderPage(reply, renderThanksPage(getGuestCard(context, guest), `/sign/${guest.guestToken}`));
+    return renderPage(reply, renderThanksPage(request.t, getGuestCard(context, guest), `/sign/${guest.guestToken}`));
   });
 
   // The form submission without JavaScript. An `ApiError` renders the form again with the submitted values.

@@ -24,13 +24,12 @@ const keepsakeWebRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/checkout-return/:orderId',
     { config, schema: { params: z.object({ orderId: idSchema }), response: pageResponseSchema } },
-    ({ params }, reply) => {
-      const page = createOpenAppPage(context.config, {
+    ({ params, t }, reply) => {
+      const page = createOpenAppPage(t, context.config, {
         emblem: 'gift',
-        title: 'Back to Linden',
-        message: 'Your order in the app shows whether the payment went through.',
+        key: 'checkoutReturn',
         appPath: `/open/order/${encodeURIComponent(params.orderId)}`,
-        hint: 'You can close this page.',
+        hintKey: 'closeHint',
       });
       return renderPage(reply, page);
     },

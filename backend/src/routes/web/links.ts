@@ -2,7 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { ApiError } from '../../errors.js';
 import { pageResponseSchema as response, renderPage } from '../../pages/layout.js';
-import { createInvitePage, createMessagePage, createOpenAppPage } from '../../pages/links.js';
+import { createInvitePage, createMessagePage, createOpenAppPage, type MessageKey } from '../../pages/links.js';
 import { idSchema } from '../../schemas/common.js';
 import { targetSchema } from '../../schemas/targets.js';
 import { previewInvite } from '../../services/invites/previews.js';
@@ -10,15 +10,15 @@ import { previewInvite } from '../../services/invites/previews.js';
 const APP_LINK_PATHS = ['/open/*', '/invite/*', '/confirm-email/*', '/reset-password/*'];
 
 const MAIL_LINK_PAGES = {
-  '/confirm-email': { title: 'Confirm your email', message: 'Open Linden to finish signing up.', emblem: 'mail' },
-  '/reset-password': { title: 'Choose a new password', message: 'You’ll do this in the app.', emblem: 'lock' },
+  '/confirm-email': { key: 'confirmEmail', emblem: 'mail' },
+  '/reset-password': { key: 'resetPassword', emblem: 'lock' },
 } as const;
 
-const INVITE_REFUSALS: Record<string, [title: string, message: string]> = {
-  INVITE_NOT_FOUND: ['We can’t find this invite', 'Check that the whole link was copied, or ask for a new one.'],
-  INVITE_USED: ['This invite was already used', 'If that was you, open Linden and sign in.'],
-  INVITE_REVOKED: ['This invite was cancelled', 'Ask your relative for a new one.'],
-  INVITE_EXPIRED: ['This invite has expired', 'Ask your relative to send it again.'],
+const INVITE_REFUSALS: Record<string, MessageKey> = {
+  INVITE_NOT_FOUND: 'inviteNotFound',
+  INVITE_USED: 'inviteUsed',
+  INVITE_REVOKED: 'inviteRevoked',
+  INVITE_EXPIRED: 'inviteExpired',
 };
 
 /** Read-only routes: the landing pages, and the association files for universal links and app links. */
@@ -30,35 +30,26 @@ const linkRoutes: FastifyPluginAsyncZod = async (app) => {
   for (const [path, page] of Object.entries(MAIL_LINK_PAGES)) {
     app.get(`${path}/:token`, { config, schema: { params, response } }, (request, reply) => {
       const appPath = `${path}/${encodeURIComponent(request.params.token)}`;
-      const hint = 'Not on your phone? Type the six-digit code from the email into the app instead.';
-      return renderPage(reply, createOpenAppPage(context.config, { ...page, appPath, hint }));
+      return renderPage(reply, createOpenAppPage(request.t, context.config, { ...page, appPath, hintKey: 'codeHint' }));
     });
   }
 
-  app.get('/invite/:token', { config, schema: { params, response } }, ({ params: { token } }, reply) => {
+  app.get('/invite/:token', { config, schema: { params, response } }, ({ params: { token }, t }, reply) => {
     try {
-      return renderPage(reply, createInvitePage(context.config, token, previewInvite(context, token)));
+      return renderPage(reply, createInvitePage(t, context.config, token, previewInvite(context, token)));
     } catch (error) {
       const refusal = error instanceof ApiError && INVITE_REFUSALS[error.code];
       if (!refusal) throw error;
-      return renderPage(reply, createMessagePage(...refusal));
+      return renderPage(reply, createMessagePage(t, refusal));
     }
   });
 
   app.get(
     '/open/:type/:id',
     { config, schema: { params: targetSchema, querystring: z.object({ familyId: idSchema.optional() }), response } },
-    ({ params: target, query: { familyId } }, reply) => {
+    ({ params: target, query: { familyId }, t }, reply) => {
       const appPath = `/open/${target.type}/${encodeURIComponent(target.id)}${familyId ? `?familyId=${encodeURIComponent(familyId)}` : ''}`;
-      return renderPage(
-        reply,
-        createOpenAppPage(context.config, {
-          title: 'It’s waiting in Linden',
-          message: 'Only your family can see it.',
-          appPath,
-          emblem: 'lock',
-        }),
-      );
+      return renderPage(reply, createOpenAppPage(t, context.config, { key: 'target', appPath, emblem: 'lock' }));
     },
   );
 

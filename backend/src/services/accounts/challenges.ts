@@ -56,9 +56,9 @@ export function sendChallenge(context: Context, { purpose, email, userId, introd
       subject: t(`mail.${purpose}.subject`),
       heading: t(`mail.${purpose}.heading`),
       paragraphs: [
-...(introductionKey ? [t(introductionKey)] : []),
-...(hasCode ? [t('mail.codeLifetime', { minutes: LIMITS.codeLifetimeMinutes })] : []),
-],
+        ...(introductionKey ? [t(introductionKey)] : []),
+        ...(hasCode ? [t('mail.codeLifetime', { minutes: LIMITS.codeLifetimeMinutes })] : []),
+      ],
       code: hasCode ? code : undefined,
       action: link && {
         label: t(link.labelKey),

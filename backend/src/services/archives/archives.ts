@@ -29,7 +29,7 @@ export function getArchive({ database }: Context, userId: string): Archive | nul
   };
 }
 
-/** Replaces a finished archive, and leaves one that is being built alone. */
+/** Replaces a finished archive, and does nothing while one is being built. */
 export function requestArchive(context: Context, userId: string): Archive | null {
   return context.database.transaction(() => {
     const current = getArchive(context, userId);

@@ -59,7 +59,7 @@ async function writeParts(context: Context, { id, ownerId }: ArchiveRow): Promis
   const textEntries: ZipEntry[] = [
     {
       path: 'index.html',
-      content: renderArchivePage(sections, timeZone, parts.length),
+      content: renderArchivePage(t, sections, timeZone, parts.length),
       isCompressible: true,
     },
     ...sections.map((section) => ({
@@ -101,7 +101,7 @@ function announceArchive(context: Context, { id, ownerId }: ArchiveRow): void {
   }));
 }
 
-/** A repeat after a crash starts over, and one after success does nothing. */
+/** Idempotent: rewrites every part while `expiresAt` is null, and does nothing once it is set. */
 export async function buildArchive(context: Context, archiveId: string): Promise<void> {
   const { database } = context;
   const archive = findArchive(database, archiveId);

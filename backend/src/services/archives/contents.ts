@@ -22,7 +22,7 @@ export interface ArchiveFile {
   /** Its path inside the archive. */
   path: string;
   bytes: number;
-  /** Opens nothing until it is iterated. */
+  /** Opens the file on the first iteration. */
   read(): AsyncIterable<Buffer>;
 }
 
@@ -34,13 +34,13 @@ export interface ArchiveEntry {
 export interface SectionContents {
   name: ArchiveSectionName;
   entryCount: number;
-  /** Reads the rows in small batches, so memory stays flat and requests are served in between. */
+  /** Reads `BATCH_SIZE` rows at a time, and yields to the event loop between batches. */
   readEntries(): AsyncIterable<ArchiveEntry>;
 }
 
 const BATCH_SIZE = 50;
 
-/** The files that the user uploaded themselves; a co-host's cover photo is not theirs to export. */
+/** Returns the attached media whose `ownerId` is `userId`, which excludes a co-host's cover photo. */
 function listFiles(
   context: Context,
   userId: string,
@@ -65,11 +65,16 @@ function listFiles(
   });
 }
 
+/** Adds the `title` of an answer or a relationship, which comes from the catalogue. */
 function addTitle(t: Translator, record: ArchiveRecord): ArchiveRecord {
-  return typeof record.promptId === 'string' ? { ...record, title: getPromptText(t, record.promptId, 'heading') } : record;
+  if (typeof record.promptId === 'string') return { ...record, title: getPromptText(t, record.promptId, 'heading') };
+  const { relationshipType, fromName, toName, ...fields } = record;
+  if (relationshipType !== 'parent' && relationshipType !== 'partner') return record;
+  const names = { fromName: String(fromName), toName: String(toName) };
+  return { ...fields, title: t(`archive.relationships.${relationshipType}`, names) };
 }
 
-/** The sections in which the user has created anything. */
+/** Returns the sections that have at least one row for `userId`. */
 export function listSectionContents(context: Context, t: Translator, userId: string): SectionContents[] {
   const sections = Object.entries(ARCHIVE_SECTIONS) as [ArchiveSectionName, ArchiveSection][];
   return sections.flatMap(([name, section]) => {

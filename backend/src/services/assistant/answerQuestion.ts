@@ -14,10 +14,10 @@ import { UnresolvedReferenceError, type Antecedents, type Question, type Reply, 
 
 const MAX_QUESTION_WORD_COUNT = 60;
 const FOLLOW_UP_WINDOW_MS = 30 * MINUTE_MS;
-/** The tree has no gender, so which parent is "mom" is asked once and then remembered. */
+/** Matches the `choices` keys that outlive `FOLLOW_UP_WINDOW_MS`: the tree stores no gender to resolve "mom" by. */
 const LASTING_CHOICE_KEY = /^(grand)?(mother|father):/;
 
-/** The text to answer, which for a follow-up is an earlier one. */
+/** For a follow-up, `text` is that of the previous question. */
 interface Request extends Pick<Question, 'text' | 'choices'> {
   /** The "helen" of "and Helen?". */
   substituteWords?: string[];
@@ -39,7 +39,7 @@ function selectLastingChoices(state: AssistantState | undefined): Question['choi
   return Object.fromEntries(Object.entries(state?.choices ?? {}).filter(([key]) => LASTING_CHOICE_KEY.test(key)));
 }
 
-/** Reads `text` as the answer to "which one?", as "yes" to an offer, or as "and what about…?". */
+/** Parses `text` as a clarification choice, consent to `state.offer` or a substitution ("and Helen?"). */
 function parseFollowUp(scope: Scope, text: string, state: AssistantState): Request | undefined {
   const words = splitWords(text);
   const { clarification, offer } = state;
@@ -73,7 +73,7 @@ function answerRequest(
     );
   } catch (error) {
     if (!(error instanceof UnresolvedReferenceError)) throw error;
-    // The question is read again once the asker has picked, and its pronouns must then mean the same.
+    // `text` is parsed again after the clarification, and needs the same `antecedents` then.
     return error.reply.clarification ? { ...error.reply, ...antecedents } : error.reply;
   }
 }

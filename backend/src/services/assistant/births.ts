@@ -14,7 +14,7 @@ export interface Birth {
   /** MM-DD. */
   monthDay: string;
   birthYear?: number;
-  /** Of the next birthday, which may be today. */
+  /** The date of the next birthday, `today` included. */
   nextDate: string;
   nextAge?: number;
 }
@@ -37,7 +37,8 @@ function describeMemorial(t: Translator, { name, birthDate, deathDate }: PersonR
   const values = { name: getFirstName(name), when: formatPartialDate(t, birthDate!) };
   if (!deathDate) return t('wren.birthdays.memorial', values);
   const whenDied = formatPartialDate(t, deathDate);
-  return t(age ? 'wren.birthdays.memorialWithAge' : 'wren.birthdays.memorialWithDate', { ...values, whenDied, age });
+  if (!age) return t('wren.birthdays.memorialWithDate', { ...values, whenDied });
+  return t('wren.birthdays.memorialWithAge', { ...values, whenDied, age });
 }
 
 function describePerson({ t, today }: Question, person: PersonRow, describeBirth: (birth: Birth) => string): string {
@@ -55,7 +56,7 @@ function describePerson({ t, today }: Question, person: PersonRow, describeBirth
   return describeBirth({ name, birthDate, monthDay, birthYear, nextDate, nextAge: birthYear && nextYear - birthYear });
 }
 
-/** One line for each person of the subject. `describeBirth` writes it for those who have a next birthday. */
+/** Returns one line per person of the `subject` slot. `describeBirth` formats those who have a `Birth`. */
 export function describeBirths(question: Question, describeBirth: (birth: Birth) => string): Reply {
   const people = resolveSlot(question);
   return {

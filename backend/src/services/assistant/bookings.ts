@@ -11,7 +11,7 @@ import { resolveTitle } from './planReferences.js';
 import { createPlanLink, describeAudience, listUpcomingPlans, type Plan } from './plans.js';
 import type { Question, Reply } from './question.js';
 
-/** A flight or a stay, with those of its people whom the question is about. */
+/** A flight or lodging item. `personIds` holds only the travellers who match the `subject` slot. */
 export interface Booking {
   trip: Plan;
   item: TripItemRow;
@@ -28,7 +28,7 @@ export function listBookings(question: Question, kind: TripItemRow['kind']): Boo
   const { context, asker, slots } = question;
   const tripCandidates = slots.plan?.[0]!.candidates!.filter(({ plan }) => plan.type === 'trip');
   if (tripCandidates?.length === 0) return undefined;
-  // The period is that of the booking, and does not pick the trip.
+  // `slots.period` filters bookings, so it is withheld from `resolveTitle`.
   const namedPlan = tripCandidates && resolveTitle({ ...question, slots: { owner: slots.owner } }, tripCandidates);
   const subjectIds = listIds(resolveSlot(question));
   const trips = namedPlan ? [namedPlan] : listUpcomingPlans(question).filter(({ type }) => type === 'trip');
@@ -53,10 +53,13 @@ export function isPlaceNamed(tokens: Token[] | undefined, place: string): boolea
 
 /** The interpolation values that name the people of `booking` and select the plural form. */
 export function getTravellerValues(question: Question, { personIds }: Booking): { names: string; count: number } {
-  return { names: formatList(question.t, [...loadDistinctNames(question, personIds).values()]), count: personIds.length };
+  return {
+    names: formatList(question.t, [...loadDistinctNames(question, personIds).values()]),
+    count: personIds.length,
+  };
 }
 
-/** Lists the bookings that are still ahead in the nearest trip. `kind` selects the sentence for a missing booking. */
+/** Lists the first trip's bookings that end after the cutoff. `kind` selects the sentence for a missing booking. */
 export function createBookingReply(
   question: Question,
   bookings: Booking[],
@@ -78,7 +81,10 @@ export function createBookingReply(
   if (!trip || missingPeople.length > 0) {
     const filter = (slots.period ?? slots.place ?? slots.origin ?? slots.plan) ? 'matching' : 'any';
     const key = missingPeople.length > 0 ? (`${filter}ForPeople` as const) : filter;
-    const names = formatList(t, missingPeople.map(({ name }) => getFirstName(name)));
+    const names = formatList(
+      t,
+      missingPeople.map(({ name }) => getFirstName(name)),
+    );
     lines.push(t(`wren.bookings.missing.${kind}.${key}`, { names, audience: describeAudience(question) }));
   }
   return {

@@ -5,7 +5,7 @@ import { listIds, resolvePeople } from './people.js';
 import { resolveTitle } from './planReferences.js';
 import type { Antecedents, Question, Reply } from './question.js';
 
-/** "He" and "it" mean the only person and the only plan that the asides name, and never one of an earlier message. */
+/** Resolves pronouns from `asideTokens` alone, never from an earlier message. */
 function findAntecedents(question: Question, asideTokens: Token[]): Antecedents {
   const mentions = asideTokens.flatMap(({ mention }) => mention ?? []);
   const titles = asideTokens.flatMap(({ candidates }) => (candidates ? [candidates] : []));
@@ -38,7 +38,7 @@ function answerFirstMatch(base: Question, matches: IntentMatch[], asideTokens: T
   return undefined;
 }
 
-/** Answers every question of `base.text`, or else declines all of it. */
+/** Answers every question in `base.text`, or returns `declineQuestion` if any has no answer. */
 export function composeReply(base: Question, lexicon: Lexicon): Reply {
   const message = parseMessage(base.text, lexicon);
   if (!message) return declineQuestion(base, lexicon);

@@ -44,7 +44,10 @@ export function createClarificationError(
   const labels = shownOptions.map((option) => option.label);
   if (options.length > MAX_OPTION_COUNT) labels.push(t('wren.conversation.otherOption'));
   return new UnresolvedReferenceError({
-    text: options.length === 1 ? t('wren.conversation.confirmOption', { option: labels[0] }) : t('wren.conversation.chooseOption', { options: formatList(t, labels, 'disjunction') }),
+    text:
+      options.length === 1
+        ? t('wren.conversation.confirmOption', { option: labels[0]! })
+        : t('wren.conversation.chooseOption', { options: formatList(t, labels, 'disjunction') }),
     sources: sources?.slice(0, MAX_OPTION_COUNT),
     clarification: { key, options: shownOptions },
   });

@@ -21,7 +21,7 @@ export function listGuests({ context, asker }: Question, plan: Plan): Guest[] {
   return listTravellerIds(context.database, plan.id).map((personId) => ({ personId, answer: 'yes', setBy: null }));
 }
 
-/** A reply that repeats the answers of `guests`, so that it stays from a reader who has a block with one of them. */
+/** Adds `guests` to `sources`, which hides the reply from a reader who has a block with one of them. */
 export function createGuestReply(text: string, plan: Plan, guests: Guest[]): Reply {
   const reply = createPlanReply(text, [plan]);
   const respondents = guests.filter(({ answer, setBy }) => plan.type === 'event' && answer !== 'none' && !setBy);

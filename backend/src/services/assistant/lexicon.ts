@@ -24,7 +24,7 @@ const PHRASES = [
 const VOCABULARY = new Set([...PHRASES.flatMap(listPhraseWords), ...FILLER_WORDS]);
 const CORRECTABLE_WORDS = [...VOCABULARY, ...LONG_KIN_WORDS, ...CALENDAR_WORDS];
 
-/** The names and titles that `words` may use. It has only plans that everyone in the conversation may see. */
+/** Loads the people that `words` can name, and the plans of `listSharedPlans`. */
 export function loadLexicon(scope: Scope, words: string[]): Lexicon {
   const { database } = scope.context;
   const { familyId } = scope.asker;
@@ -45,7 +45,7 @@ export function loadLexicon(scope: Scope, words: string[]): Lexicon {
   };
 }
 
-/** Replaces each word that means nothing to Wren, but is a typo of one that does. */
+/** Replaces each UNKNOWN word that is a typo of one of `CORRECTABLE_WORDS`. */
 export function correctTypos(words: string[], lexicon: Lexicon): string[] {
   const unknownWords = listWords(listReadings(words, lexicon)[0]!.filter(({ symbol }) => symbol === 'UNKNOWN'));
   return words.map((word) => {

@@ -27,7 +27,7 @@ const MAX_REPEAT_COUNT = 4;
 
 const COURTESY_GRAMMAR = { forms: ['^'], modifiers: ['and | but | so | also'] };
 
-/** No form has a word this often, and the search for phrases is slowest where words repeat. */
+/** True if a symbol occurs over `MAX_REPEAT_COUNT` times, which no form allows and which makes matching slow. */
 function isRepetitive(tokens: Token[]): boolean {
   const symbols = tokens.map(({ symbol }) => symbol).filter((symbol) => !/^(UNKNOWN|PERSON|KIN)$/.test(symbol));
   return symbols.some((symbol) => symbols.filter((other) => other === symbol).length > MAX_REPEAT_COUNT);

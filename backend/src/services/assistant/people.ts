@@ -24,7 +24,6 @@ export function getRole({ asker }: Question, person: PersonRow): 'asker' | 'othe
   return person.id === asker.personId ? 'asker' : 'other';
 }
 
-
 /** The first name of each person by id, or the full name where two of them share a first name. */
 export function loadDistinctNames(question: Question, personIds: string[]): Map<string, string> {
   const people = loadPeople(question, personIds);
@@ -50,7 +49,10 @@ function labelCandidates(question: Question, candidates: PersonRow[]): { id: str
     const relation = relations.get(id);
     const birthYear = /^\d{4}/.exec(birthDate ?? '')?.[0];
     const hints = [
-      relation && (relation === 'self' ? t('wren.people.hints.asker') : t('wren.people.hints.relation', { relation: formatRelation(t, relation) })),
+      relation &&
+        (relation === 'self'
+          ? t('wren.people.hints.asker')
+          : t('wren.people.hints.relation', { relation: formatRelation(t, relation) })),
       birthYear && t('wren.people.hints.birthYear', { year: birthYear }),
     ];
     const hint = hints.filter(Boolean).join(', ');
@@ -58,7 +60,7 @@ function labelCandidates(question: Question, candidates: PersonRow[]): { id: str
   });
 }
 
-/** The candidate whom the asker has picked under `key`. Throws the question "which one?" until they have. */
+/** Returns the candidate in `choices[key]`, or throws an `UnresolvedReferenceError` that lists `candidates`. */
 function requireChoice(question: Question, key: string, candidates: PersonRow[]): PersonRow {
   const chosen = candidates.find(({ id }) => id === question.choices[key]);
   if (chosen) return chosen;
@@ -101,7 +103,7 @@ function resolveOrigin(question: Question, { origin, title, endIndex }: Mention)
   return selectOne(question, key, shortlists.find((people) => people.length > 0) ?? namesakes);
 }
 
-/** Everyone whom a mention means: one person, or several for a plural such as "my children". */
+/** Returns one person, or several if the last kin term of `mention` is plural. */
 export function resolvePeople(question: Question, mention: Mention): PersonRow[] {
   const lastTerm = mention.kinTerms.at(-1);
   if (!lastTerm) return [resolveOrigin(question, mention)];
@@ -122,7 +124,7 @@ export function resolvePeople(question: Question, mention: Mention): PersonRow[]
   return lastTerm.isPlural ? relatives : [selectOne(question, `${lastTerm.canonicalWord}:${owner.id}`, relatives)];
 }
 
-/** The "Tom" of "Tom’s parents". */
+/** Resolves `mention` without its last kin term: Tom for "Tom’s parents". */
 export function resolveOwner(question: Question, mention: Mention): PersonRow {
   const owners = resolvePeople(question, { ...mention, kinTerms: mention.kinTerms.slice(0, -1) });
   return selectOne(question, `owner:${mention.endIndex}`, owners);

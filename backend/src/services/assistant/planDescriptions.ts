@@ -5,7 +5,8 @@ import type { Question, Reply } from './question.js';
 function formatWhen(question: Question, plan: Plan): string {
   const { t } = question;
   if (plan.type === 'trip' || plan.isAllDay) {
-    const [start, end] = [plan.startDate, plan.endDate].map((date) => formatDay(question, date));
+    const start = formatDay(question, plan.startDate);
+    const end = formatDay(question, plan.endDate);
     return start === end ? t('wren.dates.onDate', { date: start }) : t('wren.plans.when.days', { start, end });
   }
   const date = formatInstant(question, plan.startsAt, plan.timeZone);
@@ -20,7 +21,11 @@ export function describePlan(question: Question, plan: Plan): string {
   if (isCancelled(plan)) return t('wren.plans.cancelled', { title });
   const tense = isOver(question, plan) ? 'past' : 'upcoming';
   const place = plan.type === 'event' ? plan.place : '';
-  return t(`wren.plans.${tense}.${place ? 'timeAndPlace' : 'time'}`, { title, place, when: formatWhen(question, plan) });
+  return t(`wren.plans.${tense}.${place ? 'timeAndPlace' : 'time'}`, {
+    title,
+    place,
+    when: formatWhen(question, plan),
+  });
 }
 
 /** A reply that repeats `plans`, and links to the first. */

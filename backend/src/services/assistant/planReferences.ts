@@ -16,17 +16,17 @@ import {
 } from './plans.js';
 import { hasSymbol, UnresolvedReferenceError, type Question, type Scope } from './question.js';
 
-/** The same words whether or not a hidden plan exists. */
+/** Reads no rows, so the text cannot reveal a hidden plan. */
 export function describeUnknownPlan(scope: Scope): string {
   return scope.t('wren.plans.unknown', { audience: describeAudience(scope) });
 }
 
-/** Applies each test in turn, skipping any that would leave nothing. */
+/** Filters `items` by each of `tests` in order, skipping a test that no remaining item passes. */
 function applyOptionalFilters<Item>(items: Item[], tests: ((item: Item) => boolean)[]): Item[] {
   return tests.reduce((remaining, test) => (remaining.some(test) ? remaining.filter(test) : remaining), items);
 }
 
-/** The plan that the asker has picked. Throws the question "which one?" until they have. */
+/** Returns the plan in `choices.plan`, or throws an `UnresolvedReferenceError` that lists `plans`. */
 function requireChoice(question: Question, plans: Plan[]): Plan {
   const chosen = plans.find(({ id }) => id === question.choices.plan);
   if (chosen) return chosen;

@@ -16,7 +16,7 @@ export type Plan = (EventRow & { type: 'event' }) | (TripRow & { type: 'trip' })
 const HISTORY_DAYS = 45;
 const LOOKAHEAD_DAYS = 3 * 365;
 
-/** The family conversation gains readers, so a plan for selected people is never used there, whoever is in it today. */
+/** A plan with a restricted audience is never shared with the "family" conversation, which later members can read. */
 function isSharedWithConversation({ context, conversation }: Scope, plan: Plan): boolean {
   if (plan.type === 'event' ? plan.audience === 'all' : !plan.isTravellersOnly) return true;
   if (conversation.kind === 'family') return false;
@@ -50,7 +50,7 @@ export function isCancelled(plan: Plan): boolean {
   return plan.type === 'event' && Boolean(plan.isCancelled);
 }
 
-/** Also true without a period. */
+/** Returns true if `period` is undefined. */
 export function isInPeriod(
   { startDate, endDate }: Pick<Plan, 'startDate' | 'endDate'>,
   period: Period | undefined,
@@ -70,7 +70,7 @@ export function createPlanSource({ type, id }: Plan): ReplySource {
   return { type, id };
 }
 
-/** The same words whether or not a hidden plan exists. */
+/** Depends only on `conversation.kind`, so the text cannot reveal a hidden plan. */
 export function describeAudience({ conversation, t }: Scope): string {
   return t(conversation.kind === 'family' ? 'wren.plans.audience.family' : 'wren.plans.audience.direct');
 }

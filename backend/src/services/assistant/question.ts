@@ -9,7 +9,7 @@ import type { Mention } from './language/mentions.js';
 import type { Slots } from './language/phrases.js';
 import type { Token } from './language/tokens.js';
 
-/** Who is asking, where and when. */
+/** The asker, the conversation and the date of a question. */
 export interface Scope {
   context: Context;
   conversation: ConversationRow;
@@ -21,7 +21,7 @@ export interface Scope {
   today: string;
 }
 
-/** What a question takes over from the reply before it. */
+/** The referents of pronouns, from the previous reply. */
 export interface Antecedents {
   /** Whom "he", "she" and "they" mean. */
   personIds?: string[];
@@ -30,7 +30,7 @@ export interface Antecedents {
 }
 
 export interface Question extends Scope {
-  /** As it was typed. */
+  /** The unnormalized text. */
   text: string;
   tokens: Token[];
   slots: Slots;
@@ -41,7 +41,7 @@ export interface Question extends Scope {
   choices: Record<string, string>;
   /** Replaces the subject, for "and what about Helen?". */
   substitute?: Mention;
-  /** Collects what the reply assumed, as sentences that go after it. */
+  /** Sentences that state the reply's assumptions; `composeReply` appends them. */
   caveats: Set<string>;
 }
 
@@ -53,15 +53,15 @@ export interface Clarification {
 export interface Reply extends Antecedents {
   text: string;
   link?: MessageLink;
-  /** Everything that the text repeats, other than the tree. */
+  /** The resources that `text` quotes, other than people. A reader must be able to view all of them. */
   sources?: ReplySource[];
   clarification?: Clarification;
-  /** The question that "yes" asks. */
+  /** The question text that is answered if the next message passes `isConsent`. */
   offer?: string;
 }
 
 export interface Intent extends Grammar {
-  /** Its reply is left out when the message has a real question too. */
+  /** If true, `parseMessage` drops the match when the message has another question. */
   isSmallTalk?: boolean;
   /** Returns undefined when what fills the slots turns out not to fit, such as a flight to an event. */
   answer(question: Question): Reply | undefined;

@@ -7,7 +7,7 @@ import { listUpcomingPlans } from './plans.js';
 
 const LOOKAHEAD_DAYS = 365;
 
-/** A suggestion is sent to the conversation with one tap, so it names only what everyone there may see. */
+/** Names only plans of `listSharedPlans`, because the app posts a tapped suggestion to the conversation. */
 export function listSuggestions(context: Context, userId: string, conversationId: string): string[] {
   const scope = createScope(context, userId, conversationId);
   const { t, asker, today } = scope;

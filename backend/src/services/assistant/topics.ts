@@ -10,7 +10,7 @@ const THEME_PATTERNS: Record<Theme, RegExp> = {
   parenting: /^(parenting|parenthood|parent|raising (kids|children|family))$/,
 };
 
-/** They say nothing of what a topic is. */
+/** `listTopicWords` removes these words. */
 const STOP_WORDS =
   createWordSet(`a an the s his her their my our he she they him them me us it that this those of to in on at
   for with from and or as about up was were is are be being had when how where what going went day days years time times life

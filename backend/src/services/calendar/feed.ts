@@ -4,6 +4,8 @@ import { listCalendarPeople } from '../../db/repositories/calendar.js';
 import { listVisibleEvents, type EventRow } from '../../db/repositories/events.js';
 import { findFamily, type Member } from '../../db/repositories/families.js';
 import { listVisibleTrips, type TripRow } from '../../db/repositories/trips.js';
+import type { Translator } from '../../i18n/index.js';
+import { getUserTranslator } from '../../i18n/recipients.js';
 import { LEAP_DAY, listAnniversaries, type Anniversary } from './anniversaries.js';
 import { addDays, toDateInZone } from './dates.js';
 
@@ -15,12 +17,6 @@ const REFRESH_INTERVAL = 'PT1H';
 const LAST_DATE = '9999-12-31';
 /** Starts a series whose year is unknown, or earlier than calendar apps accept. It is a leap year. */
 const EARLIEST_SERIES_YEAR = 2000;
-
-const ANNIVERSARY_TITLES: Record<Anniversary['kind'], (name: string) => string> = {
-  birthday: (name) => `${name}’s birthday`,
-  memorialBirthday: (name) => `Remembering ${name}’s birthday`,
-  deathAnniversary: (name) => `Remembering ${name}`,
-};
 
 /** The library escapes a line feed, but not a carriage return. */
 function createTextProperty(name: string, text: string): Property {
@@ -40,13 +36,16 @@ function createAllDayProperties({ startDate, endDate }: { startDate: string; end
   ];
 }
 
-function createAnniversaryProperties({ kind, person, monthDay, firstYear = 0 }: Anniversary): Property[] {
+function createAnniversaryProperties(
+  t: Translator,
+  { kind, person, monthDay, firstYear = 0 }: Anniversary,
+): Property[] {
   const date = `${Math.max(firstYear, EARLIEST_SERIES_YEAR)}-${monthDay}`;
   // A plain yearly rule skips 29 February in common years; "the last day of February" does not.
   const leapDayRule = monthDay === LEAP_DAY ? { bymonth: 2, bymonthday: -1 } : {};
   return [
     createTextProperty('uid', `${kind}-${person.id}`),
-    createTextProperty('summary', ANNIVERSARY_TITLES[kind](person.name)),
+    createTextProperty('summary', t(`calendar.anniversaries.${kind}`, { name: person.name })),
     ...createAllDayProperties({ startDate: date, endDate: date }),
     ['rrule', {}, 'recur', { freq: 'YEARLY', ...leapDayRule }],
   ];
@@ -88,11 +87,14 @@ function createCalendarProperties(familyName: string): Property[] {
 
 /** The member's calendar as iCalendar text: anniversaries, and events and trips from a year ago onwards. */
 export function renderCalendarFeed({ database, clock }: Context, { userId, familyId }: Member): string {
+  const t = getUserTranslator(database, userId);
   const now = clock.now();
   const range = { viewerId: userId, familyId, from: addDays(toDateInZone(now, 'UTC'), -HISTORY_DAYS), to: LAST_DATE };
   const stamp = createDateTimeProperty('dtstamp', now.toISOString());
   const components = [
-    ...listAnniversaries(listCalendarPeople(database, familyId)).map(createAnniversaryProperties),
+    ...listAnniversaries(listCalendarPeople(database, familyId)).map((anniversary) =>
+      createAnniversaryProperties(t, anniversary),
+    ),
     ...listVisibleEvents(database, range).map(createEventProperties),
     ...listVisibleTrips(database, range).map(createTripProperties),
   ].map((properties) => ['vevent', [...properties, stamp], []]);

@@ -74,7 +74,10 @@ function describeSigners(t: Translator, names: string[]): string {
   if (names.length === 0) return t('mail.card.unsigned');
   const isShortened = names.length > MAILED_SIGNER_COUNT + 1;
   const shownNames = isShortened
-    ? [...names.slice(0, MAILED_SIGNER_COUNT), t('mail.card.otherSigners', { count: names.length - MAILED_SIGNER_COUNT })]
+    ? [
+        ...names.slice(0, MAILED_SIGNER_COUNT),
+        t('mail.card.otherSigners', { count: names.length - MAILED_SIGNER_COUNT }),
+      ]
     : names;
   return t('mail.card.signers', { names: formatList(t, shownNames) });
 }
@@ -89,7 +92,10 @@ function enqueueCardMail(context: Context, card: CardRow, recipient: PersonRow, 
     subject: t(`${key}.subject`, { name }),
     heading: t('mail.card.heading', { name }),
     paragraphs: [`${t(`${key}.body`, { name })} ${describeSigners(t, signerNames)}`],
-    action: { label: t('mail.card.action'), url: createTargetUrl(context, { type: 'card', id: card.id }, card.familyId) },
+    action: {
+      label: t('mail.card.action'),
+      url: createTargetUrl(context, { type: 'card', id: card.id }, card.familyId),
+    },
   }));
 }
 

@@ -49,7 +49,10 @@ function composeForAdult(t: Translator, facts: RecipientFacts): Sentence[] {
   const years = age === null ? [] : [t('cards.counts.years', { count: age, number: age })];
   const milestones = formatList(t, [...years, ...listDescendants(t, facts)]);
   const pets = formatList(t, petNames);
-  const events = formatList(t, eventTitles.map((text) => t('formats.quotation', { text })));
+  const events = formatList(
+    t,
+    eventTitles.map((text) => t('formats.quotation', { text })),
+  );
   return [
     ['greeting', 'adultGreeting'],
     milestones !== '' && ['milestones', 'milestones', { milestones }],

@@ -15,6 +15,7 @@ import {
 } from '../../db/repositories/gedcomImports.js';
 import { runInTimeSlices } from '../../db/timeSlices.js';
 import { createNotFoundError } from '../../errors.js';
+import { getUserTranslator } from '../../i18n/recipients.js';
 import { defineJob } from '../../jobs/definitions.js';
 import type { GedcomImport } from '../../schemas/gedcom.js';
 import { requireAdmin, requireMember } from '../families/members.js';
@@ -54,11 +55,13 @@ export async function createPreview(
     };
   });
   const id = randomUUID();
+  const t = getUserTranslator(database, userId);
   const currentYear = clock.now().getUTCFullYear();
   const { previewJson, contentJson } = await context.workers.run(buildPreviewTask, {
     id,
     file,
     currentYear,
+    unknownName: t('people.unknownImportedName'),
     ...candidates,
   });
 

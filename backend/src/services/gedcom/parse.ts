@@ -8,7 +8,11 @@ import { unpackGedcom } from './unpack.js';
 
 const EXAMPLE_COUNT = 3;
 
-export async function parseGedcomFile(input: { file: Uint8Array; currentYear: number }): Promise<GedcomContent> {
+export async function parseGedcomFile(input: {
+  file: Uint8Array;
+  currentYear: number;
+  unknownName: string;
+}): Promise<GedcomContent> {
   const warnings = new Map<string, GedcomWarning>();
   const reportWarning: WarningReporter = (code, example) => {
     const warning = warnings.get(code) ?? { code, count: 0, examples: [] };
@@ -23,7 +27,7 @@ export async function parseGedcomFile(input: { file: Uint8Array; currentYear: nu
   if (personRecords.length === 0) throw new ApiError(400, 'GEDCOM_HAS_NO_PEOPLE', 'The file has no INDI records.');
   if (!hasTrailer) reportWarning('missingTrailer');
 
-  const people = personRecords.map((record) => readPerson(record, input.currentYear, reportWarning));
+  const people = personRecords.map((record) => readPerson(record, input, reportWarning));
   const edges = readEdges({ personRecords, familyRecords }, people, reportWarning);
   return { people, edges, warnings: [...warnings.values()] };
 }

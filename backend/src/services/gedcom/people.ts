@@ -4,7 +4,8 @@ import { parseGedcomDate, type ParsedDate } from './dates.js';
 import { readText } from './decode.js';
 import type { GedcomPerson, WarningReporter } from './types.js';
 
-const UNKNOWN_NAME = 'Unknown';
+/** The name part of a nameless record's `key`. Keys are stored, so it does not depend on a locale. */
+const NAMELESS_KEY = 'Unknown';
 const MAX_AGE_YEARS = 120;
 
 export function findChild(node: TreeNode | undefined, tag: string): TreeNode | undefined {
@@ -16,7 +17,7 @@ export function listEvents(record: TreeNode, tags: string[]): TreeNode[] {
   return record.children.filter((node) => tags.includes(node.tag ?? '') && readText(node) !== 'N');
 }
 
-function readName(record: TreeNode, reportWarning: WarningReporter): string {
+function readName(record: TreeNode, reportWarning: WarningReporter): string | undefined {
   const node = findChild(record, 'NAME');
   const name =
     readText(findChild(record, '_EXACT_NAME')) ||
@@ -24,7 +25,7 @@ function readName(record: TreeNode, reportWarning: WarningReporter): string {
     `${readText(findChild(node, 'GIVN'))} ${readText(findChild(node, 'SURN'))}`.trim();
   if (name === '') {
     reportWarning('missingName');
-    return UNKNOWN_NAME;
+    return undefined;
   }
   const shortName = [...name].slice(0, LIMITS.nameLength).join('').trim();
   if (shortName !== name) reportWarning('longName', shortName);
@@ -37,8 +38,13 @@ function findDateText(record: TreeNode, tags: string[]): string {
   return texts.find(Boolean) ?? '';
 }
 
-export function readPerson(record: TreeNode, currentYear: number, reportWarning: WarningReporter): GedcomPerson {
-  const name = readName(record, reportWarning);
+export function readPerson(
+  record: TreeNode,
+  { currentYear, unknownName }: { currentYear: number; unknownName: string },
+  reportWarning: WarningReporter,
+): GedcomPerson {
+  const recordName = readName(record, reportWarning);
+  const name = recordName ?? unknownName;
 
   function readDate(tag: string): ParsedDate {
     const text = findDateText(record, [tag]);
@@ -53,7 +59,7 @@ export function readPerson(record: TreeNode, currentYear: number, reportWarning:
   const birthYear = birth.approximateYear ?? parseGedcomDate(findDateText(record, ['CHR', 'BAPM'])).approximateYear;
   const isTooOld = birthYear !== undefined && currentYear - birthYear > MAX_AGE_YEARS;
   return {
-    key: `${record.pointer ?? ''} ${name} ${birth.date ?? ''}`,
+    key: `${record.pointer ?? ''} ${recordName ?? NAMELESS_KEY} ${birth.date ?? ''}`,
     name,
     birthDate: birth.date,
     deathDate: readDate('DEAT').date,

@@ -16,6 +16,7 @@ export async function buildPreview(input: {
   id: string;
   file: Uint8Array;
   currentYear: number;
+  unknownName: string;
   treeJson: Uint8Array;
   importedPeopleJson: Uint8Array;
 }): Promise<PreviewOutput> {

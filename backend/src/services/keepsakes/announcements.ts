@@ -8,7 +8,13 @@ import type { OrderUpdate } from './jobs.js';
 import { presentOrder } from './orders.js';
 
 const NOTIFICATION_KINDS = {
-  paid: 'orderPaid', shipped: 'orderShipped', delivered: 'orderDelivered', expired: 'orderExpired', withdrawn: 'orderWithdrawn', refunded: 'orderRefunded' } as const satisfies Record<OrderUpdate, string>;
+  paid: 'orderPaid',
+  shipped: 'orderShipped',
+  delivered: 'orderDelivered',
+  expired: 'orderExpired',
+  withdrawn: 'orderWithdrawn',
+  refunded: 'orderRefunded',
+} as const satisfies Record<OrderUpdate, string>;
 
 export function announceOrderUpdate(context: Context, orderId: string, update: OrderUpdate): void {
   const row = findOrder(context.database, orderId);
@@ -27,9 +33,17 @@ export function announceOrderUpdate(context: Context, orderId: string, update: O
     subject: t(`mail.order.${update}.subject`),
     heading: t(`mail.order.${update}.subject`),
     paragraphs: [
-      t('mail.order.summary', { reference: order.reference, product: t(`keepsakes.products.${order.product}`), title: order.title }),
+      t('mail.order.summary', {
+        reference: order.reference,
+        product: t(`keepsakes.products.${order.product}`),
+        title: order.title,
+      }),
       t(`mail.order.${update}.body`, {
-        subtotal: formatMoney(t, order.subtotalCents), discount: formatMoney(t, order.discountCents), total: formatMoney(t, order.totalCents), trackingNumber: order.trackingNumber }),
+        subtotal: formatMoney(t, order.subtotalCents),
+        discount: formatMoney(t, order.discountCents),
+        total: formatMoney(t, order.totalCents),
+        trackingNumber: order.trackingNumber ?? '',
+      }),
     ],
     action: { label: t('mail.order.action'), url: createTargetUrl(context, target) },
   }));

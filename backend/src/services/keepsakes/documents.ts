@@ -3,6 +3,9 @@ import type { Context } from '../../context.js';
 import { findFamily } from '../../db/repositories/families.js';
 import { findPerson } from '../../db/repositories/people.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
+import { formatCalendarDate } from '../../i18n/formats.js';
+import type { Translator } from '../../i18n/index.js';
+import { getUserTranslator } from '../../i18n/recipients.js';
 import type { PrintedPage } from '../../schemas/printedPages.js';
 import type { CardEntry } from '../../schemas/cards.js';
 import type { KeepsakeContent, Product } from '../../schemas/keepsakes.js';
@@ -15,13 +18,7 @@ import { loadMedia } from '../media/attachments.js';
 import type { PrintedPagesDocument, PdfDocument } from '../pdf/documents.js';
 import { getBiography } from '../stories/biographies.js';
 import { buildBiographyBook } from '../stories/biographyBook.js';
-import {
-  createNote,
-  createNotePages,
-  createPhotoPages,
-  formatCalendarDate,
-  type NoteItem,
-} from '../yearbooks/printedPages.js';
+import { createNote, createNotePages, createPhotoPages, type NoteItem } from '../yearbooks/printedPages.js';
 import { findFamilyPhotos, listFamilyPhotos } from '../yearbooks/familyPhotos.js';
 import { buildYearbookDocument } from '../yearbooks/yearbooks.js';
 
@@ -35,10 +32,6 @@ export const PRODUCT_BY_SOURCE: Record<KeepsakeContent['source'], Product> = {
 
 const CALENDAR_MONTH_COUNT = 12;
 const CARD_NOTES_PER_PAGE = 3;
-const RECORDING_NOTES: Partial<Record<CardEntry['kind'], string>> = {
-  voice: 'with a voice note, kept in Linden',
-  video: 'with a video, kept in Linden',
-};
 
 function buildPhotoBook(
   context: Context,
@@ -67,10 +60,16 @@ function buildApprovedBiography(context: Context, userId: string, familyId: stri
 
 function createCardNote(
   { database }: Context,
+  t: Translator,
   { id, kind, text, media, guestName, authorPersonId }: CardEntry,
 ): NoteItem {
-  const signerName = kind === 'assistant' ? 'Wren' : (guestName ?? findPerson(database, authorPersonId ?? '')?.name);
-  const attribution = [signerName, RECORDING_NOTES[kind]].filter(Boolean).join(', ');
+  const signerName =
+    kind === 'assistant'
+      ? t('keepsakes.card.assistantName')
+      : (guestName ?? findPerson(database, authorPersonId ?? '')?.name);
+  const attribution = [signerName, (kind === 'voice' || kind === 'video') && t(`keepsakes.card.${kind}`)]
+    .filter(Boolean)
+    .join(', ');
   return createNote(id, { text, attribution, isHandwritten: true, photo: kind === 'photo' ? media : null });
 }
 
@@ -78,17 +77,26 @@ function buildCard(context: Context, userId: string, familyId: string, cardId: s
   const card = getCard(context, userId, cardId);
   const recipient = requireFamilyPerson(context, familyId, card.recipientPersonId);
   if (card.status !== 'delivered') throw new ApiError(409, 'CARD_NOT_DELIVERED', `Card "${cardId}" is ${card.status}.`);
-  const notes = card.entries.map((entry) => createCardNote(context, entry));
+  const t = getUserTranslator(context.database, userId);
+  const notes = card.entries.map((entry) => createCardNote(context, t, entry));
   const title =
-    card.kind === 'birthday' ? `Happy birthday, ${getShortName(recipient)}` : `Remembering ${recipient.name}`;
+    card.kind === 'birthday'
+      ? t('keepsakes.card.birthdayTitle', { name: getShortName(recipient) })
+      : t('keepsakes.card.remembranceTitle', { name: recipient.name });
   const photo =
     notes.find((note) => note.photo)?.photo ?? loadMedia(context, { type: 'person', id: recipient.id })[0] ?? null;
-  const cover: PrintedPage = { layout: 'cover', title, subtitle: `From all of us · ${card.year}`, photo };
+  const cover: PrintedPage = {
+    layout: 'cover',
+    title,
+    subtitle: t('keepsakes.card.subtitle', { year: card.year }),
+    photo,
+  };
   return { type: 'card', title, pages: [cover, ...createNotePages('', notes, CARD_NOTES_PER_PAGE)] };
 }
 
 /** A month without a photo falls back to the same month of the previous year, then to a recent photo. */
 function buildCalendar(context: Context, userId: string, familyId: string, startMonth: string): PrintedPagesDocument {
+  const t = getUserTranslator(context.database, userId);
   const firstMonth = Temporal.PlainYearMonth.from(startMonth);
   const lastDay = firstMonth.add({ months: CALENDAR_MONTH_COUNT }).toPlainDate({ day: 1 }).subtract({ days: 1 });
   const entries = listCalendarEntries(context, userId, familyId, { from: `${startMonth}-01`, to: lastDay.toString() });
@@ -104,11 +112,13 @@ function buildCalendar(context: Context, userId: string, familyId: string, start
     const birthdays = entries
       .filter(({ kind, startDate }) => kind === 'birthday' && startDate.startsWith(month))
       .map(({ title, startDate }) => ({ day: Number(startDate.slice(-2)), name: title }));
-    return { layout: 'month', title: formatCalendarDate(month, 'monthAndYear'), month, photo, birthdays };
+    return { layout: 'month', title: formatCalendarDate(t, month, 'monthAndYear'), month, photo, birthdays };
   });
 
   const title = findFamily(context.database, familyId)?.name ?? '';
-  const subtitle = [startMonth, lastDay.toString()].map((date) => formatCalendarDate(date, 'monthAndYear')).join(' – ');
+  const subtitle = [startMonth, lastDay.toString()]
+    .map((date) => formatCalendarDate(t, date, 'monthAndYear'))
+    .join(' – ');
   const cover: PrintedPage = { layout: 'cover', title, subtitle, photo: recentPhotos[0]?.photo ?? null };
   return { type: 'calendar', title, pages: [cover, ...monthPages] };
 }

@@ -19,7 +19,7 @@ import { createTrackingUrl } from './carriers.js';
 import { buildKeepsakeDocument, PRODUCT_BY_SOURCE } from './documents.js';
 import { expireOrderJob, renderPrintFileJob } from './jobs.js';
 import { listPreviewPages } from './preview.js';
-import { createPrice, PRODUCTS, quotePrice } from './pricing.js';
+import { createPrice, quotePrice, SUBTOTAL_CENTS } from './pricing.js';
 
 const UNPAID_LIFETIME_MS = 14 * DAY_MS;
 const REFERENCE_LENGTH = 8;
@@ -96,7 +96,7 @@ export function createOrder(
       title: document.title,
       coverMediaId: (firstPage?.layout === 'cover' && firstPage.photo?.id) || null,
       address: JSON.stringify(address),
-      subtotalCents: PRODUCTS[product].subtotalCents,
+      subtotalCents: SUBTOTAL_CENTS[product],
       createdAt: getTimestamp(clock),
     });
     const order = getOrder(context, userId, orderId);

@@ -12,9 +12,10 @@ import {
 } from '../../db/repositories/keepsakes.js';
 import { ApiError } from '../../errors.js';
 import { CURRENCY, type Charge } from '../../gateways/payments.js';
+import { getUserTranslator } from '../../i18n/recipients.js';
 import { announceOrderUpdateJob, expireCheckoutJob, refundChargeJob } from './jobs.js';
 import { requireOrder, requirePaymentGateway } from './orders.js';
-import { PRODUCTS, quotePrice } from './pricing.js';
+import { quotePrice } from './pricing.js';
 
 const CHECKOUT_LIFETIME_MS = HOUR_MS;
 /** Stripe rejects a checkout that expires within 30 minutes, so a payment older than this is not reused. */
@@ -69,10 +70,11 @@ export async function startCheckout(context: Context, userId: string, orderId: s
   const payment = database.transaction(() => openPayment(context, order));
   if (payment.checkoutUrl) return payment.checkoutUrl;
 
+  const t = getUserTranslator(database, userId);
   const checkout = await gateway
     .createCheckout({
       paymentId: payment.id,
-      description: `Linden: ${PRODUCTS[order.product].name}`,
+      description: `Linden: ${t(`keepsakes.products.${order.product}`)}`,
       totalCents: payment.totalCents,
       expiresAt: new Date(Date.parse(payment.createdAt) + CHECKOUT_LIFETIME_MS),
       returnUrl: `${context.config.publicUrl}/checkout-return/${orderId}`,

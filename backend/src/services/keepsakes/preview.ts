@@ -6,7 +6,7 @@ import { listLowResolutionPhotoIds } from '../pdf/photoPlacements.js';
 import { checkPrintability } from '../pdf/printCheck.js';
 import { createNote, type NoteItem } from '../yearbooks/printedPages.js';
 import { buildKeepsakeDocument, PRODUCT_BY_SOURCE } from './documents.js';
-import { PRODUCTS, quotePrice } from './pricing.js';
+import { quotePrice, SUBTOTAL_CENTS } from './pricing.js';
 
 function createBlockNote(block: BookBlock, index: number): NoteItem {
   const id = String(index);
@@ -38,7 +38,7 @@ export function previewKeepsake(
   const document = buildKeepsakeDocument(context, userId, familyId, content);
   const product = PRODUCT_BY_SOURCE[content.source];
   return {
-    ...quotePrice(context, userId, PRODUCTS[product].subtotalCents),
+    ...quotePrice(context, userId, SUBTOTAL_CENTS[product]),
     product,
     title: document.title,
     pages: listPreviewPages(document),

@@ -3,12 +3,7 @@ import { productSchema, type Price, type Product, type Shop } from '../../schema
 import { isPremium, requireUser } from '../accounts/accounts.js';
 
 /** Prices include shipping. */
-export const PRODUCTS: Record<Product, { name: string; subtotalCents: number }> = {
-  photoBook: { name: 'Photo book', subtotalCents: 4999 },
-  bioBook: { name: 'Biography book', subtotalCents: 5999 },
-  card: { name: 'Printed card', subtotalCents: 1299 },
-  calendar: { name: 'Wall calendar', subtotalCents: 2999 },
-};
+export const SUBTOTAL_CENTS: Record<Product, number> = { photoBook: 4999, bioBook: 5999, card: 1299, calendar: 2999 };
 
 const PREMIUM_DISCOUNT_PERCENT = 10;
 
@@ -26,13 +21,12 @@ export function quotePrice(context: Context, userId: string, subtotalCents: numb
   return createPrice(subtotalCents, hasDiscount ? calculateDiscountCents(subtotalCents) : 0);
 }
 
-
 export function getShop(context: Context, userId: string): Shop {
   return {
     isOrderingAvailable: context.commerce.payments !== null,
     products: productSchema.options.map((product) => ({
       product,
-      ...quotePrice(context, userId, PRODUCTS[product].subtotalCents),
+      ...quotePrice(context, userId, SUBTOTAL_CENTS[product]),
     })),
   };
 }

@@ -22,7 +22,7 @@ export async function renderPrintFile(context: Context, orderId: string, documen
   if (!order || order.status === 'cancelled' || order.hasPrintFile) return;
   if (listPhotoIds(document).some((mediaId) => !findMedia(database, mediaId))) return withdrawOrder(context, order);
 
-  const pdf = await renderPdf(context, document, 'print');
+  const pdf = await renderPdf(context, order.ownerId, document, 'print');
   await writeDirectory(mediaStorage, orderId, () => writeFile(mediaStorage.getPath(orderId, PRINT_FILE_NAME), pdf));
 
   // The order may have been paid, cancelled or deleted during the rendering.

@@ -37,7 +37,8 @@ export function renderMail(t: Translator, to: string, content: MailContent): Mai
             ${action && html`<a href="${action.url}" style="display:block;padding:14px;background:#0A6A8C;border-radius:99px;text-align:center;font-weight:800;color:#FFFFFF;text-decoration:none">${action.label}</a>`}
           </div>
           <p style="text-align:center;font-size:14px;color:#526C78">
-            ${footnote} ${unsubscribeUrl && html`<a href="${unsubscribeUrl}" style="color:#526C78">${t('mail.unsubscribe')}</a>`}
+            ${footnote}
+            ${unsubscribeUrl && html`<a href="${unsubscribeUrl}" style="color:#526C78">${t('mail.unsubscribe')}</a>`}
           </p>
         </div>
       </body>

@@ -22,7 +22,7 @@ const OUTPUT_SETTINGS = {
 
 export type PdfOutput = keyof typeof OUTPUT_SETTINGS;
 
-/** Draws in the trimmed page's coordinates. Whatever touches an edge of the page extends into the bleed. */
+/** Coordinates are relative to the trimmed page. A box that touches a page edge is extended into the bleed. */
 export interface Canvas {
   pdf: PDFKit.PDFDocument;
   format: PageFormat;

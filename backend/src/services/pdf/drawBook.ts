@@ -2,6 +2,7 @@ import { COLORS, type Canvas } from './canvas.js';
 import type { BookBlock, BookDocument } from './documents.js';
 import { drawCover } from './drawCover.js';
 import { startFlow, type Flow } from './flow.js';
+import type { PdfLabels } from './labels.js';
 import type { TextStyle } from './textLayout.js';
 
 const STYLES = {
@@ -44,12 +45,12 @@ async function writeBlock(flow: Flow, block: BookBlock, nextBlock: BookBlock | u
 }
 
 /** Fills the pages that were left blank after the cover. */
-function drawContents(canvas: Canvas, entries: { title: string; pageNumber: number }[]): void {
+function drawContents(canvas: Canvas, heading: string, entries: { title: string; pageNumber: number }[]): void {
   const { width, margin } = canvas.format;
   const box = { x: margin, width: width - 2 * margin };
   entries.forEach(({ title, pageNumber }, index) => {
     canvas.pdf.switchToPage(1 + Math.floor(index / CONTENTS_ROWS_PER_PAGE));
-    if (index === 0) canvas.drawText('Contents', STYLES.title, { ...box, y: 2 * margin }, 1);
+    if (index === 0) canvas.drawText(heading, STYLES.title, { ...box, y: 2 * margin }, 1);
     const y = CONTENTS_TOP + (index % CONTENTS_ROWS_PER_PAGE) * CONTENTS_ROW_HEIGHT;
     canvas.drawText(title, { ...STYLES.body, align: 'left' }, { ...box, y, width: box.width - PAGE_NUMBER_WIDTH }, 1);
     canvas.drawText(String(pageNumber), { ...STYLES.body, align: 'right' }, { ...box, y }, 1);
@@ -65,7 +66,7 @@ function drawPageNumbers(canvas: Canvas, firstPageIndex: number): void {
   }
 }
 
-export async function drawBook(canvas: Canvas, book: BookDocument): Promise<void> {
+export async function drawBook(canvas: Canvas, book: BookDocument, labels: PdfLabels): Promise<void> {
   await drawCover(canvas, book);
   const contentsPageCount = Math.ceil(book.chapters.length / CONTENTS_ROWS_PER_PAGE);
   for (let index = 0; index < contentsPageCount; index += 1) canvas.addPage();
@@ -77,7 +78,7 @@ export async function drawBook(canvas: Canvas, book: BookDocument): Promise<void
     canvas.pdf.outline.addItem(title);
     flow.addSpace(3 * BLOCK_GAP);
     flow.writeTexts([
-      [`CHAPTER ${index + 1}`, STYLES.overline],
+      [labels.chapters[index]!, STYLES.overline],
       [title, STYLES.title],
     ]);
     flow.addSpace(2 * BLOCK_GAP);
@@ -86,6 +87,6 @@ export async function drawBook(canvas: Canvas, book: BookDocument): Promise<void
       flow.addSpace(block.type === 'heading' ? BLOCK_GAP / 2 : BLOCK_GAP);
     }
   }
-  drawContents(canvas, contents);
+  drawContents(canvas, labels.contents, contents);
   drawPageNumbers(canvas, 1 + contentsPageCount);
 }

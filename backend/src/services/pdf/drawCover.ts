@@ -12,7 +12,7 @@ export async function drawCover(canvas: Canvas, { title, subtitle, photo }: PdfC
   canvas.fillBox({ x: 0, y: 0, width, height }, COLORS.tint);
   if (photo) await canvas.drawPhoto(photo, frame);
 
-  // The type scales with the page, and shrinks for a title that would not fit.
+  // The font size is proportional to the page, and is reduced until the title fits.
   const textWidth = width - 2 * margin;
   const createTitleStyle = (size: number): TextStyle => ({
     typeface: 'heading',

@@ -5,6 +5,7 @@ import { drawCover } from './drawCover.js';
 import { drawMonth } from './drawMonth.js';
 import { startFlow } from './flow.js';
 import { listGridFrames } from './geometry.js';
+import type { PdfLabels } from './labels.js';
 import type { TextStyle } from './textLayout.js';
 
 const STYLES = {
@@ -49,7 +50,7 @@ async function drawNotePage(canvas: Canvas, page: NotePage): Promise<void> {
   }
 }
 
-/** Paper holds more than a phone's page, so the notes of one section flow on together. */
+/** Merges the consecutive note pages of one section, because a PDF page holds more notes than a preview page. */
 function joinNotePages(pages: PrintedPage[]): PrintedPage[] {
   const joinedPages: PrintedPage[] = [];
   for (const page of pages) {
@@ -63,11 +64,15 @@ function joinNotePages(pages: PrintedPage[]): PrintedPage[] {
   return joinedPages;
 }
 
-export async function drawPrintedPages(canvas: Canvas, document: PrintedPagesDocument): Promise<void> {
+export async function drawPrintedPages(
+  canvas: Canvas,
+  document: PrintedPagesDocument,
+  labels: PdfLabels,
+): Promise<void> {
   for (const page of joinNotePages(document.pages)) {
     if (page.layout === 'cover') await drawCover(canvas, page);
     else if (page.layout === 'photos') await drawPhotoPage(canvas, page);
     else if (page.layout === 'notes') await drawNotePage(canvas, page);
-    else await drawMonth(canvas, page);
+    else await drawMonth(canvas, page, labels);
   }
 }

@@ -3,7 +3,7 @@ import { COLORS, type Canvas } from './canvas.js';
 import { getInlineFrame, getPhotoBox } from './geometry.js';
 import { drawLine, layOutText, type TextStyle } from './textLayout.js';
 
-/** Writes down the page, and onto a new one when it is full. */
+/** Lays content out from top to bottom, and adds a page on overflow. */
 export interface Flow {
   addSpace(height: number): void;
   /** Starts a new page unless `height` still fits, which keeps a heading with its text. */
@@ -17,10 +17,10 @@ export interface Flow {
 const QUOTE_INDENT = 14;
 const QUOTE_RULE_WIDTH = 2;
 const SPACE_BELOW_PHOTO = 8;
-/** Of the page's height. */
+/** A fraction of the page height. */
 const SHORT_TEXT_SHARE = 0.25;
 
-/** Begins on a new page. */
+/** Adds a page and returns a `Flow` at its top. */
 export function startFlow(canvas: Canvas, background?: string): Flow {
   const { pdf, format } = canvas;
   const { margin } = format;
@@ -53,7 +53,7 @@ export function startFlow(canvas: Canvas, background?: string): Flow {
       const height = lines.reduce((sum, { style }) => sum + style.lineHeight, 0);
       if (height > 0) reserveSpace(Math.min(height, format.height * SHORT_TEXT_SHARE));
       lines.forEach(({ line, style }, index) => {
-        // The last line, often a signature, never stands alone on a page.
+        // Widow control: the last line, often an attribution, is never the only line on a page.
         reserveSpace(style.lineHeight * (index === lines.length - 2 ? 2 : 1));
         if (isQuote) canvas.fillBox({ x: margin, y, width: QUOTE_RULE_WIDTH, height: style.lineHeight }, COLORS.accent);
         drawLine(pdf, line, style, { x, y, width });

@@ -45,7 +45,7 @@ export const PAGE_FORMATS: Record<PdfDocument['type'], PageFormat> = {
   },
 };
 
-/** A photo's place on a page. "cover" crops the photo to fill the box; "contain" shows all of it. */
+/** A photo's box on a page. "cover" crops the photo to fill the box; "contain" scales it to fit. */
 export interface PhotoFrame extends Box {
   fit: 'cover' | 'contain';
 }
@@ -66,12 +66,12 @@ export function getMonthFrame({ width, height }: PageFormat): PhotoFrame {
   return { x: 0, y: 0, width, height: height * 0.46, fit: 'cover' };
 }
 
-/** The largest that a photo gets among flowing text. */
+/** The maximum frame of a photo inside flowing text. */
 export function getInlineFrame({ width, height, margin }: PageFormat): PhotoFrame {
   return { x: margin, y: margin, width: width - 2 * margin, height: height * 0.42, fit: 'contain' };
 }
 
-/** One photo fills the page; more share two rows, and an odd one out takes the whole first row. */
+/** Returns one full frame for one photo, and otherwise two rows; with an odd count the first row has one frame. */
 export function listGridFrames({ width, height, margin }: PageFormat, photoCount: number): PhotoFrame[] {
   const rows = photoCount === 1 ? [1] : [Math.floor(photoCount / 2), Math.ceil(photoCount / 2)];
   const top = margin + PHOTO_PAGE_TITLE_HEIGHT;

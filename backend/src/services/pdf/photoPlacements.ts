@@ -53,7 +53,7 @@ export function listPhotoIds(document: PdfDocument): string[] {
   return [...new Set(listPlacements(document).map(({ photo }) => photo.id))];
 }
 
-/** The photos that would print blurred at their size in this document. */
+/** Returns the ids of the photos whose resolution is too low for their frame in `document`. */
 export function listLowResolutionPhotoIds(document: PdfDocument): string[] {
   const placements = listPlacements(document).filter(
     ({ photo, frame }) => POINTS_PER_INCH / getPhotoScale(photo, frame) < MIN_PRINT_PIXELS_PER_INCH,

@@ -19,7 +19,7 @@ export interface TextLine {
 }
 
 interface Fragment {
-  /** Of its text, in UTF-16 code units. */
+  /** The length of the text, in UTF-16 code units. */
   length: number;
   runs: TextRun[];
   width: number;
@@ -38,7 +38,7 @@ function measureRuns(pdf: PDFKit.PDFDocument, runs: TextRun[], style: TextStyle)
   return runs.reduce((sum, run) => sum + measureRun(pdf, run, style), 0);
 }
 
-/** The pieces between which a line may break. One that is wider than the line may break anywhere. */
+/** Splits at line-break opportunities. A fragment wider than the line is split further. */
 function listFragments(pdf: PDFKit.PDFDocument, paragraph: string, style: TextStyle, maxWidth: number): Fragment[] {
   const createFragment = (text: string): Fragment => {
     const runs = splitIntoRuns(text, style.typeface);

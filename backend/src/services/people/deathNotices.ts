@@ -35,13 +35,16 @@ export function notifyDeathReported(
 
   const holder = findUser(database, holderId);
   if (!holder) return;
-  const reporterName = findPerson(database, reporter.personId)?.name;
+  const reporterName = findPerson(database, reporter.personId)?.name ?? '';
   enqueueMail(context, holder, (t) => ({
     subject: t('mail.deathReport.subject'),
     heading: t('mail.deathReport.heading'),
     paragraphs: [
       t('mail.deathReport.report', { reporterName, name: person.name }),
-      t('mail.deathReport.objection', { familyName: findFamily(database, person.familyId)?.name, days: OBJECTION_PERIOD_DAYS }),
+      t('mail.deathReport.objection', {
+        familyName: findFamily(database, person.familyId)?.name ?? '',
+        days: OBJECTION_PERIOD_DAYS,
+      }),
     ],
     action: { label: t('mail.deathReport.action'), url: `${config.publicUrl}/death-reports/${token}` },
     footnote: t('mail.deathReport.footnote'),

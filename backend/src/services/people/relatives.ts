@@ -2,13 +2,12 @@ import type { Context } from '../../context.js';
 import type { PersonRow } from '../../db/repositories/people.js';
 import { hasRelationship, listParentIds } from '../../db/repositories/relationships.js';
 import { ApiError } from '../../errors.js';
+import { getUserTranslator } from '../../i18n/recipients.js';
 import type { RelationshipInput, RelativeInput } from '../../schemas/people.js';
 import { requireFamilyPerson } from '../families/members.js';
 import { requireVisiblePerson } from './permissions.js';
 import { createPerson } from './profiles.js';
 import { createRelationship } from './relationships.js';
-
-const UNKNOWN_PARENT_NAME = 'Unknown parent';
 
 function createParentEdge(parentId: string, childId: string): RelationshipInput {
   return { type: 'parent', fromPersonId: parentId, toPersonId: childId };
@@ -31,7 +30,8 @@ function resolveSharedParentIds(
   }
   const knownIds = chosenIds ?? (ownParentIds.length > 0 ? ownParentIds : siblingParentIds);
   if (knownIds.length > 0) return knownIds;
-  return [createPerson(context, userId, person.familyId, { name: UNKNOWN_PARENT_NAME, kind: 'placeholder' })];
+  const t = getUserTranslator(context.database, userId);
+  return [createPerson(context, userId, person.familyId, { name: t('people.unknownParentName'), kind: 'placeholder' })];
 }
 
 /** Adds a new or an existing person as a relative, with the relationships that go with it, and returns their id. */

@@ -24,7 +24,10 @@ function createSectionBlocks(t: Translator, section: Section, previous: Section 
   if (body === '') return blocks;
   if (!attribution) return [...blocks, { type: 'paragraph', text: body }];
   const { name } = attribution;
-  return [...blocks, { type: 'quote', text: body, attribution: isEdited ? t('stories.book.editedAttribution', { name }) : name }];
+  return [
+    ...blocks,
+    { type: 'quote', text: body, attribution: isEdited ? t('stories.book.editedAttribution', { name }) : name },
+  ];
 }
 
 /** The printable content of a biography, as `viewerId` sees it. */
@@ -34,7 +37,10 @@ export function buildBiographyBook(context: Context, viewerId: string, personId:
   const bookChapters = chapters
     .map(({ title, sections }) => {
       const included = sections.filter((section) => section.state === 'included');
-      return { title, blocks: included.flatMap((section, index) => createSectionBlocks(t, section, included[index - 1])) };
+      return {
+        title,
+        blocks: included.flatMap((section, index) => createSectionBlocks(t, section, included[index - 1])),
+      };
     })
     .filter((chapter) => chapter.blocks.length > 0);
   if (bookChapters.length === 0) {

@@ -38,7 +38,8 @@ export function ensureStoredChapter(context: Context, editor: BiographyAccess, t
   const stored = listChapters(database, [editor.personId]).find((chapter) => chapter.theme === theme);
   if (stored) return stored;
 
-  const chapter = { id: randomUUID(), title: getUserTranslator(context.database, editor.member.userId)(`stories.chapterTitles.${theme}`), revision: 1 };
+  const t = getUserTranslator(database, editor.member.userId);
+  const chapter = { id: randomUUID(), title: t(`stories.chapterTitles.${theme}`), revision: 1 };
   insertChapter(database, { ...chapter, personId: editor.personId, theme });
   for (const { answerId, answerText } of listThemeSections(context, editor, theme)) {
     upsertSection(database, {

@@ -26,14 +26,3 @@ export function createExcerpt(text: string, maxLength: number): string {
     .join('')
     .replace(/\s+\S*$/, '')}…`;
 }
-
-/** Formats YYYY-MM or YYYY-MM-DD, which are in no time zone. */
-export function formatCalendarDate(date: string, style: keyof typeof DATE_FORMATS): string {
-  return DATE_FORMATS[style].format(new Date(date));
-}
-
-const DATE_FORMATS = {
-  month: new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', month: 'long' }),
-  monthAndYear: new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', month: 'long', year: 'numeric' }),
-  dayAndMonth: new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', day: 'numeric', month: 'long' }),
-};

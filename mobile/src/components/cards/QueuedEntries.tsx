@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCard, useQueuedEntries, type QueuedEntry } from '../../hooks/cards/useCards';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useAccount } from '../../hooks/useSession';
-import { getFirstName } from '../../utils/text';
+import { getFirstName } from '../../shared/names.generated';
 import { Button, Card, ListGroup, Notice, Text } from '../ui';
 import { useFeedback } from '../../hooks/useFeedback';
 import { QueuedWriteRow } from '../writes/QueuedWriteRow';

@@ -8,7 +8,7 @@ import { useResendInvite, useRevokeInvite } from '../../hooks/invites/useInvites
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
-import { getFirstName } from '../../utils/text';
+import { getFirstName } from '../../shared/names.generated';
 import { Avatar } from '../people/Avatar';
 import { ActionSheet, Button, ListRow, Text } from '../ui';
 

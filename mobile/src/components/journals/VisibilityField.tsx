@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDescendants } from '../../hooks/journals/useJournals';
+import { getFirstName } from '../../shared/names.generated';
 import { VISIBILITY_APPEARANCES, type JournalVisibility } from '../../utils/journals';
-import { getFirstName } from '../../utils/text';
 import { PersonRow } from '../people/PersonRow';
 import { Button, ListGroup, ListRow, Notice, QueryView, Row, SectionHeading, Sheet, Text } from '../ui';
 

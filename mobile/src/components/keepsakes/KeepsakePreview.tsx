@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useKeepsakePreview, useShop } from '../../hooks/keepsakes/useKeepsakes';
-import { formatCents } from '../../utils/money';
+import { formatCents } from '../../shared/money.generated';
 import { PrintedPagesScreen, PrintedPagesSkeleton } from '../printedPages/PrintedPagesScreen';
 import { Button, Notice, QueryView, Screen } from '../ui';
 

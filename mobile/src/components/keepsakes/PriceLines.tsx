@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { formatCents } from '../../shared/money.generated';
 import type { ColorName, TextVariant } from '../../theme';
-import { formatCents } from '../../utils/money';
 import { Divider, Row, Stack, Text } from '../ui';
 
 function PriceLine({

@@ -6,9 +6,9 @@ import Carousel, { type ICarouselInstance } from 'react-native-reanimated-carous
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '../../api/types';
 import { useShortNames } from '../../hooks/people/useShortNames';
+import { getFirstName } from '../../shared/names.generated';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
-import { getFirstName } from '../../utils/text';
 import { IconButton, Row, Stack, Tag, Text } from '../ui';
 import { Slide } from './Slide';
 

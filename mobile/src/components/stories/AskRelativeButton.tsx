@@ -5,7 +5,7 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { useAnswerWrite } from '../../hooks/stories/useQuestions';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
-import { getFirstName } from '../../utils/text';
+import { getFirstName } from '../../shared/names.generated';
 import { TreePersonPicker } from '../people/TreePersonPicker';
 import { Button } from '../ui';
 

@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { getFirstName } from '../../shared/names.generated';
 import { createThemedStyles, spacing } from '../../theme';
 import { formatRelation } from '../../utils/relations';
 import { listIncludedSections } from '../../utils/stories';
-import { getFirstName } from '../../utils/text';
 import { MediaView } from '../media/MediaView';
 import { Card, Stack, Text } from '../ui';
 

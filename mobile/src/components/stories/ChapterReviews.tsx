@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useBiographyChange } from '../../hooks/stories/useBiography';
-import { getFirstName } from '../../utils/text';
+import { getFirstName } from '../../shared/names.generated';
 import { Avatar, AvatarStack } from '../people/Avatar';
 import { Button, Card, ErrorNotice, Row, Stack, Text } from '../ui';
 

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import type { Schemas } from '../../api/types';
+import { splitAssistantMention } from '../../shared/assistantMention.generated';
 import type { MessageDraft } from '../messages/useMessages';
 import type { Draft } from '../useDraft';
 import { useSocketEvent } from '../useSocketEvent';
@@ -18,6 +19,6 @@ export function useAssistantFollowUp(conversationId: string, draft: Draft<Messag
   });
 
   return (sentText) => {
-    isAwaitingReply.current = /^\s*@wren\b/i.test(sentText);
+    isAwaitingReply.current = splitAssistantMention(sentText) !== undefined;
   };
 }

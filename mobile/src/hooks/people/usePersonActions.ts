@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { getFirstName } from '../../shared/names.generated';
 import type { IconName } from '../../theme/icons';
-import { getFirstName } from '../../utils/text';
 import type { SheetAction } from '../sheetAction';
 import { useAccount } from '../useSession';
 

@@ -10,8 +10,8 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import type { ScreenProps } from '../../navigation/routes';
+import { getFirstName } from '../../shared/names.generated';
 import { spacing } from '../../theme';
-import { getFirstName } from '../../utils/text';
 
 export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): ReactNode {
   const { t } = useTranslation();

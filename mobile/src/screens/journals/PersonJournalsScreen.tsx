@@ -6,7 +6,7 @@ import { Screen } from '../../components/ui';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFirstName } from '../../utils/text';
+import { getFirstName } from '../../shared/names.generated';
 
 export function PersonJournalsScreen({ route }: ScreenProps<'PersonJournals'>): ReactNode {
   const { t } = useTranslation();

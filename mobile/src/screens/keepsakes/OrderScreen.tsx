@@ -25,9 +25,9 @@ import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { ScreenProps } from '../../navigation/routes';
+import { formatCents } from '../../shared/money.generated';
 import { radii, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { formatCents } from '../../utils/money';
 
 interface OrderProps {
   order: Schemas['KeepsakeOrder'];

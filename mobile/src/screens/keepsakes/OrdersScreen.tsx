@@ -17,8 +17,8 @@ import {
 } from '../../components/ui';
 import { useOrders } from '../../hooks/keepsakes/useKeepsakes';
 import type { ScreenProps } from '../../navigation/routes';
+import { formatCents } from '../../shared/money.generated';
 import { formatDate } from '../../utils/dates';
-import { formatCents } from '../../utils/money';
 
 function OrderRow({ order, onPress }: { order: Schemas['KeepsakeOrder']; onPress(): void }): ReactNode {
   const { t } = useTranslation();

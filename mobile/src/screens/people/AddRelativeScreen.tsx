@@ -13,7 +13,7 @@ import { useRelativeLinks, type Relation } from '../../hooks/people/useRelativeL
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { describeError } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFirstName } from '../../utils/text';
+import { getFirstName } from '../../shared/names.generated';
 
 const SOURCES = ['new', 'existing'] as const;
 

@@ -20,8 +20,8 @@ import {
 } from '../../components/ui';
 import { usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
 import type { ScreenProps } from '../../navigation/routes';
+import { getFirstName } from '../../shared/names.generated';
 import { spacing } from '../../theme';
-import { getFirstName } from '../../utils/text';
 
 const STEPS = [
   { name: 'confirmation', icon: 'users' },

@@ -19,8 +19,8 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { useMembership } from '../../hooks/useSession';
 import { useUnsentWrites } from '../../hooks/writes/useUnsentWrites';
 import type { ScreenProps } from '../../navigation/routes';
+import { getFirstName } from '../../shared/names.generated';
 import { useIsScreenShort, useIsTextLarge } from '../../theme';
-import { getFirstName } from '../../utils/text';
 
 const PREMIUM_TILES = [
   { route: 'Vault', icon: 'lock' },

@@ -9,8 +9,8 @@ import { ArticleSkeleton, Button, GoneState, HeaderAction, QueryScreen, Row, Scr
 import { useBiography } from '../../hooks/stories/useBiography';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
+import { getFirstName } from '../../shared/names.generated';
 import { countOffers, isAwaitingApproval, listIncludedSections } from '../../utils/stories';
-import { getFirstName } from '../../utils/text';
 
 function ChapterView({
   biography,

@@ -17,8 +17,8 @@ import {
 import { useBiography, useBiographyChange, useBiographyDownload } from '../../hooks/stories/useBiography';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
+import { getFirstName } from '../../shared/names.generated';
 import { listIncludedSections, type StoryTheme } from '../../utils/stories';
-import { getFirstName } from '../../utils/text';
 
 function BiographyView({
   biography,

@@ -12,7 +12,7 @@ import { findRefusal } from './refusals.js';
 const DETERMINERS = /^(the|a|an|my|our|s)$/;
 const PLAN_QUESTION_WORDS = /^(when|where|time|day|date|coming|going)$/;
 
-/** True if an intent would account for the question, were its first unknown phrase a `symbol`. */
+/** True if an intent matches `tokens` once their first unknown phrase is replaced by `symbol`. */
 function matchesWith(tokens: Token[], symbol: 'PERSON' | 'PLAN'): boolean {
   const isUnknown = (token: Token): boolean => token.symbol === 'UNKNOWN';
   // "The surprise picnic" is one unknown title, though a picnic is known.
@@ -26,7 +26,7 @@ function matchesWith(tokens: Token[], symbol: 'PERSON' | 'PLAN'): boolean {
   return !isKnownTitle && replaced.length > 1 && matchIntents(replaced).length > 0;
 }
 
-/** Says why a question has no answer, and offers the nearest one that has. */
+/** Returns the reason for declining, with an `offer` if `findNearestQuestion` finds one. */
 export function declineQuestion(question: Question, lexicon: Lexicon): Reply {
   const { t } = question;
   const words = splitWords(question.text);

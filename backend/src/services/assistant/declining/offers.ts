@@ -15,10 +15,7 @@ const OFFERS: [cue: RegExp, key: keyof typeof questions, requiredValue?: 'name' 
   [/\b(land\w*|arriv\w+|flights?|fly|flying|plane|airport)\b/, 'landing', 'name'],
   [/\b(stay\w*|hotel)\b/, 'lodging', 'name'],
   [/\b(thank you|thank)\b.*\b(note|message|card|letter)\b/, 'thanksDraft', 'name'],
-  [
-    /\b(write|draft|poem|message|card)\b.*\bbirthday\b|\bbirthday (poem|message|card)\b/,
-    'birthdayDraft', 'name',
-  ],
+  [/\b(write|draft|poem|message|card)\b.*\bbirthday\b|\bbirthday (poem|message|card)\b/, 'birthdayDraft', 'name'],
   [/\b(old|older|oldest|younger|youngest|age)\b/, 'age', 'name'],
   [/\b(birthdays?|born)\b/, 'birthday', 'name'],
   [/\bbirthdays?\b/, 'nextBirthday'],
@@ -54,8 +51,10 @@ export function findNearestQuestion(readings: Token[][]): Offer | undefined {
   const [tokens = []] = readings;
   const template = tokens.map(({ symbol }) => symbol).join(' ');
   const plan = findNamedPlan(readings);
-  const values = { name: findPersonName(tokens), title: plan?.title };
-  const offer = OFFERS.find(([cue, , requiredValue]) => cue.test(template) && (!requiredValue || values[requiredValue]));
+  const values = { name: findPersonName(tokens) ?? '', title: plan?.title ?? '' };
+  const offer = OFFERS.find(
+    ([cue, , requiredValue]) => cue.test(template) && (!requiredValue || values[requiredValue]),
+  );
   if (!offer) return undefined;
   const [, key, requiredValue] = offer;
   return {

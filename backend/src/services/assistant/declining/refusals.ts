@@ -15,12 +15,10 @@ const ASKS_FOR_SECRET = [
 const ASKS_FOR_ACTION =
   /^((hey|hi|ok|wren|can|could|would|will|you|i|want|need|to) )*(create|add|cancel|delete|remove|book|order|buy|change|move|set|schedule|reschedule|invite|call|send|rsvp|mark|update|edit|put|plan|organi[sz]e|remind (me|us|PERSON|KIN) (to|about|before|on))\b(?!.*\b(when|what|who|where)\b)/;
 
-/** Why Wren will not do what `tokens` ask. It reads no data, so it is the same whether or not the secret exists. */
+/** Returns a refusal for `tokens`, if one applies. It reads no rows, so it cannot reveal whether a secret exists. */
 export function findRefusal(t: Translator, tokens: Token[]): string | undefined {
   const template = tokens.map(({ symbol, words, mention }) => (mention ? symbol : words.join(' '))).join(' ');
-  if (ASKS_FOR_SECRET.some((pattern) => pattern.test(template)))
-    return t('wren.conversation.secretRefused');
-  if (ASKS_FOR_ACTION.test(template))
-    return t('wren.conversation.actionRefused');
+  if (ASKS_FOR_SECRET.some((pattern) => pattern.test(template))) return t('wren.conversation.secretRefused');
+  if (ASKS_FOR_ACTION.test(template)) return t('wren.conversation.actionRefused');
   return undefined;
 }

@@ -14,8 +14,7 @@ const MAX_AGE = 130;
 function describeAge(question: Question, { name, monthDay, birthYear, nextDate, nextAge }: Birth): string {
   const { t, slots, today } = question;
   const day = formatDay(question, nextDate);
-  if (birthYear === undefined || nextAge === undefined)
-    return t('wren.birthdays.age.unknown', { name, day });
+  if (birthYear === undefined || nextAge === undefined) return t('wren.birthdays.age.unknown', { name, day });
 
   const [number = slots.nextYear && parseInt(today) + 1] = listWords(slots.age ?? slots.year).map(
     (word) => SMALL_NUMBERS.indexOf(word) + 1 || parseInt(word),
@@ -26,9 +25,14 @@ function describeAge(question: Question, { name, monthDay, birthYear, nextDate, 
       : t('wren.birthdays.age.current', { name, age: nextAge - 1, nextAge, day });
   }
   const year = slots.age ? birthYear + number : number;
-  if (year <= birthYear || year > birthYear + MAX_AGE) return t('wren.birthdays.age.birthYear', { name, year: birthYear });
+  if (year <= birthYear || year > birthYear + MAX_AGE)
+    return t('wren.birthdays.age.birthYear', { name, year: birthYear });
   const date = getAnniversaryDate(monthDay, year);
-  return t(`wren.birthdays.age.${date < today ? 'past' : 'future'}`, { name, age: year - birthYear, date: formatCalendarDate(t, date, 'date') });
+  return t(`wren.birthdays.age.${date < today ? 'past' : 'future'}`, {
+    name,
+    age: year - birthYear,
+    date: formatCalendarDate(t, date, 'date'),
+  });
 }
 
 export const ageIntent: Intent = {
@@ -55,7 +59,7 @@ export const ageIntent: Intent = {
     '[on | at | come] [his | her | their | my | this] [next | coming | upcoming] birthday | next',
   ],
   answer(question) {
-    // Another reading has "next year" as words of its own.
+    // Another reading matches these words with the `nextYear` slot.
     if (/^next (coming )?year$/.test(listWords(question.slots.period).join(' '))) return undefined;
     return describeBirths(question, (birth) => describeAge(question, birth));
   },

@@ -58,7 +58,7 @@ export const attendanceIntent: Intent = {
     const plan = resolvePlan(question);
     if (!plan) return undefined;
     if (isCancelled(plan)) return createPlanReply(describePlan(question, plan), [plan]);
-    // A trip has travellers, and no invitations to answer.
+    // A trip has no RSVPs, so only the `invited` slot applies to it.
     if (plan.type === 'trip' && selectAnswers(question) && !question.slots.invited) return undefined;
     const answers = selectAnswers(question) ?? ['yes', 'maybe'];
     const allGuests = listGuests(question, plan);
@@ -70,7 +70,9 @@ export const attendanceIntent: Intent = {
     const lines = answers.flatMap((answer, index) => {
       const guestNames = guests.filter((guest) => guest.answer === answer).map(({ personId }) => names.get(personId)!);
       if (guestNames.length === 0) return index === 0 ? [t(`wren.plans.attendance.${answer}.nobody`)] : [];
-      return [t(`wren.plans.attendance.${answer}.list`, { total: guestNames.length, names: formatList(t, guestNames) })];
+      return [
+        t(`wren.plans.attendance.${answer}.list`, { total: guestNames.length, names: formatList(t, guestNames) }),
+      ];
     });
     return createGuestReply([plan.title, ...lines].join('\n'), plan, guests);
   },

@@ -8,15 +8,15 @@ const BIRTHDAY = '[next | upcoming] (birthday | date of birth | birth year | bir
 
 function describeBirthday(question: Question, { name, birthDate, monthDay, nextDate, nextAge }: Birth): string {
   const { t } = question;
-  const values = { name, age: nextAge, day: formatDay(question, nextDate), countdown: formatCountdown(question, nextDate) };
+  const values = { name, day: formatDay(question, nextDate), countdown: formatCountdown(question, nextDate) };
   const thisYearDate = getAnniversaryDate(monthDay, parseInt(question.today));
   if (question.slots.thisYear && thisYearDate !== nextDate)
     return t('wren.birthdays.passed', { ...values, pastDay: formatDay(question, thisYearDate) });
   const asksForBirth = hasSymbol(question, 'born', 'birth', 'was');
   if (nextAge === undefined) return t(asksForBirth ? 'wren.birthdays.nextWithoutYear' : 'wren.birthdays.next', values);
   if (asksForBirth || monthDay === LEAP_DAY)
-    return t('wren.birthdays.nextWithBirth', { ...values, when: formatPartialDate(t, birthDate) });
-  return t('wren.birthdays.nextWithAge', values);
+    return t('wren.birthdays.nextWithBirth', { ...values, age: nextAge, when: formatPartialDate(t, birthDate) });
+  return t('wren.birthdays.nextWithAge', { ...values, age: nextAge });
 }
 
 export const birthdayIntent: Intent = {
@@ -42,7 +42,7 @@ export const birthdayIntent: Intent = {
     SOON,
   ],
   answer(question) {
-    // Only the next birthday comes with its weekday.
+    // The reply has the weekday of `nextDate` only, not of `birthDate`.
     if (hasSymbol(question, 'born') && hasSymbol(question, 'week')) return undefined;
     return describeBirths(question, (birth) => describeBirthday(question, birth));
   },

@@ -10,7 +10,7 @@ const BIRTHDAY_NOTE = `${TONE} ${BIRTHDAY} ${NOTE} [message]`;
 const FOR_BIRTHDAY = `(for | on) (his | her | their) ${BIRTHDAY}`;
 
 function composeDraft({ context, t }: Question, recipient: PersonRow | undefined): string {
-  const name = recipient && getFirstName(recipient.name);
+  const name = getFirstName(recipient?.name ?? '');
   if (recipient?.isDeceased) return t('wren.drafts.memorialBirthday', { name });
   const drafts = t(name ? 'wren.drafts.birthday' : 'wren.drafts.birthdayWithoutName', { name, returnObjects: true });
   return drafts[context.clock.now().getUTCMinutes() % drafts.length]!;

@@ -1,4 +1,11 @@
-import { createBookingReply, FOR_TRIP, getTravellerValues, isPlaceNamed, listBookings, type Booking } from '../bookings.js';
+import {
+  createBookingReply,
+  FOR_TRIP,
+  getTravellerValues,
+  isPlaceNamed,
+  listBookings,
+  type Booking,
+} from '../bookings.js';
 import { formatLocalTime } from '../formatting.js';
 import { AUXILIARY, DATE, HOW_LONG_UNTIL, NAMED, SUBJECT, WHEN, WHO, YES_OR_NO } from '../language/grammar.js';
 import { selectInPeriod } from '../language/periods.js';
@@ -10,7 +17,7 @@ const LEAVES =
   '((set | sets | setting | head | heads | heading) (off | out) | leave | leaves | leaving | depart | departs | departing | (take | takes | taking) off | (fly | flies | flying) [out])';
 const PLACE = '(UNKNOWN | new | city)+';
 
-/** A way home ends where the traveller’s first flight of the trip began. */
+/** True if `item` arrives at the origin of the traveller's first flight in `trip`. */
 function isReturnFlight({ trip, item, personIds }: Booking, bookings: Booking[]): boolean {
   const first = bookings.find((other) => other.trip === trip && other.personIds.includes(personIds[0]!))!.item;
   const origins = [first.departureAirport, first.departureCity].filter(Boolean);
@@ -44,14 +51,16 @@ function describeDeparture(question: Question, booking: Booking): string {
     flight: `${item.title} ${item.flightNumber}`.trim(),
   };
   const key = values.origin ? 'wren.bookings.leavesFrom' : 'wren.bookings.leaves';
-  if (item.localEnd) return t(`${key}AndLands`, { ...values, landing: describeLanding(question, booking, item.localEnd) });
+  if (item.localEnd)
+    return t(`${key}AndLands`, { ...values, landing: describeLanding(question, booking, item.localEnd) });
   return slots.arrival ? `${t(key, values)} ${t('wren.bookings.noLandingTime')}` : t(key, values);
 }
 
 function describeFlight(question: Question, booking: Booking): string {
   const { t, slots } = question;
   const { item } = booking;
-  const asksOnlyForArrival = slots.arrival && !slots.airport && !hasSymbol(question, 'where', 'number', 'which', 'airline');
+  const asksOnlyForArrival =
+    slots.arrival && !slots.airport && !hasSymbol(question, 'where', 'number', 'which', 'airline');
   if (!asksOnlyForArrival || !item.localEnd) return describeDeparture(question, booking);
   const destination = item.arrivalCity || item.arrivalAirport;
   return t(destination ? 'wren.bookings.landsIn' : 'wren.bookings.lands', {
@@ -61,7 +70,7 @@ function describeFlight(question: Question, booking: Booking): string {
   });
 }
 
-/** Never a confirmation code, even among travellers. */
+/** Replies never include `confirmationCode`, whoever asks. */
 export const flightsIntent: Intent = {
   forms: [
     `(${WHEN} | ${HOW_LONG_UNTIL}) & ${SUBJECT} [${FLIGHT}] ${AUXILIARY} (${ARRIVES} | ${LEAVES})`,

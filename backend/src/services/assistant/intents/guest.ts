@@ -7,7 +7,7 @@ import { resolvePlan } from '../planReferences.js';
 import { isCancelled } from '../plans.js';
 import type { Intent } from '../question.js';
 
-/** Whether the people named are coming. */
+/** Replies with the RSVP of each person in the `subject` slot. */
 export const guestIntent: Intent = {
   forms: [
     `(${YES_OR_NO} | {ability can}) ${SUBJECT} [{ability can}] ${ATTENDS}`,
@@ -30,7 +30,7 @@ export const guestIntent: Intent = {
     const people = resolveSlot(question);
     const personIds = listIds(people);
     const guests = listGuests(question, plan).filter(({ personId }) => personIds.includes(personId));
-    // Of someone who is not on the list, "can they come?" asks for permission.
+    // For a person absent from `guests`, the `ability` slot asks for permission, not for an RSVP.
     if (slots.ability && guests.length < people.length) return undefined;
     const sentences = people.map(({ id, name }) => {
       const answer = guests.find(({ personId }) => personId === id)?.answer;

@@ -1,4 +1,11 @@
-import { createBookingReply, FOR_TRIP, getTravellerValues, isPlaceNamed, listBookings, type Booking } from '../bookings.js';
+import {
+  createBookingReply,
+  FOR_TRIP,
+  getTravellerValues,
+  isPlaceNamed,
+  listBookings,
+  type Booking,
+} from '../bookings.js';
 import { formatLocalTime } from '../formatting.js';
 import { AUXILIARY, DATE, NAMED, SUBJECT, WHEN, WHO } from '../language/grammar.js';
 import { isInPeriod } from '../plans.js';
@@ -11,7 +18,7 @@ const STAYS = `${AUXILIARY} (stay | stays | staying | sleep | sleeps | sleeping 
 const PLACE = `(UNKNOWN | new | city | place | ${LODGING})+`;
 
 function isAskedFor({ slots }: Question, { item, trip }: Booking, flights: Booking[]): boolean {
-  // An address may lack the city, which the flights of the trip have.
+  // Without an `address`, the `arrivalCity` of the trip's first flight is matched instead.
   const cities = item.address ? '' : (flights.find((flight) => flight.trip.id === trip.id)?.item.arrivalCity ?? '');
   const dates = { startDate: item.localStart.slice(0, 10), endDate: (item.localEnd ?? trip.endDate).slice(0, 10) };
   return (
@@ -26,11 +33,11 @@ function describeStay(question: Question, booking: Booking): string {
     ...getTravellerValues(question, booking),
     place: [title, address].filter(Boolean).join(', '),
     start: formatLocalTime(question, localStart),
-    end: localEnd && formatLocalTime(question, localEnd),
+    end: localEnd ? formatLocalTime(question, localEnd) : '',
   });
 }
 
-/** Never a confirmation code, even among travellers. */
+/** Replies never include `confirmationCode`, whoever asks. */
 export const lodgingIntent: Intent = {
   forms: [
     `(${WHERE} | how long) & ${SUBJECT} [all] ${STAYS}`,

@@ -21,12 +21,14 @@ const WHERE =
 const WHEN_OR_WHERE = `(${WHEN} | ${WHERE} | [start | starting | kick off] time | date | dates | place | (when | where) to)`;
 const DETAILS = '[more | some] (details | info | information | lowdown | scoop | rundown)';
 
-/** What the question asks for beyond the start and the place. */
+/** Returns a sentence for each slot that `describePlan` does not cover. */
 function listExtraDetails(question: Question, plan: Plan): string[] {
   const { t, slots, today } = question;
   if (isCancelled(plan)) return [];
   const countdown =
-    slots.countdown && plan.startDate >= today && t('wren.plans.details.countdown', { countdown: formatCountdown(question, plan.startDate) });
+    slots.countdown &&
+    plan.startDate >= today &&
+    t('wren.plans.details.countdown', { countdown: formatCountdown(question, plan.startDate) });
   const asksWhere = hasSymbol(question, 'where', 'whereabouts', 'location', 'address', 'venue', 'place');
   const details: unknown[] =
     plan.type === 'trip'
@@ -37,7 +39,10 @@ function listExtraDetails(question: Question, plan: Plan): string[] {
           plan.isAllDay
             ? (slots.end || hasSymbol(question, 'time')) && t('wren.plans.details.allDay')
             : slots.end && t('wren.plans.details.end', { date: formatInstant(question, plan.endsAt, plan.timeZone) }),
-          slots.budget && t(plan.budgetNote ? 'wren.plans.details.budget' : 'wren.plans.details.noBudget', { budget: plan.budgetNote }),
+          slots.budget &&
+            t(plan.budgetNote ? 'wren.plans.details.budget' : 'wren.plans.details.noBudget', {
+              budget: plan.budgetNote,
+            }),
           (slots.bring || slots.notes) && plan.notes && t('wren.plans.details.notes', { notes: plan.notes }),
           slots.bring && !plan.notes && t('wren.plans.details.noNotes'),
         ];
@@ -83,6 +88,9 @@ export const planDetailsIntent: Intent = {
     if (plan.type === 'trip' && (slots.bring || slots.budget)) return undefined;
     const description = [describePlan(question, plan), ...listExtraDetails(question, plan)].join(' ');
     const audience = describeAudience(question);
-    return createPlanReply(slots.next ? t(`wren.plans.types.${plan.type}.next`, { audience, description }) : description, [plan]);
+    return createPlanReply(
+      slots.next ? t(`wren.plans.types.${plan.type}.next`, { audience, description }) : description,
+      [plan],
+    );
   },
 };

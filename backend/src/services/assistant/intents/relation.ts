@@ -14,7 +14,7 @@ const MUTUAL_KEYS = ['sibling', 'cousin', 'partner', 'siblingInLaw', 'parentInLa
 const RELATED = '(related | [blood] (relatives | relations) | relate | relates | connected | linked | kin)';
 const RELATION = '[family] (relation | tie | relationship | connection | link)';
 
-/** The person to describe, and the one from whose side. */
+/** Returns `[person, reference]`: the reply states the relation of `person` to `reference`. */
 function resolvePair(question: Question): [PersonRow, PersonRow] | undefined {
   const { slots } = question;
   // A bare term, as in "are Tom and Ann cousins?", is the question and not a third person.

@@ -84,7 +84,11 @@ export const relativesIntent: Intent = {
     )
       return undefined;
     const name = getFirstName(person.name);
-    const relation = formatRelation(t, keys[0]!, keys[0] === 'partner' ? Math.max(1, relatives.length) : relatives.length);
+    const relation = formatRelation(
+      t,
+      keys[0]!,
+      keys[0] === 'partner' ? Math.max(1, relatives.length) : relatives.length,
+    );
     if (relatives.length === 0)
       return {
         text: t(`wren.people.noRelatives.${getRole(question, person)}`, { relation, name }),
@@ -99,10 +103,13 @@ export const relativesIntent: Intent = {
     return {
       text: t(`wren.people.relatives.${owner}.${form}`, {
         name,
-        names: sharer && formatList(t, [name, getFirstName(sharer.name)].sort()),
+        names: sharer ? formatList(t, [name, getFirstName(sharer.name)].sort()) : name,
         count: relatives.length,
         relation,
-        relatives: formatList(t, relatives.map((relative) => relative.name)),
+        relatives: formatList(
+          t,
+          relatives.map((relative) => relative.name),
+        ),
       }),
       link: createPersonLink(isSingle ? relatives[0]! : person),
       personIds: listIds(relatives),

@@ -13,7 +13,7 @@ const THANKS_NOTE = `${TONE} (${THANKS} ${NOTE} | ${NOTE} of (thanks | gratitude
 const REASON = `for ${TOPIC}`;
 const HOW_TO = '(how ((should | can | could | do) i | to))';
 
-/** Whatever follows a comma, unless it is the rest of a list. */
+/** Matches a trailing clause after punctuation, unless it continues a list with "and". */
 const TRAILING_CLAUSE = /[,;:](?!.* and \S).*$| and$/;
 
 /** "the lovely scarf" from "thank Helen for the lovely scarf", as it was typed but addressed to the giver. */
@@ -57,7 +57,10 @@ export const thanksDraftIntent: Intent = {
     if (!reason || isRecipientUnknown || (slots.unaddressed && slots.topic!.some(({ mention }) => mention)))
       return undefined;
     const recipients = resolveSlot(question);
-    const names = formatList(t, recipients.map(({ name }) => getFirstName(name)));
+    const names = formatList(
+      t,
+      recipients.map(({ name }) => getFirstName(name)),
+    );
     const draft = t(names ? 'wren.drafts.thanks' : 'wren.drafts.thanksWithoutName', { names, reason });
     return createDraftReply(question, draft, recipients[0]);
   },

@@ -57,10 +57,18 @@ function describeNextBirthday(question: Question, birthdays: CalendarEntry[]): R
   const { t } = question;
   const date = birthdays[0]!.startDate;
   const sameDay = birthdays.filter(({ startDate }) => startDate === date);
-  const names = formatList(t, sameDay.map(({ title, yearCount }) => (yearCount ? t('wren.birthdays.nameWithAge', { name: title, age: yearCount }) : title)),
+  const names = formatList(
+    t,
+    sameDay.map(({ title, yearCount }) =>
+      yearCount ? t('wren.birthdays.nameWithAge', { name: title, age: yearCount }) : title,
+    ),
   );
   return createReply(
-    t('wren.birthdays.nextInFamily', { countdown: formatCountdown(question, date), day: formatDay(question, date), names }),
+    t('wren.birthdays.nextInFamily', {
+      countdown: formatCountdown(question, date),
+      day: formatDay(question, date),
+      names,
+    }),
     sameDay,
   );
 }

@@ -40,18 +40,23 @@ export const upcomingPlansIntent: Intent = {
     const plans = listUpcomingPlans(question).filter(
       (plan) => (!type || plan.type === type) && isInPeriod(plan, period),
     );
-    const values = { audience: describeAudience(question), period: period?.formatLabel(t) };
+    const values = { audience: describeAudience(question), period: period?.formatLabel(t) ?? '' };
     const [nextPlan] = plans;
-    if (!nextPlan)
-      return { text: t(`wren.plans.types.${type ?? 'plan'}.${period ? 'noneInPeriod' : 'none'}`, values) };
+    if (!nextPlan) return { text: t(`wren.plans.types.${type ?? 'plan'}.${period ? 'noneInPeriod' : 'none'}`, values) };
 
     const asksForOne =
       (slots.meeting || hasSymbol(question, 'next')) && !hasSymbol(question, 'events', 'trips', 'plans', 'few');
     if (asksForOne && !period)
-      return createPlanReply(t('wren.plans.types.plan.next', { ...values, description: describePlan(question, nextPlan) }), [nextPlan]);
+      return createPlanReply(
+        t('wren.plans.types.plan.next', { ...values, description: describePlan(question, nextPlan) }),
+        [nextPlan],
+      );
     const listedPlans = plans.slice(0, MAX_LISTED_PLAN_COUNT);
     const lines = listedPlans.map((plan) => `• ${describePlan(question, plan)}`);
     if (plans.length > listedPlans.length) lines.push(t('wren.plans.listTruncated'));
-    return createPlanReply([t(period ? 'wren.plans.listInPeriod' : 'wren.plans.list', values), ...lines].join('\n'), listedPlans);
+    return createPlanReply(
+      [t(period ? 'wren.plans.listInPeriod' : 'wren.plans.list', values), ...lines].join('\n'),
+      listedPlans,
+    );
   },
 };

@@ -49,7 +49,10 @@ function quoteWriting(
   const quote = characters.slice(0, MAX_QUOTE_LENGTH).join('') + (characters.length > MAX_QUOTE_LENGTH ? '…' : '');
   return {
     text: t(title ? 'wren.stories.quoteWithTitle' : 'wren.stories.quote', { name, title, quote }),
-    link: { target: { type, id }, title: title || t(type === 'post' ? 'wren.stories.postLink' : 'wren.stories.storyLink', { name }) },
+    link: {
+      target: { type, id },
+      title: title || t(type === 'post' ? 'wren.stories.postLink' : 'wren.stories.storyLink', { name }),
+    },
     sources: [{ type, id }],
     personIds: [authorPersonId],
   };
@@ -77,14 +80,15 @@ export const writingsIntent: Intent = {
     const { t } = question;
     const person = resolveOneOfSlot(question);
     const topicWords = listTopicWords(listWords(question.slots.topic));
-    if (topicWords.length === 0)
-      return { text: t('wren.stories.missingTopic') };
-    // Cards are secret, and declining says so.
+    if (topicWords.length === 0) return { text: t('wren.stories.missingTopic') };
+    // `findRefusal` answers a question about a card.
     if (topicWords.at(-1) === 'card') return undefined;
     const writing = findWriting(question, person, topicWords);
     if (writing) return quoteWriting(question, writing, topicWords);
     return {
-      text: person ? t('wren.stories.nothingByPerson', { name: getFirstName(person.name) }) : t('wren.stories.nothingByAnyone'),
+      text: person
+        ? t('wren.stories.nothingByPerson', { name: getFirstName(person.name) })
+        : t('wren.stories.nothingByAnyone'),
       personIds: listIds([person]),
     };
   },

@@ -6,7 +6,7 @@ const ONE_PERSON =
 export const SUBJECT = `{subject ${ONE_PERSON} [${NAMED}* and ${ONE_PERSON}]}`;
 export const SINGLE_SUBJECT = `{subject ${ONE_PERSON}}`;
 export const OTHER = `{other ${ONE_PERSON}}`;
-/** Anyone but the asker. */
+/** A `subject` slot that excludes first-person pronouns. */
 export const RELATIVE = `{subject (${NAMED} [${NAMED}* and ${NAMED}] | he | him | his | she | her | they | them | their)}`;
 
 export const DATE =
@@ -24,15 +24,15 @@ export const WHAT_DAY =
 export const WHEN = `(${WHAT_DAY} | [at | from | around | about] (what | which) [(day | date) and] time | [what is] time [of | for])`;
 export const HOW_LONG_UNTIL =
   '(how long | how many [more] (days | weeks | sleeps) [left] | days | countdown | how many months) [is it | is there | are there | to go | left | do (i | we) have | have (i | we) got] (until | to | before)';
-/** What stands between a subject and its verb: "is going to be". */
+/** Matches the auxiliaries between a subject and its verb, such as "is going to be". */
 export const AUXILIARY =
   '[is | are | am | will | would] [(going | about | due | supposed | meant | scheduled | expected | set | planning | hoping) to | to | planning on] [be]';
-/** What opens a question that takes yes or no. */
+/** Matches the first word of a yes/no question. */
 export const YES_OR_NO = '(is | are | am | does | do | will | has | have | if | whether)';
 export const SOON =
   '([anytime | sometime | any time] soon | in next (while | little while) | coming [up] | ahead | approaching | on horizon | around corner | in near future | upcoming | due | shortly | before long)';
 export const IN_FAMILY = '([in | for | of | with | as] [our | this | my] [whole] family | in here | round here)';
-/** Free words, up to whatever starts another request or a sign-off. */
+/** A `topic` slot: any tokens before the start of another request or a sign-off. */
 export const TOPIC = `{topic (~(i | (who | what | when | where | why | how | which) (is | are | was | were | does | do | did | will | should | can) | (do | would | could | can | will) you | (dear | ta | then | btw | tho | asap) $ | any | x | xx | xxx | why | and (who | what | when | where | how | is | are) | but | because | so | if | thanks | thank | cheers | wren | (make | keep) it | tell | ask | send | say | sign | mention | in (french | spanish | german | italian | english)))+}`;
 
 /** What the asker may call Wren. In "Tom’s buddy" and "about love", they are something else. */
@@ -46,7 +46,7 @@ const LOOK_UP = `find [out | me] | look up | [double] check | confirm | work out
 const CAN_YOU = `(can | could | would | will | might | do you think | any chance | are) you [could | can] [maybe | [be] able to
   | be so (kind | good) as to | be kind enough to | be dear and]`;
 
-/** They may stand before a question, and add nothing to it. */
+/** Phrases that may precede a form, and fill no slot. */
 export const OPENERS = [
   '(ok | okay | so | oh | well | right | now | and | also | then | alright | listen | like | wait | yeah | yo | oi | help | but | hang on | hold on | guys)+',
   '^ (hi | hello | hey | oh | UNKNOWN) [UNKNOWN | up | there | again] wren',
@@ -63,7 +63,7 @@ export const OPENERS = [
   '[i have | got] [quick | silly | dumb] question [for you] | one more (thing | question) | quick one',
 ];
 
-/** They may stand anywhere around a question, and add nothing to it. */
+/** Phrases that may appear anywhere outside a form, and fill no slot. */
 export const COURTESIES = [
   '(hi | hello | hey | hiya | howdy | greetings) [there] | good (morning | afternoon | evening | day) | ^ (morning | afternoon | evening)',
   `wren | ${TERMS_OF_ADDRESS}`,

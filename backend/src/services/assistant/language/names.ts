@@ -28,7 +28,7 @@ export function indexPeople(people: NamedPerson[]): IndexedPerson[] {
   return people.map((person) => ({ ...person, nameWords: splitWords(person.name) }));
 }
 
-/** Names differ most by their last letter: Julia and Julie, Daniel and Daniela. */
+/** Requires an equal last letter, which is all that distinguishes names such as Julia and Julie. */
 function isMistyped(word: string, nameWord: string): boolean {
   if (hasSameLetters(word, nameWord)) return true;
   return (
@@ -64,7 +64,7 @@ function matchFirstWord(
   const isClose = compareWith(word, (form, nameWord) => isMistyped(form, nameWord) || isShortFor(form, nameWord));
   const isOrdinaryWord =
     vocabulary.has(word) || parseMonth(word) !== undefined || matchKinTerm(words, index) !== undefined;
-  // "My car" is never Carol.
+  // Prevents a fuzzy match such as "my car" to Carol.
   const isExactOnly = isOrdinaryWord || /^(my|our|s)$/.test(words[index - 1] ?? '');
   const tests: ((nameWords: string[]) => boolean)[] = [
     ([firstName]) => word === firstName,
@@ -80,7 +80,7 @@ function matchFirstWord(
   return undefined;
 }
 
-/** The people whom the name at `words[index]` can mean. Each further word of a name narrows them down. */
+/** Returns the people who match the name at `words[index]`. Each following name word filters the candidates. */
 export function matchName(words: string[], index: number, names: NameIndex): NameMatch | undefined {
   const firstMatch = /^(the|a|an)$/.test(words[index - 1] ?? '') ? undefined : matchFirstWord(words, index, names);
   if (!firstMatch) return undefined;

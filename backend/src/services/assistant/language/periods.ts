@@ -14,7 +14,7 @@ export interface Period {
 export interface PeriodMatch {
   period: Period;
   wordCount: number;
-  /** True for "March" and "15 March", which come round every year. */
+  /** True if the phrase has a month name, as "March" and "15 March" do. */
   hasMonthName: boolean;
 }
 
@@ -55,7 +55,9 @@ function createPeriod(firstDay: PlainDate, length: Temporal.DurationLike, format
 }
 
 function createDay(date: PlainDate, style: 'dayAndMonth' | 'weekdayDayAndMonth'): Period {
-  return createPeriod(date, { days: 1 }, (t) => t('wren.dates.onDate', { date: formatCalendarDate(t, date.toString(), style) }));
+  return createPeriod(date, { days: 1 }, (t) =>
+    t('wren.dates.onDate', { date: formatCalendarDate(t, date.toString(), style) }),
+  );
 }
 
 function createRelativeDay(today: PlainDate, word: string): Period {
@@ -63,14 +65,16 @@ function createRelativeDay(today: PlainDate, word: string): Period {
   return createPeriod(today.add({ days: OFFSETS[word] ?? 0 }), { days: 1 }, (t) => t(`wren.dates.${key}`));
 }
 
-/** "March" is this March until it has ended, and then the next. */
+/** Returns the first day of `monthWord` in the year of `today`, or in the next year if that month has ended. */
 function findMonthStart(today: PlainDate, monthWord: string): PlainDate {
   const month = parseMonth(monthWord)!;
   return today.with({ month, day: 1, year: today.year + (month < today.month ? 1 : 0) });
 }
 
 function createMonth(monthStart: PlainDate): Period {
-  return createPeriod(monthStart, { months: 1 }, (t) => t('wren.dates.inMonth', { month: formatCalendarDate(t, monthStart.toString(), 'month') }));
+  return createPeriod(monthStart, { months: 1 }, (t) =>
+    t('wren.dates.inMonth', { month: formatCalendarDate(t, monthStart.toString(), 'month') }),
+  );
 }
 
 function createDayOfMonth(monthStart: PlainDate, dayWord: string): Period | undefined {
@@ -96,7 +100,7 @@ function createSpan(today: PlainDate, count: number, unit: string): Period {
   return { from: today.toString(), to: today.add({ [`${unit}s`]: count }).toString(), formatLabel };
 }
 
-/** "Next Friday" is the Friday of next week. The label has the date, because people differ on that. */
+/** `offsetWord` "next" selects the following calendar week. That is ambiguous, so the label has the date. */
 function createWeekday(today: PlainDate, offsetWord: string, weekday: string): Period {
   const dayCount = WEEKDAY_NAMES.indexOf(weekday) + 1 - today.dayOfWeek;
   const date = today.add({ days: offsetWord === 'next' ? dayCount + 7 : (dayCount + 7) % 7 });
@@ -140,7 +144,7 @@ export function selectInPeriod<Item>(
     : items.filter((item) => Temporal.PlainDate.from(getDates(item).from).dayOfWeek === period.weekday);
 }
 
-/** The stretch of days that the words from `index` name, if any. */
+/** Returns the period that starts at `words[index]`, if any. */
 export function matchPeriod(words: string[], index: number, today: string): PeriodMatch | undefined {
   const text = words.slice(index).join(' ');
   for (const { expression, create } of COMPILED_RULES) {

@@ -24,19 +24,19 @@ interface Reading {
   titleWordCount: number;
 }
 
-/** What the words of a question are looked up in. */
+/** The names, plan titles and vocabulary that `listReadings` matches words against. */
 export interface Lexicon extends NameIndex {
   plans: IndexedPlan[];
   today: string;
 }
 
-/** They change the meaning of no question, so phrases leave them out. */
+/** `prependToken` drops these words, so no phrase lists them. */
 export const FILLER_WORDS =
   createWordSet(`the a an s please kindly just exactly exact actually really again anyway roughly
   approximately precisely currently possibly perhaps quickly um uh er erm hmm lol haha honestly even quite actual officially literally basically
   ever definitely hopefully both simply gosh goodness oops ooh ah omg ugh`);
 
-/** Bounds the work for a question that is full of ambiguous words. */
+/** Bounds the readings kept per suffix, which grow exponentially with ambiguous words. */
 const MAX_READING_COUNT = 24;
 
 const ADDRESS_WORDS = new Set(listPhraseWords(TERMS_OF_ADDRESS));
@@ -112,7 +112,7 @@ function compareReadings(first: Reading, second: Reading): number {
   );
 }
 
-/** The ways to read `words` as tokens, the likeliest first. */
+/** Returns the tokenizations of `words`, sorted by `compareReadings`. */
 export function listReadings(words: string[], lexicon: Lexicon): Token[][] {
   // The readings of each suffix are built from those of the shorter ones.
   const readingsFrom: Reading[][] = [];

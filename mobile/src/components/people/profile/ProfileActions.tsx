@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { useInviteAction } from '../../../hooks/people/usePersonActions';
 import { useBlocking } from '../../../hooks/settings/useBlocking';
+import { getFirstName } from '../../../shared/names.generated';
 import { useIsScreenShort } from '../../../theme';
-import { getFirstName } from '../../../utils/text';
 import { Button, ListGroup, ListRow, Notice } from '../../ui';
 
 /** The primary action for `profile`: message a member, or invite a person without an account. */

@@ -6,7 +6,7 @@ import { usePeopleMutation } from '../../../hooks/people/usePeople';
 import { useReportAction } from '../../../hooks/reports/useReportAction';
 import { useBlocking } from '../../../hooks/settings/useBlocking';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
-import { getFirstName } from '../../../utils/text';
+import { getFirstName } from '../../../shared/names.generated';
 import { MenuButton } from '../../shared/MenuButton';
 
 export function ProfileMenu({ profile }: { profile: Schemas['Profile'] }): ReactNode {

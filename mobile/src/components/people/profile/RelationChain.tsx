@@ -4,8 +4,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { useDirectory } from '../../../hooks/people/useDirectory';
 import { useOpenProfile } from '../../../hooks/people/usePersonActions';
+import { getFirstName } from '../../../shared/names.generated';
 import { sizes, spacing, useIsTextLarge } from '../../../theme';
-import { getFirstName } from '../../../utils/text';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../../ui';
 import { Avatar } from '../Avatar';
 

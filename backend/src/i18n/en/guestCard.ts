@@ -1,0 +1,67 @@
+export const guestCard = {
+  birthday: {
+    heading: 'Sign {{name}}’s card',
+    note: 'It’s a surprise until {{date}}.',
+    delivery: '{{name}} will see it on {{date}}.',
+  },
+  remembrance: {
+    heading: 'Remembering {{name}}',
+    note: 'Share a memory for {{date}}.',
+    delivery: 'The family will see it on {{date}}.',
+  },
+  noAccount: 'No account needed.',
+  nameLabel: 'Your name',
+  kindsLabel: 'What would you like to add?',
+  kinds: { text: 'Write', photo: 'Photo', voice: 'Voice', video: 'Video' },
+  photo: { preview: 'Your photo', hint: 'An old one or a new one', choose: 'Choose a photo' },
+  voice: { hint: 'Up to {{minutes}} minutes', level: 'Microphone level' },
+  video: { hint: 'Up to {{seconds}} seconds', record: 'Record a video', choose: 'Choose a video' },
+  progress: 'Sending',
+  audience: 'Only {{name}}’s family will see what you add.',
+  thanks: { title: 'Thank you', heading: 'Thank you!', note: 'It’s on the card.', addMore: 'Add something else' },
+  /** The page's script sets these labels. */
+  script: {
+    messageLabel: 'Your message',
+    captionLabel: 'Caption (optional)',
+    submit: 'Add to the card',
+    sending: 'Sending…',
+    startRecording: 'Start recording',
+    waitingForMicrophone: 'Waiting for the microphone…',
+    stopRecording: 'Stop recording',
+    preparing: 'Preparing…',
+    recordAgain: 'Record again',
+    recordingTime: '{{elapsed}} of {{limit}}',
+  },
+  refusalHeadings: {
+    NOT_FOUND: 'We can’t find this card',
+    CARD_CLOSED: 'This card is closed',
+    DEVICE_LIMIT_REACHED: 'You’ve signed this card',
+    UNEXPECTED: 'That didn’t work',
+  },
+  errors: {
+    NOT_FOUND: 'This link no longer works. Ask the person who sent it for a new one.',
+    CARD_CLOSED: 'This card has closed, so nothing more can be added.',
+    CARD_FULL: 'This card is full.',
+    DEVICE_LIMIT_REACHED: 'You’ve added {{entryCount}} entries from this device, which is the most it can take.',
+    COOKIE_REQUIRED: 'This page needs its one cookie. Allow cookies for it, then try again.',
+    RATE_LIMITED: 'This card is very busy right now. Please try again in a few minutes.',
+    LINK_STORAGE_FULL: 'This card has no room for more photos or recordings. You can still write a message.',
+    INVALID_INPUT: 'Please add your name and a message.',
+    LIMIT_EXCEEDED:
+      'That’s too long. A name can have {{nameLength}} characters, and a message {{entryLength, number}}.',
+    FILE_TOO_LARGE: 'That file is too big. The limit is {{megabytes}} MB.',
+    TOO_MANY_PIXELS: 'That photo is too big. The limit is {{megapixels}} megapixels.',
+    MEDIA_TOO_LONG:
+      'That’s too long. A video can last {{videoSeconds}} seconds, and a voice note {{voiceMinutes}} minutes.',
+    UNREADABLE_MEDIA: 'That file is damaged or incomplete. Please choose another.',
+    UNSUPPORTED_MEDIA: 'That file isn’t a photo or video that we can open. Please choose another.',
+    UNSUPPORTED_CODEC:
+      'That video is in a format that some phones can’t play. Please record it with your phone’s camera, or choose an MP4 (H.264 or HEVC).',
+    MICROPHONE_UNAVAILABLE:
+      'We can’t use the microphone. Allow it in your browser’s settings for this page, or choose Write instead.',
+    RECORDING_FAILED: 'This browser couldn’t prepare the recording. Please try again, or choose Write instead.',
+    MISSING_FILE: 'Please add your photo or recording first, or choose Write.',
+    NETWORK_ERROR: 'That didn’t get through. Check your connection and try again; nothing you added is lost.',
+    UNEXPECTED: 'Something went wrong. Please try again.',
+  },
+} as const;

@@ -1,0 +1,4 @@
+export const pdf = {
+  contents: 'Contents',
+  chapter: 'CHAPTER {{number}}',
+} as const;

@@ -1,0 +1,4 @@
+export const people = {
+  unknownParentName: 'Unknown parent',
+  unknownImportedName: 'Unknown',
+} as const;
