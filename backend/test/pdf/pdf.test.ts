@@ -151,7 +151,7 @@ describe('rendering', () => {
   it('pads a print file to an even page count', async () => {
     const { context } = await createTestApp();
 
-    const bytes = await renderPdf(context, createBook('Short'), 'print');
+    const bytes = await renderPdf(context, 'reader', createBook('Short'), 'print');
 
     expect(countPages(bytes)).toBe(4);
   });
