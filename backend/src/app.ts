@@ -9,13 +9,13 @@ import { LIMITS } from './limits.js';
 import { registerAssets } from './plugins/assets.js';
 import { registerAuthentication } from './plugins/authentication.js';
 import { registerErrorHandling } from './plugins/errors.js';
-import { registerIdempotency } from './plugins/idempotency.js';
 import { registerLanguage } from './plugins/language.js';
 import { serializeError } from './plugins/logging.js';
 import { registerOpenApi } from './plugins/openapi.js';
 import { registerSecurity } from './plugins/security.js';
 import { registerSerialization } from './plugins/serialization.js';
 import { registerSockets } from './plugins/sockets.js';
+import { registerWrites } from './plugins/writes.js';
 import { createMediaCache } from './services/media/mediaCache.js';
 import { createMediaSigner } from './services/media/mediaSigner.js';
 
@@ -66,7 +66,7 @@ export async function createApp(
   await registerSecurity(app);
   await registerEntryPlugins?.(app);
   registerAuthentication(app);
-  registerIdempotency(app);
+  registerWrites(app);
   registerSockets(app);
   await registerOpenApi(app);
   await registerAssets(app);

@@ -9,6 +9,7 @@ export const LIMITS = {
   pageSize: 100,
   idLength: 64,
   idempotencyKeyLength: 128,
+  idempotencyKeyLifetimeDays: 365,
   selectedPeopleCount: 500,
 
   emailLength: 254,

@@ -1,17 +1,22 @@
 import { Server, type DefaultEventsMap } from 'socket.io';
+import type { ClientEvents, ServerEvents } from '../schemas/socketEvents.js';
 
 export interface SocketData {
   userId: string;
   sessionId: string;
 }
 
-export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
+/** A client's payload is `unknown` until a handler has parsed it. */
+type ClientListeners = Record<keyof ClientEvents, (payload: unknown, acknowledge: unknown) => void>;
+type ServerListeners = { [Event in keyof ServerEvents]: (payload: ServerEvents[Event]) => void };
+
+export type SocketServer = Server<ClientListeners, ServerListeners, DefaultEventsMap, SocketData>;
 
 /** Sockets are addressed by user, never by family, so the caller applies visibility to every event. */
 export interface Realtime {
   server: SocketServer;
   isConnected(userId: string): boolean;
-  emitToUsers(userIds: string[], event: string, payload: unknown): void;
+  emitToUsers<Event extends keyof ServerEvents>(userIds: string[], event: Event, payload: ServerEvents[Event]): void;
   disconnectSessions(sessionIds: string[]): void;
 }
 
@@ -24,7 +29,8 @@ export function createRealtime(): Realtime {
     server,
     isConnected: (userId) => server.sockets.adapter.rooms.has(userId),
     emitToUsers(userIds, event, payload) {
-      if (userIds.length > 0) server.to(userIds).emit(event, payload);
+      const payloadArguments = [payload] as Parameters<ServerListeners[keyof ServerEvents]>;
+      if (userIds.length > 0) server.to(userIds).emit<keyof ServerEvents>(event, ...payloadArguments);
     },
     disconnectSessions(sessionIds) {
       if (sessionIds.length > 0) server.in(sessionIds).disconnectSockets(true);

@@ -3,6 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { LIMITS } from '../limits.js';
 import { errorSchema } from '../schemas/common.js';
+// No route has these schemas; the import registers them as components.
+import '../schemas/socketEvents.js';
 
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   const info = { title: 'Linden API', version: '1.2.0', 'x-limits': LIMITS };

@@ -49,28 +49,20 @@ export const messageInputSchema = z.object({
   clientId: idSchema.optional().describe('Sending the same value again returns the first message.'),
 });
 
-// Socket.IO payloads. Their ids put them among the OpenAPI components, from which the app's types come.
-
 export const messageSendSchema = messageInputSchema.extend({ conversationId: idSchema }).meta({ id: 'MessageSend' });
 
 export const messageAcknowledgementSchema = z
   .union([z.object({ message: messageSchema }), z.object({ error: errorSchema, statusCode: z.number() })])
   .meta({ id: 'MessageAcknowledgement' });
 
-/** The payload of "typing" and "conversation:read". */
 export const conversationActivitySchema = z
   .object({ conversationId: z.string(), personId: z.string() })
   .meta({ id: 'ConversationActivity' });
-
-export const messageReferenceSchema = z
-  .object({ conversationId: z.string(), messageId: z.string() })
-  .meta({ id: 'MessageReference' });
 
 export type Message = z.infer<typeof messageSchema>;
 export type MessageLink = z.infer<typeof messageLinkSchema>;
 export type MessageInput = z.infer<typeof messageInputSchema>;
 export type MessageAcknowledgement = z.infer<typeof messageAcknowledgementSchema>;
-export type MessageReference = z.infer<typeof messageReferenceSchema>;
 export type ConversationActivity = z.infer<typeof conversationActivitySchema>;
 export type Conversation = z.infer<typeof conversationSchema>;
 export type ConversationDetail = z.infer<typeof conversationDetailSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { mediaSchema } from './media.js';
+import { notificationKindSchema } from './notificationKinds.js';
 import { targetSchema } from './targets.js';
 
 export const notificationGroupSchema = z.enum(['family', 'events', 'messages', 'reminders', 'account']);
@@ -8,8 +9,7 @@ export const notificationSchema = z
   .object({
     id: z.string(),
     familyId: z.string().nullable(),
-    /** Selects the title's translation key in the app. */
-    kind: z.string(),
+    kind: notificationKindSchema,
     group: notificationGroupSchema,
     parameters: z.record(z.string(), z.union([z.string(), z.number()])),
     actorId: z.string().nullable(),

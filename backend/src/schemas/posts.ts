@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { createTextSchema, idListSchema, idSchema, pageQuerySchema } from './common.js';
+import { createBaseSchema, createListEditSchema } from './edits.js';
 import { mediaSchema } from './media.js';
 
 const audienceSchema = z.enum(['all', 'selected']);
@@ -46,7 +47,14 @@ export const postInputSchema = z.object({
   isMemory: postFields.isMemory.default(false),
 });
 
-export const postChangesSchema = z.object(postFields).partial();
+export const postChangesSchema = z
+  .object({
+    ...postFields,
+    mediaIds: createListEditSchema(LIMITS.postMediaCount),
+    viewerIds: createListEditSchema(LIMITS.selectedPeopleCount),
+    base: createBaseSchema({ text: postFields.text }),
+  })
+  .partial();
 
 export const commentSchema = z
   .object({
@@ -62,9 +70,14 @@ export const commentSchema = z
 
 export const commentInputSchema = z.object({ text: createTextSchema(LIMITS.commentLength).min(1) });
 
+export const commentChangesSchema = commentInputSchema.extend({
+  base: createBaseSchema(commentInputSchema.shape).optional(),
+});
+
 export type Post = z.infer<typeof postSchema>;
 export type PostQuery = z.infer<typeof postQuerySchema>;
 export type PostFilter = NonNullable<PostQuery['filter']>;
 export type PostInput = z.infer<typeof postInputSchema>;
 export type PostChanges = z.infer<typeof postChangesSchema>;
 export type Comment = z.infer<typeof commentSchema>;
+export type CommentChanges = z.infer<typeof commentChangesSchema>;

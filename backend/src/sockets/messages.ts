@@ -2,9 +2,16 @@ import type { FastifyError, FastifyPluginAsync } from 'fastify';
 import type { z } from 'zod';
 import { ApiError } from '../errors.js';
 import { convertToApiError } from '../plugins/errors.js';
-import { conversationParamsSchema, messageSendSchema, type MessageAcknowledgement } from '../schemas/messages.js';
+import {
+  conversationParamsSchema,
+  messageSendSchema,
+  type Message,
+  type MessageAcknowledgement,
+  type MessageInput,
+} from '../schemas/messages.js';
 import { announceTyping } from '../services/messages/conversations.js';
-import { sendMessage } from '../services/messages/messages.js';
+import { getMessage, sendMessage } from '../services/messages/messages.js';
+import { createResourceId, findResultId, readAppliedResult, recordWrite } from '../services/writes/idempotency.js';
 
 function parsePayload<Schema extends z.ZodType>(schema: Schema, payload: unknown): z.output<Schema> {
   const result = schema.safeParse(payload);
@@ -23,10 +30,22 @@ const messageSocketHandlers: FastifyPluginAsync = async ({ context }) => {
     return { error: { code, message }, statusCode };
   }
 
+  /** `clientId` is the idempotency key, so `cancelWrite` settles a message too. */
+  function sendMessageOnce(userId: string, conversationId: string, input: MessageInput): Message {
+    const key = input.clientId;
+    if (!key) return sendMessage(context, userId, conversationId, input);
+    const write = { userId, key, operation: `POST /api/conversations/${conversationId}/messages` };
+    const messageId = findResultId(context, write);
+    if (messageId) return readAppliedResult(key, () => getMessage(context, userId, messageId));
+    const message = sendMessage(context, userId, conversationId, input, createResourceId(userId, key));
+    recordWrite(context, write, message.id);
+    return message;
+  }
+
   async function handleSend(userId: string, payload: unknown): Promise<MessageAcknowledgement> {
     try {
       const { conversationId, ...input } = parsePayload(messageSendSchema, payload);
-      return { message: await context.groupCommit(() => sendMessage(context, userId, conversationId, input)) };
+      return { message: await context.groupCommit(() => sendMessageOnce(userId, conversationId, input)) };
     } catch (error) {
       return reportFailure(error);
     }

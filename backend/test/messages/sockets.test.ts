@@ -101,6 +101,8 @@ describe('message sockets', () => {
 
     await ann.delete(`/api/messages/${message.id}`);
 
-    expect(await benSocket.listEvents('message:deleted')).toEqual([{ conversationId, messageId: message.id }]);
+    expect(await benSocket.listEvents('resource:changed')).toMatchObject([
+      { type: 'message', id: message.id, parentId: conversationId, isRemoved: true },
+    ]);
   });
 });

@@ -25,10 +25,13 @@ const describeSchema = (database) =>
 describe.each(readdirSync(RELEASES_URL))('the database of release %s', (fileName) => {
   it('keeps every value of every row through the migrations', () => {
     const database = openRelease(fileName);
-    const releasedTables = listTables(database).map((table) => {
-      const columns = database.pluck(`SELECT '"' || name || '"' FROM pragma_table_info(:table)`, { table });
-      return { table, sql: `SELECT ${columns.join()} FROM ${table}` };
-    });
+    const hasRows = (table) => database.get(`SELECT 1 FROM ${table}`) !== undefined;
+    const releasedTables = listTables(database)
+      .filter(hasRows)
+      .map((table) => {
+        const columns = database.pluck(`SELECT '"' || name || '"' FROM pragma_table_info(:table)`, { table });
+        return { table, sql: `SELECT ${columns.join()} FROM ${table}` };
+      });
     const listRows = () =>
       releasedTables.flatMap(({ table, sql }) => database.all(sql).map((row) => table + JSON.stringify(row)));
     const rowsBefore = listRows();
@@ -126,5 +129,25 @@ describe('an account deletion that release 1.2.0 left unfinished', () => {
     applyMigrations(database);
 
     expect(canView(database, viewerId, { type: 'post', id: post.id })).toBe(false);
+  });
+});
+
+describe('an idempotency record stored by release 1.2.0', () => {
+  it('keeps its result id and loses its response', () => {
+    const database = openRelease('1.2.0.sqlite.gz');
+    database.run(`INSERT INTO idempotency_records
+      SELECT id, 'key', 'hash', 200, '{"id":"post","text":"Secret"}', created_at FROM users LIMIT 1`);
+
+    applyMigrations(database);
+
+    expect(database.all('SELECT * FROM idempotency_records')).toEqual([
+      {
+        user_id: expect.any(String),
+        key: 'key',
+        request_hash: 'hash',
+        result_id: 'post',
+        created_at: expect.any(String),
+      },
+    ]);
   });
 });

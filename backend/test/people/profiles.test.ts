@@ -1,6 +1,7 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/limits.js';
 import { requireTreeCapacity } from '../../src/services/people/profiles.js';
+import { recordChanges } from '../support/changes.js';
 import { createTestFamily } from '../support/testApp.js';
 import { createProfile, fetchProfile, fetchRelations } from './support.js';
 
@@ -98,13 +99,13 @@ describe('profiles', () => {
     expect(body.code).toBe('PERSON_HAS_CONTENT');
   });
 
-  it('emits "people:changed" to the members after an edit', async () => {
-    const { app, ann, ben, familyId } = await createTestFamily();
-    const emitToUsers = vi.spyOn(app.realtime, 'emitToUsers');
+  it('emits "resource:changed" to the members after an edit', async () => {
+    const { app, ann, ben } = await createTestFamily();
+    const listChanges = recordChanges(app);
 
     await ann.patch(`/api/people/${ann.personId}`, { name: 'Annie' });
 
-    expect(emitToUsers).toHaveBeenCalledWith(expect.arrayContaining([ben.userId]), 'people:changed', { familyId });
+    expect(listChanges(ben)).toContainEqual(expect.objectContaining({ type: 'person', id: ann.personId }));
   });
 });
 

@@ -72,13 +72,6 @@ export function findVisibleConversation(
   return database.get(FIND_VISIBLE, parameters);
 }
 
-export function findConversationOfMessage(database: Database, messageId: string): ConversationRow | undefined {
-  return database.get(
-    `SELECT ${CONVERSATION_COLUMNS} FROM conversations WHERE id = (SELECT conversation_id FROM messages WHERE id = :messageId)`,
-    { messageId },
-  );
-}
-
 /** Returns the id of the conversation between `first` and `second`, which is `id` only if it was inserted. */
 export function upsertDirectConversation(database: Database, id: string, first: Member, second: Member): string[] {
   return database.pluck(

@@ -1,9 +1,10 @@
 import type { Database } from '../database.js';
 
 export interface IdempotencyRecord {
-  requestHash: string;
-  statusCode: number;
-  response: string;
+  /** Null for a cancelled key. */
+  requestHash: string | null;
+  /** Empty when the response has no id. */
+  resultId: string;
 }
 
 export function findIdempotencyRecord(
@@ -11,20 +12,20 @@ export function findIdempotencyRecord(
   parameters: { userId: string; key: string },
 ): IdempotencyRecord | undefined {
   return database.get(
-    `SELECT request_hash AS requestHash, status_code AS statusCode, response
+    `SELECT request_hash AS requestHash, result_id AS resultId
      FROM idempotency_records WHERE user_id = :userId AND key = :key`,
     parameters,
   );
 }
 
-/** Inserts nothing if the request deleted its own account. */
+/** Inserts nothing if `userId` has no `users` row, as after `deleteAccount`. */
 export function insertIdempotencyRecord(
   database: Database,
   record: IdempotencyRecord & { userId: string; key: string; createdAt: string },
 ): void {
   database.run(
-    `INSERT INTO idempotency_records (user_id, key, request_hash, status_code, response, created_at)
-     SELECT id, :key, :requestHash, :statusCode, :response, :createdAt FROM users WHERE id = :userId`,
+    `INSERT INTO idempotency_records (user_id, key, request_hash, result_id, created_at)
+     SELECT id, :key, :requestHash, :resultId, :createdAt FROM users WHERE id = :userId`,
     record,
   );
 }

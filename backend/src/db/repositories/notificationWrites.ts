@@ -1,3 +1,4 @@
+import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import type { NotificationGroup } from '../../schemas/notifications.js';
 import type { Resource } from '../../schemas/resources.js';
 import { IS_NOTIFICATION_EVENT_VISIBLE } from '../access/notifications.js';
@@ -5,7 +6,7 @@ import type { Database } from '../database.js';
 
 export interface NewNotificationEvent {
   familyId: string | null;
-  kind: string;
+  kind: NotificationKind;
   group: NotificationGroup;
   actorId: string | null;
   personId: string | null;
@@ -107,7 +108,7 @@ export function insertNotifications(database: Database, userIds: string[], deliv
 export function listEventSeqsBySource(
   database: Database,
   source: Resource,
-  part?: { kind: string; actorId?: string },
+  part?: { kind: NotificationKind; actorId?: string },
 ): number[] {
   return database.pluck(
     `SELECT seq FROM notification_events WHERE source_id = :id AND source_type = :type
@@ -158,6 +159,14 @@ export function listRangesCovering(
      CROSS JOIN notifications ON notifications.event_seq = shown.seq
      WHERE first_event_seq <= covered.last_seq AND (:userId IS NULL OR user_id = :userId)`,
     { eventSeqs: JSON.stringify(eventSeqs), userId },
+  );
+}
+
+/** The users with a notification whose `event_seq` is one of `eventSeqs`. */
+export function listNotifiedUserIds(database: Database, eventSeqs: number[]): string[] {
+  return database.pluck(
+    'SELECT user_id FROM notifications WHERE event_seq IN (SELECT value FROM json_each(:eventSeqs))',
+    { eventSeqs: JSON.stringify(eventSeqs) },
   );
 }
 

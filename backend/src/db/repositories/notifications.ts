@@ -1,3 +1,4 @@
+import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import type { NotificationGroup } from '../../schemas/notifications.js';
 import type { Target } from '../../schemas/targets.js';
 import { isUserVisible } from '../access/conditions.js';
@@ -9,7 +10,7 @@ import { isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination
 export interface NotificationRow {
   id: string;
   familyId: string | null;
-  kind: string;
+  kind: NotificationKind;
   group: NotificationGroup;
   parameters: string;
   actorId: string | null;

@@ -16,7 +16,10 @@ const accountRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.patch(
     '/account',
-    { schema: { operationId: 'updateAccount', body: accountChangesSchema, response: { 200: accountSchema } } },
+    {
+      config: { readResult: ({ userId }) => getAccount(context, userId) },
+      schema: { operationId: 'updateAccount', body: accountChangesSchema, response: { 200: accountSchema } },
+    },
     ({ userId, body }) => updateAccount(context, userId, body),
   );
 

@@ -14,9 +14,17 @@ const archiveRoutes: FastifyPluginAsyncZod = async (app) => {
     archive: getArchive(context, userId),
   }));
 
-  app.post('/archive', { preHandler, schema: { operationId: 'requestArchive', response } }, ({ userId }) => ({
-    archive: requestArchive(context, userId),
-  }));
+  app.post(
+    '/archive',
+    {
+      preHandler,
+      config: { readResult: ({ userId }) => ({ archive: getArchive(context, userId) }) },
+      schema: { operationId: 'requestArchive', response },
+    },
+    ({ userId }) => ({
+      archive: requestArchive(context, userId),
+    }),
+  );
 
   app.get(
     '/archives/:archiveId/parts/:partNumber',

@@ -1,5 +1,7 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import type { RepeatedRequest } from '../../plugins/writes.js';
 import { printCheckSchema } from '../../schemas/printedPages.js';
 import { createPageSchema, familyParamsSchema } from '../../schemas/common.js';
 import { personParamsSchema } from '../../schemas/people.js';
@@ -21,6 +23,10 @@ const chapterParamsSchema = personParamsSchema.extend({ theme: themeSchema });
 
 const biographyRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = {
+    readResult: ({ userId, params }: RepeatedRequest<{ personId: string }>) =>
+      getBiography(context, userId, params.personId),
+  };
 
   app.get(
     '/families/:familyId/biographies',
@@ -42,7 +48,10 @@ const biographyRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.post(
     '/people/:personId/biography/review',
-    { schema: { operationId: 'startBiographyReview', params: personParamsSchema, response: { 200: biographySchema } } },
+    {
+      config,
+      schema: { operationId: 'startBiographyReview', params: personParamsSchema, response: { 200: biographySchema } },
+    },
     ({ userId, params }) => {
       startReview(context, userId, params.personId);
       return getBiography(context, userId, params.personId);
@@ -52,6 +61,7 @@ const biographyRoutes: FastifyPluginAsyncZod = async (app) => {
   app.patch(
     '/people/:personId/biography/chapters/:theme',
     {
+      config,
       schema: {
         operationId: 'updateChapter',
         params: chapterParamsSchema,
@@ -68,6 +78,7 @@ const biographyRoutes: FastifyPluginAsyncZod = async (app) => {
   app.put(
     '/people/:personId/biography/chapters/:theme/review',
     {
+      config,
       schema: {
         operationId: 'reviewChapter',
         params: chapterParamsSchema,
@@ -83,7 +94,10 @@ const biographyRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.delete(
     '/people/:personId/biography/chapters/:theme/flags',
-    { schema: { operationId: 'dismissChapterFlags', params: chapterParamsSchema, response: { 200: biographySchema } } },
+    {
+      config,
+      schema: { operationId: 'dismissChapterFlags', params: chapterParamsSchema, response: { 200: biographySchema } },
+    },
     ({ userId, params }) => {
       dismissChapterFlags(context, userId, params);
       return getBiography(context, userId, params.personId);

@@ -1,5 +1,7 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import type { RepeatedRequest } from '../../plugins/writes.js';
 import {
   calendarEntrySchema,
   calendarQuerySchema,
@@ -18,6 +20,10 @@ import {
 
 const calendarRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const monthPhotoConfig: FastifyContextConfig = {
+    readResult: ({ userId, params }: RepeatedRequest<{ familyId: string; month: string }>) =>
+      getMonthPhoto(context, userId, params.familyId, params.month),
+  };
   const monthPhotoRoute = {
     params: familyParamsSchema.extend({ month: monthSchema }),
     response: { 200: monthPhotoSchema },
@@ -45,13 +51,16 @@ const calendarRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/families/:familyId/month-photos/:month',
-    { schema: { operationId: 'setMonthPhoto', ...monthPhotoRoute, body: z.object({ mediaId: idSchema }) } },
+    {
+      config: monthPhotoConfig,
+      schema: { operationId: 'setMonthPhoto', ...monthPhotoRoute, body: z.object({ mediaId: idSchema }) },
+    },
     ({ userId, params, body }) => setMonthPhoto(context, userId, params.familyId, { ...body, month: params.month }),
   );
 
   app.delete(
     '/families/:familyId/month-photos/:month',
-    { schema: { operationId: 'clearMonthPhoto', ...monthPhotoRoute } },
+    { config: monthPhotoConfig, schema: { operationId: 'clearMonthPhoto', ...monthPhotoRoute } },
     ({ userId, params }) => clearMonthPhoto(context, userId, params.familyId, params.month),
   );
 
@@ -64,7 +73,7 @@ const calendarRoutes: FastifyPluginAsyncZod = async (app) => {
   app.put(
     '/families/:familyId/calendar-subscription',
     {
-      config: { isResponseSensitive: true },
+      config: { isRepeatable: true },
       schema: { operationId: 'createCalendarSubscription', ...subscriptionRoute },
     },
     ({ userId, params }) => createCalendarSubscription(context, userId, params.familyId),
@@ -72,7 +81,7 @@ const calendarRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.delete(
     '/families/:familyId/calendar-subscription',
-    { schema: { operationId: 'revokeCalendarSubscription', ...subscriptionRoute } },
+    { config: { isRepeatable: true }, schema: { operationId: 'revokeCalendarSubscription', ...subscriptionRoute } },
     ({ userId, params }) => revokeCalendarSubscription(context, userId, params.familyId),
   );
 };

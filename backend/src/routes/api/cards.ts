@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import {
@@ -12,12 +13,14 @@ import {
 } from '../../schemas/cards.js';
 import { createPageSchema, emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
 import { getCard, listCards, replaceGuestLink, thankSigners } from '../../services/cards/cards.js';
-import { createCardEntry, deleteCardEntry, updateCardEntry } from '../../services/cards/entries.js';
+import { createCardEntry, deleteCardEntry, getCardEntry, updateCardEntry } from '../../services/cards/entries.js';
 
 const entryParamsSchema = z.object({ cardEntryId: idSchema });
 
 const cardRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const cardConfig: FastifyContextConfig = { readResult: ({ userId }, id) => getCard(context, userId, id) };
+  const entryConfig: FastifyContextConfig = { readResult: ({ userId }, id) => getCardEntry(context, userId, id) };
 
   app.get(
     '/families/:familyId/cards',
@@ -40,13 +43,17 @@ const cardRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.post(
     '/cards/:cardId/guest-link',
-    { schema: { operationId: 'replaceGuestLink', params: cardParamsSchema, response: { 200: cardSchema } } },
+    {
+      config: cardConfig,
+      schema: { operationId: 'replaceGuestLink', params: cardParamsSchema, response: { 200: cardSchema } },
+    },
     ({ userId, params }) => replaceGuestLink(context, userId, params.cardId),
   );
 
   app.post(
     '/cards/:cardId/thanks',
     {
+      config: cardConfig,
       schema: {
         operationId: 'thankCardSigners',
         params: cardParamsSchema,
@@ -60,6 +67,7 @@ const cardRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/cards/:cardId/entries',
     {
+      config: entryConfig,
       schema: {
         operationId: 'createCardEntry',
         params: cardParamsSchema,
@@ -73,6 +81,7 @@ const cardRoutes: FastifyPluginAsyncZod = async (app) => {
   app.put(
     '/card-entries/:cardEntryId',
     {
+      config: entryConfig,
       schema: {
         operationId: 'updateCardEntry',
         params: entryParamsSchema,

@@ -1,13 +1,21 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createPageSchema, emptySchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
-import { commentInputSchema, commentSchema, postParamsSchema } from '../../schemas/posts.js';
-import { createComment, deleteComment, listComments, updateComment } from '../../services/posts/comments.js';
+import { commentChangesSchema, commentInputSchema, commentSchema, postParamsSchema } from '../../schemas/posts.js';
+import {
+  createComment,
+  deleteComment,
+  listComments,
+  requireComment,
+  updateComment,
+} from '../../services/posts/comments.js';
 
 const commentParamsSchema = z.object({ commentId: idSchema });
 
 const commentRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => requireComment(context, userId, id) };
 
   app.get(
     '/posts/:postId/comments',
@@ -25,6 +33,7 @@ const commentRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/posts/:postId/comments',
     {
+      config,
       schema: {
         operationId: 'createComment',
         params: postParamsSchema,
@@ -32,20 +41,21 @@ const commentRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: commentSchema },
       },
     },
-    ({ userId, params, body }) => createComment(context, userId, params.postId, body.text),
+    ({ userId, params, body, createdId }) => createComment(context, userId, params.postId, body.text, createdId),
   );
 
   app.patch(
     '/comments/:commentId',
     {
+      config,
       schema: {
         operationId: 'updateComment',
         params: commentParamsSchema,
-        body: commentInputSchema,
+        body: commentChangesSchema,
         response: { 200: commentSchema },
       },
     },
-    ({ userId, params, body }) => updateComment(context, userId, params.commentId, body.text),
+    ({ userId, params, body }) => updateComment(context, userId, params.commentId, body),
   );
 
   app.delete(

@@ -30,6 +30,7 @@ const credentialRoutes: FastifyPluginAsyncZod = async (app) => {
     '/account/identity-confirmations',
     {
       preHandler: limitGuesses,
+      config: { isAsync: true },
       schema: {
         operationId: 'confirmIdentity',
         body: z.union([z.object({ password: passwordSchema }), z.object({ code: codeSchema })]),
@@ -44,7 +45,10 @@ const credentialRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/account/password',
-    { schema: { operationId: 'changePassword', body: z.object({ password: newPasswordSchema }), response } },
+    {
+      config: { isAsync: true },
+      schema: { operationId: 'changePassword', body: z.object({ password: newPasswordSchema }), response },
+    },
     async ({ session, body }) => {
       await changePassword(context, session, body.password);
       return {};
@@ -63,14 +67,15 @@ const credentialRoutes: FastifyPluginAsyncZod = async (app) => {
     },
   );
 
-  // `async` keeps the handler out of a transaction, so a wrong code stays counted.
+  // `isAsync` keeps the handler out of a transaction, whose rollback would undo the count of a wrong code.
   app.put(
     '/account/email',
     {
       preHandler: limitGuesses,
+      config: { isAsync: true },
       schema: { operationId: 'confirmEmailChange', body: z.object({ email: emailSchema, code: codeSchema }), response },
     },
-    async ({ userId, body }) => {
+    ({ userId, body }) => {
       confirmEmailChange(context, userId, body);
       return {};
     },

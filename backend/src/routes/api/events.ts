@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
@@ -8,11 +9,12 @@ import { setRsvp } from '../../services/events/rsvps.js';
 
 const eventRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getEvent(context, userId, id) };
   const response = { 200: eventSchema };
 
   app.post(
     '/families/:familyId/events',
-    { schema: { operationId: 'createEvent', params: familyParamsSchema, body: eventInputSchema, response } },
+    { config, schema: { operationId: 'createEvent', params: familyParamsSchema, body: eventInputSchema, response } },
     ({ userId, params, body }) => createEvent(context, userId, params.familyId, body),
   );
 
@@ -24,13 +26,13 @@ const eventRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/events/:eventId',
-    { schema: { operationId: 'updateEvent', params: eventParamsSchema, body: eventInputSchema, response } },
+    { config, schema: { operationId: 'updateEvent', params: eventParamsSchema, body: eventInputSchema, response } },
     ({ userId, params, body }) => updateEvent(context, userId, params.eventId, body),
   );
 
   app.post(
     '/events/:eventId/cancel',
-    { schema: { operationId: 'cancelEvent', params: eventParamsSchema, response } },
+    { config, schema: { operationId: 'cancelEvent', params: eventParamsSchema, response } },
     ({ userId, params }) => cancelEvent(context, userId, params.eventId),
   );
 
@@ -46,6 +48,7 @@ const eventRoutes: FastifyPluginAsyncZod = async (app) => {
   app.put(
     '/events/:eventId/rsvps/:personId',
     {
+      config,
       schema: {
         operationId: 'setRsvp',
         params: eventParamsSchema.extend({ personId: idSchema }),

@@ -5,7 +5,7 @@ import { membershipSchema } from '../../schemas/accounts.js';
 import { emptySchema, familyParamsSchema, idSchema, nameSchema } from '../../schemas/common.js';
 import { profileInputSchema } from '../../schemas/families.js';
 import { removeMember, renameFamily, setMemberRole } from '../../services/families/membership.js';
-import { startFamily } from '../../services/families/onboarding.js';
+import { getMembership, startFamily } from '../../services/families/onboarding.js';
 
 const familyRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
@@ -16,6 +16,10 @@ const familyRoutes: FastifyPluginAsyncZod = async (app) => {
     '/families',
     {
       preHandler: createRateLimiter(app, { perAddress: 60, perAccount: 10, timeWindow: '1 day' }),
+      config: {
+        resultIdField: 'familyId',
+        readResult: ({ userId }, familyId) => getMembership(context, userId, familyId),
+      },
       schema: {
         operationId: 'createFamily',
         body: z.object({ name: nameSchema, profile: profileInputSchema.optional() }),

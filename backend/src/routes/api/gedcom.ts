@@ -9,7 +9,7 @@ import {
   type GedcomPreview,
 } from '../../schemas/gedcom.js';
 import { commitImport } from '../../services/gedcom/commit.js';
-import { createPreview, exportGedcom, listImports, undoImport } from '../../services/gedcom/imports.js';
+import { createPreview, exportGedcom, listImports, requireImport, undoImport } from '../../services/gedcom/imports.js';
 import { waitForCallerTrees } from '../../services/people/treeLock.js';
 import { replyWithJson } from '../jsonReply.js';
 
@@ -26,8 +26,7 @@ const gedcomRoutes: FastifyPluginAsyncZod = async (app) => {
     '/families/:familyId/gedcom-imports',
     {
       bodyLimit: LIMITS.gedcomBytes,
-      // The preview lists everyone in the file.
-      config: { isResponseSensitive: true },
+      config: { isAsync: true, isRepeatable: true },
       schema: {
         operationId: 'createGedcomImport',
         description: 'The body is a .ged or .gdz file, as application/octet-stream.',
@@ -57,6 +56,7 @@ const gedcomRoutes: FastifyPluginAsyncZod = async (app) => {
     '/gedcom-imports/:gedcomImportId/commit',
     {
       bodyLimit: LIMITS.gedcomPersonCount * MATCH_JSON_BYTES,
+      config: { isAsync: true, readResult: ({ userId }, id) => requireImport(context, userId, id) },
       schema: {
         operationId: 'commitGedcomImport',
         params: importParamsSchema,

@@ -1,18 +1,22 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { idSchema } from '../../schemas/common.js';
 import { eventParamsSchema, eventSchema } from '../../schemas/events.js';
 import { giftMatchSchema } from '../../schemas/giftDraws.js';
+import { getEvent } from '../../services/events/presentEvent.js';
 import { addParticipant, removeParticipant, runDraw } from '../../services/giftDraws/giftDraws.js';
 import { revealMatch } from '../../services/giftDraws/reveal.js';
 
 const giftDrawRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getEvent(context, userId, id) };
   const participantRoute = { params: eventParamsSchema.extend({ personId: idSchema }), response: { 200: eventSchema } };
 
   app.post(
     '/events/:eventId/draw',
     {
+      config,
       schema: {
         operationId: 'runDraw',
         params: eventParamsSchema,
@@ -26,7 +30,7 @@ const giftDrawRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/events/:eventId/reveal',
     {
-      config: { isResponseSensitive: true },
+      config: { isRepeatable: true },
       schema: {
         operationId: 'revealMatch',
         params: eventParamsSchema,
@@ -39,13 +43,13 @@ const giftDrawRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/events/:eventId/draw/participants/:personId',
-    { schema: { operationId: 'addDrawParticipant', ...participantRoute } },
+    { config, schema: { operationId: 'addDrawParticipant', ...participantRoute } },
     ({ userId, params }) => addParticipant(context, userId, params),
   );
 
   app.delete(
     '/events/:eventId/draw/participants/:personId',
-    { schema: { operationId: 'removeDrawParticipant', ...participantRoute } },
+    { config, schema: { operationId: 'removeDrawParticipant', ...participantRoute } },
     ({ userId, params }) => removeParticipant(context, userId, params),
   );
 };

@@ -1,11 +1,19 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
 import { giftIdeaSchema, giftInputSchema } from '../../schemas/wishLists.js';
-import { createGiftIdea, deleteGiftIdea, listGiftIdeas, updateGiftIdea } from '../../services/wishLists/giftIdeas.js';
+import {
+  createGiftIdea,
+  deleteGiftIdea,
+  getGiftIdea,
+  listGiftIdeas,
+  updateGiftIdea,
+} from '../../services/wishLists/giftIdeas.js';
 
 const giftIdeaRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getGiftIdea(context, userId, id) };
   const ideaParams = z.object({ giftIdeaId: idSchema });
   const response = { 200: giftIdeaSchema };
 
@@ -25,6 +33,7 @@ const giftIdeaRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/gift-ideas',
     {
+      config,
       schema: {
         operationId: 'createGiftIdea',
         params: familyParamsSchema,
@@ -37,7 +46,7 @@ const giftIdeaRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/gift-ideas/:giftIdeaId',
-    { schema: { operationId: 'updateGiftIdea', params: ideaParams, body: giftInputSchema, response } },
+    { config, schema: { operationId: 'updateGiftIdea', params: ideaParams, body: giftInputSchema, response } },
     ({ userId, params, body }) => updateGiftIdea(context, userId, params.giftIdeaId, body),
   );
 

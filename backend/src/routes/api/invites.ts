@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createRateLimiter } from '../../plugins/rateLimits.js';
@@ -5,12 +6,21 @@ import { membershipSchema } from '../../schemas/accounts.js';
 import { createPageSchema, emailSchema, emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
 import { profileInputSchema } from '../../schemas/families.js';
 import { inviteeSchema, inviteInputSchema, invitePreviewSchema, inviteSchema } from '../../schemas/invites.js';
+import { getMembership } from '../../services/families/onboarding.js';
 import { acceptInvite } from '../../services/invites/acceptInvite.js';
-import { createInvite, findInvitee, listInvites, resendInvite, revokeInvite } from '../../services/invites/invites.js';
+import {
+  createInvite,
+  findInvitee,
+  getInvite,
+  listInvites,
+  resendInvite,
+  revokeInvite,
+} from '../../services/invites/invites.js';
 import { listReceivedInvites, previewInvite } from '../../services/invites/previews.js';
 
 const inviteRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getInvite(context, userId, id) };
   const limitInvites = createRateLimiter(app, { perAddress: 300, perAccount: 100, timeWindow: '1 day' });
   const limitLookups = createRateLimiter(app, { perAddress: 300, perAccount: 100, timeWindow: '1 hour' });
   const inviteParams = z.object({ inviteId: idSchema });
@@ -32,6 +42,7 @@ const inviteRoutes: FastifyPluginAsyncZod = async (app) => {
     '/families/:familyId/invites',
     {
       preHandler: limitInvites,
+      config,
       schema: {
         operationId: 'createInvite',
         params: familyParamsSchema,
@@ -46,6 +57,7 @@ const inviteRoutes: FastifyPluginAsyncZod = async (app) => {
     '/invites/:inviteId/resend',
     {
       preHandler: limitInvites,
+      config,
       schema: { operationId: 'resendInvite', params: inviteParams, response: { 200: inviteSchema } },
     },
     ({ userId, params }) => resendInvite(context, userId, params.inviteId),
@@ -64,6 +76,7 @@ const inviteRoutes: FastifyPluginAsyncZod = async (app) => {
     '/invitee-lookups',
     {
       preHandler: limitLookups,
+      config: { isRepeatable: true },
       schema: {
         operationId: 'findInvitee',
         body: z.object({ email: emailSchema }),
@@ -95,6 +108,10 @@ const inviteRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/invite-acceptances',
     {
+      config: {
+        resultIdField: 'familyId',
+        readResult: ({ userId }, familyId) => getMembership(context, userId, familyId),
+      },
       schema: {
         operationId: 'acceptInvite',
         body: z.object({ invite: z.union([tokenSchema, inviteParams]), profile: profileInputSchema.optional() }),

@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createPageSchema, emptySchema, familyParamsSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
@@ -21,6 +22,7 @@ const journalParamsSchema = z.object({ journalId: idSchema });
 
 const journalRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getJournal(context, userId, id) };
 
   app.get(
     '/families/:familyId/journals',
@@ -38,6 +40,7 @@ const journalRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/journals',
     {
+      config,
       schema: {
         operationId: 'createJournal',
         params: familyParamsSchema,
@@ -69,6 +72,7 @@ const journalRoutes: FastifyPluginAsyncZod = async (app) => {
   app.put(
     '/journals/:journalId',
     {
+      config,
       schema: {
         operationId: 'updateJournal',
         params: journalParamsSchema,

@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createRateLimiter } from '../../plugins/rateLimits.js';
@@ -19,6 +20,7 @@ import { requirePrintFilePath } from '../../services/keepsakes/printFiles.js';
 
 const keepsakeRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getOrder(context, userId, id) };
   const params = z.object({ orderId: idSchema });
 
   app.get('/shop', { schema: { operationId: 'getShop', response: { 200: shopSchema } } }, ({ userId }) =>
@@ -28,7 +30,7 @@ const keepsakeRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/keepsake-previews',
     {
-      config: { isResponseSensitive: true },
+      config: { isRepeatable: true },
       schema: {
         operationId: 'previewKeepsake',
         description: 'Changes nothing. It is a POST because the content can be too long for a URL.',
@@ -45,6 +47,7 @@ const keepsakeRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       // Each order renders a print file.
       preHandler: createRateLimiter(app, { perAddress: 90, perAccount: 30, timeWindow: '1 hour' }),
+      config,
       schema: {
         operationId: 'createOrder',
         params: familyParamsSchema,
@@ -75,13 +78,16 @@ const keepsakeRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.post(
     '/orders/:orderId/checkout',
-    { schema: { operationId: 'startCheckout', params, response: { 200: z.object({ checkoutUrl: z.string() }) } } },
+    {
+      config: { isAsync: true, isRepeatable: true },
+      schema: { operationId: 'startCheckout', params, response: { 200: z.object({ checkoutUrl: z.string() }) } },
+    },
     async ({ userId, params }) => ({ checkoutUrl: await startCheckout(context, userId, params.orderId) }),
   );
 
   app.post(
     '/orders/:orderId/cancel',
-    { schema: { operationId: 'cancelOrder', params, response: { 200: orderSchema } } },
+    { config, schema: { operationId: 'cancelOrder', params, response: { 200: orderSchema } } },
     ({ userId, params }) => cancelOrder(context, userId, params.orderId),
   );
 

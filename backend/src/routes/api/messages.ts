@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createPageSchema, emptySchema, familyParamsSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
@@ -15,10 +16,13 @@ import {
   setConversationMuted,
   startConversation,
 } from '../../services/messages/conversations.js';
-import { deleteMessage, listMessages, sendMessage } from '../../services/messages/messages.js';
+import { deleteMessage, getMessage, listMessages, sendMessage } from '../../services/messages/messages.js';
 
 const messageRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const conversationConfig: FastifyContextConfig = {
+    readResult: ({ userId }, id) => getConversation(context, userId, id),
+  };
 
   app.get(
     '/families/:familyId/conversations',
@@ -35,6 +39,7 @@ const messageRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/conversations',
     {
+      config: conversationConfig,
       schema: {
         operationId: 'startConversation',
         params: familyParamsSchema,
@@ -60,6 +65,7 @@ const messageRoutes: FastifyPluginAsyncZod = async (app) => {
   app.patch(
     '/conversations/:conversationId',
     {
+      config: conversationConfig,
       schema: {
         operationId: 'updateConversation',
         params: conversationParamsSchema,
@@ -104,6 +110,7 @@ const messageRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/conversations/:conversationId/messages',
     {
+      config: { readResult: ({ userId }, id) => getMessage(context, userId, id) },
       schema: {
         operationId: 'sendMessage',
         params: conversationParamsSchema,
@@ -111,7 +118,7 @@ const messageRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: messageSchema },
       },
     },
-    ({ userId, params, body }) => sendMessage(context, userId, params.conversationId, body),
+    ({ userId, params, body, createdId }) => sendMessage(context, userId, params.conversationId, body, createdId),
   );
 
   app.delete(

@@ -64,6 +64,7 @@ const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
   app.put(
     '/notification-settings',
     {
+      config: { readResult: ({ userId }) => getNotificationSettings(context, userId) },
       schema: {
         operationId: 'updateNotificationSettings',
         body: notificationSettingsSchema,

@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
@@ -11,11 +12,13 @@ const guardianParamsSchema = personParamsSchema.extend({ userId: idSchema });
 
 const personRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getProfile(context, userId, id) };
   app.addHook('preHandler', waitForCallerTrees);
 
   app.post(
     '/families/:familyId/people',
     {
+      config,
       schema: {
         operationId: 'createPerson',
         params: familyParamsSchema,
@@ -35,6 +38,7 @@ const personRoutes: FastifyPluginAsyncZod = async (app) => {
   app.patch(
     '/people/:personId',
     {
+      config,
       schema: {
         operationId: 'updatePerson',
         params: personParamsSchema,
@@ -78,6 +82,7 @@ const personRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/people/:personId/merge',
     {
+      config,
       schema: {
         operationId: 'mergePeople',
         params: personParamsSchema,

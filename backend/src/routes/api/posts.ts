@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createPageSchema, emptySchema, familyParamsSchema } from '../../schemas/common.js';
@@ -15,6 +16,7 @@ import { createPost, deletePost, updatePost } from '../../services/posts/posts.j
 
 const postRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getPost(context, userId, id) };
 
   app.get(
     '/families/:familyId/posts',
@@ -44,6 +46,7 @@ const postRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/posts',
     {
+      config,
       schema: {
         operationId: 'createPost',
         params: familyParamsSchema,
@@ -51,7 +54,7 @@ const postRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: postSchema },
       },
     },
-    ({ userId, params, body }) => createPost(context, userId, params.familyId, body),
+    ({ userId, params, body, createdId }) => createPost(context, userId, params.familyId, body, createdId),
   );
 
   app.get(
@@ -63,6 +66,7 @@ const postRoutes: FastifyPluginAsyncZod = async (app) => {
   app.patch(
     '/posts/:postId',
     {
+      config,
       schema: {
         operationId: 'updatePost',
         params: postParamsSchema,

@@ -15,6 +15,7 @@ const premiumRoutes: FastifyPluginAsyncZod = async (app) => {
     '/premium/purchases',
     {
       preHandler: createRateLimiter(app, { perAddress: 120, perAccount: 30, timeWindow: '1 minute' }),
+      config: { isAsync: true, isRepeatable: true },
       schema: { operationId: 'verifyPurchase', body: purchaseInputSchema, response: { 200: premiumSchema } },
     },
     async ({ userId, body }) => verifyPurchase(context, userId, body),

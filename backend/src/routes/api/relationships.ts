@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
@@ -13,7 +14,12 @@ import {
 } from '../../schemas/people.js';
 import { getTreeJson } from '../../services/people/directory.js';
 import { getProfile } from '../../services/people/profiles.js';
-import { createRelationship, deleteRelationship, updateRelationship } from '../../services/people/relationships.js';
+import {
+  createRelationship,
+  deleteRelationship,
+  requireRelationship,
+  updateRelationship,
+} from '../../services/people/relationships.js';
 import { addRelative } from '../../services/people/relatives.js';
 import { waitForCallerTrees } from '../../services/people/treeLock.js';
 import { replyWithJson } from '../jsonReply.js';
@@ -22,6 +28,7 @@ const relationshipParamsSchema = z.object({ relationshipId: idSchema });
 
 const relationshipRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => requireRelationship(context, userId, id) };
   app.addHook('preHandler', waitForCallerTrees);
 
   app.get(
@@ -34,6 +41,7 @@ const relationshipRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/relationships',
     {
+      config,
       schema: {
         operationId: 'createRelationship',
         params: familyParamsSchema,
@@ -47,6 +55,7 @@ const relationshipRoutes: FastifyPluginAsyncZod = async (app) => {
   app.patch(
     '/relationships/:relationshipId',
     {
+      config,
       schema: {
         operationId: 'updateRelationship',
         params: relationshipParamsSchema,
@@ -69,6 +78,7 @@ const relationshipRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/people/:personId/relatives',
     {
+      config: { readResult: ({ userId }, id) => getProfile(context, userId, id) },
       schema: {
         operationId: 'addRelative',
         params: personParamsSchema,

@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { getUserTranslator } from '../../i18n/recipients.js';
@@ -17,6 +18,7 @@ const answerParamsSchema = z.object({ answerId: idSchema });
 
 const storyRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getAnswer(context, userId, id) };
 
   app.get(
     '/prompts',
@@ -84,6 +86,7 @@ const storyRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/answers',
     {
+      config,
       schema: {
         operationId: 'createAnswer',
         params: familyParamsSchema,
@@ -103,6 +106,7 @@ const storyRoutes: FastifyPluginAsyncZod = async (app) => {
   app.patch(
     '/answers/:answerId',
     {
+      config,
       schema: {
         operationId: 'updateAnswer',
         params: answerParamsSchema,

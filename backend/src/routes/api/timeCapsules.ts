@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createPageSchema, emptySchema, familyParamsSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
@@ -19,6 +20,7 @@ import {
 
 const timeCapsuleRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getTimeCapsule(context, userId, id) };
   const params = z.object({ timeCapsuleId: idSchema });
   const itemParams = z.object({ timeCapsuleItemId: idSchema });
   const summaryResponse = { 200: timeCapsuleSummarySchema };
@@ -40,6 +42,7 @@ const timeCapsuleRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/time-capsules',
     {
+      config,
       schema: {
         operationId: 'createTimeCapsule',
         params: familyParamsSchema,
@@ -58,7 +61,10 @@ const timeCapsuleRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/time-capsules/:timeCapsuleId',
-    { schema: { operationId: 'updateTimeCapsule', params, body: timeCapsuleInputSchema, response: summaryResponse } },
+    {
+      config,
+      schema: { operationId: 'updateTimeCapsule', params, body: timeCapsuleInputSchema, response: summaryResponse },
+    },
     ({ userId, params, body }) => updateTimeCapsule(context, userId, params.timeCapsuleId, body),
   );
 
@@ -73,13 +79,14 @@ const timeCapsuleRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.post(
     '/time-capsules/:timeCapsuleId/seal',
-    { schema: { operationId: 'sealTimeCapsule', params, response: summaryResponse } },
+    { config, schema: { operationId: 'sealTimeCapsule', params, response: summaryResponse } },
     ({ userId, params }) => sealTimeCapsule(context, userId, params.timeCapsuleId),
   );
 
   app.post(
     '/time-capsules/:timeCapsuleId/items',
     {
+      config: { readResult: (_request, id) => ({ id }) },
       schema: {
         operationId: 'addTimeCapsuleItem',
         params,

@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
@@ -8,12 +9,17 @@ import { createTrip, deleteTrip, getTrip, updateTrip } from '../../services/trip
 
 const tripRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const tripConfig: FastifyContextConfig = { readResult: ({ userId }, id) => getTrip(context, userId, id) };
+  const itemConfig: FastifyContextConfig = { readResult: ({ userId }, id) => getTripItem(context, userId, id) };
   const tripRoute = { params: z.object({ tripId: idSchema }), response: { 200: tripSchema } };
   const itemRoute = { params: z.object({ tripItemId: idSchema }), response: { 200: tripItemSchema } };
 
   app.post(
     '/families/:familyId/trips',
-    { schema: { operationId: 'createTrip', ...tripRoute, params: familyParamsSchema, body: tripInputSchema } },
+    {
+      config: tripConfig,
+      schema: { operationId: 'createTrip', ...tripRoute, params: familyParamsSchema, body: tripInputSchema },
+    },
     ({ userId, params, body }) => createTrip(context, userId, params.familyId, body),
   );
 
@@ -23,7 +29,7 @@ const tripRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/trips/:tripId',
-    { schema: { operationId: 'updateTrip', ...tripRoute, body: tripInputSchema } },
+    { config: tripConfig, schema: { operationId: 'updateTrip', ...tripRoute, body: tripInputSchema } },
     ({ userId, params, body }) => updateTrip(context, userId, params.tripId, body),
   );
 
@@ -53,7 +59,10 @@ const tripRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.post(
     '/trips/:tripId/items',
-    { schema: { operationId: 'createTripItem', ...itemRoute, params: tripRoute.params, body: tripItemInputSchema } },
+    {
+      config: itemConfig,
+      schema: { operationId: 'createTripItem', ...itemRoute, params: tripRoute.params, body: tripItemInputSchema },
+    },
     ({ userId, params, body }) => createTripItem(context, userId, params.tripId, body),
   );
 
@@ -63,7 +72,7 @@ const tripRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/trip-items/:tripItemId',
-    { schema: { operationId: 'updateTripItem', ...itemRoute, body: tripItemInputSchema } },
+    { config: itemConfig, schema: { operationId: 'updateTripItem', ...itemRoute, body: tripItemInputSchema } },
     ({ userId, params, body }) => updateTripItem(context, userId, params.tripItemId, body),
   );
 

@@ -66,7 +66,7 @@ const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
   }
 
   const params = z.object({ mediaId: idSchema });
-  const config = { isResponseSensitive: true };
+  const config = { isAsync: true, isRepeatable: true } as const;
   app.addContentTypeParser('application/offset+octet-stream', (_request, _payload, done) => done(null));
   app.post('/uploads', { config, schema: { operationId: 'createUpload', response: { 201: z.null() } } }, handleUpload);
   app.head(

@@ -1,4 +1,5 @@
 import contentDisposition from 'content-disposition';
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createPageSchema, emptySchema, idSchema, pageQuerySchema, titleSchema } from '../../schemas/common.js';
@@ -6,6 +7,7 @@ import { vaultItemInputSchema, vaultItemSchema } from '../../schemas/vault.js';
 import {
   createVaultItem,
   deleteVaultItem,
+  getVaultItem,
   listVaultItems,
   openVaultItem,
   renameVaultItem,
@@ -14,6 +16,7 @@ import { createDeviceKey, unlockVault } from '../../services/vault/unlocking.js'
 
 const vaultRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ session }, id) => getVaultItem(context, session, id) };
   const params = z.object({ vaultItemId: idSchema });
   const deviceKeySchema = z.object({ deviceKey: idSchema });
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
@@ -21,7 +24,7 @@ const vaultRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/vault/device-key',
     {
-      config: { isResponseSensitive: true },
+      config: { isRepeatable: true },
       schema: { operationId: 'createVaultDeviceKey', response: { 200: deviceKeySchema } },
     },
     ({ session }) => ({ deviceKey: createDeviceKey(context, session) }),
@@ -50,13 +53,17 @@ const vaultRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.post(
     '/vault-items',
-    { schema: { operationId: 'createVaultItem', body: vaultItemInputSchema, response: { 200: vaultItemSchema } } },
+    {
+      config,
+      schema: { operationId: 'createVaultItem', body: vaultItemInputSchema, response: { 200: vaultItemSchema } },
+    },
     ({ userId, body }) => createVaultItem(context, userId, body),
   );
 
   app.patch(
     '/vault-items/:vaultItemId',
     {
+      config,
       schema: {
         operationId: 'renameVaultItem',
         params,

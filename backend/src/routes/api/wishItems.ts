@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { LIMITS } from '../../limits.js';
@@ -6,6 +7,7 @@ import { wishItemInputSchema, wishItemSchema } from '../../schemas/wishLists.js'
 import {
   createWishItem,
   deleteWishItem,
+  getWishItem,
   reorderWishItems,
   sendThanks,
   setWishItemReceived,
@@ -14,12 +16,13 @@ import {
 
 const wishItemRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getWishItem(context, userId, id) };
   const listParams = z.object({ wishListId: idSchema });
   const itemRoute = { params: z.object({ wishItemId: idSchema }), response: { 200: wishItemSchema } };
 
   app.post(
     '/wish-lists/:wishListId/items',
-    { schema: { operationId: 'createWishItem', ...itemRoute, params: listParams, body: wishItemInputSchema } },
+    { config, schema: { operationId: 'createWishItem', ...itemRoute, params: listParams, body: wishItemInputSchema } },
     ({ userId, params, body }) => createWishItem(context, userId, params.wishListId, body),
   );
 
@@ -41,7 +44,7 @@ const wishItemRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/wish-items/:wishItemId',
-    { schema: { operationId: 'updateWishItem', ...itemRoute, body: wishItemInputSchema } },
+    { config, schema: { operationId: 'updateWishItem', ...itemRoute, body: wishItemInputSchema } },
     ({ userId, params, body }) => updateWishItem(context, userId, params.wishItemId, body),
   );
 
@@ -56,13 +59,17 @@ const wishItemRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/wish-items/:wishItemId/received',
-    { schema: { operationId: 'setWishItemReceived', ...itemRoute, body: z.object({ isReceived: z.boolean() }) } },
+    {
+      config,
+      schema: { operationId: 'setWishItemReceived', ...itemRoute, body: z.object({ isReceived: z.boolean() }) },
+    },
     ({ userId, params, body }) => setWishItemReceived(context, userId, params.wishItemId, body.isReceived),
   );
 
   app.post(
     '/wish-items/:wishItemId/thanks',
     {
+      config,
       schema: {
         operationId: 'sendThanks',
         ...itemRoute,

@@ -1,3 +1,4 @@
+import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
@@ -17,6 +18,7 @@ import {
 
 const wishListRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
+  const config: FastifyContextConfig = { readResult: ({ userId }, id) => getWishList(context, userId, id) };
   const listRoute = { params: z.object({ wishListId: idSchema }), response: { 200: wishListSchema } };
 
   app.get(
@@ -34,7 +36,10 @@ const wishListRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.post(
     '/families/:familyId/wish-lists',
-    { schema: { operationId: 'createWishList', ...listRoute, params: familyParamsSchema, body: newWishListSchema } },
+    {
+      config,
+      schema: { operationId: 'createWishList', ...listRoute, params: familyParamsSchema, body: newWishListSchema },
+    },
     ({ userId, params, body }) => createWishList(context, userId, params.familyId, body),
   );
 
@@ -44,7 +49,7 @@ const wishListRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.put(
     '/wish-lists/:wishListId',
-    { schema: { operationId: 'updateWishList', ...listRoute, body: wishListInputSchema } },
+    { config, schema: { operationId: 'updateWishList', ...listRoute, body: wishListInputSchema } },
     ({ userId, params, body }) => updateWishList(context, userId, params.wishListId, body),
   );
 

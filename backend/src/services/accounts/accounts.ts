@@ -52,8 +52,3 @@ export function getAccount(context: Context, userId: string): Account {
     })),
   };
 }
-
-/** Emits 'account:changed' to `userIds` after the commit. */
-export function announceAccountChange({ database, realtime }: Context, userIds: string[]): void {
-  database.afterCommit(() => realtime.emitToUsers(userIds, 'account:changed', {}));
-}

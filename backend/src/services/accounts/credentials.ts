@@ -5,7 +5,8 @@ import { markIdentityConfirmed, type SessionRow } from '../../db/repositories/se
 import { findUserByEmail, updateEmail, updatePasswordHash } from '../../db/repositories/users.js';
 import { ApiError } from '../../errors.js';
 import { enqueueMail } from '../mail/sendMail.js';
-import { announceAccountChange, requireUser } from './accounts.js';
+import { announceChange } from '../writes/announceChange.js';
+import { requireUser } from './accounts.js';
 import { redeemChallenge, sendChallenge, sendExplanation } from './challenges.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { requireConfirmedIdentity, revokeOtherSessions } from './sessions.js';
@@ -35,7 +36,7 @@ export async function changePassword(context: Context, session: SessionRow, pass
     updatePasswordHash(context.database, { userId: session.userId, passwordHash });
     deleteUserChallenges(context.database, session.userId);
     revokeOtherSessions(context, session.userId, session.sessionId);
-    announceAccountChange(context, [session.userId]);
+    announceChange(context, { type: 'user', id: session.userId });
   });
 }
 
@@ -63,6 +64,6 @@ export function confirmEmailChange(context: Context, userId: string, proof: { em
     updateEmail(context.database, { userId, email: proof.email });
     // Invalidates the challenges that were sent to the previous address.
     deleteUserChallenges(context.database, userId);
-    announceAccountChange(context, [userId]);
+    announceChange(context, { type: 'user', id: userId });
   });
 }

@@ -16,7 +16,7 @@ const MAILED_SIGNER_COUNT = 12;
 const INVITATION_KINDS = {
   birthday: { opening: 'cardOpened', reminder: 'cardReminder' },
   remembrance: { opening: 'remembranceOpened', reminder: 'remembranceReminder' },
-};
+} as const;
 
 type CardNotification = Pick<NotificationRequest, 'kind' | 'group' | 'recipientIds' | 'actorId'>;
 

@@ -14,7 +14,7 @@ import { createForbiddenError, createInvalidInputError, createNotFoundError } fr
 import type { CardEntry, EntryContent, EntryInput } from '../../schemas/cards.js';
 import type { Media } from '../../schemas/media.js';
 import { requireActablePerson, requireMember } from '../families/members.js';
-import { attachMedia, presentMedia } from '../media/attachments.js';
+import { attachMedia, loadMedia, presentMedia } from '../media/attachments.js';
 import { assertCardIsOpen, getEntryPermissions, presentEntry, requireCard } from './cards.js';
 import {
   assertEntryCountWithinLimit,
@@ -40,6 +40,11 @@ function requireEntry(
   if (!entry) throw createNotFoundError('card entry', entryId);
   const card = requireCard(context, userId, entry.cardId);
   return { entry, card, viewer: requireMember(context, userId, card.familyId) };
+}
+
+export function getCardEntry(context: Context, userId: string, entryId: string): CardEntry {
+  const { entry, card, viewer } = requireEntry(context, userId, entryId);
+  return presentEntry(card, entry, viewer, loadMedia(context, { type: 'cardEntry', id: entryId }));
 }
 
 export function createCardEntry(context: Context, userId: string, cardId: string, input: EntryInput): CardEntry {

@@ -1,4 +1,5 @@
 import { defineEvent, defineJob } from '../../jobs/definitions.js';
+import type { RsvpAnswer } from '../../schemas/events.js';
 
 export const guestsInvited = defineEvent<{ eventId: string; actorId: string; userIds: string[] }>(
   'event.guestsInvited',
@@ -13,7 +14,7 @@ export const eventChanged = defineEvent<{
 
 export const coHostsAdded = defineEvent<{ eventId: string; actorId: string; userIds: string[] }>('event.coHostsAdded');
 
-export const rsvpChanged = defineEvent<{ eventId: string; actorId: string; personId: string; answer: string }>(
+export const rsvpChanged = defineEvent<{ eventId: string; actorId: string; personId: string; answer: RsvpAnswer }>(
   'event.rsvpChanged',
 );
 

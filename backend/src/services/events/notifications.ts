@@ -12,7 +12,9 @@ const CHANGE_KINDS = {
   place: 'eventPlaceChanged',
   timeAndPlace: 'eventTimeAndPlaceChanged',
   cancellation: 'eventCancelled',
-};
+} as const;
+
+const RSVP_KINDS = { yes: 'rsvpAccepted', no: 'rsvpDeclined', maybe: 'rsvpTentative' } as const;
 
 function notifyAboutEvent(
   context: Context,
@@ -55,9 +57,8 @@ export function notifyRsvpChange(context: Context, payload: EventPayload<typeof 
     const kind = guest.userId ? 'rsvpOverridden' : 'managedRsvpOverridden';
     notifyAboutEvent(context, payload, { kind, recipientIds: representativeIds, parameters: { guest: guest.name } });
   } else if (answer !== 'none') {
-    const kind = { yes: 'rsvpAccepted', no: 'rsvpDeclined' }[answer] ?? 'rsvpTentative';
     notifyAboutEvent(context, payload, {
-      kind,
+      kind: RSVP_KINDS[answer],
       recipientIds: listHostIds(database, eventId),
       personId,
       merge: { key: `rsvps:${eventId}` },

@@ -8,18 +8,11 @@ import { deleteFamilyRows } from '../../db/repositories/purges.js';
 import { runInTimeSlices } from '../../db/timeSlices.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { defineJob } from '../../jobs/definitions.js';
-import { announceAccountChange } from '../accounts/accounts.js';
+import { announceChange } from '../writes/announceChange.js';
 import { memberLeft, personChanged } from './events.js';
 import { requireAdmin, requireMember } from './members.js';
 
 export const purgeFamilyJob = defineJob<{ familyId: string }>('families.purge');
-
-function announceToFamily(context: Context, familyId: string): void {
-  announceAccountChange(
-    context,
-    listMembers(context.database, familyId).map((member) => member.userId),
-  );
-}
 
 /** Excludes deceased members, who cannot become an admin or a guardian. */
 function listOtherMembers({ database }: Context, member: Member): Member[] {
@@ -47,7 +40,7 @@ export function endMembership(context: Context, member: Member): void {
   const { database } = context;
   const otherMembers = listOtherMembers(context, member);
   const successor = otherMembers.find(({ isAdmin }) => isAdmin) ?? otherMembers[0];
-  announceToFamily(context, member.familyId);
+  announceChange(context, { type: 'family', id: member.familyId });
   if (listMembers(database, member.familyId).length === 1) {
     context.jobs.enqueue(purgeFamilyJob, { familyId: member.familyId });
   }
@@ -89,14 +82,14 @@ export function setMemberRole(
       throw createLastAdminError(familyId);
     updateAdminFlag(context.database, { personId: member.personId, isAdmin: Number(input.isAdmin) });
     context.jobs.raise(personChanged, { personId: member.personId });
-    announceToFamily(context, familyId);
+    announceChange(context, { type: 'family', id: familyId });
   });
 }
 
 export function renameFamily(context: Context, userId: string, familyId: string, name: string): void {
   requireAdmin(context, userId, familyId);
   updateFamilyName(context.database, { familyId, name });
-  announceToFamily(context, familyId);
+  announceChange(context, { type: 'family', id: familyId });
 }
 
 export function purgeFamily({ database }: Context, familyId: string): Promise<void> {

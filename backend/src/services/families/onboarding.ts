@@ -2,11 +2,12 @@ import type { Context } from '../../context.js';
 import { listMemberships, type Member } from '../../db/repositories/families.js';
 import { listAttachedMedia, replaceAttachments } from '../../db/repositories/media.js';
 import { findPerson } from '../../db/repositories/people.js';
-import { createInvalidInputError } from '../../errors.js';
+import { createInvalidInputError, createNotFoundError } from '../../errors.js';
 import type { Membership } from '../../schemas/accounts.js';
 import type { ProfileInput } from '../../schemas/families.js';
-import { announceAccountChange, getAccount } from '../accounts/accounts.js';
+import { getAccount } from '../accounts/accounts.js';
 import { attachMedia } from '../media/attachments.js';
+import { announceChange } from '../writes/announceChange.js';
 import { createFamily } from './families.js';
 
 export interface ResolvedProfile extends ProfileInput {
@@ -40,11 +41,13 @@ export function completeJoining(
   const resource = { type: 'person', id: member.personId } as const;
   if (photoId) attachMedia(context, { userId: member.userId, resource, mediaIds: [photoId], allowedKinds: ['photo'] });
   if (copiedPhotoId) replaceAttachments(context.database, resource, [copiedPhotoId]);
-  announceAccountChange(context, [member.userId]);
-  const membership = getAccount(context, member.userId).memberships.find(
-    ({ familyId }) => familyId === member.familyId,
-  );
-  if (!membership) throw new Error(`User "${member.userId}" did not become a member of family "${member.familyId}".`);
+  announceChange(context, { type: 'user', id: member.userId });
+  return getMembership(context, member.userId, member.familyId);
+}
+
+export function getMembership(context: Context, userId: string, familyId: string): Membership {
+  const membership = getAccount(context, userId).memberships.find((candidate) => candidate.familyId === familyId);
+  if (!membership) throw createNotFoundError('family', familyId);
   return membership;
 }
 

@@ -12,11 +12,11 @@ import {
 import { runInTimeSlices, type Steps } from '../../db/timeSlices.js';
 import { ApiError } from '../../errors.js';
 import type { GedcomImport, GedcomMatch } from '../../schemas/gedcom.js';
-import { emitPeopleChanged } from '../people/events.js';
 import { prepareEndorsement } from '../people/journalReaders.js';
 import { requireTreeCapacity } from '../people/profiles.js';
 import { formatTreeJson } from '../people/treeJson.js';
 import { withTreeLock } from '../people/treeLock.js';
+import { announceChange } from '../writes/announceChange.js';
 import { planCommitTask, type CommitPlan } from './commitPlan.js';
 import { requireImport } from './imports.js';
 import { completeImportRemovalsJob } from '../people/importRemoval.js';
@@ -47,7 +47,7 @@ function* insertPlannedRows(context: Context, origin: ImportOrigin, plan: Commit
   const gedcomImport = { id: importId, createdBy, committedAt: createdAt, addedPersonCount: plan.addedPersonCount };
   markImportCommitted(database, gedcomImport);
   deleteImportChange(database, importId);
-  emitPeopleChanged(context, familyId);
+  announceChange(context, { type: 'family', id: familyId });
   return gedcomImport;
 }
 

@@ -19,9 +19,9 @@ import { getUserTranslator } from '../../i18n/recipients.js';
 import { defineJob } from '../../jobs/definitions.js';
 import type { GedcomImport } from '../../schemas/gedcom.js';
 import { requireAdmin, requireMember } from '../families/members.js';
-import { emitPeopleChanged } from '../people/events.js';
 import { formatTreeJson } from '../people/treeJson.js';
 import { withTreeLock } from '../people/treeLock.js';
+import { announceChange } from '../writes/announceChange.js';
 import { formatGedcomTask } from './export.js';
 import { buildPreviewTask } from './previewTask.js';
 import { completeImportRemovalsJob } from '../people/importRemoval.js';
@@ -96,7 +96,7 @@ export function undoImport(context: Context, userId: string, importId: string): 
     if (createdBy !== userId) requireAdmin(context, userId, familyId);
     upsertImportChange(context.database, { importId, kind: 'undo' });
     context.jobs.enqueue(completeImportRemovalsJob, { familyId });
-    emitPeopleChanged(context, familyId);
+    announceChange(context, { type: 'family', id: familyId });
   });
 }
 

@@ -141,6 +141,10 @@ function requireOwnPendingInvite({ database }: Context, userId: string, inviteId
   return invite;
 }
 
+export function getInvite(context: Context, userId: string, inviteId: string): Invite {
+  return presentInvite(context, requireOwnPendingInvite(context, userId, inviteId));
+}
+
 /** Resets the invite's expiry and mails the same link again. */
 export function resendInvite(context: Context, userId: string, inviteId: string): Invite {
   return context.database.transaction(() => {

@@ -3,6 +3,7 @@ import { listMemberIds } from '../../db/repositories/families.js';
 import { listJournalLineages } from '../../db/repositories/journalReaders.js';
 import { findVisibleJournal } from '../../db/repositories/journals.js';
 import type { EventPayload } from '../../jobs/definitions.js';
+import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import { journalShared } from './events.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { deathFinalized } from '../people/events.js';
@@ -16,7 +17,7 @@ interface Announcement {
 
 function notifyReaders(
   context: Context,
-  kind: string,
+  kind: NotificationKind,
   { journalId, familyId, ownerId, ownerPersonId }: Announcement,
 ): void {
   const resource = { type: 'journal', id: journalId } as const;

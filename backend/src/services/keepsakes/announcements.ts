@@ -4,6 +4,7 @@ import { formatMoney } from '../../i18n/formats.js';
 import { requireUser } from '../accounts/accounts.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
 import type { OrderUpdate } from './jobs.js';
 import { presentOrder } from './orders.js';
 
@@ -47,5 +48,5 @@ export function announceOrderUpdate(context: Context, orderId: string, update: O
     ],
     action: { label: t('mail.order.action'), url: createTargetUrl(context, target) },
   }));
-  context.database.afterCommit(() => context.realtime.emitToUsers([row.ownerId], 'order:changed', { orderId }));
+  announceChange(context, { type: 'keepsakeOrder', id: orderId });
 }

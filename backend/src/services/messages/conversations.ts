@@ -15,15 +15,10 @@ import {
 import { findMember } from '../../db/repositories/families.js';
 import { findVisibleMessage, listMessagesByIds } from '../../db/repositories/messages.js';
 import { createInvalidInputError, createNotFoundError } from '../../errors.js';
-import type {
-  Conversation,
-  ConversationDetail,
-  Message,
-  MessageReference,
-  ConversationActivity,
-} from '../../schemas/messages.js';
+import type { Conversation, ConversationDetail, Message, ConversationActivity } from '../../schemas/messages.js';
 import { requireMember } from '../families/members.js';
 import { markMergedRead } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
 import { presentMessage } from './presentMessage.js';
 import { listConnectedViewerIds, requireConversation } from './readers.js';
 
@@ -103,23 +98,30 @@ export function setConversationMuted(
   conversationId: string,
   isMuted: boolean,
 ): ConversationDetail {
-  requireConversation(context, userId, conversationId);
-  updateMuted(context.database, { conversationId, userId, isMuted: Number(isMuted) });
-  return getConversation(context, userId, conversationId);
+  return context.database.transaction(() => {
+    requireConversation(context, userId, conversationId);
+    announceChange(context, { type: 'conversation', id: conversationId }, { isRecipient: (id) => id === userId });
+    updateMuted(context.database, { conversationId, userId, isMuted: Number(isMuted) });
+    return getConversation(context, userId, conversationId);
+  });
 }
 
-export function markConversationRead(context: Context, userId: string, reference: MessageReference): void {
+export function markConversationRead(
+  context: Context,
+  userId: string,
+  { conversationId, messageId }: { conversationId: string; messageId: string },
+): void {
   const { database } = context;
-  const { conversationId, messageId } = reference;
-  const conversation = requireConversation(context, userId, conversationId);
-  const message = findVisibleMessage(database, { viewerId: userId, id: messageId });
-  if (message?.conversationId !== conversationId) throw createNotFoundError('message', messageId);
+  database.transaction(() => {
+    requireConversation(context, userId, conversationId);
+    const message = findVisibleMessage(database, { viewerId: userId, id: messageId });
+    if (message?.conversationId !== conversationId) throw createNotFoundError('message', messageId);
 
-  markMergedRead(context, userId, getMergeKeyPrefix(conversationId));
-  if (!advanceReadMarker(database, { userId, messageId })) return;
-  const observerIds = listObserverIds(context, userId, conversation);
-  const event = describeActivity(context, userId, conversation);
-  database.afterCommit(() => context.realtime.emitToUsers(observerIds, 'conversation:read', event));
+    markMergedRead(context, userId, getMergeKeyPrefix(conversationId));
+    if (advanceReadMarker(database, { userId, messageId })) {
+      announceChange(context, { type: 'conversation', id: conversationId }, { actorId: userId });
+    }
+  });
 }
 
 /** A new member can scroll back through the family's conversation, but starts with nothing unread. */

@@ -3,11 +3,7 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { ReplySource } from '../../db/access/assistant.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
-import {
-  findConversationOfMessage,
-  findVisibleConversation,
-  type ConversationRow,
-} from '../../db/repositories/conversations.js';
+import { findVisibleConversation, type ConversationRow } from '../../db/repositories/conversations.js';
 import {
   deleteMessageRow,
   findLatestSentAt,
@@ -19,17 +15,18 @@ import {
   type NewMessage,
 } from '../../db/repositories/messages.js';
 import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
-import type { Message, MessageInput, MessageLink, MessageReference } from '../../schemas/messages.js';
+import type { Message, MessageInput, MessageLink } from '../../schemas/messages.js';
 import { extractAssistantQuestion } from '../../shared/assistantMention.js';
 import { requireMember } from '../families/members.js';
 import { attachMedia } from '../media/attachments.js';
 import { withdrawNotifications } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
 import { isConversationClosed } from './conversations.js';
 import { assistantAsked, messageSent } from './events.js';
 import { presentMessage } from './presentMessage.js';
 import { listConnectedViewerIds, requireConversation } from './readers.js';
 
-type MessageContent = Omit<NewMessage, 'id' | 'conversationId' | 'sentAt'>;
+type MessageContent = Omit<NewMessage, 'conversationId' | 'sentAt'>;
 
 /** Stores a message and sends it to the open sockets after the commit. */
 function publishMessage(
@@ -43,7 +40,7 @@ function publishMessage(
   const latestSentAt = findLatestSentAt(database, conversation.id) ?? now;
   // Clients catch up by time, so a clock that steps back must not place a message before an earlier one.
   const sentAt = latestSentAt > now ? latestSentAt : now;
-  const row: NewMessage = { ...content, id: randomUUID(), conversationId: conversation.id, sentAt };
+  const row: NewMessage = { ...content, conversationId: conversation.id, sentAt };
   insertMessage(database, row, sources?.length ? JSON.stringify(sources) : null);
 
   const resource = { type: 'message', id: row.id } as const;
@@ -74,7 +71,13 @@ export function listMessages(
   return { ...page, items: page.items.map((row) => presentMessage(context, row)) };
 }
 
-export function sendMessage(context: Context, userId: string, conversationId: string, input: MessageInput): Message {
+export function sendMessage(
+  context: Context,
+  userId: string,
+  conversationId: string,
+  input: MessageInput,
+  id: string = randomUUID(),
+): Message {
   const { database, jobs } = context;
   const { text, mediaId, clientId = null } = input;
   return database.transaction(() => {
@@ -88,7 +91,7 @@ export function sendMessage(context: Context, userId: string, conversationId: st
     }
 
     const { familyId, personId } = requireMember(context, userId, conversation.familyId);
-    const content = { authorId: userId, authorPersonId: personId, isAssistant: 0, clientId, text, link: null };
+    const content = { id, authorId: userId, authorPersonId: personId, isAssistant: 0, clientId, text, link: null };
     const message = publishMessage(context, conversation, content, { mediaId });
     jobs.raise(messageSent, { messageId: message.id, authorId: userId });
     const question = extractAssistantQuestion(text);
@@ -107,6 +110,7 @@ export function postAssistantReply(
   const conversation = findVisibleConversation(context.database, { viewerId: reply.askerId, id: reply.conversationId });
   if (!conversation) return;
   const content = {
+    id: randomUUID(),
     authorId: reply.askerId,
     authorPersonId: null,
     isAssistant: 1,
@@ -117,17 +121,19 @@ export function postAssistantReply(
   publishMessage(context, conversation, content, { sources: reply.sources });
 }
 
-/** Deletes a message without checking who may do so. */
-export function removeReportedMessage(context: Context, messageId: string): void {
-  const { database } = context;
-  const conversation = findConversationOfMessage(database, messageId);
-  if (!conversation) return;
-  const resource = { type: 'message', id: messageId } as const;
-  const viewerIds = listConnectedViewerIds(context, conversation, resource);
-  deleteMessageRow(database, messageId);
-  withdrawNotifications(context, resource);
-  const event: MessageReference = { conversationId: conversation.id, messageId };
-  database.afterCommit(() => context.realtime.emitToUsers(viewerIds, 'message:deleted', event));
+/** Deletes the message without a permission check. */
+export function removeMessage(context: Context, messageId: string): void {
+  context.database.transaction(() => {
+    announceChange(context, { type: 'message', id: messageId });
+    deleteMessageRow(context.database, messageId);
+    withdrawNotifications(context, { type: 'message', id: messageId });
+  });
+}
+
+export function getMessage(context: Context, userId: string, messageId: string): Message {
+  const row = findVisibleMessage(context.database, { viewerId: userId, id: messageId });
+  if (!row) throw createNotFoundError('message', messageId);
+  return presentMessage(context, row);
 }
 
 export function deleteMessage(context: Context, userId: string, messageId: string): void {
@@ -137,5 +143,5 @@ export function deleteMessage(context: Context, userId: string, messageId: strin
   if (message.authorId !== userId && !requireMember(context, userId, familyId).isAdmin) {
     throw createForbiddenError(`The caller is neither the sender of message "${messageId}" nor an admin.`);
   }
-  removeReportedMessage(context, messageId);
+  removeMessage(context, messageId);
 }

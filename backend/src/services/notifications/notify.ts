@@ -12,6 +12,7 @@ import {
   refreshMergedFlags,
 } from '../../db/repositories/notificationWrites.js';
 import { isUserDeleted } from '../../db/repositories/users.js';
+import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import type { NotificationGroup } from '../../schemas/notifications.js';
 import type { Resource } from '../../schemas/resources.js';
 import type { Target } from '../../schemas/targets.js';
@@ -21,9 +22,10 @@ import { announceNotificationChange } from './withdrawal.js';
 export { withdrawNotifications } from './withdrawal.js';
 
 export interface NotificationRequest {
-  /** Names the title in the app's `notificationTitles` translations, such as "postCreated". */
-  kind: string;
+  kind: NotificationKind;
   group: NotificationGroup;
+  /** Delivers it even to a recipient who switched `group` off, for a notice that needs their action. */
+  isMandatory?: boolean;
   familyId: string | null;
   /** Candidates. The actor, blocked users and anyone who cannot see `source` are left out. */
   recipientIds: string[];
@@ -49,16 +51,13 @@ export interface NotificationRequest {
 
 function selectRecipients(
   { database }: Context,
-  { actorId, recipientIds, source, group }: NotificationRequest,
+  { actorId, recipientIds, source, group, isMandatory }: NotificationRequest,
 ): string[] {
   if (actorId && isUserDeleted(database, actorId)) return [];
   const excludedIds = actorId ? [actorId, ...listHiddenUserIds(database, actorId)] : [];
   const candidateIds = [...new Set(recipientIds)].filter((userId) => !excludedIds.includes(userId));
-  return listSubscriberIds(database, {
-    userIds: filterViewers(database, candidateIds, source),
-    group,
-    minimumDigestMode: 0,
-  });
+  const viewerIds = filterViewers(database, candidateIds, source);
+  return isMandatory ? viewerIds : listSubscriberIds(database, { userIds: viewerIds, group, minimumDigestMode: 0 });
 }
 
 function deliverEvent(

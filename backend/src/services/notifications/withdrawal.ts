@@ -6,10 +6,12 @@ import {
   listEventSeqsBySource,
   listMergeKeysByActor,
   listNotificationSeqsByMergeKey,
+  listNotifiedUserIds,
   listRangesCovering,
   recountNotification,
 } from '../../db/repositories/notificationWrites.js';
 import type { Steps } from '../../db/timeSlices.js';
+import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import type { Resource } from '../../schemas/resources.js';
 
 /** Tells open apps to fetch their notifications again. */
@@ -17,8 +19,12 @@ export function announceNotificationChange(context: Context, userIds: string[]):
   context.database.afterCommit(() => context.realtime.emitToUsers(userIds, 'notifications:changed', {}));
 }
 
-function deleteEvents({ database }: Context, eventSeqs: number[]): void {
-  listRangesCovering(database, eventSeqs).forEach((range) => recountNotification(database, range, eventSeqs));
+function deleteEvents(context: Context, eventSeqs: number[]): void {
+  const { database } = context;
+  const ranges = listRangesCovering(database, eventSeqs);
+  const userIds = [...listNotifiedUserIds(database, eventSeqs), ...ranges.map((range) => range.viewerId)];
+  announceNotificationChange(context, userIds);
+  ranges.forEach((range) => recountNotification(database, range, eventSeqs));
   deleteNotificationEvents(database, eventSeqs);
 }
 
@@ -29,7 +35,7 @@ function deleteEvents({ database }: Context, eventSeqs: number[]): void {
 export function withdrawNotifications(
   context: Context,
   source: Resource,
-  part?: { kind: string; actorId?: string },
+  part?: { kind: NotificationKind; actorId?: string },
 ): void {
   const { database } = context;
   const eventSeqs = listEventSeqsBySource(database, source, part);

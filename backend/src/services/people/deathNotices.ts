@@ -2,6 +2,7 @@ import type { Context } from '../../context.js';
 import { findFamily, type Member } from '../../db/repositories/families.js';
 import { findPerson, listLivingMembers, type PersonRow } from '../../db/repositories/people.js';
 import { findUser } from '../../db/repositories/users.js';
+import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import { enqueueMail } from '../mail/sendMail.js';
 import { notifyUsers, type NotificationRequest } from '../notifications/notify.js';
 
@@ -13,7 +14,12 @@ function describeSubject(person: PersonRow): Pick<NotificationRequest, 'familyId
   return { familyId: person.familyId, personId: person.id, source: resource, target: resource };
 }
 
-export function notifyFamily(context: Context, person: PersonRow, kind: string, excludedUserId?: string): void {
+export function notifyFamily(
+  context: Context,
+  person: PersonRow,
+  kind: NotificationKind,
+  excludedUserId?: string,
+): void {
   const recipientIds = listLivingMembers(context.database, person.familyId)
     .map((member) => member.userId)
     .filter((userId) => userId !== person.userId && userId !== excludedUserId);

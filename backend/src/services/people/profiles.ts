@@ -18,9 +18,9 @@ import type { PersonChanges, PersonInput, Profile } from '../../schemas/people.j
 import { personChanged } from '../families/events.js';
 import { requireMember } from '../families/members.js';
 import { attachMedia } from '../media/attachments.js';
+import { announceChange } from '../writes/announceChange.js';
 import { getDeathReport } from './deathReports.js';
 import { loadPeople } from './directory.js';
-import { emitPeopleChanged } from './events.js';
 import { validateLifeDates } from './lifeDates.js';
 import { canEditPerson, getHolderId, requireEditablePerson, requireVisiblePerson } from './permissions.js';
 import { followEdge, loadRelationChain } from './relations.js';
@@ -131,6 +131,6 @@ export function deletePerson(context: Context, userId: string, personId: string)
   if (listPeopleWithContent(context.database, [personId]).size > 0) {
     throw new ApiError(409, 'PERSON_HAS_CONTENT', `Person "${personId}" has content that deleting would remove.`);
   }
+  announceChange(context, { type: 'person', id: personId });
   deletePeople(context.database, [personId]);
-  emitPeopleChanged(context, person.familyId);
 }

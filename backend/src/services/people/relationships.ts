@@ -14,8 +14,12 @@ import {
 import { ApiError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import type { CoupleStatus, RelationshipInput } from '../../schemas/people.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
-import { emitPeopleChanged } from './events.js';
+import { announceChange } from '../writes/announceChange.js';
 import { prepareEndorsement } from './journalReaders.js';
+
+function announceRelationshipChange(context: Context, { fromPersonId, toPersonId }: RelationshipRow): void {
+  for (const id of [fromPersonId, toPersonId]) announceChange(context, { type: 'person', id });
+}
 
 function validateRelationship(context: Context, familyId: string, input: RelationshipInput): void {
   const from = requireFamilyPerson(context, familyId, input.fromPersonId);
@@ -49,12 +53,12 @@ export function createRelationship(
     const ignoreUnendorsedEdges = prepareEndorsement(context, { familyId, endorserIds });
     insertRelationship(context.database, { ...relationship, familyId, createdBy: userId, createdAt });
     ignoreUnendorsedEdges([relationship]);
-    emitPeopleChanged(context, familyId);
+    announceRelationshipChange(context, relationship);
     return relationship;
   });
 }
 
-function requireRelationship(
+export function requireRelationship(
   { database }: Context,
   userId: string,
   id: string,
@@ -77,12 +81,12 @@ export function updateRelationship(
     throw createInvalidInputError(`Relationship "${id}" has type "parent", which has no coupleStatus.`);
   }
   updateCoupleStatus(context.database, { id, coupleStatus });
-  emitPeopleChanged(context, relationship.familyId);
+  announceRelationshipChange(context, relationship);
   return { ...relationship, coupleStatus };
 }
 
 export function deleteRelationship(context: Context, userId: string, id: string): void {
-  const { familyId } = requireRelationship(context, userId, id);
+  const relationship = requireRelationship(context, userId, id);
   deleteRelationshipRow(context.database, id);
-  emitPeopleChanged(context, familyId);
+  announceRelationshipChange(context, relationship);
 }

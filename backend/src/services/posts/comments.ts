@@ -11,13 +11,16 @@ import {
   updateCommentText,
 } from '../../db/repositories/comments.js';
 import { createForbiddenError, createNotFoundError } from '../../errors.js';
-import type { Comment } from '../../schemas/posts.js';
+import { LIMITS } from '../../limits.js';
+import type { Comment, CommentChanges } from '../../schemas/posts.js';
 import { requireAdmin, requireMember } from '../families/members.js';
 import { withdrawNotifications } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
+import { mergeText } from '../writes/mergeText.js';
 import { commentCreated } from './events.js';
 import { requirePost } from './feed.js';
 
-function requireComment({ database }: Context, userId: string, commentId: string): Comment {
+export function requireComment({ database }: Context, userId: string, commentId: string): Comment {
   const comment = findVisibleComment(database, { viewerId: userId, id: commentId });
   if (!comment) throw createNotFoundError('comment', commentId);
   return comment;
@@ -31,37 +34,59 @@ export function listComments(context: Context, userId: string, postId: string, r
   return toPage(rows, request, (row) => row.createdAt);
 }
 
-export function createComment(context: Context, userId: string, postId: string, text: string): Comment {
-  const { familyId } = requirePost(context, userId, postId);
-  const comment = {
-    id: randomUUID(),
-    postId,
-    authorId: userId,
-    authorPersonId: requireMember(context, userId, familyId).personId,
-    text,
-    createdAt: getTimestamp(context.clock),
-    editedAt: null,
-  };
-  insertComment(context.database, comment);
-  context.jobs.raise(commentCreated, { postId, commentId: comment.id, authorId: userId });
-  return comment;
+export function createComment(
+  context: Context,
+  userId: string,
+  postId: string,
+  text: string,
+  id: string = randomUUID(),
+): Comment {
+  return context.database.transaction(() => {
+    const { familyId } = requirePost(context, userId, postId);
+    const comment = {
+      id,
+      postId,
+      authorId: userId,
+      authorPersonId: requireMember(context, userId, familyId).personId,
+      text,
+      createdAt: getTimestamp(context.clock),
+      editedAt: null,
+    };
+    insertComment(context.database, comment);
+    announceChange(context, { type: 'comment', id });
+    context.jobs.raise(commentCreated, { postId, commentId: id, authorId: userId });
+    return comment;
+  });
 }
 
-export function updateComment(context: Context, userId: string, commentId: string, text: string): Comment {
-  const comment = requireComment(context, userId, commentId);
-  if (comment.authorId !== userId) throw createForbiddenError(`The caller did not write comment "${commentId}".`);
-  const updatedComment = { ...comment, text, editedAt: getTimestamp(context.clock) };
-  updateCommentText(context.database, updatedComment);
-  return updatedComment;
+export function updateComment(context: Context, userId: string, commentId: string, changes: CommentChanges): Comment {
+  return context.database.transaction(() => {
+    const comment = requireComment(context, userId, commentId);
+    if (comment.authorId !== userId) throw createForbiddenError(`The caller did not write comment "${commentId}".`);
+    const text = mergeText({
+      field: 'text',
+      maxLength: LIMITS.commentLength,
+      current: comment.text,
+      edited: changes.text,
+      base: changes.base?.text,
+    });
+    const updatedComment = { ...comment, text, editedAt: getTimestamp(context.clock) };
+    announceChange(context, { type: 'comment', id: commentId });
+    updateCommentText(context.database, updatedComment);
+    return updatedComment;
+  });
 }
 
-/** Checks no permission. */
+/** Deletes the comment without a permission check. */
 export function removeComment(context: Context, commentId: string): void {
-  deleteCommentRow(context.database, commentId);
-  withdrawNotifications(context, { type: 'comment', id: commentId });
+  context.database.transaction(() => {
+    announceChange(context, { type: 'comment', id: commentId });
+    deleteCommentRow(context.database, commentId);
+    withdrawNotifications(context, { type: 'comment', id: commentId });
+  });
 }
 
-/** For the comment's author or an admin. */
+/** `userId` is the comment's author or an admin. */
 export function deleteComment(context: Context, userId: string, commentId: string): void {
   const comment = requireComment(context, userId, commentId);
   if (comment.authorId !== userId) requireAdmin(context, userId, requirePost(context, userId, comment.postId).familyId);

@@ -11,10 +11,15 @@ import {
   type PostRow,
 } from '../../db/repositories/posts.js';
 import { createForbiddenError, createInvalidInputError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
 import type { Post, PostChanges, PostInput } from '../../schemas/posts.js';
+import { applyAudienceEdit, applyListEdit } from '../../shared/listEdits.js';
 import { requireAdmin, requireMember, requireMemberIds } from '../families/members.js';
 import { attachMedia, loadMedia } from '../media/attachments.js';
 import { withdrawNotifications } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
+import { assertListWithinLimit } from '../writes/listEdits.js';
+import { mergeText } from '../writes/mergeText.js';
 import { postAudienceWidened, postCreated } from './events.js';
 import { getPost, requirePost, splitIds } from './feed.js';
 
@@ -28,12 +33,17 @@ function attachPostMedia(context: Context, userId: string, postId: string, media
   attachMedia(context, { userId, resource: { type: 'post', id: postId }, mediaIds, allowedKinds: ['photo', 'video'] });
 }
 
-export function createPost(context: Context, userId: string, familyId: string, input: PostInput): Post {
+export function createPost(
+  context: Context,
+  userId: string,
+  familyId: string,
+  input: PostInput,
+  id: string = randomUUID(),
+): Post {
   return context.database.transaction(() => {
     const author = requireMember(context, userId, familyId);
     assertHasContent(input);
 
-    const id = randomUUID();
     insertPost(context.database, {
       id,
       familyId,
@@ -51,25 +61,38 @@ export function createPost(context: Context, userId: string, familyId: string, i
     }
     attachPostMedia(context, userId, id, input.mediaIds);
 
+    announceChange(context, { type: 'post', id });
     context.jobs.raise(postCreated, { postId: id, authorId: userId });
     return getPost(context, userId, id);
   });
 }
 
-/** Stores the viewers of a selected audience, and returns the users who could not see the post before. */
-function replaceViewers(context: Context, post: PostRow, changes: PostChanges): string[] {
-  const previousViewerIds = splitIds(post.viewerIds);
-  const { audience = post.audience, viewerIds = previousViewerIds } = changes;
-  deletePostViewers(context.database, post.id);
-  if (audience === 'selected') {
-    // An earlier viewer may have left the family since.
-    const newViewerIds = viewerIds.filter((id) => !previousViewerIds.includes(id));
-    requireMemberIds(context, post.familyId, newViewerIds);
-    insertPostViewers(context.database, post.id, viewerIds);
+/** Stores the edited viewers. `addedUserIds` are the users who could not see the post before. */
+function updateViewers(
+  context: Context,
+  post: PostRow,
+  changes: PostChanges,
+): { audience: Post['audience']; addedUserIds: string[] } {
+  const { database } = context;
+  const memberIds = listMemberIds(database, post.familyId);
+  const previousIds = splitIds(post.viewerIds);
+  if (Array.isArray(changes.viewerIds)) {
+    requireMemberIds(context, post.familyId, applyListEdit(changes.viewerIds, { remove: previousIds }));
   }
-  if (post.audience === 'all') return [];
-  const audienceIds = audience === 'all' ? listMemberIds(context.database, post.familyId) : viewerIds;
-  return audienceIds.filter((id) => !previousViewerIds.includes(id));
+  const { audience, ids } = applyAudienceEdit(
+    { audience: post.audience, ids: previousIds },
+    { audience: changes.audience, ids: changes.viewerIds },
+    memberIds.filter((id) => id !== post.authorId),
+  );
+  // An id in `add` whose user has left is dropped and not refused, so that it cannot make a narrowing fail.
+  const viewerIds = ids.filter((id) => memberIds.includes(id) || previousIds.includes(id));
+  deletePostViewers(database, post.id);
+  insertPostViewers(database, post.id, viewerIds);
+  const audienceIds = audience === 'all' ? memberIds : viewerIds;
+  return {
+    audience,
+    addedUserIds: post.audience === 'all' ? [] : audienceIds.filter((id) => !previousIds.includes(id)),
+  };
 }
 
 export function updatePost(context: Context, userId: string, postId: string, changes: PostChanges): Post {
@@ -78,11 +101,19 @@ export function updatePost(context: Context, userId: string, postId: string, cha
     if (post.authorId !== userId) throw createForbiddenError(`The caller is not the author of post "${postId}".`);
     const resource = { type: 'post', id: postId } as const;
     const previousMediaIds = loadMedia(context, resource).map((media) => media.id);
-    const { text = post.text, mediaIds = previousMediaIds } = changes;
-    // Naming viewers without an audience must not leave the post visible to everyone.
-    const audience = changes.audience ?? (changes.viewerIds?.length ? 'selected' : post.audience);
+    const mediaIds = applyListEdit(previousMediaIds, changes.mediaIds);
+    const text = mergeText({
+      field: 'text',
+      maxLength: LIMITS.postTextLength,
+      current: post.text,
+      edited: changes.text,
+      base: changes.base?.text,
+    });
+    assertListWithinLimit('mediaIds', mediaIds, LIMITS.postMediaCount);
     assertHasContent({ text, mediaIds });
 
+    announceChange(context, resource);
+    const { audience, addedUserIds } = updateViewers(context, post, changes);
     const isContentChanged = text !== post.text || mediaIds.join() !== previousMediaIds.join();
     updatePostContent(context.database, {
       id: postId,
@@ -93,7 +124,6 @@ export function updatePost(context: Context, userId: string, postId: string, cha
       editedAt: isContentChanged ? getTimestamp(context.clock) : post.editedAt,
     });
     attachPostMedia(context, userId, postId, mediaIds);
-    const addedUserIds = replaceViewers(context, post, { ...changes, audience });
 
     if (audience === 'selected') withdrawNotifications(context, resource);
     if (addedUserIds.length > 0) context.jobs.raise(postAudienceWidened, { postId, authorId: userId, addedUserIds });
@@ -101,13 +131,16 @@ export function updatePost(context: Context, userId: string, postId: string, cha
   });
 }
 
-/** Checks no permission. */
+/** Deletes the post without a permission check. */
 export function removePost(context: Context, postId: string): void {
-  deletePostRow(context.database, postId);
-  withdrawNotifications(context, { type: 'post', id: postId });
+  context.database.transaction(() => {
+    announceChange(context, { type: 'post', id: postId });
+    deletePostRow(context.database, postId);
+    withdrawNotifications(context, { type: 'post', id: postId });
+  });
 }
 
-/** For the author or an admin. */
+/** `userId` is the author or an admin. */
 export function deletePost(context: Context, userId: string, postId: string): void {
   const post = requirePost(context, userId, postId);
   if (post.authorId !== userId) requireAdmin(context, userId, post.familyId);

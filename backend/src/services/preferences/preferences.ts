@@ -4,7 +4,8 @@ import { listManagedPersonIds, updateUserPreferences } from '../../db/repositori
 import type { Account, AccountChanges } from '../../schemas/accounts.js';
 import { personChanged } from '../families/events.js';
 import { rescheduleDigest } from '../notifications/digests.js';
-import { announceAccountChange, getAccount, requireUser } from '../accounts/accounts.js';
+import { getAccount, requireUser } from '../accounts/accounts.js';
+import { announceChange } from '../writes/announceChange.js';
 
 export function updateAccount(context: Context, userId: string, changes: AccountChanges): Account {
   const { database } = context;
@@ -25,7 +26,7 @@ export function updateAccount(context: Context, userId: string, changes: Account
         context.jobs.raise(personChanged, { personId });
       rescheduleDigest(context, userId);
     }
-    announceAccountChange(context, [userId]);
+    announceChange(context, { type: 'user', id: userId });
     return getAccount(context, userId);
   });
 }

@@ -15,8 +15,8 @@ import { updatePremiumUntil } from '../../db/repositories/users.js';
 import { ApiError } from '../../errors.js';
 import { PREMIUM_PRODUCT_IDS, type StorePurchase } from '../../gateways/stores.js';
 import type { Premium } from '../../schemas/premium.js';
-import { announceAccountChange, isPremium, requireUser } from '../accounts/accounts.js';
-import { emitPeopleChanged } from '../people/events.js';
+import { isPremium, requireUser } from '../accounts/accounts.js';
+import { announceChange } from '../writes/announceChange.js';
 
 function ensureBillingAccount({ database }: Context, userId: string): BillingAccountRow {
   const storedAccount = findBillingAccount(database, userId);
@@ -34,8 +34,10 @@ function recomputePremiumUntil(context: Context, userId: string): void {
   const premiumUntil = (grantedUntil > purchasedUntil ? grantedUntil : purchasedUntil) || null;
   if (premiumUntil === requireUser(context, userId).premiumUntil) return;
   updatePremiumUntil(database, { userId, premiumUntil });
-  announceAccountChange(context, [userId]);
-  listMemberships(database, userId).forEach(({ familyId }) => emitPeopleChanged(context, familyId));
+  announceChange(context, { type: 'user', id: userId });
+  listMemberships(database, userId).forEach(({ personId }) =>
+    announceChange(context, { type: 'person', id: personId }),
+  );
 }
 
 export function getPremium(context: Context, userId: string): Premium {

@@ -14,7 +14,7 @@ import { deleteWishListRow } from '../../db/repositories/wishLists.js';
 import type { ResourceType } from '../../schemas/resources.js';
 import { removeEvent } from '../events/planning.js';
 import { personChanged } from '../families/events.js';
-import { removeReportedMessage } from '../messages/messages.js';
+import { removeMessage } from '../messages/messages.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { removeComment } from '../posts/comments.js';
 import { removePost } from '../posts/posts.js';
@@ -50,7 +50,7 @@ function clearProfile({ database, jobs }: Context, { id }: ReportedContent): voi
 const REMOVERS: Record<ReportedContent['type'], Remover> = {
   post: (context, { id }) => removePost(context, id),
   comment: (context, { id }) => removeComment(context, id),
-  message: (context, { id }) => removeReportedMessage(context, id),
+  message: (context, { id }) => removeMessage(context, id),
   event: (context, { id }) => removeEvent(context, id),
   person: (context, { familyId, authorId }, adminId) => removeMember(context, adminId, familyId, authorId ?? ''),
   profile: clearProfile,

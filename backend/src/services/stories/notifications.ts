@@ -3,6 +3,7 @@ import type { Context } from '../../context.js';
 import { findVisibleAnswer } from '../../db/repositories/answers.js';
 import { listMemberIds } from '../../db/repositories/families.js';
 import type { EventPayload } from '../../jobs/definitions.js';
+import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { notifyUsers, type NotificationRequest } from '../notifications/notify.js';
 import { answerCreated } from './events.js';
@@ -15,7 +16,7 @@ export function notifyAnswerCreated(
 ): void {
   const answer = findVisibleAnswer(context.database, { viewerId: authorId, id: answerId });
   if (!answer) return;
-  const notifyOfAnswer = (kind: string, recipientIds: string[], merge?: NotificationRequest['merge']): void =>
+  const notifyOfAnswer = (kind: NotificationKind, recipientIds: string[], merge?: NotificationRequest['merge']): void =>
     notifyUsers(context, {
       kind,
       group: 'family',

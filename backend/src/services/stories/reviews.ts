@@ -8,6 +8,7 @@ import {
 } from '../../db/repositories/biographies.js';
 import { listMemberIds } from '../../db/repositories/families.js';
 import { ApiError, createInvalidInputError, createNotFoundError } from '../../errors.js';
+import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import { themeSchema, type ReviewInput, type Theme } from '../../schemas/stories.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { notifyUsers } from '../notifications/notify.js';
@@ -20,7 +21,12 @@ interface ChapterKey {
   theme: Theme;
 }
 
-function notifyAboutBiography(context: Context, access: BiographyAccess, kind: string, recipientIds: string[]): void {
+function notifyAboutBiography(
+  context: Context,
+  access: BiographyAccess,
+  kind: NotificationKind,
+  recipientIds: string[],
+): void {
   const resource = { type: 'biography', id: access.personId } as const;
   notifyUsers(context, {
     kind,

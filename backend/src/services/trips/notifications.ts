@@ -7,7 +7,7 @@ import { listRepresentativeIds } from '../families/members.js';
 import { notifyUsers, type NotificationRequest } from '../notifications/notify.js';
 import { travellerLeft, travellersAdded, tripDatesChanged, tripItemSaved } from './events.js';
 
-const ADDED_ITEM_KINDS = { flight: 'flightAdded', lodging: 'lodgingAdded', activity: 'activityAdded' };
+const ADDED_ITEM_KINDS = { flight: 'flightAdded', lodging: 'lodgingAdded', activity: 'activityAdded' } as const;
 
 function notifyTravellers(
   context: Context,

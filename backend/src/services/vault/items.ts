@@ -38,6 +38,10 @@ function requireUnlockedItem(context: Context, session: SessionRow, id: string):
   return item;
 }
 
+export function getVaultItem(context: Context, session: SessionRow, id: string): VaultItem {
+  return presentItem(requireUnlockedItem(context, session, id));
+}
+
 export function listVaultItems(context: Context, session: SessionRow, request: PageRequest): Page<VaultItem> {
   requireUnlockedVault(context, session);
   const rows = listVisibleVaultItems(context.database, { viewerId: session.userId, ...toPageParameters(request) });

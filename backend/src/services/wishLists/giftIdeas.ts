@@ -31,6 +31,10 @@ export function listGiftIdeas(context: Context, userId: string, familyId: string
   return presentGiftIdeas(context, userId, listVisibleGiftIdeas(context.database, { viewerId: userId, personId }));
 }
 
+export function getGiftIdea(context: Context, userId: string, giftIdeaId: string): GiftIdea {
+  return presentGiftIdeas(context, userId, [requireVisibleGiftIdea(context, userId, giftIdeaId)])[0]!;
+}
+
 export function createGiftIdea(
   context: Context,
   userId: string,

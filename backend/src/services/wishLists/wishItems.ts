@@ -51,7 +51,7 @@ function requireEditableItem(context: Context, userId: string, wishItemId: strin
   return listedItem;
 }
 
-function getWishItem(context: Context, userId: string, id: string): WishItem {
+export function getWishItem(context: Context, userId: string, id: string): WishItem {
   return presentWishItem(
     requireVisibleWishItem(context, userId, id).item,
     loadMedia(context, { type: 'wishItem', id }),

@@ -17,7 +17,8 @@ export function useMessageEvents(): void {
     refreshConversations();
   });
 
-  useSocketEvent<Schemas['MessageReference']>('message:deleted', ({ conversationId, messageId }) => {
+  useSocketEvent<Schemas['ResourceChange']>('resource:changed', ({ type, id: messageId, parentId: conversationId }) => {
+    if (type !== 'message' || !conversationId) return;
     updateThread(queryClient, conversationId, (thread) => removeMessages(thread, [messageId]));
     refreshConversations();
   });

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+
+/** Each names a title in the app's `notificationTitles`. Stored rows carry the value, so none is renamed or removed. */
+export const notificationKindSchema = z
+  .enum([
+    // posts
+    'postCreated',
+    'postLiked',
+    'postCommented',
+    'postAlsoCommented',
+    // messages
+    'directMessageSent',
+    'familyMessageSent',
+    // cards
+    'cardOpened',
+    'cardReminder',
+    'cardDelivered',
+    'cardDeliveredToGuardian',
+    'cardThanked',
+    'remembranceOpened',
+    'remembranceReminder',
+    'remembranceDelivered',
+    // stories
+    'answerCreated',
+    'answerAboutPerson',
+    'promptRequested',
+    'promptRequestAnswered',
+    'biographyReviewStarted',
+    'chapterFlagged',
+    'biographyApproved',
+    // keepsakes
+    'orderPaid',
+    'orderShipped',
+    'orderDelivered',
+    'orderExpired',
+    'orderWithdrawn',
+    'orderRefunded',
+    // events
+    'eventInvited',
+    'eventCoHostAdded',
+    'eventTimeChanged',
+    'eventPlaceChanged',
+    'eventTimeAndPlaceChanged',
+    'eventCancelled',
+    'eventReminder',
+    'rsvpAccepted',
+    'rsvpDeclined',
+    'rsvpTentative',
+    'rsvpOverridden',
+    'managedRsvpOverridden',
+    // giftDraws
+    'giftDrawDone',
+    'giftMatchChanged',
+    // trips
+    'tripTravellerAdded',
+    'tripTravellerLeft',
+    'tripDatesChanged',
+    'tripItemTimeChanged',
+    'flightAdded',
+    'lodgingAdded',
+    'activityAdded',
+    // wishLists
+    'claimedGiftEdited',
+    'claimedGiftRemoved',
+    'claimedGiftReceived',
+    'giftThanked',
+    // journals
+    'journalShared',
+    'journalUnlocked',
+    // timeCapsules
+    'timeCapsuleSealed',
+    'timeCapsuleOpened',
+    // people
+    'guardianAdded',
+    'deathReported',
+    'ownDeathReported',
+    'deathReportCancelled',
+    'memorialCreated',
+    // families
+    'memberJoined',
+    // invites
+    'inviteReceived',
+    // reports
+    'reportReceived',
+    // archives
+    'archiveReady',
+    // notifications
+    'dailySummary',
+  ])
+  .meta({ id: 'NotificationKind' });
+
+export type NotificationKind = z.infer<typeof notificationKindSchema>;
