@@ -11,7 +11,7 @@ const UNTRANSPILED_PACKAGES = [
 /** The tests of code that reads `Platform`, and one render of every screen for the libraries that read it. */
 const PLATFORM_TESTS = [
   '<rootDir>/src/services/__tests__/*.test.ts?(x)',
-  '<rootDir>/src/**/__tests__/(everyScreen|settings).test.tsx',
+  '<rootDir>/src/**/__tests__/(everyScreen|settings|CalendarSubscriptionScreen).test.tsx',
 ];
 
 function createProject({ platform, testMatch, fontScale }) {

@@ -6,6 +6,7 @@ import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { resolveExpoEnvironment } from './resolveExpoEnvironment.cjs';
 
 const serverPort = process.env.PORT ?? '4000';
 const appPort = process.env.APP_PORT ?? '8081';
@@ -36,6 +37,9 @@ if (!existsSync(resolvePath('backend/node_modules/fastify'))) {
 await assertPortIsFree(serverPort, 'PORT');
 await assertPortIsFree(appPort, 'APP_PORT');
 
+const expoCliPath = fileURLToPath(import.meta.resolve('expo/bin/cli'));
+const expoEnvironment = resolveExpoEnvironment(expoCliPath, { EXPO_NO_TELEMETRY: '1', ...process.env });
+
 const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server.ts'], {
   cwd: resolvePath('backend'),
   env: { HOST: '0.0.0.0', PUBLIC_HOST: findNetworkAddress(), ...process.env, PORT: serverPort },
@@ -55,14 +59,13 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopBoth(0)
 const serverOutput = createInterface(server.stdout).on('line', (line) => console.log(line));
 await once(serverOutput, 'line');
 console.log(`App preview:   http://localhost:${appPort}`);
+if (expoEnvironment.EXPO_OFFLINE === '1') {
+  console.log('Expo is offline. For an iPhone, go online, run "npx expo login" and start again.');
+}
 
 // Expo gets the terminal itself: it prints the QR code and reads its key commands only there.
-expo = spawn(
-  process.execPath,
-  [fileURLToPath(import.meta.resolve('expo/bin/cli')), 'start', 'dev', '--port', appPort],
-  {
-    cwd: resolvePath('mobile'),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, EXPO_PUBLIC_SERVER_PORT: serverPort },
-    stdio: 'inherit',
-  },
-).once('exit', stopBoth);
+expo = spawn(process.execPath, [expoCliPath, 'start', 'dev', '--port', appPort], {
+  cwd: resolvePath('mobile'),
+  env: { ...expoEnvironment, EXPO_PUBLIC_SERVER_PORT: serverPort },
+  stdio: 'inherit',
+}).once('exit', stopBoth);

@@ -37,6 +37,7 @@ function createFakeStore(clock: Clock): FakeStore {
         accountToken,
         expiresAt: getTimestamp(clock, dayCount * DAY_MS),
         graceUntil: null,
+        suspension: null,
         observedAt: getTimestamp(clock),
       });
       return id;

@@ -14,6 +14,24 @@ test('captures the premium prompts of a free account', async ({ openApp }) => {
   await captureScreen(page, 'premium-paywall-plans');
 });
 
+test('captures Premium with a suspended subscription', async ({ openApp, server }) => {
+  for (const playSuspension of ['onHold', 'paused']) {
+    const { page } = await openApp(await server.createMember('Ann Lindqvist'));
+    // The dev server has no Google Play stand-in.
+    await page.evaluate(() => (globalThis.linden.runtime.services.billing.store = 'google'));
+    await page.route('**/api/premium', async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({
+        response,
+        json: { ...(await response.json()), availableStores: ['google'], playSuspension },
+      });
+    });
+    await navigateTo(page, 'Premium');
+    await findText(page, 'no need to subscribe again').waitFor();
+    await captureScreen(page, `premium-${playSuspension}`);
+  }
+});
+
 test('captures the premium routes of a new subscriber', async ({ openApp, server }) => {
   const ann = await server.createMember('Ann Lindqvist');
   await buyPremium(server, ann);

@@ -8,7 +8,28 @@ async function startJournal(page, title, text) {
   await tapButton(page, 'New journal');
   await tapButton(page, /^Blank page/);
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await page.getByRole('textbox', { name: 'Journal text' }).pressSequentially(text);
+  await getEditor(page).pressSequentially(text);
+}
+
+/** The root element of tentap's page, which the preview shows in an iframe. */
+function getEditor(page) {
+  return page.frameLocator('iframe').getByRole('textbox', { name: 'Journal text' });
+}
+
+async function addPhoto(page) {
+  const photos = getEditor(page).locator('img[src]');
+  const photoCount = await photos.count();
+  await chooseFiles(page, () => tapButton(page, 'Add a photo'), SAMPLE_PHOTO_PATH);
+  await expect(photos).toHaveCount(photoCount + 1);
+  await expect(getEditor(page)).toBeFocused();
+  return photos.last();
+}
+
+/** The editor's blocks in order: "photo", or the block's text. */
+function listBlocks(page) {
+  return getEditor(page).evaluate((root) =>
+    [...root.children].map((block) => (block.tagName === 'IMG' ? 'photo' : block.textContent)),
+  );
 }
 
 async function fetchOnlyJournal(member) {
@@ -66,10 +87,60 @@ test('the editor autosaves formatting and a photo', async ({ server, openApp }) 
   await startJournal(page, 'Bread', 'Flour ');
 
   await page.getByRole('switch', { name: 'Bold' }).click();
+  await expect(getEditor(page)).toBeFocused();
   await page.keyboard.type('and salt');
-  await chooseFiles(page, () => tapButton(page, 'Add a photo'), SAMPLE_PHOTO_PATH);
+  await addPhoto(page);
 
   await expect
     .poll(async () => (await fetchOnlyJournal(ann))?.bodyHtml)
     .toMatch(/<strong>and salt.*<img data-media-id/);
+});
+
+test.describe('with a photo at the end of the editor', () => {
+  let page;
+  let photo;
+  test.beforeEach(async ({ server, openApp }) => {
+    page = await openApp(await server.createMember('Ann'));
+    await startJournal(page, 'Bread', 'Before');
+    photo = await addPhoto(page);
+  });
+
+  test('typed text follows the photo', async () => {
+    await page.keyboard.type('After');
+
+    await expect.poll(() => listBlocks(page)).toEqual(['Before', 'photo', 'After']);
+  });
+
+  test('typed text follows the photo while it is selected', async () => {
+    await photo.click();
+
+    await page.keyboard.type('After');
+
+    await expect.poll(() => listBlocks(page)).toEqual(['Before', 'photo', 'After']);
+  });
+
+  test('composed text follows the photo while it is selected', async () => {
+    const session = await page.context().newCDPSession(page);
+    await photo.click();
+
+    await session.send('Input.imeSetComposition', { text: 'After', selectionStart: 5, selectionEnd: 5 });
+    await session.send('Input.insertText', { text: 'After' });
+
+    await expect.poll(() => listBlocks(page)).toEqual(['Before', 'photo', 'After']);
+  });
+
+  test('a second photo follows the photo while it is selected', async () => {
+    await photo.click();
+
+    await addPhoto(page);
+
+    await expect.poll(() => listBlocks(page)).toEqual(['Before', 'photo', 'photo', '']);
+  });
+
+  test('Backspace selects the photo, then deletes it', async () => {
+    await page.keyboard.press('Backspace');
+    await page.keyboard.press('Backspace');
+
+    await expect.poll(() => listBlocks(page)).toEqual(['Before', '']);
+  });
 });

@@ -1,81 +1,46 @@
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
-import type { RichTextEditorProps, TextFormat } from '../src/services/RichTextEditor';
+import { editorHtml, type EditorBridge } from '@10play/tentap-editor';
+import type { ReactNode } from 'react';
+import { useRichTextEditor, type RichTextEditorProps } from '../src/services/RichTextEditor';
 
-const SELECTORS: Record<TextFormat, string> = {
-  heading: 'h1, h2, h3',
-  bold: 'b, strong',
-  italic: 'i, em',
-  bulletList: 'ul',
-  orderedList: 'ol',
-  quote: 'blockquote',
-};
+/** Does for an iframe what tentap's `RichText` does for a webview. The page renders once `contentInjected` is set. */
+function connectPage(editor: EditorBridge, frame: HTMLIFrameElement): void {
+  const page = frame.contentWindow as Window & typeof globalThis;
+  const extensions = editor.bridgeExtensions ?? [];
+  const style = page.document.createElement('style');
+  style.textContent = extensions.map(({ extendCSS }) => extendCSS).join('\n');
+  page.document.head.append(style);
 
-function isFormatActive(range: Range | undefined, format: TextFormat): boolean {
-  const node = range?.startContainer;
-  return Boolean((node instanceof Element ? node : node?.parentElement)?.closest(SELECTORS[format]));
+  Object.assign(editor.webviewRef, {
+    current: {
+      postMessage: (message: string) => page.postMessage(message, '*'),
+      injectJavaScript: (script: string) => page.eval(script),
+      requestFocus: () => page.focus(),
+    },
+  });
+  Object.assign(page, {
+    ReactNativeWebView: {
+      postMessage: (message: string) =>
+        extensions.forEach((extension) => extension.onEditorMessage?.(JSON.parse(message), editor)),
+    },
+    bridgeExtensionConfigMap: JSON.stringify(
+      Object.fromEntries(extensions.map(({ name, config }) => [name, { optionsConfig: config }])),
+    ),
+    whiteListBridgeExtensions: extensions.map(({ name }) => name),
+    initialContent: editor.initialContent,
+    editable: true,
+    contentInjected: true,
+  });
 }
 
-/** The browser has no webview, so the preview edits with `contentEditable`. */
-export function PreviewRichTextEditor({
-  ref,
-  label,
-  initialHtml,
-  css,
-  onChange,
-  onSelectionChange,
-}: RichTextEditorProps): ReactNode {
-  const elementRef = useRef<HTMLDivElement>(null);
-  const lastRange = useRef<Range>(undefined);
-  const [initialContent] = useState({ __html: initialHtml });
-
-  useEffect(() => {
-    function reportSelection(): void {
-      const selection = getSelection();
-      if (!selection?.rangeCount || !elementRef.current?.contains(selection.anchorNode)) return;
-      const range = selection.getRangeAt(0);
-      lastRange.current = range;
-      const activeFormats = (Object.keys(SELECTORS) as TextFormat[]).filter((format) => isFormatActive(range, format));
-      onSelectionChange({ activeFormats, canSetLink: !range.collapsed });
-    }
-    document.addEventListener('selectionchange', reportSelection);
-    return () => document.removeEventListener('selectionchange', reportSelection);
-  }, [onSelectionChange]);
-
-  function runCommand(command: string, value?: string): void {
-    const range = lastRange.current;
-    elementRef.current?.focus();
-    if (range)
-      getSelection()?.setBaseAndExtent(range.startContainer, range.startOffset, range.endContainer, range.endOffset);
-    document.execCommand(command, false, value);
-  }
-
-  useImperativeHandle(ref, () => ({
-    toggleFormat(format) {
-      const toggleBlock = (tag: string): void =>
-        runCommand('formatBlock', isFormatActive(lastRange.current, format) ? 'p' : tag);
-      if (format === 'heading') toggleBlock('h2');
-      else if (format === 'quote') toggleBlock('blockquote');
-      else if (format === 'bulletList') runCommand('insertUnorderedList');
-      else runCommand(format === 'orderedList' ? 'insertOrderedList' : format);
-    },
-    setLink: (url) => runCommand(url ? 'createLink' : 'unlink', url),
-    insertImage: (url) => runCommand('insertImage', url),
-  }));
-
+/** The phone's editor page, in an iframe, because the browser has no webview. */
+export function PreviewRichTextEditor(props: RichTextEditorProps): ReactNode {
+  const editor = useRichTextEditor(props);
   return (
-    <div style={{ flex: 1, minHeight: 0, overflow: 'auto' }}>
-      <style>{css}</style>
-      <div
-        ref={elementRef}
-        className="ProseMirror"
-        role="textbox"
-        aria-label={label}
-        aria-multiline
-        contentEditable
-        style={{ minHeight: '100%', boxSizing: 'border-box', outline: 'none' }}
-        onInput={(event) => onChange(event.currentTarget.innerHTML)}
-        dangerouslySetInnerHTML={initialContent}
-      />
-    </div>
+    <iframe
+      title={props.label}
+      srcDoc={editorHtml}
+      onLoad={(event) => connectPage(editor, event.currentTarget)}
+      style={{ flex: 1, minHeight: 0, border: 0 }}
+    />
   );
 }

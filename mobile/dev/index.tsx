@@ -10,6 +10,7 @@ import type { RootRoutes } from '../src/navigation/routes';
 import { createRuntime, type Runtime } from '../src/runtime';
 import { createDevBilling } from './billing';
 import { installPreviewPolyfills, setFontScale } from './previewPolyfills';
+import { StartupError } from './StartupError';
 import { TestLoginPicker } from './TestLoginPicker';
 
 const isPreview = Platform.OS === 'web';
@@ -44,7 +45,9 @@ function openPreviewUrl({ session }: Runtime): void {
 
 function DevApp(): ReactNode {
   const [runtime, setRuntime] = useState<Runtime>();
-  useEffect(() => void createDevRuntime().then(setRuntime), []);
+  const [error, setError] = useState<Error>();
+  useEffect(() => void createDevRuntime().then(setRuntime, setError), []);
+  if (error) return <StartupError error={error} />;
   if (!runtime) return null;
   return (
     <AppProviders runtime={runtime}>

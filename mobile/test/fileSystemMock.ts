@@ -23,10 +23,7 @@ export class Directory {
 }
 
 export class File {
-  static downloadFileAsync = jest.fn(async (url, file) => {
-    file.write(url);
-    return file;
-  });
+  static createDownloadTask = jest.fn((url, file) => ({ downloadAsync: async () => file.write(url) }));
 
   constructor(...parts) {
     this.uri = joinUri(parts);

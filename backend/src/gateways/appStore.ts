@@ -29,6 +29,7 @@ function createStorePurchase(transaction: JWSTransactionDecodedPayload, graceUnt
     accountToken: transaction.appAccountToken?.toLowerCase() ?? null,
     expiresAt: transaction.revocationDate === undefined ? formatInstant(transaction.expiresDate) : null,
     graceUntil: formatInstant(graceUntilMs),
+    suspension: null,
     observedAt: new Date(signedDate).toISOString(),
   };
 }

@@ -1,6 +1,6 @@
 import { androidpublisher, type androidpublisher_v3 } from '@googleapis/androidpublisher';
 import { getTimestamp, type Clock } from '../clock.js';
-import { createInvalidPurchaseError, isPremiumProduct, type PlayStoreGateway } from './stores.js';
+import { createInvalidPurchaseError, isPremiumProduct, type PlayStoreGateway, type Suspension } from './stores.js';
 
 // SUBSCRIPTION_STATE_CANCELED only stops renewal; the entitlement lasts until its expiry.
 const ENTITLED_STATES = [
@@ -8,6 +8,10 @@ const ENTITLED_STATES = [
   'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
   'SUBSCRIPTION_STATE_CANCELED',
 ];
+const SUSPENSIONS: Record<string, Suspension> = {
+  SUBSCRIPTION_STATE_ON_HOLD: 'onHold',
+  SUBSCRIPTION_STATE_PAUSED: 'paused',
+};
 const ENDED_STATES = ['SUBSCRIPTION_STATE_EXPIRED', 'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED'];
 /** The HTTP statuses for a token that is malformed, unknown or too old. */
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
@@ -45,6 +49,7 @@ export function createPlayStoreGateway(
         accountToken: identifiers?.obfuscatedExternalAccountId ?? null,
         expiresAt: isEntitled && lineItem.expiryTime ? new Date(lineItem.expiryTime).toISOString() : null,
         graceUntil: null,
+        suspension: SUSPENSIONS[state] ?? null,
         observedAt,
         replacedId: data.linkedPurchaseToken ?? null,
         needsAcknowledgement: isEntitled && data.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',

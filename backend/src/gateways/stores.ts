@@ -5,6 +5,9 @@ export const PREMIUM_PRODUCT_IDS = { monthly: 'linden.premium.monthly', yearly: 
 
 export type StoreName = 'apple' | 'google';
 
+/** A Google Play subscription that grants nothing now, and is billed again when it recovers or resumes. */
+export type Suspension = 'onHold' | 'paused';
+
 /** A purchase as a store reports it. Instants are ISO 8601 in UTC. */
 export interface StorePurchase {
   store: StoreName;
@@ -15,6 +18,7 @@ export interface StorePurchase {
   /** Null when the purchase grants nothing: it is refunded, pending, paused or on hold. */
   expiresAt: string | null;
   graceUntil: string | null;
+  suspension: Suspension | null;
   /** The time of the store's report. A report with an earlier `observedAt` never overwrites a later one. */
   observedAt: string;
 }

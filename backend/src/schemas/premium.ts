@@ -8,6 +8,10 @@ export const premiumSchema = z
     isPremium: z.boolean(),
     premiumUntil: z.string().nullable(),
     subscribedStore: storeSchema.nullable().describe('The store of a subscription that is in force.'),
+    playSuspension: z
+      .enum(['onHold', 'paused'])
+      .nullable()
+      .describe('Set while a Google Play subscription is on hold or paused. Offer no plan then.'),
     availableStores: z.array(storeSchema).describe('The stores whose purchases this server can verify.'),
     accountToken: z.string().describe('Passed to the store with a purchase, which ties it to this account.'),
     productIds: z.object({ monthly: z.string(), yearly: z.string() }),

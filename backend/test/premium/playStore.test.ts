@@ -108,4 +108,27 @@ describe('Google Play purchases', () => {
 
     expect(await getPremiumUntil()).toBe(PREMIUM_END);
   });
+
+  it.each([
+    ['ON_HOLD', 'onHold'],
+    ['PAUSED', 'paused'],
+  ])('for the state %s at renewal sets playSuspension to %s', async (state, playSuspension) => {
+    const { app, ann, present, setSubscription } = await createStoreFamily();
+    setSubscription('token');
+    await present(ann, 'token');
+    setSubscription('token', { state });
+
+    await app.setTime(AFTER_PREMIUM_END);
+
+    expect((await ann.get('/api/premium')).body).toMatchObject({ isPremium: false, playSuspension });
+  });
+
+  it.each(['ACTIVE', 'EXPIRED'])('clears playSuspension when the state changes from ON_HOLD to %s', async (state) => {
+    const { ann, present, setSubscription } = await createStoreFamily();
+    setSubscription('token', { state: 'ON_HOLD' });
+    await present(ann, 'token');
+    setSubscription('token', { state });
+
+    expect((await present(ann, 'token')).body.playSuspension).toBeNull();
+  });
 });

@@ -1,8 +1,10 @@
 import {
   BlockquoteBridge,
   BoldBridge,
+  BridgeExtension,
   BulletListBridge,
   CoreBridge,
+  CoreEditorActionType,
   HardBreakBridge,
   HeadingBridge,
   HistoryBridge,
@@ -14,8 +16,10 @@ import {
   RichText,
   useBridgeState,
   useEditorBridge,
+  type EditorBridge,
 } from '@10play/tentap-editor';
 import { useEffect, useImperativeHandle, useMemo, type ReactNode, type Ref } from 'react';
+import { createInsertPhotoScript, createSetupScript } from './editorPageScript';
 
 export type TextFormat = 'heading' | 'bold' | 'italic' | 'bulletList' | 'orderedList' | 'quote';
 
@@ -48,16 +52,30 @@ const BRIDGES = [
   ...[BulletListBridge, OrderedListBridge, ListItemBridge, LinkBridge, ImageBridge],
 ];
 
-/** Tiptap in a webview. The package bundles the page, so it works offline. */
-export function RichTextEditor({
+/** The page reports `EditorReady` after each load; tentap loads it twice on iOS. */
+function createSetupBridge(label: string): BridgeExtension {
+  return new BridgeExtension({
+    forceName: 'setup',
+    onEditorMessage({ type }, editor) {
+      if (type === CoreEditorActionType.EditorReady) editor.injectJS(createSetupScript(label));
+      return false;
+    },
+  });
+}
+
+/** Connects `props` to tentap's editor page, which the caller shows. */
+export function useRichTextEditor({
   ref,
   label,
   initialHtml,
   css,
   onChange,
   onSelectionChange,
-}: RichTextEditorProps): ReactNode {
-  const bridgeExtensions = useMemo(() => [...BRIDGES, CoreBridge.configureCSS(css)], [css]);
+}: RichTextEditorProps): EditorBridge {
+  const bridgeExtensions = useMemo(
+    () => [...BRIDGES, CoreBridge.configureCSS(css), createSetupBridge(label)],
+    [css, label],
+  );
   const editor = useEditorBridge({
     bridgeExtensions,
     initialContent: initialHtml,
@@ -89,9 +107,19 @@ export function RichTextEditor({
       orderedList: editor.toggleOrderedList,
       quote: editor.toggleBlockquote,
     };
-    return { toggleFormat: (format) => commands[format](), setLink: editor.setLink, insertImage: editor.setImage };
+    return {
+      toggleFormat: (format) => commands[format](),
+      setLink: editor.setLink,
+      insertImage: (url) => editor.injectJS(createInsertPhotoScript(url)),
+    };
   });
 
+  return editor;
+}
+
+/** Tiptap in a webview. The package bundles the page, so it works offline. */
+export function RichTextEditor(props: RichTextEditorProps): ReactNode {
+  const editor = useRichTextEditor(props);
   // `css` already has the phone's text size, which Android would apply a second time.
-  return <RichText editor={editor} aria-label={label} textZoom={100} />;
+  return <RichText editor={editor} aria-label={props.label} textZoom={100} />;
 }

@@ -11,6 +11,8 @@ import {
   restorePurchases,
   type ProductSubscription,
   type Purchase,
+  type PurchaseAndroid,
+  type RequestSubscriptionAndroidProps,
   type SubscriptionOffer,
 } from 'expo-iap';
 import { openURL } from 'expo-linking';
@@ -59,10 +61,33 @@ async function fetchSubscriptions(skus: string[]): Promise<ProductSubscription[]
   return ((await fetchProducts({ skus, type: 'subs' })) ?? []) as ProductSubscription[];
 }
 
-/** The outcome arrives through the listeners, not as the result of `requestPurchase`. */
+/** Google Play bills both plans unless the request names the one that it replaces. Apple's subscription group does that. */
+async function findPlanChange(sku: string, accountToken: string): Promise<Partial<RequestSubscriptionAndroidProps>> {
+  const purchases: PurchaseAndroid[] = await getAvailablePurchases({ includeSuspendedAndroid: true });
+  const oldPurchase = purchases.find(
+    ({ productId, purchaseState, obfuscatedAccountIdAndroid }) =>
+      productId !== sku &&
+      purchaseState === 'purchased' &&
+      (obfuscatedAccountIdAndroid ?? accountToken) === accountToken,
+  );
+  if (!oldPurchase) return {};
+  return {
+    purchaseToken: oldPurchase.purchaseToken,
+    subscriptionProductReplacementParams: {
+      oldProductId: oldPurchase.productId,
+      replacementMode: 'with-time-proration',
+    },
+  };
+}
+
+/**
+ * The outcome arrives through the listeners, or as the result of `requestPurchase`. On iOS the listeners drop a
+ * transaction id that was already emitted, so a second try has only the result.
+ */
 async function purchaseSubscription(sku: string, accountToken: string): Promise<PurchaseOutcome> {
   const [product] = await fetchSubscriptions([sku]);
   const offerToken = product && findBasePlan(product)?.offerTokenAndroid;
+  const planChange = Platform.OS === 'android' ? await findPlanChange(sku, accountToken) : {};
   const subscriptions: { remove(): void }[] = [];
   return new Promise<PurchaseOutcome>((resolve, reject) => {
     function handleError(error: { code?: ErrorCode }): void {
@@ -81,9 +106,12 @@ async function purchaseSubscription(sku: string, accountToken: string): Promise<
       type: 'subs',
       request: {
         apple: { sku, appAccountToken: accountToken },
-        google: { skus: [sku], obfuscatedAccountId: accountToken, subscriptionOffers },
+        google: { skus: [sku], obfuscatedAccountId: accountToken, subscriptionOffers, ...planChange },
       },
-    }).catch(handleError);
+    }).then((result) => {
+      const [purchase] = [result ?? []].flat();
+      if (purchase) resolve(toStorePurchase(purchase) ?? 'pending');
+    }, handleError);
   }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
 }
 

@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import * as MediaLibrary from 'expo-media-library';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Download, SharingService } from './types';
@@ -19,15 +18,22 @@ export function createSharingService(): SharingService {
   // Android's receiving app reads a file after the sheet closes, so the copies go at the next launch.
   if (directory.exists) directory.delete();
 
-  function downloadFile({ url, fileName, headers }: Download): Promise<File> {
+  // On Android a download task waits 60 seconds for a byte, and `File.downloadFileAsync` 10.
+  // A PDF sends none until it is rendered.
+  async function downloadFile({ url, fileName, headers }: Download): Promise<File> {
     directory.create({ idempotent: true });
-    return File.downloadFileAsync(url, new File(directory, toSafeFileName(fileName)), { headers, idempotent: true });
+    const file = new File(directory, toSafeFileName(fileName));
+    await File.createDownloadTask(url, file, { headers, sessionType: 'foreground' }).downloadAsync();
+    return file;
   }
 
   return {
     shareText: async (message) => void (await Share.share({ message })),
     shareDownload: async (download) => Sharing.shareAsync((await downloadFile(download)).uri),
     async saveToLibrary(source) {
+      // Loading it throws where the native module is missing, as in some versions of Android's Expo Go.
+      // eslint-disable-next-line @typescript-eslint/no-require-imports
+      const MediaLibrary: typeof import('expo-media-library') = require('expo-media-library');
       const { granted } = await MediaLibrary.requestPermissionsAsync(true, []);
       if (granted) await MediaLibrary.Asset.create(('uri' in source ? source : await downloadFile(source)).uri);
       return granted;

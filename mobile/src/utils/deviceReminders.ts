@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '../api/types';
 import type { SystemNotification } from '../services/types';
 import { getFirstName } from '../shared/names.generated';
-import { parseCalendarDate } from './dates';
+import { formatTime, parseCalendarDate } from './dates';
 import { createTargetLink } from './links';
 
 type Reminder = SystemNotification & { date: Date };
@@ -18,7 +18,9 @@ function describeReminder(
   ownPersonId: string,
 ): Omit<Reminder, 'id' | 'link'> | undefined {
   if (entry.kind === 'event' && entry.startsAt && !entry.isCancelled) {
-    return { title: entry.title, body: t('notifications.reminders.event'), date: subHours(entry.startsAt, 1) };
+    // Android can deliver the reminder up to an hour late, so the body has the start time and no duration.
+    const body = t('notifications.reminders.event', { time: formatTime(new Date(entry.startsAt)) });
+    return { title: entry.title, body, date: subHours(entry.startsAt, 1) };
   }
   if (entry.kind !== 'birthday') return undefined;
   const date = addHours(parseCalendarDate(entry.startDate), BIRTHDAY_REMINDER_HOUR);

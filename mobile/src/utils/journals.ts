@@ -33,7 +33,8 @@ export function buildEditorCss({ colors, typography }: Theme, fontScale: number,
     .ProseMirror :is(p, ul, ol, blockquote) { margin: 0.5em 0; min-height: 1.55em; }
     .ProseMirror :is(h1, h2, h3) { margin: 0.9em 0 0.3em; font-size: 1.2em; }
     .ProseMirror blockquote { padding-left: 12px; border-left: 3px solid ${colors.celebration}; }
-    .ProseMirror:empty::before, .ProseMirror > p:only-child:has(> .ProseMirror-trailingBreak:only-child)::before { content: ${JSON.stringify(placeholder)}; float: left; height: 0; color: ${colors.textMuted}; }
+    .ProseMirror > p:only-child:has(> .ProseMirror-trailingBreak:only-child)::before { content: ${JSON.stringify(placeholder)}; float: left; height: 0; color: ${colors.textMuted}; }
     .ProseMirror a { color: ${colors.primary}; }
-    .ProseMirror img { max-width: 100%; border-radius: 10px; }`;
+    .ProseMirror img { max-width: 100%; border-radius: 10px; }
+    .ProseMirror img.ProseMirror-selectednode { outline: 3px solid ${colors.primary}; }`;
 }

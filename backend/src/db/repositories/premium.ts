@@ -1,4 +1,4 @@
-import type { StoreName, StorePurchase } from '../../gateways/stores.js';
+import type { StoreName, StorePurchase, Suspension } from '../../gateways/stores.js';
 import type { Database } from '../database.js';
 
 export interface BillingAccountRow {
@@ -35,10 +35,11 @@ export function findPurchaseOwnerId(database: Database, purchase: StorePurchase)
 /** `graceUntil` never decreases, because a transaction without renewal information does not include it. */
 export function upsertPurchase(database: Database, purchase: StorePurchase): void {
   database.run(
-    `INSERT INTO store_purchases (store, id, subscription_id, expires_at, grace_until, observed_at)
-     VALUES (:store, :id, :subscriptionId, :expiresAt, coalesce(:graceUntil, ''), :observedAt)
+    `INSERT INTO store_purchases (store, id, subscription_id, expires_at, grace_until, suspension, observed_at)
+     VALUES (:store, :id, :subscriptionId, :expiresAt, coalesce(:graceUntil, ''), :suspension, :observedAt)
      ON CONFLICT DO UPDATE SET
        expires_at = iif(excluded.observed_at >= observed_at, excluded.expires_at, expires_at),
+       suspension = iif(excluded.observed_at >= observed_at, excluded.suspension, suspension),
        grace_until = max(grace_until, excluded.grace_until),
        observed_at = max(observed_at, excluded.observed_at)`,
     purchase,
@@ -65,4 +66,11 @@ export function findLongestEntitlement(
      WHERE user_id = :userId AND expires_at IS NOT NULL ORDER BY endsAt DESC LIMIT 1`,
     { userId },
   );
+}
+
+export function findSuspension(database: Database, userId: string): Suspension | undefined {
+  return database.pluck<Suspension>(
+    'SELECT suspension FROM store_purchases WHERE user_id = :userId AND suspension IS NOT NULL LIMIT 1',
+    { userId },
+  )[0];
 }

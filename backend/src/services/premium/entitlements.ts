@@ -7,6 +7,7 @@ import {
   findBillingAccount,
   findLongestEntitlement,
   findPurchaseOwnerId,
+  findSuspension,
   upsertBillingAccount,
   upsertPurchase,
   type BillingAccountRow,
@@ -48,6 +49,7 @@ export function getPremium(context: Context, userId: string): Premium {
     isPremium: isPremium(context, user),
     premiumUntil: user.premiumUntil,
     subscribedStore: entitlement && entitlement.endsAt > getTimestamp(context.clock) ? entitlement.store : null,
+    playSuspension: findSuspension(context.database, userId) ?? null,
     availableStores: [appStore && ('apple' as const), playStore && ('google' as const)].filter(
       (store) => store !== null,
     ),

@@ -21,6 +21,7 @@ function createEndedPlayPurchase({ clock }: Context, token: string): StorePurcha
     accountToken: null,
     expiresAt: null,
     graceUntil: null,
+    suspension: null,
     observedAt: getTimestamp(clock),
   };
 }

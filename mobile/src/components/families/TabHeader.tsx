@@ -19,7 +19,7 @@ interface TabHeaderProps {
 function DefaultActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useUnreadNotificationCount();
+  const count = useUnreadNotificationCount() ?? 0;
   return (
     <>
       <IconButton icon="search" label={t('common.search')} onPress={() => navigation.navigate('Search')} />

@@ -48,7 +48,10 @@ export function NotificationEffects(): null {
   useSocketEvent('notification:new', refreshNotifications);
   useSocketEvent('notifications:changed', refreshNotifications);
   useSocketEvent('connect', refreshNotifications);
-  useEffect(() => void services.notifications.setBadgeCount(unreadCount), [services, unreadCount]);
+  useEffect(() => {
+    // On Android, a badge count of 0 also dismisses every notification of the app.
+    if (unreadCount !== undefined) void services.notifications.setBadgeCount(unreadCount);
+  }, [services, unreadCount]);
   usePushDelivery();
   useDeviceReminders();
   return null;

@@ -13,8 +13,9 @@ export function useNotifications(filter: NotificationFilter): PagedQuery<Schemas
   return useApiPages('listNotifications', { query: { filter } }, { isAvailableOffline: true, staleTime: 0 });
 }
 
-export function useUnreadNotificationCount(): number {
-  return useApiQuery('countUnreadNotifications', {}).data?.count ?? 0;
+/** Undefined until the count has loaded. */
+export function useUnreadNotificationCount(): number | undefined {
+  return useApiQuery('countUnreadNotifications', {}).data?.count;
 }
 
 export function useReadNotification(): ApiMutation<'readNotification'> {

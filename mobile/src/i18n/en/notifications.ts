@@ -28,7 +28,7 @@ export const notifications = {
     ownBirthday: 'Happy birthday!',
     ownBirthdayBody: 'Open Linden to see what’s new.',
     birthdayBody: 'A good day to say hello.',
-    event: 'Starts in an hour',
+    event: 'Starts at {{time}}',
   },
   settings: {
     groupsHeading: 'Tell me about',

@@ -44,6 +44,18 @@ export const premium = {
     'Your store account is charged when you confirm. The subscription renews at this price until you cancel it in the store’s settings, at least a day before it renews.',
   afterLapse: 'If you stop, your vault stays readable and your time capsules still open.',
   pending: 'The store is still confirming your purchase. Premium will start as soon as it does.',
+  suspensions: {
+    onHold: {
+      message:
+        'Google Play couldn’t take your last payment, so your subscription is on hold. There’s no need to subscribe again.',
+      action: 'Fix payment',
+    },
+    paused: {
+      message: 'You’ve paused your subscription in Google Play. There’s no need to subscribe again.',
+      action: 'Resume in Google Play',
+    },
+  },
+  afterSuspension: 'Then come back and choose “Restore a purchase”.',
   restore: 'Restore a purchase',
   restoreHint: 'If you’ve already paid',
   restoring: 'Asking the store…',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import {
   Button,
   EmptyState,
@@ -23,7 +24,6 @@ function SubscriptionOptions({ url }: { url: string }): ReactNode {
   const copyText = useCopyText();
   const webcalUrl = url.replace(/^https?/, 'webcal');
   const calendarApps = [
-    { title: t('calendar.subscription.apple'), icon: 'smartphone', tone: 'accent', url: webcalUrl },
     {
       title: t('calendar.subscription.google'),
       icon: 'calendar',
@@ -40,6 +40,15 @@ function SubscriptionOptions({ url }: { url: string }): ReactNode {
 
   return (
     <ListGroup>
+      {/* Android has no handler for webcal: URLs. */}
+      {Platform.OS !== 'android' && (
+        <ListRow
+          icon="smartphone"
+          tone="accent"
+          title={t('calendar.subscription.apple')}
+          onPress={() => openUrl(webcalUrl)}
+        />
+      )}
       {calendarApps.map((app) => (
         <ListRow key={app.title} icon={app.icon} tone={app.tone} title={app.title} onPress={() => openUrl(app.url)} />
       ))}

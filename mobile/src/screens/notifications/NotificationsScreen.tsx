@@ -41,7 +41,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const { showError } = useFeedback();
   const [filter, setFilter] = useState<NotificationFilter>('all');
   const notifications = useNotifications(filter);
-  const hasUnread = useUnreadNotificationCount() > 0;
+  const hasUnread = Boolean(useUnreadNotificationCount());
   const readAll = useReadAllNotifications();
   const openNotification = useOpenNotification();
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { PlanPicker } from '../../components/premium/PlanPicker';
 import { SubscriptionLinks } from '../../components/premium/SubscriptionLinks';
+import { SuspendedSubscription } from '../../components/premium/SuspendedSubscription';
 import {
   HeroCard,
   Icon,
@@ -86,8 +87,10 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>): ReactNode
         {(premium) => (
           <>
             <PremiumHero premium={premium} />
+            {premium.playSuspension && <SuspendedSubscription suspension={premium.playSuspension} />}
             <ListGroup>{BENEFITS.map(renderBenefit)}</ListGroup>
             {!premium.isPremium &&
+              !premium.playSuspension &&
               (premium.availableStores.includes(billing.store) ? (
                 <PlanPicker premium={premium} />
               ) : (

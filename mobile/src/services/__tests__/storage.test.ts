@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { File } from 'expo-file-system';
 import * as MediaLibrary from 'expo-media-library';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
@@ -157,5 +158,16 @@ describe('the sharing service', () => {
 
     expect(await createSharingService().saveToLibrary(download)).toBe(granted);
     expect(MediaLibrary.Asset.create).toHaveBeenCalledTimes(Number(granted));
+  });
+
+  it('downloads through a task, which has the 60-second timeout, with the request’s headers', async () => {
+    const headers = { authorization: 'Bearer token' };
+
+    await createSharingService().shareDownload({ ...download, headers });
+
+    expect(File.createDownloadTask).toHaveBeenCalledWith(download.url, expect.any(File), {
+      headers,
+      sessionType: 'foreground',
+    });
   });
 });

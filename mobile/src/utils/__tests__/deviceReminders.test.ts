@@ -35,4 +35,10 @@ describe('planDeviceReminders', () => {
   it('skips a reminder whose date is before now', () => {
     expect(planReminders([birthday], new Date(2027, 5, 10, 10))).toEqual([]);
   });
+
+  it('puts the local time of startsAt in an event reminder’s body', () => {
+    const startsAt = new Date(2027, 5, 12, 15, 30).toISOString();
+
+    expect(planReminders([{ ...event, startsAt }])).toMatchObject([{ body: 'Starts at 15:30' }]);
+  });
 });

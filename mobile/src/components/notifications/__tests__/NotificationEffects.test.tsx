@@ -44,3 +44,14 @@ describe('NotificationEffects, in the background', () => {
     await expectAlert(services);
   });
 });
+
+it('does not set the badge count to 0 while the unread count loads', async () => {
+  const { ann, ben } = await createConversation();
+  await ben.api.post(`${ben.familyPath}/posts`, { text: 'Hello', audience: 'all' });
+  await ben.api.get('/dev/push');
+
+  const { services } = await renderApp({ member: ann });
+
+  await waitFor(() => expect(services.notifications.setBadgeCount).toHaveBeenCalled());
+  expect(services.notifications.setBadgeCount).not.toHaveBeenCalledWith(0);
+});

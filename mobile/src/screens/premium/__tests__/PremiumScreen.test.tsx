@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../test/fakeServices';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
@@ -77,5 +77,40 @@ describe('PremiumScreen', () => {
     await renderApp({ member, services, route: 'Premium' });
 
     expect(await screen.findByText('You have Premium')).toBeOnTheScreen();
+  });
+
+  describe('with playSuspension "onHold"', () => {
+    async function openSuspendedPaywall() {
+      const services = createFakeServices();
+      Object.assign(services.billing, {
+        store: 'google',
+        fetchPrices: jest.fn(),
+        openManagement: jest.fn(async () => undefined),
+      });
+      const { runtime, navigationRef } = await renderApp({ member: await createMember('Ann'), services });
+      const { call } = runtime.api;
+      // The dev server has no Google Play stand-in.
+      runtime.api.call = async (operationId, ...parameters) => {
+        const response = await call(operationId, ...parameters);
+        if (operationId !== 'getPremium') return response;
+        return { ...response, availableStores: ['google'], playSuspension: 'onHold' };
+      };
+      act(() => navigationRef.navigate('Premium'));
+      return { services, fixButton: await screen.findByRole('button', { name: 'Fix payment' }) };
+    }
+
+    it('loads no plans', async () => {
+      const { services } = await openSuspendedPaywall();
+
+      expect(services.billing.fetchPrices).not.toHaveBeenCalled();
+    });
+
+    it('opens Google Play from "Fix payment"', async () => {
+      const { services, fixButton } = await openSuspendedPaywall();
+
+      await userEvent.press(fixButton);
+
+      expect(services.billing.openManagement).toHaveBeenCalled();
+    });
   });
 });
