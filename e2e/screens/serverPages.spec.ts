@@ -34,6 +34,7 @@ test('captures the static server pages', async ({ server, openApp }) => {
     unsubscribe: '/unsubscribe/user/signature',
     privacy: '/privacy',
     terms: '/terms',
+    'child-safety': '/child-safety',
   };
   for (const [name, path] of Object.entries(paths)) {
     await page.goto(server.url + path);

@@ -2,7 +2,11 @@ import type { Translator } from '../i18n/index.js';
 import { html } from './html.js';
 import type { PageContent } from './layout.js';
 
-export function createLegalPage(t: Translator, document: 'terms' | 'privacy', supportEmail: string): PageContent {
+export function createLegalPage(
+  t: Translator,
+  document: 'terms' | 'privacy' | 'childSafety',
+  supportEmail: string,
+): PageContent {
   const { title, sections } = t(`legal.${document}`, { returnObjects: true });
   return {
     title,

@@ -26,6 +26,7 @@ const PUBLIC_PAGE_PREFIXES = [
   '/reset-password/',
   '/sign/',
   '/terms',
+  '/child-safety',
   '/webhooks/',
   '/checkout-return/',
   '/calendars/',

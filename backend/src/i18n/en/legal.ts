@@ -55,4 +55,29 @@ export const legal = {
       },
     },
   },
+  childSafety: {
+    title: 'Child safety standards',
+    sections: {
+      prohibition: {
+        heading: 'What is never allowed',
+        text: 'Linden forbids child sexual abuse and exploitation in any form. That includes sexual images of a child, real or made up, sexual remarks about a child, grooming, sextortion and trafficking.',
+      },
+      children: {
+        heading: 'Children on Linden',
+        text: 'Only adults have accounts, and a family can be joined only by invitation. A child has a profile that their guardians look after. Nobody can message a child, and strangers cannot search for one.',
+      },
+      reporting: {
+        heading: 'Tell us',
+        text: 'Write to us at the address below, or choose “About Linden” in the app’s settings. Your family is not told. Say where you saw it, and never send us a copy. You can also choose “Report to the admins” on the item, which tells your family’s admins but not us.',
+      },
+      response: {
+        heading: 'What we do',
+        text: 'When we learn of child sexual abuse material, we remove it, close the account that shared it, keep the evidence that the law requires, and report it to the authorities, such as the National Center for Missing & Exploited Children.',
+      },
+      emergency: {
+        heading: 'If a child is in danger',
+        text: 'Call your local emergency number or the police first.',
+      },
+    },
+  },
 } as const;

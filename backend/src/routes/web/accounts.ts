@@ -29,6 +29,9 @@ const accountPageRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get('/privacy', { config, schema: { response } }, ({ t }, reply) =>
     renderPage(reply, createLegalPage(t, 'privacy', context.config.supportEmail)),
   );
+  app.get('/child-safety', { config, schema: { response } }, ({ t }, reply) =>
+    renderPage(reply, createLegalPage(t, 'childSafety', context.config.supportEmail)),
+  );
 
   app.get('/delete-account', { config, schema: { response } }, ({ t }, reply) =>
     renderPage(reply, createDeletionRequestPage(t)),

@@ -64,6 +64,7 @@ export const accounts = {
     unsent_other: '{{count}} items haven’t been sent yet. They will wait on this phone until you sign in again.',
   },
   terms: 'Terms of use',
+  childSafety: 'Child safety standards',
   privacyPolicy: 'Privacy policy',
   changeEmail: {
     title: 'Email',

@@ -33,6 +33,12 @@ export function AboutScreen(): ReactNode {
         )}
         <ListRow title={t('accounts.terms')} icon="file-text" onPress={() => openPage('terms')} />
         <ListRow title={t('accounts.privacyPolicy')} icon="lock" tone="success" onPress={() => openPage('privacy')} />
+        <ListRow
+          title={t('accounts.childSafety')}
+          icon="shield"
+          tone="celebration"
+          onPress={() => openPage('child-safety')}
+        />
       </ListGroup>
       <Text variant="caption" color="textMuted" align="center">
         {t('settings.about.version', { version: Constants.expoConfig?.version ?? '', build: system.buildNumber })}
