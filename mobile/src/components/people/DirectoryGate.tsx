@@ -3,7 +3,7 @@ import { useDirectoryQuery } from '../../hooks/people/useDirectory';
 import { QueryView, Screen } from '../ui';
 
 interface DirectoryGateProps {
-  /** The `header` of the loading, offline and error states. */
+  /** Replaces the standard header once `listPeople` has failed or is paused. */
   header?: ReactNode;
   children: ReactNode;
 }
@@ -12,8 +12,10 @@ interface DirectoryGateProps {
 export function DirectoryGate({ header, children }: DirectoryGateProps): ReactNode {
   const query = useDirectoryQuery();
   if (query.data) return children;
+  // The bar stays empty during the first attempt: a sheet opened from `header` would close when `children` replace it.
+  const isFirstAttempt = !query.isPaused && query.failureCount === 0 && query.errorUpdateCount === 0;
   return (
-    <Screen header={header}>
+    <Screen header={header && isFirstAttempt ? <></> : header}>
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
