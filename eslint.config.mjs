@@ -58,6 +58,20 @@ export default defineConfig(
     },
   },
   {
+    files: ['backend/{src,dev,bench,scripts,guestPage}/**/*.ts', 'mobile/index.ts', 'mobile/{src,dev}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      // An event handler such as `onPress` may be async: React Native ignores its result.
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false, properties: false } },
+      ],
+    },
+  },
+  {
     files: ['mobile/*.js', 'mobile/dev/*.js', 'mobile/test/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },

@@ -1,5 +1,5 @@
 import { editorHtml, type EditorBridge } from '@10play/tentap-editor';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useRichTextEditor, type RichTextEditorProps } from '../src/services/RichTextEditor';
 
 /** Does for an iframe what tentap's `RichText` does for a webview. The page renders once `contentInjected` is set. */
@@ -35,6 +35,8 @@ function connectPage(editor: EditorBridge, frame: HTMLIFrameElement): void {
 /** The phone's editor page, in an iframe, because the browser has no webview. */
 export function PreviewRichTextEditor(props: RichTextEditorProps): ReactNode {
   const editor = useRichTextEditor(props);
+  // The screenshots change the theme and the text size of an open editor.
+  useEffect(() => editor.injectCSS(props.css), [editor, props.css]);
   return (
     <iframe
       title={props.label}

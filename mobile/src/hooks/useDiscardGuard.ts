@@ -13,7 +13,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   const { t } = useTranslation();
   const isLeavingAllowed = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
+  usePreventRemove(hasChanges, ({ data }) => {
     const question = {
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
@@ -21,7 +21,8 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
       cancelLabel: t('common.keepEditing'),
       isDestructive: true,
     };
-    if (isLeavingAllowed.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (isLeavingAllowed.current) navigation.dispatch(data.action);
+    else void confirm(question).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 
   return () => {

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
@@ -72,18 +72,19 @@ export function useJournalEditor(template: JournalTemplate, journal?: Schemas['J
   const canAutosave = hasChanges && isOnline && !isPending && !isTooLong && !isLeaving;
   useEffect(() => {
     if (!canAutosave) return undefined;
-    const timer = setTimeout(autosave, error ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);
+    const timer = setTimeout(() => void autosave(), error ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [canAutosave, content, error]);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
+  async function saveAndLeave(action: NavigationAction): Promise<void> {
     if (isLeaving) return;
     setIsLeaving(true);
     // With `isTooLong`, the content stays in the draft, which the editor restores on its next mount.
     if (isTooLong) showToast(t('journals.keptAsDraft'));
     else await saveOnLeaving(content).then(draft.clear, showError);
-    navigation.dispatch(data.action);
-  });
+    navigation.dispatch(action);
+  }
+  usePreventRemove(hasChanges, ({ data }) => void saveAndLeave(data.action));
 
   function getStatus(): JournalEditor['status'] {
     if (isTooLong) return 'tooLong';
