@@ -1,5 +1,7 @@
 // Matches Chromium's own log of failed requests, which tests cause deliberately.
 const REFUSED_REQUEST_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
+// Each of tentap's list bridges registers the listItem extension.
+const EDITOR_LIBRARY_MESSAGE = /^\[tiptap warn\]: Duplicate extension names found: \['listItem'\]/;
 
 /** Hides `TestLoginPicker`, which exists only in the dev entry. */
 export function hideTestLogins(page) {
@@ -13,6 +15,9 @@ export function recordConsoleProblems(page, problems, messageTypes) {
   page.on('pageerror', (error) => problems.push(error.message));
   page.on('console', (message) => {
     const isProblem = messageTypes.includes(message.type());
-    if (isProblem && !REFUSED_REQUEST_MESSAGE.test(message.text())) problems.push(message.text());
+    const isExpected = [REFUSED_REQUEST_MESSAGE, EDITOR_LIBRARY_MESSAGE].some((pattern) =>
+      pattern.test(message.text()),
+    );
+    if (isProblem && !isExpected) problems.push(message.text());
   });
 }

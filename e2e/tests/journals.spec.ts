@@ -96,6 +96,15 @@ test('the editor autosaves formatting and a photo', async ({ server, openApp }) 
     .toMatch(/<strong>and salt.*<img data-media-id/);
 });
 
+test('the toolbar shows the format that the editor reports at the caret', async ({ server, openApp }) => {
+  const page = await openApp(await server.createMember('Ann'));
+  await startJournal(page, 'Bread', 'Flour');
+
+  await page.getByRole('switch', { name: 'Bold' }).click();
+
+  await expect(page.getByRole('switch', { name: 'Bold' })).toBeChecked();
+});
+
 test.describe('with a photo at the end of the editor', () => {
   let page;
   let photo;

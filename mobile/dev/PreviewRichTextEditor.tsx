@@ -1,4 +1,4 @@
-import { editorHtml, type EditorBridge } from '@10play/tentap-editor';
+import type { EditorBridge } from '@10play/tentap-editor';
 import { useEffect, type ReactNode } from 'react';
 import { useRichTextEditor, type RichTextEditorProps } from '../src/services/RichTextEditor';
 
@@ -25,7 +25,6 @@ function connectPage(editor: EditorBridge, frame: HTMLIFrameElement): void {
     bridgeExtensionConfigMap: JSON.stringify(
       Object.fromEntries(extensions.map(({ name, config }) => [name, { optionsConfig: config }])),
     ),
-    whiteListBridgeExtensions: extensions.map(({ name }) => name),
     initialContent: editor.initialContent,
     editable: true,
     contentInjected: true,
@@ -40,7 +39,7 @@ export function PreviewRichTextEditor(props: RichTextEditorProps): ReactNode {
   return (
     <iframe
       title={props.label}
-      srcDoc={editorHtml}
+      srcDoc={editor.customSource}
       onLoad={(event) => connectPage(editor, event.currentTarget)}
       style={{ flex: 1, minHeight: 0, border: 0 }}
     />

@@ -5,6 +5,7 @@ import {
   BulletListBridge,
   CoreBridge,
   CoreEditorActionType,
+  editorHtml,
   HardBreakBridge,
   HeadingBridge,
   HistoryBridge,
@@ -52,6 +53,15 @@ const BRIDGES = [
   ...[BulletListBridge, OrderedListBridge, ListItemBridge, LinkBridge, ImageBridge],
 ];
 
+/**
+ * The page reads its list of bridges as it loads, and Android can run tentap's injection of the list after that. The
+ * page would then ask bridges outside `BRIDGES` for their state, and throw on every state update.
+ */
+const PAGE_HTML = editorHtml.replace(
+  '<head>',
+  `<head><script>whiteListBridgeExtensions = ${JSON.stringify([...BRIDGES, CoreBridge].map(({ name }) => name))};</script>`,
+);
+
 /** The page reports `EditorReady` after each load; tentap loads it twice on iOS. */
 function createSetupBridge(label: string): BridgeExtension {
   return new BridgeExtension({
@@ -78,6 +88,7 @@ export function useRichTextEditor({
   );
   const editor = useEditorBridge({
     bridgeExtensions,
+    customSource: PAGE_HTML,
     initialContent: initialHtml,
     onChange: () => void editor.getHTML().then(onChange),
   });
