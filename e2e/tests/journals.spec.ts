@@ -96,6 +96,18 @@ test('the editor autosaves formatting and a photo', async ({ server, openApp }) 
     .toMatch(/<strong>and salt.*<img data-media-id/);
 });
 
+test('opening the editor reports no change', async ({ server, openApp }) => {
+  const page = await openApp(await server.createMember('Ann'));
+  await navigateTo(page, 'JournalEditor', { template: 'recipe' });
+
+  // The switch changes only after the page has answered the messages that opening sent.
+  await getEditor(page).click();
+  await page.getByRole('switch', { name: 'Italic' }).click();
+  await expect(page.getByRole('switch', { name: 'Italic' })).toBeChecked();
+
+  await expect(page.getByRole('heading', { name: 'New journal' })).toBeVisible();
+});
+
 test('the toolbar shows the format that the editor reports at the caret', async ({ server, openApp }) => {
   const page = await openApp(await server.createMember('Ann'));
   await startJournal(page, 'Bread', 'Flour');

@@ -19,7 +19,7 @@ import {
   useEditorBridge,
   type EditorBridge,
 } from '@10play/tentap-editor';
-import { useEffect, useImperativeHandle, useMemo, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { createInsertPhotoScript, createSetupScript } from './editorPageScript';
 
 export type TextFormat = 'heading' | 'bold' | 'italic' | 'bulletList' | 'orderedList' | 'quote';
@@ -43,6 +43,7 @@ export interface RichTextEditorProps {
   initialHtml: string;
   /** Styles the document, whose root element has the class "ProseMirror". Read once. */
   css: string;
+  /** Read once. */
   onChange(html: string): void;
   onSelectionChange(selection: EditorSelection): void;
 }
@@ -62,12 +63,26 @@ const PAGE_HTML = editorHtml.replace(
   `<head><script>whiteListBridgeExtensions = ${JSON.stringify([...BRIDGES, CoreBridge].map(({ name }) => name))};</script>`,
 );
 
-/** The page reports `EditorReady` after each load; tentap loads it twice on iOS. */
-function createSetupBridge(label: string): BridgeExtension {
+/**
+ * Sets the page up after each load, of which iOS has two, and calls `onChange` for edits only. tentap's own `onChange`
+ * also fires as the editor opens, which would save a journal that nobody changed.
+ */
+function createPageBridge(label: string, onChange: (html: string) => void): BridgeExtension {
+  let lastHtml: string | undefined;
+
+  function reportEdit(html: string): void {
+    if (html !== lastHtml) onChange(html);
+    lastHtml = html;
+  }
+
   return new BridgeExtension({
-    forceName: 'setup',
+    forceName: 'page',
     onEditorMessage({ type }, editor) {
-      if (type === CoreEditorActionType.EditorReady) editor.injectJS(createSetupScript(label));
+      if (type === CoreEditorActionType.EditorReady) {
+        editor.injectJS(createSetupScript(label));
+        void editor.getHTML().then((html) => (lastHtml = html));
+      }
+      if (type === CoreEditorActionType.ContentUpdate && lastHtml !== undefined) void editor.getHTML().then(reportEdit);
       return false;
     },
   });
@@ -82,15 +97,15 @@ export function useRichTextEditor({
   onChange,
   onSelectionChange,
 }: RichTextEditorProps): EditorBridge {
-  const bridgeExtensions = useMemo(
-    () => [...BRIDGES, CoreBridge.configureCSS(css), createSetupBridge(label)],
-    [css, label],
-  );
+  const [bridgeExtensions] = useState(() => [
+    ...BRIDGES,
+    CoreBridge.configureCSS(css),
+    createPageBridge(label, onChange),
+  ]);
   const editor = useEditorBridge({
     bridgeExtensions,
     customSource: PAGE_HTML,
     initialContent: initialHtml,
-    onChange: () => void editor.getHTML().then(onChange),
   });
   const state = useBridgeState(editor);
 

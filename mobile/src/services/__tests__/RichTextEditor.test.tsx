@@ -1,5 +1,5 @@
-import { useBridgeState, useEditorBridge } from '@10play/tentap-editor';
-import { render, waitFor } from '@testing-library/react-native';
+import { CoreEditorActionType, useBridgeState, useEditorBridge } from '@10play/tentap-editor';
+import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { RichTextEditor } from '../RichTextEditor';
 
@@ -12,7 +12,7 @@ jest.mock('@10play/tentap-editor', () => ({
 }));
 
 function renderEditor(state = {}) {
-  const editor = { getHTML: async () => '<p>Typed</p>', toggleHeading: jest.fn() };
+  const editor = { getHTML: jest.fn(), injectJS: jest.fn(), toggleHeading: jest.fn() };
   useEditorBridge.mockReturnValue(editor);
   useBridgeState.mockReturnValue(state);
   const props = { ref: createRef(), onChange: jest.fn(), onSelectionChange: jest.fn() };
@@ -21,12 +21,18 @@ function renderEditor(state = {}) {
 }
 
 describe('the rich-text editor', () => {
-  it('reports the HTML after a change', async () => {
-    const { options, onChange } = renderEditor();
+  it('calls onChange only for a content update whose HTML differs', async () => {
+    const { options, editor, onChange } = renderEditor();
+    async function sendPageMessage(type, html) {
+      editor.getHTML.mockResolvedValue(html);
+      await options.bridgeExtensions.at(-1).onEditorMessage({ type }, editor);
+    }
 
-    options.onChange();
+    await sendPageMessage(CoreEditorActionType.EditorReady, '<p>Saved</p>');
+    await sendPageMessage(CoreEditorActionType.ContentUpdate, '<p>Saved</p>');
+    await sendPageMessage(CoreEditorActionType.ContentUpdate, '<p>Typed</p>');
 
-    await waitFor(() => expect(onChange).toHaveBeenCalledWith('<p>Typed</p>'));
+    expect(onChange.mock.calls).toEqual([['<p>Typed</p>']]);
   });
 
   it('reports the formats at the cursor', () => {
