@@ -4,17 +4,25 @@ import { createServer } from 'node:http';
 import { join } from 'node:path';
 import sirv from 'sirv';
 
-/** Exports the dev entry for the browser and serves it, unless PREVIEW_URL names a running preview. */
-export default async function servePreview() {
-  if (process.env.PREVIEW_URL) return undefined;
+const APP_DIRECTORY = join(__dirname, '../../mobile');
 
-  const projectDirectory = join(__dirname, '../../mobile/dev');
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
-    cwd: projectDirectory,
+function exportPreview() {
+  execFileSync('npm', ['run', 'export:preview'], {
+    cwd: APP_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  const server = createServer(sirv(join(projectDirectory, 'dist'), { single: true, dotfiles: true })).listen(
+}
+
+/**
+ * Serves the dev entry's browser export, unless `PREVIEW_URL` names a running preview. Exports it first, unless
+ * `IS_PREVIEW_EXPORTED` is set.
+ */
+export default async function servePreview() {
+  if (process.env.PREVIEW_URL) return undefined;
+
+  if (!process.env.IS_PREVIEW_EXPORTED) exportPreview();
+  const server = createServer(sirv(join(APP_DIRECTORY, 'dev/dist'), { single: true, dotfiles: true })).listen(
     0,
     '127.0.0.1',
   );

@@ -50,7 +50,11 @@ export function createFakeServices() {
       listIds: async () => [...fileBytes.keys()].filter((key) => !key.startsWith('file:')),
       remove: async (id) => void fileBytes.delete(id),
     },
-    sharing: { shareText: jest.fn(async () => undefined), shareDownload: jest.fn(async () => undefined), saveToLibrary: jest.fn(async () => true) },
+    sharing: {
+      shareText: jest.fn(async () => undefined),
+      shareDownload: jest.fn(async () => undefined),
+      saveToLibrary: jest.fn(async () => true),
+    },
     system: {
       openSettings: jest.fn(),
       openUrl: jest.fn(async () => undefined),
