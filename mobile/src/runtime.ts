@@ -3,14 +3,16 @@ import { Image } from 'expo-image';
 import { io, type Socket } from 'socket.io-client';
 import { createApiClient, type ApiClient } from './api/client';
 import { persistAccountQueries } from './api/offlineCache';
-import { createQueryClient, invalidateOperations } from './api/queryClient';
-import { sendWrite } from './api/sendWrite';
-import { uploadFile } from './api/upload';
+import { createQueryClient } from './api/queryClient';
+import { createRevocations } from './api/revocations';
+import { createSendNow, type SendNow } from './api/sendNow';
 import type { DeviceServices } from './services/types';
-import { createDraftStore, removeDrafts, type DraftStore } from './stores/draftStore';
+import { createDraftStore, removeDrafts, removeFamilyDrafts, type DraftStore } from './stores/draftStore';
 import { createSessionStore, type SessionStore } from './stores/sessionStore';
-import { createWriteQueue, type WriteQueue } from './stores/writeQueue';
-import { createWriteStore } from './stores/writeStore';
+import { createSync } from './sync/createSync';
+import { followServer } from './sync/followServer';
+import type { Refresher } from './sync/refresher';
+import type { WriteQueue } from './sync/writeQueue';
 
 /** The app's long-lived objects. An entry point creates one and passes it to `<App>`. */
 export interface Runtime {
@@ -22,13 +24,17 @@ export interface Runtime {
   session: SessionStore;
   drafts: DraftStore;
   writeQueue: WriteQueue;
+  refresher: Refresher;
+  sendNow: SendNow;
   /** Loads the stored session, drafts, queue and cache, once. Needs no network. */
   restore(): Promise<void>;
   signIn(token: string): Promise<void>;
-  /** Forgets the session, the cache and the drafts. Queued writes stay until their account signs in again. */
+  /** Ends the session, on the server once it answers, and erases the cache and the drafts. Queued writes are kept. */
   signOut(): Promise<void>;
   /** Fetches the account again, for its memberships, theme and premium state. */
   refreshAccount(): Promise<void>;
+  /** Sends what waited for a connection, and fetches the account. */
+  synchronize(): void;
 }
 
 const SESSION_TOKEN_KEY = 'sessionToken';
@@ -45,18 +51,8 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
     transports: ['websocket'],
     auth: (provide) => provide({ token: getToken() }),
   });
-  const writeQueue = createWriteQueue({
-    store: createWriteStore(services.cacheStorage),
-    getAccountId: () => session.getState().account?.id,
-    isOnline: () => onlineManager.isOnline(),
-    upload: (file, options) => uploadFile(api, services.files, file, options),
-    send: (write) => sendWrite(api, socket, write),
-    onSent: async (write) => {
-      const refetch = invalidateOperations(queryClient, write.invalidates);
-      // Waiting keeps the queued row on screen until its replacement has arrived; offline, a refetch pauses.
-      await Promise.race([refetch, new Promise((resolve) => setTimeout(resolve, 1500))]);
-    },
-  });
+  const { writeQueue, refresher } = createSync({ api, socket, queryClient, session, services });
+  const revocations = createRevocations(api, services.secureStorage);
   let stopOfflineCache: (() => Promise<void>) | undefined;
   let restoration: Promise<void> | undefined;
 
@@ -98,6 +94,38 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
     await Image.clearDiskCache();
   }
 
+  /** The cache does not record which family a response is from, so all of it goes. */
+  async function eraseFamilies(accountId: string, familyIds: string[]): Promise<void> {
+    familyIds.forEach((familyId) => removeFamilyDrafts(drafts, accountId, familyId));
+    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+    await queryClient.resetQueries({ predicate: ({ meta }) => meta !== undefined });
+    await Image.clearDiskCache();
+  }
+
+  async function refreshAccount(): Promise<void> {
+    const token = getToken();
+    const earlierChanges = listUnsentAccountChanges();
+    const account = await api.call('getAccount', {});
+    if (token !== getToken()) return;
+    const leftFamilyIds = (session.getState().account?.memberships ?? [])
+      .map(({ familyId }) => familyId)
+      .filter((id) => !account.memberships.some(({ familyId }) => familyId === id));
+    // The response can predate a preference that the user has just changed.
+    session.setState({ account: Object.assign(account, ...earlierChanges, ...listUnsentAccountChanges()) });
+    if (leftFamilyIds.length > 0) await eraseFamilies(account.id, leftFamilyIds);
+  }
+
+  function synchronize(): void {
+    if (!onlineManager.isOnline()) return;
+    void revocations.send();
+    if (!getToken()) return;
+    writeQueue.flush();
+    // The stored account stays in use until the server answers.
+    refreshAccount().catch(() => undefined);
+  }
+
+  followServer({ api, queryClient, socket, refresher, synchronize });
+
   return {
     serverUrl,
     services,
@@ -107,6 +135,10 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
     session,
     drafts,
     writeQueue,
+    refresher,
+    sendNow: createSendNow(api),
+    refreshAccount,
+    synchronize,
     restore: () => (restoration ??= restoreStoredState()),
 
     async signIn(token) {
@@ -118,19 +150,12 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
     },
 
     async signOut() {
-      const accountId = session.getState().account?.id;
+      const { token, account } = session.getState();
+      if (token) await revocations.add(token);
       await endSession();
-      removeDrafts(drafts, (key) => key.startsWith(`${accountId}:`));
+      synchronize();
+      removeDrafts(drafts, (key) => key.startsWith(`${account?.id}:`));
       await removeUnreferencedFiles();
-    },
-
-    async refreshAccount() {
-      const token = getToken();
-      const earlierChanges = listUnsentAccountChanges();
-      const account = await api.call('getAccount', {});
-      // The response can predate a preference that the user has just changed.
-      if (token === getToken())
-        session.setState({ account: Object.assign(account, ...earlierChanges, ...listUnsentAccountChanges()) });
     },
   };
 }

@@ -25,6 +25,7 @@ export const conversationSchema = z
     id: z.string(),
     familyId: z.string(),
     kind: z.enum(['direct', 'family']),
+    otherUserId: z.string().nullable(),
     otherPersonId: z.string().nullable(),
     lastMessage: messageSchema.nullable(),
     unreadCount: z.number().describe('Stops at 100.'),

@@ -1,10 +1,12 @@
 import { create, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type { Download } from '../services/types';
-import { ApiError } from './errors';
+import { ApiError, isUnanswered } from './errors';
 import { OPERATIONS } from './operations.generated';
+import { createReachability, type Reachability } from './reachability';
 import type { ApiRequest, ApiResponse, OperationId, Schemas } from './types';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+const PROBE_TIMEOUT_MS = 10_000;
 
 export interface ApiClient {
   call<Id extends OperationId>(
@@ -16,6 +18,7 @@ export interface ApiClient {
   createDownload<Id extends OperationId>(operationId: Id, request: ApiRequest<Id>, fileName: string): Download;
   /** For the tus protocol, whose data is in headers. */
   http: AxiosInstance;
+  reachability: Reachability;
 }
 
 function toApiError(error: unknown): unknown {
@@ -51,17 +54,32 @@ export function createApiClient(options: {
     null,
     { synchronous: true },
   );
-  http.interceptors.response.use(undefined, (error: unknown) => {
-    const isCurrentSessionRejected =
-      isAxiosError(error) &&
-      error.response?.status === 401 &&
-      error.config?.headers.Authorization === getAuthorization();
-    if (isCurrentSessionRejected) options.onUnauthenticated();
-    throw toApiError(error);
-  });
+  const reachability = createReachability(() =>
+    http.get(OPERATIONS.getAppInfo.path, { timeout: PROBE_TIMEOUT_MS }).then(
+      () => true,
+      (error: unknown) => !isUnanswered(error),
+    ),
+  );
+  http.interceptors.response.use(
+    (response) => {
+      reachability.confirm();
+      return response;
+    },
+    (error: unknown) => {
+      const apiError = toApiError(error);
+      if (isUnanswered(apiError)) reachability.check();
+      const isCurrentSessionRejected =
+        isAxiosError(error) &&
+        error.response?.status === 401 &&
+        error.config?.headers.Authorization === getAuthorization();
+      if (isCurrentSessionRejected) options.onUnauthenticated();
+      throw apiError;
+    },
+  );
 
   return {
     http,
+    reachability,
     call: async (operationId, request, config) =>
       (await http.request({ ...buildRequestConfig(operationId, request), ...config })).data,
     createDownload: (operationId, request, fileName) => ({

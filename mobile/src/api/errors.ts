@@ -23,3 +23,8 @@ export function isRetryable(error: unknown): boolean {
     error.status >= 500
   );
 }
+
+/** True when the server itself gave no answer: the network failed, or a proxy answered 502, 503 or 504. */
+export function isUnanswered(error: unknown): boolean {
+  return error instanceof ApiError && (error.code === 'NETWORK_ERROR' || [502, 503, 504].includes(error.status));
+}

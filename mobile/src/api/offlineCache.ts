@@ -6,9 +6,11 @@ import {
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../services/types';
+import { getErrorCode } from './errors';
 
-const CACHE_FORMAT_VERSION = '1';
-const PERSISTED_QUERY_COUNT = 60;
+/** A stored cache of another version is discarded. Raise it when the shape of a cached response changes. */
+const CACHE_FORMAT_VERSION = '2';
+const PERSISTED_QUERY_COUNT = 150;
 const PERSISTED_PAGE_COUNT = 3;
 
 // A tree can be many megabytes. Under its own key it is serialized only when it changes, and newer queries never evict it.
@@ -68,9 +70,10 @@ async function startPersisting(
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
 
   const shouldDehydrateQuery = (query: Query): boolean =>
-    getStorageKey(query) === key && query.state.data !== undefined;
+    getStorageKey(query) === key && query.state.data !== undefined && getErrorCode(query.state.error) !== 'NOT_FOUND';
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    const isDataChanged = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+    const isDataChanged =
+      event.type === 'removed' || (event.type === 'updated' && ['success', 'error'].includes(event.action.type));
     if (isDataChanged && getStorageKey(event.query) === key) {
       void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
     }

@@ -1,7 +1,5 @@
 import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { ApiError } from '../api/errors';
-import { invalidateOperations } from '../api/queryClient';
 import type { ApiRequest, ApiResponse, OperationId } from '../api/types';
 import { useRuntime } from './useRuntime';
 
@@ -12,12 +10,12 @@ export function useApiMutation<Id extends OperationId>(
   operationId: Id,
   invalidates: readonly OperationId[] = [],
 ): ApiMutation<Id> {
-  const { api, queryClient } = useRuntime();
+  const { sendNow, refresher } = useRuntime();
   return useMutation({
     async mutationFn(request) {
       if (!onlineManager.isOnline()) throw new ApiError('OFFLINE', `Operation "${operationId}" needs a connection.`);
-      return api.call(operationId, request, { headers: { 'Idempotency-Key': randomUUID() } });
+      return sendNow(operationId, request);
     },
-    onSettled: () => void invalidateOperations(queryClient, invalidates),
+    onSettled: () => refresher.refreshOperations(invalidates),
   });
 }

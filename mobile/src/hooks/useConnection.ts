@@ -7,7 +7,7 @@ import { useSession } from './useSession';
 
 /** Keeps the queries, the socket, the account and the write queue in step with the network and the app's state. */
 export function useConnection(): void {
-  const { services, socket, writeQueue, refreshAccount } = useRuntime();
+  const { services, socket, api, synchronize } = useRuntime();
   const token = useSession((session) => session.token);
   const isOnline = useIsOnline();
 
@@ -21,24 +21,17 @@ export function useConnection(): void {
   }, []);
 
   useEffect(() => {
-    if (!token || !isOnline) return undefined;
-    function synchronize(): void {
-      writeQueue.flush();
-      // The stored account stays in use until the server is reachable.
-      refreshAccount().catch(() => undefined);
+    if (!isOnline) return undefined;
+    function resume(): void {
+      if (!api.reachability.store.getState().isServerReachable) api.reachability.check();
+      synchronize();
     }
-    // The server disconnects a revoked session; the account request then gets the 401 that signs out.
-    const handleDisconnect = (reason: string): void => void (reason === 'io server disconnect' && synchronize());
-    const unsubscribeFromFocus = focusManager.subscribe((isFocused) => isFocused && synchronize());
-    socket.on('connect', synchronize).on('account:changed', synchronize).on('disconnect', handleDisconnect).connect();
-    synchronize();
+    const unsubscribeFromFocus = focusManager.subscribe((isFocused) => isFocused && resume());
+    if (token) socket.connect();
+    resume();
     return () => {
       unsubscribeFromFocus();
-      socket
-        .off('connect', synchronize)
-        .off('account:changed', synchronize)
-        .off('disconnect', handleDisconnect)
-        .disconnect();
+      socket.disconnect();
     };
-  }, [token, isOnline, socket, writeQueue, refreshAccount]);
+  }, [token, isOnline, socket, api, synchronize]);
 }

@@ -1,7 +1,8 @@
+import { use } from 'react';
 import { useStore } from 'zustand';
 import { removeDrafts } from '../stores/draftStore';
 import { useRuntime } from './useRuntime';
-import { useAccount } from './useSession';
+import { MembershipContext, useAccount } from './useSession';
 
 export interface Draft<Value> {
   value: Value;
@@ -11,7 +12,12 @@ export interface Draft<Value> {
 }
 
 /** Form state that survives leaving the screen and restarting the app. `name` includes the ids that it belongs to. */
-export function useDraft<Value extends object>(name: string, initialValue: Value): Draft<Value> {
+export function useDraft<Value extends object>(
+  name: string,
+  initialValue: Value,
+  { isAccountWide = false } = {},
+): Draft<Value> {
+  const familyId = use(MembershipContext)?.familyId;
   const store = useRuntime().drafts;
   const key = `${useAccount().id}:${name}`;
   const savedValue = useStore(store, ({ drafts }) => drafts[key] as Value | undefined);
@@ -19,7 +25,8 @@ export function useDraft<Value extends object>(name: string, initialValue: Value
     value: savedValue ?? initialValue,
     isSaved: savedValue !== undefined,
     update: (changes) =>
-      store.setState(({ drafts }) => ({
+      store.setState(({ drafts, familyIds }) => ({
+        familyIds: isAccountWide || !familyId ? familyIds : { ...familyIds, [key]: familyId },
         drafts: { ...drafts, [key]: { ...((drafts[key] as Value | undefined) ?? initialValue), ...changes } },
       })),
     clear: () => removeDrafts(store, (draftKey) => draftKey === key),

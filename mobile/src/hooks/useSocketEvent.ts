@@ -1,13 +1,20 @@
 import { useEffect, useEffectEvent } from 'react';
+import type { Schemas } from '../api/types';
 import { useRuntime } from './useRuntime';
 
-/** Listens to a server event, or to "connect", while the component is mounted. */
-export function useSocketEvent<Payload = void>(event: string, handler: (payload: Payload) => void): void {
+type SocketEvents = Schemas['ServerEvents'] & { connect: undefined };
+
+/** Calls `handler` for `event` while the component is mounted. Queries follow changes without it. */
+export function useSocketEvent<Event extends keyof SocketEvents>(
+  event: Event,
+  handler: (payload: SocketEvents[Event]) => void,
+): void {
   const { socket } = useRuntime();
   const handleEvent = useEffectEvent(handler);
   useEffect(() => {
-    const listener = (payload: Payload): void => handleEvent(payload);
-    socket.on(event, listener);
-    return () => void socket.off(event, listener);
+    const eventName: string = event;
+    const listener = (payload: SocketEvents[Event]): void => handleEvent(payload);
+    socket.on(eventName, listener);
+    return () => void socket.off(eventName, listener);
   }, [socket, event]);
 }

@@ -1,14 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import type { ApiRequest, ApiResponse, OperationId } from '../api/types';
+import type { ApiRequest, OperationId } from '../api/types';
 import { isLocalFile, type MediaItem } from '../api/upload';
-import type { WriteOutcome } from '../stores/writeQueue';
-import type { NewWrite, QueuedWrite, WriteLane } from '../stores/writeStore';
+import type { NewWrite, QueuedWrite } from '../stores/writeStore';
+import { getWriteDefinition, type WriteId } from '../sync/definitions';
+import { applyEdit, diffBodies } from '../sync/edits';
+import { containsId } from '../sync/requestIds';
+import type { WriteOutcome } from '../sync/writeQueue';
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
-import { useAccount } from './useSession';
+import { useUnsentWrites } from './writes/useUnsentWrites';
 
 interface WriteDetails {
   /** Describes the write while it waits, such as the post's text. */
@@ -17,55 +19,78 @@ interface WriteDetails {
   media?: (MediaItem | null | undefined)[];
 }
 
-export interface Write<Id extends OperationId> {
+export interface Write<Id extends WriteId> {
   /** For a form: resolves once the write is sent or queued, and rejects if the server refuses it. */
-  submit(request: ApiRequest<Id>, details: WriteDetails): Promise<WriteOutcome<ApiResponse<Id>>>;
-  /** For content that shows its own queued state (see `useQueuedWrites`): returns at once. */
-  enqueue(request: ApiRequest<Id>, details: WriteDetails): void;
+  submit(request: ApiRequest<Id>, details: WriteDetails): Promise<WriteOutcome>;
+  /** For content that shows a `PendingTag`: returns the `createdId` at once. */
+  enqueue(request: ApiRequest<Id>, details: WriteDetails): string;
   isPending: boolean;
   error: Error | null;
 }
 
 /** A write that goes through the offline queue. */
-export function useWrite<Id extends OperationId>(
-  operationId: Id,
-  invalidates: readonly OperationId[],
-  lane: WriteLane = 'default',
-): Write<Id> {
+export function useWrite<Id extends WriteId>(operationId: Id): Write<Id> {
   const { writeQueue } = useRuntime();
   const { showToast } = useFeedback();
   const { t } = useTranslation();
   const submission = useMutation({
     mutationFn: writeQueue.submit,
-    onSuccess: (outcome) => outcome.status === 'queued' && showToast(t('common.queuedToast')),
+    onSuccess({ status }, write) {
+      // The deletion of an unsent create leaves nothing to send.
+      const isWaiting = writeQueue.store.getState().writes.length > 0 || getWriteDefinition(write).action !== 'delete';
+      if (status === 'queued' && isWaiting) showToast(t('common.queuedToast'));
+    },
   });
 
   function createWrite(request: ApiRequest<Id>, { summary, media = [] }: WriteDetails): NewWrite {
     const files = media.filter((item) => item != null).filter(isLocalFile);
-    return { operationId, request, files, invalidates, summary, lane } as NewWrite;
+    return { operationId, request, files, summary } as NewWrite;
   }
 
   return {
-    submit: (request, details) =>
-      submission.mutateAsync(createWrite(request, details)) as Promise<WriteOutcome<ApiResponse<Id>>>,
+    submit: (request, details) => submission.mutateAsync(createWrite(request, details)),
     enqueue: (request, details) => writeQueue.enqueue(createWrite(request, details)),
     isPending: submission.isPending,
     error: submission.error,
   };
 }
 
-/** The account's unsent writes, oldest first: those of one operation, or all. */
-export function useQueuedWrites<Id extends OperationId = OperationId>(operationId?: Id): QueuedWrite<Id>[] {
-  const accountId = useAccount().id;
-  const isIncluded = (write: QueuedWrite): boolean =>
-    write.accountId === accountId && (!operationId || write.operationId === operationId);
-  return useStore(
-    useRuntime().writeQueue.store,
-    useShallow(({ writes }) => writes.filter(isIncluded)),
-  ) as QueuedWrite<Id>[];
+export interface Edit<Body> {
+  /** Submits the difference between the initial body and `editedBody`, if there is one. */
+  save(editedBody: Body, details: WriteDetails): Promise<unknown>;
+  isPending: boolean;
+  error: Error | null;
 }
 
-/** The uploaded fraction of a write that is being sent; undefined while it waits. */
-export function useWriteProgress(writeId: string): number | undefined {
-  return useStore(useRuntime().writeQueue.store, ({ progress }) => progress[writeId]);
+/**
+ * For a form that edits a resource with the PATCH `operationId`. `initialBody` holds the values that the form opened
+ * with, lists as arrays; only its value at the first render is used.
+ */
+export function useEdit<Id extends WriteId, Body extends object>(
+  operationId: Id,
+  path: ApiRequest<Id>['path'],
+  initialBody: Body,
+): Edit<Body> {
+  const { submit, isPending, error } = useWrite(operationId);
+  const savedBody = useRef(initialBody);
+  const { textFields, audience } = getWriteDefinition({ operationId });
+
+  async function save(editedBody: Body, { summary, media = [] }: WriteDetails): Promise<unknown> {
+    const body = diffBodies(savedBody.current, editedBody, textFields);
+    if (Object.keys(body).length === 0) return undefined;
+    // A file of an earlier unsent write is uploaded by that write.
+    const addedMedia = media.filter((item) => item && !containsId(savedBody.current, item.id));
+    // The narrowing is applied even if the rest is refused.
+    savedBody.current = applyEdit(savedBody.current, audience?.split(body as never).narrowing ?? {});
+    const outcome = await submit({ path, body } as unknown as ApiRequest<Id>, { summary, media: addedMedia });
+    savedBody.current = editedBody;
+    return outcome;
+  }
+
+  return { save, isPending, error };
+}
+
+/** The open family's unsent writes, oldest first: those of one operation, or all. */
+export function useQueuedWrites<Id extends OperationId = OperationId>(operationId?: Id): QueuedWrite<Id>[] {
+  return useUnsentWrites().filter((write) => !operationId || write.operationId === operationId) as QueuedWrite<Id>[];
 }

@@ -5,13 +5,15 @@ import type { KeyValueStorage } from '../services/types';
 interface DraftState {
   /** Keyed by "<account id>:<name>". */
   drafts: Record<string, unknown>;
+  /** By the same key: the family of each draft that belongs to one. */
+  familyIds: Record<string, string>;
 }
 
 export type DraftStore = Mutate<StoreApi<DraftState>, [['zustand/persist', unknown]]>;
 
 export function createDraftStore(storage: KeyValueStorage): DraftStore {
   return createStore<DraftState>()(
-    persist((): DraftState => ({ drafts: {} }), {
+    persist((): DraftState => ({ drafts: {}, familyIds: {} }), {
       name: 'drafts',
       storage: createJSONStorage(() => storage),
       skipHydration: true,
@@ -20,7 +22,16 @@ export function createDraftStore(storage: KeyValueStorage): DraftStore {
 }
 
 export function removeDrafts(store: DraftStore, isRemoved: (key: string) => boolean): void {
-  store.setState(({ drafts }) => ({
-    drafts: Object.fromEntries(Object.entries(drafts).filter(([key]) => !isRemoved(key))),
-  }));
+  const filterEntries = <Value>(record: Record<string, Value>): Record<string, Value> =>
+    Object.fromEntries(Object.entries(record).filter(([key]) => !isRemoved(key)));
+  store.setState(({ drafts, familyIds }) => ({ drafts: filterEntries(drafts), familyIds: filterEntries(familyIds) }));
+}
+
+/** A draft from a release up to 1.2.0 has no entry in `familyIds`, and is matched by its name. */
+export function removeFamilyDrafts(store: DraftStore, accountId: string, familyId: string): void {
+  const { familyIds } = store.getState();
+  removeDrafts(
+    store,
+    (key) => key.startsWith(`${accountId}:`) && (familyIds[key] === familyId || key.includes(familyId)),
+  );
 }

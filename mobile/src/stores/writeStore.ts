@@ -3,47 +3,54 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ApiRequest, OperationId } from '../api/types';
 import type { LocalFile } from '../api/upload';
 import type { KeyValueStorage } from '../services/types';
+import { migrateWrites, WRITE_FORMAT_VERSION } from './writeMigrations';
 
-/** Each lane sends in order; a slow upload in one does not delay the other. */
-export type WriteLane = 'default' | 'messages';
-
-export interface NewWrite<Id extends OperationId = OperationId> {
+export interface WriteContent<Id extends OperationId> {
   operationId: Id;
-  /** Wherever the request holds the id of one of `files`, the uploaded media id is sent instead. */
+  /** A string in it that equals the `id` of one of `files` is sent as the uploaded media's id. */
   request: ApiRequest<Id>;
   files: LocalFile[];
-  /** The queries that the write outdates. */
-  invalidates: readonly OperationId[];
   /** Describes the write to the user while it waits. */
   summary: string;
-  lane: WriteLane;
 }
 
-export interface QueuedWrite<Id extends OperationId = OperationId> extends NewWrite<Id> {
+export interface WriteState {
   /** Also the idempotency key. */
   id: string;
+  /** The id that the server gives the resource, if the write creates one. */
+  createdId: string;
   accountId: string;
+  /** Null for a write that belongs to the account. */
+  familyId: string | null;
   createdAt: string;
   /** By file id, so that an upload resumes after a restart. */
   uploads: Record<string, { mediaId: string; isComplete: boolean }>;
-  /** The request was sent and got no answer, so the server may have it: sending an edited copy could post twice. */
+  /** True from the first send until the server answers: the write may have been applied. */
   isUnconfirmed?: boolean;
-  /** Set when the server refused the write. It then waits to be edited or discarded. */
+  /** Set when the server refused the write. It then waits to be retried, edited or discarded. */
   errorCode: string | null;
 }
 
-interface WriteState {
+/** A union that `operationId` narrows. */
+export type NewWrite<Id extends OperationId = OperationId> = { [Each in Id]: WriteContent<Each> }[Id];
+export type QueuedWrite<Id extends OperationId = OperationId> = NewWrite<Id> & WriteState;
+
+interface WriteStoreState {
   writes: QueuedWrite[];
-  /** The uploaded fraction, from 0 to 1, of each write that is being sent. */
+  /** The uploaded fraction, from 0 to 1, of each write that is uploading or being sent. */
   progress: Record<string, number>;
+  /** The server's id for each file id or `createdId` that differs from it, for forms that still hold the local one. */
+  serverIds: Record<string, string>;
 }
 
-export type WriteStore = Mutate<StoreApi<WriteState>, [['zustand/persist', unknown]]>;
+export type WriteStore = Mutate<StoreApi<WriteStoreState>, [['zustand/persist', unknown]]>;
 
 export function createWriteStore(storage: KeyValueStorage): WriteStore {
-  return createStore<WriteState>()(
-    persist((): WriteState => ({ writes: [], progress: {} }), {
+  return createStore<WriteStoreState>()(
+    persist((): WriteStoreState => ({ writes: [], progress: {}, serverIds: {} }), {
       name: 'writeQueue',
+      version: WRITE_FORMAT_VERSION,
+      migrate: (stored, version) => ({ writes: migrateWrites((stored as { writes: never[] }).writes, version) }),
       storage: createJSONStorage(() => storage),
       partialize: ({ writes }) => ({ writes }),
       skipHydration: true,

@@ -12,6 +12,7 @@ export interface ConversationRow {
 }
 
 export interface ConversationSummaryRow extends ConversationRow {
+  otherUserId: string | null;
   otherPersonId: string | null;
   lastMessageId: string | null;
   unreadCount: number;
@@ -25,6 +26,7 @@ const CONVERSATION_COLUMNS = `conversations.id, conversations.family_id AS famil
   first_user_id AS firstUserId, second_user_id AS secondUserId`;
 
 const SELECT_SUMMARIES = `SELECT ${CONVERSATION_COLUMNS}, coalesce(state.is_muted, 0) AS isMuted,
+    iif(first_user_id = :viewerId, second_user_id, first_user_id) AS otherUserId,
     iif(first_user_id = :viewerId, second_person_id, first_person_id) AS otherPersonId,
     last_message.id AS lastMessageId,
     (SELECT count(*) FROM (SELECT 1 FROM messages

@@ -47,7 +47,8 @@ const messageRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: conversationDetailSchema },
       },
     },
-    ({ userId, params, body }) => startConversation(context, userId, params.familyId, body.userId),
+    ({ userId, params, body, createdId }) =>
+      startConversation(context, userId, params.familyId, body.userId, createdId),
   );
 
   app.get(

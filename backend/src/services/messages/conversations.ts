@@ -32,6 +32,7 @@ function presentConversation(row: ConversationSummaryRow, lastMessages: Message[
     id: row.id,
     familyId: row.familyId,
     kind: row.kind,
+    otherUserId: row.otherUserId,
     otherPersonId: row.otherPersonId,
     lastMessage: lastMessages.find((message) => message.id === row.lastMessageId) ?? null,
     unreadCount: row.unreadCount,
@@ -78,6 +79,7 @@ export function startConversation(
   userId: string,
   familyId: string,
   otherUserId: string,
+  newId: string = randomUUID(),
 ): ConversationDetail {
   const { database } = context;
   const member = requireMember(context, userId, familyId);
@@ -87,7 +89,6 @@ export function startConversation(
     throw createNotFoundError('member', otherUserId);
   }
   const [first, second] = userId < otherUserId ? [member, otherMember] : [otherMember, member];
-  const newId = randomUUID();
   const [conversationId = newId] = upsertDirectConversation(database, newId, first, second);
   return getConversation(context, userId, conversationId);
 }

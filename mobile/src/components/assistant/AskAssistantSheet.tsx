@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
-import { useAssistantSuggestions } from '../../hooks/messages/useConversations';
+import { useAssistantSuggestions } from '../../hooks/assistant/useAssistantSuggestions';
 import { useIsTextLarge } from '../../theme';
 import { isWithinLimit } from '../../utils/text';
 import { AssistantAvatar } from '../messages/ConversationAvatar';

@@ -55,7 +55,7 @@ export function QueuedEntries({ cardId }: { cardId?: string }): ReactNode {
   const { entries, discard } = useQueuedEntries(cardId);
   return entries.map((entry) =>
     entry.errorCode === 'CARD_CLOSED' ? (
-      <LateEntry key={entry.id} entry={entry} onDiscard={() => discard(entry.id)} />
+      <LateEntry key={entry.id} entry={entry} onDiscard={() => void discard(entry)} />
     ) : (
       <ListGroup key={entry.id}>
         <QueuedWriteRow write={entry} />

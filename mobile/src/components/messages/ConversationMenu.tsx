@@ -21,10 +21,10 @@ export function ConversationMenu({
   const { id, isMuted, otherPersonId } = conversation;
 
   function toggleMuted(): void {
-    update.mutate(
-      { path: { conversationId: id }, body: { isMuted: !isMuted } },
-      { onSuccess: () => showToast(t(isMuted ? 'messages.unmutedToast' : 'messages.mutedToast')), onError: showError },
-    );
+    const summary = t(isMuted ? 'messages.unmute' : 'messages.mute');
+    update
+      .submit({ path: { conversationId: id }, body: { isMuted: !isMuted } }, { summary })
+      .then(() => showToast(t(isMuted ? 'messages.unmutedToast' : 'messages.mutedToast')), showError);
   }
 
   return (

@@ -14,7 +14,7 @@ import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
 import { FamilyAvatar } from './ConversationAvatar';
-import { getSenderName, summarizeMessage } from './describeMessage';
+import { findOtherPerson, getSenderName, summarizeMessage } from './describeMessage';
 
 const AVATAR_SIZE = 52;
 
@@ -32,8 +32,8 @@ export function ConversationRow({ conversation }: { conversation: Schemas['Conve
   const navigation = useNavigation();
   const directory = useDirectory();
   const { familyName } = useMembership();
-  const { id, kind, otherPersonId, lastMessage, unreadCount, isMuted } = conversation;
-  const person = directory.findPerson(otherPersonId);
+  const { id, kind, lastMessage, unreadCount, isMuted } = conversation;
+  const person = findOtherPerson(directory, conversation);
   const title = kind === 'family' ? familyName : (person?.name ?? t('common.someone'));
   const isTextLarge = useIsTextLarge();
   const titleLineCount = isTextLarge ? 2 : 1;
@@ -42,7 +42,7 @@ export function ConversationRow({ conversation }: { conversation: Schemas['Conve
   function getPreview(): string {
     if (!lastMessage) return t('messages.familyHint');
     const text = summarizeMessage(t, lastMessage);
-    if (kind === 'direct' && lastMessage.senderPersonId === otherPersonId) return text;
+    if (kind === 'direct' && lastMessage.senderPersonId === person?.id) return text;
     return t('messages.preview', { name: getSenderName(t, directory, lastMessage), text });
   }
 

@@ -5,11 +5,11 @@ import type { Schemas } from '../../api/types';
 import { useShortNames } from '../../hooks/people/useShortNames';
 import type { PagedQuery } from '../../hooks/useApiQuery';
 import { useAccount } from '../../hooks/useSession';
+import { usePendingWrite } from '../../hooks/writes/useUnsentWrites';
 import { shadows, spacing, useTheme } from '../../theme';
 import { IconButton } from '../ui';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow, type DeliveryStatusProps } from './MessageRow';
-import { QueuedMessageRow } from './QueuedMessageRow';
 import type { ThreadRow } from './threadRows';
 
 interface MessageListProps {
@@ -31,7 +31,7 @@ export function MessageList({ query, rows, conversation }: MessageListProps): Re
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const [menuMessage, setMenuMessage] = useState<Schemas['Message'] | null>(null);
   const latestOwnId = query.data?.find(({ senderId }) => senderId === accountId)?.id;
-  const latestQueuedId = rows.find(({ type }) => type === 'queued')?.id;
+  const latestQueuedId = usePendingWrite(latestOwnId ?? '')?.id;
 
   useEffect(() => {
     if (latestQueuedId) list.current?.scrollToOffset({ offset: 0 });
@@ -48,7 +48,6 @@ export function MessageList({ query, rows, conversation }: MessageListProps): Re
   }
 
   function renderRow({ item }: { item: ThreadRow }): ReactNode {
-    if (item.type === 'queued') return <QueuedMessageRow write={item.write} />;
     return (
       <MessageRow
         row={item}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useDeleteMessage } from '../../hooks/messages/useMessages';
+import { useDeleteMessage, useStopSending } from '../../hooks/messages/useMessages';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useReportAction } from '../../hooks/reports/useReportAction';
 import type { SheetAction } from '../../hooks/sheetAction';
@@ -9,6 +9,7 @@ import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAccount, useMembership } from '../../hooks/useSession';
+import { usePendingWrite } from '../../hooks/writes/useUnsentWrites';
 import { ActionSheet } from '../ui';
 import { getSenderName, isFromAssistant } from './describeMessage';
 import { formatMessageTime } from './MessageRow';
@@ -24,6 +25,8 @@ export function MessageMenu({ message, onClose }: { message: Schemas['Message'];
   const { isAdmin } = useMembership();
   const accountId = useAccount().id;
   const deletion = useDeleteMessage();
+  const pendingWrite = usePendingWrite(message.id);
+  const stopSending = useStopSending(message.conversationId);
 
   const { id, text, senderId, sentAt } = message;
   const isOwn = senderId === accountId;
@@ -31,7 +34,7 @@ export function MessageMenu({ message, onClose }: { message: Schemas['Message'];
   const deleteMessage = (): Promise<void> =>
     runConfirmed(
       { title: t('messages.deleteTitle'), message: t('messages.deleteMessage'), confirmLabel: t('common.delete') },
-      () => deletion.mutateAsync({ path: { messageId: id } }),
+      () => deletion.submit({ path: { messageId: id } }, { summary: t('messages.delete') }),
     );
 
   const linkActions = listLinks(text).map((url): SheetAction => ({
@@ -47,6 +50,12 @@ export function MessageMenu({ message, onClose }: { message: Schemas['Message'];
       onClose={onClose}
       actions={[
         ...linkActions,
+        pendingWrite?.operationId === 'sendMessage' &&
+          !pendingWrite.errorCode && {
+            label: t('messages.stopSending'),
+            icon: 'edit-2',
+            onPress: () => stopSending(pendingWrite),
+          },
         text !== '' && { label: t('messages.copy'), icon: 'copy', onPress: () => copyText(text) },
         !isOwn && !isFromAssistant(message) && reportAction,
         (isOwn || isAdmin) && { label: t('messages.delete'), icon: 'trash-2', tone: 'danger', onPress: deleteMessage },

@@ -3,22 +3,25 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStopSending } from '../../hooks/messages/useMessages';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useAccount } from '../../hooks/useSession';
+import { usePendingWrite } from '../../hooks/writes/useUnsentWrites';
 import { spacing } from '../../theme';
 import type { IconName } from '../../theme/icons';
 import { formatDay, formatTime } from '../../utils/dates';
 import { Avatar } from '../people/Avatar';
 import { InlineIcon, Row, Stack, Text } from '../ui';
+import { PendingTag } from '../writes/PendingTag';
 import { AssistantAvatar } from './ConversationAvatar';
 import { getSenderName, isFromAssistant } from './describeMessage';
 import { MessageBubble } from './MessageBubble';
-import type { MessageRowData } from './threadRows';
+import type { ThreadRow } from './threadRows';
 
 const AVATAR_SIZE = 32;
 
 interface MessageRowProps {
-  row: MessageRowData;
+  row: ThreadRow;
   isFamilyConversation: boolean;
   /** Shown under the user's latest message. */
   deliveryStatus?: DeliveryStatusProps;
@@ -36,7 +39,7 @@ export function formatMessageTime(t: TFunction, sentAt: string): string {
   return t('messages.dayAndTime', { day, time: formatTime(date) });
 }
 
-export function DeliveryStatus({ icon, text }: DeliveryStatusProps): ReactNode {
+function DeliveryStatus({ icon, text }: DeliveryStatusProps): ReactNode {
   return (
     <Row gap="xs" justify="flex-end">
       <InlineIcon name={icon} size={13} color="textMuted" />
@@ -52,6 +55,8 @@ export function MessageRow({ row, isFamilyConversation, deliveryStatus, onOpenMe
   const directory = useDirectory();
   const { message, hasTimeSeparator, isFirstInGroup, isLastInGroup } = row;
   const isOwn = message.senderId === useAccount().id;
+  const pendingWrite = usePendingWrite(message.id);
+  const stopSending = useStopSending(message.conversationId);
   const isAssistant = isFromAssistant(message);
   const avatar = isAssistant ? (
     <AssistantAvatar size={AVATAR_SIZE} />
@@ -78,7 +83,15 @@ export function MessageRow({ row, isFamilyConversation, deliveryStatus, onOpenMe
           onOpenMenu={onOpenMenu}
         />
       </Row>
-      {deliveryStatus && <DeliveryStatus {...deliveryStatus} />}
+      {pendingWrite ? (
+        <PendingTag
+          resourceId={message.id}
+          justify="flex-end"
+          onEdit={pendingWrite.errorCode === 'CONVERSATION_CLOSED' ? undefined : () => stopSending(pendingWrite)}
+        />
+      ) : (
+        deliveryStatus && <DeliveryStatus {...deliveryStatus} />
+      )}
     </Stack>
   );
 }

@@ -5,14 +5,14 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorCode } from '../../api/errors';
 import { useConversation } from '../../hooks/messages/useConversations';
-import { useMissedMessages } from '../../hooks/messages/useMessageEvents';
-import { useMessages, useQueuedMessages, type MessageDraft } from '../../hooks/messages/useMessages';
+import { useMessages, type MessageDraft } from '../../hooks/messages/useMessages';
 import { useReadMarker } from '../../hooks/messages/useReadMarker';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useMembership } from '../../hooks/useSession';
+import { useAccount, useMembership } from '../../hooks/useSession';
 import { createThemedStyles, spacing } from '../../theme';
 import { Notice, QueryView, Screen, ThreadSkeleton } from '../ui';
 import { ConversationMenu } from './ConversationMenu';
+import { findOtherPerson } from './describeMessage';
 import { EmptyThread } from './EmptyThread';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
@@ -30,16 +30,16 @@ export function Thread({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { familyName } = useMembership();
-  const { findPerson } = useDirectory();
+  const accountId = useAccount().id;
+  const directory = useDirectory();
   const { data: conversation, error } = useConversation(conversationId);
   const messages = useMessages(conversationId);
-  const rows = buildThreadRows(messages.data ?? [], useQueuedMessages(conversationId));
-  useMissedMessages(conversationId);
-  useReadMarker(conversationId, messages.data?.[0]?.id);
+  const rows = buildThreadRows(messages.data ?? []);
+  useReadMarker(conversationId, messages.data?.find(({ senderId }) => senderId !== accountId)?.id);
 
   const isGone = [error, messages.error].some((failure) => getErrorCode(failure) === 'NOT_FOUND');
   const isFamily = conversation?.kind === 'family';
-  const title = isFamily ? familyName : (findPerson(conversation?.otherPersonId)?.name ?? t('common.tabs.Messages'));
+  const title = isFamily ? familyName : (findOtherPerson(directory, conversation)?.name ?? t('common.tabs.Messages'));
 
   return (
     <Screen

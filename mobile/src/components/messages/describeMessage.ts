@@ -16,3 +16,11 @@ export function getSenderName(t: TFunction, directory: Directory, message: Schem
 export function summarizeMessage(t: TFunction, { text, media }: Schemas['Message']): string {
   return text || (media ? t(`messages.mediaKinds.${media.kind}`) : '');
 }
+
+/** A conversation that was started offline has only `otherUserId`. */
+export function findOtherPerson(
+  directory: Directory,
+  conversation: Schemas['Conversation'] | undefined,
+): Schemas['Person'] | undefined {
+  return directory.findPerson(conversation?.otherPersonId) ?? directory.findByUserId(conversation?.otherUserId);
+}

@@ -1,11 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { invalidateOperations } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
 import { useDeviceReminders } from '../../hooks/notifications/useDeviceReminders';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
-import { NOTIFICATION_QUERIES, useUnreadNotificationCount } from '../../hooks/notifications/useNotifications';
+import { useUnreadNotificationCount } from '../../hooks/notifications/useNotifications';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
@@ -41,13 +40,9 @@ function usePushDelivery(): void {
 }
 
 export function NotificationEffects(): null {
-  const { queryClient, services } = useRuntime();
+  const { services } = useRuntime();
   const unreadCount = useUnreadNotificationCount();
-  const refreshNotifications = (): void => void invalidateOperations(queryClient, NOTIFICATION_QUERIES);
 
-  useSocketEvent('notification:new', refreshNotifications);
-  useSocketEvent('notifications:changed', refreshNotifications);
-  useSocketEvent('connect', refreshNotifications);
   useEffect(() => {
     // On Android, a badge count of 0 also dismisses every notification of the app.
     if (unreadCount !== undefined) void services.notifications.setBadgeCount(unreadCount);

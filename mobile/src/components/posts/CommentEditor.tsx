@@ -10,17 +10,19 @@ import { Button, ErrorNotice, TextField } from '../ui';
 export function CommentEditor({ comment, onSaved }: { comment: Schemas['Comment']; onSaved(): void }): ReactNode {
   const { t } = useTranslation();
   const update = useUpdateComment();
-  const draft = useDraft(`commentEdit:${comment.id}`, { text: comment.text });
-  const { text } = draft.value;
+  const draft = useDraft(`commentEdit:${comment.id}`, { text: comment.text, baseText: comment.text });
+  const { text, baseText } = draft.value;
 
   function saveComment(): void {
-    update.submit({ path: { commentId: comment.id }, body: { text } }, { summary: text }).then(
-      () => {
-        onSaved();
-        draft.clear();
-      },
-      () => undefined,
-    );
+    update
+      .submit({ path: { commentId: comment.id }, body: { text, base: { text: baseText } } }, { summary: text })
+      .then(
+        () => {
+          onSaved();
+          draft.clear();
+        },
+        () => undefined,
+      );
   }
 
   return (

@@ -12,6 +12,7 @@ import { formatRelativeTime } from '../../utils/dates';
 import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
 import { ActionSheet, IconButton, Row, Sheet, Stack, Text } from '../ui';
+import { PendingTag } from '../writes/PendingTag';
 import { CommentEditor } from './CommentEditor';
 
 export function CommentRow({ comment }: { comment: Schemas['Comment'] }): ReactNode {
@@ -45,6 +46,7 @@ export function CommentRow({ comment }: { comment: Schemas['Comment'] }): ReactN
           </Text>
         </Row>
         <Text selectable>{comment.text}</Text>
+        <PendingTag resourceId={comment.id} />
       </Stack>
       <IconButton
         icon="more-horizontal"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useQueuedPosts, type FeedFilter } from '../../hooks/posts/usePosts';
+import { type FeedFilter } from '../../hooks/posts/usePosts';
 import { useIsScreenShort } from '../../theme';
 import { EmptyState, Stack } from '../ui';
 import { FirstSteps } from './FirstSteps';
@@ -10,15 +10,12 @@ const ICONS = { photos: 'image', memories: 'clock' } as const;
 /** The first steps are the next actions here, so the state itself has no button. */
 function NewFamilyFeed(): ReactNode {
   const { t } = useTranslation();
-  const hasQueuedPosts = useQueuedPosts().writes.length > 0;
   const isScreenShort = useIsScreenShort();
-  const welcome = !hasQueuedPosts && (
-    <EmptyState icon="sun" title={t('posts.empty.all.title')} message={t('posts.empty.all.message')} />
-  );
+  const welcome = <EmptyState icon="sun" title={t('posts.empty.all.title')} message={t('posts.empty.all.message')} />;
   return (
     <Stack>
       {!isScreenShort && welcome}
-      <FirstSteps hasPosts={hasQueuedPosts} />
+      <FirstSteps hasPosts={false} />
       {isScreenShort && welcome}
     </Stack>
   );

@@ -15,10 +15,10 @@ const SHOWN_LIKER_COUNT = 3;
 export function PostActions({ post, onOpenComments }: { post: Schemas['Post']; onOpenComments?(): void }): ReactNode {
   const { t } = useTranslation();
   const { findPerson } = useDirectory();
-  const { isLiked, likerPersonIds, toggle } = useLike(post);
+  const { isLiked, toggleLike } = useLike(post);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isTextLarge = useIsTextLarge();
-  const likers = likerPersonIds.map(findPerson);
+  const likers = post.likerPersonIds.map(findPerson);
   const commentLabel =
     post.commentCount > 0 ? t('posts.commentCount', { count: post.commentCount }) : t('posts.comment');
   const comments = (
@@ -32,7 +32,7 @@ export function PostActions({ post, onOpenComments }: { post: Schemas['Post']; o
 
   return (
     <Row gap="lg">
-      <Touchable label={t(isLiked ? 'posts.unlike' : 'posts.like')} onPress={toggle} style={styles.action}>
+      <Touchable label={t(isLiked ? 'posts.unlike' : 'posts.like')} onPress={toggleLike} style={styles.action}>
         <InlineIcon name={isLiked ? 'heart-filled' : 'heart'} size={22} color={isLiked ? 'danger' : 'textMuted'} />
         <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.6}>
           {likers.length > 0 ? likers.length : t('posts.like')}

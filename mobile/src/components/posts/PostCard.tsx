@@ -7,6 +7,7 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { spacing, useIsTextLarge } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
 import { Card, Divider, Row, Stack, Tag, Text, Touchable } from '../ui';
+import { PendingTag } from '../writes/PendingTag';
 import { MediaCollage } from './MediaCollage';
 import { PeopleSheet } from './PeopleSheet';
 import { PostActions } from './PostActions';
@@ -94,6 +95,7 @@ export const PostCard = memo(function PostCard({
           <AudienceTag post={post} />
           {post.isMemory && <Tag icon="clock" tone="celebration" label={t('posts.memory')} />}
         </Row>
+        <PendingTag resourceId={post.id} onEdit={() => navigation.navigate('EditPost', { postId: post.id })} />
         <View style={styles.actions}>
           <Divider />
           <PostActions post={post} onOpenComments={isDetail ? undefined : openPost} />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsConnected, useIsOnline } from '../../hooks/useIsOnline';
 import { MembershipContext } from '../../hooks/useSession';
 import { createThemedStyles, sizes, spacing, useTheme, type ColorName } from '../../theme';
 import { Icon } from './Icon';
@@ -81,12 +81,15 @@ function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasSavedContent = use(MembershipContext) !== undefined;
-  if (useIsOnline()) return null;
+  const isOnline = useIsOnline();
+  if (useIsConnected()) return null;
+  const offlineKey = hasSavedContent ? 'common.offlineBanner' : 'common.offlineSignInBanner';
+  const unreachableKey = hasSavedContent ? 'common.unreachableBanner' : 'common.unreachableSignInBanner';
   return (
     <Row role="status" style={styles.offlineBanner}>
       <Icon name="wifi-off" size={16} color="surface" />
       <Text variant="captionStrong" color="surface" maxFontSizeMultiplier={1.4}>
-        {t(hasSavedContent ? 'common.offlineBanner' : 'common.offlineSignInBanner')}
+        {t(isOnline ? unreachableKey : offlineKey)}
       </Text>
     </Row>
   );

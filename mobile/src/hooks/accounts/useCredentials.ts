@@ -6,7 +6,6 @@ import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useFeedback } from '../useFeedback';
 import { useRuntime } from '../useRuntime';
 import { useAccount } from '../useSession';
-import { useQueuedWrites } from '../useWrite';
 
 export function useRequestIdentityCode(): ApiMutation<'requestIdentityCode'> {
   return useApiMutation('requestIdentityCode');
@@ -34,11 +33,10 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { api, drafts, writeQueue, signOut } = useRuntime();
   const { showToast } = useFeedback();
   const accountId = useAccount().id;
-  const unsentWrites = useQueuedWrites();
   return useMutation({
     async mutationFn() {
       await api.call('deleteAccount', {});
-      unsentWrites.forEach(({ id }) => writeQueue.discard(id));
+      writeQueue.store.setState(({ writes }) => ({ writes: writes.filter((write) => write.accountId !== accountId) }));
       removeDrafts(drafts, (key) => key.startsWith(accountId));
       await signOut();
       showToast(t('accounts.deletion.done'));

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../useFeedback';
 import { useRuntime } from '../useRuntime';
-import { useQueuedWrites } from '../useWrite';
+import { useAccountWrites } from '../writes/useUnsentWrites';
 
 /** Returns a function that asks for confirmation, with a warning if writes are queued, and then signs out. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
-  const { api, signOut } = useRuntime();
+  const { signOut } = useRuntime();
   const { confirm } = useFeedback();
-  const unsentCount = useQueuedWrites().length;
+  const unsentCount = useAccountWrites().length;
 
   return async () => {
     const message =
@@ -16,8 +16,6 @@ export function useSignOut(): () => Promise<void> {
     if (!(await confirm({ title: t('accounts.signOut.title'), message, confirmLabel: t('accounts.signOut.action') })))
       return;
     // A failed `signOut` request is ignored, so that sign-out works offline; `DevicesScreen` can revoke the session
-    // later.
-    api.call('signOut', {}).catch(() => undefined);
     await signOut();
   };
 }

@@ -7,7 +7,7 @@ import { useWrite } from '../useWrite';
 export function useUpdateAccount(): (changes: RequestBody<'updateAccount'>) => void {
   const { t } = useTranslation();
   const { session } = useRuntime();
-  const write = useWrite('updateAccount', []);
+  const write = useWrite('updateAccount');
   return (changes) => {
     session.setState(({ account }) => ({ account: account && { ...account, ...changes } }));
     write.enqueue({ body: changes }, { summary: t('settings.title') });

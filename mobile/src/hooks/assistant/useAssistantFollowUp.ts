@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import type { Schemas } from '../../api/types';
 import { splitAssistantMention } from '../../shared/assistantMention.generated';
 import type { MessageDraft } from '../messages/useMessages';
 import type { Draft } from '../useDraft';
@@ -12,7 +11,7 @@ import { useSocketEvent } from '../useSocketEvent';
 export function useAssistantFollowUp(conversationId: string, draft: Draft<MessageDraft>): (sentText: string) => void {
   const isAwaitingReply = useRef(false);
 
-  useSocketEvent<Schemas['Message']>('message:new', ({ senderId, text, link, ...message }) => {
+  useSocketEvent('message:new', ({ senderId, text, link, ...message }) => {
     if (message.conversationId !== conversationId || senderId !== 'assistant' || !isAwaitingReply.current) return;
     isAwaitingReply.current = false;
     if (text.endsWith('?') && !link && !draft.isSaved) draft.update({ text: '@Wren ' });

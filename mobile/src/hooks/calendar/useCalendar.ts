@@ -41,8 +41,8 @@ export function useMonthPhoto(month: string): ApiQuery<'getMonthPhoto'> {
 /** Succeeds once the write is sent or queued. A null input restores the automatic photo of `month`. */
 export function useSetMonthPhoto(month: string): UseMutationResult<unknown, Error, MediaItem | null> {
   const path = { familyId: useMembership().familyId, month };
-  const setPhoto = useWrite('setMonthPhoto', ['getMonthPhoto']);
-  const clearPhoto = useWrite('clearMonthPhoto', ['getMonthPhoto']);
+  const setPhoto = useWrite('setMonthPhoto');
+  const clearPhoto = useWrite('clearMonthPhoto');
   const summary = formatMonth(month);
   return useMutation({
     mutationFn: (photo): Promise<unknown> =>

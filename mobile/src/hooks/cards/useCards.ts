@@ -19,7 +19,6 @@ export interface EntryContent {
   media: MediaItem | null;
 }
 
-const CARD_OPERATIONS = ['listCards', 'getCard'] as const;
 const CURRENT_CARD_COUNT = 50;
 
 /** Returns the cards recently delivered to the user, then the open cards by ascending date. */
@@ -49,7 +48,7 @@ export function useRecipient(personId: string): { recipient: Schemas['Person'] |
 }
 
 export function useSignCard(cardId: string): (content: EntryContent, personId: string) => void {
-  const write = useWrite('createCardEntry', CARD_OPERATIONS);
+  const write = useWrite('createCardEntry');
   return ({ kind, text, media }, personId) =>
     write.enqueue(
       { path: { cardId }, body: { kind, text, mediaId: media?.id, personId } },
@@ -58,15 +57,15 @@ export function useSignCard(cardId: string): (content: EntryContent, personId: s
 }
 
 export function useUpdateCardEntry(): Write<'updateCardEntry'> {
-  return useWrite('updateCardEntry', CARD_OPERATIONS);
+  return useWrite('updateCardEntry');
 }
 
 export function useDeleteCardEntry(): Write<'deleteCardEntry'> {
-  return useWrite('deleteCardEntry', CARD_OPERATIONS);
+  return useWrite('deleteCardEntry');
 }
 
 export function useThankSigners(): Write<'thankCardSigners'> {
-  return useWrite('thankCardSigners', CARD_OPERATIONS);
+  return useWrite('thankCardSigners');
 }
 
 export function useReplaceGuestLink(): ApiMutation<'replaceGuestLink'> {
@@ -76,7 +75,10 @@ export function useReplaceGuestLink(): ApiMutation<'replaceGuestLink'> {
 export type QueuedEntry = QueuedWrite<'createCardEntry'>;
 
 /** Returns the queued entries of `cardId`, or of all cards if it is undefined. */
-export function useQueuedEntries(cardId?: string): { entries: QueuedEntry[]; discard(writeId: string): void } {
+export function useQueuedEntries(cardId?: string): {
+  entries: QueuedEntry[];
+  discard(write: QueuedEntry): Promise<boolean>;
+} {
   const entries = useQueuedWrites('createCardEntry').filter(({ request }) => !cardId || request.path.cardId === cardId);
   return { entries, discard: useRuntime().writeQueue.discard };
 }

@@ -1,6 +1,6 @@
-import type { OperationId, RequestBody, Schemas } from '../../api/types';
+import type { RequestBody, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
-import type { WriteOutcome } from '../../stores/writeQueue';
+import type { WriteOutcome } from '../../sync/writeQueue';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useFeedback } from '../useFeedback';
 import { useMembership } from '../useSession';
@@ -9,8 +9,6 @@ import { useQueuedWrites, useWrite } from '../useWrite';
 type Event = Schemas['Event'];
 export type RsvpAnswer = Schemas['Guest']['answer'];
 
-const EVENT_QUERIES: OperationId[] = ['getEvent', 'listCalendarEntries'];
-
 export function useEvent(eventId: string): ApiQuery<'getEvent'> {
   return useApiQuery('getEvent', { path: { eventId } }, { isAvailableOffline: true, staleTime: 0 });
 }
@@ -18,10 +16,10 @@ export function useEvent(eventId: string): ApiQuery<'getEvent'> {
 /** Returns a function that updates the event, or without `eventId` creates one. */
 export function useSaveEvent(
   eventId: string | undefined,
-): (body: RequestBody<'createEvent'>, cover: MediaItem | null) => Promise<WriteOutcome<Event>> {
+): (body: RequestBody<'createEvent'>, cover: MediaItem | null) => Promise<WriteOutcome> {
   const { familyId } = useMembership();
-  const creation = useWrite('createEvent', EVENT_QUERIES);
-  const update = useWrite('updateEvent', EVENT_QUERIES);
+  const creation = useWrite('createEvent');
+  const update = useWrite('updateEvent');
   return (body, cover) => {
     const details = { summary: body.title, media: [cover] };
     return eventId
@@ -31,8 +29,8 @@ export function useSaveEvent(
 }
 
 export function useEventRemoval(event: Event): { cancelEvent(): Promise<unknown>; deleteEvent(): Promise<unknown> } {
-  const cancellation = useWrite('cancelEvent', EVENT_QUERIES);
-  const deletion = useWrite('deleteEvent', EVENT_QUERIES);
+  const cancellation = useWrite('cancelEvent');
+  const deletion = useWrite('deleteEvent');
   const request = { path: { eventId: event.id } };
   return {
     cancelEvent: () => cancellation.submit(request, { summary: event.title }),
@@ -46,7 +44,7 @@ export function useRsvps(event: Event): {
   setAnswer(personId: string, answer: RsvpAnswer): void;
 } {
   const { showError } = useFeedback();
-  const write = useWrite('setRsvp', ['getEvent']);
+  const write = useWrite('setRsvp');
   const queuedAnswers = new Map(
     useQueuedWrites('setRsvp')
       .filter(({ request, errorCode }) => request.path.eventId === event.id && !errorCode)

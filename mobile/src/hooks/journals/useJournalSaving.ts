@@ -34,8 +34,8 @@ export function useJournalSaving(initialTarget: SaveTarget, template: JournalTem
   const { familyId } = useMembership();
   const creation = useApiMutation('createJournal', ['listJournals']);
   const update = useApiMutation('updateJournal', ['listJournals']);
-  const queuedCreation = useWrite('createJournal', ['listJournals']);
-  const queuedUpdate = useWrite('updateJournal', ['listJournals', 'getJournal']);
+  const queuedCreation = useWrite('createJournal');
+  const queuedUpdate = useWrite('updateJournal');
   const target = useRef(initialTarget);
   const savedContent = useRef<JournalContent>(undefined);
   const runningSave = useRef<Promise<unknown>>(undefined);

@@ -1,11 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { invalidateOperations } from '../../api/queryClient';
 import type { Schemas } from '../../api/types';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
-import { useSocketEvent } from '../useSocketEvent';
 
 const ORDER_QUERIES = ['listOrders', 'getOrder'] as const;
 
@@ -31,12 +29,7 @@ export function useOrders(): PagedQuery<Schemas['KeepsakeOrder']> {
 
 /** Payment happens in the browser, so `orderId` is refetched on app focus and on the server's change event. */
 export function useOrder(orderId: string): ApiQuery<'getOrder'> {
-  const query = useApiQuery('getOrder', { path: { orderId } }, { isAvailableOffline: true, staleTime: 0 });
-  const { queryClient } = useRuntime();
-  const refreshOrders = (): void => void invalidateOperations(queryClient, ORDER_QUERIES);
-  useSocketEvent('order:changed', refreshOrders);
-  useSocketEvent('connect', refreshOrders);
-  return query;
+  return useApiQuery('getOrder', { path: { orderId } }, { isAvailableOffline: true, staleTime: 0 });
 }
 
 export function useCreateOrder(): ApiMutation<'createOrder'> {

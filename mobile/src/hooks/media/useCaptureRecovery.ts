@@ -24,7 +24,7 @@ interface CaptureRecovery {
 
 /** Persisted while the system camera is open. A value at startup means that the process was killed during a capture. */
 export function useCameraLaunch(): Draft<{ kind: CaptureKind; launchedAtMs: number }> {
-  return useDraft('cameraLaunch', { kind: 'photo' as CaptureKind, launchedAtMs: 0 });
+  return useDraft('cameraLaunch', { kind: 'photo' as CaptureKind, launchedAtMs: 0 }, { isAccountWide: true });
 }
 
 /** On mounting, recovers what the system camera captured after Android had killed the app. */
@@ -35,7 +35,7 @@ export function useCaptureRecovery(): CaptureRecovery {
   const explainDeniedAccess = useExplainDeniedAccess();
   const runConfirmed = useConfirmedAction();
   const cameraLaunch = useCameraLaunch();
-  const recovered = useDraft('recoveredCaptures', { captures: [] as RecoveredCapture[] });
+  const recovered = useDraft('recoveredCaptures', { captures: [] as RecoveredCapture[] }, { isAccountWide: true });
   const { captures } = recovered.value;
 
   const recoverCapture = useEffectEvent(async () => {

@@ -1,39 +1,40 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Schemas } from '../../api/types';
-import { useDirectory } from '../people/useDirectory';
-import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
-import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
+import { useWrite, type Write } from '../useWrite';
 
+/** It includes a direct conversation that was started offline and has no `lastMessage` yet. */
 export function useConversations(): PagedQuery<Schemas['Conversation']> {
   const { familyId } = useMembership();
   return useApiPages('listConversations', { path: { familyId } }, { isAvailableOffline: true });
 }
 
+/** Until its own request answers, `data` comes from the list, so a thread that was never opened works offline. */
 export function useConversation(conversationId: string): ApiQuery<'getConversation'> {
-  return useApiQuery('getConversation', { path: { conversationId } }, { isAvailableOffline: true, staleTime: 0 });
+  const listed = useConversations().data?.find(({ id }) => id === conversationId);
+  const fallbackData = listed && { ...listed, isClosed: false, readReceipts: [] };
+  return useApiQuery(
+    'getConversation',
+    { path: { conversationId } },
+    { isAvailableOffline: true, staleTime: 0, fallbackData },
+  );
 }
 
-/** The id of the direct conversation with a member: from the list, which works offline, or else from the server. */
+/** The id of the direct conversation with `userId`: the listed one, or the `createdId` of a queued `startConversation`. */
 export function useDirectConversationId(userId: string): UseQueryResult<string> {
-  const { api } = useRuntime();
   const { familyId } = useMembership();
-  const personId = useDirectory().findByUserId(userId)?.id;
-  const listedId = useConversations().data?.find(({ otherPersonId }) => personId && otherPersonId === personId)?.id;
-  const request = { path: { familyId }, body: { userId } };
+  const { enqueue } = useWrite('startConversation');
   return useQuery({
-    queryKey: ['startConversation', request],
-    queryFn: async () => (await api.call('startConversation', request)).id,
-    initialData: listedId,
+    queryKey: ['directConversationId', familyId, userId],
+    queryFn: () => enqueue({ path: { familyId }, body: { userId } }, { summary: '' }),
+    initialData: useConversations().data?.find(({ otherUserId }) => otherUserId === userId)?.id,
+    networkMode: 'always',
     staleTime: Infinity,
+    gcTime: 0,
   });
 }
 
-export function useUpdateConversation(): ApiMutation<'updateConversation'> {
-  return useApiMutation('updateConversation', ['getConversation', 'listConversations']);
-}
-
-export function useAssistantSuggestions(conversationId: string): ApiQuery<'listAssistantSuggestions'> {
-  return useApiQuery('listAssistantSuggestions', { path: { conversationId } });
+export function useUpdateConversation(): Write<'updateConversation'> {
+  return useWrite('updateConversation');
 }

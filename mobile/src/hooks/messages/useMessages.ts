@@ -1,12 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
 import type { Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
 import type { QueuedWrite } from '../../stores/writeStore';
-import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { createThreadRequest } from '../../sync/threads';
 import { useApiPages, type PagedQuery } from '../useApiQuery';
 import { useDraft, type Draft } from '../useDraft';
 import { useRuntime } from '../useRuntime';
-import { useQueuedWrites, useWrite } from '../useWrite';
-import { createThreadRequest } from './messageCache';
+import { useWrite, type Write } from '../useWrite';
 
 export interface MessageDraft {
   text: string;
@@ -19,14 +19,9 @@ export function mergeDrafts(first: MessageDraft, second: MessageDraft): MessageD
   return { text: [...texts].join('\n'), media: [...first.media, ...addedMedia] };
 }
 
-/** Newest first. Socket events keep it current; see `useMessageEvents`. */
+/** Newest first. */
 export function useMessages(conversationId: string): PagedQuery<Schemas['Message']> {
   return useApiPages('listMessages', createThreadRequest(conversationId), { isAvailableOffline: true, staleTime: 0 });
-}
-
-/** Oldest first. */
-export function useQueuedMessages(conversationId: string): QueuedWrite<'sendMessage'>[] {
-  return useQueuedWrites('sendMessage').filter(({ request }) => request.path.conversationId === conversationId);
 }
 
 export function useMessageDraft(conversationId: string): Draft<MessageDraft> {
@@ -35,7 +30,7 @@ export function useMessageDraft(conversationId: string): Draft<MessageDraft> {
 
 /** Each attachment becomes a message of its own, and the first one carries the text. */
 export function useSendMessage(conversationId: string): (draft: MessageDraft) => void {
-  const write = useWrite('sendMessage', [], 'messages');
+  const write = useWrite('sendMessage');
   return ({ text, media }) => {
     const attachments = media.length > 0 ? media : [undefined];
     attachments.forEach((item, index) => {
@@ -45,16 +40,30 @@ export function useSendMessage(conversationId: string): (draft: MessageDraft) =>
   };
 }
 
-/** Moves an unsent message out of the queue and back into the composer. */
-export function useEditQueuedMessage(conversationId: string): (write: QueuedWrite<'sendMessage'>) => void {
+/** Moves the draft that was typed under `localId` once the server has answered with another `conversationId`. */
+export function useDraftHandover(localId: string, conversationId: string): void {
+  const localDraft = useMessageDraft(localId);
+  const draft = useMessageDraft(conversationId);
+  const moveDraft = useEffectEvent(() => {
+    draft.update(mergeDrafts(draft.value, localDraft.value));
+    localDraft.clear();
+  });
+  const isMoved = localId !== conversationId && localDraft.isSaved;
+  useEffect(() => {
+    if (isMoved) moveDraft();
+  }, [isMoved]);
+}
+
+/** Returns a function that withdraws an unsent message, and puts its text and file back into the composer. */
+export function useStopSending(conversationId: string): (write: QueuedWrite) => void {
   const { writeQueue } = useRuntime();
   const draft = useMessageDraft(conversationId);
   return (write) => {
     draft.update(mergeDrafts({ text: write.summary, media: write.files }, draft.value));
-    writeQueue.discard(write.id);
+    void writeQueue.discard(write);
   };
 }
 
-export function useDeleteMessage(): ApiMutation<'deleteMessage'> {
-  return useApiMutation('deleteMessage', ['listMessages', 'listConversations']);
+export function useDeleteMessage(): Write<'deleteMessage'> {
+  return useWrite('deleteMessage');
 }

@@ -1,17 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
-import { useApiMutation } from '../useApiMutation';
-import { useIsOnline } from '../useIsOnline';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useWrite } from '../useWrite';
 
-/** Marks the conversation read up to `messageId` while its screen is in front of the user. */
+/** Queues a read marker at `messageId` while the conversation's screen is focused and the app is active. */
 export function useReadMarker(conversationId: string, messageId: string | undefined): void {
-  const { mutate } = useApiMutation('markConversationRead', ['listConversations', 'listNotifications']);
+  const { enqueue } = useWrite('markConversationRead');
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isScreenFocused = useIsFocused();
-  const canMark = useIsOnline() && isAppActive && isScreenFocused;
+  const canMark = useIsFocused() && isAppActive;
+  const markRead = useEffectEvent((id: string) =>
+    enqueue({ path: { conversationId }, body: { messageId: id } }, { summary: '' }),
+  );
 
   useEffect(() => {
-    if (canMark && messageId) mutate({ path: { conversationId }, body: { messageId } });
-  }, [canMark, conversationId, messageId, mutate]);
+    if (canMark && messageId) markRead(messageId);
+  }, [canMark, messageId]);
 }

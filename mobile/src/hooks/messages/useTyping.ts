@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import type { Schemas } from '../../api/types';
 import { useRuntime } from '../useRuntime';
 import { useSocketEvent } from '../useSocketEvent';
 
@@ -20,13 +19,13 @@ export function useAnnounceTyping(conversationId: string): () => void {
 export function useTypingPersonIds(conversationId: string): string[] {
   const [expiries, setExpiries] = useState<Record<string, number>>({});
 
-  useSocketEvent<Schemas['ConversationActivity']>('typing', (activity) => {
+  useSocketEvent('typing', (activity) => {
     if (activity.conversationId !== conversationId) return;
     const expiresAt = Date.now() + TYPING_TIMEOUT_MS;
     setExpiries((current) => ({ ...current, [activity.personId]: expiresAt }));
   });
 
-  useSocketEvent<Schemas['Message']>('message:new', (message) => {
+  useSocketEvent('message:new', (message) => {
     if (message.conversationId !== conversationId) return;
     setExpiries((current) =>
       Object.fromEntries(Object.entries(current).filter(([id]) => id !== message.senderPersonId)),

@@ -40,7 +40,7 @@ export function useNotificationSettings(): ApiQuery<'getNotificationSettings'> {
 export function useSaveNotificationSettings(): (settings: Schemas['NotificationSettings']) => void {
   const { t } = useTranslation();
   const { queryClient } = useRuntime();
-  const write = useWrite('updateNotificationSettings', []);
+  const write = useWrite('updateNotificationSettings');
   return (settings) => {
     queryClient.setQueryData(['getNotificationSettings', {}], settings);
     write.enqueue({ body: settings }, { summary: t('notifications.title') });

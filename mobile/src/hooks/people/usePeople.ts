@@ -1,9 +1,6 @@
-import { invalidateOperations } from '../../api/queryClient';
 import type { OperationId } from '../../api/types';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
-import { useRuntime } from '../useRuntime';
-import { useSocketEvent } from '../useSocketEvent';
 import { useWrite, type Write } from '../useWrite';
 
 export const PEOPLE_QUERIES: OperationId[] = [
@@ -20,15 +17,10 @@ export function useProfile(personId: string): ApiQuery<'getProfile'> {
 
 /** A queued write that invalidates `PEOPLE_QUERIES`. */
 export function usePeopleWrite<Id extends 'createPerson' | 'updatePerson' | 'addRelative'>(operationId: Id): Write<Id> {
-  return useWrite(operationId, PEOPLE_QUERIES);
+  return useWrite(operationId);
 }
 
 /** An online-only mutation that invalidates `PEOPLE_QUERIES`. */
 export function usePeopleMutation<Id extends OperationId>(operationId: Id): ApiMutation<Id> {
   return useApiMutation(operationId, PEOPLE_QUERIES);
-}
-
-export function usePeopleSync(): void {
-  const { queryClient } = useRuntime();
-  useSocketEvent('people:changed', () => void invalidateOperations(queryClient, PEOPLE_QUERIES));
 }

@@ -1,30 +1,29 @@
+import { useEffect } from 'react';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
-import type { QueuedWrite } from '../../stores/writeStore';
 import { useApiPages, type PagedQuery } from '../useApiQuery';
-import { useQueuedWrites, useWrite, type Write } from '../useWrite';
-import { POST_OPERATIONS } from './postCache';
+import { useWrite, type Write } from '../useWrite';
 
-const COMMENT_OPERATIONS = ['listComments', ...POST_OPERATIONS] as const;
-
+/** Loads every page, because the newest comments are on the last one. */
 export function useComments(postId: string): PagedQuery<Schemas['Comment']> {
-  return useApiPages('listComments', { path: { postId }, query: { limit: LIMITS.pageSize } });
+  const request = { path: { postId }, query: { limit: LIMITS.pageSize } };
+  const comments = useApiPages('listComments', request, { isAvailableOffline: true });
+  const { hasNextPage, fetchStatus, isError, fetchNextPage } = comments;
+  useEffect(() => {
+    if (hasNextPage && fetchStatus === 'idle' && !isError) void fetchNextPage();
+  }, [hasNextPage, fetchStatus, isError, fetchNextPage]);
+  return comments;
 }
 
-export function useQueuedComments(postId: string): QueuedWrite<'createComment'>[] {
-  return useQueuedWrites('createComment').filter(({ request }) => request.path.postId === postId);
-}
-
-/** Comments take the messages' lane, so a post's upload does not delay them. */
 export function useCreateComment(postId: string): (text: string) => void {
-  const write = useWrite('createComment', COMMENT_OPERATIONS, 'messages');
-  return (text) => write.enqueue({ path: { postId }, body: { text } }, { summary: text });
+  const write = useWrite('createComment');
+  return (text) => void write.enqueue({ path: { postId }, body: { text } }, { summary: text });
 }
 
 export function useUpdateComment(): Write<'updateComment'> {
-  return useWrite('updateComment', ['listComments'], 'messages');
+  return useWrite('updateComment');
 }
 
 export function useDeleteComment(): Write<'deleteComment'> {
-  return useWrite('deleteComment', COMMENT_OPERATIONS, 'messages');
+  return useWrite('deleteComment');
 }

@@ -2,15 +2,16 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 import type { Schemas } from '../../api/types';
-import { useQueuedWrites } from '../useWrite';
+import { usePendingWrite } from '../writes/useUnsentWrites';
 
 /** The feed's ref. The list returns to its top on a tap of the Home tab, and when a new post appears there. */
-export function useFeedScroll(): RefObject<FlashListRef<Schemas['Post']> | null> {
+export function useFeedScroll(posts: Schemas['Post'][] | undefined): RefObject<FlashListRef<Schemas['Post']> | null> {
   const list = useRef<FlashListRef<Schemas['Post']>>(null);
-  const newestWriteId = useQueuedWrites('createPost').at(-1)?.id;
+  const firstPostId = posts?.[0]?.id ?? '';
+  const unsentPostId = usePendingWrite(firstPostId)?.operationId === 'createPost' ? firstPostId : undefined;
   useScrollToTop(list);
   useEffect(() => {
-    if (newestWriteId) list.current?.scrollToTop();
-  }, [newestWriteId]);
+    if (unsentPostId) list.current?.scrollToTop();
+  }, [unsentPostId]);
   return list;
 }

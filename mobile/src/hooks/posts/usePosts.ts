@@ -1,13 +1,12 @@
 import type { ApiRequest, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
-import type { QueuedWrite } from '../../stores/writeStore';
+import { readResponse, type Page } from '../../sync/cachedPages';
 import { useDirectory } from '../people/useDirectory';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
 import { useDraft, type Draft } from '../useDraft';
 import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
-import { useQueuedWrites, useWrite, type Write } from '../useWrite';
-import { findCachedPost, POST_OPERATIONS } from './postCache';
+import { useEdit, useWrite, type Edit } from '../useWrite';
 
 type Post = Schemas['Post'];
 
@@ -35,10 +34,14 @@ export function usePostsOnThisDay(): Post[] {
 }
 
 /** Until its own request answers, `data` is the feed's copy, so a post opens at once and offline. */
-export function usePost(postId: string): Pick<ApiQuery<'getPost'>, 'data' | 'error' | 'isPaused' | 'refetch'> {
-  const { queryClient } = useRuntime();
-  const { data, error, isPaused, refetch } = useApiQuery('getPost', { path: { postId } });
-  return { data: data ?? findCachedPost(queryClient, postId), error, isPaused, refetch };
+export function usePost(postId: string): ApiQuery<'getPost'> {
+  const feeds = useRuntime()
+    .queryClient.getQueryCache()
+    .findAll({ queryKey: ['listPosts'] });
+  const fallbackData = feeds
+    .flatMap((feed) => readResponse<Page<Post>>(feed)?.items ?? [])
+    .find(({ id }) => id === postId);
+  return useApiQuery('getPost', { path: { postId } }, { isAvailableOffline: true, fallbackData });
 }
 
 export function usePostDraft(isMemory = false): Draft<PostForm> {
@@ -46,12 +49,18 @@ export function usePostDraft(isMemory = false): Draft<PostForm> {
 }
 
 function toRequestBody({ text, media, audience, viewerIds, isMemory }: PostForm): ApiRequest<'createPost'>['body'] {
-  return { text, audience, viewerIds, isMemory, mediaIds: media.map(({ id }) => id) };
+  return {
+    text,
+    audience,
+    viewerIds: audience === 'selected' ? viewerIds : [],
+    isMemory,
+    mediaIds: media.map(({ id }) => id),
+  };
 }
 
 export function useCreatePost(): (form: PostForm) => void {
   const { familyId } = useMembership();
-  const write = useWrite('createPost', POST_OPERATIONS);
+  const write = useWrite('createPost');
   const { me, findByUserId } = useDirectory();
   return (form) => {
     // A viewer in an old draft may have left the family since.
@@ -61,43 +70,12 @@ export function useCreatePost(): (form: PostForm) => void {
   };
 }
 
-export function useUpdatePost(postId: string): Pick<Write<'updatePost'>, 'isPending' | 'error'> & {
-  save(form: PostForm): Promise<unknown>;
-} {
-  const { submit, isPending, error } = useWrite('updatePost', POST_OPERATIONS);
-  const save = (form: PostForm): Promise<unknown> =>
-    submit({ path: { postId }, body: toRequestBody(form) }, { summary: form.text, media: form.media });
-  return { save, isPending, error };
+export function useEditPost(post: Post): Omit<Edit<PostForm>, 'save'> & { save(form: PostForm): Promise<unknown> } {
+  const edit = useEdit('updatePost', { postId: post.id }, toRequestBody(post));
+  return { ...edit, save: (form) => edit.save(toRequestBody(form), { summary: form.text, media: form.media }) };
 }
 
 export function useDeletePost(): (postId: string, summary: string) => Promise<unknown> {
-  const write = useWrite('deletePost', POST_OPERATIONS);
+  const write = useWrite('deletePost');
   return (postId, summary) => write.submit({ path: { postId } }, { summary });
-}
-
-interface QueuedPosts {
-  /** Newest first, like the feed. */
-  writes: QueuedWrite<'createPost'>[];
-  /** Takes a post out of the queue and makes it the composer's draft. Returns false if it was sent meanwhile. */
-  moveToDraft(write: QueuedWrite<'createPost'>): boolean;
-  hasDraft: boolean;
-}
-
-export function useQueuedPosts(): QueuedPosts {
-  const { familyId } = useMembership();
-  const { writeQueue } = useRuntime();
-  const draft = usePostDraft();
-  return {
-    writes: useQueuedWrites('createPost')
-      .filter(({ request }) => request.path.familyId === familyId)
-      .reverse(),
-    hasDraft: draft.value.text.trim() !== '' || draft.value.media.length > 0,
-    moveToDraft({ id, request, files }) {
-      if (!writeQueue.store.getState().writes.some((write) => write.id === id && !write.isUnconfirmed)) return false;
-      const { text, audience, viewerIds = [], isMemory = false } = request.body;
-      draft.update({ text, audience, viewerIds, isMemory, media: files });
-      writeQueue.discard(id);
-      return true;
-    },
-  };
 }

@@ -6,7 +6,7 @@ import { useMembership } from '../useSession';
 import { useWrite, type Write } from '../useWrite';
 
 export function useCreateReport(): Write<'createReport'> {
-  return useWrite('createReport', ['listReports']);
+  return useWrite('createReport');
 }
 
 export function useReports(): ApiQuery<'listReports'> {

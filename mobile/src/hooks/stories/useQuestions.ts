@@ -43,7 +43,7 @@ export function useAnswer(answerId: string): ApiQuery<'getAnswer'> {
 export function useAnswerWrite<Id extends 'createAnswer' | 'updateAnswer' | 'createPromptRequest'>(
   operationId: Id,
 ): Write<Id> {
-  return useWrite(operationId, ANSWER_QUERIES);
+  return useWrite(operationId);
 }
 
 export function useAnswerMutation<Id extends 'deleteAnswer' | 'dismissPromptRequests'>(

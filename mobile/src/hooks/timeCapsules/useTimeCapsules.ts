@@ -52,8 +52,8 @@ export function useDeleteTimeCapsule(): ApiMutation<'deleteTimeCapsule'> {
 
 /** Adds an item, or with `timeCapsuleItemId` changes that one. */
 export function useSaveCapsuleItem(timeCapsuleId: string, timeCapsuleItemId?: string): CapsuleItemSaving {
-  const addition = useWrite('addTimeCapsuleItem', ['getTimeCapsule']);
-  const update = useWrite('updateTimeCapsuleItem', ['getTimeCapsule']);
+  const addition = useWrite('addTimeCapsuleItem');
+  const update = useWrite('updateTimeCapsuleItem');
   const { isPending, error } = timeCapsuleItemId ? update : addition;
   return {
     isPending,

@@ -6,7 +6,6 @@ import { useShortNames } from '../people/useShortNames';
 import { useConfirmedAction } from '../useConfirmedAction';
 import { useMembership } from '../useSession';
 import { useWrite } from '../useWrite';
-import { TRIP_QUERIES } from './useTrips';
 
 interface TripLeaving {
   /** True if `personId` is the user or a managed profile, and is not the only traveller. */
@@ -22,7 +21,7 @@ export function useLeaveTrip(trip: Schemas['Trip']): TripLeaving {
   const includesOwnPerson = useIncludesOwnPerson();
   const formatNames = useShortNames();
   const runConfirmed = useConfirmedAction();
-  const write = useWrite('leaveTrip', TRIP_QUERIES);
+  const write = useWrite('leaveTrip');
   const travellerIds = trip.travellerPersonIds;
 
   function leaveTrip(personId: string): Promise<void> {

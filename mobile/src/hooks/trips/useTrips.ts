@@ -1,6 +1,6 @@
 import type { OperationId, RequestBody, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
-import type { WriteOutcome } from '../../stores/writeQueue';
+import type { WriteOutcome } from '../../sync/writeQueue';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
 import { useWrite } from '../useWrite';
@@ -25,10 +25,10 @@ export function useTripItem(tripItemId: string): ApiQuery<'getTripItem'> {
 /** Returns a function that updates the trip, or without `tripId` creates one. */
 export function useSaveTrip(
   tripId: string | undefined,
-): (body: RequestBody<'createTrip'>, cover: MediaItem | null) => Promise<WriteOutcome<Trip>> {
+): (body: RequestBody<'createTrip'>, cover: MediaItem | null) => Promise<WriteOutcome> {
   const { familyId } = useMembership();
-  const creation = useWrite('createTrip', TRIP_QUERIES);
-  const update = useWrite('updateTrip', TRIP_QUERIES);
+  const creation = useWrite('createTrip');
+  const update = useWrite('updateTrip');
   return (body, cover) => {
     const details = { summary: body.title, media: [cover] };
     return tripId
@@ -38,7 +38,7 @@ export function useSaveTrip(
 }
 
 export function useDeleteTrip(): (trip: Trip) => Promise<unknown> {
-  const write = useWrite('deleteTrip', TRIP_QUERIES);
+  const write = useWrite('deleteTrip');
   return (trip) => write.submit({ path: { tripId: trip.id } }, { summary: trip.title });
 }
 
@@ -46,9 +46,9 @@ export function useDeleteTrip(): (trip: Trip) => Promise<unknown> {
 export function useSaveTripItem(
   tripId: string,
   tripItemId: string | undefined,
-): (body: RequestBody<'createTripItem'>) => Promise<WriteOutcome<TripItem>> {
-  const creation = useWrite('createTripItem', TRIP_QUERIES);
-  const update = useWrite('updateTripItem', TRIP_QUERIES);
+): (body: RequestBody<'createTripItem'>) => Promise<WriteOutcome> {
+  const creation = useWrite('createTripItem');
+  const update = useWrite('updateTripItem');
   return (body) =>
     tripItemId
       ? update.submit({ path: { tripItemId }, body }, { summary: body.title })
@@ -56,6 +56,6 @@ export function useSaveTripItem(
 }
 
 export function useDeleteTripItem(): (item: TripItem) => Promise<unknown> {
-  const write = useWrite('deleteTripItem', TRIP_QUERIES);
+  const write = useWrite('deleteTripItem');
   return (item) => write.submit({ path: { tripItemId: item.id } }, { summary: item.title });
 }

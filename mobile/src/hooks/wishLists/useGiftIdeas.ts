@@ -1,12 +1,10 @@
-import type { OperationId, RequestBody, Schemas } from '../../api/types';
-import type { WriteOutcome } from '../../stores/writeQueue';
+import type { RequestBody, Schemas } from '../../api/types';
+import type { WriteOutcome } from '../../sync/writeQueue';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
 import { useWrite } from '../useWrite';
 
 type GiftIdea = Schemas['GiftIdea'];
-
-const GIFT_IDEA_QUERIES: OperationId[] = ['listGiftIdeas', 'listClaimedGifts'];
 
 export function useGiftIdeas(personId: string): ApiQuery<'listGiftIdeas'> {
   const { familyId } = useMembership();
@@ -21,10 +19,10 @@ export function useGiftIdeas(personId: string): ApiQuery<'listGiftIdeas'> {
 export function useSaveGiftIdea(
   personId: string,
   giftIdeaId: string | undefined,
-): (gift: RequestBody<'updateGiftIdea'>) => Promise<WriteOutcome<GiftIdea>> {
+): (gift: RequestBody<'updateGiftIdea'>) => Promise<WriteOutcome> {
   const { familyId } = useMembership();
-  const creation = useWrite('createGiftIdea', GIFT_IDEA_QUERIES);
-  const update = useWrite('updateGiftIdea', GIFT_IDEA_QUERIES);
+  const creation = useWrite('createGiftIdea');
+  const update = useWrite('updateGiftIdea');
   return (gift) =>
     giftIdeaId
       ? update.submit({ path: { giftIdeaId }, body: gift }, { summary: gift.title })
@@ -32,6 +30,6 @@ export function useSaveGiftIdea(
 }
 
 export function useDeleteGiftIdea(): (idea: GiftIdea) => Promise<unknown> {
-  const write = useWrite('deleteGiftIdea', GIFT_IDEA_QUERIES);
+  const write = useWrite('deleteGiftIdea');
   return (idea) => write.submit({ path: { giftIdeaId: idea.id } }, { summary: idea.title });
 }

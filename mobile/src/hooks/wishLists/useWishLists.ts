@@ -1,7 +1,7 @@
 import { invalidateOperations } from '../../api/queryClient';
 import type { OperationId, RequestBody, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
-import type { WriteOutcome } from '../../stores/writeQueue';
+import type { WriteOutcome } from '../../sync/writeQueue';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
@@ -29,10 +29,10 @@ export function useRefreshWishLists(): () => Promise<void> {
 /** Returns a function that updates the list, or without `wishListId` creates one. */
 export function useSaveWishList(
   wishListId: string | undefined,
-): (body: RequestBody<'createWishList'>) => Promise<WriteOutcome<WishList>> {
+): (body: RequestBody<'createWishList'>) => Promise<WriteOutcome> {
   const { familyId } = useMembership();
-  const creation = useWrite('createWishList', WISH_LIST_QUERIES);
-  const update = useWrite('updateWishList', WISH_LIST_QUERIES);
+  const creation = useWrite('createWishList');
+  const update = useWrite('updateWishList');
   return (body) =>
     wishListId
       ? update.submit({ path: { wishListId }, body }, { summary: body.title })
@@ -40,7 +40,7 @@ export function useSaveWishList(
 }
 
 export function useDeleteWishList(): (list: WishList) => Promise<unknown> {
-  const write = useWrite('deleteWishList', WISH_LIST_QUERIES);
+  const write = useWrite('deleteWishList');
   return (list) => write.submit({ path: { wishListId: list.id } }, { summary: list.title });
 }
 
@@ -48,9 +48,9 @@ export function useDeleteWishList(): (list: WishList) => Promise<unknown> {
 export function useSaveWishItem(
   wishListId: string,
   wishItemId: string | undefined,
-): (gift: RequestBody<'updateGiftIdea'>, photo: MediaItem | null) => Promise<WriteOutcome<WishItem>> {
-  const creation = useWrite('createWishItem', WISH_LIST_QUERIES);
-  const update = useWrite('updateWishItem', WISH_LIST_QUERIES);
+): (gift: RequestBody<'updateGiftIdea'>, photo: MediaItem | null) => Promise<WriteOutcome> {
+  const creation = useWrite('createWishItem');
+  const update = useWrite('updateWishItem');
   return (gift, photo) => {
     const body = { ...gift, photoMediaId: photo?.id ?? null };
     const details = { summary: gift.title, media: [photo] };
@@ -68,10 +68,10 @@ interface WishItemActions {
 }
 
 export function useWishItemActions(list: WishList, item: WishItem): WishItemActions {
-  const reordering = useWrite('reorderWishItems', WISH_LIST_QUERIES);
-  const receipt = useWrite('setWishItemReceived', WISH_LIST_QUERIES);
-  const thanks = useWrite('sendThanks', WISH_LIST_QUERIES);
-  const deletion = useWrite('deleteWishItem', WISH_LIST_QUERIES);
+  const reordering = useWrite('reorderWishItems');
+  const receipt = useWrite('setWishItemReceived');
+  const thanks = useWrite('sendThanks');
+  const deletion = useWrite('deleteWishItem');
   const path = { wishItemId: item.id };
   const details = { summary: item.title };
   return {

@@ -25,6 +25,8 @@ export const common = {
   characterCount: '{{length, number}} / {{limit, number}}',
   offlineBanner: 'You’re offline. Showing what’s saved.',
   offlineSignInBanner: 'You’re offline. Connect to carry on.',
+  unreachableBanner: 'Linden can’t be reached. Showing what’s saved.',
+  unreachableSignInBanner: 'Linden can’t be reached right now.',
   offlineTitle: 'You’re offline',
   offlineMessage: 'This isn’t saved on your phone yet. It will load as soon as you’re back online.',
   errorTitle: 'That didn’t load',

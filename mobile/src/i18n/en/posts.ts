@@ -44,8 +44,6 @@ export const posts = {
   sharedWith_other: 'Shared with {{count}} people',
   like: 'Like',
   unlike: 'Remove your like',
-  likeSummary: 'Your like on a post',
-  unlikeSummary: 'Removing your like from a post',
   likedBy: 'Liked by',
   seeLikes_one: '1 like. See who',
   seeLikes_other: '{{count}} likes. See who',
@@ -59,7 +57,6 @@ export const posts = {
   commentCount_one: '1 comment',
   commentCount_other: '{{count}} comments',
   noComments: 'No comments yet. Say something kind.',
-  moreComments: 'Show more comments',
   writeComment: 'Write a comment',
   sendComment: 'Send comment',
   yourComment: 'Your comment',
@@ -93,9 +90,6 @@ export const posts = {
   publish: 'Share with family',
   publishToSelected: 'Share privately',
   discardTitle: 'Discard this post?',
-  replaceDraftTitle: 'Replace your draft?',
-  replaceDraftMessage: 'You have started another post. Editing this one takes its place.',
-  replaceDraft: 'Replace draft',
 
   errors: {},
   notificationTitles: {

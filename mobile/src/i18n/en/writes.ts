@@ -3,6 +3,12 @@ export const writes = {
   untitled: 'Something you shared',
   queued: 'Queued',
   refused: 'Not sent',
+  refusedChange: 'Change not saved',
+  unconfirmed: 'It may have arrived. We’ll check when we can',
+  unconfirmedTitle: 'Not confirmed yet',
+  alreadySent: 'It had already been sent.',
+  discardUnconfirmed: 'It may have arrived already. We’ll check, and discard it only if it hasn’t.',
+  discardUnconfirmedCreate: 'It may have reached your family already. If it has, we’ll delete it for everyone.',
   sending: 'Sending…',
   retrying: 'We’ll keep trying',
   offline: 'Sends when you’re back online',
@@ -15,5 +21,9 @@ export const writes = {
   refusedToast: 'Something couldn’t be sent. It’s kept under You, in “Waiting to send”.',
   count_one: '{{count}} item',
   count_other: '{{count}} items',
-  errors: {},
+  errors: {
+    WRITE_CANCELLED: 'You stopped this from being sent.',
+    TEXT_CONFLICT:
+      'This text was also changed elsewhere, and both versions together are too long. Copy yours, then edit again.',
+  },
 } as const;

@@ -1,4 +1,3 @@
-import { CalendarEffects } from '../../components/calendar/CalendarEffects';
 import { CalendarSubscriptionScreen } from '../../screens/calendar/CalendarSubscriptionScreen';
 import { MonthPhotoScreen } from '../../screens/calendar/MonthPhotoScreen';
 import type { FeatureModule } from '../feature';
@@ -10,5 +9,4 @@ export type CalendarRoutes = {
 
 export const calendarFeature: FeatureModule<CalendarRoutes> = {
   screens: { MonthPhoto: MonthPhotoScreen, CalendarSubscription: CalendarSubscriptionScreen },
-  Effects: CalendarEffects,
 };

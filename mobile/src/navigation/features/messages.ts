@@ -1,5 +1,4 @@
 import type { LocalFile } from '../../api/upload';
-import { MessageEffects } from '../../components/messages/MessageEffects';
 import { ConversationScreen } from '../../screens/messages/ConversationScreen';
 import type { FeatureModule } from '../feature';
 
@@ -10,5 +9,4 @@ export type MessageRoutes = {
 
 export const messageFeature: FeatureModule<MessageRoutes> = {
   screens: { Conversation: ConversationScreen },
-  Effects: MessageEffects,
 };

@@ -1,4 +1,3 @@
-import { PeopleEffects } from '../../components/people/PeopleEffects';
 import { AddRelativeScreen } from '../../screens/people/AddRelativeScreen';
 import { EditPersonScreen } from '../../screens/people/EditPersonScreen';
 import { ManagedProfilesScreen } from '../../screens/people/ManagedProfilesScreen';
@@ -28,5 +27,4 @@ export const personFeature: FeatureModule<PersonRoutes> = {
     MergePeople: MergePeopleScreen,
     ReportDeath: ReportDeathScreen,
   },
-  Effects: PeopleEffects,
 };

@@ -28,7 +28,7 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
       onSubmit={(values) => saveEvent(buildEventInput(values, directory), values.cover)}
       onSaved={(outcome) =>
         !event && outcome.status === 'sent'
-          ? navigation.replace('Event', { eventId: outcome.response.id })
+          ? navigation.replace('Event', { eventId: outcome.createdId })
           : navigation.goBack()
       }
     >

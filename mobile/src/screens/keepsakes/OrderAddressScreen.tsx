@@ -63,10 +63,14 @@ function AddressForm({ navigation, route, preview }: Props & { preview: Schemas[
   const { content } = route.params;
   const { familyId } = useMembership();
   const creation = useCreateOrder();
-  const lastAddress = useDraft<Schemas['Address']>('shippingAddress', {
-    ...EMPTY_ADDRESS,
-    name: useDirectory().me?.name ?? '',
-  });
+  const lastAddress = useDraft<Schemas['Address']>(
+    'shippingAddress',
+    {
+      ...EMPTY_ADDRESS,
+      name: useDirectory().me?.name ?? '',
+    },
+    { isAccountWide: true },
+  );
   const form = useForm({ defaultValues: lastAddress.value });
 
   /** Removes `ORDERING_ROUTES` from the stack, so that Back from `Order` skips them. */

@@ -5,6 +5,8 @@ import type { LocalFile } from '../../api/upload';
 import { Thread } from '../../components/messages/Thread';
 import { QueryScreen, ThreadSkeleton } from '../../components/ui';
 import { useDirectConversationId } from '../../hooks/messages/useConversations';
+import { useDraftHandover } from '../../hooks/messages/useMessages';
+import { useServerId } from '../../hooks/writes/useUnsentWrites';
 import type { ScreenProps } from '../../navigation/routes';
 
 function DirectThread({
@@ -17,17 +19,19 @@ function DirectThread({
   draftMedia?: LocalFile;
 }): ReactNode {
   const { t } = useTranslation();
-  const conversationId = useDirectConversationId(userId);
+  const localId = useDirectConversationId(userId);
+  const conversationId = useServerId(localId.data ?? '');
+  useDraftHandover(localId.data ?? '', conversationId);
   const navigation = useNavigation<ScreenProps<'Conversation'>['navigation']>();
   // Alerts and toasts about the open conversation are suppressed by its id in the route's parameters.
   useEffect(() => {
-    if (conversationId.data) navigation.setParams({ conversationId: conversationId.data });
-  }, [navigation, conversationId.data]);
+    if (conversationId) navigation.setParams({ conversationId });
+  }, [navigation, conversationId]);
   const addition =
     draftText || draftMedia ? { text: draftText ?? '', media: draftMedia ? [draftMedia] : [] } : undefined;
   return (
-    <QueryScreen title={t('common.tabs.Messages')} query={conversationId} skeleton={<ThreadSkeleton />}>
-      {(id) => <Thread conversationId={id} draftAddition={addition} />}
+    <QueryScreen title={t('common.tabs.Messages')} query={localId} skeleton={<ThreadSkeleton />}>
+      {() => <Thread conversationId={conversationId} draftAddition={addition} />}
     </QueryScreen>
   );
 }

@@ -13,6 +13,7 @@ export function ConversationsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const conversations = useConversations();
+  const listedConversations = conversations.data?.filter(({ kind, lastMessage }) => kind === 'family' || lastMessage);
   const { members, me, findPerson } = useDirectory();
   const { isBlocked } = useBlocking();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -42,11 +43,11 @@ export function ConversationsScreen(): ReactNode {
     >
       <PagedList
         query={conversations}
-        items={conversations.data}
+        items={listedConversations}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
         empty={empty}
         skeleton={<CardListSkeleton />}
-        ListFooterComponent={conversations.data?.length === 1 ? empty : null}
+        ListFooterComponent={listedConversations?.length === 1 ? empty : null}
       />
       <PeoplePicker
         title={t('messages.pickerTitle')}

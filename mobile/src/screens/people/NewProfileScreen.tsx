@@ -28,7 +28,7 @@ export function NewProfileScreen({ route, navigation }: ScreenProps<'NewProfile'
       }
       onSaved={(outcome) =>
         outcome.status === 'sent'
-          ? navigation.replace('PersonProfile', { personId: outcome.response.id })
+          ? navigation.replace('PersonProfile', { personId: outcome.createdId })
           : navigation.goBack()
       }
     >

@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { isPostComplete, PostFields } from '../../components/posts/PostFields';
 import { Button, CardSkeleton, ErrorNotice, QueryScreen, Screen } from '../../components/ui';
-import { usePost, useUpdatePost, type PostForm } from '../../hooks/posts/usePosts';
+import { usePost, useEditPost, type PostForm } from '../../hooks/posts/usePosts';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 
 function PostEditor({ post }: { post: Schemas['Post'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const update = useUpdatePost(post.id);
+  const update = useEditPost(post);
   const [changes, setChanges] = useState<Partial<PostForm>>({});
   const allowLeaving = useDiscardGuard(Object.keys(changes).length > 0);
-  const form = { ...post, ...changes };
+  const [initialPost] = useState(post);
+  const form = { ...initialPost, ...changes };
 
   function savePost(): void {
     update.save(form).then(

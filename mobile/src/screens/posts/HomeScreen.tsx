@@ -9,10 +9,8 @@ import { OnThisDay } from '../../components/posts/OnThisDay';
 import { PhotoGrid } from '../../components/posts/PhotoGrid';
 import { PostCard } from '../../components/posts/PostCard';
 import { PostSkeleton } from '../../components/posts/PostSkeleton';
-import { QueuedPosts } from '../../components/posts/QueuedPosts';
 import { ChipRow, FloatingButton, PagedList, Screen } from '../../components/ui';
 import { useFeedScroll } from '../../hooks/posts/useFeedScroll';
-import { useFeedUpdates } from '../../hooks/posts/useFeedUpdates';
 import { useFeed, type FeedFilter } from '../../hooks/posts/usePosts';
 
 const FILTERS = ['all', 'photos', 'memories'] as const;
@@ -23,8 +21,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<FeedFilter>('all');
   const feed = useFeed(filter);
-  const reportScroll = useFeedUpdates();
-  const list = useFeedScroll();
+  const list = useFeedScroll(feed.data);
   const openComposer = (): void => navigation.navigate('Composer', { isMemory: filter === 'memories' });
   const postCount = feed.data?.length ?? 0;
 
@@ -36,7 +33,6 @@ export function HomeScreen(): ReactNode {
         onChange={setFilter}
       />
       {filter === 'all' && <CardBanners />}
-      <QueuedPosts />
       {filter === 'all' && postCount > 0 && postCount < NEW_FAMILY_POST_COUNT && <FirstSteps hasPosts />}
       {filter === 'memories' && <OnThisDay />}
     </>
@@ -62,7 +58,6 @@ export function HomeScreen(): ReactNode {
           skeleton={<PostSkeleton />}
           getItemType={(post) => Math.min(post.media.length, 2)}
           renderItem={({ item }) => <PostCard post={item} />}
-          onScroll={({ nativeEvent }) => reportScroll(nativeEvent.contentOffset.y)}
         />
       )}
     </Screen>

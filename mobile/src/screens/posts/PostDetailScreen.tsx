@@ -44,7 +44,7 @@ export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactNod
           {(loadedPost) => (
             <>
               <PostCard post={loadedPost} isDetail />
-              <CommentList postId={postId} query={comments} />
+              <CommentList query={comments} />
             </>
           )}
         </QueryView>

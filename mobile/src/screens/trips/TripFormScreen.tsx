@@ -101,7 +101,7 @@ export function TripFormScreen({ navigation, route }: ScreenProps<'TripForm'>): 
       onSubmit={({ cover: photo, ...values }) => saveTrip({ ...values, coverMediaId: photo?.id ?? null }, photo)}
       onSaved={(outcome) =>
         !trip && outcome.status === 'sent'
-          ? navigation.replace('Trip', { tripId: outcome.response.id })
+          ? navigation.replace('Trip', { tripId: outcome.createdId })
           : navigation.goBack()
       }
     >

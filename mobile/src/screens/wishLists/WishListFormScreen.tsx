@@ -58,7 +58,7 @@ export function WishListFormScreen({ navigation, route }: ScreenProps<'WishListF
       onSubmit={(values) => saveList({ ...buildWishListInput(values), personId })}
       onSaved={(outcome) =>
         !list && outcome.status === 'sent'
-          ? navigation.replace('WishList', { wishListId: outcome.response.id })
+          ? navigation.replace('WishList', { wishListId: outcome.createdId })
           : navigation.goBack()
       }
     >

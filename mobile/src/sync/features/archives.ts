@@ -1,0 +1,5 @@
+import type { QueryDefinitions } from '../types';
+
+export const ARCHIVE_QUERIES = {
+  getArchive: { follows: ['archive'] },
+} satisfies QueryDefinitions;

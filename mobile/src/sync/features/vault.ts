@@ -1,0 +1,5 @@
+import type { QueryDefinitions } from '../types';
+
+export const VAULT_QUERIES = {
+  listVaultItems: { follows: ['vaultItem'] },
+} satisfies QueryDefinitions;

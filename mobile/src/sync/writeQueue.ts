@@ -1,0 +1,198 @@
+import { randomUUID } from 'expo-crypto';
+import { getErrorCode } from '../api/errors';
+import { deriveResourceId } from '../shared/ids.generated';
+import type { NewWrite, QueuedWrite, WriteStore } from '../stores/writeStore';
+import { getWriteDefinition } from './definitions';
+import { omitFields } from './edits';
+import { replaceIds } from './requestIds';
+import { appendWrite, isCreate, removeWithDependents, supersedeRefusedAudiences } from './writeOrder';
+import { createWriteSender, getMediaIds, type SenderDependencies } from './writeSender';
+
+/** `createdId` is the id of the resource that a create makes. The app can open and edit it while the write waits. */
+export interface WriteOutcome {
+  status: 'sent' | 'queued';
+  createdId: string;
+}
+
+export interface WriteQueue {
+  store: WriteStore;
+  /** Queues the write and returns its `createdId` at once. A refusal stays in the queue with its `errorCode`. */
+  enqueue(write: NewWrite): string;
+  /** Queues the write and waits for the first attempt. A refusal rejects and leaves the queue, for the form to show. */
+  submit(write: NewWrite): Promise<WriteOutcome>;
+  retry(writeId: string): void;
+  /**
+   * Makes sure that the write has no effect. A create that the server may have is deleted. For any other write that it
+   * may have, this needs a connection, and resolves to false if the write was applied.
+   */
+  discard(write: QueuedWrite): Promise<boolean>;
+  /** Sends what is waiting now, without waiting out the backoff. */
+  flush(): void;
+}
+
+interface WriteQueueDependencies extends SenderDependencies {
+  getFamilyId(): string | undefined;
+  /** Called while the write is still in the store, so that shown data never lacks it. */
+  onApplied(write: QueuedWrite, response: unknown): void;
+}
+
+interface Submission {
+  resolve(outcome: WriteOutcome): void;
+  reject(error: unknown): void;
+}
+
+const hasFields = (body: object): boolean => Object.keys(body).length > 0;
+
+export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQueue {
+  const { store, getAccountId, getFamilyId, cancel } = dependencies;
+  const submissions = new Map<string, Submission>();
+  const sender = createWriteSender(dependencies, {
+    onApplied: completeWrite,
+    onRefused: refuseWrite,
+    onCancelled: removeWrite,
+    onDelayed: (write) => resolveSubmission(write, 'queued'),
+  });
+
+  const findWrite = (writeId: string): QueuedWrite | undefined =>
+    store.getState().writes.find(({ id }) => id === writeId);
+
+  function changeWrites(change: (writes: QueuedWrite[]) => QueuedWrite[]): void {
+    store.setState(({ writes }) => ({ writes: change(writes) }));
+  }
+
+  function resolveSubmission({ id, createdId }: QueuedWrite, status: WriteOutcome['status']): void {
+    submissions.get(id)?.resolve({ status, createdId: store.getState().serverIds[createdId] ?? createdId });
+    submissions.delete(id);
+  }
+
+  function removeWrite(write: QueuedWrite): void {
+    changeWrites((writes) => removeWithDependents(writes, write));
+    resolveSubmission(write, 'queued');
+  }
+
+  /** A write uploads its own `files` again, so their ids stay. */
+  function applyServerIds(write: QueuedWrite, serverIds: Record<string, string>): QueuedWrite {
+    const replacements = omitFields(
+      serverIds,
+      write.files.map(({ id }) => id),
+    );
+    return { ...write, request: replaceIds(write.request, replacements) } as QueuedWrite;
+  }
+
+  function recordServerIds(addedIds: Record<string, string>): void {
+    if (!hasFields(addedIds)) return;
+    store.setState(({ writes, serverIds }) => ({
+      writes: writes.map((write) => applyServerIds(write, addedIds)),
+      serverIds: { ...serverIds, ...addedIds },
+    }));
+  }
+
+  function completeWrite(write: QueuedWrite, response: unknown): void {
+    const { id: resultId = write.createdId } = (isCreate(write) && response ? response : {}) as { id?: string };
+    dependencies.onApplied(write, response);
+    recordServerIds({ ...getMediaIds(write), ...(resultId !== write.createdId && { [write.createdId]: resultId }) });
+    changeWrites((writes) => writes.filter(({ id }) => id !== write.id));
+    resolveSubmission(write, 'sent');
+  }
+
+  function refuseWrite(write: QueuedWrite, error: unknown): void {
+    const submission = submissions.get(write.id);
+    submissions.delete(write.id);
+    submission?.reject(error);
+    if (submission || getWriteDefinition(write).isSilent)
+      return changeWrites((writes) => writes.filter(({ id }) => id !== write.id));
+    const refusal = { errorCode: getErrorCode(error), isUnconfirmed: false };
+    // The edits that waited for this write's answer can now be folded into it.
+    changeWrites((writes) =>
+      writes
+        .map((each) => (each.id === write.id ? { ...each, ...refusal } : each))
+        .reduce<QueuedWrite[]>((folded, each) => appendWrite(folded, each, false), []),
+    );
+  }
+
+  function createQueuedWrite(write: NewWrite): QueuedWrite {
+    const accountId = getAccountId();
+    if (!accountId) throw new Error(`Write "${write.operationId}" needs a signed-in account.`);
+    const id = randomUUID();
+    const { familyId = getFamilyId() ?? null } = (write.request.path ?? {}) as { familyId?: string };
+    const state = {
+      id,
+      createdId: deriveResourceId(accountId, id),
+      accountId,
+      familyId: getWriteDefinition(write).isAccountWide ? null : familyId,
+      createdAt: new Date().toISOString(),
+      uploads: {},
+      errorCode: null,
+    };
+    return applyServerIds({ ...write, ...state }, store.getState().serverIds);
+  }
+
+  function storeWrite(write: NewWrite): QueuedWrite {
+    const queuedWrite = createQueuedWrite(write);
+    changeWrites((writes) => appendWrite(writes, queuedWrite, true));
+    return queuedWrite;
+  }
+
+  /** Stores the write, after the part of it that narrows an audience. Returns the last write that it stored. */
+  function addWrite(write: NewWrite): QueuedWrite {
+    const parts = getWriteDefinition(write).audience?.split(write.request.body as never);
+    if (!parts?.narrowing || !hasFields(parts.narrowing)) return storeWrite(write);
+    const narrowing = storeWrite({
+      ...write,
+      request: { ...write.request, body: parts.narrowing },
+      files: [],
+    } as NewWrite);
+    changeWrites((writes) => supersedeRefusedAudiences(writes, narrowing));
+    if (!hasFields(parts.rest ?? {})) return narrowing;
+    return storeWrite({ ...write, request: { ...write.request, body: parts.rest } } as NewWrite);
+  }
+
+  function enqueue(write: NewWrite): string {
+    const { createdId } = addWrite(write);
+    sender.advance();
+    return createdId;
+  }
+
+  async function discard(write: QueuedWrite): Promise<boolean> {
+    const { deletedBy } = getWriteDefinition(write);
+    const current = findWrite(write.id);
+    if (deletedBy && (!current || current.isUnconfirmed)) {
+      const request = { path: { [deletedBy.parameter]: write.createdId } };
+      enqueue({ operationId: deletedBy.operationId, request, files: [], summary: '' } as unknown as NewWrite);
+      return true;
+    }
+    if (!current) return false;
+    const wasApplied = current.isUnconfirmed && (await cancel(write.id));
+    if (!wasApplied) removeWrite(current);
+    else if (findWrite(write.id)) completeWrite(current, undefined);
+    sender.advance();
+    return !wasApplied;
+  }
+
+  function retry(writeId: string): void {
+    const write = findWrite(writeId);
+    if (!write) return;
+    // The server refuses a cancelled key for good.
+    const id = write.errorCode === 'WRITE_CANCELLED' ? randomUUID() : write.id;
+    changeWrites((writes) =>
+      writes.map((each) => (each === write ? { ...each, id, errorCode: null, uploads: {} } : each)),
+    );
+    sender.flush();
+  }
+
+  return {
+    store,
+    enqueue,
+    discard,
+    retry,
+    flush: sender.flush,
+    submit: (write) =>
+      new Promise((resolve, reject) => {
+        const queuedWrite = addWrite(write);
+        submissions.set(queuedWrite.id, { resolve, reject });
+        const isFolded = !findWrite(queuedWrite.id);
+        if (isFolded) resolveSubmission(queuedWrite, 'queued');
+        sender.advance();
+      }),
+  };
+}
