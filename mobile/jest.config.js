@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@shopify',
   '@10play',
+  'uuid',
 ];
 
 /** The tests of code that reads `Platform`, and one render of every screen for the libraries that read it. */

@@ -73,7 +73,8 @@ async function startPersisting(
     getStorageKey(query) === key && query.state.data !== undefined && getErrorCode(query.state.error) !== 'NOT_FOUND';
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     const isDataChanged =
-      event.type === 'removed' || (event.type === 'updated' && ['success', 'error'].includes(event.action.type));
+      event.type === 'removed' ||
+      (event.type === 'updated' && ['success', 'error', 'setState'].includes(event.action.type));
     if (isDataChanged && getStorageKey(event.query) === key) {
       void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
     }

@@ -9,7 +9,13 @@ describe('the screen lock', () => {
   ])('%s', async (_name, progress, expectedCount) => {
     const { runtime } = await renderApp({ member: await createMember('Ann') });
 
-    act(() => void runtime.writeQueue.store.setState({ writes: [{ id: 'write', files: [{ id: 'file' }] }], progress }));
+    act(
+      () =>
+        void runtime.writeQueue.store.setState({
+          writes: [{ id: 'write', operationId: 'createPost', files: [{ id: 'file' }] }],
+          progress,
+        }),
+    );
 
     expect(screen.UNSAFE_queryAllByType(KeepAwake)).toHaveLength(expectedCount);
   });
