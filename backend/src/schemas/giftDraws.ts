@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idListSchema } from './common.js';
 
 const matchStateSchema = z.enum(['unrevealed', 'revealed', 'changed']);
 
@@ -17,6 +18,14 @@ export const giftDrawSchema = z
 
 export const giftMatchSchema = z.object({ receiverPersonId: z.string() }).meta({ id: 'GiftMatch' });
 
+export const drawInputSchema = z.object({
+  arePartnersExcluded: z.boolean().default(false),
+  excludedPersonIds: idListSchema
+    .default([])
+    .describe('Guests to leave out. It must include the event’s guestIdsWithoutGuardian.'),
+});
+
+export type DrawInput = z.infer<typeof drawInputSchema>;
 export type MatchState = z.infer<typeof matchStateSchema>;
 export type GiftDraw = z.infer<typeof giftDrawSchema>;
 export type GiftMatch = z.infer<typeof giftMatchSchema>;

@@ -9,6 +9,7 @@ export const targetSchema = z
       'trip',
       'ticket',
       'event',
+      'calendar',
       'conversation',
       'prompt',
       'answer',

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits.js';
 import { calendarDateSchema, localTimeSchema } from './calendar.js';
 import { createTextSchema, idListSchema, idSchema, timeZoneSchema, titleSchema } from './common.js';
 import { mediaSchema } from './media.js';
+import { createBaseSchema, createListEditSchema } from './edits.js';
 
 const tripItemKindSchema = z.enum(['flight', 'lodging', 'activity']);
 
@@ -46,37 +47,71 @@ export const tripSchema = z
   })
   .meta({ id: 'Trip' });
 
-export const tripInputSchema = z.object({
+const tripFields = {
   title: titleSchema,
   startDate: calendarDateSchema,
   endDate: calendarDateSchema,
-  coverMediaId: idSchema.nullable().default(null),
-  isTravellersOnly: z.boolean().default(false),
+  coverMediaId: idSchema.nullable(),
+  isTravellersOnly: z.boolean(),
+};
+
+export const tripInputSchema = z.object({
+  ...tripFields,
+  coverMediaId: tripFields.coverMediaId.default(null),
+  isTravellersOnly: tripFields.isTravellersOnly.default(false),
   travellerPersonIds: idListSchema.default([]).describe('The default is the caller.'),
 });
 
-const optionalNameSchema = createTextSchema(LIMITS.nameLength).default('');
+export const tripChangesSchema = z
+  .object({ ...tripFields, travellerPersonIds: createListEditSchema(LIMITS.selectedPeopleCount) })
+  .partial();
 
-export const tripItemInputSchema = z.object({
+const labelSchema = createTextSchema(LIMITS.nameLength);
+
+const tripItemFields = {
   kind: tripItemKindSchema,
-  personIds: idListSchema.default([]).describe('Whose flight or lodging it is. The default is the caller.'),
   title: titleSchema.describe('The airline of a flight, or the name of the lodging or activity.'),
   localStart: localTimeSchema,
   startTimeZone: timeZoneSchema,
-  localEnd: localTimeSchema.nullable().default(null),
+  localEnd: localTimeSchema.nullable(),
+  endTimeZone: timeZoneSchema,
+  detail: createTextSchema(LIMITS.noteLength),
+  flightNumber: labelSchema,
+  departureAirport: labelSchema,
+  departureCity: labelSchema,
+  arrivalAirport: labelSchema,
+  arrivalCity: labelSchema,
+  address: createTextSchema(LIMITS.shortTextLength),
+  confirmationCode: labelSchema,
+};
+
+export const tripItemInputSchema = z.object({
+  ...tripItemFields,
+  personIds: idListSchema.default([]).describe('Whose flight or lodging it is. The default is the caller.'),
+  localEnd: tripItemFields.localEnd.default(null),
   endTimeZone: timeZoneSchema.optional().describe('The default is startTimeZone.'),
-  detail: createTextSchema(LIMITS.noteLength).default(''),
-  flightNumber: optionalNameSchema,
-  departureAirport: optionalNameSchema,
-  departureCity: optionalNameSchema,
-  arrivalAirport: optionalNameSchema,
-  arrivalCity: optionalNameSchema,
-  address: createTextSchema(LIMITS.shortTextLength).default(''),
-  confirmationCode: optionalNameSchema,
+  detail: tripItemFields.detail.default(''),
+  flightNumber: labelSchema.default(''),
+  departureAirport: labelSchema.default(''),
+  departureCity: labelSchema.default(''),
+  arrivalAirport: labelSchema.default(''),
+  arrivalCity: labelSchema.default(''),
+  address: tripItemFields.address.default(''),
+  confirmationCode: labelSchema.default(''),
 });
+
+export const tripItemChangesSchema = z
+  .object({
+    ...tripItemFields,
+    personIds: createListEditSchema(LIMITS.selectedPeopleCount),
+    base: createBaseSchema({ detail: tripItemFields.detail }),
+  })
+  .partial();
 
 export type TripItemKind = z.infer<typeof tripItemKindSchema>;
 export type TripItem = z.infer<typeof tripItemSchema>;
 export type Trip = z.infer<typeof tripSchema>;
 export type TripInput = z.infer<typeof tripInputSchema>;
 export type TripItemInput = z.infer<typeof tripItemInputSchema>;
+export type TripChanges = z.infer<typeof tripChangesSchema>;
+export type TripItemChanges = z.infer<typeof tripItemChangesSchema>;

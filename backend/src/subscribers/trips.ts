@@ -1,10 +1,19 @@
 import type { FastifyPluginAsync } from 'fastify';
-import { travellerLeft, travellersAdded, tripDatesChanged, tripItemSaved } from '../services/trips/events.js';
+import {
+  bookingChanged,
+  travellerLeft,
+  travellersAdded,
+  tripDatesChanged,
+  tripItemSaved,
+  tripRenamed,
+} from '../services/trips/events.js';
 import {
   notifyAddedTravellers,
+  notifyBookingChange,
   notifyTravellerLeft,
   notifyTripDatesChange,
   notifyTripItemSaved,
+  notifyTripRenamed,
 } from '../services/trips/notifications.js';
 
 const tripSubscribers: FastifyPluginAsync = async ({ context }) => {
@@ -14,6 +23,8 @@ const tripSubscribers: FastifyPluginAsync = async ({ context }) => {
   jobs.subscribe(travellerLeft, 'notifyTravellers', (payload) => notifyTravellerLeft(context, payload));
   jobs.subscribe(tripDatesChanged, 'notifyTravellers', (payload) => notifyTripDatesChange(context, payload));
   jobs.subscribe(tripItemSaved, 'notifyTravellers', (payload) => notifyTripItemSaved(context, payload));
+  jobs.subscribe(tripRenamed, 'notifyTravellers', (payload) => notifyTripRenamed(context, payload));
+  jobs.subscribe(bookingChanged, 'notifyTravellers', (payload) => notifyBookingChange(context, payload));
 };
 
 export default tripSubscribers;

@@ -88,6 +88,7 @@ const NOT_ARCHIVED_COLUMNS = {
   ],
   trips: ['is_travellers_only', 'created_at'],
   trip_items: ['local_start', 'local_end', 'end_time_zone', 'departure_city', 'arrival_city', 'created_at'],
+  gift_claims: ['is_given'],
   wish_lists: ['is_for_birthday'],
   wish_items: ['position', 'is_received', 'thanked_at', 'thanks_message'],
   time_capsules: ['status', 'unlock_date', 'sealed_at', 'created_at'],

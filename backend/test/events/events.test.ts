@@ -82,7 +82,7 @@ describe('events', () => {
     const { ann, ben } = await createTestFamily();
     const event = await createEvent(ann);
 
-    expect((await ben.put(event.path, PICNIC)).status).toBe(403);
+    expect((await ben.patch(event.path, PICNIC)).status).toBe(403);
   });
 
   it.each([
@@ -93,7 +93,7 @@ describe('events', () => {
     const { ann, ben } = await createTestFamily();
     const event = await createEvent(ann);
 
-    await ann.put(event.path, { ...PICNIC, ...change });
+    await ann.patch(event.path, { ...PICNIC, ...change });
 
     expect(await listNotificationKinds(ben)).toEqual(expectedKinds);
   });

@@ -142,7 +142,7 @@ describe('search', () => {
     const { ann } = await createTestFamily();
     const event = await createEvent(ann);
 
-    await ann.put(event.path, { ...PICNIC, title: 'Barbecue' });
+    await ann.patch(event.path, { ...PICNIC, title: 'Barbecue' });
 
     expect([await listTypes(ann, 'picnic'), await listTypes(ann, 'barbecue')]).toEqual([[], ['event']]);
   });

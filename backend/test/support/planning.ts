@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { insertGuardian } from '../../src/db/repositories/guardians.js';
 import { insertPerson } from '../../src/db/repositories/people.js';
+import { deleteAccount } from '../../src/services/accountDeletion/accountDeletion.js';
 
 export const PICNIC = {
   title: 'Picnic',
@@ -80,4 +81,19 @@ export function addManagedProfile(app, guardian, name, profile = {}) {
 
 export async function listNotificationKinds(member) {
   return (await member.get('/api/notifications')).body.items.map((notification) => notification.kind);
+}
+
+/** The member's notifications of `kind`, newest first. */
+export async function listNotificationsOfKind(member, kind) {
+  return (await member.get('/api/notifications')).body.items.filter((notification) => notification.kind === kind);
+}
+
+export function setRsvp(member, event, answer, guest = member) {
+  return member.put(`${event.path}/rsvps/${guest.personId}`, { answer });
+}
+
+/** Deletes the account, and waits until its rows are purged. */
+export async function purgeTestAccount(app, { userId }) {
+  deleteAccount(app.context, userId);
+  await app.context.jobs.runDueJobs();
 }

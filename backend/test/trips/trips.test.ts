@@ -79,7 +79,7 @@ describe('trips', () => {
     const trip = await createTrip(ann);
     await createTripItem(ann, trip);
 
-    const { body } = await ann.put(trip.path, { ...LAKE_WEEK, startDate: '2027-06-20' });
+    const { body } = await ann.patch(trip.path, { ...LAKE_WEEK, startDate: '2027-06-20' });
 
     expect(body.items).toHaveLength(1);
   });
@@ -88,7 +88,7 @@ describe('trips', () => {
     const { ann, ben } = await createTestFamily();
     const flight = await createTripItem(ann, await createTrip(ann, [ann, ben]));
 
-    expect((await ben.put(flight.path, FLIGHT)).status).toBe(403);
+    expect((await ben.patch(flight.path, FLIGHT)).status).toBe(403);
   });
 
   it('refuses a flight that is only for another traveller', async () => {
@@ -102,7 +102,7 @@ describe('trips', () => {
     const { ann, ben } = await createTestFamily();
     const activity = await createTripItem(ann, await createTrip(ann, [ann, ben]), ACTIVITY);
 
-    const { body } = await ben.put(activity.path, { ...FLIGHT, ...ACTIVITY, title: 'Long walk' });
+    const { body } = await ben.patch(activity.path, { ...FLIGHT, ...ACTIVITY, title: 'Long walk' });
 
     expect(body.title).toBe('Long walk');
   });

@@ -61,7 +61,7 @@ describe('claims', () => {
   });
 
   it.each([
-    ['claimedGiftEdited', (owner, { itemPath }) => owner.put(itemPath, { title: 'Red tulips' })],
+    ['claimedGiftEdited', (owner, { itemPath }) => owner.patch(itemPath, { title: 'Red tulips' })],
     ['claimedGiftRemoved', (owner, { itemPath }) => owner.delete(itemPath)],
     ['claimedGiftRemoved', (owner, { listPath }) => owner.delete(listPath)],
     ['claimedGiftReceived', (owner, { itemPath }) => owner.put(`${itemPath}/received`, { isReceived: true })],
@@ -100,7 +100,7 @@ describe('the owner of a wish list', () => {
         await ben.get(`${familyPath}/claimed-gifts`),
         await ben.get(`${familyPath}/search?query=framed`),
         await ben.get('/api/notifications'),
-        await ben.put(itemPath, { title: 'Tulip bulbs' }),
+        await ben.patch(itemPath, { title: 'Tulip bulbs' }),
         await ben.put(`${itemPath}/claim`),
         await ben.delete(`${itemPath}/claim`),
       ];

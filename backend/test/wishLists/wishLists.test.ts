@@ -22,14 +22,14 @@ describe('wish lists', () => {
     const { ann, ben } = await createTestFamily();
     const { itemPath } = await createWishListWithItem(ben);
 
-    expect((await ann.put(itemPath, { title: 'Socks' })).status).toBe(403);
+    expect((await ann.patch(itemPath, { title: 'Socks' })).status).toBe(403);
   });
 
   it('rejects a link that is not http or https', async () => {
     const { ann } = await createTestFamily();
     const { itemPath } = await createWishListWithItem(ann);
 
-    expect((await ann.put(itemPath, { title: 'Socks', link: 'javascript:alert(1)' })).status).toBe(400);
+    expect((await ann.patch(itemPath, { title: 'Socks', link: 'javascript:alert(1)' })).status).toBe(400);
   });
 
   it('names a list’s event only to those who can see that event', async () => {

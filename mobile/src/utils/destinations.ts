@@ -11,6 +11,7 @@ export const DESTINATIONS: Record<Target['type'], (id: string) => Destination> =
   trip: (tripId) => ({ name: 'Trip', params: { tripId } }),
   ticket: (tripItemId) => ({ name: 'Ticket', params: { tripItemId } }),
   event: (eventId) => ({ name: 'Event', params: { eventId } }),
+  calendar: () => ({ name: 'Tabs', params: { screen: 'Calendar' } }),
   conversation: (conversationId) => ({ name: 'Conversation', params: { conversationId } }),
   prompt: (promptId) => ({ name: 'Prompt', params: { promptId } }),
   answer: (answerId) => ({ name: 'Answer', params: { answerId } }),

@@ -58,7 +58,7 @@ const seedEvents: DemoSeed = async ({ context, familyId, members, profileIds, to
   });
 
   await runInPast(30, () => {
-    runDraw(context, emma.userId, exchangeId, true);
+    runDraw(context, emma.userId, exchangeId, { arePartnersExcluded: true, excludedPersonIds: [] });
     revealMatch(context, claire.userId, exchangeId);
   });
 };

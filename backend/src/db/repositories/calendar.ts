@@ -79,6 +79,16 @@ export function insertMonthPhoto(
   );
 }
 
+export function findMonthPhotoId(
+  database: Database,
+  parameters: { familyId: string; month: string },
+): string | undefined {
+  return database.pluck<string>(
+    'SELECT id FROM month_photos WHERE family_id = :familyId AND month = :month',
+    parameters,
+  )[0];
+}
+
 export function deleteMonthPhoto(database: Database, parameters: { familyId: string; month: string }): void {
   database.run('DELETE FROM month_photos WHERE family_id = :familyId AND month = :month', parameters);
 }

@@ -21,6 +21,7 @@ export interface EventDetails {
 
 export interface EventRow extends EventDetails {
   familyId: string;
+  creatorId: string | null;
   isCancelled: number;
 }
 
@@ -31,7 +32,8 @@ export interface GuestRow {
   setBy: string | null;
 }
 
-const SELECT_EVENTS = `SELECT id, family_id AS familyId, title, place, notes, starts_at AS startsAt, ends_at AS endsAt,
+const SELECT_EVENTS = `SELECT id, family_id AS familyId, author_id AS creatorId, title, place, notes,
+  starts_at AS startsAt, ends_at AS endsAt,
   time_zone AS timeZone, is_all_day AS isAllDay, start_date AS startDate, end_date AS endDate, audience,
   is_cancelled AS isCancelled, is_gift_exchange AS isGiftExchange, budget_note AS budgetNote FROM events`;
 
@@ -60,14 +62,11 @@ export function listVisibleEvents(
   );
 }
 
-export function insertEvent(
-  database: Database,
-  event: EventDetails & { familyId: string; authorId: string; createdAt: string },
-): void {
+export function insertEvent(database: Database, event: EventRow & { createdAt: string }): void {
   database.run(
     `INSERT INTO events (id, family_id, author_id, title, place, notes, starts_at, ends_at, time_zone, is_all_day,
        start_date, end_date, audience, is_gift_exchange, budget_note, created_at)
-     VALUES (:id, :familyId, :authorId, :title, :place, :notes, :startsAt, :endsAt, :timeZone, :isAllDay,
+     VALUES (:id, :familyId, :creatorId, :title, :place, :notes, :startsAt, :endsAt, :timeZone, :isAllDay,
        :startDate, :endDate, :audience, :isGiftExchange, :budgetNote, :createdAt)`,
     event,
   );
@@ -95,6 +94,10 @@ export function listHostIds(database: Database, eventId: string): string[] {
   return database.pluck('SELECT user_id FROM event_hosts WHERE event_id = :eventId ORDER BY seq', { eventId });
 }
 
+export function listHostedEventIds(database: Database, userId: string): string[] {
+  return database.pluck('SELECT event_id FROM event_hosts WHERE user_id = :userId', { userId });
+}
+
 /** Inserts before it deletes, because a trigger deletes an event that has no host. */
 export function replaceHosts(database: Database, eventId: string, userIds: string[]): void {
   const parameters = { eventId, userIds: JSON.stringify(userIds) };
@@ -106,6 +109,11 @@ export function replaceHosts(database: Database, eventId: string, userIds: strin
     'DELETE FROM event_hosts WHERE event_id = :eventId AND user_id NOT IN (SELECT value FROM json_each(:userIds))',
     parameters,
   );
+}
+
+/** Empty unless the audience is "selected". */
+export function listSelectedGuestIds(database: Database, eventId: string): string[] {
+  return database.pluck('SELECT person_id FROM event_guests WHERE event_id = :eventId', { eventId });
 }
 
 export function replaceGuests(database: Database, eventId: string, personIds: string[]): void {

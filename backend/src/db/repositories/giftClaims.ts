@@ -43,8 +43,17 @@ export function deleteClaim(database: Database, claim: { id: string; claimerId: 
   );
 }
 
-export function deleteClaimsOfMember(database: Database, member: { userId: string; familyId: string }): void {
-  database.run('DELETE FROM gift_claims WHERE claimer_id = :userId AND family_id = :familyId', member);
+export function updateClaimGiven(database: Database, claim: { giftIdeaId: string; isGiven: number }): void {
+  database.run('UPDATE gift_claims SET is_given = :isGiven WHERE gift_idea_id = :giftIdeaId', claim);
+}
+
+/** Returns the gifts whose claims it deleted. */
+export function deleteClaimsOfMember(database: Database, member: { userId: string; familyId: string }): Gift[] {
+  return database.all(
+    `DELETE FROM gift_claims WHERE claimer_id = :userId AND family_id = :familyId
+     RETURNING iif(gift_idea_id IS NULL, 'wishItem', 'giftIdea') AS type, coalesce(wish_item_id, gift_idea_id) AS id`,
+    member,
+  );
 }
 
 /** The viewer's own claims, the newest first. */
@@ -57,7 +66,7 @@ export function listVisibleClaimedGifts(
        coalesce(wish_lists.person_id, gift_ideas.person_id) AS personId,
        coalesce(wish_items.title, gift_ideas.title) AS title, coalesce(wish_items.link, gift_ideas.link) AS link,
        coalesce(wish_items.price_cents, gift_ideas.price_cents) AS priceCents,
-       coalesce(wish_items.note, gift_ideas.note) AS note, coalesce(is_received, 0) AS isReceived,
+       coalesce(wish_items.note, gift_ideas.note) AS note, coalesce(is_received, is_given) AS isReceived,
        iif(thanked_at IS NULL, NULL, thanks_message) AS thanksMessage
      FROM gift_claims
      LEFT JOIN wish_items ON wish_items.id = wish_item_id

@@ -19,9 +19,19 @@ export function findDraw(database: Database, eventId: string): DrawRow | undefin
   );
 }
 
+/** The events whose draw includes `personId`. */
+export function listDrawEventIds(database: Database, personId: string): string[] {
+  return database.pluck('SELECT event_id FROM gift_matches WHERE giver_person_id = :personId', { personId });
+}
+
+/** Also deletes its matches. */
+export function deleteDraw(database: Database, eventId: string): void {
+  database.run('DELETE FROM gift_draws WHERE event_id = :eventId', { eventId });
+}
+
 /** Also deletes the matches of the previous draw. */
 export function replaceDraw(database: Database, draw: { eventId: string; arePartnersExcluded: number }): void {
-  database.run('DELETE FROM gift_draws WHERE event_id = :eventId', draw);
+  deleteDraw(database, draw.eventId);
   database.run(
     'INSERT INTO gift_draws (event_id, are_partners_excluded) VALUES (:eventId, :arePartnersExcluded)',
     draw,
@@ -40,9 +50,10 @@ export function listParticipants(
   );
 }
 
-export function listMatches(database: Database, eventId: string): MatchRow[] {
+export function listMatches(database: Database, eventId: string): (MatchRow & { state: MatchState })[] {
   return database.all(
-    'SELECT giver_person_id AS giverId, receiver_person_id AS receiverId FROM gift_matches WHERE event_id = :eventId',
+    `SELECT giver_person_id AS giverId, receiver_person_id AS receiverId, state FROM gift_matches
+     WHERE event_id = :eventId`,
     { eventId },
   );
 }

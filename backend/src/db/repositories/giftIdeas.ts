@@ -8,10 +8,12 @@ export interface GiftIdeaRow extends GiftInput {
   personId: string;
   authorId: string;
   authorPersonId: string;
+  isGiven: number;
 }
 
 const SELECT_GIFT_IDEAS = `SELECT id, family_id AS familyId, person_id AS personId, author_id AS authorId,
-  author_person_id AS authorPersonId, title, link, price_cents AS priceCents, note FROM gift_ideas`;
+  author_person_id AS authorPersonId, title, link, price_cents AS priceCents, note,
+  EXISTS (SELECT 1 FROM gift_claims WHERE gift_idea_id = gift_ideas.id AND is_given) AS isGiven FROM gift_ideas`;
 
 export function findVisibleGiftIdea(
   database: Database,
@@ -30,7 +32,7 @@ export function listVisibleGiftIdeas(
   );
 }
 
-export function insertGiftIdea(database: Database, idea: GiftIdeaRow & { createdAt: string }): void {
+export function insertGiftIdea(database: Database, idea: Omit<GiftIdeaRow, 'isGiven'> & { createdAt: string }): void {
   database.run(
     `INSERT INTO gift_ideas (id, family_id, person_id, author_id, author_person_id, title, link, price_cents, note, created_at)
      VALUES (:id, :familyId, :personId, :authorId, :authorPersonId, :title, :link, :priceCents, :note, :createdAt)`,

@@ -1,6 +1,5 @@
 import type { TripItemKind } from '../../schemas/trips.js';
-import { canActFor, isUserVisible } from '../access/conditions.js';
-import { IS_TRIP_ITEM_VISIBLE } from '../access/trips.js';
+import { IS_OWN_TRIP_ITEM, IS_TRIP_ITEM_UNBLOCKED, IS_TRIP_ITEM_VISIBLE } from '../access/trips.js';
 import type { Database } from '../database.js';
 
 export interface TripItemDetails {
@@ -38,8 +37,7 @@ const SELECT_TRIP_ITEMS = `SELECT id, trip_id AS tripId, kind, title,
     arrival_airport AS arrivalAirport, arrival_city AS arrivalCity, address, confirmation_code AS confirmationCode,
     (SELECT json_group_array(person_id ORDER BY people.seq) FROM trip_item_people JOIN people ON people.id = person_id
       WHERE trip_item_id = trip_items.id) AS personIdsJson,
-    EXISTS (SELECT 1 FROM trip_item_people
-      WHERE trip_item_id = trip_items.id AND ${canActFor('trip_item_people.person_id')}) AS isOwn
+    ${IS_OWN_TRIP_ITEM} AS isOwn
   FROM trip_items`;
 
 export function findVisibleTripItem(
@@ -55,7 +53,7 @@ export function listVisibleTripItems(
   parameters: { viewerId: string; tripId: string },
 ): TripItemRow[] {
   return database.all(
-    `${SELECT_TRIP_ITEMS} WHERE trip_id = :tripId AND ${isUserVisible('trip_items.author_id')} ORDER BY starts_at, seq`,
+    `${SELECT_TRIP_ITEMS} WHERE trip_id = :tripId AND ${IS_TRIP_ITEM_UNBLOCKED} ORDER BY starts_at, seq`,
     parameters,
   );
 }
@@ -104,14 +102,41 @@ export function replaceTripItemPeople(database: Database, tripItemId: string, pe
   );
 }
 
-/** Deletes the bookings of `tripId` whose only person is `personId`, and returns their ids. */
-export function deleteSoleBookings(database: Database, parameters: { tripId: string; personId: string }): string[] {
-  return database.pluck(
-    `DELETE FROM trip_items WHERE trip_id = :tripId
-       AND (SELECT min(person_id = :personId) FROM trip_item_people WHERE trip_item_id = trip_items.id)
-     RETURNING id`,
+export interface TripItemSummary {
+  id: string;
+  tripId: string;
+  title: string;
+  confirmationCode: string;
+}
+
+const SELECT_SUMMARIES = 'SELECT id, trip_id AS tripId, title, confirmation_code AS confirmationCode FROM trip_items';
+
+export function findTripItemSummary(database: Database, id: string): TripItemSummary | undefined {
+  return database.get(`${SELECT_SUMMARIES} WHERE id = :id`, { id });
+}
+
+export function listAuthoredTripItems(database: Database, authorId: string): TripItemSummary[] {
+  return database.all(`${SELECT_SUMMARIES} WHERE author_id = :authorId`, { authorId });
+}
+
+/** The bookings of `tripId` whose only person is `personId`. */
+export function listSoleBookings(
+  database: Database,
+  parameters: { tripId: string; personId: string },
+): TripItemSummary[] {
+  return database.all(
+    `${SELECT_SUMMARIES} WHERE trip_id = :tripId
+       AND (SELECT min(person_id = :personId) FROM trip_item_people WHERE trip_item_id = trip_items.id)`,
     parameters,
   );
+}
+
+export function listTripItemPersonIds(database: Database, tripItemId: string): string[] {
+  return database.pluck('SELECT person_id FROM trip_item_people WHERE trip_item_id = :tripItemId', { tripItemId });
+}
+
+export function updateTripItemAuthor(database: Database, item: { id: string; authorId: string }): void {
+  database.run('UPDATE trip_items SET author_id = :authorId WHERE id = :id', item);
 }
 
 export function deleteTripItemPerson(database: Database, parameters: { tripId: string; personId: string }): void {

@@ -10,15 +10,24 @@ export interface TripDetails {
   isTravellersOnly: number;
 }
 
-export interface TripRow extends TripDetails {
+export interface StoredTrip extends TripDetails {
   familyId: string;
   authorId: string | null;
+}
+
+export interface TripRow extends StoredTrip {
   /** Whether the viewer is a traveller or the guardian of one. */
   isTraveller: number;
 }
 
-const SELECT_TRIPS = `SELECT id, family_id AS familyId, author_id AS authorId, title, start_date AS startDate,
-  end_date AS endDate, is_travellers_only AS isTravellersOnly, ${IS_TRAVELLER} AS isTraveller FROM trips`;
+const TRIP_COLUMNS = `id, family_id AS familyId, author_id AS authorId, title, start_date AS startDate,
+  end_date AS endDate, is_travellers_only AS isTravellersOnly`;
+
+const SELECT_TRIPS = `SELECT ${TRIP_COLUMNS}, ${IS_TRAVELLER} AS isTraveller FROM trips`;
+
+export function findTrip(database: Database, id: string): StoredTrip | undefined {
+  return database.get(`SELECT ${TRIP_COLUMNS} FROM trips WHERE id = :id`, { id });
+}
 
 export function findVisibleTrip(database: Database, parameters: { viewerId: string; id: string }): TripRow | undefined {
   return database.get(`${SELECT_TRIPS} WHERE id = :id AND ${IS_TRIP_VISIBLE}`, parameters);
@@ -71,4 +80,21 @@ export function replaceTravellers(database: Database, tripId: string, personIds:
     'INSERT OR IGNORE INTO trip_travellers (trip_id, person_id) SELECT :tripId, value FROM json_each(:personIds)',
     { tripId, personIds: JSON.stringify(personIds) },
   );
+}
+
+/** The traveller rows of each Person whose `former_user_id` is `userId`. */
+export function listFormerUserTravellers(database: Database, userId: string): { tripId: string; personId: string }[] {
+  return database.all(
+    `SELECT trip_id AS tripId, person_id AS personId FROM trip_travellers
+     WHERE person_id IN (SELECT id FROM people WHERE former_user_id = :userId AND user_id IS NULL)`,
+    { userId },
+  );
+}
+
+export function listAuthoredTripIds(database: Database, authorId: string): string[] {
+  return database.pluck('SELECT id FROM trips WHERE author_id = :authorId', { authorId });
+}
+
+export function clearTripAuthor(database: Database, id: string): void {
+  database.run('UPDATE trips SET author_id = NULL WHERE id = :id', { id });
 }

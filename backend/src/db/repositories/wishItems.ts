@@ -47,8 +47,12 @@ export function updateWishItemPositions(database: Database, orderedIds: string[]
   );
 }
 
+/** With `isReceived` 0, also clears `thanked_at`, so that the owner can send thanks when it arrives. */
 export function updateWishItemReceipt(database: Database, item: { id: string; isReceived: number }): void {
-  database.run('UPDATE wish_items SET is_received = :isReceived WHERE id = :id', item);
+  database.run(
+    'UPDATE wish_items SET is_received = :isReceived, thanked_at = iif(:isReceived, thanked_at, NULL) WHERE id = :id',
+    item,
+  );
 }
 
 export function updateWishItemThanks(

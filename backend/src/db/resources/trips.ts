@@ -29,7 +29,7 @@ export const TRIP_RESOURCES = {
     scope: { familyId: selectParentColumn('trips', 'trip_items.trip_id', 'family_id') },
     parentId: 'trip_items.trip_id',
     visibility: IS_TRIP_ITEM_VISIBLE,
-    blockedAuthorId: 'trip_items.author_id',
+    blockedAuthorId: null,
     previewText: `iif(trip_items.kind = 'flight',
       trip_items.departure_airport || ' → ' || trip_items.arrival_airport, trip_items.title)`,
     search: null,

@@ -2,8 +2,15 @@ import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
-import { eventInputSchema, eventParamsSchema, eventSchema, rsvpAnswerSchema } from '../../schemas/events.js';
-import { cancelEvent, createEvent, deleteEvent, updateEvent } from '../../services/events/planning.js';
+import {
+  eventInputSchema,
+  eventChangesSchema,
+  eventParamsSchema,
+  eventSchema,
+  rsvpAnswerSchema,
+} from '../../schemas/events.js';
+import { createEvent, updateEvent } from '../../services/events/planning.js';
+import { cancelEvent, deleteEvent } from '../../services/events/removal.js';
 import { getEvent } from '../../services/events/presentEvent.js';
 import { setRsvp } from '../../services/events/rsvps.js';
 
@@ -15,7 +22,7 @@ const eventRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/events',
     { config, schema: { operationId: 'createEvent', params: familyParamsSchema, body: eventInputSchema, response } },
-    ({ userId, params, body }) => createEvent(context, userId, params.familyId, body),
+    ({ userId, params, body, createdId }) => createEvent(context, userId, params.familyId, body, createdId),
   );
 
   app.get(
@@ -24,9 +31,9 @@ const eventRoutes: FastifyPluginAsyncZod = async (app) => {
     ({ userId, params }) => getEvent(context, userId, params.eventId),
   );
 
-  app.put(
+  app.patch(
     '/events/:eventId',
-    { config, schema: { operationId: 'updateEvent', params: eventParamsSchema, body: eventInputSchema, response } },
+    { config, schema: { operationId: 'updateEvent', params: eventParamsSchema, body: eventChangesSchema, response } },
     ({ userId, params, body }) => updateEvent(context, userId, params.eventId, body),
   );
 

@@ -3,7 +3,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { idSchema } from '../../schemas/common.js';
 import { eventParamsSchema, eventSchema } from '../../schemas/events.js';
-import { giftMatchSchema } from '../../schemas/giftDraws.js';
+import { drawInputSchema, giftMatchSchema } from '../../schemas/giftDraws.js';
 import { getEvent } from '../../services/events/presentEvent.js';
 import { addParticipant, removeParticipant, runDraw } from '../../services/giftDraws/giftDraws.js';
 import { revealMatch } from '../../services/giftDraws/reveal.js';
@@ -20,11 +20,11 @@ const giftDrawRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         operationId: 'runDraw',
         params: eventParamsSchema,
-        body: z.object({ arePartnersExcluded: z.boolean().default(false) }),
+        body: drawInputSchema,
         response: { 200: eventSchema },
       },
     },
-    ({ userId, params, body }) => runDraw(context, userId, params.eventId, body.arePartnersExcluded),
+    ({ userId, params, body }) => runDraw(context, userId, params.eventId, body),
   );
 
   app.post(

@@ -2,12 +2,13 @@ import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
-import { giftIdeaSchema, giftInputSchema } from '../../schemas/wishLists.js';
+import { giftIdeaSchema, giftInputSchema, giftChangesSchema } from '../../schemas/wishLists.js';
 import {
   createGiftIdea,
   deleteGiftIdea,
   getGiftIdea,
   listGiftIdeas,
+  setGiftIdeaGiven,
   updateGiftIdea,
 } from '../../services/wishLists/giftIdeas.js';
 
@@ -41,13 +42,27 @@ const giftIdeaRoutes: FastifyPluginAsyncZod = async (app) => {
         response,
       },
     },
-    ({ userId, params, body }) => createGiftIdea(context, userId, params.familyId, body),
+    ({ userId, params, body, createdId }) => createGiftIdea(context, userId, params.familyId, body, createdId),
+  );
+
+  app.patch(
+    '/gift-ideas/:giftIdeaId',
+    { config, schema: { operationId: 'updateGiftIdea', params: ideaParams, body: giftChangesSchema, response } },
+    ({ userId, params, body }) => updateGiftIdea(context, userId, params.giftIdeaId, body),
   );
 
   app.put(
-    '/gift-ideas/:giftIdeaId',
-    { config, schema: { operationId: 'updateGiftIdea', params: ideaParams, body: giftInputSchema, response } },
-    ({ userId, params, body }) => updateGiftIdea(context, userId, params.giftIdeaId, body),
+    '/gift-ideas/:giftIdeaId/given',
+    {
+      config,
+      schema: {
+        operationId: 'setGiftIdeaGiven',
+        params: ideaParams,
+        body: z.object({ isGiven: z.boolean() }),
+        response,
+      },
+    },
+    ({ userId, params, body }) => setGiftIdeaGiven(context, userId, params.giftIdeaId, body.isGiven),
   );
 
   app.delete(

@@ -2,7 +2,14 @@ import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
-import { tripInputSchema, tripItemInputSchema, tripItemSchema, tripSchema } from '../../schemas/trips.js';
+import {
+  tripInputSchema,
+  tripChangesSchema,
+  tripItemInputSchema,
+  tripItemChangesSchema,
+  tripItemSchema,
+  tripSchema,
+} from '../../schemas/trips.js';
 import { leaveTrip } from '../../services/trips/travellers.js';
 import { createTripItem, deleteTripItem, getTripItem, updateTripItem } from '../../services/trips/tripItems.js';
 import { createTrip, deleteTrip, getTrip, updateTrip } from '../../services/trips/trips.js';
@@ -20,16 +27,16 @@ const tripRoutes: FastifyPluginAsyncZod = async (app) => {
       config: tripConfig,
       schema: { operationId: 'createTrip', ...tripRoute, params: familyParamsSchema, body: tripInputSchema },
     },
-    ({ userId, params, body }) => createTrip(context, userId, params.familyId, body),
+    ({ userId, params, body, createdId }) => createTrip(context, userId, params.familyId, body, createdId),
   );
 
   app.get('/trips/:tripId', { schema: { operationId: 'getTrip', ...tripRoute } }, ({ userId, params }) =>
     getTrip(context, userId, params.tripId),
   );
 
-  app.put(
+  app.patch(
     '/trips/:tripId',
-    { config: tripConfig, schema: { operationId: 'updateTrip', ...tripRoute, body: tripInputSchema } },
+    { config: tripConfig, schema: { operationId: 'updateTrip', ...tripRoute, body: tripChangesSchema } },
     ({ userId, params, body }) => updateTrip(context, userId, params.tripId, body),
   );
 
@@ -63,16 +70,16 @@ const tripRoutes: FastifyPluginAsyncZod = async (app) => {
       config: itemConfig,
       schema: { operationId: 'createTripItem', ...itemRoute, params: tripRoute.params, body: tripItemInputSchema },
     },
-    ({ userId, params, body }) => createTripItem(context, userId, params.tripId, body),
+    ({ userId, params, body, createdId }) => createTripItem(context, userId, params.tripId, body, createdId),
   );
 
   app.get('/trip-items/:tripItemId', { schema: { operationId: 'getTripItem', ...itemRoute } }, ({ userId, params }) =>
     getTripItem(context, userId, params.tripItemId),
   );
 
-  app.put(
+  app.patch(
     '/trip-items/:tripItemId',
-    { config: itemConfig, schema: { operationId: 'updateTripItem', ...itemRoute, body: tripItemInputSchema } },
+    { config: itemConfig, schema: { operationId: 'updateTripItem', ...itemRoute, body: tripItemChangesSchema } },
     ({ userId, params, body }) => updateTripItem(context, userId, params.tripItemId, body),
   );
 

@@ -3,7 +3,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { LIMITS } from '../../limits.js';
 import { createTextSchema, emptySchema, idSchema } from '../../schemas/common.js';
-import { wishItemInputSchema, wishItemSchema } from '../../schemas/wishLists.js';
+import { wishItemInputSchema, wishItemChangesSchema, wishItemSchema } from '../../schemas/wishLists.js';
 import {
   createWishItem,
   deleteWishItem,
@@ -23,7 +23,7 @@ const wishItemRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/wish-lists/:wishListId/items',
     { config, schema: { operationId: 'createWishItem', ...itemRoute, params: listParams, body: wishItemInputSchema } },
-    ({ userId, params, body }) => createWishItem(context, userId, params.wishListId, body),
+    ({ userId, params, body, createdId }) => createWishItem(context, userId, params.wishListId, body, createdId),
   );
 
   app.put(
@@ -42,9 +42,9 @@ const wishItemRoutes: FastifyPluginAsyncZod = async (app) => {
     },
   );
 
-  app.put(
+  app.patch(
     '/wish-items/:wishItemId',
-    { config, schema: { operationId: 'updateWishItem', ...itemRoute, body: wishItemInputSchema } },
+    { config, schema: { operationId: 'updateWishItem', ...itemRoute, body: wishItemChangesSchema } },
     ({ userId, params, body }) => updateWishItem(context, userId, params.wishItemId, body),
   );
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
 import {
   newWishListSchema,
-  wishListInputSchema,
+  wishListChangesSchema,
   wishListSchema,
   wishListSummarySchema,
 } from '../../schemas/wishLists.js';
@@ -40,16 +40,16 @@ const wishListRoutes: FastifyPluginAsyncZod = async (app) => {
       config,
       schema: { operationId: 'createWishList', ...listRoute, params: familyParamsSchema, body: newWishListSchema },
     },
-    ({ userId, params, body }) => createWishList(context, userId, params.familyId, body),
+    ({ userId, params, body, createdId }) => createWishList(context, userId, params.familyId, body, createdId),
   );
 
   app.get('/wish-lists/:wishListId', { schema: { operationId: 'getWishList', ...listRoute } }, ({ userId, params }) =>
     getWishList(context, userId, params.wishListId),
   );
 
-  app.put(
+  app.patch(
     '/wish-lists/:wishListId',
-    { config, schema: { operationId: 'updateWishList', ...listRoute, body: wishListInputSchema } },
+    { config, schema: { operationId: 'updateWishList', ...listRoute, body: wishListChangesSchema } },
     ({ userId, params, body }) => updateWishList(context, userId, params.wishListId, body),
   );
 

@@ -9,6 +9,8 @@ import { listMemberships } from '../../db/repositories/families.js';
 import { deleteUserRows } from '../../db/repositories/purges.js';
 import { runInTimeSlices } from '../../db/timeSlices.js';
 import { defineJob } from '../../jobs/definitions.js';
+import { releaseHostedEvents } from '../events/removal.js';
+import { handOverTrips } from '../trips/handover.js';
 import { endMembership } from '../families/membership.js';
 import { withdrawActorNotifications } from '../notifications/withdrawal.js';
 import { redeemChallenge } from '../accounts/challenges.js';
@@ -24,6 +26,8 @@ export function deleteAccount(context: Context, userId: string): void {
   const { database } = context;
   database.transaction(() => {
     listMemberships(database, userId).forEach((member) => endMembership(context, member));
+    releaseHostedEvents(context, userId);
+    handOverTrips(context, userId);
     clearFormerProfiles(database, userId);
     detachSharedMedia(database, userId);
     deleteUserReports(database, userId);

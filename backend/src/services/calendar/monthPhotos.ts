@@ -4,6 +4,7 @@ import type { Context } from '../../context.js';
 import {
   deleteMonthPhoto,
   findChosenMonthPhoto,
+  findMonthPhotoId,
   findNewestWholeFamilyPhoto,
   insertMonthPhoto,
   isWholeFamilyPhoto,
@@ -11,6 +12,7 @@ import {
 import type { MonthPhoto } from '../../schemas/calendar.js';
 import { requireMember } from '../families/members.js';
 import { attachMedia, presentMedia } from '../media/attachments.js';
+import { announceChange } from '../writes/announceChange.js';
 import { getAccountTimeZone, toInstantInZone } from './dates.js';
 
 /** The chosen photo of `month` (YYYY-MM), or else the newest one posted to the whole family during it. */
@@ -29,6 +31,12 @@ export function getMonthPhoto(context: Context, userId: string, familyId: string
     endsAt: toInstantInZone(`${nextMonth}-01`, timeZone),
   });
   return { month, photo: newestPhoto ? presentMedia(context, newestPhoto) : null, isChosen: false };
+}
+
+function removeMonthPhoto(context: Context, familyId: string, month: string): void {
+  const id = findMonthPhotoId(context.database, { familyId, month });
+  if (id) announceChange(context, { type: 'monthPhoto', id });
+  deleteMonthPhoto(context.database, { familyId, month });
 }
 
 /** `mediaId` is a photo of a whole-family post, or the caller's new upload. */
@@ -52,14 +60,15 @@ export function setMonthPhoto(
         allowedKinds: ['photo'],
       });
     }
-    deleteMonthPhoto(database, { familyId, month });
+    removeMonthPhoto(context, familyId, month);
     insertMonthPhoto(database, { id, familyId, month, authorId: userId, mediaId });
+    announceChange(context, { type: 'monthPhoto', id });
     return getMonthPhoto(context, userId, familyId, month);
   });
 }
 
 export function clearMonthPhoto(context: Context, userId: string, familyId: string, month: string): MonthPhoto {
   requireMember(context, userId, familyId);
-  deleteMonthPhoto(context.database, { familyId, month });
+  removeMonthPhoto(context, familyId, month);
   return getMonthPhoto(context, userId, familyId, month);
 }

@@ -5,12 +5,17 @@ export const guestsInvited = defineEvent<{ eventId: string; actorId: string; use
   'event.guestsInvited',
 );
 
+export type EventChange =
+  'time' | 'place' | 'timeAndPlace' | 'title' | 'giftExchangeEnabled' | 'giftExchangeDisabled' | 'cancellation';
+
 export const eventChanged = defineEvent<{
   eventId: string;
   actorId: string;
-  change: 'time' | 'place' | 'timeAndPlace' | 'cancellation';
+  change: EventChange;
   userIds: string[];
 }>('event.changed');
+
+export const guestsRemoved = defineEvent<{ eventId: string }>('event.guestsRemoved');
 
 export const coHostsAdded = defineEvent<{ eventId: string; actorId: string; userIds: string[] }>('event.coHostsAdded');
 

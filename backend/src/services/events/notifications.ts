@@ -11,6 +11,9 @@ const CHANGE_KINDS = {
   time: 'eventTimeChanged',
   place: 'eventPlaceChanged',
   timeAndPlace: 'eventTimeAndPlaceChanged',
+  title: 'eventRenamed',
+  giftExchangeEnabled: 'eventGiftExchangeEnabled',
+  giftExchangeDisabled: 'eventGiftExchangeDisabled',
   cancellation: 'eventCancelled',
 } as const;
 

@@ -6,6 +6,7 @@ import { requireActablePerson, requireMember } from '../families/members.js';
 import { isHost, loadGuests, requireNotCancelled, requireVisibleEvent } from './eventAccess.js';
 import { rsvpChanged } from './events.js';
 import { getEvent } from './presentEvent.js';
+import { announceChange } from '../writes/announceChange.js';
 
 /** `personId` must be the caller's Person or managed profile, unless `userId` is a host. */
 export function setRsvp(
@@ -23,6 +24,7 @@ export function setRsvp(
     }
     requireNotCancelled(event);
 
+    announceChange(context, { type: 'event', id: eventId }, { actorId: guest.userId === userId ? userId : undefined });
     upsertRsvp(context.database, { eventId, personId, answer, setBy: userId });
     if (answer !== guest.answer) context.jobs.raise(rsvpChanged, { eventId, actorId: userId, personId, answer });
     return getEvent(context, userId, eventId);

@@ -4,5 +4,5 @@ import { defineEvent } from '../../jobs/definitions.js';
 export const matchesAssigned = defineEvent<{
   eventId: string;
   giverIds: string[];
-  kind: 'giftDrawDone' | 'giftMatchChanged';
+  kind: 'giftDrawDone' | 'giftDrawJoined' | 'giftMatchChanged';
 }>('giftDraw.matchesAssigned');

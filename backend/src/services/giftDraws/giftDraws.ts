@@ -1,23 +1,24 @@
 import type { Context } from '../../context.js';
 import { canView } from '../../db/access/index.js';
 import type { EventRow } from '../../db/repositories/events.js';
-import {
-  deleteMatch,
-  findDraw,
-  listMatches,
-  replaceDraw,
-  upsertMatch,
-  type MatchRow,
-} from '../../db/repositories/giftDraws.js';
+import { findDraw, listMatches, replaceDraw, upsertMatch, type MatchRow } from '../../db/repositories/giftDraws.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { Event } from '../../schemas/events.js';
-import { loadGuests, requireHostedEvent, requireNotCancelled } from '../events/eventAccess.js';
+import type { DrawInput } from '../../schemas/giftDraws.js';
+import {
+  listAttendeeIdsWithoutGuardian,
+  loadGuests,
+  requireHostedEvent,
+  requireNotCancelled,
+} from '../events/eventAccess.js';
 import { getEvent } from '../events/presentEvent.js';
 import { listRepresentativeIds } from '../families/members.js';
+import { announceChange } from '../writes/announceChange.js';
 import { createDerangement } from './derangement.js';
 import { matchesAssigned } from './events.js';
 import { createDrawImpossibleError, loadDrawRules, reassignGiver, saveMatches } from './matches.js';
+import { removeGivers } from './repair.js';
 
 interface Participant {
   eventId: string;
@@ -56,17 +57,34 @@ function listEligibleIds(context: Context, event: EventRow): string[] {
     .map(({ personId }) => personId);
 }
 
-export function runDraw(context: Context, userId: string, eventId: string, arePartnersExcluded: boolean): Event {
+function requireGuardians(context: Context, event: EventRow, excludedPersonIds: string[]): void {
+  const personId = listAttendeeIdsWithoutGuardian(context, loadGuests(context, event)).find(
+    (id) => !excludedPersonIds.includes(id),
+  );
+  if (personId) {
+    const message = `Person "${personId}" has no invited guardian; invite one, or add the id to excludedPersonIds.`;
+    throw new ApiError(409, 'GUARDIAN_NOT_INVITED', message);
+  }
+}
+
+export function runDraw(
+  context: Context,
+  userId: string,
+  eventId: string,
+  { arePartnersExcluded, excludedPersonIds }: DrawInput,
+): Event {
   return context.database.transaction(() => {
     const event = requireHostedExchange(context, userId, eventId);
     if (findDraw(context.database, eventId)?.isLocked) {
       throw new ApiError(409, 'DRAW_ALREADY_REVEALED', `A match of event "${eventId}" was already revealed.`);
     }
-    const personIds = listEligibleIds(context, event);
+    requireGuardians(context, event, excludedPersonIds);
+    const personIds = listEligibleIds(context, event).filter((id) => !excludedPersonIds.includes(id));
     requireParticipantCount(personIds.length);
     const matches = createDerangement(personIds, loadDrawRules(context, event, { personIds, arePartnersExcluded }));
     if (!matches) throw createDrawImpossibleError(eventId);
 
+    announceChange(context, { type: 'event', id: eventId });
     replaceDraw(context.database, { eventId, arePartnersExcluded: Number(arePartnersExcluded) });
     saveMatches(context, eventId, matches);
     context.jobs.raise(matchesAssigned, { eventId, giverIds: personIds, kind: 'giftDrawDone' });
@@ -84,23 +102,20 @@ export function addParticipant(context: Context, userId: string, { eventId, pers
         throw new ApiError(409, 'GUEST_NOT_GOING', `Person "${personId}" has no "yes" RSVP for event "${eventId}".`);
       }
       requireParticipantCount(matches.length + 1);
+      announceChange(context, { type: 'event', id: eventId });
       upsertMatch(context.database, { eventId, giverId: personId, receiverId: null });
-      if (!reassignGiver(context, event, personId)) throw createDrawImpossibleError(eventId);
+      if (!reassignGiver(context, event, personId, 'giftDrawJoined')) throw createDrawImpossibleError(eventId);
     }
     return getEvent(context, userId, eventId);
   });
 }
 
-/** Assigns the receiver of `personId` to its giver, swapping with one other match if `isExcluded` requires it. */
 export function removeParticipant(context: Context, userId: string, { eventId, personId }: Participant): Event {
   return context.database.transaction(() => {
     const event = requireHostedExchange(context, userId, eventId);
     const matches = requireMatches(context, eventId);
     if (!matches.some(({ giverId }) => giverId === personId)) throw createNotFoundError('participant', personId);
-    requireParticipantCount(matches.length - 1);
-    deleteMatch(context.database, { eventId, giverId: personId });
-    const giverId = matches.find(({ receiverId }) => receiverId === personId)?.giverId;
-    if (giverId && !reassignGiver(context, event, giverId)) throw createDrawImpossibleError(eventId);
+    removeGivers(context, event, [personId], userId);
     return getEvent(context, userId, eventId);
   });
 }

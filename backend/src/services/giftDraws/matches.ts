@@ -8,8 +8,10 @@ import {
   upsertMatch,
 } from '../../db/repositories/giftDraws.js';
 import { ApiError } from '../../errors.js';
+import { announceChange } from '../writes/announceChange.js';
 import { connectPair, type DrawRules, type Matches } from './derangement.js';
 import { matchesAssigned } from './events.js';
+import { listGiverUserIds } from './notifications.js';
 
 /** DRAW_IMPOSSIBLE is the same for partner and block exclusions, so that it reveals no block. */
 export function createDrawImpossibleError(eventId: string): ApiError {
@@ -36,8 +38,14 @@ export function saveMatches({ database }: Context, eventId: string, matches: Mat
 /**
  * Gives `giverId` a new receiver from those who have no other giver, changing at most one other match.
  * Returns false, having changed nothing, when the rules allow no such change.
+ * `kind` is the notification for `giverId`.
  */
-export function reassignGiver(context: Context, event: EventRow, giverId: string): boolean {
+export function reassignGiver(
+  context: Context,
+  event: EventRow,
+  giverId: string,
+  kind: 'giftMatchChanged' | 'giftDrawJoined' = 'giftMatchChanged',
+): boolean {
   const rows = listMatches(context.database, event.id);
   const personIds = rows.map((row) => row.giverId);
   const otherMatches: Matches = new Map(
@@ -50,7 +58,12 @@ export function reassignGiver(context: Context, event: EventRow, giverId: string
   const changes = receiverId && connectPair(otherMatches, { giverId, receiverId }, rules);
   if (!changes) return false;
 
-  saveMatches(context, event.id, changes);
-  context.jobs.raise(matchesAssigned, { eventId: event.id, giverIds: [...changes.keys()], kind: 'giftMatchChanged' });
+  const eventId = event.id;
+  const userIds = listGiverUserIds(context, [...changes.keys()]);
+  announceChange(context, { type: 'event', id: eventId }, { isRecipient: (userId) => userIds.includes(userId) });
+  saveMatches(context, eventId, changes);
+  for (const id of changes.keys()) {
+    context.jobs.raise(matchesAssigned, { eventId, giverIds: [id], kind: id === giverId ? kind : 'giftMatchChanged' });
+  }
   return true;
 }

@@ -1,10 +1,22 @@
 import type { Context } from '../../context.js';
+import { listHostIds } from '../../db/repositories/events.js';
 import { listMatches, markMatchRevealed } from '../../db/repositories/giftDraws.js';
 import { createNotFoundError } from '../../errors.js';
 import type { GiftMatch } from '../../schemas/giftDraws.js';
 import { requireVisibleEvent } from '../events/eventAccess.js';
-import { requireActablePerson, requireMember } from '../families/members.js';
+import { listRepresentativeIds, requireActablePerson, requireMember } from '../families/members.js';
+import { announceChange } from '../writes/announceChange.js';
 import { createDrawImpossibleError, loadDrawRules, reassignGiver } from './matches.js';
+import { repairDraw } from './repair.js';
+
+/** Hosts are recipients only for a first reveal, which changes their `revealedCount`. */
+function announceReveal(context: Context, eventId: string, giverId: string): void {
+  const state = listMatches(context.database, eventId).find((match) => match.giverId === giverId)?.state;
+  if (state === 'revealed') return;
+  const hostIds = state === 'unrevealed' ? listHostIds(context.database, eventId) : [];
+  const userIds = [...listRepresentativeIds(context, giverId), ...hostIds];
+  announceChange(context, { type: 'event', id: eventId }, { isRecipient: (userId) => userIds.includes(userId) });
+}
 
 /** The receiver of the caller, or with `personId`, of a profile that the caller manages. */
 export function revealMatch(context: Context, userId: string, eventId: string, personId?: string): GiftMatch {
@@ -16,6 +28,7 @@ export function revealMatch(context: Context, userId: string, eventId: string, p
     const findReceiverId = (): string | null | undefined =>
       listMatches(database, eventId).find((match) => match.giverId === giverId)?.receiverId;
 
+    repairDraw(context, eventId);
     const drawnReceiverId = findReceiverId();
     if (!event.isGiftExchange || drawnReceiverId === undefined) throw createNotFoundError('gift match', eventId);
     // Since the draw, the receiver's profile may have been deleted or merged, or one of the two may have blocked the other.
@@ -24,6 +37,7 @@ export function revealMatch(context: Context, userId: string, eventId: string, p
       if (!reassignGiver(context, event, giverId)) throw createDrawImpossibleError(eventId);
     }
 
+    announceReveal(context, eventId, giverId);
     markMatchRevealed(database, { eventId, giverId });
     return { receiverPersonId: findReceiverId()! };
   });

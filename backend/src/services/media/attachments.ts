@@ -67,3 +67,14 @@ export function attachMedia(
     );
   return rows;
 }
+
+/** Replaces a resource's only photo. A null `mediaId` removes it, and undefined leaves it unchanged. */
+export function attachPhoto(
+  context: Context,
+  userId: string,
+  resource: AttachmentRequest['resource'],
+  mediaId: string | null | undefined,
+): void {
+  if (mediaId === undefined) return;
+  attachMedia(context, { userId, resource, mediaIds: mediaId ? [mediaId] : [], allowedKinds: ['photo'] });
+}

@@ -7,18 +7,18 @@ import { deleteJournalRow } from '../../db/repositories/journals.js';
 import { replaceAttachments } from '../../db/repositories/media.js';
 import { clearBio, listUnreceivedGifts, type ReportedContent } from '../../db/repositories/reportedContent.js';
 import { deleteCapsuleItemRow } from '../../db/repositories/timeCapsules.js';
-import { deleteTripItemRow } from '../../db/repositories/tripItems.js';
-import { deleteTripRow } from '../../db/repositories/trips.js';
 import { deleteWishItemRow } from '../../db/repositories/wishItems.js';
 import { deleteWishListRow } from '../../db/repositories/wishLists.js';
 import type { ResourceType } from '../../schemas/resources.js';
-import { removeEvent } from '../events/planning.js';
+import { removeEvent } from '../events/removal.js';
 import { personChanged } from '../families/events.js';
 import { removeMessage } from '../messages/messages.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { removeComment } from '../posts/comments.js';
 import { removePost } from '../posts/posts.js';
+import { removeTrip, removeTripItem } from '../trips/removal.js';
 import { notifyClaimer } from '../wishLists/claims.js';
+import { announceChange } from '../writes/announceChange.js';
 import { removeMember } from '../families/membership.js';
 
 type Remover = (context: Context, content: ReportedContent, adminId: string) => void;
@@ -31,8 +31,9 @@ function createRowRemover(type: ResourceType, deleteRow: DeleteRow): Remover {
   };
 }
 
-function createGiftRemover(deleteRow: DeleteRow): Remover {
+function createGiftRemover(type: ResourceType, deleteRow: DeleteRow): Remover {
   return (context, { id }, adminId) => {
+    announceChange(context, { type, id });
     for (const gift of listUnreceivedGifts(context.database, id)) {
       notifyClaimer(context, adminId, 'claimedGiftRemoved', gift);
     }
@@ -51,18 +52,18 @@ const REMOVERS: Record<ReportedContent['type'], Remover> = {
   post: (context, { id }) => removePost(context, id),
   comment: (context, { id }) => removeComment(context, id),
   message: (context, { id }) => removeMessage(context, id),
-  event: (context, { id }) => removeEvent(context, id),
+  event: (context, { id }, adminId) => removeEvent(context, id, adminId),
   person: (context, { familyId, authorId }, adminId) => removeMember(context, adminId, familyId, authorId ?? ''),
   profile: clearProfile,
   cardEntry: createRowRemover('cardEntry', deleteEntryRow),
   answer: createRowRemover('answer', deleteAnswerRow),
   journal: createRowRemover('journal', deleteJournalRow),
-  trip: createRowRemover('trip', deleteTripRow),
-  tripItem: createRowRemover('tripItem', deleteTripItemRow),
+  trip: (context, { id }, adminId) => removeTrip(context, id, adminId),
+  tripItem: (context, { id }, adminId) => removeTripItem(context, id, adminId),
   timeCapsuleItem: createRowRemover('timeCapsuleItem', deleteCapsuleItemRow),
-  wishList: createGiftRemover(deleteWishListRow),
-  wishItem: createGiftRemover(deleteWishItemRow),
-  giftIdea: createGiftRemover(deleteGiftIdeaRow),
+  wishList: createGiftRemover('wishList', deleteWishListRow),
+  wishItem: createGiftRemover('wishItem', deleteWishItemRow),
+  giftIdea: createGiftRemover('giftIdea', deleteGiftIdeaRow),
 };
 
 /** Skips each feature's own permission check: the admin may see the content only through its report. */

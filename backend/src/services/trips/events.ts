@@ -6,7 +6,11 @@ export const travellersAdded = defineEvent<{ tripId: string; actorId: string; pe
 export const tripDatesChanged = defineEvent<{ tripId: string; actorId: string; personIds: string[] }>(
   'trip.datesChanged',
 );
+export const tripRenamed = defineEvent<{ tripId: string; actorId: string; personIds: string[] }>('trip.renamed');
+/** With `isNew` false, the item's times changed. */
 export const tripItemSaved = defineEvent<{ tripItemId: string; actorId: string; isNew: boolean }>('trip.itemSaved');
-export const travellerLeft = defineEvent<{ tripId: string; familyId: string; actorId: string; personId: string }>(
+/** A flight's airline, number or airports changed, or a lodging's name or address. */
+export const bookingChanged = defineEvent<{ tripItemId: string; actorId: string }>('trip.bookingChanged');
+export const travellerLeft = defineEvent<{ tripId: string; familyId: string; actorId?: string; personId: string }>(
   'trip.travellerLeft',
 );

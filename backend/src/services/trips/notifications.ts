@@ -1,11 +1,18 @@
 import type { Context } from '../../context.js';
 import { findMember } from '../../db/repositories/families.js';
-import { findVisibleTripItem } from '../../db/repositories/tripItems.js';
+import { findVisibleTripItem, type TripItemRow } from '../../db/repositories/tripItems.js';
 import { findVisibleTrip, listTravellerIds } from '../../db/repositories/trips.js';
 import type { EventPayload } from '../../jobs/definitions.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { notifyUsers, type NotificationRequest } from '../notifications/notify.js';
-import { travellerLeft, travellersAdded, tripDatesChanged, tripItemSaved } from './events.js';
+import {
+  bookingChanged,
+  travellerLeft,
+  travellersAdded,
+  tripDatesChanged,
+  tripItemSaved,
+  tripRenamed,
+} from './events.js';
 
 const ADDED_ITEM_KINDS = { flight: 'flightAdded', lodging: 'lodgingAdded', activity: 'activityAdded' } as const;
 
@@ -56,22 +63,44 @@ export function notifyTripDatesChange(context: Context, payload: EventPayload<ty
   notifyTravellers(context, payload, { kind: 'tripDatesChanged' });
 }
 
+export function notifyTripRenamed(context: Context, payload: EventPayload<typeof tripRenamed>): void {
+  notifyTravellers(context, payload, { kind: 'tripRenamed' });
+}
+
+function notifyAboutItem(
+  context: Context,
+  actorId: string,
+  { id, tripId, kind }: TripItemRow,
+  request: Pick<NotificationRequest, 'kind' | 'merge'>,
+): void {
+  notifyTravellers(
+    context,
+    { tripId, actorId, personIds: listTravellerIds(context.database, tripId) },
+    {
+      ...request,
+      source: { type: 'tripItem', id },
+      target: kind === 'flight' ? { type: 'ticket', id } : { type: 'trip', id: tripId },
+    },
+  );
+}
+
 export function notifyTripItemSaved(
   context: Context,
   { tripItemId, actorId, isNew }: EventPayload<typeof tripItemSaved>,
 ): void {
-  const { database } = context;
-  const item = findVisibleTripItem(database, { viewerId: actorId, id: tripItemId });
+  const item = findVisibleTripItem(context.database, { viewerId: actorId, id: tripItemId });
   if (!item) return;
-  const { tripId } = item;
-  notifyTravellers(
-    context,
-    { tripId, actorId, personIds: listTravellerIds(database, tripId) },
-    {
-      kind: isNew ? ADDED_ITEM_KINDS[item.kind] : 'tripItemTimeChanged',
-      source: { type: 'tripItem', id: tripItemId },
-      target: item.kind === 'flight' ? { type: 'ticket', id: tripItemId } : { type: 'trip', id: tripId },
-      merge: isNew && item.kind === 'activity' ? { key: `activities:${tripId}:${actorId}` } : undefined,
-    },
-  );
+  notifyAboutItem(context, actorId, item, {
+    kind: isNew ? ADDED_ITEM_KINDS[item.kind] : 'tripItemTimeChanged',
+    merge: isNew && item.kind === 'activity' ? { key: `activities:${item.tripId}:${actorId}` } : undefined,
+  });
+}
+
+export function notifyBookingChange(
+  context: Context,
+  { tripItemId, actorId }: EventPayload<typeof bookingChanged>,
+): void {
+  const item = findVisibleTripItem(context.database, { viewerId: actorId, id: tripItemId });
+  if (item)
+    notifyAboutItem(context, actorId, item, { kind: item.kind === 'flight' ? 'flightChanged' : 'lodgingChanged' });
 }

@@ -3,7 +3,6 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import {
   countTripItems,
-  deleteTripItemRow,
   findVisibleTripItem,
   insertTripItem,
   replaceTripItemPeople,
@@ -13,12 +12,17 @@ import {
 import { listTravellerIds, type TripRow } from '../../db/repositories/trips.js';
 import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
-import type { TripItem, TripItemInput } from '../../schemas/trips.js';
+import type { TripItem, TripItemChanges, TripItemInput } from '../../schemas/trips.js';
+import { applyListEdit } from '../../shared/listEdits.js';
 import { requireValidSpan, resolveLocalTime } from '../calendar/dates.js';
 import { requireMember } from '../families/members.js';
-import { withdrawNotifications } from '../notifications/notify.js';
-import { tripItemSaved } from './events.js';
+import { announceChange } from '../writes/announceChange.js';
+import { mergeText } from '../writes/mergeText.js';
+import { bookingChanged, tripItemSaved } from './events.js';
+import { removeTripItem } from './removal.js';
 import { presentTripItem, requireEditableTrip, requireOwnPersonAmong, requireVisibleTrip } from './tripAccess.js';
+
+const BOOKING_FIELDS = ['title', 'flightNumber', 'departureAirport', 'arrivalAirport', 'address'] as const;
 
 function buildTripItemDetails(id: string, { personIds, ...input }: TripItemInput): TripItemDetails {
   const { localStart, startTimeZone, localEnd, endTimeZone = startTimeZone } = input;
@@ -52,7 +56,13 @@ export function getTripItem(context: Context, userId: string, tripItemId: string
   return presentTripItem(item, requireVisibleTrip(context, userId, item.tripId));
 }
 
-export function createTripItem(context: Context, userId: string, tripId: string, input: TripItemInput): TripItem {
+export function createTripItem(
+  context: Context,
+  userId: string,
+  tripId: string,
+  input: TripItemInput,
+  id: string = randomUUID(),
+): TripItem {
   const { database } = context;
   return database.transaction(() => {
     const trip = requireEditableTrip(context, userId, tripId);
@@ -63,28 +73,59 @@ export function createTripItem(context: Context, userId: string, tripId: string,
         `Trip "${tripId}" has reached the limit of ${LIMITS.tripItemCount} items.`,
       );
     }
-    const item = buildTripItemDetails(randomUUID(), input);
+    const item = buildTripItemDetails(id, input);
     const personIds = resolvePersonIds(context, userId, trip, input);
     insertTripItem(database, { ...item, tripId, authorId: userId, createdAt: getTimestamp(context.clock) });
     replaceTripItemPeople(database, item.id, personIds);
+    announceChange(context, { type: 'tripItem', id });
     context.jobs.raise(tripItemSaved, { tripItemId: item.id, actorId: userId, isNew: true });
     return getTripItem(context, userId, item.id);
   });
 }
 
-export function updateTripItem(context: Context, userId: string, tripItemId: string, input: TripItemInput): TripItem {
+/** A lodging or an activity is in one place, so its `endTimeZone` follows a new `startTimeZone`. */
+function editTripItem(item: TripItem, { base, ...changes }: TripItemChanges): TripItemInput {
+  const followedZone = item.kind === 'flight' ? undefined : changes.startTimeZone;
+  return {
+    ...item,
+    ...changes,
+    endTimeZone: changes.endTimeZone ?? followedZone ?? item.endTimeZone,
+    personIds: applyListEdit(item.personIds, changes.personIds),
+    detail: mergeText({
+      field: 'detail',
+      maxLength: LIMITS.noteLength,
+      current: item.detail,
+      edited: changes.detail,
+      base: base?.detail,
+    }),
+  };
+}
+
+export function updateTripItem(
+  context: Context,
+  userId: string,
+  tripItemId: string,
+  changes: TripItemChanges,
+): TripItem {
   return context.database.transaction(() => {
     const previous = getTripItem(context, userId, tripItemId);
     if (!previous.canEdit) throw createForbiddenError(`Trip item "${tripItemId}" belongs to another traveller.`);
+    const input = editTripItem(previous, changes);
     if (input.kind !== previous.kind) {
       throw createInvalidInputError(`kind "${input.kind}" differs from the item's kind "${previous.kind}".`);
     }
     const trip = requireVisibleTrip(context, userId, previous.tripId);
     const personIds = resolvePersonIds(context, userId, trip, input, previous.personIds);
-    updateTripItemDetails(context.database, buildTripItemDetails(tripItemId, input));
+    const item = buildTripItemDetails(tripItemId, input);
+
+    announceChange(context, { type: 'tripItem', id: tripItemId });
+    updateTripItemDetails(context.database, item);
     replaceTripItemPeople(context.database, tripItemId, personIds);
-    if (input.localStart !== previous.localStart || input.localEnd !== previous.localEnd) {
+    if (item.startsAt !== previous.startsAt || item.endsAt !== previous.endsAt) {
       context.jobs.raise(tripItemSaved, { tripItemId, actorId: userId, isNew: false });
+    }
+    if (item.kind !== 'activity' && BOOKING_FIELDS.some((field) => item[field] !== previous[field])) {
+      context.jobs.raise(bookingChanged, { tripItemId, actorId: userId });
     }
     return getTripItem(context, userId, tripItemId);
   });
@@ -99,6 +140,5 @@ export function deleteTripItem(context: Context, userId: string, tripItemId: str
   if (!canDelete && !requireMember(context, userId, trip.familyId).isAdmin) {
     throw createForbiddenError(`Trip item "${tripItemId}" belongs to another traveller.`);
   }
-  deleteTripItemRow(context.database, tripItemId);
-  withdrawNotifications(context, { type: 'tripItem', id: tripItemId });
+  context.database.transaction(() => removeTripItem(context, tripItemId, userId));
 }

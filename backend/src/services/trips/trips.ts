@@ -3,24 +3,24 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { listVisibleTripItems } from '../../db/repositories/tripItems.js';
 import {
-  deleteTripRow,
   insertTrip,
   listTravellerIds,
-  replaceTravellers,
   updateTripDetails,
   type TripDetails,
   type TripRow,
 } from '../../db/repositories/trips.js';
-import type { Member } from '../../db/repositories/families.js';
 import { createForbiddenError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
-import type { Trip, TripInput } from '../../schemas/trips.js';
+import type { Trip, TripChanges, TripInput } from '../../schemas/trips.js';
 import { requireValidSpan } from '../calendar/dates.js';
-import { requireFamilyPerson, requireMember } from '../families/members.js';
-import { attachMedia, loadMedia } from '../media/attachments.js';
+import { requireMember } from '../families/members.js';
+import { attachPhoto, loadMedia } from '../media/attachments.js';
 import { withdrawNotifications } from '../notifications/notify.js';
-import { travellersAdded, tripDatesChanged } from './events.js';
-import { presentTripItem, requireEditableTrip, requireOwnPersonAmong, requireVisibleTrip } from './tripAccess.js';
+import { announceChange } from '../writes/announceChange.js';
+import { tripDatesChanged, tripRenamed } from './events.js';
+import { removeTrip } from './removal.js';
+import { saveTravellers } from './travellers.js';
+import { presentTripItem, requireEditableTrip, requireVisibleTrip } from './tripAccess.js';
 
 /** Deletion cascades to other travellers' bookings, so `isTraveller` alone is not sufficient. */
 function canDeleteTrip(context: Context, userId: string, trip: TripRow): boolean {
@@ -29,28 +29,12 @@ function canDeleteTrip(context: Context, userId: string, trip: TripRow): boolean
   return isOrganizer || isOnlyTraveller || Boolean(requireMember(context, userId, trip.familyId).isAdmin);
 }
 
-function buildTripDetails(id: string, { title, startDate, endDate, isTravellersOnly }: TripInput): TripDetails {
+function buildTripDetails(
+  id: string,
+  { title, startDate, endDate, isTravellersOnly }: Omit<TripInput, 'coverMediaId' | 'travellerPersonIds'>,
+): TripDetails {
   requireValidSpan(startDate, endDate, LIMITS.tripDays);
   return { id, title, startDate, endDate, isTravellersOnly: Number(isTravellersOnly) };
-}
-
-/** Stores the travellers and the cover. */
-function saveTripParts(
-  context: Context,
-  { userId, familyId, personId }: Member,
-  tripId: string,
-  input: TripInput,
-): void {
-  const personIds = input.travellerPersonIds.length > 0 ? input.travellerPersonIds : [personId];
-  personIds.forEach((id) => requireFamilyPerson(context, familyId, id));
-  requireOwnPersonAmong(context, userId, personIds);
-  const previousIds = listTravellerIds(context.database, tripId);
-  replaceTravellers(context.database, tripId, personIds);
-  const addedIds = personIds.filter((id) => !previousIds.includes(id));
-  context.jobs.raise(travellersAdded, { tripId, actorId: userId, personIds: addedIds });
-
-  const mediaIds = input.coverMediaId ? [input.coverMediaId] : [];
-  attachMedia(context, { userId, resource: { type: 'trip', id: tripId }, mediaIds, allowedKinds: ['photo'] });
 }
 
 export function getTrip(context: Context, userId: string, tripId: string): Trip {
@@ -67,35 +51,57 @@ export function getTrip(context: Context, userId: string, tripId: string): Trip 
   };
 }
 
-export function createTrip(context: Context, userId: string, familyId: string, input: TripInput): Trip {
+export function createTrip(
+  context: Context,
+  userId: string,
+  familyId: string,
+  input: TripInput,
+  id: string = randomUUID(),
+): Trip {
   return context.database.transaction(() => {
-    const member = requireMember(context, userId, familyId);
-    const trip = buildTripDetails(randomUUID(), input);
-    insertTrip(context.database, { ...trip, familyId, authorId: userId, createdAt: getTimestamp(context.clock) });
-    saveTripParts(context, member, trip.id, input);
-    return getTrip(context, userId, trip.id);
+    const { personId } = requireMember(context, userId, familyId);
+    const trip = { ...buildTripDetails(id, input), familyId, authorId: userId };
+    insertTrip(context.database, { ...trip, createdAt: getTimestamp(context.clock) });
+    saveTravellers(context, userId, trip, input.travellerPersonIds.length > 0 ? input.travellerPersonIds : [personId]);
+    attachPhoto(context, userId, { type: 'trip', id }, input.coverMediaId);
+    announceChange(context, { type: 'trip', id });
+    return getTrip(context, userId, id);
   });
 }
 
-/** Items outside the new dates are kept, as are those of a removed traveller. */
-export function updateTrip(context: Context, userId: string, tripId: string, input: TripInput): Trip {
-  return context.database.transaction(() => {
+/** Items outside the new dates are kept. */
+export function updateTrip(context: Context, userId: string, tripId: string, changes: TripChanges): Trip {
+  const { database, jobs } = context;
+  return database.transaction(() => {
+    const resource = { type: 'trip', id: tripId } as const;
     const previous = requireEditableTrip(context, userId, tripId);
-    updateTripDetails(context.database, buildTripDetails(tripId, input));
-    if (previous.startDate !== input.startDate || previous.endDate !== input.endDate) {
-      const personIds = listTravellerIds(context.database, tripId);
-      context.jobs.raise(tripDatesChanged, { tripId, actorId: userId, personIds });
-    }
-    saveTripParts(context, requireMember(context, userId, previous.familyId), tripId, input);
-    withdrawNotifications(context, { type: 'trip', id: tripId });
+    const trip = buildTripDetails(tripId, {
+      ...previous,
+      isTravellersOnly: Boolean(previous.isTravellersOnly),
+      ...changes,
+    });
+    const previousIds = listTravellerIds(database, tripId);
+
+    announceChange(context, resource);
+    updateTripDetails(database, trip);
+    if (changes.travellerPersonIds) saveTravellers(context, userId, previous, changes.travellerPersonIds);
+    attachPhoto(context, userId, resource, changes.coverMediaId);
+
+    withdrawNotifications(context, resource);
+    const personIds = listTravellerIds(database, tripId).filter((id) => previousIds.includes(id));
+    const payload = { tripId, actorId: userId, personIds };
+    if (previous.startDate !== trip.startDate || previous.endDate !== trip.endDate)
+      jobs.raise(tripDatesChanged, payload);
+    if (previous.title !== trip.title) jobs.raise(tripRenamed, payload);
     return getTrip(context, userId, tripId);
   });
 }
 
 export function deleteTrip(context: Context, userId: string, tripId: string): void {
-  if (!canDeleteTrip(context, userId, requireVisibleTrip(context, userId, tripId))) {
-    throw createForbiddenError(`The caller is not the creator of trip "${tripId}", its only traveller or an admin.`);
-  }
-  deleteTripRow(context.database, tripId);
-  withdrawNotifications(context, { type: 'trip', id: tripId });
+  context.database.transaction(() => {
+    if (!canDeleteTrip(context, userId, requireVisibleTrip(context, userId, tripId))) {
+      throw createForbiddenError(`The caller is not the creator of trip "${tripId}", its only traveller or an admin.`);
+    }
+    removeTrip(context, tripId, userId);
+  });
 }

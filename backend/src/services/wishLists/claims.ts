@@ -8,11 +8,14 @@ import {
   type Gift,
   deleteClaimsOfMember,
 } from '../../db/repositories/giftClaims.js';
+import { findWishItem } from '../../db/repositories/wishItems.js';
+import { findVisibleWishList } from '../../db/repositories/wishLists.js';
 import { ApiError, createForbiddenError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { Claim, ClaimedGift } from '../../schemas/wishLists.js';
 import { requireMember } from '../families/members.js';
 import { loadMediaByResource } from '../media/attachments.js';
+import { announceChange } from '../writes/announceChange.js';
 import { claimedGiftChanged, type ClaimedGiftChange } from './events.js';
 import { requireVisibleGiftIdea, requireVisibleWishItem } from './wishListAccess.js';
 
@@ -29,6 +32,15 @@ function requireClaimableGift(context: Context, userId: string, gift: Gift): { f
   return { familyId: list.familyId, isReceived: Boolean(item.isReceived) };
 }
 
+/** The owner of a wish item gets no event. A gift idea is already hidden from the person whom it is for. */
+function announceClaimChange(context: Context, gift: Gift): void {
+  const { database } = context;
+  const item = gift.type === 'wishItem' ? findWishItem(database, gift.id) : undefined;
+  const isRecipient = (viewerId: string): boolean =>
+    !item || findVisibleWishList(database, { viewerId, id: item.wishListId })?.role !== 'owner';
+  announceChange(context, gift, { isRecipient });
+}
+
 export function claimGift(context: Context, userId: string, gift: Gift): void {
   const { familyId, isReceived } = requireClaimableGift(context, userId, gift);
   const claimerId = listClaimers(context.database, [gift.id]).get(gift.id);
@@ -36,11 +48,13 @@ export function claimGift(context: Context, userId: string, gift: Gift): void {
   if (claimerId) throw new ApiError(409, 'ALREADY_TAKEN', `Gift "${gift.id}" is already taken.`);
   if (isReceived) throw new ApiError(409, 'ALREADY_RECEIVED', `Gift "${gift.id}" is marked as received.`);
   insertClaim(context.database, { ...gift, familyId, claimerId: userId });
+  announceClaimChange(context, gift);
 }
 
 export function releaseClaim(context: Context, userId: string, gift: Gift): void {
   requireClaimableGift(context, userId, gift);
   deleteClaim(context.database, { id: gift.id, claimerId: userId });
+  announceClaimChange(context, gift);
 }
 
 export function listClaimedGifts(context: Context, userId: string, familyId: string): ClaimedGift[] {
@@ -73,6 +87,6 @@ export function notifyClaimer(
   context.jobs.raise(claimedGiftChanged, { kind, claimerId, familyId, personId, title });
 }
 
-export function releaseMemberClaims({ database }: Context, userId: string, familyId: string): void {
-  deleteClaimsOfMember(database, { userId, familyId });
+export function releaseMemberClaims(context: Context, userId: string, familyId: string): void {
+  deleteClaimsOfMember(context.database, { userId, familyId }).forEach((gift) => announceClaimChange(context, gift));
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { listClaimers } from '../../db/repositories/giftClaims.js';
+import { listClaimers, updateClaimGiven } from '../../db/repositories/giftClaims.js';
 import {
   deleteGiftIdeaRow,
   insertGiftIdea,
@@ -11,9 +11,11 @@ import {
 } from '../../db/repositories/giftIdeas.js';
 import { ApiError, createForbiddenError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
-import type { GiftIdea, GiftInput } from '../../schemas/wishLists.js';
+import type { GiftChanges, GiftIdea, GiftInput } from '../../schemas/wishLists.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
+import { announceChange } from '../writes/announceChange.js';
 import { describeClaim, notifyClaimer } from './claims.js';
+import { editGift } from './editGift.js';
 import { requireVisibleGiftIdea } from './wishListAccess.js';
 
 function presentGiftIdeas({ database }: Context, userId: string, ideas: GiftIdeaRow[]): GiftIdea[] {
@@ -21,7 +23,11 @@ function presentGiftIdeas({ database }: Context, userId: string, ideas: GiftIdea
     database,
     ideas.map((idea) => idea.id),
   );
-  return ideas.map((idea) => ({ ...idea, claim: describeClaim(claimers.get(idea.id), userId) }));
+  return ideas.map((idea) => ({
+    ...idea,
+    isGiven: Boolean(idea.isGiven),
+    claim: describeClaim(claimers.get(idea.id), userId),
+  }));
 }
 
 /** Returns no rows when `personId` is the Person of `userId`. */
@@ -40,6 +46,7 @@ export function createGiftIdea(
   userId: string,
   familyId: string,
   input: GiftInput & { personId: string },
+  id: string = randomUUID(),
 ): GiftIdea {
   const author = requireMember(context, userId, familyId);
   if (input.personId === author.personId)
@@ -51,20 +58,31 @@ export function createGiftIdea(
       `Person "${input.personId}" has the limit of ${LIMITS.wishItemCount} gift ideas.`,
     );
   }
-  const idea = { ...input, id: randomUUID(), familyId, authorId: userId, authorPersonId: author.personId };
+  const idea = { ...input, id, familyId, authorId: userId, authorPersonId: author.personId };
   insertGiftIdea(context.database, { ...idea, createdAt: getTimestamp(context.clock) });
-  return { ...idea, claim: 'available' };
+  announceChange(context, { type: 'giftIdea', id });
+  return getGiftIdea(context, userId, id);
 }
 
-export function updateGiftIdea(context: Context, userId: string, giftIdeaId: string, input: GiftInput): GiftIdea {
+export function updateGiftIdea(context: Context, userId: string, giftIdeaId: string, changes: GiftChanges): GiftIdea {
   return context.database.transaction(() => {
     const idea = requireVisibleGiftIdea(context, userId, giftIdeaId);
     if (idea.authorId !== userId)
       throw createForbiddenError(`The caller is not the author of gift idea "${giftIdeaId}".`);
-    updateGiftIdeaDetails(context.database, { ...input, id: giftIdeaId });
+    announceChange(context, { type: 'giftIdea', id: giftIdeaId });
+    updateGiftIdeaDetails(context.database, { ...editGift(idea, changes), id: giftIdeaId });
     notifyClaimer(context, userId, 'claimedGiftEdited', { ...idea, type: 'giftIdea' });
-    return presentGiftIdeas(context, userId, [{ ...idea, ...input }])[0]!;
+    return getGiftIdea(context, userId, giftIdeaId);
   });
+}
+
+export function setGiftIdeaGiven(context: Context, userId: string, giftIdeaId: string, isGiven: boolean): GiftIdea {
+  if (getGiftIdea(context, userId, giftIdeaId).claim !== 'mine') {
+    throw createForbiddenError(`The caller has not claimed gift idea "${giftIdeaId}".`);
+  }
+  announceChange(context, { type: 'giftIdea', id: giftIdeaId });
+  updateClaimGiven(context.database, { giftIdeaId, isGiven: Number(isGiven) });
+  return getGiftIdea(context, userId, giftIdeaId);
 }
 
 export function deleteGiftIdea(context: Context, userId: string, giftIdeaId: string): void {
@@ -73,7 +91,8 @@ export function deleteGiftIdea(context: Context, userId: string, giftIdeaId: str
     if (idea.authorId !== userId && !requireMember(context, userId, idea.familyId).isAdmin) {
       throw createForbiddenError(`The caller is neither the author of gift idea "${giftIdeaId}" nor an admin.`);
     }
-    notifyClaimer(context, userId, 'claimedGiftRemoved', { ...idea, type: 'giftIdea' });
+    announceChange(context, { type: 'giftIdea', id: giftIdeaId });
+    if (!idea.isGiven) notifyClaimer(context, userId, 'claimedGiftRemoved', { ...idea, type: 'giftIdea' });
     deleteGiftIdeaRow(context.database, giftIdeaId);
   });
 }

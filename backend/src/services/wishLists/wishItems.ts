@@ -15,9 +15,11 @@ import type { WishListRow } from '../../db/repositories/wishLists.js';
 import { ApiError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { Media } from '../../schemas/media.js';
-import type { WishItem, WishItemInput } from '../../schemas/wishLists.js';
-import { attachMedia, loadMedia } from '../media/attachments.js';
+import type { WishItem, WishItemChanges, WishItemInput } from '../../schemas/wishLists.js';
+import { attachPhoto, loadMedia } from '../media/attachments.js';
+import { announceChange } from '../writes/announceChange.js';
 import { notifyClaimer } from './claims.js';
+import { editGift } from './editGift.js';
 import type { ClaimedGiftChange } from './events.js';
 import {
   requireEditor,
@@ -58,12 +60,13 @@ export function getWishItem(context: Context, userId: string, id: string): WishI
   );
 }
 
-function attachPhoto(context: Context, userId: string, id: string, mediaId: string | null): void {
-  const mediaIds = mediaId ? [mediaId] : [];
-  attachMedia(context, { userId, resource: { type: 'wishItem', id }, mediaIds, allowedKinds: ['photo'] });
-}
-
-export function createWishItem(context: Context, userId: string, wishListId: string, input: WishItemInput): WishItem {
+export function createWishItem(
+  context: Context,
+  userId: string,
+  wishListId: string,
+  input: WishItemInput,
+  id: string = randomUUID(),
+): WishItem {
   return context.database.transaction(() => {
     requireEditor(requireVisibleWishList(context, userId, wishListId));
     if (listWishItems(context.database, wishListId).length >= LIMITS.wishItemCount) {
@@ -73,18 +76,24 @@ export function createWishItem(context: Context, userId: string, wishListId: str
         `Wish list "${wishListId}" has the limit of ${LIMITS.wishItemCount} items.`,
       );
     }
-    const id = randomUUID();
     insertWishItem(context.database, { ...input, id, wishListId, createdAt: getTimestamp(context.clock) });
-    attachPhoto(context, userId, id, input.photoMediaId);
+    attachPhoto(context, userId, { type: 'wishItem', id }, input.photoMediaId);
+    announceChange(context, { type: 'wishItem', id });
     return getWishItem(context, userId, id);
   });
 }
 
-export function updateWishItem(context: Context, userId: string, wishItemId: string, input: WishItemInput): WishItem {
+export function updateWishItem(
+  context: Context,
+  userId: string,
+  wishItemId: string,
+  changes: WishItemChanges,
+): WishItem {
   return context.database.transaction(() => {
     const listedItem = requireEditableItem(context, userId, wishItemId);
-    updateWishItemDetails(context.database, { ...input, id: wishItemId });
-    attachPhoto(context, userId, wishItemId, input.photoMediaId);
+    announceChange(context, { type: 'wishItem', id: wishItemId });
+    updateWishItemDetails(context.database, { ...editGift(listedItem.item, changes), id: wishItemId });
+    attachPhoto(context, userId, { type: 'wishItem', id: wishItemId }, changes.photoMediaId);
     notifyItemClaimer(context, userId, 'claimedGiftEdited', listedItem);
     return getWishItem(context, userId, wishItemId);
   });
@@ -95,6 +104,7 @@ export function deleteWishItem(context: Context, userId: string, wishItemId: str
     const { item, list } = requireVisibleWishItem(context, userId, wishItemId);
     requireEditorOrAdmin(context, userId, list);
     if (!item.isReceived) notifyItemClaimer(context, userId, 'claimedGiftRemoved', { item, list });
+    announceChange(context, { type: 'wishItem', id: wishItemId });
     deleteWishItemRow(context.database, wishItemId);
   });
 }
@@ -104,6 +114,7 @@ export function reorderWishItems(context: Context, userId: string, wishListId: s
   requireEditor(requireVisibleWishList(context, userId, wishListId));
   const currentIds = listWishItems(context.database, wishListId).map((item) => item.id);
   const orderedIds = new Set([...wishItemIds.filter((id) => currentIds.includes(id)), ...currentIds]);
+  announceChange(context, { type: 'wishList', id: wishListId });
   updateWishItemPositions(context.database, [...orderedIds]);
 }
 
@@ -115,6 +126,7 @@ export function setWishItemReceived(
 ): WishItem {
   return context.database.transaction(() => {
     const listedItem = requireEditableItem(context, userId, wishItemId);
+    announceChange(context, { type: 'wishItem', id: wishItemId });
     updateWishItemReceipt(context.database, { id: wishItemId, isReceived: Number(isReceived) });
     if (isReceived && !listedItem.item.isReceived)
       notifyItemClaimer(context, userId, 'claimedGiftReceived', listedItem);
@@ -126,6 +138,7 @@ export function setWishItemReceived(
 export function sendThanks(context: Context, userId: string, wishItemId: string, message: string): WishItem {
   return context.database.transaction(() => {
     const listedItem = requireEditableItem(context, userId, wishItemId);
+    announceChange(context, { type: 'wishItem', id: wishItemId });
     updateWishItemThanks(context.database, { id: wishItemId, thankedAt: getTimestamp(context.clock), message });
     notifyItemClaimer(context, userId, 'giftThanked', listedItem);
     return getWishItem(context, userId, wishItemId);

@@ -8,15 +8,15 @@ import {
   insertWishList,
   listVisibleWishLists,
   updateWishListDetails,
-  type WishListDetails,
   type WishListRow,
 } from '../../db/repositories/wishLists.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
-import type { NewWishList, WishList, WishListInput, WishListSummary } from '../../schemas/wishLists.js';
+import type { NewWishList, WishList, WishListChanges, WishListSummary } from '../../schemas/wishLists.js';
 import { requireVisibleEvent } from '../events/eventAccess.js';
 import { requireActablePerson, requireFamilyPerson, requireMember } from '../families/members.js';
 import { loadMediaByResource } from '../media/attachments.js';
+import { announceChange } from '../writes/announceChange.js';
 import { describeClaim } from './claims.js';
 import { notifyItemClaimer, presentWishItem } from './wishItems.js';
 import { requireEditor, requireEditorOrAdmin, requireVisibleWishList } from './wishListAccess.js';
@@ -27,16 +27,8 @@ function presentSummary(list: WishListRow): WishListSummary {
   return { id, personId, title, occasion, itemCount, event, isForBirthday: Boolean(list.isForBirthday) };
 }
 
-function buildWishListDetails(
-  context: Context,
-  userId: string,
-  { id, familyId }: { id: string; familyId: string },
-  { title, isForBirthday, eventId, occasion }: WishListInput,
-): WishListDetails {
-  if (eventId && requireVisibleEvent(context, userId, eventId).familyId !== familyId) {
-    throw createNotFoundError('event', eventId);
-  }
-  return { id, title, eventId, occasion, isForBirthday: Number(isForBirthday) };
+function requireFamilyEvent(context: Context, userId: string, familyId: string, eventId: string): void {
+  if (requireVisibleEvent(context, userId, eventId).familyId !== familyId) throw createNotFoundError('event', eventId);
 }
 
 /** The lists of `personId`, the caller by default. */
@@ -67,7 +59,13 @@ export function getWishList(context: Context, userId: string, wishListId: string
   };
 }
 
-export function createWishList(context: Context, userId: string, familyId: string, input: NewWishList): WishList {
+export function createWishList(
+  context: Context,
+  userId: string,
+  familyId: string,
+  input: NewWishList,
+  id: string = randomUUID(),
+): WishList {
   const member = requireMember(context, userId, familyId);
   const person = requireActablePerson(context, member, input.personId ?? member.personId);
   if (
@@ -79,22 +77,33 @@ export function createWishList(context: Context, userId: string, familyId: strin
       `Person "${person.id}" has the limit of ${LIMITS.wishListCount} wish lists.`,
     );
   }
-  const id = randomUUID();
+  if (input.eventId) requireFamilyEvent(context, userId, familyId, input.eventId);
   insertWishList(context.database, {
-    ...buildWishListDetails(context, userId, { id, familyId }, input),
+    ...input,
+    id,
+    isForBirthday: Number(input.isForBirthday),
     familyId,
     personId: person.id,
     ownerId: person.userId,
     createdBy: userId,
     createdAt: getTimestamp(context.clock),
   });
+  announceChange(context, { type: 'wishList', id });
   return getWishList(context, userId, id);
 }
 
-export function updateWishList(context: Context, userId: string, wishListId: string, input: WishListInput): WishList {
+export function updateWishList(
+  context: Context,
+  userId: string,
+  wishListId: string,
+  changes: WishListChanges,
+): WishList {
   const list = requireVisibleWishList(context, userId, wishListId);
   requireEditor(list);
-  updateWishListDetails(context.database, buildWishListDetails(context, userId, list, input));
+  if (changes.eventId) requireFamilyEvent(context, userId, list.familyId, changes.eventId);
+  announceChange(context, { type: 'wishList', id: wishListId });
+  const isForBirthday = Number(changes.isForBirthday ?? list.isForBirthday);
+  updateWishListDetails(context.database, { ...list, ...changes, isForBirthday });
   return getWishList(context, userId, wishListId);
 }
 
@@ -105,6 +114,7 @@ export function deleteWishList(context: Context, userId: string, wishListId: str
     for (const item of listWishItems(context.database, wishListId)) {
       if (!item.isReceived) notifyItemClaimer(context, userId, 'claimedGiftRemoved', { item, list });
     }
+    announceChange(context, { type: 'wishList', id: wishListId });
     deleteWishListRow(context.database, wishListId);
   });
 }

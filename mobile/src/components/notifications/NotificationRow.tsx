@@ -16,6 +16,7 @@ const TARGET_ICONS: Record<Schemas['Target']['type'], { name: IconName; tone: To
   trip: { name: 'send', tone: 'accent' },
   ticket: { name: 'send', tone: 'accent' },
   event: { name: 'calendar', tone: 'primary' },
+  calendar: { name: 'calendar', tone: 'primary' },
   conversation: { name: 'message-circle', tone: 'primary' },
   prompt: { name: 'help-circle', tone: 'memorial' },
   answer: { name: 'book-open', tone: 'memorial' },

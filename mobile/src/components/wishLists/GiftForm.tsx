@@ -17,7 +17,7 @@ interface GiftFormProps {
   gift: Schemas['WishItem'] | Schemas['GiftIdea'] | undefined;
   notice?: string;
   hasPhoto?: boolean;
-  onSave(gift: RequestBody<'updateGiftIdea'>, photo: MediaItem | null): Promise<unknown>;
+  onSave(gift: Omit<RequestBody<'createGiftIdea'>, 'personId'>, photo: MediaItem | null): Promise<unknown>;
 }
 
 /** The shared form of a wish item and a gift idea. */

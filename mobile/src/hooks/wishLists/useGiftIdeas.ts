@@ -19,7 +19,7 @@ export function useGiftIdeas(personId: string): ApiQuery<'listGiftIdeas'> {
 export function useSaveGiftIdea(
   personId: string,
   giftIdeaId: string | undefined,
-): (gift: RequestBody<'updateGiftIdea'>) => Promise<WriteOutcome> {
+): (gift: Omit<RequestBody<'createGiftIdea'>, 'personId'>) => Promise<WriteOutcome> {
   const { familyId } = useMembership();
   const creation = useWrite('createGiftIdea');
   const update = useWrite('updateGiftIdea');

@@ -48,7 +48,7 @@ export function useDeleteWishList(): (list: WishList) => Promise<unknown> {
 export function useSaveWishItem(
   wishListId: string,
   wishItemId: string | undefined,
-): (gift: RequestBody<'updateGiftIdea'>, photo: MediaItem | null) => Promise<WriteOutcome> {
+): (gift: Omit<RequestBody<'createGiftIdea'>, 'personId'>, photo: MediaItem | null) => Promise<WriteOutcome> {
   const creation = useWrite('createWishItem');
   const update = useWrite('updateWishItem');
   return (gift, photo) => {

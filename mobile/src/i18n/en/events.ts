@@ -47,6 +47,7 @@ export const events = {
   },
   errors: {
     EVENT_CANCELLED: 'This event was cancelled.',
+    CREATOR_MUST_HOST: 'The person who planned this event stays its host.',
   },
   notificationTitles: {
     eventInvited: '{{name}} invited you to an event',
@@ -54,7 +55,12 @@ export const events = {
     eventTimeChanged: '{{name}} changed the time of an event',
     eventPlaceChanged: '{{name}} changed the place of an event',
     eventTimeAndPlaceChanged: '{{name}} changed the time and place of an event',
+    eventRenamed: '{{name}} renamed an event',
+    eventGiftExchangeEnabled: '{{name}} added a gift exchange to an event',
+    eventGiftExchangeDisabled: '{{name}} called off a gift exchange',
     eventCancelled: '{{name}} cancelled an event',
+    eventDeleted: '“{{title}}” is off, and was removed from the calendar',
+    eventUninvited: 'You’re no longer on the guest list for “{{title}}”',
     eventReminder: 'Coming up tomorrow',
     rsvpAccepted_one: '{{name}} is going',
     rsvpAccepted_other: '{{count}} new answers. The latest: {{name}} is going',

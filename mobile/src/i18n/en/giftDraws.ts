@@ -45,10 +45,15 @@ export const giftDraws = {
       'No draw is possible with this group: someone would have nobody to give to. Add another person, or let partners be matched. Nothing was changed.',
     DRAW_ALREADY_REVEALED: 'Someone has already unwrapped their name, so the names can’t be drawn again.',
     NOT_A_GIFT_EXCHANGE: 'This event isn’t a gift exchange any more.',
+    GUARDIAN_NOT_INVITED: 'A child is going without anyone who looks after them. Please check the list and try again.',
     GUEST_NOT_GOING: 'Only a guest who is going can take part. A child needs a guardian on the guest list.',
   },
   notificationTitles: {
     giftDrawDone: 'Names are drawn. Tap to unwrap',
+    giftDrawJoined: 'There’s a name waiting in the gift draw. Tap to unwrap',
+    giftDrawCancelled: 'The gift draw is off because someone dropped out. A host can draw the names again',
+    giftGiverRemoved: '{{name}} is no longer in the gift draw',
+    ownGiftGiverRemoved: 'You’re no longer in the gift draw',
     giftMatchChanged: 'A gift match has changed. Please unwrap it again',
   },
 } as const;

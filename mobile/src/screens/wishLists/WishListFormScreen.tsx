@@ -24,7 +24,7 @@ function getChoice(list: Schemas['WishList'] | undefined): string {
   return list?.event?.id ?? (list?.occasion ? 'other' : 'none');
 }
 
-function buildWishListInput({ title, choice, occasion }: WishListFormValues): RequestBody<'updateWishList'> {
+function buildWishListInput({ title, choice, occasion }: WishListFormValues): RequestBody<'createWishList'> {
   if (choice === 'none') return { title };
   if (choice === 'birthday') return { title, isForBirthday: true };
   return choice === 'other' ? { title, occasion } : { title, eventId: choice };
