@@ -1,5 +1,5 @@
 import { LIMITS } from '../src/limits.js';
-import { clearError, getElement, GuestError, showError, showPreview } from './page.js';
+import { clearError, getElement, GuestError, markFileChosen, showError, showPreview } from './page.js';
 
 const POSTER_EDGE = 960;
 // iOS decodes no frame until the video plays or seeks.
@@ -7,6 +7,8 @@ const POSTER_TIME_SEC = 0.1;
 
 /** Wires the file inputs of a photo or a video. Returns a function that gives the chosen file. */
 export function createFileField(kind: 'photo' | 'video'): () => File | undefined {
+  const caption = getElement(`${kind}-name`);
+  const hint = caption.textContent;
   let chosenFile: File | undefined;
 
   function chooseFile(input: HTMLInputElement): void {
@@ -15,11 +17,15 @@ export function createFileField(kind: 'photo' | 'video'): () => File | undefined
     if (file.size > LIMITS.uploadBytes) return showError(new GuestError('FILE_TOO_LARGE'));
     clearError();
     chosenFile = file;
-    getElement(`${kind}-name`).textContent = file.name;
+    // An empty `value` lets the same file fire `change` again after its removal.
+    input.value = '';
+    markFileChosen(kind);
+    caption.textContent = file.name;
     showPreview(`${kind}-preview`, file);
   }
 
   getElement(`${kind}-panel`).addEventListener('change', ({ target }) => chooseFile(target as HTMLInputElement));
+  getElement(`${kind}-remove`).addEventListener('click', () => (caption.textContent = hint));
   return () => chosenFile;
 }
 

@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
 import { assertVideoWithinLimit, capturePoster, createFileField, watchVideoPreview } from './files.js';
-import { clearError, getElement, GuestError, labels, showError } from './page.js';
+import { clearError, getElement, GuestError, hasFile, labels, removeFile, showError, type MediaEntryKind } from './page.js';
 import { sendEntry, uploadFile } from './requests.js';
 import { createVoiceField } from './voice.js';
 
-type MediaEntryKind = 'photo' | 'voice' | 'video';
+const MEDIA_KINDS: MediaEntryKind[] = ['photo', 'voice', 'video'];
 
 const form = getElement<HTMLFormElement>('entry');
 const progress = getElement<HTMLProgressElement>('progress');
@@ -18,15 +18,24 @@ function getField(name: string): string {
   return (form.elements.namedItem(name) as HTMLInputElement | RadioNodeList).value;
 }
 
+/** A panel with a file stays visible under every kind, because its file is part of the entry. */
 function showKind(): void {
   const kind = getField('kind');
   const isText = kind === 'text';
   const textArea = getElement<HTMLTextAreaElement>('text');
-  for (const panelKind of Object.keys(fileGetters)) getElement(`${panelKind}-panel`).hidden = panelKind !== kind;
+  for (const panelKind of MEDIA_KINDS) getElement(`${panelKind}-panel`).hidden = panelKind !== kind && !hasFile(panelKind);
   getElement('text-label').textContent = isText ? labels.messageLabel : labels.captionLabel;
-  textArea.required = isText;
+  textArea.required = isText && !MEDIA_KINDS.some(hasFile);
   textArea.className = clsx('input handwriting', !isText && 'caption');
   voiceField.stopRecording();
+}
+
+/** The kind of the chosen file, whichever kind is selected, or "text" without one. */
+function getEntryKind(): MediaEntryKind | 'text' {
+  const [fileKind, ...otherKinds] = MEDIA_KINDS.filter(hasFile);
+  if (otherKinds.length > 0) throw new GuestError('SEVERAL_FILES');
+  if (!fileKind && getField('kind') !== 'text') throw new GuestError('MISSING_FILE');
+  return fileKind ?? 'text';
 }
 
 async function uploadMedia(kind: MediaEntryKind): Promise<string> {
@@ -53,11 +62,11 @@ function showSending(isSending: boolean): void {
 }
 
 async function submitEntry(): Promise<void> {
-  const kind = getField('kind');
   clearError();
   showSending(true);
   try {
-    const mediaId = kind === 'text' ? undefined : await uploadMedia(kind as MediaEntryKind);
+    const kind = getEntryKind();
+    const mediaId = kind === 'text' ? undefined : await uploadMedia(kind);
     await sendEntry({
       entryId: getField('entryId'),
       guestName: getField('guestName'),
@@ -81,6 +90,13 @@ getElement('kinds').addEventListener('change', () => {
   clearError();
   showKind();
 });
+for (const kind of MEDIA_KINDS) {
+  getElement(`${kind}-remove`).addEventListener('click', () => {
+    removeFile(kind);
+    clearError();
+    showKind();
+  });
+}
 getElement('kinds').hidden = false;
 watchVideoPreview();
 showKind();

@@ -41,3 +41,21 @@ export function showPreview(id: string, file: Blob): void {
   preview.src = URL.createObjectURL(file);
   preview.hidden = false;
 }
+
+export type MediaEntryKind = 'photo' | 'voice' | 'video';
+
+/** Shows the button that removes the file of `kind`. The button is visible exactly while `hasFile(kind)` is true. */
+export function markFileChosen(kind: MediaEntryKind): void {
+  getElement(`${kind}-remove`).hidden = false;
+}
+
+export function hasFile(kind: MediaEntryKind): boolean {
+  return !getElement(`${kind}-remove`).hidden;
+}
+
+export function removeFile(kind: MediaEntryKind): void {
+  const preview = getElement(`${kind}-preview`);
+  if (preview instanceof HTMLMediaElement) preview.pause();
+  preview.hidden = true;
+  getElement(`${kind}-remove`).hidden = true;
+}

@@ -1,5 +1,5 @@
 import { LIMITS } from '../src/limits.js';
-import { clearError, getElement, GuestError, labels, showError, showPreview } from './page.js';
+import { clearError, getElement, GuestError, hasFile, labels, markFileChosen, removeFile, showError, showPreview } from './page.js';
 
 const METER_INTERVAL_MS = 100;
 const SAMPLE_MIDPOINT = 128;
@@ -80,6 +80,7 @@ export function createVoiceField(): VoiceField {
     recording = await startRecording().catch(() => undefined);
     if (!recording) throw new GuestError('MICROPHONE_UNAVAILABLE');
     getElement('voice-preview').hidden = true;
+    markFileChosen('voice');
     showButton(labels.stopRecording);
     // `encodeAac.js` is large, so it is imported only once a recording has started.
     const encoder = import('./encodeAac.js').then(
@@ -92,7 +93,7 @@ export function createVoiceField(): VoiceField {
     showButton(labels.preparing, true);
     const voiceNote = await (await encoder)?.(rawRecording).catch(() => undefined);
     if (!voiceNote) throw new GuestError('RECORDING_FAILED');
-    showPreview('voice-preview', voiceNote);
+    if (hasFile('voice')) showPreview('voice-preview', voiceNote);
     showButton(labels.recordAgain);
     return voiceNote;
   }
@@ -102,7 +103,7 @@ export function createVoiceField(): VoiceField {
     clearError();
     file = recordVoiceNote().catch((error: unknown) => {
       showButton(labels.startRecording);
-      getElement('voice-preview').hidden = true;
+      removeFile('voice');
       showError(error);
       return undefined;
     });

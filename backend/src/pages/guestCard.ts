@@ -42,6 +42,10 @@ function getCardValues(t: Translator, { firstName, birthday }: GuestCard): { nam
   return { name: firstName, date: formatCalendarDate(t, birthday, 'weekdayDayAndMonth') };
 }
 
+function renderRemoveButton(t: Translator, kind: 'photo' | 'voice' | 'video'): Html {
+  return html`<button id="${kind}-remove" class="button outline" type="button" hidden>${t(`guestCard.${kind}.remove`)}</button>`;
+}
+
 /** The fields are `hidden` until the script runs, so without it the form submits a text entry. */
 function renderMediaFields(t: Translator): Html {
   return html`<fieldset id="kinds" class="kinds" hidden>
@@ -62,6 +66,7 @@ function renderMediaFields(t: Translator): Html {
         <input id="photo-file" class="visually-hidden" type="file" accept="image/*" />
         <span class="button secondary">${t('guestCard.photo.choose')}</span>
       </label>
+      ${renderRemoveButton(t, 'photo')}
     </div>
     <div id="voice-panel" class="panel" hidden>
       <audio id="voice-preview" class="preview" controls hidden></audio>
@@ -69,6 +74,7 @@ function renderMediaFields(t: Translator): Html {
       <p id="voice-time" class="muted">${t('guestCard.voice.hint', { minutes: LIMITS.cardVoiceSeconds / 60 })}</p>
       <meter id="voice-level" aria-label="${t('guestCard.voice.level')}" hidden></meter>
       <button id="record" class="button secondary" type="button">${t('guestCard.script.startRecording')}</button>
+      ${renderRemoveButton(t, 'voice')}
     </div>
     <div id="video-panel" class="panel" hidden>
       <video id="video-preview" class="preview" controls playsinline hidden></video>
@@ -82,13 +88,14 @@ function renderMediaFields(t: Translator): Html {
         <input id="video-file" class="visually-hidden" type="file" accept="video/*" />
         <span class="button outline">${t('guestCard.video.choose')}</span>
       </label>
+      ${renderRemoveButton(t, 'video')}
     </div>`;
 }
 
 export function renderSigningPage(
   t: Translator,
   card: GuestCard,
-  { entryId, guestName, text, errorCode }: GuestFormState,
+  { entryId, guestName = card.guestName, text, errorCode }: GuestFormState,
 ): PageContent {
   const values = getCardValues(t, card);
   const icon = card.kind === 'birthday' ? 'gift' : 'heart';
@@ -124,10 +131,12 @@ export function renderThanksPage(t: Translator, card: GuestCard, signingPath: st
   };
 }
 
-export function renderRefusalPage(t: Translator, code: string): PageContent {
+export function renderRefusalPage(t: Translator, code: string, opensOn?: string): PageContent {
   const headings: Record<string, string> = t('guestCard.refusalHeadings', { returnObjects: true });
   const heading = headings[code] ?? t('guestCard.refusalHeadings.UNEXPECTED');
   const icon = code === 'DEVICE_LIMIT_REACHED' ? 'check' : 'mail';
-  const body = renderHero({ icon, tone: 'neutral', heading, notes: [describeGuestError(t, code)] });
+  const notes = [describeGuestError(t, code)];
+  if (opensOn) notes.push(t('guestCard.opensOn', { date: formatCalendarDate(t, opensOn, 'weekdayDayAndMonth') }));
+  const body = renderHero({ icon, tone: 'neutral', heading, notes });
   return { title: heading, head: STYLESHEET, body };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { createTextSchema, idSchema, nameSchema, pageQuerySchema } from './common.js';
+import { createBaseSchema } from './edits.js';
 import { mediaSchema } from './media.js';
 
 const signedKindSchema = z.enum(['text', 'photo', 'voice', 'video']);
@@ -18,6 +19,8 @@ export const cardEntrySchema = z
     /** The author's own Person, or the profile that they signed for. */
     authorPersonId: z.string().nullable(),
     guestName: z.string().nullable(),
+    /** The name of the profile that it was signed for, if that profile has been deleted. */
+    signerName: z.string().nullable(),
     canEdit: z.boolean(),
     canDelete: z.boolean(),
     createdAt: z.string(),
@@ -41,13 +44,15 @@ export const cardSummarySchema = z
     hasSigned: z.boolean(),
     /** The caller is the recipient or their guardian. */
     isForViewer: z.boolean(),
+    /** The card is open, but a report of the recipient's death is pending. */
+    isPaused: z.boolean(),
   })
   .meta({ id: 'CardSummary' });
 
 export const cardSchema = cardSummarySchema
   .extend({
     entries: z.array(cardEntrySchema),
-    /** Null unless `status` is "open". */
+    /** Null unless the card accepts entries. */
     guestUrl: z.string().nullable(),
     thanks: z.object({ authorId: z.string(), text: z.string() }).nullable(),
   })
@@ -60,16 +65,25 @@ export const cardQuerySchema = pageQuerySchema.extend({
   period: z.enum(['all', 'current']).optional(),
 });
 
-export const entryContentSchema = z.object({
+const entryContentSchema = z.object({
   kind: signedKindSchema,
   text: entryTextSchema.default(''),
-  mediaId: idSchema.optional(),
+  mediaId: idSchema.nullish(),
 });
 
 export const entryInputSchema = entryContentSchema.extend({
   /** The id of a managed profile that the caller signs for. */
   personId: idSchema.optional(),
 });
+
+export const entryChangesSchema = z
+  .object({
+    kind: signedKindSchema,
+    text: entryTextSchema,
+    mediaId: idSchema.nullable(),
+    base: createBaseSchema({ text: entryTextSchema }),
+  })
+  .partial();
 
 export const guestEntrySchema = entryContentSchema.extend({
   /** Generated when the page is rendered; a repeated submission with the same `entryId` inserts nothing. */
@@ -85,5 +99,6 @@ export type BirthdayCard = z.infer<typeof cardSchema>;
 export type CardKind = CardSummary['kind'];
 export type CardQuery = z.infer<typeof cardQuerySchema>;
 export type EntryContent = z.infer<typeof entryContentSchema>;
+export type EntryChanges = z.infer<typeof entryChangesSchema>;
 export type EntryInput = z.infer<typeof entryInputSchema>;
 export type GuestEntry = z.infer<typeof guestEntrySchema>;

@@ -20,6 +20,7 @@ export const notificationKindSchema = z
     'remembranceOpened',
     'remembranceReminder',
     'remembranceDelivered',
+    'deathYearRequested',
     // stories
     'answerCreated',
     'answerAboutPerson',
@@ -27,6 +28,7 @@ export const notificationKindSchema = z
     'promptRequestAnswered',
     'biographyReviewStarted',
     'chapterFlagged',
+    'chapterReopened',
     'biographyApproved',
     // keepsakes
     'orderPaid',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { createTextSchema, idSchema, titleSchema } from './common.js';
+import { createBaseSchema, createListEditSchema } from './edits.js';
 import { mediaSchema } from './media.js';
 import { personSchema } from './people.js';
 
@@ -30,12 +31,23 @@ export const answerSchema = z
   })
   .meta({ id: 'Answer' });
 
-export const answerContentSchema = z.object({
-  text: createTextSchema(LIMITS.answerLength),
-  mediaIds: z.array(idSchema).max(2).optional().describe('At most one photo and one recording.'),
+const answerTextSchema = createTextSchema(LIMITS.answerLength);
+const ANSWER_MEDIA_COUNT = 2;
+
+export const answerInputSchema = z.object({
+  promptId: idSchema,
+  subjectPersonId: idSchema,
+  text: answerTextSchema,
+  mediaIds: z.array(idSchema).max(ANSWER_MEDIA_COUNT).optional().describe('At most one photo and one recording.'),
 });
 
-export const answerInputSchema = answerContentSchema.extend({ promptId: idSchema, subjectPersonId: idSchema });
+export const answerChangesSchema = z
+  .object({
+    text: answerTextSchema,
+    mediaIds: createListEditSchema(ANSWER_MEDIA_COUNT),
+    base: createBaseSchema({ text: answerTextSchema }),
+  })
+  .partial();
 
 export const storyOverviewSchema = z
   .object({
@@ -94,14 +106,16 @@ export const biographySummarySchema = z
 const revisionSchema = z.number().int().min(0).describe('The chapter’s revision that the caller read.');
 
 export const chapterChangesSchema = z.object({
-  revision: revisionSchema,
+  revision: revisionSchema.optional(),
   title: titleSchema.optional(),
   sections: z
     .array(
       z.object({
         answerId: idSchema,
-        isIncluded: z.boolean(),
-        text: createTextSchema(LIMITS.answerLength).optional(),
+        isIncluded: z.boolean().optional(),
+        text: answerTextSchema.optional(),
+        base: createBaseSchema({ text: answerTextSchema }).optional(),
+        isOfferSettled: z.boolean().optional().describe('Ends the offer of a new or changed answer, taken or not.'),
       }),
     )
     .max(LIMITS.selectedPeopleCount)
@@ -117,7 +131,7 @@ export const reviewInputSchema = z.object({
 export type Theme = z.infer<typeof themeSchema>;
 export type Prompt = z.infer<typeof promptSchema>;
 export type Answer = z.infer<typeof answerSchema>;
-export type AnswerContent = z.infer<typeof answerContentSchema>;
+export type AnswerChanges = z.infer<typeof answerChangesSchema>;
 export type AnswerInput = z.infer<typeof answerInputSchema>;
 export type StoryOverview = z.infer<typeof storyOverviewSchema>;
 export type Section = z.infer<typeof sectionSchema>;

@@ -71,7 +71,7 @@ const NOT_ARCHIVED_COLUMNS = {
   posts: ['is_memory', 'has_media', 'like_count', 'edited_at'],
   comments: ['edited_at'],
   messages: ['is_assistant', 'link', 'sources'],
-  card_entries: ['kind', 'guest_name'],
+  card_entries: ['kind', 'guest_name', 'signer_name'],
   answers: ['theme'],
   biography_sections: ['is_included', 'source_text'],
   chapter_reviews: ['is_editor'],

@@ -105,7 +105,7 @@ describe('signing', () => {
     const { ben, card } = await createOpenCard();
     const entry = await signCard(ben, card);
 
-    await ben.put(entry.path, { kind: 'text', text: 'Many happy returns' });
+    await ben.patch(entry.path, { kind: 'text', text: 'Many happy returns' });
 
     expect((await getLatestCard(ben)).entries[0].text).toBe('Many happy returns');
   });
@@ -135,7 +135,7 @@ describe('a delivered card', () => {
   it('refuses a new entry and an edit with CARD_CLOSED', async () => {
     const { ben, card, entry } = await createDeliveredCard();
 
-    const responses = [await signCard(ben, card), await ben.put(entry.path, { kind: 'text', text: 'Later' })];
+    const responses = [await signCard(ben, card), await ben.patch(entry.path, { kind: 'text', text: 'Later' })];
 
     expect(responses.map(({ body }) => body.code)).toEqual(['CARD_CLOSED', 'CARD_CLOSED']);
   });

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/limits.js';
 import { createRecording, createWebmRecording, openRecording } from '../support/recordings.js';
 import { createPhotoBytes, uploadPhoto } from '../support/uploads.js';
-import { createOpenCard, DELIVERS_AT, getLatestCard, signCard } from './support.js';
+import { changePerson, createOpenCard, DELIVERS_AT, getLatestCard, signCard } from './support.js';
 
 /** A guest client with the cookie from a GET of `card.guestUrl`. */
 async function openLink(app, card) {
@@ -40,6 +40,22 @@ async function createCardWithGuest(profile = {}, options = {}) {
 const listGuestEntries = async (member) => (await getLatestCard(member)).entries.filter(({ guestName }) => guestName);
 
 describe('the guest page', () => {
+  it('prefills guestName from the device’s previous entry', async () => {
+    const { guest } = await createCardWithGuest();
+
+    await guest.sign({ guestName: 'Pat Lee' });
+
+    expect((await guest.reload()).body).toContain('value="Pat Lee"');
+  });
+
+  it('gives the new opening date of a rescheduled card', async () => {
+    const { app, guest, walter } = await createCardWithGuest();
+
+    await changePerson(app, walter.personId, { birth_date: '1955-09-10' });
+
+    expect((await guest.reload()).body).toMatch(/This card has a new date.*again on Friday,? 3 September/s);
+  });
+
   it('shows the first name and the date, and nothing else of the family', async () => {
     const { ann, card, guest } = await createCardWithGuest();
     await signCard(ann, card, { text: 'A private joke' });

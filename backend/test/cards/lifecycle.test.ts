@@ -217,8 +217,61 @@ describe('rescheduling', () => {
   });
 });
 
+describe('a birthday that is corrected after delivery', () => {
+  it('gets a card on the corrected day of the same year', async () => {
+    const { app, walter } = await createOpenCard();
+    await app.setTime(DELIVERS_AT);
+
+    await changePerson(app, walter.personId, { birth_date: '1955-10-06' });
+    await app.setTime('2027-10-06T08:00:00.000Z');
+
+    expect((await listCards(walter)).map(({ birthday }) => birthday)).toEqual(['2027-10-06', '2027-06-10']);
+  });
+});
+
+describe('a memorial without a year of death', () => {
+  async function createUndatedMemorial() {
+    const family = await createTestFamily();
+    return { ...family, personId: await addProfile(family.app, family.ann, { kind: 'memorial', birthDate: '1930-06-05' }) };
+  }
+
+  it('opens no card and asks its guardian for the year once', async () => {
+    const { app, ann, personId } = await createUndatedMemorial();
+
+    await changePerson(app, personId, { name: 'Gran' });
+
+    expect(await listCards(ann)).toEqual([]);
+    expect((await ann.get('/api/notifications')).body.items).toMatchObject([{ kind: 'deathYearRequested' }]);
+  });
+
+  it('opens the card once an earlier year is entered', async () => {
+    const { app, ann, personId } = await createUndatedMemorial();
+
+    await changePerson(app, personId, { death_date: '2010' });
+
+    expect(await listCards(ann)).toMatchObject([{ kind: 'remembrance', status: 'open', year: 2027 }]);
+  });
+
+  it('opens a card in the following year without an answer', async () => {
+    const { app, ann } = await createUndatedMemorial();
+
+    await app.setTime('2028-06-01T00:00:00.000Z');
+
+    expect(await listCards(ann)).toMatchObject([{ kind: 'remembrance', status: 'open', year: 2028 }]);
+  });
+});
+
 describe('after a death', () => {
   const DEATH = { kind: 'memorial', is_deceased: 1, death_date: '2027-06-04' };
+
+  it('returns isPaused and refuses entries while a death report is pending', async () => {
+    const { app, ann, card, walter } = await createOpenCard();
+
+    await changePerson(app, walter.personId, { death_reported_at: OPENS_AT });
+
+    expect(await getLatestCard(ann)).toMatchObject({ isPaused: true, guestUrl: null });
+    expect((await signCard(ann, card)).body.code).toBe('CARD_PAUSED');
+  });
 
   it('skips the first birthday and makes a remembrance card for the next', async () => {
     const { app, ann } = await createTestFamily({ now: '2026-12-01T00:00:00.000Z' });

@@ -63,7 +63,7 @@ describe('findNextSchedule', () => {
     const instantArbitrary = fc.date({ min: new Date('2025-01-01'), max: new Date('2060-01-01'), noInvalidDate: true });
     fc.assert(
       fc.property(birthdayArbitrary, timeZoneArbitrary, instantArbitrary, (birthday, timeZone, now) => {
-        const limits = { deliveredAfter: now.toISOString(), firstYear: null, usedYears: [] };
+        const limits = { deliveredAfter: now.toISOString(), firstYear: null, isUsed: () => false };
         const dayCount =
           (Date.parse(findNextSchedule(birthday, timeZone, limits).deliversAt) - now.getTime()) / 86_400_000;
 
@@ -74,7 +74,7 @@ describe('findNextSchedule', () => {
   });
 
   it('schedules no card on the birth date itself', () => {
-    const limits = { deliveredAfter: '2027-06-01T00:00:00.000Z', firstYear: null, usedYears: [] };
+    const limits = { deliveredAfter: '2027-06-01T00:00:00.000Z', firstYear: null, isUsed: () => false };
 
     expect(findNextSchedule(parseAnniversaryDate('2027-06-01'), 'UTC', limits).age).toBe(1);
   });

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildBiographyBook } from '../../src/services/stories/biographyBook.js';
 import { createProfile, createTreeBuilder, listNotificationKinds } from '../people/support.js';
+import { recordChanges } from '../support/changes.js';
 import { createTestFamily } from '../support/testApp.js';
 
 function createBiographyClient(subjectPersonId) {
@@ -78,14 +79,14 @@ describe('compiling a biography', () => {
     expect((await biography.edit(ben, 'school', { title: 'Mine' })).status).toBe(403);
   });
 
-  it('keeps an edit when the answer changes, and offers the new text', async () => {
+  it('keeps an edit when the answer gains words, and offers the new text', async () => {
     const { ann, biography, answerId } = await createDraft();
     await biography.edit(ann, 'childhood', { sections: [{ answerId, isIncluded: true, text: 'Rye bread.' }] });
 
-    await ann.patch(`/api/answers/${answerId}`, { text: 'Toast.' });
+    await ann.patch(`/api/answers/${answerId}`, { text: 'Bread. Toast.' });
 
     const { sections } = await biography.fetchChapter(ann, 'childhood');
-    expect(sections).toMatchObject([{ text: 'Rye bread.', newerText: 'Toast.' }]);
+    expect(sections).toMatchObject([{ text: 'Rye bread.', newerText: 'Bread. Toast.' }]);
   });
 
   it('omits an excluded answer from the book', async () => {
@@ -205,4 +206,135 @@ describe('reviewing a biography', () => {
 
     expect((await biography.fetchChapter(ben, 'childhood')).reviews).toEqual([]);
   });
+});
+
+describe('a retraction', () => {
+  async function createApprovedMemory() {
+    const draft = await createDraft();
+    const { ann, ben, biography } = draft;
+    const answerId = await biography.addAnswer(ben, 'childhood-games', 'We played marbles. She cheated.');
+    await biography.startReview(ann);
+    await biography.approveAll([ann, ben]);
+    return { ...draft, answerId, retract: () => ben.patch(`/api/answers/${answerId}`, { text: 'We played marbles.' }) };
+  }
+
+  it('removes the words from the approved biography’s book', async () => {
+    const { app, ann, cleo, retract } = await createApprovedMemory();
+
+    await retract();
+
+    const { blocks } = buildBiographyBook(app.context, cleo.userId, ann.personId).chapters[0];
+    expect(blocks.filter(({ type }) => type === 'quote')).toMatchObject([{ text: 'We played marbles.' }]);
+  });
+
+  it('reopens its chapter only', async () => {
+    const { cleo, biography, retract } = await createApprovedMemory();
+
+    await retract();
+
+    expect((await biography.fetchBiography(cleo)).chapters.map(({ status }) => status)).toEqual(['draft', 'approved']);
+  });
+
+  it('notifies the editor', async () => {
+    const { ann, retract } = await createApprovedMemory();
+
+    await retract();
+
+    expect(await listNotificationKinds(ann)).toContain('chapterReopened');
+  });
+
+  it('is not undone by an edit from the earlier text', async () => {
+    const { ann, biography, answerId, retract } = await createApprovedMemory();
+    await retract();
+    const section = { answerId, text: 'We played marbles. She cheated a lot.', base: { text: 'We played marbles. She cheated.' } };
+
+    const { body } = await ann.patch(`${biography.path}/chapters/childhood`, { sections: [section] });
+
+    expect(body.code).toBe('CHAPTER_CHANGED');
+  });
+});
+
+describe('pending offers', () => {
+  async function createOffers() {
+    const approved = await createApprovedBiography();
+    const { ann, ben, biography, answerId } = approved;
+    await ann.patch(`/api/answers/${answerId}`, { text: 'Bread. And jam.' });
+    await biography.addAnswer(ben, 'childhood-games', 'Marbles.');
+    return { ...approved, chapter: await biography.fetchChapter(ann, 'childhood') };
+  }
+
+  it('survive saving the untouched chapter', async () => {
+    const { ann, biography, chapter } = await createOffers();
+    const sections = chapter.sections.map(({ answerId, text, state }) => ({ answerId, text, isIncluded: state === 'included' }));
+
+    await biography.edit(ann, 'childhood', { title: chapter.title, sections });
+
+    expect(await biography.fetchChapter(ann, 'childhood')).toEqual(chapter);
+  });
+
+  it('end with isOfferSettled, which keeps the approvals', async () => {
+    const { ann, biography, chapter } = await createOffers();
+
+    await biography.edit(ann, 'childhood', { sections: chapter.sections.map(({ answerId }) => ({ answerId, isOfferSettled: true })) });
+
+    const { status, sections } = await biography.fetchChapter(ann, 'childhood');
+    expect(status).toBe('approved');
+    expect(sections.filter(({ state, newerText }) => state === 'offered' || newerText !== null)).toEqual([]);
+  });
+});
+
+describe('a flag across a block', () => {
+  async function createFlag() {
+    const approved = await createApprovedBiography();
+    await approved.biography.submitReview(approved.cleo, 'school', 'flagged', 'It was three miles.');
+    return approved;
+  }
+
+  it('does not change the status for the blocked reader', async () => {
+    const { app, ann, ben, cleo, biography } = await createFlag();
+
+    app.block(ben, cleo);
+
+    const chapters = await Promise.all([ann, ben].map((member) => biography.fetchChapter(member, 'school')));
+    expect(chapters.map(({ status }) => status)).toEqual(['flagged', 'approved']);
+  });
+
+  it('counts for nobody when it is hidden from every editor', async () => {
+    const { app, ann, ben, cleo, biography } = await createFlag();
+
+    app.block(ann, cleo);
+
+    expect((await biography.fetchBiography(ben)).status).toBe('approved');
+  });
+});
+
+describe('resource:changed for stories', () => {
+  it('reaches readers of an edited answer, but not a blocked member', async () => {
+    const { app, ann, ben, cleo, answerId } = await createDraft();
+    app.block(cleo, ann);
+    const listChanges = recordChanges(app);
+
+    await ann.patch(`/api/answers/${answerId}`, { text: 'Toast.' });
+
+    expect([listChanges(ben), listChanges(cleo)]).toMatchObject([[{ type: 'answer', id: answerId }], []]);
+  });
+
+  it('reaches the subject for a review', async () => {
+    const { app, ann, cleo, biography } = await createApprovedBiography();
+    const listChanges = recordChanges(app);
+
+    await biography.submitReview(cleo, 'school');
+
+    expect(listChanges(ann)).toMatchObject([{ type: 'biography', id: ann.personId }]);
+  });
+});
+
+it('merges two edits of one answer from the same base', async () => {
+  const { ann, answerId } = await createDraft();
+  const path = `/api/answers/${answerId}`;
+  await ann.patch(path, { text: 'Soup. Bread.', base: { text: 'Bread.' } });
+
+  const { body } = await ann.patch(path, { text: 'Bread. Jam.', base: { text: 'Bread.' } });
+
+  expect(body.text).toMatch(/Soup\..*Jam\./s);
 });

@@ -1,4 +1,5 @@
 import type { Theme } from '../../schemas/stories.js';
+import { isUserVisible } from '../access/conditions.js';
 import { IS_ANSWER_VISIBLE, IS_BIOGRAPHY_VISIBLE } from '../access/stories.js';
 import type { Database } from '../database.js';
 
@@ -37,16 +38,42 @@ export interface ReviewRow {
   note: string;
 }
 
-export function listChapters(database: Database, personIds: string[]): ChapterRow[] {
+interface StoredSection {
+  answerId: string;
+  chapterId: string;
+  isIncluded: number;
+  text: string;
+  sourceText: string;
+}
+
+interface SectionSource {
+  answerText: string;
+  familyId: string;
+  authorId: string;
+  authorPersonId: string;
+  subjectPersonId: string;
+  subjectName: string;
+}
+
+const IS_REVIEWER_VISIBLE = isUserVisible('chapter_reviews.author_id');
+
+/** A flag that is hidden from every editor could never be resolved, so it counts for nobody. */
+const IS_FLAG_SHOWN = `${IS_REVIEWER_VISIBLE} AND EXISTS (SELECT 1 FROM (
+    SELECT user_id FROM people WHERE people.id = biography_chapters.person_id AND user_id IS NOT NULL
+    UNION ALL SELECT user_id FROM guardians WHERE guardians.person_id = biography_chapters.person_id) AS editor
+  WHERE ${IS_REVIEWER_VISIBLE.replaceAll(':viewerId', 'editor.user_id')})`;
+
+/** With `viewerId`, `flagCount` omits the flags that a block hides from that user. */
+export function listChapters(database: Database, personIds: string[], viewerId: string | null = null): ChapterRow[] {
   return database.all(
     `SELECT id, person_id AS personId, theme, title, revision, is_in_review AS isInReview,
        EXISTS (SELECT 1 FROM biography_sections WHERE chapter_id = id AND is_included) AS hasSections,
        count(*) FILTER (WHERE decision = 'approved') AS approvalCount,
        count(*) FILTER (WHERE decision = 'approved' AND is_editor) AS editorApprovalCount,
-       count(*) FILTER (WHERE decision = 'flagged') AS flagCount
+       count(*) FILTER (WHERE decision = 'flagged' AND ${IS_FLAG_SHOWN}) AS flagCount
      FROM biography_chapters LEFT JOIN chapter_reviews ON chapter_id = id
      WHERE person_id IN (SELECT value FROM json_each(:personIds)) GROUP BY person_id, theme`,
-    { personIds: JSON.stringify(personIds) },
+    { personIds: JSON.stringify(personIds), viewerId },
   );
 }
 
@@ -66,12 +93,25 @@ export function listVisibleSections(
   );
 }
 
-export function listReviews(database: Database, personId: string): ReviewRow[] {
+export function findStoredSection(database: Database, answerId: string): (StoredSection & SectionSource) | undefined {
+  return database.get(
+    `SELECT answer_id AS answerId, chapter_id AS chapterId, is_included AS isIncluded, section.text,
+       source_text AS sourceText, answers.text AS answerText, answers.family_id AS familyId, author_id AS authorId,
+       author_person_id AS authorPersonId, subject.id AS subjectPersonId, subject.name AS subjectName
+     FROM biography_sections AS section JOIN answers ON answers.id = answer_id
+       JOIN people AS subject ON subject.id = subject_person_id
+     WHERE answer_id = :answerId`,
+    { answerId },
+  );
+}
+
+export function listVisibleReviews(database: Database, parameters: { viewerId: string; personId: string }): ReviewRow[] {
   return database.all(
     `SELECT chapter_id AS chapterId, author_id AS authorId, author_person_id AS authorPersonId, is_editor AS isEditor,
        decision, note
-     FROM biography_chapters JOIN chapter_reviews ON chapter_id = id WHERE person_id = :personId ORDER BY seq`,
-    { personId },
+     FROM biography_chapters JOIN chapter_reviews ON chapter_id = id
+     WHERE person_id = :personId AND iif(decision = 'flagged', ${IS_FLAG_SHOWN}, ${IS_REVIEWER_VISIBLE}) ORDER BY seq`,
+    parameters,
   );
 }
 
@@ -117,7 +157,7 @@ export function markChaptersInReview(database: Database, personId: string): void
 
 export function upsertSection(
   database: Database,
-  section: { answerId: string; chapterId: string; isIncluded: number; text: string; sourceText: string },
+  section: StoredSection,
 ): void {
   database.run(
     `INSERT INTO biography_sections (answer_id, chapter_id, is_included, text, source_text)

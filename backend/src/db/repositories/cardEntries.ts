@@ -10,12 +10,14 @@ export interface CardEntryRow {
   authorUserId: string | null;
   authorPersonId: string | null;
   guestName: string | null;
+  signerName: string | null;
   text: string;
   createdAt: string;
 }
 
 const SELECT_ENTRIES = `SELECT id, card_id AS cardId, kind, author_id AS authorUserId,
-  author_person_id AS authorPersonId, guest_name AS guestName, text, created_at AS createdAt FROM card_entries`;
+  author_person_id AS authorPersonId, guest_name AS guestName, signer_name AS signerName, text,
+  created_at AS createdAt FROM card_entries`;
 
 /** Ordered by `seq`, with the 'assistant' entry last. The caller has checked that `cardId` is visible. */
 export function listVisibleEntries(
@@ -45,11 +47,9 @@ export function countSignedEntries(database: Database, cardId: string): number {
   return database.pluck<number>(sql, { cardId })[0] ?? 0;
 }
 
-export function listDeviceEntryIds(database: Database, parameters: { cardId: string; deviceId: string }): string[] {
-  return database.pluck(
-    'SELECT id FROM card_entries WHERE card_id = :cardId AND guest_device_id = :deviceId',
-    parameters,
-  );
+/** Oldest first. */
+export function listDeviceEntries(database: Database, parameters: { cardId: string; deviceId: string }): CardEntryRow[] {
+  return database.all(`${SELECT_ENTRIES} WHERE card_id = :cardId AND guest_device_id = :deviceId ORDER BY seq`, parameters);
 }
 
 export function listSignerUserIds(database: Database, cardId: string): string[] {
@@ -58,7 +58,7 @@ export function listSignerUserIds(database: Database, cardId: string): string[] 
 }
 
 /** Ignores a second entry of kind 'assistant' for the same card. */
-export function insertEntry(database: Database, entry: CardEntryRow & { guestDeviceId: string | null }): void {
+export function insertEntry(database: Database, entry: Omit<CardEntryRow, 'signerName'> & { guestDeviceId: string | null }): void {
   database.run(
     `INSERT INTO card_entries (id, card_id, kind, author_id, author_person_id, guest_name, guest_device_id, text, created_at)
      VALUES (:id, :cardId, :kind, :authorUserId, :authorPersonId, :guestName, :guestDeviceId, :text, :createdAt)

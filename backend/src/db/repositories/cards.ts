@@ -25,25 +25,27 @@ export interface VisibleCardRow extends CardRow {
   signerCount: number;
   hasSigned: number;
   isForViewer: number;
+  isPaused: number;
 }
 
 const CARD_COLUMNS = `id, family_id AS familyId, recipient_person_id AS recipientPersonId, kind, status, year, birthday,
   age, opens_at AS opensAt, delivers_at AS deliversAt, is_reminded AS isReminded, guest_token AS guestToken`;
 
+const IS_PAUSED = `(status = 'open' AND (SELECT death_reported_at IS NOT NULL AND NOT is_deceased FROM people
+  WHERE people.id = recipient_person_id))`;
+
 const SELECT_VISIBLE_CARDS = `SELECT ${CARD_COLUMNS},
-    (SELECT count(DISTINCT coalesce(author_person_id, author_id, guest_name)) FROM card_entries
+    (SELECT count(DISTINCT coalesce(author_person_id, signer_name, author_id, guest_name)) FROM card_entries
       WHERE card_id = cards.id AND ${isUserVisible('author_id')}) AS signerCount,
     EXISTS (SELECT 1 FROM card_entries WHERE card_id = cards.id AND +author_id = :viewerId) AS hasSigned,
-    ${canActFor('recipient_person_id')} AS isForViewer
+    ${canActFor('recipient_person_id')} AS isForViewer,
+    ${IS_PAUSED} AS isPaused
   FROM cards WHERE ${IS_CARD_VISIBLE}`;
 
 function selectPage(condition: string): string {
   return `${SELECT_VISIBLE_CARDS} AND ${condition} AND ${isBeforeCursor('cards', 'delivers_at')}
     ORDER BY delivers_at DESC, seq DESC ${LIMIT_CLAUSE}`;
 }
-
-const IS_PAUSED = `(SELECT death_reported_at IS NOT NULL AND NOT is_deceased FROM people
-  WHERE people.id = recipient_person_id)`;
 
 const SELECT_FAMILY_PAGE = selectPage('family_id = :familyId');
 const SELECT_PERSON_PAGE = selectPage('recipient_person_id = :personId AND +family_id = :familyId');

@@ -40,7 +40,7 @@ export function listCardExcerpts(
 ): { id: string; recipientName: string; age: number | null; text: string | null; authorName: string | null }[] {
   return database.all(
     `SELECT cards.id, celebrant.name AS recipientName, age, excerpt.text,
-       coalesce(signer.name, excerpt.guest_name) AS authorName
+       coalesce(signer.name, excerpt.signer_name, excerpt.guest_name) AS authorName
      FROM cards
      JOIN people AS celebrant ON celebrant.id = cards.recipient_person_id
      LEFT JOIN card_entries AS excerpt ON excerpt.seq = (SELECT seq FROM card_entries

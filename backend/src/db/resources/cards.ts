@@ -25,7 +25,7 @@ export const CARD_RESOURCES = {
     search: null,
     report: {
       authorId: 'card_entries.author_id',
-      authorName: `coalesce(${selectPersonName('author_person_id')}, guest_name)`,
+      authorName: `coalesce(${selectPersonName('author_person_id')}, signer_name, guest_name)`,
       texts: ['text'],
     },
     archive: {

@@ -7,7 +7,7 @@ import {
   cardQuerySchema,
   cardSchema,
   cardSummarySchema,
-  entryContentSchema,
+  entryChangesSchema,
   entryInputSchema,
   thanksInputSchema,
 } from '../../schemas/cards.js';
@@ -75,17 +75,17 @@ const cardRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: cardEntrySchema },
       },
     },
-    ({ userId, params, body }) => createCardEntry(context, userId, params.cardId, body),
+    ({ userId, params, body, createdId }) => createCardEntry(context, userId, params.cardId, body, createdId),
   );
 
-  app.put(
+  app.patch(
     '/card-entries/:cardEntryId',
     {
       config: entryConfig,
       schema: {
         operationId: 'updateCardEntry',
         params: entryParamsSchema,
-        body: entryContentSchema,
+        body: entryChangesSchema,
         response: { 200: cardEntrySchema },
       },
     },

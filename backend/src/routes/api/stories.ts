@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { getUserTranslator } from '../../i18n/recipients.js';
 import { createPageSchema, emptySchema, familyParamsSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
-  answerContentSchema,
+  answerChangesSchema,
   answerInputSchema,
   answerSchema,
   promptSchema,
@@ -94,7 +94,7 @@ const storyRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: answerSchema },
       },
     },
-    ({ userId, params, body }) => createAnswer(context, userId, params.familyId, body),
+    ({ userId, params, body, createdId }) => createAnswer(context, userId, params.familyId, body, createdId),
   );
 
   app.get(
@@ -110,7 +110,7 @@ const storyRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         operationId: 'updateAnswer',
         params: answerParamsSchema,
-        body: answerContentSchema,
+        body: answerChangesSchema,
         response: { 200: answerSchema },
       },
     },

@@ -9,7 +9,7 @@ import { pageResponseSchema, renderPage } from '../../pages/layout.js';
 import { convertToApiError } from '../../plugins/errors.js';
 import { guestEntrySchema } from '../../schemas/cards.js';
 import { emptySchema, idSchema } from '../../schemas/common.js';
-import { addGuestEntry, getGuestCard, storeGuestUpload, type Guest } from '../../services/cards/guests.js';
+import { addGuestEntry, CardMovedError, getGuestCard, storeGuestUpload, type Guest } from '../../services/cards/guests.js';
 
 const DEVICE_COOKIE = 'guestDevice';
 const COOKIE_LIFETIME_SEC = 30 * 24 * 60 * 60;
@@ -64,9 +64,9 @@ const guestCardRoutes: FastifyPluginAsyncZod = async (app) => {
     const { statusCode, code } = convertToApiError(error);
     if (statusCode >= 500) request.log.error({ err: error }, 'The guest page failed.');
     const isLinkMalformed = error.validationContext === 'params';
-    return reply
-      .code(statusCode)
-      .send(renderPage(reply, renderRefusalPage(request.t, isLinkMalformed ? 'NOT_FOUND' : code)));
+    const opensOn = error instanceof CardMovedError ? error.opensOn : undefined;
+    const page = renderRefusalPage(request.t, isLinkMalformed ? 'NOT_FOUND' : code, opensOn);
+    return reply.code(statusCode).send(renderPage(reply, page));
   }
 
   const pageOptions = {

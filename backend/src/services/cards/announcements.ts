@@ -2,6 +2,7 @@ import type { Context } from '../../context.js';
 import { listSignerUserIds, listVisibleEntries } from '../../db/repositories/cardEntries.js';
 import type { CardRow } from '../../db/repositories/cards.js';
 
+import { listGuardianIds } from '../../db/repositories/guardians.js';
 import { findPerson, listLivingMembers, type PersonRow } from '../../db/repositories/people.js';
 import { findUser } from '../../db/repositories/users.js';
 import { formatList } from '../../i18n/formats.js';
@@ -60,12 +61,26 @@ export function remindUnsignedMembers(context: Context, card: CardRow): void {
   notifyAboutCard(context, card, { kind, group: 'reminders', recipientIds });
 }
 
+/** Asks the guardians of `person` for the year of death, which decides when remembrance cards start. */
+export function requestDeathYear(context: Context, { id, familyId }: PersonRow): void {
+  notifyUsers(context, {
+    kind: 'deathYearRequested',
+    group: 'reminders',
+    familyId,
+    recipientIds: listGuardianIds(context.database, id),
+    personId: id,
+    source: { type: 'person', id },
+    target: { type: 'person', id },
+  });
+}
+
 function listSignerNames({ database }: Context, viewerId: string, cardId: string): string[] {
   const namesBySigner = new Map<string, string>();
-  for (const { authorPersonId, guestName } of listVisibleEntries(database, { viewerId, cardId })) {
+  for (const { authorPersonId, guestName, signerName } of listVisibleEntries(database, { viewerId, cardId })) {
     const author = authorPersonId ? findPerson(database, authorPersonId) : undefined;
+    const storedName = guestName ?? signerName;
     if (author) namesBySigner.set(author.id, getShortName(author));
-    else if (guestName) namesBySigner.set(guestName, guestName);
+    else if (storedName) namesBySigner.set(storedName, storedName);
   }
   return [...namesBySigner.values()];
 }

@@ -2,16 +2,7 @@ import { DAY_MS, getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page } from '../../db/pagination.js';
 import { listSignerUserIds, listVisibleEntries, type CardEntryRow } from '../../db/repositories/cardEntries.js';
-import {
-  findVisibleCard,
-  findVisibleThanks,
-  insertThanks,
-  listCurrentCards,
-  listVisibleCards,
-  upsertCard,
-  type CardRow,
-  type VisibleCardRow,
-} from '../../db/repositories/cards.js';
+import { findVisibleCard, findVisibleThanks, insertThanks, listCurrentCards, listVisibleCards, upsertCard, type VisibleCardRow } from '../../db/repositories/cards.js';
 import type { Member } from '../../db/repositories/families.js';
 import { ApiError, createForbiddenError, createNotFoundError } from '../../errors.js';
 import type { BirthdayCard, CardEntry, CardQuery, CardSummary } from '../../schemas/cards.js';
@@ -19,6 +10,7 @@ import type { Media } from '../../schemas/media.js';
 import { createToken } from '../../tokens.js';
 import { requireMember } from '../families/members.js';
 import { loadMediaByResource } from '../media/attachments.js';
+import { announceChange } from '../writes/announceChange.js';
 import { notifyAboutCard } from './announcements.js';
 
 const CURRENT_AFTER_DELIVERY_MS = 7 * DAY_MS;
@@ -29,13 +21,14 @@ export function requireCard({ database }: Context, userId: string, cardId: strin
   return card;
 }
 
-export function assertCardIsOpen({ status }: CardRow): void {
+export function assertCardIsOpen({ id, status, isPaused }: VisibleCardRow): void {
   if (status !== 'open') throw new ApiError(409, 'CARD_CLOSED', 'The card is not open.');
+  if (isPaused) throw new ApiError(409, 'CARD_PAUSED', `Card "${id}" is paused by a pending death report.`);
 }
 
 function presentSummary(card: VisibleCardRow): CardSummary {
   const { familyId, isReminded, guestToken, ...summary } = card;
-  return { ...summary, hasSigned: Boolean(card.hasSigned), isForViewer: Boolean(card.isForViewer) };
+  return { ...summary, hasSigned: Boolean(card.hasSigned), isForViewer: Boolean(card.isForViewer), isPaused: Boolean(card.isPaused) };
 }
 
 /**
@@ -48,9 +41,9 @@ export function getEntryPermissions(
   viewer: Member,
 ): Pick<CardEntry, 'canEdit' | 'canDelete'> {
   const isOpen = card.status === 'open';
-  const canEdit = isOpen && entry.authorUserId === viewer.userId;
+  const isOwnOpenEntry = isOpen && entry.authorUserId === viewer.userId;
   const canModerate = isOpen ? entry.guestName !== null : Boolean(card.isForViewer);
-  return { canEdit, canDelete: canEdit || canModerate || Boolean(viewer.isAdmin) };
+  return { canEdit: isOwnOpenEntry && !card.isPaused, canDelete: isOwnOpenEntry || canModerate || Boolean(viewer.isAdmin) };
 }
 
 export function presentEntry(
@@ -83,7 +76,7 @@ export function getCard(context: Context, userId: string, cardId: string): Birth
   return {
     ...presentSummary(card),
     entries: entries.map((entry) => presentEntry(card, entry, viewer, mediaByEntry.get(entry.id))),
-    guestUrl: card.status === 'open' ? `${context.config.publicUrl}/sign/${card.guestToken}` : null,
+    guestUrl: card.status === 'open' && !card.isPaused ? `${context.config.publicUrl}/sign/${card.guestToken}` : null,
     thanks: findVisibleThanks(context.database, { viewerId: userId, cardId }) ?? null,
   };
 }
@@ -92,6 +85,7 @@ export function getCard(context: Context, userId: string, cardId: string): Birth
 export function replaceGuestLink(context: Context, userId: string, cardId: string): BirthdayCard {
   const card = requireCard(context, userId, cardId);
   assertCardIsOpen(card);
+  announceChange(context, { type: 'card', id: cardId });
   upsertCard(context.database, { ...card, guestToken: createToken() });
   return getCard(context, userId, cardId);
 }
@@ -106,6 +100,7 @@ export function thankSigners(context: Context, userId: string, cardId: string, t
     if (!insertThanks(context.database, { cardId, authorId: userId, text, createdAt: getTimestamp(context.clock) })) {
       throw new ApiError(409, 'ALREADY_THANKED', `The signers of card "${cardId}" were already thanked.`);
     }
+    announceChange(context, { type: 'card', id: cardId }, { actorId: userId });
     const recipientIds = listSignerUserIds(context.database, cardId);
     notifyAboutCard(context, card, { kind: 'cardThanked', group: 'family', recipientIds, actorId: userId });
     return getCard(context, userId, cardId);

@@ -11,10 +11,13 @@ import {
 import type { VisibleCardRow } from '../../db/repositories/cards.js';
 import type { Member } from '../../db/repositories/families.js';
 import { createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
-import type { CardEntry, EntryContent, EntryInput } from '../../schemas/cards.js';
+import { LIMITS } from '../../limits.js';
+import type { CardEntry, EntryChanges, EntryContent, EntryInput } from '../../schemas/cards.js';
 import type { Media } from '../../schemas/media.js';
 import { requireActablePerson, requireMember } from '../families/members.js';
 import { attachMedia, loadMedia, presentMedia } from '../media/attachments.js';
+import { announceChange } from '../writes/announceChange.js';
+import { mergeText } from '../writes/mergeText.js';
 import { assertCardIsOpen, getEntryPermissions, presentEntry, requireCard } from './cards.js';
 import {
   assertEntryCountWithinLimit,
@@ -47,7 +50,7 @@ export function getCardEntry(context: Context, userId: string, entryId: string):
   return presentEntry(card, entry, viewer, loadMedia(context, { type: 'cardEntry', id: entryId }));
 }
 
-export function createCardEntry(context: Context, userId: string, cardId: string, input: EntryInput): CardEntry {
+export function createCardEntry(context: Context, userId: string, cardId: string, input: EntryInput, id: string = randomUUID()): CardEntry {
   return context.database.transaction(() => {
     const card = requireCard(context, userId, cardId);
     const member = requireMember(context, userId, card.familyId);
@@ -60,27 +63,45 @@ export function createCardEntry(context: Context, userId: string, cardId: string
     }
 
     const entry = {
-      id: randomUUID(),
+      id,
       cardId,
       kind: input.kind,
       authorUserId: userId,
       authorPersonId: signer.id,
       guestName: null,
+      signerName: null,
       text: input.text,
       createdAt: getTimestamp(context.clock),
     };
     insertEntry(context.database, { ...entry, guestDeviceId: null });
+    announceChange(context, { type: 'cardEntry', id });
     return presentEntry(card, entry, member, attachEntryMedia(context, userId, entry.id, input));
   });
 }
 
-export function updateCardEntry(context: Context, userId: string, entryId: string, content: EntryContent): CardEntry {
+/** The entry keeps its file unless `changes` names another file or another kind. */
+function applyEntryChanges(context: Context, entry: CardEntryRow, changes: EntryChanges): EntryContent {
+  const kind = changes.kind ?? (entry.kind as EntryContent['kind']);
+  const [keptMedia] = kind === entry.kind ? loadMedia(context, { type: 'cardEntry', id: entry.id }) : [];
+  const text = mergeText({
+    field: 'text',
+    maxLength: LIMITS.cardEntryLength,
+    current: entry.text,
+    edited: changes.text,
+    base: changes.base?.text,
+  });
+  return { kind, text, mediaId: changes.mediaId ?? keptMedia?.id };
+}
+
+export function updateCardEntry(context: Context, userId: string, entryId: string, changes: EntryChanges): CardEntry {
   return context.database.transaction(() => {
     const { entry, card, viewer } = requireEntry(context, userId, entryId);
     if (entry.authorUserId !== userId) throw createForbiddenError(`The caller did not write entry "${entryId}".`);
     assertCardIsOpen(card);
+    const content = applyEntryChanges(context, entry, changes);
     assertEntryHasContent(content);
 
+    announceChange(context, { type: 'cardEntry', id: entryId });
     const updatedEntry = { ...entry, kind: content.kind, text: content.text };
     updateEntryContent(context.database, updatedEntry);
     return presentEntry(card, updatedEntry, viewer, attachEntryMedia(context, userId, entryId, content));
@@ -93,5 +114,6 @@ export function deleteCardEntry(context: Context, userId: string, entryId: strin
     if (entry.authorUserId === userId) assertCardIsOpen(card);
     throw createForbiddenError(`The caller may not remove entry "${entryId}".`);
   }
+  announceChange(context, { type: 'cardEntry', id: entryId });
   deleteEntryRow(context.database, entryId);
 }

@@ -19,10 +19,10 @@ const MAX_SECONDS: Partial<Record<MediaKind, number>> = {
 };
 
 export function assertEntryHasContent({ kind, text, mediaId }: EntryContent): void {
-  if (kind === 'text' && (text === '' || mediaId !== undefined)) {
+  if (kind === 'text' && (text === '' || mediaId)) {
     throw createInvalidInputError('An entry of kind "text" needs text and takes no mediaId.');
   }
-  if (kind !== 'text' && mediaId === undefined)
+  if (kind !== 'text' && !mediaId)
     throw createInvalidInputError(`An entry of kind "${kind}" needs a mediaId.`);
 }
 

@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { hasEntry, insertEntry, listDeviceEntryIds } from '../../db/repositories/cardEntries.js';
+import { hasEntry, insertEntry, listDeviceEntries, type CardEntryRow } from '../../db/repositories/cardEntries.js';
 import { hasGuestUpload, insertGuestUpload, sumGuestUploadBytes } from '../../db/repositories/cardGuestUploads.js';
 import { findCardByGuestToken, type CardRow } from '../../db/repositories/cards.js';
 import { findMedia, replaceAttachments, type StoredMediaRow } from '../../db/repositories/media.js';
@@ -14,14 +14,17 @@ import { LIMITS } from '../../limits.js';
 import type { CardKind, GuestEntry } from '../../schemas/cards.js';
 import type { MediaKind } from '../../schemas/media.js';
 import { hashToken } from '../../tokens.js';
+import { addDays } from '../calendar/dates.js';
 import { removeMedia } from '../media/cleanup.js';
 import { finishUpload, getUploadPath, startUpload } from '../media/uploads.js';
+import { announceChange } from '../writes/announceChange.js';
 import {
   assertEntryCountWithinLimit,
   assertDurationWithinLimit,
   assertEntryHasContent,
   ENTRY_MEDIA_KINDS,
 } from './entryRules.js';
+import { OPEN_DAY_COUNT } from './schedule.js';
 import { getShortName } from './wording.js';
 
 /** Identifies a client without an account, by the card's token and a device id. */
@@ -36,26 +39,37 @@ export interface GuestCard {
   firstName: string;
   birthday: string;
   remainingEntryCount: number;
+  /** The name on this device's latest entry. */
+  guestName: string;
 }
 
 interface GuestCardState {
   card: CardRow;
   firstName: string;
-  deviceEntryIds: string[];
+  deviceEntries: CardEntryRow[];
+}
+
+/** The card was rescheduled after its link was shared. `opensOn` is the calendar date on which the link works again. */
+export class CardMovedError extends ApiError {
+  constructor(readonly opensOn: string) {
+    super(409, 'CARD_MOVED', `The card was rescheduled and opens on ${opensOn}.`);
+  }
 }
 
 function requireOpenCard({ database }: Context, { guestToken, deviceId }: Guest): GuestCardState {
   const card = findCardByGuestToken(database, guestToken);
   const recipient = card && findPerson(database, card.recipientPersonId);
   if (!card || !recipient) throw new ApiError(404, 'NOT_FOUND', 'No card has this guest link.');
-  const isPaused = recipient.deathReportedAt !== null && !recipient.isDeceased;
-  if (card.status !== 'open' || isPaused) throw new ApiError(410, 'CARD_CLOSED', 'The card is not open.');
-  const deviceEntryIds = listDeviceEntryIds(database, { cardId: card.id, deviceId });
-  return { card, firstName: getShortName(recipient), deviceEntryIds };
+  const isDeathReported = recipient.deathReportedAt !== null && !recipient.isDeceased;
+  if (card.status === 'delivered' || card.status === 'closed') throw new ApiError(410, 'CARD_CLOSED', 'The card is not open.');
+  if (card.status === 'suspended' || isDeathReported) throw new ApiError(409, 'CARD_PAUSED', 'The card is paused.');
+  if (card.status === 'scheduled') throw new CardMovedError(addDays(card.birthday, -OPEN_DAY_COUNT));
+  const deviceEntries = listDeviceEntries(database, { cardId: card.id, deviceId });
+  return { card, firstName: getShortName(recipient), deviceEntries };
 }
 
-function assertCanAddEntry(context: Context, { card, deviceEntryIds }: GuestCardState): void {
-  if (deviceEntryIds.length >= LIMITS.guestEntriesPerDevice) {
+function assertCanAddEntry(context: Context, { card, deviceEntries }: GuestCardState): void {
+  if (deviceEntries.length >= LIMITS.guestEntriesPerDevice) {
     const message = `The device has reached the limit of ${LIMITS.guestEntriesPerDevice} entries.`;
     throw new ApiError(403, 'DEVICE_LIMIT_REACHED', message);
   }
@@ -76,9 +90,10 @@ function requireGuestMedia({ database }: Context, guest: Guest, mediaId: string,
 }
 
 export function getGuestCard(context: Context, guest: Guest): GuestCard {
-  const { card, firstName, deviceEntryIds } = requireOpenCard(context, guest);
-  const remainingEntryCount = Math.max(0, LIMITS.guestEntriesPerDevice - deviceEntryIds.length);
-  return { kind: card.kind, firstName, birthday: card.birthday, remainingEntryCount };
+  const { card, firstName, deviceEntries } = requireOpenCard(context, guest);
+  const remainingEntryCount = Math.max(0, LIMITS.guestEntriesPerDevice - deviceEntries.length);
+  const guestName = deviceEntries.at(-1)?.guestName ?? '';
+  return { kind: card.kind, firstName, birthday: card.birthday, remainingEntryCount, guestName };
 }
 
 interface GuestFile {
@@ -132,7 +147,7 @@ export function addGuestEntry(context: Context, guest: Guest, entry: GuestEntry)
   const { entryId: id, kind, mediaId } = entry;
   database.transaction(() => {
     const visit = requireOpenCard(context, guest);
-    if (visit.deviceEntryIds.includes(id)) return;
+    if (visit.deviceEntries.some((earlierEntry) => earlierEntry.id === id)) return;
     if (hasEntry(database, id)) throw createInvalidInputError(`entryId "${id}" is in use.`);
     assertCanAddEntry(context, visit);
     assertEntryHasContent(entry);
@@ -148,7 +163,8 @@ export function addGuestEntry(context: Context, guest: Guest, entry: GuestEntry)
       text: entry.text,
       createdAt: getTimestamp(context.clock),
     });
-    if (mediaId === undefined) return;
+    announceChange(context, { type: 'cardEntry', id });
+    if (!mediaId) return;
     requireGuestMedia(context, guest, mediaId, ENTRY_MEDIA_KINDS[kind]);
     replaceAttachments(database, { type: 'cardEntry', id }, [mediaId]);
   });

@@ -1,9 +1,10 @@
 import { getTimestamp, HOUR_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { upsertCard } from '../../db/repositories/cards.js';
+import { listRecipientCards, upsertCard } from '../../db/repositories/cards.js';
 import { findPerson, type PersonRow } from '../../db/repositories/people.js';
 import { defineJob } from '../../jobs/definitions.js';
 
+import { announceChange } from '../writes/announceChange.js';
 import { announceDelivery, announceOpening, remindUnsignedMembers, withdrawInvitations } from './announcements.js';
 import { addAssistantEntry, refreshAssistantEntry } from './assistantEntry.js';
 import { planPendingCard, type PendingCard } from './pendingCard.js';
@@ -52,8 +53,15 @@ function advanceCard(context: Context, person: PersonRow, pendingCard: PendingCa
 export function advanceCards(context: Context, personId: string): void {
   const key = `cards:${personId}`;
   context.jobs.cancel(key);
+  const undeliveredIds = listRecipientCards(context.database, personId)
+    .filter(({ status }) => status !== 'delivered')
+    .map(({ id }) => id);
+  for (const id of undeliveredIds) announceChange(context, { type: 'card', id });
+
   const person = findPerson(context.database, personId);
   if (!person || (person.deathReportedAt !== null && !person.isDeceased)) return;
   const card = planPendingCard(context, person);
-  if (card) context.jobs.enqueue(advanceCardsJob, { personId }, { key, runAt: advanceCard(context, person, card) });
+  if (!card) return;
+  context.jobs.enqueue(advanceCardsJob, { personId }, { key, runAt: advanceCard(context, person, card) });
+  if (!undeliveredIds.includes(card.id)) announceChange(context, { type: 'card', id: card.id });
 }

@@ -7,7 +7,7 @@ import type { PersonRow } from '../../db/repositories/people.js';
 import { createToken } from '../../tokens.js';
 import { parseAnniversaryDate, type AnniversaryDate } from '../calendar/anniversaries.js';
 import { listRepresentativeIds } from '../families/members.js';
-import { withdrawInvitations } from './announcements.js';
+import { requestDeathYear, withdrawInvitations } from './announcements.js';
 import { computeCardSchedule, computeFirstRemembranceYear, findNextSchedule, type CardSchedule } from './schedule.js';
 
 /** A person's next card, with its stored status and its recomputed schedule. */
@@ -33,13 +33,30 @@ function unscheduleCard(context: Context, card: CardRow, status: 'closed' | 'sus
   else deleteCard(database, card.id);
 }
 
+function lacksDeathYear({ isDeceased, deathDate }: PersonRow): boolean {
+  return Boolean(isDeceased) && !/^\d/.test(deathDate ?? '');
+}
+
 function closeBirthdayCards(context: Context, person: PersonRow): void {
-  // Without a year in `deathDate`, the closed card is kept as the record of the first birthday after the death.
-  const isDeathUndated = !/^\d/.test(person.deathDate ?? '');
   for (const card of listRecipientCards(context.database, person.id)) {
     const isPending = card.status !== 'delivered' && card.status !== 'closed';
-    if (card.kind === 'birthday' && isPending) unscheduleCard(context, card, 'closed', isDeathUndated);
+    // Without a year of death, the closed card is kept as the record of the first birthday after the death.
+    if (card.kind === 'birthday' && isPending) unscheduleCard(context, card, 'closed', lacksDeathYear(person));
   }
+}
+
+/** A delivered card occupies only its date, so that a corrected birthday still gets a card in that year. */
+function isScheduleUsed(person: PersonRow, finishedCards: CardRow[], { year, birthday }: CardSchedule): boolean {
+  return finishedCards.some((card) =>
+    card.status === 'delivered' ? card.birthday === birthday : card.year === year && lacksDeathYear(person),
+  );
+}
+
+/** True if `person` has no year of death, and none of `cards` shows that a birthday has passed since. */
+function canBeFirstBirthdayAfterDeath(person: PersonRow, cards: CardRow[]): boolean {
+  const isAfterDeath = ({ kind, status }: CardRow): boolean =>
+    status === 'closed' || (kind === 'remembrance' && status !== 'scheduled');
+  return lacksDeathYear(person) && !cards.some(isAfterDeath);
 }
 
 /** `mergePeople` or a reverted death report can leave several pending cards. All entries move to the earliest. */
@@ -58,8 +75,8 @@ function chooseSchedule(
     person,
     birthday,
     card,
-    usedYears,
-  }: { person: PersonRow; birthday: AnniversaryDate; card?: CardRow; usedYears: number[] },
+    finishedCards,
+  }: { person: PersonRow; birthday: AnniversaryDate; card?: CardRow; finishedCards: CardRow[] },
 ): CardSchedule {
   const firstYear = person.isDeceased ? computeFirstRemembranceYear(birthday, person.deathDate) : null;
   const isActive = card?.status === 'open' || card?.status === 'scheduled';
@@ -68,7 +85,8 @@ function chooseSchedule(
     isActive && computeCardSchedule(birthday, card.year, person.timeZone).birthday === card.birthday;
   const earliestDelivery = getTimestamp(context.clock, card?.status === 'open' ? -REST_OF_BIRTHDAY_MS : 0);
   const deliveredAfter = isDateUnchanged && card.opensAt < earliestDelivery ? card.opensAt : earliestDelivery;
-  return findNextSchedule(birthday, person.timeZone, { deliveredAfter, firstYear, usedYears });
+  const isUsed = (schedule: CardSchedule): boolean => isScheduleUsed(person, finishedCards, schedule);
+  return findNextSchedule(birthday, person.timeZone, { deliveredAfter, firstYear, isUsed });
 }
 
 /** Reconciles the undelivered cards of `person` with the profile. Returns undefined if no further card is due. */
@@ -83,15 +101,15 @@ export function planPendingCard(context: Context, person: PersonRow): PendingCar
   );
 
   const birthday = parseAnniversaryDate(person.birthDate);
-  const usedYears = cards.filter(isFinished).map(({ year }) => year);
+  const finishedCards = cards.filter(isFinished);
   const schedule =
-    birthday && canReceiveCards(context, person) && chooseSchedule(context, { person, birthday, card, usedYears });
+    birthday && canReceiveCards(context, person) && chooseSchedule(context, { person, birthday, card, finishedCards });
   if (!schedule || schedule.year > LAST_SCHEDULED_YEAR) {
     if (card) unscheduleCard(context, card, 'suspended');
     return undefined;
   }
 
-  return {
+  const pendingCard: PendingCard = {
     id: card?.id ?? randomUUID(),
     familyId: person.familyId,
     recipientPersonId: person.id,
@@ -101,4 +119,9 @@ export function planPendingCard(context: Context, person: PersonRow): PendingCar
     guestToken: card?.guestToken ?? createToken(),
     ...schedule,
   };
+  if (!canBeFirstBirthdayAfterDeath(person, cards)) return pendingCard;
+
+  unscheduleCard(context, pendingCard, 'closed', true);
+  requestDeathYear(context, person);
+  return planPendingCard(context, person);
 }

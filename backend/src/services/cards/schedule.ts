@@ -1,7 +1,7 @@
 import { getAnniversaryDate, type AnniversaryDate } from '../calendar/anniversaries.js';
 import { addDays, toInstantInZone } from '../calendar/dates.js';
 
-const OPEN_DAY_COUNT = 7;
+export const OPEN_DAY_COUNT = 7;
 const DELIVERY_HOUR = 8;
 
 export interface CardSchedule {
@@ -37,13 +37,13 @@ export function computeFirstRemembranceYear(birthday: AnniversaryDate, deathDate
   return year + (isBirthdayAhead ? 1 : 2);
 }
 
-/** The first card that is delivered after `deliveredAfter`, in a year from `firstYear` on that has none yet. */
+/** The first card that is delivered after `deliveredAfter`, in a year from `firstYear` on, for which `isUsed` is false. */
 export function findNextSchedule(
   birthday: AnniversaryDate,
   timeZone: string,
-  limits: { deliveredAfter: string; firstYear: number | null; usedYears: number[] },
+  limits: { deliveredAfter: string; firstYear: number | null; isUsed(schedule: CardSchedule): boolean },
 ): CardSchedule {
-  const { deliveredAfter, firstYear, usedYears } = limits;
+  const { deliveredAfter, firstYear, isUsed } = limits;
   // In a time zone west of UTC, 31 December of the previous UTC year can be after `deliveredAfter`.
   const earliestYear = Math.max(
     new Date(deliveredAfter).getUTCFullYear() - 1,
@@ -51,8 +51,7 @@ export function findNextSchedule(
     firstYear ?? 0,
   );
   for (let year = earliestYear; ; year++) {
-    if (usedYears.includes(year)) continue;
     const schedule = computeCardSchedule(birthday, year, timeZone);
-    if (Date.parse(schedule.deliversAt) > Date.parse(deliveredAfter)) return schedule;
+    if (Date.parse(schedule.deliversAt) > Date.parse(deliveredAfter) && !isUsed(schedule)) return schedule;
   }
 }

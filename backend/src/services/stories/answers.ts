@@ -13,13 +13,18 @@ import {
 } from '../../db/repositories/answers.js';
 import { reviseChapterOfAnswer } from '../../db/repositories/biographies.js';
 import { createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
 import type { Media } from '../../schemas/media.js';
-import type { Answer, AnswerContent, AnswerInput } from '../../schemas/stories.js';
+import type { Answer, AnswerChanges, AnswerInput } from '../../schemas/stories.js';
+import { applyListEdit } from '../../shared/listEdits.js';
 import { requireAdmin, requireFamilyPerson, requireMember } from '../families/members.js';
 import { attachMedia, loadMedia, loadMediaByResource, presentMedia } from '../media/attachments.js';
 import { withdrawNotifications } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
+import { mergeText } from '../writes/mergeText.js';
 import { answerCreated } from './events.js';
 import { requirePrompt } from './prompts/index.js';
+import { applyRetraction } from './retractions.js';
 
 function requireAnswer({ database }: Context, userId: string, id: string): AnswerRow {
   const answer = findVisibleAnswer(database, { viewerId: userId, id });
@@ -61,13 +66,13 @@ export function getAnswer(context: Context, userId: string, id: string): Answer 
   return { ...requireAnswer(context, userId, id), media: loadMedia(context, { type: 'answer', id }) };
 }
 
-export function createAnswer(context: Context, userId: string, familyId: string, input: AnswerInput): Answer {
+export function createAnswer(context: Context, userId: string, familyId: string, input: AnswerInput, id: string = randomUUID()): Answer {
   return context.database.transaction(() => {
     const author = requireMember(context, userId, familyId);
     const subject = requireFamilyPerson(context, familyId, input.subjectPersonId);
     const { id: promptId, theme } = requirePrompt(input.promptId);
     const answer: AnswerRow = {
-      id: randomUUID(),
+      id,
       familyId,
       promptId,
       theme,
@@ -80,6 +85,7 @@ export function createAnswer(context: Context, userId: string, familyId: string,
     };
     insertAnswer(context.database, answer);
     const media = attachAnswerMedia(context, answer, input.mediaIds ?? []);
+    announceChange(context, { type: 'answer', id });
 
     const requesterIds =
       subject.userId === userId
@@ -90,13 +96,24 @@ export function createAnswer(context: Context, userId: string, familyId: string,
   });
 }
 
-export function updateAnswer(context: Context, userId: string, id: string, content: AnswerContent): Answer {
+export function updateAnswer(context: Context, userId: string, id: string, changes: AnswerChanges): Answer {
   return context.database.transaction(() => {
-    const answer = { ...requireAnswer(context, userId, id), text: content.text };
-    if (answer.authorId !== userId) throw createForbiddenError(`The caller is not the author of answer "${id}".`);
+    const stored = requireAnswer(context, userId, id);
+    if (stored.authorId !== userId) throw createForbiddenError(`The caller is not the author of answer "${id}".`);
+    const text = mergeText({
+      field: 'text',
+      maxLength: LIMITS.answerLength,
+      current: stored.text,
+      edited: changes.text,
+      base: changes.base?.text,
+    });
+    const answer = { ...stored, text };
     const previousMediaIds = loadMedia(context, { type: 'answer', id }).map((item) => item.id);
+
+    announceChange(context, { type: 'answer', id });
     updateAnswerText(context.database, answer);
-    const media = attachAnswerMedia(context, answer, content.mediaIds ?? previousMediaIds);
+    applyRetraction(context, id);
+    const media = attachAnswerMedia(context, answer, applyListEdit(previousMediaIds, changes.mediaIds));
     // A stored chapter has its own copy of the text, but shows the answer's media.
     if (media.map((item) => item.id).join() !== previousMediaIds.join()) reviseChapterOfAnswer(context.database, id);
     return { ...answer, media };
@@ -106,6 +123,7 @@ export function updateAnswer(context: Context, userId: string, id: string, conte
 export function deleteAnswer(context: Context, userId: string, id: string): void {
   const answer = requireAnswer(context, userId, id);
   if (answer.authorId !== userId) requireAdmin(context, userId, answer.familyId);
+  announceChange(context, { type: 'answer', id });
   deleteAnswerRow(context.database, id);
   withdrawNotifications(context, { type: 'answer', id });
 }

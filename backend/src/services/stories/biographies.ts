@@ -3,12 +3,11 @@ import type { Context } from '../../context.js';
 import { canView } from '../../db/access/index.js';
 import {
   listChapters,
-  listReviews,
+  listVisibleReviews,
   listVisibleSections,
   listVisibleSubjects,
   type SectionRow,
 } from '../../db/repositories/biographies.js';
-import { listHiddenUserIds } from '../../db/repositories/blocks.js';
 import type { Member } from '../../db/repositories/families.js';
 import { createNotFoundError } from '../../errors.js';
 import type { Translator } from '../../i18n/index.js';
@@ -85,9 +84,8 @@ function compileSections(
 export function getBiography(context: Context, userId: string, personId: string): Biography {
   const { database } = context;
   const access = requireBiography(context, userId, personId);
-  const storedChapters = listChapters(database, [personId]);
-  const hiddenUserIds = listHiddenUserIds(database, userId);
-  const reviews = listReviews(database, personId).filter((review) => !hiddenUserIds.includes(review.authorId));
+  const storedChapters = listChapters(database, [personId], userId);
+  const reviews = listVisibleReviews(database, { viewerId: userId, personId });
   const t = getUserTranslator(database, userId);
   const listSections = compileSections(context, t, access);
 
@@ -117,7 +115,7 @@ export function listBiographies(context: Context, userId: string, familyId: stri
   const subjects = listVisibleSubjects(context.database, { viewerId: userId, familyId });
   const personIds = subjects.map((subject) => subject.personId);
   const getPerson = loadPeople(context, member, personIds);
-  const chapters = groupBy(listChapters(context.database, personIds), (chapter) => chapter.personId);
+  const chapters = groupBy(listChapters(context.database, personIds, userId), (chapter) => chapter.personId);
   return subjects.map(({ personId, answerCount }) => ({
     id: personId,
     person: getPerson(personId),

@@ -11,8 +11,12 @@ import {
 } from '../../db/repositories/biographies.js';
 import { ApiError, createForbiddenError, createNotFoundError } from '../../errors.js';
 import { getUserTranslator } from '../../i18n/recipients.js';
+import { LIMITS } from '../../limits.js';
 import type { ChapterChanges, Theme } from '../../schemas/stories.js';
+import { announceChange } from '../writes/announceChange.js';
+import { mergeText } from '../writes/mergeText.js';
 import { requireBiography, type BiographyAccess } from './biographies.js';
+import { hasRemovedWord } from './retractionRules.js';
 
 type StoredChapter = Pick<ChapterRow, 'id' | 'title' | 'revision'>;
 
@@ -53,6 +57,31 @@ export function ensureStoredChapter(context: Context, editor: BiographyAccess, t
   return chapter;
 }
 
+type SectionChanges = NonNullable<ChapterChanges['sections']>[number];
+
+/** Refuses an edit from an older `base` that would bring back words that the answer's author has removed since. */
+function mergeSectionText(row: SectionRow, { text: edited, base }: SectionChanges): string {
+  const current = row.text ?? row.answerText;
+  const text = mergeText({ field: 'text', maxLength: LIMITS.answerLength, current, edited, base: base?.text });
+  if (hasRemovedWord(text, base?.text ?? '', `${current} ${row.answerText}`)) {
+    throw new ApiError(409, 'CHAPTER_CHANGED', `text has words that were removed from answer "${row.answerId}".`);
+  }
+  return text;
+}
+
+/** Returns true if readers see a change. An offer ends only when its section changes, or with `isOfferSettled`. */
+function updateSection({ database }: Context, chapterId: string, row: SectionRow, changes: SectionChanges): boolean {
+  const wasIncluded = Boolean(row.isIncluded);
+  const { isIncluded = wasIncluded, isOfferSettled = false } = changes;
+  const text = mergeSectionText(row, changes);
+  const isTextChanged = text !== (row.text ?? row.answerText);
+  if (isIncluded === wasIncluded && !isTextChanged && !isOfferSettled) return false;
+
+  const sourceText = isTextChanged || isOfferSettled ? row.answerText : (row.sourceText ?? row.answerText);
+  upsertSection(database, { answerId: row.answerId, chapterId, isIncluded: Number(isIncluded), text, sourceText });
+  return isIncluded !== wasIncluded || (isIncluded && isTextChanged);
+}
+
 /** Deletes the chapter's reviews only if the content that its readers see changes. */
 export function updateChapter(
   context: Context,
@@ -63,25 +92,16 @@ export function updateChapter(
   context.database.transaction(() => {
     const editor = requireEditor(context, userId, personId);
     const chapter = ensureStoredChapter(context, editor, theme);
-    requireCurrentRevision(chapter, changes.revision);
+    if (changes.revision !== undefined) requireCurrentRevision(chapter, changes.revision);
     const rows = listThemeSections(context, editor, theme);
     const title = changes.title ?? chapter.title;
     let hasChanged = title !== chapter.title;
 
-    for (const { answerId, isIncluded, text: newText } of changes.sections ?? []) {
-      const row = rows.find((candidate) => candidate.answerId === answerId);
-      if (!row) throw createNotFoundError('answer', answerId);
-      const text = newText ?? row.text ?? row.answerText;
-      // With `newText`, `sourceText` becomes the current `answerText`, so that it is no longer offered as an update.
-      const sourceText = newText === undefined ? (row.sourceText ?? row.answerText) : row.answerText;
-      upsertSection(context.database, {
-        answerId,
-        chapterId: chapter.id,
-        isIncluded: Number(isIncluded),
-        text,
-        sourceText,
-      });
-      hasChanged ||= isIncluded !== Boolean(row.isIncluded) || (isIncluded && text !== row.text);
+    announceChange(context, { type: 'biography', id: personId });
+    for (const section of changes.sections ?? []) {
+      const row = rows.find((candidate) => candidate.answerId === section.answerId);
+      if (!row) throw createNotFoundError('answer', section.answerId);
+      if (updateSection(context, chapter.id, row, section)) hasChanged = true;
     }
     if (hasChanged) reviseChapter(context.database, { id: chapter.id, title });
   });

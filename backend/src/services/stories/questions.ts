@@ -10,6 +10,7 @@ import { getUserTranslator } from '../../i18n/recipients.js';
 import type { StoryOverview } from '../../schemas/stories.js';
 import { requireFamilyPerson, requireMember, requireMemberIds } from '../families/members.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
 import { getPromptText, selectWeeklyPrompt } from './prompts/index.js';
 
 /** `subjectPersonId` defaults to the caller's own Person. */
@@ -42,6 +43,7 @@ export function createPromptRequest(
     requireMemberIds(context, familyId, [recipientId]);
     const question = getPromptText(getUserTranslator(context.database, recipientId), promptId, 'text');
     if (!insertPromptRequest(context.database, { familyId, promptId, authorId: userId, recipientId })) return;
+    announceChange(context, { type: 'user', id: recipientId }, { actorId: userId });
     notifyUsers(context, {
       kind: 'promptRequested',
       group: 'family',
@@ -59,5 +61,6 @@ export function createPromptRequest(
 
 export function dismissPromptRequests(context: Context, userId: string, familyId: string, promptId: string): void {
   requireMember(context, userId, familyId);
+  announceChange(context, { type: 'user', id: userId });
   deletePromptRequests(context.database, { recipientId: userId, familyId, promptId });
 }

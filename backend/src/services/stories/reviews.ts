@@ -12,6 +12,7 @@ import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import { themeSchema, type ReviewInput, type Theme } from '../../schemas/stories.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
 import { requireBiography, type BiographyAccess } from './biographies.js';
 import { getBiographyStatus } from './biographyRules.js';
 import { ensureStoredChapter, requireCurrentRevision, requireEditor } from './chapters.js';
@@ -57,6 +58,7 @@ function applyReviewChange(context: Context, access: BiographyAccess, change: ()
   const isApproved = (): boolean =>
     getBiographyStatus(listChapters(context.database, [access.personId])) === 'approved';
   const wasApproved = isApproved();
+  announceChange(context, { type: 'biography', id: access.personId });
   change();
   if (!wasApproved && isApproved()) {
     notifyAboutBiography(context, access, 'biographyApproved', listMemberIds(context.database, access.member.familyId));
@@ -71,6 +73,7 @@ export function startReview(context: Context, userId: string, personId: string):
     if (!listChapters(database, [personId]).some((chapter) => chapter.hasSections)) {
       throw new ApiError(409, 'BIOGRAPHY_EMPTY', `The biography of person "${personId}" has no chapters.`);
     }
+    announceChange(context, { type: 'biography', id: personId });
     markChaptersInReview(database, personId);
     notifyAboutBiography(context, editor, 'biographyReviewStarted', listMemberIds(database, editor.member.familyId));
   });

@@ -25,15 +25,16 @@ function joinVersions(currentPassage: string, editedPassage: string): string {
   return currentPassage + (needsSeparator ? '\n' : '') + editedPassage;
 }
 
-function mergeSentences(current: string, base: string, edited: string): string {
+/** `resolveConflict` returns the text for a passage that both `current` and `edited` changed. */
+export function mergeSentences(current: string, base: string, edited: string, resolveConflict = joinVersions): string {
   const [currentParts = [], baseParts = [], editedParts = []] = [current, base, edited].map((text) =>
     text.split(SENTENCE_BOUNDARY).filter(Boolean),
   );
   if (Math.max(currentParts.length, baseParts.length, editedParts.length) > MAX_SENTENCE_COUNT) {
-    return joinVersions(current, edited);
+    return resolveConflict(current, edited);
   }
   return diff3Merge(currentParts, baseParts, editedParts)
-    .map(({ ok = [], conflict }) => (conflict ? joinVersions(conflict.a.join(''), conflict.b.join('')) : ok.join('')))
+    .map(({ ok = [], conflict }) => (conflict ? resolveConflict(conflict.a.join(''), conflict.b.join('')) : ok.join('')))
     .join('')
     .trim();
 }

@@ -105,6 +105,7 @@ export const cards = {
     cardDelivered: 'Your birthday card is here',
     cardDeliveredToGuardian: '{{name}}’s birthday card is here',
     cardThanked: '{{name}} says thanks for the card',
+    deathYearRequested: 'When did {{name}} die? Add the year, so a remembrance card comes at the right time',
     remembranceOpened: 'Share a memory of {{name}}',
     remembranceReminder: 'Last day to share a memory of {{name}}',
     remembranceDelivered: 'Remembering {{name}} today',

@@ -124,6 +124,7 @@ export const stories = {
     promptRequestAnswered: '{{name}} answered your question',
     biographyReviewStarted: '{{name}} asks you to review the story of {{subjectName}}',
     chapterFlagged: '{{name}} flagged a chapter in the story of {{subjectName}}',
+    chapterReopened: '{{name}} took back some words, which changed the story of {{subjectName}}',
     biographyApproved: 'The story of {{subjectName}} is approved',
   },
 } as const;
