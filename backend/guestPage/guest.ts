@@ -1,6 +1,15 @@
 import { clsx } from 'clsx';
 import { assertVideoWithinLimit, capturePoster, createFileField, watchVideoPreview } from './files.js';
-import { clearError, getElement, GuestError, hasFile, labels, removeFile, showError, type MediaEntryKind } from './page.js';
+import {
+  clearError,
+  getElement,
+  GuestError,
+  hasFile,
+  labels,
+  removeFile,
+  showError,
+  type MediaEntryKind,
+} from './page.js';
 import { sendEntry, uploadFile } from './requests.js';
 import { createVoiceField } from './voice.js';
 
@@ -23,7 +32,8 @@ function showKind(): void {
   const kind = getField('kind');
   const isText = kind === 'text';
   const textArea = getElement<HTMLTextAreaElement>('text');
-  for (const panelKind of MEDIA_KINDS) getElement(`${panelKind}-panel`).hidden = panelKind !== kind && !hasFile(panelKind);
+  for (const panelKind of MEDIA_KINDS)
+    getElement(`${panelKind}-panel`).hidden = panelKind !== kind && !hasFile(panelKind);
   getElement('text-label').textContent = isText ? labels.messageLabel : labels.captionLabel;
   textArea.required = isText && !MEDIA_KINDS.some(hasFile);
   textArea.className = clsx('input handwriting', !isText && 'caption');

@@ -1,5 +1,15 @@
 import { LIMITS } from '../src/limits.js';
-import { clearError, getElement, GuestError, hasFile, labels, markFileChosen, removeFile, showError, showPreview } from './page.js';
+import {
+  clearError,
+  getElement,
+  GuestError,
+  hasFile,
+  labels,
+  markFileChosen,
+  removeFile,
+  showError,
+  showPreview,
+} from './page.js';
 
 const METER_INTERVAL_MS = 100;
 const SAMPLE_MIDPOINT = 128;

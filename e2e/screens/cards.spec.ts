@@ -1,3 +1,4 @@
+import { SAMPLE_PHOTO_PATH } from '../support/fixtures';
 import { captureScreen, expect, findText, navigateTo, tapButton, test } from '../support/screenshots';
 
 function getBirthDate(daysAhead, year = '-') {
@@ -109,6 +110,24 @@ test('captures a remembrance card', async ({ openApp, server }) => {
   await captureScreen(page, 'cards-remembrance-delivered');
 });
 
+test('captures a queued entry and a paused card', async ({ openApp, server }) => {
+  const ann = await server.createMember('Ann');
+  const walter = await server.createMember('Walter', { familyId: ann.familyId, birthDate: getBirthDate(5) });
+  const { page } = await openApp(ann);
+  await tapButton(page, /^Walter’s card is open/);
+  await tapButton(page, 'Write');
+  await page.context().setOffline(true);
+  await page.getByLabel('Your message').pressSequentially('Many happy returns!');
+  await tapButton(page, 'Add to the card');
+  await findText(page, 'Queued').waitFor();
+  await captureScreen(page, 'cards-entry-queued');
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await getLatestCard(ann)).hasSigned).toBe(true);
+  await ann.api.post(`/api/people/${walter.personId}/death-report`, { deathDate: '2025-01-01' });
+  await findText(page, 'Paused').waitFor();
+  await captureScreen(page, 'cards-paused');
+});
+
 test('captures the guest signing page', async ({ openApp, server }) => {
   const ann = await server.createMember('Ann');
   await server.createMember('Walter', { familyId: ann.familyId, birthDate: getBirthDate(5) });
@@ -120,6 +139,10 @@ test('captures the guest signing page', async ({ openApp, server }) => {
   await captureScreen(page, 'guest-write');
   await page.getByText('Photo', { exact: true }).click();
   await captureScreen(page, 'guest-photo');
+  await page.getByLabel('Choose a photo').setInputFiles(SAMPLE_PHOTO_PATH);
+  await page.getByText('Write', { exact: true }).click();
+  await captureScreen(page, 'guest-write-with-photo');
+  await tapButton(page, 'Remove the photo');
   await page.getByText('Video', { exact: true }).click();
   await tapButton(page, 'Add to the card');
   await captureScreen(page, 'guest-video-error');

@@ -132,6 +132,18 @@ test('a guest’s video gets a poster from the browser', async ({ server, browse
   expect((await getCard(ann)).entries[0].media).toMatchObject({ kind: 'video', thumbnailUrl: expect.any(String) });
 });
 
+test('a guest’s photo stays in the entry when they then write', async ({ server, browser }) => {
+  const { ann, card } = await createOpenCard(server);
+  const guestPage = await openGuestPage(browser, card.guestUrl, 'Photo');
+  await guestPage.getByLabel('Choose a photo').setInputFiles(SAMPLE_PHOTO_PATH);
+
+  await guestPage.getByText('Write', { exact: true }).click();
+  await guestPage.getByLabel('Your message').pressSequentially('Us, in 1974');
+  await submitGuestEntry(guestPage);
+
+  expect((await getCard(ann)).entries[0]).toMatchObject({ kind: 'photo', text: 'Us, in 1974' });
+});
+
 test('a guest signs with the keyboard alone', async ({ server, page }) => {
   const { ann, card } = await createOpenCard(server);
   await page.goto(card.guestUrl);

@@ -56,10 +56,29 @@ test('a member orders a photo book from the shop', async ({ server, openApp }) =
   await tapButton(page, 'Order for $49.99');
   await page.getByLabel('Street address').fill(ADDRESS.street);
   await page.getByLabel('Town or city').fill(ADDRESS.city);
-  await page.getByLabel('Country').fill(ADDRESS.country);
+  await page.getByLabel('Country').pressSequentially(ADDRESS.country);
+  await tapButton(page, 'Place the order');
+  await findText(page, 'The address needs a postal code').waitFor();
+  await page.getByLabel('Postal code').pressSequentially('M5V 2T6');
   await tapButton(page, 'Place the order');
 
   await expect(page.getByRole('button', { name: 'Pay $49.99' })).toBeVisible();
   await tapButton(page, 'Back');
-  await expect(findText(page, 'Keepsake shop')).toBeVisible();
+  await tapButton(page, 'Photo book, $49.99');
+  await expect(page.getByRole('button', { name: 'Choose photos first' })).toBeVisible();
+});
+
+test('a photo book’s selection drops the photo of a deleted post', async ({ server, openApp }) => {
+  const ann = await server.createMember('Ann');
+  for (const text of ['At the lake', 'In the snow']) await postPhoto(server, ann, text);
+  const page = await openApp(ann);
+  await navigateTo(page, 'NewOrder', { product: 'photoBook' });
+  for (const name of ['At the lake', 'In the snow']) await page.getByRole('checkbox', { name }).click();
+  await ann.api.delete(`/api/posts/${(await ann.api.get(`${ann.familyPath}/posts`)).items[0].id}`);
+
+  await tapButton(page, 'Preview with 2 photos');
+
+  await expect(findText(page, 'One photo you chose is no longer shared')).toBeVisible();
+  await tapButton(page, 'Back');
+  await expect(page.getByRole('button', { name: 'Preview with 1 photo' })).toBeVisible();
 });

@@ -6,7 +6,7 @@ import type { Translator } from '../i18n/index.js';
 const CONTENT_FIELDS = ['id', 'title', 'date', 'text', 'html'];
 const TIME_FIELDS = ['starts', 'ends', 'opens'];
 /** Fields whose value is a key of `archive.values`, such as "photoBook". */
-const ENUM_FIELDS = ['kind', 'product', 'status', 'theme', 'decision', 'visibility', 'answer'];
+const ENUM_FIELDS = ['kind', 'product', 'status', 'theme', 'decision', 'visibility', 'answer', 'chapter'];
 
 /** `time` is an instant, or a calendar date, to which `timeZone` does not apply. */
 function formatTime(t: Translator, time: string, timeZone: string): string {
@@ -22,8 +22,8 @@ function formatValue(t: Translator, name: string, value: string, timeZone: strin
 function formatField(t: Translator, name: string, value: string, timeZone: string): string {
   if (name === 'family') return value;
   if (name === 'audience') return t(value === 'all' ? 'archive.wholeFamily' : 'archive.selectedPeople');
-  const label = t(`archive.fields.${name}` as ParseKeys, { defaultValue: name });
-  return t('archive.detail', { label, value: formatValue(t, name, value, timeZone) });
+  const label = t(`archive.fields.${name}` as ParseKeys);
+  return /^is[A-Z]/.test(name) ? label : t('archive.detail', { label, value: formatValue(t, name, value, timeZone) });
 }
 
 /** Returns the line under an entry's title. `record.timeZone` takes precedence over `accountTimeZone`. */

@@ -43,7 +43,9 @@ function getCardValues(t: Translator, { firstName, birthday }: GuestCard): { nam
 }
 
 function renderRemoveButton(t: Translator, kind: 'photo' | 'voice' | 'video'): Html {
-  return html`<button id="${kind}-remove" class="button outline" type="button" hidden>${t(`guestCard.${kind}.remove`)}</button>`;
+  return html`<button id="${kind}-remove" class="button outline" type="button" hidden>
+    ${t(`guestCard.${kind}.remove`)}
+  </button>`;
 }
 
 /** The fields are `hidden` until the script runs, so without it the form submits a text entry. */

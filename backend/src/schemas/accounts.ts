@@ -19,6 +19,7 @@ export const accountSchema = z
     hasPassword: z.boolean(),
     premiumUntil: z.string().nullable(),
     isPremium: z.boolean(),
+    hasVaultItems: z.boolean(),
     memberships: z.array(membershipSchema),
   })
   .meta({ id: 'Account' });

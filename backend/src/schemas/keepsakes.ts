@@ -37,6 +37,8 @@ export const keepsakePreviewSchema = priceSchema
     product: productSchema,
     title: z.string(),
     pages: z.array(printedPageSchema),
+    printedPageCount: z.number().describe('The length of `pages`, except for a biography, whose chapters flow.'),
+    unavailablePhotoIds: z.array(z.string()).describe('The `mediaIds` that are deleted or hidden, and so left out.'),
     lowResolutionPhotoIds: z.array(z.string()),
     unprintableCharacters: z.array(z.string()),
   })

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { createListEditSchema } from './edits.js';
 import { printedPageSchema } from './printedPages.js';
 import { familyParamsSchema, idSchema } from './common.js';
 import { mediaSchema } from './media.js';
@@ -27,7 +28,7 @@ export const yearbookSchema = yearbookSummarySchema
 
 export const yearbookChangesSchema = z.object({
   coverMediaId: idSchema.optional(),
-  hiddenItemIds: z.array(idSchema).max(LIMITS.hiddenYearbookItemCount).optional(),
+  hiddenItemIds: createListEditSchema(LIMITS.hiddenYearbookItemCount).optional(),
 });
 
 export const slideshowSourceSchema = z.enum(['recent', 'bestLoved', 'memories']);

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { ARCHIVE_SECTIONS } from '../../src/db/repositories/archiveSections.js';
+import { archive } from '../../src/i18n/en/archive.js';
 import { listTables } from '../support/demoApp.js';
 import { createTestApp } from '../support/testApp.js';
 
@@ -24,6 +25,7 @@ const NOT_ARCHIVED = {
     'gedcom_edges',
     'gedcom_changes',
     'answer_counts',
+    'archive_snapshots',
   ],
   'exported as the files of other sections': ['media', 'media_attachments'],
   'preferences and read state': [
@@ -33,15 +35,7 @@ const NOT_ARCHIVED = {
     'assistant_states',
     'yearbook_edits',
   ],
-  'made by the server': [
-    'notifications',
-    'notification_events',
-    'digest_items',
-    'archives',
-    'cards',
-    'conversations',
-    'biography_chapters',
-  ],
+  'made by the server': ['notifications', 'notification_events', 'digest_items', 'archives', 'cards', 'conversations'],
   'lists of other people': [
     'families',
     'guardians',
@@ -66,41 +60,24 @@ const IDENTIFIER_COLUMN_PATTERN = /^(seq|id|\w+_id|\w+_by)$/;
 /** The other columns of archived tables that no section exports: settings, state and derived values. */
 const NOT_ARCHIVED_COLUMNS = {
   users: ['discoverable_by_email', 'digest_mode', 'is_digest_mail_enabled', 'premium_until', 'is_deleted', 'locale'],
-  people: ['is_admin', 'is_deceased', 'death_reported_at', 'is_pet_card_enabled', 'created_at'],
+  people: ['is_admin', 'death_reported_at', 'is_pet_card_enabled', 'created_at'],
   relationships: ['created_at'],
-  posts: ['is_memory', 'has_media', 'like_count', 'edited_at'],
+  posts: ['has_media', 'like_count', 'edited_at'],
   comments: ['edited_at'],
   messages: ['is_assistant', 'link', 'sources'],
-  card_entries: ['kind', 'guest_name', 'signer_name'],
+  card_entries: ['kind', 'guest_name'],
   answers: ['theme'],
+  biography_chapters: ['theme', 'revision', 'is_in_review'],
   biography_sections: ['is_included', 'source_text'],
   chapter_reviews: ['is_editor'],
   journals: ['template', 'revision', 'is_conflict_copy', 'created_at', 'body_text'],
-  events: [
-    'is_all_day',
-    'start_date',
-    'end_date',
-    'audience',
-    'is_cancelled',
-    'is_gift_exchange',
-    'budget_note',
-    'created_at',
-  ],
+  events: ['created_at'],
   trips: ['is_travellers_only', 'created_at'],
-  trip_items: ['local_start', 'local_end', 'end_time_zone', 'departure_city', 'arrival_city', 'created_at'],
+  trip_items: ['local_start', 'local_end', 'end_time_zone', 'created_at'],
   gift_claims: ['is_given'],
-  wish_lists: ['is_for_birthday'],
-  wish_items: ['position', 'is_received', 'thanked_at', 'thanks_message'],
+  wish_items: ['position', 'thanked_at'],
   time_capsules: ['status', 'unlock_date', 'sealed_at', 'created_at'],
-  keepsake_orders: [
-    'has_print_file',
-    'receipt_url',
-    'carrier',
-    'paid_at',
-    'shipped_at',
-    'delivered_at',
-    'cancelled_at',
-  ],
+  keepsake_orders: ['has_print_file', 'content', 'carrier', 'paid_at', 'shipped_at', 'delivered_at', 'cancelled_at'],
   invites: ['token_hash', 'relation_type', 'expires_at'],
   reports: ['resource_type'],
 };
@@ -111,6 +88,7 @@ const KEPT_AFTER_DELETION = {
   people: 'the card keeps its name',
   relationships: 'the tree keeps its shape',
   events: 'deleted with the last host',
+  biography_chapters: 'keyed by the Person',
   rsvps: 'keyed by the Person',
   trips: 'deleted unless another traveller has an account',
 };
@@ -159,5 +137,23 @@ describe('every column of an archived table', () => {
     );
 
     expect(unlistedColumns).toEqual([]);
+  });
+});
+
+/** The fields that the page shows without a label, or turns into a title. */
+const UNLABELLED_FIELD_PATTERN = /^(title|date|text|html|family|audience|relationshipType|fromName|toName|\w+Id)$/;
+
+describe('every exported field', () => {
+  it('has a label in the catalogue', async () => {
+    const { database } = await createTestApp();
+
+    const fields = Object.values(ARCHIVE_SECTIONS).flatMap(({ table, columns }) =>
+      database.connection
+        .prepare(`SELECT ${columns} FROM ${table}`)
+        .columns()
+        .map(({ name }) => name),
+    );
+
+    expect(fields.filter((field) => !UNLABELLED_FIELD_PATTERN.test(field) && !(field in archive.fields))).toEqual([]);
   });
 });

@@ -1,7 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { recordChanges } from '../support/changes.js';
 import { uploadPhoto } from '../support/uploads.js';
-import { addProfile, createBirthdayFamily, createOpenCard, DELIVERS_AT, getLatestCard, OPENS_AT, signCard } from './support.js';
+import {
+  addProfile,
+  createBirthdayFamily,
+  createOpenCard,
+  DELIVERS_AT,
+  getLatestCard,
+  OPENS_AT,
+  signCard,
+} from './support.js';
 
 describe('resource:changed for a card', () => {
   it('reaches another member for a new entry', async () => {

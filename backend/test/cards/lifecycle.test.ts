@@ -232,7 +232,10 @@ describe('a birthday that is corrected after delivery', () => {
 describe('a memorial without a year of death', () => {
   async function createUndatedMemorial() {
     const family = await createTestFamily();
-    return { ...family, personId: await addProfile(family.app, family.ann, { kind: 'memorial', birthDate: '1930-06-05' }) };
+    return {
+      ...family,
+      personId: await addProfile(family.app, family.ann, { kind: 'memorial', birthDate: '1930-06-05' }),
+    };
   }
 
   it('opens no card and asks its guardian for the year once', async () => {

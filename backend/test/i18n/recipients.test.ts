@@ -116,6 +116,8 @@ describe('renderPdf', () => {
 
     expect(runTask.mock.lastCall[1].labels).toEqual({
       contents: '⟦Contents⟧',
+      backCover: '⟦Made with love, on Linden⟧',
+      seeBirthdayList: '⟦See the list⟧',
       chapters: ['⟦CHAPTER 1⟧'],
       weekdays: ['DIMANCHE', 'LUNDI', 'MARDI', 'MERCREDI', 'JEUDI', 'VENDREDI', 'SAMEDI'],
     });

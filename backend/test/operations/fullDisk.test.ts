@@ -7,7 +7,7 @@ import { getPartPath } from '../../src/services/archives/parts.js';
 import { remuxRecording } from '../../src/services/media/recordings.js';
 import { getUploadPath, startUpload } from '../../src/services/media/uploads.js';
 import { createBackup, restoreBackup } from '../../src/services/operations/backups.js';
-import { ADDRESS } from '../keepsakes/support.js';
+import { createUnpaidOrder } from '../keepsakes/support.js';
 import { createPremiumFamily, postPhoto } from '../premium/support.js';
 import { createTemporaryDirectory } from '../support/directories.js';
 import { confirmIdentityByCode } from '../support/mail.js';
@@ -114,10 +114,10 @@ describe.skipIf(!existsSync(FULL_DEVICE))('on a full disk', () => {
   });
 
   it('a print file is not offered, and is written by a retry', async () => {
-    const { app, ann, familyPath } = await createFamilyWithoutLogging();
-    const content = { source: 'photos', title: 'Our summer', mediaIds: [(await postPhoto(app, ann)).mediaId] };
+    const { app, ann, order, startCheckout, sendWebhook } = await createUnpaidOrder();
+    app.context.logger.level = 'silent';
     failFirstDirectory(app, (id) => app.mediaStorage.getPath(id, 'print.pdf'));
-    const { body: order } = await ann.post(`${familyPath}/orders`, { content, address: ADDRESS });
+    await sendWebhook(await startCheckout());
     expect((await ann.get(`/api/orders/${order.id}/pdf`)).body.code).toBe('PRINT_FILE_NOT_READY');
 
     await app.setTime(AFTER_RETRY_DELAY);

@@ -19,7 +19,7 @@ function createBook(text) {
   return { type: 'book', title: 'A life', subtitle: '', photo: null, chapters: [{ title: 'Childhood', blocks }] };
 }
 
-const LABELS = { contents: 'Contents', chapters: ['CHAPTER 1'], weekdays: [] };
+const LABELS = { contents: 'Contents', chapters: ['CHAPTER 1'], weekdays: [], backCover: 'Linden' };
 const readLine = (line) => line.runs.map((run) => run.text).join('');
 const countPages = (bytes) =>
   Buffer.from(bytes)

@@ -246,7 +246,11 @@ describe('a retraction', () => {
   it('is not undone by an edit from the earlier text', async () => {
     const { ann, biography, answerId, retract } = await createApprovedMemory();
     await retract();
-    const section = { answerId, text: 'We played marbles. She cheated a lot.', base: { text: 'We played marbles. She cheated.' } };
+    const section = {
+      answerId,
+      text: 'We played marbles. She cheated a lot.',
+      base: { text: 'We played marbles. She cheated.' },
+    };
 
     const { body } = await ann.patch(`${biography.path}/chapters/childhood`, { sections: [section] });
 
@@ -265,7 +269,11 @@ describe('pending offers', () => {
 
   it('survive saving the untouched chapter', async () => {
     const { ann, biography, chapter } = await createOffers();
-    const sections = chapter.sections.map(({ answerId, text, state }) => ({ answerId, text, isIncluded: state === 'included' }));
+    const sections = chapter.sections.map(({ answerId, text, state }) => ({
+      answerId,
+      text,
+      isIncluded: state === 'included',
+    }));
 
     await biography.edit(ann, 'childhood', { title: chapter.title, sections });
 
@@ -275,7 +283,9 @@ describe('pending offers', () => {
   it('end with isOfferSettled, which keeps the approvals', async () => {
     const { ann, biography, chapter } = await createOffers();
 
-    await biography.edit(ann, 'childhood', { sections: chapter.sections.map(({ answerId }) => ({ answerId, isOfferSettled: true })) });
+    await biography.edit(ann, 'childhood', {
+      sections: chapter.sections.map(({ answerId }) => ({ answerId, isOfferSettled: true })),
+    });
 
     const { status, sections } = await biography.fetchChapter(ann, 'childhood');
     expect(status).toBe('approved');

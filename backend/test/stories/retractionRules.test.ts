@@ -16,9 +16,13 @@ describe('isRetraction', () => {
 
 describe('retractText', () => {
   it('keeps the editor’s change to another sentence', () => {
-    expect(retractText('We met in June. It rained. He lied.', 'We met in May. It rained. He lied.', 'We met in May. It rained.')).toBe(
-      'We met in June. It rained.',
-    );
+    expect(
+      retractText(
+        'We met in June. It rained. He lied.',
+        'We met in May. It rained. He lied.',
+        'We met in May. It rained.',
+      ),
+    ).toBe('We met in June. It rained.');
   });
 
   it('never keeps a removed word, wherever the editor put it', () => {

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { grantPremium } from '../../src/services/premium/entitlements.js';
 import { createExcerpt } from '../../src/services/yearbooks/printedPages.js';
 import { createPremiumFamily, postPhoto } from '../premium/support.js';
+import { uploadPhoto } from '../support/uploads.js';
 
 const getPath = (member) => `${member.familyPath}/yearbooks/2027`;
 const getYearbook = async (member) => (await member.get(getPath(member))).body;
@@ -214,4 +215,32 @@ describe('Family TV', () => {
 
     expect((await ann.get(`${familyPath}/slideshow`)).body.birthdays).toEqual([{ name: 'Eve', date: '2027-06-20' }]);
   });
+});
+
+it('moves a post’s caption to its second photo when the first is hidden', async () => {
+  const { app, ann, familyPath } = await createPremiumFamily();
+  const mediaIds = [await uploadPhoto(app, ann), await uploadPhoto(app, ann)];
+  await ann.post(`${familyPath}/posts`, { text: 'At the lake', audience: 'all', mediaIds });
+
+  await ann.patch(`${familyPath}/yearbooks/2027`, { hiddenItemIds: { add: [mediaIds[0]] } });
+
+  expect((await getYearbook(ann)).pages[1].items).toMatchObject([{ id: mediaIds[1], caption: 'At the lake' }]);
+});
+
+it('keeps both of two additions to hiddenItemIds', async () => {
+  const { ann, familyPath } = await createPremiumFamily();
+
+  for (const id of ['first', 'second'])
+    await ann.patch(`${familyPath}/yearbooks/2027`, { hiddenItemIds: { add: [id] } });
+
+  expect((await getYearbook(ann)).hiddenItemIds).toEqual(['first', 'second']);
+});
+
+it('lists a year that has an answer and no post', async () => {
+  const { app, ann, familyPath } = await createPremiumFamily({ now: '2026-06-01T12:00:00.000Z' });
+  await ann.post(`${familyPath}/answers`, { promptId: 'work-day', subjectPersonId: ann.personId, text: 'Up at five.' });
+
+  await app.setTime('2027-01-02T12:00:00.000Z');
+
+  expect((await ann.get(`${familyPath}/yearbooks`)).body.items.map(({ year }) => year)).toEqual([2027, 2026]);
 });

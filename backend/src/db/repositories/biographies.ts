@@ -105,7 +105,10 @@ export function findStoredSection(database: Database, answerId: string): (Stored
   );
 }
 
-export function listVisibleReviews(database: Database, parameters: { viewerId: string; personId: string }): ReviewRow[] {
+export function listVisibleReviews(
+  database: Database,
+  parameters: { viewerId: string; personId: string },
+): ReviewRow[] {
   return database.all(
     `SELECT chapter_id AS chapterId, author_id AS authorId, author_person_id AS authorPersonId, is_editor AS isEditor,
        decision, note
@@ -155,10 +158,7 @@ export function markChaptersInReview(database: Database, personId: string): void
   database.run('UPDATE biography_chapters SET is_in_review = 1 WHERE person_id = :personId', { personId });
 }
 
-export function upsertSection(
-  database: Database,
-  section: StoredSection,
-): void {
+export function upsertSection(database: Database, section: StoredSection): void {
   database.run(
     `INSERT INTO biography_sections (answer_id, chapter_id, is_included, text, source_text)
      VALUES (:answerId, :chapterId, :isIncluded, :text, :sourceText)

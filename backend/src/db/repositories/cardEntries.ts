@@ -48,8 +48,14 @@ export function countSignedEntries(database: Database, cardId: string): number {
 }
 
 /** Oldest first. */
-export function listDeviceEntries(database: Database, parameters: { cardId: string; deviceId: string }): CardEntryRow[] {
-  return database.all(`${SELECT_ENTRIES} WHERE card_id = :cardId AND guest_device_id = :deviceId ORDER BY seq`, parameters);
+export function listDeviceEntries(
+  database: Database,
+  parameters: { cardId: string; deviceId: string },
+): CardEntryRow[] {
+  return database.all(
+    `${SELECT_ENTRIES} WHERE card_id = :cardId AND guest_device_id = :deviceId ORDER BY seq`,
+    parameters,
+  );
 }
 
 export function listSignerUserIds(database: Database, cardId: string): string[] {
@@ -58,7 +64,10 @@ export function listSignerUserIds(database: Database, cardId: string): string[] 
 }
 
 /** Ignores a second entry of kind 'assistant' for the same card. */
-export function insertEntry(database: Database, entry: Omit<CardEntryRow, 'signerName'> & { guestDeviceId: string | null }): void {
+export function insertEntry(
+  database: Database,
+  entry: Omit<CardEntryRow, 'signerName'> & { guestDeviceId: string | null },
+): void {
   database.run(
     `INSERT INTO card_entries (id, card_id, kind, author_id, author_person_id, guest_name, guest_device_id, text, created_at)
      VALUES (:id, :cardId, :kind, :authorUserId, :authorPersonId, :guestName, :guestDeviceId, :text, :createdAt)

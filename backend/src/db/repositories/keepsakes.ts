@@ -6,6 +6,10 @@ import { isBeforeCursor, type PageParameters, LIMIT_CLAUSE } from '../pagination
 interface NewOrder {
   id: string;
   ownerId: string;
+  /** `familyId` and `content` are null for an order whose print file was rendered when it was placed. */
+  familyId: string | null;
+  /** The `KeepsakeContent`, serialized as JSON. */
+  content: string | null;
   product: Product;
   title: string;
   coverMediaId: string | null;
@@ -40,7 +44,8 @@ export interface PaymentRow {
   createdAt: string;
 }
 
-const SELECT_ORDERS = `SELECT id, owner_id AS ownerId, product, title, cover_media_id AS coverMediaId, address, status,
+const SELECT_ORDERS = `SELECT id, owner_id AS ownerId, family_id AS familyId, content,
+    product, title, cover_media_id AS coverMediaId, address, status,
     has_print_file AS hasPrintFile, subtotal_cents AS subtotalCents, discount_cents AS discountCents,
     receipt_url AS receiptUrl, carrier, tracking_number AS trackingNumber, created_at AS createdAt, paid_at AS paidAt,
     shipped_at AS shippedAt, delivered_at AS deliveredAt, cancelled_at AS cancelledAt
@@ -80,8 +85,10 @@ export function countUnpaidOrders(database: Database, ownerId: string): number {
 
 export function insertOrder(database: Database, order: NewOrder): void {
   database.run(
-    `INSERT INTO keepsake_orders (id, owner_id, product, title, cover_media_id, address, status, subtotal_cents, created_at)
-     VALUES (:id, :ownerId, :product, :title, :coverMediaId, :address, 'unpaid', :subtotalCents, :createdAt)`,
+    `INSERT INTO keepsake_orders (id, owner_id, family_id, content, product, title, cover_media_id, address, status,
+       subtotal_cents, created_at)
+     VALUES (:id, :ownerId, :familyId, :content, :product, :title, :coverMediaId, :address, 'unpaid',
+       :subtotalCents, :createdAt)`,
     order,
   );
 }

@@ -101,6 +101,10 @@ export function insertPerson(database: Database, person: NewPerson): void {
   );
 }
 
+export function updatePersonAdder(database: Database, parameters: { id: string; userId: string }): void {
+  database.run('UPDATE people SET added_by = :userId WHERE id = :id', parameters);
+}
+
 export function updatePersonDetails(database: Database, details: PersonDetails): void {
   database.run(
     `UPDATE people SET kind = :kind, name = :name, bio = :bio, birth_date = :birthDate, death_date = :deathDate,

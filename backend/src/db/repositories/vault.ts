@@ -80,3 +80,7 @@ export function upsertVaultSession(database: Database, session: VaultSessionRow 
     session,
   );
 }
+
+export function hasVaultItems(database: Database, ownerId: string): boolean {
+  return database.get('SELECT 1 FROM vault_items WHERE owner_id = :ownerId LIMIT 1', { ownerId }) !== undefined;
+}

@@ -33,6 +33,19 @@ export function upsertYearbookEdits(database: Database, key: YearbookKey, edits:
   );
 }
 
+/** The earlier of the family's creation and its first visible answer. */
+export function findFirstRecordTime(
+  database: Database,
+  parameters: { viewerId: string; familyId: string },
+): string | undefined {
+  return database.pluck<string>(
+    `SELECT min(families.created_at, coalesce((SELECT answers.created_at FROM answers
+       WHERE family_id = :familyId AND ${IS_ANSWER_VISIBLE} ORDER BY answers.created_at LIMIT 1), families.created_at))
+     FROM families WHERE families.id = :familyId`,
+    parameters,
+  )[0];
+}
+
 /** Each delivered birthday card, with its longest written entry. */
 export function listCardExcerpts(
   database: Database,

@@ -2,6 +2,8 @@ import { IS_CARD_ENTRY_VISIBLE, IS_CARD_VISIBLE } from '../access/cards.js';
 import type { ResourceDefinitions } from './definition.js';
 import { BY_AUTHOR, selectParentColumn, selectPersonName } from './fragments.js';
 
+const RECIPIENT_NAME = selectParentColumn('cards', 'card_id', selectPersonName('recipient_person_id'));
+
 export const CARD_RESOURCES = {
   card: {
     table: 'cards',
@@ -31,9 +33,15 @@ export const CARD_RESOURCES = {
     archive: {
       cardEntries: {
         condition: BY_AUTHOR,
-        columns: `${selectParentColumn('cards', 'card_id', selectPersonName('recipient_person_id'))} AS title, created_at AS date, text`,
+        columns: `${RECIPIENT_NAME} AS title, created_at AS date, text,
+          coalesce(${selectPersonName('author_person_id')}, signer_name) AS signedBy`,
       },
-      cardThanks: { table: 'card_thanks', condition: BY_AUTHOR, key: 'card_id', columns: 'created_at AS date, text' },
+      cardThanks: {
+        table: 'card_thanks',
+        condition: BY_AUTHOR,
+        key: 'card_id',
+        columns: `${RECIPIENT_NAME} AS "for", created_at AS date, text`,
+      },
     },
     mediaTrigger: 'card_entries_detach_media',
   },

@@ -27,6 +27,11 @@ export interface ArchiveSection {
   table?: string;
   /** Selects the rows that `:userId` created. */
   condition: string;
+  /**
+   * For a row that other members can change: true while `:viewerId`, the archive's owner, may see it. Otherwise the
+   * archive has the row as it was when the owner left its family.
+   */
+  access?: string;
   /** Named one by one, so that a new column is never exported by accident. */
   columns: string;
   /** Identifies a row among those selected. The default is `id`. */

@@ -1,6 +1,6 @@
 import { IS_EVENT_VISIBLE } from '../access/events.js';
 import type { ResourceDefinitions } from './definition.js';
-import { BY_AUTHOR } from './fragments.js';
+import { BY_AUTHOR, selectParentColumn, selectPersonName } from './fragments.js';
 
 export const EVENT_RESOURCES = {
   event: {
@@ -19,13 +19,18 @@ export const EVENT_RESOURCES = {
     archive: {
       events: {
         condition: BY_AUTHOR,
-        columns: 'title, starts_at AS date, ends_at AS ends, time_zone AS timeZone, place, notes AS text',
+        access: IS_EVENT_VISIBLE,
+        columns: `title, iif(is_all_day, start_date, starts_at) AS date, iif(is_all_day, end_date, ends_at) AS ends,
+          time_zone AS timeZone, place, notes AS text, audience, is_cancelled AS isCancelled,
+          is_gift_exchange AS isGiftExchange, budget_note AS budget`,
       },
       rsvps: {
         table: 'rsvps',
-        condition: `set_by = :userId AND person_id IN (SELECT id FROM people WHERE user_id = :userId)`,
-        key: 'event_id',
-        columns: 'answer',
+        condition: 'set_by = :userId',
+        access: selectParentColumn('events', 'rsvps.event_id', IS_EVENT_VISIBLE),
+        key: `event_id || ':' || person_id`,
+        columns: `${selectParentColumn('events', 'event_id', 'title')} AS title,
+          ${selectParentColumn('events', 'event_id', 'start_date')} AS date, ${selectPersonName('person_id')} AS "for", answer`,
       },
     },
     mediaTrigger: 'events_detach_media',

@@ -10,3 +10,13 @@ export function selectPersonName(personIdColumn: string): string {
 export function selectParentColumn(parentTable: string, parentIdColumn: string, column: string): string {
   return `(SELECT ${column} FROM ${parentTable} WHERE ${parentTable}.id = ${parentIdColumn})`;
 }
+
+/** Like `selectParentColumn`, but NULL unless `visibility`, a condition over `parentTable`, is true. */
+export function selectVisibleParentColumn(
+  parentTable: string,
+  parentIdColumn: string,
+  column: string,
+  visibility: string,
+): string {
+  return selectParentColumn(parentTable, parentIdColumn, `iif(${visibility}, ${column}, NULL)`);
+}

@@ -2,6 +2,9 @@ import { IS_CONVERSATION_VISIBLE, IS_MESSAGE_VISIBLE } from '../access/messages.
 import type { ResourceDefinitions } from './definition.js';
 import { BY_AUTHOR, selectParentColumn, selectPersonName } from './fragments.js';
 
+const OTHER_PERSON_NAME = selectPersonName('iif(first_user_id = :userId, second_person_id, first_person_id)');
+const ADDRESSEE_NAME = `iif(conversations.kind = 'direct', ${OTHER_PERSON_NAME}, ${selectParentColumn('families', 'family_id', 'name')})`;
+
 export const MESSAGE_RESOURCES = {
   conversation: {
     table: 'conversations',
@@ -31,7 +34,8 @@ export const MESSAGE_RESOURCES = {
     archive: {
       messages: {
         condition: `${BY_AUTHOR} AND NOT is_assistant`,
-        columns: 'sent_at AS date, text, conversation_id AS conversationId',
+        columns: `sent_at AS date, text, conversation_id AS conversationId,
+          ${selectParentColumn('conversations', 'conversation_id', ADDRESSEE_NAME)} AS "to"`,
       },
     },
     mediaTrigger: 'messages_detach_media',

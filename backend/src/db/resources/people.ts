@@ -23,8 +23,11 @@ export const PERSON_RESOURCES = {
     },
     archive: {
       profiles: {
-        condition: `user_id = :userId OR id IN (SELECT person_id FROM guardians WHERE user_id = :userId)`,
-        columns: `name AS title, bio AS text, kind, birth_date AS born, death_date AS died, ${FAMILY_NAME}`,
+        condition: `user_id = :userId OR former_user_id = :userId OR (added_by = :userId AND user_id IS NULL AND former_user_id IS NULL)
+          OR id IN (SELECT person_id FROM guardians WHERE user_id = :userId)`,
+        access: IS_PERSON_VISIBLE,
+        columns: `name AS title, bio AS text, kind, birth_date AS born, death_date AS died,
+          is_deceased AND death_date IS NULL AS isDeceased, ${FAMILY_NAME}`,
       },
       relationships: {
         table: 'relationships',

@@ -1,6 +1,16 @@
 import { IS_COMMENT_VISIBLE, IS_POST_VISIBLE } from '../access/posts.js';
 import type { ResourceDefinitions } from './definition.js';
-import { BY_AUTHOR, FAMILY_NAME, selectParentColumn, selectPersonName } from './fragments.js';
+import {
+  BY_AUTHOR,
+  FAMILY_NAME,
+  selectParentColumn,
+  selectPersonName,
+  selectVisibleParentColumn,
+} from './fragments.js';
+
+/** The author of the post `post_id`, and the start of its text while the archive's owner can see it. */
+const POST_COLUMNS = `${selectParentColumn('posts', 'post_id', selectPersonName('posts.author_person_id'))} AS postBy,
+  ${selectVisibleParentColumn('posts', 'post_id', 'substr(posts.text, 1, 140)', IS_POST_VISIBLE)} AS post, post_id AS postId`;
 
 export const POST_RESOURCES = {
   post: {
@@ -19,9 +29,9 @@ export const POST_RESOURCES = {
     archive: {
       posts: {
         condition: BY_AUTHOR,
-        columns: `created_at AS date, text, audience, ${FAMILY_NAME}`,
+        columns: `created_at AS date, text, audience, is_memory AS isMemory, ${FAMILY_NAME}`,
       },
-      likes: { table: 'likes', condition: BY_AUTHOR, key: 'post_id', columns: 'created_at AS date' },
+      likes: { table: 'likes', condition: BY_AUTHOR, key: 'post_id', columns: `created_at AS date, ${POST_COLUMNS}` },
     },
     mediaTrigger: 'posts_detach_media',
   },
@@ -35,7 +45,7 @@ export const POST_RESOURCES = {
     search: null,
     report: { authorId: 'comments.author_id', authorName: selectPersonName('author_person_id'), texts: ['text'] },
     archive: {
-      comments: { condition: BY_AUTHOR, columns: 'created_at AS date, text, post_id AS postId' },
+      comments: { condition: BY_AUTHOR, columns: `created_at AS date, text, ${POST_COLUMNS}` },
     },
     mediaTrigger: null,
   },

@@ -1,6 +1,11 @@
 import { IS_ANSWER_VISIBLE, IS_BIOGRAPHY_VISIBLE } from '../access/stories.js';
 import type { ResourceDefinitions } from './definition.js';
-import { BY_AUTHOR, selectPersonName } from './fragments.js';
+import { BY_AUTHOR, selectParentColumn, selectPersonName } from './fragments.js';
+
+const IS_EDITED_BY_USER = `person_id IN (SELECT id FROM people WHERE user_id = :userId OR former_user_id = :userId
+  UNION SELECT person_id FROM guardians WHERE user_id = :userId)`;
+
+const CHAPTER_SUBJECT = `${selectParentColumn('biography_chapters', 'chapter_id', selectPersonName('person_id'))} AS about`;
 
 export const STORY_RESOURCES = {
   answer: {
@@ -35,18 +40,24 @@ export const STORY_RESOURCES = {
     search: null,
     report: null,
     archive: {
+      biographyChapters: {
+        table: 'biography_chapters',
+        condition: `revision > 1 AND ${IS_EDITED_BY_USER}`,
+        columns: `title, ${selectPersonName('person_id')} AS about`,
+      },
       biographyEdits: {
         table: 'biography_sections',
         key: 'answer_id',
-        condition: `text <> source_text AND chapter_id IN (
-      SELECT id FROM biography_chapters WHERE person_id IN (SELECT id FROM people WHERE user_id = :userId))`,
-        columns: '(SELECT title FROM biography_chapters WHERE id = chapter_id) AS title, text',
+        condition: `text <> source_text AND chapter_id IN (SELECT id FROM biography_chapters WHERE ${IS_EDITED_BY_USER})`,
+        access: selectParentColumn('answers', 'answer_id', IS_ANSWER_VISIBLE),
+        columns: `${selectParentColumn('biography_chapters', 'chapter_id', 'title')} AS title, ${CHAPTER_SUBJECT}, text`,
       },
       chapterReviews: {
         table: 'chapter_reviews',
         condition: BY_AUTHOR,
         key: 'chapter_id',
-        columns: 'decision, note AS text',
+        columns: `${CHAPTER_SUBJECT}, ${selectParentColumn('biography_chapters', 'chapter_id', 'theme')} AS chapter,
+          decision, note AS text`,
       },
     },
     mediaTrigger: null,

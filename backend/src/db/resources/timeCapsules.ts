@@ -38,7 +38,7 @@ export const TIME_CAPSULE_RESOURCES = {
     archive: {
       timeCapsuleItems: {
         condition: BY_OWNER,
-        columns: 'text, time_capsule_id AS timeCapsuleId',
+        columns: `${selectParentColumn('time_capsules', 'time_capsule_id', 'title')} AS title, text, time_capsule_id AS timeCapsuleId`,
       },
     },
     mediaTrigger: 'time_capsule_items_detach_media',

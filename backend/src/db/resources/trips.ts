@@ -19,6 +19,7 @@ export const TRIP_RESOURCES = {
     archive: {
       trips: {
         condition: BY_AUTHOR,
+        access: IS_TRIP_VISIBLE,
         columns: 'title, start_date AS starts, end_date AS ends',
       },
     },
@@ -40,8 +41,10 @@ export const TRIP_RESOURCES = {
     archive: {
       tripItems: {
         condition: BY_AUTHOR,
+        access: IS_TRIP_ITEM_VISIBLE,
         columns: `title, starts_at AS date, start_time_zone AS timeZone, ends_at AS ends, kind, detail AS text, flight_number AS flight,
-      departure_airport AS departure, arrival_airport AS arrival, address, confirmation_code AS confirmation, trip_id AS tripId`,
+      departure_airport AS departure, arrival_airport AS arrival, address, confirmation_code AS confirmation, trip_id AS tripId,
+      departure_city AS departureCity, arrival_city AS arrivalCity, ${selectParentColumn('trips', 'trip_id', 'title')} AS trip`,
       },
     },
     mediaTrigger: null,

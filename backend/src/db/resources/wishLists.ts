@@ -15,7 +15,8 @@ export const WISH_LIST_RESOURCES = {
     archive: {
       wishLists: {
         condition: `${BY_OWNER} OR created_by = :userId`,
-        columns: 'title, created_at AS date, occasion',
+        access: `${BY_OWNER} OR ${IS_WISH_LIST_VISIBLE}`,
+        columns: `title, ${selectPersonName('person_id')} AS "for", created_at AS date, occasion, is_for_birthday AS isForBirthday`,
       },
     },
     mediaTrigger: null,
@@ -36,7 +37,9 @@ export const WISH_LIST_RESOURCES = {
       wishItems: {
         condition:
           'wish_list_id IN (SELECT id FROM wish_lists WHERE owner_id = :userId OR (owner_id IS NULL AND created_by = :userId))',
-        columns: 'title, created_at AS date, note AS text, link, price_cents AS priceCents, wish_list_id AS wishListId',
+        access: `${selectParentColumn('wish_lists', 'wish_list_id', BY_OWNER)} OR ${IS_WISH_ITEM_VISIBLE}`,
+        columns: `title, created_at AS date, note AS text, link, price_cents AS priceCents, wish_list_id AS wishListId,
+          ${selectParentColumn('wish_lists', 'wish_list_id', 'title')} AS wishList, is_received AS isReceived, thanks_message AS thanks`,
       },
       giftClaims: {
         table: 'gift_claims',

@@ -6,14 +6,16 @@ import {
   deletePrintFileJob,
   expireCheckoutJob,
   expireOrderJob,
+  preparePrintFileJob,
   refundChargeJob,
   renderPrintFileJob,
 } from '../../services/keepsakes/jobs.js';
 import { requirePaymentGateway } from '../../services/keepsakes/orders.js';
-import { renderPrintFile } from '../../services/keepsakes/printFiles.js';
+import { preparePrintFile, renderPrintFile } from '../../services/keepsakes/printFiles.js';
 
 const keepsakeJobs: FastifyPluginAsync = async ({ context }) => {
   const { jobs } = context;
+  jobs.handleInTransaction(preparePrintFileJob, ({ orderId }) => preparePrintFile(context, orderId));
   jobs.handleAsync(renderPrintFileJob, ({ orderId, document }) => renderPrintFile(context, orderId, document));
   jobs.handleAsync(deletePrintFileJob, ({ orderId }) => context.mediaStorage.remove(orderId));
   jobs.handleInTransaction(expireOrderJob, ({ orderId }) => expireUnpaidOrder(context, orderId));

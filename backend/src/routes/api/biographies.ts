@@ -124,7 +124,7 @@ const biographyRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/people/:personId/biography/print-check',
     { schema: { operationId: 'checkBiographyPrint', params: personParamsSchema, response: { 200: printCheckSchema } } },
-    ({ userId, params }) => checkPrintability(buildBiographyBook(context, userId, params.personId)),
+    ({ userId, params }) => checkPrintability(context, buildBiographyBook(context, userId, params.personId)),
   );
 };
 

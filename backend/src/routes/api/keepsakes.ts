@@ -1,4 +1,3 @@
-import { createReadStream } from 'node:fs';
 import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -16,7 +15,7 @@ import { createOrder, getOrder, listOrders, requireOrder } from '../../services/
 import { startCheckout } from '../../services/keepsakes/payments.js';
 import { previewKeepsake } from '../../services/keepsakes/preview.js';
 import { getShop } from '../../services/keepsakes/pricing.js';
-import { requirePrintFilePath } from '../../services/keepsakes/printFiles.js';
+import { readPrintFile } from '../../services/keepsakes/printFiles.js';
 
 const keepsakeRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
@@ -30,7 +29,7 @@ const keepsakeRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/keepsake-previews',
     {
-      config: { isRepeatable: true },
+      config: { isAsync: true, isRepeatable: true },
       schema: {
         operationId: 'previewKeepsake',
         description: 'Changes nothing. It is a POST because the content can be too long for a URL.',
@@ -45,7 +44,6 @@ const keepsakeRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/families/:familyId/orders',
     {
-      // Each order renders a print file.
       preHandler: createRateLimiter(app, { perAddress: 90, perAccount: 30, timeWindow: '1 hour' }),
       config,
       schema: {
@@ -55,7 +53,7 @@ const keepsakeRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: orderSchema },
       },
     },
-    ({ userId, params, body }) => createOrder(context, userId, params.familyId, body),
+    ({ userId, params, body, createdId }) => createOrder(context, userId, params.familyId, body, createdId),
   );
 
   app.get(
@@ -93,13 +91,14 @@ const keepsakeRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get(
     '/orders/:orderId/pdf',
-    { schema: { operationId: 'downloadPrintFile', params, response: { 200: z.unknown() } } },
-    ({ userId, params }, reply) => {
-      const path = requirePrintFilePath(context, requireOrder(context, userId, params.orderId));
-      return reply
-        .type('application/pdf')
-        .header('content-disposition', 'attachment; filename="keepsake.pdf"')
-        .send(createReadStream(path));
+    {
+      preHandler: createRateLimiter(app, { perAddress: 60, perAccount: 20, timeWindow: '10 minutes' }),
+      schema: { operationId: 'downloadPrintFile', params, response: { 200: z.unknown() } },
+    },
+    async ({ userId, params }, reply) => {
+      const pdf = await readPrintFile(context, requireOrder(context, userId, params.orderId));
+      reply.type('application/pdf').header('content-disposition', 'attachment; filename="keepsake.pdf"');
+      return pdf;
     },
   );
 };

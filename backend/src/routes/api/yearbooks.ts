@@ -67,7 +67,7 @@ const yearbookRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: { operationId: 'downloadYearbook', params: yearbookParamsSchema, response: { 200: z.unknown() } },
     },
     async ({ userId, params: { familyId, year } }, reply) => {
-      const pdf = await renderPdf(context, userId, buildYearbookDocument(context, userId, familyId, year));
+      const pdf = await renderPdf(context, userId, buildYearbookDocument(getYearbook(context, userId, familyId, year)));
       reply.type('application/pdf').header('content-disposition', `attachment; filename="yearbook-${year}.pdf"`);
       return pdf;
     },
@@ -78,7 +78,8 @@ const yearbookRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       schema: { operationId: 'checkYearbookPrint', params: yearbookParamsSchema, response: { 200: printCheckSchema } },
     },
-    ({ userId, params }) => checkPrintability(buildYearbookDocument(context, userId, params.familyId, params.year)),
+    ({ userId, params }) =>
+      checkPrintability(context, buildYearbookDocument(getYearbook(context, userId, params.familyId, params.year))),
   );
 
   app.get(

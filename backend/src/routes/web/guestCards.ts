@@ -9,7 +9,13 @@ import { pageResponseSchema, renderPage } from '../../pages/layout.js';
 import { convertToApiError } from '../../plugins/errors.js';
 import { guestEntrySchema } from '../../schemas/cards.js';
 import { emptySchema, idSchema } from '../../schemas/common.js';
-import { addGuestEntry, CardMovedError, getGuestCard, storeGuestUpload, type Guest } from '../../services/cards/guests.js';
+import {
+  addGuestEntry,
+  CardMovedError,
+  getGuestCard,
+  storeGuestUpload,
+  type Guest,
+} from '../../services/cards/guests.js';
 
 const DEVICE_COOKIE = 'guestDevice';
 const COOKIE_LIFETIME_SEC = 30 * 24 * 60 * 60;

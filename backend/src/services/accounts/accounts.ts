@@ -3,6 +3,7 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { listMemberships } from '../../db/repositories/families.js';
 import { findUser, insertCredentials, insertUser, type UserRow } from '../../db/repositories/users.js';
+import { hasVaultItems } from '../../db/repositories/vault.js';
 import { createNotFoundError } from '../../errors.js';
 import type { Account } from '../../schemas/accounts.js';
 
@@ -46,6 +47,7 @@ export function getAccount(context: Context, userId: string): Account {
     hasPassword: user.passwordHash !== null,
     premiumUntil: user.premiumUntil,
     isPremium: isPremium(context, user),
+    hasVaultItems: hasVaultItems(context.database, userId),
     memberships: listMemberships(context.database, userId).map((member) => ({
       ...member,
       isAdmin: Boolean(member.isAdmin),

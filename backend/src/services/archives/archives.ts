@@ -9,6 +9,7 @@ import { defineJob } from '../../jobs/definitions.js';
 import type { Archive } from '../../schemas/archives.js';
 import { requireConfirmedIdentity } from '../accounts/sessions.js';
 import { decryptStream } from '../media/encryption.js';
+import { announceChange } from '../writes/announceChange.js';
 import { getPartPath } from './parts.js';
 
 export const buildArchiveJob = defineJob<{ archiveId: string }>('archives.build');
@@ -37,6 +38,7 @@ export function requestArchive(context: Context, userId: string): Archive | null
     if (current) deleteArchive(context.database, current.id);
     const archiveId = randomUUID();
     insertArchive(context.database, { id: archiveId, ownerId: userId });
+    announceChange(context, { type: 'archive', id: archiveId });
     context.jobs.enqueue(buildArchiveJob, { archiveId });
     return getArchive(context, userId);
   });
@@ -62,6 +64,7 @@ export async function openArchivePart(
   };
 }
 
-export function expireArchive({ database }: Context, archiveId: string): void {
-  deleteArchive(database, archiveId);
+export function expireArchive(context: Context, archiveId: string): void {
+  announceChange(context, { type: 'archive', id: archiveId });
+  deleteArchive(context.database, archiveId);
 }

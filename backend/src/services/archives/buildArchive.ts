@@ -13,6 +13,7 @@ import { requireUser } from '../accounts/accounts.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
 import { writeDirectory } from '../media/files.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
 import { expireArchiveJob } from './archives.js';
 import { listSectionContents, type ArchiveFile, type SectionContents } from './contents.js';
 import { getPartPath, splitIntoParts, writePart, type ZipEntry } from './parts.js';
@@ -46,6 +47,7 @@ function createProgressReporter(context: Context, id: string, totalBytes: number
     if (progress < savedProgress + PROGRESS_STEP) return;
     savedProgress = progress;
     updateArchiveProgress(context.database, { id, progress });
+    announceChange(context, { type: 'archive', id });
   };
 }
 
@@ -85,6 +87,7 @@ async function writeParts(context: Context, { id, ownerId }: ArchiveRow): Promis
 
 function announceArchive(context: Context, { id, ownerId }: ArchiveRow): void {
   const archive = { type: 'archive', id } as const;
+  announceChange(context, archive);
   notifyUsers(context, {
     kind: 'archiveReady',
     group: 'account',

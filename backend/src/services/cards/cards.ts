@@ -2,7 +2,15 @@ import { DAY_MS, getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page } from '../../db/pagination.js';
 import { listSignerUserIds, listVisibleEntries, type CardEntryRow } from '../../db/repositories/cardEntries.js';
-import { findVisibleCard, findVisibleThanks, insertThanks, listCurrentCards, listVisibleCards, upsertCard, type VisibleCardRow } from '../../db/repositories/cards.js';
+import {
+  findVisibleCard,
+  findVisibleThanks,
+  insertThanks,
+  listCurrentCards,
+  listVisibleCards,
+  upsertCard,
+  type VisibleCardRow,
+} from '../../db/repositories/cards.js';
 import type { Member } from '../../db/repositories/families.js';
 import { ApiError, createForbiddenError, createNotFoundError } from '../../errors.js';
 import type { BirthdayCard, CardEntry, CardQuery, CardSummary } from '../../schemas/cards.js';
@@ -28,7 +36,12 @@ export function assertCardIsOpen({ id, status, isPaused }: VisibleCardRow): void
 
 function presentSummary(card: VisibleCardRow): CardSummary {
   const { familyId, isReminded, guestToken, ...summary } = card;
-  return { ...summary, hasSigned: Boolean(card.hasSigned), isForViewer: Boolean(card.isForViewer), isPaused: Boolean(card.isPaused) };
+  return {
+    ...summary,
+    hasSigned: Boolean(card.hasSigned),
+    isForViewer: Boolean(card.isForViewer),
+    isPaused: Boolean(card.isPaused),
+  };
 }
 
 /**
@@ -43,7 +56,10 @@ export function getEntryPermissions(
   const isOpen = card.status === 'open';
   const isOwnOpenEntry = isOpen && entry.authorUserId === viewer.userId;
   const canModerate = isOpen ? entry.guestName !== null : Boolean(card.isForViewer);
-  return { canEdit: isOwnOpenEntry && !card.isPaused, canDelete: isOwnOpenEntry || canModerate || Boolean(viewer.isAdmin) };
+  return {
+    canEdit: isOwnOpenEntry && !card.isPaused,
+    canDelete: isOwnOpenEntry || canModerate || Boolean(viewer.isAdmin),
+  };
 }
 
 export function presentEntry(

@@ -50,7 +50,13 @@ export function getCardEntry(context: Context, userId: string, entryId: string):
   return presentEntry(card, entry, viewer, loadMedia(context, { type: 'cardEntry', id: entryId }));
 }
 
-export function createCardEntry(context: Context, userId: string, cardId: string, input: EntryInput, id: string = randomUUID()): CardEntry {
+export function createCardEntry(
+  context: Context,
+  userId: string,
+  cardId: string,
+  input: EntryInput,
+  id: string = randomUUID(),
+): CardEntry {
   return context.database.transaction(() => {
     const card = requireCard(context, userId, cardId);
     const member = requireMember(context, userId, card.familyId);

@@ -22,8 +22,7 @@ export function assertEntryHasContent({ kind, text, mediaId }: EntryContent): vo
   if (kind === 'text' && (text === '' || mediaId)) {
     throw createInvalidInputError('An entry of kind "text" needs text and takes no mediaId.');
   }
-  if (kind !== 'text' && !mediaId)
-    throw createInvalidInputError(`An entry of kind "${kind}" needs a mediaId.`);
+  if (kind !== 'text' && !mediaId) throw createInvalidInputError(`An entry of kind "${kind}" needs a mediaId.`);
 }
 
 /** A recording that is stopped at the limit exceeds it by a few frames, so `durationSec` is rounded. */

@@ -61,7 +61,8 @@ function requireOpenCard({ database }: Context, { guestToken, deviceId }: Guest)
   const recipient = card && findPerson(database, card.recipientPersonId);
   if (!card || !recipient) throw new ApiError(404, 'NOT_FOUND', 'No card has this guest link.');
   const isDeathReported = recipient.deathReportedAt !== null && !recipient.isDeceased;
-  if (card.status === 'delivered' || card.status === 'closed') throw new ApiError(410, 'CARD_CLOSED', 'The card is not open.');
+  if (card.status === 'delivered' || card.status === 'closed')
+    throw new ApiError(410, 'CARD_CLOSED', 'The card is not open.');
   if (card.status === 'suspended' || isDeathReported) throw new ApiError(409, 'CARD_PAUSED', 'The card is paused.');
   if (card.status === 'scheduled') throw new CardMovedError(addDays(card.birthday, -OPEN_DAY_COUNT));
   const deviceEntries = listDeviceEntries(database, { cardId: card.id, deviceId });

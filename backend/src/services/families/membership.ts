@@ -1,4 +1,5 @@
 import type { Context } from '../../context.js';
+import { insertArchiveSnapshots } from '../../db/repositories/archiveSections.js';
 import { findMember, listMembers, updateFamilyName, type Member } from '../../db/repositories/families.js';
 import { insertGuardian, listGuardianIds } from '../../db/repositories/guardians.js';
 import { revokePendingInvitesBy } from '../../db/repositories/invites.js';
@@ -40,6 +41,7 @@ export function endMembership(context: Context, member: Member): void {
   const { database } = context;
   const otherMembers = listOtherMembers(context, member);
   const successor = otherMembers.find(({ isAdmin }) => isAdmin) ?? otherMembers[0];
+  insertArchiveSnapshots(database, member.userId);
   announceChange(context, { type: 'family', id: member.familyId });
   if (listMembers(database, member.familyId).length === 1) {
     context.jobs.enqueue(purgeFamilyJob, { familyId: member.familyId });

@@ -2,14 +2,18 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { findOrder, findOrderPayment, updateOrder, type OrderRow } from '../../db/repositories/keepsakes.js';
 import type { Order } from '../../schemas/keepsakes.js';
+import { announceChange } from '../writes/announceChange.js';
 import { announceOrderUpdateJob, deletePrintFileJob } from './jobs.js';
 import { getOrder, requireOrder } from './orders.js';
 import { abandonOpenPayment, assertUnpaid, refundPayment } from './payments.js';
+import { quotePrice } from './pricing.js';
 
 function markCancelled(context: Context, order: OrderRow): void {
+  announceChange(context, { type: 'keepsakeOrder', id: order.id });
   updateOrder(context.database, {
     ...order,
     status: 'cancelled',
+    discountCents: order.discountCents ?? quotePrice(context, order.ownerId, order.subtotalCents).discountCents,
     hasPrintFile: 0,
     cancelledAt: getTimestamp(context.clock),
   });

@@ -1,14 +1,17 @@
 import { Temporal } from 'temporal-polyfill';
 import type { Context } from '../../context.js';
 import { findFamily } from '../../db/repositories/families.js';
+import type { OrderRow } from '../../db/repositories/keepsakes.js';
 import { findPerson } from '../../db/repositories/people.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { formatCalendarDate } from '../../i18n/formats.js';
 import type { Translator } from '../../i18n/index.js';
 import { getUserTranslator } from '../../i18n/recipients.js';
+import { LIMITS } from '../../limits.js';
 import type { PrintedPage } from '../../schemas/printedPages.js';
 import type { CardEntry } from '../../schemas/cards.js';
 import type { KeepsakeContent, Product } from '../../schemas/keepsakes.js';
+import { requirePremium } from '../accounts/requirePremium.js';
 import { listCalendarEntries } from '../calendar/entries.js';
 import { getMonthPhoto } from '../calendar/monthPhotos.js';
 import { getCard } from '../cards/cards.js';
@@ -20,7 +23,7 @@ import { getBiography } from '../stories/biographies.js';
 import { buildBiographyBook } from '../stories/biographyBook.js';
 import { createNote, createNotePages, createPhotoPages, type NoteItem } from '../yearbooks/printedPages.js';
 import { findFamilyPhotos, listFamilyPhotos } from '../yearbooks/familyPhotos.js';
-import { buildYearbookDocument } from '../yearbooks/yearbooks.js';
+import { buildYearbookDocument, compileYearbook } from '../yearbooks/yearbooks.js';
 
 export const PRODUCT_BY_SOURCE: Record<KeepsakeContent['source'], Product> = {
   photos: 'photoBook',
@@ -31,8 +34,9 @@ export const PRODUCT_BY_SOURCE: Record<KeepsakeContent['source'], Product> = {
 };
 
 const CALENDAR_MONTH_COUNT = 12;
-const CARD_NOTES_PER_PAGE = 3;
+const HANDWRITING_LENGTH = 180;
 
+/** Leaves out the `mediaIds` that are deleted or hidden. */
 function buildPhotoBook(
   context: Context,
   userId: string,
@@ -41,11 +45,8 @@ function buildPhotoBook(
   mediaIds: string[],
 ): PrintedPagesDocument {
   const photosById = findFamilyPhotos(context, userId, familyId, mediaIds);
-  const photos = [...new Set(mediaIds)].map((mediaId) => {
-    const photo = photosById.get(mediaId);
-    if (!photo) throw createNotFoundError('whole-family photo', mediaId);
-    return photo;
-  });
+  const photos = [...new Set(mediaIds)].flatMap((mediaId) => photosById.get(mediaId) ?? []);
+  if (photos.length === 0) throw createNotFoundError('whole-family photo', String(mediaIds[0]));
   const cover: PrintedPage = { layout: 'cover', title, subtitle: '', photo: photos[0]?.photo ?? null };
   return { type: 'photoBook', title, pages: [cover, ...createPhotoPages('', photos, 1)] };
 }
@@ -61,16 +62,21 @@ function buildApprovedBiography(context: Context, userId: string, familyId: stri
 function createCardNote(
   { database }: Context,
   t: Translator,
-  { id, kind, text, media, guestName, authorPersonId }: CardEntry,
+  { id, kind, text, media, guestName, signerName, authorPersonId }: CardEntry,
 ): NoteItem {
-  const signerName =
+  const name =
     kind === 'assistant'
       ? t('keepsakes.card.assistantName')
-      : (guestName ?? findPerson(database, authorPersonId ?? '')?.name);
-  const attribution = [signerName, (kind === 'voice' || kind === 'video') && t(`keepsakes.card.${kind}`)]
+      : (guestName ?? signerName ?? findPerson(database, authorPersonId ?? '')?.name);
+  const attribution = [name, (kind === 'voice' || kind === 'video') && t(`keepsakes.card.${kind}`)]
     .filter(Boolean)
     .join(', ');
-  return createNote(id, { text, attribution, isHandwritten: true, photo: kind === 'photo' ? media : null });
+  return createNote(id, {
+    text,
+    attribution,
+    isHandwritten: text.length <= HANDWRITING_LENGTH,
+    photo: kind === 'photo' ? media : null,
+  });
 }
 
 function buildCard(context: Context, userId: string, familyId: string, cardId: string): PrintedPagesDocument {
@@ -91,7 +97,7 @@ function buildCard(context: Context, userId: string, familyId: string, cardId: s
     subtitle: t('keepsakes.card.subtitle', { year: card.year }),
     photo,
   };
-  return { type: 'card', title, pages: [cover, ...createNotePages('', notes, CARD_NOTES_PER_PAGE)] };
+  return { type: 'card', title, pages: [cover, ...createNotePages('', notes, LIMITS.cardEntryCount)] };
 }
 
 /** A month without a photo falls back to the same month of the previous year, then to a recent photo. */
@@ -124,6 +130,22 @@ function buildCalendar(context: Context, userId: string, familyId: string, start
 }
 
 /** Builds the `PdfDocument` for `content` from rows that are visible to `userId`. */
+function buildDocument(context: Context, userId: string, familyId: string, content: KeepsakeContent): PdfDocument {
+  switch (content.source) {
+    case 'photos':
+      return buildPhotoBook(context, userId, familyId, content.title, content.mediaIds);
+    case 'yearbook':
+      return buildYearbookDocument(compileYearbook(context, userId, familyId, content.year));
+    case 'biography':
+      return buildApprovedBiography(context, userId, familyId, content.personId);
+    case 'card':
+      return buildCard(context, userId, familyId, content.cardId);
+    case 'calendar':
+      return buildCalendar(context, userId, familyId, content.startMonth);
+  }
+}
+
+/** For a preview or a new order. */
 export function buildKeepsakeDocument(
   context: Context,
   userId: string,
@@ -131,16 +153,18 @@ export function buildKeepsakeDocument(
   content: KeepsakeContent,
 ): PdfDocument {
   requireMember(context, userId, familyId);
-  switch (content.source) {
-    case 'photos':
-      return buildPhotoBook(context, userId, familyId, content.title, content.mediaIds);
-    case 'yearbook':
-      return buildYearbookDocument(context, userId, familyId, content.year);
-    case 'biography':
-      return buildApprovedBiography(context, userId, familyId, content.personId);
-    case 'card':
-      return buildCard(context, userId, familyId, content.cardId);
-    case 'calendar':
-      return buildCalendar(context, userId, familyId, content.startMonth);
+  if (content.source === 'yearbook') requirePremium(context, userId);
+  return buildDocument(context, userId, familyId, content);
+}
+
+/** The content of `order` as it is now. Null if the order stores no `content`. */
+export function buildOrderDocument(context: Context, { id, ownerId, familyId, content }: OrderRow): PdfDocument | null {
+  if (familyId === null || content === null) return null;
+  try {
+    requireMember(context, ownerId, familyId);
+    return buildDocument(context, ownerId, familyId, JSON.parse(content));
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.statusCode !== 404) throw error;
+    throw new ApiError(409, 'ORDER_CONTENT_UNAVAILABLE', `The content of order "${id}" is deleted or hidden.`);
   }
 }

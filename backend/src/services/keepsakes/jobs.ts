@@ -3,6 +3,7 @@ import type { PdfDocument } from '../pdf/documents.js';
 
 export type OrderUpdate = 'paid' | 'shipped' | 'delivered' | 'expired' | 'withdrawn' | 'refunded';
 
+export const preparePrintFileJob = defineJob<{ orderId: string }>('keepsakes.preparePrintFile');
 export const renderPrintFileJob = defineJob<{ orderId: string; document: PdfDocument }>('keepsakes.renderPrintFile');
 export const expireOrderJob = defineJob<{ orderId: string }>('keepsakes.expireOrder');
 export const expireCheckoutJob = defineJob<{ checkoutId: string }>('keepsakes.expireCheckout');

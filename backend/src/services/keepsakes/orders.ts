@@ -15,9 +15,11 @@ import type { PaymentGateway } from '../../gateways/payments.js';
 import { LIMITS } from '../../limits.js';
 import type { Order, OrderInput } from '../../schemas/keepsakes.js';
 import { presentMedia } from '../media/attachments.js';
+import { announceChange } from '../writes/announceChange.js';
 import { createTrackingUrl } from './carriers.js';
 import { buildKeepsakeDocument, PRODUCT_BY_SOURCE } from './documents.js';
-import { expireOrderJob, renderPrintFileJob } from './jobs.js';
+import { expireOrderJob } from './jobs.js';
+import { assertHasPostalCode } from './postalCodes.js';
 import { listPreviewPages } from './preview.js';
 import { createPrice, quotePrice, SUBTOTAL_CENTS } from './pricing.js';
 
@@ -37,11 +39,11 @@ export function requireOrder({ database }: Context, viewerId: string, id: string
 }
 
 /**
- * The discount of an unpaid order is computed from the owner's current `premiumUntil`; a paid order uses the stored
- * one.
+ * The discount of an unpaid order is computed from the owner's current `premiumUntil`; a paid or cancelled order
+ * uses the stored one.
  */
 export function presentOrder(context: Context, row: OrderRow): Order {
-  const { ownerId, coverMediaId, carrier, subtotalCents, discountCents, ...order } = row;
+  const { ownerId, familyId, content, coverMediaId, carrier, subtotalCents, discountCents, ...order } = row;
   const cover = coverMediaId ? findVisibleMedia(context.database, { viewerId: ownerId, id: coverMediaId }) : undefined;
   return {
     ...order,
@@ -51,7 +53,7 @@ export function presentOrder(context: Context, row: OrderRow): Order {
     reference: row.id.slice(0, REFERENCE_LENGTH).toUpperCase(),
     cover: cover ? presentMedia(context, cover) : null,
     address: JSON.parse(row.address),
-    hasPrintFile: Boolean(row.hasPrintFile),
+    hasPrintFile: row.status === 'unpaid' ? content !== null : Boolean(row.hasPrintFile),
     trackingUrl: createTrackingUrl(carrier, row.trackingNumber),
     payBefore: new Date(Date.parse(row.createdAt) + UNPAID_LIFETIME_MS).toISOString(),
   };
@@ -67,17 +69,19 @@ export function listOrders(context: Context, userId: string, request: PageReques
   return { ...page, items: page.items.map((row) => presentOrder(context, row)) };
 }
 
-/** Stores a snapshot of `content`, so later edits to posts, cards or stories do not change the print file. */
+/** Stores `content` and no copy of what it names, so that nothing deleted before the payment is kept or printed. */
 export function createOrder(
   context: Context,
   userId: string,
   familyId: string,
   { content, address }: OrderInput,
+  orderId: string = randomUUID(),
 ): Order {
   const { database, jobs, clock } = context;
   return database.transaction(() => {
     const document = buildKeepsakeDocument(context, userId, familyId, content);
     requirePaymentGateway(context);
+    assertHasPostalCode(address);
     if (countUnpaidOrders(database, userId) >= LIMITS.unpaidOrderCount) {
       throw new ApiError(
         409,
@@ -86,12 +90,13 @@ export function createOrder(
       );
     }
 
-    const orderId = randomUUID();
     const product = PRODUCT_BY_SOURCE[content.source];
     const [firstPage] = listPreviewPages(document);
     insertOrder(database, {
       id: orderId,
       ownerId: userId,
+      familyId,
+      content: JSON.stringify(content),
       product,
       title: document.title,
       coverMediaId: (firstPage?.layout === 'cover' && firstPage.photo?.id) || null,
@@ -100,7 +105,7 @@ export function createOrder(
       createdAt: getTimestamp(clock),
     });
     const order = getOrder(context, userId, orderId);
-    jobs.enqueue(renderPrintFileJob, { orderId, document });
+    announceChange(context, { type: 'keepsakeOrder', id: orderId });
     jobs.enqueue(expireOrderJob, { orderId }, { runAt: order.payBefore });
     return order;
   });

@@ -13,8 +13,10 @@ import {
 import { ApiError } from '../../errors.js';
 import { CURRENCY, type Charge } from '../../gateways/payments.js';
 import { getUserTranslator } from '../../i18n/recipients.js';
-import { announceOrderUpdateJob, expireCheckoutJob, refundChargeJob } from './jobs.js';
+import { buildOrderDocument } from './documents.js';
+import { announceOrderUpdateJob, expireCheckoutJob, preparePrintFileJob, refundChargeJob } from './jobs.js';
 import { requireOrder, requirePaymentGateway } from './orders.js';
+import { assertHasPostalCode } from './postalCodes.js';
 import { quotePrice } from './pricing.js';
 
 const CHECKOUT_LIFETIME_MS = HOUR_MS;
@@ -66,6 +68,9 @@ export async function startCheckout(context: Context, userId: string, orderId: s
   const { database } = context;
   const order = requireOrder(context, userId, orderId);
   assertUnpaid(order);
+  assertHasPostalCode(JSON.parse(order.address));
+  // Throws if the content can no longer be printed.
+  buildOrderDocument(context, order);
   const gateway = requirePaymentGateway(context);
   const payment = database.transaction(() => openPayment(context, order));
   if (payment.checkoutUrl) return payment.checkoutUrl;
@@ -116,6 +121,7 @@ function recordCharge(context: Context, charge: Charge): void {
     paidAt: getTimestamp(context.clock),
   });
   context.jobs.enqueue(announceOrderUpdateJob, { orderId: order.id, update: 'paid' });
+  context.jobs.enqueue(preparePrintFileJob, { orderId: order.id });
 }
 
 export async function receivePaymentWebhook(context: Context, body: Buffer, signature: string): Promise<void> {

@@ -2,8 +2,9 @@ import type { Context } from '../../context.js';
 import type { PrintedPage } from '../../schemas/printedPages.js';
 import type { KeepsakeContent, KeepsakePreview } from '../../schemas/keepsakes.js';
 import type { BookBlock, PdfDocument } from '../pdf/documents.js';
-import { listLowResolutionPhotoIds } from '../pdf/photoPlacements.js';
+import { listLowResolutionPhotoIds, listPhotoIds } from '../pdf/photoPlacements.js';
 import { checkPrintability } from '../pdf/printCheck.js';
+import { computePrintLayout } from '../pdf/printLayout.js';
 import { createNote, type NoteItem } from '../yearbooks/printedPages.js';
 import { buildKeepsakeDocument, PRODUCT_BY_SOURCE } from './documents.js';
 import { quotePrice, SUBTOTAL_CENTS } from './pricing.js';
@@ -29,20 +30,27 @@ export function listPreviewPages(document: PdfDocument): PrintedPage[] {
   ];
 }
 
-export function previewKeepsake(
+export async function previewKeepsake(
   context: Context,
   userId: string,
   familyId: string,
   content: KeepsakeContent,
-): KeepsakePreview {
+): Promise<KeepsakePreview> {
   const document = buildKeepsakeDocument(context, userId, familyId, content);
   const product = PRODUCT_BY_SOURCE[content.source];
+  const [{ pages, printedPageCount }, printCheck] = await Promise.all([
+    computePrintLayout(context, userId, document),
+    checkPrintability(context, document),
+  ]);
+  const photoIds = new Set(listPhotoIds(document));
   return {
     ...quotePrice(context, userId, SUBTOTAL_CENTS[product]),
     product,
     title: document.title,
-    pages: listPreviewPages(document),
+    pages: pages ?? listPreviewPages(document),
+    printedPageCount,
+    unavailablePhotoIds: content.source === 'photos' ? content.mediaIds.filter((id) => !photoIds.has(id)) : [],
     lowResolutionPhotoIds: listLowResolutionPhotoIds(document),
-    ...checkPrintability(document),
+    ...printCheck,
   };
 }

@@ -40,7 +40,8 @@ export function createCanvas(options: {
   title: string;
   format: PageFormat;
   output: PdfOutput;
-  photoPaths: Record<string, string>;
+  /** Null to lay the photos out without drawing them. */
+  photoPaths: Record<string, string> | null;
 }): Canvas {
   const { title, format, output, photoPaths } = options;
   const { bleed, pixelsPerInch, jpegQuality } = OUTPUT_SETTINGS[output];
@@ -90,6 +91,7 @@ export function createCanvas(options: {
 
     async drawPhoto(photo, frame) {
       const box = getPhotoBox(photo, frame);
+      if (!photoPaths) return box;
       const { x, y, width, height } = extendIntoBleed(box);
       const pixelsPerPoint = Math.min(
         pixelsPerInch / POINTS_PER_INCH,

@@ -21,14 +21,13 @@ const SPACE_BELOW_PHOTO = 8;
 const SHORT_TEXT_SHARE = 0.25;
 
 /** Adds a page and returns a `Flow` at its top. */
-export function startFlow(canvas: Canvas, background?: string): Flow {
+export function startFlow(canvas: Canvas): Flow {
   const { pdf, format } = canvas;
   const { margin } = format;
   let y = margin;
 
   function startPage(): void {
     canvas.addPage();
-    if (background) canvas.fillBox({ ...format, x: 0, y: 0 }, background);
     y = margin;
   }
 

@@ -16,7 +16,7 @@ export interface PageFormat {
   height: number;
   margin: number;
   /** Binding needs the page count to be a multiple of this. */
-  pageMultiple: number;
+  pageMultiple: 1 | 2;
   coverAspectRatio: number;
 }
 
@@ -33,7 +33,7 @@ export const PAGE_FORMATS: Record<PdfDocument['type'], PageFormat> = {
     width: 5 * POINTS_PER_INCH,
     height: 7 * POINTS_PER_INCH,
     margin: 36,
-    pageMultiple: 4,
+    pageMultiple: 2,
     coverAspectRatio: 10 / 7,
   },
   calendar: {

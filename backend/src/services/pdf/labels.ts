@@ -5,6 +5,9 @@ import type { PdfDocument } from './documents.js';
 /** The text that drawing adds to a document. It is translated before the worker is called. */
 export interface PdfLabels {
   contents: string;
+  backCover: string;
+  /** Stands in a day's box for birthdays that do not fit it. */
+  seeBirthdayList: string;
   /** One for each chapter of a book. */
   chapters: string[];
   /** Starts with Sunday. */
@@ -18,6 +21,8 @@ export function createPdfLabels(t: Translator, document: PdfDocument): PdfLabels
   const chapters = document.type === 'book' ? document.chapters : [];
   return {
     contents: t('pdf.contents'),
+    backCover: t('pdf.backCover'),
+    seeBirthdayList: t('pdf.seeBirthdayList'),
     chapters: chapters.map((_chapter, index) => t('pdf.chapter', { number: index + 1 })),
     weekdays: WEEK_DATES.map((date) => formatCalendarDate(t, date, 'weekday').toLocaleUpperCase(t('formats.language'))),
   };

@@ -12,6 +12,8 @@ export interface TextStyle {
 }
 
 export interface TextLine {
+  /** In typed order. The last line of a paragraph ends with a line break. */
+  text: string;
   /** From left to right. */
   runs: TextRun[];
   width: number;
@@ -78,15 +80,16 @@ function fillLines(fragments: Fragment[], maxWidth: number): Fragment[] {
 function wrapParagraph(pdf: PDFKit.PDFDocument, paragraph: string, style: TextStyle, maxWidth: number): TextLine[] {
   const lines = fillLines(listFragments(pdf, paragraph, style, maxWidth), maxWidth);
   const direction = analyzeDirection(paragraph);
-  if (!direction) return lines.map(({ runs, width }) => ({ runs, width, isRightToLeft: false }));
 
   let endIndex = 0;
-  return lines.map(({ length }) => {
+  return lines.map(({ length, runs: typedRuns, width }) => {
     endIndex += length;
+    const text = paragraph.slice(endIndex - length, endIndex) + (endIndex === paragraph.length ? '\n' : '');
+    if (!direction) return { text, runs: typedRuns, width, isRightToLeft: false };
     const runs = direction
       .reorderLine(endIndex - length, endIndex)
-      .flatMap((text) => splitIntoRuns(text, style.typeface));
-    return { runs, width: measureRuns(pdf, runs, style), isRightToLeft: direction.isRightToLeft };
+      .flatMap((piece) => splitIntoRuns(piece, style.typeface));
+    return { text, runs, width: measureRuns(pdf, runs, style), isRightToLeft: direction.isRightToLeft };
   });
 }
 

@@ -6,6 +6,7 @@ import {
   countPeople,
   deletePeople,
   insertPerson,
+  updatePersonAdder,
   updatePersonDetails,
   type PersonDetails,
   type PersonRow,
@@ -120,6 +121,7 @@ export function createPerson(context: Context, userId: string, familyId: string,
       isAdmin: 0,
       createdAt: getTimestamp(context.clock),
     });
+    updatePersonAdder(context.database, { id, userId });
     updatePerson(context, userId, id, input);
     return id;
   });

@@ -66,7 +66,13 @@ export function getAnswer(context: Context, userId: string, id: string): Answer 
   return { ...requireAnswer(context, userId, id), media: loadMedia(context, { type: 'answer', id }) };
 }
 
-export function createAnswer(context: Context, userId: string, familyId: string, input: AnswerInput, id: string = randomUUID()): Answer {
+export function createAnswer(
+  context: Context,
+  userId: string,
+  familyId: string,
+  input: AnswerInput,
+  id: string = randomUUID(),
+): Answer {
   return context.database.transaction(() => {
     const author = requireMember(context, userId, familyId);
     const subject = requireFamilyPerson(context, familyId, input.subjectPersonId);

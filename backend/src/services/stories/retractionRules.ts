@@ -1,7 +1,8 @@
 import { mergeSentences } from '../writes/mergeText.js';
 
 /** A word, an emoji, or one character of a script that is written without spaces. */
-const WORD_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{Extended_Pictographic}]|[\p{L}\p{M}\p{N}]+/gu;
+const WORD_PATTERN =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{Extended_Pictographic}]|[\p{L}\p{M}\p{N}]+/gu;
 
 function listWords(text: string): string[] {
   return text.toLowerCase().match(WORD_PATTERN) ?? [];

@@ -34,7 +34,9 @@ export function mergeSentences(current: string, base: string, edited: string, re
     return resolveConflict(current, edited);
   }
   return diff3Merge(currentParts, baseParts, editedParts)
-    .map(({ ok = [], conflict }) => (conflict ? resolveConflict(conflict.a.join(''), conflict.b.join('')) : ok.join('')))
+    .map(({ ok = [], conflict }) =>
+      conflict ? resolveConflict(conflict.a.join(''), conflict.b.join('')) : ok.join(''),
+    )
     .join('')
     .trim();
 }

@@ -39,13 +39,9 @@ function compileMonths(context: Context, t: Translator, scope: YearbookScope): Y
       startsAt: boundaries[index] ?? scope.startsAt,
       endsAt: boundaries[index + 1] ?? scope.endsAt,
     };
-    const photos = listMostLikedPhotos(context, period, PHOTOS_PER_MONTH)
-      .sort((first, second) => first.postedAt.localeCompare(second.postedAt))
-      .map(({ id, photo, caption }, photoIndex, all) => ({
-        id,
-        photo,
-        caption: caption === all[photoIndex - 1]?.caption ? '' : caption,
-      }));
+    const photos = listMostLikedPhotos(context, period, PHOTOS_PER_MONTH).sort((first, second) =>
+      first.postedAt.localeCompare(second.postedAt),
+    );
     return { title: formatCalendarDate(t, month, 'month'), photos };
   });
 }

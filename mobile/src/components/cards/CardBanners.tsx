@@ -9,7 +9,7 @@ import { radii, spacing, useIsTextLarge, useTheme } from '../../theme';
 import { Avatar } from '../people/Avatar';
 import { Button, Stack, Tag, Text, Touchable } from '../ui';
 import { describeBirthday, getCardPalette, isCelebration } from './cardStyle';
-import { QueuedEntries } from './QueuedEntries';
+import { LateEntries } from './LateEntries';
 
 type CardSummary = Schemas['CardSummary'];
 
@@ -90,7 +90,7 @@ export function CardBanners(): ReactNode {
           onPress={() => setIsExpanded(true)}
         />
       )}
-      <QueuedEntries />
+      <LateEntries />
     </>
   );
 }

@@ -19,10 +19,10 @@ export function CardCover({ card }: { card: Schemas['CardSummary'] }): ReactNode
   const isFestive = isCelebration(card);
   const signers = card.signerCount > 0 && t('cards.signedCount', { count: card.signerCount });
   const birthdayTitle = card.age === null ? t('cards.titles.birthday') : t('cards.turning', { age: card.age });
-  const title = isFestive ? birthdayTitle : t('cards.remembering', { name });
+  const title = isFestive ? birthdayTitle : t(card.isPaused ? 'cards.cardOf' : 'cards.remembering', { name });
   const subtitle = [formatPartialDate(card.birthday), signers].filter(Boolean).join(' · ');
   const { tone, tint, text } = getCardPalette(card);
-  const isOpen = card.status === 'open';
+  const isOpen = card.status === 'open' && !card.isPaused;
   return (
     <Touchable label={`${title}, ${subtitle}`} onPress={() => navigation.navigate('BirthdayCard', { cardId: card.id })}>
       <Card background={tint} style={styles.cover}>
@@ -34,12 +34,16 @@ export function CardCover({ card }: { card: Schemas['CardSummary'] }): ReactNode
         <Text variant="label" color={text} align="center" maxFontSizeMultiplier={1.5}>
           {subtitle}
         </Text>
-        <Tag
-          tone={tone}
-          background="surface"
-          icon={isOpen ? 'edit-3' : 'mail'}
-          label={t(isOpen ? 'cards.openForSigning' : 'cards.readCard')}
-        />
+        {card.isPaused ? (
+          <Tag tone={tone} icon="pause" label={t('cards.paused')} />
+        ) : (
+          <Tag
+            tone={tone}
+            background="surface"
+            icon={isOpen ? 'edit-3' : 'mail'}
+            label={t(isOpen ? 'cards.openForSigning' : 'cards.readCard')}
+          />
+        )}
       </Card>
     </Touchable>
   );

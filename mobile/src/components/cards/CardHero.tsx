@@ -13,11 +13,13 @@ import { ScatteredConfetti } from './Confetti';
 type BirthdayCard = Schemas['BirthdayCard'];
 
 function describeOccasion(t: TFunction, card: BirthdayCard, name: string): string {
+  if (card.isPaused) return t('cards.cardOf', { name });
   if (!isCelebration(card)) return t('cards.remembering', { name });
   return card.age === null ? t('cards.birthdayOf', { name }) : t('cards.turns', { name, age: card.age });
 }
 
 function describeDelivery(t: TFunction, card: BirthdayCard): string {
+  if (card.isPaused) return t('cards.paused');
   return t(isCelebration(card) ? 'cards.arrives' : 'cards.reachesFamily', { when: describeBirthday(t, card) });
 }
 

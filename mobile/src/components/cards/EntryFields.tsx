@@ -4,15 +4,16 @@ import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
 import { useRecipient, type EntryContent, type EntryKind } from '../../hooks/cards/useCards';
+import { finishRecording } from '../../hooks/media/activeRecording';
 import { useIsScreenShort } from '../../theme';
 import type { IconName } from '../../theme/icons';
 import { isWithinLimit } from '../../utils/text';
 import { PhotoField } from '../media/PhotoField';
 import { VideoRecorder } from '../media/VideoRecorder';
 import { VoiceRecorder } from '../media/VoiceRecorder';
-import { Card, Chip, Row, TextField } from '../ui';
+import { Button, Card, Chip, Row, TextField } from '../ui';
 import { CompactCardHero } from './CardHero';
-import { useMessageVariant } from './EntryContent';
+import { EntryMedia, useMessageVariant } from './EntryContent';
 
 export const ENTRY_KINDS: { kind: EntryKind; icon: IconName }[] = [
   { kind: 'text', icon: 'edit-3' },
@@ -26,9 +27,17 @@ export type EntryForm = { kind: EntryKind; text: string } & Partial<
   Record<Exclude<EntryKind, 'text'>, MediaItem | null>
 >;
 
+const MEDIA_KINDS = ['photo', 'voice', 'video'] as const;
+
+/** With `kind` "text", a file that is already chosen stays in the entry. */
+function getEntryKind(form: EntryForm): EntryKind {
+  return form.kind === 'text' ? (MEDIA_KINDS.find((kind) => form[kind]) ?? 'text') : form.kind;
+}
+
 /** Returns undefined if `form` lacks the text or file that its `kind` requires. */
 export function buildEntryContent(form: EntryForm): EntryContent | undefined {
-  const { kind, text } = form;
+  const { text } = form;
+  const kind = getEntryKind(form);
   const media = kind === 'text' ? null : (form[kind] ?? null);
   const hasContent = kind === 'text' ? text.trim() !== '' : media !== null;
   return hasContent && isWithinLimit(text, LIMITS.cardEntryLength) ? { kind, text, media } : undefined;
@@ -46,6 +55,8 @@ export function EntryFields({ card, form, onChange }: EntryFieldsProps): ReactNo
   const isScreenShort = useIsScreenShort();
   const textVariant = useMessageVariant(form.text, 'handwriting');
   const isText = form.kind === 'text';
+  const entryKind = getEntryKind(form);
+  const attachment = isText && entryKind !== 'text' && form[entryKind];
   const selectTextKind = (): void => onChange({ kind: 'text' });
   return (
     <>
@@ -57,7 +68,7 @@ export function EntryFields({ card, form, onChange }: EntryFieldsProps): ReactNo
             grow
             label={t(`cards.kinds.${kind}`)}
             isSelected={kind === form.kind}
-            onPress={() => onChange({ kind })}
+            onPress={() => void finishRecording().then(() => onChange({ kind }))}
           />
         ))}
       </Row>
@@ -85,6 +96,17 @@ export function EntryFields({ card, form, onChange }: EntryFieldsProps): ReactNo
             onChange={(video) => onChange({ video })}
             onWriteInstead={selectTextKind}
           />
+        )}
+        {attachment && (
+          <>
+            <EntryMedia media={attachment} />
+            <Button
+              label={t(`cards.removeFile.${entryKind}`)}
+              size="small"
+              variant="outline"
+              onPress={() => onChange({ [entryKind]: null })}
+            />
+          </>
         )}
         <TextField
           label={t(isText ? 'cards.messageLabel' : 'cards.captionLabel')}

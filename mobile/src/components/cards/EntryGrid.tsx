@@ -5,6 +5,7 @@ import type { Schemas } from '../../api/types';
 import { spacing } from '../../theme';
 import { Card, Stack } from '../ui';
 import { useRefreshControl } from '../ui/useRefreshControl';
+import { PendingTag } from '../writes/PendingTag';
 import { EntryContent } from './EntryContent';
 import { EntrySignature } from './EntrySignature';
 
@@ -38,6 +39,7 @@ export function EntryGrid({ card, header, onRefresh }: EntryGridProps): ReactNod
           <Card style={styles.tile}>
             <EntryContent entry={item} isLarge={false} />
             <EntrySignature cardId={card.id} entry={item} avatarSize={30} />
+            <PendingTag resourceId={item.id} />
           </Card>
         </View>
       )}

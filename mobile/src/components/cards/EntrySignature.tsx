@@ -3,12 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { useDeleteCardEntry } from '../../hooks/cards/useCards';
-import { useDirectory } from '../../hooks/people/useDirectory';
+import { useDeleteCardEntry, useRecipient } from '../../hooks/cards/useCards';
 import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount } from '../../hooks/useSession';
-import { getFirstName } from '../../shared/names.generated';
 import { sizes, spacing } from '../../theme';
 import { formatRelation } from '../../utils/relations';
 import { AssistantAvatar } from '../messages/ConversationAvatar';
@@ -28,7 +26,7 @@ export function EntrySignature({ cardId, entry, avatarSize }: EntrySignatureProp
   const runConfirmed = useConfirmedAction();
   const reportAction = useReportAction('cardEntry', entry.id);
   const deletion = useDeleteCardEntry();
-  const author = useDirectory().findPerson(entry.authorPersonId);
+  const { recipient: author, name: authorName } = useRecipient(entry.authorPersonId ?? '');
   const isAssistant = entry.kind === 'assistant';
   const canReport = useAccount().id !== entry.authorUserId && !isAssistant;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -38,7 +36,7 @@ export function EntrySignature({ cardId, entry, avatarSize }: EntrySignatureProp
     : entry.guestName
       ? { name: entry.guestName, role: t('cards.guest') }
       : {
-          name: getFirstName(author?.name ?? t('common.someone')),
+          name: entry.signerName ?? authorName,
           role: author ? formatRelation(t, author.relation) : '',
         };
 

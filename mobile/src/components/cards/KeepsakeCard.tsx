@@ -9,6 +9,7 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { getFirstName } from '../../shared/names.generated';
 import { spacing, useIsScreenShort } from '../../theme';
 import { Button, ButtonRow, Divider, IconButton, Row, Screen, Sheet, Stack, Text } from '../ui';
+import { PendingTag } from '../writes/PendingTag';
 import { getCardPalette, isCelebration } from './cardStyle';
 import { FallingConfetti, ScatteredConfetti } from './Confetti';
 import { EntryGrid } from './EntryGrid';
@@ -53,6 +54,7 @@ function KeepsakeActions({ card }: { card: BirthdayCard }): ReactNode {
         <Text variant="bookBody" style={styles.thanks}>
           {card.thanks?.text || t('cards.thanksSuggestion')}
         </Text>
+        <PendingTag resourceId={card.id} />
       </Sheet>
     </ButtonRow>
   );

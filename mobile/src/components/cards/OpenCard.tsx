@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import { useRecipient } from '../../hooks/cards/useCards';
 import { NotificationPermissionCard } from '../notifications/NotificationPermissionCard';
 import { RoundButtonRow } from '../shared/RoundButtonRow';
-import { Button, ButtonRow, IconButton, Screen } from '../ui';
+import { Button, ButtonRow, IconButton, Notice, Screen } from '../ui';
 import { CardHero } from './CardHero';
 import { isCelebration } from './cardStyle';
 import { ENTRY_KINDS } from './EntryFields';
 import { EntryGrid } from './EntryGrid';
 import { GuestLinkSheet } from './GuestLinkSheet';
-import { QueuedEntries } from './QueuedEntries';
 
 type BirthdayCard = Schemas['BirthdayCard'];
 
@@ -49,7 +49,6 @@ export function OpenCard({ card, onRefresh }: { card: BirthdayCard; onRefresh():
           />
         )}
       </ButtonRow>
-      <QueuedEntries cardId={card.id} />
       {card.hasSigned && <NotificationPermissionCard />}
     </>
   );
@@ -63,6 +62,27 @@ export function OpenCard({ card, onRefresh }: { card: BirthdayCard; onRefresh():
     >
       <EntryGrid card={card} header={header} onRefresh={onRefresh} />
       <GuestLinkSheet card={card} isOpen={isLinkSheetOpen} onClose={() => setIsLinkSheetOpen(false)} />
+    </Screen>
+  );
+}
+
+/** An open `card` while a report of its recipient's death is pending. It keeps its entries and accepts none. */
+export function PausedCard({ card, onRefresh }: { card: BirthdayCard; onRefresh(): Promise<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  const { name } = useRecipient(card.recipientPersonId);
+  const header = (
+    <>
+      <CardHero card={card} />
+      <Notice icon="pause" message={t('cards.pausedNote', { name })} />
+    </>
+  );
+  return (
+    <Screen title={t('cards.card')} layout="fixed">
+      <EntryGrid
+        card={{ ...card, entries: card.entries.filter(({ kind }) => kind !== 'assistant') }}
+        header={header}
+        onRefresh={onRefresh}
+      />
     </Screen>
   );
 }

@@ -20,13 +20,15 @@ const CELEBRATION: CardPalette = {
   text: 'onCelebration',
 };
 const REMEMBRANCE: CardPalette = { tone: 'memorial', tint: 'memorialTint', accent: 'memorial', text: 'memorial' };
+const PAUSED: CardPalette = { tone: 'neutral', tint: 'surface', accent: 'border', text: 'text' };
 
-/** False for a remembrance card, and for a birthday card whose recipient died before it was delivered. */
-export function isCelebration({ kind, status }: CardSummary): boolean {
-  return kind === 'birthday' && status !== 'closed';
+/** False for a remembrance card, a paused card, and a birthday card whose recipient died before its delivery. */
+export function isCelebration({ kind, status, isPaused }: CardSummary): boolean {
+  return kind === 'birthday' && status !== 'closed' && !isPaused;
 }
 
 export function getCardPalette(card: CardSummary): CardPalette {
+  if (card.isPaused) return PAUSED;
   return isCelebration(card) ? CELEBRATION : REMEMBRANCE;
 }
 

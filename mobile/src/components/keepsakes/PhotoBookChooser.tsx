@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
-import { useFamilyPhotos } from '../../hooks/keepsakes/useKeepsakes';
-import { useDraft } from '../../hooks/useDraft';
+import { useFamilyPhotos, usePhotoBookDraft } from '../../hooks/keepsakes/useKeepsakes';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useMembership } from '../../hooks/useSession';
 import { isWithinLimit } from '../../utils/text';
 import { NoPhotosState } from '../shared/NoPhotosState';
 import { PHOTO_COLUMN_COUNT, PhotoChoice } from '../shared/PhotoChoice';
@@ -27,9 +25,8 @@ export function PhotoBookChooser({ onChoose }: { onChoose(content: Schemas['Keep
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const { familyId, familyName } = useMembership();
   const photos = useFamilyPhotos();
-  const draft = useDraft(`photoBook:${familyId}`, { title: familyName, mediaIds: [] as string[] });
+  const draft = usePhotoBookDraft();
   const { title, mediaIds } = draft.value;
   const hasTitle = title.trim() !== '';
 

@@ -9,6 +9,8 @@ import { KeepAwake } from './KeepAwake';
 
 interface VideoCameraProps {
   maxSeconds: number;
+  /** Receives a function that stops the recording. */
+  onStart?(stop: () => void): void;
   onRecorded(uri: string, durationSec: number): void;
   onFailure(): void;
   onClose(): void;
@@ -33,7 +35,7 @@ function RecordingTime({ maxSeconds }: { maxSeconds: number }): ReactNode {
 }
 
 /** A camera preview with a record button. Requires camera and microphone permission. */
-export function VideoCamera({ maxSeconds, onRecorded, onFailure, onClose }: VideoCameraProps): ReactNode {
+export function VideoCamera({ maxSeconds, onStart, onRecorded, onFailure, onClose }: VideoCameraProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const camera = useRef<CameraView>(null);
@@ -43,6 +45,7 @@ export function VideoCamera({ maxSeconds, onRecorded, onFailure, onClose }: Vide
 
   async function recordVideo(): Promise<void> {
     setState('recording');
+    onStart?.(() => camera.current?.stopRecording());
     const startTime = Date.now();
     const video = await camera.current?.recordAsync({ maxDuration: maxSeconds, codec: 'avc1' }).catch(() => undefined);
     if (video?.uri) onRecorded(video.uri, Math.min(maxSeconds, (Date.now() - startTime) / 1000));

@@ -1,21 +1,24 @@
 import { Camera } from 'expo-camera';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRecordingTracker } from '../../hooks/media/activeRecording';
 import { useImportVideo } from '../../hooks/media/useImportVideo';
 import { usePickMedia } from '../../hooks/media/usePickMedia';
 import { Button, IconTile, Notice, Stack, Text } from '../ui';
 import { DeniedAccess } from './DeniedAccess';
+import { RecordingGuard } from './RecordingGuard';
 import { VideoCamera } from './VideoCamera';
 import { VideoPlayer } from './VideoPlayer';
 import type { RecorderProps } from './VoiceRecorder';
 
 type RecorderState = 'idle' | 'filming' | 'saving' | 'failed' | 'tooLong' | 'cameraDenied' | 'microphoneDenied';
 
-/** Records or picks a video, and previews it. Render it inside a `Card` or a `Sheet`. */
+/** Records or picks a video, and previews it. Render it inside a `Card`. */
 export function VideoRecorder({ value, onChange, maxSeconds, onWriteInstead }: RecorderProps): ReactNode {
   const { t } = useTranslation();
   const pickMedia = usePickMedia();
   const importVideo = useImportVideo();
+  const { trackStart, trackEnd } = useRecordingTracker();
   const [state, setState] = useState<RecorderState>('idle');
 
   async function openCamera(): Promise<void> {
@@ -29,6 +32,12 @@ export function VideoRecorder({ value, onChange, maxSeconds, onWriteInstead }: R
     const file = await importVideo(uri, { durationSec }).catch(() => undefined);
     setState(file ? 'idle' : 'failed');
     if (file) onChange(file);
+    trackEnd(file !== undefined);
+  }
+
+  function handleFailure(): void {
+    setState('failed');
+    trackEnd(false);
   }
 
   async function chooseVideo(): Promise<void> {
@@ -53,12 +62,16 @@ export function VideoRecorder({ value, onChange, maxSeconds, onWriteInstead }: R
   }
   if (state === 'filming') {
     return (
-      <VideoCamera
-        maxSeconds={maxSeconds}
-        onRecorded={saveRecording}
-        onFailure={() => setState('failed')}
-        onClose={() => setState('idle')}
-      />
+      <>
+        <RecordingGuard />
+        <VideoCamera
+          onStart={trackStart}
+          maxSeconds={maxSeconds}
+          onRecorded={saveRecording}
+          onFailure={handleFailure}
+          onClose={() => setState('idle')}
+        />
+      </>
     );
   }
   return (

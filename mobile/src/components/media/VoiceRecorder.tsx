@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile, MediaItem } from '../../api/upload';
 import { LEVEL_COUNT, useVoiceRecording } from '../../hooks/media/useVoiceRecording';
 import { formatDuration } from '../../utils/media';
 import { Button, IconButton, Notice, Row, Stack, Text } from '../ui';
+import { IsInSheetContext } from '../ui/Sheet';
 import { DeniedAccess } from './DeniedAccess';
 import { KeepAwake } from './KeepAwake';
 import { LevelBars } from './LevelBars';
+import { RecordingGuard } from './RecordingGuard';
 import { VoicePlayer } from './VoicePlayer';
 
 export interface RecorderProps {
@@ -31,6 +33,8 @@ function LevelMeter({ levels }: { levels: number[] }): ReactNode {
 export function VoiceRecorder({ value, onChange, maxSeconds, onWriteInstead }: RecorderProps): ReactNode {
   const { t } = useTranslation();
   const { state, elapsedSec, levels, start, stop } = useVoiceRecording(maxSeconds, onChange);
+  // A sheet has no route. Its `onClose` calls `finishRecording`.
+  const isInSheet = use(IsInSheetContext);
   const isRecording = state === 'recording';
 
   if (value) {
@@ -46,6 +50,7 @@ export function VoiceRecorder({ value, onChange, maxSeconds, onWriteInstead }: R
     <Stack align="center">
       {state === 'failed' && <Notice tone="danger" icon="alert-circle" message={t('media.recordingFailed')} />}
       {isRecording && <KeepAwake />}
+      {!isInSheet && <RecordingGuard />}
       <LevelMeter levels={isRecording ? levels : []} />
       <Text variant="title">
         {t('media.recordingTime', {

@@ -120,6 +120,7 @@ export function MessageComposer({ conversationId, draftAddition }: MessageCompos
         ]}
       />
       <VoiceNoteSheet
+        conversationId={conversationId}
         isOpen={openSheet === 'voice'}
         onClose={closeSheet}
         onSend={(recording) => sendMessage({ text: '', media: [recording] })}

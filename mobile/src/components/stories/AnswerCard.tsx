@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useReportAction } from '../../hooks/reports/useReportAction';
-import { useAnswerMutation, usePrompt } from '../../hooks/stories/useQuestions';
+import { usePrompt } from '../../hooks/stories/useQuestions';
+import { useSubject } from '../../hooks/stories/useSubject';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useWrite } from '../../hooks/useWrite';
 import { getFirstName } from '../../shared/names.generated';
 import { formatRelativeTime } from '../../utils/dates';
 import { formatQuestion } from '../../utils/stories';
@@ -14,6 +16,7 @@ import { Avatar } from '../people/Avatar';
 import { PersonName } from '../people/PersonName';
 import { MenuButton } from '../shared/MenuButton';
 import { Button, Card, Row, Stack, Text } from '../ui';
+import { PendingTag } from '../writes/PendingTag';
 
 type Answer = Schemas['Answer'];
 
@@ -34,7 +37,7 @@ function AnswerMenu({ answer, onDeleted }: AnswerCardProps): ReactNode {
   const runConfirmed = useConfirmedAction();
   const reportAction = useReportAction('answer', answer.id);
   const { me } = useDirectory();
-  const deletion = useAnswerMutation('deleteAnswer');
+  const deletion = useWrite('deleteAnswer');
 
   const isOwn = answer.authorId === me?.userId;
   const { id: answerId, promptId, subjectPersonId } = answer;
@@ -42,7 +45,7 @@ function AnswerMenu({ answer, onDeleted }: AnswerCardProps): ReactNode {
   const deleteAnswer = (): Promise<void> =>
     runConfirmed(
       { title: t('stories.deleteTitle'), message: t('stories.deleteMessage'), confirmLabel: t('common.delete') },
-      () => deletion.mutateAsync({ path: { answerId } }, { onSuccess: onDeleted }),
+      () => deletion.submit({ path: { answerId } }, { summary: t('stories.deleteAnswer') }).then(onDeleted),
     );
 
   return (
@@ -79,7 +82,12 @@ export function AnswerCard({ answer, hasQuestion, isAbridged, onDeleted }: Answe
   const { findPerson, getShortName } = useDirectory();
   const author = findPerson(answer.authorPersonId);
   const prompt = usePrompt(answer.promptId);
-  const subject = { name: answer.subjectName, isSelf: answer.subjectPersonId === answer.authorPersonId };
+  // An unsent answer has no `subjectName`.
+  const unsentSubject = useSubject(answer.subjectName === '' ? answer.subjectPersonId : undefined);
+  const subject = {
+    name: answer.subjectName || unsentSubject.name,
+    isSelf: answer.subjectPersonId === answer.authorPersonId,
+  };
   const details = [
     !subject.isSelf && t('stories.about', { name: getShortName(subject.name) }),
     formatRelativeTime(t, answer.createdAt),
@@ -96,7 +104,7 @@ export function AnswerCard({ answer, hasQuestion, isAbridged, onDeleted }: Answe
             {details.filter(Boolean).join(' · ')}
           </Text>
         </Stack>
-        <AnswerMenu answer={answer} onDeleted={onDeleted} />
+        <AnswerMenu answer={{ ...answer, subjectName: subject.name }} onDeleted={onDeleted} />
       </Row>
       {hasQuestion && prompt && <Text variant="bookHeading">{formatQuestion(prompt, subject)}</Text>}
       {answer.text !== '' && (
@@ -115,6 +123,7 @@ export function AnswerCard({ answer, hasQuestion, isAbridged, onDeleted }: Answe
       {answer.media.map((media) => (
         <MediaView key={media.id} media={media} />
       ))}
+      <PendingTag resourceId={answer.id} />
     </Card>
   );
 }

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useAnswerWrite } from '../../hooks/stories/useQuestions';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
+import { useWrite } from '../../hooks/useWrite';
 import { getFirstName } from '../../shared/names.generated';
 import { TreePersonPicker } from '../people/TreePersonPicker';
 import { Button } from '../ui';
@@ -14,7 +14,7 @@ export function AskRelativeButton({ prompt }: { prompt: Schemas['Prompt'] }): Re
   const { showToast, showError } = useFeedback();
   const { familyId, personId } = useMembership();
   const relatives = useDirectory().members.filter((member) => member.id !== personId);
-  const write = useAnswerWrite('createPromptRequest');
+  const write = useWrite('createPromptRequest');
   const [isOpen, setIsOpen] = useState(false);
 
   function askRelative({ userId, name }: Schemas['Person']): void {

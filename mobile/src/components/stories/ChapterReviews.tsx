@@ -16,7 +16,7 @@ export function ChapterFlags({ biography, chapter, onEdit }: ChapterReviewsProps
   const { t } = useTranslation();
   const { findPerson } = useDirectory();
   const path = { personId: biography.person.id, theme: chapter.theme };
-  const dismissal = useBiographyChange('dismissChapterFlags', path.personId);
+  const dismissal = useBiographyChange('dismissChapterFlags');
   if (chapter.status !== 'flagged') return null;
   return (
     <Card background="dangerTint">

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { useAnswerMutation, usePrompts } from '../../hooks/stories/useQuestions';
-import { useFeedback } from '../../hooks/useFeedback';
+import { usePrompts } from '../../hooks/stories/useQuestions';
 import { useMembership } from '../../hooks/useSession';
+import { useWrite } from '../../hooks/useWrite';
 import { Avatar } from '../people/Avatar';
 import { IconButton, ListGroup, ListRow, SectionHeading } from '../ui';
 
@@ -13,11 +13,10 @@ import { IconButton, ListGroup, ListRow, SectionHeading } from '../ui';
 export function PromptRequests({ requests }: { requests: Schemas['StoryOverview']['requests'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showError } = useFeedback();
   const { findByUserId } = useDirectory();
   const { familyId } = useMembership();
   const prompts = usePrompts().data?.items ?? [];
-  const dismissal = useAnswerMutation('dismissPromptRequests');
+  const dismissal = useWrite('dismissPromptRequests');
   if (requests.length === 0) return null;
 
   return (
@@ -36,7 +35,7 @@ export function PromptRequests({ requests }: { requests: Schemas['StoryOverview'
                 icon="x"
                 color="textMuted"
                 label={t('stories.skipQuestion')}
-                onPress={() => dismissal.mutate({ path: { familyId, promptId } }, { onError: showError })}
+                onPress={() => dismissal.enqueue({ path: { familyId, promptId } }, { summary: '' })}
               />
             }
           />

@@ -5,7 +5,6 @@ import { spacing } from '../../theme';
 import { CoverSkeleton, PagedList, QueryView, SectionHeading, Stack, Text } from '../ui';
 import { AnswerCard } from './AnswerCard';
 import { PromptRequests } from './PromptRequests';
-import { QueuedWriteList } from '../writes/QueuedWriteList';
 import { ThemeList } from './ThemeList';
 import { WeeklyQuestion } from './WeeklyQuestion';
 
@@ -40,7 +39,6 @@ export function QuestionsTab(): ReactNode {
               <PromptRequests requests={overview.data?.requests ?? []} />
               <SectionHeading title={t('stories.yourStory')} />
               <ThemeList />
-              <QueuedWriteList operationIds={['createAnswer', 'updateAnswer']} />
               <SectionHeading title={t('stories.latestAnswers')} />
             </>
           }

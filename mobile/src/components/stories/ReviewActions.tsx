@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { useBiographyChange } from '../../hooks/stories/useBiography';
+import { useDraft } from '../../hooks/useDraft';
 import { useIsTextLarge } from '../../theme';
 import { isWithinLimit } from '../../utils/text';
 import { Button, ErrorNotice, Row, Sheet, TextField } from '../ui';
@@ -17,14 +18,16 @@ interface ReviewActionsProps {
 export function ReviewActions({ personId, chapter, nextButton }: ReviewActionsProps): ReactNode {
   const { t } = useTranslation();
   const isTextLarge = useIsTextLarge();
-  const review = useBiographyChange('reviewChapter', personId);
+  const review = useBiographyChange('reviewChapter');
   const [isFlagging, setIsFlagging] = useState(false);
-  const [note, setNote] = useState('');
   const { theme, revision } = chapter;
+  const draft = useDraft(`chapterFlag:${personId}:${theme}`, { note: '' });
+  const { note } = draft.value;
 
   async function flagChapter(): Promise<void> {
-    if (await review.submit({ path: { personId, theme }, body: { revision, decision: 'flagged', note } }))
-      setIsFlagging(false);
+    if (!(await review.submit({ path: { personId, theme }, body: { revision, decision: 'flagged', note } }))) return;
+    setIsFlagging(false);
+    draft.clear();
   }
 
   return (
@@ -49,7 +52,7 @@ export function ReviewActions({ personId, chapter, nextButton }: ReviewActionsPr
           multiline
           limit={LIMITS.noteLength}
           value={note}
-          onChangeText={setNote}
+          onChangeText={(value) => draft.update({ note: value })}
         />
         <ErrorNotice error={review.error} />
         <Button

@@ -5,13 +5,9 @@ import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { spacing } from '../../theme';
+import type { ChapterFormValues } from '../../utils/chapterEdits';
 import { Button, Card, FormTextField, Row, Stack, SwitchRow, Tag, Text } from '../ui';
 import { describeAuthor } from './ChapterPage';
-
-export interface ChapterFormValues {
-  title: string;
-  sections: { answerId: string; isIncluded: boolean; text: string }[];
-}
 
 interface SectionFieldsProps {
   control: Control<ChapterFormValues>;
@@ -24,7 +20,10 @@ interface SectionFieldsProps {
 export function SectionFields({ control, index, section, subjectName, onReplaceText }: SectionFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: `sections.${index}.isIncluded` });
+  const { field: settledField } = useController({ control, name: `sections.${index}.isOfferSettled` });
   const { heading, state, newerText } = section;
+  const isNew = state === 'offered' && !settledField.value;
+  const settleOffer = (): void => settledField.onChange(true);
   return (
     <Card isFlush>
       <SwitchRow
@@ -34,7 +33,7 @@ export function SectionFields({ control, index, section, subjectName, onReplaceT
         onChange={field.onChange}
       />
       <Stack gap="sm" style={styles.body}>
-        {state === 'offered' && (
+        {isNew && (
           <Row>
             <Tag label={t('stories.editor.newAnswer')} tone="celebration" />
           </Row>
@@ -52,7 +51,10 @@ export function SectionFields({ control, index, section, subjectName, onReplaceT
         ) : (
           <Text color="textMuted">{section.text}</Text>
         )}
-        {field.value && newerText !== null && (
+        {isNew && !field.value && (
+          <Button label={t('stories.editor.leaveOut')} size="small" variant="outline" onPress={settleOffer} />
+        )}
+        {field.value && newerText !== null && !settledField.value && (
           <Card background="celebrationTint">
             <Text variant="label">{t('stories.editor.newerText')}</Text>
             <Text>{newerText}</Text>
@@ -62,6 +64,7 @@ export function SectionFields({ control, index, section, subjectName, onReplaceT
               variant="outline"
               onPress={() => onReplaceText(newerText)}
             />
+            <Button label={t('stories.editor.keepText')} size="small" variant="text" onPress={settleOffer} />
           </Card>
         )}
       </Stack>

@@ -3,11 +3,8 @@ import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
 
-const PROGRESS_INTERVAL_MS = 2000;
-
-/** Polls `getArchive` for `progress` while the calling screen is mounted. */
 export function useArchive(): ApiQuery<'getArchive'> {
-  return useApiQuery('getArchive', {}, { staleTime: 0, refetchInterval: PROGRESS_INTERVAL_MS });
+  return useApiQuery('getArchive', {}, { staleTime: 0 });
 }
 
 export function useRequestArchive(): ApiMutation<'requestArchive'> {

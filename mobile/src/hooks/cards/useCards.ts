@@ -5,9 +5,9 @@ import type { QueuedWrite } from '../../stores/writeStore';
 import { useDirectory } from '../people/useDirectory';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
-import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
-import { useQueuedWrites, useWrite, type Write } from '../useWrite';
+import { useWrite, type Write } from '../useWrite';
+import { useUnsentWrites } from '../writes/useUnsentWrites';
 
 type CardSummary = Schemas['CardSummary'];
 
@@ -56,10 +56,6 @@ export function useSignCard(cardId: string): (content: EntryContent, personId: s
     );
 }
 
-export function useUpdateCardEntry(): Write<'updateCardEntry'> {
-  return useWrite('updateCardEntry');
-}
-
 export function useDeleteCardEntry(): Write<'deleteCardEntry'> {
   return useWrite('deleteCardEntry');
 }
@@ -74,11 +70,9 @@ export function useReplaceGuestLink(): ApiMutation<'replaceGuestLink'> {
 
 export type QueuedEntry = QueuedWrite<'createCardEntry'>;
 
-/** Returns the queued entries of `cardId`, or of all cards if it is undefined. */
-export function useQueuedEntries(cardId?: string): {
-  entries: QueuedEntry[];
-  discard(write: QueuedEntry): Promise<boolean>;
-} {
-  const entries = useQueuedWrites('createCardEntry').filter(({ request }) => !cardId || request.path.cardId === cardId);
-  return { entries, discard: useRuntime().writeQueue.discard };
+/** The entries that reached the server after their card had closed. */
+export function useLateEntries(): QueuedEntry[] {
+  return useUnsentWrites().filter(
+    (write): write is QueuedEntry => write.operationId === 'createCardEntry' && write.errorCode === 'CARD_CLOSED',
+  );
 }

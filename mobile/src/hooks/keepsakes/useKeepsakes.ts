@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Schemas } from '../../api/types';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
+import { useDraft, type Draft } from '../useDraft';
 import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
 
@@ -21,6 +22,12 @@ export function useFamilyCards(): PagedQuery<Schemas['CardSummary']> {
 
 export function useKeepsakePreview(content: Schemas['KeepsakeContent']): ApiQuery<'previewKeepsake'> {
   return useApiQuery('previewKeepsake', { path: { familyId: useMembership().familyId }, body: { content } });
+}
+
+/** The title and the photos that are chosen for the open family's next photo book. */
+export function usePhotoBookDraft(): Draft<{ title: string; mediaIds: string[] }> {
+  const { familyId, familyName } = useMembership();
+  return useDraft(`photoBook:${familyId}`, { title: familyName, mediaIds: [] as string[] });
 }
 
 export function useOrders(): PagedQuery<Schemas['KeepsakeOrder']> {

@@ -8,6 +8,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import type { LocalFile } from '../../api/upload';
 import { useServices } from '../useRuntime';
+import { useRecordingTracker } from './activeRecording';
 import { configureAudioSession } from './audioSession';
 import { stopOtherPlayers } from './usePlayback';
 
@@ -41,6 +42,8 @@ export function useVoiceRecording(maxSeconds: number, onRecorded: (file: LocalFi
   const [state, setState] = useState<RecordingState>('idle');
   const [meter, setMeter] = useState({ elapsedSec: 0, levels: [] as number[] });
   const isRecording = useRef(false);
+  const recordedSec = useRef(0);
+  const { trackStart, trackEnd } = useRecordingTracker();
 
   async function start(): Promise<void> {
     setState('starting');
@@ -53,6 +56,8 @@ export function useVoiceRecording(maxSeconds: number, onRecorded: (file: LocalFi
       await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
       recorder.record();
       isRecording.current = true;
+      recordedSec.current = 0;
+      trackStart(() => void stop());
       setState('recording');
     } catch {
       setState('failed');
@@ -63,20 +68,23 @@ export function useVoiceRecording(maxSeconds: number, onRecorded: (file: LocalFi
     if (!isRecording.current) return;
     isRecording.current = false;
     try {
-      const durationSec = Math.max(meter.elapsedSec, recorder.getStatus().durationMillis / 1000);
+      const durationSec = Math.max(recordedSec.current, recorder.getStatus().durationMillis / 1000);
       await recorder.stop();
 
-      if (!recorder.uri) return setState('failed');
+      if (!recorder.uri) throw new Error('recorder.uri is null after stop().');
       onRecorded({ ...(await files.importFile(recorder.uri)), kind: 'audio', durationSec });
       setState('idle');
+      trackEnd(true);
     } catch {
       setState('failed');
+      trackEnd(false);
     }
   }
 
   const sampleMeter = useEffectEvent(() => {
     if (!isRecording.current) return;
     const { durationMillis, metering = SILENCE_DECIBELS, isRecording: isCapturing } = recorder.getStatus();
+    recordedSec.current = Math.max(recordedSec.current, durationMillis / 1000);
     const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS));
     setMeter(({ levels }) => ({ elapsedSec: durationMillis / 1000, levels: [...levels, level].slice(-LEVEL_COUNT) }));
     // On iOS a call or an alarm pauses the recorder, and it may never resume.

@@ -11,6 +11,7 @@ type ChangeOperation = 'startBiographyReview' | 'updateChapter' | 'reviewChapter
 interface BiographyChange<Id extends ChangeOperation> {
   /** Resolves to true if the server accepted `request`. */
   submit(request: ApiRequest<Id>): Promise<boolean>;
+  reset(): void;
   isPending: boolean;
   error: Error | null;
 }
@@ -23,18 +24,15 @@ export function useBiography(personId: string): ApiQuery<'getBiography'> {
   return useApiQuery('getBiography', { path: { personId } }, { isAvailableOffline: true });
 }
 
-/** Writes the response to the biography's query cache, because the next change requires its new revisions. */
-export function useBiographyChange<Id extends ChangeOperation>(operationId: Id, personId: string): BiographyChange<Id> {
-  const { queryClient } = useRuntime();
-  const { mutateAsync, isPending, error } = useApiMutation(operationId, ['getBiography', 'listBiographies']);
+/** These changes are not queued, because each depends on the chapter's present text or reviews. */
+export function useBiographyChange<Id extends ChangeOperation>(operationId: Id): BiographyChange<Id> {
+  const { mutateAsync, reset, isPending, error } = useApiMutation(operationId, ['getBiography', 'listBiographies']);
 
   async function submit(request: ApiRequest<Id>): Promise<boolean> {
-    const biography = await mutateAsync(request).catch(() => undefined);
-    if (biography) queryClient.setQueryData(['getBiography', { path: { personId } }], biography);
-    return biography !== undefined;
+    return (await mutateAsync(request).catch(() => undefined)) !== undefined;
   }
 
-  return { submit, isPending, error };
+  return { submit, reset, isPending, error };
 }
 
 export function useBiographyDownload(): UseMutationResult<void, Error, Schemas['Person']> {

@@ -1,16 +1,8 @@
-import type { OperationId, Schemas } from '../../api/types';
-import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import type { Schemas } from '../../api/types';
+import { matchesAnswerFilter } from '../../sync/features/stories';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
-import { useWrite, type Write } from '../useWrite';
 
-const ANSWER_QUERIES: OperationId[] = [
-  'listAnswers',
-  'getAnswer',
-  'getStoryOverview',
-  'getBiography',
-  'listBiographies',
-];
 const PROMPTS_STALE_TIME_MS = 60 * 60_000;
 
 export function usePrompts(): ApiQuery<'listPrompts'> {
@@ -40,14 +32,13 @@ export function useAnswer(answerId: string): ApiQuery<'getAnswer'> {
   return useApiQuery('getAnswer', { path: { answerId } });
 }
 
-export function useAnswerWrite<Id extends 'createAnswer' | 'updateAnswer' | 'createPromptRequest'>(
-  operationId: Id,
-): Write<Id> {
-  return useWrite(operationId);
-}
-
-export function useAnswerMutation<Id extends 'deleteAnswer' | 'dismissPromptRequests'>(
-  operationId: Id,
-): ApiMutation<Id> {
-  return useApiMutation(operationId, ANSWER_QUERIES);
+/** While the list for `filter` is not loaded, as when offline, `data` has the matches among the family's latest answers. */
+export function usePromptAnswers(filter: {
+  promptId: string;
+  subjectPersonId?: string;
+}): PagedQuery<Schemas['Answer']> {
+  const answers = useAnswers(filter);
+  const latestMatches = useAnswers().data?.filter((answer) => matchesAnswerFilter(answer, filter)) ?? [];
+  if (answers.data || latestMatches.length === 0) return answers;
+  return { ...answers, data: latestMatches } as PagedQuery<Schemas['Answer']>;
 }

@@ -24,6 +24,10 @@ export const cards = {
   arrives: 'Arrives {{when}} at 8 in the morning',
   reachesFamily: 'Goes to the whole family {{when}}',
   hiddenFrom: '{{name}} can’t see this yet',
+  cardOf: '{{name}}’s card',
+  paused: 'Paused',
+  pausedNote:
+    'Someone has told us that {{name}} has died, so this card won’t be delivered or take anything new for now. What is here is kept.',
   wishList: 'Wish list',
   kinds: { text: 'Write', photo: 'Photo', voice: 'Voice', video: 'Video' },
 
@@ -51,6 +55,8 @@ export const cards = {
   signForHint: 'You can also sign for a child or a pet',
   chooseSigner: 'Who is it from?',
   addEntry: 'Add to the card',
+  removeFile: { photo: 'Remove the photo', voice: 'Remove the recording', video: 'Remove the video' },
+  otherFileKept: 'One photo or recording fits at a time. We kept your other one, to add next.',
   editEntry: 'Edit your message',
 
   assistant: 'assistant',
@@ -91,11 +97,21 @@ export const cards = {
   readCard: 'Read the card',
   emptyTitle: 'No cards yet',
   emptyMessage: 'A card opens by itself a week before each birthday, and is kept here for good.',
-  noBirthdayMessage: 'Once the profile has a birthday, a card opens by itself a week before it, every year.',
-  addBirthday: 'Add the birthday',
+  missingDates: {
+    birthday: {
+      message: 'Once the profile has a birthday, a card opens by itself a week before it, every year.',
+      action: 'Add the birthday',
+    },
+    deathYear: {
+      message:
+        'We make no card for the first birthday after a death. Add the year they died, and remembrance cards begin at the right time.',
+      action: 'Add the year',
+    },
+  },
 
   errors: {
     CARD_CLOSED: 'This card has closed, so it can’t be changed any more.',
+    CARD_PAUSED: 'This card is paused, so nothing can be added for now.',
     CARD_FULL: 'This card is full.',
     ALREADY_THANKED: 'Everyone who signed has already been thanked.',
   },

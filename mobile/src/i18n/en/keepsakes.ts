@@ -50,6 +50,9 @@ export const keepsakes = {
   preview: 'Preview',
   lowResolution_one: 'One photo is small and may print blurry. It’s marked on its page.',
   lowResolution_other: '{{count}} photos are small and may print blurry. They’re marked on their pages.',
+  unavailablePhotos_one: 'One photo you chose is no longer shared, so we left it out.',
+  unavailablePhotos_other: '{{count}} photos you chose are no longer shared, so we left them out.',
+  printedPageCount: 'Each chapter is one long page here. The printed book has {{count}} pages.',
   unprintable: 'Some characters can’t be printed: {{characters}}',
   orderFor: 'Order for {{price}}',
 
@@ -87,7 +90,8 @@ export const keepsakes = {
   receiptReference: 'Receipt for order {{reference}}',
   pendingSteps: { payment: 'Waiting for payment', shipping: 'Not shipped yet', delivery: 'Not delivered yet' },
   pay: 'Pay {{price}}',
-  payBefore: 'Pay by {{date}}, or the order is cancelled. Your card details never reach Linden.',
+  payBefore:
+    'Pay before {{time}} on {{date}}, or the order is cancelled. Until then it follows any changes to its photos and words. Your card details never reach Linden.',
   awaitingPayment: 'Finish paying in your browser. This page updates by itself.',
   receipt: 'Receipt',
   receiptItem: '{{product}}: {{title}}',
@@ -107,6 +111,8 @@ export const keepsakes = {
   errors: {
     ORDERING_UNAVAILABLE: 'Ordering isn’t available right now. You can still look at a preview.',
     PAYMENT_UNAVAILABLE: 'We couldn’t open the payment page. You haven’t been charged; please try again.',
+    ORDER_CONTENT_UNAVAILABLE: 'What this order was made from is no longer shared with you, so it can’t be printed.',
+    POSTAL_CODE_REQUIRED: 'The address needs a postal code. If your country has none, write “none”.',
     ORDER_NOT_UNPAID: 'This order has already been paid or cancelled.',
     TOO_MANY_UNPAID_ORDERS: 'You have ten unpaid orders. Pay or cancel one first.',
     BIOGRAPHY_NOT_APPROVED: 'A life story can be printed once the family has approved every chapter.',

@@ -45,6 +45,7 @@ export const stories = {
   readOn: 'Read on',
   readStory: 'Read {{name}}’s story',
   seeAllAnswers: 'See everyone’s answers',
+  deleteAnswer: 'Delete an answer',
   deleteTitle: 'Delete this answer?',
   deleteMessage: 'It also leaves the life story, and that chapter will need approving again.',
   storyOf: '{{name}}’s story',
@@ -108,7 +109,9 @@ export const stories = {
     newerText: 'The answer has since been changed to:',
     useNewerText: 'Use the new version',
     approvalsNotice: 'If you change this chapter, it will need approving again.',
-    saveAnyway: 'Save my version anyway',
+    leaveOut: 'Leave it out',
+    keepText: 'Keep the version above',
+    loadLatest: 'Use the new text where it changed',
   },
   errors: {
     CHAPTER_CHANGED: 'This chapter has changed since you opened it.',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { CardLoader } from '../../components/cards/CardLoader';
 import { KeepsakeCard } from '../../components/cards/KeepsakeCard';
-import { OpenCard } from '../../components/cards/OpenCard';
+import { OpenCard, PausedCard } from '../../components/cards/OpenCard';
 import { Card, PortraitSkeleton, Row, SkeletonBlock, Stack } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -32,13 +32,14 @@ function BirthdayCardSkeleton(): ReactNode {
 export function BirthdayCardScreen({ route }: ScreenProps<'BirthdayCard'>): ReactNode {
   return (
     <CardLoader cardId={route.params.cardId} skeleton={<BirthdayCardSkeleton />}>
-      {(card, refresh) =>
-        card.status === 'open' ? (
-          <OpenCard card={card} onRefresh={refresh} />
+      {(card, refresh) => {
+        if (card.status !== 'open') return <KeepsakeCard key={card.id} card={card} />;
+        return card.isPaused ? (
+          <PausedCard card={card} onRefresh={refresh} />
         ) : (
-          <KeepsakeCard key={card.id} card={card} />
-        )
-      }
+          <OpenCard card={card} onRefresh={refresh} />
+        );
+      }}
     </CardLoader>
   );
 }

@@ -15,14 +15,20 @@ function EmptyCardList({ personId }: { personId: string }): ReactNode {
   const { recipient } = useRecipient(personId);
   const hasBirthday = Boolean(recipient?.birthDate && parsePartialDate(recipient.birthDate).day);
   const canEdit = recipient?.userId === accountId || recipient?.guardianIds.includes(accountId);
-  const addBirthday = { label: t('cards.addBirthday'), onPress: () => navigation.navigate('EditPerson', { personId }) };
+  const lacksDeathYear = recipient?.isDeceased && !(recipient.deathDate && parsePartialDate(recipient.deathDate).year);
+  const missingDate = hasBirthday ? lacksDeathYear && 'deathYear' : 'birthday';
+  const openEditor = (): void => navigation.navigate('EditPerson', { personId });
   return (
     <EmptyState
       icon="gift"
       backIcon="mail"
       title={t('cards.emptyTitle')}
-      message={t(hasBirthday ? 'cards.emptyMessage' : 'cards.noBirthdayMessage')}
-      action={!hasBirthday && canEdit ? addBirthday : undefined}
+      message={t(missingDate ? `cards.missingDates.${missingDate}.message` : 'cards.emptyMessage')}
+      action={
+        missingDate && canEdit
+          ? { label: t(`cards.missingDates.${missingDate}.action`), onPress: openEditor }
+          : undefined
+      }
     />
   );
 }

@@ -8,8 +8,10 @@ import { Avatar } from '../../components/people/Avatar';
 import { PeoplePicker } from '../../components/people/PeoplePicker';
 import { Button, CardSkeleton, ListGroup, ListRow, Screen } from '../../components/ui';
 import { useRecipient, useSignCard, type EntryKind } from '../../hooks/cards/useCards';
+import { useIsRecording, useSaveAfterRecording } from '../../hooks/media/activeRecording';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useDraft } from '../../hooks/useDraft';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -54,6 +56,8 @@ function SignCardForm({ card, initialKind }: { card: Schemas['BirthdayCard']; in
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name } = useRecipient(card.recipientPersonId);
+  const { showToast } = useFeedback();
+  const isRecording = useIsRecording();
   const signCard = useSignCard(card.id);
   const [kind, setKind] = useState(initialKind);
   const draft = useDraft<Omit<EntryForm, 'kind'> & { signerId: string }>(`cardEntry:${card.id}`, {
@@ -71,14 +75,29 @@ function SignCardForm({ card, initialKind }: { card: Schemas['BirthdayCard']; in
   function addEntry(): void {
     if (!content) return;
     signCard(content, form.signerId);
-    draft.clear();
+    // A file of another kind stays in the draft, for a further entry.
+    const hasOtherFile = [form.photo, form.voice, form.video].some((file) => file && file !== content.media);
+    if (hasOtherFile) {
+      draft.update({ text: '', [content.kind]: null });
+      showToast(t('cards.otherFileKept'));
+    } else {
+      draft.clear();
+    }
     navigation.goBack();
   }
+
+  const addAfterRecording = useSaveAfterRecording(addEntry);
 
   return (
     <Screen
       title={t('cards.signTitle', { name })}
-      footer={<Button label={t('cards.addEntry')} isDisabled={!content} onPress={addEntry} />}
+      footer={
+        <Button
+          label={t('cards.addEntry')}
+          isDisabled={card.isPaused || (!content && !isRecording)}
+          onPress={addAfterRecording}
+        />
+      }
     >
       <EntryFields card={card} form={form} onChange={changeForm} />
       <SignerRow

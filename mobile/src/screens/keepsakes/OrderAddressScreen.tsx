@@ -19,7 +19,7 @@ import {
   Stack,
   Text,
 } from '../../components/ui';
-import { useCreateOrder, useKeepsakePreview } from '../../hooks/keepsakes/useKeepsakes';
+import { useCreateOrder, useKeepsakePreview, usePhotoBookDraft } from '../../hooks/keepsakes/useKeepsakes';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useDraft } from '../../hooks/useDraft';
 import { useMembership } from '../../hooks/useSession';
@@ -63,6 +63,7 @@ function AddressForm({ navigation, route, preview }: Props & { preview: Schemas[
   const { content } = route.params;
   const { familyId } = useMembership();
   const creation = useCreateOrder();
+  const photoBookDraft = usePhotoBookDraft();
   const lastAddress = useDraft<Schemas['Address']>(
     'shippingAddress',
     {
@@ -76,6 +77,7 @@ function AddressForm({ navigation, route, preview }: Props & { preview: Schemas[
   /** Removes `ORDERING_ROUTES` from the stack, so that Back from `Order` skips them. */
   function openOrder({ id, address }: Schemas['KeepsakeOrder']): void {
     lastAddress.update(address);
+    if (content.source === 'photos') photoBookDraft.clear();
     navigation.dispatch((state) => {
       const earlierRoutes = state.routes.filter(({ name }) => !ORDERING_ROUTES.includes(name));
       const orderRoute = { key: `Order-${id}`, name: 'Order', params: { orderId: id } };

@@ -27,7 +27,7 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatCents } from '../../shared/money.generated';
 import { radii, spacing } from '../../theme';
-import { formatDate } from '../../utils/dates';
+import { formatDate, formatTime } from '../../utils/dates';
 
 interface OrderProps {
   order: Schemas['KeepsakeOrder'];
@@ -88,6 +88,7 @@ function OrderDetails({ order }: OrderProps): ReactNode {
   const sharing = useSharePrintFile();
   const { product, title, cover, status, reference, paidAt, hasPrintFile } = order;
   const { name, street, unit, city, region, postalCode, country } = order.address;
+  const payBefore = new Date(order.payBefore);
   return (
     <>
       <Card background="celebrationTint" style={{ alignItems: 'center', paddingVertical: spacing.xxl }}>
@@ -104,7 +105,10 @@ function OrderDetails({ order }: OrderProps): ReactNode {
         </Text>
       </Card>
       {status === 'unpaid' && (
-        <Notice icon="clock" message={t('keepsakes.payBefore', { date: formatDate(new Date(order.payBefore)) })} />
+        <Notice
+          icon="clock"
+          message={t('keepsakes.payBefore', { date: formatDate(payBefore), time: formatTime(payBefore) })}
+        />
       )}
       <OrderTimeline order={order} />
       <ListGroup>

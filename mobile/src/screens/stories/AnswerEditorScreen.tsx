@@ -18,13 +18,23 @@ import {
   Text,
   TextField,
 } from '../../components/ui';
-import { useAnswerWrite, usePrompt, usePrompts } from '../../hooks/stories/useQuestions';
+import { useIsRecording, useSaveAfterRecording } from '../../hooks/media/activeRecording';
+import { usePrompt, usePrompts } from '../../hooks/stories/useQuestions';
 import { useSubject } from '../../hooks/stories/useSubject';
 import { useDraft } from '../../hooks/useDraft';
 import { useMembership } from '../../hooks/useSession';
+import { useEdit, useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatQuestion } from '../../utils/stories';
 import { isWithinLimit } from '../../utils/text';
+
+interface AnswerDraft {
+  text: string;
+  photo: MediaItem | null;
+  recording: MediaItem | null;
+  /** The answer as the draft started, so that saving a restored draft sends only its own changes. */
+  openedBody?: { text: string; mediaIds: string[] };
+}
 
 export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEditor'>): ReactNode {
   const { t } = useTranslation();
@@ -32,15 +42,18 @@ export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEdi
   const { familyId } = useMembership();
   const prompt = usePrompt(promptId);
   const subject = useSubject(subjectPersonId);
-  const creation = useAnswerWrite('createAnswer');
-  const update = useAnswerWrite('updateAnswer');
+  const creation = useWrite('createAnswer');
+  const isRecording = useIsRecording();
   const findMedia = (kind: MediaItem['kind']): MediaItem | null =>
     answer?.media.find((item) => item.kind === kind) ?? null;
-  const draft = useDraft(`answer:${answer?.id ?? `${promptId}:${subjectPersonId}`}`, {
+  const currentBody = { text: answer?.text ?? '', mediaIds: answer?.media.map(({ id }) => id) ?? [] };
+  const draft = useDraft<AnswerDraft>(`answer:${answer?.id ?? `${promptId}:${subjectPersonId}`}`, {
     text: answer?.text ?? '',
     photo: findMedia('photo'),
     recording: findMedia('audio'),
+    openedBody: currentBody,
   });
+  const update = useEdit('updateAnswer', { answerId: answer?.id ?? '' }, draft.value.openedBody ?? currentBody);
 
   const { text, photo, recording } = draft.value;
   const media = [photo, recording].filter((item) => item !== null);
@@ -50,12 +63,14 @@ export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEdi
     const content = { text, mediaIds: media.map((item) => item.id) };
     const details = { summary: text || (prompt?.heading ?? ''), media };
     const submission = answer
-      ? update.submit({ path: { answerId: answer.id }, body: content }, details)
+      ? update.save(content, details)
       : creation.submit({ path: { familyId }, body: { ...content, promptId, subjectPersonId } }, details);
-    if (!(await submission.catch(() => null))) return;
+    if ((await submission.catch(() => null)) === null) return;
     draft.clear();
     navigation.goBack();
   }
+
+  const saveAfterRecording = useSaveAfterRecording(saveAnswer);
 
   return (
     <Screen
@@ -78,9 +93,9 @@ export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEdi
           </Row>
           <Button
             label={t('stories.saveAnswer')}
-            isDisabled={isTooLong || (text.trim() === '' && media.length === 0)}
+            isDisabled={isTooLong || (text.trim() === '' && media.length === 0 && !isRecording)}
             isLoading={creation.isPending || update.isPending}
-            onPress={saveAnswer}
+            onPress={saveAfterRecording}
           />
         </>
       }

@@ -33,8 +33,7 @@ function ChapterView({
 
   const offerCount = countOffers(chapter);
   const isReviewable = status !== 'draft' && listIncludedSections(chapter).length > 0;
-  const isInReview = isReviewable && status === 'in_review';
-  const canApprove = isInReview && isAwaitingApproval(chapter, ownPersonId);
+  const canApprove = isReviewable && isAwaitingApproval(chapter, ownPersonId);
   const openEditor = (): void =>
     navigation.navigate('ChapterEditor', { personId: person.id, subjectName: person.name, chapter });
   const nextButton = (
@@ -53,7 +52,7 @@ function ChapterView({
       title={title}
       headerRight={canEdit && <HeaderAction label={t('common.edit')} onPress={openEditor} />}
       footer={
-        isInReview ? (
+        isReviewable ? (
           <ReviewActions personId={person.id} chapter={chapter} nextButton={canApprove ? undefined : nextButton} />
         ) : (
           <Row>{nextButton}</Row>

@@ -32,7 +32,7 @@ function BiographyView({
   const { confirm, showError } = useFeedback();
   const { person, status, canEdit, chapters } = biography;
   const personId = person.id;
-  const reviewStart = useBiographyChange('startBiographyReview', personId);
+  const reviewStart = useBiographyChange('startBiographyReview');
   const download = useBiographyDownload();
   const name = getFirstName(person.name);
   const readableChapters = chapters.filter((chapter) => listIncludedSections(chapter).length > 0);

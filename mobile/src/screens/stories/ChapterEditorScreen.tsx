@@ -3,39 +3,42 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
 import { LIMITS } from '../../api/limits.generated';
-import { SectionFields, type ChapterFormValues } from '../../components/stories/SectionFields';
+import { SectionFields } from '../../components/stories/SectionFields';
 import { Button, Card, ErrorNotice, FormTextField, Notice, Screen, SectionHeading } from '../../components/ui';
 import { useBiography, useBiographyChange } from '../../hooks/stories/useBiography';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
+import { buildChapterForm, diffChapter, rebaseChapterForm, type ChapterFormValues } from '../../utils/chapterEdits';
 
 export function ChapterEditorScreen({ route, navigation }: ScreenProps<'ChapterEditor'>): ReactNode {
   const { t } = useTranslation();
   const { personId, subjectName, chapter } = route.params;
-  const { theme, title, sections } = chapter;
+  const { theme, sections } = chapter;
   const latestChapter = useBiography(personId).data?.chapters.find((candidate) => candidate.theme === theme);
-  const update = useBiographyChange('updateChapter', personId);
-  const { control, handleSubmit, formState, setValue } = useForm<ChapterFormValues>({
-    defaultValues: {
-      title,
-      sections: sections.map(({ answerId, state, text }) => ({ answerId, text, isIncluded: state === 'included' })),
-    },
+  const update = useBiographyChange('updateChapter');
+  const { control, handleSubmit, formState, setValue, getValues, reset } = useForm({
+    defaultValues: buildChapterForm(chapter),
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  // After CHAPTER_CHANGED the user has seen the conflict, so the next save overwrites the other change.
-  const isOverwriting = getErrorCode(update.error) === 'CHAPTER_CHANGED';
+  const isOutdated = ['CHAPTER_CHANGED', 'NOT_FOUND'].includes(getErrorCode(update.error) ?? '');
 
   async function saveChapter(values: ChapterFormValues): Promise<void> {
-    const { revision, sections: currentSections } = (isOverwriting && latestChapter) || chapter;
-    const existing = values.sections.filter(({ answerId }) =>
-      currentSections.some((section) => section.answerId === answerId),
-    );
-    if (
-      !(await update.submit({ path: { personId, theme }, body: { title: values.title, sections: existing, revision } }))
-    )
-      return;
+    const body = diffChapter(chapter, values);
+    if (Object.keys(body).length > 0 && !(await update.submit({ path: { personId, theme }, body }))) return;
     allowLeaving();
     navigation.goBack();
+  }
+
+  function loadLatestChapter(): void {
+    if (!latestChapter) return;
+    reset(rebaseChapterForm(chapter, latestChapter, getValues()), { keepDefaultValues: true });
+    navigation.setParams({ chapter: latestChapter });
+    update.reset();
+  }
+
+  function replaceText(index: number, text: string): void {
+    setValue(`sections.${index}.text`, text, { shouldDirty: true });
+    setValue(`sections.${index}.isOfferSettled`, true, { shouldDirty: true });
   }
 
   return (
@@ -44,11 +47,10 @@ export function ChapterEditorScreen({ route, navigation }: ScreenProps<'ChapterE
       footer={
         <>
           <ErrorNotice error={update.error} />
-          <Button
-            label={t(isOverwriting ? 'stories.editor.saveAnyway' : 'common.save')}
-            isLoading={update.isPending}
-            onPress={handleSubmit(saveChapter)}
-          />
+          {isOutdated && latestChapter && (
+            <Button label={t('stories.editor.loadLatest')} variant="secondary" onPress={loadLatestChapter} />
+          )}
+          <Button label={t('common.save')} isLoading={update.isPending} onPress={handleSubmit(saveChapter)} />
         </>
       }
     >
@@ -70,7 +72,7 @@ export function ChapterEditorScreen({ route, navigation }: ScreenProps<'ChapterE
           index={index}
           section={section}
           subjectName={subjectName}
-          onReplaceText={(text) => setValue(`sections.${index}.text`, text, { shouldDirty: true })}
+          onReplaceText={(text) => replaceText(index, text)}
         />
       ))}
     </Screen>

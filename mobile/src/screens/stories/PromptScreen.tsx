@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { AnswerCard } from '../../components/stories/AnswerCard';
 import { AskRelativeButton } from '../../components/stories/AskRelativeButton';
-import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { SubjectField } from '../../components/stories/SubjectField';
 import {
   ArticleSkeleton,
@@ -18,7 +17,7 @@ import {
   SectionHeading,
   Text,
 } from '../../components/ui';
-import { useAnswers, usePrompt, usePrompts } from '../../hooks/stories/useQuestions';
+import { usePromptAnswers, usePrompt, usePrompts } from '../../hooks/stories/useQuestions';
 import { useSubject } from '../../hooks/stories/useSubject';
 import { useAccount } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -29,7 +28,7 @@ function PromptView({ prompt, route, navigation }: ScreenProps<'Prompt'> & { pro
   const { promptId } = route.params;
   const accountId = useAccount().id;
   const subject = useSubject(route.params.subjectPersonId);
-  const answers = useAnswers({ promptId, subjectPersonId: subject.isSelf ? undefined : subject.id });
+  const answers = usePromptAnswers({ promptId, subjectPersonId: subject.isSelf ? undefined : subject.id });
   const ownAnswer = answers.data?.find(
     (answer) => answer.authorId === accountId && answer.subjectPersonId === subject.id,
   );
@@ -66,7 +65,6 @@ function PromptView({ prompt, route, navigation }: ScreenProps<'Prompt'> & { pro
               {subject.isSelf && <AskRelativeButton prompt={prompt} />}
             </HeroCard>
             <SubjectField subject={subject} onChange={(subjectPersonId) => navigation.setParams({ subjectPersonId })} />
-            <QueuedWriteList operationIds={['createAnswer', 'updateAnswer']} />
             {Boolean(items?.length) && <SectionHeading title={t('stories.familyAnswers')} />}
           </>
         }

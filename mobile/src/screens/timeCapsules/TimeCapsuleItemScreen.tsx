@@ -7,6 +7,7 @@ import { VideoRecorder } from '../../components/media/VideoRecorder';
 import { VoiceRecorder } from '../../components/media/VoiceRecorder';
 import { CapsuleAddressee } from '../../components/timeCapsules/CapsuleAddressee';
 import { Button, Card, ErrorNotice, Screen, TextField } from '../../components/ui';
+import { useIsRecording, useSaveAfterRecording } from '../../hooks/media/activeRecording';
 import { useSaveCapsuleItem, useTimeCapsule, type CapsuleItemContent } from '../../hooks/timeCapsules/useTimeCapsules';
 import { useDraft } from '../../hooks/useDraft';
 import type { ScreenProps } from '../../navigation/routes';
@@ -27,7 +28,9 @@ export function TimeCapsuleItemScreen({ navigation, route }: ScreenProps<'TimeCa
   const saving = useSaveCapsuleItem(timeCapsuleId, item?.id);
   const { text, media } = draft.value;
   const isLetter = kind === 'letter';
-  const canSave = (isLetter ? text.trim() !== '' : media !== null) && isWithinLimit(text, LIMITS.capsuleLetterLength);
+  const isRecording = useIsRecording();
+  const canSave =
+    (isLetter ? text.trim() !== '' : media !== null || isRecording) && isWithinLimit(text, LIMITS.capsuleLetterLength);
   const mediaField = { value: media, onChange: (file: LocalFile | null) => draft.update({ media: file }) };
   const selectTextKind = (): void => navigation.setParams({ kind: 'letter' });
 
@@ -41,6 +44,8 @@ export function TimeCapsuleItemScreen({ navigation, route }: ScreenProps<'TimeCa
     );
   }
 
+  const saveAfterRecording = useSaveAfterRecording(saveItem);
+
   return (
     <Screen
       title={t(`timeCapsules.kinds.${kind}`)}
@@ -51,7 +56,7 @@ export function TimeCapsuleItemScreen({ navigation, route }: ScreenProps<'TimeCa
             label={t(item ? 'common.save' : 'timeCapsules.addItem')}
             isDisabled={!canSave}
             isLoading={saving.isPending}
-            onPress={saveItem}
+            onPress={saveAfterRecording}
           />
         </>
       }

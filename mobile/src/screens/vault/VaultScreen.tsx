@@ -16,7 +16,7 @@ const SECURITY_NOTES = [
 
 export function VaultScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isPremium } = useAccount();
+  const { isPremium, hasVaultItems } = useAccount();
   const { state, requestUnlock, handleIdentityConfirmed, lock } = useVaultLock();
   if (state === 'unlocked') return <OpenVault onLock={lock} />;
 
@@ -24,13 +24,15 @@ export function VaultScreen(): ReactNode {
     <Screen
       title={t('vault.title')}
       footer={
-        <Button
-          label={t(isPremium ? 'vault.unlock' : 'vault.unlockEarlier')}
-          icon="unlock"
-          variant={isPremium ? 'primary' : 'outline'}
-          isLoading={state === 'checking'}
-          onPress={requestUnlock}
-        />
+        (isPremium || hasVaultItems) && (
+          <Button
+            label={t(isPremium ? 'vault.unlock' : 'vault.unlockEarlier')}
+            icon="unlock"
+            variant={isPremium ? 'primary' : 'outline'}
+            isLoading={state === 'checking'}
+            onPress={requestUnlock}
+          />
+        )
       }
     >
       {isPremium ? (

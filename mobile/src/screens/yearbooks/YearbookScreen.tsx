@@ -44,7 +44,7 @@ function LoadedYearbook({
     hiddenItemIds.length > 0 && {
       label: t('yearbooks.restore', { count: hiddenItemIds.length }),
       icon: 'eye',
-      onPress: () => saveChanges({ hiddenItemIds: [] }, t('yearbooks.restored')),
+      onPress: () => saveChanges({ hiddenItemIds: { remove: hiddenItemIds } }, t('yearbooks.restored')),
     },
   ];
   return (
@@ -88,7 +88,7 @@ function LoadedYearbook({
             label: t('yearbooks.hide'),
             description: t('yearbooks.hideHint'),
             icon: 'eye-off',
-            onPress: () => saveChanges({ hiddenItemIds: [...hiddenItemIds, item.id] }, t('yearbooks.hidden')),
+            onPress: () => saveChanges({ hiddenItemIds: { add: [item.id] } }, t('yearbooks.hidden')),
           },
         ]}
       />

@@ -57,6 +57,62 @@ describe('an open card', () => {
     await waitFor(async () => expect(await listEntries()).toMatchObject([{ kind: 'video' }]));
   });
 
+  it('saves a video that is still recording when the entry is added', async () => {
+    const { services, listEntries } = await openCard();
+    mediaDevice.recordedUri = services.files.add(VIDEO_BYTES);
+
+    for (const name of ['Video', 'Record a video', 'Start recording', 'Add to the card']) await pressButton(name);
+
+    await waitFor(async () => expect(await listEntries()).toMatchObject([{ kind: 'video' }]));
+  });
+
+  it('keeps a running recording in the entry after a switch to Write', async () => {
+    const { services, listEntries } = await openCard();
+    Object.assign(mediaDevice, { recordedUri: services.files.add(AUDIO_BYTES), isRecording: true });
+    for (const name of ['Voice', 'Start recording']) await pressButton(name);
+    await screen.findByRole('button', { name: 'Stop recording' });
+
+    await userEvent.press(screen.getByRole('radio', { name: 'Write' }));
+    await userEvent.paste(await screen.findByLabelText('Your message'), 'A song');
+    await pressButton('Add to the card');
+
+    await waitFor(async () => expect(await listEntries()).toMatchObject([{ kind: 'voice', text: 'A song' }]));
+  });
+
+  it('sends one entry for a queued entry and its edit', async () => {
+    const { services, listEntries } = await openCard();
+    await pressButton('Write');
+    await userEvent.paste(await screen.findByLabelText('Your message'), 'Hapy birthday');
+    act(() => services.network.setOnline(false));
+    for (const name of ['Add to the card', 'From Ann. Options', 'Edit']) await pressButton(name);
+    fireEvent.changeText(await screen.findByLabelText('Your message'), 'Happy birthday');
+    await pressButton('Save');
+
+    act(() => services.network.setOnline(true));
+
+    await waitFor(async () => expect(await listEntries()).toMatchObject([{ text: 'Happy birthday' }]));
+  });
+
+  it('shows another member’s new entry', async () => {
+    const { ann, cardId } = await openCard();
+    const cleo = await createMember('Cleo', { familyId: ann.familyId });
+    await screen.findByRole('button', { name: 'Write' });
+
+    await cleo.api.post(`/api/cards/${cardId}/entries`, { kind: 'text', text: 'Many happy returns' });
+
+    expect(await screen.findByText('Many happy returns')).toBeOnTheScreen();
+  });
+
+  it('is paused once its recipient is reported dead', async () => {
+    const { ann, ben } = await openCard();
+    await screen.findByRole('button', { name: 'Write' });
+
+    await ann.api.post(`/api/people/${ben.personId}/death-report`, { deathDate: '2025-01-01' });
+
+    expect(await screen.findByText('Paused')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Write' })).toBeNull();
+  });
+
   it('switches to the back camera', async () => {
     await openCard();
 
@@ -108,7 +164,7 @@ describe('an open card', () => {
 
 describe('a queued entry that is rejected after delivery', () => {
   it('becomes the draft of a message to the recipient', async () => {
-    const { runtime, services } = await openCard();
+    const { runtime, services, navigationRef } = await openCard();
     await pressButton('Write');
     await userEvent.paste(await screen.findByLabelText('Your message'), 'Sorry I’m late');
     act(() => services.network.setOnline(false));
@@ -116,6 +172,7 @@ describe('a queued entry that is rejected after delivery', () => {
     const { store } = runtime.writeQueue;
     act(() => void store.setState({ writes: [{ ...store.getState().writes[0], errorCode: 'CARD_CLOSED' }] }));
     act(() => services.network.setOnline(true));
+    act(() => navigationRef.goBack());
 
     await pressButton('Send it to Ben as a message');
 

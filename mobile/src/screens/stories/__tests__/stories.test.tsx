@@ -1,5 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/interactions';
+import { AUDIO_BYTES } from '../../../../test/mediaFiles';
+import { mediaDevice } from '../../../../test/mediaMocks';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
 const promptId = 'childhood-kitchen';
@@ -9,8 +11,67 @@ async function openEditor() {
   const app = await renderApp({ member: ann, route: 'Prompt', params: { promptId } });
   await screen.findByText('What did your childhood kitchen smell like?');
   await pressButton('Write your answer');
-  return app;
+  return { ...app, listAnswers: async () => (await ann.api.get(`${ann.familyPath}/answers`)).data.items };
 }
+
+async function startRecording({ services }) {
+  Object.assign(mediaDevice, { recordedUri: services.files.add(AUDIO_BYTES), isRecording: true });
+  await pressButton('Start recording');
+  await screen.findByRole('button', { name: 'Stop recording' });
+}
+
+describe('a running recording', () => {
+  it('is saved with the answer', async () => {
+    const app = await openEditor();
+    await startRecording(app);
+
+    await pressButton('Save answer');
+
+    await waitFor(async () => expect(await app.listAnswers()).toMatchObject([{ media: [{ kind: 'audio' }] }]));
+  });
+
+  it('is in the draft after Back', async () => {
+    const app = await openEditor();
+    await startRecording(app);
+
+    await pressButton('Back');
+    await waitFor(() => expect(app.navigationRef.getCurrentRoute().name).toBe('Prompt'));
+    await pressButton('Write your answer');
+
+    expect(await screen.findByRole('button', { name: 'Record again' })).toBeOnTheScreen();
+  });
+});
+
+describe('an answer that is written offline', () => {
+  async function queueAnswer() {
+    const app = await openEditor();
+    await userEvent.paste(await screen.findByLabelText('Your answer'), 'Bread');
+    act(() => app.services.network.setOnline(false));
+    await pressButton('Save answer');
+    await screen.findByRole('button', { name: 'Edit your answer' });
+    return app;
+  }
+
+  it('is edited, not repeated, by a second visit to the editor', async () => {
+    const { services, listAnswers } = await queueAnswer();
+    await pressButton('Edit your answer');
+    await userEvent.paste(await screen.findByDisplayValue('Bread'), 'Rye bread');
+    await pressButton('Save answer');
+
+    act(() => services.network.setOnline(true));
+
+    await waitFor(async () => expect(await listAnswers()).toMatchObject([{ text: 'Rye bread' }]));
+  });
+
+  it('is not listed for another subject', async () => {
+    const { navigationRef } = await queueAnswer();
+
+    act(() => navigationRef.setParams({ subjectPersonId: 'another-person' }));
+
+    await screen.findByRole('button', { name: 'Write your answer' });
+    expect(screen.queryByText('Bread')).toBeNull();
+  });
+});
 
 describe('the answer editor', () => {
   it('counts 5,000 emoji as within the limit', async () => {
@@ -72,6 +133,24 @@ describe('a chapter in review', () => {
     await pressButton('Keep it as it is');
 
     await waitFor(() => expect(screen.queryByText('It was cake')).not.toBeOnTheScreen());
+  });
+
+  it('can be flagged after the whole biography is approved', async () => {
+    const { ann, ben, approveChapter, openChapter } = await startReview();
+    for (const member of [ann, ben]) {
+      await approveChapter(member);
+      await member.api.put(`/api/people/${ann.personId}/biography/chapters/work/review`, {
+        revision: 1,
+        decision: 'approved',
+      });
+    }
+    await openChapter(await createMember('Cora', { familyId: ann.familyId }));
+
+    await pressButton('Flag');
+    await userEvent.paste(await screen.findByLabelText('What should change?'), 'It was cake');
+    await pressButton('Send the note');
+
+    expect(await screen.findByText('This chapter was flagged')).toBeOnTheScreen();
   });
 
   it('renders no Approve button once it is approved', async () => {

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCard, useQueuedEntries, type QueuedEntry } from '../../hooks/cards/useCards';
+import { useCard, useLateEntries, type QueuedEntry } from '../../hooks/cards/useCards';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useAccount } from '../../hooks/useSession';
 import { getFirstName } from '../../shared/names.generated';
-import { Button, Card, ListGroup, Notice, Text } from '../ui';
+import { Button, Card, Notice, Text } from '../ui';
 import { useFeedback } from '../../hooks/useFeedback';
-import { QueuedWriteRow } from '../writes/QueuedWriteRow';
 import { EntryMedia } from './EntryContent';
 
 /** An entry that reached the server after its card was delivered. */
@@ -50,16 +50,9 @@ function LateEntry({ entry, onDiscard }: { entry: QueuedEntry; onDiscard(): void
   );
 }
 
-/** Renders the queued entries of `cardId`, or of all cards if it is undefined. */
-export function QueuedEntries({ cardId }: { cardId?: string }): ReactNode {
-  const { entries, discard } = useQueuedEntries(cardId);
-  return entries.map((entry) =>
-    entry.errorCode === 'CARD_CLOSED' ? (
-      <LateEntry key={entry.id} entry={entry} onDiscard={() => void discard(entry)} />
-    ) : (
-      <ListGroup key={entry.id}>
-        <QueuedWriteRow write={entry} />
-      </ListGroup>
-    ),
-  );
+export function LateEntries(): ReactNode {
+  const { writeQueue } = useRuntime();
+  return useLateEntries().map((entry) => (
+    <LateEntry key={entry.id} entry={entry} onDiscard={() => void writeQueue.discard(entry)} />
+  ));
 }

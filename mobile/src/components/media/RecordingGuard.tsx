@@ -1,0 +1,12 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { finishRecording, useIsRecording } from '../../hooks/media/activeRecording';
+
+/** Delays leaving the screen until a running recording has reached the form's draft. */
+export function RecordingGuard(): ReactNode {
+  const navigation = useNavigation();
+  usePreventRemove(useIsRecording(), async ({ data }) => {
+    if (await finishRecording()) navigation.dispatch(data.action);
+  });
+  return null;
+}
