@@ -32,13 +32,12 @@ export function useAnswer(answerId: string): ApiQuery<'getAnswer'> {
   return useApiQuery('getAnswer', { path: { answerId } });
 }
 
-/** While the list for `filter` is not loaded, as when offline, `data` has the matches among the family's latest answers. */
-export function usePromptAnswers(filter: {
-  promptId: string;
-  subjectPersonId?: string;
-}): PagedQuery<Schemas['Answer']> {
-  const answers = useAnswers(filter);
+/** While `query` has no data, as when offline, `answers` are the matches among the family's latest answers. */
+export function usePromptAnswers(filter: { promptId: string; subjectPersonId?: string }): {
+  query: PagedQuery<Schemas['Answer']>;
+  answers: Schemas['Answer'][] | undefined;
+} {
+  const query = useAnswers(filter);
   const latestMatches = useAnswers().data?.filter((answer) => matchesAnswerFilter(answer, filter)) ?? [];
-  if (answers.data || latestMatches.length === 0) return answers;
-  return { ...answers, data: latestMatches } as PagedQuery<Schemas['Answer']>;
+  return { query, answers: query.data ?? (latestMatches.length > 0 ? latestMatches : undefined) };
 }

@@ -28,13 +28,9 @@ function PromptView({ prompt, route, navigation }: ScreenProps<'Prompt'> & { pro
   const { promptId } = route.params;
   const accountId = useAccount().id;
   const subject = useSubject(route.params.subjectPersonId);
-  const answers = usePromptAnswers({ promptId, subjectPersonId: subject.isSelf ? undefined : subject.id });
-  const ownAnswer = answers.data?.find(
-    (answer) => answer.authorId === accountId && answer.subjectPersonId === subject.id,
-  );
-  const items = ownAnswer
-    ? [ownAnswer, ...(answers.data ?? []).filter((answer) => answer !== ownAnswer)]
-    : answers.data;
+  const { query, answers } = usePromptAnswers({ promptId, subjectPersonId: subject.isSelf ? undefined : subject.id });
+  const ownAnswer = answers?.find((answer) => answer.authorId === accountId && answer.subjectPersonId === subject.id);
+  const items = ownAnswer ? [ownAnswer, ...(answers ?? []).filter((answer) => answer !== ownAnswer)] : answers;
 
   return (
     <Screen
@@ -52,7 +48,7 @@ function PromptView({ prompt, route, navigation }: ScreenProps<'Prompt'> & { pro
       }
     >
       <PagedList
-        query={answers}
+        query={query}
         items={items}
         renderItem={({ item }) => <AnswerCard answer={item} />}
         skeleton={<ArticleSkeleton />}

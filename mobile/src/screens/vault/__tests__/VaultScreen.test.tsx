@@ -6,8 +6,14 @@ import { createMember, renderApp, SERVER_URL } from '../../../../test/renderApp'
 /** Unlocks the vault with an emailed code, then locks it. */
 async function renderUsedVault() {
   const member = await createMember('Ann');
+  const { accountToken, productIds } = (await member.api.get('/api/premium')).data;
+  const purchase = await axios.post(`${SERVER_URL}/dev/store-purchases`, {
+    productId: productIds.monthly,
+    accountToken,
+  });
+  await member.api.post('/api/premium/purchases', { store: 'apple', token: purchase.data.token });
   const app = await renderApp({ member, route: 'Vault' });
-  await pressButton('Open what you saved earlier');
+  await pressButton('Unlock the vault');
   await pressButton('Email me a code');
   const codeField = await screen.findByLabelText('Six-digit code');
   const { data } = await axios.get(`${SERVER_URL}/dev/mail`);
@@ -20,11 +26,18 @@ async function renderUsedVault() {
 }
 
 describe('VaultScreen', () => {
+  it('renders no unlock button without premium or vault items', async () => {
+    await renderApp({ member: await createMember('Ann'), route: 'Vault' });
+
+    await screen.findByRole('button', { name: /Premium/ });
+    expect(screen.queryByRole('button', { name: 'Open what you saved earlier' })).toBeNull();
+  });
+
   it('unlocks with biometrics after the first unlock', async () => {
     const { services } = await renderUsedVault();
     services.system.authenticate.mockResolvedValue(true);
 
-    await pressButton('Open what you saved earlier');
+    await pressButton('Unlock the vault');
 
     expect(await screen.findByText('Nothing in here yet')).toBeOnTheScreen();
   });
@@ -32,7 +45,7 @@ describe('VaultScreen', () => {
   it('requires identity confirmation when biometrics fail', async () => {
     await renderUsedVault();
 
-    await pressButton('Open what you saved earlier');
+    await pressButton('Unlock the vault');
 
     expect(await screen.findByText('Confirm that it’s you')).toBeOnTheScreen();
   });
