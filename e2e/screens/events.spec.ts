@@ -56,3 +56,16 @@ test('captures the not-found state of Event', async ({ openApp }) => {
   await findText(page, 'This isn’t here any more').waitFor();
   await captureScreen(page, 'events-gone');
 });
+
+test('captures an unsent event', async ({ openApp }) => {
+  const { page } = await openApp('emma');
+  await openCalendar(page);
+  await tapButton(page, 'Add to the calendar');
+  await tapButton(page, /New event/);
+  await page.context().setOffline(true);
+  await page.getByRole('textbox', { name: 'What’s the occasion?' }).pressSequentially('Pancakes');
+  await tapButton(page, 'Send invitations');
+  await captureScreen(page, 'events-unsent');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'calendar-unsent');
+});

@@ -1,4 +1,4 @@
-import { openCalendar, pickValue } from '../support/planning';
+import { openCalendar, pickAirport, pickValue } from '../support/planning';
 import { captureScreen, findText, tapButton, test } from '../support/screenshots';
 
 async function openLakeWeek(openApp) {
@@ -49,4 +49,22 @@ test('captures the trip forms', async ({ openApp }) => {
   await tapButton(page, 'Edit');
   await pickValue(page, 'Last day', new Date(Date.now() + 10 * 86_400_000).toISOString().slice(0, 10));
   await captureScreen(page, 'trips-form');
+});
+
+test('captures the airport picker and an unsent overnight flight', async ({ openApp }) => {
+  const page = await openLakeWeek(openApp);
+  await page.context().setOffline(true);
+  await tapButton(page, 'Add to the trip');
+  await tapButton(page, /^Flight,/);
+  await page.getByRole('textbox', { name: 'Airline' }).fill('Air Transat');
+  await tapButton(page, /^From airport,/);
+  await page.getByLabel('Type a city, an airport or its code').pressSequentially('London');
+  await captureScreen(page, 'trips-airport');
+  await page.getByRole('radio', { name: /LHR/ }).click();
+  await pickAirport(page, 'To airport', 'Calgary');
+  await pickValue(page, 'Arrival date', new Date(Date.now() + 10 * 86_400_000).toISOString().slice(0, 10));
+  await captureScreen(page, 'trips-form-flight-filled');
+  await tapButton(page, 'Add to the trip');
+  await findText(page, 'Land in Calgary').waitFor();
+  await captureScreen(page, 'trips-unsent');
 });

@@ -13,6 +13,13 @@ export async function pickPeople(page, label, names) {
   await tapButton(page, 'Done');
 }
 
+/** Types `searchText` key by key, and picks the first result. */
+export async function pickAirport(page, label, searchText) {
+  await tapButton(page, new RegExp(`^${label},`));
+  await page.getByLabel('Type a city, an airport or its code').pressSequentially(searchText);
+  await page.getByRole('dialog').getByRole('radio').first().click();
+}
+
 export function fillField(page, label, text) {
   return page.getByRole('textbox', { name: label }).last().fill(text);
 }

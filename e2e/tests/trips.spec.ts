@@ -1,16 +1,14 @@
 import { expect, findText, navigateTo, tapButton, test } from '../support/fixtures';
-import { createMembers, fillField, openCalendar, pickPeople, pickValue } from '../support/planning';
+import { createMembers, fillField, openCalendar, pickAirport, pickPeople, pickValue } from '../support/planning';
 
 async function addFlight(page, { flightNumber, from, to }) {
   await tapButton(page, 'Add to the trip');
   await tapButton(page, /^Flight,/);
   await fillField(page, 'Airline', 'Linden Air');
   await fillField(page, 'Flight number', flightNumber);
-  await fillField(page, 'From airport', from.airport);
-  await fillField(page, 'From city', from.city);
+  await pickAirport(page, 'From airport', from.airport);
   await pickValue(page, 'Departure time', from.time);
-  await fillField(page, 'To airport', to.airport);
-  await fillField(page, 'To city', to.city);
+  await pickAirport(page, 'To airport', to.airport);
   await pickValue(page, 'Arrival time', to.time);
   await tapButton(page, 'Add to the trip');
   await findText(page, flightNumber).waitFor();
@@ -27,7 +25,7 @@ async function addLodging(page, title, confirmationCode) {
 
 test('two travellers add their flights and lodging', async ({ server, openApp }) => {
   const [ann, ben] = await createMembers(server, ['Ann', 'Ben']);
-  const honolulu = { airport: 'HNL', city: 'Honolulu' };
+  const honolulu = { airport: 'Honolulu' };
   const annPage = await openApp(ann);
   await openCalendar(annPage);
   await tapButton(annPage, 'Add to the calendar');
@@ -36,14 +34,14 @@ test('two travellers add their flights and lodging', async ({ server, openApp })
   await pickPeople(annPage, 'Who’s going', ['Ben']);
   await tapButton(annPage, 'Create the trip');
   await findText(annPage, 'No plans yet').waitFor();
-  const tokyo = { airport: 'HND', city: 'Tokyo', time: '21:00' };
+  const tokyo = { airport: 'Haneda', time: '21:00' };
   await addFlight(annPage, { flightNumber: 'LA 1', from: tokyo, to: { ...honolulu, time: '09:15' } });
   await addLodging(annPage, 'Palm House', 'PALM-7');
 
   const benPage = await openApp(ben);
   await openCalendar(benPage);
   await tapButton(benPage, /^Island week/);
-  const phoenix = { airport: 'PHX', city: 'Phoenix', time: '08:00' };
+  const phoenix = { airport: 'PHX', time: '08:00' };
   await addFlight(benPage, { flightNumber: 'LA 2', from: phoenix, to: { ...honolulu, time: '11:30' } });
   await addLodging(benPage, 'Reef Hotel', 'REEF-2');
 
@@ -53,6 +51,33 @@ test('two travellers add their flights and lodging', async ({ server, openApp })
   await benPage.getByRole('radio', { name: 'Lodging' }).click();
   await tapButton(benPage, 'Copy the confirmation code PALM-7');
   expect(await benPage.evaluate(() => navigator.clipboard.readText())).toBe('PALM-7');
+});
+
+test('an overnight flight from Boston to Lisbon lasts 6 h 30 min and has an arrival entry', async ({
+  server,
+  openApp,
+}) => {
+  const [ann] = await createMembers(server, ['Ann']);
+  const trip = await ann.api.post(`${ann.familyPath}/trips`, {
+    title: 'Portugal',
+    startDate: '2031-05-01',
+    endDate: '2031-05-05',
+  });
+  const page = await openApp(ann);
+  await navigateTo(page, 'Trip', { tripId: trip.id });
+  await tapButton(page, 'Add to the trip');
+  await tapButton(page, /^Flight,/);
+
+  await fillField(page, 'Airline', 'Linden Air');
+  await pickAirport(page, 'From airport', 'Boston');
+  await pickValue(page, 'Departure time', '18:30');
+  await pickAirport(page, 'To airport', 'Lisbon');
+  await pickValue(page, 'Arrival date', '2031-05-02');
+  await pickValue(page, 'Arrival time', '06:00');
+  await tapButton(page, 'Add to the trip');
+
+  await expect(findText(page, 'Land in Lisbon')).toBeVisible();
+  await expect(findText(page, '6 h 30 min')).toBeVisible();
 });
 
 test('a prefetched trip’s ticket opens offline', async ({ server, openApp }) => {

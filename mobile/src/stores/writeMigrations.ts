@@ -16,7 +16,10 @@ interface StoredWrite {
 }
 
 /** By `operationId`: turns the body that releases up to 1.2.0 queued into one that the server accepts now. */
-const VERSION_0_BODY_MIGRATIONS: Record<string, (body: Record<string, unknown>) => Record<string, unknown>> = {};
+const VERSION_0_BODY_MIGRATIONS: Record<string, (body: Record<string, unknown>) => Record<string, unknown>> = {
+  // The PUT reset an omitted field to its default; the PATCH leaves it unchanged.
+  updateWishList: (body) => ({ isForBirthday: false, eventId: null, occasion: '', ...body }),
+};
 
 function migrateFromVersion0({ lane, invalidates, request, ...write }: StoredWrite): StoredWrite {
   const migrateBody = VERSION_0_BODY_MIGRATIONS[write.operationId];

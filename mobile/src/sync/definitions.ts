@@ -5,6 +5,7 @@ import { CALENDAR_QUERIES, CALENDAR_WRITES } from './features/calendar';
 import { CARD_QUERIES, CARD_WRITES } from './features/cards';
 import { EVENT_QUERIES, EVENT_WRITES } from './features/events';
 import { GEDCOM_QUERIES } from './features/gedcom';
+import { GIFT_IDEA_QUERIES, GIFT_IDEA_WRITES } from './features/giftIdeas';
 import { INVITE_QUERIES } from './features/invites';
 import { JOURNAL_QUERIES, JOURNAL_WRITES } from './features/journals';
 import { KEEPSAKE_QUERIES } from './features/keepsakes';
@@ -37,6 +38,7 @@ const WRITES = {
   ...STORY_WRITES,
   ...TIME_CAPSULE_WRITES,
   ...TRIP_WRITES,
+  ...GIFT_IDEA_WRITES,
   ...WISH_LIST_WRITES,
 };
 
@@ -61,6 +63,7 @@ const QUERIES = {
   ...TIME_CAPSULE_QUERIES,
   ...TRIP_QUERIES,
   ...VAULT_QUERIES,
+  ...GIFT_IDEA_QUERIES,
   ...WISH_LIST_QUERIES,
   ...YEARBOOK_QUERIES,
 };

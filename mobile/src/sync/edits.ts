@@ -47,9 +47,19 @@ export function splitAudienceEdit<Edit extends { audience?: 'all' | 'selected' }
   if (edit.audience === 'selected') {
     return { narrowing: { ...noFields, audience: 'selected', [idsField]: ids ?? [] }, rest: otherFields };
   }
-  if (edit.audience === 'all' || Array.isArray(ids) || !ids?.remove?.length) return { narrowing: noFields, rest: edit };
+  return edit.audience === 'all' ? { narrowing: {} as Edit, rest: edit } : splitRemovals(edit, idsField);
+}
+
+/** Moves the removals from the list `idsField` of `edit` to `narrowing`. */
+export function splitRemovals<Edit extends object>(
+  edit: Edit,
+  idsField: keyof Edit & string,
+): { narrowing: Edit; rest: Edit } {
+  const ids = edit[idsField] as ListEdit | undefined;
+  if (Array.isArray(ids) || !ids?.remove?.length) return { narrowing: {} as Edit, rest: edit };
+  const otherFields = omitFields(edit, [idsField]);
   return {
-    narrowing: { ...noFields, [idsField]: { remove: ids.remove } },
+    narrowing: { [idsField]: { remove: ids.remove } } as Edit,
     rest: ids.add?.length ? { ...otherFields, [idsField]: { add: ids.add } } : otherFields,
   };
 }

@@ -71,3 +71,12 @@ export function editMedia(
   );
   return [...new Set(mediaIds.flatMap((id) => findMedia(write, id, currentMedia) ?? []))];
 }
+
+/** `currentPhoto` after the edit of a field that holds one media id. An undefined `mediaId` leaves it unchanged. */
+export function editPhoto(
+  write: ShownWrite,
+  mediaId: string | null | undefined,
+  currentPhoto: Schemas['Media'] | null,
+): Schemas['Media'] | null {
+  return mediaId === undefined ? currentPhoto : findMedia(write, mediaId, [currentPhoto]);
+}

@@ -7,8 +7,8 @@ type TripItem = Schemas['TripItem'];
 
 export interface ItineraryStep {
   item: TripItem;
-  /** A lodging is two steps: its check-in and its check-out. */
-  isCheckOut: boolean;
+  /** True for a lodging's check-out, and for the arrival of a flight that lands on a later date. */
+  isEnd: boolean;
   localTime: string;
   /** The step's date in its own time zone. */
   date: string;
@@ -21,31 +21,37 @@ export function parseLocalTime(localTime: string): Date {
   return new TZDate(`${localTime}:00Z`, 'UTC');
 }
 
+function hasEndStep({ kind, localStart }: TripItem, localEnd: string): boolean {
+  return kind === 'lodging' || (kind === 'flight' && localEnd.slice(0, 10) > localStart.slice(0, 10));
+}
+
+export function isDeparture({ item, isEnd }: ItineraryStep): boolean {
+  return item.kind === 'flight' && !isEnd;
+}
+
 /** Returns the steps of `items`, sorted by local date and then by instant. */
 export function listItinerarySteps(items: TripItem[]): ItineraryStep[] {
-  const getSortKey = ({ item, isCheckOut, date }: ItineraryStep): string =>
-    date + (isCheckOut ? item.endsAt : item.startsAt);
-  const createStep = (item: TripItem, localTime: string, isCheckOut: boolean): ItineraryStep => ({
+  const getSortKey = ({ item, isEnd, date }: ItineraryStep): string => date + (isEnd ? item.endsAt : item.startsAt);
+  const createStep = (item: TripItem, localTime: string, isEnd: boolean): ItineraryStep => ({
     item,
-    isCheckOut,
+    isEnd,
     localTime,
     date: localTime.slice(0, 10),
   });
   return items
     .flatMap((item) => [
       createStep(item, item.localStart, false),
-      ...(item.kind === 'lodging' && item.localEnd ? [createStep(item, item.localEnd, true)] : []),
+      ...(item.localEnd && hasEndStep(item, item.localEnd) ? [createStep(item, item.localEnd, true)] : []),
     ])
     .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
 }
 
-/** Groups consecutive `steps` with the same `date`. Each flight is a separate group. */
+/** Groups consecutive `steps` with the same `date`. Each departure is a separate group. */
 export function groupItinerarySteps(steps: ItineraryStep[]): ItineraryGroup[] {
   const groups: ItineraryGroup[] = [];
   for (const step of steps) {
     const lastGroup = groups.at(-1);
-    const isFlight = step.item.kind === 'flight';
-    if (!isFlight && lastGroup?.[0].date === step.date && lastGroup[0].item.kind !== 'flight') lastGroup.push(step);
+    if (!isDeparture(step) && lastGroup?.[0].date === step.date && !isDeparture(lastGroup[0])) lastGroup.push(step);
     else groups.push([step]);
   }
   return groups;

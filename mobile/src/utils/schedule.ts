@@ -64,3 +64,14 @@ export function moveEndWithStart(previousStart: ZonedTime, start: ZonedTime, end
   const movedEnd = getWallClockMs(end) + getWallClockMs(start) - getWallClockMs(previousStart);
   return { ...toZonedTime(movedEnd, 'UTC'), timeZone: end.timeZone };
 }
+
+/** The days that a span touches in `timeZone`. A span that ends at midnight leaves the next day out. */
+export function getDateRange({ startsAt, endsAt }: { startsAt: string; endsAt: string }, timeZone: string): DateRange {
+  const lastInstant = Math.max(Date.parse(startsAt), Date.parse(endsAt) - 1);
+  return { startDate: toZonedTime(startsAt, timeZone).date, endDate: toZonedTime(lastInstant, timeZone).date };
+}
+
+/** `localTime` is "YYYY-MM-DDTHH:mm". */
+export function splitLocalTime(localTime: string, timeZone: string): ZonedTime {
+  return { date: localTime.slice(0, 10), time: localTime.slice(11), timeZone };
+}

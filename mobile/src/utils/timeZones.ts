@@ -1,9 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
-import { getDeviceTimeZone } from './dates';
-import { normalizeForSearch } from './text';
-
-const SEARCH_RESULT_COUNT = 6;
 
 export function findZone(timeZone: string): RawTimeZone | undefined {
   return (
@@ -12,7 +8,7 @@ export function findZone(timeZone: string): RawTimeZone | undefined {
 }
 
 /** Hermes on iOS accepts only the names that the system lists: "Asia/Calcutta", for one, but not "Asia/Kolkata". */
-function findSupportedName(timeZone: string): string | undefined {
+export function findSupportedName(timeZone: string): string | undefined {
   const isSupported = (name: string): boolean => !Number.isNaN(tzOffset(name, new Date()));
   return isSupported(timeZone) ? timeZone : findZone(timeZone)?.group.find(isSupported);
 }
@@ -25,25 +21,4 @@ export function resolveTimeZone(timeZone: string): string {
 /** "Los Angeles" for "America/Los_Angeles". */
 export function getZoneCity(timeZone: string): string {
   return timeZone.replace(/^.*\//, '').replaceAll('_', ' ');
-}
-
-/** The zone of a large city, if `city` names exactly one. */
-export function findTimeZoneOfCity(city: string): string | undefined {
-  const needle = normalizeForSearch(city);
-  const zones = rawTimeZones.filter(({ name, mainCities }) =>
-    [getZoneCity(name), ...mainCities].some((candidate) => normalizeForSearch(candidate) === needle),
-  );
-  return needle && zones.length === 1 ? zones[0]?.name : undefined;
-}
-
-/** If `searchText` is empty, returns the selected zone and the device's zone. */
-export function searchZones(searchText: string, selectedZone: string): RawTimeZone[] {
-  const needle = normalizeForSearch(searchText);
-  if (needle === '') return [...new Set([selectedZone, getDeviceTimeZone()].flatMap((zone) => findZone(zone) ?? []))];
-  return rawTimeZones
-    .filter(({ name, alternativeName, countryName, mainCities }) =>
-      normalizeForSearch([getZoneCity(name), alternativeName, countryName, ...mainCities].join(' ')).includes(needle),
-    )
-    .slice(0, SEARCH_RESULT_COUNT)
-    .filter(({ name }) => findSupportedName(name));
 }

@@ -9,6 +9,7 @@ import type { Tone } from '../../theme';
 import type { IconName } from '../../theme/icons';
 import { Avatar } from '../people/Avatar';
 import { ListGroup, ListRow } from '../ui';
+import { PendingRow } from '../writes/PendingRow';
 import { getEntrySubtitle, getEntryTitle, isAnniversary } from './describeEntry';
 
 type Entry = Schemas['CalendarEntry'];
@@ -38,18 +39,19 @@ export function EntryList({ entries, onOpen }: { entries: Entry[]; onOpen?(): vo
       ({ recipientPersonId, birthday }) => recipientPersonId === entry.target.id && birthday === entry.startDate,
     );
     return (
-      <ListRow
-        key={entry.id}
-        {...getEntryMark(entry)}
-        title={getEntryTitle(t, entry, directory)}
-        subtitle={getEntrySubtitle(t, entry, card !== undefined)}
-        leading={isAnniversary(entry) ? <EntryAvatar entry={entry} /> : undefined}
-        onPress={() => {
-          onOpen?.();
-          if (card) navigation.navigate('BirthdayCard', { cardId: card.id });
-          else openTarget(entry.target);
-        }}
-      />
+      <PendingRow key={entry.id} resourceId={entry.id}>
+        <ListRow
+          {...getEntryMark(entry)}
+          title={getEntryTitle(t, entry, directory)}
+          subtitle={getEntrySubtitle(t, entry, card !== undefined)}
+          leading={isAnniversary(entry) ? <EntryAvatar entry={entry} /> : undefined}
+          onPress={() => {
+            onOpen?.();
+            if (card) navigation.navigate('BirthdayCard', { cardId: card.id });
+            else openTarget(entry.target);
+          }}
+        />
+      </PendingRow>
     );
   }
 

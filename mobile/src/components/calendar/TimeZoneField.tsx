@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findZone, getZoneCity, searchZones } from '../../utils/timeZones';
-import { FieldButton, ListGroup, ListRow, Sheet, Text, TextField } from '../ui';
+import { findZone, getZoneCity } from '../../utils/timeZones';
+import { searchZones } from '../../utils/zoneSearch';
+import { FieldButton } from '../ui';
+import { SearchSheet, type SearchOption } from './SearchSheet';
 
 interface TimeZoneFieldProps {
   label: string;
@@ -12,15 +14,17 @@ interface TimeZoneFieldProps {
 export function TimeZoneField({ label, value, onChange }: TimeZoneFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const [searchText, setSearchText] = useState('');
   const selectedZone = findZone(value);
-  const zones = isOpen ? searchZones(searchText, value) : [];
   const city = getZoneCity(value);
 
-  function selectZone(timeZone: string): void {
-    setIsOpen(false);
-    setSearchText('');
-    onChange(timeZone);
+  function listOptions(searchText: string): SearchOption<string>[] {
+    return searchZones(searchText, value).map(({ zone, cities }) => ({
+      key: zone.name,
+      title: `${zone.alternativeName}, ${zone.countryName}`,
+      subtitle: cities.join(', '),
+      isSelected: zone === selectedZone,
+      value: zone.name,
+    }));
   }
 
   return (
@@ -31,31 +35,16 @@ export function TimeZoneField({ label, value, onChange }: TimeZoneFieldProps): R
         text={selectedZone ? `${selectedZone.alternativeName} (${city})` : city}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <TextField
-          label={t('calendar.zoneSearch')}
-          icon="search"
-          autoCorrect={false}
-          value={searchText}
-          onChangeText={setSearchText}
+      {isOpen && (
+        <SearchSheet
+          title={label}
+          searchLabel={t('calendar.zoneSearch')}
+          emptyMessage={t('calendar.noZones')}
+          listOptions={listOptions}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
         />
-        <ListGroup>
-          {zones.map((zone) => (
-            <ListRow
-              key={zone.name}
-              title={`${zone.alternativeName}, ${zone.countryName}`}
-              subtitle={zone.mainCities.join(', ')}
-              selection={{ role: 'radio', isSelected: zone === selectedZone }}
-              onPress={() => selectZone(zone.name)}
-            />
-          ))}
-        </ListGroup>
-        {zones.length === 0 && (
-          <Text color="textMuted" align="center">
-            {t('calendar.noZones')}
-          </Text>
-        )}
-      </Sheet>
+      )}
     </>
   );
 }

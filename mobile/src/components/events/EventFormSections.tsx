@@ -72,7 +72,8 @@ export function EventTimeSection({ control }: SectionProps): ReactNode {
   );
 }
 
-export function EventPeopleSection({ control }: SectionProps): ReactNode {
+/** `creatorId` is not offered as a co-host, because no other host can remove them. */
+export function EventPeopleSection({ control, creatorId }: SectionProps & { creatorId?: string | null }): ReactNode {
   const { t } = useTranslation();
   const { personId } = useMembership();
   const relatives = useLivingPeople().filter((person) => person.id !== personId);
@@ -104,7 +105,7 @@ export function EventPeopleSection({ control }: SectionProps): ReactNode {
         <PeopleField
           label={t('events.form.coHosts')}
           hint={t('events.form.coHostsHint')}
-          people={relatives.filter((person) => person.userId !== null)}
+          people={relatives.filter(({ userId }) => userId !== null && userId !== creatorId)}
           value={coHosts.value}
           onChange={coHosts.onChange}
         />

@@ -18,7 +18,6 @@ const ANSWER_TONES: Record<RsvpAnswer, Tone> = { yes: 'success', maybe: 'celebra
 
 interface GuestListProps {
   event: Schemas['Event'];
-  guests: Guest[];
   onAnswer(personId: string, answer: RsvpAnswer): void;
 }
 
@@ -52,8 +51,9 @@ function GuestRow({ guest, hostIds, onPress }: { guest: Guest; hostIds: string[]
   );
 }
 
-/** Renders `guests` grouped by `answer`. A host can change any answer; a guardian, those of managed profiles. */
-export function GuestList({ event, guests, onAnswer }: GuestListProps): ReactNode {
+/** Renders the guests grouped by `answer`. A host can change any answer; a guardian, those of managed profiles. */
+export function GuestList({ event, onAnswer }: GuestListProps): ReactNode {
+  const { guests } = event;
   const { t } = useTranslation();
   const { managedPeople } = useDirectory();
   const formatNames = useShortNames();

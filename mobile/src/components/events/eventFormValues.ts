@@ -52,7 +52,10 @@ export function buildEventValues(event: Schemas['Event'], { me, findByUserId }: 
     end: isAllDay ? { date: event.endDate, time: DEFAULT_END_TIME, timeZone } : toZonedTime(event.endsAt, timeZone),
     isForWholeFamily: event.audience === 'all',
     guestPersonIds: event.audience === 'all' ? [] : event.guests.map((guest) => guest.personId).filter(isSomeoneElse),
-    coHostPersonIds: event.hostIds.flatMap((userId) => findByUserId(userId)?.id ?? []).filter(isSomeoneElse),
+    coHostPersonIds: event.hostIds
+      .filter((userId) => userId !== event.creatorId)
+      .flatMap((userId) => findByUserId(userId)?.id ?? [])
+      .filter(isSomeoneElse),
   };
 }
 
@@ -66,13 +69,18 @@ export function getEventSpan(values: Pick<EventFormValues, 'isAllDay' | 'start' 
 }
 
 export function buildEventInput(values: EventFormValues, { findPerson }: Directory): RequestBody<'createEvent'> {
-  const { title, place, notes, isAllDay, guestPersonIds, isGiftExchange, budgetNote } = values;
+  const { title, place, notes, isAllDay, isGiftExchange, budgetNote } = values;
   return {
-    ...{ title, place, notes, isAllDay, guestPersonIds, isGiftExchange, budgetNote },
+    ...{ title, place, notes, isAllDay, isGiftExchange, budgetNote },
     ...getEventSpan(values),
     timeZone: values.start.timeZone,
     coverMediaId: values.cover?.id ?? null,
     audience: values.isForWholeFamily ? 'all' : 'selected',
+    guestPersonIds: values.isForWholeFamily ? [] : values.guestPersonIds,
     coHostIds: values.coHostPersonIds.flatMap((personId) => findPerson(personId)?.userId ?? []),
   };
+}
+
+export function hasEnded({ isAllDay, end }: EventFormValues): boolean {
+  return new Date(toInstant(isAllDay ? { ...end, time: '23:59' } : end)) < new Date();
 }

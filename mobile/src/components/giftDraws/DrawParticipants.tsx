@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { useDrawActions } from '../../hooks/giftDraws/useGiftDraw';
 import { useDirectory } from '../../hooks/people/useDirectory';
@@ -35,14 +36,18 @@ export function DrawParticipants({ event }: { event: Schemas['Event'] }): ReactN
   const { confirm, showError } = useFeedback();
   const formatNames = useShortNames();
   const { addition, removal } = useDrawActions();
-  const goingIds = event.guests.filter((guest) => guest.answer === 'yes').map((guest) => guest.personId);
+  const goingIds = event.guests
+    .filter(({ personId, answer }) => answer === 'yes' && !event.guestIdsWithoutGuardian.includes(personId))
+    .map((guest) => guest.personId);
   const participantIds = event.draw?.participantIds ?? goingIds;
   const lateIds = goingIds.filter((personId) => !participantIds.includes(personId));
+  const removalMessage =
+    participantIds.length > LIMITS.minDrawParticipantCount ? 'giftDraws.removeMessage' : 'giftDraws.cancelMessage';
 
   async function changeParticipant(change: 'add' | 'remove', personId: string): Promise<void> {
     const question = {
       title: t(`giftDraws.${change}Title`, { name: formatNames(personId) }),
-      message: t('giftDraws.changeMessage'),
+      message: t(change === 'add' ? 'giftDraws.addMessage' : removalMessage),
       confirmLabel: t(`common.${change}`),
       isDestructive: change === 'remove',
     };

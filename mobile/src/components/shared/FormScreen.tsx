@@ -2,12 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFeedback, type Confirmation } from '../../hooks/useFeedback';
 import { Button, ErrorNotice, Notice, Screen } from '../ui';
 
 interface FormScreenProps<Values extends FieldValues, Result> {
   title: string;
   submitLabel: string;
   form: UseFormReturn<Values>;
+  /** Returns the question to ask before `onSubmit`, or false if `values` need none. */
+  getConfirmation?(values: Values): Confirmation | false;
   onSubmit(values: Values): Promise<Result>;
   /** Called with the save's `result`, and expected to navigate away. */
   onSaved(result: Result): void;
@@ -16,13 +19,16 @@ interface FormScreenProps<Values extends FieldValues, Result> {
 
 /** A form with a submit button. Renders a save error, retains the values, and confirms before discarding them. */
 export function FormScreen<Values extends FieldValues, Result>(props: FormScreenProps<Values, Result>): ReactNode {
-  const { title, submitLabel, form, onSubmit, onSaved, children } = props;
+  const { title, submitLabel, form, getConfirmation, onSubmit, onSaved, children } = props;
   const { t } = useTranslation();
+  const { confirm } = useFeedback();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty);
   const [saveError, setSaveError] = useState<unknown>();
 
   async function saveValues(values: Values): Promise<void> {
+    const confirmation = getConfirmation?.(values);
+    if (confirmation && !(await confirm(confirmation))) return;
     try {
       const result = await onSubmit(values);
       allowLeaving();

@@ -4,6 +4,7 @@ import type { Schemas } from '../../api/types';
 import { useShortNames } from '../../hooks/people/useShortNames';
 import { spacing } from '../../theme';
 import { Card, IconButton, IconTile, Notice, Row, SectionHeading, Text } from '../ui';
+import { PendingTag } from '../writes/PendingTag';
 import { FlightCard } from './FlightCard';
 import { TripItemDetails } from './TripItemDetails';
 
@@ -27,6 +28,7 @@ function LodgingCard({ lodging, onOpen }: { lodging: TripItem; onOpen(): void })
         <IconButton icon="more-horizontal" label={t('common.more')} color="textMuted" onPress={onOpen} />
       </Row>
       <TripItemDetails item={{ ...lodging, personIds: [] }} />
+      <PendingTag resourceId={lodging.id} />
     </Card>
   );
 }

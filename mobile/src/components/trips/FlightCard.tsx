@@ -11,6 +11,7 @@ import { formatDay, formatTime } from '../../utils/dates';
 import { formatDuration, parseLocalTime } from '../../utils/itinerary';
 import { AvatarStack } from '../people/Avatar';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
+import { PendingTag } from '../writes/PendingTag';
 
 type TripItem = Schemas['TripItem'];
 
@@ -89,20 +90,25 @@ export function FlightCard({ flight, showsDate, onPress }: FlightCardProps): Rea
     time: formatTime(departure),
   });
   return (
-    <Touchable label={`${title}, ${route}`} onPress={onPress}>
-      <Card>
-        <Row>
-          {!showsDate && !isTextLarge && <AvatarStack people={flight.personIds.map(findPerson)} size={32} limit={3} />}
-          <Text variant="rowTitle" style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
-            {flight.flightNumber}
-          </Text>
-        </Row>
-        <FlightRoute flight={flight} />
-      </Card>
-    </Touchable>
+    <Card>
+      <Touchable label={`${title}, ${route}`} onPress={onPress}>
+        <Stack>
+          <Row>
+            {!showsDate && !isTextLarge && (
+              <AvatarStack people={flight.personIds.map(findPerson)} size={32} limit={3} />
+            )}
+            <Text variant="rowTitle" style={styles.title}>
+              {title}
+            </Text>
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+              {flight.flightNumber}
+            </Text>
+          </Row>
+          <FlightRoute flight={flight} />
+        </Stack>
+      </Touchable>
+      <PendingTag resourceId={flight.id} />
+    </Card>
   );
 }
 

@@ -4,9 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useShortNames } from '../../hooks/people/useShortNames';
 import { formatDay, formatTime, parseCalendarDate } from '../../utils/dates';
-import { groupItinerarySteps, listItinerarySteps, parseLocalTime, type ItineraryStep } from '../../utils/itinerary';
+import {
+  groupItinerarySteps,
+  isDeparture,
+  listItinerarySteps,
+  parseLocalTime,
+  type ItineraryStep,
+} from '../../utils/itinerary';
 import { isWithinRange } from '../../utils/schedule';
 import { ListGroup, ListRow, SectionHeading } from '../ui';
+import { PendingRow } from '../writes/PendingRow';
 import { FlightCard } from './FlightCard';
 import { TRIP_ITEM_APPEARANCES } from './tripItemAppearances';
 
@@ -15,26 +22,26 @@ interface ItineraryProps {
   onOpenItem(item: Schemas['TripItem']): void;
 }
 
-const getStepKey = ({ item, isCheckOut }: ItineraryStep): string => `${item.id}:${isCheckOut}`;
+const getStepKey = ({ item, isEnd }: ItineraryStep): string => `${item.id}:${isEnd}`;
 
-function StepRow({
-  step: { item, localTime, isCheckOut },
-  onPress,
-}: {
-  step: ItineraryStep;
-  onPress(): void;
-}): ReactNode {
+function StepRow({ step: { item, localTime, isEnd }, onPress }: { step: ItineraryStep; onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const formatNames = useShortNames();
-  const isLodging = item.kind === 'lodging';
   const time = formatTime(parseLocalTime(localTime));
+  const titles = {
+    flight: t('trips.landIn', { place: item.arrivalCity || item.arrivalAirport }),
+    lodging: t(isEnd ? 'trips.checkOutOf' : 'trips.checkInTo', { title: item.title }),
+    activity: item.title,
+  };
   return (
-    <ListRow
-      {...TRIP_ITEM_APPEARANCES[item.kind]}
-      title={isLodging ? t(isCheckOut ? 'trips.checkOutOf' : 'trips.checkInTo', { title: item.title }) : item.title}
-      subtitle={`${time} · ${isLodging ? formatNames(...item.personIds) : t('trips.everyone')}`}
-      onPress={onPress}
-    />
+    <PendingRow resourceId={item.id}>
+      <ListRow
+        {...TRIP_ITEM_APPEARANCES[item.kind]}
+        title={titles[item.kind]}
+        subtitle={`${time} · ${item.kind === 'activity' ? t('trips.everyone') : formatNames(...item.personIds)}`}
+        onPress={onPress}
+      />
+    </PendingRow>
   );
 }
 
@@ -56,7 +63,7 @@ export function Itinerary({ trip, onOpenItem }: ItineraryProps): ReactNode {
     return (
       <Fragment key={getStepKey(steps[0])}>
         {date !== groups[index - 1]?.[0].date && <SectionHeading title={formatHeading(date)} />}
-        {firstItem.kind === 'flight' ? (
+        {isDeparture(steps[0]) ? (
           <FlightCard flight={firstItem} onPress={() => onOpenItem(firstItem)} />
         ) : (
           <ListGroup>

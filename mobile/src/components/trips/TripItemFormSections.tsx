@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import { formatDuration } from '../../utils/itinerary';
 import { moveEndWithStart, toInstant, type ZonedTime } from '../../utils/schedule';
-import { findTimeZoneOfCity } from '../../utils/timeZones';
 import { DateTimeFields } from '../calendar/DateTimeFields';
 import { TimeZoneField } from '../calendar/TimeZoneField';
 import { Card, FormTextField, Notice, SectionHeading } from '../ui';
+import { AirportField } from './AirportField';
 import type { TripItemFormValues } from './tripItemFormValues';
 
 interface SectionProps {
@@ -38,29 +38,12 @@ function FlightEndFields({
   time,
 }: SectionProps & { side: 'departure' | 'arrival'; time: TimeField }): ReactNode {
   const { t } = useTranslation();
-  const setTimeZone = (timeZone = time.value.timeZone): void => time.onChange({ ...time.value, timeZone });
+  const setTimeZone = (timeZone: string): void => time.onChange({ ...time.value, timeZone });
   return (
     <>
       <SectionHeading title={t(`trips.form.${side}.heading`)} />
       <Card>
-        <FormTextField
-          control={control}
-          name={`${side}Airport`}
-          label={t(`trips.form.${side}.airport`)}
-          placeholder={t('trips.form.airportPlaceholder')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          isRequired
-          limit={LIMITS.nameLength}
-        />
-        <FormTextField
-          control={control}
-          name={`${side}City`}
-          label={t(`trips.form.${side}.city`)}
-          autoCapitalize="words"
-          limit={LIMITS.nameLength}
-          onChange={({ nativeEvent }) => setTimeZone(findTimeZoneOfCity(nativeEvent.text))}
-        />
+        <AirportField control={control} side={side} onTimeZoneChange={setTimeZone} />
         <TimeZoneField label={t(`trips.form.${side}.timeZone`)} value={time.value.timeZone} onChange={setTimeZone} />
         <DateTimeFields dateLabel={t(`trips.form.${side}.date`)} timeLabel={t(`trips.form.${side}.time`)} {...time} />
       </Card>

@@ -11,6 +11,7 @@ import { formatDateRange } from '../../utils/schedule';
 import { CoverCard } from '../calendar/CoverCard';
 import { AvatarStack } from '../people/Avatar';
 import { Row, Tag, Text, Touchable } from '../ui';
+import { PendingTag } from '../writes/PendingTag';
 import { TravellerSheet } from './TravellerSheet';
 
 type Trip = Schemas['Trip'];
@@ -52,6 +53,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactNode {
           </Row>
         </Touchable>
       </Row>
+      <PendingTag resourceId={trip.id} />
       <TravellerSheet trip={trip} isOpen={isListOpen} onClose={() => setIsListOpen(false)} />
     </CoverCard>
   );

@@ -1,6 +1,6 @@
 import type { RequestBody, Schemas } from '../../api/types';
 import { getDeviceTimeZone } from '../../utils/dates';
-import type { ZonedTime } from '../../utils/schedule';
+import { splitLocalTime, type ZonedTime } from '../../utils/schedule';
 
 type Trip = Schemas['Trip'];
 type TripItem = Schemas['TripItem'];
@@ -38,11 +38,6 @@ export function createTripItemValues(trip: Trip, kind: TripItem['kind'], personI
 export function buildTripItemValues(item: TripItem): TripItemFormValues {
   const { id, tripId, kind, canEdit, startsAt, endsAt, localStart, startTimeZone, localEnd, endTimeZone, ...values } =
     item;
-  const splitLocalTime = (localTime: string, timeZone: string): ZonedTime => ({
-    date: localTime.slice(0, 10),
-    time: localTime.slice(11),
-    timeZone,
-  });
   return {
     ...values,
     start: splitLocalTime(localStart, startTimeZone),

@@ -11,13 +11,22 @@ import { PhotoField } from '../media/PhotoField';
 import { FormScreen } from '../shared/FormScreen';
 import { Card, FormTextField, Notice } from '../ui';
 
+type Gift = Schemas['WishItem'] | Schemas['GiftIdea'];
+type GiftBody = Required<Omit<RequestBody<'createGiftIdea'>, 'personId'>>;
+
 interface GiftFormProps {
   title: string;
   submitLabel: string;
-  gift: Schemas['WishItem'] | Schemas['GiftIdea'] | undefined;
+  gift: Gift | undefined;
   notice?: string;
   hasPhoto?: boolean;
-  onSave(gift: Omit<RequestBody<'createGiftIdea'>, 'personId'>, photo: MediaItem | null): Promise<unknown>;
+  onSave(gift: GiftBody, photo: MediaItem | null): Promise<unknown>;
+}
+
+/** The body that `GiftForm` passes to `onSave` if nothing is changed. */
+export function buildGiftBody(gift: Gift | undefined): GiftBody {
+  const { title = '', link = null, priceCents = null, note = '' } = gift ?? {};
+  return { title, link, priceCents, note };
 }
 
 /** The shared form of a wish item and a gift idea. */

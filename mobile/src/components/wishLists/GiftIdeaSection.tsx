@@ -8,9 +8,9 @@ import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useMembership } from '../../hooks/useSession';
 import { useDeleteGiftIdea, useGiftIdeas } from '../../hooks/wishLists/useGiftIdeas';
+import { useGivenAction } from '../../hooks/wishLists/useGivenAction';
 import { Avatar } from '../people/Avatar';
-import { Button, ListGroup, ListSkeleton, QueryView, SectionHeading } from '../ui';
-import { QueuedWriteList } from '../writes/QueuedWriteList';
+import { Button, ListGroup, ListSkeleton, QueryView, SectionHeading, Tag } from '../ui';
 import { ClaimButton } from './ClaimButton';
 import { GIFT_PICTURE_SIZE, GiftRow } from './GiftRow';
 
@@ -22,6 +22,7 @@ function GiftIdeaRow({ idea }: { idea: Schemas['GiftIdea'] }): ReactNode {
   const deleteIdea = useDeleteGiftIdea();
   const runConfirmed = useConfirmedAction();
   const reportAction = useReportAction('giftIdea', idea.id);
+  const givenAction = useGivenAction(idea, idea.isGiven);
   const isAuthor = idea.authorPersonId === me?.id;
   const question = { title: t('wishLists.removeIdeaTitle'), message: idea.title, confirmLabel: t('common.remove') };
   return (
@@ -29,8 +30,15 @@ function GiftIdeaRow({ idea }: { idea: Schemas['GiftIdea'] }): ReactNode {
       gift={idea}
       caption={isAuthor ? t('wishLists.ownIdea') : t('wishLists.ideaOf', { name: formatNames(idea.authorPersonId) })}
       leading={<Avatar person={findPerson(idea.authorPersonId)} size={GIFT_PICTURE_SIZE} />}
-      action={<ClaimButton type="giftIdea" gift={idea} claim={idea.claim} />}
+      action={
+        idea.isGiven ? (
+          <Tag tone="celebration" icon="check" label={t('wishLists.given')} />
+        ) : (
+          <ClaimButton type="giftIdea" gift={idea} claim={idea.claim} />
+        )
+      }
       menuActions={[
+        idea.claim === 'mine' && givenAction,
         isAuthor && {
           label: t('common.edit'),
           icon: 'edit-2',
@@ -60,7 +68,6 @@ export function GiftIdeaSection({ personId }: { personId: string }): ReactNode {
   return (
     <>
       <SectionHeading title={t('wishLists.ideasHeading', { name })} />
-      <QueuedWriteList operationIds={['createGiftIdea']} resourceIds={[membership.familyId]} />
       <QueryView isCompact query={query} skeleton={<ListSkeleton rowCount={1} />}>
         {({ items }) =>
           items.length > 0 && (

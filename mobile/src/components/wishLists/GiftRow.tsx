@@ -12,8 +12,11 @@ import { getLinkHost } from '../../utils/webAddresses';
 import { MediaImage } from '../media/MediaImage';
 import { DetailLine } from '../shared/DetailLine';
 import { Card, IconTile, ListGroup, ListRow, Row, Sheet } from '../ui';
+import { PendingRow } from '../writes/PendingRow';
 
-type Gift = Pick<Schemas['WishItem'], 'title' | 'link' | 'priceCents' | 'note'> & { photo?: Schemas['Media'] | null };
+type Gift = Pick<Schemas['WishItem'], 'id' | 'title' | 'link' | 'priceCents' | 'note'> & {
+  photo?: Schemas['Media'] | null;
+};
 
 interface GiftRowProps {
   gift: Gift;
@@ -59,7 +62,7 @@ export function GiftRow({ gift, caption, leading, action, menuActions = [] }: Gi
   );
 
   return (
-    <>
+    <PendingRow resourceId={gift.id}>
       <ListRow
         title={title}
         subtitle={summary.filter(Boolean).join(' · ')}
@@ -97,7 +100,7 @@ export function GiftRow({ gift, caption, leading, action, menuActions = [] }: Gi
           ))}
         </ListGroup>
       </Sheet>
-    </>
+    </PendingRow>
   );
 }
 

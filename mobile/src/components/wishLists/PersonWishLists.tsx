@@ -6,6 +6,7 @@ import { useShortNames } from '../../hooks/people/useShortNames';
 import { useOccasion } from '../../hooks/wishLists/useOccasion';
 import { useWishLists } from '../../hooks/wishLists/useWishLists';
 import { EmptyState, ListGroup, ListRow, ListSkeleton, QueryView } from '../ui';
+import { PendingRow } from '../writes/PendingRow';
 
 export function PersonWishLists({ personId }: { personId: string }): ReactNode {
   const { t } = useTranslation();
@@ -33,16 +34,17 @@ export function PersonWishLists({ personId }: { personId: string }): ReactNode {
         ) : (
           <ListGroup>
             {items.map((list) => (
-              <ListRow
-                key={list.id}
-                icon="gift"
-                tone="celebration"
-                title={list.title}
-                subtitle={[t('wishLists.wishCount', { count: list.itemCount }), formatOccasion(list)]
-                  .filter(Boolean)
-                  .join(' · ')}
-                onPress={() => navigation.navigate('WishList', { wishListId: list.id })}
-              />
+              <PendingRow key={list.id} resourceId={list.id}>
+                <ListRow
+                  icon="gift"
+                  tone="celebration"
+                  title={list.title}
+                  subtitle={[t('wishLists.wishCount', { count: list.itemCount }), formatOccasion(list)]
+                    .filter(Boolean)
+                    .join(' · ')}
+                  onPress={() => navigation.navigate('WishList', { wishListId: list.id })}
+                />
+              </PendingRow>
             ))}
             {canEdit && (
               <ListRow icon="plus" title={t('wishLists.newList')} trailing={null} onPress={startAction.onPress} />

@@ -1,9 +1,8 @@
 import type { OperationId, RequestBody, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
-import type { WriteOutcome } from '../../sync/writeQueue';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
-import { useWrite } from '../useWrite';
+import { useEdit, useWrite } from '../useWrite';
 
 type Trip = Schemas['Trip'];
 type TripItem = Schemas['TripItem'];
@@ -22,18 +21,19 @@ export function useTripItem(tripItemId: string): ApiQuery<'getTripItem'> {
   return useApiQuery('getTripItem', { path: { tripItemId } }, { isAvailableOffline: true, staleTime: 0 });
 }
 
-/** Returns a function that updates the trip, or without `tripId` creates one. */
+/** Returns a function that saves the changes to `initialBody`, or without `tripId` creates a trip. It resolves to the id. */
 export function useSaveTrip(
   tripId: string | undefined,
-): (body: RequestBody<'createTrip'>, cover: MediaItem | null) => Promise<WriteOutcome> {
+  initialBody: RequestBody<'createTrip'>,
+): (body: RequestBody<'createTrip'>, cover: MediaItem | null) => Promise<string> {
   const { familyId } = useMembership();
   const creation = useWrite('createTrip');
-  const update = useWrite('updateTrip');
-  return (body, cover) => {
+  const edit = useEdit('updateTrip', { tripId: tripId ?? '' }, initialBody);
+  return async (body, cover) => {
     const details = { summary: body.title, media: [cover] };
-    return tripId
-      ? update.submit({ path: { tripId }, body }, details)
-      : creation.submit({ path: { familyId }, body }, details);
+    if (!tripId) return (await creation.submit({ path: { familyId }, body }, details)).createdId;
+    await edit.save(body, details);
+    return tripId;
   };
 }
 
@@ -42,17 +42,20 @@ export function useDeleteTrip(): (trip: Trip) => Promise<unknown> {
   return (trip) => write.submit({ path: { tripId: trip.id } }, { summary: trip.title });
 }
 
-/** Returns a function that updates the item, or without `tripItemId` adds one to the trip. */
+/** Returns a function that saves the changes to `initialBody`, or without `tripItemId` adds an item. It resolves to the id. */
 export function useSaveTripItem(
   tripId: string,
   tripItemId: string | undefined,
-): (body: RequestBody<'createTripItem'>) => Promise<WriteOutcome> {
+  initialBody: RequestBody<'createTripItem'>,
+): (body: RequestBody<'createTripItem'>) => Promise<string> {
   const creation = useWrite('createTripItem');
-  const update = useWrite('updateTripItem');
-  return (body) =>
-    tripItemId
-      ? update.submit({ path: { tripItemId }, body }, { summary: body.title })
-      : creation.submit({ path: { tripId }, body }, { summary: body.title });
+  const edit = useEdit('updateTripItem', { tripItemId: tripItemId ?? '' }, initialBody);
+  return async (body) => {
+    const details = { summary: body.title };
+    if (!tripItemId) return (await creation.submit({ path: { tripId }, body }, details)).createdId;
+    await edit.save(body, details);
+    return tripItemId;
+  };
 }
 
 export function useDeleteTripItem(): (item: TripItem) => Promise<unknown> {

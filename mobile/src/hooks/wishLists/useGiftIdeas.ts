@@ -1,8 +1,7 @@
 import type { RequestBody, Schemas } from '../../api/types';
-import type { WriteOutcome } from '../../sync/writeQueue';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
-import { useWrite } from '../useWrite';
+import { useEdit, useWrite } from '../useWrite';
 
 type GiftIdea = Schemas['GiftIdea'];
 
@@ -15,18 +14,20 @@ export function useGiftIdeas(personId: string): ApiQuery<'listGiftIdeas'> {
   );
 }
 
-/** Returns a function that updates the idea, or without `giftIdeaId` shares a new one. */
+/** Returns a function that saves the changes to `initialBody`, or without `giftIdeaId` shares an idea. It resolves to the id. */
 export function useSaveGiftIdea(
-  personId: string,
   giftIdeaId: string | undefined,
-): (gift: Omit<RequestBody<'createGiftIdea'>, 'personId'>) => Promise<WriteOutcome> {
+  initialBody: RequestBody<'createGiftIdea'>,
+): (body: RequestBody<'createGiftIdea'>) => Promise<string> {
   const { familyId } = useMembership();
   const creation = useWrite('createGiftIdea');
-  const update = useWrite('updateGiftIdea');
-  return (gift) =>
-    giftIdeaId
-      ? update.submit({ path: { giftIdeaId }, body: gift }, { summary: gift.title })
-      : creation.submit({ path: { familyId }, body: { ...gift, personId } }, { summary: gift.title });
+  const edit = useEdit('updateGiftIdea', { giftIdeaId: giftIdeaId ?? '' }, initialBody);
+  return async (body) => {
+    const details = { summary: body.title };
+    if (!giftIdeaId) return (await creation.submit({ path: { familyId }, body }, details)).createdId;
+    await edit.save(body, details);
+    return giftIdeaId;
+  };
 }
 
 export function useDeleteGiftIdea(): (idea: GiftIdea) => Promise<unknown> {

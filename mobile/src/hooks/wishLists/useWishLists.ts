@@ -1,11 +1,10 @@
 import { invalidateOperations } from '../../api/queryClient';
 import type { OperationId, RequestBody, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
-import type { WriteOutcome } from '../../sync/writeQueue';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
-import { useWrite } from '../useWrite';
+import { useEdit, useWrite } from '../useWrite';
 
 type WishList = Schemas['WishList'];
 type WishItem = Schemas['WishItem'];
@@ -26,17 +25,20 @@ export function useRefreshWishLists(): () => Promise<void> {
   return () => invalidateOperations(queryClient, [...WISH_LIST_QUERIES, 'listGiftIdeas']);
 }
 
-/** Returns a function that updates the list, or without `wishListId` creates one. */
+/** Returns a function that saves the changes to `initialBody`, or without `wishListId` creates a list. It resolves to the id. */
 export function useSaveWishList(
   wishListId: string | undefined,
-): (body: RequestBody<'createWishList'>) => Promise<WriteOutcome> {
+  initialBody: RequestBody<'createWishList'>,
+): (body: RequestBody<'createWishList'>) => Promise<string> {
   const { familyId } = useMembership();
   const creation = useWrite('createWishList');
-  const update = useWrite('updateWishList');
-  return (body) =>
-    wishListId
-      ? update.submit({ path: { wishListId }, body }, { summary: body.title })
-      : creation.submit({ path: { familyId }, body }, { summary: body.title });
+  const edit = useEdit('updateWishList', { wishListId: wishListId ?? '' }, initialBody);
+  return async (body) => {
+    const details = { summary: body.title };
+    if (!wishListId) return (await creation.submit({ path: { familyId }, body }, details)).createdId;
+    await edit.save(body, details);
+    return wishListId;
+  };
 }
 
 export function useDeleteWishList(): (list: WishList) => Promise<unknown> {
@@ -44,19 +46,19 @@ export function useDeleteWishList(): (list: WishList) => Promise<unknown> {
   return (list) => write.submit({ path: { wishListId: list.id } }, { summary: list.title });
 }
 
-/** Returns a function that updates the item, or without `wishItemId` adds one to the list. */
+/** Returns a function that saves the changes to `initialBody`, or without `wishItemId` adds an item. It resolves to the id. */
 export function useSaveWishItem(
   wishListId: string,
   wishItemId: string | undefined,
-): (gift: Omit<RequestBody<'createGiftIdea'>, 'personId'>, photo: MediaItem | null) => Promise<WriteOutcome> {
+  initialBody: RequestBody<'createWishItem'>,
+): (body: RequestBody<'createWishItem'>, photo: MediaItem | null) => Promise<string> {
   const creation = useWrite('createWishItem');
-  const update = useWrite('updateWishItem');
-  return (gift, photo) => {
-    const body = { ...gift, photoMediaId: photo?.id ?? null };
-    const details = { summary: gift.title, media: [photo] };
-    return wishItemId
-      ? update.submit({ path: { wishItemId }, body }, details)
-      : creation.submit({ path: { wishListId }, body }, details);
+  const edit = useEdit('updateWishItem', { wishItemId: wishItemId ?? '' }, initialBody);
+  return async (body, photo) => {
+    const details = { summary: body.title, media: [photo] };
+    if (!wishItemId) return (await creation.submit({ path: { wishListId }, body }, details)).createdId;
+    await edit.save(body, details);
+    return wishItemId;
   };
 }
 

@@ -23,6 +23,14 @@ export const calendar = {
   timeZone: 'Time zone',
   zoneSearch: 'Type a city or country',
   noZones: 'Try the nearest big city, or the country.',
+  showMoreResults: 'Show more',
+  pastDate: {
+    title: 'That time has already passed',
+    event: 'The event is set for {{day}}. Your guests will be told about it.',
+    trip: 'The trip starts on {{day}}. The other travellers will be told about it.',
+    keep: 'Keep this date',
+    change: 'Change the date',
+  },
   coverPhoto: 'Cover photo',
   deleteTitle: 'Delete “{{title}}”?',
   photo: {

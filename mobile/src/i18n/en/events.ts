@@ -19,7 +19,7 @@ export const events = {
   cancelMessage: 'Every guest will be told. This can’t be undone.',
   keepEvent: 'Keep it',
   deleteEvent: 'Delete this event',
-  deleteMessage: 'It disappears for everyone, with its answers.',
+  deleteMessage: 'It disappears for everyone, with its answers. If it’s still to come, the guests are told.',
   form: {
     title: 'What’s the occasion?',
     titlePlaceholder: 'Sunday lunch',

@@ -40,6 +40,8 @@ export const wishLists = {
   moveDown: 'Move down',
   markReceived: 'Mark as received',
   markNotReceived: 'Mark as not received',
+  markGiven: 'Mark as given',
+  markNotGiven: 'Mark as not given',
   received: 'Received',
   thanked: 'Thanked',
   sendThanks: 'Say thanks',

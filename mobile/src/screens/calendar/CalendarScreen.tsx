@@ -1,11 +1,11 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Agenda } from '../../components/calendar/Agenda';
 import { DaySheet } from '../../components/calendar/DaySheet';
 import { MonthCard } from '../../components/calendar/MonthCard';
 import { MonthGrid } from '../../components/calendar/MonthGrid';
-import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
+import { PendingTag } from '../../components/writes/PendingTag';
 import { TabHeader } from '../../components/families/TabHeader';
 import {
   ActionSheet,
@@ -18,14 +18,12 @@ import {
   Screen,
 } from '../../components/ui';
 import { useCalendarEntries, useRefreshCalendar } from '../../hooks/calendar/useCalendar';
-import { useMembership } from '../../hooks/useSession';
 import { toCalendarDate } from '../../utils/dates';
 import { getMonthRange } from '../../utils/monthGrid';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { familyId } = useMembership();
   const currentMonth = toCalendarDate(new Date()).slice(0, 7);
   const [month, setMonth] = useState(currentMonth);
   const [selectedDate, setSelectedDate] = useState<string>();
@@ -34,9 +32,6 @@ export function CalendarScreen(): ReactNode {
   const refreshCalendar = useRefreshCalendar();
   const entries = query.data?.items ?? [];
   const date = month === currentMonth ? undefined : `${month}-01`;
-
-  // The tab stays mounted, so `refreshCalendar` runs on each focus to load changes made elsewhere.
-  useFocusEffect(useCallback(() => void refreshCalendar(), [refreshCalendar]));
 
   return (
     <Screen
@@ -62,7 +57,7 @@ export function CalendarScreen(): ReactNode {
           onPress={() => setMonth(currentMonth)}
         />
       )}
-      <QueuedWriteList operationIds={['createEvent', 'createTrip', 'setMonthPhoto']} resourceIds={[familyId]} />
+      <PendingTag resourceId={month} />
       <QueryView isCompact query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {({ items }) => <Agenda month={month} entries={items} />}
       </QueryView>

@@ -3,10 +3,16 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import { EventGiftSection, EventPeopleSection, EventTimeSection } from '../../components/events/EventFormSections';
-import { createEventValues, buildEventInput, buildEventValues } from '../../components/events/eventFormValues';
+import {
+  createEventValues,
+  buildEventInput,
+  buildEventValues,
+  hasEnded,
+} from '../../components/events/eventFormValues';
 import { PhotoField } from '../../components/media/PhotoField';
 import { FormScreen } from '../../components/shared/FormScreen';
 import { Card, FormTextField, SectionHeading } from '../../components/ui';
+import { usePastDateConfirmation } from '../../hooks/calendar/usePastDateConfirmation';
 import { useSaveEvent } from '../../hooks/events/useEvents';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,8 +21,11 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
   const { t } = useTranslation();
   const { event, date } = route.params ?? {};
   const directory = useDirectory();
-  const saveEvent = useSaveEvent(event?.id);
-  const form = useForm({ defaultValues: event ? buildEventValues(event, directory) : createEventValues(date) });
+  const defaultValues = event ? buildEventValues(event, directory) : createEventValues(date);
+  const saveEvent = useSaveEvent(event?.id, buildEventInput(defaultValues, directory));
+  const buildPastDateConfirmation = usePastDateConfirmation();
+  const isAlreadyPast = event !== undefined && hasEnded(defaultValues);
+  const form = useForm({ defaultValues });
   const { control } = form;
   const cover = useController({ control, name: 'cover' }).field;
 
@@ -25,12 +34,11 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
       title={t(event ? 'events.editEvent' : 'events.newEvent')}
       submitLabel={t(event ? 'common.save' : 'events.create')}
       form={form}
-      onSubmit={(values) => saveEvent(buildEventInput(values, directory), values.cover)}
-      onSaved={(outcome) =>
-        !event && outcome.status === 'sent'
-          ? navigation.replace('Event', { eventId: outcome.createdId })
-          : navigation.goBack()
+      getConfirmation={(values) =>
+        hasEnded(values) && !isAlreadyPast && buildPastDateConfirmation('event', values.start.date)
       }
+      onSubmit={(values) => saveEvent(buildEventInput(values, directory), values.cover)}
+      onSaved={(eventId) => (event ? navigation.goBack() : navigation.replace('Event', { eventId }))}
     >
       <Card>
         <FormTextField
@@ -50,7 +58,7 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
         />
       </Card>
       <EventTimeSection control={control} />
-      <EventPeopleSection control={control} />
+      <EventPeopleSection control={control} creatorId={event?.creatorId} />
       <SectionHeading title={t('events.form.extras')} />
       <EventGiftSection control={control} />
       <Card>

@@ -1,9 +1,24 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../api/errors';
+import type { Schemas } from '../../api/types';
 import { FallingConfetti, ScatteredConfetti } from '../../components/cards/Confetti';
 import { GiftBox } from '../../components/giftDraws/GiftBox';
 import { Avatar } from '../../components/people/Avatar';
-import { Button, ErrorNotice, HeroCard, Notice, Screen, SectionHeading, Stack, Tag, Text } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  HeroCard,
+  Notice,
+  PortraitSkeleton,
+  QueryView,
+  Screen,
+  SectionHeading,
+  Stack,
+  Tag,
+  Text,
+} from '../../components/ui';
 import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
 import { PersonWishLists } from '../../components/wishLists/PersonWishLists';
 import { useEvent } from '../../hooks/events/useEvents';
@@ -16,33 +31,49 @@ import { playHaptic } from '../../utils/haptics';
 
 const CONFETTI_HEIGHT = 180;
 
-export function GiftMatchScreen({ route }: ScreenProps<'GiftMatch'>): ReactNode {
+interface MatchProps {
+  event: Schemas['Event'];
+  personId: string;
+  title: string;
+  state: Schemas['GiftDraw']['ownGivers'][number]['state'];
+}
+
+function Match({ event: { id: eventId, budgetNote }, personId, title, state }: MatchProps): ReactNode {
   const { t } = useTranslation();
-  const { eventId, personId } = route.params;
   const { findPerson } = useDirectory();
   const formatNames = useShortNames();
   const isOwnMatch = useMembership().personId === personId;
-  const budgetNote = useEvent(eventId).data?.budgetNote;
-  const reveal = useRevealMatch();
-  const receiverId = reveal.data?.receiverPersonId;
+  const reveal = useRevealMatch(eventId, personId, state);
+  const [wasRevealedHere, setWasRevealedHere] = useState(false);
+  const { receiverId } = reveal;
   const names = { giver: formatNames(personId), name: receiverId ? formatNames(receiverId) : '' };
 
-  function revealMatch(): void {
-    reveal.mutate({ path: { eventId }, body: { personId } }, { onSuccess: () => playHaptic('success') });
+  function celebrate(): void {
+    playHaptic('success');
+    setWasRevealedHere(true);
   }
 
+  if (state === 'revealed' && !receiverId && !reveal.error) {
+    return (
+      <Screen title={title}>
+        <PortraitSkeleton />
+      </Screen>
+    );
+  }
   const footer = !receiverId && (
     <>
       <ErrorNotice error={reveal.error} />
-      <Button label={t('giftDraws.unwrapNow')} icon="gift" isLoading={reveal.isPending} onPress={revealMatch} />
+      <Button
+        label={t('giftDraws.unwrapNow')}
+        icon="gift"
+        isLoading={reveal.isPending}
+        onPress={() => reveal.revealMatch(celebrate)}
+      />
     </>
   );
   return (
     <Stack grow gap="none">
-      <Screen
-        title={isOwnMatch ? t('giftDraws.ownMatch') : t('giftDraws.managedMatch', { name: names.giver })}
-        footer={footer}
-      >
+      <Screen title={title} footer={footer}>
         <HeroCard gradient={['celebrationTint', 'surface']} style={{ alignItems: 'center' }}>
           {receiverId && <ScatteredConfetti height={CONFETTI_HEIGHT} />}
           <GiftBox isOpen={receiverId !== undefined}>
@@ -68,7 +99,26 @@ export function GiftMatchScreen({ route }: ScreenProps<'GiftMatch'>): ReactNode 
           <Notice icon="list" message={t('giftDraws.afterUnwrapping')} />
         )}
       </Screen>
-      {receiverId && <FallingConfetti />}
+      {receiverId && wasRevealedHere && <FallingConfetti />}
     </Stack>
+  );
+}
+
+export function GiftMatchScreen({ route }: ScreenProps<'GiftMatch'>): ReactNode {
+  const { t } = useTranslation();
+  const { eventId, personId } = route.params;
+  const name = useShortNames()(personId);
+  const title = useMembership().personId === personId ? t('giftDraws.ownMatch') : t('giftDraws.managedMatch', { name });
+  const query = useEvent(eventId);
+  const event = getErrorCode(query.error) === 'NOT_FOUND' ? undefined : query.data;
+  const state = event?.draw?.ownGivers.find((giver) => giver.personId === personId)?.state;
+
+  if (event && state) return <Match event={event} personId={personId} title={title} state={state} />;
+  return (
+    <Screen title={title}>
+      <QueryView query={query} skeleton={<PortraitSkeleton />}>
+        {() => <EmptyState icon="gift" title={t('giftDraws.noMatchTitle')} message={t('giftDraws.noMatchMessage')} />}
+      </QueryView>
+    </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BoardingPass } from '../../components/trips/BoardingPass';
 import { TicketHeaderActions } from '../../components/trips/TripItemActions';
 import { CardSkeleton, ListGroup, ListRow, QueryView, Screen } from '../../components/ui';
+import { PendingTag } from '../../components/writes/PendingTag';
 import { useTrip, useTripItem } from '../../hooks/trips/useTrips';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatDateRange } from '../../utils/schedule';
@@ -25,6 +26,7 @@ export function TicketScreen({ navigation, route }: ScreenProps<'Ticket'>): Reac
         {(flight) => (
           <>
             <BoardingPass flight={flight} />
+            <PendingTag resourceId={flight.id} />
             {trip && (
               <ListGroup>
                 <ListRow

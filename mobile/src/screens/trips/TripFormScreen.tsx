@@ -1,109 +1,69 @@
-import { differenceInCalendarDays } from 'date-fns';
 import type { ReactNode } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
-import type { Schemas } from '../../api/types';
-import type { MediaItem } from '../../api/upload';
 import { PhotoField } from '../../components/media/PhotoField';
 import { PeopleField } from '../../components/people/PeopleField';
 import { FormScreen } from '../../components/shared/FormScreen';
-import { Card, DateField, FormTextField, ListGroup, Notice, SwitchRow } from '../../components/ui';
+import { TripDateFields } from '../../components/trips/TripDateFields';
+import {
+  buildTripInput,
+  buildTripValues,
+  createTripValues,
+  type TripFormValues,
+} from '../../components/trips/tripFormValues';
+import { Card, FormTextField, ListGroup, SwitchRow } from '../../components/ui';
+import { usePastDateConfirmation } from '../../hooks/calendar/usePastDateConfirmation';
 import { useIncludesOwnPerson, useLivingPeople } from '../../hooks/people/useLivingPeople';
+import { useShortNames } from '../../hooks/people/useShortNames';
 import { useSaveTrip } from '../../hooks/trips/useTrips';
+import type { Confirmation } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { parseCalendarDate, toCalendarDate } from '../../utils/dates';
-import { listItinerarySteps } from '../../utils/itinerary';
-import { addCalendarDays, isWithinRange, type DateRange } from '../../utils/schedule';
-
-interface TripFormValues extends DateRange {
-  title: string;
-  cover: MediaItem | null;
-  travellerPersonIds: string[];
-  isTravellersOnly: boolean;
-}
-
-const DEFAULT_NIGHT_COUNT = 3;
-
-function TripDateFields({
-  control,
-  items,
-}: {
-  control: Control<TripFormValues>;
-  items: Schemas['TripItem'][];
-}): ReactNode {
-  const { t } = useTranslation();
-  const start = useController({ control, name: 'startDate' }).field;
-  const end = useController({
-    control,
-    name: 'endDate',
-    rules: { validate: (endDate, { startDate }) => endDate >= startDate },
-  }).field;
-  const range = { startDate: start.value, endDate: end.value };
-  const outsideSteps = listItinerarySteps(items).filter((step) => !isWithinRange(step.date, range));
-  const outsideCount = new Set(outsideSteps.map((step) => step.item.id)).size;
-
-  function changeStartDate(startDate: string): void {
-    const nightCount = differenceInCalendarDays(parseCalendarDate(end.value), parseCalendarDate(start.value));
-    start.onChange(startDate);
-    if (startDate > end.value) end.onChange(addCalendarDays(startDate, Math.max(nightCount, 0)));
-  }
-
-  return (
-    <>
-      <DateField label={t('trips.form.startDate')} mode="date" value={start.value} onChange={changeStartDate} />
-      <DateField
-        label={t('trips.form.endDate')}
-        mode="date"
-        value={end.value}
-        onChange={end.onChange}
-        error={end.value < start.value ? t('calendar.errors.END_BEFORE_START') : undefined}
-      />
-      {outsideCount > 0 && (
-        <Notice
-          tone="celebration"
-          icon="alert-triangle"
-          message={t('trips.form.itemsOutside', { count: outsideCount })}
-        />
-      )}
-    </>
-  );
-}
+import { toCalendarDate } from '../../utils/dates';
 
 export function TripFormScreen({ navigation, route }: ScreenProps<'TripForm'>): ReactNode {
   const { t } = useTranslation();
-  const { trip, date = toCalendarDate(new Date()) } = route.params ?? {};
+  const today = toCalendarDate(new Date());
+  const { trip, date = today } = route.params ?? {};
   const { personId } = useMembership();
   const people = useLivingPeople();
+  const formatNames = useShortNames();
   const includesOwnPerson = useIncludesOwnPerson();
-  const saveTrip = useSaveTrip(trip?.id);
-  const form = useForm<TripFormValues>({
-    defaultValues: {
-      title: trip?.title ?? '',
-      startDate: trip?.startDate ?? date,
-      endDate: trip?.endDate ?? addCalendarDays(date, DEFAULT_NIGHT_COUNT),
-      cover: trip?.cover ?? null,
-      travellerPersonIds: trip?.travellerPersonIds ?? [personId],
-      isTravellersOnly: trip?.isTravellersOnly ?? false,
-    },
-  });
+  const buildPastDateConfirmation = usePastDateConfirmation();
+  const defaultValues = trip ? buildTripValues(trip) : createTripValues(date, personId);
+  const saveTrip = useSaveTrip(trip?.id, buildTripInput(defaultValues));
+  const form = useForm({ defaultValues });
   const { control } = form;
   const cover = useController({ control, name: 'cover' }).field;
   const travellersOnly = useController({ control, name: 'isTravellersOnly' }).field;
-  const travellers = useController({ control, name: 'travellerPersonIds', rules: { validate: includesOwnPerson } });
+  // Removals are sent before additions, so the user must still represent one of the earlier travellers.
+  const keepsOwnPerson = (ids: string[]): boolean =>
+    includesOwnPerson(ids.filter((id) => trip?.travellerPersonIds.includes(id) ?? true));
+  const travellers = useController({ control, name: 'travellerPersonIds', rules: { validate: keepsOwnPerson } });
+
+  function getConfirmation({ startDate, endDate, travellerPersonIds }: TripFormValues): Confirmation | false {
+    const removedIds = trip?.travellerPersonIds.filter((id) => !travellerPersonIds.includes(id)) ?? [];
+    if (removedIds.length === 0) {
+      return endDate < today && (trip?.endDate ?? today) >= today && buildPastDateConfirmation('trip', startDate);
+    }
+    const name = formatNames(...removedIds);
+    return {
+      title: t('trips.leaveManagedTitle', { name }),
+      message: t('trips.removalMessage'),
+      confirmLabel: t('trips.leaveManagedConfirm', { name }),
+      isDestructive: true,
+    };
+  }
 
   return (
     <FormScreen
       title={t(trip ? 'trips.editTrip' : 'trips.newTrip')}
       submitLabel={t(trip ? 'common.save' : 'trips.create')}
       form={form}
-      onSubmit={({ cover: photo, ...values }) => saveTrip({ ...values, coverMediaId: photo?.id ?? null }, photo)}
-      onSaved={(outcome) =>
-        !trip && outcome.status === 'sent'
-          ? navigation.replace('Trip', { tripId: outcome.createdId })
-          : navigation.goBack()
-      }
+      getConfirmation={getConfirmation}
+      onSubmit={(values) => saveTrip(buildTripInput(values), values.cover)}
+      onSaved={(tripId) => (trip ? navigation.goBack() : navigation.replace('Trip', { tripId }))}
     >
       <Card>
         <FormTextField

@@ -48,9 +48,10 @@ export function TripItemFormScreen({ navigation, route }: ScreenProps<'TripItemF
   const { t } = useTranslation();
   const { trip, kind, item } = route.params;
   const { personId } = useMembership();
-  const saveItem = useSaveTripItem(trip.id, item?.id);
   const ownIds = trip.travellerPersonIds.filter((id) => id === personId);
-  const form = useForm({ defaultValues: item ? buildTripItemValues(item) : createTripItemValues(trip, kind, ownIds) });
+  const defaultValues = item ? buildTripItemValues(item) : createTripItemValues(trip, kind, ownIds);
+  const saveItem = useSaveTripItem(trip.id, item?.id, buildTripItemInput(kind, defaultValues));
+  const form = useForm({ defaultValues });
   const { control } = form;
   const KindSections = SECTIONS[kind];
   const codeProps = { control, autoCapitalize: 'characters', autoCorrect: false, limit: LIMITS.nameLength } as const;

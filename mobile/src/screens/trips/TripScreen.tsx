@@ -11,7 +11,6 @@ import { TRIP_ITEM_APPEARANCES } from '../../components/trips/tripItemAppearance
 import { TripItemDetails } from '../../components/trips/TripItemDetails';
 import { TripSummary } from '../../components/trips/TripSummary';
 import { ActionSheet, Card, ChipRow, EmptyState, FloatingButton, QueryView, Screen, Sheet } from '../../components/ui';
-import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { useTrip } from '../../hooks/trips/useTrips';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -26,13 +25,14 @@ function TripPlans({ trip, onAdd }: { trip: Trip; onAdd(): void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('itinerary');
-  const [openItem, setOpenItem] = useState<TripItem>();
-  const closeItem = (): void => setOpenItem(undefined);
+  const [openItemId, setOpenItemId] = useState<string>();
+  const openItem = trip.items.find(({ id }) => id === openItemId);
+  const closeItem = (): void => setOpenItemId(undefined);
   const hasItems = trip.items.some((item) => tab === 'itinerary' || item.kind === tab);
 
   function showItem(item: TripItem): void {
     if (item.kind === 'flight') navigation.navigate('Ticket', { tripItemId: item.id, tripId: trip.id });
-    else setOpenItem(item);
+    else setOpenItemId(item.id);
   }
 
   return (
@@ -88,10 +88,6 @@ export function TripScreen({ navigation, route }: ScreenProps<'Trip'>): ReactNod
         {(trip) => (
           <>
             <TripSummary trip={trip} />
-            <QueuedWriteList
-              operationIds={['updateTrip', 'createTripItem', 'updateTripItem']}
-              resourceIds={[trip.id, ...trip.items.map((item) => item.id)]}
-            />
             <TripPlans trip={trip} onAdd={openMenu} />
             <ActionSheet
               title={t('trips.add')}

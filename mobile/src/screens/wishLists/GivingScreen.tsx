@@ -8,6 +8,7 @@ import { ClaimButton } from '../../components/wishLists/ClaimButton';
 import { GiftRow } from '../../components/wishLists/GiftRow';
 import { useShortNames } from '../../hooks/people/useShortNames';
 import { useClaimedGifts } from '../../hooks/wishLists/useClaims';
+import { useGivenAction } from '../../hooks/wishLists/useGivenAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 
@@ -15,6 +16,7 @@ function ClaimedGiftRow({ gift }: { gift: Schemas['ClaimedGift'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useShortNames()(gift.personId);
+  const givenAction = useGivenAction(gift, gift.isReceived);
   const { wishListId, thanksMessage } = gift;
   return (
     <View>
@@ -23,12 +25,13 @@ function ClaimedGiftRow({ gift }: { gift: Schemas['ClaimedGift'] }): ReactNode {
         caption={t('wishLists.forPerson', { name })}
         action={
           gift.isReceived ? (
-            <Tag tone="celebration" icon="check" label={t('wishLists.received')} />
+            <Tag tone="celebration" icon="check" label={t(wishListId ? 'wishLists.received' : 'wishLists.given')} />
           ) : (
             <ClaimButton type={wishListId ? 'wishItem' : 'giftIdea'} gift={gift} claim="mine" />
           )
         }
         menuActions={[
+          wishListId === null && givenAction,
           wishListId !== null && {
             label: t('wishLists.openList'),
             icon: 'list',

@@ -25,28 +25,31 @@ function getChoice(list: Schemas['WishList'] | undefined): string {
 }
 
 function buildWishListInput({ title, choice, occasion }: WishListFormValues): RequestBody<'createWishList'> {
-  if (choice === 'none') return { title };
-  if (choice === 'birthday') return { title, isForBirthday: true };
-  return choice === 'other' ? { title, occasion } : { title, eventId: choice };
+  return {
+    title,
+    isForBirthday: choice === 'birthday',
+    eventId: ['none', 'birthday', 'other'].includes(choice) ? null : choice,
+    occasion: choice === 'other' ? occasion : '',
+  };
 }
 
 export function WishListFormScreen({ navigation, route }: ScreenProps<'WishListForm'>): ReactNode {
   const { t } = useTranslation();
   const { personId, list } = route.params;
-  const saveList = useSaveWishList(list?.id);
+  const defaultValues = { title: list?.title ?? '', choice: getChoice(list), occasion: list?.occasion ?? '' };
+  const saveList = useSaveWishList(list?.id, { ...buildWishListInput(defaultValues), personId });
   const entries = useUpcomingEntries(EVENT_LOOKAHEAD_DAYS).data?.items ?? [];
-  const events = entries.filter(
-    ({ kind, id, isCancelled }) => kind === 'event' && !isCancelled && id !== list?.event?.id,
+  const upcomingEvents = entries.filter(({ kind, isCancelled }) => kind === 'event' && !isCancelled);
+  const eventTitles = new Map(
+    [...(list?.event ? [list.event] : []), ...upcomingEvents].map(({ id, title }) => [id, title]),
   );
-  const form = useForm<WishListFormValues>({
-    defaultValues: { title: list?.title ?? '', choice: getChoice(list), occasion: list?.occasion ?? '' },
-  });
+  const form = useForm<WishListFormValues>({ defaultValues });
   const { control } = form;
   const choice = useController({ control, name: 'choice' }).field;
   const options = [
     { value: 'none', label: t('wishLists.form.anyTime') },
     { value: 'birthday', label: t('wishLists.form.birthday') },
-    ...[...(list?.event ? [list.event] : []), ...events].map(({ id, title }) => ({ value: id, label: title })),
+    ...[...eventTitles].map(([value, label]) => ({ value, label })),
     { value: 'other', label: t('wishLists.form.otherOccasion') },
   ];
 
@@ -56,11 +59,7 @@ export function WishListFormScreen({ navigation, route }: ScreenProps<'WishListF
       submitLabel={t(list ? 'common.save' : 'wishLists.createList')}
       form={form}
       onSubmit={(values) => saveList({ ...buildWishListInput(values), personId })}
-      onSaved={(outcome) =>
-        !list && outcome.status === 'sent'
-          ? navigation.replace('WishList', { wishListId: outcome.createdId })
-          : navigation.goBack()
-      }
+      onSaved={(wishListId) => (list ? navigation.goBack() : navigation.replace('WishList', { wishListId }))}
     >
       {!list && (
         <FormIntro

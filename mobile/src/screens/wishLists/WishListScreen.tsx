@@ -7,7 +7,7 @@ import { Button, EmptyState, ListGroup, ListSkeleton, QueryView, Screen } from '
 import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
 import { RecipientCard, RecipientCardSkeleton } from '../../components/wishLists/RecipientCard';
 import { WishItemRow } from '../../components/wishLists/WishItemRow';
-import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
+import { PendingTag } from '../../components/writes/PendingTag';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useShortNames } from '../../hooks/people/useShortNames';
 import { useReportAction } from '../../hooks/reports/useReportAction';
@@ -87,10 +87,7 @@ export function WishListScreen({ navigation, route }: ScreenProps<'WishList'>): 
         {(list) => (
           <>
             <WishListHeader list={list} />
-            <QueuedWriteList
-              operationIds={['updateWishList', 'createWishItem', 'updateWishItem', 'sendThanks']}
-              resourceIds={[list.id, ...list.items.map((item) => item.id)]}
-            />
+            <PendingTag resourceId={list.id} />
             {list.items.length === 0 ? (
               <EmptyState
                 icon="star"

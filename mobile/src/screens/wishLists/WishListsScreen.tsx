@@ -5,7 +5,6 @@ import { GiftIdeaSection } from '../../components/wishLists/GiftIdeaSection';
 import { GiftRecipients } from '../../components/wishLists/GiftRecipients';
 import { PersonWishLists } from '../../components/wishLists/PersonWishLists';
 import { RecipientCard } from '../../components/wishLists/RecipientCard';
-import { QueuedWriteList } from '../../components/writes/QueuedWriteList';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useShortNames } from '../../hooks/people/useShortNames';
 import { useMembership } from '../../hooks/useSession';
@@ -32,7 +31,6 @@ export function WishListsScreen({ route }: ScreenProps<'WishLists'>): ReactNode 
           notice={t('wishLists.secrecy.relative', { name })}
         />
       )}
-      <QueuedWriteList operationIds={['createWishList']} resourceIds={[membership.familyId]} />
       <PersonWishLists personId={personId} />
       <GiftIdeaSection personId={personId} />
       {isOwn && <GiftRecipients />}

@@ -1,5 +1,5 @@
 import { toInstant, toZonedTime } from '../schedule';
-import { searchZones } from '../timeZones';
+import { searchZones } from '../zoneSearch';
 
 const UNLISTED_NAMES = ['Asia/Kolkata', 'America/Ciudad_Juarez'];
 

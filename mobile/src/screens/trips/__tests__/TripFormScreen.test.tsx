@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
@@ -38,6 +38,23 @@ describe('TripFormScreen', () => {
     await pressButton('Select everyone');
 
     expect(await screen.findByRole('button', { name: 'Done (14)' })).toBeOnTheScreen();
+  });
+
+  it('asks before it removes a traveller', async () => {
+    const { member, trip } = await createTripWithActivity();
+    const ben = await createMember('Ben', { familyId: member.familyId });
+    await renderApp({
+      member,
+      route: 'TripForm',
+      params: { trip: { ...trip, travellerPersonIds: [member.personId, ben.personId] } },
+    });
+    await pressButton('Who’s going, Ann, Ben');
+    await userEvent.press(await screen.findByRole('checkbox', { name: /Ben/ }));
+    await pressButton(/^Done/);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Remove Ben from this trip?')).toBeOnTheScreen();
   });
 
   it('shows an inline error for a last day before the first', async () => {
