@@ -19,6 +19,8 @@ export const LIMITS = {
   codeAttemptCount: 5,
   inviteLifetimeDays: 30,
   pendingInviteCount: 200,
+  dailyMailCount: 200,
+  dailyMailCountPerRecipient: 3,
   archiveLifetimeDays: 7,
 
   nameLength: 120,
@@ -38,6 +40,10 @@ export const LIMITS = {
 
   bioLength: 2000,
   treePersonCount: 100_000,
+  objectionDays: 7,
+  unconfirmedDeathReportDays: 30,
+  confirmerMembershipDays: 30,
+  provisionalGuardianDays: 90,
   gedcomBytes: 50 * MEBIBYTE,
   gedcomPersonCount: 50_000,
 
@@ -63,6 +69,9 @@ export const LIMITS = {
   chapterLength: 200_000,
   journalHtmlLength: 200_000,
   journalPhotoCount: 100,
+  journalNestingDepth: 50,
+  journalElementCount: 10_000,
+  descendantCount: 1000,
   searchQueryLength: 200,
 
   vaultItemCount: 1000,

@@ -8,6 +8,10 @@ export const membershipSchema = z
   .object({ familyId: z.string(), familyName: z.string(), personId: z.string(), isAdmin: z.boolean() })
   .meta({ id: 'Membership' });
 
+const ownDeathReportSchema = z
+  .object({ personId: z.string(), familyName: z.string(), reporterName: z.string().nullable(), isFinal: z.boolean() })
+  .meta({ id: 'OwnDeathReport' });
+
 export const accountSchema = z
   .object({
     id: z.string(),
@@ -21,6 +25,8 @@ export const accountSchema = z
     isPremium: z.boolean(),
     hasVaultItems: z.boolean(),
     memberships: z.array(membershipSchema),
+    removedFromFamilyName: z.string().nullable().describe('Set if the latest membership to end was ended by an admin.'),
+    deathReports: z.array(ownDeathReportSchema).describe('The reports that the account’s holder has died.'),
   })
   .meta({ id: 'Account' });
 

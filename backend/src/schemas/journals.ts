@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { createTextSchema, titleSchema } from './common.js';
+import { createTextSchema, idSchema, titleSchema } from './common.js';
 import { mediaSchema } from './media.js';
 
 const visibilitySchema = z.enum(['private', 'shared', 'descendants']);
@@ -31,6 +31,11 @@ const journalContentSchema = z.object({
     'A photo is an <img> with `data-media-id`, or with the media’s URL as `src`.',
   ),
   visibility: visibilitySchema,
+  readerIds: z
+    .array(idSchema)
+    .max(LIMITS.descendantCount)
+    .optional()
+    .describe('Person ids, read only when `visibility` becomes "descendants". The default is the current descendants.'),
 });
 
 export const journalInputSchema = journalContentSchema.extend({ template: templateSchema.optional() });
@@ -39,7 +44,16 @@ export const journalUpdateSchema = journalContentSchema.extend({
   revision: z.number().int().describe('The revision that was edited. If it is stale, the response is a new copy.'),
 });
 
+export const journalEditSchema = journalContentSchema.partial().extend({
+  base: z
+    .object({ bodyHtml: createTextSchema(2 * LIMITS.journalHtmlLength), visibility: visibilitySchema })
+    .partial()
+    .optional()
+    .describe('The values that the edit started from. With them, a concurrent change is merged and not overwritten.'),
+});
+
 export type JournalSummary = z.infer<typeof journalSummarySchema>;
 export type Journal = z.infer<typeof journalSchema>;
 export type JournalInput = z.infer<typeof journalInputSchema>;
 export type JournalUpdate = z.infer<typeof journalUpdateSchema>;
+export type JournalEdit = z.infer<typeof journalEditSchema>;

@@ -86,9 +86,14 @@ export const notificationKindSchema = z
     // journals
     'journalShared',
     'journalUnlocked',
+    // accessGrants
+    'accessRequested',
+    'accessHandoverRequested',
+    'accessScheduled',
     // timeCapsules
     'timeCapsuleSealed',
     'timeCapsuleOpened',
+    'ownTimeCapsuleOpened',
     // people
     'guardianAdded',
     'deathReported',
@@ -97,6 +102,7 @@ export const notificationKindSchema = z
     'memorialCreated',
     // families
     'memberJoined',
+    'memberRemoved',
     // invites
     'inviteReceived',
     // reports

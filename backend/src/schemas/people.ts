@@ -47,6 +47,7 @@ const deathReportSchema = z
     deathDate: z.string(),
     objectionDeadline: z.string(),
     status: z.enum(['awaitingConfirmation', 'waiting', 'final']),
+    canConfirm: z.boolean(),
   })
   .meta({ id: 'DeathReport' });
 

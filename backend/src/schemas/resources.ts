@@ -25,6 +25,7 @@ export const resourceTypeSchema = z
     'answer',
     'biography',
     'journal',
+    'accessGrant',
     'vaultItem',
     'timeCapsule',
     'timeCapsuleItem',

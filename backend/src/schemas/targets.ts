@@ -15,6 +15,7 @@ export const targetSchema = z
       'answer',
       'biography',
       'journal',
+      'accessRequests',
       'wishList',
       'giving',
       'timeCapsule',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { createTextSchema, idListSchema, idSchema, titleSchema } from './common.js';
+import { createBaseSchema, createListEditSchema } from './edits.js';
 import { mediaSchema } from './media.js';
 
 const timeCapsuleItemSchema = z
@@ -32,12 +33,21 @@ export const timeCapsuleInputSchema = z.object({
   unlockDate: z.iso.date().describe('It opens at 08:00 on this day, in the author’s time zone.'),
 });
 
-export const timeCapsuleItemInputSchema = z.object({
-  text: createTextSchema(LIMITS.capsuleLetterLength).default(''),
-  mediaId: idSchema.optional(),
-});
+export const timeCapsuleEditSchema = timeCapsuleInputSchema
+  .extend({ recipientIds: createListEditSchema(LIMITS.selectedPeopleCount) })
+  .partial();
+
+const letterSchema = createTextSchema(LIMITS.capsuleLetterLength);
+
+export const timeCapsuleItemInputSchema = z.object({ text: letterSchema.default(''), mediaId: idSchema.nullish() });
+
+export const timeCapsuleItemEditSchema = z
+  .object({ text: letterSchema, mediaId: idSchema.nullable(), base: createBaseSchema({ text: letterSchema }) })
+  .partial();
 
 export type TimeCapsuleSummary = z.infer<typeof timeCapsuleSummarySchema>;
 export type TimeCapsule = z.infer<typeof timeCapsuleSchema>;
 export type TimeCapsuleInput = z.infer<typeof timeCapsuleInputSchema>;
 export type TimeCapsuleItemInput = z.infer<typeof timeCapsuleItemInputSchema>;
+export type TimeCapsuleEdit = z.infer<typeof timeCapsuleEditSchema>;
+export type TimeCapsuleItemEdit = z.infer<typeof timeCapsuleItemEditSchema>;

@@ -13,6 +13,7 @@ const NOT_ARCHIVED = {
     'pending_passwords',
     'user_keys',
     'vault_sessions',
+    'death_report_tokens',
     'calendar_subscriptions',
   ],
   'server bookkeeping': [
@@ -26,6 +27,7 @@ const NOT_ARCHIVED = {
     'gedcom_changes',
     'answer_counts',
     'archive_snapshots',
+    'member_mails',
   ],
   'exported as the files of other sections': ['media', 'media_attachments'],
   'preferences and read state': [
@@ -47,8 +49,8 @@ const NOT_ARCHIVED = {
     'time_capsule_recipients',
     'prompt_requests',
     'death_reports',
-    'journal_ignored_edges',
-    'journal_reader_overrides',
+    'death_report_confirmers',
+    'access_grants',
   ],
   'secret from the user': ['gift_draws', 'gift_matches'],
   'records of the stores and the card processor': ['billing_accounts', 'store_purchases', 'keepsake_payments'],
@@ -59,8 +61,8 @@ const IDENTIFIER_COLUMN_PATTERN = /^(seq|id|\w+_id|\w+_by)$/;
 
 /** The other columns of archived tables that no section exports: settings, state and derived values. */
 const NOT_ARCHIVED_COLUMNS = {
-  users: ['discoverable_by_email', 'digest_mode', 'is_digest_mail_enabled', 'premium_until', 'is_deleted', 'locale'],
-  people: ['is_admin', 'death_reported_at', 'is_pet_card_enabled', 'created_at'],
+  users: ['discoverable_by_email', 'digest_mode', 'is_digest_mail_enabled', 'premium_until', 'is_deleted', 'locale', 'removed_from_family_name'],
+  people: ['is_admin', 'death_reported_at', 'is_pet_card_enabled', 'joined_at', 'created_at'],
   relationships: ['created_at'],
   posts: ['has_media', 'like_count', 'edited_at'],
   comments: ['edited_at'],

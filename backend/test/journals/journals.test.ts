@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { sanitizeBody } from '../../src/services/journals/bodyHtml.js';
+import { describeBody, sanitizeBody } from '../../src/services/journals/bodyHtml.js';
 import { createTestFamily } from '../support/testApp.js';
 import { uploadPhoto } from '../support/uploads.js';
 
@@ -15,7 +15,7 @@ const createJournal = async (member, changes = {}) =>
   ).body;
 const saveJournal = async (member, journal, changes) =>
   (await member.put(`/api/journals/${journal.id}`, { ...journal, ...changes })).body;
-const sanitizeHtml = (html) => sanitizeBody(html, () => false);
+const sanitizeHtml = (html) => describeBody(sanitizeBody(html, () => false));
 
 describe('sanitizeBody', () => {
   it.each([
@@ -28,6 +28,17 @@ describe('sanitizeBody', () => {
     ['<iframe src="https://example.com"></iframe>', ''],
   ])('turns %s into %s', (html, expected) => {
     expect(sanitizeHtml(html).bodyHtml).toBe(expected);
+  });
+
+  it.each([
+    ['nesting limit of 50', '<b>'.repeat(66_000)],
+    ['limit of 10000 elements', '<br>'.repeat(10_001)],
+  ])('refuses HTML past the %s', (message, html) => {
+    expect(() => sanitizeHtml(html)).toThrow(message);
+  });
+
+  it('does not count paragraphs without end tags as nested', () => {
+    expect(sanitizeHtml('<p>A<br>'.repeat(60)).bodyHtml).toBe('<p>A<br /></p>'.repeat(60));
   });
 
   it('extracts the text with block separators and decoded entities', () => {
@@ -88,6 +99,24 @@ describe('journals', () => {
 
     expect(copy).toMatchObject({ bodyHtml: '<p>From the tablet</p>', isConflictCopy: true, visibility: 'private' });
     expect((await ann.get(`/api/journals/${journal.id}`)).body.bodyHtml).toBe('<p>From the phone</p>');
+  });
+
+  it('applies a narrower visibility from a stale revision', async () => {
+    const { ann, ben } = await createTestFamily();
+    const journal = await createJournal(ann);
+    await saveJournal(ann, journal, { bodyHtml: '<p>From the phone</p>' });
+
+    await saveJournal(ann, journal, { bodyHtml: '<p>From the tablet</p>', visibility: 'private' });
+
+    expect((await ben.get(`/api/journals/${journal.id}`)).status).toBe(404);
+  });
+
+  it('ignores a wider visibility from a stale revision', async () => {
+    const { ann } = await createTestFamily();
+    const journal = await createJournal(ann);
+    await saveJournal(ann, journal, { visibility: 'private' });
+
+    expect(await saveJournal(ann, journal, {})).toMatchObject({ id: journal.id, visibility: 'private' });
   });
 
   it('makes no copy when a save is repeated', async () => {

@@ -1,3 +1,5 @@
+import { updatePremiumUntil } from '../../src/db/repositories/users.js';
+
 /** Builds placeholders and edges through the API. `ids` maps the names used so far to person ids. */
 export function createTreeBuilder(member, members = []) {
   const ids = Object.fromEntries([member, ...members].map(({ name, personId }) => [name, personId]));
@@ -48,4 +50,39 @@ export async function finalizeDeath(app, holder, reporter, confirmer) {
   await reporter.post(path, { deathDate: '2027-05-30' });
   await confirmer.post(`${path}/confirmation`);
   await app.setTime(AFTER_OBJECTION_PERIOD);
+}
+
+export function advanceDays(app, dayCount) {
+  return app.setTime(new Date(app.clock.now().getTime() + dayCount * 86_400_000).toISOString());
+}
+
+/** Signs up `name`, who accepts a link invite of `inviter`: as the Person `personId`, or else as their partner. */
+export async function joinByInvite(app, inviter, name, personId?) {
+  const placement = personId ? { relationType: 'self', relatedPersonId: personId } : { relationType: 'partner' };
+  const { body: invite } = await inviter.post(`${inviter.familyPath}/invites`, placement);
+  const invitee = await app.addMember(name);
+  const { body: membership } = await invitee.post('/api', {
+    invite: { token: invite.url.split('/').at(-1) },
+  });
+  return { ...invitee, personId: membership.personId, familyId: inviter.familyId, familyPath: inviter.familyPath };
+}
+
+/** Seals a capsule that opens on 2 June 2027, and returns its path. */
+export async function sealCapsule(app, owner, recipientId) {
+  updatePremiumUntil(app.database, { userId: owner.userId, premiumUntil: '2030-01-01T00:00:00.000Z' });
+  const input = { title: 'For you', recipientIds: [recipientId], unlockDate: '2027-06-02' };
+  const path = `/api/time-capsules/${(await owner.post(`${owner.familyPath}/time-capsules`, input)).body.id}`;
+  await owner.post(`${path}/items`, { text: 'Dear you' });
+  await owner.post(`${path}/seal`);
+  return path;
+}
+
+export async function listAccessRequests(member) {
+  return (await member.get(`${member.familyPath}/access-requests`)).body.items;
+}
+
+/** Decides the request of `personName` that `member` sees. */
+export async function decideRequest(member, personName, isApproved = true) {
+  const request = (await listAccessRequests(member)).find((each) => each.personName === personName);
+  return member.put(`/api/access-grants/${request.id}/decision`, { isApproved });
 }

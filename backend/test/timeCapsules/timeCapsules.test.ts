@@ -32,7 +32,7 @@ describe('a draft time capsule', () => {
   it('can be edited', async () => {
     const { ann, path, itemPath } = await createDraft();
 
-    await ann.put(itemPath, { text: 'Rewritten' });
+    await ann.patch(itemPath, { text: 'Rewritten' });
 
     expect((await ann.get(path)).body.items).toMatchObject([{ text: 'Rewritten', media: null }]);
   });
@@ -46,13 +46,13 @@ describe('a draft time capsule', () => {
   it.each(['2027-06-01', '2127-06-02'])('rejects the unlock date %s', async (unlockDate) => {
     const { ann, path, input } = await createDraft();
 
-    expect((await ann.put(path, { ...input, unlockDate })).body.code).toBe('INVALID_UNLOCK_DATE');
+    expect((await ann.patch(path, { ...input, unlockDate })).body.code).toBe('INVALID_UNLOCK_DATE');
   });
 
   it('rejects a recipient from another family', async () => {
     const { ann, outsider, path, input } = await createDraft();
 
-    expect((await ann.put(path, { ...input, recipientIds: [outsider.personId] })).status).toBe(404);
+    expect((await ann.patch(path, { ...input, recipientIds: [outsider.personId] })).status).toBe(404);
   });
 
   it('cannot be sealed while empty', async () => {
@@ -92,7 +92,7 @@ describe('a sealed time capsule', () => {
   it('refuses an earlier date', async () => {
     const { ann, path, input } = await createSealedCapsule();
 
-    expect((await ann.put(path, { ...input, unlockDate: '2027-06-02' })).body.code).toBe('CAPSULE_SEALED');
+    expect((await ann.patch(path, { ...input, unlockDate: '2027-06-02' })).body.code).toBe('CAPSULE_SEALED');
   });
 
   it('has the status "open" at its unlock time, after premium has lapsed', async () => {

@@ -4,7 +4,16 @@ import type { Database } from '../database.js';
 export function detachSharedMedia(database: Database, userId: string): void {
   database.run(
     `DELETE FROM media_attachments
-     WHERE media_id IN (SELECT id FROM media WHERE owner_id = :userId) AND +resource_type NOT IN ('post', 'message')`,
+     WHERE media_id IN (SELECT id FROM media WHERE owner_id = :userId) AND +resource_type NOT IN ('post', 'message', 'person')`,
+    { userId },
+  );
+}
+
+/** Call after `clearFormerProfiles`. `deleteUserRows` keeps a photo that has no owner. */
+export function releaseProfilePhotos(database: Database, userId: string): void {
+  database.run(
+    `UPDATE media SET owner_id = NULL WHERE owner_id = :userId
+       AND EXISTS (SELECT 1 FROM media_attachments WHERE media_id = media.id AND +resource_type = 'person')`,
     { userId },
   );
 }
@@ -20,7 +29,9 @@ export function clearFormerProfiles(database: Database, userId: string): void {
      WHERE resource_type = 'person' AND resource_id IN (SELECT id FROM people WHERE former_user_id = :userId)`,
     { userId },
   );
-  database.run(`UPDATE people SET kind = 'placeholder', bio = '', birth_date = NULL WHERE former_user_id = :userId`, {
+  database.run('DELETE FROM death_reports WHERE person_id IN (SELECT id FROM people WHERE former_user_id = :userId)', { userId });
+  database.run(`UPDATE people SET kind = 'placeholder', bio = '', birth_date = NULL, death_reported_at = NULL
+     WHERE former_user_id = :userId`, {
     userId,
   });
 }

@@ -13,6 +13,8 @@ export interface JournalRow extends JournalSummaryRow {
   bodyHtml: string;
 }
 
+export type JournalOwner = Pick<JournalRow, 'id' | 'familyId' | 'ownerId' | 'ownerPersonId'>;
+
 type JournalContent = Pick<JournalRow, 'id' | 'title' | 'visibility' | 'bodyHtml' | 'updatedAt'> & { bodyText: string };
 
 const SUMMARY_COLUMNS = `id, family_id AS familyId, owner_id AS ownerId, owner_person_id AS ownerPersonId, title,
@@ -38,6 +40,36 @@ export function findVisibleJournal(
 ): JournalRow | undefined {
   return database.get(
     `SELECT ${SUMMARY_COLUMNS}, revision, body_html AS bodyHtml FROM journals WHERE id = :id AND ${IS_JOURNAL_VISIBLE}`,
+    parameters,
+  );
+}
+
+/** Applies no visibility rule. */
+export function listDescendantJournals(database: Database, familyId: string): JournalOwner[] {
+  return database.all(
+    `SELECT id, family_id AS familyId, owner_id AS ownerId, owner_person_id AS ownerPersonId
+     FROM journals WHERE family_id = :familyId AND visibility = 'descendants'`,
+    { familyId },
+  );
+}
+
+/**
+ * The living people among the `rowLimit` nearest descendants of `personId`, nearest first. Without the unary plus,
+ * SQLite builds a temporary index on `type` from every family's relationships.
+ */
+export function listLivingDescendants(
+  database: Database,
+  parameters: { personId: string; rowLimit: number },
+): { id: string; generation: number }[] {
+  return database.all(
+    `WITH RECURSIVE lineage (id, generation) AS (
+       SELECT :personId, 0
+       UNION SELECT edge.to_person_id, generation + 1 FROM lineage JOIN relationships AS edge ON edge.seq IN (
+         SELECT seq FROM relationships WHERE from_person_id = lineage.id AND +type = 'parent' LIMIT +:rowLimit)
+       LIMIT :rowLimit + 1)
+     SELECT people.id, min(generation) AS generation FROM lineage CROSS JOIN people ON people.id = lineage.id
+     WHERE generation > 0 AND NOT is_deceased AND kind <> 'pet'
+     GROUP BY people.id ORDER BY 2, people.seq`,
     parameters,
   );
 }

@@ -1,7 +1,29 @@
 import type { Database } from '../database.js';
 
-export function updateAdminFlag(database: Database, parameters: { personId: string; isAdmin: number }): void {
-  database.run('UPDATE people SET is_admin = :isAdmin WHERE id = :personId', parameters);
+/** The death report that the admin role of `personId` derives from. */
+export function findAdminDeathReportId(database: Database, personId: string): string | null {
+  const sql = 'SELECT admin_death_report_id FROM people WHERE id = :personId';
+  return database.pluck<string | null>(sql, { personId })[0] ?? null;
+}
+
+/** Leaves a member who is an admin already unchanged. */
+export function grantAdminRole(
+  database: Database,
+  parameters: { userId: string; familyId: string; deathReportId: string | null },
+): void {
+  database.run(
+    `UPDATE people SET is_admin = 1, admin_death_report_id = :deathReportId
+     WHERE user_id = :userId AND family_id = :familyId AND NOT is_admin`,
+    parameters,
+  );
+}
+
+export function revokeAdminRole(database: Database, personId: string): void {
+  database.run('UPDATE people SET is_admin = 0 WHERE id = :personId', { personId });
+}
+
+export function revokeDerivedAdminRoles(database: Database, deathReportId: string): void {
+  database.run('UPDATE people SET is_admin = 0 WHERE admin_death_report_id = :deathReportId', { deathReportId });
 }
 
 export function unlinkMember(database: Database, personId: string): void {
@@ -40,12 +62,13 @@ export function findFormerUserId(database: Database, personId: string): string |
   );
 }
 
-/** Returns the ids of the profiles that the user managed in that family. */
-export function deleteGuardianships(database: Database, parameters: { userId: string; familyId: string }): string[] {
-  return database.pluck(
-    `DELETE FROM guardians WHERE user_id = :userId
-       AND (SELECT family_id FROM people WHERE people.id = guardians.person_id) = :familyId
-     RETURNING person_id`,
-    parameters,
-  );
+export function recordInviter(
+  database: Database,
+  parameters: { personId: string; inviterId: string; joinedAt: string },
+): void {
+  database.run('UPDATE people SET inviter_id = :inviterId, joined_at = :joinedAt WHERE id = :personId', parameters);
+}
+
+export function updateRemovalNotice(database: Database, parameters: { userId: string; familyName: string | null }): void {
+  database.run('UPDATE users SET removed_from_family_name = :familyName WHERE id = :userId', parameters);
 }

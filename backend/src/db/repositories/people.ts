@@ -114,10 +114,6 @@ export function updatePersonDetails(database: Database, details: PersonDetails):
   );
 }
 
-export function grantAdminRole(database: Database, member: { userId: string; familyId: string }): void {
-  database.run('UPDATE people SET is_admin = 1 WHERE user_id = :userId AND family_id = :familyId', member);
-}
-
 export function deletePeople(database: Database, ids: string[]): void {
   database.run('DELETE FROM people WHERE id IN (SELECT value FROM json_each(:ids))', { ids: JSON.stringify(ids) });
 }

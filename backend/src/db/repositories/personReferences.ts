@@ -8,7 +8,7 @@ interface PersonReference {
 
 /** Tables whose rows only reference a person and contain no user content. */
 const LINK_TABLES = [
-  ...['relationships', 'guardians', 'invites', 'gedcom_records', 'journal_reader_overrides'],
+  ...['relationships', 'guardians', 'invites', 'gedcom_records', 'access_grants'],
   ...['event_guests', 'rsvps', 'trip_travellers', 'trip_item_people'],
 ];
 

@@ -11,11 +11,13 @@ export interface UserRow {
   digestMode: number;
   isDigestMailEnabled: number;
   premiumUntil: string | null;
+  removedFromFamilyName: string | null;
 }
 
 const SELECT_USERS = `SELECT users.id, email, password_hash AS passwordHash, time_zone AS timeZone, locale, theme,
     discoverable_by_email AS discoverableByEmail, digest_mode AS digestMode,
-    is_digest_mail_enabled AS isDigestMailEnabled, premium_until AS premiumUntil
+    is_digest_mail_enabled AS isDigestMailEnabled, premium_until AS premiumUntil,
+    removed_from_family_name AS removedFromFamilyName
   FROM users JOIN credentials ON credentials.id = users.auth_id`;
 
 export function findUser(database: Database, id: string): UserRow | undefined {

@@ -1,4 +1,5 @@
 import type { ResourceType } from '../../schemas/resources.js';
+import { ACCESS_GRANT_RESOURCES } from './accessGrants.js';
 import { ACCOUNT_RESOURCES } from './accounts.js';
 import { ARCHIVE_RESOURCES } from './archives.js';
 import { CALENDAR_RESOURCES } from './calendar.js';
@@ -29,6 +30,7 @@ export const RESOURCES = {
   ...CARD_RESOURCES,
   ...STORY_RESOURCES,
   ...JOURNAL_RESOURCES,
+  ...ACCESS_GRANT_RESOURCES,
   ...EVENT_RESOURCES,
   ...TRIP_RESOURCES,
   ...CALENDAR_RESOURCES,

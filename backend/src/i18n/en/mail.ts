@@ -70,12 +70,19 @@ export const mail = {
     otherSigners_other: '{{count}} others',
     action: 'Open the card',
   },
+  memberRemoved: {
+    subject: 'You are no longer in {{familyName}}',
+    body: 'An admin of {{familyName}} has removed you from the family on Linden.',
+    nextSteps:
+      'Your account is still yours, and you can download an archive of everything that you made. If this is a mistake, ask a relative to invite you again.',
+  },
   deathReport: {
     subject: 'Please check your Linden profile',
     heading: 'Is this a mistake?',
     report: '{{reporterName}} has told Linden that {{name}} has died.',
+    unknownReporter: 'A relative',
     objection:
-      'If this is a mistake, tell us with the button below. Otherwise the profile in {{familyName}} can become a memorial after {{days}} days.',
+      'If this is a mistake, tell us with the button below. Otherwise the profile in {{familyName}} can become a memorial from {{date}}.',
     action: 'This is a mistake',
     footnote: 'If you are reading this for someone who has died, we are sorry for your loss. You need do nothing.',
   },

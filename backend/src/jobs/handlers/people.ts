@@ -1,8 +1,10 @@
 import type { FastifyPluginAsync } from 'fastify';
-import { finalizeDeathReport, finalizeDeathReportJob } from '../../services/people/deathReports.js';
+import { endProvisionalPeriod, endProvisionalPeriodJob } from '../../services/families/guardianships.js';
+import { reviewDeathReport, reviewDeathReportJob } from '../../services/people/deathReports.js';
 
 const personJobs: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.handleInTransaction(finalizeDeathReportJob, ({ personId }) => finalizeDeathReport(context, personId));
+  context.jobs.handleInTransaction(reviewDeathReportJob, ({ personId }) => reviewDeathReport(context, personId));
+  context.jobs.handleInTransaction(endProvisionalPeriodJob, ({ personId }) => endProvisionalPeriod(context, personId));
 };
 
 export default personJobs;

@@ -1,8 +1,11 @@
 import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { LIMITS } from '../../limits.js';
+import { accessGrantSchema } from '../../schemas/accessGrants.js';
 import { createPageSchema, emptySchema, familyParamsSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
+  journalEditSchema,
   journalInputSchema,
   journalSchema,
   journalSummarySchema,
@@ -12,7 +15,9 @@ import { personSchema } from '../../schemas/people.js';
 import {
   createJournal,
   deleteJournal,
+  editJournal,
   getJournal,
+  listJournalReaders,
   listJournals,
   updateJournal,
 } from '../../services/journals/journals.js';
@@ -48,7 +53,7 @@ const journalRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: journalSchema },
       },
     },
-    ({ userId, params, body }) => createJournal(context, userId, params.familyId, body),
+    ({ userId, params, body, createdId }) => createJournal(context, userId, params.familyId, body, createdId),
   );
 
   app.get(
@@ -57,10 +62,24 @@ const journalRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         operationId: 'listDescendants',
         params: familyParamsSchema,
+        querystring: pageQuerySchema,
         response: { 200: createPageSchema(personSchema) },
       },
     },
-    ({ userId, params }) => ({ items: listDescendants(context, userId, params.familyId), nextCursor: null }),
+    ({ userId, params, query }) => listDescendants(context, userId, params.familyId, query),
+  );
+
+  app.get(
+    '/journals/:journalId/readers',
+    {
+      schema: {
+        operationId: 'listJournalReaders',
+        params: journalParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(accessGrantSchema) },
+      },
+    },
+    ({ userId, params, query }) => listJournalReaders(context, userId, params.journalId, query),
   );
 
   app.get(
@@ -80,7 +99,23 @@ const journalRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: journalSchema },
       },
     },
-    ({ userId, params, body }) => updateJournal(context, userId, params.journalId, body),
+    ({ userId, params, body, createdId }) => updateJournal(context, userId, params.journalId, body, createdId),
+  );
+
+  app.patch(
+    '/journals/:journalId',
+    {
+      config,
+      // The body holds the text twice, as `bodyHtml` and as `base.bodyHtml`.
+      bodyLimit: 2 * LIMITS.requestBodyBytes,
+      schema: {
+        operationId: 'editJournal',
+        params: journalParamsSchema,
+        body: journalEditSchema,
+        response: { 200: journalSchema },
+      },
+    },
+    ({ userId, params, body }) => editJournal(context, userId, params.journalId, body),
   );
 
   app.delete(

@@ -3,7 +3,9 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createPageSchema, emptySchema, familyParamsSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
+  timeCapsuleEditSchema,
   timeCapsuleInputSchema,
+  timeCapsuleItemEditSchema,
   timeCapsuleItemInputSchema,
   timeCapsuleSchema,
   timeCapsuleSummarySchema,
@@ -50,7 +52,7 @@ const timeCapsuleRoutes: FastifyPluginAsyncZod = async (app) => {
         response: summaryResponse,
       },
     },
-    ({ userId, params, body }) => createTimeCapsule(context, userId, params.familyId, body),
+    ({ userId, params, body, createdId }) => createTimeCapsule(context, userId, params.familyId, body, createdId),
   );
 
   app.get(
@@ -59,11 +61,11 @@ const timeCapsuleRoutes: FastifyPluginAsyncZod = async (app) => {
     ({ userId, params }) => getTimeCapsule(context, userId, params.timeCapsuleId),
   );
 
-  app.put(
+  app.patch(
     '/time-capsules/:timeCapsuleId',
     {
       config,
-      schema: { operationId: 'updateTimeCapsule', params, body: timeCapsuleInputSchema, response: summaryResponse },
+      schema: { operationId: 'updateTimeCapsule', params, body: timeCapsuleEditSchema, response: summaryResponse },
     },
     ({ userId, params, body }) => updateTimeCapsule(context, userId, params.timeCapsuleId, body),
   );
@@ -94,16 +96,16 @@ const timeCapsuleRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: z.object({ id: z.string() }) },
       },
     },
-    ({ userId, params, body }) => ({ id: addTimeCapsuleItem(context, userId, params.timeCapsuleId, body) }),
+    ({ userId, params, body, createdId }) => ({ id: addTimeCapsuleItem(context, userId, params.timeCapsuleId, body, createdId) }),
   );
 
-  app.put(
+  app.patch(
     '/time-capsule-items/:timeCapsuleItemId',
     {
       schema: {
         operationId: 'updateTimeCapsuleItem',
         params: itemParams,
-        body: timeCapsuleItemInputSchema,
+        body: timeCapsuleItemEditSchema,
         response: emptyResponse,
       },
     },

@@ -4,6 +4,7 @@ import {
   deleteUserReports,
   detachSharedMedia,
   markUserDeleted,
+  releaseProfilePhotos,
 } from '../../db/repositories/accountDeletion.js';
 import { listMemberships } from '../../db/repositories/families.js';
 import { deleteUserRows } from '../../db/repositories/purges.js';
@@ -30,6 +31,7 @@ export function deleteAccount(context: Context, userId: string): void {
     handOverTrips(context, userId);
     clearFormerProfiles(database, userId);
     detachSharedMedia(database, userId);
+    releaseProfilePhotos(database, userId);
     deleteUserReports(database, userId);
     revokeOtherSessions(context, userId, null);
     markUserDeleted(database, userId);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
+import { listOwnDeathReports } from '../../db/repositories/deathReports.js';
 import { listMemberships } from '../../db/repositories/families.js';
 import { findUser, insertCredentials, insertUser, type UserRow } from '../../db/repositories/users.js';
 import { hasVaultItems } from '../../db/repositories/vault.js';
@@ -48,6 +49,8 @@ export function getAccount(context: Context, userId: string): Account {
     premiumUntil: user.premiumUntil,
     isPremium: isPremium(context, user),
     hasVaultItems: hasVaultItems(context.database, userId),
+    removedFromFamilyName: user.removedFromFamilyName,
+    deathReports: listOwnDeathReports(context.database, userId).map((report) => ({ ...report, isFinal: Boolean(report.isFinal) })),
     memberships: listMemberships(context.database, userId).map((member) => ({
       ...member,
       isAdmin: Boolean(member.isAdmin),

@@ -4,6 +4,7 @@ import { deleteUserChallenges } from '../../db/repositories/emailChallenges.js';
 import { markIdentityConfirmed, type SessionRow } from '../../db/repositories/sessions.js';
 import { findUserByEmail, updateEmail, updatePasswordHash } from '../../db/repositories/users.js';
 import { ApiError } from '../../errors.js';
+import { consumeMailQuota } from '../mail/mailLimit.js';
 import { enqueueMail } from '../mail/sendMail.js';
 import { announceChange } from '../writes/announceChange.js';
 import { requireUser } from './accounts.js';
@@ -42,6 +43,7 @@ export async function changePassword(context: Context, session: SessionRow, pass
 
 export function requestEmailChange(context: Context, session: SessionRow, email: string): void {
   requireConfirmedIdentity(context, session);
+  consumeMailQuota(context, session.userId, email);
   if (findUserByEmail(context.database, email)) sendExplanation(context, email, 'addressInUse');
   else sendChallenge(context, { purpose: 'emailChange', email, userId: session.userId });
 }

@@ -1,16 +1,27 @@
 import type { Context } from '../../context.js';
 import { insertArchiveSnapshots } from '../../db/repositories/archiveSections.js';
-import { findMember, listMembers, updateFamilyName, type Member } from '../../db/repositories/families.js';
-import { insertGuardian, listGuardianIds } from '../../db/repositories/guardians.js';
+import { findDeathReport } from '../../db/repositories/deathReports.js';
+import { findFamily, findMember, listMembers, updateFamilyName, type Member } from '../../db/repositories/families.js';
+import { deleteGuardianships, listSolelyManagedIds } from '../../db/repositories/guardians.js';
 import { revokePendingInvitesBy } from '../../db/repositories/invites.js';
-import { deleteGuardianships, unlinkMember, updateAdminFlag } from '../../db/repositories/memberships.js';
+import {
+  findAdminDeathReportId,
+  grantAdminRole,
+  revokeAdminRole,
+  unlinkMember,
+  updateRemovalNotice,
+} from '../../db/repositories/memberships.js';
 import { listLivingMembers } from '../../db/repositories/people.js';
 import { deleteFamilyRows } from '../../db/repositories/purges.js';
 import { runInTimeSlices } from '../../db/timeSlices.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import { defineJob } from '../../jobs/definitions.js';
+import { requireUser } from '../accounts/accounts.js';
+import { enqueueMail } from '../mail/sendMail.js';
+import { notifyUsers } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';
 import { memberLeft, personChanged } from './events.js';
+import { appointGuardian, computeProvisionalUntil } from './guardianships.js';
 import { requireAdmin, requireMember } from './members.js';
 
 export const purgeFamilyJob = defineJob<{ familyId: string }>('families.purge');
@@ -33,11 +44,32 @@ function createLastAdminError(familyId: string): ApiError {
   return new ApiError(409, 'LAST_ADMIN', `Family "${familyId}" would have no admin; promote another member first.`);
 }
 
+/** The holder keeps their membership and roles while a report exists, so that cancelling it finds them unchanged. */
+function assertHasNoDeathReport({ database }: Context, { personId }: Member): void {
+  if (!findDeathReport(database, personId)) return;
+  throw new ApiError(409, 'MEMBER_REPORTED_DEAD', `Person "${personId}" has a death report.`);
+}
+
+/** The role of `recipient` derives from the same death report as that of `admin`, if any. */
+function passAdminRole({ database }: Context, admin: Member, recipient: Member): void {
+  grantAdminRole(database, { ...recipient, deathReportId: findAdminDeathReportId(database, admin.personId) });
+}
+
+function passGuardianships(context: Context, member: Member, successor: Member | undefined, isRemoval: boolean): void {
+  const soleIds = listSolelyManagedIds(context.database, member);
+  for (const guardian of deleteGuardianships(context.database, member)) {
+    context.jobs.raise(personChanged, { personId: guardian.personId });
+    if (!successor || !soleIds.includes(guardian.personId)) continue;
+    const provisionalUntil = isRemoval ? computeProvisionalUntil(context) : guardian.provisionalUntil;
+    appointGuardian(context, { ...guardian, userId: successor.userId, provisionalUntil });
+  }
+}
+
 /**
  * Unlinks `member` and transfers its admin role and sole guardianships to a successor. Enqueues `purgeFamilyJob` if no
- * member remains.
+ * member remains. `isRemoval` is true if another member ends the membership.
  */
-export function endMembership(context: Context, member: Member): void {
+export function endMembership(context: Context, member: Member, { isRemoval = false } = {}): void {
   const { database } = context;
   const otherMembers = listOtherMembers(context, member);
   const successor = otherMembers.find(({ isAdmin }) => isAdmin) ?? otherMembers[0];
@@ -47,27 +79,48 @@ export function endMembership(context: Context, member: Member): void {
     context.jobs.enqueue(purgeFamilyJob, { familyId: member.familyId });
   }
 
-  if (successor) updateAdminFlag(database, { personId: successor.personId, isAdmin: 1 });
-  for (const personId of deleteGuardianships(database, member)) {
-    if (successor && listGuardianIds(database, personId).length === 0)
-      insertGuardian(database, { personId, userId: successor.userId });
-    context.jobs.raise(personChanged, { personId });
-  }
+  if (successor) passAdminRole(context, member, successor);
+  passGuardianships(context, member, successor, isRemoval);
   revokePendingInvitesBy(database, member);
   unlinkMember(database, member.personId);
   context.jobs.raise(personChanged, { personId: member.personId });
   context.jobs.raise(memberLeft, member);
 }
 
+/** It needs no `consumeMailQuota`: a second removal is possible only after `userId` has accepted another invite. */
+function notifyRemovedMember(context: Context, { userId, familyId }: Member): void {
+  const familyName = findFamily(context.database, familyId)?.name ?? '';
+  updateRemovalNotice(context.database, { userId, familyName });
+  notifyUsers(context, {
+    kind: 'memberRemoved',
+    group: 'account',
+    isMandatory: true,
+    familyId: null,
+    recipientIds: [userId],
+    source: { type: 'user', id: userId },
+    target: { type: 'archive', id: userId },
+    parameters: { familyName },
+  });
+  enqueueMail(context, requireUser(context, userId), (t) => ({
+    subject: t('mail.memberRemoved.subject', { familyName }),
+    heading: t('mail.memberRemoved.subject', { familyName }),
+    paragraphs: [t('mail.memberRemoved.body', { familyName }), t('mail.memberRemoved.nextSteps')],
+  }));
+}
+
 /** Requires `callerId` to be an admin unless it equals `userId`. */
 export function removeMember(context: Context, callerId: string, familyId: string, userId: string): void {
   context.database.transaction(() => {
-    if (callerId === userId) requireMember(context, callerId, familyId);
-    else requireAdmin(context, callerId, familyId);
+    const isRemoval = callerId !== userId;
+    if (isRemoval) requireAdmin(context, callerId, familyId);
+    else requireMember(context, callerId, familyId);
     const member = requireOtherMember(context, familyId, userId);
+    assertHasNoDeathReport(context, member);
     const otherMembers = listOtherMembers(context, member);
     if (otherMembers.length > 0 && !otherMembers.some(({ isAdmin }) => isAdmin)) throw createLastAdminError(familyId);
-    endMembership(context, member);
+    endMembership(context, member, { isRemoval });
+    if (isRemoval) notifyRemovedMember(context, member);
+    else updateRemovalNotice(context.database, { userId, familyName: null });
   });
 }
 
@@ -78,11 +131,12 @@ export function setMemberRole(
   input: { userId: string; isAdmin: boolean },
 ): void {
   context.database.transaction(() => {
-    requireAdmin(context, callerId, familyId);
+    const caller = requireAdmin(context, callerId, familyId);
     const member = requireOtherMember(context, familyId, input.userId);
-    if (!input.isAdmin && !listOtherMembers(context, member).some(({ isAdmin }) => isAdmin))
-      throw createLastAdminError(familyId);
-    updateAdminFlag(context.database, { personId: member.personId, isAdmin: Number(input.isAdmin) });
+    assertHasNoDeathReport(context, member);
+    if (input.isAdmin) passAdminRole(context, caller, member);
+    else if (listOtherMembers(context, member).some(({ isAdmin }) => isAdmin)) revokeAdminRole(context.database, member.personId);
+    else throw createLastAdminError(familyId);
     context.jobs.raise(personChanged, { personId: member.personId });
     announceChange(context, { type: 'family', id: familyId });
   });

@@ -12,7 +12,7 @@ import {
 import { runInTimeSlices, type Steps } from '../../db/timeSlices.js';
 import { ApiError } from '../../errors.js';
 import type { GedcomImport, GedcomMatch } from '../../schemas/gedcom.js';
-import { prepareEndorsement } from '../people/journalReaders.js';
+import { lineageChanged } from '../people/events.js';
 import { requireTreeCapacity } from '../people/profiles.js';
 import { formatTreeJson } from '../people/treeJson.js';
 import { withTreeLock } from '../people/treeLock.js';
@@ -37,16 +37,15 @@ function* insertPlannedRows(context: Context, origin: ImportOrigin, plan: Commit
     insertImportedPeople(database, origin, recordsJson);
     yield;
   }
-  const ignoreUnendorsedEdges = prepareEndorsement(context, { familyId, endorserIds: [createdBy] });
   for (const edgesJson of plan.edgeBatches) {
     insertImportedRelationships(database, origin, edgesJson);
-    ignoreUnendorsedEdges(JSON.parse(edgesJson));
     yield;
   }
 
   const gedcomImport = { id: importId, createdBy, committedAt: createdAt, addedPersonCount: plan.addedPersonCount };
   markImportCommitted(database, gedcomImport);
   deleteImportChange(database, importId);
+  context.jobs.raise(lineageChanged, { familyId });
   announceChange(context, { type: 'family', id: familyId });
   return gedcomImport;
 }

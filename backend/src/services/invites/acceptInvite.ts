@@ -1,10 +1,12 @@
+import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { findMember, type Member } from '../../db/repositories/families.js';
 import { revokePendingInvitesTo, updateInviteStatus, type InviteRow } from '../../db/repositories/invites.js';
-import { findFormerPersonId, findFormerUserId, linkMember } from '../../db/repositories/memberships.js';
+import { findFormerPersonId, findFormerUserId, linkMember, recordInviter } from '../../db/repositories/memberships.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import type { Membership } from '../../schemas/accounts.js';
 import type { ProfileInput } from '../../schemas/families.js';
+import { guardHandover } from '../accessGrants/handover.js';
 import { requireUser } from '../accounts/accounts.js';
 import { memberJoined, personChanged } from '../families/events.js';
 import { addMember } from '../families/families.js';
@@ -26,8 +28,8 @@ function requireInvite(
   return invite;
 }
 
-/** The former Person of `userId` in the family, or else the Person of a "self" `invite`. */
-function findPersonToLink(context: Context, userId: string, invite: InviteRow): string | undefined {
+/** The former Person of `userId` in the family, or else the Person of a "self" `invite`, after `guardHandover`. */
+function claimPerson(context: Context, userId: string, invite: InviteRow): string | undefined {
   const formerPersonId = findFormerPersonId(context.database, { userId, familyId: invite.familyId });
   if (formerPersonId || invite.relationType !== 'self') return formerPersonId;
   const person = requireFamilyPerson(context, invite.familyId, invite.relatedPersonId);
@@ -35,6 +37,7 @@ function findPersonToLink(context: Context, userId: string, invite: InviteRow): 
     throw new ApiError(409, 'PERSON_TAKEN', `Person "${person.id}" belongs to another account.`);
   }
   assertCanHandOver(context, invite.inviterId, person);
+  guardHandover(context, { actorId: invite.inviterId, personId: person.id, reason: 'invite' });
   return person.id;
 }
 
@@ -55,7 +58,6 @@ function addPlacedMember(context: Context, userId: string, invite: InviteRow, pr
     isAdmin: false,
   });
   createRelationship(context, invite.inviterId, familyId, {
-    acceptedBy: userId,
     type: relationType === 'partner' ? 'partner' : 'parent',
     fromPersonId: relationType === 'parent' ? member.personId : relatedPersonId,
     toPersonId: relationType === 'parent' ? relatedPersonId : member.personId,
@@ -75,10 +77,11 @@ export function acceptInvite(
     if (findMember(database, { userId, familyId })) throw createAlreadyMemberError(familyId);
 
     const profile = resolveProfile(context, userId, input.profile);
-    const personId = findPersonToLink(context, userId, invite);
+    const personId = claimPerson(context, userId, invite);
     const member = personId
       ? linkPerson(context, { userId, familyId, personId, isAdmin: 0 }, profile)
       : addPlacedMember(context, userId, invite, profile);
+    recordInviter(database, { ...member, inviterId: invite.inviterId, joinedAt: getTimestamp(context.clock) });
     updateInviteStatus(database, { id: invite.id, status: 'accepted' });
     revokePendingInvitesTo(database, { email: requireUser(context, userId).email, familyId });
 

@@ -19,7 +19,9 @@ import { getUserLocale } from '../../i18n/recipients.js';
 import { LIMITS } from '../../limits.js';
 import type { Invite, Invitee, InviteInput } from '../../schemas/invites.js';
 import { createSignature, hashToken } from '../../tokens.js';
+import { assertGuardianIsNotProvisional } from '../families/guardianships.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
+import { consumeMailQuota } from '../mail/mailLimit.js';
 import { enqueueMail } from '../mail/sendMail.js';
 import { loadMedia } from '../media/attachments.js';
 import { notifyUsers } from '../notifications/notify.js';
@@ -51,9 +53,10 @@ export function createAlreadyMemberError(familyId: string): ApiError {
 }
 
 /** Throws unless `person` is living, not a pet and has no account. For a child, `inviterId` must be a guardian. */
-export function assertCanHandOver({ database }: Context, inviterId: string, person: PersonRow): void {
+export function assertCanHandOver(context: Context, inviterId: string, person: PersonRow): void {
   if (person.userId) throw createAlreadyMemberError(person.familyId);
-  const isGuardianMissing = person.kind === 'child' && !listGuardianIds(database, person.id).includes(inviterId);
+  assertGuardianIsNotProvisional(context, { personId: person.id, userId: inviterId });
+  const isGuardianMissing = person.kind === 'child' && !listGuardianIds(context.database, person.id).includes(inviterId);
   if (person.isDeceased || person.kind === 'pet' || isGuardianMissing) {
     throw new ApiError(
       409,
@@ -65,6 +68,7 @@ export function assertCanHandOver({ database }: Context, inviterId: string, pers
 
 function deliverInvite(context: Context, inviter: Member, invite: InviteRow): void {
   if (!invite.email) return;
+  consumeMailQuota(context, inviter.userId, invite.email);
   const invitee = findUserByEmail(context.database, invite.email);
   if (invitee && listHiddenUserIds(context.database, inviter.userId).includes(invitee.id)) return;
 

@@ -1,8 +1,10 @@
 import escapeHtml from 'escape-html';
-import sanitizeHtml, { type Attributes } from 'sanitize-html';
+import sanitizeHtml, { type Attributes, type IOptions } from 'sanitize-html';
+import { ApiError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
 import type { Media } from '../../schemas/media.js';
 
-export interface SanitizedBody {
+interface SanitizedBody {
   bodyHtml: string;
   bodyText: string;
   mediaIds: string[];
@@ -30,12 +32,34 @@ function extractText(sanitizedHtml: string): string {
     .replace(/\s+/g, ' ');
 }
 
+/** Ends the parse at a limit. The parser's time per tag grows with the depth, which `nestingLimit` does not bound. */
+function createStructureLimits(): Pick<IOptions, 'onOpenTag' | 'onCloseTag'> {
+  const { journalNestingDepth, journalElementCount } = LIMITS;
+  let depth = 0;
+  let elementCount = 0;
+  return {
+    onOpenTag() {
+      depth += 1;
+      elementCount += 1;
+      if (depth > journalNestingDepth) {
+        throw new ApiError(400, 'LIMIT_EXCEEDED', `bodyHtml exceeds the nesting limit of ${journalNestingDepth} elements.`);
+      }
+      if (elementCount > journalElementCount) {
+        throw new ApiError(400, 'LIMIT_EXCEEDED', `bodyHtml exceeds the limit of ${journalElementCount} elements.`);
+      }
+    },
+    onCloseTag() {
+      depth -= 1;
+    },
+  };
+}
+
 /** Keeps the allow-listed markup, web links, and the photos that `isPhotoAllowed` accepts. */
-export function sanitizeBody(html: string, isPhotoAllowed: (mediaId: string) => boolean): SanitizedBody {
-  const bodyHtml = sanitizeHtml(html, {
+export function sanitizeBody(html: string, isPhotoAllowed: (mediaId: string) => boolean): string {
+  return sanitizeHtml(html, {
     allowedTags: [...BLOCK_TAGS, 'strong', 'em', 'a'],
     allowedAttributes: { a: ['href'], img: ['data-media-id'] },
-    nestingLimit: 20,
+    ...createStructureLimits(),
     transformTags: {
       b: 'strong',
       i: 'em',
@@ -50,6 +74,10 @@ export function sanitizeBody(html: string, isPhotoAllowed: (mediaId: string) => 
     },
     exclusiveFilter: ({ tag, attribs }) => tag === 'img' && !attribs['data-media-id'],
   });
+}
+
+/** Adds to the sanitized `bodyHtml` what is stored with it. */
+export function describeBody(bodyHtml: string): SanitizedBody {
   const mediaIds = new Set(Array.from(bodyHtml.matchAll(STORED_PHOTO_PATTERN), (match) => String(match[1])));
   return { bodyHtml, bodyText: extractText(bodyHtml), mediaIds: [...mediaIds] };
 }

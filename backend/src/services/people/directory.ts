@@ -12,7 +12,7 @@ import { loadRelations } from './relations.js';
 import { formatTreeJson } from './treeJson.js';
 import { withTreeLock } from './treeLock.js';
 
-function presentPeople(context: Context, relations: Map<string, string>, rows: PersonSummaryRow[]): Person[] {
+export function presentPeople(context: Context, relations: Map<string, string>, rows: PersonSummaryRow[]): Person[] {
   const personIds = rows.map((row) => row.id);
   const photos = loadMediaByResource(context, 'person', personIds);
   const guardians = groupBy(listGuardiansOfPeople(context.database, personIds), (guardian) => guardian.personId);

@@ -4,3 +4,6 @@ import { defineEvent } from '../../jobs/definitions.js';
 export const deathFinalized = defineEvent<{ personId: string; familyId: string; holderId: string | null }>(
   'person.deathFinalized',
 );
+
+/** Parent edges were added to, or removed from, the family's tree. */
+export const lineageChanged = defineEvent<{ familyId: string }>('tree.lineageChanged');

@@ -1,7 +1,9 @@
 import type { Context } from '../../context.js';
-import { deleteGuardian, insertGuardian, listGuardianIds } from '../../db/repositories/guardians.js';
+import { deleteGuardian, findGuardian, listGuardianIds, listSolelyManagedIds } from '../../db/repositories/guardians.js';
 import { ApiError, createForbiddenError, createInvalidInputError } from '../../errors.js';
+import { guardHandover } from '../accessGrants/handover.js';
 import { personChanged } from '../families/events.js';
+import { appointGuardian } from '../families/guardianships.js';
 import { requireMemberIds } from '../families/members.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { requireEditablePerson } from './permissions.js';
@@ -15,8 +17,10 @@ export function addGuardian(context: Context, userId: string, personId: string, 
     requireMemberIds(context, person.familyId, [guardianId]);
     if (listGuardianIds(context.database, personId).includes(guardianId)) return;
 
-    insertGuardian(context.database, { personId, userId: guardianId });
-    context.jobs.raise(personChanged, { personId });
+    // The new guardian inherits the caller's provisional period and death report.
+    const callerRole = findGuardian(context.database, { personId, userId });
+    if (!callerRole) guardHandover(context, { actorId: userId, personId, reason: 'guardianship' });
+    appointGuardian(context, { deathReportId: null, provisionalUntil: null, ...callerRole, personId, userId: guardianId });
     notifyUsers(context, {
       kind: 'guardianAdded',
       group: 'family',
@@ -33,10 +37,10 @@ export function addGuardian(context: Context, userId: string, personId: string, 
 
 export function removeGuardian(context: Context, userId: string, personId: string, guardianId: string): void {
   context.database.transaction(() => {
-    requireEditablePerson(context, userId, personId);
+    const { member } = requireEditablePerson(context, userId, personId);
     if (guardianId !== userId) throw createForbiddenError(`userId "${guardianId}" is not the caller's own.`);
-    if (listGuardianIds(context.database, personId).length === 1) {
-      throw new ApiError(409, 'LAST_GUARDIAN', `The caller is the only guardian of person "${personId}".`);
+    if (listSolelyManagedIds(context.database, member).includes(personId)) {
+      throw new ApiError(409, 'LAST_GUARDIAN', `The caller is the only living guardian of person "${personId}".`);
     }
     deleteGuardian(context.database, { personId, userId });
     context.jobs.raise(personChanged, { personId });

@@ -1,4 +1,5 @@
 import type { Context } from '../../context.js';
+import { deleteSupersededGrants } from '../../db/repositories/accessGrants.js';
 import { markRecordsMatched } from '../../db/repositories/gedcomImports.js';
 import { deleteGuardiansOf } from '../../db/repositories/guardians.js';
 import {
@@ -14,9 +15,9 @@ import { deletePeople, updatePersonDetails, type PersonRow } from '../../db/repo
 import { listPeopleWithContent, movePersonReferences } from '../../db/repositories/personReferences.js';
 import { listDescendantIds } from '../../db/repositories/relationships.js';
 import { ApiError, createInvalidInputError } from '../../errors.js';
+import { guardHandover } from '../accessGrants/handover.js';
 import { personChanged } from '../families/events.js';
 import { requireFamilyPerson } from '../families/members.js';
-import { preserveJournalReaders } from './journalReaders.js';
 import { canEditPerson, getHolderId, requireEditablePerson, requireVisiblePerson } from './permissions.js';
 
 /**
@@ -60,6 +61,7 @@ function fillMissingDetails({ database }: Context, kept: PersonRow, duplicate: P
 
 function moveContent({ database }: Context, kept: PersonRow, duplicateId: string): void {
   const pair = { keptId: kept.id, duplicateId };
+  deleteSupersededGrants(database, pair);
   deleteRedundantPartnerEdges(database, pair);
   moveUndeliveredCardEntries(database, pair);
   deleteUnsignedCards(database, duplicateId);
@@ -79,19 +81,16 @@ function moveContent({ database }: Context, kept: PersonRow, duplicateId: string
 /** Merges `personId` and `duplicatePersonId`, and returns the id of the row that is kept. */
 export function mergePeople(context: Context, userId: string, personId: string, duplicatePersonId: string): string {
   return context.database.transaction(() => {
-    const { person, member } = requireVisiblePerson(context, userId, personId);
+    const { person } = requireVisiblePerson(context, userId, personId);
     const other = requireFamilyPerson(context, person.familyId, duplicatePersonId);
     const [kept, duplicate] = rankPerson(other) > rankPerson(person) ? [other, person] : [person, other];
     validateMerge(context, userId, kept, duplicate);
 
     if (canEditPerson(context, userId, kept)) fillMissingDetails(context, kept, duplicate);
-    const merge = {
-      merger: member,
-      duplicateId: duplicate.id,
-      keptId: kept.id,
-      hasKeptAccount: getHolderId(kept) !== null,
-    };
-    preserveJournalReaders(context, merge, () => moveContent(context, kept, duplicate.id));
+    guardHandover(context, { actorId: userId, personId: duplicate.id, reason: 'merge' });
+    // A kept placeholder takes over the duplicate's invites, which were meant for someone else.
+    if (kept.kind === 'placeholder') guardHandover(context, { actorId: userId, personId: kept.id, reason: 'merge' });
+    moveContent(context, kept, duplicate.id);
     context.jobs.raise(personChanged, { personId: kept.id });
     return kept.id;
   });

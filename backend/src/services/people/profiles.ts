@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
+import { listHiddenUserIds } from '../../db/repositories/blocks.js';
 import { deleteGuardiansOf, insertGuardian, listGuardianIds } from '../../db/repositories/guardians.js';
 import {
   countPeople,
@@ -16,7 +17,9 @@ import { listAdjacentRelationships } from '../../db/repositories/relationships.j
 import { ApiError, createForbiddenError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { PersonChanges, PersonInput, Profile } from '../../schemas/people.js';
+import { guardHandover } from '../accessGrants/handover.js';
 import { personChanged } from '../families/events.js';
+import { assertGuardianIsNotProvisional } from '../families/guardianships.js';
 import { requireMember } from '../families/members.js';
 import { attachMedia } from '../media/attachments.js';
 import { announceChange } from '../writes/announceChange.js';
@@ -34,13 +37,15 @@ export function getProfile(context: Context, userId: string, personId: string): 
     relationship,
   }));
   const getPerson = loadPeople(context, member, [personId, ...[...chain, ...relatives].map((link) => link.personId)]);
+  const canEdit = canEditPerson(context, userId, person);
+  const isHolderHidden = listHiddenUserIds(context.database, userId).includes(getHolderId(person) ?? '');
   return {
     ...getPerson(personId),
-    bio: person.bio,
+    bio: canEdit || !isHolderHidden ? person.bio : '',
     isPetCardEnabled: Boolean(person.isPetCardEnabled),
     hasAccount: getHolderId(person) !== null,
-    canEdit: canEditPerson(context, userId, person),
-    deathReport: getDeathReport(context, person),
+    canEdit,
+    deathReport: getDeathReport(context, userId, person),
     relationChain: chain.map((link) => ({ step: link.step, person: getPerson(link.personId) })),
     relatives: relatives.map(({ personId: id, ...relative }) => ({ ...relative, person: getPerson(id) })),
   };
@@ -91,8 +96,11 @@ export function updatePerson(context: Context, userId: string, personId: string,
     validateChanges(context, person, details);
 
     updatePersonDetails(database, details);
-    if (details.kind === 'placeholder') deleteGuardiansOf(database, personId);
-    else if (details.kind !== 'member' && listGuardianIds(database, personId).length === 0) {
+    if (details.kind === 'placeholder') {
+      assertGuardianIsNotProvisional(context, { personId, userId });
+      deleteGuardiansOf(database, personId);
+    } else if (details.kind !== 'member' && listGuardianIds(database, personId).length === 0) {
+      guardHandover(context, { actorId: userId, personId, reason: 'guardianship' });
       insertGuardian(database, { personId, userId });
     }
     if (changes.photoId !== undefined) {
@@ -130,6 +138,7 @@ export function createPerson(context: Context, userId: string, familyId: string,
 export function deletePerson(context: Context, userId: string, personId: string): void {
   const { person } = requireEditablePerson(context, userId, personId);
   if (getHolderId(person) !== null) throw createForbiddenError(`Person "${personId}" has an account.`);
+  assertGuardianIsNotProvisional(context, { personId, userId });
   if (listPeopleWithContent(context.database, [personId]).size > 0) {
     throw new ApiError(409, 'PERSON_HAS_CONTENT', `Person "${personId}" has content that deleting would remove.`);
   }

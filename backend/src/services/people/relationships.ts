@@ -15,7 +15,7 @@ import { ApiError, createInvalidInputError, createNotFoundError } from '../../er
 import type { CoupleStatus, RelationshipInput } from '../../schemas/people.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
 import { announceChange } from '../writes/announceChange.js';
-import { prepareEndorsement } from './journalReaders.js';
+import { lineageChanged } from './events.js';
 
 function announceRelationshipChange(context: Context, { fromPersonId, toPersonId }: RelationshipRow): void {
   for (const id of [fromPersonId, toPersonId]) announceChange(context, { type: 'person', id });
@@ -35,12 +35,11 @@ function validateRelationship(context: Context, familyId: string, input: Relatio
   }
 }
 
-/** `acceptedBy` is a second user who agreed to the relationship, such as the invitee. */
 export function createRelationship(
   context: Context,
   userId: string,
   familyId: string,
-  input: RelationshipInput & { acceptedBy?: string },
+  input: RelationshipInput,
 ): RelationshipRow {
   return context.database.transaction(() => {
     requireMember(context, userId, familyId);
@@ -49,10 +48,8 @@ export function createRelationship(
     const coupleStatus = type === 'partner' ? (input.coupleStatus ?? 'partnered') : null;
     const relationship = { id: randomUUID(), type, fromPersonId, toPersonId, coupleStatus };
     const createdAt = getTimestamp(context.clock);
-    const endorserIds = [userId, input.acceptedBy ?? userId];
-    const ignoreUnendorsedEdges = prepareEndorsement(context, { familyId, endorserIds });
     insertRelationship(context.database, { ...relationship, familyId, createdBy: userId, createdAt });
-    ignoreUnendorsedEdges([relationship]);
+    if (type === 'parent') context.jobs.raise(lineageChanged, { familyId });
     announceRelationshipChange(context, relationship);
     return relationship;
   });
@@ -88,5 +85,6 @@ export function updateRelationship(
 export function deleteRelationship(context: Context, userId: string, id: string): void {
   const relationship = requireRelationship(context, userId, id);
   deleteRelationshipRow(context.database, id);
+  if (relationship.type === 'parent') context.jobs.raise(lineageChanged, { familyId: relationship.familyId });
   announceRelationshipChange(context, relationship);
 }

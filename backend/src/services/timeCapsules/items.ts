@@ -9,9 +9,11 @@ import {
 } from '../../db/repositories/timeCapsules.js';
 import { ApiError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
-import type { TimeCapsuleItemInput } from '../../schemas/timeCapsules.js';
-import { attachMedia } from '../media/attachments.js';
+import type { TimeCapsuleItemEdit, TimeCapsuleItemInput } from '../../schemas/timeCapsules.js';
+import { attachMedia, loadMedia } from '../media/attachments.js';
 import { requirePremium } from '../accounts/requirePremium.js';
+import { announceChange } from '../writes/announceChange.js';
+import { mergeText } from '../writes/mergeText.js';
 import { requireDraft } from './timeCapsules.js';
 
 function saveItem(
@@ -28,6 +30,7 @@ function saveItem(
     mediaIds: mediaId ? [mediaId] : [],
     allowedKinds: ['photo', 'video', 'audio'],
   });
+  announceChange(context, { type: 'timeCapsuleItem', id });
 }
 
 function requireDraftItem(context: Context, userId: string, id: string): TimeCapsuleItemRow {
@@ -43,6 +46,7 @@ export function addTimeCapsuleItem(
   userId: string,
   timeCapsuleId: string,
   input: TimeCapsuleItemInput,
+  id: string = randomUUID(),
 ): string {
   return context.database.transaction(() => {
     requireDraft(context, userId, timeCapsuleId);
@@ -56,19 +60,28 @@ export function addTimeCapsuleItem(
         `The time capsule has reached the limit of ${LIMITS.capsuleItemCount} items.`,
       );
     }
-    const id = randomUUID();
     saveItem(context, userId, { id, timeCapsuleId }, input);
     return id;
   });
 }
 
-export function updateTimeCapsuleItem(context: Context, userId: string, id: string, input: TimeCapsuleItemInput): void {
+export function updateTimeCapsuleItem(context: Context, userId: string, id: string, edit: TimeCapsuleItemEdit): void {
   context.database.transaction(() => {
-    saveItem(context, userId, requireDraftItem(context, userId, id), input);
+    const item = requireDraftItem(context, userId, id);
+    const { mediaId = loadMedia(context, { type: 'timeCapsuleItem', id })[0]?.id } = edit;
+    const text = mergeText({
+      field: 'text',
+      maxLength: LIMITS.capsuleLetterLength,
+      current: item.text,
+      edited: edit.text,
+      base: edit.base?.text,
+    });
+    saveItem(context, userId, item, { text, mediaId });
   });
 }
 
 export function deleteTimeCapsuleItem(context: Context, userId: string, id: string): void {
   requireDraftItem(context, userId, id);
+  announceChange(context, { type: 'timeCapsuleItem', id });
   deleteCapsuleItemRow(context.database, id);
 }

@@ -1,5 +1,6 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
+import { findGrant } from '../../db/repositories/accessGrants.js';
 import {
   findCapsule,
   listRecipientIds,
@@ -9,29 +10,47 @@ import {
 } from '../../db/repositories/timeCapsules.js';
 import { ApiError } from '../../errors.js';
 import { defineJob } from '../../jobs/definitions.js';
+import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import type { TimeCapsuleSummary } from '../../schemas/timeCapsules.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
 import { computeUnlockInstant, presentCapsule, requireDraft } from './timeCapsules.js';
 
 export const openTimeCapsuleJob = defineJob<{ timeCapsuleId: string }>('timeCapsules.open');
 
-function notifyRecipients(context: Context, capsule: TimeCapsuleRow): void {
+function notifyAboutCapsule(context: Context, capsule: TimeCapsuleRow, kind: NotificationKind, recipientIds: string[]): void {
   const isOpen = capsule.status === 'open';
   const resource = { type: 'timeCapsule', id: capsule.id } as const;
-  const personIds = listRecipientIds(context.database, capsule.id);
   notifyUsers(context, {
-    kind: isOpen ? 'timeCapsuleOpened' : 'timeCapsuleSealed',
+    kind,
     group: isOpen ? 'reminders' : 'family',
+    // The sealed capsule's screen promises this notification.
+    isMandatory: isOpen,
     familyId: capsule.familyId,
-    recipientIds: personIds.flatMap((personId) => listRepresentativeIds(context, personId)),
-    // Opening has no `actorId`, so that an owner who is a recipient or a guardian is notified too.
-    actorId: isOpen ? undefined : capsule.ownerId,
+    recipientIds,
     personId: capsule.ownerPersonId ?? undefined,
     source: resource,
     target: resource,
     isMemory: true,
   });
+}
+
+function notifyRecipients(
+  context: Context,
+  capsule: TimeCapsuleRow,
+  personIds = listRecipientIds(context.database, capsule.id),
+): void {
+  const userIds = personIds.flatMap((personId) => listRepresentativeIds(context, personId));
+  const kind = capsule.status === 'open' ? 'timeCapsuleOpened' : 'timeCapsuleSealed';
+  notifyAboutCapsule(context, capsule, kind, userIds.filter((userId) => userId !== capsule.ownerId));
+}
+
+/** Reaches nobody for a draft, which only its owner can see. */
+export function notifyApprovedRecipient(context: Context, grantId: string): void {
+  const grant = findGrant(context.database, grantId);
+  const capsule = findCapsule(context.database, grant?.timeCapsuleId ?? '');
+  if (grant && capsule) notifyRecipients(context, capsule, [grant.personId]);
 }
 
 export function sealTimeCapsule(context: Context, userId: string, timeCapsuleId: string): TimeCapsuleSummary {
@@ -47,6 +66,7 @@ export function sealTimeCapsule(context: Context, userId: string, timeCapsuleId:
       sealedAt: getTimestamp(context.clock),
       unlockAt: computeUnlockInstant(context, userId, draft.unlockDate),
     };
+    announceChange(context, { type: 'timeCapsule', id: timeCapsuleId });
     upsertCapsule(database, capsule);
     context.jobs.enqueue(openTimeCapsuleJob, { timeCapsuleId }, { runAt: capsule.unlockAt });
     notifyRecipients(context, capsule);
@@ -59,6 +79,8 @@ export function openTimeCapsule(context: Context, timeCapsuleId: string): void {
   const sealedCapsule = findCapsule(context.database, timeCapsuleId);
   if (!sealedCapsule) return;
   const capsule: TimeCapsuleRow = { ...sealedCapsule, status: 'open' };
+  announceChange(context, { type: 'timeCapsule', id: timeCapsuleId });
   upsertCapsule(context.database, capsule);
   notifyRecipients(context, capsule);
+  notifyAboutCapsule(context, capsule, 'ownTimeCapsuleOpened', [capsule.ownerId]);
 }

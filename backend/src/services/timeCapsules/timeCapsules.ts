@@ -3,6 +3,7 @@ import { Temporal } from 'temporal-polyfill';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
+import { deleteFormerRecipientGrants } from '../../db/repositories/accessGrants.js';
 import {
   countOwnCapsules,
   deleteCapsuleRow,
@@ -16,12 +17,15 @@ import {
 } from '../../db/repositories/timeCapsules.js';
 import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
-import type { TimeCapsule, TimeCapsuleInput, TimeCapsuleSummary } from '../../schemas/timeCapsules.js';
+import type { TimeCapsule, TimeCapsuleEdit, TimeCapsuleInput, TimeCapsuleSummary } from '../../schemas/timeCapsules.js';
+import { applyListEdit } from '../../shared/listEdits.js';
 import { getAccountTimeZone, toDateInZone, toInstantInZone } from '../calendar/dates.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
 import { loadMediaByResource } from '../media/attachments.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { requirePremium } from '../accounts/requirePremium.js';
+import { announceChange } from '../writes/announceChange.js';
+import { assertListWithinLimit } from '../writes/listEdits.js';
 
 const UNLOCK_HOUR = 8;
 
@@ -58,20 +62,19 @@ export function computeUnlockInstant(context: Context, userId: string, unlockDat
   return toInstantInZone(unlockDate, timeZone, UNLOCK_HOUR);
 }
 
-function saveDraft(
-  context: Context,
-  capsule: Omit<TimeCapsuleRow, 'title' | 'unlockDate' | 'unlockAt'>,
-  { title, unlockDate, recipientIds }: TimeCapsuleInput,
-): TimeCapsuleSummary {
-  for (const personId of recipientIds) {
+/** Checks only the added recipients, so that one who has left since does not block an edit. */
+function saveRecipients(context: Context, capsule: TimeCapsuleRow, edit: TimeCapsuleEdit['recipientIds']): void {
+  const currentIds = listRecipientIds(context.database, capsule.id);
+  const recipientIds = applyListEdit(currentIds, edit);
+  if (recipientIds.length === 0) throw createInvalidInputError('recipientIds would be empty.');
+  assertListWithinLimit('recipientIds', recipientIds, LIMITS.selectedPeopleCount);
+  for (const personId of recipientIds.filter((id) => !currentIds.includes(id))) {
     const { kind, userId } = requireFamilyPerson(context, capsule.familyId, personId);
     if (kind === 'child' || (kind === 'member' && userId !== null)) continue;
     throw createInvalidInputError(`recipientIds has "${personId}", who is neither a member nor a child.`);
   }
-  const row = { ...capsule, title, unlockDate, unlockAt: computeUnlockInstant(context, capsule.ownerId, unlockDate) };
-  upsertCapsule(context.database, row);
-  replaceRecipients(context.database, row.id, recipientIds);
-  return presentCapsule(context, row);
+  replaceRecipients(context.database, capsule.id, recipientIds);
+  deleteFormerRecipientGrants(context.database, capsule.id);
 }
 
 export function listTimeCapsules(
@@ -101,7 +104,8 @@ export function createTimeCapsule(
   context: Context,
   userId: string,
   familyId: string,
-  input: TimeCapsuleInput,
+  { title, unlockDate, recipientIds }: TimeCapsuleInput,
+  id: string = randomUUID(),
 ): TimeCapsuleSummary {
   return context.database.transaction(() => {
     const { personId } = requireMember(context, userId, familyId);
@@ -113,31 +117,35 @@ export function createTimeCapsule(
         `The account has reached the limit of ${LIMITS.capsuleCount} time capsules.`,
       );
     }
-    const createdAt = getTimestamp(context.clock);
-    return saveDraft(
-      context,
-      {
-        id: randomUUID(),
-        familyId,
-        ownerId: userId,
-        ownerPersonId: personId,
-        status: 'draft',
-        sealedAt: null,
-        createdAt,
-      },
-      input,
-    );
+    const capsule: TimeCapsuleRow = {
+      id,
+      familyId,
+      ownerId: userId,
+      ownerPersonId: personId,
+      title,
+      status: 'draft',
+      unlockDate,
+      unlockAt: computeUnlockInstant(context, userId, unlockDate),
+      sealedAt: null,
+      createdAt: getTimestamp(context.clock),
+    };
+    upsertCapsule(context.database, capsule);
+    saveRecipients(context, capsule, recipientIds);
+    announceChange(context, { type: 'timeCapsule', id });
+    return presentCapsule(context, capsule);
   });
 }
 
-export function updateTimeCapsule(
-  context: Context,
-  userId: string,
-  id: string,
-  input: TimeCapsuleInput,
-): TimeCapsuleSummary {
+export function updateTimeCapsule(context: Context, userId: string, id: string, edit: TimeCapsuleEdit): TimeCapsuleSummary {
   return context.database.transaction(() => {
-    return saveDraft(context, requireDraft(context, userId, id), input);
+    const draft = requireDraft(context, userId, id);
+    const { title = draft.title, unlockDate = draft.unlockDate } = edit;
+    const unlockAt = edit.unlockDate ? computeUnlockInstant(context, userId, unlockDate) : draft.unlockAt;
+    const capsule = { ...draft, title, unlockDate, unlockAt };
+    announceChange(context, { type: 'timeCapsule', id });
+    upsertCapsule(context.database, capsule);
+    saveRecipients(context, capsule, edit.recipientIds);
+    return presentCapsule(context, capsule);
   });
 }
 
@@ -147,6 +155,7 @@ export function deleteTimeCapsule(context: Context, userId: string, id: string):
   const canModerate = capsule.status === 'open' && requireMember(context, userId, capsule.familyId).isAdmin;
   if (capsule.ownerId !== userId && !canModerate)
     throw createForbiddenError(`The caller does not own time capsule "${id}".`);
+  announceChange(context, { type: 'timeCapsule', id });
   deleteCapsuleRow(context.database, id);
   withdrawNotifications(context, { type: 'timeCapsule', id });
 }

@@ -1,0 +1,3 @@
+import { defineEvent } from '../../jobs/definitions.js';
+
+export const grantApproved = defineEvent<{ grantId: string }>('accessGrant.approved');

@@ -1,0 +1,77 @@
+import { cpSync } from 'node:fs';
+import { basename } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { describe, expect, it } from 'vitest';
+import { openDatabase } from '../../src/db/database.js';
+import { applyMigrations } from '../../src/db/migrations.js';
+import { createTemporaryDirectory } from '../support/directories.js';
+
+const MEMBER_NAMES = ['ann', 'ben', 'cleo', 'dan'];
+
+/** Runs `sql` on the schema of 1.2.0, with a family of `MEMBER_NAMES` as user and person ids, and then migrates. */
+function migrateRows(sql) {
+  const directory = createTemporaryDirectory();
+  const isReleased = (path) => !path.endsWith('.sql') || basename(path) < '131';
+  cpSync(fileURLToPath(new URL('../../migrations', import.meta.url)), directory, { recursive: true, filter: isReleased });
+  const database = openDatabase(':memory:');
+  applyMigrations(database, directory);
+  database.connection.exec(`
+    CREATE TEMP TABLE names AS SELECT value AS name FROM json_each('${JSON.stringify(MEMBER_NAMES)}');
+    INSERT INTO families (id, name, created_at) VALUES ('family', 'Family', '');
+    INSERT INTO credentials (id) SELECT name FROM names;
+    INSERT INTO users (id, auth_id, email, time_zone, created_at) SELECT name, name, name, 'UTC', '' FROM names;
+    INSERT INTO people (id, family_id, user_id, kind, name, created_at)
+      SELECT name, 'family', name, 'member', name, '2027-01-01T00:00:00.000Z' FROM names;
+    ${sql}`);
+  applyMigrations(database);
+  return database;
+}
+
+describe('a descendants journal of 1.2.0', () => {
+  const JOURNAL_SQL = `
+    INSERT INTO people (id, family_id, kind, name, is_deceased, created_at) VALUES ('late', 'family', 'placeholder', 'Late', 1, '');
+    INSERT INTO relationships (id, family_id, type, from_person_id, to_person_id, created_at) VALUES
+      ('1', 'family', 'parent', 'ann', 'late', ''), ('2', 'family', 'parent', 'late', 'ben', ''),
+      ('3', 'family', 'parent', 'ann', 'cleo', '');
+    INSERT INTO journals VALUES (1, 'journal', 'family', 'ann', 'ann', 'Title', 'descendants', 'blank', 1, 0, '', '', '', '');`;
+
+  it.each([
+    ['', ['ben', 'cleo']],
+    [`INSERT INTO journal_ignored_edges VALUES ('journal', '3')`, ['ben']],
+    [`INSERT INTO journal_reader_overrides VALUES ('journal', 'ben', 0), ('journal', 'dan', 1)`, ['cleo', 'dan']],
+  ])('with the exceptions "%s" has the readers %j', (exceptionSql, expected) => {
+    const database = migrateRows(JOURNAL_SQL + exceptionSql);
+
+    expect(database.pluck(`SELECT person_id FROM access_grants WHERE status = 'approved' ORDER BY 1`)).toEqual(expected);
+  });
+});
+
+describe('a death report of 1.2.0', () => {
+  const REPORT_SQL = `INSERT INTO death_reports VALUES ('ann', 'ben', 'cleo', '2027', 'hash', '2027-01-20T00:00:00.000Z');`;
+
+  it('keeps its confirmer, its time and its mailed link', () => {
+    const database = migrateRows(REPORT_SQL);
+
+    expect(database.all('SELECT * FROM death_reports JOIN death_report_tokens ON death_report_id = person_id')).toMatchObject([
+      { confirmer_id: 'cleo', reported_at: '2027-01-13T00:00:00.000Z', token_hash: 'hash' },
+    ]);
+  });
+
+  it('loses a confirmer whom the reporter had just invited', () => {
+    const database = migrateRows(`${REPORT_SQL}
+      INSERT INTO invites VALUES (1, 'invite', 'family', 'ben', NULL, 'hash', 'self', 'cleo', 'accepted', '', '2027-01-10T00:00:00.000Z')`);
+
+    expect(database.pluck('SELECT confirmer_id FROM death_reports')).toEqual([null]);
+  });
+
+  it('makes the guardianships that it passed on provisional', () => {
+    const database = migrateRows(`${REPORT_SQL}
+      UPDATE people SET kind = 'memorial' WHERE id = 'ann';
+      INSERT INTO people (id, family_id, kind, name, created_at) VALUES ('child', 'family', 'child', 'Child', '');
+      INSERT INTO guardians (person_id, user_id) VALUES ('child', 'ann'), ('ann', 'ben'), ('child', 'ben')`);
+
+    expect(database.all('SELECT * FROM guardians WHERE provisional_until IS NOT NULL')).toMatchObject([
+      { person_id: 'child', user_id: 'ben', death_report_id: 'ann' },
+    ]);
+  });
+});
