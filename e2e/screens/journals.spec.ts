@@ -21,3 +21,19 @@ test('captures the journal routes', async ({ openApp }) => {
   await selectTab(page, /^Descendants/);
   await captureScreen(page, 'journals-visibility');
 });
+
+test('captures the readers of a descendants journal', async ({ openApp }) => {
+  const { page } = await openApp('helen');
+  await openStories(page);
+  await selectTab(page, 'Journals');
+  await tapButton(page, /^Someone needs your answer/);
+  await findText(page, 'Let Noah read it').waitFor();
+  await captureScreen(page, 'journals-requests');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'What my mother told me');
+  await findText(page, 'Who will read it').waitFor();
+  await captureScreen(page, 'journals-descendants');
+  await tapButton(page, /^Who will read it/);
+  await findText(page, 'A reader, on Linden').first().waitFor();
+  await captureScreen(page, 'journals-readers');
+});

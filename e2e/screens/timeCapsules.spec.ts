@@ -19,6 +19,10 @@ test('captures each TimeCapsule status', async ({ openApp }) => {
   await captureScreen(page, 'timeCapsules-draft');
   await tapButton(page, 'Write');
   await captureScreen(page, 'timeCapsules-letter');
+  await page.getByLabel('Your letter').fill('One more thing about the gate.');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'timeCapsules-unfinished');
+  await tapButton(page, 'Finish it');
   for (const kind of ['Photo', 'Voice']) {
     await tapButton(page, 'Back');
     await tapButton(page, kind);

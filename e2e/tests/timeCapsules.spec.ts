@@ -14,7 +14,10 @@ test('a sealed time capsule opens for its recipient on its date', async ({ serve
   await tapButton(annPage, 'Done');
   await tapButton(annPage, 'Continue');
   await tapButton(annPage, 'Write');
-  await annPage.getByLabel('Your letter').fill('I knew you could do it.');
+  await annPage.getByLabel('Your letter').pressSequentially('I knew you could do it.');
+  await tapButton(annPage, 'Back');
+  await expect(annPage.getByRole('button', { name: 'Seal the capsule' })).toBeDisabled();
+  await tapButton(annPage, 'Finish it');
   await tapButton(annPage, 'Put it in the capsule');
   await tapButton(annPage, 'Seal the capsule');
   await tapButton(annPage, 'Seal it');

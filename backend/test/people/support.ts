@@ -61,7 +61,7 @@ export async function joinByInvite(app, inviter, name, personId?) {
   const placement = personId ? { relationType: 'self', relatedPersonId: personId } : { relationType: 'partner' };
   const { body: invite } = await inviter.post(`${inviter.familyPath}/invites`, placement);
   const invitee = await app.addMember(name);
-  const { body: membership } = await invitee.post('/api', {
+  const { body: membership } = await invitee.post('/api/invite-acceptances', {
     invite: { token: invite.url.split('/').at(-1) },
   });
   return { ...invitee, personId: membership.personId, familyId: inviter.familyId, familyPath: inviter.familyPath };

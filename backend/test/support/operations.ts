@@ -19,7 +19,7 @@ export const OPERATIONS = Object.entries(document.paths).flatMap(([path, methods
 /** The id fields whose table does not follow from their name. The first match wins. */
 const ID_TABLES = [
   [/(media|photo)Ids?$/i, 'media'],
-  [/personIds?$|^recipientIds$/i, 'people'],
+  [/personIds?$|^(recipient|reader)Ids$/i, 'people'],
   [/^(userId|viewerIds|coHostIds|recipientId)$/, 'users'],
   [/^familyId$/, 'families'],
   [/^cardEntryId$/, 'card_entries'],

@@ -32,7 +32,7 @@ describe('a draft time capsule', () => {
   it('can be edited', async () => {
     const { ann, path, itemPath } = await createDraft();
 
-    await ann.patch(itemPath, { text: 'Rewritten' });
+    await ann.patch(itemPath, { text: 'Rewritten', mediaId: null });
 
     expect((await ann.get(path)).body.items).toMatchObject([{ text: 'Rewritten', media: null }]);
   });

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { use, useMemo, type ComponentProps, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { DeathReportQuestion } from '../components/people/DeathReportQuestion';
 import { UpdateGate } from '../components/settings/UpdateGate';
 import { FeedbackProvider } from '../components/ui';
 import { useRuntime } from '../hooks/useRuntime';
@@ -44,6 +45,7 @@ export function AppNavigation(containerProps: Omit<ContainerProps, 'children'>):
         <AppContainer {...containerProps}>
           <UpdateGate>
             <RootNavigator />
+            <DeathReportQuestion />
           </UpdateGate>
           {feedbackOutlet}
         </AppContainer>

@@ -19,6 +19,7 @@ interface StoredWrite {
 const VERSION_0_BODY_MIGRATIONS: Record<string, (body: Record<string, unknown>) => Record<string, unknown>> = {
   // The PUT reset an omitted field to its default; the PATCH leaves it unchanged.
   updateWishList: (body) => ({ isForBirthday: false, eventId: null, occasion: '', ...body }),
+  updateTimeCapsuleItem: (body) => ({ mediaId: null, ...body }),
 };
 
 function migrateFromVersion0({ lane, invalidates, request, ...write }: StoredWrite): StoredWrite {

@@ -43,7 +43,7 @@ export function replaceItems<List extends { items: unknown[] }>(list: List, item
 }
 
 /** `isLocalFile` stays true for the result, because its `url` is empty. */
-function convertToMedia(file: LocalFile): Schemas['Media'] {
+export function convertToMedia(file: LocalFile): Schemas['Media'] {
   return { width: null, height: null, durationSec: null, ...file, url: '', thumbnailUrl: null, thumbhash: null };
 }
 

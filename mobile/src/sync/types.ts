@@ -29,8 +29,8 @@ export interface WriteDefinition<Id extends OperationId = OperationId> {
     /** The `narrowing` part is queued as a write of its own, so no refusal or upload of the `rest` affects it. */
     split(body: RequestBody<Id>): { narrowing: RequestBody<Id>; rest: RequestBody<Id> };
   };
-  /** Returns one request that replaces an unsent write to the same path and the next one. */
-  combine?(earlier: ApiRequest<Id>, later: ApiRequest<Id>): ApiRequest<Id>;
+  /** Returns one request that replaces an unsent write to the same path and the next one, or undefined to send both. */
+  combine?(earlier: ApiRequest<Id>, later: ApiRequest<Id>): ApiRequest<Id> | undefined;
 }
 
 /** A queued write, with what `applyWrite` needs to build the server's future response. `operationId` narrows it. */

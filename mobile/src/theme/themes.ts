@@ -85,6 +85,7 @@ const classicTypography = {
   bookTitle: createTextStyle('Fraunces_600SemiBold', 30, 38),
   bookHeading: createTextStyle('Fraunces_600SemiBold', 19, 25),
   bookBody: createTextStyle('Fraunces_400Regular', 17, 27),
+  bookBoldItalic: createTextStyle('Fraunces_600SemiBold_Italic', 17, 27),
   bookItalic: createTextStyle('Fraunces_400Regular_Italic', 17, 27),
   handwriting: createTextStyle('Caveat_500Medium', 23, 27),
   handwritingLarge: createTextStyle('Caveat_500Medium', 29, 33),

@@ -17,6 +17,7 @@ export const DESTINATIONS: Record<Target['type'], (id: string) => Destination> =
   answer: (answerId) => ({ name: 'Answer', params: { answerId } }),
   biography: (personId) => ({ name: 'Biography', params: { personId } }),
   journal: (journalId) => ({ name: 'Journal', params: { journalId } }),
+  accessRequests: () => ({ name: 'AccessRequests', params: undefined }),
   wishList: (wishListId) => ({ name: 'WishList', params: { wishListId } }),
   giving: () => ({ name: 'Giving', params: undefined }),
   timeCapsule: (timeCapsuleId) => ({ name: 'TimeCapsule', params: { timeCapsuleId } }),

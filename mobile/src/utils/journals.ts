@@ -18,14 +18,6 @@ export const VISIBILITY_APPEARANCES: Record<JournalVisibility, { icon: IconName;
   descendants: { icon: 'sunrise', tone: 'memorial' },
 };
 
-/** Replaces the signed URLs in `html`, which may have expired in a draft, with the current URLs of `photos`. */
-export function renewPhotoUrls(html: string, photos: Schemas['Media'][]): string {
-  return html.replace(/src="[^"]*\/files\/([\w-]+)\/[^"]*"/g, (attribute, mediaId: string) => {
-    const photo = photos.find(({ id }) => id === mediaId);
-    return photo ? `src="${photo.url}"` : attribute;
-  });
-}
-
 /** A webview cannot load the app's bundled fonts, so the CSS uses the system serif font. */
 export function buildEditorCss({ colors, typography }: Theme, fontScale: number, placeholder: string): string {
   return `

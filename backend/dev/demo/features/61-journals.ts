@@ -1,8 +1,8 @@
 import { createJournal } from '../../../src/services/journals/journals.js';
 import type { DemoSeed } from '../demo.js';
 
-const seedJournals: DemoSeed = async ({ context, familyId, members, uploadPhoto, runInPast }) => {
-  const { emma, helen, daniel } = members;
+const seedJournals: DemoSeed = async ({ context, familyId, members, profileIds, uploadPhoto, runInPast }) => {
+  const { emma, helen, daniel, claire } = members;
   const journals = [
     {
       owner: emma,
@@ -43,6 +43,16 @@ const seedJournals: DemoSeed = async ({ context, familyId, members, uploadPhoto,
   for (const { owner, daysAgo, ...journal } of journals) {
     await runInPast(daysAgo * 24, () => createJournal(context, owner.userId, familyId, journal));
   }
+
+  // `readerIds` leaves Noah out, so Helen has a request to decide.
+  await runInPast(4 * 24, () =>
+    createJournal(context, helen.userId, familyId, {
+      title: 'What my mother told me',
+      visibility: 'descendants',
+      readerIds: [emma.personId, claire.personId, profileIds.lily],
+      bodyHtml: '<p>She said these were for <strong><em>much</em> later</strong>, and so I have kept them.</p>',
+    }),
+  );
 };
 
 export default seedJournals;

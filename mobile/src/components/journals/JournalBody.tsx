@@ -4,6 +4,7 @@ import { Text as InlineText } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createThemedStyles, spacing } from '../../theme';
+import { readPhotoId } from '../../utils/journalHtml';
 import { MediaView } from '../media/MediaView';
 import { Row, Stack, Text } from '../ui';
 
@@ -29,17 +30,24 @@ function splitIntoBlocks(nodes: HtmlNode[]): (HtmlElement | HtmlNode[])[] {
   return blocks;
 }
 
-function InlineNodes({ nodes }: { nodes: HtmlNode[] }): ReactNode {
+/** Each combination is a font file of its own, so an inner style would replace the outer one. */
+function getFontStyleName(tags: string[]): 'strong' | 'em' | 'strongEm' {
+  if (!tags.includes('em')) return 'strong';
+  return tags.includes('strong') ? 'strongEm' : 'em';
+}
+
+function InlineNodes({ nodes, outerTags = [] }: { nodes: HtmlNode[]; outerTags?: string[] }): ReactNode {
   const styles = useStyles();
   const openUrl = useOpenUrl();
   return nodes.map((node, index) => {
     if (!isElement(node)) return node.type === ElementType.Text ? node.data.replace(/[ \n]+/g, ' ') : null;
     if (node.name === 'br') return '\n';
     const { href } = node.attribs;
+    const tags = [...outerTags, node.name];
     const linkProps = href && { role: 'link' as const, onPress: () => openUrl(href) };
     return (
-      <InlineText key={index} {...linkProps} style={styles[node.name as 'strong' | 'em' | 'a']}>
-        <InlineNodes nodes={node.children} />
+      <InlineText key={index} {...linkProps} style={node.name === 'a' ? styles.a : styles[getFontStyleName(tags)]}>
+        <InlineNodes nodes={node.children} outerTags={tags} />
       </InlineText>
     );
   });
@@ -49,7 +57,7 @@ function Block({ element, photos }: { element: HtmlElement; photos: Photos }): R
   const styles = useStyles();
   const { name, children, attribs } = element;
   if (name === 'img') {
-    const photo = photos.find(({ id }) => id === attribs['data-media-id']);
+    const photo = photos.find(({ id }) => id === readPhotoId(attribs.src ?? ''));
     return photo && <MediaView media={photo} />;
   }
   if (name === 'ul' || name === 'ol') {
@@ -82,7 +90,7 @@ function Blocks({ nodes, photos, isHeading }: { nodes: HtmlNode[]; photos: Photo
         variant={isHeading ? 'bookHeading' : 'bookBody'}
         style={isHeading && { marginTop: spacing.sm }}
       >
-        <InlineNodes nodes={block} />
+        <InlineNodes nodes={block} outerTags={isHeading ? ['strong'] : []} />
       </Text>
     ) : (
       <Block key={index} element={block} photos={photos} />
@@ -99,6 +107,7 @@ export function JournalBody({ journal }: { journal: Schemas['Journal'] }): React
 const useStyles = createThemedStyles(({ colors, typography }) => ({
   strong: { fontFamily: typography.bookHeading.fontFamily },
   em: { fontFamily: typography.bookItalic.fontFamily },
+  strongEm: { fontFamily: typography.bookBoldItalic.fontFamily },
   a: { color: colors.primary, textDecorationLine: 'underline' },
   marker: { minWidth: spacing.lg, flexShrink: 0 },
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.celebration },

@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { OperationId, Schemas } from '../../api/types';
+import type { Schemas } from '../../api/types';
+import { useAccessRequests } from '../../hooks/accessGrants/useAccessGrants';
 import { useJournals } from '../../hooks/journals/useJournals';
 import { useMembership } from '../../hooks/useSession';
-import { useQueuedWrites } from '../../hooks/useWrite';
 import { spacing } from '../../theme';
 import { TEMPLATE_APPEARANCES } from '../../utils/journals';
+import { AccessRequestsLink } from '../accessGrants/AccessRequestsLink';
 import { MediaImage } from '../media/MediaImage';
-import { QueuedWriteList } from '../writes/QueuedWriteList';
+import { PendingTag } from '../writes/PendingTag';
 import {
   Card,
   EmptyState,
@@ -23,8 +24,6 @@ import {
   Touchable,
 } from '../ui';
 import { JournalByline } from './JournalByline';
-
-const WRITE_OPERATIONS: OperationId[] = ['createJournal', 'updateJournal'];
 
 function JournalCard({ journal }: { journal: Schemas['JournalSummary'] }): ReactNode {
   const navigation = useNavigation();
@@ -75,13 +74,13 @@ export function JournalList({ ownerPersonId }: { ownerPersonId?: string }): Reac
   const journals = useJournals(ownerPersonId);
   const { personId } = useMembership();
   const canWrite = (ownerPersonId ?? personId) === personId;
-  const hasQueuedWrites = useQueuedWrites().some((write) => WRITE_OPERATIONS.includes(write.operationId));
+  const requests = useAccessRequests().data?.filter(({ secretType }) => secretType === 'journal') ?? [];
   return (
     <PagedList
       query={journals}
       items={journals.data}
-      renderItem={({ item }) => <JournalCard journal={item} />}
-      header={canWrite && hasQueuedWrites && <QueuedWriteList operationIds={WRITE_OPERATIONS} />}
+      renderItem={({ item }) => (<Stack gap="xs"><JournalCard journal={item} /><PendingTag resourceId={item.id} /></Stack>)}
+      header={canWrite && requests.length > 0 && <AccessRequestsLink requests={requests} />}
       skeleton={<JournalListSkeleton />}
       empty={
         <EmptyState

@@ -1,35 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDescendants } from '../../hooks/journals/useJournals';
-import { getFirstName } from '../../shared/names.generated';
 import { VISIBILITY_APPEARANCES, type JournalVisibility } from '../../utils/journals';
 import { PersonRow } from '../people/PersonRow';
-import { Button, ListGroup, ListRow, Notice, QueryView, Row, SectionHeading, Sheet, Text } from '../ui';
+import { Button, ListGroup, ListRow, Notice, QueryView, Row, SectionHeading, Sheet } from '../ui';
 
 interface VisibilityFieldProps {
+  journalId: string | undefined;
   value: JournalVisibility;
-  onChange(visibility: JournalVisibility): void;
+  /** `readerIds` are the descendants that the sheet listed. */
+  onChange(choice: { visibility: JournalVisibility; readerIds?: string[] }): void;
 }
 
 const VISIBILITIES = ['private', 'shared', 'descendants'] as const;
 
-/**
- * Selects the journal's visibility. For "descendants" it lists their names, because saving accepts the current tree.
- */
-export function VisibilityField({ value, onChange }: VisibilityFieldProps): ReactNode {
+function DescendantList({ descendants }: { descendants: ReturnType<typeof useDescendants> }): ReactNode {
   const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeading title={t('journals.readersHeading')} />
+      <QueryView isCompact query={descendants}>
+        {(people) => (
+          <>
+            <ListGroup>
+              {people.map((person) => (
+                <PersonRow key={person.id} person={person} />
+              ))}
+            </ListGroup>
+            {descendants.hasNextPage && (
+              <Button
+                label={t('journals.moreReaders')}
+                variant="text"
+                isLoading={descendants.isFetchingNextPage}
+                onPress={() => void descendants.fetchNextPage()}
+              />
+            )}
+            <Notice tone="memorial" message={t(people.length === 0 ? 'journals.noReaders' : 'journals.laterReaders')} />
+          </>
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+/** Lists the descendants only while they are being chosen. After that, `JournalReaders` shows who will read. */
+export function VisibilityField({ journalId, value, onChange }: VisibilityFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const [choice, setChoice] = useState<JournalVisibility>();
-  const descendants = useDescendants((choice ?? value) === 'descendants');
-  const readerNames = descendants.data?.items.map((person) => getFirstName(person.name)).join(', ');
+  const descendants = useDescendants();
+  const isChoosingReaders = choice === 'descendants' && value !== 'descendants';
   const label = t(`journals.visibilities.${value}`);
 
   function applyChoice(): void {
-    if (choice && choice !== value) onChange(choice);
+    const readerIds = isChoosingReaders ? descendants.data?.map(({ id }) => id) : undefined;
+    if (choice && choice !== value) onChange({ visibility: choice, readerIds });
     setChoice(undefined);
   }
 
   return (
-    <Row>
+    <Row wrap>
       <Button
         label={label}
         accessibilityLabel={`${t('journals.whoCanRead')} ${label}`}
@@ -38,10 +69,13 @@ export function VisibilityField({ value, onChange }: VisibilityFieldProps): Reac
         variant="secondary"
         onPress={() => setChoice(value)}
       />
-      {value === 'descendants' && (
-        <Text variant="caption" color="textMuted" numberOfLines={2}>
-          {readerNames}
-        </Text>
+      {value === 'descendants' && journalId && (
+        <Button
+          label={t('journals.seeReaders')}
+          size="small"
+          variant="text"
+          onPress={() => navigation.navigate('JournalReaders', { journalId })}
+        />
       )}
       <Sheet title={t('journals.whoCanRead')} isOpen={choice !== undefined} onClose={() => setChoice(undefined)}>
         <ListGroup>
@@ -56,22 +90,8 @@ export function VisibilityField({ value, onChange }: VisibilityFieldProps): Reac
             />
           ))}
         </ListGroup>
-        {choice === 'descendants' && (
-          <>
-            <SectionHeading title={t('journals.readersHeading')} />
-            <QueryView isCompact query={descendants}>
-              {({ items }) => (
-                <ListGroup>
-                  {items.map((person) => (
-                    <PersonRow key={person.id} person={person} />
-                  ))}
-                </ListGroup>
-              )}
-            </QueryView>
-            <Notice tone="memorial" message={t(readerNames === '' ? 'journals.noReaders' : 'journals.laterReaders')} />
-          </>
-        )}
-        <Button label={t('journals.applyVisibility')} onPress={applyChoice} />
+        {isChoosingReaders && <DescendantList descendants={descendants} />}
+        <Button label={t('journals.applyVisibility')} isDisabled={isChoosingReaders && !descendants.data} onPress={applyChoice} />
       </Sheet>
     </Row>
   );

@@ -22,6 +22,7 @@ const TARGET_ICONS: Record<Schemas['Target']['type'], { name: IconName; tone: To
   answer: { name: 'book-open', tone: 'memorial' },
   biography: { name: 'book', tone: 'memorial' },
   journal: { name: 'edit-3', tone: 'accent' },
+  accessRequests: { name: 'key', tone: 'memorial' },
   wishList: { name: 'gift', tone: 'accent' },
   giving: { name: 'gift', tone: 'accent' },
   timeCapsule: { name: 'clock', tone: 'celebration' },

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useDeleteTimeCapsule } from '../../hooks/timeCapsules/useTimeCapsules';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount } from '../../hooks/useSession';
+import { useWrite } from '../../hooks/useWrite';
 import { Button } from '../ui';
 
 /** Renders only if the user owns `capsule`. */
@@ -12,7 +12,7 @@ export function DeleteCapsuleButton({ capsule }: { capsule: Schemas['TimeCapsule
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runConfirmed = useConfirmedAction();
-  const deletion = useDeleteTimeCapsule();
+  const deletion = useWrite('deleteTimeCapsule');
   if (useAccount().id !== capsule.ownerId) return null;
 
   async function deleteCapsule(): Promise<void> {
@@ -22,7 +22,7 @@ export function DeleteCapsuleButton({ capsule }: { capsule: Schemas['TimeCapsule
       confirmLabel: t('common.delete'),
     };
     await runConfirmed(question, () =>
-      deletion.mutateAsync({ path: { timeCapsuleId: capsule.id } }).then(() => navigation.goBack()),
+      deletion.submit({ path: { timeCapsuleId: capsule.id } }, { summary: capsule.title }).then(() => navigation.goBack()),
     );
   }
 

@@ -3,29 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
-import {
-  useDeleteCapsuleItem,
-  useQueuedCapsuleItems,
-  useSealTimeCapsule,
-} from '../../hooks/timeCapsules/useTimeCapsules';
+import { useItemDrafts } from '../../hooks/timeCapsules/useItemDrafts';
+import { useHasUnsentChanges, useSealTimeCapsule } from '../../hooks/timeCapsules/useTimeCapsules';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useWrite } from '../../hooks/useWrite';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { RoundButtonRow } from '../shared/RoundButtonRow';
-import { Button, Card, HeaderAction, ListGroup, Notice, Row, Screen, SectionHeading, Text } from '../ui';
-import { QueuedWriteRow } from '../writes/QueuedWriteRow';
+import { Button, Card, HeaderAction, Notice, Row, Screen, SectionHeading, Text } from '../ui';
+import { PendingTag } from '../writes/PendingTag';
 import { CapsuleHeader } from './CapsuleHeader';
 import { CapsuleItemContent } from './CapsuleItemContent';
 import { DeleteCapsuleButton } from './DeleteCapsuleButton';
-
-const ITEM_KINDS = [
-  { kind: 'letter', icon: 'edit-3' },
-  { kind: 'photo', icon: 'image' },
-  { kind: 'audio', icon: 'mic' },
-  { kind: 'video', icon: 'video' },
-] as const;
-
-export type CapsuleItemKind = (typeof ITEM_KINDS)[number]['kind'];
+import { ItemDraftList } from './ItemDraftList';
+import { findItemKind, ITEM_KINDS } from './itemKinds';
 
 const PREVIEW_LINE_COUNT = 5;
 
@@ -33,20 +24,21 @@ function DraftItem({ timeCapsuleId, item }: { timeCapsuleId: string; item: Schem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runConfirmed = useConfirmedAction();
-  const deletion = useDeleteCapsuleItem();
-  const kind = ITEM_KINDS.find((option) => option.kind === item.media?.kind)?.kind ?? 'letter';
+  const deletion = useWrite('deleteTimeCapsuleItem');
+  const kind = findItemKind(item.media?.kind) ?? 'letter';
 
   async function removeItem(): Promise<void> {
     const question = {
       title: t('timeCapsules.removeItemTitle'),
       confirmLabel: t('common.remove'),
     };
-    await runConfirmed(question, () => deletion.mutateAsync({ path: { timeCapsuleItemId: item.id } }));
+    await runConfirmed(question, () => deletion.submit({ path: { timeCapsuleItemId: item.id } }, { summary: item.text }));
   }
 
   return (
     <Card>
       <CapsuleItemContent item={item} numberOfLines={PREVIEW_LINE_COUNT} />
+      <PendingTag resourceId={item.id} />
       <Row wrap justify="flex-end">
         <Button label={t('common.remove')} variant="dangerText" size="small" onPress={removeItem} />
         <Button
@@ -65,7 +57,8 @@ export function DraftCapsule({ capsule }: { capsule: Schemas['TimeCapsule'] }): 
   const navigation = useNavigation();
   const { confirm, showError } = useFeedback();
   const sealing = useSealTimeCapsule();
-  const queuedWrites = useQueuedCapsuleItems(capsule);
+  const hasUnsentChanges = useHasUnsentChanges(capsule);
+  const hasItemDrafts = useItemDrafts(capsule).length > 0;
   const { id: timeCapsuleId, items } = capsule;
 
   async function sealCapsule(): Promise<void> {
@@ -84,16 +77,25 @@ export function DraftCapsule({ capsule }: { capsule: Schemas['TimeCapsule'] }): 
         <HeaderAction label={t('common.edit')} onPress={() => navigation.navigate('TimeCapsuleForm', { capsule })} />
       }
       footer={
-        <Button
-          label={t('timeCapsules.seal')}
-          icon="lock"
-          isDisabled={items.length === 0 || queuedWrites.length > 0}
-          isLoading={sealing.isPending}
-          onPress={sealCapsule}
-        />
+        <>
+          {(hasItemDrafts || hasUnsentChanges) && (
+            <Text variant="caption" color="textMuted" align="center">
+              {t(hasItemDrafts ? 'timeCapsules.unfinished.sealNotice' : 'timeCapsules.unsentNotice')}
+            </Text>
+          )}
+          <Button
+            label={t('timeCapsules.seal')}
+            icon="lock"
+            isDisabled={items.length === 0 || hasUnsentChanges || hasItemDrafts}
+            isLoading={sealing.isPending}
+            onPress={sealCapsule}
+          />
+        </>
       }
     >
       <CapsuleHeader capsule={capsule} />
+      <PendingTag resourceId={timeCapsuleId} />
+      <ItemDraftList capsule={capsule} />
       {items.length < LIMITS.capsuleItemCount ? (
         <Card>
           <Text role="heading" variant="rowTitle" align="center">
@@ -114,11 +116,6 @@ export function DraftCapsule({ capsule }: { capsule: Schemas['TimeCapsule'] }): 
       {items.length > 0 && <SectionHeading title={t('timeCapsules.contents', { count: items.length })} />}
       {items.map((item) => (
         <DraftItem key={item.id} timeCapsuleId={timeCapsuleId} item={item} />
-      ))}
-      {queuedWrites.map((write) => (
-        <ListGroup key={write.id}>
-          <QueuedWriteRow write={write} />
-        </ListGroup>
       ))}
       <DeleteCapsuleButton capsule={capsule} />
     </Screen>

@@ -6,6 +6,7 @@ import { CapsuleHeader } from './CapsuleHeader';
 import { Chest } from './Chest';
 import { computeCountdown } from './countdown';
 import { DeleteCapsuleButton } from './DeleteCapsuleButton';
+import { ItemDraftList } from './ItemDraftList';
 
 const TICK_INTERVAL_MS = 10_000;
 
@@ -42,6 +43,7 @@ export function SealedCapsule({ capsule, onDue }: { capsule: Schemas['TimeCapsul
         </Row>
       </Card>
       <Notice icon="lock" message={t('timeCapsules.sealedNotice')} />
+      <ItemDraftList capsule={capsule} />
       <DeleteCapsuleButton capsule={capsule} />
     </Screen>
   );

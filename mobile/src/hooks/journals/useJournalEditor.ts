@@ -1,96 +1,124 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
-import { renewPhotoUrls, type JournalTemplate } from '../../utils/journals';
+import { renewPhotoUrls } from '../../utils/journalHtml';
+import type { JournalTemplate } from '../../utils/journals';
 import { isWithinLimit } from '../../utils/text';
 import { useDraft } from '../useDraft';
 import { useFeedback } from '../useFeedback';
-import { useIsOnline } from '../useIsOnline';
+import { useIsConnected } from '../useIsOnline';
+import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
-import { useJournalSaving, type JournalContent } from './useJournalSaving';
+import { usePendingWrite } from '../writes/useUnsentWrites';
+import { useJournalSaving, type JournalContent, type QueuedJournal } from './useJournalSaving';
 
 interface JournalEditor {
+  /** Undefined until the first save of a new journal. */
+  journalId: string | undefined;
   initialHtml: string;
   content: JournalContent;
   update(changes: Partial<JournalContent>): void;
-  status: 'unchanged' | 'saving' | 'saved' | 'savedOnPhone' | 'tooLong';
-  /** True after a revision conflict, when the editor has switched to the copy that the server created. */
-  isEditingCopy: boolean;
+  status: 'unchanged' | 'saving' | 'saved' | 'savedOnPhone' | 'tooLong' | 'refused';
+  isBodyTooLong: boolean;
+}
+
+interface JournalDraft {
+  content: JournalContent;
+  /** The content that `content` was typed over. A draft of a release up to 1.2.0 has `revision` instead. */
+  base?: JournalContent;
+  revision?: number;
 }
 
 const AUTOSAVE_DELAY_MS = 1500;
-const RETRY_DELAY_MS = 15_000;
 
-/** Stores each change in a draft, and saves it to the server after `AUTOSAVE_DELAY_MS` and on leaving the screen. */
+function isSameContent(first: JournalContent, second: JournalContent): boolean {
+  return first.title === second.title && first.bodyHtml === second.bodyHtml && first.visibility === second.visibility;
+}
+
+/** If a draft's base is unknown, an empty `bodyHtml` makes the server keep both texts. */
+function resolveBase(journal: Schemas['Journal'], { base, revision = journal.revision }: JournalDraft): JournalContent {
+  const { title, bodyHtml, visibility } = journal;
+  return base ?? { title, visibility, bodyHtml: revision === journal.revision ? bodyHtml : '' };
+}
+
+/**
+ * Queues the changes after `AUTOSAVE_DELAY_MS`, on leaving the screen and when the app loses focus. Until then, and while
+ * a field is over its limit, they are in a draft.
+ */
 export function useJournalEditor(template: JournalTemplate, journal?: Schemas['Journal']): JournalEditor {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showError, showToast } = useFeedback();
+  const { showToast } = useFeedback();
+  const { writeQueue } = useRuntime();
   const { familyId } = useMembership();
-  const isOnline = useIsOnline();
+  const isConnected = useIsConnected();
+  const queueSave = useJournalSaving(template);
+  const blankContent: JournalContent = { title: '', bodyHtml: t(`journals.templateBodies.${template}`), visibility: 'private' };
   const [journalId, setJournalId] = useState(journal?.id);
-  const draft = useDraft(`journal:${journalId ?? `${familyId}:${template}`}`, {
-    revision: journal?.revision ?? 0,
-    content: {
-      title: journal?.title ?? '',
-      bodyHtml: journal?.bodyHtml ?? t(`journals.templateBodies.${template}`),
-      visibility: journal?.visibility ?? 'private',
-    },
+  const draft = useDraft<JournalDraft>(`journal:${journalId ?? `${familyId}:${template}`}`, {
+    content: journal ? { title: journal.title, bodyHtml: journal.bodyHtml, visibility: journal.visibility } : blankContent,
   });
-  const [initialHtml] = useState(() => renewPhotoUrls(draft.value.content.bodyHtml, journal?.photos ?? []));
-  const [content, setContent] = useState<JournalContent>(draft.value.content);
-  const [savedContent, setSavedContent] = useState(draft.isSaved ? undefined : content);
-  const [revision, setRevision] = useState(draft.value.revision);
-  const [isEditingCopy, setIsEditingCopy] = useState(false);
-  const [isLeaving, setIsLeaving] = useState(false);
-  const { saveNow, saveOnLeaving, isPending, error } = useJournalSaving({ id: journalId, revision }, template);
+  const [content, setContent] = useState(draft.value.content);
+  const [base, setBase] = useState(journal ? resolveBase(journal, draft.value) : blankContent);
+  const [initialHtml] = useState(() => renewPhotoUrls(content.bodyHtml, journal?.photos ?? []));
+  const pendingWrite = usePendingWrite(journalId ?? '');
 
-  const hasChanges = content !== savedContent;
-  const isTooLong =
-    !isWithinLimit(content.bodyHtml, LIMITS.journalHtmlLength) || !isWithinLimit(content.title, LIMITS.titleLength);
-  const update = (changes: Partial<JournalContent>): void => setContent((current) => ({ ...current, ...changes }));
+  const isBodyTooLong = !isWithinLimit(content.bodyHtml, LIMITS.journalHtmlLength);
+  const savableContent = {
+    ...content,
+    title: isWithinLimit(content.title, LIMITS.titleLength) ? content.title : base.title,
+    bodyHtml: isBodyTooLong ? base.bodyHtml : content.bodyHtml,
+  };
+  const isTooLong = !isSameContent(content, savableContent);
+  const hasChanges = !isSameContent(savableContent, base);
 
-  const storeDraft = useEffectEvent(() => (hasChanges ? draft.update({ content, revision }) : draft.clear()));
-  useEffect(() => {
-    if (!isLeaving) storeDraft();
-  }, [content, revision, journalId, hasChanges, isLeaving]);
-
-  const autosave = useEffectEvent(async () => {
-    const saved = await saveNow(content).catch(() => undefined);
-    if (!saved) return;
-    if (saved.id !== journalId) draft.clear();
-    if (journalId && saved.id !== journalId) {
-      setIsEditingCopy(true);
-      update({ visibility: saved.visibility });
-    }
-    setJournalId(saved.id);
-    setRevision(saved.revision);
-    setSavedContent(content);
-  });
-  const canAutosave = hasChanges && isOnline && !isPending && !isTooLong && !isLeaving;
-  useEffect(() => {
-    if (!canAutosave) return undefined;
-    const timer = setTimeout(() => void autosave(), error ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [canAutosave, content, error]);
-
-  async function saveAndLeave(action: NavigationAction): Promise<void> {
-    if (isLeaving) return;
-    setIsLeaving(true);
-    // With `isTooLong`, the content stays in the draft, which the editor restores on its next mount.
-    if (isTooLong) showToast(t('journals.keptAsDraft'));
-    else await saveOnLeaving(content).then(draft.clear, showError);
-    navigation.dispatch(action);
+  function saveContent(previous: QueuedJournal | undefined): void {
+    const { id } = queueSave(savableContent, previous);
+    if (id !== journalId || !isTooLong) draft.clear();
+    else draft.update({ content, base: savableContent });
+    setJournalId(id);
+    setBase(savableContent);
   }
-  usePreventRemove(hasChanges, ({ data }) => void saveAndLeave(data.action));
+
+  function saveChanges(): void {
+    if (hasChanges) saveContent(journalId ? { id: journalId, content: base } : undefined);
+  }
+
+  const storeDraft = useEffectEvent(() => (hasChanges || isTooLong ? draft.update({ content, base }) : draft.clear()));
+  useEffect(() => storeDraft(), [content, journalId]);
+
+  const autosave = useEffectEvent(saveChanges);
+  const delayMs = content.visibility === base.visibility ? AUTOSAVE_DELAY_MS : 0;
+  useEffect(() => {
+    const timer = setTimeout(() => autosave(), delayMs);
+    return () => clearTimeout(timer);
+  }, [content, delayMs]);
+  useEffect(() => focusManager.subscribe(() => autosave()), []);
+
+  // NOT_FOUND means that another device deleted the journal, so the text continues in a new one.
+  const orphanedWrite = pendingWrite?.errorCode === 'NOT_FOUND' && pendingWrite.operationId === 'editJournal' ? pendingWrite : undefined;
+  const saveAsNew = useEffectEvent(() => saveContent(undefined));
+  useEffect(() => {
+    if (orphanedWrite) void writeQueue.discard(orphanedWrite).then(() => saveAsNew());
+  }, [orphanedWrite, writeQueue]);
+
+  usePreventRemove(hasChanges || isTooLong, ({ data }) => {
+    saveChanges();
+    if (isTooLong) showToast(t('journals.keptAsDraft'));
+    navigation.dispatch(data.action);
+  });
 
   function getStatus(): JournalEditor['status'] {
     if (isTooLong) return 'tooLong';
-    if (hasChanges) return isOnline && !error ? 'saving' : 'savedOnPhone';
+    if (hasChanges) return 'saving';
+    if (pendingWrite?.errorCode) return 'refused';
+    if (pendingWrite) return isConnected ? 'saving' : 'savedOnPhone';
     return journalId ? 'saved' : 'unchanged';
   }
 
-  return { initialHtml, content, update, status: getStatus(), isEditingCopy };
+  const update = (changes: Partial<JournalContent>): void => setContent((current) => ({ ...current, ...changes }));
+  return { journalId, initialHtml, content, update, status: getStatus(), isBodyTooLong };
 }

@@ -1,10 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../api/errors';
-import type { ApiRequest, Schemas } from '../../api/types';
+import type { RequestBody } from '../../api/types';
+import { JOURNAL_WRITES } from '../../sync/features/journals';
+import { diffBodies } from '../../sync/edits';
 import type { JournalTemplate, JournalVisibility } from '../../utils/journals';
-import { useApiMutation } from '../useApiMutation';
-import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
 import { useWrite } from '../useWrite';
 
@@ -12,76 +10,41 @@ export interface JournalContent {
   title: string;
   bodyHtml: string;
   visibility: JournalVisibility;
+  /** The descendants whom the owner was shown when they chose that visibility. */
+  readerIds?: string[];
 }
 
-/** The `id` and `revision` that a save replaces. `id` is undefined for a new journal. */
-interface SaveTarget {
-  id: string | undefined;
-  revision: number;
+/** A journal as the server will have it once the queue is sent. */
+export interface QueuedJournal {
+  id: string;
+  content: JournalContent;
 }
 
-interface JournalSaving {
-  saveNow(content: JournalContent): Promise<Schemas['Journal']>;
-  /** Awaits a save in progress, then queues `content` if it has unsaved changes. */
-  saveOnLeaving(content: JournalContent): Promise<void>;
-  isPending: boolean;
-  error: Error | null;
-}
-
-export function useJournalSaving(initialTarget: SaveTarget, template: JournalTemplate): JournalSaving {
+/** Returns a function that queues the change from `previous` to `content`, or without `previous` a new journal. */
+export function useJournalSaving(
+  template: JournalTemplate,
+): (content: JournalContent, previous: QueuedJournal | undefined) => QueuedJournal {
   const { t } = useTranslation();
-  const { queryClient } = useRuntime();
   const { familyId } = useMembership();
-  const creation = useApiMutation('createJournal', ['listJournals']);
-  const update = useApiMutation('updateJournal', ['listJournals']);
-  const queuedCreation = useWrite('createJournal');
-  const queuedUpdate = useWrite('updateJournal');
-  const target = useRef(initialTarget);
-  const savedContent = useRef<JournalContent>(undefined);
-  const runningSave = useRef<Promise<unknown>>(undefined);
+  const creation = useWrite('createJournal');
+  const edit = useWrite('editJournal');
 
-  function sendContent<Result>(
-    content: JournalContent,
-    create: (request: ApiRequest<'createJournal'>) => Result,
-    replace: (request: ApiRequest<'updateJournal'>) => Result,
-  ): Result {
-    const { id, revision } = target.current;
-    const body = { ...content, title: content.title.trim() || t('journals.untitled') };
-    return id
-      ? replace({ path: { journalId: id }, body: { ...body, revision } })
-      : create({ path: { familyId }, body: { ...body, template } });
-  }
+  const buildBody = ({ title, bodyHtml, visibility }: JournalContent): JournalContent => ({
+    title: title.trim() || t('journals.untitled'),
+    bodyHtml,
+    visibility,
+  });
 
-  function saveNow(content: JournalContent): Promise<Schemas['Journal']> {
-    const save = sendContent(content, creation.mutateAsync, update.mutateAsync).then((journal) => {
-      target.current = journal;
-      savedContent.current = content;
-      queryClient.setQueryData(['getJournal', { path: { journalId: journal.id } }], journal);
-      return journal;
-    });
-    runningSave.current = save.catch((error: unknown) => {
-      // NOT_FOUND means that the journal was deleted on another device; without an `id`, the next save creates one.
-      if (getErrorCode(error) === 'NOT_FOUND') target.current = { id: undefined, revision: 0 };
-    });
-    return save;
-  }
-
-  async function saveOnLeaving(content: JournalContent): Promise<void> {
-    await runningSave.current;
-    if (content === savedContent.current) return;
-    const details = { summary: content.title };
-    await sendContent(
-      content,
-      (request) => queuedCreation.submit(request, details),
-      (request) => queuedUpdate.submit(request, details),
-    );
-  }
-
-  const operations = [creation, update, queuedCreation, queuedUpdate];
-  return {
-    saveNow,
-    saveOnLeaving,
-    isPending: operations.some((operation) => operation.isPending),
-    error: update.error ?? creation.error,
+  return (content, previous) => {
+    const body = buildBody(content);
+    const details = { summary: body.title };
+    const { readerIds } = content;
+    if (!previous) {
+      return { id: creation.enqueue({ path: { familyId }, body: { ...body, readerIds, template } }, details), content };
+    }
+    const changes: RequestBody<'editJournal'> = diffBodies(buildBody(previous.content), body, JOURNAL_WRITES.editJournal.textFields);
+    if (changes.visibility === 'descendants') changes.readerIds = readerIds;
+    if (Object.keys(changes).length > 0) edit.enqueue({ path: { journalId: previous.id }, body: changes }, details);
+    return { id: previous.id, content };
   };
 }

@@ -1,8 +1,8 @@
 import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { ApiError } from '../../api/errors';
+import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { uploadFile, type LocalFile } from '../../api/upload';
-import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
@@ -16,13 +16,10 @@ export function useJournal(journalId: string): ApiQuery<'getJournal'> {
   return useApiQuery('getJournal', { path: { journalId } }, { isAvailableOffline: true });
 }
 
-export function useDeleteJournal(): ApiMutation<'deleteJournal'> {
-  return useApiMutation('deleteJournal', ['listJournals']);
-}
-
-export function useDescendants(enabled: boolean): ApiQuery<'listDescendants'> {
+export function useDescendants(): PagedQuery<Schemas['Person']> {
   const { familyId } = useMembership();
-  return useApiQuery('listDescendants', { path: { familyId } }, { enabled, staleTime: 0, isAvailableOffline: true });
+  const request = { path: { familyId }, query: { limit: LIMITS.pageSize } };
+  return useApiPages('listDescendants', request, { staleTime: 0, isAvailableOffline: true });
 }
 
 /** Uploads a photo immediately and resolves to its URL, because the editor's webview cannot read app storage. */

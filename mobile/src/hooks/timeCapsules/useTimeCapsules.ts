@@ -1,10 +1,13 @@
 import type { RequestBody, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
-import type { QueuedWrite } from '../../stores/writeStore';
+import { listResourceIds } from '../../sync/writeOrder';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
-import { useQueuedWrites, useWrite } from '../useWrite';
+import { useEdit, useWrite } from '../useWrite';
+import { useUnsentWrites } from '../writes/useUnsentWrites';
+
+type CapsuleBody = RequestBody<'createTimeCapsule'>;
 
 export interface CapsuleItemContent {
   text: string;
@@ -17,8 +20,6 @@ interface CapsuleItemSaving {
   error: Error | null;
 }
 
-const CAPSULE_QUERIES = ['listTimeCapsules', 'getTimeCapsule'] as const;
-
 export function useTimeCapsules(): PagedQuery<Schemas['TimeCapsuleSummary']> {
   const { familyId } = useMembership();
   return useApiPages('listTimeCapsules', { path: { familyId } }, { isAvailableOffline: true, staleTime: 0 });
@@ -29,53 +30,44 @@ export function useTimeCapsule(timeCapsuleId: string): ApiQuery<'getTimeCapsule'
   return useApiQuery('getTimeCapsule', { path: { timeCapsuleId } }, { staleTime: 0 });
 }
 
-/** Returns a function that updates the capsule, or without `timeCapsuleId` creates one. */
-export function useSaveTimeCapsule(
-  timeCapsuleId: string | undefined,
-): (body: RequestBody<'createTimeCapsule'>) => Promise<Schemas['TimeCapsuleSummary']> {
+/** Returns a function that edits the capsule, or without `timeCapsuleId` creates one, and resolves to its id. */
+export function useSaveTimeCapsule(timeCapsuleId: string | undefined, initialBody: CapsuleBody): (body: CapsuleBody) => Promise<string> {
   const { familyId } = useMembership();
-  const creation = useApiMutation('createTimeCapsule', CAPSULE_QUERIES);
-  const update = useApiMutation('updateTimeCapsule', CAPSULE_QUERIES);
-  return (body) =>
-    timeCapsuleId
-      ? update.mutateAsync({ path: { timeCapsuleId }, body })
-      : creation.mutateAsync({ path: { familyId }, body });
+  const creation = useWrite('createTimeCapsule');
+  const edit = useEdit('updateTimeCapsule', { timeCapsuleId: timeCapsuleId ?? '' }, initialBody);
+  return async (body) => {
+    const details = { summary: body.title };
+    if (!timeCapsuleId) return (await creation.submit({ path: { familyId }, body }, details)).createdId;
+    await edit.save(body, details);
+    return timeCapsuleId;
+  };
 }
 
 export function useSealTimeCapsule(): ApiMutation<'sealTimeCapsule'> {
-  return useApiMutation('sealTimeCapsule', CAPSULE_QUERIES);
+  return useApiMutation('sealTimeCapsule', ['listTimeCapsules', 'getTimeCapsule']);
 }
 
-export function useDeleteTimeCapsule(): ApiMutation<'deleteTimeCapsule'> {
-  return useApiMutation('deleteTimeCapsule', ['listTimeCapsules']);
-}
-
-/** Adds an item, or with `timeCapsuleItemId` changes that one. */
-export function useSaveCapsuleItem(timeCapsuleId: string, timeCapsuleItemId?: string): CapsuleItemSaving {
+/** Adds an item, or changes `item`. */
+export function useSaveCapsuleItem(timeCapsuleId: string, item?: Schemas['TimeCapsuleItem']): CapsuleItemSaving {
   const addition = useWrite('addTimeCapsuleItem');
-  const update = useWrite('updateTimeCapsuleItem');
-  const { isPending, error } = timeCapsuleItemId ? update : addition;
+  const initialBody = { text: item?.text ?? '', mediaId: item?.media?.id ?? null };
+  const edit = useEdit('updateTimeCapsuleItem', { timeCapsuleItemId: item?.id ?? '' }, initialBody);
+  const { isPending, error } = item ? edit : addition;
   return {
     isPending,
     error,
     save({ text, media }) {
-      const body = { text, mediaId: media?.id };
+      const body = { text, mediaId: media?.id ?? null };
       const details = { summary: text, media: [media] };
-      return timeCapsuleItemId
-        ? update.submit({ path: { timeCapsuleItemId }, body }, details)
-        : addition.submit({ path: { timeCapsuleId }, body }, details);
+      return item ? edit.save(body, details) : addition.submit({ path: { timeCapsuleId }, body }, details);
     },
   };
 }
 
-export function useDeleteCapsuleItem(): ApiMutation<'deleteTimeCapsuleItem'> {
-  return useApiMutation('deleteTimeCapsuleItem', ['getTimeCapsule']);
-}
-
-export function useQueuedCapsuleItems({ id, items }: Schemas['TimeCapsule']): QueuedWrite[] {
-  const additions = useQueuedWrites('addTimeCapsuleItem').filter(({ request }) => request.path.timeCapsuleId === id);
-  const updates = useQueuedWrites('updateTimeCapsuleItem').filter(({ request }) =>
-    items.some((item) => item.id === request.path.timeCapsuleItemId),
+/** An item whose deletion is unsent is no longer in `items`, so any such deletion counts. */
+export function useHasUnsentChanges({ id, items }: Schemas['TimeCapsule']): boolean {
+  const ids = [id, ...items.map((item) => item.id)];
+  return useUnsentWrites().some(
+    (write) => write.operationId === 'deleteTimeCapsuleItem' || listResourceIds(write).some((each) => ids.includes(each)),
   );
-  return [...updates, ...additions] as QueuedWrite[];
 }

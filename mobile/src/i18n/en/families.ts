@@ -43,6 +43,11 @@ export const families = {
     leaveMessage: 'You lose access at once. Your place in the tree and what you shared will stay.',
     leaveLastMessage: 'You’re the only member, so the family and everything in it will be deleted for good.',
   },
+  removal: {
+    title: 'You’re no longer in {{familyName}}',
+    message: 'An admin removed you. If that’s a mistake, ask a relative to invite you again. What you made is still yours.',
+    archive: 'Download what I made',
+  },
   errors: { LAST_ADMIN: 'A family needs an admin. Make someone else an admin first.' },
-  notificationTitles: { memberJoined: '{{name}} joined the family' },
+  notificationTitles: { memberJoined: '{{name}} joined the family', memberRemoved: 'An admin removed you from {{familyName}}' },
 } as const;

@@ -1,3 +1,4 @@
+import { accessGrants } from './accessGrants';
 import { accounts } from './accounts';
 import { archives } from './archives';
 import { assistant } from './assistant';
@@ -29,6 +30,7 @@ import { writes } from './writes';
 import { yearbooks } from './yearbooks';
 
 export const features = {
+  accessGrants,
   accounts,
   archives,
   assistant,

@@ -68,6 +68,7 @@ export const invites = {
   },
   errors: {
     ALREADY_MEMBER: 'That person is already a member of this family.',
+    MAIL_LIMIT_REACHED: 'That would be too many emails from you in one day. Please try again tomorrow.',
     INVITE_NOT_FOUND: 'We can’t find this invite. Check that the whole link was copied.',
     INVITE_EXPIRED: 'This invite has expired. Ask your relative to send it again.',
     INVITE_REVOKED: 'This invite was cancelled. Ask your relative for a new one.',

@@ -160,7 +160,7 @@ export const people = {
     },
     stepHints: {
       confirmation: 'Birthday cards and reminders pause right away.',
-      objection: 'If this is a mistake, there are 7 days to say so.',
+      objection: 'If this is a mistake, there are 7 days to say so, or 30 if no relative can confirm.',
       memorial: 'You will look after it. Messages, private journals and the vault stay closed.',
     },
     submit: 'Tell the family',
@@ -178,6 +178,13 @@ export const people = {
     holderMessage:
       '{{reporterName}} told Linden that you have died. If you’re reading this, one tap puts everything back.',
     object: 'I’m here. Cancel the report',
+    question: {
+      report: '{{reporterName}} told {{familyName}} that you have died.',
+      open: 'If you’re reading this, tell us now. Otherwise your profile will become a memorial.',
+      final: 'Your profile has become a memorial. One tap puts it back, and closes the journals that it opened.',
+      dismiss: 'I’m a relative using this phone',
+      cancelled: 'We’re glad you’re here. The report is cancelled, and your family has been told.',
+    },
   },
   errors: {
     RELATIONSHIP_TO_SELF: 'Nobody can be their own relative.',
@@ -186,6 +193,9 @@ export const people = {
     DATE_IN_FUTURE: 'That date is in the future.',
     DEATH_BEFORE_BIRTH: 'The date of death is before the date of birth.',
     DEATH_ALREADY_REPORTED: 'Someone has already told the family.',
+    MEMBER_REPORTED_DEAD: 'A member who has been reported as having died keeps their place and their role.',
+    GUARDIAN_PROVISIONAL:
+      'This profile passed to you after a death or a removal. For its first 90 days with you, it can’t be handed over, merged or deleted.',
     HAS_OTHER_GUARDIANS: 'Others look after this profile too, so it has to stay a profile.',
     LAST_GUARDIAN: 'Add another guardian before you step down.',
     PERSON_HAS_CONTENT:

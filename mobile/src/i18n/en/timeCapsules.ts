@@ -33,10 +33,18 @@ export const timeCapsules = {
   addItem: 'Put it in the capsule',
   removeItemTitle: 'Take this out of the capsule?',
 
+  unfinished: {
+    tag: 'Not in the capsule',
+    finish: 'Finish it',
+    discard: 'Discard',
+    discardTitle: 'Discard this for good?',
+    sealNotice: 'Before you seal it, finish or discard what isn’t in the capsule yet.',
+  },
+  unsentNotice: 'You can seal it once everything in it has been sent.',
   seal: 'Seal the capsule',
   sealTitle: 'Seal it until {{date}}?',
   sealMessage:
-    'Until then nobody can look inside or change it, not even you. It will open even if your Premium has ended.',
+    'Until then nobody can open it in Linden or change it. The only copy is the one in your own archive download. It will open even if your Premium has ended.',
   sealConfirm: 'Seal it',
   sealedNotice: 'Nobody can look inside until then. We’ll tell you when it opens.',
   units: {
@@ -64,6 +72,7 @@ export const timeCapsules = {
   },
   notificationTitles: {
     timeCapsuleSealed: '{{name}} sealed a time capsule',
+    ownTimeCapsuleOpened: 'Your time capsule has opened',
     timeCapsuleOpened: 'A time capsule from {{name}} is ready to open',
   },
 } as const;

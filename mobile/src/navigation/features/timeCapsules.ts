@@ -1,5 +1,5 @@
 import type { Schemas } from '../../api/types';
-import type { CapsuleItemKind } from '../../components/timeCapsules/DraftCapsule';
+import type { CapsuleItemKind } from '../../components/timeCapsules/itemKinds';
 import { TimeCapsuleFormScreen } from '../../screens/timeCapsules/TimeCapsuleFormScreen';
 import { TimeCapsuleItemScreen } from '../../screens/timeCapsules/TimeCapsuleItemScreen';
 import { TimeCapsuleScreen } from '../../screens/timeCapsules/TimeCapsuleScreen';

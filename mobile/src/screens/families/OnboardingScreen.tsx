@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { LocalFile } from '../../api/upload';
 import { FamilyNameField } from '../../components/families/FamilyNameField';
+import { RemovalNotice } from '../../components/families/RemovalNotice';
 import { PhotoField } from '../../components/media/PhotoField';
 import { Avatar } from '../../components/people/Avatar';
 import { FormIntro } from '../../components/shared/FormIntro';
@@ -59,6 +60,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
 
   return (
     <Screen header={null} footer={footer}>
+      <RemovalNotice />
       <FormIntro title={t('families.onboarding.title')} message={t('families.onboarding.message')} />
       <ErrorNotice error={inviteError} />
       <Card>

@@ -7,6 +7,7 @@ import { LIMITS } from '../../api/limits.generated';
 import { EditorToolbar } from '../../components/journals/EditorToolbar';
 import { VisibilityField } from '../../components/journals/VisibilityField';
 import { Divider, HeaderAction, Notice, Screen, Stack, TextField } from '../../components/ui';
+import { PendingTag } from '../../components/writes/PendingTag';
 import { useJournalEditor } from '../../hooks/journals/useJournalEditor';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,7 +21,7 @@ export function JournalEditorScreen({ route, navigation }: ScreenProps<'JournalE
   const { fontScale } = useWindowDimensions();
   const { RichTextEditor } = useServices();
   const { template, journal } = route.params;
-  const { initialHtml, content, update, status, isEditingCopy } = useJournalEditor(template, journal);
+  const { journalId, initialHtml, content, update, status, isBodyTooLong } = useJournalEditor(template, journal);
   const editorRef = useRef<RichTextEditorHandle>(null);
   const [selection, setSelection] = useState<EditorSelection>({ activeFormats: [], canSetLink: false });
   const keyboardOverlap = Math.max(0, useKeyboardState((keyboard) => keyboard.height) - useSafeAreaInsets().bottom);
@@ -35,8 +36,8 @@ export function JournalEditorScreen({ route, navigation }: ScreenProps<'JournalE
     >
       <Stack grow gap="none" style={{ paddingBottom: keyboardOverlap }}>
         <Stack gap="sm" style={styles.details}>
-          {isEditingCopy && <Notice tone="celebration" icon="copy" message={t('journals.conflictNotice')} />}
-          {status === 'tooLong' && (
+          {status === 'refused' && journalId && <PendingTag resourceId={journalId} />}
+          {isBodyTooLong && (
             <Notice
               tone="danger"
               icon="alert-circle"
@@ -55,7 +56,7 @@ export function JournalEditorScreen({ route, navigation }: ScreenProps<'JournalE
             onChangeText={(title) => update({ title })}
           />
           {keyboardOverlap === 0 && (
-            <VisibilityField value={content.visibility} onChange={(visibility) => update({ visibility })} />
+            <VisibilityField journalId={journalId} value={content.visibility} onChange={update} />
           )}
         </Stack>
         <Divider />

@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 import { JournalBody } from '../../components/journals/JournalBody';
 import { JournalByline } from '../../components/journals/JournalByline';
 import { MenuButton } from '../../components/shared/MenuButton';
-import { ArticleSkeleton, Card, HeaderAction, Notice, QueryView, Screen, Text } from '../../components/ui';
-import { useDeleteJournal, useJournal } from '../../hooks/journals/useJournals';
+import { ArticleSkeleton, Card, HeaderAction, ListGroup, ListRow, Notice, QueryView, Screen, Text } from '../../components/ui';
+import { PendingTag } from '../../components/writes/PendingTag';
+import { useJournal } from '../../hooks/journals/useJournals';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFirstName } from '../../shared/names.generated';
 import { spacing } from '../../theme';
@@ -20,14 +22,14 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
   const { journalId } = route.params;
   const { me, findPerson } = useDirectory();
   const query = useJournal(journalId);
-  const deletion = useDeleteJournal();
+  const deletion = useWrite('deleteJournal');
   const ownJournal = query.data?.ownerId === me?.userId ? query.data : undefined;
   const canDelete = ownJournal !== undefined || me?.isAdmin === true;
 
   const deleteJournal = (): Promise<void> =>
     runConfirmed(
       { title: t('journals.deleteTitle'), message: t('journals.deleteMessage'), confirmLabel: t('common.delete') },
-      () => deletion.mutateAsync({ path: { journalId } }).then(() => navigation.goBack()),
+      () => deletion.submit({ path: { journalId } }, { summary: query.data?.title ?? '' }).then(() => navigation.goBack()),
     );
 
   return (
@@ -60,19 +62,24 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
           <>
             {journal.isConflictCopy && <Notice tone="celebration" icon="copy" message={t('journals.conflictNotice')} />}
             {journal.visibility === 'descendants' && (
-              <Notice
-                tone="memorial"
-                icon="sunrise"
-                message={
-                  ownJournal
-                    ? t('journals.visibilityHints.descendants')
-                    : t('journals.leftForYou', { name: getFirstName(findPerson(journal.ownerPersonId)?.name ?? '') })
-                }
-              />
+              <ListGroup>
+                <ListRow
+                  icon="sunrise"
+                  tone="memorial"
+                  title={t(`journals.readers.titles.${ownJournal ? 'owner' : 'reader'}`)}
+                  subtitle={
+                    ownJournal
+                      ? t('journals.visibilityHints.descendants')
+                      : t('journals.leftForYou', { name: getFirstName(findPerson(journal.ownerPersonId)?.name ?? '') })
+                  }
+                  onPress={() => navigation.navigate('JournalReaders', { journalId })}
+                />
+              </ListGroup>
             )}
             <Card style={styles.page}>
               <Text variant="bookTitle">{journal.title}</Text>
               <JournalByline journal={journal} />
+              <PendingTag resourceId={journal.id} />
               <JournalBody journal={journal} />
             </Card>
           </>

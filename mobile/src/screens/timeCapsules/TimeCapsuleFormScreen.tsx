@@ -20,14 +20,13 @@ export function TimeCapsuleFormScreen({ navigation, route }: ScreenProps<'TimeCa
   const { t } = useTranslation();
   const { people, members } = useDirectory();
   const capsule = route.params?.capsule;
-  const saveCapsule = useSaveTimeCapsule(capsule?.id);
-  const form = useForm({
-    defaultValues: {
-      title: capsule?.title ?? '',
-      recipientIds: capsule?.recipientIds ?? [],
-      unlockDate: capsule?.unlockDate ?? getDateInYears(1),
-    },
-  });
+  const defaultValues = {
+    title: capsule?.title ?? '',
+    recipientIds: capsule?.recipientIds ?? [],
+    unlockDate: capsule?.unlockDate ?? getDateInYears(1),
+  };
+  const saveCapsule = useSaveTimeCapsule(capsule?.id, defaultValues);
+  const form = useForm({ defaultValues });
   const { control } = form;
   const recipients = useController({
     control,
@@ -53,7 +52,7 @@ export function TimeCapsuleFormScreen({ navigation, route }: ScreenProps<'TimeCa
       submitLabel={t(capsule ? 'common.save' : 'timeCapsules.continue')}
       form={form}
       onSubmit={saveCapsule}
-      onSaved={({ id }) => (capsule ? navigation.goBack() : navigation.replace('TimeCapsule', { timeCapsuleId: id }))}
+      onSaved={(timeCapsuleId) => (capsule ? navigation.goBack() : navigation.replace('TimeCapsule', { timeCapsuleId }))}
     >
       {!capsule && (
         <FormIntro

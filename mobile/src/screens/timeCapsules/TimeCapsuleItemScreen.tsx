@@ -8,6 +8,7 @@ import { VoiceRecorder } from '../../components/media/VoiceRecorder';
 import { CapsuleAddressee } from '../../components/timeCapsules/CapsuleAddressee';
 import { Button, Card, ErrorNotice, Screen, TextField } from '../../components/ui';
 import { useIsRecording, useSaveAfterRecording } from '../../hooks/media/activeRecording';
+import { getItemDraftName } from '../../hooks/timeCapsules/useItemDrafts';
 import { useSaveCapsuleItem, useTimeCapsule, type CapsuleItemContent } from '../../hooks/timeCapsules/useTimeCapsules';
 import { useDraft } from '../../hooks/useDraft';
 import type { ScreenProps } from '../../navigation/routes';
@@ -21,11 +22,11 @@ export function TimeCapsuleItemScreen({ navigation, route }: ScreenProps<'TimeCa
   const { t } = useTranslation();
   const { timeCapsuleId, kind, item } = route.params;
   const draft = useDraft<CapsuleItemContent>(
-    `timeCapsule:${timeCapsuleId}:${item?.id ?? kind}`,
+    getItemDraftName(timeCapsuleId, item?.id ?? kind),
     item ?? { text: '', media: null },
   );
   const capsule = useTimeCapsule(timeCapsuleId).data;
-  const saving = useSaveCapsuleItem(timeCapsuleId, item?.id);
+  const saving = useSaveCapsuleItem(timeCapsuleId, item);
   const { text, media } = draft.value;
   const isLetter = kind === 'letter';
   const isRecording = useIsRecording();

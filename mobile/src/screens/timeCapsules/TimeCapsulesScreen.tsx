@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessRequestsLink } from '../../components/accessGrants/AccessRequestsLink';
 import { PremiumPrompt } from '../../components/premium/PremiumPrompt';
 import { CapsuleRow } from '../../components/timeCapsules/CapsuleRow';
-import { CardListSkeleton, EmptyState, FloatingButton, PagedList, Screen } from '../../components/ui';
+import { CardListSkeleton, EmptyState, FloatingButton, PagedList, Screen, Stack } from '../../components/ui';
+import { PendingTag } from '../../components/writes/PendingTag';
+import { useAccessRequests } from '../../hooks/accessGrants/useAccessGrants';
 import { useTimeCapsules } from '../../hooks/timeCapsules/useTimeCapsules';
 import { useAccount } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -11,6 +14,7 @@ export function TimeCapsulesScreen({ navigation }: ScreenProps<'TimeCapsules'>):
   const { t } = useTranslation();
   const { isPremium } = useAccount();
   const capsules = useTimeCapsules();
+  const requests = useAccessRequests().data?.filter(({ secretType }) => secretType === 'timeCapsule') ?? [];
   const startCapsule = (): void => navigation.navigate(isPremium ? 'TimeCapsuleForm' : 'Premium');
 
   return (
@@ -27,7 +31,8 @@ export function TimeCapsulesScreen({ navigation }: ScreenProps<'TimeCapsules'>):
         query={capsules}
         skeleton={<CardListSkeleton />}
         items={capsules.data}
-        renderItem={({ item }) => <CapsuleRow capsule={item} />}
+        header={requests.length > 0 && <AccessRequestsLink requests={requests} />}
+        renderItem={({ item }) => (<Stack gap="xs"><CapsuleRow capsule={item} /><PendingTag resourceId={item.id} /></Stack>)}
         empty={
           isPremium ? (
             <EmptyState

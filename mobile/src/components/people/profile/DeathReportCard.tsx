@@ -51,7 +51,7 @@ export function DeathReportCard({ profile }: { profile: Schemas['Profile'] }): R
           onPress={() => cancellation.mutate(request)}
         />
       )}
-      {!isHolder && !isReporter && report.status === 'awaitingConfirmation' && (
+      {report.canConfirm && (
         <Button label={t('people.death.confirm')} isLoading={confirmation.isPending} onPress={confirmReport} />
       )}
     </Card>
