@@ -56,8 +56,20 @@ test('captures a death report', async ({ server, openApp }) => {
   const reporter = await server.createMember('Paul Lane', { familyId: holder.familyId });
   await reporter.api.post(`/api/people/${holder.personId}/death-report`, { deathDate: '2024-03-02' });
   const { page } = await openApp(holder);
+  await findText(page, 'Is this a mistake?').waitFor();
+  await captureScreen(page, 'people-death-question');
+  await tapButton(page, 'I’m a relative using this phone');
   await openProfile(page, holder, 'Edith');
   await captureScreen(page, 'people-death-objection');
+});
+
+test('captures the notice of a removal', async ({ server, openApp }) => {
+  const admin = await server.createMember('Edith Lane');
+  const member = await server.createMember('Paul Lane', { familyId: admin.familyId });
+  const { page } = await openApp(member);
+  await admin.api.delete(`${admin.familyPath}/members/${member.userId}`);
+  await findText(page, 'You’re no longer in').waitFor();
+  await captureScreen(page, 'people-removed');
 });
 
 test('captures each DirectoryGate state', async ({ openApp }) => {

@@ -61,7 +61,15 @@ const IDENTIFIER_COLUMN_PATTERN = /^(seq|id|\w+_id|\w+_by)$/;
 
 /** The other columns of archived tables that no section exports: settings, state and derived values. */
 const NOT_ARCHIVED_COLUMNS = {
-  users: ['discoverable_by_email', 'digest_mode', 'is_digest_mail_enabled', 'premium_until', 'is_deleted', 'locale', 'removed_from_family_name'],
+  users: [
+    'discoverable_by_email',
+    'digest_mode',
+    'is_digest_mail_enabled',
+    'premium_until',
+    'is_deleted',
+    'locale',
+    'removed_from_family_name',
+  ],
   people: ['is_admin', 'death_reported_at', 'is_pet_card_enabled', 'joined_at', 'created_at'],
   relationships: ['created_at'],
   posts: ['has_media', 'like_count', 'edited_at'],

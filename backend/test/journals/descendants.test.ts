@@ -1,6 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { buildGedcom, importFile } from '../gedcom/support.js';
-import { advanceDays, createProfile, createTreeBuilder, decideRequest, finalizeDeath, joinByInvite, listAccessRequests, listNotificationKinds } from '../people/support.js';
+import {
+  advanceDays,
+  createProfile,
+  createTreeBuilder,
+  decideRequest,
+  finalizeDeath,
+  joinByInvite,
+  listAccessRequests,
+  listNotificationKinds,
+} from '../people/support.js';
 import { recordChanges } from '../support/changes.js';
 import { createTestFamily } from '../support/testApp.js';
 

@@ -4,7 +4,11 @@ import { mergeBodies } from '../../src/services/journals/mergeBodies.js';
 import { recordChanges } from '../support/changes.js';
 import { createTestFamily } from '../support/testApp.js';
 
-const formatHtml = (words) => words.split(' ').map((word) => `<p>${word}</p>`).join('');
+const formatHtml = (words) =>
+  words
+    .split(' ')
+    .map((word) => `<p>${word}</p>`)
+    .join('');
 
 describe('mergeBodies', () => {
   it.each([

@@ -12,7 +12,10 @@ const MEMBER_NAMES = ['ann', 'ben', 'cleo', 'dan'];
 function migrateRows(sql) {
   const directory = createTemporaryDirectory();
   const isReleased = (path) => !path.endsWith('.sql') || basename(path) < '131';
-  cpSync(fileURLToPath(new URL('../../migrations', import.meta.url)), directory, { recursive: true, filter: isReleased });
+  cpSync(fileURLToPath(new URL('../../migrations', import.meta.url)), directory, {
+    recursive: true,
+    filter: isReleased,
+  });
   const database = openDatabase(':memory:');
   applyMigrations(database, directory);
   database.connection.exec(`
@@ -42,7 +45,9 @@ describe('a descendants journal of 1.2.0', () => {
   ])('with the exceptions "%s" has the readers %j', (exceptionSql, expected) => {
     const database = migrateRows(JOURNAL_SQL + exceptionSql);
 
-    expect(database.pluck(`SELECT person_id FROM access_grants WHERE status = 'approved' ORDER BY 1`)).toEqual(expected);
+    expect(database.pluck(`SELECT person_id FROM access_grants WHERE status = 'approved' ORDER BY 1`)).toEqual(
+      expected,
+    );
   });
 });
 
@@ -52,9 +57,9 @@ describe('a death report of 1.2.0', () => {
   it('keeps its confirmer, its time and its mailed link', () => {
     const database = migrateRows(REPORT_SQL);
 
-    expect(database.all('SELECT * FROM death_reports JOIN death_report_tokens ON death_report_id = person_id')).toMatchObject([
-      { confirmer_id: 'cleo', reported_at: '2027-01-13T00:00:00.000Z', token_hash: 'hash' },
-    ]);
+    expect(
+      database.all('SELECT * FROM death_reports JOIN death_report_tokens ON death_report_id = person_id'),
+    ).toMatchObject([{ confirmer_id: 'cleo', reported_at: '2027-01-13T00:00:00.000Z', token_hash: 'hash' }]);
   });
 
   it('loses a confirmer whom the reporter had just invited', () => {

@@ -1,7 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { selectEligibleConfirmers } from '../../src/services/people/deathReportRules.js';
 import { createTestApp, createTestFamily } from '../support/testApp.js';
-import { advanceDays, createProfile, createTreeBuilder, fetchProfile, finalizeDeath, joinByInvite, sealCapsule } from './support.js';
+import {
+  advanceDays,
+  createProfile,
+  createTreeBuilder,
+  fetchProfile,
+  finalizeDeath,
+  joinByInvite,
+  sealCapsule,
+} from './support.js';
 
 /** The admin Ann, her child with a descendants journal and a capsule, and one other member, Mal. */
 async function createSmallFamily() {
@@ -135,9 +143,14 @@ describe('the confirmer', () => {
     [['reporter>a', 'a>b'], []],
     [['a>reporter'], ['b']],
     [['a>reporter', 'a>b'], []],
-    [['holder>reporter', 'holder>a'], ['a', 'b']],
+    [
+      ['holder>reporter', 'holder>a'],
+      ['a', 'b'],
+    ],
   ])('after the recent invites %j is one of %j', (invites, expected) => {
-    const invitations = invites.map((invite) => invite.split('>')).map(([inviterId, inviteeId]) => ({ inviterId, inviteeId }));
+    const invitations = invites
+      .map((invite) => invite.split('>'))
+      .map(([inviterId, inviteeId]) => ({ inviterId, inviteeId }));
     const parties = { holderId: 'holder', reporterId: 'reporter' };
 
     expect(selectEligibleConfirmers(['holder', 'reporter', 'a', 'b'], parties, invitations)).toEqual(expected);

@@ -48,7 +48,11 @@ describe('a bio', () => {
 
     app.block(ann, ben);
 
-    const profiles = [fetchProfile(ann, ben.personId), fetchProfile(ben, ann.personId), fetchProfile(cleo, ann.personId)];
+    const profiles = [
+      fetchProfile(ann, ben.personId),
+      fetchProfile(ben, ann.personId),
+      fetchProfile(cleo, ann.personId),
+    ];
     expect((await Promise.all(profiles)).map(({ bio }) => bio)).toEqual(['', '', 'About me']);
   });
 });

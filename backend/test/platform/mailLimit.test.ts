@@ -7,7 +7,8 @@ async function createUsedQuota({ isBlocked = false } = {}) {
   const family = await createTestFamily();
   const { app, ann, outsider, familyPath } = family;
   if (isBlocked) app.block(outsider, ann);
-  const inviteOutsider = (member) => member.post(`${familyPath}/invites`, { email: outsider.email, relationType: 'child' });
+  const inviteOutsider = (member) =>
+    member.post(`${familyPath}/invites`, { email: outsider.email, relationType: 'child' });
   const { body: invite } = await inviteOutsider(ann);
   const resendInvite = () => ann.post(`/api/invites/${invite.id}/resend`);
   await resendInvite();

@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { advanceDays, createProfile, decideRequest, joinByInvite, listNotificationKinds, sealCapsule } from '../people/support.js';
+import {
+  advanceDays,
+  createProfile,
+  decideRequest,
+  joinByInvite,
+  listNotificationKinds,
+  sealCapsule,
+} from '../people/support.js';
 import { recordChanges } from '../support/changes.js';
 import { createTestFamily } from '../support/testApp.js';
 
@@ -22,7 +29,11 @@ describe('a capsule whose recipient is handed over', () => {
 
   it.each([
     ['invite', ({ app, cleo, childId }) => joinByInvite(app, cleo, 'Fay', childId)],
-    ['merge', ({ cleo, childId }) => cleo.post(`/api/people/${cleo.personId}/merge`, { duplicatePersonId: childId }).then(() => cleo)],
+    [
+      'merge',
+      ({ cleo, childId }) =>
+        cleo.post(`/api/people/${cleo.personId}/merge`, { duplicatePersonId: childId }).then(() => cleo),
+    ],
     ['guardianship', ({ cleo, childPath }) => cleo.patch(childPath, { kind: 'child' }).then(() => cleo)],
   ])('waits for its owner after another member’s %s', async (reason, takeOver) => {
     const family = await createChildCapsule();

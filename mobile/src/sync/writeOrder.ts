@@ -58,7 +58,9 @@ function foldPair(earlier: QueuedWrite, later: QueuedWrite): QueuedWrite | undef
     const body = applyEdit(earlier.request.body ?? {}, later.request.body ?? {});
     return mergeInto(earlier, later, { ...earlier.request, body } as QueuedWrite['request']);
   }
-  const request = hasSameTarget(earlier, later) ? combine?.(earlier.request as never, later.request as never) : undefined;
+  const request = hasSameTarget(earlier, later)
+    ? combine?.(earlier.request as never, later.request as never)
+    : undefined;
   return request && mergeInto(earlier, later, request as QueuedWrite['request']);
 }
 

@@ -1,5 +1,10 @@
 import type { AccessGrant } from '../../schemas/accessGrants.js';
-import { CAN_DECIDE_GRANT, CAN_SCHEDULE_GRANT, IS_ACCESS_GRANT_VISIBLE, IS_SECRET_VISIBLE } from '../access/accessGrants.js';
+import {
+  CAN_DECIDE_GRANT,
+  CAN_SCHEDULE_GRANT,
+  IS_ACCESS_GRANT_VISIBLE,
+  IS_SECRET_VISIBLE,
+} from '../access/accessGrants.js';
 import type { Database } from '../database.js';
 import { isAfterCursor, LIMIT_CLAUSE, type PageParameters } from '../pagination.js';
 

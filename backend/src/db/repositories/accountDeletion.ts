@@ -29,11 +29,16 @@ export function clearFormerProfiles(database: Database, userId: string): void {
      WHERE resource_type = 'person' AND resource_id IN (SELECT id FROM people WHERE former_user_id = :userId)`,
     { userId },
   );
-  database.run('DELETE FROM death_reports WHERE person_id IN (SELECT id FROM people WHERE former_user_id = :userId)', { userId });
-  database.run(`UPDATE people SET kind = 'placeholder', bio = '', birth_date = NULL, death_reported_at = NULL
-     WHERE former_user_id = :userId`, {
+  database.run('DELETE FROM death_reports WHERE person_id IN (SELECT id FROM people WHERE former_user_id = :userId)', {
     userId,
   });
+  database.run(
+    `UPDATE people SET kind = 'placeholder', bio = '', birth_date = NULL, death_reported_at = NULL
+     WHERE former_user_id = :userId`,
+    {
+      userId,
+    },
+  );
 }
 
 /** Sets `is_deleted`, revokes the password, challenges, calendar tokens and archives, and releases `email` for a new sign-up. */

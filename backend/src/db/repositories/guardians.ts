@@ -70,7 +70,10 @@ export function deleteDerivedGuardians(database: Database, deathReportId: string
   });
 }
 
-export function deleteGuardianships(database: Database, parameters: { userId: string; familyId: string }): GuardianRow[] {
+export function deleteGuardianships(
+  database: Database,
+  parameters: { userId: string; familyId: string },
+): GuardianRow[] {
   return database.all(
     `DELETE FROM guardians WHERE user_id = :userId
        AND (SELECT family_id FROM people WHERE people.id = guardians.person_id) = :familyId

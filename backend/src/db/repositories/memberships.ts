@@ -69,6 +69,9 @@ export function recordInviter(
   database.run('UPDATE people SET inviter_id = :inviterId, joined_at = :joinedAt WHERE id = :personId', parameters);
 }
 
-export function updateRemovalNotice(database: Database, parameters: { userId: string; familyName: string | null }): void {
+export function updateRemovalNotice(
+  database: Database,
+  parameters: { userId: string; familyName: string | null },
+): void {
   database.run('UPDATE users SET removed_from_family_name = :familyName WHERE id = :userId', parameters);
 }

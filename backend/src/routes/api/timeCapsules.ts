@@ -96,7 +96,9 @@ const timeCapsuleRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: z.object({ id: z.string() }) },
       },
     },
-    ({ userId, params, body, createdId }) => ({ id: addTimeCapsuleItem(context, userId, params.timeCapsuleId, body, createdId) }),
+    ({ userId, params, body, createdId }) => ({
+      id: addTimeCapsuleItem(context, userId, params.timeCapsuleId, body, createdId),
+    }),
   );
 
   app.patch(

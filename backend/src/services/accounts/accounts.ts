@@ -50,7 +50,10 @@ export function getAccount(context: Context, userId: string): Account {
     isPremium: isPremium(context, user),
     hasVaultItems: hasVaultItems(context.database, userId),
     removedFromFamilyName: user.removedFromFamilyName,
-    deathReports: listOwnDeathReports(context.database, userId).map((report) => ({ ...report, isFinal: Boolean(report.isFinal) })),
+    deathReports: listOwnDeathReports(context.database, userId).map((report) => ({
+      ...report,
+      isFinal: Boolean(report.isFinal),
+    })),
     memberships: listMemberships(context.database, userId).map((member) => ({
       ...member,
       isAdmin: Boolean(member.isAdmin),

@@ -135,7 +135,8 @@ export function setMemberRole(
     const member = requireOtherMember(context, familyId, input.userId);
     assertHasNoDeathReport(context, member);
     if (input.isAdmin) passAdminRole(context, caller, member);
-    else if (listOtherMembers(context, member).some(({ isAdmin }) => isAdmin)) revokeAdminRole(context.database, member.personId);
+    else if (listOtherMembers(context, member).some(({ isAdmin }) => isAdmin))
+      revokeAdminRole(context.database, member.personId);
     else throw createLastAdminError(familyId);
     context.jobs.raise(personChanged, { personId: member.personId });
     announceChange(context, { type: 'family', id: familyId });

@@ -56,7 +56,8 @@ export function createAlreadyMemberError(familyId: string): ApiError {
 export function assertCanHandOver(context: Context, inviterId: string, person: PersonRow): void {
   if (person.userId) throw createAlreadyMemberError(person.familyId);
   assertGuardianIsNotProvisional(context, { personId: person.id, userId: inviterId });
-  const isGuardianMissing = person.kind === 'child' && !listGuardianIds(context.database, person.id).includes(inviterId);
+  const isGuardianMissing =
+    person.kind === 'child' && !listGuardianIds(context.database, person.id).includes(inviterId);
   if (person.isDeceased || person.kind === 'pet' || isGuardianMissing) {
     throw new ApiError(
       409,

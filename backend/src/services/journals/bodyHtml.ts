@@ -42,7 +42,11 @@ function createStructureLimits(): Pick<IOptions, 'onOpenTag' | 'onCloseTag'> {
       depth += 1;
       elementCount += 1;
       if (depth > journalNestingDepth) {
-        throw new ApiError(400, 'LIMIT_EXCEEDED', `bodyHtml exceeds the nesting limit of ${journalNestingDepth} elements.`);
+        throw new ApiError(
+          400,
+          'LIMIT_EXCEEDED',
+          `bodyHtml exceeds the nesting limit of ${journalNestingDepth} elements.`,
+        );
       }
       if (elementCount > journalElementCount) {
         throw new ApiError(400, 'LIMIT_EXCEEDED', `bodyHtml exceeds the limit of ${journalElementCount} elements.`);

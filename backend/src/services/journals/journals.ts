@@ -87,7 +87,12 @@ export function getJournal(context: Context, userId: string, id: string): Journa
   return { ...presentSummary(row, photos), revision: row.revision, bodyHtml: signBody(row.bodyHtml, photos), photos };
 }
 
-export function listJournalReaders(context: Context, userId: string, id: string, request: PageRequest): Page<AccessGrant> {
+export function listJournalReaders(
+  context: Context,
+  userId: string,
+  id: string,
+  request: PageRequest,
+): Page<AccessGrant> {
   requireJournal(context, userId, id);
   const parameters = { ...toPageParameters(request, 'oldestFirst'), viewerId: userId, journalId: id };
   return presentGrantPage(listVisibleJournalGrants(context.database, parameters), request);
@@ -137,7 +142,10 @@ function resolveBodyHtml(context: Context, journal: JournalRow, { bodyHtml, base
 }
 
 /** An edit whose author had not seen the current visibility cannot widen it. */
-function resolveVisibility(journal: JournalRow, { visibility = journal.visibility, base }: JournalEdit): JournalRow['visibility'] {
+function resolveVisibility(
+  journal: JournalRow,
+  { visibility = journal.visibility, base }: JournalEdit,
+): JournalRow['visibility'] {
   const isConcurrent = base?.visibility !== undefined && base.visibility !== journal.visibility;
   return isConcurrent ? selectNarrowerVisibility(visibility, journal.visibility) : visibility;
 }
@@ -166,14 +174,22 @@ export function editJournal(context: Context, userId: string, id: string, edit: 
  * Replaces the whole journal. With a stale `revision` it can only narrow the visibility; if the text differs too, the
  * result is a private copy with the id `copyId`.
  */
-export function updateJournal(context: Context, userId: string, id: string, update: JournalUpdate, copyId: string): Journal {
+export function updateJournal(
+  context: Context,
+  userId: string,
+  id: string,
+  update: JournalUpdate,
+  copyId: string,
+): Journal {
   return context.database.transaction(() => {
     const journal = requireOwnJournal(context, userId, id);
     if (update.revision === journal.revision) return editJournal(context, userId, id, update);
 
     const visibility = selectNarrowerVisibility(update.visibility, journal.visibility);
-    if (visibility !== journal.visibility) editJournal(context, userId, id, { visibility, readerIds: update.readerIds });
-    const hasSameText = update.title === journal.title && sanitizeOwnBody(context, userId, update.bodyHtml) === journal.bodyHtml;
+    if (visibility !== journal.visibility)
+      editJournal(context, userId, id, { visibility, readerIds: update.readerIds });
+    const hasSameText =
+      update.title === journal.title && sanitizeOwnBody(context, userId, update.bodyHtml) === journal.bodyHtml;
     if (hasSameText) return getJournal(context, userId, id);
     const copy = { ...update, template: journal.template, visibility: 'private', isConflictCopy: true } as const;
     return createJournal(context, userId, journal.familyId, copy, copyId);

@@ -29,12 +29,18 @@ function notifyReaders(
   });
 }
 
-export function notifyJournalShared(context: Context, { journalId, ownerId }: EventPayload<typeof journalShared>): void {
+export function notifyJournalShared(
+  context: Context,
+  { journalId, ownerId }: EventPayload<typeof journalShared>,
+): void {
   const journal = findVisibleJournal(context.database, { viewerId: ownerId, id: journalId });
   if (journal?.visibility === 'shared') notifyReaders(context, 'journalShared', journal);
 }
 
-export function notifyJournalsUnlocked(context: Context, { personId, familyId }: EventPayload<typeof deathFinalized>): void {
+export function notifyJournalsUnlocked(
+  context: Context,
+  { personId, familyId }: EventPayload<typeof deathFinalized>,
+): void {
   for (const journal of listDescendantJournals(context.database, familyId)) {
     if (journal.ownerPersonId === personId) notifyReaders(context, 'journalUnlocked', journal);
   }

@@ -24,13 +24,22 @@ function listDescendantRows({ database }: Context, personId: string): { id: stri
 }
 
 /** The living descendants of the Person of `userId`, nearest generation first. `cursor` is the last one's id. */
-export function listDescendants(context: Context, userId: string, familyId: string, request: PageRequest): Page<Person> {
+export function listDescendants(
+  context: Context,
+  userId: string,
+  familyId: string,
+  request: PageRequest,
+): Page<Person> {
   const descendants = listDescendantRows(context, requireMember(context, userId, familyId).personId);
   const start = descendants.findIndex(({ id }) => id === request.cursor) + 1;
   const page = descendants.slice(start, start + request.limit);
   const ids = page.map(({ id }) => id);
-  const relations = new Map(page.map(({ id, generation }) => [id, getRelationKey(STEP_CODES.child.repeat(generation))]));
-  const rows = listPeopleByIds(context.database, ids).sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+  const relations = new Map(
+    page.map(({ id, generation }) => [id, getRelationKey(STEP_CODES.child.repeat(generation))]),
+  );
+  const rows = listPeopleByIds(context.database, ids).sort(
+    (first, second) => ids.indexOf(first.id) - ids.indexOf(second.id),
+  );
   const hasMore = start + request.limit < descendants.length;
   return { items: presentPeople(context, relations, rows), nextCursor: hasMore ? (ids.at(-1) ?? null) : null };
 }
@@ -87,7 +96,8 @@ export function reviewJournalReaders(context: Context, journal: JournalOwner): v
   const obsoleteGrants = grants.filter(
     ({ status, reason, personId }) => status === 'pending' && reason === 'descendant' && !descendantIds.has(personId),
   );
-  for (const { id } of obsoleteGrants.slice(0, MAX_ANNOUNCED_COUNT)) announceChange(context, { type: 'accessGrant', id });
+  for (const { id } of obsoleteGrants.slice(0, MAX_ANNOUNCED_COUNT))
+    announceChange(context, { type: 'accessGrant', id });
   for (const { id } of obsoleteGrants) deleteGrant(database, id);
 
   for (const { personId } of grants) descendantIds.delete(personId);

@@ -38,7 +38,12 @@ export function notifyDeathReported(context: Context, person: PersonRow, { repor
   });
 }
 
-export function mailHolder(context: Context, person: PersonRow, report: DeathReportRow, objectionDeadline: string): void {
+export function mailHolder(
+  context: Context,
+  person: PersonRow,
+  report: DeathReportRow,
+  objectionDeadline: string,
+): void {
   const { database, config } = context;
   const { familyId } = person;
   const holder = findUser(database, getHolderId(person) ?? '');
@@ -46,7 +51,10 @@ export function mailHolder(context: Context, person: PersonRow, report: DeathRep
   const token = createToken();
   insertObjectionToken(database, { personId: person.id, tokenHash: hashToken(token) });
   const reporter = findMember(database, { userId: report.reporterId ?? '', familyId });
-  const date = new Date(objectionDeadline).toLocaleDateString(holder.locale, { dateStyle: 'long', timeZone: holder.timeZone });
+  const date = new Date(objectionDeadline).toLocaleDateString(holder.locale, {
+    dateStyle: 'long',
+    timeZone: holder.timeZone,
+  });
   enqueueMail(context, holder, (t) => ({
     subject: t('mail.deathReport.subject'),
     heading: t('mail.deathReport.heading'),

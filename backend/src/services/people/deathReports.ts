@@ -63,7 +63,11 @@ function recordEligibleConfirmers(context: Context, person: PersonRow, holderId:
   const memberIds = listLivingMembers(database, familyId).map(({ userId }) => userId);
   const joinedAfter = getTimestamp(clock, -LIMITS.confirmerMembershipDays * DAY_MS);
   const invitations = listRecentInvitations(database, { familyId, joinedAfter });
-  insertEligibleConfirmers(database, person.id, selectEligibleConfirmers(memberIds, { holderId, reporterId }, invitations));
+  insertEligibleConfirmers(
+    database,
+    person.id,
+    selectEligibleConfirmers(memberIds, { holderId, reporterId }, invitations),
+  );
 }
 
 export function reportDeath(context: Context, userId: string, personId: string, deathDate: string): void {

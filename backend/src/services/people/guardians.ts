@@ -1,5 +1,10 @@
 import type { Context } from '../../context.js';
-import { deleteGuardian, findGuardian, listGuardianIds, listSolelyManagedIds } from '../../db/repositories/guardians.js';
+import {
+  deleteGuardian,
+  findGuardian,
+  listGuardianIds,
+  listSolelyManagedIds,
+} from '../../db/repositories/guardians.js';
 import { ApiError, createForbiddenError, createInvalidInputError } from '../../errors.js';
 import { guardHandover } from '../accessGrants/handover.js';
 import { personChanged } from '../families/events.js';
@@ -20,7 +25,13 @@ export function addGuardian(context: Context, userId: string, personId: string, 
     // The new guardian inherits the caller's provisional period and death report.
     const callerRole = findGuardian(context.database, { personId, userId });
     if (!callerRole) guardHandover(context, { actorId: userId, personId, reason: 'guardianship' });
-    appointGuardian(context, { deathReportId: null, provisionalUntil: null, ...callerRole, personId, userId: guardianId });
+    appointGuardian(context, {
+      deathReportId: null,
+      provisionalUntil: null,
+      ...callerRole,
+      personId,
+      userId: guardianId,
+    });
     notifyUsers(context, {
       kind: 'guardianAdded',
       group: 'family',

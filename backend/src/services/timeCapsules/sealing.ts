@@ -19,7 +19,12 @@ import { computeUnlockInstant, presentCapsule, requireDraft } from './timeCapsul
 
 export const openTimeCapsuleJob = defineJob<{ timeCapsuleId: string }>('timeCapsules.open');
 
-function notifyAboutCapsule(context: Context, capsule: TimeCapsuleRow, kind: NotificationKind, recipientIds: string[]): void {
+function notifyAboutCapsule(
+  context: Context,
+  capsule: TimeCapsuleRow,
+  kind: NotificationKind,
+  recipientIds: string[],
+): void {
   const isOpen = capsule.status === 'open';
   const resource = { type: 'timeCapsule', id: capsule.id } as const;
   notifyUsers(context, {
@@ -43,7 +48,12 @@ function notifyRecipients(
 ): void {
   const userIds = personIds.flatMap((personId) => listRepresentativeIds(context, personId));
   const kind = capsule.status === 'open' ? 'timeCapsuleOpened' : 'timeCapsuleSealed';
-  notifyAboutCapsule(context, capsule, kind, userIds.filter((userId) => userId !== capsule.ownerId));
+  notifyAboutCapsule(
+    context,
+    capsule,
+    kind,
+    userIds.filter((userId) => userId !== capsule.ownerId),
+  );
 }
 
 /** Reaches nobody for a draft, which only its owner can see. */

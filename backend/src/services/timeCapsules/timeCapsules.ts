@@ -136,7 +136,12 @@ export function createTimeCapsule(
   });
 }
 
-export function updateTimeCapsule(context: Context, userId: string, id: string, edit: TimeCapsuleEdit): TimeCapsuleSummary {
+export function updateTimeCapsule(
+  context: Context,
+  userId: string,
+  id: string,
+  edit: TimeCapsuleEdit,
+): TimeCapsuleSummary {
   return context.database.transaction(() => {
     const draft = requireDraft(context, userId, id);
     const { title = draft.title, unlockDate = draft.unlockDate } = edit;

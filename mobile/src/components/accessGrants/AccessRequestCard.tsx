@@ -28,13 +28,17 @@ export function AccessRequestCard({ grant }: { grant: Schemas['AccessGrant'] }):
   const values = {
     name: getFirstName(grant.personName),
     actorName: grant.actorName ?? t('common.someone'),
-    secret: t(`accessGrants.secrets.${grant.secretType}.${grant.title === null ? 'hidden' : 'titled'}`, { title: grant.title ?? '', ownerName: grant.ownerName }),
+    secret: t(`accessGrants.secrets.${grant.secretType}.${grant.title === null ? 'hidden' : 'titled'}`, {
+      title: grant.title ?? '',
+      ownerName: grant.ownerName,
+    }),
     date: grant.approvesAt ? formatDate(new Date(grant.approvesAt)) : '',
     days: LIMITS.objectionDays,
   };
   const isDelayed = approval === 'delayed';
   const canApprove = approval === 'immediate' || (isDelayed && status !== 'scheduled');
-  const isSending = (isApproved: boolean): boolean => decision.isPending && decision.variables.body.isApproved === isApproved;
+  const isSending = (isApproved: boolean): boolean =>
+    decision.isPending && decision.variables.body.isApproved === isApproved;
 
   function decide(isApproved: boolean): void {
     const outcome = isDelayed ? 'scheduled' : 'approved';

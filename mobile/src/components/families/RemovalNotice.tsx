@@ -16,7 +16,12 @@ export function RemovalNotice(): ReactNode {
         {t('families.removal.title', { familyName })}
       </Text>
       <Text>{t('families.removal.message')}</Text>
-      <Button label={t('families.removal.archive')} icon="download" variant="secondary" onPress={() => navigation.navigate('Archive')} />
+      <Button
+        label={t('families.removal.archive')}
+        icon="download"
+        variant="secondary"
+        onPress={() => navigation.navigate('Archive')}
+      />
     </Card>
   );
 }

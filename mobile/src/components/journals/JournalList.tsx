@@ -79,7 +79,12 @@ export function JournalList({ ownerPersonId }: { ownerPersonId?: string }): Reac
     <PagedList
       query={journals}
       items={journals.data}
-      renderItem={({ item }) => (<Stack gap="xs"><JournalCard journal={item} /><PendingTag resourceId={item.id} /></Stack>)}
+      renderItem={({ item }) => (
+        <Stack gap="xs">
+          <JournalCard journal={item} />
+          <PendingTag resourceId={item.id} />
+        </Stack>
+      )}
       header={canWrite && requests.length > 0 && <AccessRequestsLink requests={requests} />}
       skeleton={<JournalListSkeleton />}
       empty={

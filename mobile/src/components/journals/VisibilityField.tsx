@@ -91,7 +91,11 @@ export function VisibilityField({ journalId, value, onChange }: VisibilityFieldP
           ))}
         </ListGroup>
         {isChoosingReaders && <DescendantList descendants={descendants} />}
-        <Button label={t('journals.applyVisibility')} isDisabled={isChoosingReaders && !descendants.data} onPress={applyChoice} />
+        <Button
+          label={t('journals.applyVisibility')}
+          isDisabled={isChoosingReaders && !descendants.data}
+          onPress={applyChoice}
+        />
       </Sheet>
     </Row>
   );

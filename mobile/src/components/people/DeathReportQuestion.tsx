@@ -62,5 +62,11 @@ export function DeathReportQuestion(): ReactNode {
   const reports = use(AccountContext)?.deathReports ?? [];
   const report = reports.find(({ personId }) => !dismissedIds.includes(personId));
   if (!report) return null;
-  return <Question key={report.personId} report={report} onClose={() => setDismissedIds([...dismissedIds, report.personId])} />;
+  return (
+    <Question
+      key={report.personId}
+      report={report}
+      onClose={() => setDismissedIds([...dismissedIds, report.personId])}
+    />
+  );
 }

@@ -22,7 +22,9 @@ export function DeleteCapsuleButton({ capsule }: { capsule: Schemas['TimeCapsule
       confirmLabel: t('common.delete'),
     };
     await runConfirmed(question, () =>
-      deletion.submit({ path: { timeCapsuleId: capsule.id } }, { summary: capsule.title }).then(() => navigation.goBack()),
+      deletion
+        .submit({ path: { timeCapsuleId: capsule.id } }, { summary: capsule.title })
+        .then(() => navigation.goBack()),
     );
   }
 

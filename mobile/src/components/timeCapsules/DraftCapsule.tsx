@@ -32,7 +32,9 @@ function DraftItem({ timeCapsuleId, item }: { timeCapsuleId: string; item: Schem
       title: t('timeCapsules.removeItemTitle'),
       confirmLabel: t('common.remove'),
     };
-    await runConfirmed(question, () => deletion.submit({ path: { timeCapsuleItemId: item.id } }, { summary: item.text }));
+    await runConfirmed(question, () =>
+      deletion.submit({ path: { timeCapsuleItemId: item.id } }, { summary: item.text }),
+    );
   }
 
   return (

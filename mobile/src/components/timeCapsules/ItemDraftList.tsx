@@ -21,7 +21,10 @@ function ItemDraftCard({ capsule, draft }: { capsule: Schemas['TimeCapsule']; dr
   const canContinue = capsule.status === 'draft' && kind !== undefined;
 
   const discardDraft = (): Promise<void> =>
-    runConfirmed({ title: t('timeCapsules.unfinished.discardTitle'), confirmLabel: t('timeCapsules.unfinished.discard') }, async () => draft.discard());
+    runConfirmed(
+      { title: t('timeCapsules.unfinished.discardTitle'), confirmLabel: t('timeCapsules.unfinished.discard') },
+      async () => draft.discard(),
+    );
 
   return (
     <Card>

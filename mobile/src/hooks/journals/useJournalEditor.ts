@@ -56,10 +56,16 @@ export function useJournalEditor(template: JournalTemplate, journal?: Schemas['J
   const { familyId } = useMembership();
   const isConnected = useIsConnected();
   const queueSave = useJournalSaving(template);
-  const blankContent: JournalContent = { title: '', bodyHtml: t(`journals.templateBodies.${template}`), visibility: 'private' };
+  const blankContent: JournalContent = {
+    title: '',
+    bodyHtml: t(`journals.templateBodies.${template}`),
+    visibility: 'private',
+  };
   const [journalId, setJournalId] = useState(journal?.id);
   const draft = useDraft<JournalDraft>(`journal:${journalId ?? `${familyId}:${template}`}`, {
-    content: journal ? { title: journal.title, bodyHtml: journal.bodyHtml, visibility: journal.visibility } : blankContent,
+    content: journal
+      ? { title: journal.title, bodyHtml: journal.bodyHtml, visibility: journal.visibility }
+      : blankContent,
   });
   const [content, setContent] = useState(draft.value.content);
   const [base, setBase] = useState(journal ? resolveBase(journal, draft.value) : blankContent);
@@ -99,7 +105,8 @@ export function useJournalEditor(template: JournalTemplate, journal?: Schemas['J
   useEffect(() => focusManager.subscribe(() => autosave()), []);
 
   // NOT_FOUND means that another device deleted the journal, so the text continues in a new one.
-  const orphanedWrite = pendingWrite?.errorCode === 'NOT_FOUND' && pendingWrite.operationId === 'editJournal' ? pendingWrite : undefined;
+  const orphanedWrite =
+    pendingWrite?.errorCode === 'NOT_FOUND' && pendingWrite.operationId === 'editJournal' ? pendingWrite : undefined;
   const saveAsNew = useEffectEvent(() => saveContent(undefined));
   useEffect(() => {
     if (orphanedWrite) void writeQueue.discard(orphanedWrite).then(() => saveAsNew());

@@ -42,7 +42,11 @@ export function useJournalSaving(
     if (!previous) {
       return { id: creation.enqueue({ path: { familyId }, body: { ...body, readerIds, template } }, details), content };
     }
-    const changes: RequestBody<'editJournal'> = diffBodies(buildBody(previous.content), body, JOURNAL_WRITES.editJournal.textFields);
+    const changes: RequestBody<'editJournal'> = diffBodies(
+      buildBody(previous.content),
+      body,
+      JOURNAL_WRITES.editJournal.textFields,
+    );
     if (changes.visibility === 'descendants') changes.readerIds = readerIds;
     if (Object.keys(changes).length > 0) edit.enqueue({ path: { journalId: previous.id }, body: changes }, details);
     return { id: previous.id, content };

@@ -31,7 +31,10 @@ export function useTimeCapsule(timeCapsuleId: string): ApiQuery<'getTimeCapsule'
 }
 
 /** Returns a function that edits the capsule, or without `timeCapsuleId` creates one, and resolves to its id. */
-export function useSaveTimeCapsule(timeCapsuleId: string | undefined, initialBody: CapsuleBody): (body: CapsuleBody) => Promise<string> {
+export function useSaveTimeCapsule(
+  timeCapsuleId: string | undefined,
+  initialBody: CapsuleBody,
+): (body: CapsuleBody) => Promise<string> {
   const { familyId } = useMembership();
   const creation = useWrite('createTimeCapsule');
   const edit = useEdit('updateTimeCapsule', { timeCapsuleId: timeCapsuleId ?? '' }, initialBody);
@@ -68,6 +71,7 @@ export function useSaveCapsuleItem(timeCapsuleId: string, item?: Schemas['TimeCa
 export function useHasUnsentChanges({ id, items }: Schemas['TimeCapsule']): boolean {
   const ids = [id, ...items.map((item) => item.id)];
   return useUnsentWrites().some(
-    (write) => write.operationId === 'deleteTimeCapsuleItem' || listResourceIds(write).some((each) => ids.includes(each)),
+    (write) =>
+      write.operationId === 'deleteTimeCapsuleItem' || listResourceIds(write).some((each) => ids.includes(each)),
   );
 }

@@ -15,9 +15,11 @@ export const accessGrants = {
     declined: '{{name}} won’t read {{secret}}.',
   },
   reasons: {
-    descendant: '{{name}} is a descendant in the family tree. Any relative can add to the tree, so check that it’s right.',
+    descendant:
+      '{{name}} is a descendant in the family tree. Any relative can add to the tree, so check that it’s right.',
     invite: '{{actorName}} invited someone to take over this profile. If you’re not sure who it is, ask first.',
-    merge: '{{actorName}} merged this profile with another one. If you’re not sure that it’s the same person, ask first.',
+    merge:
+      '{{actorName}} merged this profile with another one. If you’re not sure that it’s the same person, ask first.',
     guardianship: '{{actorName}} has started to look after this profile, and could act for {{name}}.',
   },
   delayNotice: 'No reader has an account, so an admin can decide. The family is told, and has {{days}} days to object.',

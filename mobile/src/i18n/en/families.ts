@@ -45,9 +45,13 @@ export const families = {
   },
   removal: {
     title: 'You’re no longer in {{familyName}}',
-    message: 'An admin removed you. If that’s a mistake, ask a relative to invite you again. What you made is still yours.',
+    message:
+      'An admin removed you. If that’s a mistake, ask a relative to invite you again. What you made is still yours.',
     archive: 'Download what I made',
   },
   errors: { LAST_ADMIN: 'A family needs an admin. Make someone else an admin first.' },
-  notificationTitles: { memberJoined: '{{name}} joined the family', memberRemoved: 'An admin removed you from {{familyName}}' },
+  notificationTitles: {
+    memberJoined: '{{name}} joined the family',
+    memberRemoved: 'An admin removed you from {{familyName}}',
+  },
 } as const;

@@ -74,7 +74,8 @@ export const journals = {
   readers: {
     titles: { owner: 'Who will read it', reader: 'Who can read it' },
     introductions: {
-      owner: 'Only the people you let in will read this, after you have died. Changes to the tree don’t change this list.',
+      owner:
+        'Only the people you let in will read this, after you have died. Changes to the tree don’t change this list.',
       reader: 'Only these readers can open it. Any of you can let a new descendant in.',
     },
     hasAccount: 'A reader, on Linden',
@@ -83,7 +84,10 @@ export const journals = {
     removeTitle: 'Keep this journal from {{name}}?',
     removeMessage: 'They won’t be told, and only you can let them in again.',
     empty: { title: 'No readers yet', message: 'When a descendant is added to the tree, we’ll ask you about them.' },
-    unsent: { title: 'Waiting to be sent', message: 'The readers you chose appear here once this journal has been sent.' },
+    unsent: {
+      title: 'Waiting to be sent',
+      message: 'The readers you chose appear here once this journal has been sent.',
+    },
   },
   leftForYou: '{{name}} left this for you and the generations to come.',
   conflictCopy: 'Second version',

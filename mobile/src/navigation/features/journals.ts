@@ -16,5 +16,11 @@ export type JournalRoutes = {
 };
 
 export const journalFeature: FeatureModule<JournalRoutes> = {
-  screens: { Journal: JournalScreen, JournalEditor: JournalEditorScreen, JournalReaders: JournalReadersScreen, PersonJournals: PersonJournalsScreen, AccessRequests: AccessRequestsScreen },
+  screens: {
+    Journal: JournalScreen,
+    JournalEditor: JournalEditorScreen,
+    JournalReaders: JournalReadersScreen,
+    PersonJournals: PersonJournalsScreen,
+    AccessRequests: AccessRequestsScreen,
+  },
 };

@@ -14,7 +14,14 @@ export function AccessRequestsScreen(): ReactNode {
         items={requests.data}
         skeleton={<CardListSkeleton />}
         renderItem={({ item }) => <AccessRequestCard key={item.id} grant={item} />}
-        empty={<EmptyState icon="check" backIcon="key" title={t('accessGrants.emptyTitle')} message={t('accessGrants.emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon="check"
+            backIcon="key"
+            title={t('accessGrants.emptyTitle')}
+            message={t('accessGrants.emptyMessage')}
+          />
+        }
       />
     </Screen>
   );

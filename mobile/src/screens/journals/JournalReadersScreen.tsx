@@ -22,7 +22,11 @@ function ReaderRow({ grant }: { grant: Schemas['AccessGrant'] }): ReactNode {
 
   const removeReader = (): Promise<void> =>
     runConfirmed(
-      { title: t('journals.readers.removeTitle', values), message: t('journals.readers.removeMessage'), confirmLabel: t('common.remove') },
+      {
+        title: t('journals.readers.removeTitle', values),
+        message: t('journals.readers.removeMessage'),
+        confirmLabel: t('common.remove'),
+      },
       () => decision.mutateAsync({ path: { accessGrantId: grant.id }, body: { isApproved: false } }),
     );
 
@@ -60,9 +64,26 @@ export function JournalReadersScreen({ route }: ScreenProps<'JournalReaders'>): 
       <PagedList
         query={readers}
         items={readers.data}
-        header={journal && <FormIntro icon="sunrise" tone="memorial" title={journal.title} message={t(`journals.readers.introductions.${role}`)} />}
-        renderItem={({ item }) => (item.status === 'approved' ? <ReaderRow grant={item} /> : <AccessRequestCard key={item.id} grant={item} />)}
-        empty={<EmptyState icon="users" title={t(`journals.readers.${emptyState}.title`)} message={t(`journals.readers.${emptyState}.message`)} />}
+        header={
+          journal && (
+            <FormIntro
+              icon="sunrise"
+              tone="memorial"
+              title={journal.title}
+              message={t(`journals.readers.introductions.${role}`)}
+            />
+          )
+        }
+        renderItem={({ item }) =>
+          item.status === 'approved' ? <ReaderRow grant={item} /> : <AccessRequestCard key={item.id} grant={item} />
+        }
+        empty={
+          <EmptyState
+            icon="users"
+            title={t(`journals.readers.${emptyState}.title`)}
+            message={t(`journals.readers.${emptyState}.message`)}
+          />
+        }
       />
     </Screen>
   );

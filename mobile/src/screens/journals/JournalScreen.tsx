@@ -4,7 +4,17 @@ import { StyleSheet } from 'react-native';
 import { JournalBody } from '../../components/journals/JournalBody';
 import { JournalByline } from '../../components/journals/JournalByline';
 import { MenuButton } from '../../components/shared/MenuButton';
-import { ArticleSkeleton, Card, HeaderAction, ListGroup, ListRow, Notice, QueryView, Screen, Text } from '../../components/ui';
+import {
+  ArticleSkeleton,
+  Card,
+  HeaderAction,
+  ListGroup,
+  ListRow,
+  Notice,
+  QueryView,
+  Screen,
+  Text,
+} from '../../components/ui';
 import { PendingTag } from '../../components/writes/PendingTag';
 import { useJournal } from '../../hooks/journals/useJournals';
 import { useDirectory } from '../../hooks/people/useDirectory';
@@ -29,7 +39,8 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
   const deleteJournal = (): Promise<void> =>
     runConfirmed(
       { title: t('journals.deleteTitle'), message: t('journals.deleteMessage'), confirmLabel: t('common.delete') },
-      () => deletion.submit({ path: { journalId } }, { summary: query.data?.title ?? '' }).then(() => navigation.goBack()),
+      () =>
+        deletion.submit({ path: { journalId } }, { summary: query.data?.title ?? '' }).then(() => navigation.goBack()),
     );
 
   return (

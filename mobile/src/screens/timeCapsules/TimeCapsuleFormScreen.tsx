@@ -52,7 +52,9 @@ export function TimeCapsuleFormScreen({ navigation, route }: ScreenProps<'TimeCa
       submitLabel={t(capsule ? 'common.save' : 'timeCapsules.continue')}
       form={form}
       onSubmit={saveCapsule}
-      onSaved={(timeCapsuleId) => (capsule ? navigation.goBack() : navigation.replace('TimeCapsule', { timeCapsuleId }))}
+      onSaved={(timeCapsuleId) =>
+        capsule ? navigation.goBack() : navigation.replace('TimeCapsule', { timeCapsuleId })
+      }
     >
       {!capsule && (
         <FormIntro

@@ -32,7 +32,12 @@ export function TimeCapsulesScreen({ navigation }: ScreenProps<'TimeCapsules'>):
         skeleton={<CardListSkeleton />}
         items={capsules.data}
         header={requests.length > 0 && <AccessRequestsLink requests={requests} />}
-        renderItem={({ item }) => (<Stack gap="xs"><CapsuleRow capsule={item} /><PendingTag resourceId={item.id} /></Stack>)}
+        renderItem={({ item }) => (
+          <Stack gap="xs">
+            <CapsuleRow capsule={item} />
+            <PendingTag resourceId={item.id} />
+          </Stack>
+        )}
         empty={
           isPremium ? (
             <EmptyState

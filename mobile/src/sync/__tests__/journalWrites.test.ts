@@ -34,7 +34,11 @@ describe('queued journal writes', () => {
     phone.goOffline();
     queueEdit(id, editText('<p>One</p>', '<p>One two</p>'));
 
-    queueEdit(id, { bodyHtml: '<p>One two three</p>', visibility: 'private', base: { bodyHtml: '<p>One two</p>', visibility: 'shared' } });
+    queueEdit(id, {
+      bodyHtml: '<p>One two three</p>',
+      visibility: 'private',
+      base: { bodyHtml: '<p>One two</p>', visibility: 'shared' },
+    });
 
     expect(await sendAndList()).toMatchObject([{ excerpt: 'One two three', visibility: 'private' }]);
   });
@@ -43,7 +47,11 @@ describe('queued journal writes', () => {
     const { createJournal, queueEdit, sendAndList } = await createPhone();
     const id = await createJournal();
 
-    queueEdit(id, { bodyHtml: '<b>'.repeat(51), visibility: 'private', base: { bodyHtml: '<p>One</p>', visibility: 'shared' } });
+    queueEdit(id, {
+      bodyHtml: '<b>'.repeat(51),
+      visibility: 'private',
+      base: { bodyHtml: '<p>One</p>', visibility: 'shared' },
+    });
 
     expect(await sendAndList()).toMatchObject([{ excerpt: 'One', visibility: 'private' }]);
   });
@@ -87,7 +95,7 @@ describe('queued journal writes', () => {
 
   it('are absent from another family’s list', async () => {
     const { phone, listRequest } = await createPhone();
-    const { data } = await phone.api.post('/api/families', { familyName: 'In-laws', profile: { name: 'Ann' } });
+    const { data } = await phone.api.post('/api/families', { name: 'In-laws' });
     const readOtherList = phone.open('listJournals', { path: { familyId: data.familyId } }, { isPaged: true });
     await waitFor(() => expect(readOtherList()).toBeDefined());
     phone.goOffline();

@@ -22,7 +22,10 @@ function splitNarrowing(edit: JournalEdit): { narrowing: JournalEdit; rest: Jour
   const { visibility, readerIds, base } = edit;
   return {
     narrowing: { visibility, readerIds, base: { visibility: base?.visibility } },
-    rest: base?.bodyHtml === undefined ? omitFields(edit, [...AUDIENCE_FIELDS, 'base']) : { ...omitFields(edit, AUDIENCE_FIELDS), base: { bodyHtml: base.bodyHtml } },
+    rest:
+      base?.bodyHtml === undefined
+        ? omitFields(edit, [...AUDIENCE_FIELDS, 'base'])
+        : { ...omitFields(edit, AUDIENCE_FIELDS), base: { bodyHtml: base.bodyHtml } },
   };
 }
 
@@ -52,7 +55,10 @@ export const JOURNAL_WRITES = {
   deleteJournal: { type: 'journal', action: 'delete' },
 } satisfies WriteDefinitions;
 
-function describeBody(bodyHtml: string, knownPhotos: Schemas['Media'][]): Pick<Journal, 'bodyHtml' | 'photos' | 'coverPhoto' | 'excerpt'> {
+function describeBody(
+  bodyHtml: string,
+  knownPhotos: Schemas['Media'][],
+): Pick<Journal, 'bodyHtml' | 'photos' | 'coverPhoto' | 'excerpt'> {
   const photos = listPhotos(bodyHtml, knownPhotos);
   return { bodyHtml, photos, coverPhoto: photos[0] ?? null, excerpt: createExcerpt(bodyHtml) };
 }
@@ -75,7 +81,10 @@ function buildJournal(write: ShownWrite<'createJournal'>): Journal {
   );
 }
 
-function applyToJournal<Each extends JournalSummary & Partial<Journal>>(journal: Each, write: ShownWrite): Each | undefined {
+function applyToJournal<Each extends JournalSummary & Partial<Journal>>(
+  journal: Each,
+  write: ShownWrite,
+): Each | undefined {
   if (write.operationId === 'deleteJournal') return undefined;
   if (write.operationId !== 'editJournal' && write.operationId !== 'updateJournal') return journal;
   if (write.response) return write.response.id === journal.id ? { ...journal, ...write.response } : journal;
@@ -84,9 +93,15 @@ function applyToJournal<Each extends JournalSummary & Partial<Journal>>(journal:
   return { ...journal, ...body, title, visibility, updatedAt: write.createdAt };
 }
 
-function applyToList(list: Page<JournalSummary>, write: ShownWrite, { query }: ApiRequest<'listJournals'>): Page<JournalSummary> {
+function applyToList(
+  list: Page<JournalSummary>,
+  write: ShownWrite,
+  { query }: ApiRequest<'listJournals'>,
+): Page<JournalSummary> {
   const isAdded = write.operationId === 'createJournal' && (query?.ownerPersonId ?? write.personId) === write.personId;
-  const journals = isAdded ? addItem(list.items, buildJournal(write), 'first') : changeItems(list.items, write, applyToJournal);
+  const journals = isAdded
+    ? addItem(list.items, buildJournal(write), 'first')
+    : changeItems(list.items, write, applyToJournal);
   return replaceItems(list, journals);
 }
 
@@ -98,6 +113,10 @@ export const JOURNAL_QUERIES = {
     buildUnsentData: (write) => (write.operationId === 'createJournal' ? buildJournal(write) : undefined),
   },
   listDescendants: { follows: ['person'] },
-  listJournalReaders: { follows: ['journal', 'accessGrant'], followsEvery: ['person'], buildUnsentData: () => EMPTY_PAGE },
+  listJournalReaders: {
+    follows: ['journal', 'accessGrant'],
+    followsEvery: ['person'],
+    buildUnsentData: () => EMPTY_PAGE,
+  },
   listAccessRequests: { follows: ['accessGrant', 'person'], followsRemovals: true },
 } satisfies QueryDefinitions;

@@ -69,13 +69,16 @@ export const TIME_CAPSULE_QUERIES = {
     follows: ['timeCapsule'],
     applyWrite(list, write) {
       const isAdded = write.operationId === 'createTimeCapsule';
-      const capsules = isAdded ? addItem(list.items, buildCapsule(write), 'first') : changeItems(list.items, write, applyToCapsule);
+      const capsules = isAdded
+        ? addItem(list.items, buildCapsule(write), 'first')
+        : changeItems(list.items, write, applyToCapsule);
       return replaceItems(list, capsules);
     },
   },
   getTimeCapsule: {
     follows: ['timeCapsule', 'timeCapsuleItem'],
     applyWrite: applyToDetails,
-    buildUnsentData: (write) => (write.operationId === 'createTimeCapsule' ? { ...buildCapsule(write), items: [] } : undefined),
+    buildUnsentData: (write) =>
+      write.operationId === 'createTimeCapsule' ? { ...buildCapsule(write), items: [] } : undefined,
   },
 } satisfies QueryDefinitions;

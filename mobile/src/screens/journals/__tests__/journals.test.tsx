@@ -27,11 +27,14 @@ describe('a journal', () => {
     expect(services.system.openUrl).toHaveBeenCalledWith('https://example.com/?a=1&b=2');
   });
 
-  it.each(['<strong><em>Both</em></strong>', '<em><strong>Both</strong></em>'])('renders %s in bold italic', async (html) => {
-    await openJournal(html);
+  it.each(['<strong><em>Both</em></strong>', '<em><strong>Both</strong></em>'])(
+    'renders %s in bold italic',
+    async (html) => {
+      await openJournal(html);
 
-    expect(await screen.findByText('Both')).toHaveStyle({ fontFamily: 'Fraunces_600SemiBold_Italic' });
-  });
+      expect(await screen.findByText('Both')).toHaveStyle({ fontFamily: 'Fraunces_600SemiBold_Italic' });
+    },
+  );
 
   it('is deleted from its menu', async () => {
     const { ann } = await openJournal('<p>Flour</p>');
@@ -107,7 +110,10 @@ describe('the readers of a descendants journal', () => {
     const input = { title: 'For later', bodyHtml: '', visibility: 'descendants' };
     const { data: journal } = await ann.api.post(`${ann.familyPath}/journals`, input);
     await renderApp({ member: ann, route: 'JournalReaders', params: { journalId: journal.id } });
-    await ann.api.post(`/api/people/${ann.personId}/relatives`, { relation: 'child', relative: { name: 'Ivy', kind: 'child' } });
+    await ann.api.post(`/api/people/${ann.personId}/relatives`, {
+      relation: 'child',
+      relative: { name: 'Ivy', kind: 'child' },
+    });
 
     await pressButton('Let Ivy read it');
 
