@@ -84,6 +84,17 @@ describe('a false death report', () => {
     expect(deathReports).toMatchObject([{ personId: ann.personId, reporterName: 'Mal', isFinal: false }]);
   });
 
+  it('ends when a holder who had left accepts an invite', async () => {
+    const { app, ann, ben, cleo, dan, familyPath } = await createTestFamily();
+    await ann.delete(`${familyPath}/members/${ben.userId}`);
+    await finalizeDeath(app, ben, cleo, dan);
+    const { body: invite } = await ann.post(`${familyPath}/invites`, { relationType: 'child' });
+
+    await ben.post('/api/invite-acceptances', { invite: { token: invite.url.split('/').at(-1) } });
+
+    expect(await fetchProfile(ann, ben.personId)).toMatchObject({ kind: 'member', deathDate: null, deathReport: null });
+  });
+
   it('does not open a capsule that is addressed to the holder', async () => {
     const { app, ann, ben, cleo, dan } = await createTestFamily();
     const capsulePath = await sealCapsule(app, dan, ann.personId);
@@ -188,6 +199,15 @@ describe('a guardian who gained the role by removing a member', () => {
     await advanceDays(app, dayCount);
 
     expect((await ann.get(capsulePath)).status).toBe(expected);
+  });
+
+  it('cannot gain a lasting guardianship by merging in a profile of their own', async () => {
+    const { ann, childId } = await createInheritedChild();
+    const duplicatePersonId = await createProfile(ann, 'Copy', 'child');
+
+    expect((await ann.post(`/api/people/${childId}/merge`, { duplicatePersonId })).body.code).toBe(
+      'GUARDIAN_PROVISIONAL',
+    );
   });
 
   it('cannot turn the profile into a placeholder', async () => {

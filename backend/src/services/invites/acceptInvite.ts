@@ -1,5 +1,6 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
+import { findDeathReport } from '../../db/repositories/deathReports.js';
 import { findMember, type Member } from '../../db/repositories/families.js';
 import { revokePendingInvitesTo, updateInviteStatus, type InviteRow } from '../../db/repositories/invites.js';
 import { findFormerPersonId, findFormerUserId, linkMember, recordInviter } from '../../db/repositories/memberships.js';
@@ -12,6 +13,7 @@ import { memberJoined, personChanged } from '../families/events.js';
 import { addMember } from '../families/families.js';
 import { requireFamilyPerson } from '../families/members.js';
 import { completeJoining, resolveProfile } from '../families/onboarding.js';
+import { revokeDeathReport } from '../people/memorials.js';
 import { createRelationship } from '../people/relationships.js';
 import { inviteAccepted } from './events.js';
 import { assertCanHandOver, createAlreadyMemberError } from './invites.js';
@@ -42,6 +44,10 @@ function claimPerson(context: Context, userId: string, invite: InviteRow): strin
 }
 
 function linkPerson(context: Context, member: Member, profile: ProfileInput): Member {
+  // A former member who accepts an invite is alive.
+  if (findDeathReport(context.database, member.personId)) {
+    revokeDeathReport(context, requireFamilyPerson(context, member.familyId, member.personId));
+  }
   linkMember(context.database, { ...member, ...profile });
   context.jobs.raise(personChanged, { personId: member.personId });
   context.jobs.raise(memberJoined, member);

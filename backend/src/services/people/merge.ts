@@ -88,8 +88,9 @@ export function mergePeople(context: Context, userId: string, personId: string, 
 
     if (canEditPerson(context, userId, kept)) fillMissingDetails(context, kept, duplicate);
     guardHandover(context, { actorId: userId, personId: duplicate.id, reason: 'merge' });
-    // A kept placeholder takes over the duplicate's invites, which were meant for someone else.
-    if (kept.kind === 'placeholder') guardHandover(context, { actorId: userId, personId: kept.id, reason: 'merge' });
+    // A kept placeholder gains the duplicate's invites, and a kept profile gains its guardians.
+    const changesHands = kept.kind === 'placeholder' || (kept.kind !== 'member' && duplicate.kind !== 'placeholder');
+    if (changesHands) guardHandover(context, { actorId: userId, personId: kept.id, reason: 'merge' });
     moveContent(context, kept, duplicate.id);
     context.jobs.raise(personChanged, { personId: kept.id });
     return kept.id;
