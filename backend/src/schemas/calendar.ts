@@ -36,6 +36,7 @@ export const calendarEntrySchema = z
     id: z.string(),
     kind: z.enum(['birthday', 'memorialBirthday', 'deathAnniversary', 'event', 'trip']),
     title: z.string().describe('The person’s name, or the title of the event or trip.'),
+    calledName: z.string().optional().describe('What the person is called.'),
     startDate: z.string(),
     endDate: z.string().describe('Inclusive.'),
     target: targetSchema,

@@ -13,7 +13,7 @@ export const notificationSchema = z
     group: notificationGroupSchema,
     parameters: z.record(z.string(), z.union([z.string(), z.number()])),
     actorId: z.string().nullable(),
-    person: z.object({ name: z.string(), photo: mediaSchema.nullable() }).nullable(),
+    person: z.object({ name: z.string(), calledName: z.string(), photo: mediaSchema.nullable() }).nullable(),
     previewText: z.string(),
     previewMedia: mediaSchema.nullable(),
     target: targetSchema,

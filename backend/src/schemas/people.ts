@@ -15,6 +15,7 @@ export const personSchema = z
     id: z.string(),
     userId: z.string().nullable(),
     name: z.string(),
+    calledName: z.string().nullable().describe('Shown in place of the first name.'),
     kind: personKindSchema,
     birthDate: z.string().nullable(),
     deathDate: z.string().nullable(),
@@ -67,6 +68,7 @@ export const profileSchema = personSchema
 
 export const personInputSchema = z.object({
   name: nameSchema,
+  calledName: nameSchema.nullish(),
   kind: personKindSchema.exclude(['member']),
   bio: createTextSchema(LIMITS.bioLength).optional(),
   birthDate: partialDateSchema.nullish(),

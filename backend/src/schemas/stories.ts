@@ -66,7 +66,7 @@ const sectionSchema = z
     media: z.array(mediaSchema),
     state: z.enum(['included', 'offered', 'excluded']),
     attribution: z
-      .object({ name: z.string(), relation: z.string() })
+      .object({ name: z.string(), calledName: z.string().nullable(), relation: z.string() })
       .nullable()
       .describe('The author, and what they are to the subject. Null for the subject’s own words.'),
     isEdited: z.boolean(),

@@ -36,7 +36,7 @@ export const slideshowSourceSchema = z.enum(['recent', 'bestLoved', 'memories'])
 export const slideshowSchema = z
   .object({
     slides: z.array(familyPhotoSchema),
-    birthdays: z.array(z.object({ name: z.string(), date: z.string() })),
+    birthdays: z.array(z.object({ name: z.string(), calledName: z.string().optional(), date: z.string() })),
   })
   .meta({ id: 'Slideshow' });
 

@@ -2,7 +2,7 @@ import { addHours, subHours } from 'date-fns';
 import type { TFunction } from 'i18next';
 import type { Schemas } from '../api/types';
 import type { SystemNotification } from '../services/types';
-import { getFirstName } from '../shared/names.generated';
+import { getCalledName } from '../shared/names.generated';
 import { formatTime, parseCalendarDate } from './dates';
 import { createTargetLink } from './links';
 
@@ -28,7 +28,9 @@ function describeReminder(
   return entry.target.id === ownPersonId
     ? { title: t('notifications.reminders.ownBirthday'), body: t('notifications.reminders.ownBirthdayBody'), date }
     : {
-        title: t('notifications.reminders.birthday', { name: getFirstName(entry.title) }),
+        title: t('notifications.reminders.birthday', {
+          name: getCalledName({ name: entry.title, calledName: entry.calledName }),
+        }),
         body: t('notifications.reminders.birthdayBody'),
         date,
       };

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { Schemas } from '../api/types';
-import { getFirstName } from '../shared/names.generated';
+import { getCalledName } from '../shared/names.generated';
 
 export function formatNotificationTitle(
   t: TFunction,
   { kind, person, count, parameters }: Schemas['Notification'],
 ): string {
-  const name = person ? getFirstName(person.name) : t('common.someone');
+  const name = person ? getCalledName(person) : t('common.someone');
   return t(`notificationTitles.${kind}`, {
     name,
     count,

@@ -1,5 +1,5 @@
 import type { Schemas } from '../api/types';
-import { getFirstName } from '../shared/names.generated';
+import { getCalledName, type NamedSubject } from '../shared/names.generated';
 import type { ColorName, Tone } from '../theme';
 import type { IconName } from '../theme/icons';
 
@@ -23,8 +23,8 @@ export function getCoverGradient({ isDeceased }: Schemas['Person']): [ColorName,
   return isDeceased ? ['memorial', 'text'] : ['primary', 'primaryDark'];
 }
 
-export function formatQuestion(prompt: Schemas['Prompt'], subject: { name: string; isSelf: boolean }): string {
-  return subject.isSelf ? prompt.text : prompt.aboutText.replaceAll('{name}', () => getFirstName(subject.name));
+export function formatQuestion(prompt: Schemas['Prompt'], subject: NamedSubject & { isSelf: boolean }): string {
+  return subject.isSelf ? prompt.text : prompt.aboutText.replaceAll('{name}', () => getCalledName(subject));
 }
 
 export function listIncludedSections(chapter: Schemas['BiographyChapter']): Schemas['BiographySection'][] {

@@ -1,4 +1,4 @@
-import { getFirstName } from '../shared/names.generated';
+import { getCalledName, type NamedSubject } from '../shared/names.generated';
 
 /** `LIMITS` are in code points, as on the server. */
 export function countCodePoints(text: string): number {
@@ -9,11 +9,11 @@ export function isWithinLimit(text: string, maxLength: number): boolean {
   return countCodePoints(text.trim()) <= maxLength;
 }
 
-/** The first name, or the whole name when one of `otherNames` has the same first name. */
-export function shortenName(name: string, otherNames: string[]): string {
-  const firstName = getFirstName(name);
-  const hasNamesake = otherNames.some((otherName) => otherName !== name && getFirstName(otherName) === firstName);
-  return hasNamesake ? name : firstName;
+/** `getCalledName`, or the whole name when one of `people` is called the same. */
+export function shortenName(person: NamedSubject, people: NamedSubject[]): string {
+  const calledName = getCalledName(person);
+  const hasNamesake = people.some((other) => other.name !== person.name && getCalledName(other) === calledName);
+  return hasNamesake ? person.name : calledName;
 }
 
 /** Returns "99+" for a `count` above 99. */

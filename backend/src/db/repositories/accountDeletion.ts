@@ -33,7 +33,7 @@ export function clearFormerProfiles(database: Database, userId: string): void {
     userId,
   });
   database.run(
-    `UPDATE people SET kind = 'placeholder', bio = '', birth_date = NULL, death_reported_at = NULL
+    `UPDATE people SET kind = 'placeholder', called_name = NULL, bio = '', birth_date = NULL, death_reported_at = NULL
      WHERE former_user_id = :userId`,
     {
       userId,

@@ -9,6 +9,7 @@ import { joinMatches } from './search.js';
 export interface NamedPerson {
   id: string;
   name: string;
+  calledName: string | null;
 }
 
 export interface WritingRow {
@@ -51,10 +52,10 @@ export function upsertAssistantState(
 export function listNamedPeople(database: Database, parameters: { familyId: string; rowLimit: number }): NamedPerson[] {
   return database.all(
     `SELECT * FROM (
-       SELECT id, name FROM people WHERE family_id = :familyId AND kind IN ('member', 'child', 'pet', 'memorial')
+       SELECT id, name, called_name AS calledName FROM people WHERE family_id = :familyId AND kind IN ('member', 'child', 'pet', 'memorial')
        ORDER BY seq)
      UNION ALL SELECT * FROM (
-       SELECT id, name FROM people WHERE family_id = :familyId AND kind = 'placeholder' ${LIMIT_CLAUSE})`,
+       SELECT id, name, called_name AS calledName FROM people WHERE family_id = :familyId AND kind = 'placeholder' ${LIMIT_CLAUSE})`,
     parameters,
   );
 }
@@ -62,7 +63,8 @@ export function listNamedPeople(database: Database, parameters: { familyId: stri
 /** People whose name has all of `words`. */
 export function searchPeopleByName(database: Database, familyId: string, words: string[]): NamedPerson[] {
   return database.all(
-    `SELECT id, people.name FROM ${joinMatches('people')} WHERE people.family_id = :familyId LIMIT ${NAMESAKE_LIMIT}`,
+    `SELECT id, people.name, called_name AS calledName FROM ${joinMatches('people')}
+     WHERE people.family_id = :familyId LIMIT ${NAMESAKE_LIMIT}`,
     { familyId, match: buildMatchExpression(familyId, words) },
   );
 }

@@ -23,6 +23,7 @@ export interface SectionRow {
   theme: Theme;
   authorPersonId: string;
   authorName: string;
+  authorCalledName: string | null;
   answerText: string;
   isIncluded: number | null;
   text: string | null;
@@ -83,7 +84,8 @@ export function listVisibleSections(
 ): SectionRow[] {
   return database.all(
     `SELECT answers.id AS answerId, prompt_id AS promptId, theme, author_person_id AS authorPersonId,
-       author.name AS authorName, answers.text AS answerText, is_included AS isIncluded, section.text,
+       author.name AS authorName, author.called_name AS authorCalledName,
+       answers.text AS answerText, is_included AS isIncluded, section.text,
        source_text AS sourceText
      FROM answers JOIN people AS author ON author.id = author_person_id
        LEFT JOIN biography_sections AS section ON answer_id = answers.id

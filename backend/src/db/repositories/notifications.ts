@@ -66,9 +66,9 @@ export function countUnreadNotifications(
 export function listNotificationPeople(
   database: Database,
   personIds: string[],
-): { id: string; name: string; photoId: string | null }[] {
+): { id: string; name: string; calledName: string | null; kind: string; photoId: string | null }[] {
   return database.all(
-    `SELECT people.id, name,
+    `SELECT people.id, name, called_name AS calledName, kind,
        (SELECT media_id FROM media_attachments WHERE resource_type = 'person' AND resource_id = people.id) AS photoId
      FROM json_each(:personIds) AS requested CROSS JOIN people ON people.id = requested.value`,
     { personIds: JSON.stringify(personIds) },

@@ -7,6 +7,7 @@ export interface PersonSummaryRow {
   userId: string | null;
   kind: PersonKind;
   name: string;
+  calledName: string | null;
   birthDate: string | null;
   deathDate: string | null;
   isDeceased: number;
@@ -24,18 +25,27 @@ export interface PersonRow extends PersonSummaryRow {
   timeZone: string;
 }
 
-export interface NewPerson extends Omit<PersonSummaryRow, 'premiumUntil'> {
+export interface NewPerson extends Omit<PersonSummaryRow, 'premiumUntil' | 'calledName'> {
   familyId: string;
   createdAt: string;
 }
 
 export type PersonDetails = Pick<
   PersonRow,
-  'id' | 'kind' | 'name' | 'bio' | 'birthDate' | 'deathDate' | 'isDeceased' | 'isPetCardEnabled' | 'deathReportedAt'
+  | 'id'
+  | 'kind'
+  | 'name'
+  | 'calledName'
+  | 'bio'
+  | 'birthDate'
+  | 'deathDate'
+  | 'isDeceased'
+  | 'isPetCardEnabled'
+  | 'deathReportedAt'
 >;
 
-const SUMMARY_COLUMNS = `people.id, people.user_id AS userId, kind, name, birth_date AS birthDate,
-  death_date AS deathDate, is_deceased AS isDeceased, is_admin AS isAdmin, users.premium_until AS premiumUntil`;
+const SUMMARY_COLUMNS = `people.id, people.user_id AS userId, kind, name, called_name AS calledName,
+  birth_date AS birthDate, death_date AS deathDate, is_deceased AS isDeceased, is_admin AS isAdmin, users.premium_until AS premiumUntil`;
 
 const FROM_PEOPLE = 'FROM people LEFT JOIN users ON users.id = people.user_id';
 
@@ -107,8 +117,8 @@ export function updatePersonAdder(database: Database, parameters: { id: string; 
 
 export function updatePersonDetails(database: Database, details: PersonDetails): void {
   database.run(
-    `UPDATE people SET kind = :kind, name = :name, bio = :bio, birth_date = :birthDate, death_date = :deathDate,
-       is_deceased = :isDeceased, is_pet_card_enabled = :isPetCardEnabled, death_reported_at = :deathReportedAt
+    `UPDATE people SET kind = :kind, name = :name, called_name = :calledName, bio = :bio, birth_date = :birthDate,
+       death_date = :deathDate, is_deceased = :isDeceased, is_pet_card_enabled = :isPetCardEnabled, death_reported_at = :deathReportedAt
      WHERE id = :id`,
     details,
   );

@@ -26,7 +26,7 @@ export const PERSON_RESOURCES = {
         condition: `user_id = :userId OR former_user_id = :userId OR (added_by = :userId AND user_id IS NULL AND former_user_id IS NULL)
           OR id IN (SELECT person_id FROM guardians WHERE user_id = :userId)`,
         access: IS_PERSON_VISIBLE,
-        columns: `name AS title, bio AS text, kind, birth_date AS born, death_date AS died,
+        columns: `name AS title, bio AS text, called_name AS calledName, kind, birth_date AS born, death_date AS died,
           is_deceased AND death_date IS NULL AS isDeceased, ${FAMILY_NAME}`,
       },
       relationships: {

@@ -46,6 +46,7 @@ export const archive = {
     answer: 'Answer',
     arrival: 'Arrival',
     arrivalCity: 'To',
+    calledName: 'Called',
     born: 'Born',
     budget: 'Budget',
     chapter: 'Chapter',

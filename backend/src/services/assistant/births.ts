@@ -1,7 +1,7 @@
 import type { PersonRow } from '../../db/repositories/people.js';
 import { formatCalendarDate } from '../../i18n/formats.js';
 import type { Translator } from '../../i18n/index.js';
-import { getFirstName } from '../../shared/names.js';
+import { getCalledName } from '../../shared/names.js';
 import { getAnniversaryDate, parseAnniversaryDate } from '../calendar/anniversaries.js';
 import { createPersonLink } from './formatting.js';
 import { listIds, resolveSlot } from './people.js';
@@ -29,12 +29,13 @@ export function formatPartialDate(t: Translator, date: string): string {
   return t('wren.dates.inMonth', { month: formatCalendarDate(t, date, 'monthAndYear') });
 }
 
-function describeMemorial(t: Translator, { name, birthDate, deathDate }: PersonRow): string {
+function describeMemorial(t: Translator, person: PersonRow): string {
+  const { birthDate, deathDate } = person;
   const birth = parseAnniversaryDate(birthDate);
   const death = parseAnniversaryDate(deathDate);
   const age =
     birth?.firstYear && death?.firstYear && death.firstYear - birth.firstYear - Number(death.monthDay < birth.monthDay);
-  const values = { name: getFirstName(name), when: formatPartialDate(t, birthDate!) };
+  const values = { name: getCalledName(person), when: formatPartialDate(t, birthDate!) };
   if (!deathDate) return t('wren.birthdays.memorial', values);
   const whenDied = formatPartialDate(t, deathDate);
   if (!age) return t('wren.birthdays.memorialWithDate', { ...values, whenDied });
@@ -43,7 +44,7 @@ function describeMemorial(t: Translator, { name, birthDate, deathDate }: PersonR
 
 function describePerson({ t, today }: Question, person: PersonRow, describeBirth: (birth: Birth) => string): string {
   const { birthDate } = person;
-  const name = getFirstName(person.name);
+  const name = getCalledName(person);
   if (!birthDate) return t('wren.birthdays.unknown', { name });
   if (person.isDeceased) return describeMemorial(t, person);
   const anniversary = parseAnniversaryDate(birthDate);

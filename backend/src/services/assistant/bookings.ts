@@ -1,7 +1,7 @@
 import { getTimestamp, HOUR_MS } from '../../clock.js';
 import { listVisibleTripItems, type TripItemRow } from '../../db/repositories/tripItems.js';
 import { formatList } from '../../i18n/formats.js';
-import { getFirstName } from '../../shared/names.js';
+import { getCalledName } from '../../shared/names.js';
 import { PLAN, TRIP_WORD } from './language/grammar.js';
 import { listWords, type Token } from './language/tokens.js';
 import { isTypoOf } from './language/typos.js';
@@ -81,10 +81,7 @@ export function createBookingReply(
   if (!trip || missingPeople.length > 0) {
     const filter = (slots.period ?? slots.place ?? slots.origin ?? slots.plan) ? 'matching' : 'any';
     const key = missingPeople.length > 0 ? (`${filter}ForPeople` as const) : filter;
-    const names = formatList(
-      t,
-      missingPeople.map(({ name }) => getFirstName(name)),
-    );
+    const names = formatList(t, missingPeople.map(getCalledName));
     lines.push(t(`wren.bookings.missing.${kind}.${key}`, { names, audience: describeAudience(question) }));
   }
   return {

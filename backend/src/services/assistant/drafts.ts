@@ -1,5 +1,5 @@
 import type { PersonRow } from '../../db/repositories/people.js';
-import { getFirstName } from '../../shared/names.js';
+import { getCalledName } from '../../shared/names.js';
 import { getAsker, listIds } from './people.js';
 import type { Question, Reply } from './question.js';
 
@@ -16,6 +16,6 @@ export const DRAFT_MODIFIERS = [
 ];
 
 export function createDraftReply(question: Question, draft: string, recipient: PersonRow | undefined): Reply {
-  const text = question.t('wren.drafts.reply', { draft, name: getFirstName(getAsker(question).name) });
+  const text = question.t('wren.drafts.reply', { draft, name: getCalledName(getAsker(question)) });
   return { text, personIds: listIds([recipient]) };
 }

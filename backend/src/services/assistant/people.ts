@@ -1,6 +1,7 @@
+import { groupBy } from '../../collections.js';
 import { findPerson, type PersonRow } from '../../db/repositories/people.js';
 import { formatRelation } from '../../i18n/formats.js';
-import { getFirstName } from '../../shared/names.js';
+import { getCalledName } from '../../shared/names.js';
 import { loadRelations } from '../people/relations.js';
 import { createClarificationError } from './formatting.js';
 import { type KinTerm } from './language/kinship.js';
@@ -24,12 +25,15 @@ export function getRole({ asker }: Question, person: PersonRow): 'asker' | 'othe
   return person.id === asker.personId ? 'asker' : 'other';
 }
 
-/** The first name of each person by id, or the full name where two of them share a first name. */
+/** `getCalledName` of each person by id, or the full name where two of them share it. */
 export function loadDistinctNames(question: Question, personIds: string[]): Map<string, string> {
   const people = loadPeople(question, personIds);
-  const isShared = (firstName: string): boolean =>
-    people.filter(({ name }) => getFirstName(name) === firstName).length > 1;
-  return new Map(people.map(({ id, name }) => [id, isShared(getFirstName(name)) ? name : getFirstName(name)]));
+  const peopleByName = groupBy(people, getCalledName);
+  return new Map(
+    [...peopleByName].flatMap(([calledName, namesakes]) =>
+      namesakes.map(({ id, name }) => [id, namesakes.length > 1 ? name : calledName]),
+    ),
+  );
 }
 
 export function listRelatives(question: Question, person: PersonRow, { keys }: Pick<KinTerm, 'keys'>): PersonRow[] {
@@ -111,15 +115,13 @@ export function resolvePeople(question: Question, mention: Mention): PersonRow[]
   const owner = resolveOwner(question, mention);
   const { t } = question;
   const role = getRole(question, owner);
-  const values = { name: getFirstName(owner.name), relation: formatRelation(t, lastTerm.keys[0]!) };
+  const values = { name: getCalledName(owner), relation: formatRelation(t, lastTerm.keys[0]!) };
   const relatives = listRelatives(question, owner, lastTerm);
   if (relatives.length === 0) {
     throw new UnresolvedReferenceError({ text: t(`wren.people.missingRelative.${role}`, values) });
   }
   if (lastTerm.isGendered && relatives.length === 1 && lastTerm.keys[0] !== 'partner')
-    question.caveats.add(
-      t(`wren.people.onlyRelative.${role}`, { ...values, relative: getFirstName(relatives[0]!.name) }),
-    );
+    question.caveats.add(t(`wren.people.onlyRelative.${role}`, { ...values, relative: getCalledName(relatives[0]!) }));
   else if (lastTerm.isGendered && lastTerm.isPlural) question.caveats.add(t('wren.people.noGender'));
   return lastTerm.isPlural ? relatives : [selectOne(question, `${lastTerm.canonicalWord}:${owner.id}`, relatives)];
 }

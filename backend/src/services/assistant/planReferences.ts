@@ -1,4 +1,4 @@
-import { getFirstName } from '../../shared/names.js';
+import { getCalledName } from '../../shared/names.js';
 import { createClarificationError } from './formatting.js';
 import { selectInPeriod } from './language/periods.js';
 import type { TitleCandidate } from './language/titles.js';
@@ -42,7 +42,7 @@ function selectOne(question: Question, plans: Plan[]): Plan {
 /** Future plans come before past ones unless the question is in the past, and the nearest of a series before the rest. */
 export function resolveTitle(question: Question, allCandidates: TitleCandidate[]): Plan {
   const owner = resolveOneOfSlot(question, 'owner');
-  const [ownerName] = splitWords(getFirstName(owner?.name ?? ''));
+  const [ownerName] = splitWords(owner ? getCalledName(owner) : '');
   const ownedCandidates = allCandidates.filter(({ plan }) => !ownerName || splitWords(plan.title).includes(ownerName));
   const isAboutPast = hasSymbol(question, 'was', 'were', 'did');
   const candidates = applyOptionalFilters(

@@ -1,5 +1,6 @@
 import type { DatedPersonRow } from '../../db/repositories/calendar.js';
 import type { CalendarEntry } from '../../schemas/calendar.js';
+import { getCalledName } from '../../shared/names.js';
 
 export interface AnniversaryDate {
   /** MM-DD. */
@@ -50,6 +51,7 @@ export function listOccurrences(
       id: `${kind}:${person.id}:${year}`,
       kind,
       title: person.name,
+      calledName: getCalledName(person),
       startDate: date,
       endDate: date,
       target: { type: 'person', id: person.id },

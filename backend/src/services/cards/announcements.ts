@@ -10,7 +10,7 @@ import type { Translator } from '../../i18n/index.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
 import { notifyUsers, withdrawNotifications, type NotificationRequest } from '../notifications/notify.js';
-import { getShortName } from './wording.js';
+import { getCalledName } from '../../shared/names.js';
 
 const MAILED_SIGNER_COUNT = 12;
 
@@ -79,7 +79,7 @@ function listSignerNames({ database }: Context, viewerId: string, cardId: string
   for (const { authorPersonId, guestName, signerName } of listVisibleEntries(database, { viewerId, cardId })) {
     const author = authorPersonId ? findPerson(database, authorPersonId) : undefined;
     const storedName = guestName ?? signerName;
-    if (author) namesBySigner.set(author.id, getShortName(author));
+    if (author) namesBySigner.set(author.id, getCalledName(author));
     else if (storedName) namesBySigner.set(storedName, storedName);
   }
   return [...namesBySigner.values()];
@@ -100,7 +100,7 @@ function describeSigners(t: Translator, names: string[]): string {
 function enqueueCardMail(context: Context, card: CardRow, recipient: PersonRow, userId: string): void {
   const user = findUser(context.database, userId);
   if (!user) return;
-  const name = getShortName(recipient);
+  const name = getCalledName(recipient);
   const key = recipient.userId === userId ? 'mail.card.recipient' : 'mail.card.guardian';
   const signerNames = listSignerNames(context, userId, card.id);
   enqueueMail(context, user, (t) => ({

@@ -11,7 +11,7 @@ import type { PersonRow } from '../../db/repositories/people.js';
 import { getUserTranslator } from '../../i18n/recipients.js';
 import { listRepresentativeIds } from '../families/members.js';
 import { composeAssistantText, type RecipientFacts } from './assistantText.js';
-import { getShortName } from './wording.js';
+import { getCalledName } from '../../shared/names.js';
 
 const MENTIONED_PET_COUNT = 3;
 const MENTIONED_EVENT_COUNT = 2;
@@ -41,7 +41,7 @@ function composeText(context: Context, card: CardRow, person: PersonRow): string
   return composeAssistantText(getUserTranslator(database, readerId), {
     personId: person.id,
     year: card.year,
-    firstName: getShortName(person),
+    firstName: getCalledName(person),
     voice: chooseVoice(card, person),
     age: card.age,
     ...countDescendants(database, person.id),

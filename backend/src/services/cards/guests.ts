@@ -25,7 +25,7 @@ import {
   ENTRY_MEDIA_KINDS,
 } from './entryRules.js';
 import { OPEN_DAY_COUNT } from './schedule.js';
-import { getShortName } from './wording.js';
+import { getCalledName } from '../../shared/names.js';
 
 /** Identifies a client without an account, by the card's token and a device id. */
 export interface Guest {
@@ -66,7 +66,7 @@ function requireOpenCard({ database }: Context, { guestToken, deviceId }: Guest)
   if (card.status === 'suspended' || isDeathReported) throw new ApiError(409, 'CARD_PAUSED', 'The card is paused.');
   if (card.status === 'scheduled') throw new CardMovedError(addDays(card.birthday, -OPEN_DAY_COUNT));
   const deviceEntries = listDeviceEntries(database, { cardId: card.id, deviceId });
-  return { card, firstName: getShortName(recipient), deviceEntries };
+  return { card, firstName: getCalledName(recipient), deviceEntries };
 }
 
 function assertCanAddEntry(context: Context, { card, deviceEntries }: GuestCardState): void {

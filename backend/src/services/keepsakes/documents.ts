@@ -15,7 +15,7 @@ import { requirePremium } from '../accounts/requirePremium.js';
 import { listCalendarEntries } from '../calendar/entries.js';
 import { getMonthPhoto } from '../calendar/monthPhotos.js';
 import { getCard } from '../cards/cards.js';
-import { getShortName } from '../cards/wording.js';
+import { getCalledName } from '../../shared/names.js';
 import { requireFamilyPerson, requireMember } from '../families/members.js';
 import { loadMedia } from '../media/attachments.js';
 import type { PrintedPagesDocument, PdfDocument } from '../pdf/documents.js';
@@ -87,7 +87,7 @@ function buildCard(context: Context, userId: string, familyId: string, cardId: s
   const notes = card.entries.map((entry) => createCardNote(context, t, entry));
   const title =
     card.kind === 'birthday'
-      ? t('keepsakes.card.birthdayTitle', { name: getShortName(recipient) })
+      ? t('keepsakes.card.birthdayTitle', { name: getCalledName(recipient) })
       : t('keepsakes.card.remembranceTitle', { name: recipient.name });
   const photo =
     notes.find((note) => note.photo)?.photo ?? loadMedia(context, { type: 'person', id: recipient.id })[0] ?? null;

@@ -1,3 +1,4 @@
+import { getCalledName } from '../../shared/names.js';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
@@ -19,9 +20,13 @@ const UNREAD_COUNT_LIMIT = 100;
 function loadPeople(context: Context, rows: NotificationRow[]): Map<string | null, Notification['person']> {
   const personIds = [...new Set(rows.map((row) => row.personId))].filter((id) => id !== null);
   return new Map(
-    listNotificationPeople(context.database, personIds).map(({ id, name, photoId }) => [
+    listNotificationPeople(context.database, personIds).map(({ id, photoId, ...person }) => [
       id,
-      { name, photo: photoId === null ? null : context.mediaCache.getMedia(photoId) },
+      {
+        name: person.name,
+        calledName: getCalledName(person),
+        photo: photoId === null ? null : context.mediaCache.getMedia(photoId),
+      },
     ]),
   );
 }

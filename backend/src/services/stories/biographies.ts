@@ -74,7 +74,11 @@ function compileSections(
         attribution:
           row.authorPersonId === personId
             ? null
-            : { name: row.authorName, relation: relations.get(row.authorPersonId) ?? 'relative' },
+            : {
+                name: row.authorName,
+                calledName: row.authorCalledName,
+                relation: relations.get(row.authorPersonId) ?? 'relative',
+              },
         isEdited: row.text !== row.sourceText,
         newerText: isEditor && row.sourceText !== null && row.sourceText !== row.answerText ? row.answerText : null,
       }))

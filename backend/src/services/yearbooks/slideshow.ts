@@ -39,6 +39,6 @@ export function getSlideshow(context: Context, userId: string, familyId: string,
     slides: listSlides(context, userId, familyId, source),
     birthdays: entries
       .filter(({ kind }) => kind === 'birthday')
-      .map(({ title, startDate }) => ({ name: title, date: startDate })),
+      .map(({ title, calledName, startDate }) => ({ name: title, calledName, date: startDate })),
   };
 }

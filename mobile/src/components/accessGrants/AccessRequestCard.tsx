@@ -5,7 +5,7 @@ import type { Schemas } from '../../api/types';
 import { useDecideAccessGrant } from '../../hooks/accessGrants/useAccessGrants';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useFeedback } from '../../hooks/useFeedback';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { formatDate } from '../../utils/dates';
 import { Avatar } from '../people/Avatar';
 import { Button, Card, Notice, Row, Stack, Tag, Text } from '../ui';
@@ -26,7 +26,7 @@ export function AccessRequestCard({ grant }: { grant: Schemas['AccessGrant'] }):
   if (status === 'approved') return null;
 
   const values = {
-    name: getFirstName(grant.personName),
+    name: getCalledName({ name: grant.personName }),
     actorName: grant.actorName ?? t('common.someone'),
     secret: t(`accessGrants.secrets.${grant.secretType}.${grant.title === null ? 'hidden' : 'titled'}`, {
       title: grant.title ?? '',

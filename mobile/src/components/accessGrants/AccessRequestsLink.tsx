@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { ListGroup, ListRow } from '../ui';
 
 export function AccessRequestsLink({ requests }: { requests: Schemas['AccessGrant'][] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openRequests = requests.filter(({ status }) => status !== 'declined');
-  const names = new Set(openRequests.map(({ personName }) => getFirstName(personName)));
+  const names = new Set(openRequests.map(({ personName }) => getCalledName({ name: personName })));
   return (
     <ListGroup>
       <ListRow

@@ -11,8 +11,12 @@ export function isAnniversary(entry: Entry): boolean {
   return entry.target.type === 'person';
 }
 
-export function getEntryTitle(t: TFunction, { kind, title, yearCount }: Entry, { getShortName }: Directory): string {
-  const name = getShortName(title);
+export function getEntryTitle(
+  t: TFunction,
+  { kind, title, yearCount, target }: Entry,
+  { findPerson, getShortName }: Directory,
+): string {
+  const name = getShortName(findPerson(target.id) ?? { name: title });
   if (kind === 'birthday') {
     return yearCount ? t('calendar.turnsAge', { name, age: yearCount }) : t('calendar.birthday', { name });
   }

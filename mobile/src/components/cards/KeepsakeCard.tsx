@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '../../api/types';
 import { useRecipient } from '../../hooks/cards/useCards';
 import { useDirectory } from '../../hooks/people/useDirectory';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { spacing, useIsScreenShort } from '../../theme';
 import { Button, ButtonRow, Divider, IconButton, Row, Screen, Sheet, Stack, Text } from '../ui';
 import { PendingTag } from '../writes/PendingTag';
@@ -26,7 +26,7 @@ function KeepsakeActions({ card }: { card: BirthdayCard }): ReactNode {
   const [openSheet, setOpenSheet] = useState<'write' | 'read'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const canThank = card.isForViewer && isCelebration(card) && !card.thanks && card.signerCount > 0;
-  const thanksTitle = t('cards.thanksFrom', { name: getFirstName(thanker?.name ?? t('common.someone')) });
+  const thanksTitle = t('cards.thanksFrom', { name: getCalledName(thanker ?? { name: t('common.someone') }) });
 
   return (
     <ButtonRow style={styles.actions}>

@@ -6,7 +6,7 @@ import { useCard, useLateEntries, type QueuedEntry } from '../../hooks/cards/use
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAccount } from '../../hooks/useSession';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { Button, Card, Notice, Text } from '../ui';
 import { useFeedback } from '../../hooks/useFeedback';
 import { EntryMedia } from './EntryContent';
@@ -40,7 +40,7 @@ function LateEntry({ entry, onDiscard }: { entry: QueuedEntry; onDiscard(): void
       {entry.summary !== '' && <Text selectable>{entry.summary}</Text>}
       {addressee?.userId && (
         <Button
-          label={t('cards.sendAsMessage', { name: getFirstName(addressee.name) })}
+          label={t('cards.sendAsMessage', { name: getCalledName(addressee) })}
           icon="send"
           onPress={() => addressee.userId && sendAsMessage(addressee.userId)}
         />

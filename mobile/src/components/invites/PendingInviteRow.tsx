@@ -8,7 +8,7 @@ import { useResendInvite, useRevokeInvite } from '../../hooks/invites/useInvites
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { Avatar } from '../people/Avatar';
 import { ActionSheet, Button, ListRow, Text } from '../ui';
 
@@ -25,7 +25,7 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
   const title = invite.email ?? t('invites.personalLink');
   const relation = t(
     `invites.${invite.relatedPersonId === personId ? 'ownRelation' : 'otherRelation'}.${invite.relationType}`,
-    { name: getFirstName(invite.relatedPersonName) },
+    { name: getCalledName({ name: invite.relatedPersonName }) },
   );
   const validity =
     invite.status === 'expired'

@@ -16,7 +16,7 @@ export function JournalByline({ journal }: { journal: Schemas['JournalSummary'] 
   return (
     <Row wrap>
       <Avatar person={owner} size={26} />
-      <PersonName person={owner} variant="captionStrong" shortName={owner && getShortName(owner.name)} />
+      <PersonName person={owner} variant="captionStrong" shortName={owner && getShortName(owner)} />
       <Text variant="caption" color="textMuted">
         {formatRelativeTime(t, journal.updatedAt)}
       </Text>

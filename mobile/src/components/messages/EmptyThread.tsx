@@ -23,7 +23,7 @@ export function EmptyThread({ conversation }: { conversation: Schemas['Conversat
         <>
           <Avatar person={person} size={104} ring="surface" />
           <FormIntro
-            title={t('messages.emptyDirectTitle', { name: getShortName(person?.name ?? t('common.someone')) })}
+            title={t('messages.emptyDirectTitle', { name: getShortName(person) })}
             message={t('messages.emptyDirectThread')}
           />
         </>

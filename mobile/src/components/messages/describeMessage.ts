@@ -9,7 +9,7 @@ export function isFromAssistant(message: Schemas['Message']): boolean {
 export function getSenderName(t: TFunction, directory: Directory, message: Schemas['Message']): string {
   if (isFromAssistant(message)) return t('messages.assistantName');
   if (message.senderPersonId === directory.me?.id) return t('common.you');
-  return directory.getShortName(directory.findPerson(message.senderPersonId)?.name ?? t('common.someone'));
+  return directory.getShortName(directory.findPerson(message.senderPersonId));
 }
 
 /** The text, or else what is attached. */

@@ -3,6 +3,7 @@ import { Controller, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { PersonFormValues } from '../../hooks/people/usePersonForm';
+import { getCalledName } from '../../shared/names.generated';
 import { PhotoField } from '../media/PhotoField';
 import { Card, FormTextField, isValidPartialDate, ListGroup, PartialDateField, SelectField, SwitchRow } from '../ui';
 
@@ -53,7 +54,7 @@ function FormSwitch({ control, name }: { control: FormControl; name: 'isDeceased
 
 export function PersonFields({ control, kinds, isDetailed }: PersonFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const [kind, isDeceased] = useWatch({ control, name: ['kind', 'isDeceased'] });
+  const [name, kind, isDeceased] = useWatch({ control, name: ['name', 'kind', 'isDeceased'] });
   const isDeathOptional = kind === 'placeholder' || kind === 'pet';
   const kindOptions = kinds?.map((value) => ({
     value: value as PersonFormValues['kind'],
@@ -82,6 +83,18 @@ export function PersonFields({ control, kinds, isDetailed }: PersonFieldsProps):
           autoCapitalize="words"
           autoCorrect={false}
         />
+        {isDetailed && (
+          <FormTextField
+            control={control}
+            name="calledName"
+            label={t('people.form.calledName')}
+            hint={t('people.form.calledNameHint')}
+            placeholder={getCalledName({ name, kind })}
+            limit={LIMITS.nameLength}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        )}
         {kindOptions && (
           <Controller
             control={control}

@@ -40,7 +40,7 @@ export function CommentRow({ comment }: { comment: Schemas['Comment'] }): ReactN
       <Avatar person={author} size={36} />
       <Stack gap="none" grow>
         <Row wrap style={styles.byline}>
-          <PersonName person={author} variant="label" shortName={author && getShortName(author.name)} />
+          <PersonName person={author} variant="label" shortName={author && getShortName(author)} />
           <Text variant="caption" color="textMuted">
             {comment.editedAt ? t('posts.editedTime', { time }) : time}
           </Text>

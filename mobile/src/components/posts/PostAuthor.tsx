@@ -27,7 +27,7 @@ export function PostAuthor({ personId, isOverPhoto }: { personId: string; isOver
       <PersonName
         person={author}
         variant={isOverPhoto ? 'label' : 'rowTitle'}
-        shortName={author && getShortName(author.name)}
+        shortName={author && getShortName(author)}
         numberOfLines={1}
       />
       <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.relation}>

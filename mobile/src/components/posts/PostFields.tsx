@@ -39,12 +39,7 @@ export function PostFields({
   );
   const viewers = candidates.filter(({ id }) => form.viewerIds.includes(id));
   const isSelected = form.audience === 'selected';
-  const audience = isSelected
-    ? describeViewers(
-        t,
-        viewers.map(({ name }) => getShortName(name)),
-      )
-    : t('posts.wholeFamily');
+  const audience = isSelected ? describeViewers(t, viewers.map(getShortName)) : t('posts.wholeFamily');
 
   function chooseAudience(value: PostForm['audience']): void {
     onChange({ audience: value });
@@ -57,7 +52,7 @@ export function PostFields({
         <Row gap="md">
           <Avatar person={me} />
           <Stack gap="xs" grow align="flex-start">
-            <PersonName person={me} shortName={me ? getShortName(me.name) : t('common.you')} />
+            <PersonName person={me} shortName={me ? getShortName(me) : t('common.you')} />
             <Touchable
               label={audience}
               hitSlop={10}

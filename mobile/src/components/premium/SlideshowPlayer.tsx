@@ -6,7 +6,7 @@ import Carousel, { type ICarouselInstance } from 'react-native-reanimated-carous
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '../../api/types';
 import { useShortNames } from '../../hooks/people/useShortNames';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { formatDate, parseCalendarDate } from '../../utils/dates';
 import { IconButton, Row, Stack, Tag, Text } from '../ui';
@@ -72,7 +72,7 @@ export function SlideshowPlayer({
               icon="gift"
               tone="celebration"
               label={t('premium.tv.birthday', {
-                name: getFirstName(birthday.name),
+                name: getCalledName(birthday),
                 date: formatDate(parseCalendarDate(birthday.date)),
               })}
             />

@@ -8,7 +8,7 @@ import { usePrompt } from '../../hooks/stories/useQuestions';
 import { useSubject } from '../../hooks/stories/useSubject';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useWrite } from '../../hooks/useWrite';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { formatRelativeTime } from '../../utils/dates';
 import { formatQuestion } from '../../utils/stories';
 import { MediaView } from '../media/MediaView';
@@ -41,6 +41,7 @@ function AnswerMenu({ answer, onDeleted }: AnswerCardProps): ReactNode {
 
   const isOwn = answer.authorId === me?.userId;
   const { id: answerId, promptId, subjectPersonId } = answer;
+  const subject = useDirectory().findPerson(subjectPersonId) ?? { name: answer.subjectName };
 
   const deleteAnswer = (): Promise<void> =>
     runConfirmed(
@@ -59,7 +60,7 @@ function AnswerMenu({ answer, onDeleted }: AnswerCardProps): ReactNode {
           onPress: () => navigation.navigate('AnswerEditor', { promptId, subjectPersonId, answer }),
         },
         {
-          label: t('stories.readStory', { name: getFirstName(answer.subjectName) }),
+          label: t('stories.readStory', { name: getCalledName(subject) }),
           icon: 'book-open',
           tone: 'memorial',
           onPress: () => navigation.navigate('Biography', { personId: subjectPersonId }),
@@ -85,11 +86,12 @@ export function AnswerCard({ answer, hasQuestion, isAbridged, onDeleted }: Answe
   // An unsent answer has no `subjectName`.
   const unsentSubject = useSubject(answer.subjectName === '' ? answer.subjectPersonId : undefined);
   const subject = {
+    ...findPerson(answer.subjectPersonId),
     name: answer.subjectName || unsentSubject.name,
     isSelf: answer.subjectPersonId === answer.authorPersonId,
   };
   const details = [
-    !subject.isSelf && t('stories.about', { name: getShortName(subject.name) }),
+    !subject.isSelf && t('stories.about', { name: getShortName(subject) }),
     formatRelativeTime(t, answer.createdAt),
   ];
   const isCut = isAbridged && answer.text.length > ABRIDGED_LENGTH;

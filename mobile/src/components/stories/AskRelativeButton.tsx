@@ -5,7 +5,7 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
 import { useWrite } from '../../hooks/useWrite';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { TreePersonPicker } from '../people/TreePersonPicker';
 import { Button } from '../ui';
 
@@ -17,12 +17,13 @@ export function AskRelativeButton({ prompt }: { prompt: Schemas['Prompt'] }): Re
   const write = useWrite('createPromptRequest');
   const [isOpen, setIsOpen] = useState(false);
 
-  function askRelative({ userId, name }: Schemas['Person']): void {
+  function askRelative(person: Schemas['Person']): void {
+    const { userId } = person;
     if (!userId) return;
     write
       .submit({ path: { familyId }, body: { promptId: prompt.id, recipientId: userId } }, { summary: prompt.text })
       .then(
-        ({ status }) => status === 'sent' && showToast(t('stories.askedToast', { name: getFirstName(name) })),
+        ({ status }) => status === 'sent' && showToast(t('stories.askedToast', { name: getCalledName(person) })),
         showError,
       );
   }

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { createThemedStyles, spacing } from '../../theme';
 import { formatRelation } from '../../utils/relations';
 import { listIncludedSections } from '../../utils/stories';
@@ -19,10 +19,9 @@ interface ChapterPageProps {
 
 /** Returns an attribution such as "Tom, Helen’s sibling". */
 export function describeAuthor(t: TFunction, { attribution }: Section, subjectName: string): string {
-  const owner = getFirstName(subjectName);
-  if (!attribution) return t('stories.chapter.ownWords', { name: owner });
-  const relation = t('people.composedRelation', { owner, word: formatRelation(t, attribution.relation) });
-  return `${getFirstName(attribution.name)}, ${relation}`;
+  if (!attribution) return t('stories.chapter.ownWords', { name: subjectName });
+  const relation = t('people.composedRelation', { owner: subjectName, word: formatRelation(t, attribution.relation) });
+  return `${getCalledName(attribution)}, ${relation}`;
 }
 
 export function ChapterPage({ chapter, number, subjectName }: ChapterPageProps): ReactNode {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useBiographyChange } from '../../hooks/stories/useBiography';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { Avatar, AvatarStack } from '../people/Avatar';
 import { Button, Card, ErrorNotice, Row, Stack, Text } from '../ui';
 
@@ -63,9 +63,9 @@ export function ChapterApprovals({ biography: { person }, chapter }: ChapterRevi
   const approvers = chapter.reviews
     .filter((review) => review.decision === 'approved')
     .map((review) => findPerson(review.authorPersonId));
-  const names = approvers.map((approver) => getFirstName(approver?.name ?? t('common.someone')));
+  const names = approvers.map((approver) => getCalledName(approver ?? { name: t('common.someone') }));
   const lastName = names.at(-1);
-  const editor = person.kind === 'member' ? getFirstName(person.name) : t('stories.review.aGuardian');
+  const editor = person.kind === 'member' ? getCalledName(person) : t('stories.review.aGuardian');
   const sentences = [
     lastName &&
       t('stories.review.approvedBy', {

@@ -40,11 +40,9 @@ export function useCard(cardId: string): ApiQuery<'getCard'> {
 
 /** Returns the person with `personId` and their display `name`. */
 export function useRecipient(personId: string): { recipient: Schemas['Person'] | undefined; name: string } {
-  const { t } = useTranslation();
   const { findPerson, getShortName } = useDirectory();
   const recipient = findPerson(personId);
-  const name = recipient?.name ?? t('common.someone');
-  return { recipient, name: recipient?.kind === 'pet' ? name : getShortName(name) };
+  return { recipient, name: getShortName(recipient) };
 }
 
 export function useSignCard(cardId: string): (content: EntryContent, personId: string) => void {

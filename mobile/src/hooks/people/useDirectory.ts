@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
+import type { NamedSubject } from '../../shared/names.generated';
 import { shortenName } from '../../utils/text';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useAccount, useMembership } from '../useSession';
@@ -18,8 +20,8 @@ export interface Directory {
   managedPeople: Person[];
   findPerson(personId: string | null | undefined): Person | undefined;
   findByUserId(userId: string | null | undefined): Person | undefined;
-  /** Returns the first name in `name`, or all of `name` if another of `people` has the same first name. */
-  getShortName(name: string): string;
+  /** Returns `getCalledName`, the full name if another of `people` is called the same, or "Someone". */
+  getShortName(person: NamedSubject | undefined): string;
 }
 
 /** The `listPeople` query of the current family, for its loading, offline and error states. */
@@ -34,6 +36,7 @@ export function useDirectoryQuery(): ApiQuery<'listPeople'> {
 
 /** Resolves the person ids of the current family's content. Inside `DirectoryGate`, `people` has loaded. */
 export function useDirectory(): Directory {
+  const { t } = useTranslation();
   const { personId } = useMembership();
   const accountId = useAccount().id;
   const { data } = useDirectoryQuery();
@@ -48,11 +51,7 @@ export function useDirectory(): Directory {
       managedPeople: people.filter((person) => person.guardianIds.includes(accountId)),
       findPerson,
       findByUserId: (userId) => (userId ? people.find((person) => person.userId === userId) : undefined),
-      getShortName: (name) =>
-        shortenName(
-          name,
-          people.map((person) => person.name),
-        ),
+      getShortName: (person) => (person ? shortenName(person, people) : t('common.someone')),
     };
-  }, [data, personId, accountId]);
+  }, [data, personId, accountId, t]);
 }

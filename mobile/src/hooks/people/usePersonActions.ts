@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import type { IconName } from '../../theme/icons';
 import type { SheetAction } from '../sheetAction';
 import { useAccount } from '../useSession';
@@ -41,7 +41,7 @@ export function useInviteAction(person: Schemas['Person']): SheetAction | false 
   const canInvite = !person.isDeceased && (person.kind === 'placeholder' || (person.kind === 'child' && isGuardian));
   return (
     canInvite && {
-      label: t('people.invitePerson', { name: getFirstName(person.name) }),
+      label: t('people.invitePerson', { name: getCalledName(person) }),
       description: person.kind === 'child' ? t('people.inviteChildHint') : undefined,
       icon: 'mail',
       onPress: () => navigation.navigate('Invite', { personId: person.id }),

@@ -4,6 +4,7 @@ import type { MediaItem } from '../../api/upload';
 
 export interface PersonFormValues {
   name: string;
+  calledName: string;
   kind: Schemas['Person']['kind'];
   bio: string;
   photo: MediaItem | null;
@@ -13,7 +14,7 @@ export interface PersonFormValues {
   isPetCardEnabled: boolean;
 }
 
-export function usePersonForm(initialValues: Partial<PersonFormValues>): UseFormReturn<PersonFormValues> {
+export function usePersonForm(initialValues: Partial<Schemas['Profile']>): UseFormReturn<PersonFormValues> {
   const {
     name = '',
     kind = 'placeholder',
@@ -24,7 +25,10 @@ export function usePersonForm(initialValues: Partial<PersonFormValues>): UseForm
     isDeceased = false,
     isPetCardEnabled = false,
   } = initialValues;
-  return useForm({ defaultValues: { name, kind, bio, photo, birthDate, deathDate, isDeceased, isPetCardEnabled } });
+  const calledName = initialValues.calledName ?? '';
+  return useForm<PersonFormValues>({
+    defaultValues: { name, calledName, kind, bio, photo, birthDate, deathDate, isDeceased, isPetCardEnabled },
+  });
 }
 
 /** The API does not accept `kind` "member", so that value is omitted. */
@@ -32,6 +36,7 @@ export function buildPersonChanges({ photo, kind, ...values }: PersonFormValues)
   const isDeceased = kind === 'memorial' || (kind !== 'child' && values.isDeceased);
   return {
     ...values,
+    calledName: values.calledName.trim() || null,
     kind: kind === 'member' ? undefined : kind,
     isDeceased,
     deathDate: isDeceased ? values.deathDate : null,

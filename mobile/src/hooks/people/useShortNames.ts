@@ -10,7 +10,7 @@ export function useShortNames(): (...personIds: string[]) => string {
 
   function formatName(personId: string): string {
     const person = findPerson(personId);
-    if (person) return getShortName(person.name);
+    if (person) return getShortName(person);
     return t(personId === ownPersonId ? 'common.you' : 'common.someone');
   }
 

@@ -1,10 +1,10 @@
+import type { NamedSubject } from '../../shared/names.generated';
 import { useDirectory } from '../people/useDirectory';
 import { useApiQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
 
-export interface Subject {
+export interface Subject extends NamedSubject {
   id: string;
-  name: string;
   isSelf: boolean;
 }
 
@@ -14,5 +14,6 @@ export function useSubject(subjectPersonId: string | undefined): Subject {
   const id = subjectPersonId ?? ownPersonId;
   const person = useDirectory().findPerson(id);
   const profile = useApiQuery('getProfile', { path: { personId: id } }, { enabled: !person, isAvailableOffline: true });
-  return { id, name: (person ?? profile.data)?.name ?? '…', isSelf: id === ownPersonId };
+  const { name = '…', calledName, kind } = person ?? profile.data ?? {};
+  return { id, name, calledName, kind, isSelf: id === ownPersonId };
 }

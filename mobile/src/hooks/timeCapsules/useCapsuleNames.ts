@@ -10,7 +10,7 @@ export function useCapsuleNames({ ownerPersonId, recipientIds }: Schemas['TimeCa
   const { t } = useTranslation();
   const { findPerson, getShortName, me } = useDirectory();
   const getName = (personId: string | null): string =>
-    personId === me?.id ? t('timeCapsules.you') : getShortName(findPerson(personId)?.name ?? t('common.someone'));
+    personId === me?.id ? t('timeCapsules.you') : getShortName(findPerson(personId));
   const names = recipientIds.map(getName);
   const last = names.pop() ?? t('common.someone');
   return {

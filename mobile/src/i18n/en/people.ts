@@ -32,6 +32,8 @@ export const people = {
     photo: 'Photo',
     name: 'Full name',
     petName: 'Name',
+    calledName: 'Goes by',
+    calledNameHint: 'Used in the tree, on cards and in messages.',
     kind: 'Kind of profile',
     bio: 'A few words',
     bioHint: 'Shown under the name, on the profile.',

@@ -22,7 +22,7 @@ import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { spacing } from '../../theme';
 
 export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): ReactNode {
@@ -81,7 +81,9 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
                   subtitle={
                     ownJournal
                       ? t('journals.visibilityHints.descendants')
-                      : t('journals.leftForYou', { name: getFirstName(findPerson(journal.ownerPersonId)?.name ?? '') })
+                      : t('journals.leftForYou', {
+                          name: getCalledName(findPerson(journal.ownerPersonId) ?? { name: '' }),
+                        })
                   }
                   onPress={() => navigation.navigate('JournalReaders', { journalId })}
                 />

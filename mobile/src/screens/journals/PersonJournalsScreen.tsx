@@ -6,14 +6,14 @@ import { Screen } from '../../components/ui';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 
 export function PersonJournalsScreen({ route }: ScreenProps<'PersonJournals'>): ReactNode {
   const { t } = useTranslation();
   const { personId } = route.params;
   const isOwn = personId === useMembership().personId;
   const owner = useDirectory().findPerson(personId);
-  const ownerTitle = owner ? t('journals.journalsOf', { name: getFirstName(owner.name) }) : t('stories.tabs.journals');
+  const ownerTitle = owner ? t('journals.journalsOf', { name: getCalledName(owner) }) : t('stories.tabs.journals');
   return (
     <Screen
       layout="fixed"

@@ -13,7 +13,7 @@ import { useRelativeLinks, type Relation } from '../../hooks/people/useRelativeL
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { describeError } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 
 const SOURCES = ['new', 'existing'] as const;
 
@@ -44,7 +44,7 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
     source === 'new'
       ? handleSubmit((values) => addRelative(buildPersonInput(values), values.name))
       : () => existingPerson && addRelative({ personId: existingPerson.id }, existingPerson.name);
-  const heading = { name: getFirstName(profile.name), relation: t(`people.relations.${relation}`) };
+  const heading = { name: getCalledName(profile), relation: t(`people.relations.${relation}`) };
 
   return (
     <Screen

@@ -20,7 +20,7 @@ import {
 } from '../../components/ui';
 import { usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { spacing } from '../../theme';
 
 const STEPS = [
@@ -33,7 +33,7 @@ function ReportDeathForm({ person }: { person: Schemas['Person'] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const personId = person.id;
-  const name = getFirstName(person.name);
+  const name = getCalledName(person);
   const report = usePeopleMutation('reportDeath');
   const [deathDate, setDeathDate] = useState<string | null>(null);
   const [dateError, setDateError] = useState<string>();

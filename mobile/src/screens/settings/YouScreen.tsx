@@ -19,7 +19,7 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { useMembership } from '../../hooks/useSession';
 import { useUnsentWrites } from '../../hooks/writes/useUnsentWrites';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { useIsScreenShort, useIsTextLarge } from '../../theme';
 
 const PREMIUM_TILES = [
@@ -47,7 +47,7 @@ export function YouScreen({ navigation }: ScreenProps<'You'>): ReactNode {
               <PersonName
                 person={me}
                 variant={isScreenShort ? 'title' : 'heading'}
-                shortName={isTextLarge ? getFirstName(me.name) : undefined}
+                shortName={isTextLarge ? getCalledName(me) : undefined}
               />
             )
           }

@@ -9,7 +9,7 @@ import { ArticleSkeleton, Button, GoneState, HeaderAction, QueryScreen, Row, Scr
 import { useBiography } from '../../hooks/stories/useBiography';
 import { useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { countOffers, isAwaitingApproval, listIncludedSections } from '../../utils/stories';
 
 function ChapterView({
@@ -22,7 +22,7 @@ function ChapterView({
   const ownPersonId = useMembership().personId;
   const index = chapters.findIndex(({ theme }) => theme === route.params.theme);
   const [chapter, nextChapter] = [chapters[index], chapters[index + 1]];
-  const title = t('stories.storyOf', { name: getFirstName(person.name) });
+  const title = t('stories.storyOf', { name: getCalledName(person) });
   if (!chapter) {
     return (
       <Screen title={title}>
@@ -35,7 +35,7 @@ function ChapterView({
   const isReviewable = status !== 'draft' && listIncludedSections(chapter).length > 0;
   const canApprove = isReviewable && isAwaitingApproval(chapter, ownPersonId);
   const openEditor = (): void =>
-    navigation.navigate('ChapterEditor', { personId: person.id, subjectName: person.name, chapter });
+    navigation.navigate('ChapterEditor', { personId: person.id, subjectName: getCalledName(person), chapter });
   const nextButton = (
     <Button
       grow
@@ -69,7 +69,7 @@ function ChapterView({
           onPress={openEditor}
         />
       )}
-      <ChapterPage chapter={chapter} number={index + 1} subjectName={person.name} />
+      <ChapterPage chapter={chapter} number={index + 1} subjectName={getCalledName(person)} />
       {isReviewable && <ChapterApprovals biography={biography} chapter={chapter} />}
       {canApprove && nextChapter && <Row>{nextButton}</Row>}
     </Screen>

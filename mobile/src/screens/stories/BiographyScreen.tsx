@@ -17,7 +17,7 @@ import {
 import { useBiography, useBiographyChange, useBiographyDownload } from '../../hooks/stories/useBiography';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFirstName } from '../../shared/names.generated';
+import { getCalledName } from '../../shared/names.generated';
 import { listIncludedSections, type StoryTheme } from '../../utils/stories';
 
 function BiographyView({
@@ -34,7 +34,7 @@ function BiographyView({
   const personId = person.id;
   const reviewStart = useBiographyChange('startBiographyReview');
   const download = useBiographyDownload();
-  const name = getFirstName(person.name);
+  const name = getCalledName(person);
   const readableChapters = chapters.filter((chapter) => listIncludedSections(chapter).length > 0);
   const firstChapter =
     readableChapters.find((chapter) => status === 'in_review' && chapter.status !== 'approved') ?? readableChapters[0];

@@ -1,6 +1,6 @@
 import type { questions } from '../../../i18n/en/wren/questions.js';
 import type { Translator } from '../../../i18n/index.js';
-import { getFirstName } from '../../../shared/names.js';
+import { getCalledName } from '../../../shared/names.js';
 import type { Token } from '../language/tokens.js';
 import { createPlanSource, type Plan } from '../plans.js';
 import type { Reply } from '../question.js';
@@ -34,7 +34,7 @@ function findPersonName(tokens: Token[]): string | undefined {
     return `${mention.isBare ? 'my ' : ''}${words!.join(' ').replaceAll(' s ', '’s ')}`;
   if (typeof mention?.origin !== 'object' || mention.origin.isUncertain) return undefined;
   const { candidates } = mention.origin;
-  return candidates.length === 1 ? candidates[0]!.name : getFirstName(candidates[0]!.name);
+  return candidates.length === 1 ? candidates[0]!.name : getCalledName(candidates[0]!);
 }
 
 /** The plan that the longest title phrase of any reading names, unless it can name several. */

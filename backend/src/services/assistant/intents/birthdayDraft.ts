@@ -1,5 +1,5 @@
 import type { PersonRow } from '../../../db/repositories/people.js';
-import { getFirstName } from '../../../shared/names.js';
+import { getCalledName } from '../../../shared/names.js';
 import { createDraftReply, DRAFT_MODIFIERS, NOTE, TONE, WHAT_TO_SAY, WRITE } from '../drafts.js';
 import { DATE, NAMED, RELATIVE } from '../language/grammar.js';
 import { resolveOneOfSlot } from '../people.js';
@@ -10,7 +10,7 @@ const BIRTHDAY_NOTE = `${TONE} ${BIRTHDAY} ${NOTE} [message]`;
 const FOR_BIRTHDAY = `(for | on) (his | her | their) ${BIRTHDAY}`;
 
 function composeDraft({ context, t }: Question, recipient: PersonRow | undefined): string {
-  const name = getFirstName(recipient?.name ?? '');
+  const name = recipient ? getCalledName(recipient) : '';
   if (recipient?.isDeceased) return t('wren.drafts.memorialBirthday', { name });
   const drafts = t(name ? 'wren.drafts.birthday' : 'wren.drafts.birthdayWithoutName', { name, returnObjects: true });
   return drafts[context.clock.now().getUTCMinutes() % drafts.length]!;

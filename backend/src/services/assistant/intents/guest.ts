@@ -1,4 +1,4 @@
-import { getFirstName } from '../../../shared/names.js';
+import { getCalledName } from '../../../shared/names.js';
 import { ATTENDANCE_MODIFIERS, ATTENDS, createGuestReply, listGuests, REPLIED } from '../guests.js';
 import { ANY_PLAN, AUXILIARY, NAMED, SUBJECT, YES_OR_NO } from '../language/grammar.js';
 import { listIds, resolveSlot } from '../people.js';
@@ -32,9 +32,9 @@ export const guestIntent: Intent = {
     const guests = listGuests(question, plan).filter(({ personId }) => personIds.includes(personId));
     // For a person absent from `guests`, the `ability` slot asks for permission, not for an RSVP.
     if (slots.ability && guests.length < people.length) return undefined;
-    const sentences = people.map(({ id, name }) => {
-      const answer = guests.find(({ personId }) => personId === id)?.answer;
-      return t(`wren.plans.guest.${answer ?? 'uninvited'}`, { name: getFirstName(name), title: plan.title });
+    const sentences = people.map((person) => {
+      const answer = guests.find(({ personId }) => personId === person.id)?.answer;
+      return t(`wren.plans.guest.${answer ?? 'uninvited'}`, { name: getCalledName(person), title: plan.title });
     });
     return { ...createGuestReply(sentences.join(' '), plan, guests), personIds };
   },

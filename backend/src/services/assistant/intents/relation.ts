@@ -1,6 +1,6 @@
 import type { PersonRow } from '../../../db/repositories/people.js';
 import { formatRelation } from '../../../i18n/formats.js';
-import { getFirstName } from '../../../shared/names.js';
+import { getCalledName } from '../../../shared/names.js';
 import { loadRelationChain, loadRelations } from '../../people/relations.js';
 import { createPersonLink } from '../formatting.js';
 import { IN_FAMILY, NAMED, OTHER, SINGLE_SUBJECT } from '../language/grammar.js';
@@ -39,7 +39,7 @@ function describeRelation(question: Question, person: PersonRow, reference: Pers
   const isToAsker = getRole(question, reference) === 'asker';
   const state = person.isDeceased ? 'deceased' : 'living';
   const pair = isFromAsker ? 'askerToOther' : (`${state}To${isToAsker ? 'Asker' : 'Other'}` as const);
-  const names = { name: getFirstName(person.name), owner: getFirstName(reference.name) };
+  const names = { name: getCalledName(person), owner: getCalledName(reference) };
   const key = loadRelations(context.database, reference.id).get(person.id);
   if (key) return t(`wren.people.relation.${pair}.direct`, { ...names, relation: formatRelation(t, key) });
 

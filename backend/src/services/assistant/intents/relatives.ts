@@ -1,6 +1,6 @@
 import type { PersonRow } from '../../../db/repositories/people.js';
 import { formatList, formatRelation } from '../../../i18n/formats.js';
-import { getFirstName } from '../../../shared/names.js';
+import { getCalledName } from '../../../shared/names.js';
 import { createPersonLink } from '../formatting.js';
 import { NAMED, SINGLE_SUBJECT, WHO } from '../language/grammar.js';
 import { getRole, listIds, listRelatives, resolveOneOfSlot, resolveOwner } from '../people.js';
@@ -83,7 +83,7 @@ export const relativesIntent: Intent = {
         .join() !== listIds(relatives).sort().join()
     )
       return undefined;
-    const name = getFirstName(person.name);
+    const name = getCalledName(person);
     const relation = formatRelation(
       t,
       keys[0]!,
@@ -103,7 +103,7 @@ export const relativesIntent: Intent = {
     return {
       text: t(`wren.people.relatives.${owner}.${form}`, {
         name,
-        names: sharer ? formatList(t, [name, getFirstName(sharer.name)].sort()) : name,
+        names: sharer ? formatList(t, [name, getCalledName(sharer)].sort()) : name,
         count: relatives.length,
         relation,
         relatives: formatList(

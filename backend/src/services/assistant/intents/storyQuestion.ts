@@ -1,7 +1,7 @@
 import { listOwnAnsweredPromptIds } from '../../../db/repositories/assistant.js';
 import type { PersonRow } from '../../../db/repositories/people.js';
 import type { Translator } from '../../../i18n/index.js';
-import { getFirstName } from '../../../shared/names.js';
+import { getCalledName } from '../../../shared/names.js';
 import { getPromptText, PROMPTS } from '../../stories/prompts/index.js';
 import { NAMED, RELATIVE, TOPIC } from '../language/grammar.js';
 import { listWords } from '../language/tokens.js';
@@ -16,7 +16,7 @@ const I_COULD =
 const EARLY_LIFE_PROMPTS = PROMPTS.filter(({ theme }) => theme === 'childhood' || theme === 'school');
 
 function formatSuggestion(t: Translator, promptId: string, person: PersonRow | undefined): string {
-  const name = person && getFirstName(person.name);
+  const name = person && getCalledName(person);
   if (person?.isDeceased || person?.kind === 'pet')
     return t('wren.stories.askFamily', { prompt: getPromptText(t, promptId, 'aboutText', name) });
   const prompt = getPromptText(t, promptId, 'text');

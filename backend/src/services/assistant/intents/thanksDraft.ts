@@ -1,5 +1,5 @@
 import { formatList } from '../../../i18n/formats.js';
-import { getFirstName } from '../../../shared/names.js';
+import { getCalledName } from '../../../shared/names.js';
 import { createDraftReply, DRAFT_MODIFIERS, NOTE, TONE, WHAT_TO_SAY, WRITE } from '../drafts.js';
 import { NAMED, TOPIC } from '../language/grammar.js';
 import { listWords } from '../language/tokens.js';
@@ -57,10 +57,7 @@ export const thanksDraftIntent: Intent = {
     if (!reason || isRecipientUnknown || (slots.unaddressed && slots.topic!.some(({ mention }) => mention)))
       return undefined;
     const recipients = resolveSlot(question);
-    const names = formatList(
-      t,
-      recipients.map(({ name }) => getFirstName(name)),
-    );
+    const names = formatList(t, recipients.map(getCalledName));
     const draft = t(names ? 'wren.drafts.thanks' : 'wren.drafts.thanksWithoutName', { names, reason });
     return createDraftReply(question, draft, recipients[0]);
   },

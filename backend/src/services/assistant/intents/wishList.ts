@@ -2,7 +2,7 @@ import type { PersonRow } from '../../../db/repositories/people.js';
 import { listWishItems } from '../../../db/repositories/wishItems.js';
 import { listVisibleWishLists } from '../../../db/repositories/wishLists.js';
 import { formatList } from '../../../i18n/formats.js';
-import { getFirstName } from '../../../shared/names.js';
+import { getCalledName } from '../../../shared/names.js';
 import { NAMED, RELATIVE, SUBJECT } from '../language/grammar.js';
 import { getRole, listIds, resolveSlot } from '../people.js';
 import type { Intent, Question, Reply } from '../question.js';
@@ -19,7 +19,7 @@ const BUY = '(get | buy | give | gift | pick up | be (getting | buying))';
 function describeWishes(question: Question, person: PersonRow): Reply {
   const { context, t, asker } = question;
   const role = getRole(question, person);
-  const name = getFirstName(person.name);
+  const name = getCalledName(person);
   const lists = listVisibleWishLists(context.database, { viewerId: asker.userId, personId: person.id }).filter(
     (list) => list.itemCount > 0,
   );

@@ -1,6 +1,6 @@
 import { findAnswerToPrompts, findSharedWriting, type WritingRow } from '../../../db/repositories/assistant.js';
 import { findPerson, type PersonRow } from '../../../db/repositories/people.js';
-import { getFirstName } from '../../../shared/names.js';
+import { getCalledName } from '../../../shared/names.js';
 import { createExcerpt } from '../../search/excerpts.js';
 import { NAMED, SINGLE_SUBJECT, TOPIC } from '../language/grammar.js';
 import { listWords } from '../language/tokens.js';
@@ -42,7 +42,7 @@ function quoteWriting(
   { type, id, authorPersonId, title, text }: WritingRow,
   topicWords: string[],
 ): Reply {
-  const name = getFirstName(findPerson(context.database, authorPersonId)?.name ?? t('wren.stories.unknownAuthor'));
+  const name = getCalledName(findPerson(context.database, authorPersonId) ?? { name: t('wren.stories.unknownAuthor') });
   const characters = createExcerpt(text.trim(), topicWords.flatMap(listInflections), QUOTE_WORD_COUNT).flatMap(
     (part) => [...part.text],
   );
@@ -87,7 +87,7 @@ export const writingsIntent: Intent = {
     if (writing) return quoteWriting(question, writing, topicWords);
     return {
       text: person
-        ? t('wren.stories.nothingByPerson', { name: getFirstName(person.name) })
+        ? t('wren.stories.nothingByPerson', { name: getCalledName(person) })
         : t('wren.stories.nothingByAnyone'),
       personIds: listIds([person]),
     };

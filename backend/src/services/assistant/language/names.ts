@@ -1,4 +1,5 @@
 import type { NamedPerson } from '../../../db/repositories/assistant.js';
+import { getCalledName } from '../../../shared/names.js';
 import { matchKinTerm } from './kinship.js';
 import { parseMonth } from './periods.js';
 import { hasSameLetters, isOneEditFrom } from './typos.js';
@@ -6,6 +7,8 @@ import { splitWords } from './words.js';
 
 export interface IndexedPerson extends NamedPerson {
   nameWords: string[];
+  /** The first word of `getCalledName`. */
+  calledWord: string | undefined;
 }
 
 /** The people of the family, and the ordinary words, which are never a mistyped name. */
@@ -25,7 +28,11 @@ const NICKNAME_LENGTH = { min: 3, max: 5 };
 const MIN_MISTYPED_NAME_LENGTH = 5;
 
 export function indexPeople(people: NamedPerson[]): IndexedPerson[] {
-  return people.map((person) => ({ ...person, nameWords: splitWords(person.name) }));
+  return people.map((person) => ({
+    ...person,
+    nameWords: splitWords(person.name),
+    calledWord: splitWords(getCalledName(person))[0],
+  }));
 }
 
 /** Requires an equal last letter, which is all that distinguishes names such as Julia and Julie. */
@@ -66,15 +73,15 @@ function matchFirstWord(
     vocabulary.has(word) || parseMonth(word) !== undefined || matchKinTerm(words, index) !== undefined;
   // Prevents a fuzzy match such as "my car" to Carol.
   const isExactOnly = isOrdinaryWord || /^(my|our|s)$/.test(words[index - 1] ?? '');
-  const tests: ((nameWords: string[]) => boolean)[] = [
-    ([firstName]) => word === firstName,
+  const tests: ((nameWords: string[], calledWord?: string) => boolean)[] = [
+    ([firstName], calledWord) => word === firstName || (!isOrdinaryWord && word === calledWord),
     ([firstName]) => isEqual(firstName),
     (nameWords) => !isExactOnly && nameWords.some(isEqual),
     ([firstName]) => !isExactOnly && isClose(firstName),
     ([firstName]) => !isExactOnly && compareWith(word, isSimilar)(firstName),
   ];
   for (const test of tests) {
-    const candidates = people.filter(({ nameWords }) => test(nameWords));
+    const candidates = people.filter(({ nameWords, calledWord }) => test(nameWords, calledWord));
     if (candidates.length > 0) return { candidates, isUncertain: test === tests.at(-1) };
   }
   return undefined;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
 import { useInviteAction } from '../../../hooks/people/usePersonActions';
 import { useBlocking } from '../../../hooks/settings/useBlocking';
-import { getFirstName } from '../../../shared/names.generated';
+import { getCalledName } from '../../../shared/names.generated';
 import { useIsScreenShort } from '../../../theme';
 import { Button, ListGroup, ListRow, Notice } from '../../ui';
 
@@ -16,7 +16,7 @@ export function ProfileActions({ profile }: { profile: Schemas['Profile'] }): Re
   const isScreenShort = useIsScreenShort();
   const inviteAction = useInviteAction(profile);
   const { userId, kind, relation } = profile;
-  const name = getFirstName(profile.name);
+  const name = getCalledName(profile);
 
   if (inviteAction) {
     const { label, description, icon, onPress } = inviteAction;

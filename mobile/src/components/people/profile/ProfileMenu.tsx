@@ -6,7 +6,7 @@ import { usePeopleMutation } from '../../../hooks/people/usePeople';
 import { useReportAction } from '../../../hooks/reports/useReportAction';
 import { useBlocking } from '../../../hooks/settings/useBlocking';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
-import { getFirstName } from '../../../shared/names.generated';
+import { getCalledName } from '../../../shared/names.generated';
 import { MenuButton } from '../../shared/MenuButton';
 
 export function ProfileMenu({ profile }: { profile: Schemas['Profile'] }): ReactNode {
@@ -18,7 +18,7 @@ export function ProfileMenu({ profile }: { profile: Schemas['Profile'] }): React
   const deletion = usePeopleMutation('deletePerson');
 
   const { id: personId, hasAccount } = profile;
-  const name = getFirstName(profile.name);
+  const name = getCalledName(profile);
   const isOtherPerson = profile.relation !== 'self';
 
   function deletePerson(): Promise<void> {

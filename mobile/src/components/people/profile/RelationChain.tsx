@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { useDirectory } from '../../../hooks/people/useDirectory';
 import { useOpenProfile } from '../../../hooks/people/usePersonActions';
-import { getFirstName } from '../../../shared/names.generated';
+import { getCalledName } from '../../../shared/names.generated';
 import { sizes, spacing, useIsTextLarge } from '../../../theme';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../../ui';
 import { Avatar } from '../Avatar';
@@ -57,7 +57,7 @@ function HorizontalChain({ chain }: { chain: Chain }): ReactNode {
             </Text>
             <Icon name="arrow-right" size={14} color="textMuted" />
           </Stack>
-          <ChainPerson person={person} label={getFirstName(person.name)} isLast={index === chain.length - 1} />
+          <ChainPerson person={person} label={getCalledName(person)} isLast={index === chain.length - 1} />
         </Fragment>
       ))}
     </Row>
@@ -69,9 +69,9 @@ function VerticalChain({ chain }: { chain: Chain }): ReactNode {
   const { t } = useTranslation();
   return chain.map(({ step, person }, index) => {
     const previous = chain[index - 1]?.person;
-    const values = { name: getFirstName(person.name), relation: t(`people.relations.${step}`) };
+    const values = { name: getCalledName(person), relation: t(`people.relations.${step}`) };
     const sentence = previous
-      ? t('people.profile.chainSentence', { ...values, owner: getFirstName(previous.name) })
+      ? t('people.profile.chainSentence', { ...values, owner: getCalledName(previous) })
       : t('people.profile.firstChainSentence', values);
     return (
       <ProfileLink key={person.id} person={person} label={sentence} isLast={index === chain.length - 1}>

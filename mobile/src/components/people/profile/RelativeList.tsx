@@ -6,7 +6,7 @@ import { useOpenProfile, useRelativeActions } from '../../../hooks/people/usePer
 import type { SheetAction } from '../../../hooks/sheetAction';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { getFirstName } from '../../../shared/names.generated';
+import { getCalledName } from '../../../shared/names.generated';
 import { ActionSheet, IconButton, ListGroup, ListRow, SectionHeading } from '../../ui';
 import { PersonRow } from '../PersonRow';
 import { COUPLE_STATUSES } from '../RelativeLinkFields';
@@ -62,7 +62,7 @@ export function RelativeList({ profile }: { profile: Profile }): ReactNode {
     <>
       <SectionHeading
         title={t(profile.relation === 'self' ? 'people.links.ownHeading' : 'people.links.heading', {
-          name: getFirstName(profile.name),
+          name: getCalledName(profile),
         })}
       />
       <ListGroup>

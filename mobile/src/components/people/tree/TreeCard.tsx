@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
-import { getFirstName } from '../../../shared/names.generated';
+import { getCalledName } from '../../../shared/names.generated';
 import { createThemedStyles, radii, shadows, spacing } from '../../../theme';
 import { formatRelation } from '../../../utils/relations';
 import type { CardPlacement } from '../../../utils/treeLayout';
@@ -43,7 +43,7 @@ export function TreeCard({ person, placement, isFocus, onPress, onExpand }: Tree
         <Avatar person={person} size={46} ring={person.isDeceased ? 'memorial' : undefined} />
         <Row gap="xs" style={styles.name}>
           <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={CARD_FONT_SCALE}>
-            {getFirstName(person.name)}
+            {getCalledName(person)}
           </Text>
           {badge && <Icon name={BADGES[badge].icon} color={BADGES[badge].color} size={13} />}
         </Row>
