@@ -48,6 +48,7 @@ export const notificationKindSchema = z
     'eventGiftExchangeDisabled',
     'eventCancelled',
     'eventDeleted',
+    'pastEventDeleted',
     'eventUninvited',
     'eventReminder',
     'rsvpAccepted',

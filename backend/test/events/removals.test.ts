@@ -55,6 +55,16 @@ describe('removing an event', () => {
     expect(await listNotificationKinds(cleo)).toEqual([]);
   });
 
+  it('sends the host pastEventDeleted when an admin deletes a past event', async () => {
+    const { app, ann, ben } = await createTestFamily();
+    const event = await createEvent(ben);
+    await app.setTime('2027-06-21T00:00:00Z');
+
+    await ann.delete(event.path);
+
+    expect(await listNotificationKinds(ben)).toEqual(['pastEventDeleted']);
+  });
+
   it('notifies the guests when the only host deletes their account', async () => {
     const { app, ben, cleo } = await createTestFamily();
     await createEvent(ben);

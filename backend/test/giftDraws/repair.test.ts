@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { listMatches } from '../../src/db/repositories/giftDraws.js';
 import { recordChanges } from '../support/changes.js';
 import { createExchange, createFixedDraw, expectDerangement, revealReceiverId } from '../support/giftDraws.js';
 import { addManagedProfile, listNotificationKinds, purgeTestAccount, setRsvp } from '../support/planning.js';
@@ -51,6 +53,27 @@ describe('removing givers', () => {
     await ann.patch(event.path, { guestPersonIds: { remove: [cleo.personId] } });
 
     await expectDerangement([ann, ben, dan], event);
+  });
+
+  it('leaves a derangement of the remaining givers, or no draw if fewer than three remain', async () => {
+    const { app, ann } = await createTestFamily();
+    const children = Array.from({ length: 7 }, (_item, index) => addManagedProfile(app, ann, `Child ${index}`));
+    const personIds = children.map(({ personId }) => personId);
+
+    const property = fc.asyncProperty(fc.subarray(personIds, { minLength: 1 }), async (remove) => {
+      const event = await createExchange(ann, children);
+      await ann.post(`${event.path}/draw`);
+
+      await ann.patch(event.path, { guestPersonIds: { remove } });
+
+      const remainingIds = personIds.filter((id) => !remove.includes(id)).sort();
+      const expectedIds = remainingIds.length < 3 ? [] : remainingIds;
+      const matches = listMatches(app.database, event.id);
+      expect(matches.map(({ giverId }) => giverId).sort()).toEqual(expectedIds);
+      expect(matches.map(({ receiverId }) => receiverId).sort()).toEqual(expectedIds);
+      expect(matches.filter(({ giverId, receiverId }) => giverId === receiverId)).toEqual([]);
+    });
+    await fc.assert(property, { seed: 19, numRuns: 25 });
   });
 
   it('notifies a giver whom a host removes', async () => {

@@ -1,6 +1,6 @@
 import { giftInputSchema, newWishListSchema, wishItemInputSchema } from '../../../src/schemas/wishLists.js';
 import { claimGift } from '../../../src/services/wishLists/claims.js';
-import { createGiftIdea } from '../../../src/services/wishLists/giftIdeas.js';
+import { createGiftIdea, setGiftIdeaGiven } from '../../../src/services/wishLists/giftIdeas.js';
 import { createWishItem, sendThanks } from '../../../src/services/wishLists/wishItems.js';
 import { createWishList } from '../../../src/services/wishLists/wishLists.js';
 import type { DevUser } from '../../users.js';
@@ -41,6 +41,11 @@ const seedWishLists: DemoSeed = async ({ context, familyId, members, profileIds,
     addClaim(helen, skilletId);
     const idea = giftInputSchema.parse({ title: 'Frame the old regatta photo' });
     createGiftIdea(context, claire.userId, familyId, { ...idea, personId: walter.personId });
+
+    const kite = { ...giftInputSchema.parse({ title: 'A box kite' }), personId: profileIds.lily };
+    const kiteId = createGiftIdea(context, helen.userId, familyId, kite).id;
+    claimGift(context, emma.userId, { type: 'giftIdea', id: kiteId });
+    setGiftIdeaGiven(context, emma.userId, kiteId, true);
 
     const [basketId, , socksId = ''] = addList(emma, { title: 'Little things' }, emmaItems);
     addClaim(daniel, basketId);

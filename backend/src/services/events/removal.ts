@@ -45,7 +45,8 @@ export function removeEvent(context: Context, eventId: string, actorId: string):
   const { database } = context;
   const event = findEvent(database, eventId);
   if (!event) return;
-  const userIds = isPastEvent(context, event)
+  const isPast = isPastEvent(context, event);
+  const userIds = isPast
     ? listHostIds(database, eventId)
     : listGuestViewerIds(context, eventId, loadGuests(context, event));
 
@@ -54,7 +55,7 @@ export function removeEvent(context: Context, eventId: string, actorId: string):
   cancelReminder(context, eventId);
   withdrawNotifications(context, { type: 'event', id: eventId });
   notifyPlanRemoval(context, event.familyId, {
-    kind: 'eventDeleted',
+    kind: isPast ? 'pastEventDeleted' : 'eventDeleted',
     recipientIds: userIds.filter((id) => id !== actorId),
     parameters: { title: event.title },
   });

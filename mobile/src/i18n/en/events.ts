@@ -60,6 +60,7 @@ export const events = {
     eventGiftExchangeDisabled: '{{name}} called off a gift exchange',
     eventCancelled: '{{name}} cancelled an event',
     eventDeleted: '“{{title}}” is off, and was removed from the calendar',
+    pastEventDeleted: '“{{title}}”, which you hosted, was removed from the calendar',
     eventUninvited: 'You’re no longer on the guest list for “{{title}}”',
     eventReminder: 'Coming up tomorrow',
     rsvpAccepted_one: '{{name}} is going',

@@ -152,7 +152,7 @@ describe('gifts', () => {
 
   it('lists an unsent wish list only in its own family', async () => {
     const { ann, path } = await createFamily();
-    const { familyId } = (await ann.api.post('/api/families', { name: 'In-laws', personName: 'Ann' })).data;
+    const { familyId } = (await ann.api.post('/api/families', { name: 'In-laws' })).data;
     const readLists = await openLoaded(ann, 'listWishLists', { path: { familyId } });
     ann.goOffline();
 
