@@ -94,7 +94,9 @@ export function useJournalEditor(template: JournalTemplate, journal?: Schemas['J
   }
 
   const storeDraft = useEffectEvent(() => (hasChanges || isTooLong ? draft.update({ content, base }) : draft.clear()));
-  useEffect(() => storeDraft(), [content, journalId]);
+  useEffect(() => {
+    storeDraft();
+  }, [content, journalId]);
 
   const autosave = useEffectEvent(saveChanges);
   const delayMs = content.visibility === base.visibility ? AUTOSAVE_DELAY_MS : 0;
