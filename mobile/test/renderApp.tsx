@@ -39,3 +39,10 @@ export async function renderApp({ member, route, params, services = createFakeSe
   if (route) act(() => navigationRef.navigate(route, params));
   return { ...view, services, runtime, navigationRef };
 }
+
+/** Resolves once the socket has connected and the refetches that follow it have finished. */
+export async function waitUntilSynchronized(runtime) {
+  await waitFor(() => expect(runtime.socket.connected).toBe(true));
+  const isSettled = ({ state }) => !state.isInvalidated && state.fetchStatus === 'idle';
+  await waitFor(() => expect(runtime.queryClient.getQueryCache().findAll({ type: 'active' }).every(isSettled)).toBe(true));
+}

@@ -3,10 +3,12 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Schemas } from '../../api/types';
 import { useStopSending } from '../../hooks/messages/useMessages';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useAccount } from '../../hooks/useSession';
 import { usePendingWrite } from '../../hooks/writes/useUnsentWrites';
+import type { QueuedWrite } from '../../stores/writeStore';
 import { spacing } from '../../theme';
 import type { IconName } from '../../theme/icons';
 import { formatDay, formatTime } from '../../utils/dates';
@@ -50,13 +52,19 @@ function DeliveryStatus({ icon, text }: DeliveryStatusProps): ReactNode {
   );
 }
 
+/** A component of its own, because `useStopSending` renders again at every keystroke in the composer. */
+function PendingStatus({ message, write }: { message: Schemas['Message']; write: QueuedWrite }): ReactNode {
+  const stopSending = useStopSending(message.conversationId);
+  const hasComposer = write.errorCode !== 'CONVERSATION_CLOSED';
+  return <PendingTag resourceId={message.id} justify="flex-end" onEdit={hasComposer ? () => stopSending(write) : undefined} />;
+}
+
 export function MessageRow({ row, isFamilyConversation, deliveryStatus, onOpenMenu }: MessageRowProps): ReactNode {
   const { t } = useTranslation();
   const directory = useDirectory();
   const { message, hasTimeSeparator, isFirstInGroup, isLastInGroup } = row;
   const isOwn = message.senderId === useAccount().id;
   const pendingWrite = usePendingWrite(message.id);
-  const stopSending = useStopSending(message.conversationId);
   const isAssistant = isFromAssistant(message);
   const avatar = isAssistant ? (
     <AssistantAvatar size={AVATAR_SIZE} />
@@ -84,11 +92,7 @@ export function MessageRow({ row, isFamilyConversation, deliveryStatus, onOpenMe
         />
       </Row>
       {pendingWrite ? (
-        <PendingTag
-          resourceId={message.id}
-          justify="flex-end"
-          onEdit={pendingWrite.errorCode === 'CONVERSATION_CLOSED' ? undefined : () => stopSending(pendingWrite)}
-        />
+        <PendingStatus message={message} write={pendingWrite} />
       ) : (
         deliveryStatus && <DeliveryStatus {...deliveryStatus} />
       )}

@@ -1,5 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createMember, renderApp } from '../../../test/renderApp';
+import { createMember, renderApp, waitUntilSynchronized } from '../../../test/renderApp';
 
 const ROW_PATTERN = /^Row \d+$/;
 const MOUNTED_ROW_LIMIT = 60;
@@ -22,7 +22,7 @@ jest.mock('../../components/ui/Text', () => {
 });
 
 async function listRowsRenderedBy(runtime, action) {
-  await waitFor(() => expect(runtime.queryClient.isFetching()).toBe(0));
+  await waitUntilSynchronized(runtime);
   mockRenderedTexts.length = 0;
   await action();
   return [...new Set(mockRenderedTexts.filter((text) => ROW_PATTERN.test(text)))];
@@ -31,7 +31,7 @@ async function listRowsRenderedBy(runtime, action) {
 /** Replaces the one loaded item of a paged query with `count` copies, as if the user had scrolled that far. */
 async function loadCopies(runtime, operationId, count) {
   await screen.findAllByText('Row 0');
-  await waitFor(() => expect(runtime.queryClient.isFetching()).toBe(0));
+  await waitUntilSynchronized(runtime);
   runtime.queryClient.setQueriesData(
     { queryKey: [operationId] },
     ({
@@ -67,8 +67,6 @@ async function renderLongThread() {
   const conversationId = (await ann.api.get(`${ann.familyPath}/conversations`)).data.items[0].id;
   await ann.api.post(`/api/conversations/${conversationId}/messages`, { text: 'Row 0' });
   const { runtime, navigationRef } = await renderApp({ member: ann });
-  // The conversation refetches on the socket's `connect`, which would replace the seeded pages.
-  await waitFor(() => expect(runtime.socket.connected).toBe(true));
   act(() => navigationRef.navigate('Conversation', { conversationId }));
   await loadCopies(runtime, 'listMessages', 5000);
   return runtime;
@@ -115,6 +113,7 @@ describe('with 3,000 people loaded', () => {
       params: { screen: 'Tree' },
     });
     await waitFor(() => expect(runtime.queryClient.getQueriesData({ queryKey: ['getTree'] })[0][1]).toBeDefined());
+    await waitUntilSynchronized(runtime);
 
     runtime.queryClient.setQueriesData({ queryKey: ['getTree'] }, ({ people: [me] }) => {
       const ancestors = Array.from({ length: 2999 }, (_item, index) => ({

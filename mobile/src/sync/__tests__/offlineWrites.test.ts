@@ -130,7 +130,7 @@ describe('the feed', () => {
     await new Promise((resolve) => setTimeout(resolve, 500));
     ann.requests.length = 0;
 
-    await ben.api.put(`/api/posts/${post.id}/like`);
+    await ben.api.put(`/api/posts/${post.id}/like`, {});
 
     await waitFor(() => expect(readFeed().items[1].likerPersonIds).toEqual([ben.personId]));
     expect(ann.requests).toEqual([`GET /api/posts/${post.id}`]);
@@ -142,7 +142,7 @@ describe('the feed', () => {
     const readFeed = ann.open('listPosts', feedRequest, { isPaged: true });
     await waitFor(() => expect(listTexts(readFeed())).toEqual(['Hello']));
 
-    await ben.api.put(`/api/blocks/${ann.userId}`);
+    await ben.api.put(`/api/blocks/${ann.userId}`, {});
 
     await waitFor(() => expect(listTexts(readFeed())).toEqual([]));
   });

@@ -69,7 +69,7 @@ describe('ComposerScreen', () => {
     await screen.findByRole('button', { name: 'Video 1 of 1' });
     await pressButton('Share with family');
 
-    await pressButton(/^Our film, That file isn’t a photo, video or recording/);
+    await pressButton(/^Not sent, That file isn’t a photo, video or recording/);
     await pressButton('Edit');
 
     expect(await screen.findByLabelText('What’s new?')).toHaveDisplayValue('Our film');
