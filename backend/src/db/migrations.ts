@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Database } from './database.js';
-import { formatSearchTerms } from './searchTerms.js';
+import { formatAuthorTerm, formatSearchTerms } from './searchTerms.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -51,8 +51,9 @@ function applyMigration(database: Database, directory: string, name: string): vo
   }
 }
 
-/** Also defines the SQL function that the schema's triggers call, so a connection runs this before it writes. */
+/** Also defines the SQL functions that the schema's triggers call, so a connection runs this before it writes. */
 export function applyMigrations(database: Database, directory = MIGRATIONS_DIRECTORY): void {
   database.connection.function('format_search_terms', { deterministic: true, varargs: true }, formatSearchTerms);
+  database.connection.function('format_author_term', { deterministic: true }, formatAuthorTerm);
   for (const name of listPendingMigrations(database, directory)) applyMigration(database, directory, name);
 }

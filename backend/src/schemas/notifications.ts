@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from './common.js';
 import { mediaSchema } from './media.js';
 import { notificationKindSchema } from './notificationKinds.js';
 import { targetSchema } from './targets.js';
@@ -37,6 +38,21 @@ export const notificationSettingsSchema = z
   })
   .meta({ id: 'NotificationSettings' });
 
+export const notificationSettingsChangesSchema = z
+  .object({ ...notificationSettingsSchema.shape, groups: notificationSettingsSchema.shape.groups.partial() })
+  .partial();
+
+export const notificationScopeSchema = z.object({
+  familyId: idSchema.optional().describe('Leaves out the caller’s other families.'),
+});
+
+export const unreadCountsSchema = z.object({
+  count: z.number(),
+  otherFamilies: z.array(z.object({ familyId: z.string(), count: z.number() })),
+});
+
+export type UnreadCounts = z.infer<typeof unreadCountsSchema>;
+export type NotificationSettingsChanges = z.infer<typeof notificationSettingsChangesSchema>;
 export type NotificationGroup = z.infer<typeof notificationGroupSchema>;
 export type Notification = z.infer<typeof notificationSchema>;
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;

@@ -10,7 +10,7 @@ const TOKYO_EVENING = '2027-06-02T09:00:00Z';
 async function createDigestFamily() {
   const family = await createTestFamily();
   const eve = await family.app.addMember('Eve', { familyId: family.familyId, timeZone: 'Asia/Tokyo' });
-  await eve.put('/api/notification-settings', {
+  await eve.patch('/api/notification-settings', {
     ...(await eve.get('/api/notification-settings')).body,
     digestMode: true,
   });

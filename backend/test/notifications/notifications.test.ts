@@ -78,7 +78,7 @@ describe('notifications', () => {
   it('sends none for a group that is turned off', async () => {
     const { ann, ben } = await createTestFamily();
     const { body: settings } = await ben.get('/api/notification-settings');
-    await ben.put('/api/notification-settings', { ...settings, groups: { ...settings.groups, family: false } });
+    await ben.patch('/api/notification-settings', { ...settings, groups: { ...settings.groups, family: false } });
 
     await createPost(ann);
 

@@ -81,7 +81,7 @@ describe.each(readdirSync(RELEASES_URL))('the database of release %s', (fileName
       database.connection.exec(`CREATE VIRTUAL TABLE ${index}_terms USING fts5vocab (${index}, row)`);
       return database.pluck(`SELECT term FROM ${index}_terms`);
     });
-    expect([indexes.length, terms]).toEqual([7, []]);
+    expect([indexes.length, terms]).toEqual([8, []]);
   });
 
   it('lets a member sign in and read the feed', async () => {

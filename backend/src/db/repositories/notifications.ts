@@ -1,7 +1,7 @@
 import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import type { NotificationGroup } from '../../schemas/notifications.js';
 import type { Target } from '../../schemas/targets.js';
-import { isUserVisible } from '../access/conditions.js';
+import { isFamilyMember, isUserVisible } from '../access/conditions.js';
 import { selectVisiblePreviewText } from '../access/index.js';
 import { IS_NOTIFICATION_EVENT_VISIBLE } from '../access/notifications.js';
 import type { Database } from '../database.js';
@@ -24,6 +24,10 @@ export interface NotificationRow {
   readAt: string | null;
 }
 
+/** With `:familyId`, leaves out the events of the viewer's other families. */
+const IS_IN_SCOPE = `(:familyId IS NULL OR event.family_id IS NULL OR event.family_id = :familyId
+  OR NOT ${isFamilyMember('event.family_id')})`;
+
 const FROM_NOTIFICATIONS =
   'FROM notifications CROSS JOIN notification_events AS event ON event.seq = notifications.event_seq';
 
@@ -38,7 +42,7 @@ function selectPage(filter: string): string {
         (SELECT media_id FROM media_attachments WHERE resource_type = event.source_type AND resource_id = event.source_id
            AND resource_type <> 'person' ORDER BY position LIMIT 1) AS previewMediaId
       ${FROM_NOTIFICATIONS}
-      WHERE user_id = :viewerId AND ${filter} AND ${isBeforeCursor('notifications')} AND ${isUserVisible('event.actor_id')}
+      WHERE user_id = :viewerId AND ${filter} AND ${IS_IN_SCOPE} AND ${isBeforeCursor('notifications')} AND ${isUserVisible('event.actor_id')}
       ORDER BY notifications.created_at DESC, notifications.seq DESC LIMIT -1)
     WHERE previewText IS NOT NULL ORDER BY createdAt DESC, seq DESC ${LIMIT_CLAUSE}`;
 }
@@ -48,19 +52,31 @@ const SELECT_PAGES = { all: selectPage('1'), memories: selectPage('is_memory = 1
 export function listVisibleNotifications(
   database: Database,
   filter: 'all' | 'memories',
-  parameters: PageParameters & { viewerId: string },
+  parameters: PageParameters & { viewerId: string; familyId: string | null },
 ): NotificationRow[] {
   return database.all(SELECT_PAGES[filter], parameters);
 }
 
 const COUNT_UNREAD = `SELECT count(*) FROM (SELECT 1 ${FROM_NOTIFICATIONS}
-  WHERE user_id = :viewerId AND read_at IS NULL AND ${IS_NOTIFICATION_EVENT_VISIBLE} ${LIMIT_CLAUSE})`;
+  WHERE user_id = :viewerId AND read_at IS NULL AND ${IS_IN_SCOPE} AND ${IS_NOTIFICATION_EVENT_VISIBLE} ${LIMIT_CLAUSE})`;
 
 export function countUnreadNotifications(
   database: Database,
-  parameters: { viewerId: string; rowLimit: number },
+  parameters: { viewerId: string; familyId: string | null; rowLimit: number },
 ): number {
   return database.pluck<number>(COUNT_UNREAD, parameters)[0] ?? 0;
+}
+
+const COUNT_UNREAD_IN_FAMILY = `SELECT count(*) FROM (SELECT 1 ${FROM_NOTIFICATIONS}
+  WHERE user_id = :viewerId AND read_at IS NULL AND event.family_id = :familyId AND ${IS_NOTIFICATION_EVENT_VISIBLE}
+  ${LIMIT_CLAUSE})`;
+
+/** Unlike `countUnreadNotifications`, leaves out the account's own notifications. */
+export function countUnreadInFamily(
+  database: Database,
+  parameters: { viewerId: string; familyId: string; rowLimit: number },
+): number {
+  return database.pluck<number>(COUNT_UNREAD_IN_FAMILY, parameters)[0] ?? 0;
 }
 
 export function listNotificationPeople(
@@ -87,8 +103,15 @@ export function markNotificationRead(
   );
 }
 
-export function markAllNotificationsRead(database: Database, parameters: { userId: string; readAt: string }): void {
-  database.run('UPDATE notifications SET read_at = :readAt WHERE user_id = :userId AND read_at IS NULL', parameters);
+export function markAllNotificationsRead(
+  database: Database,
+  parameters: { viewerId: string; familyId: string | null; readAt: string },
+): void {
+  database.run(
+    `UPDATE notifications SET read_at = :readAt WHERE user_id = :viewerId AND read_at IS NULL
+       AND EXISTS (SELECT 1 FROM notification_events AS event WHERE event.seq = event_seq AND ${IS_IN_SCOPE})`,
+    parameters,
+  );
 }
 
 /** Returns whether any was unread. */
@@ -103,4 +126,12 @@ export function markMergedNotificationsRead(
     parameters,
   );
   return changedCount > 0;
+}
+
+export function markEventRead(database: Database, parameters: { eventSeq: number; userIds: string[]; readAt: string }): void {
+  database.run(
+    `UPDATE notifications SET read_at = :readAt
+     WHERE event_seq = :eventSeq AND +user_id IN (SELECT value FROM json_each(:userIds))`,
+    { ...parameters, userIds: JSON.stringify(parameters.userIds) },
+  );
 }

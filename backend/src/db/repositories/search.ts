@@ -14,9 +14,16 @@ export interface SearchRow {
   date: string | null;
 }
 
-/** A FROM clause of the rows of `table` that `:match` finds. The low 40 bits of an index's rowid are the row's `seq`. */
+/**
+ * The rowid of a placeholder in `people_search` is its `seq` plus this offset, so the index returns profiles first and a
+ * query stops at its last result. Sorting instead reads every match; docs/performance.md has the measurement.
+ */
+const PLACEHOLDER_ROWID_OFFSET = 2 ** 40;
+
+/** A FROM clause of the rows of `table` that `:match` finds. */
 export function joinMatches(table: string): string {
-  return `${table}_search(:match) CROSS JOIN ${table} ON ${table}.seq = ${table}_search.rowid % (1 << 40)`;
+  const seq = table === 'people' ? `people_search.rowid % ${PLACEHOLDER_ROWID_OFFSET}` : `${table}_search.rowid`;
+  return `${table}_search(:match) CROSS JOIN ${table} ON ${table}.seq = ${seq}`;
 }
 
 function buildSearchStatement(type: SearchType): string {
@@ -32,4 +39,13 @@ export function searchVisibleRows(
   parameters: { viewerId: string; familyId: string; match: string; rowLimit: number; rowOffset: number },
 ): SearchRow[] {
   return database.all(buildSearchStatement(type), parameters);
+}
+
+/** The people who have or had an account, and so can be authors. */
+export function listAuthorNames(database: Database, familyId: string): { id: string; name: string }[] {
+  return database.all(
+    `SELECT id, name FROM people WHERE family_id = :familyId AND kind IN ('member', 'memorial')
+       AND coalesce(user_id, former_user_id) IS NOT NULL`,
+    { familyId },
+  );
 }

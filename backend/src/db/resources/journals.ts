@@ -11,7 +11,7 @@ export const JOURNAL_RESOURCES = {
     blockedAuthorId: 'journals.owner_id',
     previewText: 'journals.title',
     search: {
-      groupIndex: 5,
+      groupIndex: 6,
       columns: `journals.id AS targetId, title, body_text AS text, owner_person_id AS personId, updated_at AS date`,
       direction: 'DESC',
     },

@@ -26,7 +26,7 @@ export const MESSAGE_RESOURCES = {
     blockedAuthorId: 'messages.author_id',
     previewText: 'messages.text',
     search: {
-      groupIndex: 6,
+      groupIndex: 7,
       columns: `messages.conversation_id AS targetId, '' AS title, text, author_person_id AS personId, sent_at AS date`,
       direction: 'DESC',
     },

@@ -16,7 +16,7 @@ export const STORY_RESOURCES = {
     blockedAuthorId: 'answers.author_id',
     previewText: 'answers.text',
     search: {
-      groupIndex: 4,
+      groupIndex: 5,
       columns: `answers.id AS targetId, '' AS title, text, author_person_id AS personId, created_at AS date`,
       direction: 'DESC',
     },

@@ -41,7 +41,7 @@ export const mail = {
     footnote: 'This invite is just for you. It works once and lasts {{days}} days.',
   },
   digest: {
-    subject: 'Today on Linden',
+    subject: 'Today in {{familyName}}, on Linden',
     heading: 'Your daily summary',
     posts_one: 'Your family shared {{count}} new post.',
     posts_other: 'Your family shared {{count}} new posts.',

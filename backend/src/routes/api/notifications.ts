@@ -1,9 +1,9 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createPageSchema, emptySchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
-import { notificationSchema, notificationSettingsSchema } from '../../schemas/notifications.js';
+import { notificationSchema, notificationScopeSchema, notificationSettingsChangesSchema, notificationSettingsSchema, unreadCountsSchema } from '../../schemas/notifications.js';
 import {
-  getUnreadCount,
+  getUnreadCounts,
   listNotifications,
   readAllNotifications,
   readNotification,
@@ -18,7 +18,7 @@ const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       schema: {
         operationId: 'listNotifications',
-        querystring: pageQuerySchema.extend({ filter: z.enum(['all', 'memories']).default('all') }),
+        querystring: pageQuerySchema.extend({ ...notificationScopeSchema.shape, filter: z.enum(['all', 'memories']).default('all') }),
         response: { 200: createPageSchema(notificationSchema) },
       },
     },
@@ -27,8 +27,8 @@ const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get(
     '/notifications/unread-count',
-    { schema: { operationId: 'countUnreadNotifications', response: { 200: z.object({ count: z.number() }) } } },
-    ({ userId }) => ({ count: getUnreadCount(context, userId) }),
+    { schema: { operationId: 'countUnreadNotifications', querystring: notificationScopeSchema, response: { 200: unreadCountsSchema } } },
+    ({ userId, query }) => getUnreadCounts(context, userId, query.familyId),
   );
 
   app.put(
@@ -48,9 +48,9 @@ const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.post(
     '/notifications/read-all',
-    { schema: { operationId: 'readAllNotifications', response: { 200: emptySchema } } },
-    ({ userId }) => {
-      readAllNotifications(context, userId);
+    { schema: { operationId: 'readAllNotifications', querystring: notificationScopeSchema, response: { 200: emptySchema } } },
+    ({ userId, query }) => {
+      readAllNotifications(context, userId, query.familyId);
       return {};
     },
   );
@@ -61,13 +61,13 @@ const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
     ({ userId }) => getNotificationSettings(context, userId),
   );
 
-  app.put(
+  app.patch(
     '/notification-settings',
     {
       config: { readResult: ({ userId }) => getNotificationSettings(context, userId) },
       schema: {
         operationId: 'updateNotificationSettings',
-        body: notificationSettingsSchema,
+        body: notificationSettingsChangesSchema,
         response: { 200: notificationSettingsSchema },
       },
     },

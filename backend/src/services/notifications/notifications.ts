@@ -2,16 +2,10 @@ import { getCalledName } from '../../shared/names.js';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
-import {
-  countUnreadNotifications,
-  listNotificationPeople,
-  listVisibleNotifications,
-  markAllNotificationsRead,
-  markNotificationRead,
-  type NotificationRow,
-} from '../../db/repositories/notifications.js';
+import { listMemberships } from '../../db/repositories/families.js';
+import { countUnreadInFamily, countUnreadNotifications, listNotificationPeople, listVisibleNotifications, markAllNotificationsRead, markNotificationRead, type NotificationRow } from '../../db/repositories/notifications.js';
 import { createNotFoundError } from '../../errors.js';
-import type { Notification } from '../../schemas/notifications.js';
+import type { Notification, UnreadCounts } from '../../schemas/notifications.js';
 import { announceNotificationChange } from './withdrawal.js';
 
 /** The badge shows "99+" from here on. */
@@ -34,10 +28,11 @@ function loadPeople(context: Context, rows: NotificationRow[]): Map<string | nul
 export function listNotifications(
   context: Context,
   userId: string,
-  request: PageRequest & { filter: 'all' | 'memories' },
+  request: PageRequest & { filter: 'all' | 'memories'; familyId?: string },
 ): Page<Notification> {
   const rows = listVisibleNotifications(context.database, request.filter, {
     viewerId: userId,
+    familyId: request.familyId ?? null,
     ...toPageParameters(request),
   });
   const page = toPage(rows, request, (row) => row.createdAt);
@@ -60,8 +55,17 @@ export function listNotifications(
   return { items, nextCursor: page.nextCursor };
 }
 
-export function getUnreadCount({ database }: Context, userId: string): number {
-  return countUnreadNotifications(database, { viewerId: userId, rowLimit: UNREAD_COUNT_LIMIT });
+/** With `familyId`, `count` covers that family and the account, and the user's other families are counted apart. */
+export function getUnreadCounts({ database }: Context, userId: string, familyId?: string): UnreadCounts {
+  const parameters = { viewerId: userId, rowLimit: UNREAD_COUNT_LIMIT };
+  const otherFamilies = familyId ? listMemberships(database, userId).filter((each) => each.familyId !== familyId) : [];
+  return {
+    count: countUnreadNotifications(database, { ...parameters, familyId: familyId ?? null }),
+    otherFamilies: otherFamilies.map((other) => ({
+      familyId: other.familyId,
+      count: countUnreadInFamily(database, { ...parameters, familyId: other.familyId }),
+    })),
+  };
 }
 
 export function readNotification(context: Context, userId: string, id: string): void {
@@ -70,7 +74,7 @@ export function readNotification(context: Context, userId: string, id: string): 
   announceNotificationChange(context, [userId]);
 }
 
-export function readAllNotifications(context: Context, userId: string): void {
-  markAllNotificationsRead(context.database, { userId, readAt: getTimestamp(context.clock) });
+export function readAllNotifications(context: Context, userId: string, familyId: string | null = null): void {
+  markAllNotificationsRead(context.database, { viewerId: userId, familyId, readAt: getTimestamp(context.clock) });
   announceNotificationChange(context, [userId]);
 }

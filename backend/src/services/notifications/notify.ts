@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import { filterViewers } from '../../db/access/index.js';
 import { listHiddenUserIds } from '../../db/repositories/blocks.js';
 import type { DigestCategory } from '../../db/repositories/digests.js';
-import { markMergedNotificationsRead } from '../../db/repositories/notifications.js';
+import { markEventRead, markMergedNotificationsRead } from '../../db/repositories/notifications.js';
 import {
   insertNotificationEvent,
   insertNotifications,
@@ -119,6 +119,12 @@ export function notifyUsers(context: Context, request: NotificationRequest): voi
 
   const immediateUserIds = recipientIds.filter((userId) => !digestUserIds.includes(userId));
   deliverEvent(context, immediateUserIds, eventSeq, request);
+  if (request.isMemory && digestUserIds.length > 0) {
+    // The Memories filter lists it at once; being read, it raises no alert before the summary.
+    deliverEvent(context, digestUserIds, eventSeq, request);
+    markEventRead(database, { eventSeq, userIds: digestUserIds, readAt: getTimestamp(context.clock) });
+    announceNotificationChange(context, digestUserIds);
+  }
   database.afterCommit(() => pushToUsers(context, immediateUserIds, request));
 }
 

@@ -1,17 +1,13 @@
 import type { Context } from '../../context.js';
-import { deleteDigestItems, listVisibleDigestItems } from '../../db/repositories/digests.js';
+import { deleteDigestItems, listVisibleDigestItems, type DigestCategory } from '../../db/repositories/digests.js';
+import { listMemberships } from '../../db/repositories/families.js';
+import { listDisabledGroups } from '../../db/repositories/notificationSettings.js';
 import { requireUser } from '../accounts/accounts.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
 import { notifyUsers } from './notify.js';
 import { createUnsubscribeUrl } from './settings.js';
 
-/** Counts what the user can still see, across their families, and opens the one with the latest news. */
-export function sendDigest(context: Context, userId: string): void {
-  const items = listVisibleDigestItems(context.database, userId);
-  deleteDigestItems(context.database, userId);
-  const familyId = items.at(-1)?.familyId;
-  if (!familyId) return;
-
+function sendFamilyDigest(context: Context, userId: string, familyId: string, items: { category: DigestCategory }[]): void {
   const postCount = items.filter(({ category }) => category === 'posts').length;
   const likeCount = items.length - postCount;
   const family = { type: 'family', id: familyId } as const;
@@ -27,8 +23,9 @@ export function sendDigest(context: Context, userId: string): void {
 
   const user = requireUser(context, userId);
   if (!user.isDigestMailEnabled) return;
+  const familyName = listMemberships(context.database, userId).find((each) => each.familyId === familyId)?.familyName;
   enqueueMail(context, user, (t) => ({
-    subject: t('mail.digest.subject'),
+    subject: t('mail.digest.subject', { familyName }),
     heading: t('mail.digest.heading'),
     paragraphs: [
       ...(postCount > 0 ? [t('mail.digest.posts', { count: postCount })] : []),
@@ -37,4 +34,15 @@ export function sendDigest(context: Context, userId: string): void {
     action: { label: t('mail.digest.action'), url: createTargetUrl(context, family, familyId) },
     unsubscribeUrl: createUnsubscribeUrl(context, userId),
   }));
+}
+
+/** Sends one summary for each family, of the items that the user can still see, unless the group "family" is off. */
+export function sendDigest(context: Context, userId: string): void {
+  const { database } = context;
+  const items = listVisibleDigestItems(database, userId);
+  deleteDigestItems(database, userId);
+  if (listDisabledGroups(database, userId).includes('family')) return;
+  for (const familyId of new Set(items.map((item) => item.familyId))) {
+    sendFamilyDigest(context, userId, familyId, items.filter((item) => item.familyId === familyId));
+  }
 }

@@ -4,9 +4,10 @@ import {
   replaceDisabledGroups,
   updateDigestSettings,
 } from '../../db/repositories/notificationSettings.js';
-import { notificationGroupSchema, type NotificationSettings } from '../../schemas/notifications.js';
+import { notificationGroupSchema, type NotificationSettings, type NotificationSettingsChanges } from '../../schemas/notifications.js';
 import { createSignature, verifySignature } from '../../tokens.js';
 import { requireUser } from '../accounts/accounts.js';
+import { announceChange } from '../writes/announceChange.js';
 
 const GROUPS = notificationGroupSchema.options;
 
@@ -25,9 +26,12 @@ export function getNotificationSettings(context: Context, userId: string): Notif
 export function updateNotificationSettings(
   context: Context,
   userId: string,
-  settings: NotificationSettings,
+  changes: NotificationSettingsChanges,
 ): NotificationSettings {
   return context.database.transaction(() => {
+    const current = getNotificationSettings(context, userId);
+    const settings = { ...current, ...changes, groups: { ...current.groups, ...changes.groups } };
+    announceChange(context, { type: 'user', id: userId });
     replaceDisabledGroups(
       context.database,
       userId,
@@ -50,5 +54,6 @@ export function createUnsubscribeUrl({ config }: Context, userId: string): strin
 export function unsubscribeFromDigestMail(context: Context, userId: string, signature: string): boolean {
   if (!verifySignature(context.config.signingSecret, `unsubscribe:${userId}`, signature)) return false;
   updateDigestSettings(context.database, { userId, digestMode: null, isDigestMailEnabled: 0 });
+  announceChange(context, { type: 'user', id: userId });
   return true;
 }

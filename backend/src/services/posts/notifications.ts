@@ -28,7 +28,8 @@ export function notifyAudience(
     source: { type: 'post', id: postId },
     target: { type: 'post', id: postId },
     isMemory: Boolean(post.isMemory),
-    merge: { key: `posts:${post.authorPersonId}`, withinMs: POST_MERGE_WINDOW_MS },
+    // A merged notification shows its latest post, so memories merge apart from other posts.
+    merge: { key: `${post.isMemory ? 'memories' : 'posts'}:${post.authorPersonId}`, withinMs: POST_MERGE_WINDOW_MS },
     digestCategory: 'posts',
   });
 }

@@ -46,6 +46,7 @@ export function createReport(context: Context, reporterId: string, { resource, r
     notifyUsers(context, {
       kind: 'reportReceived',
       group: 'account',
+    isMandatory: true,
       familyId,
       recipientIds,
       source: report,
