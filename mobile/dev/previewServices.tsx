@@ -75,6 +75,7 @@ function PreviewDateTimePicker({ label, mode, value, onChange }: DateTimePickerP
 export async function createPreviewServices(): Promise<PlatformServices> {
   return {
     secureStorage: createLocalStorage('secure.'),
+    documentStorage: createLocalStorage('document.'),
     cacheStorage: createLocalStorage('cache.'),
     files: await createPreviewFiles(),
     network: {

@@ -2,7 +2,7 @@ import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { io, type Socket } from 'socket.io-client';
 import { createApiClient, type ApiClient } from './api/client';
-import { persistAccountQueries } from './api/offlineCache';
+import { persistAccountQueries, removeStoredCaches } from './api/offlineCache';
 import { createQueryClient } from './api/queryClient';
 import { createRevocations } from './api/revocations';
 import { createSendNow, type SendNow } from './api/sendNow';
@@ -41,7 +41,7 @@ const SESSION_TOKEN_KEY = 'sessionToken';
 
 export function createRuntime(services: DeviceServices, serverUrl: string): Runtime {
   const session = createSessionStore();
-  const drafts = createDraftStore(services.cacheStorage);
+  const drafts = createDraftStore(services.documentStorage);
   const queryClient = createQueryClient();
   const getToken = (): string | null => session.getState().token;
   const api = createApiClient({ serverUrl, getToken, onUnauthenticated: () => void endSession() });
@@ -66,6 +66,8 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
   async function restoreStoredState(): Promise<void> {
     await Promise.all([session.persist.rehydrate(), drafts.persist.rehydrate(), writeQueue.store.persist.rehydrate()]);
     await removeUnreferencedFiles();
+    // Releases up to 1.2.0 kept the offline cache there.
+    await removeStoredCaches(services.documentStorage);
     const token = await services.secureStorage.getItem(SESSION_TOKEN_KEY);
     // The keychain outlives an uninstall, so a token without a stored account is no session.
     const account = token ? session.getState().account : null;

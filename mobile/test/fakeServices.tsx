@@ -20,6 +20,7 @@ export function createFakeServices() {
 
   return {
     secureStorage: createMemoryStorage(),
+    documentStorage: createMemoryStorage(),
     cacheStorage: createMemoryStorage(),
     network: {
       subscribe(listener) {

@@ -51,8 +51,15 @@ export async function startPhone(member, services = createFakeServices()) {
 
   async function startProcess() {
     let isAlive = true;
-    const setItem = async (key, value) => isAlive && services.cacheStorage.setItem(key, value);
-    const runtime = createRuntime({ ...services, cacheStorage: { ...services.cacheStorage, setItem } }, SERVER_URL);
+    const stopAtKill = (storage) => ({
+      ...storage,
+      setItem: async (key, value) => isAlive && storage.setItem(key, value),
+    });
+    const storages = {
+      documentStorage: stopAtKill(services.documentStorage),
+      cacheStorage: stopAtKill(services.cacheStorage),
+    };
+    const runtime = createRuntime({ ...services, ...storages }, SERVER_URL);
     runtime.queryClient.setQueryDefaults([], { gcTime: Infinity });
     injectFaults(runtime, () => isAlive);
     await runtime.restore();

@@ -44,5 +44,7 @@ export async function renderApp({ member, route, params, services = createFakeSe
 export async function waitUntilSynchronized(runtime) {
   await waitFor(() => expect(runtime.socket.connected).toBe(true));
   const isSettled = ({ state }) => !state.isInvalidated && state.fetchStatus === 'idle';
-  await waitFor(() => expect(runtime.queryClient.getQueryCache().findAll({ type: 'active' }).every(isSettled)).toBe(true));
+  await waitFor(() =>
+    expect(runtime.queryClient.getQueryCache().findAll({ type: 'active' }).every(isSettled)).toBe(true),
+  );
 }

@@ -40,7 +40,9 @@ function listBigrams(run: string): string[] {
 
 /** The forms under which a folded word is found: "o'brien" as "obrien", "o" and "brien". */
 export function listWordForms(word: string): string[] {
-  return isUnspaced(word) ? listBigrams(word) : [word.replace(APOSTROPHE_PATTERN, ''), ...word.split(APOSTROPHE_PATTERN)];
+  return isUnspaced(word)
+    ? listBigrams(word)
+    : [word.replace(APOSTROPHE_PATTERN, ''), ...word.split(APOSTROPHE_PATTERN)];
 }
 
 /** The prefixes that a row needs in order to match the query's `word`. */

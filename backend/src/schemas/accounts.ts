@@ -3,6 +3,7 @@ import { LIMITS } from '../limits.js';
 import { createTextSchema, emailSchema, idSchema, localeSchema, timeZoneSchema } from './common.js';
 
 const themeSchema = z.enum(['classic', 'warm']);
+const weekdaySchema = z.number().int().min(1).max(7).describe('1 is Monday and 7 is Sunday.');
 
 export const membershipSchema = z
   .object({ familyId: z.string(), familyName: z.string(), personId: z.string(), isAdmin: z.boolean() })
@@ -18,6 +19,7 @@ export const accountSchema = z
     email: z.string(),
     timeZone: z.string(),
     locale: z.string(),
+    firstWeekday: weekdaySchema,
     theme: themeSchema,
     discoverableByEmail: z.boolean(),
     hasPassword: z.boolean(),
@@ -31,7 +33,13 @@ export const accountSchema = z
   .meta({ id: 'Account' });
 
 export const accountChangesSchema = z
-  .object({ theme: themeSchema, timeZone: timeZoneSchema, locale: localeSchema, discoverableByEmail: z.boolean() })
+  .object({
+    theme: themeSchema,
+    timeZone: timeZoneSchema,
+    locale: localeSchema,
+    firstWeekday: weekdaySchema,
+    discoverableByEmail: z.boolean(),
+  })
   .partial();
 
 /** A password as typed. NFC makes an accented one match across keyboards. */

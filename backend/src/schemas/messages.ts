@@ -12,6 +12,7 @@ export const messageSchema = z
     conversationId: z.string(),
     senderId: z.string().describe('A user id, or "assistant".'),
     senderPersonId: z.string().nullable(),
+    askerId: z.string().optional().describe('On a reply of the assistant: the user who asked, and may delete it.'),
     clientId: z.string().nullable(),
     text: z.string(),
     media: mediaSchema.nullable(),

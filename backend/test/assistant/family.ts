@@ -13,6 +13,8 @@ export async function askWren(member, text, conversationId?) {
 
 /** Resolves to a function that sends its texts in a fresh family conversation, and returns the last reply. */
 export async function createReplyGetter({ app, asker }) {
+  // The phrasings' expected replies count weeks from Monday.
+  app.database.run('UPDATE users SET first_weekday = 1');
   const [conversation] = (await asker.get(`${asker.familyPath}/conversations`)).body.items;
   return (...texts) => {
     app.database.run('DELETE FROM assistant_states');

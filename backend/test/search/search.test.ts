@@ -26,12 +26,22 @@ describe('search', () => {
       subjectPersonId: ann.personId,
       text: 'By the lake',
     });
-    await createPost(ann, 'Lake day');
+    const { body: post } = await createPost(ann, 'Lake day');
+    await ann.post(`/api/posts/${post.id}/comments`, { text: 'A cold lake' });
     await createTrip(ann);
     await createEvent(ann, { place: 'Lake shore' });
     await ann.post(`${familyPath}/people`, { name: 'Veronica Lake', kind: 'placeholder' });
 
-    expect(await listTypes(ben, 'lake')).toEqual(['person', 'event', 'trip', 'post', 'answer', 'journal', 'message']);
+    expect(await listTypes(ben, 'lake')).toEqual([
+      'person',
+      'event',
+      'trip',
+      'post',
+      'comment',
+      'answer',
+      'journal',
+      'message',
+    ]);
   });
 
   it('matches by prefix, ignoring case and accents, and marks the match', async () => {
@@ -65,6 +75,17 @@ describe('search', () => {
     ['istanbul', 'İstanbul'],
     ['दादी', 'मेरी दादीजी'],
     ['할머', '우리 할머니'],
+    ['誕生日', '今日はおばあちゃんの誕生日でした'],
+    ['た', '今日はおばあちゃんの誕生日でした'],
+    ['生日', '祝奶奶生日快乐'],
+    ['iphone', '新しいiPhoneです'],
+    ['soren', 'Søren'],
+    ['Søren', 'Soren'],
+    ['lodzi', 'w Łodzi'],
+    ['hauptstrasse', 'Hauptstraße 5'],
+    ['obriens', "the O'Briens"],
+    ['O’Brien', "the O'Briens"],
+    ['brien', 'the O’Briens'],
     ['z', 'Zebra'],
     ['ze', 'Zebra'],
   ])('finds %s in "%s"', async (query, text) => {
@@ -83,6 +104,40 @@ describe('search', () => {
 
     const { items } = (await requestSearch(ann, 'holm')).body;
     expect(items.map((item) => item.title[0].text)).toEqual(['Young ', 'Old ']);
+  });
+
+  it('marks only the matching characters of a text without spaces', async () => {
+    const { ann } = await createTestFamily();
+    await createPost(ann, '今日はおばあちゃんの誕生日でした');
+
+    expect((await requestSearch(ann, '誕生日')).body.items[0].excerpt).toEqual([
+      { text: '今日はおばあちゃんの', isMatch: false },
+      { text: '誕生日', isMatch: true },
+      { text: 'でした', isMatch: false },
+    ]);
+  });
+
+  it.each([
+    ['cleo', ['Picnic', 'Lake']],
+    ['cleo lake', ['Lake']],
+    ['cl', []],
+  ])('finds posts by their author for "%s"', async (query, expectedTexts) => {
+    const { ann, cleo } = await createTestFamily();
+    await createPost(cleo, 'Lake');
+    await createPost(cleo, 'Picnic');
+    await createPost(ann, 'Lake house');
+
+    const { body } = await requestSearch(ann, query, '&type=post');
+
+    expect(body.items.map(({ excerpt }) => excerpt.map(({ text }) => text).join(''))).toEqual(expectedTexts);
+  });
+
+  it('does not find a comment on a hidden post', async () => {
+    const { ann, ben } = await createTestFamily();
+    const { body: post } = await createPost(ann, 'Secret', { audience: 'selected' });
+    await ann.post(`/api/posts/${post.id}/comments`, { text: 'Surprise' });
+
+    expect([await listTypes(ann, 'surprise'), await listTypes(ben, 'surprise')]).toEqual([['comment'], []]);
   });
 
   it('does not read OR as an operator', async () => {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createApp } from '../../src/app.js';
 import { emptySchema, errorSchema } from '../../src/schemas/common.js';
 import { deriveResourceId } from '../../src/shared/ids.js';
-import { connectSocket, createChattingFamily, listTexts } from '../messages/support.js';
+import { connectSocket, createFamilyWithConversation, listTexts } from '../messages/support.js';
 import { listFeedTexts } from '../posts/support.js';
 import { dumpRows } from '../support/demoApp.js';
 import { createTestApp, createTestFamily } from '../support/testApp.js';
@@ -44,7 +44,7 @@ describe('a write with an Idempotency-Key', () => {
   });
 
   it('does not return another member’s deleted message when it is repeated', async () => {
-    const { ann, ben, conversationPath, messagesPath } = await createChattingFamily();
+    const { ann, ben, conversationPath, messagesPath } = await createFamilyWithConversation();
     const { body: message } = await ben.post(messagesPath, { text: 'Secret' });
     await ann.patch(conversationPath, { isMuted: true }, HEADERS);
     await ben.delete(`/api/messages/${message.id}`);
@@ -77,7 +77,7 @@ describe('cancelWrite', () => {
   });
 
   it('makes the server refuse a message:send with that clientId', async () => {
-    const { app, ann, conversationId, messagesPath } = await createChattingFamily();
+    const { app, ann, conversationId, messagesPath } = await createFamilyWithConversation();
     const socket = await connectSocket(await app.listen(), ann);
     await cancelWrite(ann);
 

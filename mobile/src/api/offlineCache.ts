@@ -98,3 +98,7 @@ export async function persistAccountQueries(
   );
   return async () => void (await Promise.all(stopFunctions.map((stopCache) => stopCache())));
 }
+
+export async function removeStoredCaches(storage: KeyValueStorage): Promise<void> {
+  await Promise.all(STORAGE_KEYS.map((key) => storage.removeItem(key)));
+}

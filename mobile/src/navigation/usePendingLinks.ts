@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useReadNotification } from '../hooks/notifications/useNotifications';
+import { useFeedback } from '../hooks/useFeedback';
 import { useOpenTarget } from '../hooks/useOpenTarget';
 import { useRuntime } from '../hooks/useRuntime';
 import { useSession } from '../hooks/useSession';
@@ -8,6 +10,8 @@ import { selectMembership, type PendingTarget } from '../stores/sessionStore';
 
 /** Opens and clears the session's `pendingTarget` and `pendingInviteToken` once it has a current family. */
 export function usePendingLinks(): void {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
   const navigation = useNavigation();
   const openTarget = useOpenTarget();
   const readNotification = useReadNotification();
@@ -17,13 +21,14 @@ export function usePendingLinks(): void {
   const currentFamilyId = useSession((state) => selectMembership(state)?.familyId);
 
   const openPendingTarget = useEffectEvent(({ target, familyId, notificationId }: PendingTarget) => {
-    const isMember = session.getState().account?.memberships.some((membership) => membership.familyId === familyId);
-    if (isMember && familyId !== currentFamilyId) {
+    const membership = session.getState().account?.memberships.find((each) => each.familyId === familyId);
+    if (membership && familyId !== currentFamilyId) {
       // The change of `currentFamilyId` runs the effect again.
       session.setState({ familyId });
+      showToast(t('families.switcher.switched', { familyName: membership.familyName }));
       return;
     }
-    if (notificationId) readNotification.mutate({ path: { notificationId } });
+    if (notificationId) readNotification(notificationId);
     openTarget(target);
     session.setState({ pendingTarget: null });
   });

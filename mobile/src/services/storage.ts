@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File, type Directory } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import type { KeyValueStorage } from './types';
 
@@ -14,8 +14,8 @@ export function createSecureStorage(): KeyValueStorage {
 }
 
 /** One file per key: Android's AsyncStorage cannot read back a row over about 2 MB. */
-export function createCacheStorage(): KeyValueStorage {
-  const getFile = (key: string): File => new File(Paths.document, `${key}.json`);
+export function createFileStorage(directory: Directory): KeyValueStorage {
+  const getFile = (key: string): File => new File(directory, `${key}.json`);
   const listFiles = (key: string): File[] => [getFile(key), getFile(`${key}.partial`)].filter((file) => file.exists);
 
   // A write fills a temporary file, deletes the previous one and then renames. After a kill at any

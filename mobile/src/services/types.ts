@@ -87,7 +87,9 @@ export interface DateTimePickerProps {
 
 export interface PlatformServices {
   secureStorage: KeyValueStorage;
-  /** For values too large for AsyncStorage. */
+  /** For what the user made and the server does not have: unsent writes and drafts. */
+  documentStorage: KeyValueStorage;
+  /** For copies of the server's data. It is left out of the phone's backups, and the system may empty it. */
   cacheStorage: KeyValueStorage;
   files: FileService;
   network: NetworkService;

@@ -29,6 +29,8 @@ export interface WriteState {
   isUnconfirmed?: boolean;
   /** Set when the server refused the write. It then waits to be retried, edited or discarded. */
   errorCode: string | null;
+  /** With `errorCode`: the file whose upload was refused. */
+  refusedFileId?: string;
 }
 
 /** A union that `operationId` narrows. */

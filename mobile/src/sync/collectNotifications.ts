@@ -24,9 +24,12 @@ export async function collectNotifications(
     (item) => !item.readAt && !handledNotificationKeys.includes(getKey(item)) && isShown(item),
   );
   for (const item of newItems.reverse()) {
+    const title = formatNotificationTitle(t, item);
+    const family =
+      account.memberships.length > 1 && account.memberships.find(({ familyId }) => familyId === item.familyId);
     await services.notifications.present({
       id: item.id,
-      title: formatNotificationTitle(t, item),
+      title: family ? t('notifications.titleInFamily', { title, familyName: family.familyName }) : title,
       body: formatNotificationBody(t, item),
       link: createTargetLink(item.target, item.familyId, item.id),
     });

@@ -35,7 +35,7 @@ export function createSync({ api, socket, queryClient, session, services }: Sync
   }
 
   const writeQueue = createWriteQueue({
-    store: createWriteStore(services.cacheStorage),
+    store: createWriteStore(services.documentStorage),
     getAccountId: () => session.getState().account?.id,
     getFamilyId: () => selectMembership(session.getState())?.familyId,
     isOnline: () => onlineManager.isOnline() && api.reachability.store.getState().isServerReachable,

@@ -9,6 +9,7 @@ import { GIFT_IDEA_QUERIES, GIFT_IDEA_WRITES } from './features/giftIdeas';
 import { INVITE_QUERIES } from './features/invites';
 import { JOURNAL_QUERIES, JOURNAL_WRITES } from './features/journals';
 import { KEEPSAKE_QUERIES } from './features/keepsakes';
+import { MEDIA_QUERIES } from './features/media';
 import { MESSAGE_QUERIES, MESSAGE_WRITES } from './features/messages';
 import { NOTIFICATION_QUERIES, NOTIFICATION_WRITES } from './features/notifications';
 import { PERSON_QUERIES, PERSON_WRITES } from './features/people';
@@ -52,6 +53,7 @@ const QUERIES = {
   ...INVITE_QUERIES,
   ...JOURNAL_QUERIES,
   ...KEEPSAKE_QUERIES,
+  ...MEDIA_QUERIES,
   ...MESSAGE_QUERIES,
   ...NOTIFICATION_QUERIES,
   ...PERSON_QUERIES,

@@ -30,7 +30,7 @@ export function createQuery<Id extends OperationId>(
   };
 }
 
-/** For an operation that returns `{ items, nextCursor }`. The query key is `[operationId, request, 'pages']`. */
+/** For an operation that returns `{ items, nextCursor }`, from the request's own cursor if it has one. The query key is `[operationId, request, 'pages']`. */
 export function createPagedQuery<Id extends OperationId>(
   api: ApiClient,
   operationId: Id,
@@ -40,7 +40,7 @@ export function createPagedQuery<Id extends OperationId>(
   return {
     queryKey: [operationId, request, 'pages'],
     async queryFn({ pageParam }) {
-      const query = { ...request.query, cursor: pageParam ?? undefined };
+      const query = { ...request.query, ...(pageParam && { cursor: pageParam }) };
       return (await api.call(operationId, { ...request, query })) as Page<PageItem<Id>>;
     },
     initialPageParam: null,

@@ -95,6 +95,7 @@ export function createRefresher(tools: RefreshTools): Refresher {
     refreshChange: (change) => addFollowers(change, false),
     refreshWrite(write) {
       const { type, action } = getWriteDefinition(write);
+      if (!type) return;
       const [id = write.accountId] = listResourceIds(write);
       const [parentId] = isCreate(write) ? listPathIds(write.request) : [];
       const isRemoved = action === 'delete' || undefined;

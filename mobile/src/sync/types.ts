@@ -9,7 +9,7 @@ export type ResourceChange = Schemas['ResourceChange'];
 /** How the queue treats one operation. */
 export interface WriteDefinition<Id extends OperationId = OperationId> {
   /** The type of the resource that it changes. The queries that follow this type are fetched again after it. */
-  type: ResourceType;
+  type: ResourceType | null;
   /** A "create" makes the resource `createdId`. A "delete" removes the one in its path, and succeeds on NOT_FOUND. */
   action: 'create' | 'update' | 'delete';
   /** True for a write that belongs to no family. */

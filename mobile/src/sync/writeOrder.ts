@@ -47,7 +47,10 @@ export function deletesResultOf(write: QueuedWrite, creation: QueuedWrite): bool
 function mergeInto(earlier: QueuedWrite, later: QueuedWrite, request: QueuedWrite['request']): QueuedWrite {
   const files = [...new Map([...earlier.files, ...later.files].map((file) => [file.id, file])).values()];
   // A file's id can also be part of a text, as in a journal's HTML.
-  const usedFiles = files.filter(({ id }) => JSON.stringify(request).includes(id));
+  const requestJson = JSON.stringify(request);
+  const usedFiles = files
+    .filter(({ id }) => requestJson.includes(id))
+    .sort((first, second) => requestJson.indexOf(first.id) - requestJson.indexOf(second.id));
   return { ...earlier, request, files: usedFiles, summary: later.summary || earlier.summary } as QueuedWrite;
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getErrorCode } from '../api/errors';
+import type { LocalFile } from '../api/upload';
 import { deriveResourceId } from '../shared/ids.generated';
 import type { NewWrite, QueuedWrite, WriteStore } from '../stores/writeStore';
 import { getWriteDefinition } from './definitions';
@@ -95,13 +96,13 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
     resolveSubmission(write, 'sent');
   }
 
-  function refuseWrite(write: QueuedWrite, error: unknown): void {
+  function refuseWrite(write: QueuedWrite, error: unknown, file: LocalFile | undefined): void {
     const submission = submissions.get(write.id);
     submissions.delete(write.id);
     submission?.reject(error);
     if (submission || getWriteDefinition(write).isSilent)
       return changeWrites((writes) => writes.filter(({ id }) => id !== write.id));
-    const refusal = { errorCode: getErrorCode(error), isUnconfirmed: false };
+    const refusal = { errorCode: getErrorCode(error), refusedFileId: file?.id, isUnconfirmed: false };
     // The edits that waited for this write's answer can now be folded into it.
     changeWrites((writes) =>
       writes

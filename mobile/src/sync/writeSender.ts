@@ -21,7 +21,7 @@ export interface SenderDependencies {
 export interface SenderEvents {
   /** `response` is undefined if the write was applied and its result is unknown. */
   onApplied(write: QueuedWrite, response: unknown): void;
-  onRefused(write: QueuedWrite, error: unknown): void;
+  onRefused(write: QueuedWrite, error: unknown, file: LocalFile | undefined): void;
   onCancelled(write: QueuedWrite): void;
   /** The write cannot be sent now: the phone is offline, an attempt failed, or it follows an upload. */
   onDelayed(write: QueuedWrite): void;
@@ -121,7 +121,7 @@ export function createWriteSender(dependencies: SenderDependencies, events: Send
     retryTimers.set(writeId, setTimeout(endBackoff, delayMs));
   }
 
-  function handleFailure(write: QueuedWrite, error: unknown): void {
+  function handleFailure(write: QueuedWrite, error: unknown, file: LocalFile | undefined): void {
     if (isRetryable(error)) return scheduleRetry(write.id);
     if (isApplied(write, error)) return events.onApplied(write, undefined);
     // The server removes uploads that stay unattached, so those of an earlier attempt may have expired.
@@ -129,7 +129,7 @@ export function createWriteSender(dependencies: SenderDependencies, events: Send
       reuploadedIds.add(write.id);
       return updateWrite(write.id, { uploads: {}, isUnconfirmed: false });
     }
-    events.onRefused(write, error);
+    events.onRefused(write, error, file);
   }
 
   async function runStep(write: QueuedWrite, file: LocalFile | undefined): Promise<void> {
@@ -142,7 +142,7 @@ export function createWriteSender(dependencies: SenderDependencies, events: Send
     } catch (error) {
       const current = findWrite(write.id);
       // An edit may have removed the file meanwhile.
-      if (current && (!file || current.files.includes(file))) handleFailure(current, error);
+      if (current && (!file || current.files.includes(file))) handleFailure(current, error, file);
     }
     if (!file) isSending = false;
     runningIds.delete(write.id);

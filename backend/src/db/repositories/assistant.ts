@@ -126,3 +126,12 @@ export function listOwnAnsweredPromptIds(database: Database, personId: string): 
     },
   );
 }
+
+/** Keeps only `choices` of the state of the message's author, so that no follow-up repeats the message's words. */
+export function clearAssistantQuestion(database: Database, messageId: string): void {
+  database.run(
+    `UPDATE assistant_states SET state = json_object('text', '', 'askedAt', '', 'choices', state -> 'choices')
+     WHERE (conversation_id, user_id) = (SELECT conversation_id, author_id FROM messages WHERE id = :messageId)`,
+    { messageId },
+  );
+}

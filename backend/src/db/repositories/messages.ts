@@ -71,16 +71,24 @@ export function findLatestSentAt(database: Database, conversationId: string): st
   )[0];
 }
 
-export function insertMessage(database: Database, message: NewMessage, sources: string | null = null): void {
+export function insertMessage(
+  database: Database,
+  message: NewMessage,
+  origin: { sources: string | null; questionId: string | null } = { sources: null, questionId: null },
+): void {
   database.run(
     `INSERT INTO messages (id, conversation_id, author_id, author_person_id, is_assistant, client_id, text, link,
-       sources, sent_at)
+       sources, question_id, sent_at)
      VALUES (:id, :conversationId, :authorId, :authorPersonId, :isAssistant, :clientId, :text, :link, :sources,
-       :sentAt)`,
-    { ...message, sources },
+       :questionId, :sentAt)`,
+    { ...message, ...origin },
   );
 }
 
 export function deleteMessageRow(database: Database, id: string): void {
   database.run('DELETE FROM messages WHERE id = :id', { id });
+}
+
+export function listReplyIds(database: Database, questionId: string): string[] {
+  return database.pluck('SELECT id FROM messages WHERE question_id = :questionId', { questionId });
 }

@@ -128,7 +128,10 @@ export function markMergedNotificationsRead(
   return changedCount > 0;
 }
 
-export function markEventRead(database: Database, parameters: { eventSeq: number; userIds: string[]; readAt: string }): void {
+export function markEventRead(
+  database: Database,
+  parameters: { eventSeq: number; userIds: string[]; readAt: string },
+): void {
   database.run(
     `UPDATE notifications SET read_at = :readAt
      WHERE event_seq = :eventSeq AND +user_id IN (SELECT value FROM json_each(:userIds))`,

@@ -6,6 +6,8 @@ export interface UserRow {
   passwordHash: string | null;
   timeZone: string;
   locale: string;
+  /** 1 is Monday and 7 is Sunday. */
+  firstWeekday: number;
   theme: 'classic' | 'warm';
   discoverableByEmail: number;
   digestMode: number;
@@ -15,6 +17,7 @@ export interface UserRow {
 }
 
 const SELECT_USERS = `SELECT users.id, email, password_hash AS passwordHash, time_zone AS timeZone, locale, theme,
+    first_weekday AS firstWeekday,
     discoverable_by_email AS discoverableByEmail, digest_mode AS digestMode,
     is_digest_mail_enabled AS isDigestMailEnabled, premium_until AS premiumUntil,
     removed_from_family_name AS removedFromFamilyName
@@ -63,10 +66,12 @@ export function updateEmail(database: Database, parameters: { userId: string; em
 
 export function updateUserPreferences(
   database: Database,
-  parameters: Pick<UserRow, 'theme' | 'timeZone' | 'locale' | 'discoverableByEmail'> & { userId: string },
+  parameters: Pick<UserRow, 'theme' | 'timeZone' | 'locale' | 'firstWeekday' | 'discoverableByEmail'> & {
+    userId: string;
+  },
 ): void {
   database.run(
-    `UPDATE users SET theme = :theme, time_zone = :timeZone, locale = :locale,
+    `UPDATE users SET theme = :theme, time_zone = :timeZone, locale = :locale, first_weekday = :firstWeekday,
        discoverable_by_email = :discoverableByEmail
      WHERE id = :userId`,
     parameters,

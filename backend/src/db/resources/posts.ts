@@ -42,7 +42,11 @@ export const POST_RESOURCES = {
     visibility: IS_COMMENT_VISIBLE,
     blockedAuthorId: 'comments.author_id',
     previewText: 'comments.text',
-    search: { groupIndex: 4, columns: `comments.post_id AS targetId, '' AS title, text, author_person_id AS personId, created_at AS date`, direction: 'DESC' },
+    search: {
+      groupIndex: 4,
+      columns: `comments.post_id AS targetId, '' AS title, text, author_person_id AS personId, created_at AS date`,
+      direction: 'DESC',
+    },
     report: { authorId: 'comments.author_id', authorName: selectPersonName('author_person_id'), texts: ['text'] },
     archive: {
       comments: { condition: BY_AUTHOR, columns: `created_at AS date, text, ${POST_COLUMNS}` },

@@ -1,7 +1,13 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createPageSchema, emptySchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
-import { notificationSchema, notificationScopeSchema, notificationSettingsChangesSchema, notificationSettingsSchema, unreadCountsSchema } from '../../schemas/notifications.js';
+import {
+  notificationSchema,
+  notificationScopeSchema,
+  notificationSettingsChangesSchema,
+  notificationSettingsSchema,
+  unreadCountsSchema,
+} from '../../schemas/notifications.js';
 import {
   getUnreadCounts,
   listNotifications,
@@ -18,7 +24,10 @@ const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       schema: {
         operationId: 'listNotifications',
-        querystring: pageQuerySchema.extend({ ...notificationScopeSchema.shape, filter: z.enum(['all', 'memories']).default('all') }),
+        querystring: pageQuerySchema.extend({
+          ...notificationScopeSchema.shape,
+          filter: z.enum(['all', 'memories']).default('all'),
+        }),
         response: { 200: createPageSchema(notificationSchema) },
       },
     },
@@ -27,7 +36,13 @@ const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get(
     '/notifications/unread-count',
-    { schema: { operationId: 'countUnreadNotifications', querystring: notificationScopeSchema, response: { 200: unreadCountsSchema } } },
+    {
+      schema: {
+        operationId: 'countUnreadNotifications',
+        querystring: notificationScopeSchema,
+        response: { 200: unreadCountsSchema },
+      },
+    },
     ({ userId, query }) => getUnreadCounts(context, userId, query.familyId),
   );
 
@@ -48,7 +63,13 @@ const notificationRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.post(
     '/notifications/read-all',
-    { schema: { operationId: 'readAllNotifications', querystring: notificationScopeSchema, response: { 200: emptySchema } } },
+    {
+      schema: {
+        operationId: 'readAllNotifications',
+        querystring: notificationScopeSchema,
+        response: { 200: emptySchema },
+      },
+    },
     ({ userId, query }) => {
       readAllNotifications(context, userId, query.familyId);
       return {};

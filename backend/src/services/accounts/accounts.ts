@@ -43,6 +43,7 @@ export function getAccount(context: Context, userId: string): Account {
     email: user.email,
     timeZone: user.timeZone,
     locale: user.locale,
+    firstWeekday: user.firstWeekday,
     theme: user.theme,
     discoverableByEmail: Boolean(user.discoverableByEmail),
     hasPassword: user.passwordHash !== null,

@@ -2,17 +2,19 @@ import { getTimestamp, MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { findAssistantState, upsertAssistantState } from '../../db/repositories/assistant.js';
 import { getUserTranslator } from '../../i18n/recipients.js';
+import { requireUser } from '../accounts/accounts.js';
 import { getAccountTimeZone, toDateInZone } from '../calendar/dates.js';
 import { requireMember } from '../families/members.js';
 import { requireConversation } from '../messages/readers.js';
 import { composeReply } from './composeReply.js';
-import { findChosenId, findSubstituteWords, isConsent } from './followUps.js';
+import { findChosenId, findCorrectedId, findSubstituteWords, isConsent, isObjection } from './followUps.js';
 import { matchMention } from './language/mentions.js';
 import { splitWords } from './language/words.js';
 import { loadLexicon } from './lexicon.js';
 import { UnresolvedReferenceError, type Antecedents, type Question, type Reply, type Scope } from './question.js';
 
 const MAX_QUESTION_WORD_COUNT = 60;
+const MAX_CORRECTION_WORD_COUNT = 8;
 const FOLLOW_UP_WINDOW_MS = 30 * MINUTE_MS;
 /** Matches the `choices` keys that outlive `FOLLOW_UP_WINDOW_MS`: the tree stores no gender to resolve "mom" by. */
 const LASTING_CHOICE_KEY = /^(grand)?(mother|father):/;
@@ -32,11 +34,33 @@ export function createScope(context: Context, askerId: string, conversationId: s
   const timeZone = getAccountTimeZone(context, askerId);
   const asker = requireMember(context, askerId, conversation.familyId);
   const t = getUserTranslator(context.database, askerId);
-  return { context, conversation, asker, t, timeZone, today: toDateInZone(context.clock.now(), timeZone) };
+  const { firstWeekday } = requireUser(context, askerId);
+  return {
+    context,
+    conversation,
+    asker,
+    t,
+    timeZone,
+    firstWeekday,
+    today: toDateInZone(context.clock.now(), timeZone),
+  };
 }
 
 function selectLastingChoices(state: AssistantState | undefined): Question['choices'] {
   return Object.fromEntries(Object.entries(state?.choices ?? {}).filter(([key]) => LASTING_CHOICE_KEY.test(key)));
+}
+
+/** Parses `words` as a correction of the choice that the previous answer used: another option, or a plain "no". */
+function parseCorrection(scope: Scope, words: string[], state: AssistantState): Request | undefined {
+  if (Object.keys(state.choices).length === 0 || words.length > MAX_CORRECTION_WORD_COUNT) return undefined;
+  const { text, substituteWords } = state;
+  const { clarification } = answerRequest(scope, { text, substituteWords, choices: {} }, state);
+  const earlierId = clarification && state.choices[clarification.key];
+  if (!clarification || !earlierId) return undefined;
+  const { [clarification.key]: _earlierId, ...otherChoices } = state.choices;
+  const chosenId = findCorrectedId(clarification, earlierId, words);
+  if (chosenId) return { text, substituteWords, choices: { ...otherChoices, [clarification.key]: chosenId } };
+  return isObjection(words) ? { text, substituteWords, choices: otherChoices } : undefined;
 }
 
 /** Parses `text` as a clarification choice, consent to `state.offer` or a substitution ("and Helen?"). */
@@ -56,7 +80,7 @@ function parseFollowUp(scope: Scope, text: string, state: AssistantState): Reque
   const isSubstitution =
     substituteWords &&
     matchMention(substituteWords, 0, loadLexicon(scope, substituteWords))?.endIndex === substituteWords.length;
-  return isSubstitution ? { text: state.text, substituteWords, choices } : undefined;
+  return isSubstitution ? { text: state.text, substituteWords, choices } : parseCorrection(scope, words, state);
 }
 
 function answerRequest(

@@ -47,3 +47,20 @@ export function findSubstituteWords(words: string[]): string[] | undefined {
     .exec(words.join(' '))?.[1]
     ?.split(' ');
 }
+
+const OBJECTION = /^(oh |oops |sorry )*(no|nope|not|wrong|(that|it) (is|s) (wrong|not))( |$)/;
+const CORRECTION_WORDS = createWordSet('no nope oops actually wrong');
+
+/** True for words such as "no", "wrong one" or "not Helen". */
+export function isObjection(words: string[]): boolean {
+  return OBJECTION.test(words.join(' '));
+}
+
+/** The id of the option that words such as "no, I meant Robert" or "the other one" pick in place of `earlierId`. */
+export function findCorrectedId(clarification: Clarification, earlierId: string, words: string[]): string | undefined {
+  const keywords = words.filter((word) => !CORRECTION_WORDS.has(word) && !FILLER_WORDS.has(word));
+  const otherOptions = clarification.options.filter(({ id }) => id !== earlierId);
+  if (keywords.join() === 'other') return otherOptions.length === 1 ? otherOptions[0]!.id : undefined;
+  const chosenId = findChosenId(clarification, keywords);
+  return chosenId === earlierId ? undefined : chosenId;
+}

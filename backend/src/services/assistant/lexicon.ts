@@ -41,6 +41,7 @@ export function loadLexicon(scope: Scope, words: string[]): Lexicon {
     people: indexPeople([...distinctPeople.values()]),
     plans: indexPlans(listSharedPlans(scope)),
     today: scope.today,
+    firstWeekday: scope.firstWeekday,
     vocabulary: VOCABULARY,
   };
 }

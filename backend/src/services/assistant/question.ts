@@ -19,6 +19,8 @@ export interface Scope {
   timeZone: string;
   /** The date in `timeZone`. */
   today: string;
+  /** The asker's; 1 is Monday and 7 is Sunday. */
+  firstWeekday: number;
 }
 
 /** The referents of pronouns, from the previous reply. */

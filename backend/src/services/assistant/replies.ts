@@ -14,6 +14,7 @@ export function replyToQuestion(
   postAssistantReply(context, {
     conversationId,
     askerId,
+    questionId: messageId,
     text: reply.text,
     link: reply.link,
     sources: reply.sources,

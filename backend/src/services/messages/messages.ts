@@ -3,6 +3,7 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { ReplySource } from '../../db/access/assistant.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
+import { clearAssistantQuestion } from '../../db/repositories/assistant.js';
 import { findVisibleConversation, type ConversationRow } from '../../db/repositories/conversations.js';
 import {
   deleteMessageRow,
@@ -12,6 +13,7 @@ import {
   insertMessage,
   listMessagesAfterCursor,
   listMessagesBeforeCursor,
+  listReplyIds,
   type NewMessage,
 } from '../../db/repositories/messages.js';
 import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
@@ -33,7 +35,7 @@ function publishMessage(
   context: Context,
   conversation: ConversationRow,
   content: MessageContent,
-  { mediaId, sources }: { mediaId?: string; sources?: ReplySource[] },
+  { mediaId, sources, questionId }: { mediaId?: string; sources?: ReplySource[]; questionId?: string },
 ): Message {
   const { database } = context;
   const now = getTimestamp(context.clock);
@@ -41,7 +43,10 @@ function publishMessage(
   // Clients catch up by time, so a clock that steps back must not place a message before an earlier one.
   const sentAt = latestSentAt > now ? latestSentAt : now;
   const row: NewMessage = { ...content, conversationId: conversation.id, sentAt };
-  insertMessage(database, row, sources?.length ? JSON.stringify(sources) : null);
+  insertMessage(database, row, {
+    sources: sources?.length ? JSON.stringify(sources) : null,
+    questionId: questionId ?? null,
+  });
 
   const resource = { type: 'message', id: row.id } as const;
   if (mediaId)
@@ -105,7 +110,14 @@ export function sendMessage(
 /** The reply is shown only to readers who can see all of its `sources`. Does nothing if the asker has lost access to the conversation since asking. */
 export function postAssistantReply(
   context: Context,
-  reply: { conversationId: string; askerId: string; text: string; link?: MessageLink; sources?: ReplySource[] },
+  reply: {
+    conversationId: string;
+    askerId: string;
+    questionId?: string;
+    text: string;
+    link?: MessageLink;
+    sources?: ReplySource[];
+  },
 ): void {
   const conversation = findVisibleConversation(context.database, { viewerId: reply.askerId, id: reply.conversationId });
   if (!conversation) return;
@@ -118,13 +130,15 @@ export function postAssistantReply(
     text: reply.text,
     link: reply.link ? JSON.stringify(reply.link) : null,
   };
-  publishMessage(context, conversation, content, { sources: reply.sources });
+  publishMessage(context, conversation, content, { sources: reply.sources, questionId: reply.questionId });
 }
 
-/** Deletes the message without a permission check. */
+/** Deletes the message and the assistant's reply to it, without a permission check. */
 export function removeMessage(context: Context, messageId: string): void {
   context.database.transaction(() => {
-    announceChange(context, { type: 'message', id: messageId });
+    const replyIds = listReplyIds(context.database, messageId);
+    for (const id of [messageId, ...replyIds]) announceChange(context, { type: 'message', id });
+    if (replyIds.length > 0) clearAssistantQuestion(context.database, messageId);
     deleteMessageRow(context.database, messageId);
     withdrawNotifications(context, { type: 'message', id: messageId });
   });

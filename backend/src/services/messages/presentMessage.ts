@@ -7,6 +7,7 @@ export function presentMessage({ mediaCache }: Context, row: MessageRow): Messag
     id: row.id,
     conversationId: row.conversationId,
     senderId: row.isAssistant ? 'assistant' : row.authorId,
+    askerId: row.isAssistant ? row.authorId : undefined,
     senderPersonId: row.authorPersonId,
     clientId: row.clientId,
     text: row.text,

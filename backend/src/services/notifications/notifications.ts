@@ -3,7 +3,15 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
 import { listMemberships } from '../../db/repositories/families.js';
-import { countUnreadInFamily, countUnreadNotifications, listNotificationPeople, listVisibleNotifications, markAllNotificationsRead, markNotificationRead, type NotificationRow } from '../../db/repositories/notifications.js';
+import {
+  countUnreadInFamily,
+  countUnreadNotifications,
+  listNotificationPeople,
+  listVisibleNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+  type NotificationRow,
+} from '../../db/repositories/notifications.js';
 import { createNotFoundError } from '../../errors.js';
 import type { Notification, UnreadCounts } from '../../schemas/notifications.js';
 import { announceNotificationChange } from './withdrawal.js';

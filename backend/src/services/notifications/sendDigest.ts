@@ -1,13 +1,18 @@
 import type { Context } from '../../context.js';
 import { deleteDigestItems, listVisibleDigestItems, type DigestCategory } from '../../db/repositories/digests.js';
-import { listMemberships } from '../../db/repositories/families.js';
 import { listDisabledGroups } from '../../db/repositories/notificationSettings.js';
 import { requireUser } from '../accounts/accounts.js';
+import { getMembership } from '../families/onboarding.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
 import { notifyUsers } from './notify.js';
 import { createUnsubscribeUrl } from './settings.js';
 
-function sendFamilyDigest(context: Context, userId: string, familyId: string, items: { category: DigestCategory }[]): void {
+function sendFamilyDigest(
+  context: Context,
+  userId: string,
+  familyId: string,
+  items: { category: DigestCategory }[],
+): void {
   const postCount = items.filter(({ category }) => category === 'posts').length;
   const likeCount = items.length - postCount;
   const family = { type: 'family', id: familyId } as const;
@@ -23,7 +28,7 @@ function sendFamilyDigest(context: Context, userId: string, familyId: string, it
 
   const user = requireUser(context, userId);
   if (!user.isDigestMailEnabled) return;
-  const familyName = listMemberships(context.database, userId).find((each) => each.familyId === familyId)?.familyName;
+  const { familyName } = getMembership(context, userId, familyId);
   enqueueMail(context, user, (t) => ({
     subject: t('mail.digest.subject', { familyName }),
     heading: t('mail.digest.heading'),
@@ -43,6 +48,11 @@ export function sendDigest(context: Context, userId: string): void {
   deleteDigestItems(database, userId);
   if (listDisabledGroups(database, userId).includes('family')) return;
   for (const familyId of new Set(items.map((item) => item.familyId))) {
-    sendFamilyDigest(context, userId, familyId, items.filter((item) => item.familyId === familyId));
+    sendFamilyDigest(
+      context,
+      userId,
+      familyId,
+      items.filter((item) => item.familyId === familyId),
+    );
   }
 }

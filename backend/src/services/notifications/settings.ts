@@ -4,7 +4,11 @@ import {
   replaceDisabledGroups,
   updateDigestSettings,
 } from '../../db/repositories/notificationSettings.js';
-import { notificationGroupSchema, type NotificationSettings, type NotificationSettingsChanges } from '../../schemas/notifications.js';
+import {
+  notificationGroupSchema,
+  type NotificationSettings,
+  type NotificationSettingsChanges,
+} from '../../schemas/notifications.js';
 import { createSignature, verifySignature } from '../../tokens.js';
 import { requireUser } from '../accounts/accounts.js';
 import { announceChange } from '../writes/announceChange.js';

@@ -16,6 +16,7 @@ export function updateAccount(context: Context, userId: string, changes: Account
       userId,
       timeZone,
       locale: changes.locale ?? user.locale,
+      firstWeekday: changes.firstWeekday ?? user.firstWeekday,
       theme: changes.theme ?? user.theme,
       discoverableByEmail: Number(changes.discoverableByEmail ?? user.discoverableByEmail),
     });

@@ -17,6 +17,7 @@ import { enqueueMail } from '../mail/sendMail.js';
 import { loadMedia } from '../media/attachments.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { requireAdmin } from '../families/members.js';
+import { announceChange } from '../writes/announceChange.js';
 import { removeReportedContent } from './moderation.js';
 
 /** Notifies the admins, or mails `config.supportEmail` when no admin may see the report. */
@@ -41,12 +42,13 @@ export function createReport(context: Context, reporterId: string, { resource, r
       createdAt,
     });
 
+    announceChange(context, report);
     const adminIds = filterViewers(database, listMemberIds(database, familyId), report);
     const recipientIds = adminIds.filter((adminId) => adminId !== reporterId);
     notifyUsers(context, {
       kind: 'reportReceived',
       group: 'account',
-    isMandatory: true,
+      isMandatory: true,
       familyId,
       recipientIds,
       source: report,
@@ -79,6 +81,7 @@ export function listReports(context: Context, userId: string, familyId: string):
 export function resolveReport(context: Context, userId: string, reportId: string, action: 'dismiss' | 'remove'): void {
   const report = findVisibleReport(context.database, { viewerId: userId, id: reportId });
   if (!report) throw createNotFoundError('report', reportId);
+  announceChange(context, { type: 'report', id: reportId });
   const content = findReportedContent(context.database, report.type, report.resourceId);
   if (content && action === 'remove') removeReportedContent(context, content, userId);
   deleteReportsAbout(context.database, report);

@@ -18,7 +18,11 @@ const UNSPACED_WORD_LENGTH = 4;
 /** Yields the matches of `queryWords` in a run without spaces, and the text between them in short parts. */
 function* splitUnspacedRun(run: string, offset: number, queryWords: string[]): Generator<Word> {
   // The words hold only letters, so they need no escaping.
-  const anyQueryWord = queryWords.flatMap((word) => word.match(WORD_PATTERN) ?? []).filter(isUnspaced).join('|') || '$^';
+  const anyQueryWord =
+    queryWords
+      .flatMap((word) => word.match(WORD_PATTERN) ?? [])
+      .filter(isUnspaced)
+      .join('|') || '$^';
   const pattern = new RegExp(`(${anyQueryWord})|(?:(?!${anyQueryWord}).){1,${UNSPACED_WORD_LENGTH}}`, 'gu');
   for (const { 0: part, 1: match, index } of run.matchAll(pattern)) {
     yield { start: offset + index, end: offset + index + part.length, isMatch: match !== undefined };

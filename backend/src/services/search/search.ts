@@ -1,7 +1,13 @@
 import type { Context } from '../../context.js';
 import type { Page } from '../../db/pagination.js';
 import { listAuthorNames, searchVisibleRows, type SearchRow } from '../../db/repositories/search.js';
-import { buildMatchExpression, foldText, listQueryPrefixes, listWordForms, WORD_PATTERN } from '../../db/searchTerms.js';
+import {
+  buildMatchExpression,
+  foldText,
+  listQueryPrefixes,
+  listWordForms,
+  WORD_PATTERN,
+} from '../../db/searchTerms.js';
 import { searchTypeSchema, type SearchQuery, type SearchResult, type SearchType } from '../../schemas/search.js';
 import type { Target } from '../../schemas/targets.js';
 import { requireMember } from '../families/members.js';
@@ -51,7 +57,8 @@ export function searchFamily(
   requireMember(context, userId, familyId);
   const words = splitWords(request.query);
   const authors = listAuthorNames(context.database, familyId);
-  const listAuthorIds = (word: string): string[] => authors.filter(({ name }) => isInName(word, name)).map(({ id }) => id);
+  const listAuthorIds = (word: string): string[] =>
+    authors.filter(({ name }) => isInName(word, name)).map(({ id }) => id);
   const search = { viewerId: userId, familyId, match: buildMatchExpression(familyId, words, listAuthorIds) };
   const findResults = (type: SearchType, rowLimit: number, rowOffset = 0): SearchResult[] =>
     searchVisibleRows(context.database, type, { ...search, rowLimit, rowOffset }).map((row) =>

@@ -18,6 +18,7 @@ import { LIMITS } from '../../limits.js';
 import type { VaultItem, VaultItemInput } from '../../schemas/vault.js';
 import { attachMedia } from '../media/attachments.js';
 import { requirePremium } from '../accounts/requirePremium.js';
+import { announceChange } from '../writes/announceChange.js';
 import { requireUnlockedVault } from './unlocking.js';
 import { readVaultFile } from '../media/encryptedFiles.js';
 
@@ -70,18 +71,21 @@ export function createVaultItem(context: Context, userId: string, input: VaultIt
       mediaIds: [input.mediaId],
       allowedKinds: ['document'],
     });
+    announceChange(context, { type: 'vaultItem', id });
     return presentItem(requireItem(context, userId, id));
   });
 }
 
 export function renameVaultItem(context: Context, session: SessionRow, id: string, title: string): VaultItem {
   const item = requireUnlockedItem(context, session, id);
+  announceChange(context, { type: 'vaultItem', id });
   updateVaultItemTitle(context.database, { id, title });
   return presentItem({ ...item, title });
 }
 
 export function deleteVaultItem(context: Context, session: SessionRow, id: string): void {
   requireUnlockedItem(context, session, id);
+  announceChange(context, { type: 'vaultItem', id });
   deleteVaultItemRow(context.database, id);
 }
 

@@ -3,10 +3,11 @@ import type { Context } from '../../context.js';
 import type { SessionRow } from '../../db/repositories/sessions.js';
 import { findVaultSession, upsertVaultSession } from '../../db/repositories/vault.js';
 import { ApiError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
 import { createToken, hashToken } from '../../tokens.js';
 import { requireConfirmedIdentity } from '../accounts/sessions.js';
 
-const UNLOCK_DURATION_MS = 10 * MINUTE_MS;
+const UNLOCK_DURATION_MS = LIMITS.vaultUnlockMinutes * MINUTE_MS;
 
 /** Throws unless `session` recently confirmed the password, a mailed code or its device key. */
 export function requireUnlockedVault(context: Context, session: SessionRow): void {

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSwitchFamily } from '../../hooks/families/useFamilies';
+import { countInOtherFamilies, useUnreadCounts } from '../../hooks/notifications/useNotifications';
 import { useAccount, useMembership } from '../../hooks/useSession';
-import { sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, ListGroup, ListRow, Logo, Sheet, Text, Touchable } from '../ui';
 
 // Below this width, divided by `fontScale`, `Logo` is omitted.
@@ -12,12 +13,20 @@ const MIN_WIDTH_WITH_LOGO = 360;
 
 export function FamilySwitcher(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { memberships } = useAccount();
   const { familyId, familyName } = useMembership();
   const switchFamily = useSwitchFamily();
+  const counts = useUnreadCounts();
+  const otherCount = countInOtherFamilies(counts);
   const [isOpen, setIsOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
+
+  function describeNews(id: string): string | undefined {
+    const count = counts?.otherFamilies.find((other) => other.familyId === id)?.count;
+    return count ? t('families.switcher.news', { count }) : undefined;
+  }
 
   function createClosingHandler(action: () => void): () => void {
     return () => {
@@ -29,7 +38,11 @@ export function FamilySwitcher(): ReactNode {
   return (
     <>
       <Touchable
-        label={t('families.switcher.label', { familyName })}
+        label={
+          otherCount > 0
+            ? t('families.switcher.labelWithNews', { familyName, count: otherCount })
+            : t('families.switcher.label', { familyName })
+        }
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
@@ -38,6 +51,7 @@ export function FamilySwitcher(): ReactNode {
           {familyName}
         </Text>
         <Icon name="chevron-down" size={16} />
+        {otherCount > 0 && <View style={styles.newsDot} />}
       </Touchable>
       <Sheet title={t('families.switcher.title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <ListGroup>
@@ -45,6 +59,7 @@ export function FamilySwitcher(): ReactNode {
             <ListRow
               key={membership.familyId}
               title={membership.familyName}
+              subtitle={describeNews(membership.familyId)}
               leading={<Logo size={44} />}
               selection={{ role: 'radio', isSelected: membership.familyId === familyId }}
               onPress={createClosingHandler(() => switchFamily(membership.familyId))}
@@ -74,6 +89,7 @@ export function FamilySwitcher(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   button: { flexShrink: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-});
+  newsDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.danger },
+}));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useUnreadNotificationCount } from '../../hooks/notifications/useNotifications';
+import { useUnreadCounts } from '../../hooks/notifications/useNotifications';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { spacing } from '../../theme';
 import { Avatar } from '../people/Avatar';
@@ -19,7 +19,7 @@ interface TabHeaderProps {
 function DefaultActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useUnreadNotificationCount() ?? 0;
+  const count = useUnreadCounts()?.count ?? 0;
   return (
     <>
       <IconButton icon="search" label={t('common.search')} onPress={() => navigation.navigate('Search')} />

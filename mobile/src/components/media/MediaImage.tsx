@@ -2,6 +2,7 @@ import { Image, type ImageContentFit, type ImageSource, type ImageStyle } from '
 import type { ReactNode } from 'react';
 import type { StyleProp } from 'react-native';
 import { isLocalFile, type MediaItem } from '../../api/upload';
+import { useRenewedMedia } from '../../hooks/media/useRenewedMedia';
 import { useServices } from '../../hooks/useRuntime';
 import type { FileService } from '../../services/types';
 
@@ -27,19 +28,21 @@ function getImageSource(files: FileService, media: MediaItem, size: ImageSize): 
 
 /** Renders a photo or a video's poster. `cacheKey` is the media id, so a newly signed URL causes no download. */
 export function MediaImage({
-  media,
+  media: givenMedia,
   size = 'thumbnail',
   contentFit = 'cover',
   label = '',
   style,
 }: MediaImageProps): ReactNode {
   const { files } = useServices();
+  const { media, renew } = useRenewedMedia(givenMedia);
   const thumbhash = isLocalFile(media) ? null : media.thumbhash;
   return (
     <Image
       source={getImageSource(files, media, size)}
       placeholder={thumbhash ? { thumbhash } : null}
       placeholderContentFit={contentFit}
+      onError={renew}
       recyclingKey={media.id}
       contentFit={contentFit}
       accessible={label !== ''}

@@ -18,9 +18,10 @@ interface MessageComposerProps {
   conversationId: string;
   /** Added to the saved draft when the composer opens. */
   draftAddition?: MessageDraft;
+  onSend?(): void;
 }
 
-export function MessageComposer({ conversationId, draftAddition }: MessageComposerProps): ReactNode {
+export function MessageComposer({ conversationId, draftAddition, onSend }: MessageComposerProps): ReactNode {
   const { t } = useTranslation();
   const draft = useMessageDraft(conversationId);
   const enqueueMessage = useSendMessage(conversationId);
@@ -40,6 +41,7 @@ export function MessageComposer({ conversationId, draftAddition }: MessageCompos
 
   function sendMessage(message: MessageDraft): void {
     enqueueMessage(message);
+    onSend?.();
     noteSentText(message.text);
   }
 

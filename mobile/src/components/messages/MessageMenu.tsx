@@ -58,7 +58,12 @@ export function MessageMenu({ message, onClose }: { message: Schemas['Message'];
           },
         text !== '' && { label: t('messages.copy'), icon: 'copy', onPress: () => copyText(text) },
         !isOwn && !isFromAssistant(message) && reportAction,
-        (isOwn || isAdmin) && { label: t('messages.delete'), icon: 'trash-2', tone: 'danger', onPress: deleteMessage },
+        (isOwn || isAdmin || message.askerId === accountId) && {
+          label: t('messages.delete'),
+          icon: 'trash-2',
+          tone: 'danger',
+          onPress: deleteMessage,
+        },
       ]}
     />
   );

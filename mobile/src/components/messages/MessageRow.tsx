@@ -9,7 +9,7 @@ import { useDirectory } from '../../hooks/people/useDirectory';
 import { useAccount } from '../../hooks/useSession';
 import { usePendingWrite } from '../../hooks/writes/useUnsentWrites';
 import type { QueuedWrite } from '../../stores/writeStore';
-import { spacing } from '../../theme';
+import { radii, spacing, useTheme } from '../../theme';
 import type { IconName } from '../../theme/icons';
 import { formatDay, formatTime } from '../../utils/dates';
 import { Avatar } from '../people/Avatar';
@@ -25,6 +25,8 @@ const AVATAR_SIZE = 32;
 interface MessageRowProps {
   row: ThreadRow;
   isFamilyConversation: boolean;
+  /** Marks the message that a search result opened. */
+  isHighlighted: boolean;
   /** Shown under the user's latest message. */
   deliveryStatus?: DeliveryStatusProps;
   onOpenMenu(): void;
@@ -56,11 +58,24 @@ function DeliveryStatus({ icon, text }: DeliveryStatusProps): ReactNode {
 function PendingStatus({ message, write }: { message: Schemas['Message']; write: QueuedWrite }): ReactNode {
   const stopSending = useStopSending(message.conversationId);
   const hasComposer = write.errorCode !== 'CONVERSATION_CLOSED';
-  return <PendingTag resourceId={message.id} justify="flex-end" onEdit={hasComposer ? () => stopSending(write) : undefined} />;
+  return (
+    <PendingTag
+      resourceId={message.id}
+      justify="flex-end"
+      onEdit={hasComposer ? () => stopSending(write) : undefined}
+    />
+  );
 }
 
-export function MessageRow({ row, isFamilyConversation, deliveryStatus, onOpenMenu }: MessageRowProps): ReactNode {
+export function MessageRow({
+  row,
+  isFamilyConversation,
+  isHighlighted,
+  deliveryStatus,
+  onOpenMenu,
+}: MessageRowProps): ReactNode {
   const { t } = useTranslation();
+  const { celebrationTint } = useTheme().colors;
   const directory = useDirectory();
   const { message, hasTimeSeparator, isFirstInGroup, isLastInGroup } = row;
   const isOwn = message.senderId === useAccount().id;
@@ -79,7 +94,11 @@ export function MessageRow({ row, isFamilyConversation, deliveryStatus, onOpenMe
           {formatMessageTime(t, message.sentAt)}
         </Text>
       )}
-      <Row align="flex-end" justify={isOwn ? 'flex-end' : 'flex-start'}>
+      <Row
+        align="flex-end"
+        justify={isOwn ? 'flex-end' : 'flex-start'}
+        style={isHighlighted && [styles.highlight, { backgroundColor: celebrationTint }]}
+      >
         {!isOwn && <View style={styles.avatar}>{isLastInGroup && avatar}</View>}
         <MessageBubble
           variant={isOwn ? 'own' : isAssistant ? 'assistant' : 'other'}
@@ -103,6 +122,7 @@ export function MessageRow({ row, isFamilyConversation, deliveryStatus, onOpenMe
 const styles = StyleSheet.create({
   groupStart: { paddingTop: spacing.md },
   groupContinuation: { paddingTop: spacing.xs },
+  highlight: { margin: -spacing.xs, padding: spacing.xs, borderRadius: radii.card },
   separator: { marginBottom: spacing.sm },
   avatar: { width: AVATAR_SIZE },
 });

@@ -5,8 +5,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorCode } from '../../api/errors';
 import { useConversation } from '../../hooks/messages/useConversations';
-import { useMessages, type MessageDraft } from '../../hooks/messages/useMessages';
+import { type MessageDraft } from '../../hooks/messages/useMessages';
 import { useReadMarker } from '../../hooks/messages/useReadMarker';
+import { useThread, type MessageAnchor } from '../../hooks/messages/useThread';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import { createThemedStyles, spacing } from '../../theme';
@@ -16,14 +17,15 @@ import { findOtherPerson } from './describeMessage';
 import { EmptyThread } from './EmptyThread';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
-import { buildThreadRows } from './threadRows';
 import { TypingIndicator } from './TypingIndicator';
 
 export function Thread({
   conversationId,
+  initialAnchor,
   draftAddition,
 }: {
   conversationId: string;
+  initialAnchor?: MessageAnchor;
   draftAddition?: MessageDraft;
 }): ReactNode {
   const { t } = useTranslation();
@@ -33,11 +35,11 @@ export function Thread({
   const accountId = useAccount().id;
   const directory = useDirectory();
   const { data: conversation, error } = useConversation(conversationId);
-  const messages = useMessages(conversationId);
-  const rows = buildThreadRows(messages.data ?? []);
-  useReadMarker(conversationId, messages.data?.find(({ senderId }) => senderId !== accountId)?.id);
+  const thread = useThread(conversationId, initialAnchor);
+  const { messages, olderQuery, anchored } = thread;
+  useReadMarker(conversationId, anchored ? undefined : messages.find(({ senderId }) => senderId !== accountId)?.id);
 
-  const isGone = [error, messages.error].some((failure) => getErrorCode(failure) === 'NOT_FOUND');
+  const isGone = [error, olderQuery.error].some((failure) => getErrorCode(failure) === 'NOT_FOUND');
   const isFamily = conversation?.kind === 'family';
   const title = isFamily ? familyName : (findOtherPerson(directory, conversation)?.name ?? t('common.tabs.Messages'));
 
@@ -53,11 +55,11 @@ export function Thread({
         keyboardVerticalOffset={-insets.bottom}
         style={styles.fill}
       >
-        {rows.length > 0 && !isGone ? (
-          <MessageList query={messages} rows={rows} conversation={conversation} />
+        {messages.length > 0 && !isGone ? (
+          <MessageList key={anchored?.anchorId} thread={thread} conversation={conversation} />
         ) : (
           <ScrollView contentContainerStyle={styles.placeholder}>
-            <QueryView query={messages} skeleton={<ThreadSkeleton />}>
+            <QueryView query={olderQuery} skeleton={<ThreadSkeleton />}>
               {() => <EmptyThread conversation={conversation} />}
             </QueryView>
           </ScrollView>
@@ -68,7 +70,11 @@ export function Thread({
             {conversation?.isClosed ? (
               <Notice tone="neutral" icon="lock" message={t('messages.errors.CONVERSATION_CLOSED')} />
             ) : (
-              <MessageComposer conversationId={conversationId} draftAddition={draftAddition} />
+              <MessageComposer
+                conversationId={conversationId}
+                draftAddition={draftAddition}
+                onSend={anchored?.showLatest}
+              />
             )}
           </View>
         )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useDeviceReminders } from '../../hooks/notifications/useDeviceReminders';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
-import { useUnreadNotificationCount } from '../../hooks/notifications/useNotifications';
+import { countInOtherFamilies, useUnreadCounts } from '../../hooks/notifications/useNotifications';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
@@ -41,7 +41,8 @@ function usePushDelivery(): void {
 
 export function NotificationEffects(): null {
   const { services } = useRuntime();
-  const unreadCount = useUnreadNotificationCount();
+  const counts = useUnreadCounts();
+  const unreadCount = counts && counts.count + countInOtherFamilies(counts);
 
   useEffect(() => {
     // On Android, a badge count of 0 also dismisses every notification of the app.

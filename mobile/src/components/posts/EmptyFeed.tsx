@@ -15,7 +15,7 @@ function NewFamilyFeed(): ReactNode {
   return (
     <Stack>
       {!isScreenShort && welcome}
-      <FirstSteps hasPosts={false} />
+      <FirstSteps hasSharedPhoto={false} />
       {isScreenShort && welcome}
     </Stack>
   );

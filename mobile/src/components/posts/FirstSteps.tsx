@@ -7,7 +7,7 @@ import { useMembership } from '../../hooks/useSession';
 import { ListGroup, ListRow, SectionHeading, Tag } from '../ui';
 
 /** What a new family does first. Renders nothing once every step is done. */
-export function FirstSteps({ hasPosts }: { hasPosts: boolean }): ReactNode {
+export function FirstSteps({ hasSharedPhoto }: { hasSharedPhoto: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { personId } = useMembership();
@@ -34,7 +34,7 @@ export function FirstSteps({ hasPosts }: { hasPosts: boolean }): ReactNode {
       name: 'photo',
       icon: 'camera',
       tone: 'celebration',
-      isDone: hasPosts,
+      isDone: hasSharedPhoto,
       open: () => navigation.navigate('Composer'),
     },
   ] as const;

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
@@ -52,6 +53,8 @@ interface PhotoGridProps {
 
 export function PhotoGrid({ feed, header, empty }: PhotoGridProps): ReactNode {
   const navigation = useNavigation();
+  const list = useRef<FlashListRef<PhotoRow>>(null);
+  useScrollToTop(list);
   const rows = useMemo(() => feed.data && buildPhotoRows(feed.data), [feed.data]);
 
   function openViewer({ monthMedia }: PhotoRow, initialIndex: number): void {
@@ -61,6 +64,7 @@ export function PhotoGrid({ feed, header, empty }: PhotoGridProps): ReactNode {
 
   return (
     <PagedList
+      ref={list}
       query={feed}
       items={rows}
       header={header}

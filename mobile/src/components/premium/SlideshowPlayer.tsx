@@ -43,13 +43,16 @@ export function SlideshowPlayer({
   const carousel = useRef<ICarouselInstance>(null);
   const [index, setIndex] = useState(0);
   const [isPaused, setIsPaused] = useState(false);
-  const slide = slides[index];
+  const slide = slides[Math.min(index, slides.length - 1)];
   const birthday = birthdays[index % birthdays.length];
   const margins = { paddingLeft: insets.left + spacing.xl, paddingRight: insets.right + spacing.xl };
 
   return (
     <View style={styles.screen}>
+      {/* The carousel's offset does not follow a change of the slide count. */}
       <Carousel
+        key={slides.length}
+        defaultIndex={Math.min(index, slides.length - 1)}
         ref={carousel}
         width={width}
         height={height}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
@@ -43,6 +44,7 @@ function HighlightedText({ segments, variant }: { segments: Segments; variant: T
 
 export function SearchResultRow({ result }: { result: SearchResult }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openTarget = useOpenTarget();
   const { type, title, excerpt, date, personId } = result;
   const person = useDirectory().findPerson(personId);
@@ -56,6 +58,11 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactNode
     date && formatDate(date.includes('T') ? new Date(date) : parseCalendarDate(date)),
   ];
   const icon = type === 'event' || type === 'trip' || type === 'journal' || isFromWren ? ICONS[type] : undefined;
+
+  function openResult(): void {
+    if (type !== 'message' || !date) return openTarget(result.target);
+    navigation.navigate('Conversation', { conversationId: result.target.id, anchor: { id: result.id, sentAt: date } });
+  }
 
   return (
     <Card isFlush>
@@ -71,7 +78,7 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactNode
         icon={icon?.name}
         tone={icon?.tone}
         leading={!icon && <Avatar person={person ?? (type === 'person' ? { name: joinSegments(title) } : null)} />}
-        onPress={() => openTarget(result.target)}
+        onPress={openResult}
       />
     </Card>
   );

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsConnected } from '../../hooks/useIsOnline';
@@ -5,6 +6,7 @@ import { useWriteProgress } from '../../hooks/writes/useUnsentWrites';
 import { describeErrorCode } from '../../i18n';
 import type { QueuedWrite } from '../../stores/writeStore';
 import { isCreate } from '../../sync/writeOrder';
+import { describeMediaPosition } from '../../utils/media';
 import type { Tag } from '../ui';
 
 interface WriteStatus {
@@ -14,13 +16,23 @@ interface WriteStatus {
   uploadProgress?: number;
 }
 
+function describeRefusal(t: TFunction, { files, refusedFileId }: QueuedWrite, errorCode: string): string {
+  const reason = describeErrorCode(t, errorCode);
+  const index = files.findIndex(({ id }) => id === refusedFileId);
+  if (index < 0 || files.length === 1) return reason;
+  return t('writes.refusedFile', { file: describeMediaPosition(t, files, index), reason });
+}
+
 export function useWriteStatus(write: QueuedWrite): WriteStatus {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
   const progress = useWriteProgress(write.id);
   if (write.errorCode) {
     const label = t(isCreate(write) ? 'writes.refused' : 'writes.refusedChange');
-    return { tag: { label, tone: 'danger', icon: 'alert-circle' }, explanation: describeErrorCode(t, write.errorCode) };
+    return {
+      tag: { label, tone: 'danger', icon: 'alert-circle' },
+      explanation: describeRefusal(t, write, write.errorCode),
+    };
   }
   if (progress !== undefined) {
     const uploadProgress = write.files.length > 0 ? progress : undefined;

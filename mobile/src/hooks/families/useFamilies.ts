@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 import type { RequestBody } from '../../api/types';
 import { uploadFile, type LocalFile } from '../../api/upload';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
@@ -12,10 +13,19 @@ export interface FamilyEntry {
 
 /** Creates or joins a family, and makes it the session's current family. */
 export function useEnterFamily(): UseMutationResult<void, Error, FamilyEntry> {
-  const { api, services, session, queryClient, refreshAccount } = useRuntime();
+  const { api, services, session, queryClient, refreshAccount, sendNow } = useRuntime();
+  // A retry must send the same request, so that `sendNow` reuses its idempotency key.
+  const mediaIds = useRef(new Map<string, string>());
+
+  async function uploadOnce(photo: LocalFile): Promise<string> {
+    const mediaId = mediaIds.current.get(photo.id) ?? (await uploadFile(api, services.files, photo, {}));
+    mediaIds.current.set(photo.id, mediaId);
+    return mediaId;
+  }
+
   return useMutation({
     async mutationFn({ destination, profile: details }) {
-      const photoId = details?.photo && (await uploadFile(api, services.files, details.photo, {}));
+      const photoId = details?.photo && (await uploadOnce(details.photo));
       const profile = details && { name: details.name, birthDate: details.birthDate, photoId };
       // The membership can arrive over the socket before the response, and `usePendingLinks` would reopen
       // `pendingInviteToken`.
@@ -23,8 +33,8 @@ export function useEnterFamily(): UseMutationResult<void, Error, FamilyEntry> {
       session.setState({ pendingInviteToken: null });
       try {
         const { familyId } = await ('invite' in destination
-          ? api.call('acceptInvite', { body: { invite: destination.invite, profile } })
-          : api.call('createFamily', { body: { name: destination.familyName, profile } }));
+          ? sendNow('acceptInvite', { body: { invite: destination.invite, profile } })
+          : sendNow('createFamily', { body: { name: destination.familyName, profile } }));
         await refreshAccount();
         session.setState({ familyId });
         void queryClient.invalidateQueries({ queryKey: ['listReceivedInvites'] });

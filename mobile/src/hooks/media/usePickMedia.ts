@@ -16,6 +16,13 @@ export interface PickOptions {
   isSquare?: boolean;
 }
 
+/** About 170 MB at 1080p. A camera that records at a higher rate, or ignores the cap, can still pass the upload limit. */
+const MAX_RECORDING_SECONDS = 90;
+
+function isOversized({ fileSize = 0 }: ImagePicker.ImagePickerAsset): boolean {
+  return fileSize > LIMITS.uploadBytes;
+}
+
 async function launchPicker(options: PickOptions): Promise<ImagePicker.ImagePickerAsset[]> {
   const { source, kinds, limit = 1, isSquare = false } = options;
   const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
@@ -27,6 +34,7 @@ async function launchPicker(options: PickOptions): Promise<ImagePicker.ImagePick
     allowsEditing: isSquare,
     aspect: [1, 1],
     shouldDownloadFromNetwork: true,
+    ...(source === 'camera' && { videoMaxDuration: MAX_RECORDING_SECONDS }),
   });
   return assets ?? [];
 }
@@ -37,8 +45,8 @@ async function launchPicker(options: PickOptions): Promise<ImagePicker.ImagePick
  */
 export function usePickMedia(): (options: PickOptions) => Promise<LocalFile[]> {
   const { t } = useTranslation();
-  const { files } = useServices();
-  const { showToast } = useFeedback();
+  const { files, sharing } = useServices();
+  const { confirm, showToast } = useFeedback();
   const explainDeniedAccess = useExplainDeniedAccess();
   const importVideo = useImportVideo();
   const cameraLaunch = useCameraLaunch();
@@ -49,12 +57,26 @@ export function usePickMedia(): (options: PickOptions) => Promise<LocalFile[]> {
   }
 
   async function importAssets(assets: ImagePicker.ImagePickerAsset[], limit: number): Promise<LocalFile[]> {
-    const acceptedAssets = assets.filter(({ fileSize = 0 }) => fileSize <= LIMITS.uploadBytes);
+    const acceptedAssets = assets.filter((asset) => !isOversized(asset));
     if (acceptedAssets.length < assets.length) showToast(t('media.errors.FILE_TOO_LARGE'));
     else if (assets.length > limit) showToast(t('media.tooMany', { count: limit }));
     const importedFiles = [];
     for (const asset of acceptedAssets.slice(0, limit)) importedFiles.push(await importAsset(asset));
     return importedFiles;
+  }
+
+  /** The camera's output has no copy in the photo library, so it would be lost. */
+  async function offerToSave({ uri }: ImagePicker.ImagePickerAsset): Promise<void> {
+    const question = {
+      title: t('media.recordingTooLargeTitle'),
+      message: t('media.recordingTooLargeMessage'),
+      confirmLabel: t('media.save'),
+      cancelLabel: t('common.discard'),
+    };
+    while (await confirm(question)) {
+      if (await sharing.saveToLibrary({ uri }).catch(() => false)) return showToast(t('media.saved'));
+      await explainDeniedAccess('library');
+    }
   }
 
   return async (options) => {
@@ -67,7 +89,11 @@ export function usePickMedia(): (options: PickOptions) => Promise<LocalFile[]> {
       cameraLaunch.update({ kind: options.kinds.includes('photo') ? 'photo' : 'video', launchedAtMs: Date.now() });
     }
     try {
-      return await importAssets(await launchPicker(options), options.limit ?? 1);
+      const assets = await launchPicker(options);
+      const oversizedRecording = options.source === 'camera' && assets.find(isOversized);
+      if (!oversizedRecording) return await importAssets(assets, options.limit ?? 1);
+      await offerToSave(oversizedRecording);
+      return [];
     } catch {
       showToast(t('media.pickFailed'));
       return [];

@@ -1,9 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
 import type { QueuedWrite } from '../../stores/writeStore';
-import { createThreadRequest } from '../../sync/threads';
-import { useApiPages, type PagedQuery } from '../useApiQuery';
 import { useDraft, type Draft } from '../useDraft';
 import { useRuntime } from '../useRuntime';
 import { useWrite, type Write } from '../useWrite';
@@ -17,11 +14,6 @@ export function mergeDrafts(first: MessageDraft, second: MessageDraft): MessageD
   const texts = new Set([first.text, second.text].filter(Boolean));
   const addedMedia = second.media.filter(({ id }) => !first.media.some((item) => item.id === id));
   return { text: [...texts].join('\n'), media: [...first.media, ...addedMedia] };
-}
-
-/** Newest first. */
-export function useMessages(conversationId: string): PagedQuery<Schemas['Message']> {
-  return useApiPages('listMessages', createThreadRequest(conversationId), { isAvailableOffline: true, staleTime: 0 });
 }
 
 export function useMessageDraft(conversationId: string): Draft<MessageDraft> {

@@ -1,32 +1,40 @@
 import { useTranslation } from 'react-i18next';
-import type { Schemas } from '../../api/types';
-import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import type { ApiResponse, RequestBody, Schemas } from '../../api/types';
+import { useApiMutation } from '../useApiMutation';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
+import { useMembership } from '../useSession';
 import { useWrite } from '../useWrite';
-
-export const NOTIFICATION_QUERIES = ['listNotifications', 'countUnreadNotifications'] as const;
 
 export type NotificationFilter = 'all' | 'memories';
 
+/** The notifications of the open family and of the account. */
 export function useNotifications(filter: NotificationFilter): PagedQuery<Schemas['Notification']> {
-  return useApiPages('listNotifications', { query: { filter } }, { isAvailableOffline: true, staleTime: 0 });
+  const { familyId } = useMembership();
+  return useApiPages('listNotifications', { query: { filter, familyId } }, { isAvailableOffline: true, staleTime: 0 });
 }
 
-/** Undefined until the count has loaded. */
-export function useUnreadNotificationCount(): number | undefined {
-  return useApiQuery('countUnreadNotifications', {}).data?.count;
+/** `count` covers the open family and the account. Undefined until it has loaded. */
+export function useUnreadCounts(): ApiResponse<'countUnreadNotifications'> | undefined {
+  return useApiQuery('countUnreadNotifications', { query: { familyId: useMembership().familyId } }).data;
 }
 
-export function useReadNotification(): ApiMutation<'readNotification'> {
-  return useApiMutation('readNotification', NOTIFICATION_QUERIES);
+export function countInOtherFamilies(counts: ApiResponse<'countUnreadNotifications'> | undefined): number {
+  return (counts?.otherFamilies ?? []).reduce((sum, { count }) => sum + count, 0);
 }
 
-export function useReadAllNotifications(): ApiMutation<'readAllNotifications'> {
-  return useApiMutation('readAllNotifications', NOTIFICATION_QUERIES);
+export function useReadNotification(): (notificationId: string) => void {
+  const { enqueue } = useWrite('readNotification');
+  return (notificationId) => void enqueue({ path: { notificationId } }, { summary: '' });
 }
 
-/** Returns a function that marks a notification read and opens its target, switching family if needed. */
+export function useReadAllNotifications(): () => Promise<unknown> {
+  const { familyId } = useMembership();
+  const { mutateAsync } = useApiMutation('readAllNotifications', ['listNotifications', 'countUnreadNotifications']);
+  return () => mutateAsync({ query: { familyId } });
+}
+
+/** Returns a function that marks a notification read and opens its target. */
 export function useOpenNotification(): (notification: Schemas['Notification']) => void {
   const { session } = useRuntime();
   return ({ id, target, familyId }) => session.setState({ pendingTarget: { target, familyId, notificationId: id } });
@@ -36,13 +44,8 @@ export function useNotificationSettings(): ApiQuery<'getNotificationSettings'> {
   return useApiQuery('getNotificationSettings', {}, { isAvailableOffline: true });
 }
 
-/** Returns a function that writes `settings` to the query cache immediately and queues the update. */
-export function useSaveNotificationSettings(): (settings: Schemas['NotificationSettings']) => void {
+export function useSaveNotificationSettings(): (changes: RequestBody<'updateNotificationSettings'>) => void {
   const { t } = useTranslation();
-  const { queryClient } = useRuntime();
-  const write = useWrite('updateNotificationSettings');
-  return (settings) => {
-    queryClient.setQueryData(['getNotificationSettings', {}], settings);
-    write.enqueue({ body: settings }, { summary: t('notifications.title') });
-  };
+  const { enqueue } = useWrite('updateNotificationSettings');
+  return (changes) => void enqueue({ body: changes }, { summary: t('notifications.title') });
 }

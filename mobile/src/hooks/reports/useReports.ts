@@ -17,3 +17,10 @@ export function useReports(): ApiQuery<'listReports'> {
 export function useResolveReport(): ApiMutation<'resolveReport'> {
   return useApiMutation('resolveReport', Object.keys(OPERATIONS) as OperationId[]);
 }
+
+/** The number of reports that wait for the user; 0 unless they are an admin. */
+export function useReportCount(): number {
+  const { familyId, isAdmin } = useMembership();
+  const { data } = useApiQuery('listReports', { path: { familyId } }, { enabled: isAdmin });
+  return isAdmin ? (data?.items.length ?? 0) : 0;
+}

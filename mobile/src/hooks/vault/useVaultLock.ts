@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../api/limits.generated';
 import { useRuntime } from '../useRuntime';
 
 export interface VaultLock {
@@ -12,11 +13,20 @@ export interface VaultLock {
 }
 
 const DEVICE_KEY_NAME = 'vaultDeviceKey';
+const LOCK_CHECK_INTERVAL_MS = 500;
 
 export function useVaultLock(): VaultLock {
   const { t } = useTranslation();
   const { api, services } = useRuntime();
   const [state, setState] = useState<VaultLock['state']>('locked');
+
+  // The server's lock does not reach a phone that is offline. Timers stop in the background, so the clock is read.
+  useEffect(() => {
+    if (state !== 'unlocked') return undefined;
+    const lockTime = Date.now() + LIMITS.vaultUnlockMinutes * 60_000;
+    const timer = setInterval(() => Date.now() >= lockTime && setState('locked'), LOCK_CHECK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [state]);
 
   async function unlockWithBiometrics(): Promise<boolean> {
     const deviceKey = await services.secureStorage.getItem(DEVICE_KEY_NAME);

@@ -13,6 +13,10 @@ export const families = {
   nameHint: 'Such as “The Parkers” or “Grandma’s family”.',
   create: 'Create family',
   switcher: {
+    labelWithNews: '{{familyName}}, switch family. {{count}} new in your other families',
+    news_one: '{{count}} new notification',
+    news_other: '{{count}} new notifications',
+    switched: 'You’re now in {{familyName}}',
     label: '{{familyName}}, switch family',
     title: 'Your families',
     invite: 'Invite a relative',

@@ -6,6 +6,8 @@ export const media = {
   choosePhoto: 'Choose from your photos',
   takePhoto: 'Take a photo',
   removePhoto: 'Remove photo',
+  recordingTooLargeTitle: 'This video is too big to share',
+  recordingTooLargeMessage: 'The limit is 200 MB. Save it to your photos, trim it there, and then add it again.',
   pickFailed: 'That file couldn’t be opened. Please try again, or choose another.',
   tooMany_one: 'There was room for one more, so the rest were left out.',
   tooMany_other: 'There was room for {{count}} more, so the rest were left out.',

@@ -24,6 +24,7 @@ export const messages = {
   read: 'Read',
   readBy: 'Read by {{names}}',
   readByMany: 'Read by {{names}} and {{count}} more',
+  showNewer: 'Show later messages',
   jumpToLatest: 'Go to the latest message',
   stopSending: 'Stop sending and edit',
 

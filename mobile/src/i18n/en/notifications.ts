@@ -6,6 +6,7 @@ export const notifications = {
   readAll: 'Read all',
   filters: { all: 'All', memories: 'Memories' },
   sections: { new: 'New', earlier: 'Earlier' },
+  titleInFamily: '{{familyName}}: {{title}}',
   fallbackTitle: 'Something new in your family',
   summaryPosts_one: '{{count}} new post',
   summaryPosts_other: '{{count}} new posts',

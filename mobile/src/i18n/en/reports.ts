@@ -1,4 +1,6 @@
 export const reports = {
+  waiting_one: '{{count}} report to review',
+  waiting_other: '{{count}} reports to review',
   title: 'Reports',
   types: {
     post: 'Post',

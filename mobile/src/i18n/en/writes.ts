@@ -3,6 +3,7 @@ export const writes = {
   untitled: 'Something you shared',
   queued: 'Queued',
   refused: 'Not sent',
+  refusedFile: '{{file}}: {{reason}}',
   refusedChange: 'Change not saved',
   unconfirmed: 'It may have arrived. We’ll check when we can',
   unconfirmedTitle: 'Not confirmed yet',

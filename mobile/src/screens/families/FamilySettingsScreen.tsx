@@ -16,6 +16,7 @@ import {
 } from '../../components/ui';
 import { useRemoveMember, useRenameFamily } from '../../hooks/families/useFamilies';
 import { useDirectory, useDirectoryQuery } from '../../hooks/people/useDirectory';
+import { useReportCount } from '../../hooks/reports/useReports';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useAccount, useMembership } from '../../hooks/useSession';
@@ -44,6 +45,7 @@ function RenameCard(): ReactNode {
 
 export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings'>): ReactNode {
   const { t } = useTranslation();
+  const reportCount = useReportCount();
   const account = useAccount();
   const { familyId, familyName, isAdmin } = useMembership();
   const { members } = useDirectory();
@@ -74,7 +76,14 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
           tone="success"
           onPress={() => navigation.navigate('Invite')}
         />
-        {isAdmin && <ListRow title={t('reports.title')} icon="flag" onPress={() => navigation.navigate('Reports')} />}
+        {isAdmin && (
+          <ListRow
+            title={t('reports.title')}
+            subtitle={reportCount > 0 ? t('reports.waiting', { count: reportCount }) : undefined}
+            icon="flag"
+            onPress={() => navigation.navigate('Reports')}
+          />
+        )}
       </ListGroup>
       <QueryView isCompact query={directoryQuery}>
         {() => (

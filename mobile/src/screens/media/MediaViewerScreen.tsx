@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '../../api/types';
+import { isLocalFile } from '../../api/upload';
 import { CaptionAuthor, CaptionText } from '../../components/media/MediaCaption';
 import { Pager, type PageSize } from '../../components/media/Pager';
 import { PagerControls } from '../../components/media/PagerControls';
@@ -11,6 +12,7 @@ import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { ZoomablePhoto } from '../../components/media/ZoomablePhoto';
 import { Icon, IconButton, Row, Screen, Text, Touchable } from '../../components/ui';
 import { useMediaExport } from '../../hooks/media/useMediaExport';
+import { useIsMediaGone } from '../../hooks/media/useRenewedMedia';
 import type { ScreenProps } from '../../navigation/routes';
 import { sizes, spacing } from '../../theme';
 import type { IconName } from '../../theme/icons';
@@ -49,9 +51,20 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   const [index, setIndex] = useState(initialIndex);
   const [zoomedId, setZoomedId] = useState<string>();
   const mediaId = media[index]?.id ?? '';
-  const caption = captions?.[mediaId];
+  const isGone = useIsMediaGone(media[index]);
+  const isStored = !isGone && media[index] !== undefined && !isLocalFile(media[index]);
+  const caption = isGone ? undefined : captions?.[mediaId];
 
   function renderPage(item: Schemas['Media'], itemIndex: number, size: PageSize): ReactNode {
+    if (isGone && itemIndex === index) {
+      return (
+        <View style={styles.centeredPage}>
+          <Text color="onMedia" align="center">
+            {t('common.goneTitle')}
+          </Text>
+        </View>
+      );
+    }
     if (item.kind === 'photo') {
       const label = describeMediaPosition(t, media, itemIndex);
       const handleZoomChange = (isZoomed: boolean): void => setZoomedId(isZoomed ? item.id : undefined);
@@ -60,7 +73,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
     const aspectRatio = getAspectRatio(item, size.width / size.height, Infinity);
     // `key` changes when the page becomes inactive, which unmounts its player.
     return (
-      <View style={styles.videoPage}>
+      <View style={styles.centeredPage}>
         <VideoPlayer key={String(itemIndex === index)} media={item} style={{ aspectRatio, borderRadius: 0 }} />
       </View>
     );
@@ -97,7 +110,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
           icon="download"
           text={t('common.save')}
           label={t('media.save')}
-          isDisabled={mediaExport.isSaving}
+          isDisabled={!isStored || mediaExport.isSaving}
           onPress={() => mediaExport.saveToLibrary(mediaId)}
         />
         <PagerControls
@@ -110,7 +123,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
         <ViewerAction
           icon="share"
           text={t('common.share')}
-          isDisabled={mediaExport.isSharing}
+          isDisabled={!isStored || mediaExport.isSharing}
           onPress={() => mediaExport.share(mediaId)}
         />
       </Row>
@@ -122,5 +135,5 @@ const styles = StyleSheet.create({
   bar: { minHeight: 68, paddingHorizontal: spacing.md },
   action: { minWidth: sizes.control, minHeight: sizes.control, alignItems: 'center', justifyContent: 'center', gap: 2 },
   disabled: { opacity: 0.45 },
-  videoPage: { flex: 1, justifyContent: 'center' },
+  centeredPage: { flex: 1, justifyContent: 'center' },
 });

@@ -40,6 +40,6 @@ export function ConversationScreen({ route: { params } }: ScreenProps<'Conversat
   return 'userId' in params ? (
     <DirectThread key={params.userId} {...params} />
   ) : (
-    <Thread key={params.conversationId} conversationId={params.conversationId} />
+    <Thread key={params.conversationId} conversationId={params.conversationId} initialAnchor={params.anchor} />
   );
 }

@@ -33,9 +33,7 @@ export function NotificationSettingsScreen(): ReactNode {
                   title={t(`notifications.settings.groups.${name}.title`)}
                   subtitle={t(`notifications.settings.groups.${name}.subtitle`)}
                   value={settings.groups[name]}
-                  onChange={(isEnabled) =>
-                    saveSettings({ ...settings, groups: { ...settings.groups, [name]: isEnabled } })
-                  }
+                  onChange={(isEnabled) => saveSettings({ groups: { [name]: isEnabled } })}
                 />
               ))}
             </ListGroup>
@@ -47,14 +45,14 @@ export function NotificationSettingsScreen(): ReactNode {
                 title={t('notifications.settings.digest')}
                 subtitle={t('notifications.settings.digestHint')}
                 value={settings.digestMode}
-                onChange={(digestMode) => saveSettings({ ...settings, digestMode })}
+                onChange={(digestMode) => saveSettings({ digestMode })}
               />
               {settings.digestMode && (
                 <SwitchRow
                   icon="mail"
                   title={t('notifications.settings.digestMail')}
                   value={settings.isDigestMailEnabled}
-                  onChange={(isDigestMailEnabled) => saveSettings({ ...settings, isDigestMailEnabled })}
+                  onChange={(isDigestMailEnabled) => saveSettings({ isDigestMailEnabled })}
                 />
               )}
             </ListGroup>

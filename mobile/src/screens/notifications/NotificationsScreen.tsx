@@ -8,7 +8,7 @@ import {
   useNotifications,
   useOpenNotification,
   useReadAllNotifications,
-  useUnreadNotificationCount,
+  useUnreadCounts,
   type NotificationFilter,
 } from '../../hooks/notifications/useNotifications';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -41,7 +41,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const { showError } = useFeedback();
   const [filter, setFilter] = useState<NotificationFilter>('all');
   const notifications = useNotifications(filter);
-  const hasUnread = Boolean(useUnreadNotificationCount());
+  const hasUnread = Boolean(useUnreadCounts()?.count);
   const readAll = useReadAllNotifications();
   const openNotification = useOpenNotification();
 
@@ -59,9 +59,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       title={t('notifications.title')}
       layout="fixed"
       headerRight={
-        hasUnread && (
-          <HeaderAction label={t('notifications.readAll')} onPress={() => readAll.mutate({}, { onError: showError })} />
-        )
+        hasUnread && <HeaderAction label={t('notifications.readAll')} onPress={() => void readAll().catch(showError)} />
       }
     >
       <PagedList

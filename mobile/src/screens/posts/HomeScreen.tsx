@@ -12,6 +12,7 @@ import { PostSkeleton } from '../../components/posts/PostSkeleton';
 import { ChipRow, FloatingButton, PagedList, Screen } from '../../components/ui';
 import { useFeedScroll } from '../../hooks/posts/useFeedScroll';
 import { useFeed, type FeedFilter } from '../../hooks/posts/usePosts';
+import { useAccount } from '../../hooks/useSession';
 
 const FILTERS = ['all', 'photos', 'memories'] as const;
 const NEW_FAMILY_POST_COUNT = 3;
@@ -23,6 +24,8 @@ export function HomeScreen(): ReactNode {
   const feed = useFeed(filter);
   const list = useFeedScroll(feed.data);
   const openComposer = (): void => navigation.navigate('Composer', { isMemory: filter === 'memories' });
+  const accountId = useAccount().id;
+  const hasSharedPhoto = Boolean(feed.data?.some(({ authorId, media }) => authorId === accountId && media.length > 0));
   const postCount = feed.data?.length ?? 0;
 
   const header = (
@@ -33,7 +36,9 @@ export function HomeScreen(): ReactNode {
         onChange={setFilter}
       />
       {filter === 'all' && <CardBanners />}
-      {filter === 'all' && postCount > 0 && postCount < NEW_FAMILY_POST_COUNT && <FirstSteps hasPosts />}
+      {filter === 'all' && postCount > 0 && postCount < NEW_FAMILY_POST_COUNT && (
+        <FirstSteps hasSharedPhoto={hasSharedPhoto} />
+      )}
       {filter === 'memories' && <OnThisDay />}
     </>
   );

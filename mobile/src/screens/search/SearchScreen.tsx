@@ -17,6 +17,7 @@ import {
   TextField,
 } from '../../components/ui';
 import { OVERVIEW_RESULT_COUNT, useSearch, type SearchType } from '../../hooks/search/useSearch';
+import { useIsConnected } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme';
 
 type Filter = SearchType | 'all';
@@ -28,7 +29,7 @@ interface ResultRow {
   hasMoreAfter: boolean;
 }
 
-const TYPES: SearchType[] = ['person', 'event', 'trip', 'post', 'answer', 'journal', 'message'];
+const TYPES: SearchType[] = ['person', 'event', 'trip', 'post', 'comment', 'answer', 'journal', 'message'];
 const FILTERS: Filter[] = ['all', ...TYPES];
 
 function createResultRows(results: Schemas['SearchResult'][], filter: Filter): ResultRow[] {
@@ -48,6 +49,7 @@ export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
+  const isConnected = useIsConnected();
   const query = useSearch(text, filter === 'all' ? undefined : filter);
 
   function renderRow({ result, isFirstOfGroup, hasMoreAfter }: ResultRow): ReactNode {
@@ -94,14 +96,23 @@ export function SearchScreen(): ReactNode {
           onChange={setFilter}
         />
       </Stack>
-      {text.trim() === '' ? (
+      {text.trim() === '' || !isConnected ? (
         <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={{ padding: spacing.page }}>
-          <EmptyState
-            icon="search"
-            backIcon="image"
-            title={t('search.startTitle')}
-            message={t('search.startMessage')}
-          />
+          {isConnected ? (
+            <EmptyState
+              icon="search"
+              backIcon="image"
+              title={t('search.startTitle')}
+              message={t('search.startMessage')}
+            />
+          ) : (
+            <EmptyState
+              icon="wifi-off"
+              backIcon="search"
+              title={t('search.offlineTitle')}
+              message={t('search.offlineMessage')}
+            />
+          )}
         </ScrollView>
       ) : (
         <PagedList

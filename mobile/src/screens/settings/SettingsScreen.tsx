@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListGroup, ListRow, Screen, SectionHeading } from '../../components/ui';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
+import { useReportCount } from '../../hooks/reports/useReports';
 import { useAccount, useMembership } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
+  const reportCount = useReportCount();
   const { email, hasPassword, theme, isPremium } = useAccount();
   const { familyName, personId } = useMembership();
   const signOut = useSignOut();
@@ -31,7 +33,7 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
         <ListRow title={t('settings.privacy.title')} icon="eye-off" onPress={() => navigate('Privacy')} />
         <ListRow
           title={t('families.settings.title')}
-          subtitle={familyName}
+          subtitle={reportCount > 0 ? t('reports.waiting', { count: reportCount }) : familyName}
           icon="users"
           tone="success"
           onPress={() => navigate('FamilySettings')}

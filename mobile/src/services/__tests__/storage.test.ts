@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as MediaLibrary from 'expo-media-library';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 import { fileContents, modificationTimes } from '../../../test/fileSystemMock';
 import { createFileService } from '../files';
 import { createSharingService } from '../sharing';
-import { createCacheStorage, createSecureStorage } from '../storage';
+import { createFileStorage, createSecureStorage } from '../storage';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/fileSystemMock'));
 jest.mock('expo-secure-store', () => ({
@@ -30,7 +30,7 @@ describe('storage', () => {
   });
 
   it('replaces a cached value', async () => {
-    const storage = createCacheStorage();
+    const storage = createFileStorage(Paths.document);
     await storage.setItem('key', 'first');
 
     await storage.setItem('key', 'second');
@@ -41,17 +41,17 @@ describe('storage', () => {
   it('reads the new value after a kill between deleting the old file and renaming', async () => {
     fileContents.set('file:///document/key.partial.json', 'second');
 
-    expect(await createCacheStorage().getItem('key')).toBe('second');
+    expect(await createFileStorage(Paths.document).getItem('key')).toBe('second');
   });
 
   it('reads the old value after a kill in the middle of a write', async () => {
     fileContents.set('file:///document/key.json', 'first').set('file:///document/key.partial.json', 'sec');
 
-    expect(await createCacheStorage().getItem('key')).toBe('first');
+    expect(await createFileStorage(Paths.document).getItem('key')).toBe('first');
   });
 
   it('reads a missing cached value as null', async () => {
-    expect(await createCacheStorage().getItem('key')).toBeNull();
+    expect(await createFileStorage(Paths.document).getItem('key')).toBeNull();
   });
 });
 

@@ -278,8 +278,9 @@ describe('a removal from the family', () => {
       drafts: { [draftKey]: 'Family news' },
       familyIds: { [draftKey]: ben.familyId },
     });
+    const { cacheStorage, documentStorage } = benPhone.services;
     const readStorage = async () =>
-      (await Promise.all(['queryCache', 'drafts'].map(benPhone.services.cacheStorage.getItem))).join();
+      `${await cacheStorage.getItem('queryCache')} ${await documentStorage.getItem('drafts')}`;
     await waitFor(async () => expect((await readStorage()).match(/Family news/g)).toHaveLength(2));
 
     await ann.api.delete(`${ann.familyPath}/members/${ben.userId}`);

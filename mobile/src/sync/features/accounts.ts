@@ -1,7 +1,7 @@
 import type { QueryDefinitions, WriteDefinitions } from '../types';
 
 export const ACCOUNT_WRITES = {
-  updateAccount: { type: 'user', action: 'update', isAccountWide: true },
+  updateAccount: { type: 'user', action: 'update', isAccountWide: true, isSilent: true },
 } satisfies WriteDefinitions;
 
 export const ACCOUNT_QUERIES = {

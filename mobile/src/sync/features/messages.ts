@@ -102,8 +102,11 @@ export const MESSAGE_QUERIES = {
   listMessages: {
     follows: ['message'],
     refreshItem: refreshThread,
-    applyWrite(thread, write, { path }) {
-      const isAdded = write.operationId === 'sendMessage' && write.request.path.conversationId === path.conversationId;
+    applyWrite(thread, write, { path, query }) {
+      const isAdded =
+        !query?.cursor &&
+        write.operationId === 'sendMessage' &&
+        write.request.path.conversationId === path.conversationId;
       const messages = isAdded
         ? addItem(thread.items, buildMessage(write), 'first')
         : changeItems(thread.items, write, applyToMessage);

@@ -18,19 +18,27 @@ export const people = {
     asker: {
       list_one: 'Your {{relation}} is {{relatives}}.',
       list_other: 'Your {{relation}} are {{relatives}}.',
+      past_one: 'Your {{relation}} was {{relatives}}.',
+      past_other: 'Your {{relation}} were {{relatives}}.',
       counted: 'Your {{count}} {{relation}} are {{relatives}}.',
     },
     other: {
       list_one: '{{name}}’s {{relation}} is {{relatives}}.',
       list_other: '{{name}}’s {{relation}} are {{relatives}}.',
+      past_one: '{{name}}’s {{relation}} was {{relatives}}.',
+      past_other: '{{name}}’s {{relation}} were {{relatives}}.',
       counted: '{{name}}’s {{count}} {{relation}} are {{relatives}}.',
     },
     pair: {
       list_one: '{{names}}’s {{relation}} is {{relatives}}.',
       list_other: '{{names}}’s {{relation}} are {{relatives}}.',
+      past_one: '{{names}}’s {{relation}} was {{relatives}}.',
+      past_other: '{{names}}’s {{relation}} were {{relatives}}.',
       counted: '{{names}}’s {{count}} {{relation}} are {{relatives}}.',
     },
   },
+  askerToLatePartner: 'You were {{owner}}’s {{relation}}.',
+  latePartner: 'the late {{name}}',
   samePerson: { asker: 'That’s you!', other: 'That’s the same person.' },
   unconnected: {
     fromAsker: 'The family tree doesn’t connect you and {{owner}} yet.',

@@ -41,6 +41,10 @@ function describeRelation(question: Question, person: PersonRow, reference: Pers
   const pair = isFromAsker ? 'askerToOther' : (`${state}To${isToAsker ? 'Asker' : 'Other'}` as const);
   const names = { name: getCalledName(person), owner: getCalledName(reference) };
   const key = loadRelations(context.database, reference.id).get(person.id);
+  if (key === 'partner' && reference.isDeceased) {
+    const pastKey = isFromAsker ? 'askerToLatePartner' : 'relation.deceasedToOther.direct';
+    return t(`wren.people.${pastKey}`, { ...names, relation: formatRelation(t, key) });
+  }
   if (key) return t(`wren.people.relation.${pair}.direct`, { ...names, relation: formatRelation(t, key) });
 
   const steps = loadRelationChain(context.database, reference.id, person.id).map(({ step }) => step);

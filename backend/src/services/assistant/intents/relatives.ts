@@ -99,7 +99,10 @@ export const relativesIntent: Intent = {
     if (isGendered && keys[0] !== 'partner') question.caveats.add(t('wren.people.noGender'));
     const owner = sharer ? 'pair' : getRole(question, person);
     const isSingle = relatives.length === 1;
-    const form = !isSingle && hasSymbol(question, 'many') ? 'counted' : 'list';
+    // A death ends a partnership; a parent or a sibling stays one.
+    const isLatePartner = (relative: PersonRow): boolean => keys[0] === 'partner' && Boolean(relative.isDeceased);
+    const isPast = (keys[0] === 'partner' && person.isDeceased) || relatives.every((relative) => relative.isDeceased);
+    const form = !isSingle && hasSymbol(question, 'many') ? 'counted' : isPast ? 'past' : 'list';
     return {
       text: t(`wren.people.relatives.${owner}.${form}`, {
         name,
@@ -108,7 +111,9 @@ export const relativesIntent: Intent = {
         relation,
         relatives: formatList(
           t,
-          relatives.map((relative) => relative.name),
+          relatives.map((relative) =>
+            !isPast && isLatePartner(relative) ? t('wren.people.latePartner', { name: relative.name }) : relative.name,
+          ),
         ),
       }),
       link: createPersonLink(isSingle ? relatives[0]! : person),

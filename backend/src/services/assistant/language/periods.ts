@@ -83,14 +83,15 @@ function createDayOfMonth(monthStart: PlainDate, dayWord: string): Period | unde
   return createDay(monthStart.with({ day }), 'dayAndMonth');
 }
 
-/** Weeks run from Monday to Sunday. */
-function createCalendarUnit(today: PlainDate, offsetWord: string, unit: string): Period {
+/** A week starts on `firstWeekday`. A weekend is the Saturday and Sunday of a week that starts on Monday. */
+function createCalendarUnit(today: PlainDate, offsetWord: string, unit: string, firstWeekday: number): Period {
   const offset = OFFSETS[offsetWord] ?? 0;
   const offsetKey = offsetWord === 'last' || offsetWord === 'next' ? offsetWord : 'this';
   const formatLabel = (t: Translator): string => t(`wren.dates.${offsetKey}.${unit as CalendarUnit}`);
   const monday = today.subtract({ days: today.dayOfWeek - 1 }).add({ weeks: offset });
   if (unit === 'weekend') return createPeriod(monday.add({ days: 5 }), { days: 2 }, formatLabel);
-  if (unit === 'week') return createPeriod(monday, { weeks: 1 }, formatLabel);
+  const weekStart = today.subtract({ days: (today.dayOfWeek - firstWeekday + 7) % 7 }).add({ weeks: offset });
+  if (unit === 'week') return createPeriod(weekStart, { weeks: 1 }, formatLabel);
   if (unit === 'month') return createPeriod(today.with({ day: 1 }).add({ months: offset }), { months: 1 }, formatLabel);
   return createPeriod(today.with({ month: 1, day: 1 }).add({ years: offset }), { years: 1 }, formatLabel);
 }
@@ -109,14 +110,19 @@ function createWeekday(today: PlainDate, offsetWord: string, weekday: string): P
 }
 
 /** Each pattern's groups are the arguments of its function. The first that matches decides. */
-const RULES: [string, (today: PlainDate, ...groups: string[]) => Period | undefined][] = [
+type Rule = [pattern: string, create: (today: PlainDate, ...groups: string[]) => Period | undefined];
+
+const listRules = (firstWeekday: number): Rule[] => [
   [`the (?:next|coming) (week|month)`, (today, unit) => createSpan(today, 1, unit)],
   [`(?:the )?next (?:fortnight)`, (today) => createSpan(today, 2, 'week')],
   [
     `(?:the )?next (\\d\\d?|${Object.keys(COUNTS).join('|')}) (?:of )?(day|week|month)s`,
     (today, count, unit) => createSpan(today, COUNTS[count] ?? Number(count), unit),
   ],
-  ['(last|this|next|the(?= weekend)) (?:coming )?(weekend|week|month|year)', createCalendarUnit],
+  [
+    '(last|this|next|the(?= weekend)) (?:coming )?(weekend|week|month|year)',
+    (today, offsetWord, unit) => createCalendarUnit(today, offsetWord, unit, firstWeekday),
+  ],
   ['(today|tonight|tomorrow|yesterday)', createRelativeDay],
   [`(?:(this|next) )?(?:coming )?(${WEEKDAY_NAMES.join('|')})`, createWeekday],
   [`${DAY} (?:of )?(${MONTH})`, (today, day, month) => createDayOfMonth(findMonthStart(today, month), day)],
@@ -129,7 +135,10 @@ const RULES: [string, (today: PlainDate, ...groups: string[]) => Period | undefi
   ],
 ];
 
-const COMPILED_RULES = RULES.map(([pattern, create]) => ({ expression: new RegExp(`^${pattern}(?= |$)`), create }));
+/** Indexed by `firstWeekday - 1`. */
+const COMPILED_RULES = WEEKDAY_NAMES.map((_name, index) =>
+  listRules(index + 1).map(([pattern, create]) => ({ expression: new RegExp(`^${pattern}(?= |$)`), create })),
+);
 
 /** The items whose date is in `period`. If there is none, "on Friday" takes those on any Friday. */
 export function selectInPeriod<Item>(
@@ -145,9 +154,14 @@ export function selectInPeriod<Item>(
 }
 
 /** Returns the period that starts at `words[index]`, if any. */
-export function matchPeriod(words: string[], index: number, today: string): PeriodMatch | undefined {
+export function matchPeriod(
+  words: string[],
+  index: number,
+  today: string,
+  firstWeekday: number,
+): PeriodMatch | undefined {
   const text = words.slice(index).join(' ');
-  for (const { expression, create } of COMPILED_RULES) {
+  for (const { expression, create } of COMPILED_RULES[firstWeekday - 1] ?? []) {
     const [phrase, ...groups] = expression.exec(text) ?? [];
     const period = phrase && create(Temporal.PlainDate.from(today), ...groups);
     if (!period) continue;

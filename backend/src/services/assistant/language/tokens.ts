@@ -28,6 +28,7 @@ interface Reading {
 export interface Lexicon extends NameIndex {
   plans: IndexedPlan[];
   today: string;
+  firstWeekday: number;
 }
 
 /** `prependToken` drops these words, so no phrase lists them. */
@@ -63,10 +64,10 @@ function isVerbBeforeSubject(words: string[], index: number, lexicon: Lexicon): 
 
 /** What the words from `index` can be, the likeliest first. "May" can be a person, a month, a verb or part of a title. */
 function listTokensAt(words: string[], index: number, lexicon: Lexicon): Token[] {
-  const { plans, today, vocabulary } = lexicon;
+  const { plans, today, firstWeekday, vocabulary } = lexicon;
   const getWords = (wordCount: number): string[] => words.slice(index, index + wordCount);
   const mention = matchMention(words, index, lexicon);
-  const periodMatch = matchPeriod(words, index, today);
+  const periodMatch = matchPeriod(words, index, today, firstWeekday);
   const wordToken = createWordToken(words, index, vocabulary);
   const tokens: Token[] = [];
 

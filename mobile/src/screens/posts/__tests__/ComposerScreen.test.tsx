@@ -6,6 +6,7 @@ import { createMember, renderApp } from '../../../../test/renderApp';
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
 
@@ -29,7 +30,7 @@ async function openComposer() {
 
 describe('ComposerScreen', () => {
   it('publishes a post that was written offline after reconnection', async () => {
-    const { services } = await openComposer();
+    const { services, listPosts } = await openComposer();
     act(() => services.network.setOnline(false));
     await userEvent.paste(await screen.findByLabelText('What’s new?'), 'Written on the train');
     await pressButton('Share with family');
@@ -37,7 +38,7 @@ describe('ComposerScreen', () => {
 
     act(() => services.network.setOnline(true));
 
-    expect(await screen.findByText('Just now')).toBeOnTheScreen();
+    await waitFor(async () => expect(await listPosts()).toMatchObject([{ text: 'Written on the train' }]));
   });
 
   it('publishes media in the chosen order', async () => {
@@ -74,6 +75,31 @@ describe('ComposerScreen', () => {
 
     expect(await screen.findByLabelText('What’s new?')).toHaveDisplayValue('Our film');
     expect(screen.getByRole('button', { name: 'Video 1 of 1' })).toBeOnTheScreen();
+  });
+
+  it('names the refused file among several', async () => {
+    const { pickFiles } = await openComposer();
+    await pickFiles({ bytes: PHOTO_BYTES }, { bytes: Buffer.from('Not a photo at all.') });
+    await screen.findByRole('button', { name: 'Photo 2 of 2' });
+
+    await pressButton('Share with family');
+
+    expect(await screen.findByText(/^Photo 2 of 2: /)).toBeOnTheScreen();
+  });
+
+  it('offers to save a recording that is past the upload limit', async () => {
+    const { services } = await openComposer();
+    const uri = services.files.add(VIDEO_BYTES);
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
+    ImagePicker.launchCameraAsync.mockResolvedValueOnce({
+      assets: [{ uri, type: 'video', fileSize: 201 * 1024 ** 2 }],
+    });
+    await pressButton('Camera');
+    await pressButton(/video/i);
+
+    await pressButton(/^Save/);
+
+    await waitFor(() => expect(services.sharing.saveToLibrary).toHaveBeenCalledWith({ uri }));
   });
 
   it('blocks 5,001 characters', async () => {

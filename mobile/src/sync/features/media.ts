@@ -1,0 +1,5 @@
+import type { QueryDefinitions } from '../types';
+
+export const MEDIA_QUERIES = {
+  getMedia: { follows: [], followsRemovals: true },
+} satisfies QueryDefinitions;
