@@ -62,24 +62,16 @@ const IDENTIFIER_COLUMN_PATTERN = /^(seq|id|\w+_id|\w+_by)$/;
 /** The other columns of archived tables that no section exports: settings, state and derived values. */
 const NOT_ARCHIVED_COLUMNS = {
   users: [
-<<<<<<< HEAD
-=======
     'first_weekday',
->>>>>>> c480e7e (Correct Wren, the vault's lock, expired photos and search results in the app)
     'discoverable_by_email',
     'digest_mode',
     'is_digest_mail_enabled',
     'premium_until',
     'is_deleted',
     'locale',
-<<<<<<< HEAD
     'removed_from_family_name',
   ],
   people: ['is_admin', 'death_reported_at', 'is_pet_card_enabled', 'joined_at', 'created_at'],
-=======
-  ],
-  people: ['is_admin', 'death_reported_at', 'is_pet_card_enabled', 'created_at'],
->>>>>>> c480e7e (Correct Wren, the vault's lock, expired photos and search results in the app)
   relationships: ['created_at'],
   posts: ['has_media', 'like_count', 'edited_at'],
   comments: ['edited_at'],

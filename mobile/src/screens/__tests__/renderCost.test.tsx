@@ -33,7 +33,7 @@ async function loadCopies(runtime, operationId, count) {
   await screen.findAllByText('Row 0');
   await waitUntilSynchronized(runtime);
   runtime.queryClient.setQueriesData(
-    { queryKey: [operationId] },
+    { queryKey: [operationId], type: 'active' },
     ({
       pages: [
         {
