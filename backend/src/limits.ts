@@ -67,6 +67,8 @@ export const LIMITS = {
   drawParticipantCount: 500,
 
   answerLength: 5000,
+  biographyAnswerCount: 1000,
+  biographyLength: 1_000_000,
   chapterLength: 200_000,
   journalHtmlLength: 200_000,
   journalPhotoCount: 100,

@@ -83,7 +83,7 @@ test('acceptance 5: a card is delivered to its recipient at 08:00', async ({ ser
   await tapButton(annPage, 'Write');
   await annPage.getByLabel('Your message').fill('Many happy returns, old friend');
   await tapButton(annPage, 'Add to the card');
-  await annPage.getByRole('button', { name: 'From Ann. Options' }).waitFor();
+  await expect.poll(async () => (await getCard(ann)).hasSigned).toBe(true);
 
   await server.setClock(DELIVERS_AT);
 
@@ -170,5 +170,5 @@ test('a member records a voice note for the card', async ({ server, openApp }) =
   await tapButton(page, 'Add to the card');
 
   await page.getByRole('button', { name: 'From Ann. Options' }).waitFor();
-  expect((await getCard(ann)).entries[0]).toMatchObject({ kind: 'voice', media: { kind: 'audio' } });
+  await expect.poll(async () => (await getCard(ann)).entries[0]).toMatchObject({ kind: 'voice', media: { kind: 'audio' } });
 });

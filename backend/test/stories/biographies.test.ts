@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { LIMITS } from '../../src/limits.js';
 import { buildBiographyBook } from '../../src/services/stories/biographyBook.js';
 import { createProfile, createTreeBuilder, listNotificationKinds } from '../people/support.js';
 import { recordChanges } from '../support/changes.js';
@@ -347,4 +348,24 @@ it('merges two edits of one answer from the same base', async () => {
   const { body } = await ann.patch(path, { text: 'Bread. Jam.', base: { text: 'Bread.' } });
 
   expect(body.text).toMatch(/Soup\..*Jam\./s);
+});
+
+it('merges two editors’ changes to different sentences of a section', async () => {
+  const { ann, ben, biography } = await createDraft();
+  const base = { text: 'One. Two. Three.' };
+  const answerId = await biography.addAnswer(ben, 'work-day', base.text);
+  const editSection = (text) => ann.patch(`${biography.path}/chapters/work`, { sections: [{ answerId, text, base }] });
+  await editSection('First. Two. Three.');
+
+  await editSection('One. Two. Third.');
+
+  expect((await biography.fetchChapter(ann, 'work')).sections).toMatchObject([{ text: 'First. Two. Third.' }]);
+});
+
+it('refuses an answer past biographyLength with BIOGRAPHY_FULL', async () => {
+  const { app, ann, answerId } = await createDraft();
+  app.database.run('UPDATE answers SET text = :text WHERE id = :answerId', { answerId, text: 'a'.repeat(LIMITS.biographyLength - 20) });
+  const input = { promptId: 'work-day', subjectPersonId: ann.personId, text: 'Up at five, every morning.' };
+
+  expect((await ann.post(`${ann.familyPath}/answers`, input)).body.code).toBe('BIOGRAPHY_FULL');
 });

@@ -70,6 +70,13 @@ export function listPromptAuthorPersonIds(
   );
 }
 
+export function measureSubjectAnswers(database: Database, subjectPersonId: string): { answerCount: number; textLength: number } {
+  return database.get(
+    'SELECT count(*) AS answerCount, total(length(text)) AS textLength FROM answers WHERE subject_person_id = :subjectPersonId',
+    { subjectPersonId },
+  )!;
+}
+
 export function insertAnswer(database: Database, answer: AnswerRow): void {
   database.run(
     `INSERT INTO answers (id, family_id, prompt_id, theme, subject_person_id, author_id, author_person_id, text, created_at)

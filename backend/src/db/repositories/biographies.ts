@@ -80,7 +80,7 @@ export function listChapters(database: Database, personIds: string[], viewerId: 
 
 export function listVisibleSections(
   database: Database,
-  parameters: { viewerId: string; personId: string },
+  parameters: { viewerId: string; personId: string; theme: Theme | null },
 ): SectionRow[] {
   return database.all(
     `SELECT answers.id AS answerId, prompt_id AS promptId, theme, author_person_id AS authorPersonId,
@@ -89,7 +89,7 @@ export function listVisibleSections(
        source_text AS sourceText
      FROM answers JOIN people AS author ON author.id = author_person_id
        LEFT JOIN biography_sections AS section ON answer_id = answers.id
-     WHERE subject_person_id = :personId AND ${IS_ANSWER_VISIBLE}
+     WHERE subject_person_id = :personId AND theme = coalesce(:theme, theme) AND ${IS_ANSWER_VISIBLE}
      ORDER BY author_person_id <> subject_person_id, answers.seq`,
     parameters,
   );

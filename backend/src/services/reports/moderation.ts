@@ -26,6 +26,7 @@ type DeleteRow = (database: Database, id: string) => void;
 
 function createRowRemover(type: ResourceType, deleteRow: DeleteRow): Remover {
   return (context, { id }) => {
+    announceChange(context, { type, id });
     deleteRow(context.database, id);
     withdrawNotifications(context, { type, id });
   };

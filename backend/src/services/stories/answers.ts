@@ -2,17 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
-import {
-  deleteAnswerRow,
-  deletePromptRequests,
-  findVisibleAnswer,
-  insertAnswer,
-  listVisibleAnswers,
-  updateAnswerText,
-  type AnswerRow,
-} from '../../db/repositories/answers.js';
+import { deleteAnswerRow, deletePromptRequests, findVisibleAnswer, insertAnswer, listVisibleAnswers, measureSubjectAnswers, updateAnswerText, type AnswerRow } from '../../db/repositories/answers.js';
 import { reviseChapterOfAnswer } from '../../db/repositories/biographies.js';
-import { createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
+import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { Media } from '../../schemas/media.js';
 import type { Answer, AnswerChanges, AnswerInput } from '../../schemas/stories.js';
@@ -30,6 +22,15 @@ function requireAnswer({ database }: Context, userId: string, id: string): Answe
   const answer = findVisibleAnswer(database, { viewerId: userId, id });
   if (!answer) throw createNotFoundError('answer', id);
   return answer;
+}
+
+/** Bounds the cost of `getBiography`, which returns every answer about `subjectPersonId`. */
+function assertBiographyWithinLimits({ database }: Context, subjectPersonId: string): void {
+  const { answerCount, textLength } = measureSubjectAnswers(database, subjectPersonId);
+  if (answerCount > LIMITS.biographyAnswerCount || textLength > LIMITS.biographyLength) {
+    const limits = `${LIMITS.biographyAnswerCount} answers or ${LIMITS.biographyLength} characters`;
+    throw new ApiError(409, 'BIOGRAPHY_FULL', `The answers about person "${subjectPersonId}" would exceed ${limits}.`);
+  }
 }
 
 function attachAnswerMedia(context: Context, answer: AnswerRow, mediaIds: string[]): Media[] {
@@ -90,6 +91,7 @@ export function createAnswer(
       createdAt: getTimestamp(context.clock),
     };
     insertAnswer(context.database, answer);
+    assertBiographyWithinLimits(context, subject.id);
     const media = attachAnswerMedia(context, answer, input.mediaIds ?? []);
     announceChange(context, { type: 'answer', id });
 
@@ -118,6 +120,7 @@ export function updateAnswer(context: Context, userId: string, id: string, chang
 
     announceChange(context, { type: 'answer', id });
     updateAnswerText(context.database, answer);
+    if (text.length > stored.text.length) assertBiographyWithinLimits(context, answer.subjectPersonId);
     applyRetraction(context, id);
     const media = attachAnswerMedia(context, answer, applyListEdit(previousMediaIds, changes.mediaIds));
     // A stored chapter has its own copy of the text, but shows the answer's media.

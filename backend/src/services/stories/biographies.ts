@@ -55,7 +55,7 @@ function compileSections(
   { member, personId, isEditor }: BiographyAccess,
 ): (theme: Theme, isChapterStored: boolean) => Section[] {
   const getIndex = (row: SectionRow): number => PROMPT_INDEXES.get(row.promptId) ?? 0;
-  const rows = listVisibleSections(context.database, { viewerId: member.userId, personId }).sort(
+  const rows = listVisibleSections(context.database, { viewerId: member.userId, personId, theme: null }).sort(
     (first, second) => getIndex(first) - getIndex(second),
   );
   const answerIds = rows.map((row) => row.answerId);

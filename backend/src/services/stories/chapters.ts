@@ -33,7 +33,7 @@ export function requireCurrentRevision(chapter: StoredChapter, revision: number)
 }
 
 function listThemeSections({ database }: Context, { member, personId }: BiographyAccess, theme: Theme): SectionRow[] {
-  return listVisibleSections(database, { viewerId: member.userId, personId }).filter((row) => row.theme === theme);
+  return listVisibleSections(database, { viewerId: member.userId, personId, theme });
 }
 
 /** Stores the chapter as compiled for `editor`, unless it is already stored. Later answers get the state 'offered'. */
@@ -59,9 +59,18 @@ export function ensureStoredChapter(context: Context, editor: BiographyAccess, t
 
 type SectionChanges = NonNullable<ChapterChanges['sections']>[number];
 
+/** One `mergeText` call can take tens of milliseconds. */
+const MAX_MERGE_COUNT = 1;
+
+function needsMerge(row: SectionRow, { text, base }: SectionChanges): boolean {
+  return text !== undefined && base?.text !== undefined && base.text !== (row.text ?? row.answerText);
+}
+
 /** Refuses an edit from an older `base` that would bring back words that the answer's author has removed since. */
-function mergeSectionText(row: SectionRow, { text: edited, base }: SectionChanges): string {
+function mergeSectionText(row: SectionRow, changes: SectionChanges): string {
+  const { text: edited, base } = changes;
   const current = row.text ?? row.answerText;
+  if (!needsMerge(row, changes)) return edited ?? current;
   const text = mergeText({ field: 'text', maxLength: LIMITS.answerLength, current, edited, base: base?.text });
   if (hasRemovedWord(text, base?.text ?? '', `${current} ${row.answerText}`)) {
     throw new ApiError(409, 'CHAPTER_CHANGED', `text has words that were removed from answer "${row.answerId}".`);
@@ -98,9 +107,14 @@ export function updateChapter(
     let hasChanged = title !== chapter.title;
 
     announceChange(context, { type: 'biography', id: personId });
+    let mergeCount = 0;
     for (const section of changes.sections ?? []) {
       const row = rows.find((candidate) => candidate.answerId === section.answerId);
       if (!row) throw createNotFoundError('answer', section.answerId);
+      if (needsMerge(row, section)) mergeCount += 1;
+      if (mergeCount > MAX_MERGE_COUNT) {
+        throw new ApiError(409, 'CHAPTER_CHANGED', `More than ${MAX_MERGE_COUNT} of sections changed since base.text.`);
+      }
       if (updateSection(context, chapter.id, row, section)) hasChanged = true;
     }
     if (hasChanged) reviseChapter(context.database, { id: chapter.id, title });

@@ -6,7 +6,7 @@ import { countCodePoints } from '../../schemas/common.js';
 const SENTENCE_BOUNDARY = /(?=\n)|(?<=[.!?])(?=\s)|(?<=[。！？])/;
 
 /** Bounds the quadratic comparison. Texts with more sentences that both sides changed are kept whole. */
-const MAX_SENTENCE_COUNT = 400;
+const MAX_SENTENCE_COUNT = 250;
 
 interface TextEdit {
   /** The field's name, for the error message. */
