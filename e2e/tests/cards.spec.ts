@@ -170,5 +170,7 @@ test('a member records a voice note for the card', async ({ server, openApp }) =
   await tapButton(page, 'Add to the card');
 
   await page.getByRole('button', { name: 'From Ann. Options' }).waitFor();
-  await expect.poll(async () => (await getCard(ann)).entries[0]).toMatchObject({ kind: 'voice', media: { kind: 'audio' } });
+  await expect
+    .poll(async () => (await getCard(ann)).entries[0])
+    .toMatchObject({ kind: 'voice', media: { kind: 'audio' } });
 });

@@ -364,7 +364,10 @@ it('merges two editors’ changes to different sentences of a section', async ()
 
 it('refuses an answer past biographyLength with BIOGRAPHY_FULL', async () => {
   const { app, ann, answerId } = await createDraft();
-  app.database.run('UPDATE answers SET text = :text WHERE id = :answerId', { answerId, text: 'a'.repeat(LIMITS.biographyLength - 20) });
+  app.database.run('UPDATE answers SET text = :text WHERE id = :answerId', {
+    answerId,
+    text: 'a'.repeat(LIMITS.biographyLength - 20),
+  });
   const input = { promptId: 'work-day', subjectPersonId: ann.personId, text: 'Up at five, every morning.' };
 
   expect((await ann.post(`${ann.familyPath}/answers`, input)).body.code).toBe('BIOGRAPHY_FULL');

@@ -70,7 +70,10 @@ export function listPromptAuthorPersonIds(
   );
 }
 
-export function measureSubjectAnswers(database: Database, subjectPersonId: string): { answerCount: number; textLength: number } {
+export function measureSubjectAnswers(
+  database: Database,
+  subjectPersonId: string,
+): { answerCount: number; textLength: number } {
   return database.get(
     'SELECT count(*) AS answerCount, total(length(text)) AS textLength FROM answers WHERE subject_person_id = :subjectPersonId',
     { subjectPersonId },

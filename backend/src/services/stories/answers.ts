@@ -2,7 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { toPage, toPageParameters, type Page, type PageRequest } from '../../db/pagination.js';
-import { deleteAnswerRow, deletePromptRequests, findVisibleAnswer, insertAnswer, listVisibleAnswers, measureSubjectAnswers, updateAnswerText, type AnswerRow } from '../../db/repositories/answers.js';
+import {
+  deleteAnswerRow,
+  deletePromptRequests,
+  findVisibleAnswer,
+  insertAnswer,
+  listVisibleAnswers,
+  measureSubjectAnswers,
+  updateAnswerText,
+  type AnswerRow,
+} from '../../db/repositories/answers.js';
 import { reviseChapterOfAnswer } from '../../db/repositories/biographies.js';
 import { ApiError, createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';

@@ -5,8 +5,8 @@ import { finishRecording, useIsRecording } from '../../hooks/media/activeRecordi
 /** Delays leaving the screen until a running recording has reached the form's draft. */
 export function RecordingGuard(): ReactNode {
   const navigation = useNavigation();
-  usePreventRemove(useIsRecording(), async ({ data }) => {
-    if (await finishRecording()) navigation.dispatch(data.action);
+  usePreventRemove(useIsRecording(), ({ data }) => {
+    void finishRecording().then((isFileKept) => isFileKept && navigation.dispatch(data.action));
   });
   return null;
 }

@@ -6,7 +6,7 @@ import { useDirectory } from '../people/useDirectory';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
-import { useWrite, type Write } from '../useWrite';
+import { useEdit, useWrite, type Edit, type Write } from '../useWrite';
 import { useUnsentWrites } from '../writes/useUnsentWrites';
 
 type CardSummary = Schemas['CardSummary'];
@@ -52,6 +52,16 @@ export function useSignCard(cardId: string): (content: EntryContent, personId: s
       { path: { cardId }, body: { kind, text, mediaId: media?.id, personId } },
       { summary: text, media: [media] },
     );
+}
+
+export interface EntryBody {
+  kind: Schemas['CardEntry']['kind'];
+  text: string;
+  mediaId: string | null;
+}
+
+export function useEditCardEntry(cardEntryId: string, initialBody: EntryBody): Edit<EntryBody> {
+  return useEdit('updateCardEntry', { cardEntryId }, initialBody);
 }
 
 export function useDeleteCardEntry(): Write<'deleteCardEntry'> {

@@ -2,6 +2,7 @@ import type { Schemas } from '../../api/types';
 import { matchesAnswerFilter } from '../../sync/features/stories';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
+import { useEdit, useWrite, type Edit, type Write } from '../useWrite';
 
 const PROMPTS_STALE_TIME_MS = 60 * 60_000;
 
@@ -40,4 +41,17 @@ export function usePromptAnswers(filter: { promptId: string; subjectPersonId?: s
   const query = useAnswers(filter);
   const latestMatches = useAnswers().data?.filter((answer) => matchesAnswerFilter(answer, filter)) ?? [];
   return { query, answers: query.data ?? (latestMatches.length > 0 ? latestMatches : undefined) };
+}
+
+export interface AnswerBody {
+  text: string;
+  mediaIds: string[];
+}
+
+export function useCreateAnswer(): Write<'createAnswer'> {
+  return useWrite('createAnswer');
+}
+
+export function useEditAnswer(answerId: string, initialBody: AnswerBody): Edit<AnswerBody> {
+  return useEdit('updateAnswer', { answerId }, initialBody);
 }

@@ -115,7 +115,8 @@ export const stories = {
   },
   errors: {
     CHAPTER_CHANGED: 'This chapter has changed since you opened it.',
-    BIOGRAPHY_FULL: 'This life story is full: it holds 1,000 answers or a million characters. Shorten or delete one to add more.',
+    BIOGRAPHY_FULL:
+      'This life story is full: it holds 1,000 answers or a million characters. Shorten or delete one to add more.',
     BIOGRAPHY_EMPTY: 'This story has no chapters yet. Answer a question first.',
     BIOGRAPHY_NOT_IN_REVIEW: 'This story hasn’t been sent for review yet.',
   },

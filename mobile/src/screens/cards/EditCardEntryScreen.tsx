@@ -5,10 +5,9 @@ import type { Schemas } from '../../api/types';
 import { CardLoader } from '../../components/cards/CardLoader';
 import { EntryFields, buildEntryContent, type EntryForm } from '../../components/cards/EntryFields';
 import { Button, CardSkeleton, ErrorNotice, GoneState, Screen } from '../../components/ui';
-import { type EntryContent } from '../../hooks/cards/useCards';
+import { useEditCardEntry, type EntryBody, type EntryContent } from '../../hooks/cards/useCards';
 import { useIsRecording, useSaveAfterRecording } from '../../hooks/media/activeRecording';
 import { useDraft } from '../../hooks/useDraft';
-import { useEdit } from '../../hooks/useWrite';
 import { useServerId } from '../../hooks/writes/useUnsentWrites';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -22,7 +21,7 @@ function buildEntryDraft(entry: CardEntry): EntryDraft {
   return { kind: entry.kind, text: entry.text, [entry.kind]: entry.media, openedEntry: entry };
 }
 
-function buildBody({ kind, text, media }: CardEntry | EntryContent): object {
+function buildBody({ kind, text, media }: CardEntry | EntryContent): EntryBody {
   return { kind, text, mediaId: media?.id ?? null };
 }
 
@@ -32,7 +31,7 @@ function EntryEditor({ card, entry }: { card: Schemas['BirthdayCard']; entry: Ca
   const isRecording = useIsRecording();
   const [initialDraft] = useState(() => buildEntryDraft(entry));
   const draft = useDraft(`cardEntryEdit:${entry.id}`, initialDraft);
-  const update = useEdit('updateCardEntry', { cardEntryId: entry.id }, buildBody(draft.value.openedEntry));
+  const update = useEditCardEntry(entry.id, buildBody(draft.value.openedEntry));
   const content = buildEntryContent(draft.value);
 
   const saveEntry = useSaveAfterRecording(() => {

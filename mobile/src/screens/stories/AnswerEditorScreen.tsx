@@ -19,11 +19,16 @@ import {
   TextField,
 } from '../../components/ui';
 import { useIsRecording, useSaveAfterRecording } from '../../hooks/media/activeRecording';
-import { usePrompt, usePrompts } from '../../hooks/stories/useQuestions';
+import {
+  useCreateAnswer,
+  useEditAnswer,
+  usePrompt,
+  usePrompts,
+  type AnswerBody,
+} from '../../hooks/stories/useQuestions';
 import { useSubject } from '../../hooks/stories/useSubject';
 import { useDraft } from '../../hooks/useDraft';
 import { useMembership } from '../../hooks/useSession';
-import { useEdit, useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatQuestion } from '../../utils/stories';
 import { isWithinLimit } from '../../utils/text';
@@ -33,7 +38,7 @@ interface AnswerDraft {
   photo: MediaItem | null;
   recording: MediaItem | null;
   /** The answer as the draft started, so that saving a restored draft sends only its own changes. */
-  openedBody?: { text: string; mediaIds: string[] };
+  openedBody?: AnswerBody;
 }
 
 export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEditor'>): ReactNode {
@@ -42,7 +47,7 @@ export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEdi
   const { familyId } = useMembership();
   const prompt = usePrompt(promptId);
   const subject = useSubject(subjectPersonId);
-  const creation = useWrite('createAnswer');
+  const creation = useCreateAnswer();
   const isRecording = useIsRecording();
   const findMedia = (kind: MediaItem['kind']): MediaItem | null =>
     answer?.media.find((item) => item.kind === kind) ?? null;
@@ -53,7 +58,7 @@ export function AnswerEditorScreen({ route, navigation }: ScreenProps<'AnswerEdi
     recording: findMedia('audio'),
     openedBody: currentBody,
   });
-  const update = useEdit('updateAnswer', { answerId: answer?.id ?? '' }, draft.value.openedBody ?? currentBody);
+  const update = useEditAnswer(answer?.id ?? '', draft.value.openedBody ?? currentBody);
 
   const { text, photo, recording } = draft.value;
   const media = [photo, recording].filter((item) => item !== null);
