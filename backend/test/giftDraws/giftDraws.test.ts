@@ -7,7 +7,7 @@ import {
   revealReceiverId,
   revealReceiverIds,
 } from '../support/giftDraws.js';
-import { addManagedProfile, createEvent, listNotificationKinds, PICNIC } from '../support/planning.js';
+import { addManagedProfile, listNotificationKinds, PICNIC } from '../support/planning.js';
 import { createTestFamily } from '../support/testApp.js';
 
 function addCouple(first, second, coupleStatus = 'married') {

@@ -9,6 +9,9 @@ interface IndexedAirport {
 
 const NON_AIRLINE_NAME = /seaplane|heliport|air (force )?base|executive|municipal/i;
 
+/** By IATA code: the common names that the data lacks. */
+const AIRPORT_ALIASES: Record<string, string> = { HND: 'Haneda', ITM: 'Itami', LAS: 'Harry Reid', LGA: 'LaGuardia' };
+
 let airportIndex: IndexedAirport[] | undefined;
 
 /** The data has no passenger numbers, so the order is by the city's airport count and then by the airport's name. */
@@ -33,7 +36,9 @@ export function getAirportIndex(): IndexedAirport[] {
   airportIndex ??= sortByProminence(getAllAirports()).map((airport) => ({
     airport,
     cityWords: joinSearchWords(airport.city),
-    allWords: joinSearchWords(`${airport.iata} ${airport.name} ${airport.city} ${airport.countryName}`),
+    allWords: joinSearchWords(
+      [airport.iata, airport.name, AIRPORT_ALIASES[airport.iata], airport.city, airport.countryName].join(' '),
+    ),
   }));
   return airportIndex;
 }

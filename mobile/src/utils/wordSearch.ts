@@ -1,8 +1,10 @@
 import { normalizeForSearch } from './text';
 
-/** The normalized words of `text`, each after one space: " st john s" for "St. John's". */
+/** The normalized words of `text`, each after one space: " st johns" for "St. John's". */
 export function joinSearchWords(text: string): string {
-  const words = normalizeForSearch(text).split(/[\s.,'’()/–-]+/);
+  const words = normalizeForSearch(text)
+    .replace(/['’]/g, '')
+    .split(/[\s.,()/–-]+/);
   return words.flatMap((word) => (word ? ` ${word}` : [])).join('');
 }
 

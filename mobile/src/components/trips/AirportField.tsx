@@ -32,8 +32,8 @@ export function AirportField({ control, side, onTimeZoneChange }: AirportFieldPr
   function listOptions(searchText: string): SearchOption<AirportChoice>[] {
     const options = searchAirports(searchText).map((match) => ({
       key: match.iata,
-      title: t('trips.form.airportChoice', { city: match.city, code: match.iata }),
-      subtitle: `${match.name} · ${match.countryName}`,
+      title: match.name,
+      subtitle: `${match.iata} · ${match.city}, ${match.countryName}`,
       isSelected: match.iata === airport.value,
       value: { airport: match.iata, city: match.city, timeZone: match.timezone },
     }));

@@ -21,7 +21,7 @@ function formatArrivalTime(t: TFunction, { localStart, localEnd }: TripItem): st
   const dayCount = differenceInCalendarDays(parseLocalTime(localEnd), parseLocalTime(localStart));
   const time = formatTime(parseLocalTime(localEnd));
   if (dayCount === 0) return time;
-  return `${time} ${dayCount > 0 ? t('trips.daysLater', { count: dayCount }) : t('trips.dayBefore')}`;
+  return `${time}\n${dayCount > 0 ? t('trips.daysLater', { count: dayCount }) : t('trips.dayBefore')}`;
 }
 
 function FlightEnd(props: { airport: string; city: string; time: string; align: 'left' | 'right' }): ReactNode {

@@ -10,6 +10,9 @@ describe('searchAirports', () => {
     ['Sydney', 'SYD', 'Australia/Sydney'],
     ['São Paulo Guarulhos', 'GRU', 'America/Sao_Paulo'],
     ['heathrow', 'LHR', 'Europe/London'],
+    ['ohare', 'ORD', 'America/Chicago'],
+    ['O’Hare', 'ORD', 'America/Chicago'],
+    ['Haneda', 'HND', 'Asia/Tokyo'],
     ['jfk', 'JFK', 'America/New_York'],
     ['man', 'MAN', 'Europe/London'],
   ])('returns for %j first %s in %s', (searchText, iata, timezone) => {

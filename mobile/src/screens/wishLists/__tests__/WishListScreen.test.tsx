@@ -22,6 +22,33 @@ describe('WishListScreen', () => {
     expect(await screen.findByText(/needs an internet connection/)).toBeOnTheScreen();
   });
 
+  it('explains a claim that another relative made first', async () => {
+    const { owner, relative, item, params } = await createWishList();
+    const otherRelative = await createMember('Cleo', { familyId: owner.familyId });
+    const { runtime } = await renderApp({ member: relative, route: 'WishList', params });
+    const claimButton = await screen.findByRole('button', { name: 'Claim Tulip bulbs' });
+    runtime.socket.off('resource:changed');
+    await otherRelative.api.put(`/api/wish-items/${item.id}/claim`, {});
+
+    await userEvent.press(claimButton);
+
+    expect(await screen.findByText('That gift is already taken.')).toBeOnTheScreen();
+  });
+
+  it('lets the claimer mark a gift idea as given', async () => {
+    const { owner, relative, params } = await createWishList();
+    const { data: idea } = await relative.api.post(`${relative.familyPath}/gift-ideas`, {
+      personId: owner.personId,
+      title: 'Kite',
+    });
+    await relative.api.put(`/api/gift-ideas/${idea.id}/claim`, {});
+    await renderApp({ member: relative, route: 'WishList', params });
+
+    for (const name of [/^Kite/, 'Mark as given']) await pressButton(name);
+
+    expect(await screen.findByText('Given')).toBeOnTheScreen();
+  });
+
   it('sends the owner’s thanks to the claimer', async () => {
     const { owner, relative, item, params } = await createWishList();
     await relative.api.put(`/api/wish-items/${item.id}/claim`, {});
