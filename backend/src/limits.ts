@@ -73,7 +73,7 @@ export const LIMITS = {
   journalHtmlLength: 200_000,
   journalPhotoCount: 100,
   journalNestingDepth: 50,
-  journalElementCount: 10_000,
+  journalMarkupCount: 15_000,
   descendantCount: 1000,
   searchQueryLength: 200,
 

@@ -90,7 +90,10 @@ describe('a false death report', () => {
     await finalizeDeath(app, ben, cleo, dan);
     const { body: invite } = await ann.post(`${familyPath}/invites`, { relationType: 'child' });
 
-    await ben.post('/api/invite-acceptances', { invite: { token: invite.url.split('/').at(-1) } });
+    await ben.post('/api/invite-acceptances', {
+      invite: { token: invite.url.split('/').at(-1) },
+      profile: { name: 'Ben' },
+    });
 
     expect(await fetchProfile(ann, ben.personId)).toMatchObject({ kind: 'member', deathDate: null, deathReport: null });
   });

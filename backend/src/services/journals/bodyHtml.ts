@@ -12,6 +12,7 @@ interface SanitizedBody {
 
 const BLOCK_TAGS = ['p', 'h1', 'h2', 'h3', 'ul', 'ol', 'li', 'blockquote', 'br', 'img'];
 const STORED_PHOTO_PATTERN = /<img data-media-id="([\w-]+)" \/>/g;
+const MARKUP_PATTERN = /<[^<>]*>|[<>&]/g;
 const TEXT_ENTITIES: Record<string, string> = { '&lt;': '<', '&gt;': '>', '&amp;': '&' };
 
 function readMediaId({ src = '', 'data-media-id': mediaId }: Attributes): string | undefined {
@@ -32,25 +33,22 @@ function extractText(sanitizedHtml: string): string {
     .replace(/\s+/g, ' ');
 }
 
-/** Ends the parse at a limit. The parser's time per tag grows with the depth, which `nestingLimit` does not bound. */
-function createStructureLimits(): Pick<IOptions, 'onOpenTag' | 'onCloseTag'> {
-  const { journalNestingDepth, journalElementCount } = LIMITS;
+/** Each match is a separate event of the parser, so their count determines its time. */
+function assertMarkupWithinLimit(html: string): void {
+  const markupCount = html.match(MARKUP_PATTERN)?.length ?? 0;
+  if (markupCount <= LIMITS.journalMarkupCount) return;
+  const message = `bodyHtml has ${markupCount} tags and entities; the limit is ${LIMITS.journalMarkupCount}.`;
+  throw new ApiError(400, 'LIMIT_EXCEEDED', message);
+}
+
+/** Ends the parse at the limit. The parser's time per tag grows with the depth, which `nestingLimit` does not bound. */
+function createNestingLimit(): Pick<IOptions, 'onOpenTag' | 'onCloseTag'> {
   let depth = 0;
-  let elementCount = 0;
   return {
     onOpenTag() {
       depth += 1;
-      elementCount += 1;
-      if (depth > journalNestingDepth) {
-        throw new ApiError(
-          400,
-          'LIMIT_EXCEEDED',
-          `bodyHtml exceeds the nesting limit of ${journalNestingDepth} elements.`,
-        );
-      }
-      if (elementCount > journalElementCount) {
-        throw new ApiError(400, 'LIMIT_EXCEEDED', `bodyHtml exceeds the limit of ${journalElementCount} elements.`);
-      }
+      if (depth <= LIMITS.journalNestingDepth) return;
+      throw new ApiError(400, 'LIMIT_EXCEEDED', `bodyHtml exceeds the nesting limit of ${LIMITS.journalNestingDepth}.`);
     },
     onCloseTag() {
       depth -= 1;
@@ -60,10 +58,11 @@ function createStructureLimits(): Pick<IOptions, 'onOpenTag' | 'onCloseTag'> {
 
 /** Keeps the allow-listed markup, web links, and the photos that `isPhotoAllowed` accepts. */
 export function sanitizeBody(html: string, isPhotoAllowed: (mediaId: string) => boolean): string {
+  assertMarkupWithinLimit(html);
   return sanitizeHtml(html, {
     allowedTags: [...BLOCK_TAGS, 'strong', 'em', 'a'],
     allowedAttributes: { a: ['href'], img: ['data-media-id'] },
-    ...createStructureLimits(),
+    ...createNestingLimit(),
     transformTags: {
       b: 'strong',
       i: 'em',

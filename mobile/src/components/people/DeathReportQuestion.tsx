@@ -25,7 +25,13 @@ function Question({ report, onClose }: { report: Schemas['OwnDeathReport']; onCl
   }
 
   return (
-    <Modal visible statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      aria-label={t('people.death.holderTitle')}
+      visible
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <ScrollView
         style={{ backgroundColor: colors.memorialTint }}
         contentContainerStyle={{
