@@ -33,7 +33,8 @@ test('captures EventForm', async ({ openApp }) => {
   await tapButton(page, 'Send invitations');
   await captureScreen(page, 'events-form-error');
   await tapButton(page, /^Time zone/);
-  await page.getByLabel('Type a city or country').fill('calg');
+  await page.getByLabel('Type a city or country').click();
+  await page.keyboard.type('USA');
   await captureScreen(page, 'events-time-zone');
 });
 

@@ -14,6 +14,18 @@ export interface ItineraryStep {
   date: string;
 }
 
+export const EMPTY_TRIP_ITEM_TEXTS = {
+  title: '',
+  detail: '',
+  flightNumber: '',
+  departureAirport: '',
+  departureCity: '',
+  arrivalAirport: '',
+  arrivalCity: '',
+  address: '',
+  confirmationCode: '',
+};
+
 type ItineraryGroup = [ItineraryStep, ...ItineraryStep[]];
 
 /** Returns a date whose fields equal those of `localTime` ("YYYY-MM-DDTHH:mm"), independent of the device's zone. */

@@ -1,23 +1,12 @@
 import type { RequestBody, Schemas } from '../../api/types';
 import { getDeviceTimeZone } from '../../utils/dates';
+import { EMPTY_TRIP_ITEM_TEXTS } from '../../utils/itinerary';
 import { splitLocalTime, type ZonedTime } from '../../utils/schedule';
 
 type Trip = Schemas['Trip'];
 type TripItem = Schemas['TripItem'];
 
-const EMPTY_TEXTS = {
-  title: '',
-  detail: '',
-  flightNumber: '',
-  departureAirport: '',
-  departureCity: '',
-  arrivalAirport: '',
-  arrivalCity: '',
-  address: '',
-  confirmationCode: '',
-};
-
-export type TripItemFormValues = typeof EMPTY_TEXTS & { personIds: string[]; start: ZonedTime; end: ZonedTime };
+export type TripItemFormValues = typeof EMPTY_TRIP_ITEM_TEXTS & { personIds: string[]; start: ZonedTime; end: ZonedTime };
 
 /** Infers the destination's time zone from the trip's `items`. */
 function inferDestinationZone({ items }: Trip): string {
@@ -32,7 +21,7 @@ export function createTripItemValues(trip: Trip, kind: TripItem['kind'], personI
     lodging: { start: { date, time: '15:00', timeZone }, end: { date: trip.endDate, time: '11:00', timeZone } },
     activity: { start: { date, time: '10:00', timeZone }, end: { date, time: '10:00', timeZone } },
   };
-  return { ...EMPTY_TEXTS, personIds, ...spans[kind] };
+  return { ...EMPTY_TRIP_ITEM_TEXTS, personIds, ...spans[kind] };
 }
 
 export function buildTripItemValues(item: TripItem): TripItemFormValues {

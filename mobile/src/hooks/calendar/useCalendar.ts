@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { invalidateOperations } from '../../api/queryClient';
 import type { OperationId } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
+import { listPathIds } from '../../sync/requestIds';
 import { getDeviceTimeZone, toCalendarDate } from '../../utils/dates';
 import { formatMonth } from '../../utils/monthGrid';
 import { addCalendarDays, type DateRange } from '../../utils/schedule';
@@ -11,6 +12,7 @@ import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
 import { useWrite } from '../useWrite';
+import { useUnsentWrites } from '../writes/useUnsentWrites';
 
 const UPCOMING_DAY_COUNT = 60;
 
@@ -36,6 +38,11 @@ export function useRefreshCalendar(): () => Promise<void> {
 export function useMonthPhoto(month: string): ApiQuery<'getMonthPhoto'> {
   const { familyId } = useMembership();
   return useApiQuery('getMonthPhoto', { path: { familyId, month } }, { isAvailableOffline: true });
+}
+
+/** `month` is not unique across families, so `PendingTag` alone would also mark another family's write. */
+export function useHasUnsentMonthPhoto(month: string): boolean {
+  return useUnsentWrites().some(({ request }) => listPathIds(request).includes(month));
 }
 
 /** Succeeds once the write is sent or queued. A null input restores the automatic photo of `month`. */

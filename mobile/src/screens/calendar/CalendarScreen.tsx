@@ -17,7 +17,7 @@ import {
   QueryView,
   Screen,
 } from '../../components/ui';
-import { useCalendarEntries, useRefreshCalendar } from '../../hooks/calendar/useCalendar';
+import { useCalendarEntries, useHasUnsentMonthPhoto, useRefreshCalendar } from '../../hooks/calendar/useCalendar';
 import { toCalendarDate } from '../../utils/dates';
 import { getMonthRange } from '../../utils/monthGrid';
 
@@ -30,6 +30,7 @@ export function CalendarScreen(): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const query = useCalendarEntries(getMonthRange(month));
   const refreshCalendar = useRefreshCalendar();
+  const hasUnsentPhoto = useHasUnsentMonthPhoto(month);
   const entries = query.data?.items ?? [];
   const date = month === currentMonth ? undefined : `${month}-01`;
 
@@ -57,7 +58,7 @@ export function CalendarScreen(): ReactNode {
           onPress={() => setMonth(currentMonth)}
         />
       )}
-      <PendingTag resourceId={month} />
+      {hasUnsentPhoto && <PendingTag resourceId={month} />}
       <QueryView isCompact query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {({ items }) => <Agenda month={month} entries={items} />}
       </QueryView>

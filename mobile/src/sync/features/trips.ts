@@ -1,5 +1,6 @@
 import type { RequestBody, Schemas } from '../../api/types';
 import { applyListEdit, type ListEdit } from '../../shared/listEdits.generated';
+import { EMPTY_TRIP_ITEM_TEXTS } from '../../utils/itinerary';
 import { splitLocalTime, toInstant } from '../../utils/schedule';
 import { splitRemovals } from '../edits';
 import { addItem, changeItem, changeItems, editPhoto } from '../items';
@@ -61,14 +62,7 @@ function buildTripItem(write: ShownWrite<'createTripItem'>): TripItem {
     localEnd: null,
     endsAt: null,
     endTimeZone: body.startTimeZone,
-    detail: '',
-    flightNumber: '',
-    departureAirport: '',
-    departureCity: '',
-    arrivalAirport: '',
-    arrivalCity: '',
-    address: '',
-    confirmationCode: '',
+    ...EMPTY_TRIP_ITEM_TEXTS,
     canEdit: true,
   };
   return write.response ?? editTripItem({ ...defaults, ...body }, {});
