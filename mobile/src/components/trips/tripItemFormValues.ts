@@ -6,7 +6,11 @@ import { splitLocalTime, type ZonedTime } from '../../utils/schedule';
 type Trip = Schemas['Trip'];
 type TripItem = Schemas['TripItem'];
 
-export type TripItemFormValues = typeof EMPTY_TRIP_ITEM_TEXTS & { personIds: string[]; start: ZonedTime; end: ZonedTime };
+export type TripItemFormValues = typeof EMPTY_TRIP_ITEM_TEXTS & {
+  personIds: string[];
+  start: ZonedTime;
+  end: ZonedTime;
+};
 
 /** Infers the destination's time zone from the trip's `items`. */
 function inferDestinationZone({ items }: Trip): string {

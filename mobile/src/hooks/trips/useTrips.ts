@@ -1,4 +1,4 @@
-import type { OperationId, RequestBody, Schemas } from '../../api/types';
+import type { RequestBody, Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
@@ -6,8 +6,6 @@ import { useEdit, useWrite } from '../useWrite';
 
 type Trip = Schemas['Trip'];
 type TripItem = Schemas['TripItem'];
-
-export const TRIP_QUERIES: OperationId[] = ['getTrip', 'getTripItem', 'listCalendarEntries'];
 
 export function useTrip(tripId: string | undefined): ApiQuery<'getTrip'> {
   return useApiQuery(
