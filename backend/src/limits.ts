@@ -41,6 +41,11 @@ export const LIMITS = {
 
   bioLength: 2000,
   treePersonCount: 100_000,
+  personLinkCount: 500,
+  extraLinkCount: 20,
+  relationSearchLinkCount: 5000,
+  relationChainLength: 50,
+  lineagePersonCount: 10_000,
   objectionDays: 7,
   unconfirmedDeathReportDays: 30,
   confirmerMembershipDays: 30,

@@ -21,6 +21,11 @@ test('captures the flow of a received invite', async ({ server, openApp }) => {
   await navigateTo(memberPage, 'AcceptInvite', { token });
   await findText(memberPage, 'invited you').waitFor();
   await captureScreen(memberPage, 'invites-accept');
+
+  const { page: inviterPage } = await openApp('emma');
+  await navigateTo(inviterPage, 'AcceptInvite', { token });
+  await findText(inviterPage, 'You’re already in').waitFor();
+  await captureScreen(inviterPage, 'invites-own-family');
 });
 
 test('captures the flow of creating an invite', async ({ openApp }) => {
@@ -29,6 +34,8 @@ test('captures the flow of creating an invite', async ({ openApp }) => {
   await captureScreen(page, 'families-switcher');
   await tapButton(page, 'Invite a relative');
   await findText(page, 'Waiting to join').waitFor();
+  await page.getByRole('radio', { name: 'Child' }).click();
+  await captureScreen(page, 'invites-child');
   await page.getByRole('radio', { name: 'Someone else' }).click();
   await captureScreen(page, 'invites-someone-else');
 });

@@ -51,6 +51,44 @@ test('captures PersonProfile', async ({ openApp }) => {
   await captureScreen(page, 'people-profile-menu');
 });
 
+test('captures a merge and its offer', async ({ server, openApp }) => {
+  const member = await server.createMember('Edith Lane');
+  const sibling = await server.createMember('Paul Lane', { familyId: member.familyId });
+  const createPerson = (details) => sibling.api.post(`${member.familyPath}/people`, { kind: 'placeholder', ...details });
+  const kept = await createPerson({ name: 'Mum', birthDate: '1960', bio: 'Keeps bees.' });
+  await createPerson({ name: 'Ida Lane', birthDate: '1960-05-14', bio: 'Taught at the village school.' });
+  const duplicate = await createPerson({ name: 'Edie Lane', birthDate: '1984-03-02', bio: 'Sings alto.' });
+  await sibling.api.post(`/api/people/${member.personId}/merge`, { duplicatePersonId: duplicate.id });
+  const { page } = await openApp(member);
+  await navigateTo(page, 'MergePeople', { personId: kept.id });
+  await tapButton(page, /The same person as/);
+  await page.getByRole('radio', { name: /Ida Lane/ }).click();
+  await findText(page, '14 May 1960').waitFor();
+  await captureScreen(page, 'people-merge');
+  await openProfile(page, member, 'Edith');
+  await page.getByRole('checkbox', { name: /Sings alto/ }).click();
+  await captureScreen(page, 'people-offer');
+});
+
+test('captures half siblings and long relation words', async ({ server, openApp }) => {
+  const member = await server.createMember('Edith Lane');
+  const addRelative = async (personId, relation, name, links = {}) =>
+    (await member.api.post(`/api/people/${personId}/relatives`, { relation, relative: { name, kind: 'placeholder' }, ...links })).id;
+  const motherId = await addRelative(member.personId, 'parent', 'Ida Lane');
+  const fatherId = await addRelative(member.personId, 'parent', 'Dr. Walter Tate');
+  await addRelative(motherId, 'child', 'Paul Lane');
+  await addRelative(await addRelative(fatherId, 'partner', 'June Holt', { coupleStatus: 'former' }), 'parent', 'Ray Holt');
+  const { page } = await openApp(member);
+  await openTree(page);
+  await findText(page, 'Walter').waitFor();
+  await tapButton(page, 'Zoom out');
+  await page.waitForTimeout(400);
+  await captureScreen(page, 'people-tree-half-sibling');
+  await navigateTo(page, 'NewProfile', { kind: 'child' });
+  await findText(page, 'Someone else in the tree').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'people-new-child');
+});
+
 test('captures a death report', async ({ server, openApp }) => {
   const holder = await server.createMember('Edith Lane');
   const reporter = await server.createMember('Paul Lane', { familyId: holder.familyId });

@@ -6,7 +6,7 @@ const findCard = (page, label) => page.getByRole('button', { name: label, exact:
 async function addRelative(page, cardLabel, action, name) {
   await tapButton(page, cardLabel);
   await tapButton(page, action);
-  await page.getByLabel('Full name').fill(name);
+  await page.getByLabel('Full name').pressSequentially(name);
   await tapButton(page, 'Add to the tree');
 }
 
@@ -18,6 +18,23 @@ test('acceptance 2: a parent’s other child reads "sibling"', async ({ server, 
   await addRelative(page, 'Cora, parent', 'Add a child', 'Dev');
 
   await expect(findCard(page, 'Dev, sibling')).toContainText('sibling');
+});
+
+test('a sibling is not linked to a parent who was unlinked', async ({ server, openApp }) => {
+  const page = await openApp(await server.createMember('Ann'));
+  await openTree(page);
+  await addRelative(page, 'Ann, you', 'Add a parent', 'Cora');
+  await tapButton(page, 'Ann, you');
+  await tapButton(page, 'View profile');
+  await tapButton(page, 'Change the link to Cora');
+  await tapButton(page, 'Remove the link');
+  await findText(page, 'Unlink Ann and Cora?').waitFor();
+  await tapButton(page, 'Remove the link');
+  await tapButton(page, 'Back');
+
+  await addRelative(page, 'Ann, you', 'Add a sibling', 'Eve');
+
+  await expect(findCard(page, 'Unknown parent, parent')).toBeVisible();
 });
 
 test('a relative’s change appears in an open tree', async ({ server, openApp }) => {

@@ -5,7 +5,7 @@ import { idSchema, nameSchema, partialDateSchema } from './common.js';
 export const profileInputSchema = z.object({
   name: nameSchema,
   birthDate: partialDateSchema.nullable().default(null),
-  photoId: idSchema.optional(),
+  photoId: idSchema.nullish(),
 });
 
 export type ProfileInput = z.infer<typeof profileInputSchema>;

@@ -13,11 +13,15 @@ const warningSchema = z
       'unreadableDate',
       'missingPerson',
       'ancestryCycle',
+      'impossibleLink',
+      'tooManyLinks',
     ]),
     count: z.number(),
     examples: z.array(z.string()),
   })
   .meta({ id: 'GedcomWarning' });
+
+const filePersonSchema = z.object({ name: z.string(), birthDate: z.string().nullable(), deathDate: z.string().nullable() });
 
 const recordIndexSchema = z.number().int().min(0).describe('An index into the preview’s `people`.');
 
@@ -28,7 +32,7 @@ export const gedcomPreviewSchema = z
     parentEdgeCount: z.number(),
     partnerEdgeCount: z.number(),
     warnings: z.array(warningSchema),
-    people: z.array(z.object({ name: z.string(), birthDate: z.string().nullable(), deathDate: z.string().nullable() })),
+    people: z.array(filePersonSchema),
     matches: z.array(
       z.object({
         index: recordIndexSchema,
@@ -56,6 +60,27 @@ export const gedcomImportSchema = z
   })
   .meta({ id: 'GedcomImport' });
 
+function createSampleSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ count: z.ZodNumber; items: z.ZodArray<Item> }> {
+  return z.object({ count: z.number(), items: z.array(itemSchema).describe(`The first ${LIMITS.pageSize}.`) });
+}
+
+const recordPersonSchema = filePersonSchema.extend({ personId: z.string() });
+
+export const gedcomUndoPreviewSchema = z
+  .object({
+    removedPeople: createSampleSchema(recordPersonSchema),
+    keptPeople: createSampleSchema(
+      recordPersonSchema.extend({ reason: z.enum(['joined', 'edited', 'invited', 'reimported', 'linked']) }),
+    ),
+    removedLinks: createSampleSchema(
+      z.object({ id: z.string(), type: z.enum(['parent', 'partner']), fromName: z.string(), toName: z.string() }),
+    ).describe('The links between people who were in the tree before the import.'),
+  })
+  .meta({ id: 'GedcomUndoPreview' });
+
+export type GedcomUndoPreview = z.infer<typeof gedcomUndoPreviewSchema>;
 export type GedcomWarning = z.infer<typeof warningSchema>;
 export type GedcomPreview = z.infer<typeof gedcomPreviewSchema>;
 export type GedcomMatch = z.infer<typeof gedcomCommitSchema>['matches'][number];

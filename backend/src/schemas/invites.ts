@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailSchema, idSchema } from './common.js';
 import { mediaSchema } from './media.js';
+import { extraLinkIdsSchema } from './people.js';
 
 /** The invitee's relation to `relatedPersonId`. "self" links the invitee's account to that Person. */
 const relationTypeSchema = z.enum(['partner', 'parent', 'child', 'self']);
@@ -10,6 +11,8 @@ export const inviteInputSchema = z.object({
   relationType: relationTypeSchema,
   /** The inviter's own Person by default. */
   relatedPersonId: idSchema.optional(),
+  parentIds: extraLinkIdsSchema.optional().describe('The invitee’s further parents: people, or the caller’s invites.'),
+  childIds: extraLinkIdsSchema.optional().describe('The invitee’s further children: people, or the caller’s invites.'),
 });
 
 export const inviteSchema = z
@@ -28,11 +31,14 @@ export const inviteSchema = z
 export const invitePreviewSchema = z
   .object({
     id: z.string(),
+    familyId: z.string(),
     familyName: z.string(),
     inviterName: z.string(),
     inviterPhoto: mediaSchema.nullable(),
     /** The name of the Person that a "self" invite links to. */
     inviteeName: z.string().nullable(),
+    inviteeBirthDate: z.string().nullable(),
+    inviteePhoto: mediaSchema.nullable(),
   })
   .meta({ id: 'InvitePreview' });
 

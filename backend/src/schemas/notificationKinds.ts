@@ -97,6 +97,7 @@ export const notificationKindSchema = z
     'ownTimeCapsuleOpened',
     // people
     'guardianAdded',
+    'profileDetailsOffered',
     'deathReported',
     'ownDeathReported',
     'deathReportCancelled',

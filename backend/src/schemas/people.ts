@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { createTextSchema, idListSchema, idSchema, nameSchema, partialDateSchema } from './common.js';
+import { createTextSchema, idSchema, nameSchema, partialDateSchema } from './common.js';
+import { createBaseSchema } from './edits.js';
 import { mediaSchema } from './media.js';
 
 export const personParamsSchema = z.object({ personId: idSchema });
@@ -21,6 +22,7 @@ export const personSchema = z
     deathDate: z.string().nullable(),
     isDeceased: z.boolean(),
     isAdmin: z.boolean(),
+    isUnknownParent: z.boolean().describe('A placeholder that joins siblings. Their next real parent replaces it.'),
     isPremium: z.boolean(),
     guardianIds: z.array(z.string()),
     photo: mediaSchema.nullable(),
@@ -52,25 +54,40 @@ const deathReportSchema = z
   })
   .meta({ id: 'DeathReport' });
 
+const profileOfferSchema = z
+  .object({
+    id: z.string(),
+    name: z.string().nullable(),
+    calledName: z.string().nullable(),
+    birthDate: z.string().nullable(),
+    deathDate: z.string().nullable(),
+    bio: z.string().nullable(),
+    photo: mediaSchema.nullable(),
+  })
+  .meta({ id: 'ProfileOffer' });
+
 export const profileSchema = personSchema
   .extend({
     bio: z.string(),
     isPetCardEnabled: z.boolean(),
     hasAccount: z.boolean().describe('True for a member, and for a former member whose account still exists.'),
     canEdit: z.boolean(),
+    offers: z.array(profileOfferSchema).describe('Details of merged duplicates, for the member or the guardians.'),
     deathReport: deathReportSchema.nullable(),
     relationChain: z
       .array(z.object({ step: relationStepSchema, person: personSchema }))
-      .describe('From the viewer to this person. `step` is what each person is to the one before.'),
+      .describe('From the viewer to this person. `step` is what each person is to the one before. Empty past the search limits.'),
     relatives: z.array(z.object({ step: relationStepSchema, relationship: relationshipSchema, person: personSchema })),
   })
   .meta({ id: 'Profile' });
+
+const bioSchema = createTextSchema(LIMITS.bioLength);
 
 export const personInputSchema = z.object({
   name: nameSchema,
   calledName: nameSchema.nullish(),
   kind: personKindSchema.exclude(['member']),
-  bio: createTextSchema(LIMITS.bioLength).optional(),
+  bio: bioSchema.optional(),
   birthDate: partialDateSchema.nullish(),
   deathDate: partialDateSchema.nullish(),
   isDeceased: z.boolean().optional(),
@@ -78,7 +95,7 @@ export const personInputSchema = z.object({
   photoId: idSchema.nullish(),
 });
 
-export const personChangesSchema = personInputSchema.partial();
+export const personChangesSchema = personInputSchema.extend({ base: createBaseSchema({ bio: bioSchema }) }).partial();
 
 export const relationshipInputSchema = z.object({
   type: relationshipTypeSchema,
@@ -87,21 +104,24 @@ export const relationshipInputSchema = z.object({
   coupleStatus: coupleStatusSchema.nullish(),
 });
 
+export const extraLinkIdsSchema = z.array(idSchema).max(LIMITS.extraLinkCount);
+
 export const relativeInputSchema = z.object({
   relation: z.enum(['parent', 'child', 'partner', 'sibling']),
   relative: z.union([z.object({ personId: idSchema }), personInputSchema]),
   coupleStatus: coupleStatusSchema.optional(),
-  parentPersonIds: idListSchema
+  parentPersonIds: extraLinkIdsSchema
     .optional()
     .describe('For a child, the further parents. For a sibling, the shared parents; the default is all.'),
+  childPersonIds: extraLinkIdsSchema.optional().describe('For a parent or a partner, their further children.'),
   partnerPersonId: idSchema.optional().describe('For a parent, their partner.'),
 });
 
 export type Person = z.infer<typeof personSchema>;
 export type PersonKind = z.infer<typeof personKindSchema>;
 export type CoupleStatus = z.infer<typeof coupleStatusSchema>;
-export type RelationStep = z.infer<typeof relationStepSchema>;
 export type Tree = z.infer<typeof treeSchema>;
+export type ProfileOffer = z.infer<typeof profileOfferSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type DeathReport = z.infer<typeof deathReportSchema>;
 export type PersonInput = z.infer<typeof personInputSchema>;

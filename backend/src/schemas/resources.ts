@@ -9,6 +9,7 @@ export const resourceTypeSchema = z
     'report',
     'archive',
     'person',
+    'profileOffer',
     'post',
     'comment',
     'card',

@@ -27,6 +27,35 @@ describe('sign-up', () => {
     expect((await signIn(app)).status).toBe(200);
   });
 
+  it('returns isPasswordDropped for a confirmation on another device', async () => {
+    const app = await createTestApp();
+    await signUp(app);
+
+    const { body } = await app.anonymous.post('/api/auth/confirm-email', { token: readMailLinkToken(app, email) });
+
+    expect(body.isPasswordDropped).toBe(true);
+  });
+
+  it('accepts a password that is typed again on another device', async () => {
+    const app = await createTestApp();
+    await signUp(app);
+
+    await app.anonymous.post('/api/auth/confirm-email', { token: readMailLinkToken(app, email), password });
+
+    expect((await signIn(app)).status).toBe(200);
+  });
+
+  it('sets the password when the first device signs in after a confirmation on another', async () => {
+    const app = await createTestApp();
+    const { body } = await signUp(app);
+    await app.anonymous.post('/api/auth/confirm-email', { token: readMailLinkToken(app, email) });
+    await app.anonymous.post('/api/auth/codes', { email });
+
+    await app.anonymous.post('/api/auth/verify-code', { email, code: readMailCode(app, email), ...body });
+
+    expect((await signIn(app)).status).toBe(200);
+  });
+
   it('refuses the password before confirmation', async () => {
     const app = await createTestApp();
     await signUp(app);

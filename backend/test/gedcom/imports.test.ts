@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createProfile, createTreeBuilder, fetchRelations, fetchTree } from '../people/support.js';
 import { createTestApp, createTestFamily } from '../support/testApp.js';
-import { importFile, previewFile, SMALL_FAMILY_FILE } from './support.js';
+import { buildGedcom, importFile, previewFile, SMALL_FAMILY_FILE } from './support.js';
 
 async function createImporter() {
   return (await createTestApp()).addMember('Ann');
@@ -73,6 +73,41 @@ describe('GEDCOM import', () => {
     await createProfile(ann, 'Søren Holm', 'placeholder', { birthDate: '1980' });
 
     expect((await previewFile(ann, SMALL_FAMILY_FILE)).body.matches).toEqual([]);
+  });
+
+  it.each([
+    ['a living member', (ann) => ann.patch(`/api/people/${ann.personId}`, { name: 'John Smith' })],
+    ['a placeholder without dates', (ann) => createProfile(ann, 'John Smith', 'placeholder')],
+    ['someone born after that', (ann) => createProfile(ann, 'John Smith', 'memorial', { birthDate: '1950' })],
+    ['someone who died in another year', (ann) => createProfile(ann, 'John Smith', 'memorial', { deathDate: '1990' })],
+  ])('does not match a record that died in 1851 to %s', async (_title, addNamesake) => {
+    const ann = await createImporter();
+    await addNamesake(ann);
+
+    const { body } = await previewFile(ann, buildGedcom(['0 @I1@ INDI', '1 NAME John /Smith/', '1 DEAT', '2 DATE 1851']));
+
+    expect(body.matches).toEqual([]);
+  });
+
+  it('warns about a parent who is also a partner, and keeps the link', async () => {
+    const file = SMALL_FAMILY_FILE.replace('0 TRLR', '0 @F2@ FAM\n1 HUSB @I1@\n1 WIFE @I3@\n0 TRLR');
+
+    const { body } = await previewFile(await createImporter(), file);
+
+    expect(body).toMatchObject({
+      partnerEdgeCount: 2,
+      warnings: [{ code: 'impossibleLink', examples: ['Søren Holm – Annika Holm'] }],
+    });
+  });
+
+  it('skips the links past personLinkCount with a warning', async () => {
+    const indexes = Array.from({ length: 502 }, (_item, index) => index);
+    const people = indexes.flatMap((index) => [`0 @I${index}@ INDI`, `1 NAME P${index}`]);
+    const family = ['0 @F1@ FAM', '1 HUSB @I0@', ...indexes.slice(1).map((index) => `1 CHIL @I${index}@`)];
+
+    const { body } = await previewFile(await createImporter(), buildGedcom([...people, ...family]));
+
+    expect(body).toMatchObject({ parentEdgeCount: 500, warnings: [{ code: 'tooManyLinks', count: 1 }] });
   });
 
   it('adds nothing when the same file is imported with its suggested matches', async () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { getRelationKey } from '../../src/services/people/relationKeys.js';
-import { inferRelations } from '../../src/services/people/relations.js';
+import { getRelationKey } from '../../src/shared/relationKeys.js';
+import { inferRelations } from '../../src/shared/relationSearch.js';
 
 /** U is a step to a parent, D to a child, P to a partner and F to a former partner. */
 function buildPath(path, prefix = 'n') {

@@ -6,7 +6,7 @@ import { CARD_QUERIES, CARD_WRITES } from './features/cards';
 import { EVENT_QUERIES, EVENT_WRITES } from './features/events';
 import { GEDCOM_QUERIES } from './features/gedcom';
 import { GIFT_IDEA_QUERIES, GIFT_IDEA_WRITES } from './features/giftIdeas';
-import { INVITE_QUERIES } from './features/invites';
+import { INVITE_QUERIES, INVITE_WRITES } from './features/invites';
 import { JOURNAL_QUERIES, JOURNAL_WRITES } from './features/journals';
 import { KEEPSAKE_QUERIES } from './features/keepsakes';
 import { MEDIA_QUERIES } from './features/media';
@@ -34,6 +34,7 @@ const WRITES = {
   ...MESSAGE_WRITES,
   ...NOTIFICATION_WRITES,
   ...PERSON_WRITES,
+  ...INVITE_WRITES,
   ...POST_WRITES,
   ...REPORT_WRITES,
   ...STORY_WRITES,

@@ -1,9 +1,10 @@
 import type { PersonInput, RelativeInput } from '../../../src/schemas/people.js';
-import { updatePerson } from '../../../src/services/people/profiles.js';
+import { mergePeople } from '../../../src/services/people/merge.js';
+import { createPerson, updatePerson } from '../../../src/services/people/profiles.js';
 import { addRelative } from '../../../src/services/people/relatives.js';
 import type { DemoSeed } from '../demo.js';
 
-const seedPeople: DemoSeed = async ({ context, members, profileIds, today }) => {
+const seedPeople: DemoSeed = async ({ context, familyId, members, profileIds, today }) => {
   const { emma, helen, walter, claire, tom } = members;
   const bios = [
     [emma, emma.personId, 'Nurse, list-maker, and keeper of the family’s photographs.'],
@@ -28,6 +29,15 @@ const seedPeople: DemoSeed = async ({ context, members, profileIds, today }) => 
   );
   addRelative(context, emma.userId, tom.personId, { relation: 'parent', relative: { personId: arthurId } });
   addPlaceholder(tom.personId, { name: 'Sophie Whitfield', birthDate: getYear(29) }, { relation: 'child' });
+
+  // Emma may not edit Tom, so the merge leaves him an offer.
+  const duplicatePersonId = createPerson(context, emma.userId, familyId, {
+    name: 'Thomas Whitfield',
+    calledName: 'Tommy',
+    kind: 'placeholder',
+    bio: 'Flies home every summer, and always brings maple syrup.',
+  });
+  mergePeople(context, emma.userId, tom.personId, { duplicatePersonId });
 };
 
 export default seedPeople;

@@ -72,6 +72,10 @@ export function takePendingPasswordHash(
   )[0];
 }
 
+export function hasPendingPassword(database: Database, email: string): boolean {
+  return database.get('SELECT 1 FROM pending_passwords WHERE email = :email', { email }) !== undefined;
+}
+
 export function deleteChallengesBefore(database: Database, createdBefore: string): void {
   database.run('DELETE FROM email_challenges WHERE created_at < :createdBefore', { createdBefore });
   database.run('DELETE FROM pending_passwords WHERE created_at < :createdBefore', { createdBefore });

@@ -1,6 +1,5 @@
 import type { GedcomImport } from '../../schemas/gedcom.js';
 import type { Database } from '../database.js';
-import { LIMIT_CLAUSE } from '../pagination.js';
 
 export interface GedcomImportRow {
   id: string;
@@ -145,39 +144,3 @@ export function listImportedPeople(database: Database, recordSeqs: number[]): Im
   );
 }
 
-export function deleteImportRecords(
-  database: Database,
-  parameters: { importId: string; rowLimit: number },
-): { personId: string; isAdded: number }[] {
-  return database.all(
-    `DELETE FROM gedcom_records WHERE import_id = :importId
-     RETURNING person_id AS personId, is_added AS isAdded ${LIMIT_CLAUSE}`,
-    parameters,
-  );
-}
-
-/** The subset of `personIds` that are placeholders without a photo or a bio, and that no import matched. */
-export function listUnchangedPlaceholderIds(database: Database, personIds: string[]): string[] {
-  return database.pluck(
-    `SELECT id FROM people WHERE id IN (SELECT value FROM json_each(:personIds)) AND kind = 'placeholder' AND bio = ''
-       AND NOT EXISTS (SELECT 1 FROM media_attachments WHERE resource_type = 'person' AND resource_id = people.id)
-       AND NOT EXISTS (SELECT 1 FROM gedcom_records WHERE person_id = people.id AND NOT is_added)`,
-    { personIds: JSON.stringify(personIds) },
-  );
-}
-
-export function deleteImportedRelationships(
-  database: Database,
-  parameters: { importId: string; rowLimit: number },
-): number {
-  return database.run(
-    `DELETE FROM relationships
-     WHERE id IN (SELECT relationship_id FROM gedcom_edges WHERE import_id = :importId ${LIMIT_CLAUSE})`,
-    parameters,
-  );
-}
-
-/** Clears `is_added`, so that `undoImport` keeps `personId`. */
-export function markRecordsMatched(database: Database, personId: string): void {
-  database.run('UPDATE gedcom_records SET is_added = 0 WHERE person_id = :personId', { personId });
-}

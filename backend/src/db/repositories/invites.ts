@@ -58,6 +58,10 @@ export function renewInvite(
   database.run('UPDATE invites SET token_hash = :tokenHash, expires_at = :expiresAt WHERE id = :id', parameters);
 }
 
+export function updateInvitePlacement(database: Database, invite: Pick<InviteRow, 'id' | 'relationType' | 'relatedPersonId'>): void {
+  database.run('UPDATE invites SET relation_type = :relationType, related_person_id = :relatedPersonId WHERE id = :id', invite);
+}
+
 export function updateInviteStatus(database: Database, parameters: Pick<InviteRow, 'id' | 'status'>): void {
   database.run('UPDATE invites SET status = :status WHERE id = :id', parameters);
 }
@@ -69,10 +73,6 @@ export function revokePendingInvitesBy(database: Database, parameters: { userId:
   );
 }
 
-/** Revokes the pending invites of `familyId` to `email`. */
-export function revokePendingInvitesTo(database: Database, parameters: { email: string; familyId: string }): void {
-  database.run(
-    `UPDATE invites SET status = 'revoked' WHERE email = :email AND family_id = :familyId AND status = 'pending'`,
-    parameters,
-  );
+export function listPendingInvitesTo(database: Database, parameters: { email: string; familyId: string }): InviteRow[] {
+  return database.all(`${SELECT_INVITES} WHERE email = :email AND family_id = :familyId AND status = 'pending'`, parameters);
 }

@@ -39,7 +39,7 @@ export function linkMember(
 ): void {
   database.run(
     `UPDATE people SET user_id = :userId, former_user_id = NULL, kind = 'member', name = :name,
-       birth_date = coalesce(:birthDate, birth_date)
+       birth_date = :birthDate, is_unknown_parent = 0
      WHERE id = :personId`,
     parameters,
   );

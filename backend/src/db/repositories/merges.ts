@@ -8,23 +8,6 @@ interface MergePair {
 }
 
 /**
- * Deletes each partner edge of `duplicateId` that ends at `keptId`, or that duplicates one of `keptId` in either
- * direction.
- */
-export function deleteRedundantPartnerEdges(database: Database, pair: MergePair): void {
-  database.run(
-    `WITH partners (id) AS (
-       SELECT :keptId
-       UNION SELECT to_person_id FROM relationships WHERE from_person_id = :keptId AND type = 'partner'
-       UNION SELECT from_person_id FROM relationships WHERE to_person_id = :keptId AND type = 'partner')
-     DELETE FROM relationships WHERE type = 'partner' AND (
-       (from_person_id = :duplicateId AND to_person_id IN partners)
-       OR (to_person_id = :duplicateId AND from_person_id IN partners))`,
-    pair,
-  );
-}
-
-/**
  * After a merge, a 'self' invite for `personId` would link the kept person, which its inviter may not be authorized
  * for.
  */
@@ -74,11 +57,3 @@ export function moveSectionsToKeptChapters(database: Database, pair: MergePair):
   );
 }
 
-export function movePhotoIfMissing(database: Database, pair: MergePair): void {
-  database.run(
-    `INSERT OR IGNORE INTO media_attachments (resource_type, resource_id, position, media_id)
-     SELECT resource_type, :keptId, position, media_id FROM media_attachments
-     WHERE resource_type = 'person' AND resource_id = :duplicateId`,
-    pair,
-  );
-}

@@ -12,6 +12,7 @@ export interface PersonSummaryRow {
   deathDate: string | null;
   isDeceased: number;
   isAdmin: number;
+  isUnknownParent: number;
   premiumUntil: string | null;
 }
 
@@ -25,7 +26,7 @@ export interface PersonRow extends PersonSummaryRow {
   timeZone: string;
 }
 
-export interface NewPerson extends Omit<PersonSummaryRow, 'premiumUntil' | 'calledName'> {
+export interface NewPerson extends Omit<PersonSummaryRow, 'premiumUntil' | 'calledName' | 'isUnknownParent'> {
   familyId: string;
   createdAt: string;
 }
@@ -45,7 +46,8 @@ export type PersonDetails = Pick<
 >;
 
 const SUMMARY_COLUMNS = `people.id, people.user_id AS userId, kind, name, called_name AS calledName,
-  birth_date AS birthDate, death_date AS deathDate, is_deceased AS isDeceased, is_admin AS isAdmin, users.premium_until AS premiumUntil`;
+  birth_date AS birthDate, death_date AS deathDate, is_deceased AS isDeceased, is_admin AS isAdmin,
+  is_unknown_parent AS isUnknownParent, users.premium_until AS premiumUntil`;
 
 const FROM_PEOPLE = 'FROM people LEFT JOIN users ON users.id = people.user_id';
 
@@ -118,10 +120,15 @@ export function updatePersonAdder(database: Database, parameters: { id: string; 
 export function updatePersonDetails(database: Database, details: PersonDetails): void {
   database.run(
     `UPDATE people SET kind = :kind, name = :name, called_name = :calledName, bio = :bio, birth_date = :birthDate,
-       death_date = :deathDate, is_deceased = :isDeceased, is_pet_card_enabled = :isPetCardEnabled, death_reported_at = :deathReportedAt
+       death_date = :deathDate, is_deceased = :isDeceased, is_pet_card_enabled = :isPetCardEnabled, death_reported_at = :deathReportedAt,
+       is_unknown_parent = is_unknown_parent AND name = :name AND kind = :kind
      WHERE id = :id`,
     details,
   );
+}
+
+export function markUnknownParent(database: Database, id: string): void {
+  database.run('UPDATE people SET is_unknown_parent = 1 WHERE id = :id', { id });
 }
 
 export function deletePeople(database: Database, ids: string[]): void {

@@ -8,6 +8,7 @@ interface PersonReference {
 
 /** Tables whose rows only reference a person and contain no user content. */
 const LINK_TABLES = [
+  ...['profile_offers', 'invite_parent_links'],
   ...['relationships', 'guardians', 'invites', 'gedcom_records', 'access_grants'],
   ...['event_guests', 'rsvps', 'trip_travellers', 'trip_item_people'],
 ];
@@ -52,4 +53,9 @@ export function movePersonReferences(database: Database, pair: { duplicateId: st
   for (const { tableName, columnName } of listPersonReferences(database)) {
     database.run(`UPDATE OR IGNORE ${tableName} SET ${columnName} = :keptId WHERE ${columnName} = :duplicateId`, pair);
   }
+}
+
+export function hasSignedCards(database: Database, personId: string): boolean {
+  const sql = `SELECT 1 FROM cards WHERE recipient_person_id = :personId AND ${CONTENT_CONDITIONS.cards}`;
+  return database.get(sql, { personId }) !== undefined;
 }

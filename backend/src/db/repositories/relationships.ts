@@ -1,5 +1,7 @@
+import { LIMITS } from '../../limits.js';
 import type { CoupleStatus } from '../../schemas/people.js';
 import type { Database } from '../database.js';
+import { LIMIT_CLAUSE } from '../pagination.js';
 
 export interface RelationshipRow {
   id: string;
@@ -24,15 +26,26 @@ export function listRelationshipsBySeqs(database: Database, familyId: string, se
   );
 }
 
-/** The relationships with one of `personIds` at either end. */
-export function listAdjacentRelationships(database: Database, personIds: string[]): RelationshipRow[] {
+/** At most `rowLimit` of the relationships with one of `personIds` at either end, in insertion order. */
+export function listAdjacentRelationships(
+  database: Database,
+  personIds: string[],
+  rowLimit: number = LIMITS.personLinkCount,
+): RelationshipRow[] {
   return database.all(
-    `SELECT ${COLUMNS} FROM relationships
-     WHERE from_person_id IN (SELECT value FROM json_each(:personIds))
-       OR to_person_id IN (SELECT value FROM json_each(:personIds))
+    `SELECT ${COLUMNS} FROM (
+       SELECT * FROM relationships
+       WHERE to_person_id IN (SELECT value FROM json_each(:personIds))
+         OR from_person_id IN (SELECT value FROM json_each(:personIds)) ${LIMIT_CLAUSE})
      ORDER BY seq`,
-    { personIds: JSON.stringify(personIds) },
+    { personIds: JSON.stringify(personIds), rowLimit },
   );
+}
+
+export function countLinks(database: Database, personId: string): number {
+  const sql = `SELECT (SELECT count(*) FROM relationships WHERE from_person_id = :personId)
+    + (SELECT count(*) FROM relationships WHERE to_person_id = :personId)`;
+  return database.pluck<number>(sql, { personId })[0] ?? 0;
 }
 
 export function findRelationship(database: Database, id: string): (RelationshipRow & { familyId: string }) | undefined {
@@ -60,13 +73,33 @@ export function listParentIds(database: Database, personId: string): string[] {
   );
 }
 
-export function listDescendantIds(database: Database, personId: string): string[] {
+export function listChildIds(database: Database, personId: string): string[] {
+  return database.pluck("SELECT to_person_id FROM relationships WHERE from_person_id = :personId AND type = 'parent'", {
+    personId,
+  });
+}
+
+/** `personId` and their descendants, nearest first. */
+export function listDescendantLine(database: Database, parameters: { personId: string; rowLimit: number }): string[] {
   return database.pluck(
     `WITH RECURSIVE lineage (id) AS (
        SELECT :personId
-       UNION SELECT to_person_id FROM lineage JOIN relationships ON from_person_id = lineage.id AND type = 'parent')
-     SELECT id FROM lineage WHERE id <> :personId`,
-    { personId },
+       UNION SELECT to_person_id FROM lineage JOIN relationships ON from_person_id = lineage.id AND type = 'parent'
+       ${LIMIT_CLAUSE})
+     SELECT id FROM lineage`,
+    parameters,
+  );
+}
+
+/** `personId` and their ancestors, nearest first. */
+export function listAncestorLine(database: Database, parameters: { personId: string; rowLimit: number }): string[] {
+  return database.pluck(
+    `WITH RECURSIVE lineage (id) AS (
+       SELECT :personId
+       UNION SELECT from_person_id FROM lineage JOIN relationships ON to_person_id = lineage.id AND type = 'parent'
+       ${LIMIT_CLAUSE})
+     SELECT id FROM lineage`,
+    parameters,
   );
 }
 

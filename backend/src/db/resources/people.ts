@@ -1,4 +1,4 @@
-import { IS_PERSON_VISIBLE } from '../access/people.js';
+import { IS_PERSON_VISIBLE, IS_PROFILE_OFFER_VISIBLE } from '../access/people.js';
 import type { ResourceDefinitions } from './definition.js';
 import { FAMILY_NAME, selectPersonName } from './fragments.js';
 
@@ -37,5 +37,17 @@ export const PERSON_RESOURCES = {
       },
     },
     mediaTrigger: 'people_detach_media',
+  },
+  profileOffer: {
+    table: 'profile_offers',
+    scope: { familyId: '(SELECT family_id FROM people WHERE people.id = profile_offers.person_id)' },
+    parentId: 'profile_offers.person_id',
+    visibility: IS_PROFILE_OFFER_VISIBLE,
+    blockedAuthorId: null,
+    previewText: null,
+    search: null,
+    report: null,
+    archive: null,
+    mediaTrigger: 'profile_offers_detach_media',
   },
 } satisfies ResourceDefinitions;

@@ -28,6 +28,8 @@ const authenticationRoutes: FastifyPluginAsyncZod = async (app) => {
   const emailBody = z.object({ email: emailSchema });
   const proofDeviceSchema = deviceSchema.extend({ signUpToken: idSchema.optional() });
   const response = { 200: sessionTokenSchema };
+  const isPasswordDropped = z.boolean().describe('A sign-up on another device had a password, which was not set.');
+  const proofResponse = { 200: sessionTokenSchema.extend({ isPasswordDropped }) };
 
   app.post(
     '/auth/sign-up',
@@ -48,9 +50,9 @@ const authenticationRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       config,
       preHandler: limitCodeGuesses,
-      schema: { operationId: 'confirmEmail', body: proofDeviceSchema.extend({ token: idSchema }), response },
+      schema: { operationId: 'confirmEmail', body: proofDeviceSchema.extend({ token: idSchema, password: newPasswordSchema.optional() }), response: proofResponse },
     },
-    ({ body }) => ({ token: signInWithProof(context, { token: body.token }, body) }),
+    async ({ body }) => signInWithProof(context, { token: body.token }, body),
   );
 
   app.post(
@@ -88,10 +90,10 @@ const authenticationRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         operationId: 'verifyCode',
         body: proofDeviceSchema.extend({ email: emailSchema, code: codeSchema }),
-        response,
+        response: proofResponse,
       },
     },
-    ({ body }) => ({ token: signInWithProof(context, { email: body.email, code: body.code }, body) }),
+    async ({ body }) => signInWithProof(context, { email: body.email, code: body.code }, body),
   );
 
   app.post(

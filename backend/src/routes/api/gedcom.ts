@@ -6,10 +6,12 @@ import {
   gedcomCommitSchema,
   gedcomImportSchema,
   gedcomPreviewSchema,
+  gedcomUndoPreviewSchema,
   type GedcomPreview,
 } from '../../schemas/gedcom.js';
 import { commitImport } from '../../services/gedcom/commit.js';
-import { createPreview, exportGedcom, listImports, requireImport, undoImport } from '../../services/gedcom/imports.js';
+import { createPreview, exportGedcom, listImports, requireImport } from '../../services/gedcom/imports.js';
+import { previewUndo, undoImport } from '../../services/gedcom/undo.js';
 import { waitForCallerTrees } from '../../services/people/treeLock.js';
 import { replyWithJson } from '../jsonReply.js';
 
@@ -65,6 +67,12 @@ const gedcomRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     async ({ userId, params, body }) => commitImport(context, userId, params.gedcomImportId, body.matches),
+  );
+
+  app.get(
+    '/gedcom-imports/:gedcomImportId/undo-preview',
+    { schema: { operationId: 'previewGedcomUndo', params: importParamsSchema, response: { 200: gedcomUndoPreviewSchema } } },
+    async ({ userId, params }) => previewUndo(context, userId, params.gedcomImportId),
   );
 
   app.delete(

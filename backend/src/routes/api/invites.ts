@@ -50,7 +50,7 @@ const inviteRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: inviteSchema },
       },
     },
-    ({ userId, params, body }) => createInvite(context, userId, params.familyId, body),
+    ({ userId, params, body, createdId }) => createInvite(context, userId, params.familyId, body, createdId),
   );
 
   app.post(

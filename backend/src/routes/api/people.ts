@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
 import { personChangesSchema, personInputSchema, personParamsSchema, profileSchema } from '../../schemas/people.js';
 import { addGuardian, removeGuardian } from '../../services/people/guardians.js';
-import { mergePeople } from '../../services/people/merge.js';
 import { createPerson, deletePerson, getProfile, updatePerson } from '../../services/people/profiles.js';
 import { waitForCallerTrees } from '../../services/people/treeLock.js';
 
@@ -26,7 +25,7 @@ const personRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: profileSchema },
       },
     },
-    ({ userId, params, body }) => getProfile(context, userId, createPerson(context, userId, params.familyId, body)),
+    ({ userId, params, body, createdId }) => getProfile(context, userId, createPerson(context, userId, params.familyId, body, createdId)),
   );
 
   app.get(
@@ -77,21 +76,6 @@ const personRoutes: FastifyPluginAsyncZod = async (app) => {
       removeGuardian(context, userId, params.personId, params.userId);
       return {};
     },
-  );
-
-  app.post(
-    '/people/:personId/merge',
-    {
-      config,
-      schema: {
-        operationId: 'mergePeople',
-        params: personParamsSchema,
-        body: z.object({ duplicatePersonId: idSchema }),
-        response: { 200: profileSchema },
-      },
-    },
-    ({ userId, params, body }) =>
-      getProfile(context, userId, mergePeople(context, userId, params.personId, body.duplicatePersonId)),
   );
 };
 

@@ -49,7 +49,7 @@ const relationshipRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: relationshipSchema },
       },
     },
-    ({ userId, params, body }) => createRelationship(context, userId, params.familyId, body),
+    ({ userId, params, body, createdId }) => createRelationship(context, userId, params.familyId, body, createdId),
   );
 
   app.patch(
@@ -86,7 +86,7 @@ const relationshipRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: profileSchema },
       },
     },
-    ({ userId, params, body }) => getProfile(context, userId, addRelative(context, userId, params.personId, body)),
+    ({ userId, params, body, createdId }) => getProfile(context, userId, addRelative(context, userId, params.personId, body, createdId)),
   );
 };
 

@@ -2,6 +2,7 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import {
   deleteUserChallenges,
+  hasPendingPassword,
   insertPendingPassword,
   takePendingPasswordHash,
 } from '../../db/repositories/emailChallenges.js';
@@ -54,17 +55,24 @@ export function requestChallenge(
 
 /**
  * Redeems `proof` and returns a session token; a 'signUp' challenge also creates the account. The pending password is
- * applied only with its `signUpToken`, so a third party's sign-up cannot set one.
+ * applied only with its `signUpToken`, so a third party's sign-up cannot set one. Another device can send `password`.
  */
-export function signInWithProof(context: Context, proof: Proof, device: Device & { signUpToken?: string }): string {
+export async function signInWithProof(
+  context: Context,
+  proof: Proof,
+  input: Device & { signUpToken?: string; password?: string },
+): Promise<{ token: string; isPasswordDropped: boolean }> {
   const { database } = context;
+  const typedHash = input.password === undefined ? undefined : await hashPassword(input.password);
   const { email } = redeemChallenge(context, proof, ['signUp', 'signIn']);
   return database.transaction(() => {
-    const passwordHash =
-      takePendingPasswordHash(database, { tokenHash: hashToken(device.signUpToken ?? ''), email }) ?? null;
-    const userId =
-      findUserByEmail(database, email)?.id ?? createUser(context, { email, passwordHash, timeZone: device.timeZone });
-    return createSession(context, userId, device.deviceName);
+    const pendingHash = takePendingPasswordHash(database, { tokenHash: hashToken(input.signUpToken ?? ''), email });
+    const passwordHash = typedHash ?? pendingHash ?? null;
+    const user = findUserByEmail(database, email);
+    const userId = user?.id ?? createUser(context, { email, passwordHash, timeZone: input.timeZone });
+    if (user?.passwordHash === null && pendingHash) updatePasswordHash(database, { userId, passwordHash: pendingHash });
+    const isPasswordDropped = !user && !passwordHash && hasPendingPassword(database, email);
+    return { token: createSession(context, userId, input.deviceName), isPasswordDropped };
   });
 }
 

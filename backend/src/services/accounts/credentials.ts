@@ -43,6 +43,9 @@ export async function changePassword(context: Context, session: SessionRow, pass
 
 export function requestEmailChange(context: Context, session: SessionRow, email: string): void {
   requireConfirmedIdentity(context, session);
+  if (email === requireUser(context, session.userId).email) {
+    throw new ApiError(400, 'EMAIL_UNCHANGED', `email "${email}" is the account's current address.`);
+  }
   consumeMailQuota(context, session.userId, email);
   if (findUserByEmail(context.database, email)) sendExplanation(context, email, 'addressInUse');
   else sendChallenge(context, { purpose: 'emailChange', email, userId: session.userId });

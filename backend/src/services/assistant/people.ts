@@ -1,6 +1,7 @@
 import { groupBy } from '../../collections.js';
 import { findPerson, type PersonRow } from '../../db/repositories/people.js';
 import { formatRelation } from '../../i18n/formats.js';
+import { LIMITS } from '../../limits.js';
 import { getCalledName } from '../../shared/names.js';
 import { loadRelations } from '../people/relations.js';
 import { createClarificationError } from './formatting.js';
@@ -40,7 +41,7 @@ export function listRelatives(question: Question, person: PersonRow, { keys }: P
   const relations = [...loadRelations(question.context.database, person.id)];
   return loadPeople(
     question,
-    relations.filter(([, key]) => keys.includes(key)).map(([personId]) => personId),
+    relations.filter(([, key]) => keys.includes(key)).slice(0, LIMITS.personLinkCount).map(([personId]) => personId),
   );
 }
 

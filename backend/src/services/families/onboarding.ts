@@ -6,7 +6,8 @@ import { createInvalidInputError, createNotFoundError } from '../../errors.js';
 import type { Membership } from '../../schemas/accounts.js';
 import type { ProfileInput } from '../../schemas/families.js';
 import { getAccount } from '../accounts/accounts.js';
-import { attachMedia } from '../media/attachments.js';
+import { validateLifeDates } from '../lifeDates.js';
+import { attachPhoto } from '../media/attachments.js';
 import { announceChange } from '../writes/announceChange.js';
 import { createFamily } from './families.js';
 
@@ -17,10 +18,11 @@ export interface ResolvedProfile extends ProfileInput {
 
 /** The given profile, or else a copy of the account's Person in its first family. */
 export function resolveProfile(
-  { database }: Context,
+  { database, clock }: Context,
   userId: string,
   profile: ProfileInput | undefined,
 ): ResolvedProfile {
+  validateLifeDates(clock, profile?.birthDate ?? null, null);
   if (profile) return profile;
   const [membership] = listMemberships(database, userId);
   const person = membership && findPerson(database, membership.personId);
@@ -32,15 +34,16 @@ export function resolveProfile(
   };
 }
 
-/** Attaches `photoId` or `copiedPhotoId` to the Person of `member`, and returns the membership. */
+/** Attaches `photoId` to the Person of `member`, or `copiedPhotoId` if it has no photo, and returns the membership. */
 export function completeJoining(
   context: Context,
   member: Member,
   { photoId, copiedPhotoId }: ResolvedProfile,
 ): Membership {
   const resource = { type: 'person', id: member.personId } as const;
-  if (photoId) attachMedia(context, { userId: member.userId, resource, mediaIds: [photoId], allowedKinds: ['photo'] });
-  if (copiedPhotoId) replaceAttachments(context.database, resource, [copiedPhotoId]);
+  attachPhoto(context, member.userId, resource, photoId);
+  const hasPhoto = listAttachedMedia(context.database, resource).length > 0;
+  if (copiedPhotoId && !hasPhoto) replaceAttachments(context.database, resource, [copiedPhotoId]);
   announceChange(context, { type: 'user', id: member.userId });
   return getMembership(context, member.userId, member.familyId);
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { parseJsonBytes } from '../../chunkedJson.js';
-import { splitIntoChunks } from '../../collections.js';
+import { groupBy, splitIntoChunks } from '../../collections.js';
 import type { ImportRecord } from '../../db/repositories/gedcomImports.js';
 import type { RelationshipRow } from '../../db/repositories/relationships.js';
 import { ApiError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 import { defineWorkerTask } from '../../gateways/workerPool.js';
 import type { GedcomMatch } from '../../schemas/gedcom.js';
+import { assertLinkCountWithinLimit } from '../people/linkRules.js';
 import type { TreeRows } from '../people/treeJson.js';
 import { findCycleEdges } from './cycles.js';
 import type { GedcomContent } from './types.js';
@@ -44,6 +45,13 @@ function getEdgeKey({ type, fromPersonId, toPersonId }: RelationshipRow): string
   return `${type} ${(type === 'partner' ? ends.sort() : ends).join(' ')}`;
 }
 
+/** A matched person has the links of both the tree and the file. */
+function assertLinkCountsWithinLimit(treeEdges: RelationshipRow[], newEdges: RelationshipRow[]): void {
+  const listEnds = (edges: RelationshipRow[]): string[] => edges.flatMap((edge) => [edge.fromPersonId, edge.toPersonId]);
+  const endsByPerson = groupBy(listEnds([...treeEdges, ...newEdges]), (id) => id);
+  for (const personId of listEnds(newEdges)) assertLinkCountWithinLimit(personId, endsByPerson.get(personId)?.length ?? 0);
+}
+
 /** Returns the `fileEdges` that are not in `treeEdges`. Each graph is acyclic, but their union can have a cycle. */
 function selectNewEdges(fileEdges: RelationshipRow[], treeEdges: RelationshipRow[]): RelationshipRow[] {
   const treeKeys = new Set(treeEdges.map(getEdgeKey));
@@ -54,6 +62,7 @@ function selectNewEdges(fileEdges: RelationshipRow[], treeEdges: RelationshipRow
   if (findCycleEdges(parentEdges).size > 0) {
     throw new ApiError(409, 'GEDCOM_MATCH_CYCLE', 'With these matches a person would be their own ancestor.');
   }
+  assertLinkCountsWithinLimit(treeEdges, newEdges);
   return newEdges;
 }
 

@@ -7,6 +7,7 @@ import { parseGedcomDate } from './dates.js';
 import { readText } from './decode.js';
 import { createTooLargeError } from './errors.js';
 import { findChild, listEvents } from './people.js';
+import { reviewEdges } from './reviewEdges.js';
 import type { GedcomEdge, GedcomPerson, WarningReporter } from './types.js';
 
 // A FAM record yields partners × children edges, so a small file can describe very many.
@@ -71,5 +72,6 @@ export function readEdges(
   const partnerEdges = Array.from(couples.values(), ({ from, to, records }): GedcomEdge => {
     return { type: 'partner', from, to, coupleStatus: inferCoupleStatus(records) };
   });
-  return [...parentEdges.values()].filter((edge) => !cycleEdges.has(edge)).concat(partnerEdges);
+  const acyclicEdges = [...parentEdges.values()].filter((edge) => !cycleEdges.has(edge));
+  return reviewEdges([...acyclicEdges, ...partnerEdges], people, reportWarning);
 }

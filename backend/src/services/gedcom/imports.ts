@@ -10,7 +10,6 @@ import {
   listCommittedImports,
   listImportedPeople,
   listImportRecordSeqs,
-  upsertImportChange,
   type GedcomImportRow,
 } from '../../db/repositories/gedcomImports.js';
 import { runInTimeSlices } from '../../db/timeSlices.js';
@@ -18,13 +17,11 @@ import { createNotFoundError } from '../../errors.js';
 import { getUserTranslator } from '../../i18n/recipients.js';
 import { defineJob } from '../../jobs/definitions.js';
 import type { GedcomImport } from '../../schemas/gedcom.js';
-import { requireAdmin, requireMember } from '../families/members.js';
+import { requireMember } from '../families/members.js';
 import { formatTreeJson } from '../people/treeJson.js';
 import { withTreeLock } from '../people/treeLock.js';
-import { announceChange } from '../writes/announceChange.js';
 import { formatGedcomTask } from './export.js';
 import { buildPreviewTask } from './previewTask.js';
-import { completeImportRemovalsJob } from '../people/importRemoval.js';
 
 export const expirePreviewJob = defineJob<{ importId: string }>('gedcom.expirePreview');
 
@@ -87,17 +84,6 @@ export async function expirePreview(context: Context, importId: string): Promise
 export function listImports(context: Context, userId: string, familyId: string): GedcomImport[] {
   requireMember(context, userId, familyId);
   return listCommittedImports(context.database, familyId);
-}
-
-/** A job deletes the rows; `withTreeLock` makes every reader of the tree wait until they are deleted. */
-export function undoImport(context: Context, userId: string, importId: string): void {
-  context.database.transaction(() => {
-    const { familyId, createdBy } = requireImport(context, userId, importId);
-    if (createdBy !== userId) requireAdmin(context, userId, familyId);
-    upsertImportChange(context.database, { importId, kind: 'undo' });
-    context.jobs.enqueue(completeImportRemovalsJob, { familyId });
-    announceChange(context, { type: 'family', id: familyId });
-  });
 }
 
 export async function exportGedcom(context: Context, userId: string, familyId: string): Promise<string> {

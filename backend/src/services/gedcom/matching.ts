@@ -1,9 +1,11 @@
 import { groupBy } from '../../collections.js';
 import type { GedcomPreview } from '../../schemas/gedcom.js';
+import type { PersonKind } from '../../schemas/people.js';
+import { MAX_AGE_YEARS } from './people.js';
 import type { GedcomPerson } from './types.js';
 
-type Comparable = Pick<GedcomPerson, 'name' | 'birthDate' | 'deathDate'>;
-type Candidate = Comparable & { id: string };
+type Comparable = Pick<GedcomPerson, 'name' | 'birthDate' | 'deathDate'> & { isDeceased: boolean | number };
+type Candidate = Comparable & { id: string; kind: PersonKind };
 
 interface MatchCandidates {
   treePeople: Candidate[];
@@ -29,9 +31,19 @@ const KEY_BUILDERS: ((person: Comparable) => string | null)[] = [
   },
 ];
 
-function haveDifferentBirthYears(first: Comparable, second: Comparable): boolean {
-  const [firstYear, secondYear] = [first, second].map(({ birthDate }) => Number(birthDate?.slice(0, 4)));
-  return Boolean(firstYear && secondYear && firstYear !== secondYear);
+function listYears(...dates: (string | null)[]): number[] {
+  return dates.map((date) => Number(date?.slice(0, 4))).filter((year) => year > 0);
+}
+
+/** A deceased record matches a living person only if that is a placeholder with the same birth year. */
+function canBeSamePerson(record: Comparable, person: Candidate): boolean {
+  const birthYears = listYears(record.birthDate, person.birthDate);
+  const deathYears = listYears(record.deathDate, person.deathDate);
+  if (new Set(birthYears).size > 1 || new Set(deathYears).size > 1) return false;
+  const ages = birthYears.flatMap((birthYear) => deathYears.map((deathYear) => deathYear - birthYear));
+  if (ages.some((age) => age < 0 || age > MAX_AGE_YEARS)) return false;
+  const isDeathDisputed = record.isDeceased && !person.isDeceased;
+  return !isDeathDisputed || (person.kind === 'placeholder' && birthYears.length === 2);
 }
 
 /** Matches `filePeople` to `treePeople`. */
@@ -62,7 +74,7 @@ export function suggestMatches(
       if (key === null || candidates.length !== records.length || !isUnambiguous) continue;
       records.forEach(([index, record], position) => {
         const person = candidates[position];
-        if (person && !haveDifferentBirthYears(record, person)) addMatch(index, person, false);
+        if (person && canBeSamePerson(record, person)) addMatch(index, person, false);
       });
     }
   }

@@ -6,7 +6,7 @@ import type { GedcomPerson, WarningReporter } from './types.js';
 
 /** The name part of a nameless record's `key`. Keys are stored, so it does not depend on a locale. */
 const NAMELESS_KEY = 'Unknown';
-const MAX_AGE_YEARS = 120;
+export const MAX_AGE_YEARS = 120;
 
 export function findChild(node: TreeNode | undefined, tag: string): TreeNode | undefined {
   return node?.children.find((child) => child.tag === tag);

@@ -2,11 +2,14 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { findDeathReport } from '../../db/repositories/deathReports.js';
 import { findMember, type Member } from '../../db/repositories/families.js';
-import { revokePendingInvitesTo, updateInviteStatus, type InviteRow } from '../../db/repositories/invites.js';
+import { detachFromImports } from '../../db/repositories/gedcomUndo.js';
+import { listPendingInvitesTo, type InviteRow } from '../../db/repositories/invites.js';
 import { findFormerPersonId, findFormerUserId, linkMember, recordInviter } from '../../db/repositories/memberships.js';
+import { listAdjacentRelationships } from '../../db/repositories/relationships.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
 import type { Membership } from '../../schemas/accounts.js';
 import type { ProfileInput } from '../../schemas/families.js';
+import { combineDates } from '../../shared/partialDates.js';
 import { guardHandover } from '../accessGrants/handover.js';
 import { requireUser } from '../accounts/accounts.js';
 import { memberJoined, personChanged } from '../families/events.js';
@@ -14,9 +17,10 @@ import { addMember } from '../families/families.js';
 import { requireFamilyPerson } from '../families/members.js';
 import { completeJoining, resolveProfile } from '../families/onboarding.js';
 import { revokeDeathReport } from '../people/memorials.js';
-import { createRelationship } from '../people/relationships.js';
+import { mergePeople } from '../people/merge.js';
 import { inviteAccepted } from './events.js';
-import { assertCanHandOver, createAlreadyMemberError } from './invites.js';
+import { assertCanHandOver, closeInvite, createAlreadyMemberError } from './invites.js';
+import { applyUnlessRefused, placeInvitee } from './placement.js';
 import { listUsableInvitesTo, requireUsableInvite } from './previews.js';
 
 function requireInvite(
@@ -44,31 +48,22 @@ function claimPerson(context: Context, userId: string, invite: InviteRow): strin
 }
 
 function linkPerson(context: Context, member: Member, profile: ProfileInput): Member {
+  const { database } = context;
+  const person = requireFamilyPerson(context, member.familyId, member.personId);
   // A former member who accepts an invite is alive.
-  if (findDeathReport(context.database, member.personId)) {
-    revokeDeathReport(context, requireFamilyPerson(context, member.familyId, member.personId));
-  }
-  linkMember(context.database, { ...member, ...profile });
+  if (findDeathReport(database, person.id)) revokeDeathReport(context, person);
+  const birthDate = combineDates(profile.birthDate, person.birthDate) ?? profile.birthDate;
+  linkMember(database, { ...member, name: profile.name, birthDate });
+  detachFromImports(database, listAdjacentRelationships(database, [person.id]));
   context.jobs.raise(personChanged, { personId: member.personId });
   context.jobs.raise(memberJoined, member);
   return member;
 }
 
-function addPlacedMember(context: Context, userId: string, invite: InviteRow, profile: ProfileInput): Member {
-  const { familyId, relationType, relatedPersonId } = invite;
-  const member = addMember(context, {
-    userId,
-    familyId,
-    name: profile.name,
-    birthDate: profile.birthDate,
-    isAdmin: false,
-  });
-  createRelationship(context, invite.inviterId, familyId, {
-    type: relationType === 'partner' ? 'partner' : 'parent',
-    fromPersonId: relationType === 'parent' ? member.personId : relatedPersonId,
-    toPersonId: relationType === 'parent' ? relatedPersonId : member.personId,
-  });
-  return member;
+/** A former member who is invited as another Person of the tree gets both as one. */
+function mergeInvitedPerson(context: Context, { inviterId, familyId, relatedPersonId }: InviteRow, personId: string): void {
+  assertCanHandOver(context, inviterId, requireFamilyPerson(context, familyId, relatedPersonId));
+  mergePeople(context, inviterId, personId, { duplicatePersonId: relatedPersonId });
 }
 
 export function acceptInvite(
@@ -86,10 +81,15 @@ export function acceptInvite(
     const personId = claimPerson(context, userId, invite);
     const member = personId
       ? linkPerson(context, { userId, familyId, personId, isAdmin: 0 }, profile)
-      : addPlacedMember(context, userId, invite, profile);
+      : addMember(context, { userId, familyId, name: profile.name, birthDate: profile.birthDate, isAdmin: false });
     recordInviter(database, { ...member, inviterId: invite.inviterId, joinedAt: getTimestamp(context.clock) });
-    updateInviteStatus(database, { id: invite.id, status: 'accepted' });
-    revokePendingInvitesTo(database, { email: requireUser(context, userId).email, familyId });
+    closeInvite(context, invite, 'accepted');
+    const { email } = requireUser(context, userId);
+    for (const other of listPendingInvitesTo(database, { email, familyId })) closeInvite(context, other, 'revoked');
+    if (invite.relationType === 'self' && invite.relatedPersonId !== member.personId) {
+      applyUnlessRefused(context, () => mergeInvitedPerson(context, invite, member.personId));
+    }
+    placeInvitee(context, invite, member.personId);
 
     context.jobs.raise(inviteAccepted, { familyId, userId });
     return completeJoining(context, member, profile);

@@ -9,6 +9,7 @@ import {
   insertInvite,
   listPendingInvitesBy,
   renewInvite,
+  updateInvitePlacement,
   updateInviteStatus,
   type InviteRow,
 } from '../../db/repositories/invites.js';
@@ -25,6 +26,8 @@ import { consumeMailQuota } from '../mail/mailLimit.js';
 import { enqueueMail } from '../mail/sendMail.js';
 import { loadMedia } from '../media/attachments.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
+import { saveInviteLinks } from './placement.js';
 import { presentInvitePreview } from './previews.js';
 
 /** Derived from `inviteId`, so that the link can be rebuilt although only the token's hash is stored. */
@@ -99,7 +102,19 @@ function deliverInvite(context: Context, inviter: Member, invite: InviteRow): vo
   });
 }
 
-export function createInvite(context: Context, userId: string, familyId: string, input: InviteInput): Invite {
+/** An invite is visible to its addressee, and the inviter's list follows their account. */
+function announceInvite(context: Context, { id, inviterId }: InviteRow): void {
+  announceChange(context, { type: 'invite', id });
+  announceChange(context, { type: 'user', id: inviterId });
+}
+
+export function closeInvite(context: Context, invite: InviteRow, status: 'accepted' | 'revoked'): void {
+  announceInvite(context, invite);
+  updateInviteStatus(context.database, { id: invite.id, status });
+}
+
+/** If the inviter has a pending invite to `input.email`, that one is changed, renewed and mailed again. */
+export function createInvite(context: Context, userId: string, familyId: string, input: InviteInput, id: string = randomUUID()): Invite {
   const { database } = context;
   return database.transaction(() => {
     const inviter = requireMember(context, userId, familyId);
@@ -109,7 +124,9 @@ export function createInvite(context: Context, userId: string, familyId: string,
       throw new ApiError(409, 'PERSON_NOT_INVITABLE', `Person "${relatedPerson.id}" is a pet.`);
     const invitee = input.email && findUserByEmail(database, input.email);
     if (invitee && findMember(database, { userId: invitee.id, familyId })) throw createAlreadyMemberError(familyId);
-    if (listPendingInvitesBy(database, inviter).length >= LIMITS.pendingInviteCount) {
+    const pendingInvites = listPendingInvitesBy(database, inviter);
+    const earlierInvite = pendingInvites.find(({ email }) => email === input.email);
+    if (!earlierInvite && pendingInvites.length >= LIMITS.pendingInviteCount) {
       throw new ApiError(
         400,
         'LIMIT_EXCEEDED',
@@ -118,7 +135,7 @@ export function createInvite(context: Context, userId: string, familyId: string,
     }
 
     const invite = {
-      ...createValidity(context, randomUUID()),
+      ...createValidity(context, earlierInvite?.id ?? id),
       familyId,
       inviterId: userId,
       email: input.email ?? null,
@@ -128,7 +145,12 @@ export function createInvite(context: Context, userId: string, familyId: string,
       status: 'pending' as const,
       createdAt: getTimestamp(context.clock),
     };
-    insertInvite(database, invite);
+    if (earlierInvite) {
+      renewInvite(database, invite);
+      updateInvitePlacement(database, invite);
+    } else insertInvite(database, invite);
+    saveInviteLinks(context, invite, input);
+    announceInvite(context, invite);
     deliverInvite(context, inviter, invite);
     return presentInvite(context, invite);
   });
@@ -155,16 +177,14 @@ export function resendInvite(context: Context, userId: string, inviteId: string)
   return context.database.transaction(() => {
     const invite = { ...requireOwnPendingInvite(context, userId, inviteId), ...createValidity(context, inviteId) };
     renewInvite(context.database, invite);
+    announceInvite(context, invite);
     deliverInvite(context, requireMember(context, userId, invite.familyId), invite);
     return presentInvite(context, invite);
   });
 }
 
 export function revokeInvite(context: Context, userId: string, inviteId: string): void {
-  updateInviteStatus(context.database, {
-    id: requireOwnPendingInvite(context, userId, inviteId).id,
-    status: 'revoked',
-  });
+  closeInvite(context, requireOwnPendingInvite(context, userId, inviteId), 'revoked');
 }
 
 /**

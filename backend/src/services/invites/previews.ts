@@ -11,12 +11,18 @@ import { loadMedia } from '../media/attachments.js';
 export function presentInvitePreview(context: Context, invite: InviteRow): InvitePreview {
   const { database } = context;
   const inviterPersonId = findMember(database, { userId: invite.inviterId, familyId: invite.familyId })?.personId ?? '';
+  const invitee = invite.relationType === 'self' ? findPerson(database, invite.relatedPersonId) : undefined;
+  // The details of a former member are theirs, and their invite can be in anyone's hands.
+  const card = invitee?.formerUserId === null ? invitee : undefined;
   return {
     id: invite.id,
+    familyId: invite.familyId,
     familyName: findFamily(database, invite.familyId)?.name ?? '',
     inviterName: findPerson(database, inviterPersonId)?.name ?? '',
     inviterPhoto: loadMedia(context, { type: 'person', id: inviterPersonId })[0] ?? null,
-    inviteeName: invite.relationType === 'self' ? (findPerson(database, invite.relatedPersonId)?.name ?? null) : null,
+    inviteeName: invitee && !invitee.isUnknownParent ? invitee.name : null,
+    inviteeBirthDate: card?.birthDate ?? null,
+    inviteePhoto: (card && loadMedia(context, { type: 'person', id: card.id })[0]) ?? null,
   };
 }
 
@@ -40,6 +46,10 @@ export function listUsableInvitesTo(context: Context, userId: string): InviteRow
   return listInvitesAddressedTo(context.database, { viewerId: userId, now: getTimestamp(context.clock) });
 }
 
+/** The newest invite to each family that `userId` is not a member of. */
 export function listReceivedInvites(context: Context, userId: string): InvitePreview[] {
-  return listUsableInvitesTo(context, userId).map((invite) => presentInvitePreview(context, invite));
+  return listUsableInvitesTo(context, userId)
+    .filter(({ familyId }, index, invites) => invites.findIndex((other) => other.familyId === familyId) === index)
+    .filter(({ familyId }) => !findMember(context.database, { userId, familyId }))
+    .map((invite) => presentInvitePreview(context, invite));
 }

@@ -11,7 +11,7 @@ import type { Person } from '../../schemas/people.js';
 import { notifyGrantViewers } from '../accessGrants/status.js';
 import { requireMember } from '../families/members.js';
 import { presentPeople } from '../people/directory.js';
-import { getRelationKey, STEP_CODES } from '../people/relationKeys.js';
+import { getRelationKey, STEP_CODES } from '../../shared/relationKeys.js';
 import { announceChange } from '../writes/announceChange.js';
 
 export const reviewJournalReadersJob = defineJob<JournalOwner>('journals.reviewReaders');

@@ -22,7 +22,7 @@ import { consumeMailQuota } from '../mail/mailLimit.js';
 import { announceChange } from '../writes/announceChange.js';
 import { mailHolder, notifyDeathReported } from './deathNotices.js';
 import { computeNextReview, computeObjectionDeadline, selectEligibleConfirmers } from './deathReportRules.js';
-import { validateLifeDates } from './lifeDates.js';
+import { validateLifeDates } from '../lifeDates.js';
 import { createMemorial, revokeDeathReport } from './memorials.js';
 import { getHolderId, requireVisiblePerson } from './permissions.js';
 

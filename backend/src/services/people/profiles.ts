@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { listHiddenUserIds } from '../../db/repositories/blocks.js';
+import { markRecordsEdited } from '../../db/repositories/gedcomUndo.js';
 import { deleteGuardiansOf, insertGuardian, listGuardianIds } from '../../db/repositories/guardians.js';
 import {
   countPeople,
@@ -12,26 +13,36 @@ import {
   type PersonDetails,
   type PersonRow,
 } from '../../db/repositories/people.js';
-import { listPeopleWithContent } from '../../db/repositories/personReferences.js';
+import { hasSignedCards, listPeopleWithContent } from '../../db/repositories/personReferences.js';
+import { listVisibleOffers } from '../../db/repositories/profileOffers.js';
 import { listAdjacentRelationships } from '../../db/repositories/relationships.js';
 import { ApiError, createForbiddenError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
-import type { PersonChanges, PersonInput, Profile } from '../../schemas/people.js';
+import type { PersonChanges, PersonInput, Profile, ProfileOffer } from '../../schemas/people.js';
+import { followEdge } from '../../shared/relationSearch.js';
 import { guardHandover } from '../accessGrants/handover.js';
 import { personChanged } from '../families/events.js';
 import { assertGuardianIsNotProvisional } from '../families/guardianships.js';
 import { requireMember } from '../families/members.js';
-import { attachMedia } from '../media/attachments.js';
+import { validateLifeDates } from '../lifeDates.js';
+import { attachPhoto, loadMedia } from '../media/attachments.js';
 import { announceChange } from '../writes/announceChange.js';
+import { mergeText } from '../writes/mergeText.js';
 import { getDeathReport } from './deathReports.js';
 import { loadPeople } from './directory.js';
-import { validateLifeDates } from './lifeDates.js';
 import { canEditPerson, getHolderId, requireEditablePerson, requireVisiblePerson } from './permissions.js';
-import { followEdge, loadRelationChain } from './relations.js';
+import { loadRelationChain } from './relations.js';
+
+function listOffers(context: Context, viewerId: string, personId: string): ProfileOffer[] {
+  return listVisibleOffers(context.database, { viewerId, personId, rowLimit: LIMITS.pageSize }).map((offer) => ({
+    ...offer,
+    photo: loadMedia(context, { type: 'profileOffer', id: offer.id })[0] ?? null,
+  }));
+}
 
 export function getProfile(context: Context, userId: string, personId: string): Profile {
   const { person, member } = requireVisiblePerson(context, userId, personId);
-  const chain = loadRelationChain(context.database, member.personId, personId);
+  const chain = loadRelationChain(context.database, member.personId, personId) ?? [];
   const relatives = listAdjacentRelationships(context.database, [personId]).map((relationship) => ({
     ...followEdge(relationship, personId),
     relationship,
@@ -45,6 +56,7 @@ export function getProfile(context: Context, userId: string, personId: string): 
     isPetCardEnabled: Boolean(person.isPetCardEnabled),
     hasAccount: getHolderId(person) !== null,
     canEdit,
+    offers: listOffers(context, userId, personId),
     deathReport: getDeathReport(context, userId, person),
     relationChain: chain.map((link) => ({ step: link.step, person: getPerson(link.personId) })),
     relatives: relatives.map(({ personId: id, ...relative }) => ({ ...relative, person: getPerson(id) })),
@@ -70,6 +82,7 @@ function applyChanges(person: PersonRow, changes: PersonChanges): PersonDetails 
   return {
     ...details,
     kind: hasDied && (kind === 'child' || kind === 'member') ? 'memorial' : kind,
+    bio: mergeText({ field: 'bio', maxLength: LIMITS.bioLength, current: person.bio, edited: changes.bio, base: changes.base?.bio }),
     deathDate,
     isDeceased: Number(hasDied),
     isPetCardEnabled: Number(isPetCardEnabled),
@@ -85,6 +98,10 @@ function validateChanges({ database, clock }: Context, person: PersonRow, detail
   if (details.kind === 'placeholder' && listGuardianIds(database, person.id).length > 1) {
     throw new ApiError(409, 'HAS_OTHER_GUARDIANS', `Person "${person.id}" has guardians other than the caller.`);
   }
+  // A placeholder's cards are hidden.
+  if (details.kind === 'placeholder' && person.kind !== 'placeholder' && hasSignedCards(database, person.id)) {
+    throw new ApiError(409, 'PROFILE_HAS_CARDS', `Person "${person.id}" has signed cards, so kind cannot be "placeholder".`);
+  }
   validateLifeDates(clock, details.birthDate, details.deathDate);
 }
 
@@ -96,6 +113,7 @@ export function updatePerson(context: Context, userId: string, personId: string,
     validateChanges(context, person, details);
 
     updatePersonDetails(database, details);
+    markRecordsEdited(database, personId);
     if (details.kind === 'placeholder') {
       assertGuardianIsNotProvisional(context, { personId, userId });
       deleteGuardiansOf(database, personId);
@@ -103,20 +121,16 @@ export function updatePerson(context: Context, userId: string, personId: string,
       guardHandover(context, { actorId: userId, personId, reason: 'guardianship' });
       insertGuardian(database, { personId, userId });
     }
-    if (changes.photoId !== undefined) {
-      const mediaIds = changes.photoId === null ? [] : [changes.photoId];
-      attachMedia(context, { userId, resource: { type: 'person', id: personId }, mediaIds, allowedKinds: ['photo'] });
-    }
+    attachPhoto(context, userId, { type: 'person', id: personId }, changes.photoId);
     context.jobs.raise(personChanged, { personId });
   });
 }
 
 /** Returns the new person's id. The caller becomes the guardian of a child, a pet or a memorial. */
-export function createPerson(context: Context, userId: string, familyId: string, input: PersonInput): string {
+export function createPerson(context: Context, userId: string, familyId: string, input: PersonInput, id: string = randomUUID()): string {
   return context.database.transaction(() => {
     requireMember(context, userId, familyId);
     requireTreeCapacity(context, familyId, 1);
-    const id = randomUUID();
     insertPerson(context.database, {
       id,
       familyId,

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRetryable } from '../../api/errors';
 import type { Schemas } from '../../api/types';
+import { useSwitchFamily } from '../../hooks/families/useFamilies';
 import { useInvitePreview, type InviteReference } from '../../hooks/invites/useInvites';
+import { useSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n';
 import { spacing } from '../../theme';
 import { ScatteredConfetti } from '../cards/Confetti';
@@ -58,14 +60,34 @@ function Highlights(): ReactNode {
 /** Renders the invite's preview above `children`, or its error if it cannot be accepted. */
 export function InvitePreviewView({
   reference,
+  isAccepting,
   children,
 }: {
   reference: InviteReference;
+  /** True from the tap on "Accept", when the new membership is the invite's result. */
+  isAccepting?: boolean;
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const preview = useInvitePreview(reference);
+  const switchFamily = useSwitchFamily();
+  const membership = useSession(({ account }) => account?.memberships.find(({ familyId }) => familyId === preview.data?.familyId));
+  if (membership && !isAccepting) {
+    const openFamily = (): void => {
+      switchFamily(membership.familyId);
+      navigation.goBack();
+    };
+    return (
+      <EmptyState
+        icon="check"
+        backIcon="users"
+        title={t('invites.accept.alreadyMemberTitle', membership)}
+        message={t('invites.accept.alreadyMemberMessage')}
+        action={{ label: t('invites.accept.openFamily'), onPress: openFamily }}
+      />
+    );
+  }
   if (preview.data === null || (preview.error && !isRetryable(preview.error))) {
     const message = preview.error ? describeError(t, preview.error) : t('common.goneMessage');
     const action = {

@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
 import { useInviteLinkActions } from '../../hooks/invites/useInviteLinkActions';
-import { useResendInvite, useRevokeInvite } from '../../hooks/invites/useInvites';
+import { useResendInvite } from '../../hooks/invites/useInvites';
+import { useTree } from '../../hooks/people/useTree';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
+import { useWrite } from '../../hooks/useWrite';
 import { getCalledName } from '../../shared/names.generated';
 import { Avatar } from '../people/Avatar';
 import { ActionSheet, Button, ListRow, Text } from '../ui';
+import { PendingTag } from '../writes/PendingTag';
 
 export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): ReactNode {
   const { t } = useTranslation();
@@ -19,13 +22,15 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
   const runConfirmed = useConfirmedAction();
   const { shareLink, copyLink } = useInviteLinkActions();
   const resendInvite = useResendInvite();
-  const revokeInvite = useRevokeInvite();
+  const revokeInvite = useWrite('revokeInvite');
+  const relatedPerson = useTree().data?.people.find(({ id }) => id === invite.relatedPersonId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const request = { path: { inviteId: invite.id } };
+  const isUnsent = invite.url === '';
   const title = invite.email ?? t('invites.personalLink');
   const relation = t(
     `invites.${invite.relatedPersonId === personId ? 'ownRelation' : 'otherRelation'}.${invite.relationType}`,
-    { name: getCalledName({ name: invite.relatedPersonName }) },
+    { name: getCalledName(relatedPerson ?? { name: invite.relatedPersonName }) },
   );
   const validity =
     invite.status === 'expired'
@@ -44,7 +49,7 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
       confirmLabel: t('invites.revokeConfirm'),
       cancelLabel: t('invites.keep'),
     };
-    await runConfirmed(question, () => revokeInvite.mutateAsync(request));
+    await runConfirmed(question, () => revokeInvite.submit(request, { summary: title }));
   }
 
   const resendMail = (): void =>
@@ -65,9 +70,9 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
         subtitle={`${relation} · ${validity}`}
         icon="link"
         leading={invite.email ? <Avatar person={{ name: invite.email }} /> : undefined}
-        onPress={() => setIsMenuOpen(true)}
+        onPress={isUnsent ? undefined : () => setIsMenuOpen(true)}
         action={
-          <Button
+          isUnsent ? <PendingTag resourceId={invite.id} /> : <Button
             label={t('invites.revoke')}
             accessibilityLabel={t('invites.revokeLabel', { name: title })}
             variant="dangerText"

@@ -5,7 +5,7 @@ import { LIMITS } from '../../api/limits.generated';
 import type { PersonFormValues } from '../../hooks/people/usePersonForm';
 import { getCalledName } from '../../shared/names.generated';
 import { PhotoField } from '../media/PhotoField';
-import { Card, FormTextField, isValidPartialDate, ListGroup, PartialDateField, SelectField, SwitchRow } from '../ui';
+import { Card, FormTextField, describeDateProblem, ListGroup, Notice, PartialDateField, SelectField, SwitchRow } from '../ui';
 
 type FormControl = Control<PersonFormValues>;
 
@@ -13,6 +13,8 @@ interface PersonFieldsProps {
   control: FormControl;
   /** The selectable values of `kind`. If omitted, `kind` is not editable. */
   kinds?: readonly ('placeholder' | 'child' | 'memorial')[];
+  /** Shown below the `kind` field. */
+  kindWarning?: string;
   /** If true, the photo and bio fields are rendered. */
   isDetailed?: boolean;
 }
@@ -23,7 +25,7 @@ function LifeDateField({ control, name }: { control: FormControl; name: 'birthDa
     <Controller
       control={control}
       name={name}
-      rules={{ validate: (date) => isValidPartialDate(date) || t('common.invalidDate') }}
+      rules={{ validate: (date) => describeDateProblem(t, date) }}
       render={({ field, fieldState }) => (
         <PartialDateField
           label={t(`people.form.${name}`)}
@@ -52,7 +54,7 @@ function FormSwitch({ control, name }: { control: FormControl; name: 'isDeceased
   );
 }
 
-export function PersonFields({ control, kinds, isDetailed }: PersonFieldsProps): ReactNode {
+export function PersonFields({ control, kinds, kindWarning, isDetailed }: PersonFieldsProps): ReactNode {
   const { t } = useTranslation();
   const [name, kind, isDeceased] = useWatch({ control, name: ['name', 'kind', 'isDeceased'] });
   const isDeathOptional = kind === 'placeholder' || kind === 'pet';
@@ -110,6 +112,7 @@ export function PersonFields({ control, kinds, isDetailed }: PersonFieldsProps):
             )}
           />
         )}
+        {kindWarning && <Notice tone="danger" icon="alert-triangle" message={kindWarning} />}
         <LifeDateField control={control} name="birthDate" />
         {isDetailed && (
           <FormTextField

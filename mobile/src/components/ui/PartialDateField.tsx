@@ -1,7 +1,9 @@
-import { isExists } from 'date-fns';
+import { format, isExists } from 'date-fns';
+import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isLaterDate } from '../../shared/partialDates.generated';
 import { useIsTextLarge } from '../../theme';
 import { getMonthName, parsePartialDate } from '../../utils/dates';
 import { Row } from './Layout';
@@ -12,7 +14,7 @@ interface PartialDateFieldProps {
   label: string;
   /** The initial value only: "1955-01-15", "1955-01", "1955", "--01-15" or null. */
   value: string | null;
-  /** Also reports unfinished dates; check with `isValidPartialDate` before saving. */
+  /** Also reports unfinished dates; check with `describeDateProblem` before saving. */
   onChange(value: string | null): void;
   hint?: string;
   error?: string;
@@ -33,12 +35,13 @@ function joinParts({ year, month, day }: TypedParts): string | null {
   return day ? `${yearAndMonth}-${day.padStart(2, '0')}` : yearAndMonth;
 }
 
-/** Returns true if `date` is null, or is a valid date that is not in a future year. */
-export function isValidPartialDate(date: string | null): boolean {
-  if (date === null) return true;
-  if (!/^(\d{4}(-\d\d){0,2}|--\d\d-\d\d)$/.test(date) || date.includes('-00')) return false;
+/** Returns the message for a `date` that is unfinished, does not exist or is in the future, and otherwise undefined. */
+export function describeDateProblem(t: TFunction, date: string | null): string | undefined {
+  if (date === null) return undefined;
+  if (!/^(\d{4}(-\d\d(-\d+)?)?|--\d\d-\d+)$/.test(date) || /^(\d{4}|-)-00/.test(date)) return t('common.invalidDate');
   const { year = LEAP_YEAR, month = 1, day = 1 } = parsePartialDate(date);
-  return year <= new Date().getFullYear() && isExists(year, month - 1, day);
+  if (isLaterDate(date, format(new Date(), 'yyyy-MM-dd'))) return t('common.futureDate');
+  return isExists(year, month - 1, day) && !date.endsWith('-00') ? undefined : t('common.nonexistentDate', { month: getMonthName(month) });
 }
 
 /** A birth or death date, of which any part may be unknown. */

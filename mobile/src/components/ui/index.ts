@@ -14,7 +14,7 @@ export { ListGroup, ListRow, SectionHeading, SelectionMark, SwitchRow } from './
 export { Logo } from './Logo';
 export { ErrorNotice, Notice } from './Notice';
 export { PagedList } from './PagedList';
-export { isValidPartialDate, PartialDateField } from './PartialDateField';
+export { describeDateProblem, PartialDateField } from './PartialDateField';
 export { ProgressBar } from './ProgressBar';
 export { QueryScreen } from './QueryScreen';
 export { GoneState, QueryView } from './QueryView';

@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import type { RequestBody } from '../../api/types';
 import { getDeviceTimeZone } from '../../utils/dates';
+import { useFeedback } from '../useFeedback';
 import { useRuntime } from '../useRuntime';
 
 type Action<Input> = UseMutationResult<unknown, Error, Input>;
@@ -45,12 +47,18 @@ export function useSignIn(): Action<{ email: string; password: string }> {
 
 export function useVerifyCode(): Action<{ email: string; code: string }> {
   const { api } = useRuntime();
-  return useSessionStart((input, device) => api.call('verifyCode', { body: { ...input, ...device } }));
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
+  return useSessionStart(async (input, device) => {
+    const session = await api.call('verifyCode', { body: { ...input, ...device } });
+    if (session.isPasswordDropped) showToast(t('accounts.confirmEmail.passwordDropped'));
+    return session;
+  });
 }
 
-export function useConfirmEmail(): Action<string> {
+export function useConfirmEmail(): Action<{ token: string; password?: string }> {
   const { api } = useRuntime();
-  return useSessionStart((token, device) => api.call('confirmEmail', { body: { token, ...device } }));
+  return useSessionStart((input, device) => api.call('confirmEmail', { body: { ...input, ...device } }));
 }
 
 export function useResetPassword(): Action<Pick<RequestBody<'resetPassword'>, 'proof' | 'password'>> {

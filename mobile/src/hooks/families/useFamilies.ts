@@ -8,7 +8,7 @@ import { useRuntime } from '../useRuntime';
 export interface FamilyEntry {
   destination: { familyName: string } | { invite: RequestBody<'acceptInvite'>['invite'] };
   /** Required when the account has no membership. */
-  profile?: { name: string; birthDate: string | null; photo?: LocalFile };
+  profile?: { name: string; birthDate: string | null; photo?: LocalFile | null };
 }
 
 /** Creates or joins a family, and makes it the session's current family. */

@@ -7,19 +7,16 @@ import { useRuntime } from '../useRuntime';
 import { useMembership, useSession } from '../useSession';
 
 export function useSentInvites(): ApiQuery<'listInvites'> {
-  return useApiQuery('listInvites', { path: { familyId: useMembership().familyId } }, { staleTime: 0 });
+  return useApiQuery('listInvites', { path: { familyId: useMembership().familyId } }, { staleTime: 0, isAvailableOffline: true });
 }
 
+/** For a link, whose `url` is needed at once. An invite by email goes through the queue. */
 export function useCreateInvite(): ApiMutation<'createInvite'> {
   return useApiMutation('createInvite', ['listInvites']);
 }
 
 export function useResendInvite(): ApiMutation<'resendInvite'> {
   return useApiMutation('resendInvite', ['listInvites']);
-}
-
-export function useRevokeInvite(): ApiMutation<'revokeInvite'> {
-  return useApiMutation('revokeInvite', ['listInvites']);
 }
 
 /** Returns the discoverable account whose address equals `email`, or null. */

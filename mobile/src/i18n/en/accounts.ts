@@ -32,17 +32,19 @@ export const accounts = {
   },
   code: {
     title: 'Check your email',
-    message: 'We sent a six-digit code to {{email}}.',
+    message: 'We sent an email to {{email}}. It has a six-digit code, or says what to do instead.',
     label: 'Six-digit code',
     invalid: 'The code has six digits.',
     hint: 'It works for {{minutes}} minutes. Look in your spam folder too.',
     resend: 'Send a new code',
-    resent: 'A new code is on its way.',
+    resent: 'A new email is on its way.',
   },
   confirmEmail: {
     title: 'Confirm your email',
     message: 'One tap, and your account is ready.',
     submit: 'Confirm my email',
+    otherPhone: 'You started on another phone. For your safety, a password chosen there isn’t carried over.',
+    passwordDropped: 'Your password wasn’t carried over from the other phone. You can set one in Settings.',
     alreadySignedIn: 'You’re already signed in. Sign out first to use that link.',
   },
   reset: {
@@ -70,6 +72,8 @@ export const accounts = {
     title: 'Email',
     heading: 'Change your email',
     message: 'You sign in with {{email}}. We’ll send a code to the new address.',
+    sentMessage: 'We sent an email to {{email}}. It has a six-digit code, unless that address already has a Linden account.',
+    otherAddress: 'Use another address',
     label: 'New email',
     submit: 'Send the code',
     confirm: 'Change email',
@@ -109,6 +113,7 @@ export const accounts = {
   },
   errors: {
     WRONG_CREDENTIALS: 'That email and password don’t match. Try again, or get a code by email.',
+    EMAIL_UNCHANGED: 'That’s the email you already sign in with.',
     WRONG_PASSWORD: 'That password isn’t right.',
     WRONG_CODE: 'That code isn’t right, or it has expired. Check it, or ask for a new one.',
     LINK_EXPIRED: 'This link has expired or was already used. Go back and ask for a new one.',

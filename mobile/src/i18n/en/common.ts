@@ -54,6 +54,8 @@ export const common = {
   month: 'Month',
   year: 'Year',
   unknown: 'Not sure',
+  futureDate: 'That date is in the future.',
+  nonexistentDate: '{{month}} doesn’t have that day. Check the day and the year.',
   invalidDate: 'Check this date. It needs a month and day, a year, or all three.',
   tabs: { Home: 'Home', Tree: 'Tree', Calendar: 'Calendar', Stories: 'Stories', Messages: 'Messages' },
   badges: { premium: 'Premium', memorial: 'In loving memory', managed: 'Managed by family', pet: 'Pet' },

@@ -1,3 +1,5 @@
+import { LIMITS } from '../../api/limits.generated';
+
 export const gedcom = {
   entry: 'Import or export a tree',
   title: 'Genealogy file',
@@ -44,6 +46,10 @@ export const gedcom = {
     missingPerson_other: '{{count, number}} links lead to nobody',
     ancestryCycle_one: '1 link makes someone their own ancestor',
     ancestryCycle_other: '{{count, number}} links make someone their own ancestor',
+    impossibleLink_one: '1 link looks impossible',
+    impossibleLink_other: '{{count, number}} links look impossible',
+    tooManyLinks_one: '1 link is one too many for a person',
+    tooManyLinks_other: '{{count, number}} links are too many for one person',
   },
   warningHints: {
     missingTrailer: 'Its last line is missing. Check that the numbers above look right.',
@@ -54,6 +60,8 @@ export const gedcom = {
     unreadableDate: 'Linden leaves these blank.',
     missingPerson: 'Linden skips these.',
     ancestryCycle: 'Linden skips these.',
+    impossibleLink: 'These join close relatives, such as a parent as a partner. Linden adds them, so check them afterwards.',
+    tooManyLinks: `A person can have ${LIMITS.personLinkCount} parents, partners and children. Linden skips the rest.`,
   },
   commit_zero: 'Add only the new links',
   commit_one: 'Add 1 person',
@@ -65,9 +73,25 @@ export const gedcom = {
   addedCount_one: '1 person added',
   addedCount_other: '{{count, number}} people added',
   undo: 'Undo',
-  undoTitle: 'Undo this import?',
-  undoMessage:
-    'Its people and links leave the tree. Anyone who has since been given a profile, a photo or a story stays.',
+  undoPreview: {
+    title: 'Undo an import',
+    heading_zero: 'Nobody will leave the tree',
+    heading_one: '1 person will leave the tree',
+    heading_other: '{{count, number}} people will leave the tree',
+    message: 'Their links go with them. Whatever your family has added or corrected since stays.',
+    kept: 'These stay',
+    removed: 'These go',
+    removedLinks: 'These links go',
+    more: 'And {{count, number}} more',
+    links: { parent: '{{fromName}}, parent of {{toName}}', partner: '{{fromName}}, partner of {{toName}}' },
+    reasons: {
+      joined: 'Has joined Linden',
+      edited: 'Was edited, or has stories',
+      invited: 'Has been invited',
+      reimported: 'Is in a later import too',
+      linked: 'Has a link that stays',
+    },
+  },
   undoConfirm: 'Undo the import',
   undone: 'The import was undone.',
   errors: {

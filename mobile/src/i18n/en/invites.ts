@@ -24,6 +24,7 @@ export const invites = {
   linkHint: 'A link works once and lasts {{days}} days.',
   pending: 'Waiting to join',
   personalLink: 'Personal link',
+  invitedByLink: 'The person you invited by link',
   ownRelation: { partner: 'Your partner', parent: 'Your parent', child: 'Your child', self: 'You' },
   otherRelation: {
     partner: '{{name}}’s partner',
@@ -63,6 +64,9 @@ export const invites = {
       cards: { title: 'Birthday cards', text: 'Signed by everyone, and kept for good' },
       stories: { title: 'Your tree and its stories', text: 'Who is who, in their own words' },
     },
+    alreadyMemberTitle: 'You’re already in {{familyName}}',
+    alreadyMemberMessage: 'This invite is for someone else, and still works for them.',
+    openFamily: 'Back to your family',
     unusable: 'This invite can’t be used',
     useAnother: 'Use another link',
   },

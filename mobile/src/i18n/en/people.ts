@@ -1,3 +1,4 @@
+import { LIMITS } from '../../api/limits.generated';
 import { RELATION_WORDS } from '../../shared/relationWords.generated';
 
 export const people = {
@@ -6,6 +7,7 @@ export const people = {
   born: 'born {{date}}',
   died: 'died {{date}}',
   moreMatches: '{{count, number}} more. Type a name to find them.',
+  unknownParentName: 'Unknown parent',
   viewProfile: 'View profile',
   editTitle: 'Edit profile',
   createProfile: 'Create profile',
@@ -41,6 +43,8 @@ export const people = {
     deathDate: 'Died',
     dateHint: 'Fill in only what you know.',
     isDeceased: 'Has died',
+    placeholderWarning: 'You will stop looking after {{name}}. There will be no more cards or reminders, and any relative can edit this profile, invite someone as {{name}} or become the guardian.',
+    makePlaceholder: 'Make it a name in the tree',
     isPetCardEnabled: 'Gets a birthday card',
   },
   tree: {
@@ -65,7 +69,9 @@ export const people = {
     heading: 'Who is {{name}}’s {{relation}}?',
     sources: { new: 'Someone new', existing: 'Already in the tree' },
     existingLabel: 'Person',
-    linkHeadings: { parent: 'Partner of', child: 'Also a child of', sibling: 'Shared parents' },
+    linkHeadings: { partner: 'Partner of', parent: 'Also a child of', child: 'Also a parent of' },
+    sharedParents: 'Shared parents',
+    replacementNotice: 'They take the place of “Unknown parent”, for the brothers and sisters too.',
     coupleHeading: 'The couple',
     unknownParentNotice:
       'Siblings share a parent. If neither has one yet, Linden adds “Unknown parent” for you to name later.',
@@ -73,6 +79,7 @@ export const people = {
     refusals: {
       RELATIONSHIP_EXISTS: '{{name}} and {{otherName}} are already linked this way.',
       RELATIONSHIP_CYCLE: 'Linking {{name}} and {{otherName}} this way would make someone their own ancestor.',
+      RELATIONSHIP_IMPOSSIBLE: '{{name}} and {{otherName}} can’t be linked this way, because of how they’re already related. If that is wrong, remove the old link first.',
       RELATIONSHIP_TO_SELF: '{{name}} can’t be their own relative. Untick them below.',
     },
   },
@@ -133,6 +140,8 @@ export const people = {
   managed: {
     title: 'Profiles you manage',
     addHeading: 'New profile',
+    parentsHeading: 'Child of',
+    otherParent: 'Someone else in the tree',
     emptyTitle: 'Everyone belongs here',
     emptyMessage: 'Look after a profile for a child, a pet or someone who has died.',
   },
@@ -142,12 +151,22 @@ export const people = {
     intro: 'Choose the other profile, and Linden joins the two into one.',
     heading: 'In the tree twice?',
     duplicateLabel: 'The same person as',
-    explanation:
-      'Relatives, stories, cards and wish lists come together in one profile. It keeps the first one’s name and dates, unless only the second is a member or is looked after by family.',
+    missingValue: 'Not given',
+    explanation: 'The highlighted details stay. Relatives, stories, cards and wish lists come together in one profile.',
+    offerExplanation: 'You can’t edit {{name}}’s profile, so the duplicate’s details wait there for a decision. Relatives, stories, cards and wish lists move now.',
     submit: 'Merge into one',
     confirm: 'Merge',
     confirmTitle: 'Merge {{name}} and {{otherName}}?',
     confirmMessage: 'This can’t be undone.',
+  },
+  offer: {
+    heading: 'From a duplicate',
+    message: 'A relative merged a duplicate into this profile. Tick what you’d like to use from it. The rest is dropped.',
+    accept: 'Use these',
+    decline: 'Use none',
+    declineTitle: 'Drop these details?',
+    declineMessage: 'The profile stays as it is.',
+    declineConfirm: 'Drop them',
   },
   death: {
     reportAction: 'Report a death',
@@ -192,6 +211,11 @@ export const people = {
     RELATIONSHIP_TO_SELF: 'Nobody can be their own relative.',
     RELATIONSHIP_EXISTS: 'These two are already linked this way.',
     RELATIONSHIP_CYCLE: 'That would make someone their own ancestor.',
+    RELATIONSHIP_IMPOSSIBLE: 'That would make close relatives partners, or a parent and their child siblings.',
+    TOO_MANY_LINKS: `A person can have up to ${LIMITS.personLinkCount} parents, partners and children.`,
+    LINEAGE_TOO_LARGE: 'These two have too many ancestors and descendants for Linden to check this link.',
+    PROFILE_HAS_CARDS: 'The family has signed cards for them, so this has to stay a profile.',
+    MERGE_UNLIKE_KINDS: 'These can’t be the same. A pet merges only with a pet, and a memorial not with someone living.',
     DATE_IN_FUTURE: 'That date is in the future.',
     DEATH_BEFORE_BIRTH: 'The date of death is before the date of birth.',
     DEATH_ALREADY_REPORTED: 'Someone has already told the family.',
@@ -207,6 +231,7 @@ export const people = {
   },
   notificationTitles: {
     guardianAdded: '{{name}} made you a guardian of {{profileName}}',
+    profileDetailsOffered: 'A duplicate of {{name}} was merged. Choose what to keep from it',
     deathReported: 'A relative has reported that {{name}} has died',
     ownDeathReported: 'A relative reported your death. Tap here if it’s a mistake',
     deathReportCancelled: 'The report about {{name}} was a mistake, and has been cancelled',

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../api/errors';
 import { ConfirmIdentitySheet } from '../../components/accounts/ConfirmIdentitySheet';
 import { CodeField, EmailField } from '../../components/accounts/CredentialFields';
 import { FormIntro } from '../../components/shared/FormIntro';
@@ -21,7 +22,25 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
     defaultValues: { email: '', code: '' },
     shouldUnregister: true,
   });
-  const newEmail = requestChange.isSuccess ? requestChange.variables.body.email : undefined;
+  const [newEmail, setNewEmail] = useState<string>();
+
+  function requestCode(): void {
+    const email = newEmail ?? getValues('email').trim();
+    confirmChange.reset();
+    requestChange.mutate(
+      { body: { email } },
+      {
+        onSuccess: () => (newEmail ? showToast(t('accounts.code.resent')) : setNewEmail(email)),
+        onError: (error) => setIsConfirmingIdentity(getErrorCode(error) === 'IDENTITY_CONFIRMATION_REQUIRED'),
+      },
+    );
+  }
+
+  function clearAddress(): void {
+    confirmChange.reset();
+    requestChange.reset();
+    setNewEmail(undefined);
+  }
 
   function finishChange(): void {
     showToast(t('accounts.changeEmail.done'));
@@ -49,7 +68,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
         icon="mail"
         title={t('accounts.changeEmail.heading')}
         message={
-          newEmail ? t('accounts.code.message', { email: newEmail }) : t('accounts.changeEmail.message', account)
+          newEmail ? t('accounts.changeEmail.sentMessage', { email: newEmail }) : t('accounts.changeEmail.message', account)
         }
       />
       <Card>
@@ -60,10 +79,16 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
         )}
         <ErrorNotice error={requestChange.error ?? confirmChange.error} />
       </Card>
+      {newEmail && (
+        <>
+          <Button label={t('accounts.code.resend')} variant="text" isDisabled={requestChange.isPending} onPress={requestCode} />
+          <Button label={t('accounts.changeEmail.otherAddress')} variant="text" onPress={clearAddress} />
+        </>
+      )}
       <ConfirmIdentitySheet
         isOpen={isConfirmingIdentity}
         onClose={() => setIsConfirmingIdentity(false)}
-        onConfirmed={() => requestChange.mutate({ body: { email: getValues('email').trim() } })}
+        onConfirmed={requestCode}
       />
     </Screen>
   );

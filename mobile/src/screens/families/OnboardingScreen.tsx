@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
@@ -13,7 +13,7 @@ import {
   Card,
   ErrorNotice,
   FormTextField,
-  isValidPartialDate,
+  describeDateProblem,
   ListGroup,
   ListRow,
   Notice,
@@ -31,16 +31,22 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const enterFamily = useEnterFamily();
   const signOut = useSignOut();
   const { invite, inviteError, declineInvite } = useOnboardingInvite();
-  const [photo, setPhoto] = useState<LocalFile | null>(null);
-  const { control, handleSubmit, formState } = useForm({
+  // Undefined keeps the photo of the card that the invite hands over.
+  const [photo, setPhoto] = useState<LocalFile | null>();
+  const { control, handleSubmit, formState, getValues, setValue } = useForm({
     defaultValues: { name: '', birthDate: null as string | null, familyName: '' },
     shouldUnregister: true,
   });
 
+  const { inviteeName, inviteeBirthDate = null, inviteePhoto = null } = invite ?? {};
+  useEffect(() => {
+    if (inviteeName && !getValues('name')) setValue('name', inviteeName);
+  }, [inviteeName, getValues, setValue]);
+
   const submitForm = handleSubmit(({ name, birthDate, familyName }) =>
     enterFamily.mutate({
       destination: invite ? { invite: invite.reference } : { familyName },
-      profile: { name, birthDate, photo: photo ?? undefined },
+      profile: { name, birthDate, photo },
     }),
   );
 
@@ -64,7 +70,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       <FormIntro title={t('families.onboarding.title')} message={t('families.onboarding.message')} />
       <ErrorNotice error={inviteError} />
       <Card>
-        <PhotoField label={t('families.onboarding.photo')} shape="circle" value={photo} onChange={setPhoto} />
+        <PhotoField label={t('families.onboarding.photo')} shape="circle" value={photo === undefined ? inviteePhoto : photo} onChange={setPhoto} />
         <FormTextField
           control={control}
           name="name"
@@ -77,12 +83,13 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
         <Controller
           control={control}
           name="birthDate"
-          rules={{ validate: (date) => isValidPartialDate(date) || t('common.invalidDate') }}
+          rules={{ validate: (date) => describeDateProblem(t, date) }}
           render={({ field, fieldState }) => (
             <PartialDateField
+              key={inviteeBirthDate}
               label={t('families.onboarding.birthDate')}
               hint={t('families.onboarding.birthDateHint')}
-              value={field.value}
+              value={field.value ?? inviteeBirthDate}
               onChange={field.onChange}
               error={fieldState.error?.message}
             />

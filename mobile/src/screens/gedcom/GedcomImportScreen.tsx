@@ -6,7 +6,7 @@ import type { Schemas } from '../../api/types';
 import { ImportHistory } from '../../components/gedcom/ImportHistory';
 import { ImportPreview } from '../../components/gedcom/ImportPreview';
 import { Button, EmptyState, ListGroup, ListRow, Notice, Screen } from '../../components/ui';
-import { useGedcomExport, useGedcomPreview } from '../../hooks/gedcom/useGedcom';
+import { useGedcomExport, useGedcomImports, useGedcomPreview } from '../../hooks/gedcom/useGedcom';
 import { useFeedback } from '../../hooks/useFeedback';
 import { describeError } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
@@ -19,8 +19,15 @@ export function GedcomImportScreen({ navigation }: ScreenProps<'GedcomImport'>):
   const preview = useGedcomPreview();
   const gedcomExport = useGedcomExport();
   const [result, setResult] = useState<Schemas['GedcomImport']>();
+  const imports = useGedcomImports();
+  const isUndone = imports.isSuccess && !imports.isFetching && imports.data.items.every(({ id }) => id !== result?.id);
 
-  if (result) {
+  function chooseFile(): void {
+    preview.mutate();
+    setResult(undefined);
+  }
+
+  if (result && !isUndone) {
     return (
       <Screen
         title={t('gedcom.title')}
@@ -31,7 +38,7 @@ export function GedcomImportScreen({ navigation }: ScreenProps<'GedcomImport'>):
       </Screen>
     );
   }
-  if (preview.data) return <ImportPreview preview={preview.data} onImported={setResult} />;
+  if (preview.data && !result) return <ImportPreview preview={preview.data} onImported={setResult} />;
 
   const isTooLarge = getErrorCode(preview.error) === 'LIMIT_EXCEEDED';
   return (
@@ -50,7 +57,7 @@ export function GedcomImportScreen({ navigation }: ScreenProps<'GedcomImport'>):
             label={t(preview.isPending ? 'gedcom.reading' : 'gedcom.chooseFile')}
             icon="file-plus"
             isLoading={preview.isPending}
-            onPress={() => preview.mutate()}
+            onPress={chooseFile}
           />
         </>
       }

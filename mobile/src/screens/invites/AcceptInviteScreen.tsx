@@ -10,7 +10,7 @@ export function AcceptInviteScreen({ route }: ScreenProps<'AcceptInvite'>): Reac
   const enterFamily = useEnterFamily();
   return (
     <Screen>
-      <InvitePreviewView reference={route.params}>
+      <InvitePreviewView reference={route.params} isAccepting={enterFamily.isPending || enterFamily.isSuccess}>
         <ErrorNotice error={enterFamily.error} />
         <Button
           label={t('invites.accept.submit')}

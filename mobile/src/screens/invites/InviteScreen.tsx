@@ -2,11 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
-import type { Schemas } from '../../api/types';
+import type { ApiRequest, Schemas } from '../../api/types';
 import { EmailField } from '../../components/accounts/CredentialFields';
 import { InvitePlacement, type Placement } from '../../components/invites/InvitePlacement';
 import { PendingInviteRow } from '../../components/invites/PendingInviteRow';
 import { Avatar } from '../../components/people/Avatar';
+import { LinkField } from '../../components/people/LinkFields';
 import {
   Button,
   Card,
@@ -21,9 +22,11 @@ import {
   Text,
 } from '../../components/ui';
 import { useInviteLinkActions } from '../../hooks/invites/useInviteLinkActions';
+import { useInviteLinkChoices } from '../../hooks/invites/useInviteLinkChoices';
 import { useCreateInvite, useInvitee, useSentInvites } from '../../hooks/invites/useInvites';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
+import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
@@ -33,28 +36,40 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
   const { shareLink, copyLink } = useInviteLinkActions();
   const sentInvites = useSentInvites();
   const createInvite = useCreateInvite();
+  const emailInvite = useWrite('createInvite');
   const personId = route.params?.personId;
   const [placement, setPlacement] = useState<Placement | undefined>(
     personId ? { choice: 'other', relationType: 'self', relatedPersonId: personId } : undefined,
   );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { control, handleSubmit, reset } = useForm({ defaultValues: { email: '' } });
-  const invitee = useInvitee(useWatch({ control, name: 'email' }));
+  const typedEmail = useWatch({ control, name: 'email' });
+  const invitee = useInvitee(typedEmail);
   const isPlaced = placement !== undefined && (placement.choice !== 'other' || placement.relatedPersonId !== undefined);
 
-  function submitInvite(onSuccess: (invite: Schemas['Invite']) => void, email?: string): void {
+  const { relationType, relatedPersonId } = placement ?? {};
+  const choices = useInviteLinkChoices(isPlaced ? { relationType, relatedPersonId, email: typedEmail } : {});
+
+  /** Returns undefined, and shows why, until the invitee is placed. */
+  function prepareRequest(email?: string): ApiRequest<'createInvite'> | undefined {
     setHasSubmitted(true);
-    if (!isPlaced) return;
-    const { relationType, relatedPersonId } = placement;
-    createInvite.mutate({ path: { familyId }, body: { email, relationType, relatedPersonId } }, { onSuccess });
+    if (!isPlaced || !relationType) return undefined;
+    const links = { parentIds: choices.listSelectedIds('parent'), childIds: choices.listSelectedIds('child') };
+    return { path: { familyId }, body: { email, relationType, relatedPersonId, ...links } };
   }
 
-  const sendByEmail = handleSubmit(({ email }) =>
-    submitInvite(() => {
-      reset();
-      showToast(t('invites.sent', { email: email.trim() }));
-    }, email),
-  );
+  function submitInvite(onSuccess: (invite: Schemas['Invite']) => void): void {
+    const request = prepareRequest();
+    if (request) createInvite.mutate(request, { onSuccess });
+  }
+
+  const sendByEmail = handleSubmit(async ({ email }) => {
+    const request = prepareRequest(email);
+    // `emailInvite.error` shows a refusal.
+    const outcome = request && (await emailInvite.submit(request, { summary: email }).catch(() => undefined));
+    if (outcome) reset();
+    if (outcome?.status === 'sent') showToast(t('invites.sent', { email: email.trim() }));
+  });
 
   return (
     <Screen title={t('invites.title')} onRefresh={sentInvites.refetch}>
@@ -64,13 +79,15 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
         onChange={setPlacement}
         error={hasSubmitted && !isPlaced ? t(placement ? 'invites.choosePerson' : 'invites.chooseRelation') : undefined}
       />
+      <LinkField choices={choices} role="parent" />
+      <LinkField choices={choices} role="child" />
       <Card>
         <EmailField control={control} name="email" label={t('invites.email')} onSubmit={sendByEmail} />
         {invitee && (
           <ListRow title={invitee.name} subtitle={t('invites.onLinden')} leading={<Avatar person={invitee} />} />
         )}
-        <ErrorNotice error={createInvite.error} />
-        <Button label={t('invites.send')} icon="mail" isLoading={createInvite.isPending} onPress={sendByEmail} />
+        <ErrorNotice error={emailInvite.error ?? createInvite.error} />
+        <Button label={t('invites.send')} icon="mail" isLoading={emailInvite.isPending} onPress={sendByEmail} />
         <Row wrap>
           <Button
             label={t('invites.sendByText')}

@@ -3,17 +3,23 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
 import type { RequestBody, Schemas } from '../../api/types';
+import { CoupleStatusField, LinkField, type CoupleStatus } from '../../components/people/LinkFields';
 import { PersonFields } from '../../components/people/PersonFields';
-import { RelativeLinkFields } from '../../components/people/RelativeLinkFields';
 import { TreePersonField } from '../../components/people/TreePersonField';
 import { Button, Card, ChipRow, FormSkeleton, Notice, QueryScreen, Screen, Text } from '../../components/ui';
-import { usePeopleWrite, useProfile } from '../../hooks/people/usePeople';
+import { useLinkChoices } from '../../hooks/people/useLinkChoices';
+import { useProfile } from '../../hooks/people/usePeople';
 import { buildPersonInput, usePersonForm } from '../../hooks/people/usePersonForm';
-import { useRelativeLinks, type Relation } from '../../hooks/people/useRelativeLinks';
+import { useTree } from '../../hooks/people/useTree';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useWrite } from '../../hooks/useWrite';
 import { describeError } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { getCalledName } from '../../shared/names.generated';
+import { listLinkCandidates } from '../../utils/linkCandidates';
+import { convertProfileToTree } from '../../utils/treeLinks';
+
+type Relation = RequestBody<'addRelative'>['relation'];
 
 const SOURCES = ['new', 'existing'] as const;
 
@@ -24,13 +30,27 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const [source, setSource] = useState<(typeof SOURCES)[number]>('new');
   const [existingPerson, setExistingPerson] = useState<Schemas['Person']>();
-  const links = useRelativeLinks(profile, relation);
-  const write = usePeopleWrite('addRelative');
+  // The other parents of children and the siblings are not part of a profile.
+  const needsTree = relation === 'parent' || relation === 'partner';
+  const wholeTree = useTree({ enabled: needsTree }).data;
+  const tree = (needsTree && wholeTree) || convertProfileToTree(profile);
+  const relativeId = source === 'existing' ? existingPerson?.id : undefined;
+  const choices = useLinkChoices(listLinkCandidates(tree, profile.id, relation).filter(({ person }) => person.id !== relativeId));
+  const [status, setStatus] = useState<CoupleStatus>('married');
+  const [partnerPersonId] = choices.listSelectedIds('partner');
+  const links = {
+    partnerPersonId,
+    coupleStatus: relation === 'partner' || partnerPersonId ? status : undefined,
+    parentPersonIds: choices.listSelectedIds('parent'),
+    childPersonIds: choices.listSelectedIds('child'),
+  };
+  const hasUnknownParent = profile.relatives.some(({ step, person }) => step === 'parent' && person.isUnknownParent);
+  const write = useWrite('addRelative');
   const [refusal, setRefusal] = useState<string>();
 
   async function addRelative(relative: RequestBody<'addRelative'>['relative'], name: string): Promise<void> {
     try {
-      const request = { path: { personId: profile.id }, body: { relation, relative, ...links.requestFields } };
+      const request = { path: { personId: profile.id }, body: { relation, relative, ...links } };
       await write.submit(request, { summary: name });
       allowLeaving();
       navigation.goBack();
@@ -89,7 +109,12 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
           />
         </Card>
       )}
-      <RelativeLinkFields relation={relation} links={links} />
+      {relation === 'parent' && hasUnknownParent && <Notice message={t('people.relative.replacementNotice')} />}
+      <LinkField choices={choices} role="partner" />
+      {links.coupleStatus && <CoupleStatusField value={status} onChange={setStatus} />}
+      <LinkField choices={choices} role="parent" title={relation === 'sibling' ? t('people.relative.sharedParents') : undefined} />
+      <LinkField choices={choices} role="child" />
+      {relation === 'sibling' && links.parentPersonIds.length === 0 && <Notice message={t('people.relative.unknownParentNotice')} />}
     </Screen>
   );
 }

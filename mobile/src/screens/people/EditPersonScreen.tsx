@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { PersonFields } from '../../components/people/PersonFields';
 import { FormScreen } from '../../components/shared/FormScreen';
 import { FormSkeleton, QueryScreen } from '../../components/ui';
-import { usePeopleWrite, useProfile } from '../../hooks/people/usePeople';
+import { useProfile } from '../../hooks/people/usePeople';
 import { buildPersonChanges, usePersonForm } from '../../hooks/people/usePersonForm';
+import { useEdit } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
+import { getCalledName } from '../../shared/names.generated';
 
 function listKinds({
   kind,
@@ -21,22 +24,18 @@ function EditPersonForm({ profile }: { profile: Schemas['Profile'] }): ReactNode
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = usePersonForm(profile);
-  const write = usePeopleWrite('updatePerson');
+  const edit = useEdit('updatePerson', { personId: profile.id }, buildPersonChanges(form.getValues()));
+  const losesGuardians = useWatch({ control: form.control, name: 'kind' }) === 'placeholder' && profile.guardianIds.length > 0;
 
   return (
     <FormScreen
       title={t('people.editTitle')}
-      submitLabel={t('common.save')}
+      submitLabel={t(losesGuardians ? 'people.form.makePlaceholder' : 'common.save')}
       form={form}
-      onSubmit={(values) =>
-        write.submit(
-          { path: { personId: profile.id }, body: buildPersonChanges(values) },
-          { summary: values.name, media: [values.photo] },
-        )
-      }
+      onSubmit={(values) => edit.save(buildPersonChanges(values), { summary: values.name, media: [values.photo] })}
       onSaved={() => navigation.goBack()}
     >
-      <PersonFields control={form.control} kinds={listKinds(profile)} isDetailed />
+      <PersonFields control={form.control} kinds={listKinds(profile)} kindWarning={losesGuardians ? t('people.form.placeholderWarning', { name: getCalledName(profile) }) : undefined} isDetailed />
     </FormScreen>
   );
 }

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRetryable } from '../../api/errors';
 import type { Schemas } from '../../api/types';
+import { MergeComparison, type MergeSources } from '../../components/people/MergeComparison';
 import { PersonRow } from '../../components/people/PersonRow';
 import { TreePersonField } from '../../components/people/TreePersonField';
 import { FormIntro } from '../../components/shared/FormIntro';
@@ -12,11 +14,14 @@ import {
   Notice,
   PortraitSkeleton,
   QueryScreen,
+  QueryView,
   Screen,
 } from '../../components/ui';
 import { usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
+import { useApiQuery } from '../../hooks/useApiQuery';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
+import { getCalledName } from '../../shared/names.generated';
 
 export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeople'>): ReactNode {
   const { t } = useTranslation();
@@ -25,6 +30,19 @@ export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeopl
   const query = useProfile(personId);
   const merge = usePeopleMutation('mergePeople');
   const [duplicate, setDuplicate] = useState<Schemas['Person']>();
+  const [sources, setSources] = useState<MergeSources>({});
+  const preview = useApiQuery(
+    'previewMerge',
+    { path: { personId }, query: { duplicatePersonId: duplicate?.id ?? '' } },
+    { enabled: duplicate !== undefined && !merge.isPending && !merge.isSuccess, staleTime: 0 },
+  );
+  const refusal = preview.error && !isRetryable(preview.error) ? preview.error : null;
+
+  function selectDuplicate(person: Schemas['Person']): void {
+    setDuplicate(person);
+    setSources({});
+    merge.reset();
+  }
 
   async function mergePeople(name: string): Promise<void> {
     if (!duplicate) return;
@@ -36,7 +54,7 @@ export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeopl
     };
     if (!(await confirm(question))) return;
     merge.mutate(
-      { path: { personId }, body: { duplicatePersonId: duplicate.id } },
+      { path: { personId }, body: { duplicatePersonId: duplicate.id, sources } },
       { onSuccess: (kept) => navigation.popTo('PersonProfile', { personId: kept.id }) },
     );
   }
@@ -48,30 +66,42 @@ export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeopl
           title={t('people.merge.screenTitle')}
           footer={
             <>
-              <ErrorNotice error={merge.error} />
+              <ErrorNotice error={merge.error ?? refusal} />
               <Button
                 label={t('people.merge.submit')}
-                isDisabled={!duplicate}
+                isDisabled={!preview.data || refusal !== null}
                 isLoading={merge.isPending}
                 onPress={() => mergePeople(profile.name)}
               />
             </>
           }
         >
-          <FormIntro icon="users" title={t('people.merge.heading')} message={t('people.merge.intro')} />
-          <ListGroup>
-            <PersonRow person={profile} />
-            {duplicate && <PersonRow person={duplicate} />}
-          </ListGroup>
+          {!duplicate && (
+            <>
+              <FormIntro icon="users" title={t('people.merge.heading')} message={t('people.merge.intro')} />
+              <ListGroup>
+                <PersonRow person={profile} />
+              </ListGroup>
+            </>
+          )}
           <Card>
             <TreePersonField
               label={t('people.merge.duplicateLabel')}
               value={duplicate}
-              onChange={setDuplicate}
-              isEligible={(person) => person.id !== personId && !(person.userId && profile.hasAccount)}
+              onChange={selectDuplicate}
+              isEligible={(person) => person.id !== personId && !(person.userId && profile.hasAccount) && (person.kind === 'pet') === (profile.kind === 'pet')}
             />
           </Card>
-          <Notice message={t('people.merge.explanation')} />
+          {duplicate && !refusal && (
+            <QueryView isCompact query={preview} skeleton={<PortraitSkeleton />}>
+              {(data) => (
+                <>
+                  <MergeComparison preview={data} sources={sources} onChange={setSources} />
+                  <Notice message={t(data.merged ? 'people.merge.explanation' : 'people.merge.offerExplanation', { name: getCalledName(data.kept) })} />
+                </>
+              )}
+            </QueryView>
+          )}
         </Screen>
       )}
     </QueryScreen>

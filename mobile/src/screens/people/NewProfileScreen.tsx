@@ -1,39 +1,45 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ParentFields } from '../../components/people/ParentFields';
 import { PersonFields } from '../../components/people/PersonFields';
 import { FormScreen } from '../../components/shared/FormScreen';
 import { Notice } from '../../components/ui';
-import { usePeopleWrite } from '../../hooks/people/usePeople';
-import { buildPersonInput, usePersonForm } from '../../hooks/people/usePersonForm';
+import { useParentChoices } from '../../hooks/people/useParentChoices';
+import { buildPersonInput, usePersonForm, type PersonFormValues } from '../../hooks/people/usePersonForm';
 import { useMembership } from '../../hooks/useSession';
+import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
+import type { WriteOutcome } from '../../sync/writeQueue';
 
 export function NewProfileScreen({ route, navigation }: ScreenProps<'NewProfile'>): ReactNode {
   const { t } = useTranslation();
   const { kind } = route.params;
   const { familyId } = useMembership();
   const form = usePersonForm({ kind });
-  const write = usePeopleWrite('createPerson');
+  const parents = useParentChoices(kind === 'child');
+  const creation = useWrite('createPerson');
+  const addition = useWrite('addRelative');
+
+  function createProfile(values: PersonFormValues): Promise<WriteOutcome> {
+    const details = { summary: values.name, media: [values.photo] };
+    const relative = buildPersonInput(values);
+    const [personId, ...parentPersonIds] = parents.listSelectedIds('parent');
+    return personId
+      ? addition.submit({ path: { personId }, body: { relation: 'child', relative, parentPersonIds } }, details)
+      : creation.submit({ path: { familyId }, body: relative }, details);
+  }
 
   return (
     <FormScreen
       title={t(`people.add.${kind}`)}
       submitLabel={t('people.createProfile')}
       form={form}
-      onSubmit={(values) =>
-        write.submit(
-          { path: { familyId }, body: buildPersonInput(values) },
-          { summary: values.name, media: [values.photo] },
-        )
-      }
-      onSaved={(outcome) =>
-        outcome.status === 'sent'
-          ? navigation.replace('PersonProfile', { personId: outcome.createdId })
-          : navigation.goBack()
-      }
+      onSubmit={createProfile}
+      onSaved={({ createdId }) => navigation.replace('PersonProfile', { personId: createdId })}
     >
       <Notice icon="shield" message={t('people.guardians.creatorNotice')} />
       <PersonFields control={form.control} isDetailed />
+      {kind === 'child' && <ParentFields choices={parents} />}
     </FormScreen>
   );
 }

@@ -6,9 +6,11 @@ import { ProfileActions } from '../../components/people/profile/ProfileActions';
 import { ProfileHero } from '../../components/people/profile/ProfileHero';
 import { ProfileLinks } from '../../components/people/profile/ProfileLinks';
 import { ProfileMenu } from '../../components/people/profile/ProfileMenu';
+import { ProfileOfferCard } from '../../components/people/profile/ProfileOfferCard';
 import { RelationChain } from '../../components/people/profile/RelationChain';
 import { RelativeList } from '../../components/people/profile/RelativeList';
 import { HeaderAction, PortraitSkeleton, QueryScreen, Screen } from '../../components/ui';
+import { PendingTag } from '../../components/writes/PendingTag';
 import { useProfile } from '../../hooks/people/usePeople';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -34,7 +36,9 @@ export function PersonProfileScreen({ route, navigation }: ScreenProps<'PersonPr
           }
         >
           <DeathReportCard profile={profile} />
+          <PendingTag resourceId={personId} />
           <ProfileHero profile={profile} />
+          {profile.offers.map((offer) => <ProfileOfferCard key={offer.id} offer={offer} />)}
           <ProfileActions profile={profile} />
           <RelationChain chain={profile.relationChain} />
           <ProfileLinks profile={profile} />

@@ -7,7 +7,7 @@ import {
   Button,
   Card,
   ErrorNotice,
-  isValidPartialDate,
+  describeDateProblem,
   ListGroup,
   ListRow,
   PartialDateField,
@@ -39,9 +39,10 @@ function ReportDeathForm({ person }: { person: Schemas['Person'] }): ReactNode {
   const [dateError, setDateError] = useState<string>();
 
   function reportDeath(): void {
-    const isValid = deathDate !== null && !deathDate.startsWith('-') && isValidPartialDate(deathDate);
-    setDateError(isValid ? undefined : t('people.death.dateRequired'));
-    if (isValid) report.mutate({ path: { personId }, body: { deathDate } }, { onSuccess: () => navigation.goBack() });
+    const hasYear = deathDate !== null && !deathDate.startsWith('-');
+    const problem = hasYear ? describeDateProblem(t, deathDate) : t('people.death.dateRequired');
+    setDateError(problem);
+    if (hasYear && !problem) report.mutate({ path: { personId }, body: { deathDate } }, { onSuccess: () => navigation.goBack() });
   }
 
   return (

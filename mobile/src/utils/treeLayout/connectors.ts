@@ -14,6 +14,8 @@ export interface Connector {
 type CenterLookup = (personId: string) => Point;
 
 const BUS_OFFSETS = [26, 34, 18, 42, 10];
+const LANE_OFFSETS = [0, 16, 32, -16, -32];
+const LANE_GAP = 8;
 const BRACKET_HEIGHT = 8;
 
 /** True if no card fits between `first` and `second`. */
@@ -40,25 +42,52 @@ function buildCoupleConnector(edge: Edge, getCenter: CenterLookup): Connector {
   return { kind, polylines: [points], marker: { x, y } };
 }
 
-/** The line starts at the couple's link if `parentIds` are adjacent, and otherwise at each parent's card. */
-function listOrigins({ parentIds }: FamilyUnit, couples: Edge[], getCenter: CenterLookup): Point[] {
-  const parents = parentIds.map(getCenter);
-  const [first, second, third] = parents;
+/** The middle of the couple's link, if `parentIds` are a couple on adjacent cards. */
+function findCoupleOrigin({ parentIds }: FamilyUnit, couples: Edge[], getCenter: CenterLookup): Point | undefined {
+  const [first, second, third] = parentIds.map(getCenter);
   const isCouple = couples.some((edge) => parentIds.includes(edge.fromPersonId) && parentIds.includes(edge.toPersonId));
-  if (!first || !second || third || !isCouple || !areNeighbors(first, second)) return parents;
-  return [{ x: computeMean([first.x, second.x]), y: first.y }];
+  if (!first || !second || third || !isCouple || !areNeighbors(first, second)) return undefined;
+  return { x: computeMean([first.x, second.x]), y: first.y };
 }
 
-export function buildConnectors(edges: Edge[], units: FamilyUnit[], getCenter: CenterLookup): Connector[] {
+/** A vertical line in the gap below the row that ends at `rowBottom`. */
+interface Lane {
+  unit: FamilyUnit;
+  rowBottom: number;
+  x: number;
+}
+
+/** Adds a lane at the card of `lane.x`, shifted toward `targetX` until no other unit has a line there, and returns its x. */
+function reserveLane(lanes: Lane[], lane: Lane, targetX: number): number {
+  const otherLanes = lanes.filter(({ unit, rowBottom }) => unit !== lane.unit && rowBottom === lane.rowBottom);
+  const candidates = LANE_OFFSETS.map((offset) => lane.x + (targetX < lane.x ? -offset : offset));
+  const x = candidates.find((each) => otherLanes.every((other) => Math.abs(other.x - each) >= LANE_GAP)) ?? lane.x;
+  lanes.push({ ...lane, x });
+  return x;
+}
+
+/** No two family units share a line, so a half sibling is joined to their own parents only. */
+export function buildConnectors(edges: Edge[], units: FamilyUnit[], rowBottoms: number[], getCenter: CenterLookup): Connector[] {
   const couples = edges.filter((edge) => edge.type === 'partner');
   const busesByRow = new Map<number, { left: number; right: number; offset: number }[]>();
+  const starts = units.map((unit) => {
+    const parentY = Math.max(...unit.parentIds.map((id) => getCenter(id).y));
+    const rowBottom = rowBottoms.find((bottom) => bottom > parentY) ?? parentY;
+    return { unit, rowBottom, coupleOrigin: findCoupleOrigin(unit, couples, getCenter) };
+  });
+  // A line from a couple's link cannot shift, so these lanes are reserved first.
+  const lanes = starts.flatMap(({ coupleOrigin, ...start }) => (coupleOrigin ? { ...start, x: coupleOrigin.x } : []));
 
-  const descents = units.map((unit): Connector => {
-    const origins = listOrigins(unit, couples, getCenter);
-    const children = unit.childIds.map(getCenter);
+  const descents = starts.map(({ unit, rowBottom, coupleOrigin }): Connector => {
+    const middleX = computeMean([...unit.parentIds, ...unit.childIds].map((id) => getCenter(id).x));
+    const getEndpoint = (personId: string): Point => {
+      const { x, y } = getCenter(personId);
+      return { x: reserveLane(lanes, { unit, rowBottom, x }, middleX), y };
+    };
+    const origins = coupleOrigin ? [coupleOrigin] : unit.parentIds.map(getEndpoint);
+    const children = unit.childIds.map(getEndpoint);
     const xs = [...origins, ...children].map((point) => point.x);
     const [left, right] = [Math.min(...xs), Math.max(...xs)];
-    const rowBottom = Math.max(...origins.map((point) => point.y)) + CARD_HEIGHT / 2;
     // Horizontal segments in `overlapping` are assigned different `BUS_OFFSETS`.
     const overlapping = (busesByRow.get(rowBottom) ?? []).filter((bus) => bus.left <= right && left <= bus.right);
     const freeOffset = BUS_OFFSETS.find((candidate) => overlapping.every((bus) => bus.offset !== candidate));

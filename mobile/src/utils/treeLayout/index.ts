@@ -22,9 +22,14 @@ export interface TreeLayout {
   unconnectedIds: string[];
 }
 
+interface LayoutOptions {
+  /** How far a person's card extends below `CARD_HEIGHT`. Its row leaves that much more room. */
+  getExtraHeight?(personId: string): number;
+}
+
 /** Lays out the people nearest `focusId`. A pure function, linear in the size of the tree. */
-export function computeTreeLayout(tree: TreeData, focusId: string, limit = SHOWN_PERSON_COUNT): TreeLayout {
-  const neighborhood = selectNeighborhood(tree, focusId, limit);
+export function computeTreeLayout(tree: TreeData, focusId: string, { getExtraHeight = () => 0 }: LayoutOptions = {}): TreeLayout {
+  const neighborhood = selectNeighborhood(tree, focusId, SHOWN_PERSON_COUNT);
   const getBirthYear = (birthDate: string | null): number => Number(birthDate?.slice(0, 4)) || Number.MAX_SAFE_INTEGER;
   const oldestFirstIds = tree.people
     .filter((person) => neighborhood.generations.has(person.id))
@@ -35,13 +40,16 @@ export function computeTreeLayout(tree: TreeData, focusId: string, limit = SHOWN
   const focusRowIndex = rows.findIndex((row) => row.flat().includes(focusId));
   const columns = assignColumns(rows, units, focusRowIndex);
 
+  const rowHeights = rows.map((row) => CARD_HEIGHT + Math.max(...row.flat().map(getExtraHeight)));
+  const rowTops = rowHeights.map((_height, index) => rowHeights.slice(0, index).reduce((top, height) => top + height + ROW_GAP, CANVAS_MARGIN));
+  const rowBottoms = rowTops.map((top, index) => top + (rowHeights[index] ?? 0));
   const firstColumn = Math.min(...columns.values());
   const cards = rows.flatMap((row, rowIndex) =>
     row.flat().map((personId) => ({
       personId,
       center: {
         x: CANVAS_MARGIN + CARD_WIDTH / 2 + Math.round(((columns.get(personId) ?? 0) - firstColumn) * COLUMN_PITCH),
-        y: CANVAS_MARGIN + CARD_HEIGHT / 2 + rowIndex * (CARD_HEIGHT + ROW_GAP),
+        y: (rowTops[rowIndex] ?? 0) + CARD_HEIGHT / 2,
       },
       hiddenRelativeCount: neighborhood.hiddenCounts.get(personId) ?? 0,
     })),
@@ -49,9 +57,9 @@ export function computeTreeLayout(tree: TreeData, focusId: string, limit = SHOWN
   const centers = new Map(cards.map((card) => [card.personId, card.center]));
   return {
     width: Math.max(...cards.map((card) => card.center.x)) + CARD_WIDTH / 2 + CANVAS_MARGIN,
-    height: Math.max(...cards.map((card) => card.center.y)) + CARD_HEIGHT / 2 + CANVAS_MARGIN,
+    height: Math.max(...rowBottoms) + CANVAS_MARGIN,
     cards,
-    connectors: buildConnectors(neighborhood.edges, units, (personId) => centers.get(personId) as Point),
+    connectors: buildConnectors(neighborhood.edges, units, rowBottoms, (personId) => centers.get(personId) as Point),
     unconnectedIds: neighborhood.unconnectedIds,
   };
 }

@@ -40,6 +40,7 @@ export const people = {
   askerToLatePartner: 'You were {{owner}}’s {{relation}}.',
   latePartner: 'the late {{name}}',
   samePerson: { asker: 'That’s you!', other: 'That’s the same person.' },
+  tooDistant: 'That is further apart in the family tree than I can trace.',
   unconnected: {
     fromAsker: 'The family tree doesn’t connect you and {{owner}} yet.',
     toAsker: 'The family tree doesn’t connect {{name}} and you yet.',

@@ -47,7 +47,8 @@ function describeRelation(question: Question, person: PersonRow, reference: Pers
   }
   if (key) return t(`wren.people.relation.${pair}.direct`, { ...names, relation: formatRelation(t, key) });
 
-  const steps = loadRelationChain(context.database, reference.id, person.id).map(({ step }) => step);
+  const steps = loadRelationChain(context.database, reference.id, person.id)?.map(({ step }) => step);
+  if (!steps) return t('wren.people.tooDistant');
   if (steps.length === 0 && isFromAsker) return t('wren.people.unconnected.fromAsker', names);
   if (steps.length === 0) return t(`wren.people.unconnected.${isToAsker ? 'toAsker' : 'others'}`, names);
   if (steps.length > MAX_DESCRIBED_STEP_COUNT)

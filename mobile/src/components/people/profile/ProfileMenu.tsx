@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
-import { usePeopleMutation } from '../../../hooks/people/usePeople';
 import { useReportAction } from '../../../hooks/reports/useReportAction';
 import { useBlocking } from '../../../hooks/settings/useBlocking';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { useWrite } from '../../../hooks/useWrite';
 import { getCalledName } from '../../../shared/names.generated';
 import { MenuButton } from '../../shared/MenuButton';
 
@@ -15,7 +15,7 @@ export function ProfileMenu({ profile }: { profile: Schemas['Profile'] }): React
   const runConfirmed = useConfirmedAction();
   const reportAction = useReportAction('person', profile.id);
   const { isBlocked, blockPerson, unblockPerson } = useBlocking();
-  const deletion = usePeopleMutation('deletePerson');
+  const deletion = useWrite('deletePerson');
 
   const { id: personId, hasAccount } = profile;
   const name = getCalledName(profile);
@@ -27,7 +27,7 @@ export function ProfileMenu({ profile }: { profile: Schemas['Profile'] }): React
       message: t('people.menu.deleteMessage'),
       confirmLabel: t('common.remove'),
     };
-    return runConfirmed(question, () => deletion.mutateAsync({ path: { personId } }).then(() => navigation.goBack()));
+    return runConfirmed(question, () => deletion.submit({ path: { personId } }, { summary: profile.name }).then(() => navigation.goBack()));
   }
 
   return (

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
-import { usePeopleMutation } from '../../../hooks/people/usePeople';
 import { useOpenProfile, useRelativeActions } from '../../../hooks/people/usePersonActions';
 import type { SheetAction } from '../../../hooks/sheetAction';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useWrite } from '../../../hooks/useWrite';
 import { getCalledName } from '../../../shared/names.generated';
 import { ActionSheet, IconButton, ListGroup, ListRow, SectionHeading } from '../../ui';
 import { PersonRow } from '../PersonRow';
-import { COUPLE_STATUSES } from '../RelativeLinkFields';
+import { COUPLE_STATUSES } from '../LinkFields';
 
 type Profile = Schemas['Profile'];
 type Relative = Profile['relatives'][number];
@@ -20,11 +20,12 @@ function useRelationshipActions(profile: Profile): (relative: Relative) => Sheet
   const { t } = useTranslation();
   const { showError } = useFeedback();
   const runConfirmed = useConfirmedAction();
-  const update = usePeopleMutation('updateRelationship');
-  const removal = usePeopleMutation('deleteRelationship');
+  const update = useWrite('updateRelationship');
+  const removal = useWrite('deleteRelationship');
 
   return ({ relationship, person }) => {
     const path = { relationshipId: relationship.id };
+    const details = { summary: `${profile.name} – ${person.name}` };
 
     async function removeRelationship(): Promise<void> {
       const question = {
@@ -32,7 +33,7 @@ function useRelationshipActions(profile: Profile): (relative: Relative) => Sheet
         message: t('people.links.removeMessage'),
         confirmLabel: t('people.links.remove'),
       };
-      await runConfirmed(question, () => removal.mutateAsync({ path }));
+      await runConfirmed(question, () => removal.submit({ path }, details));
     }
 
     const otherStatuses = COUPLE_STATUSES.filter(
@@ -42,7 +43,7 @@ function useRelationshipActions(profile: Profile): (relative: Relative) => Sheet
       ...otherStatuses.map((coupleStatus): SheetAction => ({
         label: t(`people.links.changeTo.${coupleStatus}`),
         icon: coupleStatus === 'former' ? 'more-horizontal' : 'heart',
-        onPress: () => update.mutate({ path, body: { coupleStatus } }, { onError: showError }),
+        onPress: () => void update.submit({ path, body: { coupleStatus } }, details).catch(showError),
       })),
       { label: t('people.links.remove'), icon: 'scissors', tone: 'danger', onPress: removeRelationship },
     ];
@@ -73,6 +74,7 @@ export function RelativeList({ profile }: { profile: Profile }): ReactNode {
             <PersonRow
               key={relationship.id}
               person={person}
+              pendingIds={[relationship.id]}
               subtitle={[
                 t(`people.relations.${step}`),
                 relationship.coupleStatus === 'married' && t('people.links.married'),

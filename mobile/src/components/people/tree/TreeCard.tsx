@@ -9,6 +9,7 @@ import type { CardPlacement } from '../../../utils/treeLayout';
 import { getCardFrame } from '../../../utils/treeLayout/geometry';
 import { Icon, Row, Text, Touchable } from '../../ui';
 import { Avatar } from '../Avatar';
+import { PendingMark } from '../PendingMark';
 import { BADGES, listBadges } from '../PersonName';
 
 interface TreeCardProps {
@@ -19,7 +20,7 @@ interface TreeCardProps {
   onExpand(): void;
 }
 
-// Limits font scaling, because a card has a fixed size. `TreeList` supports large text.
+// Limits font scaling, because a card has a fixed width. `TreeList` supports large text.
 export const CARD_FONT_SCALE = 1.1;
 
 export function TreeCard({ person, placement, isFocus, onPress, onExpand }: TreeCardProps): ReactNode {
@@ -46,13 +47,12 @@ export function TreeCard({ person, placement, isFocus, onPress, onExpand }: Tree
             {getCalledName(person)}
           </Text>
           {badge && <Icon name={BADGES[badge].icon} color={BADGES[badge].color} size={13} />}
+          <PendingMark resourceId={person.id} />
         </Row>
         <Text
           variant="caption"
           color="textMuted"
           align="center"
-          numberOfLines={2}
-          adjustsFontSizeToFit
           maxFontSizeMultiplier={1}
         >
           {relation}
@@ -82,7 +82,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: shadows.card,
   },
   card: {
-    flex: 1,
+    flexGrow: 1,
+    paddingVertical: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 1,

@@ -8,7 +8,9 @@ import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 import type { Schemas } from '../../../api/types';
 import { usePanZoom } from '../../../hooks/people/usePanZoom';
 import { createThemedStyles, radii, shadows, spacing, useTheme } from '../../../theme';
+import { formatRelation } from '../../../utils/relations';
 import { computeTreeLayout, type CardPlacement } from '../../../utils/treeLayout';
+import { estimateExtraHeight } from '../../../utils/treeLayout/geometry';
 import { addSuggestedRelatives, isSuggestedRelation } from '../../../utils/treeLayout/suggestions';
 import { IconButton } from '../../ui';
 import { SuggestionCard } from './SuggestionCard';
@@ -52,7 +54,10 @@ export function TreeChart({ tree, ownPersonId, focus, onFocus, onSelect }: TreeC
   const peopleById = useMemo(() => new Map(tree.people.map((person) => [person.id, person])), [tree]);
   const getPerson = (personId: string): Person => peopleById.get(personId) as Person;
   const focusId = peopleById.has(focus.personId) ? focus.personId : ownPersonId;
-  const layout = useMemo(() => computeTreeLayout(addSuggestedRelatives(tree, focusId), focusId), [tree, focusId]);
+  const layout = useMemo(() => {
+    const getExtraHeight = (id: string): number => estimateExtraHeight(formatRelation(t, peopleById.get(id)?.relation ?? 'relative'));
+    return computeTreeLayout(addSuggestedRelatives(tree, focusId), focusId, { getExtraHeight });
+  }, [t, tree, peopleById, focusId]);
   const { gesture, contentStyle, viewport, measureViewport, hasJustDragged, zoomBy, centerOn } = usePanZoom(layout);
   const isCentered = useRef(false);
 

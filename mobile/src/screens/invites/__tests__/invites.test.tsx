@@ -34,6 +34,25 @@ describe('inviting', () => {
     await waitFor(() => expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('/invite/')));
   });
 
+  it('offers no acceptance of an invite to the member’s own family', async () => {
+    const ann = await createMember('Ann', { familyName: 'The Elms' });
+    const { data: invite } = await ann.api.post(`${ann.familyPath}/invites`, { relationType: 'partner' });
+
+    await renderApp({ member: ann, route: 'AcceptInvite', params: { token: invite.url.split('/').at(-1) } });
+
+    expect(await screen.findByText('You’re already in The Elms')).toBeOnTheScreen();
+  });
+
+  it('asks whether an invited partner is a parent of the invited child', async () => {
+    const ann = await createMember('Ann');
+    await ann.api.post(`${ann.familyPath}/invites`, { relationType: 'partner', email: 'sam@example.com' });
+    await renderApp({ member: ann, route: 'Invite' });
+
+    await chooseChild();
+
+    expect(await screen.findByRole('checkbox', { name: 'sam@example.com', checked: true })).toBeOnTheScreen();
+  });
+
   it('prompts for another link after an invalid one', async () => {
     await renderApp({ member: await createMember('Ann'), route: 'AcceptInvite', params: { token: 'unknown' } });
 

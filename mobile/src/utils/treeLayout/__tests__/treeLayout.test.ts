@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { computeTreeLayout } from '..';
-import { CARD_WIDTH, COLUMN_PITCH } from '../geometry';
+import { CARD_WIDTH, COLUMN_PITCH, estimateExtraHeight } from '../geometry';
 
 const createPerson = (id, changes = {}) => ({
   id,
@@ -150,5 +150,37 @@ describe('computeTreeLayout', () => {
     const centers = mapCenters(computeTreeLayout({ people, relationships: [] }, 'ann'));
 
     expect(centers.get('rex').x).toBe(centers.get('ann').x);
+  });
+});
+
+describe('the lines to a half sibling', () => {
+  it.each([
+    ['no link', []],
+    ['a former couple', [createEdge('partner', 0, 1, 'former')]],
+  ])('share no vertical with the other child’s, for parents with %s', (_title, couples) => {
+    const edges = [createEdge('parent', 0, 2), createEdge('parent', 1, 2), createEdge('parent', 0, 3), ...couples];
+
+    const { connectors } = computeTreeLayout(createTree(4, edges), '2');
+
+    const [firstXs, secondXs] = connectors.map(({ polylines }) => polylines.flat().map(({ x }) => x));
+    expect(firstXs.filter((x) => secondXs.includes(x))).toEqual([]);
+  });
+});
+
+describe('a card with long relation words', () => {
+  it.each([
+    ['parent’s former partner', 18],
+    ['great-grandparent', 0],
+    ['great-great-grandchild', 0],
+    ['former partner’s former partner’s parent', 54],
+  ])('adds for "%s" a height of %d', (caption, expectedHeight) => {
+    expect(estimateExtraHeight(caption)).toBe(expectedHeight);
+  });
+
+  it('moves the next row down by its extra height', () => {
+    const tree = createTree(2, [createEdge('parent', 0, 1)]);
+    const getChildY = (options) => mapCenters(computeTreeLayout(tree, '0', options)).get('1').y;
+
+    expect(getChildY({ getExtraHeight: (id) => (id === '0' ? 36 : 0) }) - getChildY({})).toBe(36);
   });
 });

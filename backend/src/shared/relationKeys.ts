@@ -1,4 +1,4 @@
-import type { RelationStep } from '../../schemas/people.js';
+export type RelationStep = 'parent' | 'child' | 'partner' | 'formerPartner';
 
 /** A path is a string of these codes, from the viewer outward: "UUD" is a parent's parent's child. */
 export const STEP_CODES: Record<RelationStep, string> = { parent: 'U', child: 'D', partner: 'P', formerPartner: 'F' };

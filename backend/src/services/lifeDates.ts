@@ -1,11 +1,6 @@
-import { DAY_MS, getTimestamp, type Clock } from '../../clock.js';
-import { ApiError } from '../../errors.js';
-
-/** True when the partial date `first` is later than `second` at the precision that both have. */
-function isLaterDate(first: string, second: string): boolean {
-  if (first.startsWith('--') || second.startsWith('--')) return false;
-  return first.slice(0, second.length) > second.slice(0, first.length);
-}
+import { DAY_MS, getTimestamp, type Clock } from '../clock.js';
+import { ApiError } from '../errors.js';
+import { isLaterDate } from '../shared/partialDates.js';
 
 export function validateLifeDates(clock: Clock, birthDate: string | null, deathDate: string | null): void {
   // Time zones east of UTC are up to a day ahead.

@@ -1,0 +1,1 @@
+CREATE INDEX pending_passwords_by_email ON pending_passwords (email);
