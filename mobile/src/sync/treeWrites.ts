@@ -12,7 +12,7 @@ type Tree = Schemas['Tree'];
 export function editPerson<Each extends Person>(person: Each, write: ShownWrite, body: RequestBody<'updatePerson'>): Each {
   const { photoId, base, ...changes } = body;
   const photo = photoId === undefined ? person.photo : findMedia(write, photoId, [person.photo]);
-  const { kind, name }: Pick<Person, 'kind' | 'name'> = { ...person, ...changes };
+  const { kind = person.kind, name = person.name } = changes;
   const guardianIds = person.guardianIds.length > 0 || kind === 'member' ? person.guardianIds : [write.accountId];
   return {
     ...person,
