@@ -54,7 +54,8 @@ test('captures PersonProfile', async ({ openApp }) => {
 test('captures a merge and its offer', async ({ server, openApp }) => {
   const member = await server.createMember('Edith Lane');
   const sibling = await server.createMember('Paul Lane', { familyId: member.familyId });
-  const createPerson = (details) => sibling.api.post(`${member.familyPath}/people`, { kind: 'placeholder', ...details });
+  const createPerson = (details) =>
+    sibling.api.post(`${member.familyPath}/people`, { kind: 'placeholder', ...details });
   const kept = await createPerson({ name: 'Mum', birthDate: '1960', bio: 'Keeps bees.' });
   await createPerson({ name: 'Ida Lane', birthDate: '1960-05-14', bio: 'Taught at the village school.' });
   const duplicate = await createPerson({ name: 'Edie Lane', birthDate: '1984-03-02', bio: 'Sings alto.' });
@@ -73,11 +74,21 @@ test('captures a merge and its offer', async ({ server, openApp }) => {
 test('captures half siblings and long relation words', async ({ server, openApp }) => {
   const member = await server.createMember('Edith Lane');
   const addRelative = async (personId, relation, name, links = {}) =>
-    (await member.api.post(`/api/people/${personId}/relatives`, { relation, relative: { name, kind: 'placeholder' }, ...links })).id;
+    (
+      await member.api.post(`/api/people/${personId}/relatives`, {
+        relation,
+        relative: { name, kind: 'placeholder' },
+        ...links,
+      })
+    ).id;
   const motherId = await addRelative(member.personId, 'parent', 'Ida Lane');
   const fatherId = await addRelative(member.personId, 'parent', 'Dr. Walter Tate');
   await addRelative(motherId, 'child', 'Paul Lane');
-  await addRelative(await addRelative(fatherId, 'partner', 'June Holt', { coupleStatus: 'former' }), 'parent', 'Ray Holt');
+  await addRelative(
+    await addRelative(fatherId, 'partner', 'June Holt', { coupleStatus: 'former' }),
+    'parent',
+    'Ray Holt',
+  );
   const { page } = await openApp(member);
   await openTree(page);
   await findText(page, 'Walter').waitFor();

@@ -21,7 +21,11 @@ const warningSchema = z
   })
   .meta({ id: 'GedcomWarning' });
 
-const filePersonSchema = z.object({ name: z.string(), birthDate: z.string().nullable(), deathDate: z.string().nullable() });
+const filePersonSchema = z.object({
+  name: z.string(),
+  birthDate: z.string().nullable(),
+  deathDate: z.string().nullable(),
+});
 
 const recordIndexSchema = z.number().int().min(0).describe('An index into the preview’s `people`.');
 

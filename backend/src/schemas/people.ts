@@ -76,7 +76,9 @@ export const profileSchema = personSchema
     deathReport: deathReportSchema.nullable(),
     relationChain: z
       .array(z.object({ step: relationStepSchema, person: personSchema }))
-      .describe('From the viewer to this person. `step` is what each person is to the one before. Empty past the search limits.'),
+      .describe(
+        'From the viewer to this person. `step` is what each person is to the one before. Empty past the search limits.',
+      ),
     relatives: z.array(z.object({ step: relationStepSchema, relationship: relationshipSchema, person: personSchema })),
   })
   .meta({ id: 'Profile' });

@@ -27,7 +27,11 @@ export function listRelativeEdges(personId: string, relativeId: string, links: R
     case 'partner':
       return [createPartnerEdge(personId), ...childEdges];
     case 'parent':
-      return [createParentEdge(relativeId, personId), ...childEdges, ...(partnerPersonId ? [createPartnerEdge(partnerPersonId)] : [])];
+      return [
+        createParentEdge(relativeId, personId),
+        ...childEdges,
+        ...(partnerPersonId ? [createPartnerEdge(partnerPersonId)] : []),
+      ];
     case 'child':
       return [personId, ...parentPersonIds].map((parentId) => createParentEdge(parentId, relativeId));
     case 'sibling':

@@ -84,7 +84,10 @@ describe('GEDCOM import', () => {
     const ann = await createImporter();
     await addNamesake(ann);
 
-    const { body } = await previewFile(ann, buildGedcom(['0 @I1@ INDI', '1 NAME John /Smith/', '1 DEAT', '2 DATE 1851']));
+    const { body } = await previewFile(
+      ann,
+      buildGedcom(['0 @I1@ INDI', '1 NAME John /Smith/', '1 DEAT', '2 DATE 1851']),
+    );
 
     expect(body.matches).toEqual([]);
   });

@@ -77,7 +77,10 @@ describe('undoing an import', () => {
   });
 
   it('removes an untouched link between two matched people', async () => {
-    const { undoImport } = await createImport((family) => [...matchAnn(family), { index: 0, personId: family.ben.personId }]);
+    const { undoImport } = await createImport((family) => [
+      ...matchAnn(family),
+      { index: 0, personId: family.ben.personId },
+    ]);
 
     expect(await undoImport()).toEqual({ names: [], linkCount: 0 });
   });

@@ -37,7 +37,10 @@ describe('an invite with further links', () => {
 
   it('replaces an unknown parent with the invited one', async () => {
     const { ann, outsider } = await createTestFamily();
-    await ann.post(`/api/people/${ann.personId}/relatives`, { relation: 'sibling', relative: { name: 'Eve', kind: 'placeholder' } });
+    await ann.post(`/api/people/${ann.personId}/relatives`, {
+      relation: 'sibling',
+      relative: { name: 'Eve', kind: 'placeholder' },
+    });
 
     const mother = await acceptInvite(outsider, await createInvite(ann, { relationType: 'parent' }));
 
@@ -61,7 +64,9 @@ describe('inviting a former member', () => {
     const relative = { name: 'Benjamin', kind: 'placeholder' };
     const { body: card } = await ann.post(`/api/people/${ann.personId}/relatives`, { relation: 'child', relative });
 
-    await acceptInvite(ben, await createInvite(ann, { relationType: 'self', relatedPersonId: card.id }), { name: 'Ben' });
+    await acceptInvite(ben, await createInvite(ann, { relationType: 'self', relatedPersonId: card.id }), {
+      name: 'Ben',
+    });
 
     expect((await fetchRelations(ann)).Ben).toBe('child');
     expect((await fetchTree(ann)).people).toHaveLength(4);

@@ -16,7 +16,10 @@ const IMPORT_SQL = `
 
 function listRemovals(changeSql) {
   const batches = [...planImportRemoval(migrateRows(IMPORT_SQL + changeSql), 'import')];
-  return batches.flatMap((batch) => [...batch.removedPeople.map(({ name }) => name), ...batch.removedLinks.map(({ id }) => id)]);
+  return batches.flatMap((batch) => [
+    ...batch.removedPeople.map(({ name }) => name),
+    ...batch.removedLinks.map(({ id }) => id),
+  ]);
 }
 
 describe('undoing an import of 1.2.0', () => {
@@ -24,9 +27,17 @@ describe('undoing an import of 1.2.0', () => {
     ['nothing changed', '', ['Ida', 'Karl', 'Rosa']],
     ['a corrected name', "UPDATE people SET name = 'Carl' WHERE id = 'karl'", ['Ida', 'Rosa']],
     ['a corrected birth date', "UPDATE people SET birth_date = '1961' WHERE id = 'ida'", ['Karl', 'Rosa']],
-    ['an edit with an idempotency record', `INSERT INTO idempotency_records VALUES ('ann', 'key', '', 200, '{"id":"rosa"}', '')`, ['Ida', 'Karl']],
+    [
+      'an edit with an idempotency record',
+      `INSERT INTO idempotency_records VALUES ('ann', 'key', '', 200, '{"id":"rosa"}', '')`,
+      ['Ida', 'Karl'],
+    ],
     ['two merged people', "UPDATE gedcom_records SET is_added = 0 WHERE person_id <> 'rosa'", ['Rosa']],
-    ['a person who joined', "DELETE FROM people WHERE id = 'dan'; UPDATE people SET user_id = 'dan' WHERE id = 'ida'", ['Rosa']],
+    [
+      'a person who joined',
+      "DELETE FROM people WHERE id = 'dan'; UPDATE people SET user_id = 'dan' WHERE id = 'ida'",
+      ['Rosa'],
+    ],
   ])('removes only the untouched rows after %s', (_title, changeSql, expectedRemovals) => {
     expect(listRemovals(changeSql)).toEqual(expectedRemovals);
   });

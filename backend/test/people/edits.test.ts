@@ -29,7 +29,10 @@ describe('the profile of a new member', () => {
   it('refuses a birthDate later in the current year', async () => {
     const { ann } = await createTestFamily();
 
-    const { body } = await ann.post('/api/families', { name: 'Other', profile: { name: 'Ann', birthDate: '2027-11-03' } });
+    const { body } = await ann.post('/api/families', {
+      name: 'Other',
+      profile: { name: 'Ann', birthDate: '2027-11-03' },
+    });
 
     expect(body.code).toBe('DATE_IN_FUTURE');
   });

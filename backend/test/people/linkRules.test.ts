@@ -69,9 +69,14 @@ describe('an unknown parent', () => {
     const { ann } = await createTestFamily();
     const { body: sibling } = await addRelative(ann, 'sibling', createInput('Eve'));
 
-    const { body } = await addRelative(ann, 'parent', createInput('Mum'), { partnerPersonId: sibling.relatives[0].person.id });
+    const { body } = await addRelative(ann, 'parent', createInput('Mum'), {
+      partnerPersonId: sibling.relatives[0].person.id,
+    });
 
-    expect(body.relatives.map(({ step, person }) => `${step} ${person.name}`).sort()).toEqual(['child Ann', 'child Eve']);
+    expect(body.relatives.map(({ step, person }) => `${step} ${person.name}`).sort()).toEqual([
+      'child Ann',
+      'child Eve',
+    ]);
     expect(await fetchRelations(ann)).not.toHaveProperty('Unknown parent');
   });
 
@@ -121,10 +126,16 @@ describe('the further links of addRelative', () => {
 describe('findRelationChain', () => {
   it('has a path of the rank that inferRelations names', () => {
     const idArbitrary = fc.integer({ min: 0, max: 7 }).map(String);
-    const edgeArbitrary = fc.record({ type: fc.constantFrom('parent', 'partner'), fromPersonId: idArbitrary, toPersonId: idArbitrary });
+    const edgeArbitrary = fc.record({
+      type: fc.constantFrom('parent', 'partner'),
+      fromPersonId: idArbitrary,
+      toPersonId: idArbitrary,
+    });
     const property = fc.property(fc.array(edgeArbitrary, { maxLength: 10 }), (edges) => {
       const key = inferRelations('0', () => edges).get('1');
-      const path = findRelationChain(['0', '1'], () => edges, 10).map(({ step }) => STEP_CODES[step]).join('');
+      const path = findRelationChain(['0', '1'], () => edges, 10)
+        .map(({ step }) => STEP_CODES[step])
+        .join('');
       const isBlood = (relationKey) => !/partner|Partner|step|InLaw|\./.test(relationKey);
       if (key) expect(isBlood(getRelationKey(path))).toBe(isBlood(key));
       else expect(path.length === 0 || path.length > 4).toBe(true);

@@ -9,7 +9,11 @@ import type { ShownWrite } from './types';
 type Person = Schemas['Person'];
 type Tree = Schemas['Tree'];
 
-export function editPerson<Each extends Person>(person: Each, write: ShownWrite, body: RequestBody<'updatePerson'>): Each {
+export function editPerson<Each extends Person>(
+  person: Each,
+  write: ShownWrite,
+  body: RequestBody<'updatePerson'>,
+): Each {
   const { photoId, base, ...changes } = body;
   const photo = photoId === undefined ? person.photo : findMedia(write, photoId, [person.photo]);
   const { kind = person.kind, name = person.name } = changes;

@@ -3,7 +3,8 @@ import { followEdge, type Edge } from '../shared/relationSearch.generated';
 import { listRelativeEdges, type RelativeLinks } from '../shared/relativeEdges.generated';
 import { listAdjacentLinks, listChildIds, listParentIds } from './treeLinks';
 
-export type LinkPerson = Pick<Schemas['Person'], 'id' | 'name'> & Partial<Pick<Schemas['Person'], 'photo' | 'isUnknownParent'>>;
+export type LinkPerson = Pick<Schemas['Person'], 'id' | 'name'> &
+  Partial<Pick<Schemas['Person'], 'photo' | 'isUnknownParent'>>;
 
 export interface LinkTree {
   people: LinkPerson[];
@@ -19,10 +20,17 @@ export interface LinkCandidate {
 }
 
 /** The people whom a new `relation` of `personId` may also be linked to. */
-export function listLinkCandidates(tree: LinkTree, personId: string, relation: RelativeLinks['relation']): LinkCandidate[] {
+export function listLinkCandidates(
+  tree: LinkTree,
+  personId: string,
+  relation: RelativeLinks['relation'],
+): LinkCandidate[] {
   const listPeople = (ids: string[]): LinkPerson[] => tree.people.filter(({ id }) => ids.includes(id));
-  const createCandidates = (role: LinkCandidate['role'], ids: string[], isLikely: (id: string) => boolean): LinkCandidate[] =>
-    listPeople(ids).map((person) => ({ role, person, isLikely: isLikely(person.id) }));
+  const createCandidates = (
+    role: LinkCandidate['role'],
+    ids: string[],
+    isLikely: (id: string) => boolean,
+  ): LinkCandidate[] => listPeople(ids).map((person) => ({ role, person, isLikely: isLikely(person.id) }));
   const hasOneParent = (id: string): boolean => listParentIds(tree, id).length === 1;
   const parentIds = listParentIds(tree, personId);
 
@@ -33,7 +41,8 @@ export function listLinkCandidates(tree: LinkTree, personId: string, relation: R
       return createCandidates('child', listChildIds(tree, personId), hasOneParent);
     case 'child': {
       const links = listAdjacentLinks(tree.relationships, personId).map((link) => followEdge(link, personId));
-      const listIds = (step: string): string[] => links.filter((link) => link.step === step).map((link) => link.personId);
+      const listIds = (step: string): string[] =>
+        links.filter((link) => link.step === step).map((link) => link.personId);
       const currentIds = listIds('partner');
       return createCandidates('parent', [...currentIds, ...listIds('formerPartner')], (id) => currentIds.join() === id);
     }
@@ -50,7 +59,11 @@ export function listLinkCandidates(tree: LinkTree, personId: string, relation: R
 }
 
 /** `tree` with each invitee who is not in it yet, under the id of their invite. */
-export function addInvitees(tree: LinkTree, invites: Schemas['Invite'][], getName: (invite: Schemas['Invite']) => string): LinkTree {
+export function addInvitees(
+  tree: LinkTree,
+  invites: Schemas['Invite'][],
+  getName: (invite: Schemas['Invite']) => string,
+): LinkTree {
   return invites.reduce((current, invite) => {
     const { id, relationType, relatedPersonId } = invite;
     if (relationType === 'self') return current;

@@ -9,11 +9,15 @@ interface Links {
 }
 
 export function listParentIds({ relationships }: Links, personId: string): string[] {
-  return relationships.flatMap((link) => (link.type === 'parent' && link.toPersonId === personId ? link.fromPersonId : []));
+  return relationships.flatMap((link) =>
+    link.type === 'parent' && link.toPersonId === personId ? link.fromPersonId : [],
+  );
 }
 
 export function listChildIds({ relationships }: Links, personId: string): string[] {
-  return relationships.flatMap((link) => (link.type === 'parent' && link.fromPersonId === personId ? link.toPersonId : []));
+  return relationships.flatMap((link) =>
+    link.type === 'parent' && link.fromPersonId === personId ? link.toPersonId : [],
+  );
 }
 
 export function listAdjacentLinks<Link extends Edge>(links: Link[], personId: string): Link[] {

@@ -143,4 +143,3 @@ export function listImportedPeople(database: Database, recordSeqs: number[]): Im
     { recordSeqs: JSON.stringify(recordSeqs) },
   );
 }
-

@@ -58,8 +58,14 @@ export function renewInvite(
   database.run('UPDATE invites SET token_hash = :tokenHash, expires_at = :expiresAt WHERE id = :id', parameters);
 }
 
-export function updateInvitePlacement(database: Database, invite: Pick<InviteRow, 'id' | 'relationType' | 'relatedPersonId'>): void {
-  database.run('UPDATE invites SET relation_type = :relationType, related_person_id = :relatedPersonId WHERE id = :id', invite);
+export function updateInvitePlacement(
+  database: Database,
+  invite: Pick<InviteRow, 'id' | 'relationType' | 'relatedPersonId'>,
+): void {
+  database.run(
+    'UPDATE invites SET relation_type = :relationType, related_person_id = :relatedPersonId WHERE id = :id',
+    invite,
+  );
 }
 
 export function updateInviteStatus(database: Database, parameters: Pick<InviteRow, 'id' | 'status'>): void {
@@ -74,5 +80,8 @@ export function revokePendingInvitesBy(database: Database, parameters: { userId:
 }
 
 export function listPendingInvitesTo(database: Database, parameters: { email: string; familyId: string }): InviteRow[] {
-  return database.all(`${SELECT_INVITES} WHERE email = :email AND family_id = :familyId AND status = 'pending'`, parameters);
+  return database.all(
+    `${SELECT_INVITES} WHERE email = :email AND family_id = :familyId AND status = 'pending'`,
+    parameters,
+  );
 }

@@ -56,4 +56,3 @@ export function moveSectionsToKeptChapters(database: Database, pair: MergePair):
     pair,
   );
 }
-

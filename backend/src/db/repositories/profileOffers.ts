@@ -15,7 +15,10 @@ export function listVisibleOffers(
   return database.all(`${SELECT_VISIBLE_OFFERS} AND person_id = :personId ORDER BY seq ${LIMIT_CLAUSE}`, parameters);
 }
 
-export function findVisibleOffer(database: Database, parameters: { viewerId: string; id: string }): ProfileOfferRow | undefined {
+export function findVisibleOffer(
+  database: Database,
+  parameters: { viewerId: string; id: string },
+): ProfileOfferRow | undefined {
   return database.get(`${SELECT_VISIBLE_OFFERS} AND id = :id`, parameters);
 }
 

@@ -50,7 +50,11 @@ const authenticationRoutes: FastifyPluginAsyncZod = async (app) => {
     {
       config,
       preHandler: limitCodeGuesses,
-      schema: { operationId: 'confirmEmail', body: proofDeviceSchema.extend({ token: idSchema, password: newPasswordSchema.optional() }), response: proofResponse },
+      schema: {
+        operationId: 'confirmEmail',
+        body: proofDeviceSchema.extend({ token: idSchema, password: newPasswordSchema.optional() }),
+        response: proofResponse,
+      },
     },
     async ({ body }) => signInWithProof(context, { token: body.token }, body),
   );

@@ -71,7 +71,13 @@ const gedcomRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.get(
     '/gedcom-imports/:gedcomImportId/undo-preview',
-    { schema: { operationId: 'previewGedcomUndo', params: importParamsSchema, response: { 200: gedcomUndoPreviewSchema } } },
+    {
+      schema: {
+        operationId: 'previewGedcomUndo',
+        params: importParamsSchema,
+        response: { 200: gedcomUndoPreviewSchema },
+      },
+    },
     async ({ userId, params }) => previewUndo(context, userId, params.gedcomImportId),
   );
 

@@ -29,7 +29,12 @@ const mergeRoutes: FastifyPluginAsyncZod = async (app) => {
     '/people/:personId/merge',
     {
       config: { readResult: ({ userId }, id) => getProfile(context, userId, id) },
-      schema: { operationId: 'mergePeople', params: personParamsSchema, body: mergeInputSchema, response: { 200: profileSchema } },
+      schema: {
+        operationId: 'mergePeople',
+        params: personParamsSchema,
+        body: mergeInputSchema,
+        response: { 200: profileSchema },
+      },
     },
     ({ userId, params, body }) => getProfile(context, userId, mergePeople(context, userId, params.personId, body)),
   );

@@ -25,7 +25,8 @@ const personRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: profileSchema },
       },
     },
-    ({ userId, params, body, createdId }) => getProfile(context, userId, createPerson(context, userId, params.familyId, body, createdId)),
+    ({ userId, params, body, createdId }) =>
+      getProfile(context, userId, createPerson(context, userId, params.familyId, body, createdId)),
   );
 
   app.get(

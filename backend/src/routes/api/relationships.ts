@@ -86,7 +86,8 @@ const relationshipRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: profileSchema },
       },
     },
-    ({ userId, params, body, createdId }) => getProfile(context, userId, addRelative(context, userId, params.personId, body, createdId)),
+    ({ userId, params, body, createdId }) =>
+      getProfile(context, userId, addRelative(context, userId, params.personId, body, createdId)),
   );
 };
 

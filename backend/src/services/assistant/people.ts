@@ -41,7 +41,10 @@ export function listRelatives(question: Question, person: PersonRow, { keys }: P
   const relations = [...loadRelations(question.context.database, person.id)];
   return loadPeople(
     question,
-    relations.filter(([, key]) => keys.includes(key)).slice(0, LIMITS.personLinkCount).map(([personId]) => personId),
+    relations
+      .filter(([, key]) => keys.includes(key))
+      .slice(0, LIMITS.personLinkCount)
+      .map(([personId]) => personId),
   );
 }
 

@@ -47,9 +47,11 @@ function getEdgeKey({ type, fromPersonId, toPersonId }: RelationshipRow): string
 
 /** A matched person has the links of both the tree and the file. */
 function assertLinkCountsWithinLimit(treeEdges: RelationshipRow[], newEdges: RelationshipRow[]): void {
-  const listEnds = (edges: RelationshipRow[]): string[] => edges.flatMap((edge) => [edge.fromPersonId, edge.toPersonId]);
+  const listEnds = (edges: RelationshipRow[]): string[] =>
+    edges.flatMap((edge) => [edge.fromPersonId, edge.toPersonId]);
   const endsByPerson = groupBy(listEnds([...treeEdges, ...newEdges]), (id) => id);
-  for (const personId of listEnds(newEdges)) assertLinkCountWithinLimit(personId, endsByPerson.get(personId)?.length ?? 0);
+  for (const personId of listEnds(newEdges))
+    assertLinkCountWithinLimit(personId, endsByPerson.get(personId)?.length ?? 0);
 }
 
 /** Returns the `fileEdges` that are not in `treeEdges`. Each graph is acyclic, but their union can have a cycle. */

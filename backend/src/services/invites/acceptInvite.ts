@@ -61,7 +61,11 @@ function linkPerson(context: Context, member: Member, profile: ProfileInput): Me
 }
 
 /** A former member who is invited as another Person of the tree gets both as one. */
-function mergeInvitedPerson(context: Context, { inviterId, familyId, relatedPersonId }: InviteRow, personId: string): void {
+function mergeInvitedPerson(
+  context: Context,
+  { inviterId, familyId, relatedPersonId }: InviteRow,
+  personId: string,
+): void {
   assertCanHandOver(context, inviterId, requireFamilyPerson(context, familyId, relatedPersonId));
   mergePeople(context, inviterId, personId, { duplicatePersonId: relatedPersonId });
 }

@@ -114,7 +114,13 @@ export function closeInvite(context: Context, invite: InviteRow, status: 'accept
 }
 
 /** If the inviter has a pending invite to `input.email`, that one is changed, renewed and mailed again. */
-export function createInvite(context: Context, userId: string, familyId: string, input: InviteInput, id: string = randomUUID()): Invite {
+export function createInvite(
+  context: Context,
+  userId: string,
+  familyId: string,
+  input: InviteInput,
+  id: string = randomUUID(),
+): Invite {
   const { database } = context;
   return database.transaction(() => {
     const inviter = requireMember(context, userId, familyId);

@@ -15,7 +15,11 @@ function requireLinkEnd(context: Context, { inviterId, familyId }: InviteRow, id
 }
 
 /** Replaces the further parents and children that the invitee gets. */
-export function saveInviteLinks(context: Context, invite: InviteRow, { parentIds = [], childIds = [] }: InviteInput): void {
+export function saveInviteLinks(
+  context: Context,
+  invite: InviteRow,
+  { parentIds = [], childIds = [] }: InviteInput,
+): void {
   const { database } = context;
   const invitee = { personId: null, inviteId: invite.id };
   takeInviteLinks(database, invite.id);

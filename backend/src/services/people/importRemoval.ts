@@ -1,6 +1,11 @@
 import type { Context } from '../../context.js';
 import type { Database } from '../../db/database.js';
-import { deleteImport, deleteImportChange, listImportChanges, type ImportChange } from '../../db/repositories/gedcomImports.js';
+import {
+  deleteImport,
+  deleteImportChange,
+  listImportChanges,
+  type ImportChange,
+} from '../../db/repositories/gedcomImports.js';
 import {
   deleteAdjacentRelationships,
   deleteImportEdges,

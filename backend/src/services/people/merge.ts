@@ -68,13 +68,22 @@ function loadDetails(context: Context, { kept, duplicate }: MergePair): [MergedD
   return [addPhoto(kept), addPhoto({ ...duplicate, name, deathDate })];
 }
 
-function applyDetails({ database }: Context, { kept, duplicate }: MergePair, { photo, ...details }: MergedDetails): void {
+function applyDetails(
+  { database }: Context,
+  { kept, duplicate }: MergePair,
+  { photo, ...details }: MergedDetails,
+): void {
   const isDeceased = kept.isDeceased || (canTakeDeath(kept) ? duplicate.isDeceased : 0);
   updatePersonDetails(database, { ...kept, ...details, isDeceased });
   if (photo) replaceAttachments(database, { type: 'person', id: kept.id }, [photo.id]);
 }
 
-export function previewMerge(context: Context, userId: string, personId: string, duplicatePersonId: string): MergePreview {
+export function previewMerge(
+  context: Context,
+  userId: string,
+  personId: string,
+  duplicatePersonId: string,
+): MergePreview {
   const pair = requireMergePair(context, userId, personId, duplicatePersonId);
   return {
     kept: getProfile(context, userId, pair.kept.id),
@@ -85,7 +94,12 @@ export function previewMerge(context: Context, userId: string, personId: string,
 }
 
 /** Merges `personId` and `duplicatePersonId`, and returns the id of the row that is kept. */
-export function mergePeople(context: Context, userId: string, personId: string, { duplicatePersonId, sources }: MergeInput): string {
+export function mergePeople(
+  context: Context,
+  userId: string,
+  personId: string,
+  { duplicatePersonId, sources }: MergeInput,
+): string {
   const { database } = context;
   return database.transaction(() => {
     const pair = requireMergePair(context, userId, personId, duplicatePersonId);

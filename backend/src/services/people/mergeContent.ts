@@ -31,7 +31,9 @@ function getLinkKey(link: RelationshipRow, personId: string): string {
 
 /** Deletes each link of `duplicateId` that ends at `keptId`, or that `keptId` also has. */
 function foldLinks(database: Database, keptId: string, duplicateId: string): void {
-  const keptLinks = new Map(listAdjacentRelationships(database, [keptId]).map((link) => [getLinkKey(link, keptId), link]));
+  const keptLinks = new Map(
+    listAdjacentRelationships(database, [keptId]).map((link) => [getLinkKey(link, keptId), link]),
+  );
   for (const link of listAdjacentRelationships(database, [duplicateId])) {
     const keptLink = keptLinks.get(getLinkKey(link, duplicateId));
     if (keptLink && !isImportedRelationship(database, link.id)) detachFromImports(database, [keptLink]);

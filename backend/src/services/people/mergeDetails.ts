@@ -12,7 +12,11 @@ function joinBios(kept: string, duplicate: string): string {
 }
 
 /** Fills the blanks of `kept`, takes the more exact of two dates and joins two bios, unless `sources` names a side. */
-export function mergeDetails(kept: MergedDetails, duplicate: MergedDetails, sources: MergeInput['sources'] = {}): MergedDetails {
+export function mergeDetails(
+  kept: MergedDetails,
+  duplicate: MergedDetails,
+  sources: MergeInput['sources'] = {},
+): MergedDetails {
   const sides = { kept, duplicate };
   const chosenEntries = detailFieldSchema.options.flatMap((field) => {
     const value = sources[field] && sides[sources[field]][field];
@@ -31,7 +35,8 @@ export function mergeDetails(kept: MergedDetails, duplicate: MergedDetails, sour
 
 /** The values of `duplicate` that would add to those of `kept` or correct them. The other fields are null. */
 export function selectNewDetails(kept: MergedDetails, duplicate: MergedDetails): Pick<ProfileOffer, DetailField> {
-  const selectIfNew = (current: string | null, value: string | null): string | null => (value === current ? null : value);
+  const selectIfNew = (current: string | null, value: string | null): string | null =>
+    value === current ? null : value;
   const selectDate = (field: 'birthDate' | 'deathDate'): string | null =>
     selectIfNew(kept[field], combineDates(kept[field], duplicate[field]) ?? duplicate[field]);
   return {

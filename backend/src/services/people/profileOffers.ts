@@ -39,10 +39,13 @@ export function resolveOffer(context: Context, userId: string, id: string, field
     const offer = findVisibleOffer(database, { viewerId: userId, id });
     if (!offer) throw createNotFoundError('profileOffer', id);
     const resource = { type: 'profileOffer', id } as const;
-    const entries = fields.flatMap((field) => (field !== 'photo' && offer[field] ? [[field, offer[field]] as const] : []));
+    const entries = fields.flatMap((field) =>
+      field !== 'photo' && offer[field] ? [[field, offer[field]] as const] : [],
+    );
     updatePerson(context, userId, offer.personId, { ...Object.fromEntries(entries), base: { bio: '' } });
     const [photo] = loadMedia(context, resource);
-    if (photo && fields.includes('photo')) replaceAttachments(database, { type: 'person', id: offer.personId }, [photo.id]);
+    if (photo && fields.includes('photo'))
+      replaceAttachments(database, { type: 'person', id: offer.personId }, [photo.id]);
     announceChange(context, resource);
     deleteOffer(database, id);
   });

@@ -82,7 +82,13 @@ function applyChanges(person: PersonRow, changes: PersonChanges): PersonDetails 
   return {
     ...details,
     kind: hasDied && (kind === 'child' || kind === 'member') ? 'memorial' : kind,
-    bio: mergeText({ field: 'bio', maxLength: LIMITS.bioLength, current: person.bio, edited: changes.bio, base: changes.base?.bio }),
+    bio: mergeText({
+      field: 'bio',
+      maxLength: LIMITS.bioLength,
+      current: person.bio,
+      edited: changes.bio,
+      base: changes.base?.bio,
+    }),
     deathDate,
     isDeceased: Number(hasDied),
     isPetCardEnabled: Number(isPetCardEnabled),
@@ -100,7 +106,11 @@ function validateChanges({ database, clock }: Context, person: PersonRow, detail
   }
   // A placeholder's cards are hidden.
   if (details.kind === 'placeholder' && person.kind !== 'placeholder' && hasSignedCards(database, person.id)) {
-    throw new ApiError(409, 'PROFILE_HAS_CARDS', `Person "${person.id}" has signed cards, so kind cannot be "placeholder".`);
+    throw new ApiError(
+      409,
+      'PROFILE_HAS_CARDS',
+      `Person "${person.id}" has signed cards, so kind cannot be "placeholder".`,
+    );
   }
   validateLifeDates(clock, details.birthDate, details.deathDate);
 }
@@ -127,7 +137,13 @@ export function updatePerson(context: Context, userId: string, personId: string,
 }
 
 /** Returns the new person's id. The caller becomes the guardian of a child, a pet or a memorial. */
-export function createPerson(context: Context, userId: string, familyId: string, input: PersonInput, id: string = randomUUID()): string {
+export function createPerson(
+  context: Context,
+  userId: string,
+  familyId: string,
+  input: PersonInput,
+  id: string = randomUUID(),
+): string {
   return context.database.transaction(() => {
     requireMember(context, userId, familyId);
     requireTreeCapacity(context, familyId, 1);

@@ -22,7 +22,11 @@ export function loadRelations(database: Database, viewerPersonId: string): Map<s
 }
 
 /** `findRelationChain` over the stored tree. Undefined if the search reached a limit. */
-export function loadRelationChain(database: Database, fromPersonId: string, toPersonId: string): ChainLink[] | undefined {
+export function loadRelationChain(
+  database: Database,
+  fromPersonId: string,
+  toPersonId: string,
+): ChainLink[] | undefined {
   const source = createBoundedSource(database);
   const chain = findRelationChain([fromPersonId, toPersonId], source.listEdges, LIMITS.relationChainLength);
   return chain?.length === 0 && source.isExhausted() ? undefined : chain;

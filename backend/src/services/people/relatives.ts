@@ -59,7 +59,9 @@ export function addRelative(
     const { person } = requireVisiblePerson(context, userId, personId);
     const { familyId } = person;
     const relativeId =
-      'personId' in relativeInput ? relativeInput.personId : createPerson(context, userId, familyId, relativeInput, createdId);
+      'personId' in relativeInput
+        ? relativeInput.personId
+        : createPerson(context, userId, familyId, relativeInput, createdId);
     const relative = requireFamilyPerson(context, familyId, relativeId);
 
     const isSibling = links.relation === 'sibling';
@@ -67,7 +69,9 @@ export function addRelative(
       validateSiblings(context, person, relative);
       const sharedIds = selectSharedParentIds(context, personId, relativeId, links.parentPersonIds);
       links.parentPersonIds =
-        sharedIds.length > 0 ? sharedIds : [createUnknownParent(context, userId, familyId, deriveUnknownParentId(createdId))];
+        sharedIds.length > 0
+          ? sharedIds
+          : [createUnknownParent(context, userId, familyId, deriveUnknownParentId(createdId))];
     }
     // The new parent replaces an unknown one, and so is not its partner.
     if (links.partnerPersonId && isUnknownParent(context, links.partnerPersonId)) links.partnerPersonId = undefined;

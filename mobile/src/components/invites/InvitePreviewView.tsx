@@ -72,7 +72,9 @@ export function InvitePreviewView({
   const navigation = useNavigation();
   const preview = useInvitePreview(reference);
   const switchFamily = useSwitchFamily();
-  const membership = useSession(({ account }) => account?.memberships.find(({ familyId }) => familyId === preview.data?.familyId));
+  const membership = useSession(({ account }) =>
+    account?.memberships.find(({ familyId }) => familyId === preview.data?.familyId),
+  );
   if (membership && !isAccepting) {
     const openFamily = (): void => {
       switchFamily(membership.familyId);

@@ -72,13 +72,17 @@ export function PendingInviteRow({ invite }: { invite: Schemas['Invite'] }): Rea
         leading={invite.email ? <Avatar person={{ name: invite.email }} /> : undefined}
         onPress={isUnsent ? undefined : () => setIsMenuOpen(true)}
         action={
-          isUnsent ? <PendingTag resourceId={invite.id} /> : <Button
-            label={t('invites.revoke')}
-            accessibilityLabel={t('invites.revokeLabel', { name: title })}
-            variant="dangerText"
-            size="small"
-            onPress={confirmRevocation}
-          />
+          isUnsent ? (
+            <PendingTag resourceId={invite.id} />
+          ) : (
+            <Button
+              label={t('invites.revoke')}
+              accessibilityLabel={t('invites.revokeLabel', { name: title })}
+              variant="dangerText"
+              size="small"
+              onPress={confirmRevocation}
+            />
+          )
         }
       />
       <ActionSheet

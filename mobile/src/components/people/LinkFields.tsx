@@ -42,7 +42,13 @@ export function LinkField({ choices, role, title, children }: LinkFieldProps): R
   );
 }
 
-export function CoupleStatusField({ value, onChange }: { value: CoupleStatus; onChange(status: CoupleStatus): void }): ReactNode {
+export function CoupleStatusField({
+  value,
+  onChange,
+}: {
+  value: CoupleStatus;
+  onChange(status: CoupleStatus): void;
+}): ReactNode {
   const { t } = useTranslation();
   const options = COUPLE_STATUSES.map((status) => ({ value: status, label: t(`people.coupleStatuses.${status}`) }));
   return (

@@ -55,10 +55,16 @@ interface MergeComparisonProps {
   onChange(sources: MergeSources): void;
 }
 
-function FieldComparison({ preview, sources, onChange, field }: MergeComparisonProps & { field: DetailField }): ReactNode {
+function FieldComparison({
+  preview,
+  sources,
+  onChange,
+  field,
+}: MergeComparisonProps & { field: DetailField }): ReactNode {
   const { t } = useTranslation();
   const { kept, duplicate, merged } = preview;
-  const getValue = (details: PersonDetails): string | null | undefined => (field === 'photo' ? details.photo?.id : details[field]);
+  const getValue = (details: PersonDetails): string | null | undefined =>
+    field === 'photo' ? details.photo?.id : details[field];
   const isMergeable = merged !== null && preview.fields.includes(field);
   const hasChoice = isMergeable && getValue(kept) && getValue(duplicate) && getValue(kept) !== getValue(duplicate);
   const defaultSide = isMergeable ? SIDES.find((side) => getValue(preview[side]) === getValue(merged)) : 'kept';
@@ -81,7 +87,12 @@ function FieldComparison({ preview, sources, onChange, field }: MergeComparisonP
       </Row>
       {merged && !defaultSide && (
         <Row>
-          <ValueCell field={field} details={merged} isSelected={!selectedSide} onPress={() => onChange(omitFields(sources, [field]))} />
+          <ValueCell
+            field={field}
+            details={merged}
+            isSelected={!selectedSide}
+            onPress={() => onChange(omitFields(sources, [field]))}
+          />
         </Row>
       )}
     </Stack>

@@ -9,7 +9,11 @@ function WriteMark({ write }: { write: QueuedWrite }): ReactNode {
   const { tag } = useWriteStatus(write);
   return (
     <View accessible role="img" aria-label={tag.label}>
-      <Icon name={write.errorCode ? 'alert-circle' : 'clock'} color={write.errorCode ? 'danger' : 'textMuted'} size={14} />
+      <Icon
+        name={write.errorCode ? 'alert-circle' : 'clock'}
+        color={write.errorCode ? 'danger' : 'textMuted'}
+        size={14}
+      />
     </View>
   );
 }

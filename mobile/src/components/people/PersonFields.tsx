@@ -5,7 +5,16 @@ import { LIMITS } from '../../api/limits.generated';
 import type { PersonFormValues } from '../../hooks/people/usePersonForm';
 import { getCalledName } from '../../shared/names.generated';
 import { PhotoField } from '../media/PhotoField';
-import { Card, FormTextField, describeDateProblem, ListGroup, Notice, PartialDateField, SelectField, SwitchRow } from '../ui';
+import {
+  Card,
+  FormTextField,
+  describeDateProblem,
+  ListGroup,
+  Notice,
+  PartialDateField,
+  SelectField,
+  SwitchRow,
+} from '../ui';
 
 type FormControl = Control<PersonFormValues>;
 

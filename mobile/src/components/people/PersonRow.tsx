@@ -23,7 +23,14 @@ export function PersonRow({ person, subtitle, pendingIds = [], ...props }: Perso
     <ListRow
       {...props}
       title={person.name}
-      titleContent={<Row gap="xs"><PersonName person={person} />{[person.id, ...pendingIds].map((id) => <PendingMark key={id} resourceId={id} />)}</Row>}
+      titleContent={
+        <Row gap="xs">
+          <PersonName person={person} />
+          {[person.id, ...pendingIds].map((id) => (
+            <PendingMark key={id} resourceId={id} />
+          ))}
+        </Row>
+      }
       subtitle={subtitle ?? describePerson(t, person)}
       leading={<Avatar person={person} ring={person.isDeceased ? 'memorial' : undefined} />}
     />

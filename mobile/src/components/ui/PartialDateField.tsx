@@ -41,7 +41,9 @@ export function describeDateProblem(t: TFunction, date: string | null): string |
   if (!/^(\d{4}(-\d\d(-\d+)?)?|--\d\d-\d+)$/.test(date) || /^(\d{4}|-)-00/.test(date)) return t('common.invalidDate');
   const { year = LEAP_YEAR, month = 1, day = 1 } = parsePartialDate(date);
   if (isLaterDate(date, format(new Date(), 'yyyy-MM-dd'))) return t('common.futureDate');
-  return isExists(year, month - 1, day) && !date.endsWith('-00') ? undefined : t('common.nonexistentDate', { month: getMonthName(month) });
+  return isExists(year, month - 1, day) && !date.endsWith('-00')
+    ? undefined
+    : t('common.nonexistentDate', { month: getMonthName(month) });
 }
 
 /** A birth or death date, of which any part may be unknown. */

@@ -13,8 +13,11 @@ export function useInviteLinkChoices({ relationType = 'self', relatedPersonId, e
   const { t } = useTranslation();
   const { personId } = useMembership();
   const tree = useTree().data ?? { people: [], relationships: [] };
-  const otherInvites = (useSentInvites().data?.items ?? []).filter((invite) => invite.email !== email?.trim().toLowerCase());
+  const otherInvites = (useSentInvites().data?.items ?? []).filter(
+    (invite) => invite.email !== email?.trim().toLowerCase(),
+  );
   const linkTree = addInvitees(tree, otherInvites, (invite) => invite.email ?? t('invites.invitedByLink'));
-  const candidates = relationType === 'self' ? [] : listLinkCandidates(linkTree, relatedPersonId ?? personId, relationType);
+  const candidates =
+    relationType === 'self' ? [] : listLinkCandidates(linkTree, relatedPersonId ?? personId, relationType);
   return useLinkChoices(candidates.filter(({ role }) => role !== 'partner'));
 }

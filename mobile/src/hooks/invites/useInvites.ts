@@ -7,7 +7,11 @@ import { useRuntime } from '../useRuntime';
 import { useMembership, useSession } from '../useSession';
 
 export function useSentInvites(): ApiQuery<'listInvites'> {
-  return useApiQuery('listInvites', { path: { familyId: useMembership().familyId } }, { staleTime: 0, isAvailableOffline: true });
+  return useApiQuery(
+    'listInvites',
+    { path: { familyId: useMembership().familyId } },
+    { staleTime: 0, isAvailableOffline: true },
+  );
 }
 
 /** For a link, whose `url` is needed at once. An invite by email goes through the queue. */

@@ -21,7 +21,8 @@ export function useLinkChoices(candidates: LinkCandidate[]): LinkChoices {
 
   return {
     candidates,
-    listSelectedIds: (role) => candidates.filter((each) => each.role === role && isSelected(each)).map(({ person }) => person.id),
+    listSelectedIds: (role) =>
+      candidates.filter((each) => each.role === role && isSelected(each)).map(({ person }) => person.id),
     toggleCandidate,
   };
 }

@@ -72,7 +72,8 @@ export const accounts = {
     title: 'Email',
     heading: 'Change your email',
     message: 'You sign in with {{email}}. We’ll send a code to the new address.',
-    sentMessage: 'We sent an email to {{email}}. It has a six-digit code, unless that address already has a Linden account.',
+    sentMessage:
+      'We sent an email to {{email}}. It has a six-digit code, unless that address already has a Linden account.',
     otherAddress: 'Use another address',
     label: 'New email',
     submit: 'Send the code',

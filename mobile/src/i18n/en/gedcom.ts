@@ -60,7 +60,8 @@ export const gedcom = {
     unreadableDate: 'Linden leaves these blank.',
     missingPerson: 'Linden skips these.',
     ancestryCycle: 'Linden skips these.',
-    impossibleLink: 'These join close relatives, such as a parent as a partner. Linden adds them, so check them afterwards.',
+    impossibleLink:
+      'These join close relatives, such as a parent as a partner. Linden adds them, so check them afterwards.',
     tooManyLinks: `A person can have ${LIMITS.personLinkCount} parents, partners and children. Linden skips the rest.`,
   },
   commit_zero: 'Add only the new links',

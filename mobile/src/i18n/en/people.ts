@@ -43,7 +43,8 @@ export const people = {
     deathDate: 'Died',
     dateHint: 'Fill in only what you know.',
     isDeceased: 'Has died',
-    placeholderWarning: 'You will stop looking after {{name}}. There will be no more cards or reminders, and any relative can edit this profile, invite someone as {{name}} or become the guardian.',
+    placeholderWarning:
+      'You will stop looking after {{name}}. There will be no more cards or reminders, and any relative can edit this profile, invite someone as {{name}} or become the guardian.',
     makePlaceholder: 'Make it a name in the tree',
     isPetCardEnabled: 'Gets a birthday card',
   },
@@ -79,7 +80,8 @@ export const people = {
     refusals: {
       RELATIONSHIP_EXISTS: '{{name}} and {{otherName}} are already linked this way.',
       RELATIONSHIP_CYCLE: 'Linking {{name}} and {{otherName}} this way would make someone their own ancestor.',
-      RELATIONSHIP_IMPOSSIBLE: '{{name}} and {{otherName}} can’t be linked this way, because of how they’re already related. If that is wrong, remove the old link first.',
+      RELATIONSHIP_IMPOSSIBLE:
+        '{{name}} and {{otherName}} can’t be linked this way, because of how they’re already related. If that is wrong, remove the old link first.',
       RELATIONSHIP_TO_SELF: '{{name}} can’t be their own relative. Untick them below.',
     },
   },
@@ -153,7 +155,8 @@ export const people = {
     duplicateLabel: 'The same person as',
     missingValue: 'Not given',
     explanation: 'The highlighted details stay. Relatives, stories, cards and wish lists come together in one profile.',
-    offerExplanation: 'You can’t edit {{name}}’s profile, so the duplicate’s details wait there for a decision. Relatives, stories, cards and wish lists move now.',
+    offerExplanation:
+      'You can’t edit {{name}}’s profile, so the duplicate’s details wait there for a decision. Relatives, stories, cards and wish lists move now.',
     submit: 'Merge into one',
     confirm: 'Merge',
     confirmTitle: 'Merge {{name}} and {{otherName}}?',
@@ -161,7 +164,8 @@ export const people = {
   },
   offer: {
     heading: 'From a duplicate',
-    message: 'A relative merged a duplicate into this profile. Tick what you’d like to use from it. The rest is dropped.',
+    message:
+      'A relative merged a duplicate into this profile. Tick what you’d like to use from it. The rest is dropped.',
     accept: 'Use these',
     decline: 'Use none',
     declineTitle: 'Drop these details?',
@@ -215,7 +219,8 @@ export const people = {
     TOO_MANY_LINKS: `A person can have up to ${LIMITS.personLinkCount} parents, partners and children.`,
     LINEAGE_TOO_LARGE: 'These two have too many ancestors and descendants for Linden to check this link.',
     PROFILE_HAS_CARDS: 'The family has signed cards for them, so this has to stay a profile.',
-    MERGE_UNLIKE_KINDS: 'These can’t be the same. A pet merges only with a pet, and a memorial not with someone living.',
+    MERGE_UNLIKE_KINDS:
+      'These can’t be the same. A pet merges only with a pet, and a memorial not with someone living.',
     DATE_IN_FUTURE: 'That date is in the future.',
     DEATH_BEFORE_BIRTH: 'The date of death is before the date of birth.',
     DEATH_ALREADY_REPORTED: 'Someone has already told the family.',

@@ -68,7 +68,9 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
         icon="mail"
         title={t('accounts.changeEmail.heading')}
         message={
-          newEmail ? t('accounts.changeEmail.sentMessage', { email: newEmail }) : t('accounts.changeEmail.message', account)
+          newEmail
+            ? t('accounts.changeEmail.sentMessage', { email: newEmail })
+            : t('accounts.changeEmail.message', account)
         }
       />
       <Card>
@@ -81,7 +83,12 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
       </Card>
       {newEmail && (
         <>
-          <Button label={t('accounts.code.resend')} variant="text" isDisabled={requestChange.isPending} onPress={requestCode} />
+          <Button
+            label={t('accounts.code.resend')}
+            variant="text"
+            isDisabled={requestChange.isPending}
+            onPress={requestCode}
+          />
           <Button label={t('accounts.changeEmail.otherAddress')} variant="text" onPress={clearAddress} />
         </>
       )}

@@ -13,7 +13,10 @@ export function ConfirmEmailScreen({ route }: ScreenProps<'ConfirmEmail'>): Reac
   const confirmEmail = useConfirmEmail();
   const isOtherPhone = useSession((session) => session.signUpToken === null);
   const [hasPassword, setHasPassword] = useState(false);
-  const { control, handleSubmit } = useForm<{ password: string }>({ defaultValues: { password: '' }, shouldUnregister: true });
+  const { control, handleSubmit } = useForm<{ password: string }>({
+    defaultValues: { password: '' },
+    shouldUnregister: true,
+  });
   const submitForm = handleSubmit(({ password }) =>
     confirmEmail.mutate({ token: route.params.token, password: hasPassword ? password : undefined }),
   );
@@ -30,17 +33,18 @@ export function ConfirmEmailScreen({ route }: ScreenProps<'ConfirmEmail'>): Reac
           <>
             <Notice icon="lock" message={t('accounts.confirmEmail.otherPhone')} />
             <ListGroup>
-              <SwitchRow title={t('accounts.signUp.usePassword')} subtitle={t('accounts.signUp.usePasswordHint')} value={hasPassword} onChange={setHasPassword} />
+              <SwitchRow
+                title={t('accounts.signUp.usePassword')}
+                subtitle={t('accounts.signUp.usePasswordHint')}
+                value={hasPassword}
+                onChange={setHasPassword}
+              />
             </ListGroup>
             {hasPassword && <PasswordField control={control} name="password" isNew onSubmit={submitForm} />}
           </>
         )}
         <ErrorNotice error={confirmEmail.error} />
-        <Button
-          label={t('accounts.confirmEmail.submit')}
-          isLoading={confirmEmail.isPending}
-          onPress={submitForm}
-        />
+        <Button label={t('accounts.confirmEmail.submit')} isLoading={confirmEmail.isPending} onPress={submitForm} />
       </Card>
     </Screen>
   );

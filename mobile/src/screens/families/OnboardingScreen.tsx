@@ -70,7 +70,12 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       <FormIntro title={t('families.onboarding.title')} message={t('families.onboarding.message')} />
       <ErrorNotice error={inviteError} />
       <Card>
-        <PhotoField label={t('families.onboarding.photo')} shape="circle" value={photo === undefined ? inviteePhoto : photo} onChange={setPhoto} />
+        <PhotoField
+          label={t('families.onboarding.photo')}
+          shape="circle"
+          value={photo === undefined ? inviteePhoto : photo}
+          onChange={setPhoto}
+        />
         <FormTextField
           control={control}
           name="name"

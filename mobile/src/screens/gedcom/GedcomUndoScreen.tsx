@@ -2,7 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/people/Avatar';
 import { FormIntro } from '../../components/shared/FormIntro';
-import { Button, ErrorNotice, ListGroup, ListRow, ListSkeleton, QueryScreen, Screen, SectionHeading } from '../../components/ui';
+import {
+  Button,
+  ErrorNotice,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  QueryScreen,
+  Screen,
+  SectionHeading,
+} from '../../components/ui';
 import { usePeopleMutation } from '../../hooks/people/usePeople';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -17,7 +26,9 @@ function SampleList({ title, count, children }: { title: string; count: number; 
       <SectionHeading title={title} />
       <ListGroup>
         {children}
-        {count > children.length && <ListRow title={t('gedcom.undoPreview.more', { count: count - children.length })} />}
+        {count > children.length && (
+          <ListRow title={t('gedcom.undoPreview.more', { count: count - children.length })} />
+        )}
       </ListGroup>
     </>
   );
@@ -28,7 +39,11 @@ export function GedcomUndoScreen({ route, navigation }: ScreenProps<'GedcomUndo'
   const { showToast } = useFeedback();
   const request = { path: { gedcomImportId: route.params.gedcomImportId } };
   const undo = usePeopleMutation('undoGedcomImport');
-  const preview = useApiQuery('previewGedcomUndo', request, { staleTime: 0, gcTime: 0, enabled: !undo.isPending && !undo.isSuccess });
+  const preview = useApiQuery('previewGedcomUndo', request, {
+    staleTime: 0,
+    gcTime: 0,
+    enabled: !undo.isPending && !undo.isSuccess,
+  });
 
   function finishUndo(): void {
     showToast(t('gedcom.undone'));
@@ -38,7 +53,12 @@ export function GedcomUndoScreen({ route, navigation }: ScreenProps<'GedcomUndo'
   const footer = (
     <>
       <ErrorNotice error={undo.error} />
-      <Button label={t('gedcom.undoConfirm')} variant="danger" isLoading={undo.isPending} onPress={() => undo.mutate(request, { onSuccess: finishUndo })} />
+      <Button
+        label={t('gedcom.undoConfirm')}
+        variant="danger"
+        isLoading={undo.isPending}
+        onPress={() => undo.mutate(request, { onSuccess: finishUndo })}
+      />
     </>
   );
 
@@ -46,10 +66,18 @@ export function GedcomUndoScreen({ route, navigation }: ScreenProps<'GedcomUndo'
     <QueryScreen title={t('gedcom.undoPreview.title')} query={preview} skeleton={<ListSkeleton rowCount={6} />}>
       {({ keptPeople, removedLinks, removedPeople }) => (
         <Screen title={t('gedcom.undoPreview.title')} footer={footer}>
-          <FormIntro title={t('gedcom.undoPreview.heading', { count: removedPeople.count })} message={t('gedcom.undoPreview.message')} />
+          <FormIntro
+            title={t('gedcom.undoPreview.heading', { count: removedPeople.count })}
+            message={t('gedcom.undoPreview.message')}
+          />
           <SampleList title={t('gedcom.undoPreview.kept')} count={keptPeople.count}>
             {keptPeople.items.map((person) => (
-              <ListRow key={person.personId} title={person.name} subtitle={t(`gedcom.undoPreview.reasons.${person.reason}`)} leading={<Avatar person={person} />} />
+              <ListRow
+                key={person.personId}
+                title={person.name}
+                subtitle={t(`gedcom.undoPreview.reasons.${person.reason}`)}
+                leading={<Avatar person={person} />}
+              />
             ))}
           </SampleList>
           <SampleList title={t('gedcom.undoPreview.removedLinks')} count={removedLinks.count}>
@@ -59,7 +87,12 @@ export function GedcomUndoScreen({ route, navigation }: ScreenProps<'GedcomUndo'
           </SampleList>
           <SampleList title={t('gedcom.undoPreview.removed')} count={removedPeople.count}>
             {removedPeople.items.map((person) => (
-              <ListRow key={person.personId} title={person.name} subtitle={formatLifespan(t, person)} leading={<Avatar person={person} />} />
+              <ListRow
+                key={person.personId}
+                title={person.name}
+                subtitle={formatLifespan(t, person)}
+                leading={<Avatar person={person} />}
+              />
             ))}
           </SampleList>
         </Screen>

@@ -35,7 +35,9 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
   const wholeTree = useTree({ enabled: needsTree }).data;
   const tree = (needsTree && wholeTree) || convertProfileToTree(profile);
   const relativeId = source === 'existing' ? existingPerson?.id : undefined;
-  const choices = useLinkChoices(listLinkCandidates(tree, profile.id, relation).filter(({ person }) => person.id !== relativeId));
+  const choices = useLinkChoices(
+    listLinkCandidates(tree, profile.id, relation).filter(({ person }) => person.id !== relativeId),
+  );
   const [status, setStatus] = useState<CoupleStatus>('married');
   const [partnerPersonId] = choices.listSelectedIds('partner');
   const links = {
@@ -112,9 +114,15 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
       {relation === 'parent' && hasUnknownParent && <Notice message={t('people.relative.replacementNotice')} />}
       <LinkField choices={choices} role="partner" />
       {links.coupleStatus && <CoupleStatusField value={status} onChange={setStatus} />}
-      <LinkField choices={choices} role="parent" title={relation === 'sibling' ? t('people.relative.sharedParents') : undefined} />
+      <LinkField
+        choices={choices}
+        role="parent"
+        title={relation === 'sibling' ? t('people.relative.sharedParents') : undefined}
+      />
       <LinkField choices={choices} role="child" />
-      {relation === 'sibling' && links.parentPersonIds.length === 0 && <Notice message={t('people.relative.unknownParentNotice')} />}
+      {relation === 'sibling' && links.parentPersonIds.length === 0 && (
+        <Notice message={t('people.relative.unknownParentNotice')} />
+      )}
     </Screen>
   );
 }

@@ -25,7 +25,8 @@ function EditPersonForm({ profile }: { profile: Schemas['Profile'] }): ReactNode
   const navigation = useNavigation();
   const form = usePersonForm(profile);
   const edit = useEdit('updatePerson', { personId: profile.id }, buildPersonChanges(form.getValues()));
-  const losesGuardians = useWatch({ control: form.control, name: 'kind' }) === 'placeholder' && profile.guardianIds.length > 0;
+  const losesGuardians =
+    useWatch({ control: form.control, name: 'kind' }) === 'placeholder' && profile.guardianIds.length > 0;
 
   return (
     <FormScreen
@@ -35,7 +36,12 @@ function EditPersonForm({ profile }: { profile: Schemas['Profile'] }): ReactNode
       onSubmit={(values) => edit.save(buildPersonChanges(values), { summary: values.name, media: [values.photo] })}
       onSaved={() => navigation.goBack()}
     >
-      <PersonFields control={form.control} kinds={listKinds(profile)} kindWarning={losesGuardians ? t('people.form.placeholderWarning', { name: getCalledName(profile) }) : undefined} isDetailed />
+      <PersonFields
+        control={form.control}
+        kinds={listKinds(profile)}
+        kindWarning={losesGuardians ? t('people.form.placeholderWarning', { name: getCalledName(profile) }) : undefined}
+        isDetailed
+      />
     </FormScreen>
   );
 }

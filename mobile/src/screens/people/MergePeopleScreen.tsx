@@ -89,7 +89,11 @@ export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeopl
               label={t('people.merge.duplicateLabel')}
               value={duplicate}
               onChange={selectDuplicate}
-              isEligible={(person) => person.id !== personId && !(person.userId && profile.hasAccount) && (person.kind === 'pet') === (profile.kind === 'pet')}
+              isEligible={(person) =>
+                person.id !== personId &&
+                !(person.userId && profile.hasAccount) &&
+                (person.kind === 'pet') === (profile.kind === 'pet')
+              }
             />
           </Card>
           {duplicate && !refusal && (
@@ -97,7 +101,11 @@ export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeopl
               {(data) => (
                 <>
                   <MergeComparison preview={data} sources={sources} onChange={setSources} />
-                  <Notice message={t(data.merged ? 'people.merge.explanation' : 'people.merge.offerExplanation', { name: getCalledName(data.kept) })} />
+                  <Notice
+                    message={t(data.merged ? 'people.merge.explanation' : 'people.merge.offerExplanation', {
+                      name: getCalledName(data.kept),
+                    })}
+                  />
                 </>
               )}
             </QueryView>

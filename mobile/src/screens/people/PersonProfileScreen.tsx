@@ -38,7 +38,9 @@ export function PersonProfileScreen({ route, navigation }: ScreenProps<'PersonPr
           <DeathReportCard profile={profile} />
           <PendingTag resourceId={personId} />
           <ProfileHero profile={profile} />
-          {profile.offers.map((offer) => <ProfileOfferCard key={offer.id} offer={offer} />)}
+          {profile.offers.map((offer) => (
+            <ProfileOfferCard key={offer.id} offer={offer} />
+          ))}
           <ProfileActions profile={profile} />
           <RelationChain chain={profile.relationChain} />
           <ProfileLinks profile={profile} />

@@ -42,7 +42,8 @@ function ReportDeathForm({ person }: { person: Schemas['Person'] }): ReactNode {
     const hasYear = deathDate !== null && !deathDate.startsWith('-');
     const problem = hasYear ? describeDateProblem(t, deathDate) : t('people.death.dateRequired');
     setDateError(problem);
-    if (hasYear && !problem) report.mutate({ path: { personId }, body: { deathDate } }, { onSuccess: () => navigation.goBack() });
+    if (hasYear && !problem)
+      report.mutate({ path: { personId }, body: { deathDate } }, { onSuccess: () => navigation.goBack() });
   }
 
   return (

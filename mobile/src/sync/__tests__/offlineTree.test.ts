@@ -70,7 +70,8 @@ describe('the list of invites', () => {
   it('shows one unsent invite for an address that was invited twice', async () => {
     const { phone, path, readInvites } = await startOfflinePhone();
 
-    for (const relationType of ['child', 'partner']) phone.enqueue('createInvite', { path, body: { email: 'eve@example.com', relationType } });
+    for (const relationType of ['child', 'partner'])
+      phone.enqueue('createInvite', { path, body: { email: 'eve@example.com', relationType } });
 
     expect(readInvites().items).toMatchObject([{ email: 'eve@example.com', relationType: 'partner' }]);
   });

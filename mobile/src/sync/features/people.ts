@@ -1,7 +1,14 @@
 import type { Schemas } from '../../api/types';
 import { convertProfileToTree, listRelatives } from '../../utils/treeLinks';
 import { changeItem, replaceItems } from '../items';
-import { applyToPeople, applyToPerson, applyToTree, buildPerson, findPersonInput, updateRelations } from '../treeWrites';
+import {
+  applyToPeople,
+  applyToPerson,
+  applyToTree,
+  buildPerson,
+  findPersonInput,
+  updateRelations,
+} from '../treeWrites';
 import type { QueryDefinitions, ShownWrite, WriteDefinitions } from '../types';
 
 type Profile = Schemas['Profile'];
@@ -62,6 +69,11 @@ export const PERSON_QUERIES = {
       return editedTree === tree ? tree : updateRelations(editedTree, write.personId);
     },
   },
-  getProfile: { follows: ['profileOffer'], followsEvery: ['person'], applyWrite: applyToProfile, buildUnsentData: buildProfile },
+  getProfile: {
+    follows: ['profileOffer'],
+    followsEvery: ['person'],
+    applyWrite: applyToProfile,
+    buildUnsentData: buildProfile,
+  },
   previewMerge: { follows: [], followsEvery: ['person'] },
 } satisfies QueryDefinitions;

@@ -67,7 +67,12 @@ function reserveLane(lanes: Lane[], lane: Lane, targetX: number): number {
 }
 
 /** No two family units share a line, so a half sibling is joined to their own parents only. */
-export function buildConnectors(edges: Edge[], units: FamilyUnit[], rowBottoms: number[], getCenter: CenterLookup): Connector[] {
+export function buildConnectors(
+  edges: Edge[],
+  units: FamilyUnit[],
+  rowBottoms: number[],
+  getCenter: CenterLookup,
+): Connector[] {
   const couples = edges.filter((edge) => edge.type === 'partner');
   const busesByRow = new Map<number, { left: number; right: number; offset: number }[]>();
   const starts = units.map((unit) => {

@@ -10,7 +10,12 @@ export interface Point {
 }
 
 export function getCardFrame(center: Point): { left: number; top: number; width: number; minHeight: number } {
-  return { left: center.x - CARD_WIDTH / 2, top: center.y - CARD_HEIGHT / 2, width: CARD_WIDTH, minHeight: CARD_HEIGHT };
+  return {
+    left: center.x - CARD_WIDTH / 2,
+    top: center.y - CARD_HEIGHT / 2,
+    width: CARD_WIDTH,
+    minHeight: CARD_HEIGHT,
+  };
 }
 
 const CAPTION_LINE_HEIGHT = 18;

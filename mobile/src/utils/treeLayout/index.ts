@@ -28,7 +28,11 @@ interface LayoutOptions {
 }
 
 /** Lays out the people nearest `focusId`. A pure function, linear in the size of the tree. */
-export function computeTreeLayout(tree: TreeData, focusId: string, { getExtraHeight = () => 0 }: LayoutOptions = {}): TreeLayout {
+export function computeTreeLayout(
+  tree: TreeData,
+  focusId: string,
+  { getExtraHeight = () => 0 }: LayoutOptions = {},
+): TreeLayout {
   const neighborhood = selectNeighborhood(tree, focusId, SHOWN_PERSON_COUNT);
   const getBirthYear = (birthDate: string | null): number => Number(birthDate?.slice(0, 4)) || Number.MAX_SAFE_INTEGER;
   const oldestFirstIds = tree.people
@@ -41,7 +45,9 @@ export function computeTreeLayout(tree: TreeData, focusId: string, { getExtraHei
   const columns = assignColumns(rows, units, focusRowIndex);
 
   const rowHeights = rows.map((row) => CARD_HEIGHT + Math.max(...row.flat().map(getExtraHeight)));
-  const rowTops = rowHeights.map((_height, index) => rowHeights.slice(0, index).reduce((top, height) => top + height + ROW_GAP, CANVAS_MARGIN));
+  const rowTops = rowHeights.map((_height, index) =>
+    rowHeights.slice(0, index).reduce((top, height) => top + height + ROW_GAP, CANVAS_MARGIN),
+  );
   const rowBottoms = rowTops.map((top, index) => top + (rowHeights[index] ?? 0));
   const firstColumn = Math.min(...columns.values());
   const cards = rows.flatMap((row, rowIndex) =>

@@ -1,5 +1,4 @@
 import type { NamedPerson } from '../../../db/repositories/assistant.js';
-import { getCalledName } from '../../../shared/names.js';
 import { matchKinTerm } from './kinship.js';
 import { parseMonth } from './periods.js';
 import { hasSameLetters, isOneEditFrom } from './typos.js';
@@ -7,7 +6,7 @@ import { splitWords } from './words.js';
 
 export interface IndexedPerson extends NamedPerson {
   nameWords: string[];
-  /** The first word of `getCalledName`. */
+  /** The first word of `calledName`. */
   calledWord: string | undefined;
 }
 
@@ -31,7 +30,7 @@ export function indexPeople(people: NamedPerson[]): IndexedPerson[] {
   return people.map((person) => ({
     ...person,
     nameWords: splitWords(person.name),
-    calledWord: splitWords(getCalledName(person))[0],
+    calledWord: person.calledName ? splitWords(person.calledName)[0] : undefined,
   }));
 }
 

@@ -27,7 +27,9 @@ export function ProfileMenu({ profile }: { profile: Schemas['Profile'] }): React
       message: t('people.menu.deleteMessage'),
       confirmLabel: t('common.remove'),
     };
-    return runConfirmed(question, () => deletion.submit({ path: { personId } }, { summary: profile.name }).then(() => navigation.goBack()));
+    return runConfirmed(question, () =>
+      deletion.submit({ path: { personId } }, { summary: profile.name }).then(() => navigation.goBack()),
+    );
   }
 
   return (

@@ -19,7 +19,9 @@ export function ProfileOfferCard({ offer }: { offer: Schemas['ProfileOffer'] }):
     resolution.submit({ path: { profileOfferId: offer.id }, body: { fields } }, { summary: t('people.offer.heading') });
 
   function toggleField(field: DetailField): void {
-    setSelectedFields(selectedFields.includes(field) ? selectedFields.filter((each) => each !== field) : [...selectedFields, field]);
+    setSelectedFields(
+      selectedFields.includes(field) ? selectedFields.filter((each) => each !== field) : [...selectedFields, field],
+    );
   }
 
   function declineOffer(): Promise<void> {

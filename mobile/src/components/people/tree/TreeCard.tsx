@@ -49,12 +49,7 @@ export function TreeCard({ person, placement, isFocus, onPress, onExpand }: Tree
           {badge && <Icon name={BADGES[badge].icon} color={BADGES[badge].color} size={13} />}
           <PendingMark resourceId={person.id} />
         </Row>
-        <Text
-          variant="caption"
-          color="textMuted"
-          align="center"
-          maxFontSizeMultiplier={1}
-        >
+        <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1}>
           {relation}
         </Text>
       </Touchable>

@@ -55,7 +55,8 @@ export function TreeChart({ tree, ownPersonId, focus, onFocus, onSelect }: TreeC
   const getPerson = (personId: string): Person => peopleById.get(personId) as Person;
   const focusId = peopleById.has(focus.personId) ? focus.personId : ownPersonId;
   const layout = useMemo(() => {
-    const getExtraHeight = (id: string): number => estimateExtraHeight(formatRelation(t, peopleById.get(id)?.relation ?? 'relative'));
+    const getExtraHeight = (id: string): number =>
+      estimateExtraHeight(formatRelation(t, peopleById.get(id)?.relation ?? 'relative'));
     return computeTreeLayout(addSuggestedRelatives(tree, focusId), focusId, { getExtraHeight });
   }, [t, tree, peopleById, focusId]);
   const { gesture, contentStyle, viewport, measureViewport, hasJustDragged, zoomBy, centerOn } = usePanZoom(layout);

@@ -21,7 +21,9 @@ describe('EditPerson', () => {
 
     await pressButton('Save');
 
-    await waitFor(async () => expect(await fetchProfile(ann, personId)).toMatchObject({ bio: 'Swims', birthDate: '2020-02-02' }));
+    await waitFor(async () =>
+      expect(await fetchProfile(ann, personId)).toMatchObject({ bio: 'Swims', birthDate: '2020-02-02' }),
+    );
   });
 
   it('warns before a child becomes a placeholder', async () => {
