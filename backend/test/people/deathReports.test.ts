@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { findPerson } from '../../src/db/repositories/people.js';
-import { createTestApp, createTestFamily } from '../support/testApp.js';
+import { createTestFamily } from '../support/testApp.js';
 import {
   AFTER_OBJECTION_PERIOD,
   createProfile,

@@ -65,8 +65,8 @@ export function listLivingDescendants(
     `WITH RECURSIVE lineage (id, generation) AS (
        SELECT :personId, 0
        UNION SELECT edge.to_person_id, generation + 1 FROM lineage JOIN relationships AS edge ON edge.seq IN (
-         SELECT seq FROM relationships WHERE from_person_id = lineage.id AND +type = 'parent' LIMIT +:rowLimit)
-       LIMIT :rowLimit + 1)
+         SELECT seq FROM relationships WHERE from_person_id = lineage.id AND +type = 'parent' ${LIMIT_CLAUSE})
+       ${LIMIT_CLAUSE} + 1)
      SELECT people.id, min(generation) AS generation FROM lineage CROSS JOIN people ON people.id = lineage.id
      WHERE generation > 0 AND NOT is_deceased AND kind <> 'pet'
      GROUP BY people.id ORDER BY 2, people.seq`,

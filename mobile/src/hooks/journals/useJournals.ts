@@ -6,6 +6,7 @@ import { uploadFile, type LocalFile } from '../../api/upload';
 import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
 import { useMembership } from '../useSession';
+import { useWrite, type Write } from '../useWrite';
 
 export function useJournals(ownerPersonId?: string): PagedQuery<Schemas['JournalSummary']> {
   const { familyId } = useMembership();
@@ -14,6 +15,10 @@ export function useJournals(ownerPersonId?: string): PagedQuery<Schemas['Journal
 
 export function useJournal(journalId: string): ApiQuery<'getJournal'> {
   return useApiQuery('getJournal', { path: { journalId } }, { isAvailableOffline: true });
+}
+
+export function useDeleteJournal(): Write<'deleteJournal'> {
+  return useWrite('deleteJournal');
 }
 
 export function useDescendants(): PagedQuery<Schemas['Person']> {

@@ -16,11 +16,10 @@ import {
   Text,
 } from '../../components/ui';
 import { PendingTag } from '../../components/writes/PendingTag';
-import { useJournal } from '../../hooks/journals/useJournals';
+import { useDeleteJournal, useJournal } from '../../hooks/journals/useJournals';
 import { useDirectory } from '../../hooks/people/useDirectory';
 import { useReportAction } from '../../hooks/reports/useReportAction';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
 import { getCalledName } from '../../shared/names.generated';
 import { spacing } from '../../theme';
@@ -32,7 +31,7 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
   const { journalId } = route.params;
   const { me, findPerson } = useDirectory();
   const query = useJournal(journalId);
-  const deletion = useWrite('deleteJournal');
+  const deletion = useDeleteJournal();
   const ownJournal = query.data?.ownerId === me?.userId ? query.data : undefined;
   const canDelete = ownJournal !== undefined || me?.isAdmin === true;
 
