@@ -32,8 +32,11 @@ function showKind(): void {
   const kind = getField('kind');
   const isText = kind === 'text';
   const textArea = getElement<HTMLTextAreaElement>('text');
-  for (const panelKind of MEDIA_KINDS)
-    getElement(`${panelKind}-panel`).hidden = panelKind !== kind && !hasFile(panelKind);
+  for (const panelKind of MEDIA_KINDS) {
+    const panel = getElement(`${panelKind}-panel`);
+    panel.hidden = panelKind !== kind && !hasFile(panelKind);
+    panel.classList.toggle('compact', panelKind !== kind);
+  }
   getElement('text-label').textContent = isText ? labels.messageLabel : labels.captionLabel;
   textArea.required = isText && !MEDIA_KINDS.some(hasFile);
   textArea.className = clsx('input handwriting', !isText && 'caption');

@@ -149,3 +149,10 @@ video.preview {
   margin: 0;
   padding: 0;
 }
+.panel.compact :is(img, video).preview {
+  height: 96px;
+  object-fit: contain;
+}
+.panel.compact :is(label, p, #record) {
+  display: none;
+}

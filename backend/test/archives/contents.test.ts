@@ -94,6 +94,15 @@ describe('the archive’s sections', () => {
     expect(await readSection(app, ann, 'events')).toMatchObject([{ budget: 'About $20' }]);
   });
 
+  it('include a wish’s thank-you note', async () => {
+    const { app, ann, familyPath } = await createTestFamily();
+    const { body: list } = await ann.post(`${familyPath}/wish-lists`, { title: 'Birthday' });
+    await ann.post(`/api/wish-lists/${list.id}/items`, { title: 'Kite' });
+    app.database.run("UPDATE wish_items SET thanks_message = 'It flies!'");
+
+    expect(await readSection(app, ann, 'wishItems')).toMatchObject([{ wishList: 'Birthday', thanks: 'It flies!' }]);
+  });
+
   it('name the event and the person of an RSVP', async () => {
     const { app, ann, ben, familyPath } = await createTestFamily();
     const { body: event } = await ann.post(`${familyPath}/events`, EVENT);

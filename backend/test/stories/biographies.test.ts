@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from '../../src/limits.js';
 import { buildBiographyBook } from '../../src/services/stories/biographyBook.js';
@@ -234,6 +235,17 @@ describe('a retraction', () => {
     await retract();
 
     expect((await biography.fetchBiography(cleo)).chapters.map(({ status }) => status)).toEqual(['draft', 'approved']);
+  });
+
+  it('that predates the upgrade is applied by its migration', async () => {
+    const { app, cleo, biography, answerId } = await createApprovedMemory();
+    app.database.run("UPDATE answers SET text = 'We played marbles.' WHERE id = :answerId", { answerId });
+
+    app.database.connection.exec(readFileSync('migrations/171_apply_retractions.sql', 'utf8'));
+    await app.context.jobs.runDueJobs();
+
+    const { sections } = await biography.fetchChapter(cleo, 'childhood');
+    expect(sections).toContainEqual(expect.objectContaining({ answerId, text: 'We played marbles.' }));
   });
 
   it('notifies the editor', async () => {
