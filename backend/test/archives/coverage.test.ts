@@ -110,7 +110,7 @@ function isDeletedWithUser(database, table) {
   const parents = database.pluck(`SELECT "table" FROM pragma_foreign_key_list(:table) WHERE on_delete = 'CASCADE'`, {
     table,
   });
-  return parents.some((parent) => parent === 'users' || isDeletedWithUser(database, parent));
+  return parents.some((parent) => parent === 'users' || (parent !== table && isDeletedWithUser(database, parent)));
 }
 
 const archivedTables = Object.values(ARCHIVE_SECTIONS).map(({ table }) => table);
