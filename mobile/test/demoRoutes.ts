@@ -40,6 +40,7 @@ export async function loadDemoRouteParams(emma) {
     timeCapsuleId: timeCapsule.id,
     journalId: (await list('/journals'))[0].id,
     conversationId: (await list('/conversations'))[0].id,
+    gedcomImportId: (await list('/gedcom-imports'))[0].id,
     orderId: (await get('/orders')).items[0].id,
     token: invite.url.split('/').at(-1),
     email: 'emma@example.com',
