@@ -49,6 +49,13 @@ describe('account settings', () => {
     expect(findLastMail(app, ben.email).text).not.toMatch(/\d{6}/);
   });
 
+  it('refuses a change to the current address', async () => {
+    const { app, ann } = await createTestFamily();
+    await confirmIdentityByCode(app, ann);
+
+    expect((await ann.post('/api/account/email-changes', { email: ann.email })).body.code).toBe('EMAIL_UNCHANGED');
+  });
+
   it('lists the current device before a newer one', async () => {
     const { app, ann } = await createTestFamily();
     await app.setTime('2040-01-01T00:00:00Z');

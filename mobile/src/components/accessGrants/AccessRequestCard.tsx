@@ -26,7 +26,7 @@ export function AccessRequestCard({ grant }: { grant: Schemas['AccessGrant'] }):
   if (status === 'approved') return null;
 
   const values = {
-    name: getCalledName({ name: grant.personName }),
+    name: getCalledName(findPerson(grant.personId) ?? { name: grant.personName }),
     actorName: grant.actorName ?? t('common.someone'),
     secret: t(`accessGrants.secrets.${grant.secretType}.${grant.title === null ? 'hidden' : 'titled'}`, {
       title: grant.title ?? '',

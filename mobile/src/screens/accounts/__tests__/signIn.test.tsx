@@ -55,6 +55,26 @@ describe('signing up', () => {
   });
 });
 
+describe('changing the email', () => {
+  it('accepts the code of a second mail', async () => {
+    const member = await createMember('Ann');
+    const email = `new-${member.email}`;
+    await renderApp({ member, route: 'ChangeEmail' });
+    await userEvent.paste(await screen.findByLabelText('New email'), email);
+    await pressButton('Send the code');
+    await pressButton('Email me a code');
+    await userEvent.paste(await screen.findByLabelText('Six-digit code'), await readMailCode(member.email));
+    await pressButton('Confirm');
+    await pressButton('Send a new code');
+    await screen.findByText('A new email is on its way.');
+
+    await userEvent.paste(screen.getByLabelText('Six-digit code'), await readMailCode(email));
+    await pressButton('Change email');
+
+    expect(await screen.findByText('Your email is changed.')).toBeOnTheScreen();
+  });
+});
+
 describe('signing out', () => {
   it('warns about a queued write', async () => {
     const { services, runtime } = await renderApp({ member: await createMember('Ann'), route: 'Settings' });

@@ -53,6 +53,19 @@ describe('inviting', () => {
     expect(await screen.findByRole('checkbox', { name: 'sam@example.com', checked: true })).toBeOnTheScreen();
   });
 
+  it('fills the onboarding form from the card that an invite hands over', async () => {
+    const [ann, ida] = [await createMember('Ann'), await createMember('Ida')];
+    await ida.api.delete(`${ida.familyPath}/members/${ida.userId}`);
+    const details = { name: 'Ida Holm', kind: 'placeholder', birthDate: '1960' };
+    const { data: card } = await ann.api.post(`${ann.familyPath}/people`, details);
+    await ann.api.post(`${ann.familyPath}/invites`, { email: ida.email, relationType: 'self', relatedPersonId: card.id });
+
+    await renderApp({ member: ida });
+
+    expect(await screen.findByDisplayValue('Ida Holm')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('1960')).toBeOnTheScreen();
+  });
+
   it('prompts for another link after an invalid one', async () => {
     await renderApp({ member: await createMember('Ann'), route: 'AcceptInvite', params: { token: 'unknown' } });
 
