@@ -5,11 +5,11 @@ import { importFile, previewFile, SMALL_FAMILY_FILE } from './support.js';
 
 const MEMBER_NAMES = ['Ann', 'Ben', 'Cleo', 'Dan'];
 
-/** Imports `SMALL_FAMILY_FILE` as Ann, with the matches that `listMatches(family)` resolves to. */
-async function createImport(listMatches = (_family) => []) {
+/** Imports `SMALL_FAMILY_FILE` as Ann, with the matches that `listMatches(family)` returns. */
+async function createImport(listMatches = undefined) {
   const family = await createTestFamily();
   const { ann } = family;
-  const { body } = await importFile(ann, SMALL_FAMILY_FILE, await listMatches(family));
+  const { body } = await importFile(ann, SMALL_FAMILY_FILE, listMatches?.(family));
   const tree = createTreeBuilder(ann);
   for (const { name, id } of (await fetchTree(ann)).people) tree.ids[name] = id;
   const importPath = `/api/gedcom-imports/${body.id}`;

@@ -18,6 +18,7 @@ export const OPERATIONS = Object.entries(document.paths).flatMap(([path, methods
 
 /** The id fields whose table does not follow from their name. The first match wins. */
 const ID_TABLES = [
+  [/^(parent|child)Ids$/, 'people'],
   [/(media|photo)Ids?$/i, 'media'],
   [/personIds?$|^(recipient|reader)Ids$/i, 'people'],
   [/^(userId|viewerIds|coHostIds|recipientId)$/, 'users'],

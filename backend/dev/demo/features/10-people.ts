@@ -23,10 +23,20 @@ function importParent(
 ): void {
   const [id, personId] = [randomUUID(), randomUUID()];
   const origin = { importId: id, familyId, createdBy: userId, createdAt: getTimestamp(clock) };
-  const record = { ...parent, personId, key: `@I1@ ${parent.name} ${parent.birthDate}`, isAdded: true, isDeceased: true };
+  const record = {
+    ...parent,
+    personId,
+    key: `@I1@ ${parent.name} ${parent.birthDate}`,
+    isAdded: true,
+    isDeceased: true,
+  };
   insertImport(database, { ...origin, id, content: '' });
   insertImportedPeople(database, origin, JSON.stringify([record]));
-  insertImportedRelationships(database, origin, JSON.stringify([{ ...createParentEdge(personId, childId), id: randomUUID() }]));
+  insertImportedRelationships(
+    database,
+    origin,
+    JSON.stringify([{ ...createParentEdge(personId, childId), id: randomUUID() }]),
+  );
   markImportCommitted(database, { id, createdBy: userId, committedAt: origin.createdAt, addedPersonCount: 1 });
 }
 
@@ -55,7 +65,11 @@ const seedPeople: DemoSeed = async ({ context, familyId, members, profileIds, to
   );
   addRelative(context, emma.userId, tom.personId, { relation: 'parent', relative: { personId: arthurId } });
   addPlaceholder(tom.personId, { name: 'Sophie Whitfield', birthDate: getYear(29) }, { relation: 'child' });
-  importParent(context, { familyId, userId: emma.userId }, arthurId, { name: 'Edwin Whitfield', birthDate: getYear(128), deathDate: getYear(55) });
+  importParent(context, { familyId, userId: emma.userId }, arthurId, {
+    name: 'Edwin Whitfield',
+    birthDate: getYear(128),
+    deathDate: getYear(55),
+  });
 
   // Emma may not edit Tom, so the merge leaves him an offer.
   const duplicatePersonId = createPerson(context, emma.userId, familyId, {

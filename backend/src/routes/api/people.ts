@@ -1,6 +1,5 @@
 import type { FastifyContextConfig } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { emptySchema, familyParamsSchema, idSchema } from '../../schemas/common.js';
 import { personChangesSchema, personInputSchema, personParamsSchema, profileSchema } from '../../schemas/people.js';
 import { addGuardian, removeGuardian } from '../../services/people/guardians.js';

@@ -11,7 +11,9 @@ export function AccessRequestsLink({ requests }: { requests: Schemas['AccessGran
   const navigation = useNavigation();
   const { findPerson } = useDirectory();
   const openRequests = requests.filter(({ status }) => status !== 'declined');
-  const names = new Set(openRequests.map(({ personId, personName }) => getCalledName(findPerson(personId) ?? { name: personName })));
+  const names = new Set(
+    openRequests.map(({ personId, personName }) => getCalledName(findPerson(personId) ?? { name: personName })),
+  );
   return (
     <ListGroup>
       <ListRow

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import type { MediaItem } from '../../api/upload';
 import type { QueuedWrite } from '../../stores/writeStore';

@@ -53,6 +53,11 @@ export function useGedcomImports(): ApiQuery<'listGedcomImports'> {
   return useApiQuery('listGedcomImports', { path: { familyId: useMembership().familyId } });
 }
 
+/** Never cached, because the user decides by it. */
+export function useGedcomUndoPreview(gedcomImportId: string, enabled: boolean): ApiQuery<'previewGedcomUndo'> {
+  return useApiQuery('previewGedcomUndo', { path: { gedcomImportId } }, { staleTime: 0, gcTime: 0, enabled });
+}
+
 export function useGedcomExport(): UseMutationResult<void, Error, void> {
   const { api, services } = useRuntime();
   const { familyId } = useMembership();

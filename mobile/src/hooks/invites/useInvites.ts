@@ -5,6 +5,7 @@ import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
 import { useMembership, useSession } from '../useSession';
+import { useWrite, type Write } from '../useWrite';
 
 export function useSentInvites(): ApiQuery<'listInvites'> {
   return useApiQuery(
@@ -17,6 +18,10 @@ export function useSentInvites(): ApiQuery<'listInvites'> {
 /** For a link, whose `url` is needed at once. An invite by email goes through the queue. */
 export function useCreateInvite(): ApiMutation<'createInvite'> {
   return useApiMutation('createInvite', ['listInvites']);
+}
+
+export function useEmailInvite(): Write<'createInvite'> {
+  return useWrite('createInvite');
 }
 
 export function useResendInvite(): ApiMutation<'resendInvite'> {

@@ -12,8 +12,8 @@ import {
   Screen,
   SectionHeading,
 } from '../../components/ui';
+import { useGedcomUndoPreview } from '../../hooks/gedcom/useGedcom';
 import { usePeopleMutation } from '../../hooks/people/usePeople';
-import { useApiQuery } from '../../hooks/useApiQuery';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatLifespan } from '../../utils/people';
@@ -39,11 +39,7 @@ export function GedcomUndoScreen({ route, navigation }: ScreenProps<'GedcomUndo'
   const { showToast } = useFeedback();
   const request = { path: { gedcomImportId: route.params.gedcomImportId } };
   const undo = usePeopleMutation('undoGedcomImport');
-  const preview = useApiQuery('previewGedcomUndo', request, {
-    staleTime: 0,
-    gcTime: 0,
-    enabled: !undo.isPending && !undo.isSuccess,
-  });
+  const preview = useGedcomUndoPreview(route.params.gedcomImportId, !undo.isPending && !undo.isSuccess);
 
   function finishUndo(): void {
     showToast(t('gedcom.undone'));

@@ -23,10 +23,9 @@ import {
 } from '../../components/ui';
 import { useInviteLinkActions } from '../../hooks/invites/useInviteLinkActions';
 import { useInviteLinkChoices } from '../../hooks/invites/useInviteLinkChoices';
-import { useCreateInvite, useInvitee, useSentInvites } from '../../hooks/invites/useInvites';
+import { useCreateInvite, useEmailInvite, useInvitee, useSentInvites } from '../../hooks/invites/useInvites';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMembership } from '../../hooks/useSession';
-import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
@@ -36,7 +35,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
   const { shareLink, copyLink } = useInviteLinkActions();
   const sentInvites = useSentInvites();
   const createInvite = useCreateInvite();
-  const emailInvite = useWrite('createInvite');
+  const emailInvite = useEmailInvite();
   const personId = route.params?.personId;
   const [placement, setPlacement] = useState<Placement | undefined>(
     personId ? { choice: 'other', relationType: 'self', relatedPersonId: personId } : undefined,

@@ -8,11 +8,10 @@ import { PersonFields } from '../../components/people/PersonFields';
 import { TreePersonField } from '../../components/people/TreePersonField';
 import { Button, Card, ChipRow, FormSkeleton, Notice, QueryScreen, Screen, Text } from '../../components/ui';
 import { useLinkChoices } from '../../hooks/people/useLinkChoices';
-import { useProfile } from '../../hooks/people/usePeople';
+import { useAddRelative, useProfile } from '../../hooks/people/usePeople';
 import { buildPersonInput, usePersonForm } from '../../hooks/people/usePersonForm';
 import { useTree } from '../../hooks/people/useTree';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useWrite } from '../../hooks/useWrite';
 import { describeError } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { getCalledName } from '../../shared/names.generated';
@@ -47,7 +46,7 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
     childPersonIds: choices.listSelectedIds('child'),
   };
   const hasUnknownParent = profile.relatives.some(({ step, person }) => step === 'parent' && person.isUnknownParent);
-  const write = useWrite('addRelative');
+  const write = useAddRelative();
   const [refusal, setRefusal] = useState<string>();
 
   async function addRelative(relative: RequestBody<'addRelative'>['relative'], name: string): Promise<void> {

@@ -6,9 +6,8 @@ import type { Schemas } from '../../api/types';
 import { PersonFields } from '../../components/people/PersonFields';
 import { FormScreen } from '../../components/shared/FormScreen';
 import { FormSkeleton, QueryScreen } from '../../components/ui';
-import { useProfile } from '../../hooks/people/usePeople';
+import { useEditPerson, useProfile } from '../../hooks/people/usePeople';
 import { buildPersonChanges, usePersonForm } from '../../hooks/people/usePersonForm';
-import { useEdit } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
 import { getCalledName } from '../../shared/names.generated';
 
@@ -24,7 +23,7 @@ function EditPersonForm({ profile }: { profile: Schemas['Profile'] }): ReactNode
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = usePersonForm(profile);
-  const edit = useEdit('updatePerson', { personId: profile.id }, buildPersonChanges(form.getValues()));
+  const edit = useEditPerson(profile.id, buildPersonChanges(form.getValues()));
   const losesGuardians =
     useWatch({ control: form.control, name: 'kind' }) === 'placeholder' && profile.guardianIds.length > 0;
 

@@ -17,8 +17,7 @@ import {
   QueryView,
   Screen,
 } from '../../components/ui';
-import { usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
-import { useApiQuery } from '../../hooks/useApiQuery';
+import { useMergePreview, usePeopleMutation, useProfile } from '../../hooks/people/usePeople';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 import { getCalledName } from '../../shared/names.generated';
@@ -31,11 +30,7 @@ export function MergePeopleScreen({ route, navigation }: ScreenProps<'MergePeopl
   const merge = usePeopleMutation('mergePeople');
   const [duplicate, setDuplicate] = useState<Schemas['Person']>();
   const [sources, setSources] = useState<MergeSources>({});
-  const preview = useApiQuery(
-    'previewMerge',
-    { path: { personId }, query: { duplicatePersonId: duplicate?.id ?? '' } },
-    { enabled: duplicate !== undefined && !merge.isPending && !merge.isSuccess, staleTime: 0 },
-  );
+  const preview = useMergePreview(personId, duplicate?.id, !merge.isPending && !merge.isSuccess);
   const refusal = preview.error && !isRetryable(preview.error) ? preview.error : null;
 
   function selectDuplicate(person: Schemas['Person']): void {

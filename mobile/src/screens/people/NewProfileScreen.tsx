@@ -5,9 +5,9 @@ import { PersonFields } from '../../components/people/PersonFields';
 import { FormScreen } from '../../components/shared/FormScreen';
 import { Notice } from '../../components/ui';
 import { useParentChoices } from '../../hooks/people/useParentChoices';
+import { useAddRelative, useCreatePerson } from '../../hooks/people/usePeople';
 import { buildPersonInput, usePersonForm, type PersonFormValues } from '../../hooks/people/usePersonForm';
 import { useMembership } from '../../hooks/useSession';
-import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
 import type { WriteOutcome } from '../../sync/writeQueue';
 
@@ -17,8 +17,8 @@ export function NewProfileScreen({ route, navigation }: ScreenProps<'NewProfile'
   const { familyId } = useMembership();
   const form = usePersonForm({ kind });
   const parents = useParentChoices(kind === 'child');
-  const creation = useWrite('createPerson');
-  const addition = useWrite('addRelative');
+  const creation = useCreatePerson();
+  const addition = useAddRelative();
 
   function createProfile(values: PersonFormValues): Promise<WriteOutcome> {
     const details = { summary: values.name, media: [values.photo] };

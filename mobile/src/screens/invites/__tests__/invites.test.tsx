@@ -58,7 +58,11 @@ describe('inviting', () => {
     await ida.api.delete(`${ida.familyPath}/members/${ida.userId}`);
     const details = { name: 'Ida Holm', kind: 'placeholder', birthDate: '1960' };
     const { data: card } = await ann.api.post(`${ann.familyPath}/people`, details);
-    await ann.api.post(`${ann.familyPath}/invites`, { email: ida.email, relationType: 'self', relatedPersonId: card.id });
+    await ann.api.post(`${ann.familyPath}/invites`, {
+      email: ida.email,
+      relationType: 'self',
+      relatedPersonId: card.id,
+    });
 
     await renderApp({ member: ida });
 
