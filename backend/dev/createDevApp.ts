@@ -1,16 +1,19 @@
 import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import cors from '@fastify/cors';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { createApp } from '../src/app.js';
 import type { DevDependencies } from './dependencies.js';
 
 /** The browser preview has another origin than the API. The phone app needs no CORS headers. */
 async function registerCors(app: FastifyInstance): Promise<void> {
   await app.register(cors, {
-    origin: true,
-    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Location', 'Upload-Offset', 'Upload-Length'],
+    // `origin: false` leaves a request from outside a browser, such as tus's OPTIONS, to its route.
+    delegator: async (request: FastifyRequest) => ({
+      origin: request.headers.origin !== undefined,
+      methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['Location', 'Upload-Offset', 'Upload-Length'],
+    }),
   });
 }
 

@@ -6,6 +6,7 @@ import { createDiskMediaStorage } from '../src/gateways/mediaStorage.js';
 import { createSocketPushGateway } from '../src/gateways/push.js';
 import { createRealtime } from '../src/gateways/realtime.js';
 import { createWorkerPool } from '../src/gateways/workerPool.js';
+import { GIGABYTE } from '../src/limits.js';
 import { createFakeCommerceGateways } from './commerce.js';
 import {
   createAdjustableClock,
@@ -36,6 +37,8 @@ const DEV_CONFIG: AppConfig = {
   trustedProxies: 'loopback',
   areRateLimitsEnabled: false,
   logLevel: 'warn',
+  storageLimitBytes: 100 * GIGABYTE,
+  backupDirectory: null,
   appleAppId: null,
   androidPackageName: 'family.linden.app',
   androidCertificateFingerprint: null,

@@ -1,10 +1,12 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { parseEnvironment } from '../src/config.js';
+import { acquireServerLock } from '../src/services/operations/serverLock.js';
+import { registerShutdown } from '../src/shutdown.js';
 import { createDevApp } from './createDevApp.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins.js';
 import { seedDemo } from './demo/seedDemo.js';
@@ -25,7 +27,12 @@ const variables = parseEnvironment(
 
 const isInMemory = variables.DATABASE_PATH === ':memory:';
 const dataDirectory = isInMemory ? mkdtempSync(join(tmpdir(), 'linden-')) : dirname(variables.DATABASE_PATH);
-if (isInMemory) process.once('exit', () => rmSync(dataDirectory, { recursive: true, force: true }));
+if (isInMemory) {
+  process.once('exit', () => rmSync(dataDirectory, { recursive: true, force: true }));
+} else {
+  mkdirSync(dataDirectory, { recursive: true });
+  acquireServerLock(variables.DATABASE_PATH);
+}
 
 const dependencies = createDevDependencies({
   databasePath: variables.DATABASE_PATH,
@@ -50,6 +57,4 @@ if (variables.DEMO_SEED_ENABLED) {
   console.log(`Test logins:   ${DEMO_LOGINS.map(({ email }) => email).join(', ')} (password: ${DEMO_PASSWORD})`);
 }
 
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void app.close().then(() => process.exit(0)));
-}
+registerShutdown(app);

@@ -1,5 +1,7 @@
 export interface Clock {
   now(): Date;
+  /** True if the last `now` did not follow the system time, because that had jumped. */
+  isSystemTimeIgnored?(): boolean;
 }
 
 export const MINUTE_MS = 60_000;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { GIGABYTE } from './limits.js';
 
 export interface AppRelease {
   minimumBuild: number;
@@ -18,6 +19,10 @@ export interface AppConfig {
   trustedProxies: string;
   areRateLimitsEnabled: boolean;
   logLevel: string;
+  /** For the attached media of each family, and of each user's vault. */
+  storageLimitBytes: number;
+  /** Null on a server that makes no backups. */
+  backupDirectory: string | null;
   appleAppId: string | null;
   androidPackageName: string;
   androidCertificateFingerprint: string | null;
@@ -49,6 +54,7 @@ const environmentSchema = z.object({
   DATA_DIRECTORY: z.string().default('data'),
   BACKUP_DIRECTORY: z.string().default('backups'),
   BACKUP_RETENTION_COUNT: z.coerce.number().int().min(1).default(14),
+  FAMILY_STORAGE_GB: z.coerce.number().int().min(1).default(100),
   TRUSTED_PROXIES: z.string().default('loopback'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   APPLE_TEAM_ID: z.string().optional(),
@@ -87,6 +93,7 @@ export function loadProductionConfig(environment: NodeJS.ProcessEnv): Production
     trustedProxies: variables.TRUSTED_PROXIES,
     areRateLimitsEnabled: true,
     logLevel: variables.LOG_LEVEL,
+    storageLimitBytes: variables.FAMILY_STORAGE_GB * GIGABYTE,
     appleAppId: variables.APPLE_TEAM_ID ? `${variables.APPLE_TEAM_ID}.${variables.APP_BUNDLE_ID}` : null,
     androidPackageName: variables.APP_BUNDLE_ID,
     androidCertificateFingerprint: variables.ANDROID_CERTIFICATE_FINGERPRINT ?? null,

@@ -1,4 +1,5 @@
 const MEBIBYTE = 1024 * 1024;
+export const GIGABYTE = 1e9;
 
 /**
  * Every input limit. Lengths count Unicode code points. The OpenAPI file publishes this object, and
@@ -31,6 +32,10 @@ export const LIMITS = {
   linkLength: 2000,
 
   uploadBytes: 200 * MEBIBYTE,
+  unfinishedUploadCount: 50,
+  unfinishedUploadBytes: 600 * MEBIBYTE,
+  unattachedUploadBytes: 5000 * MEBIBYTE,
+  gedcomPreviewCount: 3,
   photoPixelCount: 120_000_000,
   voiceNoteSeconds: 600,
 

@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { systemClock } from './clock.js';
+import { systemClock, type Clock } from './clock.js';
 import type { ProductionConfig } from './config.js';
 import type { Dependencies } from './context.js';
 import { openDatabase, type Database } from './db/database.js';
@@ -13,10 +13,15 @@ import { createRealtime } from './gateways/realtime.js';
 import { createWorkerPool } from './gateways/workerPool.js';
 import { createBackup, DATABASE_FILE_NAME } from './services/operations/backups.js';
 
+/** Creates `dataDirectory` if it is missing, and returns the path of the database in it. */
+export function prepareDatabasePath({ dataDirectory }: ProductionConfig): string {
+  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+  return join(dataDirectory, DATABASE_FILE_NAME);
+}
+
 /** Backs an existing database up before migrating it. */
 export async function openMigratedDatabase(config: ProductionConfig): Promise<Database> {
-  mkdirSync(config.dataDirectory, { recursive: true, mode: 0o700 });
-  const database = openDatabase(join(config.dataDirectory, DATABASE_FILE_NAME));
+  const database = openDatabase(prepareDatabasePath(config));
   if (listPendingMigrations(database).length > 0 && listAppliedMigrations(database).length > 0) {
     await createBackup(database, config, systemClock.now());
   }
@@ -27,6 +32,7 @@ export async function openMigratedDatabase(config: ProductionConfig): Promise<Da
 export async function createProductionDependencies(
   config: ProductionConfig,
   environment: NodeJS.ProcessEnv,
+  clock: Clock = systemClock,
 ): Promise<Dependencies> {
   const realtime = createRealtime();
   return {
@@ -34,7 +40,7 @@ export async function createProductionDependencies(
     realtime,
     commerce: createCommerceGateways(environment),
     database: await openMigratedDatabase(config),
-    clock: systemClock,
+    clock,
     mail: createSmtpMailGateway(config.smtpUrl, config.mailFrom),
     mediaStorage: createDiskMediaStorage(config.dataDirectory),
     push: createSocketPushGateway(realtime),

@@ -1,9 +1,10 @@
 import { createApp } from '../app.js';
 import { loadProductionConfig } from '../config.js';
 import { createProductionDependencies } from '../productionDependencies.js';
-import { createBackup, restoreBackup } from '../services/operations/backups.js';
+import { restoreBackup } from '../services/operations/backups.js';
 import type { Command } from './command.js';
 import { commerceCommands } from './commerceCommands.js';
+import { operationCommands } from './operationCommands.js';
 
 const RESTORE_HELP = {
   name: 'restore',
@@ -11,15 +12,7 @@ const RESTORE_HELP = {
   description: 'Copies a backup into an empty DATA_DIRECTORY.',
 };
 
-const COMMANDS: Command[] = [
-  {
-    name: 'backup',
-    usage: '',
-    description: 'Backs up the database and media, also while the server runs.',
-    run: async ({ database, clock }, _args, config) => console.log(await createBackup(database, config, clock.now())),
-  },
-  ...commerceCommands,
-];
+const COMMANDS: Command[] = [...operationCommands, ...commerceCommands];
 
 function formatHelp(): string {
   const lines = [RESTORE_HELP, ...COMMANDS].map(

@@ -1,16 +1,10 @@
 import { DAY_MS, getTimestamp } from '../clock.js';
 import { listOrdersInProgress } from '../db/repositories/keepsakes.js';
-import { findUserByEmail } from '../db/repositories/users.js';
 import { requireUser } from '../services/accounts/accounts.js';
 import { CARRIERS } from '../services/keepsakes/carriers.js';
 import { exportOrder, markOrderDelivered, markOrderShipped, refundOrder } from '../services/keepsakes/fulfilment.js';
 import { grantPremium } from '../services/premium/entitlements.js';
-import type { Command } from './command.js';
-
-function requireArgument(value: string | undefined, name: string): string {
-  if (!value?.trim()) throw new Error(`The argument <${name}> is missing.`);
-  return value.trim();
-}
+import { requireArgument, requireUserArgument, type Command } from './command.js';
 
 export const commerceCommands: Command[] = [
   {
@@ -75,8 +69,7 @@ export const commerceCommands: Command[] = [
     usage: '<email> <dayCount>',
     description: 'Gives premium for that many days from now, replacing an earlier grant. 0 withdraws it.',
     run(context, [email, dayCount]) {
-      const user = findUserByEmail(context.database, requireArgument(email, 'email').toLowerCase());
-      if (!user) throw new Error(`No account has the email "${email}".`);
+      const user = requireUserArgument(context, email);
       if (!/^\d{1,5}$/.test(dayCount ?? ''))
         throw new Error(`<dayCount> "${dayCount}" is not a whole number from 0 to 99999.`);
       const durationMs = Number(dayCount) * DAY_MS;

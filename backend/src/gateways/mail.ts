@@ -12,8 +12,11 @@ export interface MailGateway {
   send(mail: Mail): Promise<void>;
 }
 
+// In milliseconds. Nodemailer's defaults let one silent connection hold a job for ten minutes.
+const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 };
+
 export function createSmtpMailGateway(smtpUrl: string, fromAddress: string): MailGateway {
-  const transport = nodemailer.createTransport(smtpUrl);
+  const transport = nodemailer.createTransport({ ...TIMEOUTS, url: smtpUrl });
   return {
     async send({ unsubscribeUrl, to, ...content }) {
       await transport.sendMail({
@@ -28,10 +31,12 @@ export function createSmtpMailGateway(smtpUrl: string, fromAddress: string): Mai
   };
 }
 
-// SMTP's replies for a mailbox that does not exist. Other failures can be the server's own, and are retried.
-const UNKNOWN_MAILBOX_PATTERN = /^55\d[ -]5\.1\.[1-3]\b/;
+// Servers also report the sender's own faults in the reply to RCPT TO: missing authentication (530), relaying that is
+// denied, and a sending limit (5.4.5). Those mails are retried, since the operator can correct the cause.
+const SENDER_FAULT_PATTERN = /^53\d|\b5\.4\.5\b|relay(ing)? (access )?(denied|not permitted)|sender address rejected/i;
 
+/** True for a permanent (5xx) reply to the recipient's address. */
 export function isRecipientRefused(error: unknown): boolean {
-  const { command, response } = error as { command?: string; response?: string };
-  return command === 'RCPT TO' && UNKNOWN_MAILBOX_PATTERN.test(response ?? '');
+  const { command, response = '' } = error as { command?: string; response?: string };
+  return command === 'RCPT TO' && response.startsWith('5') && !SENDER_FAULT_PATTERN.test(response);
 }

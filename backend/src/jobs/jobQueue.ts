@@ -50,7 +50,7 @@ export function createJobQueue(database: Database, clock: Clock, logger: Fastify
 
     handleInTransaction: (type, run) => addHandler(type.name, { isAsync: false, run }),
 
-    handleAsync: (type, run) => addHandler(type.name, { isAsync: true, run }),
+    handleAsync: (type, run) => addHandler(type.name, { isAsync: true, concurrency: type.concurrency, run }),
 
     raise(type, payload) {
       for (const jobType of subscriptions.get(type.name) ?? []) queue.enqueue(jobType, payload);
@@ -66,10 +66,11 @@ export function createJobQueue(database: Database, clock: Clock, logger: Fastify
       const jobType = defineJob<null>(name);
       const scheduleNextRun = (): void =>
         queue.enqueue(jobType, null, { key: name, runAt: getTimestamp(clock, intervalMs) });
-      queue.handleAsync(jobType, async () => {
+      const run = async (): Promise<void> => {
         await handler();
         scheduleNextRun();
-      });
+      };
+      addHandler(name, { isAsync: true, intervalMs, run });
       if (!hasJobWithKey(database, name)) scheduleNextRun();
     },
   };

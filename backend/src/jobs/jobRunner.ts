@@ -2,11 +2,21 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { getTimestamp, HOUR_MS, type Clock } from '../clock.js';
 import type { Database } from '../db/database.js';
-import { deleteJob, listDueJobs, postponeJob, type JobRow } from '../db/repositories/jobs.js';
+import {
+  capRunTimes,
+  deleteJob,
+  FAILED_RUN_AT,
+  listDueJobs,
+  postponeJob,
+  type JobRow,
+} from '../db/repositories/jobs.js';
 
 export interface JobHandler {
   /** False runs `run` in the transaction that deletes the job's row. True deletes the row after `run` resolves. */
   isAsync: boolean;
+  concurrency?: number;
+  /** For a repeating job, whose key is its type. */
+  intervalMs?: number;
   run(payload: never): unknown;
 }
 
@@ -23,8 +33,10 @@ export interface JobRunner {
 
 const POLL_INTERVAL_MS = 1000;
 const BATCH_SIZE = 50;
-const CONCURRENCY_PER_TYPE = 2;
+const DEFAULT_CONCURRENCY = 2;
 const FIRST_RETRY_DELAY_MS = 5000;
+// With delays that double up to an hour, the attempts span about three days.
+const MAXIMUM_ATTEMPT_COUNT = 80;
 
 export function createJobRunner(
   database: Database,
@@ -45,7 +57,16 @@ export function createJobRunner(
   function scheduleRetry(job: JobRow, error: unknown): void {
     logger.error({ err: error, jobType: job.type, attemptCount: job.attemptCount + 1 }, 'Job failed.');
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** job.attemptCount, HOUR_MS);
-    postponeJob(database, { seq: job.seq, runAt: getTimestamp(clock, delayMs) });
+    const runAt = job.attemptCount + 1 < MAXIMUM_ATTEMPT_COUNT ? getTimestamp(clock, delayMs) : FAILED_RUN_AT;
+    postponeJob(database, { seq: job.seq, runAt, lastError: String(error) });
+  }
+
+  /** A repeating job is never due later than one interval from now, even if it was scheduled under a wrong time. */
+  function repairRepeatingJobs(): void {
+    const entries = [...handlers].flatMap(([type, { intervalMs }]) =>
+      intervalMs ? [[type, getTimestamp(clock, intervalMs)] as const] : [],
+    );
+    capRunTimes(database, Object.fromEntries(entries));
   }
 
   function runSynchronousJob(job: JobRow): void {
@@ -68,7 +89,8 @@ export function createJobRunner(
   }
 
   function isAtConcurrencyLimit(type: string): boolean {
-    return [...runningJobs.keys()].filter((job) => job.type === type).length >= CONCURRENCY_PER_TYPE;
+    const runningCount = [...runningJobs.keys()].filter((job) => job.type === type).length;
+    return runningCount >= (handlers.get(type)?.concurrency ?? DEFAULT_CONCURRENCY);
   }
 
   function startAsynchronousJob(job: JobRow): void {
@@ -113,12 +135,21 @@ export function createJobRunner(
     });
   }
 
+  function poll(): void {
+    try {
+      repairRepeatingJobs();
+    } catch (error) {
+      logRunnerError(error);
+    }
+    wake();
+  }
+
   return {
     wake,
 
     start() {
-      pollTimer = setInterval(wake, POLL_INTERVAL_MS);
-      wake();
+      pollTimer = setInterval(poll, POLL_INTERVAL_MS);
+      poll();
     },
 
     async runDueJobs() {

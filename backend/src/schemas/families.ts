@@ -9,3 +9,9 @@ export const profileInputSchema = z.object({
 });
 
 export type ProfileInput = z.infer<typeof profileInputSchema>;
+
+export const familyStorageSchema = z
+  .object({ usedGigabytes: z.number().describe('Rounded down to a whole number.'), limitGigabytes: z.number() })
+  .meta({ id: 'FamilyStorage' });
+
+export type FamilyStorage = z.infer<typeof familyStorageSchema>;

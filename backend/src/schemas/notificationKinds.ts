@@ -107,6 +107,7 @@ export const notificationKindSchema = z
     'memberRemoved',
     // invites
     'inviteReceived',
+    'inviteBounced',
     // reports
     'reportReceived',
     // archives

@@ -24,6 +24,7 @@ export const targetSchema = z
       'person',
       'family',
       'invite',
+      'sentInvites',
       'report',
     ]),
     id: z.string(),

@@ -30,6 +30,8 @@ const NOT_ARCHIVED = {
     'answer_counts',
     'archive_snapshots',
     'member_mails',
+    'storage_usage',
+    'trusted_time',
   ],
   'exported as the files of other sections': ['media', 'media_attachments'],
   'preferences and read state': [

@@ -95,7 +95,7 @@ describe('Wren and secrets', () => {
     const { app, emma, picnic, familyId } = await createHartleys();
     await askWren(emma, 'where is the picnic');
 
-    await emma.put(picnic.path, { ...PICNIC, audience: 'selected' });
+    await emma.patch(picnic.path, { audience: 'selected' });
     const newcomer = await app.addMember('Newcomer', { familyId });
 
     expect(await readThread(emma)).toContain('High Park');
@@ -108,7 +108,7 @@ describe('Wren and secrets', () => {
       const { app, emma, picnic, familyId } = await createHartleys();
       await askWren(emma, question);
 
-      await emma.put(picnic.path, { ...PICNIC, audience: 'selected' });
+      await emma.patch(picnic.path, { audience: 'selected' });
       const newcomer = await app.addMember('Newcomer', { familyId });
 
       expect(await readThread(emma)).toContain('Summer picnic');
@@ -120,7 +120,7 @@ describe('Wren and secrets', () => {
     const { emma, picnic } = await createHartleys();
     await askWren(emma, 'who is cooking for the picnic');
 
-    await emma.put(picnic.path, { ...PICNIC, title: 'Summer picnic', audience: 'selected' });
+    await emma.patch(picnic.path, { audience: 'selected' });
 
     expect((await askWren(emma, 'yes')).text).not.toMatch(/picnic/i);
   });

@@ -213,7 +213,9 @@ describe('Family TV', () => {
     await app.addMember('Eve', { familyId, birthDate: '1957-06-20' });
     await app.addMember('Finn', { familyId, birthDate: '1957-09-20' });
 
-    expect((await ann.get(`${familyPath}/slideshow`)).body.birthdays).toEqual([{ name: 'Eve', date: '2027-06-20' }]);
+    expect((await ann.get(`${familyPath}/slideshow`)).body.birthdays).toEqual([
+      { name: 'Eve', calledName: 'Eve', date: '2027-06-20' },
+    ]);
   });
 });
 

@@ -1,16 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ApiRequest, OperationId } from '../api/types';
+import type { ApiRequest } from '../api/types';
 import { isLocalFile, type MediaItem } from '../api/upload';
-import type { NewWrite, QueuedWrite } from '../stores/writeStore';
+import type { NewWrite } from '../stores/writeStore';
 import { getWriteDefinition, type WriteId } from '../sync/definitions';
 import { applyEdit, diffBodies } from '../sync/edits';
 import { containsId } from '../sync/requestIds';
 import type { WriteOutcome } from '../sync/writeQueue';
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
-import { useUnsentWrites } from './writes/useUnsentWrites';
 
 interface WriteDetails {
   /** Describes the write while it waits, such as the post's text. */
@@ -88,9 +87,4 @@ export function useEdit<Id extends WriteId, Body extends object>(
   }
 
   return { save, isPending, error };
-}
-
-/** The open family's unsent writes, oldest first: those of one operation, or all. */
-export function useQueuedWrites<Id extends OperationId = OperationId>(operationId?: Id): QueuedWrite<Id>[] {
-  return useUnsentWrites().filter((write) => !operationId || write.operationId === operationId) as QueuedWrite<Id>[];
 }

@@ -26,6 +26,7 @@ export const DESTINATIONS: Record<Target['type'], (id: string) => Destination> =
   person: (personId) => ({ name: 'PersonProfile', params: { personId } }),
   family: () => ({ name: 'Tabs', params: { screen: 'Home' } }),
   invite: (inviteId) => ({ name: 'AcceptInvite', params: { inviteId } }),
+  sentInvites: () => ({ name: 'Invite', params: undefined }),
   report: () => ({ name: 'Reports', params: undefined }),
 };
 

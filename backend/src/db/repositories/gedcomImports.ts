@@ -38,6 +38,12 @@ export function listCommittedImports(database: Database, familyId: string): Gedc
   );
 }
 
+/** The uncommitted imports of `userId`, the newest first. */
+export function listPreviewIds(database: Database, userId: string): string[] {
+  const sql = 'SELECT id FROM gedcom_imports WHERE created_by = :userId AND committed_at IS NULL ORDER BY seq DESC';
+  return database.pluck(sql, { userId });
+}
+
 export function insertImport(
   database: Database,
   row: Pick<GedcomImportRow, 'id' | 'familyId' | 'createdBy'> & { content: string },

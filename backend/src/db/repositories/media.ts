@@ -111,7 +111,7 @@ export function listAttachedMedia(database: Database, resource: Resource): Media
   );
 }
 
-/** Checks neither ownership nor kind; `attachMedia` does. */
+/** Checks no limit. New uploads are attached with `attachMedia` or `storeAttachments`. */
 export function replaceAttachments(database: Database, resource: Resource, mediaIds: string[]): void {
   database.run('DELETE FROM media_attachments WHERE resource_type = :type AND resource_id = :id', resource);
   database.run(

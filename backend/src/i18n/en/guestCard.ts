@@ -61,6 +61,7 @@ export const guestCard = {
     DEVICE_LIMIT_REACHED: 'You’ve added {{entryCount}} entries from this device, which is the most it can take.',
     COOKIE_REQUIRED: 'This page needs its one cookie. Allow cookies for it, then try again.',
     RATE_LIMITED: 'This card is very busy right now. Please try again in a few minutes.',
+    FAMILY_STORAGE_FULL: 'This family has no room for more photos or recordings. You can still write a message.',
     LINK_STORAGE_FULL: 'This card has no room for more photos or recordings. You can still write a message.',
     INVALID_INPUT: 'Please add your name and a message.',
     LIMIT_EXCEEDED:

@@ -1,16 +1,9 @@
 import type { FastifyPluginAsync } from 'fastify';
-import { isRecipientRefused } from '../../gateways/mail.js';
-import { sendMailJob } from '../../services/mail/sendMail.js';
+import { deliverMail, sendCodeMailJob, sendMailJob } from '../../services/mail/sendMail.js';
 
 const mailJobs: FastifyPluginAsync = async ({ context }) => {
-  context.jobs.handleAsync(sendMailJob, async (mail) => {
-    try {
-      await context.mail.send(mail);
-    } catch (error) {
-      if (!isRecipientRefused(error)) throw error;
-      context.logger.warn({ err: error }, 'The mail server refused the recipient for good; the mail is dropped.');
-    }
-  });
+  context.jobs.handleAsync(sendMailJob, (mail) => deliverMail(context, mail));
+  context.jobs.handleAsync(sendCodeMailJob, (mail) => deliverMail(context, mail));
 };
 
 export default mailJobs;

@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { createRateLimiter } from '../../plugins/rateLimits.js';
 import { membershipSchema } from '../../schemas/accounts.js';
 import { emptySchema, familyParamsSchema, idSchema, nameSchema } from '../../schemas/common.js';
-import { profileInputSchema } from '../../schemas/families.js';
+import { familyStorageSchema, profileInputSchema } from '../../schemas/families.js';
 import { removeMember, renameFamily, setMemberRole } from '../../services/families/membership.js';
 import { getMembership, startFamily } from '../../services/families/onboarding.js';
+import { getFamilyStorage } from '../../services/media/storageLimits.js';
 
 const familyRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;
@@ -43,6 +44,12 @@ const familyRoutes: FastifyPluginAsyncZod = async (app) => {
       renameFamily(context, userId, params.familyId, body.name);
       return {};
     },
+  );
+
+  app.get(
+    '/families/:familyId/storage',
+    { schema: { operationId: 'getFamilyStorage', params: familyParamsSchema, response: { 200: familyStorageSchema } } },
+    ({ userId, params }) => getFamilyStorage(context, userId, params.familyId),
   );
 
   app.patch(

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { healthSchema } from '../../schemas/health.js';
 import { checkHealth } from '../../services/operations/health.js';
 
 const releaseSchema = z
@@ -28,7 +29,7 @@ const systemRoutes: FastifyPluginAsyncZod = async (app) => {
       config,
       schema: {
         operationId: 'getHealth',
-        response: { 200: z.object({ status: z.literal('ok'), hasFailingJobs: z.boolean() }) },
+        response: { 200: healthSchema },
       },
     },
     () => checkHealth(context),

@@ -3,6 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createInvalidInputError } from '../../errors.js';
+import { LIMITS } from '../../limits.js';
 import { convertToApiError } from '../../plugins/errors.js';
 import { idSchema } from '../../schemas/common.js';
 import { mediaKindSchema } from '../../schemas/media.js';
@@ -54,6 +55,7 @@ const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
     path: '/api/uploads',
     datastore,
     relativeLocation: true,
+    maxSize: LIMITS.uploadBytes,
     namingFunction: createUpload,
     onIncomingRequest: async (request, mediaId) => datastore.requireOwnUpload(getUserId(request), mediaId),
     onUploadFinish: (_request, upload) => datastore.completeUpload(upload.id).then(() => ({})),
@@ -69,6 +71,7 @@ const uploadRoutes: FastifyPluginAsyncZod = async (app) => {
   const config = { isAsync: true, isRepeatable: true } as const;
   app.addContentTypeParser('application/offset+octet-stream', (_request, _payload, done) => done(null));
   app.post('/uploads', { config, schema: { operationId: 'createUpload', response: { 201: z.null() } } }, handleUpload);
+  app.options('/uploads', { config: { isPublic: true }, schema: { hide: true } }, handleUpload);
   app.head(
     '/uploads/:mediaId',
     { schema: { operationId: 'getUploadOffset', params, response: { 200: z.null() } } },

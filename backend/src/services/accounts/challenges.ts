@@ -20,6 +20,8 @@ import type { Proof } from '../../schemas/accounts.js';
 import { createSignature, createToken, hashToken, verifySignature } from '../../tokens.js';
 import { enqueueMail } from '../mail/sendMail.js';
 
+const CODE_LIFETIME_MS = LIMITS.codeLifetimeMinutes * MINUTE_MS;
+
 const LINKS: Partial<Record<ChallengePurpose, { path: string; labelKey: ParseKeys; lifetimeMs: number }>> = {
   signUp: { path: '/confirm-email', labelKey: 'mail.signUp.action', lifetimeMs: DAY_MS },
   passwordReset: { path: '/reset-password', labelKey: 'mail.passwordReset.action', lifetimeMs: HOUR_MS },
@@ -40,6 +42,7 @@ export function sendChallenge(context: Context, { purpose, email, userId, introd
   const linkToken = createToken();
   const link = LINKS[purpose];
   const hasCode = purpose !== 'accountDeletion';
+  const lifetimeMs = hasCode ? CODE_LIFETIME_MS : link?.lifetimeMs;
 
   context.database.transaction(() => {
     insertChallenge(context.database, {
@@ -52,7 +55,7 @@ export function sendChallenge(context: Context, { purpose, email, userId, introd
       linkTokenHash: hashToken(linkToken),
       createdAt: getTimestamp(context.clock),
     });
-    enqueueMail(context, { email, locale: getUserLocale(context.database, userId) }, (t) => ({
+    enqueueMail(context, { email, locale: getUserLocale(context.database, userId), lifetimeMs }, (t) => ({
       subject: t(`mail.${purpose}.subject`),
       heading: t(`mail.${purpose}.heading`),
       paragraphs: [
@@ -72,7 +75,7 @@ export function sendChallenge(context: Context, { purpose, email, userId, introd
 /** Mails `reason` to `email` in place of a code. The API response is the same in both cases. */
 export function sendExplanation(context: Context, email: string, reason: 'noAccount' | 'addressInUse'): void {
   const locale = findUserByEmail(context.database, email)?.locale ?? DEFAULT_LOCALE;
-  enqueueMail(context, { email, locale }, (t) => ({
+  enqueueMail(context, { email, locale, lifetimeMs: CODE_LIFETIME_MS }, (t) => ({
     subject: t(`mail.${reason}.subject`),
     heading: t(`mail.${reason}.heading`),
     paragraphs: [t(`mail.${reason}.body`)],
@@ -95,7 +98,7 @@ function findLiveCode(
 ): ChallengeRow | undefined {
   const challenges = recordCodeAttempt(context.database, {
     email,
-    createdAfter: getTimestamp(context.clock, -LIMITS.codeLifetimeMinutes * MINUTE_MS),
+    createdAfter: getTimestamp(context.clock, -CODE_LIFETIME_MS),
     attemptLimit: LIMITS.codeAttemptCount,
   });
   return challenges.find(

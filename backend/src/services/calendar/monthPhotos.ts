@@ -11,7 +11,7 @@ import {
 } from '../../db/repositories/calendar.js';
 import type { MonthPhoto } from '../../schemas/calendar.js';
 import { requireMember } from '../families/members.js';
-import { attachMedia, presentMedia } from '../media/attachments.js';
+import { presentMedia, requireOwnUpload, storeAttachments } from '../media/attachments.js';
 import { announceChange } from '../writes/announceChange.js';
 import { getAccountTimeZone, toInstantInZone } from './dates.js';
 
@@ -52,16 +52,11 @@ export function setMonthPhoto(
     if (current.isChosen && current.photo?.id === mediaId) return current;
 
     const id = randomUUID();
-    if (!isWholeFamilyPhoto(database, { viewerId: userId, familyId, mediaId })) {
-      attachMedia(context, {
-        userId,
-        resource: { type: 'monthPhoto', id },
-        mediaIds: [mediaId],
-        allowedKinds: ['photo'],
-      });
-    }
+    const isOwnUpload = !isWholeFamilyPhoto(database, { viewerId: userId, familyId, mediaId });
+    if (isOwnUpload) requireOwnUpload(context, userId, mediaId, ['photo']);
     removeMonthPhoto(context, familyId, month);
     insertMonthPhoto(database, { id, familyId, month, authorId: userId, mediaId });
+    if (isOwnUpload) storeAttachments(context, { type: 'monthPhoto', id }, [mediaId]);
     announceChange(context, { type: 'monthPhoto', id });
     return getMonthPhoto(context, userId, familyId, month);
   });

@@ -7,7 +7,7 @@ import type { Context } from '../../context.js';
 import { hasEntry, insertEntry, listDeviceEntries, type CardEntryRow } from '../../db/repositories/cardEntries.js';
 import { hasGuestUpload, insertGuestUpload, sumGuestUploadBytes } from '../../db/repositories/cardGuestUploads.js';
 import { findCardByGuestToken, type CardRow } from '../../db/repositories/cards.js';
-import { findMedia, replaceAttachments, type StoredMediaRow } from '../../db/repositories/media.js';
+import { findMedia, type StoredMediaRow } from '../../db/repositories/media.js';
 import { findPerson } from '../../db/repositories/people.js';
 import { ApiError, createInvalidInputError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
@@ -15,6 +15,7 @@ import type { CardKind, GuestEntry } from '../../schemas/cards.js';
 import type { MediaKind } from '../../schemas/media.js';
 import { hashToken } from '../../tokens.js';
 import { addDays } from '../calendar/dates.js';
+import { storeAttachments } from '../media/attachments.js';
 import { removeMedia } from '../media/cleanup.js';
 import { finishUpload, getUploadPath, startUpload } from '../media/uploads.js';
 import { announceChange } from '../writes/announceChange.js';
@@ -167,6 +168,6 @@ export function addGuestEntry(context: Context, guest: Guest, entry: GuestEntry)
     announceChange(context, { type: 'cardEntry', id });
     if (!mediaId) return;
     requireGuestMedia(context, guest, mediaId, ENTRY_MEDIA_KINDS[kind]);
-    replaceAttachments(database, { type: 'cardEntry', id }, [mediaId]);
+    storeAttachments(context, { type: 'cardEntry', id }, [mediaId]);
   });
 }

@@ -10,12 +10,14 @@ import {
   listCommittedImports,
   listImportedPeople,
   listImportRecordSeqs,
+  listPreviewIds,
   type GedcomImportRow,
 } from '../../db/repositories/gedcomImports.js';
 import { runInTimeSlices } from '../../db/timeSlices.js';
 import { createNotFoundError } from '../../errors.js';
 import { getUserTranslator } from '../../i18n/recipients.js';
 import { defineJob } from '../../jobs/definitions.js';
+import { LIMITS } from '../../limits.js';
 import type { GedcomImport } from '../../schemas/gedcom.js';
 import { requireMember } from '../families/members.js';
 import { formatTreeJson } from '../people/treeJson.js';
@@ -67,6 +69,9 @@ export async function createPreview(
     requireMember(context, userId, familyId);
     insertImport(database, { id, familyId, createdBy: userId, content: contentJson });
     context.jobs.enqueue(expirePreviewJob, { importId: id }, { runAt: getTimestamp(clock, DAY_MS) });
+    for (const importId of listPreviewIds(database, userId).slice(LIMITS.gedcomPreviewCount)) {
+      context.jobs.enqueue(expirePreviewJob, { importId });
+    }
   });
   return previewJson;
 }

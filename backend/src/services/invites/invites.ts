@@ -79,7 +79,7 @@ function deliverInvite(context: Context, inviter: Member, invite: InviteRow): vo
   const { inviterName, familyName } = presentInvitePreview(context, invite);
   const names = { inviterName, familyName };
   const locale = getUserLocale(context.database, invitee?.id ?? inviter.userId);
-  enqueueMail(context, { email: invite.email, locale }, (t) => ({
+  enqueueMail(context, { email: invite.email, locale, inviteId: invite.id }, (t) => ({
     subject: t('mail.invite.subject', names),
     heading: t('mail.invite.heading', names),
     paragraphs: [t('mail.invite.body', names)],

@@ -13,7 +13,7 @@ import {
   type JournalRow,
   type JournalSummaryRow,
 } from '../../db/repositories/journals.js';
-import { findMedia, findVisibleMedia, replaceAttachments } from '../../db/repositories/media.js';
+import { findMedia, findVisibleMedia } from '../../db/repositories/media.js';
 import { ApiError, createForbiddenError, createNotFoundError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { AccessGrant } from '../../schemas/accessGrants.js';
@@ -23,7 +23,7 @@ import type { Media } from '../../schemas/media.js';
 import { selectNarrowerVisibility } from '../../shared/journalVisibility.js';
 import { presentGrantPage } from '../accessGrants/decisions.js';
 import { requireAdmin, requireFamilyPerson, requireMember } from '../families/members.js';
-import { loadMedia, loadMediaByResource } from '../media/attachments.js';
+import { loadMedia, loadMediaByResource, storeAttachments } from '../media/attachments.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';
 import { describeBody, sanitizeBody, signBody } from './bodyHtml.js';
@@ -121,7 +121,7 @@ export function createJournal(
       isConflictCopy: Number(input.isConflictCopy ?? false),
       updatedAt: getTimestamp(context.clock),
     });
-    replaceAttachments(context.database, { type: 'journal', id }, body.mediaIds);
+    storeAttachments(context, { type: 'journal', id }, body.mediaIds);
     openToAudience(context, journal, input);
     announceChange(context, { type: 'journal', id });
     return getJournal(context, userId, id);
@@ -160,7 +160,7 @@ export function editJournal(context: Context, userId: string, id: string, edit: 
 
     announceChange(context, { type: 'journal', id });
     updateJournalContent(database, { ...body, id, title, visibility, updatedAt: getTimestamp(context.clock) });
-    replaceAttachments(database, { type: 'journal', id }, body.mediaIds);
+    storeAttachments(context, { type: 'journal', id }, body.mediaIds);
     if (visibility !== journal.visibility) {
       deleteJournalGrants(database, id);
       withdrawNotifications(context, { type: 'journal', id });

@@ -10,6 +10,7 @@ import type { ResourceTypeWith } from '../../db/resources/index.js';
 import { ApiError } from '../../errors.js';
 import type { Media, MediaKind } from '../../schemas/media.js';
 import type { Resource, ResourceType } from '../../schemas/resources.js';
+import { chargeStorage } from './storageLimits.js';
 
 export function presentMedia({ mediaSigner }: Context, row: MediaRow): Media {
   return mediaSigner.signMedia(row);
@@ -37,34 +38,40 @@ interface AttachmentRequest {
   allowedKinds: MediaKind[];
 }
 
+export function requireOwnUpload(
+  { database }: Context,
+  userId: string,
+  id: string,
+  allowedKinds: MediaKind[],
+): MediaRow {
+  const media = findVisibleMedia(database, { viewerId: userId, id });
+  if (media?.ownerId !== userId) {
+    throw new ApiError(400, 'MEDIA_NOT_FOUND', `mediaId "${id}" is not a finished upload of the caller.`);
+  }
+  if (!allowedKinds.includes(media.kind)) {
+    const message = `mediaId "${id}" has kind "${media.kind}"; expected ${allowedKinds.join(' or ')}.`;
+    throw new ApiError(400, 'WRONG_MEDIA_KIND', message);
+  }
+  return media;
+}
+
+/** Replaces a resource's media, within the storage limit. Checks neither ownership nor kind; `attachMedia` does. */
+export function storeAttachments(context: Context, resource: Resource, mediaIds: string[]): void {
+  replaceAttachments(context.database, resource, mediaIds);
+  chargeStorage(context, resource, mediaIds);
+}
+
 /** Replaces a resource's media. Each id is either attached to it already or was uploaded by `userId`. */
 export function attachMedia(
-  { database }: Context,
+  context: Context,
   { userId, resource, mediaIds, allowedKinds }: AttachmentRequest,
 ): MediaRow[] {
-  const currentMedia = listAttachedMedia(database, resource);
-  const rows = [...new Set(mediaIds)].map((id) => {
-    const current = currentMedia.find((media) => media.id === id);
-    if (current) return current;
-    const media = findVisibleMedia(database, { viewerId: userId, id });
-    if (media?.ownerId !== userId) {
-      throw new ApiError(400, 'MEDIA_NOT_FOUND', `mediaId "${id}" is not a finished upload of the caller.`);
-    }
-    if (!allowedKinds.includes(media.kind)) {
-      throw new ApiError(
-        400,
-        'WRONG_MEDIA_KIND',
-        `mediaId "${id}" has kind "${media.kind}"; expected ${allowedKinds.join(' or ')}.`,
-      );
-    }
-    return media;
-  });
-  if (rows.length > 0 || currentMedia.length > 0)
-    replaceAttachments(
-      database,
-      resource,
-      rows.map((media) => media.id),
-    );
+  const currentMedia = listAttachedMedia(context.database, resource);
+  const uniqueIds = [...new Set(mediaIds)];
+  const rows = uniqueIds.map(
+    (id) => currentMedia.find((media) => media.id === id) ?? requireOwnUpload(context, userId, id, allowedKinds),
+  );
+  if (rows.length > 0 || currentMedia.length > 0) storeAttachments(context, resource, uniqueIds);
   return rows;
 }
 

@@ -15,6 +15,7 @@ import { runDecoder } from './errors.js';
 import { writeDirectory, type ProcessedMedia, type ProcessingRequest } from './files.js';
 import { processPhoto } from './photos.js';
 import { remuxRecordingTask, VIDEO_CODECS } from './recordings.js';
+import { reserveUploadSpace } from './storageLimits.js';
 
 const MEMBER_AUDIO_CODECS = ['aac', 'mp3', 'opus'];
 // Browsers record Opus, which iOS players reject, so the guest page encodes AAC.
@@ -39,6 +40,8 @@ export function startUpload(context: Context, upload: NewUpload): string {
     );
   }
   if (upload.kind === 'document') assertCanUploadToVault(context, upload.ownerId);
+  // `LIMITS.guestBytesPerLink` bounds the uploads of guests.
+  if (upload.ownerId) reserveUploadSpace(context, upload.ownerId, upload.bytes);
   const id = randomUUID();
   insertMedia(context.database, { ...upload, id, createdAt: getTimestamp(context.clock) });
   return id;

@@ -60,6 +60,12 @@ function formatBackupName(time: Date): string {
   return time.toISOString().replace(/[:.]/g, '-');
 }
 
+/** Resolves to null if `backupDirectory` has no backup. */
+export async function findLastBackupTime(backupDirectory: string): Promise<Date | null> {
+  const name = (await listBackupNames(backupDirectory).catch(ignoreMissingFile))?.at(-1);
+  return name ? new Date(name.replace(/T(\d\d)-(\d\d)-(\d\d)-/, 'T$1:$2:$3.')) : null;
+}
+
 /**
  * Removes the directories of interrupted backups. One less than a day old is kept, since another process may be writing
  * it.

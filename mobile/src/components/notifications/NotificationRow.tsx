@@ -31,6 +31,7 @@ const TARGET_ICONS: Record<Schemas['Target']['type'], { name: IconName; tone: To
   person: { name: 'users', tone: 'success' },
   family: { name: 'sun', tone: 'celebration' },
   invite: { name: 'mail', tone: 'success' },
+  sentInvites: { name: 'mail', tone: 'danger' },
   report: { name: 'flag', tone: 'danger' },
 };
 

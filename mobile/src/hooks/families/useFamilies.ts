@@ -3,7 +3,9 @@ import { useRef } from 'react';
 import type { RequestBody } from '../../api/types';
 import { uploadFile, type LocalFile } from '../../api/upload';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useApiQuery, type ApiQuery } from '../useApiQuery';
 import { useRuntime } from '../useRuntime';
+import { useMembership } from '../useSession';
 
 export interface FamilyEntry {
   destination: { familyName: string } | { invite: RequestBody<'acceptInvite'>['invite'] };
@@ -61,4 +63,8 @@ export function useSetMemberRole(): ApiMutation<'setMemberRole'> {
 
 export function useRemoveMember(): ApiMutation<'removeMember'> {
   return useApiMutation('removeMember', ['listPeople', 'getTree']);
+}
+
+export function useFamilyStorage(): ApiQuery<'getFamilyStorage'> {
+  return useApiQuery('getFamilyStorage', { path: { familyId: useMembership().familyId } }, { staleTime: 0 });
 }

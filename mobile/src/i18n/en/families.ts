@@ -47,6 +47,13 @@ export const families = {
     leaveMessage: 'You lose access at once. Your place in the tree and what you shared will stay.',
     leaveLastMessage: 'You’re the only member, so the family and everything in it will be deleted for good.',
   },
+  storage: {
+    title: 'Storage',
+    used: '{{usedGigabytes, number}} GB of {{limitGigabytes, number}} GB used',
+    littleUsed: 'Less than 1 GB of {{limitGigabytes, number}} GB used',
+    hint: 'Photos, videos and recordings from everyone in the family.',
+    nearlyFull: 'It’s nearly full. Delete some videos to make room, or contact support in Settings for more.',
+  },
   removal: {
     title: 'You’re no longer in {{familyName}}',
     message:

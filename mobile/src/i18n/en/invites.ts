@@ -80,5 +80,8 @@ export const invites = {
     PERSON_NOT_INVITABLE: 'This profile can’t be invited. A child can be invited only by their guardian.',
     PERSON_TAKEN: 'The place in the tree that this invite was for belongs to someone else. Ask for a new invite.',
   },
-  notificationTitles: { inviteReceived: '{{name}} invited you to {{familyName}}' },
+  notificationTitles: {
+    inviteReceived: '{{name}} invited you to {{familyName}}',
+    inviteBounced: 'Your invite couldn’t be delivered to {{email}}. Please check the address.',
+  },
 } as const;

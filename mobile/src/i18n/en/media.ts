@@ -69,6 +69,10 @@ export const media = {
   viewPhoto: 'View the photo',
   errors: {
     FILE_TOO_LARGE: `That file is too big. The limit is ${LIMITS.uploadBytes / 1024 ** 2} MB.`,
+    FAMILY_STORAGE_FULL:
+      'Your family’s storage is full. Delete some videos or photos to make room, or contact support in Settings for more.',
+    VAULT_STORAGE_FULL: 'Your vault is full. Delete some files to make room.',
+    UPLOAD_SPACE_FULL: 'Too many of your photos and videos were sent but never shared. Please try again in a few days.',
     TOO_MANY_PIXELS: `That photo is too big. The limit is ${LIMITS.photoPixelCount / 1e6} megapixels.`,
     UNREADABLE_MEDIA: 'That file is damaged or incomplete. Please choose another.',
     UNSUPPORTED_MEDIA: 'That file isn’t a photo, video or recording that Linden can open. Please choose another.',

@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FamilyNameField } from '../../components/families/FamilyNameField';
 import { MemberRow } from '../../components/families/MemberRow';
+import { StorageCard } from '../../components/families/StorageCard';
 import {
   Button,
   Card,
@@ -98,6 +99,8 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
         )}
       </QueryView>
       <Notice icon="key" message={t('families.settings.adminHint')} />
+      <SectionHeading title={t('families.storage.title')} />
+      <StorageCard />
       <Button
         label={t('families.settings.leave')}
         variant="dangerText"
