@@ -21,7 +21,7 @@ const config: ExpoConfig = {
   name: 'Linden',
   slug: 'linden',
   scheme: 'linden',
-  version: '1.2.0',
+  version: '1.3.0',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',

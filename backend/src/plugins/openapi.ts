@@ -7,7 +7,7 @@ import { errorSchema } from '../schemas/common.js';
 import '../schemas/socketEvents.js';
 
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
-  const info = { title: 'Linden API', version: '1.2.0', 'x-limits': LIMITS };
+  const info = { title: 'Linden API', version: '1.3.0', 'x-limits': LIMITS };
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
