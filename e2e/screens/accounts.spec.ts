@@ -33,3 +33,10 @@ test('captures the sign-in flow', async ({ openApp }) => {
   await findText(page, 'don’t match').waitFor();
   await captureScreen(page, 'accounts-sign-in-refused');
 });
+
+test('captures a confirmation on another phone', async ({ openApp }) => {
+  const { page } = await openApp();
+  await navigateTo(page, 'ConfirmEmail', { token: 'token' });
+  await page.getByRole('switch', { name: /Use a password/ }).click();
+  await captureScreen(page, 'accounts-confirm-other-phone');
+});

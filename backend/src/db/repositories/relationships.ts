@@ -33,10 +33,10 @@ export function listAdjacentRelationships(
   rowLimit: number = LIMITS.personLinkCount,
 ): RelationshipRow[] {
   return database.all(
-    `SELECT ${COLUMNS} FROM (
-       SELECT * FROM relationships
-       WHERE to_person_id IN (SELECT value FROM json_each(:personIds))
-         OR from_person_id IN (SELECT value FROM json_each(:personIds)) ${LIMIT_CLAUSE})
+    `WITH ids AS (SELECT value FROM json_each(:personIds))
+     SELECT ${COLUMNS} FROM relationships WHERE seq IN (
+       SELECT seq FROM relationships WHERE to_person_id IN ids
+       UNION ALL SELECT seq FROM relationships WHERE from_person_id IN ids AND +to_person_id NOT IN ids ${LIMIT_CLAUSE})
      ORDER BY seq`,
     { personIds: JSON.stringify(personIds), rowLimit },
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MediaItem } from '../../api/upload';
+import { getCalledName } from '../../shared/names.generated';
 import { useTheme, type ColorName } from '../../theme';
 import { MediaImage } from '../media/MediaImage';
 import { Icon, Row, Text } from '../ui';
@@ -30,7 +31,7 @@ export function Avatar({
   ring?: ColorName;
 }): ReactNode {
   const { colors } = useTheme();
-  const initial = [...(person?.name.trim() ?? '')][0]?.toUpperCase();
+  const initial = [...getCalledName({ name: person?.name ?? '' })][0]?.toUpperCase();
   const circle = {
     width: size,
     height: size,

@@ -50,6 +50,11 @@ function findCoupleOrigin({ parentIds }: FamilyUnit, couples: Edge[], getCenter:
   return { x: computeMean([first.x, second.x]), y: first.y };
 }
 
+function measureSpan({ parentIds, childIds }: FamilyUnit, getCenter: CenterLookup): number {
+  const xs = [...parentIds, ...childIds].map((id) => getCenter(id).x);
+  return Math.max(...xs) - Math.min(...xs);
+}
+
 /** A vertical line in the gap below the row that ends at `rowBottom`. */
 interface Lane {
   unit: FamilyUnit;
@@ -75,7 +80,9 @@ export function buildConnectors(
 ): Connector[] {
   const couples = edges.filter((edge) => edge.type === 'partner');
   const busesByRow = new Map<number, { left: number; right: number; offset: number }[]>();
-  const starts = units.map((unit) => {
+  // Narrow units take the centre lanes, so that wider ones shift toward their own side and cross less.
+  const narrowFirstUnits = [...units].sort((first, second) => measureSpan(first, getCenter) - measureSpan(second, getCenter));
+  const starts = narrowFirstUnits.map((unit) => {
     const parentY = Math.max(...unit.parentIds.map((id) => getCenter(id).y));
     const rowBottom = rowBottoms.find((bottom) => bottom > parentY) ?? parentY;
     return { unit, rowBottom, coupleOrigin: findCoupleOrigin(unit, couples, getCenter) };

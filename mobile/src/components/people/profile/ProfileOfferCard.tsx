@@ -50,9 +50,10 @@ export function ProfileOfferCard({ offer }: { offer: Schemas['ProfileOffer'] }):
         ))}
       </ListGroup>
       <ButtonRow>
-        <Button label={t('people.offer.decline')} variant="outline" onPress={declineOffer} />
+        <Button label={t('people.offer.decline')} variant="outline" style={{ flexGrow: 1 }} onPress={declineOffer} />
         <Button
           label={t('people.offer.accept')}
+          style={{ flexGrow: 1 }}
           isDisabled={selectedFields.length === 0}
           onPress={() => resolveOffer(selectedFields).catch(showError)}
         />
