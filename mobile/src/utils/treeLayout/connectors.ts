@@ -81,7 +81,9 @@ export function buildConnectors(
   const couples = edges.filter((edge) => edge.type === 'partner');
   const busesByRow = new Map<number, { left: number; right: number; offset: number }[]>();
   // Narrow units take the centre lanes, so that wider ones shift toward their own side and cross less.
-  const narrowFirstUnits = [...units].sort((first, second) => measureSpan(first, getCenter) - measureSpan(second, getCenter));
+  const narrowFirstUnits = [...units].sort(
+    (first, second) => measureSpan(first, getCenter) - measureSpan(second, getCenter),
+  );
   const starts = narrowFirstUnits.map((unit) => {
     const parentY = Math.max(...unit.parentIds.map((id) => getCenter(id).y));
     const rowBottom = rowBottoms.find((bottom) => bottom > parentY) ?? parentY;
