@@ -45,7 +45,6 @@ export const resourceChangeSchema = z
   .meta({ id: 'ResourceChange' });
 
 export type ResourceType = z.infer<typeof resourceTypeSchema>;
-export type ResourceChange = z.infer<typeof resourceChangeSchema>;
 
 export interface Resource {
   type: ResourceType;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createEvent, createTrip, createTripItem, PICNIC } from '../support/planning.js';
+import { createEvent, createTrip, createTripItem } from '../support/planning.js';
 import { askWren, createHartleys } from './family.js';
 
 const SURPRISE = {

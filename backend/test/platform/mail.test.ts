@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { describe, expect, it } from 'vitest';
 import { createSmtpMailGateway } from '../../src/gateways/mail.js';
 import { getTranslator } from '../../src/i18n/index.js';
