@@ -77,11 +77,12 @@ describe('changing the email', () => {
 
 describe('signing out', () => {
   it('warns about a queued write', async () => {
-    const { services, runtime } = await renderApp({ member: await createMember('Ann'), route: 'Settings' });
+    const member = await createMember('Ann');
+    const { services, runtime } = await renderApp({ member, route: 'Settings' });
     services.network.setOnline(false);
     runtime.writeQueue.enqueue({
-      operationId: 'updateAccount',
-      request: { body: {} },
+      operationId: 'updatePerson',
+      request: { path: { personId: member.personId }, body: { bio: 'Sails' } },
       files: [],
       summary: '',
     });
