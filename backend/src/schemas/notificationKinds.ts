@@ -40,6 +40,7 @@ export const notificationKindSchema = z
     // events
     'eventInvited',
     'eventCoHostAdded',
+    'eventHostAppointed',
     'eventTimeChanged',
     'eventPlaceChanged',
     'eventTimeAndPlaceChanged',
@@ -105,6 +106,7 @@ export const notificationKindSchema = z
     // families
     'memberJoined',
     'memberRemoved',
+    'membershipRestored',
     // invites
     'inviteReceived',
     'inviteBounced',

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsync } from 'fastify';
 import { coHostsAdded, eventChanged, eventReminderJob, guestsInvited, rsvpChanged } from '../services/events/events.js';
+import { appointSuccessorHosts } from '../services/events/hostSuccession.js';
 import {
   notifyInvitedGuests,
   notifyAddedCoHosts,
@@ -7,6 +8,8 @@ import {
   notifyRsvpChange,
 } from '../services/events/notifications.js';
 import { sendReminder } from '../services/events/reminders.js';
+import { memberLeft } from '../services/families/events.js';
+import { deathFinalized } from '../services/people/events.js';
 
 const eventSubscribers: FastifyPluginAsync = async ({ context }) => {
   const { jobs } = context;
@@ -16,6 +19,10 @@ const eventSubscribers: FastifyPluginAsync = async ({ context }) => {
   jobs.subscribe(coHostsAdded, 'notifyCoHosts', (payload) => notifyAddedCoHosts(context, payload));
   jobs.subscribe(eventChanged, 'notifyGuests', (payload) => notifyEventChange(context, payload));
   jobs.subscribe(rsvpChanged, 'notifyHostsOrGuest', (payload) => notifyRsvpChange(context, payload));
+  jobs.subscribe(memberLeft, 'appointHosts', ({ userId, familyId }) => appointSuccessorHosts(context, userId, familyId));
+  jobs.subscribe(deathFinalized, 'appointHosts', ({ holderId, familyId }) => {
+    if (holderId) appointSuccessorHosts(context, holderId, familyId);
+  });
 };
 
 export default eventSubscribers;

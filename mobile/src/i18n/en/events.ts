@@ -52,6 +52,7 @@ export const events = {
   notificationTitles: {
     eventInvited: '{{name}} invited you to an event',
     eventCoHostAdded: '{{name}} made you a co-host',
+    eventHostAppointed: 'An event lost its host, so you can now change or cancel it',
     eventTimeChanged: '{{name}} changed the time of an event',
     eventPlaceChanged: '{{name}} changed the place of an event',
     eventTimeAndPlaceChanged: '{{name}} changed the time and place of an event',

@@ -63,6 +63,7 @@ export const families = {
   errors: { LAST_ADMIN: 'A family needs an admin. Make someone else an admin first.' },
   notificationTitles: {
     memberJoined: '{{name}} joined the family',
+    membershipRestored: 'You’re back in {{familyName}}. Your removal has been undone',
     memberRemoved: 'An admin removed you from {{familyName}}',
   },
 } as const;

@@ -1,0 +1,49 @@
+import type { Context } from '../../context.js';
+import { findEvent, listHostedEventIds, listHostIds, replaceHosts, type EventRow } from '../../db/repositories/events.js';
+import { listLivingMembers } from '../../db/repositories/people.js';
+import { notifyUsers } from '../notifications/notify.js';
+import { announceChange } from '../writes/announceChange.js';
+import { isPastEvent, loadGuests } from './eventAccess.js';
+import { listGuestViewerIds } from './guests.js';
+
+const ANSWER_ORDER = ['yes', 'maybe', 'none', 'no'];
+
+/** The guest who can see `event` and is most likely to attend. Among equal answers, an admin comes first. */
+function selectSuccessorId(context: Context, event: EventRow, adminIds: string[]): string | undefined {
+  const guests = loadGuests(context, event)
+    .flatMap((guest) => (guest.userId ? { ...guest, isAdmin: Number(adminIds.includes(guest.userId)) } : []))
+    .sort(
+      (first, second) =>
+        ANSWER_ORDER.indexOf(first.answer) - ANSWER_ORDER.indexOf(second.answer) || second.isAdmin - first.isAdmin,
+    );
+  const viewerIds = listGuestViewerIds(context, event.id, guests);
+  return guests.map(({ userId }) => userId ?? '').find((userId) => viewerIds.includes(userId));
+}
+
+/** Adds a host to each upcoming event of `userId` in `familyId` that has no living member among its hosts. */
+export function appointSuccessorHosts(context: Context, userId: string, familyId: string): void {
+  const { database } = context;
+  const members = listLivingMembers(database, familyId);
+  const adminIds = members.filter(({ isAdmin }) => isAdmin).map((admin) => admin.userId);
+  for (const eventId of listHostedEventIds(database, userId)) {
+    const event = findEvent(database, eventId);
+    if (event?.familyId !== familyId || event.isCancelled || isPastEvent(context, event)) continue;
+    const hostIds = listHostIds(database, eventId);
+    if (members.some((member) => hostIds.includes(member.userId))) continue;
+    const successorId = selectSuccessorId(context, event, adminIds);
+    if (!successorId) continue;
+
+    const resource = { type: 'event', id: eventId } as const;
+    announceChange(context, resource);
+    replaceHosts(database, eventId, [...hostIds, successorId]);
+    notifyUsers(context, {
+      kind: 'eventHostAppointed',
+      group: 'events',
+      isMandatory: true,
+      familyId,
+      recipientIds: [successorId],
+      source: resource,
+      target: resource,
+    });
+  }
+}
