@@ -19,7 +19,9 @@ const eventSubscribers: FastifyPluginAsync = async ({ context }) => {
   jobs.subscribe(coHostsAdded, 'notifyCoHosts', (payload) => notifyAddedCoHosts(context, payload));
   jobs.subscribe(eventChanged, 'notifyGuests', (payload) => notifyEventChange(context, payload));
   jobs.subscribe(rsvpChanged, 'notifyHostsOrGuest', (payload) => notifyRsvpChange(context, payload));
-  jobs.subscribe(memberLeft, 'appointHosts', ({ userId, familyId }) => appointSuccessorHosts(context, userId, familyId));
+  jobs.subscribe(memberLeft, 'appointHosts', ({ userId, familyId }) =>
+    appointSuccessorHosts(context, userId, familyId),
+  );
   jobs.subscribe(deathFinalized, 'appointHosts', ({ holderId, familyId }) => {
     if (holderId) appointSuccessorHosts(context, holderId, familyId);
   });

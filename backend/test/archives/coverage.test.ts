@@ -54,6 +54,7 @@ const NOT_ARCHIVED = {
     'prompt_requests',
     'death_reports',
     'death_report_confirmers',
+    'suspended_guardians',
     'access_grants',
   ],
   'secret from the user': ['gift_draws', 'gift_matches'],

@@ -40,6 +40,18 @@ describe('a death report of 1.2.0', () => {
     expect(database.pluck('SELECT confirmer_id FROM death_reports')).toEqual([null]);
   });
 
+  it.each([
+    ['ben', ['ben']],
+    ['ann', []],
+  ])('with the reporter %s marks the admin roles of %j as inherited', (reporterId, expected) => {
+    const database = migrateRows(`
+      INSERT INTO death_reports VALUES ('dan', '${reporterId}', NULL, '2027', 'hash', '2027-01-20T00:00:00.000Z');
+      UPDATE people SET kind = 'memorial' WHERE id = 'dan';
+      UPDATE people SET is_admin = 1 WHERE id IN ('dan', '${reporterId}')`);
+
+    expect(database.pluck(`SELECT id FROM people WHERE admin_death_report_id = 'dan'`)).toEqual(expected);
+  });
+
   it('makes the guardianships that it passed on provisional', () => {
     const database = migrateRows(`${REPORT_SQL}
       UPDATE people SET kind = 'memorial' WHERE id = 'ann';

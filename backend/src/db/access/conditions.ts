@@ -32,3 +32,18 @@ export function isGuardianOf(personIdColumn: string): string {
 export function canActFor(personIdColumn: string): string {
   return `(${isOwnPerson(personIdColumn)} OR ${isGuardianOf(personIdColumn)})`;
 }
+
+/** The `guardians` rows of `:viewerId`, without those for an account holder's memorial, whose secrets stay closed. */
+const MANAGED_PERSON_IDS = `SELECT guardians.person_id FROM guardians JOIN people AS ward ON ward.id = guardians.person_id
+  WHERE guardians.user_id = :viewerId AND coalesce(ward.user_id, ward.former_user_id) IS NULL`;
+
+/** Includes a provisional guardian, because a child's gift still needs a buyer. */
+export function canSeeGiftMatchOf(personIdColumn: string): string {
+  return `(${isOwnPerson(personIdColumn)} OR ${personIdColumn} IN (${MANAGED_PERSON_IDS}))`;
+}
+
+/** Excludes a provisional guardian, so that a death report or a removal reveals nothing that others shared with the Person. */
+export function canSeeSecretsOf(personIdColumn: string): string {
+  return `(${isOwnPerson(personIdColumn)}
+    OR ${personIdColumn} IN (${MANAGED_PERSON_IDS} AND guardians.provisional_until IS NULL))`;
+}

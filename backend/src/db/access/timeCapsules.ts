@@ -1,14 +1,9 @@
-import { isFamilyMember, isOwnPerson, isUserVisible } from './conditions.js';
+import { canSeeSecretsOf, isFamilyMember, isUserVisible } from './conditions.js';
 
 /** For `time_capsule_recipients AS recipient`: no handover of that Person lacks approval. */
 export const IS_RECIPIENT_APPROVED = `NOT EXISTS (SELECT 1 FROM access_grants AS handover
   WHERE handover.time_capsule_id = recipient.time_capsule_id AND handover.person_id = recipient.person_id
     AND handover.status <> 'approved')`;
-
-/** Excludes provisional guardians and those of an account holder's memorial, so that a death report opens no capsule. */
-const IS_RECIPIENT_GUARDIAN = `EXISTS (SELECT 1 FROM guardians JOIN people AS ward ON ward.id = guardians.person_id
-  WHERE guardians.person_id = recipient.person_id AND guardians.user_id = :viewerId
-    AND guardians.provisional_until IS NULL AND coalesce(ward.user_id, ward.former_user_id) IS NULL)`;
 
 /** The envelope: title, date and people. Recipients, or their guardians, see it once it is sealed. */
 export const IS_TIME_CAPSULE_VISIBLE = `${isFamilyMember('time_capsules.family_id')}
@@ -16,7 +11,7 @@ export const IS_TIME_CAPSULE_VISIBLE = `${isFamilyMember('time_capsules.family_i
     OR (time_capsules.status <> 'draft' AND ${isUserVisible('time_capsules.owner_id')}
       AND EXISTS (SELECT 1 FROM time_capsule_recipients AS recipient
         WHERE recipient.time_capsule_id = time_capsules.id
-          AND (${isOwnPerson('recipient.person_id')} OR ${IS_RECIPIENT_GUARDIAN}) AND ${IS_RECIPIENT_APPROVED})))`;
+          AND ${canSeeSecretsOf('recipient.person_id')} AND ${IS_RECIPIENT_APPROVED})))`;
 
 /** While a capsule is sealed its contents are hidden from everyone, the author included. */
 export const IS_TIME_CAPSULE_ITEM_VISIBLE = `EXISTS (SELECT 1 FROM time_capsules

@@ -1,5 +1,5 @@
 import type { MatchState } from '../../schemas/giftDraws.js';
-import { canActFor } from '../access/conditions.js';
+import { canSeeGiftMatchOf } from '../access/conditions.js';
 import type { Database } from '../database.js';
 
 export interface DrawRow {
@@ -44,7 +44,7 @@ export function listParticipants(
   parameters: { viewerId: string; eventId: string },
 ): { personId: string; state: MatchState; isOwn: number }[] {
   return database.all(
-    `SELECT people.id AS personId, state, ${canActFor('gift_matches.giver_person_id')} AS isOwn
+    `SELECT people.id AS personId, state, ${canSeeGiftMatchOf('gift_matches.giver_person_id')} AS isOwn
      FROM gift_matches JOIN people ON people.id = giver_person_id WHERE event_id = :eventId ORDER BY people.seq`,
     parameters,
   );

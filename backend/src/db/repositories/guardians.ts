@@ -8,7 +8,7 @@ export interface Guardian {
 export interface GuardianRow extends Guardian {
   /** The death report that the role derives from. */
   deathReportId: string | null;
-  /** Until then the guardian cannot hand the profile over, and sees none of its capsules. */
+  /** Until then the guardian cannot hand the profile over, and sees none of its capsules or trips. */
   provisionalUntil: string | null;
 }
 
@@ -24,6 +24,13 @@ export function findGuardian(database: Database, guardian: Guardian): GuardianRo
 
 export function listGuardianIds(database: Database, personId: string): string[] {
   return database.pluck('SELECT user_id FROM guardians WHERE person_id = :personId ORDER BY seq', { personId });
+}
+
+export function listNonProvisionalGuardianIds(database: Database, personId: string): string[] {
+  return database.pluck(
+    'SELECT user_id FROM guardians WHERE person_id = :personId AND provisional_until IS NULL ORDER BY seq',
+    { personId },
+  );
 }
 
 export function listGuardiansOfPeople(database: Database, personIds: string[]): Guardian[] {
@@ -88,4 +95,23 @@ export function deleteGuardian(database: Database, guardian: Guardian): void {
 
 export function deleteGuardiansOf(database: Database, personId: string): void {
   database.run('DELETE FROM guardians WHERE person_id = :personId', { personId });
+}
+
+export function insertSuspendedGuardian(database: Database, guardian: GuardianRow): void {
+  database.run(
+    `INSERT OR IGNORE INTO suspended_guardians (death_report_id, person_id, user_id, provisional_until)
+     VALUES (:deathReportId, :personId, :userId, :provisionalUntil)`,
+    guardian,
+  );
+}
+
+/** The guardianships that `deathReportId` suspended, of current members and for profiles that can have guardians. */
+export function listRestorableGuardians(database: Database, deathReportId: string): GuardianRow[] {
+  return database.all(
+    `SELECT person_id AS personId, suspended.user_id AS userId, NULL AS deathReportId, provisional_until AS provisionalUntil
+     FROM suspended_guardians AS suspended JOIN people AS ward ON ward.id = person_id
+       JOIN people AS member ON member.user_id = suspended.user_id AND member.family_id = ward.family_id
+     WHERE death_report_id = :deathReportId AND ward.kind IN ('child', 'pet', 'memorial')`,
+    { deathReportId },
+  );
 }

@@ -26,10 +26,26 @@ export function revokeDerivedAdminRoles(database: Database, deathReportId: strin
   database.run('UPDATE people SET is_admin = 0 WHERE admin_death_report_id = :deathReportId', { deathReportId });
 }
 
-export function unlinkMember(database: Database, personId: string): void {
-  database.run('UPDATE people SET former_user_id = user_id, user_id = NULL, is_admin = 0 WHERE id = :personId', {
-    personId,
-  });
+/** `deathReportId` is the report whose reversal restores the membership. */
+export function unlinkMember(database: Database, parameters: { personId: string; deathReportId: string | null }): void {
+  database.run(
+    `UPDATE people SET former_user_id = user_id, user_id = NULL, is_admin = 0, removal_death_report_id = :deathReportId
+     WHERE id = :personId`,
+    parameters,
+  );
+}
+
+/** Skips those who have joined again or deleted their account. Returns the restored members. */
+export function relinkRemovedMembers(
+  database: Database,
+  deathReportId: string,
+): { userId: string; familyId: string; personId: string }[] {
+  return database.all(
+    `UPDATE people SET user_id = former_user_id, former_user_id = NULL
+     WHERE removal_death_report_id = :deathReportId AND +former_user_id IS NOT NULL AND kind <> 'placeholder'
+     RETURNING user_id AS userId, family_id AS familyId, id AS personId`,
+    { deathReportId },
+  );
 }
 
 /** Sets the `user_id` of the existing Person `personId`. */

@@ -9,7 +9,7 @@ interface PersonReference {
 /** Tables whose rows only reference a person and contain no user content. */
 const LINK_TABLES = [
   ...['profile_offers', 'invite_parent_links'],
-  ...['relationships', 'guardians', 'invites', 'gedcom_records', 'access_grants'],
+  ...['relationships', 'guardians', 'suspended_guardians', 'invites', 'gedcom_records', 'access_grants'],
   ...['event_guests', 'rsvps', 'trip_travellers', 'trip_item_people'],
 ];
 
@@ -58,4 +58,14 @@ export function movePersonReferences(database: Database, pair: { duplicateId: st
 export function hasSignedCards(database: Database, personId: string): boolean {
   const sql = `SELECT 1 FROM cards WHERE recipient_person_id = :personId AND ${CONTENT_CONDITIONS.cards}`;
   return database.get(sql, { personId }) !== undefined;
+}
+
+/** A placeholder is neither a guest nor a traveller, but keeps those rows of the account or the child that it was. */
+export function deletePlaceholderParticipation(database: Database, personId: string): void {
+  for (const tableName of ['event_guests', 'trip_travellers']) {
+    database.run(
+      `DELETE FROM ${tableName} WHERE person_id = (SELECT id FROM people WHERE id = :personId AND kind = 'placeholder')`,
+      { personId },
+    );
+  }
 }

@@ -1,4 +1,4 @@
-import { IS_TRIP_ITEM_VISIBLE, IS_TRIP_VISIBLE } from '../access/trips.js';
+import { IS_TRAVELLER, IS_TRIP_ITEM_VISIBLE, IS_TRIP_VISIBLE } from '../access/trips.js';
 import type { ResourceDefinitions } from './definition.js';
 import { BY_AUTHOR, selectParentColumn } from './fragments.js';
 
@@ -43,7 +43,8 @@ export const TRIP_RESOURCES = {
         condition: BY_AUTHOR,
         access: IS_TRIP_ITEM_VISIBLE,
         columns: `title, starts_at AS date, start_time_zone AS timeZone, ends_at AS ends, kind, detail AS text, flight_number AS flight,
-      departure_airport AS departure, arrival_airport AS arrival, address, confirmation_code AS confirmation, trip_id AS tripId,
+      departure_airport AS departure, arrival_airport AS arrival, address,
+      (SELECT confirmation_code FROM trips WHERE trips.id = trip_items.trip_id AND ${IS_TRAVELLER}) AS confirmation, trip_id AS tripId,
       departure_city AS departureCity, arrival_city AS arrivalCity, ${selectParentColumn('trips', 'trip_id', 'title')} AS trip`,
       },
     },

@@ -11,6 +11,7 @@ import {
   type GrantRow,
 } from '../../db/repositories/accessGrants.js';
 import { findGuardian } from '../../db/repositories/guardians.js';
+import { deletePlaceholderParticipation } from '../../db/repositories/personReferences.js';
 import { assertGuardianIsNotProvisional } from '../families/guardianships.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';
@@ -68,10 +69,11 @@ function requestApproval(context: Context, grant: GrantRow): void {
 export function guardHandover(context: Context, handover: Handover): void {
   const { actorId, personId, reason } = handover;
   assertGuardianIsNotProvisional(context, { personId, userId: actorId });
+  deletePlaceholderParticipation(context.database, personId);
   insertRecipientGrants(context, handover);
   for (const grant of listPersonGrants(context.database, personId)) {
-    if (grant.status === 'declined') continue;
-    if (grant.status === 'approved' && canApproveHandover(context, actorId, grant)) {
+    if (grant.status === 'declined') changeGrant(context, grant, { reason, actorId });
+    else if (grant.status === 'approved' && canApproveHandover(context, actorId, grant)) {
       changeGrant(context, grant, { reason, actorId, deciderId: actorId });
     } else requestApproval(context, { ...grant, reason, actorId });
   }

@@ -1,5 +1,11 @@
 import type { Context } from '../../context.js';
-import { findEvent, listHostedEventIds, listHostIds, replaceHosts, type EventRow } from '../../db/repositories/events.js';
+import {
+  findEvent,
+  listHostedEventIds,
+  listHostIds,
+  replaceHosts,
+  type EventRow,
+} from '../../db/repositories/events.js';
 import { listLivingMembers } from '../../db/repositories/people.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.js';
 import { findMember, listMemberIds, type Member } from '../../db/repositories/families.js';
-import { listGuardianIds } from '../../db/repositories/guardians.js';
+import { listGuardianIds, listNonProvisionalGuardianIds } from '../../db/repositories/guardians.js';
 import { findPerson, type PersonRow } from '../../db/repositories/people.js';
 import { createForbiddenError, createInvalidInputError, createNotFoundError } from '../../errors.js';
 
@@ -41,4 +41,11 @@ export function requireActablePerson(context: Context, member: Member, personId:
 export function listRepresentativeIds({ database }: Context, personId: string): string[] {
   const person = findPerson(database, personId);
   return person?.kind === 'member' && person.userId ? [person.userId] : listGuardianIds(database, personId);
+}
+
+/** The user ids for which `canSeeSecretsOf(personId)` holds. */
+export function listSecretViewerIds({ database }: Context, personId: string): string[] {
+  const person = findPerson(database, personId);
+  if (person?.userId) return [person.userId];
+  return person?.formerUserId ? [] : listNonProvisionalGuardianIds(database, personId);
 }

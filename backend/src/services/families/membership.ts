@@ -2,7 +2,7 @@ import type { Context } from '../../context.js';
 import { insertArchiveSnapshots } from '../../db/repositories/archiveSections.js';
 import { findDeathReport } from '../../db/repositories/deathReports.js';
 import { findFamily, findMember, listMembers, updateFamilyName, type Member } from '../../db/repositories/families.js';
-import { deleteGuardianships, listSolelyManagedIds } from '../../db/repositories/guardians.js';
+import { deleteGuardianships, insertSuspendedGuardian, listSolelyManagedIds } from '../../db/repositories/guardians.js';
 import { revokePendingInvitesBy } from '../../db/repositories/invites.js';
 import {
   findAdminDeathReportId,
@@ -25,6 +25,12 @@ import { appointGuardian, computeProvisionalUntil } from './guardianships.js';
 import { requireAdmin, requireMember } from './members.js';
 
 export const purgeFamilyJob = defineJob<{ familyId: string }>('families.purge');
+
+/** The end of a membership by an admin. */
+interface Removal {
+  /** The death report that the admin's role derives from. */
+  deathReportId: string | null;
+}
 
 /** Excludes deceased members, who cannot become an admin or a guardian. */
 function listOtherMembers({ database }: Context, member: Member): Member[] {
@@ -55,21 +61,24 @@ function passAdminRole({ database }: Context, admin: Member, recipient: Member):
   grantAdminRole(database, { ...recipient, deathReportId: findAdminDeathReportId(database, admin.personId) });
 }
 
-function passGuardianships(context: Context, member: Member, successor: Member | undefined, isRemoval: boolean): void {
+function passGuardianships(context: Context, member: Member, successor: Member | undefined, removal?: Removal): void {
   const soleIds = listSolelyManagedIds(context.database, member);
   for (const guardian of deleteGuardianships(context.database, member)) {
     context.jobs.raise(personChanged, { personId: guardian.personId });
+    const deathReportId = guardian.deathReportId ?? removal?.deathReportId ?? null;
+    if (deathReportId !== guardian.deathReportId)
+      insertSuspendedGuardian(context.database, { ...guardian, deathReportId });
     if (!successor || !soleIds.includes(guardian.personId)) continue;
-    const provisionalUntil = isRemoval ? computeProvisionalUntil(context) : guardian.provisionalUntil;
-    appointGuardian(context, { ...guardian, userId: successor.userId, provisionalUntil });
+    const provisionalUntil = removal ? computeProvisionalUntil(context) : guardian.provisionalUntil;
+    appointGuardian(context, { ...guardian, userId: successor.userId, deathReportId, provisionalUntil });
   }
 }
 
 /**
  * Unlinks `member` and transfers its admin role and sole guardianships to a successor. Enqueues `purgeFamilyJob` if no
- * member remains. `isRemoval` is true if another member ends the membership.
+ * member remains.
  */
-export function endMembership(context: Context, member: Member, { isRemoval = false } = {}): void {
+export function endMembership(context: Context, member: Member, removal?: Removal): void {
   const { database } = context;
   const otherMembers = listOtherMembers(context, member);
   const successor = otherMembers.find(({ isAdmin }) => isAdmin) ?? otherMembers[0];
@@ -80,9 +89,9 @@ export function endMembership(context: Context, member: Member, { isRemoval = fa
   }
 
   if (successor) passAdminRole(context, member, successor);
-  passGuardianships(context, member, successor, isRemoval);
+  passGuardianships(context, member, successor, removal);
   revokePendingInvitesBy(database, member);
-  unlinkMember(database, member.personId);
+  unlinkMember(database, { ...member, deathReportId: removal?.deathReportId ?? null });
   context.jobs.raise(personChanged, { personId: member.personId });
   context.jobs.raise(memberLeft, member);
 }
@@ -112,15 +121,18 @@ function notifyRemovedMember(context: Context, { userId, familyId }: Member): vo
 export function removeMember(context: Context, callerId: string, familyId: string, userId: string): void {
   context.database.transaction(() => {
     const isRemoval = callerId !== userId;
-    if (isRemoval) requireAdmin(context, callerId, familyId);
-    else requireMember(context, callerId, familyId);
+    const caller = isRemoval ? requireAdmin(context, callerId, familyId) : requireMember(context, callerId, familyId);
     const member = requireOtherMember(context, familyId, userId);
     assertHasNoDeathReport(context, member);
     const otherMembers = listOtherMembers(context, member);
     if (otherMembers.length > 0 && !otherMembers.some(({ isAdmin }) => isAdmin)) throw createLastAdminError(familyId);
-    endMembership(context, member, { isRemoval });
-    if (isRemoval) notifyRemovedMember(context, member);
-    else updateRemovalNotice(context.database, { userId, familyName: null });
+    if (isRemoval) {
+      endMembership(context, member, { deathReportId: findAdminDeathReportId(context.database, caller.personId) });
+      notifyRemovedMember(context, member);
+    } else {
+      endMembership(context, member);
+      updateRemovalNotice(context.database, { userId, familyName: null });
+    }
   });
 }
 

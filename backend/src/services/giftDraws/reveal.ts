@@ -1,6 +1,6 @@
 import type { Context } from '../../context.js';
 import { listHostIds } from '../../db/repositories/events.js';
-import { listMatches, markMatchRevealed } from '../../db/repositories/giftDraws.js';
+import { listMatches, listParticipants, markMatchRevealed } from '../../db/repositories/giftDraws.js';
 import { createNotFoundError } from '../../errors.js';
 import type { GiftMatch } from '../../schemas/giftDraws.js';
 import { requireVisibleEvent } from '../events/eventAccess.js';
@@ -25,6 +25,8 @@ export function revealMatch(context: Context, userId: string, eventId: string, p
     const event = requireVisibleEvent(context, userId, eventId);
     const member = requireMember(context, userId, event.familyId);
     const giverId = requireActablePerson(context, member, personId ?? member.personId).id;
+    const giver = listParticipants(database, { viewerId: userId, eventId }).find((each) => each.personId === giverId);
+    if (!giver?.isOwn) throw createNotFoundError('gift match', eventId);
     const findReceiverId = (): string | null | undefined =>
       listMatches(database, eventId).find((match) => match.giverId === giverId)?.receiverId;
 

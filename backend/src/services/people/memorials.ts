@@ -1,12 +1,18 @@
 import type { Context } from '../../context.js';
 import { deleteDeathReport, type DeathReportRow } from '../../db/repositories/deathReports.js';
-import { deleteDerivedGuardians, deleteGuardiansOf, listSolelyManagedIds } from '../../db/repositories/guardians.js';
+import {
+  deleteDerivedGuardians,
+  deleteGuardiansOf,
+  listGuardianIds,
+  listSolelyManagedIds,
+} from '../../db/repositories/guardians.js';
 import { listDescendantJournals } from '../../db/repositories/journals.js';
 import { grantAdminRole, revokeDerivedAdminRoles } from '../../db/repositories/memberships.js';
 import { listLivingMembers, updatePersonDetails, type PersonRow } from '../../db/repositories/people.js';
 import { reopenGrants } from '../accessGrants/decisions.js';
 import { personChanged } from '../families/events.js';
 import { appointGuardian, computeProvisionalUntil } from '../families/guardianships.js';
+import { restoreRemovedMembers } from '../families/restoreMembers.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';
 import { notifyFamily } from './deathNotices.js';
@@ -41,10 +47,19 @@ function shareRoles(context: Context, person: PersonRow, heirIds: string[]): voi
   }
 }
 
+/** The reporter and the confirmer. If neither is a living member any more, an admin, or else any member. */
+function selectHeirIds({ database }: Context, person: PersonRow, report: DeathReportRow): string[] {
+  const members = listLivingMembers(database, person.familyId).filter(({ userId }) => userId !== person.userId);
+  const heirIds = [report.reporterId, report.confirmerId].flatMap(
+    (id) => members.find(({ userId }) => userId === id)?.userId ?? [],
+  );
+  const substitute = members.find(({ isAdmin }) => isAdmin) ?? members[0];
+  return heirIds.length === 0 && substitute ? [substitute.userId] : heirIds;
+}
+
 export function createMemorial(context: Context, person: PersonRow, report: DeathReportRow): void {
   const { database } = context;
-  const livingIds = listLivingMembers(database, person.familyId).map((member) => member.userId);
-  const heirIds = [report.reporterId, report.confirmerId].flatMap((id) => (id && livingIds.includes(id) ? id : []));
+  const heirIds = selectHeirIds(context, person, report);
   const { deathDate } = report;
   announceMemorialChange(context, person);
   updatePersonDetails(database, { ...person, kind: 'memorial', deathDate, isDeceased: 1, deathReportedAt: null });
@@ -53,12 +68,28 @@ export function createMemorial(context: Context, person: PersonRow, report: Deat
   notifyFamily(context, person, 'memorialCreated');
 }
 
-/** Ends the roles that derive from the report, and closes the journals and the grants that it opened. */
+/** The holder becomes the guardian of a profile whose only guardians derived from the report. */
+function restoreGuardianships(context: Context, { userId }: PersonRow, personIds: string[]): void {
+  for (const personId of personIds) {
+    context.jobs.raise(personChanged, { personId });
+    if (!userId || listGuardianIds(context.database, personId).length > 0) continue;
+    appointGuardian(context, {
+      personId,
+      userId,
+      deathReportId: null,
+      provisionalUntil: computeProvisionalUntil(context),
+    });
+  }
+}
+
+/** Ends the roles that derive from the report, undoes the removals made with them, and closes the journals and the grants that it opened. */
 function reverseMemorial(context: Context, person: PersonRow): void {
   const { database } = context;
   deleteGuardiansOf(database, person.id);
-  for (const personId of deleteDerivedGuardians(database, person.id)) context.jobs.raise(personChanged, { personId });
+  const managedIds = deleteDerivedGuardians(database, person.id);
   revokeDerivedAdminRoles(database, person.id);
+  restoreRemovedMembers(context, person.id);
+  restoreGuardianships(context, person, managedIds);
   for (const id of listOwnJournalIds(context, person)) {
     withdrawNotifications(context, { type: 'journal', id }, { kind: 'journalUnlocked' });
   }

@@ -122,8 +122,6 @@ export function updatePerson(context: Context, userId: string, personId: string,
     const details = applyChanges(person, changes);
     validateChanges(context, person, details);
 
-    updatePersonDetails(database, details);
-    markRecordsEdited(database, personId);
     if (details.kind === 'placeholder') {
       assertGuardianIsNotProvisional(context, { personId, userId });
       deleteGuardiansOf(database, personId);
@@ -131,6 +129,8 @@ export function updatePerson(context: Context, userId: string, personId: string,
       guardHandover(context, { actorId: userId, personId, reason: 'guardianship' });
       insertGuardian(database, { personId, userId });
     }
+    updatePersonDetails(database, details);
+    markRecordsEdited(database, personId);
     attachPhoto(context, userId, { type: 'person', id: personId }, changes.photoId);
     context.jobs.raise(personChanged, { personId });
   });

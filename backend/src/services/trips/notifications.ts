@@ -3,7 +3,7 @@ import { findMember } from '../../db/repositories/families.js';
 import { findVisibleTripItem, type TripItemRow } from '../../db/repositories/tripItems.js';
 import { findVisibleTrip, listTravellerIds } from '../../db/repositories/trips.js';
 import type { EventPayload } from '../../jobs/definitions.js';
-import { listRepresentativeIds } from '../families/members.js';
+import { listSecretViewerIds } from '../families/members.js';
 import { notifyUsers, type NotificationRequest } from '../notifications/notify.js';
 import {
   bookingChanged,
@@ -27,7 +27,7 @@ function notifyTravellers(
   notifyUsers(context, {
     group: 'events',
     familyId,
-    recipientIds: personIds.flatMap((personId) => listRepresentativeIds(context, personId)),
+    recipientIds: personIds.flatMap((personId) => listSecretViewerIds(context, personId)),
     actorId,
     personId: findMember(context.database, { userId: actorId, familyId })?.personId,
     source: { type: 'trip', id: tripId },
@@ -53,7 +53,7 @@ export function notifyTravellerLeft(
     ...payload,
     kind: 'tripTravellerLeft',
     group: 'events',
-    recipientIds: listTravellerIds(database, tripId).flatMap((personId) => listRepresentativeIds(context, personId)),
+    recipientIds: listTravellerIds(database, tripId).flatMap((personId) => listSecretViewerIds(context, personId)),
     source: { type: 'trip', id: tripId },
     target: { type: 'trip', id: tripId },
   });

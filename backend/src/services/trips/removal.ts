@@ -3,13 +3,13 @@ import { filterViewers } from '../../db/access/index.js';
 import { deleteTripItemRow, findTripItemSummary, listTripItemPersonIds } from '../../db/repositories/tripItems.js';
 import { deleteTripRow, findTrip, listTravellerIds } from '../../db/repositories/trips.js';
 import { notifyPlanRemoval } from '../calendar/removalNotices.js';
-import { listRepresentativeIds } from '../families/members.js';
+import { listSecretViewerIds } from '../families/members.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';
 
 /** The users who represent one of `personIds`, except `actorId`. */
 export function listOtherRepresentativeIds(context: Context, personIds: string[], actorId: string): string[] {
-  return personIds.flatMap((personId) => listRepresentativeIds(context, personId)).filter((id) => id !== actorId);
+  return personIds.flatMap((personId) => listSecretViewerIds(context, personId)).filter((id) => id !== actorId);
 }
 
 /** The people on a booking, or every traveller for an activity. */

@@ -12,7 +12,7 @@ import { announceChange } from '../writes/announceChange.js';
 import { assertListWithinLimit } from '../writes/listEdits.js';
 import { travellerLeft, travellersAdded } from './events.js';
 import { discardTripItem, listOtherRepresentativeIds } from './removal.js';
-import { requireOwnPersonAmong, requireVisibleTrip } from './tripAccess.js';
+import { requireEditableTrip, requireOwnPersonAmong, requireVisibleTrip } from './tripAccess.js';
 
 /** Removes `personId` from `tripId` and its bookings. Deletes and returns the bookings with no other person. */
 export function removeTraveller(context: Context, tripId: string, personId: string): TripItemSummary[] {
@@ -63,6 +63,7 @@ export function leaveTrip(context: Context, userId: string, tripId: string, pers
     requireActablePerson(context, requireMember(context, userId, trip.familyId), personId);
     const travellerIds = listTravellerIds(database, tripId);
     if (!travellerIds.includes(personId)) return;
+    requireEditableTrip(context, userId, tripId);
     if (travellerIds.length === 1) {
       throw new ApiError(409, 'LAST_TRAVELLER', `Person "${personId}" is the only traveller of trip "${tripId}".`);
     }
