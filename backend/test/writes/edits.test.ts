@@ -76,6 +76,8 @@ describe('mergeText', () => {
       'Bring chairs. No dogs.',
       'Bring chairs. Park here. No dogs.',
     ],
+    ['does not repeat a sentence that another was put before', 'Hats.', 'Park.\nHats.', 'Hats. Pie.', 'Park.\nHats. Pie.'],
+    ['removes a sentence that another was put before', 'Secret.', 'Park. Secret.', 'Pie.', 'Park.\nPie.'],
     ['keeps both versions of one passage', 'At six', 'At seven', 'At eight', 'At seven\nAt eight'],
     [
       'does not restore a deleted sentence',
@@ -92,7 +94,7 @@ describe('mergeText', () => {
     expect(() => merge('', 'Seven', 'Eight', 8)).toThrow(expect.objectContaining({ code: 'TEXT_CONFLICT' }));
   });
 
-  it('keeps every sentence that either side added', () => {
+  it('keeps once each sentence that either side added or both kept, and no other', () => {
     const sentences = (prefix) => fc.subarray([1, 2, 3, 4].map((index) => `${prefix} ${index}.`));
     const edits = (prefix) => fc.tuple(sentences('Base'), sentences(prefix), fc.boolean());
     const toText = ([kept, added, isPrepended]) => (isPrepended ? [...added, ...kept] : [...kept, ...added]).join(' ');
@@ -101,7 +103,8 @@ describe('mergeText', () => {
       fc.property(edits('Ann'), edits('Ben'), (annEdit, benEdit) => {
         const merged = merge('Base 1. Base 2. Base 3. Base 4.', toText(annEdit), toText(benEdit));
 
-        expect([...annEdit[1], ...benEdit[1]].filter((sentence) => !merged.includes(sentence))).toEqual([]);
+        const keptSentences = annEdit[0].filter((sentence) => benEdit[0].includes(sentence));
+        expect((merged.match(/\w+ \d\./g) ?? []).sort()).toEqual([...annEdit[1], ...keptSentences, ...benEdit[1]].sort());
       }),
     );
   });

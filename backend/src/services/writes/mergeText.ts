@@ -5,7 +5,7 @@ import { countCodePoints } from '../../schemas/common.js';
 /** Splits before each line break and after each sentence. A part keeps its leading white space. */
 const SENTENCE_BOUNDARY = /(?=\n)|(?<=[.!?])(?=\s)|(?<=[。！？])/;
 
-/** Bounds the quadratic comparison. Texts with more sentences that both sides changed are kept whole. */
+/** Bounds the quadratic comparison. A text with more sentences is treated as one conflict. */
 const MAX_SENTENCE_COUNT = 250;
 
 interface TextEdit {
@@ -20,22 +20,43 @@ interface TextEdit {
   base: string | undefined;
 }
 
-function joinVersions(currentPassage: string, editedPassage: string): string {
-  const needsSeparator = currentPassage !== '' && /^\S/.test(editedPassage);
-  return currentPassage + (needsSeparator ? '\n' : '') + editedPassage;
+function splitSentences(text: string): string[] {
+  return text.split(SENTENCE_BOUNDARY).filter(Boolean);
+}
+
+/** Returns a function that tests whether `passage` has a sentence, ignoring surrounding white space. */
+function createSentenceTest(passage: string): (sentence: string) => boolean {
+  const sentences = new Set(splitSentences(passage).map((sentence) => sentence.trim()));
+  return (sentence) => /\S/.test(sentence) && sentences.has(sentence.trim());
+}
+
+/**
+ * A sentence whose leading white space changed, as after an insertion before it, is part of a conflict although its
+ * words are unchanged. It is kept once, or not at all if the other version removed it.
+ */
+function joinVersions(currentPassage: string, editedPassage: string, basePassage: string): string {
+  const isInCurrent = createSentenceTest(currentPassage);
+  const isInEdited = createSentenceTest(editedPassage);
+  const isInBase = createSentenceTest(basePassage);
+  const keptPassage = splitSentences(currentPassage)
+    .filter((sentence) => !isInBase(sentence) || isInEdited(sentence))
+    .join('');
+  const addedPassage = splitSentences(editedPassage)
+    .filter((sentence) => !isInBase(sentence) && !isInCurrent(sentence))
+    .join('');
+  const needsSeparator = keptPassage !== '' && /^\S/.test(addedPassage);
+  return keptPassage + (needsSeparator ? '\n' : '') + addedPassage;
 }
 
 /** `resolveConflict` returns the text for a passage that both `current` and `edited` changed. */
 export function mergeSentences(current: string, base: string, edited: string, resolveConflict = joinVersions): string {
-  const [currentParts = [], baseParts = [], editedParts = []] = [current, base, edited].map((text) =>
-    text.split(SENTENCE_BOUNDARY).filter(Boolean),
-  );
+  const [currentParts = [], baseParts = [], editedParts = []] = [current, base, edited].map(splitSentences);
   if (Math.max(currentParts.length, baseParts.length, editedParts.length) > MAX_SENTENCE_COUNT) {
-    return resolveConflict(current, edited);
+    return resolveConflict(current, edited, base);
   }
   return diff3Merge(currentParts, baseParts, editedParts)
     .map(({ ok = [], conflict }) =>
-      conflict ? resolveConflict(conflict.a.join(''), conflict.b.join('')) : ok.join(''),
+      conflict ? resolveConflict(conflict.a.join(''), conflict.b.join(''), conflict.o.join('')) : ok.join(''),
     )
     .join('')
     .trim();
