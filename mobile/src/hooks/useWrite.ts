@@ -5,7 +5,7 @@ import type { ApiRequest } from '../api/types';
 import { isLocalFile, type MediaItem } from '../api/upload';
 import type { NewWrite } from '../stores/writeStore';
 import { getWriteDefinition, type WriteId } from '../sync/definitions';
-import { applyEdit, diffBodies } from '../sync/edits';
+import { applyEdit, diffBodies, hasFields } from '../sync/edits';
 import { containsId } from '../sync/requestIds';
 import type { WriteOutcome } from '../sync/writeQueue';
 import { useFeedback } from './useFeedback';
@@ -76,7 +76,7 @@ export function useEdit<Id extends WriteId, Body extends object>(
 
   async function save(editedBody: Body, { summary, media = [] }: WriteDetails): Promise<unknown> {
     const body = diffBodies(savedBody.current, editedBody, textFields);
-    if (Object.keys(body).length === 0) return undefined;
+    if (!hasFields(body)) return undefined;
     // A file of an earlier unsent write is uploaded by that write.
     const addedMedia = media.filter((item) => item && !containsId(savedBody.current, item.id));
     // The narrowing is applied even if the rest is refused.

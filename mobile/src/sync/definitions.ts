@@ -83,6 +83,11 @@ export function getWriteDefinition({ operationId }: { operationId: OperationId }
   return definition as WriteDefinition;
 }
 
+/** The create whose `deletedBy` is the operation `deletionId`. */
+export function findCreateDefinition(deletionId: OperationId): WriteDefinition | undefined {
+  return (Object.values(WRITES) as WriteDefinition[]).find(({ deletedBy }) => deletedBy?.operationId === deletionId);
+}
+
 export function findQueryDefinition<Id extends OperationId>(operationId: Id): QueryDefinition<Id> | undefined {
   return (QUERIES as QueryDefinitions)[operationId];
 }

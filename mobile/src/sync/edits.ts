@@ -32,6 +32,10 @@ export function applyEdit<Target extends object>(target: Target, edit: object): 
   return { ...target, ...Object.fromEntries(changes) };
 }
 
+export function hasFields(body: object | undefined): boolean {
+  return Object.keys(body ?? {}).length > 0;
+}
+
 export function omitFields<Target extends object>(target: Target, fields: string[]): Target {
   return Object.fromEntries(Object.entries(target).filter(([field]) => !fields.includes(field))) as Target;
 }

@@ -24,7 +24,7 @@ export interface WriteDefinition<Id extends OperationId = OperationId> {
   textFields?: string[];
   /** For an edit of an audience. */
   audience?: {
-    /** A later narrowing removes these fields from a refused edit, so that a retry cannot undo it. */
+    /** A later narrowing restricts these fields in the resource's queued writes, so that they cannot undo it. */
     fields: string[];
     /** The `narrowing` part is queued as a write of its own, so no refusal or upload of the `rest` affects it. */
     split(body: RequestBody<Id>): { narrowing: RequestBody<Id>; rest: RequestBody<Id> };

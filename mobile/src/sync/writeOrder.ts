@@ -1,6 +1,6 @@
 import type { QueuedWrite } from '../stores/writeStore';
-import { getWriteDefinition } from './definitions';
-import { applyEdit, omitFields } from './edits';
+import { findCreateDefinition, getWriteDefinition } from './definitions';
+import { applyEdit, hasFields } from './edits';
 import { containsId, listPathIds } from './requestIds';
 
 export function isCreate(write: QueuedWrite): boolean {
@@ -12,12 +12,20 @@ export function listResourceIds(write: QueuedWrite): string[] {
   return [...(isCreate(write) ? [write.createdId] : []), ...listPathIds(write.request)];
 }
 
-/** True if `write` names the resource that `creation` creates. */
-export function dependsOn(write: QueuedWrite, creation: QueuedWrite): boolean {
-  return isCreate(creation) && containsId(write.request, creation.createdId);
+/** True for an edit that narrows an audience and changes nothing else. */
+export function isNarrowing(write: QueuedWrite): boolean {
+  const parts = getWriteDefinition(write).audience?.split(write.request.body as never);
+  return parts !== undefined && hasFields(parts.narrowing) && !hasFields(parts.rest);
 }
 
-function hasSameTarget(first: QueuedWrite, second: QueuedWrite): boolean {
+/** True if `write` names the resource that `earlier` creates, or was written for the audience that `earlier` narrows. */
+export function dependsOn(write: QueuedWrite, earlier: QueuedWrite): boolean {
+  if (isCreate(earlier)) return containsId(write.request, earlier.createdId);
+  const isLaterEdit = hasSameTarget(write, earlier) && write.createdAt >= earlier.createdAt;
+  return isLaterEdit && isNarrowing(earlier) && !isNarrowing(write);
+}
+
+export function hasSameTarget(first: QueuedWrite, second: QueuedWrite): boolean {
   return (
     first.accountId === second.accountId &&
     first.operationId === second.operationId &&
@@ -44,6 +52,21 @@ export function deletesResultOf(write: QueuedWrite, creation: QueuedWrite): bool
   return getWriteDefinition(creation).deletedBy?.operationId === write.operationId && dependsOn(write, creation);
 }
 
+/** True if `write` edits the resource that `creation` creates, with the same field names. */
+export function editsResultOf(write: QueuedWrite, creation: QueuedWrite): boolean {
+  return (
+    getWriteDefinition(creation).editedBy === write.operationId &&
+    listPathIds(write.request).includes(creation.createdId)
+  );
+}
+
+/** `writes` without the edits of the resource that `deletion` deletes, whose uploads would otherwise delay it. */
+export function removeObsoleteEdits(writes: QueuedWrite[], deletion: QueuedWrite): QueuedWrite[] {
+  const editId = findCreateDefinition(deletion.operationId)?.editedBy;
+  const editTarget = { ...deletion, operationId: editId } as QueuedWrite;
+  return writes.filter((write) => !hasSameTarget(write, editTarget));
+}
+
 function mergeInto(earlier: QueuedWrite, later: QueuedWrite, request: QueuedWrite['request']): QueuedWrite {
   const files = [...new Map([...earlier.files, ...later.files].map((file) => [file.id, file])).values()];
   // A file's id can also be part of a text, as in a journal's HTML.
@@ -56,8 +79,8 @@ function mergeInto(earlier: QueuedWrite, later: QueuedWrite, request: QueuedWrit
 
 /** The write that replaces both `earlier` and `later`, if there is one. */
 function foldPair(earlier: QueuedWrite, later: QueuedWrite): QueuedWrite | undefined {
-  const { editedBy, combine } = getWriteDefinition(earlier);
-  if (editedBy === later.operationId && listPathIds(later.request).includes(earlier.createdId)) {
+  const { combine } = getWriteDefinition(earlier);
+  if (editsResultOf(later, earlier)) {
     const body = applyEdit(earlier.request.body ?? {}, later.request.body ?? {});
     return mergeInto(earlier, later, { ...earlier.request, body } as QueuedWrite['request']);
   }
@@ -83,16 +106,4 @@ export function appendWrite(writes: QueuedWrite[], write: QueuedWrite, isRetried
       return writes.map((each) => (each === earlier ? { ...folded, ...(isRetried && { errorCode: null }) } : each));
   }
   return [...writes, write];
-}
-
-/** Removes the audience fields from the refused edits of the resource that `narrowing` edits. */
-export function supersedeRefusedAudiences(writes: QueuedWrite[], narrowing: QueuedWrite): QueuedWrite[] {
-  const fields = getWriteDefinition(narrowing).audience?.fields ?? [];
-  return writes.map((write) => {
-    if (!write.errorCode || !hasSameTarget(write, narrowing)) return write;
-    return {
-      ...write,
-      request: { ...write.request, body: omitFields(write.request.body ?? {}, fields) },
-    } as QueuedWrite;
-  });
 }

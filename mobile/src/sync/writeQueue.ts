@@ -4,9 +4,10 @@ import type { LocalFile } from '../api/upload';
 import { deriveResourceId } from '../shared/ids.generated';
 import type { NewWrite, QueuedWrite, WriteStore } from '../stores/writeStore';
 import { getWriteDefinition } from './definitions';
-import { omitFields } from './edits';
+import { hasFields, omitFields } from './edits';
+import { insertNarrowing } from './narrowing';
 import { replaceIds } from './requestIds';
-import { appendWrite, isCreate, removeWithDependents, supersedeRefusedAudiences } from './writeOrder';
+import { appendWrite, dependsOn, isCreate, isNarrowing, removeObsoleteEdits, removeWithDependents } from './writeOrder';
 import { createWriteSender, getMediaIds, type SenderDependencies } from './writeSender';
 
 /** `createdId` is the id of the resource that a create makes. The app can open and edit it while the write waits. */
@@ -41,8 +42,6 @@ interface Submission {
   resolve(outcome: WriteOutcome): void;
   reject(error: unknown): void;
 }
-
-const hasFields = (body: object): boolean => Object.keys(body).length > 0;
 
 export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQueue {
   const { store, getAccountId, getFamilyId, cancel } = dependencies;
@@ -97,6 +96,11 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
   }
 
   function refuseWrite(write: QueuedWrite, error: unknown, file: LocalFile | undefined): void {
+    // A form that waits for the rest of its edit shows why the narrowing was refused.
+    store
+      .getState()
+      .writes.filter((each) => submissions.has(each.id) && isNarrowing(write) && dependsOn(each, write))
+      .forEach((each) => refuseWrite(each, error, undefined));
     const submission = submissions.get(write.id);
     submissions.delete(write.id);
     submission?.reject(error);
@@ -130,21 +134,21 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
 
   function storeWrite(write: NewWrite): QueuedWrite {
     const queuedWrite = createQueuedWrite(write);
-    changeWrites((writes) => appendWrite(writes, queuedWrite, true));
+    changeWrites((writes) => appendWrite(removeObsoleteEdits(writes, queuedWrite), queuedWrite, true));
     return queuedWrite;
   }
 
   /** Stores the write, after the part of it that narrows an audience. Returns the last write that it stored. */
   function addWrite(write: NewWrite): QueuedWrite {
     const parts = getWriteDefinition(write).audience?.split(write.request.body as never);
-    if (!parts?.narrowing || !hasFields(parts.narrowing)) return storeWrite(write);
-    const narrowing = storeWrite({
+    if (!parts || !hasFields(parts.narrowing)) return storeWrite(write);
+    const narrowing = createQueuedWrite({
       ...write,
       request: { ...write.request, body: parts.narrowing },
       files: [],
     } as NewWrite);
-    changeWrites((writes) => supersedeRefusedAudiences(writes, narrowing));
-    if (!hasFields(parts.rest ?? {})) return narrowing;
+    changeWrites((writes) => insertNarrowing(writes, narrowing));
+    if (!hasFields(parts.rest)) return narrowing;
     return storeWrite({ ...write, request: { ...write.request, body: parts.rest } } as NewWrite);
   }
 

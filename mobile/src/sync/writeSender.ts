@@ -103,8 +103,8 @@ export function createWriteSender(dependencies: SenderDependencies, events: Send
   }
 
   async function sendRequest(write: QueuedWrite): Promise<void> {
-    if (isWithdrawn(write))
-      return (await cancel(write.id)) ? events.onApplied(write, undefined) : events.onCancelled(write);
+    // An applied create is repeated, because its deletion needs the id in the response.
+    if (isWithdrawn(write) && !(await cancel(write.id))) return events.onCancelled(write);
     updateWrite(write.id, { isUnconfirmed: true });
     const request = replaceIds(write.request, getMediaIds(write)) as OutgoingWrite['request'];
     const response = await send({ idempotencyKey: write.id, operationId: write.operationId, request });
