@@ -13,17 +13,19 @@ test('acceptance 12: tapping a card notification opens the card', async ({ serve
   await expect(findText(page, 'Ben turns 41')).toBeVisible();
 });
 
-test('a notification from another family switches to that family', async ({ server, openApp }) => {
+test('another family’s notification is counted on the switcher and listed in that family', async ({
+  server,
+  openApp,
+}) => {
   const ann = await server.createMember('Ann', { familyName: 'The Oaks' });
   const ben = await server.createMember('Ben', { familyName: 'The Elms' });
   await server.createMember('Ann', { email: ann.email, familyId: ben.familyId });
   await ben.api.post(`${ben.familyPath}/posts`, { text: 'News from the Elms', audience: 'all' });
   const page = await openApp(ann);
 
+  await tapButton(page, 'The Oaks, switch family. 1 new in your other families');
+  await page.getByRole('radio', { name: /^The Elms/ }).click();
   await tapButton(page, 'Notifications, 1 new');
-  await tapButton(page, /^Ben shared a post/);
-  await page.getByRole('textbox').last().waitFor();
-  await tapButton(page, 'Back');
 
-  await expect(page.getByRole('button', { name: 'The Elms, switch family' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Ben shared a post/ })).toBeVisible();
 });

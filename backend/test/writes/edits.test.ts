@@ -76,7 +76,13 @@ describe('mergeText', () => {
       'Bring chairs. No dogs.',
       'Bring chairs. Park here. No dogs.',
     ],
-    ['does not repeat a sentence that another was put before', 'Hats.', 'Park.\nHats.', 'Hats. Pie.', 'Park.\nHats. Pie.'],
+    [
+      'does not repeat a sentence that another was put before',
+      'Hats.',
+      'Park.\nHats.',
+      'Hats. Pie.',
+      'Park.\nHats. Pie.',
+    ],
     ['removes a sentence that another was put before', 'Secret.', 'Park. Secret.', 'Pie.', 'Park.\nPie.'],
     ['keeps both versions of one passage', 'At six', 'At seven', 'At eight', 'At seven\nAt eight'],
     [
@@ -104,7 +110,9 @@ describe('mergeText', () => {
         const merged = merge('Base 1. Base 2. Base 3. Base 4.', toText(annEdit), toText(benEdit));
 
         const keptSentences = annEdit[0].filter((sentence) => benEdit[0].includes(sentence));
-        expect((merged.match(/\w+ \d\./g) ?? []).sort()).toEqual([...annEdit[1], ...keptSentences, ...benEdit[1]].sort());
+        expect((merged.match(/\w+ \d\./g) ?? []).sort()).toEqual(
+          [...annEdit[1], ...keptSentences, ...benEdit[1]].sort(),
+        );
       }),
     );
   });

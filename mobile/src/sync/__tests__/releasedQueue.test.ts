@@ -32,7 +32,10 @@ async function restartWithVersion0Queue(writes) {
     errorCode: null,
     ...write,
   }));
-  await ann.services.documentStorage.setItem('writeQueue', JSON.stringify({ state: { writes: storedWrites }, version: 0 }));
+  await ann.services.documentStorage.setItem(
+    'writeQueue',
+    JSON.stringify({ state: { writes: storedWrites }, version: 0 }),
+  );
   await ann.restart();
 }
 
