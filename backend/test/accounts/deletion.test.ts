@@ -33,6 +33,12 @@ async function listReadableIds(member, requests) {
   return ids;
 }
 
+/** The deletion's jobs add notifications, which would move older ones past the default `limit`. */
+function includeAllNotifications({ operation, request }) {
+  if (operation.id !== 'listNotifications') return { operation, request };
+  return { operation, request: { ...request, query: { ...request.query, limit: 100 } } };
+}
+
 describe('deleting an account', { timeout: 180_000 }, () => {
   it('returns IDENTITY_CONFIRMATION_REQUIRED without a confirmed identity', async () => {
     const { ann } = await createTestFamily();
@@ -51,7 +57,7 @@ describe('deleting an account', { timeout: 180_000 }, () => {
   it('returns none of its content ids before purgeAccountJob has run', async () => {
     const { app, emma } = await createDemoApp();
     const helen = await signInAs(app, 'helen@example.com');
-    const requests = listReadRequests((table) => listIds(app.database, table).slice(0, 12));
+    const requests = listReadRequests((table) => listIds(app.database, table).slice(0, 12)).map(includeAllNotifications);
     const { resumeJobs } = await deleteAccountWithoutJobs(app, emma);
     const idsBeforeRemoval = await listReadableIds(helen, requests);
 

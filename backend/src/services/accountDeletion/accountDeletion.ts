@@ -11,6 +11,7 @@ import { deleteUserRows } from '../../db/repositories/purges.js';
 import { runInTimeSlices } from '../../db/timeSlices.js';
 import { defineJob } from '../../jobs/definitions.js';
 import { releaseHostedEvents } from '../events/removal.js';
+import { repairPersonDraws } from '../giftDraws/repair.js';
 import { handOverTrips } from '../trips/handover.js';
 import { endMembership } from '../families/membership.js';
 import { withdrawActorNotifications } from '../notifications/withdrawal.js';
@@ -26,8 +27,10 @@ export const purgeAccountJob = defineJob<{ userId: string }>('accounts.purge');
 export function deleteAccount(context: Context, userId: string): void {
   const { database } = context;
   database.transaction(() => {
-    listMemberships(database, userId).forEach((member) => endMembership(context, member));
+    const memberships = listMemberships(database, userId);
+    memberships.forEach((member) => endMembership(context, member));
     releaseHostedEvents(context, userId);
+    memberships.forEach(({ personId }) => repairPersonDraws(context, personId));
     handOverTrips(context, userId);
     clearFormerProfiles(database, userId);
     detachSharedMedia(database, userId);
