@@ -92,12 +92,14 @@ export const notificationKindSchema = z
     'accessRequested',
     'accessHandoverRequested',
     'accessScheduled',
+    'accessObjected',
     // timeCapsules
     'timeCapsuleSealed',
     'timeCapsuleOpened',
     'ownTimeCapsuleOpened',
     // people
     'guardianAdded',
+    'guardianshipInherited',
     'profileDetailsOffered',
     'deathReported',
     'ownDeathReported',

@@ -57,7 +57,9 @@ describe('deleting an account', { timeout: 180_000 }, () => {
   it('returns none of its content ids before purgeAccountJob has run', async () => {
     const { app, emma } = await createDemoApp();
     const helen = await signInAs(app, 'helen@example.com');
-    const requests = listReadRequests((table) => listIds(app.database, table).slice(0, 12)).map(includeAllNotifications);
+    const requests = listReadRequests((table) => listIds(app.database, table).slice(0, 12)).map(
+      includeAllNotifications,
+    );
     const { resumeJobs } = await deleteAccountWithoutJobs(app, emma);
     const idsBeforeRemoval = await listReadableIds(helen, requests);
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createProfile } from '../people/support.js';
 import { readArchiveTexts } from '../support/archives.js';
+import { createTrip, createTripItem } from '../support/planning.js';
 import { createTestFamily } from '../support/testApp.js';
 
 const EVENT = {
@@ -58,6 +59,22 @@ describe('a removed member’s archive', () => {
     expect(await readSection(app, ben, 'profiles')).toContainEqual(
       expect.objectContaining({ title: 'Ben', text: 'Gardener' }),
     );
+  });
+});
+
+describe('the archive of a booking’s author', () => {
+  it.each([
+    [false, 'NEW123'],
+    [true, null],
+  ])('with hasLeftTrip %s has the confirmation code %s', async (hasLeftTrip, expected) => {
+    const { app, ann, ben } = await createTestFamily();
+    const trip = await createTrip(ben, [ann, ben]);
+    const item = await createTripItem(ben, trip, { personIds: [ann.personId, ben.personId] });
+    if (hasLeftTrip) await ben.delete(`${trip.path}/travellers/${ben.personId}`);
+
+    await ann.patch(item.path, { confirmationCode: 'NEW123' });
+
+    expect((await readSection(app, ben, 'tripItems')).map((record) => record.confirmation ?? null)).toEqual([expected]);
   });
 });
 

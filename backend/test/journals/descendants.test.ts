@@ -345,6 +345,14 @@ describe('a descendants journal without a reader who has an account', () => {
     expect(await fetchStatus()).toBe(expected);
   });
 
+  it('notifies the admin of an objection', async () => {
+    const { ben, cleo } = await createScheduledGrant();
+
+    await decideRequest(ben, 'Fay', false);
+
+    expect(await listNotificationKinds(cleo)).toContain('accessObjected');
+  });
+
   it('stays closed after any member objects', async () => {
     const { app, ben, fetchStatus } = await createScheduledGrant();
 

@@ -114,3 +114,28 @@ describe('taking over a placeholder', () => {
     expect(await listAccessRequests(ann)).toMatchObject([{ status: 'declined', reason: 'invite', actorName: 'Ben' }]);
   });
 });
+
+describe('merging a declined descendant into another', () => {
+  it('keeps the other’s request pending', async () => {
+    const { ann, ben, cleo, familyPath } = await createTestFamily();
+    await ann.post(`${familyPath}/journals`, { title: 'Later', bodyHtml: '<p>Hello</p>', visibility: 'descendants' });
+    const tree = createTreeBuilder(ann, [cleo]);
+    for (const name of ['Noah', 'Cleo']) await tree.addParent('Ann', name);
+    await decideRequest(ann, 'Noah', false);
+
+    await ben.post(`/api/people/${cleo.personId}/merge`, { duplicatePersonId: tree.ids.Noah });
+
+    expect(await listAccessRequests(ann)).toMatchObject([{ personName: 'Cleo', status: 'pending' }]);
+  });
+});
+
+describe('the successor of a child’s only guardian', () => {
+  it('is notified', async () => {
+    const { ann, ben, familyPath } = await createTestFamily();
+    await createProfile(ben, 'Child', 'child');
+
+    await ben.delete(`${familyPath}/members/${ben.userId}`);
+
+    expect(await listNotificationKinds(ann)).toContain('guardianshipInherited');
+  });
+});

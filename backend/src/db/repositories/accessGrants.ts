@@ -136,11 +136,11 @@ export function deleteFormerRecipientGrants(database: Database, timeCapsuleId: s
   );
 }
 
-/** Deletes each pending journal grant of `keptId` for which `duplicateId` has a grant that can replace it. */
+/** Deletes each pending journal grant of `keptId` for which `duplicateId` has a grant that is not declined. */
 export function deleteSupersededGrants(database: Database, pair: { keptId: string; duplicateId: string }): void {
   database.run(
     `DELETE FROM access_grants WHERE person_id = :keptId AND status = 'pending'
-       AND journal_id IN (SELECT journal_id FROM access_grants WHERE person_id = :duplicateId)`,
+       AND journal_id IN (SELECT journal_id FROM access_grants WHERE person_id = :duplicateId AND status <> 'declined')`,
     pair,
   );
 }

@@ -20,7 +20,7 @@ import { changeGrant, notifyGrantViewers } from './status.js';
 
 export const approveScheduledGrantJob = defineJob<{ grantId: string }>('accessGrants.approveScheduled');
 
-const REQUEST_KINDS = ['accessRequested', 'accessHandoverRequested', 'accessScheduled'] as const;
+const REQUEST_KINDS = ['accessRequested', 'accessHandoverRequested', 'accessScheduled', 'accessObjected'] as const;
 
 export function presentGrantPage(rows: VisibleGrantRow[], request: PageRequest): Page<AccessGrant> {
   const grants = rows.map((row) => ({ ...row, isOwner: Boolean(row.isOwner), hasAccount: Boolean(row.hasAccount) }));
@@ -77,6 +77,7 @@ export function declineGrant(context: Context, userId: string, id: string): void
       throw createForbiddenError(`Access grant "${id}" is approved, and the caller is not its owner.`);
     }
     recordDecision(context, grant, userId, 'declined');
+    if (grant.status === 'scheduled') notifyGrantViewers(context, grant, 'accessObjected', userId);
   });
 }
 

@@ -61,6 +61,20 @@ function passAdminRole({ database }: Context, admin: Member, recipient: Member):
   grantAdminRole(database, { ...recipient, deathReportId: findAdminDeathReportId(database, admin.personId) });
 }
 
+function notifyNewGuardian(context: Context, { userId, familyId }: Member, personId: string): void {
+  const profile = { type: 'person', id: personId } as const;
+  notifyUsers(context, {
+    kind: 'guardianshipInherited',
+    group: 'family',
+    isMandatory: true,
+    familyId,
+    recipientIds: [userId],
+    personId,
+    source: profile,
+    target: profile,
+  });
+}
+
 function passGuardianships(context: Context, member: Member, successor: Member | undefined, removal?: Removal): void {
   const soleIds = listSolelyManagedIds(context.database, member);
   for (const guardian of deleteGuardianships(context.database, member)) {
@@ -71,6 +85,7 @@ function passGuardianships(context: Context, member: Member, successor: Member |
     if (!successor || !soleIds.includes(guardian.personId)) continue;
     const provisionalUntil = removal ? computeProvisionalUntil(context) : guardian.provisionalUntil;
     appointGuardian(context, { ...guardian, userId: successor.userId, deathReportId, provisionalUntil });
+    notifyNewGuardian(context, successor, guardian.personId);
   }
 }
 

@@ -19,7 +19,7 @@ const STATUS_APPEARANCES = {
 /** A grant that is not approved, with the decisions that the user can make on it. */
 export function AccessRequestCard({ grant }: { grant: Schemas['AccessGrant'] }): ReactNode {
   const { t } = useTranslation();
-  const { showToast, showError } = useFeedback();
+  const { confirm, showToast, showError } = useFeedback();
   const { findPerson } = useDirectory();
   const decision = useDecideAccessGrant();
   const { status, approval } = grant;
@@ -47,6 +47,16 @@ export function AccessRequestCard({ grant }: { grant: Schemas['AccessGrant'] }):
       .then(() => showToast(t(`accessGrants.outcomes.${isApproved ? outcome : 'declined'}`, values)), showError);
   }
 
+  // Only the owner can remove a reader, so anyone else's immediate approval is irreversible.
+  async function approve(): Promise<void> {
+    const question = {
+      title: t('accessGrants.questions.pending', values),
+      message: t('accessGrants.approveMessage'),
+      confirmLabel: t('accessGrants.approve', values),
+    };
+    if (grant.isOwner || isDelayed || (await confirm(question))) decide(true);
+  }
+
   return (
     <Card>
       <Row gap="md">
@@ -66,7 +76,7 @@ export function AccessRequestCard({ grant }: { grant: Schemas['AccessGrant'] }):
           label={t('accessGrants.approve', values)}
           variant={status === 'declined' ? 'secondary' : 'primary'}
           isLoading={isSending(true)}
-          onPress={() => decide(true)}
+          onPress={approve}
         />
       )}
       {status !== 'declined' && (

@@ -11,7 +11,7 @@ export const accessGrants = {
   statuses: { pending: 'Can’t read it yet', scheduled: 'An admin said yes', declined: 'Not let in' },
   questions: {
     pending: 'May {{name}} read {{secret}}?',
-    scheduled: 'Unless someone objects, {{name}} can read {{secret}} from {{date}}.',
+    scheduled: 'From {{date}}, {{name}} can read {{secret}}, unless someone objects.',
     declined: '{{name}} won’t read {{secret}}.',
   },
   reasons: {
@@ -24,6 +24,7 @@ export const accessGrants = {
   },
   delayNotice: 'No reader has an account, so an admin can decide. The family is told, and has {{days}} days to object.',
   approve: 'Let {{name}} read it',
+  approveMessage: 'Once someone is let in, you can’t take it back.',
   decline: 'No, keep it closed',
   object: 'I object',
   outcomes: {
@@ -35,6 +36,7 @@ export const accessGrants = {
   notificationTitles: {
     accessRequested: 'May {{name}} read what is kept for later? Tap to decide',
     accessHandoverRequested: '{{name}}’s profile has changed hands. Please check that it’s really them',
+    accessObjected: 'A relative objected, so {{name}} won’t be let in',
     accessScheduled: 'An admin wants to let {{name}} read something private. You have 7 days to object',
   },
 } as const;

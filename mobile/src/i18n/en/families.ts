@@ -41,10 +41,12 @@ export const families = {
     demote: 'Remove as admin',
     remove: 'Remove from the family',
     removeTitle: 'Remove {{name}}?',
-    removeMessage: 'They lose access at once. Their place in the tree and what they shared will stay.',
+    removeMessage:
+      'They lose access at once. Their place in the tree and what they shared will stay. A profile that only they look after passes to an admin.',
     leave: 'Leave this family',
     leaveTitle: 'Leave {{familyName}}?',
-    leaveMessage: 'You lose access at once. Your place in the tree and what you shared will stay.',
+    leaveMessage:
+      'You lose access at once. Your place in the tree and what you shared will stay. A profile that only you look after passes to an admin.',
     leaveLastMessage: 'You’re the only member, so the family and everything in it will be deleted for good.',
   },
   storage: {

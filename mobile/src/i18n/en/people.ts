@@ -184,7 +184,7 @@ export const people = {
       memorial: 'The profile becomes a memorial',
     },
     stepHints: {
-      confirmation: 'Birthday cards and reminders pause right away.',
+      confirmation: 'Until then, birthday cards and reminders are paused.',
       objection: 'If this is a mistake, there are 7 days to say so, or 30 if no relative can confirm.',
       memorial: 'You will look after it. Messages, private journals and the vault stay closed.',
     },
@@ -236,6 +236,7 @@ export const people = {
   },
   notificationTitles: {
     guardianAdded: '{{name}} made you a guardian of {{profileName}}',
+    guardianshipInherited: '{{name}}’s guardian has left the family, so you now look after this profile',
     profileDetailsOffered: 'A duplicate of {{name}} was merged. Choose what to keep from it',
     deathReported: 'A relative has reported that {{name}} has died',
     ownDeathReported: 'A relative reported your death. Tap here if it’s a mistake',

@@ -24,8 +24,8 @@ import { getCalledName } from '../../shared/names.generated';
 import { spacing } from '../../theme';
 
 const STEPS = [
-  { name: 'confirmation', icon: 'users' },
   { name: 'objection', icon: 'mail' },
+  { name: 'confirmation', icon: 'users' },
   { name: 'memorial', icon: 'sunset' },
 ] as const;
 
