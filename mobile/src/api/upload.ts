@@ -19,8 +19,9 @@ export interface LocalFile {
 
 export type MediaItem = Schemas['Media'] | LocalFile;
 
+/** Also true for a file that a query shows as `Media` with an empty `url` while its write is unsent. */
 export function isLocalFile(item: MediaItem): item is LocalFile {
-  return !('url' in item);
+  return !('url' in item) || item.url === '';
 }
 
 export interface UploadOptions {
