@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { usePendingWrite } from '../../hooks/writes/useUnsentWrites';
 import { spacing, useIsTextLarge } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
 import { Card, Divider, Row, Stack, Tag, Text, Touchable } from '../ui';
@@ -69,13 +70,16 @@ export const PostCard = memo(function PostCard({
   const hasMedia = post.media.length > 0;
   // With large text, the pill would cover the faces in the photo.
   const isAuthorOverPhoto = !useIsTextLarge() && hasMedia;
+  const isPending = usePendingWrite(post.id) !== undefined;
   const time = formatRelativeTime(t, post.createdAt);
   const openPost = (): void => navigation.navigate('PostDetail', { postId: post.id });
 
   return (
     <Card isFlush>
+      {isPending && (
+<View style={[styles.body, isAuthorOverPhoto && styles.abovePhoto]}><PendingTag resourceId={post.id} onEdit={() => navigation.navigate('EditPost', { postId: post.id })} /></View>)}
       {!isAuthorOverPhoto && (
-        <View style={[styles.body, hasMedia && styles.authorAbovePhoto]}>
+        <View style={[styles.body, hasMedia && styles.abovePhoto]}>
           <PostAuthor personId={post.authorPersonId} isOverPhoto={false} />
         </View>
       )}
@@ -95,7 +99,6 @@ export const PostCard = memo(function PostCard({
           <AudienceTag post={post} />
           {post.isMemory && <Tag icon="clock" tone="celebration" label={t('posts.memory')} />}
         </Row>
-        <PendingTag resourceId={post.id} onEdit={() => navigation.navigate('EditPost', { postId: post.id })} />
         <View style={styles.actions}>
           <Divider />
           <PostActions post={post} onOpenComments={isDetail ? undefined : openPost} />
@@ -107,7 +110,7 @@ export const PostCard = memo(function PostCard({
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.card, paddingTop: spacing.md },
-  authorAbovePhoto: { paddingBottom: spacing.md },
+  abovePhoto: { paddingBottom: spacing.md },
   readMore: { marginTop: spacing.xs },
   actions: { marginTop: spacing.xs },
 });
