@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { chooseFiles, expect, findText, SAMPLE_PHOTO_PATH, tapButton, test } from '../support/fixtures';
+import { chooseFiles, expect, findText, navigateTo, SAMPLE_PHOTO_PATH, tapButton, test } from '../support/fixtures';
 
 const VIDEO_PATH = join(__dirname, '../../backend/test/fixtures/geotagged-h264.mp4');
 
@@ -44,12 +44,42 @@ test('acceptance 10: a post queued offline is published on reconnection', async 
 
   await composePost(page, 'Written on the train', SAMPLE_PHOTO_PATH);
   await tapButton(page, 'Share with family');
-  await expect(findText(page, 'Queued')).toBeVisible();
+  await expect(findText(page, 'Queued')).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Photo 1 of 1' }).locator('img[src^="blob:"]')).toBeVisible();
   expect(await listPosts(ann)).toEqual([]);
   await page.context().setOffline(false);
 
-  await expect(findText(page, 'Just now')).toBeVisible();
-  expect(await listPosts(ann)).toMatchObject([{ text: 'Written on the train', media: [{ kind: 'photo' }] }]);
+  await expect.poll(() => listPosts(ann)).toMatchObject([{ text: 'Written on the train', media: [{ kind: 'photo' }] }]);
+  await expect(page.getByRole('button', { name: /^(Queued|Sending)/ })).toHaveCount(0);
+});
+
+test('a post that is narrowed and then edited offline leaves the excluded member’s open feed', async ({
+  server,
+  openApp,
+}) => {
+  const ann = await server.createMember('Ann');
+  const ben = await server.createMember('Ben', { familyId: ann.familyId });
+  const cleo = await server.createMember('Cleo', { familyId: ann.familyId });
+  const { id: postId } = await ann.api.post(`${ann.familyPath}/posts`, { text: 'Party', audience: 'all' });
+  const [annPage, cleoPage] = [await openApp(ann), await openApp(cleo)];
+  await Promise.all([annPage, cleoPage].map((page) => findText(page, 'Party').waitFor()));
+  await annPage.context().setOffline(true);
+
+  await navigateTo(annPage, 'EditPost', { postId });
+  await tapButton(annPage, /^Who can see this/);
+  await annPage.getByRole('radio', { name: /^Only people I choose/ }).click();
+  await annPage.getByRole('checkbox', { name: /^Ben/ }).click();
+  await tapButton(annPage, 'Done');
+  await tapButton(annPage, /^Save/);
+  await tapButton(annPage, /^Queued/);
+  await tapButton(annPage, 'Edit');
+  await annPage.getByLabel('What’s new?').press('End');
+  await annPage.getByLabel('What’s new?').pressSequentially(' for Cleo');
+  await tapButton(annPage, /^Save/);
+  await annPage.context().setOffline(false);
+
+  await expect.poll(() => listPosts(ben)).toMatchObject([{ text: 'Party for Cleo', viewerIds: [ben.userId] }]);
+  await expect(cleoPage.getByText('Party')).toHaveCount(0);
 });
 
 test('the feed opens from the cache after a restart with no server', async ({ server, openApp }) => {
@@ -81,7 +111,7 @@ test('a relative steps through a post’s photo and video in the viewer', async 
   const annPage = await openApp(ann);
   await composePost(annPage, 'Our new leaf', [SAMPLE_PHOTO_PATH, VIDEO_PATH]);
   await tapButton(annPage, 'Share with family');
-  await findText(annPage, 'Just now').waitFor();
+  await expect.poll(() => listPosts(ann)).toHaveLength(1);
   const benPage = await openApp(ben);
 
   await tapButton(benPage, 'Photo 1 of 2');

@@ -77,7 +77,10 @@ export const PostCard = memo(function PostCard({
   return (
     <Card isFlush>
       {isPending && (
-<View style={[styles.body, isAuthorOverPhoto && styles.abovePhoto]}><PendingTag resourceId={post.id} onEdit={() => navigation.navigate('EditPost', { postId: post.id })} /></View>)}
+        <View style={[styles.body, isAuthorOverPhoto && styles.abovePhoto]}>
+          <PendingTag resourceId={post.id} onEdit={() => navigation.navigate('EditPost', { postId: post.id })} />
+        </View>
+      )}
       {!isAuthorOverPhoto && (
         <View style={[styles.body, hasMedia && styles.abovePhoto]}>
           <PostAuthor personId={post.authorPersonId} isOverPhoto={false} />
