@@ -35,6 +35,7 @@ export const LIMITS = {
   unfinishedUploadCount: 50,
   unfinishedUploadBytes: 600 * MEBIBYTE,
   unattachedUploadBytes: 5000 * MEBIBYTE,
+  photoCaptionLength: 2000,
   gedcomPreviewCount: 3,
   photoPixelCount: 120_000_000,
   voiceNoteSeconds: 600,

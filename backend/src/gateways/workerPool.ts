@@ -6,6 +6,8 @@ import type { WorkerOutcome, WorkerRequest } from './workerEntry.js';
 export interface WorkerTask<Input, Output> {
   moduleUrl: string;
   exportName: string;
+  /** The task usually takes milliseconds, and has a thread that longer tasks do not occupy. */
+  isShort?: boolean;
   /** Exists only at compile time. */
   signature?: (input: Input) => Output;
 }
@@ -20,32 +22,32 @@ export interface WorkerPool {
 export function defineWorkerTask<Input, Output>(
   moduleUrl: string,
   task: (input: Input) => Output,
+  options: { isShort?: boolean } = {},
 ): WorkerTask<Input, Output> {
-  return { moduleUrl, exportName: task.name };
+  return { moduleUrl, exportName: task.name, ...options };
 }
 
-const THREAD_COUNT = 2;
+const LONG_TASK_THREAD_COUNT = 2;
+const SHORT_TASK_THREAD_COUNT = 1;
 const IDLE_TIMEOUT_MS = 30_000;
 
 export function createWorkerPool(entryUrl = new URL('./workerEntry.js', import.meta.url)): WorkerPool {
-  const pool = new Piscina<WorkerRequest, WorkerOutcome>({
-    filename: entryUrl.href,
-    minThreads: 0,
-    maxThreads: THREAD_COUNT,
-    idleTimeout: IDLE_TIMEOUT_MS,
-  });
+  const createPool = (maxThreads: number): Piscina<WorkerRequest, WorkerOutcome> =>
+    new Piscina({ filename: entryUrl.href, minThreads: 0, maxThreads, idleTimeout: IDLE_TIMEOUT_MS });
+  const longTaskPool = createPool(LONG_TASK_THREAD_COUNT);
+  const shortTaskPool = createPool(SHORT_TASK_THREAD_COUNT);
   return {
     async run<Input, Output>(
-      { moduleUrl, exportName }: WorkerTask<Input, Output>,
+      { moduleUrl, exportName, isShort }: WorkerTask<Input, Output>,
       input: Input,
     ): Promise<Awaited<Output>> {
-      const outcome = await pool.run({ moduleUrl, exportName, input });
+      const outcome = await (isShort ? shortTaskPool : longTaskPool).run({ moduleUrl, exportName, input });
       if ('failure' in outcome) throw Object.assign(outcome.failure, { code: outcome.code });
       if ('refusal' in outcome) {
         throw new ApiError(outcome.refusal.statusCode, outcome.refusal.code, outcome.refusal.message);
       }
       return outcome.output as Awaited<Output>;
     },
-    close: () => pool.destroy(),
+    close: async () => void (await Promise.all([longTaskPool.destroy(), shortTaskPool.destroy()])),
   };
 }

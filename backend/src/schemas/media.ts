@@ -16,7 +16,17 @@ export const mediaSchema = z
   .meta({ id: 'Media' });
 
 export const mediaDetailsSchema = mediaSchema
-  .extend({ fullUrl: z.string(), fileName: z.string(), bytes: z.number(), takenAt: z.string().nullable() })
+  .extend({
+    fullUrl: z.string(),
+    fileName: z.string(),
+    bytes: z.number(),
+    takenAt: z.string().nullable(),
+    takenLocalTime: z
+      .string()
+      .nullable()
+      .describe('The wall-clock time, or part of it: "1962-06" or "2024-01-01T07:26:12".'),
+    caption: z.string().nullable().describe('From the file. Only its uploader gets it.'),
+  })
   .meta({ id: 'MediaDetails' });
 
 export type MediaDetails = z.infer<typeof mediaDetailsSchema>;

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import ExifReader from 'exifreader';
 import sharp from 'sharp';
 import { createTestApp } from '../support/testApp.js';
 import { uploadBytes } from '../support/uploads.js';
@@ -47,4 +48,8 @@ export function createGeotaggedPhoto() {
     })
     .jpeg()
     .toBuffer();
+}
+
+export function readLocation(file) {
+  return ExifReader.load(file, { expanded: true }).exif?.GPSLatitude;
 }

@@ -19,6 +19,9 @@ export interface StoredMediaRow extends MediaRow {
   uploadBytes: number;
   bytes: number;
   takenAt: string | null;
+  takenLocalTime: string | null;
+  caption: string | null;
+  originalMimeType: string | null;
   posterId: string | null;
 }
 
@@ -26,12 +29,16 @@ export interface MediaProperties extends Omit<MediaRow, 'id' | 'kind'> {
   mimeType: string;
   bytes: number;
   takenAt: string | null;
+  takenLocalTime: string | null;
+  caption: string | null;
+  originalMimeType: string | null;
 }
 
 const MEDIA_COLUMNS = 'media.id, kind, width, height, thumbhash, duration_sec AS durationSec';
 
 const SELECT_STORED_MEDIA = `SELECT ${MEDIA_COLUMNS}, owner_id AS ownerId, state, mime_type AS mimeType,
-  upload_bytes AS uploadBytes, bytes, taken_at AS takenAt, poster_id AS posterId FROM media`;
+  upload_bytes AS uploadBytes, bytes, taken_at AS takenAt, taken_local_time AS takenLocalTime, caption,
+  original_mime_type AS originalMimeType, poster_id AS posterId FROM media`;
 
 // Attached media has the visibility rule of its resource, also for its `owner_id`.
 const SELECT_VISIBLE_MEDIA = `${SELECT_STORED_MEDIA} WHERE id = :id AND (
@@ -61,12 +68,27 @@ export function insertMedia(
   );
 }
 
-export function markMediaUploaded(database: Database, media: MediaProperties & { id: string }): void {
+const DEFAULT_PROPERTIES = {
+  width: null,
+  height: null,
+  thumbhash: null,
+  durationSec: null,
+  takenAt: null,
+  takenLocalTime: null,
+  caption: null,
+  originalMimeType: null,
+};
+
+export function markMediaUploaded(
+  database: Database,
+  media: Pick<MediaProperties, 'mimeType' | 'bytes'> & Partial<MediaProperties> & { id: string },
+): void {
   database.run(
     `UPDATE media SET state = 'uploaded', mime_type = :mimeType, bytes = :bytes, width = :width, height = :height,
-       thumbhash = :thumbhash, duration_sec = :durationSec, taken_at = :takenAt
+       thumbhash = :thumbhash, duration_sec = :durationSec, taken_at = :takenAt,
+       taken_local_time = :takenLocalTime, caption = :caption, original_mime_type = :originalMimeType
      WHERE id = :id AND state = 'uploading'`,
-    media,
+    { ...DEFAULT_PROPERTIES, ...media },
   );
 }
 

@@ -1,4 +1,4 @@
-import { createReadStream } from 'node:fs';
+import { createReadStream, statSync } from 'node:fs';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Context } from '../../context.js';
 import {
@@ -9,11 +9,12 @@ import {
   type ArchiveSection,
   type ArchiveSectionName,
 } from '../../db/repositories/archiveSections.js';
-import { findMedia, listAttachedMedia } from '../../db/repositories/media.js';
+import { findMedia, listAttachedMedia, type StoredMediaRow } from '../../db/repositories/media.js';
 import type { Translator } from '../../i18n/index.js';
 import type { MediaKind } from '../../schemas/media.js';
 import { getMediaFile } from '../media/files.js';
 import { readVaultFile } from '../media/encryptedFiles.js';
+import type { MediaVariant } from '../media/mediaSigner.js';
 import { getPromptText } from '../stories/prompts/index.js';
 
 export interface ArchiveFile {
@@ -40,6 +41,28 @@ export interface SectionContents {
 
 const BATCH_SIZE = 50;
 
+/** Most browsers cannot show these in `index.html`. */
+const HEIF_MIME_TYPES = ['image/heic', 'image/heif'];
+
+/** The original. One that a browser cannot show is linked like a document, after its display size. */
+function listMediaFiles({ mediaStorage }: Context, media: StoredMediaRow): ArchiveFile[] {
+  function describeFile(variant: MediaVariant, kind: MediaKind): ArchiveFile {
+    const { path, extension } = getMediaFile(mediaStorage, media, variant);
+    return {
+      mediaId: media.id,
+      kind,
+      path: `media/${media.id}.${extension}`,
+      bytes: variant === 'full' ? media.bytes : statSync(path).size,
+      async *read() {
+        yield* createReadStream(path);
+      },
+    };
+  }
+  return HEIF_MIME_TYPES.includes(media.originalMimeType ?? '')
+    ? [describeFile('display', 'photo'), describeFile('full', 'document')]
+    : [describeFile('full', media.kind)];
+}
+
 /** Returns the attached media whose `ownerId` is `userId`, which excludes a co-host's cover photo. */
 function listFiles(
   context: Context,
@@ -51,15 +74,14 @@ function listFiles(
   return listAttachedMedia(context.database, { type: resourceType, id: record.id }).flatMap(({ id }) => {
     const media = findMedia(context.database, id);
     if (media?.ownerId !== userId) return [];
-    const isVaultFile = media.kind === 'document';
-    const original = getMediaFile(context.mediaStorage, media);
+    if (media.kind !== 'document') return listMediaFiles(context, media);
     return {
       mediaId: id,
       kind: media.kind,
-      path: isVaultFile ? `vault/${id}.${record.extension || 'bin'}` : `media/${id}.${original.extension}`,
+      path: `vault/${id}.${record.extension || 'bin'}`,
       bytes: media.bytes,
       async *read() {
-        yield* isVaultFile ? await readVaultFile(context, userId, id) : createReadStream(original.path);
+        yield* await readVaultFile(context, userId, id);
       },
     };
   });

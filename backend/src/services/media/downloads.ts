@@ -19,6 +19,8 @@ export function getMedia(context: Context, userId: string, mediaId: string): Med
     fileName: `linden-${mediaId.slice(0, FILE_NAME_ID_LENGTH)}.${getMediaFile(context.mediaStorage, media).extension}`,
     bytes: media.bytes,
     takenAt: media.takenAt,
+    takenLocalTime: media.takenLocalTime,
+    caption: media.ownerId === userId ? media.caption : null,
   };
 }
 

@@ -1,8 +1,7 @@
 import { open, readdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { MediaProperties } from '../../db/repositories/media.js';
+import type { MediaProperties, StoredMediaRow } from '../../db/repositories/media.js';
 import type { MediaStorage } from '../../gateways/mediaStorage.js';
-import type { MediaKind } from '../../schemas/media.js';
 import type { MediaVariant } from './mediaSigner.js';
 
 export const ANIMATION_MIME_TYPE = 'image/gif';
@@ -26,19 +25,32 @@ export interface MediaFile {
 const EXTENSIONS: Record<string, string> = {
   'image/jpeg': 'jpg',
   [ANIMATION_MIME_TYPE]: 'gif',
+  'image/png': 'png',
+  'image/apng': 'png',
+  'image/webp': 'webp',
+  'image/heic': 'heic',
+  'image/heif': 'heif',
+  'image/avif': 'avif',
   'video/mp4': 'mp4',
   'audio/mp4': 'm4a',
 };
 
+type StoredMedia = Pick<StoredMediaRow, 'id' | 'kind' | 'mimeType' | 'originalMimeType'>;
+
+function locateVariant(media: StoredMedia, variant: MediaVariant): { fileName: string; mimeType: string } {
+  if (variant === 'full' && media.originalMimeType) return { fileName: 'full', mimeType: media.originalMimeType };
+  if (variant === 'thumbnail' || media.mimeType === 'image/jpeg') return { fileName: variant, mimeType: 'image/jpeg' };
+  const fileName = media.kind === 'photo' ? 'animation' : 'full';
+  return { fileName, mimeType: media.mimeType ?? 'application/octet-stream' };
+}
+
 /** The file that a variant of a photo, video or voice note is served from. "full" is the original. */
 export function getMediaFile(
   mediaStorage: MediaStorage,
-  media: { id: string; kind: MediaKind; mimeType: string | null },
+  media: StoredMedia,
   variant: MediaVariant = 'full',
 ): MediaFile {
-  const isStill = variant === 'thumbnail' || media.mimeType === 'image/jpeg';
-  const fileName = isStill ? variant : media.kind === 'photo' ? 'animation' : 'full';
-  const mimeType = isStill ? 'image/jpeg' : (media.mimeType ?? 'application/octet-stream');
+  const { fileName, mimeType } = locateVariant(media, variant);
   return { path: mediaStorage.getPath(media.id, fileName), mimeType, extension: EXTENSIONS[mimeType] ?? 'bin' };
 }
 

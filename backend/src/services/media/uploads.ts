@@ -86,8 +86,7 @@ export async function finishUpload(context: Context, mediaId: string, sourcePath
     const properties = await writeDirectory(context.mediaStorage, mediaId, (outputDirectory) =>
       processFile(context, media, { sourcePath, mimeType, outputDirectory }),
     );
-    const defaults = { width: null, height: null, thumbhash: null, durationSec: null, takenAt: null };
-    markMediaUploaded(context.database, { id: mediaId, ...defaults, ...properties });
+    markMediaUploaded(context.database, { id: mediaId, ...properties });
   } catch (error) {
     if (error instanceof ApiError) await removeMedia(context, mediaId);
     throw error;

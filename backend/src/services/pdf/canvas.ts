@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PdfKitDocument from 'pdfkit';
-import sharp from 'sharp';
 import type { Media } from '../../schemas/media.js';
+import { openOriginal } from '../media/photoDecoding.js';
 import { getPhotoBox, POINTS_PER_INCH, type Box, type PageFormat, type PhotoFrame } from './geometry.js';
 import { drawLine, layOutText, type TextStyle } from './textLayout.js';
 
@@ -98,9 +98,9 @@ export function createCanvas(options: {
         (photo.width ?? 1) / width,
         (photo.height ?? 1) / height,
       );
-      const image = await sharp(photoPaths[photo.id])
+      const source = await openOriginal(photoPaths[photo.id] ?? '');
+      const image = await source
         .resize(Math.ceil(width * pixelsPerPoint), Math.ceil(height * pixelsPerPoint))
-        .flatten({ background: 'white' })
         .jpeg({ quality: jpegQuality })
         .toBuffer();
       pdf.image(image, x, y, { width, height });
