@@ -1,4 +1,5 @@
 import { chooseFiles, expect, findText, navigateTo, SAMPLE_PHOTO_PATH, tapButton, test } from '../support/fixtures';
+import { getInstantInDays } from '../support/premium';
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
 
@@ -164,4 +165,23 @@ test.describe('with a photo at the end of the editor', () => {
 
     await expect.poll(() => listBlocks(page)).toEqual(['Before', '']);
   });
+});
+
+test('a reader confirms before admitting a descendant after the owner’s death', async ({ server, openApp }) => {
+  const rose = await server.createMember('Rose');
+  const emma = await server.createMember('Emma', { familyId: rose.familyId });
+  const addChild = (parent, relative) =>
+    parent.api.post(`/api/people/${parent.personId}/relatives`, { relation: 'child', relative });
+  await addChild(rose, { personId: emma.personId });
+  await rose.api.post(`${rose.familyPath}/journals`, { title: 'For later', bodyHtml: '', visibility: 'descendants' });
+  await emma.api.post(`/api/people/${rose.personId}/death-report`, { deathDate: '2024' });
+  await server.setClock(getInstantInDays(31));
+  await addChild(emma, { name: 'Ivy', kind: 'placeholder' });
+  const page = await openApp(emma);
+  await navigateTo(page, 'AccessRequests');
+
+  await tapButton(page, 'Let Ivy read it');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Let Ivy read it' }).click();
+
+  await expect(findText(page, 'Ivy is now a reader.')).toBeVisible();
 });

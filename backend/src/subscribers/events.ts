@@ -1,6 +1,6 @@
 import type { FastifyPluginAsync } from 'fastify';
 import { coHostsAdded, eventChanged, eventReminderJob, guestsInvited, rsvpChanged } from '../services/events/events.js';
-import { appointSuccessorHosts } from '../services/events/hostSuccession.js';
+import { appointHostJob, appointSuccessorHost, reviewHostedEvents } from '../services/events/hostSuccession.js';
 import {
   notifyInvitedGuests,
   notifyAddedCoHosts,
@@ -19,11 +19,10 @@ const eventSubscribers: FastifyPluginAsync = async ({ context }) => {
   jobs.subscribe(coHostsAdded, 'notifyCoHosts', (payload) => notifyAddedCoHosts(context, payload));
   jobs.subscribe(eventChanged, 'notifyGuests', (payload) => notifyEventChange(context, payload));
   jobs.subscribe(rsvpChanged, 'notifyHostsOrGuest', (payload) => notifyRsvpChange(context, payload));
-  jobs.subscribe(memberLeft, 'appointHosts', ({ userId, familyId }) =>
-    appointSuccessorHosts(context, userId, familyId),
-  );
-  jobs.subscribe(deathFinalized, 'appointHosts', ({ holderId, familyId }) => {
-    if (holderId) appointSuccessorHosts(context, holderId, familyId);
+  jobs.handleInTransaction(appointHostJob, ({ eventId }) => appointSuccessorHost(context, eventId));
+  jobs.subscribe(memberLeft, 'appointHosts', ({ userId }) => reviewHostedEvents(context, userId));
+  jobs.subscribe(deathFinalized, 'appointHosts', ({ holderId }) => {
+    if (holderId) reviewHostedEvents(context, holderId);
   });
 };
 

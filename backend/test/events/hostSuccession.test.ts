@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { finalizeDeath } from '../people/support.js';
-import { createEvent, listNotificationKinds, setRsvp } from '../support/planning.js';
+import { createEvent, listNotificationKinds, purgeTestAccount, setRsvp } from '../support/planning.js';
 import { createTestFamily } from '../support/testApp.js';
 
 const leaveFamily = (member) => member.delete(`${member.familyPath}/members/${member.userId}`);
@@ -44,6 +44,16 @@ describe('the hosts of an event', () => {
     await leaveFamily(ben);
 
     expect(await renameEvent(ann, event)).toBe(403);
+  });
+
+  it('gain a guest when one of two has left and the other deletes their account', async () => {
+    const { app, ann, ben, cleo } = await createTestFamily();
+    const event = await createEvent(ben, { coHostIds: [cleo.userId] });
+    await leaveFamily(ben);
+
+    await purgeTestAccount(app, cleo);
+
+    expect(await renameEvent(ann, event)).toBe(200);
   });
 
   it('gain a guest when the only one dies', async () => {

@@ -63,3 +63,17 @@ describe('a death report of 1.2.0', () => {
     ]);
   });
 });
+
+describe('an event of 1.2.0', () => {
+  it.each([
+    ['ben', ['event']],
+    ['ann', []],
+  ])('hosted by %s after ben has left enqueues appointHostJob for %j', (hostId, expected) => {
+    const database = migrateRows(`
+      INSERT INTO events VALUES (1, 'event', 'family', NULL, 'Picnic', '', '', '', '', 'UTC', 0, '', '', 'all', 0, 0, '', '');
+      INSERT INTO event_hosts (event_id, user_id) VALUES ('event', '${hostId}');
+      UPDATE people SET former_user_id = user_id, user_id = NULL WHERE id = 'ben'`);
+
+    expect(database.pluck(`SELECT payload ->> 'eventId' FROM jobs WHERE type = 'event.appointHost'`)).toEqual(expected);
+  });
+});

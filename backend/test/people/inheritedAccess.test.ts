@@ -78,6 +78,15 @@ describe('a provisional guardian', () => {
 
     expect((await ann.get(trip.path)).status).toBe(expected);
   });
+
+  it('can edit the child’s booking on a trip of their own', async () => {
+    const { ann, ben, familyPath } = await createTestFamily();
+    const child = { personId: await createProfile(ben, 'Child', 'child') };
+    await ann.delete(`${familyPath}/members/${ben.userId}`);
+    const trip = await createTrip(ann, [ann, child]);
+
+    expect(await createTripItem(ann, trip, { personIds: [child.personId] })).toMatchObject({ canEdit: true });
+  });
 });
 
 describe('taking over a placeholder', () => {

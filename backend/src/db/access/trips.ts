@@ -1,4 +1,4 @@
-import { canSeeSecretsOf, isFamilyMember, isUserVisible } from './conditions.js';
+import { canActFor, canSeeSecretsOf, isFamilyMember, isUserVisible } from './conditions.js';
 
 /** True for a traveller, and for the guardian of one. */
 export const IS_TRAVELLER = `EXISTS (SELECT 1 FROM trip_travellers
@@ -13,7 +13,7 @@ export const IS_TRIP_VISIBLE = `${isFamilyMember('trips.family_id')}
 
 /** True for a booking of the viewer, or of a profile that they manage. */
 export const IS_OWN_TRIP_ITEM = `EXISTS (SELECT 1 FROM trip_item_people
-  WHERE trip_item_id = trip_items.id AND ${canSeeSecretsOf('trip_item_people.person_id')})`;
+  WHERE trip_item_id = trip_items.id AND ${canActFor('trip_item_people.person_id')})`;
 
 /** A block with its author does not hide a booking from the people on it. */
 export const IS_TRIP_ITEM_UNBLOCKED = `(${isUserVisible('trip_items.author_id')} OR ${IS_OWN_TRIP_ITEM})`;

@@ -7,10 +7,14 @@ import {
   type EventRow,
 } from '../../db/repositories/events.js';
 import { listLivingMembers } from '../../db/repositories/people.js';
+import { defineJob } from '../../jobs/definitions.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';
 import { isPastEvent, loadGuests } from './eventAccess.js';
 import { listGuestViewerIds } from './guests.js';
+
+/** A migration enqueues it by name. */
+export const appointHostJob = defineJob<{ eventId: string }>('event.appointHost');
 
 const ANSWER_ORDER = ['yes', 'maybe', 'none', 'no'];
 
@@ -26,30 +30,34 @@ function selectSuccessorId(context: Context, event: EventRow, adminIds: string[]
   return guests.map(({ userId }) => userId ?? '').find((userId) => viewerIds.includes(userId));
 }
 
-/** Adds a host to each upcoming event of `userId` in `familyId` that has no living member among its hosts. */
-export function appointSuccessorHosts(context: Context, userId: string, familyId: string): void {
+/** Adds a host to `eventId` if it is upcoming and has no living member among its hosts. */
+export function appointSuccessorHost(context: Context, eventId: string): void {
   const { database } = context;
+  const event = findEvent(database, eventId);
+  if (!event || event.isCancelled || isPastEvent(context, event)) return;
+  const { familyId } = event;
   const members = listLivingMembers(database, familyId);
-  const adminIds = members.filter(({ isAdmin }) => isAdmin).map((admin) => admin.userId);
-  for (const eventId of listHostedEventIds(database, userId)) {
-    const event = findEvent(database, eventId);
-    if (event?.familyId !== familyId || event.isCancelled || isPastEvent(context, event)) continue;
-    const hostIds = listHostIds(database, eventId);
-    if (members.some((member) => hostIds.includes(member.userId))) continue;
-    const successorId = selectSuccessorId(context, event, adminIds);
-    if (!successorId) continue;
+  const hostIds = listHostIds(database, eventId);
+  if (members.some(({ userId }) => hostIds.includes(userId))) return;
+  const adminIds = members.filter(({ isAdmin }) => isAdmin).map(({ userId }) => userId);
+  const successorId = selectSuccessorId(context, event, adminIds);
+  if (!successorId) return;
 
-    const resource = { type: 'event', id: eventId } as const;
-    announceChange(context, resource);
-    replaceHosts(database, eventId, [...hostIds, successorId]);
-    notifyUsers(context, {
-      kind: 'eventHostAppointed',
-      group: 'events',
-      isMandatory: true,
-      familyId,
-      recipientIds: [successorId],
-      source: resource,
-      target: resource,
-    });
-  }
+  const resource = { type: 'event', id: eventId } as const;
+  announceChange(context, resource);
+  replaceHosts(database, eventId, [...hostIds, successorId]);
+  notifyUsers(context, {
+    kind: 'eventHostAppointed',
+    group: 'events',
+    isMandatory: true,
+    familyId,
+    recipientIds: [successorId],
+    source: resource,
+    target: resource,
+  });
+}
+
+/** Enqueues `appointHostJob` for each event that `userId` hosts. */
+export function reviewHostedEvents({ database, jobs }: Context, userId: string): void {
+  for (const eventId of listHostedEventIds(database, userId)) jobs.enqueue(appointHostJob, { eventId });
 }

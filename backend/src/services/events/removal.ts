@@ -23,6 +23,7 @@ import {
 } from './eventAccess.js';
 import { eventChanged } from './events.js';
 import { listGuestViewerIds } from './guests.js';
+import { reviewHostedEvents } from './hostSuccession.js';
 import { getEvent } from './presentEvent.js';
 import { cancelReminder } from './reminders.js';
 
@@ -74,6 +75,7 @@ export function deleteEvent(context: Context, userId: string, eventId: string): 
 /** Removes `userId` from the hosts of each event, and deletes those without another host. Call it before `markUserDeleted`. */
 export function releaseHostedEvents(context: Context, userId: string): void {
   const { database } = context;
+  reviewHostedEvents(context, userId);
   for (const eventId of listHostedEventIds(database, userId)) {
     const otherHostIds = listHostIds(database, eventId).filter((id) => id !== userId);
     if (otherHostIds.length === 0) removeEvent(context, eventId, userId);

@@ -2,17 +2,17 @@ import type { Context } from '../../context.js';
 import { findPerson } from '../../db/repositories/people.js';
 import { deleteTripItemPerson, listSoleBookings, type TripItemSummary } from '../../db/repositories/tripItems.js';
 import { listTravellerIds, replaceTravellers, type StoredTrip } from '../../db/repositories/trips.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, createForbiddenError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import { applyListEdit, type ListEdit } from '../../shared/listEdits.js';
 import { notifyPlanRemoval } from '../calendar/removalNotices.js';
-import { requireActablePerson, requireFamilyPerson, requireMember } from '../families/members.js';
+import { listSecretViewerIds, requireActablePerson, requireFamilyPerson, requireMember } from '../families/members.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';
 import { assertListWithinLimit } from '../writes/listEdits.js';
 import { travellerLeft, travellersAdded } from './events.js';
 import { discardTripItem, listOtherRepresentativeIds } from './removal.js';
-import { requireEditableTrip, requireOwnPersonAmong, requireVisibleTrip } from './tripAccess.js';
+import { requireEditableTrip, requireVisibleTrip } from './tripAccess.js';
 
 /** Removes `personId` from `tripId` and its bookings. Deletes and returns the bookings with no other person. */
 export function removeTraveller(context: Context, tripId: string, personId: string): TripItemSummary[] {
@@ -45,7 +45,9 @@ export function saveTravellers(context: Context, userId: string, trip: StoredTri
   const addedIds = personIds.filter((id) => !previousIds.includes(id));
   assertListWithinLimit('travellerPersonIds', personIds, LIMITS.selectedPeopleCount);
   addedIds.forEach((id) => requireFamilyPerson(context, trip.familyId, id));
-  requireOwnPersonAmong(context, userId, personIds);
+  if (!personIds.some((personId) => listSecretViewerIds(context, personId).includes(userId))) {
+    throw createForbiddenError('travellerPersonIds would include no Person whose trips the caller can see.');
+  }
 
   for (const personId of previousIds.filter((id) => !personIds.includes(id))) {
     removeAndNotifyTraveller(context, userId, trip, personId);

@@ -3,7 +3,7 @@ import type { TripItemRow } from '../../db/repositories/tripItems.js';
 import { findVisibleTrip, type TripRow } from '../../db/repositories/trips.js';
 import { createForbiddenError, createNotFoundError } from '../../errors.js';
 import type { TripItem } from '../../schemas/trips.js';
-import { listSecretViewerIds } from '../families/members.js';
+import { listRepresentativeIds } from '../families/members.js';
 
 export function requireVisibleTrip({ database }: Context, userId: string, tripId: string): TripRow {
   const trip = findVisibleTrip(database, { viewerId: userId, id: tripId });
@@ -19,7 +19,7 @@ export function requireEditableTrip(context: Context, userId: string, tripId: st
 
 /** Throws unless `userId` can act for one of `personIds`; otherwise the caller could not edit the saved row. */
 export function requireOwnPersonAmong(context: Context, userId: string, personIds: string[]): void {
-  if (!personIds.some((personId) => listSecretViewerIds(context, personId).includes(userId))) {
+  if (!personIds.some((personId) => listRepresentativeIds(context, personId).includes(userId))) {
     throw createForbiddenError('The person ids include neither the caller nor a profile that they manage.');
   }
 }
