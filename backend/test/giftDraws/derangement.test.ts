@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { connectPair, createDerangement } from '../../src/services/giftDraws/derangement.js';
+import { completeMatches, createDerangement } from '../../src/services/giftDraws/derangement.js';
 
 const createIds = (count) => Array.from({ length: count }, (_item, index) => String(index));
 const excludeNoPair = () => false;
@@ -82,19 +82,41 @@ describe('createDerangement', () => {
   });
 });
 
-describe('connectPair', () => {
+describe('completeMatches', () => {
+  const complete = (personIds, matches, isExcluded = excludeNoPair) =>
+    completeMatches([...personIds], new Map(Object.entries(matches)), { isExcluded });
+
   it('changes no other match when the two can be matched directly', () => {
-    const matches = new Map(Object.entries({ C: 'D', D: 'A' }));
-
-    const changes = connectPair(matches, { giverId: 'A', receiverId: 'C' }, { isExcluded: excludeNoPair });
-
-    expect(Object.fromEntries(changes)).toEqual({ A: 'C' });
+    expect(Object.fromEntries(complete('ACD', { C: 'D', D: 'A' }))).toEqual({ A: 'C' });
   });
 
-  it('returns undefined when no single swap satisfies the rules', () => {
-    const matches = new Map(Object.entries({ B: 'C', C: 'B' }));
+  it('changes one match to insert a new participant', () => {
+    expect(complete('ABCD', { B: 'C', C: 'D', D: 'B' }).size).toBe(2);
+  });
+
+  it('returns undefined when no draw satisfies the rules', () => {
     const isExcluded = (giverId, receiverId) => [giverId, receiverId].sort().join('') === 'AB';
 
-    expect(connectPair(matches, { giverId: 'A', receiverId: 'A' }, { isExcluded })).toBeUndefined();
+    expect(complete('ABC', { B: 'C', C: 'B' }, isExcluded)).toBeUndefined();
+  });
+
+  it('leaves a derangement after any removals whenever one exists', () => {
+    const ids = createIds(7);
+    const pairs = ids.flatMap((first) => ids.map((second) => first + second));
+    const property = fc.property(fc.subarray(ids), fc.subarray(pairs), fc.integer(), (keptIds, excludedPairs, seed) => {
+      const isExcluded = (giverId, receiverId) => excludedPairs.includes(giverId + receiverId);
+      const rules = { isExcluded, getRandomIndex: createSeededIndexSource(seed) };
+      const draw = [...(createDerangement(ids, rules) ?? [])];
+      const keptMatches = new Map(draw.filter((pair) => pair.every((id) => keptIds.includes(id))));
+
+      const changes = completeMatches(keptIds, keptMatches, rules);
+
+      expect(changes !== undefined).toBe(hasDerangement(keptIds, keptIds, isExcluded));
+      if (!changes) return;
+      const matches = new Map([...keptMatches, ...changes]);
+      expect([...matches.values()].sort()).toEqual(keptIds);
+      expect([...matches].filter(([giver, receiver]) => giver === receiver || isExcluded(giver, receiver))).toEqual([]);
+    });
+    fc.assert(property, { seed: 21, numRuns: 500 });
   });
 });

@@ -55,6 +55,18 @@ describe('removing givers', () => {
     await expectDerangement([ann, ben, dan], event);
   });
 
+  it('keeps the draw when every remaining giver loses their receiver', async () => {
+    const { app, ann, ben, cleo } = await createTestFamily();
+    const [lily, max, noah] = ['Lily', 'Max', 'Noah'].map((name) => addManagedProfile(app, ann, name));
+    const givers = [ann, lily, ben, max, cleo, noah];
+    const pairs = givers.map((giver, index) => [giver, givers[(index + 1) % givers.length]]);
+    const event = await createFixedDraw(app, ann, pairs);
+
+    await ann.patch(event.path, { guestPersonIds: { remove: [lily.personId, max.personId, noah.personId] } });
+
+    await expectDerangement([ann, ben, cleo], event);
+  });
+
   it('leaves a derangement of the remaining givers, or no draw if fewer than three remain', async () => {
     const { app, ann } = await createTestFamily();
     const children = Array.from({ length: 7 }, (_item, index) => addManagedProfile(app, ann, `Child ${index}`));

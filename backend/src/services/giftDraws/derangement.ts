@@ -55,23 +55,40 @@ export function createDerangement(personIds: string[], rules: DrawRules): Matche
 }
 
 /**
- * Joins a giver without a receiver to a receiver without a giver: directly, or else by swapping with
- * one of `matches`. Returns only the new and changed matches, or undefined when neither works.
+ * The shortest augmenting path from `giverId`: the fewest changes to `matches` that give them a receiver.
+ * Breadth-first, trying `receiverIds` in their order.
  */
-export function connectPair(
+function findAugmentingPath(
   matches: Matches,
-  { giverId, receiverId }: { giverId: string; receiverId: string },
+  giverId: string,
+  receiverIds: string[],
   rules: DrawRules,
 ): Matches | undefined {
-  if (canGive(rules, giverId, receiverId)) return new Map([[giverId, receiverId]]);
-  const swap = shuffleItems([...matches], rules).find(
-    ([otherGiverId, otherReceiverId]) =>
-      canGive(rules, giverId, otherReceiverId) && canGive(rules, otherGiverId, receiverId),
-  );
-  if (!swap) return undefined;
-  const [otherGiverId, otherReceiverId] = swap;
-  return new Map([
-    [giverId, otherReceiverId],
-    [otherGiverId, receiverId],
-  ]);
+  const giversByReceiver = new Map([...matches].map(([id, receiverId]) => [receiverId, id]));
+  // For each visited giver, the changes that take their receiver from them. Iteration includes entries added later.
+  const paths = new Map<string, Matches>([[giverId, new Map()]]);
+  for (const [id, path] of paths) {
+    for (const receiverId of receiverIds.filter((candidateId) => canGive(rules, id, candidateId))) {
+      const displacedId = giversByReceiver.get(receiverId);
+      if (displacedId === undefined) return new Map(path).set(id, receiverId);
+      if (!paths.has(displacedId)) paths.set(displacedId, new Map(path).set(id, receiverId));
+    }
+  }
+  return undefined;
+}
+
+/**
+ * Gives a receiver to each of `personIds` who has none in `matches`. Returns only the new and changed matches, or
+ * undefined when no draw of `personIds` exists.
+ */
+export function completeMatches(personIds: string[], matches: Matches, rules: DrawRules): Matches | undefined {
+  let changes: Matches = new Map();
+  for (const giverId of personIds.filter((id) => !matches.has(id))) {
+    // A match that has already changed is displaced first, because nobody has bought a gift for it.
+    const receiverIds = new Set([...changes.values(), ...shuffleItems(personIds, rules)]);
+    const path = findAugmentingPath(new Map([...matches, ...changes]), giverId, [...receiverIds], rules);
+    if (!path) return undefined;
+    changes = new Map([...changes, ...path]);
+  }
+  return changes;
 }

@@ -17,7 +17,7 @@ import { listRepresentativeIds } from '../families/members.js';
 import { announceChange } from '../writes/announceChange.js';
 import { createDerangement } from './derangement.js';
 import { matchesAssigned } from './events.js';
-import { createDrawImpossibleError, loadDrawRules, reassignGiver, saveMatches } from './matches.js';
+import { createDrawImpossibleError, loadDrawRules, reassignGivers, saveMatches } from './matches.js';
 import { removeGivers } from './repair.js';
 
 interface Participant {
@@ -92,7 +92,7 @@ export function runDraw(
   });
 }
 
-/** Inserts `personId` between the giver and the receiver of one existing match. */
+/** Inserts `personId` into one existing match, or changes more if the rules require it. */
 export function addParticipant(context: Context, userId: string, { eventId, personId }: Participant): Event {
   return context.database.transaction(() => {
     const event = requireHostedExchange(context, userId, eventId);
@@ -104,7 +104,7 @@ export function addParticipant(context: Context, userId: string, { eventId, pers
       requireParticipantCount(matches.length + 1);
       announceChange(context, { type: 'event', id: eventId });
       upsertMatch(context.database, { eventId, giverId: personId, receiverId: null });
-      if (!reassignGiver(context, event, personId, 'giftDrawJoined')) throw createDrawImpossibleError(eventId);
+      if (!reassignGivers(context, event, personId, 'giftDrawJoined')) throw createDrawImpossibleError(eventId);
     }
     return getEvent(context, userId, eventId);
   });

@@ -9,7 +9,7 @@ import {
 } from '../../db/repositories/giftDraws.js';
 import { ApiError } from '../../errors.js';
 import { announceChange } from '../writes/announceChange.js';
-import { connectPair, type DrawRules, type Matches } from './derangement.js';
+import { completeMatches, type DrawRules, type Matches } from './derangement.js';
 import { matchesAssigned } from './events.js';
 import { listGiverUserIds } from './notifications.js';
 
@@ -36,29 +36,29 @@ export function saveMatches({ database }: Context, eventId: string, matches: Mat
 }
 
 /**
- * Gives `giverId` a new receiver from those who have no other giver, changing at most one other match.
- * Returns false, having changed nothing, when the rules allow no such change.
+ * Gives a receiver to each giver who has none among the participants, and a new one to `giverId`, changing as few other
+ * matches as it can. Returns false, having changed nothing, when the rules allow no draw.
  * `kind` is the notification for `giverId`.
  */
-export function reassignGiver(
+export function reassignGivers(
   context: Context,
   event: EventRow,
-  giverId: string,
+  giverId?: string,
   kind: 'giftMatchChanged' | 'giftDrawJoined' = 'giftMatchChanged',
 ): boolean {
-  const rows = listMatches(context.database, event.id);
+  const eventId = event.id;
+  const rows = listMatches(context.database, eventId);
   const personIds = rows.map((row) => row.giverId);
-  const otherMatches: Matches = new Map(
-    rows.flatMap((row) => (row.giverId !== giverId && row.receiverId ? [[row.giverId, row.receiverId]] : [])),
+  const keptMatches: Matches = new Map(
+    rows.flatMap(({ giverId: id, receiverId }) =>
+      id !== giverId && receiverId && personIds.includes(receiverId) ? [[id, receiverId]] : [],
+    ),
   );
-  const takenIds = new Set(otherMatches.values());
-  const receiverId = personIds.find((personId) => !takenIds.has(personId));
-  const arePartnersExcluded = Boolean(findDraw(context.database, event.id)?.arePartnersExcluded);
+  const arePartnersExcluded = Boolean(findDraw(context.database, eventId)?.arePartnersExcluded);
   const rules = loadDrawRules(context, event, { personIds, arePartnersExcluded });
-  const changes = receiverId && connectPair(otherMatches, { giverId, receiverId }, rules);
+  const changes = completeMatches(personIds, keptMatches, rules);
   if (!changes) return false;
 
-  const eventId = event.id;
   const userIds = listGiverUserIds(context, [...changes.keys()]);
   announceChange(context, { type: 'event', id: eventId }, { isRecipient: (userId) => userIds.includes(userId) });
   saveMatches(context, eventId, changes);

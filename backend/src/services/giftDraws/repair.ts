@@ -5,13 +5,12 @@ import {
   deleteMatch,
   listDrawEventIds,
   listMatches,
-  upsertMatch,
 } from '../../db/repositories/giftDraws.js';
 import { LIMITS } from '../../limits.js';
 import { filterGuestsWithoutGuardian, isPastEvent, loadGuests } from '../events/eventAccess.js';
 import { withdrawNotifications } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';
-import { reassignGiver } from './matches.js';
+import { reassignGivers } from './matches.js';
 import { notifyDrawCancellation, notifyGiverRemoval } from './notifications.js';
 
 function cancelDraw(context: Context, event: EventRow, giverIds: string[]): void {
@@ -24,7 +23,7 @@ function cancelDraw(context: Context, event: EventRow, giverIds: string[]): void
 
 /**
  * Removes `personIds` from the draw and gives their givers new receivers. If too few participants remain, or the rules
- * allow no such change, deletes the draw, so that a host can run it again.
+ * allow no draw, deletes the draw, so that a host can run it again.
  */
 export function removeGivers(context: Context, event: EventRow, personIds: string[], actorId?: string): void {
   const { database } = context;
@@ -35,20 +34,9 @@ export function removeGivers(context: Context, event: EventRow, personIds: strin
     notifyGiverRemoval(context, event, giverId, actorId);
   }
 
-  const matches = listMatches(database, eventId);
-  const unmatchedIds = matches.flatMap(({ giverId, receiverId }) =>
-    receiverId === null || personIds.includes(receiverId) ? giverId : [],
-  );
-  unmatchedIds.forEach((giverId) => upsertMatch(database, { eventId, giverId, receiverId: null }));
-  const isRepaired =
-    matches.length >= LIMITS.minDrawParticipantCount &&
-    unmatchedIds.every((giverId) => reassignGiver(context, event, giverId));
-  if (!isRepaired)
-    cancelDraw(
-      context,
-      event,
-      matches.map(({ giverId }) => giverId),
-    );
+  const giverIds = listMatches(database, eventId).map(({ giverId }) => giverId);
+  const isRepaired = giverIds.length >= LIMITS.minDrawParticipantCount && reassignGivers(context, event);
+  if (!isRepaired) cancelDraw(context, event, giverIds);
 }
 
 /** Removes the givers who are no longer guests, or have no invited guardian. A past or cancelled event is left as it is. */

@@ -6,7 +6,7 @@ import type { GiftMatch } from '../../schemas/giftDraws.js';
 import { requireVisibleEvent } from '../events/eventAccess.js';
 import { listRepresentativeIds, requireActablePerson, requireMember } from '../families/members.js';
 import { announceChange } from '../writes/announceChange.js';
-import { createDrawImpossibleError, loadDrawRules, reassignGiver } from './matches.js';
+import { createDrawImpossibleError, loadDrawRules, reassignGivers } from './matches.js';
 import { repairDraw } from './repair.js';
 
 /** Hosts are recipients only for a first reveal, which changes their `revealedCount`. */
@@ -36,7 +36,7 @@ export function revealMatch(context: Context, userId: string, eventId: string, p
     // Since the draw, the receiver's profile may have been deleted or merged, or one of the two may have blocked the other.
     const blockRules = loadDrawRules(context, event, { personIds: [], arePartnersExcluded: false });
     if (drawnReceiverId === null || drawnReceiverId === giverId || blockRules.isExcluded(giverId, drawnReceiverId)) {
-      if (!reassignGiver(context, event, giverId)) throw createDrawImpossibleError(eventId);
+      if (!reassignGivers(context, event, giverId)) throw createDrawImpossibleError(eventId);
     }
 
     announceReveal(context, eventId, giverId);

@@ -28,7 +28,7 @@ export const giftDraws = {
   noLongerGoing: 'Isn’t marked as going',
   addTitle: 'Add {{name}} to the draw?',
   removeTitle: 'Remove {{name}} from the draw?',
-  addMessage: 'One other match changes. Only those two people are told.',
+  addMessage: 'Usually one other match changes. They’re told, and so is anyone whose match changes.',
   removeMessage:
     'They’re told, and so is anyone whose match changes. If the others can’t be matched, the draw is called off and you can draw again.',
   cancelMessage:
