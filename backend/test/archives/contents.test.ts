@@ -78,6 +78,74 @@ describe('the archive of a booking’s author', () => {
   });
 });
 
+describe('a former member’s archive', () => {
+  it('has their tree links, with the names as they were at the removal', async () => {
+    const { app, ann, ben, familyPath } = await createTestFamily();
+    const { body: ada } = await ben.post(`${familyPath}/people`, { name: 'Ada', kind: 'placeholder' });
+    await ben.post(`${familyPath}/relationships`, { type: 'parent', fromPersonId: ada.id, toPersonId: ben.personId });
+    await ann.delete(`${familyPath}/members/${ben.userId}`);
+
+    await ann.patch(`/api/people/${ada.id}`, { name: 'Renamed' });
+
+    expect(await readSection(app, ben, 'relationships')).toMatchObject([{ title: expect.stringContaining('Ada') }]);
+  });
+});
+
+describe('a former guardian’s archive', () => {
+  /** Ben edits Cleo's answer about Gran, whom Ann and he look after. */
+  async function createEditedChapter() {
+    const family = await createTestFamily();
+    const { ann, ben, cleo, familyPath } = family;
+    const subjectPersonId = await createProfile(ben, 'Gran', 'memorial');
+    const personPath = `/api/people/${subjectPersonId}`;
+    await ben.put(`${personPath}/guardians/${ann.userId}`);
+    const input = { promptId: 'work-day', subjectPersonId, text: 'Up at five. She drank gin.' };
+    const { body: answer } = await cleo.post(`${familyPath}/answers`, input);
+    const editChapter = (editor, title, section) =>
+      editor.patch(`${personPath}/biography/chapters/work`, { title, sections: [{ answerId: answer.id, ...section }] });
+    await editChapter(ben, 'The mill', { text: 'Up at four. She drank gin.' });
+    return { ...family, personPath, answer, editChapter };
+  }
+  const readWholeArchive = async (app, member) => Object.values(await readArchiveTexts(app, member)).join();
+
+  it('has their chapter edit after they give up the role', async () => {
+    const { app, ben, personPath } = await createEditedChapter();
+
+    const { status } = await ben.delete(`${personPath}/guardians/${ben.userId}`);
+
+    expect(status).toBeLessThan(300);
+    expect(await readSection(app, ben, 'biographyEdits')).toMatchObject([{ text: 'Up at four. She drank gin.' }]);
+  });
+
+  it('omits a section that a later editor rewrote and left out', async () => {
+    const { app, ann, ben, personPath, editChapter } = await createEditedChapter();
+    await ben.delete(`${personPath}/guardians/${ben.userId}`);
+
+    await editChapter(ann, 'The mill', { text: 'Rewritten.', isIncluded: false });
+
+    expect(await readWholeArchive(app, ben)).not.toContain('Rewritten');
+  });
+
+  it('has the chapter as it was at their removal from the family', async () => {
+    const { app, ann, ben, familyPath, editChapter } = await createEditedChapter();
+    await ann.delete(`${familyPath}/members/${ben.userId}`);
+
+    await editChapter(ann, 'Renamed', { text: 'Rewritten.' });
+
+    expect(await readSection(app, ben, 'biographyChapters')).toMatchObject([{ title: 'The mill' }]);
+    expect(await readSection(app, ben, 'biographyEdits')).toMatchObject([{ text: 'Up at four. She drank gin.' }]);
+  });
+
+  it('omits words that the answer’s author removed after their removal', async () => {
+    const { app, ann, ben, cleo, familyPath, answer } = await createEditedChapter();
+    await ann.delete(`${familyPath}/members/${ben.userId}`);
+
+    await cleo.patch(`/api/answers/${answer.id}`, { text: 'Up at five.' });
+
+    expect(await readWholeArchive(app, ben)).not.toContain('drank gin');
+  });
+});
+
 describe('the archive’s sections', () => {
   it('include a placeholder that the user added', async () => {
     const { app, ann, familyPath } = await createTestFamily();

@@ -45,6 +45,7 @@ const NOT_ARCHIVED = {
   'lists of other people': [
     'families',
     'guardians',
+    'chapter_editors',
     'post_viewers',
     'event_hosts',
     'event_guests',

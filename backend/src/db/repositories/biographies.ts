@@ -148,6 +148,10 @@ export function reviseChapter(database: Database, chapter: { id: string; title: 
   database.run('UPDATE biography_chapters SET title = :title, revision = revision + 1 WHERE id = :id', chapter);
 }
 
+export function insertChapterEditor(database: Database, editor: { chapterId: string; userId: string }): void {
+  database.run('INSERT OR IGNORE INTO chapter_editors (chapter_id, user_id) VALUES (:chapterId, :userId)', editor);
+}
+
 export function reviseChapterOfAnswer(database: Database, answerId: string): void {
   database.run(
     `UPDATE biography_chapters SET revision = revision + 1

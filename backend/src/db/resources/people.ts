@@ -1,3 +1,4 @@
+import { isFamilyMember } from '../access/conditions.js';
 import { IS_PERSON_VISIBLE, IS_PROFILE_OFFER_VISIBLE } from '../access/people.js';
 import type { ResourceDefinitions } from './definition.js';
 import { FAMILY_NAME, selectPersonName } from './fragments.js';
@@ -31,7 +32,8 @@ export const PERSON_RESOURCES = {
       },
       relationships: {
         table: 'relationships',
-        condition: `created_by = :userId AND family_id IN (SELECT family_id FROM people WHERE user_id = :userId)`,
+        condition: 'created_by = :userId',
+        access: isFamilyMember('relationships.family_id'),
         columns: `type AS relationshipType, ${selectPersonName('from_person_id')} AS fromName, ${selectPersonName('to_person_id')} AS toName,
       couple_status AS status`,
       },

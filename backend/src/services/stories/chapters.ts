@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.js';
 import {
   insertChapter,
+  insertChapterEditor,
   listChapters,
   listVisibleSections,
   reviseChapter,
@@ -117,6 +118,7 @@ export function updateChapter(
       }
       if (updateSection(context, chapter.id, row, section)) hasChanged = true;
     }
+    insertChapterEditor(context.database, { chapterId: chapter.id, userId });
     if (hasChanged) reviseChapter(context.database, { id: chapter.id, title });
   });
 }

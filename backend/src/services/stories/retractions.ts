@@ -1,4 +1,5 @@
 import type { Context } from '../../context.js';
+import { deleteArchiveSnapshots } from '../../db/repositories/archiveSections.js';
 import { findStoredSection, reviseChapterOfAnswer, upsertSection } from '../../db/repositories/biographies.js';
 import { defineJob } from '../../jobs/definitions.js';
 import { listRepresentativeIds } from '../families/members.js';
@@ -18,6 +19,7 @@ export function applyRetraction(context: Context, answerId: string): void {
 
   announceChange(context, biography);
   upsertSection(context.database, { ...section, text, sourceText: section.answerText });
+  if (text !== section.text) deleteArchiveSnapshots(context.database, 'biographyEdits', answerId);
   if (!section.isIncluded || text === section.text) return;
   reviseChapterOfAnswer(context.database, answerId);
   notifyUsers(context, {
