@@ -1,4 +1,5 @@
 import { searchAirports } from '../airports';
+import { MAJOR_AIRPORT_CODES } from '../majorAirports';
 import { searchZones } from '../zoneSearch';
 
 describe('searchAirports', () => {
@@ -9,6 +10,11 @@ describe('searchAirports', () => {
     [' lisbon ', 'LIS', 'Europe/Lisbon'],
     ['Sydney', 'SYD', 'Australia/Sydney'],
     ['São Paulo Guarulhos', 'GRU', 'America/Sao_Paulo'],
+    ['London', 'LHR', 'Europe/London'],
+    ['Chicago', 'ORD', 'America/Chicago'],
+    ['Rome', 'FCO', 'Europe/Rome'],
+    ['Dublin', 'DUB', 'Europe/Dublin'],
+    ['Athens', 'ATH', 'Europe/Athens'],
     ['heathrow', 'LHR', 'Europe/London'],
     ['ohare', 'ORD', 'America/Chicago'],
     ['O’Hare', 'ORD', 'America/Chicago'],
@@ -17,6 +23,10 @@ describe('searchAirports', () => {
     ['man', 'MAN', 'Europe/London'],
   ])('returns for %j first %s in %s', (searchText, iata, timezone) => {
     expect(searchAirports(searchText)[0]).toMatchObject({ iata, timezone });
+  });
+
+  it('finds each of MAJOR_AIRPORT_CODES', () => {
+    expect(MAJOR_AIRPORT_CODES.filter((code) => searchAirports(code)[0]?.iata !== code)).toEqual([]);
   });
 
   it.each(['', ' ', '()'])('returns nothing for %j', (searchText) => {
