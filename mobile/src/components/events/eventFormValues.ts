@@ -59,13 +59,18 @@ export function buildEventValues(event: Schemas['Event'], { me, findByUserId }: 
   };
 }
 
+/** An all-day span has the bounds that the server stores, so that any other time differs from them in an edit. */
 export function getEventSpan(values: Pick<EventFormValues, 'isAllDay' | 'start' | 'end'>): {
   startsAt: string;
   endsAt: string;
 } {
-  const getInstant = (zonedTime: ZonedTime): string =>
-    toInstant(values.isAllDay ? { ...zonedTime, time: '12:00' } : zonedTime);
-  return { startsAt: getInstant(values.start), endsAt: getInstant(values.end) };
+  const { isAllDay, start, end } = values;
+  if (!isAllDay) return { startsAt: toInstant(start), endsAt: toInstant(end) };
+  const nextMidnight = toInstant({ ...end, date: addCalendarDays(end.date, 1), time: '00:00' });
+  return {
+    startsAt: toInstant({ ...start, time: '00:00' }),
+    endsAt: new Date(Date.parse(nextMidnight) - 1).toISOString(),
+  };
 }
 
 export function buildEventInput(values: EventFormValues, { findPerson }: Directory): RequestBody<'createEvent'> {
@@ -81,6 +86,6 @@ export function buildEventInput(values: EventFormValues, { findPerson }: Directo
   };
 }
 
-export function hasEnded({ isAllDay, end }: EventFormValues): boolean {
-  return new Date(toInstant(isAllDay ? { ...end, time: '23:59' } : end)) < new Date();
+export function hasEnded(values: EventFormValues): boolean {
+  return new Date(getEventSpan(values).endsAt) < new Date();
 }
