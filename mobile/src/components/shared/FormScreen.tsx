@@ -25,10 +25,16 @@ export function FormScreen<Values extends FieldValues, Result>(props: FormScreen
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty);
   const [saveError, setSaveError] = useState<unknown>();
+  const [isConfirming, setIsConfirming] = useState(false);
 
   async function saveValues(values: Values): Promise<void> {
     const confirmation = getConfirmation?.(values);
-    if (confirmation && !(await confirm(confirmation))) return;
+    if (confirmation) {
+      setIsConfirming(true);
+      const isConfirmed = await confirm(confirmation);
+      setIsConfirming(false);
+      if (!isConfirmed) return;
+    }
     try {
       const result = await onSubmit(values);
       allowLeaving();
@@ -45,7 +51,7 @@ export function FormScreen<Values extends FieldValues, Result>(props: FormScreen
       ) : (
         <ErrorNotice error={saveError} />
       )}
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={() => form.handleSubmit(saveValues)()} />
+      <Button label={submitLabel} isLoading={isSubmitting && !isConfirming} onPress={() => form.handleSubmit(saveValues)()} />
     </>
   );
   return (

@@ -42,6 +42,7 @@ export const giftDraws = {
   ownMatch: 'Your match',
   managedMatch: '{{name}}’s match',
   wrappedTitle: 'Who could it be?',
+  changedTitle: 'This match has changed',
   wrappedMessage: 'Make sure nobody is peeking.',
   afterUnwrapping: 'Once it’s open, you’ll see their wish lists and the family’s gift ideas.',
   unwrapNow: 'Unwrap it',

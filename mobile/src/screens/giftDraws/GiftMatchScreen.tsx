@@ -82,7 +82,7 @@ function Match({ event: { id: eventId, budgetNote }, personId, title, state }: M
           <Text variant="heading" color="onCelebration" align="center" aria-live="polite">
             {receiverId
               ? t(isOwnMatch ? 'giftDraws.ownReceiver' : 'giftDraws.managedReceiver', names)
-              : t('giftDraws.wrappedTitle')}
+              : t(state === 'changed' ? 'giftDraws.changedTitle' : 'giftDraws.wrappedTitle')}
           </Text>
           <Text color="textMuted" align="center">
             {t(receiverId ? 'giftDraws.keepSecret' : 'giftDraws.wrappedMessage')}

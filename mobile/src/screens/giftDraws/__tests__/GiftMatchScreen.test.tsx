@@ -35,5 +35,6 @@ describe('GiftMatchScreen', () => {
     await removeReceiver();
 
     expect(await screen.findByRole('button', { name: 'Unwrap it' })).toBeOnTheScreen();
+    expect(screen.getByText('This match has changed')).toBeOnTheScreen();
   });
 });
