@@ -112,3 +112,9 @@ export function useApiPages<Id extends QueryId>(
     placeholderData: getPlaceholder as never,
   });
 }
+
+/** The items that this phone's unsent writes add to a paged list, whether or not the list has loaded. */
+export function useUnsentItems<Id extends QueryId>(operationId: Id, request: ApiRequest<Id>): PageItem<Id>[] {
+  const { applyQueue } = useQueuedView(operationId, request) as QueuedView<Page<PageItem<Id>>>;
+  return useMemo(() => applyQueue(EMPTY_PAGE).items, [applyQueue]);
+}

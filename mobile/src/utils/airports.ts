@@ -30,7 +30,12 @@ function sortByProminence(airports: Airport[]): Airport[] {
       cityCount: countsByCity.get(getCityKey(airport)) ?? 0,
       nameScore: scoreName(airport),
     }))
-    .sort((first, second) => second.majorScore - first.majorScore || second.cityCount - first.cityCount || second.nameScore - first.nameScore)
+    .sort(
+      (first, second) =>
+        second.majorScore - first.majorScore ||
+        second.cityCount - first.cityCount ||
+        second.nameScore - first.nameScore,
+    )
     .map(({ airport }) => airport);
 }
 

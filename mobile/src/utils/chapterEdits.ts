@@ -5,8 +5,24 @@ type ChapterChanges = RequestBody<'updateChapter'>;
 
 export interface ChapterFormValues {
   title: string;
-  sections: { answerId: string; isIncluded: boolean; text: string; isOfferSettled: boolean }[];
+  sections: {
+    answerId: string;
+    isIncluded: boolean;
+    text: string;
+    isOfferSettled: boolean;
+    /** What the editor had typed before someone else changed the section's text. It is shown, and never sent. */
+    unsavedText?: string;
+  }[];
 }
+
+/** An editor's unsaved work, without the chapter that it applies to. */
+export interface ChapterDraft {
+  changes: ChapterChanges;
+  /** The `unsavedText` of each section that has one, by answer id. */
+  unsavedTexts: Record<string, string>;
+}
+
+export const EMPTY_CHAPTER_DRAFT: ChapterDraft = { changes: {}, unsavedTexts: {} };
 
 export function buildChapterForm({ title, sections }: Chapter): ChapterFormValues {
   return {
@@ -36,14 +52,28 @@ export function diffChapter(chapter: Chapter, values: ChapterFormValues): Chapte
   return { ...(values.title !== opened.title && { title: values.title }), ...(sections.length > 0 && { sections }) };
 }
 
-/** The form for `latest`, with the edits in `values` to every section whose text is the same as in `opened`. */
-export function rebaseChapterForm(opened: Chapter, latest: Chapter, values: ChapterFormValues): ChapterFormValues {
-  const { title = latest.title, sections = [] } = diffChapter(opened, values);
+export function buildChapterDraft(chapter: Chapter, values: ChapterFormValues): ChapterDraft {
+  const entries = values.sections.flatMap(({ answerId, unsavedText }) =>
+    unsavedText ? [[answerId, unsavedText]] : [],
+  );
+  return { changes: diffChapter(chapter, values), unsavedTexts: Object.fromEntries(entries) };
+}
+
+export function isEmptyChapterDraft({ changes, unsavedTexts }: ChapterDraft): boolean {
+  return Object.keys({ ...changes, ...unsavedTexts }).length === 0;
+}
+
+/** The form for `chapter` with `changes` applied. A text whose `base` is outdated becomes the section's `unsavedText`. */
+export function restoreChapterForm(chapter: Chapter, { changes, unsavedTexts }: ChapterDraft): ChapterFormValues {
   return {
-    title,
-    sections: buildChapterForm(latest).sections.map((section) => {
-      const { base, ...changes } = sections.find(({ answerId }) => answerId === section.answerId) ?? {};
-      return base && base.text !== section.text ? section : { ...section, ...changes };
+    title: changes.title ?? chapter.title,
+    sections: buildChapterForm(chapter).sections.map((section) => {
+      const edit = changes.sections?.find(({ answerId }) => answerId === section.answerId);
+      const { isIncluded = section.isIncluded, text = section.text, isOfferSettled = false, base } = edit ?? {};
+      const isOutdated = text !== section.text && base?.text !== section.text;
+      return isOutdated
+        ? { ...section, isIncluded, unsavedText: text }
+        : { ...section, isIncluded, text, isOfferSettled, unsavedText: unsavedTexts[section.answerId] };
     }),
   };
 }

@@ -84,5 +84,8 @@ export function insertArchiveSnapshots(database: Database, userId: string): void
 
 /** Deletes every user's snapshot of the record `recordId`. */
 export function deleteArchiveSnapshots(database: Database, section: ArchiveSectionName, recordId: string): void {
-  database.run('DELETE FROM archive_snapshots WHERE section = :section AND record_id = :recordId', { section, recordId });
+  database.run('DELETE FROM archive_snapshots WHERE section = :section AND record_id = :recordId', {
+    section,
+    recordId,
+  });
 }

@@ -1,11 +1,6 @@
 import type { Context } from '../../context.js';
 import { findEvent, type EventRow } from '../../db/repositories/events.js';
-import {
-  deleteDraw,
-  deleteMatch,
-  listDrawEventIds,
-  listMatches,
-} from '../../db/repositories/giftDraws.js';
+import { deleteDraw, deleteMatch, listDrawEventIds, listMatches } from '../../db/repositories/giftDraws.js';
 import { LIMITS } from '../../limits.js';
 import { filterGuestsWithoutGuardian, isPastEvent, loadGuests } from '../events/eventAccess.js';
 import { withdrawNotifications } from '../notifications/notify.js';

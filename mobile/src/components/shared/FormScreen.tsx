@@ -51,7 +51,11 @@ export function FormScreen<Values extends FieldValues, Result>(props: FormScreen
       ) : (
         <ErrorNotice error={saveError} />
       )}
-      <Button label={submitLabel} isLoading={isSubmitting && !isConfirming} onPress={() => form.handleSubmit(saveValues)()} />
+      <Button
+        label={submitLabel}
+        isLoading={isSubmitting && !isConfirming}
+        onPress={() => form.handleSubmit(saveValues)()}
+      />
     </>
   );
   return (

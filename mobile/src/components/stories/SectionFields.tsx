@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../api/limits.generated';
@@ -21,6 +21,7 @@ export function SectionFields({ control, index, section, subjectName, onReplaceT
   const { t } = useTranslation();
   const { field } = useController({ control, name: `sections.${index}.isIncluded` });
   const { field: settledField } = useController({ control, name: `sections.${index}.isOfferSettled` });
+  const unsavedText = useWatch({ control, name: `sections.${index}.unsavedText` });
   const { heading, state, newerText } = section;
   const isNew = state === 'offered' && !settledField.value;
   const settleOffer = (): void => settledField.onChange(true);
@@ -51,6 +52,12 @@ export function SectionFields({ control, index, section, subjectName, onReplaceT
         ) : (
           <Text color="textMuted">{section.text}</Text>
         )}
+        {unsavedText ? (
+          <Card background="celebrationTint">
+            <Text variant="label">{t('stories.editor.unsavedText')}</Text>
+            <Text selectable>{unsavedText}</Text>
+          </Card>
+        ) : null}
         {isNew && !field.value && (
           <Button label={t('stories.editor.leaveOut')} size="small" variant="outline" onPress={settleOffer} />
         )}

@@ -1,6 +1,6 @@
 import type { Schemas } from '../../api/types';
 import { matchesAnswerFilter } from '../../sync/features/stories';
-import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '../useApiQuery';
+import { useApiPages, useApiQuery, useUnsentItems, type ApiQuery, type PagedQuery } from '../useApiQuery';
 import { useMembership } from '../useSession';
 import { useEdit, useWrite, type Edit, type Write } from '../useWrite';
 
@@ -33,13 +33,15 @@ export function useAnswer(answerId: string): ApiQuery<'getAnswer'> {
   return useApiQuery('getAnswer', { path: { answerId } });
 }
 
-/** While `query` has no data, as when offline, `answers` are the matches among the family's latest answers. */
+/** While `query` has no data, `answers` are the matches among the family's latest answers, or else the unsent ones. */
 export function usePromptAnswers(filter: { promptId: string; subjectPersonId?: string }): {
   query: PagedQuery<Schemas['Answer']>;
   answers: Schemas['Answer'][] | undefined;
 } {
+  const { familyId } = useMembership();
   const query = useAnswers(filter);
-  const latestMatches = useAnswers().data?.filter((answer) => matchesAnswerFilter(answer, filter)) ?? [];
+  const unsentAnswers = useUnsentItems('listAnswers', { path: { familyId }, query: filter });
+  const latestMatches = useAnswers().data?.filter((answer) => matchesAnswerFilter(answer, filter)) ?? unsentAnswers;
   return { query, answers: query.data ?? (latestMatches.length > 0 ? latestMatches : undefined) };
 }
 

@@ -111,7 +111,9 @@ export const stories = {
     approvalsNotice: 'If you change this chapter, it will need approving again.',
     leaveOut: 'Leave it out',
     keepText: 'Keep the version above',
-    loadLatest: 'Use the new text where it changed',
+    loadLatest: 'Show the new text beside mine',
+    unsavedText: 'The text above changed while you were editing. Copy what you still need from your version:',
+    discardDraft: 'Discard draft',
   },
   errors: {
     CHAPTER_CHANGED: 'This chapter has changed since you opened it.',

@@ -1,44 +1,65 @@
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
 import { LIMITS } from '../../api/limits.generated';
+import type { Schemas } from '../../api/types';
 import { SectionFields } from '../../components/stories/SectionFields';
-import { Button, Card, ErrorNotice, FormTextField, Notice, Screen, SectionHeading } from '../../components/ui';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  FormTextField,
+  Notice,
+  Row,
+  Screen,
+  SectionHeading,
+  Text,
+} from '../../components/ui';
 import { useBiography, useBiographyChange } from '../../hooks/stories/useBiography';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useChapterForm } from '../../hooks/stories/useChapterForm';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
-import { buildChapterForm, diffChapter, rebaseChapterForm, type ChapterFormValues } from '../../utils/chapterEdits';
+import { diffChapter, type ChapterFormValues } from '../../utils/chapterEdits';
 
-export function ChapterEditorScreen({ route, navigation }: ScreenProps<'ChapterEditor'>): ReactNode {
+interface ChapterEditorProps extends ScreenProps<'ChapterEditor'> {
+  chapter: Schemas['BiographyChapter'];
+  onLoadChapter(chapter: Schemas['BiographyChapter']): void;
+}
+
+function ChapterEditor({ route, navigation, chapter, onLoadChapter }: ChapterEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { personId, subjectName, chapter } = route.params;
+  const { confirm } = useFeedback();
+  const { personId, subjectName } = route.params;
   const { theme, sections } = chapter;
   const latestChapter = useBiography(personId).data?.chapters.find((candidate) => candidate.theme === theme);
   const update = useBiographyChange('updateChapter');
-  const { control, handleSubmit, formState, setValue, getValues, reset } = useForm({
-    defaultValues: buildChapterForm(chapter),
-  });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const { form, hasDraft, clearDraft } = useChapterForm(personId, chapter);
+  const { control, handleSubmit, setValue } = form;
   const isOutdated = ['CHAPTER_CHANGED', 'NOT_FOUND'].includes(getErrorCode(update.error) ?? '');
 
   async function saveChapter(values: ChapterFormValues): Promise<void> {
     const body = diffChapter(chapter, values);
     if (Object.keys(body).length > 0 && !(await update.submit({ path: { personId, theme }, body }))) return;
-    allowLeaving();
+    clearDraft();
     navigation.goBack();
   }
 
-  function loadLatestChapter(): void {
-    if (!latestChapter) return;
-    reset(rebaseChapterForm(chapter, latestChapter, getValues()), { keepDefaultValues: true });
-    navigation.setParams({ chapter: latestChapter });
-    update.reset();
+  async function discardDraft(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    clearDraft();
+    navigation.goBack();
   }
 
   function replaceText(index: number, text: string): void {
-    setValue(`sections.${index}.text`, text, { shouldDirty: true });
-    setValue(`sections.${index}.isOfferSettled`, true, { shouldDirty: true });
+    setValue(`sections.${index}.text`, text);
+    setValue(`sections.${index}.isOfferSettled`, true);
   }
 
   return (
@@ -48,7 +69,19 @@ export function ChapterEditorScreen({ route, navigation }: ScreenProps<'ChapterE
         <>
           <ErrorNotice error={update.error} />
           {isOutdated && latestChapter && (
-            <Button label={t('stories.editor.loadLatest')} variant="secondary" onPress={loadLatestChapter} />
+            <Button
+              label={t('stories.editor.loadLatest')}
+              variant="secondary"
+              onPress={() => onLoadChapter(latestChapter)}
+            />
+          )}
+          {hasDraft && (
+            <Row wrap gap="none" justify="space-between">
+              <Text variant="caption" maxFontSizeMultiplier={1.3} color="textMuted">
+                {t('stories.draftSaved')}
+              </Text>
+              <Button label={t('stories.editor.discardDraft')} size="small" variant="text" onPress={discardDraft} />
+            </Row>
           )}
           <Button label={t('common.save')} isLoading={update.isPending} onPress={handleSubmit(saveChapter)} />
         </>
@@ -76,5 +109,17 @@ export function ChapterEditorScreen({ route, navigation }: ScreenProps<'ChapterE
         />
       ))}
     </Screen>
+  );
+}
+
+export function ChapterEditorScreen(props: ScreenProps<'ChapterEditor'>): ReactNode {
+  const [{ chapter, loadCount }, setLoaded] = useState({ chapter: props.route.params.chapter, loadCount: 0 });
+  return (
+    <ChapterEditor
+      key={loadCount}
+      {...props}
+      chapter={chapter}
+      onLoadChapter={(latestChapter) => setLoaded({ chapter: latestChapter, loadCount: loadCount + 1 })}
+    />
   );
 }

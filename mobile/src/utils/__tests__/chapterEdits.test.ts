@@ -1,4 +1,4 @@
-import { buildChapterForm, diffChapter, rebaseChapterForm } from '../chapterEdits';
+import { buildChapterDraft, buildChapterForm, diffChapter, restoreChapterForm } from '../chapterEdits';
 
 const createChapter = (...texts) => ({
   title: 'Childhood',
@@ -19,12 +19,26 @@ describe('diffChapter', () => {
   });
 });
 
-describe('rebaseChapterForm', () => {
+describe('restoreChapterForm', () => {
+  const editedValues = buildChapterForm(createChapter('Rye bread', 'Deep snow'));
+  const draft = buildChapterDraft(createChapter('Bread', 'Snow'), editedValues);
+  const changedChapter = createChapter('Bread', 'Rain');
+
   it('keeps the edits of the sections that did not change', () => {
-    const values = buildChapterForm(createChapter('Rye bread', 'Deep snow'));
+    expect(restoreChapterForm(changedChapter, draft).sections.map(({ text }) => text)).toEqual(['Rye bread', 'Rain']);
+  });
 
-    const { sections } = rebaseChapterForm(createChapter('Bread', 'Snow'), createChapter('Bread', 'Rain'), values);
+  it('keeps the edit of a changed section as its unsavedText, also in the next draft', () => {
+    const nextDraft = buildChapterDraft(changedChapter, restoreChapterForm(changedChapter, draft));
 
-    expect(sections.map(({ text }) => text)).toEqual(['Rye bread', 'Rain']);
+    const { sections } = restoreChapterForm(changedChapter, nextDraft);
+
+    expect(sections.map(({ unsavedText }) => unsavedText)).toEqual([undefined, 'Deep snow']);
+  });
+
+  it('leaves no changes for a chapter that already has the edits', () => {
+    const savedChapter = createChapter('Rye bread', 'Deep snow');
+
+    expect(restoreChapterForm(savedChapter, draft)).toEqual(buildChapterForm(savedChapter));
   });
 });

@@ -7,10 +7,12 @@ describe('getEventSpan', () => {
     const noon = { date: '2031-06-20', time: '12:00', timeZone: 'UTC' };
     const times = { start: noon, end: noon };
 
-    expect(diffBodies(getEventSpan({ ...times, isAllDay: true }), getEventSpan({ ...times, isAllDay: false }))).toEqual({
-      startsAt: '2031-06-20T12:00:00.000Z',
-      endsAt: '2031-06-20T12:00:00.000Z',
-    });
+    expect(diffBodies(getEventSpan({ ...times, isAllDay: true }), getEventSpan({ ...times, isAllDay: false }))).toEqual(
+      {
+        startsAt: '2031-06-20T12:00:00.000Z',
+        endsAt: '2031-06-20T12:00:00.000Z',
+      },
+    );
   });
 
   it.each([

@@ -3,6 +3,7 @@ import { pressButton } from '../../../../test/interactions';
 import { AUDIO_BYTES } from '../../../../test/mediaFiles';
 import { mediaDevice } from '../../../../test/mediaMocks';
 import { createMember, renderApp } from '../../../../test/renderApp';
+import { ApiError } from '../../../api/errors';
 
 const promptId = 'childhood-kitchen';
 
@@ -70,6 +71,28 @@ describe('an answer that is written offline', () => {
 
     await screen.findByRole('button', { name: 'Write your answer' });
     expect(screen.queryByText('Bread')).toBeNull();
+  });
+});
+
+describe('a queued answer whose lists were never loaded', () => {
+  it('is offered for editing while the requests fail', async () => {
+    const ann = await createMember('Ann');
+    const { runtime, navigationRef } = await renderApp({ member: ann });
+    const callApi = runtime.api.call;
+    jest
+      .spyOn(runtime.api, 'call')
+      .mockImplementation((operationId, ...rest) =>
+        ['listAnswers', 'createAnswer'].includes(operationId)
+          ? Promise.reject(new ApiError('INTERNAL_ERROR', 'The server failed.', 500))
+          : callApi(operationId, ...rest),
+      );
+    act(() => navigationRef.navigate('Prompt', { promptId }));
+    await pressButton('Write your answer');
+    await userEvent.paste(await screen.findByLabelText('Your answer'), 'Bread');
+
+    await pressButton('Save answer');
+
+    expect(await screen.findByRole('button', { name: 'Edit your answer' })).toBeOnTheScreen();
   });
 });
 
@@ -180,5 +203,49 @@ describe('the chapter editor', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Marbles')).toBeOnTheScreen();
+  });
+
+  /** Ann changes the text of Ben's answer about her, and does not save it. */
+  async function editSection() {
+    const ann = await createMember('Ann');
+    const ben = await createMember('Ben', { familyId: ann.familyId });
+    const input = { promptId, subjectPersonId: ann.personId, text: 'Bread and gin' };
+    const { data: answer } = await ben.api.post(`${ann.familyPath}/answers`, input);
+    const params = { personId: ann.personId, theme: 'childhood' };
+    const app = await renderApp({ member: ann, route: 'BiographyChapter', params });
+    await pressButton('Edit');
+    await userEvent.paste(await screen.findByDisplayValue('Bread and gin'), 'Rye bread and gin');
+    return { ...app, editAnswer: (text) => ben.api.patch(`/api/answers/${answer.id}`, { text }) };
+  }
+
+  it('restores the text after a failed save and Back', async () => {
+    const { services } = await editSection();
+    act(() => services.network.setOnline(false));
+    await pressButton('Save');
+
+    await pressButton('Back');
+    await pressButton('Edit');
+
+    expect(await screen.findByDisplayValue('Rye bread and gin')).toBeOnTheScreen();
+  });
+
+  it('keeps no draft after a save', async () => {
+    const { runtime } = await editSection();
+
+    await pressButton('Save');
+
+    await screen.findByText('Rye bread and gin');
+    expect(runtime.drafts.getState().drafts).toEqual({});
+  });
+
+  it('shows the typed text beside a text that changed meanwhile', async () => {
+    const { editAnswer } = await editSection();
+    await editAnswer('Bread');
+    await pressButton('Save');
+
+    await pressButton('Show the new text beside mine');
+
+    expect(await screen.findByDisplayValue('Bread')).toBeOnTheScreen();
+    expect(screen.getByText('Rye bread and gin')).toBeOnTheScreen();
   });
 });
