@@ -24,7 +24,8 @@ export function followServer({ socket, refresher, synchronize, ...tools }: Follo
   socket.on('connect_error', tools.api.reachability.check);
   tools.api.reachability.store.subscribe(({ isServerReachable }) => {
     if (!isServerReachable) return;
-    if (!socket.connected) refresher.refreshAll();
+    // The socket can outlast an outage in which the refetches for its events failed.
+    refresher.refreshAll();
     synchronize();
   });
   // The server disconnects a revoked session; the account request then gets the 401 that signs out.

@@ -35,7 +35,6 @@ async function runSteps(model, seed) {
   }
   for (const phone of model.phones) {
     phone.network.lostResponseCount = 0;
-    phone.goOffline();
     await phone.goOnline();
     await phone.waitUntilSent();
   }

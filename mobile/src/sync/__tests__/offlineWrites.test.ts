@@ -136,6 +136,20 @@ describe('the feed', () => {
     expect(ann.requests).toEqual([`GET /api/posts/${post.id}`]);
   });
 
+  it('is fetched again after requests failed while the socket stayed connected', async () => {
+    const { ann, ben, feedRequest, publishPost } = await createFamily();
+    const readFeed = ann.open('listPosts', feedRequest, { isPaged: true });
+    await waitFor(() => expect(readFeed()).toBeDefined());
+    ann.network.isOnline = false;
+    await publishPost(ben);
+    const feed = ann.runtime.queryClient.getQueryCache().find({ queryKey: ['listPosts'], exact: false });
+    await waitFor(() => expect(feed.state.status).toBe('error'));
+
+    await ann.goOnline();
+
+    await waitFor(() => expect(listTexts(readFeed())).toEqual(['Hello']), { timeout: 5000 });
+  });
+
   it('drops the posts of a member who blocks the user', async () => {
     const { ann, ben, feedRequest, publishPost } = await createFamily();
     await publishPost(ben);
