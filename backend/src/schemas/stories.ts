@@ -115,6 +115,7 @@ export const chapterChangesSchema = z.object({
         isIncluded: z.boolean().optional(),
         text: answerTextSchema.optional(),
         base: createBaseSchema({ text: answerTextSchema }).optional(),
+        offeredText: answerTextSchema.optional().describe('The section’s newerText that the editor was shown.'),
         isOfferSettled: z.boolean().optional().describe('Ends the offer of a new or changed answer, taken or not.'),
       }),
     )

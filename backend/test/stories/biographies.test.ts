@@ -293,6 +293,20 @@ describe('pending offers', () => {
     expect(await biography.fetchChapter(ann, 'childhood')).toEqual(chapter);
   });
 
+  it.each([
+    ['Bread. And jam.', undefined],
+    ['Bread.', 'CHAPTER_CHANGED'],
+  ])('are taken while the answer is "%s" with the error %s', async (answerText, expectedCode) => {
+    const { ann, biography, answerId, chapter } = await createOffers();
+    const { text, newerText } = chapter.sections.find((section) => section.answerId === answerId);
+    await ann.patch(`/api/answers/${answerId}`, { text: answerText });
+    const section = { answerId, text: newerText, base: { text }, offeredText: newerText, isOfferSettled: true };
+
+    const { body } = await ann.patch(`${biography.path}/chapters/childhood`, { sections: [section] });
+
+    expect(body.code).toBe(expectedCode);
+  });
+
   it('end with isOfferSettled, which keeps the approvals', async () => {
     const { ann, biography, chapter } = await createOffers();
 

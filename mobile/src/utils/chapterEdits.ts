@@ -38,18 +38,17 @@ export function buildChapterForm({ title, sections }: Chapter): ChapterFormValue
 
 /** The fields of `values` that differ from `chapter`. It is empty for an untouched form. */
 export function diffChapter(chapter: Chapter, values: ChapterFormValues): ChapterChanges {
-  const opened = buildChapterForm(chapter);
   const sections = values.sections.flatMap(({ answerId, isIncluded, text, isOfferSettled }) => {
-    const section = opened.sections.find((candidate) => candidate.answerId === answerId);
+    const section = chapter.sections.find((candidate) => candidate.answerId === answerId);
     if (!section) return [];
     const changes = {
-      ...(isIncluded !== section.isIncluded && { isIncluded }),
-      ...(text !== section.text && { text, base: { text: section.text } }),
+      ...(isIncluded !== (section.state === 'included') && { isIncluded }),
+      ...(text !== section.text && { text, base: { text: section.text }, offeredText: section.newerText ?? undefined }),
       ...(isOfferSettled && { isOfferSettled }),
     };
     return Object.keys(changes).length > 0 ? [{ answerId, ...changes }] : [];
   });
-  return { ...(values.title !== opened.title && { title: values.title }), ...(sections.length > 0 && { sections }) };
+  return { ...(values.title !== chapter.title && { title: values.title }), ...(sections.length > 0 && { sections }) };
 }
 
 export function buildChapterDraft(chapter: Chapter, values: ChapterFormValues): ChapterDraft {
@@ -63,14 +62,15 @@ export function isEmptyChapterDraft({ changes, unsavedTexts }: ChapterDraft): bo
   return Object.keys({ ...changes, ...unsavedTexts }).length === 0;
 }
 
-/** The form for `chapter` with `changes` applied. A text whose `base` is outdated becomes the section's `unsavedText`. */
+/** The form for `chapter` with `changes` applied. A text whose `base` or `offeredText` is outdated becomes the section's `unsavedText`. */
 export function restoreChapterForm(chapter: Chapter, { changes, unsavedTexts }: ChapterDraft): ChapterFormValues {
   return {
     title: changes.title ?? chapter.title,
-    sections: buildChapterForm(chapter).sections.map((section) => {
+    sections: buildChapterForm(chapter).sections.map((section, index) => {
       const edit = changes.sections?.find(({ answerId }) => answerId === section.answerId);
       const { isIncluded = section.isIncluded, text = section.text, isOfferSettled = false, base } = edit ?? {};
-      const isOutdated = text !== section.text && base?.text !== section.text;
+      const isOfferOutdated = Boolean(edit?.offeredText) && edit?.offeredText !== chapter.sections[index]?.newerText;
+      const isOutdated = text !== section.text && (base?.text !== section.text || isOfferOutdated);
       return isOutdated
         ? { ...section, isIncluded, unsavedText: text }
         : { ...section, isIncluded, text, isOfferSettled, unsavedText: unsavedTexts[section.answerId] };

@@ -67,13 +67,14 @@ function needsMerge(row: SectionRow, { text, base }: SectionChanges): boolean {
   return text !== undefined && base?.text !== undefined && base.text !== (row.text ?? row.answerText);
 }
 
-/** Refuses an edit from an older `base` that would bring back words that the answer's author has removed since. */
+/** Refuses an edit from an older `base` or `offeredText` that would bring back words that the author has removed since. */
 function mergeSectionText(row: SectionRow, changes: SectionChanges): string {
-  const { text: edited, base } = changes;
+  const { text: edited, base, offeredText = '' } = changes;
   const current = row.text ?? row.answerText;
-  if (!needsMerge(row, changes)) return edited ?? current;
-  const text = mergeText({ field: 'text', maxLength: LIMITS.answerLength, current, edited, base: base?.text });
-  if (hasRemovedWord(text, base?.text ?? '', `${current} ${row.answerText}`)) {
+  const text = needsMerge(row, changes)
+    ? mergeText({ field: 'text', maxLength: LIMITS.answerLength, current, edited, base: base?.text })
+    : (edited ?? current);
+  if (text !== current && hasRemovedWord(text, `${base?.text ?? ''} ${offeredText}`, `${current} ${row.answerText}`)) {
     throw new ApiError(409, 'CHAPTER_CHANGED', `text has words that were removed from answer "${row.answerId}".`);
   }
   return text;

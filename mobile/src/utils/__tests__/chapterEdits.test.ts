@@ -17,6 +17,15 @@ describe('diffChapter', () => {
       sections: [{ answerId: 'answer-1', text: 'Ice', base: { text: 'Snow' } }],
     });
   });
+
+  it('names the newer text that an edited section was offered', () => {
+    const chapter = createChapter('Bread');
+    chapter.sections[0].newerText = 'Bread and jam';
+
+    const { sections } = diffChapter(chapter, buildChapterForm(createChapter('Bread and jam')));
+
+    expect(sections[0].offeredText).toBe('Bread and jam');
+  });
 });
 
 describe('restoreChapterForm', () => {
@@ -34,6 +43,14 @@ describe('restoreChapterForm', () => {
     const { sections } = restoreChapterForm(changedChapter, nextDraft);
 
     expect(sections.map(({ unsavedText }) => unsavedText)).toEqual([undefined, 'Deep snow']);
+  });
+
+  it('does not restore a text that was taken from a withdrawn offer', () => {
+    const offeringChapter = createChapter('Bread');
+    offeringChapter.sections[0].newerText = 'Bread and gin';
+    const offerDraft = buildChapterDraft(offeringChapter, buildChapterForm(createChapter('Bread and gin')));
+
+    expect(restoreChapterForm(createChapter('Bread'), offerDraft).sections[0].text).toBe('Bread');
   });
 
   it('leaves no changes for a chapter that already has the edits', () => {
