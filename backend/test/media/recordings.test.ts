@@ -26,6 +26,22 @@ describe('video and audio uploads', () => {
     expect(await Promise.all(tracks.map((track) => track.getCodec()))).toEqual(['avc', 'aac']);
   });
 
+  it('keeps the creation time of the movie header', async () => {
+    const { upload } = await createUploader();
+    const video = Buffer.from(GEOTAGGED_VIDEO);
+    video.writeUInt32BE((Date.UTC(2019, 6, 14, 16, 20) - Date.UTC(1904, 0, 1)) / 1000, video.indexOf('mvhd') + 8);
+
+    const media = await upload('video', video);
+
+    expect(media.takenAt).toBe('2019-07-14T16:20:00.000Z');
+  });
+
+  it('gives no time to a video whose header has none', async () => {
+    const { upload } = await createUploader();
+
+    expect((await upload('video', GEOTAGGED_VIDEO)).takenAt).toBeNull();
+  });
+
   it('stores a video without its location', async () => {
     const { app, upload } = await createUploader();
 

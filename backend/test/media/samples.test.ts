@@ -111,6 +111,14 @@ describe.runIf(SAMPLE_DIRECTORY)('files from real phones', () => {
     expect([media.width, media.height, await track.getRotation()]).toEqual([1080, 1920, 90]);
   });
 
+  it('reads the date tag of an iPhone video', async () => {
+    const { upload } = await createUploader();
+
+    const media = await upload('video', readSample('iphone-12-pro-hevc-gps.mov'));
+
+    expect(media.takenAt).toBe('2024-04-13T17:03:00.000Z');
+  });
+
   it('stores a MOV without its location', async () => {
     const { app, upload } = await createUploader();
 

@@ -21,6 +21,7 @@ import { ApiError } from '../../errors.js';
 import { defineWorkerTask } from '../../gateways/workerPool.js';
 import { createUnsupportedMediaError, runDecoder } from './errors.js';
 import type { ProcessedMedia, ProcessingRequest } from './files.js';
+import { readRecordingTime } from './recordingTime.js';
 
 interface RemuxRequest extends ProcessingRequest {
   kind: 'video' | 'audio';
@@ -62,10 +63,13 @@ function createFileTarget(file: FileHandle): StreamTarget {
   return new StreamTarget(new WritableStream({ write }), { chunked: true });
 }
 
-/**
- * Copies the video and audio tracks of `input`, but no tag or timed metadata track, since those contain the location.
- */
-async function copyTracks(input: Input, kind: RemuxRequest['kind'], outputFile: FileHandle): Promise<void> {
+/** Copies the video and audio tracks of `input`. Its tags and timed metadata tracks contain the location. */
+async function copyTracks(
+  input: Input,
+  kind: RemuxRequest['kind'],
+  outputFile: FileHandle,
+  date?: Date,
+): Promise<void> {
   const output = new Output({
     format: new Mp4OutputFormat({ fastStart: false }),
     target: createFileTarget(outputFile),
@@ -76,7 +80,7 @@ async function copyTracks(input: Input, kind: RemuxRequest['kind'], outputFile: 
     tracks: 'primary',
     video: { discard: kind === 'audio' },
     copy: { mode: 'forced' },
-    tags: {},
+    tags: { date },
     showWarnings: false,
   });
   const lostTrack = conversion.discardedTracks.find(({ reason }) => reason !== 'discarded_by_user')?.track;
@@ -95,8 +99,9 @@ async function measureDuration(path: string): Promise<number> {
 async function remuxInput(input: Input, request: RemuxRequest): Promise<ProcessedMedia> {
   const track = await requireMainTrack(input, request);
   const outputPath = join(request.outputDirectory, 'full');
+  const recordingTime = await readRecordingTime(input, request.sourcePath);
   const outputFile = await open(outputPath, 'w');
-  await copyTracks(input, request.kind, outputFile).finally(() => outputFile.close());
+  await copyTracks(input, request.kind, outputFile, recordingTime).finally(() => outputFile.close());
 
   const durationSec = await measureDuration(outputPath);
   const declaredEndSec = (await track.getDurationFromMetadata()) ?? 0;
@@ -108,6 +113,7 @@ async function remuxInput(input: Input, request: RemuxRequest): Promise<Processe
     mimeType: `${request.kind}/mp4`,
     bytes: (await stat(outputPath)).size,
     durationSec,
+    takenAt: recordingTime?.toJSON() ?? null,
     ...(track.isVideoTrack() && { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() }),
   };
 }

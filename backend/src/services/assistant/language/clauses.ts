@@ -28,7 +28,7 @@ const QUESTION_MARKER =
 
 export const ASIDE_PHRASES = [LEADING_ASIDE, TRAILING_ASIDE, QUALIFYING_WORD, HARMLESS_NEGATION];
 
-/** The words of each clause of a text. */
+/** Returns the word list of each clause. */
 export function splitClauses(text: string): string[][] {
   return text
     .split(CLAUSE_PUNCTUATION)

@@ -19,7 +19,7 @@ function listIndexes({ startIndex, endIndex }: PhraseMatch): number[] {
   return Array.from({ length: endIndex - startIndex }, (_, offset) => startIndex + offset);
 }
 
-/** Every way to pick one match from each list, such that no two of them overlap. */
+/** Returns each combination of one match per list in which no two matches overlap. */
 function combineMatches([matches, ...otherLists]: PhraseMatch[][]): PhraseMatch[][] {
   if (!matches) return [[]];
   const combinations = combineMatches(otherLists);
@@ -34,7 +34,7 @@ function combineMatches([matches, ...otherLists]: PhraseMatch[][]): PhraseMatch[
 
 /**
  * Returns a function that gives the slots of `tokens` under a grammar, but only if one form, the grammar’s modifiers
- * and the shared phrases account for every token. That rule is what keeps Wren from answering a different question.
+ * and the shared phrases account for every token. An unmatched token could change the question's meaning.
  */
 export function createGrammarMatcher(tokens: Token[]): (grammar: Grammar) => Slots | undefined {
   const findPhrase = createPhraseFinder(tokens);

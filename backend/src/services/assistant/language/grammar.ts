@@ -35,7 +35,7 @@ export const IN_FAMILY = '([in | for | of | with | as] [our | this | my] [whole]
 /** A `topic` slot: any tokens before the start of another request or a sign-off. */
 export const TOPIC = `{topic (~(i | (who | what | when | where | why | how | which) (is | are | was | were | does | do | did | will | should | can) | (do | would | could | can | will) you | (dear | ta | then | btw | tho | asap) $ | any | x | xx | xxx | why | and (who | what | when | where | how | is | are) | but | because | so | if | thanks | thank | cheers | wren | (make | keep) it | tell | ask | send | say | sign | mention | in (french | spanish | german | italian | english)))+}`;
 
-/** What the asker may call Wren. In "Tom’s buddy" and "about love", they are something else. */
+/** Vocatives. They do not match after a possessive or a preposition, as in "Tom’s buddy" and "about love". */
 export const TERMS_OF_ADDRESS =
   'dear | dearie | darling | pet | mate | buddy | sweetheart | honey | hun | dude | love | friend';
 

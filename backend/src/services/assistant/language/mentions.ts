@@ -3,9 +3,9 @@ import { matchName, type NameIndex, type NameMatch } from './names.js';
 
 /** A phrase that means a person, such as "Tom", "my mom" or "Tom’s sister". */
 export interface Mention {
-  /** Whom the phrase starts from: the people of a name, the asker, or the person of the previous question. */
+  /** The origin of the relation path: the matches of a name, the asker, or the subject of the previous question. */
   origin: NameMatch | 'asker' | 'previous';
-  /** The relations to follow from there. */
+  /** The relation path from that origin. */
   kinTerms: KinTerm[];
   /** True for a kin term without "my" or another owner before it. */
   isBare: boolean;

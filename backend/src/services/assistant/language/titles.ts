@@ -23,7 +23,7 @@ export interface TitleMatch {
 const ABBREVIATION_LENGTH = 4;
 const ARTICLES = createWordSet('the a an s our');
 const PREPOSITIONS = createWordSet('at in on to for of with by');
-/** Each names a plan wherever it stands in the title. */
+/** Nouns that identify a plan at any index of its title. */
 export const OCCASION_WORDS =
   createWordSet(`party picnic barbecue reunion wedding graduation recital concert dinner lunch
   brunch roast christening baptism shower funeral anniversary birthday christmas thanksgiving easter halloween hanukkah passover
@@ -45,7 +45,7 @@ export function indexPlans(plans: Plan[]): IndexedPlan[] {
 }
 
 function isSameWord(word: string, titleWord: string, vocabulary: Set<string>): boolean {
-  // A typo of an ordinary word is corrected later, because "Tom’s brithday" is a day before it is a title.
+  // A typo of a vocabulary word is corrected later, so that "Tom’s brithday" is parsed as a date and not as a title.
   const isMistyped = !vocabulary.has(titleWord) && isTypoOf(word, titleWord);
   const isAbbreviation =
     word.length === ABBREVIATION_LENGTH && OCCASION_WORDS.has(titleWord) && titleWord.startsWith(word);

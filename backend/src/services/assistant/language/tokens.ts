@@ -62,7 +62,7 @@ function isVerbBeforeSubject(words: string[], index: number, lexicon: Lexicon): 
   return !canOpenList && matchMention(words, index + 1, lexicon) !== undefined;
 }
 
-/** What the words from `index` can be, the likeliest first. "May" can be a person, a month, a verb or part of a title. */
+/** Returns the candidate tokens at `index`, in descending likelihood. "May" can be a person, a month, a verb or part of a title. */
 function listTokensAt(words: string[], index: number, lexicon: Lexicon): Token[] {
   const { plans, today, firstWeekday, vocabulary } = lexicon;
   const getWords = (wordCount: number): string[] => words.slice(index, index + wordCount);
@@ -104,7 +104,7 @@ function prependToken(token: Token, rest: Reading): Reading {
   };
 }
 
-/** Fewer unknown words come first. Then "Tom’s birthday" is a day before it is a title, and a longer title precedes a shorter. */
+/** Orders by ascending UNKNOWN count, then "Tom’s birthday" as a date before a title, then by descending title length. */
 function compareReadings(first: Reading, second: Reading): number {
   return (
     first.unknownWordCount - second.unknownWordCount ||

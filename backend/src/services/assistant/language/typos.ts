@@ -21,7 +21,7 @@ function hasMissingVowel(word: string, expectedWord: string): boolean {
   );
 }
 
-/** Two swapped neighbours or a letter repeated the wrong number of times, which seldom makes another word or name. */
+/** True for a transposition of adjacent letters or a wrong repeat count, which seldom gives another word or name. */
 export function hasSameLetters(word: string, expectedWord: string): boolean {
   if (word.length < MIN_WORD_LENGTH || word[0] !== expectedWord[0]) return false;
   return collapseRepeats(word) === collapseRepeats(expectedWord) || hasSwappedLetters(word, expectedWord);
