@@ -6,7 +6,7 @@ import { emptySchema, familyParamsSchema, idSchema, nameSchema } from '../../sch
 import { familyStorageSchema, profileInputSchema } from '../../schemas/families.js';
 import { removeMember, renameFamily, setMemberRole } from '../../services/families/membership.js';
 import { getMembership, startFamily } from '../../services/families/onboarding.js';
-import { getFamilyStorage } from '../../services/media/storageLimits.js';
+import { getFamilyStorage } from '../../services/families/storage.js';
 
 const familyRoutes: FastifyPluginAsyncZod = async (app) => {
   const { context } = app;

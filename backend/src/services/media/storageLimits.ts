@@ -9,10 +9,8 @@ import {
   type PendingUploads,
 } from '../../db/repositories/storage.js';
 import { ApiError } from '../../errors.js';
-import { GIGABYTE, LIMITS } from '../../limits.js';
-import type { FamilyStorage } from '../../schemas/families.js';
+import { LIMITS } from '../../limits.js';
 import type { Resource } from '../../schemas/resources.js';
-import { requireMember } from '../families/members.js';
 
 function exceedsUnfinishedLimit({ unfinishedCount, unfinishedBytes }: PendingUploads, addedBytes: number): boolean {
   return unfinishedCount >= LIMITS.unfinishedUploadCount || unfinishedBytes + addedBytes > LIMITS.unfinishedUploadBytes;
@@ -51,13 +49,4 @@ export function chargeStorage({ database, config }: Context, resource: Resource,
     const code = scope?.familyId ? 'FAMILY_STORAGE_FULL' : 'VAULT_STORAGE_FULL';
     throw new ApiError(413, code, `The media would exceed the storage limit of ${config.storageLimitBytes} bytes.`);
   }
-}
-
-/** `usedGigabytes` is rounded down to a whole number, so that it does not reveal a video on a secret card. */
-export function getFamilyStorage(context: Context, userId: string, familyId: string): FamilyStorage {
-  requireMember(context, userId, familyId);
-  return {
-    usedGigabytes: Math.floor(getStoredBytes(context.database, familyId) / GIGABYTE),
-    limitGigabytes: context.config.storageLimitBytes / GIGABYTE,
-  };
 }

@@ -1,8 +1,8 @@
 import type { Context } from '../../context.js';
 import { deleteDigestItems, listVisibleDigestItems, type DigestCategory } from '../../db/repositories/digests.js';
+import { findFamily } from '../../db/repositories/families.js';
 import { listDisabledGroups } from '../../db/repositories/notificationSettings.js';
 import { requireUser } from '../accounts/accounts.js';
-import { getMembership } from '../families/onboarding.js';
 import { createTargetUrl, enqueueMail } from '../mail/sendMail.js';
 import { notifyUsers } from './notify.js';
 import { createUnsubscribeUrl } from './settings.js';
@@ -28,7 +28,7 @@ function sendFamilyDigest(
 
   const user = requireUser(context, userId);
   if (!user.isDigestMailEnabled) return;
-  const { familyName } = getMembership(context, userId, familyId);
+  const familyName = findFamily(context.database, familyId)?.name ?? '';
   enqueueMail(context, user, (t) => ({
     subject: t('mail.digest.subject', { familyName }),
     heading: t('mail.digest.heading'),
