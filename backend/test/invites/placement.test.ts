@@ -77,7 +77,7 @@ describe('taking over a card', () => {
   async function inviteCard() {
     const family = await createTestFamily();
     const relatedPersonId = await createProfile(family.ann, 'Ida Holm', 'placeholder', { birthDate: '1960' });
-    return { ...family, invite: await createInvite(family.ann, { relationType: 'self', relatedPersonId }) };
+    return { ...family, relatedPersonId, invite: await createInvite(family.ann, { relationType: 'self', relatedPersonId }) };
   }
 
   it('previews its details', async () => {
@@ -86,6 +86,24 @@ describe('taking over a card', () => {
     const { body } = await app.anonymous.post('/api/invite-previews', { token: invite.token });
 
     expect(body).toMatchObject({ inviteeName: 'Ida Holm', inviteeBirthDate: '1960' });
+  });
+
+  it("previews no details once the card is another member's child", async () => {
+    const { app, ben, invite, relatedPersonId } = await inviteCard();
+    await ben.patch(`/api/people/${relatedPersonId}`, { kind: 'child', birthDate: '2020-05-14' });
+
+    const { body } = await app.anonymous.post('/api/invite-previews', { token: invite.token });
+
+    expect(body.inviteeBirthDate).toBeNull();
+  });
+
+  it('revokes the other invites for it', async () => {
+    const { app, ben, outsider, invite, relatedPersonId } = await inviteCard();
+    const { token } = await createInvite(ben, { relationType: 'self', relatedPersonId });
+
+    await acceptInvite(outsider, invite);
+
+    expect((await app.anonymous.post('/api/invite-previews', { token })).body.code).toBe('INVITE_REVOKED');
   });
 
   it('keeps its birth year for a birthDate without one', async () => {

@@ -85,3 +85,7 @@ export function listPendingInvitesTo(database: Database, parameters: { email: st
     parameters,
   );
 }
+
+export function listPendingInvitesAbout(database: Database, personId: string): InviteRow[] {
+  return database.all(`${SELECT_INVITES} WHERE related_person_id = :personId AND status = 'pending'`, { personId });
+}

@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import { findDeathReport } from '../../db/repositories/deathReports.js';
 import { findMember, type Member } from '../../db/repositories/families.js';
 import { detachFromImports } from '../../db/repositories/gedcomUndo.js';
-import { listPendingInvitesTo, type InviteRow } from '../../db/repositories/invites.js';
+import { listPendingInvitesAbout, listPendingInvitesTo, type InviteRow } from '../../db/repositories/invites.js';
 import { findFormerPersonId, findFormerUserId, linkMember, recordInviter } from '../../db/repositories/memberships.js';
 import { listAdjacentRelationships } from '../../db/repositories/relationships.js';
 import { ApiError, createNotFoundError } from '../../errors.js';
@@ -18,9 +18,10 @@ import { requireFamilyPerson } from '../families/members.js';
 import { completeJoining, resolveProfile } from '../families/onboarding.js';
 import { revokeDeathReport } from '../people/memorials.js';
 import { mergePeople } from '../people/merge.js';
+import { applyUnlessRefused } from '../writes/applyUnlessRefused.js';
 import { inviteAccepted } from './events.js';
 import { assertCanHandOver, closeInvite, createAlreadyMemberError } from './invites.js';
-import { applyUnlessRefused, placeInvitee } from './placement.js';
+import { placeInvitee } from './placement.js';
 import { listUsableInvitesTo, requireUsableInvite } from './previews.js';
 
 function requireInvite(
@@ -70,6 +71,16 @@ function mergeInvitedPerson(
   mergePeople(context, inviterId, personId, { duplicatePersonId: relatedPersonId });
 }
 
+/** Revokes the pending invites to the address of `member`, and those that hand over its Person. */
+function revokeOtherInvites(context: Context, { userId, familyId, personId }: Member): void {
+  const { email } = requireUser(context, userId);
+  const invites = [
+    ...listPendingInvitesTo(context.database, { email, familyId }),
+    ...listPendingInvitesAbout(context.database, personId).filter(({ relationType }) => relationType === 'self'),
+  ];
+  for (const invite of invites) closeInvite(context, invite, 'revoked');
+}
+
 export function acceptInvite(
   context: Context,
   userId: string,
@@ -88,8 +99,7 @@ export function acceptInvite(
       : addMember(context, { userId, familyId, name: profile.name, birthDate: profile.birthDate, isAdmin: false });
     recordInviter(database, { ...member, inviterId: invite.inviterId, joinedAt: getTimestamp(context.clock) });
     closeInvite(context, invite, 'accepted');
-    const { email } = requireUser(context, userId);
-    for (const other of listPendingInvitesTo(database, { email, familyId })) closeInvite(context, other, 'revoked');
+    revokeOtherInvites(context, member);
     if (invite.relationType === 'self' && invite.relatedPersonId !== member.personId) {
       applyUnlessRefused(context, () => mergeInvitedPerson(context, invite, member.personId));
     }

@@ -1,11 +1,11 @@
 import type { Context } from '../../context.js';
 import { insertInviteLink, takeInviteLinks, type LinkEnd } from '../../db/repositories/inviteParentLinks.js';
 import { findInvite, type InviteRow } from '../../db/repositories/invites.js';
-import { ApiError } from '../../errors.js';
 import type { InviteInput } from '../../schemas/invites.js';
 import { createParentEdge, listRelativeEdges } from '../../shared/relativeEdges.js';
 import { requireFamilyPerson } from '../families/members.js';
 import { createRelationship } from '../people/relationships.js';
+import { applyUnlessRefused } from '../writes/applyUnlessRefused.js';
 
 function requireLinkEnd(context: Context, { inviterId, familyId }: InviteRow, id: string): LinkEnd {
   const other = findInvite(context.database, id);
@@ -27,16 +27,10 @@ export function saveInviteLinks(
   for (const id of childIds) insertInviteLink(database, invitee, requireLinkEnd(context, invite, id));
 }
 
-/** Runs `change` unless the tree refuses it by now, as a link that exists: that must not keep the invitee out. */
-export function applyUnlessRefused({ database }: Context, change: () => unknown): void {
-  try {
-    database.transaction(change);
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-  }
-}
-
-/** Adds the links of `invite` to `personId`. A link to another pending invite waits for that one. */
+/**
+ * Adds the links of `invite` to `personId`. A link to another pending invite waits for that one, and a link that the
+ * tree refuses by now is skipped.
+ */
 export function placeInvitee(context: Context, invite: InviteRow, personId: string): void {
   const { inviterId, familyId, relationType, relatedPersonId } = invite;
   const edges = relationType === 'self' ? [] : listRelativeEdges(relatedPersonId, personId, { relation: relationType });

@@ -7,13 +7,14 @@ import { ApiError } from '../../errors.js';
 import type { InvitePreview } from '../../schemas/invites.js';
 import { hashToken } from '../../tokens.js';
 import { loadMedia } from '../media/attachments.js';
+import { canEditPerson } from '../people/permissions.js';
 
 export function presentInvitePreview(context: Context, invite: InviteRow): InvitePreview {
   const { database } = context;
   const inviterPersonId = findMember(database, { userId: invite.inviterId, familyId: invite.familyId })?.personId ?? '';
   const invitee = invite.relationType === 'self' ? findPerson(database, invite.relatedPersonId) : undefined;
-  // The details of a former member are theirs, and their invite can be in anyone's hands.
-  const card = invitee?.formerUserId === null ? invitee : undefined;
+  // A link can be in anyone's hands, so it shows only the details that its inviter may edit.
+  const card = invitee && canEditPerson(context, invite.inviterId, invitee) ? invitee : undefined;
   return {
     id: invite.id,
     familyId: invite.familyId,
