@@ -68,6 +68,13 @@ describe('undoing an import', () => {
     expect(await undoImport()).toEqual({ names: ['Søren Holm', 'Ida Holm', 'Outsider'], linkCount: 3 });
   });
 
+  it('keeps a person whom a pending invite names as a further parent', async () => {
+    const { ann, tree, undoImport } = await createImport();
+    await ann.post(`${ann.familyPath}/invites`, { relationType: 'child', parentIds: [tree.ids['Ida Holm']] });
+
+    expect((await undoImport()).names).toEqual(['Ida Holm']);
+  });
+
   it('keeps the links that a later import also has', async () => {
     const { ann, undoImport } = await createImport(matchAnn);
     const { body: preview } = await previewFile(ann, SMALL_FAMILY_FILE);

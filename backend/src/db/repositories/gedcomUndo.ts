@@ -33,7 +33,11 @@ export function listRecords(database: Database, parameters: ImportBatch & { afte
          WHEN is_edited OR kind <> 'placeholder' OR bio <> ''
            OR EXISTS (SELECT 1 FROM media_attachments WHERE resource_type = 'person' AND resource_id = people.id)
            THEN 'edited'
-         WHEN EXISTS (SELECT 1 FROM invites WHERE related_person_id = people.id AND status = 'pending') THEN 'invited'
+         WHEN EXISTS (SELECT 1 FROM invites WHERE related_person_id = people.id AND status = 'pending')
+           OR EXISTS (
+             SELECT 1 FROM invite_parent_links CROSS JOIN invites ON invites.id = coalesce(parent_invite_id, child_invite_id)
+             WHERE (parent_person_id = people.id OR child_person_id = people.id) AND +status = 'pending')
+           THEN 'invited'
          WHEN EXISTS (SELECT 1 FROM gedcom_records WHERE person_id = people.id AND import_id <> :importId)
            THEN 'reimported'
          WHEN EXISTS (

@@ -13,16 +13,18 @@ import { runInTimeSlices, type Steps } from '../../db/timeSlices.js';
 import { ApiError } from '../../errors.js';
 import type { GedcomImport, GedcomMatch } from '../../schemas/gedcom.js';
 import { lineageChanged } from '../people/events.js';
+import { mergePeople } from '../people/merge.js';
 import { requireTreeCapacity } from '../people/profiles.js';
 import { formatTreeJson } from '../people/treeJson.js';
 import { withTreeLock } from '../people/treeLock.js';
 import { announceChange } from '../writes/announceChange.js';
+import { applyUnlessRefused } from '../writes/applyUnlessRefused.js';
 import { planCommitTask, type CommitPlan } from './commitPlan.js';
 import { requireImport } from './imports.js';
 import { completeImportRemovalsJob } from '../people/importRemoval.js';
 
 /**
- * The import's change row exists until the last step, so after an interruption `withTreeLock` rolls these rows back.
+ * The import's change row exists until its rows are all inserted, so after an interruption `withTreeLock` rolls these rows back.
  */
 function* insertPlannedRows(context: Context, origin: ImportOrigin, plan: CommitPlan): Steps<GedcomImport> {
   const { database } = context;
@@ -47,6 +49,13 @@ function* insertPlannedRows(context: Context, origin: ImportOrigin, plan: Commit
   deleteImportChange(database, importId);
   context.jobs.raise(lineageChanged, { familyId });
   announceChange(context, { type: 'family', id: familyId });
+
+  // A merge cannot be rolled back with the import's rows, so it runs once they are final.
+  for (const { parentId, unknownParentId } of plan.replacements) {
+    applyUnlessRefused(context, () => mergePeople(context, createdBy, parentId, { duplicatePersonId: unknownParentId }));
+    context.jobs.raise(lineageChanged, { familyId });
+    yield;
+  }
   return gedcomImport;
 }
 

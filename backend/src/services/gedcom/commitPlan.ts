@@ -10,6 +10,7 @@ import { assertLinkCountWithinLimit } from '../people/linkRules.js';
 import type { TreeRows } from '../people/treeJson.js';
 import { findCycleEdges } from './cycles.js';
 import type { GedcomContent } from './types.js';
+import { planParentReplacements, type ParentReplacement } from './unknownParents.js';
 
 export interface CommitPlan {
   addedPersonCount: number;
@@ -17,6 +18,7 @@ export interface CommitPlan {
   recordBatches: string[];
   /** JSON arrays of `RelationshipRow`. */
   edgeBatches: string[];
+  replacements: ParentReplacement[];
 }
 
 const BATCH_SIZE = 100;
@@ -90,10 +92,12 @@ export function planCommit(input: { contentJson: string; treeJson: Uint8Array; m
     toPersonId: personIds[to] as string,
     coupleStatus,
   }));
+  const { replacements, siblingEdges } = planParentReplacements(tree, fileEdges);
   return {
     addedPersonCount: people.length - matchedIds.size,
     recordBatches: formatBatches(records),
-    edgeBatches: formatBatches(selectNewEdges(fileEdges, tree.relationships)),
+    edgeBatches: formatBatches(selectNewEdges([...fileEdges, ...siblingEdges], tree.relationships)),
+    replacements,
   };
 }
 
