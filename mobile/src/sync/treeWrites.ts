@@ -78,6 +78,16 @@ function removePerson({ people, relationships }: Tree, personId: string): Tree {
   };
 }
 
+/** The other children's links keep their ids, as on the server, so that a later unsent write can name them. */
+function replaceParent({ people, relationships }: Tree, replacedId: string, { fromPersonId, toPersonId }: Edge): Tree {
+  const movedLinks = relationships.map((link) =>
+    link.type === 'parent' && link.fromPersonId === replacedId && link.toPersonId !== toPersonId
+      ? { ...link, fromPersonId }
+      : link,
+  );
+  return removePerson({ people, relationships: movedLinks }, replacedId);
+}
+
 /** As on the server, a new parent replaces an unknown one with whom they share no child. */
 function addEdge(tree: Tree, createdId: string, edge: Edge): Tree {
   const { type, fromPersonId, toPersonId } = edge;
@@ -88,13 +98,9 @@ function addEdge(tree: Tree, createdId: string, edge: Edge): Tree {
     ({ id, isUnknownParent }) =>
       isUnknownParent && parentIds.includes(id) && !listChildIds(tree, id).some((each) => ownChildIds.includes(each)),
   );
-  const childIds = replaced ? listChildIds(tree, replaced.id) : [toPersonId];
-  const links = childIds.map((childId) => {
-    const link = { ...edge, toPersonId: childId, coupleStatus: edge.coupleStatus ?? null };
-    return { ...link, id: deriveEdgeId(createdId, link) };
-  });
-  const { people, relationships } = replaced ? removePerson(tree, replaced.id) : tree;
-  return { people, relationships: [...relationships, ...links] };
+  const link = { ...edge, coupleStatus: edge.coupleStatus ?? null, id: deriveEdgeId(createdId, edge) };
+  const { people, relationships } = replaced ? replaceParent(tree, replaced.id, edge) : tree;
+  return { people, relationships: [...relationships, link] };
 }
 
 function addRelativeLinks(tree: Tree, write: ShownWrite<'addRelative'>): Tree {

@@ -27,7 +27,7 @@ async function startOfflinePhone() {
 function describeTree({ people, relationships }) {
   return {
     people: people.map(({ id, name, relation }) => `${id} ${name} ${relation}`).sort(),
-    links: relationships.map(({ type, fromPersonId, toPersonId }) => `${type} ${fromPersonId} ${toPersonId}`).sort(),
+    links: relationships.map((link) => `${link.id} ${link.type} ${link.fromPersonId} ${link.toPersonId}`).sort(),
   };
 }
 
