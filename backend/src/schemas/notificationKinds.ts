@@ -101,6 +101,8 @@ export const notificationKindSchema = z
     'guardianAdded',
     'guardianshipInherited',
     'profileDetailsOffered',
+    'profileRemoved',
+    'invitedProfileRemoved',
     'deathReported',
     'ownDeathReported',
     'deathReportCancelled',

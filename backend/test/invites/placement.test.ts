@@ -77,7 +77,11 @@ describe('taking over a card', () => {
   async function inviteCard() {
     const family = await createTestFamily();
     const relatedPersonId = await createProfile(family.ann, 'Ida Holm', 'placeholder', { birthDate: '1960' });
-    return { ...family, relatedPersonId, invite: await createInvite(family.ann, { relationType: 'self', relatedPersonId }) };
+    return {
+      ...family,
+      relatedPersonId,
+      invite: await createInvite(family.ann, { relationType: 'self', relatedPersonId }),
+    };
   }
 
   it('previews its details', async () => {

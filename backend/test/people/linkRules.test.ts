@@ -64,6 +64,44 @@ describe('an impossible link', () => {
   });
 });
 
+describe('a tree of 1.2.0 in which a grandparent is also a parent', () => {
+  async function createAdoption() {
+    const { app, ann, familyId } = await createTestFamily();
+    const tree = createTreeBuilder(ann);
+    await tree.addParent('Gran', 'Mum');
+    await tree.addParent('Mum', 'Ann');
+    app.database.connection.exec(`
+      INSERT INTO relationships (id, family_id, type, from_person_id, to_person_id, created_at)
+      VALUES ('adoption', '${familyId}', 'parent', '${tree.ids.Gran}', '${ann.personId}', '')`);
+    return { ann, tree };
+  }
+
+  it('opens', async () => {
+    const { ann } = await createAdoption();
+
+    expect(await fetchRelations(ann)).toMatchObject({ Gran: 'parent', Mum: 'parent' });
+  });
+
+  it.each([
+    ['Dad', 'Ann'],
+    ['Ann', 'Kit'],
+    ['Grandad', 'Mum'],
+    ['Gran', 'Uncle'],
+  ])('accepts %s as a parent of %s', async (parentName, childName) => {
+    const { tree } = await createAdoption();
+
+    expect((await tree.addParent(parentName, childName)).status).toBe(200);
+  });
+
+  it('accepts a merge with the grandparent', async () => {
+    const { ann, tree } = await createAdoption();
+
+    const path = `/api/people/${await tree.resolveId('Ida')}/merge`;
+
+    expect((await ann.post(path, { duplicatePersonId: tree.ids.Gran })).status).toBe(200);
+  });
+});
+
 describe('an unknown parent', () => {
   it('is replaced by a real parent, for the sibling too', async () => {
     const { ann } = await createTestFamily();

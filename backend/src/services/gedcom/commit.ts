@@ -52,7 +52,9 @@ function* insertPlannedRows(context: Context, origin: ImportOrigin, plan: Commit
 
   // A merge cannot be rolled back with the import's rows, so it runs once they are final.
   for (const { parentId, unknownParentId } of plan.replacements) {
-    applyUnlessRefused(context, () => mergePeople(context, createdBy, parentId, { duplicatePersonId: unknownParentId }));
+    applyUnlessRefused(context, () =>
+      mergePeople(context, createdBy, parentId, { duplicatePersonId: unknownParentId }),
+    );
     context.jobs.raise(lineageChanged, { familyId });
     yield;
   }

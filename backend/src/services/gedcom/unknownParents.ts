@@ -15,7 +15,9 @@ interface ReplacementPlan {
   siblingEdges: RelationshipRow[];
 }
 
-function indexParentEdges(edges: RelationshipRow[]): Record<'listParentIds' | 'listChildIds', (id: string) => string[]> {
+function indexParentEdges(
+  edges: RelationshipRow[],
+): Record<'listParentIds' | 'listChildIds', (id: string) => string[]> {
   const parentEdges = edges.filter(({ type }) => type === 'parent');
   const edgesByChild = groupBy(parentEdges, (edge) => edge.toPersonId);
   const edgesByParent = groupBy(parentEdges, (edge) => edge.fromPersonId);

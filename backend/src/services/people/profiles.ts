@@ -32,6 +32,7 @@ import { getDeathReport } from './deathReports.js';
 import { loadPeople } from './directory.js';
 import { canEditPerson, getHolderId, requireEditablePerson, requireVisiblePerson } from './permissions.js';
 import { loadRelationChain } from './relations.js';
+import { notifyPersonRemoval } from './removalNotices.js';
 
 function listOffers(context: Context, viewerId: string, personId: string): ProfileOffer[] {
   return listVisibleOffers(context.database, { viewerId, personId, rowLimit: LIMITS.pageSize }).map((offer) => ({
@@ -166,12 +167,15 @@ export function createPerson(
 }
 
 export function deletePerson(context: Context, userId: string, personId: string): void {
-  const { person } = requireEditablePerson(context, userId, personId);
+  const { person, member } = requireEditablePerson(context, userId, personId);
   if (getHolderId(person) !== null) throw createForbiddenError(`Person "${personId}" has an account.`);
   assertGuardianIsNotProvisional(context, { personId, userId });
   if (listPeopleWithContent(context.database, [personId]).size > 0) {
     throw new ApiError(409, 'PERSON_HAS_CONTENT', `Person "${personId}" has content that deleting would remove.`);
   }
-  announceChange(context, { type: 'person', id: personId });
-  deletePeople(context.database, [personId]);
+  context.database.transaction(() => {
+    notifyPersonRemoval(context, member, person);
+    announceChange(context, { type: 'person', id: personId });
+    deletePeople(context.database, [personId]);
+  });
 }

@@ -127,7 +127,8 @@ export const people = {
     unblock: 'Unblock {{name}}',
     delete: 'Remove from the tree',
     deleteTitle: 'Remove {{name}}?',
-    deleteMessage: 'Their profile and their links in the tree go for everyone.',
+    deleteMessage:
+      'Their profile and their links in the tree go for everyone. An invite that names them stops working.',
   },
   guardians: {
     heading: 'Looked after by',
@@ -238,6 +239,9 @@ export const people = {
     guardianAdded: '{{name}} made you a guardian of {{profileName}}',
     guardianshipInherited: '{{name}}’s guardian has left the family, so you now look after this profile',
     profileDetailsOffered: 'A duplicate of {{name}} was merged. Choose what to keep from it',
+    profileRemoved: '{{name}} removed {{profileName}}, whom you looked after, from the tree',
+    invitedProfileRemoved:
+      '{{name}} removed {{profileName}} from the tree, so your invite that named them no longer works',
     deathReported: 'A relative has reported that {{name}} has died',
     ownDeathReported: 'A relative reported your death. Tap here if it’s a mistake',
     deathReportCancelled: 'The report about {{name}} was a mistake, and has been cancelled',
