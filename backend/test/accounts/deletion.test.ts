@@ -169,13 +169,13 @@ describe('deleting an account', { timeout: 180_000 }, () => {
     });
   });
 
-  it('promotes another member when it was the last admin', async () => {
+  it('promotes the earliest other member when it was the last admin', async () => {
     const { app, ann, ben, cleo, dan } = await createTestFamily();
 
     await deleteAccount(app, ann);
 
     const accounts = await Promise.all([ben, cleo, dan].map((member) => member.get('/api/account')));
-    expect(accounts.filter(({ body }) => body.memberships[0].isAdmin)).toHaveLength(1);
+    expect(accounts.map(({ body }) => body.memberships[0].isAdmin)).toEqual([true, false, false]);
   });
 
   it.each([

@@ -31,10 +31,14 @@ export function findMember(database: Database, parameters: { userId: string; fam
   );
 }
 
+/** Ordered by the creation of their Person. */
 export function listMembers(database: Database, familyId: string): Member[] {
-  return database.all(`SELECT ${MEMBER_COLUMNS} FROM people WHERE family_id = :familyId AND user_id IS NOT NULL`, {
-    familyId,
-  });
+  return database.all(
+    `SELECT ${MEMBER_COLUMNS} FROM people WHERE family_id = :familyId AND user_id IS NOT NULL ORDER BY +seq`,
+    {
+      familyId,
+    },
+  );
 }
 
 export function listMemberIds(database: Database, familyId: string): string[] {

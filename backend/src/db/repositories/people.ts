@@ -100,7 +100,7 @@ export function countPeople(database: Database, familyId: string): number {
 export function listLivingMembers(database: Database, familyId: string): { userId: string; isAdmin: number }[] {
   return database.all(
     `SELECT user_id AS userId, is_admin AS isAdmin FROM people
-     WHERE family_id = :familyId AND kind = 'member' AND user_id IS NOT NULL`,
+     WHERE family_id = :familyId AND kind = 'member' AND user_id IS NOT NULL ORDER BY +seq`,
     { familyId },
   );
 }

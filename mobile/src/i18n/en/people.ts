@@ -185,7 +185,7 @@ export const people = {
       memorial: 'The profile becomes a memorial',
     },
     stepHints: {
-      confirmation: 'Until then, birthday cards and reminders are paused.',
+      confirmation: 'Birthday cards and reminders pause right away.',
       objection: 'If this is a mistake, there are 7 days to say so, or 30 if no relative can confirm.',
       memorial: 'You will look after it. Messages, private journals and the vault stay closed.',
     },
