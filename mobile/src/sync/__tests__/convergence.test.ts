@@ -61,7 +61,7 @@ describe.each(SEEDS)('three phones after the random steps of seed %i', (seed) =>
   it('have stored each post once, with every edit of its text', () => {
     const storedPosts = new Map(feeds.flat().map(({ id, text }) => [id, listSentences(text)]));
 
-    expect(storedPosts).toEqual(new Map([...expected.posts].map(([id, post]) => [id, post.sentences.toSorted()])));
+    expect(storedPosts).toEqual(new Map([...expected.posts].map(([id, post]) => [id, [...post.sentences].sort()])));
   });
 
   it('show no post to a member whom its author excluded', () => {
@@ -76,7 +76,7 @@ describe.each(SEEDS)('three phones after the random steps of seed %i', (seed) =>
     const posts = [...expected.posts].filter(([, { wasRestricted }]) => !wasRestricted);
     const listLikerIds = (likes) => [...likes.keys()].filter((personId) => likes.get(personId));
 
-    expect(posts.map(([id]) => findStoredPost(id).likerPersonIds.toSorted())).toEqual(
+    expect(posts.map(([id]) => [...findStoredPost(id).likerPersonIds].sort())).toEqual(
       posts.map(([, { likes }]) => listLikerIds(likes).sort()),
     );
   });
@@ -114,14 +114,14 @@ describe.each(SEEDS)('three phones after the random steps of seed %i', (seed) =>
 
     expect({ ...event, notes: listSentences(event.notes) }).toMatchObject({
       ...expected.event,
-      notes: expected.noteSentences.toSorted(),
+      notes: [...expected.noteSentences].sort(),
     });
   });
 
   it('have stored every traveller’s changes to the trip', async () => {
     const trip = await fetchData(phones[0], `/api/trips/${model.tripId}`);
 
-    expect({ ...trip, travellerPersonIds: trip.travellerPersonIds.toSorted() }).toMatchObject({
+    expect({ ...trip, travellerPersonIds: [...trip.travellerPersonIds].sort() }).toMatchObject({
       ...expected.trip,
       travellerPersonIds: [...expected.travellerIds].sort(),
     });
