@@ -56,6 +56,15 @@ describe('an import into a tree with an unknown parent', () => {
     expect(await listParentNames(eveId)).toEqual(['Otto', 'Unknown parent']);
   });
 
+  it('keeps it if the sibling is matched to a parent of the same name', async () => {
+    const { ann, eveId, listParentNames } = await createSiblings();
+    const file = buildFile(['0 @F1@ FAM', '1 HUSB @I2@', '1 WIFE @I5@', '1 CHIL @I4@']);
+
+    await importFile(ann, file, matchSiblings(ann, eveId));
+
+    expect(await listParentNames(ann.personId)).toEqual(['Eve', 'Karl', 'Unknown parent']);
+  });
+
   it("keeps it when the file is the tree's own export", async () => {
     const { ann, eveId, listParentNames } = await createSiblings();
     const { body: preview } = await previewFile(ann, (await ann.get(`${ann.familyPath}/gedcom`)).body);

@@ -28,26 +28,27 @@ function indexParentEdges(
 }
 
 /**
- * An unknown parent is replaced by a parent whom `fileEdges` give to each of its children that has a parent in the
- * file, and whom none of its children had before.
+ * An unknown parent is replaced by a parent whom `fileEdges` give to each of its children that is in the file,
+ * and whom none of its children had before.
  */
 export function planParentReplacements(tree: TreeRows, fileEdges: RelationshipRow[]): ReplacementPlan {
   const inTree = indexParentEdges(tree.relationships);
   const inFile = indexParentEdges(fileEdges);
+  const isInFile = (id: string): boolean => inFile.listParentIds(id).length + inFile.listChildIds(id).length > 0;
   const plan: ReplacementPlan = { replacements: [], siblingEdges: [] };
   for (const { id: unknownParentId } of tree.people.filter((person) => person.isUnknownParent)) {
     // The file has this unknown parent too, as an export of the tree does.
-    if (inFile.listChildIds(unknownParentId).length > 0) continue;
+    if (isInFile(unknownParentId)) continue;
     const childIds = inTree.listChildIds(unknownParentId);
     const knownIds = childIds.flatMap(inTree.listParentIds);
-    const [firstIds = [], ...otherLists] = childIds.map(inFile.listParentIds).filter((ids) => ids.length > 0);
+    const [firstIds = [], ...otherLists] = childIds.filter(isInFile).map(inFile.listParentIds);
     const sharedIds = firstIds.filter((id) => !knownIds.includes(id) && otherLists.every((ids) => ids.includes(id)));
     const [parentId, ...otherParentIds] = sharedIds;
     if (!parentId) continue;
 
     plan.replacements.push({ unknownParentId, parentId });
     const siblingIds = childIds.filter(
-      (id) => inFile.listParentIds(id).length === 0 && inTree.listParentIds(id).length === 1,
+      (id) => !isInFile(id) && inTree.listParentIds(id).length === 1,
     );
     const edges = otherParentIds.flatMap((id) => siblingIds.map((siblingId) => createParentEdge(id, siblingId)));
     plan.siblingEdges.push(...edges.map((edge) => ({ ...edge, id: randomUUID(), coupleStatus: null })));
