@@ -47,9 +47,7 @@ export function planParentReplacements(tree: TreeRows, fileEdges: RelationshipRo
     if (!parentId) continue;
 
     plan.replacements.push({ unknownParentId, parentId });
-    const siblingIds = childIds.filter(
-      (id) => !isInFile(id) && inTree.listParentIds(id).length === 1,
-    );
+    const siblingIds = childIds.filter((id) => !isInFile(id) && inTree.listParentIds(id).length === 1);
     const edges = otherParentIds.flatMap((id) => siblingIds.map((siblingId) => createParentEdge(id, siblingId)));
     plan.siblingEdges.push(...edges.map((edge) => ({ ...edge, id: randomUUID(), coupleStatus: null })));
   }

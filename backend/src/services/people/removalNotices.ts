@@ -7,14 +7,13 @@ import { notifyUsers } from '../notifications/notify.js';
 
 /** Call before `actor` deletes `person`. Notifies its guardians, and the inviters whose invites are deleted with it. */
 export function notifyPersonRemoval(context: Context, actor: Member, person: PersonRow): void {
-  const family = { type: 'family', id: person.familyId } as const;
   const notice = {
     group: 'family',
     familyId: person.familyId,
     actorId: actor.userId,
     personId: actor.personId,
-    source: family,
-    target: family,
+    source: { type: 'family', id: person.familyId },
+    target: { type: 'person', id: actor.personId },
     parameters: { profileName: person.name },
   } as const;
   const inviterIds = new Set(listPendingInvitesAbout(context.database, person.id).map(({ inviterId }) => inviterId));
