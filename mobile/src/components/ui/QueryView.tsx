@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/errors';
 import { describeError } from '../../i18n';
@@ -8,7 +8,7 @@ import { EmptyState } from './EmptyState';
 import { ListSkeleton } from './Skeleton';
 
 export interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch(): unknown };
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isFetched'> & { refetch(): unknown };
   skeleton?: ReactNode;
   /** Passed to the offline and error states. */
   isCompact?: boolean;
@@ -30,6 +30,14 @@ export function GoneState(): ReactNode {
   );
 }
 
+/** Stays true during a refetch, which clears the `error` of a query without data. */
+function useIsGone({ data, error, isFetched }: QueryViewProps<unknown>['query']): boolean {
+  const [wasGone, setWasGone] = useState(false);
+  const isGone = error ? getErrorCode(error) === 'NOT_FOUND' : wasGone && isFetched && data === undefined;
+  if (isGone !== wasGone) setWasGone(isGone);
+  return isGone;
+}
+
 /** Renders `children` with `query.data`, or else the loading, offline, not-found or error state. */
 export function QueryView<Data>({
   query,
@@ -38,7 +46,7 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
-  if (getErrorCode(query.error) === 'NOT_FOUND') return <GoneState />;
+  if (useIsGone(query)) return <GoneState />;
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused) {
     return (
