@@ -6,6 +6,7 @@ import { LIMITS } from '../../limits.js';
 import { createUnsupportedMediaError, runDecoder } from './errors.js';
 import { ANIMATION_MIME_TYPE, writeMediaFile, type ProcessedMedia, type ProcessingRequest } from './files.js';
 import { storeOriginalTask } from './originals/storeOriginal.js';
+import { readPhotoTags } from './originals/tags.js';
 import {
   convertHeicToPngTask,
   DECODER_OPTIONS,
@@ -71,7 +72,8 @@ async function writeOriginal(
   const picture = isTiff
     ? { picturePath: outputPath, mimeType: 'image/png', orientation: 1 }
     : { picturePath: sourcePath, mimeType, orientation: metadata.orientation ?? 1 };
-  const { bytes, time, caption } = await workers.run(storeOriginalTask, { ...picture, sourcePath, outputPath });
+  const { time, caption } = await readPhotoTags(workers, sourcePath);
+  const bytes = await workers.run(storeOriginalTask, { ...picture, time, outputPath });
   // A time without an offset is taken as UTC.
   const takenAt = time?.localTime.includes('T') ? new Date(time.localTime + (time.offset ?? 'Z')).toJSON() : null;
   return { bytes, caption, takenAt, takenLocalTime: time?.localTime ?? null, originalMimeType: picture.mimeType };

@@ -1,3 +1,5 @@
+import { createBlockCounter } from './blockLimit.js';
+
 const INTRODUCERS = { extension: 0x21, image: 0x2c, trailer: 0x3b };
 const LABELS = { graphicControl: 0xf9, application: 0xff };
 /** The loop count and the colour profile. */
@@ -33,7 +35,9 @@ function isKeptExtension(block: Buffer): boolean {
 export function rewriteGif(file: Buffer): Buffer {
   let start = HEADER_BYTES + getColorTableBytes(file.readUInt8(SCREEN_FLAGS_OFFSET));
   const parts = [file.subarray(0, start)];
+  const countBlock = createBlockCounter();
   while (file[start] === INTRODUCERS.image || file[start] === INTRODUCERS.extension) {
+    countBlock();
     const isImage = file[start] === INTRODUCERS.image;
     const block = file.subarray(start, isImage ? skipImage(file, start) : skipSubBlocks(file, start + 2));
     if (isImage || isKeptExtension(block)) parts.push(block);

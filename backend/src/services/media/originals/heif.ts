@@ -1,5 +1,6 @@
+import { LIMITS } from '../../../limits.js';
 import { EXIF_IDENTIFIER } from './exif.js';
-import { listBoxes, listChildren, listItems, requireBox, type Box, type Range } from './heifBoxes.js';
+import { listBoxes, listChildren, listItems, requireBox, type Box, type Item, type Range } from './heifBoxes.js';
 
 /** Coded pictures, and those derived from them, such as a grid of tiles. */
 const PICTURE_ITEM_TYPES = ['hvc1', 'av01', 'grid', 'iden', 'iovl', 'tmap'];
@@ -37,6 +38,12 @@ function writeIfFitting(output: Buffer, { start, end }: Range, content: Buffer, 
   if (content.length <= end - start) content.copy(output.fill(paddingByte, start, end), start);
 }
 
+/** Extents may overlap, so the file's size does not bound the bytes that rewriting `items` copies. */
+function assertBoundedSize(items: Item[]): void {
+  const byteCount = items.flatMap(({ extents }) => extents).reduce((sum, { start, end }) => sum + end - start, 0);
+  if (byteCount > LIMITS.uploadBytes) throw new Error(`The items have ${byteCount} bytes in all.`);
+}
+
 /** For HEIC and AVIF. Items are addressed by offset, so whatever is removed is zeroed where it stands. */
 export function rewriteHeif(file: Buffer, exif: Buffer): Buffer {
   const allBoxes = listBoxes(file, { start: 0, end: file.length });
@@ -48,12 +55,15 @@ export function rewriteHeif(file: Buffer, exif: Buffer): Buffer {
 
   // An Exif item starts with the 32-bit offset of its TIFF header.
   const exifItem = Buffer.concat([Buffer.of(0, 0, 0, EXIF_IDENTIFIER.length), EXIF_IDENTIFIER, exif]);
-  for (const { type, extents } of listItems(file, metaChildren)) {
+  const items = listItems(file, metaChildren);
+  assertBoundedSize(items);
+  for (const { type, extents } of items) {
     const [firstExtent] = extents;
     const isStored = firstExtent && extents.every(({ end }) => end <= output.length);
     if (PICTURE_ITEM_TYPES.includes(type)) {
       // libheif would decode the missing tiles of a truncated file as blank, without an error.
       if (firstExtent && !isStored) throw new Error(`A "${type}" item ends after byte ${output.length}.`);
+      if (extents.some(({ start, end }) => start === end)) throw new Error(`A "${type}" item has an empty extent.`);
       for (const { start, end } of extents) file.copy(output, start, start, end);
     } else if (isStored && type === 'Exif') {
       writeIfFitting(output, firstExtent, exifItem, 0x00);

@@ -1,5 +1,7 @@
 // The structures are those of ISO/IEC 14496-12. Every offset is from the start of the file.
 
+import { createBlockCounter } from './blockLimit.js';
+
 export interface Range {
   start: number;
   end: number;
@@ -23,7 +25,9 @@ const CONSTRUCTION_METHODS = { fileOffset: 0, itemDataOffset: 1 };
 /** Stops at bytes that are not a box, which some phones append. */
 export function listBoxes(file: Buffer, range: Range): Box[] {
   const boxes: Box[] = [];
+  const countBlock = createBlockCounter();
   for (let start = range.start; start + BOX_HEADER_BYTES <= range.end;) {
+    countBlock();
     // Size 1 means that a 64-bit size follows the type; 0, the rest of the range.
     const shortSize = file.readUInt32BE(start);
     const size = shortSize === 1 ? Number(file.readBigUInt64BE(start + 8)) : shortSize || range.end - start;
@@ -78,16 +82,17 @@ export function listItems(file: Buffer, metaChildren: Box[]): Item[] {
     (shift) => (fieldSizes >> shift) & 0x0f,
   );
   const idBytes = version < 2 ? 2 : 4;
+  const countBlock = createBlockCounter();
 
   function readExtent(baseOffset: number): Range {
+    countBlock();
     if (version > 0) readNumber(indexBytes);
     const start = baseOffset + readNumber(offsetBytes);
-    const length = readNumber(lengthBytes);
-    if (length === 0) throw new Error(`The extent at byte ${start} has no length.`);
-    return { start, end: start + length };
+    return { start, end: start + readNumber(lengthBytes) };
   }
 
   function readItem(): Item {
+    countBlock();
     const type = types.get(readNumber(idBytes)) ?? '';
     const method = version > 0 ? readNumber(2) & 0x0f : CONSTRUCTION_METHODS.fileOffset;
     if (!Object.values(CONSTRUCTION_METHODS).includes(method))

@@ -1,3 +1,4 @@
+import { createBlockCounter } from './blockLimit.js';
 import { EXIF_IDENTIFIER } from './exif.js';
 
 const MARKERS = { startOfImage: 0xd8, endOfImage: 0xd9, startOfScan: 0xda, app0: 0xe0, app1: 0xe1 };
@@ -13,7 +14,8 @@ interface Segment {
 
 /** The offset of the next marker, or `file.length`. Stuffed bytes, fill bytes and restart markers are passed over. */
 function findMarker(file: Buffer, start: number): number {
-  for (let offset = file.indexOf(0xff, start); offset >= 0; offset = file.indexOf(0xff, offset + 1)) {
+  for (let offset = start; offset < file.length; offset++) {
+    if (file[offset] !== 0xff) continue;
     const code = file[offset + 1] ?? 0;
     const isRestart = code >= 0xd0 && code <= 0xd7;
     if (code !== 0x00 && code !== 0xff && !isRestart) return offset;
@@ -23,8 +25,10 @@ function findMarker(file: Buffer, start: number): number {
 
 /** The segments after the start marker, up to the first picture's end marker. A motion photo's clip follows that. */
 function* readSegments(file: Buffer): Generator<Segment> {
+  const countBlock = createBlockCounter();
   let start = findMarker(file, 2);
   while (start < file.length) {
+    countBlock();
     const marker = file.readUInt8(start + 1);
     if (marker === MARKERS.endOfImage) return yield { marker, bytes: file.subarray(start, start + 2) };
     const headerEnd = start + 2 + file.readUInt16BE(start + 2);

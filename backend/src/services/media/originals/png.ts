@@ -1,4 +1,5 @@
 import { crc32, deflateSync } from 'node:zlib';
+import { createBlockCounter } from './blockLimit.js';
 
 const SIGNATURE_BYTES = 8;
 /** The signature and the IHDR chunk, which comes first. */
@@ -25,8 +26,10 @@ export function attachPngProfile(file: Buffer, profile: Buffer): Buffer {
 
 export function rewritePng(file: Buffer, exif: Buffer): Buffer {
   const parts = [file.subarray(0, SIGNATURE_BYTES)];
+  const countBlock = createBlockCounter();
   let type = '';
   for (let start = SIGNATURE_BYTES; start < file.length && type !== 'IEND';) {
+    countBlock();
     const end = start + file.readUInt32BE(start) + CHUNK_OVERHEAD_BYTES;
     type = file.toString('latin1', start + 4, start + 8);
     if (KEPT_TYPES.includes(type)) parts.push(file.subarray(start, end));

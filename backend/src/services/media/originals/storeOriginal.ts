@@ -6,7 +6,7 @@ import { rewriteGif } from './gif.js';
 import { rewriteHeif } from './heif.js';
 import { rewriteJpeg } from './jpeg.js';
 import { rewritePng } from './png.js';
-import { readPhotoTags, type PhotoTags } from './tags.js';
+import type { CaptureTime } from './tags.js';
 import { rewriteWebp } from './webp.js';
 
 /** Each returns `file` with its picture data and colour profile unchanged, and `exif` as its only other metadata. */
@@ -22,26 +22,27 @@ const REWRITERS: Record<string, (file: Buffer, exif: Buffer) => Buffer> = {
 };
 
 interface OriginalRequest {
-  /** The uploaded file, which the tags are read from. */
-  sourcePath: string;
-  /** The file to store: `sourcePath`, or its lossless conversion to a format in `REWRITERS`. */
+  /** The uploaded file, or its lossless conversion to a format in `REWRITERS`. */
   picturePath: string;
   mimeType: string;
   orientation: number;
+  time: CaptureTime | null;
   outputPath: string;
 }
 
-/** @public The worker pool calls it by name. */
-export async function storeOriginal(request: OriginalRequest): Promise<PhotoTags & { bytes: number }> {
-  const { sourcePath, picturePath, mimeType, orientation, outputPath } = request;
+/**
+ * Resolves to the length of the stored file.
+ * @public The worker pool calls it by name.
+ */
+export async function storeOriginal(request: OriginalRequest): Promise<number> {
+  const { picturePath, mimeType, orientation, time, outputPath } = request;
   const rewrite = REWRITERS[mimeType];
   if (!rewrite) throw new Error(`mimeType "${mimeType}" has no entry in REWRITERS.`);
-  const tags = readPhotoTags(await readFile(sourcePath));
   const original = await runDecoder(async () =>
-    rewrite(await readFile(picturePath), encodeExif(orientation, tags.time)),
+    rewrite(await readFile(picturePath), encodeExif(orientation, time)),
   );
   await writeFile(outputPath, original);
-  return { ...tags, bytes: original.length };
+  return original.length;
 }
 
 export const storeOriginalTask = defineWorkerTask(import.meta.url, storeOriginal, { isShort: true });

@@ -1,4 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import ExifReader, { type ExpandedTags } from 'exifreader';
+import { defineWorkerTask, isHeapLimitError, type WorkerPool } from '../../../gateways/workerPool.js';
 import { LIMITS } from '../../../limits.js';
 
 export interface CaptureTime {
@@ -8,7 +10,7 @@ export interface CaptureTime {
   offset: string | null;
 }
 
-export interface PhotoTags {
+interface PhotoTags {
   time: CaptureTime | null;
   caption: string | null;
 }
@@ -33,9 +35,12 @@ function loadTags(file: Buffer): ExpandedTags {
   }
 }
 
-/** A camera writes the time to EXIF. Programs that date and caption scans write XMP or IPTC. */
-export function readPhotoTags(file: Buffer): PhotoTags {
-  const { exif, xmp, iptc } = loadTags(file);
+/**
+ * A camera writes the time to EXIF. Programs that date and caption scans write XMP or IPTC.
+ * @public The worker pool calls it by name.
+ */
+export async function parsePhotoTags(path: string): Promise<PhotoTags> {
+  const { exif, xmp, iptc } = loadTags(await readFile(path));
   const caption = (xmp?.description ?? iptc?.['Caption/Abstract'])?.description.trim() ?? '';
   return {
     time:
@@ -45,4 +50,14 @@ export function readPhotoTags(file: Buffer): PhotoTags {
       parseCaptureTime(iptc?.['Date Created']?.description),
     caption: [...caption].slice(0, LIMITS.photoCaptionLength).join('') || null,
   };
+}
+
+const parsePhotoTagsTask = defineWorkerTask(import.meta.url, parsePhotoTags, { isShort: true });
+
+/** Resolves to no tags for metadata that is too large to parse within the worker's heap limit. */
+export function readPhotoTags(workers: WorkerPool, path: string): Promise<PhotoTags> {
+  return workers.run(parsePhotoTagsTask, path).catch((error: unknown) => {
+    if (!isHeapLimitError(error)) throw error;
+    return { time: null, caption: null };
+  });
 }

@@ -1,3 +1,5 @@
+import { createBlockCounter } from './blockLimit.js';
+
 /** "RIFF", the length of the rest, and "WEBP". */
 const FILE_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;
@@ -19,8 +21,10 @@ function encodeExifChunk(exif: Buffer): Buffer {
 
 export function rewriteWebp(file: Buffer, exif: Buffer): Buffer {
   const parts = [file.subarray(0, FILE_HEADER_BYTES)];
+  const countBlock = createBlockCounter();
   const fileEnd = CHUNK_HEADER_BYTES + file.readUInt32LE(4);
   for (let start = FILE_HEADER_BYTES; start < fileEnd;) {
+    countBlock();
     const end = start + getPaddedChunkBytes(file.readUInt32LE(start + 4));
     if (KEPT_TYPES.includes(file.toString('latin1', start, start + 4))) parts.push(file.subarray(start, end));
     start = end;
