@@ -89,6 +89,16 @@ describe('health', () => {
     const { body } = await app.anonymous.get('/api/health');
     expect(body).toMatchObject({ lastBackupAgeHours: 30, freeDiskGigabytes: expect.any(Number) });
   });
+
+  it('ignores a backup that is dated in the future', async () => {
+    const config = { backupDirectory: createTemporaryDirectory(), backupRetentionCount: 1 };
+    const app = await createTestApp({ config });
+    const futureTime = new Date(getTimestamp(app.clock, 365 * DAY_MS));
+
+    await createBackup(app.database, { ...config, dataDirectory: app.dataDirectory }, futureTime);
+
+    expect((await app.anonymous.get('/api/health')).body.lastBackupAgeHours).toBeNull();
+  });
 });
 
 describe('delete-account', () => {

@@ -60,9 +60,10 @@ function formatBackupName(time: Date): string {
   return time.toISOString().replace(/[:.]/g, '-');
 }
 
-/** Resolves to null if `backupDirectory` has no backup. */
-export async function findLastBackupTime(backupDirectory: string): Promise<Date | null> {
-  const name = (await listBackupNames(backupDirectory).catch(ignoreMissingFile))?.at(-1);
+/** Resolves to null if `backupDirectory` has no backup. One dated after `now` was made under a wrong clock. */
+export async function findLastBackupTime(backupDirectory: string, now: Date): Promise<Date | null> {
+  const names = await listBackupNames(backupDirectory).catch(ignoreMissingFile);
+  const name = names?.findLast((candidate) => candidate <= formatBackupName(now));
   return name ? new Date(name.replace(/T(\d\d)-(\d\d)-(\d\d)-/, 'T$1:$2:$3.')) : null;
 }
 

@@ -9,7 +9,7 @@ import { findLastBackupTime } from './backups.js';
 /** Rejects if the database or the data directory cannot be read. */
 export async function checkHealth({ database, clock, config, mediaStorage }: Context): Promise<Health> {
   const disk = await statfs(mediaStorage.uploadDirectory);
-  const lastBackupTime = config.backupDirectory ? await findLastBackupTime(config.backupDirectory) : null;
+  const lastBackupTime = config.backupDirectory ? await findLastBackupTime(config.backupDirectory, clock.now()) : null;
   const { failingCount, failedCount } = countUnsuccessfulJobs(database);
   return {
     status: 'ok',
