@@ -5,8 +5,8 @@ import { GIGABYTE, LIMITS } from '../../src/limits.js';
 import { createTestFamily } from '../support/testApp.js';
 import { uploadPhoto } from '../support/uploads.js';
 
-async function createUpload(app, member, bytes) {
-  const response = await fetch(`${await app.listen()}/api/uploads`, {
+async function requestUpload(app, member, bytes) {
+  return fetch(`${await app.listen()}/api/uploads`, {
     method: 'POST',
     headers: {
       authorization: `Bearer ${member.token}`,
@@ -14,6 +14,21 @@ async function createUpload(app, member, bytes) {
       'upload-length': String(bytes),
       'upload-metadata': `kind ${btoa('video')}`,
     },
+  });
+}
+
+const createUpload = async (app, member, bytes) => (await requestUpload(app, member, bytes)).status;
+
+async function sendByte(app, member, location, offset) {
+  const response = await fetch(new URL(location, await app.listen()), {
+    method: 'PATCH',
+    headers: {
+      authorization: `Bearer ${member.token}`,
+      'tus-resumable': '1.0.0',
+      'upload-offset': String(offset),
+      'content-type': 'application/offset+octet-stream',
+    },
+    body: Buffer.alloc(1),
   });
   return response.status;
 }
@@ -58,6 +73,18 @@ describe('unfinished uploads', () => {
     await app.setTime(getTimestamp(app.clock, HOUR_MS + 1));
 
     expect(await createUpload(app, ann, LIMITS.uploadBytes)).toBe(201);
+  });
+
+  it('are kept past an hour while they receive bytes', async () => {
+    const { app, ann } = await createTestFamily();
+    const location = (await requestUpload(app, ann, LIMITS.uploadBytes)).headers.get('location');
+    await createUploads(app, ann, 2, LIMITS.uploadBytes);
+    await app.setTime(getTimestamp(app.clock, HOUR_MS + 1));
+    await sendByte(app, ann, location, 0);
+
+    await createUpload(app, ann, LIMITS.uploadBytes);
+
+    expect(await sendByte(app, ann, location, 1)).toBe(204);
   });
 });
 

@@ -48,6 +48,12 @@ function ignoreNonRetryableError(error: unknown): undefined {
   return undefined;
 }
 
+/** The server drops an idle upload. The result is then retryable, and the next attempt creates the upload again. */
+function rethrowChunkError(error: unknown): never {
+  const isDropped = error instanceof ApiError && error.status === 404;
+  throw isDropped ? new ApiError('NETWORK_ERROR', 'The server dropped the unfinished upload.') : error;
+}
+
 async function createUpload(api: ApiClient, files: FileService, file: LocalFile): Promise<UploadPosition> {
   const posterId = file.poster && (await uploadFile(api, files, file.poster, {}).catch(ignoreNonRetryableError));
   const metadata = [`kind ${btoa(file.kind)}`, posterId && `posterId ${btoa(posterId)}`].filter(Boolean).join(',');
@@ -88,7 +94,7 @@ export async function uploadFile(
     const response = await api.http.patch(`${UPLOADS_PATH}/${mediaId}`, chunk, {
       headers,
       timeout: REQUEST_TIMEOUT_MS,
-    });
+    }).catch(rethrowChunkError);
     offset = Number(response.headers['upload-offset']);
   }
   options.onProgress?.(offset);

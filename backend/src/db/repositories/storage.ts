@@ -19,13 +19,24 @@ export function sumPendingUploads(database: Database, ownerId: string): PendingU
   ) as PendingUploads;
 }
 
-export function detachUnfinishedUploads(
+/** Writes only if the recorded time is before `staleBefore`, so that most chunks cause no commit. */
+export function recordUploadActivity(
   database: Database,
-  parameters: { ownerId: string; createdBefore: string },
+  parameters: { id: string; now: string; staleBefore: string },
+): void {
+  database.run(
+    'UPDATE media SET received_at = :now WHERE id = :id AND coalesce(received_at, created_at) < :staleBefore',
+    parameters,
+  );
+}
+
+export function detachIdleUploads(
+  database: Database,
+  parameters: { ownerId: string; idleSince: string },
 ): void {
   database.run(
     `UPDATE media SET state = 'detached'
-     WHERE ${IS_PENDING_UPLOAD} AND state = 'uploading' AND created_at < :createdBefore`,
+     WHERE ${IS_PENDING_UPLOAD} AND state = 'uploading' AND coalesce(received_at, created_at) < :idleSince`,
     parameters,
   );
 }

@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import { findResourceScope } from '../../db/access/index.js';
 import {
   assignStorageOwner,
-  detachUnfinishedUploads,
+  detachIdleUploads,
   getStoredBytes,
   sumPendingUploads,
   type PendingUploads,
@@ -17,12 +17,12 @@ function exceedsUnfinishedLimit({ unfinishedCount, unfinishedBytes }: PendingUpl
 }
 
 /**
- * Throws if `ownerId` may not start an upload of `bytes`. At the limit, unfinished uploads older than an hour are
+ * Throws if `ownerId` may not start an upload of `bytes`. At the limit, unfinished uploads idle for an hour are
  * discarded first, so that abandoned ones do not block the account; a client that still needs one starts it again.
  */
 export function reserveUploadSpace({ database, clock }: Context, ownerId: string, bytes: number): void {
   if (exceedsUnfinishedLimit(sumPendingUploads(database, ownerId), bytes)) {
-    detachUnfinishedUploads(database, { ownerId, createdBefore: getTimestamp(clock, -HOUR_MS) });
+    detachIdleUploads(database, { ownerId, idleSince: getTimestamp(clock, -HOUR_MS) });
   }
   const uploads = sumPendingUploads(database, ownerId);
   if (exceedsUnfinishedLimit(uploads, bytes)) {

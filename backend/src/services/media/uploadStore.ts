@@ -4,8 +4,10 @@ import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { FileStore } from '@tus/file-store';
 import { Upload } from '@tus/server';
+import { getTimestamp, MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { findMedia } from '../../db/repositories/media.js';
+import { recordUploadActivity } from '../../db/repositories/storage.js';
 import { createNotFoundError } from '../../errors.js';
 import { finishUpload, getUploadPath } from './uploads.js';
 
@@ -32,6 +34,8 @@ export class UploadStore extends FileStore {
 
   /** Returns the new offset. FileStore's own method hides why a write failed, such as a full disk. */
   override async write(body: Readable, id: string, offset: number): Promise<number> {
+    const { database, clock } = this.context;
+    recordUploadActivity(database, { id, now: getTimestamp(clock), staleBefore: getTimestamp(clock, -MINUTE_MS) });
     const file = createWriteStream(getUploadPath(this.context, id), { flags: 'r+', start: offset });
     await pipeline(body, file);
     return offset + file.bytesWritten;
