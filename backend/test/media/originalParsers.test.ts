@@ -23,7 +23,10 @@ function insertBlocks(photo, block, tailBytes) {
 
 /** An AVIF whose Exif item declares the length `byteCount`. */
 async function createAvifWithExifLength(byteCount) {
-  const file = await createNoisyImage(16, 16).withExif({ IFD0: { Artist: 'Ann Oak' } }).avif().toBuffer();
+  const file = await createNoisyImage(16, 16)
+    .withExif({ IFD0: { Artist: 'Ann Oak' } })
+    .avif()
+    .toBuffer();
   const children = listChildren(file, requireBox(listBoxes(file, { start: 0, end: file.length }), 'meta'));
   const [{ start, end }] = listItems(file, children).find(({ type }) => type === 'Exif').extents;
   const lengthField = Buffer.alloc(4);

@@ -91,10 +91,12 @@ export async function uploadFile(
     if (chunk.length === 0) throw new ApiError('UNREADABLE_MEDIA', `File "${file.id}" ends at byte ${offset}.`);
     options.onProgress?.(offset);
     const headers = { ...TUS_HEADERS, 'Content-Type': 'application/offset+octet-stream', 'Upload-Offset': offset };
-    const response = await api.http.patch(`${UPLOADS_PATH}/${mediaId}`, chunk, {
-      headers,
-      timeout: REQUEST_TIMEOUT_MS,
-    }).catch(rethrowChunkError);
+    const response = await api.http
+      .patch(`${UPLOADS_PATH}/${mediaId}`, chunk, {
+        headers,
+        timeout: REQUEST_TIMEOUT_MS,
+      })
+      .catch(rethrowChunkError);
     offset = Number(response.headers['upload-offset']);
   }
   options.onProgress?.(offset);

@@ -30,10 +30,7 @@ export function recordUploadActivity(
   );
 }
 
-export function detachIdleUploads(
-  database: Database,
-  parameters: { ownerId: string; idleSince: string },
-): void {
+export function detachIdleUploads(database: Database, parameters: { ownerId: string; idleSince: string }): void {
   database.run(
     `UPDATE media SET state = 'detached'
      WHERE ${IS_PENDING_UPLOAD} AND state = 'uploading' AND coalesce(received_at, created_at) < :idleSince`,

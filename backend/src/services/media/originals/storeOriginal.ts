@@ -38,9 +38,7 @@ export async function storeOriginal(request: OriginalRequest): Promise<number> {
   const { picturePath, mimeType, orientation, time, outputPath } = request;
   const rewrite = REWRITERS[mimeType];
   if (!rewrite) throw new Error(`mimeType "${mimeType}" has no entry in REWRITERS.`);
-  const original = await runDecoder(async () =>
-    rewrite(await readFile(picturePath), encodeExif(orientation, time)),
-  );
+  const original = await runDecoder(async () => rewrite(await readFile(picturePath), encodeExif(orientation, time)));
   await writeFile(outputPath, original);
   return original.length;
 }
