@@ -100,6 +100,16 @@ test('captures half siblings and long relation words', async ({ server, openApp 
   await captureScreen(page, 'people-new-child');
 });
 
+test('captures a parent who can replace an unknown one', async ({ server, openApp }) => {
+  const member = await server.createMember('Edith Lane');
+  const relative = { name: 'Paul Lane', kind: 'placeholder' };
+  await member.api.post(`/api/people/${member.personId}/relatives`, { relation: 'sibling', relative });
+  const { page } = await openApp(member);
+  await navigateTo(page, 'AddRelative', { personId: member.personId, relation: 'parent' });
+  await findText(page, 'Takes the place of').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'people-add-parent-unknown');
+});
+
 test('captures a death report', async ({ server, openApp }) => {
   const holder = await server.createMember('Edith Lane');
   const reporter = await server.createMember('Paul Lane', { familyId: holder.familyId });

@@ -117,6 +117,7 @@ export const relativeInputSchema = z.object({
     .describe('For a child, the further parents. For a sibling, the shared parents; the default is all.'),
   childPersonIds: extraLinkIdsSchema.optional().describe('For a parent or a partner, their further children.'),
   partnerPersonId: idSchema.optional().describe('For a parent, their partner.'),
+  keepsUnknownParent: z.boolean().optional().describe('If true, a new parent does not replace an unknown one.'),
 });
 
 export type Person = z.infer<typeof personSchema>;

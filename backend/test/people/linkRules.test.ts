@@ -118,6 +118,28 @@ describe('an unknown parent', () => {
     expect(await fetchRelations(ann)).not.toHaveProperty('Unknown parent');
   });
 
+  it('stays beside a new parent with keepsUnknownParent', async () => {
+    const { ann } = await createTestFamily();
+    await addRelative(ann, 'sibling', createInput('Eve'));
+
+    const { body } = await addRelative(ann, 'parent', createInput('Mum'), { keepsUnknownParent: true });
+
+    expect(body.relatives.map(({ person }) => person.name)).toEqual(['Ann']);
+    expect((await fetchRelations(ann)).Eve).toBe('sibling');
+  });
+
+  it('stands for the parent who replaced it since the form opened', async () => {
+    const { ann } = await createTestFamily();
+    const { body: sibling } = await addRelative(ann, 'sibling', createInput('Eve'));
+    await addRelative(ann, 'parent', createInput('Mum'));
+
+    const { body } = await addRelative(ann, 'sibling', createInput('Max'), {
+      parentPersonIds: [sibling.relatives[0].person.id],
+    });
+
+    expect(body.relatives.map(({ person }) => person.name)).toEqual(['Mum']);
+  });
+
   it('stays once it has been given a name', async () => {
     const { ann } = await createTestFamily();
     const { body: sibling } = await addRelative(ann, 'sibling', createInput('Eve'));

@@ -89,11 +89,11 @@ function replaceParent({ people, relationships }: Tree, replacedId: string, { fr
 }
 
 /** As on the server, a new parent replaces an unknown one with whom they share no child. */
-function addEdge(tree: Tree, createdId: string, edge: Edge): Tree {
+function addEdge(tree: Tree, { createdId, request }: ShownWrite<'addRelative'>, edge: Edge): Tree {
   const { type, fromPersonId, toPersonId } = edge;
   const ownChildIds = listChildIds(tree, fromPersonId);
   if (type === 'parent' && ownChildIds.includes(toPersonId)) return tree;
-  const parentIds = type === 'parent' ? listParentIds(tree, toPersonId) : [];
+  const parentIds = type === 'parent' && !request.body.keepsUnknownParent ? listParentIds(tree, toPersonId) : [];
   const replaced = tree.people.find(
     ({ id, isUnknownParent }) =>
       isUnknownParent && parentIds.includes(id) && !listChildIds(tree, id).some((each) => ownChildIds.includes(each)),
@@ -124,7 +124,7 @@ function addRelativeLinks(tree: Tree, write: ShownWrite<'addRelative'>): Tree {
   const personIds = new Set(people.map(({ id }) => id));
   return listRelativeEdges(request.path.personId, relativeId, links)
     .filter((edge) => personIds.has(edge.fromPersonId) && personIds.has(edge.toPersonId))
-    .reduce((current, edge) => addEdge(current, createdId, edge), { ...tree, people });
+    .reduce((current, edge) => addEdge(current, write, edge), { ...tree, people });
 }
 
 /** Applies `write` to a tree or to a part of one, and leaves each `relation` as it is. */

@@ -50,12 +50,12 @@ function findReplacedParentId({ database }: Context, parentId: string, childId: 
   )?.id;
 }
 
-/** A new parent replaces the child's unknown parent, also for its other children. */
+/** A new parent replaces the child's unknown parent, also for its other children, unless `keepsUnknownParent`. */
 export function createRelationship(
   context: Context,
   userId: string,
   familyId: string,
-  input: RelationshipInput,
+  { keepsUnknownParent, ...input }: RelationshipInput & { keepsUnknownParent?: boolean },
   id: string = randomUUID(),
 ): RelationshipRow {
   return context.database.transaction(() => {
@@ -65,7 +65,8 @@ export function createRelationship(
     const coupleStatus = type === 'partner' ? (input.coupleStatus ?? 'partnered') : null;
     const relationship = { id, type, fromPersonId, toPersonId, coupleStatus };
     const createdAt = getTimestamp(context.clock);
-    const replacedId = type === 'parent' ? findReplacedParentId(context, fromPersonId, toPersonId) : undefined;
+    const replacedId =
+      type === 'parent' && !keepsUnknownParent ? findReplacedParentId(context, fromPersonId, toPersonId) : undefined;
     rejectImpossibleLinks(context.database, [toPersonId], () =>
       insertRelationship(context.database, { ...relationship, familyId, createdBy: userId, createdAt }),
     );

@@ -31,12 +31,13 @@ function validateSiblings({ database }: Context, person: PersonRow, sibling: Per
 
 /**
  * Returns `chosenIds`, or by default the parents of `personId`, without those that were unlinked since. If `personId`
- * has no real parent, those of `siblingId` are shared.
+ * has no real parent, those of `siblingId` are shared. If all of `chosenIds` were merged away since, the default applies.
  */
 function selectSharedParentIds(context: Context, personId: string, siblingId: string, chosenIds?: string[]): string[] {
   const ownIds = listParentIds(context.database, personId);
   const siblingIds = listParentIds(context.database, siblingId);
   if (siblingIds.length > 0 && ownIds.every((id) => isUnknownParent(context, id))) return siblingIds;
+  if (chosenIds?.length && chosenIds.every((id) => !findPerson(context.database, id))) return ownIds;
   return chosenIds?.filter((id) => ownIds.includes(id) || siblingIds.includes(id)) ?? ownIds;
 }
 
@@ -52,7 +53,7 @@ export function addRelative(
   context: Context,
   userId: string,
   personId: string,
-  { relative: relativeInput, ...links }: RelativeInput,
+  { relative: relativeInput, keepsUnknownParent, ...links }: RelativeInput,
   createdId: string = randomUUID(),
 ): string {
   return context.database.transaction(() => {
@@ -79,7 +80,7 @@ export function addRelative(
     for (const [index, edge] of listRelativeEdges(personId, relativeId, links).entries()) {
       const isRequired = index === 0 && !isSibling;
       if (isRequired || !hasRelationship(context.database, edge)) {
-        createRelationship(context, userId, familyId, edge, deriveEdgeId(createdId, edge));
+        createRelationship(context, userId, familyId, { ...edge, keepsUnknownParent }, deriveEdgeId(createdId, edge));
       }
     }
     return relativeId;

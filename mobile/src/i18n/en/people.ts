@@ -72,7 +72,8 @@ export const people = {
     existingLabel: 'Person',
     linkHeadings: { partner: 'Partner of', parent: 'Also a child of', child: 'Also a parent of' },
     sharedParents: 'Shared parents',
-    replacementNotice: 'They take the place of “Unknown parent”, for the brothers and sisters too.',
+    replacesUnknownParent: 'Takes the place of “Unknown parent”',
+    replacesUnknownParentHint: 'For the brothers and sisters too. Turn this off if they don’t share this parent.',
     coupleHeading: 'The couple',
     unknownParentNotice:
       'Siblings share a parent. If neither has one yet, Linden adds “Unknown parent” for you to name later.',

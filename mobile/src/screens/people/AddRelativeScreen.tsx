@@ -6,7 +6,18 @@ import type { RequestBody, Schemas } from '../../api/types';
 import { CoupleStatusField, LinkField, type CoupleStatus } from '../../components/people/LinkFields';
 import { PersonFields } from '../../components/people/PersonFields';
 import { TreePersonField } from '../../components/people/TreePersonField';
-import { Button, Card, ChipRow, FormSkeleton, Notice, QueryScreen, Screen, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  ChipRow,
+  FormSkeleton,
+  ListGroup,
+  Notice,
+  QueryScreen,
+  Screen,
+  SwitchRow,
+  Text,
+} from '../../components/ui';
 import { useLinkChoices } from '../../hooks/people/useLinkChoices';
 import { useAddRelative, useProfile } from '../../hooks/people/usePeople';
 import { buildPersonInput, usePersonForm } from '../../hooks/people/usePersonForm';
@@ -38,9 +49,11 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
     listLinkCandidates(tree, profile.id, relation).filter(({ person }) => person.id !== relativeId),
   );
   const [status, setStatus] = useState<CoupleStatus>('married');
+  const [keepsUnknownParent, setKeepsUnknownParent] = useState(false);
   const [partnerPersonId] = choices.listSelectedIds('partner');
   const links = {
     partnerPersonId,
+    keepsUnknownParent,
     coupleStatus: relation === 'partner' || partnerPersonId ? status : undefined,
     parentPersonIds: choices.listSelectedIds('parent'),
     childPersonIds: choices.listSelectedIds('child'),
@@ -110,7 +123,16 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
           />
         </Card>
       )}
-      {relation === 'parent' && hasUnknownParent && <Notice message={t('people.relative.replacementNotice')} />}
+      {relation === 'parent' && hasUnknownParent && (
+        <ListGroup>
+          <SwitchRow
+            title={t('people.relative.replacesUnknownParent')}
+            subtitle={t('people.relative.replacesUnknownParentHint')}
+            value={!keepsUnknownParent}
+            onChange={(isReplacing) => setKeepsUnknownParent(!isReplacing)}
+          />
+        </ListGroup>
+      )}
       <LinkField choices={choices} role="partner" />
       {links.coupleStatus && <CoupleStatusField value={status} onChange={setStatus} />}
       <LinkField

@@ -46,6 +46,18 @@ describe('unsent tree writes', () => {
     expect(shownTree).toEqual(describeTree((await member.api.get(`${member.familyPath}/tree`)).data));
   });
 
+  it('show an unknown parent beside a parent with keepsUnknownParent', async () => {
+    const { member, phone, addRelative, readTree } = await startOfflinePhone();
+    addRelative('sibling', 'Eve');
+
+    phone.enqueue('addRelative', {
+      path: { personId: member.personId },
+      body: { relation: 'parent', relative: { name: 'Mum', kind: 'placeholder' }, keepsUnknownParent: true },
+    });
+
+    expect(readTree().people.map(({ name }) => name)).toEqual(['Ann', 'Eve', 'Unknown parent', 'Mum']);
+  });
+
   it('show a child in the directory', async () => {
     const { addRelative, readDirectory } = await startOfflinePhone();
 
