@@ -95,12 +95,12 @@ export function FamilySettingsScreen({ navigation }: ScreenProps<'FamilySettings
                 <MemberRow key={member.id} member={member} isOnlyAdmin={hasOneAdmin && member.isAdmin} />
               ))}
             </ListGroup>
+            <Notice icon="key" message={t('families.settings.adminHint')} />
+            <SectionHeading title={t('families.storage.title')} />
+            <StorageCard />
           </>
         )}
       </QueryView>
-      <Notice icon="key" message={t('families.settings.adminHint')} />
-      <SectionHeading title={t('families.storage.title')} />
-      <StorageCard />
       <Button
         label={t('families.settings.leave')}
         variant="dangerText"
