@@ -98,6 +98,15 @@ describe('the original of a photo', () => {
     expect(readStoredFiles(app).map((file) => file.includes(SECRET))).toEqual([false, false, false]);
   });
 
+  it('has no location of a second JPEG that follows a JPEG without its end marker', async () => {
+    const photo = await createNoisyImage(60, 40).jpeg().toBuffer();
+    const secondPicture = await createTaggedPhoto('jpeg');
+
+    const { original } = await storePhoto(Buffer.concat([photo.subarray(0, -2), secondPicture]));
+
+    expect(original.includes(SECRET)).toBe(false);
+  });
+
   it('has no comment of a GIF', async () => {
     const gif = await createNoisyImage(60, 40).gif().toBuffer();
     const comment = Buffer.concat([Buffer.of(0x21, 0xfe, SECRET.length), Buffer.from(SECRET), Buffer.of(0)]);

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import type { WorkerPool } from '../../gateways/workerPool.js';
 import { LIMITS } from '../../limits.js';

@@ -12,6 +12,8 @@ interface Segment {
   bytes: Buffer;
 }
 
+const END_SEGMENT: Segment = { marker: MARKERS.endOfImage, bytes: Buffer.of(0xff, MARKERS.endOfImage) };
+
 /** The offset of the next marker, or `file.length`. Stuffed bytes, fill bytes and restart markers are passed over. */
 function findMarker(file: Buffer, start: number): number {
   for (let offset = start; offset < file.length; offset++) {
@@ -30,7 +32,8 @@ function* readSegments(file: Buffer): Generator<Segment> {
   while (start < file.length) {
     countBlock();
     const marker = file.readUInt8(start + 1);
-    if (marker === MARKERS.endOfImage) return yield { marker, bytes: file.subarray(start, start + 2) };
+    // A second start marker begins another picture, with its own metadata, after one that has no end marker.
+    if (marker === MARKERS.endOfImage || marker === MARKERS.startOfImage) return yield END_SEGMENT;
     const headerEnd = start + 2 + file.readUInt16BE(start + 2);
     const nextStart = findMarker(file, headerEnd);
     yield { marker, bytes: file.subarray(start, marker === MARKERS.startOfScan ? nextStart : headerEnd) };
