@@ -14,6 +14,7 @@ const warningSchema = z
       'missingPerson',
       'ancestryCycle',
       'impossibleLink',
+      'impossibleMatch',
       'tooManyLinks',
     ]),
     count: z.number(),

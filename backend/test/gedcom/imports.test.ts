@@ -103,6 +103,17 @@ describe('GEDCOM import', () => {
     });
   });
 
+  it('warns when a match makes a parent and their child siblings', async () => {
+    const ann = await createImporter();
+    await importFile(ann, SMALL_FAMILY_FILE);
+    const siblings = ['0 @S1@ INDI', '1 NAME Søren /Holm/', '0 @S2@ INDI', '1 NAME Annika /Holm/'];
+    const parent = ['0 @S3@ INDI', '1 NAME Karl /Holm/', '0 @F1@ FAM', '1 HUSB @S3@', '1 CHIL @S1@', '1 CHIL @S2@'];
+
+    const { body } = await previewFile(ann, buildGedcom([...siblings, ...parent]));
+
+    expect(body.warnings).toEqual([{ code: 'impossibleMatch', count: 1, examples: ['Søren Holm – Annika Holm'] }]);
+  });
+
   it('skips the links past personLinkCount with a warning', async () => {
     const indexes = Array.from({ length: 502 }, (_item, index) => index);
     const people = indexes.flatMap((index) => [`0 @I${index}@ INDI`, `1 NAME P${index}`]);

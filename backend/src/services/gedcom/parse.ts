@@ -6,7 +6,7 @@ import { readPerson } from './people.js';
 import type { GedcomContent, WarningReporter } from './types.js';
 import { unpackGedcom } from './unpack.js';
 
-const EXAMPLE_COUNT = 3;
+export const EXAMPLE_COUNT = 3;
 
 export async function parseGedcomFile(input: {
   file: Uint8Array;

@@ -5,6 +5,7 @@ import type { GedcomPreview } from '../../schemas/gedcom.js';
 import type { TreeRows } from '../people/treeJson.js';
 import { suggestMatches } from './matching.js';
 import { parseGedcomFile } from './parse.js';
+import { reviewMatches } from './reviewMatches.js';
 
 /** A `GedcomPreview` and a `GedcomContent`, serialized in the worker so that the main thread is not blocked. */
 interface PreviewOutput {
@@ -23,17 +24,19 @@ export async function buildPreview(input: {
   const content = await parseGedcomFile(input);
   const importedPeople = parseJsonBytes<ImportedPerson[]>(input.importedPeopleJson);
   const parentEdgeCount = content.edges.filter((edge) => edge.type === 'parent').length;
+  const tree = parseJsonBytes<TreeRows>(input.treeJson);
+  const matches = suggestMatches(content.people, {
+    treePeople: tree.people.filter((person) => person.kind !== 'pet'),
+    importedPersonIds: new Map(importedPeople.map(({ recordKey, personId }) => [recordKey, personId])),
+  });
   const preview: GedcomPreview = {
     id: input.id,
     personCount: content.people.length,
     parentEdgeCount,
     partnerEdgeCount: content.edges.length - parentEdgeCount,
-    warnings: content.warnings,
+    warnings: [...content.warnings, ...reviewMatches(content, tree, matches)],
     people: content.people.map(({ name, birthDate, deathDate }) => ({ name, birthDate, deathDate })),
-    matches: suggestMatches(content.people, {
-      treePeople: parseJsonBytes<TreeRows>(input.treeJson).people.filter((person) => person.kind !== 'pet'),
-      importedPersonIds: new Map(importedPeople.map(({ recordKey, personId }) => [recordKey, personId])),
-    }),
+    matches,
   };
   return { previewJson: JSON.stringify(preview), contentJson: JSON.stringify(content) };
 }

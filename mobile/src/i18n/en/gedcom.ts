@@ -48,6 +48,8 @@ export const gedcom = {
     ancestryCycle_other: '{{count, number}} links make someone their own ancestor',
     impossibleLink_one: '1 link looks impossible',
     impossibleLink_other: '{{count, number}} links look impossible',
+    impossibleMatch_one: 'A match would make 1 link impossible',
+    impossibleMatch_other: 'Matches would make {{count, number}} links impossible',
     tooManyLinks_one: '1 link is one too many for a person',
     tooManyLinks_other: '{{count, number}} links are too many for one person',
   },
@@ -62,6 +64,8 @@ export const gedcom = {
     ancestryCycle: 'Linden skips these.',
     impossibleLink:
       'These join close relatives, such as a parent as a partner. Linden adds them, so check them afterwards.',
+    impossibleMatch:
+      'Two relatives with one name may have been taken for the same person. Check their matches before you add them.',
     tooManyLinks: `A person can have ${LIMITS.personLinkCount} parents, partners and children. Linden skips the rest.`,
   },
   commit_zero: 'Add only the new links',
