@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDescendants } from '../../hooks/journals/useJournals';
+import { useBlocking } from '../../hooks/settings/useBlocking';
 import { VISIBILITY_APPEARANCES, type JournalVisibility } from '../../utils/journals';
 import { PersonRow } from '../people/PersonRow';
 import { Button, ListGroup, ListRow, Notice, QueryView, Row, SectionHeading, Sheet } from '../ui';
@@ -17,6 +18,7 @@ const VISIBILITIES = ['private', 'shared', 'descendants'] as const;
 
 function DescendantList({ descendants }: { descendants: ReturnType<typeof useDescendants> }): ReactNode {
   const { t } = useTranslation();
+  const { isBlocked } = useBlocking();
   return (
     <>
       <SectionHeading title={t('journals.readersHeading')} />
@@ -25,7 +27,7 @@ function DescendantList({ descendants }: { descendants: ReturnType<typeof useDes
           <>
             <ListGroup>
               {people.map((person) => (
-                <PersonRow key={person.id} person={person} />
+                <PersonRow key={person.id} person={person} subtitle={isBlocked(person.userId) ? t('journals.readers.isBlocked') : undefined} />
               ))}
             </ListGroup>
             {descendants.hasNextPage && (

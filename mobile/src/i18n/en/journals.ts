@@ -68,17 +68,18 @@ export const journals = {
   applyVisibility: 'Save this choice',
   readersHeading: 'Who would read it',
   noReaders: 'You have no children in the tree yet. When one is added, we’ll ask whether they may read it.',
-  laterReaders: 'Only these people will read it. When someone new is added to the tree, we’ll ask you first.',
+  laterReaders: 'Only these people will read it, unless one of you blocks the other. When someone new is added to the tree, we’ll ask you first.',
   moreReaders: 'Show more descendants',
   seeReaders: 'See who will read it',
   readers: {
     titles: { owner: 'Who will read it', reader: 'Who can read it' },
     introductions: {
       owner:
-        'Only the people you let in will read this, after you have died. Changes to the tree don’t change this list.',
+        'Only the people you let in will read this, after you have died. Changes to the tree don’t change this list. A block keeps it closed to that person, whichever of you set it.',
       reader: 'Only these readers can open it. Any of you can let a new descendant in.',
     },
     hasAccount: 'A reader, on Linden',
+    isBlocked: 'Can’t read it while you block them',
     hasNoAccount: 'A reader, once they join Linden',
     remove: 'Remove {{name}}',
     removeTitle: 'Keep this journal from {{name}}?',

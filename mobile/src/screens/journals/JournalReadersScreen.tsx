@@ -8,6 +8,7 @@ import { Button, EmptyState, ListGroup, ListRow, PagedList, Screen } from '../..
 import { useDecideAccessGrant, useJournalReaders } from '../../hooks/accessGrants/useAccessGrants';
 import { useJournal } from '../../hooks/journals/useJournals';
 import { useDirectory } from '../../hooks/people/useDirectory';
+import { useBlocking } from '../../hooks/settings/useBlocking';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAccount } from '../../hooks/useSession';
 import { usePendingWrite } from '../../hooks/writes/useUnsentWrites';
@@ -18,6 +19,10 @@ function ReaderRow({ grant }: { grant: Schemas['AccessGrant'] }): ReactNode {
   const { findPerson } = useDirectory();
   const runConfirmed = useConfirmedAction();
   const decision = useDecideAccessGrant();
+  const { isBlocked } = useBlocking();
+  const person = findPerson(grant.personId);
+  const accountState = grant.hasAccount ? 'hasAccount' : 'hasNoAccount';
+  const readerState = grant.isOwner && isBlocked(person?.userId) ? 'isBlocked' : accountState;
   const values = { name: grant.personName };
 
   const removeReader = (): Promise<void> =>
@@ -34,8 +39,8 @@ function ReaderRow({ grant }: { grant: Schemas['AccessGrant'] }): ReactNode {
     <ListGroup>
       <ListRow
         title={grant.personName}
-        subtitle={t(grant.hasAccount ? 'journals.readers.hasAccount' : 'journals.readers.hasNoAccount')}
-        leading={<Avatar person={findPerson(grant.personId) ?? { name: grant.personName }} />}
+        subtitle={t(`journals.readers.${readerState}`)}
+        leading={<Avatar person={person ?? { name: grant.personName }} />}
         action={
           grant.isOwner && (
             <Button

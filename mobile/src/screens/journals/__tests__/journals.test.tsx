@@ -119,4 +119,20 @@ describe('the readers of a descendants journal', () => {
 
     expect(await screen.findByText('A reader, once they join Linden')).toBeOnTheScreen();
   });
+
+  it.each([
+    ['the owner', 'Can’t read it while you block them'],
+    ['the reader', 'A reader, on Linden'],
+  ])('after a block by %s show "%s"', async (blockerRole, expected) => {
+    const ann = await createMember('Ann');
+    const ben = await createMember('Ben', { familyId: ann.familyId });
+    const input = { title: 'For later', bodyHtml: '', visibility: 'descendants', readerIds: [ben.personId] };
+    const { data: journal } = await ann.api.post(`${ann.familyPath}/journals`, input);
+    const [blocker, blocked] = blockerRole === 'the owner' ? [ann, ben] : [ben, ann];
+    await blocker.api.put(`/api/blocks/${blocked.userId}`, {});
+
+    await renderApp({ member: ann, route: 'JournalReaders', params: { journalId: journal.id } });
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
 });
