@@ -9,8 +9,8 @@ interface FormScreenProps<Values extends FieldValues, Result> {
   title: string;
   submitLabel: string;
   form: UseFormReturn<Values>;
-  /** Returns the question to ask before `onSubmit`, or false if `values` need none. */
-  getConfirmation?(values: Values): Confirmation | false;
+  /** Returns the questions to ask in turn before `onSubmit`. A false entry is skipped. */
+  listConfirmations?(values: Values): (Confirmation | false)[];
   onSubmit(values: Values): Promise<Result>;
   /** Called with the save's `result`, and expected to navigate away. */
   onSaved(result: Result): void;
@@ -19,7 +19,7 @@ interface FormScreenProps<Values extends FieldValues, Result> {
 
 /** A form with a submit button. Renders a save error, retains the values, and confirms before discarding them. */
 export function FormScreen<Values extends FieldValues, Result>(props: FormScreenProps<Values, Result>): ReactNode {
-  const { title, submitLabel, form, getConfirmation, onSubmit, onSaved, children } = props;
+  const { title, submitLabel, form, listConfirmations, onSubmit, onSaved, children } = props;
   const { t } = useTranslation();
   const { confirm } = useFeedback();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
@@ -28,8 +28,8 @@ export function FormScreen<Values extends FieldValues, Result>(props: FormScreen
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function saveValues(values: Values): Promise<void> {
-    const confirmation = getConfirmation?.(values);
-    if (confirmation) {
+    for (const confirmation of listConfirmations?.(values) ?? []) {
+      if (!confirmation) continue;
       setIsConfirming(true);
       const isConfirmed = await confirm(confirmation);
       setIsConfirming(false);

@@ -34,9 +34,7 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
       title={t(event ? 'events.editEvent' : 'events.newEvent')}
       submitLabel={t(event ? 'common.save' : 'events.create')}
       form={form}
-      getConfirmation={(values) =>
-        hasEnded(values) && !isAlreadyPast && buildPastDateConfirmation('event', values.start.date)
-      }
+      listConfirmations={(values) => [hasEnded(values) && !isAlreadyPast && buildPastDateConfirmation('event', values.start.date)]}
       onSubmit={(values) => saveEvent(buildEventInput(values, directory), values.cover)}
       onSaved={(eventId) => (event ? navigation.goBack() : navigation.replace('Event', { eventId }))}
     >

@@ -42,11 +42,13 @@ export function TripFormScreen({ navigation, route }: ScreenProps<'TripForm'>): 
     includesOwnPerson(ids.filter((id) => trip?.travellerPersonIds.includes(id) ?? true));
   const travellers = useController({ control, name: 'travellerPersonIds', rules: { validate: keepsOwnPerson } });
 
-  function getConfirmation({ startDate, endDate, travellerPersonIds }: TripFormValues): Confirmation | false {
+  function getDateConfirmation({ startDate, endDate }: TripFormValues): Confirmation | false {
+    return endDate < today && (trip?.endDate ?? today) >= today && buildPastDateConfirmation('trip', startDate);
+  }
+
+  function getRemovalConfirmation({ travellerPersonIds }: TripFormValues): Confirmation | false {
     const removedIds = trip?.travellerPersonIds.filter((id) => !travellerPersonIds.includes(id)) ?? [];
-    if (removedIds.length === 0) {
-      return endDate < today && (trip?.endDate ?? today) >= today && buildPastDateConfirmation('trip', startDate);
-    }
+    if (removedIds.length === 0) return false;
     const name = formatNames(...removedIds);
     return {
       title: t('trips.leaveManagedTitle', { name }),
@@ -61,7 +63,7 @@ export function TripFormScreen({ navigation, route }: ScreenProps<'TripForm'>): 
       title={t(trip ? 'trips.editTrip' : 'trips.newTrip')}
       submitLabel={t(trip ? 'common.save' : 'trips.create')}
       form={form}
-      getConfirmation={getConfirmation}
+      listConfirmations={(values) => [getDateConfirmation(values), getRemovalConfirmation(values)]}
       onSubmit={(values) => saveTrip(buildTripInput(values), values.cover)}
       onSaved={(tripId) => (trip ? navigation.goBack() : navigation.replace('Trip', { tripId }))}
     >

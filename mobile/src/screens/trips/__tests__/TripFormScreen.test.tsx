@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/interactions';
 import { createMember, renderApp } from '../../../../test/renderApp';
 
@@ -16,6 +16,19 @@ async function createTripWithActivity() {
   };
   await member.api.post(`/api/trips/${id}/items`, activity);
   return { member, trip: (await member.api.get(`/api/trips/${id}`)).data };
+}
+
+async function untickTraveller() {
+    const { member, trip } = await createTripWithActivity();
+    const ben = await createMember('Ben', { familyId: member.familyId });
+    await renderApp({
+      member,
+      route: 'TripForm',
+      params: { trip: { ...trip, travellerPersonIds: [member.personId, ben.personId] } },
+    });
+    await pressButton('Who’s going, Ann, Ben');
+    await userEvent.press(await screen.findByRole('checkbox', { name: /Ben/ }));
+    await pressButton(/^Done/);
 }
 
 describe('TripFormScreen', () => {
@@ -41,18 +54,22 @@ describe('TripFormScreen', () => {
   });
 
   it('asks before it removes a traveller', async () => {
-    const { member, trip } = await createTripWithActivity();
-    const ben = await createMember('Ben', { familyId: member.familyId });
-    await renderApp({
-      member,
-      route: 'TripForm',
-      params: { trip: { ...trip, travellerPersonIds: [member.personId, ben.personId] } },
-    });
-    await pressButton('Who’s going, Ann, Ben');
-    await userEvent.press(await screen.findByRole('checkbox', { name: /Ben/ }));
-    await pressButton(/^Done/);
+    await untickTraveller();
 
     await pressButton('Save');
+
+    expect(await screen.findByText('Remove Ben from this trip?')).toBeOnTheScreen();
+  });
+
+  it('asks about both a past date and a removed traveller', async () => {
+    await untickTraveller();
+    for (const label of ['First day', 'Last day']) {
+      await pressButton(new RegExp(`^${label}`));
+      fireEvent.changeText(await screen.findByLabelText(`${label} picker`), '2020-03-01');
+    }
+
+    await pressButton('Save');
+    await pressButton('Keep this date');
 
     expect(await screen.findByText('Remove Ben from this trip?')).toBeOnTheScreen();
   });
