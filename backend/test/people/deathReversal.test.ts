@@ -87,3 +87,14 @@ describe('a memorial whose reporter and confirmer have left', () => {
     expect((await fetchProfile(dan, childId)).guardianIds).toContain(dan.userId);
   });
 });
+
+describe('a holder who is no longer a member', () => {
+  it('is told to ask for an invite when they cancel the report by its link', async () => {
+    const { app, ann, ben, cleo, familyPath } = await createTestFamily();
+    await ann.delete(`${familyPath}/members/${ben.userId}`);
+    await finalizeDeath(app, ben, ann, cleo);
+    const [path] = app.mail.sent.findLast(({ to }) => to === ben.email).text.match(/\/death-reports\/[\w-]+/);
+
+    expect((await app.anonymous.post(path)).body).toContain('ask any relative in it to invite you');
+  });
+});

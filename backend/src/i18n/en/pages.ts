@@ -39,6 +39,10 @@ export const pages = {
       title: 'All is well',
       message: 'The report has been cancelled, and your profile is as it was. There is nothing more to do.',
     },
+    formerMemberReportCancelled: {
+      title: 'The report is cancelled',
+      message: 'You are no longer a member of this family. To come back, ask any relative in it to invite you: your profile will be waiting. Its admins can give you back any role that you had.',
+    },
     inviteNotFound: {
       title: 'We can’t find this invite',
       message: 'Check that the whole link was copied, or ask for a new one.',

@@ -26,8 +26,10 @@ const deathReportPages: FastifyPluginAsyncZod = async (app) => {
   });
 
   app.post('/death-reports/:token', options, ({ params, t }, reply) => {
+    const isFormerMember = findReportedPerson(context, params.token)?.userId === null;
     objectToDeathReport(context, params.token);
-    return renderPage(reply, createMessagePage(t, 'deathReportCancelled', 'check'));
+    const key = isFormerMember ? 'formerMemberReportCancelled' : 'deathReportCancelled';
+    return renderPage(reply, createMessagePage(t, key, 'check'));
   });
 };
 

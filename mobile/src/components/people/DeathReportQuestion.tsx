@@ -15,6 +15,7 @@ function Question({ report, onClose }: { report: Schemas['OwnDeathReport']; onCl
   const insets = useSafeAreaInsets();
   const { showToast } = useFeedback();
   const cancellation = useApiMutation('cancelDeathReport');
+  const isMember = use(AccountContext)?.memberships.some(({ personId }) => personId === report.personId);
   const values = { ...report, reporterName: report.reporterName ?? t('common.someone') };
 
   function cancelReport(): void {
@@ -50,6 +51,7 @@ function Question({ report, onClose }: { report: Schemas['OwnDeathReport']; onCl
             {t('people.death.question.report', values)}
           </Text>
           <Text align="center">{t(report.isFinal ? 'people.death.question.final' : 'people.death.question.open')}</Text>
+          {!isMember && <Text align="center">{t('people.death.question.formerMember', values)}</Text>}
         </Stack>
         <Stack gap="sm">
           <ErrorNotice error={cancellation.error} />

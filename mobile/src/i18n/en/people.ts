@@ -209,6 +209,7 @@ export const people = {
       report: '{{reporterName}} told {{familyName}} that you have died.',
       open: 'If you’re reading this, tell us now. Otherwise your profile will become a memorial.',
       final: 'Your profile has become a memorial. One tap puts it back, and closes the journals that it opened.',
+      formerMember: 'You’re no longer a member of {{familyName}}. To come back, ask any relative in it to invite you.',
       dismiss: 'I’m a relative using this phone',
       cancelled: 'We’re glad you’re here. The report is cancelled, and your family has been told.',
     },

@@ -20,6 +20,15 @@ describe('an open app', () => {
     expect((await ann.api.get(`/api/people/${ben.personId}`)).data.deathReport).toBeNull();
   });
 
+  it('tells a former member who is reported dead how to come back', async () => {
+    const { ann, ben } = await openBensApp();
+    await ann.api.delete(`${ann.familyPath}/members/${ben.userId}`);
+
+    await ann.api.post(`/api/people/${ben.personId}/death-report`, { deathDate: '2020' });
+
+    expect(await screen.findByText(/ask any relative in it to invite you/)).toBeOnTheScreen();
+  });
+
   it('tells a member who is removed from their only family', async () => {
     const { ann, ben } = await openBensApp();
 
