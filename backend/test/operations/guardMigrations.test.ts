@@ -77,3 +77,17 @@ describe('an event of 1.2.0', () => {
     expect(database.pluck(`SELECT payload ->> 'eventId' FROM jobs WHERE type = 'event.appointHost'`)).toEqual(expected);
   });
 });
+
+describe('a child’s chapter of 1.2.0', () => {
+  it.each([
+    [1, []],
+    [2, ['ann', 'ben']],
+  ])('at revision %i has the editors %j', (revision, expected) => {
+    const database = migrateRows(`
+      INSERT INTO people (id, family_id, kind, name, created_at) VALUES ('child', 'family', 'child', 'Child', '');
+      INSERT INTO guardians (person_id, user_id) VALUES ('child', 'ann'), ('child', 'ben');
+      INSERT INTO biography_chapters VALUES ('chapter', 'child', 'childhood', 'Title', ${revision}, 0)`);
+
+    expect(database.pluck(`SELECT user_id FROM chapter_editors WHERE chapter_id = 'chapter' ORDER BY 1`)).toEqual(expected);
+  });
+});
