@@ -79,3 +79,19 @@ describe('opening a capsule', () => {
     expect(listChanges(cleo)).toEqual([]);
   });
 });
+
+describe('a capsule that opens while the child’s guardian is provisional', () => {
+  it.each([
+    [89, 0],
+    [90, 1],
+  ])('after %i days has sent that guardian %i timeCapsuleOpened', async (dayCount, expected) => {
+    const { app, ann, ben, cleo, familyPath } = await createTestFamily();
+    await sealCapsule(app, cleo, await createProfile(ben, 'Child', 'child'));
+    await ann.delete(`${familyPath}/members/${ben.userId}`);
+    await advanceDays(app, 2);
+
+    await advanceDays(app, dayCount - 2);
+
+    expect((await listNotificationKinds(ann)).filter((kind) => kind === 'timeCapsuleOpened')).toHaveLength(expected);
+  });
+});

@@ -12,7 +12,7 @@ import { ApiError } from '../../errors.js';
 import { defineJob } from '../../jobs/definitions.js';
 import { LIMITS } from '../../limits.js';
 import { announceChange } from '../writes/announceChange.js';
-import { personChanged } from './events.js';
+import { personChanged, provisionalPeriodEnded } from './events.js';
 
 export const endProvisionalPeriodJob = defineJob<{ personId: string }>('guardians.endProvisionalPeriod');
 
@@ -33,6 +33,7 @@ export function endProvisionalPeriod(context: Context, personId: string): void {
   const person = findPerson(context.database, personId);
   if (!person) return;
   announceChange(context, { type: 'family', id: person.familyId }, { isRecipient: (id) => userIds.includes(id) });
+  context.jobs.raise(provisionalPeriodEnded, { personId, userIds });
 }
 
 export function assertGuardianIsNotProvisional({ database }: Context, guardian: Guardian): void {

@@ -1,6 +1,6 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { findGrant } from '../../db/repositories/accessGrants.js';
+import { findGrant, listAddressedCapsules } from '../../db/repositories/accessGrants.js';
 import {
   findCapsule,
   listRecipientIds,
@@ -12,7 +12,7 @@ import { ApiError } from '../../errors.js';
 import { defineJob } from '../../jobs/definitions.js';
 import type { NotificationKind } from '../../schemas/notificationKinds.js';
 import type { TimeCapsuleSummary } from '../../schemas/timeCapsules.js';
-import { listRepresentativeIds } from '../families/members.js';
+import { listRepresentativeIds, listSecretViewerIds } from '../families/members.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';
 import { computeUnlockInstant, presentCapsule, requireDraft } from './timeCapsules.js';
@@ -41,19 +41,30 @@ function notifyAboutCapsule(
   });
 }
 
+function notifyCapsuleViewers(context: Context, capsule: TimeCapsuleRow, userIds: string[]): void {
+  const kind = capsule.status === 'open' ? 'timeCapsuleOpened' : 'timeCapsuleSealed';
+  notifyAboutCapsule(context, capsule, kind, userIds.filter((userId) => userId !== capsule.ownerId));
+}
+
 function notifyRecipients(
   context: Context,
   capsule: TimeCapsuleRow,
   personIds = listRecipientIds(context.database, capsule.id),
 ): void {
-  const userIds = personIds.flatMap((personId) => listRepresentativeIds(context, personId));
-  const kind = capsule.status === 'open' ? 'timeCapsuleOpened' : 'timeCapsuleSealed';
-  notifyAboutCapsule(
-    context,
-    capsule,
-    kind,
-    userIds.filter((userId) => userId !== capsule.ownerId),
-  );
+  notifyCapsuleViewers(context, capsule, personIds.flatMap((personId) => listRepresentativeIds(context, personId)));
+}
+
+/** Notifies `userIds` of each capsule for `personId`, except those who already see it through another recipient. */
+export function notifyConfirmedGuardians(context: Context, personId: string, userIds: string[]): void {
+  const { database } = context;
+  for (const { timeCapsuleId } of listAddressedCapsules(database, personId)) {
+    const capsule = findCapsule(database, timeCapsuleId ?? '');
+    if (!capsule) continue;
+    const earlierViewerIds = listRecipientIds(database, capsule.id)
+      .filter((id) => id !== personId)
+      .flatMap((id) => listSecretViewerIds(context, id));
+    notifyCapsuleViewers(context, capsule, userIds.filter((userId) => !earlierViewerIds.includes(userId)));
+  }
 }
 
 /** Reaches nobody for a draft, which only its owner can see. */
