@@ -15,7 +15,9 @@ const accessGrantSubscribers: FastifyPluginAsync = async ({ context }) => {
   jobs.handleInTransaction(approveScheduledGrantJob, ({ grantId }) => approveScheduledGrant(context, grantId));
   jobs.subscribe(grantApproved, 'notifyReader', ({ grantId }) => notifyAdmittedReader(context, grantId));
   jobs.subscribe(grantApproved, 'notifyRecipient', ({ grantId }) => notifyApprovedRecipient(context, grantId));
-  jobs.subscribe(provisionalPeriodEnded, 'notifyGuardians', ({ personId, userIds }) => notifyConfirmedGuardians(context, personId, userIds));
+  jobs.subscribe(provisionalPeriodEnded, 'notifyGuardians', ({ personId, userIds }) =>
+    notifyConfirmedGuardians(context, personId, userIds),
+  );
   jobs.subscribe(deathFinalized, 'announcePendingGrants', ({ holderId, familyId }) => {
     if (holderId) announcePendingGrants(context, { ownerId: holderId, familyId });
   });

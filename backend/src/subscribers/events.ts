@@ -1,6 +1,11 @@
 import type { FastifyPluginAsync } from 'fastify';
 import { coHostsAdded, eventChanged, eventReminderJob, guestsInvited, rsvpChanged } from '../services/events/events.js';
-import { appointHostJob, appointSuccessorHost, reviewHostedEvents } from '../services/events/hostSuccession.js';
+import {
+  appointHostJob,
+  appointSuccessorHost,
+  dismissAppointedHosts,
+  reviewHostedEvents,
+} from '../services/events/hostSuccession.js';
 import {
   notifyInvitedGuests,
   notifyAddedCoHosts,
@@ -8,7 +13,7 @@ import {
   notifyRsvpChange,
 } from '../services/events/notifications.js';
 import { sendReminder } from '../services/events/reminders.js';
-import { memberLeft } from '../services/families/events.js';
+import { memberLeft, memberRestored } from '../services/families/events.js';
 import { deathFinalized } from '../services/people/events.js';
 
 const eventSubscribers: FastifyPluginAsync = async ({ context }) => {
@@ -21,6 +26,9 @@ const eventSubscribers: FastifyPluginAsync = async ({ context }) => {
   jobs.subscribe(rsvpChanged, 'notifyHostsOrGuest', (payload) => notifyRsvpChange(context, payload));
   jobs.handleInTransaction(appointHostJob, ({ eventId }) => appointSuccessorHost(context, eventId));
   jobs.subscribe(memberLeft, 'appointHosts', ({ userId }) => reviewHostedEvents(context, userId));
+  jobs.subscribe(memberRestored, 'dismissAppointedHosts', ({ userId, familyId }) =>
+    dismissAppointedHosts(context, userId, familyId),
+  );
   jobs.subscribe(deathFinalized, 'appointHosts', ({ holderId }) => {
     if (holderId) reviewHostedEvents(context, holderId);
   });

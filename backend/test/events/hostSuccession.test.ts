@@ -65,3 +65,26 @@ describe('the hosts of an event', () => {
     expect(await renameEvent(ann, event)).toBe(200);
   });
 });
+
+describe('reversing a death report', () => {
+  it('returns an event to its holder alone', async () => {
+    const { app, ann, ben, cleo, dan } = await createTestFamily();
+    const event = await createEvent(ben);
+    await finalizeDeath(app, ben, cleo, dan);
+
+    await ben.delete(`/api/people/${ben.personId}/death-report`);
+
+    expect([await renameEvent(ann, event), await renameEvent(ben, event)]).toEqual([403, 200]);
+  });
+
+  it('returns an event to a host whom the interim admin removed', async () => {
+    const { app, ann, ben, cleo, dan, familyPath } = await createTestFamily();
+    const event = await createEvent(dan);
+    await finalizeDeath(app, ann, ben, cleo);
+    await ben.delete(`${familyPath}/members/${dan.userId}`);
+
+    await ann.delete(`/api/people/${ann.personId}/death-report`);
+
+    expect((await dan.get(event.path)).body.hostIds).toEqual([dan.userId]);
+  });
+});

@@ -88,6 +88,8 @@ describe('a child’s chapter of 1.2.0', () => {
       INSERT INTO guardians (person_id, user_id) VALUES ('child', 'ann'), ('child', 'ben');
       INSERT INTO biography_chapters VALUES ('chapter', 'child', 'childhood', 'Title', ${revision}, 0)`);
 
-    expect(database.pluck(`SELECT user_id FROM chapter_editors WHERE chapter_id = 'chapter' ORDER BY 1`)).toEqual(expected);
+    expect(database.pluck(`SELECT user_id FROM chapter_editors WHERE chapter_id = 'chapter' ORDER BY 1`)).toEqual(
+      expected,
+    );
   });
 });

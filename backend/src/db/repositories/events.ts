@@ -111,6 +111,14 @@ export function replaceHosts(database: Database, eventId: string, userIds: strin
   );
 }
 
+export function insertAppointedHost(database: Database, host: { eventId: string; userId: string }): void {
+  database.run('INSERT INTO event_hosts (event_id, user_id, is_appointed) VALUES (:eventId, :userId, 1)', host);
+}
+
+export function listAppointedHostIds(database: Database, eventId: string): string[] {
+  return database.pluck('SELECT user_id FROM event_hosts WHERE event_id = :eventId AND is_appointed', { eventId });
+}
+
 /** Empty unless the audience is "selected". */
 export function listSelectedGuestIds(database: Database, eventId: string): string[] {
   return database.pluck('SELECT person_id FROM event_guests WHERE event_id = :eventId', { eventId });

@@ -41,7 +41,8 @@ export const pages = {
     },
     formerMemberReportCancelled: {
       title: 'The report is cancelled',
-      message: 'You are no longer a member of this family. To come back, ask any relative in it to invite you: your profile will be waiting. Its admins can give you back any role that you had.',
+      message:
+        'You are no longer a member of this family. To come back, ask any relative in it to invite you: your profile will be waiting. Its admins can give you back any role that you had.',
     },
     inviteNotFound: {
       title: 'We can’t find this invite',

@@ -1,6 +1,8 @@
 import type { Context } from '../../context.js';
 import {
   findEvent,
+  insertAppointedHost,
+  listAppointedHostIds,
   listHostedEventIds,
   listHostIds,
   replaceHosts,
@@ -8,7 +10,7 @@ import {
 } from '../../db/repositories/events.js';
 import { listLivingMembers } from '../../db/repositories/people.js';
 import { defineJob } from '../../jobs/definitions.js';
-import { notifyUsers } from '../notifications/notify.js';
+import { notifyUsers, withdrawNotifications } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';
 import { isPastEvent, loadGuests } from './eventAccess.js';
 import { listGuestViewerIds } from './guests.js';
@@ -45,7 +47,7 @@ export function appointSuccessorHost(context: Context, eventId: string): void {
 
   const resource = { type: 'event', id: eventId } as const;
   announceChange(context, resource);
-  replaceHosts(database, eventId, [...hostIds, successorId]);
+  insertAppointedHost(database, { eventId, userId: successorId });
   notifyUsers(context, {
     kind: 'eventHostAppointed',
     group: 'events',
@@ -60,4 +62,21 @@ export function appointSuccessorHost(context: Context, eventId: string): void {
 /** Enqueues `appointHostJob` for each event that `userId` hosts. */
 export function reviewHostedEvents({ database, jobs }: Context, userId: string): void {
   for (const eventId of listHostedEventIds(database, userId)) jobs.enqueue(appointHostJob, { eventId });
+}
+
+/** Removes the other appointed hosts from each event that `userId` hosts in `familyId`. */
+export function dismissAppointedHosts(context: Context, userId: string, familyId: string): void {
+  const { database } = context;
+  for (const eventId of listHostedEventIds(database, userId)) {
+    const dismissedIds = listAppointedHostIds(database, eventId).filter((id) => id !== userId);
+    if (dismissedIds.length === 0 || findEvent(database, eventId)?.familyId !== familyId) continue;
+    const resource = { type: 'event', id: eventId } as const;
+    announceChange(context, resource);
+    replaceHosts(
+      database,
+      eventId,
+      listHostIds(database, eventId).filter((id) => !dismissedIds.includes(id)),
+    );
+    withdrawNotifications(context, resource, { kind: 'eventHostAppointed' });
+  }
 }

@@ -17,4 +17,6 @@ export const memberLeft = defineEvent<MembershipChange>('member.left');
 export const personChanged = defineEvent<{ personId: string }>('person.changed');
 
 /** The guardians `userIds` of `personId` are no longer provisional. */
-export const provisionalPeriodEnded = defineEvent<{ personId: string; userIds: string[] }>('guardian.provisionalPeriodEnded');
+export const provisionalPeriodEnded = defineEvent<{ personId: string; userIds: string[] }>(
+  'guardian.provisionalPeriodEnded',
+);

@@ -4,7 +4,7 @@ import { listRestorableGuardians } from '../../db/repositories/guardians.js';
 import { relinkRemovedMembers, updateRemovalNotice } from '../../db/repositories/memberships.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { announceChange } from '../writes/announceChange.js';
-import { memberJoined, personChanged } from './events.js';
+import { memberJoined, memberRestored, personChanged } from './events.js';
 import { appointGuardian } from './guardianships.js';
 
 /** Restores the memberships and guardianships ended by admins whose role derives from `deathReportId`. */
@@ -17,6 +17,7 @@ export function restoreRemovedMembers(context: Context, deathReportId: string): 
     announceChange(context, account);
     context.jobs.raise(personChanged, { personId });
     context.jobs.raise(memberJoined, member);
+    context.jobs.raise(memberRestored, member);
     notifyUsers(context, {
       kind: 'membershipRestored',
       group: 'account',

@@ -10,7 +10,7 @@ import { listDescendantJournals } from '../../db/repositories/journals.js';
 import { grantAdminRole, revokeDerivedAdminRoles } from '../../db/repositories/memberships.js';
 import { listLivingMembers, updatePersonDetails, type PersonRow } from '../../db/repositories/people.js';
 import { reopenGrants } from '../accessGrants/decisions.js';
-import { personChanged } from '../families/events.js';
+import { memberRestored, personChanged } from '../families/events.js';
 import { appointGuardian, computeProvisionalUntil } from '../families/guardianships.js';
 import { restoreRemovedMembers } from '../families/restoreMembers.js';
 import { withdrawNotifications } from '../notifications/notify.js';
@@ -88,12 +88,14 @@ function reverseMemorial(context: Context, person: PersonRow): void {
   deleteGuardiansOf(database, person.id);
   const managedIds = deleteDerivedGuardians(database, person.id);
   revokeDerivedAdminRoles(database, person.id);
+  const { userId, familyId } = person;
+  if (userId) context.jobs.raise(memberRestored, { userId, familyId, personId: person.id });
   restoreRemovedMembers(context, person.id);
   restoreGuardianships(context, person, managedIds);
   for (const id of listOwnJournalIds(context, person)) {
     withdrawNotifications(context, { type: 'journal', id }, { kind: 'journalUnlocked' });
   }
-  reopenGrants(context, { ownerId: getHolderId(person) ?? '', familyId: person.familyId });
+  reopenGrants(context, { ownerId: getHolderId(person) ?? '', familyId });
 }
 
 export function revokeDeathReport(context: Context, person: PersonRow): void {

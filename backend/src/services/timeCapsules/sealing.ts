@@ -43,7 +43,12 @@ function notifyAboutCapsule(
 
 function notifyCapsuleViewers(context: Context, capsule: TimeCapsuleRow, userIds: string[]): void {
   const kind = capsule.status === 'open' ? 'timeCapsuleOpened' : 'timeCapsuleSealed';
-  notifyAboutCapsule(context, capsule, kind, userIds.filter((userId) => userId !== capsule.ownerId));
+  notifyAboutCapsule(
+    context,
+    capsule,
+    kind,
+    userIds.filter((userId) => userId !== capsule.ownerId),
+  );
 }
 
 function notifyRecipients(
@@ -51,7 +56,11 @@ function notifyRecipients(
   capsule: TimeCapsuleRow,
   personIds = listRecipientIds(context.database, capsule.id),
 ): void {
-  notifyCapsuleViewers(context, capsule, personIds.flatMap((personId) => listRepresentativeIds(context, personId)));
+  notifyCapsuleViewers(
+    context,
+    capsule,
+    personIds.flatMap((personId) => listRepresentativeIds(context, personId)),
+  );
 }
 
 /** Notifies `userIds` of each capsule for `personId`, except those who already see it through another recipient. */
@@ -63,7 +72,11 @@ export function notifyConfirmedGuardians(context: Context, personId: string, use
     const earlierViewerIds = listRecipientIds(database, capsule.id)
       .filter((id) => id !== personId)
       .flatMap((id) => listSecretViewerIds(context, id));
-    notifyCapsuleViewers(context, capsule, userIds.filter((userId) => !earlierViewerIds.includes(userId)));
+    notifyCapsuleViewers(
+      context,
+      capsule,
+      userIds.filter((userId) => !earlierViewerIds.includes(userId)),
+    );
   }
 }
 

@@ -27,7 +27,11 @@ function DescendantList({ descendants }: { descendants: ReturnType<typeof useDes
           <>
             <ListGroup>
               {people.map((person) => (
-                <PersonRow key={person.id} person={person} subtitle={isBlocked(person.userId) ? t('journals.readers.isBlocked') : undefined} />
+                <PersonRow
+                  key={person.id}
+                  person={person}
+                  subtitle={isBlocked(person.userId) ? t('journals.readers.isBlocked') : undefined}
+                />
               ))}
             </ListGroup>
             {descendants.hasNextPage && (

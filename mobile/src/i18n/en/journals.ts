@@ -68,7 +68,8 @@ export const journals = {
   applyVisibility: 'Save this choice',
   readersHeading: 'Who would read it',
   noReaders: 'You have no children in the tree yet. When one is added, we’ll ask whether they may read it.',
-  laterReaders: 'Only these people will read it, unless one of you blocks the other. When someone new is added to the tree, we’ll ask you first.',
+  laterReaders:
+    'Only these people will read it, unless one of you blocks the other. When someone new is added to the tree, we’ll ask you first.',
   moreReaders: 'Show more descendants',
   seeReaders: 'See who will read it',
   readers: {

@@ -34,7 +34,9 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'EventForm'>)
       title={t(event ? 'events.editEvent' : 'events.newEvent')}
       submitLabel={t(event ? 'common.save' : 'events.create')}
       form={form}
-      listConfirmations={(values) => [hasEnded(values) && !isAlreadyPast && buildPastDateConfirmation('event', values.start.date)]}
+      listConfirmations={(values) => [
+        hasEnded(values) && !isAlreadyPast && buildPastDateConfirmation('event', values.start.date),
+      ]}
       onSubmit={(values) => saveEvent(buildEventInput(values, directory), values.cover)}
       onSaved={(eventId) => (event ? navigation.goBack() : navigation.replace('Event', { eventId }))}
     >

@@ -19,16 +19,16 @@ async function createTripWithActivity() {
 }
 
 async function untickTraveller() {
-    const { member, trip } = await createTripWithActivity();
-    const ben = await createMember('Ben', { familyId: member.familyId });
-    await renderApp({
-      member,
-      route: 'TripForm',
-      params: { trip: { ...trip, travellerPersonIds: [member.personId, ben.personId] } },
-    });
-    await pressButton('Who’s going, Ann, Ben');
-    await userEvent.press(await screen.findByRole('checkbox', { name: /Ben/ }));
-    await pressButton(/^Done/);
+  const { member, trip } = await createTripWithActivity();
+  const ben = await createMember('Ben', { familyId: member.familyId });
+  await renderApp({
+    member,
+    route: 'TripForm',
+    params: { trip: { ...trip, travellerPersonIds: [member.personId, ben.personId] } },
+  });
+  await pressButton('Who’s going, Ann, Ben');
+  await userEvent.press(await screen.findByRole('checkbox', { name: /Ben/ }));
+  await pressButton(/^Done/);
 }
 
 describe('TripFormScreen', () => {
