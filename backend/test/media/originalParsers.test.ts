@@ -1,5 +1,7 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { MAX_BLOCK_COUNT } from '../../src/services/media/originals/blockLimit.js';
 import { encodeExif } from '../../src/services/media/originals/exif.js';
 import { rewriteGif } from '../../src/services/media/originals/gif.js';
@@ -7,8 +9,11 @@ import { rewriteHeif } from '../../src/services/media/originals/heif.js';
 import { listBoxes, listChildren, listItems, requireBox } from '../../src/services/media/originals/heifBoxes.js';
 import { rewriteJpeg } from '../../src/services/media/originals/jpeg.js';
 import { rewritePng } from '../../src/services/media/originals/png.js';
+import { readPhotoTags } from '../../src/services/media/originals/tags.js';
 import { rewriteWebp } from '../../src/services/media/originals/webp.js';
-import { createNoisyImage, createUploader } from './support.js';
+import { createTemporaryDirectory } from '../support/directories.js';
+import { createTestApp } from '../support/testApp.js';
+import { createNoisyImage } from './support.js';
 
 const EXIF = encodeExif(1, null);
 
@@ -69,14 +74,16 @@ describe('rewriteHeif', () => {
   });
 });
 
-describe('a photo whose tags exceed the heap limit', () => {
-  it('is stored without them', async () => {
-    const { upload } = await createUploader();
-    const png = await createPhoto('png');
-    const text = Buffer.alloc(15 * 4_000_000, '\0\0\0\x03tEXta\0b\0\0\0\0', 'latin1');
+describe('readPhotoTags', () => {
+  it('resolves to no tags for a TIFF whose one tag exceeds the heap limit', { timeout: 60_000 }, async () => {
+    const { context } = await createTestApp();
+    const runTask = vi.spyOn(context.workers, 'run');
+    const path = join(createTemporaryDirectory(), 'layers.tif');
+    // One directory, whose tag 0x935c has 100,000,000 bytes from byte 26.
+    const header = Buffer.from('4d4d002a000000080001935c000705f5e1000000001a00000000', 'hex');
+    await writeFile(path, Buffer.concat([header, Buffer.alloc(100_000_000)]));
 
-    const media = await upload('photo', Buffer.concat([png, text]));
-
-    expect(media).toMatchObject({ width: 16, takenAt: null });
-  }, 60_000);
+    expect(await readPhotoTags(context.workers, path)).toEqual({ time: null, caption: null });
+    await expect(runTask.mock.results[0].value).rejects.toMatchObject({ code: 'ERR_WORKER_OUT_OF_MEMORY' });
+  });
 });
