@@ -362,3 +362,15 @@ describe('a descendants journal without a reader who has an account', () => {
     expect(await fetchStatus()).toBe(404);
   });
 });
+
+describe('a journal whose only reader with an account has a block with its dead owner', () => {
+  it.each(['owner', 'reader'])('lets an admin decide on a new descendant after a block by the %s', async (blocker) => {
+    const { app, ann, ben, cleo, tree, listReadersAfterDeath } = await createDescendantsJournal();
+    app.block(...(blocker === 'owner' ? [ann, ben] : [ben, ann]));
+    await tree.addParent('Child', 'Noah');
+
+    await listReadersAfterDeath();
+
+    expect(await listAccessRequests(cleo)).toMatchObject([{ personName: 'Noah', approval: 'delayed' }]);
+  });
+});

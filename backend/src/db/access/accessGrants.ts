@@ -21,14 +21,19 @@ export const IS_SECRET_VISIBLE = `(
   OR EXISTS (SELECT 1 FROM time_capsules
     WHERE time_capsules.id = access_grants.time_capsule_id AND ${IS_TIME_CAPSULE_VISIBLE}))`;
 
-/** It counts former members, so that an admin gains nothing by removing the readers. */
+/**
+ * It counts former members, so that an admin gains nothing by removing the readers. It skips a reader who has a block
+ * with the owner, because they can decide nothing.
+ */
 const HAS_READER_WITH_ACCOUNT = `EXISTS (SELECT 1 FROM people AS holder
   WHERE holder.id IN (
       SELECT other.person_id FROM access_grants AS other
       WHERE other.journal_id = access_grants.journal_id AND other.status = 'approved'
       UNION ALL SELECT recipient.person_id FROM time_capsule_recipients AS recipient
       WHERE recipient.time_capsule_id = access_grants.time_capsule_id AND ${IS_RECIPIENT_APPROVED})
-    AND +holder.kind = 'member')`;
+    AND +holder.kind = 'member'
+    AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = access_grants.owner_id AND blocked_id = holder.user_id)
+    AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = holder.user_id AND blocked_id = access_grants.owner_id))`;
 
 /** The viewer's decision takes effect at once. */
 export const CAN_DECIDE_GRANT = `(${IS_OWNER} OR (${ARE_OTHERS_DECIDING} AND ${IS_SECRET_VISIBLE}))`;

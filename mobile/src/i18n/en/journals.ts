@@ -76,7 +76,7 @@ export const journals = {
     titles: { owner: 'Who will read it', reader: 'Who can read it' },
     introductions: {
       owner:
-        'Only the people you let in will read this, after you have died. Changes to the tree don’t change this list. A block keeps it closed to that person, whichever of you set it.',
+        'Only the people you let in will read this, after you have died. Changes to the tree don’t change this list. A reader can’t open it while one of you blocks the other.',
       reader: 'Only these readers can open it. Any of you can let a new descendant in.',
     },
     hasAccount: 'A reader, on Linden',
