@@ -2,12 +2,13 @@ import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { io, type Socket } from 'socket.io-client';
 import { createApiClient, type ApiClient } from './api/client';
-import { persistAccountQueries, removeStoredCaches } from './api/offlineCache';
+import { persistAccountQueries, removeStoredCaches, type OfflineCache } from './api/offlineCache';
 import { createQueryClient } from './api/queryClient';
 import { createRevocations } from './api/revocations';
 import { createSendNow, type SendNow } from './api/sendNow';
 import type { DeviceServices } from './services/types';
 import { createDraftStore, removeDrafts, removeFamilyDrafts, type DraftStore } from './stores/draftStore';
+import { followConversationIds } from './stores/messageDrafts';
 import { createSessionStore, type SessionStore } from './stores/sessionStore';
 import { createSync } from './sync/createSync';
 import { followServer } from './sync/followServer';
@@ -51,9 +52,10 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
     transports: ['websocket'],
     auth: (provide) => provide({ token: getToken() }),
   });
-  const { writeQueue, refresher } = createSync({ api, socket, queryClient, session, services });
+  let offlineCache: OfflineCache | undefined;
+  const saveCache = async (): Promise<void> => offlineCache?.save();
+  const { writeQueue, refresher } = createSync({ api, socket, queryClient, session, services, saveCache });
   const revocations = createRevocations(api, services.secureStorage);
-  let stopOfflineCache: (() => Promise<void>) | undefined;
   let restoration: Promise<void> | undefined;
 
   async function removeUnreferencedFiles(): Promise<void> {
@@ -71,7 +73,7 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
     const token = await services.secureStorage.getItem(SESSION_TOKEN_KEY);
     // The keychain outlives an uninstall, so a token without a stored account is no session.
     const account = token ? session.getState().account : null;
-    if (account) stopOfflineCache = await persistAccountQueries(queryClient, services.cacheStorage, account.id);
+    if (account) offlineCache = await persistAccountQueries(queryClient, services.cacheStorage, account.id);
     session.setState({ isRestored: true, account, token: account ? token : null });
   }
 
@@ -89,7 +91,7 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
   async function endSession(): Promise<void> {
     if (!getToken()) return;
     session.setState({ token: null, account: null, familyId: null });
-    await stopOfflineCache?.();
+    await offlineCache?.stop();
     queryClient.clear();
     await services.secureStorage.removeItem(SESSION_TOKEN_KEY);
     await services.notifications.clear();
@@ -127,6 +129,7 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
   }
 
   followServer({ api, queryClient, socket, refresher, synchronize });
+  followConversationIds(drafts, writeQueue.store);
 
   return {
     serverUrl,
@@ -147,7 +150,7 @@ export function createRuntime(services: DeviceServices, serverUrl: string): Runt
       const account = await api.call('getAccount', {}, { headers: { Authorization: `Bearer ${token}` } });
       await endSession();
       await services.secureStorage.setItem(SESSION_TOKEN_KEY, token);
-      stopOfflineCache = await persistAccountQueries(queryClient, services.cacheStorage, account.id);
+      offlineCache = await persistAccountQueries(queryClient, services.cacheStorage, account.id);
       session.setState({ token, account });
     },
 

@@ -111,6 +111,19 @@ describe('conversations', () => {
     expect((await ann.get(conversationPath)).body.unreadCount).toBe(1);
   });
 
+  it('sets the read marker by sentAt when its message was deleted first', async () => {
+    const { app, ann, ben, conversationPath, messagesPath } = await createFamilyWithConversation();
+    await ben.post(messagesPath, { text: 'One' });
+    const { body: deleted } = await ben.post(messagesPath, { text: 'Two' });
+    await ben.delete(`/api/messages/${deleted.id}`);
+    await app.setTime(new Date(Date.parse(deleted.sentAt) + 1000).toISOString());
+    await ben.post(messagesPath, { text: 'Three' });
+
+    await ann.put(`${conversationPath}/read-marker`, { messageId: deleted.id, sentAt: deleted.sentAt });
+
+    expect((await ann.get(conversationPath)).body.unreadCount).toBe(1);
+  });
+
   it('returns read receipts for the sender’s latest message', async () => {
     const { ann, ben, conversationPath, messagesPath } = await createFamilyWithConversation();
     const { body: message } = await ann.post(messagesPath, { text: 'Hello' });

@@ -17,7 +17,13 @@ const PERSISTED_PAGE_COUNT = 3;
 const STORAGE_KEYS = ['queryCache', 'treeCache'] as const;
 
 type StorageKey = (typeof STORAGE_KEYS)[number];
-type StopCache = () => Promise<void>;
+
+export interface OfflineCache {
+  /** Stores the unsaved changes now, where they would otherwise wait up to a second. */
+  save(): Promise<void>;
+  /** Stops saving, and erases what is stored. */
+  stop(): Promise<void>;
+}
 
 function getStorageKey({ meta, queryKey }: Query): StorageKey | undefined {
   if (!meta?.isAvailableOffline) return undefined;
@@ -57,46 +63,62 @@ async function startPersisting(
   storage: KeyValueStorage,
   accountId: string,
   key: StorageKey,
-): Promise<StopCache> {
+): Promise<OfflineCache> {
   let isStopped = false;
-  const persister = createAsyncStoragePersister({
+  let hasUnsavedChanges = false;
+  const persisterOptions = {
     key,
-    serialize: serializeBoundedCache,
+    serialize(client: PersistedClient): string {
+      hasUnsavedChanges = false;
+      return serializeBoundedCache(client);
+    },
     // Saves are throttled, so one can still be due after sign-out.
-    storage: { ...storage, setItem: async (_key, value) => (isStopped ? undefined : storage.setItem(key, value)) },
-  });
+    storage: { ...storage, setItem: async (_key: string, value: string) => (isStopped ? undefined : storage.setItem(key, value)) },
+  };
+  const persister = createAsyncStoragePersister(persisterOptions);
+  const immediatePersister = createAsyncStoragePersister({ ...persisterOptions, throttleTime: 0 });
   const options = { queryClient, persister, buster: `${CACHE_FORMAT_VERSION}:${accountId}` };
   // The library discards a cache that it cannot read, then rethrows.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
 
   const shouldDehydrateQuery = (query: Query): boolean =>
     getStorageKey(query) === key && query.state.data !== undefined && getErrorCode(query.state.error) !== 'NOT_FOUND';
+  const saveOptions = { ...options, dehydrateOptions: { shouldDehydrateQuery } };
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     const isDataChanged =
       event.type === 'removed' ||
       (event.type === 'updated' && ['success', 'error', 'setState'].includes(event.action.type));
     if (isDataChanged && getStorageKey(event.query) === key) {
-      void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
+      hasUnsavedChanges = true;
+      void persistQueryClientSave(saveOptions);
     }
   });
 
-  return async () => {
-    isStopped = true;
-    unsubscribe();
-    await persister.removeClient();
+  return {
+    async save() {
+      if (hasUnsavedChanges) await persistQueryClientSave({ ...saveOptions, persister: immediatePersister });
+    },
+    async stop() {
+      isStopped = true;
+      unsubscribe();
+      await persister.removeClient();
+    },
   };
 }
 
-/** Restores one account's offline cache and keeps it saved. Resolves to a function that stops and erases it. */
+/** Restores one account's offline cache and keeps it saved. */
 export async function persistAccountQueries(
   queryClient: QueryClient,
   storage: KeyValueStorage,
   accountId: string,
-): Promise<StopCache> {
-  const stopFunctions = await Promise.all(
+): Promise<OfflineCache> {
+  const caches = await Promise.all(
     STORAGE_KEYS.map((key) => startPersisting(queryClient, storage, accountId, key)),
   );
-  return async () => void (await Promise.all(stopFunctions.map((stopCache) => stopCache())));
+  return {
+    save: async () => void (await Promise.all(caches.map((cache) => cache.save()))),
+    stop: async () => void (await Promise.all(caches.map((cache) => cache.stop()))),
+  };
 }
 
 export async function removeStoredCaches(storage: KeyValueStorage): Promise<void> {

@@ -7,6 +7,7 @@ import type { DeviceServices } from '../services/types';
 import { selectMembership, type SessionStore } from '../stores/sessionStore';
 import { createWriteStore, type QueuedWrite } from '../stores/writeStore';
 import { commitWrite, convertToShownWrite } from './applyWrites';
+import { getWriteDefinition } from './definitions';
 import { createRefresher, type Refresher } from './refresher';
 import type { ShownWrite } from './types';
 import { createWriteQueue, type WriteQueue } from './writeQueue';
@@ -17,21 +18,24 @@ interface SyncDependencies {
   queryClient: QueryClient;
   session: SessionStore;
   services: DeviceServices;
+  saveCache(): Promise<void>;
 }
 
 /** Connects the write queue to the network and to the cache. */
-export function createSync({ api, socket, queryClient, session, services }: SyncDependencies): {
+export function createSync({ api, socket, queryClient, session, services, saveCache }: SyncDependencies): {
   writeQueue: WriteQueue;
   refresher: Refresher;
 } {
   const refresher = createRefresher({ api, queryClient });
 
-  function showAppliedWrite(write: QueuedWrite, response: unknown): void {
+  async function showAppliedWrite(write: QueuedWrite, response: unknown): Promise<void> {
     const state = session.getState();
     if (write.accountId !== state.account?.id) return;
     const membership = selectMembership({ ...state, familyId: write.familyId ?? state.familyId });
     commitWrite(queryClient, { ...convertToShownWrite(write, membership?.personId ?? ''), response } as ShownWrite);
     refresher.refreshWrite(write);
+    // A silent write holds nothing that the user made, and read markers are frequent.
+    if (!getWriteDefinition(write).isSilent) await saveCache();
   }
 
   const writeQueue = createWriteQueue({

@@ -7,7 +7,7 @@ import { getWriteDefinition } from './definitions';
 import { hasFields, omitFields } from './edits';
 import { insertNarrowing } from './narrowing';
 import { replaceIds } from './requestIds';
-import { appendWrite, dependsOn, isCreate, isNarrowing, removeObsoleteEdits, removeWithDependents } from './writeOrder';
+import { appendWrite, deletesResultOf, dependsOn, isCreate, isNarrowing, removeObsoleteEdits, removeWithDependents } from './writeOrder';
 import { createWriteSender, getMediaIds, type SenderDependencies } from './writeSender';
 
 /** `createdId` is the id of the resource that a create makes. The app can open and edit it while the write waits. */
@@ -34,8 +34,8 @@ export interface WriteQueue {
 
 interface WriteQueueDependencies extends SenderDependencies {
   getFamilyId(): string | undefined;
-  /** Called while the write is still in the store, so that shown data never lacks it. */
-  onApplied(write: QueuedWrite, response: unknown): void;
+  /** The write stays in the store until this resolves, so that shown data never lacks it, even after a restart. */
+  onApplied(write: QueuedWrite, response: unknown): Promise<void>;
 }
 
 interface Submission {
@@ -49,7 +49,7 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
   const sender = createWriteSender(dependencies, {
     onApplied: completeWrite,
     onRefused: refuseWrite,
-    onCancelled: removeWrite,
+    onCancelled: removeCancelledCreate,
     onDelayed: (write) => resolveSubmission(write, 'queued'),
   });
 
@@ -70,6 +70,15 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
     resolveSubmission(write, 'queued');
   }
 
+  /** Its deletion is still sent, because the server also reports a create as not applied once its key has expired. */
+  function removeCancelledCreate(write: QueuedWrite): void {
+    changeWrites((writes) => [
+      ...removeWithDependents(writes, write),
+      ...writes.filter((each) => deletesResultOf(each, write)),
+    ]);
+    resolveSubmission(write, 'queued');
+  }
+
   /** A write uploads its own `files` again, so their ids stay. */
   function applyServerIds(write: QueuedWrite, serverIds: Record<string, string>): QueuedWrite {
     const replacements = omitFields(
@@ -87,9 +96,9 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
     }));
   }
 
-  function completeWrite(write: QueuedWrite, response: unknown): void {
+  async function completeWrite(write: QueuedWrite, response: unknown): Promise<void> {
     const { id: resultId = write.createdId } = (isCreate(write) && response ? response : {}) as { id?: string };
-    dependencies.onApplied(write, response);
+    await dependencies.onApplied(write, response);
     recordServerIds({ ...getMediaIds(write), ...(resultId !== write.createdId && { [write.createdId]: resultId }) });
     changeWrites((writes) => writes.filter(({ id }) => id !== write.id));
     resolveSubmission(write, 'sent');
@@ -169,7 +178,7 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
     if (!current) return false;
     const wasApplied = current.isUnconfirmed && (await cancel(write.id));
     if (!wasApplied) removeWrite(current);
-    else if (findWrite(write.id)) completeWrite(current, undefined);
+    else if (findWrite(write.id)) await completeWrite(current, undefined);
     sender.advance();
     return !wasApplied;
   }

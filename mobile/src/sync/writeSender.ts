@@ -20,7 +20,7 @@ export interface SenderDependencies {
 
 export interface SenderEvents {
   /** `response` is undefined if the write was applied and its result is unknown. */
-  onApplied(write: QueuedWrite, response: unknown): void;
+  onApplied(write: QueuedWrite, response: unknown): Promise<void>;
   onRefused(write: QueuedWrite, error: unknown, file: LocalFile | undefined): void;
   onCancelled(write: QueuedWrite): void;
   /** The write cannot be sent now: the phone is offline, an attempt failed, or it follows an upload. */
@@ -43,6 +43,12 @@ export function getMediaIds({ uploads }: QueuedWrite): Record<string, string> {
 
 function findUnsentFile({ files, uploads }: QueuedWrite): LocalFile | undefined {
   return files.find(({ id }) => !uploads[id]?.isComplete);
+}
+
+/** An answer without the server's `code`, such as a proxy's 404 during a restart, says nothing about the write. */
+function isProxyFailure(error: unknown): boolean {
+  // A proxy refuses a body that is too large every time.
+  return error instanceof ApiError && error.code === 'UNEXPECTED' && error.status !== 413;
 }
 
 function isApplied(write: QueuedWrite, error: unknown): boolean {
@@ -108,7 +114,7 @@ export function createWriteSender(dependencies: SenderDependencies, events: Send
     updateWrite(write.id, { isUnconfirmed: true });
     const request = replaceIds(write.request, getMediaIds(write)) as OutgoingWrite['request'];
     const response = await send({ idempotencyKey: write.id, operationId: write.operationId, request });
-    if (findWrite(write.id)) events.onApplied(write, response);
+    if (findWrite(write.id)) await events.onApplied(write, response);
   }
 
   function scheduleRetry(writeId: string): void {
@@ -121,8 +127,8 @@ export function createWriteSender(dependencies: SenderDependencies, events: Send
     retryTimers.set(writeId, setTimeout(endBackoff, delayMs));
   }
 
-  function handleFailure(write: QueuedWrite, error: unknown, file: LocalFile | undefined): void {
-    if (isRetryable(error)) return scheduleRetry(write.id);
+  async function handleFailure(write: QueuedWrite, error: unknown, file: LocalFile | undefined): Promise<void> {
+    if (isRetryable(error) || (!file && isProxyFailure(error))) return scheduleRetry(write.id);
     if (isApplied(write, error)) return events.onApplied(write, undefined);
     // The server removes uploads that stay unattached, so those of an earlier attempt may have expired.
     if (getErrorCode(error) === 'MEDIA_NOT_FOUND' && write.files.length > 0 && !reuploadedIds.has(write.id)) {
@@ -142,7 +148,7 @@ export function createWriteSender(dependencies: SenderDependencies, events: Send
     } catch (error) {
       const current = findWrite(write.id);
       // An edit may have removed the file meanwhile.
-      if (current && (!file || current.files.includes(file))) handleFailure(current, error, file);
+      if (current && (!file || current.files.includes(file))) await handleFailure(current, error, file);
     }
     if (!file) isSending = false;
     runningIds.delete(write.id);

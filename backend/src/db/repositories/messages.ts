@@ -71,6 +71,18 @@ export function findLatestSentAt(database: Database, conversationId: string): st
   )[0];
 }
 
+/** The conversation's last message at or before `sentAt`. */
+export function findLatestMessageId(
+  database: Database,
+  parameters: { conversationId: string; sentAt: string },
+): string | undefined {
+  return database.pluck<string>(
+    `SELECT id FROM messages WHERE conversation_id = :conversationId AND sent_at <= :sentAt
+     ORDER BY sent_at DESC, seq DESC LIMIT 1`,
+    parameters,
+  )[0];
+}
+
 export function insertMessage(
   database: Database,
   message: NewMessage,

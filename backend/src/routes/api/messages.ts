@@ -83,7 +83,13 @@ const messageRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         operationId: 'markConversationRead',
         params: conversationParamsSchema,
-        body: z.object({ messageId: idSchema }),
+        body: z.object({
+          messageId: idSchema,
+          sentAt: z.iso
+            .datetime({ precision: 3 })
+            .optional()
+            .describe('The `sentAt` of the message. It sets the marker if the message has been deleted or hidden.'),
+        }),
         response: { 200: emptySchema },
       },
     },

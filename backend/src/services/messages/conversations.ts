@@ -13,7 +13,7 @@ import {
   type ConversationSummaryRow,
 } from '../../db/repositories/conversations.js';
 import { findMember } from '../../db/repositories/families.js';
-import { findVisibleMessage, listMessagesByIds } from '../../db/repositories/messages.js';
+import { findLatestMessageId, findVisibleMessage, listMessagesByIds } from '../../db/repositories/messages.js';
 import { createInvalidInputError, createNotFoundError } from '../../errors.js';
 import type { Conversation, ConversationDetail, Message, ConversationActivity } from '../../schemas/messages.js';
 import { requireMember } from '../families/members.js';
@@ -110,16 +110,18 @@ export function setConversationMuted(
 export function markConversationRead(
   context: Context,
   userId: string,
-  { conversationId, messageId }: { conversationId: string; messageId: string },
+  { conversationId, messageId, sentAt }: { conversationId: string; messageId: string; sentAt?: string },
 ): void {
   const { database } = context;
   database.transaction(() => {
     requireConversation(context, userId, conversationId);
     const message = findVisibleMessage(database, { viewerId: userId, id: messageId });
-    if (message?.conversationId !== conversationId) throw createNotFoundError('message', messageId);
+    const isListed = message?.conversationId === conversationId;
+    if (!isListed && !sentAt) throw createNotFoundError('message', messageId);
+    const markedId = isListed ? messageId : sentAt && findLatestMessageId(database, { conversationId, sentAt });
 
     markMergedRead(context, userId, getMergeKeyPrefix(conversationId));
-    if (advanceReadMarker(database, { userId, messageId })) {
+    if (markedId && advanceReadMarker(database, { userId, messageId: markedId })) {
       announceChange(context, { type: 'conversation', id: conversationId }, { actorId: userId });
     }
   });

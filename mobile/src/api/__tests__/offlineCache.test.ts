@@ -9,7 +9,7 @@ const LARGE_TREE = { people: Array.from({ length: 5000 }, (_person, index) => ({
 /** Starting again on the same storage is a restart. */
 async function startCache(storage, accountId = 'ann') {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  const stopCache = await persistAccountQueries(queryClient, storage, accountId);
+  const { stop: stopCache } = await persistAccountQueries(queryClient, storage, accountId);
   const cacheQuery = (queryKey, data) =>
     queryClient.fetchQuery({ queryKey, queryFn: () => data, meta: { isAvailableOffline: true } });
   return { queryClient, stopCache, cacheQuery };

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorCode } from '../../api/errors';
 import { useConversation } from '../../hooks/messages/useConversations';
-import { type MessageDraft } from '../../hooks/messages/useMessages';
+import type { MessageDraft } from '../../stores/messageDrafts';
 import { useReadMarker } from '../../hooks/messages/useReadMarker';
 import { useThread, type MessageAnchor } from '../../hooks/messages/useThread';
 import { useDirectory } from '../../hooks/people/useDirectory';
@@ -37,7 +37,7 @@ export function Thread({
   const { data: conversation, error } = useConversation(conversationId);
   const thread = useThread(conversationId, initialAnchor);
   const { messages, olderQuery, anchored } = thread;
-  useReadMarker(conversationId, anchored ? undefined : messages.find(({ senderId }) => senderId !== accountId)?.id);
+  useReadMarker(conversationId, anchored ? undefined : messages.find(({ senderId }) => senderId !== accountId));
 
   const isGone = [error, olderQuery.error].some((failure) => getErrorCode(failure) === 'NOT_FOUND');
   const isFamily = conversation?.kind === 'family';

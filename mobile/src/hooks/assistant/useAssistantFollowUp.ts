@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { splitAssistantMention } from '../../shared/assistantMention.generated';
-import type { MessageDraft } from '../messages/useMessages';
+import type { MessageDraft } from '../../stores/messageDrafts';
 import type { Draft } from '../useDraft';
 import { useSocketEvent } from '../useSocketEvent';
 

@@ -5,7 +5,6 @@ import type { LocalFile } from '../../api/upload';
 import { Thread } from '../../components/messages/Thread';
 import { QueryScreen, ThreadSkeleton } from '../../components/ui';
 import { useDirectConversationId } from '../../hooks/messages/useConversations';
-import { useDraftHandover } from '../../hooks/messages/useMessages';
 import { useServerId } from '../../hooks/writes/useUnsentWrites';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -21,7 +20,6 @@ function DirectThread({
   const { t } = useTranslation();
   const localId = useDirectConversationId(userId);
   const conversationId = useServerId(localId.data ?? '');
-  useDraftHandover(localId.data ?? '', conversationId);
   const navigation = useNavigation<ScreenProps<'Conversation'>['navigation']>();
   // Alerts and toasts about the open conversation are suppressed by its id in the route's parameters.
   useEffect(() => {

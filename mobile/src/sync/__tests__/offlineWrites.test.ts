@@ -121,6 +121,21 @@ describe('the feed', () => {
     expect(readFeed().items).toEqual([]);
   });
 
+  it('has a post that was sent just before the app was killed, after a restart offline', async () => {
+    const { ann, feedRequest, queuePost } = await createFamily();
+    const readFeed = ann.open('listPosts', feedRequest, { isPaged: true });
+    await waitFor(async () => expect(await ann.services.cacheStorage.getItem('queryCache')).toContain('listPosts'), {
+      interval: 5,
+    });
+    queuePost('Just sent');
+    await ann.waitUntilSent();
+    ann.goOffline();
+
+    await ann.restart();
+
+    expect(listTexts(readFeed())).toEqual(['Just sent']);
+  });
+
   it('makes one request for another member’s like', async () => {
     const { ann, ben, feedRequest, publishPost } = await createFamily();
     const post = await publishPost(ben);
@@ -169,6 +184,21 @@ describe('discarding a write whose response was lost', () => {
     queuePost('Regret');
     await waitUntilUnconfirmed(ann);
     ann.goOffline();
+
+    await ann.runtime.writeQueue.discard(ann.listWrites()[0]);
+    await reconnect(ann);
+
+    expect(await listPosts(ben)).toEqual([]);
+  });
+
+  it('deletes the post although the server no longer has its idempotency key', async () => {
+    const { ann, ben, queuePost, listPosts } = await createFamily();
+    ann.network.lostResponseCount = 1;
+    queuePost('Regret');
+    await waitUntilUnconfirmed(ann);
+    ann.goOffline();
+    // The server treats an expired key as one that it has never seen.
+    ann.runtime.writeQueue.store.setState({ writes: [{ ...ann.listWrites()[0], id: 'expired-key' }] });
 
     await ann.runtime.writeQueue.discard(ann.listWrites()[0]);
     await reconnect(ann);
@@ -250,6 +280,48 @@ describe('messages', () => {
     await sendMessage(ben, 'Three');
 
     await waitFor(() => expect(readThread()).toEqual(['Three', 'Two', 'One']));
+  });
+});
+
+describe('the drafts of a conversation that was started offline and already existed', () => {
+  async function startExistingConversation() {
+    const { ann, ben, feedRequest } = await createFamily();
+    const { data: conversation } = await ben.api.post(`${ben.familyPath}/conversations`, { userId: ann.userId });
+    ann.goOffline();
+    const localId = ann.enqueue('startConversation', { ...feedRequest, body: { userId: ben.userId } });
+    return { ann, localId, serverId: conversation.id, getKey: (name, id) => `${ann.userId}:${name}:${id}` };
+  }
+
+  it('move to the server’s id while no screen is open', async () => {
+    const { ann, localId, serverId, getKey } = await startExistingConversation();
+    const createDrafts = (id) => ({
+      [getKey('message', id)]: { text: 'Hello', media: [] },
+      [getKey('voiceNote', id)]: { recording: { id: 'recording' } },
+    });
+    ann.runtime.drafts.setState({ drafts: createDrafts(localId) });
+
+    await reconnect(ann);
+
+    expect(ann.runtime.drafts.getState().drafts).toEqual(createDrafts(serverId));
+  });
+
+  it('are merged with the drafts that it already has', async () => {
+    const { ann, localId, serverId, getKey } = await startExistingConversation();
+    ann.runtime.drafts.setState({
+      drafts: {
+        [getKey('message', serverId)]: { text: 'Earlier', media: [] },
+        [getKey('voiceNote', serverId)]: { recording: { id: 'earlier' } },
+        [getKey('message', localId)]: { text: 'Later', media: [] },
+        [getKey('voiceNote', localId)]: { recording: { id: 'later' } },
+      },
+    });
+
+    await reconnect(ann);
+
+    expect(ann.runtime.drafts.getState().drafts).toEqual({
+      [getKey('message', serverId)]: { text: 'Earlier\nLater', media: [{ id: 'later' }] },
+      [getKey('voiceNote', serverId)]: { recording: { id: 'earlier' } },
+    });
   });
 });
 

@@ -57,11 +57,11 @@ function waitUntilSettled(app) {
 }
 
 /** The server handles the first matching request, and the app gets no answer. */
-function loseResponse(app, isLost) {
+function loseResponse(app, isLost, error = new ApiError('NETWORK_ERROR', 'The response was lost.')) {
   const interceptorId = app.api.http.interceptors.response.use((response) => {
     if (!isLost(response.config)) return response;
     app.api.http.interceptors.response.eject(interceptorId);
-    throw new ApiError('NETWORK_ERROR', 'The response was lost.');
+    throw error;
   });
 }
 
@@ -104,6 +104,16 @@ describe('a queued post', () => {
     await waitUntilSettled(app);
 
     expect([app.requests.length, (await listPosts(ann)).length]).toEqual([2, 1]);
+  });
+
+  it('is not marked as refused when a proxy answers 408 in place of the server', async () => {
+    const { app, enqueuePost } = await createAuthor();
+    loseResponse(app, ({ url }) => url.endsWith('/posts'), new ApiError('UNEXPECTED', 'Request Timeout', 408));
+
+    enqueuePost('Once');
+    await waitUntilSettled(app);
+
+    expect(app.listWrites()).toEqual([]);
   });
 
   it('sends no bytes twice when the response to the last chunk is lost', async () => {
