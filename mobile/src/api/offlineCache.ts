@@ -73,7 +73,10 @@ async function startPersisting(
       return serializeBoundedCache(client);
     },
     // Saves are throttled, so one can still be due after sign-out.
-    storage: { ...storage, setItem: async (_key: string, value: string) => (isStopped ? undefined : storage.setItem(key, value)) },
+    storage: {
+      ...storage,
+      setItem: async (_key: string, value: string) => (isStopped ? undefined : storage.setItem(key, value)),
+    },
   };
   const persister = createAsyncStoragePersister(persisterOptions);
   const immediatePersister = createAsyncStoragePersister({ ...persisterOptions, throttleTime: 0 });
@@ -112,9 +115,7 @@ export async function persistAccountQueries(
   storage: KeyValueStorage,
   accountId: string,
 ): Promise<OfflineCache> {
-  const caches = await Promise.all(
-    STORAGE_KEYS.map((key) => startPersisting(queryClient, storage, accountId, key)),
-  );
+  const caches = await Promise.all(STORAGE_KEYS.map((key) => startPersisting(queryClient, storage, accountId, key)));
   return {
     save: async () => void (await Promise.all(caches.map((cache) => cache.save()))),
     stop: async () => void (await Promise.all(caches.map((cache) => cache.stop()))),

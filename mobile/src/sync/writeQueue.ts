@@ -7,7 +7,15 @@ import { getWriteDefinition } from './definitions';
 import { hasFields, omitFields } from './edits';
 import { insertNarrowing } from './narrowing';
 import { replaceIds } from './requestIds';
-import { appendWrite, deletesResultOf, dependsOn, isCreate, isNarrowing, removeObsoleteEdits, removeWithDependents } from './writeOrder';
+import {
+  appendWrite,
+  deletesResultOf,
+  dependsOn,
+  isCreate,
+  isNarrowing,
+  removeObsoleteEdits,
+  removeWithDependents,
+} from './writeOrder';
 import { createWriteSender, getMediaIds, type SenderDependencies } from './writeSender';
 
 /** `createdId` is the id of the resource that a create makes. The app can open and edit it while the write waits. */
