@@ -84,7 +84,7 @@ export const LIMITS = {
   journalHtmlLength: 200_000,
   journalPhotoCount: 100,
   journalNestingDepth: 50,
-  journalMarkupCount: 15_000,
+  journalMarkupCount: 10_000,
   descendantCount: 1000,
   searchQueryLength: 200,
 

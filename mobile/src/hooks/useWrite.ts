@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiRequest } from '../api/types';
 import { isLocalFile, type MediaItem } from '../api/upload';
@@ -32,8 +32,14 @@ export function useWrite<Id extends WriteId>(operationId: Id): Write<Id> {
   const { writeQueue } = useRuntime();
   const { showToast } = useFeedback();
   const { t } = useTranslation();
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
   const submission = useMutation({
-    mutationFn: writeQueue.submit,
+    // An upload takes long enough for the user to leave the form.
+    mutationFn: (write: NewWrite) => writeQueue.submit(write, () => write.files.length > 0 && !isMounted.current),
     onSuccess({ status }, write) {
       // The deletion of an unsent create leaves nothing to send.
       const isWaiting = writeQueue.store.getState().writes.length > 0 || getWriteDefinition(write).action !== 'delete';

@@ -28,8 +28,11 @@ export interface WriteQueue {
   store: WriteStore;
   /** Queues the write and returns its `createdId` at once. A refusal stays in the queue with its `errorCode`. */
   enqueue(write: NewWrite): string;
-  /** Queues the write and waits for the first attempt. A refusal rejects and leaves the queue, for the form to show. */
-  submit(write: NewWrite): Promise<WriteOutcome>;
+  /**
+   * Queues the write and waits for the first attempt. A refusal rejects and leaves the queue, for the form to show. If
+   * `isFormClosed` by then, the write resolves as queued and stays, with its reason.
+   */
+  submit(write: NewWrite, isFormClosed?: () => boolean): Promise<WriteOutcome>;
   retry(writeId: string): void;
   /**
    * Makes sure that the write has no effect. A create that the server may have is deleted. For any other write that it
@@ -49,6 +52,7 @@ interface WriteQueueDependencies extends SenderDependencies {
 interface Submission {
   resolve(outcome: WriteOutcome): void;
   reject(error: unknown): void;
+  isFormClosed?(): boolean;
 }
 
 export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQueue {
@@ -118,6 +122,7 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
       .getState()
       .writes.filter((each) => submissions.has(each.id) && isNarrowing(write) && dependsOn(each, write))
       .forEach((each) => refuseWrite(each, error, undefined));
+    if (submissions.get(write.id)?.isFormClosed?.()) resolveSubmission(write, 'queued');
     const submission = submissions.get(write.id);
     submissions.delete(write.id);
     submission?.reject(error);
@@ -208,10 +213,10 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
     discard,
     retry,
     flush: sender.flush,
-    submit: (write) =>
+    submit: (write, isFormClosed) =>
       new Promise((resolve, reject) => {
         const queuedWrite = addWrite(write);
-        submissions.set(queuedWrite.id, { resolve, reject });
+        submissions.set(queuedWrite.id, { resolve, reject, isFormClosed });
         const isFolded = !findWrite(queuedWrite.id);
         if (isFolded) resolveSubmission(queuedWrite, 'queued');
         sender.advance();

@@ -81,12 +81,12 @@ export function useJournalEditor(template: JournalTemplate, journal?: Schemas['J
   const isTooLong = !isSameContent(content, savableContent);
   const hasChanges = !isSameContent(savableContent, base);
 
-  function saveContent(previous: QueuedJournal | undefined): void {
-    const { id } = queueSave(savableContent, previous);
+  function saveContent(previous: QueuedJournal | undefined, savedContent = savableContent): void {
+    const { id } = queueSave(savedContent, previous);
     if (id !== journalId || !isTooLong) draft.clear();
-    else draft.update({ content, base: savableContent });
+    else draft.update({ content, base: savedContent });
     setJournalId(id);
-    setBase(savableContent);
+    setBase(savedContent);
   }
 
   function saveChanges(): void {
@@ -106,10 +106,13 @@ export function useJournalEditor(template: JournalTemplate, journal?: Schemas['J
   }, [content, delayMs]);
   useEffect(() => focusManager.subscribe(() => autosave()), []);
 
-  // NOT_FOUND means that another device deleted the journal, so the text continues in a new one.
+  // NOT_FOUND means that another device deleted the journal, so the text continues in a new, private one.
   const orphanedWrite =
     pendingWrite?.errorCode === 'NOT_FOUND' && pendingWrite.operationId === 'editJournal' ? pendingWrite : undefined;
-  const saveAsNew = useEffectEvent(() => saveContent(undefined));
+  const saveAsNew = useEffectEvent(() => {
+    setContent({ ...content, visibility: 'private' });
+    saveContent(undefined, { ...savableContent, visibility: 'private' });
+  });
   useEffect(() => {
     if (orphanedWrite) void writeQueue.discard(orphanedWrite).then(() => saveAsNew());
   }, [orphanedWrite, writeQueue]);

@@ -184,3 +184,15 @@ describe('a queued post', () => {
     expect([postsAsBen, await listPosts(ann)]).toMatchObject([[], [{ authorId: ann.userId }]]);
   });
 });
+
+describe('a submission whose form has closed', () => {
+  it('stays in the queue with the reason of its refusal', async () => {
+    const { ann, app, importFile } = await createAuthor();
+    const file = await importFile('photo', Buffer.from('Not a photo'));
+    const request = { path: { familyId: ann.familyId }, body: { text: 'Hello', audience: 'all', mediaIds: [file.id] } };
+
+    await app.writeQueue.submit({ operationId: 'createPost', request, files: [file], summary: 'Hello' }, () => true);
+
+    expect(app.listWrites()).toMatchObject([{ summary: 'Hello', errorCode: 'UNSUPPORTED_MEDIA' }]);
+  });
+});

@@ -70,7 +70,7 @@ describe('the journal editor', () => {
     await waitFor(async () => expect(await listExcerpts(ann)).toEqual(['From the tablet · From the phone']));
   });
 
-  it('continues in a new journal when another device deleted it', async () => {
+  it('continues in a new, private journal when another device deleted a shared one', async () => {
     const { ann, journal } = await openJournal('<p>Flour</p>');
     await pressButton('Edit');
     await ann.api.delete(`/api/journals/${journal.id}`);
@@ -78,6 +78,7 @@ describe('the journal editor', () => {
     await typeBody('<p>Still writing</p>');
 
     await waitFor(async () => expect(await listExcerpts(ann)).toEqual(['Still writing']));
+    expect((await ann.api.get(`${ann.familyPath}/journals`)).data.items).toMatchObject([{ visibility: 'private' }]);
   });
 
   it('does not show the body’s limit for a title that is too long', async () => {
