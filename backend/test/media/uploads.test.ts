@@ -1,6 +1,5 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { updatePremiumUntil } from '../../src/db/repositories/users.js';
 import { LIMITS } from '../../src/limits.js';

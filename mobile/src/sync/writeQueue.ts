@@ -55,6 +55,12 @@ interface Submission {
   isFormClosed?(): boolean;
 }
 
+/** `write` has a wide type, because the compiler cannot compare a spread of every operation's request with `NewWrite`. */
+function replaceBody(write: { request: object }, body: object, files: LocalFile[]): NewWrite {
+  const changedWrite: object = { ...write, request: { ...write.request, body }, files };
+  return changedWrite as NewWrite;
+}
+
 export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQueue {
   const { store, getAccountId, getFamilyId, cancel } = dependencies;
   const submissions = new Map<string, Submission>();
@@ -164,14 +170,10 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
   function addWrite(write: NewWrite): QueuedWrite {
     const parts = getWriteDefinition(write).audience?.split(write.request.body as never);
     if (!parts || !hasFields(parts.narrowing)) return storeWrite(write);
-    const narrowing = createQueuedWrite({
-      ...write,
-      request: { ...write.request, body: parts.narrowing },
-      files: [],
-    } as NewWrite);
+    const narrowing = createQueuedWrite(replaceBody(write, parts.narrowing, []));
     changeWrites((writes) => insertNarrowing(writes, narrowing));
     if (!hasFields(parts.rest)) return narrowing;
-    return storeWrite({ ...write, request: { ...write.request, body: parts.rest } } as NewWrite);
+    return storeWrite(replaceBody(write, parts.rest, write.files));
   }
 
   function enqueue(write: NewWrite): string {
