@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { gzipSync } from 'node:zlib';
 import type { Database } from './database.js';
 import { formatAuthorTerm, formatSearchTerms } from './searchTerms.js';
 
@@ -51,9 +52,10 @@ function applyMigration(database: Database, directory: string, name: string): vo
   }
 }
 
-/** Also defines the SQL functions that the schema's triggers call, so a connection runs this before it writes. */
+/** Also defines the SQL functions that triggers and migrations call, so a connection runs this before it writes. */
 export function applyMigrations(database: Database, directory = MIGRATIONS_DIRECTORY): void {
   database.connection.function('format_search_terms', { deterministic: true, varargs: true }, formatSearchTerms);
   database.connection.function('format_author_term', { deterministic: true }, formatAuthorTerm);
+  database.connection.function('compress_gzip', (text: string) => gzipSync(text));
   for (const name of listPendingMigrations(database, directory)) applyMigration(database, directory, name);
 }

@@ -1,4 +1,6 @@
+import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
+import { findImportContent } from '../../src/db/repositories/gedcomImports.js';
 import { planImportRemoval } from '../../src/services/people/importRemoval.js';
 import { migrateRows } from '../support/releasedSchema.js';
 
@@ -50,5 +52,15 @@ describe('an "Unknown parent" of 1.2.0', () => {
     );
 
     expect(database.pluck('SELECT id FROM people WHERE is_unknown_parent')).toEqual(['unknown']);
+  });
+});
+
+describe('a preview of 1.2.0', () => {
+  it('keeps its parsed file', () => {
+    const database = migrateRows(
+      `INSERT INTO gedcom_imports (id, family_id, content) VALUES ('import', 'family', '{"people":["Søren"]}')`,
+    );
+
+    expect(String(gunzipSync(findImportContent(database, 'import')))).toBe('{"people":["Søren"]}');
   });
 });

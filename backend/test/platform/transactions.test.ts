@@ -24,11 +24,11 @@ describe('a use case that is called outside a route', () => {
 
   it('rolls back mergePeople when its last write fails', async () => {
     const { app, ann, familyId } = await createTestFamily();
-    const duplicateId = createPerson(app.context, ann.userId, familyId, { kind: 'placeholder', name: 'Ann' });
+    const duplicatePersonId = createPerson(app.context, ann.userId, familyId, { kind: 'placeholder', name: 'Ann' });
     const expectedRows = dumpRows(app.database);
     failJobInserts(app.database);
 
-    expect(() => mergePeople(app.context, ann.userId, ann.personId, duplicateId)).toThrow('job insert failed');
+    expect(() => mergePeople(app.context, ann.userId, ann.personId, { duplicatePersonId })).toThrow('job insert failed');
 
     expect(dumpRows(app.database)).toEqual(expectedRows);
   });

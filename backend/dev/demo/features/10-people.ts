@@ -30,7 +30,7 @@ function importParent(
     isAdded: true,
     isDeceased: true,
   };
-  insertImport(database, { ...origin, id, content: '' });
+  insertImport(database, { ...origin, id, contentGzip: null });
   insertImportedPeople(database, origin, JSON.stringify([record]));
   insertImportedRelationships(
     database,

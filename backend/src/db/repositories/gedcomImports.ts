@@ -25,9 +25,9 @@ export function findImport(database: Database, id: string): GedcomImportRow | un
   return database.get(`SELECT ${COLUMNS}, family_id AS familyId FROM gedcom_imports WHERE id = :id`, { id });
 }
 
-/** The parsed file as JSON. Null once the import is committed. */
-export function findImportContent(database: Database, id: string): string | null {
-  return database.pluck<string | null>('SELECT content FROM gedcom_imports WHERE id = :id', { id })[0] ?? null;
+/** The parsed file as gzipped JSON. Null once the import is committed. */
+export function findImportContent(database: Database, id: string): Buffer | null {
+  return database.pluck<Buffer | null>('SELECT content FROM gedcom_imports WHERE id = :id', { id })[0] ?? null;
 }
 
 export function listCommittedImports(database: Database, familyId: string): GedcomImport[] {
@@ -46,10 +46,10 @@ export function listPreviewIds(database: Database, userId: string): string[] {
 
 export function insertImport(
   database: Database,
-  row: Pick<GedcomImportRow, 'id' | 'familyId' | 'createdBy'> & { content: string },
+  row: Pick<GedcomImportRow, 'id' | 'familyId' | 'createdBy'> & { contentGzip: Uint8Array | null },
 ): void {
   database.run(
-    'INSERT INTO gedcom_imports (id, family_id, created_by, content) VALUES (:id, :familyId, :createdBy, :content)',
+    'INSERT INTO gedcom_imports (id, family_id, created_by, content) VALUES (:id, :familyId, :createdBy, :contentGzip)',
     row,
   );
 }

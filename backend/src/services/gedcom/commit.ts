@@ -71,10 +71,10 @@ export async function commitImport(
   const { database } = context;
   const { familyId } = requireImport(context, userId, importId);
   return withTreeLock(context, familyId, async () => {
-    const contentJson = findImportContent(database, importId);
-    if (!contentJson) throw new ApiError(409, 'GEDCOM_ALREADY_IMPORTED', `Import "${importId}" is committed.`);
+    const contentGzip = findImportContent(database, importId);
+    if (!contentGzip) throw new ApiError(409, 'GEDCOM_ALREADY_IMPORTED', `Import "${importId}" is committed.`);
     const treeJson = await runInTimeSlices(database, formatTreeJson(database, familyId));
-    const plan = await context.workers.run(planCommitTask, { contentJson, treeJson, matches });
+    const plan = await context.workers.run(planCommitTask, { contentGzip, treeJson, matches });
     const origin = { importId, familyId, createdBy: userId, createdAt: getTimestamp(context.clock) };
     return runInTimeSlices(database, insertPlannedRows(context, origin, plan));
   });

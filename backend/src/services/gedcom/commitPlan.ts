@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { gunzipSync } from 'node:zlib';
 import { parseJsonBytes } from '../../chunkedJson.js';
 import { groupBy, splitIntoChunks } from '../../collections.js';
 import type { ImportRecord } from '../../db/repositories/gedcomImports.js';
@@ -75,8 +76,8 @@ function formatBatches(rows: object[]): string[] {
 }
 
 /** Checks the matches against the tree, and lists the rows that the commit inserts. */
-export function planCommit(input: { contentJson: string; treeJson: Uint8Array; matches: GedcomMatch[] }): CommitPlan {
-  const { people, edges }: GedcomContent = JSON.parse(input.contentJson);
+export function planCommit(input: { contentGzip: Uint8Array; treeJson: Uint8Array; matches: GedcomMatch[] }): CommitPlan {
+  const { people, edges } = parseJsonBytes<GedcomContent>(gunzipSync(input.contentGzip));
   const tree = parseJsonBytes<TreeRows>(input.treeJson);
   const matchedIds = validateMatches(tree, people.length, input.matches);
 

@@ -41,7 +41,7 @@ export async function createPreview(
   userId: string,
   familyId: string,
   file: Uint8Array,
-): Promise<string> {
+): Promise<Buffer> {
   const { database, clock } = context;
   requireMember(context, userId, familyId);
   const candidates = await withTreeLock(context, familyId, async () => {
@@ -56,7 +56,7 @@ export async function createPreview(
   const id = randomUUID();
   const t = getUserTranslator(database, userId);
   const currentYear = clock.now().getUTCFullYear();
-  const { previewJson, contentJson } = await context.workers.run(buildPreviewTask, {
+  const { previewJson, contentGzip } = await context.workers.run(buildPreviewTask, {
     id,
     file,
     currentYear,
@@ -67,13 +67,13 @@ export async function createPreview(
   database.transaction(() => {
     // The membership of `userId` may have ended while `buildPreviewTask` ran.
     requireMember(context, userId, familyId);
-    insertImport(database, { id, familyId, createdBy: userId, content: contentJson });
+    insertImport(database, { id, familyId, createdBy: userId, contentGzip });
     context.jobs.enqueue(expirePreviewJob, { importId: id }, { runAt: getTimestamp(clock, DAY_MS) });
     for (const importId of listPreviewIds(database, userId).slice(LIMITS.gedcomPreviewCount)) {
       context.jobs.enqueue(expirePreviewJob, { importId });
     }
   });
-  return previewJson;
+  return Buffer.from(previewJson);
 }
 
 /** `withTreeLock` prevents the deletion of a preview during `commitImport`. */

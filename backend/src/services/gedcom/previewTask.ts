@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { parseJsonBytes } from '../../chunkedJson.js';
 import type { ImportedPerson } from '../../db/repositories/gedcomImports.js';
 import { defineWorkerTask } from '../../gateways/workerPool.js';
@@ -9,8 +10,8 @@ import { reviewMatches } from './reviewMatches.js';
 
 /** A `GedcomPreview` and a `GedcomContent`, serialized in the worker so that the main thread is not blocked. */
 interface PreviewOutput {
-  previewJson: string;
-  contentJson: string;
+  previewJson: Uint8Array;
+  contentGzip: Uint8Array;
 }
 
 export async function buildPreview(input: {
@@ -38,7 +39,7 @@ export async function buildPreview(input: {
     people: content.people.map(({ name, birthDate, deathDate }) => ({ name, birthDate, deathDate })),
     matches,
   };
-  return { previewJson: JSON.stringify(preview), contentJson: JSON.stringify(content) };
+  return { previewJson: Buffer.from(JSON.stringify(preview)), contentGzip: gzipSync(JSON.stringify(content)) };
 }
 
 export const buildPreviewTask = defineWorkerTask(import.meta.url, buildPreview);

@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from '../../../../test/interactions';
-import { createMember, renderApp } from '../../../../test/renderApp';
+import { createMember, renderApp, waitUntilSynchronized } from '../../../../test/renderApp';
 
 async function createWishList() {
   const owner = await createMember('Ann');
@@ -27,6 +27,7 @@ describe('WishListScreen', () => {
     const otherRelative = await createMember('Cleo', { familyId: owner.familyId });
     const { runtime } = await renderApp({ member: relative, route: 'WishList', params });
     const claimButton = await screen.findByRole('button', { name: 'Claim Tulip bulbs' });
+    await waitUntilSynchronized(runtime);
     runtime.socket.off('resource:changed');
     await otherRelative.api.put(`/api/wish-items/${item.id}/claim`, {});
 
