@@ -25,8 +25,16 @@ describe('serializeJsonArray', () => {
 
 describe('serializeJsonObject', () => {
   it('maps each key to its serialized value', () => {
-    const json = serializeJsonObject({ people: Buffer.from('[1]'), 'a"b': Buffer.from('[]') });
+    const json = runSteps(serializeJsonObject({ people: Buffer.from('[1]'), 'a"b': Buffer.from('[]') }));
 
     expect(parseJsonBytes(json)).toEqual({ people: [1], 'a"b': [] });
+  });
+
+  it('copies a value that is longer than one step', () => {
+    const text = 'Søren'.repeat(500_000);
+
+    const json = runSteps(serializeJsonObject({ text: Buffer.from(JSON.stringify(text)) }));
+
+    expect(parseJsonBytes(json).text === text).toBe(true);
   });
 });

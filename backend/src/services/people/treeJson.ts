@@ -29,5 +29,5 @@ export function* formatTreeJson(
     listRelationshipsBySeqs(database, familyId, seqs),
   );
 
-  return serializeJsonObject({ people, relationships });
+  return yield* serializeJsonObject({ people, relationships });
 }
