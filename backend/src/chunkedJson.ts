@@ -29,7 +29,11 @@ export function* serializeJsonArray(seqs: number[], listRows: (seqs: number[]) =
     if (rows.length > 0) serializedChunks.push(Buffer.from(JSON.stringify(rows).slice('['.length, -']'.length)));
     yield;
   }
-  return yield* joinJson('[', serializedChunks.map((chunk) => [chunk]), ']');
+  return yield* joinJson(
+    '[',
+    serializedChunks.map((chunk) => [chunk]),
+    ']',
+  );
 }
 
 /** Returns the JSON object with the keys of `fields`, whose values are already serialized. */

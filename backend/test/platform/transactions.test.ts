@@ -28,7 +28,9 @@ describe('a use case that is called outside a route', () => {
     const expectedRows = dumpRows(app.database);
     failJobInserts(app.database);
 
-    expect(() => mergePeople(app.context, ann.userId, ann.personId, { duplicatePersonId })).toThrow('job insert failed');
+    expect(() => mergePeople(app.context, ann.userId, ann.personId, { duplicatePersonId })).toThrow(
+      'job insert failed',
+    );
 
     expect(dumpRows(app.database)).toEqual(expectedRows);
   });

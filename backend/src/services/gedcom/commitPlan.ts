@@ -76,7 +76,11 @@ function formatBatches(rows: object[]): string[] {
 }
 
 /** Checks the matches against the tree, and lists the rows that the commit inserts. */
-export function planCommit(input: { contentGzip: Uint8Array; treeJson: Uint8Array; matches: GedcomMatch[] }): CommitPlan {
+export function planCommit(input: {
+  contentGzip: Uint8Array;
+  treeJson: Uint8Array;
+  matches: GedcomMatch[];
+}): CommitPlan {
   const { people, edges } = parseJsonBytes<GedcomContent>(gunzipSync(input.contentGzip));
   const tree = parseJsonBytes<TreeRows>(input.treeJson);
   const matchedIds = validateMatches(tree, people.length, input.matches);
