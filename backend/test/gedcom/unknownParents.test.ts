@@ -65,6 +65,17 @@ describe('an import into a tree with an unknown parent', () => {
     expect(await listParentNames(ann.personId)).toEqual(['Eve', 'Karl', 'Unknown parent']);
   });
 
+  it('keeps it while someone is invited to take it over', async () => {
+    const { ann, eveId, listParentNames } = await createSiblings();
+    const { body: tree } = await ann.get(`${ann.familyPath}/tree`);
+    const relatedPersonId = tree.people.find(({ isUnknownParent }) => isUnknownParent).id;
+    await ann.post(`${ann.familyPath}/invites`, { relationType: 'self', relatedPersonId });
+
+    await importFile(ann, SMALL_FAMILY_FILE, [{ index: 2, personId: ann.personId }]);
+
+    expect(await listParentNames(eveId)).toContain('Unknown parent');
+  });
+
   it("keeps it when the file is the tree's own export", async () => {
     const { ann, eveId, listParentNames } = await createSiblings();
     const { body: preview } = await previewFile(ann, (await ann.get(`${ann.familyPath}/gedcom`)).body);

@@ -20,7 +20,7 @@ import { createWriteSender, getMediaIds, type SenderDependencies } from './write
 
 /** `createdId` is the id of the resource that a create makes. The app can open and edit it while the write waits. */
 export interface WriteOutcome {
-  status: 'sent' | 'queued';
+  status: 'sent' | 'queued' | 'refused';
   createdId: string;
 }
 
@@ -30,7 +30,7 @@ export interface WriteQueue {
   enqueue(write: NewWrite): string;
   /**
    * Queues the write and waits for the first attempt. A refusal rejects and leaves the queue, for the form to show. If
-   * `isFormClosed` by then, the write resolves as queued and stays, with its reason.
+   * `isFormClosed` by then, the write resolves as refused and stays, with its reason.
    */
   submit(write: NewWrite, isFormClosed?: () => boolean): Promise<WriteOutcome>;
   retry(writeId: string): void;
@@ -128,7 +128,7 @@ export function createWriteQueue(dependencies: WriteQueueDependencies): WriteQue
       .getState()
       .writes.filter((each) => submissions.has(each.id) && isNarrowing(write) && dependsOn(each, write))
       .forEach((each) => refuseWrite(each, error, undefined));
-    if (submissions.get(write.id)?.isFormClosed?.()) resolveSubmission(write, 'queued');
+    if (submissions.get(write.id)?.isFormClosed?.()) resolveSubmission(write, 'refused');
     const submission = submissions.get(write.id);
     submissions.delete(write.id);
     submission?.reject(error);

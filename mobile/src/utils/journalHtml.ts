@@ -33,3 +33,8 @@ export function renewPhotoUrls(html: string, photos: Media[]): string {
     return photo ? `src="${photo.url}"` : attribute;
   });
 }
+
+/** The text of `html`, with a line for each block. */
+export function convertToPlainText(html: string): string {
+  return DomUtils.textContent(parseDocument(html.replace(/<\/(p|h\d)>|<br ?\/?>/g, '$&\n'))).trim();
+}

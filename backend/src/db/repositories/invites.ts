@@ -89,3 +89,10 @@ export function listPendingInvitesTo(database: Database, parameters: { email: st
 export function listPendingInvitesAbout(database: Database, personId: string): InviteRow[] {
   return database.all(`${SELECT_INVITES} WHERE related_person_id = :personId AND status = 'pending'`, { personId });
 }
+
+/** True if a pending invite gives `personId` to its invitee. */
+export function hasPendingHandover(database: Database, personId: string): boolean {
+  return listPendingInvitesAbout(database, personId).some(
+    (invite) => invite.relationType === 'self' && invite.relatedPersonId === personId,
+  );
+}

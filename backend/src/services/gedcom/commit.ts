@@ -9,6 +9,7 @@ import {
   upsertImportChange,
   type ImportOrigin,
 } from '../../db/repositories/gedcomImports.js';
+import { hasPendingHandover } from '../../db/repositories/invites.js';
 import { runInTimeSlices, type Steps } from '../../db/timeSlices.js';
 import { ApiError } from '../../errors.js';
 import type { GedcomImport, GedcomMatch } from '../../schemas/gedcom.js';
@@ -52,6 +53,8 @@ function* insertPlannedRows(context: Context, origin: ImportOrigin, plan: Commit
 
   // A merge cannot be rolled back with the import's rows, so it runs once they are final.
   for (const { parentId, unknownParentId } of plan.replacements) {
+    // The invite would move to `parentId`, who may be the other parent.
+    if (hasPendingHandover(database, unknownParentId)) continue;
     applyUnlessRefused(context, () =>
       mergePeople(context, createdBy, parentId, { duplicatePersonId: unknownParentId }),
     );

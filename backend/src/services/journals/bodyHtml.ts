@@ -3,6 +3,7 @@ import sanitizeHtml, { type Attributes, type IOptions } from 'sanitize-html';
 import { ApiError } from '../../errors.js';
 import { LIMITS } from '../../limits.js';
 import type { Media } from '../../schemas/media.js';
+import { countMarkup } from '../../shared/journalMarkup.js';
 
 interface SanitizedBody {
   bodyHtml: string;
@@ -12,7 +13,6 @@ interface SanitizedBody {
 
 const BLOCK_TAGS = ['p', 'h1', 'h2', 'h3', 'ul', 'ol', 'li', 'blockquote', 'br', 'img'];
 const STORED_PHOTO_PATTERN = /<img data-media-id="([\w-]+)" \/>/g;
-const MARKUP_PATTERN = /<[^<>]*>|[<>&]/g;
 const TEXT_ENTITIES: Record<string, string> = { '&lt;': '<', '&gt;': '>', '&amp;': '&' };
 
 function readMediaId({ src = '', 'data-media-id': mediaId }: Attributes): string | undefined {
@@ -35,7 +35,7 @@ function extractText(sanitizedHtml: string): string {
 
 /** Each match is a separate event of the parser, so their count determines its time. */
 function assertMarkupWithinLimit(html: string): void {
-  const markupCount = html.match(MARKUP_PATTERN)?.length ?? 0;
+  const markupCount = countMarkup(html);
   if (markupCount <= LIMITS.journalMarkupCount) return;
   const message = `bodyHtml has ${markupCount} tags and entities; the limit is ${LIMITS.journalMarkupCount}.`;
   throw new ApiError(400, 'LIMIT_EXCEEDED', message);

@@ -3,6 +3,7 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { findMember } from '../../db/repositories/families.js';
 import { detachFromImports } from '../../db/repositories/gedcomUndo.js';
+import { hasPendingHandover } from '../../db/repositories/invites.js';
 import { listPeopleByIds } from '../../db/repositories/people.js';
 import {
   countLinks,
@@ -46,7 +47,7 @@ function validateRelationship(context: Context, familyId: string, input: Relatio
 function findReplacedParentId({ database }: Context, parentId: string, childId: string): string | undefined {
   const ownChildIds = new Set(listChildIds(database, parentId));
   return listPeopleByIds(database, listParentIds(database, childId)).find(
-    ({ id, isUnknownParent }) => isUnknownParent && !listChildIds(database, id).some((each) => ownChildIds.has(each)),
+    ({ id, isUnknownParent }) => isUnknownParent && !hasPendingHandover(database, id) && !listChildIds(database, id).some((each) => ownChildIds.has(each)),
   )?.id;
 }
 

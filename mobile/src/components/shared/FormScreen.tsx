@@ -23,7 +23,7 @@ export function FormScreen<Values extends FieldValues, Result>(props: FormScreen
   const { t } = useTranslation();
   const { confirm } = useFeedback();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
-  const allowLeaving = useDiscardGuard(isDirty);
+  const allowLeaving = useDiscardGuard(isDirty, isSubmitting);
   const [saveError, setSaveError] = useState<unknown>();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -37,8 +37,7 @@ export function FormScreen<Values extends FieldValues, Result>(props: FormScreen
     }
     try {
       const result = await onSubmit(values);
-      allowLeaving();
-      onSaved(result);
+      if (allowLeaving()) onSaved(result);
     } catch (error) {
       setSaveError(error);
     }

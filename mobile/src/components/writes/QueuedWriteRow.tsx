@@ -12,7 +12,7 @@ export function QueuedWriteRow({ write, onEdit }: { write: QueuedWrite; onEdit?(
   const { t } = useTranslation();
   const { tag, explanation, uploadProgress } = useWriteStatus(write);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const title = write.summary || t('writes.untitled');
+  const title = write.summary.split('\n')[0] || t('writes.untitled');
   const photo = write.files.find((file) => file.kind === 'photo');
 
   return (

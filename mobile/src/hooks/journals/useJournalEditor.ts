@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../api/limits.generated';
 import type { Schemas } from '../../api/types';
+import { countMarkup } from '../../shared/journalMarkup.generated';
 import { renewPhotoUrls } from '../../utils/journalHtml';
 import type { JournalTemplate } from '../../utils/journals';
 import { isWithinLimit } from '../../utils/text';
@@ -72,7 +73,7 @@ export function useJournalEditor(template: JournalTemplate, journal?: Schemas['J
   const [initialHtml] = useState(() => renewPhotoUrls(content.bodyHtml, journal?.photos ?? []));
   const pendingWrite = usePendingWrite(journalId ?? '');
 
-  const isBodyTooLong = !isWithinLimit(content.bodyHtml, LIMITS.journalHtmlLength);
+  const isBodyTooLong = !isWithinLimit(content.bodyHtml, LIMITS.journalHtmlLength) || countMarkup(content.bodyHtml) > LIMITS.journalMarkupCount;
   const savableContent = {
     ...content,
     title: isWithinLimit(content.title, LIMITS.titleLength) ? content.title : base.title,

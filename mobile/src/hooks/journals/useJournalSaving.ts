@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { RequestBody } from '../../api/types';
 import { JOURNAL_WRITES } from '../../sync/features/journals';
 import { diffBodies } from '../../sync/edits';
+import { convertToPlainText } from '../../utils/journalHtml';
 import type { JournalTemplate, JournalVisibility } from '../../utils/journals';
 import { useMembership } from '../useSession';
 import { useWrite } from '../useWrite';
@@ -37,7 +38,8 @@ export function useJournalSaving(
 
   return (content, previous) => {
     const body = buildBody(content);
-    const details = { summary: body.title };
+    // If the write is refused, `summary` is what the user can copy.
+    const details = { summary: `${body.title}\n${convertToPlainText(body.bodyHtml)}`.trim() };
     const { readerIds } = content;
     if (!previous) {
       return { id: creation.enqueue({ path: { familyId }, body: { ...body, readerIds, template } }, details), content };

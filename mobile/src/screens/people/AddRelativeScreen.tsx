@@ -37,7 +37,7 @@ function AddRelativeForm({ profile, relation }: { profile: Schemas['Profile']; r
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { control, handleSubmit, formState } = usePersonForm({});
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const allowLeaving = useDiscardGuard(formState.isDirty, formState.isSubmitting);
   const [source, setSource] = useState<(typeof SOURCES)[number]>('new');
   const [existingPerson, setExistingPerson] = useState<Schemas['Person']>();
   // The other parents of children and the siblings are not part of a profile.

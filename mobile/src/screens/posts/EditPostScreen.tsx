@@ -13,15 +13,14 @@ function PostEditor({ post }: { post: Schemas['Post'] }): ReactNode {
   const navigation = useNavigation();
   const update = useEditPost(post);
   const [changes, setChanges] = useState<Partial<PostForm>>({});
-  const allowLeaving = useDiscardGuard(Object.keys(changes).length > 0);
+  const allowLeaving = useDiscardGuard(Object.keys(changes).length > 0, update.isPending);
   const [initialPost] = useState(post);
   const form = { ...initialPost, ...changes };
 
   function savePost(): void {
     update.save(form).then(
       () => {
-        allowLeaving();
-        navigation.goBack();
+        if (allowLeaving()) navigation.goBack();
       },
       () => undefined,
     );

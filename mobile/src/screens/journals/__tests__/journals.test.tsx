@@ -81,6 +81,15 @@ describe('the journal editor', () => {
     expect((await ann.api.get(`${ann.familyPath}/journals`)).data.items).toMatchObject([{ visibility: 'private' }]);
   });
 
+  it('does not queue a body with more than journalMarkupCount tags', async () => {
+    await openJournal('<p>Flour</p>');
+    await pressButton('Edit');
+
+    await typeBody(`<p>${'a<br>'.repeat(10_001)}</p>`);
+
+    expect(await screen.findByText('Too long to save')).toBeOnTheScreen();
+  });
+
   it('does not show the body’s limit for a title that is too long', async () => {
     await openJournal('<p>Flour</p>');
     await pressButton('Edit');
