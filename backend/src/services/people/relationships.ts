@@ -47,7 +47,10 @@ function validateRelationship(context: Context, familyId: string, input: Relatio
 function findReplacedParentId({ database }: Context, parentId: string, childId: string): string | undefined {
   const ownChildIds = new Set(listChildIds(database, parentId));
   return listPeopleByIds(database, listParentIds(database, childId)).find(
-    ({ id, isUnknownParent }) => isUnknownParent && !hasPendingHandover(database, id) && !listChildIds(database, id).some((each) => ownChildIds.has(each)),
+    ({ id, isUnknownParent }) =>
+      isUnknownParent &&
+      !hasPendingHandover(database, id) &&
+      !listChildIds(database, id).some((each) => ownChildIds.has(each)),
   )?.id;
 }
 

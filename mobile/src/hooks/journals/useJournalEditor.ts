@@ -73,7 +73,9 @@ export function useJournalEditor(template: JournalTemplate, journal?: Schemas['J
   const [initialHtml] = useState(() => renewPhotoUrls(content.bodyHtml, journal?.photos ?? []));
   const pendingWrite = usePendingWrite(journalId ?? '');
 
-  const isBodyTooLong = !isWithinLimit(content.bodyHtml, LIMITS.journalHtmlLength) || countMarkup(content.bodyHtml) > LIMITS.journalMarkupCount;
+  const isBodyTooLong =
+    !isWithinLimit(content.bodyHtml, LIMITS.journalHtmlLength) ||
+    countMarkup(content.bodyHtml) > LIMITS.journalMarkupCount;
   const savableContent = {
     ...content,
     title: isWithinLimit(content.title, LIMITS.titleLength) ? content.title : base.title,

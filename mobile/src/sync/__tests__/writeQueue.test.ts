@@ -191,7 +191,10 @@ describe('a submission whose form has closed', () => {
     const file = await importFile('photo', Buffer.from('Not a photo'));
     const request = { path: { familyId: ann.familyId }, body: { text: 'Hello', audience: 'all', mediaIds: [file.id] } };
 
-    const { status } = await app.writeQueue.submit({ operationId: 'createPost', request, files: [file], summary: 'Hello' }, () => true);
+    const { status } = await app.writeQueue.submit(
+      { operationId: 'createPost', request, files: [file], summary: 'Hello' },
+      () => true,
+    );
 
     expect(status).toBe('refused');
     expect(app.listWrites()).toMatchObject([{ summary: 'Hello', errorCode: 'UNSUPPORTED_MEDIA' }]);
